@@ -1,0 +1,63 @@
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+// What each folder of src may import besides itself and domain.
+const MAY_IMPORT = {
+  navigation: ['screens', 'theme'],
+  screens: ['components', 'hooks', 'theme'],
+  components: ['theme'],
+  hooks: ['context', 'services'],
+  context: ['services'],
+  services: ['db', 'probe', 'platform'],
+  probe: [],
+  db: [],
+  platform: [],
+  domain: [],
+  theme: [],
+};
+
+const zones = [
+  ...Object.entries(MAY_IMPORT).map(([layer, allowed]) => ({
+    target: `./src/${layer}`,
+    from: './src',
+    except: [...new Set([layer, 'domain', ...allowed])].map((folder) => `./${folder}`),
+  })),
+  { target: './server', from: './src', except: ['./domain'] },
+  { target: './src', from: ['./server', './test', './bench'] },
+];
+
+const forbid = (pattern) => ({
+  '@typescript-eslint/no-restricted-imports': ['error', { patterns: [pattern] }],
+});
+const TESTS = ['**/*.test.{ts,tsx}'];
+
+module.exports = [
+  ...expo,
+  { ignores: ['dist/**', '.expo/**', 'android/**', 'ios/**'] },
+  { files: ['*.js', 'scripts/**/*.js'], languageOptions: { globals: globals.node } },
+  {
+    files: ['{src,server}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+    },
+  },
+  {
+    files: ['src/services/**/*.ts'],
+    ignores: TESTS,
+    rules: forbid({
+      group: ['**/platform/*', 'react', 'react-native', 'expo*'],
+      allowTypeImports: true,
+      message: 'Services are handed their devices.',
+    }),
+  },
+  {
+    files: ['src/domain/**/*.ts'],
+    ignores: TESTS,
+    rules: forbid({ group: ['react*', 'expo*', 'node:*'], message: 'The rules are pure: no React, no I/O.' }),
+  },
+];

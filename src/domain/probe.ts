@@ -1,0 +1,43 @@
+import type { Sample } from './stability';
+
+export type ProbeStatus = 'unpaired' | 'connecting' | 'live' | 'lost';
+
+/** Whether the phone lets the app use Bluetooth. `starting` means that it has not said yet. */
+export type RadioState = 'starting' | 'ready' | 'off' | 'refused' | 'locationOff' | 'unsupported';
+
+export const LOST_AFTER_MS = 5000;
+export const MOST_RETRIES = 3;
+
+export const STATUS_WORDS: Record<ProbeStatus, string> = {
+  unpaired: 'Not paired',
+  connecting: 'Connecting',
+  live: 'Live',
+  lost: 'Lost',
+};
+
+export interface ProbeDevice {
+  id: string;
+  name: string;
+  lastSeen: number;
+}
+
+export interface LinkState {
+  status: ProbeStatus;
+  radio: RadioState;
+  device: ProbeDevice | null;
+  /** A new object for each good packet, on the grid but possibly out of range. Null unless Live and free of faults. */
+  sample: Sample | null;
+  /** Why the probe gives no value, as a short sentence for the cook. */
+  fault: string | null;
+  /** The try under way in this outage, from 1. Zero when there is none: Lost with zero has given up. */
+  retry: number;
+  /** Some probes only tell whether the battery is low. */
+  battery: { percent: number | null; low: boolean } | null;
+  /** Something to know that does not stop measuring, such as an infrared sensor. */
+  caution: string | null;
+  /** An instrument set to °F must be seen to agree with the app before anything is stored from it. */
+  unitCheck: 'settled' | 'needed' | 'differs';
+}
+
+export const PRACTICE_FOODS = ['cold', 'warm', 'hot'] as const;
+export type PracticeFood = (typeof PRACTICE_FOODS)[number];

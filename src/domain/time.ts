@@ -1,0 +1,60 @@
+/** An instant together with the offset of the clock that saw it. */
+export interface Stamp {
+  /** Milliseconds since 1970, UTC. */
+  takenAt: number;
+  /** Minutes east of UTC. */
+  offsetMin: number;
+}
+
+/** A calendar date, as days since 1 January 1970. */
+export type Day = number;
+
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 86_400_000;
+/** No clock on Earth is set further from UTC. */
+export const WIDEST_OFFSET_MIN = 14 * 60;
+
+export interface Clock {
+  now(): Stamp;
+  /** Milliseconds that never jump when someone sets the time. */
+  monotonic(): number;
+  /** Calls back once, and returns the way to cancel. */
+  after(ms: number, callback: () => void): () => void;
+}
+
+export const stampOf = (date: Date): Stamp => ({
+  takenAt: date.getTime(),
+  offsetMin: 0 - date.getTimezoneOffset(),
+});
+
+/** Shifted so that its UTC fields read what the kitchen's clock read, wherever the phone is now. */
+export const wallClockMs = ({ takenAt, offsetMin }: Stamp) => takenAt + offsetMin * MINUTE_MS;
+
+export const dayOf = (stamp: Stamp): Day => Math.floor(wallClockMs(stamp) / DAY_MS);
+
+export interface DateStyle {
+  day(day: Day): string;
+  date(stamp: Stamp): string;
+  time(stamp: Stamp): string;
+}
+
+/** Dates and times in the phone's own style. `uses24Hours` is null where the system does not tell. */
+export function createDateStyle(locale: string, uses24Hours: boolean | null): DateStyle {
+  const dates = new Intl.DateTimeFormat(locale, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+    timeZone: 'UTC',
+  });
+  const times = new Intl.DateTimeFormat(locale, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: 'UTC',
+    ...(uses24Hours !== null && { hourCycle: uses24Hours ? 'h23' : 'h12' }),
+  });
+  return {
+    day: (day) => dates.format(day * DAY_MS),
+    date: (stamp) => dates.format(wallClockMs(stamp)),
+    time: (stamp) => times.format(wallClockMs(stamp)),
+  };
+}

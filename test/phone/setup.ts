@@ -1,0 +1,17 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports */
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock.js'),
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+// The dropdown opens only once it has been measured.
+require('@react-native/jest-preset/jest/MockNativeMethods').default.measureInWindow.mockImplementation(
+  (report: (...frame: number[]) => void) => report(0, 0, 300, 40),
+);
