@@ -1,0 +1,212 @@
+// What the app and its backup server say to each other. Temperatures are in °C, and times are ISO 8601 with
+// an offset. Every route but the first two needs `Authorization: Bearer <token>`.
+//
+//   GET  /health                                    200 { status: 'ok' }
+//   POST /auth/login   credentials                  200 { token }, 401 wrong_credentials, 429
+//   POST /auth/logout  no body                      204
+//   POST /profiles     profileToWire(...)           200 { remoteId }, also for a stale post, which is ignored
+//   POST /readings     readingToWire(...)           200 { remoteId }, 409 when a snapshot would change
+//   GET  /profiles?after&limit                      200 { profiles, next }
+//   GET  /readings?profileId&after&limit            200 { readings, next }, deleted ones included
+//
+// A `remoteId` is the id that was posted. `next` is the following page's `after`, or null on the last page.
+// Readings come oldest first and then in their order of storing, so a restore inserts them as they come.
+//
+// A refusal is { error, message, field? }: 400 invalid, 401 unauthorized or wrong_credentials, 404 not_found,
+// 409 conflict, 413 too_large, 415 not_json, 429 too_many_attempts (with Retry-After), 5xx server_error.
+import { z } from 'zod';
+
+import {
+  celsius,
+  fromCelsius,
+  isoTime,
+  limitsInOrder,
+  readIsoTime,
+  toCelsius,
+  uuid,
+  verbatim,
+  writeIsoTime,
+} from './backupWireFields';
+import {
+  emailField,
+  labelField,
+  locationField,
+  presetNoteField,
+  profileNameField,
+  userNameField,
+} from './fields';
+import { judge } from './limits';
+import type { Kitchen } from './profile';
+import type { Reading } from './reading';
+import { UNITS } from './temperature';
+
+export const LARGEST_PAGE = 1000;
+
+export const credentials = z.object({ email: emailField, password: z.string().min(1, 'Enter the password') });
+export const loginReply = z.object({ token: z.string().min(1) });
+export const pushReply = z.object({ remoteId: uuid });
+export const errorReply = z.object({ error: z.string(), message: z.string(), field: z.string().optional() });
+
+const active = z.boolean().default(true);
+const lists = z.object({
+  operators: z.array(z.object({ id: uuid, name: verbatim(userNameField), active })),
+  items: z.array(
+    z
+      .object({
+        id: uuid,
+        label: verbatim(labelField),
+        lowC: celsius,
+        highC: celsius,
+        unit: z.enum(UNITS).default('C'),
+        active,
+      })
+      .check(limitsInOrder),
+  ),
+  notes: z.array(z.object({ id: uuid, text: verbatim(presetNoteField) })),
+  recipients: z.array(
+    z.object({ id: uuid, email: verbatim(emailField), selected: z.boolean().default(true) }),
+  ),
+});
+
+/** A list that is left out stays as the server has it. */
+export const wireProfile = z.object({
+  id: uuid,
+  name: verbatim(profileNameField),
+  location: verbatim(locationField).default(''),
+  createdAt: isoTime,
+  updatedAt: isoTime,
+  /** Counts the phone's saves, and so orders them whatever its clock says. A restore goes on counting from it. */
+  revision: z.int().min(0).default(0),
+  ...lists.partial().shape,
+});
+
+export const wireReading = z
+  .object({
+    id: uuid,
+    clientId: uuid.optional(),
+    profileId: uuid,
+    operatorId: uuid,
+    operatorName: verbatim(userNameField),
+    itemId: uuid,
+    labelSnapshot: verbatim(labelField),
+    lowC: celsius,
+    highC: celsius,
+    valueC: celsius,
+    result: z.enum(['P', 'F']),
+    takenAt: isoTime,
+    source: z.enum(['probe', 'manual']),
+    probeId: z.string().nullable().default(null),
+    probeName: z.string().nullable().default(null),
+    // Of any length, since entries are appended to it.
+    note: z.string().nullable().default(null),
+    deleted: z.boolean().default(false),
+    /** The order of storing. The server keeps the first that it hears. */
+    seq: z.int().min(0).optional(),
+  })
+  .check(limitsInOrder)
+  .refine(({ id, clientId = id }) => clientId === id, { path: ['clientId'], error: "Use the reading's id" })
+  .refine(
+    ({ valueC, lowC, highC, result }) =>
+      result === judge(fromCelsius(valueC), { low: fromCelsius(lowC), high: fromCelsius(highC) }),
+    { path: ['result'], error: 'The value and the limits give the other result' },
+  );
+
+const paging = (size: number) => ({
+  after: uuid.optional(),
+  limit: z.coerce.number().int().min(1).max(LARGEST_PAGE).default(size),
+});
+export const profilesQuery = z.object(paging(20));
+export const readingsQuery = z.object({ profileId: uuid.optional(), ...paging(500) });
+
+/** `readingCount` leaves out the deleted readings; a restore fetches both kinds. */
+const backedUpProfile = wireProfile.extend({ ...lists.shape, readingCount: z.int(), deletedCount: z.int() });
+export const profilesPage = z.object({ profiles: z.array(backedUpProfile), next: uuid.nullable() });
+export const readingsPage = z.object({ readings: z.array(wireReading), next: uuid.nullable() });
+
+export type Credentials = z.infer<typeof credentials>;
+export type ErrorReply = z.infer<typeof errorReply>;
+export type WireProfile = z.infer<typeof wireProfile>;
+export type WholeWireProfile = Required<WireProfile>;
+export type WireReading = z.infer<typeof wireReading>;
+export type ProfilesQuery = z.infer<typeof profilesQuery>;
+export type ReadingsQuery = z.infer<typeof readingsQuery>;
+export type ProfilesPage = z.infer<typeof profilesPage>;
+export type ReadingsPage = z.infer<typeof readingsPage>;
+
+export interface MarkedReading extends Reading {
+  deleted: boolean;
+}
+
+export const profileToWire = (kitchen: Kitchen, revision: number): WholeWireProfile => ({
+  id: kitchen.id,
+  name: kitchen.name,
+  location: kitchen.location,
+  createdAt: writeIsoTime({ takenAt: kitchen.createdAt, offsetMin: 0 }),
+  updatedAt: writeIsoTime({ takenAt: kitchen.updatedAt, offsetMin: 0 }),
+  revision,
+  operators: kitchen.operators,
+  items: kitchen.items.map(({ low, high, ...item }) => ({
+    ...item,
+    lowC: toCelsius(low),
+    highC: toCelsius(high),
+  })),
+  notes: kitchen.notes,
+  recipients: kitchen.recipients,
+});
+
+export const profileFromWire = (wire: WholeWireProfile): Kitchen => ({
+  id: wire.id,
+  name: wire.name,
+  location: wire.location,
+  practice: false,
+  createdAt: Date.parse(wire.createdAt),
+  updatedAt: Date.parse(wire.updatedAt),
+  operators: wire.operators,
+  items: wire.items.map(({ lowC, highC, ...item }) => ({
+    ...item,
+    low: fromCelsius(lowC),
+    high: fromCelsius(highC),
+  })),
+  notes: wire.notes,
+  recipients: wire.recipients,
+});
+
+export const readingToWire = (reading: MarkedReading & { seq: number }): WireReading => ({
+  id: reading.id,
+  clientId: reading.id,
+  profileId: reading.profileId,
+  operatorId: reading.operatorId,
+  operatorName: reading.operatorName,
+  itemId: reading.itemId,
+  labelSnapshot: reading.label,
+  lowC: toCelsius(reading.low),
+  highC: toCelsius(reading.high),
+  valueC: toCelsius(reading.value),
+  result: reading.result,
+  takenAt: writeIsoTime(reading),
+  source: reading.source,
+  probeId: reading.probeId,
+  probeName: reading.probeName,
+  note: reading.note,
+  deleted: reading.deleted,
+  seq: reading.seq,
+});
+
+export const readingFromWire = (wire: WireReading): MarkedReading => ({
+  id: wire.id,
+  profileId: wire.profileId,
+  operatorId: wire.operatorId,
+  operatorName: wire.operatorName,
+  itemId: wire.itemId,
+  label: wire.labelSnapshot,
+  low: fromCelsius(wire.lowC),
+  high: fromCelsius(wire.highC),
+  value: fromCelsius(wire.valueC),
+  result: wire.result,
+  ...readIsoTime(wire.takenAt),
+  source: wire.source,
+  probeId: wire.probeId,
+  probeName: wire.probeName,
+  note: wire.note,
+  deleted: wire.deleted,
+});
