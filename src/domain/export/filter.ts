@@ -1,0 +1,27 @@
+import type { Kitchen } from '../profile';
+import type { ReadingFilter } from '../reading';
+import type { DateStyle, Day } from '../time';
+
+export type DayRange = Pick<ReadingFilter, 'fromDay' | 'toDay'>;
+
+/** The ranges that take one tap. Each ends with today, and counts it. */
+export const quickRanges = (today: Day): { name: string; range: DayRange }[] => [
+  { name: 'All dates', range: { fromDay: undefined, toDay: undefined } },
+  { name: 'Today', range: { fromDay: today, toDay: today } },
+  { name: '7 days', range: { fromDay: today - 6, toDay: today } },
+  { name: '30 days', range: { fromDay: today - 29, toDay: today } },
+];
+
+export const quickRangeName = ({ fromDay, toDay }: DayRange, today: Day) =>
+  quickRanges(today).find(({ range }) => range.fromDay === fromDay && range.toDay === toDay)?.name;
+
+export function describeDates({ fromDay, toDay }: DayRange, dates: DateStyle): string {
+  if (fromDay === undefined) return toDay === undefined ? 'All dates' : `Up to ${dates.day(toDay)}`;
+  if (toDay === undefined) return `From ${dates.day(fromDay)}`;
+  return fromDay === toDay ? dates.day(fromDay) : `${dates.day(fromDay)} to ${dates.day(toDay)}`;
+}
+
+export function describeUser({ operatorId }: ReadingFilter, { operators }: Kitchen): string {
+  if (!operatorId) return 'All users';
+  return operators.find(({ id }) => id === operatorId)?.name ?? 'One user';
+}

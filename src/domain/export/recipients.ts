@@ -1,0 +1,21 @@
+import { emailField, MOST_ENTRIES } from '../fields';
+import type { Recipient } from '../profile';
+import { nameKey } from '../text';
+
+export const withTick = (recipients: Recipient[], id: string, selected: boolean) =>
+  recipients.map((recipient) => (recipient.id === id ? { ...recipient, selected } : recipient));
+
+/** The list with this address in it and ticked. It throws, in words for the field, when it cannot be added. */
+export function withAddress(recipients: Recipient[], typed: string, id: string): Recipient[] {
+  const { data: email, error } = emailField.safeParse(typed);
+  if (error) throw new RefusedAddress(error.issues[0]?.message);
+  const known = recipients.find((recipient) => nameKey(recipient.email) === nameKey(email));
+  if (known) return withTick(recipients, known.id, true);
+  if (recipients.length >= MOST_ENTRIES.recipients)
+    throw new RefusedAddress(
+      `A profile holds up to ${MOST_ENTRIES.recipients} addresses. Remove one in the profile editor first.`,
+    );
+  return [...recipients, { id, email, selected: true }];
+}
+
+export class RefusedAddress extends Error {}

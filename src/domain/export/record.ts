@@ -1,0 +1,54 @@
+import type { Kitchen, Profile } from '../profile';
+import type { ReadingCounts, ReadingFilter, StoredReading } from '../reading';
+import { counted } from '../text';
+import type { DateStyle } from '../time';
+import { describeDates, describeUser } from './filter';
+
+/** What a CSV line or a printed row needs of a reading. */
+export type ExportedReading = Pick<
+  StoredReading,
+  | 'seq'
+  | 'takenAt'
+  | 'offsetMin'
+  | 'operatorName'
+  | 'label'
+  | 'low'
+  | 'high'
+  | 'value'
+  | 'result'
+  | 'source'
+  | 'note'
+>;
+
+/** The profile's name wherever a record leaves the app, so that practice can never pass for the real thing. */
+export const recordTitle = ({ name, practice }: Profile) => (practice ? `PRACTICE ONLY: ${name}` : name);
+
+/** What a record is of, in the words that the screens, the mail and the print share. */
+export interface RecordSummary {
+  title: string;
+  location: string;
+  /** "5 Jan 2027 to 6 Jan 2027 · All users · Failed only" */
+  scope: string;
+  /** "248 readings, 9 failed · 1 reading deleted (1 failed)" */
+  tally: string;
+  warning: string | null;
+}
+
+export function summarise(
+  kitchen: Kitchen,
+  filter: ReadingFilter,
+  { total, failed, deleted, deletedFailed }: ReadingCounts,
+  dates: DateStyle,
+): RecordSummary {
+  const scope = [describeDates(filter, dates), describeUser(filter, kitchen)];
+  if (filter.failedOnly) scope.push('Failed only');
+  const tally = [`${counted(total, 'reading')}, ${failed} failed`];
+  if (deleted > 0) tally.push(`${counted(deleted, 'reading')} deleted (${deletedFailed} failed)`);
+  return {
+    title: recordTitle(kitchen),
+    location: kitchen.location,
+    scope: scope.join(' · '),
+    tally: tally.join(' · '),
+    warning: kitchen.practice ? 'These are practice readings. They are not a food-safety record.' : null,
+  };
+}

@@ -1,0 +1,20 @@
+import type { MailMessage } from '../domain/export/mail';
+
+/**
+ * All that is known after a hand-over. No system tells whether a mail or a share went out,
+ * so `opened` means only that its dialog was shown.
+ */
+export type Handover = 'opened' | 'cancelled' | 'saved' | 'downloaded' | 'attachByHand' | 'noMailAccount';
+
+/** A whole file that is ready to leave the app. */
+export interface OutgoingFile {
+  name: string;
+  mail(message: MailMessage): Promise<Handover>;
+  share(): Promise<Handover>;
+  save(): Promise<Handover>;
+}
+
+export interface Outbox {
+  /** Writes the pieces as UTF-8. If the disk or the pieces fail, it rejects and leaves nothing behind. */
+  write(name: string, mimeType: string, pieces: AsyncIterable<string> | string[]): Promise<OutgoingFile>;
+}

@@ -1,0 +1,4 @@
+export interface Printer {
+  /** Opens the system's print dialog. No system tells whether anything was printed, and a cancel is no fault. */
+  print(html: string): Promise<void>;
+}

@@ -1,0 +1,96 @@
+import { recipients } from '../db/lists';
+import { findProfile, upsertProfile } from '../db/profiles';
+import { createCsvLines, CSV_START } from '../domain/export/csv';
+import { csvFileName } from '../domain/export/fileName';
+import { resultsMail } from '../domain/export/mail';
+import { layOut, printDocument, type LaidOutRow } from '../domain/export/printPage';
+import { MOST_PRINTED, printRow, type RecordStyle } from '../domain/export/printRow';
+import { withAddress, withTick } from '../domain/export/recipients';
+import { summarise } from '../domain/export/record';
+import type { Recipient } from '../domain/profile';
+import type { ReadingFilter } from '../domain/reading';
+import type { Unit } from '../domain/temperature';
+import { counted } from '../domain/text';
+import type { Handover, Outbox } from '../platform/outbox.types';
+import type { Printer } from '../platform/printer.types';
+import type { Core } from './core';
+import { takeSnapshot, withSnapshot, type Snapshot, type Watch } from './exportsSnapshot';
+
+export type Destination = 'mail' | 'share' | 'save';
+
+export interface Delivery {
+  handover: Handover | 'mailFailed';
+  fileName: string;
+}
+
+async function* csvOf({ kitchen, pages }: Snapshot, unit: Unit) {
+  const lines = createCsvLines(kitchen, unit);
+  yield CSV_START;
+  for await (const page of pages()) yield lines(page);
+}
+
+export function createExports(core: Core, { outbox, printer }: { outbox: Outbox; printer: Printer }) {
+  const { db, clock } = core;
+
+  const reporting = (code: string, watch?: Watch) => (error: unknown) => {
+    if (!watch?.signal?.aborted) core.report(code, error);
+    throw error;
+  };
+
+  async function changeRecipients(profileId: string, change: (list: Recipient[]) => Recipient[]) {
+    await db.transaction(async (sql) => {
+      const profile = await findProfile(sql, profileId);
+      if (!profile) throw new Error('This profile has been deleted.');
+      await recipients.replace(sql, profileId, change(await recipients.load(sql, profileId)));
+      // They are part of the profile, so this puts it in line for backup again.
+      await upsertProfile(sql, { ...profile, updatedAt: clock.now().takenAt });
+    });
+    core.changes.announce('profiles');
+  }
+
+  return {
+    /** Joined, the pieces are the whole file. */
+    async *csvPieces(filter: ReadingFilter, unit: Unit) {
+      yield* csvOf(await takeSnapshot(db, filter), unit);
+    },
+
+    /** Writes the filter's CSV and hands it over. A mail is addressed to the ticked recipients. */
+    deliverCsv: (destination: Destination, filter: ReadingFilter, style: RecordStyle, watch?: Watch) =>
+      withSnapshot(db, filter, watch, async (snapshot): Promise<Delivery> => {
+        const { kitchen, counts } = snapshot;
+        const fileName = csvFileName(kitchen, clock.now().takenAt);
+        const file = await outbox.write(fileName, 'text/csv', csvOf(snapshot, style.unit));
+        if (destination !== 'mail') return { fileName, handover: await file[destination]() };
+
+        const to = kitchen.recipients.filter(({ selected }) => selected).map(({ email }) => email);
+        const message = resultsMail(to, summarise(kitchen, filter, counts, style.dates), fileName);
+        const handover = await file.mail(message).catch((error: unknown) => {
+          core.report('mail_composer_failed', error);
+          return 'mailFailed' as const;
+        });
+        return { fileName, handover };
+      }).catch(reporting('csv_export_failed', watch)),
+
+    print: (filter: ReadingFilter, style: RecordStyle, watch?: Watch) =>
+      withSnapshot(db, filter, watch, async ({ kitchen, counts, pages }) => {
+        if (counts.total > MOST_PRINTED)
+          throw new Error(`A print holds up to ${counted(MOST_PRINTED, 'reading')}.`);
+        const now = clock.now();
+        const rows: LaidOutRow[] = [];
+        for await (const page of pages())
+          rows.push(...page.map((reading) => layOut(printRow(reading, style))));
+        const summary = summarise(kitchen, filter, counts, style.dates);
+        await printer.print(
+          printDocument(summary, rows, `${style.dates.date(now)} ${style.dates.time(now)}`),
+        );
+      }).catch(reporting('print_failed', watch)),
+
+    tickRecipient: (profileId: string, id: string, selected: boolean) =>
+      changeRecipients(profileId, (list) => withTick(list, id, selected)),
+
+    addRecipient: (profileId: string, typed: string) =>
+      changeRecipients(profileId, (list) => withAddress(list, typed, core.newId())),
+  };
+}
+
+export type ExportsService = ReturnType<typeof createExports>;
