@@ -1,0 +1,1 @@
+export { absentCrashReporter as deviceCrashReporter } from './crashReporter.types';
