@@ -40,9 +40,12 @@ import type { Kitchen } from './profile';
 import type { Reading } from './reading';
 import { UNITS } from './temperature';
 
-export const LARGEST_PAGE = 1000;
+const LARGEST_PAGE = 1000;
 
-export const credentials = z.object({ email: emailField, password: z.string().min(1, 'Enter the password') });
+export const credentials = z.object({
+  email: emailField.refine((email) => !email.includes('\0'), 'Remove the NUL character'),
+  password: z.string().min(1, 'Enter the password'),
+});
 export const loginReply = z.object({ token: z.string().min(1) });
 export const pushReply = z.object({ remoteId: uuid });
 export const errorReply = z.object({ error: z.string(), message: z.string(), field: z.string().optional() });

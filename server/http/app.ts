@@ -1,0 +1,53 @@
+import { fastify, type FastifyInstance } from 'fastify';
+
+import { MINUTE_MS } from '../../src/domain/time';
+import type { Db } from '../db/schema';
+import { backupRoutes } from './backupRoutes';
+import { answerError, nothingHere, type Log } from './errors';
+import { addHeaders } from './headers';
+import { loginRoute } from './loginRoute';
+import { serveWebApp } from './webApp';
+
+export interface AppParts {
+  db: Db;
+  log: Log;
+  /** The folder of the built browser app. */
+  webRoot: string;
+  /** The proxies whose X-Forwarded-For is believed: addresses or ranges, separated by commas. */
+  trustProxy?: string;
+}
+
+function warnOfUntrustedProxy(app: FastifyInstance, log: Log) {
+  let warned = false;
+  app.addHook('onRequest', async ({ headers }) => {
+    if (warned || !headers['x-forwarded-for']) return;
+    warned = true;
+    log(
+      'Requests come through a proxy. Name it with --trust-proxy, or all its clients share one login limit.',
+    );
+  });
+}
+
+export async function createApp({ db, log, webRoot, trustProxy }: AppParts): Promise<FastifyInstance> {
+  const onError = answerError(log);
+  const app = fastify({ trustProxy, requestTimeout: 2 * MINUTE_MS, frameworkErrors: onError });
+  app.setErrorHandler(onError);
+  app.setNotFoundHandler(() => {
+    throw nothingHere();
+  });
+  app.removeContentTypeParser('text/plain');
+  if (!trustProxy) warnOfUntrustedProxy(app, log);
+
+  await addHeaders(app);
+  await serveWebApp(app, webRoot);
+  await app.register(async (api) => {
+    api.addHook('onRequest', async (_, reply) => void reply.header('Cache-Control', 'no-store'));
+    api.get('/health', async () => {
+      await db.selectFrom('schema_versions').select('version').execute();
+      return { status: 'ok' };
+    });
+    await api.register(loginRoute, { db });
+    await api.register(backupRoutes, { db });
+  });
+  return app;
+}

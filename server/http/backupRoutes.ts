@@ -1,0 +1,59 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+import { profilesQuery, readingsQuery, wireProfile, wireReading } from '../../src/domain/backupWire';
+import type { Db } from '../db/schema';
+import { pageOfProfiles, saveProfile } from '../profiles';
+import { createReadingSaver, pageOfReadings } from '../readings';
+import { checked, Refusal } from '../refusal';
+import { findSignIn, signOut, type SignIn } from '../signIns';
+
+// Far above what a kitchen writes, since notes and inactive items pile up and a refusal would be for good.
+const MIB = 1024 * 1024;
+const BODY_LIMIT = { reading: 4 * MIB, profile: 8 * MIB };
+
+const signInOf = (request: FastifyRequest) => request.getDecorator<SignIn>('signIn');
+
+/** Every route here needs a token, and reaches only that token's account. */
+export async function backupRoutes(app: FastifyInstance, { db }: { db: Db }) {
+  const saveReading = createReadingSaver(db, Date.now);
+
+  app.decorateRequest('signIn', null);
+  // Runs before the body is read, so a stranger cannot make the server parse megabytes.
+  app.addHook('onRequest', async (request, reply) => {
+    const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
+    const signIn = token && (await findSignIn(db, token));
+    if (signIn) return request.setDecorator('signIn', signIn);
+    void reply.header('WWW-Authenticate', 'Bearer');
+    throw new Refusal('unauthorized', 'Sign in again');
+  });
+
+  app.post('/profiles', { bodyLimit: BODY_LIMIT.profile }, async (request) => {
+    const profile = checked(wireProfile, request.body);
+    await saveProfile(db, signInOf(request), profile);
+    return { remoteId: profile.id };
+  });
+
+  app.post('/readings', { bodyLimit: BODY_LIMIT.reading }, async (request) => {
+    const reading = checked(wireReading, request.body);
+    await saveReading(signInOf(request).accountId, reading);
+    return { remoteId: reading.id };
+  });
+
+  app.get('/profiles', (request) =>
+    pageOfProfiles(db, signInOf(request).accountId, checked(profilesQuery, request.query)),
+  );
+
+  app.get('/readings', (request) =>
+    pageOfReadings(db, signInOf(request).accountId, checked(readingsQuery, request.query)),
+  );
+
+  await app.register(async (bodiless) => {
+    // Clients label an empty body in all sorts of ways, and none of them should keep a token alive.
+    bodiless.removeAllContentTypeParsers();
+    bodiless.addContentTypeParser('*', async () => null);
+    bodiless.post('/auth/logout', async (request, reply) => {
+      await signOut(db, signInOf(request));
+      return reply.code(204).send();
+    });
+  });
+}

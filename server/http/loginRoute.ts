@@ -1,0 +1,57 @@
+import { fastifyRateLimit, normalizeIP } from '@fastify/rate-limit';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+
+import { credentials } from '../../src/domain/backupWire';
+import { counted, nameKey } from '../../src/domain/text';
+import { MINUTE_MS } from '../../src/domain/time';
+import type { Db } from '../db/schema';
+import { checked, Refusal } from '../refusal';
+import { signIn } from '../signIns';
+
+// Only failures count, and always by the sender's address, so a stranger cannot lock a kitchen out of its account.
+const WINDOW_MS = 5 * MINUTE_MS;
+const MOST_FAILURES = { onOneAccount: 10, onAllAccounts: 100 };
+
+const BODY_LIMIT = 16 * 1024;
+
+type Limit = ReturnType<FastifyInstance['createRateLimit']>;
+
+/** Counts an attempt before its password is checked, so that a burst of guesses cannot outrun the count. */
+async function countAttempt(limits: Limit[], request: FastifyRequest, reply: FastifyReply) {
+  const countedBy: Limit[] = [];
+  const takeBack = () => Promise.all(countedBy.map((limit) => limit(request, { refund: true })));
+
+  for (const limit of limits) {
+    const state = await limit(request);
+    countedBy.push(limit);
+    if (state.isAllowed || !state.isExceeded) continue;
+    await takeBack();
+    void reply.header('Retry-After', state.ttlInSeconds);
+    const wait = counted(Math.ceil(state.ttl / MINUTE_MS), 'minute');
+    throw new Refusal('too_many_attempts', `Too many wrong passwords. Try again in ${wait}.`);
+  }
+  return takeBack;
+}
+
+export async function loginRoute(app: FastifyInstance, { db }: { db: Db }) {
+  await app.register(fastifyRateLimit, { global: false, timeWindow: WINDOW_MS });
+  const limits = [
+    app.createRateLimit({ max: MOST_FAILURES.onAllAccounts }),
+    app.createRateLimit({
+      max: MOST_FAILURES.onOneAccount,
+      keyGenerator: ({ ip, body }) => `${normalizeIP(ip)} ${nameKey(credentials.parse(body).email)}`,
+    }),
+  ];
+
+  app.post('/auth/login', { bodyLimit: BODY_LIMIT }, async (request, reply) => {
+    const given = checked(credentials, request.body);
+    const takeBack = await countAttempt(limits, request, reply);
+    const token = await signIn(db, given).catch(async (fault: unknown) => {
+      await takeBack();
+      throw fault;
+    });
+    if (!token) throw new Refusal('wrong_credentials', 'The e-mail address or the password is wrong');
+    await takeBack();
+    return { token };
+  });
+}

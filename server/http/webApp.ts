@@ -1,0 +1,18 @@
+import { fastifyStatic } from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+
+const NAMED_BY_HASH = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+
+export const serveWebApp = (app: FastifyInstance, root: string) =>
+  app.register(fastifyStatic, {
+    root,
+    dotfiles: 'ignore',
+    // npm gives every packed file the same date, so these would make a new index.html pass for the old one.
+    etag: false,
+    lastModified: false,
+    setHeaders: (reply, path) =>
+      void reply.header(
+        'Cache-Control',
+        NAMED_BY_HASH.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      ),
+  });

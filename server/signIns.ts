@@ -1,0 +1,51 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+import type { Credentials } from '../src/domain/backupWire';
+import { findAccount } from './accounts';
+import type { Db } from './db/schema';
+import { passwordMatches } from './passwords';
+
+/** One phone's stay in one account. */
+export interface SignIn {
+  accountId: string;
+  tokenHash: string;
+}
+
+// A token is too random to guess, so a fast hash is enough to make a copy of the database useless for signing in.
+const hashOf = (token: string) => createHash('sha256').update(token).digest('hex');
+
+/** A new token, or null when the address or the password is wrong. */
+export async function signIn(db: Db, { email, password }: Credentials): Promise<string | null> {
+  const account = await findAccount(db, email);
+  const matches = await passwordMatches(password, account?.password_hash);
+  if (!account || !matches) return null;
+
+  return db.transaction().execute(async (transaction) => {
+    // Locks the account, so that a password changed during the slow check cannot leave this token alive.
+    const unchanged = await transaction
+      .updateTable('accounts')
+      .set({ password_hash: account.password_hash })
+      .where('id', '=', account.id)
+      .where('password_hash', '=', account.password_hash)
+      .returning('id')
+      .executeTakeFirst();
+    if (!unchanged) return null;
+
+    const token = randomBytes(32).toString('base64url');
+    await transaction
+      .insertInto('sign_ins')
+      .values({ token_hash: hashOf(token), account_id: account.id })
+      .execute();
+    return token;
+  });
+}
+
+export const findSignIn = (db: Db, token: string): Promise<SignIn | undefined> =>
+  db
+    .selectFrom('sign_ins')
+    .select(['account_id as accountId', 'token_hash as tokenHash'])
+    .where('token_hash', '=', hashOf(token))
+    .executeTakeFirst();
+
+export const signOut = (db: Db, { tokenHash }: SignIn) =>
+  db.deleteFrom('sign_ins').where('token_hash', '=', tokenHash).execute();
