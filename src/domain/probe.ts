@@ -37,6 +37,31 @@ export interface LinkState {
   caution: string | null;
   /** An instrument set to °F must be seen to agree with the app before anything is stored from it. */
   unitCheck: 'settled' | 'needed' | 'differs';
+  /** Whether the connected probe can flash its lights, to tell it from others like it. */
+  canIdentify: boolean;
+}
+
+/** What stops the app from using Bluetooth. */
+export type RadioBlock = Exclude<RadioState, 'starting' | 'ready'>;
+
+export const isBlocked = (radio: RadioState): radio is RadioBlock =>
+  radio !== 'starting' && radio !== 'ready';
+
+/** How to lift a block on this kind of device. */
+export interface Remedy {
+  steps: string;
+  /** The label of the button to the system's settings. Null where no page can be opened. */
+  button: string | null;
+}
+
+/** A device heard in a search. */
+export interface NearbyDevice {
+  id: string;
+  name: string;
+  /** The family of probe that it looks like. Null for any other device. */
+  kind: string | null;
+  /** Signal strength in dBm. Null once the device has gone quiet. */
+  rssi: number | null;
 }
 
 export const PRACTICE_FOODS = ['cold', 'warm', 'hot'] as const;

@@ -1,0 +1,70 @@
+import type { RadioBlock } from '../domain/probe';
+import { TransportError, type ChooserFilter, type ChooserFinder, type Transport } from './transport';
+import type { WebBluetooth, WebDevice, WebFilter } from './webBluetooth.types';
+import { connectWeb } from './webConnection';
+
+const STEPS: Record<RadioBlock, string> = {
+  unsupported: 'Open this page in Chrome or Edge, at an https address or on localhost, or use the phone app.',
+  off: 'Turn on Bluetooth in the system settings, and check that the browser may use it.',
+  refused: 'Open the site settings beside the address bar, and allow Bluetooth devices.',
+  locationOff: 'Turn on Location in the system settings.',
+};
+
+const bluetooth = () => (navigator as { bluetooth?: WebBluetooth }).bluetooth;
+
+/** The devices chosen since the page loaded. */
+const chosen = new Map<string, WebDevice>();
+
+function webFilter(filter: ChooserFilter): WebFilter {
+  if ('name' in filter) return filter;
+  if ('service' in filter) return { services: [filter.service] };
+  return { manufacturerData: [{ companyIdentifier: filter.companyId }] };
+}
+
+const choose: ChooserFinder['choose'] = async (filters, optionalServices) => {
+  const api = bluetooth();
+  if (!api) throw new TransportError('unsupported');
+  const shown = filters.length ? { filters: filters.map(webFilter) } : { acceptAllDevices: true };
+  try {
+    const device = await api.requestDevice({ ...shown, optionalServices });
+    chosen.set(device.id, device);
+    return { id: device.id, name: device.name ?? null };
+  } catch (error) {
+    const { name, message } = error as Error;
+    // A closed chooser and a blocked one share a name, and differ only in their words.
+    if (name === 'SecurityError' || /denied|disabled/i.test(message)) throw new TransportError('refused');
+    if (name === 'NotFoundError') return null;
+    throw error;
+  }
+};
+
+async function deviceWith(id: string): Promise<WebDevice> {
+  const allowedBefore = async () =>
+    (
+      await bluetooth()
+        ?.getDevices?.()
+        .catch(() => [])
+    )?.find((known) => known.id === id);
+  const device = chosen.get(id) ?? (await allowedBefore());
+  if (!device) throw new TransportError('unknownDevice');
+  return device;
+}
+
+export const deviceTransport: Transport = {
+  finder: { kind: 'chooser', choose },
+  // The chooser is the browser's permission prompt.
+  requestAccess: async () => undefined,
+  async radioState() {
+    const api = bluetooth();
+    if (!api) return 'unsupported';
+    return (await api.getAvailability?.()) === false ? 'off' : 'ready';
+  },
+  onRadioChange(listener) {
+    bluetooth()?.addEventListener?.('availabilitychanged', listener);
+    return () => bluetooth()?.removeEventListener?.('availabilitychanged', listener);
+  },
+  connect: async (id, scope, onDrop) => connectWeb(await deviceWith(id), scope, onDrop),
+  // A page cannot open the browser's settings or the system's.
+  remedyFor: (block) => ({ steps: STEPS[block], button: null }),
+  openSettings: () => undefined,
+};

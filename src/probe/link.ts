@@ -1,0 +1,80 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import { isBlocked, type LinkState, type RadioBlock, type Remedy } from '../domain/probe';
+import { createConnector, type Connector, type LinkParts } from './connector';
+import { PROBE_SERVICES } from './drivers';
+import { createPairing, type Pairing } from './pairing';
+import type { ChooserFinder } from './transport';
+
+export interface ProbeLink {
+  store: StoreApi<LinkState>;
+  /** Stays connected while anyone holds it and the app is in front. Returns the way to let go. */
+  hold(): () => void;
+  /** Starts a new set of tries. Call it during a tap, as it may ask for permission or open the browser's chooser. */
+  reconnect(): void;
+  /** Hears the probe's button, once the reading that follows the press is in the store. */
+  onButton(listener: () => void): () => void;
+  /** Whether the app shows the same temperature as the instrument does. */
+  answerUnitCheck(agrees: boolean): void;
+  remedyFor(block: RadioBlock): Remedy;
+  /** Opens the system's page for whatever blocks Bluetooth now. */
+  openSettings(): void;
+}
+
+export interface PairableLink extends ProbeLink {
+  pairing: Pairing;
+}
+
+function linkOver(connector: Connector, { transport, memory }: LinkParts): ProbeLink {
+  const { store, radio } = connector;
+
+  /** A browser forgets its devices on a reload, and may give the same probe a new id. */
+  async function chooseAgain(finder: ChooserFinder) {
+    const { probe, unitAgrees } = memory.get();
+    if (!probe) return;
+    const chosen = await finder.choose([{ name: probe.name }], PROBE_SERVICES).catch(() => null);
+    if (chosen?.name !== probe.name || memory.get().probe?.id !== probe.id) return;
+    const { [probe.id]: agrees, ...others } = unitAgrees;
+    void memory.change({
+      probe: { ...probe, id: chosen.id },
+      unitAgrees: agrees === undefined ? others : { ...others, [chosen.id]: agrees },
+    });
+    connector.restart();
+  }
+
+  return {
+    store,
+    hold: connector.presence.hold,
+    reconnect() {
+      if (transport.finder.kind === 'chooser' && connector.needsChoosing())
+        void chooseAgain(transport.finder);
+      else if (store.getState().status !== 'live') {
+        if (isBlocked(store.getState().radio)) void radio.ask();
+        connector.restart();
+      }
+    },
+    onButton(listener) {
+      connector.pressListeners.add(listener);
+      return () => void connector.pressListeners.delete(listener);
+    },
+    answerUnitCheck(agrees) {
+      const { device, unitCheck } = store.getState();
+      if (!device || unitCheck === 'settled') return;
+      void memory.change({ unitAgrees: { ...memory.get().unitAgrees, [device.id]: agrees } });
+      connector.show({ unitCheck: agrees ? 'settled' : 'differs' });
+    },
+    remedyFor: transport.remedyFor,
+    openSettings() {
+      const state = store.getState().radio;
+      if (isBlocked(state)) transport.openSettings(state);
+    },
+  };
+}
+
+/** A link that stays with the probe in its memory. */
+export const createFixedLink = (parts: LinkParts) => linkOver(createConnector(parts), parts);
+
+export function createPairableLink(parts: LinkParts): PairableLink {
+  const connector = createConnector(parts);
+  return { ...linkOver(connector, parts), pairing: createPairing(connector, parts) };
+}

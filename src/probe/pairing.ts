@@ -1,0 +1,147 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { NearbyDevice } from '../domain/probe';
+import type { Connector, LinkParts, PairOutcome } from './connector';
+import { PROBE_FILTERS, PROBE_SERVICES, type Target } from './drivers';
+import { createNearbyList } from './nearby';
+import { createScope, type Scope } from './scope';
+import { faultOf, isRadioFault, type ChooserFinder } from './transport';
+
+const LIST_REFRESH_MS = 1000;
+
+export interface PairingState {
+  /** `waiting` while the system holds back the scan. */
+  search: 'idle' | 'scanning' | 'waiting';
+  nearby: NearbyDevice[];
+  /** The id of the device being tried. */
+  trying: string | null;
+  /** A probe has been paired since the screen opened. */
+  paired: boolean;
+  problem: string | null;
+}
+
+const IDLE: PairingState = { search: 'idle', nearby: [], trying: null, paired: false, problem: null };
+
+const PROBLEMS: Partial<Record<PairOutcome, (name: string) => string>> = {
+  notAProbe: (name) => `${name} is not a supported probe.`,
+  unreachable: (name) =>
+    `Could not connect to ${name}. Check that it is on, close by and not connected to another phone.`,
+  notSaved: (name) => `${name} is connected, but could not be remembered. Check for free storage space.`,
+};
+
+/** Finding, changing and forgetting the probe. */
+export function createPairing(connector: Connector, { clock, transport, memory }: LinkParts) {
+  const { radio, presence, scanner } = connector;
+  const store = createStore(() => IDLE);
+  const nearby = createNearbyList(clock);
+  let wanted = false;
+  let scan: Scope | null = null;
+  let latestTry: Promise<PairOutcome> | null = null;
+
+  /** Scanning pauses while connecting, which it disturbs on some phones, and resumes by itself after any block. */
+  function updateScan() {
+    const due =
+      wanted && !store.getState().trying && presence.store.getState() && radio.store.getState() === 'ready';
+    if (!due) {
+      scan?.close();
+      scan = null;
+      store.setState({ search: 'idle' });
+    } else if (!scan && scanner) {
+      scan = createScope(clock);
+      const showList = () => store.setState({ nearby: nearby.list() });
+      scan.every(LIST_REFRESH_MS, showList);
+      scanner.listen(scan, {
+        onAdvert: (advert) => nearby.add(advert) && showList(),
+        onScanning: (scanning) => store.setState({ search: scanning ? 'scanning' : 'waiting' }),
+      });
+    }
+  }
+  radio.store.subscribe(updateScan);
+  presence.store.subscribe(updateScan);
+
+  function endSearch(changes: Partial<PairingState>) {
+    wanted = false;
+    nearby.clear();
+    store.setState({ ...IDLE, ...changes });
+    updateScan();
+  }
+
+  async function pairWith(target: Target) {
+    store.setState({ trying: target.id, paired: false, problem: null });
+    updateScan();
+    const thisTry = (latestTry = connector.pair(target));
+    const outcome = await thisTry;
+    if (thisTry !== latestTry) return;
+    const problem = PROBLEMS[outcome]?.(target.name) ?? null;
+    if (outcome === 'paired' || outcome === 'notSaved') return endSearch({ paired: !problem, problem });
+    store.setState({ trying: null, problem });
+    updateScan();
+  }
+
+  async function choose(finder: ChooserFinder, anyDevice: boolean) {
+    try {
+      const chosen = await finder.choose(anyDevice ? [] : PROBE_FILTERS, PROBE_SERVICES);
+      if (chosen) await pairWith({ id: chosen.id, name: chosen.name || 'Unnamed device', driver: null });
+    } catch (error) {
+      const fault = faultOf(error);
+      if (isRadioFault(fault)) radio.set(fault);
+      else store.setState({ problem: 'The browser could not list Bluetooth devices. Try again.' });
+    }
+  }
+
+  return {
+    store,
+    findsBy: transport.finder.kind,
+    /** For as long as the pairing screen shows. Returns the way to close. */
+    open() {
+      // A browser tells its state without a prompt, so it can say at once that it has no Bluetooth.
+      if (!scanner) void radio.look();
+      const release = presence.hold();
+      return () => {
+        latestTry = null;
+        endSearch({});
+        // Location matters only to a scan.
+        if (scanner && radio.store.getState() === 'locationOff') radio.refresh();
+        release();
+      };
+    },
+    /** Call it during a tap. `anyDevice` widens a chooser; a scan always lists every named device. */
+    async find(anyDevice = false) {
+      store.setState({ paired: false, problem: null });
+      wanted = true;
+      await radio.ask();
+      if (transport.finder.kind === 'scan') updateScan();
+      else if (radio.store.getState() === 'ready') await choose(transport.finder, anyDevice);
+    },
+    /** Pairs with a device from `nearby`. The earlier probe stays remembered unless this one proves to be a probe. */
+    async pair(id: string) {
+      const target = nearby.targetOf(id);
+      if (target && store.getState().trying !== id) await pairWith(target);
+    },
+    async forget() {
+      const { probe, unitAgrees } = memory.get();
+      if (!probe) return;
+      const { [probe.id]: _, ...others } = unitAgrees;
+      const saved = memory.change({ probe: null, unitAgrees: others });
+      connector.restart();
+      const problem = (await saved)
+        ? null
+        : `${probe.name} may be back at the next start. Check for free storage space.`;
+      store.setState({ paired: false, problem });
+    },
+    /** Tells whether the probe was asked to flash its lights. */
+    async identify(): Promise<boolean> {
+      const sent = await connector
+        .controls()
+        .identify?.()
+        .then(
+          () => true,
+          () => false,
+        );
+      store.setState({ problem: sent ? null : 'The probe did not answer.' });
+      return !!sent;
+    },
+  };
+}
+
+export type Pairing = ReturnType<typeof createPairing>;

@@ -1,0 +1,55 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { PracticeFood } from '../../domain/probe';
+import type { Clock } from '../../domain/time';
+import { bluetherm } from '../drivers/bluetherm';
+import { createFixedLink } from '../link';
+import { createMemory } from '../memory';
+import type { ForegroundEvents } from '../presence';
+import { createInstrument } from './instrument';
+import { createSimulatedTransport } from './simulatedTransport';
+
+const DEVICE = { id: 'practice', name: 'Practice probe' };
+const CELSIUS: Record<PracticeFood, number> = { cold: 3.1, warm: 22.2, hot: 78.3 };
+/** That of a thin thermocouple: the tip covers 63% of what is left in this time. */
+const TIME_CONSTANT_MS = 600;
+const WOBBLE_C = 0.02;
+
+/** A probe to learn with, and a link that can reach no other. */
+export function createPractice(clock: Clock, foreground: ForegroundEvents) {
+  const store = createStore<{ food: PracticeFood; on: boolean }>(() => ({ food: 'cold', on: true }));
+  let inserted = { at: clock.monotonic(), celsius: CELSIUS.cold };
+
+  function tip() {
+    const food = CELSIUS[store.getState().food];
+    return food + (inserted.celsius - food) * Math.exp((inserted.at - clock.monotonic()) / TIME_CONSTANT_MS);
+  }
+
+  const instrument = createInstrument(clock, {
+    ...DEVICE,
+    sense: () => tip() + WOBBLE_C * Math.sin(clock.monotonic() / 700),
+  });
+  const link = createFixedLink({
+    clock,
+    foreground,
+    transport: createSimulatedTransport([instrument.peripheral]),
+    memory: createMemory(
+      { probe: { ...DEVICE, driver: bluetherm.id, lastSeen: clock.now().takenAt } },
+      async () => undefined,
+    ),
+  });
+
+  const probe = {
+    store,
+    putInto(food: PracticeFood) {
+      inserted = { at: clock.monotonic(), celsius: tip() };
+      store.setState({ food });
+    },
+    setOn(on: boolean) {
+      store.setState({ on });
+      instrument.setOn(on);
+    },
+    pressButton: instrument.pressButton,
+  };
+  return { link, probe };
+}

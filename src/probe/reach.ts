@@ -1,0 +1,37 @@
+import { CONNECTING_DRIVERS, driverById, type Target } from './drivers';
+import type { Controls, DriverContext, ListeningDriver } from './drivers/driver';
+import type { Scanner } from './scanner';
+import type { Transport } from './transport';
+
+export interface Reached {
+  driver: string;
+  controls: Controls;
+}
+
+function listenTo(serial: string, driver: ListeningDriver, scanner: Scanner, context: DriverContext) {
+  const hear = driver.follow(context);
+  return new Promise<Reached>((resolve) =>
+    scanner.listen(context.scope, {
+      onAdvert: (advert) => driver.serialOf(advert) === serial && hear(advert),
+      onScanning: (scanning) => scanning && resolve({ driver: driver.id, controls: {} }),
+    }),
+  );
+}
+
+/** Puts the right driver to work on a device. Null when the device is no supported probe. */
+export async function reach(
+  target: Target,
+  { transport, scanner }: { transport: Transport; scanner: Scanner | null },
+  context: DriverContext,
+  onDrop: () => void,
+): Promise<Reached | null> {
+  const known = driverById(target.driver);
+  if (known?.kind === 'listening') return scanner && listenTo(target.id, known, scanner, context);
+
+  const connection = await transport.connect(target.id, context.scope, onDrop);
+  for (const driver of CONNECTING_DRIVERS) {
+    const controls = await driver.start(connection, context);
+    if (controls) return { driver: driver.id, controls };
+  }
+  return null;
+}

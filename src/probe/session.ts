@@ -1,0 +1,99 @@
+import { LOST_AFTER_MS, type LinkState } from '../domain/probe';
+import { toGrid } from '../domain/temperature';
+import type { Clock } from '../domain/time';
+import type { Target } from './drivers';
+import type { ProbeEvent } from './drivers/driver';
+import { reach, type Reached } from './reach';
+import type { Scanner } from './scanner';
+import type { Scope } from './scope';
+import { CONNECT_TIMEOUT_MS, faultOf, type Transport, type TransportFault } from './transport';
+
+/** Connecting, then finding the services and subscribing, which have no time limit of their own. */
+const SET_UP_MS = CONNECT_TIMEOUT_MS + 5000;
+/** A reading later than this is not the answer to a press, and the probe may have moved since. */
+const PRESS_KEEPS_MS = 1500;
+
+export type Ending = TransportFault | 'notAProbe' | 'dropped' | 'silent' | 'shutdown';
+
+export interface SessionParts {
+  clock: Clock;
+  transport: Transport;
+  scanner: Scanner | null;
+  show(changes: Partial<LinkState>): void;
+  /** The device has proved to be a supported probe. */
+  onReached(reached: Reached): void;
+  onUnit(inDoubt: boolean): void;
+  onSample(): void;
+  onPress(): void;
+  /** Called once, unless the scope closes first. */
+  onEnd(ending: Ending): void;
+}
+
+/** One try at a probe: it connects, turns the driver's events into state, and ends when they stop. */
+export function runSession(target: Target, parent: Scope, parts: SessionParts) {
+  const { clock, show } = parts;
+  const scope = parent.child();
+  const end = scope.guard((ending: Ending) => {
+    scope.close();
+    parts.onEnd(ending);
+  });
+
+  let pressedAt = -Infinity;
+  let faultAt = -Infinity;
+  let sampled = false;
+  let stopWaiting = scope.after(SET_UP_MS, () => end('unreachable'));
+
+  function expectSample(withinMs: number) {
+    stopWaiting();
+    stopWaiting = scope.after(withinMs, () => {
+      const quietFor = clock.monotonic() - faultAt;
+      if (quietFor >= LOST_AFTER_MS) return end('silent');
+      // The radio link is sound and the sensor is not. Reconnecting would mend nothing and hide the reason.
+      expectSample(LOST_AFTER_MS - quietFor);
+      show({ status: 'lost' });
+    });
+  }
+
+  function takeSample(celsius: number) {
+    const at = clock.monotonic();
+    const pressed = at - pressedAt <= PRESS_KEEPS_MS;
+    pressedAt = faultAt = -Infinity;
+    sampled = true;
+    expectSample(LOST_AFTER_MS);
+    parts.onSample();
+    show({ status: 'live', sample: { value: toGrid(celsius, 'C'), at }, fault: null, retry: 0 });
+    if (pressed && scope.open) parts.onPress();
+  }
+
+  function hear(event: ProbeEvent) {
+    switch (event.kind) {
+      case 'temperature':
+        return takeSample(event.celsius);
+      case 'fault':
+        faultAt = clock.monotonic();
+        pressedAt = -Infinity;
+        return show({ sample: null, fault: event.message, retry: 0 });
+      case 'button':
+        return void (pressedAt = clock.monotonic());
+      case 'shutdown':
+        return end('shutdown');
+      case 'battery':
+        return show({ battery: { percent: event.percent, low: event.low } });
+      case 'caution':
+        return show({ caution: event.message });
+      case 'unit':
+        return parts.onUnit(event.inDoubt);
+    }
+  }
+
+  function begin(reached: Reached | null) {
+    if (!reached) return end('notAProbe');
+    if (!sampled) expectSample(LOST_AFTER_MS);
+    parts.onReached(reached);
+  }
+
+  reach(target, parts, { clock, scope, emit: scope.guard(hear) }, () => end('dropped')).then(
+    scope.guard(begin),
+    (error: unknown) => end(faultOf(error)),
+  );
+}

@@ -1,0 +1,36 @@
+import path from 'node:path';
+
+import { buildSync } from 'esbuild';
+import type { BrowserContext, Page } from 'playwright-core';
+
+import type { ProbeControls } from '../../support/simulatedProbe';
+
+type RemoteProbe = {
+  [Name in keyof ProbeControls]: (
+    ...args: Parameters<ProbeControls[Name]>
+  ) => Promise<ReturnType<ProbeControls[Name]>>;
+};
+
+/** Gives each page a `navigator.bluetooth` with a BlueTherm in range. Each load starts with a new, silent probe. */
+export async function installBluetooth(context: BrowserContext) {
+  const { outputFiles } = buildSync({
+    entryPoints: [path.join(__dirname, 'bluetoothInPage.ts')],
+    bundle: true,
+    write: false,
+  });
+  await context.addInitScript({ content: outputFiles[0]!.text });
+}
+
+/** The controls of the probe in that page. */
+export const probeOf = (page: Page) =>
+  new Proxy({} as RemoteProbe, {
+    // Without `then`, the proxy can be returned from an async function.
+    get: (_target, name: string) =>
+      name === 'then'
+        ? undefined
+        : (...args: unknown[]) =>
+            page.evaluate(
+              ([control, given]) => Reflect.get(globalThis, 'simulatedProbe')[control](...given),
+              [name, args] as const,
+            ),
+  });

@@ -1,0 +1,59 @@
+import type { RadioBlock, RadioState } from '../../src/domain/probe';
+import type { Clock } from '../../src/domain/time';
+import { createSimulatedTransport } from '../../src/probe/practice/simulatedTransport';
+import { TransportError, type Transport, type TransportFault } from '../../src/probe/transport';
+import { createSimulatedProbe } from './simulatedProbe';
+
+/** A phone's Bluetooth with one BlueTherm in range. Push more devices onto `air`. */
+export function createFakeTransport(clock: Clock) {
+  const { peripheral, controls: probe } = createSimulatedProbe(clock);
+  const air = [peripheral];
+  const simulated = createSimulatedTransport(air);
+  const listeners = new Set<() => void>();
+  let radio: RadioState = 'ready';
+
+  const phone = {
+    /** Every use of the transport, in order. */
+    calls: [] as string[],
+    scanFault: null as TransportFault | null,
+    scans: 0,
+    setRadio(state: RadioState) {
+      radio = state;
+      if (state !== 'ready') air.forEach((device) => device.dropLink());
+      listeners.forEach((listener) => listener());
+    },
+    count: (call: string) => phone.calls.filter((made) => made === call).length,
+  };
+
+  const transport: Transport = {
+    finder: {
+      kind: 'scan',
+      scan(scope, onAdvert, onFault) {
+        phone.calls.push('scan');
+        phone.scans++;
+        scope.onClose(() => phone.scans--);
+        const fault = phone.scanFault;
+        if (fault) scope.after(0, () => onFault(fault));
+        else simulated.finder.scan(scope, onAdvert);
+      },
+    },
+    requestAccess: async () => void phone.calls.push('requestAccess'),
+    async radioState() {
+      phone.calls.push('radioState');
+      return radio;
+    },
+    onRadioChange(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    async connect(id, scope, onDrop) {
+      phone.calls.push('connect');
+      if (radio !== 'ready') throw new TransportError(radio === 'starting' ? 'unreachable' : radio);
+      return simulated.connect(id, scope, onDrop);
+    },
+    remedyFor: (block: RadioBlock) => ({ steps: `Mend ${block}.`, button: 'Open settings' }),
+    openSettings: (block) => void phone.calls.push(`openSettings ${block}`),
+  };
+
+  return { transport, probe, phone, air };
+}
