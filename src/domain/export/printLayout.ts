@@ -5,11 +5,11 @@ export const LINE_PT = 11.5;
 export const CELL_PADDING = { across: 4, down: 2.5 };
 
 /** What fits on both A4 and US Letter, less some room for a system that prints a little larger. */
-const PAGE = { width: 500, height: 670 };
+const PAGE = { width: 505, height: 670 };
 
 /** A generous width in ems, since the system chooses the font. */
 function emsOf(character: string): number {
-  if (/[ .,:;'!|fijlrt()-]/.test(character)) return 0.34;
+  if (/[\s.,:;'"!|°fijlrt()-]/.test(character)) return 0.3;
   if (/[mwMW@%]/.test(character)) return 0.95;
   if (/[a-z0-9]/.test(character)) return 0.57;
   return character < '\u0900' ? 0.72 : 1.1;

@@ -5,12 +5,12 @@ import type { RecordSummary } from './record';
 const COLUMNS = [
   { field: 'date', heading: 'Date', percent: 13 },
   { field: 'time', heading: 'Time', percent: 10 },
-  { field: 'item', heading: 'Item', percent: 21 },
-  { field: 'user', heading: 'User', percent: 14 },
-  { field: 'limits', heading: 'Limits', percent: 18 },
+  { field: 'item', heading: 'Item', percent: 20 },
+  { field: 'user', heading: 'User', percent: 13 },
+  { field: 'limits', heading: 'Limits', percent: 19 },
   { field: 'value', heading: 'Value', percent: 11 },
   { field: 'result', heading: 'P/F', percent: 5 },
-  { field: 'source', heading: 'Source', percent: 8 },
+  { field: 'source', heading: 'Source', percent: 9 },
 ] as const;
 
 const TITLE_SCALE = 1.5;

@@ -1,0 +1,199 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { parse } from 'papaparse';
+
+import { aKitchen, aReading, NOON } from '../../test/support/builders';
+import { createTestCore } from '../../test/support/core';
+import { createFakeOutlets, wholeCsv } from '../../test/support/outlets';
+import { loadKitchen, saveKitchen } from '../db/kitchens';
+import { deleteProfile } from '../db/profiles';
+import { insertReading, markDeleted } from '../db/readings';
+import type { Reading, ReadingFilter } from '../domain/reading';
+import { createDateStyle, DAY_MS } from '../domain/time';
+import { createExports } from './exports';
+import { PAGE_SIZE } from './exportsSnapshot';
+
+const style = { unit: 'C', dates: createDateStyle('en-GB', true) } as const;
+
+async function setUp(changes: Partial<Reading>[], kitchen = aKitchen()) {
+  const core = await createTestCore();
+  const readings = changes.map((change) => aReading(kitchen, change));
+  await core.db.transaction(async (sql) => {
+    await saveKitchen(sql, kitchen);
+    for (const reading of readings) await insertReading(sql, reading);
+  });
+  const outlets = createFakeOutlets();
+  const all: ReadingFilter = { profileId: kitchen.id };
+  return { ...outlets, core, kitchen, readings, all, exports: createExports(core, outlets) };
+}
+
+const column = (csv: string, name: string) =>
+  parse<Record<string, string>>(csv, { header: true, skipEmptyLines: true }).data.map((row) => row[name]);
+
+/** Seven at a time share an instant, so that pages end in the middle of a tie. */
+const numbered = (count: number) =>
+  Array.from({ length: count }, (_, n) => ({ note: `n${n}`, takenAt: NOON + Math.floor(n / 7) }));
+
+const newestFirst = (readings: Reading[]) => readings.map(({ note }) => note).reverse();
+
+const at = (iso: string) => ({ takenAt: Date.parse(iso), offsetMin: Number(iso.slice(-6, -3)) * 60 });
+
+test('the CSV holds the whole filter, newest first, over many pages', async () => {
+  const { core, all, readings } = await setUp(numbered(PAGE_SIZE * 2 + 3));
+  assert.deepEqual(column(await wholeCsv(core, all, 'C'), 'note'), newestFirst(readings));
+});
+
+test('the CSV follows the user and failed-only filters, and leaves deleted readings out', async () => {
+  const kitchen = aKitchen();
+  const operatorId = kitchen.operators[1]!.id;
+  const { core, all, readings } = await setUp(
+    [
+      { note: 'other user', value: 9000 },
+      { note: 'pass', operatorId },
+      { note: 'deleted', operatorId, value: 9000 },
+      { note: 'wanted', operatorId, value: 9000 },
+    ],
+    kitchen,
+  );
+  await markDeleted(core.sql, readings[2]!.id);
+  const csv = await wholeCsv(core, { ...all, operatorId, failedOnly: true }, 'C');
+  assert.deepEqual(column(csv, 'note'), ['wanted']);
+});
+
+for (const [night, date, stamps, times] of [
+  [
+    'go forward',
+    '2026-03-08',
+    '07T23:59-05:00 08T00:00-05:00 08T01:59-05:00 08T03:00-04:00 08T23:59-04:00 09T00:00-04:00',
+    ['23:59:00', '03:00:00', '01:59:00', '00:00:00'],
+  ],
+  [
+    'go back',
+    '2026-11-01',
+    '01T00:00-04:00 01T01:10-05:00 01T01:50-04:00 01T23:59-05:00 02T00:00-05:00',
+    ['23:59:00', '01:10:00', '01:50:00', '00:00:00'],
+  ],
+] as const) {
+  test(`the day on which the clocks ${night} is exported whole, alone and in true order`, async () => {
+    const { core, all } = await setUp(stamps.split(' ').map((stamp) => at(date.slice(0, 8) + stamp)));
+    const day = Date.parse(date) / DAY_MS;
+    const csv = await wholeCsv(core, { ...all, fromDay: day, toDay: day }, 'C');
+    assert.deepEqual(column(csv, 'time'), times);
+    assert.deepEqual(new Set(column(csv, 'date')), new Set([date]));
+  });
+}
+
+test('a reading stored during an export waits for one page at most, and stays out of the file', async () => {
+  const { core, exports, outbox, kitchen, all, readings } = await setUp(numbered(PAGE_SIZE * 3));
+  const events: (number | string)[] = [];
+  await exports.deliverCsv('save', all, style, {
+    onProgress(done) {
+      // One with the clock set back would otherwise turn up on a later page.
+      const late = aReading(kitchen, { note: 'late', takenAt: NOON + 1 });
+      if (events.push(done) === 1)
+        void core.db.runFirst((sql) => insertReading(sql, late)).then(() => events.push('stored'));
+    },
+  });
+  assert.deepEqual(events.slice(0, 3), [PAGE_SIZE, 'stored', PAGE_SIZE * 2]);
+  assert.deepEqual(column(outbox.handed[0]!.text, 'note'), newestFirst(readings));
+});
+
+test('a reading deleted during an export leaves both the file and its counts', async () => {
+  const { core, exports, outbox, all, readings } = await setUp(numbered(PAGE_SIZE + 10));
+  const onProgress = () => void core.db.run((sql) => markDeleted(sql, readings[0]!.id));
+  await exports.deliverCsv('mail', all, style, { onProgress });
+  assert.equal(outbox.handed.length, 1);
+  assert.deepEqual(column(outbox.handed[0]!.text, 'note'), newestFirst(readings.slice(1)));
+  assert.match(outbox.handed[0]!.message!.body, /509 readings, 0 failed · 1 reading deleted \(0 failed\)/);
+});
+
+test('no file leaves when the profile is deleted, the export is stopped or the filter is empty', async () => {
+  const { core, exports, outbox, kitchen, all } = await setUp(numbered(PAGE_SIZE + 10));
+  const stop = new AbortController();
+  const stopping = { signal: stop.signal, onProgress: () => stop.abort() };
+  await assert.rejects(exports.deliverCsv('share', all, style, stopping), /stopped/);
+  assert.deepEqual(core.reports, []);
+  await assert.rejects(
+    exports.deliverCsv('share', { ...all, failedOnly: true }, style),
+    /No readings to send/,
+  );
+  const onProgress = () => void core.db.run((sql) => deleteProfile(sql, kitchen.id));
+  await assert.rejects(exports.deliverCsv('share', all, style, { onProgress }), /profile has been deleted/);
+  assert.deepEqual(outbox.handed, []);
+});
+
+test('a mail goes to the ticked recipients and says what is attached', async () => {
+  const { exports, outbox, kitchen, all } = await setUp([{}, { value: 9200 }]);
+  await exports.tickRecipient(kitchen.id, kitchen.recipients[0]!.id, false);
+  await exports.addRecipient(kitchen.id, ' inspector@example.net ');
+  const day = Math.floor(NOON / DAY_MS);
+  await exports.deliverCsv('mail', { ...all, fromDay: day - 1, toDay: day, failedOnly: true }, style);
+  const { name, message } = outbox.handed[0]!;
+  assert.deepEqual(message, {
+    to: ['manager@example.org', 'inspector@example.net'],
+    subject: 'Temperature readings: Harbour Kitchen',
+    body: `Harbour Kitchen\nMain line\n5 Jan 2027 to 6 Jan 2027 · All users · Failed only\n1 reading, 1 failed\nFile: ${name}`,
+  });
+});
+
+test('a change to the recipients puts the profile in line for backup', async () => {
+  const { core, exports, kitchen } = await setUp([]);
+  const revision = () => core.sql.raw.prepare('SELECT revision FROM profiles').pluck().get() as number;
+  const before = revision();
+  const heard: string[] = [];
+  core.changes.subscribe((topics) => heard.push(...topics));
+  await exports.tickRecipient(kitchen.id, kitchen.recipients[0]!.id, false);
+  assert.deepEqual([revision(), heard], [before + 1, ['profiles']]);
+});
+
+test('an address must be well formed, is listed once, and is one of 20 at most', async () => {
+  const { core, exports, kitchen } = await setUp([]);
+  await assert.rejects(exports.addRecipient(kitchen.id, 'a@b, c@example.com'), /like name@example.com/);
+  for (let n = 0; n < 18; n++) await exports.addRecipient(kitchen.id, `cook${n}@example.com`);
+  await assert.rejects(exports.addRecipient(kitchen.id, 'more@example.com'), /up to 20 addresses/);
+  await exports.tickRecipient(kitchen.id, kitchen.recipients[0]!.id, false);
+  await exports.addRecipient(kitchen.id, 'Quality@Example.com');
+  const { recipients } = (await loadKitchen(core.sql, kitchen.id))!;
+  assert.deepEqual([recipients.length, recipients[0]], [20, kitchen.recipients[0]]);
+});
+
+test('the print names the record, escapes all text, tells a near miss apart and ends with a signature', async () => {
+  const typed = '<b>A&B';
+  const { core, exports, printer, all, readings } = await setUp(
+    [
+      { value: 9000 },
+      { label: typed, operatorName: typed, note: typed, value: 5020, low: -50_000, source: 'manual' },
+    ],
+    aKitchen({ name: typed, location: typed }),
+  );
+  await markDeleted(core.sql, readings[0]!.id);
+  await exports.print(all, style);
+  const html = printer.printed[0]!;
+  assert.ok(!html.includes('<b>') && !html.includes('A&B'));
+  const text = html.replace(/(<[^>]+>)+/g, '|').replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code));
+  assert.ok(
+    text.includes(`|6 Jan 2027|12:00|${typed}|${typed}|5.00 °C or below|5.02 °C|F|Manual|Note: ${typed}|`),
+  );
+  assert.match(text, /All dates · All users\|1 reading, 1 failed · 1 reading deleted \(1 failed\)/);
+  assert.match(text, /Reviewed by\|Signature\|Date\|$/);
+});
+
+test('5,000 readings print whole, and one more is refused', async () => {
+  const { core, exports, printer, kitchen, all } = await setUp(numbered(5000));
+  await exports.print(all, style);
+  assert.equal(new Set(printer.printed[0]!.match(/Note: n\d+/g)).size, 5000);
+  await insertReading(core.sql, aReading(kitchen));
+  await assert.rejects(exports.print(all, style), /up to 5,000 readings/);
+  assert.equal(printer.printed.length, 1);
+});
+
+test('practice is marked in the file’s name, the mail and every printed page', async () => {
+  const { exports, outbox, printer, all } = await setUp(numbered(60), aKitchen({ practice: true }));
+  await exports.deliverCsv('mail', all, style);
+  await exports.print(all, style);
+  const { name, message } = outbox.handed[0]!;
+  const pages = printer.printed[0]!.split('<section>').slice(1);
+  assert.ok(pages.length > 1);
+  for (const text of [name, message!.subject, message!.body, ...pages]) assert.match(text, /PRACTICE.ONLY/);
+});
