@@ -1,0 +1,56 @@
+import type { Kitchen } from '../profile';
+import { nameKey } from '../text';
+import type { ProfileForm } from './form';
+
+/** A new entry takes over the id, and so the readings, of a stored one of its name that nothing else continues. */
+function inheritIds<Row extends { id: string; active?: boolean }>(
+  rows: Row[],
+  stored: readonly Row[],
+  nameOf: (row: Row) => string,
+): Row[] {
+  const continued = new Set(rows.map(({ id }) => id));
+  const storedIds = new Set(stored.map(({ id }) => id));
+  const vacant = new Map<string, string>();
+  for (const row of stored) {
+    const key = nameKey(nameOf(row));
+    // A rename can leave an active and an inactive entry with one name.
+    if (!continued.has(row.id) && (row.active || !vacant.has(key))) vacant.set(key, row.id);
+  }
+  return rows.map((row) =>
+    storedIds.has(row.id) ? row : { ...row, id: vacant.get(nameKey(nameOf(row))) ?? row.id },
+  );
+}
+
+export const emptyKitchen = (id: string, now: number): Kitchen => ({
+  id,
+  name: '',
+  location: '',
+  practice: false,
+  createdAt: now,
+  updatedAt: now,
+  operators: [],
+  items: [],
+  notes: [],
+  recipients: [],
+});
+
+/** What to store for a form. Storing keeps the users and items that it leaves out, if readings refer to them. */
+export function mergeForm(stored: Kitchen, form: ProfileForm, now: number): Kitchen {
+  const operators = form.users.map(({ id, text }) => ({ id, name: text, active: true }));
+  const items = form.items.map((item) => ({ ...item, active: true }));
+  const recipients = form.recipients.map(({ id, text }) => ({ id, email: text, selected: true }));
+  const unticked = new Set(stored.recipients.filter(({ selected }) => !selected).map(({ id }) => id));
+  return {
+    ...stored,
+    name: form.name,
+    location: form.location,
+    updatedAt: now,
+    operators: inheritIds(operators, stored.operators, ({ name }) => name),
+    items: inheritIds(items, stored.items, ({ label }) => label),
+    notes: inheritIds(form.notes, stored.notes, ({ text }) => text),
+    recipients: inheritIds(recipients, stored.recipients, ({ email }) => email).map((recipient) => ({
+      ...recipient,
+      selected: !unticked.has(recipient.id),
+    })),
+  };
+}

@@ -1,0 +1,48 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { Linking, Platform } from 'react-native';
+
+import type { ChecklistFiles, OfferedFile } from './checklistFiles.types';
+
+const FILE_ADDRESS = /^(content|file):/;
+// iOS hands over a copy, in Documents/Inbox or in tmp/<app id>-Inbox.
+const INBOX_COPY = /^file:.*[/-]Inbox\/[^/]+$/;
+
+const offer = (uri: string, isCopy: boolean): OfferedFile => ({
+  size: () => new File(uri).size,
+  bytes: () => new File(uri).bytes(),
+  release() {
+    if (isCopy) new File(uri).delete();
+  },
+});
+
+// The system repeats this address for as long as the app runs.
+let launchHandled = false;
+
+export const deviceChecklistFiles: ChecklistFiles = {
+  async pick() {
+    // Mail apps and file providers often type a .json file as plain bytes.
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    return assets?.[0] ? offer(assets[0].uri, true) : null;
+  },
+
+  onOpened(listener) {
+    let listening = true;
+    let heard: string | null = null;
+    const hear = (url: string) => {
+      heard = url;
+      if (FILE_ADDRESS.test(url)) listener(offer(url, Platform.OS === 'ios' && INBOX_COPY.test(url)));
+    };
+    const subscription = Linking.addEventListener('url', ({ url }) => hear(url));
+    void Linking.getInitialURL().then((url) => {
+      if (!listening || launchHandled) return;
+      launchHandled = true;
+      // iOS sends the launching file as an event too.
+      if (url && url !== heard) hear(url);
+    });
+    return () => {
+      listening = false;
+      subscription.remove();
+    };
+  },
+};

@@ -1,0 +1,232 @@
+import assert from 'node:assert/strict';
+import { cpSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test } from 'node:test';
+
+import * as fc from 'fast-check';
+
+import { aKitchen, aReading, chilledItems } from '../../test/support/builders';
+import { aChecklist, anItem, anOfferedFile, fileBytes } from '../../test/support/checklistFiles';
+import { allKitchens, createImporter } from '../../test/support/checklistServices';
+import { createTestCore } from '../../test/support/core';
+import { settle } from '../../test/support/fakeClock';
+import { openSql } from '../../test/support/sqlite';
+import { saveKitchen } from '../db/kitchens';
+import { insertReading, pageOfReadings } from '../db/readings';
+import { MOST_BYTES } from '../domain/checklist/checklist';
+import { formOf } from '../domain/checklist/form';
+import { TOO_LARGE } from '../domain/checklist/read';
+import { labelField } from '../domain/fields';
+import type { Kitchen } from '../domain/profile';
+import { RANGE_HIGH, RANGE_LOW, UNITS } from '../domain/temperature';
+import { nameKey } from '../domain/text';
+
+async function setUp(kitchens: Kitchen[] = [], sql = openSql()) {
+  const core = await createTestCore(sql);
+  for (const kitchen of kitchens) await core.db.transaction((sql) => saveKitchen(sql, kitchen));
+  return { core, ...createImporter(core), only: async () => (await allKitchens(core))[0]! };
+}
+
+const deli = () => aKitchen({ name: 'Deli', items: chilledItems(['Milk', 'Ham']) });
+const deliFile = (changes: object) => ({ profile: { name: ' DELI ' }, items: [], ...changes });
+
+test('nothing is stored until the summary is confirmed, and then the lists are in file order', async () => {
+  const { core, checklists, propose, only } = await setUp();
+  const proposal = await propose(aChecklist());
+  assert.deepEqual([proposal.replaces, await allKitchens(core)], [null, []]);
+
+  await checklists.confirm(proposal);
+  const { users, items } = formOf(await only());
+  assert.deepEqual(
+    users.map(({ text }) => text),
+    ['Opener', 'Closer', 'Manager'],
+  );
+  assert.deepEqual(
+    items.map(({ label }) => label),
+    ['Yoghurt', 'Pâté', 'Ice cream', 'Gravy', 'Coleslaw'],
+  );
+});
+
+test('a replace keeps the readings and the ids of matching names, and a later file revives an item', async () => {
+  const kitchen = deli();
+  const [milk, ham] = kitchen.items;
+  const { core, importFile, only } = await setUp([kitchen]);
+  for (let n = 0; n < 10; n++) {
+    const { id: itemId, label } = n % 2 ? milk! : ham!;
+    await core.db.run((sql) => insertReading(sql, aReading(kitchen, { itemId, label })));
+  }
+  const readings = () => core.db.run((sql) => pageOfReadings(sql, { profileId: kitchen.id }, 20));
+  const before = await readings();
+
+  await importFile(deliFile({ items: [anItem('Egg'), anItem('milk', { high: 3 })] }));
+  const replaced = await only();
+  assert.deepEqual(
+    formOf(replaced).items.map(({ label }) => label),
+    ['Egg', 'milk'],
+  );
+  assert.deepEqual([replaced.id, formOf(replaced).items[1]?.id], [kitchen.id, milk?.id]);
+  assert.equal(replaced.items.find(({ id }) => id === ham?.id)?.active, false);
+  assert.deepEqual([before.length, await readings()], [10, before]);
+
+  await importFile(deliFile({ items: [anItem('HAM')] }));
+  assert.deepEqual(
+    formOf(await only()).items.map(({ id }) => id),
+    [ham?.id],
+  );
+});
+
+test('an absent list or location stays, an empty list is cleared, and an unticked address stays so', async () => {
+  const kitchen = deli();
+  kitchen.recipients[0]!.selected = false;
+  const { importFile, only } = await setUp([kitchen]);
+  await importFile(deliFile({ notes: [], recipients: ['new@example.com', 'Quality@example.com'] }));
+  const { location, operators, notes, recipients } = await only();
+  assert.deepEqual([location, operators, notes], [kitchen.location, kitchen.operators, []]);
+  assert.deepEqual(
+    recipients.map(({ selected }) => selected),
+    [true, false],
+  );
+});
+
+test('the summary of a replace lists changed limits, however small, and what would be removed', async () => {
+  const { propose } = await setUp([
+    aKitchen({ name: 'Deli', items: chilledItems(['Milk', 'Ham', 'Egg', 'Cod']) }),
+  ]);
+  const items = [anItem('milk', { high: 5.02 }), anItem('Egg', { low: 32, high: 41, unit: 'F' })];
+  const { replaces } = await propose(
+    deliFile({ items: [...items, anItem('Cod', { low: -50, high: 2 })], users: ['late shift'] }),
+  );
+  assert.deepEqual(replaces?.limits, [
+    'milk: was 0.00 to 5.00 °C, now 0.00 to 5.02 °C',
+    'Cod: was 0.0 to 5.0 °C, now 2.0 °C or below',
+  ]);
+  assert.deepEqual(replaces?.removed, ['Early shift (user)', 'Ham (item)']);
+});
+
+test('a file with the name of the practice profile makes a real profile beside it', async () => {
+  const practice = { ...deli(), practice: true };
+  const { core, importFile } = await setUp([practice]);
+  await importFile(deliFile({}));
+  const [real, untouched] = await allKitchens(core);
+  assert.deepEqual([real?.practice, untouched], [false, practice]);
+});
+
+test('a profile that appears after the summary is not replaced without a new question', async () => {
+  const { core, checklists, propose, review } = await setUp();
+  const proposal = await propose(deliFile({}));
+  const restored = deli();
+  await core.db.transaction((sql) => saveKitchen(sql, restored));
+
+  assert.equal(await checklists.confirm(proposal), false);
+  assert.deepEqual(await allKitchens(core), [restored]);
+  const revised = review();
+  assert.equal(revised.stage === 'proposed' && revised.proposal.replaces?.id, restored.id);
+});
+
+test('a file over 1 MB is refused unread, and its copy is deleted', async () => {
+  const { choose } = await setUp();
+  const calls: string[] = [];
+  const huge = anOfferedFile(new Uint8Array(MOST_BYTES + 1));
+  const refused = { stage: 'refused', problems: [TOO_LARGE] };
+  const watched = {
+    ...huge,
+    bytes: () => (calls.push('read'), huge.bytes()),
+    release: () => calls.push('release'),
+  };
+  assert.deepEqual(await choose(watched), refused);
+  assert.deepEqual(calls, ['release']);
+  assert.deepEqual(await choose({ ...huge, size: () => null }), refused);
+});
+
+test('a file that cannot be opened says so and is reported, and a cancelled picker changes nothing', async () => {
+  const { core, choose } = await setUp();
+  const review = await choose(
+    anOfferedFile(fileBytes('{}'), { bytes: () => Promise.reject(new Error('EACCES')) }),
+  );
+  assert.match(JSON.stringify(review), /could not be opened/);
+  assert.deepEqual(core.reports, ['checklist_unreadable']);
+  assert.equal(await choose(null), review);
+});
+
+test('of two opened files the later one is shown, even if the first is slower', async () => {
+  const { checklists, openWith, review } = await setUp();
+  checklists.watchOpened();
+  let finish = () => {};
+  const slow = new Promise<Uint8Array>((resolve) => (finish = () => resolve(fileBytes('{}'))));
+  openWith(anOfferedFile(fileBytes('{}'), { bytes: () => slow }));
+  openWith(anOfferedFile(fileBytes(aChecklist())));
+  await settle();
+  finish();
+  await settle();
+  assert.deepEqual([review().stage, checklists.store.getState().arrived], ['proposed', true]);
+});
+
+test('a kill or a failed write at any statement of a replace leaves the old checklist whole', async (t) => {
+  const folder = mkdtempSync(join(tmpdir(), 'haccp-replace-'));
+  t.after(() => rmSync(folder, { recursive: true }));
+  mkdirSync(join(folder, 'live'));
+  const sql = openSql(join(folder, 'live', 'records.db'));
+  const kitchen = deli();
+  const { core, checklists, propose, only } = await setUp([kitchen], sql);
+  const proposal = await propose(aChecklist({ profile: { name: 'Deli' } }));
+
+  const { runAsync } = sql;
+  let fatal = 0;
+  for (; ; fatal++) {
+    const image = join(folder, String(fatal));
+    let written = 0;
+    sql.runAsync = async (source, params) => {
+      const outcome = await runAsync(source, params);
+      if (written++ < fatal) return outcome;
+      // The files as a killed process would leave them.
+      cpSync(join(folder, 'live'), image, { recursive: true });
+      throw new Error('disk I/O error');
+    };
+    if (await checklists.confirm(proposal).catch(() => false)) break;
+    const reopened = await createTestCore(openSql(join(image, 'records.db')));
+    assert.deepEqual([await allKitchens(reopened), await allKitchens(core)], [[kitchen], [kitchen]]);
+    reopened.sql.raw.close();
+  }
+  assert.ok(fatal > 4);
+  assert.equal((await only()).items.length, 5);
+  sql.raw.close();
+});
+
+test('exporting a checklist and importing it again changes nothing', async () => {
+  const text = fc
+    .string({ unit: fc.oneof(fc.constantFrom(...'"\\{,é '), fc.string({ unit: 'grapheme', maxLength: 1 })) })
+    .map((typed) => labelField.safeParse(typed).data ?? 'Tray');
+  const texts = fc.uniqueArray(text, { selector: nameKey, maxLength: 6 });
+  const limits = fc.uniqueArray(fc.integer({ min: RANGE_LOW, max: RANGE_HIGH }), {
+    minLength: 2,
+    maxLength: 2,
+  });
+  const item = fc.record({ label: text, limits, unit: fc.constantFrom(...UNITS) });
+  const items = fc.uniqueArray(item, { selector: ({ label }) => nameKey(label), maxLength: 6 });
+  const { core, checklists, outbox, importFile, only } = await setUp();
+
+  await fc.assert(
+    fc.asyncProperty(text, texts, items, async (name, names, typedItems) => {
+      const kitchen = aKitchen({
+        id: 'kitchen',
+        name,
+        updatedAt: core.clock.now().takenAt,
+        operators: names.map((name) => ({ id: core.newId(), name, active: true })),
+        notes: names.map((text) => ({ id: core.newId(), text })),
+        items: typedItems.map(({ limits, ...item }) => ({
+          ...item,
+          id: core.newId(),
+          low: Math.min(...limits),
+          high: Math.max(...limits),
+          active: true,
+        })),
+      });
+      await core.db.transaction((sql) => saveKitchen(sql, kitchen));
+      await checklists.exportForm(formOf(kitchen));
+      await importFile(outbox.handed.at(-1)!.text);
+      assert.deepEqual(await only(), kitchen);
+    }),
+    { seed: 32, numRuns: 200 },
+  );
+});

@@ -1,0 +1,58 @@
+import { loadKitchen, saveKitchen } from '../db/kitchens';
+import { deleteProfile, findProfile, listProfiles } from '../db/profiles';
+import { countUnsent } from '../db/unsent';
+import {
+  checkHeading,
+  realProfileNamed,
+  type HeadingFaults,
+  type ProfileForm,
+} from '../domain/checklist/form';
+import { emptyKitchen, mergeForm } from '../domain/checklist/merge';
+import type { Core } from './core';
+
+export function createProfileEditing(core: Core) {
+  const reporting = (code: string) => (error: unknown) => {
+    core.report(code, error);
+    throw error;
+  };
+
+  return {
+    newId: () => core.newId(),
+
+    /** Creates the profile or changes it, all or nothing. Gives the faults that stopped it, or null. */
+    async save(profileId: string, typed: ProfileForm): Promise<HeadingFaults | null> {
+      const checked = checkHeading(typed);
+      if ('faults' in checked) return checked.faults;
+      const { form } = checked;
+      const faults = await core.db
+        .transaction(async (sql) => {
+          const now = core.clock.now().takenAt;
+          const stored = (await loadKitchen(sql, profileId)) ?? emptyKitchen(profileId, now);
+          const others = (await listProfiles(sql)).filter(({ id }) => id !== profileId);
+          if (!stored.practice && realProfileNamed(others, form.name))
+            return { name: 'Another profile has this name' };
+          await saveKitchen(sql, mergeForm(stored, form, now));
+          return null;
+        })
+        .catch(reporting('profile_not_saved'));
+      if (!faults) core.changes.announce('profiles');
+      return faults;
+    },
+
+    /** What deleting the profile would cost. */
+    readingsAtStake: (profileId: string) =>
+      core.db.run(async (sql) => ({
+        total: (await findProfile(sql, profileId))?.readingCount ?? 0,
+        notBackedUp: await countUnsent(sql, profileId),
+      })),
+
+    async remove(profileId: string): Promise<void> {
+      await core.db
+        .transaction((sql) => deleteProfile(sql, profileId))
+        .catch(reporting('profile_not_deleted'));
+      core.changes.announce('profiles', 'readings', 'backup');
+    },
+  };
+}
+
+export type ProfileEditingService = ReturnType<typeof createProfileEditing>;

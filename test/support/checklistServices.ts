@@ -1,0 +1,55 @@
+import assert from 'node:assert/strict';
+
+import { loadKitchen } from '../../src/db/kitchens';
+import { listProfiles } from '../../src/db/profiles';
+import type { OfferedFile } from '../../src/platform/checklistFiles.types';
+import { createChecklists } from '../../src/services/checklists';
+import type { Core } from '../../src/services/core';
+import { anOfferedFile, fileBytes } from './checklistFiles';
+import { createFakeOutbox } from './outlets';
+
+export async function allKitchens({ db }: Core) {
+  const profiles = await db.run(listProfiles);
+  return Promise.all(profiles.map(async ({ id }) => (await db.run((sql) => loadKitchen(sql, id)))!));
+}
+
+/** The import service, with a picker and a mail app that hand over whatever the test gives them. */
+export function createImporter(core: Core) {
+  const outbox = createFakeOutbox();
+  let picked: OfferedFile | null = null;
+  let open: (file: OfferedFile) => void = () => {};
+  const checklists = createChecklists(core, {
+    outbox,
+    files: {
+      pick: async () => picked,
+      onOpened(listener) {
+        open = listener;
+        return () => {};
+      },
+    },
+  });
+  const review = () => checklists.store.getState().review;
+
+  async function choose(file: OfferedFile | null) {
+    picked = file;
+    await checklists.choose();
+    return review();
+  }
+
+  async function propose(content: object | string) {
+    const outcome = await choose(anOfferedFile(fileBytes(content)));
+    assert.ok(outcome.stage === 'proposed', outcome.stage === 'refused' ? outcome.problems[0] : undefined);
+    return outcome.proposal;
+  }
+
+  return {
+    checklists,
+    outbox,
+    review,
+    choose,
+    propose,
+    openWith: (file: OfferedFile) => open(file),
+    importFile: async (content: object | string) =>
+      assert.ok(await checklists.confirm(await propose(content))),
+  };
+}
