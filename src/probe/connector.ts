@@ -70,7 +70,8 @@ export function createConnector({ clock, transport, memory, foreground }: LinkPa
 
   function onUnit(target: Target, inDoubt: boolean) {
     const agrees = inDoubt ? memory.get().unitAgrees[target.id] : true;
-    show({ unitCheck: agrees === undefined ? 'needed' : agrees ? 'settled' : 'differs' });
+    // The value on show was taken under the earlier setting.
+    show({ sample: null, unitCheck: agrees === undefined ? 'needed' : agrees ? 'settled' : 'differs' });
   }
 
   function noteSeen() {

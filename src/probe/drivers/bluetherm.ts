@@ -50,7 +50,6 @@ function startPolling(scope: Scope, measure: () => void) {
     heard = { reading: false, button: false };
     measure();
   });
-  measure();
   return {
     noteReading: () => void (heard.reading = true),
     isRealPress() {
@@ -93,6 +92,7 @@ export const bluetherm: ConnectingDriver = {
       // A poll that fails is a missing reading, which the link notices.
       const measure = () => void send(COMMAND.measure).catch(() => undefined);
       polling = settings.sendsEachSecond ? null : startPolling(measuring, measure);
+      if (polling) measure();
     }
 
     const firstSettings = await readSettings();
@@ -113,7 +113,8 @@ export const bluetherm: ConnectingDriver = {
       if (!measuring) changedEarly ||= notice === 'settingsChanged';
       else if (notice === 'settingsChanged') rereadSettings();
       else if (notice === 'shutdown') emit({ kind: 'shutdown' });
-      else if (notice === 'button' && (polling?.isRealPress() ?? true)) emit({ kind: 'button' });
+      else if (notice === 'button' && measuring.open && (polling?.isRealPress() ?? true))
+        emit({ kind: 'button' });
     });
     await watchBattery(connection, context);
     scope.after(ECHO_MS, () => (changedEarly ? rereadSettings() : measureWith(firstSettings)));
