@@ -1,0 +1,35 @@
+import type { MarkedReading } from '../domain/backupWire';
+import type { Kitchen } from '../domain/profile';
+import { dayOf } from '../domain/time';
+import type { Sql } from './database';
+import { saveKitchen } from './kitchens';
+import { SNAPSHOT_COLUMNS, SNAPSHOT_SLOTS, snapshotValues } from './snapshot';
+
+// Call these inside a transaction. What comes from the server is marked as being there, so it is not sent back.
+
+export async function insertRestoredKitchen(sql: Sql, kitchen: Kitchen, revision: number) {
+  await saveKitchen(sql, kitchen);
+  await sql.runAsync('UPDATE profiles SET remote_id = id, revision = ?, synced_revision = ? WHERE id = ?', [
+    revision,
+    revision,
+    kitchen.id,
+  ]);
+}
+
+/** Adds, in the order given, those of a profile's readings that the phone lacks. Counts all but the deleted. */
+export async function insertRestoredReadings(
+  sql: Sql,
+  profileId: string,
+  readings: readonly MarkedReading[],
+) {
+  const inserted = await sql.getAllAsync<{ deleted: number }>(
+    `INSERT INTO readings (${SNAPSHOT_COLUMNS}, local_day, deleted, sync_state)
+     VALUES ${readings.map(() => `(${SNAPSHOT_SLOTS}, ?, ?, 'synced')`).join(', ')}
+     ON CONFLICT (id) DO NOTHING RETURNING deleted`,
+    readings.flatMap((reading) => [...snapshotValues(reading), dayOf(reading), Number(reading.deleted)]),
+  );
+  const added = inserted.filter(({ deleted }) => !deleted).length;
+  // No trigger counts these, since one more trigger on INSERT would slow every store.
+  await sql.runAsync('UPDATE profiles SET synced_count = synced_count + ? WHERE id = ?', [added, profileId]);
+  return added;
+}

@@ -1,0 +1,21 @@
+import type { SyncApi } from '../domain/syncApi';
+
+/** Holds one secret. */
+export interface Secrets {
+  read(): Promise<string | null>;
+  write(secret: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface Network {
+  /** Hears the present state soon, and then each change, perhaps more than once. Returns the way to stop. */
+  watch(listener: (online: boolean) => void): () => void;
+}
+
+export interface BackupDevices {
+  connect(server: string): SyncApi;
+  secrets: Secrets;
+  network: Network;
+  /** The address that the sign-in form starts with. It may be empty. */
+  presetServer: string;
+}

@@ -1,0 +1,84 @@
+import { ensureWitness } from '../../db/backupAccount';
+import { insertRestoredReadings } from '../../db/restored';
+import { profileFromWire, readingFromWire, type ProfilesPage } from '../../domain/backupWire';
+import type { Core } from '../core';
+import { restoreKitchen } from './restoredKitchen';
+import type { Session } from './session';
+
+/** A store waits for the page that is being written, so it is short. */
+const RESTORE_PAGE = 100;
+
+export type BackedUpProfile = ProfilesPage['profiles'][number];
+
+export interface RestoredProfile {
+  id: string;
+  /** Its name on this phone. */
+  name: string;
+  added: number;
+}
+
+export interface RestoreOptions {
+  onProgress?(fraction: number): void;
+  /** Stops after the page that is under way. What has arrived is kept. */
+  signal?: AbortSignal;
+}
+
+export async function listBackedUp(session: Session): Promise<BackedUpProfile[]> {
+  const profiles: BackedUpProfile[] = [];
+  let after: string | undefined;
+  do {
+    const page = await session.call((api, token) => api.listProfiles(token, { after }));
+    profiles.push(...page.profiles);
+    after = page.next ?? undefined;
+  } while (after);
+  return profiles.sort((a, b) => a.name.localeCompare(b.name));
+}
+
+/** Only ever adds, a page to a transaction, so it can be interrupted and run again. */
+export async function restoreProfiles(
+  core: Core,
+  session: Session,
+  profiles: readonly BackedUpProfile[],
+  { onProgress, signal }: RestoreOptions,
+): Promise<RestoredProfile[]> {
+  const total = profiles.reduce((sum, profile) => sum + profile.readingCount + profile.deletedCount, 0);
+  let fetched = 0;
+
+  async function restoreReadings(profileId: string) {
+    let added = 0;
+    let after: string | undefined;
+    do {
+      const query = { profileId, after, limit: RESTORE_PAGE };
+      const { readings, next } = await session.call((api, token) => api.listReadings(token, query));
+      const last = readings.at(-1);
+      if (!last) break;
+      const page = readings.map(readingFromWire);
+      added += await core.db.transaction(async (sql) => {
+        await ensureWitness(sql, last.id);
+        return insertRestoredReadings(sql, profileId, page);
+      });
+      fetched += readings.length;
+      onProgress?.(Math.min(1, fetched / total));
+      after = next ?? undefined;
+    } while (after && !signal?.aborted);
+    return added;
+  }
+
+  const restored: RestoredProfile[] = [];
+  try {
+    for (const profile of profiles) {
+      if (signal?.aborted) break;
+      session.ensureOpen();
+      const name = await core.db.transaction((sql) =>
+        restoreKitchen(sql, profileFromWire(profile), profile.revision),
+      );
+      restored.push({ id: profile.id, name, added: await restoreReadings(profile.id) });
+    }
+    return restored;
+  } catch (error) {
+    core.report('restore_failed', error);
+    throw error;
+  } finally {
+    core.changes.announce('profiles', 'readings', 'backup');
+  }
+}

@@ -1,0 +1,85 @@
+import { saveKitchen } from '../../src/db/kitchens';
+import { insertReading } from '../../src/db/readings';
+import type { Kitchen } from '../../src/domain/profile';
+import type { Reading } from '../../src/domain/reading';
+import type { SyncApi } from '../../src/domain/syncApi';
+import type { Network, Secrets } from '../../src/platform/backupDevices.types';
+import { createBackup } from '../../src/services/backup';
+import { createTestCore } from './core';
+import { settle } from './fakeClock';
+import { ACCOUNT } from './syncApi';
+
+export const SERVER = 'https://backup.example.com';
+
+function createFakeNetwork() {
+  const listeners = new Set<(online: boolean) => void>();
+  let online = true;
+  const network = {
+    listeners,
+    watch(listener: (online: boolean) => void) {
+      listeners.add(listener);
+      listener(online);
+      return () => void listeners.delete(listener);
+    },
+    set(isOnline: boolean) {
+      online = isOnline;
+      listeners.forEach((listener) => listener(online));
+    },
+  };
+  return network satisfies Network;
+}
+
+function createMemorySecrets() {
+  const secrets = {
+    kept: null as string | null,
+    read: async () => secrets.kept,
+    write: async (secret: string) => void (secrets.kept = secret),
+    clear: async () => void (secrets.kept = null),
+  };
+  return secrets satisfies Secrets;
+}
+
+/** A phone with a real database and the backup service running on it, signed out. */
+export async function createPhone(connect: (server: string) => SyncApi) {
+  const core = await createTestCore();
+  const devices = { connect, secrets: createMemorySecrets(), network: createFakeNetwork(), presetServer: '' };
+  let stop = () => {};
+
+  const phone = {
+    ...core,
+    ...devices,
+    backup: createBackup(core, devices),
+    status: () => phone.backup.store.getState(),
+
+    /** As after a kill: only the database and the keychain remain. */
+    async relaunch() {
+      stop();
+      phone.backup = createBackup(core, devices);
+      stop = phone.backup.start();
+      await settle();
+    },
+    async signIn(server = SERVER) {
+      await phone.backup.signIn({ server, ...ACCOUNT });
+      await settle();
+    },
+    async save(kitchen: Kitchen) {
+      await core.db.transaction((sql) => saveKitchen(sql, kitchen));
+      core.changes.announce('profiles');
+      await settle();
+    },
+    async store(...readings: Reading[]) {
+      await core.db.transaction(async (sql) => {
+        for (const reading of readings) await insertReading(sql, reading);
+      });
+      core.changes.announce('readings');
+      await settle();
+    },
+    /** Every reading's sync state, in the order of storing. */
+    states: () => core.sql.raw.prepare('SELECT sync_state FROM readings ORDER BY seq').pluck().all(),
+    restoreAll: async () => phone.backup.restore(await phone.backup.listBackedUp()),
+  };
+  await phone.relaunch();
+  return phone;
+}
+
+export type Phone = Awaited<ReturnType<typeof createPhone>>;
