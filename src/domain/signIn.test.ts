@@ -1,0 +1,34 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { signInForm } from './signIn';
+
+const read = (server: string) => signInForm.shape.server.safeParse(server);
+
+test('one server has one spelling', () => {
+  for (const typed of [
+    'backup.example.com',
+    ' HTTPS://Backup.Example.com/ ',
+    'https://backup.example.com:443',
+  ])
+    assert.equal(read(typed).data, 'https://backup.example.com');
+  assert.equal(read('example.com:8443/haccp/').data, 'https://example.com:8443/haccp');
+});
+
+test('plain http is for loopback only', () => {
+  for (const typed of ['http://localhost:8080', 'http://127.0.0.1:8080', 'http://[::1]:8080'])
+    assert.equal(read(typed).data, typed);
+  for (const typed of [
+    'http://example.com',
+    'http://localhost.example.com',
+    'http://127.0.0.1.example.com',
+    'ftp://localhost',
+  ])
+    assert.match(read(typed).error!.message, /must start with https/);
+});
+
+test('what is not just an address is refused with an example', () => {
+  for (const typed of ['https://', 'my server', 'quality@example.com', 'example.com/?a=1', 'example.com/#a'])
+    assert.match(read(typed).error!.message, /like https:\/\/backup/);
+  assert.match(read(' ').error!.message, /Enter/);
+});

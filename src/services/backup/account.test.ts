@@ -1,0 +1,141 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { createPhone, SERVER } from '../../../test/support/backup';
+import { aKitchen, aReading } from '../../../test/support/builders';
+import { settle } from '../../../test/support/fakeClock';
+import { ACCOUNT, createFakeSyncApi } from '../../../test/support/syncApi';
+import { setNote } from '../../db/readings';
+import { MINUTE_MS } from '../../domain/time';
+
+const OTHER_SERVER = 'https://other.example.com';
+
+async function phoneWith(count: number) {
+  const [api, other] = [createFakeSyncApi(), createFakeSyncApi()];
+  const phone = await createPhone((server) => (server === SERVER ? api : other));
+  const kitchen = aKitchen();
+  const readings = Array.from({ length: count }, () => aReading(kitchen));
+  await phone.save(kitchen);
+  await phone.store(...readings);
+  return { api, other, phone, kitchen, readings };
+}
+
+test('signed out, storing sets off no request, no query and no watch on the network', async (t) => {
+  const { api, phone, kitchen } = await phoneWith(0);
+  const queries = t.mock.method(phone.sql, 'getAllAsync');
+  await phone.store(aReading(kitchen));
+  await phone.backup.backUpNow();
+  await phone.clock.advance(60 * MINUTE_MS);
+  assert.deepEqual([api.calls, queries.mock.callCount(), phone.network.listeners.size], [[], 0, 0]);
+});
+
+test('a wrong password changes nothing', async () => {
+  const { phone } = await phoneWith(1);
+  await assert.rejects(phone.backup.signIn({ ...ACCOUNT, server: SERVER, password: 'wrong' }), /password/);
+  assert.deepEqual([phone.status().signIn, phone.status().account, phone.secrets.kept], ['out', null, null]);
+});
+
+test('a 401 stops the queue until the next sign-in, across a restart, and keeps what was done', async () => {
+  const { api, phone, kitchen, readings } = await phoneWith(3);
+  api.failWith = ({ id }) => (id === readings[1]!.id ? 401 : null);
+  await phone.signIn();
+  assert.deepEqual([phone.status().signIn, phone.states()], ['expired', ['synced', 'local', 'local']]);
+
+  api.failWith = () => null;
+  api.calls.length = 0;
+  await phone.store(aReading(kitchen));
+  await phone.clock.advance(60 * MINUTE_MS);
+  await phone.relaunch();
+  assert.deepEqual([phone.status().signIn, api.calls], ['expired', []]);
+
+  await phone.signIn();
+  assert.equal(api.calls.filter(({ method }) => method === 'pushReading').length, 3);
+  assert.equal(await phone.backup.countWaiting(), 0);
+});
+
+test('signing out revokes the token, forgets it and stops in the middle of a pass', async () => {
+  const { api, phone, readings } = await phoneWith(5);
+  api.delay = async ({ id }) => id === readings[1]!.id && phone.backup.signOut();
+  await phone.signIn();
+  await phone.relaunch();
+  await phone.clock.advance(60 * MINUTE_MS);
+  assert.deepEqual([phone.status().signIn, phone.secrets.kept, api.tokens.size], ['out', null, 0]);
+  assert.equal(api.calls.at(-1)?.method, 'logout');
+});
+
+test('a token left in the keychain by an earlier install is removed unused', async () => {
+  const { api, phone } = await phoneWith(1);
+  phone.secrets.kept = JSON.stringify({ server: SERVER, email: ACCOUNT.email, token: 'old' });
+  await phone.relaunch();
+  assert.deepEqual([phone.status().signIn, phone.secrets.kept, api.calls], ['out', null, []]);
+});
+
+test("a token that is unreadable, or is another server's, means signing in again", async () => {
+  const { api, phone } = await phoneWith(1);
+  await phone.signIn();
+  api.calls.length = 0;
+  phone.secrets.kept = phone.secrets.kept!.replace(SERVER, OTHER_SERVER);
+  await phone.relaunch();
+  assert.equal(phone.status().signIn, 'expired');
+  phone.secrets.read = () => Promise.reject(new Error('locked'));
+  await phone.relaunch();
+  assert.deepEqual([phone.status().signIn, api.calls], ['expired', []]);
+});
+
+test('another account gets everything, even if the app is killed as it signs in', async () => {
+  const { other, phone } = await phoneWith(450);
+  await phone.signIn();
+  await phone.backup.signOut();
+  phone.network.set(false);
+  await phone.signIn(OTHER_SERVER);
+  await phone.relaunch();
+  phone.network.set(true);
+  await settle();
+  assert.deepEqual([other.profiles.length, other.readings.length], [1, 450]);
+  assert.equal(await phone.backup.countWaiting(), 0);
+});
+
+test('a late answer from the last account does not mark a reading as safe with the next', async () => {
+  const { api, other, phone } = await phoneWith(1);
+  api.delay = async ({ method }) =>
+    method === 'pushReading' && new Promise<void>((resolve) => phone.clock.after(5000, resolve));
+  await phone.signIn();
+  other.failWith = ({ method }) => (method === 'pushReading' ? 500 : null);
+  await phone.signIn(OTHER_SERVER);
+  await phone.clock.advance(5000);
+  assert.deepEqual([api.readings.length, phone.states()], [1, ['failed']]);
+});
+
+test('a server that has lost its database gets everything again', async () => {
+  const { api, phone } = await phoneWith(30);
+  await phone.signIn();
+  Object.assign(api, { profiles: [], readings: [], tokens: new Set() });
+  await phone.clock.advance(5 * MINUTE_MS);
+  assert.equal(phone.status().signIn, 'expired');
+
+  await phone.signIn();
+  assert.deepEqual([api.profiles.length, api.readings.length], [1, 30]);
+});
+
+test('a server that was rolled back is noticed before a newer reading can hide it', async () => {
+  const { api, phone, kitchen, readings } = await phoneWith(30);
+  await phone.signIn();
+  await phone.db.run((sql) => setNote(sql, readings[0]!.id, 'Discarded'));
+  await phone.backup.backUpNow();
+  api.readings.length = 29;
+
+  api.failWith = ({ method }) => (method === 'pushReading' ? 500 : null);
+  await phone.store(aReading(kitchen));
+  assert.equal(await phone.backup.countWaiting(), 31);
+  api.failWith = () => null;
+  await phone.clock.advance(30_000);
+  assert.equal(api.readings.length, 31);
+});
+
+test('a lost profile that has no readings is sent again at the next sign-in', async () => {
+  const { api, phone } = await phoneWith(0);
+  await phone.signIn();
+  api.profiles = [];
+  await phone.signIn();
+  assert.equal(api.profiles.length, 1);
+});

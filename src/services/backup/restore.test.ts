@@ -1,0 +1,126 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { createPhone, type Phone } from '../../../test/support/backup';
+import { aKitchen, aReading, chilledItems, NOON } from '../../../test/support/builders';
+import { createFakeSyncApi } from '../../../test/support/syncApi';
+import { loadKitchen } from '../../db/kitchens';
+import { findReading, markDeleted, pageOfReadings, setNote } from '../../db/readings';
+import { countReadings } from '../../db/tallies';
+
+async function backedUp(count: number, kitchen = aKitchen()) {
+  const api = createFakeSyncApi();
+  const [old, fresh] = [await createPhone(() => api), await createPhone(() => api)];
+  const readings = Array.from({ length: count }, (_, n) =>
+    aReading(kitchen, { takenAt: NOON - (n % 7), value: n * 40 }),
+  );
+  await old.save(kitchen);
+  await old.store(...readings);
+  await old.db.run((sql) => markDeleted(sql, readings.at(-1)!.id));
+  await old.signIn();
+  await fresh.signIn();
+  api.calls.length = 0;
+  return { api, old, fresh, kitchen, readings };
+}
+
+const recordsOn = (phone: Phone, profileId: string) =>
+  phone.db.run(async (sql) => ({
+    kitchen: await loadKitchen(sql, profileId),
+    counts: await countReadings(sql, { profileId }),
+    readings: (await pageOfReadings(sql, { profileId }, 1000)).map(({ seq: _, ...reading }) => reading),
+  }));
+
+test('a new phone gets the same ids, order, lists and deletion marks, and sends nothing back', async () => {
+  const { api, old, fresh, kitchen } = await backedUp(250);
+  const progress: number[] = [];
+  const outcome = await fresh.backup.restore(await fresh.backup.listBackedUp(), {
+    onProgress: (fraction) => progress.push(fraction),
+  });
+  await fresh.backup.backUpNow();
+
+  assert.deepEqual(outcome, [{ id: kitchen.id, name: kitchen.name, added: 249 }]);
+  assert.deepEqual(progress, [0.4, 0.8, 1]);
+  assert.deepEqual(await recordsOn(fresh, kitchen.id), await recordsOn(old, kitchen.id));
+  assert.equal(await fresh.backup.countWaiting(), 0);
+  assert.deepEqual(
+    api.calls.filter(({ method }) => method.startsWith('push')),
+    [],
+  );
+});
+
+test('an interrupted restore is finished by the next, and one more adds nothing', async () => {
+  const { api, old, fresh, kitchen } = await backedUp(250);
+  const pages = () => api.calls.filter(({ method }) => method === 'listReadings').length;
+  api.failWith = () => (pages() === 2 ? 500 : null);
+  await assert.rejects(fresh.restoreAll(), /500/);
+  api.failWith = () => null;
+
+  const stop = new AbortController();
+  const options = { signal: stop.signal, onProgress: () => stop.abort() };
+  await fresh.backup.restore(await fresh.backup.listBackedUp(), options);
+  assert.equal(fresh.states().length, 100);
+
+  await fresh.restoreAll();
+  assert.equal((await fresh.restoreAll())[0]?.added, 0);
+  assert.deepEqual(await recordsOn(fresh, kitchen.id), await recordsOn(old, kitchen.id));
+});
+
+test("a restore never undoes the phone's own note, deletion or edit", async () => {
+  const { old, kitchen, readings } = await backedUp(3);
+  old.network.set(false);
+  const edited = { ...kitchen, name: 'Quay Kitchen', notes: [], updatedAt: NOON + 1 };
+  await old.save(edited);
+  await old.db.run((sql) => setNote(sql, readings[0]!.id, 'Discarded'));
+  await old.db.run((sql) => markDeleted(sql, readings[1]!.id));
+  const before = await recordsOn(old, kitchen.id);
+
+  await old.restoreAll();
+  assert.deepEqual(await recordsOn(old, kitchen.id), before);
+  assert.equal(await old.backup.countWaiting(), 1);
+});
+
+test('what another phone added to a profile is added here too, and an edit after a restore reaches the server', async () => {
+  const { api, old, fresh, kitchen } = await backedUp(2);
+  await old.save(kitchen);
+  await fresh.restoreAll();
+  const items = [...kitchen.items, ...chilledItems(['Egg'])];
+  await fresh.save({ ...kitchen, items, updatedAt: NOON + 1 });
+  const egg = aReading(kitchen, { itemId: items[3]!.id, label: 'Egg' });
+  await fresh.store(egg);
+  assert.equal(api.profiles[0]?.items.length, 4);
+
+  await old.restoreAll();
+  assert.deepEqual((await recordsOn(old, kitchen.id)).kitchen?.items, items);
+  assert.equal((await old.db.run((sql) => findReading(sql, egg.id)))?.syncState, 'synced');
+});
+
+test('a different profile whose name is in use gets a suffix, within 60 characters', async () => {
+  const name = '🍲'.repeat(60);
+  const { fresh, kitchen } = await backedUp(1, aKitchen({ name }));
+  await fresh.save(aKitchen({ name }));
+  await fresh.save(aKitchen({ name: `${'🍲'.repeat(56)} (2)` }));
+  const outcome = await fresh.restoreAll();
+  assert.equal(outcome.find(({ id }) => id === kitchen.id)?.name, `${'🍲'.repeat(56)} (3)`);
+});
+
+test('a restored phone notices when the server loses its database', async () => {
+  const { api, fresh } = await backedUp(5);
+  await fresh.restoreAll();
+  await fresh.backup.backUpNow();
+  Object.assign(api, { profiles: [], readings: [] });
+  await fresh.backup.backUpNow();
+  assert.deepEqual([api.profiles.length, api.readings.length], [1, 5]);
+});
+
+test('every profile is listed, past the first page', async () => {
+  const { old, fresh } = await backedUp(1);
+  for (let n = 0; n < 25; n++) await old.save(aKitchen({ name: `Site ${n}` }));
+  assert.equal((await fresh.backup.listBackedUp()).length, 26);
+});
+
+test('a 401 during a restore asks for a new sign-in', async () => {
+  const { api, fresh } = await backedUp(1);
+  api.tokens.clear();
+  await assert.rejects(fresh.restoreAll());
+  assert.equal(fresh.status().signIn, 'expired');
+});
