@@ -16,7 +16,7 @@ const bluetooth = () => (navigator as { bluetooth?: WebBluetooth }).bluetooth;
 const chosen = new Map<string, WebDevice>();
 
 function webFilter(filter: ChooserFilter): WebFilter {
-  if ('name' in filter) return filter;
+  if ('namePrefix' in filter) return filter;
   if ('service' in filter) return { services: [filter.service] };
   return { manufacturerData: [{ companyIdentifier: filter.companyId }] };
 }

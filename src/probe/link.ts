@@ -25,6 +25,9 @@ export interface PairableLink extends ProbeLink {
   pairing: Pairing;
 }
 
+/** A BlueTherm goes by two names, and they share only the serial number at their start. */
+const identityIn = (name: string) => /^\d{6,}/.exec(name)?.[0] ?? name;
+
 function linkOver(connector: Connector, { transport, memory }: LinkParts): ProbeLink {
   const { store, radio } = connector;
 
@@ -32,8 +35,10 @@ function linkOver(connector: Connector, { transport, memory }: LinkParts): Probe
   async function chooseAgain(finder: ChooserFinder) {
     const { probe, unitAgrees } = memory.get();
     if (!probe) return;
-    const chosen = await finder.choose([{ name: probe.name }], PROBE_SERVICES).catch(() => null);
-    if (chosen?.name !== probe.name || memory.get().probe?.id !== probe.id) return;
+    const namePrefix = identityIn(probe.name);
+    const chosen = await finder.choose([{ namePrefix }], PROBE_SERVICES).catch(() => null);
+    if (!chosen?.name || identityIn(chosen.name) !== namePrefix || memory.get().probe?.id !== probe.id)
+      return;
     const { [probe.id]: agrees, ...others } = unitAgrees;
     void memory.change({
       probe: { ...probe, id: chosen.id },

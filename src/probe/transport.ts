@@ -49,7 +49,7 @@ export interface ScanFinder {
   scan(scope: Scope, onAdvert: (advert: Advert) => void, onFault: (fault: TransportFault) => void): void;
 }
 
-export type ChooserFilter = { name: string } | { service: string } | { companyId: number };
+export type ChooserFilter = { namePrefix: string } | { service: string } | { companyId: number };
 
 export interface ChooserFinder {
   kind: 'chooser';

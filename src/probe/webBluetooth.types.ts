@@ -23,7 +23,7 @@ export interface WebDevice extends EventTarget {
 }
 
 export interface WebFilter {
-  name?: string;
+  namePrefix?: string;
   services?: string[];
   manufacturerData?: { companyIdentifier: number }[];
 }

@@ -1,3 +1,4 @@
+/* eslint-disable import/no-duplicates -- the linter takes a file and its web twin for one */
 import { systemClock } from '../../src/platform/clock';
 import { deviceTransport as bleTransport } from '../../src/probe/deviceTransport';
 import { deviceTransport as webTransport } from '../../src/probe/deviceTransport.web';

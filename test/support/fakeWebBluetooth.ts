@@ -5,8 +5,8 @@ import type { WebCharacteristic, WebDevice, WebFilter, WebRequest } from '../../
 
 type Link = NonNullable<ReturnType<Peripheral['connect']>>;
 
-const matches = (advert: Advert, { name, services = [], manufacturerData = [] }: WebFilter) =>
-  (name === undefined || name === advert.name) &&
+const matches = (advert: Advert, { namePrefix = '', services = [], manufacturerData = [] }: WebFilter) =>
+  (advert.name ?? '').startsWith(namePrefix) &&
   services.every((service) => advert.services.includes(service)) &&
   manufacturerData.every(({ companyIdentifier }) => companyIdentifier === companyOf(advert.manufacturerData));
 
