@@ -54,6 +54,19 @@ test('after a reload, Reconnect offers only the remembered probe, and its unit c
   assert.deepEqual([status, device?.id, unitCheck], ['live', id, 'settled']);
 });
 
+test('a probe that had no name is picked from all probes, and its unit check is not passed on', async () => {
+  const { link, clock, state, probe } = await loadPage({
+    probe: { ...PAIRED.probe, name: 'Unnamed device' },
+    unitAgrees: { [PAIRED.probe.id]: true },
+  });
+  probe.configure({ unit: 'F' });
+  link.hold();
+  await clock.advance(0);
+  link.reconnect();
+  await clock.advance(TO_LIVE_MS);
+  assert.deepEqual([state().status, state().unitCheck], ['live', 'needed']);
+});
+
 test('a browser that keeps its permissions reconnects with no chooser', async () => {
   const { link, clock, state, bluetooth } = await loadPage(PAIRED);
   const device = await bluetooth.requestDevice({ acceptAllDevices: true, optionalServices: PROBE_SERVICES });

@@ -1,10 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { isBlocked, type LinkState, type RadioBlock, type Remedy } from '../domain/probe';
+import { chooseAgain } from './chooser';
 import { createConnector, type Connector, type LinkParts } from './connector';
-import { PROBE_SERVICES } from './drivers';
 import { createPairing, type Pairing } from './pairing';
-import type { ChooserFinder } from './transport';
 
 export interface ProbeLink {
   store: StoreApi<LinkState>;
@@ -25,38 +24,18 @@ export interface PairableLink extends ProbeLink {
   pairing: Pairing;
 }
 
-/** A BlueTherm goes by two names, and they share only the serial number at their start. */
-const identityIn = (name: string) => /^\d{6,}/.exec(name)?.[0] ?? name;
-
 function linkOver(connector: Connector, { transport, memory }: LinkParts): ProbeLink {
   const { store, radio } = connector;
-
-  /** A browser forgets its devices on a reload, and may give the same probe a new id. */
-  async function chooseAgain(finder: ChooserFinder) {
-    const { probe, unitAgrees } = memory.get();
-    if (!probe) return;
-    const namePrefix = identityIn(probe.name);
-    const chosen = await finder.choose([{ namePrefix }], PROBE_SERVICES).catch(() => null);
-    if (!chosen?.name || identityIn(chosen.name) !== namePrefix || memory.get().probe?.id !== probe.id)
-      return;
-    const { [probe.id]: agrees, ...others } = unitAgrees;
-    void memory.change({
-      probe: { ...probe, id: chosen.id },
-      unitAgrees: agrees === undefined ? others : { ...others, [chosen.id]: agrees },
-    });
-    connector.restart();
-  }
 
   return {
     store,
     hold: connector.presence.hold,
     reconnect() {
-      if (transport.finder.kind === 'chooser' && connector.needsChoosing())
-        void chooseAgain(transport.finder);
-      else if (store.getState().status !== 'live') {
-        if (isBlocked(store.getState().radio)) void radio.ask();
-        connector.restart();
-      }
+      const { finder } = transport;
+      if (finder.kind === 'chooser' && connector.needsChoosing())
+        return void chooseAgain(finder, memory, connector);
+      if (isBlocked(store.getState().radio)) void radio.ask();
+      if (store.getState().status !== 'live') connector.restart();
     },
     onButton(listener) {
       connector.pressListeners.add(listener);

@@ -1,8 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { NearbyDevice } from '../domain/probe';
+import { chooseDevice } from './chooser';
 import type { Connector, LinkParts, PairOutcome } from './connector';
-import { PROBE_FILTERS, PROBE_SERVICES, type Target } from './drivers';
+import { PROBE_FILTERS, type Target } from './drivers';
 import { createNearbyList } from './nearby';
 import { createScope, type Scope } from './scope';
 import { faultOf, isRadioFault, type ChooserFinder } from './transport';
@@ -80,8 +81,8 @@ export function createPairing(connector: Connector, { clock, transport, memory }
 
   async function choose(finder: ChooserFinder, anyDevice: boolean) {
     try {
-      const chosen = await finder.choose(anyDevice ? [] : PROBE_FILTERS, PROBE_SERVICES);
-      if (chosen) await pairWith({ id: chosen.id, name: chosen.name || 'Unnamed device', driver: null });
+      const chosen = await chooseDevice(finder, anyDevice ? [] : PROBE_FILTERS);
+      if (chosen) await pairWith(chosen);
     } catch (error) {
       const fault = faultOf(error);
       if (isRadioFault(fault)) radio.set(fault);
