@@ -24,6 +24,8 @@ export class SyncError extends Error {
   constructor(
     readonly failure: SyncFailure,
     message: string,
+    /** The part of the request that the server objects to. */
+    readonly field?: string,
   ) {
     super(message);
   }

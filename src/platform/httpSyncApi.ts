@@ -1,10 +1,8 @@
 import { create, type AxiosRequestConfig } from 'axios';
-import { z, type ZodType } from 'zod';
+import type { ZodType } from 'zod';
 
 import { errorReply, loginReply, profilesPage, pushReply, readingsPage } from '../domain/backupWire';
-import { failureOfStatus, SyncError, type SyncApi } from '../domain/syncApi';
-
-const heldReply = z.object({ held: z.boolean() });
+import { failedAs, failureOfStatus, SyncError, type SyncApi } from '../domain/syncApi';
 
 const NOT_THE_SERVER =
   'The answer did not come from a backup server. Check the address, and whether the Wi-Fi needs a login.';
@@ -27,7 +25,8 @@ export function createHttpSyncApi(server: string, timeoutMs = 10_000): SyncApi {
     });
     if (status >= 200 && status < 300) return data;
     const fallback = status < 400 ? NOT_THE_SERVER : `The server answered with error ${status}.`;
-    throw new SyncError(failureOfStatus(status), errorReply.safeParse(data).data?.message ?? fallback);
+    const refusal = errorReply.safeParse(data).data;
+    throw new SyncError(failureOfStatus(status), refusal?.message ?? fallback, refusal?.field);
   }
 
   async function askFor<Reply>(shape: ZodType<Reply>, token: string | null, request: AxiosRequestConfig) {
@@ -45,7 +44,15 @@ export function createHttpSyncApi(server: string, timeoutMs = 10_000): SyncApi {
       (await askFor(pushReply, token, post('/profiles', profile))).remoteId,
     pushReading: async (token, reading) =>
       (await askFor(pushReply, token, post('/readings', reading))).remoteId,
-    holdsReading: async (token, id) => (await askFor(heldReply, token, { url: `/readings/${id}` })).held,
+    // The server refuses to page on from a reading that it does not have.
+    holdsReading: (token, after) =>
+      askFor(readingsPage, token, { url: '/readings', params: { after, limit: 1 } }).then(
+        () => true,
+        (error: unknown) => {
+          if (failedAs('refused', error) && error.field === 'after') return false;
+          throw error;
+        },
+      ),
     listProfiles: (token, params) => askFor(profilesPage, token, { url: '/profiles', params }),
     listReadings: (token, params) => askFor(readingsPage, token, { url: '/readings', params }),
   };

@@ -69,7 +69,7 @@ export function createUploader(core: Core, session: Session, onAccepted: () => v
     await write(forgetWhatWasSent);
   }
 
-  /** Gives the profiles that the server has. The readings of any other could not be restored, so they wait. */
+  /** Gives the profiles that the server has. The readings of any other wait for their profile. */
   async function sendProfiles(): Promise<Set<string>> {
     const onServer = new Set<string>();
     for (const profile of await core.db.run(realProfiles)) {
