@@ -8,6 +8,7 @@ const NO_LISTS = { operators: [], items: [], notes: [], recipients: [] };
 
 export const saveProfile = (db: Db, { accountId, tokenHash }: SignIn, posted: WireProfile) =>
   db.transaction().execute(async (transaction) => {
+    const origin = { posted_by: tokenHash, posted_revision: posted.revision };
     // Gives back the stored row, locked, or else the new one.
     const row = await transaction
       .insertInto('profiles')
@@ -15,17 +16,19 @@ export const saveProfile = (db: Db, { accountId, tokenHash }: SignIn, posted: Wi
         account_id: accountId,
         id: posted.id,
         document: JSON.stringify({ ...NO_LISTS, ...posted }),
-        posted_by: tokenHash,
+        ...origin,
       })
       .onConflict((conflict) => conflict.columns(['account_id', 'id']).doUpdateSet({ id: posted.id }))
-      .returning(['document', 'posted_by'])
+      .returning(['document', 'posted_by', 'posted_revision'])
       .executeTakeFirstOrThrow();
 
     const stored: WholeWireProfile = JSON.parse(row.document);
-    if (isStaleProfile(stored, posted, row.posted_by === tokenHash)) return;
+    if (isStaleProfile(stored, posted, row.posted_by === tokenHash ? Number(row.posted_revision) : null))
+      return;
+    const revision = Math.max(stored.revision, posted.revision);
     await transaction
       .updateTable('profiles')
-      .set({ document: JSON.stringify({ ...stored, ...posted }), posted_by: tokenHash })
+      .set({ document: JSON.stringify({ ...stored, ...posted, revision }), ...origin })
       .where('account_id', '=', accountId)
       .where('id', '=', posted.id)
       .execute();

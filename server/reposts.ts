@@ -29,10 +29,14 @@ export function alteredField(stored: WireReading, posted: WireReading): string |
 
 /**
  * One phone's saves are ordered by its revision alone, so its clock cannot matter. Between phones, or with no
- * revisions to go by, a post is stale only when it is older by the clock and no further on by revision.
+ * revisions to go by, a post is stale when it is older by the clock, unless its revision is the highest yet.
+ * `ownRevision` is given when the stored profile came from the same sign-in.
  */
-export function isStaleProfile(stored: WireProfile, posted: WireProfile, sameSignIn: boolean): boolean {
-  if (posted.revision > stored.revision) return false;
-  if (sameSignIn && posted.revision < stored.revision) return true;
-  return Date.parse(posted.updatedAt) < Date.parse(stored.updatedAt);
+export function isStaleProfile(
+  stored: WireProfile,
+  posted: WireProfile,
+  ownRevision: number | null,
+): boolean {
+  if (ownRevision !== null && posted.revision !== ownRevision) return posted.revision < ownRevision;
+  return posted.revision <= stored.revision && Date.parse(posted.updatedAt) < Date.parse(stored.updatedAt);
 }

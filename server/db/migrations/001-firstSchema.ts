@@ -14,6 +14,7 @@ export const firstSchema = [
     id TEXT NOT NULL,
     document TEXT NOT NULL,
     posted_by TEXT NOT NULL,
+    posted_revision BIGINT NOT NULL,
     PRIMARY KEY (account_id, id))`,
 
   `CREATE TABLE readings (
