@@ -6,7 +6,7 @@ import { restoreKitchen } from './restoredKitchen';
 import type { Session } from './session';
 
 /** A store waits for the page that is being written, so it is short. */
-const RESTORE_PAGE = 100;
+export const RESTORE_PAGE = 100;
 
 export type BackedUpProfile = ProfilesPage['profiles'][number];
 

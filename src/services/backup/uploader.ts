@@ -16,8 +16,8 @@ import type { Core } from '../core';
 import type { Session } from './session';
 
 // Short pages, because a store waits for the one that is under way.
-const SEND_PAGE = 25;
-const REQUEUE_PAGE = 200;
+export const SEND_PAGE = 25;
+export const REQUEUE_PAGE = 200;
 
 const keyOf = ({ id, revision }: Version) => `${id}/${revision}`;
 
