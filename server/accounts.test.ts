@@ -43,6 +43,16 @@ onBothDatabases(
   },
 );
 
+onBothDatabases('requests that arrive together each reach their own account', async (t, storage) => {
+  const server = await openServer(t, storage);
+  await addAccount(server.db, OTHER, PASSWORD);
+  const [ours, theirs] = [await server.signIn(), await server.signIn(OTHER)];
+  const reading = aWireReading(kitchen);
+  const theirReading = { ...reading, valueC: 1 };
+  await Promise.all([theirs.push('/readings', theirReading), ours.push('/readings', reading)]);
+  assert.deepEqual(await Promise.all([ours.readings(), theirs.readings()]), [[reading], [theirReading]]);
+});
+
 onBothDatabases('a wrong password and an unknown address get the same answer', async (t, storage) => {
   const { login } = await openServer(t, storage);
   const [wrong, unknown] = [await login(EMAIL, 'not the password'), await login(OTHER)];

@@ -1,5 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
+const LARGEST_BATCH = 64;
+
 interface Call<Input, Output> {
   input: Input;
   resolve(output: Output): void;
@@ -10,7 +12,10 @@ interface Call<Input, Output> {
  * Turns work on many inputs into a function of one. Calls that arrive together, or while the work is under way,
  * share its next run. `work` gives one output for each input, in order.
  */
-export function batched<Input, Output>(largest: number, work: (inputs: Input[]) => Promise<Output[]>) {
+export function batched<Input, Output>(
+  work: (inputs: Input[]) => Promise<Output[]>,
+  largest = LARGEST_BATCH,
+) {
   const waiting: Call<Input, Output>[] = [];
   let running = false;
 

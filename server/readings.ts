@@ -7,8 +7,6 @@ import { cutPage } from './paging';
 import { Refusal } from './refusal';
 import { alteredField, mergeNotes } from './reposts';
 
-const LARGEST_BATCH = 200;
-
 function toRow(accountId: string, reading: WireReading, arrivedAt: number) {
   const { id, clientId: _, profileId, seq = arrivedAt, note, deleted, ...snapshot } = reading;
   return {
@@ -74,7 +72,7 @@ const amend = (db: Db, accountId: string, posted: WireReading) =>
 
 /** The saver resolves only once the reading is on disk. */
 export function createReadingSaver(db: Db, now: () => number) {
-  const insert = batched(LARGEST_BATCH, (rows: Row[]) => insertNew(db, rows));
+  const insert = batched((rows: Row[]) => insertNew(db, rows));
   return async (accountId: string, reading: WireReading) => {
     const wasNew = await insert(toRow(accountId, reading, now()));
     if (!wasNew) await amend(db, accountId, reading);

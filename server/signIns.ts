@@ -1,7 +1,8 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 
 import type { Credentials } from '../src/domain/backupWire';
 import { findAccount } from './accounts';
+import { batched } from './batched';
 import type { Db } from './db/schema';
 import { passwordMatches } from './passwords';
 
@@ -12,7 +13,7 @@ export interface SignIn {
 }
 
 // A token is too random to guess, so a fast hash is enough to make a copy of the database useless for signing in.
-const hashOf = (token: string) => createHash('sha256').update(token).digest('hex');
+const hashOf = (token: string) => hash('sha256', token);
 
 /** A new token, or null when the address or the password is wrong. */
 export async function signIn(db: Db, { email, password }: Credentials): Promise<string | null> {
@@ -40,12 +41,17 @@ export async function signIn(db: Db, { email, password }: Credentials): Promise<
   });
 }
 
-export const findSignIn = (db: Db, token: string): Promise<SignIn | undefined> =>
-  db
-    .selectFrom('sign_ins')
-    .select(['account_id as accountId', 'token_hash as tokenHash'])
-    .where('token_hash', '=', hashOf(token))
-    .executeTakeFirst();
+/** Asks the database every time, so a token that was ended on another server is refused at once. */
+export const createSignInFinder = (db: Db) =>
+  batched(async (tokens: string[]): Promise<(SignIn | undefined)[]> => {
+    const hashes = tokens.map(hashOf);
+    const found = await db
+      .selectFrom('sign_ins')
+      .select(['account_id as accountId', 'token_hash as tokenHash'])
+      .where('token_hash', 'in', hashes)
+      .execute();
+    return hashes.map((wanted) => found.find(({ tokenHash }) => tokenHash === wanted));
+  });
 
 export const signOut = (db: Db, { tokenHash }: SignIn) =>
   db.deleteFrom('sign_ins').where('token_hash', '=', tokenHash).execute();

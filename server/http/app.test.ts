@@ -118,6 +118,7 @@ test('a page on another address may call the API, and no reply of the API is cac
   assert.equal(headers['access-control-allow-origin'], '*');
   assert.equal(headers['access-control-allow-credentials'], undefined);
   assert.equal(headers['cache-control'], 'no-store');
+  assert.equal(headers['x-content-type-options'], 'nosniff');
 });
 
 test('the browser app is served with hashed files cached, the page not, and nothing beside it', async (t) => {

@@ -4,9 +4,9 @@ import { MINUTE_MS } from '../../src/domain/time';
 import type { Db } from '../db/schema';
 import { backupRoutes } from './backupRoutes';
 import { answerError, nothingHere, type Log } from './errors';
-import { addHeaders } from './headers';
+import { addApiHeaders } from './headers';
 import { loginRoute } from './loginRoute';
-import { serveWebApp } from './webApp';
+import { webApp } from './webApp';
 
 export interface AppParts {
   db: Db;
@@ -38,10 +38,9 @@ export async function createApp({ db, log, webRoot, trustProxy }: AppParts): Pro
   app.removeContentTypeParser('text/plain');
   if (!trustProxy) warnOfUntrustedProxy(app, log);
 
-  await addHeaders(app);
-  await serveWebApp(app, webRoot);
+  await app.register(webApp, { root: webRoot });
   await app.register(async (api) => {
-    api.addHook('onRequest', async (_, reply) => void reply.header('Cache-Control', 'no-store'));
+    await addApiHeaders(api);
     api.get('/health', async () => {
       await db.selectFrom('schema_versions').select('version').execute();
       return { status: 'ok' };

@@ -5,7 +5,7 @@ import type { Db } from '../db/schema';
 import { pageOfProfiles, saveProfile } from '../profiles';
 import { createReadingSaver, pageOfReadings } from '../readings';
 import { checked, Refusal } from '../refusal';
-import { findSignIn, signOut, type SignIn } from '../signIns';
+import { createSignInFinder, signOut, type SignIn } from '../signIns';
 
 // Far above what a kitchen writes, since notes and inactive items pile up and a refusal would be for good.
 const MIB = 1024 * 1024;
@@ -15,13 +15,14 @@ const signInOf = (request: FastifyRequest) => request.getDecorator<SignIn>('sign
 
 /** Every route here needs a token, and reaches only that token's account. */
 export async function backupRoutes(app: FastifyInstance, { db }: { db: Db }) {
+  const findSignIn = createSignInFinder(db);
   const saveReading = createReadingSaver(db, Date.now);
 
   app.decorateRequest('signIn', null);
   // Runs before the body is read, so a stranger cannot make the server parse megabytes.
   app.addHook('onRequest', async (request, reply) => {
     const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
-    const signIn = token && (await findSignIn(db, token));
+    const signIn = token && (await findSignIn(token));
     if (signIn) return request.setDecorator('signIn', signIn);
     void reply.header('WWW-Authenticate', 'Bearer');
     throw new Refusal('unauthorized', 'Sign in again');

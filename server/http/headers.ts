@@ -24,12 +24,23 @@ const CONTENT_POLICY = {
 
 const PREFLIGHT_KEPT_S = 7200;
 
-export async function addHeaders(app: FastifyInstance) {
-  await app.register(fastifyHelmet, {
+/** For the browser app's files. */
+export const addPageHeaders = (app: FastifyInstance) =>
+  app.register(fastifyHelmet, {
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },
     strictTransportSecurity: { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
   });
+
+// JSON needs no more than these, and helmet would work out a page's policy again for every reading.
+const API_HEADERS = {
+  'Cache-Control': 'no-store',
+  'Content-Security-Policy': "default-src 'none'; frame-ancestors 'none'",
+  'X-Content-Type-Options': 'nosniff',
+};
+
+export async function addApiHeaders(app: FastifyInstance) {
+  app.addHook('onRequest', async (_, reply) => void reply.headers(API_HEADERS));
   // A copy of the app on any address may back up here. There are no cookies, so a page gains nothing without a token.
   await app.register(fastifyCors, {
     origin: '*',

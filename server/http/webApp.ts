@@ -1,10 +1,13 @@
 import { fastifyStatic } from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
+import { addPageHeaders } from './headers';
+
 const NAMED_BY_HASH = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 
-export const serveWebApp = (app: FastifyInstance, root: string) =>
-  app.register(fastifyStatic, {
+export async function webApp(app: FastifyInstance, { root }: { root: string }) {
+  await addPageHeaders(app);
+  await app.register(fastifyStatic, {
     root,
     dotfiles: 'ignore',
     // npm gives every packed file the same date, so these would make a new index.html pass for the old one.
@@ -16,3 +19,4 @@ export const serveWebApp = (app: FastifyInstance, root: string) =>
         NAMED_BY_HASH.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
       ),
   });
+}

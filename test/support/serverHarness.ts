@@ -96,7 +96,7 @@ export async function openServer(
     return phoneOf(app, reply.json().token);
   }
 
-  return { app, db, logged, login, signIn };
+  return { app, db, logged, login, signIn, phoneWith: (token: string) => phoneOf(app, token) };
 }
 
 /** The status, code and field of a refusal. */
