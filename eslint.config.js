@@ -50,7 +50,7 @@ module.exports = [
     files: ['src/services/**/*.ts'],
     ignores: TESTS,
     rules: forbid({
-      group: ['**/platform/*', 'react', 'react-native', 'expo*'],
+      group: ['**/platform/*', 'react', 'react-native', 'expo', 'expo-*', '@expo/*'],
       allowTypeImports: true,
       message: 'Services are handed their devices.',
     }),
@@ -58,6 +58,9 @@ module.exports = [
   {
     files: ['src/domain/**/*.ts'],
     ignores: TESTS,
-    rules: forbid({ group: ['react*', 'expo*', 'node:*'], message: 'The rules are pure: no React, no I/O.' }),
+    rules: forbid({
+      group: ['react*', 'expo', 'expo-*', '@expo/*', 'node:*'],
+      message: 'The rules are pure: no React, no I/O.',
+    }),
   },
 ];

@@ -1,7 +1,12 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
-/** One line of text as it is kept: composed, trimmed, with single spaces. */
-export const tidy = (text: string) => text.normalize('NFC').replace(/\s+/g, ' ').trim();
+/** One line of text as it is kept: composed, trimmed, with single spaces and nothing invisible. */
+export const tidy = (text: string) =>
+  text
+    .replace(/[\u200b\u2060\u00ad\p{Cs}]/gu, '')
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 
 /** Two users, items or profiles have the same name when their keys are equal. */
 export const nameKey = (name: string) => tidy(name).toLowerCase();

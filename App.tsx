@@ -1,0 +1,103 @@
+import { OverlayProvider } from '@gluestack-ui/overlay';
+import { ToastProvider } from '@gluestack-ui/toast';
+import { randomUUID } from 'expo-crypto';
+import { loadAsync as loadFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { FaultBoundary } from './src/components/FaultBoundary';
+import { FaultScreen } from './src/components/FaultScreen';
+import { LayerHost } from './src/components/layers/LayerHost';
+import { ServicesProvider } from './src/context/ServicesProvider';
+import { messageOf } from './src/domain/text';
+import { RootStack } from './src/navigation/RootStack';
+import { backupDevices } from './src/platform/backupDevices';
+import { deviceBuzzer } from './src/platform/buzzer';
+import { deviceChecklistFiles } from './src/platform/checklistFiles';
+import { systemClock } from './src/platform/clock';
+import { deviceCrashReporter } from './src/platform/crashReporter';
+import { appForeground } from './src/platform/foreground';
+import { deviceOutbox } from './src/platform/outbox';
+import { devicePrinter } from './src/platform/printer';
+import { openRecordsFile } from './src/platform/recordsFile';
+import { regionalDateStyle, regionalUnit } from './src/platform/region';
+import { deviceScreenReader } from './src/platform/screenReader';
+import { deviceStorage } from './src/platform/storage';
+import { deviceTransport } from './src/probe/deviceTransport';
+import { createServices } from './src/services';
+import { FONT_FILES } from './src/theme/fonts';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** The one place where the services meet the real devices. */
+async function launch() {
+  // Without its typeface the app is plainer, and still works.
+  const fonts = loadFonts(FONT_FILES).catch(() => {});
+  try {
+    const services = await createServices({
+      sql: await openRecordsFile(),
+      clock: systemClock,
+      newId: randomUUID,
+      storage: deviceStorage,
+      foreground: appForeground,
+      unit: regionalUnit(),
+      dateStyle: regionalDateStyle(),
+      transport: deviceTransport,
+      buzzer: deviceBuzzer,
+      screenReader: deviceScreenReader,
+      files: deviceChecklistFiles,
+      outbox: deviceOutbox,
+      printer: devicePrinter,
+      crashReporter: deviceCrashReporter,
+      backupDevices,
+    });
+    return { services, draftProfileId: await services.measuring.recoverDraft() };
+  } catch (error) {
+    return { fault: messageOf(error) };
+  } finally {
+    await fonts;
+    SplashScreen.hide();
+  }
+}
+
+function Launched() {
+  const [app, setApp] = useState<Awaited<ReturnType<typeof launch>>>();
+  useEffect(() => {
+    if (!app) void launch().then(setApp);
+    return app?.services?.backup.start();
+  }, [app]);
+
+  if (!app) return null;
+  if (!app.services) {
+    return (
+      <FaultScreen title="Could not open the records" cause={app.fault} onRetry={() => setApp(undefined)} />
+    );
+  }
+  return (
+    <FaultBoundary onFault={(error) => app.services.diagnostics.report('render_failed', error)}>
+      <ServicesProvider services={app.services}>
+        <LayerHost>
+          <RootStack openProfileId={app.draftProfileId} />
+        </LayerHost>
+      </ServicesProvider>
+    </FaultBoundary>
+  );
+}
+
+export function App() {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <OverlayProvider>
+          <ToastProvider>
+            <StatusBar style="light" />
+            <Launched />
+          </ToastProvider>
+        </OverlayProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,80 @@
+const { version } = require('./package.json');
+const firebase = require('./scripts/firebaseFiles');
+
+const GROUND = '#111318';
+
+// A development build installs beside the real app, so that trying things never touches real records.
+const development = process.env.APP_VARIANT === 'development';
+const appId = development ? 'app.haccplog.dev' : 'app.haccplog';
+
+module.exports = {
+  name: development ? 'HACCP Log Dev' : 'HACCP Log',
+  slug: 'haccp-temperature-logging',
+  version,
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'dark',
+  backgroundColor: GROUND,
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    googleServicesFile: firebase.ios ?? undefined,
+    infoPlist: {
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'Checklist',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: ['public.json'],
+        },
+      ],
+      // The app is handed a copy, which it may read without unlocking the original.
+      LSSupportsOpeningDocumentsInPlace: false,
+    },
+  },
+  android: {
+    package: appId,
+    googleServicesFile: firebase.android ?? undefined,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: GROUND,
+    },
+    // Most kitchens have no other backup than the phone's own.
+    allowBackup: true,
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
+      (name) => `android.permission.${name}`,
+    ),
+    // A mail app's attachment has no file name in its address, and often no better type than "bytes".
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: ['application/json', 'application/octet-stream'].map((mimeType) => ({
+          scheme: 'content',
+          mimeType,
+        })),
+      },
+    ],
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    [
+      'expo-build-properties',
+      { ios: { enableSceneSupport: true, ...(firebase.ios && { useFrameworks: 'dynamic' }) } },
+    ],
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: GROUND }],
+    // Left to itself, this plugin would take the database out of Android's backup.
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    [
+      'react-native-ble-plx',
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission: 'HACCP Log uses Bluetooth to read your probe thermometer.',
+      },
+    ],
+    'expo-mail-composer',
+    ...(firebase.android || firebase.ios
+      ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+      : []),
+  ],
+};

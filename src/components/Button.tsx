@@ -1,0 +1,65 @@
+import { ActivityIndicator, Pressable } from 'react-native';
+
+import { COLORS, type Color } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Words } from './Words';
+
+type Look = { frame: string; tone: Color };
+
+const LOOKS = {
+  main: { frame: 'bg-action', tone: 'onAction' },
+  outline: { frame: 'border border-line', tone: 'ink' },
+  quiet: { frame: '', tone: 'ink' },
+  danger: { frame: 'bg-alarm', tone: 'onAlarm' },
+} satisfies Record<string, Look>;
+
+interface ButtonProps {
+  label: string;
+  onPress(): void;
+  look?: keyof typeof LOOKS;
+  icon?: IconName;
+  disabled?: boolean;
+  busy?: boolean;
+  /** For the one button that is pressed with gloves on. */
+  large?: boolean;
+  className?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  look = 'main',
+  icon,
+  disabled,
+  busy,
+  large,
+  className = '',
+}: ButtonProps) {
+  const filled = look === 'main' || look === 'danger';
+  const { frame, tone }: Look = disabled
+    ? { frame: filled ? 'bg-control' : LOOKS[look].frame, tone: 'faint' }
+    : LOOKS[look];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      className={`flex-row items-center justify-center gap-2 rounded-full px-4 py-2 active:opacity-70 ${large ? 'min-h-16' : 'min-h-12'} ${frame} ${className}`}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={COLORS[tone]} />
+      ) : (
+        icon && <Icon name={icon} tone={tone} />
+      )}
+      <Words
+        kind={large ? 'lead' : look === 'main' ? 'title' : 'label'}
+        tone={tone}
+        className="shrink text-center"
+      >
+        {label}
+      </Words>
+    </Pressable>
+  );
+}

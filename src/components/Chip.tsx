@@ -1,0 +1,38 @@
+import { Pressable, View, type PressableProps } from 'react-native';
+
+import type { Color } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Words } from './Words';
+
+interface ChipProps extends Pick<PressableProps, 'testID' | 'role' | 'aria-label' | 'aria-checked'> {
+  label: string;
+  onPress(): void;
+  selected?: boolean;
+  tone?: Color;
+  icon?: IconName;
+  trailingIcon?: IconName;
+}
+
+/** A small pill with a full-size touch target. One that toggles passes `role` and `aria-checked`. */
+export function Chip({ label, onPress, selected, tone = 'ink', icon, trailingIcon, ...rest }: ChipProps) {
+  const ink = selected ? 'onAction' : tone;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      className="min-h-12 max-w-full justify-center active:opacity-70"
+      {...rest}
+    >
+      <View
+        className={`min-h-9 flex-row items-center gap-1.5 rounded-full px-3 py-1 ${selected ? 'bg-action' : 'bg-control'}`}
+      >
+        {icon && <Icon name={icon} size={16} tone={ink} />}
+        <Words kind="label" tone={ink} numberOfLines={1} className="shrink">
+          {label}
+        </Words>
+        {trailingIcon && <Icon name={trailingIcon} size={18} tone={ink} />}
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { Dialog } from './Dialog';
+
+interface ConfirmDialogProps {
+  title: string;
+  text?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** For a step that destroys something. */
+  danger?: boolean;
+  busy?: boolean;
+  onConfirm(): void;
+  onCancel(): void;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  danger,
+  busy,
+  onConfirm,
+  onCancel,
+  ...dialog
+}: ConfirmDialogProps) {
+  return (
+    <Dialog
+      {...dialog}
+      onDismiss={onCancel}
+      footer={
+        <ButtonRow>
+          <Button look="outline" label={cancelLabel} onPress={onCancel} />
+          <Button look={danger ? 'danger' : 'main'} label={confirmLabel} busy={busy} onPress={onConfirm} />
+        </ButtonRow>
+      }
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { use, useState, type ReactNode } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { COLORS, FONTS, TYPE_SCALE } from '../theme/tokens';
+import { INPUT_TEXT_SCALE, SheetInput, SIGNED_KEYPAD } from './inputs';
+import { InSheet } from './Sheet';
+import { Words } from './Words';
+
+interface FieldProps extends Omit<TextInputProps, 'style' | 'className'> {
+  label: string;
+  /** The placeholder says it all. The label is still the field's name for screen readers. */
+  hideLabel?: boolean;
+  error?: string;
+  hint?: string;
+  /** Stands inside the field, after the text: a unit or a counter. */
+  suffix?: ReactNode;
+  /** Gets a keypad with a minus. */
+  number?: boolean;
+  large?: boolean;
+}
+
+export function Field({
+  label,
+  hideLabel,
+  error,
+  hint,
+  suffix,
+  number,
+  large,
+  onFocus,
+  onBlur,
+  ...input
+}: FieldProps) {
+  const Input = use(InSheet) ? SheetInput : TextInput;
+  const [focused, setFocused] = useState(false);
+  const [size] = TYPE_SCALE[large ? 'display' : 'body'];
+  const fontSize = size * INPUT_TEXT_SCALE;
+  return (
+    <View className="gap-1">
+      {!hideLabel && (
+        <Words aria-hidden kind="label" tone="muted" className="px-1">
+          {label}
+        </Words>
+      )}
+      <View
+        className={`flex-row items-center rounded-field border bg-sunken ${error ? 'border-fail' : focused ? 'border-action' : 'border-line'}`}
+      >
+        <Input
+          aria-label={label}
+          placeholderTextColor={COLORS.faint}
+          selectionColor={COLORS.faint}
+          keyboardAppearance="dark"
+          {...(number && { keyboardType: SIGNED_KEYPAD, autoCorrect: false, autoComplete: 'off' })}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          // The sheet's input does not take classes.
+          style={{
+            flex: 1,
+            minWidth: 0,
+            minHeight: 48,
+            maxHeight: fontSize * 9,
+            paddingHorizontal: 16,
+            paddingVertical: 12,
+            outlineWidth: 0,
+            outlineStyle: 'solid',
+            color: COLORS.ink,
+            fontFamily: large ? FONTS.heavy : FONTS.regular,
+            fontSize,
+          }}
+        />
+        {suffix && <View className="pr-4">{suffix}</View>}
+      </View>
+      {!!(error ?? hint) && (
+        <Words
+          role={error ? 'alert' : undefined}
+          aria-live="polite"
+          kind="small"
+          tone={error ? 'fail' : 'muted'}
+          className="px-1"
+        >
+          {error ?? hint}
+        </Words>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+
+import { Words } from './Words';
+
+export function Progress({ label, done, total }: { label: string; done: number; total: number }) {
+  const percent = total > 0 ? Math.min(100, Math.floor((done / total) * 100)) : 0;
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="gap-2"
+    >
+      <Words kind="small" tone="muted">
+        {label}
+      </Words>
+      <View className="h-1.5 overflow-hidden rounded-full bg-raised">
+        <View className="h-full bg-action" style={{ width: `${percent}%` }} />
+      </View>
+    </View>
+  );
+}

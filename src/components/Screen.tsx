@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { WIDTHS } from '../theme/tokens';
+import { IconButton } from './IconButton';
+import { Words } from './Words';
+
+interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** The first screen has no way back. */
+  home?: boolean;
+  actions?: ReactNode;
+  /** Stays in view below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Turn it off when the content is a list that scrolls itself. */
+  scroll?: boolean;
+  maxWidth?: number;
+  children?: ReactNode;
+}
+
+export function Screen({
+  title,
+  subtitle,
+  home,
+  actions,
+  footer,
+  scroll = true,
+  maxWidth = WIDTHS.form,
+  children,
+}: ScreenProps) {
+  const navigation = useNavigation();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} className="flex-1 bg-ground">
+      <View
+        className="flex-1"
+        style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
+      >
+        <View className="w-full flex-1 self-center" style={{ maxWidth }}>
+          <View className={`min-h-14 flex-row items-center gap-1 pr-4 ${home ? 'pl-4' : 'pl-1'}`}>
+            {!home && <IconButton icon="arrow-back" label="Back" onPress={navigation.goBack} />}
+            <View className="flex-1 py-1">
+              <Words
+                role="heading"
+                aria-level={1}
+                kind={home ? 'headline' : subtitle ? 'title' : 'lead'}
+                numberOfLines={1}
+              >
+                {title}
+              </Words>
+              {!!subtitle && (
+                <Words kind="caption" tone="muted" numberOfLines={1}>
+                  {subtitle}
+                </Words>
+              )}
+            </View>
+            {actions}
+          </View>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="grow gap-4 px-4 pb-4 pt-1"
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View className="flex-1">{children}</View>
+          )}
+          {footer && <View className="gap-2 px-4 py-2">{footer}</View>}
+        </View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

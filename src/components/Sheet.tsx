@@ -1,0 +1,93 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { createContext, useRef, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLORS, MOTION_MS, RADII, WIDTHS } from '../theme/tokens';
+import { Layer } from './layers/Layer';
+import type { LayerProps } from './layers/stack';
+import { useFreeHeight } from './layers/useFreeHeight';
+import { Words } from './Words';
+
+/** Tells a field that it must use the sheet's own text input, which lifts the sheet above the keyboard. */
+export const InSheet = createContext(false);
+
+const HANDLE_HEIGHT = 32;
+const ANIMATION = { duration: MOTION_MS };
+
+const Handle = () => (
+  <View className="items-center justify-center" style={{ height: HANDLE_HEIGHT }}>
+    <View className="h-1 w-8 rounded-full bg-line" />
+  </View>
+);
+
+const Background = () => (
+  <View
+    className="absolute inset-0"
+    style={{
+      backgroundColor: COLORS.sheet,
+      borderTopLeftRadius: RADII.sheet,
+      borderTopRightRadius: RADII.sheet,
+    }}
+  />
+);
+
+interface SheetProps extends LayerProps {
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
+}
+
+/** A short step. It is open for as long as it is rendered. */
+export function Sheet({ footer, children, ...layer }: SheetProps) {
+  const sheet = useRef<BottomSheet>(null);
+  const { top, bottom } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const { freeHeight, keyboardOpen } = useFreeHeight();
+
+  function onSwipedAway() {
+    layer.onDismiss();
+    // The owner may answer with a question instead of closing.
+    sheet.current?.snapToIndex(0);
+  }
+
+  return (
+    <Layer {...layer}>
+      <BottomSheet
+        ref={sheet}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        enableContentPanningGesture={false}
+        keyboardBehavior="interactive"
+        keyboardBlurBehavior="restore"
+        topInset={top}
+        animationConfigs={ANIMATION}
+        handleComponent={Handle}
+        backgroundComponent={Background}
+        style={{ marginHorizontal: Math.max(0, (width - WIDTHS.form) / 2) }}
+        onClose={onSwipedAway}
+      >
+        <BottomSheetView>
+          <InSheet value>
+            <View
+              className="gap-2"
+              style={{
+                maxHeight: freeHeight - HANDLE_HEIGHT,
+                paddingBottom: 8 + (keyboardOpen ? 0 : bottom),
+              }}
+            >
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 px-4">
+                <Words role="heading" aria-level={2} kind="headline">
+                  {layer.title}
+                </Words>
+                {children}
+              </ScrollView>
+              {footer && <View className="gap-2 px-4">{footer}</View>}
+            </View>
+          </InSheet>
+        </BottomSheetView>
+      </BottomSheet>
+    </Layer>
+  );
+}

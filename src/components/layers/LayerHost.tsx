@@ -1,0 +1,63 @@
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { takeAttention } from './attention';
+import { useLayerStack, type LayerProps } from './stack';
+
+/** Takes a covered view away from screen readers, and in a browser from the keyboard too. */
+const coveredProps = (covered: boolean) => ({ 'aria-hidden': covered, inert: covered });
+
+function Surface({
+  title,
+  onDismiss,
+  firm,
+  frozen,
+  testID,
+  children,
+  covered,
+}: LayerProps & { covered: boolean }) {
+  const view = useRef<View>(null);
+  const dismiss = useEffectEvent(onDismiss);
+  useEffect(
+    () => (covered || !view.current ? undefined : takeAttention(view.current, () => dismiss())),
+    [covered],
+  );
+
+  return (
+    <View
+      ref={view}
+      role="dialog"
+      aria-modal={!covered}
+      aria-label={title}
+      tabIndex={-1}
+      testID={testID}
+      onAccessibilityEscape={onDismiss}
+      style={StyleSheet.absoluteFill}
+      {...coveredProps(covered)}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={firm ? undefined : () => onDismiss()}
+        className="absolute inset-0 bg-scrim"
+      />
+      {children}
+      {frozen && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+    </View>
+  );
+}
+
+/** Holds the screens, and above them whatever sheets and dialogs are open. */
+export function LayerHost({ children }: { children: ReactNode }) {
+  const layers = [...useLayerStack((stack) => stack.layers)];
+  return (
+    <View className="flex-1">
+      <View collapsable={false} className="flex-1" {...coveredProps(layers.length > 0)}>
+        {children}
+      </View>
+      {layers.map(([id, props], index) => (
+        <Surface key={id} {...props} covered={index < layers.length - 1} />
+      ))}
+    </View>
+  );
+}

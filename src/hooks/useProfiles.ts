@@ -1,0 +1,11 @@
+import { useServices } from './useServices';
+import { useStored } from './useStored';
+
+export const useProfiles = () =>
+  useStored(['profiles', 'readings'], ['profiles'], useServices().profiles.list);
+
+/** Its data is null when the profile no longer exists. */
+export function useKitchen(profileId: string) {
+  const { profiles } = useServices();
+  return useStored(['profiles'], ['kitchen', profileId], () => profiles.kitchen(profileId));
+}

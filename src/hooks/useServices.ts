@@ -1,0 +1,9 @@
+import { use } from 'react';
+
+import { ServicesContext } from '../context/ServicesProvider';
+
+export function useServices() {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices needs a ServicesProvider above it');
+  return services;
+}

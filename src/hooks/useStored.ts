@@ -1,0 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { Topic } from '../services/core';
+
+/** Loads stored data, and again whenever a service announces one of the topics. */
+export const useStored = <Data>(topics: Topic[], key: unknown[], load: () => Promise<Data>) =>
+  useQuery({ queryKey: key, queryFn: load, meta: { topics } });

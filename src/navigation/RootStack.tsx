@@ -1,0 +1,47 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { RestoreScreen } from '../screens/backup/RestoreScreen';
+import { SignInScreen } from '../screens/backup/SignInScreen';
+import { EmailResultsScreen } from '../screens/emailResults/EmailResultsScreen';
+import { ImportChecklistScreen } from '../screens/importChecklist/ImportChecklistScreen';
+import { MeasureScreen } from '../screens/measure/MeasureScreen';
+import { PairProbeScreen } from '../screens/pairProbe/PairProbeScreen';
+import { PrintScreen } from '../screens/print/PrintScreen';
+import { ProfileEditorScreen } from '../screens/profileEditor/ProfileEditorScreen';
+import { ProfilesScreen } from '../screens/profiles/ProfilesScreen';
+import { ReadingDetailScreen } from '../screens/readingDetail/ReadingDetailScreen';
+import { ReadingsScreen } from '../screens/readings/ReadingsScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { COLORS } from '../theme/tokens';
+import type { Routes } from './routes';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.ground } };
+const DOCUMENT_TITLE = { enabled: false };
+
+/** `openProfileId` starts on Measure, for a reading that was under way when the app last stopped. */
+export function RootStack({ openProfileId }: { openProfileId: string | null }) {
+  const initialState = openProfileId
+    ? { routes: [{ name: 'Profiles' }, { name: 'Measure', params: { profileId: openProfileId } }] }
+    : undefined;
+  return (
+    <NavigationContainer theme={THEME} initialState={initialState} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Profiles" component={ProfilesScreen} />
+        <Stack.Screen name="ImportChecklist" component={ImportChecklistScreen} />
+        <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+        <Stack.Screen name="Measure" component={MeasureScreen} />
+        <Stack.Screen name="PairProbe" component={PairProbeScreen} />
+        <Stack.Screen name="Readings" component={ReadingsScreen} />
+        <Stack.Screen name="ReadingDetail" component={ReadingDetailScreen} />
+        <Stack.Screen name="EmailResults" component={EmailResultsScreen} />
+        <Stack.Screen name="Print" component={PrintScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,28 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { ReadingFilter } from '../domain/reading';
+
+export type Routes = {
+  Profiles: undefined;
+  ImportChecklist: undefined;
+  ProfileEditor: { profileId?: string; list?: 'users' | 'items' };
+  Measure: { profileId: string };
+  PairProbe: undefined;
+  Readings: { profileId: string };
+  ReadingDetail: { readingId: string };
+  EmailResults: { filter: ReadingFilter };
+  Print: { filter: ReadingFilter };
+  Settings: undefined;
+  SignIn: undefined;
+  Restore: undefined;
+};
+
+// Declared globally, so that screens need not import from the navigator that imports them.
+declare global {
+  type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merges into the library's interface
+    interface RootParamList extends Routes {}
+  }
+}

@@ -1,0 +1,9 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+import type { Unit } from '../domain/temperature';
+import { createDateStyle } from '../domain/time';
+
+export const regionalUnit = (): Unit => (getLocales()[0].temperatureUnit === 'fahrenheit' ? 'F' : 'C');
+
+export const regionalDateStyle = () =>
+  createDateStyle(getLocales()[0].languageTag, getCalendars()[0].uses24hourClock);

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { PendingScreen } from '../../components/PendingScreen';
+import { Screen } from '../../components/Screen';
+import type { Kitchen } from '../../domain/profile';
+import { useMeasuringSession, useSelection } from '../../hooks/useMeasuring';
+import { useKitchen } from '../../hooks/useProfiles';
+import { useLayout } from '../../theme/layout';
+import { WIDTHS } from '../../theme/tokens';
+import { CaptureSteps } from './capture/CaptureSteps';
+import { ManualEntrySheet } from './capture/ManualEntrySheet';
+import { Guidance } from './Guidance';
+import { LatestReadings } from './LatestReadings';
+import { MissingLists } from './MissingLists';
+import { ItemBox } from './pickers/ItemBox';
+import { UserBox } from './pickers/UserBox';
+import { PracticeControls } from './PracticeControls';
+import { ProbeChip } from './ProbeChip';
+import { Readout } from './readout/Readout';
+import { StoreButtons } from './StoreButtons';
+import { UnitCheckDialog } from './UnitCheckDialog';
+
+/** A side step that has the cook's attention. The probe's button does nothing meanwhile. */
+type Aside = 'picker' | 'manualEntry' | 'unitCheck' | null;
+
+function Measure({ kitchen }: { kitchen: Kitchen }) {
+  const navigation = useNavigation();
+  const { twoPanes, short } = useLayout();
+  const [aside, setAside] = useState<Aside>(null);
+  useMeasuringSession(kitchen, aside !== null);
+  const selection = useSelection();
+  if (selection.kitchen?.id !== kitchen.id) return null;
+
+  const closeAside = () => setAside(null);
+  const onPicking = (open: boolean) =>
+    setAside((current) => (open ? 'picker' : current === 'picker' ? null : current));
+  const viewReadings = () => navigation.navigate('Readings', { profileId: kitchen.id });
+
+  const latest = <LatestReadings profileId={kitchen.id} />;
+
+  return (
+    <Screen
+      title={kitchen.name}
+      subtitle={kitchen.practice ? 'Practice, not a real record' : kitchen.location}
+      actions={<ProbeChip practice={kitchen.practice} />}
+      scroll={false}
+      maxWidth={twoPanes ? WIDTHS.twoPanes : WIDTHS.form}
+    >
+      <View className="flex-1 flex-row">
+        <View className="flex-1">
+          <ScrollView contentContainerClassName={`grow px-4 ${short ? 'gap-1' : 'gap-2'}`}>
+            <MissingLists />
+            <UserBox onPicking={onPicking} />
+            <Readout onCheckUnit={() => setAside('unitCheck')} />
+            <ItemBox profileId={kitchen.id} onPicking={onPicking} />
+            <Guidance />
+            {kitchen.practice && <PracticeControls />}
+            {!twoPanes && latest}
+          </ScrollView>
+          <StoreButtons onManualEntry={() => setAside('manualEntry')} onViewReadings={viewReadings} />
+        </View>
+        {twoPanes && <View className="flex-1 px-4 pb-2">{latest}</View>}
+      </View>
+      {aside === 'manualEntry' && <ManualEntrySheet onClose={closeAside} />}
+      {aside === 'unitCheck' && <UnitCheckDialog onClose={closeAside} />}
+      <CaptureSteps notes={kitchen.notes} />
+    </Screen>
+  );
+}
+
+export function MeasureScreen({ route }: ScreenProps<'Measure'>) {
+  const kitchen = useKitchen(route.params.profileId);
+  return kitchen.data ? (
+    <Measure kitchen={kitchen.data} />
+  ) : (
+    <PendingScreen title="Measure" query={kitchen} />
+  );
+}

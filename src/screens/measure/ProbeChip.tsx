@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Chip } from '../../components/Chip';
+import { useToast } from '../../components/useToast';
+import { STATUS_WORDS } from '../../domain/probe';
+import { useLinkState } from '../../hooks/useMeasuring';
+
+const LOOKS = {
+  unpaired: { icon: 'bluetooth', tone: 'muted' },
+  connecting: { icon: 'bluetooth-searching', tone: 'muted' },
+  live: { icon: 'bluetooth-connected', tone: 'good' },
+  lost: { icon: 'bluetooth-disabled', tone: 'caution' },
+} as const;
+
+export function ProbeChip({ practice }: { practice: boolean }) {
+  const navigation = useNavigation();
+  const toast = useToast();
+  const status = useLinkState((link) => link.status);
+  return (
+    <Chip
+      testID="probe-status"
+      label={STATUS_WORDS[status]}
+      {...LOOKS[status]}
+      onPress={() =>
+        practice ? toast('This profile always uses the practice probe') : navigation.navigate('PairProbe')
+      }
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { Words } from '../../components/Words';
+import { formatTemperature } from '../../domain/temperature';
+import { useLink, useLinkState } from '../../hooks/useMeasuring';
+
+/** Nobody knows for sure what an instrument set to °F sends. A wrong guess would pass 140 °F food as 140 °C. */
+export function UnitCheckDialog({ onClose }: { onClose(): void }) {
+  const link = useLink();
+  const sample = useLinkState((state) => state.sample);
+  const answer = (agrees: boolean) => {
+    link.answerUnitCheck(agrees);
+    onClose();
+  };
+  return (
+    <Dialog
+      title="Does the probe show this too?"
+      text="This probe is set to °F. Compare its own display with the app's value, once."
+      onDismiss={onClose}
+      footer={
+        <>
+          <Button label="Yes, they agree" disabled={!sample} onPress={() => answer(true)} />
+          <Button look="outline" label="No, they differ" disabled={!sample} onPress={() => answer(false)} />
+        </>
+      }
+    >
+      <Words kind="display" className="text-center">
+        {sample ? formatTemperature(sample.value, 'F') : 'No value'}
+      </Words>
+    </Dialog>
+  );
+}

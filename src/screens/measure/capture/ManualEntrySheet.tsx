@@ -1,0 +1,93 @@
+import { useState } from 'react';
+
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { Dialog } from '../../../components/Dialog';
+import { Field } from '../../../components/Field';
+import { Notice } from '../../../components/Notice';
+import { Sheet } from '../../../components/Sheet';
+import { Words } from '../../../components/Words';
+import { describeBreach, describeLimits } from '../../../domain/limits';
+import { readManualEntry } from '../../../domain/manualEntry';
+import { unitSign, type MilliC } from '../../../domain/temperature';
+import { useSelection } from '../../../hooks/useMeasuring';
+import { useServices } from '../../../hooks/useServices';
+import { useDisplay } from '../../../hooks/useSettings';
+
+export function ManualEntrySheet({ onClose }: { onClose(): void }) {
+  const { measuring } = useServices();
+  const { item, operator } = useSelection();
+  const { unit } = useDisplay();
+  const [text, setText] = useState('');
+  const [submitted, setSubmitted] = useState(false);
+
+  const entry = readManualEntry(text, unit);
+  const breach = item && 'value' in entry && describeBreach(entry.value, item, unit);
+
+  function store(value: MilliC) {
+    if (measuring.storeManual(value)) onClose();
+    else setSubmitted(false);
+  }
+
+  function submit() {
+    if ('value' in entry && !('asFahrenheit' in entry)) store(entry.value);
+    else setSubmitted(true);
+  }
+
+  return (
+    <>
+      <Sheet
+        title="Manual entry"
+        firm={text !== ''}
+        onDismiss={onClose}
+        footer={
+          <ButtonRow>
+            <Button look="outline" label="Cancel" onPress={onClose} />
+            <Button label="Store Reading" disabled={!operator} onPress={submit} />
+          </ButtonRow>
+        }
+      >
+        {!operator && <Notice look="caution" text="Choose a user again: the phone has been idle" />}
+        <Field
+          testID="manual-value"
+          label={`Temperature of ${item?.label}`}
+          number
+          large
+          autoFocus
+          value={text}
+          onChangeText={(typed) => {
+            setText(typed);
+            setSubmitted(false);
+          }}
+          onSubmitEditing={submit}
+          error={submitted && 'error' in entry ? entry.error : undefined}
+          hint={item ? `Limits ${describeLimits(item, unit)}` : undefined}
+          suffix={<Words kind="display">{unitSign(unit)}</Words>}
+        />
+        {breach && <Notice look="alarm" text={breach.alert} />}
+      </Sheet>
+      {submitted && 'asFahrenheit' in entry && (
+        <Dialog
+          title={`Did you mean ${entry.degrees} °F?`}
+          text={`The app is set to °C, and ${entry.degrees} °C is hotter than boiling water.`}
+          onDismiss={() => setSubmitted(false)}
+          footer={
+            <>
+              <Button
+                look="outline"
+                label={`Store as ${entry.degrees} °F`}
+                onPress={() => store(entry.asFahrenheit)}
+              />
+              <Button
+                look="outline"
+                label={`Store as ${entry.degrees} °C`}
+                onPress={() => store(entry.value)}
+              />
+              <Button look="quiet" label="Change the value" onPress={() => setSubmitted(false)} />
+            </>
+          }
+        />
+      )}
+    </>
+  );
+}

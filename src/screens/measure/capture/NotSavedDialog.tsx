@@ -1,0 +1,32 @@
+import { Button } from '../../../components/Button';
+import { Dialog } from '../../../components/Dialog';
+import { Words } from '../../../components/Words';
+import { formatAgainst } from '../../../domain/limits';
+import { useServices } from '../../../hooks/useServices';
+import { useDisplay } from '../../../hooks/useSettings';
+import type { StepProps } from './step';
+
+export function NotSavedDialog({ draft, cause, frozen }: StepProps<'notSaved'>) {
+  const { capture } = useServices().measuring;
+  const { unit } = useDisplay();
+  return (
+    <Dialog
+      firm
+      failing
+      frozen={frozen}
+      title="Not saved"
+      text={`${draft.label}, ${formatAgainst(draft.value, draft, unit)}, is not in the record yet. If the phone is full, free some space and retry.`}
+      onDismiss={() => {}}
+      footer={
+        <>
+          <Button label="Retry" onPress={capture.retry} />
+          {draft.result === 'P' && <Button look="quiet" label="Cancel reading" onPress={capture.cancel} />}
+        </>
+      }
+    >
+      <Words kind="small" tone="muted">
+        {cause}
+      </Words>
+    </Dialog>
+  );
+}

@@ -1,0 +1,81 @@
+import { View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { NoteField } from '../../../components/NoteField';
+import { Notice } from '../../../components/Notice';
+import { PresetNotes } from '../../../components/PresetNotes';
+import { ResultBadge } from '../../../components/ResultBadge';
+import { Sheet } from '../../../components/Sheet';
+import { Words } from '../../../components/Words';
+import { formatAgainst } from '../../../domain/limits';
+import { noteProblem } from '../../../domain/note';
+import type { PresetNote } from '../../../domain/profile';
+import { useServices } from '../../../hooks/useServices';
+import { useDisplay } from '../../../hooks/useSettings';
+import type { StepProps } from './step';
+
+const CORRECTIVE_QUESTION = 'Add corrective action?';
+
+export function NoteSheet({
+  draft,
+  text,
+  askedAgain,
+  notes,
+  frozen,
+}: StepProps<'note'> & { notes: PresetNote[] }) {
+  const { capture } = useServices().measuring;
+  const { unit } = useDisplay();
+  const failed = draft.result === 'F';
+  const tone = failed ? 'fail' : 'ink';
+  const typed = text.trim() !== '';
+
+  return (
+    <Sheet
+      firm
+      frozen={frozen}
+      title={failed ? CORRECTIVE_QUESTION : 'Add a note?'}
+      onDismiss={capture.skip}
+      // The field and Skip lie where Store was, so the tail of a double tap can never pick a preset.
+      footer={
+        <>
+          {askedAgain && (
+            <Notice
+              look="caution"
+              text={typed ? 'Skip the note you typed?' : CORRECTIVE_QUESTION}
+              detail={typed ? 'It will not be kept.' : 'A failed reading should say what was done.'}
+            />
+          )}
+          <NoteField text={text} onChange={capture.type} />
+          <View className="flex-row gap-2">
+            <Button
+              large
+              className="flex-1"
+              look={typed || failed ? 'outline' : 'main'}
+              label={askedAgain ? 'Skip anyway' : 'Skip'}
+              onPress={capture.skip}
+            />
+            <Button
+              large
+              className="flex-1"
+              label="Save note"
+              disabled={!typed || !!noteProblem(text)}
+              onPress={capture.saveNote}
+            />
+          </View>
+        </>
+      }
+    >
+      <View className="flex-row flex-wrap items-center gap-x-3 pb-1">
+        <ResultBadge result={draft.result} />
+        <Words kind="title" tone={tone} className="min-w-24 flex-1">
+          {draft.label}
+        </Words>
+        <Words kind="title" tone={tone}>
+          {formatAgainst(draft.value, draft, unit)}
+        </Words>
+      </View>
+      <PresetNotes notes={notes} onPick={capture.saveNote} />
+      {!failed && <Button look="quiet" icon="undo" label="Cancel reading" onPress={capture.cancel} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+/** A phone announces a modal by itself. */
+export const nameModal = (_inside: unknown) => {};

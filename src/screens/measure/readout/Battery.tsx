@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+
+import { Icon } from '../../../components/Icon';
+import { Words } from '../../../components/Words';
+import { useLinkState } from '../../../hooks/useMeasuring';
+
+export function Battery() {
+  const battery = useLinkState((link) => (link.status === 'live' ? link.battery : null));
+  if (!battery || (!battery.low && battery.percent === null)) return null;
+  const tone = battery.low ? 'caution' : 'faint';
+  const level = battery.low ? 'Low' : `${battery.percent}%`;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Probe battery: ${level}`}
+      className="absolute right-3 top-2 flex-row items-center"
+    >
+      <Icon name={battery.low ? 'battery-alert' : 'battery-std'} size={14} tone={tone} />
+      <Words kind="caption" tone={tone}>
+        {level}
+      </Words>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { NoticeProps } from '../../../components/Notice';
+import { isBlocked, MOST_RETRIES, type RadioBlock } from '../../../domain/probe';
+import { useLink, useLinkState } from '../../../hooks/useMeasuring';
+
+const BLOCKS: Record<RadioBlock, string> = {
+  off: 'Bluetooth is off',
+  refused: 'Bluetooth permission refused',
+  locationOff: 'Location is off',
+  unsupported: 'No Bluetooth here',
+};
+
+/** What stands between the cook and a storable value from the probe, with the way past it. */
+export function useLinkNotice(onCheckUnit: () => void): NoticeProps | null {
+  const navigation = useNavigation();
+  const link = useLink();
+  const { status, radio, fault, retry, unitCheck } = useLinkState(
+    useShallow(({ status, radio, fault, retry, unitCheck }) => ({ status, radio, fault, retry, unitCheck })),
+  );
+  const openPairing = () => navigation.navigate('PairProbe');
+  const caution = { look: 'caution', icon: 'bluetooth-disabled' } as const;
+
+  if (isBlocked(radio)) {
+    const action = { label: radio === 'unsupported' ? 'Help' : 'Fix', onPress: openPairing };
+    return { ...caution, text: BLOCKS[radio], detail: 'Manual entry still works', action };
+  }
+  if (status === 'unpaired') {
+    return { icon: 'bluetooth', text: 'No probe yet', action: { label: 'Pair probe', onPress: openPairing } };
+  }
+  if (status === 'lost' && retry > 0) {
+    return { ...caution, icon: 'sync', text: `Probe lost. Reconnecting, ${retry} of ${MOST_RETRIES}` };
+  }
+  if (status === 'lost') {
+    return {
+      ...caution,
+      text: fault ?? 'Probe lost',
+      action: { label: 'Reconnect', onPress: link.reconnect },
+    };
+  }
+  if (fault) return { look: 'caution', icon: 'warning', text: fault };
+  if (status === 'connecting') return { icon: 'bluetooth-searching', text: 'Waiting for the probe' };
+  if (unitCheck === 'settled') return null;
+  return {
+    look: 'caution',
+    text: unitCheck === 'needed' ? 'Check this probe before storing' : 'Set the probe to °C to store from it',
+    action: { label: 'Check', onPress: onCheckUnit },
+  };
+}

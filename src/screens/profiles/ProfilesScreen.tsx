@@ -1,0 +1,89 @@
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Pending } from '../../components/Pending';
+import { Screen } from '../../components/Screen';
+import { counted } from '../../domain/text';
+import { useAction } from '../../hooks/useAction';
+import { useOpenedChecklists } from '../../hooks/useOpenedChecklists';
+import { useProfiles } from '../../hooks/useProfiles';
+import { useServices } from '../../hooks/useServices';
+import { SignInAgainNotice } from '../backup/SignInAgainNotice';
+
+export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
+  const services = useServices();
+  const profiles = useProfiles();
+  useOpenedChecklists();
+
+  const measure = (profileId: string) => navigation.navigate('Measure', { profileId });
+  const practise = useAction(async () => measure(await services.profiles.openPractice()));
+
+  return (
+    <Screen
+      home
+      title="Profiles"
+      actions={
+        <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            look="outline"
+            label="New profile"
+            onPress={() => navigation.navigate('ProfileEditor', {})}
+          />
+          <Button label="Import checklist" onPress={() => navigation.navigate('ImportChecklist')} />
+        </ButtonRow>
+      }
+    >
+      <SignInAgainNotice />
+      {practise.error && <Notice look="alarm" text="Could not start practice" detail={practise.error} />}
+      {!profiles.data ? (
+        <Pending query={profiles} />
+      ) : (
+        <View className="grow gap-2">
+          {profiles.data.length === 0 && (
+            <EmptyState
+              icon="thermostat"
+              title="No profiles yet"
+              text="A profile holds one kitchen's users, foods and limits. Import its checklist, or make a new one."
+            />
+          )}
+          {profiles.data.map(({ id, name, location, practice, readingCount }) => (
+            <ListRow
+              key={id}
+              icon={practice ? 'school' : 'restaurant'}
+              title={name}
+              detail={[practice && 'Practice only', location, counted(readingCount, 'reading')]
+                .filter(Boolean)
+                .join(' · ')}
+              onPress={() => measure(id)}
+              trailing={
+                <IconButton
+                  icon="edit"
+                  label={`Edit ${name}`}
+                  onPress={() => navigation.navigate('ProfileEditor', { profileId: id })}
+                />
+              }
+            />
+          ))}
+          {!profiles.data.some(({ practice }) => practice) && (
+            <View className="mt-auto pt-4">
+              <ListRow
+                icon="school"
+                title="Try the practice probe"
+                detail="Learn the app with no hardware"
+                onPress={practise.run}
+              />
+            </View>
+          )}
+        </View>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+
+import { Words } from '../../components/Words';
+import { decimalsFor, describeLimits } from '../../domain/limits';
+import type { StoredReading, SyncState } from '../../domain/reading';
+import { useDisplay } from '../../hooks/useSettings';
+
+const BACKUP_WORDS: Record<SyncState, string> = {
+  local: 'On this phone only',
+  synced: 'Backed up',
+  failed: 'Backup failed, will retry',
+};
+
+export function Facts({ reading, practice }: { reading: StoredReading; practice: boolean }) {
+  const { unit, date, time } = useDisplay();
+  const facts = {
+    Note: reading.note ?? 'None',
+    Limits: describeLimits(reading, unit, decimalsFor(reading.value, reading, unit)),
+    Taken: `${date(reading)}, ${time(reading)}`,
+    User: reading.operatorName,
+    Source:
+      reading.source === 'manual' ? 'Manual entry' : ['Probe', reading.probeName].filter(Boolean).join(': '),
+    Backup: practice ? 'Practice is never backed up' : BACKUP_WORDS[reading.syncState],
+  };
+  return (
+    <View className="rounded-row bg-card px-4">
+      {Object.entries(facts).map(([name, fact], index) => (
+        <View
+          key={name}
+          accessible
+          className={`flex-row flex-wrap gap-x-4 py-3 ${index > 0 ? 'border-t border-hairline' : ''}`}
+        >
+          <Words tone="muted" className="min-w-16">
+            {name}
+          </Words>
+          <Words selectable className="min-w-[10rem] flex-1">
+            {fact}
+          </Words>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import type { Sql } from '../db/database';
+import { prepareDatabase } from '../db/prepare';
+import type { Unit } from '../domain/temperature';
+import type { DateStyle } from '../domain/time';
+import type { CrashReporter } from '../platform/crashReporter.types';
+import { createBackup } from './backup';
+import { createChecklists } from './checklists';
+import { createChanges, type Core } from './core';
+import { createDiagnostics } from './diagnostics';
+import { createExports } from './exports';
+import { createMeasuring, type MeasuringParts } from './measuring';
+import { createProbes } from './probes';
+import { createProfileEditing } from './profileEditing';
+import { createProfiles } from './profiles';
+import { createReadings } from './readings';
+import { createSettings } from './settings';
+
+type Devices = Pick<Core, 'clock' | 'newId'> &
+  Parameters<typeof createProbes>[0] &
+  Parameters<typeof createChecklists>[1] &
+  Parameters<typeof createExports>[1] &
+  Pick<MeasuringParts, 'buzzer' | 'screenReader'> & {
+    sql: Sql;
+    /** The region's unit, used until one is chosen. */
+    unit: Unit;
+    dateStyle: DateStyle;
+    crashReporter: CrashReporter;
+    backupDevices: Parameters<typeof createBackup>[1];
+  };
+
+export async function createServices(devices: Devices) {
+  const { clock, newId, foreground, dateStyle } = devices;
+  const db = await prepareDatabase(devices.sql);
+  const settings = await createSettings(devices.storage, devices.unit);
+  const diagnostics = createDiagnostics(devices.crashReporter, settings);
+  const core: Core = { db, clock, newId, changes: createChanges(), report: diagnostics.report };
+  const probes = await createProbes(devices);
+  return {
+    clock,
+    foreground,
+    dateStyle,
+    changes: core.changes,
+    settings,
+    diagnostics,
+    probes,
+    profiles: createProfiles(core),
+    readings: createReadings(core),
+    measuring: createMeasuring(core, { ...devices, probes, settings }),
+    profileEditing: createProfileEditing(core),
+    checklists: createChecklists(core, devices),
+    exports: createExports(core, devices),
+    backup: createBackup(core, devices.backupDevices),
+  };
+}
+
+export type Services = Awaited<ReturnType<typeof createServices>>;

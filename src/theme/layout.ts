@@ -1,0 +1,21 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTextScale } from './textScale';
+import { WIDTHS } from './tokens';
+
+const ROOMY_HEIGHT = 720;
+const NARROWEST_ROW = 300;
+
+export function useLayout() {
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const textScale = useTextScale();
+  return {
+    textScale,
+    twoPanes: width >= WIDTHS.twoPanesFrom,
+    short: (height - top - bottom) / textScale < ROOMY_HEIGHT,
+    /** The text is so large for this width that what sat side by side must stack. */
+    cramped: width / textScale < NARROWEST_ROW,
+  };
+}

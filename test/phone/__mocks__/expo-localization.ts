@@ -1,0 +1,4 @@
+export const region = { languageTag: 'en-GB', temperatureUnit: 'celsius', uses24hourClock: true };
+
+export const getLocales = () => [region];
+export const getCalendars = () => [region];
