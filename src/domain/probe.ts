@@ -47,6 +47,13 @@ export type RadioBlock = Exclude<RadioState, 'starting' | 'ready'>;
 export const isBlocked = (radio: RadioState): radio is RadioBlock =>
   radio !== 'starting' && radio !== 'ready';
 
+export const BLOCK_WORDS: Record<RadioBlock, string> = {
+  off: 'Bluetooth is off',
+  refused: 'Bluetooth permission refused',
+  locationOff: 'Location is off',
+  unsupported: 'No Bluetooth here',
+};
+
 /** How to lift a block on this kind of device. */
 export interface Remedy {
   steps: string;
@@ -58,8 +65,8 @@ export interface Remedy {
 export interface NearbyDevice {
   id: string;
   name: string;
-  /** The family of probe that it looks like. Null for any other device. */
-  kind: string | null;
+  /** Whether its advert looks like a supported probe's. Only connecting can tell for sure. */
+  isProbe: boolean;
   /** Signal strength in dBm. Null once the device has gone quiet. */
   rssi: number | null;
 }

@@ -1,6 +1,6 @@
 import type { NearbyDevice } from '../domain/probe';
 import type { Clock } from '../domain/time';
-import { driverById, recognise, type Target } from './drivers';
+import { recognise, type Target } from './drivers';
 import type { Advert } from './transport';
 
 const QUIET_AFTER_MS = 10_000;
@@ -34,7 +34,7 @@ export function createNearbyList(clock: Clock) {
       [...heard.values()].map(({ advert, target, at }) => ({
         id: target.id,
         name: target.name,
-        kind: driverById(target.driver)?.label ?? null,
+        isProbe: target.driver !== null,
         rssi: clock.monotonic() - at < QUIET_AFTER_MS ? advert.rssi : null,
       })),
   };

@@ -34,7 +34,7 @@ export interface Controls {
 interface Family {
   /** Saved with the remembered probe, so it never changes. */
   id: string;
-  /** The family's name in the list of nearby probes. */
+  /** Names a probe whose advert has no name. */
   label: string;
 }
 

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Notice } from '../../components/Notice';
+import { Section } from '../../components/Section';
+import { useToast } from '../../components/useToast';
+import { Words } from '../../components/Words';
+import { isBlocked, MOST_RETRIES, STATUS_WORDS, type LinkState } from '../../domain/probe';
+import { formatTemperature, isInRange, type Unit } from '../../domain/temperature';
+import { useAction } from '../../hooks/useAction';
+import { usePairing, useRealLink, useRealLinkState } from '../../hooks/usePairing';
+import { useSettings } from '../../hooks/useSettings';
+
+const TONES = { unpaired: 'muted', connecting: 'muted', live: 'good', lost: 'caution' } as const;
+
+function describeValue({ sample, retry }: LinkState, unit: Unit) {
+  if (sample) return isInRange(sample.value) ? formatTemperature(sample.value, unit) : 'Out of range';
+  return retry > 0 ? `Reconnecting, ${retry} of ${MOST_RETRIES}` : null;
+}
+
+function describeBattery({ percent, low }: NonNullable<LinkState['battery']>) {
+  if (percent === null) return low ? 'Battery low' : 'Battery OK';
+  return low ? `Battery low, ${percent}%` : `Battery ${percent}%`;
+}
+
+export function PairedProbe() {
+  const { pairing, reconnect } = useRealLink();
+  const state = useRealLinkState((link) => link);
+  const { trying } = usePairing();
+  const { unit } = useSettings();
+  const toast = useToast();
+  const [forgetting, setForgetting] = useState(false);
+  const identify = useAction(async () => (await pairing.identify()) && toast('Watch for the probe’s light'));
+
+  const { device, status, battery, retry, radio } = state;
+  if (!device) return null;
+  const value = describeValue(state, unit);
+  const warning = state.fault ?? state.caution;
+
+  return (
+    <Section title={trying ? 'Pairing' : 'Your probe'}>
+      <View className="gap-3 rounded-card bg-card p-4">
+        <View className="gap-1">
+          <Words kind="lead">{device.name}</Words>
+          <View className="flex-row flex-wrap gap-x-4">
+            <Words role="status" aria-live="polite" kind="title" tone={TONES[status]}>
+              {STATUS_WORDS[status]}
+            </Words>
+            {!!value && <Words tone="muted">{value}</Words>}
+            {battery && <Words tone={battery.low ? 'caution' : 'muted'}>{describeBattery(battery)}</Words>}
+          </View>
+        </View>
+        {!!warning && <Notice look="caution" text={warning} />}
+        {status === 'lost' && retry === 0 && !isBlocked(radio) && (
+          <Button label="Reconnect" onPress={reconnect} />
+        )}
+        {!trying && (
+          <ButtonRow>
+            {state.canIdentify && (
+              <Button
+                look="outline"
+                icon="flare"
+                label="Identify"
+                busy={identify.busy}
+                onPress={identify.run}
+              />
+            )}
+            <Button look="outline" icon="link-off" label="Forget" onPress={() => setForgetting(true)} />
+          </ButtonRow>
+        )}
+      </View>
+      {forgetting && (
+        <ConfirmDialog
+          title="Forget this probe?"
+          text={`The app will no longer connect to ${device.name}. Its readings stay.`}
+          confirmLabel="Forget probe"
+          danger
+          onCancel={() => setForgetting(false)}
+          onConfirm={pairing.forget}
+        />
+      )}
+    </Section>
+  );
+}
