@@ -24,7 +24,8 @@ export function createHttpSyncApi(server: string, timeoutMs = 10_000): SyncApi {
       throw new SyncError('unavailable', 'The server could not be reached. Check the connection.');
     });
     if (status >= 200 && status < 300) return data;
-    const fallback = status < 400 ? NOT_THE_SERVER : `The server answered with error ${status}.`;
+    const fallback =
+      status < 400 || status === 404 ? NOT_THE_SERVER : `The server answered with error ${status}.`;
     const refusal = errorReply.safeParse(data).data;
     throw new SyncError(failureOfStatus(status), refusal?.message ?? fallback, refusal?.field);
   }

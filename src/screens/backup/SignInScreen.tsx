@@ -1,5 +1,79 @@
-import { Screen } from '../../components/Screen';
+import { useState } from 'react';
+import { flattenError } from 'zod';
 
-export function SignInScreen() {
-  return <Screen title="Sign in" />;
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Field } from '../../components/Field';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Words } from '../../components/Words';
+import { sameAccount, signInForm, type SignInDetails } from '../../domain/signIn';
+import { useAction } from '../../hooks/useAction';
+import { useBackupStatus } from '../../hooks/useBackup';
+import { useServices } from '../../hooks/useServices';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const { backup } = useServices();
+  const { account } = useBackupStatus();
+  const [typed, setTyped] = useState({ server: backup.presetServer, email: '', password: '', ...account });
+  const [submitted, setSubmitted] = useState(false);
+  const [otherAccount, setOtherAccount] = useState<SignInDetails | null>(null);
+
+  const form = signInForm.safeParse(typed);
+  const errors = submitted && form.error ? flattenError(form.error).fieldErrors : {};
+
+  const signIn = useAction(async (details: SignInDetails) => {
+    setOtherAccount(null);
+    await backup.signIn(details);
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  function submit() {
+    setSubmitted(true);
+    if (!form.data) return;
+    if (account && !sameAccount(account, form.data)) setOtherAccount(form.data);
+    else signIn.run(form.data);
+  }
+
+  const field = (name: keyof SignInDetails) => ({
+    value: typed[name],
+    error: errors[name]?.[0],
+    onChangeText: (text: string) => setTyped((before) => ({ ...before, [name]: text })),
+    onSubmitEditing: submit,
+    autoCapitalize: 'none' as const,
+    autoCorrect: false,
+  });
+
+  return (
+    <Screen
+      title="Cloud backup"
+      footer={
+        <>
+          {signIn.error && <Notice look="alarm" text="Could not sign in" detail={signIn.error} />}
+          <Button label="Sign in" busy={signIn.busy} onPress={submit} />
+        </>
+      }
+    >
+      <Words tone="muted">
+        Records stay on this phone, and your server gets a copy. Whoever runs it makes your account.
+      </Words>
+      <Field
+        label="Server address"
+        placeholder="https://backup.example.com"
+        inputMode="url"
+        {...field('server')}
+      />
+      <Field label="E-mail" inputMode="email" autoComplete="username" {...field('email')} />
+      <Field label="Password" secureTextEntry autoComplete="current-password" {...field('password')} />
+      {account && otherAccount && (
+        <ConfirmDialog
+          title="Copy the records to another account?"
+          text={`This phone was backed up to ${account.email} at ${account.server}. All its profiles and readings will be copied to ${otherAccount.email} at ${otherAccount.server}.`}
+          confirmLabel="Copy records"
+          onConfirm={() => signIn.run(otherAccount)}
+          onCancel={() => setOtherAccount(null)}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -34,7 +34,7 @@ test('a new phone gets the same ids, order, lists and deletion marks, and sends 
   const { api, old, fresh, kitchen } = await backedUp(250);
   const progress: number[] = [];
   const outcome = await fresh.backup.restore(await fresh.backup.listBackedUp(), {
-    onProgress: (fraction) => progress.push(fraction),
+    onProgress: (done, total) => progress.push(done / total),
   });
   await fresh.backup.backUpNow();
 

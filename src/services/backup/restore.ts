@@ -18,7 +18,8 @@ export interface RestoredProfile {
 }
 
 export interface RestoreOptions {
-  onProgress?(fraction: number): void;
+  /** Counts deleted readings too, since they are fetched as well. */
+  onProgress?(done: number, total: number): void;
   /** Stops after the page that is under way. What has arrived is kept. */
   signal?: AbortSignal;
 }
@@ -58,7 +59,7 @@ export async function restoreProfiles(
         return insertRestoredReadings(sql, profileId, page);
       });
       fetched += readings.length;
-      onProgress?.(Math.min(1, fetched / total));
+      onProgress?.(fetched, total);
       after = next ?? undefined;
     } while (after && !signal?.aborted);
     return added;
