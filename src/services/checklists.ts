@@ -104,15 +104,7 @@ export function createChecklists(core: Core, { files, outbox }: { files: Checkli
         store.setState({ arrived: true });
       }),
 
-    /** Call it before showing an arrived file: the profiles may have changed while it waited. */
-    async takeArrived(): Promise<void> {
-      store.setState({ arrived: false });
-      const { review } = store.getState();
-      if (review.stage !== 'proposed') return;
-      const proposal = await core.db.run((sql) => propose(sql, review.proposal.checklist));
-      if (store.getState().review === review) show({ stage: 'proposed', proposal });
-    },
-
+    markShown: () => store.setState({ arrived: false }),
     dismiss: () => show({ stage: 'waiting' }),
 
     /** Stores all of it or nothing. False, with a new summary, if the one that was agreed to no longer holds. */

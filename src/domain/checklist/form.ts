@@ -1,7 +1,8 @@
 import { locationField, profileNameField } from '../fields';
 import { activeOnly, type Kitchen, type Profile } from '../profile';
 import { nameKey } from '../text';
-import { faultOf, type Checklist, type ChecklistItem, type TextListName } from './checklist';
+import { faultOf, TEXT_FIELD, type Checklist, type ChecklistItem, type TextListName } from './checklist';
+import { checkItem, type ItemFaults, type TypedItem } from './item';
 
 export interface TextEntry {
   id: string;
@@ -70,5 +71,37 @@ export function checkHeading(form: ProfileForm): { form: ProfileForm } | { fault
     : { faults: { name: faultOf(name), location: faultOf(location) } };
 }
 
-export const clashesIn = (entries: readonly Entry[], title: string, ownId: string | undefined) =>
-  entries.some((entry) => entry.id !== ownId && nameKey(titleOf(entry)) === nameKey(title));
+export const withoutEntry = <Listed extends Entry>(entries: readonly Listed[], id: string) =>
+  entries.filter((entry) => entry.id !== id);
+
+/** Adds the entry at this place, or moves it there as it now is. */
+export function withEntryAt<Listed extends Entry>(entries: readonly Listed[], entry: Listed, place: number) {
+  const others = withoutEntry(entries, entry.id);
+  return [...others.slice(0, place), entry, ...others.slice(place)];
+}
+
+function repeatFault(entries: readonly Entry[], id: string, title: string) {
+  const key = nameKey(title);
+  const repeated = entries.some((entry) => entry.id !== id && nameKey(titleOf(entry)) === key);
+  return repeated ? 'This is already in the list' : undefined;
+}
+
+export function checkTextEntry(
+  list: TextListName,
+  entries: readonly TextEntry[],
+  { id, text }: TextEntry,
+): { entry?: TextEntry; fault?: string } {
+  const checked = TEXT_FIELD[list].safeParse(text);
+  const fault = faultOf(checked) ?? repeatFault(entries, id, text);
+  return checked.success && !fault ? { entry: { id, text: checked.data } } : { fault };
+}
+
+export function checkItemEntry(
+  entries: readonly ItemEntry[],
+  id: string,
+  typed: TypedItem,
+): { entry?: ItemEntry; faults: ItemFaults } {
+  const { item, faults } = checkItem(typed);
+  const label = faults.label ?? repeatFault(entries, id, typed.label);
+  return { entry: item && !label ? { id, ...item } : undefined, faults: { ...faults, label } };
+}

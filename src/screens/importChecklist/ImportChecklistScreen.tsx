@@ -1,5 +1,57 @@
+import { FlatList, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { Words } from '../../components/Words';
+import { counted } from '../../domain/text';
+import { useChecklistReview } from '../../hooks/useChecklistReview';
+import { ImportSummary } from './ImportSummary';
+
+function Problems({ problems }: { problems: string[] }) {
+  return (
+    <FlatList
+      tabIndex={0}
+      data={problems}
+      contentContainerClassName="gap-2 px-4 pb-4 pt-1"
+      ListHeaderComponent={
+        <Notice
+          look="alarm"
+          text={`${counted(problems.length, 'problem')} with this file`}
+          detail="Nothing was saved."
+        />
+      }
+      renderItem={({ item }) => (
+        <View testID="import-problem" className="rounded-row bg-card px-4 py-3">
+          <Words selectable>{item}</Words>
+        </View>
+      )}
+    />
+  );
+}
 
 export function ImportChecklistScreen() {
-  return <Screen title="Import checklist" />;
+  const { review, choose } = useChecklistReview();
+  if (review.stage === 'proposed')
+    return <ImportSummary proposal={review.proposal} onChooseAnother={choose} />;
+  return (
+    <Screen
+      title="Import checklist"
+      scroll={review.stage !== 'refused'}
+      footer={
+        <Button icon="folder-open" label="Choose file" busy={review.stage === 'reading'} onPress={choose} />
+      }
+    >
+      {review.stage === 'refused' ? (
+        <Problems problems={review.problems} />
+      ) : (
+        <EmptyState
+          icon="upload-file"
+          title="Choose a checklist file"
+          text="If it came by e-mail, save the attachment first. You will see what is in it before anything is changed."
+        />
+      )}
+    </Screen>
+  );
 }

@@ -1,5 +1,16 @@
-import { Screen } from '../../components/Screen';
+import { PendingScreen } from '../../components/PendingScreen';
+import type { ListName } from '../../domain/checklist/checklist';
+import { useKitchen } from '../../hooks/useProfiles';
+import { ProfileEditor } from './ProfileEditor';
 
-export function ProfileEditorScreen() {
-  return <Screen title="Profile" />;
+function StoredProfileEditor({ profileId, firstList }: { profileId: string; firstList: ListName }) {
+  const kitchen = useKitchen(profileId);
+  if (!kitchen.data) return <PendingScreen title="Edit profile" query={kitchen} />;
+  return <ProfileEditor stored={kitchen.data} firstList={firstList} />;
+}
+
+export function ProfileEditorScreen({ route }: ScreenProps<'ProfileEditor'>) {
+  const { profileId, list = 'users' } = route.params;
+  if (profileId) return <StoredProfileEditor profileId={profileId} firstList={list} />;
+  return <ProfileEditor stored={null} firstList={list} />;
 }

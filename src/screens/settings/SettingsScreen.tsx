@@ -1,5 +1,83 @@
-import { Screen } from '../../components/Screen';
+import { useState } from 'react';
+import { useStore } from 'zustand';
 
-export function SettingsScreen() {
-  return <Screen title="Settings" />;
+import { version } from '../../../package.json';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { UnitSegments } from '../../components/UnitSegments';
+import { Words } from '../../components/Words';
+import { STATUS_WORDS } from '../../domain/probe';
+import { TOLERANCE, WINDOW_S, type Settings } from '../../domain/settings';
+import { formatDifference } from '../../domain/temperature';
+import { counted } from '../../domain/text';
+import { useServices } from '../../hooks/useServices';
+import { useSettings } from '../../hooks/useSettings';
+import { BackupSection } from '../backup/BackupSection';
+import { DiagnosticsSection } from '../backup/DiagnosticsSection';
+import { StepperRow } from './StepperRow';
+
+const TOLERANCE_STEP = 100;
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const { settings, probes } = useServices();
+  const { unit, windowS, tolerance, skipNotesOnPass } = useSettings();
+  const [unsaved, setUnsaved] = useState(false);
+  const probeName = useStore(probes.real.store, ({ device }) => device?.name);
+
+  const change = (changes: Partial<Settings>) =>
+    void settings.change(changes).then(
+      () => setUnsaved(false),
+      () => setUnsaved(true),
+    );
+
+  return (
+    <Screen
+      title="Settings"
+      footer={
+        unsaved && (
+          <Notice look="alarm" text="Not saved" detail="The change holds only until the app is closed." />
+        )
+      }
+    >
+      <Section title="Temperature unit">
+        <UnitSegments label="Temperature unit" value={unit} onChange={(unit) => change({ unit })} />
+      </Section>
+      <Section title="Measuring">
+        <ListRow
+          title="Paired probe"
+          detail={probeName ?? STATUS_WORDS.unpaired}
+          onPress={() => navigation.navigate('PairProbe')}
+        />
+        <StepperRow
+          title="Stability window"
+          value={windowS}
+          range={WINDOW_S}
+          step={1}
+          describe={(seconds) => `Steady for ${counted(seconds, 'second')}`}
+          onChange={(windowS) => change({ windowS })}
+        />
+        <StepperRow
+          title="Stability tolerance"
+          value={tolerance}
+          range={TOLERANCE}
+          step={TOLERANCE_STEP}
+          describe={(difference) => `Within ±${formatDifference(difference, unit)}`}
+          onChange={(tolerance) => change({ tolerance })}
+        />
+        <ListRow
+          title="Skip notes on a pass"
+          detail="A fail still asks for a corrective action"
+          choice={{ role: 'switch', checked: skipNotesOnPass }}
+          onPress={() => change({ skipNotesOnPass: !skipNotesOnPass })}
+        />
+      </Section>
+      <BackupSection />
+      <DiagnosticsSection />
+      <Words kind="small" tone="muted" className="text-center">
+        HACCP Log {version}
+      </Words>
+    </Screen>
+  );
 }

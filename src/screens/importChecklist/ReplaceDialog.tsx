@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Words } from '../../components/Words';
+import type { Proposal } from '../../domain/checklist/summary';
+import { counted } from '../../domain/text';
+
+function Lines({ title, lines }: { title: string; lines: string[] }) {
+  if (lines.length === 0) return null;
+  return (
+    <View className="gap-1">
+      <Words kind="label">{title}</Words>
+      <Words kind="small" tone="muted">
+        {lines.join('\n')}
+      </Words>
+    </View>
+  );
+}
+
+interface ReplaceDialogProps {
+  replaces: NonNullable<Proposal['replaces']>;
+  onConfirm(): void;
+  onCancel(): void;
+}
+
+export function ReplaceDialog({
+  replaces: { name, readingCount, limits, removed },
+  ...answers
+}: ReplaceDialogProps) {
+  const kept = `It keeps its ${counted(readingCount, 'reading')}.`;
+  return (
+    <ConfirmDialog
+      title={`Replace ${name}?`}
+      text={limits.length > 0 ? kept : `${kept} No limit changes.`}
+      confirmLabel="Replace"
+      {...answers}
+    >
+      <Lines title="Changed limits" lines={limits} />
+      <Lines title="Removed" lines={removed} />
+    </ConfirmDialog>
+  );
+}

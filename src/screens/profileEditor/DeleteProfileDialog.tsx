@@ -1,0 +1,68 @@
+import { useState } from 'react';
+
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { Field } from '../../components/Field';
+import { Notice } from '../../components/Notice';
+import { Pending } from '../../components/Pending';
+import { Words } from '../../components/Words';
+import type { Profile } from '../../domain/profile';
+import { counted, nameKey } from '../../domain/text';
+import { useAction } from '../../hooks/useAction';
+import { useServices } from '../../hooks/useServices';
+import { useStored } from '../../hooks/useStored';
+
+function describeLoss({ total, notBackedUp }: { total: number; notBackedUp: number }, practice: boolean) {
+  if (total === 0) return 'It has no readings.';
+  const loss = `This removes its ${counted(total, 'reading')} from this device for good.`;
+  if (practice) return loss;
+  return `${loss} Not backed up: ${counted(notBackedUp, 'reading')}. A backup keeps its copy.`;
+}
+
+interface DeleteProfileDialogProps {
+  profile: Profile;
+  onDeleted(): void;
+  onCancel(): void;
+}
+
+export function DeleteProfileDialog({ profile, onDeleted, onCancel }: DeleteProfileDialogProps) {
+  const { profileEditing } = useServices();
+  const atStake = useStored(['readings', 'backup'], ['atStake', profile.id], () =>
+    profileEditing.readingsAtStake(profile.id),
+  );
+  const [typed, setTyped] = useState('');
+  const [tried, setTried] = useState(false);
+  const matches = nameKey(typed) === nameKey(profile.name);
+
+  const removal = useAction(async () => {
+    setTried(true);
+    if (!matches || !atStake.data) return;
+    await profileEditing.remove(profile.id);
+    onDeleted();
+  });
+
+  return (
+    <ConfirmDialog
+      danger
+      title={`Delete ${profile.name}?`}
+      confirmLabel="Delete"
+      busy={removal.busy}
+      onConfirm={removal.run}
+      onCancel={() => removal.busy || onCancel()}
+    >
+      {atStake.data ? (
+        <Words tone="muted">{describeLoss(atStake.data, profile.practice)}</Words>
+      ) : (
+        <Pending query={atStake} />
+      )}
+      <Field
+        label="Type the profile's name"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={typed}
+        error={tried && !matches ? `Type “${profile.name}” to delete it` : undefined}
+        onChangeText={setTyped}
+      />
+      {removal.error && <Notice look="alarm" text="Not deleted" detail={removal.error} />}
+    </ConfirmDialog>
+  );
+}

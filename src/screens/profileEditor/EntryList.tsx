@@ -1,0 +1,73 @@
+import { memo, useCallback, useMemo, type ReactElement, type Ref } from 'react';
+import { Pressable, View, type FlatList } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
+
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { titleOf, withEntryAt, type Entry } from '../../domain/checklist/form';
+import { describeLimits } from '../../domain/limits';
+
+const HANDLE_COLUMN = 72;
+const CONTENT = { paddingHorizontal: 16, paddingBottom: 16 };
+
+const keyOf = ({ id }: Entry) => id;
+
+const EntryRow = memo(function EntryRow({ entry, onOpen }: { entry: Entry; onOpen(id: string): void }) {
+  const drag = useReorderableDrag();
+  return (
+    <View testID="entry-row" className="pb-2">
+      <ListRow
+        title={titleOf(entry)}
+        detail={'label' in entry ? describeLimits(entry, entry.unit) : undefined}
+        onPress={() => onOpen(entry.id)}
+        trailing={
+          // Screen readers and keyboards have Move up and Move down in the entry's sheet.
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            testID="drag-handle"
+            onPressIn={drag}
+            className="h-12 w-12 items-center justify-center"
+          >
+            <Icon name="drag-handle" tone="muted" size={24} />
+          </Pressable>
+        }
+      />
+    </View>
+  );
+});
+
+interface EntryListProps {
+  ref: Ref<FlatList<Entry>>;
+  entries: Entry[];
+  header: ReactElement;
+  footer: ReactElement;
+  /** Keep it the same function, or every row renders again with each letter typed above. */
+  onOpen(id: string): void;
+  onReorder(entries: Entry[]): void;
+}
+
+export function EntryList({ ref, entries, header, footer, onOpen, onReorder }: EntryListProps) {
+  // A drag that could start anywhere would take the swipe that goes back.
+  const pan = useMemo(() => Gesture.Pan().hitSlop({ right: 0, width: HANDLE_COLUMN }), []);
+  const renderRow = useCallback(
+    ({ item }: { item: Entry }) => <EntryRow entry={item} onOpen={onOpen} />,
+    [onOpen],
+  );
+  return (
+    <ReorderableList
+      ref={ref}
+      data={entries}
+      keyExtractor={keyOf}
+      renderItem={renderRow}
+      panGesture={pan}
+      windowSize={9}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={CONTENT}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      onReorder={({ from, to }) => onReorder(withEntryAt(entries, entries[from]!, to))}
+    />
+  );
+}

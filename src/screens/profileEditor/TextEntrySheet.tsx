@@ -1,0 +1,41 @@
+import { useState, type ComponentProps } from 'react';
+
+import { Field } from '../../components/Field';
+import type { TextListName } from '../../domain/checklist/checklist';
+import { checkTextEntry, type TextEntry } from '../../domain/checklist/form';
+import { EntrySheet, type EntryEditing } from './EntrySheet';
+
+const FIELDS: Record<TextListName, ComponentProps<typeof Field>> = {
+  users: { label: 'User name', autoCapitalize: 'words', autoCorrect: false },
+  notes: { label: 'Note', multiline: true, submitBehavior: 'submit' },
+  recipients: { label: 'E-mail address', inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
+};
+
+export function TextEntrySheet({ list, ...editing }: EntryEditing<TextEntry> & { list: TextListName }) {
+  const { entries, id } = editing;
+  const original = entries.find((entry) => entry.id === id)?.text ?? '';
+  const [text, setText] = useState(original);
+  const [tried, setTried] = useState(false);
+  const { entry, fault } = checkTextEntry(list, entries, { id, text });
+
+  function check() {
+    setTried(true);
+    return entry;
+  }
+
+  return (
+    <EntrySheet {...editing} list={list} retyped={text !== original} check={check}>
+      {(submit) => (
+        <Field
+          {...FIELDS[list]}
+          autoFocus={!original}
+          returnKeyType="done"
+          value={text}
+          error={tried ? fault : undefined}
+          onChangeText={setText}
+          onSubmitEditing={submit}
+        />
+      )}
+    </EntrySheet>
+  );
+}
