@@ -14,7 +14,7 @@ import { createDateStyle, DAY_MS } from '../domain/time';
 import { createExports } from './exports';
 import { PAGE_SIZE } from './exportsSnapshot';
 
-const style = { unit: 'C', dates: createDateStyle('en-GB', true) } as const;
+const style = { unit: 'C', ...createDateStyle('en-GB', true) } as const;
 
 async function setUp(changes: Partial<Reading>[], kitchen = aKitchen()) {
   const core = await createTestCore();

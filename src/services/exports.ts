@@ -1,12 +1,13 @@
 import { recipients } from '../db/lists';
 import { findProfile, upsertProfile } from '../db/profiles';
+import type { Display } from '../domain/display';
 import { createCsvLines, CSV_START } from '../domain/export/csv';
 import { csvFileName } from '../domain/export/fileName';
 import { resultsMail } from '../domain/export/mail';
 import { layOut, printDocument, type LaidOutRow } from '../domain/export/printPage';
-import { MOST_PRINTED, printRow, type RecordStyle } from '../domain/export/printRow';
+import { MOST_PRINTED, printRow } from '../domain/export/printRow';
 import { withAddress, withTick } from '../domain/export/recipients';
-import { summarise } from '../domain/export/record';
+import { summarise, type Destination } from '../domain/export/record';
 import type { Recipient } from '../domain/profile';
 import type { ReadingFilter } from '../domain/reading';
 import type { Unit } from '../domain/temperature';
@@ -15,8 +16,6 @@ import type { Handover, Outbox } from '../platform/outbox.types';
 import type { Printer } from '../platform/printer.types';
 import type { Core } from './core';
 import { takeSnapshot, withSnapshot, type Snapshot, type Watch } from './exportsSnapshot';
-
-export type Destination = 'mail' | 'share' | 'save';
 
 export interface Delivery {
   handover: Handover | 'mailFailed';
@@ -55,15 +54,15 @@ export function createExports(core: Core, { outbox, printer }: { outbox: Outbox;
     },
 
     /** Writes the filter's CSV and hands it over. A mail is addressed to the ticked recipients. */
-    deliverCsv: (destination: Destination, filter: ReadingFilter, style: RecordStyle, watch?: Watch) =>
+    deliverCsv: (destination: Destination, filter: ReadingFilter, display: Display, watch?: Watch) =>
       withSnapshot(db, filter, watch, async (snapshot): Promise<Delivery> => {
         const { kitchen, counts } = snapshot;
         const fileName = csvFileName(kitchen, clock.now().takenAt);
-        const file = await outbox.write(fileName, 'text/csv', csvOf(snapshot, style.unit));
+        const file = await outbox.write(fileName, 'text/csv', csvOf(snapshot, display.unit));
         if (destination !== 'mail') return { fileName, handover: await file[destination]() };
 
         const to = kitchen.recipients.filter(({ selected }) => selected).map(({ email }) => email);
-        const message = resultsMail(to, summarise(kitchen, filter, counts, style.dates), fileName);
+        const message = resultsMail(to, summarise(kitchen, filter, counts, display), fileName);
         const handover = await file.mail(message).catch((error: unknown) => {
           core.report('mail_composer_failed', error);
           return 'mailFailed' as const;
@@ -71,18 +70,16 @@ export function createExports(core: Core, { outbox, printer }: { outbox: Outbox;
         return { fileName, handover };
       }).catch(reporting('csv_export_failed', watch)),
 
-    print: (filter: ReadingFilter, style: RecordStyle, watch?: Watch) =>
+    print: (filter: ReadingFilter, display: Display, watch?: Watch) =>
       withSnapshot(db, filter, watch, async ({ kitchen, counts, pages }) => {
         if (counts.total > MOST_PRINTED)
           throw new Error(`A print holds up to ${counted(MOST_PRINTED, 'reading')}.`);
         const now = clock.now();
         const rows: LaidOutRow[] = [];
         for await (const page of pages())
-          rows.push(...page.map((reading) => layOut(printRow(reading, style))));
-        const summary = summarise(kitchen, filter, counts, style.dates);
-        await printer.print(
-          printDocument(summary, rows, `${style.dates.date(now)} ${style.dates.time(now)}`),
-        );
+          rows.push(...page.map((reading) => layOut(printRow(reading, display))));
+        const summary = summarise(kitchen, filter, counts, display);
+        await printer.print(printDocument(summary, rows, `${display.date(now)} ${display.time(now)}`));
       }).catch(reporting('print_failed', watch)),
 
     tickRecipient: (profileId: string, id: string, selected: boolean) =>

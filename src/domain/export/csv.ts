@@ -4,6 +4,7 @@ import { decimalsFor } from '../limits';
 import type { Profile } from '../profile';
 import { formatNumber, type Unit } from '../temperature';
 import { DAY_MS, wallClockMs } from '../time';
+import { isoDate } from './calendar';
 import { recordTitle, type ExportedReading } from './record';
 
 /** The byte-order mark is what makes Excel read the file as UTF-8. */
@@ -44,7 +45,7 @@ export function createCsvLines(profile: Profile, unit: Unit) {
   const place = `${textCell(recordTitle(profile))},${textCell(profile.location)}`;
   const name = remembering(textCell);
   const noteCell = remembering(textCell);
-  const date = remembering((day: number) => new Date(day * DAY_MS).toISOString().slice(0, 10));
+  const date = remembering(isoDate);
   const limit = remembering((value: number) => formatNumber(value, unit));
 
   function line(reading: ExportedReading): string {

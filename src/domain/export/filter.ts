@@ -12,6 +12,12 @@ export const quickRanges = (today: Day): { name: string; range: DayRange }[] => 
   { name: '30 days', range: { fromDay: today - 29, toDay: today } },
 ];
 
+/** Two picked dates make a range in whichever order they come. */
+export const rangeBetween = (one: Day, other: Day): DayRange => ({
+  fromDay: Math.min(one, other),
+  toDay: Math.max(one, other),
+});
+
 export const quickRangeName = ({ fromDay, toDay }: DayRange, today: Day) =>
   quickRanges(today).find(({ range }) => range.fromDay === fromDay && range.toDay === toDay)?.name;
 

@@ -1,21 +1,15 @@
+import type { Display } from '../display';
 import { decimalsFor, describeLimits, formatAgainst } from '../limits';
-import type { Unit } from '../temperature';
-import type { DateStyle } from '../time';
 import type { ExportedReading } from './record';
 
 /** One web view lays the whole print out at once, and it has no time limit. */
 export const MOST_PRINTED = 5000;
 
-export interface RecordStyle {
-  unit: Unit;
-  dates: DateStyle;
-}
-
 /** A reading in the words of the print, which its preview shows too. */
-export function printRow(reading: ExportedReading, { unit, dates }: RecordStyle) {
+export function printRow(reading: Omit<ExportedReading, 'seq'>, { unit, date, time }: Display) {
   return {
-    date: dates.date(reading),
-    time: dates.time(reading),
+    date: date(reading),
+    time: time(reading),
     item: reading.label,
     user: reading.operatorName,
     limits: describeLimits(reading, unit, decimalsFor(reading.value, reading, unit)),

@@ -8,14 +8,12 @@ export const withTick = (recipients: Recipient[], id: string, selected: boolean)
 /** The list with this address in it and ticked. It throws, in words for the field, when it cannot be added. */
 export function withAddress(recipients: Recipient[], typed: string, id: string): Recipient[] {
   const { data: email, error } = emailField.safeParse(typed);
-  if (error) throw new RefusedAddress(error.issues[0]?.message);
+  if (error) throw new Error(error.issues[0]?.message);
   const known = recipients.find((recipient) => nameKey(recipient.email) === nameKey(email));
   if (known) return withTick(recipients, known.id, true);
   if (recipients.length >= MOST_ENTRIES.recipients)
-    throw new RefusedAddress(
+    throw new Error(
       `A profile holds up to ${MOST_ENTRIES.recipients} addresses. Remove one in the profile editor first.`,
     );
   return [...recipients, { id, email, selected: true }];
 }
-
-export class RefusedAddress extends Error {}

@@ -4,6 +4,8 @@ import { counted } from '../text';
 import type { DateStyle } from '../time';
 import { describeDates, describeUser } from './filter';
 
+export type Destination = 'mail' | 'share' | 'save';
+
 /** What a CSV line or a printed row needs of a reading. */
 export type ExportedReading = Pick<
   StoredReading,

@@ -1,5 +1,91 @@
-import { Screen } from '../../components/Screen';
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState } from 'react';
 
-export function EmailResultsScreen() {
-  return <Screen title="E-mail results" />;
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { DiscardDialog } from '../../components/DiscardDialog';
+import { PendingScreen } from '../../components/PendingScreen';
+import { Preparing } from '../../components/Preparing';
+import { RecordCard } from '../../components/RecordCard';
+import { Screen } from '../../components/Screen';
+import type { Destination, RecordSummary } from '../../domain/export/record';
+import type { Kitchen } from '../../domain/profile';
+import { useCsvDelivery, useRecord } from '../../hooks/useExports';
+import { useRecipients } from '../../hooks/useRecipients';
+import { useLayout } from '../../theme/layout';
+import { DeliveryNotice } from './DeliveryNotice';
+import { RecipientList } from './RecipientList';
+
+const TITLE = 'E-mail results';
+
+type Props = ScreenProps<'EmailResults'>;
+
+export function EmailResultsScreen(props: Props) {
+  const record = useRecord(props.route.params.filter);
+  return record.data ? (
+    <EmailForm {...props} {...record.data} />
+  ) : (
+    <PendingScreen title={TITLE} query={record} />
+  );
+}
+
+function EmailForm({
+  route,
+  navigation,
+  kitchen,
+  summary,
+}: Props & { kitchen: Kitchen; summary: RecordSummary }) {
+  const csv = useCsvDelivery(route.params.filter);
+  const recipients = useRecipients(kitchen);
+  const { cramped } = useLayout();
+  const typing = recipients.address.typed.trim() !== '';
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(typing, ({ data }) => setLeaving(data.action));
+
+  async function send() {
+    // An address that is typed and not yet added is meant to get the mail too.
+    if (!typing || (await recipients.add())) csv.run('mail');
+  }
+
+  const buttonFor = (destination: Destination) => ({
+    busy: csv.busy && csv.destination === destination,
+    disabled: csv.busy && csv.destination !== destination,
+    onPress: () => csv.run(destination),
+  });
+  const otherWays = (
+    <ButtonRow>
+      <Button look="outline" icon="share" label="Share" {...buttonFor('share')} />
+      <Button look="outline" icon="save-alt" label="Save to files" {...buttonFor('save')} />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen
+      title={TITLE}
+      footer={
+        csv.progress ? (
+          <Preparing {...csv.progress} onCancel={csv.cancel} />
+        ) : (
+          <>
+            <DeliveryNotice {...csv} />
+            {!cramped && otherWays}
+            <Button
+              icon="mail-outline"
+              label="Send"
+              {...buttonFor('mail')}
+              {...(!typing && !recipients.anyTicked && { disabled: true })}
+              onPress={send}
+            />
+          </>
+        )
+      }
+    >
+      <RecordCard summary={summary} />
+      <RecipientList {...recipients} />
+      {cramped && otherWays}
+      {leaving && (
+        <DiscardDialog onDiscard={() => navigation.dispatch(leaving)} onKeep={() => setLeaving(undefined)} />
+      )}
+    </Screen>
+  );
 }

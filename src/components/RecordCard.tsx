@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+
+import { Words } from './Words';
+import type { RecordSummary } from '../domain/export/record';
+
+/** Says what is about to leave the app. */
+export function RecordCard({
+  summary: { title, location, scope, tally, warning },
+}: {
+  summary: RecordSummary;
+}) {
+  return (
+    <View className="gap-1 rounded-row border border-hairline px-4 py-3">
+      <Words kind="title">{location ? `${title} · ${location}` : title}</Words>
+      <Words kind="small" tone="muted">
+        {scope}
+      </Words>
+      <Words kind="small" tone="muted">
+        {tally}
+      </Words>
+      {warning && (
+        <Words kind="small" tone="caution">
+          {warning}
+        </Words>
+      )}
+    </View>
+  );
+}

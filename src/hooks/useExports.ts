@@ -1,0 +1,75 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { summarise, type Destination } from '../domain/export/record';
+import type { ReadingFilter } from '../domain/reading';
+import type { Delivery } from '../services/exports';
+import type { Watch } from '../services/exportsSnapshot';
+import { useAction } from './useAction';
+import { useKitchen } from './useProfiles';
+import { useReadingCounts } from './useReadings';
+import { useServices } from './useServices';
+import { useDisplay } from './useSettings';
+
+/** What a filter covers, as one query. Its data is null when the profile no longer exists. */
+export function useRecord(filter: ReadingFilter) {
+  const kitchen = useKitchen(filter.profileId);
+  const counts = useReadingCounts(filter);
+  const display = useDisplay();
+  return {
+    data: kitchen.data &&
+      counts.data && {
+        kitchen: kitchen.data,
+        total: counts.data.total,
+        summary: summarise(kitchen.data, filter, counts.data, display),
+      },
+    error: kitchen.error ?? counts.error,
+    refetch: () => Promise.all([kitchen.refetch(), counts.refetch()]),
+  };
+}
+
+const DOUBLE_TAP_MS = 400;
+
+/** An action with progress. Cancel stops it, and so does leaving the screen. */
+function useLongAction<Args extends unknown[]>(work: (watch: Watch, ...args: Args) => Promise<unknown>) {
+  const { clock } = useServices();
+  const stopper = useRef<AbortController>(null);
+  const [progress, setProgress] = useState<{ done: number; total: number } | null>(null);
+  useEffect(() => () => stopper.current?.abort(), []);
+
+  const action = useAction(async (...args: Args) => {
+    const { signal } = (stopper.current = new AbortController());
+    // The second half of a double tap must meet neither a button that is ready again, nor Cancel in its place.
+    const startedAt = clock.monotonic();
+    const tapOver = new Promise<void>((resolve) => clock.after(DOUBLE_TAP_MS, resolve));
+    const onProgress = (done: number, total: number) =>
+      setProgress(done < total && clock.monotonic() - startedAt > DOUBLE_TAP_MS ? { done, total } : null);
+    try {
+      await work({ signal, onProgress }, ...args);
+      await tapOver;
+    } catch (error) {
+      if (!signal.aborted) throw error;
+    } finally {
+      setProgress(null);
+    }
+  });
+  return { ...action, progress, cancel: () => stopper.current?.abort() };
+}
+
+export function useCsvDelivery(filter: ReadingFilter) {
+  const { exports } = useServices();
+  const display = useDisplay();
+  const [last, setLast] = useState<{ destination: Destination; delivery?: Delivery }>();
+  const action = useLongAction(async (watch, destination: Destination) => {
+    setLast({ destination });
+    setLast({ destination, delivery: await exports.deliverCsv(destination, filter, display, watch) });
+  });
+  return { ...action, ...last };
+}
+
+export type CsvDelivery = ReturnType<typeof useCsvDelivery>;
+
+export function usePrinting(filter: ReadingFilter) {
+  const { exports } = useServices();
+  const display = useDisplay();
+  return useLongAction((watch) => exports.print(filter, display, watch));
+}

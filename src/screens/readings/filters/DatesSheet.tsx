@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
+import { Section } from '../../../components/Section';
+import { Sheet } from '../../../components/Sheet';
+import { quickRangeName, quickRanges, rangeBetween, type DayRange } from '../../../domain/export/filter';
+import type { Day } from '../../../domain/time';
+import { DayInput } from './DayInput';
+
+interface DatesSheetProps {
+  range: DayRange;
+  today: Day;
+  onChoose(range: DayRange): void;
+  onDismiss(): void;
+}
+
+export function DatesSheet({ range, today, onChoose, onDismiss }: DatesSheetProps) {
+  const [from, setFrom] = useState<Day | null>(range.fromDay ?? today);
+  const [to, setTo] = useState<Day | null>(range.toDay ?? today);
+  const picked = from !== null && to !== null && rangeBetween(from, to);
+  const current = quickRangeName(range, today);
+  return (
+    <Sheet
+      title="Dates"
+      onDismiss={onDismiss}
+      footer={
+        <Button label="Show these dates" disabled={!picked} onPress={() => picked && onChoose(picked)} />
+      }
+    >
+      <View role="radiogroup" aria-label="Dates" className="flex-row flex-wrap gap-x-2">
+        {quickRanges(today).map(({ name, range: quick }) => (
+          <Chip
+            key={name}
+            role="radio"
+            aria-checked={name === current}
+            label={name}
+            selected={name === current}
+            onPress={() => onChoose(quick)}
+          />
+        ))}
+      </View>
+      <Section title="Or choose a range">
+        <DayInput label="From" initial={range.fromDay ?? today} onChange={setFrom} />
+        <DayInput label="To" initial={range.toDay ?? today} onChange={setTo} />
+      </Section>
+    </Sheet>
+  );
+}

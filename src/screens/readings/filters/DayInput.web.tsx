@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+
+import { Words } from '../../../components/Words';
+import { isoDate } from '../../../domain/export/calendar';
+import { DAY_MS } from '../../../domain/time';
+import { COLORS, FONTS, RADII } from '../../../theme/tokens';
+import type { DayInputProps } from './DayInput.types';
+
+const LOOK = {
+  colorScheme: 'dark',
+  minHeight: 48,
+  boxSizing: 'border-box',
+  padding: '0 12px',
+  border: `1px solid ${COLORS.line}`,
+  borderRadius: RADII.field,
+  background: COLORS.sunken,
+  color: COLORS.ink,
+  font: `1rem ${FONTS.regular}, sans-serif`,
+} as const;
+
+/** The date picker library draws nothing in a browser, which has a picker of its own. */
+export function DayInput({ label, initial, onChange }: DayInputProps) {
+  return (
+    <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-2 rounded-row bg-card py-2 pl-4 pr-2">
+      <Words aria-hidden kind="title">
+        {label}
+      </Words>
+      <input
+        type="date"
+        aria-label={label}
+        required
+        max="9999-12-31"
+        defaultValue={isoDate(initial)}
+        onChange={({ target }) => onChange(target.validity.valid ? target.valueAsNumber / DAY_MS : null)}
+        style={LOOK}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,198 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { Reading } from '../../src/domain/reading';
+import { DAY_MS } from '../../src/domain/time';
+import { aKitchen, aReading, NOON } from '../support/builders';
+import { calendar } from './__mocks__/@react-native-community/datetimepicker';
+import { disk } from './__mocks__/expo-file-system';
+import { mailApp } from './__mocks__/expo-mail-composer';
+import { printDialog } from './__mocks__/expo-print';
+import { shared } from './__mocks__/expo-sharing';
+import { records } from './__mocks__/expo-sqlite';
+import { button, elapse, launchApp, openProfile, press, seed, tap } from './support/app';
+
+beforeEach(() => {
+  for (const device of [disk, mailApp, printDialog]) device.reset();
+  shared.length = 0;
+});
+
+async function openReadings(readings: Partial<Reading>[], kitchen = aKitchen()) {
+  await seed(
+    kitchen,
+    readings.map((changes) => aReading(kitchen, changes)),
+  );
+  await launchApp();
+  await openProfile();
+  await tap('View Readings');
+}
+
+async function openEmail(kitchen = aKitchen()) {
+  await openReadings([{}], kitchen);
+  await tap('E-mail results');
+}
+
+const tickBox = (name: string) => screen.getByRole('checkbox', { name });
+const choose = (name: string) => press(screen.getByRole('radio', { name }));
+const typeAddress = (text: string) => fireEvent.changeText(screen.getByLabelText('E-mail address'), text);
+const rows = () => screen.queryAllByTestId('reading-row');
+
+test('acceptance 9: the failed readings go to two ticked recipients as a CSV of a header and 2 rows', async () => {
+  const recipients = ['a@example.com', 'b@example.com', 'c@example.com'].map((email) => ({
+    id: email,
+    email,
+    selected: false,
+  }));
+  const values = [1, 2, 9.2, 3, 4, 5, -0.5, 0, 1, 2];
+  await openReadings(
+    values.map((value) => ({ value: value * 1000 })),
+    aKitchen({ recipients }),
+  );
+  await press(tickBox('Failed only'));
+  expect(rows()).toHaveLength(2);
+  await tap('E-mail results');
+  expect(button('Send')).toBeDisabled();
+  await press(tickBox('a@example.com'));
+  await press(tickBox('c@example.com'));
+  await tap('Send');
+
+  expect(mailApp.composed).toMatchObject([
+    {
+      recipients: ['a@example.com', 'c@example.com'],
+      attachments: [expect.stringMatching(/\/readings_Harbour_Kitchen_\d{8}-\d{4}\.csv$/)],
+    },
+  ]);
+  expect(disk.text(mailApp.composed[0]!.attachments![0]!).split('\r\n')).toEqual([
+    '\uFEFFprofile,location,date,time,operator,item,low,high,value,unit,result,source,note',
+    expect.stringMatching(/,-0\.5,C,F,|,31\.1,F,F,/),
+    expect.stringMatching(/,9\.2,C,F,|,48\.6,F,F,/),
+    '',
+  ]);
+  expect(screen.queryByText(/sent/i)).toBeNull();
+});
+
+test('acceptance 10: with no readings there is nothing to send, and E-mail is disabled', async () => {
+  await openReadings([]);
+  expect(screen.getByText('No readings to send')).toBeOnTheScreen();
+  expect(button('E-mail results')).toBeDisabled();
+  expect(button('Print')).toBeDisabled();
+});
+
+test('the quick ranges count today, and a picked range includes both ends in either order', async () => {
+  const daysAgo = [0, 6, 7, 29, 30];
+  await openReadings(
+    daysAgo.map((days) => ({ takenAt: NOON - days * DAY_MS, offsetMin: -new Date().getTimezoneOffset() })),
+  );
+  let chip = 'All dates';
+  for (const [name, count] of [
+    ['Today', 1],
+    ['7 days', 2],
+    ['30 days', 4],
+  ] as const) {
+    await tap(chip);
+    await choose((chip = name));
+    expect(rows()).toHaveLength(count);
+  }
+  await tap(chip);
+  calendar.answer = new Date(NOON - 7 * DAY_MS);
+  await tap(/^From/);
+  calendar.answer = new Date(NOON - 30 * DAY_MS);
+  await tap(/^To\b/);
+  await tap('Show these dates');
+  expect(rows()).toHaveLength(3);
+});
+
+test('the user filter offers an inactive user', async () => {
+  const kitchen = aKitchen();
+  const left = Object.assign(kitchen.operators[1]!, { active: false });
+  await openReadings([{}, {}, { operatorId: left.id }], kitchen);
+  await tap('All users');
+  await choose('Late shift, Inactive');
+  expect(rows()).toHaveLength(1);
+});
+
+test('an address is checked, and one that is typed but not added still gets the mail', async () => {
+  await openEmail(aKitchen({ recipients: [] }));
+  typeAddress('inspector@example');
+  await tap('Send');
+  expect(screen.getByText('Write the address like name@example.com')).toBeOnTheScreen();
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('inspector@example');
+  typeAddress('inspector@example.net');
+  await tap('Send');
+  expect(mailApp.composed).toMatchObject([{ recipients: ['inspector@example.net'] }]);
+  expect(tickBox('inspector@example.net')).toBeChecked();
+});
+
+test('a tick that cannot be saved goes back, and says so', async () => {
+  await openEmail();
+  records.sql.raw.pragma('query_only = ON');
+  await press(tickBox('quality@example.com'));
+  expect(screen.getByText('The tick was not saved')).toBeOnTheScreen();
+  expect(tickBox('quality@example.com')).toBeChecked();
+});
+
+test.each([
+  ['absent', 'No mail account is set up'],
+  ['broken', 'The mail app did not take the message'],
+] as const)('when the mail app is %s, the file can be shared or saved instead', async (state, message) => {
+  mailApp.state = state;
+  await openEmail();
+  await tap('Send');
+  expect(screen.getByText(message)).toBeOnTheScreen();
+  expect(button('Save to files')).toBeEnabled();
+  await tap('Share');
+  expect(disk.text(shared[0]!.uri)).toContain('Whole milk');
+  expect(screen.queryByText(message)).toBeNull();
+});
+
+test('a full disk gets a message and no mail, and a double tap afterwards gets one mail', async () => {
+  await openEmail();
+  disk.freeBytes = 100;
+  await tap('Send');
+  expect(screen.getByText(/Check the free space/)).toBeOnTheScreen();
+  expect(disk.files()).toEqual([]);
+  disk.freeBytes = Infinity;
+  fireEvent.press(button('Send'));
+  await elapse(150);
+  await tap('Send');
+  expect(mailApp.composed).toHaveLength(1);
+});
+
+test('a long export shows its progress, and Cancel leaves no file', async () => {
+  await openReadings(Array.from({ length: 1600 }, () => ({})));
+  await tap('E-mail results');
+  const { getAllAsync } = records.sql;
+  jest.spyOn(records.sql, 'getAllAsync').mockImplementation(async (source, params) => {
+    if (source.includes('LIMIT')) await new Promise((resolve) => setTimeout(resolve, 450));
+    return getAllAsync(source, params);
+  });
+  await tap('Send');
+  expect(screen.getByRole('progressbar', { name: 'Preparing 1,600 readings' })).toHaveAccessibilityValue({
+    now: 31,
+  });
+  await tap('Cancel');
+  await elapse(2000);
+  expect([disk.files(), mailApp.composed]).toEqual([[], []]);
+  expect(button('Send')).toBeEnabled();
+  expect(screen.queryByText(/Could not export/)).toBeNull();
+});
+
+test('Print previews the filter and hands all of it to the system, and a cancel there says nothing', async () => {
+  await openReadings(Array.from({ length: 130 }, (_, n) => ({ note: `Tray ${n}` })));
+  await tap('Print');
+  expect(screen.getByText('Note: Tray 129')).toBeOnTheScreen();
+  printDialog.outcome = 'cancelled';
+  await tap('Print');
+  expect(printDialog.opened[0]!.html!.match(/Note: Tray/g)).toHaveLength(130);
+  expect(screen.queryByText(/Could not print|Printed/)).toBeNull();
+  printDialog.outcome = 'broken';
+  await tap('Print');
+  expect(screen.getByText(/Could not print/)).toBeOnTheScreen();
+});
+
+test('past 5,000 readings, Print asks for a narrower filter or the CSV', async () => {
+  await openReadings(Array.from({ length: 5001 }, () => ({})));
+  await tap('Print');
+  expect(button('Narrow the filter')).toBeEnabled();
+  await tap('E-mail results');
+  expect(button('Send')).toBeEnabled();
+});
