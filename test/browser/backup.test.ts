@@ -1,0 +1,120 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test, type TestContext } from 'node:test';
+
+import type { Page } from 'playwright-core';
+
+import { createHttpSyncApi } from '../../src/platform/httpSyncApi';
+import { CHECKLIST } from '../support/checklist';
+import { runCli } from '../support/server';
+import { ACCOUNT } from '../support/syncApi';
+import { serveApp } from './support/app';
+import { assertAccessible } from './support/browser';
+import { chooseUser, importChecklist, openProfile, see, shown, storeManually, tap } from './support/jobs';
+
+const openApp = serveApp();
+
+async function fillSignIn(page: Page, email: string, password = ACCOUNT.password) {
+  await page.getByLabel('E-mail', { exact: true }).fill(email);
+  await page.getByLabel('Password').fill(password);
+  await tap(page, 'Sign in');
+}
+
+/** From Profiles to Settings, signed in. */
+async function signIn(page: Page, email: string) {
+  await tap(page, 'Settings');
+  await tap(page, /^Sign in,/);
+  await fillSignIn(page, email);
+  await see(page, 'No readings waiting');
+}
+
+/** The app with a checklist, signed in to an account of its own, on Profiles. */
+async function openSignedIn(t: TestContext) {
+  const app = await openApp(t);
+  const email = `${randomUUID()}@example.com`;
+  await app.server.addAccount(email, ACCOUNT.password);
+  await importChecklist(app.page);
+  await signIn(app.page, email);
+  await tap(app.page, 'Back');
+  return { ...app, email };
+}
+
+/** From Profiles to Measure. */
+async function storeMilk(page: Page) {
+  await openProfile(page);
+  await chooseUser(page);
+  await storeManually(page, 'Whole milk', '3');
+}
+
+test('acceptance 11: a reading stored in airplane mode is local, and is synced on reconnect', async (t) => {
+  const { page, context, server, email } = await openSignedIn(t);
+  await context.setOffline(true);
+  await storeMilk(page);
+  await tap(page, 'View Readings');
+  await shown(page, 'reading-row').click();
+  await see(page, 'On this phone only');
+
+  await context.setOffline(false);
+  await see(page, 'Backed up');
+  const api = createHttpSyncApi(server.url);
+  const token = await api.login({ ...ACCOUNT, email });
+  const [profile] = (await api.listProfiles(token, {})).profiles;
+  const { readings } = await api.listReadings(token, { profileId: profile!.id, limit: 10 });
+  assert.deepEqual(
+    readings.map(({ labelSnapshot, valueC, result }) => [labelSnapshot, valueC, result]),
+    [['Whole milk', 3, 'P']],
+  );
+});
+
+test('after a new password the app asks for a sign-in, catches up, and another browser restores it all', async (t) => {
+  const { page, server, email } = await openSignedIn(t);
+  await runCli(['account', 'password', email, '--data', server.dataDir], { input: ACCOUNT.password });
+  await storeMilk(page);
+  await page.reload();
+  await see(page, '1 reading waiting');
+  await assertAccessible(page);
+
+  await tap(page, 'Sign in again');
+  await fillSignIn(page, email, 'not this one');
+  await see(page, 'The e-mail address or the password is wrong');
+  await assertAccessible(page);
+  await fillSignIn(page, email);
+  await tap(page, 'Settings');
+  await see(page, 'No readings waiting');
+  await assertAccessible(page);
+
+  const { page: fresh } = await openApp(t);
+  await signIn(fresh, email);
+  await tap(fresh, 'Restore from backup');
+  await fresh.getByRole('checkbox', { name: CHECKLIST.profile.name }).click();
+  await assertAccessible(fresh);
+  await tap(fresh, 'Restore');
+  await see(fresh, '1 reading added');
+  await assertAccessible(fresh);
+  await tap(fresh, 'Done');
+  await openProfile(fresh);
+  await tap(fresh, 'View Readings');
+  await shown(fresh, 'reading-row').click();
+  await see(fresh, 'Backed up');
+});
+
+test('signed out with diagnostics off, the app asks for nothing but its own files', async (t) => {
+  const { page, context, server } = await openApp(t);
+  const requests: string[] = [];
+  context.on('request', (request) => requests.push(`${request.method()} ${request.url()}`));
+  await page.reload();
+  await importChecklist(page);
+  await storeMilk(page);
+  await context.setOffline(true);
+  await context.setOffline(false);
+  await tap(page, 'Back');
+  await tap(page, 'Settings');
+  await see(page, /^Diagnostics are not set up/);
+
+  const isOwnFile = (request: string) =>
+    request.startsWith(`GET ${server.url}/`) && /\.(js|css|wasm|ttf|png|ico)$/.test(request);
+  assert.deepEqual(
+    requests.filter((request) => !isOwnFile(request)),
+    [`GET ${server.url}/`],
+  );
+});
