@@ -16,6 +16,12 @@ export async function insertRestoredKitchen(sql: Sql, kitchen: Kitchen, revision
   ]);
 }
 
+/** It does not count as an edit, or this phone's older copy would replace the server's. */
+export async function extendKitchen(sql: Sql, kitchen: Kitchen) {
+  await saveKitchen(sql, kitchen);
+  await sql.runAsync('UPDATE profiles SET revision = revision - 1 WHERE id = ?', [kitchen.id]);
+}
+
 /** Adds, in the order given, those of a profile's readings that the phone lacks. Counts all but the deleted. */
 export async function insertRestoredReadings(
   sql: Sql,

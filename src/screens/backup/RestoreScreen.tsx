@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { Words } from '../../components/Words';
 import { counted } from '../../domain/text';
 import { useBackedUpProfiles, useBackupStatus, useRestore } from '../../hooks/useBackup';
+import { useProfiles } from '../../hooks/useProfiles';
 import { SignInAgainNotice } from './SignInAgainNotice';
 
 const TITLE = 'Restore';
@@ -19,6 +20,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
   const { signIn } = useBackupStatus();
   const listed = useBackedUpProfiles();
   const restore = useRestore();
+  const ownIds = new Set(useProfiles().data?.map(({ id }) => id));
   // Nothing starts ticked: an account may hold other kitchens' profiles.
   const [ticked, setTicked] = useState<Record<string, boolean>>({});
 
@@ -81,7 +83,9 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
           <ListRow
             key={id}
             title={name}
-            detail={[location, counted(readingCount, 'reading')].filter(Boolean).join(' · ')}
+            detail={[location, counted(readingCount, 'reading'), ownIds.has(id) && 'On this phone']
+              .filter(Boolean)
+              .join(' · ')}
             choice={{ role: 'checkbox', checked: !!ticked[id] }}
             onPress={() => !restore.busy && setTicked({ ...ticked, [id]: !ticked[id] })}
           />

@@ -4,6 +4,7 @@ import { flattenError } from 'zod';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Field } from '../../components/Field';
+import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Words } from '../../components/Words';
@@ -16,7 +17,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { backup } = useServices();
   const { account } = useBackupStatus();
   const [typed, setTyped] = useState({ server: backup.presetServer, email: '', password: '', ...account });
-  const [submitted, setSubmitted] = useState(false);
+  const [submitted, setSubmitted] = useState<typeof typed>();
   const [otherAccount, setOtherAccount] = useState<SignInDetails | null>(null);
 
   const form = signInForm.safeParse(typed);
@@ -29,7 +30,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   });
 
   function submit() {
-    setSubmitted(true);
+    setSubmitted(typed);
     if (!form.data) return;
     if (account && !sameAccount(account, form.data)) setOtherAccount(form.data);
     else signIn.run(form.data);
@@ -49,14 +50,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       title="Cloud backup"
       footer={
         <>
-          {signIn.error && <Notice look="alarm" text="Could not sign in" detail={signIn.error} />}
+          {signIn.error && submitted === typed && (
+            <Notice look="alarm" text="Could not sign in" detail={signIn.error} />
+          )}
           <Button label="Sign in" busy={signIn.busy} onPress={submit} />
         </>
       }
     >
-      <Words tone="muted">
-        Records stay on this phone, and your server gets a copy. Whoever runs it makes your account.
-      </Words>
       <Field
         label="Server address"
         placeholder="https://backup.example.com"
@@ -65,14 +65,21 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       />
       <Field label="E-mail" inputMode="email" autoComplete="username" {...field('email')} />
       <Field label="Password" secureTextEntry autoComplete="current-password" {...field('password')} />
+      <Words kind="small" className="px-1" tone="muted">
+        Records stay on this phone, and your server gets a copy. Whoever runs it makes your account.
+      </Words>
       {account && otherAccount && (
         <ConfirmDialog
-          title="Copy the records to another account?"
-          text={`This phone was backed up to ${account.email} at ${account.server}. All its profiles and readings will be copied to ${otherAccount.email} at ${otherAccount.server}.`}
+          title="Use another account?"
           confirmLabel="Copy records"
           onConfirm={() => signIn.run(otherAccount)}
           onCancel={() => setOtherAccount(null)}
-        />
+        >
+          <Words tone="muted">All profiles and readings on this phone will be copied to:</Words>
+          <ListRow title={otherAccount.email} detail={otherAccount.server} />
+          <Words tone="muted">Until now they went to:</Words>
+          <ListRow title={account.email} detail={account.server} />
+        </ConfirmDialog>
       )}
     </Screen>
   );

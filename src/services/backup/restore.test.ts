@@ -90,6 +90,8 @@ test('what another phone added to a profile is added here too, and an edit after
   assert.equal(api.profiles[0]?.items.length, 4);
 
   await old.restoreAll();
+  await old.backup.backUpNow();
+  assert.equal(Date.parse(api.profiles[0].updatedAt), NOON + 1);
   assert.deepEqual((await recordsOn(old, kitchen.id)).kitchen?.items, items);
   assert.equal((await old.db.run((sql) => findReading(sql, egg.id)))?.syncState, 'synced');
 });

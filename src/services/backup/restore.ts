@@ -32,7 +32,7 @@ export async function listBackedUp(session: Session): Promise<BackedUpProfile[]>
     profiles.push(...page.profiles);
     after = page.next ?? undefined;
   } while (after);
-  return profiles.sort((a, b) => a.name.localeCompare(b.name));
+  return profiles.sort((a, b) => a.name.localeCompare(b.name) || b.readingCount - a.readingCount);
 }
 
 /** Only ever adds, a page to a transaction, so it can be interrupted and run again. */

@@ -2,9 +2,8 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { Sql } from '../../db/database';
 import { loadKitchen } from '../../db/kitchens';
-import { items, operators, presetNotes, recipients } from '../../db/lists';
 import { listProfiles } from '../../db/profiles';
-import { insertRestoredKitchen } from '../../db/restored';
+import { extendKitchen, insertRestoredKitchen } from '../../db/restored';
 import { MOST_CHARACTERS, MOST_ENTRIES } from '../../domain/fields';
 import type { Kitchen } from '../../domain/profile';
 import { nameKey, tidy } from '../../domain/text';
@@ -32,36 +31,20 @@ function withMissing<Entry extends { id: string; active?: boolean }>(
   return [...own, ...missing.filter(({ active = true }) => !active || room-- > 0)];
 }
 
-async function addMissingEntries(sql: Sql, own: Kitchen, backedUp: Kitchen) {
-  const { id } = own;
-  await operators.replace(
-    sql,
-    id,
-    withMissing(own.operators, backedUp.operators, (user) => user.name, MOST_ENTRIES.users),
-  );
-  await items.replace(
-    sql,
-    id,
-    withMissing(own.items, backedUp.items, (item) => item.label, MOST_ENTRIES.items),
-  );
-  await presetNotes.replace(
-    sql,
-    id,
-    withMissing(own.notes, backedUp.notes, (note) => note.text, MOST_ENTRIES.notes),
-  );
-  await recipients.replace(
-    sql,
-    id,
-    withMissing(own.recipients, backedUp.recipients, (to) => to.email, MOST_ENTRIES.recipients),
-  );
-}
+const withMissingEntries = (own: Kitchen, backedUp: Kitchen): Kitchen => ({
+  ...own,
+  operators: withMissing(own.operators, backedUp.operators, (user) => user.name, MOST_ENTRIES.users),
+  items: withMissing(own.items, backedUp.items, (item) => item.label, MOST_ENTRIES.items),
+  notes: withMissing(own.notes, backedUp.notes, (note) => note.text, MOST_ENTRIES.notes),
+  recipients: withMissing(own.recipients, backedUp.recipients, (to) => to.email, MOST_ENTRIES.recipients),
+});
 
 /** Call it inside a transaction. Gives the name that the profile has on this phone. */
 export async function restoreKitchen(sql: Sql, backedUp: Kitchen, revision: number): Promise<string> {
   const own = await loadKitchen(sql, backedUp.id);
   if (own) {
     // What an older copy has and the phone lacks was removed here on purpose.
-    if (backedUp.updatedAt > own.updatedAt) await addMissingEntries(sql, own, backedUp);
+    if (backedUp.updatedAt > own.updatedAt) await extendKitchen(sql, withMissingEntries(own, backedUp));
     return own.name;
   }
   const taken = new Set((await listProfiles(sql)).map((profile) => nameKey(profile.name)));
