@@ -17,7 +17,7 @@ export interface SyncApi {
 }
 
 /** `refused` is about one request; `unavailable` is about the server or the way to it, and may pass. */
-export type SyncFailure = 'unauthorized' | 'refused' | 'unavailable';
+type SyncFailure = 'unauthorized' | 'refused' | 'unavailable';
 
 /** Its message is written for the person who holds the phone. */
 export class SyncError extends Error {

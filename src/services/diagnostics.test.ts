@@ -4,6 +4,9 @@ import { inspect } from 'node:util';
 
 import * as fc from 'fast-check';
 
+import { anOfferedFile, fileBytes } from '../../test/support/checklistFiles';
+import { createImporter } from '../../test/support/checklistServices';
+import { createTestCore } from '../../test/support/core';
 import { createFakeCrashReporter } from '../../test/support/crashReporter';
 import { createMemoryStorage } from '../../test/support/devices';
 import { settle } from '../../test/support/fakeClock';
@@ -30,6 +33,18 @@ test('a report holds its code and the frames of the fault, and nothing else of i
 
   assert.equal(reporter.errors[0]?.message, 'import_failed');
   assert.match(reporter.errors[0].stack!, /^Error: import_failed\n +at readBadItem /);
+  assert.doesNotMatch(everythingIn(reporter.errors), /SECRET/);
+});
+
+test('a failed import is reported without the name of its bad item', async () => {
+  const { reporter, diagnostics } = await launch(true);
+  const { choose } = createImporter({ ...(await createTestCore()), report: diagnostics.report });
+  const items = [{ label: 'SECRET', low: 10, high: 5, unit: 'C' }];
+  const review = await choose(anOfferedFile(fileBytes({ profile: { name: 'SECRET' }, items })));
+  await settle();
+
+  assert.match(everythingIn(review), /SECRET/);
+  assert.equal(reporter.errors.length, 1);
   assert.doesNotMatch(everythingIn(reporter.errors), /SECRET/);
 });
 

@@ -10,7 +10,7 @@ import { listBackedUp, restoreProfiles, type BackedUpProfile, type RestoreOption
 import { createSession, type Session } from './session';
 import { createTokens } from './tokens';
 
-export interface BackupStatus extends QueueStatus {
+interface BackupStatus extends QueueStatus {
   /** `expired` is a sign-in that the server or the keychain has lost. */
   signIn: 'loading' | 'out' | 'in' | 'expired';
   /** Whom the readings' sync states speak of. It outlasts a sign-out. */
@@ -104,5 +104,3 @@ export function createBackup(core: Core, devices: BackupDevices) {
       withSession((session) => restoreProfiles(core, session, profiles, options)),
   };
 }
-
-export type BackupService = ReturnType<typeof createBackup>;
