@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { COLORS, FONTS, TYPE_SCALE } from '../theme/tokens';
 import { INPUT_TEXT_SCALE, SheetInput, SIGNED_KEYPAD } from './inputs';
 import { InSheet } from './Sheet';
+import { useAnnounced } from './useAnnounced';
 import { Words } from './Words';
 
 interface FieldProps extends Omit<TextInputProps, 'style' | 'className'> {
@@ -32,7 +33,8 @@ export function Field({
   ...input
 }: FieldProps) {
   const Input = use(InSheet) ? SheetInput : TextInput;
-  const [focused, setFocused] = useState(false);
+  useAnnounced(error);
+const [focused, setFocused] = useState(false);
   const [size] = TYPE_SCALE[large ? 'display' : 'body'];
   const fontSize = size * INPUT_TEXT_SCALE;
   return (
@@ -80,7 +82,7 @@ export function Field({
       {!!(error ?? hint) && (
         <Words
           role={error ? 'alert' : undefined}
-          aria-live="polite"
+          
           kind="small"
           tone={error ? 'fail' : 'muted'}
           className="px-1"

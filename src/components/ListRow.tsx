@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { InSheet } from './Sheet';
 import { Words } from './Words';
 
 const MARKS = {
@@ -47,7 +48,7 @@ export function ListRow({ title, detail, icon, onPress, choice, trailing }: List
     </>
   );
   return (
-    <View className="flex-row items-center rounded-row bg-card">
+    <View className={`flex-row items-center rounded-row ${use(InSheet) ? 'bg-control' : 'bg-card'}`}>
       {onPress ? (
         <Pressable
           role={choice?.role ?? 'button'}

@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { useAnnounced } from './useAnnounced';
 import { Words } from './Words';
 
 const LOOKS = {
@@ -23,6 +24,7 @@ export interface NoticeProps {
 /** A banner. Failures and alerts go here, never in a toast. */
 export function Notice({ text, detail, look = 'plain', icon, action, silent, testID }: NoticeProps) {
   const { frame, tone, icon: usualIcon } = LOOKS[look];
+useAnnounced(silent ? undefined : text);
   return (
     <View
       testID={testID}
@@ -30,7 +32,7 @@ export function Notice({ text, detail, look = 'plain', icon, action, silent, tes
     >
       <View className="min-w-32 grow basis-1/2 flex-row items-center gap-2 px-3 py-1">
         <Icon name={icon ?? usualIcon} tone={tone} />
-        <View className="flex-1" {...(!silent && { role: 'alert', 'aria-live': 'polite' })}>
+        <View className="flex-1" role={silent ? undefined : 'alert'}>
           <Words kind="label" tone={tone}>
             {text}
           </Words>

@@ -47,7 +47,7 @@ export function createDateStyle(locale: string, uses24Hours: boolean | null): Da
     timeZone: 'UTC',
   });
   const times = new Intl.DateTimeFormat(locale, {
-    hour: 'numeric',
+    hour: uses24Hours ? '2-digit' : 'numeric',
     minute: '2-digit',
     timeZone: 'UTC',
     ...(uses24Hours !== null && { hourCycle: uses24Hours ? 'h23' : 'h12' }),

@@ -1,5 +1,6 @@
-import { describeBreach } from '../../domain/limits';
+import { describeBreach, formatAgainst, resultWord } from '../../domain/limits';
 import type { FoodItem } from '../../domain/profile';
+import type { Reading } from '../../domain/reading';
 import { formatTemperature, type Unit } from '../../domain/temperature';
 import type { Buzzer } from '../../platform/buzzer';
 import type { ReadoutState } from './readout';
@@ -28,6 +29,12 @@ export function createAlerts(buzzer: Buzzer, announce: (message: string) => void
         announce(`Stable at ${formatTemperature(sample.value, unit)}${breach ? `. ${breach.alert}` : ''}`);
       }
       told.stable = stable;
-    },
+},
+
+tellStored(reading: Reading, unit: Unit) {
+ if (reading.result === 'P') buzzer.done();
+ else buzzer.attention();
+ announce(`Stored: ${reading.label}, ${formatAgainst(reading.value, reading, unit)}, ${resultWord(reading.result)}`);
+},
   };
 }

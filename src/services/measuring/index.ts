@@ -119,7 +119,7 @@ export function createMeasuring(
     if (flow.step === before.step) return;
     if (flow.step === 'drafting' && flow.draft.source === 'probe') readout.restIn(flow.draft);
     if (flow.step === 'warning' || flow.step === 'notSaved') buzzer.attention();
-    if (flow.step === 'confirmed' && flow.draft.result === 'P') buzzer.done();
+    if (flow.step === 'confirmed') alerts.tellStored(flow.draft, settings.store.getState().unit);
   });
 
   return {

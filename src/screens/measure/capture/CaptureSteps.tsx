@@ -1,10 +1,11 @@
+import { Layer } from '../../../components/layers/Layer';
 import type { PresetNote } from '../../../domain/profile';
 import { useCapture } from '../../../hooks/useMeasuring';
 import { Confirmation } from './Confirmation';
 import { NoteSheet } from './NoteSheet';
 import { NotSavedDialog } from './NotSavedDialog';
 import { WarningDialog } from './WarningDialog';
-import { Layer } from '../../../components/layers/Layer';
+
 
 /** Draws whichever step the capture machine is in. */
 export function CaptureSteps({ notes }: { notes: PresetNote[] }) {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Dialog } from '../../../components/Dialog';
+import { DiscardDialog } from '../../../components/DiscardDialog';
 import { Field } from '../../../components/Field';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
@@ -21,7 +22,9 @@ export function ManualEntrySheet({ onClose }: { onClose(): void }) {
   const [text, setText] = useState('');
   const [submitted, setSubmitted] = useState(false);
 
-  const entry = readManualEntry(text, unit);
+  const [discarding, setDiscarding] = useState(false);
+
+const entry = readManualEntry(text, unit);
   const breach = item && 'value' in entry && describeBreach(entry.value, item, unit);
 
   function store(value: MilliC) {
@@ -38,8 +41,7 @@ export function ManualEntrySheet({ onClose }: { onClose(): void }) {
     <>
       <Sheet
         title="Manual entry"
-        firm={text !== ''}
-        onDismiss={onClose}
+        onDismiss={text.trim() ? () => setDiscarding(true) : onClose}
         footer={
           <ButtonRow>
             <Button look="outline" label="Cancel" onPress={onClose} />
@@ -66,6 +68,7 @@ export function ManualEntrySheet({ onClose }: { onClose(): void }) {
         />
         {breach && <Notice look="alarm" text={breach.alert} />}
       </Sheet>
+{discarding && <DiscardDialog onDiscard={onClose} onKeep={() => setDiscarding(false)} />}
       {submitted && 'asFahrenheit' in entry && (
         <Dialog
           title={`Did you mean ${entry.degrees} °F?`}

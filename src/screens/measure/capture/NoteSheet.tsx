@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { NoteField } from '../../../components/NoteField';
 import { Notice } from '../../../components/Notice';
 import { PresetNotes } from '../../../components/PresetNotes';
@@ -46,36 +47,27 @@ export function NoteSheet({
             />
           )}
           <NoteField text={text} onChange={capture.type} />
-          <View className="flex-row gap-2">
+          <ButtonRow>
             <Button
-              large
-              className="flex-1"
-              look={typed || failed ? 'outline' : 'main'}
+              large look={typed || failed ? 'outline' : 'main'}
               label={askedAgain ? 'Skip anyway' : 'Skip'}
               onPress={capture.skip}
             />
-            <Button
-              large
-              className="flex-1"
-              label="Save note"
-              disabled={!typed || !!noteProblem(text)}
-              onPress={capture.saveNote}
-            />
-          </View>
+            {typed && <Button large label="Save note" disabled={!!noteProblem(text)} onPress={capture.saveNote} />}</ButtonRow>
         </>
       }
     >
       <View className="flex-row flex-wrap items-center gap-x-3 pb-1">
         <ResultBadge result={draft.result} />
-        <Words kind="title" tone={tone} className="min-w-24 flex-1">
+        <Words kind="title" tone={tone} className="min-w-[6rem] flex-1">
           {draft.label}
         </Words>
         <Words kind="title" tone={tone}>
           {formatAgainst(draft.value, draft, unit)}
         </Words>
       </View>
-      <PresetNotes notes={notes} onPick={capture.saveNote} />
-      {!failed && <Button look="quiet" icon="undo" label="Cancel reading" onPress={capture.cancel} />}
+      {!failed && <Button look="outline" className="self-start" icon="undo" label="Cancel reading" onPress={capture.cancel} />}
+<PresetNotes notes={notes} onPick={capture.saveNote} />
     </Sheet>
   );
 }

@@ -1,0 +1,123 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { aKitchen, aReading, NOON } from '../../test/support/builders';
+import { createTestCore } from '../../test/support/core';
+import { createRandom } from '../../test/support/random';
+import type { Reading, ReadingFilter, StoredReading } from '../domain/reading';
+import { DAY_MS } from '../domain/time';
+import { oldestDraft, saveDraft } from './drafts';
+import { loadKitchen, saveKitchen } from './kitchens';
+import { deleteProfile, findProfile } from './profiles';
+import { insertReading, lastResultsOn, markDeleted, pageOfReadings } from './readings';
+import { countReadings } from './tallies';
+
+const TODAY = Math.floor(NOON / DAY_MS);
+
+async function setUp() {
+  const { sql } = await createTestCore();
+  const kitchen = aKitchen();
+  await saveKitchen(sql, kitchen);
+  return { sql, kitchen, all: { profileId: kitchen.id } };
+}
+
+test('a draft is neither listed nor counted, and turns into exactly one reading', async () => {
+  const { sql, kitchen, all } = await setUp();
+  const draft = aReading(kitchen);
+  await saveDraft(sql, draft);
+  assert.deepEqual(await oldestDraft(sql), draft);
+  assert.deepEqual(await pageOfReadings(sql, all, 9), []);
+  assert.equal((await countReadings(sql, all)).total, 0);
+
+  await insertReading(sql, draft);
+  await insertReading(sql, draft);
+  assert.equal(await oldestDraft(sql), null);
+  assert.deepEqual(await pageOfReadings(sql, all, 9), [{ ...draft, seq: 1, syncState: 'local' }]);
+  assert.equal((await findProfile(sql, kitchen.id))?.readingCount, 1);
+});
+
+test('the database itself refuses a result that contradicts the value', async () => {
+  const { sql, kitchen } = await setUp();
+  await assert.rejects(insertReading(sql, { ...aReading(kitchen, { value: 5001 }), result: 'P' }), /CHECK/);
+});
+
+test('when the clocks go back, the later reading is on top although its clock reads earlier', async () => {
+  const { sql, kitchen, all } = await setUp();
+  await insertReading(sql, aReading(kitchen, { label: 'later', takenAt: Date.parse('2026-11-01T01:10-05:00'), offsetMin: -300 }));
+  await insertReading(sql, aReading(kitchen, { label: 'earlier', takenAt: Date.parse('2026-11-01T01:50-04:00'), offsetMin: -240 }));
+  assert.deepEqual((await pageOfReadings(sql, all, 9)).map(({ label }) => label), ['later', 'earlier']);
+});
+
+test('under any filter, the pages and the counts agree with a plain walk through the readings', async () => {
+  const { sql, kitchen } = await setUp();
+  const random = createRandom(5);
+  const stored: (Reading & { deleted: boolean })[] = [];
+  for (let n = 0; n < 400; n++) {
+    const reading = aReading(kitchen, {
+      operatorId: random.pick(kitchen.operators).id,
+      value: random.pick([4000, 4000, 9000]),
+      // Few distinct instants, so that ties fall on the edges of pages.
+      takenAt: NOON + random.below(40) * 3 * 3_600_000,
+      offsetMin: random.pick([-720, -300, 0, 345, 840]),
+    });
+    const deleted = random.chance(0.1);
+    await insertReading(sql, reading);
+    if (deleted) await markDeleted(sql, reading.id);
+    stored.unshift({ ...reading, deleted });
+  }
+  stored.sort((a, b) => b.takenAt - a.takenAt);
+
+  for (let n = 0; n < 100; n++) {
+    const maybe = <Value>(value: Value) => (random.chance(0.5) ? value : undefined);
+    const filter: ReadingFilter = {
+      profileId: kitchen.id,
+      fromDay: maybe(TODAY + random.below(4)),
+      toDay: maybe(TODAY + random.below(6)),
+      operatorId: maybe(random.pick(kitchen.operators).id),
+      failedOnly: maybe(true),
+    };
+    const matching = stored.filter(({ takenAt, offsetMin, operatorId, result }) => {
+      const day = Math.floor((takenAt + offsetMin * 60_000) / DAY_MS);
+      const inDates = day >= (filter.fromDay ?? day) && day <= (filter.toDay ?? day);
+      return inDates && operatorId === (filter.operatorId ?? operatorId) && (!filter.failedOnly || result === 'F');
+    });
+    const [kept, deleted] = [matching.filter((one) => !one.deleted), matching.filter((one) => one.deleted)];
+    const failures = (readings: Reading[]) => readings.filter(({ result }) => result === 'F').length;
+
+    const paged: StoredReading[] = [];
+    for (let page; (page = await pageOfReadings(sql, filter, 7, paged.at(-1))).length > 0; ) paged.push(...page);
+    assert.deepEqual(paged.map(({ id }) => id), kept.map(({ id }) => id));
+    assert.deepEqual(await countReadings(sql, filter), {
+      total: kept.length,
+      failed: failures(kept),
+      deleted: deleted.length,
+      deletedFailed: failures(deleted),
+    });
+  }
+});
+
+test("an item's result for the day is its last one", async () => {
+  const { sql, kitchen } = await setUp();
+  await insertReading(sql, aReading(kitchen, { value: 9000 }));
+  await insertReading(sql, aReading(kitchen, { takenAt: NOON + 1 }));
+  await insertReading(sql, aReading(kitchen, { itemId: kitchen.items[1]!.id, takenAt: NOON - DAY_MS }));
+  assert.deepEqual(await lastResultsOn(sql, kitchen.id, TODAY), new Map([[kitchen.items[0]!.id, 'P']]));
+});
+
+test('a user or item with readings goes inactive when removed, and one without is gone', async () => {
+  const { sql, kitchen } = await setUp();
+  await insertReading(sql, aReading(kitchen));
+  await saveKitchen(sql, { ...kitchen, operators: [], items: [] });
+  const { operators, items } = (await loadKitchen(sql, kitchen.id))!;
+  assert.deepEqual(operators, [{ ...kitchen.operators[0], active: false }]);
+  assert.deepEqual(items, [{ ...kitchen.items[0], active: false }]);
+});
+
+test("deleting a profile takes its readings, and leaves another's", async () => {
+  const { sql, kitchen } = await setUp();
+  const other = aKitchen();
+  await saveKitchen(sql, other);
+  for (const owner of [kitchen, other]) await insertReading(sql, aReading(owner));
+  await deleteProfile(sql, kitchen.id);
+  assert.deepEqual(sql.raw.prepare('SELECT profile_id FROM readings').pluck().all(), [other.id]);
+});

@@ -1,0 +1,24 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { createDateStyle, DAY_MS, dayOf, stampOf } from './time';
+
+const newYorkEvening = { takenAt: Date.parse('2027-03-10T21:30-04:00'), offsetMin: -240 };
+
+test('a reading belongs to the date on its own clock', () => {
+  assert.equal(dayOf(newYorkEvening), Date.UTC(2027, 2, 10) / DAY_MS);
+});
+
+test('a reading shows its own time, wherever the phone is now', () => {
+  process.env.TZ = 'Asia/Tokyo';
+  assert.deepEqual(stampOf(new Date(0)), { takenAt: 0, offsetMin: 540 });
+  const { date, time } = createDateStyle('en-GB', true);
+  assert.equal(date(newYorkEvening), '10 Mar 2027');
+  assert.equal(time({ takenAt: Date.parse('2026-11-01T01:10-05:00'), offsetMin: -300 }), '01:10');
+});
+
+test("dates and times follow the phone's language and its 24-hour setting", () => {
+  assert.equal(createDateStyle('en-US', null).date(newYorkEvening), 'Mar 10, 2027');
+  assert.match(createDateStyle('en-US', null).time(newYorkEvening), /^9:30\sPM$/);
+  assert.equal(createDateStyle('en-US', true).time(newYorkEvening), '21:30');
+});
