@@ -2,7 +2,7 @@
 const { buildSync } = require('esbuild');
 
 const { filesIn, whenStale } = require('./files');
-const { ROOT, runNode } = require('./run');
+const { ROOT, runExpo } = require('./run');
 
 const sourcesIn = (...entries) =>
   filesIn('package.json', 'package-lock.json', 'scripts/build.js', ...entries).filter(
@@ -33,15 +33,7 @@ const BUILDS = {
     whenStale(
       'dist/web/.built',
       sourcesIn('index.ts', 'App.tsx', 'src', 'assets', 'public', ...configs),
-      () =>
-        runNode(
-          [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', 'dist/web'],
-          {
-            EXPO_OFFLINE: '1',
-            EXPO_NO_TELEMETRY: '1',
-            CI: '1',
-          },
-        ),
+      () => runExpo('export', '--platform', 'web', '--output-dir', 'dist/web'),
     );
   },
 };

@@ -18,4 +18,7 @@ function run(program, args, env = {}) {
 
 const runNode = (args, env) => run(process.execPath, args, env);
 
-module.exports = { ROOT, run, runNode };
+const runExpo = (...args) =>
+  runNode([require.resolve('expo/bin/cli'), ...args], { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' });
+
+module.exports = { ROOT, run, runExpo, runNode };

@@ -34,7 +34,7 @@ export function Field({
 }: FieldProps) {
   const Input = use(InSheet) ? SheetInput : TextInput;
   useAnnounced(error);
-const [focused, setFocused] = useState(false);
+  const [focused, setFocused] = useState(false);
   const [size] = TYPE_SCALE[large ? 'display' : 'body'];
   const fontSize = size * INPUT_TEXT_SCALE;
   return (
@@ -82,7 +82,7 @@ const [focused, setFocused] = useState(false);
       {!!(error ?? hint) && (
         <Words
           role={error ? 'alert' : undefined}
-          
+
           kind="small"
           tone={error ? 'fail' : 'muted'}
           className="px-1"

@@ -24,7 +24,7 @@ export interface NoticeProps {
 /** A banner. Failures and alerts go here, never in a toast. */
 export function Notice({ text, detail, look = 'plain', icon, action, silent, testID }: NoticeProps) {
   const { frame, tone, icon: usualIcon } = LOOKS[look];
-useAnnounced(silent ? undefined : text);
+  useAnnounced(silent ? undefined : text);
   return (
     <View
       testID={testID}

@@ -17,7 +17,6 @@ const createQueryClient = () =>
   new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false },
-      
     },
   });
 

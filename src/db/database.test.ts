@@ -24,7 +24,8 @@ test('a failed transaction leaves nothing, and does not take the next write with
 
 test('an urgent job waits only for the one under way', async () => {
   const { db, stored } = numbers();
-  const add = (lane: typeof db.run, n: number) => lane((sql) => sql.runAsync('INSERT INTO numbers VALUES (?)', [n]));
+  const add = (lane: typeof db.run, n: number) =>
+    lane((sql) => sql.runAsync('INSERT INTO numbers VALUES (?)', [n]));
   await Promise.all([add(db.run, 1), add(db.run, 2), add(db.run, 3), add(db.runFirst, 4)]);
   assert.deepEqual(stored(), [1, 4, 2, 3]);
 });

@@ -43,9 +43,18 @@ test('the database itself refuses a result that contradicts the value', async ()
 
 test('when the clocks go back, the later reading is on top although its clock reads earlier', async () => {
   const { sql, kitchen, all } = await setUp();
-  await insertReading(sql, aReading(kitchen, { label: 'later', takenAt: Date.parse('2026-11-01T01:10-05:00'), offsetMin: -300 }));
-  await insertReading(sql, aReading(kitchen, { label: 'earlier', takenAt: Date.parse('2026-11-01T01:50-04:00'), offsetMin: -240 }));
-  assert.deepEqual((await pageOfReadings(sql, all, 9)).map(({ label }) => label), ['later', 'earlier']);
+  await insertReading(
+    sql,
+    aReading(kitchen, { label: 'later', takenAt: Date.parse('2026-11-01T01:10-05:00'), offsetMin: -300 }),
+  );
+  await insertReading(
+    sql,
+    aReading(kitchen, { label: 'earlier', takenAt: Date.parse('2026-11-01T01:50-04:00'), offsetMin: -240 }),
+  );
+  assert.deepEqual(
+    (await pageOfReadings(sql, all, 9)).map(({ label }) => label),
+    ['later', 'earlier'],
+  );
 });
 
 test('under any filter, the pages and the counts agree with a plain walk through the readings', async () => {
@@ -79,14 +88,20 @@ test('under any filter, the pages and the counts agree with a plain walk through
     const matching = stored.filter(({ takenAt, offsetMin, operatorId, result }) => {
       const day = Math.floor((takenAt + offsetMin * 60_000) / DAY_MS);
       const inDates = day >= (filter.fromDay ?? day) && day <= (filter.toDay ?? day);
-      return inDates && operatorId === (filter.operatorId ?? operatorId) && (!filter.failedOnly || result === 'F');
+      return (
+        inDates && operatorId === (filter.operatorId ?? operatorId) && (!filter.failedOnly || result === 'F')
+      );
     });
     const [kept, deleted] = [matching.filter((one) => !one.deleted), matching.filter((one) => one.deleted)];
     const failures = (readings: Reading[]) => readings.filter(({ result }) => result === 'F').length;
 
     const paged: StoredReading[] = [];
-    for (let page; (page = await pageOfReadings(sql, filter, 7, paged.at(-1))).length > 0; ) paged.push(...page);
-    assert.deepEqual(paged.map(({ id }) => id), kept.map(({ id }) => id));
+    for (let page; (page = await pageOfReadings(sql, filter, 7, paged.at(-1))).length > 0;)
+      paged.push(...page);
+    assert.deepEqual(
+      paged.map(({ id }) => id),
+      kept.map(({ id }) => id),
+    );
     assert.deepEqual(await countReadings(sql, filter), {
       total: kept.length,
       failed: failures(kept),

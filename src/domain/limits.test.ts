@@ -9,7 +9,10 @@ import { describeBreach, describeLimits, formatAgainst, judge } from './limits';
 const CHILLED = { low: 0, high: 5000 };
 
 test('both limits pass, and a thousandth past either fails', () => {
-  assert.deepEqual([-1, 0, 5000, 5001].map((value) => judge(value, CHILLED)), ['F', 'P', 'P', 'F']);
+  assert.deepEqual(
+    [-1, 0, 5000, 5001].map((value) => judge(value, CHILLED)),
+    ['F', 'P', 'P', 'F'],
+  );
 });
 
 test('an alert says which way and by how much', () => {
@@ -27,13 +30,19 @@ test('a narrow fail gets the fewest decimals that tell it from its limit', () =>
 
 test('a fail never prints as inside its limit, however close', () =>
   holds(
-    fc.property(gridValue, fc.integer({ min: 1, max: 120 }), fc.boolean(), anyUnit, (limit, gap, above, unit) => {
-      const breach = above
-        ? describeBreach(limit + gap, { low: limit - 1, high: limit }, unit)
-        : describeBreach(limit - gap, { low: limit, high: limit + 1 }, unit);
-      const [value, shownLimit] = breach!.comparison.match(/-?\d+\.\d+/g)!.map(Number) as [number, number];
-      return above ? value > shownLimit : value < shownLimit;
-    }),
+    fc.property(
+      gridValue,
+      fc.integer({ min: 1, max: 120 }),
+      fc.boolean(),
+      anyUnit,
+      (limit, gap, above, unit) => {
+        const breach = above
+          ? describeBreach(limit + gap, { low: limit - 1, high: limit }, unit)
+          : describeBreach(limit - gap, { low: limit, high: limit + 1 }, unit);
+        const [value, shownLimit] = breach!.comparison.match(/-?\d+\.\d+/g)!.map(Number) as [number, number];
+        return above ? value > shownLimit : value < shownLimit;
+      },
+    ),
   ));
 
 test('a limit at the end of the range reads as one-sided', () => {

@@ -6,7 +6,8 @@ import { advance, describeTally, NEW_ROUND, pickItem, startRecheck, type Round }
 
 const kitchen = aKitchen();
 const [milk, ham, salad] = kitchen.items.map(({ id }) => id) as [string, string, string];
-const measure = (round: Round, value: number) => advance(round, kitchen.items, aReading(kitchen, { itemId: round.itemId!, value }));
+const measure = (round: Round, value: number) =>
+  advance(round, kitchen.items, aReading(kitchen, { itemId: round.itemId!, value }));
 
 test('the list moves on in order, ends with a tally and never wraps', () => {
   const second = measure(pickItem(NEW_ROUND, milk), 4000);
@@ -27,5 +28,8 @@ test('a recheck returns to where the list was', () => {
 
 test('a recheck after the last item returns to the tally', () => {
   const rechecked = measure(startRecheck(measure(pickItem(NEW_ROUND, salad), 9000), salad), 4000);
-  assert.deepEqual([rechecked.itemId, rechecked.finished, describeTally(rechecked)], [null, true, '1 passed, 1 failed']);
+  assert.deepEqual(
+    [rechecked.itemId, rechecked.finished, describeTally(rechecked)],
+    [null, true, '1 passed, 1 failed'],
+  );
 });

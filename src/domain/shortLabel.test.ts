@@ -15,5 +15,10 @@ test('keeps twelve characters as a person counts them', () => {
 
 test('never cuts inside a character', () => {
   const character = fc.constantFrom('a', ' ', 'e\u0301', '鶏', '👩‍🍳', '🇫🇷', 'कि', '한');
-  holds(fc.property(fc.array(character, { maxLength: 30 }), (parts) => shortLabel(parts.join('')) === parts.slice(0, 12).join('')));
+  holds(
+    fc.property(
+      fc.array(character, { maxLength: 30 }),
+      (parts) => shortLabel(parts.join('')) === parts.slice(0, 12).join(''),
+    ),
+  );
 });

@@ -41,13 +41,18 @@ test('a gap restarts the window', () => {
 
 test('a steady probe becomes stable under any window, and one stray sample inside it undoes that', () =>
   holds(
-    fc.property(fc.integer({ min: 1, max: 30 }), fc.integer({ min: 200, max: 2500 }), fc.nat(), (windowS, everyMs, pick) => {
-      const rule = { ...RULE, windowS };
-      const values = Array<number>(Math.ceil(36_000 / everyMs)).fill(4000);
-      const steady = isStable(runOf(values, everyMs), rule);
-      values[values.length - 1 - (pick % Math.ceil((windowS * 1000) / everyMs))] = 4201;
-      return steady && !isStable(runOf(values, everyMs), rule);
-    }),
+    fc.property(
+      fc.integer({ min: 1, max: 30 }),
+      fc.integer({ min: 200, max: 2500 }),
+      fc.nat(),
+      (windowS, everyMs, pick) => {
+        const rule = { ...RULE, windowS };
+        const values = Array<number>(Math.ceil(36_000 / everyMs)).fill(4000);
+        const steady = isStable(runOf(values, everyMs), rule);
+        values[values.length - 1 - (pick % Math.ceil((windowS * 1000) / everyMs))] = 4201;
+        return steady && !isStable(runOf(values, everyMs), rule);
+      },
+    ),
   ));
 
 test('a pass that is on course to cross a limit is creeping', () => {

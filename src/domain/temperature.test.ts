@@ -4,7 +4,14 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { anyUnit, gridValue, holds } from '../../test/support/property';
-import { formatDifference, formatNumber, formatTemperature, isInRange, toGrid, toTypedDegrees } from './temperature';
+import {
+  formatDifference,
+  formatNumber,
+  formatTemperature,
+  isInRange,
+  toGrid,
+  toTypedDegrees,
+} from './temperature';
 
 test('the grid removes binary noise and nothing more', () => {
   assert.equal(toGrid(Math.fround(4.4), 'C'), 4400);
@@ -41,7 +48,9 @@ test('what is shown is within half a step of the true value', () =>
 
 test('a limit that is written out and typed back in does not move', () => {
   assert.equal(toTypedDegrees(57_222, 'F'), 135);
-  holds(fc.property(gridValue, anyUnit, (value, unit) => toGrid(toTypedDegrees(value, unit), unit) === value));
+  holds(
+    fc.property(gridValue, anyUnit, (value, unit) => toGrid(toTypedDegrees(value, unit), unit) === value),
+  );
 });
 
 test('a tolerance is a difference, with no zero point', () => {
@@ -50,5 +59,8 @@ test('a tolerance is a difference, with no zero point', () => {
 });
 
 test('the ends of the range can be stored, and nothing past them', () => {
-  assert.deepEqual([-50.001, -50, 300, 300.1, NaN].map((c) => isInRange(toGrid(c, 'C'))), [false, true, true, false, false]);
+  assert.deepEqual(
+    [-50.001, -50, 300, 300.1, NaN].map((c) => isInRange(toGrid(c, 'C'))),
+    [false, true, true, false, false],
+  );
 });

@@ -15,5 +15,8 @@ test('invisible characters go, and those that join an emoji stay', () => {
 });
 
 test('counts read naturally', () => {
-  assert.deepEqual([0, 1, 1_204_000].map((count) => counted(count, 'reading')), ['0 readings', '1 reading', '1,204,000 readings']);
+  assert.deepEqual(
+    [0, 1, 1_204_000].map((count) => counted(count, 'reading')),
+    ['0 readings', '1 reading', '1,204,000 readings'],
+  );
 });

@@ -9,11 +9,19 @@ import { plotTrace } from './trace';
 
 test('the trace stays in its frame, and ends inside the safe band only for a pass', () =>
   holds(
-    fc.property(fc.array(gridValue, { minLength: 1, maxLength: 30 }), gridValue, fc.integer({ min: 1, max: 99_000 }), (values, low, width) => {
-      const limits = { low, high: low + width };
-      const { points, safeBand } = plotTrace(values.map((value, index) => ({ value, at: index * 1000 })), limits)!;
-      const { y } = points.at(-1)!;
-      assert.ok(points.every((point) => point.x >= 0 && point.x <= 1 && point.y > 0 && point.y < 1));
-      assert.equal(y >= safeBand!.top && y <= safeBand!.bottom, judge(values.at(-1)!, limits) === 'P');
-    }),
+    fc.property(
+      fc.array(gridValue, { minLength: 1, maxLength: 30 }),
+      gridValue,
+      fc.integer({ min: 1, max: 99_000 }),
+      (values, low, width) => {
+        const limits = { low, high: low + width };
+        const { points, safeBand } = plotTrace(
+          values.map((value, index) => ({ value, at: index * 1000 })),
+          limits,
+        )!;
+        const { y } = points.at(-1)!;
+        assert.ok(points.every((point) => point.x >= 0 && point.x <= 1 && point.y > 0 && point.y < 1));
+        assert.equal(y >= safeBand!.top && y <= safeBand!.bottom, judge(values.at(-1)!, limits) === 'P');
+      },
+    ),
   ));

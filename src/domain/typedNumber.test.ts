@@ -12,7 +12,22 @@ test('reads numbers as people type them', () => {
 });
 
 test('refuses whatever is not plainly one number', () => {
-  for (const text of ['', ' ', '-', '.', '1e2', '4.5.1', '4,5.1', '4 5', '0x10', 'Infinity', '4°C', '--4', '4²', '9'.repeat(400)]) {
+  for (const text of [
+    '',
+    ' ',
+    '-',
+    '.',
+    '1e2',
+    '4.5.1',
+    '4,5.1',
+    '4 5',
+    '0x10',
+    'Infinity',
+    '4°C',
+    '--4',
+    '4²',
+    '9'.repeat(400),
+  ]) {
     assert.equal(parseTypedNumber(text), null, text);
   }
 });
@@ -21,6 +36,8 @@ test('a comma and a point give the same number', () =>
   holds(
     fc.property(gridValue, (value) => {
       const text = (value / 1000).toFixed(3);
-      return parseTypedNumber(text) === value / 1000 && parseTypedNumber(text.replace('.', ',')) === value / 1000;
+      return (
+        parseTypedNumber(text) === value / 1000 && parseTypedNumber(text.replace('.', ',')) === value / 1000
+      );
     }),
   ));

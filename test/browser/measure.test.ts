@@ -71,7 +71,8 @@ test('acceptance 4: 4.0 °C is confirmed as P, in the normal colour, and is ther
 
 test('acceptance 5: 9.2 °C is red with an alert, asks for a corrective action, and gives a red F row', async (t) => {
   const { page, probe } = await measureMilk(t, 4);
-  const placeOfControls = () => Promise.all([button(page, 'Store Reading'), shown(page, 'item-picker')].map((one) => one.boundingBox()));
+  const placeOfControls = () =>
+    Promise.all([button(page, 'Store Reading'), shown(page, 'item-picker')].map((one) => one.boundingBox()));
   const before = await placeOfControls();
   await probe.setTemperature(9.2);
   await waitForText(page, 'limit-alert', 'Too warm: 4.2 °C above the limit');
@@ -122,7 +123,10 @@ test('a packet captured from a real instrument shows its value, and an error or 
   // From mylesagray/thermaq-ble-decode.
   await probe.sendPacket('d7b7ac41');
   await waitForText(page, 'live-value', '21.6 °C');
-  for (const [celsius, text] of [[300.1, 'Out of range'], [NaN, '– –']] as const) {
+  for (const [celsius, text] of [
+    [300.1, 'Out of range'],
+    [NaN, '– –'],
+  ] as const) {
     await probe.setTemperature(celsius);
     await waitForText(page, 'live-value', text);
     assert.ok(await button(page, 'Store Reading').isDisabled());
@@ -148,7 +152,10 @@ test('on a small phone nothing that a reading needs is off screen, with an alert
   await tap(page, 'OK');
   const parts = ['user-picker', 'live-value', 'limit-alert', 'item-picker'].map((id) => shown(page, id));
   let edge = 24;
-  for (const part of [...parts, ...['Recheck Whole milk', 'View Readings', 'Store Reading'].map((name) => button(page, name))]) {
+  for (const part of [
+    ...parts,
+    ...['Recheck Whole milk', 'View Readings', 'Store Reading'].map((name) => button(page, name)),
+  ]) {
     const { y, height } = (await part.boundingBox())!;
     assert.ok(y >= edge, `${part} starts at ${y}, above ${edge}`);
     edge = y + height;
@@ -158,7 +165,12 @@ test('on a small phone nothing that a reading needs is off screen, with an alert
 
 test('the item box finds one of 500 items without regard to accents', async (t) => {
   const { page } = await openApp(t);
-  const items = Array.from({ length: 500 }, (_, n) => ({ label: `Pâté ${n + 1}`, low: 0, high: 5, unit: 'C' }));
+  const items = Array.from({ length: 500 }, (_, n) => ({
+    label: `Pâté ${n + 1}`,
+    low: 0,
+    high: 5,
+    unit: 'C',
+  }));
   await importChecklist(page, { ...CHECKLIST, items });
   await openProfile(page);
   await shown(page, 'item-picker').click();

@@ -3,7 +3,17 @@ import { test } from 'node:test';
 
 import { CHECKLIST } from '../support/checklist';
 import { serveApp } from './support/app';
-import { button, chooseItem, chooseUser, importChecklist, openProfile, pairProbe, shown, tap, waitForText } from './support/jobs';
+import {
+  button,
+  chooseItem,
+  chooseUser,
+  importChecklist,
+  openProfile,
+  pairProbe,
+  shown,
+  tap,
+  waitForText,
+} from './support/jobs';
 
 const openApp = serveApp();
 
@@ -14,7 +24,10 @@ const checklist = {
   items: Array.from({ length: ITEMS }, (_, n) => ({ label: `Food ${n + 1}`, low: 0, high: 5, unit: 'C' })),
 };
 
-for (const [way, touchesForAPass] of [['the screen', 2], ["the probe's button", 0]] as const) {
+for (const [way, touchesForAPass] of [
+  ['the screen', 2],
+  ["the probe's button", 0],
+] as const) {
   test(`a 40-item round with two failures takes ${touchesForAPass} touches for each pass by ${way}`, async (t) => {
     const { page, probe, context } = await openApp(t);
     // The page's clock runs as usual, and is also wound on, so that the test need not wait for each food to settle.

@@ -81,18 +81,21 @@ test('acceptance 7: with no probe Store is disabled, and a manual 3 is saved as 
   expect(stored()).toEqual([{ value: 3000, result: 'P', source: 'manual', note: null }]);
 });
 
-test.each(['switchOff', 'goSilent'] as const)('acceptance 8: within 5 s of %s it is Lost, and Store is disabled', async (how) => {
-  await measureMilk(4);
-  expect(awakeTags.size).toBe(1);
-  expect(button('Store Reading')).toBeEnabled();
-  fakeBle.probe[how]();
-  await elapse(5000);
-  expect(byId('probe-status')).toHaveTextContent(/Lost/);
-  expect(byId('live-value')).not.toHaveTextContent(/\d/);
-  expect(button('Store Reading')).toBeDisabled();
-  await elapse(0);
-  expect(awakeTags.size).toBe(0);
-});
+test.each(['switchOff', 'goSilent'] as const)(
+  'acceptance 8: within 5 s of %s it is Lost, and Store is disabled',
+  async (how) => {
+    await measureMilk(4);
+    expect(awakeTags.size).toBe(1);
+    expect(button('Store Reading')).toBeEnabled();
+    fakeBle.probe[how]();
+    await elapse(5000);
+    expect(byId('probe-status')).toHaveTextContent(/Lost/);
+    expect(byId('live-value')).not.toHaveTextContent(/\d/);
+    expect(button('Store Reading')).toBeDisabled();
+    await elapse(0);
+    expect(awakeTags.size).toBe(0);
+  },
+);
 
 test('with Bluetooth refused there is a banner, and manual entry still works', async () => {
   await measureMilk(4);

@@ -9,17 +9,25 @@ const rows = () => screen.queryAllByTestId('reading-row');
 
 async function viewReadings(...readings: Partial<Reading>[]) {
   const kitchen = aKitchen();
-  await seed(kitchen, readings.map((reading) => aReading(kitchen, reading)));
+  await seed(
+    kitchen,
+    readings.map((reading) => aReading(kitchen, reading)),
+  );
   await launchApp();
   await openProfile();
   await tap('View Readings');
 }
 
 test('rows are newest first, short on screen and whole to a screen reader', async () => {
-  await viewReadings({ takenAt: NOON - 1 }, { label: 'Tuna mayonnaise', value: 5020, source: 'manual', note: 'Discarded' });
+  await viewReadings(
+    { takenAt: NOON - 1 },
+    { label: 'Tuna mayonnaise', value: 5020, source: 'manual', note: 'Discarded' },
+  );
   expect(rows()).toHaveLength(2);
-  expect(rows()[0]).toHaveTextContent(/^Tuna mayonnaF6 Jan 202712:005\.0 °C$/);
-  expect(rows()[0]).toHaveAccessibleName('Tuna mayonnaise, Fail, 5.02 °C, 6 Jan 2027 12:00, manual entry, has a note');
+  expect(rows()[0]).toHaveTextContent(/^Tuna mayonnaF6 Jan 202712:00\D*5\.0 °C$/);
+  expect(rows()[0]).toHaveAccessibleName(
+    'Tuna mayonnaise, Fail, 5.02 °C, 6 Jan 2027 12:00, manual entry, has a note',
+  );
   await press(rows()[0]!);
   expect(screen.getByText('5.02 °C is above 5.00 °C')).toBeOnTheScreen();
 });

@@ -15,3 +15,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 require('@react-native/jest-preset/jest/MockNativeMethods').default.measureInWindow.mockImplementation(
   (report: (...frame: number[]) => void) => report(0, 0, 300, 40),
 );
+
+// The toast library reads React Native's deprecated SafeAreaView, which warns in every test file.
+const { warn } = console;
+console.warn = (...parts) => void (String(parts[0]).startsWith('SafeAreaView') || warn(...parts));

@@ -23,8 +23,16 @@ export async function openMeasure(core: Core, kitchen: Kitchen, { screenReaderOn
     probes,
     settings,
     foreground,
-    buzzer: { light: buzz('light'), strong: buzz('strong'), attention: buzz('attention'), done: buzz('done') },
-    screenReader: { watch: (listener) => listener(screenReaderOn), announce: (message) => void spoken.push(message) },
+    buzzer: {
+      light: buzz('light'),
+      strong: buzz('strong'),
+      attention: buzz('attention'),
+      done: buzz('done'),
+    },
+    screenReader: {
+      watch: (listener) => listener(screenReaderOn),
+      announce: (message) => void spoken.push(message),
+    },
   });
   await measuring.recoverDraft();
   const link = measuring.linkOf(kitchen);

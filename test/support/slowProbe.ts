@@ -15,13 +15,21 @@ const APPROACHES = [
 ];
 
 /** The worst case: a cook who stores the moment that Stable shows. */
-function storeAtFirstStable(random: Random, { timeConstantS, hertz }: (typeof PROBES)[number], from: number, to: number) {
+function storeAtFirstStable(
+  random: Random,
+  { timeConstantS, hertz }: (typeof PROBES)[number],
+  from: number,
+  to: number,
+) {
   let run: Sample[] = [];
   for (let s = random.next() / hertz; !isStable(run, RULE); s += 1 / hertz) {
     const celsius = to + (from - to) * Math.exp(-s / timeConstantS) + NOISE_C * random.gaussian();
     run = addSample(run, { value: toGrid(celsius, 'C'), at: Math.round(s * 1000) });
   }
-  return { passes: judge(run.at(-1)!.value, LIMITS) === 'P', warned: creepTowardLimit(run, RULE, LIMITS) !== null };
+  return {
+    passes: judge(run.at(-1)!.value, LIMITS) === 'P',
+    warned: creepTowardLimit(run, RULE, LIMITS) !== null,
+  };
 }
 
 /** Each rate is that of the worst of the twelve pairs of probe and direction. */
@@ -29,11 +37,13 @@ export function slowProbeRates(runs: number, seed = 1) {
   const random = createRandom(seed);
   const cases = PROBES.flatMap((probe) =>
     APPROACHES.map(({ from, outside, inside }) => {
-      const trials = (to: number) => Array.from({ length: runs }, () => storeAtFirstStable(random, probe, from, to));
+      const trials = (to: number) =>
+        Array.from({ length: runs }, () => storeAtFirstStable(random, probe, from, to));
       return { bad: trials(outside), good: trials(inside) };
     }),
   );
-  const worst = (count: (trials: (typeof cases)[number]) => unknown[]) => Math.max(...cases.map((one) => count(one).length)) / runs;
+  const worst = (count: (trials: (typeof cases)[number]) => unknown[]) =>
+    Math.max(...cases.map((one) => count(one).length)) / runs;
   return {
     unguarded: worst(({ bad }) => bad.filter(({ passes }) => passes)),
     unwarnedPasses: worst(({ bad }) => bad.filter(({ passes, warned }) => passes && !warned)),

@@ -10,7 +10,7 @@ import { createTestCore } from '../support/core';
 import { openMeasure } from '../support/measuring';
 import { createRandom } from '../support/random';
 
-const READINGS = process.env.FULL ? 10_000 : 300;
+const READINGS = process.env.FULL ? 10_000 : 1000;
 const GARBAGE = ['', '00', '0000a0', 'ffffffff', '0000c07f', '0000807f', '0000a04000'];
 const NEVER = new Promise<never>(() => {});
 
@@ -60,7 +60,10 @@ test(`${READINGS} readings through bad links, garbage, double taps, clock change
         return outcome;
       },
     };
-    const mortalClock: Clock = { ...clock, after: (ms, callback) => clock.after(ms, () => life.over || callback()) };
+    const mortalClock: Clock = {
+      ...clock,
+      after: (ms, callback) => clock.after(ms, () => life.over || callback()),
+    };
     const app = await openMeasure({ ...phone, db: createDatabase(sql), clock: mortalClock }, kitchen);
     await app.settings.change({ skipNotesOnPass: random.chance(0.3) });
 
@@ -80,7 +83,10 @@ test(`${READINGS} readings through bad links, garbage, double taps, clock change
       }
       if (flow.step !== 'confirmed') return;
       assert.ok(!confirmed.has(flow.draft.id), 'confirmed twice');
-      assert.ok(disk.raw.prepare('SELECT 1 FROM readings WHERE id = ?').get(flow.draft.id), 'confirmed, but not on disk');
+      assert.ok(
+        disk.raw.prepare('SELECT 1 FROM readings WHERE id = ?').get(flow.draft.id),
+        'confirmed, but not on disk',
+      );
       confirmed.add(flow.draft.id);
       if (flow.draft.note) notes.set(flow.draft.id, flow.draft.note);
     });
@@ -105,7 +111,8 @@ test(`${READINGS} readings through bad links, garbage, double taps, clock change
     const { capture, selection } = app;
     const flow = app.flow();
     if (flow.step === 'idle') {
-      if (!app.chosen().operator || random.chance(0.02)) selection.chooseOperator(random.pick(kitchen.operators).id);
+      if (!app.chosen().operator || random.chance(0.02))
+        selection.chooseOperator(random.pick(kitchen.operators).id);
       if (!app.chosen().item) selection.chooseItem(random.pick(kitchen.items).id);
       if (app.link.store.getState().status === 'lost') app.link.reconnect();
       if (random.chance(0.95)) return app.storeLive();
@@ -118,7 +125,11 @@ test(`${READINGS} readings through bad links, garbage, double taps, clock change
       // Any button at all, as a gloved hand would: those of other steps must do nothing.
       const preset = () => capture.saveNote('Discarded');
       const stray = [app.storeLive, capture.wait, capture.acknowledge, capture.skip];
-      const fitting = { warning: [capture.storeAnyway], note: [capture.skip, preset], notSaved: [capture.retry] };
+      const fitting = {
+        warning: [capture.storeAnyway],
+        note: [capture.skip, preset],
+        notSaved: [capture.retry],
+      };
       random.pick(random.chance(0.8) ? (fitting[flow.step as 'note'] ?? [capture.acknowledge]) : stray)();
     }
   }
@@ -151,10 +162,17 @@ test(`${READINGS} readings through bad links, garbage, double taps, clock change
     assert.deepEqual({ value, result, source, operatorName, label, takenAt, offsetMin }, tapped.get(id));
     if (confirmed.has(id)) assert.equal(note, notes.get(id) ?? null, 'the confirmed note is the stored one');
   }
-  assert.deepEqual([...confirmed].filter((id) => !storedIds.has(id)), []);
+  assert.deepEqual(
+    [...confirmed].filter((id) => !storedIds.has(id)),
+    [],
+  );
   const waiting = new Set(disk.raw.prepare('SELECT id FROM drafts').pluck().all());
-  assert.deepEqual([...drafted].filter((id) => !storedIds.has(id) && !cancelled.has(id) && !waiting.has(id)), []);
+  assert.deepEqual(
+    [...drafted].filter((id) => !storedIds.has(id) && !cancelled.has(id) && !waiting.has(id)),
+    [],
+  );
 
   t.diagnostic(`${readings.length} stored; ${JSON.stringify(happened)}`);
-  for (const step of ['idle', 'warning', 'note', 'confirmed']) assert.ok(happened[`kill at ${step}`], `no kill at ${step}`);
+  for (const step of ['idle', 'warning', 'note', 'confirmed'])
+    assert.ok(happened[`kill at ${step}`], `no kill at ${step}`);
 });

@@ -29,12 +29,14 @@ export function createAlerts(buzzer: Buzzer, announce: (message: string) => void
         announce(`Stable at ${formatTemperature(sample.value, unit)}${breach ? `. ${breach.alert}` : ''}`);
       }
       told.stable = stable;
-},
+    },
 
-tellStored(reading: Reading, unit: Unit) {
- if (reading.result === 'P') buzzer.done();
- else buzzer.attention();
- announce(`Stored: ${reading.label}, ${formatAgainst(reading.value, reading, unit)}, ${resultWord(reading.result)}`);
-},
+    tellStored(reading: Reading, unit: Unit) {
+      if (reading.result === 'P') buzzer.done();
+      else buzzer.attention();
+      announce(
+        `Stored: ${reading.label}, ${formatAgainst(reading.value, reading, unit)}, ${resultWord(reading.result)}`,
+      );
+    },
   };
 }

@@ -54,7 +54,10 @@ test('the tap freezes the value and the time, whatever the probe does next', asy
   probe.switchOff();
   await wait(40_000);
   await tap(capture.skip);
-  assert.deepEqual((await stored()).map(({ value, result, takenAt }) => [value, result, takenAt]), [[4000, 'P', tappedAt]]);
+  assert.deepEqual(
+    (await stored()).map(({ value, result, takenAt }) => [value, result, takenAt]),
+    [[4000, 'P', tappedAt]],
+  );
 });
 
 test('a fail asks once more before Skip works, cannot be cancelled, and waits for OK', async () => {
@@ -93,16 +96,22 @@ test('a cancelled pass leaves nothing, and the item stays', async () => {
   const { tap, storeLive, capture, step, stored, draftCount, chosen } = await readyAt(4);
   await tap(storeLive);
   await tap(capture.cancel);
-  assert.deepEqual([step(), draftCount(), await stored(), chosen().item?.label], ['idle', 0, [], 'Whole milk']);
+  assert.deepEqual(
+    [step(), draftCount(), await stored(), chosen().item?.label],
+    ['idle', 0, [], 'Whole milk'],
+  );
 });
 
 test('three taps during a slow write give one reading, one confirmation and one advance', async () => {
   const { storeLive, capture, settings, core, wait, stored, chosen } = await readyAt(4);
   await settings.change({ skipNotesOnPass: true });
   const { runAsync } = core.sql;
-  core.sql.runAsync = (...args) => new Promise((done) => core.clock.after(3000, () => done(runAsync(...args))));
+  core.sql.runAsync = (...args) =>
+    new Promise((done) => core.clock.after(3000, () => done(runAsync(...args))));
   let confirmations = 0;
-  capture.store.subscribe(({ flow }, before) => (confirmations += Number(flow !== before.flow && flow.step === 'confirmed')));
+  capture.store.subscribe(
+    ({ flow }, before) => (confirmations += Number(flow !== before.flow && flow.step === 'confirmed')),
+  );
   for (const pause of [150, 1750, 20_000]) {
     storeLive();
     await wait(pause);
@@ -127,7 +136,10 @@ test('a failed write says so, keeps the draft, does not advance, and can be retr
   core.sql.raw.pragma('query_only = ON');
   await tap(() => capture.saveNote('Discarded'));
   await wait(10_000);
-  assert.deepEqual([step(), draftCount(), chosen().item?.label, core.reports], ['notSaved', 1, 'Whole milk', ['reading_not_saved']]);
+  assert.deepEqual(
+    [step(), draftCount(), chosen().item?.label, core.reports],
+    ['notSaved', 1, 'Whole milk', ['reading_not_saved']],
+  );
   core.sql.raw.pragma('query_only = OFF');
   await tap(capture.retry);
   assert.deepEqual([step(), (await stored()).map(({ note }) => note)], ['confirmed', ['Discarded']]);
@@ -238,7 +250,10 @@ test('an alert buzzes once lightly and once strongly for an item, and samples ar
   const { buzzes, spoken, wait } = await readyAt(9.2);
   await wait(60_000);
   assert.deepEqual(buzzes, ['light', 'strong']);
-  assert.deepEqual(spoken, ['Too warm: 4.2 °C above the limit', 'Stable at 9.2 °C. Too warm: 4.2 °C above the limit']);
+  assert.deepEqual(spoken, [
+    'Too warm: 4.2 °C above the limit',
+    'Stable at 9.2 °C. Too warm: 4.2 °C above the limit',
+  ]);
 });
 
 test('under a screen reader a passing confirmation waits for OK', async () => {
@@ -254,7 +269,10 @@ test('a reading timed before the newest one is stored, with a word about the clo
   await insertReading(core.sql, aReading(kitchen, { takenAt: core.clock.now().takenAt + 60_000 }));
   await tap(storeLive);
   await tap(capture.skip);
-  assert.deepEqual([flow(), (await stored()).length], [{ ...flow(), step: 'confirmed', clockWentBack: true }, 2]);
+  assert.deepEqual(
+    [flow(), (await stored()).length],
+    [{ ...flow(), step: 'confirmed', clockWentBack: true }, 2],
+  );
 });
 
 test('the user lapses after 30 idle minutes, also while the phone sleeps, and with a change of profile', async () => {
@@ -281,7 +299,10 @@ test('an edited limit applies to the item in hand', async () => {
   await tap(storeLive);
   await tap(capture.storeAnyway);
   await tap(() => capture.saveNote('Discarded'));
-  assert.deepEqual((await stored()).map(({ high, result }) => [high, result]), [[3000, 'F']]);
+  assert.deepEqual(
+    (await stored()).map(({ high, result }) => [high, result]),
+    [[3000, 'F']],
+  );
 });
 
 test('the practice profile measures with the practice probe, and leaves the real one alone', async () => {

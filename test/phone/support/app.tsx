@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen, within } from '@testing-library/react-native';
 
 import { App } from '../../../App';
 import { saveKitchen } from '../../../src/db/kitchens';
@@ -24,7 +24,10 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
-afterEach(() => {
+// The app lets go of the probe a moment after it closes, and the transport outlives a test.
+afterEach(async () => {
+  cleanup();
+  await jest.advanceTimersByTimeAsync(2000);
   jest.clearAllTimers();
 });
 

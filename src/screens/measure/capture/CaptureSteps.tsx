@@ -6,7 +6,6 @@ import { NoteSheet } from './NoteSheet';
 import { NotSavedDialog } from './NotSavedDialog';
 import { WarningDialog } from './WarningDialog';
 
-
 /** Draws whichever step the capture machine is in. */
 export function CaptureSteps({ notes }: { notes: PresetNote[] }) {
   const { flow, listening } = useCapture();

@@ -24,7 +24,7 @@ export function ManualEntrySheet({ onClose }: { onClose(): void }) {
 
   const [discarding, setDiscarding] = useState(false);
 
-const entry = readManualEntry(text, unit);
+  const entry = readManualEntry(text, unit);
   const breach = item && 'value' in entry && describeBreach(entry.value, item, unit);
 
   function store(value: MilliC) {
@@ -68,7 +68,7 @@ const entry = readManualEntry(text, unit);
         />
         {breach && <Notice look="alarm" text={breach.alert} />}
       </Sheet>
-{discarding && <DiscardDialog onDiscard={onClose} onKeep={() => setDiscarding(false)} />}
+      {discarding && <DiscardDialog onDiscard={onClose} onKeep={() => setDiscarding(false)} />}
       {submitted && 'asFahrenheit' in entry && (
         <Dialog
           title={`Did you mean ${entry.degrees} °F?`}

@@ -49,11 +49,15 @@ export function NoteSheet({
           <NoteField text={text} onChange={capture.type} />
           <ButtonRow>
             <Button
-              large look={typed || failed ? 'outline' : 'main'}
+              large
+              look={typed || failed ? 'outline' : 'main'}
               label={askedAgain ? 'Skip anyway' : 'Skip'}
               onPress={capture.skip}
             />
-            {typed && <Button large label="Save note" disabled={!!noteProblem(text)} onPress={capture.saveNote} />}</ButtonRow>
+            {typed && (
+              <Button large label="Save note" disabled={!!noteProblem(text)} onPress={capture.saveNote} />
+            )}
+          </ButtonRow>
         </>
       }
     >
@@ -66,8 +70,16 @@ export function NoteSheet({
           {formatAgainst(draft.value, draft, unit)}
         </Words>
       </View>
-      {!failed && <Button look="outline" className="self-start" icon="undo" label="Cancel reading" onPress={capture.cancel} />}
-<PresetNotes notes={notes} onPick={capture.saveNote} />
+      {!failed && (
+        <Button
+          look="outline"
+          className="self-start"
+          icon="undo"
+          label="Cancel reading"
+          onPress={capture.cancel}
+        />
+      )}
+      <PresetNotes notes={notes} onPick={capture.saveNote} />
     </Sheet>
   );
 }

@@ -2,15 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { NoticeProps } from '../../../components/Notice';
-import { isBlocked, MOST_RETRIES, type RadioBlock } from '../../../domain/probe';
+import { BLOCK_WORDS, isBlocked, MOST_RETRIES } from '../../../domain/probe';
 import { useLink, useLinkState } from '../../../hooks/useMeasuring';
-
-const BLOCKS: Record<RadioBlock, string> = {
-  off: 'Bluetooth is off',
-  refused: 'Bluetooth permission refused',
-  locationOff: 'Location is off',
-  unsupported: 'No Bluetooth here',
-};
 
 /** What stands between the cook and a storable value from the probe, with the way past it. */
 export function useLinkNotice(onCheckUnit: () => void): NoticeProps | null {
@@ -22,9 +15,9 @@ export function useLinkNotice(onCheckUnit: () => void): NoticeProps | null {
   const openPairing = () => navigation.navigate('PairProbe');
   const caution = { look: 'caution', icon: 'bluetooth-disabled' } as const;
 
-  if (isBlocked(radio)) {
+  if (isBlocked(radio) && status !== 'live') {
     const action = { label: radio === 'unsupported' ? 'Help' : 'Fix', onPress: openPairing };
-    return { ...caution, text: BLOCKS[radio], detail: 'Manual entry still works', action };
+    return { ...caution, text: BLOCK_WORDS[radio], detail: 'Manual entry still works', action };
   }
   if (status === 'unpaired') {
     return { icon: 'bluetooth', text: 'No probe yet', action: { label: 'Pair probe', onPress: openPairing } };

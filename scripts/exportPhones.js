@@ -1,0 +1,20 @@
+// Makes the Android and iOS bytecode, which catches imports that only a browser accepts, and weighs each.
+const fs = require('node:fs');
+const path = require('node:path');
+
+const { filesIn } = require('./files');
+const { ROOT, runExpo } = require('./run');
+
+const ANDROID_BUDGET_MB = 7.3;
+
+for (const platform of ['android', 'ios']) {
+  const folder = `dist/${platform}`;
+  runExpo('export', '--platform', platform, '--output-dir', folder);
+  const megabytes =
+    filesIn(folder).reduce((sum, file) => sum + fs.statSync(path.join(ROOT, file)).size, 0) / 1e6;
+  console.log(`${platform}: ${megabytes.toFixed(2)} MB of bytecode and assets`);
+  if (platform === 'android' && megabytes > ANDROID_BUDGET_MB) {
+    console.error(`That is over the budget of ${ANDROID_BUDGET_MB} MB.`);
+    process.exitCode = 1;
+  }
+}

@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { cpSync, symlinkSync, writeFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { test } from 'node:test';
+
+import { newDataDir } from '../support/server';
+
+/** What `expo prebuild` would write, for a copy of the project that holds these extra files. */
+function introspect(extraFiles: Record<string, string> = {}) {
+  const copy = newDataDir();
+  for (const entry of ['package.json', 'app.config.js', 'scripts', 'assets'])
+    cpSync(entry, join(copy, entry), { recursive: true });
+  symlinkSync(resolve('node_modules'), join(copy, 'node_modules'), 'junction');
+  for (const [name, text] of Object.entries(extraFiles)) writeFileSync(join(copy, name), text);
+  const json = execFileSync(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
+    {
+      cwd: copy,
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', APP_VARIANT: undefined },
+      encoding: 'utf8',
+    },
+  );
+  const config = JSON.parse(json);
+  const { android, ios } = config._internal.modResults;
+  return { plugins: config.plugins.flat(), manifest: android.manifest.manifest, infoPlist: ios.infoPlist };
+}
+
+type Element = { $: Record<string, string> };
+
+const FIREBASE_FILES = {
+  'google-services.json': '{}',
+  'GoogleService-Info.plist': '<?xml version="1.0"?><plist version="1.0"><dict></dict></plist>',
+};
+
+for (const withFirebase of [false, true]) {
+  test(`the phone builds ask for only what the app needs, ${withFirebase ? 'with' : 'without'} Firebase files`, () => {
+    const { plugins, manifest, infoPlist } = introspect(withFirebase ? FIREBASE_FILES : {});
+    assert.equal(plugins.includes('@react-native-firebase/crashlytics'), withFirebase);
+
+    const asked = [...manifest['uses-permission'], ...manifest['uses-permission-sdk-23']]
+      .filter(({ $ }: Element) => $['tools:node'] !== 'remove')
+      .map(({ $ }: Element) =>
+        [$['android:name']!.replace('android.permission.', ''), $['android:maxSdkVersion']].join(' ').trim(),
+      );
+    assert.deepEqual(asked.sort(), [
+      'ACCESS_COARSE_LOCATION 30',
+      'ACCESS_FINE_LOCATION 30',
+      'BLUETOOTH',
+      'BLUETOOTH_ADMIN',
+      'BLUETOOTH_CONNECT',
+      'BLUETOOTH_SCAN',
+      'INTERNET',
+      'VIBRATE',
+    ]);
+    const [application] = manifest.application;
+    assert.equal(application.$['android:allowBackup'], 'true');
+    assert.equal(
+      application.$['android:dataExtractionRules'],
+      undefined,
+      'the database stays in the system backup',
+    );
+    assert.match(JSON.stringify(application.activity[0]['intent-filter']), /application\/json/);
+
+    // The development client's entry is removed from a release build.
+    const usages = Object.keys(infoPlist).filter(
+      (key) => key.endsWith('UsageDescription') && !key.includes('LocalNetwork'),
+    );
+    assert.deepEqual(usages, ['NSBluetoothAlwaysUsageDescription']);
+    assert.deepEqual(infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes, ['public.json']);
+    assert.equal(infoPlist.UIFileSharingEnabled, undefined);
+  });
+}
