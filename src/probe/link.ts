@@ -20,7 +20,7 @@ export interface ProbeLink {
   openSettings(): void;
 }
 
-export interface PairableLink extends ProbeLink {
+interface PairableLink extends ProbeLink {
   pairing: Pairing;
 }
 

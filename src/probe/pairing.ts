@@ -10,7 +10,7 @@ import { faultOf, isRadioFault, type ChooserFinder } from './transport';
 
 const LIST_REFRESH_MS = 1000;
 
-export interface PairingState {
+interface PairingState {
   /** `waiting` while the system holds back the scan. */
   search: 'idle' | 'scanning' | 'waiting';
   nearby: NearbyDevice[];
@@ -57,7 +57,10 @@ export function createPairing(connector: Connector, { clock, transport, memory }
       });
     }
   }
-  radio.store.subscribe(updateScan);
+  radio.store.subscribe(() => {
+    store.setState({ problem: null });
+    updateScan();
+  });
   presence.store.subscribe(updateScan);
 
   function endSearch(changes: Partial<PairingState>) {

@@ -51,8 +51,10 @@ test('a paired probe is reconnected after a reload, and can be identified and fo
 });
 
 test('a device that is no probe says so', async (t) => {
-  const { page } = await openMeasure(t);
+  const { page, probe } = await openMeasure(t);
+  await probe.switchOff();
   await shown(page, 'probe-status').click();
+  await tap(page, 'Find probe');
   await tap(page, 'Not listed? Show all devices');
   await see(page, 'Kitchen speaker is not a supported probe.');
   await assertAccessible(page);

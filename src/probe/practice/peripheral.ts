@@ -2,7 +2,7 @@ import type { Clock } from '../../domain/time';
 import { createScope, type Scope } from '../scope';
 import type { Advert } from '../transport';
 
-export interface PeripheralPlan {
+interface PeripheralPlan {
   advert: Advert;
   /** The characteristics of each service. */
   services: Record<string, string[]>;

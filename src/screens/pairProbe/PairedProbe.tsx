@@ -44,7 +44,7 @@ export function PairedProbe() {
     <Section title={trying ? 'Pairing' : 'Your probe'}>
       <View className="gap-3 rounded-card bg-card p-4">
         <View className="gap-1">
-          <Words kind="lead">{device.name}</Words>
+          <Words kind="title">{device.name}</Words>
           <View className="flex-row flex-wrap gap-x-4">
             <Words role="status" aria-live="polite" kind="title" tone={TONES[status]}>
               {STATUS_WORDS[status]}
@@ -79,7 +79,10 @@ export function PairedProbe() {
           confirmLabel="Forget probe"
           danger
           onCancel={() => setForgetting(false)}
-          onConfirm={pairing.forget}
+          onConfirm={() => {
+            setForgetting(false);
+            void pairing.forget();
+          }}
         />
       )}
     </Section>

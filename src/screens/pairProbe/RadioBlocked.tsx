@@ -1,6 +1,7 @@
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { BLOCK_WORDS, type RadioBlock } from '../../domain/probe';
+import { useAction } from '../../hooks/useAction';
 import { useRealLink, useRealLinkState } from '../../hooks/usePairing';
 
 export function RadioBlocked({ block }: { block: RadioBlock }) {
@@ -14,8 +15,9 @@ export function RadioBlocked({ block }: { block: RadioBlock }) {
   );
 }
 
-export function RemedyButtons({ block, onFind }: { block: RadioBlock; onFind(): void }) {
+export function RemedyButtons({ block }: { block: RadioBlock }) {
   const link = useRealLink();
+  const find = useAction(link.pairing.find);
   const { button } = link.remedyFor(block);
   // Only a scan can tell whether Location is on now.
   const reconnects = useRealLinkState(({ device }) => device !== null) && block !== 'locationOff';
@@ -25,7 +27,7 @@ export function RemedyButtons({ block, onFind }: { block: RadioBlock; onFind(): 
         <Button
           look={button ? 'outline' : 'main'}
           label="Try again"
-          onPress={reconnects ? link.reconnect : onFind}
+          onPress={reconnects ? link.reconnect : find.run}
         />
       )}
       {!!button && <Button icon="settings" label={button} onPress={link.openSettings} />}
