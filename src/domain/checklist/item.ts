@@ -10,6 +10,7 @@ import {
   toTypedDegrees,
   type Unit,
 } from '../temperature';
+import { tidy } from '../text';
 import { parseTypedNumber } from '../typedNumber';
 import { faultOf, type ChecklistItem } from './checklist';
 
@@ -26,7 +27,7 @@ const unitField = z
   .regex(UNIT_SPELLING, UNIT_FAULT)
   .transform((text): Unit => (UNIT_SPELLING.exec(text)?.[1] ? 'C' : 'F'));
 
-export const isBlank = (value: unknown) => value == null || (typeof value === 'string' && !value.trim());
+export const isBlank = (value: unknown) => value == null || (typeof value === 'string' && !tidy(value));
 
 /** What to write for a side that has no limit. */
 export const openEnd = (side: Side, unit: Unit) =>

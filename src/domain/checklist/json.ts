@@ -93,13 +93,15 @@ export const textOf = (file: JsonFile, node: Node | undefined) =>
 export function membersOf<Key extends string>(file: JsonFile, object: Node, keys: readonly Key[]) {
   const spelling = (node: Node) => nameKey(node.children ? file.sourceOf(node) : String(node.value));
   const members: Partial<Record<Key, Node>> = {};
+  const firstSpellings: Partial<Record<Key, string>> = {};
   const ambiguous = new Map<Key, Node>();
   for (const { children: [name, value] = [] } of object.children ?? []) {
     const written = String(name?.value).trim().toLowerCase();
     const key = keys.find((known) => known === written);
     if (!key || !value) continue;
     const first = (members[key] ??= value);
-    if (first !== value && spelling(first) !== spelling(value)) ambiguous.set(key, value);
+    if (first === value) continue;
+    if ((firstSpellings[key] ??= spelling(first)) !== spelling(value)) ambiguous.set(key, value);
   }
   return { members, ambiguous };
 }

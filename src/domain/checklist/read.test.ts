@@ -58,7 +58,7 @@ const AS_PEOPLE_WRITE = {
   'decomposed accents': CLEAN.normalize('NFD'),
   'spaces around and inside text': CLEAN.replace('"Ice cream"', '" Ice\u00a0 cream\\t"'),
   'numbers in quotes': CLEAN.replace('-25.5', '" −25,5 "').replace('135', '"+135."'),
-  'blank entries': CLEAN.replace('"Closer",', '"", null, " ", "Closer",').replace(
+  'blank entries': CLEAN.replace('"Closer",', '"", null, " \u200b", "Closer",').replace(
     '"items": [',
     '"items": [{}, null, {"label": "", "low": null, "high": " ", "unit": "C"},',
   ),

@@ -98,7 +98,6 @@ export function ImportSummary({
       ) : (
         <Notice text="Creates a new profile" />
       )}
-      <LookalikeNotice items={checklist.items} />
       {fileUnit && fileUnit !== unit && (
         <ListRow
           title={`Switch the app to ${unitSign(fileUnit)}`}
@@ -107,6 +106,7 @@ export function ImportSummary({
           onPress={() => setSwitchUnit(!switchUnit)}
         />
       )}
+      <LookalikeNotice items={checklist.items} />
       {asking && replaces && (
         <ReplaceDialog replaces={replaces} onConfirm={saving.run} onCancel={() => setAsking(false)} />
       )}

@@ -11,7 +11,7 @@ function Lines({ title, lines }: { title: string; lines: string[] }) {
     <View className="gap-1">
       <Words kind="label">{title}</Words>
       <Words kind="small" tone="muted">
-        {lines.join('\n')}
+        {lines.map((line) => `• ${line}`).join('\n')}
       </Words>
     </View>
   );
@@ -27,11 +27,11 @@ export function ReplaceDialog({
   replaces: { name, readingCount, limits, removed },
   ...answers
 }: ReplaceDialogProps) {
-  const kept = `It keeps its ${counted(readingCount, 'reading')}.`;
+  const kept = readingCount > 0 ? `It keeps its ${counted(readingCount, 'reading')}.` : 'It has no readings.';
   return (
     <ConfirmDialog
       title={`Replace ${name}?`}
-      text={limits.length > 0 ? kept : `${kept} No limit changes.`}
+      text={limits.length > 0 ? kept : `${kept} No limits change.`}
       confirmLabel="Replace"
       {...answers}
     >

@@ -28,7 +28,7 @@ const EntryRow = memo(function EntryRow({ entry, onOpen }: { entry: Entry; onOpe
             tabIndex={-1}
             testID="drag-handle"
             onPressIn={drag}
-            className="h-12 w-12 items-center justify-center"
+            className="h-12 w-12 items-center justify-center web:cursor-grab web:touch-none"
           >
             <Icon name="drag-handle" tone="muted" size={24} />
           </Pressable>

@@ -7,7 +7,8 @@ import { EntrySheet, type EntryEditing } from './EntrySheet';
 
 const FIELDS: Record<TextListName, ComponentProps<typeof Field>> = {
   users: { label: 'User name', autoCapitalize: 'words', autoCorrect: false },
-  notes: { label: 'Note', multiline: true, submitBehavior: 'submit' },
+  // A note is one line that wraps. Browsers take Enter as done only with blurOnSubmit.
+  notes: { label: 'Note', multiline: true, submitBehavior: 'submit', blurOnSubmit: true },
   recipients: { label: 'E-mail address', inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
 };
 

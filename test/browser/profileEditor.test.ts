@@ -1,0 +1,148 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import type { Page } from 'playwright-core';
+
+import { aChecklist, anItem } from '../support/checklistFiles';
+import { serveApp } from './support/app';
+import { assertAccessible } from './support/browser';
+import {
+  button,
+  chooseUser,
+  importChecklist,
+  openProfile,
+  see,
+  shown,
+  storeManually,
+  tap,
+} from './support/jobs';
+
+const openApp = serveApp();
+
+const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+const rowTitles = async (page: Page) =>
+  (await shown(page, 'entry-row').allInnerTexts()).map((text) => text.split('\n')[0]);
+
+async function withOneReading(page: Page) {
+  await importChecklist(page, aChecklist());
+  await openProfile(page, 'Station Café');
+  await chooseUser(page, 'Opener');
+  await storeManually(page, 'Yoghurt', '4');
+  await tap(page, 'Back');
+  await tap(page, 'Edit Station Café');
+}
+
+test('acceptance 12: after an item is renamed, its old reading still shows the old label', async (t) => {
+  const { page } = await openApp(t);
+  await withOneReading(page);
+  await openTab(page, 'Items');
+  await assertAccessible(page);
+  await tap(page, /^Yoghurt,/);
+  await field(page, 'Label').fill('Skyr');
+  await assertAccessible(page);
+  await tap(page, 'Done');
+  await tap(page, 'Save');
+
+  await openProfile(page, 'Station Café');
+  await chooseUser(page, 'Opener');
+  await storeManually(page, 'Skyr', '3');
+  await tap(page, 'View Readings');
+  await see(page, 'Readings');
+  await button(page, /^Yoghurt, Pass/).waitFor();
+  assert.match((await shown(page, 'reading-row').allInnerTexts()).join(), /^Skyr.*3\.0.*,Yoghurt.*4\.0/s);
+});
+
+test('a profile made by hand, with the keyboard, can be measured', async (t) => {
+  const { page } = await openApp(t);
+  await tap(page, 'New profile');
+  await tap(page, 'Save');
+  await see(page, 'Enter the profile name');
+  await field(page, 'Name').fill('Van');
+  await tap(page, 'Add user');
+  await field(page, 'User name').waitFor();
+  await page.keyboard.type('Driver\n');
+
+  await openTab(page, 'Items');
+  await tap(page, 'Add item');
+  await field(page, 'Label').fill('Sorbet');
+  await field(page, 'Low limit').fill('−25,5');
+  await field(page, 'High limit').fill('-30');
+  await page.keyboard.press('Enter');
+  await see(page, 'The low limit (-25.5) must be less than the high limit (-30)');
+  await field(page, 'High limit').fill('-18');
+  await page.keyboard.press('Enter');
+  await openTab(page, 'Notes');
+  await tap(page, 'Add note');
+  await field(page, 'Note').fill('Refrozen');
+  await page.keyboard.press('Enter');
+  await tap(page, 'Save');
+
+  await openProfile(page, 'Van');
+  await chooseUser(page, 'Driver');
+  await storeManually(page, 'Sorbet', '-17', 'Refrozen');
+  await button(page, /^Sorbet, Fail/).waitFor();
+});
+
+test('dragging a row by its handle reorders the list, and the order is saved', async (t) => {
+  const { page } = await openApp(t);
+  await importChecklist(page, aChecklist());
+  await tap(page, 'Edit Station Café');
+  const handles = shown(page, 'drag-handle');
+  await handles.first().hover();
+  const { x, y, width, height } = (await handles.last().boundingBox())!;
+  await page.mouse.down();
+  await page.waitForTimeout(200);
+  await page.mouse.move(x + width / 2, y + height, { steps: 20 });
+  await page.mouse.up();
+  await shown(page, 'entry-row').last().getByText('Opener').waitFor();
+  await tap(page, 'Save');
+
+  await tap(page, 'Edit Station Café');
+  await see(page, '3 users');
+  assert.deepEqual(await rowTitles(page), ['Closer', 'Manager', 'Opener']);
+});
+
+test('of 500 items only those near the view are drawn, a finger scrolls them, and no more can be added', async (t) => {
+  const { page, devtools } = await openApp(t, { hasTouch: true });
+  await importChecklist(
+    page,
+    aChecklist({ items: Array.from({ length: 500 }, (_, n) => anItem(`Tray ${n}`)) }),
+  );
+  await tap(page, 'Edit Station Café');
+  await openTab(page, 'Items');
+  await see(page, '500 items, the most that a profile holds');
+  assert.ok(await button(page, 'Add item').isDisabled());
+
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: { x: number; y: number }[]) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', { x: 150, y: 650 });
+  for (let y = 630; y > 150; y -= 20) await touch('touchMove', { x: 150, y });
+  await touch('touchEnd');
+  await page.waitForFunction(`document.querySelector('[role=tablist]').getBoundingClientRect().top < 0`);
+  assert.ok((await rowTitles(page)).length < 150);
+});
+
+test('the browser asks before it reloads over unsaved changes', async (t) => {
+  const { page } = await openApp(t);
+  await tap(page, 'New profile');
+  await field(page, 'Name').fill('Van');
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate('setTimeout(() => location.reload())');
+  await (await asked).dismiss();
+  assert.equal(await field(page, 'Name').inputValue(), 'Van');
+});
+
+test('deleting a profile tells what is lost and needs its name typed', async (t) => {
+  const { page } = await openApp(t);
+  await withOneReading(page);
+  await tap(page, 'Delete profile');
+  await see(page, /removes its 1 reading .* Not backed up: 1 reading/);
+  await field(page, "Type the profile's name").fill('Station');
+  await tap(page, 'Delete');
+  await see(page, 'Type “Station Café” to delete it');
+  await assertAccessible(page);
+  await field(page, "Type the profile's name").fill('station café');
+  await tap(page, 'Delete');
+  await see(page, 'No profiles yet');
+});

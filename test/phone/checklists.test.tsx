@@ -1,0 +1,123 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { aKitchen } from '../support/builders';
+import { aChecklist, anItem, fileText } from '../support/checklistFiles';
+import { picker } from './__mocks__/expo-document-picker';
+import { disk } from './__mocks__/expo-file-system';
+import { records } from './__mocks__/expo-sqlite';
+import { button, elapse, launchApp, openProfile, press, seed, tap } from './support/app';
+
+const ATTACHMENT = 'content://mail.attachments/4711';
+
+const profileNames = () => records.sql.raw.prepare('SELECT name FROM profiles ORDER BY name').pluck().all();
+const textsOf = (elements: { props: { children?: unknown } }[]) =>
+  elements.map(({ props }) => props.children);
+
+async function chooseFile(content: object) {
+  picker.choice = fileText(content);
+  await tap('Import checklist');
+  await tap('Choose file');
+}
+
+async function openWith(content: object) {
+  disk.put(ATTACHMENT, fileText(content));
+  act(() =>
+    jest.mocked(Linking.addEventListener).mock.calls.forEach(([, send]) => send({ url: ATTACHMENT })),
+  );
+  await elapse(500);
+}
+
+beforeEach(() => {
+  disk.reset();
+  jest
+    .mocked(Linking.addEventListener)
+    .mockClear()
+    .mockReturnValue({ remove() {} } as never);
+});
+
+// A process is launched only once, so this test comes first.
+test('a file that starts the app by "Open with" leads straight to its summary', async () => {
+  disk.put(ATTACHMENT, fileText(aChecklist()));
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(ATTACHMENT);
+  await launchApp();
+  await tap('Confirm');
+  expect(button(/^Station Café, Platform 2/)).toBeTruthy();
+});
+
+test('acceptance 2: an imported file gives its 3 users and 5 items, and Measure lists them in file order', async () => {
+  await launchApp();
+  await chooseFile(aChecklist());
+  expect(textsOf(screen.getAllByText(/^\d (users|items|notes)$/))).toEqual(['3 users', '5 items', '2 notes']);
+  expect([profileNames(), disk.files()]).toEqual([[], []]);
+  await tap('Confirm');
+
+  await openProfile('Station Café');
+  await press(screen.getByTestId('user-picker'));
+  expect(textsOf(screen.getAllByText(/^(Opener|Closer|Manager)$/))).toEqual(aChecklist().users);
+  await tap('Opener');
+  await press(screen.getByTestId('item-picker'));
+  const labels = aChecklist().items.map(({ label }) => label);
+  const listed = within(screen.getByLabelText('Items')).getAllByText(new RegExp(`^(${labels.join('|')})$`));
+  expect(textsOf(listed)).toEqual(labels);
+});
+
+test('acceptance 3: an item with low 10 and high 5 is named in the error, and no profile is created', async () => {
+  await launchApp();
+  await chooseFile(aChecklist({ items: [anItem('Yoghurt'), anItem('Brie', { low: 10, high: 5 })] }));
+  expect(screen.getByTestId('import-problem')).toHaveTextContent(/"Brie": The low limit \(10\) must be less/);
+  expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
+  await tap('Back');
+  expect(screen.getByText('No profiles yet')).toBeTruthy();
+  expect(profileNames()).toEqual([]);
+});
+
+test('a file opened over Measure can replace that profile, but only after the question', async () => {
+  await seed(aKitchen({ name: 'Station Café', location: 'Old place' }));
+  await launchApp();
+  await openProfile('Station Café');
+  await openWith(aChecklist());
+  await tap('Confirm');
+  await tap('Cancel');
+  expect(records.sql.raw.prepare('SELECT location FROM profiles').pluck().all()).toEqual(['Old place']);
+  await tap('Confirm');
+  await tap('Replace');
+  expect(button(/^Station Café, Platform 2/)).toBeTruthy();
+});
+
+test('a file opened during editing waits, and asks again if the edit has taken its name', async () => {
+  await launchApp();
+  await tap('New profile');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Station Café');
+  await openWith(aChecklist());
+  expect(screen.getByText(/will open when you leave the editor/)).toBeTruthy();
+  await tap('Save');
+
+  await tap('Confirm');
+  expect(screen.getByText(/the profiles have changed/)).toBeTruthy();
+  await tap('Confirm');
+  await tap('Replace');
+  expect(profileNames()).toEqual(['Station Café']);
+  expect(button(/^Station Café, Platform 2/)).toBeTruthy();
+});
+
+test('a failed write says so, and Confirm can be pressed again', async () => {
+  await launchApp();
+  await chooseFile(aChecklist());
+  jest.spyOn(records.sql, 'runAsync').mockRejectedValueOnce(new Error('database or disk is full'));
+  await tap('Confirm');
+  expect(screen.getByText('database or disk is full')).toBeTruthy();
+  await tap('Confirm');
+  expect(profileNames()).toEqual(['Station Café']);
+});
+
+test('the summary points out lookalike labels, and offers the unit of a file wholly in the other one', async () => {
+  await launchApp();
+  const items = ['Chicken breast raw', 'Chicken breast cooked'].map((label) => anItem(label, { unit: 'F' }));
+  await chooseFile(aChecklist({ items }));
+  expect(screen.getByText(/“Chicken breast raw”, “Chicken breast cooked”/)).toBeTruthy();
+  await press(screen.getByRole('checkbox', { name: /^Switch the app to °F/ }));
+  await tap('Confirm');
+  await tap('Settings');
+  expect(screen.getByRole('radio', { name: '°F' })).toBeChecked();
+});

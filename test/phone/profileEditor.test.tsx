@@ -1,0 +1,128 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { loadKitchen } from '../../src/db/kitchens';
+import type { Kitchen } from '../../src/domain/profile';
+import { aKitchen, aReading } from '../support/builders';
+import { disk } from './__mocks__/expo-file-system';
+import { shared } from './__mocks__/expo-sharing';
+import { records } from './__mocks__/expo-sqlite';
+import { button, launchApp, openProfile, press, seed, tap } from './support/app';
+
+const type = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
+const openTab = (name: string) => press(screen.getByRole('tab', { name }));
+const stored = async ({ id }: Kitchen) => (await loadKitchen(records.sql, id))!;
+
+/** The editor of a kitchen with one reading, of its first item by its first user. */
+async function edit(kitchen = aKitchen()) {
+  await seed(kitchen, [aReading(kitchen)]);
+  await launchApp();
+  await tap('Edit Harbour Kitchen');
+  return kitchen;
+}
+
+test('acceptance 12: after an item is renamed, its old reading still shows the old label', async () => {
+  const kitchen = await edit();
+  await openTab('Items');
+  await tap(/^Whole milk,/);
+  type('Label', 'Oat drink');
+  await tap('Done');
+  await tap('Save');
+  expect((await stored(kitchen)).items[0]).toEqual({ ...kitchen.items[0], label: 'Oat drink' });
+
+  await openProfile();
+  await tap('View Readings');
+  expect(screen.getByTestId('reading-row')).toHaveTextContent(/^Whole milk/);
+});
+
+test('switching the unit converts the limits, and only a retyped one changes', async () => {
+  const gravy = { id: 'gravy', label: 'Gravy', low: 57_222, high: 300_000, unit: 'F', active: true } as const;
+  const kitchen = await edit(aKitchen({ items: [gravy] }));
+  await openTab('Items');
+  await tap(/^Gravy,/);
+  expect(screen.getByLabelText('Low limit')).toHaveDisplayValue('135');
+  await press(screen.getByRole('radio', { name: '°C' }));
+  expect(screen.getByLabelText('Low limit')).toHaveDisplayValue('57.222');
+  type('High limit', '90,5');
+  await tap('Done');
+  await tap('Save');
+  expect((await stored(kitchen)).items).toEqual([{ ...gravy, unit: 'C', high: 90_500 }]);
+});
+
+test('a repeated name is refused beside its field, with the text kept', async () => {
+  await edit();
+  await tap('Add user');
+  type('User name', ' late SHIFT');
+  await tap('Add');
+  expect(screen.getByText('This is already in the list')).toBeTruthy();
+  expect(screen.getByLabelText('User name')).toHaveDisplayValue(' late SHIFT');
+});
+
+test('entries can be moved without dragging, deleted and added', async () => {
+  const kitchen = await edit();
+  await tap('Early shift');
+  await tap('Delete user');
+  await openTab('Items');
+  await tap(/^Potato salad,/);
+  expect(button('Move down')).toBeDisabled();
+  await tap('Move up');
+  await tap('Done');
+  await openTab('Recipients');
+  await tap('Add recipient');
+  type('E-mail address', ' audit@example.com ');
+  await tap('Add');
+  expect(await stored(kitchen)).toEqual(kitchen);
+  await tap('Save');
+
+  const { operators, items, recipients } = await stored(kitchen);
+  expect(operators.filter(({ active }) => !active).map(({ name }) => name)).toEqual(['Early shift']);
+  expect(items.map(({ label }) => label)).toEqual(['Whole milk', 'Potato salad', 'Sliced ham']);
+  expect(recipients.at(-1)?.email).toBe('audit@example.com');
+});
+
+test('typing is lost only after a question, in a sheet and on the screen', async () => {
+  const kitchen = await edit();
+  await tap('Add user');
+  type('User name', 'Porter');
+  await tap('Cancel');
+  await tap('Keep editing');
+  await tap('Add');
+  await tap('Back');
+  await tap('Keep editing');
+  expect(button('Porter')).toBeTruthy();
+
+  await tap('Back');
+  await tap('Discard');
+  expect(button('New profile')).toBeTruthy();
+  expect(await stored(kitchen)).toEqual(kitchen);
+});
+
+test('a failed save says so and keeps the form', async () => {
+  const kitchen = await edit();
+  type('Location', 'Cellar');
+  jest.spyOn(records.sql, 'runAsync').mockRejectedValueOnce(new Error('database or disk is full'));
+  await tap('Save');
+  expect(screen.getByText('database or disk is full')).toBeTruthy();
+  await tap('Save');
+  expect((await stored(kitchen)).location).toBe('Cellar');
+});
+
+test('Export checklist hands what the editor shows to the share sheet', async () => {
+  await edit();
+  type('Name', 'Bar/Grill');
+  await tap(/^Export checklist/);
+  const { uri, mimeType } = shared.at(-1)!;
+  expect([uri.split('/').at(-1), mimeType]).toEqual(['checklist_Bar_Grill.json', 'application/json']);
+  expect(JSON.parse(disk.text(uri)).profile).toEqual({ name: 'Bar/Grill', location: 'Main line' });
+});
+
+test('a profile with unsaved changes is deleted by its stored name, with no second question', async () => {
+  await edit();
+  type('Name', 'Renamed');
+  await tap('Delete profile');
+  type("Type the profile's name", 'Renamed');
+  await tap('Delete');
+  type("Type the profile's name", 'Harbour Kitchen');
+  await tap('Delete');
+  expect(screen.getByText('No profiles yet')).toBeTruthy();
+  expect(records.sql.raw.prepare('SELECT count(*) FROM readings').pluck().get()).toBe(0);
+});
