@@ -1,6 +1,3 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState } from 'react';
-
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { DiscardDialog } from '../../components/DiscardDialog';
@@ -13,6 +10,7 @@ import type { Kitchen } from '../../domain/profile';
 import { useCsvDelivery, useRecord } from '../../hooks/useExports';
 import { useRecipients } from '../../hooks/useRecipients';
 import { useLayout } from '../../theme/layout';
+import { useLeaveGuard } from '../profileEditor/useLeaveGuard';
 import { DeliveryNotice } from './DeliveryNotice';
 import { RecipientList } from './RecipientList';
 
@@ -29,18 +27,12 @@ export function EmailResultsScreen(props: Props) {
   );
 }
 
-function EmailForm({
-  route,
-  navigation,
-  kitchen,
-  summary,
-}: Props & { kitchen: Kitchen; summary: RecordSummary }) {
+function EmailForm({ route, kitchen, summary }: Props & { kitchen: Kitchen; summary: RecordSummary }) {
   const csv = useCsvDelivery(route.params.filter);
   const recipients = useRecipients(kitchen);
   const { cramped } = useLayout();
   const typing = recipients.address.typed.trim() !== '';
-  const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(typing, ({ data }) => setLeaving(data.action));
+  const guard = useLeaveGuard(typing);
 
   async function send() {
     // An address that is typed and not yet added is meant to get the mail too.
@@ -83,9 +75,7 @@ function EmailForm({
       <RecordCard summary={summary} />
       <RecipientList {...recipients} />
       {cramped && otherWays}
-      {leaving && (
-        <DiscardDialog onDiscard={() => navigation.dispatch(leaving)} onKeep={() => setLeaving(undefined)} />
-      )}
+      {guard.asking && <DiscardDialog onDiscard={guard.leave} onKeep={guard.stay} />}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { Field } from '../../components/Field';
-import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
@@ -23,7 +23,7 @@ export function RecipientList({ list, anyTicked, tick, tickError, address, type,
       )}
       <Field
         label="E-mail address"
-        placeholder="name@example.com"
+        placeholder="Add an address"
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
@@ -31,10 +31,10 @@ export function RecipientList({ list, anyTicked, tick, tickError, address, type,
         value={address.typed}
         error={address.error}
         hint={anyTicked ? undefined : 'Tick or add at least one recipient to send.'}
+        suffix={<IconButton icon="add" label="Add address" onPress={add} />}
         onChangeText={type}
         onSubmitEditing={add}
       />
-      <Button look="outline" icon="add" label="Add address" className="self-start" onPress={add} />
     </>
   );
 }

@@ -29,7 +29,7 @@ export function DatesSheet({ range, today, onChoose, onDismiss }: DatesSheetProp
         <Button label="Show these dates" disabled={!picked} onPress={() => picked && onChoose(picked)} />
       }
     >
-      <View role="radiogroup" aria-label="Dates" className="flex-row flex-wrap gap-x-2">
+      <View role="radiogroup" aria-label="Dates" className="flex-row flex-wrap gap-x-2 gap-y-1">
         {quickRanges(today).map(({ name, range: quick }) => (
           <Chip
             key={name}

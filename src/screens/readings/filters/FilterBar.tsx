@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
 import { describeDates, describeUser, quickRangeName } from '../../../domain/export/filter';
@@ -7,6 +7,7 @@ import type { Kitchen } from '../../../domain/profile';
 import type { ReadingFilter } from '../../../domain/reading';
 import { useCurrentDay } from '../../../hooks/useCurrentDay';
 import { useDisplay } from '../../../hooks/useSettings';
+import { useLayout } from '../../../theme/layout';
 import { DatesSheet } from './DatesSheet';
 import { UserSheet } from './UserSheet';
 
@@ -20,6 +21,7 @@ export function FilterBar({ kitchen, filter, onChange }: FilterBarProps) {
   const [open, setOpen] = useState<'dates' | 'user'>();
   const today = useCurrentDay();
   const display = useDisplay();
+  const { cramped } = useLayout();
   const close = () => setOpen(undefined);
 
   function change(part: Partial<ReadingFilter>) {
@@ -27,8 +29,8 @@ export function FilterBar({ kitchen, filter, onChange }: FilterBarProps) {
     onChange({ ...filter, ...part });
   }
 
-  return (
-    <View role="group" aria-label="Filters" className="flex-row flex-wrap gap-x-2">
+  const chips = (
+    <View role="group" aria-label="Filters" className={`flex-row gap-x-2 ${cramped ? '' : 'flex-wrap'}`}>
       <Chip
         label={quickRangeName(filter, today) ?? describeDates(filter, display)}
         selected={filter.fromDay !== undefined}
@@ -48,6 +50,19 @@ export function FilterBar({ kitchen, filter, onChange }: FilterBarProps) {
         selected={filter.failedOnly}
         onPress={() => change({ failedOnly: !filter.failedOnly })}
       />
+    </View>
+  );
+
+  return (
+    <>
+      {/* With large text, a line for each chip would leave the list no room. */}
+      {cramped ? (
+        <ScrollView horizontal className="grow-0">
+          {chips}
+        </ScrollView>
+      ) : (
+        chips
+      )}
       {open === 'dates' && <DatesSheet range={filter} today={today} onChoose={change} onDismiss={close} />}
       {open === 'user' && (
         <UserSheet
@@ -57,6 +72,6 @@ export function FilterBar({ kitchen, filter, onChange }: FilterBarProps) {
           onDismiss={close}
         />
       )}
-    </View>
+    </>
   );
 }
