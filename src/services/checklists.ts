@@ -16,7 +16,7 @@ import type { Core } from './core';
 
 const UNREADABLE = 'The file could not be opened. Save it to this device, then choose it again.';
 
-export type Review =
+type Review =
   | { stage: 'waiting' | 'reading' }
   | { stage: 'refused'; problems: string[] }
   | { stage: 'proposed'; proposal: Proposal };
@@ -144,5 +144,3 @@ export function createChecklists(core: Core, { files, outbox }: { files: Checkli
     },
   };
 }
-
-export type ChecklistsService = ReturnType<typeof createChecklists>;

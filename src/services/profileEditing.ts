@@ -54,5 +54,3 @@ export function createProfileEditing(core: Core) {
     },
   };
 }
-
-export type ProfileEditingService = ReturnType<typeof createProfileEditing>;
