@@ -20,5 +20,6 @@ test('a reading shows its own time, wherever the phone is now', () => {
 test("dates and times follow the phone's language and its 24-hour setting", () => {
   assert.equal(createDateStyle('en-US', null).date(newYorkEvening), 'Mar 10, 2027');
   assert.match(createDateStyle('en-US', null).time(newYorkEvening), /^9:30\sPM$/);
+  assert.equal(createDateStyle('en-GB', null).time({ takenAt: 0, offsetMin: 0 }), '00:00');
   assert.equal(createDateStyle('en-US', true).time(newYorkEvening), '21:30');
 });

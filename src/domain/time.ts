@@ -46,11 +46,14 @@ export function createDateStyle(locale: string, uses24Hours: boolean | null): Da
     year: 'numeric',
     timeZone: 'UTC',
   });
+  const twelveHours =
+    uses24Hours === null
+      ? new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12
+      : !uses24Hours;
   const times = new Intl.DateTimeFormat(locale, {
-    hour: uses24Hours ? '2-digit' : 'numeric',
+    ...(twelveHours ? { hour: 'numeric', hourCycle: 'h12' } : { hour: '2-digit', hourCycle: 'h23' }),
     minute: '2-digit',
     timeZone: 'UTC',
-    ...(uses24Hours !== null && { hourCycle: uses24Hours ? 'h23' : 'h12' }),
   });
   return {
     day: (day) => dates.format(day * DAY_MS),
