@@ -1,4 +1,4 @@
-const NUMBER = /^([+\-−–]?)\s*(\d+[.,]?\d*|[.,]\d+)$/;
+const NUMBER = /^([+\-−–]?)\s*(\d+(?:[.,]\d*)?|[.,]\d+)$/;
 
 /** The one parser for numbers that people type: a point or a comma, any keyboard's minus, nothing else. */
 export function parseTypedNumber(text: string): number | null {
