@@ -10,7 +10,7 @@ import type { Kitchen } from '../../domain/profile';
 import { useCsvDelivery, useRecord } from '../../hooks/useExports';
 import { useRecipients } from '../../hooks/useRecipients';
 import { useLayout } from '../../theme/layout';
-import { useLeaveGuard } from '../profileEditor/useLeaveGuard';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { DeliveryNotice } from './DeliveryNotice';
 import { RecipientList } from './RecipientList';
 

@@ -9,7 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { ENTRY_NOUN, type ListName } from '../../domain/checklist/checklist';
 import { titleOf, withEntryAt, withoutEntry, type Entry } from '../../domain/checklist/form';
-import { useCloseWarning } from './useCloseWarning';
+import { useCloseWarning } from '../../hooks/useCloseWarning';
 
 export interface EntryEditing<Listed extends Entry> {
   entries: readonly Listed[];

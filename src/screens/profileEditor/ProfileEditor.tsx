@@ -25,7 +25,7 @@ import { ItemSheet } from './ItemSheet';
 import { isFull, ListHeading } from './ListHeading';
 import { ProfileActions } from './ProfileActions';
 import { TextEntrySheet } from './TextEntrySheet';
-import { useLeaveGuard } from './useLeaveGuard';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 
 /** Nothing is stored before Save. `stored` is null for a new profile. */
 export function ProfileEditor({ stored, firstList }: { stored: Kitchen | null; firstList: ListName }) {
