@@ -3,7 +3,14 @@ import { randomUUID } from 'node:crypto';
 
 import { aKitchen, NOON } from '../test/support/builders';
 import { createRandom } from '../test/support/random';
-import { aWireReading, onBothDatabases, openServer, refusalIn } from '../test/support/serverHarness';
+import {
+  aWireReading,
+  onBothDatabases,
+  openServer,
+  PASSWORD,
+  refusalIn,
+} from '../test/support/serverHarness';
+import { addAccount } from './accounts';
 
 const kitchen = aKitchen();
 const idsOf = (readings: { id: string }[]) => readings.map(({ id }) => id);
@@ -106,6 +113,18 @@ onBothDatabases(
     assert.deepEqual(await phone.readings(), [rivals[statuses.indexOf(200)]]);
   },
 );
+
+onBothDatabases('one reading is found by its id, in its own account only', async (t, storage) => {
+  const { db, signIn } = await openServer(t, storage);
+  await addAccount(db, 'other@example.com', PASSWORD);
+  const [phone, stranger] = [await signIn(), await signIn('other@example.com')];
+  const reading = aWireReading(kitchen, { note: 'Moved', deleted: true });
+  await phone.push('/readings', reading);
+
+  assert.deepEqual((await phone.get(`/readings/${reading.id}`)).json(), reading);
+  assert.deepEqual(refusalIn(await stranger.get(`/readings/${reading.id}`)), [404, 'not_found', 'id']);
+  assert.deepEqual(refusalIn(await phone.get('/readings/7')), [400, 'invalid', 'id']);
+});
 
 onBothDatabases('a stale re-post undoes neither a note nor a deletion', async (t, storage) => {
   const phone = await (await openServer(t, storage)).signIn();

@@ -79,6 +79,17 @@ export function createReadingSaver(db: Db, now: () => number) {
   };
 }
 
+export async function findReading(db: Db, accountId: string, id: string): Promise<WireReading> {
+  const row = await db
+    .selectFrom('readings')
+    .selectAll()
+    .where('account_id', '=', accountId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!row) throw new Refusal('not_found', 'This account holds no such reading', 'id');
+  return fromRow(row);
+}
+
 /** Pages follow columns that never change, so a write between two pages cannot shift a row out of both. */
 export async function pageOfReadings(
   db: Db,

@@ -1,9 +1,15 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import { profilesQuery, readingsQuery, wireProfile, wireReading } from '../../src/domain/backupWire';
+import {
+  profilesQuery,
+  readingAddress,
+  readingsQuery,
+  wireProfile,
+  wireReading,
+} from '../../src/domain/backupWire';
 import type { Db } from '../db/schema';
 import { pageOfProfiles, saveProfile } from '../profiles';
-import { createReadingSaver, pageOfReadings } from '../readings';
+import { createReadingSaver, findReading, pageOfReadings } from '../readings';
 import { checked, Refusal } from '../refusal';
 import { createSignInFinder, signOut, type SignIn } from '../signIns';
 
@@ -46,6 +52,10 @@ export async function backupRoutes(app: FastifyInstance, { db }: { db: Db }) {
 
   app.get('/readings', (request) =>
     pageOfReadings(db, signInOf(request).accountId, checked(readingsQuery, request.query)),
+  );
+
+  app.get('/readings/:id', (request) =>
+    findReading(db, signInOf(request).accountId, checked(readingAddress, request.params).id),
   );
 
   await app.register(async (bodiless) => {

@@ -3,14 +3,12 @@ import type { Sql } from './database';
 
 interface BoundAccount extends BackupAccount {
   signedIn: number;
-  witnessId: string | null;
   requeueThrough: number;
 }
 
 export async function findAccount(sql: Sql): Promise<BoundAccount | null> {
   const [account] = await sql.getAllAsync<BoundAccount>(
-    `SELECT server, email, signed_in AS signedIn, witness_id AS witnessId, requeue_through AS requeueThrough
-     FROM backup_account`,
+    `SELECT server, email, signed_in AS signedIn, requeue_through AS requeueThrough FROM backup_account`,
     [],
   );
   return account ?? null;
@@ -25,18 +23,13 @@ export async function bindAccount(sql: Sql, account: BackupAccount) {
     [account.server, account.email],
   );
   if (before && !sameAccount(before, account)) await forgetWhatWasSent(sql);
-  // With no reading to ask after, the phone can't tell whether the server still has the profiles.
-  else if (!before?.witnessId) await requeueProfiles(sql);
 }
 
 export const markSignedOut = (sql: Sql) => sql.runAsync('UPDATE backup_account SET signed_in = 0', []);
 
-const requeueProfiles = (sql: Sql) =>
-  sql.runAsync('UPDATE profiles SET remote_id = NULL, synced_revision = 0', []);
-
 /** Call it inside a transaction, and then `requeuePage` until it is done. */
 export async function forgetWhatWasSent(sql: Sql) {
-  await requeueProfiles(sql);
+  await sql.runAsync('UPDATE profiles SET remote_id = NULL, synced_revision = 0', []);
   await sql.runAsync(
     `UPDATE backup_account SET witness_id = NULL, requeue_through = (SELECT coalesce(max(seq), 0) FROM readings)`,
     [],
@@ -58,13 +51,26 @@ export async function requeuePage(sql: Sql, size: number) {
   );
 }
 
-/** The witness is the last stored of the readings that the server took: a rollback loses that one first. */
-export const advanceWitness = (sql: Sql, { id, seq }: { id: string; seq: number }) =>
-  sql.runAsync(
-    `UPDATE backup_account SET witness_id = ?
-     WHERE NOT EXISTS (SELECT 1 FROM readings WHERE id = witness_id AND seq > ?)`,
-    [id, seq],
-  );
+/** The witness is the reading that the server took last, new or amended: a rollback loses that post first. */
+export const setWitness = (sql: Sql, id: string) =>
+  sql.runAsync('UPDATE backup_account SET witness_id = ?', [id]);
 
 export const ensureWitness = (sql: Sql, id: string) =>
   sql.runAsync('UPDATE backup_account SET witness_id = ? WHERE witness_id IS NULL', [id]);
+
+/** With the note and the deletion mark that the server must have: none, once the reading has changed again. */
+export async function findWitness(sql: Sql) {
+  const [witness] = await sql.getAllAsync<{ id: string; note: string | null; deleted: number | null }>(
+    `SELECT witness_id AS id, note, deleted FROM backup_account
+     LEFT JOIN readings ON readings.id = witness_id AND sync_state = 'synced' WHERE witness_id IS NOT NULL`,
+    [],
+  );
+  return witness ?? null;
+}
+
+/** The revision of each profile that the server took, and how many of its readings, deleted ones aside. */
+export const acceptedProfiles = (sql: Sql) =>
+  sql.getAllAsync<{ id: string; revision: number; readings: number }>(
+    `SELECT id, synced_revision AS revision, synced_count AS readings FROM profiles WHERE remote_id IS NOT NULL`,
+    [],
+  );

@@ -1,19 +1,4 @@
-// What the app and its backup server say to each other. Temperatures are in °C, and times are ISO 8601 with
-// an offset. Every route but the first two needs `Authorization: Bearer <token>`.
-//
-//   GET  /health                                    200 { status: 'ok' }
-//   POST /auth/login   credentials                  200 { token }, 401 wrong_credentials, 429
-//   POST /auth/logout  no body                      204
-//   POST /profiles     profileToWire(...)           200 { remoteId }, also for a stale post, which is ignored
-//   POST /readings     readingToWire(...)           200 { remoteId }, 409 when a snapshot would change
-//   GET  /profiles?after&limit                      200 { profiles, next }
-//   GET  /readings?profileId&after&limit            200 { readings, next }, deleted ones included
-//
-// A `remoteId` is the id that was posted. `next` is the following page's `after`, or null on the last page.
-// Readings come oldest first and then in their order of storing, so a restore inserts them as they come.
-//
-// A refusal is { error, message, field? }: 400 invalid, 401 unauthorized or wrong_credentials, 404 not_found,
-// 409 conflict, 413 too_large, 415 not_json, 429 too_many_attempts (with Retry-After), 5xx server_error.
+// What the app and its backup server say to each other. docs/api.md describes the routes.
 import { z } from 'zod';
 
 import {
@@ -118,6 +103,7 @@ const paging = (size: number) => ({
   after: uuid.optional(),
   limit: z.coerce.number().int().min(1).max(LARGEST_PAGE).default(size),
 });
+export const readingAddress = z.object({ id: uuid });
 export const profilesQuery = z.object(paging(20));
 export const readingsQuery = z.object({ profileId: uuid.optional(), ...paging(500) });
 
@@ -134,6 +120,7 @@ export type WireReading = z.infer<typeof wireReading>;
 export type ProfilesQuery = z.infer<typeof profilesQuery>;
 export type ReadingsQuery = z.infer<typeof readingsQuery>;
 export type ProfilesPage = z.infer<typeof profilesPage>;
+export type BackedUpProfile = z.infer<typeof backedUpProfile>;
 export type ReadingsPage = z.infer<typeof readingsPage>;
 
 export interface MarkedReading extends Reading {

@@ -8,7 +8,8 @@ export interface SyncApi {
   /** Both pushes give the remote id, and are safe to repeat. */
   pushProfile(token: string, profile: WholeWireProfile): Promise<string>;
   pushReading(token: string, reading: WireReading): Promise<string>;
-  holdsReading(token: string, id: string): Promise<boolean>;
+  /** Null when the server does not hold it. */
+  findReading(token: string, id: string): Promise<WireReading | null>;
   listProfiles(token: string, query: { after?: string }): Promise<ProfilesPage>;
   listReadings(
     token: string,

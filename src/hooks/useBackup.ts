@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
-import type { BackedUpProfile, RestoredProfile } from '../services/backup/restore';
+import type { BackedUpProfile } from '../domain/backupWire';
+import type { RestoredProfile } from '../services/backup/restore';
 import { useAction } from './useAction';
 import { useServices } from './useServices';
 import { useStored } from './useStored';

@@ -1,7 +1,14 @@
 import { create, type AxiosRequestConfig } from 'axios';
 import type { ZodType } from 'zod';
 
-import { errorReply, loginReply, profilesPage, pushReply, readingsPage } from '../domain/backupWire';
+import {
+  errorReply,
+  loginReply,
+  profilesPage,
+  pushReply,
+  readingsPage,
+  wireReading,
+} from '../domain/backupWire';
 import { failedAs, failureOfStatus, SyncError, type SyncApi } from '../domain/syncApi';
 
 const NOT_THE_SERVER =
@@ -45,15 +52,12 @@ export function createHttpSyncApi(server: string, timeoutMs = 10_000): SyncApi {
       (await askFor(pushReply, token, post('/profiles', profile))).remoteId,
     pushReading: async (token, reading) =>
       (await askFor(pushReply, token, post('/readings', reading))).remoteId,
-    // The server refuses to page on from a reading that it does not have.
-    holdsReading: (token, after) =>
-      askFor(readingsPage, token, { url: '/readings', params: { after, limit: 1 } }).then(
-        () => true,
-        (error: unknown) => {
-          if (failedAs('refused', error) && error.field === 'after') return false;
-          throw error;
-        },
-      ),
+    findReading: (token, id) =>
+      askFor(wireReading, token, { url: `/readings/${id}` }).catch((error: unknown) => {
+        // A proxy's 404 names no field, and says nothing about the reading.
+        if (failedAs('refused', error) && error.field === 'id') return null;
+        throw error;
+      }),
     listProfiles: (token, params) => askFor(profilesPage, token, { url: '/profiles', params }),
     listReadings: (token, params) => askFor(readingsPage, token, { url: '/readings', params }),
   };

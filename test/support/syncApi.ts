@@ -90,8 +90,8 @@ export function createFakeSyncApi() {
         }
         return reading.id;
       }),
-    holdsReading: (token, id) =>
-      answer({ method: 'holdsReading', id }, token, () => api.readings.some((held) => held.id === id)),
+    findReading: (token, id) =>
+      answer({ method: 'findReading', id }, token, () => api.readings.find((held) => held.id === id) ?? null),
     listProfiles: (token, { after }) =>
       answer({ method: 'listProfiles' }, token, () => {
         const { entries, next } = pageOf(api.profiles, after, 20);

@@ -49,9 +49,9 @@ for (const [name, open] of Object.entries(IMPLEMENTATIONS)) {
       const reading = wire(
         aReading(aKitchen(), { note: 'Crème 🍲\n"two"', value: -18_251, offsetMin: -210 }),
       );
-      assert.equal(await api.holdsReading(token, reading.id), false);
+      assert.equal(await api.findReading(token, reading.id), null);
       assert.equal(await api.pushReading(token, reading), await api.pushReading(token, reading));
-      assert.equal(await api.holdsReading(token, reading.id), true);
+      assert.deepEqual(await api.findReading(token, reading.id), reading);
       assert.deepEqual(await held(reading.profileId), [reading]);
     });
 
@@ -113,7 +113,7 @@ describe('the axios client, when something else answers', () => {
     test(`a 200 with the body '${body}' is a failure`, async (t) => {
       const api = createHttpSyncApi(await serveForTest(t, (_, response) => response.end(body)));
       await assert.rejects(api.pushReading('token', reading), { ...UNAVAILABLE, message: /Wi-Fi/ });
-      await assert.rejects(api.holdsReading('token', reading.id), UNAVAILABLE);
+      await assert.rejects(api.findReading('token', reading.id), UNAVAILABLE);
       await assert.rejects(api.login(ACCOUNT), UNAVAILABLE);
     });
   }
@@ -136,7 +136,7 @@ describe('the axios client, when something else answers', () => {
   test("a proxy's 4xx is a refusal, and is not taken for a lost reading", async (t) => {
     for (const status of [400, 404]) {
       const api = createHttpSyncApi(await serveForTest(t, (_, response) => response.writeHead(status).end()));
-      await assert.rejects(api.holdsReading('token', reading.id), { failure: 'refused' });
+      await assert.rejects(api.findReading('token', reading.id), { failure: 'refused' });
     }
   });
 

@@ -2,11 +2,13 @@ import { createStore } from 'zustand/vanilla';
 
 import { bindAccount, findAccount, markSignedOut } from '../../db/backupAccount';
 import { countUnsent } from '../../db/unsent';
+import type { BackedUpProfile } from '../../domain/backupWire';
 import type { BackupAccount, SignInDetails } from '../../domain/signIn';
 import type { BackupDevices } from '../../platform/backupDevices.types';
 import type { Core } from '../core';
+import { listBackedUp } from './holdings';
 import { IDLE, startQueue, type Queue, type QueueStatus } from './queue';
-import { listBackedUp, restoreProfiles, type BackedUpProfile, type RestoreOptions } from './restore';
+import { restoreProfiles, type RestoreOptions } from './restore';
 import { createSession, type Session } from './session';
 import { createTokens } from './tokens';
 

@@ -48,7 +48,7 @@ test('offline, readings stay local; on reconnect the profile goes first and then
   phone.network.set(true);
   await settle();
   assert.deepEqual(
-    api.calls.map(({ id }) => id),
+    api.calls.filter(({ method }) => method.startsWith('push')).map(({ id }) => id),
     [kitchen, ...readings.slice(30), ...readings.slice(0, 30)].map(({ id }) => id),
   );
   assert.equal(await phone.backup.countWaiting(), 0);

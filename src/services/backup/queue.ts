@@ -79,6 +79,11 @@ export function startQueue(
     return send();
   }
 
+  function checkAndRetryAll() {
+    uploader.audit();
+    return retry(Infinity);
+  }
+
   const stopListening = core.changes.subscribe((topics) => {
     if (online && failuresInARow === 0 && topics.some((topic) => topic !== 'backup')) void send();
   });
@@ -86,12 +91,12 @@ export function startQueue(
     const returned = isOnline && !online;
     online = isOnline;
     show({ online });
-    if (returned) void retry(Infinity);
+    if (returned) void checkAndRetryAll();
   });
 
   return {
     /** Cuts any backoff short, and tries even if the phone believes that it is offline. */
-    sendNow: () => retry(Infinity),
+    sendNow: checkAndRetryAll,
     stop() {
       stopListening();
       stopWatching();

@@ -1,14 +1,12 @@
 import { ensureWitness } from '../../db/backupAccount';
 import { insertRestoredReadings } from '../../db/restored';
-import { profileFromWire, readingFromWire, type ProfilesPage } from '../../domain/backupWire';
+import { profileFromWire, readingFromWire, type BackedUpProfile } from '../../domain/backupWire';
 import type { Core } from '../core';
 import { restoreKitchen } from './restoredKitchen';
 import type { Session } from './session';
 
 /** A store waits for the page that is being written, so it is short. */
 export const RESTORE_PAGE = 100;
-
-export type BackedUpProfile = ProfilesPage['profiles'][number];
 
 export interface RestoredProfile {
   id: string;
@@ -22,17 +20,6 @@ export interface RestoreOptions {
   onProgress?(done: number, total: number): void;
   /** Stops after the page that is under way. What has arrived is kept. */
   signal?: AbortSignal;
-}
-
-export async function listBackedUp(session: Session): Promise<BackedUpProfile[]> {
-  const profiles: BackedUpProfile[] = [];
-  let after: string | undefined;
-  do {
-    const page = await session.call((api, token) => api.listProfiles(token, { after }));
-    profiles.push(...page.profiles);
-    after = page.next ?? undefined;
-  } while (after);
-  return profiles.sort((a, b) => a.name.localeCompare(b.name) || b.readingCount - a.readingCount);
 }
 
 /** Only ever adds, a page to a transaction, so it can be interrupted and run again. */

@@ -1,4 +1,4 @@
-import { advanceWitness, findAccount, forgetWhatWasSent, requeuePage } from '../../db/backupAccount';
+import { findAccount, forgetWhatWasSent, requeuePage, setWitness } from '../../db/backupAccount';
 import type { Sql } from '../../db/database';
 import { loadKitchen } from '../../db/kitchens';
 import {
@@ -13,6 +13,7 @@ import {
 import { profileToWire, readingToWire } from '../../domain/backupWire';
 import { failedAs } from '../../domain/syncApi';
 import type { Core } from '../core';
+import { lacksLastPost, lacksProfilesOrReadings } from './holdings';
 import type { Session } from './session';
 
 // Short pages, because a store waits for the one that is under way.
@@ -25,6 +26,7 @@ const keyOf = ({ id, revision }: Version) => `${id}/${revision}`;
 export function createUploader(core: Core, session: Session, onAccepted: () => void) {
   /** The server's reasons for what it refused, longest ago first. These are passed over until they are released. */
   const refusals = new Map<string, string>();
+  let auditDue = false;
 
   /** The answers of a session that has ended say nothing about the account that came after it. */
   async function write(job: (sql: Sql) => Promise<unknown>) {
@@ -54,19 +56,16 @@ export function createUploader(core: Core, session: Session, onAccepted: () => v
     core.changes.announce('backup');
   }
 
-  async function noticeLostData() {
-    const witnessId = (await core.db.run(findAccount))?.witnessId;
-    if (!witnessId) return;
-    const held = await session
-      .call((api, token) => api.holdsReading(token, witnessId))
-      .catch((error: unknown) => {
-        // A server that will not say must not hold up the queue.
-        if (failedAs('refused', error)) return true;
-        throw error;
-      });
-    if (held) return;
+  async function requeueIf(hasLostData: typeof lacksLastPost) {
+    const lost = await hasLostData(core, session).catch((error: unknown) => {
+      // A server that will not say must not hold up the queue.
+      if (failedAs('refused', error)) return false;
+      throw error;
+    });
+    if (!lost) return;
     core.report('backup_lost_data', null);
     await write(forgetWhatWasSent);
+    await finishRequeue();
   }
 
   /** Gives the profiles that the server has. The readings of any other wait for their profile. */
@@ -104,11 +103,8 @@ export function createUploader(core: Core, session: Session, onAccepted: () => v
       await write(async (sql) => {
         await markReadings(sql, failed, 'failed');
         await markReadings(sql, synced, 'synced');
-        if (synced.length > 0)
-          await advanceWitness(
-            sql,
-            synced.reduce((a, b) => (a.seq > b.seq ? a : b)),
-          );
+        const last = synced.at(-1);
+        if (last) await setWitness(sql, last.id);
       });
     }
   }
@@ -127,8 +123,12 @@ export function createUploader(core: Core, session: Session, onAccepted: () => v
 
   async function prepareServer() {
     try {
-      await noticeLostData();
-      await finishRequeue();
+      await requeueIf(lacksLastPost);
+      if (auditDue) {
+        // Cleared first: a listing too slow for its timeout must not keep readings waiting for good.
+        auditDue = false;
+        await requeueIf(lacksProfilesOrReadings);
+      }
       return await sendProfiles();
     } catch (error) {
       if (failedAs('unavailable', error)) await write(markOldestFailed);
@@ -144,6 +144,8 @@ export function createUploader(core: Core, session: Session, onAccepted: () => v
         const profileIds = await prepareServer();
         if (profileIds.size > 0) await sendReadings(profileIds);
       }),
+    /** Has the next `sendAll` compare every profile with the server's. */
+    audit: () => void (auditDue = true),
     /** Lets the next `sendAll` try refused records again, those that have waited longest first. */
     release(most: number) {
       [...refusals.keys()].slice(0, most).forEach((key) => refusals.delete(key));
