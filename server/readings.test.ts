@@ -24,6 +24,15 @@ onBothDatabases('the same reading posted many times at once is kept once', async
   assert.deepEqual(await phone.readings(), [reading]);
 });
 
+onBothDatabases('an id in capitals is the same id', async (t, storage) => {
+  const phone = await (await openServer(t, storage)).signIn();
+  const reading = aWireReading(kitchen, { id: randomUUID(), profileId: randomUUID() });
+  const { id, profileId } = reading;
+  await phone.push('/readings', { ...reading, id: id.toUpperCase(), profileId: profileId.toUpperCase() });
+  await phone.push('/readings', reading);
+  assert.deepEqual(await phone.readings(), [reading]);
+});
+
 onBothDatabases(
   'a reading needs none of the optional fields, and comes back as written',
   async (t, storage) => {

@@ -75,6 +75,8 @@ test('a bad reading is refused by the name of its field', () => {
     ['lowC', { lowC: 5 }],
     ['takenAt', { takenAt: '2027-01-06T12:00:00' }],
     ['takenAt', { takenAt: '2027-02-30T12:00:00Z' }],
+    // A filter by date would miss it on the phone that restores it.
+    ['takenAt', { takenAt: '2027-01-06T12:00:00+23:59' }],
     ['clientId', { clientId: kitchen.id }],
     ['labelSnapshot', { labelSnapshot: 'x'.repeat(61) }],
     ['operatorName', { operatorName: ' ' }],

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { describeRange, isInRange, toGrid, type MilliC } from './temperature';
-import { wallClockMs, type Stamp } from './time';
+import { wallClockMs, WIDEST_OFFSET_MIN, type Stamp } from './time';
 
-export const uuid = z.guid('Write the id as a UUID');
+/** Letter case is no part of a UUID, so it must not make one reading into two. */
+export const uuid = z.guid('Write the id as a UUID').toLowerCase();
 
 /** Checks text by the app's rule for it, but keeps it exactly as it came: a backup tidies nothing. */
 export const verbatim = (field: z.ZodType<string>) =>
@@ -23,10 +24,15 @@ export const limitsInOrder = z.refine<{ lowC: number; highC: number }>(
   { path: ['lowC'], error: 'The low limit must be less than the high limit' },
 );
 
-export const isoTime = z.iso.datetime({
-  offset: true,
-  error: 'Write the time like 2027-01-06T14:05:00+01:00',
-});
+export const isoTime = z.iso
+  .datetime({
+    offset: true,
+    error: 'Write the time like 2027-01-06T14:05:00+01:00',
+  })
+  .refine(
+    (text) => Math.abs(readIsoTime(text).offsetMin) <= WIDEST_OFFSET_MIN,
+    'Give an offset from -14:00 to +14:00',
+  );
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
