@@ -1,8 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { flattenError } from 'zod';
+import { shallow } from 'zustand/shallow';
 
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DiscardDialog } from '../../components/DiscardDialog';
 import { Field } from '../../components/Field';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -11,14 +13,23 @@ import { Words } from '../../components/Words';
 import { sameAccount, signInForm, type SignInDetails } from '../../domain/signIn';
 import { useAction } from '../../hooks/useAction';
 import { useBackupStatus } from '../../hooks/useBackup';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { backup } = useServices();
   const { account } = useBackupStatus();
-  const [typed, setTyped] = useState({ server: backup.presetServer, email: '', password: '', ...account });
+  const [preset] = useState({ server: backup.presetServer, email: '', password: '', ...account });
+  const [typed, setTyped] = useState(preset);
   const [submitted, setSubmitted] = useState<typeof typed>();
   const [otherAccount, setOtherAccount] = useState<SignInDetails | null>(null);
+  const [signedIn, setSignedIn] = useState(false);
+
+  const guard = useLeaveGuard(!signedIn && !shallow(typed, preset));
+  // Only once the guard is down.
+  useEffect(() => {
+    if (signedIn && navigation.isFocused()) navigation.goBack();
+  }, [signedIn, navigation]);
 
   const form = signInForm.safeParse(typed);
   const errors = submitted && form.error ? flattenError(form.error).fieldErrors : {};
@@ -26,7 +37,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const signIn = useAction(async (details: SignInDetails) => {
     setOtherAccount(null);
     await backup.signIn(details);
-    if (navigation.isFocused()) navigation.goBack();
+    setSignedIn(true);
   });
 
   function submit() {
@@ -81,6 +92,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           <ListRow title={account.email} detail={account.server} />
         </ConfirmDialog>
       )}
+      {guard.asking && <DiscardDialog onDiscard={guard.leave} onKeep={guard.stay} />}
     </Screen>
   );
 }
