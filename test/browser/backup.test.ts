@@ -10,7 +10,16 @@ import { runCli } from '../support/server';
 import { ACCOUNT } from '../support/syncApi';
 import { serveApp } from './support/app';
 import { assertAccessible } from './support/browser';
-import { chooseUser, importChecklist, openProfile, see, shown, storeManually, tap } from './support/jobs';
+import {
+  button,
+  chooseUser,
+  importChecklist,
+  openProfile,
+  see,
+  shown,
+  storeManually,
+  tap,
+} from './support/jobs';
 
 const openApp = serveApp();
 
@@ -88,7 +97,12 @@ test('after a new password the app asks for a sign-in, catches up, and another b
   await tap(fresh, 'Restore from backup');
   await fresh.getByRole('checkbox', { name: CHECKLIST.profile.name }).click();
   await assertAccessible(fresh);
-  await tap(fresh, 'Restore');
+  await fresh.route('**/readings?*', async (route) => {
+    await fresh.waitForTimeout(500);
+    await route.continue();
+  });
+  await button(fresh, 'Restore').dblclick({ delay: 50 });
+  await see(fresh, 'Restore finished');
   await see(fresh, '1 reading added');
   await assertAccessible(fresh);
   await tap(fresh, 'Done');

@@ -5,6 +5,7 @@ import { profileToWire, readingToWire } from '../../src/domain/backupWire';
 import { MINUTE_MS } from '../../src/domain/time';
 import { aKitchen, aReading } from '../support/builders';
 import { ACCOUNT, createFakeSyncApi, type FakeSyncApi } from '../support/syncApi';
+import { awakeTags } from './__mocks__/expo-keep-awake';
 import { keychain, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from './__mocks__/expo-secure-store';
 import {
   button,
@@ -120,6 +121,21 @@ test('plain http and a wrong password are refused, and what was typed is kept', 
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(ACCOUNT.email);
 });
 
+test('Back on the sign-in form asks only when something was typed', async () => {
+  await launchApp();
+  await tap('Settings');
+  await tap(/^Sign in,/);
+  await tap('Back');
+  await tap(/^Sign in,/);
+  fireEvent.changeText(screen.getByLabelText('E-mail'), ACCOUNT.email);
+  await tap('Back');
+  await tap('Keep editing');
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(ACCOUNT.email);
+  await tap('Back');
+  await tap('Discard');
+  expect(button(/^Sign in,/)).toBeTruthy();
+});
+
 test('after a 401, Settings and Profiles ask for a new sign-in with the number waiting, and Measure does not', async () => {
   await launchWithOneReading();
   mockApi.failWith = ({ method }) => (method === 'pushReading' ? 401 : null);
@@ -187,6 +203,48 @@ test('a restore brings only the ticked profiles, and a failed one can be run aga
   await tap('Done');
   expect(button('Harbour Kitchen, Main line · 1 reading')).toBeTruthy();
   expect(screen.queryByText('Bakery')).toBeNull();
+});
+
+/** A restore of three pages has begun, and each takes a minute. */
+async function startSlowRestore() {
+  const kitchen = aKitchen();
+  mockApi.profiles = [profileToWire(kitchen, 1)];
+  mockApi.readings = Array.from({ length: 250 }, (_, seq) =>
+    readingToWire({ ...aReading(kitchen), seq, deleted: false }),
+  );
+  mockApi.delay = async ({ method }) =>
+    method === 'listReadings' && new Promise((resolve) => setTimeout(resolve, MINUTE_MS));
+  await launchApp();
+  await signIn();
+  await tap('Restore from backup');
+  await press(screen.getByRole('checkbox', { name: /^Harbour Kitchen/ }));
+  await tap('Restore');
+}
+
+test('a restore keeps the screen awake, and one that was stopped goes on with one tap', async () => {
+  await startSlowRestore();
+  expect(awakeTags.size).toBe(1);
+  await tap('Stop');
+  await elapse(MINUTE_MS);
+  expect(screen.getByText('Restore stopped')).toBeTruthy();
+  expect(awakeTags.size).toBe(0);
+
+  await tap('Restore the rest');
+  await elapse(3 * MINUTE_MS);
+  expect(screen.getByText('Restore finished')).toBeTruthy();
+  expect(screen.getByText('150 readings added')).toBeTruthy();
+});
+
+test('Back during a restore asks first, and the list then shows how much has arrived', async () => {
+  await startSlowRestore();
+  await tap('Back');
+  await tap('Keep restoring');
+  await elapse(MINUTE_MS);
+  await tap('Back');
+  await tap('Stop and leave');
+  await elapse(2 * MINUTE_MS);
+  await tap('Restore from backup');
+  expect(screen.getByText('250 readings · 200 readings on this phone · Main line')).toBeTruthy();
 });
 
 test('without Firebase, Settings says that diagnostics are not set up', async () => {

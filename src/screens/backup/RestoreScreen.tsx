@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -11,35 +12,35 @@ import { Screen } from '../../components/Screen';
 import { Words } from '../../components/Words';
 import { counted } from '../../domain/text';
 import { useBackedUpProfiles, useBackupStatus, useRestore } from '../../hooks/useBackup';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useProfiles } from '../../hooks/useProfiles';
+import { RestoreOutcome } from './RestoreOutcome';
 import { SignInAgainNotice } from './SignInAgainNotice';
 
 const TITLE = 'Restore';
+
+/** The number shows up a restore that was cut short. */
+const describeOwn = (count?: number) => count !== undefined && `${counted(count, 'reading')} on this phone`;
 
 export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
   const { signIn } = useBackupStatus();
   const listed = useBackedUpProfiles();
   const restore = useRestore();
-  const ownIds = new Set(useProfiles().data?.map(({ id }) => id));
+  const guard = useLeaveGuard(restore.busy);
+  const ownCounts = new Map(useProfiles().data?.map(({ id, readingCount }) => [id, readingCount]));
   // Nothing starts ticked: an account may hold other kitchens' profiles.
   const [ticked, setTicked] = useState<Record<string, boolean>>({});
 
+  const chosen = listed.data?.filter(({ id }) => ticked[id]) ?? [];
+  function start() {
+    // A question that the last run outlived must not come back.
+    guard.stay();
+    restore.run(chosen);
+  }
+
   if (restore.outcome) {
-    const { restored, stopped } = restore.outcome;
-    return (
-      <Screen title={TITLE} footer={<Button label="Done" onPress={() => navigation.popTo('Profiles')} />}>
-        {stopped ? (
-          <Notice look="caution" text="Restore stopped" detail="Restore again to fetch the rest." />
-        ) : (
-          <Notice icon="cloud-done" text="Restore finished" />
-        )}
-        <View className="gap-2">
-          {restored.map(({ id, name, added }) => (
-            <ListRow key={id} title={name} detail={`${counted(added, 'reading')} added`} />
-          ))}
-        </View>
-      </Screen>
-    );
+    const finish = () => navigation.popTo('Profiles');
+    return <RestoreOutcome title={TITLE} {...restore.outcome} onResume={start} onDone={finish} />;
   }
   if (signIn === 'expired') {
     return (
@@ -61,20 +62,17 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
     );
   }
 
-  const chosen = listed.data.filter(({ id }) => ticked[id]);
-  const footer = restore.busy ? (
+  const footer = (
     <>
-      <Progress label="Restoring readings" {...restore.progress} />
-      <Button look="outline" label="Stop" onPress={restore.stop} />
-    </>
-  ) : (
-    <>
+      {restore.busy && <Progress label="Restoring readings" {...restore.progress} />}
       {restore.error && <Notice look="alarm" text="Restore did not finish" detail={restore.error} />}
-      <Button label="Restore" disabled={chosen.length === 0} onPress={() => restore.run(chosen)} />
+      <Button label="Restore" disabled={chosen.length === 0} busy={restore.busy} onPress={start} />
     </>
   );
+  // Away from Restore, where the second half of a double tap would land on it.
+  const stop = restore.busy && <Button look="outline" label="Stop" onPress={restore.stop} />;
   return (
-    <Screen title={TITLE} footer={footer}>
+    <Screen title={TITLE} actions={stop} footer={footer}>
       <Words tone="muted">
         Tick the profiles to bring to this phone. A restore only adds what the phone lacks.
       </Words>
@@ -83,7 +81,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
           <ListRow
             key={id}
             title={name}
-            detail={[location, counted(readingCount, 'reading'), ownIds.has(id) && 'On this phone']
+            detail={[counted(readingCount, 'reading'), describeOwn(ownCounts.get(id)), location]
               .filter(Boolean)
               .join(' · ')}
             choice={{ role: 'checkbox', checked: !!ticked[id] }}
@@ -91,6 +89,16 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
           />
         ))}
       </View>
+      {guard.asking && restore.busy && (
+        <ConfirmDialog
+          title="Stop the restore?"
+          text="Some readings are not on this phone yet. You can restore the rest later."
+          confirmLabel="Stop and leave"
+          cancelLabel="Keep restoring"
+          onConfirm={guard.leave}
+          onCancel={guard.stay}
+        />
+      )}
     </Screen>
   );
 }
