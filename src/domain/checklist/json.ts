@@ -9,7 +9,8 @@ export interface JsonFile {
   sourceOf(node: Node): string;
 }
 
-const NOT_UTF8 = 'This is not UTF-8 text. Save the file as UTF-8, then choose it again.';
+const NOT_UTF8 =
+  'This is not UTF-8 text. Save the file as UTF-8, then choose it again. A spreadsheet, PDF or picture cannot be imported.';
 const NOT_JSON = 'This is not a checklist. A checklist is a JSON file that starts with {.';
 const CUT_SHORT = 'The file ends too early: a closing } or ] is missing';
 const QUOTES = 'Put text in straight double quotes, like "Milk", and write numbers like -18 or 4.5';

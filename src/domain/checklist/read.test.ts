@@ -186,6 +186,10 @@ test('another encoding is told to be saved as UTF-8', () => {
     assertOnlyProblem(bytes, /Save the file as UTF-8/);
 });
 
+test('a picture chosen by mistake is not just told to change its encoding', () => {
+  assertOnlyProblem(readFileSync('assets/icon.png'), /picture cannot be imported/);
+});
+
 test('broken JSON gets its line and its cause', () => {
   assertOnlyProblem(CLEAN.replace('"Manager"', '"Manager",'), /^Line 9 .*Remove the extra comma/);
   assertOnlyProblem(CLEAN.replace('"Opener",', '"Opener"'), /^Line 8 .*A comma is missing/);
