@@ -89,19 +89,23 @@ test('an absent list or location stays, an empty list is cleared, and an unticke
   );
 });
 
-test('the summary of a replace lists changed limits, however small, and what would be removed', async () => {
+test('the summary of a replace lists changed limits, however small, and what would be removed and added', async () => {
   const { propose } = await setUp([
     aKitchen({ name: 'Deli', items: chilledItems(['Milk', 'Ham', 'Egg', 'Cod']) }),
   ]);
   const items = [anItem('milk', { high: 5.02 }), anItem('Egg', { low: 32, high: 41, unit: 'F' })];
   const { replaces } = await propose(
-    deliFile({ items: [...items, anItem('Cod', { low: -50, high: 2 })], users: ['late shift'] }),
+    deliFile({
+      items: [...items, anItem('Cod', { low: -50, high: 2 }), anItem('Hamm', { high: 50 })],
+      users: ['late shift', 'Porter'],
+    }),
   );
   assert.deepEqual(replaces?.limits, [
     'milk: was 0.00 to 5.00 °C, now 0.00 to 5.02 °C',
     'Cod: was 0.0 to 5.0 °C, now 2.0 °C or below',
   ]);
-  assert.deepEqual(replaces?.removed, ['Early shift (user)', 'Ham (item)']);
+  assert.deepEqual(replaces?.removed, ['Early shift (user)', 'Ham (item, 0.0 to 5.0 °C)']);
+  assert.deepEqual(replaces?.added, ['Porter (user)', 'Hamm (item, 0.0 to 50.0 °C)']);
 });
 
 test('a file with the name of the practice profile makes a real profile beside it', async () => {

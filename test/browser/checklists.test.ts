@@ -76,7 +76,7 @@ test('a replace asks first, shows the changed limits and keeps the readings', as
   const question = await page.getByRole('dialog').innerText();
   assert.match(
     question,
-    /keeps its 1 reading.*Yoghurt: was 0.0 to 5.0\s°C, now 0.0 to 3.0\s°C.*Pâté \(item\)/s,
+    /keeps its 1 reading.*Yoghurt: was 0.0 to 5.0\s°C, now 0.0 to 3.0\s°C.*Pâté \(item,/s,
   );
   await assertAccessible(page);
   await tap(page, 'Replace');

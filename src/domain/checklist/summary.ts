@@ -4,7 +4,7 @@ import { shortLabel } from '../shortLabel';
 import { MOST_DECIMALS, type Unit } from '../temperature';
 import { nameKey } from '../text';
 import { ENTRY_NOUN, LIST_NAMES, type Checklist, type ChecklistItem } from './checklist';
-import { titleOf, type Entry, type ProfileForm } from './form';
+import { titleOf, withChecklist, type Entry, type ProfileForm } from './form';
 
 /** Groups of labels that a reading's row would show alike. */
 export function lookalikeLabels(items: readonly Pick<ChecklistItem, 'label'>[]): string[][] {
@@ -41,26 +41,32 @@ function changedLimits(before: readonly ChecklistItem[], after: readonly Checkli
   });
 }
 
-function dropped(before: readonly Entry[], after: readonly string[]): string[] {
-  const kept = new Set(after.map(nameKey));
-  return before.map(titleOf).filter((title) => !kept.has(nameKey(title)));
+function onlyIn(entries: readonly Entry[], others: readonly Entry[]): Entry[] {
+  const known = new Set(others.map((entry) => nameKey(titleOf(entry))));
+  return entries.filter((entry) => !known.has(nameKey(titleOf(entry))));
 }
+
+const entriesOnlyIn = (form: ProfileForm, other: ProfileForm) =>
+  LIST_NAMES.flatMap((list) =>
+    onlyIn(form[list], other[list]).map((entry) => {
+      const limits = 'label' in entry ? `, ${describeLimits(entry, entry.unit)}` : '';
+      return `${titleOf(entry)} (${ENTRY_NOUN[list]}${limits})`;
+    }),
+  );
 
 interface Differences {
   limits: string[];
   removed: string[];
+  added: string[];
 }
 
 /** What a supervisor should see before a file replaces a profile. */
-export function differences(current: ProfileForm, checklist: Checklist): Differences {
-  const titles = { ...checklist, items: checklist.items.map(({ label }) => label) };
+export function differences(before: ProfileForm, checklist: Checklist): Differences {
+  const after = withChecklist(before, checklist, () => '');
   return {
-    limits: changedLimits(current.items, checklist.items),
-    removed: LIST_NAMES.flatMap((list) =>
-      titles[list]
-        ? dropped(current[list], titles[list]).map((title) => `${title} (${ENTRY_NOUN[list]})`)
-        : [],
-    ),
+    limits: changedLimits(before.items, after.items),
+    removed: entriesOnlyIn(before, after),
+    added: entriesOnlyIn(after, before),
   };
 }
 

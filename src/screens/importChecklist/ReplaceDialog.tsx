@@ -24,19 +24,21 @@ interface ReplaceDialogProps {
 }
 
 export function ReplaceDialog({
-  replaces: { name, readingCount, limits, removed },
+  replaces: { name, readingCount, limits, removed, added },
   ...answers
 }: ReplaceDialogProps) {
   const kept = readingCount > 0 ? `It keeps its ${counted(readingCount, 'reading')}.` : 'It has no readings.';
+  const unchanged = [limits, removed, added].every((lines) => lines.length === 0);
   return (
     <ConfirmDialog
       title={`Replace ${name}?`}
-      text={limits.length > 0 ? kept : `${kept} No limits change.`}
+      text={unchanged ? `${kept} No limits change, and nothing is added or removed.` : kept}
       confirmLabel="Replace"
       {...answers}
     >
       <Lines title="Changed limits" lines={limits} />
       <Lines title="Removed" lines={removed} />
+      <Lines title="Added" lines={added} />
     </ConfirmDialog>
   );
 }
