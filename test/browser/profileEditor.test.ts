@@ -61,21 +61,28 @@ test('a profile made by hand, with the keyboard, can be measured', async (t) => 
   await field(page, 'Name').fill('Van');
   await tap(page, 'Add user');
   await field(page, 'User name').waitFor();
-  await page.keyboard.type('Driver\n');
+  await page.keyboard.type('Driver\nPorter\n');
+  await see(page, '2 users in the list');
+  await page.keyboard.press('Escape');
 
   await openTab(page, 'Items');
   await tap(page, 'Add item');
-  await field(page, 'Label').fill('Sorbet');
-  await field(page, 'Low limit').fill('−25,5');
-  await field(page, 'High limit').fill('-30');
-  await page.keyboard.press('Enter');
+  await field(page, 'Label').waitFor();
+  await page.keyboard.type('Milk\n0\n5\nSorbet\n−25,5\n-30\n');
   await see(page, 'The low limit (-25.5) must be less than the high limit (-30)');
   await field(page, 'High limit').fill('-18');
   await page.keyboard.press('Enter');
+  await see(page, 'Added Sorbet');
+  await assertAccessible(page);
+  await tap(page, 'Close');
+  assert.deepEqual(await rowTitles(page), ['Milk', 'Sorbet']);
   await openTab(page, 'Notes');
   await tap(page, 'Add note');
-  await field(page, 'Note').fill('Refrozen');
+  await field(page, 'Note').fill('Thrown away');
   await page.keyboard.press('Enter');
+  await page.waitForTimeout(200);
+  await page.keyboard.type('Refrozen\n');
+  await tap(page, 'Close');
   await tap(page, 'Save');
 
   await openProfile(page, 'Van');

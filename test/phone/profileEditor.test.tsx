@@ -48,6 +48,41 @@ test('switching the unit converts the limits, and only a retyped one changes', a
   expect((await stored(kitchen)).items).toEqual([{ ...gravy, unit: 'C', high: 90_500 }]);
 });
 
+test('a new item keeps its figures when the unit is corrected, and the next starts with only that unit', async () => {
+  const kitchen = await edit();
+  await openTab('Items');
+  await tap('Add item');
+  type('Label', 'Salad bar');
+  type('Low limit', '32');
+  type('High limit', '41');
+  await press(screen.getByRole('radio', { name: '°F' }));
+  await tap('Add');
+  expect(screen.getByText('Added Salad bar')).toBeTruthy();
+  expect(screen.getByRole('radio', { name: '°F' })).toBeChecked();
+  for (const label of ['Label', 'Low limit', 'High limit'])
+    expect(screen.getByLabelText(label)).toHaveDisplayValue('');
+  expect(screen.queryByText('Enter the label')).toBeNull();
+
+  await tap('Close');
+  await tap('Save');
+  expect((await stored(kitchen)).items.at(-1)).toMatchObject({ label: 'Salad bar', low: 0, high: 5000 });
+});
+
+test('the sheet closes with the entry that fills its list', async () => {
+  const recipients = Array.from({ length: 19 }, (_, n) => ({
+    id: `site${n}`,
+    email: `site${n}@example.com`,
+    selected: true,
+  }));
+  await edit(aKitchen({ recipients }));
+  await openTab('Recipients');
+  await tap('Add recipient');
+  type('E-mail address', 'audit@example.com');
+  await tap('Add');
+  expect(screen.queryByLabelText('E-mail address')).toBeNull();
+  expect(button('Add recipient')).toBeDisabled();
+});
+
 test('a repeated name is refused beside its field, with the text kept', async () => {
   await edit();
   await tap('Add user');
@@ -61,6 +96,8 @@ test('entries can be moved without dragging, deleted and added', async () => {
   const kitchen = await edit();
   await tap('Early shift');
   await tap('Delete user');
+  expect(screen.getByText('Delete Early shift?')).toBeTruthy();
+  await tap('Delete');
   await openTab('Items');
   await tap(/^Potato salad,/);
   expect(button('Move down')).toBeDisabled();
@@ -70,6 +107,7 @@ test('entries can be moved without dragging, deleted and added', async () => {
   await tap('Add recipient');
   type('E-mail address', ' audit@example.com ');
   await tap('Add');
+  await tap('Close');
   expect(await stored(kitchen)).toEqual(kitchen);
   await tap('Save');
 
@@ -86,6 +124,7 @@ test('typing is lost only after a question, in a sheet and on the screen', async
   await tap('Cancel');
   await tap('Keep editing');
   await tap('Add');
+  await tap('Close');
   await tap('Back');
   await tap('Keep editing');
   expect(button('Porter')).toBeTruthy();
@@ -113,6 +152,16 @@ test('Export checklist hands what the editor shows to the share sheet', async ()
   const { uri, mimeType } = shared.at(-1)!;
   expect([uri.split('/').at(-1), mimeType]).toEqual(['checklist_Bar_Grill.json', 'application/json']);
   expect(JSON.parse(disk.text(uri)).profile).toEqual({ name: 'Bar/Grill', location: 'Main line' });
+});
+
+test('a name with an apostrophe can be typed on any keyboard to delete its profile', async () => {
+  await seed(aKitchen({ name: "Baker's Arms" }), []);
+  await launchApp();
+  await tap("Edit Baker's Arms");
+  await tap('Delete profile');
+  type("Type the profile's name", 'Baker’s Arms');
+  await tap('Delete');
+  expect(screen.getByText('No profiles yet')).toBeTruthy();
 });
 
 test('a profile with unsaved changes is deleted by its stored name, with no second question', async () => {

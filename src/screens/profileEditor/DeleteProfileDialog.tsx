@@ -18,6 +18,9 @@ function describeLoss({ total, notBackedUp }: { total: number; notBackedUp: numb
   return `${loss} Not backed up: ${counted(notBackedUp, 'reading')}. A backup keeps its copy.`;
 }
 
+// Phone keyboards and word processors each choose their own apostrophe.
+const asTyped = (name: string) => nameKey(name).replace(/[‘’]/g, "'");
+
 interface DeleteProfileDialogProps {
   profile: Profile;
   onDeleted(): void;
@@ -31,7 +34,7 @@ export function DeleteProfileDialog({ profile, onDeleted, onCancel }: DeleteProf
   );
   const [typed, setTyped] = useState('');
   const [tried, setTried] = useState(false);
-  const matches = nameKey(typed) === nameKey(profile.name);
+  const matches = asTyped(typed) === asTyped(profile.name);
 
   const removal = useAction(async () => {
     setTried(true);

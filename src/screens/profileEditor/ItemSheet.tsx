@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type RefObject } from 'react';
+import { View, type TextInput } from 'react-native';
 
 import { Field } from '../../components/Field';
 import { UnitSegments } from '../../components/UnitSegments';
@@ -12,13 +12,24 @@ import { EntrySheet, type EntryEditing } from './EntrySheet';
 
 const LIMIT_LABELS: Record<Side, string> = { low: 'Low limit', high: 'High limit' };
 
+interface ReturnKey {
+  ref: RefObject<TextInput | null>;
+  returnKeyType: 'next' | 'done';
+  onSubmitEditing(): void;
+}
+
+const blankItem = (unit: Unit): TypedItem => ({ label: '', low: '', high: '', unit });
+
 export function ItemSheet({ usualUnit, ...editing }: EntryEditing<ItemEntry> & { usualUnit: Unit }) {
   const { entries, id } = editing;
   const { cramped } = useLayout();
   const stored = entries.find((entry) => entry.id === id);
-  const original = stored ? typedItem(stored) : { label: '', low: '', high: '', unit: usualUnit };
+  const original = stored ? typedItem(stored) : blankItem(usualUnit);
   const [typed, setTyped] = useState<TypedItem>(original);
   const [tried, setTried] = useState(false);
+  const labelInput = useRef<TextInput>(null);
+  const lowInput = useRef<TextInput>(null);
+  const highInput = useRef<TextInput>(null);
   const { entry, faults } = checkItemEntry(entries, id, typed);
   const shown = tried ? faults : {};
 
@@ -27,7 +38,17 @@ export function ItemSheet({ usualUnit, ...editing }: EntryEditing<ItemEntry> & {
     return entry;
   }
 
-  const limitField = (side: Side, submit: () => void) => (
+  // The limits are not carried over: a food must never get another's by a slip.
+  function startNext() {
+    setTyped(blankItem(typed.unit));
+    setTried(false);
+    labelInput.current?.focus();
+  }
+
+  // Someone who types 41 and then notices °C means 41 °F, not 105.8.
+  const switchUnit = (unit: Unit) => setTyped(stored ? inUnit(typed, unit) : { ...typed, unit });
+
+  const limitField = (side: Side, returnKey: ReturnKey) => (
     <View className={cramped ? '' : 'flex-1'}>
       <Field
         number
@@ -37,7 +58,8 @@ export function ItemSheet({ usualUnit, ...editing }: EntryEditing<ItemEntry> & {
         value={typed[side]}
         error={shown[side]}
         onChangeText={(text) => setTyped({ ...typed, [side]: text })}
-        onSubmitEditing={submit}
+        blurOnSubmit={false}
+        {...returnKey}
       />
     </View>
   );
@@ -48,6 +70,7 @@ export function ItemSheet({ usualUnit, ...editing }: EntryEditing<ItemEntry> & {
       list="items"
       retyped={JSON.stringify(typed) !== JSON.stringify(original)}
       check={check}
+      onAdded={startNext}
     >
       {(submit) => (
         <>
@@ -57,15 +80,17 @@ export function ItemSheet({ usualUnit, ...editing }: EntryEditing<ItemEntry> & {
             value={typed.label}
             error={shown.label}
             onChangeText={(label) => setTyped({ ...typed, label })}
+            blurOnSubmit={false}
+            {...{ ref: labelInput, returnKeyType: 'next', onSubmitEditing: () => lowInput.current?.focus() }}
           />
-          <UnitSegments
-            label="Unit display"
-            value={typed.unit}
-            onChange={(unit) => setTyped(inUnit(typed, unit))}
-          />
+          <UnitSegments label="Unit display" value={typed.unit} onChange={switchUnit} />
           <View className={cramped ? 'gap-2' : 'flex-row gap-2'}>
-            {limitField('low', submit)}
-            {limitField('high', submit)}
+            {limitField('low', {
+              ref: lowInput,
+              returnKeyType: 'next',
+              onSubmitEditing: () => highInput.current?.focus(),
+            })}
+            {limitField('high', { ref: highInput, returnKeyType: 'done', onSubmitEditing: submit })}
           </View>
         </>
       )}

@@ -17,6 +17,7 @@ import {
 } from '../../domain/checklist/form';
 import type { Kitchen } from '../../domain/profile';
 import { useAction } from '../../hooks/useAction';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useChecklistWaiting } from '../../hooks/useOpenedChecklists';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
@@ -25,7 +26,6 @@ import { ItemSheet } from './ItemSheet';
 import { isFull, ListHeading } from './ListHeading';
 import { ProfileActions } from './ProfileActions';
 import { TextEntrySheet } from './TextEntrySheet';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 
 /** Nothing is stored before Save. `stored` is null for a new profile. */
 export function ProfileEditor({ stored, firstList }: { stored: Kitchen | null; firstList: ListName }) {
@@ -61,8 +61,10 @@ export function ProfileEditor({ stored, firstList }: { stored: Kitchen | null; f
   });
 
   function changeEntries(entries: Entry[]) {
-    setForm({ ...form, [list]: entries });
-    setOpenId(null);
+    const changed = { ...form, [list]: entries };
+    const added = entries.length > form[list].length;
+    setForm(changed);
+    setOpenId(added && !isFull(changed, list) ? profileEditing.newId() : null);
   }
 
   const headingField = (field: keyof HeadingFaults, label: string) => (

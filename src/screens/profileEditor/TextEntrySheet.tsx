@@ -1,4 +1,5 @@
-import { useState, type ComponentProps } from 'react';
+import { useEffect, useRef, useState, type ComponentProps } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Field } from '../../components/Field';
 import type { TextListName } from '../../domain/checklist/checklist';
@@ -18,6 +19,19 @@ export function TextEntrySheet({ list, ...editing }: EntryEditing<TextEntry> & {
   const [text, setText] = useState(original);
   const [tried, setTried] = useState(false);
   const { entry, fault } = checkTextEntry(list, entries, { id, text });
+  const input = useRef<TextInput>(null);
+
+  // After a turn, because a browser blurs a note's field just after Enter.
+  useEffect(() => {
+    if (original) return;
+    const timer = setTimeout(() => input.current?.focus());
+    return () => clearTimeout(timer);
+  }, [id, original]);
+
+  function startNext() {
+    setText('');
+    setTried(false);
+  }
 
   function check() {
     setTried(true);
@@ -25,10 +39,11 @@ export function TextEntrySheet({ list, ...editing }: EntryEditing<TextEntry> & {
   }
 
   return (
-    <EntrySheet {...editing} list={list} retyped={text !== original} check={check}>
+    <EntrySheet {...editing} list={list} retyped={text !== original} check={check} onAdded={startNext}>
       {(submit) => (
         <Field
-          {...FIELDS[list]}
+          blurOnSubmit={false}
+          {...{ ...FIELDS[list], ref: input }}
           autoFocus={!original}
           returnKeyType="done"
           value={text}
