@@ -20,13 +20,13 @@ interface DialogProps extends LayerProps {
 /** A question or a result. It is open for as long as it is rendered. */
 export function Dialog({ text, footer, quietTitle, failing, children, ...layer }: DialogProps) {
   const { top, bottom } = useSafeAreaInsets();
-  const { freeHeight, keyboardOpen } = useFreeHeight();
+  const { freeHeight, keyboardHeight } = useFreeHeight();
   return (
     <Layer {...layer}>
       <View
         pointerEvents="box-none"
         className="items-center justify-center p-4"
-        style={{ marginTop: top, height: freeHeight - (keyboardOpen ? 0 : bottom) }}
+        style={{ marginTop: top, height: freeHeight - (keyboardHeight > 0 ? 0 : bottom) }}
       >
         <View
           className={`w-full shrink gap-4 rounded-sheet border py-6 ${failing ? 'border-alarm bg-failGround' : 'border-hairline bg-card'}`}

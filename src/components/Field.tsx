@@ -1,9 +1,8 @@
-import { use, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { COLORS, FONTS, TYPE_SCALE } from '../theme/tokens';
-import { INPUT_TEXT_SCALE, SheetInput, SIGNED_KEYPAD } from './inputs';
-import { InSheet } from './Sheet';
+import { INPUT_TEXT_SCALE, SIGNED_KEYPAD } from './inputs';
 import { useAnnounced } from './useAnnounced';
 import { Words } from './Words';
 
@@ -32,7 +31,6 @@ export function Field({
   onBlur,
   ...input
 }: FieldProps) {
-  const Input = use(InSheet) ? SheetInput : TextInput;
   useAnnounced(error);
   const [focused, setFocused] = useState(false);
   const [size] = TYPE_SCALE[large ? 'display' : 'body'];
@@ -47,7 +45,7 @@ export function Field({
       <View
         className={`flex-row items-center rounded-field border bg-sunken ${error ? 'border-fail' : focused ? 'border-action' : 'border-line'}`}
       >
-        <Input
+        <TextInput
           aria-label={label}
           placeholderTextColor={COLORS.faint}
           selectionColor={COLORS.faint}
@@ -62,7 +60,6 @@ export function Field({
             setFocused(false);
             onBlur?.(event);
           }}
-          // The sheet's input does not take classes.
           style={{
             flex: 1,
             minWidth: 0,
@@ -82,7 +79,6 @@ export function Field({
       {!!(error ?? hint) && (
         <Words
           role={error ? 'alert' : undefined}
-
           kind="small"
           tone={error ? 'fail' : 'muted'}
           className="px-1"

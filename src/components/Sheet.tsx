@@ -9,7 +9,7 @@ import type { LayerProps } from './layers/stack';
 import { useFreeHeight } from './layers/useFreeHeight';
 import { Words } from './Words';
 
-/** Tells a field that it must use the sheet's own text input, which lifts the sheet above the keyboard. */
+/** Tells a row that it lies on a sheet's lighter ground. */
 export const InSheet = createContext(false);
 
 const HANDLE_HEIGHT = 32;
@@ -41,8 +41,8 @@ interface SheetProps extends LayerProps {
 export function Sheet({ footer, children, ...layer }: SheetProps) {
   const sheet = useRef<BottomSheet>(null);
   const { top, bottom } = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
-  const { freeHeight, keyboardOpen } = useFreeHeight();
+  const { width, height } = useWindowDimensions();
+  const { keyboardHeight } = useFreeHeight();
 
   function onSwipedAway() {
     layer.onDismiss();
@@ -59,8 +59,6 @@ export function Sheet({ footer, children, ...layer }: SheetProps) {
         accessibilityLabel={null}
         enablePanDownToClose
         enableContentPanningGesture={false}
-        keyboardBehavior="interactive"
-        keyboardBlurBehavior="restore"
         topInset={top}
         animationConfigs={ANIMATION}
         handleComponent={Handle}
@@ -73,8 +71,9 @@ export function Sheet({ footer, children, ...layer }: SheetProps) {
             <View
               className="gap-2"
               style={{
-                maxHeight: freeHeight - HANDLE_HEIGHT,
-                paddingBottom: 8 + (keyboardOpen ? 0 : bottom),
+                maxHeight: height - top - HANDLE_HEIGHT,
+                // The library's own lift misses a keyboard that is open already, and is lost after a swipe.
+                paddingBottom: 8 + Math.max(keyboardHeight, bottom),
               }}
             >
               <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 px-4">

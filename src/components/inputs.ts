@@ -1,7 +1,5 @@
 import { Platform } from 'react-native';
 
-export { BottomSheetTextInput as SheetInput } from '@gorhom/bottom-sheet';
-
 /** The keypads that have a minus: iOS's number pads and Android's decimal pad do not. */
 export const SIGNED_KEYPAD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 

@@ -1,6 +1,3 @@
-// The sheet's own input throws on blur in a browser.
-export { TextInput as SheetInput } from 'react-native';
-
 // A phone browser's number pads may lack a minus.
 export const SIGNED_KEYPAD = 'default';
 

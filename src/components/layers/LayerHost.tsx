@@ -26,6 +26,8 @@ function Surface({
   return (
     <View
       ref={view}
+      // Or a phone makes no view for it, and it can take neither the focus nor VoiceOver's escape gesture.
+      collapsable={false}
       role="dialog"
       aria-modal={!covered}
       aria-label={title}
