@@ -23,3 +23,13 @@ test("dates and times follow the phone's language and its 24-hour setting", () =
   assert.equal(createDateStyle('en-GB', null).time({ takenAt: 0, offsetMin: 0 }), '00:00');
   assert.equal(createDateStyle('en-US', true).time(newYorkEvening), '21:30');
 });
+
+test('half past midnight reads 00:30 on an engine that counts the hours from 1 to 24', (t) => {
+  const { DateTimeFormat } = Intl;
+  t.mock.method(Intl, 'DateTimeFormat', function (locale: string, options: Intl.DateTimeFormatOptions) {
+    return new DateTimeFormat(locale, { ...options, hourCycle: 'h24' });
+  });
+  const { time } = createDateStyle('en-US', true);
+  assert.equal(time({ takenAt: Date.parse('2027-03-10T00:30Z'), offsetMin: 0 }), '00:30');
+  assert.equal(time({ takenAt: Date.parse('2027-03-10T12:24Z'), offsetMin: 0 }), '12:24');
+});

@@ -58,6 +58,7 @@ export function createDateStyle(locale: string, uses24Hours: boolean | null): Da
   return {
     day: (day) => dates.format(day * DAY_MS),
     date: (stamp) => dates.format(wallClockMs(stamp)),
-    time: (stamp) => times.format(wallClockMs(stamp)),
+    // Whatever the hour cycle, Hermes on Android asks for the hours 1 to 24, so 00:30 would read 24:30.
+    time: (stamp) => times.format(wallClockMs(stamp)).replace(/^24/, '00'),
   };
 }
