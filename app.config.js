@@ -1,3 +1,5 @@
+const { withPlugins } = require('expo/config-plugins');
+
 const { version } = require('./package.json');
 const firebase = require('./scripts/firebaseFiles');
 
@@ -7,10 +9,20 @@ const GROUND = '#111318';
 const development = process.env.APP_VARIANT === 'development';
 const appId = development ? 'app.haccplog.dev' : 'app.haccplog';
 
+/** Firebase's plugins change both platforms and fail on one that lacks its file, so their steps for it are undone. */
+function withFirebase(config) {
+  const without = Object.keys(firebase).filter((platform) => !firebase[platform]);
+  const untouched = Object.fromEntries(without.map((platform) => [platform, { ...config.mods?.[platform] }]));
+  const changed = withPlugins(config, ['@react-native-firebase/app', '@react-native-firebase/crashlytics']);
+  return { ...changed, mods: { ...changed.mods, ...untouched } };
+}
+
 module.exports = {
   name: development ? 'HACCP Log Dev' : 'HACCP Log',
   slug: 'haccp-temperature-logging',
   version,
+  // The development server opens the app by a link, which the filter for attachments below can't match.
+  scheme: development ? 'haccp-log-dev' : undefined,
   icon: './assets/icon.png',
   userInterfaceStyle: 'dark',
   backgroundColor: GROUND,
@@ -73,8 +85,6 @@ module.exports = {
       },
     ],
     'expo-mail-composer',
-    ...(firebase.android || firebase.ios
-      ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
-      : []),
+    ...(firebase.android || firebase.ios ? [withFirebase] : []),
   ],
 };

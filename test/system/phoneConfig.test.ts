@@ -24,7 +24,8 @@ function introspect(extraFiles: Record<string, string> = {}) {
   );
   const config = JSON.parse(json);
   const { android, ios } = config._internal.modResults;
-  return { plugins: config.plugins.flat(), manifest: android.manifest.manifest, infoPlist: ios.infoPlist };
+  const plugins = Object.keys(config._internal.pluginHistory);
+  return { plugins, manifest: android.manifest.manifest, infoPlist: ios.infoPlist };
 }
 
 type Element = { $: Record<string, string> };
