@@ -51,7 +51,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
             <EmptyState
               icon="thermostat"
               title="No profiles yet"
-              text="A profile holds one kitchen's users, foods and limits. Import its checklist, or make a new one."
+              text="A profile holds one kitchen's users, foods and limits. Import its checklist, or make a new one. To restore a backup, sign in under Settings."
             />
           )}
           {profiles.data.map(({ id, name, location, practice, readingCount }) => (
