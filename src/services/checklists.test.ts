@@ -128,6 +128,46 @@ test('a profile that appears after the summary is not replaced without a new que
   assert.equal(revised.stage === 'proposed' && revised.proposal.replaces?.id, restored.id);
 });
 
+test('a limit that is edited after the summary is not overwritten without a new question', async () => {
+  const kitchen = deli();
+  const { core, checklists, propose, review, only } = await setUp([kitchen]);
+  const proposal = await propose(deliFile({ items: [anItem('Milk')] }));
+  const items = [{ ...kitchen.items[0]!, low: 1000 }];
+  await core.db.transaction((sql) =>
+    saveKitchen(sql, { ...kitchen, items, updatedAt: kitchen.updatedAt + 1 }),
+  );
+
+  assert.equal(await checklists.confirm(proposal), false);
+  assert.deepEqual((await only()).items, items);
+  const revised = review();
+  assert.deepEqual(revised.stage === 'proposed' && revised.proposal.replaces?.limits, [
+    'Milk: was 1.0 to 5.0 °C, now 0.0 to 5.0 °C',
+  ]);
+});
+
+test('an import is announced, so that open screens take the new limits', async () => {
+  const { core, importFile } = await setUp([deli()]);
+  const announced: string[] = [];
+  core.changes.subscribe((topics) => announced.push(...topics));
+  await importFile(deliFile({}));
+  assert.deepEqual(announced, ['profiles']);
+});
+
+test('a file continues the item in use, not an inactive one of the same name', async () => {
+  for (const active of [
+    [true, false],
+    [false, true],
+  ]) {
+    const items = chilledItems(['Milk', 'Milk']).map((item, n) => ({ ...item, active: active[n]! }));
+    const { importFile, only } = await setUp([aKitchen({ name: 'Deli', items })]);
+    await importFile(deliFile({ items: [anItem('Milk')] }));
+    assert.deepEqual(
+      (await only()).items,
+      items.filter(({ active }) => active),
+    );
+  }
+});
+
 test('a file over 1 MB is refused unread, and its copy is deleted', async () => {
   const { choose } = await setUp();
   const calls: string[] = [];

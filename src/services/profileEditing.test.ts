@@ -5,6 +5,7 @@ import { aKitchen, aReading } from '../../test/support/builders';
 import { allKitchens } from '../../test/support/checklistServices';
 import { createTestCore } from '../../test/support/core';
 import { saveKitchen } from '../db/kitchens';
+import { markReadings, waitingReadings } from '../db/outbox';
 import { insertReading, pageOfReadings } from '../db/readings';
 import { EMPTY_FORM, formOf, type ProfileForm } from '../domain/checklist/form';
 import { createProfileEditing } from './profileEditing';
@@ -85,6 +86,8 @@ test('deleting a profile tells its cost first, then removes its readings and no 
   await core.db.transaction((sql) => saveKitchen(sql, other));
   await core.db.run((sql) => insertReading(sql, aReading(other)));
   assert.deepEqual(await editing.readingsAtStake(kitchen.id), { total: 1, notBackedUp: 1 });
+  await core.db.run(async (sql) => markReadings(sql, await waitingReadings(sql, 10), 'synced'));
+  assert.deepEqual(await editing.readingsAtStake(kitchen.id), { total: 1, notBackedUp: 0 });
 
   await editing.remove(kitchen.id);
   assert.deepEqual([await allKitchens(core), await readings()], [[other], []]);

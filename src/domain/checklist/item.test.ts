@@ -4,8 +4,9 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 
 import { RANGE_HIGH, RANGE_LOW, UNITS } from '../temperature';
+import { checkItemEntry } from './form';
 import { checkItem, inUnit, typedItem } from './item';
-import { lookalikeLabels } from './summary';
+import { lookalikeLabels, soleUnit } from './summary';
 
 test('switching the unit converts the limits, and switching back gives what was typed', () => {
   const typed = { label: 'Gravy', low: '135', high: '572', unit: 'F' } as const;
@@ -30,6 +31,19 @@ test('a limit that is not retyped never moves, through any switches of unit and 
     }),
     { seed: 5, numRuns: 3000 },
   );
+});
+
+const MILK = { id: 'milk', label: 'Milk', low: 0, high: 5000, unit: 'C' } as const;
+
+test('the editor refuses the label of another item, but not an item its own', () => {
+  const typed = { ...typedItem(MILK), label: ' MILK' };
+  const { entry, faults } = checkItemEntry([MILK], 'new', typed);
+  assert.deepEqual([entry, faults.label], [undefined, 'This is already in the list']);
+  assert.deepEqual(checkItemEntry([MILK], MILK.id, typed).entry, { ...MILK, label: 'MILK' });
+});
+
+test('a file that mixes units has no unit to switch the app to', () => {
+  assert.equal(soleUnit([{ ...MILK, unit: 'F' }, MILK]), undefined);
 });
 
 test('labels that share their first twelve characters are pointed out', () => {
