@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect, useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { LinkState } from '../domain/probe';
 import type { Kitchen } from '../domain/profile';
 import { linkCanStore } from '../services/measuring';
-import { canBegin } from '../services/measuring/flow';
+import { canBegin, DEAF_MS } from '../services/measuring/flow';
 import { useServices } from './useServices';
 
 export type { Doubt, Flow } from '../services/measuring/flow';
@@ -40,6 +40,19 @@ export function useCanStore() {
   const hasValue = useStore(measuring.readout, ({ sample }) => sample !== null);
   const live = useLinkState(linkCanStore);
   return { manual: chosen && free, fromProbe: chosen && free && hasValue && live };
+}
+
+/** True for a moment after mounting and after each change of `scene`, while touches must be ignored. */
+export function useJustChanged(scene: string | boolean = true) {
+  const [settled, setSettled] = useState<typeof scene>();
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(scene), DEAF_MS);
+    return () => {
+      clearTimeout(timer);
+      setSettled(undefined);
+    };
+  }, [scene]);
+  return settled !== scene;
 }
 
 /** Runs the measuring job for a profile. `busy` is true while the cook is in a picker or typing a value. */

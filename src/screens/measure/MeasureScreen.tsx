@@ -20,6 +20,7 @@ import { PracticeControls } from './PracticeControls';
 import { ProbeChip } from './ProbeChip';
 import { Readout } from './readout/Readout';
 import { StoreButtons } from './StoreButtons';
+import { TapGuard } from './TapGuard';
 import { UnitCheckDialog } from './UnitCheckDialog';
 
 /** A side step that has the cook's attention. The probe's button does nothing meanwhile. */
@@ -48,7 +49,7 @@ function Measure({ kitchen }: { kitchen: Kitchen }) {
       scroll={false}
       maxWidth={twoPanes ? WIDTHS.twoPanes : WIDTHS.form}
     >
-      <View className="flex-1 flex-row">
+      <TapGuard aside={aside}>
         <View className="flex-1">
           <ScrollView contentContainerClassName={`grow px-4 ${short ? 'gap-1' : 'gap-2'}`}>
             <MissingLists />
@@ -62,7 +63,7 @@ function Measure({ kitchen }: { kitchen: Kitchen }) {
           <StoreButtons onManualEntry={() => setAside('manualEntry')} onViewReadings={viewReadings} />
         </View>
         {twoPanes && <View className="flex-1 px-4 pb-2">{latest}</View>}
-      </View>
+      </TapGuard>
       {aside === 'manualEntry' && <ManualEntrySheet onClose={closeAside} />}
       {aside === 'unitCheck' && <UnitCheckDialog onClose={closeAside} />}
       <CaptureSteps notes={kitchen.notes} />

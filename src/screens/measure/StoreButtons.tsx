@@ -18,7 +18,6 @@ export function StoreButtons({ onManualEntry, onViewReadings }: StoreButtonsProp
         <Button
           look="outline"
           className="flex-1"
-
           label="Manual entry"
           disabled={!canStore.manual}
           onPress={onManualEntry}

@@ -5,10 +5,9 @@ import { joinNote, type Reading } from '../../domain/reading';
 import { messageOf } from '../../domain/text';
 import type { Core } from '../core';
 import type { Drafts } from './drafts';
-import { canBegin, type CaptureState, type Doubt, type Flow } from './flow';
+import { canBegin, DEAF_MS, type CaptureState, type Doubt, type Flow } from './flow';
 
 const DOUBLE_TAP_MS = 2000;
-const DEAF_MS = 400;
 const PASS_SHOWN_MS = 3000;
 
 interface CaptureParts extends Pick<Core, 'clock' | 'report'> {

@@ -11,7 +11,7 @@ import { Words } from '../../../components/Words';
 import { describeBreach, describeLimits } from '../../../domain/limits';
 import { readManualEntry } from '../../../domain/manualEntry';
 import { unitSign, type MilliC } from '../../../domain/temperature';
-import { useSelection } from '../../../hooks/useMeasuring';
+import { useJustChanged, useSelection } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 
@@ -21,8 +21,9 @@ export function ManualEntrySheet({ onClose }: { onClose(): void }) {
   const { unit } = useDisplay();
   const [text, setText] = useState('');
   const [submitted, setSubmitted] = useState(false);
-
   const [discarding, setDiscarding] = useState(false);
+
+  const justSubmitted = useJustChanged(submitted);
 
   const entry = readManualEntry(text, unit);
   const breach = item && 'value' in entry && describeBreach(entry.value, item, unit);
@@ -71,6 +72,7 @@ export function ManualEntrySheet({ onClose }: { onClose(): void }) {
       {discarding && <DiscardDialog onDiscard={onClose} onKeep={() => setDiscarding(false)} />}
       {submitted && 'asFahrenheit' in entry && (
         <Dialog
+          frozen={justSubmitted}
           title={`Did you mean ${entry.degrees} °F?`}
           text={`The app is set to °C, and ${entry.degrees} °C is hotter than boiling water.`}
           onDismiss={() => setSubmitted(false)}

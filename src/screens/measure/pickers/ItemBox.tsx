@@ -48,6 +48,11 @@ export function ItemBox({ profileId, onPicking }: { profileId: string; onPicking
   const screenReaderOn = useScreenReaderOn();
   const [listOpen, setListOpen] = useState(false);
 
+  function toggle(opening: boolean) {
+    setListOpen(opening);
+    onPicking(opening);
+  }
+
   const title = item?.label ?? 'Choose an item';
 
   const face = (
@@ -71,9 +76,9 @@ export function ItemBox({ profileId, onPicking }: { profileId: string; onPicking
       <ItemDropdown
         choices={choices}
         chosenId={item?.id}
-
+        open={listOpen}
         onChoose={selection.chooseItem}
-        onPicking={onPicking}
+        onPicking={toggle}
       >
         {face}
       </ItemDropdown>
@@ -81,10 +86,6 @@ export function ItemBox({ profileId, onPicking }: { profileId: string; onPicking
   }
 
   // The dropdown's wrappers can hide its rows from a screen reader, which gets a plain list instead.
-  function toggle(opening: boolean) {
-    setListOpen(opening);
-    onPicking(opening);
-  }
   return (
     <>
       <Pressable

@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Dropdown } from 'react-native-element-dropdown';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Field } from '../../../components/Field';
+import { IconButton } from '../../../components/IconButton';
 import { useFreeHeight } from '../../../components/layers/useFreeHeight';
 import { Words } from '../../../components/Words';
+import { useJustChanged } from '../../../hooks/useMeasuring';
 import { COLORS, RADII } from '../../../theme/tokens';
 import { ItemChoice, type Choice } from './ItemChoice';
 import { nameModal } from './nameModal';
@@ -13,12 +15,14 @@ import { nameModal } from './nameModal';
 interface ItemDropdownProps {
   choices: Choice[];
   chosenId: string | undefined;
-
+  open: boolean;
   onChoose(id: string): void;
   onPicking(open: boolean): void;
   /** The face of the closed box. */
   children: ReactNode;
 }
+
+const ROWS_IN_VIEW = 16;
 
 const NO_MATCH = (
   <Words tone="muted" className="p-4 text-center">
@@ -26,11 +30,14 @@ const NO_MATCH = (
   </Words>
 );
 
-export function ItemDropdown({ choices, chosenId, onChoose, onPicking, children }: ItemDropdownProps) {
+export function ItemDropdown({ choices, chosenId, open, onChoose, onPicking, children }: ItemDropdownProps) {
   const { top, bottom } = useSafeAreaInsets();
   const { freeHeight } = useFreeHeight();
+  const dropdown = useRef<IDropdownRef>(null);
+  const opening = useJustChanged(open);
   return (
     <Dropdown
+      ref={dropdown}
       testID="item-picker"
       data={choices}
       value={chosenId ?? null}
@@ -42,8 +49,9 @@ export function ItemDropdown({ choices, chosenId, onChoose, onPicking, children 
       onBlur={() => onPicking(false)}
       disable={choices.length === 0}
       search
-      // Both misbehave on a long list: it would jump back as it grows, and be reversed when it opens upward.
-      autoScroll={false}
+      // Opens at the item in hand. Left on, it would jump back there each time that a long list grows.
+      autoScroll={opening}
+      // It would be reversed when it opens upward.
       inverted={false}
       mode="modal"
       backgroundColor={COLORS.scrim}
@@ -63,7 +71,9 @@ export function ItemDropdown({ choices, chosenId, onChoose, onPicking, children 
         ListEmptyComponent: NO_MATCH,
         accessibilityLabel: 'Items',
         role: 'group',
-        initialNumToRender: 16,
+        pointerEvents: opening ? 'none' : 'auto',
+        // Only a row that has been laid out can be scrolled to.
+        initialNumToRender: choices.findIndex(({ id }) => id === chosenId) + ROWS_IN_VIEW,
       }}
       renderLeftIcon={() => (
         <View role="button" className="flex-1 flex-row">
@@ -73,14 +83,17 @@ export function ItemDropdown({ choices, chosenId, onChoose, onPicking, children 
       renderRightIcon={() => null}
       renderItem={(choice: Choice) => <ItemChoice {...choice} />}
       renderInputSearch={(onSearch) => (
-        <View ref={nameModal} className="p-3">
-          <Field
-            hideLabel
-            label="Search items"
-            placeholder="Search items"
-            autoCorrect={false}
-            onChangeText={onSearch}
-          />
+        <View ref={nameModal} className="flex-row items-center gap-1 p-3 pr-1">
+          <View className="flex-1">
+            <Field
+              hideLabel
+              label="Search items"
+              placeholder="Search items"
+              autoCorrect={false}
+              onChangeText={onSearch}
+            />
+          </View>
+          <IconButton icon="close" label="Close" onPress={() => dropdown.current?.close()} />
         </View>
       )}
     />
