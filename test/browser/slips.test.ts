@@ -83,6 +83,17 @@ test('a double tap on the item box or the user box does not choose the row that 
   await waitForText(page, 'user-picker', 'Early shift');
 });
 
+test('a double tap does not answer the question about °F', async (t) => {
+  const { page, doubleTap } = await atFirstFood(t);
+  await tap(page, 'Manual entry');
+  await shown(page, 'manual-value').fill('120');
+  await doubleTap(
+    page.getByRole('dialog').getByRole('button', { name: 'Store Reading' }),
+    button(page, 'Store as 120 °C'),
+  );
+  await see(page, 'Did you mean 120 °F?');
+});
+
 test('the item list opens at the item in hand', async (t) => {
   const { page } = await atFirstFood(t);
   await chooseItem(page, 'Food 30');

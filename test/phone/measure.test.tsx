@@ -136,6 +136,17 @@ test('Back on the Note sheet acts as Skip, so a fail is asked about once more an
   expect(stored()).toMatchObject([{ value: 9200, result: 'F', note: null }]);
 });
 
+test('the warning over a frozen pass says so when the probe has since left the limits', async () => {
+  await measureMilk(1);
+  fakeBle.probe.setTemperature(4);
+  await elapse(1000);
+  await tap('Store Reading');
+  expect(screen.getByText('Now 4.0 °C')).toBeOnTheScreen();
+  fakeBle.probe.setTemperature(7.5);
+  await elapse(1000);
+  expect(screen.getByText('Now 7.5 °C, outside the limits')).toBeOnTheScreen();
+});
+
 test('after a kill on the Note sheet, the app opens on that sheet', async () => {
   await measureMilk(9.2);
   await tap('Store Reading');

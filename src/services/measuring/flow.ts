@@ -24,3 +24,7 @@ export interface CaptureState {
 }
 
 export const canBegin = ({ flow, justTapped }: CaptureState) => flow.step === 'idle' && !justTapped;
+
+/** The steps that only a touch on the screen gets past. */
+export const needsAnswer = (flow: Flow) =>
+  flow.step === 'warning' || flow.step === 'notSaved' || (flow.step === 'note' && flow.draft.result === 'F');

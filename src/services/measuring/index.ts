@@ -15,7 +15,7 @@ import type { SettingsService } from '../settings';
 import { createAlerts } from './alerts';
 import { createCapture } from './capture';
 import { createDrafts } from './drafts';
-import { canBegin, type Doubt } from './flow';
+import { canBegin, needsAnswer, type Doubt } from './flow';
 import { createReadout } from './readout';
 import { createSelection } from './selection';
 
@@ -97,6 +97,15 @@ export function createMeasuring(
     capture.begin(draft, doubt);
   }
 
+  function onButton() {
+    const before = capture.store.getState();
+    if (!before.listening) return;
+    if (before.flow.step === 'idle') storeLive({ unseen: true });
+    else capture.pressOn();
+    // The cook is not looking, and would walk on believing that the press had counted.
+    if (capture.store.getState() === before) buzzer.attention();
+  }
+
   screenReader.watch((screenReaderOn) => assistive.setState({ screenReaderOn }));
 
   foreground.subscribe(() => {
@@ -118,7 +127,7 @@ export function createMeasuring(
   capture.store.subscribe(({ flow }, { flow: before }) => {
     if (flow.step === before.step) return;
     if (flow.step === 'drafting' && flow.draft.source === 'probe') readout.restIn(flow.draft);
-    if (flow.step === 'warning' || flow.step === 'notSaved') buzzer.attention();
+    if (needsAnswer(flow)) buzzer.attention();
     if (flow.step === 'confirmed') alerts.tellStored(flow.draft, settings.store.getState().unit);
   });
 
@@ -132,7 +141,7 @@ export function createMeasuring(
     /** Connects the profile's probe and follows it, until the returned function is called. */
     follow(link: ProbeLink): () => void {
       const release = link.hold();
-      readout.restIn(null);
+      readout.forgetFoods();
       readout.take(link.store.getState().sample);
       const stop = link.store.subscribe(
         ({ sample }, before) => sample !== before.sample && readout.take(sample),
@@ -147,9 +156,7 @@ export function createMeasuring(
     /** Lets the probe's button and the alerts act, for as long as Measure itself has the cook's attention. */
     attend(link: ProbeLink): () => void {
       attended = true;
-      const stop = link.onButton(() =>
-        capture.store.getState().flow.step === 'idle' ? storeLive({ unseen: true }) : capture.pressOn(),
-      );
+      const stop = link.onButton(onButton);
       return () => {
         attended = false;
         stop();

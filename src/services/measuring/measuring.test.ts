@@ -215,6 +215,51 @@ test('an unmoved probe is a hint for a tap, and a warning for its button', async
   assert.equal(readout.getState().unmovedSince, null);
 });
 
+test('cancelling a reading from an unmoved probe keeps the warning for its button', async () => {
+  const { tap, storeLive, capture, probe, wait, flow } = await readyAt(4);
+  await tap(storeLive);
+  await tap(capture.skip);
+  await wait(8000);
+  await tap(storeLive);
+  await tap(capture.cancel);
+  await wait(2000);
+  await tap(probe.pressButton);
+  assert.deepEqual(flow(), { ...flow(), step: 'warning', doubt: { kind: 'unmoved', since: 'Whole milk' } });
+});
+
+test('a press that meets a fail, or stores nothing, calls the cook to the screen', async () => {
+  const { tap, probe, capture, buzzes, selection, kitchen, wait } = await readyAt(9.2);
+  const buzzesOfAPress = async () => {
+    buzzes.length = 0;
+    await tap(probe.pressButton);
+    return buzzes.join();
+  };
+  assert.deepEqual([await buzzesOfAPress(), await buzzesOfAPress()], ['attention', 'attention']);
+  await tap(() => capture.saveNote('Discarded'));
+  await tap(capture.acknowledge);
+  selection.setKitchen({ ...kitchen, operators: [] });
+  await wait(8000);
+  assert.equal(await buzzesOfAPress(), 'attention');
+});
+
+test('a press meant for a confirmation that has just closed does not store the next item', async () => {
+  const { tap, storeLive, capture, probe, wait, step } = await readyAt(4);
+  await tap(storeLive);
+  capture.skip();
+  await wait(3100);
+  await tap(probe.pressButton);
+  assert.equal(step(), 'idle');
+});
+
+test('bad food buzzes strongly even when the probe has already settled in the air', async () => {
+  const { buzzes, probe, wait } = await readyAt(22);
+  for (const celsius of [22.6, 9.2, 9.8]) {
+    probe.setTemperature(celsius);
+    await wait(8000);
+  }
+  assert.deepEqual(buzzes, ['light', 'strong', 'strong']);
+});
+
 test('a change of item, a lost link and a return from the background each restart the window', async () => {
   const { selection, kitchen, readout, wait, probe, foreground } = await readyAt(4);
   const upsets = [

@@ -37,7 +37,8 @@ export function createReadout(current: () => { rule: StabilityRule; item: FoodIt
     creep: null,
     unmovedSince: null,
   }));
-  let restingIn: Reading | null = null;
+  /** The readings taken since the probe last moved, the latest first. That one may have been cancelled. */
+  let unmovedFor: Reading[] = [];
 
   function publish(sample: Sample | null, run: readonly Sample[], outOfRange = false) {
     const { rule, item } = current();
@@ -48,7 +49,7 @@ export function createReadout(current: () => { rule: StabilityRule; item: FoodIt
       run,
       stable,
       creep: stable && item ? creepTowardLimit(run, rule, item) : null,
-      unmovedSince: sample && item && restingIn && restingIn.itemId !== item.id ? restingIn.label : null,
+      unmovedSince: (sample && item && unmovedFor.find(({ itemId }) => itemId !== item.id)?.label) ?? null,
     });
   }
 
@@ -56,7 +57,8 @@ export function createReadout(current: () => { rule: StabilityRule; item: FoodIt
     store,
 
     take(sample: Sample | null) {
-      if (sample && restingIn && Math.abs(sample.value - restingIn.value) >= MOVED_BY) restingIn = null;
+      const [latest] = unmovedFor;
+      if (sample && latest && Math.abs(sample.value - latest.value) >= MOVED_BY) unmovedFor = [];
       if (sample && isInRange(sample.value)) publish(sample, addSample(store.getState().run, sample));
       else publish(null, [], sample !== null);
     },
@@ -68,10 +70,12 @@ export function createReadout(current: () => { rule: StabilityRule; item: FoodIt
     },
 
     /** Watches for the probe to leave the food of this reading. It often does so before the confirmation. */
-    restIn(reading: Reading | null) {
-      restingIn = reading;
+    restIn(reading: Reading) {
+      unmovedFor = [reading, ...unmovedFor];
+    },
+
+    forgetFoods() {
+      unmovedFor = [];
     },
   };
 }
-
-export type Readout = ReturnType<typeof createReadout>;

@@ -1,9 +1,10 @@
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Dialog } from '../../../components/Dialog';
+import { Notice } from '../../../components/Notice';
 import { Words } from '../../../components/Words';
-import { formatAgainst } from '../../../domain/limits';
-import type { Doubt } from '../../../hooks/useMeasuring';
+import { formatAgainst, judge } from '../../../domain/limits';
+import { useReadout, type Doubt } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 import type { StepProps } from './step';
@@ -16,6 +17,9 @@ function titleOf(doubt: Doubt) {
 export function WarningDialog({ draft, doubt, frozen }: StepProps<'warning'>) {
   const { capture } = useServices().measuring;
   const { unit } = useDisplay();
+  // The dialog covers the live digits, which may turn red while a passing value waits here.
+  const { sample } = useReadout();
+  const failsNow = sample && judge(sample.value, draft) === 'F';
   return (
     <Dialog
       firm
@@ -33,6 +37,17 @@ export function WarningDialog({ draft, doubt, frozen }: StepProps<'warning'>) {
       <Words kind="display" tone={draft.result === 'F' ? 'fail' : 'ink'} className="text-center">
         {formatAgainst(draft.value, draft, unit)}
       </Words>
+      {draft.result === 'P' && (
+        <Notice
+          silent
+          look={failsNow ? 'alarm' : 'plain'}
+          text={
+            sample
+              ? `Now ${formatAgainst(sample.value, draft, unit)}${failsNow ? ', outside the limits' : ''}`
+              : 'No value now'
+          }
+        />
+      )}
     </Dialog>
   );
 }
