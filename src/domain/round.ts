@@ -8,6 +8,8 @@ export interface Round {
   resume: { itemId: string | null } | null;
   /** Items whose last reading in this round failed, the latest last. */
   toRecheck: string[];
+  /** The item of each reading in this round. */
+  measured: string[];
   passed: number;
   failed: number;
   finished: boolean;
@@ -17,16 +19,17 @@ export const NEW_ROUND: Round = {
   itemId: null,
   resume: null,
   toRecheck: [],
+  measured: [],
   passed: 0,
   failed: 0,
   finished: false,
 };
 
-export const pickItem = (round: Round, itemId: string): Round => ({
-  ...(round.finished ? NEW_ROUND : round),
-  itemId,
-  resume: null,
-});
+/** After the end or a break, coming back to a measured item starts a new round. Any other item joins this one. */
+export function pickItem(round: Round, itemId: string, afterBreak = false): Round {
+  const lapped = (round.finished || afterBreak) && round.measured.includes(itemId);
+  return { ...(lapped ? NEW_ROUND : round), itemId, resume: null, finished: false };
+}
 
 export const startRecheck = (round: Round, itemId: string): Round => ({
   ...round,
@@ -43,10 +46,16 @@ export function advance(round: Round, items: readonly FoodItem[], { itemId, resu
     itemId: round.resume ? round.resume.itemId : following,
     resume: null,
     toRecheck: result === 'F' ? [...others, itemId] : others,
+    measured: [...round.measured, itemId],
     passed: round.passed + Number(result === 'P'),
     failed: round.failed + Number(result === 'F'),
     finished: round.resume ? round.finished : following === null,
   };
 }
 
-export const describeTally = ({ passed, failed }: Round) => `${passed} passed, ${failed} failed`;
+/** A round may start anywhere in the list, so only the items after that place count as skipped. */
+export function describeTally({ passed, failed, measured }: Round, items: readonly FoodItem[]): string {
+  const done = items.map(({ id }) => measured.includes(id));
+  const skipped = done.slice(done.indexOf(true)).filter((one) => !one).length;
+  return `${passed} passed, ${failed} failed${skipped > 0 ? `, ${skipped} skipped` : ''}`;
+}

@@ -62,6 +62,6 @@ for (const [way, touchesForAPass] of [
       await shown(page, 'confirmation').waitFor({ state: 'hidden' });
       if (!fails) assert.equal(touches, touchesForAPass, `item ${n}`);
     }
-    await waitForText(page, 'item-picker', 'Round finished: 38 passed, 2 failed');
+    await waitForText(page, 'item-picker', /Round finished38 passed, 2 failed(?!,)/);
   });
 }

@@ -338,6 +338,20 @@ test('the user lapses after 30 idle minutes, also while the phone sleeps, and wi
   assert.deepEqual([chosen().operator, chosen().item], [null, null]);
 });
 
+test('a round left unfinished is not counted into the next shift’s', async () => {
+  const { selection, kitchen, chosen, core, tap, storeLive, capture } = await readyAt(4);
+  const [milk] = kitchen.items;
+  await tap(storeLive);
+  await tap(capture.skip);
+  await tap(capture.acknowledge);
+  selection.chooseItem(milk!.id);
+  assert.equal(chosen().round.passed, 1);
+  core.clock.wall.start += 30 * 60_000;
+  selection.chooseOperator(kitchen.operators[0]!.id);
+  selection.chooseItem(milk!.id);
+  assert.equal(chosen().round.passed, 0);
+});
+
 test('an edited limit applies to the item in hand', async () => {
   const { selection, kitchen, tap, storeLive, capture, stored } = await readyAt(4);
   selection.setKitchen({ ...kitchen, items: kitchen.items.map((item) => ({ ...item, high: 3000 })) });

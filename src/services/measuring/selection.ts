@@ -31,8 +31,12 @@ export function createSelection(clock: Clock) {
   }));
   let lastUse = { wall: 0, monotonic: 0 };
   let cancelLapse = () => {};
+  let afterBreak = false;
 
-  const lapse = () => store.setState({ operator: null });
+  function lapse() {
+    afterBreak = true;
+    store.setState({ operator: null });
+  }
 
   function lapseIfIdle() {
     // Timers stop in the background, and the monotonic clock stops while the phone sleeps.
@@ -51,6 +55,7 @@ export function createSelection(clock: Clock) {
     noteUse();
     const { items, round } = store.getState();
     const moved = step(round, items);
+    afterBreak = false;
     store.setState({ round: moved, item: byId(items, moved.itemId) });
   }
 
@@ -73,7 +78,7 @@ export function createSelection(clock: Clock) {
       store.setState(({ operators }) => ({ operator: byId(operators, id) }));
     },
 
-    chooseItem: (id: string) => move((round) => pickItem(round, id)),
+    chooseItem: (id: string) => move((round) => pickItem(round, id, afterBreak)),
     recheck: (id: string) => move((round) => startRecheck(round, id)),
     advancePast: (reading: Reading) => move((round, items) => advance(round, items, reading)),
 
@@ -84,5 +89,3 @@ export function createSelection(clock: Clock) {
     },
   };
 }
-
-export type Selection = ReturnType<typeof createSelection>;

@@ -16,6 +16,8 @@ import { useLayout } from '../../../theme/layout';
 import type { Choice } from './ItemChoice';
 import { ItemDropdown } from './ItemDropdown';
 
+const LONGEST_LARGE_TITLE = 24;
+
 function useChoices(profileId: string): Choice[] {
   const { items } = useSelection();
   const { unit } = useDisplay();
@@ -32,18 +34,22 @@ function useChoices(profileId: string): Choice[] {
   );
 }
 
-function useCaption(): string {
+function useWording() {
   const { items, item, round } = useSelection();
-  if (item)
-    return `${round.resume ? 'Recheck of item' : 'Item'} ${items.indexOf(item) + 1} of ${items.length}`;
-  return round.finished ? `Round finished: ${describeTally(round)}` : counted(items.length, 'item');
+  if (item) {
+    const place = `${items.indexOf(item) + 1} of ${items.length}`;
+    return { caption: `${round.resume ? 'Recheck of item' : 'Item'} ${place}`, title: item.label };
+  }
+  return round.finished
+    ? { caption: 'Round finished', title: describeTally(round, items) }
+    : { caption: counted(items.length, 'item'), title: 'Choose an item' };
 }
 
 export function ItemBox({ profileId, onPicking }: { profileId: string; onPicking(open: boolean): void }) {
   const { selection } = useServices().measuring;
-  const { item, operator } = useSelection();
+  const { item, operator, round } = useSelection();
   const choices = useChoices(profileId);
-  const caption = useCaption();
+  const { caption, title } = useWording();
   const { short } = useLayout();
   const screenReaderOn = useScreenReaderOn();
   const [listOpen, setListOpen] = useState(false);
@@ -53,19 +59,16 @@ export function ItemBox({ profileId, onPicking }: { profileId: string; onPicking
     onPicking(opening);
   }
 
-  const title = item?.label ?? 'Choose an item';
-
   const face = (
     <View
       className={`flex-1 flex-row items-center gap-3 rounded-row border bg-control px-4 ${short ? 'min-h-14 py-1' : 'min-h-[72px] py-2'} ${operator && !item ? 'border-action' : 'border-line'}`}
     >
       <View className="flex-1">
-        <Words kind="caption" tone="muted">
+        <Words kind="caption" tone={item && round.resume ? 'caution' : 'muted'}>
           {caption}
         </Words>
-        <Words kind="lead" numberOfLines={2}>
-          {title}
-        </Words>
+        {/* Never cut short: two labels may differ only in their last word. */}
+        <Words kind={title.length > LONGEST_LARGE_TITLE ? 'title' : 'lead'}>{title}</Words>
       </View>
       <Icon name="expand-more" size={24} />
     </View>
