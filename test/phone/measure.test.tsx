@@ -153,6 +153,7 @@ test('after a kill on the Note sheet, the app opens on that sheet', async () => 
   screen.unmount();
   await launchApp();
   await elapse(500);
+  expect(screen.getByText('Early shift · 6 Jan 2027 12:01')).toBeOnTheScreen();
   await tap('Discarded');
   expect(stored()).toEqual([{ value: 9200, result: 'F', source: 'probe', note: 'Discarded' }]);
 });

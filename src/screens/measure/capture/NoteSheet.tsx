@@ -25,7 +25,7 @@ export function NoteSheet({
   frozen,
 }: StepProps<'note'> & { notes: PresetNote[] }) {
   const { capture } = useServices().measuring;
-  const { unit } = useDisplay();
+  const { unit, date, time } = useDisplay();
   const failed = draft.result === 'F';
   const tone = failed ? 'fail' : 'ink';
   const typed = text.trim() !== '';
@@ -61,15 +61,19 @@ export function NoteSheet({
         </>
       }
     >
-      <View className="flex-row flex-wrap items-center gap-x-3 pb-1">
+      <View className="flex-row flex-wrap items-center gap-x-3">
         <ResultBadge result={draft.result} />
         <Words kind="title" tone={tone} className="min-w-[6rem] flex-1">
           {draft.label}
         </Words>
-        <Words kind="title" tone={tone}>
+        <Words kind="lead" tone={tone}>
           {formatAgainst(draft.value, draft, unit)}
         </Words>
       </View>
+      {/* After a restart, this may be someone else's reading from another day. */}
+      <Words kind="caption" tone="muted">
+        {draft.operatorName} · {date(draft)} {time(draft)}
+      </Words>
       {!failed && (
         <Button
           look="outline"

@@ -14,9 +14,11 @@ interface DigitsProps {
 
 export function Digits({ value, outOfRange, unit, failing }: DigitsProps) {
   const size = useLayout().short ? 68 : 88;
+  // Fixed, as a browser would make the line taller for the small unit.
+  const height = Math.ceil(size * 1.1);
   const tone = value === null ? 'faint' : failing ? 'fail' : 'ink';
   return (
-    <View className="items-center justify-center" style={{ minHeight: size * 1.1 }}>
+    <View className="items-center justify-center" style={{ minHeight: height }}>
       {outOfRange ? (
         <Words testID="live-value" kind="headline" tone="caution">
           Out of range
@@ -28,7 +30,7 @@ export function Digits({ value, outOfRange, unit, failing }: DigitsProps) {
           kind="display"
           tone={tone}
           allowFontScaling={false}
-          style={{ fontSize: size, lineHeight: size * 1.1 }}
+          style={{ fontSize: size, lineHeight: height, height }}
         >
           {value === null ? '– –' : formatNumber(value, unit)}
           <Text

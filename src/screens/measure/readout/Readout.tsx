@@ -35,7 +35,7 @@ export function Readout({ onCheckUnit }: { onCheckUnit(): void }) {
 
   return (
     <View
-      className={`rounded-card border ${short ? 'gap-1 p-2' : 'gap-2 p-4 pt-2'} ${breach ? 'border-alarm bg-failGround' : 'border-hairline bg-card'}`}
+      className={`rounded-card border ${short ? 'gap-1 p-2' : 'gap-2 p-4'} ${breach ? 'border-alarm bg-failGround' : 'border-hairline bg-card'}`}
     >
       <Digits value={sample?.value ?? null} outOfRange={outOfRange} unit={unit} failing={!!breach} />
       <View className={`items-center justify-center gap-x-2 ${short ? 'flex-row flex-wrap' : 'gap-y-2'}`}>
