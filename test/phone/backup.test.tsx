@@ -241,7 +241,7 @@ test('Back during a restore asks first, and the list then shows how much has arr
   await tap('Keep restoring');
   await elapse(MINUTE_MS);
   await tap('Back');
-  await tap('Stop and leave');
+  await tap('Leave');
   await elapse(2 * MINUTE_MS);
   await tap('Restore from backup');
   expect(screen.getByText('250 readings · 200 readings on this phone · Main line')).toBeTruthy();

@@ -93,7 +93,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
         <ConfirmDialog
           title="Stop the restore?"
           text="Some readings are not on this phone yet. You can restore the rest later."
-          confirmLabel="Stop and leave"
+          confirmLabel="Leave"
           cancelLabel="Keep restoring"
           onConfirm={guard.leave}
           onCancel={guard.stay}

@@ -95,12 +95,12 @@ test('another account gets everything, even if the app is killed as it signs in'
 });
 
 test('a late answer from the last account does not mark a reading as safe with the next', async () => {
-  const { api, other, phone } = await phoneWith(1);
-  api.delay = async ({ method }) =>
-    method === 'pushReading' && new Promise<void>((resolve) => phone.clock.after(5000, resolve));
+  const { api, other, phone, readings } = await phoneWith(2);
+  api.delay = async ({ id }) =>
+    id === readings[1]!.id && new Promise<void>((resolve) => phone.clock.after(5000, resolve));
   await phone.signIn();
   other.failWith = ({ method }) => (method === 'pushReading' ? 500 : null);
   await phone.signIn(OTHER_SERVER);
   await phone.clock.advance(5000);
-  assert.deepEqual([api.readings.length, phone.states()], [1, ['failed']]);
+  assert.deepEqual([api.readings.length, phone.states()], [2, ['failed', 'local']]);
 });

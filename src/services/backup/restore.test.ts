@@ -7,6 +7,8 @@ import { createFakeSyncApi } from '../../../test/support/syncApi';
 import { loadKitchen } from '../../db/kitchens';
 import { findReading, markDeleted, pageOfReadings, setNote } from '../../db/readings';
 import { countReadings } from '../../db/tallies';
+import { MOST_ENTRIES } from '../../domain/fields';
+import { MINUTE_MS } from '../../domain/time';
 
 async function backedUp(count: number, kitchen = aKitchen()) {
   const api = createFakeSyncApi();
@@ -96,6 +98,27 @@ test('what another phone added to a profile is added here too, and an edit after
   assert.equal((await old.db.run((sql) => findReading(sql, egg.id)))?.syncState, 'synced');
 });
 
+test("another phone's entries neither repeat a name nor overfill a list", async () => {
+  const labels = Array.from({ length: MOST_ENTRIES.items - 2 }, (_, n) => `Item ${n}`);
+  const { old, fresh, kitchen } = await backedUp(1, aKitchen({ items: chilledItems(labels) }));
+  const withItems = (added: string[], updatedAt: number) => ({
+    ...kitchen,
+    items: [...kitchen.items, ...chilledItems(added)],
+    updatedAt,
+  });
+  await fresh.restoreAll();
+  await old.save(withItems(['Egg'], NOON + 1));
+  const theirs = withItems(['EGG', 'Ham', 'Rice'], NOON + 2);
+  await fresh.save({ ...theirs, items: theirs.items.slice(1) });
+
+  await old.restoreAll();
+  const { items } = (await recordsOn(old, kitchen.id)).kitchen!;
+  assert.deepEqual(
+    items.map(({ label }) => label),
+    [...labels, 'Egg', 'Ham'],
+  );
+});
+
 test('a different profile whose name is in use gets a suffix, within 60 characters', async () => {
   const name = '🍲'.repeat(60);
   const { fresh, kitchen } = await backedUp(1, aKitchen({ name }));
@@ -110,7 +133,7 @@ test('a restored phone notices when the server loses its database', async () => 
   await fresh.restoreAll();
   await fresh.backup.backUpNow();
   Object.assign(api, { profiles: [], readings: [] });
-  await fresh.backup.backUpNow();
+  await fresh.clock.advance(5 * MINUTE_MS);
   assert.deepEqual([api.profiles.length, api.readings.length], [1, 5]);
 });
 
