@@ -157,7 +157,21 @@ test('a full disk gets a message and no mail, and a double tap afterwards gets o
   expect(mailApp.composed).toHaveLength(1);
 });
 
-test('a long export shows its progress, and Cancel leaves no file', async () => {
+test.each([
+  ['E-mail results', 'Send'],
+  ['Print', 'Print'],
+])('a double tap on %s does not go on to press %s', async (opening, next) => {
+  await openReadings([{}]);
+  fireEvent.press(button(opening));
+  await elapse(100);
+  await elapse(100);
+  await press(button(next));
+  expect([mailApp.composed, printDialog.opened]).toEqual([[], []]);
+  await tap(next);
+  expect([...mailApp.composed, ...printDialog.opened]).toHaveLength(1);
+});
+
+test('a long export shows its progress, and Cancel leaves no file, also when tapped twice', async () => {
   await openReadings(Array.from({ length: 1600 }, () => ({})));
   await tap('E-mail results');
   const { getAllAsync } = records.sql;
@@ -169,8 +183,10 @@ test('a long export shows its progress, and Cancel leaves no file', async () => 
   expect(screen.getByRole('progressbar', { name: 'Preparing 1,600 readings' })).toHaveAccessibilityValue({
     now: 31,
   });
+  await elapse(400);
   await tap('Cancel');
-  await elapse(2000);
+  await tap('Send');
+  await elapse(4000);
   expect([disk.files(), mailApp.composed]).toEqual([[], []]);
   expect(button('Send')).toBeEnabled();
   expect(screen.queryByText(/Could not export/)).toBeNull();

@@ -1,16 +1,16 @@
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { DiscardDialog } from '../../components/DiscardDialog';
+import { ExportFooter } from '../../components/ExportFooter';
 import { PendingScreen } from '../../components/PendingScreen';
-import { Preparing } from '../../components/Preparing';
 import { RecordCard } from '../../components/RecordCard';
 import { Screen } from '../../components/Screen';
 import type { Destination, RecordSummary } from '../../domain/export/record';
 import type { Kitchen } from '../../domain/profile';
 import { useCsvDelivery, useRecord } from '../../hooks/useExports';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRecipients } from '../../hooks/useRecipients';
 import { useLayout } from '../../theme/layout';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { DeliveryNotice } from './DeliveryNotice';
 import { RecipientList } from './RecipientList';
 
@@ -55,21 +55,17 @@ function EmailForm({ route, kitchen, summary }: Props & { kitchen: Kitchen; summ
     <Screen
       title={TITLE}
       footer={
-        csv.progress ? (
-          <Preparing {...csv.progress} onCancel={csv.cancel} />
-        ) : (
-          <>
-            <DeliveryNotice {...csv} />
-            {!cramped && otherWays}
-            <Button
-              icon="mail-outline"
-              label="Send"
-              {...buttonFor('mail')}
-              {...(!typing && !recipients.anyTicked && { disabled: true })}
-              onPress={send}
-            />
-          </>
-        )
+        <ExportFooter {...csv}>
+          <DeliveryNotice {...csv} />
+          {!cramped && otherWays}
+          <Button
+            icon="mail-outline"
+            label="Send"
+            {...buttonFor('mail')}
+            {...(!typing && !recipients.anyTicked && { disabled: true })}
+            onPress={send}
+          />
+        </ExportFooter>
       }
     >
       <RecordCard summary={summary} />

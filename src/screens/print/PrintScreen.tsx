@@ -1,8 +1,8 @@
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ExportFooter } from '../../components/ExportFooter';
 import { Notice } from '../../components/Notice';
 import { PendingScreen } from '../../components/PendingScreen';
-import { Preparing } from '../../components/Preparing';
 import { RecordCard } from '../../components/RecordCard';
 import { Screen } from '../../components/Screen';
 import { MOST_PRINTED } from '../../domain/export/printRow';
@@ -43,16 +43,12 @@ export function PrintScreen({ route, navigation }: ScreenProps<'Print'>) {
       scroll={false}
       maxWidth={WIDTHS.list}
       footer={
-        printing.progress ? (
-          <Preparing {...printing.progress} onCancel={printing.cancel} />
-        ) : (
-          <>
-            {printing.error && (
-              <Notice look="alarm" text="Could not print. Try again." detail={printing.error} />
-            )}
-            <Button icon="print" label="Print" busy={printing.busy} onPress={printing.run} />
-          </>
-        )
+        <ExportFooter {...printing}>
+          {printing.error && (
+            <Notice look="alarm" text="Could not print. Try again." detail={printing.error} />
+          )}
+          <Button icon="print" label="Print" busy={printing.busy} onPress={printing.run} />
+        </ExportFooter>
       }
     >
       <PreviewTable filter={filter}>
