@@ -7,13 +7,20 @@ export const CELL_PADDING = { across: 4, down: 2.5 };
 /** What fits on both A4 and US Letter, less some room for a system that prints a little larger. */
 const PAGE = { width: 505, height: 670 };
 
-/** A generous width in ems, since the system chooses the font. */
-function emsOf(character: string): number {
-  if (/[\s.,:;'"!|°fijlrt()-]/.test(character)) return 0.3;
-  if (/[mwMW@%]/.test(character)) return 0.95;
-  if (/[a-z0-9]/.test(character)) return 0.57;
-  return character < '\u0900' ? 0.72 : 1.1;
-}
+/** The most that letters take in bold Helvetica, as a failure is set, in ems. The first match counts. */
+const WIDTHS: [letters: RegExp, ems: number][] = [
+  [/[\s.,'|ijlI]/, 0.28],
+  [/[:;!°frt()-]/, 0.4],
+  [/[bdghnopquF]/, 0.62],
+  [/[mwMW@%ÆŒæœЖМФШЩЫЮфшщыю]/, 1.03],
+  [/[a-z0-9]/, 0.56],
+  [/[^\u0900-\uffff]/, 0.78],
+];
+
+/** Asian scripts and emoji. */
+const WIDEST_EMS = 1.1;
+
+const emsOf = (character: string) => WIDTHS.find(([letters]) => letters.test(character))?.[1] ?? WIDEST_EMS;
 
 function linesOfParagraph(paragraph: string, room: number): number {
   let lines = 1;

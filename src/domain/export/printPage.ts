@@ -57,9 +57,10 @@ export function layOut(row: PrintRow): LaidOutRow {
   const noteRow = note
     ? `<tr><td colspan="2"></td><td class="note" colspan="${COLUMNS.length - 2}">${escape(note)}</td></tr>`
     : '';
+  const noteWidth = 100 - COLUMNS[0].percent - COLUMNS[1].percent;
   return {
     html: `<tbody class="${row.result}"><tr>${cells.join('')}</tr>${noteRow}</tbody>`,
-    height: height + (note ? heightOf(note, 100 - COLUMNS[0].percent - COLUMNS[1].percent) : 0),
+    height: height + (note ? heightOf(note, noteWidth) - CELL_PADDING.down : 0),
   };
 }
 
