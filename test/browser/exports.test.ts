@@ -7,6 +7,7 @@ import type { Page } from 'playwright-core';
 
 import { layOut, printDocument } from '../../src/domain/export/printPage';
 import { printRow } from '../../src/domain/export/printRow';
+import type { Reading } from '../../src/domain/reading';
 import { createDateStyle } from '../../src/domain/time';
 import { aKitchen, aReading } from '../support/builders';
 import { serveApp } from './support/app';
@@ -92,12 +93,16 @@ test('acceptance 10: with no readings there is nothing to send, and E-mail is di
   assert.ok(await button(page, 'Print').isDisabled());
 });
 
-test('dates and user narrow the list, and an incomplete date cannot be chosen', async (t) => {
+test('dates and user narrow the list, and an incomplete date or year cannot be chosen', async (t) => {
   const page = await openReadings(t, [3]);
   await tap(page, 'All dates');
   await assertAccessible(page);
-  await page.getByLabel('From', { exact: true }).fill('');
-  assert.ok(await button(page, 'Show these dates').isDisabled());
+  for (const incomplete of ['', '0020-03-01']) {
+    await page.getByLabel('From', { exact: true }).fill(incomplete);
+    assert.ok(await button(page, 'Show these dates').isDisabled());
+  }
+  await page.getByLabel('To', { exact: true }).focus();
+  await see(page, /all four digits of the year$/);
   await page.getByLabel('From', { exact: true }).fill('2020-03-01');
   await page.getByLabel('To', { exact: true }).fill('2020-03-31');
   await tap(page, 'Show these dates');
@@ -148,21 +153,50 @@ test('Print previews the readings, then prints the record and not the app', asyn
   assert.match(await page.evaluate<string>('window.printed'), /Harbour Kitchen.*Note: Discarded.*Signature/s);
 });
 
+test("downloads and the print frame work under the server's content policy", async (t) => {
+  const page = await openReadings(t, [9.2]);
+  const policy = (await page.request.get(page.url())).headers()['content-security-policy'];
+  assert.match(policy!, /default-src 'self'/);
+  // The console hears of a refusal in the frame too, where no script could listen.
+  const refusals: string[] = [];
+  page.on('console', (line) => /Content.Security.Policy/i.test(line.text()) && refusals.push(line.text()));
+
+  await tap(page, 'E-mail results');
+  assert.match((await downloadBy(page, 'Save to files')).text, /,9\.2,C,F,/);
+  await tap(page, 'Back');
+  await tap(page, 'Print');
+  await see(page, 'Note: Discarded');
+  await tap(page, 'Print');
+  const box = page.frameLocator('#print-frame').locator('.F .result span');
+  assert.equal(await box.evaluate((mark) => getComputedStyle(mark).borderTopStyle), 'solid');
+  assert.deepEqual(refusals, []);
+});
+
+const TEXTS = [
+  'Moved to the walk-in chiller and checked again. ',
+  'WARM MEMO ',
+  'Перенесено в холодильник ',
+  'x',
+];
+const filled = (n: number, length: number) => ''.padEnd(length, TEXTS[n % TEXTS.length]);
+
+/** Each gives the changes to the nth reading. The names only just fit their column, until they are bold. */
+const LONG_PRINTS: Record<string, (n: number) => Partial<Reading>> = {
+  'long notes': (n) => ({
+    value: n * 100,
+    label: filled(n, 1 + (n % 60)),
+    note: filled(n >> 2, (n * 37) % 400),
+  }),
+  'failures of one item': () => ({ value: 9000, label: 'Butter torte for dessert' }),
+  'failures in wide letters': () => ({ value: 9000, operatorName: 'ШЕФ ЮЖНЫЙ' }),
+  'failures with a short note': () => ({ value: 9000, note: 'Discarded' }),
+};
+
 test('each numbered page of a long print is one sheet, on A4 and on US Letter', async (t) => {
   const { context } = await openApp(t);
+  const paper = await context.newPage();
   const kitchen = aKitchen();
   const display = { unit: 'F', ...createDateStyle('en-US', false) } as const;
-  const texts = [
-    'Moved to the walk-in chiller and checked again. ',
-    'WARM MEMO ',
-    'Перенесено в холодильник ',
-    'x',
-  ];
-  const filled = (n: number, length: number) => ''.padEnd(length, texts[n % texts.length]);
-  const rows = Array.from({ length: 120 }, (_, n) => {
-    const changes = { value: n * 100, label: filled(n, 1 + (n % 60)), note: filled(n >> 2, (n * 37) % 400) };
-    return layOut(printRow(aReading(kitchen, changes), display));
-  });
   const summary = {
     title: filled(1, 60),
     location: filled(0, 80),
@@ -170,11 +204,17 @@ test('each numbered page of a long print is one sheet, on A4 and on US Letter', 
     tally: '120',
     warning: null,
   };
-  const html = printDocument(summary, rows, 'Jan 6, 2027');
-  const paper = await context.newPage();
-  await paper.setContent(html);
-  for (const format of ['A4', 'Letter']) {
-    const sheets = (await paper.pdf({ format })).toString('latin1').match(/\/Type \/Page\b/g);
-    assert.equal(sheets?.length, html.match(/<section>/g)?.length, format);
+  for (const [name, changes] of Object.entries(LONG_PRINTS)) {
+    await t.test(name, async () => {
+      const rows = Array.from({ length: 120 }, (_, n) =>
+        layOut(printRow(aReading(kitchen, changes(n)), display)),
+      );
+      const html = printDocument(summary, rows, 'Jan 6, 2027');
+      await paper.setContent(html);
+      for (const format of ['A4', 'Letter']) {
+        const sheets = (await paper.pdf({ format })).toString('latin1').match(/\/Type \/Page\b/g);
+        assert.equal(sheets?.length, html.match(/<section>/g)?.length, format);
+      }
+    });
   }
 });

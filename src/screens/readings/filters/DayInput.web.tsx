@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Words } from '../../../components/Words';
@@ -20,6 +21,7 @@ const LOOK = {
 
 /** The date picker library draws nothing in a browser, which has a picker of its own. */
 export function DayInput({ label, initial, onChange }: DayInputProps) {
+  const [leftInvalid, setLeftInvalid] = useState(false);
   return (
     <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-2 rounded-row bg-card py-2 pl-4 pr-2">
       <Words aria-hidden kind="title">
@@ -29,11 +31,23 @@ export function DayInput({ label, initial, onChange }: DayInputProps) {
         type="date"
         aria-label={label}
         required
+        // A year typed as 26 is the year 26, which finds nothing and yet reads "1 Dec 26".
+        min="1900-01-01"
+        aria-invalid={leftInvalid}
         max="9999-12-31"
         defaultValue={isoDate(initial)}
-        onChange={({ target }) => onChange(target.validity.valid ? target.valueAsNumber / DAY_MS : null)}
+        onChange={({ target }) => {
+          if (target.validity.valid) setLeftInvalid(false);
+          onChange(target.validity.valid ? target.valueAsNumber / DAY_MS : null);
+        }}
+        onBlur={({ target }) => setLeftInvalid(!target.validity.valid)}
         style={LOOK}
       />
+      {leftInvalid && (
+        <Words role="alert" kind="small" tone="fail" className="w-full">
+          Enter a whole date, with all four digits of the year
+        </Words>
+      )}
     </View>
   );
 }
