@@ -114,9 +114,11 @@ test('an address is checked, and one that is typed but not added still gets the 
   await openEmail(aKitchen({ recipients: [] }));
   typeAddress('inspector@example');
   await tap('Send');
-  expect(screen.getByText('Write the address like name@example.com')).toBeOnTheScreen();
+  expect(screen.getByText('Correct or clear the typed address')).toBeOnTheScreen();
+  expect(screen.getAllByText('Write the address like name@example.com')).toHaveLength(2);
   expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('inspector@example');
   typeAddress('inspector@example.net');
+  expect(screen.queryByText('Correct or clear the typed address')).toBeNull();
   await tap('Send');
   expect(mailApp.composed).toMatchObject([{ recipients: ['inspector@example.net'] }]);
   expect(tickBox('inspector@example.net')).toBeChecked();

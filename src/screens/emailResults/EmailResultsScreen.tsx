@@ -1,7 +1,10 @@
+import { useState } from 'react';
+
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { DiscardDialog } from '../../components/DiscardDialog';
 import { ExportFooter } from '../../components/ExportFooter';
+import { Notice } from '../../components/Notice';
 import { PendingScreen } from '../../components/PendingScreen';
 import { RecordCard } from '../../components/RecordCard';
 import { Screen } from '../../components/Screen';
@@ -32,11 +35,14 @@ function EmailForm({ route, kitchen, summary }: Props & { kitchen: Kitchen; summ
   const recipients = useRecipients(kitchen);
   const { cramped } = useLayout();
   const typing = recipients.address.typed.trim() !== '';
+  const [sendRefused, setSendRefused] = useState(false);
   const guard = useLeaveGuard(typing);
 
   async function send() {
     // An address that is typed and not yet added is meant to get the mail too.
-    if (!typing || (await recipients.add())) csv.run('mail');
+    const ready = !typing || (await recipients.add());
+    setSendRefused(!ready);
+    if (ready) csv.run('mail');
   }
 
   const buttonFor = (destination: Destination) => ({
@@ -56,6 +62,14 @@ function EmailForm({ route, kitchen, summary }: Props & { kitchen: Kitchen; summ
       title={TITLE}
       footer={
         <ExportFooter {...csv}>
+          {/* Below a long list, the field and its error are out of sight. */}
+          {sendRefused && recipients.address.error && (
+            <Notice
+              look="alarm"
+              text="Correct or clear the typed address"
+              detail={recipients.address.error}
+            />
+          )}
           <DeliveryNotice {...csv} />
           {!cramped && otherWays}
           <Button
