@@ -11,12 +11,9 @@ export function RecordCard({
 }) {
   return (
     <View className="gap-1 rounded-row border border-hairline px-4 py-3">
-      <Words kind="title">{location ? `${title} · ${location}` : title}</Words>
+      <Words kind="title">{title}</Words>
       <Words kind="small" tone="muted">
-        {scope}
-      </Words>
-      <Words kind="small" tone="muted">
-        {tally}
+        {[location, scope, tally].filter(Boolean).join('\n')}
       </Words>
       {warning && (
         <Words kind="small" tone="caution">

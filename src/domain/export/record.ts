@@ -36,16 +36,22 @@ export interface RecordSummary {
   warning: string | null;
 }
 
+/** "39,959 readings, 1,738 failed" */
+export const describeCounts = ({ total, failed }: ReadingCounts) =>
+  `${counted(total, 'reading')}, ${failed.toLocaleString('en')} failed`;
+
 export function summarise(
   kitchen: Kitchen,
   filter: ReadingFilter,
-  { total, failed, deleted, deletedFailed }: ReadingCounts,
+  counts: ReadingCounts,
   dates: DateStyle,
 ): RecordSummary {
   const scope = [describeDates(filter, dates), describeUser(filter, kitchen)];
   if (filter.failedOnly) scope.push('Failed only');
-  const tally = [`${counted(total, 'reading')}, ${failed} failed`];
-  if (deleted > 0) tally.push(`${counted(deleted, 'reading')} deleted (${deletedFailed} failed)`);
+  const { deleted, deletedFailed } = counts;
+  const tally = [describeCounts(counts)];
+  if (deleted > 0)
+    tally.push(`${counted(deleted, 'reading')} deleted (${deletedFailed.toLocaleString('en')} failed)`);
   return {
     title: recordTitle(kitchen),
     location: kitchen.location,

@@ -11,24 +11,25 @@ import { useReadingPages } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
 import { useLayout } from '../../theme/layout';
 
-type Cells = Record<'when' | 'what' | 'value' | 'result', ReactNode>;
+type Cells = Record<'when' | 'what' | 'value' | 'result', ReactNode> & { below?: ReactNode };
 
 /** The print's eight columns folded into four, which stack when the text is large. */
-function Line({ when, what, value, result }: Cells) {
+function Line({ when, what, value, result, below }: Cells) {
   const { cramped, textScale } = useLayout();
-  const column = (width: number) => (cramped ? undefined : { width: width * textScale });
+  const whenWidth = cramped ? undefined : 88 * textScale;
   return (
-    <View accessible className={`gap-x-2 gap-y-1 border-b border-hairline py-2 ${cramped ? '' : 'flex-row'}`}>
-      <View style={column(78)}>{when}</View>
-      <View className={cramped ? '' : 'flex-1'}>{what}</View>
-      <View className="flex-row items-center gap-2 self-start">
-        <View className="items-end" style={column(70)}>
+    <View accessible className="gap-1 border-b border-hairline py-2">
+      <View className={cramped ? 'gap-1' : 'flex-row'}>
+        <View style={{ width: whenWidth }}>{when}</View>
+        <View className={cramped ? '' : 'flex-1 pr-2'}>{what}</View>
+        <View className="flex-row items-center gap-2 self-start">
           {value}
-        </View>
-        <View className="items-center" style={column(28)}>
-          {result}
+          <View className="items-center" style={{ minWidth: 28 }}>
+            {result}
+          </View>
         </View>
       </View>
+      {below && <View style={{ paddingLeft: whenWidth }}>{below}</View>}
     </View>
   );
 }
@@ -52,12 +53,17 @@ const PreviewRow = memo(function PreviewRow({ reading, display }: { reading: Rea
       what={
         <>
           {strong(item)}
-          {caption(`${limits}\n${user} · ${source}`)}
-          {note && <Words kind="caption">{`Note: ${note}`}</Words>}
+          {caption(limits)}
         </>
       }
       value={strong(value)}
       result={<ResultBadge result={result} />}
+      below={
+        <>
+          {caption(`${user} · ${source}`)}
+          {!!note && <Words kind="caption">{`Note: ${note}`}</Words>}
+        </>
+      }
     />
   );
 });
