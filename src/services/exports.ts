@@ -15,7 +15,7 @@ import { counted } from '../domain/text';
 import type { Handover, Outbox } from '../platform/outbox.types';
 import type { Printer } from '../platform/printer.types';
 import type { Core } from './core';
-import { takeSnapshot, withSnapshot, type Snapshot, type Watch } from './exportsSnapshot';
+import { withSnapshot, type Snapshot, type Watch } from './exportsSnapshot';
 
 export interface Delivery {
   handover: Handover | 'mailFailed';
@@ -48,11 +48,6 @@ export function createExports(core: Core, { outbox, printer }: { outbox: Outbox;
   }
 
   return {
-    /** Joined, the pieces are the whole file. */
-    async *csvPieces(filter: ReadingFilter, unit: Unit) {
-      yield* csvOf(await takeSnapshot(db, filter), unit);
-    },
-
     /** Writes the filter's CSV and hands it over. A mail is addressed to the ticked recipients. */
     deliverCsv: (destination: Destination, filter: ReadingFilter, display: Display, watch?: Watch) =>
       withSnapshot(db, filter, watch, async (snapshot): Promise<Delivery> => {

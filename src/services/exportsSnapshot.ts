@@ -20,7 +20,7 @@ class DeletedMeanwhile extends Error {
 }
 
 /** A filter's readings as they are at one moment, without holding the database for longer than a page. */
-export async function takeSnapshot(db: Database, filter: ReadingFilter, { onProgress, signal }: Watch = {}) {
+async function takeSnapshot(db: Database, filter: ReadingFilter, { onProgress, signal }: Watch = {}) {
   const { kitchen, counts, newestSeq } = await db.run(async (sql) => ({
     kitchen: await loadKitchen(sql, filter.profileId),
     counts: await countReadings(sql, filter),

@@ -1,9 +1,12 @@
 import type { MailMessage } from '../../src/domain/export/mail';
 import type { ReadingFilter } from '../../src/domain/reading';
 import type { Unit } from '../../src/domain/temperature';
+import { createDateStyle } from '../../src/domain/time';
 import type { Outbox } from '../../src/platform/outbox.types';
 import type { Core } from '../../src/services/core';
 import { createExports } from '../../src/services/exports';
+
+const DATES = createDateStyle('en-GB', true);
 
 async function joined(pieces: AsyncIterable<string> | string[]) {
   let text = '';
@@ -43,5 +46,12 @@ export function createFakeOutlets() {
   };
 }
 
-export const wholeCsv = (core: Core, filter: ReadingFilter, unit: Unit) =>
-  joined(createExports(core, createFakeOutlets()).csvPieces(filter, unit));
+/** Saves a filter's CSV to the outbox, as Save to files does. */
+export const saveCsv = (core: Core, outbox: Outbox, filter: ReadingFilter, unit: Unit) =>
+  createExports(core, { ...createFakeOutlets(), outbox }).deliverCsv('save', filter, { unit, ...DATES });
+
+export async function wholeCsv(core: Core, filter: ReadingFilter, unit: Unit) {
+  const outbox = createFakeOutbox();
+  await saveCsv(core, outbox, filter, unit);
+  return outbox.handed[0]!.text;
+}
