@@ -70,6 +70,7 @@ test('a profile made by hand, with the keyboard, can be measured', async (t) => 
   await field(page, 'Label').waitFor();
   await page.keyboard.type('Milk\n0\n5\nSorbet\n−25,5\n-30\n');
   await see(page, 'The low limit (-25.5) must be less than the high limit (-30)');
+  assert.equal(await page.locator(':focus').getAttribute('aria-label'), 'Low limit');
   await field(page, 'High limit').fill('-18');
   await page.keyboard.press('Enter');
   await see(page, 'Added Sorbet');

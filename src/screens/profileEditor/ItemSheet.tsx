@@ -35,6 +35,8 @@ export function ItemSheet({ usualUnit, ...editing }: EntryEditing<ItemEntry> & {
 
   function check() {
     setTried(true);
+    // Brings the first fault into view: with large text or a keyboard, it may be below the fold.
+    if (!entry) (faults.label ? labelInput : faults.low ? lowInput : highInput).current?.focus();
     return entry;
   }
 
