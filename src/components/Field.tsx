@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { COLORS, FONTS, TYPE_SCALE } from '../theme/tokens';
@@ -17,6 +17,7 @@ interface FieldProps extends Omit<TextInputProps, 'style' | 'className'> {
   /** Gets a keypad with a minus. */
   number?: boolean;
   large?: boolean;
+  ref?: Ref<TextInput>;
 }
 
 export function Field({

@@ -25,8 +25,7 @@ test("the app does its work without breaking the server's content policy", async
   await tap(page, /^Try the practice probe/);
   await chooseUser(page, 'Trainee');
   await storeManually(page, 'Whole milk', '3');
-  // zod tries eval once, to learn that it must do without.
-  assert.deepEqual(await stopped(), ['script-src eval']);
+  assert.deepEqual(await stopped(), []);
 });
 
 test('a page may read the answer of a backup server on another address', async (t) => {

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { takeAttention } from './attention';
@@ -6,6 +6,9 @@ import { useLayerStack, type LayerProps } from './stack';
 
 /** Takes a covered view away from screen readers, and in a browser from the keyboard too. */
 const coveredProps = (covered: boolean) => ({ 'aria-hidden': covered, inert: covered });
+
+/** Takes every touch. */
+const Shield = () => <View collapsable={false} style={StyleSheet.absoluteFill} />;
 
 function Surface({
   title,
@@ -44,14 +47,27 @@ function Surface({
         className="absolute inset-0 bg-scrim"
       />
       {children}
-      {frozen && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {frozen && <Shield />}
     </View>
   );
+}
+
+const DOUBLE_TAP_MS = 300;
+
+/** True for a moment after the value changes. */
+function useJustChanged(value: unknown) {
+  const [settled, setSettled] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(value), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return value !== settled;
 }
 
 /** Holds the screens, and above them whatever sheets and dialogs are open. */
 export function LayerHost({ children }: { children: ReactNode }) {
   const layers = [...useLayerStack((stack) => stack.layers)];
+  const justChanged = useJustChanged(layers.at(-1)?.[0]);
   return (
     <View className="flex-1">
       <View collapsable={false} className="flex-1" {...coveredProps(layers.length > 0)}>
@@ -60,6 +76,8 @@ export function LayerHost({ children }: { children: ReactNode }) {
       {layers.map(([id, props], index) => (
         <Surface key={id} {...props} covered={index < layers.length - 1} />
       ))}
+      {/* The second half of a double tap must not land on what has just appeared. */}
+      {justChanged && <Shield />}
     </View>
   );
 }
