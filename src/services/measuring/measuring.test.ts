@@ -370,3 +370,51 @@ test('the practice profile measures with the practice probe, and leaves the real
   await tap(capture.skip);
   assert.deepEqual([(await stored())[0]?.result, probe.isConnected()], ['P', false]);
 });
+
+test('a value whose samples have paused is no longer stored as stable', async () => {
+  const { probe, wait, storeLive, step } = await readyAt(4);
+  probe.goSilent();
+  await wait(3000);
+  storeLive();
+  assert.equal(step(), 'warning');
+});
+
+test('“Skip notes on a pass” never skips the corrective action of a fail', async () => {
+  const { settings, tap, storeLive, step } = await readyAt(9.2);
+  await settings.change({ skipNotesOnPass: true });
+  await tap(storeLive);
+  assert.equal(step(), 'note');
+});
+
+test('Cancel reading does nothing once Skip is being written', async () => {
+  const { tap, storeLive, capture, step, stored } = await readyAt(4);
+  await tap(storeLive);
+  capture.skip();
+  await tap(capture.cancel);
+  assert.deepEqual([step(), (await stored()).length], ['confirmed', 1]);
+});
+
+test('a user who is removed, or whose phone wakes after half an hour, is no longer shown', async () => {
+  const { selection, kitchen, chosen, core, foreground } = await readyAt(4);
+  core.clock.wall.start += 30 * 60_000;
+  [false, true].forEach(foreground.set);
+  assert.equal(chosen().operator, null);
+
+  selection.chooseOperator(kitchen.operators[0]!.id);
+  selection.setKitchen({ ...kitchen, operators: kitchen.operators.slice(1) });
+  assert.equal(chosen().operator, null);
+});
+
+test('taking the probe out on the Note sheet raises no alert', async () => {
+  const { tap, storeLive, probe, wait, buzzes } = await readyAt(4);
+  await tap(storeLive);
+  probe.setTemperature(22);
+  await wait(8000);
+  assert.deepEqual(buzzes, []);
+});
+
+test('choosing the same item again makes the value prove again that it is stable', async () => {
+  const { selection, chosen, readout } = await readyAt(4);
+  selection.chooseItem(chosen().item!.id);
+  assert.equal(readout.getState().stable, false);
+});
