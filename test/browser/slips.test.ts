@@ -94,10 +94,14 @@ test('a double tap does not answer the question about °F', async (t) => {
   await see(page, 'Did you mean 120 °F?');
 });
 
-test('the item list opens at the item in hand', async (t) => {
+test('the item list opens at the item in hand, and a search at its first match', async (t) => {
   const { page } = await atFirstFood(t);
   await chooseItem(page, 'Food 30');
   await shown(page, 'item-picker').click();
   const next = await button(page, /^Food 31/).elementHandle();
   await page.waitForFunction((row) => row!.getBoundingClientRect().bottom < innerHeight, next);
+
+  await page.getByRole('textbox', { name: 'Search items' }).fill('Food');
+  const first = await button(page, /^Food 1 /).elementHandle();
+  await page.waitForFunction((row) => row!.getBoundingClientRect().top > 0, first);
 });

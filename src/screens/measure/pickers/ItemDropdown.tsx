@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { useJustChanged } from '../../../hooks/useMeasuring';
 import { COLORS, RADII } from '../../../theme/tokens';
 import { ItemChoice, type Choice } from './ItemChoice';
 import { nameModal } from './nameModal';
+import { SharedScroller } from './SharedScroller';
 
 interface ItemDropdownProps {
   choices: Choice[];
@@ -34,6 +35,7 @@ export function ItemDropdown({ choices, chosenId, open, onChoose, onPicking, chi
   const { top, bottom } = useSafeAreaInsets();
   const { freeHeight } = useFreeHeight();
   const dropdown = useRef<IDropdownRef>(null);
+  const scroller = useRef<ScrollView>(null);
   const opening = useJustChanged(open);
   return (
     <Dropdown
@@ -71,6 +73,7 @@ export function ItemDropdown({ choices, chosenId, open, onChoose, onPicking, chi
         ListEmptyComponent: NO_MATCH,
         accessibilityLabel: 'Items',
         role: 'group',
+        renderScrollComponent: (props) => <SharedScroller {...props} handle={scroller} />,
         pointerEvents: opening ? 'none' : 'auto',
         // Only a row that has been laid out can be scrolled to.
         initialNumToRender: choices.findIndex(({ id }) => id === chosenId) + ROWS_IN_VIEW,
@@ -90,7 +93,10 @@ export function ItemDropdown({ choices, chosenId, open, onChoose, onPicking, chi
               label="Search items"
               placeholder="Search items"
               autoCorrect={false}
-              onChangeText={onSearch}
+              onChangeText={(text) => {
+                onSearch(text);
+                scroller.current?.scrollTo({ y: 0, animated: false });
+              }}
             />
           </View>
           <IconButton icon="close" label="Close" onPress={() => dropdown.current?.close()} />
