@@ -1,4 +1,4 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { RestoreScreen } from '../screens/backup/RestoreScreen';
@@ -15,6 +15,7 @@ import { ReadingsScreen } from '../screens/readings/ReadingsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { COLORS } from '../theme/tokens';
 import type { Routes } from './routes';
+import { useSystemBack } from './useSystemBack';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -23,11 +24,18 @@ const DOCUMENT_TITLE = { enabled: false };
 
 /** `openProfileId` starts on Measure, for a reading that was under way when the app last stopped. */
 export function RootStack({ openProfileId }: { openProfileId: string | null }) {
+  const navigator = useNavigationContainerRef<Routes>();
+  useSystemBack(navigator);
   const initialState = openProfileId
     ? { routes: [{ name: 'Profiles' }, { name: 'Measure', params: { profileId: openProfileId } }] }
     : undefined;
   return (
-    <NavigationContainer theme={THEME} initialState={initialState} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      ref={navigator}
+      theme={THEME}
+      initialState={initialState}
+      documentTitle={DOCUMENT_TITLE}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Profiles" component={ProfilesScreen} />
         <Stack.Screen name="ImportChecklist" component={ImportChecklistScreen} />

@@ -16,8 +16,8 @@ const offer = (uri: string, isCopy: boolean): OfferedFile => ({
   },
 });
 
-// The system repeats this address for as long as the app runs.
-let launchHandled = false;
+// The system repeats the launching address, until Android starts a new activity with another.
+let launchUrl: string | null = null;
 
 export const deviceChecklistFiles: ChecklistFiles = {
   async pick() {
@@ -35,8 +35,8 @@ export const deviceChecklistFiles: ChecklistFiles = {
     };
     const subscription = Linking.addEventListener('url', ({ url }) => hear(url));
     void Linking.getInitialURL().then((url) => {
-      if (!listening || launchHandled) return;
-      launchHandled = true;
+      if (!listening || url === launchUrl) return;
+      launchUrl = url;
       // iOS sends the launching file as an event too.
       if (url && url !== heard) hear(url);
     });

@@ -62,3 +62,10 @@ test('a picked file has a size even when the picker gives none, and a cancel giv
   picker.choice = null;
   expect(await deviceChecklistFiles.pick()).toBeNull();
 });
+
+test('a new activity in a process that is still running brings its own file', async () => {
+  const second = `${ATTACHMENT}/2`;
+  disk.put(second, 'warm');
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(second);
+  expect(await Promise.all((await listen()).heard.map(textOf))).toEqual(['warm']);
+});

@@ -5,7 +5,11 @@ export function takeAttention(view: View, onBack: () => void): () => void {
   const before = document.activeElement as HTMLElement | null;
   // A field inside may have taken the focus already.
   if (!element.contains(before)) element.focus({ preventScroll: true });
-  const onKey = ({ key, repeat }: KeyboardEvent) => key === 'Escape' && !repeat && onBack();
+  function onKey(event: KeyboardEvent) {
+    if (event.key !== 'Escape' || event.repeat) return;
+    event.preventDefault();
+    onBack();
+  }
   document.addEventListener('keydown', onKey, true);
   return () => {
     document.removeEventListener('keydown', onKey, true);

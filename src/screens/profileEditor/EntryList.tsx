@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { titleOf, withEntryAt, type Entry } from '../../domain/checklist/form';
 import { describeLimits } from '../../domain/limits';
+import { dragStart } from './dragStart';
 
 const HANDLE_COLUMN = 72;
 const CONTENT = { paddingHorizontal: 16, paddingBottom: 16 };
@@ -27,7 +28,7 @@ const EntryRow = memo(function EntryRow({ entry, onOpen }: { entry: Entry; onOpe
             aria-hidden
             tabIndex={-1}
             testID="drag-handle"
-            onPressIn={drag}
+            {...dragStart(drag)}
             className="h-12 w-12 items-center justify-center web:cursor-grab web:touch-none"
           >
             <Icon name="drag-handle" tone="muted" size={24} />

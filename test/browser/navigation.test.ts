@@ -1,0 +1,63 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { serveApp } from './support/app';
+import {
+  button,
+  chooseItem,
+  chooseUser,
+  enterManually,
+  importChecklist,
+  openProfile,
+  see,
+  storeManually,
+  tap,
+} from './support/jobs';
+
+const openApp = serveApp();
+
+test('the second half of a double tap does not answer the dialog that the first half opened', async (t) => {
+  const { page } = await openApp(t);
+  await importChecklist(page);
+  await openProfile(page);
+  await chooseUser(page);
+  await storeManually(page, 'Whole milk', '3');
+  await tap(page, /^Whole milk, Pass/);
+  await button(page, 'Delete').dblclick();
+  await see(page, 'Delete this reading?');
+  await tap(page, 'Delete reading');
+  await see(page, 'Stored readings appear here');
+  assert.equal(await page.getByRole('dialog').count(), 0);
+});
+
+test("the browser's Back goes back one screen, and on the Note sheet acts as Skip", async (t) => {
+  const { page, server } = await openApp(t);
+  const goBack = () => page.evaluate('history.back()');
+  await importChecklist(page);
+  await openProfile(page);
+  await tap(page, 'View Readings');
+  await see(page, 'No readings to send');
+  await goBack();
+  await chooseUser(page);
+  await chooseItem(page, 'Whole milk');
+  await enterManually(page, '9');
+  await button(page, 'Skip').click({ trial: true });
+  await goBack();
+  await tap(page, 'Skip anyway');
+  await tap(page, 'OK');
+  await goBack();
+  await see(page, 'Main line · 1 reading');
+  assert.equal(new URL(page.url()).origin, server.url);
+});
+
+test("the browser's Back asks before it discards an edit, and works after a reload", async (t) => {
+  const { page } = await openApp(t);
+  await tap(page, 'Settings');
+  await page.reload();
+  await tap(page, 'New profile');
+  await page.getByRole('textbox').first().fill('Canteen');
+  await page.evaluate('history.back()');
+  await tap(page, 'Discard');
+  await see(page, 'No profiles yet');
+  await page.waitForFunction('!history.state?.depth');
+});
