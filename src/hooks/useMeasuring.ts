@@ -43,7 +43,7 @@ export function useCanStore() {
 }
 
 /** True for a moment after mounting and after each change of `scene`, while touches must be ignored. */
-export function useJustChanged(scene: string | boolean = true) {
+export function useJustChanged(scene: string | boolean) {
   const [settled, setSettled] = useState<typeof scene>();
   useEffect(() => {
     const timer = setTimeout(() => setSettled(scene), DEAF_MS);

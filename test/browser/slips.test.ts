@@ -35,7 +35,7 @@ async function atFirstFood(t: TestContext) {
   await chooseUser(page);
   await chooseItem(page, 'Food 1');
 
-  /** The page's clock is held, so that the taps are 300 ms apart however slow the machine is. */
+  /** The page's clock is held, so that the taps are 200 ms apart however slow the machine is. */
   async function doubleTap(target: Locator, second = target) {
     await target.click({ trial: true });
     await context.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
@@ -45,7 +45,7 @@ async function atFirstFood(t: TestContext) {
     };
     const first = await centreOf(target);
     await page.mouse.click(...first);
-    await context.clock.runFor(300);
+    await context.clock.runFor(200);
     await page.mouse.click(...(second === target ? first : await centreOf(second)));
     await context.clock.runFor(1000);
     await context.clock.resume();

@@ -2,20 +2,18 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Words } from '../../components/Words';
 import { formatTemperature } from '../../domain/temperature';
-import { useJustChanged, useLink, useLinkState } from '../../hooks/useMeasuring';
+import { useLink, useLinkState } from '../../hooks/useMeasuring';
 
 /** Nobody knows for sure what an instrument set to °F sends. A wrong guess would pass 140 °F food as 140 °C. */
 export function UnitCheckDialog({ onClose }: { onClose(): void }) {
   const link = useLink();
   const sample = useLinkState((state) => state.sample);
-  const frozen = useJustChanged();
   const answer = (agrees: boolean) => {
     link.answerUnitCheck(agrees);
     onClose();
   };
   return (
     <Dialog
-      frozen={frozen}
       title="Does the probe show this too?"
       text="This probe is set to °F. Compare its own display with the app's value, once."
       onDismiss={onClose}

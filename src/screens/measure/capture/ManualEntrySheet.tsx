@@ -11,7 +11,7 @@ import { Words } from '../../../components/Words';
 import { describeBreach, describeLimits } from '../../../domain/limits';
 import { readManualEntry } from '../../../domain/manualEntry';
 import { unitSign, type MilliC } from '../../../domain/temperature';
-import { useJustChanged, useSelection } from '../../../hooks/useMeasuring';
+import { useSelection } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 
@@ -22,8 +22,6 @@ export function ManualEntrySheet({ onClose }: { onClose(): void }) {
   const [text, setText] = useState('');
   const [submitted, setSubmitted] = useState(false);
   const [discarding, setDiscarding] = useState(false);
-
-  const justSubmitted = useJustChanged(submitted);
 
   const entry = readManualEntry(text, unit);
   const breach = item && 'value' in entry && describeBreach(entry.value, item, unit);
@@ -72,7 +70,6 @@ export function ManualEntrySheet({ onClose }: { onClose(): void }) {
       {discarding && <DiscardDialog onDiscard={onClose} onKeep={() => setDiscarding(false)} />}
       {submitted && 'asFahrenheit' in entry && (
         <Dialog
-          frozen={justSubmitted}
           title={`Did you mean ${entry.degrees} °F?`}
           text={`The app is set to °C, and ${entry.degrees} °C is hotter than boiling water.`}
           onDismiss={() => setSubmitted(false)}

@@ -5,14 +5,13 @@ import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { Words } from '../../../components/Words';
-import { useJustChanged, useSelection } from '../../../hooks/useMeasuring';
+import { useSelection } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 
 export function UserBox({ onPicking }: { onPicking(open: boolean): void }) {
   const { selection } = useServices().measuring;
   const { operators, operator } = useSelection();
   const [open, setOpen] = useState(false);
-  const frozen = useJustChanged(open);
 
   function toggle(opening: boolean) {
     setOpen(opening);
@@ -36,7 +35,7 @@ export function UserBox({ onPicking }: { onPicking(open: boolean): void }) {
         <Icon name="expand-more" size={24} />
       </Pressable>
       {open && (
-        <Sheet frozen={frozen} title="Who is measuring?" onDismiss={() => toggle(false)}>
+        <Sheet title="Who is measuring?" onDismiss={() => toggle(false)}>
           {operators.map(({ id, name }) => (
             <ListRow
               key={id}
