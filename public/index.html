@@ -27,6 +27,9 @@
       [role='dialog'] [style*='overflow: hidden'] {
         overflow: clip !important;
       }
+      [role='button'] {
+        user-select: none;
+      }
       [tabindex='-1']:focus {
         outline: none;
       }

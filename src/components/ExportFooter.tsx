@@ -1,22 +1,23 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { counted } from '../domain/text';
 import { Button } from './Button';
 import { Progress } from './Progress';
-import { counted } from '../domain/text';
+import { useJustChanged } from './useJustChanged';
 
 interface ExportFooterProps {
   progress: { done: number; total: number } | null;
-  /** False while a touch could still be meant for the button that was here before. */
-  settled: boolean;
   cancel(): void;
   children: ReactNode;
 }
 
 /** An export's buttons, or its progress in their place. */
-export function ExportFooter({ progress, settled, cancel, children }: ExportFooterProps) {
+export function ExportFooter({ progress, cancel, children }: ExportFooterProps) {
+  // Send is where E-mail results was on the screen before, and where Cancel is during an export.
+  const deaf = useJustChanged(progress !== null);
   return (
-    <View className="gap-2" pointerEvents={settled ? 'auto' : 'none'}>
+    <View className="gap-2" pointerEvents={deaf ? 'none' : 'auto'}>
       {progress ? (
         <>
           <Progress label={`Preparing ${counted(progress.total, 'reading')}`} {...progress} />

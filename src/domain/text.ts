@@ -16,6 +16,6 @@ export const characterCount = (text: string) => countGraphemes(text);
 
 /** "1 reading", "1,204 readings" */
 export const counted = (count: number, noun: string) =>
-  `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${noun}${count === 1 ? '' : 's'}`;
+  `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 
 export const messageOf = (error: unknown) => (error instanceof Error ? error.message : String(error));

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { DOUBLE_TAP_MS } from '../domain/doubleTap';
 import { summarise, type Destination } from '../domain/export/record';
 import type { ReadingFilter } from '../domain/reading';
 import type { Delivery } from '../services/exports';
@@ -27,16 +28,6 @@ export function useRecord(filter: ReadingFilter) {
   };
 }
 
-const DOUBLE_TAP_MS = 400;
-
-/** False for the length of a double tap, when the screen opens and whenever `shown` changes. */
-function useSettled(shown: string) {
-  const { clock } = useServices();
-  const [settled, setSettled] = useState<string>();
-  useEffect(() => clock.after(DOUBLE_TAP_MS, () => setSettled(shown)), [clock, shown]);
-  return settled === shown;
-}
-
 /** An action with progress. Cancel stops it, and so does leaving the screen. */
 function useLongAction<Args extends unknown[]>(work: (watch: Watch, ...args: Args) => Promise<unknown>) {
   const { clock } = useServices();
@@ -60,9 +51,7 @@ function useLongAction<Args extends unknown[]>(work: (watch: Watch, ...args: Arg
       setProgress(null);
     }
   });
-  // Send is where E-mail results was on the screen before, and where Cancel is during an export.
-  const settled = useSettled(progress ? 'progress' : 'buttons');
-  return { ...action, progress, settled, cancel: () => stopper.current?.abort() };
+  return { ...action, progress, cancel: () => stopper.current?.abort() };
 }
 
 export function useCsvDelivery(filter: ReadingFilter) {

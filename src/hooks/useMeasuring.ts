@@ -1,17 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 
 import type { LinkState } from '../domain/probe';
 import type { Kitchen } from '../domain/profile';
 import { linkCanStore } from '../services/measuring';
-import { canBegin, DEAF_MS } from '../services/measuring/flow';
+import { canBegin } from '../services/measuring/flow';
+import { useAwakeScreen } from './useAwakeScreen';
 import { useServices } from './useServices';
 
 export type { Doubt, Flow } from '../services/measuring/flow';
-
-const AWAKE_TAG = 'measuring';
 
 export const useSelection = () => useStore(useServices().measuring.selection.store);
 
@@ -42,19 +40,6 @@ export function useCanStore() {
   return { manual: chosen && free, fromProbe: chosen && free && hasValue && live };
 }
 
-/** True for a moment after mounting and after each change of `scene`, while touches must be ignored. */
-export function useJustChanged(scene: string | boolean) {
-  const [settled, setSettled] = useState<typeof scene>();
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(scene), DEAF_MS);
-    return () => {
-      clearTimeout(timer);
-      setSettled(undefined);
-    };
-  }, [scene]);
-  return settled !== scene;
-}
-
 /** Runs the measuring job for a profile. `busy` is true while the cook is in a picker or typing a value. */
 export function useMeasuringSession(kitchen: Kitchen, busy: boolean) {
   const { measuring } = useServices();
@@ -65,12 +50,5 @@ export function useMeasuringSession(kitchen: Kitchen, busy: boolean) {
   useLayoutEffect(() => measuring.selection.setKitchen(kitchen), [measuring, kitchen]);
   useEffect(() => measuring.follow(link), [measuring, link]);
   useEffect(() => (focused && !busy ? measuring.attend(link) : undefined), [measuring, link, focused, busy]);
-
-  useEffect(() => {
-    if (!focused || !live) return;
-    // A browser may refuse. The screen then dims as usual.
-    const awake = activateKeepAwakeAsync(AWAKE_TAG);
-    awake.catch(() => {});
-    return () => void awake.then(() => deactivateKeepAwake(AWAKE_TAG)).catch(() => {});
-  }, [focused, live]);
+  useAwakeScreen(focused && live);
 }

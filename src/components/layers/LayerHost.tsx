@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useJustChanged } from '../useJustChanged';
 import { takeAttention } from './attention';
 import { useLayerStack, type LayerProps } from './stack';
 
@@ -52,22 +53,10 @@ function Surface({
   );
 }
 
-const DOUBLE_TAP_MS = 300;
-
-/** True for a moment after the value changes. */
-function useJustChanged(value: unknown) {
-  const [settled, setSettled] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [value]);
-  return value !== settled;
-}
-
 /** Holds the screens, and above them whatever sheets and dialogs are open. */
 export function LayerHost({ children }: { children: ReactNode }) {
   const layers = [...useLayerStack((stack) => stack.layers)];
-  const justChanged = useJustChanged(layers.at(-1)?.[0]);
+  const justChanged = useJustChanged(layers.at(-1)?.[0] ?? false);
   return (
     <View className="flex-1">
       <View collapsable={false} className="flex-1" {...coveredProps(layers.length > 0)}>

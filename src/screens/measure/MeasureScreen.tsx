@@ -51,7 +51,11 @@ function Measure({ kitchen }: { kitchen: Kitchen }) {
     >
       <TapGuard aside={aside}>
         <View className="flex-1">
-          <ScrollView contentContainerClassName={`grow px-4 ${short ? 'gap-1' : 'gap-2'}`}>
+          {/* The item list is a child of this view, which would take its first tap to close the keyboard. */}
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName={`grow px-4 ${short ? 'gap-1' : 'gap-2'}`}
+          >
             <MissingLists />
             <UserBox onPicking={onPicking} />
             <Readout onCheckUnit={() => setAside('unitCheck')} />

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useJustChanged, useSelection } from '../../hooks/useMeasuring';
+import { useJustChanged } from '../../components/useJustChanged';
+import { useSelection } from '../../hooks/useMeasuring';
 
 /**
  * Ignores touches just after the item changes or its list closes. The tail of a double tap could otherwise land

@@ -6,8 +6,8 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import { Words } from '../../components/Words';
+import { describeCounts } from '../../domain/export/record';
 import type { ReadingFilter } from '../../domain/reading';
-import { counted } from '../../domain/text';
 import { useKitchen } from '../../hooks/useProfiles';
 import { useReadingCounts } from '../../hooks/useReadings';
 import { WIDTHS } from '../../theme/tokens';
@@ -48,7 +48,7 @@ export function ReadingsScreen({ route, navigation }: ScreenProps<'Readings'>) {
       <View className="px-4 pb-2">
         <FilterBar kitchen={kitchen.data} filter={filter} onChange={setFilter} />
         <Words aria-live="polite" kind="caption" tone="muted" className="px-1">
-          {counts ? `${counted(counts.total, 'reading')}, ${counts.failed} failed` : ' '}
+          {counts ? describeCounts(counts) : ' '}
         </Words>
       </View>
       <ReadingList filter={filter} />

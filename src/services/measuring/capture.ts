@@ -1,13 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
+import { DOUBLE_TAP_MS } from '../../domain/doubleTap';
 import { noteProblem } from '../../domain/note';
 import { joinNote, type Reading } from '../../domain/reading';
 import { messageOf } from '../../domain/text';
 import type { Core } from '../core';
 import type { Drafts } from './drafts';
-import { canBegin, DEAF_MS, type CaptureState, type Doubt, type Flow } from './flow';
+import { canBegin, type CaptureState, type Doubt, type Flow } from './flow';
 
-const DOUBLE_TAP_MS = 2000;
+const LOCKED_MS = 2000;
 const PASS_SHOWN_MS = 3000;
 
 interface CaptureParts extends Pick<Core, 'clock' | 'report'> {
@@ -37,7 +38,7 @@ export function createCapture({ clock, report, drafts, skipsNotesOnPass, waitsFo
 
   function show(flow: Flow) {
     store.setState({ flow, ...deafen() });
-    stepTimers.push(clock.after(DEAF_MS, () => store.setState({ listening: true })));
+    stepTimers.push(clock.after(DOUBLE_TAP_MS, () => store.setState({ listening: true })));
   }
 
   /** An action that only counts in its own step, and only while that step is listening. */
@@ -102,7 +103,7 @@ export function createCapture({ clock, report, drafts, skipsNotesOnPass, waitsFo
       if (doubt) show({ step: 'warning', draft, doubt });
       else accept(draft);
       store.setState({ justTapped: true });
-      clock.after(DOUBLE_TAP_MS, () => store.setState({ justTapped: false }));
+      clock.after(LOCKED_MS, () => store.setState({ justTapped: false }));
     },
 
     /** Takes up a draft that was on disk when the app last stopped. */

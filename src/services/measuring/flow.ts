@@ -1,8 +1,5 @@
 import type { Reading } from '../../domain/reading';
 
-/** A touch this soon after something appears or goes was aimed at what was there before. */
-export const DEAF_MS = 400;
-
 /** Why a value may not be the food's own temperature. */
 export type Doubt = { kind: 'unstable' | 'rising' | 'falling' } | { kind: 'unmoved'; since: string };
 

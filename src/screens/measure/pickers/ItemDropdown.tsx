@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Field } from '../../../components/Field';
 import { IconButton } from '../../../components/IconButton';
 import { useFreeHeight } from '../../../components/layers/useFreeHeight';
+import { useJustChanged } from '../../../components/useJustChanged';
 import { Words } from '../../../components/Words';
-import { useJustChanged } from '../../../hooks/useMeasuring';
 import { COLORS, RADII } from '../../../theme/tokens';
 import { ItemChoice, type Choice } from './ItemChoice';
 import { nameModal } from './nameModal';
@@ -24,6 +24,8 @@ interface ItemDropdownProps {
 }
 
 const ROWS_IN_VIEW = 16;
+// Only a row that has been laid out can be scrolled to. Past this many, searching is quicker than waiting.
+const FURTHEST_OPENING_ROW = 100;
 
 const NO_MATCH = (
   <Words tone="muted" className="p-4 text-center">
@@ -37,6 +39,8 @@ export function ItemDropdown({ choices, chosenId, open, onChoose, onPicking, chi
   const dropdown = useRef<IDropdownRef>(null);
   const scroller = useRef<ScrollView>(null);
   const opening = useJustChanged(open);
+  const place = choices.findIndex(({ id }) => id === chosenId);
+  const opensAtChosen = place < FURTHEST_OPENING_ROW;
   return (
     <Dropdown
       ref={dropdown}
@@ -52,7 +56,7 @@ export function ItemDropdown({ choices, chosenId, open, onChoose, onPicking, chi
       disable={choices.length === 0}
       search
       // Opens at the item in hand. Left on, it would jump back there each time that a long list grows.
-      autoScroll={opening}
+      autoScroll={opening && opensAtChosen}
       // It would be reversed when it opens upward.
       inverted={false}
       mode="modal"
@@ -75,8 +79,7 @@ export function ItemDropdown({ choices, chosenId, open, onChoose, onPicking, chi
         role: 'group',
         renderScrollComponent: (props) => <SharedScroller {...props} handle={scroller} />,
         pointerEvents: opening ? 'none' : 'auto',
-        // Only a row that has been laid out can be scrolled to.
-        initialNumToRender: choices.findIndex(({ id }) => id === chosenId) + ROWS_IN_VIEW,
+        initialNumToRender: (opensAtChosen ? place : 0) + ROWS_IN_VIEW,
       }}
       renderLeftIcon={() => (
         <View role="button" className="flex-1 flex-row">
