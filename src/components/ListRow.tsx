@@ -2,7 +2,7 @@ import { use, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
-import { InSheet } from './Sheet';
+import { InSheet } from './StepSheet';
 import { Words } from './Words';
 
 const MARKS = {

@@ -13,7 +13,7 @@ const KINDS = {
   caption: 'text-caption font-medium',
 };
 
-export interface WordsProps extends TextProps {
+interface WordsProps extends TextProps {
   kind?: keyof typeof KINDS;
   tone?: Color;
 }

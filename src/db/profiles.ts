@@ -1,7 +1,7 @@
 import type { Profile } from '../domain/profile';
 import type { Sql } from './database';
 
-export interface ListedProfile extends Profile {
+interface ListedProfile extends Profile {
   readingCount: number;
 }
 

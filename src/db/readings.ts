@@ -4,7 +4,7 @@ import { DAY_MS, dayOf, MINUTE_MS, WIDEST_OFFSET_MIN, type Day } from '../domain
 import type { Sql, SqlValue } from './database';
 import { SNAPSHOT_AS_FIELDS, SNAPSHOT_COLUMNS, SNAPSHOT_SLOTS, snapshotValues } from './snapshot';
 
-export const STORED_AS_FIELDS = `${SNAPSHOT_AS_FIELDS}, seq, sync_state AS syncState`;
+const STORED_AS_FIELDS = `${SNAPSHOT_AS_FIELDS}, seq, sync_state AS syncState`;
 
 const WIDEST_OFFSET_MS = WIDEST_OFFSET_MIN * MINUTE_MS;
 

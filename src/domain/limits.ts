@@ -46,7 +46,7 @@ export function describeLimits({ low, high }: Limits, unit: Unit, decimals = 1):
   return `${formatNumber(low, unit, decimals)} to ${formatTemperature(high, unit, decimals)}`;
 }
 
-export interface Breach {
+interface Breach {
   direction: 'Too warm' | 'Too cold';
   /** "Too warm: 4.2 °C above the limit" */
   alert: string;

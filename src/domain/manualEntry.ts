@@ -3,7 +3,7 @@ import { parseTypedNumber } from './typedNumber';
 
 const BOILING_C = 100;
 
-export type ManualEntry =
+type ManualEntry =
   | { error: string }
   | { value: MilliC }
   /** Few foods are hotter than boiling water, and 120 °F is lukewarm soup. */

@@ -1,6 +1,6 @@
 import type { Sample } from './stability';
 
-export type ProbeStatus = 'unpaired' | 'connecting' | 'live' | 'lost';
+type ProbeStatus = 'unpaired' | 'connecting' | 'live' | 'lost';
 
 /** Whether the phone lets the app use Bluetooth. `starting` means that it has not said yet. */
 export type RadioState = 'starting' | 'ready' | 'off' | 'refused' | 'locationOff' | 'unsupported';
@@ -15,7 +15,7 @@ export const STATUS_WORDS: Record<ProbeStatus, string> = {
   lost: 'Lost',
 };
 
-export interface ProbeDevice {
+interface ProbeDevice {
   id: string;
   name: string;
   lastSeen: number;
@@ -71,5 +71,4 @@ export interface NearbyDevice {
   rssi: number | null;
 }
 
-export const PRACTICE_FOODS = ['cold', 'warm', 'hot'] as const;
-export type PracticeFood = (typeof PRACTICE_FOODS)[number];
+export type PracticeFood = 'cold' | 'warm' | 'hot';

@@ -10,7 +10,7 @@ const NARROWEST_SPAN: MilliC = 2000;
 const WIDEST_WHOLE_BAND: MilliC = 10_000;
 
 /** Fractions of the drawing's width and height, from its top left. The band may run past its edges. */
-export interface TracePlot {
+interface TracePlot {
   points: { x: number; y: number }[];
   safeBand: { top: number; bottom: number } | null;
 }

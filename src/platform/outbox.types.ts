@@ -7,7 +7,7 @@ import type { MailMessage } from '../domain/export/mail';
 export type Handover = 'opened' | 'cancelled' | 'saved' | 'downloaded' | 'attachByHand' | 'noMailAccount';
 
 /** A whole file that is ready to leave the app. */
-export interface OutgoingFile {
+interface OutgoingFile {
   name: string;
   mail(message: MailMessage): Promise<Handover>;
   share(): Promise<Handover>;

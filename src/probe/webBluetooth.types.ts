@@ -9,7 +9,7 @@ export interface WebCharacteristic extends EventTarget {
   startNotifications(): Promise<unknown>;
 }
 
-export interface WebServer {
+interface WebServer {
   connected: boolean;
   connect(): Promise<WebServer>;
   disconnect(): void;

@@ -84,5 +84,3 @@ export function createExports(core: Core, { outbox, printer }: { outbox: Outbox;
       changeRecipients(profileId, (list) => withAddress(list, typed, core.newId())),
   };
 }
-
-export type ExportsService = ReturnType<typeof createExports>;

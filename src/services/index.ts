@@ -3,7 +3,7 @@ import { prepareDatabase } from '../db/prepare';
 import type { Unit } from '../domain/temperature';
 import type { DateStyle } from '../domain/time';
 import type { CrashReporter } from '../platform/crashReporter.types';
-import { createBackup } from './backup';
+import { createCloudBackup } from './backup';
 import { createChecklists } from './checklists';
 import { createChanges, type Core } from './core';
 import { createDiagnostics } from './diagnostics';
@@ -25,7 +25,7 @@ type Devices = Pick<Core, 'clock' | 'newId'> &
     unit: Unit;
     dateStyle: DateStyle;
     crashReporter: CrashReporter;
-    backupDevices: Parameters<typeof createBackup>[1];
+    backupDevices: Parameters<typeof createCloudBackup>[1];
   };
 
 export async function createServices(devices: Devices) {
@@ -49,7 +49,7 @@ export async function createServices(devices: Devices) {
     profileEditing: createProfileEditing(core),
     checklists: createChecklists(core, devices),
     exports: createExports(core, devices),
-    backup: createBackup(core, devices.backupDevices),
+    backup: createCloudBackup(core, devices.backupDevices),
   };
 }
 

@@ -4,7 +4,7 @@ import { DeviceEventEmitter, Dimensions, StyleSheet, View } from 'react-native';
 
 import { Dialog } from '../../src/components/Dialog';
 import { LayerHost } from '../../src/components/layers/LayerHost';
-import { Sheet } from '../../src/components/Sheet';
+import { StepSheet } from '../../src/components/StepSheet';
 
 const { height } = Dimensions.get('window');
 const KEYBOARD = 300;
@@ -29,7 +29,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(closeKeyboard);
 
 test('a sheet keeps its buttons above the keyboard as it opens and closes', () => {
-  open(<Sheet {...layer} />);
+  open(<StepSheet {...layer} />);
   const resting = aroundFooter('paddingBottom');
   openKeyboard();
   expect(aroundFooter('paddingBottom')).toBe(resting + KEYBOARD);
@@ -39,7 +39,7 @@ test('a sheet keeps its buttons above the keyboard as it opens and closes', () =
 
 test('a sheet that opens while the keyboard is up is not hidden behind it', () => {
   openKeyboard();
-  open(<Sheet {...layer} />);
+  open(<StepSheet {...layer} />);
   expect(aroundFooter('paddingBottom')).toBeGreaterThanOrEqual(KEYBOARD);
 });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { COLORS } from '../../src/theme/tokens';
@@ -87,7 +87,7 @@ test.each(['switchOff', 'goSilent'] as const)(
     await measureMilk(4);
     expect(awakeTags.size).toBe(1);
     expect(button('Store Reading')).toBeEnabled();
-    fakeBle.probe[how]();
+    act(fakeBle.probe[how]);
     await elapse(5000);
     expect(byId('probe-status')).toHaveTextContent(/Lost/);
     expect(byId('live-value')).not.toHaveTextContent(/\d/);
@@ -125,7 +125,7 @@ test('Back on the Note sheet acts as Skip, so a fail is asked about once more an
   const listen = jest.spyOn(BackHandler, 'addEventListener');
   const goBack = async () => {
     await elapse(0);
-    expect(listen.mock.lastCall![1]()).toBe(true);
+    act(() => expect(listen.mock.lastCall![1]()).toBe(true));
     await elapse(500);
   };
   await measureMilk(9.2);

@@ -4,7 +4,7 @@ import type { Kitchen } from '../../src/domain/profile';
 import type { Reading } from '../../src/domain/reading';
 import type { SyncApi } from '../../src/domain/syncApi';
 import type { Network, Secrets } from '../../src/platform/backupDevices.types';
-import { createBackup } from '../../src/services/backup';
+import { createCloudBackup } from '../../src/services/backup';
 import { createTestCore } from './core';
 import { settle } from './fakeClock';
 import { ACCOUNT } from './syncApi';
@@ -48,13 +48,13 @@ export async function createPhone(connect: (server: string) => SyncApi) {
   const phone = {
     ...core,
     ...devices,
-    backup: createBackup(core, devices),
+    backup: createCloudBackup(core, devices),
     status: () => phone.backup.store.getState(),
 
     /** As after a kill: only the database and the keychain remain. */
     async relaunch() {
       stop();
-      phone.backup = createBackup(core, devices);
+      phone.backup = createCloudBackup(core, devices);
       stop = phone.backup.start();
       await settle();
     },

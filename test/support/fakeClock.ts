@@ -37,5 +37,3 @@ export function createFakeClock(start = Date.UTC(2027, 0, 6, 11, 30), offsetMin 
   };
   return clock satisfies Clock;
 }
-
-export type FakeClock = ReturnType<typeof createFakeClock>;

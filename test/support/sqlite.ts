@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 
 import type { Sql } from '../../src/db/database';
 
-export interface TestSql extends Sql {
+interface TestSql extends Sql {
   raw: Sqlite.Database;
 }
 

@@ -8,7 +8,7 @@ import { DiscardDialog } from '../../components/DiscardDialog';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
+import { StepSheet } from '../../components/StepSheet';
 import { ENTRY_NOUN, type ListName } from '../../domain/checklist/checklist';
 import { titleOf, withEntryAt, withoutEntry, type Entry } from '../../domain/checklist/form';
 import { counted } from '../../domain/text';
@@ -66,7 +66,7 @@ export function EntrySheet<Listed extends Entry>(props: EntrySheetProps<Listed>)
 
   return (
     <>
-      <Sheet
+      <StepSheet
         title={`${listed ? 'Edit' : 'New'} ${noun}`}
         onDismiss={dismiss}
         footer={
@@ -114,7 +114,7 @@ export function EntrySheet<Listed extends Entry>(props: EntrySheetProps<Listed>)
             onPress={() => setQuestion('delete')}
           />
         )}
-      </Sheet>
+      </StepSheet>
       {question === 'discard' && <DiscardDialog onDiscard={onClose} onKeep={() => setQuestion(null)} />}
       {question === 'delete' && listed && (
         <ConfirmDialog

@@ -6,7 +6,7 @@ import { DiscardDialog } from '../../components/DiscardDialog';
 import { NoteField } from '../../components/NoteField';
 import { Notice } from '../../components/Notice';
 import { PresetNotes } from '../../components/PresetNotes';
-import { Sheet } from '../../components/Sheet';
+import { StepSheet } from '../../components/StepSheet';
 import { noteProblem } from '../../domain/note';
 import type { PresetNote } from '../../domain/profile';
 import { useAction } from '../../hooks/useAction';
@@ -32,7 +32,7 @@ export function AddNoteSheet({ readingId, presets, onClose }: AddNoteSheetProps)
 
   return (
     <>
-      <Sheet
+      <StepSheet
         title="Add note"
         onDismiss={leave}
         footer={
@@ -52,7 +52,7 @@ export function AddNoteSheet({ readingId, presets, onClose }: AddNoteSheetProps)
         }
       >
         <PresetNotes notes={presets} onPick={save.run} />
-      </Sheet>
+      </StepSheet>
       {discarding && <DiscardDialog onDiscard={onClose} onKeep={() => setDiscarding(false)} />}
     </>
   );

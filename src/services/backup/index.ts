@@ -19,7 +19,7 @@ interface BackupStatus extends QueueStatus {
   account: BackupAccount | null;
 }
 
-export function createBackup(core: Core, devices: BackupDevices) {
+export function createCloudBackup(core: Core, devices: BackupDevices) {
   const store = createStore<BackupStatus>(() => ({ ...IDLE, signIn: 'loading', account: null }));
   const tokens = createTokens(devices.secrets);
   let live: { session: Session; queue: Queue } | null = null;

@@ -7,7 +7,7 @@ import { MINUTE_MS, type Clock } from '../../domain/time';
 
 const IDLE_MS = 30 * MINUTE_MS;
 
-export interface SelectionState {
+interface SelectionState {
   kitchen: Kitchen | null;
   operators: Operator[];
   items: FoodItem[];

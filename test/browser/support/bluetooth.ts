@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import { buildSync } from 'esbuild';
 import type { BrowserContext, Page } from 'playwright-core';
 
@@ -14,7 +12,7 @@ type RemoteProbe = {
 /** Gives each page a `navigator.bluetooth` with a BlueTherm in range. Each load starts with a new, silent probe. */
 export async function installBluetooth(context: BrowserContext) {
   const { outputFiles } = buildSync({
-    entryPoints: [path.join(__dirname, 'bluetoothInPage.ts')],
+    entryPoints: ['test/browser/support/bluetoothInPage.ts'],
     bundle: true,
     write: false,
   });

@@ -6,7 +6,7 @@ import { Dialog } from '../../../components/Dialog';
 import { DiscardDialog } from '../../../components/DiscardDialog';
 import { Field } from '../../../components/Field';
 import { Notice } from '../../../components/Notice';
-import { Sheet } from '../../../components/Sheet';
+import { StepSheet } from '../../../components/StepSheet';
 import { Words } from '../../../components/Words';
 import { describeBreach, describeLimits } from '../../../domain/limits';
 import { readManualEntry } from '../../../domain/manualEntry';
@@ -38,7 +38,7 @@ export function ManualEntrySheet({ onClose }: { onClose(): void }) {
 
   return (
     <>
-      <Sheet
+      <StepSheet
         title="Manual entry"
         onDismiss={text.trim() ? () => setDiscarding(true) : onClose}
         footer={
@@ -66,7 +66,7 @@ export function ManualEntrySheet({ onClose }: { onClose(): void }) {
           suffix={<Words kind="display">{unitSign(unit)}</Words>}
         />
         {breach && <Notice look="alarm" text={breach.alert} />}
-      </Sheet>
+      </StepSheet>
       {discarding && <DiscardDialog onDiscard={onClose} onKeep={() => setDiscarding(false)} />}
       {submitted && 'asFahrenheit' in entry && (
         <Dialog

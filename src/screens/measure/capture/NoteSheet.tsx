@@ -6,7 +6,7 @@ import { NoteField } from '../../../components/NoteField';
 import { Notice } from '../../../components/Notice';
 import { PresetNotes } from '../../../components/PresetNotes';
 import { ResultBadge } from '../../../components/ResultBadge';
-import { Sheet } from '../../../components/Sheet';
+import { StepSheet } from '../../../components/StepSheet';
 import { Words } from '../../../components/Words';
 import { formatAgainst } from '../../../domain/limits';
 import { noteProblem } from '../../../domain/note';
@@ -31,7 +31,7 @@ export function NoteSheet({
   const typed = text.trim() !== '';
 
   return (
-    <Sheet
+    <StepSheet
       firm
       frozen={frozen}
       title={failed ? CORRECTIVE_QUESTION : 'Add a note?'}
@@ -84,6 +84,6 @@ export function NoteSheet({
         />
       )}
       <PresetNotes notes={notes} onPick={capture.saveNote} />
-    </Sheet>
+    </StepSheet>
   );
 }

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/Sheet';
+import { StepSheet } from '../../../components/StepSheet';
 import { Words } from '../../../components/Words';
 import { describeLimits, resultWord } from '../../../domain/limits';
 import { describeTally } from '../../../domain/round';
@@ -101,7 +101,7 @@ export function ItemBox({ profileId, onPicking }: { profileId: string; onPicking
         {face}
       </Pressable>
       {listOpen && (
-        <Sheet title="Choose an item" onDismiss={() => toggle(false)}>
+        <StepSheet title="Choose an item" onDismiss={() => toggle(false)}>
           {choices.map((choice) => (
             <ListRow
               key={choice.id}
@@ -113,7 +113,7 @@ export function ItemBox({ profileId, onPicking }: { profileId: string; onPicking
               }}
             />
           ))}
-        </Sheet>
+        </StepSheet>
       )}
     </>
   );

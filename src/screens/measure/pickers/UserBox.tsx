@@ -3,7 +3,7 @@ import { Pressable } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/Sheet';
+import { StepSheet } from '../../../components/StepSheet';
 import { Words } from '../../../components/Words';
 import { useSelection } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
@@ -35,7 +35,7 @@ export function UserBox({ onPicking }: { onPicking(open: boolean): void }) {
         <Icon name="expand-more" size={24} />
       </Pressable>
       {open && (
-        <Sheet title="Who is measuring?" onDismiss={() => toggle(false)}>
+        <StepSheet title="Who is measuring?" onDismiss={() => toggle(false)}>
           {operators.map(({ id, name }) => (
             <ListRow
               key={id}
@@ -47,7 +47,7 @@ export function UserBox({ onPicking }: { onPicking(open: boolean): void }) {
               }}
             />
           ))}
-        </Sheet>
+        </StepSheet>
       )}
     </>
   );

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { Section } from '../../../components/Section';
-import { Sheet } from '../../../components/Sheet';
+import { StepSheet } from '../../../components/StepSheet';
 import { quickRangeName, quickRanges, rangeBetween, type DayRange } from '../../../domain/export/filter';
 import type { Day } from '../../../domain/time';
 import { DayInput } from './DayInput';
@@ -22,7 +22,7 @@ export function DatesSheet({ range, today, onChoose, onDismiss }: DatesSheetProp
   const picked = from !== null && to !== null && rangeBetween(from, to);
   const current = quickRangeName(range, today);
   return (
-    <Sheet
+    <StepSheet
       title="Dates"
       onDismiss={onDismiss}
       footer={
@@ -45,6 +45,6 @@ export function DatesSheet({ range, today, onChoose, onDismiss }: DatesSheetProp
         <DayInput label="From" initial={range.fromDay ?? today} onChange={setFrom} />
         <DayInput label="To" initial={range.toDay ?? today} onChange={setTo} />
       </Section>
-    </Sheet>
+    </StepSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { ListRow } from '../../../components/ListRow';
-import { Sheet } from '../../../components/Sheet';
+import { StepSheet } from '../../../components/StepSheet';
 import type { Operator } from '../../../domain/profile';
 
 interface UserSheetProps {
@@ -15,7 +15,7 @@ interface UserSheetProps {
 export function UserSheet({ operators, chosen, onChoose, onDismiss }: UserSheetProps) {
   const choices = [{ id: undefined, name: 'All users', active: true }, ...operators];
   return (
-    <Sheet title="User" onDismiss={onDismiss}>
+    <StepSheet title="User" onDismiss={onDismiss}>
       <View role="radiogroup" aria-label="User" className="gap-2">
         {choices.map(({ id, name, active }) => (
           <ListRow
@@ -27,6 +27,6 @@ export function UserSheet({ operators, chosen, onChoose, onDismiss }: UserSheetP
           />
         ))}
       </View>
-    </Sheet>
+    </StepSheet>
   );
 }

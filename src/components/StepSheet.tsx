@@ -32,13 +32,13 @@ const Background = () => (
   />
 );
 
-interface SheetProps extends LayerProps {
+interface StepSheetProps extends LayerProps {
   /** Stays in view while the rest scrolls. */
   footer?: ReactNode;
 }
 
 /** A short step. It is open for as long as it is rendered. */
-export function Sheet({ footer, children, ...layer }: SheetProps) {
+export function StepSheet({ footer, children, ...layer }: StepSheetProps) {
   const sheet = useRef<BottomSheet>(null);
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
