@@ -3,6 +3,7 @@ import { createContext, useRef, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLayout } from '../theme/layout';
 import { COLORS, MOTION_MS, RADII, WIDTHS } from '../theme/tokens';
 import { Layer } from './layers/Layer';
 import type { LayerProps } from './layers/stack';
@@ -42,6 +43,7 @@ export function StepSheet({ footer, children, ...layer }: StepSheetProps) {
   const sheet = useRef<BottomSheet>(null);
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const { cramped } = useLayout();
   const { keyboardHeight } = useFreeHeight();
 
   function onSwipedAway() {
@@ -77,7 +79,7 @@ export function StepSheet({ footer, children, ...layer }: StepSheetProps) {
               }}
             >
               <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 px-4">
-                <Words role="heading" aria-level={2} kind="headline">
+                <Words role="heading" aria-level={2} kind={cramped ? 'title' : 'headline'}>
                   {layer.title}
                 </Words>
                 {children}

@@ -1,12 +1,21 @@
 import { createToastHook } from '@gluestack-ui/toast';
 import { useCallback, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Words } from './Words';
 
-const Plain = ({ children }: { children?: ReactNode }) => children;
-const useGluestackToast = createToastHook(Plain, Plain);
+// The library's own frame lies over the screen's main button, and would take its taps if it had any height.
+function Untouchable({ children }: { children?: ReactNode }) {
+  const { width } = useWindowDimensions();
+  return (
+    <View pointerEvents="none" style={{ width }}>
+      <View className="absolute inset-x-0 bottom-0 items-center">{children}</View>
+    </View>
+  );
+}
+
+const useGluestackToast = createToastHook(Untouchable, Untouchable);
 
 // Clear of the buttons at the foot of a screen.
 const LIFT = 140;
@@ -23,7 +32,6 @@ export function useToast() {
         duration: 3000,
         render: () => (
           <View
-            pointerEvents="none"
             role="status"
             className="mx-4 rounded-row bg-ink px-4 py-3"
             style={{ transform: [{ translateY: -LIFT - bottom }] }}

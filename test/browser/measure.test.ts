@@ -163,6 +163,15 @@ test('on a small phone nothing that a reading needs is off screen, with an alert
   assert.ok(edge <= SIZES.small.height - 48);
 });
 
+test('at 200% text on a small phone the value stays in sight, however far the rest is scrolled', async (t) => {
+  const { page } = await measureMilk(t, 9.2, { viewport: SIZES.small, textScale: 2 });
+  await page.getByText(/^Insert the probe/).scrollIntoViewIfNeeded();
+  const { y } = (await shown(page, 'live-value').boundingBox())!;
+  const header = (await shown(page, 'probe-status').boundingBox())!;
+  assert.ok(y >= header.y + header.height);
+  assert.equal(await colourOf(shown(page, 'live-value')), RED);
+});
+
 test('the item box finds one of 500 items without regard to accents', async (t) => {
   const { page } = await openApp(t);
   const items = Array.from({ length: 500 }, (_, n) => ({

@@ -61,3 +61,16 @@ test("the browser's Back asks before it discards an edit, and works after a relo
   await see(page, 'No profiles yet');
   await page.waitForFunction('!history.state?.depth');
 });
+
+test('a toast takes no tap from the buttons at the foot of a screen that has no inset', async (t) => {
+  const { page, devtools } = await openApp(t);
+  await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: { bottom: 0 } });
+  await page.reload();
+  await importChecklist(page);
+  await see(page, 'Imported Harbour Kitchen');
+  const { x, y, height } = (await button(page, 'Import checklist').boundingBox())!;
+  const touched = await page.evaluate(
+    `document.elementFromPoint(${x + 24}, ${y + height / 2}).closest('[role=button]')?.ariaLabel`,
+  );
+  assert.equal(touched, 'Import checklist');
+});

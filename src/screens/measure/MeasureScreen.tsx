@@ -18,6 +18,7 @@ import { ItemBox } from './pickers/ItemBox';
 import { UserBox } from './pickers/UserBox';
 import { PracticeControls } from './PracticeControls';
 import { ProbeChip } from './ProbeChip';
+import { Digits } from './readout/Digits';
 import { Readout } from './readout/Readout';
 import { StoreButtons } from './StoreButtons';
 import { TapGuard } from './TapGuard';
@@ -28,7 +29,7 @@ type Aside = 'picker' | 'manualEntry' | 'unitCheck' | null;
 
 function Measure({ kitchen }: { kitchen: Kitchen }) {
   const navigation = useNavigation();
-  const { twoPanes, short } = useLayout();
+  const { twoPanes, short, cramped } = useLayout();
   const [aside, setAside] = useState<Aside>(null);
   useMeasuringSession(kitchen, aside !== null);
   const selection = useSelection();
@@ -51,6 +52,8 @@ function Measure({ kitchen }: { kitchen: Kitchen }) {
     >
       <TapGuard aside={aside}>
         <View className="flex-1">
+          {/* Large text makes the rest scroll, and the value must stay in sight for as long as Store is. */}
+          {cramped && <Digits />}
           {/* The item list is a child of this view, which would take its first tap to close the keyboard. */}
           <ScrollView
             keyboardShouldPersistTaps="handled"

@@ -4,7 +4,7 @@ import { Icon } from '../../../components/Icon';
 import { Words } from '../../../components/Words';
 import { useLinkState } from '../../../hooks/useMeasuring';
 
-export function Battery() {
+export function Battery({ className }: { className: string }) {
   const battery = useLinkState((link) => (link.status === 'live' ? link.battery : null));
   if (!battery || (!battery.low && battery.percent === null)) return null;
   const tone = battery.low ? 'caution' : 'faint';
@@ -14,7 +14,7 @@ export function Battery() {
       accessible
       role="img"
       aria-label={`Probe battery: ${level}`}
-      className="absolute right-3 top-2 flex-row items-center"
+      className={`flex-row items-center ${className}`}
     >
       <Icon name={battery.low ? 'battery-alert' : 'battery-std'} size={14} tone={tone} />
       <Words kind="caption" tone={tone}>

@@ -1,22 +1,22 @@
 import { Text, View } from 'react-native';
 
 import { Words } from '../../../components/Words';
-import { formatNumber, unitSign, type MilliC, type Unit } from '../../../domain/temperature';
+import { judge } from '../../../domain/limits';
+import { formatNumber, unitSign } from '../../../domain/temperature';
+import { useReadout, useSelection } from '../../../hooks/useMeasuring';
+import { useDisplay } from '../../../hooks/useSettings';
 import { useLayout } from '../../../theme/layout';
 import { COLORS } from '../../../theme/tokens';
 
-interface DigitsProps {
-  value: MilliC | null;
-  outOfRange: boolean;
-  unit: Unit;
-  failing: boolean;
-}
-
-export function Digits({ value, outOfRange, unit, failing }: DigitsProps) {
-  const size = useLayout().short ? 68 : 88;
+export function Digits() {
+  const { sample, outOfRange } = useReadout();
+  const { item } = useSelection();
+  const { unit } = useDisplay();
+  const { short, twoPanes } = useLayout();
+  const size = short ? 68 : twoPanes ? 128 : 88;
   // Fixed, as a browser would make the line taller for the small unit.
   const height = Math.ceil(size * 1.1);
-  const tone = value === null ? 'faint' : failing ? 'fail' : 'ink';
+  const tone = !sample ? 'faint' : item && judge(sample.value, item) === 'F' ? 'fail' : 'ink';
   return (
     <View className="items-center justify-center" style={{ minHeight: height }}>
       {outOfRange ? (
@@ -32,7 +32,7 @@ export function Digits({ value, outOfRange, unit, failing }: DigitsProps) {
           allowFontScaling={false}
           style={{ fontSize: size, lineHeight: height, height }}
         >
-          {value === null ? '– –' : formatNumber(value, unit)}
+          {sample ? formatNumber(sample.value, unit) : '– –'}
           <Text
             allowFontScaling={false}
             className="font-strong"

@@ -18,7 +18,7 @@ export function Readout({ onCheckUnit }: { onCheckUnit(): void }) {
   const { sample, outOfRange, run, stable, creep, unmovedSince } = useReadout();
   const { item } = useSelection();
   const { unit } = useDisplay();
-  const { short, textScale } = useLayout();
+  const { short, cramped, textScale } = useLayout();
   const linkNotice = useLinkNotice(onCheckUnit);
 
   const breach = sample && item && describeBreach(sample.value, item, unit);
@@ -37,7 +37,8 @@ export function Readout({ onCheckUnit }: { onCheckUnit(): void }) {
     <View
       className={`rounded-card border ${short ? 'gap-1 p-2' : 'gap-2 p-4'} ${breach ? 'border-alarm bg-failGround' : 'border-hairline bg-card'}`}
     >
-      <Digits value={sample?.value ?? null} outOfRange={outOfRange} unit={unit} failing={!!breach} />
+      {!cramped && <Digits />}
+      <Battery className={cramped ? 'self-center' : 'absolute right-3 top-2'} />
       <View className={`items-center justify-center gap-x-2 ${short ? 'flex-row flex-wrap' : 'gap-y-2'}`}>
         <Words kind={short ? 'label' : 'title'} tone="muted" className="text-center">
           {item ? `Limits ${describeLimits(item, unit)}` : 'No item chosen'}
@@ -48,7 +49,6 @@ export function Readout({ onCheckUnit }: { onCheckUnit(): void }) {
       <View className="justify-center" style={{ minHeight: 48 * textScale }}>
         {banner()}
       </View>
-      <Battery />
     </View>
   );
 }
