@@ -8,12 +8,12 @@ import { useJustChanged } from './useJustChanged';
 
 interface ExportFooterProps {
   progress: { done: number; total: number } | null;
-  cancel(): void;
+  stop(): void;
   children: ReactNode;
 }
 
 /** An export's buttons, or its progress in their place. */
-export function ExportFooter({ progress, cancel, children }: ExportFooterProps) {
+export function ExportFooter({ progress, stop, children }: ExportFooterProps) {
   // Send is where E-mail results was on the screen before, and where Cancel is during an export.
   const deaf = useJustChanged(progress !== null);
   return (
@@ -21,7 +21,7 @@ export function ExportFooter({ progress, cancel, children }: ExportFooterProps) 
       {progress ? (
         <>
           <Progress label={`Preparing ${counted(progress.total, 'reading')}`} {...progress} />
-          <Button look="outline" label="Cancel" onPress={cancel} />
+          <Button look="outline" label="Cancel" onPress={stop} />
         </>
       ) : (
         children

@@ -47,7 +47,6 @@ export function describeLimits({ low, high }: Limits, unit: Unit, decimals = 1):
 }
 
 interface Breach {
-  direction: 'Too warm' | 'Too cold';
   /** "Too warm: 4.2 °C above the limit" */
   alert: string;
   /** "5.02 °C is above 5.00 °C" */
@@ -63,7 +62,6 @@ export function describeBreach(value: MilliC, limits: Limits, unit: Unit): Breac
   // Taken between the shown figures, so that the three on screen always add up.
   const gap = Math.abs(toSteps(value, unit, decimals) - toSteps(limit, unit, decimals));
   return {
-    direction,
     alert: `${direction}: ${formatSteps(gap, decimals)} ${unitSign(unit)} ${side} the limit`,
     comparison: `${formatTemperature(value, unit, decimals)} is ${side} ${formatTemperature(limit, unit, decimals)}`,
   };

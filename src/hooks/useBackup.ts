@@ -1,11 +1,11 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { BackedUpProfile } from '../domain/backupWire';
 import type { RestoredProfile } from '../services/backup/restore';
-import { useAction } from './useAction';
 import { useAwakeScreen } from './useAwakeScreen';
 import { useServices } from './useServices';
+import { useStoppableAction } from './useStoppableAction';
 import { useStored } from './useStored';
 
 export const useBackupStatus = () => useStore(useServices().backup.store);
@@ -27,13 +27,11 @@ export interface Outcome {
 /** A restore stops when its screen closes. */
 export function useRestore() {
   const { backup } = useServices();
-  const stopper = useRef<AbortController>(null);
+
   const [progress, setProgress] = useState({ done: 0, total: 0 });
   const [outcome, setOutcome] = useState<Outcome>();
-  useEffect(() => () => stopper.current?.abort(), []);
 
-  const action = useAction(async (profiles: BackedUpProfile[]) => {
-    const { signal } = (stopper.current = new AbortController());
+  const action = useStoppableAction(async (signal, profiles: BackedUpProfile[]) => {
     setProgress({ done: 0, total: 0 });
     setOutcome(undefined);
     const restored = await backup.restore(profiles, {
@@ -45,5 +43,5 @@ export function useRestore() {
   // A year's readings take minutes, and a locked phone suspends the app.
   useAwakeScreen(action.busy);
 
-  return { ...action, progress, outcome, stop: () => stopper.current?.abort() };
+  return { ...action, progress, outcome };
 }

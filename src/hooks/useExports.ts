@@ -1,15 +1,15 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { DOUBLE_TAP_MS } from '../domain/doubleTap';
 import { summarise, type Destination } from '../domain/export/record';
 import type { ReadingFilter } from '../domain/reading';
 import type { Delivery } from '../services/exports';
 import type { Watch } from '../services/exportsSnapshot';
-import { useAction } from './useAction';
 import { useKitchen } from './useProfiles';
 import { useReadingCounts } from './useReadings';
 import { useServices } from './useServices';
 import { useDisplay } from './useSettings';
+import { useStoppableAction } from './useStoppableAction';
 
 /** What a filter covers, as one query. Its data is null when the profile no longer exists. */
 export function useRecord(filter: ReadingFilter) {
@@ -31,12 +31,10 @@ export function useRecord(filter: ReadingFilter) {
 /** An action with progress. Cancel stops it, and so does leaving the screen. */
 function useLongAction<Args extends unknown[]>(work: (watch: Watch, ...args: Args) => Promise<unknown>) {
   const { clock } = useServices();
-  const stopper = useRef<AbortController>(null);
-  const [progress, setProgress] = useState<{ done: number; total: number } | null>(null);
-  useEffect(() => () => stopper.current?.abort(), []);
 
-  const action = useAction(async (...args: Args) => {
-    const { signal } = (stopper.current = new AbortController());
+  const [progress, setProgress] = useState<{ done: number; total: number } | null>(null);
+
+  const action = useStoppableAction(async (signal, ...args: Args) => {
     // The second half of a double tap must meet neither a button that is ready again, nor Cancel in its place.
     const startedAt = clock.monotonic();
     const tapOver = new Promise<void>((resolve) => clock.after(DOUBLE_TAP_MS, resolve));
@@ -51,7 +49,7 @@ function useLongAction<Args extends unknown[]>(work: (watch: Watch, ...args: Arg
       setProgress(null);
     }
   });
-  return { ...action, progress, cancel: () => stopper.current?.abort() };
+  return { ...action, progress };
 }
 
 export function useCsvDelivery(filter: ReadingFilter) {

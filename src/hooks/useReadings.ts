@@ -18,6 +18,12 @@ export function useReadingPages(filter: ReadingFilter, pageSize = 60) {
   });
 }
 
+/** For a list of those pages: it fetches the next one well before the end comes into view. */
+export const pagingProps = (pages: ReturnType<typeof useReadingPages>) => ({
+  onEndReachedThreshold: 2,
+  onEndReached: () => pages.hasNextPage && void pages.fetchNextPage({ cancelRefetch: false }),
+});
+
 const flatten = <Row>({ pages }: { pages: Row[][] }) => pages.flat();
 
 export function useReadingCounts(filter: ReadingFilter) {

@@ -12,7 +12,7 @@ import { writeChecklist } from '../domain/checklist/write';
 import { safeFileName } from '../domain/export/fileName';
 import type { ChecklistFiles, OfferedFile } from '../platform/checklistFiles.types';
 import type { Outbox } from '../platform/outbox.types';
-import type { Core } from './core';
+import { reportAndRethrow, type Core } from './core';
 
 const UNREADABLE = 'The file could not be opened. Save it to this device, then choose it again.';
 
@@ -109,8 +109,8 @@ export function createChecklists(core: Core, { files, outbox }: { files: Checkli
 
     /** Stores all of it or nothing. False, with a new summary, if the one that was agreed to no longer holds. */
     async confirm({ checklist, replaces }: Proposal): Promise<boolean> {
-      try {
-        const revised = await core.db.transaction(async (sql) => {
+      const revised = await core.db
+        .transaction(async (sql) => {
           const stored = (await findNamesake(sql, checklist.name))?.kitchen;
           if (stored?.id !== replaces?.id || stored?.updatedAt !== replaces?.updatedAt)
             return propose(sql, checklist);
@@ -121,26 +121,21 @@ export function createChecklists(core: Core, { files, outbox }: { files: Checkli
             mergeForm(kitchen, withChecklist(formOf(kitchen), checklist, core.newId), now),
           );
           return null;
-        });
-        if (revised) show({ stage: 'proposed', proposal: revised });
-        else core.changes.announce('profiles');
-        return !revised;
-      } catch (error) {
-        core.report('checklist_not_saved', error);
-        throw error;
-      }
+        })
+        .catch(reportAndRethrow(core, 'checklist_not_saved'));
+      if (revised) show({ stage: 'proposed', proposal: revised });
+      else core.changes.announce('profiles');
+      return !revised;
     },
 
     /** Hands the form, saved or not, to the share sheet; a desktop browser downloads it. */
     async exportForm(form: ProfileForm) {
-      try {
-        const name = `checklist_${safeFileName(form.name)}.json`;
-        const file = await outbox.write(name, 'application/json', [writeChecklist(form)]);
-        return { name, handover: await file.share() };
-      } catch (error) {
-        core.report('checklist_not_exported', error);
-        throw error;
-      }
+      const name = `checklist_${safeFileName(form.name)}.json`;
+      const handover = await outbox
+        .write(name, 'application/json', [writeChecklist(form)])
+        .then((file) => file.share())
+        .catch(reportAndRethrow(core, 'checklist_not_exported'));
+      return { name, handover };
     },
   };
 }

@@ -29,3 +29,9 @@ export interface Core {
   /** Reports a handled fault under a fixed code. The error's message never leaves the phone. */
   report(code: string, error: unknown): void;
 }
+
+/** For the `catch` of a step whose failure the screen must hear of too. */
+export const reportAndRethrow = (core: Core, code: string) => (error: unknown) => {
+  core.report(code, error);
+  throw error;
+};

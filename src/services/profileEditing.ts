@@ -8,14 +8,9 @@ import {
   type ProfileForm,
 } from '../domain/checklist/form';
 import { emptyKitchen, mergeForm } from '../domain/checklist/merge';
-import type { Core } from './core';
+import { reportAndRethrow, type Core } from './core';
 
 export function createProfileEditing(core: Core) {
-  const reporting = (code: string) => (error: unknown) => {
-    core.report(code, error);
-    throw error;
-  };
-
   return {
     newId: () => core.newId(),
 
@@ -34,7 +29,7 @@ export function createProfileEditing(core: Core) {
           await saveKitchen(sql, mergeForm(stored, form, now));
           return null;
         })
-        .catch(reporting('profile_not_saved'));
+        .catch(reportAndRethrow(core, 'profile_not_saved'));
       if (!faults) core.changes.announce('profiles');
       return faults;
     },
@@ -49,7 +44,7 @@ export function createProfileEditing(core: Core) {
     async remove(profileId: string): Promise<void> {
       await core.db
         .transaction((sql) => deleteProfile(sql, profileId))
-        .catch(reporting('profile_not_deleted'));
+        .catch(reportAndRethrow(core, 'profile_not_deleted'));
       core.changes.announce('profiles', 'readings', 'backup');
     },
   };

@@ -7,7 +7,7 @@ import { Words } from '../../components/Words';
 import type { Display } from '../../domain/display';
 import { printRow } from '../../domain/export/printRow';
 import type { Reading, ReadingFilter } from '../../domain/reading';
-import { useReadingPages } from '../../hooks/useReadings';
+import { pagingProps, useReadingPages } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
 import { useLayout } from '../../theme/layout';
 
@@ -82,8 +82,7 @@ export function PreviewTable({ filter, children }: { filter: ReadingFilter; chil
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <PreviewRow reading={item} display={display} />}
       contentContainerClassName="px-4 pb-2 pt-1"
-      onEndReachedThreshold={2}
-      onEndReached={() => pages.hasNextPage && void pages.fetchNextPage({ cancelRefetch: false })}
+      {...pagingProps(pages)}
       ListHeaderComponent={
         <View className="gap-2">
           {children}

@@ -83,7 +83,9 @@ export function ItemSheet({ usualUnit, ...editing }: EntryEditing<ItemEntry> & {
             error={shown.label}
             onChangeText={(label) => setTyped({ ...typed, label })}
             blurOnSubmit={false}
-            {...{ ref: labelInput, returnKeyType: 'next', onSubmitEditing: () => lowInput.current?.focus() }}
+            ref={labelInput}
+            returnKeyType="next"
+            onSubmitEditing={() => lowInput.current?.focus()}
           />
           <UnitSegments label="Unit display" value={typed.unit} onChange={switchUnit} />
           <View className={cramped ? 'gap-2' : 'flex-row gap-2'}>

@@ -43,7 +43,8 @@ export function TextEntrySheet({ list, ...editing }: EntryEditing<TextEntry> & {
       {(submit) => (
         <Field
           blurOnSubmit={false}
-          {...{ ...FIELDS[list], ref: input }}
+          {...FIELDS[list]}
+          ref={input}
           autoFocus={!original}
           returnKeyType="done"
           value={text}

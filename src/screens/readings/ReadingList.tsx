@@ -5,7 +5,7 @@ import { Pending } from '../../components/Pending';
 import { ReadingRow } from '../../components/ReadingRow';
 import type { ReadingFilter } from '../../domain/reading';
 import { useOpenReading } from '../../hooks/useOpenReading';
-import { useReadingPages } from '../../hooks/useReadings';
+import { pagingProps, useReadingPages } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
 
 export function ReadingList({ filter }: { filter: ReadingFilter }) {
@@ -23,8 +23,7 @@ export function ReadingList({ filter }: { filter: ReadingFilter }) {
       renderItem={({ item }) => <ReadingRow reading={item} display={display} onPress={openReading} />}
       contentContainerClassName="grow gap-2 px-4 pb-2"
       initialNumToRender={16}
-      onEndReachedThreshold={2}
-      onEndReached={() => pages.hasNextPage && void pages.fetchNextPage({ cancelRefetch: false })}
+      {...pagingProps(pages)}
       ListFooterComponent={pages.isError ? <Pending query={pages} /> : null}
       ListEmptyComponent={
         <EmptyState

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useStore } from 'zustand';
 
 import { version } from '../../../package.json';
 import { ListRow } from '../../components/ListRow';
@@ -12,6 +11,7 @@ import { STATUS_WORDS } from '../../domain/probe';
 import { TOLERANCE, WINDOW_S, type Settings } from '../../domain/settings';
 import { formatDifference } from '../../domain/temperature';
 import { counted } from '../../domain/text';
+import { useRealLinkState } from '../../hooks/usePairing';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { BackupSection } from '../backup/BackupSection';
@@ -21,10 +21,10 @@ import { StepperRow } from './StepperRow';
 const TOLERANCE_STEP = 100;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
-  const { settings, probes } = useServices();
+  const { settings } = useServices();
   const { unit, windowS, tolerance, skipNotesOnPass } = useSettings();
   const [unsaved, setUnsaved] = useState(false);
-  const probeName = useStore(probes.real.store, ({ device }) => device?.name);
+  const probeName = useRealLinkState(({ device }) => device?.name);
 
   const change = (changes: Partial<Settings>) =>
     void settings.change(changes).then(

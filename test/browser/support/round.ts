@@ -1,3 +1,5 @@
+import type { Page } from 'playwright-core';
+
 import { CHECKLIST } from '../../support/checklist';
 import type { launchBrowser } from './browser';
 import {
@@ -21,6 +23,21 @@ export const ROUND_WAYS = [
   { way: 'the screen, skipping notes', byButton: false, skipNotes: true, touches: 1 },
 ];
 
+/** From Profiles: imports that many foods of 0 to 5 °C, and stops on the first with the probe Live. */
+export async function startRound(page: Page, count: number, celsius: number) {
+  const items = Array.from({ length: count }, (_, n) => ({
+    label: `Food ${n + 1}`,
+    low: 0,
+    high: 5,
+    unit: 'C',
+  }));
+  await importChecklist(page, { ...CHECKLIST, items });
+  await openProfile(page);
+  await pairProbe(page, celsius);
+  await chooseUser(page);
+  await chooseItem(page, 'Food 1');
+}
+
 /** Does a 40-item round with two failures, and gives the screen touches that each pass took. */
 export async function walkRound(
   { page, probe, context }: Awaited<ReturnType<typeof launchBrowser>>,
@@ -38,17 +55,7 @@ export async function walkRound(
     await page.getByRole('switch', { name: /^Skip notes on a pass/ }).click();
     await tap(page, 'Back');
   }
-  const items = Array.from({ length: ITEMS }, (_, n) => ({
-    label: `Food ${n + 1}`,
-    low: 0,
-    high: 5,
-    unit: 'C',
-  }));
-  await importChecklist(page, { ...CHECKLIST, items });
-  await openProfile(page);
-  await pairProbe(page, 3);
-  await chooseUser(page);
-  await chooseItem(page, 'Food 1');
+  await startRound(page, ITEMS, 3);
 
   const step = (name: string) => (byButton ? probe.pressButton() : tap(page, name));
   const touchesForPasses: number[] = [];
