@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { profileToWire } from '../src/domain/backupWire';
-import { aKitchen } from '../test/support/builders';
+import { aProfile } from '../test/support/builders';
 import {
   aWireReading,
   EMAIL,
@@ -13,7 +13,7 @@ import {
 import { addAccount, changePassword, findAccount, removeAccount } from './accounts';
 
 const OTHER = 'bakery@example.org';
-const kitchen = aKitchen();
+const profile = aProfile();
 
 onBothDatabases(
   "no account can read or change another's records, even with the same ids",
@@ -21,20 +21,20 @@ onBothDatabases(
     const server = await openServer(t, storage);
     await addAccount(server.db, OTHER, PASSWORD);
     const [ours, theirs] = [await server.signIn(), await server.signIn(OTHER)];
-    const [profile, reading] = [profileToWire(kitchen, 1), aWireReading(kitchen)];
-    await ours.push('/profiles', profile);
+    const [wire, reading] = [profileToWire(profile, 1), aWireReading(profile)];
+    await ours.push('/profiles', wire);
     await ours.push('/readings', reading);
 
     assert.deepEqual(await theirs.profiles(), []);
-    assert.deepEqual(await theirs.readings(`profileId=${kitchen.id}`), []);
+    assert.deepEqual(await theirs.readings(`profileId=${profile.id}`), []);
     assert.equal((await theirs.get(`/readings?after=${reading.id}`)).statusCode, 400);
 
     const theirReading = { ...reading, valueC: 1, note: 'Theirs', deleted: true };
     await Promise.all([theirs.push('/readings', { ...reading, valueC: 1 }), ours.push('/readings', reading)]);
     await theirs.push('/readings', theirReading);
-    for (const revision of [5, 6]) await theirs.push('/profiles', { ...profile, name: 'Theirs', revision });
+    for (const revision of [5, 6]) await theirs.push('/profiles', { ...wire, name: 'Theirs', revision });
     assert.deepEqual(await theirs.readings(), [theirReading]);
-    assert.deepEqual(await ours.profiles(), [{ ...profile, readingCount: 1, deletedCount: 0 }]);
+    assert.deepEqual(await ours.profiles(), [{ ...wire, readingCount: 1, deletedCount: 0 }]);
 
     await removeAccount(server.db, (await findAccount(server.db, OTHER))!.id);
     assert.equal((await theirs.get('/readings')).statusCode, 401);
@@ -47,7 +47,7 @@ onBothDatabases('requests that arrive together each reach their own account', as
   const server = await openServer(t, storage);
   await addAccount(server.db, OTHER, PASSWORD);
   const [ours, theirs] = [await server.signIn(), await server.signIn(OTHER)];
-  const reading = aWireReading(kitchen);
+  const reading = aWireReading(profile);
   const theirReading = { ...reading, valueC: 1 };
   await Promise.all([theirs.push('/readings', theirReading), ours.push('/readings', reading)]);
   assert.deepEqual(await Promise.all([ours.readings(), theirs.readings()]), [[reading], [theirReading]]);

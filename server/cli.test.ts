@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test, type TestContext } from 'node:test';
 
-import { aKitchen } from '../test/support/builders';
+import { aProfile } from '../test/support/builders';
 import { newDataDir, runCli, startServer } from '../test/support/server';
 import {
   aWireReading,
@@ -45,11 +45,11 @@ onBothDatabases(
       await post(`${server.url}/auth/login`, { email: EMAIL, password: PASSWORD })
     ).json();
 
-    const kitchen = aKitchen();
+    const profile = aProfile();
     const acknowledged: string[] = [];
     async function postUntilKilled() {
       for (;;) {
-        const reading = aWireReading(kitchen);
+        const reading = aWireReading(profile);
         const reply = await post(`${server.url}/readings`, reading, token).catch(() => null);
         if (!reply) return;
         assert.equal(reply.status, 200);
@@ -65,7 +65,7 @@ onBothDatabases(
       acknowledged.filter((id) => !kept.has(id)),
       [],
     );
-    for (const secret of [PASSWORD, token, acknowledged[0], kitchen.items[0]!.label])
+    for (const secret of [PASSWORD, token, acknowledged[0], profile.items[0]!.label])
       assert.ok(!server.output().includes(secret));
   },
 );
@@ -76,7 +76,7 @@ onBothDatabases('two servers can start at once on an empty database', async (t, 
   const { token } = await (
     await post(`${first.url}/auth/login`, { email: EMAIL, password: PASSWORD })
   ).json();
-  assert.equal((await post(`${second.url}/readings`, aWireReading(aKitchen()), token)).status, 200);
+  assert.equal((await post(`${second.url}/readings`, aWireReading(aProfile()), token)).status, 200);
 });
 
 onBothDatabases(
@@ -84,7 +84,7 @@ onBothDatabases(
   async (t, storage) => {
     const { signIn, login } = await openServer(t, storage);
     const phone = await signIn();
-    await phone.push('/readings', aWireReading(aKitchen()));
+    await phone.push('/readings', aWireReading(aProfile()));
 
     await assertRefused(
       account(storage, ['remove', EMAIL]),

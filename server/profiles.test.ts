@@ -2,19 +2,19 @@ import assert from 'node:assert/strict';
 
 import { profileFromWire, profileToWire } from '../src/domain/backupWire';
 import { DAY_MS } from '../src/domain/time';
-import { aKitchen, chilledItems, NOON } from '../test/support/builders';
+import { aProfile, chilledItems, NOON } from '../test/support/builders';
 import { aWireReading, onBothDatabases, openServer } from '../test/support/serverHarness';
 
-const kitchen = aKitchen();
+const profile = aProfile();
 const saved = (name: string, revision: number, updatedAt: number) =>
-  profileToWire({ ...kitchen, name, updatedAt }, revision);
+  profileToWire({ ...profile, name, updatedAt }, revision);
 
 onBothDatabases(
   'a full profile with long labels and years of inactive items comes back whole',
   async (t, storage) => {
     const phone = await (await openServer(t, storage)).signIn();
     const labels = Array.from({ length: 3000 }, (_, n) => `${n}\0${'कि'.repeat(55)}`);
-    const large = aKitchen({
+    const large = aProfile({
       createdAt: 0,
       items: chilledItems(labels).map((item, n) => ({ ...item, active: n < 500 })),
     });
@@ -31,7 +31,7 @@ onBothDatabases(
   async (t, storage) => {
     const phone = await (await openServer(t, storage)).signIn();
     const plain = {
-      id: kitchen.id,
+      id: profile.id,
       name: 'Plain',
       location: '',
       createdAt: '2027-01-06T12:00:00Z',
@@ -40,11 +40,11 @@ onBothDatabases(
     await phone.push('/profiles', { ...plain, updatedAt: '2027-01-06T11:00:00Z' });
     assert.deepEqual((await phone.profiles())[0]!.items, []);
 
-    await phone.push('/profiles', profileToWire(kitchen, 0));
+    await phone.push('/profiles', profileToWire(profile, 0));
     await phone.push('/profiles', { ...plain, name: 'Renamed', updatedAt: '2027-01-06T13:00:00Z' });
     await phone.push('/profiles', { ...plain, name: 'Stale', updatedAt: '2027-01-06T13:30:00+01:00' });
     const back = profileFromWire((await phone.profiles())[0]!);
-    assert.deepEqual([back.name, back.items], ['Renamed', kitchen.items]);
+    assert.deepEqual([back.name, back.items], ['Renamed', profile.items]);
   },
 );
 
@@ -91,11 +91,11 @@ onBothDatabases(
   'pages list every profile with its counts, also one that only its readings name',
   async (t, storage) => {
     const phone = await (await openServer(t, storage)).signIn();
-    const posted = [kitchen, aKitchen(), aKitchen(), aKitchen()];
-    const neverPosted = aKitchen();
+    const posted = [profile, aProfile(), aProfile(), aProfile()];
+    const neverPosted = aProfile();
     for (const each of posted) await phone.push('/profiles', profileToWire(each, 1));
     for (const deleted of [false, false, true])
-      await phone.push('/readings', aWireReading(kitchen, { deleted }));
+      await phone.push('/readings', aWireReading(profile, { deleted }));
     await phone.push('/readings', aWireReading(neverPosted));
 
     const listed = await phone.profiles('limit=2');
@@ -104,8 +104,8 @@ onBothDatabases(
       const { name, readingCount, deletedCount } = listed.find((profile) => profile.id === id)!;
       return [name, readingCount, deletedCount];
     };
-    assert.deepEqual(summaryOf(kitchen), [kitchen.name, 2, 1]);
-    assert.deepEqual(summaryOf(posted[1]!), [kitchen.name, 0, 0]);
+    assert.deepEqual(summaryOf(profile), [profile.name, 2, 1]);
+    assert.deepEqual(summaryOf(posted[1]!), [profile.name, 0, 0]);
     assert.deepEqual(summaryOf(neverPosted), [`Profile ${neverPosted.id.slice(0, 8)}`, 1, 0]);
   },
 );

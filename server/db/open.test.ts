@@ -5,7 +5,7 @@ import { test } from 'node:test';
 
 import { sql } from 'kysely';
 
-import { aKitchen } from '../../test/support/builders';
+import { aProfile } from '../../test/support/builders';
 import { administerPostgres, NEEDS_POSTGRES, newDataDir } from '../../test/support/server';
 import {
   aWireReading,
@@ -92,8 +92,8 @@ test(
       await (await openServer(t, storage)).signIn(),
       await (await openServer(t, storage)).signIn(),
     ];
-    const kitchen = aKitchen();
-    const readings = Array.from({ length: 300 }, (_, seq) => aWireReading(kitchen, { seq }));
+    const profile = aProfile();
+    const readings = Array.from({ length: 300 }, (_, seq) => aWireReading(profile, { seq }));
     await Promise.all(
       readings.flatMap((reading, n) => [
         phones[0]!.push('/readings', reading),
@@ -114,8 +114,8 @@ test('the server outlives a PostgreSQL outage, and its health check shows it', N
   );
   assert.equal((await app.inject('/health')).statusCode, 500);
   // A 401 here would sign the phone out over a passing fault.
-  assert.equal((await phone.post('/readings', aWireReading(aKitchen()))).statusCode, 500);
+  assert.equal((await phone.post('/readings', aWireReading(aProfile()))).statusCode, 500);
 
   await administerPostgres(`ALTER DATABASE ${storage.name} ALLOW_CONNECTIONS true`);
-  await phone.push('/readings', aWireReading(aKitchen()));
+  await phone.push('/readings', aWireReading(aProfile()));
 });

@@ -6,7 +6,7 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 
 import { profileToWire } from '../../src/domain/backupWire';
-import { aKitchen } from '../../test/support/builders';
+import { aProfile } from '../../test/support/builders';
 import { newDataDir } from '../../test/support/server';
 import {
   aWireReading,
@@ -16,7 +16,7 @@ import {
   refusalIn,
 } from '../../test/support/serverHarness';
 
-const kitchen = aKitchen();
+const profile = aProfile();
 
 test('every backup route needs a token', async (t) => {
   const { app } = await openServer(t);
@@ -36,7 +36,7 @@ test('every backup route needs a token', async (t) => {
 test('bad input gets a 4xx that names the field, and nothing is stored or logged', async (t) => {
   const { app, signIn, login, logged } = await openServer(t);
   const phone = await signIn();
-  const [profile, reading] = [profileToWire(kitchen, 1), aWireReading(kitchen)];
+  const [wire, reading] = [profileToWire(profile, 1), aWireReading(profile)];
   const raw = (type: string, body: string) =>
     app.inject({
       method: 'POST',
@@ -44,7 +44,7 @@ test('bad input gets a 4xx that names the field, and nothing is stored or logged
       body,
       headers: { authorization: `Bearer ${phone.token}`, 'content-type': type },
     });
-  const upsideDown = { ...profile.items[1], lowC: 10, highC: 5 };
+  const upsideDown = { ...wire.items[1], lowC: 10, highC: 5 };
 
   const cases = [
     [phone.post('/readings', { ...reading, valueC: 9.2 }), 400, 'invalid', 'result'],
@@ -53,12 +53,12 @@ test('bad input gets a 4xx that names the field, and nothing is stored or logged
     [phone.post('/readings'), 400, 'invalid', 'body'],
     [phone.post('/readings', { ...reading, note: 'x'.repeat(5e6) }), 413, 'too_large', 'body'],
     [
-      phone.post('/profiles', { ...profile, items: [profile.items[0], upsideDown] }),
+      phone.post('/profiles', { ...wire, items: [wire.items[0], upsideDown] }),
       400,
       'invalid',
       'items.1.lowC',
     ],
-    [phone.post('/profiles', { ...profile, name: '' }), 400, 'invalid', 'name'],
+    [phone.post('/profiles', { ...wire, name: '' }), 400, 'invalid', 'name'],
     [raw('application/json', '{"id":'), 400, 'invalid', 'body'],
     [raw('application/json', ''), 400, 'invalid', 'body'],
     [raw('text/plain', JSON.stringify(reading)), 415, 'not_json', 'body'],
@@ -87,7 +87,7 @@ onBothDatabases(
   async (t, storage) => {
     const { db, signIn, logged } = await openServer(t, storage);
     const phone = await signIn();
-    const reading = aWireReading(kitchen, { label: 'SECRET', note: 'SECRET' });
+    const reading = aWireReading(profile, { label: 'SECRET', note: 'SECRET' });
     await sql`ALTER TABLE readings ADD COLUMN refuses INTEGER CHECK (refuses IS NOT NULL)`.execute(db);
     assert.deepEqual(refusalIn(await phone.post('/readings', reading)), [500, 'server_error', undefined]);
 

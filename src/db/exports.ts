@@ -12,7 +12,7 @@ export async function lastSeq(sql: Sql): Promise<number> {
 export function pageToExport(sql: Sql, filter: ReadingFilter, size: number, after?: ReadingCursor) {
   const { clauses, params } = newestFirst(filter, after);
   return sql.getAllAsync<ExportedReading>(
-    `SELECT seq, taken_at AS takenAt, offset_min AS offsetMin, operator_name AS operatorName, label, low, high,
+    `SELECT seq, taken_at AS instant, offset_min AS offsetMin, operator_name AS userName, label, low, high,
        value, result, source, note ${clauses} LIMIT ?`,
     [...params, size],
   );

@@ -1,4 +1,4 @@
-import type { FoodItem, Operator, PresetNote, Recipient } from '../domain/profile';
+import type { FoodItem, User, PresetNote, Recipient } from '../domain/profile';
 import type { Sql } from './database';
 
 interface ListShape<Entry> {
@@ -41,7 +41,7 @@ function orderedList<Entry extends { id: string }>({ table, columns, flag }: Lis
   };
 }
 
-export const operators = orderedList<Operator>({
+export const users = orderedList<User>({
   table: 'operators',
   columns: ['name', 'active'],
   flag: 'active',

@@ -36,7 +36,7 @@ export async function waitingReadings(
   const rows = await sql.getAllAsync<WaitingReading>(
     `SELECT ${SNAPSHOT_AS_FIELDS}, seq, revision, deleted FROM ${WAITING} AND (taken_at, seq) > (?, ?)
      ORDER BY taken_at, seq LIMIT ?`,
-    [after?.takenAt ?? Number.MIN_SAFE_INTEGER, after?.seq ?? 0, size],
+    [after?.instant ?? Number.MIN_SAFE_INTEGER, after?.seq ?? 0, size],
   );
   return rows.map((row) => ({ ...row, deleted: !!row.deleted }));
 }

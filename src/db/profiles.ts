@@ -1,7 +1,7 @@
-import type { Profile } from '../domain/profile';
+import type { ProfileHeading } from '../domain/profile';
 import type { Sql } from './database';
 
-interface ListedProfile extends Profile {
+interface ListedProfile extends ProfileHeading {
   readingCount: number;
 }
 
@@ -21,7 +21,10 @@ export async function findProfile(sql: Sql, id: string): Promise<ListedProfile |
 }
 
 /** `practice` is set once and for all: a practice profile can never turn into a real one. */
-export const upsertProfile = (sql: Sql, { id, name, location, practice, createdAt, updatedAt }: Profile) =>
+export const upsertProfile = (
+  sql: Sql,
+  { id, name, location, practice, createdAt, updatedAt }: ProfileHeading,
+) =>
   sql.runAsync(
     `INSERT INTO profiles (id, name, location, practice, created_at, updated_at) VALUES (?, ?, ?, ?, ?, ?)
      ON CONFLICT (id) DO UPDATE SET name = excluded.name, location = excluded.location,

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { aKitchen, aReading, NOON } from '../../test/support/builders';
+import { aProfile, aReading, NOON } from '../../test/support/builders';
 import { createTestCore } from '../../test/support/core';
 import { createRandom } from '../../test/support/random';
 import type { Reading, ReadingFilter, StoredReading } from '../domain/reading';
 import { DAY_MS } from '../domain/time';
 import { oldestDraft, saveDraft } from './drafts';
-import { loadKitchen, saveKitchen } from './kitchens';
+import { loadProfile, saveProfile } from './wholeProfiles';
 import { deleteProfile, findProfile } from './profiles';
 import { insertReading, lastResultsOn, markDeleted, pageOfReadings } from './readings';
 import { countReadings } from './tallies';
@@ -16,14 +16,14 @@ const TODAY = Math.floor(NOON / DAY_MS);
 
 async function setUp() {
   const { sql } = await createTestCore();
-  const kitchen = aKitchen();
-  await saveKitchen(sql, kitchen);
-  return { sql, kitchen, all: { profileId: kitchen.id } };
+  const profile = aProfile();
+  await saveProfile(sql, profile);
+  return { sql, profile, all: { profileId: profile.id } };
 }
 
 test('a draft is neither listed nor counted, and turns into exactly one reading', async () => {
-  const { sql, kitchen, all } = await setUp();
-  const draft = aReading(kitchen);
+  const { sql, profile, all } = await setUp();
+  const draft = aReading(profile);
   await saveDraft(sql, draft);
   assert.deepEqual(await oldestDraft(sql), draft);
   assert.deepEqual(await pageOfReadings(sql, all, 9), []);
@@ -32,24 +32,26 @@ test('a draft is neither listed nor counted, and turns into exactly one reading'
   await insertReading(sql, draft);
   await insertReading(sql, draft);
   assert.equal(await oldestDraft(sql), null);
-  assert.deepEqual(await pageOfReadings(sql, all, 9), [{ ...draft, seq: 1, syncState: 'local' }]);
-  assert.equal((await findProfile(sql, kitchen.id))?.readingCount, 1);
+  assert.deepEqual(await pageOfReadings(sql, all, 9), [
+    { ...draft, seq: 1, syncState: 'local', amendments: [] },
+  ]);
+  assert.equal((await findProfile(sql, profile.id))?.readingCount, 1);
 });
 
 test('the database itself refuses a result that contradicts the value', async () => {
-  const { sql, kitchen } = await setUp();
-  await assert.rejects(insertReading(sql, { ...aReading(kitchen, { value: 5001 }), result: 'P' }), /CHECK/);
+  const { sql, profile } = await setUp();
+  await assert.rejects(insertReading(sql, { ...aReading(profile, { value: 5001 }), result: 'P' }), /CHECK/);
 });
 
 test('when the clocks go back, the later reading is on top although its clock reads earlier', async () => {
-  const { sql, kitchen, all } = await setUp();
+  const { sql, profile, all } = await setUp();
   await insertReading(
     sql,
-    aReading(kitchen, { label: 'later', takenAt: Date.parse('2026-11-01T01:10-05:00'), offsetMin: -300 }),
+    aReading(profile, { label: 'later', instant: Date.parse('2026-11-01T01:10-05:00'), offsetMin: -300 }),
   );
   await insertReading(
     sql,
-    aReading(kitchen, { label: 'earlier', takenAt: Date.parse('2026-11-01T01:50-04:00'), offsetMin: -240 }),
+    aReading(profile, { label: 'earlier', instant: Date.parse('2026-11-01T01:50-04:00'), offsetMin: -240 }),
   );
   assert.deepEqual(
     (await pageOfReadings(sql, all, 9)).map(({ label }) => label),
@@ -58,15 +60,15 @@ test('when the clocks go back, the later reading is on top although its clock re
 });
 
 test('under any filter, the pages and the counts agree with a plain walk through the readings', async () => {
-  const { sql, kitchen } = await setUp();
+  const { sql, profile } = await setUp();
   const random = createRandom(5);
   const stored: (Reading & { deleted: boolean })[] = [];
   for (let n = 0; n < 400; n++) {
-    const reading = aReading(kitchen, {
-      operatorId: random.pick(kitchen.operators).id,
+    const reading = aReading(profile, {
+      userId: random.pick(profile.users).id,
       value: random.pick([4000, 4000, 9000]),
       // Few distinct instants, so that ties fall on the edges of pages.
-      takenAt: NOON + random.below(40) * 3 * 3_600_000,
+      instant: NOON + random.below(40) * 3 * 3_600_000,
       offsetMin: random.pick([-720, -300, 0, 345, 840]),
     });
     const deleted = random.chance(0.1);
@@ -74,23 +76,21 @@ test('under any filter, the pages and the counts agree with a plain walk through
     if (deleted) await markDeleted(sql, reading.id);
     stored.unshift({ ...reading, deleted });
   }
-  stored.sort((a, b) => b.takenAt - a.takenAt);
+  stored.sort((a, b) => b.instant - a.instant);
 
   for (let n = 0; n < 100; n++) {
     const maybe = <Value>(value: Value) => (random.chance(0.5) ? value : undefined);
     const filter: ReadingFilter = {
-      profileId: kitchen.id,
+      profileId: profile.id,
       fromDay: maybe(TODAY + random.below(4)),
       toDay: maybe(TODAY + random.below(6)),
-      operatorId: maybe(random.pick(kitchen.operators).id),
+      userId: maybe(random.pick(profile.users).id),
       failedOnly: maybe(true),
     };
-    const matching = stored.filter(({ takenAt, offsetMin, operatorId, result }) => {
-      const day = Math.floor((takenAt + offsetMin * 60_000) / DAY_MS);
+    const matching = stored.filter(({ instant, offsetMin, userId, result }) => {
+      const day = Math.floor((instant + offsetMin * 60_000) / DAY_MS);
       const inDates = day >= (filter.fromDay ?? day) && day <= (filter.toDay ?? day);
-      return (
-        inDates && operatorId === (filter.operatorId ?? operatorId) && (!filter.failedOnly || result === 'F')
-      );
+      return inDates && userId === (filter.userId ?? userId) && (!filter.failedOnly || result === 'F');
     });
     const [kept, deleted] = [matching.filter((one) => !one.deleted), matching.filter((one) => one.deleted)];
     const failures = (readings: Reading[]) => readings.filter(({ result }) => result === 'F').length;
@@ -112,27 +112,27 @@ test('under any filter, the pages and the counts agree with a plain walk through
 });
 
 test("an item's result for the day is its last one", async () => {
-  const { sql, kitchen } = await setUp();
-  await insertReading(sql, aReading(kitchen, { value: 9000 }));
-  await insertReading(sql, aReading(kitchen, { takenAt: NOON + 1 }));
-  await insertReading(sql, aReading(kitchen, { itemId: kitchen.items[1]!.id, takenAt: NOON - DAY_MS }));
-  assert.deepEqual(await lastResultsOn(sql, kitchen.id, TODAY), new Map([[kitchen.items[0]!.id, 'P']]));
+  const { sql, profile } = await setUp();
+  await insertReading(sql, aReading(profile, { value: 9000 }));
+  await insertReading(sql, aReading(profile, { instant: NOON + 1 }));
+  await insertReading(sql, aReading(profile, { itemId: profile.items[1]!.id, instant: NOON - DAY_MS }));
+  assert.deepEqual(await lastResultsOn(sql, profile.id, TODAY), new Map([[profile.items[0]!.id, 'P']]));
 });
 
 test('a user or item with readings goes inactive when removed, and one without is gone', async () => {
-  const { sql, kitchen } = await setUp();
-  await insertReading(sql, aReading(kitchen));
-  await saveKitchen(sql, { ...kitchen, operators: [], items: [] });
-  const { operators, items } = (await loadKitchen(sql, kitchen.id))!;
-  assert.deepEqual(operators, [{ ...kitchen.operators[0], active: false }]);
-  assert.deepEqual(items, [{ ...kitchen.items[0], active: false }]);
+  const { sql, profile } = await setUp();
+  await insertReading(sql, aReading(profile));
+  await saveProfile(sql, { ...profile, users: [], items: [] });
+  const { users, items } = (await loadProfile(sql, profile.id))!;
+  assert.deepEqual(users, [{ ...profile.users[0], active: false }]);
+  assert.deepEqual(items, [{ ...profile.items[0], active: false }]);
 });
 
 test("deleting a profile takes its readings, and leaves another's", async () => {
-  const { sql, kitchen } = await setUp();
-  const other = aKitchen();
-  await saveKitchen(sql, other);
-  for (const owner of [kitchen, other]) await insertReading(sql, aReading(owner));
-  await deleteProfile(sql, kitchen.id);
+  const { sql, profile } = await setUp();
+  const other = aProfile();
+  await saveProfile(sql, other);
+  for (const owner of [profile, other]) await insertReading(sql, aReading(owner));
+  await deleteProfile(sql, profile.id);
   assert.deepEqual(sql.raw.prepare('SELECT profile_id FROM readings').pluck().all(), [other.id]);
 });

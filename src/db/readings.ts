@@ -20,7 +20,7 @@ export function newestFirst(
   filter: ReadingFilter,
   after?: ReadingCursor,
 ): { clauses: string; params: SqlValue[] } {
-  const { profileId, fromDay, toDay, operatorId, failedOnly } = filter;
+  const { profileId, fromDay, toDay, userId, failedOnly } = filter;
   const conditions = ['NOT deleted'];
   const params: SqlValue[] = [];
   const where = (condition: string, ...values: SqlValue[]) => {
@@ -29,25 +29,29 @@ export function newestFirst(
   };
 
   where('profile_id = ?', profileId);
-  if (operatorId) where('operator_id = ?', operatorId);
+  if (userId) where('operator_id = ?', userId);
   if (failedOnly) where(`result = 'F'`);
   // The bounds on taken_at only narrow the walk through the index; local_day decides.
   if (fromDay !== undefined)
     where('local_day >= ? AND taken_at >= ?', fromDay, fromDay * DAY_MS - WIDEST_OFFSET_MS);
   if (toDay !== undefined) where('local_day <= ?', toDay);
-  if (after) where('taken_at <= ? AND (taken_at < ? OR seq < ?)', after.takenAt, after.takenAt, after.seq);
+  if (after) where('taken_at <= ? AND (taken_at < ? OR seq < ?)', after.instant, after.instant, after.seq);
   else if (toDay !== undefined) where('taken_at < ?', (toDay + 1) * DAY_MS + WIDEST_OFFSET_MS);
 
-  const index = `${failedOnly ? 'failures' : 'readings'}_by_${operatorId ? 'operator' : 'time'}`;
+  const index = `${failedOnly ? 'failures' : 'readings'}_by_${userId ? 'operator' : 'time'}`;
   return {
     clauses: `FROM readings INDEXED BY ${index} WHERE ${conditions.join(' AND ')} ORDER BY taken_at DESC, seq DESC`,
     params,
   };
 }
 
-export function pageOfReadings(sql: Sql, filter: ReadingFilter, size: number, after?: ReadingCursor) {
+const unamended = (row: StoredReading): StoredReading => ({ ...row, amendments: [] });
+
+export async function pageOfReadings(sql: Sql, filter: ReadingFilter, size: number, after?: ReadingCursor) {
   const { clauses, params } = newestFirst(filter, after);
-  return sql.getAllAsync<StoredReading>(`SELECT ${STORED_AS_FIELDS} ${clauses} LIMIT ?`, [...params, size]);
+  return (
+    await sql.getAllAsync<StoredReading>(`SELECT ${STORED_AS_FIELDS} ${clauses} LIMIT ?`, [...params, size])
+  ).map(unamended);
 }
 
 export async function findReading(sql: Sql, id: string): Promise<StoredReading | null> {
@@ -55,7 +59,7 @@ export async function findReading(sql: Sql, id: string): Promise<StoredReading |
     `SELECT ${STORED_AS_FIELDS} FROM readings WHERE id = ? AND NOT deleted`,
     [id],
   );
-  return reading ?? null;
+  return reading ? unamended(reading) : null;
 }
 
 export async function newestInstant(sql: Sql, profileId: string): Promise<number | null> {

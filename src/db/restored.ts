@@ -1,25 +1,25 @@
 import type { MarkedReading } from '../domain/backupWire';
-import type { Kitchen } from '../domain/profile';
+import type { Profile } from '../domain/profile';
 import { dayOf } from '../domain/time';
 import type { Sql } from './database';
-import { saveKitchen } from './kitchens';
+import { saveProfile } from './wholeProfiles';
 import { SNAPSHOT_COLUMNS, SNAPSHOT_SLOTS, snapshotValues } from './snapshot';
 
 // Call these inside a transaction. What comes from the server is marked as being there, so it is not sent back.
 
-export async function insertRestoredKitchen(sql: Sql, kitchen: Kitchen, revision: number) {
-  await saveKitchen(sql, kitchen);
+export async function insertRestoredProfile(sql: Sql, profile: Profile, revision: number) {
+  await saveProfile(sql, profile);
   await sql.runAsync('UPDATE profiles SET remote_id = id, revision = ?, synced_revision = ? WHERE id = ?', [
     revision,
     revision,
-    kitchen.id,
+    profile.id,
   ]);
 }
 
 /** It does not count as an edit, or this phone's older copy would replace the server's. */
-export async function extendKitchen(sql: Sql, kitchen: Kitchen) {
-  await saveKitchen(sql, kitchen);
-  await sql.runAsync('UPDATE profiles SET revision = revision - 1 WHERE id = ?', [kitchen.id]);
+export async function extendProfile(sql: Sql, profile: Profile) {
+  await saveProfile(sql, profile);
+  await sql.runAsync('UPDATE profiles SET revision = revision - 1 WHERE id = ?', [profile.id]);
 }
 
 /** Adds, in the order given, those of a profile's readings that the phone lacks. Counts all but the deleted. */

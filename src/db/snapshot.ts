@@ -5,23 +5,23 @@ import type { SqlValue } from './database';
 const COLUMN_OF = {
   id: 'id',
   profileId: 'profile_id',
-  operatorId: 'operator_id',
-  operatorName: 'operator_name',
+  userId: 'operator_id',
+  userName: 'operator_name',
   itemId: 'item_id',
   label: 'label',
   low: 'low',
   high: 'high',
   value: 'value',
   result: 'result',
-  takenAt: 'taken_at',
+  instant: 'taken_at',
   offsetMin: 'offset_min',
   source: 'source',
   probeId: 'probe_id',
   probeName: 'probe_name',
   note: 'note',
-} satisfies Record<keyof Reading, string>;
+} satisfies Partial<Record<keyof Reading, string>>;
 
-const FIELDS = Object.keys(COLUMN_OF) as (keyof Reading)[];
+const FIELDS = Object.keys(COLUMN_OF) as (keyof typeof COLUMN_OF)[];
 
 export const SNAPSHOT_COLUMNS = Object.values(COLUMN_OF).join(', ');
 export const SNAPSHOT_SLOTS = FIELDS.map(() => '?').join(', ');

@@ -9,7 +9,7 @@ export async function countReadings(sql: Sql, filter: ReadingFilter): Promise<Re
      FROM tallies
      WHERE profile_id = ? AND local_day BETWEEN ? AND ? AND operator_id = coalesce(?, operator_id)
        AND result = coalesce(?, result)`,
-    [profileId, fromDay, toDay, filter.operatorId ?? null, filter.failedOnly ? 'F' : null],
+    [profileId, fromDay, toDay, filter.userId ?? null, filter.failedOnly ? 'F' : null],
   );
   // An aggregate always gives one row.
   return rows[0]!;

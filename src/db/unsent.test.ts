@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { aKitchen, aReading } from '../../test/support/builders';
+import { aProfile, aReading } from '../../test/support/builders';
 import { createTestCore } from '../../test/support/core';
 import { createRandom } from '../../test/support/random';
 import { bindAccount, forgetWhatWasSent, requeuePage } from './backupAccount';
-import { saveKitchen } from './kitchens';
+import { saveProfile } from './wholeProfiles';
 import { markOldestFailed, markReadings, waitingReadings } from './outbox';
 import { insertReading, markDeleted, setNote } from './readings';
 import { insertRestoredReadings } from './restored';
@@ -14,11 +14,11 @@ import { countUnsent } from './unsent';
 test('the count agrees with the readings themselves after any run of changes', async () => {
   const { sql } = await createTestCore();
   const random = createRandom(6);
-  const kitchens = [aKitchen(), aKitchen(), aKitchen({ practice: true })];
-  for (const kitchen of kitchens) await saveKitchen(sql, kitchen);
+  const profiles = [aProfile(), aProfile(), aProfile({ practice: true })];
+  for (const profile of profiles) await saveProfile(sql, profile);
   await bindAccount(sql, { server: 'https://backup.example.com', email: 'quality@example.com' });
-  const readings = [aReading(kitchens[0]!)];
-  const another = () => readings[readings.push(aReading(random.pick(kitchens))) - 1]!;
+  const readings = [aReading(profiles[0]!)];
+  const another = () => readings[readings.push(aReading(random.pick(profiles))) - 1]!;
 
   const changes = [
     () => insertReading(sql, another()),
@@ -40,8 +40,8 @@ test('the count agrees with the readings themselves after any run of changes', a
 
   for (let step = 0; step < 1000; step++) {
     await random.pick(changes)();
-    const [first, second] = kitchens.map(({ id }) => walk.get(id) as number);
-    const counts = await Promise.all([...kitchens.map(({ id }) => countUnsent(sql, id)), countUnsent(sql)]);
+    const [first, second] = profiles.map(({ id }) => walk.get(id) as number);
+    const counts = await Promise.all([...profiles.map(({ id }) => countUnsent(sql, id)), countUnsent(sql)]);
     assert.deepEqual(counts, [first, second, 0, first! + second!]);
   }
 });

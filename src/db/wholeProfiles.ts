@@ -1,26 +1,27 @@
-import type { Kitchen } from '../domain/profile';
+import type { Profile } from '../domain/profile';
 import type { Sql } from './database';
-import { items, operators, presetNotes, recipients } from './lists';
+import { items, users, presetNotes, recipients } from './lists';
 import { findProfile, upsertProfile } from './profiles';
 
-export async function loadKitchen(sql: Sql, profileId: string): Promise<Kitchen | null> {
+export async function loadProfile(sql: Sql, profileId: string): Promise<Profile | null> {
   const listed = await findProfile(sql, profileId);
   if (!listed) return null;
   const { readingCount: _, ...profile } = listed;
   return {
     ...profile,
-    operators: await operators.load(sql, profileId),
+    users: await users.load(sql, profileId),
     items: await items.load(sql, profileId),
+    groups: [],
     notes: await presetNotes.load(sql, profileId),
     recipients: await recipients.load(sql, profileId),
   };
 }
 
 /** Call it inside a transaction. */
-export async function saveKitchen(sql: Sql, kitchen: Kitchen): Promise<void> {
-  await upsertProfile(sql, kitchen);
-  await operators.replace(sql, kitchen.id, kitchen.operators);
-  await items.replace(sql, kitchen.id, kitchen.items);
-  await presetNotes.replace(sql, kitchen.id, kitchen.notes);
-  await recipients.replace(sql, kitchen.id, kitchen.recipients);
+export async function saveProfile(sql: Sql, profile: Profile): Promise<void> {
+  await upsertProfile(sql, profile);
+  await users.replace(sql, profile.id, profile.users);
+  await items.replace(sql, profile.id, profile.items);
+  await presetNotes.replace(sql, profile.id, profile.notes);
+  await recipients.replace(sql, profile.id, profile.recipients);
 }

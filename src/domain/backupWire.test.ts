@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
-import { aKitchen, aReading, NOON } from '../../test/support/builders';
+import { aProfile, aReading, NOON } from '../../test/support/builders';
 import {
   profileFromWire,
   profileToWire,
@@ -15,9 +15,9 @@ import {
 import { RANGE_HIGH, RANGE_LOW } from './temperature';
 import { WIDEST_OFFSET_MIN } from './time';
 
-const kitchen = aKitchen();
+const profile = aProfile();
 const overTheWire = (body: unknown): unknown => JSON.parse(JSON.stringify(body));
-const aBody = () => readingToWire({ ...aReading(kitchen), deleted: false, seq: 1 });
+const aBody = () => readingToWire({ ...aReading(profile), deleted: false, seq: 1 });
 
 test('any reading crosses the wire unchanged', () => {
   const temperature = fc.integer({ min: RANGE_LOW, max: RANGE_HIGH });
@@ -26,7 +26,7 @@ test('any reading crosses the wire unchanged', () => {
   });
   const fields = fc.record({
     value: temperature,
-    takenAt: fc.oneof(fc.constant(0), fc.integer({ min: Date.UTC(1900, 0), max: Date.UTC(2200, 0) })),
+    instant: fc.oneof(fc.constant(0), fc.integer({ min: Date.UTC(1900, 0), max: Date.UTC(2200, 0) })),
     offsetMin: fc.integer({ min: -WIDEST_OFFSET_MIN, max: WIDEST_OFFSET_MIN }),
     label: anyText.map((text) => ` x${text}`),
     probeName: fc.option(anyText),
@@ -36,7 +36,7 @@ test('any reading crosses the wire unchanged', () => {
   fc.assert(
     fc.property(fields, limits, fc.boolean(), (changes, ends, deleted) => {
       const reading = {
-        ...aReading(kitchen, { ...changes, low: Math.min(...ends), high: Math.max(...ends) }),
+        ...aReading(profile, { ...changes, low: Math.min(...ends), high: Math.max(...ends) }),
         deleted,
       };
       const received = wireReading.parse(overTheWire(readingToWire({ ...reading, seq: 7 })));
@@ -47,8 +47,8 @@ test('any reading crosses the wire unchanged', () => {
 });
 
 test('a profile crosses the wire unchanged, with its inactive entries', () => {
-  const sent = aKitchen({
-    items: [{ ...kitchen.items[0]!, low: 57_222, high: RANGE_HIGH, unit: 'F', active: false }],
+  const sent = aProfile({
+    items: [{ ...profile.items[0]!, low: 57_222, high: RANGE_HIGH, unit: 'F', active: false }],
   });
   const wire = profileToWire(sent, 3);
   assert.deepEqual(wireProfile.parse(overTheWire(wire)), wire);
@@ -56,10 +56,10 @@ test('a profile crosses the wire unchanged, with its inactive entries', () => {
 });
 
 test("a time is written as the kitchen's clock read it, and Z is read as no offset", () => {
-  const body = readingToWire({ ...aReading(kitchen, { offsetMin: -210 }), deleted: false, seq: 1 });
+  const body = readingToWire({ ...aReading(profile, { offsetMin: -210 }), deleted: false, seq: 1 });
   assert.equal(body.takenAt, '2027-01-06T08:30:00.000-03:30');
-  const { takenAt, offsetMin } = readingFromWire({ ...body, takenAt: '2027-01-06T12:00:00Z' });
-  assert.deepEqual([takenAt, offsetMin], [NOON, 0]);
+  const { instant, offsetMin } = readingFromWire({ ...body, takenAt: '2027-01-06T12:00:00Z' });
+  assert.deepEqual([instant, offsetMin], [NOON, 0]);
 });
 
 test('binary noise does not decide a result', () => {
@@ -77,7 +77,7 @@ test('a bad reading is refused by the name of its field', () => {
     ['takenAt', { takenAt: '2027-02-30T12:00:00Z' }],
     // A filter by date would miss it on the phone that restores it.
     ['takenAt', { takenAt: '2027-01-06T12:00:00+23:59' }],
-    ['clientId', { clientId: kitchen.id }],
+    ['clientId', { clientId: profile.id }],
     ['labelSnapshot', { labelSnapshot: 'x'.repeat(61) }],
     ['operatorName', { operatorName: ' ' }],
     ['profileId', { profileId: '7' }],

@@ -21,7 +21,7 @@ import {
   userNameField,
 } from './fields';
 import { judge } from './limits';
-import type { Kitchen } from './profile';
+import type { Profile } from './profile';
 import type { Reading } from './reading';
 import { UNITS } from './temperature';
 
@@ -127,36 +127,37 @@ export interface MarkedReading extends Reading {
   deleted: boolean;
 }
 
-export const profileToWire = (kitchen: Kitchen, revision: number): WholeWireProfile => ({
-  id: kitchen.id,
-  name: kitchen.name,
-  location: kitchen.location,
-  createdAt: writeIsoTime({ takenAt: kitchen.createdAt, offsetMin: 0 }),
-  updatedAt: writeIsoTime({ takenAt: kitchen.updatedAt, offsetMin: 0 }),
+export const profileToWire = (profile: Profile, revision: number): WholeWireProfile => ({
+  id: profile.id,
+  name: profile.name,
+  location: profile.location,
+  createdAt: writeIsoTime({ instant: profile.createdAt, offsetMin: 0 }),
+  updatedAt: writeIsoTime({ instant: profile.updatedAt, offsetMin: 0 }),
   revision,
-  operators: kitchen.operators,
-  items: kitchen.items.map(({ low, high, ...item }) => ({
+  operators: profile.users,
+  items: profile.items.map(({ low, high, ...item }) => ({
     ...item,
     lowC: toCelsius(low),
     highC: toCelsius(high),
   })),
-  notes: kitchen.notes,
-  recipients: kitchen.recipients,
+  notes: profile.notes,
+  recipients: profile.recipients,
 });
 
-export const profileFromWire = (wire: WholeWireProfile): Kitchen => ({
+export const profileFromWire = (wire: WholeWireProfile): Profile => ({
   id: wire.id,
   name: wire.name,
   location: wire.location,
   practice: false,
   createdAt: Date.parse(wire.createdAt),
   updatedAt: Date.parse(wire.updatedAt),
-  operators: wire.operators,
+  users: wire.operators,
   items: wire.items.map(({ lowC, highC, ...item }) => ({
     ...item,
     low: fromCelsius(lowC),
     high: fromCelsius(highC),
   })),
+  groups: [],
   notes: wire.notes,
   recipients: wire.recipients,
 });
@@ -165,8 +166,8 @@ export const readingToWire = (reading: MarkedReading & { seq: number }): WireRea
   id: reading.id,
   clientId: reading.id,
   profileId: reading.profileId,
-  operatorId: reading.operatorId,
-  operatorName: reading.operatorName,
+  operatorId: reading.userId,
+  operatorName: reading.userName,
   itemId: reading.itemId,
   labelSnapshot: reading.label,
   lowC: toCelsius(reading.low),
@@ -185,8 +186,8 @@ export const readingToWire = (reading: MarkedReading & { seq: number }): WireRea
 export const readingFromWire = (wire: WireReading): MarkedReading => ({
   id: wire.id,
   profileId: wire.profileId,
-  operatorId: wire.operatorId,
-  operatorName: wire.operatorName,
+  userId: wire.operatorId,
+  userName: wire.operatorName,
   itemId: wire.itemId,
   label: wire.labelSnapshot,
   low: fromCelsius(wire.lowC),

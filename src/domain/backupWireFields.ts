@@ -45,5 +45,5 @@ export function writeIsoTime(stamp: Stamp): string {
 export function readIsoTime(text: string): Stamp {
   const [, sign, hours = 0, minutes = 0] = /([+-])(\d\d):(\d\d)$/.exec(text) ?? [];
   const size = Number(hours) * 60 + Number(minutes);
-  return { takenAt: Date.parse(text), offsetMin: sign === '-' ? 0 - size : size };
+  return { instant: Date.parse(text), offsetMin: sign === '-' ? 0 - size : size };
 }

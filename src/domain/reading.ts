@@ -1,13 +1,26 @@
+import type { Entry } from './journal/entry';
 import type { Limits, Result } from './limits';
 import type { MilliC } from './temperature';
 import type { Day, Stamp } from './time';
+
+/** Why a value may not be the food's own temperature, or its time not the true one. */
+export const DOUBTS = [
+  'unstable',
+  'rising',
+  'falling',
+  'unmoved',
+  'infrared',
+  'clock',
+  'inaccurate',
+] as const;
+export type Doubt = (typeof DOUBTS)[number];
 
 /** Everything is a snapshot, so a later change to the item or the user cannot alter the record. */
 export interface Reading extends Limits, Stamp {
   id: string;
   profileId: string;
-  operatorId: string;
-  operatorName: string;
+  userId: string;
+  userName: string;
   itemId: string;
   label: string;
   value: MilliC;
@@ -15,7 +28,16 @@ export interface Reading extends Limits, Stamp {
   source: 'probe' | 'manual';
   probeId: string | null;
   probeName: string | null;
+  /** What was noted as it was stored. Later notes are amendments. */
   note: string | null;
+  /** The phone that took it. A reading from 1.0.0 has none. */
+  phoneId?: string;
+  location?: string;
+  /** The answer to the item's `ask`. */
+  answer?: string;
+  doubts?: Doubt[];
+  /** On a recheck, the first fail of its chain. */
+  about?: string;
 }
 
 export type SyncState = 'local' | 'synced' | 'failed';
@@ -24,17 +46,19 @@ export interface StoredReading extends Reading {
   /** The order of storing, which breaks ties between equal instants. */
   seq: number;
   syncState: SyncState;
+  /** Every entry that is about it, rechecks aside. */
+  amendments: Entry[];
 }
 
 /** A place in the newest-first order. */
-export type ReadingCursor = Pick<StoredReading, 'takenAt' | 'seq'>;
+export type ReadingCursor = Pick<StoredReading, 'instant' | 'seq'>;
 
 export interface ReadingFilter {
   profileId: string;
   /** Each reading's own local date, both ends included. */
   fromDay?: Day;
   toDay?: Day;
-  operatorId?: string;
+  userId?: string;
   failedOnly?: boolean;
 }
 

@@ -1,7 +1,7 @@
 /** An instant together with the offset of the clock that saw it. */
 export interface Stamp {
   /** Milliseconds since 1970, UTC. */
-  takenAt: number;
+  instant: number;
   /** Minutes east of UTC. */
   offsetMin: number;
 }
@@ -23,12 +23,12 @@ export interface Clock {
 }
 
 export const stampOf = (date: Date): Stamp => ({
-  takenAt: date.getTime(),
+  instant: date.getTime(),
   offsetMin: 0 - date.getTimezoneOffset(),
 });
 
 /** Shifted so that its UTC fields read what the kitchen's clock read, wherever the phone is now. */
-export const wallClockMs = ({ takenAt, offsetMin }: Stamp) => takenAt + offsetMin * MINUTE_MS;
+export const wallClockMs = ({ instant, offsetMin }: Stamp) => instant + offsetMin * MINUTE_MS;
 
 export const dayOf = (stamp: Stamp): Day => Math.floor(wallClockMs(stamp) / DAY_MS);
 

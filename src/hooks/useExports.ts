@@ -5,7 +5,7 @@ import { summarise, type Destination } from '../domain/export/record';
 import type { ReadingFilter } from '../domain/reading';
 import type { Delivery } from '../services/exports';
 import type { Watch } from '../services/exportsSnapshot';
-import { useKitchen } from './useProfiles';
+import { useProfile } from './useProfiles';
 import { useReadingCounts } from './useReadings';
 import { useServices } from './useServices';
 import { useDisplay } from './useSettings';
@@ -13,18 +13,18 @@ import { useStoppableAction } from './useStoppableAction';
 
 /** What a filter covers, as one query. Its data is null when the profile no longer exists. */
 export function useRecord(filter: ReadingFilter) {
-  const kitchen = useKitchen(filter.profileId);
+  const profile = useProfile(filter.profileId);
   const counts = useReadingCounts(filter);
   const display = useDisplay();
   return {
-    data: kitchen.data &&
+    data: profile.data &&
       counts.data && {
-        kitchen: kitchen.data,
+        profile: profile.data,
         total: counts.data.total,
-        summary: summarise(kitchen.data, filter, counts.data, display),
+        summary: summarise(profile.data, filter, counts.data, display),
       },
-    error: kitchen.error ?? counts.error,
-    refetch: () => Promise.all([kitchen.refetch(), counts.refetch()]),
+    error: profile.error ?? counts.error,
+    refetch: () => Promise.all([profile.refetch(), counts.refetch()]),
   };
 }
 

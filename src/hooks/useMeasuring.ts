@@ -3,7 +3,7 @@ import { useEffect, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 
 import type { LinkState } from '../domain/probe';
-import type { Kitchen } from '../domain/profile';
+import type { Profile } from '../domain/profile';
 import { linkCanStore } from '../services/measuring';
 import { canBegin } from '../services/measuring/flow';
 import { useAwakeScreen } from './useAwakeScreen';
@@ -25,7 +25,7 @@ export const usePracticeProbe = () => useStore(useServices().probes.practiceProb
 /** The link that the profile in hand measures with. */
 export function useLink() {
   const { measuring } = useServices();
-  return useStore(measuring.selection.store, ({ kitchen }) => measuring.linkOf(kitchen));
+  return useStore(measuring.selection.store, ({ profile }) => measuring.linkOf(profile));
 }
 
 /** Pick only what is shown: the whole state changes with every sample. */
@@ -33,7 +33,7 @@ export const useLinkState = <Picked>(pick: (state: LinkState) => Picked) => useS
 
 export function useCanStore() {
   const { measuring } = useServices();
-  const chosen = useStore(measuring.selection.store, ({ operator, item }) => !!operator && !!item);
+  const chosen = useStore(measuring.selection.store, ({ user, item }) => !!user && !!item);
   const free = useStore(measuring.capture.store, canBegin);
   const hasValue = useStore(measuring.readout, ({ sample }) => sample !== null);
   const live = useLinkState(linkCanStore);
@@ -41,13 +41,13 @@ export function useCanStore() {
 }
 
 /** Runs the measuring job for a profile. `busy` is true while the cook is in a picker or typing a value. */
-export function useMeasuringSession(kitchen: Kitchen, busy: boolean) {
+export function useMeasuringSession(profile: Profile, busy: boolean) {
   const { measuring } = useServices();
-  const link = measuring.linkOf(kitchen);
+  const link = measuring.linkOf(profile);
   const focused = useIsFocused();
   const live = useStore(link.store, ({ status }) => status === 'live');
 
-  useLayoutEffect(() => measuring.selection.setKitchen(kitchen), [measuring, kitchen]);
+  useLayoutEffect(() => measuring.selection.setProfile(profile), [measuring, profile]);
   useEffect(() => measuring.follow(link), [measuring, link]);
   useEffect(() => (focused && !busy ? measuring.attend(link) : undefined), [measuring, link, focused, busy]);
   useAwakeScreen(focused && live);

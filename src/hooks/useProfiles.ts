@@ -5,7 +5,7 @@ export const useProfiles = () =>
   useStored(['profiles', 'readings'], ['profiles'], useServices().profiles.list);
 
 /** Its data is null when the profile no longer exists. */
-export function useKitchen(profileId: string) {
+export function useProfile(profileId: string) {
   const { profiles } = useServices();
-  return useStored(['profiles'], ['kitchen', profileId], () => profiles.kitchen(profileId));
+  return useStored(['profiles'], ['profile', profileId], () => profiles.profile(profileId));
 }

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
 import { withTick } from '../domain/export/recipients';
-import type { Kitchen } from '../domain/profile';
+import type { Profile } from '../domain/profile';
 import { messageOf } from '../domain/text';
 import { useServices } from './useServices';
 
 /** A profile's recipients, and the address that is being typed. */
-export function useRecipients({ id: profileId, recipients: stored }: Kitchen) {
+export function useRecipients({ id: profileId, recipients: stored }: Profile) {
   const { exports } = useServices();
   // A tick shows at once, and gives way to the stored list when that arrives.
   const [shown, setShown] = useState({ over: stored, list: stored });

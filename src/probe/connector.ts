@@ -61,7 +61,7 @@ export function createConnector({ clock, transport, memory, foreground }: LinkPa
 
   function onReached(target: Target, reached: Reached) {
     if (trial) {
-      const probe = { ...target, driver: reached.driver, lastSeen: clock.now().takenAt };
+      const probe = { ...target, driver: reached.driver, lastSeen: clock.now().instant };
       endTrial(memory.change({ probe }).then((saved) => (saved ? 'paired' : 'notSaved')));
     }
     controls = reached.controls;
@@ -76,7 +76,7 @@ export function createConnector({ clock, transport, memory, foreground }: LinkPa
 
   function noteSeen() {
     const { probe } = memory.get();
-    const lastSeen = clock.now().takenAt;
+    const lastSeen = clock.now().instant;
     if (!probe || trial || Math.abs(lastSeen - probe.lastSeen) < MINUTE_MS) return;
     void memory.change({ probe: { ...probe, lastSeen } });
     show({ device: { id: probe.id, name: probe.name, lastSeen } });
@@ -106,7 +106,7 @@ export function createConnector({ clock, transport, memory, foreground }: LinkPa
     const radioState = radio.store.getState();
     const possible = presence.store.getState() && canConnect(radioState);
     if (!possible) endTrial('interrupted');
-    const target = trial ? { ...trial.target, lastSeen: clock.now().takenAt } : memory.get().probe;
+    const target = trial ? { ...trial.target, lastSeen: clock.now().instant } : memory.get().probe;
     show({
       ...DISCONNECTED,
       radio: radioState,

@@ -28,7 +28,7 @@ test('the remembered probe connects once held, with no prompt and no scan', asyn
   assert.deepEqual(brief(), LIVE);
   assert.deepEqual(phone.calls, ['radioState', 'connect']);
   assert.equal(state().sample?.at, clock.monotonic());
-  assert.equal(state().device?.lastSeen, clock.now().takenAt);
+  assert.equal(state().device?.lastSeen, clock.now().instant);
 });
 
 test('the link survives a handover between screens, and ends when the last lets go', async () => {

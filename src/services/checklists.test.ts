@@ -6,35 +6,35 @@ import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
-import { aKitchen, aReading, chilledItems } from '../../test/support/builders';
+import { aProfile, aReading, chilledItems } from '../../test/support/builders';
 import { aChecklist, anItem, anOfferedFile, fileBytes } from '../../test/support/checklistFiles';
-import { allKitchens, createImporter } from '../../test/support/checklistServices';
+import { allProfiles, createImporter } from '../../test/support/checklistServices';
 import { createTestCore } from '../../test/support/core';
 import { settle } from '../../test/support/fakeClock';
 import { openSql } from '../../test/support/sqlite';
-import { saveKitchen } from '../db/kitchens';
+import { saveProfile } from '../db/wholeProfiles';
 import { insertReading, pageOfReadings } from '../db/readings';
 import { MOST_BYTES } from '../domain/checklist/checklist';
 import { formOf } from '../domain/checklist/form';
 import { TOO_LARGE } from '../domain/checklist/read';
 import { labelField } from '../domain/fields';
-import type { Kitchen } from '../domain/profile';
+import type { Profile } from '../domain/profile';
 import { RANGE_HIGH, RANGE_LOW, UNITS } from '../domain/temperature';
 import { nameKey } from '../domain/text';
 
-async function setUp(kitchens: Kitchen[] = [], sql = openSql()) {
+async function setUp(profiles: Profile[] = [], sql = openSql()) {
   const core = await createTestCore(sql);
-  for (const kitchen of kitchens) await core.db.transaction((sql) => saveKitchen(sql, kitchen));
-  return { core, ...createImporter(core), only: async () => (await allKitchens(core))[0]! };
+  for (const profile of profiles) await core.db.transaction((sql) => saveProfile(sql, profile));
+  return { core, ...createImporter(core), only: async () => (await allProfiles(core))[0]! };
 }
 
-const deli = () => aKitchen({ name: 'Deli', items: chilledItems(['Milk', 'Ham']) });
+const deli = () => aProfile({ name: 'Deli', items: chilledItems(['Milk', 'Ham']) });
 const deliFile = (changes: object) => ({ profile: { name: ' DELI ' }, items: [], ...changes });
 
 test('nothing is stored until the summary is confirmed, and then the lists are in file order', async () => {
   const { core, checklists, propose, only } = await setUp();
   const proposal = await propose(aChecklist());
-  assert.deepEqual([proposal.replaces, await allKitchens(core)], [null, []]);
+  assert.deepEqual([proposal.replaces, await allProfiles(core)], [null, []]);
 
   await checklists.confirm(proposal);
   const { users, items } = formOf(await only());
@@ -49,14 +49,14 @@ test('nothing is stored until the summary is confirmed, and then the lists are i
 });
 
 test('a replace keeps the readings and the ids of matching names, and a later file revives an item', async () => {
-  const kitchen = deli();
-  const [milk, ham] = kitchen.items;
-  const { core, importFile, only } = await setUp([kitchen]);
+  const profile = deli();
+  const [milk, ham] = profile.items;
+  const { core, importFile, only } = await setUp([profile]);
   for (let n = 0; n < 10; n++) {
     const { id: itemId, label } = n % 2 ? milk! : ham!;
-    await core.db.run((sql) => insertReading(sql, aReading(kitchen, { itemId, label })));
+    await core.db.run((sql) => insertReading(sql, aReading(profile, { itemId, label })));
   }
-  const readings = () => core.db.run((sql) => pageOfReadings(sql, { profileId: kitchen.id }, 20));
+  const readings = () => core.db.run((sql) => pageOfReadings(sql, { profileId: profile.id }, 20));
   const before = await readings();
 
   await importFile(deliFile({ items: [anItem('Egg'), anItem('milk', { high: 3 })] }));
@@ -65,7 +65,7 @@ test('a replace keeps the readings and the ids of matching names, and a later fi
     formOf(replaced).items.map(({ label }) => label),
     ['Egg', 'milk'],
   );
-  assert.deepEqual([replaced.id, formOf(replaced).items[1]?.id], [kitchen.id, milk?.id]);
+  assert.deepEqual([replaced.id, formOf(replaced).items[1]?.id], [profile.id, milk?.id]);
   assert.equal(replaced.items.find(({ id }) => id === ham?.id)?.active, false);
   assert.deepEqual([before.length, await readings()], [10, before]);
 
@@ -77,12 +77,12 @@ test('a replace keeps the readings and the ids of matching names, and a later fi
 });
 
 test('an absent list or location stays, an empty list is cleared, and an unticked address stays so', async () => {
-  const kitchen = deli();
-  kitchen.recipients[0]!.selected = false;
-  const { importFile, only } = await setUp([kitchen]);
+  const profile = deli();
+  profile.recipients[0]!.selected = false;
+  const { importFile, only } = await setUp([profile]);
   await importFile(deliFile({ notes: [], recipients: ['new@example.com', 'Quality@example.com'] }));
-  const { location, operators, notes, recipients } = await only();
-  assert.deepEqual([location, operators, notes], [kitchen.location, kitchen.operators, []]);
+  const { location, users, notes, recipients } = await only();
+  assert.deepEqual([location, users, notes], [profile.location, profile.users, []]);
   assert.deepEqual(
     recipients.map(({ selected }) => selected),
     [true, false],
@@ -91,7 +91,7 @@ test('an absent list or location stays, an empty list is cleared, and an unticke
 
 test('the summary of a replace lists changed limits, however small, and what would be removed and added', async () => {
   const { propose } = await setUp([
-    aKitchen({ name: 'Deli', items: chilledItems(['Milk', 'Ham', 'Egg', 'Cod']) }),
+    aProfile({ name: 'Deli', items: chilledItems(['Milk', 'Ham', 'Egg', 'Cod']) }),
   ]);
   const items = [anItem('milk', { high: 5.02 }), anItem('Egg', { low: 32, high: 41, unit: 'F' })];
   const { replaces } = await propose(
@@ -112,7 +112,7 @@ test('a file with the name of the practice profile makes a real profile beside i
   const practice = { ...deli(), practice: true };
   const { core, importFile } = await setUp([practice]);
   await importFile(deliFile({}));
-  const [real, untouched] = await allKitchens(core);
+  const [real, untouched] = await allProfiles(core);
   assert.deepEqual([real?.practice, untouched], [false, practice]);
 });
 
@@ -120,21 +120,21 @@ test('a profile that appears after the summary is not replaced without a new que
   const { core, checklists, propose, review } = await setUp();
   const proposal = await propose(deliFile({}));
   const restored = deli();
-  await core.db.transaction((sql) => saveKitchen(sql, restored));
+  await core.db.transaction((sql) => saveProfile(sql, restored));
 
   assert.equal(await checklists.confirm(proposal), false);
-  assert.deepEqual(await allKitchens(core), [restored]);
+  assert.deepEqual(await allProfiles(core), [restored]);
   const revised = review();
   assert.equal(revised.stage === 'proposed' && revised.proposal.replaces?.id, restored.id);
 });
 
 test('a limit that is edited after the summary is not overwritten without a new question', async () => {
-  const kitchen = deli();
-  const { core, checklists, propose, review, only } = await setUp([kitchen]);
+  const profile = deli();
+  const { core, checklists, propose, review, only } = await setUp([profile]);
   const proposal = await propose(deliFile({ items: [anItem('Milk')] }));
-  const items = [{ ...kitchen.items[0]!, low: 1000 }];
+  const items = [{ ...profile.items[0]!, low: 1000 }];
   await core.db.transaction((sql) =>
-    saveKitchen(sql, { ...kitchen, items, updatedAt: kitchen.updatedAt + 1 }),
+    saveProfile(sql, { ...profile, items, updatedAt: profile.updatedAt + 1 }),
   );
 
   assert.equal(await checklists.confirm(proposal), false);
@@ -159,7 +159,7 @@ test('a file continues the item in use, not an inactive one of the same name', a
     [false, true],
   ]) {
     const items = chilledItems(['Milk', 'Milk']).map((item, n) => ({ ...item, active: active[n]! }));
-    const { importFile, only } = await setUp([aKitchen({ name: 'Deli', items })]);
+    const { importFile, only } = await setUp([aProfile({ name: 'Deli', items })]);
     await importFile(deliFile({ items: [anItem('Milk')] }));
     assert.deepEqual(
       (await only()).items,
@@ -211,8 +211,8 @@ test('a kill or a failed write at any statement of a replace leaves the old chec
   t.after(() => rmSync(folder, { recursive: true }));
   mkdirSync(join(folder, 'live'));
   const sql = openSql(join(folder, 'live', 'records.db'));
-  const kitchen = deli();
-  const { core, checklists, propose, only } = await setUp([kitchen], sql);
+  const profile = deli();
+  const { core, checklists, propose, only } = await setUp([profile], sql);
   const proposal = await propose(aChecklist({ profile: { name: 'Deli' } }));
 
   const { runAsync } = sql;
@@ -229,7 +229,7 @@ test('a kill or a failed write at any statement of a replace leaves the old chec
     };
     if (await checklists.confirm(proposal).catch(() => false)) break;
     const reopened = await createTestCore(openSql(join(image, 'records.db')));
-    assert.deepEqual([await allKitchens(reopened), await allKitchens(core)], [[kitchen], [kitchen]]);
+    assert.deepEqual([await allProfiles(reopened), await allProfiles(core)], [[profile], [profile]]);
     reopened.sql.raw.close();
   }
   assert.ok(fatal > 4);
@@ -252,11 +252,11 @@ test('exporting a checklist and importing it again changes nothing', async () =>
 
   await fc.assert(
     fc.asyncProperty(text, texts, items, async (name, names, typedItems) => {
-      const kitchen = aKitchen({
+      const profile = aProfile({
         id: 'kitchen',
         name,
-        updatedAt: core.clock.now().takenAt,
-        operators: names.map((name) => ({ id: core.newId(), name, active: true })),
+        updatedAt: core.clock.now().instant,
+        users: names.map((name) => ({ id: core.newId(), name, active: true })),
         notes: names.map((text) => ({ id: core.newId(), text })),
         items: typedItems.map(({ limits, ...item }) => ({
           ...item,
@@ -266,10 +266,10 @@ test('exporting a checklist and importing it again changes nothing', async () =>
           active: true,
         })),
       });
-      await core.db.transaction((sql) => saveKitchen(sql, kitchen));
-      await checklists.exportForm(formOf(kitchen));
+      await core.db.transaction((sql) => saveProfile(sql, profile));
+      await checklists.exportForm(formOf(profile));
       await importFile(outbox.handed.at(-1)!.text);
-      assert.deepEqual(await only(), kitchen);
+      assert.deepEqual(await only(), profile);
     }),
     { seed: 32, numRuns: 200 },
   );

@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Sql } from '../db/database';
-import { loadKitchen, saveKitchen } from '../db/kitchens';
+import { loadProfile, saveProfile } from '../db/wholeProfiles';
 import { listProfiles } from '../db/profiles';
 import { MOST_BYTES, type Checklist } from '../domain/checklist/checklist';
 import { formOf, realProfileNamed, withChecklist, type ProfileForm } from '../domain/checklist/form';
-import { emptyKitchen, mergeForm } from '../domain/checklist/merge';
+import { emptyProfile, mergeForm } from '../domain/checklist/merge';
 import { readChecklist, TOO_LARGE, type ChecklistOutcome } from '../domain/checklist/read';
 import { differences, type Proposal } from '../domain/checklist/summary';
 import { writeChecklist } from '../domain/checklist/write';
@@ -29,18 +29,18 @@ interface ImportState {
 
 async function findNamesake(sql: Sql, name: string) {
   const listed = realProfileNamed(await listProfiles(sql), name);
-  const kitchen = listed && (await loadKitchen(sql, listed.id));
-  return kitchen ? { kitchen, readingCount: listed.readingCount } : null;
+  const profile = listed && (await loadProfile(sql, listed.id));
+  return profile ? { profile, readingCount: listed.readingCount } : null;
 }
 
 async function propose(sql: Sql, checklist: Checklist): Promise<Proposal> {
   const namesake = await findNamesake(sql, checklist.name);
   if (!namesake) return { checklist, replaces: null };
-  const { kitchen, readingCount } = namesake;
-  const { id, name, updatedAt } = kitchen;
+  const { profile, readingCount } = namesake;
+  const { id, name, updatedAt } = profile;
   return {
     checklist,
-    replaces: { id, name, updatedAt, readingCount, ...differences(formOf(kitchen), checklist) },
+    replaces: { id, name, updatedAt, readingCount, ...differences(formOf(profile), checklist) },
   };
 }
 
@@ -111,14 +111,14 @@ export function createChecklists(core: Core, { files, outbox }: { files: Checkli
     async confirm({ checklist, replaces }: Proposal): Promise<boolean> {
       const revised = await core.db
         .transaction(async (sql) => {
-          const stored = (await findNamesake(sql, checklist.name))?.kitchen;
+          const stored = (await findNamesake(sql, checklist.name))?.profile;
           if (stored?.id !== replaces?.id || stored?.updatedAt !== replaces?.updatedAt)
             return propose(sql, checklist);
-          const now = core.clock.now().takenAt;
-          const kitchen = stored ?? emptyKitchen(core.newId(), now);
-          await saveKitchen(
+          const now = core.clock.now().instant;
+          const profile = stored ?? emptyProfile(core.newId(), now);
+          await saveProfile(
             sql,
-            mergeForm(kitchen, withChecklist(formOf(kitchen), checklist, core.newId), now),
+            mergeForm(profile, withChecklist(formOf(profile), checklist, core.newId), now),
           );
           return null;
         })

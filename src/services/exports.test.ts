@@ -4,11 +4,11 @@ import { setImmediate } from 'node:timers/promises';
 
 import { parse } from 'papaparse';
 
-import { aKitchen, aReading, NOON } from '../../test/support/builders';
+import { aProfile, aReading, NOON } from '../../test/support/builders';
 import { createTestCore } from '../../test/support/core';
 import { createFakeOutlets, wholeCsv } from '../../test/support/outlets';
 import type { SqlValue } from '../db/database';
-import { loadKitchen, saveKitchen } from '../db/kitchens';
+import { loadProfile, saveProfile } from '../db/wholeProfiles';
 import { deleteProfile } from '../db/profiles';
 import { insertReading, markDeleted } from '../db/readings';
 import type { Reading, ReadingFilter } from '../domain/reading';
@@ -19,16 +19,16 @@ import { createDrafts } from './measuring/drafts';
 
 const style = { unit: 'C', ...createDateStyle('en-GB', true) } as const;
 
-async function setUp(changes: Partial<Reading>[], kitchen = aKitchen()) {
+async function setUp(changes: Partial<Reading>[], profile = aProfile()) {
   const core = await createTestCore();
-  const readings = changes.map((change) => aReading(kitchen, change));
+  const readings = changes.map((change) => aReading(profile, change));
   await core.db.transaction(async (sql) => {
-    await saveKitchen(sql, kitchen);
+    await saveProfile(sql, profile);
     for (const reading of readings) await insertReading(sql, reading);
   });
   const outlets = createFakeOutlets();
-  const all: ReadingFilter = { profileId: kitchen.id };
-  return { ...outlets, core, kitchen, readings, all, exports: createExports(core, outlets) };
+  const all: ReadingFilter = { profileId: profile.id };
+  return { ...outlets, core, profile, readings, all, exports: createExports(core, outlets) };
 }
 
 const column = (csv: string, name: string) =>
@@ -36,11 +36,11 @@ const column = (csv: string, name: string) =>
 
 /** Seven at a time share an instant, so that pages end in the middle of a tie. */
 const numbered = (count: number) =>
-  Array.from({ length: count }, (_, n) => ({ note: `n${n}`, takenAt: NOON + Math.floor(n / 7) }));
+  Array.from({ length: count }, (_, n) => ({ note: `n${n}`, instant: NOON + Math.floor(n / 7) }));
 
 const newestFirst = (readings: Reading[]) => readings.map(({ note }) => note).reverse();
 
-const at = (iso: string) => ({ takenAt: Date.parse(iso), offsetMin: Number(iso.slice(-6, -3)) * 60 });
+const at = (iso: string) => ({ instant: Date.parse(iso), offsetMin: Number(iso.slice(-6, -3)) * 60 });
 
 test('the CSV holds the whole filter, newest first, over many pages', async () => {
   const { core, all, readings } = await setUp(numbered(PAGE_SIZE * 2 + 3));
@@ -48,19 +48,19 @@ test('the CSV holds the whole filter, newest first, over many pages', async () =
 });
 
 test('the CSV follows the user and failed-only filters, and leaves deleted readings out', async () => {
-  const kitchen = aKitchen();
-  const operatorId = kitchen.operators[1]!.id;
+  const profile = aProfile();
+  const userId = profile.users[1]!.id;
   const { core, all, readings } = await setUp(
     [
       { note: 'other user', value: 9000 },
-      { note: 'pass', operatorId },
-      { note: 'deleted', operatorId, value: 9000 },
-      { note: 'wanted', operatorId, value: 9000 },
+      { note: 'pass', userId },
+      { note: 'deleted', userId, value: 9000 },
+      { note: 'wanted', userId, value: 9000 },
     ],
-    kitchen,
+    profile,
   );
   await markDeleted(core.sql, readings[2]!.id);
-  const csv = await wholeCsv(core, { ...all, operatorId, failedOnly: true }, 'C');
+  const csv = await wholeCsv(core, { ...all, userId, failedOnly: true }, 'C');
   assert.deepEqual(column(csv, 'note'), ['wanted']);
 });
 
@@ -88,9 +88,9 @@ for (const [night, date, stamps, times] of [
 }
 
 test('each write of a store waits for one page of an export at most', async () => {
-  const { core, exports, kitchen, all } = await setUp(numbered(PAGE_SIZE * 5));
+  const { core, exports, profile, all } = await setUp(numbered(PAGE_SIZE * 5));
   const drafts = createDrafts(core);
-  const reading = aReading(kitchen);
+  const reading = aReading(profile);
   const events: (number | string)[] = [];
   let storing: Promise<unknown> | undefined;
   const store = async () => {
@@ -113,8 +113,8 @@ test('each write of a store waits for one page of an export at most', async () =
 });
 
 test('a reading stored during an export stays out of the file, even with the clock set back', async () => {
-  const { core, exports, outbox, kitchen, all, readings } = await setUp(numbered(PAGE_SIZE * 3));
-  const late = aReading(kitchen, { note: 'late', takenAt: NOON + 1 });
+  const { core, exports, outbox, profile, all, readings } = await setUp(numbered(PAGE_SIZE * 3));
+  const late = aReading(profile, { note: 'late', instant: NOON + 1 });
   await exports.deliverCsv('save', all, style, { onProgress: () => void createDrafts(core).commit(late) });
   assert.deepEqual(column(outbox.handed[0]!.text, 'note'), newestFirst(readings));
 });
@@ -129,7 +129,7 @@ test('a reading deleted during an export leaves both the file and its counts', a
 });
 
 test('no file leaves when the profile is deleted, the export is stopped or the filter is empty', async () => {
-  const { core, exports, outbox, kitchen, all } = await setUp(numbered(PAGE_SIZE + 10));
+  const { core, exports, outbox, profile, all } = await setUp(numbered(PAGE_SIZE + 10));
   const stop = new AbortController();
   const stopping = { signal: stop.signal, onProgress: () => stop.abort() };
   await assert.rejects(exports.deliverCsv('share', all, style, stopping), /stopped/);
@@ -138,15 +138,15 @@ test('no file leaves when the profile is deleted, the export is stopped or the f
     exports.deliverCsv('share', { ...all, failedOnly: true }, style),
     /No readings to send/,
   );
-  const onProgress = () => void core.db.run((sql) => deleteProfile(sql, kitchen.id));
+  const onProgress = () => void core.db.run((sql) => deleteProfile(sql, profile.id));
   await assert.rejects(exports.deliverCsv('share', all, style, { onProgress }), /profile has been deleted/);
   assert.deepEqual(outbox.handed, []);
 });
 
 test('a mail goes to the ticked recipients and says what is attached', async () => {
-  const { exports, outbox, kitchen, all } = await setUp([{}, { value: 9200 }]);
-  await exports.tickRecipient(kitchen.id, kitchen.recipients[0]!.id, false);
-  await exports.addRecipient(kitchen.id, ' inspector@example.net ');
+  const { exports, outbox, profile, all } = await setUp([{}, { value: 9200 }]);
+  await exports.tickRecipient(profile.id, profile.recipients[0]!.id, false);
+  await exports.addRecipient(profile.id, ' inspector@example.net ');
   const day = Math.floor(NOON / DAY_MS);
   await exports.deliverCsv('mail', { ...all, fromDay: day - 1, toDay: day, failedOnly: true }, style);
   const { name, message } = outbox.handed[0]!;
@@ -158,24 +158,24 @@ test('a mail goes to the ticked recipients and says what is attached', async () 
 });
 
 test('a change to the recipients puts the profile in line for backup', async () => {
-  const { core, exports, kitchen } = await setUp([]);
+  const { core, exports, profile } = await setUp([]);
   const revision = () => core.sql.raw.prepare('SELECT revision FROM profiles').pluck().get() as number;
   const before = revision();
   const heard: string[] = [];
   core.changes.subscribe((topics) => heard.push(...topics));
-  await exports.tickRecipient(kitchen.id, kitchen.recipients[0]!.id, false);
+  await exports.tickRecipient(profile.id, profile.recipients[0]!.id, false);
   assert.deepEqual([revision(), heard], [before + 1, ['profiles']]);
 });
 
 test('an address must be well formed, is listed once, and is one of 20 at most', async () => {
-  const { core, exports, kitchen } = await setUp([]);
-  await assert.rejects(exports.addRecipient(kitchen.id, 'a@b, c@example.com'), /like name@example.com/);
-  for (let n = 0; n < 18; n++) await exports.addRecipient(kitchen.id, `cook${n}@example.com`);
-  await assert.rejects(exports.addRecipient(kitchen.id, 'more@example.com'), /up to 20 addresses/);
-  await exports.tickRecipient(kitchen.id, kitchen.recipients[0]!.id, false);
-  await exports.addRecipient(kitchen.id, 'Quality@Example.com');
-  const { recipients } = (await loadKitchen(core.sql, kitchen.id))!;
-  assert.deepEqual([recipients.length, recipients[0]], [20, kitchen.recipients[0]]);
+  const { core, exports, profile } = await setUp([]);
+  await assert.rejects(exports.addRecipient(profile.id, 'a@b, c@example.com'), /like name@example.com/);
+  for (let n = 0; n < 18; n++) await exports.addRecipient(profile.id, `cook${n}@example.com`);
+  await assert.rejects(exports.addRecipient(profile.id, 'more@example.com'), /up to 20 addresses/);
+  await exports.tickRecipient(profile.id, profile.recipients[0]!.id, false);
+  await exports.addRecipient(profile.id, 'Quality@Example.com');
+  const { recipients } = (await loadProfile(core.sql, profile.id))!;
+  assert.deepEqual([recipients.length, recipients[0]], [20, profile.recipients[0]]);
 });
 
 test('the print names the record, escapes all text, tells a near miss apart and ends with a signature', async () => {
@@ -183,9 +183,9 @@ test('the print names the record, escapes all text, tells a near miss apart and 
   const { core, exports, printer, all, readings } = await setUp(
     [
       { value: 9000 },
-      { label: typed, operatorName: typed, note: typed, value: 5020, low: -50_000, source: 'manual' },
+      { label: typed, userName: typed, note: typed, value: 5020, low: -50_000, source: 'manual' },
     ],
-    aKitchen({ name: typed, location: typed }),
+    aProfile({ name: typed, location: typed }),
   );
   await markDeleted(core.sql, readings[0]!.id);
   await exports.print(all, style);
@@ -200,11 +200,11 @@ test('the print names the record, escapes all text, tells a near miss apart and 
 });
 
 test('every printed page has the filter as typed, its number and the headings, and only failures are marked', async () => {
-  const kitchen = aKitchen();
-  const user = Object.assign(kitchen.operators[0]!, { name: '<i>Cook' });
+  const profile = aProfile();
+  const user = Object.assign(profile.users[0]!, { name: '<i>Cook' });
   const values = Array.from({ length: 100 }, (_, n) => ({ value: n % 10 ? 5000 : 5001 }));
-  const { exports, printer, all } = await setUp(values, kitchen);
-  await exports.print({ ...all, operatorId: user.id }, style);
+  const { exports, printer, all } = await setUp(values, profile);
+  await exports.print({ ...all, userId: user.id }, style);
   const html = printer.printed[0]!;
   const pages = html.split('<section>').slice(1);
   assert.ok(pages.length > 1);
@@ -229,16 +229,16 @@ test('the file and the print are both in the chosen unit', async () => {
 });
 
 test('5,000 readings print whole, and one more is refused', async () => {
-  const { core, exports, printer, kitchen, all } = await setUp(numbered(5000));
+  const { core, exports, printer, profile, all } = await setUp(numbered(5000));
   await exports.print(all, style);
   assert.equal(new Set(printer.printed[0]!.match(/Note: n\d+/g)).size, 5000);
-  await insertReading(core.sql, aReading(kitchen));
+  await insertReading(core.sql, aReading(profile));
   await assert.rejects(exports.print(all, style), /up to 5,000 readings/);
   assert.equal(printer.printed.length, 1);
 });
 
 test('practice is marked in the file’s name, the mail and every printed page', async () => {
-  const { exports, outbox, printer, all } = await setUp(numbered(60), aKitchen({ practice: true }));
+  const { exports, outbox, printer, all } = await setUp(numbered(60), aProfile({ practice: true }));
   await exports.deliverCsv('mail', all, style);
   await exports.print(all, style);
   const { name, message } = outbox.handed[0]!;

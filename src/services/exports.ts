@@ -22,8 +22,8 @@ export interface Delivery {
   fileName: string;
 }
 
-async function* csvOf({ kitchen, pages }: Snapshot, unit: Unit) {
-  const lines = createCsvLines(kitchen, unit);
+async function* csvOf({ profile, pages }: Snapshot, unit: Unit) {
+  const lines = createCsvLines(profile, unit);
   yield CSV_START;
   for await (const page of pages()) yield lines(page);
 }
@@ -42,7 +42,7 @@ export function createExports(core: Core, { outbox, printer }: { outbox: Outbox;
       if (!profile) throw new Error('This profile has been deleted.');
       await recipients.replace(sql, profileId, change(await recipients.load(sql, profileId)));
       // They are part of the profile, so this puts it in line for backup again.
-      await upsertProfile(sql, { ...profile, updatedAt: clock.now().takenAt });
+      await upsertProfile(sql, { ...profile, updatedAt: clock.now().instant });
     });
     core.changes.announce('profiles');
   }
@@ -51,13 +51,13 @@ export function createExports(core: Core, { outbox, printer }: { outbox: Outbox;
     /** Writes the filter's CSV and hands it over. A mail is addressed to the ticked recipients. */
     deliverCsv: (destination: Destination, filter: ReadingFilter, display: Display, watch?: Watch) =>
       withSnapshot(db, filter, watch, async (snapshot): Promise<Delivery> => {
-        const { kitchen, counts } = snapshot;
-        const fileName = csvFileName(kitchen, clock.now().takenAt);
+        const { profile, counts } = snapshot;
+        const fileName = csvFileName(profile, clock.now().instant);
         const file = await outbox.write(fileName, 'text/csv', csvOf(snapshot, display.unit));
         if (destination !== 'mail') return { fileName, handover: await file[destination]() };
 
-        const to = kitchen.recipients.filter(({ selected }) => selected).map(({ email }) => email);
-        const message = resultsMail(to, summarise(kitchen, filter, counts, display), fileName);
+        const to = profile.recipients.filter(({ selected }) => selected).map(({ email }) => email);
+        const message = resultsMail(to, summarise(profile, filter, counts, display), fileName);
         const handover = await file.mail(message).catch((error: unknown) => {
           core.report('mail_composer_failed', error);
           return 'mailFailed' as const;
@@ -66,14 +66,14 @@ export function createExports(core: Core, { outbox, printer }: { outbox: Outbox;
       }).catch(reporting('csv_export_failed', watch)),
 
     print: (filter: ReadingFilter, display: Display, watch?: Watch) =>
-      withSnapshot(db, filter, watch, async ({ kitchen, counts, pages }) => {
+      withSnapshot(db, filter, watch, async ({ profile, counts, pages }) => {
         if (counts.total > MOST_PRINTED)
           throw new Error(`A print holds up to ${counted(MOST_PRINTED, 'reading')}.`);
         const now = clock.now();
         const rows: LaidOutRow[] = [];
         for await (const page of pages())
           rows.push(...page.map((reading) => layOut(printRow(reading, display))));
-        const summary = summarise(kitchen, filter, counts, display);
+        const summary = summarise(profile, filter, counts, display);
         await printer.print(printDocument(summary, rows, `${display.date(now)} ${display.time(now)}`));
       }).catch(reporting('print_failed', watch)),
 

@@ -1,6 +1,6 @@
 import type { Database } from '../db/database';
 import { lastSeq, pageToExport } from '../db/exports';
-import { loadKitchen } from '../db/kitchens';
+import { loadProfile } from '../db/wholeProfiles';
 import { countReadings } from '../db/tallies';
 import type { ExportedReading } from '../domain/export/record';
 import type { ReadingFilter } from '../domain/reading';
@@ -21,12 +21,12 @@ class DeletedMeanwhile extends Error {
 
 /** A filter's readings as they are at one moment, without holding the database for longer than a page. */
 async function takeSnapshot(db: Database, filter: ReadingFilter, { onProgress, signal }: Watch = {}) {
-  const { kitchen, counts, newestSeq } = await db.run(async (sql) => ({
-    kitchen: await loadKitchen(sql, filter.profileId),
+  const { profile, counts, newestSeq } = await db.run(async (sql) => ({
+    profile: await loadProfile(sql, filter.profileId),
     counts: await countReadings(sql, filter),
     newestSeq: await lastSeq(sql),
   }));
-  if (!kitchen) throw new Error('This profile has been deleted.');
+  if (!profile) throw new Error('This profile has been deleted.');
 
   async function* pages(): AsyncGenerator<ExportedReading[]> {
     let last: ExportedReading | undefined;
@@ -43,7 +43,7 @@ async function takeSnapshot(db: Database, filter: ReadingFilter, { onProgress, s
     }
   }
 
-  return { kitchen, counts, pages };
+  return { profile, counts, pages };
 }
 
 export type Snapshot = Awaited<ReturnType<typeof takeSnapshot>>;

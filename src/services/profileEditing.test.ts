@@ -1,28 +1,28 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { aKitchen, aReading } from '../../test/support/builders';
-import { allKitchens } from '../../test/support/checklistServices';
+import { aProfile, aReading } from '../../test/support/builders';
+import { allProfiles } from '../../test/support/checklistServices';
 import { createTestCore } from '../../test/support/core';
-import { saveKitchen } from '../db/kitchens';
+import { saveProfile } from '../db/wholeProfiles';
 import { markReadings, waitingReadings } from '../db/outbox';
 import { insertReading, pageOfReadings } from '../db/readings';
 import { EMPTY_FORM, formOf, type ProfileForm } from '../domain/checklist/form';
 import { createProfileEditing } from './profileEditing';
 
 /** A kitchen with one reading, of its first item by its first user. */
-async function setUp(kitchen = aKitchen()) {
+async function setUp(profile = aProfile()) {
   const core = await createTestCore();
-  await core.db.transaction((sql) => saveKitchen(sql, kitchen));
-  await core.db.run((sql) => insertReading(sql, aReading(kitchen)));
+  await core.db.transaction((sql) => saveProfile(sql, profile));
+  await core.db.run((sql) => insertReading(sql, aReading(profile)));
   const editing = createProfileEditing(core);
-  const stored = async () => (await allKitchens(core)).find(({ id }) => id === kitchen.id)!;
+  const stored = async () => (await allProfiles(core)).find(({ id }) => id === profile.id)!;
   async function change(changes: Partial<ProfileForm>) {
-    assert.equal(await editing.save(kitchen.id, { ...formOf(await stored()), ...changes }), null);
+    assert.equal(await editing.save(profile.id, { ...formOf(await stored()), ...changes }), null);
     return stored();
   }
-  const readings = () => core.db.run((sql) => pageOfReadings(sql, { profileId: kitchen.id }, 10));
-  return { core, kitchen, editing, change, readings };
+  const readings = () => core.db.run((sql) => pageOfReadings(sql, { profileId: profile.id }, 10));
+  return { core, profile, editing, change, readings };
 }
 
 test('a new profile is tidied, and saving it twice makes one', async () => {
@@ -31,32 +31,32 @@ test('a new profile is tidied, and saving it twice makes one', async () => {
   const save = () => editing.save('van', { ...EMPTY_FORM, name: ' Food  van ' });
   assert.deepEqual(await Promise.all([save(), save()]), [null, null]);
   assert.deepEqual(
-    (await allKitchens(core)).map(({ name }) => name),
+    (await allProfiles(core)).map(({ name }) => name),
     ['Food van'],
   );
 });
 
 test('a missing, long or taken name is refused and nothing is stored', async () => {
-  const { core, kitchen, editing } = await setUp();
+  const { core, profile, editing } = await setUp();
   const faultsOf = (changes: Partial<ProfileForm>) => editing.save('new', { ...EMPTY_FORM, ...changes });
   assert.deepEqual(await faultsOf({ name: ' ', location: 'x'.repeat(81) }), {
     name: 'Enter the profile name',
     location: 'Shorten the location to 80 characters',
   });
   assert.deepEqual(await faultsOf({ name: 'harbour  KITCHEN' }), { name: 'Another profile has this name' });
-  assert.deepEqual(await allKitchens(core), [kitchen]);
+  assert.deepEqual(await allProfiles(core), [profile]);
 });
 
 test('the practice profile and a real one may share a name, and it stays practice', async () => {
-  const { kitchen, editing, change } = await setUp(aKitchen({ practice: true }));
-  assert.equal(await editing.save('real', { ...EMPTY_FORM, name: kitchen.name }), null);
+  const { profile, editing, change } = await setUp(aProfile({ practice: true }));
+  assert.equal(await editing.save('real', { ...EMPTY_FORM, name: profile.name }), null);
   assert.equal((await change({ location: 'Office' })).practice, true);
 });
 
 test('a renamed item keeps its id and leaves its readings as they were', async () => {
-  const { kitchen, change, readings } = await setUp();
+  const { profile, change, readings } = await setUp();
   const before = await readings();
-  const milk = formOf(kitchen).items[0]!;
+  const milk = formOf(profile).items[0]!;
   const { items } = await change({
     items: [
       { ...milk, id: 'another' },
@@ -71,25 +71,25 @@ test('a renamed item keeps its id and leaves its readings as they were', async (
 });
 
 test('a deleted user or item goes inactive only if it has readings, and adding its name revives it', async () => {
-  const { kitchen, change } = await setUp();
+  const { profile, change } = await setUp();
   const emptied = await change({ users: [], items: [] });
-  assert.deepEqual(emptied.operators, [{ ...kitchen.operators[0], active: false }]);
-  assert.deepEqual(emptied.items, [{ ...kitchen.items[0], active: false }]);
+  assert.deepEqual(emptied.users, [{ ...profile.users[0], active: false }]);
+  assert.deepEqual(emptied.items, [{ ...profile.items[0], active: false }]);
 
-  const { operators } = await change({ users: [{ id: 'new', text: 'EARLY shift' }] });
-  assert.deepEqual(operators, [{ id: kitchen.operators[0]?.id, name: 'EARLY shift', active: true }]);
+  const { users } = await change({ users: [{ id: 'new', text: 'EARLY shift' }] });
+  assert.deepEqual(users, [{ id: profile.users[0]?.id, name: 'EARLY shift', active: true }]);
 });
 
 test('deleting a profile tells its cost first, then removes its readings and no others', async () => {
-  const { core, kitchen, editing, readings } = await setUp();
-  const other = aKitchen({ name: 'Van' });
-  await core.db.transaction((sql) => saveKitchen(sql, other));
+  const { core, profile, editing, readings } = await setUp();
+  const other = aProfile({ name: 'Van' });
+  await core.db.transaction((sql) => saveProfile(sql, other));
   await core.db.run((sql) => insertReading(sql, aReading(other)));
-  assert.deepEqual(await editing.readingsAtStake(kitchen.id), { total: 1, notBackedUp: 1 });
+  assert.deepEqual(await editing.readingsAtStake(profile.id), { total: 1, notBackedUp: 1 });
   await core.db.run(async (sql) => markReadings(sql, await waitingReadings(sql, 10), 'synced'));
-  assert.deepEqual(await editing.readingsAtStake(kitchen.id), { total: 1, notBackedUp: 0 });
+  assert.deepEqual(await editing.readingsAtStake(profile.id), { total: 1, notBackedUp: 0 });
 
-  await editing.remove(kitchen.id);
-  assert.deepEqual([await allKitchens(core), await readings()], [[other], []]);
+  await editing.remove(profile.id);
+  assert.deepEqual([await allProfiles(core), await readings()], [[other], []]);
   assert.equal((await editing.readingsAtStake(other.id)).total, 1);
 });

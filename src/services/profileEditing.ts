@@ -1,4 +1,4 @@
-import { loadKitchen, saveKitchen } from '../db/kitchens';
+import { loadProfile, saveProfile } from '../db/wholeProfiles';
 import { deleteProfile, findProfile, listProfiles } from '../db/profiles';
 import { countUnsent } from '../db/unsent';
 import {
@@ -7,7 +7,7 @@ import {
   type HeadingFaults,
   type ProfileForm,
 } from '../domain/checklist/form';
-import { emptyKitchen, mergeForm } from '../domain/checklist/merge';
+import { emptyProfile, mergeForm } from '../domain/checklist/merge';
 import { reportAndRethrow, type Core } from './core';
 
 export function createProfileEditing(core: Core) {
@@ -21,12 +21,12 @@ export function createProfileEditing(core: Core) {
       const { form } = checked;
       const faults = await core.db
         .transaction(async (sql) => {
-          const now = core.clock.now().takenAt;
-          const stored = (await loadKitchen(sql, profileId)) ?? emptyKitchen(profileId, now);
+          const now = core.clock.now().instant;
+          const stored = (await loadProfile(sql, profileId)) ?? emptyProfile(profileId, now);
           const others = (await listProfiles(sql)).filter(({ id }) => id !== profileId);
           if (!stored.practice && realProfileNamed(others, form.name))
             return { name: 'Another profile has this name' };
-          await saveKitchen(sql, mergeForm(stored, form, now));
+          await saveProfile(sql, mergeForm(stored, form, now));
           return null;
         })
         .catch(reportAndRethrow(core, 'profile_not_saved'));

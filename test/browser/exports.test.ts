@@ -9,7 +9,7 @@ import { layOut, printDocument } from '../../src/domain/export/printPage';
 import { printRow } from '../../src/domain/export/printRow';
 import type { Reading } from '../../src/domain/reading';
 import { createDateStyle } from '../../src/domain/time';
-import { aKitchen, aReading } from '../support/builders';
+import { aProfile, aReading } from '../support/builders';
 import { serveApp } from './support/app';
 import { assertAccessible } from './support/browser';
 import {
@@ -188,14 +188,14 @@ const LONG_PRINTS: Record<string, (n: number) => Partial<Reading>> = {
     note: filled(n >> 2, (n * 37) % 400),
   }),
   'failures of one item': () => ({ value: 9000, label: 'Butter torte for dessert' }),
-  'failures in wide letters': () => ({ value: 9000, operatorName: 'ШЕФ ЮЖНЫЙ' }),
+  'failures in wide letters': () => ({ value: 9000, userName: 'ШЕФ ЮЖНЫЙ' }),
   'failures with a short note': () => ({ value: 9000, note: 'Discarded' }),
 };
 
 test('each numbered page of a long print is one sheet, on A4 and on US Letter', async (t) => {
   const { context } = await openApp(t);
   const paper = await context.newPage();
-  const kitchen = aKitchen();
+  const profile = aProfile();
   const display = { unit: 'F', ...createDateStyle('en-US', false) } as const;
   const summary = {
     title: filled(1, 60),
@@ -207,7 +207,7 @@ test('each numbered page of a long print is one sheet, on A4 and on US Letter', 
   for (const [name, changes] of Object.entries(LONG_PRINTS)) {
     await t.test(name, async () => {
       const rows = Array.from({ length: 120 }, (_, n) =>
-        layOut(printRow(aReading(kitchen, changes(n)), display)),
+        layOut(printRow(aReading(profile, changes(n)), display)),
       );
       const html = printDocument(summary, rows, 'Jan 6, 2027');
       await paper.setContent(html);

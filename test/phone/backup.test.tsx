@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { profileToWire, readingToWire } from '../../src/domain/backupWire';
 import { MINUTE_MS } from '../../src/domain/time';
-import { aKitchen, aReading } from '../support/builders';
+import { aProfile, aReading } from '../support/builders';
 import { ACCOUNT, createFakeSyncApi, type FakeSyncApi } from '../support/syncApi';
 import { awakeTags } from './__mocks__/expo-keep-awake';
 import { keychain, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from './__mocks__/expo-secure-store';
@@ -58,13 +58,13 @@ async function signIn() {
 }
 
 async function launchWithOneReading() {
-  const kitchen = aKitchen();
-  await seed(kitchen, [aReading(kitchen)]);
+  const profile = aProfile();
+  await seed(profile, [aReading(profile)]);
   await launchApp();
 }
 
 test('acceptance 11: a reading stored in airplane mode is local, and is synced on reconnect', async () => {
-  await seed(aKitchen());
+  await seed(aProfile());
   await launchApp();
   await signIn();
   await tap('Back');
@@ -184,8 +184,8 @@ test('signing in to another server asks before anything is sent to it', async ()
 });
 
 test('a restore brings only the ticked profiles, and a failed one can be run again', async () => {
-  const [harbour, bakery] = [aKitchen(), aKitchen({ name: 'Bakery' })];
-  mockApi.profiles = [harbour, bakery].map((kitchen) => profileToWire(kitchen, 1));
+  const [harbour, bakery] = [aProfile(), aProfile({ name: 'Bakery' })];
+  mockApi.profiles = [harbour, bakery].map((profile) => profileToWire(profile, 1));
   mockApi.readings = [readingToWire({ ...aReading(harbour), seq: 1, deleted: false })];
   await launchApp();
   await signIn();
@@ -207,10 +207,10 @@ test('a restore brings only the ticked profiles, and a failed one can be run aga
 
 /** A restore of three pages has begun, and each takes a minute. */
 async function startSlowRestore() {
-  const kitchen = aKitchen();
-  mockApi.profiles = [profileToWire(kitchen, 1)];
+  const profile = aProfile();
+  mockApi.profiles = [profileToWire(profile, 1)];
   mockApi.readings = Array.from({ length: 250 }, (_, seq) =>
-    readingToWire({ ...aReading(kitchen), seq, deleted: false }),
+    readingToWire({ ...aReading(profile), seq, deleted: false }),
   );
   mockApi.delay = async ({ method }) =>
     method === 'listReadings' && new Promise((resolve) => setTimeout(resolve, MINUTE_MS));

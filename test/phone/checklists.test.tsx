@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { aKitchen } from '../support/builders';
+import { aProfile } from '../support/builders';
 import { aChecklist, anItem, fileText } from '../support/checklistFiles';
 import { picker } from './__mocks__/expo-document-picker';
 import { disk } from './__mocks__/expo-file-system';
@@ -73,7 +73,7 @@ test('acceptance 3: an item with low 10 and high 5 is named in the error, and no
 });
 
 test('a file opened over Measure can replace that profile, but only after the question', async () => {
-  await seed(aKitchen({ name: 'Station Café', location: 'Old place' }));
+  await seed(aProfile({ name: 'Station Café', location: 'Old place' }));
   await launchApp();
   await openProfile('Station Café');
   await openWith(aChecklist());

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Reading } from '../../src/domain/reading';
 import { DAY_MS } from '../../src/domain/time';
-import { aKitchen, aReading, NOON } from '../support/builders';
+import { aProfile, aReading, NOON } from '../support/builders';
 import { calendar } from './__mocks__/@react-native-community/datetimepicker';
 import { disk } from './__mocks__/expo-file-system';
 import { mailApp } from './__mocks__/expo-mail-composer';
@@ -16,18 +16,18 @@ beforeEach(() => {
   shared.length = 0;
 });
 
-async function openReadings(readings: Partial<Reading>[], kitchen = aKitchen()) {
+async function openReadings(readings: Partial<Reading>[], profile = aProfile()) {
   await seed(
-    kitchen,
-    readings.map((changes) => aReading(kitchen, changes)),
+    profile,
+    readings.map((changes) => aReading(profile, changes)),
   );
   await launchApp();
   await openProfile();
   await tap('View Readings');
 }
 
-async function openEmail(kitchen = aKitchen()) {
-  await openReadings([{}], kitchen);
+async function openEmail(profile = aProfile()) {
+  await openReadings([{}], profile);
   await tap('E-mail results');
 }
 
@@ -45,7 +45,7 @@ test('acceptance 9: the failed readings go to two ticked recipients as a CSV of 
   const values = [1, 2, 9.2, 3, 4, 5, -0.5, 0, 1, 2];
   await openReadings(
     values.map((value) => ({ value: value * 1000 })),
-    aKitchen({ recipients }),
+    aProfile({ recipients }),
   );
   await press(tickBox('Failed only'));
   expect(rows()).toHaveLength(2);
@@ -80,7 +80,7 @@ test('acceptance 10: with no readings there is nothing to send, and E-mail is di
 test('the quick ranges count today, and a picked range includes both ends in either order', async () => {
   const daysAgo = [0, 6, 7, 29, 30];
   await openReadings(
-    daysAgo.map((days) => ({ takenAt: NOON - days * DAY_MS, offsetMin: -new Date().getTimezoneOffset() })),
+    daysAgo.map((days) => ({ instant: NOON - days * DAY_MS, offsetMin: -new Date().getTimezoneOffset() })),
   );
   let chip = 'All dates';
   for (const [name, count] of [
@@ -102,16 +102,16 @@ test('the quick ranges count today, and a picked range includes both ends in eit
 });
 
 test('the user filter offers an inactive user', async () => {
-  const kitchen = aKitchen();
-  const left = Object.assign(kitchen.operators[1]!, { active: false });
-  await openReadings([{}, {}, { operatorId: left.id }], kitchen);
+  const profile = aProfile();
+  const left = Object.assign(profile.users[1]!, { active: false });
+  await openReadings([{}, {}, { userId: left.id }], profile);
   await tap('All users');
   await choose('Late shift, Inactive');
   expect(rows()).toHaveLength(1);
 });
 
 test('an address is checked, and one that is typed but not added still gets the mail', async () => {
-  await openEmail(aKitchen({ recipients: [] }));
+  await openEmail(aProfile({ recipients: [] }));
   typeAddress('inspector@example');
   await tap('Send');
   expect(screen.getByText('Correct or clear the typed address')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 
 import { COLORS } from '../../src/theme/tokens';
-import { aKitchen } from '../support/builders';
+import { aProfile } from '../support/builders';
 import { buzzes } from './__mocks__/expo-haptics';
 import { awakeTags } from './__mocks__/expo-keep-awake';
 import { records } from './__mocks__/expo-sqlite';
@@ -26,7 +26,7 @@ const stored = () => records.sql.raw.prepare('SELECT value, result, source, note
 
 /** Opens Measure on Whole milk (0 to 5 °C), with a settled probe when a temperature is given. */
 async function measureMilk(celsius?: number) {
-  await seed(aKitchen());
+  await seed(aProfile());
   if (celsius !== undefined) await rememberProbe(celsius);
   await launchApp();
   await openProfile();
@@ -182,7 +182,7 @@ test('a probe set to °F stores nothing until it has been seen to agree', async 
 
 test('a screen reader gets the items as a plain list', async () => {
   jest.spyOn(AccessibilityInfo, 'isScreenReaderEnabled').mockResolvedValueOnce(true);
-  await seed(aKitchen());
+  await seed(aProfile());
   await launchApp();
   await openProfile();
   await press(byId('item-picker'));
@@ -191,14 +191,14 @@ test('a screen reader gets the items as a plain list', async () => {
 });
 
 test('a profile with no users links to the editor', async () => {
-  await seed(aKitchen({ operators: [] }));
+  await seed(aProfile({ users: [] }));
   await launchApp();
   await openProfile();
   expect(button('Add users')).toBeEnabled();
 });
 
 test('records from a newer version get a plain screen, and are left as they are', async () => {
-  await seed(aKitchen());
+  await seed(aProfile());
   records.sql.raw.pragma('user_version = 99');
   const before = records.sql.raw.serialize();
   await launchApp();

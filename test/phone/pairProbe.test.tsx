@@ -3,7 +3,7 @@ import { AppState, Linking, Platform, type AppStateStatus } from 'react-native';
 
 import { systemClock } from '../../src/platform/clock';
 import { COMMAND } from '../../src/probe/drivers/bluetherm';
-import { aKitchen } from '../support/builders';
+import { aProfile } from '../support/builders';
 import { createOtherDevice, fromHex, PROBE_NAME } from '../support/simulatedProbe';
 import { fakeBle } from './__mocks__/react-native-ble-plx';
 import { button, elapse, launchApp, openProfile, press, rememberProbe, seed, tap } from './support/app';
@@ -36,7 +36,7 @@ async function inSystemSettings(change: () => void) {
 }
 
 async function openPairing() {
-  await seed(aKitchen());
+  await seed(aProfile());
   await launchApp();
   await openProfile();
   await press(screen.getByTestId('probe-status'));

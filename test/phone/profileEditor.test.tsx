@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { loadKitchen } from '../../src/db/kitchens';
-import type { Kitchen } from '../../src/domain/profile';
-import { aKitchen, aReading } from '../support/builders';
+import { loadProfile } from '../../src/db/wholeProfiles';
+import type { Profile } from '../../src/domain/profile';
+import { aProfile, aReading } from '../support/builders';
 import { disk } from './__mocks__/expo-file-system';
 import { shared } from './__mocks__/expo-sharing';
 import { records } from './__mocks__/expo-sqlite';
@@ -10,24 +10,24 @@ import { button, launchApp, openProfile, press, seed, tap } from './support/app'
 
 const type = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
 const openTab = (name: string) => press(screen.getByRole('tab', { name }));
-const stored = async ({ id }: Kitchen) => (await loadKitchen(records.sql, id))!;
+const stored = async ({ id }: Profile) => (await loadProfile(records.sql, id))!;
 
 /** The editor of a kitchen with one reading, of its first item by its first user. */
-async function edit(kitchen = aKitchen()) {
-  await seed(kitchen, [aReading(kitchen)]);
+async function edit(profile = aProfile()) {
+  await seed(profile, [aReading(profile)]);
   await launchApp();
   await tap('Edit Harbour Kitchen');
-  return kitchen;
+  return profile;
 }
 
 test('acceptance 12: after an item is renamed, its old reading still shows the old label', async () => {
-  const kitchen = await edit();
+  const profile = await edit();
   await openTab('Items');
   await tap(/^Whole milk,/);
   type('Label', 'Oat drink');
   await tap('Done');
   await tap('Save');
-  expect((await stored(kitchen)).items[0]).toEqual({ ...kitchen.items[0], label: 'Oat drink' });
+  expect((await stored(profile)).items[0]).toEqual({ ...profile.items[0], label: 'Oat drink' });
 
   await openProfile();
   await tap('View Readings');
@@ -36,7 +36,7 @@ test('acceptance 12: after an item is renamed, its old reading still shows the o
 
 test('switching the unit converts the limits, and only a retyped one changes', async () => {
   const gravy = { id: 'gravy', label: 'Gravy', low: 57_222, high: 300_000, unit: 'F', active: true } as const;
-  const kitchen = await edit(aKitchen({ items: [gravy] }));
+  const profile = await edit(aProfile({ items: [gravy] }));
   await openTab('Items');
   await tap(/^Gravy,/);
   expect(screen.getByLabelText('Low limit')).toHaveDisplayValue('135');
@@ -45,11 +45,11 @@ test('switching the unit converts the limits, and only a retyped one changes', a
   type('High limit', '90,5');
   await tap('Done');
   await tap('Save');
-  expect((await stored(kitchen)).items).toEqual([{ ...gravy, unit: 'C', high: 90_500 }]);
+  expect((await stored(profile)).items).toEqual([{ ...gravy, unit: 'C', high: 90_500 }]);
 });
 
 test('a new item keeps its figures when the unit is corrected, and the next starts with only that unit', async () => {
-  const kitchen = await edit();
+  const profile = await edit();
   await openTab('Items');
   await tap('Add item');
   type('Label', 'Salad bar');
@@ -65,7 +65,7 @@ test('a new item keeps its figures when the unit is corrected, and the next star
 
   await tap('Close');
   await tap('Save');
-  expect((await stored(kitchen)).items.at(-1)).toMatchObject({ label: 'Salad bar', low: 0, high: 5000 });
+  expect((await stored(profile)).items.at(-1)).toMatchObject({ label: 'Salad bar', low: 0, high: 5000 });
 });
 
 test('the sheet closes with the entry that fills its list', async () => {
@@ -74,7 +74,7 @@ test('the sheet closes with the entry that fills its list', async () => {
     email: `site${n}@example.com`,
     selected: true,
   }));
-  await edit(aKitchen({ recipients }));
+  await edit(aProfile({ recipients }));
   await openTab('Recipients');
   await tap('Add recipient');
   type('E-mail address', 'audit@example.com');
@@ -93,7 +93,7 @@ test('a repeated name is refused beside its field, with the text kept', async ()
 });
 
 test('entries can be moved without dragging, deleted and added', async () => {
-  const kitchen = await edit();
+  const profile = await edit();
   await tap('Early shift');
   await tap('Delete user');
   expect(screen.getByText('Delete Early shift?')).toBeTruthy();
@@ -108,17 +108,17 @@ test('entries can be moved without dragging, deleted and added', async () => {
   type('E-mail address', ' audit@example.com ');
   await tap('Add');
   await tap('Close');
-  expect(await stored(kitchen)).toEqual(kitchen);
+  expect(await stored(profile)).toEqual(profile);
   await tap('Save');
 
-  const { operators, items, recipients } = await stored(kitchen);
-  expect(operators.filter(({ active }) => !active).map(({ name }) => name)).toEqual(['Early shift']);
+  const { users, items, recipients } = await stored(profile);
+  expect(users.filter(({ active }) => !active).map(({ name }) => name)).toEqual(['Early shift']);
   expect(items.map(({ label }) => label)).toEqual(['Whole milk', 'Potato salad', 'Sliced ham']);
   expect(recipients.at(-1)?.email).toBe('audit@example.com');
 });
 
 test('typing is lost only after a question, in a sheet and on the screen', async () => {
-  const kitchen = await edit();
+  const profile = await edit();
   await tap('Add user');
   type('User name', 'Porter');
   await tap('Cancel');
@@ -132,17 +132,17 @@ test('typing is lost only after a question, in a sheet and on the screen', async
   await tap('Back');
   await tap('Discard');
   expect(button('New profile')).toBeTruthy();
-  expect(await stored(kitchen)).toEqual(kitchen);
+  expect(await stored(profile)).toEqual(profile);
 });
 
 test('a failed save says so and keeps the form', async () => {
-  const kitchen = await edit();
+  const profile = await edit();
   type('Location', 'Cellar');
   jest.spyOn(records.sql, 'runAsync').mockRejectedValueOnce(new Error('database or disk is full'));
   await tap('Save');
   expect(screen.getByText('database or disk is full')).toBeTruthy();
   await tap('Save');
-  expect((await stored(kitchen)).location).toBe('Cellar');
+  expect((await stored(profile)).location).toBe('Cellar');
 });
 
 test('Export checklist hands what the editor shows to the share sheet', async () => {
@@ -155,7 +155,7 @@ test('Export checklist hands what the editor shows to the share sheet', async ()
 });
 
 test('a name with an apostrophe can be typed on any keyboard to delete its profile', async () => {
-  await seed(aKitchen({ name: "Baker's Arms" }), []);
+  await seed(aProfile({ name: "Baker's Arms" }), []);
   await launchApp();
   await tap("Edit Baker's Arms");
   await tap('Delete profile');

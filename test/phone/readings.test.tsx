@@ -1,17 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Reading } from '../../src/domain/reading';
-import { aKitchen, aReading, NOON } from '../support/builders';
+import { aProfile, aReading, NOON } from '../support/builders';
 import { records } from './__mocks__/expo-sqlite';
 import { button, launchApp, openProfile, press, seed, tap } from './support/app';
 
 const rows = () => screen.queryAllByTestId('reading-row');
 
 async function viewReadings(...readings: Partial<Reading>[]) {
-  const kitchen = aKitchen();
+  const profile = aProfile();
   await seed(
-    kitchen,
-    readings.map((reading) => aReading(kitchen, reading)),
+    profile,
+    readings.map((reading) => aReading(profile, reading)),
   );
   await launchApp();
   await openProfile();
@@ -20,7 +20,7 @@ async function viewReadings(...readings: Partial<Reading>[]) {
 
 test('rows are newest first, short on screen and whole to a screen reader', async () => {
   await viewReadings(
-    { takenAt: NOON - 1 },
+    { instant: NOON - 1 },
     { label: 'Tuna mayonnaise', value: 5020, source: 'manual', note: 'Discarded' },
   );
   expect(rows()).toHaveLength(2);
@@ -34,7 +34,7 @@ test('rows are newest first, short on screen and whole to a screen reader', asyn
 
 test('a long record is not loaded whole', async () => {
   const read = jest.spyOn(records.sql, 'getAllAsync');
-  await viewReadings(...Array.from({ length: 500 }, (_, n) => ({ takenAt: NOON - (n + 1) * 86_400_000 })));
+  await viewReadings(...Array.from({ length: 500 }, (_, n) => ({ instant: NOON - (n + 1) * 86_400_000 })));
   expect(screen.getByText('500 readings, 0 failed')).toBeOnTheScreen();
   const sizes = await Promise.all(read.mock.results.map(async ({ value }) => (await value).length));
   expect(Math.max(...sizes)).toBeLessThan(100);

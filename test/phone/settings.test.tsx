@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { aKitchen, aReading } from '../support/builders';
+import { aProfile, aReading } from '../support/builders';
 import { PAIRED } from '../support/simulatedProbe';
 import { button, elapse, launchApp, openProfile, press, rememberProbe, seed, tap } from './support/app';
 
 test('acceptance 6: with the unit set to °F, a reading of 4.0 °C displays as 39.2', async () => {
-  const kitchen = aKitchen();
-  await seed(kitchen, [aReading(kitchen, { value: 4000 })]);
+  const profile = aProfile();
+  await seed(profile, [aReading(profile, { value: 4000 })]);
   await rememberProbe(4);
   await launchApp();
   await tap('Settings');

@@ -1,6 +1,6 @@
-import { saveKitchen } from '../../src/db/kitchens';
+import { saveProfile } from '../../src/db/wholeProfiles';
 import { insertReading } from '../../src/db/readings';
-import type { Kitchen } from '../../src/domain/profile';
+import type { Profile } from '../../src/domain/profile';
 import type { Reading } from '../../src/domain/reading';
 import type { SyncApi } from '../../src/domain/syncApi';
 import type { Network, Secrets } from '../../src/platform/backupDevices.types';
@@ -62,8 +62,8 @@ export async function createPhone(connect: (server: string) => SyncApi) {
       await phone.backup.signIn({ server, ...ACCOUNT });
       await settle();
     },
-    async save(kitchen: Kitchen) {
-      await core.db.transaction((sql) => saveKitchen(sql, kitchen));
+    async save(profile: Profile) {
+      await core.db.transaction((sql) => saveProfile(sql, profile));
       core.changes.announce('profiles');
       await settle();
     },

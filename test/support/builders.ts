@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
 import { judge } from '../../src/domain/limits';
-import type { Kitchen } from '../../src/domain/profile';
+import type { Profile } from '../../src/domain/profile';
 import type { Reading } from '../../src/domain/reading';
 
 export const NOON = Date.UTC(2027, 0, 6, 12);
 
-export const chilledItems = (labels: string[]): Kitchen['items'] =>
+export const chilledItems = (labels: string[]): Profile['items'] =>
   labels.map((label) => ({ id: randomUUID(), label, low: 0, high: 5000, unit: 'C', active: true }));
 
-export function aKitchen(changes: Partial<Kitchen> = {}): Kitchen {
+export function aProfile(changes: Partial<Profile> = {}): Profile {
   return {
     id: randomUUID(),
     name: 'Harbour Kitchen',
@@ -17,8 +17,9 @@ export function aKitchen(changes: Partial<Kitchen> = {}): Kitchen {
     practice: false,
     createdAt: NOON,
     updatedAt: NOON,
-    operators: ['Early shift', 'Late shift'].map((name) => ({ id: randomUUID(), name, active: true })),
+    users: ['Early shift', 'Late shift'].map((name) => ({ id: randomUUID(), name, active: true })),
     items: chilledItems(['Whole milk', 'Sliced ham', 'Potato salad']),
+    groups: [],
     notes: ['Moved to walk-in chiller', 'Discarded'].map((text) => ({ id: randomUUID(), text })),
     recipients: ['quality@example.com', 'manager@example.org'].map((email) => ({
       id: randomUUID(),
@@ -30,20 +31,20 @@ export function aKitchen(changes: Partial<Kitchen> = {}): Kitchen {
 }
 
 /** A reading of the kitchen's first item by its first user, with the result that its value deserves. */
-export function aReading(kitchen: Kitchen, changes: Partial<Omit<Reading, 'result'>> = {}): Reading {
-  const operator = kitchen.operators[0]!;
-  const item = kitchen.items[0]!;
+export function aReading(profile: Profile, changes: Partial<Omit<Reading, 'result'>> = {}): Reading {
+  const user = profile.users[0]!;
+  const item = profile.items[0]!;
   const reading = {
     id: randomUUID(),
-    profileId: kitchen.id,
-    operatorId: operator.id,
-    operatorName: operator.name,
+    profileId: profile.id,
+    userId: user.id,
+    userName: user.name,
     itemId: item.id,
     label: item.label,
     low: item.low,
     high: item.high,
     value: 4000,
-    takenAt: NOON,
+    instant: NOON,
     offsetMin: 0,
     source: 'probe' as const,
     probeId: 'probe-1',

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { loadKitchen } from '../../src/db/kitchens';
+import { loadProfile } from '../../src/db/wholeProfiles';
 import { listProfiles } from '../../src/db/profiles';
 import type { OfferedFile } from '../../src/platform/checklistFiles.types';
 import { createChecklists } from '../../src/services/checklists';
@@ -8,9 +8,9 @@ import type { Core } from '../../src/services/core';
 import { anOfferedFile, fileBytes } from './checklistFiles';
 import { createFakeOutbox } from './outlets';
 
-export async function allKitchens({ db }: Core) {
+export async function allProfiles({ db }: Core) {
   const profiles = await db.run(listProfiles);
-  return Promise.all(profiles.map(async ({ id }) => (await db.run((sql) => loadKitchen(sql, id)))!));
+  return Promise.all(profiles.map(async ({ id }) => (await db.run((sql) => loadProfile(sql, id)))!));
 }
 
 /** The import service, with a picker and a mail app that hand over whatever the test gives them. */

@@ -2,13 +2,13 @@ import { createMeasuring } from '../../src/services/measuring';
 import type { Core } from '../../src/services/core';
 import { createProbes } from '../../src/services/probes';
 import { createSettings } from '../../src/services/settings';
-import type { Kitchen } from '../../src/domain/profile';
+import type { Profile } from '../../src/domain/profile';
 import { createFakeForeground, createMemoryStorage } from './devices';
 import { createFakeTransport } from './fakeTransport';
 import { PAIRED } from './simulatedProbe';
 
 /** The Measure screen without a screen: the real link, driver and capture machine over a simulated probe. */
-export async function openMeasure(core: Core, kitchen: Kitchen, { screenReaderOn = false } = {}) {
+export async function openMeasure(core: Core, profile: Profile, { screenReaderOn = false } = {}) {
   const storage = createMemoryStorage();
   await storage.write('probe', PAIRED);
   const foreground = createFakeForeground();
@@ -35,8 +35,8 @@ export async function openMeasure(core: Core, kitchen: Kitchen, { screenReaderOn
     },
   });
   await measuring.recoverDraft();
-  const link = measuring.linkOf(kitchen);
-  measuring.selection.setKitchen(kitchen);
+  const link = measuring.linkOf(profile);
+  measuring.selection.setProfile(profile);
   measuring.follow(link);
   const lookAway = measuring.attend(link);
 

@@ -1,6 +1,6 @@
 import type { Sql } from '../../src/db/database';
 import { oldestDraft } from '../../src/db/drafts';
-import { loadKitchen } from '../../src/db/kitchens';
+import { loadProfile } from '../../src/db/wholeProfiles';
 import { listProfiles } from '../../src/db/profiles';
 import { pageOfReadings } from '../../src/db/readings';
 import { countReadings } from '../../src/db/tallies';
@@ -11,7 +11,7 @@ export async function everythingIn(sql: Sql) {
   const profiles = [];
   for (const { id: profileId, readingCount } of await listProfiles(sql)) {
     profiles.push({
-      kitchen: await loadKitchen(sql, profileId),
+      profile: await loadProfile(sql, profileId),
       readingCount,
       counts: await countReadings(sql, { profileId }),
       unsent: await countUnsent(sql, profileId),

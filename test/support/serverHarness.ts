@@ -7,7 +7,7 @@ import { addAccount } from '../../server/accounts';
 import { openDatabase, type Storage } from '../../server/db/open';
 import { createApp, type AppParts } from '../../server/http/app';
 import { profilesPage, readingsPage, readingToWire, type MarkedReading } from '../../src/domain/backupWire';
-import type { Kitchen } from '../../src/domain/profile';
+import type { Profile } from '../../src/domain/profile';
 import { aReading } from './builders';
 import { NEEDS_POSTGRES, newDataDir, newPostgresDatabase } from './server';
 
@@ -40,9 +40,9 @@ export function onBothDatabases(name: string, body: (t: TestContext, storage: St
 }
 
 export const aWireReading = (
-  kitchen: Kitchen,
+  profile: Profile,
   { deleted = false, seq = 1, ...changes }: Partial<MarkedReading & { seq: number }> = {},
-) => readingToWire({ ...aReading(kitchen, changes), deleted, seq });
+) => readingToWire({ ...aReading(profile, changes), deleted, seq });
 
 function phoneOf(app: FastifyInstance, token: string) {
   const headers = { authorization: `Bearer ${token}` };

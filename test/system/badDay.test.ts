@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createDatabase, type Sql } from '../../src/db/database';
-import { saveKitchen } from '../../src/db/kitchens';
+import { saveProfile } from '../../src/db/wholeProfiles';
 import { pageOfReadings } from '../../src/db/readings';
 import type { Clock } from '../../src/domain/time';
-import { aKitchen, chilledItems } from '../support/builders';
+import { aProfile, chilledItems } from '../support/builders';
 import { createTestCore } from '../support/core';
 import { openMeasure } from '../support/measuring';
 import { createRandom } from '../support/random';
@@ -24,8 +24,8 @@ test(`${READINGS} readings through bad links, garbage, double taps, clock change
   const random = createRandom(Number(process.env.SEED ?? 2027));
   const phone = await createTestCore();
   const { clock, sql: disk } = phone;
-  const kitchen = aKitchen({ items: chilledItems(Array.from({ length: 12 }, (_, n) => `Item ${n}`)) });
-  await saveKitchen(disk, kitchen);
+  const profile = aProfile({ items: chilledItems(Array.from({ length: 12 }, (_, n) => `Item ${n}`)) });
+  await saveProfile(disk, profile);
 
   // What the test knows from its own actions, without asking the app.
   let food = 4000;
@@ -64,19 +64,19 @@ test(`${READINGS} readings through bad links, garbage, double taps, clock change
       ...clock,
       after: (ms, callback) => clock.after(ms, () => life.over || callback()),
     };
-    const app = await openMeasure({ ...phone, db: createDatabase(sql), clock: mortalClock }, kitchen);
+    const app = await openMeasure({ ...phone, db: createDatabase(sql), clock: mortalClock }, profile);
     await app.settings.change({ skipNotesOnPass: random.chance(0.3) });
 
     app.capture.store.subscribe(({ flow }, { flow: before }) => {
       if (flow === before || flow.step === 'idle') return;
       if (before.step === 'idle') {
         const value = typed ?? lastSent;
-        const { operator, item } = app.chosen();
+        const { user, item } = app.chosen();
         tapped.set(flow.draft.id, {
           value,
           result: value >= 0 && value <= 5000 ? 'P' : 'F',
           source: typed === null ? 'probe' : 'manual',
-          operatorName: operator?.name,
+          userName: user?.name,
           label: item?.label,
           ...clock.now(),
         });
@@ -111,9 +111,8 @@ test(`${READINGS} readings through bad links, garbage, double taps, clock change
     const { capture, selection } = app;
     const flow = app.flow();
     if (flow.step === 'idle') {
-      if (!app.chosen().operator || random.chance(0.02))
-        selection.chooseOperator(random.pick(kitchen.operators).id);
-      if (!app.chosen().item) selection.chooseItem(random.pick(kitchen.items).id);
+      if (!app.chosen().user || random.chance(0.02)) selection.chooseUser(random.pick(profile.users).id);
+      if (!app.chosen().item) selection.chooseItem(random.pick(profile.items).id);
       if (app.link.store.getState().status === 'lost') app.link.reconnect();
       if (random.chance(0.95)) return app.storeLive();
       app.storeManual((typed = random.below(7000)));
@@ -155,11 +154,11 @@ test(`${READINGS} readings through bad links, garbage, double taps, clock change
     }
   }
 
-  const readings = await pageOfReadings(disk, { profileId: kitchen.id }, READINGS * 2);
+  const readings = await pageOfReadings(disk, { profileId: profile.id }, READINGS * 2);
   const storedIds = new Set(readings.map(({ id }) => id));
   assert.equal(storedIds.size, readings.length);
-  for (const { id, value, result, source, operatorName, label, takenAt, offsetMin, note } of readings) {
-    assert.deepEqual({ value, result, source, operatorName, label, takenAt, offsetMin }, tapped.get(id));
+  for (const { id, value, result, source, userName, label, instant, offsetMin, note } of readings) {
+    assert.deepEqual({ value, result, source, userName, label, instant, offsetMin }, tapped.get(id));
     if (confirmed.has(id)) assert.equal(note, notes.get(id) ?? null, 'the confirmed note is the stored one');
   }
   assert.deepEqual(

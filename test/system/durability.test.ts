@@ -8,7 +8,7 @@ import { countReadings } from '../../src/db/tallies';
 import { MINUTE_MS } from '../../src/domain/time';
 import { createHttpSyncApi } from '../../src/platform/httpSyncApi';
 import { createPhone, type Phone } from '../support/backup';
-import { aKitchen, aReading, chilledItems, NOON } from '../support/builders';
+import { aProfile, aReading, chilledItems, NOON } from '../support/builders';
 import { serveForTest } from '../support/loopback';
 import { wholeCsv } from '../support/outlets';
 import { createRandom } from '../support/random';
@@ -60,20 +60,20 @@ async function startFaultProxy(t: TestContext, servers: TestServer[], databaseUr
 
 function aYearOfReadings() {
   const random = createRandom(7);
-  const kitchen = aKitchen({ items: chilledItems(['Crème brûlée', 'Ham, "sliced"', '=Soup 🍲']) });
+  const profile = aProfile({ items: chilledItems(['Crème brûlée', 'Ham, "sliced"', '=Soup 🍲']) });
   const readings = Array.from({ length: COUNT }, () => {
-    const item = random.pick(kitchen.items);
-    return aReading(kitchen, {
+    const item = random.pick(profile.items);
+    return aReading(profile, {
       itemId: item.id,
       label: item.label,
       value: random.below(9000) - 2000,
       // Few enough instants that many readings share one, which only the order of storing tells apart.
-      takenAt: NOON - random.below(COUNT / 4) * 200 * MINUTE_MS,
+      instant: NOON - random.below(COUNT / 4) * 200 * MINUTE_MS,
       offsetMin: random.pick([0, -300, 345]),
       note: random.chance(0.1) ? 'Moved,\n"walk-in"' : null,
     });
   });
-  return { kitchen, readings, random };
+  return { profile, readings, random };
 }
 
 const passEnded = (phone: Phone) =>
@@ -89,9 +89,9 @@ const passEnded = (phone: Phone) =>
 async function backUpAndRestore(t: TestContext, servers: TestServer[], databaseUrl?: string) {
   await servers[0]!.addAccount(ACCOUNT.email, ACCOUNT.password);
   const proxy = await startFaultProxy(t, servers, databaseUrl);
-  const { kitchen, readings, random } = aYearOfReadings();
+  const { profile, readings, random } = aYearOfReadings();
   const phone = await createPhone(createHttpSyncApi);
-  await phone.save(kitchen);
+  await phone.save(profile);
   await phone.store(...readings);
 
   // Only the queue's own timers move it on, while the kitchen goes on adding notes and deleting.
@@ -122,7 +122,7 @@ async function backUpAndRestore(t: TestContext, servers: TestServer[], databaseU
   await fresh.restoreAll();
   await passEnded(fresh);
 
-  const filter = { profileId: kitchen.id };
+  const filter = { profileId: profile.id };
   const recordsOn = async (device: Phone) => ({
     ids: device.sql.raw.prepare('SELECT id, deleted FROM readings ORDER BY taken_at, seq').all(),
     counts: await device.db.run((sql) => countReadings(sql, filter)),
@@ -151,9 +151,9 @@ test('a server that starts again with an empty database gets everything again', 
   t.after(() => server.stop());
   await server.addAccount(ACCOUNT.email, ACCOUNT.password);
   const phone = await createPhone(createHttpSyncApi);
-  const kitchen = aKitchen();
-  await phone.save(kitchen);
-  await phone.store(aReading(kitchen), aReading(kitchen));
+  const profile = aProfile();
+  await phone.save(profile);
+  await phone.store(aReading(profile), aReading(profile));
   await phone.signIn(server.url);
   await passEnded(phone);
 
@@ -166,5 +166,5 @@ test('a server that starts again with an empty database gets everything again', 
   await passEnded(phone);
 
   const [listed] = await phone.backup.listBackedUp();
-  assert.deepEqual([listed?.name, listed?.readingCount], [kitchen.name, 2]);
+  assert.deepEqual([listed?.name, listed?.readingCount], [profile.name, 2]);
 });

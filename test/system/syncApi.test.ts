@@ -5,7 +5,7 @@ import { profileToWire, readingToWire } from '../../src/domain/backupWire';
 import type { Reading } from '../../src/domain/reading';
 import type { SyncApi } from '../../src/domain/syncApi';
 import { createHttpSyncApi } from '../../src/platform/httpSyncApi';
-import { aKitchen, aReading, NOON } from '../support/builders';
+import { aProfile, aReading, NOON } from '../support/builders';
 import { serveForTest } from '../support/loopback';
 import { startServer } from '../support/server';
 import { ACCOUNT, createFakeSyncApi } from '../support/syncApi';
@@ -42,12 +42,12 @@ for (const [name, open] of Object.entries(IMPLEMENTATIONS)) {
       });
       const revoked = await api.login({ ...ACCOUNT, email: ACCOUNT.email.toUpperCase() });
       await api.logout(revoked);
-      await assert.rejects(api.pushReading(revoked, wire(aReading(aKitchen()))), { failure: 'unauthorized' });
+      await assert.rejects(api.pushReading(revoked, wire(aReading(aProfile()))), { failure: 'unauthorized' });
     });
 
     test('a reading that is posted twice is held once, exactly as it was sent', async () => {
       const reading = wire(
-        aReading(aKitchen(), { note: 'Crème 🍲\n"two"', value: -18_251, offsetMin: -210 }),
+        aReading(aProfile(), { note: 'Crème 🍲\n"two"', value: -18_251, offsetMin: -210 }),
       );
       assert.equal(await api.findReading(token, reading.id), null);
       assert.equal(await api.pushReading(token, reading), await api.pushReading(token, reading));
@@ -56,14 +56,14 @@ for (const [name, open] of Object.entries(IMPLEMENTATIONS)) {
     });
 
     test('a stale post undoes neither a note nor a deletion', async () => {
-      const reading = aReading(aKitchen());
+      const reading = aReading(aProfile());
       const later = wire({ ...reading, note: 'Discarded' }, 1, true);
       for (const post of [wire(reading), later, wire(reading)]) await api.pushReading(token, post);
       assert.deepEqual(await held(reading.profileId), [later]);
     });
 
     test('a wrong or altered reading is refused', async () => {
-      const reading = wire(aReading(aKitchen()));
+      const reading = wire(aReading(aProfile()));
       await assert.rejects(api.pushReading(token, { ...reading, result: 'F' }), {
         failure: 'refused',
         message: /other result/,
@@ -73,13 +73,13 @@ for (const [name, open] of Object.entries(IMPLEMENTATIONS)) {
     });
 
     test('readings come back in pages, oldest first and then in their order of storing', async () => {
-      const kitchen = aKitchen();
-      const [first, second, third] = [NOON - 1, NOON, NOON].map((takenAt, n) =>
-        wire(aReading(kitchen, { takenAt }), n || 9),
+      const profile = aProfile();
+      const [first, second, third] = [NOON - 1, NOON, NOON].map((instant, n) =>
+        wire(aReading(profile, { instant }), n || 9),
       );
       for (const reading of [third!, second!, first!]) await api.pushReading(token, reading);
 
-      const query = { profileId: kitchen.id, limit: 2 };
+      const query = { profileId: profile.id, limit: 2 };
       const page = await api.listReadings(token, query);
       assert.deepEqual(page.readings, [first, second]);
       assert.deepEqual(await api.listReadings(token, { ...query, after: page.next! }), {
@@ -89,16 +89,16 @@ for (const [name, open] of Object.entries(IMPLEMENTATIONS)) {
     });
 
     test('a profile comes back at its latest revision, with its lists and counts', async () => {
-      const kitchen = aKitchen();
-      const renamed = profileToWire({ ...kitchen, name: 'Quay Kitchen' }, 2);
-      for (const post of [profileToWire(kitchen, 1), renamed, profileToWire(kitchen, 1)])
-        assert.equal(await api.pushProfile(token, post), kitchen.id);
+      const profile = aProfile();
+      const renamed = profileToWire({ ...profile, name: 'Quay Kitchen' }, 2);
+      for (const post of [profileToWire(profile, 1), renamed, profileToWire(profile, 1)])
+        assert.equal(await api.pushProfile(token, post), profile.id);
       for (const deleted of [false, false, true])
-        await api.pushReading(token, wire(aReading(kitchen), 1, deleted));
+        await api.pushReading(token, wire(aReading(profile), 1, deleted));
 
       const { profiles } = await api.listProfiles(token, {});
       assert.deepEqual(
-        profiles.find(({ id }) => id === kitchen.id),
+        profiles.find(({ id }) => id === profile.id),
         { ...renamed, readingCount: 2, deletedCount: 1 },
       );
     });
@@ -106,7 +106,7 @@ for (const [name, open] of Object.entries(IMPLEMENTATIONS)) {
 }
 
 describe('the axios client, when something else answers', () => {
-  const reading = wire(aReading(aKitchen()));
+  const reading = wire(aReading(aProfile()));
   const UNAVAILABLE = { failure: 'unavailable' };
 
   for (const body of ['<html>Log in to the Wi-Fi</html>', '', '{}', '{"remoteId":"ok","token":""}']) {

@@ -1,5 +1,5 @@
 import { locationField, profileNameField } from '../fields';
-import { activeOnly, type Kitchen, type Profile } from '../profile';
+import { activeOnly, type Profile, type ProfileHeading } from '../profile';
 import { nameKey } from '../text';
 import { faultOf, TEXT_FIELD, type Checklist, type ChecklistItem, type TextListName } from './checklist';
 import { checkItem, type ItemFaults, type TypedItem } from './item';
@@ -33,13 +33,13 @@ export const EMPTY_FORM: ProfileForm = {
 
 export const titleOf = (entry: Entry) => ('label' in entry ? entry.label : entry.text);
 
-export const formOf = (kitchen: Kitchen): ProfileForm => ({
-  name: kitchen.name,
-  location: kitchen.location,
-  users: activeOnly(kitchen.operators).map(({ id, name }) => ({ id, text: name })),
-  items: activeOnly(kitchen.items).map(({ active: _, ...item }) => item),
-  notes: kitchen.notes,
-  recipients: kitchen.recipients.map(({ id, email }) => ({ id, text: email })),
+export const formOf = (profile: Profile): ProfileForm => ({
+  name: profile.name,
+  location: profile.location,
+  users: activeOnly(profile.users).map(({ id, name }) => ({ id, text: name })),
+  items: activeOnly(profile.items).map(({ active: _, ...item }) => item),
+  notes: profile.notes,
+  recipients: profile.recipients.map(({ id, email }) => ({ id, text: email })),
 });
 
 /** The form with all that a file says in its place. */
@@ -57,7 +57,7 @@ export function withChecklist(form: ProfileForm, checklist: Checklist, newId: ()
 }
 
 /** The practice profile has no claim on a name, so no file can replace it. */
-export const realProfileNamed = <Listed extends Profile>(profiles: readonly Listed[], name: string) =>
+export const realProfileNamed = <Listed extends ProfileHeading>(profiles: readonly Listed[], name: string) =>
   profiles.find((profile) => !profile.practice && nameKey(profile.name) === nameKey(name));
 
 export type HeadingFaults = Partial<Record<'name' | 'location', string>>;

@@ -1,4 +1,4 @@
-import type { Kitchen } from '../profile';
+import type { Profile } from '../profile';
 import { nameKey } from '../text';
 import type { ProfileForm } from './form';
 
@@ -21,22 +21,23 @@ function inheritIds<Row extends { id: string; active?: boolean }>(
   );
 }
 
-export const emptyKitchen = (id: string, now: number): Kitchen => ({
+export const emptyProfile = (id: string, now: number): Profile => ({
   id,
   name: '',
   location: '',
   practice: false,
   createdAt: now,
   updatedAt: now,
-  operators: [],
+  users: [],
   items: [],
+  groups: [],
   notes: [],
   recipients: [],
 });
 
 /** What to store for a form. Storing keeps the users and items that it leaves out, if readings refer to them. */
-export function mergeForm(stored: Kitchen, form: ProfileForm, now: number): Kitchen {
-  const operators = form.users.map(({ id, text }) => ({ id, name: text, active: true }));
+export function mergeForm(stored: Profile, form: ProfileForm, now: number): Profile {
+  const users = form.users.map(({ id, text }) => ({ id, name: text, active: true }));
   const items = form.items.map((item) => ({ ...item, active: true }));
   const recipients = form.recipients.map(({ id, text }) => ({ id, email: text, selected: true }));
   const unticked = new Set(stored.recipients.filter(({ selected }) => !selected).map(({ id }) => id));
@@ -45,7 +46,7 @@ export function mergeForm(stored: Kitchen, form: ProfileForm, now: number): Kitc
     name: form.name,
     location: form.location,
     updatedAt: now,
-    operators: inheritIds(operators, stored.operators, ({ name }) => name),
+    users: inheritIds(users, stored.users, ({ name }) => name),
     items: inheritIds(items, stored.items, ({ label }) => label),
     notes: inheritIds(form.notes, stored.notes, ({ text }) => text),
     recipients: inheritIds(recipients, stored.recipients, ({ email }) => email).map((recipient) => ({

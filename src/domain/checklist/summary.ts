@@ -1,5 +1,5 @@
 import { describeLimits, type Limits } from '../limits';
-import type { Profile } from '../profile';
+import type { ProfileHeading } from '../profile';
 import { shortLabel } from '../shortLabel';
 import { MOST_DECIMALS, type Unit } from '../temperature';
 import { nameKey } from '../text';
@@ -73,5 +73,6 @@ export function differences(before: ProfileForm, checklist: Checklist): Differen
 /** A valid file, and the profile of its name that it would replace. */
 export interface Proposal {
   checklist: Checklist;
-  replaces: (Differences & Pick<Profile, 'id' | 'name' | 'updatedAt'> & { readingCount: number }) | null;
+  replaces:
+    (Differences & Pick<ProfileHeading, 'id' | 'name' | 'updatedAt'> & { readingCount: number }) | null;
 }

@@ -4,15 +4,15 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { parse } from 'papaparse';
 
-import { aKitchen, aReading } from '../../../test/support/builders';
+import { aProfile, aReading } from '../../../test/support/builders';
 import type { Reading } from '../reading';
 import { RANGE_HIGH, RANGE_LOW, toGrid, UNITS, type Unit } from '../temperature';
 import { createCsvLines, CSV_START } from './csv';
 
-const kitchen = aKitchen();
+const profile = aProfile();
 
-const lineOf = (changes: Partial<Reading>, unit: Unit = 'C', profile = kitchen) =>
-  createCsvLines(profile, unit)([{ ...aReading(profile, changes), seq: 1 }]);
+const lineOf = (changes: Partial<Reading>, unit: Unit = 'C', place = profile) =>
+  createCsvLines(place, unit)([{ ...aReading(place, changes), seq: 1 }]);
 
 function cellsOf(...args: Parameters<typeof lineOf>) {
   const { data, errors } = parse<Record<string, string>>(CSV_START + lineOf(...args), {
@@ -70,13 +70,13 @@ test('the numbers on a line always give the result on that line', () => {
 
 test('date and time are what the kitchen’s clock read', () => {
   const stamp = {
-    takenAt: fc.integer({ min: -1e10, max: 4e12 }),
+    instant: fc.integer({ min: -1e10, max: 4e12 }),
     offsetMin: fc.integer({ min: -840, max: 840 }),
   };
   fc.assert(
-    fc.property(fc.record(stamp), ({ takenAt, offsetMin }) => {
-      const { date, time } = cellsOf({ takenAt, offsetMin });
-      assert.equal(Date.parse(`${date}T${time}Z`) - offsetMin * 60_000, Math.floor(takenAt / 1000) * 1000);
+    fc.property(fc.record(stamp), ({ instant, offsetMin }) => {
+      const { date, time } = cellsOf({ instant, offsetMin });
+      assert.equal(Date.parse(`${date}T${time}Z`) - offsetMin * 60_000, Math.floor(instant / 1000) * 1000);
     }),
     { seed: 25 },
   );
@@ -84,8 +84,8 @@ test('date and time are what the kitchen’s clock read', () => {
 
 test('a formula is neutralised in every text column, also over several lines', () => {
   for (const text of ['=1+1', '+1', '-1', '@SUM(A1)', '=1+1\nDiscarded', ' =1', '\t1']) {
-    const profile = aKitchen({ name: text, location: text });
-    const cells = cellsOf({ operatorName: text, label: text, note: text }, 'C', profile);
+    const named = aProfile({ name: text, location: text });
+    const cells = cellsOf({ userName: text, label: text, note: text }, 'C', named);
     for (const column of ['profile', 'location', 'operator', 'item', 'note'])
       assert.equal(cells[column], `'${text}`);
   }
@@ -96,14 +96,14 @@ test('any other text comes back as it was typed', () => {
   const unit = fc.oneof(fc.constantFrom('"', ',', '\n', '\r\n', ' ', '='), fc.string({ unit: 'grapheme' }));
   const text = fc.string({ unit }).map((rest) => `é${rest}`);
   fc.assert(
-    fc.property(text, text, text, (operatorName, label, note) => {
-      const cells = cellsOf({ operatorName, label, note });
-      assert.deepEqual([cells.operator, cells.item, cells.note], [operatorName, label, note]);
+    fc.property(text, text, text, (userName, label, note) => {
+      const cells = cellsOf({ userName, label, note });
+      assert.deepEqual([cells.user, cells.item, cells.note], [userName, label, note]);
     }),
     { seed: 33 },
   );
 });
 
 test('every line of a practice profile says so', () => {
-  assert.equal(cellsOf({}, 'C', aKitchen({ practice: true })).profile, 'PRACTICE ONLY: Harbour Kitchen');
+  assert.equal(cellsOf({}, 'C', aProfile({ practice: true })).profile, 'PRACTICE ONLY: Harbour Kitchen');
 });

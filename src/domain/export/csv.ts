@@ -1,7 +1,7 @@
 import { unparse } from 'papaparse';
 
 import { decimalsFor } from '../limits';
-import type { Profile } from '../profile';
+import type { ProfileHeading } from '../profile';
 import { formatNumber, type Unit } from '../temperature';
 import { DAY_MS, wallClockMs } from '../time';
 import { isoDate } from './calendar';
@@ -41,7 +41,7 @@ const clockTime = (second: number) =>
   `${TWO_DIGITS[Math.floor(second / 3600)]}:${TWO_DIGITS[Math.floor(second / 60) % 60]}:${TWO_DIGITS[second % 60]}`;
 
 /** Returns the function that turns each page of one export into its lines. */
-export function createCsvLines(profile: Profile, unit: Unit) {
+export function createCsvLines(profile: ProfileHeading, unit: Unit) {
   const place = `${textCell(recordTitle(profile))},${textCell(profile.location)}`;
   const name = remembering(textCell);
   const noteCell = remembering(textCell);
@@ -59,7 +59,7 @@ export function createCsvLines(profile: Profile, unit: Unit) {
         ? `${limit(low)},${limit(high)}`
         : `${formatNumber(low, unit, decimals)},${formatNumber(high, unit, decimals)}`;
     return (
-      `${place},${date(day)},${time},${name(reading.operatorName)},${name(reading.label)},${limits},` +
+      `${place},${date(day)},${time},${name(reading.userName)},${name(reading.label)},${limits},` +
       `${formatNumber(value, unit, decimals)},${unit},${result},${reading.source},${note ? noteCell(note) : ''}\r\n`
     );
   }

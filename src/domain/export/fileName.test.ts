@@ -3,11 +3,11 @@ import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
-import { aKitchen } from '../../../test/support/builders';
+import { aProfile } from '../../../test/support/builders';
 import { csvFileName, safeFileName } from './fileName';
 
 const MADE_AT = new Date(2027, 0, 6, 14, 5).getTime();
-const fileNameOf = (name: string, practice = false) => csvFileName(aKitchen({ name, practice }), MADE_AT);
+const fileNameOf = (name: string, practice = false) => csvFileName(aProfile({ name, practice }), MADE_AT);
 
 test('a file is named for the profile and the minute on the phone’s clock', () => {
   assert.equal(fileNameOf('Bar/Grill: #2'), 'readings_Bar_Grill_2_20270106-1405.csv');

@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import type { Profile } from '../profile';
+import type { ProfileHeading } from '../profile';
 import { recordTitle } from './record';
 
 /** File systems allow 255 bytes. The rest is for the words around the name, and a download's own suffix. */
@@ -20,5 +20,5 @@ export function safeFileName(name: string): string {
   return kept.replace(/_$/, '') || 'profile';
 }
 
-export const csvFileName = (profile: Profile, madeAt: number) =>
+export const csvFileName = (profile: ProfileHeading, madeAt: number) =>
   `readings_${safeFileName(recordTitle(profile))}_${lightFormat(madeAt, 'yyyyMMdd-HHmm')}.csv`;

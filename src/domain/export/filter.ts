@@ -1,4 +1,4 @@
-import type { Kitchen } from '../profile';
+import type { Profile } from '../profile';
 import type { ReadingFilter } from '../reading';
 import type { DateStyle, Day } from '../time';
 
@@ -27,7 +27,7 @@ export function describeDates({ fromDay, toDay }: DayRange, dates: DateStyle): s
   return fromDay === toDay ? dates.day(fromDay) : `${dates.day(fromDay)} to ${dates.day(toDay)}`;
 }
 
-export function describeUser({ operatorId }: ReadingFilter, { operators }: Kitchen): string {
-  if (!operatorId) return 'All users';
-  return operators.find(({ id }) => id === operatorId)?.name ?? 'One user';
+export function describeUser({ userId }: ReadingFilter, { users }: Profile): string {
+  if (!userId) return 'All users';
+  return users.find(({ id }) => id === userId)?.name ?? 'One user';
 }

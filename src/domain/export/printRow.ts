@@ -11,7 +11,7 @@ export function printRow(reading: Omit<ExportedReading, 'seq'>, { unit, date, ti
     date: date(reading),
     time: time(reading),
     item: reading.label,
-    user: reading.operatorName,
+    user: reading.userName,
     limits: describeLimits(reading, unit, decimalsFor(reading.value, reading, unit)),
     value: formatAgainst(reading.value, reading, unit),
     result: reading.result,

@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { aKitchen } from '../../../test/support/builders';
+import { aProfile } from '../../../test/support/builders';
 import { createDateStyle } from '../time';
 import { summarise } from './record';
 
 test('a summary names the filter, and writes all its counts alike', () => {
-  const kitchen = aKitchen();
+  const profile = aProfile();
   const { scope, tally } = summarise(
-    kitchen,
-    { profileId: kitchen.id, operatorId: kitchen.operators[1]!.id, fromDay: 0, toDay: 0 },
+    profile,
+    { profileId: profile.id, userId: profile.users[1]!.id, fromDay: 0, toDay: 0 },
     { total: 39_959, failed: 1738, deleted: 2100, deletedFailed: 1050 },
     createDateStyle('en-GB', true),
   );

@@ -1,4 +1,4 @@
-import type { Kitchen, Profile } from '../profile';
+import type { Profile, ProfileHeading } from '../profile';
 import type { ReadingCounts, ReadingFilter, StoredReading } from '../reading';
 import { counted } from '../text';
 import type { DateStyle } from '../time';
@@ -10,9 +10,9 @@ export type Destination = 'mail' | 'share' | 'save';
 export type ExportedReading = Pick<
   StoredReading,
   | 'seq'
-  | 'takenAt'
+  | 'instant'
   | 'offsetMin'
-  | 'operatorName'
+  | 'userName'
   | 'label'
   | 'low'
   | 'high'
@@ -23,7 +23,8 @@ export type ExportedReading = Pick<
 >;
 
 /** The profile's name wherever a record leaves the app, so that practice can never pass for the real thing. */
-export const recordTitle = ({ name, practice }: Profile) => (practice ? `PRACTICE ONLY: ${name}` : name);
+export const recordTitle = ({ name, practice }: ProfileHeading) =>
+  practice ? `PRACTICE ONLY: ${name}` : name;
 
 /** What a record is of, in the words that the screens, the mail and the print share. */
 export interface RecordSummary {
@@ -41,22 +42,22 @@ export const describeCounts = ({ total, failed }: ReadingCounts) =>
   `${counted(total, 'reading')}, ${failed.toLocaleString('en')} failed`;
 
 export function summarise(
-  kitchen: Kitchen,
+  profile: Profile,
   filter: ReadingFilter,
   counts: ReadingCounts,
   dates: DateStyle,
 ): RecordSummary {
-  const scope = [describeDates(filter, dates), describeUser(filter, kitchen)];
+  const scope = [describeDates(filter, dates), describeUser(filter, profile)];
   if (filter.failedOnly) scope.push('Failed only');
   const { deleted, deletedFailed } = counts;
   const tally = [describeCounts(counts)];
   if (deleted > 0)
     tally.push(`${counted(deleted, 'reading')} deleted (${deletedFailed.toLocaleString('en')} failed)`);
   return {
-    title: recordTitle(kitchen),
-    location: kitchen.location,
+    title: recordTitle(profile),
+    location: profile.location,
     scope: scope.join(' · '),
     tally: tally.join(' · '),
-    warning: kitchen.practice ? 'These are practice readings. They are not a food-safety record.' : null,
+    warning: profile.practice ? 'These are practice readings. They are not a food-safety record.' : null,
   };
 }

@@ -34,7 +34,7 @@ export function createPractice(clock: Clock, foreground: ForegroundEvents) {
     foreground,
     transport: createSimulatedTransport([instrument.peripheral]),
     memory: createMemory(
-      { probe: { ...DEVICE, driver: bluetherm.id, lastSeen: clock.now().takenAt } },
+      { probe: { ...DEVICE, driver: bluetherm.id, lastSeen: clock.now().instant } },
       async () => undefined,
     ),
   });

@@ -9,7 +9,7 @@ import { PendingScreen } from '../../components/PendingScreen';
 import { RecordCard } from '../../components/RecordCard';
 import { Screen } from '../../components/Screen';
 import type { Destination, RecordSummary } from '../../domain/export/record';
-import type { Kitchen } from '../../domain/profile';
+import type { Profile } from '../../domain/profile';
 import { useCsvDelivery, useRecord } from '../../hooks/useExports';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRecipients } from '../../hooks/useRecipients';
@@ -30,9 +30,9 @@ export function EmailResultsScreen(props: Props) {
   );
 }
 
-function EmailForm({ route, kitchen, summary }: Props & { kitchen: Kitchen; summary: RecordSummary }) {
+function EmailForm({ route, profile, summary }: Props & { profile: Profile; summary: RecordSummary }) {
   const csv = useCsvDelivery(route.params.filter);
-  const recipients = useRecipients(kitchen);
+  const recipients = useRecipients(profile);
   const { cramped } = useLayout();
   const typing = recipients.address.typed.trim() !== '';
   const [sendRefused, setSendRefused] = useState(false);

@@ -4,9 +4,9 @@ import { ScrollView, View } from 'react-native';
 
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
-import type { Kitchen } from '../../domain/profile';
+import type { Profile } from '../../domain/profile';
 import { useMeasuringSession, useSelection } from '../../hooks/useMeasuring';
-import { useKitchen } from '../../hooks/useProfiles';
+import { useProfile } from '../../hooks/useProfiles';
 import { useLayout } from '../../theme/layout';
 import { WIDTHS } from '../../theme/tokens';
 import { CaptureSteps } from './capture/CaptureSteps';
@@ -27,26 +27,26 @@ import { UnitCheckDialog } from './UnitCheckDialog';
 /** A side step that has the cook's attention. The probe's button does nothing meanwhile. */
 type Aside = 'picker' | 'manualEntry' | 'unitCheck' | null;
 
-function Measure({ kitchen }: { kitchen: Kitchen }) {
+function Measure({ profile }: { profile: Profile }) {
   const navigation = useNavigation();
   const { twoPanes, short, cramped } = useLayout();
   const [aside, setAside] = useState<Aside>(null);
-  useMeasuringSession(kitchen, aside !== null);
+  useMeasuringSession(profile, aside !== null);
   const selection = useSelection();
-  if (selection.kitchen?.id !== kitchen.id) return null;
+  if (selection.profile?.id !== profile.id) return null;
 
   const closeAside = () => setAside(null);
   const onPicking = (open: boolean) =>
     setAside((current) => (open ? 'picker' : current === 'picker' ? null : current));
-  const viewReadings = () => navigation.navigate('Readings', { profileId: kitchen.id });
+  const viewReadings = () => navigation.navigate('Readings', { profileId: profile.id });
 
-  const latest = <LatestReadings profileId={kitchen.id} />;
+  const latest = <LatestReadings profileId={profile.id} />;
 
   return (
     <Screen
-      title={kitchen.name}
-      subtitle={kitchen.practice ? 'Practice, not a real record' : kitchen.location}
-      actions={<ProbeChip practice={kitchen.practice} />}
+      title={profile.name}
+      subtitle={profile.practice ? 'Practice, not a real record' : profile.location}
+      actions={<ProbeChip practice={profile.practice} />}
       scroll={false}
       maxWidth={twoPanes ? WIDTHS.twoPanes : WIDTHS.form}
     >
@@ -62,9 +62,9 @@ function Measure({ kitchen }: { kitchen: Kitchen }) {
             <MissingLists />
             <UserBox onPicking={onPicking} />
             <Readout onCheckUnit={() => setAside('unitCheck')} />
-            <ItemBox profileId={kitchen.id} onPicking={onPicking} />
+            <ItemBox profileId={profile.id} onPicking={onPicking} />
             <Guidance />
-            {kitchen.practice && <PracticeControls />}
+            {profile.practice && <PracticeControls />}
             {!twoPanes && latest}
           </ScrollView>
           <StoreButtons onManualEntry={() => setAside('manualEntry')} onViewReadings={viewReadings} />
@@ -73,16 +73,16 @@ function Measure({ kitchen }: { kitchen: Kitchen }) {
       </TapGuard>
       {aside === 'manualEntry' && <ManualEntrySheet onClose={closeAside} />}
       {aside === 'unitCheck' && <UnitCheckDialog onClose={closeAside} />}
-      <CaptureSteps notes={kitchen.notes} />
+      <CaptureSteps notes={profile.notes} />
     </Screen>
   );
 }
 
 export function MeasureScreen({ route }: ScreenProps<'Measure'>) {
-  const kitchen = useKitchen(route.params.profileId);
-  return kitchen.data ? (
-    <Measure kitchen={kitchen.data} />
+  const profile = useProfile(route.params.profileId);
+  return profile.data ? (
+    <Measure profile={profile.data} />
   ) : (
-    <PendingScreen title="Measure" query={kitchen} />
+    <PendingScreen title="Measure" query={profile} />
   );
 }

@@ -5,8 +5,8 @@ import { useSelection } from '../../hooks/useMeasuring';
 
 export function MissingLists() {
   const navigation = useNavigation();
-  const { kitchen, operators, items } = useSelection();
-  const list = operators.length === 0 ? 'users' : items.length === 0 ? 'items' : null;
+  const { profile, users, items } = useSelection();
+  const list = users.length === 0 ? 'users' : items.length === 0 ? 'items' : null;
   if (!list) return null;
   return (
     <Notice
@@ -14,7 +14,7 @@ export function MissingLists() {
       text={`This profile has no ${list}`}
       action={{
         label: `Add ${list}`,
-        onPress: () => navigation.navigate('ProfileEditor', { profileId: kitchen?.id, list }),
+        onPress: () => navigation.navigate('ProfileEditor', { profileId: profile?.id, list }),
       }}
     />
   );

@@ -5,7 +5,7 @@ import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Pending } from '../../components/Pending';
 import { Words } from '../../components/Words';
-import type { Profile } from '../../domain/profile';
+import type { ProfileHeading } from '../../domain/profile';
 import { counted, nameKey } from '../../domain/text';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
@@ -22,7 +22,7 @@ function describeLoss({ total, notBackedUp }: { total: number; notBackedUp: numb
 const asTyped = (name: string) => nameKey(name).replace(/[‘’]/g, "'");
 
 interface DeleteProfileDialogProps {
-  profile: Profile;
+  profile: ProfileHeading;
   onDeleted(): void;
   onCancel(): void;
 }

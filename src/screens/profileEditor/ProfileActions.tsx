@@ -5,13 +5,13 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { useToast } from '../../components/useToast';
 import type { ProfileForm } from '../../domain/checklist/form';
-import type { Profile } from '../../domain/profile';
+import type { ProfileHeading } from '../../domain/profile';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { DeleteProfileDialog } from './DeleteProfileDialog';
 
 interface ProfileActionsProps {
-  stored: Profile | null;
+  stored: ProfileHeading | null;
   /** The form as it stands, or nothing after showing its faults. */
   check(): ProfileForm | undefined;
   onDeleted(): void;

@@ -15,7 +15,7 @@ import {
   type Entry,
   type HeadingFaults,
 } from '../../domain/checklist/form';
-import type { Kitchen } from '../../domain/profile';
+import type { Profile } from '../../domain/profile';
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useChecklistWaiting } from '../../hooks/useOpenedChecklists';
@@ -28,7 +28,7 @@ import { ProfileActions } from './ProfileActions';
 import { TextEntrySheet } from './TextEntrySheet';
 
 /** Nothing is stored before Save. `stored` is null for a new profile. */
-export function ProfileEditor({ stored, firstList }: { stored: Kitchen | null; firstList: ListName }) {
+export function ProfileEditor({ stored, firstList }: { stored: Profile | null; firstList: ListName }) {
   const { profileEditing } = useServices();
   const { unit } = useSettings();
   const checklistWaiting = useChecklistWaiting();

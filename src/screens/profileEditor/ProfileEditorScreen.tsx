@@ -1,12 +1,12 @@
 import { PendingScreen } from '../../components/PendingScreen';
 import type { ListName } from '../../domain/checklist/checklist';
-import { useKitchen } from '../../hooks/useProfiles';
+import { useProfile } from '../../hooks/useProfiles';
 import { ProfileEditor } from './ProfileEditor';
 
 function StoredProfileEditor({ profileId, firstList }: { profileId: string; firstList: ListName }) {
-  const kitchen = useKitchen(profileId);
-  if (!kitchen.data) return <PendingScreen title="Edit profile" query={kitchen} />;
-  return <ProfileEditor stored={kitchen.data} firstList={firstList} />;
+  const profile = useProfile(profileId);
+  if (!profile.data) return <PendingScreen title="Edit profile" query={profile} />;
+  return <ProfileEditor stored={profile.data} firstList={firstList} />;
 }
 
 export function ProfileEditorScreen({ route }: ScreenProps<'ProfileEditor'>) {

@@ -17,7 +17,7 @@ export function Facts({ reading, practice }: { reading: StoredReading; practice:
     Note: reading.note ?? 'None',
     Limits: describeLimits(reading, unit, decimalsFor(reading.value, reading, unit)),
     Taken: `${date(reading)}, ${time(reading)}`,
-    User: reading.operatorName,
+    User: reading.userName,
     Source:
       reading.source === 'manual' ? 'Manual entry' : ['Probe', reading.probeName].filter(Boolean).join(': '),
     Backup: practice ? 'Practice is never backed up' : BACKUP_WORDS[reading.syncState],

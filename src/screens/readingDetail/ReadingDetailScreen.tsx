@@ -11,7 +11,7 @@ import { useToast } from '../../components/useToast';
 import { Verdict } from '../../components/Verdict';
 import type { StoredReading } from '../../domain/reading';
 import { useAction } from '../../hooks/useAction';
-import { useKitchen } from '../../hooks/useProfiles';
+import { useProfile } from '../../hooks/useProfiles';
 import { useReading } from '../../hooks/useReadings';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
@@ -20,7 +20,7 @@ import { Facts } from './Facts';
 
 function Detail({ reading, onDeleted }: { reading: StoredReading; onDeleted(): void }) {
   const { readings } = useServices();
-  const { data: kitchen } = useKitchen(reading.profileId);
+  const { data: profile } = useProfile(reading.profileId);
   const { unit } = useDisplay();
   const toast = useToast();
   const [step, setStep] = useState<'note' | 'delete' | null>(null);
@@ -34,7 +34,7 @@ function Detail({ reading, onDeleted }: { reading: StoredReading; onDeleted(): v
 
   return (
     <Screen
-      title={kitchen?.practice ? 'Practice reading' : 'Reading'}
+      title={profile?.practice ? 'Practice reading' : 'Reading'}
       footer={
         <ButtonRow>
           <Button look="outline" icon="delete-outline" label="Delete" onPress={() => setStep('delete')} />
@@ -47,9 +47,9 @@ function Detail({ reading, onDeleted }: { reading: StoredReading; onDeleted(): v
       >
         <Verdict reading={reading} unit={unit} />
       </View>
-      <Facts reading={reading} practice={!!kitchen?.practice} />
+      <Facts reading={reading} practice={!!profile?.practice} />
       {step === 'note' && (
-        <AddNoteSheet readingId={reading.id} presets={kitchen?.notes ?? []} onClose={close} />
+        <AddNoteSheet readingId={reading.id} presets={profile?.notes ?? []} onClose={close} />
       )}
       {step === 'delete' && (
         <ConfirmDialog

@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Words } from '../../components/Words';
 import { describeCounts } from '../../domain/export/record';
 import type { ReadingFilter } from '../../domain/reading';
-import { useKitchen } from '../../hooks/useProfiles';
+import { useProfile } from '../../hooks/useProfiles';
 import { useReadingCounts } from '../../hooks/useReadings';
 import { WIDTHS } from '../../theme/tokens';
 import { FilterBar } from './filters/FilterBar';
@@ -17,15 +17,15 @@ import { ReadingList } from './ReadingList';
 export function ReadingsScreen({ route, navigation }: ScreenProps<'Readings'>) {
   const { profileId } = route.params;
   const [filter, setFilter] = useState<ReadingFilter>({ profileId });
-  const kitchen = useKitchen(profileId);
+  const profile = useProfile(profileId);
   const { data: counts } = useReadingCounts(filter);
-  if (!kitchen.data) return <PendingScreen title="Readings" query={kitchen} />;
+  if (!profile.data) return <PendingScreen title="Readings" query={profile} />;
 
   const nothingToSend = !counts?.total;
   return (
     <Screen
       title="Readings"
-      subtitle={kitchen.data.practice ? `Practice only · ${kitchen.data.name}` : kitchen.data.name}
+      subtitle={profile.data.practice ? `Practice only · ${profile.data.name}` : profile.data.name}
       scroll={false}
       maxWidth={WIDTHS.list}
       footer={
@@ -46,7 +46,7 @@ export function ReadingsScreen({ route, navigation }: ScreenProps<'Readings'>) {
       }
     >
       <View className="px-4 pb-2">
-        <FilterBar kitchen={kitchen.data} filter={filter} onChange={setFilter} />
+        <FilterBar profile={profile.data} filter={filter} onChange={setFilter} />
         <Words aria-live="polite" kind="caption" tone="muted" className="px-1">
           {counts ? describeCounts(counts) : ' '}
         </Words>

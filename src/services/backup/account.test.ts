@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createPhone, SERVER } from '../../../test/support/backup';
-import { aKitchen, aReading } from '../../../test/support/builders';
+import { aProfile, aReading } from '../../../test/support/builders';
 import { settle } from '../../../test/support/fakeClock';
 import { ACCOUNT, createFakeSyncApi } from '../../../test/support/syncApi';
 import { MINUTE_MS } from '../../domain/time';
@@ -12,17 +12,17 @@ const OTHER_SERVER = 'https://other.example.com';
 async function phoneWith(count: number) {
   const [api, other] = [createFakeSyncApi(), createFakeSyncApi()];
   const phone = await createPhone((server) => (server === SERVER ? api : other));
-  const kitchen = aKitchen();
-  const readings = Array.from({ length: count }, () => aReading(kitchen));
-  await phone.save(kitchen);
+  const profile = aProfile();
+  const readings = Array.from({ length: count }, () => aReading(profile));
+  await phone.save(profile);
   await phone.store(...readings);
-  return { api, other, phone, kitchen, readings };
+  return { api, other, phone, profile, readings };
 }
 
 test('signed out, storing sets off no request, no query and no watch on the network', async (t) => {
-  const { api, phone, kitchen } = await phoneWith(0);
+  const { api, phone, profile } = await phoneWith(0);
   const queries = t.mock.method(phone.sql, 'getAllAsync');
-  await phone.store(aReading(kitchen));
+  await phone.store(aReading(profile));
   await phone.backup.backUpNow();
   await phone.clock.advance(60 * MINUTE_MS);
   assert.deepEqual([api.calls, queries.mock.callCount(), phone.network.listeners.size], [[], 0, 0]);
@@ -35,14 +35,14 @@ test('a wrong password changes nothing', async () => {
 });
 
 test('a 401 stops the queue until the next sign-in, across a restart, and keeps what was done', async () => {
-  const { api, phone, kitchen, readings } = await phoneWith(3);
+  const { api, phone, profile, readings } = await phoneWith(3);
   api.failWith = ({ id }) => (id === readings[1]!.id ? 401 : null);
   await phone.signIn();
   assert.deepEqual([phone.status().signIn, phone.states()], ['expired', ['synced', 'local', 'local']]);
 
   api.failWith = () => null;
   api.calls.length = 0;
-  await phone.store(aReading(kitchen));
+  await phone.store(aReading(profile));
   await phone.clock.advance(60 * MINUTE_MS);
   await phone.relaunch();
   assert.deepEqual([phone.status().signIn, api.calls], ['expired', []]);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createPhone } from '../../../test/support/backup';
-import { aKitchen, aReading } from '../../../test/support/builders';
+import { aProfile, aReading } from '../../../test/support/builders';
 import { settle } from '../../../test/support/fakeClock';
 import { createFakeSyncApi } from '../../../test/support/syncApi';
 import { MINUTE_MS } from '../../domain/time';
@@ -11,13 +11,13 @@ import { createReadings } from '../readings';
 async function backedUp(count: number) {
   const api = createFakeSyncApi();
   const phone = await createPhone(() => api);
-  const kitchen = aKitchen();
-  const readings = Array.from({ length: count }, () => aReading(kitchen));
-  await phone.save(kitchen);
+  const profile = aProfile();
+  const readings = Array.from({ length: count }, () => aReading(profile));
+  await phone.save(profile);
   await phone.store(...readings);
   await phone.signIn();
   const copy = () => structuredClone({ profiles: api.profiles, readings: api.readings });
-  return { api, phone, kitchen, readings, copy, log: createReadings(phone) };
+  return { api, phone, profile, readings, copy, log: createReadings(phone) };
 }
 
 test('a server that has lost its database gets everything again', async () => {
@@ -31,11 +31,11 @@ test('a server that has lost its database gets everything again', async () => {
 });
 
 test('a server that was rolled back is noticed before a newer reading can hide it', async () => {
-  const { api, phone, kitchen } = await backedUp(30);
+  const { api, phone, profile } = await backedUp(30);
   api.readings.length = 29;
 
   api.failWith = ({ method }) => (method === 'pushReading' ? 500 : null);
-  await phone.store(aReading(kitchen));
+  await phone.store(aReading(profile));
   assert.equal(await phone.backup.countWaiting(), 31);
   api.failWith = () => null;
   await phone.clock.advance(30_000);
@@ -58,9 +58,9 @@ for (const lost of ['note', 'deletion']) {
 }
 
 test('a rollback that lost only an edit of a profile is mended at the next start', async () => {
-  const { api, phone, kitchen, copy } = await backedUp(1);
+  const { api, phone, profile, copy } = await backedUp(1);
   const before = copy();
-  await phone.save({ ...kitchen, name: 'Quay Kitchen' });
+  await phone.save({ ...profile, name: 'Quay Kitchen' });
   Object.assign(api, before);
   await phone.relaunch();
   assert.equal(api.profiles[0]?.name, 'Quay Kitchen');
@@ -81,15 +81,15 @@ test('a lost profile that has no readings is sent again at the next sign-in', as
 });
 
 test("unsent changes, and another phone's, are not taken for lost data", async () => {
-  const { api, phone, kitchen, readings, log } = await backedUp(2);
+  const { api, phone, profile, readings, log } = await backedUp(2);
   Object.assign(api.readings[1]!, { note: 'Moved by the other phone', deleted: true });
   api.profiles[0]!.revision += 5;
   await phone.backup.backUpNow();
 
   phone.network.set(false);
   await log.addNote(readings[1]!.id, 'Discarded, with a note that is longer than the other');
-  await phone.save({ ...kitchen, name: 'Quay Kitchen' });
-  await phone.store(aReading(kitchen));
+  await phone.save({ ...profile, name: 'Quay Kitchen' });
+  await phone.store(aReading(profile));
   await phone.backup.backUpNow();
   await phone.backup.backUpNow();
   assert.deepEqual([phone.reports, api.readings.length], [[], 3]);
@@ -97,10 +97,10 @@ test("unsent changes, and another phone's, are not taken for lost data", async (
 
 for (const status of [404, 504]) {
   test(`a server that answers ${status} to a listing still gets the readings`, async () => {
-    const { api, phone, kitchen } = await backedUp(1);
+    const { api, phone, profile } = await backedUp(1);
     api.failWith = ({ method }) => (method === 'listProfiles' ? status : null);
     await phone.relaunch();
-    await phone.store(aReading(kitchen));
+    await phone.store(aReading(profile));
     await phone.clock.advance(30_000);
     assert.deepEqual(phone.states(), ['synced', 'synced']);
   });

@@ -2,7 +2,7 @@ import { ensureWitness } from '../../db/backupAccount';
 import { insertRestoredReadings } from '../../db/restored';
 import { profileFromWire, readingFromWire, type BackedUpProfile } from '../../domain/backupWire';
 import type { Core } from '../core';
-import { restoreKitchen } from './restoredKitchen';
+import { restoreProfile } from './restoredProfile';
 import type { Session } from './session';
 
 /** A store waits for the page that is being written, so it is short. */
@@ -58,7 +58,7 @@ export async function restoreProfiles(
       if (signal?.aborted) break;
       session.ensureOpen();
       const name = await core.db.transaction((sql) =>
-        restoreKitchen(sql, profileFromWire(profile), profile.revision),
+        restoreProfile(sql, profileFromWire(profile), profile.revision),
       );
       restored.push({ id: profile.id, name, added: await restoreReadings(profile.id) });
     }

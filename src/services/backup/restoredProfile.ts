@@ -1,11 +1,11 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { Sql } from '../../db/database';
-import { loadKitchen } from '../../db/kitchens';
+import { loadProfile } from '../../db/wholeProfiles';
 import { listProfiles } from '../../db/profiles';
-import { extendKitchen, insertRestoredKitchen } from '../../db/restored';
+import { extendProfile, insertRestoredProfile } from '../../db/restored';
 import { MOST_CHARACTERS, MOST_ENTRIES } from '../../domain/fields';
-import type { Kitchen } from '../../domain/profile';
+import type { Profile } from '../../domain/profile';
 import { nameKey, tidy } from '../../domain/text';
 
 function freeName(name: string, taken: Set<string>): string {
@@ -31,24 +31,24 @@ function withMissing<Entry extends { id: string; active?: boolean }>(
   return [...own, ...missing.filter(({ active = true }) => !active || room-- > 0)];
 }
 
-const withMissingEntries = (own: Kitchen, backedUp: Kitchen): Kitchen => ({
+const withMissingEntries = (own: Profile, backedUp: Profile): Profile => ({
   ...own,
-  operators: withMissing(own.operators, backedUp.operators, (user) => user.name, MOST_ENTRIES.users),
+  users: withMissing(own.users, backedUp.users, (user) => user.name, MOST_ENTRIES.users),
   items: withMissing(own.items, backedUp.items, (item) => item.label, MOST_ENTRIES.items),
   notes: withMissing(own.notes, backedUp.notes, (note) => note.text, MOST_ENTRIES.notes),
   recipients: withMissing(own.recipients, backedUp.recipients, (to) => to.email, MOST_ENTRIES.recipients),
 });
 
 /** Call it inside a transaction. Gives the name that the profile has on this phone. */
-export async function restoreKitchen(sql: Sql, backedUp: Kitchen, revision: number): Promise<string> {
-  const own = await loadKitchen(sql, backedUp.id);
+export async function restoreProfile(sql: Sql, backedUp: Profile, revision: number): Promise<string> {
+  const own = await loadProfile(sql, backedUp.id);
   if (own) {
     // What an older copy has and the phone lacks was removed here on purpose.
-    if (backedUp.updatedAt > own.updatedAt) await extendKitchen(sql, withMissingEntries(own, backedUp));
+    if (backedUp.updatedAt > own.updatedAt) await extendProfile(sql, withMissingEntries(own, backedUp));
     return own.name;
   }
   const taken = new Set((await listProfiles(sql)).map((profile) => nameKey(profile.name)));
   const name = freeName(backedUp.name, taken);
-  await insertRestoredKitchen(sql, { ...backedUp, name }, revision);
+  await insertRestoredProfile(sql, { ...backedUp, name }, revision);
   return name;
 }

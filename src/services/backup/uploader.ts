@@ -1,6 +1,6 @@
 import { findAccount, forgetWhatWasSent, requeuePage, setWitness } from '../../db/backupAccount';
 import type { Sql } from '../../db/database';
-import { loadKitchen } from '../../db/kitchens';
+import { loadProfile } from '../../db/wholeProfiles';
 import {
   markOldestFailed,
   markProfileSynced,
@@ -74,9 +74,9 @@ export function createUploader(core: Core, session: Session, onAccepted: () => v
     for (const profile of await core.db.run(realProfiles)) {
       if (profile.remoteId) onServer.add(profile.id);
       if (!profile.changed || refusals.has(keyOf(profile))) continue;
-      const kitchen = await core.db.run((sql) => loadKitchen(sql, profile.id));
-      if (!kitchen) continue;
-      const wire = profileToWire(kitchen, profile.revision);
+      const whole = await core.db.run((sql) => loadProfile(sql, profile.id));
+      if (!whole) continue;
+      const wire = profileToWire(whole, profile.revision);
       const remoteId = await offer(profile, (api, token) => api.pushProfile(token, wire));
       if (!remoteId) continue;
       await write((sql) => markProfileSynced(sql, profile, remoteId));

@@ -18,7 +18,7 @@ export const createDrafts = ({ db, changes }: Core) => ({
       return instant;
     });
     changes.announce('readings');
-    return { clockWentBack: newest !== null && reading.takenAt < newest };
+    return { clockWentBack: newest !== null && reading.instant < newest };
   },
 });
 

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { judge } from '../../domain/limits';
 import { LOST_AFTER_MS, type LinkState } from '../../domain/probe';
-import type { Kitchen } from '../../domain/profile';
+import type { Profile } from '../../domain/profile';
 import type { Reading } from '../../domain/reading';
 import { LONGEST_GAP_MS } from '../../domain/stability';
 import { isInRange, type MilliC } from '../../domain/temperature';
@@ -55,18 +55,17 @@ export function createMeasuring(
   let attended = false;
 
   // The profile alone decides, so that no real record can come from the practice probe.
-  const linkOf = (kitchen: Kitchen | null) => (kitchen?.practice ? probes.practice : probes.real);
+  const linkOf = (profile: Profile | null) => (profile?.practice ? probes.practice : probes.real);
 
   function freeze(value: MilliC, device: LinkState['device']): Reading | null {
     selection.lapseIfIdle();
-    const { kitchen, operator, item } = selection.store.getState();
-    if (!kitchen || !operator || !item || !isInRange(value) || !canBegin(capture.store.getState()))
-      return null;
+    const { profile, user, item } = selection.store.getState();
+    if (!profile || !user || !item || !isInRange(value) || !canBegin(capture.store.getState())) return null;
     return {
       id: newId(),
-      profileId: kitchen.id,
-      operatorId: operator.id,
-      operatorName: operator.name,
+      profileId: profile.id,
+      userId: user.id,
+      userName: user.name,
       itemId: item.id,
       label: item.label,
       low: item.low,
@@ -82,7 +81,7 @@ export function createMeasuring(
   }
 
   function storeLive({ unseen }: { unseen: boolean }) {
-    const link = linkOf(selection.store.getState().kitchen).store.getState();
+    const link = linkOf(selection.store.getState().profile).store.getState();
     const { sample, stable, creep, unmovedSince } = readout.store.getState();
     if (!sample || !link.device || !linkCanStore(link)) return;
     // Timers stop in the background, so Live may be out of date.

@@ -1,26 +1,26 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { aKitchen, aReading } from '../../../test/support/builders';
+import { aProfile, aReading } from '../../../test/support/builders';
 import { createTestCore } from '../../../test/support/core';
 import { openMeasure } from '../../../test/support/measuring';
-import { saveKitchen } from '../../db/kitchens';
+import { saveProfile } from '../../db/wholeProfiles';
 import { insertReading, pageOfReadings } from '../../db/readings';
 
 /** A cook who has chosen their name and Whole milk (0 to 5 °C), with the probe settled in it. */
 async function readyAt(celsius: number, { practice = false, screenReaderOn = false } = {}) {
   const core = await createTestCore();
-  const kitchen = aKitchen({ practice });
-  await saveKitchen(core.sql, kitchen);
-  const measure = await openMeasure(core, kitchen, { screenReaderOn });
-  measure.selection.chooseOperator(kitchen.operators[0]!.id);
-  measure.selection.chooseItem(kitchen.items[0]!.id);
+  const profile = aProfile({ practice });
+  await saveProfile(core.sql, profile);
+  const measure = await openMeasure(core, profile, { screenReaderOn });
+  measure.selection.chooseUser(profile.users[0]!.id);
+  measure.selection.chooseItem(profile.items[0]!.id);
   measure.probe.setTemperature(celsius);
   await core.clock.advance(7000);
   return {
     ...measure,
     core,
-    kitchen,
+    profile,
     wait: core.clock.advance,
     /** Acts, then takes the half second that a person would. */
     tap: async (action: () => unknown) => {
@@ -28,7 +28,7 @@ async function readyAt(celsius: number, { practice = false, screenReaderOn = fal
       await core.clock.advance(500);
     },
     step: () => measure.flow().step,
-    stored: () => pageOfReadings(core.sql, { profileId: kitchen.id }, 99),
+    stored: () => pageOfReadings(core.sql, { profileId: profile.id }, 99),
     draftCount: () => core.sql.raw.prepare('SELECT count(*) FROM drafts').pluck().get(),
   };
 }
@@ -39,15 +39,15 @@ test('a pass takes two taps, closes its own confirmation and moves on', async ()
   assert.deepEqual([step(), draftCount(), await stored()], ['note', 1, []]);
   await tap(capture.skip);
   assert.deepEqual([step(), draftCount(), chosen().item?.label], ['confirmed', 0, 'Whole milk']);
-  const [{ value, result, source, operatorName, note }] = (await stored()) as [never];
-  assert.deepEqual([value, result, source, operatorName, note], [4000, 'P', 'probe', 'Early shift', null]);
+  const [{ value, result, source, userName, note }] = (await stored()) as [never];
+  assert.deepEqual([value, result, source, userName, note], [4000, 'P', 'probe', 'Early shift', null]);
   await wait(2500);
   assert.deepEqual([step(), chosen().item?.label], ['idle', 'Sliced ham']);
 });
 
 test('the tap freezes the value and the time, whatever the probe does next', async () => {
   const { tap, storeLive, capture, probe, wait, stored, core } = await readyAt(4);
-  const tappedAt = core.clock.now().takenAt;
+  const tappedAt = core.clock.now().instant;
   await tap(storeLive);
   probe.setTemperature(21);
   await wait(3000);
@@ -55,7 +55,7 @@ test('the tap freezes the value and the time, whatever the probe does next', asy
   await wait(40_000);
   await tap(capture.skip);
   assert.deepEqual(
-    (await stored()).map(({ value, result, takenAt }) => [value, result, takenAt]),
+    (await stored()).map(({ value, result, instant }) => [value, result, instant]),
     [[4000, 'P', tappedAt]],
   );
 });
@@ -146,10 +146,10 @@ test('a failed write says so, keeps the draft, does not advance, and can be retr
 });
 
 test('after a kill the Note sheet of the draft opens again, with no user chosen', async () => {
-  const { tap, storeLive, flow, core, kitchen } = await readyAt(9.2);
+  const { tap, storeLive, flow, core, profile } = await readyAt(9.2);
   await tap(storeLive);
-  const restarted = await openMeasure(core, kitchen);
-  assert.deepEqual([restarted.flow(), restarted.chosen().operator], [flow(), null]);
+  const restarted = await openMeasure(core, profile);
+  assert.deepEqual([restarted.flow(), restarted.chosen().user], [flow(), null]);
 });
 
 test('before Stable, Store warns with the frozen value', async () => {
@@ -228,7 +228,7 @@ test('cancelling a reading from an unmoved probe keeps the warning for its butto
 });
 
 test('a press that meets a fail, or stores nothing, calls the cook to the screen', async () => {
-  const { tap, probe, capture, buzzes, selection, kitchen, wait } = await readyAt(9.2);
+  const { tap, probe, capture, buzzes, selection, profile, wait } = await readyAt(9.2);
   const buzzesOfAPress = async () => {
     buzzes.length = 0;
     await tap(probe.pressButton);
@@ -237,7 +237,7 @@ test('a press that meets a fail, or stores nothing, calls the cook to the screen
   assert.deepEqual([await buzzesOfAPress(), await buzzesOfAPress()], ['attention', 'attention']);
   await tap(() => capture.saveNote('Discarded'));
   await tap(capture.acknowledge);
-  selection.setKitchen({ ...kitchen, operators: [] });
+  selection.setProfile({ ...profile, users: [] });
   await wait(8000);
   assert.equal(await buzzesOfAPress(), 'attention');
 });
@@ -261,9 +261,9 @@ test('bad food buzzes strongly even when the probe has already settled in the ai
 });
 
 test('a change of item, a lost link and a return from the background each restart the window', async () => {
-  const { selection, kitchen, readout, wait, probe, foreground } = await readyAt(4);
+  const { selection, profile, readout, wait, probe, foreground } = await readyAt(4);
   const upsets = [
-    () => selection.chooseItem(kitchen.items[1]!.id),
+    () => selection.chooseItem(profile.items[1]!.id),
     probe.dropLink,
     () => [false, true].forEach(foreground.set),
   ];
@@ -310,8 +310,8 @@ test('under a screen reader a passing confirmation waits for OK', async () => {
 });
 
 test('a reading timed before the newest one is stored, with a word about the clock', async () => {
-  const { tap, storeLive, capture, core, kitchen, flow, stored } = await readyAt(4);
-  await insertReading(core.sql, aReading(kitchen, { takenAt: core.clock.now().takenAt + 60_000 }));
+  const { tap, storeLive, capture, core, profile, flow, stored } = await readyAt(4);
+  await insertReading(core.sql, aReading(profile, { instant: core.clock.now().instant + 60_000 }));
   await tap(storeLive);
   await tap(capture.skip);
   assert.deepEqual(
@@ -321,40 +321,40 @@ test('a reading timed before the newest one is stored, with a word about the clo
 });
 
 test('the user lapses after 30 idle minutes, also while the phone sleeps, and with a change of profile', async () => {
-  const { selection, kitchen, chosen, core, probe, wait, storeManual } = await readyAt(4);
-  const signIn = () => selection.chooseOperator(kitchen.operators[0]!.id);
+  const { selection, profile, chosen, core, probe, wait, storeManual } = await readyAt(4);
+  const signIn = () => selection.chooseUser(profile.users[0]!.id);
   probe.switchOff();
   await wait(29 * 60_000);
-  assert.ok(chosen().operator);
+  assert.ok(chosen().user);
   await wait(60_000);
-  assert.equal(chosen().operator, null);
+  assert.equal(chosen().user, null);
 
   signIn();
   core.clock.wall.start += 30 * 60_000;
   assert.equal(storeManual(3000), false);
 
   signIn();
-  selection.setKitchen(aKitchen());
-  assert.deepEqual([chosen().operator, chosen().item], [null, null]);
+  selection.setProfile(aProfile());
+  assert.deepEqual([chosen().user, chosen().item], [null, null]);
 });
 
 test('a round left unfinished is not counted into the next shift’s', async () => {
-  const { selection, kitchen, chosen, core, tap, storeLive, capture } = await readyAt(4);
-  const [milk] = kitchen.items;
+  const { selection, profile, chosen, core, tap, storeLive, capture } = await readyAt(4);
+  const [milk] = profile.items;
   await tap(storeLive);
   await tap(capture.skip);
   await tap(capture.acknowledge);
   selection.chooseItem(milk!.id);
   assert.equal(chosen().round.passed, 1);
   core.clock.wall.start += 30 * 60_000;
-  selection.chooseOperator(kitchen.operators[0]!.id);
+  selection.chooseUser(profile.users[0]!.id);
   selection.chooseItem(milk!.id);
   assert.equal(chosen().round.passed, 0);
 });
 
 test('an edited limit applies to the item in hand', async () => {
-  const { selection, kitchen, tap, storeLive, capture, stored } = await readyAt(4);
-  selection.setKitchen({ ...kitchen, items: kitchen.items.map((item) => ({ ...item, high: 3000 })) });
+  const { selection, profile, tap, storeLive, capture, stored } = await readyAt(4);
+  selection.setProfile({ ...profile, items: profile.items.map((item) => ({ ...item, high: 3000 })) });
   await tap(storeLive);
   await tap(capture.storeAnyway);
   await tap(() => capture.saveNote('Discarded'));
@@ -395,14 +395,14 @@ test('Cancel reading does nothing once Skip is being written', async () => {
 });
 
 test('a user who is removed, or whose phone wakes after half an hour, is no longer shown', async () => {
-  const { selection, kitchen, chosen, core, foreground } = await readyAt(4);
+  const { selection, profile, chosen, core, foreground } = await readyAt(4);
   core.clock.wall.start += 30 * 60_000;
   [false, true].forEach(foreground.set);
-  assert.equal(chosen().operator, null);
+  assert.equal(chosen().user, null);
 
-  selection.chooseOperator(kitchen.operators[0]!.id);
-  selection.setKitchen({ ...kitchen, operators: kitchen.operators.slice(1) });
-  assert.equal(chosen().operator, null);
+  selection.chooseUser(profile.users[0]!.id);
+  selection.setProfile({ ...profile, users: profile.users.slice(1) });
+  assert.equal(chosen().user, null);
 });
 
 test('taking the probe out on the Note sheet raises no alert', async () => {

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { activeOnly, type FoodItem, type Kitchen, type Operator } from '../../domain/profile';
+import { activeOnly, type FoodItem, type Profile, type User } from '../../domain/profile';
 import type { Reading } from '../../domain/reading';
 import { advance, NEW_ROUND, pickItem, startRecheck, type Round } from '../../domain/round';
 import { MINUTE_MS, type Clock } from '../../domain/time';
@@ -8,10 +8,10 @@ import { MINUTE_MS, type Clock } from '../../domain/time';
 const IDLE_MS = 30 * MINUTE_MS;
 
 interface SelectionState {
-  kitchen: Kitchen | null;
-  operators: Operator[];
+  profile: Profile | null;
+  users: User[];
   items: FoodItem[];
-  operator: Operator | null;
+  user: User | null;
   item: FoodItem | null;
   round: Round;
 }
@@ -22,10 +22,10 @@ const byId = <Entry extends { id: string }>(entries: Entry[], id: string | null 
 /** Who is measuring what. A name left on an idle phone would sign someone else's reading, so it lapses. */
 export function createSelection(clock: Clock) {
   const store = createStore<SelectionState>(() => ({
-    kitchen: null,
-    operators: [],
+    profile: null,
+    users: [],
     items: [],
-    operator: null,
+    user: null,
     item: null,
     round: NEW_ROUND,
   }));
@@ -35,18 +35,18 @@ export function createSelection(clock: Clock) {
 
   function lapse() {
     afterBreak = true;
-    store.setState({ operator: null });
+    store.setState({ user: null });
   }
 
   function lapseIfIdle() {
     // Timers stop in the background, and the monotonic clock stops while the phone sleeps.
-    const idle = Math.max(clock.now().takenAt - lastUse.wall, clock.monotonic() - lastUse.monotonic);
+    const idle = Math.max(clock.now().instant - lastUse.wall, clock.monotonic() - lastUse.monotonic);
     if (idle >= IDLE_MS) lapse();
   }
 
   function noteUse() {
     lapseIfIdle();
-    lastUse = { wall: clock.now().takenAt, monotonic: clock.monotonic() };
+    lastUse = { wall: clock.now().instant, monotonic: clock.monotonic() };
     cancelLapse();
     cancelLapse = clock.after(IDLE_MS, lapse);
   }
@@ -64,18 +64,18 @@ export function createSelection(clock: Clock) {
     lapseIfIdle,
 
     /** Takes up a profile, or the edited lists of the one in hand. */
-    setKitchen(kitchen: Kitchen) {
+    setProfile(profile: Profile) {
       const before = store.getState();
-      const same = before.kitchen?.id === kitchen.id;
-      const [operators, items] = [activeOnly(kitchen.operators), activeOnly(kitchen.items)];
+      const same = before.profile?.id === profile.id;
+      const [users, items] = [activeOnly(profile.users), activeOnly(profile.items)];
       const round = same ? before.round : NEW_ROUND;
-      const operator = same ? byId(operators, before.operator?.id) : null;
-      store.setState({ kitchen, operators, items, round, operator, item: byId(items, round.itemId) });
+      const user = same ? byId(users, before.user?.id) : null;
+      store.setState({ profile, users, items, round, user, item: byId(items, round.itemId) });
     },
 
-    chooseOperator(id: string) {
+    chooseUser(id: string) {
       noteUse();
-      store.setState(({ operators }) => ({ operator: byId(operators, id) }));
+      store.setState(({ users }) => ({ user: byId(users, id) }));
     },
 
     chooseItem: (id: string) => move((round) => pickItem(round, id, afterBreak)),

@@ -2,10 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup, fireEvent, render, screen, within } from '@testing-library/react-native';
 
 import { App } from '../../../App';
-import { saveKitchen } from '../../../src/db/kitchens';
+import { saveProfile } from '../../../src/db/wholeProfiles';
 import { prepareDatabase } from '../../../src/db/prepare';
 import { insertReading } from '../../../src/db/readings';
-import type { Kitchen } from '../../../src/domain/profile';
+import type { Profile } from '../../../src/domain/profile';
 import type { Reading } from '../../../src/domain/reading';
 import { deviceStorage } from '../../../src/platform/storage';
 import { NOON } from '../../support/builders';
@@ -34,10 +34,10 @@ afterEach(async () => {
 export const elapse = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** Puts a profile and its readings on the phone before the app starts. */
-export async function seed(kitchen: Kitchen, readings: Reading[] = []) {
+export async function seed(profile: Profile, readings: Reading[] = []) {
   const db = await prepareDatabase(records.sql);
   await db.transaction(async (sql) => {
-    await saveKitchen(sql, kitchen);
+    await saveProfile(sql, profile);
     for (const reading of readings) await insertReading(sql, reading);
   });
 }

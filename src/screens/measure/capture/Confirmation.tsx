@@ -15,7 +15,7 @@ export function Confirmation({ draft: reading, clockWentBack, frozen }: StepProp
   return (
     <Dialog
       testID="confirmation"
-      title={selection.store.getState().kitchen?.practice ? 'Practice reading stored' : 'Reading stored'}
+      title={selection.store.getState().profile?.practice ? 'Practice reading stored' : 'Reading stored'}
       quietTitle
       failing={failed}
       firm={failed}

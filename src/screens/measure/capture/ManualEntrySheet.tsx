@@ -17,7 +17,7 @@ import { useDisplay } from '../../../hooks/useSettings';
 
 export function ManualEntrySheet({ onClose }: { onClose(): void }) {
   const { measuring } = useServices();
-  const { item, operator } = useSelection();
+  const { item, user } = useSelection();
   const { unit } = useDisplay();
   const [text, setText] = useState('');
   const [submitted, setSubmitted] = useState(false);
@@ -44,11 +44,11 @@ export function ManualEntrySheet({ onClose }: { onClose(): void }) {
         footer={
           <ButtonRow>
             <Button look="outline" label="Cancel" onPress={onClose} />
-            <Button label="Store Reading" disabled={!operator} onPress={submit} />
+            <Button label="Store Reading" disabled={!user} onPress={submit} />
           </ButtonRow>
         }
       >
-        {!operator && <Notice look="caution" text="Choose a user again: the phone has been idle" />}
+        {!user && <Notice look="caution" text="Choose a user again: the phone has been idle" />}
         <Field
           testID="manual-value"
           label={`Temperature of ${item?.label}`}

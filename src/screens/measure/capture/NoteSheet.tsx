@@ -72,7 +72,7 @@ export function NoteSheet({
       </View>
       {/* After a restart, this may be someone else's reading from another day. */}
       <Words kind="caption" tone="muted">
-        {draft.operatorName} · {date(draft)} {time(draft)}
+        {draft.userName} · {date(draft)} {time(draft)}
       </Words>
       {!failed && (
         <Button

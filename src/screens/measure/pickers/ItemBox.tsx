@@ -47,7 +47,7 @@ function useWording() {
 
 export function ItemBox({ profileId, onPicking }: { profileId: string; onPicking(open: boolean): void }) {
   const { selection } = useServices().measuring;
-  const { item, operator, round } = useSelection();
+  const { item, user, round } = useSelection();
   const choices = useChoices(profileId);
   const { caption, title } = useWording();
   const { short } = useLayout();
@@ -61,7 +61,7 @@ export function ItemBox({ profileId, onPicking }: { profileId: string; onPicking
 
   const face = (
     <View
-      className={`flex-1 flex-row items-center gap-3 rounded-row border bg-control px-4 ${short ? 'min-h-14 py-1' : 'min-h-[72px] py-2'} ${operator && !item ? 'border-action' : 'border-line'}`}
+      className={`flex-1 flex-row items-center gap-3 rounded-row border bg-control px-4 ${short ? 'min-h-14 py-1' : 'min-h-[72px] py-2'} ${user && !item ? 'border-action' : 'border-line'}`}
     >
       <View className="flex-1">
         <Words kind="caption" tone={item && round.resume ? 'caution' : 'muted'}>

@@ -10,7 +10,7 @@ import { useServices } from '../../../hooks/useServices';
 
 export function UserBox({ onPicking }: { onPicking(open: boolean): void }) {
   const { selection } = useServices().measuring;
-  const { operators, operator } = useSelection();
+  const { users, user } = useSelection();
   const [open, setOpen] = useState(false);
 
   function toggle(opening: boolean) {
@@ -23,26 +23,26 @@ export function UserBox({ onPicking }: { onPicking(open: boolean): void }) {
       <Pressable
         testID="user-picker"
         role="button"
-        aria-label={operator ? `User: ${operator.name}` : 'Choose a user'}
-        disabled={operators.length === 0}
+        aria-label={user ? `User: ${user.name}` : 'Choose a user'}
+        disabled={users.length === 0}
         onPress={() => toggle(true)}
-        className={`min-h-12 flex-row items-center gap-3 rounded-field border bg-control px-4 active:opacity-70 ${operator ? 'border-control' : 'border-action'}`}
+        className={`min-h-12 flex-row items-center gap-3 rounded-field border bg-control px-4 active:opacity-70 ${user ? 'border-control' : 'border-action'}`}
       >
         <Icon name="person-outline" size={24} />
         <Words kind="title" numberOfLines={1} className="flex-1">
-          {operator?.name ?? 'Choose a user'}
+          {user?.name ?? 'Choose a user'}
         </Words>
         <Icon name="expand-more" size={24} />
       </Pressable>
       {open && (
         <StepSheet title="Who is measuring?" onDismiss={() => toggle(false)}>
-          {operators.map(({ id, name }) => (
+          {users.map(({ id, name }) => (
             <ListRow
               key={id}
               title={name}
-              icon={id === operator?.id ? 'check' : 'person-outline'}
+              icon={id === user?.id ? 'check' : 'person-outline'}
               onPress={() => {
-                selection.chooseOperator(id);
+                selection.chooseUser(id);
                 toggle(false);
               }}
             />

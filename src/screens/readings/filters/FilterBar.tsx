@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
 import { describeDates, describeUser, quickRangeName } from '../../../domain/export/filter';
-import type { Kitchen } from '../../../domain/profile';
+import type { Profile } from '../../../domain/profile';
 import type { ReadingFilter } from '../../../domain/reading';
 import { useCurrentDay } from '../../../hooks/useCurrentDay';
 import { useDisplay } from '../../../hooks/useSettings';
@@ -12,12 +12,12 @@ import { DatesSheet } from './DatesSheet';
 import { UserSheet } from './UserSheet';
 
 interface FilterBarProps {
-  kitchen: Kitchen;
+  profile: Profile;
   filter: ReadingFilter;
   onChange(filter: ReadingFilter): void;
 }
 
-export function FilterBar({ kitchen, filter, onChange }: FilterBarProps) {
+export function FilterBar({ profile, filter, onChange }: FilterBarProps) {
   const [open, setOpen] = useState<'dates' | 'user'>();
   const today = useCurrentDay();
   const display = useDisplay();
@@ -38,8 +38,8 @@ export function FilterBar({ kitchen, filter, onChange }: FilterBarProps) {
         onPress={() => setOpen('dates')}
       />
       <Chip
-        label={describeUser(filter, kitchen)}
-        selected={!!filter.operatorId}
+        label={describeUser(filter, profile)}
+        selected={!!filter.userId}
         trailingIcon="arrow-drop-down"
         onPress={() => setOpen('user')}
       />
@@ -66,9 +66,9 @@ export function FilterBar({ kitchen, filter, onChange }: FilterBarProps) {
       {open === 'dates' && <DatesSheet range={filter} today={today} onChoose={change} onDismiss={close} />}
       {open === 'user' && (
         <UserSheet
-          operators={kitchen.operators}
-          chosen={filter.operatorId}
-          onChoose={(operatorId) => change({ operatorId })}
+          users={profile.users}
+          chosen={filter.userId}
+          onChoose={(userId) => change({ userId })}
           onDismiss={close}
         />
       )}

@@ -2,18 +2,18 @@ import { View } from 'react-native';
 
 import { ListRow } from '../../../components/ListRow';
 import { StepSheet } from '../../../components/StepSheet';
-import type { Operator } from '../../../domain/profile';
+import type { User } from '../../../domain/profile';
 
 interface UserSheetProps {
-  operators: Operator[];
+  users: User[];
   chosen?: string;
-  onChoose(operatorId?: string): void;
+  onChoose(userId?: string): void;
   onDismiss(): void;
 }
 
 /** Inactive users are listed too, since their readings are still part of the record. */
-export function UserSheet({ operators, chosen, onChoose, onDismiss }: UserSheetProps) {
-  const choices = [{ id: undefined, name: 'All users', active: true }, ...operators];
+export function UserSheet({ users, chosen, onChoose, onDismiss }: UserSheetProps) {
+  const choices = [{ id: undefined, name: 'All users', active: true }, ...users];
   return (
     <StepSheet title="User" onDismiss={onDismiss}>
       <View role="radiogroup" aria-label="User" className="gap-2">

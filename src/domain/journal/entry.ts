@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import { WIDEST_OFFSET_MIN } from '../time';
+
+/** Years 0 to 9999, which is what a date can be written as. */
+const INSTANT = z.int().min(-62_167_219_200_000).max(253_402_300_799_999);
+
+const envelope = {
+  id: z.guid(),
+  profileId: z.guid(),
+  instant: INSTANT,
+  offsetMin: z.int().min(-WIDEST_OFFSET_MIN).max(WIDEST_OFFSET_MIN),
+  /** The phone that wrote it. What came from 1.0.0, or through the plain routes, has none. */
+  phoneId: z.guid().optional(),
+  /** The user who acted. */
+  by: z.string().optional(),
+  /** The entry that this one amends or continues. */
+  about: z.guid().optional(),
+};
+
+/** One change to a profile's record. It never changes, and fields that this version does not know are kept. */
+export const anyEntry = z.looseObject({ ...envelope, kind: z.string().min(1).max(40) });
+export type Entry = z.infer<typeof anyEntry>;
+
+/** The schema of one kind of entry. */
+export const entryKind = <Kind extends string, Fields extends z.ZodRawShape>(kind: Kind, fields: Fields) =>
+  z.object({ ...envelope, kind: z.literal(kind), ...fields });
+
+export type EntryKind<Parsed = unknown> = z.ZodType<Parsed> & { shape: { kind: z.ZodLiteral<string> } };
+
+/** Those of the entries that are of this kind. One that this version cannot read is passed over. */
+export function ofKind<Parsed>(kind: EntryKind<Parsed>, entries: readonly Entry[]): Parsed[] {
+  const name = kind.shape.kind.value;
+  return entries.flatMap((entry) => (entry.kind === name ? (kind.safeParse(entry).data ?? []) : []));
+}
+
+/** Oldest first, in an order that every phone agrees on. */
+export const byTime = (a: Pick<Entry, 'id' | 'instant'>, b: Pick<Entry, 'id' | 'instant'>) =>
+  a.instant - b.instant || Number(a.id > b.id) - Number(a.id < b.id);
