@@ -20,7 +20,7 @@ import { deviceChecklistFiles } from './src/platform/checklistFiles';
 import { systemClock } from './src/platform/clock';
 import { deviceCrashReporter } from './src/platform/crashReporter';
 import { appForeground } from './src/platform/foreground';
-import { deviceOutbox } from './src/platform/outbox';
+import { deviceExportFiles } from './src/platform/exportFiles';
 import { devicePrinter } from './src/platform/printer';
 import { openRecordsFile } from './src/platform/recordsFile';
 import { regionalDateStyle, regionalUnit } from './src/platform/region';
@@ -49,7 +49,7 @@ async function launch() {
       buzzer: deviceBuzzer,
       screenReader: deviceScreenReader,
       files: deviceChecklistFiles,
-      outbox: deviceOutbox,
+      exportFiles: deviceExportFiles,
       printer: devicePrinter,
       crashReporter: deviceCrashReporter,
       backupDevices,

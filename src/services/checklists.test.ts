@@ -248,7 +248,7 @@ test('exporting a checklist and importing it again changes nothing', async () =>
   });
   const item = fc.record({ label: text, limits, unit: fc.constantFrom(...UNITS) });
   const items = fc.uniqueArray(item, { selector: ({ label }) => nameKey(label), maxLength: 6 });
-  const { core, checklists, outbox, importFile, only } = await setUp();
+  const { core, checklists, exportFiles, importFile, only } = await setUp();
 
   await fc.assert(
     fc.asyncProperty(text, texts, items, async (name, names, typedItems) => {
@@ -268,7 +268,7 @@ test('exporting a checklist and importing it again changes nothing', async () =>
       });
       await core.db.transaction((sql) => saveProfile(sql, profile));
       await checklists.exportForm(formOf(profile));
-      await importFile(outbox.handed.at(-1)!.text);
+      await importFile(exportFiles.handed.at(-1)!.text);
       assert.deepEqual(await only(), profile);
     }),
     { seed: 32, numRuns: 200 },

@@ -11,7 +11,7 @@ import { differences, type Proposal } from '../domain/checklist/summary';
 import { writeChecklist } from '../domain/checklist/write';
 import { safeFileName } from '../domain/export/fileName';
 import type { ChecklistFiles, OfferedFile } from '../platform/checklistFiles.types';
-import type { Outbox } from '../platform/outbox.types';
+import type { ExportFiles } from '../platform/exportFiles.types';
 import { reportAndRethrow, type Core } from './core';
 
 const UNREADABLE = 'The file could not be opened. Save it to this device, then choose it again.';
@@ -44,7 +44,10 @@ async function propose(sql: Sql, checklist: Checklist): Promise<Proposal> {
   };
 }
 
-export function createChecklists(core: Core, { files, outbox }: { files: ChecklistFiles; outbox: Outbox }) {
+export function createChecklists(
+  core: Core,
+  { files, exportFiles }: { files: ChecklistFiles; exportFiles: ExportFiles },
+) {
   const store = createStore<ImportState>(() => ({ review: { stage: 'waiting' }, arrived: false }));
   const show = (review: Review) => store.setState({ review });
   let picking = false;
@@ -131,7 +134,7 @@ export function createChecklists(core: Core, { files, outbox }: { files: Checkli
     /** Hands the form, saved or not, to the share sheet; a desktop browser downloads it. */
     async exportForm(form: ProfileForm) {
       const name = `checklist_${safeFileName(form.name)}.json`;
-      const handover = await outbox
+      const handover = await exportFiles
         .write(name, 'application/json', [writeChecklist(form)])
         .then((file) => file.share())
         .catch(reportAndRethrow(core, 'checklist_not_exported'));

@@ -113,23 +113,26 @@ test('each write of a store waits for one page of an export at most', async () =
 });
 
 test('a reading stored during an export stays out of the file, even with the clock set back', async () => {
-  const { core, exports, outbox, profile, all, readings } = await setUp(numbered(PAGE_SIZE * 3));
+  const { core, exports, exportFiles, profile, all, readings } = await setUp(numbered(PAGE_SIZE * 3));
   const late = aReading(profile, { note: 'late', instant: NOON + 1 });
   await exports.deliverCsv('save', all, style, { onProgress: () => void createDrafts(core).commit(late) });
-  assert.deepEqual(column(outbox.handed[0]!.text, 'note'), newestFirst(readings));
+  assert.deepEqual(column(exportFiles.handed[0]!.text, 'note'), newestFirst(readings));
 });
 
 test('a reading deleted during an export leaves both the file and its counts', async () => {
-  const { core, exports, outbox, all, readings } = await setUp(numbered(PAGE_SIZE + 10));
+  const { core, exports, exportFiles, all, readings } = await setUp(numbered(PAGE_SIZE + 10));
   const onProgress = () => void core.db.run((sql) => markDeleted(sql, readings[0]!.id));
   await exports.deliverCsv('mail', all, style, { onProgress });
-  assert.equal(outbox.handed.length, 1);
-  assert.deepEqual(column(outbox.handed[0]!.text, 'note'), newestFirst(readings.slice(1)));
-  assert.match(outbox.handed[0]!.message!.body, /509 readings, 0 failed · 1 reading deleted \(0 failed\)/);
+  assert.equal(exportFiles.handed.length, 1);
+  assert.deepEqual(column(exportFiles.handed[0]!.text, 'note'), newestFirst(readings.slice(1)));
+  assert.match(
+    exportFiles.handed[0]!.message!.body,
+    /509 readings, 0 failed · 1 reading deleted \(0 failed\)/,
+  );
 });
 
 test('no file leaves when the profile is deleted, the export is stopped or the filter is empty', async () => {
-  const { core, exports, outbox, profile, all } = await setUp(numbered(PAGE_SIZE + 10));
+  const { core, exports, exportFiles, profile, all } = await setUp(numbered(PAGE_SIZE + 10));
   const stop = new AbortController();
   const stopping = { signal: stop.signal, onProgress: () => stop.abort() };
   await assert.rejects(exports.deliverCsv('share', all, style, stopping), /stopped/);
@@ -140,16 +143,16 @@ test('no file leaves when the profile is deleted, the export is stopped or the f
   );
   const onProgress = () => void core.db.run((sql) => deleteProfile(sql, profile.id));
   await assert.rejects(exports.deliverCsv('share', all, style, { onProgress }), /profile has been deleted/);
-  assert.deepEqual(outbox.handed, []);
+  assert.deepEqual(exportFiles.handed, []);
 });
 
 test('a mail goes to the ticked recipients and says what is attached', async () => {
-  const { exports, outbox, profile, all } = await setUp([{}, { value: 9200 }]);
+  const { exports, exportFiles, profile, all } = await setUp([{}, { value: 9200 }]);
   await exports.tickRecipient(profile.id, profile.recipients[0]!.id, false);
   await exports.addRecipient(profile.id, ' inspector@example.net ');
   const day = Math.floor(NOON / DAY_MS);
   await exports.deliverCsv('mail', { ...all, fromDay: day - 1, toDay: day, failedOnly: true }, style);
-  const { name, message } = outbox.handed[0]!;
+  const { name, message } = exportFiles.handed[0]!;
   assert.deepEqual(message, {
     to: ['manager@example.org', 'inspector@example.net'],
     subject: 'Temperature readings: Harbour Kitchen',
@@ -221,10 +224,10 @@ test('every printed page has the filter as typed, its number and the headings, a
 });
 
 test('the file and the print are both in the chosen unit', async () => {
-  const { exports, outbox, printer, all } = await setUp([{ value: 5020 }]);
+  const { exports, exportFiles, printer, all } = await setUp([{ value: 5020 }]);
   await exports.deliverCsv('save', all, { ...style, unit: 'F' });
   await exports.print(all, { ...style, unit: 'F' });
-  assert.match(outbox.handed[0]!.text, /,32\.00,41\.00,41\.04,F,F,/);
+  assert.match(exportFiles.handed[0]!.text, /,32\.00,41\.00,41\.04,F,F,/);
   assert.match(printer.printed[0]!, />32\.00 to 41\.00 °F<.*>41\.04 °F</);
 });
 
@@ -238,10 +241,10 @@ test('5,000 readings print whole, and one more is refused', async () => {
 });
 
 test('practice is marked in the file’s name, the mail and every printed page', async () => {
-  const { exports, outbox, printer, all } = await setUp(numbered(60), aProfile({ practice: true }));
+  const { exports, exportFiles, printer, all } = await setUp(numbered(60), aProfile({ practice: true }));
   await exports.deliverCsv('mail', all, style);
   await exports.print(all, style);
-  const { name, message } = outbox.handed[0]!;
+  const { name, message } = exportFiles.handed[0]!;
   const pages = printer.printed[0]!.split('<section>').slice(1);
   assert.ok(pages.length > 1);
   for (const text of [name, message!.subject, message!.body, ...pages]) assert.match(text, /PRACTICE.ONLY/);

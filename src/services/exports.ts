@@ -12,7 +12,7 @@ import type { Recipient } from '../domain/profile';
 import type { ReadingFilter } from '../domain/reading';
 import type { Unit } from '../domain/temperature';
 import { counted } from '../domain/text';
-import type { Handover, Outbox } from '../platform/outbox.types';
+import type { Handover, ExportFiles } from '../platform/exportFiles.types';
 import type { Printer } from '../platform/printer.types';
 import type { Core } from './core';
 import { withSnapshot, type Snapshot, type Watch } from './exportsSnapshot';
@@ -28,7 +28,10 @@ async function* csvOf({ profile, pages }: Snapshot, unit: Unit) {
   for await (const page of pages()) yield lines(page);
 }
 
-export function createExports(core: Core, { outbox, printer }: { outbox: Outbox; printer: Printer }) {
+export function createExports(
+  core: Core,
+  { exportFiles, printer }: { exportFiles: ExportFiles; printer: Printer },
+) {
   const { db, clock } = core;
 
   const reporting = (code: string, watch?: Watch) => (error: unknown) => {
@@ -53,7 +56,7 @@ export function createExports(core: Core, { outbox, printer }: { outbox: Outbox;
       withSnapshot(db, filter, watch, async (snapshot): Promise<Delivery> => {
         const { profile, counts } = snapshot;
         const fileName = csvFileName(profile, clock.now().instant);
-        const file = await outbox.write(fileName, 'text/csv', csvOf(snapshot, display.unit));
+        const file = await exportFiles.write(fileName, 'text/csv', csvOf(snapshot, display.unit));
         if (destination !== 'mail') return { fileName, handover: await file[destination]() };
 
         const to = profile.recipients.filter(({ selected }) => selected).map(({ email }) => email);

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import { DAY_MS } from '../../src/domain/time';
-import { deviceOutbox } from '../../src/platform/outbox';
+import { deviceExportFiles } from '../../src/platform/exportFiles';
 import { devicePrinter } from '../../src/platform/printer';
 import { disk } from './__mocks__/expo-file-system';
 import { mailApp } from './__mocks__/expo-mail-composer';
@@ -10,7 +10,7 @@ import { shared } from './__mocks__/expo-sharing';
 
 const message = { to: ['quality@example.com'], subject: 'Readings', body: 'Attached' };
 const write = (pieces: AsyncIterable<string> | string[] = ['\uFEFFCrème', ' 🍲']) =>
-  deviceOutbox.write('readings.csv', 'text/csv', pieces);
+  deviceExportFiles.write('readings.csv', 'text/csv', pieces);
 
 const onAndroid = Platform.OS === 'android';
 

@@ -6,7 +6,7 @@ import type { OfferedFile } from '../../src/platform/checklistFiles.types';
 import { createChecklists } from '../../src/services/checklists';
 import type { Core } from '../../src/services/core';
 import { anOfferedFile, fileBytes } from './checklistFiles';
-import { createFakeOutbox } from './outlets';
+import { createFakeExportFiles } from './outlets';
 
 export async function allProfiles({ db }: Core) {
   const profiles = await db.run(listProfiles);
@@ -15,11 +15,11 @@ export async function allProfiles({ db }: Core) {
 
 /** The import service, with a picker and a mail app that hand over whatever the test gives them. */
 export function createImporter(core: Core) {
-  const outbox = createFakeOutbox();
+  const exportFiles = createFakeExportFiles();
   let picked: OfferedFile | null = null;
   let open: (file: OfferedFile) => void = () => {};
   const checklists = createChecklists(core, {
-    outbox,
+    exportFiles,
     files: {
       pick: async () => picked,
       onOpened(listener) {
@@ -44,7 +44,7 @@ export function createImporter(core: Core) {
 
   return {
     checklists,
-    outbox,
+    exportFiles,
     review,
     choose,
     propose,

@@ -2,7 +2,7 @@ import type { MailMessage } from '../../src/domain/export/mail';
 import type { ReadingFilter } from '../../src/domain/reading';
 import type { Unit } from '../../src/domain/temperature';
 import { createDateStyle } from '../../src/domain/time';
-import type { Outbox } from '../../src/platform/outbox.types';
+import type { ExportFiles } from '../../src/platform/exportFiles.types';
 import type { Core } from '../../src/services/core';
 import { createExports } from '../../src/services/exports';
 
@@ -23,7 +23,7 @@ interface HandedFile {
 }
 
 /** `handed` lists each file that left the app. */
-export function createFakeOutbox(): Outbox & { handed: HandedFile[] } {
+export function createFakeExportFiles(): ExportFiles & { handed: HandedFile[] } {
   const handed: HandedFile[] = [];
   return {
     handed,
@@ -41,17 +41,17 @@ export function createFakeOutbox(): Outbox & { handed: HandedFile[] } {
 export function createFakeOutlets() {
   const printed: string[] = [];
   return {
-    outbox: createFakeOutbox(),
+    exportFiles: createFakeExportFiles(),
     printer: { printed, print: async (html: string) => void printed.push(html) },
   };
 }
 
-/** Saves a filter's CSV to the outbox, as Save to files does. */
-export const saveCsv = (core: Core, outbox: Outbox, filter: ReadingFilter, unit: Unit) =>
-  createExports(core, { ...createFakeOutlets(), outbox }).deliverCsv('save', filter, { unit, ...DATES });
+/** Saves a filter's CSV, as Save to files does. */
+export const saveCsv = (core: Core, exportFiles: ExportFiles, filter: ReadingFilter, unit: Unit) =>
+  createExports(core, { ...createFakeOutlets(), exportFiles }).deliverCsv('save', filter, { unit, ...DATES });
 
 export async function wholeCsv(core: Core, filter: ReadingFilter, unit: Unit) {
-  const outbox = createFakeOutbox();
-  await saveCsv(core, outbox, filter, unit);
-  return outbox.handed[0]!.text;
+  const exportFiles = createFakeExportFiles();
+  await saveCsv(core, exportFiles, filter, unit);
+  return exportFiles.handed[0]!.text;
 }

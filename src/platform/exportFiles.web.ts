@@ -1,6 +1,6 @@
 import { mailtoLink } from '../domain/export/mail';
 import { MINUTE_MS } from '../domain/time';
-import type { Handover, Outbox } from './outbox.types';
+import type { Handover, ExportFiles } from './exportFiles.types';
 
 const follow = (link: Partial<Pick<HTMLAnchorElement, 'href' | 'download' | 'target'>>) =>
   Object.assign(document.createElement('a'), link).click();
@@ -12,7 +12,7 @@ function download(file: File): Handover {
   return 'downloaded';
 }
 
-export const deviceOutbox: Outbox = {
+export const deviceExportFiles: ExportFiles = {
   async write(name, type, pieces) {
     // The browser keeps blobs outside the page's heap.
     const parts: Blob[] = [];

@@ -6,16 +6,16 @@ import { Platform } from 'react-native';
 
 import { DAY_MS } from '../domain/time';
 import { hasCode } from './errorCode';
-import type { Handover, Outbox } from './outbox.types';
+import type { Handover, ExportFiles } from './exportFiles.types';
 
 /** Android's mail apps read an attachment later, so each file has a folder of its own and stays for a day. */
 function freshFolder(): Directory {
-  const outbox = new Directory(Paths.cache, 'outbox');
-  outbox.create({ idempotent: true });
-  for (const folder of outbox.list()) {
+  const all = new Directory(Paths.cache, 'exports');
+  all.create({ idempotent: true });
+  for (const folder of all.list()) {
     if (Date.now() - parseInt(folder.name, 10) > DAY_MS) folder.delete();
   }
-  const folder = new Directory(outbox, `${Date.now()}_${randomUUID()}`);
+  const folder = new Directory(all, `${Date.now()}_${randomUUID()}`);
   folder.create();
   return folder;
 }
@@ -45,7 +45,7 @@ async function copyToChosenFolder(file: File, name: string, mimeType: string): P
   }
 }
 
-export const deviceOutbox: Outbox = {
+export const deviceExportFiles: ExportFiles = {
   async write(name, mimeType, pieces) {
     const folder = freshFolder();
     const file = new File(folder, 'unfinished');

@@ -14,7 +14,7 @@ interface OutgoingFile {
   save(): Promise<Handover>;
 }
 
-export interface Outbox {
+export interface ExportFiles {
   /** Writes the pieces as UTF-8. If the disk or the pieces fail, it rejects and leaves nothing behind. */
   write(name: string, mimeType: string, pieces: AsyncIterable<string> | string[]): Promise<OutgoingFile>;
 }
