@@ -1,12 +1,13 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ReadingFilter } from '../domain/reading';
+import type { Task } from '../domain/task';
 
 export type Routes = {
   Profiles: undefined;
   ImportChecklist: undefined;
   ProfileEditor: { profileId?: string; list?: 'users' | 'items' };
-  Measure: { profileId: string };
+  Measure: { profileId: string; task?: Task };
   PairProbe: undefined;
   Readings: { profileId: string };
   ReadingDetail: { readingId: string };

@@ -14,6 +14,7 @@ import { createProfileEditing } from './profileEditing';
 import { createProfiles } from './profiles';
 import { createReadings } from './readings';
 import { createSettings } from './settings';
+import { createUserInHand } from './userInHand';
 
 type Devices = Pick<Core, 'clock' | 'newId'> &
   Parameters<typeof createProbes>[0] &
@@ -35,6 +36,7 @@ export async function createServices(devices: Devices) {
   const diagnostics = createDiagnostics(devices.crashReporter, settings);
   const core: Core = { db, clock, newId, changes: createChanges(), report: diagnostics.report };
   const probes = await createProbes(devices);
+  const userInHand = createUserInHand(clock, foreground);
   return {
     clock,
     foreground,
@@ -43,6 +45,7 @@ export async function createServices(devices: Devices) {
     settings,
     diagnostics,
     probes,
+    userInHand,
     profiles: createProfiles(core),
     readings: createReadings(core),
     measuring: createMeasuring(core, { ...devices, probes, settings }),
