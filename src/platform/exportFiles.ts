@@ -6,9 +6,9 @@ import { Platform } from 'react-native';
 
 import { DAY_MS } from '../domain/time';
 import { hasCode } from './errorCode';
-import type { Handover, ExportFiles } from './exportFiles.types';
+import type { ExportFiles, FileToWrite, Handover } from './exportFiles.types';
 
-/** Android's mail apps read an attachment later, so each file has a folder of its own and stays for a day. */
+/** Android's mail apps read an attachment later, so each export has a folder of its own and stays for a day. */
 function freshFolder(): Directory {
   const all = new Directory(Paths.cache, 'exports');
   all.create({ idempotent: true });
@@ -21,53 +21,68 @@ function freshFolder(): Directory {
 }
 
 // Through a handle, because on iOS `write` with `append` meets a full disk with an exception that Swift cannot catch.
-async function fill(file: File, pieces: AsyncIterable<string> | string[]) {
+async function fill(file: File, pieces: FileToWrite['pieces']) {
   file.create();
   const handle = file.open(FileMode.WriteOnly);
   const encoder = new TextEncoder();
   try {
-    for await (const piece of pieces) handle.writeBytes(encoder.encode(piece));
+    for await (const piece of pieces)
+      handle.writeBytes(typeof piece === 'string' ? encoder.encode(piece) : piece);
   } finally {
     handle.close();
   }
 }
 
-async function copyToChosenFolder(file: File, name: string, mimeType: string): Promise<Handover> {
-  let copy: File | undefined;
+type CachedFile = Omit<FileToWrite, 'pieces'> & { file: File };
+
+async function copyToChosenFolder(files: CachedFile[]): Promise<Handover> {
+  const copies: File[] = [];
   try {
-    copy = (await Directory.pickDirectoryAsync()).createFile(name, mimeType);
-    copy.write(await file.bytes());
+    const folder = await Directory.pickDirectoryAsync();
+    for (const { file, name, mimeType } of files) {
+      const copy = folder.createFile(name, mimeType);
+      copies.push(copy);
+      copy.write(await file.bytes());
+    }
     return 'saved';
   } catch (error) {
     if (hasCode(error, 'ERR_PICKER_CANCELLED')) return 'cancelled';
-    copy?.delete();
+    for (const copy of copies) copy.delete();
     throw error;
   }
 }
 
+/** expo-sharing takes one file, so each gets a sheet in turn. */
+async function share(files: CachedFile[]): Promise<Handover> {
+  for (const { file, name, mimeType } of files) await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  return 'opened';
+}
+
 export const deviceExportFiles: ExportFiles = {
-  async write(name, mimeType, pieces) {
+  async write(...wanted) {
     const folder = freshFolder();
-    const file = new File(folder, 'unfinished');
+    const files: CachedFile[] = [];
     try {
-      await fill(file, pieces);
-      file.rename(name);
+      for (const { name, mimeType, pieces } of wanted) {
+        const file = new File(folder, 'unfinished');
+        await fill(file, pieces);
+        file.rename(name);
+        files.push({ name, mimeType, file });
+      }
     } catch (error) {
       folder.delete();
       throw error;
     }
 
-    const share = () => shareAsync(file.uri, { mimeType, dialogTitle: name }).then((): Handover => 'opened');
     return {
-      name,
       async mail({ to, subject, body }) {
         if (!(await isAvailableAsync())) return 'noMailAccount';
-        await composeAsync({ recipients: to, subject, body, attachments: [file.uri] });
+        await composeAsync({ recipients: to, subject, body, attachments: files.map(({ file }) => file.uri) });
         return 'opened';
       },
-      share,
+      share: () => share(files),
       // The iOS share sheet has "Save to Files" in it; Android's may have nothing of the kind.
-      save: Platform.OS === 'ios' ? share : () => copyToChosenFolder(file, name, mimeType),
+      save: () => (Platform.OS === 'ios' ? share(files) : copyToChosenFolder(files)),
     };
   },
 };

@@ -6,15 +6,21 @@ import type { MailMessage } from '../domain/export/mail';
  */
 export type Handover = 'opened' | 'cancelled' | 'saved' | 'downloaded' | 'attachByHand' | 'noMailAccount';
 
-/** A whole file that is ready to leave the app. */
-interface OutgoingFile {
+export interface FileToWrite {
   name: string;
+  mimeType: string;
+  /** Text is written as UTF-8. */
+  pieces: AsyncIterable<string | Uint8Array<ArrayBuffer>> | string[];
+}
+
+/** Whole files that are ready to leave the app together. */
+interface WrittenFiles {
   mail(message: MailMessage): Promise<Handover>;
   share(): Promise<Handover>;
   save(): Promise<Handover>;
 }
 
 export interface ExportFiles {
-  /** Writes the pieces as UTF-8. If the disk or the pieces fail, it rejects and leaves nothing behind. */
-  write(name: string, mimeType: string, pieces: AsyncIterable<string> | string[]): Promise<OutgoingFile>;
+  /** If the disk or the pieces fail, it rejects and leaves nothing behind. */
+  write(...files: FileToWrite[]): Promise<WrittenFiles>;
 }

@@ -135,7 +135,7 @@ export function createChecklists(
     async exportForm(form: ProfileForm) {
       const name = `checklist_${safeFileName(form.name)}.json`;
       const handover = await exportFiles
-        .write(name, 'application/json', [writeChecklist(form)])
+        .write({ name, mimeType: 'application/json', pieces: [writeChecklist(form)] })
         .then((file) => file.share())
         .catch(reportAndRethrow(core, 'checklist_not_exported'));
       return { name, handover };

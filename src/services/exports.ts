@@ -56,7 +56,11 @@ export function createExports(
       withSnapshot(db, filter, watch, async (snapshot): Promise<Delivery> => {
         const { profile, counts } = snapshot;
         const fileName = csvFileName(profile, clock.now().instant);
-        const file = await exportFiles.write(fileName, 'text/csv', csvOf(snapshot, display.unit));
+        const file = await exportFiles.write({
+          name: fileName,
+          mimeType: 'text/csv',
+          pieces: csvOf(snapshot, display.unit),
+        });
         if (destination !== 'mail') return { fileName, handover: await file[destination]() };
 
         const to = profile.recipients.filter(({ selected }) => selected).map(({ email }) => email);

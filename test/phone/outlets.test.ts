@@ -10,7 +10,7 @@ import { shared } from './__mocks__/expo-sharing';
 
 const message = { to: ['quality@example.com'], subject: 'Readings', body: 'Attached' };
 const write = (pieces: AsyncIterable<string> | string[] = ['\uFEFFCrème', ' 🍲']) =>
-  deviceExportFiles.write('readings.csv', 'text/csv', pieces);
+  deviceExportFiles.write({ name: 'readings.csv', mimeType: 'text/csv', pieces });
 
 const onAndroid = Platform.OS === 'android';
 

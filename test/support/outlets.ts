@@ -2,38 +2,35 @@ import type { MailMessage } from '../../src/domain/export/mail';
 import type { ReadingFilter } from '../../src/domain/reading';
 import type { Unit } from '../../src/domain/temperature';
 import { createDateStyle } from '../../src/domain/time';
-import type { ExportFiles } from '../../src/platform/exportFiles.types';
+import type { ExportFiles, FileToWrite } from '../../src/platform/exportFiles.types';
 import type { Core } from '../../src/services/core';
 import { createExports } from '../../src/services/exports';
 
 const DATES = createDateStyle('en-GB', true);
 
-async function joined(pieces: AsyncIterable<string> | string[]) {
-  let text = '';
-  for await (const piece of pieces) text += piece;
-  return text;
+async function whole({ name, mimeType, pieces }: FileToWrite) {
+  const parts: Uint8Array[] = [];
+  for await (const piece of pieces) parts.push(typeof piece === 'string' ? Buffer.from(piece) : piece);
+  const bytes = Buffer.concat(parts);
+  return { name, mimeType, bytes, text: bytes.toString() };
 }
 
-interface HandedFile {
-  by: 'mail' | 'share' | 'save';
-  name: string;
-  mimeType: string;
-  text: string;
-  message?: MailMessage;
-}
+type WholeFile = Awaited<ReturnType<typeof whole>>;
+type HandedFile = WholeFile & { by: 'mail' | 'share' | 'save'; message?: MailMessage };
 
 /** `handed` lists each file that left the app. */
 export function createFakeExportFiles(): ExportFiles & { handed: HandedFile[] } {
   const handed: HandedFile[] = [];
   return {
     handed,
-    async write(name, mimeType, pieces) {
-      const text = await joined(pieces);
+    async write(...wanted) {
+      const files: WholeFile[] = [];
+      for (const file of wanted) files.push(await whole(file));
       const hand = (by: HandedFile['by']) => async (message?: MailMessage) => {
-        handed.push({ by, name, mimeType, text, message });
+        handed.push(...files.map((file) => ({ ...file, by, message })));
         return 'opened' as const;
       };
-      return { name, mail: hand('mail'), share: hand('share'), save: hand('save') };
+      return { mail: hand('mail'), share: hand('share'), save: hand('save') };
     },
   };
 }
