@@ -5,6 +5,7 @@ import * as fc from 'fast-check';
 
 import { anyUnit, gridValue, holds } from '../../test/support/property';
 import { describeBreach, describeLimits, formatAgainst, judge } from './limits';
+import { toGrid, type Unit } from './temperature';
 
 const CHILLED = { low: 0, high: 5000 };
 
@@ -50,3 +51,21 @@ test('a limit at the end of the range reads as one-sided', () => {
   assert.equal(describeLimits({ low: -50_000, high: 5000 }, 'C'), '5.0 °C or below');
   assert.equal(describeLimits({ low: 57_222, high: 300_000 }, 'F'), '135.0 °F or above');
 });
+
+test('a limit that is not exact in the shown unit is followed by the figure as typed', () => {
+  assert.equal(describeLimits({ low: 57_222, high: 300_000 }, 'C'), '57.2 °C (135 °F) or above');
+  assert.equal(describeLimits({ low: 556, high: 5000 }, 'C'), '0.6 to 5.0 °C (33 to 41 °F)');
+  assert.equal(describeLimits({ low: -50_000, high: 4400 }, 'F'), '39.9 °F (4.4 °C) or below');
+  assert.equal(describeLimits(CHILLED, 'F'), '32.0 to 41.0 °F');
+  assert.equal(describeLimits({ low: 0, high: 4250 }, 'C'), '0.00 to 4.25 °C');
+});
+
+test('the last figure given for a limit is the limit itself, so typing it passes', () =>
+  holds(
+    fc.property(fc.integer({ min: -49_999, max: 299_999 }), anyUnit, (low, unit) => {
+      const [, figure, typedIn] = /(-?[\d.]+) °(.)\)? or above$/.exec(
+        describeLimits({ low, high: 300_000 }, unit),
+      )!;
+      return toGrid(Number(figure), typedIn as Unit) === low;
+    }),
+  ));

@@ -5,6 +5,7 @@ import {
   MOST_DECIMALS,
   RANGE_HIGH,
   RANGE_LOW,
+  toGrid,
   toSteps,
   unitSign,
   type MilliC,
@@ -40,10 +41,27 @@ export function decimalsFor(value: MilliC, limits: Limits, unit: Unit): number {
 export const formatAgainst = (value: MilliC, limits: Limits, unit: Unit) =>
   formatTemperature(value, unit, decimalsFor(value, limits, unit));
 
+/** The fewest decimals at which figures in this unit land exactly on all of the limits. */
+function exactDecimals(limits: MilliC[], unit: Unit): number {
+  const lands = (decimals: number) =>
+    limits.every((limit) => toGrid(Number(formatNumber(limit, unit, decimals)), unit) === limit);
+  return [0, 1, 2].find(lands) ?? MOST_DECIMALS;
+}
+
+/** "0.0 to 5.0 °C". A figure that is only near its limit is followed by the one typed: "57.2 °C (135 °F) or above". */
 export function describeLimits({ low, high }: Limits, unit: Unit, decimals = 1): string {
-  if (low === RANGE_LOW && high !== RANGE_HIGH) return `${formatTemperature(high, unit, decimals)} or below`;
-  if (high === RANGE_HIGH && low !== RANGE_LOW) return `${formatTemperature(low, unit, decimals)} or above`;
-  return `${formatNumber(low, unit, decimals)} to ${formatTemperature(high, unit, decimals)}`;
+  const [hasLow, hasHigh] = [low !== RANGE_LOW, high !== RANGE_HIGH];
+  const [limits, side] =
+    hasLow === hasHigh ? [[low, high], ''] : hasLow ? [[low], ' or above'] : [[high], ' or below'];
+  const written = (inUnit: Unit, places: number) =>
+    `${limits.map((limit) => formatNumber(limit, inUnit, places)).join(' to ')} ${unitSign(inUnit)}`;
+
+  // A reading does not keep the unit of its limits, but they are roundest in the one that they were typed in.
+  const other = unit === 'C' ? 'F' : 'C';
+  const [needed, neededInOther] = [exactDecimals(limits, unit), exactDecimals(limits, other)];
+  return needed > decimals && neededInOther < needed
+    ? `${written(unit, decimals)} (${written(other, neededInOther)})${side}`
+    : `${written(unit, Math.max(decimals, needed))}${side}`;
 }
 
 interface Breach {

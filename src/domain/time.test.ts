@@ -33,3 +33,9 @@ test('half past midnight reads 00:30 on an engine that counts the hours from 1 t
   assert.equal(time({ instant: Date.parse('2027-03-10T00:30Z'), offsetMin: 0 }), '00:30');
   assert.equal(time({ instant: Date.parse('2027-03-10T12:24Z'), offsetMin: 0 }), '12:24');
 });
+
+test('a date in a right-to-left script is set apart from the line around it', () => {
+  const { date, time } = createDateStyle('he-IL', true);
+  assert.equal(`${date(newYorkEvening)} ${time(newYorkEvening)}`, '\u206810 במרץ 2027\u2069 21:30');
+  assert.match(createDateStyle('ar-EG', false).time(newYorkEvening), /^\u2068.+\u2069$/);
+});

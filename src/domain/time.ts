@@ -1,3 +1,5 @@
+import { isolated } from './direction';
+
 /** An instant together with the offset of the clock that saw it. */
 export interface Stamp {
   /** Milliseconds since 1970, UTC. */
@@ -34,18 +36,21 @@ export const dayOf = (stamp: Stamp): Day => Math.floor(wallClockMs(stamp) / DAY_
 
 export interface DateStyle {
   day(day: Day): string;
+  /** "6 Jan" */
+  dayAndMonth(day: Day): string;
+  /** "Wed" */
+  weekday(day: Day): string;
   date(stamp: Stamp): string;
   time(stamp: Stamp): string;
 }
 
 /** Dates and times in the phone's own style. `uses24Hours` is null where the system does not tell. */
 export function createDateStyle(locale: string, uses24Hours: boolean | null): DateStyle {
-  const dates = new Intl.DateTimeFormat(locale, {
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-    timeZone: 'UTC',
-  });
+  function daysWith(parts: Intl.DateTimeFormatOptions) {
+    const style = new Intl.DateTimeFormat(locale, { ...parts, timeZone: 'UTC' });
+    return (day: Day) => isolated(style.format(day * DAY_MS));
+  }
+  const day = daysWith({ day: 'numeric', month: 'short', year: 'numeric' });
   const twelveHours =
     uses24Hours === null
       ? new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12
@@ -56,9 +61,11 @@ export function createDateStyle(locale: string, uses24Hours: boolean | null): Da
     timeZone: 'UTC',
   });
   return {
-    day: (day) => dates.format(day * DAY_MS),
-    date: (stamp) => dates.format(wallClockMs(stamp)),
+    day,
+    dayAndMonth: daysWith({ day: 'numeric', month: 'short' }),
+    weekday: daysWith({ weekday: 'short' }),
+    date: (stamp) => day(dayOf(stamp)),
     // Whatever the hour cycle, Hermes on Android asks for the hours 1 to 24, so 00:30 would read 24:30.
-    time: (stamp) => times.format(wallClockMs(stamp)).replace(/^24/, '00'),
+    time: (stamp) => isolated(times.format(wallClockMs(stamp)).replace(/^24/, '00')),
   };
 }
