@@ -3,7 +3,7 @@ const globals = require('globals');
 
 // What each folder of src may import besides itself and domain.
 const MAY_IMPORT = {
-  navigation: ['screens', 'theme'],
+  navigation: ['screens', 'components', 'theme'],
   screens: ['components', 'hooks', 'theme'],
   components: ['theme'],
   hooks: ['context', 'services'],

@@ -1,5 +1,6 @@
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator, Pressable, View } from 'react-native';
 
+import { PRESSED_IN } from '../theme/motion';
 import { COLORS, type Color } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Words } from './Words';
@@ -46,20 +47,27 @@ export function Button({
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-full px-4 py-2 active:opacity-70 ${large ? 'min-h-16' : 'min-h-12'} ${frame} ${className}`}
+      className={`rounded-full ${filled ? '' : 'active:bg-raised'} ${className}`}
     >
-      {busy ? (
-        <ActivityIndicator aria-hidden color={COLORS[tone]} />
-      ) : (
-        icon && <Icon name={icon} tone={tone} />
+      {({ pressed }) => (
+        <View
+          className={`grow flex-row items-center justify-center gap-2 rounded-full px-4 py-2 ${large ? 'min-h-16' : 'min-h-12'} ${frame}`}
+          style={pressed && filled && PRESSED_IN}
+        >
+          {busy ? (
+            <ActivityIndicator aria-hidden color={COLORS[tone]} />
+          ) : (
+            icon && <Icon name={icon} tone={tone} />
+          )}
+          <Words
+            kind={large ? 'lead' : look === 'main' ? 'title' : 'label'}
+            tone={tone}
+            className="shrink text-center"
+          >
+            {label}
+          </Words>
+        </View>
       )}
-      <Words
-        kind={large ? 'lead' : look === 'main' ? 'title' : 'label'}
-        tone={tone}
-        className="shrink text-center"
-      >
-        {label}
-      </Words>
     </Pressable>
   );
 }

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { counted } from '../domain/text';
 import { Button } from './Button';
+import { useShield } from './layers/shield';
 import { Progress } from './Progress';
-import { useJustChanged } from './useJustChanged';
 
 interface ExportFooterProps {
   progress: { done: number; total: number } | null;
@@ -14,10 +14,10 @@ interface ExportFooterProps {
 
 /** An export's buttons, or its progress in their place. */
 export function ExportFooter({ progress, stop, children }: ExportFooterProps) {
-  // Send is where E-mail results was on the screen before, and where Cancel is during an export.
-  const deaf = useJustChanged(progress !== null);
+  // Send and Cancel take each other's place.
+  useShield(progress !== null);
   return (
-    <View className="gap-2" pointerEvents={deaf ? 'none' : 'auto'}>
+    <View className="gap-2">
       {progress ? (
         <>
           <Progress label={`Preparing ${counted(progress.total, 'reading')}`} {...progress} />

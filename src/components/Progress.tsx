@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { Rail } from './Rail';
 import { Words } from './Words';
 
 export function Progress({ label, done, total }: { label: string; done: number; total: number }) {
@@ -17,9 +18,7 @@ export function Progress({ label, done, total }: { label: string; done: number; 
       <Words kind="small" tone="muted">
         {label}
       </Words>
-      <View className="h-1.5 overflow-hidden rounded-full bg-raised">
-        <View className="h-full bg-action" style={{ width: `${percent}%` }} />
-      </View>
+      <Rail share={percent / 100} />
     </View>
   );
 }

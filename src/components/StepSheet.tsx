@@ -1,11 +1,13 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { createContext, useRef, type ReactNode } from 'react';
+import { createContext, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../theme/layout';
-import { COLORS, MOTION_MS, RADII, WIDTHS } from '../theme/tokens';
+import { MOTION } from '../theme/motion';
+import { COLORS, RADII, WIDTHS } from '../theme/tokens';
 import { Layer } from './layers/Layer';
+import { shieldMotion } from './layers/shield';
 import type { LayerProps } from './layers/stack';
 import { useFreeHeight } from './layers/useFreeHeight';
 import { Words } from './Words';
@@ -14,7 +16,6 @@ import { Words } from './Words';
 export const InSheet = createContext(false);
 
 const HANDLE_HEIGHT = 32;
-const ANIMATION = { duration: MOTION_MS };
 
 const Handle = () => (
   <View className="items-center justify-center" style={{ height: HANDLE_HEIGHT }}>
@@ -45,6 +46,9 @@ export function StepSheet({ footer, children, ...layer }: StepSheetProps) {
   const { width, height } = useWindowDimensions();
   const { cramped } = useLayout();
   const { keyboardHeight } = useFreeHeight();
+  // While it rises, one control after another passes under the finger.
+  const [risen, setRisen] = useState(false);
+  useLayoutEffect(() => (risen ? undefined : shieldMotion()), [risen]);
 
   function onSwipedAway() {
     layer.onDismiss();
@@ -62,10 +66,11 @@ export function StepSheet({ footer, children, ...layer }: StepSheetProps) {
         enablePanDownToClose
         enableContentPanningGesture={false}
         topInset={top}
-        animationConfigs={ANIMATION}
+        animationConfigs={MOTION.sheet}
         handleComponent={Handle}
         backgroundComponent={Background}
         style={{ marginHorizontal: Math.max(0, (width - WIDTHS.form) / 2) }}
+        onChange={() => setRisen(true)}
         onClose={onSwipedAway}
       >
         <BottomSheetView>

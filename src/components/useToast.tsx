@@ -3,6 +3,7 @@ import { useCallback, type ReactNode } from 'react';
 import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { WIDTHS } from '../theme/tokens';
 import { Words } from './Words';
 
 // The library's own frame lies over the screen's main button, and would take its taps if it had any height.
@@ -24,6 +25,8 @@ const LIFT = 140;
 export function useToast() {
   const { show, closeAll } = useGluestackToast();
   const { bottom } = useSafeAreaInsets();
+  // Without it, a long name with no space in it sets the width.
+  const maxWidth = Math.min(WIDTHS.dialog, useWindowDimensions().width - 32);
   return useCallback(
     (message: string) => {
       closeAll();
@@ -33,8 +36,8 @@ export function useToast() {
         render: () => (
           <View
             role="status"
-            className="mx-4 rounded-row bg-ink px-4 py-3"
-            style={{ transform: [{ translateY: -LIFT - bottom }] }}
+            className="rounded-row bg-ink px-4 py-3"
+            style={{ maxWidth, transform: [{ translateY: -LIFT - bottom }] }}
           >
             <Words kind="label" tone="onAction">
               {message}
@@ -43,6 +46,6 @@ export function useToast() {
         ),
       });
     },
-    [show, closeAll, bottom],
+    [show, closeAll, bottom, maxWidth],
   );
 }

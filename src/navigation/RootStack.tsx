@@ -15,6 +15,7 @@ import { ReadingsScreen } from '../screens/readings/ReadingsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { COLORS } from '../theme/tokens';
 import type { Routes } from './routes';
+import { SHIELDED } from './shielded';
 import { useSystemBack } from './useSystemBack';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -36,7 +37,7 @@ export function RootStack({ openProfileId }: { openProfileId: string | null }) {
       initialState={initialState}
       documentTitle={DOCUMENT_TITLE}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} {...SHIELDED}>
         <Stack.Screen name="Profiles" component={ProfilesScreen} />
         <Stack.Screen name="ImportChecklist" component={ImportChecklistScreen} />
         <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />

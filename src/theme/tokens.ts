@@ -50,5 +50,3 @@ export const TYPE_SCALE = {
 export const RADII = { field: 12, row: 16, card: 24, sheet: 28 } as const;
 
 export const WIDTHS = { dialog: 420, form: 720, list: 840, twoPanesFrom: 1000, twoPanes: 1120 } as const;
-
-export const MOTION_MS = 220;

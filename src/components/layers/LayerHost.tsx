@@ -1,15 +1,21 @@
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { useJustChanged } from '../useJustChanged';
 import { takeAttention } from './attention';
+import { dropShield, raiseShield, useShield, useShieldUp } from './shield';
 import { useLayerStack, type LayerProps } from './stack';
 
 /** Takes a covered view away from screen readers, and in a browser from the keyboard too. */
 const coveredProps = (covered: boolean) => ({ 'aria-hidden': covered, inert: covered });
 
-/** Takes every touch. */
-const Shield = () => <View collapsable={false} style={StyleSheet.absoluteFill} />;
+/** When a dialog goes by itself, a finger may be on its way to the button that was there. */
+const VANISHED_MS = 1000;
+
+/** Takes every touch while it is up. */
+function Shield() {
+  useEffect(() => dropShield, []);
+  return useShieldUp() && <View testID="shield" collapsable={false} style={StyleSheet.absoluteFill} />;
+}
 
 function Surface({
   title,
@@ -20,8 +26,19 @@ function Surface({
   children,
   covered,
 }: LayerProps & { covered: boolean }) {
+  const answered = useRef(false);
+  useLayoutEffect(
+    () => () => {
+      if (!answered.current && useLayerStack.getState().layers.size === 0) raiseShield(VANISHED_MS);
+    },
+    [],
+  );
+
   const view = useRef<View>(null);
-  const dismiss = useEffectEvent(onDismiss);
+  const dismiss = useEffectEvent(() => {
+    answered.current = true;
+    onDismiss();
+  });
   useEffect(
     () => (covered || !view.current ? undefined : takeAttention(view.current, () => dismiss())),
     [covered],
@@ -38,6 +55,10 @@ function Surface({
       tabIndex={-1}
       testID={testID}
       onAccessibilityEscape={onDismiss}
+      onStartShouldSetResponderCapture={() => {
+        answered.current = true;
+        return false;
+      }}
       style={StyleSheet.absoluteFill}
       {...coveredProps(covered)}
     >
@@ -48,7 +69,7 @@ function Surface({
         className="absolute inset-0 bg-scrim"
       />
       {children}
-      {frozen && <Shield />}
+      {frozen && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
@@ -56,7 +77,7 @@ function Surface({
 /** Holds the screens, and above them whatever sheets and dialogs are open. */
 export function LayerHost({ children }: { children: ReactNode }) {
   const layers = [...useLayerStack((stack) => stack.layers)];
-  const justChanged = useJustChanged(layers.at(-1)?.[0] ?? false);
+  useShield(layers.at(-1)?.[0]);
   return (
     <View className="flex-1">
       <View collapsable={false} className="flex-1" {...coveredProps(layers.length > 0)}>
@@ -65,8 +86,7 @@ export function LayerHost({ children }: { children: ReactNode }) {
       {layers.map(([id, props], index) => (
         <Surface key={id} {...props} covered={index < layers.length - 1} />
       ))}
-      {/* The second half of a double tap must not land on what has just appeared. */}
-      {justChanged && <Shield />}
+      <Shield />
     </View>
   );
 }

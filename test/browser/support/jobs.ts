@@ -5,7 +5,14 @@ import { probeOf } from './bluetooth';
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
-export const tap = (page: Page, name: string | RegExp) => button(page, name).click();
+/** Waits until the app takes touches again. A locator's click waits too, in coarser steps; the mouse does not. */
+export const shieldDown = (page: Page) =>
+  page.waitForFunction(() => !document.querySelector('[data-testid="shield"]'));
+
+export async function tap(page: Page, name: string | RegExp) {
+  await shieldDown(page);
+  await button(page, name).click();
+}
 
 /** Waits for text to show. Screens lower in the stack are still in the page, hidden. */
 export const see = (page: Page, text: string | RegExp) =>

@@ -57,6 +57,13 @@ export async function launchApp() {
 
 export const button = (name: string | RegExp) => screen.getByRole('button', { name });
 
+export const shieldIsUp = () => screen.queryByTestId('shield', { includeHiddenElements: true }) !== null;
+
+/** Moves the clock on until the app takes touches again. `fireEvent` itself goes straight through the shield. */
+export async function shieldDown() {
+  while (shieldIsUp()) await elapse(100);
+}
+
 /** Presses, then lets the half second pass that a person would take. */
 export async function press(element: Parameters<typeof fireEvent.press>[0]) {
   fireEvent.press(element);

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { Pressable } from 'react-native';
+
+import { MOST_CHARACTERS } from '../domain/fields';
+import { activeOnly, type User } from '../domain/profile';
+import { tidy } from '../domain/text';
+import { ChoiceSheet } from './ChoiceSheet';
+import { Field } from './Field';
+import { Icon } from './Icon';
+import { Words } from './Words';
+
+interface SignerPickerProps {
+  /** The profile's users. Only the active ones are offered. */
+  users: readonly User[];
+  name: string | undefined;
+  onChange(name: string | undefined): void;
+}
+
+const QUESTION = 'Who is signing?';
+
+/** The name that goes on a later note, a deletion or a sign-off. It is typed where the profile has no users. */
+export function SignerPicker({ users, name, onChange }: SignerPickerProps) {
+  const [open, setOpen] = useState(false);
+  const choices = activeOnly(users).map((user) => ({ value: user.name, name: user.name }));
+  if (choices.length === 0) {
+    return (
+      <Field
+        label={QUESTION}
+        defaultValue={name}
+        maxLength={MOST_CHARACTERS.userName}
+        onChangeText={(typed) => onChange(tidy(typed) || undefined)}
+      />
+    );
+  }
+  const face = name ? `Signed by ${name}` : QUESTION;
+  return (
+    <>
+      <Pressable
+        testID="signer"
+        role="button"
+        aria-label={face}
+        onPress={() => setOpen(true)}
+        className={`min-h-12 flex-row items-center gap-3 rounded-field border bg-control px-4 active:bg-raised ${name ? 'border-control' : 'border-action'}`}
+      >
+        <Icon name="person-outline" size={24} />
+        <Words kind="title" numberOfLines={2} className="flex-1">
+          {face}
+        </Words>
+        <Icon name="expand-more" size={24} />
+      </Pressable>
+      {open && (
+        <ChoiceSheet
+          title={QUESTION}
+          choices={choices}
+          chosen={name}
+          onChoose={(chosen) => {
+            setOpen(false);
+            onChange(chosen);
+          }}
+          onDismiss={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

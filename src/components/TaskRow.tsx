@@ -1,0 +1,67 @@
+import { use } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { Color } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Rail } from './Rail';
+import { InSheet } from './StepSheet';
+import { Words } from './Words';
+
+interface TaskRowProps {
+  icon: IconName;
+  /** The colour of the icon and the figure. */
+  tone?: Color;
+  title: string;
+  detail?: string;
+  /** From 0 to 1. Draws a rail under the words. */
+  share?: number;
+  /** Stands in the chevron's place: "18 min". */
+  figure?: string;
+  onPress?(): void;
+  testID?: string;
+}
+
+/** Something to do, or done: a check, a recheck, a batch that is cooling. */
+export function TaskRow({ icon, tone = 'ink', title, detail, share, figure, onPress, testID }: TaskRowProps) {
+  const frame = `min-h-14 flex-row items-center gap-3 rounded-row px-3 py-2 ${use(InSheet) ? 'bg-control' : 'bg-card'}`;
+  const content = (
+    <>
+      <Icon name={icon} tone={tone} size={24} />
+      <View className="flex-1">
+        <Words kind="title">{title}</Words>
+        {!!detail && (
+          <Words kind="caption" tone="muted">
+            {detail}
+          </Words>
+        )}
+        {share !== undefined && (
+          <View className="pb-0.5 pt-1.5">
+            <Rail share={share} />
+          </View>
+        )}
+      </View>
+      {figure ? (
+        <Words kind="title" tone={tone}>
+          {figure}
+        </Words>
+      ) : (
+        onPress && <Icon name="chevron-right" tone="muted" />
+      )}
+    </>
+  );
+  return onPress ? (
+    <Pressable
+      testID={testID}
+      role="button"
+      aria-label={[title, detail, figure].filter(Boolean).join(', ')}
+      onPress={() => onPress()}
+      className={`${frame} active:bg-raised`}
+    >
+      {content}
+    </Pressable>
+  ) : (
+    <View testID={testID} accessible className={frame}>
+      {content}
+    </View>
+  );
+}
