@@ -1,0 +1,78 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+
+import { NOON } from '../../../test/support/builders';
+import { anAccuracyPoint } from '../../../test/support/cooling';
+import { toGrid } from '../temperature';
+import { createDateStyle, DAY_MS, dayOf } from '../time';
+import { checksOf, isDue, lastOfEach, typedThermometer, type AccuracyPoint } from './check';
+import { describePoints, describeStanding } from './words';
+
+const PROFILE = randomUUID();
+const point = (changes: Partial<AccuracyPoint> = {}) => anAccuracyPoint(PROFILE, changes);
+const passes = (changes: Partial<AccuracyPoint>) => checksOf([point(changes)])[0]!.passed;
+const TODAY = dayOf({ instant: NOON, offsetMin: 0 });
+
+test('iced water passes within 1 °C, in either unit', () => {
+  const inC = [-2, -1.001, -1, 0, 1, 1.001].map((degrees) => passes({ value: toGrid(degrees, 'C') }));
+  const inF = [28.4, 30.1, 30.2, 32, 33.8, 33.9].map((degrees) => passes({ value: toGrid(degrees, 'F') }));
+  assert.deepEqual(inC, [false, false, true, true, true, false]);
+  assert.deepEqual(inF, inC);
+});
+
+test('a value that was not stable is no pass', () => {
+  assert.equal(passes({ value: 0, doubts: ['unstable'] }), false);
+});
+
+test('boiling water is judged against the boiling point that was given, and can fail the check', () => {
+  const iced = point();
+  const withBoiling = (expected: number, value: number) =>
+    checksOf([point({ about: iced.id, expected, value }), iced]);
+  assert.equal(withBoiling(100_000, toGrid(210.2, 'F'))[0]!.passed, true);
+  assert.equal(withBoiling(100_000, 95_000)[0]!.passed, false);
+  const [high, ...others] = withBoiling(95_000, 94_600);
+  assert.deepEqual([high!.passed, others], [true, []]);
+  assert.equal(describePoints(high!, 'C'), 'Iced water: 0.2 °C · Boiling water at 95.0 °C: 94.6 °C');
+  assert.equal(describePoints(high!, 'F'), 'Iced water: 32.4 °F · Boiling water at 203.0 °F: 202.3 °F');
+});
+
+test('a fail never reads like a pass', () => {
+  assert.equal(describePoints(checksOf([point({ value: 1020 })])[0]!, 'C'), 'Iced water: 1.02 °C');
+});
+
+test('a check is due again in 7 days, and at once after a fail', () => {
+  const [passed] = checksOf([point()]);
+  assert.deepEqual([isDue(passed!, TODAY + 6), isDue(passed!, TODAY + 7)], [false, true]);
+  assert.ok(isDue(checksOf([point({ value: -2000 })])[0]!, TODAY));
+  const display = { ...createDateStyle('en-GB', true), unit: 'C' as const };
+  assert.equal(describeStanding(passed!, TODAY, display), 'Passed on 6 Jan 2027 · due 13 Jan 2027');
+});
+
+test('each thermometer stands on its own last check', () => {
+  const typed = { ...typedThermometer('Red dial'), source: 'manual' as const };
+  const last = lastOfEach(
+    checksOf([
+      point({ value: -2000 }),
+      point({ instant: NOON + 1 }),
+      point({ ...typed, instant: NOON + 2 }),
+      point({ ...typed, ...typedThermometer('red  DIAL'), instant: NOON + 3, value: 3000 }),
+    ]),
+  );
+  assert.deepEqual(
+    last.map(({ typed, passed }) => ({ typed, passed })),
+    [
+      { typed: true, passed: false },
+      { typed: false, passed: true },
+    ],
+  );
+});
+
+test('a pass dated by a clock that ran ahead neither hides a later fail nor puts off the next check', () => {
+  const ahead = point({ instant: NOON + 365 * DAY_MS });
+  assert.ok(isDue(checksOf([ahead])[0]!, TODAY));
+  assert.equal(
+    lastOfEach(checksOf([ahead, point({ value: -2000, after: ahead.instant })]))[0]!.passed,
+    false,
+  );
+});

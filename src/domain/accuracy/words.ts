@@ -1,0 +1,36 @@
+import type { Display } from '../display';
+import { formatAgainst } from '../limits';
+import { isSettled } from '../series';
+import { formatTemperature, type Unit } from '../temperature';
+import type { Day } from '../time';
+import {
+  BOILING_AT_SEA_LEVEL,
+  dueDay,
+  ICED_WATER,
+  isDue,
+  limitsAround,
+  type AccuracyCheck,
+  type AccuracyPoint,
+} from './check';
+
+export const waterName = ({ expected }: Pick<AccuracyPoint, 'expected'>) =>
+  expected === ICED_WATER ? 'Iced water' : 'Boiling water';
+
+export const checkResultWord = ({ passed }: AccuracyCheck) => (passed ? 'Passed' : 'Failed');
+
+/** "Iced water: 0.2 °C", "Boiling water at 95.0 °C: 94.6 °C" */
+export function describePoint(point: AccuracyPoint, unit: Unit): string {
+  const { expected, value } = point;
+  const usual = expected === ICED_WATER || expected === BOILING_AT_SEA_LEVEL;
+  const water = usual ? waterName(point) : `${waterName(point)} at ${formatTemperature(expected, unit)}`;
+  return `${water}: ${formatAgainst(value, limitsAround(expected), unit)}${isSettled(point) ? '' : ', not stable'}`;
+}
+
+export const describePoints = ({ points }: AccuracyCheck, unit: Unit) =>
+  points.map((point) => describePoint(point, unit)).join(' · ');
+
+/** "Passed on 4 Jan 2027 · due 11 Jan 2027" */
+export function describeStanding(last: AccuracyCheck, today: Day, display: Display): string {
+  const due = isDue(last, today) ? 'due now' : `due ${display.day(dueDay(last))}`;
+  return `${checkResultWord(last)} on ${display.date(last)} · ${due}`;
+}

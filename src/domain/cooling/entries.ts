@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { entryKind } from '../journal/entry';
+import { seriesFields } from '../series';
+import { UNITS } from '../temperature';
+
+const measured = { ...seriesFields, probeName: z.string().optional() };
+
+/** A batch's first measurement. It keeps the item as it then was, and the batch's other entries are about it. */
+export const batchStartEntry = entryKind('batch', {
+  ...measured,
+  itemId: z.guid(),
+  label: z.string(),
+  answer: z.string().optional(),
+  location: z.string(),
+  /** The unit in which the rule was written. */
+  unit: z.enum(UNITS),
+  cooling: z.object({
+    from: z.int().optional(),
+    stages: z.array(z.object({ to: z.int(), minutes: z.number().positive() })).min(1),
+  }),
+});
+export const batchMeasurementEntry = entryKind('batchMeasurement', { ...measured, about: z.guid() });
+export const batchEndEntry = entryKind('batchEnd', { about: z.guid(), reason: z.string() });
+
+export type BatchStart = z.infer<typeof batchStartEntry>;
+export type BatchEnd = z.infer<typeof batchEndEntry>;

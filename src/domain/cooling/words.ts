@@ -1,0 +1,105 @@
+import type { Display } from '../display';
+import { formatAgainst } from '../limits';
+import { isSettled } from '../series';
+import {
+  formatTemperature,
+  RANGE_HIGH,
+  RANGE_LOW,
+  toGrid,
+  toSteps,
+  toTypedDegrees,
+  unitSign,
+  type MilliC,
+  type Unit,
+} from '../temperature';
+import { MINUTE_MS } from '../time';
+import { isMistimed, type Batch, type BatchMeasurement, type RunningBatch, type Stage } from './batch';
+
+export const BATCH_STATE_WORDS: Record<Batch['state'], string> = {
+  running: 'Cooling',
+  passed: 'Passed',
+  failed: 'Failed',
+  ended: 'Ended early',
+};
+
+/** "Cooling: chicken stock" */
+export const batchTitle = ({ start: { label, answer } }: Batch) => (answer ? `${label}: ${answer}` : label);
+
+/** "70 °F", or "21.1 °C (70 °F)" where the figure is not exact in the unit shown. */
+export function describeTarget(target: MilliC, writtenIn: Unit, unit: Unit): string {
+  const typed = (as: Unit) => `${toTypedDegrees(target, as)} ${unitSign(as)}`;
+  const exact = unit === writtenIn || toGrid(toSteps(target, unit, 1) / 10, unit) === target;
+  return exact ? typed(unit) : `${formatTemperature(target, unit)} (${typed(writtenIn)})`;
+}
+
+/** "45 min", "2 h", "1 h 30 min" */
+export function describeMinutes(minutes: number): string {
+  const [hours, rest] = [Math.floor(minutes / 60), minutes % 60];
+  return [hours > 0 && `${hours} h`, (rest > 0 || hours === 0) && `${rest} min`].filter(Boolean).join(' ');
+}
+
+/** "18 min". Rounded down, so that it never promises time that is not there. */
+export function timeLeft({ next }: RunningBatch, now: number): string {
+  const minutes = Math.floor((next.deadline.instant - now) / MINUTE_MS);
+  return minutes < 1 ? 'under 1 min' : describeMinutes(minutes);
+}
+
+/** With the decimals that tell it from a figure of the rule that it only just missed. */
+export function formatBatchValue({ start: { cooling } }: Batch, value: MilliC, unit: Unit): string {
+  const missed = cooling.stages.map(({ to }) => ({ low: RANGE_LOW, high: to }));
+  if (cooling.from !== undefined) missed.push({ low: cooling.from, high: RANGE_HIGH });
+  return missed
+    .map((limits) => formatAgainst(value, limits, unit))
+    .reduce((longest, text) => (text.length > longest.length ? text : longest));
+}
+
+/** "24.5 °C at 11:55" */
+export const describeMeasurement = (batch: Batch, measurement: BatchMeasurement, display: Display) =>
+  `${formatBatchValue(batch, measurement.value, display.unit)} at ${display.time(measurement)}`;
+
+/** "70 °F or below by 12:00" */
+export const describeGoal = ({ start }: Batch, { to, deadline }: Stage, display: Display) =>
+  `${describeTarget(to, start.unit, display.unit)} or below by ${display.time(deadline)}`;
+
+/** "70 °F in 2 h: 68.0 °F at 11:55" */
+export function describeStage(batch: Batch, { to, minutes, proof }: Stage, display: Display): string {
+  const unproven = batch.state === 'running' ? 'not yet' : 'not shown';
+  const shown = proof ? describeMeasurement(batch, proof, display) : unproven;
+  return `${describeTarget(to, batch.start.unit, display.unit)} in ${describeMinutes(minutes)}: ${shown}`;
+}
+
+/** Why it stands as it does: its next goal, its proof, or the cause of its fail. */
+export function describeVerdict(batch: Batch, display: Display): string {
+  const target = (figure: MilliC) => describeTarget(figure, batch.start.unit, display.unit);
+  if (batch.state === 'running') return describeGoal(batch, batch.next, display);
+  if (batch.state === 'ended') return `Ended early: ${batch.end.reason}`;
+  if (batch.state === 'passed') {
+    const { to, proof } = batch.stages.at(-1)!;
+    const minutes = Math.ceil((proof!.instant - batch.timedFrom.instant) / MINUTE_MS);
+    return `Reached ${target(to)} in ${describeMinutes(minutes)}`;
+  }
+  const { failure } = batch;
+  switch (failure.cause) {
+    case 'startedCool':
+      return `First measured below ${target(failure.from)}, so its cooling time is unknown`;
+    case 'late':
+      return `Not shown at ${describeGoal(batch, failure.stage, display)}`;
+    case 'warmed':
+      return `Back above ${target(failure.stage.to)}: ${describeMeasurement(batch, failure.measurement, display)}`;
+  }
+}
+
+/** What was done about a failed batch. Null for any other. */
+export const describeActions = ({ state, actions }: Batch) =>
+  state === 'failed' ? actions.map(({ text }) => text).join(' · ') || 'No action recorded' : null;
+
+export const describeWithdrawn = ({ withdrawn }: Batch, display: Display) =>
+  withdrawn.length === 0
+    ? null
+    : `The miss at ${withdrawn.map((deadline) => display.time(deadline)).join(' and ')} is withdrawn: the food was still hot`;
+
+/** Why a measurement cannot pass a stage. Null if it can. */
+export function whyNoProof(measurement: BatchMeasurement): string | null {
+  if (isMistimed(measurement)) return 'Its time is in doubt, so it proves nothing';
+  return isSettled(measurement) ? null : 'Not stable, so it proves nothing';
+}

@@ -1,0 +1,34 @@
+// What a cooling batch and an accuracy check record of each value. Neither is a reading.
+import { z } from 'zod';
+
+import { DOUBTS, type Doubt } from './reading';
+import type { Stamp } from './time';
+
+const isDoubt = (name: string): name is Doubt => DOUBTS.some((doubt) => doubt === name);
+
+export const seriesFields = {
+  value: z.int(),
+  source: z.enum(['probe', 'manual']),
+  doubts: z
+    .array(z.string())
+    .transform((names) => names.filter(isDoubt))
+    .optional(),
+  note: z.string().optional(),
+  /** The latest instant in its series that the phone knew of, which shows the true order whatever the clock said. */
+  after: z.int().optional(),
+};
+
+export interface SeriesValue extends Stamp, z.infer<z.ZodObject<typeof seriesFields>> {
+  id: string;
+  by?: string;
+}
+
+/** Its own instant, or that of the one before it if the clock had been put back. */
+export const placeOf = ({ instant, after = instant }: Pick<SeriesValue, 'instant' | 'after'>) =>
+  Math.max(instant, after);
+
+const UNSETTLED: readonly Doubt[] = ['unstable', 'rising', 'falling', 'unmoved'];
+
+/** Stable or typed, so it is the temperature of what was measured. */
+export const isSettled = ({ doubts = [] }: Pick<SeriesValue, 'doubts'>) =>
+  !doubts.some((doubt) => UNSETTLED.includes(doubt));
