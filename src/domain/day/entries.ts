@@ -1,0 +1,23 @@
+// What people say about a day, beside its readings.
+import { z } from 'zod';
+
+import { entryKind } from '../journal/entry';
+
+/** Answers for one item in the check that is open at its own local time, as a reading would. */
+export const notInUseEntry = entryKind('notInUse', { itemId: z.guid() });
+export const closedEntry = entryKind('closed', { day: z.int() });
+/** Withdraws a Not in use or a Closed. */
+export const takenBackEntry = entryKind('takenBack', { about: z.guid() });
+/** It is about the latest reading of a fail, so a recheck that fails afterwards needs its own answer. */
+export const noRecheckEntry = entryKind('noRecheck', { about: z.guid() });
+export const signOffEntry = entryKind('signOff', {
+  day: z.int(),
+  comment: z.string().optional(),
+  /** A fingerprint of what the day held. Times cannot show a change that another phone delivers late. */
+  seen: z.string(),
+});
+
+export type NotInUse = z.infer<typeof notInUseEntry>;
+export type Closed = z.infer<typeof closedEntry>;
+export type TakenBack = z.infer<typeof takenBackEntry>;
+export type SignOff = z.infer<typeof signOffEntry>;

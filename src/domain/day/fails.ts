@@ -1,0 +1,124 @@
+import type { Display } from '../display';
+import { laterNotes } from '../journal/amendments';
+import { byTime, ofKind } from '../journal/entry';
+import { formatAgainst } from '../limits';
+import type { FoodItem } from '../profile';
+import type { StoredReading } from '../reading';
+import { dayOf, MINUTE_MS, type Stamp } from '../time';
+import { noRecheckEntry } from './entries';
+import { isKept } from './progress';
+
+export const RECHECK_WITHIN_MS = 12 * 60 * MINUTE_MS;
+
+export interface CorrectiveAction extends Stamp {
+  text: string;
+  by: string;
+}
+
+/** A failed reading with all that followed from it. Deleted readings are no part of it. */
+export interface Fail {
+  /** What a recheck of it is `about`. */
+  id: string;
+  first: StoredReading;
+  /** Oldest first. */
+  rechecks: StoredReading[];
+  /** The last recheck, or the first reading. A further note or No recheck needed is about this one. */
+  latest: StoredReading;
+  /** Oldest first. */
+  actions: CorrectiveAction[];
+  /** An action that a failed recheck has followed did not work, so that fail is `noAction` again. */
+  end: 'passed' | 'noRecheckNeeded' | 'notRechecked' | 'noAction';
+}
+
+export interface OpenFail extends Fail {
+  canRecheck: boolean;
+}
+
+/** The id of the fail that a failed reading or a recheck belongs to. */
+export const failIdOf = ({ id, about }: Pick<StoredReading, 'id' | 'about'>) => about ?? id;
+
+export const isOfAFail = ({ result, about }: StoredReading) => result === 'F' || about !== undefined;
+
+function actionsOn({ note, userName, instant, offsetMin, amendments }: StoredReading): CorrectiveAction[] {
+  const later = laterNotes(amendments).map(({ text, by = '', ...stamp }) => ({ text, by, ...stampIn(stamp) }));
+  return note ? [{ text: note, by: userName, instant, offsetMin }, ...later] : later;
+}
+
+const stampIn = ({ instant, offsetMin }: Stamp): Stamp => ({ instant, offsetMin });
+
+function endOf(latest: StoredReading, actions: readonly CorrectiveAction[]): Fail['end'] {
+  if (latest.result === 'P') return 'passed';
+  const acted = actionsOn(latest).length > 0 || actions.some(({ instant }) => instant > latest.instant);
+  if (!acted) return 'noAction';
+  return ofKind(noRecheckEntry, latest.amendments).length > 0 ? 'noRecheckNeeded' : 'notRechecked';
+}
+
+/** The fails among the readings, oldest first. It needs every reading of each: the first and its rechecks. */
+export function failsOf(readings: readonly StoredReading[]): Fail[] {
+  const chains = new Map<string, Map<string, StoredReading>>();
+  for (const reading of readings) {
+    if (!isOfAFail(reading) || !isKept(reading)) continue;
+    const id = failIdOf(reading);
+    chains.set(id, (chains.get(id) ?? new Map<string, StoredReading>()).set(reading.id, reading));
+  }
+  const fails = [...chains].flatMap(([id, members]): Fail[] => {
+    // A recheck follows its fail even if the clock was put back between them.
+    const ordered = [...members.values()].sort((a, b) => Number(b.id === id) - Number(a.id === id) || byTime(a, b));
+    const start = ordered.findIndex(({ result }) => result === 'F');
+    if (start < 0) return [];
+    const chain = ordered.slice(start);
+    const latest = chain.at(-1)!;
+    const actions = chain.flatMap(actionsOn).sort((a, b) => a.instant - b.instant);
+    return [{ id, first: chain[0]!, rechecks: chain.slice(1), latest, actions, end: endOf(latest, actions) }];
+  });
+  return fails.sort((a, b) => byTime(a.first, b.first));
+}
+
+/** Those that still need an action, or are on offer for a recheck. */
+export function openAmong(fails: readonly Fail[], items: readonly FoodItem[], now: Stamp): OpenFail[] {
+  return fails.flatMap((fail) => {
+    const { latest, end } = fail;
+    // 1.0.0 had no way to close a fail, so its fails would stay open for ever.
+    if (end === 'passed' || end === 'noRecheckNeeded' || latest.phoneId === undefined) return [];
+    const canRecheck =
+      now.instant - latest.instant < RECHECK_WITHIN_MS &&
+      items.some(
+        ({ id, active, cooling, label, low, high }) =>
+          id === latest.itemId &&
+          active &&
+          !cooling &&
+          label === latest.label &&
+          low === latest.low &&
+          high === latest.high,
+      );
+    return canRecheck || end === 'noAction' ? { ...fail, canRecheck } : [];
+  });
+}
+
+/** "3.6 °C at 07:41", with the date if it is not of the day in mind. */
+export function describeValueAt(reading: StoredReading, inMind: Stamp, display: Display): string {
+  const date = dayOf(reading) === dayOf(inMind) ? '' : ` on ${display.date(reading)}`;
+  return `${formatAgainst(reading.value, reading, display.unit)} at ${display.time(reading)}${date}`;
+}
+
+const oneLine = (actions: readonly CorrectiveAction[]) =>
+  [...new Set(actions.flatMap(({ text }) => text.split('\n')))].join('; ');
+
+/** What was done since the fail's latest reading. */
+export function describeAction({ latest, rechecks, actions, end }: Fail): string {
+  if (end === 'noAction') return 'No action recorded';
+  return oneLine(actions.filter(({ instant }) => rechecks.length === 0 || instant >= latest.instant));
+}
+
+/** "Door closed · 3.6 °C at 07:41", "Discarded", "Moved to the walk-in · not rechecked", "No action recorded" */
+export function describeFailEnd(fail: Fail, display: Display): string {
+  const { first, latest, rechecks, actions, end } = fail;
+  const recheck = () => describeValueAt(latest, first, display);
+  if (end === 'passed') return `${oneLine(actions) || 'No action recorded'} · ${recheck()}`;
+  const before = rechecks.length > 0 && [
+    oneLine(actions.filter(({ instant }) => instant < latest.instant)),
+    `still ${recheck()}`,
+  ];
+  const unchecked = end === 'notRechecked' && !before && first.phoneId !== undefined;
+  return [...(before || []), describeAction(fail), unchecked && 'not rechecked'].filter(Boolean).join(' · ');
+}

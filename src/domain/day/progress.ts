@@ -1,0 +1,50 @@
+// How far a check or a round has got.
+import { deletionIn } from '../journal/amendments';
+import type { FoodItem } from '../profile';
+import type { StoredReading } from '../reading';
+import type { NotInUse } from './entries';
+
+export interface ItemProgress {
+  item: FoodItem;
+  /** Oldest first. */
+  readings: StoredReading[];
+  notInUse: NotInUse[];
+  /** It left the checklist while its check was open, so it is owed and cannot be measured. */
+  removed: boolean;
+}
+
+export interface Progress {
+  /** In the checklist's order. */
+  items: ItemProgress[];
+}
+
+export const isKept = ({ amendments }: StoredReading) => amendments.length === 0 || !deletionIn(amendments);
+
+export const isAnswered = ({ readings, notInUse }: ItemProgress) => readings.length + notInUse.length > 0;
+
+const isLeft = (line: ItemProgress) => !isAnswered(line) && !line.removed;
+
+export const answeredCount = ({ items }: Progress) => items.filter(isAnswered).length;
+
+export const readingsIn = ({ items }: Progress) => items.flatMap(({ readings }) => readings);
+
+export const itemsLeft = ({ items }: Progress) => items.filter(isLeft).map(({ item }) => item);
+
+export const lacks = ({ items }: Progress, itemId: string) =>
+  items.some((line) => line.item.id === itemId && isLeft(line));
+
+/** The next one down that is left. The list never wraps: going back is the cook's choice. */
+export function nextItem({ items }: Progress, afterItemId: string): FoodItem | undefined {
+  const place = items.findIndex(({ item }) => item.id === afterItemId);
+  return items.slice(place + 1).find(isLeft)?.item;
+}
+
+/** "5 of 7" */
+export const describeCount = (progress: Progress) => `${answeredCount(progress)} of ${progress.items.length}`;
+
+/** "6 passed, 1 failed, 2 not in use". An item counts once, by its first reading. */
+export function describeTally({ items }: Progress): string {
+  const count = (result: string) => items.filter(({ readings }) => readings[0]?.result === result).length;
+  const unused = items.filter((line) => isAnswered(line) && line.readings.length === 0).length;
+  return `${count('P')} passed, ${count('F')} failed${unused > 0 ? `, ${unused} not in use` : ''}`;
+}

@@ -1,0 +1,103 @@
+// Which checks are owed, and when each is open. All times here are wall-clock milliseconds (see
+// `wallClockMs`), so a night when the clocks change has each check once, and no phone's zone matters.
+import { activeOnly, type FoodItem, type Group, type Profile, type ProfileVersion } from '../profile';
+import { nameKey } from '../text';
+import { DAY_MS, MINUTE_MS, wallClockMs, type Day } from '../time';
+
+const OPENS_BEFORE_MS = 60 * MINUTE_MS;
+const CLOSES_AFTER_MS = 120 * MINUTE_MS;
+
+export interface Slot {
+  group: Group;
+  day: Day;
+  at: number;
+  opens: number;
+  closes: number;
+  items: FoodItem[];
+}
+
+interface TimedGroup {
+  group: Group;
+  items: FoodItem[];
+}
+
+/** A stretch of time under one version of the lists. */
+export interface Period {
+  from: number;
+  until: number;
+  profile: Profile;
+  groups: Map<string, TimedGroup>;
+}
+
+export const groupKey = ({ group }: FoodItem) => nameKey(group ?? '');
+
+/** A cooling item makes batches and no readings, so nothing could answer for it. */
+export const measuredItems = ({ items }: Profile) => activeOnly(items).filter(({ cooling }) => !cooling);
+
+function timedGroups(profile: Profile): Map<string, TimedGroup> {
+  const timed = profile.groups.filter(({ times }) => times.length > 0);
+  const byName = new Map(timed.map((group) => [nameKey(group.name), { group, items: [] as FoodItem[] }]));
+  if (timed.length > 0) for (const item of measuredItems(profile)) byName.get(groupKey(item))?.items.push(item);
+  return new Map([...byName.values()].flatMap((one) => (one.items.length > 0 ? [[one.group.id, one]] : [])));
+}
+
+/** In order and with no overlap: an edit in the hour that repeats can read earlier than the one before it. */
+export function periodsOf(versions: readonly ProfileVersion[]): Period[] {
+  const periods: Period[] = [];
+  let until = Infinity;
+  for (const { since, offsetMin, profile } of [...versions].reverse()) {
+    const from = wallClockMs({ instant: since, offsetMin });
+    if (from >= until) continue;
+    periods.push({ from, until, profile, groups: timedGroups(profile) });
+    until = from;
+  }
+  return periods.reverse();
+}
+
+const weekdayOf = (day: Day) => new Date(day * DAY_MS).getUTCDay();
+
+const timesOn = ({ times, days }: Group, day: Day) =>
+  days && !days.includes(weekdayOf(day)) ? [] : times.map((minutes) => day * DAY_MS + minutes * MINUTE_MS);
+
+/** The periods that touch a stretch of time, each with the group's times around that day. */
+function listings(periods: readonly Period[], groupId: string, day: Day, from: number, to: number) {
+  return periods.flatMap((period) => {
+    const group = period.from <= to && period.until > from && period.groups.get(groupId)?.group;
+    return group ? { period, times: [day - 1, day, day + 1].flatMap((near) => timesOn(group, near)) } : [];
+  });
+}
+
+const opensAfter = (before: number, at: number) => Math.max(at - OPENS_BEFORE_MS, (before + at) / 2);
+
+/** Each moment is judged by the schedule then in force, so an edit never moves what has already happened. */
+function windowOf(periods: readonly Period[], groupId: string, day: Day, at: number) {
+  let [opens, closes] = [at, at + CLOSES_AFTER_MS];
+  for (const { period, times } of listings(periods, groupId, day, at - OPENS_BEFORE_MS, closes)) {
+    const place = times.indexOf(at);
+    const opening = Math.max(period.from, opensAfter(times[place - 1] ?? -Infinity, at));
+    if (place >= 0 && opening < period.until) opens = Math.min(opens, opening);
+
+    const next = times.find((time) => time > at && time >= period.from);
+    const closing = Math.max(period.from, opensAfter(at, next ?? Infinity));
+    if (closing < period.until) closes = Math.min(closes, closing);
+  }
+  return { opens, closes };
+}
+
+/** The checks owed on those days, in order of time. A check is owed if the lists in force at its time have it. */
+export function slotsBetween(periods: readonly Period[], fromDay: Day, toDay: Day): Slot[] {
+  const slots: Slot[] = [];
+  const lastClose = new Map<string, number>();
+  for (let day = fromDay; day <= toDay; day++) {
+    const near = periods.filter(({ from, until }) => from < (day + 2) * DAY_MS && until > (day - 1) * DAY_MS);
+    for (const period of near)
+      for (const { group, items } of period.groups.values())
+        for (const at of timesOn(group, day)) {
+          if (at < period.from || at >= period.until) continue;
+          const { opens, closes } = windowOf(near, group.id, day, at);
+          slots.push({ group, day, at, items, closes, opens: Math.max(opens, lastClose.get(group.id) ?? opens) });
+          lastClose.set(group.id, closes);
+        }
+  }
+  return slots.sort((a, b) => a.at - b.at);
+}
