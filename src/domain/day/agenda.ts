@@ -2,6 +2,7 @@
 import type { Display } from '../display';
 import type { FoodItem, Profile } from '../profile';
 import type { StoredReading } from '../reading';
+import { fullLabel } from '../shortLabel';
 import { counted } from '../text';
 import { DAY_MS, dayOf, wallClockMs, type Stamp } from '../time';
 import { checkTitle, describeCheck, isWaiting, type Check } from './checks';
@@ -22,7 +23,7 @@ export interface Agenda {
   lastToday: Map<string, StoredReading>;
 }
 
-export type Task =
+export type ToDo =
   | { kind: 'fail'; id: string; fail: OpenFail }
   | { kind: 'olderFails'; id: string; fails: OpenFail[] }
   | Check
@@ -76,25 +77,22 @@ const waitingChecks = (checks: readonly Check[]) =>
     .sort((a, b) => Number(b.state === 'overdue') - Number(a.state === 'overdue') || a.closes - b.closes);
 
 /** Most urgent first: open fails, overdue and due checks, and rounds that were left halfway. */
-export function tasksOf({ openFails, checks, rounds, now }: Agenda): Task[] {
+export function toDoOf({ openFails, checks, rounds, now }: Agenda): ToDo[] {
   const older = openFails.filter((fail) => isOlder(fail, now));
   return [
-    ...openFails.flatMap((fail): Task[] => (isOlder(fail, now) ? [] : [{ kind: 'fail', id: fail.id, fail }])),
+    ...openFails.flatMap((fail): ToDo[] => (isOlder(fail, now) ? [] : [{ kind: 'fail', id: fail.id, fail }])),
     ...(older.length > 0 ? [{ kind: 'olderFails' as const, id: 'olderFails', fails: older }] : []),
     ...waitingChecks(checks),
     ...rounds.filter((round) => round.lastItemId && itemsLeft(round).length > 0),
   ];
 }
 
-/** "Poultry: duck" */
-const nameOf = ({ label, answer }: StoredReading) => (answer ? `${label}: ${answer}` : label);
-
-export function describeTask(task: Task, now: Stamp, display: Display): { title: string; detail: string } {
+export function describeToDo(task: ToDo, now: Stamp, display: Display): { title: string; detail: string } {
   switch (task.kind) {
     case 'fail': {
       const { latest, canRecheck } = task.fail;
       return {
-        title: `${canRecheck ? 'Recheck' : 'Note an action for'} ${nameOf(latest)}`,
+        title: `${canRecheck ? 'Recheck' : 'Note an action for'} ${fullLabel(latest)}`,
         detail: `${describeValueAt(latest, now, display)} · ${describeAction(task.fail)}`,
       };
     }

@@ -1,20 +1,20 @@
 // A day as Today and the week sheet show it.
 import { byTime } from '../journal/entry';
-import type { ProfileVersion } from '../profile';
 import type { StoredReading } from '../reading';
-import { dayOf, wallClockMs, type DateStyle, type Day, type Stamp } from '../time';
+import { signature } from '../remarks';
+import { dayOf, wallClockMs, type Day, type Stamp } from '../time';
 import { fillChecks, type Check } from './checks';
 import type { Closed, NotInUse, SignOff, TakenBack } from './entries';
 import { failsOf, type Fail } from './fails';
 import { isKept } from './progress';
-import { periodsOf, slotsBetween } from './schedule';
+import { periodsOf, slotsBetween, type StampedVersion } from './schedule';
 
 /** A check can open the day before its own and close the day after, so a day needs its neighbours' facts. */
 export const MARGIN_DAYS = 1;
 
 /** What is stored about some days and their margins, in any order. */
 export interface DayFacts {
-  versions: readonly ProfileVersion[];
+  versions: readonly StampedVersion[];
   /** Deleted ones too, and every reading of each fail among them, whatever its date. */
   readings: readonly StoredReading[];
   notInUse: readonly NotInUse[];
@@ -118,12 +118,6 @@ export const missedIn = (checks: readonly Check[]) => checks.filter(({ state }) 
 export const canClose = ({ day, readings, closed }: DayRecord, now: Stamp) =>
   closed.length === 0 && (day >= dayOf(now) || readings.length === 0);
 
-/** "Manager, 5 Jan 2027 09:10" */
-export const describeSigning = (entry: Stamp & { by?: string }, style: DateStyle) =>
-  [entry.by, `${style.date(entry)} ${style.time(entry)}`].filter(Boolean).join(', ');
-
-/** "Closed (Late shift)", or "Closed (said afterwards by Late shift, 5 Jan 2027 09:10)" */
-export const describeClosed = (closed: Closed, style: DateStyle) =>
-  saidAfterwards(closed)
-    ? `Closed (said afterwards by ${describeSigning(closed, style)})`
-    : `Closed (${closed.by})`;
+/** "Closed (Late shift)", or "Closed (said afterwards by Late shift, 5 Jan 09:10)" */
+export const describeClosed = (closed: Closed) =>
+  `Closed (${saidAfterwards(closed) ? `said afterwards by ${signature(closed)}` : closed.by})`;

@@ -24,7 +24,7 @@ export type Entry = z.infer<typeof anyEntry>;
 
 /** The schema of one kind of entry. */
 export const entryKind = <Kind extends string, Fields extends z.ZodRawShape>(kind: Kind, fields: Fields) =>
-  z.object({ ...envelope, kind: z.literal(kind), ...fields });
+  z.object({ ...envelope, kind: z.literal(kind) }).extend(fields);
 
 export type EntryKind<Parsed = unknown> = z.ZodType<Parsed> & { shape: { kind: z.ZodLiteral<string> } };
 
