@@ -113,7 +113,10 @@ export function describeAgenda({ openFails, checks, now }: Agenda, otherFails = 
   const fails = openFails.length + otherFails;
   const named = (state: Check['state']) => {
     const found = waitingChecks(checks).filter((check) => check.state === state);
-    return found.length > 0 && `${found.length > 1 ? counted(found.length, 'check') : found[0]!.group.name} ${state}`;
+    return (
+      found.length > 0 &&
+      `${found.length > 1 ? counted(found.length, 'check') : found[0]!.group.name} ${state}`
+    );
   };
   const missed = checks.filter(({ day, state }) => day === dayOf(now) && state === 'missed').length;
   return [

@@ -96,7 +96,18 @@ export function fillChecks(
     const unanswered = lines.filter((line) => !isAnswered(line));
     if (unanswered.length > 0 && wallNow > at) markRemoved(unanswered, periods, Math.min(wallNow, ends - 1));
     const state = unanswered.length === 0 ? 'done' : stateAt(wallNow, slot, ends);
-    return { kind: 'check', id: `${group.id}@${at}`, group, day, at, opens, closes, ends, items: lines, state };
+    return {
+      kind: 'check',
+      id: `${group.id}@${at}`,
+      group,
+      day,
+      at,
+      opens,
+      closes,
+      ends,
+      items: lines,
+      state,
+    };
   });
 }
 
@@ -104,7 +115,8 @@ export function fillChecks(
 export const isWaiting = ({ state }: Check) => state === 'due' || state === 'overdue';
 
 /** A wall-clock time, in the phone's style. */
-export const describeWallTime = (time: number, style: DateStyle) => style.time({ instant: time, offsetMin: 0 });
+export const describeWallTime = (time: number, style: DateStyle) =>
+  style.time({ instant: time, offsetMin: 0 });
 
 /** "Fridges, 12:00" */
 export const checkTitle = ({ group, at }: Check, style: DateStyle) =>

@@ -105,7 +105,8 @@ export function daysOf(facts: DayFacts, fromDay: Day, toDay: Day, now: Stamp): D
       ids.push(id);
       for (const amendment of amendments) ids.push(amendment.id);
     }
-    for (const { items } of own) for (const { notInUse } of items) for (const { id } of notInUse) ids.push(id);
+    for (const { items } of own)
+      for (const { notInUse } of items) for (const { id } of notInUse) ids.push(id);
     for (const { id } of [...closed, ...othersOn(day)]) ids.push(id);
     const fingerprint = fingerprintOf(ids, missedIn(own).length);
     const changedSinceSignOff = signOffs.length > 0 && !signOffs.some(({ seen }) => seen === fingerprint);

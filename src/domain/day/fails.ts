@@ -40,7 +40,11 @@ export const failIdOf = ({ id, about }: Pick<StoredReading, 'id' | 'about'>) => 
 export const isOfAFail = ({ result, about }: StoredReading) => result === 'F' || about !== undefined;
 
 function actionsOn({ note, userName, instant, offsetMin, amendments }: StoredReading): CorrectiveAction[] {
-  const later = laterNotes(amendments).map(({ text, by = '', ...stamp }) => ({ text, by, ...stampIn(stamp) }));
+  const later = laterNotes(amendments).map(({ text, by = '', ...stamp }) => ({
+    text,
+    by,
+    ...stampIn(stamp),
+  }));
   return note ? [{ text: note, by: userName, instant, offsetMin }, ...later] : later;
 }
 
@@ -63,7 +67,9 @@ export function failsOf(readings: readonly StoredReading[]): Fail[] {
   }
   const fails = [...chains].flatMap(([id, members]): Fail[] => {
     // A recheck follows its fail even if the clock was put back between them.
-    const ordered = [...members.values()].sort((a, b) => Number(b.id === id) - Number(a.id === id) || byTime(a, b));
+    const ordered = [...members.values()].sort(
+      (a, b) => Number(b.id === id) - Number(a.id === id) || byTime(a, b),
+    );
     const start = ordered.findIndex(({ result }) => result === 'F');
     if (start < 0) return [];
     const chain = ordered.slice(start);

@@ -49,7 +49,9 @@ function underWay(readings: readonly StoredReading[], now: Stamp): StoredReading
 
 /** Each list's present round, begun or not. An item that asks a question is measured when it comes up, not in turn. */
 export function roundsAt(profile: Profile, readings: readonly StoredReading[], now: Stamp): Round[] {
-  const timed = new Set(profile.groups.filter(({ times }) => times.length > 0).map(({ name }) => nameKey(name)));
+  const timed = new Set(
+    profile.groups.filter(({ times }) => times.length > 0).map(({ name }) => nameKey(name)),
+  );
   const lists = new Map<string, { items: FoodItem[]; readings: StoredReading[] }>();
   const listOfItem = new Map<string, StoredReading[]>();
   for (const item of measuredItems(profile)) {
@@ -61,6 +63,7 @@ export function roundsAt(profile: Profile, readings: readonly StoredReading[], n
   }
   // Another phone's clock may run a little ahead. A reading further ahead than a break is of no round of ours.
   for (const reading of readings)
-    if (reading.instant < now.instant + BREAK_MS && isKept(reading)) listOfItem.get(reading.itemId)?.push(reading);
+    if (reading.instant < now.instant + BREAK_MS && isKept(reading))
+      listOfItem.get(reading.itemId)?.push(reading);
   return [...lists.values()].map((list) => roundOf(list.items, underWay(list.readings.sort(byTime), now)));
 }

@@ -39,7 +39,8 @@ export const measuredItems = ({ items }: Profile) => activeOnly(items).filter(({
 function timedGroups(profile: Profile): Map<string, TimedGroup> {
   const timed = profile.groups.filter(({ times }) => times.length > 0);
   const byName = new Map(timed.map((group) => [nameKey(group.name), { group, items: [] as FoodItem[] }]));
-  if (timed.length > 0) for (const item of measuredItems(profile)) byName.get(groupKey(item))?.items.push(item);
+  if (timed.length > 0)
+    for (const item of measuredItems(profile)) byName.get(groupKey(item))?.items.push(item);
   return new Map([...byName.values()].flatMap((one) => (one.items.length > 0 ? [[one.group.id, one]] : [])));
 }
 
@@ -97,7 +98,14 @@ export function slotsBetween(periods: readonly Period[], fromDay: Day, toDay: Da
         for (const at of timesOn(group, day)) {
           if (at < period.from || at >= period.until) continue;
           const { opens, closes } = windowOf(near, group.id, day, at);
-          slots.push({ group, day, at, items, closes, opens: Math.max(opens, lastClose.get(group.id) ?? opens) });
+          slots.push({
+            group,
+            day,
+            at,
+            items,
+            closes,
+            opens: Math.max(opens, lastClose.get(group.id) ?? opens),
+          });
           lastClose.set(group.id, closes);
         }
   }
