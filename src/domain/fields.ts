@@ -1,22 +1,26 @@
 import { z } from 'zod';
 
-import { characterCount, tidy } from './text';
+import { characterCount, MOST_UNITS_A_CHARACTER, tidy } from './text';
 
 export const MOST_CHARACTERS = {
   profileName: 60,
   location: 80,
   userName: 40,
   label: 60,
+  group: 40,
+  ask: 60,
   note: 200,
   email: 254,
 };
-export const MOST_ENTRIES = { items: 500, users: 100, notes: 100, recipients: 20 };
+export const MOST_ENTRIES = { items: 500, users: 100, notes: 100, recipients: 20, groups: 50 };
 
 function line(what: string, most: number) {
+  const error = `Shorten the ${what} to ${most} characters`;
   return z
     .string({ error: `Write the ${what} as text` })
+    .refine((text) => text.length <= most * MOST_UNITS_A_CHARACTER, { error, abort: true })
     .overwrite(tidy)
-    .refine((text) => characterCount(text) <= most, `Shorten the ${what} to ${most} characters`);
+    .refine((text) => characterCount(text) <= most, { error, abort: true });
 }
 
 const requiredLine = (what: string, most: number) => line(what, most).min(1, `Enter the ${what}`);
@@ -27,7 +31,21 @@ export const locationField = line('location', MOST_CHARACTERS.location);
 export const userNameField = requiredLine('name', MOST_CHARACTERS.userName);
 export const labelField = requiredLine('label', MOST_CHARACTERS.label);
 export const presetNoteField = requiredLine('note', MOST_CHARACTERS.note);
+export const groupNameField = requiredLine('group name', MOST_CHARACTERS.group);
+export const askField = requiredLine('question', MOST_CHARACTERS.ask);
+
+const ADDRESS_FAULT = 'Write the address like name@example.com';
+
+/** An address that may be stored already, or be an account's: only its outline is checked. */
 export const emailField = line('address', MOST_CHARACTERS.email).regex(
   /^[^\s@,;:<>()"]+@(?:[^\s@,;:<>()".]+\.)+[^\s@,;:<>()".]+$/,
-  'Write the address like name@example.com',
+  { error: ADDRESS_FAULT, abort: true },
+);
+
+const deliverable = z.email({ pattern: z.regexes.rfc5322Email });
+
+/** An address as it is first entered. The library knows only Latin letters, and a domain may have any. */
+export const recipientField = emailField.refine(
+  (address) => deliverable.safeParse(address.replace(/[\p{L}\p{M}]/gu, 'a')).success,
+  ADDRESS_FAULT,
 );

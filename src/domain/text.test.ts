@@ -9,6 +9,12 @@ test('names match whatever their case, spacing or way of writing an accent', () 
   assert.notEqual(nameKey('Pate'), nameKey('Pâté'));
 });
 
+test('names match whatever the kind of apostrophe, quote or dash', () => {
+  assert.equal(nameKey('Joe’s Café'), nameKey("Joe's Café"));
+  assert.equal(nameKey('4” pan – “top”'), nameKey('4" pan - "top"'));
+  assert.ok(nameKey("Shepherd's pie").includes(nameKey('Shepherd’s')));
+});
+
 test('invisible characters go, and those that join an emoji stay', () => {
   assert.equal(tidy('Milk\u200b\u0000\ud800'), 'Milk');
   assert.equal(tidy('👩‍🍳'), '👩‍🍳');

@@ -1,18 +1,31 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
+/** The longest emoji takes 15 code units, and no script needs more for one character. */
+export const MOST_UNITS_A_CHARACTER = 16;
+
+// Normalising a run of marks takes quadratic time. Unicode's stream-safe format allows 30.
+const PILED_MARKS = /(\p{M}{30})\p{M}+/gu;
+
 /** One line of text as it is kept: composed, trimmed, with single spaces and nothing invisible. */
 export const tidy = (text: string) =>
   text
     .replace(/[\u200b\u2060\u00ad\p{Cs}]/gu, '')
+    .replace(PILED_MARKS, '$1')
     .normalize('NFC')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 
-/** Two users, items or profiles have the same name when their keys are equal. */
-export const nameKey = (name: string) => tidy(name).toLowerCase();
+/** Two names are the same when their keys are equal. Each keyboard has its own apostrophe, quote and dash. */
+export const nameKey = (name: string) =>
+  tidy(name)
+    .toLowerCase()
+    .replace(/[‘’‚‛ʼʻ′‹›`´＇]/g, "'")
+    .replace(/[“”„‟″«»＂]/g, '"')
+    .replace(/[\u2010-\u2015−－]/g, '-');
 
-/** Length as a person counts it. */
-export const characterCount = (text: string) => countGraphemes(text);
+/** Length as a person counts it, except that a pile of marks on one letter does not count as one. */
+export const characterCount = (text: string) =>
+  Math.max(countGraphemes(text), Math.ceil(text.length / MOST_UNITS_A_CHARACTER));
 
 /** "1 reading", "1,204 readings" */
 export const counted = (count: number, noun: string) =>

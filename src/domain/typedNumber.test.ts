@@ -11,6 +11,14 @@ test('reads numbers as people type them', () => {
   assert.deepEqual(typed.map(parseTypedNumber), [3.5, 3.5, -18, -18, -18, 4, 0.5, 4, -18.5, 0]);
 });
 
+test('reads the digits of any script, and the marks that right-to-left keyboards add', () => {
+  assert.deepEqual(['۳٫۵', '٣٫٥', '३.५', '๓,๕', '𝟥.𝟧'].map(parseTypedNumber), [3.5, 3.5, 3.5, 3.5, 3.5]);
+  for (const numberingSystem of Intl.supportedValuesOf('numberingSystem')) {
+    const text = new Intl.NumberFormat('en', { numberingSystem, useGrouping: false }).format(-98765.432);
+    if (numberingSystem !== 'hanidec') assert.equal(parseTypedNumber(text), -98765.432, numberingSystem);
+  }
+});
+
 test('refuses whatever is not plainly one number', () => {
   for (const text of [
     '',

@@ -18,9 +18,6 @@ function describeLoss({ total, notBackedUp }: { total: number; notBackedUp: numb
   return `${loss} Not backed up: ${counted(notBackedUp, 'reading')}. A backup keeps its copy.`;
 }
 
-// Phone keyboards and word processors each choose their own apostrophe.
-const asTyped = (name: string) => nameKey(name).replace(/[‘’]/g, "'");
-
 interface DeleteProfileDialogProps {
   profile: ProfileHeading;
   onDeleted(): void;
@@ -34,7 +31,7 @@ export function DeleteProfileDialog({ profile, onDeleted, onCancel }: DeleteProf
   );
   const [typed, setTyped] = useState('');
   const [tried, setTried] = useState(false);
-  const matches = asTyped(typed) === asTyped(profile.name);
+  const matches = nameKey(typed) === nameKey(profile.name);
 
   const removal = useAction(async () => {
     setTried(true);
