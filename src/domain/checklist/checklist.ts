@@ -1,7 +1,8 @@
 import type { z } from 'zod';
 
-import { emailField, presetNoteField, userNameField } from '../fields';
-import type { FoodItem } from '../profile';
+import { presetNoteField, recipientField, userNameField } from '../fields';
+import type { FoodItem, Group } from '../profile';
+import { tidy } from '../text';
 
 export const MOST_BYTES = 1_048_576;
 
@@ -9,29 +10,38 @@ export const LIST_NAMES = ['users', 'items', 'notes', 'recipients'] as const;
 export type ListName = (typeof LIST_NAMES)[number];
 export type TextListName = Exclude<ListName, 'items'>;
 
-export const ENTRY_NOUN: Record<ListName, string> = {
+export const ENTRY_NOUN: Record<ListName | 'groups', string> = {
   users: 'user',
   items: 'item',
   notes: 'note',
   recipients: 'recipient',
+  groups: 'group',
 };
 
 export const TEXT_FIELD: Record<TextListName, z.ZodType<string>> = {
   users: userNameField,
   notes: presetNoteField,
-  recipients: emailField,
+  recipients: recipientField,
 };
 
-export type ChecklistItem = Pick<FoodItem, 'label' | 'low' | 'high' | 'unit'>;
+export type ChecklistItem = Omit<FoodItem, 'id' | 'active'>;
+export type ChecklistGroup = Pick<Group, 'name'> & Partial<Pick<Group, 'times' | 'days'>>;
 
 /** What a valid file says. Whatever it leaves out is undefined, and stays as it is in a replaced profile. */
 export interface Checklist {
   name: string;
   location?: string;
   users?: string[];
+  groups?: ChecklistGroup[];
   items: ChecklistItem[];
   notes?: string[];
   recipients?: string[];
 }
 
 export const faultOf = ({ error }: z.ZodSafeParseResult<unknown>) => error?.issues[0]?.message;
+
+export const isBlank = (value: unknown) => value == null || (typeof value === 'string' && !tidy(value));
+
+/** Without its undefined fields, so that it can be laid over another object, and compares as its JSON does. */
+export const definedIn = <Fields extends object>(fields: Fields) =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as Fields;

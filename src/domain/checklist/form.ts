@@ -1,8 +1,16 @@
 import { locationField, profileNameField } from '../fields';
-import { activeOnly, type Profile, type ProfileHeading } from '../profile';
+import { activeOnly, type Group, type Profile, type ProfileHeading } from '../profile';
 import { nameKey } from '../text';
-import { faultOf, TEXT_FIELD, type Checklist, type ChecklistItem, type TextListName } from './checklist';
-import { checkItem, type ItemFaults, type TypedItem } from './item';
+import {
+  faultOf,
+  TEXT_FIELD,
+  type Checklist,
+  type ChecklistGroup,
+  type ChecklistItem,
+  type TextListName,
+} from './checklist';
+import { withGroupsSpelledAlike } from './group';
+import { itemOver } from './item';
 
 export interface TextEntry {
   id: string;
@@ -19,6 +27,7 @@ export type Entry = TextEntry | ItemEntry;
 export interface ProfileForm extends Record<TextListName, TextEntry[]> {
   name: string;
   location: string;
+  groups: Group[];
   items: ItemEntry[];
 }
 
@@ -26,6 +35,7 @@ export const EMPTY_FORM: ProfileForm = {
   name: '',
   location: '',
   users: [],
+  groups: [],
   items: [],
   notes: [],
   recipients: [],
@@ -37,20 +47,40 @@ export const formOf = (profile: Profile): ProfileForm => ({
   name: profile.name,
   location: profile.location,
   users: activeOnly(profile.users).map(({ id, name }) => ({ id, text: name })),
+  groups: profile.groups,
   items: activeOnly(profile.items).map(({ active: _, ...item }) => item),
   notes: profile.notes,
   recipients: profile.recipients.map(({ id, email }) => ({ id, text: email })),
 });
 
+/** The file's items, each with whatever the file does not mention of its namesake in the form. */
+function itemsOver(known: readonly ItemEntry[], items: readonly ChecklistItem[], newId: () => string) {
+  const namesakes = new Map(known.map((item) => [nameKey(item.label), item]));
+  return items.map((item) => {
+    const old = namesakes.get(nameKey(item.label));
+    return old ? { ...itemOver(old, item), id: old.id } : { ...item, id: newId() };
+  });
+}
+
+function groupsOver(known: readonly Group[], groups: readonly ChecklistGroup[], newId: () => string) {
+  return groups.map((group): Group => {
+    const old = known.find(({ name }) => nameKey(name) === nameKey(group.name));
+    const id = old?.id ?? newId();
+    return group.times ? { ...group, times: group.times, id } : { times: [], ...old, ...group, id };
+  });
+}
+
 /** The form with all that a file says in its place. */
 export function withChecklist(form: ProfileForm, checklist: Checklist, newId: () => string): ProfileForm {
   const entries = (list: TextListName) =>
     checklist[list]?.map((text) => ({ id: newId(), text })) ?? form[list];
+  const groups = checklist.groups ? groupsOver(form.groups, checklist.groups, newId) : form.groups;
   return {
     name: checklist.name,
     location: checklist.location ?? form.location,
     users: entries('users'),
-    items: checklist.items.map((item) => ({ id: newId(), ...item })),
+    groups,
+    items: withGroupsSpelledAlike(itemsOver(form.items, checklist.items, newId), groups),
     notes: entries('notes'),
     recipients: entries('recipients'),
   };
@@ -80,7 +110,7 @@ export function withEntryAt<Listed extends Entry>(entries: readonly Listed[], en
   return [...others.slice(0, place), entry, ...others.slice(place)];
 }
 
-function repeatFault(entries: readonly Entry[], id: string, title: string) {
+export function repeatFault(entries: readonly Entry[], id: string, title: string) {
   const key = nameKey(title);
   const repeated = entries.some((entry) => entry.id !== id && nameKey(titleOf(entry)) === key);
   return repeated ? 'This is already in the list' : undefined;
@@ -91,17 +121,9 @@ export function checkTextEntry(
   entries: readonly TextEntry[],
   { id, text }: TextEntry,
 ): { entry?: TextEntry; fault?: string } {
+  // What is stored already stays usable, even if it would not be taken today.
+  if (entries.some((entry) => entry.id === id && entry.text === text)) return { entry: { id, text } };
   const checked = TEXT_FIELD[list].safeParse(text);
   const fault = faultOf(checked) ?? repeatFault(entries, id, text);
   return checked.success && !fault ? { entry: { id, text: checked.data } } : { fault };
-}
-
-export function checkItemEntry(
-  entries: readonly ItemEntry[],
-  id: string,
-  typed: TypedItem,
-): { entry?: ItemEntry; faults: ItemFaults } {
-  const { item, faults } = checkItem(typed);
-  const label = faults.label ?? repeatFault(entries, id, typed.label);
-  return { entry: item && !label ? { id, ...item } : undefined, faults: { ...faults, label } };
 }

@@ -1,94 +1,90 @@
-import { z } from 'zod';
+// All that an item's fields need on their way in and out: their check, their written form and their words.
+import type { z } from 'zod';
 
-import { labelField } from '../fields';
+import { askField, groupNameField, labelField } from '../fields';
+import { RANGE_HIGH, RANGE_LOW, toGrid, toTypedDegrees, type Unit } from '../temperature';
+import { definedIn, faultOf, isBlank, type ChecklistItem } from './checklist';
 import {
-  describeRange,
-  isInRange,
-  RANGE_HIGH,
-  RANGE_LOW,
-  toGrid,
-  toTypedDegrees,
-  type Unit,
-} from '../temperature';
-import { tidy } from '../text';
-import { parseTypedNumber } from '../typedNumber';
-import { faultOf, type ChecklistItem } from './checklist';
+  checkCooling,
+  coolingTo,
+  describeCoolingRule,
+  writtenCooling,
+  type CoolingFaults,
+  type GivenCooling,
+} from './cooling';
+import { checkDegrees, parseUnit } from './degrees';
+
+export const ITEM_KEYS = ['label', 'unit', 'low', 'high', 'group', 'ask', 'cooling'] as const;
 
 export type Side = 'low' | 'high';
-export type ItemFaults = Partial<Record<keyof ChecklistItem, string>>;
-
-// NFKC has by then turned "℃" into "°C", and the ordinal sign that passes for a degree into "o".
-const UNIT_SPELLING = /^(?:[°o]|deg(?:rees)?)?\s*(?:(c|celsius|centigrade)|f|fahrenheit)$/;
-const UNIT_FAULT = 'Give the unit as "C" or "F"';
-
-const unitField = z
-  .string({ error: UNIT_FAULT })
-  .overwrite((text) => text.normalize('NFKC').trim().toLowerCase())
-  .regex(UNIT_SPELLING, UNIT_FAULT)
-  .transform((text): Unit => (UNIT_SPELLING.exec(text)?.[1] ? 'C' : 'F'));
-
-export const isBlank = (value: unknown) => value == null || (typeof value === 'string' && !tidy(value));
+type PlainKey = Exclude<keyof ChecklistItem, 'cooling'>;
+export type ItemFaults = Partial<Record<PlainKey, string>>;
+type GivenItem = Partial<Record<PlainKey, unknown>> & { cooling?: GivenCooling };
 
 /** What to write for a side that has no limit. */
 export const openEnd = (side: Side, unit: Unit) =>
   toTypedDegrees(side === 'low' ? RANGE_LOW : RANGE_HIGH, unit);
 
-function checkLimit(
-  side: Side,
-  given: unknown,
-  unit: Unit | undefined,
-): { degrees?: number; fault?: string } {
-  if (isBlank(given))
-    return { fault: `Enter the ${side} limit${unit ? `, or ${openEnd(side, unit)} if there is none` : ''}` };
-  const degrees = typeof given === 'string' ? parseTypedNumber(given) : given;
-  if (typeof degrees !== 'number')
-    return { fault: `Write the ${side} limit as a plain number, like -18 or 4.5` };
-  if (unit && !isInRange(toGrid(degrees, unit)))
-    return { fault: `Keep the ${side} limit within ${describeRange(unit)}` };
-  return { degrees };
-}
+const checkLimit = (side: Side, given: unknown, unit: Unit | undefined): ReturnType<typeof checkDegrees> =>
+  isBlank(given)
+    ? { fault: `Enter the ${side} limit${unit ? `, or ${openEnd(side, unit)} if there is none` : ''}` }
+    : checkDegrees(`${side} limit`, given, unit);
 
-/** The one check of an item, for the editor and the file reader. It gives every fault, and never guesses. */
-export function checkItem(given: Partial<Record<keyof ChecklistItem, unknown>>): {
+const optional = (field: z.ZodType<string>, given: unknown) =>
+  isBlank(given) ? undefined : field.safeParse(given);
+
+/** The one check of an item, for the editor and every kind of file. It gives every fault, and never guesses. */
+export function checkItem(given: GivenItem): {
   item?: ChecklistItem;
   faults: ItemFaults;
+  coolingFaults: CoolingFaults;
 } {
   const label = labelField.safeParse(given.label ?? '');
-  const unit = unitField.safeParse(given.unit);
-  const low = checkLimit('low', given.low, unit.data);
-  const high = checkLimit('high', given.high, unit.data);
-  const faults = { label: faultOf(label), unit: faultOf(unit), low: low.fault, high: high.fault };
-  if (low.degrees === undefined || high.degrees === undefined) return { faults };
+  const unit = parseUnit(given.unit);
+  const low = checkLimit('low', given.low, unit);
+  const high = checkLimit('high', given.high, unit);
+  const group = optional(groupNameField, given.group);
+  const ask = optional(askField, given.ask);
+  const faults = {
+    label: faultOf(label),
+    unit: unit ? undefined : 'Give the unit as "C" or "F"',
+    low: low.fault,
+    high: high.fault,
+    group: group && faultOf(group),
+    ask: ask && faultOf(ask),
+  };
+  if (low.degrees === undefined || high.degrees === undefined) return { faults, coolingFaults: {} };
 
   // Which is the lower does not depend on the unit.
-  const limits = { low: toGrid(low.degrees, unit.data ?? 'C'), high: toGrid(high.degrees, unit.data ?? 'C') };
-  if (limits.low >= limits.high) {
-    const order = `The low limit (${low.degrees}) must be less than the high limit (${high.degrees})`;
-    return { faults: { ...faults, low: order } };
-  }
-  if (!label.success || !unit.success) return { faults };
-  return { item: { label: label.data, ...limits, unit: unit.data }, faults };
+  const limits = { low: toGrid(low.degrees, unit ?? 'C'), high: toGrid(high.degrees, unit ?? 'C') };
+  if (limits.low >= limits.high)
+    faults.low = `The low limit (${low.degrees}) must be less than the high limit (${high.degrees})`;
+  const timed = given.cooling && unit && checkCooling(given.cooling, limits.high, unit);
+  const coolingFaults = timed?.faults ?? {};
+  if (!label.success || !unit || Object.values({ ...faults, ...coolingFaults }).some(Boolean))
+    return { faults, coolingFaults };
+  const extras = definedIn({ group: group?.data, ask: ask?.data, cooling: timed?.cooling });
+  return { item: { label: label.data, ...limits, unit, ...extras }, faults, coolingFaults };
 }
 
-/** An item as it stands in the editor's fields. */
-export interface TypedItem extends Record<'label' | Side, string> {
-  unit: Unit;
-}
-
-/** The figures land on the same grid points again, so a limit changes only when someone retypes it. */
-export const typedItem = ({ label, low, high, unit }: ChecklistItem): TypedItem => ({
+/** As a checklist file has it. Each figure is in the item's unit, and lands on its grid point again. */
+export const writtenItem = ({ label, low, high, unit, group, ask, cooling }: ChecklistItem) => ({
   label,
-  low: String(toTypedDegrees(low, unit)),
-  high: String(toTypedDegrees(high, unit)),
+  low: toTypedDegrees(low, unit),
+  high: toTypedDegrees(high, unit),
   unit,
+  group,
+  ask,
+  cooling: cooling && writtenCooling(cooling, unit),
 });
 
-/** The same temperatures in another unit. Text that is not a number is left for its owner to mend. */
-export function inUnit(typed: TypedItem, unit: Unit): TypedItem {
-  if (unit === typed.unit) return typed;
-  const convert = (text: string) => {
-    const degrees = parseTypedNumber(text);
-    return degrees === null ? text : String(toTypedDegrees(toGrid(degrees, typed.unit), unit));
-  };
-  return { ...typed, unit, low: convert(typed.low), high: convert(typed.high) };
-}
+/** The item with whatever it does not mention of the one that it replaces. */
+export const itemOver = (old: ChecklistItem, item: ChecklistItem): ChecklistItem =>
+  definedIn({ ...old, cooling: old.cooling && coolingTo(old.cooling, item.high), ...item });
+
+/** What an item has besides its limits, in words and by name. */
+export const extrasOf = ({ group, ask, cooling, unit }: ChecklistItem) => ({
+  group,
+  question: ask && `“${ask}”`,
+  cooling: cooling && describeCoolingRule(cooling, unit),
+});

@@ -1,6 +1,7 @@
 import { parseTree, printParseErrorCode, type Node, type ParseError } from 'jsonc-parser';
 
 import { nameKey } from '../text';
+import { decodeText, EMPTY_FILE } from './fileText';
 
 /** A parsed file. Unlike JSON.parse it knows its lines, and keeps both values of a repeated key. */
 export interface JsonFile {
@@ -9,8 +10,9 @@ export interface JsonFile {
   sourceOf(node: Node): string;
 }
 
-const NOT_UTF8 =
-  'This is not UTF-8 text. Save the file as UTF-8, then choose it again. A spreadsheet, PDF or picture cannot be imported.';
+const NOT_UTF8 = 'This is not UTF-8 text. Save the file as UTF-8, then choose it again.';
+const FENCED =
+  'The checklist is inside a code fence, as a chat shows it. Remove the lines with ``` and any text outside them.';
 const NOT_JSON = 'This is not a checklist. A checklist is a JSON file that starts with {.';
 const CUT_SHORT = 'The file ends too early: a closing } or ] is missing';
 const QUOTES = 'Put text in straight double quotes, like "Milk", and write numbers like -18 or 4.5';
@@ -48,19 +50,12 @@ function explainSyntax(text: string, { error, offset }: ParseError): { offset: n
   return { offset, advice: SYNTAX_ADVICE[printParseErrorCode(error)] ?? QUOTES };
 }
 
-function decode(bytes: Uint8Array): string | null {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    return null;
-  }
-}
-
 /** The file, or the one reason why it cannot be read. Syntax errors after the first are mostly its echoes. */
 export function parseJsonFile(bytes: Uint8Array): JsonFile | string {
-  const text = decode(bytes);
-  if (text === null || text.includes('\0')) return NOT_UTF8;
-  if (!text.trim()) return 'The file is empty.';
+  const text = decodeText(bytes);
+  if (text === null) return NOT_UTF8;
+  if (!text.trim()) return EMPTY_FILE;
+  if (/^[ \t]*```/m.test(text)) return FENCED;
   if (!/^\s*[{/]/.test(text)) return NOT_JSON;
 
   const errors: ParseError[] = [];
@@ -90,19 +85,21 @@ export const valueOf = (node: Node | undefined): unknown => (node?.children ? no
 export const textOf = (file: JsonFile, node: Node | undefined) =>
   node?.type === 'number' ? file.sourceOf(node) : valueOf(node);
 
-/** The known keys of an object, in any letter case, and those of them that are given two different values. */
+/** An object's known keys, in any letter case; those that are given two different values; and its other keys. */
 export function membersOf<Key extends string>(file: JsonFile, object: Node, keys: readonly Key[]) {
   const spelling = (node: Node) => nameKey(node.children ? file.sourceOf(node) : String(node.value));
   const members: Partial<Record<Key, Node>> = {};
   const firstSpellings: Partial<Record<Key, string>> = {};
   const ambiguous = new Map<Key, Node>();
+  const unknown: string[] = [];
   for (const { children: [name, value] = [] } of object.children ?? []) {
     const written = String(name?.value).trim().toLowerCase();
     const key = keys.find((known) => known === written);
+    if (!key) unknown.push(String(name?.value));
     if (!key || !value) continue;
     const first = (members[key] ??= value);
     if (first === value) continue;
     if ((firstSpellings[key] ??= spelling(first)) !== spelling(value)) ambiguous.set(key, value);
   }
-  return { members, ambiguous };
+  return { members, ambiguous, unknown };
 }

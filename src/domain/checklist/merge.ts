@@ -47,6 +47,7 @@ export function mergeForm(stored: Profile, form: ProfileForm, now: number): Prof
     location: form.location,
     updatedAt: now,
     users: inheritIds(users, stored.users, ({ name }) => name),
+    groups: inheritIds(form.groups, stored.groups, ({ name }) => name),
     items: inheritIds(items, stored.items, ({ label }) => label),
     notes: inheritIds(form.notes, stored.notes, ({ text }) => text),
     recipients: inheritIds(recipients, stored.recipients, ({ email }) => email).map((recipient) => ({

@@ -6,41 +6,63 @@ import { counted, nameKey, tidy } from '../text';
 import {
   ENTRY_NOUN,
   faultOf,
+  isBlank,
   LIST_NAMES,
   MOST_BYTES,
   TEXT_FIELD,
   type Checklist,
+  type ChecklistGroup,
   type ChecklistItem,
   type ListName,
   type TextListName,
 } from './checklist';
-import { checkItem, isBlank } from './item';
+import { COOLING_SHAPE, type GivenCooling } from './cooling';
+import { checkGroup, GROUP_KEYS, groupCountFault } from './group';
+import { checkItem, ITEM_KEYS } from './item';
 import { membersOf, parseJsonFile, textOf, valueOf, type JsonFile } from './json';
 
 export const TOO_LARGE = 'The file is larger than 1 MB, which is the most that a checklist can be.';
 
-const ITEM_KEYS = ['label', 'unit', 'low', 'high'] as const;
 const ITEM_SHAPE = '{"label": "Milk", "low": 0, "high": 5, "unit": "C"}';
+const GROUP_SHAPE = '{"name": "Fridges", "times": ["07:00", "12:00"]}';
 const PROFILE_SHAPE = '"profile": {"name": "Main kitchen"}';
 
 /** One pass over a file, which gathers its problems as it goes. */
 interface Pass extends JsonFile {
   complain(node: Node, subject: string, fault: string): void;
+  ignoredKeys: Set<string>;
 }
+
+type FileList = ListName | 'groups';
 
 const isAbsent = (node: Node) => node.type === 'null';
 
-/** `item "Milk"`, or `item 3` when there is no text to know it by. */
-function subjectOf(list: ListName, text: unknown, index: number): string {
-  if (typeof text !== 'string' || isBlank(text)) return `${ENTRY_NOUN[list]} ${index + 1}`;
+function shortened(text: string): string {
   const characters = [...tidy(text)];
   const rest = characters.length > MOST_CHARACTERS.label ? '…' : '';
-  return `${ENTRY_NOUN[list]} "${characters.slice(0, MOST_CHARACTERS.label).join('')}${rest}"`;
+  return characters.slice(0, MOST_CHARACTERS.label).join('') + rest;
 }
 
-function complainOfAmbiguity(pass: Pass, subject: string, ambiguous: Map<string, Node>) {
+/** `item "Milk"`, or `item 3` when there is no text to know it by. */
+function subjectOf(list: FileList, text: unknown, index: number): string {
+  const named = typeof text === 'string' && !isBlank(text);
+  return `${ENTRY_NOUN[list]} ${named ? `"${shortened(text)}"` : index + 1}`;
+}
+
+type Members<Key extends string> = Partial<Record<Key, Node>>;
+
+/** The members of an object, with its repeated and unknown keys noted. */
+function readMembers<Key extends string>(
+  pass: Pass,
+  object: Node,
+  keys: readonly Key[],
+  subject: (members: Members<Key>) => string,
+): Members<Key> {
+  const { members, ambiguous, unknown } = membersOf(pass, object, keys);
+  for (const key of unknown) pass.ignoredKeys.add(shortened(key));
   for (const [key, node] of ambiguous)
-    pass.complain(node, subject, `"${key}" is given twice with different values. Keep one`);
+    pass.complain(node, subject(members), `"${key}" is given twice with different values. Keep one`);
+  return members;
 }
 
 function readText(pass: Pass, node: Node, subject: string, field: z.ZodType<string>) {
@@ -59,7 +81,7 @@ function isBlankEntry(entry: Node): boolean {
 }
 
 /** A list that is too long is refused without a look at its entries. */
-function entriesOf(pass: Pass, list: ListName, node: Node): Node[] {
+function entriesOf(pass: Pass, list: FileList, node: Node): Node[] {
   const entries = node.type === 'array' ? node.children?.filter((entry) => !isBlankEntry(entry)) : undefined;
   if (entries && entries.length <= MOST_ENTRIES[list]) return entries;
   pass.complain(
@@ -98,46 +120,112 @@ function readTexts(pass: Pass, list: TextListName, node: Node | undefined): stri
   });
 }
 
+interface NamedList<Key extends string, Entry> {
+  list: FileList;
+  /** The first is the entry's name. */
+  keys: readonly [Key, ...Key[]];
+  advice: string;
+  check(
+    members: Members<Key>,
+    subject: string,
+  ): { entry?: Entry; faults: Record<string, string | undefined> };
+}
+
+/** A list of objects, each with a name of its own. */
+function readNamed<Key extends string, Entry>(pass: Pass, node: Node, shape: NamedList<Key, Entry>): Entry[] {
+  const { list, keys, advice, check } = shape;
+  const [nameIn] = keys;
+  const firstWith = repeatFinder();
+  return entriesOf(pass, list, node).flatMap((object, index) => {
+    if (object.type !== 'object') {
+      pass.complain(object, subjectOf(list, textOf(pass, object), index), advice);
+      return [];
+    }
+    const subjectIn = (found: Members<Key>) => subjectOf(list, textOf(pass, found[nameIn]), index);
+    const members = readMembers(pass, object, keys, subjectIn);
+    const subject = subjectIn(members);
+    const nameNode = members[nameIn] ?? object;
+    const name = textOf(pass, members[nameIn]);
+    const first = typeof name === 'string' && !isBlank(name) && firstWith(name, nameNode);
+    if (first)
+      pass.complain(
+        nameNode,
+        subject,
+        `This ${nameIn} is also on line ${pass.lineOf(first)}. Give each its own`,
+      );
+
+    const { entry, faults } = check(members, subject);
+    for (const [key, fault] of Object.entries(faults))
+      if (fault) pass.complain(members[key as Key] ?? object, subject, fault);
+    return entry ? [entry] : [];
+  });
+}
+
+function readCooling(pass: Pass, node: Node | undefined, subject: string): GivenCooling | undefined {
+  if (!node || isBlank(valueOf(node))) return undefined;
+  const valuesIn = <Key extends string>(object: Node, keys: readonly Key[]): Members<Key> =>
+    object.type === 'object' ? readMembers(pass, object, keys, () => subject) : {};
+  const { from, stages } = valuesIn(node, ['from', 'stages']);
+  if (stages?.type !== 'array') {
+    pass.complain(node, subject, `Write cooling like ${COOLING_SHAPE}`);
+    return undefined;
+  }
+  return {
+    from: valueOf(from),
+    stages: (stages.children ?? []).map((stage) => {
+      const { to, minutes } = valuesIn(stage, ['to', 'minutes']);
+      return { to: valueOf(to), minutes: valueOf(minutes) };
+    }),
+  };
+}
+
 function readItems(pass: Pass, node: Node | undefined): ChecklistItem[] {
   if (!node || isAbsent(node)) {
     pass.complain(node ?? pass.root, 'items', `Add the list of items, like "items": [${ITEM_SHAPE}]`);
     return [];
   }
-  const firstWith = repeatFinder();
-  return entriesOf(pass, 'items', node).flatMap((entry, index) => {
-    if (entry.type !== 'object') {
-      pass.complain(
-        entry,
-        subjectOf('items', textOf(pass, entry), index),
-        `Write an item like ${ITEM_SHAPE}`,
-      );
-      return [];
-    }
-    const { members, ambiguous } = membersOf(pass, entry, ITEM_KEYS);
-    const label = textOf(pass, members.label);
-    const subject = subjectOf('items', label, index);
-    complainOfAmbiguity(pass, subject, ambiguous);
+  return readNamed(pass, node, {
+    list: 'items',
+    keys: ITEM_KEYS,
+    advice: `Write an item like ${ITEM_SHAPE}`,
+    check({ cooling, ...members }, subject) {
+      const given = Object.entries(members).map(([key, member]) => [
+        key,
+        key === 'low' || key === 'high' ? valueOf(member) : textOf(pass, member),
+      ]);
+      const { item, faults, coolingFaults } = checkItem({
+        ...Object.fromEntries(given),
+        cooling: readCooling(pass, cooling, subject),
+      });
+      for (const fault of Object.values(coolingFaults))
+        if (fault && cooling) pass.complain(cooling, subject, fault);
+      return { entry: item, faults };
+    },
+  });
+}
 
-    const first = typeof label === 'string' && !isBlank(label) && firstWith(label, members.label ?? entry);
-    if (first) {
-      const fault = `This label is also on line ${pass.lineOf(first)}. Give each its own`;
-      pass.complain(members.label ?? entry, subject, fault);
-    }
-    const { item, faults } = checkItem({
-      label,
-      unit: valueOf(members.unit),
-      low: valueOf(members.low),
-      high: valueOf(members.high),
-    });
-    for (const key of ITEM_KEYS) if (faults[key]) pass.complain(members[key] ?? entry, subject, faults[key]);
-    return item ? [item] : [];
+function readGroups(pass: Pass, node: Node | undefined): ChecklistGroup[] | undefined {
+  if (!node || isAbsent(node)) return undefined;
+  const listOf = (list: Node | undefined) =>
+    list?.type === 'array' ? list.children?.map((entry) => textOf(pass, entry)) : textOf(pass, list);
+  return readNamed(pass, node, {
+    list: 'groups',
+    keys: GROUP_KEYS,
+    advice: `Write a group like ${GROUP_SHAPE}`,
+    check({ name, times, days }) {
+      const { group, faults } = checkGroup({
+        name: textOf(pass, name),
+        times: listOf(times),
+        days: listOf(days),
+      });
+      return { entry: group, faults };
+    },
   });
 }
 
 function readProfile(pass: Pass, node: Node | undefined): Pick<Checklist, 'name' | 'location'> {
-  const found = node?.type === 'object' ? membersOf(pass, node, ['name', 'location']) : undefined;
-  if (found) complainOfAmbiguity(pass, 'profile', found.ambiguous);
-  const { name, location } = found?.members ?? {};
+  const { name, location } =
+    node?.type === 'object' ? readMembers(pass, node, ['name', 'location'], () => 'profile') : {};
   if (!name) pass.complain(node ?? pass.root, 'profile', `Give the profile's name, like ${PROFILE_SHAPE}`);
   return {
     name: (name && readText(pass, name, 'profile', profileNameField)) ?? '',
@@ -146,7 +234,7 @@ function readProfile(pass: Pass, node: Node | undefined): Pick<Checklist, 'name'
   };
 }
 
-export type ChecklistOutcome = { checklist: Checklist } | { problems: string[] };
+export type ChecklistOutcome = { checklist: Checklist; ignoredKeys: string[] } | { problems: string[] };
 
 /** The whole checklist, or all that is wrong with it in the order of its lines: never a part. */
 export function readChecklist(bytes: Uint8Array): ChecklistOutcome {
@@ -157,20 +245,23 @@ export function readChecklist(bytes: Uint8Array): ChecklistOutcome {
   const problems: { line: number; text: string }[] = [];
   const pass: Pass = {
     ...file,
+    ignoredKeys: new Set(),
     complain(node, subject, fault) {
       const line = file.lineOf(node);
       problems.push({ line, text: `Line ${line}, ${subject}: ${fault}` });
     },
   };
-  const { members, ambiguous } = membersOf(pass, file.root, ['profile', ...LIST_NAMES]);
-  complainOfAmbiguity(pass, 'checklist', ambiguous);
+  const members = readMembers(pass, file.root, ['profile', 'groups', ...LIST_NAMES], () => 'checklist');
   const checklist = {
     ...readProfile(pass, members.profile),
     users: readTexts(pass, 'users', members.users),
+    groups: readGroups(pass, members.groups),
     items: readItems(pass, members.items),
     notes: readTexts(pass, 'notes', members.notes),
     recipients: readTexts(pass, 'recipients', members.recipients),
   };
-  if (problems.length === 0) return { checklist };
+  const crowded = groupCountFault(checklist);
+  if (crowded) pass.complain(members.groups ?? members.items ?? file.root, 'groups', crowded);
+  if (problems.length === 0) return { checklist, ignoredKeys: [...pass.ignoredKeys] };
   return { problems: problems.sort((a, b) => a.line - b.line).map(({ text }) => text) };
 }

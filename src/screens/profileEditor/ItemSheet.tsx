@@ -1,101 +1,143 @@
-import { useRef, useState, type RefObject } from 'react';
-import { View, type TextInput } from 'react-native';
+import { useState, type ComponentProps } from 'react';
+import type { TextInput } from 'react-native';
 
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { Chips } from '../../components/Chips';
 import { Field } from '../../components/Field';
+import { Notice } from '../../components/Notice';
 import { UnitSegments } from '../../components/UnitSegments';
 import { Words } from '../../components/Words';
-import { checkItemEntry, type ItemEntry } from '../../domain/checklist/form';
-import { inUnit, openEnd, typedItem, type Side, type TypedItem } from '../../domain/checklist/item';
+import type { ItemEntry } from '../../domain/checklist/form';
+import { allGroups } from '../../domain/checklist/group';
+import {
+  blankDraft,
+  checkDraft,
+  COMMON_LIMITS,
+  conversionsIn,
+  draftOf,
+  inUnit,
+  withChoice,
+  withFiguresKept,
+  withTyped,
+  type DraftField,
+} from '../../domain/checklist/itemDraft';
+import type { Group } from '../../domain/profile';
 import { unitSign, type Unit } from '../../domain/temperature';
-import { useLayout } from '../../theme/layout';
 import { EntrySheet, type EntryEditing } from './EntrySheet';
+import { FieldRow } from './FieldRow';
+import { ItemOptions } from './ItemOptions';
 
-const LIMIT_LABELS: Record<Side, string> = { low: 'Low limit', high: 'High limit' };
-
-interface ReturnKey {
-  ref: RefObject<TextInput | null>;
-  returnKeyType: 'next' | 'done';
-  onSubmitEditing(): void;
+interface ItemSheetProps extends EntryEditing<ItemEntry> {
+  groups: Group[];
+  usualUnit: Unit;
 }
 
-const blankItem = (unit: Unit): TypedItem => ({ label: '', low: '', high: '', unit });
-
-export function ItemSheet({ usualUnit, ...editing }: EntryEditing<ItemEntry> & { usualUnit: Unit }) {
+export function ItemSheet({ groups, usualUnit, ...editing }: ItemSheetProps) {
   const { entries, id } = editing;
-  const { cramped } = useLayout();
+  const lists = { items: [...entries], groups };
   const stored = entries.find((entry) => entry.id === id);
-  const original = stored ? typedItem(stored) : blankItem(usualUnit);
-  const [typed, setTyped] = useState<TypedItem>(original);
+  const [original, setOriginal] = useState(() => (stored ? draftOf(stored) : blankDraft(usualUnit)));
+  const [draft, setDraft] = useState(original);
   const [tried, setTried] = useState(false);
-  const labelInput = useRef<TextInput>(null);
-  const lowInput = useRef<TextInput>(null);
-  const highInput = useRef<TextInput>(null);
-  const { entry, faults } = checkItemEntry(entries, id, typed);
-  const shown = tried ? faults : {};
+  const [unfolded, setUnfolded] = useState(!!(stored?.group ?? stored?.ask ?? stored?.cooling));
+  const [inputs] = useState(() => new Map<string, TextInput | null>());
+  const { entry, faults } = checkDraft(lists, id, draft);
+  const conversions = conversionsIn(draft);
+  const focus = (field: string) => inputs.get(field)?.focus();
 
   function check() {
     setTried(true);
     // Brings the first fault into view: with large text or a keyboard, it may be below the fold.
-    if (!entry) (faults.label ? labelInput : faults.low ? lowInput : highInput).current?.focus();
+    const [faulty] = Object.entries(faults).find(([, fault]) => fault) ?? [];
+    if (faulty) focus(faulty);
     return entry;
   }
 
   // The limits are not carried over: a food must never get another's by a slip.
   function startNext() {
-    setTyped(blankItem(typed.unit));
+    const blank = blankDraft(draft.unit, draft.text.group);
+    setOriginal(blank);
+    setDraft(blank);
     setTried(false);
-    labelInput.current?.focus();
+    focus('label');
   }
 
-  // Someone who types 41 and then notices °C means 41 °F, not 105.8.
-  const switchUnit = (unit: Unit) => setTyped(stored ? inUnit(typed, unit) : { ...typed, unit });
-
-  const limitField = (side: Side, returnKey: ReturnKey) => (
-    <View className={cramped ? '' : 'flex-1'}>
-      <Field
-        number
-        label={LIMIT_LABELS[side]}
-        hint={`${openEnd(side, typed.unit)} if there is none`}
-        suffix={<Words tone="muted">{unitSign(typed.unit)}</Words>}
-        value={typed[side]}
-        error={shown[side]}
-        onChangeText={(text) => setTyped({ ...typed, [side]: text })}
-        blurOnSubmit={false}
-        {...returnKey}
-      />
-    </View>
+  const field = (name: DraftField, props: ComponentProps<typeof Field>) => (
+    <Field
+      ref={(input) => void inputs.set(name, input)}
+      value={draft.text[name]}
+      error={tried ? faults[name] : undefined}
+      onChangeText={(text) => setDraft(withTyped(draft, name, text))}
+      blurOnSubmit={false}
+      {...props}
+    />
   );
+  const degrees = { number: true, suffix: <Words tone="muted">{unitSign(draft.unit)}</Words> };
+  const leadsTo = (next: DraftField) => ({
+    returnKeyType: 'next' as const,
+    onSubmitEditing: () => focus(next),
+  });
+  const contentOf = ({ text, unit, stages }: typeof draft) => JSON.stringify([text, unit, stages]);
 
   return (
     <EntrySheet
       {...editing}
       list="items"
-      retyped={JSON.stringify(typed) !== JSON.stringify(original)}
+      retyped={contentOf(draft) !== contentOf(original)}
       check={check}
       onAdded={startNext}
     >
       {(submit) => (
         <>
-          <Field
-            label="Label"
-            autoFocus={!stored}
-            value={typed.label}
-            error={shown.label}
-            onChangeText={(label) => setTyped({ ...typed, label })}
-            blurOnSubmit={false}
-            ref={labelInput}
-            returnKeyType="next"
-            onSubmitEditing={() => lowInput.current?.focus()}
+          {field('label', { label: 'Label', autoFocus: !stored, ...leadsTo('low') })}
+          <UnitSegments
+            label="Unit display"
+            value={draft.unit}
+            onChange={(unit) => setDraft(inUnit(draft, unit))}
           />
-          <UnitSegments label="Unit display" value={typed.unit} onChange={switchUnit} />
-          <View className={cramped ? 'gap-2' : 'flex-row gap-2'}>
-            {limitField('low', {
-              ref: lowInput,
-              returnKeyType: 'next',
-              onSubmitEditing: () => highInput.current?.focus(),
+          {conversions.length > 0 && (
+            <Notice
+              look="caution"
+              text={conversions.join(', ')}
+              action={{ label: 'Keep the figures', onPress: () => setDraft(withFiguresKept(draft)) }}
+            />
+          )}
+          <FieldRow>
+            {field('low', { label: 'Low limit', placeholder: 'None', ...degrees, ...leadsTo('high') })}
+            {field('high', {
+              label: 'High limit',
+              placeholder: 'None',
+              ...degrees,
+              returnKeyType: 'done',
+              onSubmitEditing: submit,
             })}
-            {limitField('high', { ref: highInput, returnKeyType: 'done', onSubmitEditing: submit })}
-          </View>
+          </FieldRow>
+          <Chips label="Common limits">
+            {COMMON_LIMITS[draft.unit].map((choice) => (
+              <Chip
+                key={choice.label}
+                label={choice.label}
+                onPress={() => setDraft(withChoice(draft, choice))}
+              />
+            ))}
+          </Chips>
+          {unfolded ? (
+            <ItemOptions
+              draft={draft}
+              groupNames={allGroups(lists).map(({ name }) => name)}
+              field={field}
+              degrees={degrees}
+              onChange={setDraft}
+            />
+          ) : (
+            <Button
+              look="quiet"
+              icon="expand-more"
+              label="Group, question and cooling"
+              onPress={() => setUnfolded(true)}
+            />
+          )}
         </>
       )}
     </EntrySheet>

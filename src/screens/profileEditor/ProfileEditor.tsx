@@ -122,7 +122,12 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
       />
       {sheet &&
         (list === 'items' ? (
-          <ItemSheet {...sheet} entries={form.items} usualUnit={form.items.at(-1)?.unit ?? unit} />
+          <ItemSheet
+            {...sheet}
+            entries={form.items}
+            groups={form.groups}
+            usualUnit={form.items.at(-1)?.unit ?? unit}
+          />
         ) : (
           <TextEntrySheet {...sheet} list={list} entries={form[list]} />
         ))}

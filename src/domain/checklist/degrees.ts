@@ -1,0 +1,40 @@
+import { describeRange, isInRange, toGrid, type Unit } from '../temperature';
+import { parseTypedNumber } from '../typedNumber';
+
+/** Lower-case text in which all that passes for a degree sign is one. The letter o is left to the patterns. */
+export const withPlainDegrees = (text: string) =>
+  text
+    .replace(/[º˚◦⁰ᵒ]/g, '°')
+    .replace(/℃/g, '°c')
+    .replace(/℉/g, '°f')
+    .toLowerCase();
+
+/** A unit in plain, lower-case text. Its one group is the name. */
+export const UNIT_PATTERN = String.raw`(?:°|o|deg(?:rees?)?\.?)? ?(celsius|centigrade|fahrenheit|c|f)`;
+const UNIT_ALONE = new RegExp(`^${UNIT_PATTERN}$`);
+
+export const unitNamed = (name: string): Unit => (name.startsWith('c') ? 'C' : 'F');
+
+export function parseUnit(given: unknown): Unit | undefined {
+  const name = typeof given === 'string' && UNIT_ALONE.exec(withPlainDegrees(given).trim())?.[1];
+  return name ? unitNamed(name) : undefined;
+}
+
+/** A number from a file or a field, in quotes or not. */
+export function numberIn(given: unknown): number | null {
+  if (typeof given === 'string') return parseTypedNumber(given);
+  return typeof given === 'number' ? given : null;
+}
+
+/** A temperature that `what` names, as written. Without a unit, its range cannot be checked. */
+export function checkDegrees(
+  what: string,
+  given: unknown,
+  unit: Unit | undefined,
+): { degrees?: number; fault?: string } {
+  const degrees = numberIn(given);
+  if (degrees === null) return { fault: `Write the ${what} as a plain number, like -18 or 4.5` };
+  if (unit && !isInRange(toGrid(degrees, unit)))
+    return { fault: `Keep the ${what} within ${describeRange(unit)}` };
+  return { degrees };
+}

@@ -1,0 +1,83 @@
+import type { ComponentProps, ReactNode } from 'react';
+
+import { Chip } from '../../components/Chip';
+import { Chips } from '../../components/Chips';
+import type { Field } from '../../components/Field';
+import { Section } from '../../components/Section';
+import { Segments } from '../../components/Segments';
+import { Words } from '../../components/Words';
+import {
+  COOLING_CHOICES,
+  withChoice,
+  withTyped,
+  type DraftField,
+  type ItemDraft,
+} from '../../domain/checklist/itemDraft';
+import { nameKey } from '../../domain/text';
+import { FieldRow } from './FieldRow';
+
+type FieldProps = ComponentProps<typeof Field>;
+
+const MINUTES = { inputMode: 'numeric', suffix: <Words tone="muted">min</Words> } as const;
+
+interface ItemOptionsProps {
+  draft: ItemDraft;
+  groupNames: string[];
+  /** Draws one of the draft's fields. */
+  field(name: DraftField, props: FieldProps): ReactNode;
+  /** What makes a field a temperature. */
+  degrees: Partial<FieldProps>;
+  onChange(draft: ItemDraft): void;
+}
+
+/** What an item may have besides its limits. */
+export function ItemOptions({ draft, groupNames, field, degrees, onChange }: ItemOptionsProps) {
+  const choices = COOLING_CHOICES[draft.unit];
+  const timings = [{ label: 'None' }, ...choices].map(({ label }, value) => ({ label, value }));
+
+  function setStages(stages: number) {
+    const choice = choices[stages - 1];
+    if (stages !== draft.stages) onChange(choice ? withChoice(draft, choice) : { ...draft, stages });
+  }
+
+  return (
+    <>
+      {field('group', { label: 'Group', placeholder: 'None' })}
+      {groupNames.length > 0 && (
+        <Chips label="Groups in use">
+          {groupNames.map((name) => {
+            const chosen = nameKey(name) === nameKey(draft.text.group);
+            return (
+              <Chip
+                key={name}
+                label={name}
+                role="checkbox"
+                aria-checked={chosen}
+                selected={chosen}
+                onPress={() => onChange(withTyped(draft, 'group', chosen ? '' : name))}
+              />
+            );
+          })}
+        </Chips>
+      )}
+      {field('ask', { label: 'Question before storing', placeholder: 'None', hint: 'Such as “Which dish?”' })}
+      <Section title="Timed cooling">
+        <Segments label="Timed cooling" options={timings} value={draft.stages} onChange={setStages} />
+        {draft.stages > 0 &&
+          field('from', { label: 'Clock starts at', placeholder: 'The first measurement', ...degrees })}
+        {draft.stages > 1 && (
+          <FieldRow>
+            {field('firstTo', { label: 'First down to', ...degrees })}
+            {field('firstMinutes', { label: 'Within', ...MINUTES })}
+          </FieldRow>
+        )}
+        {draft.stages > 0 &&
+          field('minutes', {
+            label: 'Down to the high limit within',
+            hint: 'Counted from the start',
+            ...MINUTES,
+          })}
+      </Section>
+    </>
+  );
+}
