@@ -1,0 +1,89 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+
+import { at, changing, createKitchen, fridgesAt, TODAY } from '../../../test/support/dayFacts';
+import { toDoOf } from './agenda';
+import { canClose, describeClosed } from './days';
+
+const NEXT_MORNING = at('09:10', TODAY + 1);
+
+test('Closed answers for the whole day, hides no reading, and can be taken back', () => {
+  const kitchen = createKitchen(fridgesAt('07:00', '12:00', '22:00'));
+  const closed = kitchen.close(TODAY, at('10:00'));
+  assert.deepEqual(toDoOf(kitchen.agenda(at('12:00'))), []);
+  kitchen.readAll(at('12:00'));
+  assert.deepEqual(kitchen.states(NEXT_MORNING), ['closed', 'done', 'closed']);
+  assert.deepEqual(kitchen.day(NEXT_MORNING).closed.map(describeClosed), ['Closed (Late shift)']);
+  kitchen.takeBack(closed, NEXT_MORNING);
+  assert.deepEqual(kitchen.states(NEXT_MORNING), ['missed', 'done', 'missed']);
+});
+
+test('Closed said afterwards tells who said it and when', () => {
+  const kitchen = createKitchen(fridgesAt('07:00'));
+  assert.ok(canClose(kitchen.day(NEXT_MORNING), NEXT_MORNING));
+  kitchen.close(TODAY, NEXT_MORNING);
+  assert.deepEqual(kitchen.states(NEXT_MORNING), ['closed']);
+  assert.deepEqual(kitchen.day(NEXT_MORNING).closed.map(describeClosed), [
+    'Closed (said afterwards by Late shift, 7 Jan 09:10)',
+  ]);
+});
+
+test('a day with readings cannot be closed afterwards, even by a phone that had not heard of them', () => {
+  const kitchen = createKitchen(fridgesAt('07:00'));
+  kitchen.read('Walk-in', at('15:00'));
+  assert.ok(!canClose(kitchen.day(NEXT_MORNING), NEXT_MORNING));
+  kitchen.close(TODAY, NEXT_MORNING);
+  assert.deepEqual(kitchen.states(NEXT_MORNING), ['missed']);
+  assert.deepEqual(kitchen.day(NEXT_MORNING).closed, []);
+});
+
+test('closing early on a day of work answers only for the checks still to come', () => {
+  const kitchen = createKitchen(fridgesAt('07:00', '12:00', '22:00'));
+  kitchen.readAll(at('12:00'));
+  kitchen.close(TODAY, at('15:00'));
+  assert.deepEqual(kitchen.states(NEXT_MORNING), ['missed', 'done', 'closed']);
+});
+
+function signedKitchen() {
+  const kitchen = createKitchen(fridgesAt('07:00', '22:00'));
+  const fail = kitchen.read('Walk-in', at('21:00'), { value: 9000 });
+  const unused = kitchen.notInUse('Fish fridge', at('21:01'));
+  kitchen.signOff(TODAY, at('01:00', TODAY + 1));
+  return { ...kitchen, fail, unused, changed: () => kitchen.day(NEXT_MORNING).changedSinceSignOff };
+}
+
+test('a sign-off hides nothing, and the work of other days does not change it', () => {
+  const kitchen = signedKitchen();
+  kitchen.readAll(at('07:00', TODAY + 1));
+  kitchen.edit(at('08:00', TODAY + 1), changing('Line fridge', { active: false }));
+  assert.equal(kitchen.changed(), false);
+  assert.deepEqual(kitchen.states(NEXT_MORNING), ['missed', 'missed']);
+  assert.equal(kitchen.agenda(NEXT_MORNING).openFails.length, 1);
+});
+
+const CHANGES: Record<string, (kitchen: ReturnType<typeof signedKitchen>) => unknown> = {
+  'a note': (kitchen) => kitchen.note(kitchen.fail, 'Discarded', NEXT_MORNING),
+  'a deletion': (kitchen) => kitchen.remove(kitchen.fail, NEXT_MORNING),
+  'a recheck': (kitchen) => kitchen.read('Walk-in', at('05:00', TODAY + 1), { about: kitchen.fail.id }),
+  'a Not in use taken back': (kitchen) => kitchen.takeBack(kitchen.unused, NEXT_MORNING),
+  'an earlier reading that another phone delivers late': (kitchen) => kitchen.read('Walk-in', at('15:00')),
+  'a cooling measurement': (kitchen) => kitchen.facts.others.push({ id: randomUUID(), day: TODAY }),
+};
+
+for (const [name, change] of Object.entries(CHANGES))
+  test(`${name} shows as a change since sign-off, until the day is signed again`, () => {
+    const kitchen = signedKitchen();
+    change(kitchen);
+    assert.equal(kitchen.changed(), true);
+    kitchen.signOff(TODAY, NEXT_MORNING);
+    assert.equal(kitchen.changed(), false);
+    assert.equal(kitchen.day(NEXT_MORNING).signOffs.length, 2);
+  });
+
+test('a check that is missed after the sign-off is a change too', () => {
+  const kitchen = createKitchen(fridgesAt('22:00'));
+  kitchen.signOff(TODAY, at('15:00'));
+  assert.equal(kitchen.day(at('23:00')).changedSinceSignOff, false);
+  assert.equal(kitchen.day(NEXT_MORNING).changedSinceSignOff, true);
+});
