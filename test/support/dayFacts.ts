@@ -66,7 +66,12 @@ export function createKitchen(lists: Partial<Profile> = {}, made = at('00:00', T
   function read(label: string, when: Stamp, changes: Partial<Reading> = {}) {
     const { id: itemId, low, high } = item(label);
     const reading = aReading(profile, { itemId, label, low, high, phoneId, ...when, ...changes });
-    return keep(facts.readings, { ...reading, seq: facts.readings.length, syncState: 'local', amendments: [] });
+    return keep(facts.readings, {
+      ...reading,
+      seq: facts.readings.length,
+      syncState: 'local',
+      amendments: [],
+    });
   }
 
   return {

@@ -116,8 +116,11 @@ export function slowChecks(facts: DayFacts, firstDay: number, lastDay: number, n
 /** The readings in the rounds that are under way. */
 export function slowRounds(facts: DayFacts, now: Stamp): string[] {
   const { profile } = facts.versions.at(-1)!;
-  const hasTimes = (name?: string) => profile.groups.some((group) => group.name === name && group.times.length > 0);
-  const items = profile.items.filter((item) => item.active && !item.ask && !item.cooling && !hasTimes(item.group));
+  const hasTimes = (name?: string) =>
+    profile.groups.some((group) => group.name === name && group.times.length > 0);
+  const items = profile.items.filter(
+    (item) => item.active && !item.ask && !item.cooling && !hasTimes(item.group),
+  );
   return [...new Set(items.map(({ group }) => group))].flatMap((name) => {
     const own = keptReadings(facts).filter(({ itemId }) =>
       items.some(({ id, group }) => id === itemId && group === name),
@@ -129,7 +132,9 @@ export function slowRounds(facts: DayFacts, now: Stamp): string[] {
       if (afterBreak || second) rounds.push([]);
       if (!reading.about) rounds.at(-1)!.push(reading);
     });
-    return own.some(({ instant }) => now.instant - instant < HOUR_MS) ? rounds.at(-1)!.map(({ id }) => id) : [];
+    return own.some(({ instant }) => now.instant - instant < HOUR_MS)
+      ? rounds.at(-1)!.map(({ id }) => id)
+      : [];
   });
 }
 

@@ -37,7 +37,10 @@ test('a reading at 06:10 counts for 07:00, and one at 09:30 counts for neither a
   kitchen.read('Walk-in', at('06:10'));
   kitchen.read('Line fridge', at('09:30'));
   const { checks, readings } = kitchen.day(at('15:00'));
-  assert.deepEqual(checks.map(describeCheck), ['Missed · 2 of 3 not measured', 'Missed · 3 of 3 not measured']);
+  assert.deepEqual(checks.map(describeCheck), [
+    'Missed · 2 of 3 not measured',
+    'Missed · 3 of 3 not measured',
+  ]);
   assert.equal(readings.length, 2);
 });
 
@@ -156,7 +159,12 @@ test("a check stops at its group's end, takes an item that asks, and leaves out 
   const [walkIn, delivery, stock] = inGroup('Fridges', ['Walk-in', 'Delivery', 'Stock']);
   const kitchen = createKitchen({
     groups: [aGroup('Fridges', ['07:00']), aGroup('Hot wells', ['07:00'])],
-    items: [walkIn!, ...inGroup('Hot wells', ['Soup']), { ...delivery!, ask: 'From?' }, { ...stock!, cooling }],
+    items: [
+      walkIn!,
+      ...inGroup('Hot wells', ['Soup']),
+      { ...delivery!, ask: 'From?' },
+      { ...stock!, cooling },
+    ],
   });
   const { id } = kitchen.read('Walk-in', at('07:00'));
   const check = progressOf(kitchen.agenda(at('07:00')), id)!;

@@ -31,7 +31,10 @@ function randomKitchen(seed: number) {
   const [zone, shift] = [random.pick([0, -300, 330, 780]), random.pick([60, -60, 30, 0])];
   const start = FIRST * DAY_MS - zone * MINUTE_MS;
   const change = start + DAY_MS + random.pick([0, 60, 120, 700]) * MINUTE_MS;
-  const stampAt = (instant: number): Stamp => ({ instant, offsetMin: instant < change ? zone : zone + shift });
+  const stampAt = (instant: number): Stamp => ({
+    instant,
+    offsetMin: instant < change ? zone : zone + shift,
+  });
   let now = stampAt(start + random.below(600) * MINUTE_MS);
   const kitchen = createKitchen(
     {
@@ -45,12 +48,14 @@ function randomKitchen(seed: number) {
   );
   const { readings, notInUse, closed } = kitchen.facts;
   const outcome = () => ({ value: random.chance(0.2) ? 9000 : 3000, note: random.pick([null, 'Moved']) });
-  const withOne = <One>(all: One[], act: (one: One) => unknown) => all.length > 0 && act(random.pick(all.slice(-4)));
+  const withOne = <One>(all: One[], act: (one: One) => unknown) =>
+    all.length > 0 && act(random.pick(all.slice(-4)));
   const failed = () => readings.filter(({ result }) => result === 'F');
   const itemChanges = [{ active: false }, { active: true }, { high: 6000 }, { ask: 'Which?' }];
   const rare = [
     () => kitchen.notInUse(random.pick(LABELS), now),
-    () => withOne(failed(), (one) => kitchen.read(one.label, now, { ...outcome(), about: one.about ?? one.id })),
+    () =>
+      withOne(failed(), (one) => kitchen.read(one.label, now, { ...outcome(), about: one.about ?? one.id })),
     () => withOne(failed(), (one) => kitchen.note(one, 'Discarded', now)),
     () => withOne(failed(), (one) => kitchen.noRecheck(one, now)),
     () => withOne(readings, (one) => kitchen.remove(one, now)),
@@ -73,7 +78,8 @@ function randomKitchen(seed: number) {
   return { kitchen, random, now: stampAt(now.instant + random.pick([0, 10, 59, 60, 720]) * MINUTE_MS) };
 }
 
-const checksOf = (facts: DayFacts, now: Stamp) => daysOf(facts, FIRST, LAST, now).flatMap(({ checks }) => checks);
+const checksOf = (facts: DayFacts, now: Stamp) =>
+  daysOf(facts, FIRST, LAST, now).flatMap(({ checks }) => checks);
 
 const plainly = ({ group, at, state, items }: Check) => ({
   name: group.name,
@@ -139,7 +145,9 @@ test('no edit changes a check that had ended before it', () => {
     const { kitchen, random, now } = randomKitchen(seed);
     const { facts } = kitchen;
     const cut = 1 + random.below(facts.versions.length);
-    const edits = facts.versions.slice(cut).map(({ since, offsetMin }) => wallClockMs({ instant: since, offsetMin }));
+    const edits = facts.versions
+      .slice(cut)
+      .map(({ since, offsetMin }) => wallClockMs({ instant: since, offsetMin }));
     const ended = (checks: Check[]) =>
       inOrder(checks.filter(({ ends }) => ends < Math.min(...edits)).map(plainly)).map(
         // Which day a later reading belongs to can decide whether Closed stands.
