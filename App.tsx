@@ -26,7 +26,7 @@ import { openRecordsFile } from './src/platform/recordsFile';
 import { regionalDateStyle, regionalUnit } from './src/platform/region';
 import { deviceScreenReader } from './src/platform/screenReader';
 import { deviceStorage } from './src/platform/storage';
-import { deviceTransport } from './src/probe/deviceTransport';
+import { deviceTransport } from './src/probe/transports/deviceTransport';
 import { createServices } from './src/services';
 import { FONT_FILES } from './src/theme/fonts';
 

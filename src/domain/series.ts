@@ -18,10 +18,7 @@ export const seriesFields = {
   after: z.int().optional(),
 };
 
-export interface SeriesValue extends Stamp, z.infer<z.ZodObject<typeof seriesFields>> {
-  id: string;
-  by?: string;
-}
+export type SeriesValue = z.infer<z.ZodObject<typeof seriesFields>> & Stamp & { id: string; by?: string };
 
 /** Its own instant, or that of the one before it if the clock had been put back. */
 export const placeOf = ({ instant, after = instant }: Pick<SeriesValue, 'instant' | 'after'>) =>

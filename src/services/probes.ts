@@ -1,10 +1,10 @@
 import type { Clock } from '../domain/time';
 import type { Foreground } from '../platform/foreground';
 import type { Storage } from '../platform/storage';
-import { createPairableLink } from '../probe/link';
-import { createMemory } from '../probe/memory';
+import { createPairableLink } from '../probe/probeLink';
+import { createMemory } from '../probe/link/memory';
 import { createPractice } from '../probe/practice/practiceProbe';
-import type { Transport } from '../probe/transport';
+import type { Transport } from '../probe/transports/transport';
 
 const KEY = 'probe';
 

@@ -1,7 +1,7 @@
 import type { RadioBlock, RadioState } from '../../src/domain/probe';
 import type { Clock } from '../../src/domain/time';
 import { createSimulatedTransport } from '../../src/probe/practice/simulatedTransport';
-import { TransportError, type Transport, type TransportFault } from '../../src/probe/transport';
+import { TransportError, type Transport, type TransportFault } from '../../src/probe/transports/transport';
 import { createSimulatedProbe } from './simulatedProbe';
 
 /** A phone's Bluetooth with one BlueTherm in range. Push more devices onto `air`. */

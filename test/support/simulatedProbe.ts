@@ -3,7 +3,7 @@ import { BATTERY } from '../../src/probe/drivers/battery';
 import { BLUETHERM, COMMAND, encodeCode, NOTICE } from '../../src/probe/drivers/bluetherm';
 import { createInstrument } from '../../src/probe/practice/instrument';
 import { createPeripheral } from '../../src/probe/practice/peripheral';
-import type { Advert } from '../../src/probe/transport';
+import type { Advert } from '../../src/probe/transports/transport';
 
 export const PROBE_ID = 'C4:BE:84:12:34:56';
 export const PROBE_NAME = '12345678 ThermapenBlue';

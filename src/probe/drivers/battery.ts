@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../../domain/time';
-import { standardUuid, type Connection } from '../transport';
+import { standardUuid, type Connection } from '../transports/transport';
 import type { DriverContext, ProbeEvent } from './driver';
 
 export const BATTERY = { service: standardUuid('180f'), level: standardUuid('2a19') };

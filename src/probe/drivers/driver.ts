@@ -1,6 +1,6 @@
 import type { Clock } from '../../domain/time';
 import type { Scope } from '../scope';
-import type { Advert, Connection } from '../transport';
+import type { Advert, Connection } from '../transports/transport';
 
 /** What one packet says about the temperature. A packet that says nothing is decoded as null. */
 export type Measurement = { kind: 'temperature'; celsius: number } | { kind: 'fault'; message: string };

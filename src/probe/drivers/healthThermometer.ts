@@ -1,4 +1,4 @@
-import { standardUuid } from '../transport';
+import { standardUuid } from '../transports/transport';
 import { BATTERY, watchBattery } from './battery';
 import { SENSOR_ERROR, viewOf, type ConnectingDriver, type Measurement } from './driver';
 

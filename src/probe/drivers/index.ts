@@ -1,4 +1,4 @@
-import type { Advert, ChooserFilter } from '../transport';
+import type { Advert, ChooserFilter } from '../transports/transport';
 import { bluetherm } from './bluetherm';
 import { combustion } from './combustion';
 import { companyOf, type ConnectingDriver, type Driver } from './driver';

@@ -1,6 +1,6 @@
 import type { Clock } from '../../domain/time';
 import { createScope, type Scope } from '../scope';
-import type { Advert } from '../transport';
+import type { Advert } from '../transports/transport';
 
 interface PeripheralPlan {
   advert: Advert;

@@ -3,9 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import type { PracticeFood } from '../../domain/probe';
 import type { Clock } from '../../domain/time';
 import { bluetherm } from '../drivers/bluetherm';
-import { createFixedLink } from '../link';
-import { createMemory } from '../memory';
-import type { ForegroundEvents } from '../presence';
+import { createFixedLink } from '../probeLink';
+import { createMemory } from '../link/memory';
+import type { ForegroundEvents } from '../link/presence';
 import { createInstrument } from './instrument';
 import { createSimulatedTransport } from './simulatedTransport';
 

@@ -9,7 +9,7 @@ import { isInRange, type MilliC } from '../../domain/temperature';
 import type { Buzzer } from '../../platform/buzzer';
 import type { Foreground } from '../../platform/foreground';
 import type { ScreenReader } from '../../platform/screenReader.types';
-import type { ProbeLink } from '../../probe/link';
+import type { ProbeLink } from '../../probe/probeLink';
 import type { Core } from '../core';
 import type { SettingsService } from '../settings';
 import { createAlerts } from './alerts';

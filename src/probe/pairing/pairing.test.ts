@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createProbeRig, TO_LIVE_MS } from '../../test/support/probeRig';
+import { createProbeRig, TO_LIVE_MS } from '../../../test/support/probeRig';
 import {
   createOtherDevice,
   createSimulatedProbe,
   fromHex,
   PROBE_ID,
   PROBE_NAME,
-} from '../../test/support/simulatedProbe';
-import { HEALTH_THERMOMETER } from './drivers/healthThermometer';
+} from '../../../test/support/simulatedProbe';
+import { HEALTH_THERMOMETER } from '../drivers/healthThermometer';
 
 async function searching(stored: unknown = null) {
   const rig = await createProbeRig(stored === 'paired' ? undefined : stored);

@@ -1,6 +1,6 @@
 import { BleManager, ScanMode, State, type BleError, type Device } from 'react-native-ble-plx';
 
-import type { RadioState } from '../domain/probe';
+import type { RadioState } from '../../domain/probe';
 import { bleFault, bytesOf, connectBle } from './bleConnection';
 import { isPermitted, openSettings, remedyFor, requestAccess } from './phoneAccess';
 import { TransportError, type Advert, type ScanFinder, type Transport } from './transport';

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Clock } from '../domain/time';
+import type { Clock } from '../../domain/time';
 
 /** One screen may let go just before the next takes hold. */
 const HANDOVER_MS = 500;

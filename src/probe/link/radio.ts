@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { RadioState } from '../domain/probe';
+import type { RadioState } from '../../domain/probe';
 import type { Memory } from './memory';
-import type { Transport } from './transport';
+import type { Transport } from '../transports/transport';
 
 /** Follows the state of Bluetooth, and leaves the transport untouched until there is a reason to look. */
 export function createRadio(transport: Transport, memory: Memory) {

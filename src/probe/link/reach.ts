@@ -1,7 +1,7 @@
-import { CONNECTING_DRIVERS, driverById, type Target } from './drivers';
-import type { Controls, DriverContext, ListeningDriver } from './drivers/driver';
+import { CONNECTING_DRIVERS, driverById, type Target } from '../drivers';
+import type { Controls, DriverContext, ListeningDriver } from '../drivers/driver';
 import type { Scanner } from './scanner';
-import type { Transport } from './transport';
+import type { Transport } from '../transports/transport';
 
 export interface Reached {
   driver: string;

@@ -1,12 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { NearbyDevice } from '../domain/probe';
+import type { NearbyDevice } from '../../domain/probe';
 import { chooseDevice } from './chooser';
-import type { Connector, LinkParts, PairOutcome } from './connector';
-import { PROBE_FILTERS, type Target } from './drivers';
+import type { Connector, LinkParts, PairOutcome } from '../link/connector';
+import { PROBE_FILTERS, type Target } from '../drivers';
 import { createNearbyList } from './nearby';
-import { createScope, type Scope } from './scope';
-import { faultOf, isRadioFault, type ChooserFinder } from './transport';
+import { createScope, type Scope } from '../scope';
+import { faultOf, isRadioFault, type ChooserFinder } from '../transports/transport';
 
 const LIST_REFRESH_MS = 1000;
 

@@ -1,9 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import { isBlocked, type LinkState, type RadioBlock, type Remedy } from '../domain/probe';
-import { chooseAgain } from './chooser';
-import { createConnector, type Connector, type LinkParts } from './connector';
-import { createPairing, type Pairing } from './pairing';
+import { chooseAgain } from './pairing/chooser';
+import { createConnector, type Connector, type LinkParts } from './link/connector';
+import { createPairing, type Pairing } from './pairing/pairing';
 
 export interface ProbeLink {
   store: StoreApi<LinkState>;

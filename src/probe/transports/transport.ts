@@ -1,5 +1,5 @@
-import type { RadioBlock, RadioState, Remedy } from '../domain/probe';
-import type { Scope } from './scope';
+import type { RadioBlock, RadioState, Remedy } from '../../domain/probe';
+import type { Scope } from '../scope';
 
 export const CONNECT_TIMEOUT_MS = 10_000;
 

@@ -6,7 +6,7 @@ import {
   type Characteristic as BleCharacteristic,
 } from 'react-native-ble-plx';
 
-import type { Scope } from './scope';
+import type { Scope } from '../scope';
 import {
   CONNECT_TIMEOUT_MS,
   TransportError,

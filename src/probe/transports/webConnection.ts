@@ -1,4 +1,4 @@
-import type { Scope } from './scope';
+import type { Scope } from '../scope';
 import { TransportError, type Characteristic, type Connection } from './transport';
 import type { WebCharacteristic, WebDevice } from './webBluetooth.types';
 

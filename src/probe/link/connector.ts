@@ -1,19 +1,19 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { isBlocked, type LinkState, type RadioState } from '../domain/probe';
-import { MINUTE_MS, type Clock } from '../domain/time';
-import type { Target } from './drivers';
-import type { Controls } from './drivers/driver';
+import { isBlocked, type LinkState, type RadioState } from '../../domain/probe';
+import { MINUTE_MS, type Clock } from '../../domain/time';
+import type { Target } from '../drivers';
+import type { Controls } from '../drivers/driver';
 import type { Memory } from './memory';
 import { createPresence, type ForegroundEvents } from './presence';
 import { createRadio } from './radio';
 import type { Reached } from './reach';
 import { DISCONNECTED, explainOutage, keepConnected } from './retries';
 import { createScanner } from './scanner';
-import { createScope } from './scope';
+import { createScope } from '../scope';
 import type { Ending } from './session';
-import type { Transport } from './transport';
+import type { Transport } from '../transports/transport';
 
 export interface LinkParts {
   clock: Clock;

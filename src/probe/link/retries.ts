@@ -1,6 +1,6 @@
-import { MOST_RETRIES, type LinkState } from '../domain/probe';
-import type { Target } from './drivers';
-import type { Scope } from './scope';
+import { MOST_RETRIES, type LinkState } from '../../domain/probe';
+import type { Target } from '../drivers';
+import type { Scope } from '../scope';
 import { runSession, type Ending, type SessionParts } from './session';
 
 /** Doubles with each try, which leaves time to walk back into range or to switch the probe on. */

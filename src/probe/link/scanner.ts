@@ -1,7 +1,7 @@
-import { MINUTE_MS, type Clock } from '../domain/time';
+import { MINUTE_MS, type Clock } from '../../domain/time';
 import type { Radio } from './radio';
-import { createScope, type Scope } from './scope';
-import { isRadioFault, type Advert, type ScanFinder, type TransportFault } from './transport';
+import { createScope, type Scope } from '../scope';
+import { isRadioFault, type Advert, type ScanFinder, type TransportFault } from '../transports/transport';
 
 // Android refuses a sixth start within 30 s, and ends a scan that has run for long.
 const MOST_STARTS = 5;

@@ -1,12 +1,12 @@
-import { LOST_AFTER_MS, type LinkState } from '../domain/probe';
-import { toGrid } from '../domain/temperature';
-import type { Clock } from '../domain/time';
-import type { Target } from './drivers';
-import type { ProbeEvent } from './drivers/driver';
+import { LOST_AFTER_MS, type LinkState } from '../../domain/probe';
+import { toGrid } from '../../domain/temperature';
+import type { Clock } from '../../domain/time';
+import type { Target } from '../drivers';
+import type { ProbeEvent } from '../drivers/driver';
 import { reach, type Reached } from './reach';
 import type { Scanner } from './scanner';
-import type { Scope } from './scope';
-import { CONNECT_TIMEOUT_MS, faultOf, type Transport, type TransportFault } from './transport';
+import type { Scope } from '../scope';
+import { CONNECT_TIMEOUT_MS, faultOf, type Transport, type TransportFault } from '../transports/transport';
 
 /** Connecting, then finding the services and subscribing, which have no time limit of their own. */
 const SET_UP_MS = CONNECT_TIMEOUT_MS + 5000;

@@ -1,7 +1,7 @@
-import type { Connector } from './connector';
-import { PROBE_FILTERS, PROBE_SERVICES, type Target } from './drivers';
-import type { Memory } from './memory';
-import type { ChooserFilter, ChooserFinder } from './transport';
+import type { Connector } from '../link/connector';
+import { PROBE_FILTERS, PROBE_SERVICES, type Target } from '../drivers';
+import type { Memory } from '../link/memory';
+import type { ChooserFilter, ChooserFinder } from '../transports/transport';
 
 const UNNAMED = 'Unnamed device';
 

@@ -1,7 +1,7 @@
-import type { NearbyDevice } from '../domain/probe';
-import type { Clock } from '../domain/time';
-import { recognise, type Target } from './drivers';
-import type { Advert } from './transport';
+import type { NearbyDevice } from '../../domain/probe';
+import type { Clock } from '../../domain/time';
+import { recognise, type Target } from '../drivers';
+import type { Advert } from '../transports/transport';
 
 const QUIET_AFTER_MS = 10_000;
 

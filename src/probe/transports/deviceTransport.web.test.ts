@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createFakeForeground, createMemoryStorage } from '../../test/support/devices';
-import { createFakeClock } from '../../test/support/fakeClock';
-import { createFakeWebBluetooth } from '../../test/support/fakeWebBluetooth';
-import { TO_LIVE_MS } from '../../test/support/probeRig';
-import { createSimulatedProbe, PAIRED } from '../../test/support/simulatedProbe';
-import { createProbes } from '../services/probes';
+import { createFakeForeground, createMemoryStorage } from '../../../test/support/devices';
+import { createFakeClock } from '../../../test/support/fakeClock';
+import { createFakeWebBluetooth } from '../../../test/support/fakeWebBluetooth';
+import { TO_LIVE_MS } from '../../../test/support/probeRig';
+import { createSimulatedProbe, PAIRED } from '../../../test/support/simulatedProbe';
+import { createProbes } from '../../services/probes';
 import { deviceTransport } from './deviceTransport.web';
-import { PROBE_SERVICES } from './drivers';
+import { PROBE_SERVICES } from '../drivers';
 import type { WebBluetooth } from './webBluetooth.types';
 
 const setBluetooth = (bluetooth?: WebBluetooth) =>
