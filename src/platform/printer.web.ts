@@ -1,15 +1,23 @@
+import { withPageRule } from '../domain/export/print/paper';
 import type { Printer } from './printer.types';
 
-const FRAME_ID = 'print-frame';
+/** Some browsers return from print(), and fire afterprint, while their dialog still needs the frame. */
+function removeOnceBackInTheApp(frame: HTMLIFrameElement) {
+  const listening = new AbortController();
+  const remove = () => {
+    listening.abort();
+    frame.remove();
+  };
+  for (const event of ['click', 'keydown', 'popstate'])
+    window.addEventListener(event, remove, { capture: true, signal: listening.signal });
+}
 
 /** A browser prints a whole document, so the record gets one of its own, in a frame where no script may run. */
 export const devicePrinter: Printer = {
-  async print(html) {
-    // Some browsers return from print() while the dialog still needs the frame, so it stays until the next time.
-    document.getElementById(FRAME_ID)?.remove();
+  async print(printout) {
     const frame = Object.assign(document.createElement('iframe'), {
-      id: FRAME_ID,
-      srcdoc: html,
+      id: 'print-frame',
+      srcdoc: withPageRule(printout),
       inert: true,
     });
     frame.setAttribute('sandbox', 'allow-same-origin allow-modals');
@@ -19,5 +27,6 @@ export const devicePrinter: Printer = {
       document.body.append(frame);
     });
     frame.contentWindow?.print();
+    removeOnceBackInTheApp(frame);
   },
 };

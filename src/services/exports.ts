@@ -4,8 +4,7 @@ import type { Display } from '../domain/display';
 import { createCsvLines, CSV_START } from '../domain/export/csv';
 import { csvFileName } from '../domain/export/fileName';
 import { resultsMail } from '../domain/export/mail';
-import { layOut, printDocument, type LaidOutRow } from '../domain/export/printPage';
-import { MOST_PRINTED, printRow } from '../domain/export/printRow';
+import { listPrint, MOST_PRINTED, printRow, type PrintRow } from '../domain/export/print/list';
 import { withAddress, withTick } from '../domain/export/recipients';
 import { summarise, type Destination } from '../domain/export/record';
 import type { Recipient } from '../domain/profile';
@@ -77,11 +76,10 @@ export function createExports(
         if (counts.total > MOST_PRINTED)
           throw new Error(`A print holds up to ${counted(MOST_PRINTED, 'reading')}.`);
         const now = clock.now();
-        const rows: LaidOutRow[] = [];
-        for await (const page of pages())
-          rows.push(...page.map((reading) => layOut(printRow(reading, display))));
+        const rows: PrintRow[] = [];
+        for await (const page of pages()) rows.push(...page.map((reading) => printRow(reading, display)));
         const summary = summarise(profile, filter, counts, display);
-        await printer.print(printDocument(summary, rows, `${display.date(now)} ${display.time(now)}`));
+        await printer.print(listPrint(summary, rows, `${display.date(now)} ${display.time(now)}`));
       }).catch(reporting('print_failed', watch)),
 
     tickRecipient: (profileId: string, id: string, selected: boolean) =>

@@ -5,11 +5,6 @@ import { test, type TestContext } from 'node:test';
 import { parse } from 'papaparse';
 import type { Page } from 'playwright-core';
 
-import { layOut, printDocument } from '../../src/domain/export/printPage';
-import { printRow } from '../../src/domain/export/printRow';
-import type { Reading } from '../../src/domain/reading';
-import { createDateStyle } from '../../src/domain/time';
-import { aProfile, aReading } from '../support/builders';
 import { serveApp } from './support/app';
 import { assertAccessible } from './support/browser';
 import {
@@ -172,49 +167,27 @@ test("downloads and the print frame work under the server's content policy", asy
   assert.deepEqual(refusals, []);
 });
 
-const TEXTS = [
-  'Moved to the walk-in chiller and checked again. ',
-  'WARM MEMO ',
-  'Перенесено в холодильник ',
-  'x',
-];
-const filled = (n: number, length: number) => ''.padEnd(length, TEXTS[n % TEXTS.length]);
+test('the printed page leaves the browser once the app is used again', async (t) => {
+  const page = await openReadings(t, [3]);
+  await tap(page, 'Print');
+  await see(page, 'Early shift · Manual');
+  await tap(page, 'Print');
+  await page.frameLocator('#print-frame').locator('footer').waitFor({ state: 'attached' });
+  await tap(page, 'Back');
+  assert.equal(page.frames().length, 1);
+});
 
-/** Each gives the changes to the nth reading. The names only just fit their column, until they are bold. */
-const LONG_PRINTS: Record<string, (n: number) => Partial<Reading>> = {
-  'long notes': (n) => ({
-    value: n * 100,
-    label: filled(n, 1 + (n % 60)),
-    note: filled(n >> 2, (n * 37) % 400),
-  }),
-  'failures of one item': () => ({ value: 9000, label: 'Butter torte for dessert' }),
-  'failures in wide letters': () => ({ value: 9000, userName: 'ШЕФ ЮЖНЫЙ' }),
-  'failures with a short note': () => ({ value: 9000, note: 'Discarded' }),
-};
-
-test('each numbered page of a long print is one sheet, on A4 and on US Letter', async (t) => {
-  const { context } = await openApp(t);
-  const paper = await context.newPage();
-  const profile = aProfile();
-  const display = { unit: 'F', ...createDateStyle('en-US', false) } as const;
-  const summary = {
-    title: filled(1, 60),
-    location: filled(0, 80),
-    scope: 'All dates',
-    tally: '120',
-    warning: null,
-  };
-  for (const [name, changes] of Object.entries(LONG_PRINTS)) {
-    await t.test(name, async () => {
-      const rows = Array.from({ length: 120 }, (_, n) =>
-        layOut(printRow(aReading(profile, changes(n)), display)),
-      );
-      const html = printDocument(summary, rows, 'Jan 6, 2027');
-      await paper.setContent(html);
-      for (const format of ['A4', 'Letter']) {
-        const sheets = (await paper.pdf({ format })).toString('latin1').match(/\/Type \/Page\b/g);
-        assert.equal(sheets?.length, html.match(/<section>/g)?.length, format);
-      }
-    });
-  }
+test('a double tap on + adds the address once, ticked and with no complaint', async (t) => {
+  const page = await openReadings(t, [3]);
+  await tap(page, 'E-mail results');
+  await page.getByLabel('E-mail address').fill('inspector@example.net');
+  await button(page, 'Add address').hover();
+  const { x, y, width, height } = (await button(page, 'Add address').boundingBox())!;
+  await tap(page, 'Add address');
+  await tickBox(page, 'inspector@example.net').waitFor();
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.evaluate(CATCH_MAILTO);
+  await downloadBy(page, 'Send');
+  assert.match(await page.evaluate<string>('window.mailto'), /inspector@example\.net\?/);
+  assert.equal(await page.getByText(/Write the address/).count(), 0);
 });

@@ -1,11 +1,13 @@
 import { Platform } from 'react-native';
 
+import { printout } from '../../src/domain/export/print/pages';
+import { SIDEWAYS, UPRIGHT } from '../../src/domain/export/print/paper';
 import { DAY_MS } from '../../src/domain/time';
 import { deviceExportFiles } from '../../src/platform/exportFiles';
 import { devicePrinter } from '../../src/platform/printer';
 import { disk } from './__mocks__/expo-file-system';
 import { mailApp } from './__mocks__/expo-mail-composer';
-import { printDialog } from './__mocks__/expo-print';
+import { printDialog, sheetOf } from './__mocks__/expo-print';
 import { shared } from './__mocks__/expo-sharing';
 
 const message = { to: ['quality@example.com'], subject: 'Readings', body: 'Attached' };
@@ -80,10 +82,40 @@ if (onAndroid) {
   });
 }
 
+test('several files go in one mail, and each is shared and saved', async () => {
+  const files = await deviceExportFiles.write(
+    ...['readings.csv', 'cooling.csv'].map((name) => ({ name, mimeType: 'text/csv', pieces: [name] })),
+  );
+  await files.mail(message);
+  expect(mailApp.composed.map(({ attachments }) => attachments!.map(disk.text))).toEqual([
+    ['readings.csv', 'cooling.csv'],
+  ]);
+  await files.save();
+  const saved = onAndroid
+    ? disk.files().filter((uri) => uri.startsWith('content:'))
+    : shared.map(({ uri }) => uri);
+  expect(saved.map(disk.text)).toEqual(['readings.csv', 'cooling.csv']);
+});
+
+const page = (paper = UPRIGHT) => printout(paper, 'Record', ['<p>Record</p>']);
+
 test('a cancelled print is no fault, and a broken one is', async () => {
   printDialog.outcome = 'cancelled';
-  await devicePrinter.print('<p>Record</p>');
-  expect(printDialog.opened).toMatchObject([{ html: '<p>Record</p>', margins: { top: 36, left: 36 } }]);
+  await devicePrinter.print(page());
+  expect(printDialog.opened[0]!.html).toContain('<p>Record</p>');
   printDialog.outcome = 'broken';
-  await expect(devicePrinter.print('<p>Record</p>')).rejects.toThrow('printing');
+  await expect(devicePrinter.print(page())).rejects.toThrow('printing');
 });
+
+test.each([UPRIGHT, SIDEWAYS])(
+  'a $orientation page gets its margins once, whatever the phone’s text size',
+  async (paper) => {
+    printDialog.textSize = 130;
+    await devicePrinter.print(page(paper));
+    expect(sheetOf(printDialog.opened[0]!)).toEqual({
+      orientation: paper.orientation,
+      margin: paper.margin,
+      textZoom: 100,
+    });
+  },
+);

@@ -1,4 +1,5 @@
 import type { MailMessage } from '../../src/domain/export/mail';
+import type { Printout } from '../../src/domain/export/print/paper';
 import type { ReadingFilter } from '../../src/domain/reading';
 import type { Unit } from '../../src/domain/temperature';
 import { createDateStyle } from '../../src/domain/time';
@@ -39,7 +40,7 @@ export function createFakeOutlets() {
   const printed: string[] = [];
   return {
     exportFiles: createFakeExportFiles(),
-    printer: { printed, print: async (html: string) => void printed.push(html) },
+    printer: { printed, print: async ({ html }: Printout) => void printed.push(html) },
   };
 }
 

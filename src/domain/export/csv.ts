@@ -6,6 +6,7 @@ import { formatNumber, type Unit } from '../temperature';
 import { DAY_MS, wallClockMs } from '../time';
 import { isoDate } from './calendar';
 import { recordTitle, type ExportedReading } from './record';
+import { remembering } from './remembering';
 
 /** The byte-order mark is what makes Excel read the file as UTF-8. */
 export const CSV_START =
@@ -19,21 +20,6 @@ const TEXT_RULES = {
 };
 
 const textCell = (text: string) => unparse([[text]], TEXT_RULES);
-
-const MOST_REMEMBERED = 2000;
-
-/** Names, dates and limits repeat all through a record, so each is worked out once. */
-function remembering<Key>(work: (key: Key) => string): (key: Key) => string {
-  const known = new Map<Key, string>();
-  return (key) => {
-    let text = known.get(key);
-    if (text === undefined) {
-      if (known.size === MOST_REMEMBERED) known.clear();
-      known.set(key, (text = work(key)));
-    }
-    return text;
-  };
-}
 
 const TWO_DIGITS = Array.from({ length: 60 }, (_, number) => String(number).padStart(2, '0'));
 

@@ -34,15 +34,15 @@ function EmailForm({ route, profile, summary }: Props & { profile: Profile; summ
   const csv = useCsvDelivery(route.params.filter);
   const recipients = useRecipients(profile);
   const { cramped } = useLayout();
-  const typing = recipients.address.typed.trim() !== '';
-  const [sendRefused, setSendRefused] = useState(false);
+  const typing = !recipients.address.blank;
+  const [sendTried, setSendTried] = useState(false);
   const guard = useLeaveGuard(typing);
 
-  async function send() {
+  function send() {
+    setSendTried(typing);
     // An address that is typed and not yet added is meant to get the mail too.
-    const ready = !typing || (await recipients.add());
-    setSendRefused(!ready);
-    if (ready) csv.run('mail');
+    if (typing) recipients.add(() => csv.run('mail'));
+    else csv.run('mail');
   }
 
   const buttonFor = (destination: Destination) => ({
@@ -62,8 +62,8 @@ function EmailForm({ route, profile, summary }: Props & { profile: Profile; summ
       title={TITLE}
       footer={
         <ExportFooter {...csv}>
-          {/* Below a long list, the field and its error are out of sight. */}
-          {sendRefused && recipients.address.error && (
+          {/* Above a long list, the field and its error may be out of sight. */}
+          {sendTried && recipients.address.error && (
             <Notice
               look="alarm"
               text="Correct or clear the typed address"

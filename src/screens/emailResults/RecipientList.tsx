@@ -5,9 +5,25 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import type { Recipients } from '../../hooks/useRecipients';
 
+/** The field comes first, so that a new row can never arrive under the finger that added it. */
 export function RecipientList({ list, anyTicked, tick, tickError, address, type, add }: Recipients) {
+  const submit = () => address.blank || add();
   return (
     <>
+      <Field
+        label="E-mail address"
+        placeholder="Add an address"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="done"
+        value={address.typed}
+        error={address.error}
+        hint={anyTicked ? undefined : 'Tick or add at least one recipient to send.'}
+        suffix={<IconButton icon="add" label="Add address" onPress={submit} />}
+        onChangeText={type}
+        onSubmitEditing={submit}
+      />
       {list.length > 0 && (
         <Section title="Recipients">
           {tickError && <Notice look="alarm" text="The tick was not saved" detail={tickError} />}
@@ -21,20 +37,6 @@ export function RecipientList({ list, anyTicked, tick, tickError, address, type,
           ))}
         </Section>
       )}
-      <Field
-        label="E-mail address"
-        placeholder="Add an address"
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="done"
-        value={address.typed}
-        error={address.error}
-        hint={anyTicked ? undefined : 'Tick or add at least one recipient to send.'}
-        suffix={<IconButton icon="add" label="Add address" onPress={add} />}
-        onChangeText={type}
-        onSubmitEditing={add}
-      />
     </>
   );
 }

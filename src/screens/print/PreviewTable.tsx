@@ -5,7 +5,7 @@ import { Pending } from '../../components/Pending';
 import { ResultBadge } from '../../components/ResultBadge';
 import { Words } from '../../components/Words';
 import type { Display } from '../../domain/display';
-import { printRow } from '../../domain/export/printRow';
+import { printRow } from '../../domain/export/print/list';
 import type { Reading, ReadingFilter } from '../../domain/reading';
 import { pagingProps, useReadingPages } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';

@@ -5,7 +5,7 @@ import { Notice } from '../../components/Notice';
 import { PendingScreen } from '../../components/PendingScreen';
 import { RecordCard } from '../../components/RecordCard';
 import { Screen } from '../../components/Screen';
-import { MOST_PRINTED } from '../../domain/export/printRow';
+import { MOST_PRINTED } from '../../domain/export/print/list';
 import { counted } from '../../domain/text';
 import { usePrinting, useRecord } from '../../hooks/useExports';
 import { WIDTHS } from '../../theme/tokens';

@@ -1,0 +1,59 @@
+/** Lengths are points. */
+export interface Paper {
+  orientation: 'portrait' | 'landscape';
+  margin: number;
+  /** What fits inside the margins on both A4 and US Letter, also in WebKit, which prints 7% larger. */
+  width: number;
+  height: number;
+  font: number;
+  line: number;
+  /** A cell's padding. */
+  across: number;
+  down: number;
+}
+
+export const UPRIGHT: Paper = {
+  orientation: 'portrait',
+  margin: 36,
+  width: 505,
+  height: 670,
+  font: 9,
+  line: 11.5,
+  across: 4,
+  down: 2.5,
+};
+
+export const SIDEWAYS: Paper = {
+  orientation: 'landscape',
+  margin: 28,
+  width: 688,
+  height: 516,
+  font: 8,
+  line: 9.5,
+  across: 3,
+  down: 1.25,
+};
+
+/** The page says nothing of its margins, because the systems do not all take them from there. */
+export interface Printout {
+  paper: Paper;
+  html: string;
+}
+
+/** For a system that takes the margins and the way up from the page's own style. */
+export const withPageRule = ({ paper, html }: Printout) =>
+  html.replace('<style>', `<style>@page { size: ${paper.orientation}; margin: ${paper.margin}pt }`);
+
+/** A piece of a page, and the most that it takes of the page's height. */
+export interface Block {
+  html: string;
+  height: number;
+}
+
+/** `head` opens the table, and is repeated on each page that its rows run to. */
+export interface Table {
+  head: Block;
+  rows: Block[];
+}
+
+export const escape = (text: string) => text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
