@@ -8,14 +8,15 @@ import { Progress } from './Progress';
 
 interface ExportFooterProps {
   progress: { done: number; total: number } | null;
+  busy: boolean;
   stop(): void;
   children: ReactNode;
 }
 
 /** An export's buttons, or its progress in their place. */
-export function ExportFooter({ progress, stop, children }: ExportFooterProps) {
-  // Send and Cancel take each other's place.
-  useShield(progress !== null);
+export function ExportFooter({ progress, busy, stop, children }: ExportFooterProps) {
+  // Send and Cancel take each other's place, and a short export is over before a double tap is.
+  useShield(progress ? 'progress' : busy);
   return (
     <View className="gap-2">
       {progress ? (

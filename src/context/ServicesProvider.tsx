@@ -17,6 +17,7 @@ const createQueryClient = () =>
   new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, gcTime: 0, retry: false },
+      mutations: { networkMode: 'always' },
     },
   });
 

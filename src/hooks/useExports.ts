@@ -1,9 +1,7 @@
 import { useState } from 'react';
 
-import { DOUBLE_TAP_MS } from '../domain/doubleTap';
 import { summarise, type Destination } from '../domain/export/record';
 import type { ReadingFilter } from '../domain/reading';
-import type { Delivery } from '../services/exports';
 import type { Watch } from '../services/exportsSnapshot';
 import { useProfile } from './useProfiles';
 import { useReadingCounts } from './useReadings';
@@ -28,26 +26,18 @@ export function useRecord(filter: ReadingFilter) {
   };
 }
 
+/** An export that is over sooner shows no progress, so Cancel never flashes in its button's place. */
+const BRIEF_MS = 400;
+
 /** An action with progress. Cancel stops it, and so does leaving the screen. */
-function useLongAction<Args extends unknown[]>(work: (watch: Watch, ...args: Args) => Promise<unknown>) {
+function useLongAction<Input, Outcome>(work: (watch: Watch, input: Input) => Promise<Outcome>) {
   const { clock } = useServices();
-
   const [progress, setProgress] = useState<{ done: number; total: number } | null>(null);
-
-  const action = useStoppableAction(async (signal, ...args: Args) => {
-    // The second half of a double tap must meet neither a button that is ready again, nor Cancel in its place.
+  const action = useStoppableAction((signal, input: Input) => {
     const startedAt = clock.monotonic();
-    const tapOver = new Promise<void>((resolve) => clock.after(DOUBLE_TAP_MS, resolve));
     const onProgress = (done: number, total: number) =>
-      setProgress(done < total && clock.monotonic() - startedAt > DOUBLE_TAP_MS ? { done, total } : null);
-    try {
-      await work({ signal, onProgress }, ...args);
-      await tapOver;
-    } catch (error) {
-      if (!signal.aborted) throw error;
-    } finally {
-      setProgress(null);
-    }
+      setProgress(done < total && clock.monotonic() - startedAt > BRIEF_MS ? { done, total } : null);
+    return work({ signal, onProgress }, input).finally(() => setProgress(null));
   });
   return { ...action, progress };
 }
@@ -55,12 +45,10 @@ function useLongAction<Args extends unknown[]>(work: (watch: Watch, ...args: Arg
 export function useCsvDelivery(filter: ReadingFilter) {
   const { exports } = useServices();
   const display = useDisplay();
-  const [last, setLast] = useState<{ destination: Destination; delivery?: Delivery }>();
-  const action = useLongAction(async (watch, destination: Destination) => {
-    setLast({ destination });
-    setLast({ destination, delivery: await exports.deliverCsv(destination, filter, display, watch) });
-  });
-  return { ...action, ...last };
+  const { input, outcome, ...action } = useLongAction((watch, destination: Destination) =>
+    exports.deliverCsv(destination, filter, display, watch),
+  );
+  return { ...action, destination: input, delivery: outcome };
 }
 
 export type CsvDelivery = ReturnType<typeof useCsvDelivery>;
@@ -68,5 +56,5 @@ export type CsvDelivery = ReturnType<typeof useCsvDelivery>;
 export function usePrinting(filter: ReadingFilter) {
   const { exports } = useServices();
   const display = useDisplay();
-  return useLongAction((watch) => exports.print(filter, display, watch));
+  return useLongAction<void, void>((watch) => exports.print(filter, display, watch));
 }

@@ -47,7 +47,7 @@ export function PrintScreen({ route, navigation }: ScreenProps<'Print'>) {
           {printing.error && (
             <Notice look="alarm" text="Could not print. Try again." detail={printing.error} />
           )}
-          <Button icon="print" label="Print" busy={printing.busy} onPress={printing.run} />
+          <Button icon="print" label="Print" busy={printing.busy} onPress={() => printing.run()} />
         </ExportFooter>
       }
     >
