@@ -9,6 +9,7 @@ const FILE_ADDRESS = /^(content|file):/;
 const INBOX_COPY = /^file:.*[/-]Inbox\/[^/]+$/;
 
 const offer = (uri: string, isCopy: boolean): OfferedFile => ({
+  name: uri.startsWith('file:') ? new File(uri).name : undefined,
   size: () => new File(uri).size,
   bytes: () => new File(uri).bytes(),
   release() {
@@ -23,7 +24,7 @@ export const deviceChecklistFiles: ChecklistFiles = {
   async pick() {
     // Mail apps and file providers often type a .json file as plain bytes.
     const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-    return assets?.[0] ? offer(assets[0].uri, true) : null;
+    return assets?.[0] ? { ...offer(assets[0].uri, true), name: assets[0].name } : null;
   },
 
   onOpened(listener) {

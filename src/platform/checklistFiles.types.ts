@@ -1,5 +1,7 @@
 /** A file that someone has handed to the app. Nothing of it is read until it is asked for. */
 export interface OfferedFile {
+  /** An attachment on Android comes without one. */
+  name?: string;
   /** Null where the system does not tell. */
   size(): number | null;
   bytes(): Promise<Uint8Array>;

@@ -9,6 +9,7 @@ export const deviceChecklistFiles: ChecklistFiles = {
     const { file, uri } = assets?.[0] ?? {};
     if (!file || !uri) return null;
     return {
+      name: file.name,
       size: () => file.size,
       bytes: async () => new Uint8Array(await file.arrayBuffer()),
       release: () => URL.revokeObjectURL(uri),
