@@ -2,7 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useEffect, useState, type ReactNode } from 'react';
 
 import type { Services } from '../services';
-import type { Topic } from '../services/core';
+import type { Topic } from '../services/changes';
 
 declare module '@tanstack/react-query' {
   interface Register {

@@ -7,14 +7,17 @@ export interface Sql {
   getAllAsync<Row>(source: string, params: SqlValue[]): Promise<Row[]>;
 }
 
-type Job<Outcome> = (sql: Sql) => Promise<Outcome>;
+/** A connection inside a transaction. Work of several statements asks for one, so that it is all or nothing. */
+export type Transaction = Sql & { readonly inTransaction: true };
+
+type Job<Outcome, Connection = Sql> = (sql: Connection) => Promise<Outcome>;
 
 /** The connection has no lock of its own: a stray query would join an open transaction. So jobs take turns. */
 export interface Database {
   run<Outcome>(job: Job<Outcome>): Promise<Outcome>;
   /** Goes ahead of every waiting job, so that a cook never queues behind an export or a backup. */
   runFirst<Outcome>(job: Job<Outcome>): Promise<Outcome>;
-  transaction<Outcome>(job: Job<Outcome>): Promise<Outcome>;
+  transaction<Outcome>(job: Job<Outcome, Transaction>): Promise<Outcome>;
 }
 
 export function createDatabase(sql: Sql): Database {
@@ -40,10 +43,10 @@ export function createDatabase(sql: Sql): Database {
       if (!working) void work();
     });
 
-  async function inTransaction<Outcome>(job: Job<Outcome>) {
+  async function inTransaction<Outcome>(job: Job<Outcome, Transaction>) {
     await sql.execAsync('BEGIN IMMEDIATE');
     try {
-      const outcome = await job(sql);
+      const outcome = await job(sql as Transaction);
       await sql.execAsync('COMMIT');
       return outcome;
     } catch (error) {

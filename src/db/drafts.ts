@@ -1,19 +1,26 @@
-import type { Reading } from '../domain/reading';
 import type { Sql } from './database';
-import { SNAPSHOT_AS_FIELDS, SNAPSHOT_COLUMNS, SNAPSHOT_SLOTS, snapshotValues } from './snapshot';
+import { profileKey } from './keys';
 
-export const saveDraft = (sql: Sql, draft: Reading) =>
+/** Whatever is under way. It goes as the entry of the same id is stored. */
+interface Draft {
+  id: string;
+  profileId: string;
+  instant?: number;
+}
+
+export const saveDraft = <Shape extends Draft>(sql: Sql, draft: Shape) =>
   sql.runAsync(
-    `INSERT OR REPLACE INTO drafts (${SNAPSHOT_COLUMNS}) VALUES (${SNAPSHOT_SLOTS})`,
-    snapshotValues(draft),
+    `INSERT OR REPLACE INTO drafts (id, profile, instant, body) VALUES (?, ${profileKey()}, ?, ?)`,
+    [draft.id, draft.profileId, draft.instant ?? null, JSON.stringify(draft)],
   );
 
 export const deleteDraft = (sql: Sql, id: string) => sql.runAsync('DELETE FROM drafts WHERE id = ?', [id]);
 
-export async function oldestDraft(sql: Sql): Promise<Reading | null> {
-  const [draft] = await sql.getAllAsync<Reading>(
-    `SELECT ${SNAPSHOT_AS_FIELDS} FROM drafts ORDER BY taken_at LIMIT 1`,
+/** One that 1.0.0 left behind has the shape of a `Reading`. */
+export async function oldestDraft<Shape extends Draft>(sql: Sql): Promise<Shape | null> {
+  const [row] = await sql.getAllAsync<{ body: string }>(
+    'SELECT body FROM drafts ORDER BY instant LIMIT 1',
     [],
   );
-  return draft ?? null;
+  return row ? (JSON.parse(row.body) as Shape) : null;
 }

@@ -1,19 +1,20 @@
 import type { ExportedReading } from '../domain/export/record';
+import type { Entry } from '../domain/journal/entry';
+import { ownNote } from '../domain/journal/released';
 import type { ReadingCursor, ReadingFilter } from '../domain/reading';
 import type { Sql } from './database';
-import { newestFirst } from './readings';
+import { wordAt } from './keys';
+import { AMENDMENTS, newestFirst } from './readings';
 
-/** Every reading that is stored from now on gets a higher `seq`. */
-export async function lastSeq(sql: Sql): Promise<number> {
-  const [row] = await sql.getAllAsync<{ seq: number | null }>('SELECT max(seq) AS seq FROM readings', []);
-  return row?.seq ?? 0;
-}
-
-export function pageToExport(sql: Sql, filter: ReadingFilter, size: number, after?: ReadingCursor) {
+export async function pageToExport(sql: Sql, filter: ReadingFilter, size: number, after?: ReadingCursor) {
   const { clauses, params } = newestFirst(filter, after);
-  return sql.getAllAsync<ExportedReading>(
-    `SELECT seq, taken_at AS instant, offset_min AS offsetMin, operator_name AS userName, label, low, high,
-       value, result, source, note ${clauses} LIMIT ?`,
+  const rows = await sql.getAllAsync<ExportedReading & { amendments: string | null }>(
+    `SELECT seq, id, ordinal, instant, offset_min AS offsetMin, ${wordAt('user_name')} AS userName,
+       ${wordAt('label')} AS label, low, high, value, result, ${wordAt('source')} AS source, note,
+       ${AMENDMENTS} AS amendments ${clauses} LIMIT ?`,
     [...params, size],
   );
+  for (const row of rows)
+    if (row.amendments) row.note = ownNote(row.note, JSON.parse(row.amendments) as Entry[]);
+  return rows;
 }

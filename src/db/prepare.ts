@@ -1,5 +1,6 @@
 import { createDatabase, type Database, type Sql } from './database';
-import { MIGRATIONS } from './migrations';
+import { MIGRATIONS, type Migration } from './migrations';
+import { projectMissing } from './projections';
 
 export class NewerDatabaseError extends Error {
   constructor() {
@@ -8,10 +9,7 @@ export class NewerDatabaseError extends Error {
 }
 
 /** Brings a connection up to today's schema. It never wipes: a database that it cannot use is left as it is. */
-export async function prepareDatabase(
-  sql: Sql,
-  migrations: readonly string[] = MIGRATIONS,
-): Promise<Database> {
+export async function migrate(sql: Sql, migrations: readonly Migration[]): Promise<Database> {
   const [header] = await sql.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const version = header?.user_version ?? 0;
   if (version > migrations.length) throw new NewerDatabaseError();
@@ -20,11 +18,21 @@ export async function prepareDatabase(
     PRAGMA busy_timeout = 5000;
     PRAGMA journal_mode = WAL;
     PRAGMA synchronous = FULL;
-    PRAGMA foreign_keys = ON;`);
+    PRAGMA foreign_keys = ON;
+    PRAGMA recursive_triggers = ON;`);
 
   const db = createDatabase(sql);
-  for (let applied = version; applied < migrations.length; applied++) {
-    await db.transaction(() => sql.execAsync(`${migrations[applied]}; PRAGMA user_version = ${applied + 1}`));
+  for (const [index, migration] of [...migrations.entries()].slice(version)) {
+    await db.transaction(async () => {
+      await (typeof migration === 'string' ? sql.execAsync(migration) : migration(sql));
+      await sql.execAsync(`PRAGMA user_version = ${index + 1}`);
+    });
   }
+  return db;
+}
+
+export async function prepareDatabase(sql: Sql): Promise<Database> {
+  const db = await migrate(sql, MIGRATIONS);
+  await db.transaction(projectMissing);
   return db;
 }

@@ -1,37 +1,65 @@
+import { withDistinctNames } from '../domain/journal/distinctNames';
 import type { ProfileHeading } from '../domain/profile';
-import type { Sql } from './database';
+import type { Sql, Transaction } from './database';
+import { profileKey } from './keys';
+import { WORD_COLUMNS } from './readingRows';
 
-interface ListedProfile extends ProfileHeading {
+export class ProfileDeletedError extends Error {
+  constructor() {
+    super('This profile has been deleted.');
+  }
+}
+
+export interface ListedProfile extends ProfileHeading {
   readingCount: number;
+  /** Its own id, and that of each profile that was joined to it. */
+  ids: string[];
 }
 
-type Row = Omit<ListedProfile, 'practice'> & { practice: number };
+type Row = Omit<ListedProfile, 'practice' | 'ids'> & { practice: number; ids: string };
 
-const SELECT = `SELECT id, name, location, practice, created_at AS createdAt, updated_at AS updatedAt,
-  reading_count AS readingCount FROM profiles`;
-
-const fromRow = (row: Row): ListedProfile => ({ ...row, practice: !!row.practice });
-
-export const listProfiles = async (sql: Sql) =>
-  (await sql.getAllAsync<Row>(`${SELECT} ORDER BY practice, name COLLATE NOCASE`, [])).map(fromRow);
-
-export async function findProfile(sql: Sql, id: string): Promise<ListedProfile | null> {
-  const [row] = await sql.getAllAsync<Row>(`${SELECT} WHERE id = ?`, [id]);
-  return row ? fromRow(row) : null;
-}
-
-/** `practice` is set once and for all: a practice profile can never turn into a real one. */
-export const upsertProfile = (
-  sql: Sql,
-  { id, name, location, practice, createdAt, updatedAt }: ProfileHeading,
-) =>
-  sql.runAsync(
-    `INSERT INTO profiles (id, name, location, practice, created_at, updated_at) VALUES (?, ?, ?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET name = excluded.name, location = excluded.location,
-       updated_at = excluded.updated_at, revision = revision + 1`,
-    [id, name, location, Number(practice), createdAt, updatedAt],
+export async function listProfiles(sql: Sql): Promise<ListedProfile[]> {
+  const rows = await sql.getAllAsync<Row>(
+    `SELECT id, name, location, practice, created_at AS createdAt, updated_at AS updatedAt,
+       reading_count AS readingCount, (SELECT json_group_array(id) FROM profile_ids WHERE profile = key) AS ids
+     FROM profiles JOIN projections ON profile = key ORDER BY key`,
+    [],
   );
+  const profiles = rows.map((row) => ({
+    ...row,
+    practice: !!row.practice,
+    ids: JSON.parse(row.ids) as string[],
+  }));
+  return withDistinctNames(profiles).sort(
+    (a, b) => Number(a.practice) - Number(b.practice) || a.name.localeCompare(b.name),
+  );
+}
 
-/** Its lists and readings go with it. */
-export const deleteProfile = (sql: Sql, id: string) =>
-  sql.runAsync('DELETE FROM profiles WHERE id = ?', [id]);
+export const findProfile = async (sql: Sql, id: string) =>
+  (await listProfiles(sql)).find(({ ids }) => ids.includes(id)) ?? null;
+
+/** Makes room for those that the phone lacks. `practice` is set once and for all. */
+export async function ensureProfiles(tx: Transaction, ids: readonly string[], practice = false) {
+  await tx.runAsync(
+    `INSERT INTO profiles (id, practice) SELECT DISTINCT value, ? FROM json_each(?) WHERE ${profileKey('value')} IS NULL`,
+    [Number(practice), JSON.stringify(ids)],
+  );
+  await tx.runAsync('INSERT OR IGNORE INTO profile_ids (id, profile) SELECT id, key FROM profiles', []);
+}
+
+export const setUnticked = (sql: Sql, profileId: string, recipientIds: readonly string[]) =>
+  sql.runAsync(`UPDATE profiles SET unticked = ? WHERE key = ${profileKey()}`, [
+    JSON.stringify(recipientIds),
+    profileId,
+  ]);
+
+/** Its whole record goes with it, and every name that no other profile's readings use. */
+export async function deleteProfile(tx: Transaction, id: string) {
+  await tx.runAsync(`DELETE FROM profiles WHERE key = ${profileKey()}`, [id]);
+  const columns = [...Object.values(WORD_COLUMNS), 'item'];
+  const used = columns.map((column) => `SELECT ${column} FROM readings WHERE ${column} IS NOT NULL`);
+  await tx.runAsync(
+    `DELETE FROM words WHERE key NOT IN (${used.join(' UNION ')}) AND text NOT IN (SELECT same_as FROM aliases)`,
+    [],
+  );
+}

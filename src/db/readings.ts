@@ -1,88 +1,126 @@
+import type { Entry } from '../domain/journal/entry';
+import { ownNote } from '../domain/journal/released';
 import type { Result } from '../domain/limits';
 import type { Reading, ReadingCursor, ReadingFilter, StoredReading } from '../domain/reading';
-import { DAY_MS, dayOf, MINUTE_MS, WIDEST_OFFSET_MIN, type Day } from '../domain/time';
+import type { Day } from '../domain/time';
 import type { Sql, SqlValue } from './database';
-import { SNAPSHOT_AS_FIELDS, SNAPSHOT_COLUMNS, SNAPSHOT_SLOTS, snapshotValues } from './snapshot';
+import { instantsOf } from './entries';
+import { LAST_SEQ, profileKey, wordAt, wordKey } from './keys';
+import { ProfileDeletedError } from './profiles';
+import { fromRow, insertReadingRows, readingFields, type ReadingRow } from './readingRows';
 
-const STORED_AS_FIELDS = `${SNAPSHOT_AS_FIELDS}, seq, sync_state AS syncState`;
+export const LOCATION = `coalesce(${wordAt('readings.location')},
+  (SELECT first_location FROM projections WHERE profile = readings.profile))`;
 
-const WIDEST_OFFSET_MS = WIDEST_OFFSET_MIN * MINUTE_MS;
+/** Null, or a JSON list of the entries about a reading. */
+export const AMENDMENTS = `iif(amended,
+  (SELECT '[' || group_concat(body) || ']' FROM entries WHERE entries.about = readings.id), NULL)`;
 
-/** Also removes the draft of the same id. Safe to repeat, so a retry cannot store a reading twice. */
-export const insertReading = (sql: Sql, reading: Reading) =>
-  sql.runAsync(
-    `INSERT INTO readings (${SNAPSHOT_COLUMNS}, local_day) VALUES (${SNAPSHOT_SLOTS}, ?) ON CONFLICT (id) DO NOTHING`,
-    [...snapshotValues(reading), dayOf(reading)],
+const STORED_FIELDS = `${readingFields({
+  profileId: '(SELECT id FROM profiles WHERE key = readings.profile)',
+  itemId: wordAt('item'),
+  location: LOCATION,
+})}, seq, ${AMENDMENTS} AS amendments,
+  coalesce((SELECT state FROM outgoing WHERE outgoing.seq = readings.seq), 'synced') AS syncState`;
+
+/** The readings that the clauses pick, from FROM on, under the present ids of their profile and item. */
+export async function selectReadings(sql: Sql, clauses: string, params: SqlValue[]) {
+  const rows = await sql.getAllAsync<ReadingRow & { amendments: string | null }>(
+    `SELECT ${STORED_FIELDS} ${clauses}`,
+    params,
   );
+  return rows.map((row) => {
+    const amendments = JSON.parse(row.amendments ?? '[]') as Entry[];
+    return {
+      ...fromRow(row),
+      amendments,
+      note: ownNote(row.note as string | null, amendments),
+    } as StoredReading;
+  });
+}
 
-/** The FROM, WHERE and ORDER BY clauses for a filter's readings, newest first, that come after a cursor. */
-export function newestFirst(
-  filter: ReadingFilter,
-  after?: ReadingCursor,
-): { clauses: string; params: SqlValue[] } {
-  const { profileId, fromDay, toDay, userId, failedOnly } = filter;
-  const conditions = ['NOT deleted'];
+/** Stores a reading that this phone took, and removes its draft. Safe to repeat: a retry cannot store it twice. */
+export async function insertReading(sql: Sql, reading: Reading) {
+  const [here] = await sql.getAllAsync<{ phoneId: string; location: string; ordinal: number }>(
+    `SELECT phone.id AS phoneId, location, ${LAST_SEQ} + 1 AS ordinal
+     FROM phone, projections WHERE profile = ${profileKey()}`,
+    [reading.profileId],
+  );
+  if (!here) throw new ProfileDeletedError();
+  await insertReadingRows(sql, [{ ...here, ...reading, kind: 'reading' }]);
+}
+
+/** The FROM and WHERE clauses for a filter's readings that come after a cursor. Deleted ones are among them. */
+export function matching(filter: ReadingFilter, after?: ReadingCursor, index?: string) {
+  const { profileId, fromDay, toDay, userName, itemId, failedOnly } = filter;
+  const conditions: string[] = [];
   const params: SqlValue[] = [];
   const where = (condition: string, ...values: SqlValue[]) => {
     conditions.push(condition);
     params.push(...values);
   };
 
-  where('profile_id = ?', profileId);
-  if (userId) where('operator_id = ?', userId);
+  where(`profile = ${profileKey()}`, profileId);
+  if (userName !== undefined) where(`user_name = ${wordKey()}`, userName);
+  if (itemId) where(`item = ${wordKey()}`, itemId);
   if (failedOnly) where(`result = 'F'`);
-  // The bounds on taken_at only narrow the walk through the index; local_day decides.
-  if (fromDay !== undefined)
-    where('local_day >= ? AND taken_at >= ?', fromDay, fromDay * DAY_MS - WIDEST_OFFSET_MS);
+  // The bounds on the instant only narrow the walk through the index; local_day decides.
+  if (fromDay !== undefined) where('local_day >= ? AND instant >= ?', fromDay, instantsOf(fromDay).first);
   if (toDay !== undefined) where('local_day <= ?', toDay);
-  if (after) where('taken_at <= ? AND (taken_at < ? OR seq < ?)', after.instant, after.instant, after.seq);
-  else if (toDay !== undefined) where('taken_at < ?', (toDay + 1) * DAY_MS + WIDEST_OFFSET_MS);
+  if (after)
+    where(
+      'instant <= ? AND (instant < ? OR (ordinal, readings.id) < (?, ?))',
+      after.instant,
+      after.instant,
+      after.ordinal,
+      after.id,
+    );
+  else if (toDay !== undefined) where('instant <= ?', instantsOf(toDay).last);
 
-  const index = `${failedOnly ? 'failures' : 'readings'}_by_${userId ? 'operator' : 'time'}`;
-  return {
-    clauses: `FROM readings INDEXED BY ${index} WHERE ${conditions.join(' AND ')} ORDER BY taken_at DESC, seq DESC`,
-    params,
-  };
+  const shape = itemId ? 'item' : userName === undefined ? 'time' : 'user';
+  const walked = index ?? `${failedOnly ? 'failures' : 'readings'}_by_${shape}`;
+  return { clauses: `FROM readings INDEXED BY ${walked} WHERE ${conditions.join(' AND ')}`, params };
 }
 
-const unamended = (row: StoredReading): StoredReading => ({ ...row, amendments: [] });
+/** An order that every phone agrees on. */
+const NEWEST_FIRST = 'ORDER BY instant DESC, ordinal DESC, readings.id DESC';
 
-export async function pageOfReadings(sql: Sql, filter: ReadingFilter, size: number, after?: ReadingCursor) {
+/** The clauses for the readings that a filter lists. */
+export function newestFirst(filter: ReadingFilter, after?: ReadingCursor) {
+  const { clauses, params } = matching(filter, after);
+  return { clauses: `${clauses} AND NOT deleted ${NEWEST_FIRST}`, params };
+}
+
+export function pageOfReadings(sql: Sql, filter: ReadingFilter, size: number, after?: ReadingCursor) {
   const { clauses, params } = newestFirst(filter, after);
-  return (
-    await sql.getAllAsync<StoredReading>(`SELECT ${STORED_AS_FIELDS} ${clauses} LIMIT ?`, [...params, size])
-  ).map(unamended);
+  return selectReadings(sql, `${clauses} LIMIT ?`, [...params, size]);
+}
+
+export function deletedReadings(sql: Sql, filter: ReadingFilter) {
+  const { clauses, params } = matching(filter, undefined, 'deleted_by_time');
+  return selectReadings(sql, `${clauses} AND deleted ${NEWEST_FIRST}`, params);
 }
 
 export async function findReading(sql: Sql, id: string): Promise<StoredReading | null> {
-  const [reading] = await sql.getAllAsync<StoredReading>(
-    `SELECT ${STORED_AS_FIELDS} FROM readings WHERE id = ? AND NOT deleted`,
-    [id],
-  );
-  return reading ? unamended(reading) : null;
+  const [reading] = await selectReadings(sql, 'FROM readings WHERE readings.id = ? AND NOT deleted', [id]);
+  return reading ?? null;
 }
 
-export async function newestInstant(sql: Sql, profileId: string): Promise<number | null> {
-  const { clauses, params } = newestFirst({ profileId });
-  const [newest] = await sql.getAllAsync<{ taken_at: number }>(`SELECT taken_at ${clauses} LIMIT 1`, params);
-  return newest?.taken_at ?? null;
-}
+/** The rechecks of these fails, oldest first. A deleted one is undone, so it is left out. */
+export const rechecksOf = (sql: Sql, failIds: readonly string[]) =>
+  selectReadings(
+    sql,
+    `FROM readings WHERE about IN (SELECT value FROM json_each(?)) AND NOT deleted
+     ORDER BY instant, ordinal, readings.id`,
+    [JSON.stringify(failIds)],
+  );
 
 /** Each item's last result on that day, by item id. */
 export async function lastResultsOn(sql: Sql, profileId: string, day: Day): Promise<Map<string, Result>> {
   const { clauses, params } = newestFirst({ profileId, fromDay: day, toDay: day });
-  const rows = await sql.getAllAsync<{ item_id: string; result: Result }>(
-    `SELECT item_id, result ${clauses}`,
+  const rows = await sql.getAllAsync<{ itemId: string; result: Result }>(
+    `SELECT ${wordAt('item')} AS itemId, result ${clauses}`,
     params,
   );
-  return new Map(rows.reverse().map((row) => [row.item_id, row.result]));
+  return new Map(rows.reverse().map(({ itemId, result }) => [itemId, result]));
 }
-
-// A new revision tells an upload under way that it is already out of date.
-const SEND_AGAIN = `sync_state = 'local', revision = revision + 1`;
-
-export const setNote = (sql: Sql, id: string, note: string | null) =>
-  sql.runAsync(`UPDATE readings SET note = ?, ${SEND_AGAIN} WHERE id = ?`, [note, id]);
-
-export const markDeleted = (sql: Sql, id: string) =>
-  sql.runAsync(`UPDATE readings SET deleted = 1, ${SEND_AGAIN} WHERE id = ? AND NOT deleted`, [id]);

@@ -3,22 +3,88 @@ import { copyFileSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
-import { everythingIn } from '../../test/support/phoneRecords';
 import { newDataDir } from '../../test/support/server';
 import { openSql } from '../../test/support/sqlite';
+import type { Reading } from '../domain/reading';
+import type { Sql } from './database';
+import { oldestDraft } from './drafts';
+import { countUnsent } from './outgoing';
 import { prepareDatabase } from './prepare';
+import { listProfiles } from './profiles';
+import { pageOfReadings } from './readings';
+import { countReadings } from './tallies';
+import { loadProfile } from './wholeProfiles';
+
+function openCopy(release: string) {
+  const copy = join(newDataDir(), 'records.db');
+  copyFileSync(`test/fixtures/phone-${release}.db`, copy);
+  return openSql(copy);
+}
 
 const schemaOf = ({ raw }: ReturnType<typeof openSql>) =>
   raw.prepare('SELECT sql FROM sqlite_schema WHERE sql NOT NULL ORDER BY name').pluck().all();
 
-for (const release of ['1.0.0']) {
-  test(`a database written by ${release} opens whole, with the schema of a new one`, async () => {
-    const copy = join(newDataDir(), 'records.db');
-    copyFileSync(`test/fixtures/phone-${release}.db`, copy);
-    const [released, fresh] = [openSql(copy), openSql()];
-    await Promise.all([prepareDatabase(released), prepareDatabase(fresh)]);
-    const expected = JSON.parse(readFileSync(`test/fixtures/phone-${release}.json`, 'utf8'));
-    assert.deepEqual(await everythingIn(released), expected);
-    assert.deepEqual(schemaOf(released), schemaOf(fresh), 'a released migration has been edited');
-  });
+const inOldWords = ({ userId, userName, instant, ...rest }: Reading) => ({
+  ...rest,
+  operatorId: userId,
+  operatorName: userName,
+  takenAt: instant,
+});
+
+/** All that 1.0.0 showed of a small database, as it wrote it down. */
+async function shownBy100(sql: Sql) {
+  const profiles = [];
+  for (const { id: profileId, readingCount } of await listProfiles(sql)) {
+    const { users, groups: _, revision: __, ...profile } = (await loadProfile(sql, profileId))!;
+    const readings = await pageOfReadings(sql, { profileId }, 1000);
+    profiles.push({
+      kitchen: { ...profile, operators: users },
+      readingCount,
+      counts: await countReadings(sql, { profileId }),
+      readings: readings.map(({ amendments: _, ordinal, location, ...reading }) => {
+        assert.deepEqual([ordinal, location], [reading.seq, profile.location]);
+        return inOldWords(reading);
+      }),
+    });
+  }
+  return { profiles, draft: inOldWords((await oldestDraft<Reading>(sql))!) };
 }
+
+const expected = JSON.parse(readFileSync('test/fixtures/phone-1.0.0.json', 'utf8'));
+for (const profile of expected.profiles) {
+  delete profile.unsent;
+  // 1.0.0 left an inactive entry where it had been.
+  for (const list of [profile.kitchen.operators, profile.kitchen.items])
+    list.sort((a: { active: boolean }, b: { active: boolean }) => Number(b.active) - Number(a.active));
+}
+
+test('a database written by 1.0.0 opens whole, with the schema of a new one', async () => {
+  const [released, fresh] = [openCopy('1.0.0'), openSql()];
+  await Promise.all([prepareDatabase(released), prepareDatabase(fresh)]);
+  assert.deepEqual(await shownBy100(released), expected);
+  assert.deepEqual(schemaOf(released), schemaOf(fresh), 'a released migration has been edited');
+  assert.equal((await countUnsent(released)).readings, 3, 'two that were waiting, and a deleted one');
+});
+
+test('an upgrade that is cut off at any statement leaves the old database, and works the next time', async () => {
+  for (let allowed = 0, finished = false; !finished; allowed++) {
+    const sql = openCopy('1.0.0');
+    let left = allowed;
+    const dying =
+      <Args extends unknown[], Outcome>(call: (...args: Args) => Promise<Outcome>) =>
+      (...args: Args) =>
+        left-- > 0 ? call(...args) : Promise.reject(new Error('Killed'));
+    const { execAsync, runAsync, getAllAsync } = sql;
+    finished = await prepareDatabase({
+      execAsync: dying(execAsync),
+      runAsync: dying(runAsync),
+      getAllAsync: dying(getAllAsync) as Sql['getAllAsync'],
+    }).then(Boolean, () => false);
+    sql.raw.close();
+
+    const reopened = openSql(sql.raw.name);
+    await prepareDatabase(reopened);
+    assert.deepEqual(await shownBy100(reopened), expected);
+    reopened.raw.close();
+  }
+});

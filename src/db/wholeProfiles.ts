@@ -1,27 +1,53 @@
-import type { Profile } from '../domain/profile';
-import type { Sql } from './database';
-import { items, users, presetNotes, recipients } from './lists';
-import { findProfile, upsertProfile } from './profiles';
+import { editFor } from '../domain/journal/editFor';
+import { projectVersions } from '../domain/journal/project';
+import type { Profile, ProfileVersion } from '../domain/profile';
+import { stampOf } from '../domain/time';
+import type { Sql, Transaction } from './database';
+import { thisPhone } from './entries';
+import { addEntries } from './journal';
+import { profileKey } from './keys';
+import { ensureProfiles, findProfile, setUnticked } from './profiles';
+import { editsOf, projectMissing } from './projections';
 
-export async function loadProfile(sql: Sql, profileId: string): Promise<Profile | null> {
-  const listed = await findProfile(sql, profileId);
-  if (!listed) return null;
-  const { readingCount: _, ...profile } = listed;
-  return {
-    ...profile,
-    users: await users.load(sql, profileId),
-    items: await items.load(sql, profileId),
-    groups: [],
-    notes: await presetNotes.load(sql, profileId),
-    recipients: await recipients.load(sql, profileId),
-  };
+async function findProjection(sql: Sql, profileId: string) {
+  const [row] = await sql.getAllAsync<{ whole: string; unticked: string }>(
+    `SELECT whole, unticked FROM profiles JOIN projections ON profile = key WHERE key = ${profileKey()}`,
+    [profileId],
+  );
+  return row && { whole: JSON.parse(row.whole) as Profile, unticked: JSON.parse(row.unticked) as string[] };
 }
 
-/** Call it inside a transaction. */
-export async function saveProfile(sql: Sql, profile: Profile): Promise<void> {
-  await upsertProfile(sql, profile);
-  await users.replace(sql, profile.id, profile.users);
-  await items.replace(sql, profile.id, profile.items);
-  await presetNotes.replace(sql, profile.id, profile.notes);
-  await recipients.replace(sql, profile.id, profile.recipients);
+/** By any of its ids. Its name and its ticks are this phone's. */
+export async function loadProfile(sql: Sql, profileId: string): Promise<Profile | null> {
+  const [listed, found] = [await findProfile(sql, profileId), await findProjection(sql, profileId)];
+  if (!listed || !found) return null;
+  const { whole, unticked } = found;
+  const recipients = whole.recipients.map((one) => ({ ...one, selected: !unticked.includes(one.id) }));
+  return { ...whole, name: listed.name, practice: listed.practice, recipients };
+}
+
+export const profileVersions = async (
+  sql: Sql,
+  id: string,
+  from: number,
+  to: number,
+): Promise<ProfileVersion[]> => projectVersions(id, await editsOf(sql, id), from, to);
+
+/**
+ * Creates the profile, or writes what differs from the `revision` that it was loaded at, timed at `updatedAt`.
+ * One that is created from a file yields to the kitchen's own edits, should the two be joined.
+ */
+export async function saveProfile(tx: Transaction, profile: Profile, { fromFile = false } = {}) {
+  const [shown, found] = [await findProfile(tx, profile.id), await findProjection(tx, profile.id)];
+  await ensureProfiles(tx, [profile.id], profile.practice);
+  // A suffix that tells two kitchens apart is this phone's alone.
+  const name = found && profile.name === shown?.name ? found.whole.name : profile.name;
+  const edit = editFor({ ...profile, name }, (await editsOf(tx, profile.id)).slice(0, profile.revision), {
+    ...stampOf(new Date(profile.updatedAt)),
+    phoneId: await thisPhone(tx),
+    ...(fromFile && !found && { origin: 'import' }),
+  });
+  await (edit ? addEntries(tx, [edit]) : projectMissing(tx));
+  const unticked = profile.recipients.filter(({ selected }) => !selected).map(({ id }) => id);
+  await setUnticked(tx, profile.id, unticked);
 }

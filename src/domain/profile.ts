@@ -1,5 +1,54 @@
-import type { Limits } from './limits';
-import type { MilliC, Unit } from './temperature';
+import { z } from 'zod';
+
+import { RANGE_HIGH, RANGE_LOW, UNITS } from './temperature';
+
+export const milliC = z.int().min(RANGE_LOW).max(RANGE_HIGH);
+
+const id = z.string();
+const active = z.boolean();
+
+/** One or two stages, each timed from the start. The last one's `to` is the item's high limit. */
+export const cooling = z.object({
+  from: milliC.optional(),
+  stages: z.array(z.object({ to: milliC, minutes: z.number().positive() })).min(1),
+});
+
+/** What a profile's lists hold. A field that is added here is stored, merged and backed up with no more code. */
+export const LISTS = {
+  users: z.object({ id, name: z.string(), active }),
+  items: z.object({
+    id,
+    label: z.string(),
+    low: milliC,
+    high: milliC,
+    /** The unit in which its limits are typed and written to a checklist file. */
+    unit: z.enum(UNITS),
+    active,
+    /** A group's name. A group that only items name has no times. */
+    group: z.string().optional(),
+    /** The question that is put before storing. */
+    ask: z.string().optional(),
+    cooling: cooling.optional(),
+  }),
+  groups: z.object({
+    id,
+    name: z.string(),
+    /** Minutes after local midnight, in order. */
+    times: z.array(z.int().min(0).max(1439)),
+    /** 0 is Sunday. Without it, every day. */
+    days: z.array(z.int().min(0).max(6)).optional(),
+  }),
+  notes: z.object({ id, text: z.string() }),
+  recipients: z.object({ id, email: z.string() }),
+};
+
+export type User = z.infer<typeof LISTS.users>;
+export type FoodItem = z.infer<typeof LISTS.items>;
+export type Cooling = z.infer<typeof cooling>;
+export type Group = z.infer<typeof LISTS.groups>;
+export type PresetNote = z.infer<typeof LISTS.notes>;
+/** The tick belongs to this phone. */
+export type Recipient = z.infer<typeof LISTS.recipients> & { selected: boolean };
 
 export interface ProfileHeading {
   id: string;
@@ -11,51 +60,6 @@ export interface ProfileHeading {
   updatedAt: number;
 }
 
-export interface User {
-  id: string;
-  name: string;
-  active: boolean;
-}
-
-/** One or two stages, each timed from the start. The last one's `to` is the item's high limit. */
-export interface Cooling {
-  from?: MilliC;
-  stages: { to: MilliC; minutes: number }[];
-}
-
-export interface FoodItem extends Limits {
-  id: string;
-  label: string;
-  /** The unit in which its limits are typed and written to a checklist file. */
-  unit: Unit;
-  active: boolean;
-  /** A group's name. A group that only items name has no times. */
-  group?: string;
-  /** The question that is put before storing. */
-  ask?: string;
-  cooling?: Cooling;
-}
-
-export interface Group {
-  id: string;
-  name: string;
-  /** Minutes after local midnight, in order. */
-  times: number[];
-  /** 0 is Sunday. Without it, every day. */
-  days?: number[];
-}
-
-export interface PresetNote {
-  id: string;
-  text: string;
-}
-
-export interface Recipient {
-  id: string;
-  email: string;
-  selected: boolean;
-}
-
 /** A profile with its lists in order, inactive users and items included. */
 export interface Profile extends ProfileHeading {
   users: User[];
@@ -63,13 +67,21 @@ export interface Profile extends ProfileHeading {
   groups: Group[];
   notes: PresetNote[];
   recipients: Recipient[];
+  /** How many edits it reflects. Saving a changed copy overrides only those, and merges with any since. */
+  revision?: number;
+  /** Where two phones each added one user or item: the id that it now has, by each other id. */
+  sameAs?: Record<string, string>;
+  /** The items whose limits two phones set differently, neither having seen the other's. */
+  conflicts?: string[];
 }
 
 /** The lists that were in force from an instant until the next version's. */
 export interface ProfileVersion {
   since: number;
+  /** That of the clock on which the edit was made. */
+  offsetMin: number;
   profile: Profile;
 }
 
-export const activeOnly = <Entry extends { active: boolean }>(entries: readonly Entry[]) =>
+export const activeOnly = <Listed extends { active: boolean }>(entries: readonly Listed[]) =>
   entries.filter(({ active }) => active);

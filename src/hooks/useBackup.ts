@@ -11,7 +11,7 @@ import { useStored } from './useStored';
 export const useBackupStatus = () => useStore(useServices().backup.store);
 
 export const useWaitingCount = () =>
-  useStored(['profiles', 'readings', 'backup'], ['waiting'], useServices().backup.countWaiting).data;
+  useStored(['profiles', 'record', 'backup'], ['waiting'], useServices().backup.countWaiting).data;
 
 export function useBackedUpProfiles() {
   const { backup } = useServices();

@@ -1,8 +1,7 @@
 import { useServices } from './useServices';
 import { useStored } from './useStored';
 
-export const useProfiles = () =>
-  useStored(['profiles', 'readings'], ['profiles'], useServices().profiles.list);
+export const useProfiles = () => useStored(['profiles', 'record'], ['profiles'], useServices().profiles.list);
 
 /** Its data is null when the profile no longer exists. */
 export function useProfile(profileId: string) {

@@ -10,7 +10,7 @@ export function useReadingPages(filter: ReadingFilter, pageSize = 60) {
   const { readings } = useServices();
   return useInfiniteQuery({
     queryKey: ['readingPages', filter, pageSize],
-    meta: { topics: ['readings'] },
+    meta: { topics: ['record'] },
     initialPageParam: undefined as ReadingCursor | undefined,
     queryFn: ({ pageParam }) => readings.page(filter, pageSize, pageParam),
     getNextPageParam: (page) => page[pageSize - 1],
@@ -28,18 +28,18 @@ const flatten = <Row>({ pages }: { pages: Row[][] }) => pages.flat();
 
 export function useReadingCounts(filter: ReadingFilter) {
   const { readings } = useServices();
-  return useStored(['readings'], ['readingCounts', filter], () => readings.counts(filter));
+  return useStored(['record'], ['readingCounts', filter], () => readings.counts(filter));
 }
 
 export function useReading(id: string) {
   const { readings } = useServices();
-  return useStored(['readings', 'backup'], ['reading', id], () => readings.find(id));
+  return useStored(['record', 'backup'], ['reading', id], () => readings.find(id));
 }
 
 export function useTodaysResults(profileId: string) {
   const { readings } = useServices();
   const today = useCurrentDay();
-  return useStored(['readings'], ['lastResults', profileId, today], () =>
+  return useStored(['record'], ['lastResults', profileId, today], () =>
     readings.lastResults(profileId, today),
   );
 }

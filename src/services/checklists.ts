@@ -122,6 +122,7 @@ export function createChecklists(
           await saveProfile(
             sql,
             mergeForm(profile, withChecklist(formOf(profile), checklist, core.newId), now),
+            { fromFile: true },
           );
           return null;
         })

@@ -1,24 +1,7 @@
 import type { Database } from '../db/database';
 import type { Clock } from '../domain/time';
-
-/** What changed on disk. `backup` is only the sync state, which changes far more often than the rest. */
-export type Topic = 'profiles' | 'readings' | 'backup';
-
-export interface Changes {
-  announce(...topics: Topic[]): void;
-  subscribe(listener: (topics: Topic[]) => void): () => void;
-}
-
-export function createChanges(): Changes {
-  const listeners = new Set<(topics: Topic[]) => void>();
-  return {
-    announce: (...topics) => listeners.forEach((listener) => listener(topics)),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-  };
-}
+import { createChanges, type Changes } from './changes';
+import { createJournal, type Journal } from './journal';
 
 /** What every service is handed. */
 export interface Core {
@@ -26,8 +9,14 @@ export interface Core {
   clock: Clock;
   newId(): string;
   changes: Changes;
+  journal: Journal;
   /** Reports a handled fault under a fixed code. The error's message never leaves the phone. */
   report(code: string, error: unknown): void;
+}
+
+export function createCore<Parts extends Omit<Core, 'changes' | 'journal'>>(parts: Parts) {
+  const changes = createChanges();
+  return { ...parts, changes, journal: createJournal({ ...parts, changes }) };
 }
 
 /** For the `catch` of a step whose failure the screen must hear of too. */

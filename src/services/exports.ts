@@ -1,5 +1,5 @@
-import { recipients } from '../db/lists';
-import { findProfile, upsertProfile } from '../db/profiles';
+import { ProfileDeletedError } from '../db/profiles';
+import { loadProfile, saveProfile } from '../db/wholeProfiles';
 import type { Display } from '../domain/display';
 import { createCsvLines, CSV_START } from '../domain/export/csv';
 import { csvFileName } from '../domain/export/fileName';
@@ -40,11 +40,13 @@ export function createExports(
 
   async function changeRecipients(profileId: string, change: (list: Recipient[]) => Recipient[]) {
     await db.transaction(async (sql) => {
-      const profile = await findProfile(sql, profileId);
-      if (!profile) throw new Error('This profile has been deleted.');
-      await recipients.replace(sql, profileId, change(await recipients.load(sql, profileId)));
-      // They are part of the profile, so this puts it in line for backup again.
-      await upsertProfile(sql, { ...profile, updatedAt: clock.now().instant });
+      const profile = await loadProfile(sql, profileId);
+      if (!profile) throw new ProfileDeletedError();
+      await saveProfile(sql, {
+        ...profile,
+        recipients: change(profile.recipients),
+        updatedAt: clock.now().instant,
+      });
     });
     core.changes.announce('profiles');
   }

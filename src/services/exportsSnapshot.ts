@@ -1,5 +1,6 @@
 import type { Database } from '../db/database';
-import { lastSeq, pageToExport } from '../db/exports';
+import { pageToExport } from '../db/exports';
+import { lastSeq } from '../db/journal';
 import { loadProfile } from '../db/wholeProfiles';
 import { countReadings } from '../db/tallies';
 import type { ExportedReading } from '../domain/export/record';

@@ -5,7 +5,7 @@ import type { DateStyle } from '../domain/time';
 import type { CrashReporter } from '../platform/crashReporter.types';
 import { createCloudBackup } from './backup';
 import { createChecklists } from './checklists';
-import { createChanges, type Core } from './core';
+import { createCore, type Core } from './core';
 import { createDiagnostics } from './diagnostics';
 import { createExports } from './exports';
 import { createMeasuring, type MeasuringParts } from './measuring';
@@ -34,7 +34,7 @@ export async function createServices(devices: Devices) {
   const db = await prepareDatabase(devices.sql);
   const settings = await createSettings(devices.storage, devices.unit);
   const diagnostics = createDiagnostics(devices.crashReporter, settings);
-  const core: Core = { db, clock, newId, changes: createChanges(), report: diagnostics.report };
+  const core = createCore({ db, clock, newId, report: diagnostics.report });
   const probes = await createProbes(devices);
   const userInHand = createUserInHand(clock, foreground);
   return {

@@ -1,6 +1,6 @@
 import { loadProfile, saveProfile } from '../db/wholeProfiles';
 import { deleteProfile, findProfile, listProfiles } from '../db/profiles';
-import { countUnsent } from '../db/unsent';
+import { countUnsent } from '../db/outgoing';
 import {
   checkHeading,
   realProfileNamed,
@@ -38,14 +38,14 @@ export function createProfileEditing(core: Core) {
     readingsAtStake: (profileId: string) =>
       core.db.run(async (sql) => ({
         total: (await findProfile(sql, profileId))?.readingCount ?? 0,
-        notBackedUp: await countUnsent(sql, profileId),
+        notBackedUp: (await countUnsent(sql, profileId)).readings,
       })),
 
     async remove(profileId: string): Promise<void> {
       await core.db
         .transaction((sql) => deleteProfile(sql, profileId))
         .catch(reportAndRethrow(core, 'profile_not_deleted'));
-      core.changes.announce('profiles', 'readings', 'backup');
+      core.changes.announce('profiles', 'record', 'backup');
     },
   };
 }

@@ -104,7 +104,7 @@ test('the quick ranges count today, and a picked range includes both ends in eit
 test('the user filter offers an inactive user', async () => {
   const profile = aProfile();
   const left = Object.assign(profile.users[1]!, { active: false });
-  await openReadings([{}, {}, { userId: left.id }], profile);
+  await openReadings([{}, {}, { userName: left.name }], profile);
   await tap('All users');
   await choose('Late shift, Inactive');
   expect(rows()).toHaveLength(1);

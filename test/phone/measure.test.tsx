@@ -22,7 +22,12 @@ import {
 } from './support/app';
 
 const byId = (testId: string) => screen.getByTestId(testId);
-const stored = () => records.sql.raw.prepare('SELECT value, result, source, note FROM readings').all();
+const stored = () =>
+  records.sql.raw
+    .prepare(
+      'SELECT value, result, text AS source, note FROM readings JOIN words ON key = source ORDER BY seq',
+    )
+    .all();
 
 /** Opens Measure on Whole milk (0 to 5 °C), with a settled probe when a temperature is given. */
 async function measureMilk(celsius?: number) {

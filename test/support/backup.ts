@@ -71,11 +71,15 @@ export async function createPhone(connect: (server: string) => SyncApi) {
       await core.db.transaction(async (sql) => {
         for (const reading of readings) await insertReading(sql, reading);
       });
-      core.changes.announce('readings');
+      core.changes.announce('record');
       await settle();
     },
     /** Every reading's sync state, in the order of storing. */
-    states: () => core.sql.raw.prepare('SELECT sync_state FROM readings ORDER BY seq').pluck().all(),
+    states: () =>
+      core.sql.raw
+        .prepare(`SELECT coalesce(state, 'synced') FROM readings LEFT JOIN outgoing USING (seq) ORDER BY seq`)
+        .pluck()
+        .all(),
     restoreAll: async () => phone.backup.restore(await phone.backup.listBackedUp()),
   };
   await phone.relaunch();

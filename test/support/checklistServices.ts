@@ -10,7 +10,11 @@ import { createFakeExportFiles } from './outlets';
 
 export async function allProfiles({ db }: Core) {
   const profiles = await db.run(listProfiles);
-  return Promise.all(profiles.map(async ({ id }) => (await db.run((sql) => loadProfile(sql, id)))!));
+  const loaded = await Promise.all(profiles.map(({ id }) => db.run((sql) => loadProfile(sql, id))));
+  return loaded.map((profile) => {
+    const { revision: _, ...lists } = profile!;
+    return lists;
+  });
 }
 
 /** The import service, with a picker and a mail app that hand over whatever the test gives them. */

@@ -98,7 +98,7 @@ test('any other text comes back as it was typed', () => {
   fc.assert(
     fc.property(text, text, text, (userName, label, note) => {
       const cells = cellsOf({ userName, label, note });
-      assert.deepEqual([cells.user, cells.item, cells.note], [userName, label, note]);
+      assert.deepEqual([cells.operator, cells.item, cells.note], [userName, label, note]);
     }),
     { seed: 33 },
   );

@@ -1,4 +1,3 @@
-import type { Profile } from '../profile';
 import type { ReadingFilter } from '../reading';
 import type { DateStyle, Day } from '../time';
 
@@ -27,7 +26,4 @@ export function describeDates({ fromDay, toDay }: DayRange, dates: DateStyle): s
   return fromDay === toDay ? dates.day(fromDay) : `${dates.day(fromDay)} to ${dates.day(toDay)}`;
 }
 
-export function describeUser({ userId }: ReadingFilter, { users }: Profile): string {
-  if (!userId) return 'All users';
-  return users.find(({ id }) => id === userId)?.name ?? 'One user';
-}
+export const describeUser = ({ userName }: ReadingFilter) => userName ?? 'All users';

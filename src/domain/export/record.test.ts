@@ -9,7 +9,7 @@ test('a summary names the filter, and writes all its counts alike', () => {
   const profile = aProfile();
   const { scope, tally } = summarise(
     profile,
-    { profileId: profile.id, userId: profile.users[1]!.id, fromDay: 0, toDay: 0 },
+    { profileId: profile.id, userName: profile.users[1]!.name, fromDay: 0, toDay: 0 },
     { total: 39_959, failed: 1738, deleted: 2100, deletedFailed: 1050 },
     createDateStyle('en-GB', true),
   );

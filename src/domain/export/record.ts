@@ -10,6 +10,8 @@ export type Destination = 'mail' | 'share' | 'save';
 export type ExportedReading = Pick<
   StoredReading,
   | 'seq'
+  | 'id'
+  | 'ordinal'
   | 'instant'
   | 'offsetMin'
   | 'userName'
@@ -47,7 +49,7 @@ export function summarise(
   counts: ReadingCounts,
   dates: DateStyle,
 ): RecordSummary {
-  const scope = [describeDates(filter, dates), describeUser(filter, profile)];
+  const scope = [describeDates(filter, dates), describeUser(filter)];
   if (filter.failedOnly) scope.push('Failed only');
   const { deleted, deletedFailed } = counts;
   const tally = [describeCounts(counts)];

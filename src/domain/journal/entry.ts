@@ -6,20 +6,27 @@ import { WIDEST_OFFSET_MIN } from '../time';
 const INSTANT = z.int().min(-62_167_219_200_000).max(253_402_300_799_999);
 
 const envelope = {
-  id: z.guid(),
-  profileId: z.guid(),
+  id: z.string(),
+  profileId: z.string(),
   instant: INSTANT,
   offsetMin: z.int().min(-WIDEST_OFFSET_MIN).max(WIDEST_OFFSET_MIN),
   /** The phone that wrote it. What came from 1.0.0, or through the plain routes, has none. */
-  phoneId: z.guid().optional(),
+  phoneId: z.string().optional(),
   /** The user who acted. */
   by: z.string().optional(),
   /** The entry that this one amends or continues. */
-  about: z.guid().optional(),
+  about: z.string().optional(),
 };
 
 /** One change to a profile's record. It never changes, and fields that this version does not know are kept. */
-export const anyEntry = z.looseObject({ ...envelope, kind: z.string().min(1).max(40) });
+export const anyEntry = z.looseObject({
+  ...envelope,
+  kind: z.string().min(1).max(40),
+  id: z.guid(),
+  profileId: z.guid(),
+  phoneId: z.guid().optional(),
+  about: z.guid().optional(),
+});
 export type Entry = z.infer<typeof anyEntry>;
 
 /** The schema of one kind of entry. */

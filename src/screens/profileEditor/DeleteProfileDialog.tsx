@@ -26,7 +26,7 @@ interface DeleteProfileDialogProps {
 
 export function DeleteProfileDialog({ profile, onDeleted, onCancel }: DeleteProfileDialogProps) {
   const { profileEditing } = useServices();
-  const atStake = useStored(['readings', 'backup'], ['atStake', profile.id], () =>
+  const atStake = useStored(['record', 'backup'], ['atStake', profile.id], () =>
     profileEditing.readingsAtStake(profile.id),
   );
   const [typed, setTyped] = useState('');

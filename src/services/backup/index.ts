@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { bindAccount, findAccount, markSignedOut } from '../../db/backupAccount';
-import { countUnsent } from '../../db/unsent';
+import { countUnsent } from '../../db/outgoing';
 import type { BackedUpProfile } from '../../domain/backupWire';
 import type { BackupAccount, SignInDetails } from '../../domain/signIn';
 import type { BackupDevices } from '../../platform/backupDevices.types';
@@ -99,7 +99,7 @@ export function createCloudBackup(core: Core, devices: BackupDevices) {
 
     /** Settles when the queue has done what it can. The outcome is in the store. */
     backUpNow: async () => live?.queue.sendNow(),
-    countWaiting: () => core.db.run((sql) => countUnsent(sql)),
+    countWaiting: () => core.db.run(async (sql) => (await countUnsent(sql)).readings),
 
     listBackedUp: () => withSession(listBackedUp),
     restore: (profiles: readonly BackedUpProfile[], options: RestoreOptions = {}) =>

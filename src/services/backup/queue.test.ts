@@ -150,14 +150,14 @@ test('a note or a deletion is sent again under the same id, even when it is made
   api.delay = () => new Promise<void>((resolve) => phone.clock.after(1000, resolve));
   await phone.store(reading);
   await phone.db.run((sql) => setNote(sql, reading.id, 'Discarded'));
-  phone.changes.announce('readings');
+  phone.changes.announce('record');
   await phone.clock.advance(1000);
   assert.deepEqual([api.readings[0]?.note, phone.states()], [null, ['local']]);
   await phone.clock.advance(2000);
   assert.deepEqual([api.readings[0]?.note, phone.states()], ['Discarded', ['synced']]);
 
   await phone.db.run((sql) => markDeleted(sql, reading.id));
-  phone.changes.announce('readings');
+  phone.changes.announce('record');
   await phone.clock.advance(2000);
   assert.deepEqual(
     api.readings.map(({ deleted }) => deleted),

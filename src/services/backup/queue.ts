@@ -79,10 +79,7 @@ export function startQueue(
     return send();
   }
 
-  function checkAndRetryAll() {
-    uploader.audit();
-    return retry(Infinity);
-  }
+  const checkAndRetryAll = () => retry(Infinity);
 
   const stopListening = core.changes.subscribe((topics) => {
     if (online && failuresInARow === 0 && topics.some((topic) => topic !== 'backup')) void send();

@@ -1,8 +1,10 @@
-import { ensureWitness } from '../../db/backupAccount';
-import { insertRestoredReadings } from '../../db/restored';
+import { addEntries } from '../../db/journal';
+import { confirmKept } from '../../db/outgoing';
+import { findProfile } from '../../db/profiles';
 import { profileFromWire, readingFromWire, type BackedUpProfile } from '../../domain/backupWire';
+import type { Entry } from '../../domain/journal/entry';
+import { editOfDocument, entriesOfPlainReading } from '../../domain/journal/released';
 import type { Core } from '../core';
-import { restoreProfile } from './restoredProfile';
 import type { Session } from './session';
 
 /** A store waits for the page that is being written, so it is short. */
@@ -32,6 +34,13 @@ export async function restoreProfiles(
   const total = profiles.reduce((sum, profile) => sum + profile.readingCount + profile.deletedCount, 0);
   let fetched = 0;
 
+  const take = (entries: Entry[]) =>
+    core.db.transaction(async (tx) => {
+      const added = await addEntries(tx, entries);
+      await confirmKept(tx, entries);
+      return added;
+    });
+
   async function restoreReadings(profileId: string) {
     let added = 0;
     let after: string | undefined;
@@ -40,11 +49,10 @@ export async function restoreProfiles(
       const { readings, next } = await session.call((api, token) => api.listReadings(token, query));
       const last = readings.at(-1);
       if (!last) break;
-      const page = readings.map(readingFromWire);
-      added += await core.db.transaction(async (sql) => {
-        await ensureWitness(sql, last.id);
-        return insertRestoredReadings(sql, profileId, page);
-      });
+      const page = readings.flatMap((wire) =>
+        entriesOfPlainReading({ ...readingFromWire(wire), ordinal: wire.seq ?? 0 }),
+      );
+      added += (await take(page)).readings;
       fetched += readings.length;
       onProgress?.(fetched, total);
       after = next ?? undefined;
@@ -57,9 +65,8 @@ export async function restoreProfiles(
     for (const profile of profiles) {
       if (signal?.aborted) break;
       session.ensureOpen();
-      const name = await core.db.transaction((sql) =>
-        restoreProfile(sql, profileFromWire(profile), profile.revision),
-      );
+      await take([editOfDocument(profileFromWire(profile))]);
+      const { name } = (await core.db.run((sql) => findProfile(sql, profile.id))) ?? profile;
       restored.push({ id: profile.id, name, added: await restoreReadings(profile.id) });
     }
     return restored;
@@ -67,6 +74,6 @@ export async function restoreProfiles(
     core.report('restore_failed', error);
     throw error;
   } finally {
-    core.changes.announce('profiles', 'readings', 'backup');
+    core.changes.announce('profiles', 'record', 'backup');
   }
 }

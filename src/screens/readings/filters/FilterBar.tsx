@@ -38,8 +38,8 @@ export function FilterBar({ profile, filter, onChange }: FilterBarProps) {
         onPress={() => setOpen('dates')}
       />
       <Chip
-        label={describeUser(filter, profile)}
-        selected={!!filter.userId}
+        label={describeUser(filter)}
+        selected={!!filter.userName}
         trailingIcon="arrow-drop-down"
         onPress={() => setOpen('user')}
       />
@@ -67,8 +67,8 @@ export function FilterBar({ profile, filter, onChange }: FilterBarProps) {
       {open === 'user' && (
         <UserSheet
           users={profile.users}
-          chosen={filter.userId}
-          onChoose={(userId) => change({ userId })}
+          chosen={filter.userName}
+          onChoose={(userName) => change({ userName })}
           onDismiss={close}
         />
       )}

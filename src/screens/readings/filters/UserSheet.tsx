@@ -7,7 +7,7 @@ import type { User } from '../../../domain/profile';
 interface UserSheetProps {
   users: User[];
   chosen?: string;
-  onChoose(userId?: string): void;
+  onChoose(userName?: string): void;
   onDismiss(): void;
 }
 
@@ -22,8 +22,8 @@ export function UserSheet({ users, chosen, onChoose, onDismiss }: UserSheetProps
             key={id ?? 'all'}
             title={name}
             detail={active ? undefined : 'Inactive'}
-            choice={{ role: 'radio', checked: id === chosen }}
-            onPress={() => onChoose(id)}
+            choice={{ role: 'radio', checked: (id && name) === chosen }}
+            onPress={() => onChoose(id && name)}
           />
         ))}
       </View>

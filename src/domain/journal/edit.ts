@@ -1,0 +1,68 @@
+// How a change to a profile is written down.
+import { z } from 'zod';
+
+import { LISTS, milliC, type Profile } from '../profile';
+import { entryKind } from './entry';
+
+export type List = keyof typeof LISTS;
+export const LIST_KEYS = Object.keys(LISTS) as List[];
+
+/** The list of a change to the profile's own fields: its name, its location and the order of each list. */
+export const HEADING = 'heading';
+
+/** Several ids are one list entry that several phones added. Null takes a field away. */
+const change = z.object({
+  list: z.string(),
+  ids: z.array(z.string()),
+  set: z.record(z.string(), z.unknown()),
+});
+export type Change = z.infer<typeof change>;
+
+export const editEntry = entryKind('edit', {
+  /** `import` created its profile from a file. `document` is a whole profile, as 1.0.0 kept it. */
+  origin: z.string().optional(),
+  /** The edits whose values of these fields its author saw. */
+  replaces: z.array(z.string()),
+  changes: z.array(change),
+});
+export type Edit = z.infer<typeof editEntry>;
+
+/** Says that two profiles are one kitchen. Each of the two gets one. */
+export const joinEntry = entryKind('join', { other: z.guid() });
+
+/** The field by which two phones' entries are told to be one. */
+export const NAME_FIELD = {
+  users: 'name',
+  items: 'label',
+  groups: 'name',
+  notes: 'text',
+  recipients: 'email',
+} satisfies Record<List, string>;
+
+const limits = z.object({ low: milliC, high: milliC }).refine(({ low, high }) => low < high);
+
+function fieldsOf(list: List): Record<string, z.ZodType> {
+  const { id: _, low, high: __, ...shape }: Record<string, z.ZodType> = LISTS[list].shape;
+  return { ...shape, active: z.boolean(), ...(low && { limits }) };
+}
+
+/** What each field of a change must look like. The two limits are one field, since neither holds without the other. */
+export const FIELDS: Record<string, Record<string, z.ZodType>> = {
+  [HEADING]: {
+    name: z.string(),
+    location: z.string(),
+    createdAt: z.int(),
+    ...Object.fromEntries(LIST_KEYS.map((list) => [list, z.array(z.string())])),
+  },
+  ...Object.fromEntries(LIST_KEYS.map((list) => [list, fieldsOf(list)])),
+};
+
+export type Values = Record<string, unknown>;
+
+/** A list entry as the fields of a change. */
+export function toValues(list: List, entry: Profile[List][number]): Values {
+  const given: Values = { active: true, ...entry };
+  if ('low' in entry) given.limits = { low: entry.low, high: entry.high };
+  const fields = Object.entries(FIELDS[list]!).filter(([field]) => given[field] !== undefined);
+  return Object.fromEntries(fields.map(([field, schema]) => [field, schema.parse(given[field])]));
+}

@@ -1,0 +1,123 @@
+// A profile, from its edits. The same edits give the same profile in whatever order they arrived.
+import { LISTS, type FoodItem, type Profile, type ProfileVersion } from '../profile';
+import { LIST_KEYS, type Edit, type List, type Values } from './edit';
+import { byTime } from './entry';
+import { headingHistory, listHistories, valueIn, type History } from './histories';
+import { rivals, sameValue } from './register';
+
+export interface Histories extends Record<List, History[]> {
+  heading: History;
+  edits: Edit[];
+}
+
+export function historiesOf(arrived: readonly Edit[]): Histories {
+  const edits = [...new Map(arrived.map((edit) => [edit.id, edit])).values()].sort(byTime);
+  const lists = Object.fromEntries(LIST_KEYS.map((list) => [list, listHistories(edits, list)]));
+  return { ...(lists as Record<List, History[]>), heading: headingHistory(edits), edits };
+}
+
+export const valuesIn = (history: History): Values =>
+  Object.fromEntries(
+    [...history.fields.keys()]
+      .map((field) => [field, valueIn(history, field)])
+      .filter(([, value]) => value != null),
+  );
+
+/** Active entries first. Those that the order leaves out, since another phone added them, follow the rest. */
+function entriesOf<Key extends List>(histories: Histories, list: Key) {
+  const order = (valueIn(histories.heading, list) ?? []) as string[];
+  const places = new Map(order.map((id, place) => [id, place]));
+  const placed = histories[list].flatMap((history) => {
+    const { limits, ...values } = valuesIn(history);
+    // An entry whose first edit has not arrived yet lacks fields, and is left out until it does.
+    const entry = LISTS[list].safeParse({ id: history.ids[0], ...values, ...(limits as object) }).data;
+    if (!entry || !(values.active || 'active' in entry)) return [];
+    const place = Math.min(...history.ids.map((id) => places.get(id) ?? order.length));
+    return { entry, place: values.active ? place : order.length + 1 };
+  });
+  return placed.sort((a, b) => a.place - b.place).map(({ entry }) => entry) as Profile[Key];
+}
+
+/** Two phones may have changed the high limit and the stages, and the limit is where cooling ends. */
+function endingAtLimit(item: FoodItem): FoodItem {
+  if (!item.cooling) return item;
+  const stages = item.cooling.stages.map((stage, index, { length }) => ({
+    ...stage,
+    to: index === length - 1 ? item.high : Math.max(stage.to, item.high),
+  }));
+  return { ...item, cooling: { ...item.cooling, stages } };
+}
+
+const inConflict = (history: History) =>
+  ['limits', 'cooling'].some((field) =>
+    rivals(history.fields.get(field) ?? []).some((value, _, [first]) => !sameValue(value, first)),
+  );
+
+export function profileOf(id: string, histories: Histories): Profile {
+  const { heading, edits } = histories;
+  const aliases = [...histories.users, ...histories.items].flatMap(({ ids: [first, ...others] }) =>
+    others.map((other) => [other, first]),
+  );
+  const conflicts = histories.items.filter(inConflict).map(({ ids }) => ids[0]!);
+  return {
+    id,
+    // Readings can arrive before their profile.
+    name: (valueIn(heading, 'name') as string | undefined) ?? `Profile ${id.slice(0, 8)}`,
+    location: (valueIn(heading, 'location') as string | undefined) ?? '',
+    practice: false,
+    createdAt: (valueIn(heading, 'createdAt') as number | undefined) ?? 0,
+    updatedAt: edits.at(-1)?.instant ?? 0,
+    users: entriesOf(histories, 'users'),
+    items: entriesOf(histories, 'items').map(endingAtLimit),
+    groups: entriesOf(histories, 'groups'),
+    notes: entriesOf(histories, 'notes'),
+    recipients: entriesOf(histories, 'recipients').map((recipient) => ({ ...recipient, selected: true })),
+    revision: edits.length,
+    ...(aliases.length > 0 && { sameAs: Object.fromEntries(aliases) }),
+    ...(conflicts.length > 0 && { conflicts }),
+  };
+}
+
+export const projectProfile = (id: string, edits: readonly Edit[]) => profileOf(id, historiesOf(edits));
+
+/** The location of the readings that have none of their own: as 1.0.0 last had it, or else the first. */
+export function firstLocation({ heading }: Histories): string {
+  const versions = heading.fields.get('location') ?? [];
+  const documents = versions.filter(({ edit }) => edit.origin === 'document');
+  return ((documents.at(-1) ?? versions[0])?.value as string | undefined) ?? '';
+}
+
+function asOf(histories: Histories, instant: number): Histories {
+  const earlier = (history: History): History => ({
+    ...history,
+    fields: new Map(
+      [...history.fields].map(([field, all]) => [field, all.filter(({ edit }) => edit.instant <= instant)]),
+    ),
+  });
+  return {
+    ...(Object.fromEntries(LIST_KEYS.map((list) => [list, histories[list].map(earlier)])) as Record<
+      List,
+      History[]
+    >),
+    heading: earlier(histories.heading),
+    edits: histories.edits.filter((edit) => edit.instant <= instant),
+  };
+}
+
+/** The versions in force from one instant to another, oldest first. Every version uses today's ids. */
+export function projectVersions(
+  id: string,
+  edits: readonly Edit[],
+  from: number,
+  to: number,
+): ProfileVersion[] {
+  const histories = historiesOf(edits);
+  const last = [...new Map(histories.edits.map((edit) => [edit.instant, edit])).values()];
+  return last
+    .filter(({ instant }, index) => instant <= to && (last[index + 1]?.instant ?? Infinity) > from)
+    .map(({ instant, offsetMin }) => ({
+      since: instant,
+      offsetMin,
+      profile: profileOf(id, asOf(histories, instant)),
+    }));
+}

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { judge } from '../limits';
+import { milliC } from '../profile';
+import { entryKind } from './entry';
+
+/** A reading as it travels. Everything is a snapshot, so no later change to its item or user alters the record. */
+export const readingEntry = entryKind('reading', {
+  userId: z.string(),
+  userName: z.string(),
+  itemId: z.string(),
+  label: z.string(),
+  low: milliC,
+  high: milliC,
+  value: milliC,
+  result: z.enum(['P', 'F']),
+  source: z.enum(['probe', 'manual']),
+  probeId: z.string().nullable(),
+  probeName: z.string().nullable(),
+  /** What was noted as it was stored. Later notes are amendments. */
+  note: z.string().nullable(),
+  /** Its place in the order of storing on the phone that took it, which sorts readings of one instant. */
+  ordinal: z.int(),
+  location: z.string().optional(),
+  /** The answer to the item's `ask`. */
+  answer: z.string().optional(),
+  doubts: z.array(z.string()).optional(),
+}).refine((reading) => reading.result === judge(reading.value, reading));
+
+export type ReadingEntry = z.infer<typeof readingEntry>;

@@ -1,0 +1,62 @@
+// What 1.0.0 stored, and what the plain routes are sent, as entries. A phone and the server each convert their
+// own copy, so the ids come from the content. Changing what goes into one would double every such entry.
+import type { Profile } from '../profile';
+import type { Reading } from '../reading';
+import { noteEntry } from './amendments';
+import { contentId } from './contentId';
+import { HEADING, toValues, type Edit } from './edit';
+import { ofKind, type Entry } from './entry';
+import type { ReadingEntry } from './readingEntry';
+
+type Amended = Pick<Reading, 'id' | 'profileId' | 'instant' | 'offsetMin' | 'note'> & { deleted: boolean };
+
+/** A note that grew and a deletion mark say neither who nor when, so they bear the reading's own time. */
+export function unsignedAmendments({ id, profileId, instant, offsetMin, note, deleted }: Amended): Entry[] {
+  const amending = { profileId, instant, offsetMin, about: id };
+  return [
+    ...(note ? [{ id: contentId('note', id, note), kind: 'note', ...amending, text: note }] : []),
+    ...(deleted ? [{ id: contentId('deletion', id), kind: 'deletion', ...amending }] : []),
+  ];
+}
+
+export function entriesOfPlainReading(plain: Reading & { deleted: boolean; ordinal: number }): Entry[] {
+  const { deleted: _, ...snapshot } = plain;
+  const reading: ReadingEntry = { ...snapshot, kind: 'reading', note: null };
+  return [reading, ...unsignedAmendments(plain)];
+}
+
+/** A reading's own note. Each copy of a 1.0.0 note is the text at one time; two phones' copies may have grown apart. */
+export function ownNote(stored: string | null, amendments: readonly Entry[]): string | null {
+  const copies = ofKind(noteEntry, amendments).flatMap(({ by, text }) => (by === undefined ? text : []));
+  if (copies.length === 0) return stored;
+  return [...copies, stored ?? '']
+    .sort((a, b) => b.length - a.length || Number(a > b) - Number(a < b))
+    .reduce((whole, copy) => {
+      if (whole.startsWith(copy)) return whole;
+      const lines = whole.split('\n');
+      return [whole, ...copy.split('\n').filter((line) => !lines.includes(line))].join('\n');
+    });
+}
+
+/** A whole profile does not say what its author had seen, so its limits conflict with any other copy's. */
+export function editOfDocument(profile: Profile): Edit {
+  const { id: profileId, name, location, createdAt, updatedAt } = profile;
+  const lists = ['users', 'items', 'notes', 'recipients'] as const;
+  const orders = Object.fromEntries(lists.map((list) => [list, profile[list].map(({ id }) => id)]));
+  const changes = [
+    { list: HEADING, ids: [], set: { name, location, createdAt, ...orders } },
+    ...lists.flatMap((list) =>
+      profile[list].map((entry) => ({ list, ids: [entry.id], set: toValues(list, entry) })),
+    ),
+  ];
+  return {
+    id: contentId('document', profileId, updatedAt, changes),
+    kind: 'edit',
+    profileId,
+    instant: updatedAt,
+    offsetMin: 0,
+    origin: 'document',
+    replaces: [],
+    changes,
+  };
+}

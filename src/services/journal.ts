@@ -1,0 +1,55 @@
+import type { Database } from '../db/database';
+import { insertEntries, thisPhone } from '../db/entries';
+import { addEntries } from '../db/journal';
+import { findProfile, ProfileDeletedError } from '../db/profiles';
+import type { Entry } from '../domain/journal/entry';
+import type { Clock } from '../domain/time';
+import type { Changes } from './changes';
+
+/** An entry of any kind but a reading or an edit. Give its id to make a retry safe. */
+export type NewEntry = Pick<Entry, 'kind' | 'profileId'> & Partial<Entry>;
+
+interface JournalParts {
+  db: Database;
+  clock: Clock;
+  newId(): string;
+  changes: Changes;
+}
+
+export function createJournal({ db, clock, newId, changes }: JournalParts) {
+  const stamped = (fields: NewEntry, phoneId: string): Entry => ({
+    id: newId(),
+    ...clock.now(),
+    phoneId,
+    ...fields,
+  });
+
+  return {
+    /** Writes entries of one profile, all or none, ahead of other work. */
+    async add(first: NewEntry, ...others: NewEntry[]) {
+      await db.runFirst(async (sql) => {
+        if (!(await findProfile(sql, first.profileId))) throw new ProfileDeletedError();
+        const phoneId = await thisPhone(sql);
+        await insertEntries(
+          sql,
+          [first, ...others].map((fields) => stamped(fields, phoneId)),
+        );
+      });
+      changes.announce('record');
+    },
+
+    /** Makes two profiles one kitchen, on every phone that has either. This phone need not have both yet. */
+    async join(one: string, other: string) {
+      await db.transaction(async (tx) => {
+        const phoneId = await thisPhone(tx);
+        await addEntries(tx, [
+          stamped({ kind: 'join', profileId: one, other }, phoneId),
+          stamped({ kind: 'join', profileId: other, other: one }, phoneId),
+        ]);
+      });
+      changes.announce('profiles', 'record');
+    },
+  };
+}
+
+export type Journal = ReturnType<typeof createJournal>;
