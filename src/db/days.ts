@@ -1,0 +1,59 @@
+import { agendaOf, MOST_OLDER_FAILS, olderBefore, type Agenda } from '../domain/day/agenda';
+import { daysOf, MARGIN_DAYS, type DayFacts, type DayRecord } from '../domain/day/days';
+import { closedEntry, notInUseEntry, signOffEntry, takenBackEntry } from '../domain/day/entries';
+import type { EntryKind } from '../domain/journal/entry';
+import type { Profile } from '../domain/profile';
+import type { StoredReading } from '../domain/reading';
+import { dayOf, type Day, type Stamp } from '../domain/time';
+import type { Sql } from './database';
+import { entriesAbout, entriesBetween, instantsOf, selectEntries } from './entries';
+import { countNeedingActionBefore, needingActionSince, readingsOfSameFails } from './fails';
+import { profileKey } from './keys';
+import { matching, selectReadings } from './readings';
+import { profileVersions } from './wholeProfiles';
+
+/** By the day that they speak of, whenever they were said. */
+const entriesOfDays = <Parsed>(sql: Sql, profileId: string, kind: EntryKind<Parsed>, from: Day, to: Day) =>
+  selectEntries(
+    sql,
+    kind,
+    `kind IN ('closed', 'signOff') AND profile = ${profileKey()} AND body ->> 'day' BETWEEN ? AND ?`,
+    [profileId, from, to],
+  );
+
+async function factsBetween(sql: Sql, profileId: string, fromDay: Day, toDay: Day, more: StoredReading[] = []) {
+  const { clauses, params } = matching({ profileId, fromDay, toDay });
+  const readings = [...(await selectReadings(sql, clauses, params)), ...more];
+  const notInUse = await entriesBetween(sql, profileId, notInUseEntry, fromDay, toDay);
+  const closed = await entriesOfDays(sql, profileId, closedEntry, fromDay, toDay);
+  const said = [...notInUse, ...closed].map(({ id }) => id);
+  return {
+    versions: await profileVersions(sql, profileId, instantsOf(fromDay - 1).first, instantsOf(toDay + 1).last),
+    readings: [...readings, ...(await readingsOfSameFails(sql, readings))],
+    notInUse,
+    closed,
+    takenBack: await entriesAbout(sql, takenBackEntry, said),
+    signOffs: await entriesOfDays(sql, profileId, signOffEntry, fromDay, toDay),
+    others: [],
+  } satisfies DayFacts;
+}
+
+/** One record for each day, both ends included. */
+export async function readDays(
+  sql: Sql,
+  profileId: string,
+  fromDay: Day,
+  toDay: Day,
+  now: Stamp,
+): Promise<DayRecord[]> {
+  const facts = await factsBetween(sql, profileId, fromDay - MARGIN_DAYS, toDay + MARGIN_DAYS);
+  return daysOf(facts, fromDay, toDay, now);
+}
+
+export async function readAgenda(sql: Sql, profile: Profile, now: Stamp): Promise<Agenda> {
+  const today = dayOf(now);
+  const unanswered = await needingActionSince(sql, profile.id, olderBefore(now));
+  const facts = await factsBetween(sql, profile.id, today - MARGIN_DAYS, today + MARGIN_DAYS, unanswered);
+  const olderFails = await countNeedingActionBefore(sql, profile.id, olderBefore(now), MOST_OLDER_FAILS + 1);
+  return agendaOf(profile, facts, olderFails, now);
+}
