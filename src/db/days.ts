@@ -21,14 +21,25 @@ const entriesOfDays = <Parsed>(sql: Sql, profileId: string, kind: EntryKind<Pars
     [profileId, from, to],
   );
 
-async function factsBetween(sql: Sql, profileId: string, fromDay: Day, toDay: Day, more: StoredReading[] = []) {
+async function factsBetween(
+  sql: Sql,
+  profileId: string,
+  fromDay: Day,
+  toDay: Day,
+  more: StoredReading[] = [],
+) {
   const { clauses, params } = matching({ profileId, fromDay, toDay });
   const readings = [...(await selectReadings(sql, clauses, params)), ...more];
   const notInUse = await entriesBetween(sql, profileId, notInUseEntry, fromDay, toDay);
   const closed = await entriesOfDays(sql, profileId, closedEntry, fromDay, toDay);
   const said = [...notInUse, ...closed].map(({ id }) => id);
   return {
-    versions: await profileVersions(sql, profileId, instantsOf(fromDay - 1).first, instantsOf(toDay + 1).last),
+    versions: await profileVersions(
+      sql,
+      profileId,
+      instantsOf(fromDay - 1).first,
+      instantsOf(toDay + 1).last,
+    ),
     readings: [...readings, ...(await readingsOfSameFails(sql, readings))],
     notInUse,
     closed,

@@ -13,7 +13,10 @@ export async function readingsOfSameFails(sql: Sql, readings: readonly StoredRea
 }
 
 /** By `failIdOf` a reading. */
-export async function failsOfReadings(sql: Sql, readings: readonly StoredReading[]): Promise<Map<string, Fail>> {
+export async function failsOfReadings(
+  sql: Sql,
+  readings: readonly StoredReading[],
+): Promise<Map<string, Fail>> {
   return new Map(failsOf(await readingsOfSameFails(sql, readings)).map((fail) => [fail.id, fail]));
 }
 
@@ -26,7 +29,11 @@ export const needingActionSince = (sql: Sql, profileId: string, instant: number)
 
 /** The newest of those before an instant. */
 export const needingActionBefore = (sql: Sql, profileId: string, instant: number, most: number) =>
-  selectReadings(sql, `${NEEDING_ACTION} AND instant < ? ORDER BY instant DESC LIMIT ?`, [profileId, instant, most]);
+  selectReadings(sql, `${NEEDING_ACTION} AND instant < ? ORDER BY instant DESC LIMIT ?`, [
+    profileId,
+    instant,
+    most,
+  ]);
 
 /** Stops counting at `most`, so that years of fails that nobody answered cost no more than a month of them. */
 export async function countNeedingActionBefore(sql: Sql, profileId: string, instant: number, most: number) {

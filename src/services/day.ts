@@ -8,7 +8,7 @@ import { failIdOf, type OpenFail } from '../domain/day/fails';
 import type { Entry } from '../domain/journal/entry';
 import type { Reading } from '../domain/reading';
 import type { Day } from '../domain/time';
-import type { ForegroundEvents } from '../probe/presence';
+import type { Foreground } from '../platform/foreground';
 import type { Core } from './core';
 
 /** Checks open and close on whole and half minutes. */
@@ -16,7 +16,7 @@ const TICK_MS = 30_000;
 
 type Said = Pick<Entry, 'id' | 'profileId'>;
 
-export function createDay({ db, clock, journal }: Core, foreground: ForegroundEvents) {
+export function createDay({ db, clock, journal }: Core, foreground: Foreground) {
   const days = (profileId: string, fromDay: Day, toDay: Day) =>
     db.run((sql) => readDays(sql, profileId, fromDay, toDay, clock.now()));
 
@@ -68,13 +68,19 @@ export function createDay({ db, clock, journal }: Core, foreground: ForegroundEv
     async close(profileId: string, day: Day, by: string) {
       const [record] = await days(profileId, day, day);
       if (record!.closed.length > 0) return;
-      if (!canClose(record!, clock.now())) throw new Error('A day with readings cannot be closed afterwards.');
+      if (!canClose(record!, clock.now()))
+        throw new Error('A day with readings cannot be closed afterwards.');
       await journal.add({ kind: 'closed', profileId, day, by });
     },
 
     /** Withdraws a Not in use or a Closed, from each phone that said it. */
     async takeBack(said: readonly Said[], by: string) {
-      const [first, ...others] = said.map(({ id, profileId }) => ({ kind: 'takenBack', profileId, about: id, by }));
+      const [first, ...others] = said.map(({ id, profileId }) => ({
+        kind: 'takenBack',
+        profileId,
+        about: id,
+        by,
+      }));
       if (first) await journal.add(first, ...others);
     },
 

@@ -6,6 +6,7 @@ import type { CrashReporter } from '../platform/crashReporter.types';
 import { createCloudBackup } from './backup';
 import { createChecklists } from './checklists';
 import { createCore, type Core } from './core';
+import { createDay } from './day';
 import { createDiagnostics } from './diagnostics';
 import { createExports } from './exports';
 import { createMeasuring, type MeasuringParts } from './measuring';
@@ -37,6 +38,7 @@ export async function createServices(devices: Devices) {
   const core = createCore({ db, clock, newId, report: diagnostics.report });
   const probes = await createProbes(devices);
   const userInHand = createUserInHand(clock, foreground);
+  const day = createDay(core, foreground);
   return {
     clock,
     foreground,
@@ -46,6 +48,7 @@ export async function createServices(devices: Devices) {
     diagnostics,
     probes,
     userInHand,
+    day,
     profiles: createProfiles(core),
     readings: createReadings(core),
     measuring: createMeasuring(core, { ...devices, probes, settings }),

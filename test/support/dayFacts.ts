@@ -1,9 +1,9 @@
 // A kitchen's record in memory, for the rules of its day.
 import { randomUUID } from 'node:crypto';
 
-import { agendaOf } from '../../src/domain/day/agenda';
+import { agendaOf, olderBefore } from '../../src/domain/day/agenda';
 import { daysOf, type DayFacts } from '../../src/domain/day/days';
-import { failsOf } from '../../src/domain/day/fails';
+import { failsOf, openAmong } from '../../src/domain/day/fails';
 import type { Display } from '../../src/domain/display';
 import type { FoodItem, Profile } from '../../src/domain/profile';
 import type { Reading, StoredReading } from '../../src/domain/reading';
@@ -62,6 +62,7 @@ export function createKitchen(lists: Partial<Profile> = {}, made = at('00:00', T
   const amend = (reading: StoredReading, kind: string, when: Stamp, fields = {}) =>
     void reading.amendments.push(entry(kind, when, { about: reading.id, ...fields }));
   const day = (now: Stamp, which: Day = TODAY) => daysOf(facts, which, which, now)[0]!;
+  const openFails = (now: Stamp) => openAmong(failsOf(facts.readings), profile.items, now);
 
   function read(label: string, when: Stamp, changes: Partial<Reading> = {}) {
     const { id: itemId, low, high } = item(label);
@@ -69,6 +70,8 @@ export function createKitchen(lists: Partial<Profile> = {}, made = at('00:00', T
     return keep(facts.readings, {
       ...reading,
       seq: facts.readings.length,
+      ordinal: facts.readings.length,
+      location: profile.location,
       syncState: 'local',
       amendments: [],
     });
@@ -95,7 +98,11 @@ export function createKitchen(lists: Partial<Profile> = {}, made = at('00:00', T
     signOff: (which: Day, when: Stamp) =>
       keep(facts.signOffs, entry('signOff', when, { day: which, seen: day(when, which).fingerprint })),
     states: (now: Stamp, which?: Day) => day(now, which).checks.map(({ state }) => state),
-    agenda: (now: Stamp) => agendaOf(profile, facts, now),
+    openFails,
+    agenda(now: Stamp) {
+      const older = openFails(now).filter(({ latest }) => latest.instant < olderBefore(now));
+      return agendaOf(profile, facts, older.length, now);
+    },
     fails: () => failsOf(facts.readings),
   };
 }

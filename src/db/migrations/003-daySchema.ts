@@ -10,7 +10,8 @@ const MARK = `WHEN NEW.phone_id IS NOT NULL AND (NEW.result = 'F' OR NEW.about I
   UPDATE readings SET needs_action = (
     result = 'F' AND phone_id IS NOT NULL AND NOT deleted AND coalesce(note, '') = ''
     AND NOT EXISTS (SELECT 1 FROM ${OF_SAME_FAIL} AND other.about IS NOT NULL
-      AND (readings.about IS NULL OR (other.instant, other.id) > (readings.instant, readings.id)))
+      AND (readings.about IS NULL
+        OR (other.instant, other.ordinal, other.id) > (readings.instant, readings.ordinal, readings.id)))
     AND NOT EXISTS (SELECT 1 FROM ${OF_SAME_FAIL} AND EXISTS (
       SELECT 1 FROM entries WHERE entries.about = other.id AND kind = 'note' AND body ->> 'text' <> ''
         AND (other.id = readings.id OR entries.instant > readings.instant))))

@@ -4,6 +4,7 @@ import { editOfDocument, unsignedAmendments } from '../../domain/journal/release
 import type { Profile } from '../../domain/profile';
 import { dayOf } from '../../domain/time';
 import type { Sql } from '../database';
+import { daySchema } from './003-daySchema';
 import { journalSchema } from './003-journalSchema';
 
 const SET_ASIDE = `
@@ -122,7 +123,7 @@ async function moveAmendments(sql: Sql) {
 }
 
 export async function moveToJournal(sql: Sql) {
-  await sql.execAsync(`${SET_ASIDE}; ${journalSchema}; ${MOVE}`);
+  await sql.execAsync(`${SET_ASIDE}; ${journalSchema}; ${daySchema}; ${MOVE}`);
   await moveLists(sql);
   await moveAmendments(sql);
   await sql.execAsync(CLEAR_AWAY);

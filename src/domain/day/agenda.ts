@@ -8,40 +8,49 @@ import { DAY_MS, dayOf, wallClockMs, type Stamp } from '../time';
 import { checkTitle, describeCheck, isWaiting, type Check } from './checks';
 import { daysOf, type DayFacts } from './days';
 import { describeAction, describeValueAt, failsOf, openAmong, type OpenFail } from './fails';
-import { describeCount, isKept, itemsLeft, lacks, nextItem, readingsIn } from './progress';
+import { describeCount, inOrderTaken, itemsLeft, lacks, nextItem, readingsIn } from './progress';
 import { nextRound, roundsAt, type Round } from './rounds';
 
 export interface Agenda {
   profile: Profile;
   now: Stamp;
-  /** Yesterday's, today's and tomorrow's, in order of time. */
+  /** Today's and tomorrow's, and any of yesterday's that ran past midnight. In order of time. */
   checks: Check[];
   rounds: Round[];
-  /** Oldest first. */
+  /** Those of the last 24 hours, oldest first. */
   openFails: OpenFail[];
+  /** How many more are open. Counting stops one past `MOST_OLDER_FAILS`. */
+  olderFails: number;
   /** By item id. */
   lastToday: Map<string, StoredReading>;
 }
 
 export type ToDo =
   | { kind: 'fail'; id: string; fail: OpenFail }
-  | { kind: 'olderFails'; id: string; fails: OpenFail[] }
+  | { kind: 'olderFails'; id: string; count: number }
   | Check
   | Round;
 
-/** The facts are of yesterday to tomorrow, and hold the readings of every fail that may be open. */
-export function agendaOf(profile: Profile, facts: DayFacts, now: Stamp): Agenda {
+export const MOST_OLDER_FAILS = 99;
+
+/** An open fail whose latest reading is before this is only counted. */
+export const olderBefore = (now: Stamp) => now.instant - DAY_MS;
+
+/** The facts are of yesterday to tomorrow, and hold the readings of every recent fail that may be open. */
+export function agendaOf(profile: Profile, facts: DayFacts, olderFails: number, now: Stamp): Agenda {
   const today = dayOf(now);
   const days = daysOf(facts, today - 1, today + 1, now);
   const recent = days.flatMap(({ readings }) => readings);
-  const ofToday = recent.filter((reading) => dayOf(reading) === today && isKept(reading));
+  const ofToday = recent.filter((reading) => dayOf(reading) === today);
+  const fails = failsOf(facts.readings).filter(({ latest }) => latest.instant >= olderBefore(now));
   return {
     profile,
     now,
-    checks: days.flatMap(({ checks }) => checks),
+    checks: days.flatMap(({ checks }) => checks).filter(({ ends }) => ends > today * DAY_MS),
     rounds: roundsAt(profile, recent, now),
-    openFails: openAmong(failsOf(facts.readings), profile.items, now),
-    lastToday: new Map(ofToday.sort((a, b) => a.instant - b.instant).map((one) => [one.itemId, one])),
+    openFails: openAmong(fails, profile.items, now),
+    olderFails,
+    lastToday: new Map(ofToday.sort(inOrderTaken).map((one) => [one.itemId, one])),
   };
 }
 
@@ -69,23 +78,23 @@ export function resumeAt(progress: Check | Round): FoodItem | undefined {
 export const rechecksFor = ({ openFails }: Agenda, itemId: string) =>
   openFails.filter(({ canRecheck, latest }) => canRecheck && latest.itemId === itemId).reverse();
 
-const isOlder = ({ latest }: OpenFail, now: Stamp) => now.instant - latest.instant > DAY_MS;
-
 const waitingChecks = (checks: readonly Check[]) =>
   checks
     .filter((check) => isWaiting(check) && itemsLeft(check).length > 0)
     .sort((a, b) => Number(b.state === 'overdue') - Number(a.state === 'overdue') || a.closes - b.closes);
 
 /** Most urgent first: open fails, overdue and due checks, and rounds that were left halfway. */
-export function toDoOf({ openFails, checks, rounds, now }: Agenda): ToDo[] {
-  const older = openFails.filter((fail) => isOlder(fail, now));
+export function toDoOf({ openFails, olderFails, checks, rounds }: Agenda): ToDo[] {
   return [
-    ...openFails.flatMap((fail): ToDo[] => (isOlder(fail, now) ? [] : [{ kind: 'fail', id: fail.id, fail }])),
-    ...(older.length > 0 ? [{ kind: 'olderFails' as const, id: 'olderFails', fails: older }] : []),
+    ...openFails.map((fail) => ({ kind: 'fail' as const, id: fail.id, fail })),
+    ...(olderFails > 0 ? [{ kind: 'olderFails' as const, id: 'olderFails', count: olderFails }] : []),
     ...waitingChecks(checks),
     ...rounds.filter((round) => round.lastItemId && itemsLeft(round).length > 0),
   ];
 }
+
+const countedUpTo = (count: number, noun: string) =>
+  count > MOST_OLDER_FAILS ? `Over ${counted(MOST_OLDER_FAILS, noun)}` : counted(count, noun);
 
 export function describeToDo(task: ToDo, now: Stamp, display: Display): { title: string; detail: string } {
   switch (task.kind) {
@@ -97,10 +106,7 @@ export function describeToDo(task: ToDo, now: Stamp, display: Display): { title:
       };
     }
     case 'olderFails':
-      return {
-        title: counted(task.fails.length, 'older fail'),
-        detail: `No action recorded · since ${display.date(task.fails[0]!.first)}`,
-      };
+      return { title: countedUpTo(task.count, 'older fail'), detail: 'No action recorded' };
     case 'check':
       return { title: checkTitle(task, display), detail: describeCheck(task) };
     case 'round':
@@ -109,8 +115,8 @@ export function describeToDo(task: ToDo, now: Stamp, display: Display): { title:
 }
 
 /** "1 open fail · Fridges overdue". `otherFails` are those that are no readings: cooling that failed. */
-export function describeAgenda({ openFails, checks, now }: Agenda, otherFails = 0): string {
-  const fails = openFails.length + otherFails;
+export function describeAgenda({ openFails, olderFails, checks, now }: Agenda, otherFails = 0): string {
+  const fails = openFails.length + olderFails + otherFails;
   const named = (state: Check['state']) => {
     const found = waitingChecks(checks).filter((check) => check.state === state);
     return (
@@ -120,7 +126,7 @@ export function describeAgenda({ openFails, checks, now }: Agenda, otherFails = 
   };
   const missed = checks.filter(({ day, state }) => day === dayOf(now) && state === 'missed').length;
   return [
-    fails > 0 && counted(fails, 'open fail'),
+    fails > 0 && countedUpTo(fails, 'open fail'),
     named('overdue'),
     named('due'),
     missed > 0 && `${counted(missed, 'check')} missed`,

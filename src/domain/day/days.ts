@@ -1,20 +1,21 @@
 // A day as Today and the week sheet show it.
 import { byTime } from '../journal/entry';
+import type { ProfileVersion } from '../profile';
 import type { StoredReading } from '../reading';
 import { signature } from '../remarks';
 import { dayOf, wallClockMs, type Day, type Stamp } from '../time';
 import { fillChecks, type Check } from './checks';
 import type { Closed, NotInUse, SignOff, TakenBack } from './entries';
 import { failsOf, type Fail } from './fails';
-import { isKept } from './progress';
-import { periodsOf, slotsBetween, type StampedVersion } from './schedule';
+import { inOrderTaken, isKept } from './progress';
+import { periodsOf, slotsBetween } from './schedule';
 
 /** A check can open the day before its own and close the day after, so a day needs its neighbours' facts. */
 export const MARGIN_DAYS = 1;
 
 /** What is stored about some days and their margins, in any order. */
 export interface DayFacts {
-  versions: readonly StampedVersion[];
+  versions: readonly ProfileVersion[];
   /** Deleted ones too, and every reading of each fail among them, whatever its date. */
   readings: readonly StoredReading[];
   notInUse: readonly NotInUse[];
@@ -69,7 +70,7 @@ function fingerprintOf(ids: readonly string[], missed: number): string {
 export function daysOf(facts: DayFacts, fromDay: Day, toDay: Day, now: Stamp): DayRecord[] {
   const withdrawn = new Set(facts.takenBack.map(({ about }) => about));
   const stands = ({ id }: { id: string }) => !withdrawn.has(id);
-  const readings = [...new Map(facts.readings.map((one) => [one.id, one])).values()].sort(byTime);
+  const readings = [...new Map(facts.readings.map((one) => [one.id, one])).values()].sort(inOrderTaken);
   const periods = periodsOf(facts.versions);
   const checks = fillChecks(
     slotsBetween(periods, fromDay - MARGIN_DAYS, toDay + MARGIN_DAYS),

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { entryKind } from '../journal/entry';
 
 /** Answers for one item in the check that is open at its own local time, as a reading would. */
-export const notInUseEntry = entryKind('notInUse', { itemId: z.guid() });
+export const notInUseEntry = entryKind('notInUse', { itemId: z.string() });
 export const closedEntry = entryKind('closed', { day: z.int() });
 /** Withdraws a Not in use or a Closed. */
 export const takenBackEntry = entryKind('takenBack', { about: z.guid() });

@@ -16,7 +16,7 @@ function failedKitchen(note: string | null = null, when = at('07:02')) {
       kitchen.read('Whole milk', now, { value, about: fail.id, note: said }),
     toDo: (now: Stamp) => toDoOf(kitchen.agenda(now)).filter(({ kind }) => kind !== 'round'),
     open: (now: Stamp) =>
-      kitchen.agenda(now).openFails.map(({ canRecheck }) => (canRecheck ? 'recheck' : 'needs an action')),
+      kitchen.openFails(now).map(({ canRecheck }) => (canRecheck ? 'recheck' : 'needs an action')),
     ends: () => kitchen.fails().map((one) => describeFailEnd(one, DISPLAY)),
   };
 }
@@ -113,7 +113,7 @@ test('open fails over a day old fold into one line', () => {
         title: 'Note an action for Potato salad: vegan',
         detail: '8.0 °C at 07:01 on 5 Jan 2027 · No action recorded',
       },
-      { title: '2 older fails', detail: 'No action recorded · since 3 Jan 2027' },
+      { title: '2 older fails', detail: 'No action recorded' },
     ],
   );
 });

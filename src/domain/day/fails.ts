@@ -1,14 +1,14 @@
 import type { Display } from '../display';
 import { laterNotes } from '../journal/amendments';
-import { byTime, ofKind } from '../journal/entry';
+import { ofKind } from '../journal/entry';
 import { formatAgainst } from '../limits';
 import type { FoodItem } from '../profile';
 import type { StoredReading } from '../reading';
 import { dayOf, MINUTE_MS, type Stamp } from '../time';
 import { noRecheckEntry } from './entries';
-import { isKept } from './progress';
+import { inOrderTaken, isKept } from './progress';
 
-export const RECHECK_WITHIN_MS = 12 * 60 * MINUTE_MS;
+const RECHECK_WITHIN_MS = 12 * 60 * MINUTE_MS;
 
 export interface CorrectiveAction extends Stamp {
   text: string;
@@ -68,7 +68,7 @@ export function failsOf(readings: readonly StoredReading[]): Fail[] {
   const fails = [...chains].flatMap(([id, members]): Fail[] => {
     // A recheck follows its fail even if the clock was put back between them.
     const ordered = [...members.values()].sort(
-      (a, b) => Number(b.id === id) - Number(a.id === id) || byTime(a, b),
+      (a, b) => Number(b.id === id) - Number(a.id === id) || inOrderTaken(a, b),
     );
     const start = ordered.findIndex(({ result }) => result === 'F');
     if (start < 0) return [];
@@ -77,7 +77,7 @@ export function failsOf(readings: readonly StoredReading[]): Fail[] {
     const actions = chain.flatMap(actionsOn).sort((a, b) => a.instant - b.instant);
     return [{ id, first: chain[0]!, rechecks: chain.slice(1), latest, actions, end: endOf(latest, actions) }];
   });
-  return fails.sort((a, b) => byTime(a.first, b.first));
+  return fails.sort((a, b) => inOrderTaken(a.first, b.first));
 }
 
 /** Those that still need an action, or are on offer for a recheck. */

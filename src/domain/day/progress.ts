@@ -1,5 +1,6 @@
 // How far a check or a round has got.
 import { deletionIn } from '../journal/amendments';
+import { byTime } from '../journal/entry';
 import type { FoodItem } from '../profile';
 import type { StoredReading } from '../reading';
 import type { NotInUse } from './entries';
@@ -17,6 +18,10 @@ export interface Progress {
   /** In the checklist's order. */
   items: ItemProgress[];
 }
+
+/** Oldest first, as the list of readings has them. */
+export const inOrderTaken = (a: StoredReading, b: StoredReading) =>
+  a.instant - b.instant || a.ordinal - b.ordinal || byTime(a, b);
 
 export const isKept = ({ amendments }: StoredReading) => amendments.length === 0 || !deletionIn(amendments);
 

@@ -101,14 +101,14 @@ test('checks, rounds and open fails agree with a plain, slow reading of the rule
     for (const { state } of checks) states.add(state);
     assert.deepEqual(inOrder(checks), inOrder(slowChecks(facts, FIRST, LAST, now)), `checks, seed ${seed}`);
 
-    const { rounds, openFails } = kitchen.agenda(now);
+    const { rounds } = kitchen.agenda(now);
     assert.deepEqual(
       rounds.flatMap((round) => readingsIn(round).map(({ id }) => id)).sort(),
       slowRounds(facts, now).sort(),
       `rounds, seed ${seed}`,
     );
     assert.deepEqual(
-      Object.fromEntries(openFails.map(({ id, canRecheck }) => [id, canRecheck])),
+      Object.fromEntries(kitchen.openFails(now).map(({ id, canRecheck }) => [id, canRecheck])),
       slowOpenFails(facts, now),
       `fails, seed ${seed}`,
     );

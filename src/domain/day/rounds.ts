@@ -1,9 +1,8 @@
-import { byTime } from '../journal/entry';
 import type { FoodItem, Profile } from '../profile';
 import type { StoredReading } from '../reading';
 import { nameKey } from '../text';
 import { MINUTE_MS, type Stamp } from '../time';
-import { isKept, type Progress } from './progress';
+import { inOrderTaken, isKept, type Progress } from './progress';
 import { groupKey, measuredItems } from './schedule';
 
 const BREAK_MS = 60 * MINUTE_MS;
@@ -65,5 +64,7 @@ export function roundsAt(profile: Profile, readings: readonly StoredReading[], n
   for (const reading of readings)
     if (reading.instant < now.instant + BREAK_MS && isKept(reading))
       listOfItem.get(reading.itemId)?.push(reading);
-  return [...lists.values()].map((list) => roundOf(list.items, underWay(list.readings.sort(byTime), now)));
+  return [...lists.values()].map((list) =>
+    roundOf(list.items, underWay(list.readings.sort(inOrderTaken), now)),
+  );
 }

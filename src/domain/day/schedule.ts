@@ -7,8 +7,6 @@ import { DAY_MS, MINUTE_MS, wallClockMs, type Day } from '../time';
 const OPENS_BEFORE_MS = 60 * MINUTE_MS;
 const CLOSES_AFTER_MS = 120 * MINUTE_MS;
 
-export type StampedVersion = ProfileVersion & { offsetMin: number };
-
 export interface Slot {
   group: Group;
   day: Day;
@@ -45,7 +43,7 @@ function timedGroups(profile: Profile): Map<string, TimedGroup> {
 }
 
 /** In order and with no overlap: an edit in the hour that repeats can read earlier than the one before it. */
-export function periodsOf(versions: readonly StampedVersion[]): Period[] {
+export function periodsOf(versions: readonly ProfileVersion[]): Period[] {
   const periods: Period[] = [];
   let until = Infinity;
   for (const { since, offsetMin, profile } of [...versions].reverse()) {
