@@ -21,7 +21,9 @@ import { systemClock } from './src/platform/clock';
 import { deviceCrashReporter } from './src/platform/crashReporter';
 import { appForeground } from './src/platform/foreground';
 import { deviceExportFiles } from './src/platform/exportFiles';
+import { keepOfflineCopy, takeUpNewVersion } from './src/platform/offlineCopy';
 import { devicePrinter } from './src/platform/printer';
+import { claimRecords } from './src/platform/recordsClaim';
 import { openRecordsFile } from './src/platform/recordsFile';
 import { regionalDateStyle, regionalUnit } from './src/platform/region';
 import { deviceScreenReader } from './src/platform/screenReader';
@@ -37,6 +39,8 @@ async function launch() {
   // Without its typeface the app is plainer, and still works.
   const fonts = loadFonts(FONT_FILES).catch(() => {});
   try {
+    await claimRecords();
+    await takeUpNewVersion();
     const services = await createServices({
       sql: await openRecordsFile(),
       clock: systemClock,
@@ -88,6 +92,7 @@ function Launched() {
 }
 
 export function App() {
+  useEffect(() => keepOfflineCopy(), []);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

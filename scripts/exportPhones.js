@@ -5,7 +5,7 @@ const path = require('node:path');
 const { filesIn } = require('./files');
 const { ROOT, runExpo } = require('./run');
 
-const ANDROID_BUDGET_MB = 7.3;
+const ANDROID_BUDGET_MB = 6.94;
 
 for (const platform of ['android', 'ios']) {
   const folder = `dist/${platform}`;

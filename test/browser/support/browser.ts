@@ -30,6 +30,8 @@ export async function launchBrowser(
     viewport: SIZES.phone,
     locale: 'en-GB',
     timezoneId: 'Europe/London',
+    // Only the tests of offline use need the app's files kept.
+    serviceWorkers: 'block',
     ...options,
   });
   context.setDefaultTimeout(30_000);

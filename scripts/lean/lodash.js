@@ -1,0 +1,1 @@
+exports.debounce = require('lodash/debounce');

@@ -1,0 +1,12 @@
+// Keeps the browser app's files, so that it opens with no connection. The build fills in their list.
+import { precacheAndRoute } from 'workbox-precaching';
+
+precacheAndRoute(self.APP_FILES, { ignoreURLParametersMatching: [/./] });
+
+// Told nothing, Chrome asks the network for the page too while this worker wakes.
+self.addEventListener('install', (event) =>
+  event.addRoutes?.({ condition: { requestMode: 'navigate' }, source: 'fetch-event' }),
+);
+self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
+// A new version waits until a page that is just starting calls for it.
+self.addEventListener('message', () => self.skipWaiting());
