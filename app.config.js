@@ -9,6 +9,22 @@ const GROUND = '#111318';
 const development = process.env.APP_VARIANT === 'development';
 const appId = development ? 'app.haccplog.dev' : 'app.haccplog';
 
+/** What a checklist comes as: its Apple type, and the types that Android's apps give it. */
+const CHECKLIST_TYPES = {
+  'public.json': ['application/json'],
+  'org.openxmlformats.spreadsheetml.sheet': [
+    'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  ],
+  // Windows labels a CSV file as Excel's.
+  'public.comma-separated-values-text': [
+    'text/csv',
+    'text/comma-separated-values',
+    'application/csv',
+    'application/vnd.ms-excel',
+  ],
+  'public.tab-separated-values-text': ['text/tab-separated-values'],
+};
+
 /** Firebase's plugins change both platforms and fail on one that lacks its file, so their steps for it are undone. */
 function withFirebase(config) {
   const without = Object.keys(firebase).filter((platform) => !firebase[platform]);
@@ -21,8 +37,8 @@ module.exports = {
   name: development ? 'HACCP Log Dev' : 'HACCP Log',
   slug: 'haccp-temperature-logging',
   version,
-  // The development server opens the app by a link, which the filter for attachments below can't match.
-  scheme: development ? 'haccp-log-dev' : undefined,
+  // `expo run` opens the app by a link, which the filter for attachments below can't match.
+  scheme: development ? 'haccp-log-dev' : 'haccp-log',
   icon: './assets/icon.png',
   userInterfaceStyle: 'dark',
   backgroundColor: GROUND,
@@ -36,7 +52,7 @@ module.exports = {
           CFBundleTypeName: 'Checklist',
           CFBundleTypeRole: 'Viewer',
           LSHandlerRank: 'Alternate',
-          LSItemContentTypes: ['public.json'],
+          LSItemContentTypes: Object.keys(CHECKLIST_TYPES),
         },
       ],
       // The app is handed a copy, which it may read without unlocking the original.
@@ -61,7 +77,7 @@ module.exports = {
       {
         action: 'VIEW',
         category: ['DEFAULT'],
-        data: ['application/json', 'application/octet-stream'].map((mimeType) => ({
+        data: [...Object.values(CHECKLIST_TYPES).flat(), 'application/octet-stream'].map((mimeType) => ({
           scheme: 'content',
           mimeType,
         })),
@@ -85,6 +101,9 @@ module.exports = {
       },
     ],
     'expo-mail-composer',
+    // With its link in both variants, the development server could open the real app.
+    ['expo-dev-client', { addGeneratedScheme: development }],
+    './plugins/withFreshIntents',
     ...(firebase.android || firebase.ios ? [withFirebase] : []),
   ],
 };

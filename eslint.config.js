@@ -34,7 +34,7 @@ const TESTS = ['**/*.test.{ts,tsx}'];
 module.exports = [
   ...expo,
   { ignores: ['dist/**', '.expo/**', 'android/**', 'ios/**'] },
-  { files: ['*.js', 'scripts/**/*.js'], languageOptions: { globals: globals.node } },
+  { files: ['*.js', '{scripts,plugins}/**/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['{src,server}/**/*.{ts,tsx}'],
     ignores: TESTS,

@@ -17,6 +17,8 @@ export const STATUS_WORDS: Record<ProbeStatus, string> = {
 
 interface ProbeDevice {
   id: string;
+  /** What the record knows it by. With a serial number, it is the same on every phone. */
+  identity: string;
   name: string;
   lastSeen: number;
 }
@@ -35,6 +37,7 @@ export interface LinkState {
   battery: { percent: number | null; low: boolean } | null;
   /** Something to know that does not stop measuring, such as an infrared sensor. */
   caution: string | null;
+  infrared: boolean;
   /** An instrument set to °F must be seen to agree with the app before anything is stored from it. */
   unitCheck: 'settled' | 'needed' | 'differs';
   /** Whether the connected probe can flash its lights, to tell it from others like it. */

@@ -17,8 +17,8 @@ const offer = (uri: string, isCopy: boolean): OfferedFile => ({
   },
 });
 
-// The system repeats the launching address, until Android starts a new activity with another.
-let launchUrl: string | null = null;
+// The system repeats the launching address whenever it is asked, and iOS sends it as an event too.
+const opened = new Set<string>();
 
 export const deviceChecklistFiles: ChecklistFiles = {
   async pick() {
@@ -29,17 +29,13 @@ export const deviceChecklistFiles: ChecklistFiles = {
 
   onOpened(listener) {
     let listening = true;
-    let heard: string | null = null;
     const hear = (url: string) => {
-      heard = url;
+      opened.add(url);
       if (FILE_ADDRESS.test(url)) listener(offer(url, Platform.OS === 'ios' && INBOX_COPY.test(url)));
     };
     const subscription = Linking.addEventListener('url', ({ url }) => hear(url));
     void Linking.getInitialURL().then((url) => {
-      if (!listening || url === launchUrl) return;
-      launchUrl = url;
-      // iOS sends the launching file as an event too.
-      if (url && url !== heard) hear(url);
+      if (listening && url && !opened.has(url)) hear(url);
     });
     return () => {
       listening = false;

@@ -64,7 +64,7 @@ test('a browser with no Bluetooth says which browsers have it', async (t) => {
   const { page } = await openMeasure(t);
   await page.evaluate(`Object.defineProperty(navigator, 'bluetooth', { value: undefined })`);
   await shown(page, 'probe-status').click();
-  await see(page, /Chrome or Edge/);
+  await see(page, /chrome:\/\/flags|Chrome or Edge/);
   assert.equal(await button(page, 'Find probe').count(), 0);
   await assertAccessible(page);
 });

@@ -26,9 +26,10 @@ beforeEach(() => {
   jest.spyOn(Linking, 'sendIntent').mockReset().mockResolvedValue();
 });
 
+const tell = (state: AppStateStatus) => act(() => appStateListeners.forEach((listener) => listener(state)));
+
 /** Leaves the app, changes something, and comes back. */
 async function inSystemSettings(change: () => void) {
-  const tell = (state: AppStateStatus) => act(() => appStateListeners.forEach((listener) => listener(state)));
   tell('background');
   act(change);
   tell('active');
@@ -153,3 +154,30 @@ if (android) {
     expect(button(PROBE_ROW)).toBeVisible();
   });
 }
+
+test('a probe with a random address is reached after the phone has restarted', async () => {
+  await rememberProbe(0);
+  fakeBle.forgetAddresses();
+  await seed(aProfile());
+  await launchApp();
+  await openProfile();
+  await elapse(14_000);
+  expectLiveOnMeasure(/^(0|32)\.0/);
+  expect(fakeBle.isScanning()).toBe(false);
+});
+
+if (android)
+  test('a probe that asks to be bonded is kept through the system’s dialog, however slowly it is answered', async () => {
+    const dialog = jest.fn(() => new Promise<void>((resolve) => setTimeout(resolve, 22_000)));
+    fakeBle.requireBonding(dialog);
+    fakeBle.probe.setTemperature(0);
+    await openPairing();
+    await tap('Find probe');
+    await tap(PROBE_ROW);
+    tell('background');
+    await elapse(20_000);
+    tell('active');
+    await elapse(5000);
+    expectLiveOnMeasure(/^(0|32)\.0/);
+    expect(dialog).toHaveBeenCalledTimes(1);
+  });

@@ -1,28 +1,29 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { cpSync, symlinkSync, writeFileSync } from 'node:fs';
+import { cpSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { test } from 'node:test';
 
 import { newDataDir } from '../support/server';
 
-/** What `expo prebuild` would write, for a copy of the project that holds these extra files. */
-function introspect(extraFiles: Record<string, string> = {}) {
+/** Runs Expo's command line on a copy of the project that holds these extra files. */
+function expo(command: string, extraFiles: Record<string, string> = {}) {
   const copy = newDataDir();
-  for (const entry of ['package.json', 'app.config.js', 'scripts', 'assets'])
+  for (const entry of ['package.json', 'app.config.js', 'scripts', 'plugins', 'assets'])
     cpSync(entry, join(copy, entry), { recursive: true });
   symlinkSync(resolve('node_modules'), join(copy, 'node_modules'), 'junction');
   for (const [name, text] of Object.entries(extraFiles)) writeFileSync(join(copy, name), text);
-  const json = execFileSync(
-    process.execPath,
-    [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
-    {
-      cwd: copy,
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', APP_VARIANT: undefined },
-      encoding: 'utf8',
-    },
-  );
-  const config = JSON.parse(json);
+  const output = execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...command.split(' ')], {
+    cwd: copy,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', APP_VARIANT: undefined },
+    encoding: 'utf8',
+  });
+  return { copy, output };
+}
+
+/** What `expo prebuild` would write. */
+function introspect(extraFiles: Record<string, string>) {
+  const config = JSON.parse(expo('config --type introspect --json', extraFiles).output);
   const { android, ios } = config._internal.modResults;
   const plugins = Object.keys(config._internal.pluginHistory);
   return { plugins, manifest: android.manifest.manifest, infoPlist: ios.infoPlist };
@@ -62,14 +63,32 @@ for (const withFirebase of [false, true]) {
       undefined,
       'the database stays in the system backup',
     );
-    assert.match(JSON.stringify(application.activity[0]['intent-filter']), /application\/json/);
+    const filters = JSON.stringify(application.activity[0]['intent-filter']);
+    for (const type of ['application/json', 'spreadsheetml.sheet', 'text/csv', 'text/tab-separated-values'])
+      assert.ok(filters.includes(type), type);
 
     // The development client's entry is removed from a release build.
     const usages = Object.keys(infoPlist).filter(
       (key) => key.endsWith('UsageDescription') && !key.includes('LocalNetwork'),
     );
     assert.deepEqual(usages, ['NSBluetoothAlwaysUsageDescription']);
-    assert.deepEqual(infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes, ['public.json']);
+    assert.deepEqual(infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes, [
+      'public.json',
+      'org.openxmlformats.spreadsheetml.sheet',
+      'public.comma-separated-values-text',
+      'public.tab-separated-values-text',
+    ]);
     assert.equal(infoPlist.UIFileSharingEnabled, undefined);
   });
 }
+
+test('the Android release project has a link to open it by, and drops an attachment that the system replays', () => {
+  const { copy } = expo('prebuild --platform android --no-install');
+  const read = (path: string) => readFileSync(join(copy, 'android/app/src/main', path), 'utf8');
+  const activity = /<activity[^]*?<\/activity>/.exec(read('AndroidManifest.xml'))![0];
+  const schemes = new Set([...activity.matchAll(/android:scheme="(.*?)"/g)].map(([, scheme]) => scheme));
+  assert.deepEqual([...schemes].sort(), ['content', 'haccp-log']);
+  const source = read('java/app/haccplog/MainActivity.kt');
+  assert.match(source, /fun onCreate[^}]*LAUNCHED_FROM_HISTORY[^}]*intent\.data = null[^}]*super\.onCreate/);
+  assert.match(source, /fun onNewIntent[^}]*setIntent\(intent\)/);
+});

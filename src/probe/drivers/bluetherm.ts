@@ -85,6 +85,7 @@ export const bluetherm: ConnectingDriver = {
       measuring?.close();
       measuring = scope.child();
       emit({ kind: 'unit', inDoubt: !settings.inCelsius });
+      emit({ kind: 'sensor', infrared: settings.infrared });
       emit({
         kind: 'caution',
         message: settings.infrared ? 'Infrared reads the surface only, not the core.' : null,

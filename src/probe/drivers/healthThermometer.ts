@@ -1,6 +1,7 @@
 import { standardUuid } from '../transports/transport';
 import { BATTERY, watchBattery } from './battery';
 import { SENSOR_ERROR, viewOf, type ConnectingDriver, type Measurement } from './driver';
+import { createStampJudge } from './liveStamps';
 
 export const HEALTH_THERMOMETER = {
   service: standardUuid('1809'),
@@ -24,6 +25,18 @@ export function decodeThermometer(bytes: Uint8Array): Measurement | null {
   return { kind: 'temperature', celsius: flags & FLAG.fahrenheit ? ((degrees - 32) * 5) / 9 : degrees };
 }
 
+/** The device's own local time, written as if it were UTC. Null for a packet with no stamp. */
+function stampIn(bytes: Uint8Array): number | null {
+  const [flags = 0, , , , , , , month = 1, day, hours, minutes, seconds] = bytes;
+  if (!(flags & FLAG.timeStamp)) return null;
+  return Date.UTC(viewOf(bytes).getUint16(5, true), month - 1, day, hours, minutes, seconds);
+}
+
+const STORED_EARLIER: Measurement = {
+  kind: 'fault',
+  message: 'The probe’s value is dated another time. Waiting for a new one.',
+};
+
 export const healthThermometer: ConnectingDriver = {
   kind: 'connecting',
   id: 'health-thermometer',
@@ -35,9 +48,12 @@ export const healthThermometer: ConnectingDriver = {
     const final = await connection.find(HEALTH_THERMOMETER.service, HEALTH_THERMOMETER.final);
     if (!final) return null;
     const settling = await connection.find(HEALTH_THERMOMETER.service, HEALTH_THERMOMETER.settling);
+    const isLive = createStampJudge(context.clock);
     const hear = (bytes: Uint8Array) => {
       const measurement = decodeThermometer(bytes);
-      if (measurement) context.emit(measurement);
+      if (!measurement) return;
+      const stamp = stampIn(bytes);
+      context.emit(stamp === null || isLive(stamp) ? measurement : STORED_EARLIER);
     };
     await final.subscribe(hear);
     await settling?.subscribe(hear);

@@ -3,6 +3,7 @@ import { bluetherm } from './bluetherm';
 import { combustion } from './combustion';
 import { companyOf, type ConnectingDriver, type Driver } from './driver';
 import { healthThermometer } from './healthThermometer';
+import { serialInName } from './serial';
 
 /** A maker's own protocol comes before the standard one, as it tells more about a device that has both. */
 const DRIVERS: Driver[] = [bluetherm, combustion, healthThermometer];
@@ -26,6 +27,14 @@ export interface Target {
   id: string;
   name: string;
   driver: string | null;
+  /** As the device itself gave it, where its name has none. */
+  serial?: string;
+}
+
+/** The id differs from phone to phone, so it stands in only where the probe tells no serial number. */
+export function identityOf({ id, name, driver, serial }: Target): string {
+  const known = driverById(driver)?.kind === 'listening' ? id : (serialInName(name) ?? serial);
+  return known === undefined ? id : `${driver}:${known}`;
 }
 
 const showsSigns = (advert: Advert, { companyId, service, name }: ConnectingDriver['signs']) =>

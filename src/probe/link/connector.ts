@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { isBlocked, type LinkState, type RadioState } from '../../domain/probe';
 import { MINUTE_MS, type Clock } from '../../domain/time';
-import type { Target } from '../drivers';
+import { identityOf, type Target } from '../drivers';
 import type { Controls } from '../drivers/driver';
 import type { Memory } from './memory';
 import { createPresence, type ForegroundEvents } from './presence';
@@ -26,6 +26,13 @@ export type PairOutcome = 'paired' | 'notSaved' | 'notAProbe' | 'unreachable' | 
 
 /** Location is needed only to scan, so a probe can still be connected to by its id. */
 const canConnect = (radio: RadioState) => radio === 'ready' || radio === 'locationOff';
+
+const deviceOf = (target: Target, lastSeen: number) => ({
+  id: target.id,
+  identity: identityOf(target),
+  name: target.name,
+  lastSeen,
+});
 
 /** Decides which probe to be connected to, if any, and starts over whenever the answer may have changed. */
 export function createConnector({ clock, transport, memory, foreground }: LinkParts) {
@@ -60,12 +67,12 @@ export function createConnector({ clock, transport, memory, foreground }: LinkPa
   }
 
   function onReached(target: Target, reached: Reached) {
-    if (trial) {
-      const probe = { ...target, driver: reached.driver, lastSeen: clock.now().instant };
-      endTrial(memory.change({ probe }).then((saved) => (saved ? 'paired' : 'notSaved')));
-    }
+    const { driver, serial } = reached;
+    const probe = { ...target, driver, serial, lastSeen: clock.now().instant };
+    if (trial) endTrial(memory.change({ probe }).then((saved) => (saved ? 'paired' : 'notSaved')));
+    else if (identityOf(probe) !== identityOf(target)) void memory.change({ probe });
     controls = reached.controls;
-    show({ canIdentify: !!controls.identify });
+    show({ canIdentify: !!controls.identify, device: deviceOf(probe, probe.lastSeen) });
   }
 
   function onUnit(target: Target, inDoubt: boolean) {
@@ -79,7 +86,7 @@ export function createConnector({ clock, transport, memory, foreground }: LinkPa
     const lastSeen = clock.now().instant;
     if (!probe || trial || Math.abs(lastSeen - probe.lastSeen) < MINUTE_MS) return;
     void memory.change({ probe: { ...probe, lastSeen } });
-    show({ device: { id: probe.id, name: probe.name, lastSeen } });
+    show({ device: deviceOf(probe, lastSeen) });
   }
 
   function onEnd(ending: Ending) {
@@ -110,7 +117,7 @@ export function createConnector({ clock, transport, memory, foreground }: LinkPa
     show({
       ...DISCONNECTED,
       radio: radioState,
-      device: target && { id: target.id, name: target.name, lastSeen: target.lastSeen },
+      device: target && deviceOf(target, target.lastSeen),
       status: !target ? 'unpaired' : isBlocked(radioState) && !possible ? 'lost' : 'connecting',
     });
     if (!target || !possible || !run.open) return;
@@ -119,6 +126,7 @@ export function createConnector({ clock, transport, memory, foreground }: LinkPa
       clock,
       transport,
       scanner,
+      presence,
       show,
       onEnd,
       onGiveUp,

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { createProbeRig, TO_LIVE_MS } from '../../../test/support/probeRig';
 import { createRandom } from '../../../test/support/random';
-import { createSimulatedProbe } from '../../../test/support/simulatedProbe';
+import { createSimulatedProbe, PAIRED } from '../../../test/support/simulatedProbe';
 import { LOST_AFTER_MS, MOST_RETRIES } from '../../domain/probe';
 
 const LIVE = ['live', 0, 4000];
@@ -184,7 +184,9 @@ test('a permission taken away shows without a prompt, and Reconnect asks for it'
 test('whatever happens in whatever order, a value shows only while it is fresh and Live', async () => {
   for (let seed = 1; seed <= 10; seed++) {
     const random = createRandom(seed);
-    const { link, probe, phone, clock, foreground, history, state, brief, goLive } = await createProbeRig();
+    const { link, probe, phone, clock, foreground, history, state, brief, goLive, transport } =
+      await createProbeRig();
+    transport.pairingDialogHidesApp = seed % 2 === 0;
     let release = await goLive();
     const steps = [
       () => probe.setTemperature(random.pick([4, 4, 4, NaN])),
@@ -215,4 +217,37 @@ test('whatever happens in whatever order, a value shows only while it is fresh a
     await goLive();
     assert.deepEqual(brief(), LIVE, `seed ${seed}`);
   }
+});
+
+test('a BlueTherm is known by the same serial number on every phone, whichever of its names was heard', async () => {
+  for (const probe of [
+    PAIRED.probe,
+    { ...PAIRED.probe, id: 'an iPhone’s id', name: '12345678ThermapenBlue' },
+  ])
+    assert.equal((await createProbeRig({ probe })).state().device?.identity, 'bluetherm:12345678');
+});
+
+test('a user who leaves while a probe that needs no dialog is connecting leaves it free, with no value', async () => {
+  const { transport, link, foreground, probe, clock, history, brief } = await createProbeRig();
+  transport.pairingDialogHidesApp = true;
+  probe.setTemperature(4);
+  link.hold();
+  await clock.advance(500);
+  foreground.set(false);
+  await clock.advance(3000);
+  assert.deepEqual([probe.isConnected(), history.some(({ sample }) => sample)], [false, false]);
+  foreground.set(true);
+  await clock.advance(TO_LIVE_MS);
+  assert.deepEqual(brief(), LIVE);
+  foreground.set(false);
+  assert.equal(probe.isConnected(), false);
+});
+
+test('the scan between tries ends with them, and raises no notice when Location is off', async () => {
+  const { link, probe, phone, clock, state } = await createProbeRig();
+  phone.scanFault = 'locationOff';
+  probe.switchOff();
+  link.hold();
+  await clock.advance(60_000);
+  assert.deepEqual([phone.count('scan'), phone.scans, state().radio], [MOST_RETRIES, 0, 'ready']);
 });

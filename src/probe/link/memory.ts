@@ -3,7 +3,13 @@ import { z } from 'zod';
 // Each field falls back alone, so one damaged value does not cost the others.
 const schema = z.object({
   probe: z
-    .object({ id: z.string().min(1), name: z.string(), lastSeen: z.number(), driver: z.string().nullable() })
+    .object({
+      id: z.string().min(1),
+      name: z.string(),
+      lastSeen: z.number(),
+      driver: z.string().nullable(),
+      serial: z.string().optional(),
+    })
     .nullable()
     .catch(null),
   /** By probe id: whether the app agreed with the display of that instrument while it was set to °F. */

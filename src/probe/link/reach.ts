@@ -1,11 +1,13 @@
 import { CONNECTING_DRIVERS, driverById, type Target } from '../drivers';
 import type { Controls, DriverContext, ListeningDriver } from '../drivers/driver';
+import { readSerial, serialInName } from '../drivers/serial';
 import type { Scanner } from './scanner';
 import type { Transport } from '../transports/transport';
 
 export interface Reached {
   driver: string;
   controls: Controls;
+  serial?: string;
 }
 
 function listenTo(serial: string, driver: ListeningDriver, scanner: Scanner, context: DriverContext) {
@@ -29,9 +31,10 @@ export async function reach(
   if (known?.kind === 'listening') return scanner && listenTo(target.id, known, scanner, context);
 
   const connection = await transport.connect(target.id, context.scope, onDrop);
+  const serial = target.serial ?? serialInName(target.name) ?? (await readSerial(connection));
   for (const driver of CONNECTING_DRIVERS) {
     const controls = await driver.start(connection, context);
-    if (controls) return { driver: driver.id, controls };
+    if (controls) return { driver: driver.id, controls, serial };
   }
   return null;
 }

@@ -13,6 +13,7 @@ export const DISCONNECTED = {
   retry: 0,
   battery: null,
   caution: null,
+  infrared: false,
   unitCheck: 'settled',
   canIdentify: false,
 } satisfies Partial<LinkState>;
@@ -31,7 +32,13 @@ export function keepConnected(target: Target, scope: Scope, parts: RetryParts) {
     if (!scope.open) return;
     const retry = endings.push(ending);
     if (retry > MOST_RETRIES || ending === 'unknownDevice') return parts.onGiveUp(endings);
-    scope.after(FIRST_PAUSE_MS * 2 ** (retry - 1), connect);
+    const pause = scope.child();
+    // After a restart, Android cannot reach a probe with a random address until a scan has heard it.
+    if (ending === 'unreachable') parts.scanner?.sweep(pause);
+    pause.after(FIRST_PAUSE_MS * 2 ** (retry - 1), () => {
+      pause.close();
+      connect();
+    });
     parts.show({ ...DISCONNECTED, status: 'lost', retry });
   }
 

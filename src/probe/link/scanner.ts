@@ -14,6 +14,8 @@ interface Listener {
   onScanning(scanning: boolean): void;
 }
 
+const SWEEP: Listener = { onAdvert() {}, onScanning() {} };
+
 /** Shares the phone's one scan between a search and a probe that is read from its adverts. */
 export function createScanner(finder: ScanFinder, radio: Radio, clock: Clock) {
   const listeners = new Set<Listener>();
@@ -37,7 +39,8 @@ export function createScanner(finder: ScanFinder, radio: Radio, clock: Clock) {
   function fail(fault: TransportFault) {
     if (!isRadioFault(fault)) return void enter(false, THROTTLE_MS);
     stop();
-    radio.set(fault);
+    // A sweep is only an aid, so its want of Location is no reason to trouble the user.
+    if ([...listeners].some((listener) => listener !== SWEEP)) radio.set(fault);
   }
 
   function start() {
@@ -50,16 +53,20 @@ export function createScanner(finder: ScanFinder, radio: Radio, clock: Clock) {
     finder.scan(scope, scope.guard(hear), scope.guard(fail));
   }
 
+  function listen(scope: Scope, listener: Listener) {
+    listeners.add(listener);
+    if (current) listener.onScanning(current.scanning);
+    else start();
+    scope.onClose(() => {
+      listeners.delete(listener);
+      if (listeners.size === 0) stop();
+    });
+  }
+
   return {
-    listen(scope: Scope, listener: Listener) {
-      listeners.add(listener);
-      if (current) listener.onScanning(current.scanning);
-      else start();
-      scope.onClose(() => {
-        listeners.delete(listener);
-        if (listeners.size === 0) stop();
-      });
-    },
+    listen,
+    /** Lets the system hear what is nearby, for as long as the scope lasts. */
+    sweep: (scope: Scope) => listen(scope, SWEEP),
   };
 }
 

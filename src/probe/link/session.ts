@@ -1,8 +1,9 @@
 import { LOST_AFTER_MS, type LinkState } from '../../domain/probe';
 import { toGrid } from '../../domain/temperature';
 import type { Clock } from '../../domain/time';
-import type { Target } from '../drivers';
+import { driverById, type Target } from '../drivers';
 import type { ProbeEvent } from '../drivers/driver';
+import type { Presence } from './presence';
 import { reach, type Reached } from './reach';
 import type { Scanner } from './scanner';
 import type { Scope } from '../scope';
@@ -19,6 +20,7 @@ export interface SessionParts {
   clock: Clock;
   transport: Transport;
   scanner: Scanner | null;
+  presence: Presence;
   show(changes: Partial<LinkState>): void;
   /** The device has proved to be a supported probe. */
   onReached(reached: Reached): void;
@@ -31,7 +33,7 @@ export interface SessionParts {
 
 /** One try at a probe: it connects, turns the driver's events into state, and ends when they stop. */
 export function runSession(target: Target, parent: Scope, parts: SessionParts) {
-  const { clock, show } = parts;
+  const { clock, presence, show } = parts;
   const scope = parent.child();
   const end = scope.guard((ending: Ending) => {
     scope.close();
@@ -40,12 +42,18 @@ export function runSession(target: Target, parent: Scope, parts: SessionParts) {
 
   let pressedAt = -Infinity;
   let faultAt = -Infinity;
-  let sampled = false;
-  let stopWaiting = scope.after(SET_UP_MS, () => end('unreachable'));
+  let stopWaiting = () => {};
+  const beforeFirstSample = scope.child();
+  if (parts.transport.pairingDialogHidesApp && driverById(target.driver)?.kind !== 'listening')
+    presence.expectDialog(beforeFirstSample);
+
+  function wait(ms: number, giveUp: () => void) {
+    stopWaiting();
+    stopWaiting = scope.after(ms, () => (presence.awaitsDialog() ? wait(LOST_AFTER_MS, giveUp) : giveUp()));
+  }
 
   function expectSample(withinMs: number) {
-    stopWaiting();
-    stopWaiting = scope.after(withinMs, () => {
+    wait(withinMs, () => {
       const quietFor = clock.monotonic() - faultAt;
       if (quietFor >= LOST_AFTER_MS) return end('silent');
       // The radio link is sound and the sensor is not. Reconnecting would mend nothing and hide the reason.
@@ -58,7 +66,7 @@ export function runSession(target: Target, parent: Scope, parts: SessionParts) {
     const at = clock.monotonic();
     const pressed = at - pressedAt <= PRESS_KEEPS_MS;
     pressedAt = faultAt = -Infinity;
-    sampled = true;
+    beforeFirstSample.close();
     expectSample(LOST_AFTER_MS);
     parts.onSample();
     show({ status: 'live', sample: { value: toGrid(celsius, 'C'), at }, fault: null, retry: 0 });
@@ -66,6 +74,8 @@ export function runSession(target: Target, parent: Scope, parts: SessionParts) {
   }
 
   function hear(event: ProbeEvent) {
+    // A probe that talks is waiting for no dialog: the user has left, and the link lets go.
+    if (!presence.inFront()) return beforeFirstSample.close();
     switch (event.kind) {
       case 'temperature':
         return takeSample(event.celsius);
@@ -81,6 +91,8 @@ export function runSession(target: Target, parent: Scope, parts: SessionParts) {
         return show({ battery: { percent: event.percent, low: event.low } });
       case 'caution':
         return show({ caution: event.message });
+      case 'sensor':
+        return show({ infrared: event.infrared });
       case 'unit':
         return parts.onUnit(event.inDoubt);
     }
@@ -88,10 +100,11 @@ export function runSession(target: Target, parent: Scope, parts: SessionParts) {
 
   function begin(reached: Reached | null) {
     if (!reached) return end('notAProbe');
-    if (!sampled) expectSample(LOST_AFTER_MS);
+    if (beforeFirstSample.open) expectSample(LOST_AFTER_MS);
     parts.onReached(reached);
   }
 
+  wait(SET_UP_MS, () => end('unreachable'));
   reach(target, parts, { clock, scope, emit: scope.guard(hear) }, () => end('dropped')).then(
     scope.guard(begin),
     (error: unknown) => end(faultOf(error)),

@@ -1,12 +1,12 @@
 import type { Connector } from '../link/connector';
 import { PROBE_FILTERS, PROBE_SERVICES, type Target } from '../drivers';
+import { serialInName } from '../drivers/serial';
 import type { Memory } from '../link/memory';
 import type { ChooserFilter, ChooserFinder } from '../transports/transport';
 
 const UNNAMED = 'Unnamed device';
 
-/** A BlueTherm goes by two names, and they share only the serial number at their start. */
-const identityIn = (name: string) => /^\d{6,}/.exec(name)?.[0] ?? name;
+const identityIn = (name: string) => serialInName(name) ?? name;
 
 /** Null if the user picks nothing. */
 export async function chooseDevice(finder: ChooserFinder, filters: ChooserFilter[]): Promise<Target | null> {

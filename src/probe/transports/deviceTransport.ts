@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { BleManager, ScanMode, State, type BleError, type Device } from 'react-native-ble-plx';
 
 import type { RadioState } from '../../domain/probe';
@@ -49,6 +50,7 @@ const scan: ScanFinder['scan'] = (scope, onAdvert, onFault) => {
 
 export const deviceTransport: Transport = {
   finder: { kind: 'scan', scan },
+  pairingDialogHidesApp: Platform.OS === 'android',
   requestAccess,
   radioState: async () => ((await isPermitted()) ? RADIO_STATES[await manager().state()] : 'refused'),
   onRadioChange(listener) {

@@ -98,3 +98,18 @@ test('a browser with no Bluetooth says so when pairing opens', async () => {
   await clock.advance(0);
   assert.equal(state().radio, 'unsupported');
 });
+
+test('the advice for a browser with no Bluetooth fits the browser and the address', () => {
+  function advice(userAgent: string, isSecureContext = true) {
+    Object.assign(globalThis, { isSecureContext });
+    Object.defineProperty(globalThis, 'navigator', { value: { userAgent }, configurable: true });
+    return deviceTransport.remedyFor('unsupported').steps;
+  }
+  const chromeOnLinux = 'Mozilla/5.0 (X11; Linux x86_64) AppleWebKit/537.36 Chrome/140.0.0.0 Safari/537.36';
+  assert.match(advice(chromeOnLinux), /^On Linux, turn on chrome:\/\/flags/);
+  assert.match(advice(chromeOnLinux, false), /https address/);
+  assert.match(
+    advice('Mozilla/5.0 (X11; Linux x86_64; rv:140.0) Gecko/20100101 Firefox/140.0'),
+    /Chrome or Edge/,
+  );
+});

@@ -3,12 +3,19 @@ import { TransportError, type ChooserFilter, type ChooserFinder, type Transport 
 import type { WebBluetooth, WebDevice, WebFilter } from './webBluetooth.types';
 import { connectWeb } from './webConnection';
 
-const STEPS: Record<RadioBlock, string> = {
-  unsupported: 'Open this page in Chrome or Edge, at an https address or on localhost, or use the phone app.',
+const STEPS: Record<Exclude<RadioBlock, 'unsupported'>, string> = {
   off: 'Turn on Bluetooth in the system settings, and check that the browser may use it.',
   refused: 'Open the site settings beside the address bar, and allow Bluetooth devices.',
   locationOff: 'Turn on Location in the system settings.',
 };
+
+function stepsToGetBluetooth(): string {
+  if (!globalThis.isSecureContext) return 'Bluetooth needs this page at an https address or on localhost.';
+  const { userAgent } = navigator;
+  return /X11.*Linux.*Chrome\//.test(userAgent)
+    ? 'On Linux, turn on chrome://flags/#enable-experimental-web-platform-features and restart the browser.'
+    : 'Open this page in Chrome or Edge on a computer or on Android, or use the phone app.';
+}
 
 const bluetooth = () => (navigator as { bluetooth?: WebBluetooth }).bluetooth;
 
@@ -65,6 +72,9 @@ export const deviceTransport: Transport = {
   },
   connect: async (id, scope, onDrop) => connectWeb(await deviceWith(id), scope, onDrop),
   // A page cannot open the browser's settings or the system's.
-  remedyFor: (block) => ({ steps: STEPS[block], button: null }),
+  remedyFor: (block) => ({
+    steps: block === 'unsupported' ? stepsToGetBluetooth() : STEPS[block],
+    button: null,
+  }),
   openSettings: () => undefined,
 };

@@ -62,6 +62,8 @@ export interface ChooserFinder {
 
 export interface Transport {
   finder: ScanFinder | ChooserFinder;
+  /** The system's dialog for a probe that asks to be bonded counts as the app going to the background. */
+  pairingDialogHidesApp?: boolean;
   /** Asks the user for permission where the system needs that. */
   requestAccess(): Promise<void>;
   /** On iOS the first call raises the permission prompt. */

@@ -30,6 +30,10 @@ function createWorld() {
     locationOn: true,
     scan: null as Scope | null,
     scanStarts: [] as number[],
+    /** Random addresses that Android takes for public ones, and so cannot reach, until a scan hears them. */
+    unheard: new Set<string>(),
+    /** Settles when the user has answered the system's pairing dialog. */
+    bonding: null as (() => Promise<void>) | null,
     /** Connections made or under way, by device id. */
     links: new Map<string, { scope: Scope; link?: Link; discovered?: boolean }>(),
     stateListeners: new Set<(state: string) => void>(),
@@ -128,6 +132,7 @@ export class BleManager {
         if (!world.powered || (services && !offered.some((uuid) => services.includes(uuid)))) continue;
         if (!isAndroid() && !options.allowDuplicates && reported.has(advert.id)) continue;
         reported.add(advert.id);
+        world.unheard.delete(advert.id);
         listener(null, {
           ...advert,
           localName: advert.name,
@@ -153,6 +158,7 @@ export class BleManager {
 
     const scope = everything.child();
     links.set(id, { scope });
+    const misaddressed = isAndroid() && world.unheard.has(id);
     return new Promise((resolve, reject) => {
       scope.onClose(() => {
         links.delete(id);
@@ -164,7 +170,7 @@ export class BleManager {
       const stopTimeout = timeout ? scope.after(timeout, scope.close) : null;
       // It waits for a device that is off, for ever unless given a timeout.
       (function tryToConnect() {
-        const link = device.connect(scope.close);
+        const link = !misaddressed && device.connect(scope.close);
         if (!link) return void scope.after(ADVERT_MS, tryToConnect);
         stopTimeout?.();
         scope.onClose(link.close);
@@ -183,6 +189,9 @@ export class BleManager {
   async discoverAllServicesAndCharacteristicsForDevice(id: string) {
     const connection = world.links.get(id);
     if (!connection?.link) throw bleError('DeviceNotConnected');
+    await world.bonding?.();
+    if (!connection.scope.open) throw bleError('DeviceDisconnected');
+    world.bonding = null;
     connection.discovered = true;
   }
 
@@ -220,6 +229,10 @@ export const fakeBle = {
     if (!isAndroid()) announceState();
   },
   setLocationOn: (on: boolean) => void (world.locationOn = on),
+  /** The phone has restarted, and the probe's address is a random one. */
+  forgetAddresses: () => world.air.forEach(({ id }) => world.unheard.add(id)),
+  /** Each connection shows this dialog, until one has stayed up through it. */
+  requireBonding: (dialog: () => Promise<void>) => void (world.bonding = dialog),
   hasManager: () => world.manager !== null,
   isScanning: () => world.scan !== null,
   prompts: () => fakePermissions.prompts,
