@@ -12,7 +12,8 @@ export async function askPassword(): Promise<string> {
     const { value, done } = await lines.next();
     if (atTerminal) process.stderr.write('\n');
     if (done) throw new Error('No password was given, so nothing was changed.');
-    return value;
+    // Some editors begin a file with a byte-order mark, which nobody could type at sign-in.
+    return value.replace(/^\uFEFF/, '');
   }
 
   try {

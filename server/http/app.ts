@@ -5,6 +5,7 @@ import type { Db } from '../db/schema';
 import { backupRoutes } from './backupRoutes';
 import { answerError, nothingHere, type Log } from './errors';
 import { addApiHeaders } from './headers';
+import { acceptOnlyBoundedJson } from './json';
 import { loginRoute } from './loginRoute';
 import { webApp } from './webApp';
 
@@ -35,7 +36,7 @@ export async function createApp({ db, log, webRoot, trustProxy }: AppParts): Pro
   app.setNotFoundHandler(() => {
     throw nothingHere();
   });
-  app.removeContentTypeParser('text/plain');
+  acceptOnlyBoundedJson(app);
   if (!trustProxy) warnOfUntrustedProxy(app, log);
 
   await app.register(webApp, { root: webRoot });

@@ -45,9 +45,9 @@ test("one person's mistakes stop neither signed-in phones nor another account in
   assert.equal((await server.login('bar@example.com')).statusCode, 200);
 });
 
-test('right passwords are not counted', async (t) => {
+test('right passwords are not counted, even when they arrive at once', async (t) => {
   const server = await openServer(t);
-  for (let phones = 0; phones < 12; phones++) await server.signIn();
+  await Promise.all(Array.from({ length: 12 }, () => server.signIn()));
   assert.equal(await guess(server, 11), 10);
 });
 

@@ -16,7 +16,7 @@ const BODY_LIMIT = 16 * 1024;
 
 type Limit = ReturnType<FastifyInstance['createRateLimit']>;
 
-/** Counts an attempt before its password is checked, so that a burst of guesses cannot outrun the count. */
+/** Counts an attempt before its password is checked, and gives the way to take that back. */
 async function countAttempt(limits: Limit[], request: FastifyRequest, reply: FastifyReply) {
   const countedBy: Limit[] = [];
   const takeBack = () => Promise.all(countedBy.map((limit) => limit(request, { refund: true })));
@@ -33,6 +33,16 @@ async function countAttempt(limits: Limit[], request: FastifyRequest, reply: Fas
   return takeBack;
 }
 
+/** One sender's attempts take turns, so that right passwords still being checked do not count against the next. */
+function createTurns() {
+  const lastOf = new Map<string, Promise<unknown>>();
+  return <Outcome>(sender: string, attempt: () => Promise<Outcome>) => {
+    const turn = (lastOf.get(sender) ?? Promise.resolve()).then(attempt, attempt);
+    lastOf.set(sender, turn);
+    return turn.finally(() => lastOf.get(sender) === turn && lastOf.delete(sender));
+  };
+}
+
 export async function loginRoute(app: FastifyInstance, { db }: { db: Db }) {
   await app.register(fastifyRateLimit, { global: false, timeWindow: WINDOW_MS });
   const limits = [
@@ -43,15 +53,19 @@ export async function loginRoute(app: FastifyInstance, { db }: { db: Db }) {
     }),
   ];
 
+  const inTurn = createTurns();
+
   app.post('/auth/login', { bodyLimit: BODY_LIMIT }, async (request, reply) => {
     const given = checked(credentials, request.body);
-    const takeBack = await countAttempt(limits, request, reply);
-    const token = await signIn(db, given).catch(async (fault: unknown) => {
+    return inTurn(normalizeIP(request.ip), async () => {
+      const takeBack = await countAttempt(limits, request, reply);
+      const token = await signIn(db, given).catch(async (fault: unknown) => {
+        await takeBack();
+        throw fault;
+      });
+      if (!token) throw new Refusal('wrong_credentials', 'The e-mail address or the password is wrong');
       await takeBack();
-      throw fault;
+      return { token };
     });
-    if (!token) throw new Refusal('wrong_credentials', 'The e-mail address or the password is wrong');
-    await takeBack();
-    return { token };
   });
 }
