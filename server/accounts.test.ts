@@ -34,12 +34,14 @@ onBothDatabases(
     await theirs.push('/readings', theirReading);
     for (const revision of [5, 6]) await theirs.push('/profiles', { ...wire, name: 'Theirs', revision });
     assert.deepEqual(await theirs.readings(), [theirReading]);
-    assert.deepEqual(await ours.profiles(), [{ ...wire, readingCount: 1, deletedCount: 0 }]);
+    assert.deepEqual(await ours.profiles(), [
+      { ...wire, readingCount: 1, deletedCount: 0, lastReadingAt: '2027-01-06T12:00:00.000Z' },
+    ]);
 
     await removeAccount(server.db, (await findAccount(server.db, OTHER))!.id);
     assert.equal((await theirs.get('/readings')).statusCode, 401);
     assert.deepEqual(await ours.readings(), [reading]);
-    assert.equal((await server.db.selectFrom('readings').select('id').execute()).length, 1);
+    assert.equal((await server.db.selectFrom('entries').select('account_id').distinct().execute()).length, 1);
   },
 );
 

@@ -1,17 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
-import { counted, nameKey } from '../src/domain/text';
+import { counted, tidy } from '../src/domain/text';
 import type { Db } from './db/schema';
 import { hashNewPassword } from './passwords';
 
+/** Stored addresses are spelled this way, so it must never change. */
+export const accountKey = (email: string) => tidy(email).toLowerCase();
+
 export const findAccount = (db: Db, email: string) =>
-  db.selectFrom('accounts').selectAll().where('email', '=', nameKey(email)).executeTakeFirst();
+  db.selectFrom('accounts').selectAll().where('email', '=', accountKey(email)).executeTakeFirst();
 
 /** False when the address already has an account, which then stays as it is. */
 export async function addAccount(db: Db, email: string, password: string): Promise<boolean> {
   const added = await db
     .insertInto('accounts')
-    .values({ id: randomUUID(), email: nameKey(email), password_hash: await hashNewPassword(password) })
+    .values({ id: randomUUID(), email: accountKey(email), password_hash: await hashNewPassword(password) })
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returning('id')
     .executeTakeFirst();
@@ -31,24 +34,18 @@ export async function changePassword(db: Db, accountId: string, password: string
   });
 }
 
-async function countIn(db: Db, table: 'profiles' | 'readings', accountId: string) {
-  const { count } = await db
-    .selectFrom(table)
-    .select((query) => query.fn.countAll().as('count'))
-    .where('account_id', '=', accountId)
-    .executeTakeFirstOrThrow();
-  return Number(count);
-}
-
 /** "2 profiles and 1,204 readings", or null for an account that holds nothing. */
 export async function describeRecords(db: Db, accountId: string): Promise<string | null> {
-  const profiles = await countIn(db, 'profiles', accountId);
-  const readings = await countIn(db, 'readings', accountId);
-  return profiles + readings > 0
-    ? `${counted(profiles, 'profile')} and ${counted(readings, 'reading')}`
-    : null;
+  const streams = await db
+    .selectFrom('streams')
+    .select('reading_count')
+    .where('account_id', '=', accountId)
+    .execute();
+  const profiles = streams.length;
+  const readings = streams.reduce((sum, stream) => sum + Number(stream.reading_count), 0);
+  return profiles > 0 ? `${counted(profiles, 'profile')} and ${counted(readings, 'reading')}` : null;
 }
 
-/** Its sign-ins, profiles and readings go with it. */
+/** Its sign-ins and records go with it. */
 export const removeAccount = (db: Db, accountId: string) =>
   db.deleteFrom('accounts').where('id', '=', accountId).execute();

@@ -88,7 +88,7 @@ onBothDatabases(
 
     await assertRefused(
       account(storage, ['remove', EMAIL]),
-      /holds 0 profiles and 1 reading.*--delete-records/,
+      /holds 1 profile and 1 reading.*--delete-records/,
     );
     assert.equal((await phone.readings()).length, 1);
 
@@ -136,4 +136,10 @@ test('serve listens on loopback, and a mistaken start says what is wrong', async
   await assertRefused(serve(['--trust-proxy', 'true']), /--trust-proxy.*"loopback"/);
   await assertRefused(serve(['--data', __filename]), /Cannot open .*cli\.test\.ts/);
   await assertRefused(serve([], { DATABASE_URL: 'mysql:hunter2' }), /like postgres:/);
+});
+
+test("a password file's byte-order mark is no part of the password", async (t) => {
+  const storage = { dataDir: newDataDir() };
+  assert.equal((await account(storage, ['add', EMAIL], `\uFEFF${PASSWORD}\r\n`)).status, 0);
+  await (await openServer(t, storage)).signIn();
 });

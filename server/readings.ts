@@ -1,93 +1,82 @@
+// Readings as the plain routes take and give them: one body, with its note and its deletion mark.
 import { sql, type Selectable } from 'kysely';
 
-import type { ReadingsPage, ReadingsQuery, WireReading } from '../src/domain/backupWire';
-import { batched } from './batched';
+import {
+  readingFromWire,
+  type ReadingsPage,
+  type ReadingsQuery,
+  type WireReading,
+} from '../src/domain/backupWire';
+import { entryToWire } from '../src/domain/backupWireEntries';
+import { noteEntry } from '../src/domain/journal/amendments';
+import { ofKind, type Entry } from '../src/domain/journal/entry';
+import type { ReadingEntry } from '../src/domain/journal/readingEntry';
+import { mergeNotes, unsignedAmendments } from '../src/domain/journal/released';
+import { wholeNote } from '../src/domain/remarks';
 import type { Db, Tables } from './db/schema';
+import type { Appender } from './journal/append';
+import { checkedEntry, postOfReading } from './journal/posts';
 import { cutPage } from './paging';
 import { Refusal } from './refusal';
-import { alteredField, mergeNotes } from './reposts';
 
-function toRow(accountId: string, reading: WireReading, arrivedAt: number) {
-  const { id, clientId: _, profileId, seq = arrivedAt, note, deleted, ...snapshot } = reading;
+const readingsOf = (db: Db, accountId: string) =>
+  db
+    .selectFrom('entries')
+    .selectAll()
+    .where('account_id', '=', accountId)
+    .where('copy', '=', 1)
+    .where('taken_at', 'is not', null);
+
+/** Amendments come in the order of arrival. */
+function toWire(row: Selectable<Tables['entries']>, amendments: Entry[]): WireReading {
+  const { phoneId: _, ...reading }: ReadingEntry = JSON.parse(row.body);
+  const wire: WireReading = { ...entryToWire(reading), ...JSON.parse(row.as_posted ?? '{}') };
+  const grown = ofKind(noteEntry, amendments)
+    .filter(({ by }) => by === undefined)
+    .reduce((note, { text }) => mergeNotes(note, text), wire.note);
   return {
-    account_id: accountId,
-    id,
-    profile_id: profileId,
-    taken_at: Date.parse(reading.takenAt),
-    seq,
-    deleted: Number(deleted),
-    snapshot: JSON.stringify(snapshot),
-    note: JSON.stringify(note),
+    ...wire,
+    note: mergeNotes(grown, wholeNote({ note: null, amendments })),
+    deleted: amendments.some(({ kind }) => kind === 'deletion'),
   };
 }
 
-type Row = ReturnType<typeof toRow>;
-
-const fromRow = (row: Selectable<Tables['readings']>): WireReading => ({
-  id: row.id,
-  clientId: row.id,
-  profileId: row.profile_id,
-  ...JSON.parse(row.snapshot),
-  note: JSON.parse(row.note),
-  deleted: row.deleted === 1,
-  seq: Number(row.seq),
-});
-
-const keyOf = (row: Pick<Row, 'account_id' | 'id'>) => row.account_id + row.id;
-
-/** One commit for all. Tells for each row whether it was new. */
-async function insertNew(db: Db, rows: Row[]): Promise<boolean[]> {
-  // Two servers that take their rows in the same order cannot deadlock.
-  const inOrder = [...rows].sort((a, b) => Number(keyOf(a) > keyOf(b)) - Number(keyOf(a) < keyOf(b)));
-  const inserted = await db
-    .insertInto('readings')
-    .values(inOrder)
-    .onConflict((conflict) => conflict.columns(['account_id', 'id']).doNothing())
-    .returning(['account_id', 'id'])
+async function withAmendments(db: Db, accountId: string, rows: Selectable<Tables['entries']>[]) {
+  if (rows.length === 0) return [];
+  const amendments = new Map(rows.map(({ id }) => [id, [] as Entry[]]));
+  const found = await db
+    .selectFrom('entries')
+    .select(['about', 'arrival', 'body'])
+    .where('account_id', '=', accountId)
+    .where('about', 'in', [...amendments.keys()])
     .execute();
-  const unclaimed = new Set(inserted.map(keyOf));
-  return rows.map((row) => unclaimed.delete(keyOf(row)));
-}
-
-const amend = (db: Db, accountId: string, posted: WireReading) =>
-  db.transaction().execute(async (transaction) => {
-    const update = transaction
-      .updateTable('readings')
-      .where('account_id', '=', accountId)
-      .where('id', '=', posted.id);
-    // Writing first locks the row on both databases. A refusal rolls the mark back.
-    const stored = fromRow(
-      await update
-        .set({ deleted: posted.deleted ? 1 : sql.ref('deleted') })
-        .returningAll()
-        .executeTakeFirstOrThrow(),
-    );
-    const field = alteredField(stored, posted);
-    if (field)
-      throw new Refusal('conflict', 'A stored reading can change only its note and deletion mark', field);
-
-    const note = mergeNotes(stored.note, posted.note);
-    if (note !== stored.note) await update.set({ note: JSON.stringify(note) }).execute();
-  });
-
-/** The saver resolves only once the reading is on disk. */
-export function createReadingSaver(db: Db, now: () => number) {
-  const insert = batched((rows: Row[]) => insertNew(db, rows));
-  return async (accountId: string, reading: WireReading) => {
-    const wasNew = await insert(toRow(accountId, reading, now()));
-    if (!wasNew) await amend(db, accountId, reading);
-  };
+  for (const { about, body } of found.sort((a, b) => Number(a.arrival) - Number(b.arrival)))
+    amendments.get(about!)!.push(JSON.parse(body));
+  return rows.map((row) => toWire(row, amendments.get(row.id)!));
 }
 
 export async function findReading(db: Db, accountId: string, id: string): Promise<WireReading> {
-  const row = await db
-    .selectFrom('readings')
-    .selectAll()
-    .where('account_id', '=', accountId)
-    .where('id', '=', id)
-    .executeTakeFirst();
-  if (!row) throw new Refusal('not_found', 'This account holds no such reading', 'id');
-  return fromRow(row);
+  const [reading] = await withAmendments(
+    db,
+    accountId,
+    await readingsOf(db, accountId).where('id', '=', id).execute(),
+  );
+  if (!reading) throw new Refusal('not_found', 'This account holds no such reading', 'id');
+  return reading;
+}
+
+export async function saveReading(db: Db, append: Appender, accountId: string, posted: WireReading) {
+  const post = postOfReading(accountId, posted);
+  if (posted.extra) checkedEntry(post.entries[0]);
+  const [outcome] = await append([post]);
+  if (outcome instanceof Refusal) throw outcome;
+  if (!posted.phoneId || (outcome === 'added' && !posted.deleted)) return;
+
+  // The app sends later notes as entries of their own, but the note and the mark of a re-post count too.
+  const { note } = await findReading(db, accountId, posted.id);
+  const grown = mergeNotes(note, posted.note) === note ? null : posted.note;
+  const entries = unsignedAmendments({ ...readingFromWire(posted), note: grown });
+  if (entries.length > 0) await append([{ accountId, entries }]);
 }
 
 /** Pages follow columns that never change, so a write between two pages cannot shift a row out of both. */
@@ -97,7 +86,7 @@ export async function pageOfReadings(
   { profileId, after, limit }: ReadingsQuery,
 ): Promise<ReadingsPage> {
   const order = [...(profileId ? [] : (['profile_id'] as const)), 'taken_at', 'seq', 'id'] as const;
-  let query = db.selectFrom('readings').selectAll().where('account_id', '=', accountId);
+  let query = readingsOf(db, accountId);
   if (profileId) query = query.where('profile_id', '=', profileId);
 
   if (after) {
@@ -109,5 +98,5 @@ export async function pageOfReadings(
   for (const column of order) query = query.orderBy(column);
 
   const { rows, next } = cutPage(await query.limit(limit + 1).execute(), limit);
-  return { readings: rows.map(fromRow), next };
+  return { readings: await withAmendments(db, accountId, rows), next };
 }

@@ -1,10 +1,14 @@
 import { hash, randomBytes } from 'node:crypto';
 
 import type { Credentials } from '../src/domain/backupWire';
+import { DAY_MS } from '../src/domain/time';
 import { findAccount } from './accounts';
 import { batched } from './batched';
 import type { Db } from './db/schema';
 import { passwordMatches } from './passwords';
+
+/** A token that has gone unused for this long is on a phone in a drawer, or in a stranger's hands. */
+const LONGEST_UNUSED_MS = 180 * DAY_MS;
 
 /** One phone's stay in one account. */
 export interface SignIn {
@@ -35,7 +39,12 @@ export async function signIn(db: Db, { email, password }: Credentials): Promise<
     const token = randomBytes(32).toString('base64url');
     await transaction
       .insertInto('sign_ins')
-      .values({ token_hash: hashOf(token), account_id: account.id })
+      .values({ token_hash: hashOf(token), account_id: account.id, used_at: Date.now() })
+      .execute();
+    await transaction
+      .deleteFrom('sign_ins')
+      .where('account_id', '=', account.id)
+      .where('used_at', '<', Date.now() - LONGEST_UNUSED_MS)
       .execute();
     return token;
   });
@@ -44,12 +53,17 @@ export async function signIn(db: Db, { email, password }: Credentials): Promise<
 /** Asks the database every time, so a token that was ended on another server is refused at once. */
 export const createSignInFinder = (db: Db) =>
   batched(async (tokens: string[]): Promise<(SignIn | undefined)[]> => {
+    const now = Date.now();
     const hashes = tokens.map(hashOf);
     const found = await db
       .selectFrom('sign_ins')
-      .select(['account_id as accountId', 'token_hash as tokenHash'])
+      .select(['account_id as accountId', 'token_hash as tokenHash', 'used_at as usedAt'])
       .where('token_hash', 'in', hashes)
+      .where('used_at', '>=', now - LONGEST_UNUSED_MS)
       .execute();
+    // Once a day is often enough to write down a use.
+    for (const { tokenHash } of found.filter(({ usedAt }) => Number(usedAt) < now - DAY_MS))
+      await db.updateTable('sign_ins').set({ used_at: now }).where('token_hash', '=', tokenHash).execute();
     return hashes.map((wanted) => found.find(({ tokenHash }) => tokenHash === wanted));
   });
 

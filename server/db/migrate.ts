@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { MIGRATIONS, type Migration } from './migrations';
 import type { Db, Engine } from './schema';
 
-async function runAll(db: Db, statements: readonly string[]) {
-  for (const statement of statements) await sql.raw(statement).execute(db);
+async function runAll(db: Db, steps: Migration) {
+  for (const step of steps) await (typeof step === 'string' ? sql.raw(step).execute(db) : step(db));
 }
 
 async function applyMissing(db: Db, migrations: readonly Migration[]) {

@@ -2,15 +2,20 @@ import type { ColumnType, Kysely } from 'kysely';
 
 /** PostgreSQL hands a bigint back as text. */
 type BigInteger = ColumnType<number | string, number, number>;
+type Counter = ColumnType<number | string, number | undefined, number>;
 
 // What users wrote is kept as JSON, whose escapes carry a NUL or half a surrogate pair through PostgreSQL.
 type Json = string;
 
+/** The kinds of entry that the plain routes show. The server keeps every other kind without reading it. */
+export type Role = 'reading' | 'note' | 'deletion' | 'edit' | 'join';
+
 export interface Tables {
   schema_versions: { version: number };
-  accounts: { id: string; email: string; password_hash: string };
-  sign_ins: { token_hash: string; account_id: string };
-  profiles: {
+  accounts: { id: string; email: string; password_hash: string; last_arrival: Counter };
+  sign_ins: { token_hash: string; account_id: string; used_at: BigInteger };
+  /** The profile that `POST /profiles` last accepted. */
+  documents: {
     account_id: string;
     id: string;
     /** Its `revision` is the highest that any phone has posted. */
@@ -19,15 +24,34 @@ export interface Tables {
     posted_by: string;
     posted_revision: BigInteger;
   };
-  readings: {
+  /** What each profile's entries come to, so that nothing is counted on request. */
+  streams: {
     account_id: string;
-    id: string;
     profile_id: string;
-    taken_at: BigInteger;
-    seq: BigInteger;
-    snapshot: Json;
-    note: Json;
-    deleted: number;
+    last_cursor: string | null;
+    /** The deleted ones too. */
+    reading_count: Counter;
+    deleted_count: Counter;
+    last_reading_at: BigInteger | null;
+  };
+  entries: {
+    account_id: string;
+    profile_id: string;
+    arrival: BigInteger;
+    mark: string;
+    id: string;
+    /** 2 for the phone's own copy of a reading that first came without its `phoneId`. */
+    copy: number;
+    role: Role | null;
+    /** The reading that a note or a deletion amends, or the profile of an edit or a join. */
+    about: string | null;
+    /** These two sort the readings, and only a reading's first copy has them. */
+    taken_at: BigInteger | null;
+    seq: BigInteger | null;
+    size: number;
+    /** Null unless a plain route made the entry. */
+    as_posted: Json | null;
+    body: Json;
   };
 }
 

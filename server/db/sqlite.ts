@@ -21,14 +21,16 @@ async function switchToWal(database: Sqlite.Database, triesLeft = 5): Promise<vo
   }
 }
 
-/** Kysely compiles a statement at every use. Values are always bound, so there are few to remember. */
+const LONGEST_REMEMBERED = 2000;
+
+/** Kysely compiles a statement at every use. Values are always bound, so the short ones are few. */
 function rememberingStatements(database: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, Sqlite.Statement>();
   return {
     close: () => database.close(),
     prepare(text) {
       const statement = statements.get(text) ?? database.prepare(text);
-      statements.set(text, statement);
+      if (text.length <= LONGEST_REMEMBERED) statements.set(text, statement);
       return statement;
     },
   };

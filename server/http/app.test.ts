@@ -20,7 +20,15 @@ const profile = aProfile();
 
 test('every backup route needs a token', async (t) => {
   const { app } = await openServer(t);
-  const routes = ['GET /profiles', 'GET /readings', 'POST /profiles', 'POST /readings', 'POST /auth/logout'];
+  const routes = [
+    'GET /profiles',
+    'GET /readings',
+    'POST /profiles',
+    'POST /readings',
+    'POST /entries',
+    'POST /entries/new',
+    'POST /auth/logout',
+  ];
   for (const route of routes) {
     const [method, url] = route.split(' ') as ['GET' | 'POST', string];
     for (const authorization of ['', 'Bearer', 'Bearer unknown', 'Basic a2l0Y2hlbg=='])
@@ -58,6 +66,23 @@ test('bad input gets a 4xx that names the field, and nothing is stored or logged
       'invalid',
       'items.1.lowC',
     ],
+    [phone.post('/profiles', { ...wire, items: Array(10_001).fill({}) }), 400, 'invalid', 'items'],
+    [raw('application/json', `[${'{},'.repeat(1e6)}{}]`), 413, 'too_large', 'body'],
+    [raw('application/json', `${'['.repeat(33)}${']'.repeat(33)}`), 413, 'too_large', 'body'],
+    [
+      phone.post('/readings', { ...reading, labelSnapshot: `e${'\u0301'.repeat(65_536)}` }),
+      400,
+      'invalid',
+      'labelSnapshot',
+    ],
+    [
+      phone.post('/readings', { ...reading, phoneId: profile.id, extra: { about: 7 } }),
+      400,
+      'invalid',
+      'about',
+    ],
+    [phone.post('/entries', { entries: Array(1001).fill(0) }), 400, 'invalid', 'entries'],
+    [phone.post('/entries/new', { profiles: [{ id: 'x' }] }), 400, 'invalid', 'profiles.0.id'],
     [phone.post('/profiles', { ...wire, name: '' }), 400, 'invalid', 'name'],
     [raw('application/json', '{"id":'), 400, 'invalid', 'body'],
     [raw('application/json', ''), 400, 'invalid', 'body'],
@@ -88,13 +113,13 @@ onBothDatabases(
     const { db, signIn, logged } = await openServer(t, storage);
     const phone = await signIn();
     const reading = aWireReading(profile, { label: 'SECRET', note: 'SECRET' });
-    await sql`ALTER TABLE readings ADD COLUMN refuses INTEGER CHECK (refuses IS NOT NULL)`.execute(db);
+    await sql`ALTER TABLE entries ADD COLUMN refuses INTEGER CHECK (refuses IS NOT NULL)`.execute(db);
     assert.deepEqual(refusalIn(await phone.post('/readings', reading)), [500, 'server_error', undefined]);
 
     assert.match(logged.join(), /^POST \/readings failed: (SQLITE_CONSTRAINT_CHECK|23514)\n +at /);
     for (const secret of ['SECRET', reading.id, phone.token]) assert.ok(!logged.join().includes(secret));
 
-    await sql`ALTER TABLE readings DROP COLUMN refuses`.execute(db);
+    await sql`ALTER TABLE entries DROP COLUMN refuses`.execute(db);
     await phone.push('/readings', reading);
   },
 );

@@ -7,22 +7,25 @@ import {
   wireProfile,
   wireReading,
 } from '../../src/domain/backupWire';
+import { entriesPost, newsQuery } from '../../src/domain/backupWireEntries';
 import type { Db } from '../db/schema';
+import { createAppender } from '../journal/append';
+import { findNews, saveEntries } from '../journal/streams';
 import { pageOfProfiles, saveProfile } from '../profiles';
-import { createReadingSaver, findReading, pageOfReadings } from '../readings';
+import { findReading, pageOfReadings, saveReading } from '../readings';
 import { checked, Refusal } from '../refusal';
 import { createSignInFinder, signOut, type SignIn } from '../signIns';
 
 // Far above what a kitchen writes, since notes and inactive items pile up and a refusal would be for good.
 const MIB = 1024 * 1024;
-const BODY_LIMIT = { reading: 4 * MIB, profile: 8 * MIB };
+const BODY_LIMIT = { reading: 4 * MIB, profile: 8 * MIB, entries: 8 * MIB };
 
 const signInOf = (request: FastifyRequest) => request.getDecorator<SignIn>('signIn');
 
 /** Every route here needs a token, and reaches only that token's account. */
 export async function backupRoutes(app: FastifyInstance, { db }: { db: Db }) {
   const findSignIn = createSignInFinder(db);
-  const saveReading = createReadingSaver(db, Date.now);
+  const append = createAppender(db);
 
   app.decorateRequest('signIn', null);
   // Runs before the body is read, so a stranger cannot make the server parse megabytes.
@@ -42,9 +45,18 @@ export async function backupRoutes(app: FastifyInstance, { db }: { db: Db }) {
 
   app.post('/readings', { bodyLimit: BODY_LIMIT.reading }, async (request) => {
     const reading = checked(wireReading, request.body);
-    await saveReading(signInOf(request).accountId, reading);
+    await saveReading(db, append, signInOf(request).accountId, reading);
     return { remoteId: reading.id };
   });
+
+  app.post('/entries', { bodyLimit: BODY_LIMIT.entries }, (request) =>
+    saveEntries(append, signInOf(request).accountId, checked(entriesPost, request.body).entries),
+  );
+
+  // A POST, since the cursors of many profiles do not fit in an address.
+  app.post('/entries/new', (request) =>
+    findNews(db, signInOf(request).accountId, checked(newsQuery, request.body)),
+  );
 
   app.get('/profiles', (request) =>
     pageOfProfiles(db, signInOf(request).accountId, checked(profilesQuery, request.query)),

@@ -19,7 +19,8 @@ function checkShape(json: string) {
     else if (character === '{' || character === '[' || character === ',') {
       if (character !== ',' && ++depth > DEEPEST)
         throw new Refusal('too_large', `Nest at most ${DEEPEST} levels`, 'body');
-      if (++values > MOST_VALUES) throw new Refusal('too_large', `Send at most ${MOST_VALUES} values`, 'body');
+      if (++values > MOST_VALUES)
+        throw new Refusal('too_large', `Send at most ${MOST_VALUES} values`, 'body');
     }
   }
 }

@@ -2,8 +2,9 @@ import { fastifyRateLimit, normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import { credentials } from '../../src/domain/backupWire';
-import { counted, nameKey } from '../../src/domain/text';
+import { counted } from '../../src/domain/text';
 import { MINUTE_MS } from '../../src/domain/time';
+import { accountKey } from '../accounts';
 import type { Db } from '../db/schema';
 import { checked, Refusal } from '../refusal';
 import { signIn } from '../signIns';
@@ -49,7 +50,7 @@ export async function loginRoute(app: FastifyInstance, { db }: { db: Db }) {
     app.createRateLimit({ max: MOST_FAILURES.onAllAccounts }),
     app.createRateLimit({
       max: MOST_FAILURES.onOneAccount,
-      keyGenerator: ({ ip, body }) => `${normalizeIP(ip)} ${nameKey(credentials.parse(body).email)}`,
+      keyGenerator: ({ ip, body }) => `${normalizeIP(ip)} ${accountKey(credentials.parse(body).email)}`,
     }),
   ];
 

@@ -6,6 +6,7 @@ import {
   fromCelsius,
   isoTime,
   limitsInOrder,
+  listOfAtMost,
   readIsoTime,
   toCelsius,
   uuid,
@@ -35,10 +36,12 @@ export const loginReply = z.object({ token: z.string().min(1) });
 export const pushReply = z.object({ remoteId: uuid });
 export const errorReply = z.object({ error: z.string(), message: z.string(), field: z.string().optional() });
 
+// Inactive users and items pile up over the years.
+const list = <Item extends z.ZodType>(item: Item) => listOfAtMost(10_000, item);
 const active = z.boolean().default(true);
 const lists = z.object({
-  operators: z.array(z.object({ id: uuid, name: verbatim(userNameField), active })),
-  items: z.array(
+  operators: list(z.object({ id: uuid, name: verbatim(userNameField), active })),
+  items: list(
     z
       .object({
         id: uuid,
@@ -50,10 +53,8 @@ const lists = z.object({
       })
       .check(limitsInOrder),
   ),
-  notes: z.array(z.object({ id: uuid, text: verbatim(presetNoteField) })),
-  recipients: z.array(
-    z.object({ id: uuid, email: verbatim(emailField), selected: z.boolean().default(true) }),
-  ),
+  notes: list(z.object({ id: uuid, text: verbatim(presetNoteField) })),
+  recipients: list(z.object({ id: uuid, email: verbatim(emailField), selected: z.boolean().default(true) })),
 });
 
 /** A list that is left out stays as the server has it. */
@@ -65,6 +66,8 @@ export const wireProfile = z.object({
   updatedAt: isoTime,
   /** Counts the phone's saves, and so orders them whatever its clock says. A restore goes on counting from it. */
   revision: z.int().min(0).default(0),
+  /** Marks a phone that keeps a journal. Its edits follow as entries, so this body is not taken for one. */
+  phoneId: uuid.optional(),
   ...lists.partial().shape,
 });
 
@@ -90,6 +93,9 @@ export const wireReading = z
     deleted: z.boolean().default(false),
     /** The order of storing. The server keeps the first that it hears. */
     seq: z.int().min(0).optional(),
+    /** The phone that took it, and the fields of its entry that have no place above. */
+    phoneId: uuid.optional(),
+    extra: z.record(z.string(), z.unknown()).optional(),
   })
   .check(limitsInOrder)
   .refine(({ id, clientId = id }) => clientId === id, { path: ['clientId'], error: "Use the reading's id" })
@@ -108,14 +114,21 @@ export const profilesQuery = z.object(paging(20));
 export const readingsQuery = z.object({ profileId: uuid.optional(), ...paging(500) });
 
 /** `readingCount` leaves out the deleted readings; a restore fetches both kinds. */
-const backedUpProfile = wireProfile.extend({ ...lists.shape, readingCount: z.int(), deletedCount: z.int() });
+const backedUpProfile = wireProfile.extend({
+  ...lists.shape,
+  readingCount: z.int(),
+  deletedCount: z.int(),
+  lastReadingAt: z.string().optional(),
+  /** The other profiles that are this same kitchen. */
+  joinedTo: z.array(uuid).optional(),
+});
 export const profilesPage = z.object({ profiles: z.array(backedUpProfile), next: uuid.nullable() });
 export const readingsPage = z.object({ readings: z.array(wireReading), next: uuid.nullable() });
 
 export type Credentials = z.infer<typeof credentials>;
 export type ErrorReply = z.infer<typeof errorReply>;
 export type WireProfile = z.infer<typeof wireProfile>;
-export type WholeWireProfile = Required<WireProfile>;
+export type WholeWireProfile = WireProfile & z.infer<typeof lists>;
 export type WireReading = z.infer<typeof wireReading>;
 export type ProfilesQuery = z.infer<typeof profilesQuery>;
 export type ReadingsQuery = z.infer<typeof readingsQuery>;

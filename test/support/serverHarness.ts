@@ -7,6 +7,8 @@ import { addAccount } from '../../server/accounts';
 import { openDatabase, type Storage } from '../../server/db/open';
 import { createApp, type AppParts } from '../../server/http/app';
 import { profilesPage, readingsPage, readingToWire, type MarkedReading } from '../../src/domain/backupWire';
+import { newsReply } from '../../src/domain/backupWireEntries';
+import type { Entry } from '../../src/domain/journal/entry';
 import type { Profile } from '../../src/domain/profile';
 import { aReading } from './builders';
 import { NEEDS_POSTGRES, newDataDir, newPostgresDatabase } from './server';
@@ -66,6 +68,20 @@ function phoneOf(app: FastifyInstance, token: string) {
     async push(url: string, body: object) {
       const reply = await post(url, body);
       assert.equal(reply.statusCode, 200, reply.body);
+    },
+    /** Every entry of a profile after a cursor, and the cursor at its end. */
+    async news(id: string, cursor: string | null = null, limit?: number) {
+      const entries: Entry[] = [];
+      for (let more = true; more;) {
+        const reply = newsReply.parse(
+          (await post('/entries/new', { profiles: [{ id, cursor }], limit })).json(),
+        );
+        const [news] = reply.profiles;
+        if (news?.lost) return { entries, cursor: null, lost: true };
+        entries.push(...((news?.entries ?? []) as Entry[]));
+        [cursor, more] = [news?.cursor ?? cursor, reply.more];
+      }
+      return { entries, cursor, lost: false };
     },
     readings: async (query = '') =>
       (await everyPage(`/readings?${query}`, readingsPage.parse)).flatMap((page) => page.readings),

@@ -1,7 +1,9 @@
+import type { Db } from '../schema';
 import { firstSchema } from './001-firstSchema';
+import { journal } from './002-journal';
 
-/** Statements that SQLite and PostgreSQL both understand. */
-export type Migration = readonly string[];
+/** Statements that SQLite and PostgreSQL both understand, and steps that take code. */
+export type Migration = readonly (string | ((db: Db) => Promise<void>))[];
 
 /** A migration's number is its place here. A released one never changes; add the next. */
-export const MIGRATIONS: readonly Migration[] = [firstSchema];
+export const MIGRATIONS: readonly Migration[] = [firstSchema, journal];

@@ -25,6 +25,9 @@ export const readingEntry = entryKind('reading', {
   /** The answer to the item's `ask`. */
   answer: z.string().optional(),
   doubts: z.array(z.string()).optional(),
-}).refine((reading) => reading.result === judge(reading.value, reading));
+}).refine((reading) => reading.result === judge(reading.value, reading), {
+  path: ['result'],
+  error: 'The value and the limits give the other result',
+});
 
 export type ReadingEntry = z.infer<typeof readingEntry>;

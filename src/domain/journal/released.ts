@@ -25,23 +25,36 @@ export function entriesOfPlainReading(plain: Reading & { deleted: boolean; ordin
   return [reading, ...unsignedAmendments(plain)];
 }
 
+/** Loses nothing of either. When two phones have added to one note, it gets the lines of both. */
+export function mergeNotes(first: string | null, second: string | null): string | null {
+  if (!first || !second) return first || second || first;
+  if (second.startsWith(first)) return second;
+  if (first.startsWith(second)) return first;
+
+  const unmatched = new Map<string, number>();
+  for (const line of first.split('\n')) unmatched.set(line, (unmatched.get(line) ?? 0) + 1);
+  const added = second.split('\n').filter((line) => {
+    const left = unmatched.get(line) ?? 0;
+    unmatched.set(line, left - 1);
+    return left <= 0;
+  });
+  return [first, ...added].join('\n');
+}
+
 /** A reading's own note. Each copy of a 1.0.0 note is the text at one time; two phones' copies may have grown apart. */
 export function ownNote(stored: string | null, amendments: readonly Entry[]): string | null {
   const copies = ofKind(noteEntry, amendments).flatMap(({ by, text }) => (by === undefined ? text : []));
   if (copies.length === 0) return stored;
   return [...copies, stored ?? '']
     .sort((a, b) => b.length - a.length || Number(a > b) - Number(a < b))
-    .reduce((whole, copy) => {
-      if (whole.startsWith(copy)) return whole;
-      const lines = whole.split('\n');
-      return [whole, ...copy.split('\n').filter((line) => !lines.includes(line))].join('\n');
-    });
+    .reduce(mergeNotes, null);
 }
+
+const lists = ['users', 'items', 'notes', 'recipients'] as const;
 
 /** A whole profile does not say what its author had seen, so its limits conflict with any other copy's. */
 export function editOfDocument(profile: Profile): Edit {
   const { id: profileId, name, location, createdAt, updatedAt } = profile;
-  const lists = ['users', 'items', 'notes', 'recipients'] as const;
   const orders = Object.fromEntries(lists.map((list) => [list, profile[list].map(({ id }) => id)]));
   const changes = [
     { list: HEADING, ids: [], set: { name, location, createdAt, ...orders } },
@@ -59,4 +72,19 @@ export function editOfDocument(profile: Profile): Edit {
     replaces: [],
     changes,
   };
+}
+
+/** A document cannot say what its phone removed, but that phone's document before it can. */
+export function removalsBetween(before: Profile, after: Profile): Edit[] {
+  const changes = lists.flatMap((list) => {
+    const kept = new Set(after[list].map(({ id }) => id));
+    const gone = before[list].filter(({ id }) => !kept.has(id));
+    return gone.map(({ id }) => ({ list, ids: [id], set: { active: false } }));
+  });
+  if (changes.length === 0) return [];
+  const { id: replaced, origin: _, ...envelope } = editOfDocument(before);
+  const instant = Math.max(before.updatedAt + 1, after.updatedAt);
+  return [
+    { ...envelope, id: contentId('removal', replaced, changes), instant, replaces: [replaced], changes },
+  ];
 }

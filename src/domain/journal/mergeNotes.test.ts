@@ -3,8 +3,8 @@ import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
-import { joinNote } from '../src/domain/reading';
-import { mergeNotes } from './reposts';
+import { joinNote } from '../reading';
+import { mergeNotes } from './released';
 
 const entries = fc.array(fc.constantFrom('Moved', 'Discarded', 'Rechecked', 'Told the supervisor'), {
   maxLength: 5,

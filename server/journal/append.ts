@@ -1,0 +1,183 @@
+// The one way into the store. Entries are numbered by arrival within their account, and never change.
+import { randomBytes } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+
+import { sql, type Insertable } from 'kysely';
+
+import type { Entry } from '../../src/domain/journal/entry';
+import { batched } from '../batched';
+import type { Db, Role, Tables } from '../db/schema';
+import { inChunks } from '../paging';
+import { Refusal } from '../refusal';
+import { alteredField } from '../reposts';
+import { writeCursor } from './cursor';
+import type { Post } from './posts';
+
+export type Outcome = 'added' | 'repeated' | Refusal;
+
+type Row = Insertable<Tables['entries']>;
+type Stream = Required<Insertable<Tables['streams']>>;
+
+const ROLES: Role[] = ['reading', 'note', 'deletion', 'edit', 'join'];
+const roleOf = ({ kind }: Entry) => ROLES.find((role) => role === kind) ?? null;
+
+function aboutOf(entry: Entry) {
+  if (entry.kind === 'edit' || entry.kind === 'join') return entry.profileId;
+  return ((entry.kind === 'note' || entry.kind === 'deletion') && entry.about) || null;
+}
+
+/** Why this entry cannot have the id of one that is stored. */
+function conflictBetween(stored: Entry, sent: Entry): Refusal | null {
+  if (stored.kind === 'reading' && sent.kind === 'reading') {
+    const field = alteredField(stored, sent);
+    const reason = 'A stored reading can change only its note and deletion mark';
+    return field ? new Refusal('conflict', reason, field) : null;
+  }
+  // Those that were made from 1.0.0's records have ids that come from their content.
+  const same = stored.kind === sent.kind && (!sent.phoneId || isDeepStrictEqual(stored, sent));
+  return same ? null : new Refusal('conflict', 'Another entry has this id', 'id');
+}
+
+/** What the account holds that bears on these entries: those of their ids, and the deletions of their readings. */
+async function findRelated(db: Db, accountId: string, entries: Entry[]) {
+  const held = new Map<string, Entry>();
+  const deleted = new Set<string>();
+  const ids = entries.flatMap(({ id, kind, about }) => (kind === 'deletion' && about ? [id, about] : id));
+  const ofAccount = db.selectFrom('entries').where('account_id', '=', accountId);
+  for (const chunk of inChunks(ids)) {
+    const copies = await ofAccount.select(['id', 'copy', 'body']).where('id', 'in', chunk).execute();
+    for (const { id, body } of copies.sort((a, b) => a.copy - b.copy)) held.set(id, JSON.parse(body));
+    const deletions = ofAccount.select('about').where('about', 'in', chunk).where('role', '=', 'deletion');
+    for (const { about } of await deletions.execute()) deleted.add(about!);
+  }
+  return { held, deleted };
+}
+
+async function write(db: Db, accountId: string, rows: Row[], streams: Stream[]) {
+  for (const chunk of inChunks(rows)) await db.insertInto('entries').values(chunk).execute();
+  for (const chunk of inChunks(streams)) {
+    await db
+      .insertInto('streams')
+      .values(chunk)
+      .onConflict((conflict) =>
+        conflict.columns(['account_id', 'profile_id']).doUpdateSet({
+          last_cursor: sql`coalesce(excluded.last_cursor, streams.last_cursor)`,
+          reading_count: sql`streams.reading_count + excluded.reading_count`,
+          deleted_count: sql`streams.deleted_count + excluded.deleted_count`,
+          last_reading_at: sql`CASE WHEN excluded.last_reading_at > streams.last_reading_at
+            THEN excluded.last_reading_at ELSE coalesce(streams.last_reading_at, excluded.last_reading_at) END`,
+        }),
+      )
+      .execute();
+  }
+  await db
+    .updateTable('accounts')
+    .set({ last_arrival: rows.at(-1)!.arrival })
+    .where('id', '=', accountId)
+    .execute();
+}
+
+export const accountGone = () => new Refusal('unauthorized', 'Sign in again');
+
+/** Holds the account until the commit, so that its arrivals become visible in the order of their numbers. */
+export async function lockAccount(db: Db, accountId: string): Promise<number | null> {
+  const account = await db
+    .updateTable('accounts')
+    .set({ last_arrival: sql.ref('last_arrival') })
+    .where('id', '=', accountId)
+    .returning('last_arrival')
+    .executeTakeFirst();
+  return account ? Number(account.last_arrival) : null;
+}
+
+async function appendToAccount(db: Db, accountId: string, posts: Post[]): Promise<Outcome[]> {
+  const last = await lockAccount(db, accountId);
+  if (last === null) return posts.map(accountGone);
+  const sent = posts.flatMap(({ entries }) => entries);
+  const { held, deleted } = await findRelated(db, accountId, sent);
+  const mark = randomBytes(9).toString('base64url');
+  const rows: Row[] = [];
+  const streams = new Map<string, Stream>();
+
+  function growthOf({ profileId }: Entry) {
+    const none = { last_cursor: null, reading_count: 0, deleted_count: 0, last_reading_at: null };
+    if (!streams.has(profileId))
+      streams.set(profileId, { account_id: accountId, profile_id: profileId, ...none });
+    return streams.get(profileId)!;
+  }
+
+  function count(entry: Entry) {
+    if (entry.kind === 'reading') {
+      const growth = growthOf(entry);
+      growth.reading_count++;
+      growth.deleted_count += Number(deleted.has(entry.id));
+      growth.last_reading_at = Math.max(growth.last_reading_at ?? -Infinity, entry.instant);
+    } else if (entry.kind === 'deletion' && entry.about && !deleted.has(entry.about)) {
+      deleted.add(entry.about);
+      const reading = held.get(entry.about);
+      if (reading?.kind === 'reading') growthOf(reading).deleted_count++;
+    }
+  }
+
+  function add(entry: Entry, asPosted?: object): Outcome {
+    const stored = held.get(entry.id);
+    const conflict = stored && conflictBetween(stored, entry);
+    if (conflict) return conflict;
+    // A reading that first came without its phone's fields is completed by a second copy that has them.
+    if (stored && !(entry.kind === 'reading' && entry.phoneId && !stored.phoneId)) return 'repeated';
+
+    const listed = entry.kind === 'reading' && !stored;
+    const arrival = last! + rows.length + 1;
+    const body = JSON.stringify(entry);
+    rows.push({
+      account_id: accountId,
+      profile_id: entry.profileId,
+      arrival,
+      mark,
+      id: entry.id,
+      copy: stored ? 2 : 1,
+      role: roleOf(entry),
+      about: aboutOf(entry),
+      taken_at: listed ? entry.instant : null,
+      seq: listed ? (entry.ordinal as number) : null,
+      size: body.length,
+      as_posted: asPosted ? JSON.stringify(asPosted) : null,
+      body,
+    });
+    growthOf(entry).last_cursor = writeCursor({ arrival, mark });
+    if (!stored) count(entry);
+    held.set(entry.id, entry);
+    return 'added';
+  }
+
+  const outcomes = posts.map(({ entries: [first, ...others], asPosted }) => {
+    const outcome = add(first!, asPosted);
+    if (!(outcome instanceof Refusal)) for (const entry of others) add(entry, asPosted && {});
+    return outcome;
+  });
+  if (rows.length > 0) await write(db, accountId, rows, [...streams.values()]);
+  return outcomes;
+}
+
+/** Needs a transaction. Gives an outcome for each post. */
+export async function appendPosts(transaction: Db, posts: Post[]): Promise<Outcome[]> {
+  const outcomes = new Map<Post, Outcome>();
+  // Two servers that take their accounts in the same order cannot deadlock.
+  for (const accountId of [...new Set(posts.map((post) => post.accountId))].sort()) {
+    const own = posts.filter((post) => post.accountId === accountId);
+    for (const [index, outcome] of (await appendToAccount(transaction, accountId, own)).entries())
+      outcomes.set(own[index]!, outcome);
+  }
+  return posts.map((post) => outcomes.get(post)!);
+}
+
+/** Requests that arrive together share a commit. Each resolves only once its entries are on disk. */
+export const createAppender = (db: Db) =>
+  batched(async (requests: Post[][]) => {
+    const outcomes = await db
+      .transaction()
+      .execute((transaction) => appendPosts(transaction, requests.flat()));
+    return requests.map((posts) => outcomes.splice(0, posts.length));
+  });
+
+export type Appender = ReturnType<typeof createAppender>;
