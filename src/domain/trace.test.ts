@@ -15,7 +15,10 @@ test('the trace stays in its frame, and ends inside the safe band only for a pas
       fc.integer({ min: 1, max: 99_000 }),
       (values, low, width) => {
         const limits = { low, high: low + width };
-        const { points, safeBand } = plotTrace(
+        const {
+          points,
+          bands: [safeBand],
+        } = plotTrace(
           values.map((value, index) => ({ value, at: index * 1000 })),
           limits,
         )!;
@@ -28,6 +31,6 @@ test('the trace stays in its frame, and ends inside the safe band only for a pas
 
 test('the middle of a narrow band is drawn in its middle, and a one-sided band runs off the edge', () => {
   const chilled = plotTrace([{ value: 2500, at: 0 }], { low: 0, high: 5000 })!;
-  assert.equal(chilled.points[0]!.y, (chilled.safeBand!.top + chilled.safeBand!.bottom) / 2);
-  assert.ok(plotTrace([{ value: 70_000, at: 0 }], { low: 63_000, high: 300_000 })!.safeBand!.top < 0);
+  assert.equal(chilled.points[0]!.y, (chilled.bands[0]!.top + chilled.bands[0]!.bottom) / 2);
+  assert.ok(plotTrace([{ value: 70_000, at: 0 }], { low: 63_000, high: 300_000 })!.bands[0]!.top < 0);
 });
