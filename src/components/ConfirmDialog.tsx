@@ -12,6 +12,8 @@ interface ConfirmDialogProps {
   /** For a step that destroys something. */
   danger?: boolean;
   busy?: boolean;
+  /** Ignores taps outside, for a dialog with something typed in it. */
+  firm?: boolean;
   onConfirm(): void;
   onCancel(): void;
   children?: ReactNode;

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { Pressable } from 'react-native';
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { Pressable, type TextInput } from 'react-native';
 
 import { MOST_CHARACTERS } from '../domain/fields';
 import { activeOnly, type User } from '../domain/profile';
@@ -9,22 +9,31 @@ import { Field } from './Field';
 import { Icon } from './Icon';
 import { Words } from './Words';
 
+export interface SignerHandle {
+  /** Puts the question, as a tap on the picker would. */
+  ask(): void;
+}
+
 interface SignerPickerProps {
   /** The profile's users. Only the active ones are offered. */
   users: readonly User[];
   name: string | undefined;
   onChange(name: string | undefined): void;
+  ref?: Ref<SignerHandle>;
 }
 
 const QUESTION = 'Who is signing?';
 
 /** The name that goes on a later note, a deletion or a sign-off. It is typed where the profile has no users. */
-export function SignerPicker({ users, name, onChange }: SignerPickerProps) {
+export function SignerPicker({ users, name, onChange, ref }: SignerPickerProps) {
   const [open, setOpen] = useState(false);
+  const field = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => ({ ask: () => (field.current ? field.current.focus() : setOpen(true)) }));
   const choices = activeOnly(users).map((user) => ({ value: user.name, name: user.name }));
   if (choices.length === 0) {
     return (
       <Field
+        ref={field}
         label={QUESTION}
         defaultValue={name}
         maxLength={MOST_CHARACTERS.userName}

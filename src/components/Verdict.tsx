@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { describeBreach, formatAgainst, resultWord } from '../domain/limits';
 import type { Reading } from '../domain/reading';
+import { fullLabel } from '../domain/shortLabel';
 import type { Unit } from '../domain/temperature';
 import { ResultBadge } from './ResultBadge';
 import { Words } from './Words';
@@ -12,7 +13,7 @@ export function Verdict({ reading, unit }: { reading: Reading; unit: Unit }) {
   return (
     <View className="items-center gap-2">
       <Words kind="lead" className="text-center">
-        {reading.label}
+        {fullLabel(reading)}
       </Words>
       <Words kind="display" tone={breach ? 'fail' : 'ink'} className="text-center">
         {formatAgainst(reading.value, reading, unit)}

@@ -1,4 +1,5 @@
 import type { ReadingCounts, ReadingFilter } from '../domain/reading';
+import type { Day } from '../domain/time';
 import type { Sql } from './database';
 import { profileKey, wordKey } from './keys';
 import { matching } from './readings';
@@ -7,7 +8,7 @@ function talliesOf(filter: ReadingFilter) {
   // Tallies by item would be nearly as many as the readings, so one item's own index is walked.
   if (filter.itemId) {
     const { clauses, params } = matching(filter);
-    return { source: `SELECT result, 1 AS stored, deleted ${clauses}`, params };
+    return { source: `SELECT local_day, result, 1 AS stored, deleted ${clauses}`, params };
   }
   const {
     profileId,
@@ -16,22 +17,29 @@ function talliesOf(filter: ReadingFilter) {
     userName = null,
   } = filter;
   return {
-    source: `SELECT result, stored, deleted FROM tallies WHERE profile = ${profileKey()} AND local_day BETWEEN ? AND ?
+    source: `SELECT local_day, result, stored, deleted FROM tallies WHERE profile = ${profileKey()} AND local_day BETWEEN ? AND ?
       AND (? IS NULL OR user_name = ${wordKey()}) AND result = coalesce(?, result)`,
     params: [profileId, fromDay, toDay, userName, userName, filter.failedOnly ? 'F' : null],
   };
 }
 
+const COUNTS = `total(stored - deleted) AS total, total(stored - deleted) FILTER (WHERE result = 'F') AS failed,
+  total(deleted) AS deleted, total(deleted) FILTER (WHERE result = 'F') AS deletedFailed`;
+
 export async function countReadings(sql: Sql, filter: ReadingFilter): Promise<ReadingCounts> {
   const { source, params } = talliesOf(filter);
-  const rows = await sql.getAllAsync<ReadingCounts>(
-    `SELECT total(stored - deleted) AS total, total(stored - deleted) FILTER (WHERE result = 'F') AS failed,
-            total(deleted) AS deleted, total(deleted) FILTER (WHERE result = 'F') AS deletedFailed
-     FROM (${source})`,
-    params,
-  );
+  const rows = await sql.getAllAsync<ReadingCounts>(`SELECT ${COUNTS} FROM (${source})`, params);
   // An aggregate always gives one row.
   return rows[0]!;
+}
+
+export async function countsByDay(sql: Sql, filter: ReadingFilter): Promise<Map<Day, ReadingCounts>> {
+  const { source, params } = talliesOf(filter);
+  const rows = await sql.getAllAsync<ReadingCounts & { day: Day }>(
+    `SELECT local_day AS day, ${COUNTS} FROM (${source}) GROUP BY local_day`,
+    params,
+  );
+  return new Map(rows.map(({ day, ...counts }) => [day, counts]));
 }
 
 /** The names that a profile's readings are signed with. */

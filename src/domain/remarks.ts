@@ -1,7 +1,7 @@
 // What is said of readings beside their figures, in the words that screens, print and CSV share.
 import { laterNotes, type Deletion } from './journal/amendments';
 import type { Entry } from './journal/entry';
-import { DOUBTS, joinNote, type Doubt, type ReadingCounts, type StoredReading } from './reading';
+import { joinNote, type Doubt, type ReadingCounts, type StoredReading } from './reading';
 import { counted } from './text';
 import { wallClockMs } from './time';
 
@@ -15,8 +15,11 @@ const DOUBT_WORDS: Record<Doubt, string> = {
   inaccurate: 'Probe had failed its accuracy check',
 };
 
-export const doubtWords = (doubts: readonly Doubt[] = []) =>
-  DOUBTS.filter((doubt) => doubts.includes(doubt)).map((doubt) => DOUBT_WORDS[doubt]);
+/** A later version may have stored a doubt that this one has no words for. */
+export const doubtWords = (doubts: readonly string[] = []) =>
+  doubts.map((doubt) =>
+    Object.hasOwn(DOUBT_WORDS, doubt) ? DOUBT_WORDS[doubt as Doubt] : `In doubt: ${doubt}`,
+  );
 
 /** "Late shift, 6 Jan 16:04", by the signer's own clock. It goes into the CSV, so no phone's style may change it. */
 export function signature(entry: Pick<Entry, 'by' | 'instant' | 'offsetMin'>): string {

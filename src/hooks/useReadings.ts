@@ -1,30 +1,63 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
+import { useId, useMemo } from 'react';
 
-import type { ReadingCursor, ReadingFilter } from '../domain/reading';
+import { activeOnly, type Profile } from '../domain/profile';
+import type { ReadingFilter } from '../domain/reading';
 import { useCurrentDay } from './useCurrentDay';
 import { useServices } from './useServices';
 import { useStored } from './useStored';
 
-/** A filter's readings, newest first, a page at a time. */
-export function useReadingPages(filter: ReadingFilter, pageSize = 60) {
+/** A filter's readings, newest first, a page at a time. The filter must be the same object until it changes. */
+export function useReadingPages(filter: ReadingFilter) {
   const { readings } = useServices();
-  return useInfiniteQuery({
-    queryKey: ['readingPages', filter, pageSize],
-    meta: { topics: ['record'] },
-    initialPageParam: undefined as ReadingCursor | undefined,
-    queryFn: ({ pageParam }) => readings.page(filter, pageSize, pageParam),
-    getNextPageParam: (page) => page[pageSize - 1],
-    select: flatten,
+  const feed = useMemo(() => readings.feed(filter), [readings, filter]);
+  const { data, error, isError, isSuccess, refetch } = useQuery({
+    // Each list has scrolled its own way.
+    queryKey: ['readingPages', useId(), filter],
+    meta: { topics: ['record', 'profiles'] },
+    queryFn: feed.read,
+    // The feed keeps the rows that did not change. Comparing by place would copy every row below a new one.
+    structuralSharing: false,
   });
+  return {
+    data: data?.readings,
+    whole: data?.whole,
+    dayCounts: data?.dayCounts,
+    error,
+    isError,
+    isSuccess,
+    refetch,
+    loadMore: () => feed.extend() && void refetch(),
+  };
 }
 
 /** For a list of those pages: it fetches the next one well before the end comes into view. */
 export const pagingProps = (pages: ReturnType<typeof useReadingPages>) => ({
-  onEndReachedThreshold: 2,
-  onEndReached: () => pages.hasNextPage && void pages.fetchNextPage({ cancelRefetch: false }),
+  onEndReachedThreshold: 3,
+  onEndReached: pages.loadMore,
 });
 
-const flatten = <Row>({ pages }: { pages: Row[][] }) => pages.flat();
+export function useLatestReadings(profileId: string, count: number) {
+  const { readings } = useServices();
+  return useStored(['record'], ['latestReadings', profileId, count], () => readings.latest(profileId, count));
+}
+
+export function useChartedReadings(filter: ReadingFilter) {
+  const { readings } = useServices();
+  return useStored(['record'], ['chartedReadings', filter], () => readings.charted(filter));
+}
+
+export function useDeletedReadings(filter: ReadingFilter) {
+  const { readings } = useServices();
+  return useStored(['record'], ['deletedReadings', filter], () => readings.deleted(filter));
+}
+
+/** Today's users, then every other name that a reading is signed with. */
+export function useSignedNames({ id, users }: Profile): string[] {
+  const { readings } = useServices();
+  const { data: signed = [] } = useStored(['record'], ['signedNames', id], () => readings.signedNames(id));
+  return [...new Set([...activeOnly(users).map(({ name }) => name), ...signed])];
+}
 
 export function useReadingCounts(filter: ReadingFilter) {
   const { readings } = useServices();

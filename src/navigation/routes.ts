@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ReadingFilter } from '../domain/reading';
 import type { Task } from '../domain/task';
+import type { Day } from '../domain/time';
 
 export type Routes = {
   Profiles: undefined;
@@ -9,7 +10,7 @@ export type Routes = {
   ProfileEditor: { profileId?: string; list?: 'users' | 'items' };
   Measure: { profileId: string; task?: Task };
   PairProbe: undefined;
-  Readings: { profileId: string };
+  Readings: { profileId: string; day?: Day };
   ReadingDetail: { readingId: string };
   EmailResults: { filter: ReadingFilter };
   Print: { filter: ReadingFilter };

@@ -1,32 +1,39 @@
-import { findReading, lastResultsOn, pageOfReadings } from '../db/readings';
-import { countReadings } from '../db/tallies';
-import { joinNote, type ReadingCursor, type ReadingFilter } from '../domain/reading';
+import { chartedReadings } from '../db/chart';
+import { listedReading, withFails } from '../db/listedReadings';
+import { deletedReadings, lastResultsOn } from '../db/readings';
+import { latestStored } from '../db/storingOrder';
+import { countReadings, signedNames } from '../db/tallies';
+import type { ReadingFilter } from '../domain/reading';
 import type { Day } from '../domain/time';
 import type { Core } from './core';
+import { createReadingFeed } from './readingFeed';
+
+/** What a user says afterwards about an entry. */
+interface Amendment {
+  profileId: string;
+  about: string;
+  by: string;
+}
 
 export const createReadings = ({ db, journal }: Core) => ({
-  page: (filter: ReadingFilter, size: number, after?: ReadingCursor) =>
-    db.run((sql) => pageOfReadings(sql, filter, size, after)),
+  feed: (filter: ReadingFilter) => createReadingFeed(db, filter),
+
+  latest: (profileId: string, count: number) =>
+    db.run(async (sql) => withFails(sql, await latestStored(sql, profileId, count))),
 
   counts: (filter: ReadingFilter) => db.run((sql) => countReadings(sql, filter)),
 
-  find: (id: string) => db.run((sql) => findReading(sql, id)),
+  charted: (filter: ReadingFilter) => db.run((sql) => chartedReadings(sql, filter)),
+
+  deleted: (filter: ReadingFilter) => db.run((sql) => deletedReadings(sql, filter)),
+
+  signedNames: (profileId: string) => db.run((sql) => signedNames(sql, profileId)),
+
+  find: (id: string) => db.run((sql) => listedReading(sql, id)),
 
   lastResults: (profileId: string, day: Day) => db.run((sql) => lastResultsOn(sql, profileId, day)),
 
-  async addNote(id: string, ...entries: string[]) {
-    const reading = await db.run((sql) => findReading(sql, id));
-    if (!reading) throw new Error('The reading has been deleted.');
-    await journal.add({
-      kind: 'note',
-      profileId: reading.profileId,
-      about: id,
-      text: joinNote(reading.note, ...entries),
-    });
-  },
+  addNote: (note: Amendment & { text: string }) => journal.add({ kind: 'note', ...note }),
 
-  async remove(id: string) {
-    const reading = await db.run((sql) => findReading(sql, id));
-    if (reading) await journal.add({ kind: 'deletion', profileId: reading.profileId, about: id });
-  },
+  remove: (deletion: Amendment & { reason?: string }) => journal.add({ kind: 'deletion', ...deletion }),
 });

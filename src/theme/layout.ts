@@ -6,6 +6,7 @@ import { WIDTHS } from './tokens';
 
 const ROOMY_HEIGHT = 720;
 const NARROWEST_ROW = 300;
+const NARROWEST_COLUMNS = 360;
 
 export function useLayout() {
   const { width, height } = useWindowDimensions();
@@ -15,6 +16,8 @@ export function useLayout() {
     textScale,
     twoPanes: width >= WIDTHS.twoPanesFrom,
     short: (height - top - bottom) / textScale < ROOMY_HEIGHT,
+    /** A reading's five parts do not fit on one line. */
+    narrow: width / textScale < NARROWEST_COLUMNS,
     /** The text is so large for this width that what sat side by side must stack. */
     cramped: width / textScale < NARROWEST_ROW,
   };

@@ -1,14 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { Reading } from '../../src/domain/reading';
 import { aProfile, aReading, NOON } from '../support/builders';
 import { records } from './__mocks__/expo-sqlite';
-import { button, launchApp, openProfile, press, seed, tap } from './support/app';
+import { button, chooseUser, launchApp, openProfile, press, seed, tap } from './support/app';
 
+const profile = aProfile();
 const rows = () => screen.queryAllByTestId('reading-row');
 
 async function viewReadings(...readings: Partial<Reading>[]) {
-  const profile = aProfile();
   await seed(
     profile,
     readings.map((reading) => aReading(profile, reading)),
@@ -24,9 +24,11 @@ test('rows are newest first, short on screen and whole to a screen reader', asyn
     { label: 'Tuna mayonnaise', value: 5020, source: 'manual', note: 'Discarded' },
   );
   expect(rows()).toHaveLength(2);
-  expect(rows()[0]).toHaveTextContent(/^Tuna mayonnaF6 Jan 202712:00\D*5\.0 °C$/);
+  expect(rows()[0]).toHaveTextContent(
+    /^Tuna mayonna…F6 Jan 202712:00\D*5\.0 °C\D*5\.02 °C is above 5\.00 °C · Discarded/,
+  );
   expect(rows()[0]).toHaveAccessibleName(
-    'Tuna mayonnaise, Fail, 5.02 °C, 6 Jan 2027 12:00, manual entry, has a note',
+    'Tuna mayonnaise, Fail, 5.02 °C, 6 Jan 2027 12:00, manual entry, Discarded · not rechecked',
   );
   await press(rows()[0]!);
   expect(screen.getByText('5.02 °C is above 5.00 °C')).toBeOnTheScreen();
@@ -40,26 +42,101 @@ test('a long record is not loaded whole', async () => {
   expect(Math.max(...sizes)).toBeLessThan(100);
 });
 
-test('Add note appends, even to a note that is already full', async () => {
+const choose = (role: 'radio' | 'checkbox', name: string) => press(screen.getByRole(role, { name }));
+
+test('a later note asks who is signing, and is added even to a note that is already full', async () => {
   const full = 'x'.repeat(200);
   await viewReadings({ note: full });
   await press(rows()[0]!);
   await tap('Add note');
-  fireEvent.changeText(screen.getByLabelText('Note'), 'Binned at 12:30');
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Binned');
   await tap('Cancel');
   await tap('Keep editing');
   await tap('Save note');
-  expect(screen.getByText(`${full}\nBinned at 12:30`)).toBeOnTheScreen();
+  await choose('radio', 'Late shift');
+  await tap('Save note');
+  expect(screen.getByText(`${full}\nBinned (Late shift, 6 Jan 12:01)`)).toBeOnTheScreen();
 });
 
-test('a reading is deleted only after a confirmation, and stays on disk marked as deleted', async () => {
+test('a preset is only selected until Save note, which signs with the user in hand and mends the row', async () => {
+  await viewReadings({ value: 9000 });
+  await tap('Back');
+  await chooseUser('Late shift');
+  await tap('View Readings');
+  expect(rows()[0]).toHaveTextContent(/No action recorded$/);
+  await press(rows()[0]!);
+  await tap('Add note');
+  await choose('checkbox', 'Moved to walk-in chiller');
+  await tap('Cancel');
+  await tap('Add note');
+  await choose('checkbox', 'Discarded');
+  expect(button('Signed by Late shift')).toBeOnTheScreen();
+  await tap('Save note');
+  expect(screen.getByText('Discarded (Late shift, 6 Jan 12:01)')).toBeOnTheScreen();
+  await tap('Back');
+  expect(rows()[0]).toHaveTextContent(/°C\W*Discarded · not rechecked$/);
+});
+
+test('a reading is deleted only after a confirmation, and leaves a trace with who, when and why', async () => {
   await viewReadings({ value: 9000 });
   await press(rows()[0]!);
   await tap('Delete');
   await tap('Cancel');
   await tap('Delete');
+  await tap('Duplicate');
+  await tap('Delete reading');
+  await choose('radio', 'Early shift');
   await tap('Delete reading');
   expect(rows()).toEqual([]);
   expect(button('E-mail results')).toBeDisabled();
-  expect(records.sql.raw.prepare('SELECT deleted FROM readings').pluck().all()).toEqual([1]);
+
+  await tap('0 readings, 0 failed · 1 deleted (1 failed)');
+  await tap(/^Whole milk, 9.0 °C/);
+  expect(screen.getByText('Deleted: Duplicate (Early shift, 6 Jan 12:01)')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add note' })).toBeNull();
+});
+
+test('the detail links a fail and its recheck, and gives doubts in words', async () => {
+  const { id } = aReading(profile);
+  await viewReadings(
+    { id, value: 9000, note: 'Door closed', instant: NOON - 600_000 },
+    { about: id, value: 3600, doubts: ['unstable'] },
+  );
+  await press(rows()[1]!);
+  expect(screen.getByText('Door closed · 3.6 °C at 12:00')).toBeOnTheScreen();
+  await tap(/^Whole milk, Pass, 3.6 °C/);
+  expect(screen.getByText('Stored before stable')).toBeOnTheScreen();
+  await tap(/^Whole milk, Fail, 9.0 °C/);
+  expect(screen.getByText('9.0 °C is above 5.0 °C')).toBeOnTheScreen();
+});
+
+test('the user filter finds readings by the name that they are signed with', async () => {
+  await viewReadings({ userName: 'Porter' }, { userId: profile.users[1]!.id, userName: 'Late shift' });
+  await tap('All users');
+  await choose('radio', 'Porter');
+  expect(rows()).toHaveLength(1);
+  await tap('Porter');
+  await choose('radio', 'Early shift');
+  expect(rows()).toEqual([]);
+});
+
+test("one item's history has its own rows, day headings and a chart that a screen reader can sum up", async () => {
+  const ham = { itemId: profile.items[1]!.id, label: 'Sliced ham' };
+  await viewReadings({}, { ...ham, value: 5500 }, { ...ham, value: 2600, instant: NOON - 86_400_000 });
+  expect(screen.queryByTestId('item-chart')).toBeNull();
+  await tap('All items');
+  await choose('radio', 'Sliced ham');
+  expect(rows()).toHaveLength(2);
+  const [today, yesterday] = within(screen.getByTestId('reading-list')).getAllByTestId('day-heading');
+  expect(today).toHaveTextContent('Today1 reading, 1 failed');
+  expect(yesterday).toHaveTextContent('Yesterday1 reading, 0 failed');
+  expect(screen.getByTestId('item-chart')).toHaveAccessibleName(
+    'Chart. 2 readings, 1 failed. 2.6 °C to 5.5 °C · Limits 0.0 to 5.0 °C',
+  );
+});
+
+test('labels that shorten alike are told apart on a second line', async () => {
+  await viewReadings({ label: 'Line fridge 1' }, { label: 'Line fridge 2' }, { label: 'Delivery, chilled' });
+  expect(rows()[0]).toHaveTextContent(/^Delivery, ch….*°C$/);
+  expect(rows()[1]).toHaveTextContent(/^Line fridge….*°CLine fridge 2$/);
 });

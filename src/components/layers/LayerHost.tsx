@@ -2,11 +2,9 @@ import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactNode } fr
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { takeAttention } from './attention';
+import { coveredProps } from './covered';
 import { dropShield, raiseShield, useShield, useShieldUp } from './shield';
 import { useLayerStack, type LayerProps } from './stack';
-
-/** Takes a covered view away from screen readers, and in a browser from the keyboard too. */
-const coveredProps = (covered: boolean) => ({ 'aria-hidden': covered, inert: covered });
 
 /** When a dialog goes by itself, a finger may be on its way to the button that was there. */
 const VANISHED_MS = 1000;

@@ -1,3 +1,4 @@
+import type { Profile } from '../profile';
 import type { ReadingFilter } from '../reading';
 import type { DateStyle, Day } from '../time';
 
@@ -27,3 +28,6 @@ export function describeDates({ fromDay, toDay }: DayRange, dates: DateStyle): s
 }
 
 export const describeUser = ({ userName }: ReadingFilter) => userName ?? 'All users';
+
+export const describeItem = ({ itemId }: ReadingFilter, { items }: Profile) =>
+  itemId ? (items.find(({ id }) => id === itemId)?.label ?? 'One item') : 'All items';

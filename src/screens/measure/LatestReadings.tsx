@@ -1,34 +1,59 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { coveredProps } from '../../components/layers/covered';
 import { ReadingRow } from '../../components/ReadingRow';
 import { Words } from '../../components/Words';
+import { useAlikeLabels } from '../../hooks/useAlikeLabels';
 import { useOpenReading } from '../../hooks/useOpenReading';
-import { useReadingPages } from '../../hooks/useReadings';
+import { useLatestReadings } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
-import { useLayout } from '../../theme/layout';
 
 const MOST_ROWS = 16;
-const ROW_HEIGHT = 56;
+const LEAST_ROW_HEIGHT = 56;
 const GAP = 8;
 
-/** Shows as many whole rows as the rest of the screen leaves room for. */
+/** The readings that were stored last: as many whole rows as the rest of the screen leaves room for. */
 export function LatestReadings({ profileId }: { profileId: string }) {
-  const { data: readings } = useReadingPages({ profileId }, MOST_ROWS);
+  const { data: readings } = useLatestReadings(profileId, MOST_ROWS);
+  const alike = useAlikeLabels(profileId, readings);
   const display = useDisplay();
   const openReading = useOpenReading();
-  const { textScale, cramped } = useLayout();
-  const [height, setHeight] = useState(0);
-  const rowHeight = ROW_HEIGHT * Math.max(1, textScale) * (cramped ? 1.5 : 1);
-  const fitting = Math.floor((height + GAP) / (rowHeight + GAP));
+  const [room, setRoom] = useState(0);
+  const [heights, setHeights] = useState<Record<string, number>>({});
+
+  // Rows differ in height, so each that might fit is laid out, and shown once it is known to.
+  let top = 0;
+  const rows = [];
+  for (const reading of readings ?? []) {
+    if (top + LEAST_ROW_HEIGHT > room) break;
+    const height = heights[reading.id] ?? LEAST_ROW_HEIGHT;
+    rows.push({ reading, fits: top + height <= room });
+    top += height + GAP;
+  }
 
   return (
-    <View className="grow overflow-hidden" onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+    <View className="grow overflow-hidden" onLayout={(event) => setRoom(event.nativeEvent.layout.height)}>
       <View className="absolute inset-x-0 top-0 gap-2">
-        {readings?.slice(0, fitting).map((reading) => (
-          <ReadingRow key={reading.id} reading={reading} display={display} onPress={openReading} />
+        {rows.map(({ reading, fits }) => (
+          <View
+            key={reading.id}
+            {...coveredProps(!fits)}
+            pointerEvents={fits ? 'auto' : 'none'}
+            style={{ opacity: fits ? 1 : 0 }}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setHeights((known) => ({ ...known, [reading.id]: layout.height }))
+            }
+          >
+            <ReadingRow
+              reading={reading}
+              display={display}
+              alike={alike.has(reading.label)}
+              onPress={openReading}
+            />
+          </View>
         ))}
-        {readings?.length === 0 && fitting > 0 && (
+        {readings?.length === 0 && room >= LEAST_ROW_HEIGHT && (
           <Words kind="small" tone="faint" className="py-4 text-center">
             Stored readings appear here
           </Words>

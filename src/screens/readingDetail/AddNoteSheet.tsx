@@ -1,34 +1,39 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { DiscardDialog } from '../../components/DiscardDialog';
+import { ListRow } from '../../components/ListRow';
 import { NoteField } from '../../components/NoteField';
 import { Notice } from '../../components/Notice';
-import { PresetNotes } from '../../components/PresetNotes';
 import { StepSheet } from '../../components/StepSheet';
 import { noteProblem } from '../../domain/note';
-import type { PresetNote } from '../../domain/profile';
-import { useAction } from '../../hooks/useAction';
+import type { Profile } from '../../domain/profile';
+import { joinNote } from '../../domain/reading';
 import { useServices } from '../../hooks/useServices';
+import { useSigner } from './useSigner';
 
 interface AddNoteSheetProps {
-  readingId: string;
-  presets: PresetNote[];
+  /** The entry that the note is about. */
+  about: string;
+  profile: Profile;
   onClose(): void;
 }
 
-export function AddNoteSheet({ readingId, presets, onClose }: AddNoteSheetProps) {
+/** A later note cannot be taken back, so a preset is only selected until Save note. */
+export function AddNoteSheet({ about, profile, onClose }: AddNoteSheetProps) {
   const { readings } = useServices();
-  const [text, setText] = useState('');
+  const { picker, signed } = useSigner(profile);
+  const [presets, setPresets] = useState<string[]>([]);
+  const [typed, setTyped] = useState('');
   const [discarding, setDiscarding] = useState(false);
-  const typed = text.trim() !== '';
-  const leave = () => (typed ? setDiscarding(true) : onClose());
-  const save = useAction(async (preset: string = '') => {
-    if (noteProblem(text)) return;
-    await readings.addNote(readingId, preset, text);
-    onClose();
-  });
+  const text = joinNote(...presets, typed);
+  const leave = () => (typed.trim() ? setDiscarding(true) : onClose());
+  const save = useMutation({ mutationFn: readings.addNote, onSuccess: onClose });
+
+  const toggle = (preset: string) =>
+    setPresets(presets.includes(preset) ? presets.filter((one) => one !== preset) : [...presets, preset]);
 
   return (
     <>
@@ -37,21 +42,31 @@ export function AddNoteSheet({ readingId, presets, onClose }: AddNoteSheetProps)
         onDismiss={leave}
         footer={
           <>
-            {save.error && <Notice look="alarm" text="Not saved" detail={save.error} />}
-            <NoteField text={text} onChange={setText} />
+            {save.error && <Notice look="alarm" text="Not saved" detail={save.error.message} />}
+            <NoteField text={typed} onChange={setTyped} />
             <ButtonRow>
               <Button look="outline" label="Cancel" onPress={leave} />
               <Button
                 label="Save note"
-                disabled={!typed || !!noteProblem(text)}
-                busy={save.busy}
-                onPress={save.run}
+                disabled={!text || !!noteProblem(typed)}
+                busy={save.isPending}
+                onPress={() =>
+                  text && signed((by) => save.mutate({ profileId: profile.id, about, by, text }))
+                }
               />
             </ButtonRow>
           </>
         }
       >
-        <PresetNotes notes={presets} onPick={save.run} />
+        {picker}
+        {profile.notes.map((preset) => (
+          <ListRow
+            key={preset.id}
+            title={preset.text}
+            choice={{ role: 'checkbox', checked: presets.includes(preset.text) }}
+            onPress={() => toggle(preset.text)}
+          />
+        ))}
       </StepSheet>
       {discarding && <DiscardDialog onDiscard={onClose} onKeep={() => setDiscarding(false)} />}
     </>

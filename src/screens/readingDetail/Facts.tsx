@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Words } from '../../components/Words';
 import { decimalsFor, describeLimits } from '../../domain/limits';
 import type { StoredReading, SyncState } from '../../domain/reading';
+import { wholeNote } from '../../domain/remarks';
 import { useDisplay } from '../../hooks/useSettings';
 
 const BACKUP_WORDS: Record<SyncState, string> = {
@@ -14,10 +15,11 @@ const BACKUP_WORDS: Record<SyncState, string> = {
 export function Facts({ reading, practice }: { reading: StoredReading; practice: boolean }) {
   const { unit, date, time } = useDisplay();
   const facts = {
-    Note: reading.note ?? 'None',
+    Note: wholeNote(reading) ?? 'None',
     Limits: describeLimits(reading, unit, decimalsFor(reading.value, reading, unit)),
     Taken: `${date(reading)}, ${time(reading)}`,
     User: reading.userName,
+    ...(reading.location && { Location: reading.location }),
     Source:
       reading.source === 'manual' ? 'Manual entry' : ['Probe', reading.probeName].filter(Boolean).join(': '),
     Backup: practice ? 'Practice is never backed up' : BACKUP_WORDS[reading.syncState],
@@ -30,7 +32,7 @@ export function Facts({ reading, practice }: { reading: StoredReading; practice:
           accessible
           className={`flex-row flex-wrap gap-x-4 py-3 ${index > 0 ? 'border-t border-hairline' : ''}`}
         >
-          <Words tone="muted" className="min-w-16">
+          <Words tone="muted" className="min-w-[4.5rem]">
             {name}
           </Words>
           <Words selectable className="min-w-[10rem] flex-1">

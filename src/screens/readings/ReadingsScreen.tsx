@@ -1,22 +1,20 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
-import { Words } from '../../components/Words';
-import { describeCounts } from '../../domain/export/record';
 import type { ReadingFilter } from '../../domain/reading';
 import { useProfile } from '../../hooks/useProfiles';
 import { useReadingCounts } from '../../hooks/useReadings';
 import { WIDTHS } from '../../theme/tokens';
+import { CountLine } from './CountLine';
 import { FilterBar } from './filters/FilterBar';
 import { ReadingList } from './ReadingList';
 
 export function ReadingsScreen({ route, navigation }: ScreenProps<'Readings'>) {
-  const { profileId } = route.params;
-  const [filter, setFilter] = useState<ReadingFilter>({ profileId });
+  const { profileId, day } = route.params;
+  const [filter, setFilter] = useState<ReadingFilter>({ profileId, fromDay: day, toDay: day });
   const profile = useProfile(profileId);
   const { data: counts } = useReadingCounts(filter);
   if (!profile.data) return <PendingScreen title="Readings" query={profile} />;
@@ -45,12 +43,9 @@ export function ReadingsScreen({ route, navigation }: ScreenProps<'Readings'>) {
         </ButtonRow>
       }
     >
-      <View className="px-4 pb-2">
-        <FilterBar profile={profile.data} filter={filter} onChange={setFilter} />
-        <Words aria-live="polite" kind="caption" tone="muted" className="px-1">
-          {counts ? describeCounts(counts) : ' '}
-        </Words>
-      </View>
+      <FilterBar profile={profile.data} filter={filter} onChange={setFilter}>
+        <CountLine filter={filter} />
+      </FilterBar>
       <ReadingList filter={filter} />
     </Screen>
   );

@@ -1,24 +1,28 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
-import { describeDates, describeUser, quickRangeName } from '../../../domain/export/filter';
+import { ChoiceSheet } from '../../../components/ChoiceSheet';
+import { describeDates, describeItem, describeUser, quickRangeName } from '../../../domain/export/filter';
 import type { Profile } from '../../../domain/profile';
 import type { ReadingFilter } from '../../../domain/reading';
 import { useCurrentDay } from '../../../hooks/useCurrentDay';
+import { useSignedNames } from '../../../hooks/useReadings';
 import { useDisplay } from '../../../hooks/useSettings';
 import { useLayout } from '../../../theme/layout';
 import { DatesSheet } from './DatesSheet';
-import { UserSheet } from './UserSheet';
 
 interface FilterBarProps {
   profile: Profile;
   filter: ReadingFilter;
   onChange(filter: ReadingFilter): void;
+  /** Follows the last chip, on its line if there is room. */
+  children: ReactNode;
 }
 
-export function FilterBar({ profile, filter, onChange }: FilterBarProps) {
-  const [open, setOpen] = useState<'dates' | 'user'>();
+export function FilterBar({ profile, filter, onChange, children }: FilterBarProps) {
+  const [open, setOpen] = useState<'dates' | 'user' | 'item'>();
+  const names = useSignedNames(profile);
   const today = useCurrentDay();
   const display = useDisplay();
   const { cramped } = useLayout();
@@ -29,20 +33,18 @@ export function FilterBar({ profile, filter, onChange }: FilterBarProps) {
     onChange({ ...filter, ...part });
   }
 
+  const opener = (sheet: typeof open, label: string, value: unknown) => (
+    <Chip
+      label={label}
+      selected={value !== undefined}
+      trailingIcon="arrow-drop-down"
+      onPress={() => setOpen(sheet)}
+    />
+  );
   const chips = (
-    <View role="group" aria-label="Filters" className={`flex-row gap-x-2 ${cramped ? '' : 'flex-wrap'}`}>
-      <Chip
-        label={quickRangeName(filter, today) ?? describeDates(filter, display)}
-        selected={filter.fromDay !== undefined}
-        trailingIcon="arrow-drop-down"
-        onPress={() => setOpen('dates')}
-      />
-      <Chip
-        label={describeUser(filter)}
-        selected={!!filter.userName}
-        trailingIcon="arrow-drop-down"
-        onPress={() => setOpen('user')}
-      />
+    <>
+      {opener('dates', quickRangeName(filter, today) ?? describeDates(filter, display), filter.fromDay)}
+      {opener('user', describeUser(filter), filter.userName)}
       <Chip
         role="checkbox"
         aria-checked={!!filter.failedOnly}
@@ -50,28 +52,47 @@ export function FilterBar({ profile, filter, onChange }: FilterBarProps) {
         selected={filter.failedOnly}
         onPress={() => change({ failedOnly: !filter.failedOnly })}
       />
-    </View>
+      {opener('item', describeItem(filter, profile), filter.itemId)}
+    </>
   );
 
   return (
-    <>
+    <View role="group" aria-label="Filters" className="flex-row flex-wrap items-center gap-x-2 px-4">
       {/* With large text, a line for each chip would leave the list no room. */}
       {cramped ? (
-        <ScrollView horizontal className="grow-0">
+        <ScrollView horizontal className="w-full" contentContainerClassName="gap-2">
           {chips}
         </ScrollView>
       ) : (
         chips
       )}
+      {children}
       {open === 'dates' && <DatesSheet range={filter} today={today} onChoose={change} onDismiss={close} />}
       {open === 'user' && (
-        <UserSheet
-          users={profile.users}
+        <ChoiceSheet
+          title="User"
+          choices={[{ value: undefined, name: 'All users' }, ...names.map((name) => ({ value: name, name }))]}
           chosen={filter.userName}
           onChoose={(userName) => change({ userName })}
           onDismiss={close}
         />
       )}
-    </>
+      {open === 'item' && (
+        <ChoiceSheet
+          title="Item"
+          choices={[
+            { value: undefined, name: 'All items' },
+            ...profile.items.map(({ id, label, active, group }) => ({
+              value: id,
+              name: label,
+              detail: active ? group : 'Inactive',
+            })),
+          ]}
+          chosen={filter.itemId}
+          onChoose={(itemId) => change({ itemId })}
+          onDismiss={close}
+        />
+      )}
+    </View>
   );
 }

@@ -1,0 +1,30 @@
+import { ReadingRow } from '../../components/ReadingRow';
+import { Section } from '../../components/Section';
+import { Words } from '../../components/Words';
+import { describeFailEnd, type Fail } from '../../domain/day/fails';
+import { useDisplay } from '../../hooks/useSettings';
+
+interface FailStoryProps {
+  fail: Fail;
+  /** The reading on screen, which needs no link to itself. */
+  shownId: string;
+  onOpen(id: string): void;
+}
+
+/** How a fail ended, with links to its other readings. */
+export function FailStory({ fail, shownId, onOpen }: FailStoryProps) {
+  const display = useDisplay();
+  return (
+    <Section title={fail.first.id === shownId ? 'What followed' : 'Recheck of a fail'}>
+      <Words tone={fail.end === 'noAction' ? 'caution' : 'ink'} className="px-1">
+        {describeFailEnd(fail, display)}
+      </Words>
+      {[fail.first, ...fail.rechecks].map(
+        (reading) =>
+          reading.id !== shownId && (
+            <ReadingRow key={reading.id} reading={reading} display={display} onPress={onOpen} />
+          ),
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,17 @@
+import { useRef, useState } from 'react';
+
+import { SignerPicker, type SignerHandle } from '../../components/SignerPicker';
+import type { Profile } from '../../domain/profile';
+import { useUserInHand } from '../../hooks/useUserInHand';
+
+/** Who signs an amendment: the user in hand on Measure, unless another is picked. */
+export function useSigner({ id, users }: Profile) {
+  const inHand = useUserInHand(id);
+  const [name, setName] = useState(inHand?.name);
+  const picker = useRef<SignerHandle>(null);
+  return {
+    picker: <SignerPicker ref={picker} users={users} name={name} onChange={setName} />,
+    /** Takes the step under that name, or asks for one. */
+    signed: (step: (by: string) => void) => (name ? step(name) : picker.current?.ask()),
+  };
+}

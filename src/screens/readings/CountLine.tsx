@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { Pressable } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Pending } from '../../components/Pending';
+import { StepSheet } from '../../components/StepSheet';
+import { Words } from '../../components/Words';
+import { deletionIn } from '../../domain/journal/amendments';
+import { formatAgainst, resultWord } from '../../domain/limits';
+import type { ReadingFilter } from '../../domain/reading';
+import { describeCounts, describeDeletion } from '../../domain/remarks';
+import { fullLabel } from '../../domain/shortLabel';
+import { useOpenReading } from '../../hooks/useOpenReading';
+import { useDeletedReadings, useReadingCounts } from '../../hooks/useReadings';
+import { useDisplay } from '../../hooks/useSettings';
+
+const MOST_SHOWN = 50;
+
+function DeletedSheet({ filter, onClose }: { filter: ReadingFilter; onClose(): void }) {
+  const deleted = useDeletedReadings(filter);
+  const { unit, date, time } = useDisplay();
+  const openReading = useOpenReading();
+  return (
+    <StepSheet title="Deleted readings" onDismiss={onClose}>
+      {!deleted.data && <Pending query={deleted} />}
+      {deleted.data?.slice(0, MOST_SHOWN).map((reading) => {
+        const deletion = deletionIn(reading.amendments);
+        const taken = `${resultWord(reading.result)} · ${date(reading)} ${time(reading)}`;
+        return (
+          <ListRow
+            key={reading.id}
+            title={`${fullLabel(reading)}, ${formatAgainst(reading.value, reading, unit)}`}
+            detail={deletion ? `${taken}\n${describeDeletion(deletion)}` : taken}
+            onPress={() => {
+              onClose();
+              openReading(reading.id);
+            }}
+          />
+        );
+      })}
+      {!!deleted.data?.[MOST_SHOWN] && (
+        <Words kind="small" tone="muted" className="py-2 text-center">
+          These are the newest {MOST_SHOWN}. The print lists them all.
+        </Words>
+      )}
+    </StepSheet>
+  );
+}
+
+/** What the filter covers. Where that includes deletions, it leads to them. */
+export function CountLine({ filter }: { filter: ReadingFilter }) {
+  const { data: counts } = useReadingCounts(filter);
+  const [open, setOpen] = useState(false);
+  const words = (
+    <Words
+      aria-live="polite"
+      kind="caption"
+      tone={counts?.deletedFailed ? 'caution' : 'muted'}
+      className="shrink px-1"
+    >
+      {counts ? describeCounts(counts) : ' '}
+    </Words>
+  );
+  if (!counts?.deleted) return words;
+  return (
+    <>
+      <Pressable
+        role="button"
+        onPress={() => setOpen(true)}
+        className="min-h-12 max-w-full flex-row items-center active:opacity-70"
+      >
+        {words}
+        <Icon name="chevron-right" tone="muted" />
+      </Pressable>
+      {open && <DeletedSheet filter={filter} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

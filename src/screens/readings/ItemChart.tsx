@@ -1,0 +1,104 @@
+import { useMemo, useState } from 'react';
+import { View, type GestureResponderEvent } from 'react-native';
+
+import { BandPlot, PLOT_MARGIN } from '../../components/BandPlot';
+import { Notice } from '../../components/Notice';
+import { Words } from '../../components/Words';
+import { chartOf, readingAt } from '../../domain/chart';
+import type { ReadingFilter } from '../../domain/reading';
+import { describeCounts } from '../../domain/remarks';
+import { useOpenReading } from '../../hooks/useOpenReading';
+import { useChartedReadings, useReadingCounts } from '../../hooks/useReadings';
+import { useDisplay } from '../../hooks/useSettings';
+import { useTextScale } from '../../theme/textScale';
+import { TYPE_SCALE } from '../../theme/tokens';
+
+const HEIGHT = 128;
+const AXIS_WIDTH = 40;
+const DATE_WIDTH = 64;
+const [, TICK_HEIGHT] = TYPE_SCALE.caption;
+
+/** One item's values against the limits then in force. The rows below it say the same to a keyboard. */
+export function ItemChart({ filter }: { filter: ReadingFilter }) {
+  const { data: readings, error, refetch } = useChartedReadings(filter);
+  const { data: counts } = useReadingCounts(filter);
+  const display = useDisplay();
+  const openReading = useOpenReading();
+  const textScale = useTextScale();
+  const [width, setWidth] = useState(0);
+  const [height, tickHeight, dateWidth] = [
+    HEIGHT * textScale,
+    TICK_HEIGHT * textScale,
+    DATE_WIDTH * textScale,
+  ];
+  const innerWidth = width - 2 * PLOT_MARGIN;
+  const mostDates = Math.round(innerWidth / dateWidth);
+  const chart = useMemo(
+    () => readings && chartOf(readings, filter, display, mostDates),
+    [readings, filter, display, mostDates],
+  );
+  if (error) {
+    const action = { label: 'Try again', onPress: refetch };
+    return <Notice look="alarm" text="Could not draw the chart" detail={error.message} action={action} />;
+  }
+  if (!chart) return null;
+
+  const onTap = ({ nativeEvent: { locationX, locationY } }: GestureResponderEvent) => {
+    const id = readingAt(chart, { x: locationX - PLOT_MARGIN, y: locationY }, { width: innerWidth, height });
+    if (id) openReading(id);
+  };
+
+  return (
+    <View
+      testID="item-chart"
+      accessible
+      role="img"
+      aria-label={['Chart', counts && describeCounts(counts), chart.summary].filter(Boolean).join('. ')}
+      className="mb-1 gap-1 rounded-card border border-hairline bg-card p-3"
+    >
+      <View className="flex-row">
+        <View style={{ width: AXIS_WIDTH * textScale }}>
+          {chart.values.map(({ at, text }) => (
+            <Words
+              key={at}
+              kind="caption"
+              tone="faint"
+              className="absolute right-1.5"
+              style={{ top: at * height - tickHeight / 2 }}
+            >
+              {text}
+            </Words>
+          ))}
+        </View>
+        <View
+          testID="chart-plot"
+          className="flex-1"
+          style={{ height: height + tickHeight }}
+          pointerEvents="box-only"
+          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onTap}
+        >
+          <View className="absolute">
+            {width > 0 && <BandPlot plot={chart} width={width} height={height} />}
+          </View>
+          {width > 0 &&
+            chart.dates.map(({ at, text }) => (
+              <Words
+                key={at}
+                kind="caption"
+                tone="faint"
+                className="absolute bottom-0 text-center"
+                style={{ left: PLOT_MARGIN + at * innerWidth - dateWidth * 0.7, width: dateWidth * 1.4 }}
+              >
+                {text}
+              </Words>
+            ))}
+        </View>
+      </View>
+      <Words kind="caption" tone="muted" className="px-1">
+        {chart.summary}
+      </Words>
+    </View>
+  );
+}
