@@ -13,6 +13,7 @@ import { ProfilesScreen } from '../screens/profiles/ProfilesScreen';
 import { ReadingDetailScreen } from '../screens/readingDetail/ReadingDetailScreen';
 import { ReadingsScreen } from '../screens/readings/ReadingsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TodayScreen } from '../screens/today/TodayScreen';
 import { COLORS } from '../theme/tokens';
 import type { Routes } from './routes';
 import { SHIELDED } from './shielded';
@@ -42,6 +43,7 @@ export function RootStack({ openProfileId }: { openProfileId: string | null }) {
         <Stack.Screen name="ImportChecklist" component={ImportChecklistScreen} />
         <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
         <Stack.Screen name="Measure" component={MeasureScreen} />
+        <Stack.Screen name="Today" component={TodayScreen} />
         <Stack.Screen name="PairProbe" component={PairProbeScreen} />
         <Stack.Screen name="Readings" component={ReadingsScreen} />
         <Stack.Screen name="ReadingDetail" component={ReadingDetailScreen} />

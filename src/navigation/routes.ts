@@ -9,6 +9,7 @@ export type Routes = {
   ImportChecklist: undefined;
   ProfileEditor: { profileId?: string; list?: 'users' | 'items' };
   Measure: { profileId: string; task?: Task };
+  Today: { profileId: string };
   PairProbe: undefined;
   Readings: { profileId: string; day?: Day };
   ReadingDetail: { readingId: string };

@@ -1,6 +1,7 @@
+import { readAgenda } from '../db/days';
 import { loadProfile, saveProfile } from '../db/wholeProfiles';
 import { listProfiles } from '../db/profiles';
-import { practiceProfile } from '../domain/practiceProfile';
+import { practiceProfile, renewedPractice } from '../domain/practiceProfile';
 import type { Core } from './core';
 
 export const createProfiles = ({ db, clock, newId, changes }: Core) => ({
@@ -8,14 +9,16 @@ export const createProfiles = ({ db, clock, newId, changes }: Core) => ({
 
   profile: (profileId: string) => db.run((sql) => loadProfile(sql, profileId)),
 
-  /** The id of the practice profile, which is made on first use. */
+  /** The id of the practice profile, which is made on first use and always has a check to try. */
   async openPractice(): Promise<string> {
-    const id = await db.transaction(async (sql) => {
-      const existing = (await listProfiles(sql)).find(({ practice }) => practice);
-      if (existing) return existing.id;
-      const profile = practiceProfile(newId, clock.now().instant);
-      await saveProfile(sql, profile);
-      return profile.id;
+    const id = await db.transaction(async (tx) => {
+      const listed = (await listProfiles(tx)).find(({ practice }) => practice);
+      const stored = listed && (await loadProfile(tx, listed.id));
+      const changed = stored
+        ? renewedPractice(await readAgenda(tx, stored, clock.now()), newId)
+        : practiceProfile(newId, clock.now());
+      if (changed) await saveProfile(tx, changed);
+      return (stored ?? changed)!.id;
     });
     changes.announce('profiles');
     return id;

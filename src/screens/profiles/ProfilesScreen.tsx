@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -8,12 +9,13 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Pending } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
-import { counted } from '../../domain/text';
-import { useAction } from '../../hooks/useAction';
 import { useOpenedChecklists } from '../../hooks/useOpenedChecklists';
 import { useProfiles } from '../../hooks/useProfiles';
 import { useServices } from '../../hooks/useServices';
 import { SignInAgainNotice } from '../backup/SignInAgainNotice';
+import { ProfileCard } from './ProfileCard';
+
+const PRACTICE = 'Try the practice probe';
 
 export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
   const services = useServices();
@@ -21,7 +23,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
   useOpenedChecklists();
 
   const measure = (profileId: string) => navigation.navigate('Measure', { profileId });
-  const practise = useAction(async () => measure(await services.profiles.openPractice()));
+  const practise = useMutation({ mutationFn: () => services.profiles.openPractice(), onSuccess: measure });
 
   return (
     <Screen
@@ -42,7 +44,9 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
       }
     >
       <SignInAgainNotice />
-      {practise.error && <Notice look="alarm" text="Could not start practice" detail={practise.error} />}
+      {practise.error && (
+        <Notice look="alarm" text="Could not start practice" detail={practise.error.message} />
+      )}
       {!profiles.data ? (
         <Pending query={profiles} />
       ) : (
@@ -54,32 +58,25 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
               text="A profile holds one kitchen's users, foods and limits. Import its checklist, or make a new one. To restore a backup, sign in under Settings."
             />
           )}
-          {profiles.data.map(({ id, name, location, practice, readingCount }) => (
-            <ListRow
-              key={id}
-              icon={practice ? 'school' : 'restaurant'}
-              title={name}
-              detail={[practice && 'Practice only', location, counted(readingCount, 'reading')]
-                .filter(Boolean)
-                .join(' · ')}
-              onPress={() => measure(id)}
-              trailing={
-                <IconButton
-                  icon="edit"
-                  label={`Edit ${name}`}
-                  onPress={() => navigation.navigate('ProfileEditor', { profileId: id })}
-                />
-              }
+          {profiles.data.map((profile) => (
+            <ProfileCard
+              key={profile.id}
+              profile={profile}
+              onOpen={() => (profile.practice ? practise.mutate() : measure(profile.id))}
             />
           ))}
           {!profiles.data.some(({ practice }) => practice) && (
             <View className="mt-auto pt-4">
-              <ListRow
-                icon="school"
-                title="Try the practice probe"
-                detail="Learn the app with no hardware"
-                onPress={practise.run}
-              />
+              {profiles.data.some(({ readingCount }) => readingCount > 0) ? (
+                <Button look="quiet" label={PRACTICE} onPress={practise.mutate} />
+              ) : (
+                <ListRow
+                  icon="school"
+                  title={PRACTICE}
+                  detail="Learn the app with no hardware"
+                  onPress={practise.mutate}
+                />
+              )}
             </View>
           )}
         </View>

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { Words } from '../../components/Words';
+import { describeAgenda } from '../../domain/day/agenda';
+import type { ProfileHeading } from '../../domain/profile';
+import { counted } from '../../domain/text';
+import { useAgenda } from '../../hooks/useDay';
+
+function TodayLine({ id, name }: ProfileHeading) {
+  const navigation = useNavigation();
+  const { data: agenda, error } = useAgenda(id);
+  const waiting = agenda && describeAgenda(agenda);
+  const failing = agenda && agenda.openFails.length + agenda.olderFails > 0;
+  const tone = failing ? 'fail' : waiting || error ? 'caution' : 'muted';
+  const line = error ? 'Could not read what is due' : agenda && (waiting || 'Nothing due');
+  return (
+    <Pressable
+      testID="today-line"
+      role="button"
+      aria-label={[`Today at ${name}`, line].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Today', { profileId: id })}
+      className="min-h-12 flex-row items-center gap-3 rounded-b-row border-t border-hairline py-1 pl-4 pr-5 active:bg-raised"
+    >
+      <Icon name="today" tone={tone} size={24} />
+      <Words kind="small" tone={tone} className="flex-1">
+        {line}
+      </Words>
+      <Icon name="chevron-right" tone="muted" size={24} />
+    </Pressable>
+  );
+}
+
+interface ProfileCardProps {
+  profile: ProfileHeading & { readingCount: number };
+  onOpen(): void;
+}
+
+export function ProfileCard({ profile, onOpen }: ProfileCardProps) {
+  const navigation = useNavigation();
+  const { id, name, location, practice, readingCount } = profile;
+  return (
+    <View className="rounded-row bg-card">
+      <ListRow
+        icon={practice ? 'school' : 'restaurant'}
+        title={name}
+        detail={[practice && 'Practice only', location, counted(readingCount, 'reading')]
+          .filter(Boolean)
+          .join(' · ')}
+        onPress={onOpen}
+        trailing={
+          <IconButton
+            icon="edit"
+            label={`Edit ${name}`}
+            onPress={() => navigation.navigate('ProfileEditor', { profileId: id })}
+          />
+        }
+      />
+      <TodayLine {...profile} />
+    </View>
+  );
+}

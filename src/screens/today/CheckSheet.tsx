@@ -1,0 +1,78 @@
+import { useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { ListRow } from '../../components/ListRow';
+import { ReadingRow } from '../../components/ReadingRow';
+import { StepSheet } from '../../components/StepSheet';
+import { Words } from '../../components/Words';
+import { checkTitle, describeCheck, describeWallTime, type Check } from '../../domain/day/checks';
+import type { ItemProgress } from '../../domain/day/progress';
+import type { Profile } from '../../domain/profile';
+import { signature } from '../../domain/remarks';
+import { useOpenReading } from '../../hooks/useOpenReading';
+import { useServices } from '../../hooks/useServices';
+import { useDisplay } from '../../hooks/useSettings';
+import { SigningSheet } from './SigningSheet';
+
+interface CheckSheetProps {
+  check: Check;
+  profile: Profile;
+  onClose(): void;
+}
+
+/** What answers for each of a check's items. */
+export function CheckSheet({ check, profile, onClose }: CheckSheetProps) {
+  const { day } = useServices();
+  const display = useDisplay();
+  const openReading = useOpenReading();
+  const [takingBack, setTakingBack] = useState<ItemProgress>();
+  const hours = [check.opens, check.closes].map((time) => describeWallTime(time, display)).join(' to ');
+
+  function leaveFor(readingId: string) {
+    onClose();
+    openReading(readingId);
+  }
+
+  function rowsOf(line: ItemProgress) {
+    const { item, readings, notInUse, removed } = line;
+    if (readings.length > 0)
+      return readings.map((reading) => (
+        <ReadingRow key={reading.id} reading={reading} display={display} onPress={leaveFor} />
+      ));
+    const [said] = notInUse;
+    const unmeasured = removed ? 'Not measured, and removed from the checklist' : 'Not measured';
+    return (
+      <ListRow
+        key={item.id}
+        title={item.label}
+        detail={said ? `Not in use (${signature(said)})` : unmeasured}
+        trailing={said && <Button look="quiet" label="Take back" onPress={() => setTakingBack(line)} />}
+      />
+    );
+  }
+
+  return (
+    <>
+      <StepSheet
+        title={checkTitle(check, display)}
+        onDismiss={onClose}
+        footer={<Button look="outline" label="Close" onPress={onClose} />}
+      >
+        <Words kind="small" tone="muted">
+          {describeCheck(check)} · open {hours}
+        </Words>
+        {check.items.flatMap(rowsOf)}
+      </StepSheet>
+      {takingBack && (
+        <SigningSheet
+          profile={profile}
+          title="Take back Not in use?"
+          text={`This check will then lack ${takingBack.item.label}.`}
+          confirmLabel="Take back"
+          write={(by) => day.takeBack(takingBack.notInUse, by)}
+          onDone={() => setTakingBack(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,112 @@
+import { useRef } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { IconButton } from '../../components/IconButton';
+import { Words } from '../../components/Words';
+import type { DayRecord } from '../../domain/day/days';
+import { glanceAt } from '../../domain/day/glance';
+import { DAY_MS, type Day } from '../../domain/time';
+import { useDisplay } from '../../hooks/useSettings';
+import { useLayout } from '../../theme/layout';
+import { COLORS, type Color } from '../../theme/tokens';
+
+export const DAYS_IN_STRIP = 7;
+const RING_WIDTH = 2.5;
+
+function Ring({ share, tone, size }: { share: number; tone: Color; size: number }) {
+  const [middle, radius] = [size / 2, (size - RING_WIDTH) / 2];
+  const around = 2 * Math.PI * radius;
+  const circle = { cx: middle, cy: middle, r: radius, fill: 'none', strokeWidth: RING_WIDTH };
+  return (
+    <Svg width={size} height={size} style={{ position: 'absolute', transform: [{ rotate: '-90deg' }] }}>
+      <Circle {...circle} stroke={COLORS.line} />
+      <Circle {...circle} stroke={COLORS[tone]} strokeDasharray={[share * around, around]} />
+    </Svg>
+  );
+}
+
+function DayCell({ record, chosen, onPress }: { record: DayRecord; chosen: boolean; onPress(): void }) {
+  const display = useDisplay();
+  const { textScale } = useLayout();
+  const { day } = record;
+  const { share, words, wanting } = glanceAt(record);
+  const size = 12 + 22 * textScale;
+  return (
+    <Pressable
+      testID="strip-day"
+      role="radio"
+      aria-checked={chosen}
+      aria-label={[`${display.weekday(day)} ${display.dayAndMonth(day)}`, ...words].join(', ')}
+      onPress={() => onPress()}
+      className={`grow items-center gap-0.5 rounded-row py-1.5 active:bg-raised ${chosen ? 'bg-control' : ''}`}
+      style={{ width: 50 * textScale }}
+    >
+      <Words kind="caption" tone={chosen ? 'ink' : 'muted'}>
+        {display.weekday(day)}
+      </Words>
+      <View className="items-center justify-center" style={{ width: size, height: size }}>
+        <Ring share={share} tone={wanting ? 'caution' : 'ink'} size={size} />
+        <Words kind="label">{new Date(day * DAY_MS).getUTCDate()}</Words>
+      </View>
+      <Words
+        kind="caption"
+        tone={wanting ? 'caution' : 'faint'}
+        className="text-center"
+        style={{ letterSpacing: -0.3 }}
+      >
+        {words[0] ?? ' '}
+      </Words>
+    </Pressable>
+  );
+}
+
+interface DayStripProps {
+  records: DayRecord[];
+  chosen: Day;
+  onChoose(day: Day): void;
+}
+
+export function DayStrip({ records, chosen, onChoose }: DayStripProps) {
+  const display = useDisplay();
+  const scroller = useRef<ScrollView>(null);
+  const [first, last] = [records[0]!.day, records.at(-1)!.day];
+  return (
+    <View className="-mx-3 -mt-2">
+      <View className="flex-row items-center justify-between">
+        <IconButton
+          icon="chevron-left"
+          label="Week before"
+          onPress={() => onChoose(chosen - DAYS_IN_STRIP)}
+        />
+        <Words kind="label" tone="muted" className="shrink text-center">
+          {display.dayAndMonth(first)} to {display.day(last)}
+        </Words>
+        <IconButton
+          icon="chevron-right"
+          label="Week after"
+          onPress={() => onChoose(chosen + DAYS_IN_STRIP)}
+        />
+      </View>
+      {/* It scrolls only when large text leaves no room, and today is at its end. */}
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow"
+        onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+      >
+        <View role="radiogroup" aria-label="Day" className="grow flex-row">
+          {records.map((record) => (
+            <DayCell
+              key={record.day}
+              record={record}
+              chosen={record.day === chosen}
+              onPress={() => onChoose(record.day)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

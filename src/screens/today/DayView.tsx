@@ -1,0 +1,43 @@
+import { Words } from '../../components/Words';
+import type { Agenda } from '../../domain/day/agenda';
+import { isWaiting } from '../../domain/day/checks';
+import type { DayRecord } from '../../domain/day/days';
+import { openAmong } from '../../domain/day/fails';
+import { describeDay } from '../../domain/day/glance';
+import { dayOf } from '../../domain/time';
+import { Checks } from './Checks';
+import { Closing } from './Closing';
+import { OpenFails } from './OpenFails';
+import { SignOffs } from './SignOffs';
+
+/** One day's record. Today also has whatever other days have left to do. */
+export function DayView({ record, agenda }: { record: DayRecord; agenda: Agenda }) {
+  const { profile, now } = agenda;
+  const isToday = record.day === dayOf(now);
+  const overMidnight = agenda.checks.filter(
+    (check) => isToday && check.day !== record.day && isWaiting(check),
+  );
+  const checks = [...overMidnight, ...record.checks].sort((a, b) => a.at - b.at);
+  const scheduled = checks.length > 0 || profile.groups.some(({ times }) => times.length > 0);
+  return (
+    <>
+      <Words kind="label" className="px-1">
+        {describeDay(record)}
+      </Words>
+      <SignOffs record={record} />
+      <OpenFails
+        agenda={agenda}
+        fails={isToday ? agenda.openFails : openAmong(record.fails, profile.items, now)}
+        older={isToday ? agenda.olderFails : 0}
+      />
+      <Checks checks={checks} profile={profile} />
+      {!scheduled && (
+        <Words kind="small" tone="muted" className="px-1">
+          No checks are set. Give a group of items its times in the profile editor, and what is due or missed
+          will show here.
+        </Words>
+      )}
+      <Closing record={record} profile={profile} now={now} />
+    </>
+  );
+}

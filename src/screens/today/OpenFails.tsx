@@ -1,0 +1,122 @@
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Pending } from '../../components/Pending';
+import { ResultBadge } from '../../components/ResultBadge';
+import { Section } from '../../components/Section';
+import { TaskRow } from '../../components/TaskRow';
+import { Words } from '../../components/Words';
+import { describeToDo, type Agenda } from '../../domain/day/agenda';
+import { describeAction, type OpenFail } from '../../domain/day/fails';
+import { formatAgainst } from '../../domain/limits';
+import { fullLabel } from '../../domain/shortLabel';
+import { dayOf } from '../../domain/time';
+import { useOlderFails } from '../../hooks/useDay';
+import { useOpenReading } from '../../hooks/useOpenReading';
+import { useServices } from '../../hooks/useServices';
+import { useDisplay } from '../../hooks/useSettings';
+import { SigningSheet } from './SigningSheet';
+import { useStartTask } from './useStartTask';
+
+/** As each is answered, an older one takes its place. */
+const OLDER_AT_ONCE = 20;
+
+function FailCard({ fail, agenda: { profile, now } }: { fail: OpenFail; agenda: Agenda }) {
+  const { day } = useServices();
+  const display = useDisplay();
+  const openReading = useOpenReading();
+  const start = useStartTask(profile.id);
+  const [answering, setAnswering] = useState(false);
+  const { latest, canRecheck, end } = fail;
+  const label = fullLabel(latest);
+  const value = formatAgainst(latest.value, latest, display.unit);
+  const date = dayOf(latest) === dayOf(now) ? '' : `${display.date(latest)} `;
+  const story = `${date}${display.time(latest)} · ${latest.userName} · ${describeAction(fail)}`;
+
+  return (
+    <View testID="open-fail" className="gap-2 rounded-row bg-failGround p-3">
+      <Pressable
+        role="button"
+        aria-label={`${label}, Fail, ${value}, ${story}`}
+        onPress={() => openReading(latest.id)}
+        className="gap-1 active:opacity-70"
+      >
+        <View className="flex-row items-center gap-2">
+          <ResultBadge result="F" />
+          <Words kind="title" tone="fail" className="flex-1">
+            {label}
+          </Words>
+          <Words kind="title" tone="fail">
+            {value}
+          </Words>
+        </View>
+        <Words kind="caption" tone="muted">
+          {story}
+        </Words>
+      </Pressable>
+      <ButtonRow>
+        <Button
+          look="outline"
+          label={end === 'noAction' ? 'Add an action' : 'No recheck needed'}
+          onPress={() => (end === 'noAction' ? openReading(latest.id) : setAnswering(true))}
+        />
+        {canRecheck && (
+          <Button
+            look="outline"
+            icon="replay"
+            label="Recheck"
+            onPress={() => start({ kind: 'recheck', failId: fail.id })}
+          />
+        )}
+      </ButtonRow>
+      {answering && (
+        <SigningSheet
+          profile={profile}
+          title="No recheck needed?"
+          text={`${label}, ${value}. Its record will end with: ${describeAction(fail)}`}
+          confirmLabel="Confirm"
+          write={(by) => day.noRecheck(latest, by)}
+          onDone={() => setAnswering(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+function OlderFails({ agenda }: { agenda: Agenda }) {
+  const fails = useOlderFails(agenda.profile.id, OLDER_AT_ONCE);
+  if (!fails.data) return <Pending query={fails} />;
+  return fails.data.map((fail) => <FailCard key={fail.id} fail={fail} agenda={agenda} />);
+}
+
+interface OpenFailsProps {
+  fails: OpenFail[];
+  /** How many more to fold into one line. */
+  older: number;
+  agenda: Agenda;
+}
+
+export function OpenFails({ fails, older, agenda }: OpenFailsProps) {
+  const display = useDisplay();
+  const [unfolded, setUnfolded] = useState(false);
+  if (fails.length + older === 0) return null;
+  return (
+    <Section title="Open fails">
+      {fails.map((fail) => (
+        <FailCard key={fail.id} fail={fail} agenda={agenda} />
+      ))}
+      {older > 0 && (
+        <TaskRow
+          icon="history"
+          tone="fail"
+          {...describeToDo({ kind: 'olderFails', id: 'olderFails', count: older }, agenda.now, display)}
+          figure={unfolded ? 'Hide' : 'Show'}
+          onPress={() => setUnfolded(!unfolded)}
+        />
+      )}
+      {older > 0 && unfolded && <OlderFails agenda={agenda} />}
+    </Section>
+  );
+}

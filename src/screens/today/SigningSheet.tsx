@@ -1,0 +1,59 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Notice } from '../../components/Notice';
+import { SignerPicker } from '../../components/SignerPicker';
+import { StepSheet } from '../../components/StepSheet';
+import { Words } from '../../components/Words';
+import type { Profile } from '../../domain/profile';
+import { useUserInHand } from '../../hooks/useUserInHand';
+
+interface SigningSheetProps {
+  profile: Profile;
+  title: string;
+  text: string;
+  confirmLabel: string;
+  /** The name must be chosen here, whoever is measuring. */
+  deliberate?: boolean;
+  disabled?: boolean;
+  /** Stands above the buttons, and so above the keyboard. */
+  field?: ReactNode;
+  write(by: string): Promise<void>;
+  onDone(): void;
+  onCancel?(): void;
+  children?: ReactNode;
+}
+
+/** Something that is said of the day under a user's name. */
+export function SigningSheet({ profile, write, onDone, onCancel = onDone, ...sheet }: SigningSheetProps) {
+  const inHand = useUserInHand(profile.id);
+  const [name, setName] = useState(sheet.deliberate ? undefined : inHand?.name);
+  const save = useMutation({ mutationFn: (by: string) => write(by), onSuccess: onDone });
+  return (
+    <StepSheet
+      title={sheet.title}
+      onDismiss={onCancel}
+      footer={
+        <>
+          {save.error && <Notice look="alarm" text="Not saved" detail={save.error.message} />}
+          <SignerPicker users={profile.users} name={name} onChange={setName} />
+          {sheet.field}
+          <ButtonRow>
+            <Button look="outline" label="Cancel" onPress={onCancel} />
+            <Button
+              label={sheet.confirmLabel}
+              disabled={!name || sheet.disabled}
+              busy={save.isPending}
+              onPress={() => name && save.mutate(name)}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      <Words tone="muted">{sheet.text}</Words>
+      {sheet.children}
+    </StepSheet>
+  );
+}

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { IconButton } from '../../components/IconButton';
+import { Pending } from '../../components/Pending';
+import { PendingScreen } from '../../components/PendingScreen';
+import { Screen } from '../../components/Screen';
+import type { Agenda } from '../../domain/day/agenda';
+import { dayOf, type Day } from '../../domain/time';
+import { useAgenda, useDays } from '../../hooks/useDay';
+import { useDisplay } from '../../hooks/useSettings';
+import { DAYS_IN_STRIP, DayStrip } from './DayStrip';
+import { DayView } from './DayView';
+import { GoToDaySheet } from './GoToDaySheet';
+import { SignOffSheet } from './SignOffSheet';
+
+function Days({ agenda, navigation }: { agenda: Agenda } & Pick<ScreenProps<'Today'>, 'navigation'>) {
+  const display = useDisplay();
+  const { id: profileId, name } = agenda.profile;
+  const today = dayOf(agenda.now);
+  const [picked, setPicked] = useState<Day>();
+  const [sheet, setSheet] = useState<'date' | 'signOff'>();
+  const day = picked ?? today;
+  const lastInStrip = today + DAYS_IN_STRIP * Math.ceil((day - today) / DAYS_IN_STRIP);
+  const days = useDays(profileId, lastInStrip - DAYS_IN_STRIP + 1, lastInStrip);
+  const record = days.data?.find((one) => one.day === day);
+
+  function choose(chosen: Day | undefined) {
+    setPicked(chosen === today ? undefined : chosen);
+    setSheet(undefined);
+  }
+
+  function signOff() {
+    // Midnight must not change the day under a signature.
+    setPicked(day);
+    setSheet('signOff');
+  }
+
+  return (
+    <Screen
+      title={day === today ? 'Today' : `${display.weekday(day)} ${display.day(day)}`}
+      subtitle={name}
+      actions={<IconButton icon="calendar-today" label="Choose a day" onPress={() => setSheet('date')} />}
+      footer={
+        <ButtonRow>
+          <Button
+            look="outline"
+            label="View Readings"
+            onPress={() => navigation.navigate('Readings', { profileId })}
+          />
+          <Button label="Sign off day" disabled={!record || day > today} onPress={signOff} />
+        </ButtonRow>
+      }
+    >
+      {days.data && <DayStrip records={days.data} chosen={day} onChoose={choose} />}
+      {record && !days.error ? (
+        <DayView key={day} record={record} agenda={agenda} />
+      ) : (
+        <Pending query={days} />
+      )}
+      {sheet === 'date' && (
+        <GoToDaySheet initial={day} onChoose={choose} onDismiss={() => setSheet(undefined)} />
+      )}
+      {sheet === 'signOff' && record && (
+        <SignOffSheet record={record} agenda={agenda} onClose={() => choose(day)} />
+      )}
+    </Screen>
+  );
+}
+
+export function TodayScreen({ route, navigation }: ScreenProps<'Today'>) {
+  const agenda = useAgenda(route.params.profileId);
+  if (!agenda.data || agenda.error) return <PendingScreen title="Today" query={agenda} />;
+  return <Days agenda={agenda.data} navigation={navigation} />;
+}
