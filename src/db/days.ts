@@ -5,6 +5,8 @@ import type { EntryKind } from '../domain/journal/entry';
 import type { Profile } from '../domain/profile';
 import type { StoredReading } from '../domain/reading';
 import { dayOf, type Day, type Stamp } from '../domain/time';
+import { lastAccuracyChecks } from './accuracy';
+import { countOlderFailedBatches, unsettledBatches } from './batches';
 import type { Sql } from './database';
 import { entriesAbout, entriesBetween, instantsOf, selectEntries } from './entries';
 import { countNeedingActionBefore, needingActionSince, readingsOfSameFails } from './fails';
@@ -65,6 +67,10 @@ export async function readAgenda(sql: Sql, profile: Profile, now: Stamp): Promis
   const today = dayOf(now);
   const unanswered = await needingActionSince(sql, profile.id, olderBefore(now));
   const facts = await factsBetween(sql, profile.id, today - MARGIN_DAYS, today + MARGIN_DAYS, unanswered);
-  const olderFails = await countNeedingActionBefore(sql, profile.id, olderBefore(now), MOST_OLDER_FAILS + 1);
-  return agendaOf(profile, facts, olderFails, now);
+  const batches = await unsettledBatches(sql, profile.id, now);
+  const olderFails =
+    (await countNeedingActionBefore(sql, profile.id, olderBefore(now), MOST_OLDER_FAILS + 1)) +
+    (await countOlderFailedBatches(sql, profile.id, now, MOST_OLDER_FAILS + 1));
+  const accuracy = await lastAccuracyChecks(sql, profile.id, now.instant);
+  return agendaOf(profile, facts, olderFails, now, { batches, accuracy });
 }

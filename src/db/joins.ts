@@ -2,7 +2,15 @@ import type { Transaction } from './database';
 import { profileKey } from './keys';
 import { ensureProfiles } from './profiles';
 
-const FILED_BY_PROFILE = ['readings', 'entries', 'outgoing', 'drafts', 'profile_ids', 'aliases'];
+const FILED_BY_PROFILE = [
+  'readings',
+  'entries',
+  'outgoing',
+  'drafts',
+  'profile_ids',
+  'aliases',
+  'batch_verdicts',
+];
 
 /** Files all of two profiles under the one that this phone had first, which keeps its id here. */
 export async function uniteProfiles(tx: Transaction, one: string, other: string) {

@@ -4,6 +4,7 @@ import { editOfDocument, unsignedAmendments } from '../../domain/journal/release
 import type { Profile } from '../../domain/profile';
 import { dayOf } from '../../domain/time';
 import type { Sql } from '../database';
+import { batchSchema } from './003-batchSchema';
 import { daySchema } from './003-daySchema';
 import { journalSchema } from './003-journalSchema';
 
@@ -123,7 +124,7 @@ async function moveAmendments(sql: Sql) {
 }
 
 export async function moveToJournal(sql: Sql) {
-  await sql.execAsync(`${SET_ASIDE}; ${journalSchema}; ${daySchema}; ${MOVE}`);
+  await sql.execAsync(`${SET_ASIDE}; ${journalSchema}; ${daySchema}; ${batchSchema}; ${MOVE}`);
   await moveLists(sql);
   await moveAmendments(sql);
   await sql.execAsync(CLEAR_AWAY);

@@ -36,7 +36,7 @@ function run(unit: Unit, cooling: Cooling, [first, ...rest]: Step[], now: string
   const entries: Entry[] = [];
   for (const [time, what, more] of rest) {
     const after = batchOf(start, entries, stamp(at(time))).latest;
-    const fields = typeof what === 'number' ? { value: toGrid(what, unit), after } : what;
+    const fields = typeof what === 'number' ? { value: toGrid(what, unit), after } : { ...what, after };
     entries.push(aboutBatch(start, at(time), { ...fields, ...more }));
   }
   return batchOf(start, entries, stamp(at(now)));
@@ -124,6 +124,11 @@ for (const unit of ['F', 'C'] as const)
       const answered = batch('12:30', ['10:00', hot], ['12:20', note('Discarded')]);
       assert.deepEqual([answered.state, isOpenFail(answered)], ['failed', false]);
       assert.equal(describeActions(answered), 'Discarded');
+    });
+
+    test('an action closes a fail that a clock running ahead had brought on', () => {
+      const failed = batch('10:30', ['10:00', hot], ['22:00', warm], ['10:30', note('Discarded')]);
+      assert.deepEqual([failed.state, isOpenFail(failed)], ['failed', false]);
     });
 
     test('the note on a measurement of a failed batch is its action', () => {

@@ -1,10 +1,15 @@
 // A batch's state follows from its entries and the clock alone, so it is the same on every phone.
-import { noteEntry } from '../journal/amendments';
 import { byTime, ofKind, type Entry } from '../journal/entry';
 import { isSettled, placeOf, type SeriesValue } from '../series';
 import type { MilliC } from '../temperature';
 import { MINUTE_MS, type Stamp } from '../time';
-import { batchEndEntry, batchMeasurementEntry, type BatchEnd, type BatchStart } from './entries';
+import {
+  batchEndEntry,
+  batchMeasurementEntry,
+  batchNoteEntry,
+  type BatchEnd,
+  type BatchStart,
+} from './entries';
 
 export type BatchMeasurement = SeriesValue & { probeName?: string };
 
@@ -26,6 +31,7 @@ export interface BatchNote extends Stamp {
   id: string;
   text: string;
   by?: string;
+  after?: number;
 }
 
 type Outcome =
@@ -45,7 +51,9 @@ export type Batch = Outcome & {
   stages: Stage[];
   /** Deadlines that had passed when the food proved to be still hot. */
   withdrawn: Stamp[];
-  /** What was noted once it was over, oldest first. On a failed batch these are its corrective actions. */
+  /** Those added to the batch itself, oldest first. */
+  notes: BatchNote[];
+  /** What was noted once it had failed, oldest first. An answer to a miss that was withdrawn is not among them. */
   actions: BatchNote[];
   /** The latest instant in its record, which is the next measurement's `after`. */
   latest: number;
@@ -114,7 +122,7 @@ function firstFailure(start: BatchStart, stages: Stage[], measurements: BatchMea
 }
 
 function outcomeOf(stages: Stage[], now: Stamp, failure?: BatchFailure, end?: BatchEnd): Outcome {
-  if (end && !(failure && failure.at.instant <= end.instant)) return { state: 'ended', end };
+  if (end && !(failure && failure.at.instant <= placeOf(end))) return { state: 'ended', end };
   if (failure) return { state: 'failed', failure };
   const next = stages.find(({ proof }) => !proof);
   if (!next) return { state: 'passed' };
@@ -126,8 +134,8 @@ function outcomeOf(stages: Stage[], now: Stamp, failure?: BatchFailure, end?: Ba
 export function batchOf(start: BatchStart, entries: readonly Entry[], now: Stamp): Batch {
   const measurements = [start, ...ofKind(batchMeasurementEntry, entries).sort(inOrderTaken)];
   const [end] = ofKind(batchEndEntry, entries).sort(byTime);
-  const notes = ofKind(noteEntry, entries);
-  const latest = Math.max(...measurements.map(placeOf), ...notes.map(({ instant }) => instant));
+  const notes = ofKind(batchNoteEntry, entries);
+  const latest = Math.max(...measurements.map(placeOf), ...notes.map(placeOf));
   const { timedFrom, withdrawn } = startClock(start, measurements);
   const stages = start.cooling.stages.map(({ to, minutes }): Stage => {
     const stage = { to, minutes, deadline: minutesAfter(timedFrom, minutes) };
@@ -137,16 +145,12 @@ export function batchOf(start: BatchStart, entries: readonly Entry[], now: Stamp
   const failure = firstFailure(start, stages, measurements, Math.max(now.instant, latest));
   const outcome = outcomeOf(stages, now, failure, end);
 
-  // An answer to a miss that was withdrawn is no answer to a later one.
-  const actions: BatchNote[] = notes.filter(
-    ({ instant }) => !withdrawn.length || instant > timedFrom.instant,
-  );
-  if (outcome.state === 'failed') {
-    for (const { note, ...measurement } of measurements)
-      if (note && placeOf(measurement) >= outcome.failure.at.instant)
-        actions.push({ ...measurement, text: note });
-    if (end) actions.push({ ...end, text: end.reason });
-  }
+  const said: BatchNote[] = [
+    ...notes,
+    ...measurements.flatMap(({ note, ...measurement }) => (note ? { ...measurement, text: note } : [])),
+    ...(end ? [{ ...end, text: end.reason }] : []),
+  ];
+  const failedAt = outcome.state === 'failed' ? outcome.failure.at.instant : Infinity;
   return {
     ...outcome,
     id: start.id,
@@ -156,7 +160,8 @@ export function batchOf(start: BatchStart, entries: readonly Entry[], now: Stamp
     timedFrom,
     stages,
     withdrawn,
-    actions: actions.sort(byTime),
+    notes: notes.sort(byTime),
+    actions: said.filter((note) => placeOf(note) >= failedAt).sort(byTime),
     latest,
   };
 }

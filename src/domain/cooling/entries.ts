@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { noteEntry } from '../journal/amendments';
 import { entryKind } from '../journal/entry';
 import { seriesFields } from '../series';
 import { UNITS } from '../temperature';
@@ -21,7 +22,10 @@ export const batchStartEntry = entryKind('batch', {
   }),
 });
 export const batchMeasurementEntry = entryKind('batchMeasurement', { ...measured, about: z.guid() });
-export const batchEndEntry = entryKind('batchEnd', { about: z.guid(), reason: z.string() });
+
+const { after } = seriesFields;
+export const batchEndEntry = entryKind('batchEnd', { about: z.guid(), reason: z.string(), after });
+export const batchNoteEntry = noteEntry.extend({ after });
 
 export type BatchStart = z.infer<typeof batchStartEntry>;
 export type BatchEnd = z.infer<typeof batchEndEntry>;

@@ -1,4 +1,6 @@
 // What a kitchen has in hand at one moment: the source of To do, the item box and a profile's card.
+import type { AccuracyCheck } from '../accuracy/check';
+import type { Batch } from '../cooling/batch';
 import type { Display } from '../display';
 import type { FoodItem, Profile } from '../profile';
 import type { StoredReading } from '../reading';
@@ -11,7 +13,14 @@ import { describeAction, describeValueAt, failsOf, openAmong, type OpenFail } fr
 import { describeCount, inOrderTaken, itemsLeft, lacks, nextItem, readingsIn } from './progress';
 import { nextRound, roundsAt, type Round } from './rounds';
 
-export interface Agenda {
+interface OtherWork {
+  /** Those that are running, the nearest deadline first, and then the open fails of the last 24 hours. */
+  batches: Batch[];
+  /** Each thermometer's last check. */
+  accuracy: AccuracyCheck[];
+}
+
+export interface Agenda extends OtherWork {
   profile: Profile;
   now: Stamp;
   /** Today's and tomorrow's, and any of yesterday's that ran past midnight. In order of time. */
@@ -19,7 +28,7 @@ export interface Agenda {
   rounds: Round[];
   /** Those of the last 24 hours, oldest first. */
   openFails: OpenFail[];
-  /** How many more are open. Counting stops one past `MOST_OLDER_FAILS`. */
+  /** How many more are open, batches included. Counting stops one past `MOST_OLDER_FAILS`. */
   olderFails: number;
   /** By item id. */
   lastToday: Map<string, StoredReading>;
@@ -37,13 +46,20 @@ export const MOST_OLDER_FAILS = 99;
 export const olderBefore = (now: Stamp) => now.instant - DAY_MS;
 
 /** The facts are of yesterday to tomorrow, and hold the readings of every recent fail that may be open. */
-export function agendaOf(profile: Profile, facts: DayFacts, olderFails: number, now: Stamp): Agenda {
+export function agendaOf(
+  profile: Profile,
+  facts: DayFacts,
+  olderFails: number,
+  now: Stamp,
+  other: OtherWork = { batches: [], accuracy: [] },
+): Agenda {
   const today = dayOf(now);
   const days = daysOf(facts, today - 1, today + 1, now);
   const recent = days.flatMap(({ readings }) => readings);
   const ofToday = recent.filter((reading) => dayOf(reading) === today);
   const fails = failsOf(facts.readings).filter(({ latest }) => latest.instant >= olderBefore(now));
   return {
+    ...other,
     profile,
     now,
     checks: days.flatMap(({ checks }) => checks).filter(({ ends }) => ends > today * DAY_MS),
