@@ -4,10 +4,10 @@ import { SignerPicker, type SignerHandle } from '../../components/SignerPicker';
 import type { Profile } from '../../domain/profile';
 import { useUserInHand } from '../../hooks/useUserInHand';
 
-/** Who signs an amendment: the user in hand on Measure, unless another is picked. */
-export function useSigner({ id, users }: Profile) {
+/** Who signs an amendment: the user in hand on Measure, unless another is picked or it must be `deliberate`. */
+export function useSigner({ id, users }: Profile, deliberate = false) {
   const inHand = useUserInHand(id);
-  const [name, setName] = useState(inHand?.name);
+  const [name, setName] = useState(deliberate ? undefined : inHand?.name);
   const picker = useRef<SignerHandle>(null);
   return {
     picker: <SignerPicker ref={picker} users={users} name={name} onChange={setName} />,

@@ -17,6 +17,7 @@ import { useOlderFails } from '../../hooks/useDay';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
+import { AddNoteSheet } from '../readingDetail/AddNoteSheet';
 import { SigningSheet } from './SigningSheet';
 import { useStartTask } from './useStartTask';
 
@@ -28,7 +29,7 @@ function FailCard({ fail, agenda: { profile, now } }: { fail: OpenFail; agenda: 
   const display = useDisplay();
   const openReading = useOpenReading();
   const start = useStartTask(profile.id);
-  const [answering, setAnswering] = useState(false);
+  const [step, setStep] = useState<'note' | 'noRecheck'>();
   const { latest, canRecheck, end } = fail;
   const label = fullLabel(latest);
   const value = formatAgainst(latest.value, latest, display.unit);
@@ -60,7 +61,7 @@ function FailCard({ fail, agenda: { profile, now } }: { fail: OpenFail; agenda: 
         <Button
           look="outline"
           label={end === 'noAction' ? 'Add an action' : 'No recheck needed'}
-          onPress={() => (end === 'noAction' ? openReading(latest.id) : setAnswering(true))}
+          onPress={() => setStep(end === 'noAction' ? 'note' : 'noRecheck')}
         />
         {canRecheck && (
           <Button
@@ -71,14 +72,15 @@ function FailCard({ fail, agenda: { profile, now } }: { fail: OpenFail; agenda: 
           />
         )}
       </ButtonRow>
-      {answering && (
+      {step === 'note' && <AddNoteSheet about={latest.id} profile={profile} onClose={() => setStep(undefined)} />}
+      {step === 'noRecheck' && (
         <SigningSheet
           profile={profile}
           title="No recheck needed?"
           text={`${label}, ${value}. Its record will end with: ${describeAction(fail)}`}
           confirmLabel="Confirm"
           write={(by) => day.noRecheck(latest, by)}
-          onDone={() => setAnswering(false)}
+          onDone={() => setStep(undefined)}
         />
       )}
     </View>

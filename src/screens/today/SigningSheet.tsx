@@ -1,14 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Notice } from '../../components/Notice';
-import { SignerPicker } from '../../components/SignerPicker';
 import { StepSheet } from '../../components/StepSheet';
 import { Words } from '../../components/Words';
 import type { Profile } from '../../domain/profile';
-import { useUserInHand } from '../../hooks/useUserInHand';
+import { useSigner } from '../readingDetail/useSigner';
 
 interface SigningSheetProps {
   profile: Profile;
@@ -28,8 +27,7 @@ interface SigningSheetProps {
 
 /** Something that is said of the day under a user's name. */
 export function SigningSheet({ profile, write, onDone, onCancel = onDone, ...sheet }: SigningSheetProps) {
-  const inHand = useUserInHand(profile.id);
-  const [name, setName] = useState(sheet.deliberate ? undefined : inHand?.name);
+  const { picker, signed } = useSigner(profile, sheet.deliberate);
   const save = useMutation({ mutationFn: (by: string) => write(by), onSuccess: onDone });
   return (
     <StepSheet
@@ -38,15 +36,15 @@ export function SigningSheet({ profile, write, onDone, onCancel = onDone, ...she
       footer={
         <>
           {save.error && <Notice look="alarm" text="Not saved" detail={save.error.message} />}
-          <SignerPicker users={profile.users} name={name} onChange={setName} />
+          {picker}
           {sheet.field}
           <ButtonRow>
             <Button look="outline" label="Cancel" onPress={onCancel} />
             <Button
               label={sheet.confirmLabel}
-              disabled={!name || sheet.disabled}
+              disabled={sheet.disabled}
               busy={save.isPending}
-              onPress={() => name && save.mutate(name)}
+              onPress={() => signed(save.mutate)}
             />
           </ButtonRow>
         </>

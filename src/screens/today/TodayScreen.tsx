@@ -7,6 +7,7 @@ import { Pending } from '../../components/Pending';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import type { Agenda } from '../../domain/day/agenda';
+import { nameDay } from '../../domain/dayHeadings';
 import { dayOf, type Day } from '../../domain/time';
 import { useAgenda, useDays } from '../../hooks/useDay';
 import { useDisplay } from '../../hooks/useSettings';
@@ -39,7 +40,7 @@ function Days({ agenda, navigation }: { agenda: Agenda } & Pick<ScreenProps<'Tod
 
   return (
     <Screen
-      title={day === today ? 'Today' : `${display.weekday(day)} ${display.day(day)}`}
+      title={nameDay(day, today, display)}
       subtitle={name}
       actions={<IconButton icon="calendar-today" label="Choose a day" onPress={() => setSheet('date')} />}
       footer={
@@ -47,7 +48,7 @@ function Days({ agenda, navigation }: { agenda: Agenda } & Pick<ScreenProps<'Tod
           <Button
             look="outline"
             label="View Readings"
-            onPress={() => navigation.navigate('Readings', { profileId })}
+            onPress={() => navigation.navigate('Readings', { profileId, day })}
           />
           <Button label="Sign off day" disabled={!record || day > today} onPress={signOff} />
         </ButtonRow>
