@@ -1,4 +1,4 @@
-const TRANSFORMED = 'nativewind|@gluestack-ui|@gorhom|';
+const TRANSFORMED = 'nativewind|@gluestack-ui|@gorhom|@noble|';
 
 const project = (platform) => {
   const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);

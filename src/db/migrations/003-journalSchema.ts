@@ -165,5 +165,13 @@ CREATE TRIGGER profile_deleted BEFORE DELETE ON profiles BEGIN
   UPDATE phone SET used_seq = (SELECT seq FROM last_seq);
 END;
 
-ALTER TABLE backup_account DROP COLUMN witness_id;
-ALTER TABLE backup_account DROP COLUMN requeue_through`;
+-- Made afresh, because the SQLite in expo-sqlite cannot drop a last column that follows a comment.
+ALTER TABLE backup_account RENAME TO old_account;
+CREATE TABLE backup_account (
+  only_row INTEGER PRIMARY KEY CHECK (only_row = 1),
+  server TEXT NOT NULL,
+  email TEXT NOT NULL,
+  signed_in INTEGER NOT NULL
+) STRICT;
+INSERT INTO backup_account SELECT only_row, server, email, signed_in FROM old_account;
+DROP TABLE old_account`;
