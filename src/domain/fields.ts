@@ -9,6 +9,7 @@ export const MOST_CHARACTERS = {
   label: 60,
   group: 40,
   ask: 60,
+  answer: 60,
   note: 200,
   email: 254,
 };

@@ -23,6 +23,12 @@ export const nameKey = (name: string) =>
     .replace(/[“”„‟″«»＂]/g, '"')
     .replace(/[\u2010-\u2015−－]/g, '-');
 
+/** Looser still, for finding a name from part of it: "pate4" finds "Pâté 487". */
+export const searchKey = (name: string) =>
+  nameKey(name)
+    .normalize('NFD')
+    .replace(/[\s\u0300-\u036f]/g, '');
+
 /** Length as a person counts it, except that a pile of marks on one letter does not count as one. */
 export const characterCount = (text: string) =>
   Math.max(countGraphemes(text), Math.ceil(text.length / MOST_UNITS_A_CHARACTER));

@@ -1,24 +1,34 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 
 import type { LinkState } from '../domain/probe';
 import type { Profile } from '../domain/profile';
 import { linkCanStore } from '../services/measuring';
-import { canBegin } from '../services/measuring/flow';
+import { canBegin, type Draft } from '../services/measuring/flow';
+import { progressAt } from '../services/measuring/place';
 import { useAwakeScreen } from './useAwakeScreen';
 import { useServices } from './useServices';
+import { useUserInHand } from './useUserInHand';
 
-export type { Doubt, Flow } from '../services/measuring/flow';
+export type { Draft, Flow, Warning } from '../services/measuring/flow';
+export type { Subject } from '../services/measuring/subject';
 
 export const useSelection = () => useStore(useServices().measuring.selection.store);
+
+export const useUser = () => useUserInHand(useSelection().profile?.id ?? '');
+
+/** The check or round that the cook is in, or has just ended. */
+export function useProgressInHand() {
+  const { agenda, place } = useSelection();
+  return progressAt(agenda, place);
+}
 
 export const useCapture = () => useStore(useServices().measuring.capture.store);
 
 /** Changes with every sample, so only the readout itself should use it. */
 export const useReadout = () => useStore(useServices().measuring.readout);
-
-export const useScreenReaderOn = () => useStore(useServices().measuring.assistive).screenReaderOn;
 
 export const usePracticeProbe = () => useStore(useServices().probes.practiceProbe.store);
 
@@ -33,22 +43,44 @@ export const useLinkState = <Picked>(pick: (state: LinkState) => Picked) => useS
 
 export function useCanStore() {
   const { measuring } = useServices();
-  const chosen = useStore(measuring.selection.store, ({ user, item }) => !!user && !!item);
+  const user = useUser();
+  const chosen = useStore(measuring.selection.store, ({ subject }) => !!subject) && !!user;
   const free = useStore(measuring.capture.store, canBegin);
   const hasValue = useStore(measuring.readout, ({ sample }) => sample !== null);
   const live = useLinkState(linkCanStore);
   return { manual: chosen && free, fromProbe: chosen && free && hasValue && live };
 }
 
-/** Runs the measuring job for a profile. `busy` is true while the cook is in a picker or typing a value. */
-export function useMeasuringSession(profile: Profile, busy: boolean) {
+/** For whatever takes the cook's attention from the live value, for as long as it is open. */
+export function useSideStep(open = true) {
   const { measuring } = useServices();
-  const link = measuring.linkOf(profile);
+  useEffect(() => (open ? measuring.stepAside() : undefined), [measuring, open]);
+}
+
+/** Runs the measuring job for a profile. */
+export function useMeasuringSession(profile: Profile) {
+  const { measuring } = useServices();
   const focused = useIsFocused();
-  const live = useStore(link.store, ({ status }) => status === 'live');
+  const live = useStore(measuring.linkOf(profile).store, ({ status }) => status === 'live');
 
   useLayoutEffect(() => measuring.selection.setProfile(profile), [measuring, profile]);
-  useEffect(() => measuring.follow(link), [measuring, link]);
-  useEffect(() => (focused && !busy ? measuring.attend(link) : undefined), [measuring, link, focused, busy]);
+  useEffect(() => measuring.follow(), [measuring, profile.id]);
+  useSideStep(!focused);
   useAwakeScreen(focused && live);
+}
+
+export function useRecentAnswers(): string[] {
+  const { subject } = useSelection();
+  const queryFn = async () => (await subject?.recentAnswers?.()) ?? [];
+  return useQuery({ queryKey: ['recentAnswers', subject?.key], queryFn }).data ?? [];
+}
+
+/** Null unless the draft is a failed reading with a corrective action. The answer also closes its confirmation. */
+export function useNoRecheck({ id, profileId, entry, result, note, userName }: Draft) {
+  const { day, measuring } = useServices();
+  const answer = useMutation({
+    mutationFn: () => day.noRecheck({ id, profileId }, userName),
+    onSuccess: () => measuring.capture.acknowledge(),
+  });
+  return entry.kind === 'reading' && result === 'F' && note ? answer : null;
 }

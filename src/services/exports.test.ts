@@ -7,6 +7,7 @@ import { parse } from 'papaparse';
 import { markDeleted } from '../../test/support/amendments';
 import { aProfile, aReading, NOON } from '../../test/support/builders';
 import { createTestCore } from '../../test/support/core';
+import { draftOfReading } from '../../test/support/measuring';
 import { createFakeOutlets, wholeCsv } from '../../test/support/outlets';
 import type { SqlValue } from '../db/database';
 import { loadProfile, saveProfile } from '../db/wholeProfiles';
@@ -92,7 +93,7 @@ for (const [night, date, stamps, times] of [
 test('each write of a store waits for one page of an export at most', async () => {
   const { core, exports, profile, all } = await setUp(numbered(PAGE_SIZE * 5));
   const drafts = createDrafts(core);
-  const reading = aReading(profile);
+  const reading = draftOfReading(aReading(profile));
   const events: (number | string)[] = [];
   let storing: Promise<unknown> | undefined;
   const store = async () => {
@@ -117,7 +118,9 @@ test('each write of a store waits for one page of an export at most', async () =
 test('a reading stored during an export stays out of the file, even with the clock set back', async () => {
   const { core, exports, exportFiles, profile, all, readings } = await setUp(numbered(PAGE_SIZE * 3));
   const late = aReading(profile, { note: 'late', instant: NOON + 1 });
-  await exports.deliverCsv('save', all, style, { onProgress: () => void createDrafts(core).commit(late) });
+  await exports.deliverCsv('save', all, style, {
+    onProgress: () => void createDrafts(core).commit(draftOfReading(late)),
+  });
   assert.deepEqual(column(exportFiles.handed[0]!.text, 'note'), newestFirst(readings));
 });
 

@@ -51,7 +51,7 @@ export async function createServices(devices: Devices) {
     day,
     profiles: createProfiles(core),
     readings: createReadings(core),
-    measuring: createMeasuring(core, { ...devices, probes, settings }),
+    measuring: createMeasuring(core, { ...devices, probes, settings, userInHand, day }),
     profileEditing: createProfileEditing(core),
     checklists: createChecklists(core, devices),
     exports: createExports(core, devices),

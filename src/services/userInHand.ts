@@ -22,10 +22,11 @@ export function createUserInHand(clock: Clock, foreground: Foreground) {
 
   const lapse = () => store.setState({ user: null });
 
+  // Timers stop in the background, and the monotonic clock stops while the phone sleeps.
+  const idleMs = () => Math.max(clock.now().instant - lastUse.wall, clock.monotonic() - lastUse.monotonic);
+
   function lapseIfIdle() {
-    // Timers stop in the background, and the monotonic clock stops while the phone sleeps.
-    const idle = Math.max(clock.now().instant - lastUse.wall, clock.monotonic() - lastUse.monotonic);
-    if (idle >= IDLE_MS) lapse();
+    if (idleMs() >= IDLE_MS) lapse();
   }
 
   function noteUse() {
@@ -39,6 +40,7 @@ export function createUserInHand(clock: Clock, foreground: Foreground) {
 
   return {
     store,
+    idleMs,
     /** Starts the idle time afresh. */
     noteUse,
 

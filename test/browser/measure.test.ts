@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { existsSync, readFileSync } from 'node:fs';
 import { test, type TestContext } from 'node:test';
 
 import type { Locator } from 'playwright-core';
@@ -27,14 +26,10 @@ const RED = 'rgb(255, 84, 73)';
 const NORMAL = 'rgb(226, 226, 233)';
 const colourOf = (text: Locator) => text.evaluate((element) => getComputedStyle(element).color);
 
-// Both files start with Whole milk, 0 to 5 °C, and have the same first user and presets.
-const SHARED = '../shared/checklists/clean.json';
-const checklist = existsSync(SHARED) ? readFileSync(SHARED) : CHECKLIST;
-
 async function measureMilk(t: TestContext, celsius?: number, options?: AppOptions) {
   const app = await openApp(t, options);
   const { page } = app;
-  await importChecklist(page, checklist);
+  await importChecklist(page);
   await openProfile(page);
   if (celsius !== undefined) await pairProbe(page, celsius);
   await chooseUser(page);

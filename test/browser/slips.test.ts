@@ -57,7 +57,10 @@ async function atFirstFood(t: TestContext) {
   }
 
   const caption = async () =>
-    /^(Recheck of item|Item) \d+/.exec((await shown(page, 'item-picker').textContent())!)?.[0];
+    /^(Recheck|Item).*(Food \d+)/
+      .exec((await shown(page, 'item-picker').textContent())!)
+      ?.slice(1)
+      .join(' ');
   return { page, doubleTap, fail, caption };
 }
 
@@ -65,17 +68,17 @@ test('a double tap on OK does not start a recheck, and one on Recheck does not g
   const { page, doubleTap, fail, caption } = await atFirstFood(t);
   await fail();
   await doubleTap(button(page, 'OK'), button(page, 'Recheck Food 1'));
-  assert.equal(await caption(), 'Item 2');
+  assert.equal(await caption(), 'Item Food 2');
   await fail();
   await tap(page, 'OK');
   await doubleTap(button(page, 'Recheck Food 2'));
-  assert.equal(await caption(), 'Recheck of item 2');
+  assert.equal(await caption(), 'Recheck Food 2');
 });
 
 test('a double tap on the item box or the user box does not choose the row that opens under it', async (t) => {
   const { page, doubleTap, caption } = await atFirstFood(t);
   await doubleTap(shown(page, 'item-picker'));
-  assert.equal(await caption(), 'Item 1');
+  assert.equal(await caption(), 'Item Food 1');
   await tap(page, 'Close');
   await doubleTap(shown(page, 'user-picker'), button(page, 'Station 3'));
   await see(page, 'Who is measuring?');

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler, Vibration } from 'react-native';
+import { BackHandler, Vibration } from 'react-native';
 
 import { COLORS } from '../../src/theme/tokens';
 import { aProfile } from '../support/builders';
@@ -15,7 +15,6 @@ import {
   enterManually,
   launchApp,
   openProfile,
-  press,
   rememberProbe,
   seed,
   tap,
@@ -187,14 +186,12 @@ test('a probe set to °F stores nothing until it has been seen to agree', async 
   expect(button('Store Reading')).toBeEnabled();
 });
 
-test('a screen reader gets the items as a plain list', async () => {
-  jest.spyOn(AccessibilityInfo, 'isScreenReaderEnabled').mockResolvedValueOnce(true);
-  await seed(aProfile());
-  await launchApp();
-  await openProfile();
-  await press(byId('item-picker'));
-  await tap('Sliced ham, 0.0 to 5.0 °C');
-  expect(button('Item 2 of 3, Sliced ham')).toBeOnTheScreen();
+test('a screen reader can step through the items from the box itself', async () => {
+  await measureMilk();
+  const step = (actionName: string) =>
+    fireEvent(button(/^Item \d of 3/), 'accessibilityAction', { nativeEvent: { actionName } });
+  ['next', 'next', 'next', 'previous'].forEach(step);
+  expect(byId('item-picker')).toHaveTextContent(/Item 2 of 3Sliced ham/);
 });
 
 test('a profile with no users links to the editor', async () => {

@@ -1,11 +1,25 @@
-import { createMeasuring } from '../../src/services/measuring';
+import { pageOfReadings } from '../../src/db/readings';
+import { saveProfile } from '../../src/db/wholeProfiles';
+import type { Profile } from '../../src/domain/profile';
+import type { Reading } from '../../src/domain/reading';
+import { createDateStyle } from '../../src/domain/time';
 import type { Core } from '../../src/services/core';
+import { createDay } from '../../src/services/day';
+import { createMeasuring } from '../../src/services/measuring';
+import { draftOf } from '../../src/services/measuring/flow';
+import { outcomeOfReading } from '../../src/services/measuring/foodSubjects';
 import { createProbes } from '../../src/services/probes';
 import { createSettings } from '../../src/services/settings';
-import type { Profile } from '../../src/domain/profile';
+import { createUserInHand } from '../../src/services/userInHand';
+import { aProfile } from './builders';
+import { createTestCore } from './core';
 import { createFakeForeground, createMemoryStorage } from './devices';
 import { createFakeTransport } from './fakeTransport';
 import { PAIRED } from './simulatedProbe';
+
+const dateStyle = createDateStyle('en-GB', true);
+
+export const draftOfReading = (reading: Reading) => draftOf(reading, reading, outcomeOfReading(reading));
 
 /** The Measure screen without a screen: the real link, driver and capture machine over a simulated probe. */
 export async function openMeasure(core: Core, profile: Profile, { screenReaderOn = false } = {}) {
@@ -15,6 +29,8 @@ export async function openMeasure(core: Core, profile: Profile, { screenReaderOn
   const { transport, probe } = createFakeTransport(core.clock);
   const probes = await createProbes({ clock: core.clock, transport, storage, foreground });
   const settings = await createSettings(storage, 'C');
+  const userInHand = createUserInHand(core.clock, foreground);
+  const day = createDay(core, foreground);
   const buzzes: string[] = [];
   const spoken: string[] = [];
   const buzz = (name: string) => () => void buzzes.push(name);
@@ -22,6 +38,9 @@ export async function openMeasure(core: Core, profile: Profile, { screenReaderOn
   const measuring = createMeasuring(core, {
     probes,
     settings,
+    userInHand,
+    day,
+    dateStyle,
     foreground,
     buzzer: {
       light: buzz('light'),
@@ -35,21 +54,74 @@ export async function openMeasure(core: Core, profile: Profile, { screenReaderOn
     },
   });
   await measuring.recoverDraft();
-  const link = measuring.linkOf(profile);
   measuring.selection.setProfile(profile);
-  measuring.follow(link);
-  const lookAway = measuring.attend(link);
 
   return {
     ...measuring,
+    close: measuring.follow(),
+    link: measuring.linkOf(profile),
     probe,
-    link,
     settings,
+    day,
     foreground,
     buzzes,
     spoken,
-    lookAway,
     flow: () => measuring.capture.store.getState().flow,
-    chosen: () => measuring.selection.store.getState(),
+    chosen: () => ({ ...measuring.selection.store.getState(), user: userInHand.store.getState().user }),
   };
+}
+
+type TestCore = Awaited<ReturnType<typeof createTestCore>>;
+
+/** Opens Measure on a profile that is stored already, as its first user. Call it again for a restart. */
+export async function cookAt(core: TestCore, profile: Profile, options?: { screenReaderOn?: boolean }) {
+  const measure = await openMeasure(core, profile, options);
+  const { selection, capture } = measure;
+  measure.chooseUser(profile.users[0]!);
+  await core.clock.advance(0);
+
+  /** Acts, then takes the half second that a person would. */
+  async function tap(action: () => unknown) {
+    action();
+    await core.clock.advance(500);
+  }
+
+  return {
+    ...measure,
+    core,
+    profile,
+    tap,
+    wait: core.clock.advance,
+    step: () => measure.flow().step,
+    inHand: () => measure.chosen().subject?.label,
+    choose: (label: string) => selection.chooseItem(profile.items.find((item) => item.label === label)!.id),
+    stored: () => pageOfReadings(core.sql, { profileId: profile.id }, 99),
+    draftCount: () => core.sql.raw.prepare('SELECT count(*) FROM drafts').pluck().get(),
+
+    /** A whole typed reading of what is in hand, through to the close of its confirmation. */
+    async type(celsius: number, note?: string) {
+      await tap(() => measure.storeManual(celsius * 1000));
+      while (measure.flow().step === 'note')
+        await tap(() => (note ? capture.saveNote(note) : capture.skip()));
+      await tap(capture.acknowledge);
+      await core.clock.advance(500);
+    },
+  };
+}
+
+/** A new phone with this profile on it, and Measure open. */
+export async function newKitchen(changes: Partial<Profile> = {}, options?: { screenReaderOn?: boolean }) {
+  const core = await createTestCore();
+  const profile = aProfile({ createdAt: 0, updatedAt: 0, ...changes });
+  await core.db.transaction((tx) => saveProfile(tx, profile));
+  return cookAt(core, profile, options);
+}
+
+/** A cook who has chosen their name and Whole milk (0 to 5 °C), with the probe settled in it. */
+export async function readyAt(celsius: number, { practice = false, screenReaderOn = false } = {}) {
+  const cook = await newKitchen({ practice }, { screenReaderOn });
+  cook.choose('Whole milk');
+  cook.probe.setTemperature(celsius);
+  await cook.wait(7000);
+  return cook;
 }

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { createDatabase, type Sql } from '../../src/db/database';
 import { saveProfile } from '../../src/db/wholeProfiles';
 import { pageOfReadings } from '../../src/db/readings';
-import type { Clock } from '../../src/domain/time';
+import { DAY_MS, type Clock } from '../../src/domain/time';
 import { aProfile, chilledItems } from '../support/builders';
 import { createTestCore } from '../support/core';
 import { openMeasure } from '../support/measuring';
@@ -71,13 +71,13 @@ test(`${READINGS} readings through bad links, garbage, double taps, clock change
       if (flow === before || flow.step === 'idle') return;
       if (before.step === 'idle') {
         const value = typed ?? lastSent;
-        const { user, item } = app.chosen();
+        const { user, subject } = app.chosen();
         tapped.set(flow.draft.id, {
           value,
           result: value >= 0 && value <= 5000 ? 'P' : 'F',
           source: typed === null ? 'probe' : 'manual',
           userName: user?.name,
-          label: item?.label,
+          label: subject?.label,
           ...clock.now(),
         });
       }
@@ -111,8 +111,10 @@ test(`${READINGS} readings through bad links, garbage, double taps, clock change
     const { capture, selection } = app;
     const flow = app.flow();
     if (flow.step === 'idle') {
-      if (!app.chosen().user || random.chance(0.02)) selection.chooseUser(random.pick(profile.users).id);
-      if (!app.chosen().item) selection.chooseItem(random.pick(profile.items).id);
+      if (!app.chosen().user || random.chance(0.02)) app.chooseUser(random.pick(profile.users));
+      if (!app.chosen().subject) selection.chooseItem(random.pick(profile.items).id);
+      const { offers } = app.chosen();
+      if (offers) selection.take(random.pick(offers));
       if (app.link.store.getState().status === 'lost') app.link.reconnect();
       if (random.chance(0.95)) return app.storeLive();
       app.storeManual((typed = random.below(7000)));
@@ -125,7 +127,7 @@ test(`${READINGS} readings through bad links, garbage, double taps, clock change
       const preset = () => capture.saveNote('Discarded');
       const stray = [app.storeLive, capture.wait, capture.acknowledge, capture.skip];
       const fitting = {
-        warning: [capture.storeAnyway],
+        warning: [flow.step === 'warning' && flow.crossed ? capture.wait : capture.storeAnyway],
         note: [capture.skip, preset],
         notSaved: [capture.retry],
       };
@@ -144,10 +146,12 @@ test(`${READINGS} readings through bad links, garbage, double taps, clock change
       clock.wall.start += random.pick([-1, 1]) * random.below(7_200_000);
       clock.wall.offsetMin = random.pick([-300, -240, 0, 60]);
     }
+    if (random.chance(0.003) && note('days off')) clock.wall.start += 3 * DAY_MS;
     await clock.advance(random.between(300, 1200));
     if (!app.life.over && random.chance(0.01)) void app.kill(`at ${app.flow().step}`);
     if (app.life.over) {
       const left = disk.raw.prepare('SELECT id FROM drafts').pluck().all();
+      app.close();
       app = await launch();
       const flow = app.flow();
       assert.deepEqual(flow.step === 'note' ? [flow.draft.id] : [], left, 'a draft reopens its Note sheet');

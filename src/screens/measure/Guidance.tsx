@@ -1,28 +1,58 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { View } from 'react-native';
+
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Words } from '../../components/Words';
-import { useLinkState, useSelection } from '../../hooks/useMeasuring';
+import { progressFor } from '../../domain/day/agenda';
+import { lacks } from '../../domain/day/progress';
+import { messageOf } from '../../domain/text';
+import { useLinkState, useSelection, useUser } from '../../hooks/useMeasuring';
 import { useServices } from '../../hooks/useServices';
+import { UserSheet } from './pickers/UserBox';
 
-/** What to know or do next, below the item box. */
+/** What to know about the item in hand, below its box. */
 export function Guidance() {
   const { selection } = useServices().measuring;
-  const { items, item, round } = useSelection();
+  const { subject, agenda } = useSelection();
+  const user = useUser();
   const caution = useLinkState((link) => link.caution);
-  const failedId = round.toRecheck.filter((id) => id !== item?.id).at(-1);
-  const failed = items.find(({ id }) => id === failedId);
+  const notInUse = useMutation({ mutationFn: selection.notInUse });
+  const [askingWho, setAskingWho] = useState(false);
+
+  const itemId = subject?.caption ? undefined : subject?.itemId;
+  const progress = agenda && itemId && progressFor(agenda, itemId);
+  const owed = !!progress && progress.kind === 'check' && lacks(progress, itemId);
+
   return (
     <>
-      <Words kind="small" tone="muted" className="text-center">
-        Insert the probe at least ¼ inch (6 mm)
-      </Words>
+      {subject && (
+        <View className="flex-row flex-wrap items-center justify-end">
+          <Words kind="small" tone="muted" className={`min-w-40 flex-1 ${owed ? 'pl-1' : 'text-center'}`}>
+            Insert the probe at least ¼ inch (6 mm)
+          </Words>
+          {owed && (
+            <Button
+              look="quiet"
+              label="Not in use"
+              className="-mr-3"
+              disabled={notInUse.isPending}
+              onPress={() => (user ? notInUse.mutate(user) : setAskingWho(true))}
+            />
+          )}
+        </View>
+      )}
+      {notInUse.error && (
+        <Notice look="alarm" text="Not in use was not saved" detail={messageOf(notInUse.error)} />
+      )}
       {!!caution && <Notice look="caution" text={caution} />}
-      {failed && (
-        <Button
-          look="outline"
-          icon="replay"
-          label={`Recheck ${failed.label}`}
-          onPress={() => selection.recheck(failed.id)}
+      {askingWho && (
+        <UserSheet
+          onClose={(chosen) => {
+            setAskingWho(false);
+            if (chosen) notInUse.mutate(chosen);
+          }}
         />
       )}
     </>

@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
+import { useToast } from '../../components/useToast';
 import type { Profile } from '../../domain/profile';
+import type { Task } from '../../domain/task';
 import { useMeasuringSession, useSelection } from '../../hooks/useMeasuring';
 import { useProfile } from '../../hooks/useProfiles';
+import { useServices } from '../../hooks/useServices';
 import { useLayout } from '../../theme/layout';
 import { WIDTHS } from '../../theme/tokens';
+import { Arrangement } from './Arrangement';
 import { CaptureSteps } from './capture/CaptureSteps';
 import { ManualEntrySheet } from './capture/ManualEntrySheet';
 import { Guidance } from './Guidance';
@@ -18,62 +22,77 @@ import { ItemBox } from './pickers/ItemBox';
 import { UserBox } from './pickers/UserBox';
 import { PracticeControls } from './PracticeControls';
 import { ProbeChip } from './ProbeChip';
-import { Digits } from './readout/Digits';
 import { Readout } from './readout/Readout';
 import { StoreButtons } from './StoreButtons';
-import { TapGuard } from './TapGuard';
+import { TodayChip } from './TodayChip';
+import { ToDo } from './ToDo';
 import { UnitCheckDialog } from './UnitCheckDialog';
 
-/** A side step that has the cook's attention. The probe's button does nothing meanwhile. */
-type Aside = 'picker' | 'manualEntry' | 'unitCheck' | null;
+/** Starts each task that the route is given, once. */
+function useTask(task: Task | undefined) {
+  const { selection } = useServices().measuring;
+  const navigation = useNavigation<ScreenProps<'Measure'>['navigation']>();
+  const toast = useToast();
+  const start = useEffectEvent(async (given: Task) => {
+    navigation.setParams({ task: undefined });
+    if (!(await selection.start(given))) toast('That is no longer waiting');
+  });
+  useEffect(() => void (task && start(task)), [task]);
+}
 
-function Measure({ profile }: { profile: Profile }) {
+function Measure({ profile, task }: { profile: Profile; task?: Task }) {
   const navigation = useNavigation();
-  const { twoPanes, short, cramped } = useLayout();
-  const [aside, setAside] = useState<Aside>(null);
-  useMeasuringSession(profile, aside !== null);
-  const selection = useSelection();
-  if (selection.profile?.id !== profile.id) return null;
+  const { width, height } = useWindowDimensions();
+  const { twoPanes } = useLayout();
+  const [open, setOpen] = useState<'manualEntry' | 'unitCheck' | null>(null);
+  useMeasuringSession(profile);
+  useTask(task);
+  if (useSelection().profile?.id !== profile.id) return null;
 
-  const closeAside = () => setAside(null);
-  const onPicking = (open: boolean) =>
-    setAside((current) => (open ? 'picker' : current === 'picker' ? null : current));
-  const viewReadings = () => navigation.navigate('Readings', { profileId: profile.id });
-
+  const close = () => setOpen(null);
   const latest = <LatestReadings profileId={profile.id} />;
 
   return (
     <Screen
       title={profile.name}
       subtitle={profile.practice ? 'Practice, not a real record' : profile.location}
-      actions={<ProbeChip practice={profile.practice} />}
+      actions={
+        <>
+          <TodayChip profileId={profile.id} />
+          <ProbeChip practice={profile.practice} />
+        </>
+      }
       scroll={false}
-      maxWidth={twoPanes ? WIDTHS.twoPanes : WIDTHS.form}
+      maxWidth={twoPanes || width > height ? WIDTHS.twoPanes : WIDTHS.form}
     >
-      <TapGuard aside={aside}>
-        <View className="flex-1">
-          {/* Large text makes the rest scroll, and the value must stay in sight for as long as Store is. */}
-          {cramped && <Digits />}
-          {/* The item list is a child of this view, which would take its first tap to close the keyboard. */}
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName={`grow px-4 ${short ? 'gap-1' : 'gap-2'}`}
-          >
-            <MissingLists />
-            <UserBox onPicking={onPicking} />
-            <Readout onCheckUnit={() => setAside('unitCheck')} />
-            <ItemBox profileId={profile.id} onPicking={onPicking} />
-            <Guidance />
-            {profile.practice && <PracticeControls />}
-            {!twoPanes && latest}
-          </ScrollView>
-          <StoreButtons onManualEntry={() => setAside('manualEntry')} onViewReadings={viewReadings} />
-        </View>
+      <View className="flex-1 flex-row">
+        <Arrangement
+          user={<UserBox />}
+          readout={(withoutDigits) => (
+            <Readout withoutDigits={withoutDigits} onCheckUnit={() => setOpen('unitCheck')} />
+          )}
+          item={<ItemBox />}
+          rest={
+            <>
+              <MissingLists />
+              <Guidance />
+              {profile.practice && <PracticeControls />}
+              <ToDo />
+              {!twoPanes && latest}
+            </>
+          }
+          buttons={
+            <StoreButtons
+              onManualEntry={() => setOpen('manualEntry')}
+              onViewReadings={() => navigation.navigate('Readings', { profileId: profile.id })}
+            />
+          }
+        />
         {twoPanes && <View className="flex-1 px-4 pb-2">{latest}</View>}
-      </TapGuard>
-      {aside === 'manualEntry' && <ManualEntrySheet onClose={closeAside} />}
-      {aside === 'unitCheck' && <UnitCheckDialog onClose={closeAside} />}
-      <CaptureSteps notes={profile.notes} />
+      </View>
+      {open === 'manualEntry' && <ManualEntrySheet onClose={close} />}
+      {open === 'unitCheck' && <UnitCheckDialog onClose={close} />}
+      <CaptureSteps />
     </Screen>
   );
 }
@@ -81,7 +100,7 @@ function Measure({ profile }: { profile: Profile }) {
 export function MeasureScreen({ route }: ScreenProps<'Measure'>) {
   const profile = useProfile(route.params.profileId);
   return profile.data ? (
-    <Measure profile={profile.data} />
+    <Measure profile={profile.data} task={route.params.task} />
   ) : (
     <PendingScreen title="Measure" query={profile} />
   );

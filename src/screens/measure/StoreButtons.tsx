@@ -13,7 +13,7 @@ export function StoreButtons({ onManualEntry, onViewReadings }: StoreButtonsProp
   const { measuring } = useServices();
   const canStore = useCanStore();
   return (
-    <View className="gap-2 px-4 pb-2 pt-1">
+    <View className="gap-2 px-4 pb-2">
       <View className="flex-row gap-2">
         <Button
           look="outline"

@@ -2,10 +2,11 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Words } from '../../components/Words';
 import { formatTemperature } from '../../domain/temperature';
-import { useLink, useLinkState } from '../../hooks/useMeasuring';
+import { useLink, useLinkState, useSideStep } from '../../hooks/useMeasuring';
 
 /** Nobody knows for sure what an instrument set to °F sends. A wrong guess would pass 140 °F food as 140 °C. */
 export function UnitCheckDialog({ onClose }: { onClose(): void }) {
+  useSideStep();
   const link = useLink();
   const sample = useLinkState((state) => state.sample);
   const answer = (agrees: boolean) => {

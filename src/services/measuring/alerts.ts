@@ -1,9 +1,10 @@
 import { describeBreach, formatAgainst, resultWord } from '../../domain/limits';
-import type { FoodItem } from '../../domain/profile';
-import type { Reading } from '../../domain/reading';
+import { fullLabel } from '../../domain/shortLabel';
 import { formatTemperature, type MilliC, type Unit } from '../../domain/temperature';
 import type { Buzzer } from '../../platform/buzzer';
+import type { Draft } from './flow';
 import type { ReadoutState } from './readout';
+import type { Subject } from './subject';
 
 /** A probe that settles this far from where it last did has gone from the air into the food. */
 const SETTLED_ELSEWHERE: MilliC = 2000;
@@ -20,16 +21,18 @@ export function createAlerts(buzzer: Buzzer, announce: (message: string) => void
       told = nothingTold();
     },
 
-    tell({ sample, stable }: ReadoutState, item: FoodItem | null, unit: Unit) {
-      const breach = sample && item && describeBreach(sample.value, item, unit);
-      if (breach && stable && Math.abs(sample.value - told.settledAt) >= SETTLED_ELSEWHERE) {
+    tell({ sample, stable, failing, unmovedSince }: ReadoutState, subject: Subject | null, unit: Unit) {
+      const breach = failing && sample && subject && describeBreach(sample.value, subject.limits, unit);
+      // The last food's value says nothing of this one, and a buzz for it would teach cooks to ignore them.
+      if (breach && !unmovedSince) {
+        if (stable && Math.abs(sample.value - told.settledAt) >= SETTLED_ELSEWHERE) {
+          told.settledAt = sample.value;
+          buzzer.strong();
+        } else if (!told.breach) {
+          buzzer.light();
+          announce(breach.alert);
+        }
         told.breach = true;
-        told.settledAt = sample.value;
-        buzzer.strong();
-      } else if (breach && !told.breach) {
-        told.breach = true;
-        buzzer.light();
-        announce(breach.alert);
       }
       if (sample && stable && !told.stable) {
         announce(`Stable at ${formatTemperature(sample.value, unit)}${breach ? `. ${breach.alert}` : ''}`);
@@ -37,12 +40,16 @@ export function createAlerts(buzzer: Buzzer, announce: (message: string) => void
       told.stable = stable;
     },
 
-    tellStored(reading: Reading, unit: Unit) {
-      if (reading.result === 'P') buzzer.done();
-      else buzzer.attention();
-      announce(
-        `Stored: ${reading.label}, ${formatAgainst(reading.value, reading, unit)}, ${resultWord(reading.result)}`,
-      );
+    tellStored(draft: Draft, unit: Unit) {
+      if (draft.result === 'F' || draft.doubts?.includes('clock')) buzzer.attention();
+      else buzzer.done();
+      const parts = [
+        fullLabel(draft),
+        formatAgainst(draft.value, draft, unit),
+        draft.result && resultWord(draft.result),
+        draft.detail,
+      ];
+      announce(`Stored: ${parts.filter(Boolean).join(', ')}`);
     },
   };
 }

@@ -1,12 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
 import { DOUBLE_TAP_MS } from '../../domain/doubleTap';
-import { noteProblem } from '../../domain/note';
-import { joinNote, type Reading } from '../../domain/reading';
-import { messageOf } from '../../domain/text';
+import { judge } from '../../domain/limits';
+import { answerProblem, noteProblem } from '../../domain/note';
+import { joinNote } from '../../domain/reading';
+import type { MilliC } from '../../domain/temperature';
+import { messageOf, tidy } from '../../domain/text';
 import type { Core } from '../core';
 import type { Drafts } from './drafts';
-import { canBegin, type CaptureState, type Doubt, type Flow } from './flow';
+import { canBegin, mustBeRead, type CaptureState, type Draft, type Flow, type Warning } from './flow';
 
 const LOCKED_MS = 2000;
 const PASS_SHOWN_MS = 3000;
@@ -15,20 +17,29 @@ interface CaptureParts extends Pick<Core, 'clock' | 'report'> {
   drafts: Drafts;
   skipsNotesOnPass(): boolean;
   waitsForOk(): boolean;
-  /** Called once for each stored reading, as its confirmation closes. */
-  onDone(reading: Reading): void;
+  /** Called once for each stored draft, as its confirmation shows. It gives the step to take as that closes. */
+  onStored(draft: Draft): Promise<() => void>;
 }
 
 type At<Step extends Flow['step']> = Extract<Flow, { step: Step }>;
 
-/** The state machine of storing: no confirmation of a reading that is not on disk, and no reading without one. */
-export function createCapture({ clock, report, drafts, skipsNotesOnPass, waitsForOk, onDone }: CaptureParts) {
+/** The state machine of storing: no confirmation of an entry that is not on disk, and no entry without one. */
+export function createCapture({
+  clock,
+  report,
+  drafts,
+  skipsNotesOnPass,
+  waitsForOk,
+  onStored,
+}: CaptureParts) {
   const store = createStore<CaptureState>(() => ({
     flow: { step: 'idle' },
     listening: true,
     justTapped: false,
   }));
   let stepTimers: (() => void)[] = [];
+  let writing = false;
+  let moveOn = Promise.resolve(() => {});
 
   function deafen() {
     stepTimers.forEach((cancel) => cancel());
@@ -37,6 +48,7 @@ export function createCapture({ clock, report, drafts, skipsNotesOnPass, waitsFo
   }
 
   function show(flow: Flow) {
+    writing = false;
     store.setState({ flow, ...deafen() });
     stepTimers.push(clock.after(DOUBLE_TAP_MS, () => store.setState({ listening: true })));
   }
@@ -52,44 +64,51 @@ export function createCapture({ clock, report, drafts, skipsNotesOnPass, waitsFo
       if (listening && (steps as string[]).includes(flow.step)) act(flow as At<Step>, ...args);
     };
 
-  function write<Outcome>(draft: Reading, job: () => Promise<Outcome>, then: (outcome: Outcome) => void) {
+  function write<Written>(
+    draft: Draft,
+    job: (draft: Draft) => Promise<Written>,
+    then: (written: Written) => void,
+  ) {
+    writing = true;
     store.setState(deafen());
-    job().then(then, (error: unknown) => {
+    job(draft).then(then, (error: unknown) => {
       report('reading_not_saved', error);
       show({ step: 'notSaved', draft, cause: messageOf(error), retry: () => write(draft, job, then) });
     });
   }
 
-  const askForNote = (draft: Reading) => show({ step: 'note', draft, text: '', askedAgain: false });
-
-  function finish(reading: Reading) {
-    show({ step: 'idle' });
-    onDone(reading);
+  function finish() {
+    store.setState(deafen());
+    void moveOn.then((move) => {
+      show({ step: 'idle' });
+      move();
+    });
   }
 
-  const commit = (reading: Reading) =>
-    write(
-      reading,
-      () => drafts.commit(reading),
-      ({ clockWentBack }) => {
-        show({ step: 'confirmed', draft: reading, clockWentBack });
-        if (reading.result === 'P' && !waitsForOk())
-          stepTimers.push(clock.after(PASS_SHOWN_MS, () => finish(reading)));
-      },
-    );
+  const commit = (draft: Draft) =>
+    write(draft, drafts.commit, (stored) => {
+      moveOn = onStored(stored);
+      show({ step: 'confirmed', draft: stored });
+      if (!mustBeRead(stored) && !waitsForOk()) stepTimers.push(clock.after(PASS_SHOWN_MS, finish));
+    });
 
-  function accept(draft: Reading) {
+  /** Takes the next step of a draft that is on disk. A recovered one is never stored unseen. */
+  function goOn(draft: Draft, recovered: boolean) {
+    const noNote = draft.noNote || (draft.result !== 'F' && skipsNotesOnPass());
+    if (draft.ask && draft.answer === undefined) show({ step: 'ask', draft, recovered });
+    else if (noNote && !recovered) commit(draft);
+    else show({ step: 'note', draft, recovered, askedAgain: false });
+  }
+
+  const keep = (draft: Draft, recovered = false) => write(draft, drafts.keep, () => goOn(draft, recovered));
+
+  function accept(draft: Draft) {
     store.setState({ flow: { step: 'drafting', draft } });
-    const next = draft.result === 'P' && skipsNotesOnPass() ? commit : askForNote;
-    write(
-      draft,
-      () => drafts.keep(draft),
-      () => next(draft),
-    );
+    keep(draft);
   }
 
   const skip = during(['note'], (flow) => {
-    const somethingToLose = flow.draft.result === 'F' || flow.text.trim() !== '';
+    const somethingToLose = flow.draft.result === 'F' || flow.draft.typed.trim() !== '';
     if (somethingToLose && !flow.askedAgain) show({ ...flow, askedAgain: true });
     else commit(flow.draft);
   });
@@ -98,48 +117,63 @@ export function createCapture({ clock, report, drafts, skipsNotesOnPass, waitsFo
     store,
     skip,
 
-    begin(draft: Reading, doubt: Doubt | null) {
+    begin(draft: Draft, warning: Warning | null) {
       if (!canBegin(store.getState())) return;
-      if (doubt) show({ step: 'warning', draft, doubt });
+      if (warning) show({ step: 'warning', draft, warning, crossed: false });
       else accept(draft);
       store.setState({ justTapped: true });
       clock.after(LOCKED_MS, () => store.setState({ justTapped: false }));
     },
 
     /** Takes up a draft that was on disk when the app last stopped. */
-    resume: askForNote,
+    resume: (draft: Draft) => goOn(draft, true),
 
-    storeAnyway: during(['warning'], ({ draft }) => accept(draft)),
-    wait: during(['warning'], () => show({ step: 'idle' })),
-
-    type(text: string) {
+    /** Hears each value of the probe. One that leaves the limits spoils a pass that waits under a warning. */
+    watch(value: MilliC) {
       const { flow } = store.getState();
-      if (flow.step === 'note') store.setState({ flow: { ...flow, text, askedAgain: false } });
+      if (flow.step !== 'warning' || flow.crossed || flow.draft.result === 'F') return;
+      if (judge(flow.draft.value, flow.draft) === 'P' && judge(value, flow.draft) === 'F')
+        store.setState({ flow: { ...flow, crossed: true } });
     },
 
-    saveNote: during(['note'], ({ draft, text }, preset?: string) => {
-      const note = joinNote(preset, text);
-      if (note && !noteProblem(text)) commit({ ...draft, note });
+    storeAnyway: during(['warning'], ({ draft, crossed }) => crossed || accept(draft)),
+    wait: during(['warning'], () => show({ step: 'idle' })),
+
+    type(typed: string) {
+      const { flow } = store.getState();
+      // Kept after its entry, a draft would come back at the next start.
+      if (writing || (flow.step !== 'note' && flow.step !== 'ask')) return;
+      const draft = { ...flow.draft, typed };
+      store.setState({
+        flow: flow.step === 'note' ? { ...flow, draft, askedAgain: false } : { ...flow, draft },
+      });
+      // The text is still on screen, and the write that stores it says so if the disk is full.
+      drafts.keep(draft).catch((error: unknown) => report('draft_not_saved', error));
+    },
+
+    answer: during(['ask'], ({ draft, recovered }, chip?: string) => {
+      const answer = tidy(chip ?? draft.typed);
+      if (!answerProblem(answer)) keep({ ...draft, answer, typed: '' }, recovered);
     }),
 
-    /** Only a pass can be taken back. A fail is always stored. */
-    cancel: during(['note', 'notSaved'], ({ draft }) => {
-      if (draft.result === 'P')
-        write(
-          draft,
-          () => drafts.discard(draft),
-          () => show({ step: 'idle' }),
-        );
+    saveNote: during(['note'], ({ draft }, preset?: string) => {
+      const note = joinNote(preset, draft.typed);
+      if (note && !noteProblem(draft.typed)) commit({ ...draft, note });
+    }),
+
+    /** A fail cannot be taken back: it is always stored. */
+    cancel: during(['ask', 'note', 'notSaved'], ({ draft }) => {
+      if (draft.result !== 'F') write(draft, drafts.discard, () => show({ step: 'idle' }));
     }),
 
     retry: during(['notSaved'], ({ retry }) => retry()),
-    acknowledge: during(['confirmed'], ({ draft }) => finish(draft)),
+    acknowledge: during(['confirmed'], finish),
 
     /** The probe's button: it only moves a clean pass along, and never answers a warning or a failure. */
-    pressOn: during(['note', 'confirmed'], (flow) => {
-      if (flow.draft.result === 'F') return;
-      if (flow.step === 'confirmed') finish(flow.draft);
-      else if (flow.text.trim() === '') skip();
+    pressOn: during(['note', 'confirmed'], ({ step, draft }) => {
+      if (draft.result === 'F') return;
+      if (step === 'note' && draft.typed.trim() === '') skip();
+      else if (step === 'confirmed' && !mustBeRead(draft)) finish();
     }),
   };
 }

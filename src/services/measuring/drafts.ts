@@ -1,26 +1,61 @@
+import { failedAccuracy } from '../../db/accuracy';
 import { deleteDraft, oldestDraft, saveDraft } from '../../db/drafts';
 import { insertReading } from '../../db/readings';
 import { lastStoredHere } from '../../db/storingOrder';
-import type { Reading } from '../../domain/reading';
+import { isClockInDoubt } from '../../domain/clockDoubt';
+import type { Doubt, Reading } from '../../domain/reading';
 import type { Core } from '../core';
+import { draftOf, type Draft } from './flow';
+import { outcomeOfReading } from './foodSubjects';
 
-/** The writes of storing a reading. Each is one statement, safe to repeat, and goes ahead of other work. */
-export const createDrafts = ({ db, changes }: Core) => ({
-  unfinished: () => db.run(oldestDraft<Reading>),
+const withDoubts = (draft: Draft, found: (Doubt | false)[]): Draft => {
+  const doubts = [...(draft.doubts ?? []), ...found.filter((doubt) => doubt !== false)];
+  return doubts.length > 0 ? { ...draft, doubts } : draft;
+};
 
-  keep: (draft: Reading) => db.runFirst((sql) => saveDraft(sql, draft)),
+const entryOf = ({ entry, answer, note, doubts }: Draft) => ({
+  ...entry,
+  ...(answer && { answer }),
+  ...(note && { note }),
+  ...(doubts && { doubts }),
+});
 
-  discard: (draft: Reading) => db.runFirst((sql) => deleteDraft(sql, draft.id)),
-
-  async commit(reading: Reading): Promise<{ clockWentBack: boolean }> {
-    const newest = await db.runFirst(async (sql) => {
-      const instant = (await lastStoredHere(sql))?.instant ?? null;
-      await insertReading(sql, reading);
-      return instant;
+/** The writes of storing. Each is safe to repeat, and goes ahead of other work. */
+export function createDrafts({ db, changes, journal }: Core) {
+  async function commitReading(draft: Draft) {
+    const stored = await db.runFirst(async (sql) => {
+      const doubted = withDoubts(draft, [
+        isClockInDoubt(draft, await lastStoredHere(sql)) && 'clock',
+        draft.source === 'probe' &&
+          (await failedAccuracy(sql, draft.profileId, draft.probeId)) &&
+          'inaccurate',
+      ]);
+      await insertReading(sql, entryOf(doubted) as unknown as Reading);
+      return doubted;
     });
     changes.announce('record');
-    return { clockWentBack: newest !== null && reading.instant < newest };
-  },
-});
+    return stored;
+  }
+
+  return {
+    async unfinished(): Promise<Draft | null> {
+      const left = await db.run(oldestDraft<Draft | Reading>);
+      // What 1.0.0 left on the Note sheet is a bare reading.
+      if (!left || 'entry' in left) return left;
+      return { ...draftOf(left, left, outcomeOfReading(left)), note: undefined };
+    },
+
+    keep: (draft: Draft) => db.runFirst((sql) => saveDraft(sql, draft)),
+
+    discard: (draft: Draft) => db.runFirst((sql) => deleteDraft(sql, draft.id)),
+
+    /** Gives the draft as it was stored, with the doubts that only the record could raise. */
+    async commit(draft: Draft): Promise<Draft> {
+      if (draft.entry.kind === 'reading') return commitReading(draft);
+      await journal.add(entryOf(draft));
+      return draft;
+    },
+  };
+}
 
 export type Drafts = ReturnType<typeof createDrafts>;

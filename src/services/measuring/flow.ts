@@ -1,16 +1,42 @@
-import type { Reading } from '../../domain/reading';
+import type { Limits } from '../../domain/limits';
+import type { Measurement } from '../../domain/measurement';
+import type { Outcome } from './subject';
+
+/** All that is needed to finish storing, also after a restart. Only what the cook types can change. */
+export interface Draft extends Measurement, Outcome, Limits {
+  label: string;
+  answer?: string;
+  /** What stands in the field of the step in hand. */
+  typed: string;
+  note?: string;
+}
+
+export const draftOf = (
+  measurement: Measurement,
+  of: Limits & { label: string },
+  outcome: Outcome,
+): Draft => ({
+  ...measurement,
+  label: of.label,
+  low: of.low,
+  high: of.high,
+  ...outcome,
+  typed: '',
+});
 
 /** Why a value may not be the food's own temperature. */
-export type Doubt = { kind: 'unstable' | 'rising' | 'falling' } | { kind: 'unmoved'; since: string };
+export type Warning = { doubt: 'unstable' | 'rising' | 'falling' } | { doubt: 'unmoved'; since: string };
 
-/** The steps from a tap on Store to its confirmation. The draft is frozen at the tap; only its note can change. */
+/** The steps from a tap on Store to its confirmation. */
 export type Flow =
   | { step: 'idle' }
-  | { step: 'warning'; draft: Reading; doubt: Doubt }
-  | { step: 'drafting'; draft: Reading }
-  | { step: 'note'; draft: Reading; text: string; askedAgain: boolean }
-  | { step: 'notSaved'; draft: Reading; cause: string; retry(): void }
-  | { step: 'confirmed'; draft: Reading; clockWentBack: boolean };
+  /** `crossed`: the probe has since left the limits, so the frozen value is known to be too good. */
+  | { step: 'warning'; draft: Draft; warning: Warning; crossed: boolean }
+  | { step: 'drafting'; draft: Draft }
+  | { step: 'ask'; draft: Draft; recovered: boolean }
+  | { step: 'note'; draft: Draft; recovered: boolean; askedAgain: boolean }
+  | { step: 'notSaved'; draft: Draft; cause: string; retry(): void }
+  | { step: 'confirmed'; draft: Draft };
 
 export interface CaptureState {
   flow: Flow;
@@ -22,6 +48,12 @@ export interface CaptureState {
 
 export const canBegin = ({ flow, justTapped }: CaptureState) => flow.step === 'idle' && !justTapped;
 
+/** Whether its confirmation has something to say that the cook must not miss. */
+export const mustBeRead = ({ result, detail, doubts }: Draft) =>
+  result === 'F' || !!detail || !!doubts?.includes('clock');
+
 /** The steps that only a touch on the screen gets past. */
-export const needsAnswer = (flow: Flow) =>
-  flow.step === 'warning' || flow.step === 'notSaved' || (flow.step === 'note' && flow.draft.result === 'F');
+export function needsAnswer(flow: Flow) {
+  if (flow.step === 'note') return flow.draft.result === 'F';
+  return flow.step === 'warning' || flow.step === 'ask' || flow.step === 'notSaved';
+}

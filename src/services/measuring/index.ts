@@ -1,27 +1,32 @@
-import { createStore } from 'zustand/vanilla';
-
-import { judge } from '../../domain/limits';
+import type { Measurement } from '../../domain/measurement';
 import { LOST_AFTER_MS, type LinkState } from '../../domain/probe';
-import type { Profile } from '../../domain/profile';
-import type { Reading } from '../../domain/reading';
+import type { Profile, User } from '../../domain/profile';
+import type { Doubt } from '../../domain/reading';
 import { LONGEST_GAP_MS } from '../../domain/stability';
 import { isInRange, type MilliC } from '../../domain/temperature';
+import type { DateStyle } from '../../domain/time';
 import type { Buzzer } from '../../platform/buzzer';
 import type { Foreground } from '../../platform/foreground';
 import type { ScreenReader } from '../../platform/screenReader.types';
 import type { ProbeLink } from '../../probe/probeLink';
 import type { Core } from '../core';
+import type { DayService } from '../day';
 import type { SettingsService } from '../settings';
+import type { UserInHand } from '../userInHand';
 import { createAlerts } from './alerts';
 import { createCapture } from './capture';
 import { createDrafts } from './drafts';
-import { canBegin, needsAnswer, type Doubt } from './flow';
+import { canBegin, draftOf, needsAnswer, type Warning } from './flow';
 import { createReadout } from './readout';
 import { createSelection } from './selection';
+import { createSubjects } from './subjects';
 
 export interface MeasuringParts {
   probes: { real: ProbeLink; practice: ProbeLink };
   settings: SettingsService;
+  userInHand: UserInHand;
+  day: DayService;
+  dateStyle: DateStyle;
   buzzer: Buzzer;
   screenReader: ScreenReader;
   foreground: Foreground;
@@ -31,53 +36,73 @@ export const linkCanStore = ({ status, unitCheck }: LinkState) =>
   status === 'live' && unitCheck === 'settled';
 
 /** Joins the probe, the selection and the capture machine into the job of the Measure screen. */
-export function createMeasuring(
-  core: Core,
-  { probes, settings, buzzer, screenReader, foreground }: MeasuringParts,
-) {
-  const { clock, newId, report } = core;
-  const assistive = createStore(() => ({ screenReaderOn: false }));
+export function createMeasuring(core: Core, parts: MeasuringParts) {
+  const { clock, newId, report, changes } = core;
+  const { probes, settings, userInHand, day, dateStyle, buzzer, screenReader, foreground } = parts;
+  /** Pickers, sheets and other screens that have the cook's attention. The probe's button waits for them. */
+  let sideSteps = 0;
+  let screenReaderOn = false;
+  screenReader.watch((on) => (screenReaderOn = on));
+
+  const unit = () => settings.store.getState().unit;
+  const subject = () => selection.store.getState().subject;
+  const isBusy = (): boolean => sideSteps > 0 || capture.store.getState().flow.step !== 'idle';
+
   const drafts = createDrafts(core);
-  const selection = createSelection(clock);
-  const readout = createReadout(() => ({
-    rule: settings.store.getState(),
-    item: selection.store.getState().item,
-  }));
   const alerts = createAlerts(buzzer, screenReader.announce);
+  const readout = createReadout(() => ({ rule: settings.store.getState(), subject: subject() }));
+  const selection = createSelection({
+    report,
+    day,
+    userInHand,
+    subjects: createSubjects(core, () => ({ ...dateStyle, unit: unit() })),
+    isBusy,
+    onSubject(fresh) {
+      if (fresh) alerts.reset();
+      readout.judgeAgain({ keepRun: !fresh });
+    },
+  });
   const capture = createCapture({
     clock,
     report,
     drafts,
     skipsNotesOnPass: () => settings.store.getState().skipNotesOnPass,
-    waitsForOk: () => assistive.getState().screenReaderOn,
-    onDone: selection.advancePast,
+    waitsForOk: () => screenReaderOn,
+    onStored: selection.planAfter,
   });
-  let attended = false;
+
+  capture.store.subscribe(({ flow }, { flow: before }) => {
+    if (flow.step === before.step) return;
+    if (flow.step === 'idle') selection.catchUp();
+    if (flow.step === 'drafting' && flow.draft.source === 'probe') readout.restAt(flow.draft.value);
+    if (flow.step === 'confirmed') alerts.tellStored(flow.draft, unit());
+    if (needsAnswer(flow)) buzzer.attention();
+  });
 
   // The profile alone decides, so that no real record can come from the practice probe.
   const linkOf = (profile: Profile | null) => (profile?.practice ? probes.practice : probes.real);
 
-  function freeze(value: MilliC, device: LinkState['device']): Reading | null {
-    selection.lapseIfIdle();
-    const { profile, user, item } = selection.store.getState();
-    if (!profile || !user || !item || !isInRange(value) || !canBegin(capture.store.getState())) return null;
-    return {
+  /** False when there is nothing to store, nobody to sign it, or a reading under way. */
+  function begin(value: MilliC, device: LinkState['device'], doubts: Doubt[], warning: Warning | null) {
+    const { profile, subject } = selection.store.getState();
+    const user = profile && userInHand.current(profile.id);
+    if (!user || !subject || !isInRange(value) || !canBegin(capture.store.getState())) return false;
+    userInHand.noteUse();
+    const measurement: Measurement = {
       id: newId(),
       profileId: profile.id,
       userId: user.id,
       userName: user.name,
-      itemId: item.id,
-      label: item.label,
-      low: item.low,
-      high: item.high,
       value,
-      result: judge(value, item),
       ...clock.now(),
       source: device ? 'probe' : 'manual',
-      probeId: device?.id ?? null,
+      probeId: device?.identity ?? null,
       probeName: device?.name ?? null,
-      note: null,
+      ...(doubts.length > 0 && { doubts }),
     };
+    const outcome = subject.outcomeOf(measurement, unit());
+    capture.begin(draftOf(measurement, { label: subject.label, ...subject.limits }, outcome), warning);
+    return true;
   }
 
   function storeLive({ unseen }: { unseen: boolean }) {
@@ -86,90 +111,77 @@ export function createMeasuring(
     if (!sample || !link.device || !linkCanStore(link)) return;
     // Timers stop in the background, so Live may be out of date.
     const age = clock.monotonic() - sample.at;
-    const draft = age < LOST_AFTER_MS && freeze(sample.value, link.device);
-    if (!draft) return;
+    if (age >= LOST_AFTER_MS) return;
 
-    let doubt: Doubt | null = null;
-    if (unseen && unmovedSince) doubt = { kind: 'unmoved', since: unmovedSince };
-    else if (!stable || age > LONGEST_GAP_MS) doubt = { kind: 'unstable' };
-    else if (creep) doubt = { kind: creep };
-    capture.begin(draft, doubt);
+    const warnings: Warning[] = [];
+    if (unseen && unmovedSince) warnings.push({ doubt: 'unmoved', since: unmovedSince });
+    if (!stable || age > LONGEST_GAP_MS) warnings.push({ doubt: 'unstable' });
+    else if (creep) warnings.push({ doubt: creep });
+    const doubts: Doubt[] = warnings.map(({ doubt }) => doubt);
+    if (link.infrared) doubts.push('infrared');
+    begin(sample.value, link.device, doubts, warnings[0] ?? null);
   }
 
   function onButton() {
     const before = capture.store.getState();
-    if (!before.listening) return;
+    if (sideSteps > 0 || !before.listening) return;
     if (before.flow.step === 'idle') storeLive({ unseen: true });
     else capture.pressOn();
     // The cook is not looking, and would walk on believing that the press had counted.
     if (capture.store.getState() === before) buzzer.attention();
   }
 
-  screenReader.watch((screenReaderOn) => assistive.setState({ screenReaderOn }));
-
-  foreground.subscribe(() => {
-    selection.lapseIfIdle();
-    readout.take(null);
-  });
-
-  selection.store.subscribe(({ round, item }, before) => {
-    if (round === before.round && item === before.item) return;
-    alerts.reset();
-    readout.restart();
-  });
-
-  readout.store.subscribe((state) => {
-    if (!attended || capture.store.getState().flow.step !== 'idle') return;
-    alerts.tell(state, selection.store.getState().item, settings.store.getState().unit);
-  });
-
-  capture.store.subscribe(({ flow }, { flow: before }) => {
-    if (flow.step === before.step) return;
-    if (flow.step === 'drafting' && flow.draft.source === 'probe') readout.restIn(flow.draft);
-    if (needsAnswer(flow)) buzzer.attention();
-    if (flow.step === 'confirmed') alerts.tellStored(flow.draft, settings.store.getState().unit);
-  });
+  function onSample(sample: LinkState['sample']) {
+    readout.take(sample);
+    if (sample) capture.watch(sample.value);
+    if (!isBusy()) alerts.tell(readout.store.getState(), subject(), unit());
+  }
 
   return {
     selection,
     readout: readout.store,
     capture,
-    assistive,
     linkOf,
 
-    /** Connects the profile's probe and follows it, until the returned function is called. */
-    follow(link: ProbeLink): () => void {
+    /** Connects the probe of the profile in hand and follows its day, until the returned function is called. */
+    follow(): () => void {
+      const link = linkOf(selection.store.getState().profile);
       const release = link.hold();
       readout.forgetFoods();
       readout.take(link.store.getState().sample);
-      const stop = link.store.subscribe(
-        ({ sample }, before) => sample !== before.sample && readout.take(sample),
-      );
+      selection.refresh();
+      const stops = [
+        day.onTick(selection.refresh),
+        changes.subscribe((topics) => topics.some((topic) => topic !== 'backup') && selection.refresh()),
+        link.store.subscribe(({ sample }, before) => sample !== before.sample && onSample(sample)),
+        link.onButton(onButton),
+        foreground.subscribe(() => readout.take(null)),
+        release,
+      ];
       return () => {
-        stop();
-        release();
+        stops.forEach((stop) => stop());
         readout.take(null);
       };
     },
 
-    /** Lets the probe's button and the alerts act, for as long as Measure itself has the cook's attention. */
-    attend(link: ProbeLink): () => void {
-      attended = true;
-      const stop = link.onButton(onButton);
+    /** Silences the alerts and the probe's button, and holds edits back, until the returned function is called. */
+    stepAside(): () => void {
+      sideSteps++;
       return () => {
-        attended = false;
-        stop();
+        sideSteps--;
+        selection.catchUp();
       };
+    },
+
+    chooseUser(user: User) {
+      const { profile } = selection.store.getState();
+      if (profile) userInHand.choose(profile.id, user);
     },
 
     storeLive: () => storeLive({ unseen: false }),
 
     /** False when nothing could be stored, so that the typed value stays on screen. */
-    storeManual(value: MilliC): boolean {
-      const draft = freeze(value, null);
-      if (draft) capture.begin(draft, null);
-      return draft !== null;
-    },
+    storeManual: (value: MilliC) => begin(value, null, [], null),
 
     /** Reopens a draft that a crash or a kill left behind, and gives its profile's id. */
     async recoverDraft(): Promise<string | null> {

@@ -1,55 +1,69 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Reading } from '../../domain/reading';
+import { judge } from '../../domain/limits';
 import {
   addSample,
   creepTowardLimit,
   isStable,
+  LONGEST_GAP_MS,
   type Creep,
   type Sample,
   type StabilityRule,
 } from '../../domain/stability';
-import type { FoodItem } from '../../domain/profile';
 import { isInRange, type MilliC } from '../../domain/temperature';
+import type { Subject } from './subject';
 
 /** A probe that has changed this much has been somewhere else. */
 const MOVED_BY: MilliC = 500;
+
+/** One long gap is a hiccup. This many in a row is the probe's own pace. */
+const SELDOM_AFTER_GAPS = 2;
 
 export interface ReadoutState {
   /** The latest sample, when it can be stored. */
   sample: Sample | null;
   outOfRange: boolean;
-  /** The unbroken samples taken for this item. */
+  /** The unbroken samples taken for this subject. */
   run: readonly Sample[];
   stable: boolean;
+  /** The samples come too far apart for the value ever to be stable. */
+  seldom: boolean;
   creep: Creep | null;
   /** The label of the food that the probe seems still to be in. */
   unmovedSince: string | null;
+  /** The value is outside the subject's limits, and that is a fail. */
+  failing: boolean;
 }
 
 /** Turns the probe's samples into what the cook is told about them. */
-export function createReadout(current: () => { rule: StabilityRule; item: FoodItem | null }) {
+export function createReadout(current: () => { rule: StabilityRule; subject: Subject | null }) {
   const store = createStore<ReadoutState>(() => ({
     sample: null,
     outOfRange: false,
     run: [],
     stable: false,
+    seldom: false,
     creep: null,
     unmovedSince: null,
+    failing: false,
   }));
-  /** The readings taken since the probe last moved, the latest first. That one may have been cancelled. */
-  let unmovedFor: Reading[] = [];
+  /** What was measured since the probe last moved, the latest first. That one may have been cancelled. */
+  let unmovedFor: { subject: Subject; value: MilliC }[] = [];
+  let longGaps = 0;
 
   function publish(sample: Sample | null, run: readonly Sample[], outOfRange = false) {
-    const { rule, item } = current();
+    const { rule, subject } = current();
     const stable = isStable(run, rule);
+    const other = sample && subject && unmovedFor.find((earlier) => earlier.subject.key !== subject.key);
     store.setState({
       sample,
       outOfRange,
       run,
       stable,
-      creep: stable && item ? creepTowardLimit(run, rule, item) : null,
-      unmovedSince: (sample && item && unmovedFor.find(({ itemId }) => itemId !== item.id)?.label) ?? null,
+      seldom: longGaps >= SELDOM_AFTER_GAPS,
+      creep: stable && subject ? creepTowardLimit(run, rule, subject.limits) : null,
+      unmovedSince: other?.subject.label ?? null,
+      failing: !!sample && !!subject && !subject.aim && judge(sample.value, subject.limits) === 'F',
     });
   }
 
@@ -57,21 +71,24 @@ export function createReadout(current: () => { rule: StabilityRule; item: FoodIt
     store,
 
     take(sample: Sample | null) {
+      const { sample: before, run } = store.getState();
+      longGaps = sample && before && sample.at - before.at > LONGEST_GAP_MS ? longGaps + 1 : 0;
       const [latest] = unmovedFor;
       if (sample && latest && Math.abs(sample.value - latest.value) >= MOVED_BY) unmovedFor = [];
-      if (sample && isInRange(sample.value)) publish(sample, addSample(store.getState().run, sample));
+      if (sample && isInRange(sample.value)) publish(sample, addSample(run, sample));
       else publish(null, [], sample !== null);
     },
 
-    /** Keeps the digits, and makes the value prove again that it is stable. */
-    restart() {
-      const { sample, outOfRange } = store.getState();
-      publish(sample, [], outOfRange);
+    /** Holds the value against the subject now in hand. Without its run, it must prove again that it is stable. */
+    judgeAgain({ keepRun }: { keepRun: boolean }) {
+      const { sample, run, outOfRange } = store.getState();
+      publish(sample, keepRun ? run : [], outOfRange);
     },
 
-    /** Watches for the probe to leave the food of this reading. It often does so before the confirmation. */
-    restIn(reading: Reading) {
-      unmovedFor = [reading, ...unmovedFor];
+    /** Watches for the probe to leave the subject in hand. It often does so before the confirmation. */
+    restAt(value: MilliC) {
+      const { subject } = current();
+      if (subject) unmovedFor = [{ subject, value }, ...unmovedFor];
     },
 
     forgetFoods() {

@@ -1,15 +1,14 @@
 import { Layer } from '../../../components/layers/Layer';
-import type { PresetNote } from '../../../domain/profile';
 import { useCapture } from '../../../hooks/useMeasuring';
+import { AskSheet } from './AskSheet';
 import { Confirmation } from './Confirmation';
 import { NoteSheet } from './NoteSheet';
 import { NotSavedDialog } from './NotSavedDialog';
 import { WarningDialog } from './WarningDialog';
 
 /** Draws whichever step the capture machine is in. */
-export function CaptureSteps({ notes }: { notes: PresetNote[] }) {
-  const { flow, listening } = useCapture();
-  const frozen = !listening;
+export function CaptureSteps() {
+  const { flow } = useCapture();
   switch (flow.step) {
     case 'idle':
       return null;
@@ -17,12 +16,14 @@ export function CaptureSteps({ notes }: { notes: PresetNote[] }) {
       // Keeps the cook from leaving, or changing the item, during a slow write.
       return <Layer title="Storing" firm onDismiss={() => {}} />;
     case 'warning':
-      return <WarningDialog {...flow} frozen={frozen} />;
+      return <WarningDialog {...flow} />;
+    case 'ask':
+      return <AskSheet {...flow} />;
     case 'note':
-      return <NoteSheet {...flow} notes={notes} frozen={frozen} />;
+      return <NoteSheet {...flow} />;
     case 'notSaved':
-      return <NotSavedDialog {...flow} frozen={frozen} />;
+      return <NotSavedDialog {...flow} />;
     case 'confirmed':
-      return <Confirmation {...flow} frozen={frozen} />;
+      return <Confirmation {...flow} />;
   }
 }

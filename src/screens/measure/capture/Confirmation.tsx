@@ -1,39 +1,61 @@
 import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
 import { Dialog } from '../../../components/Dialog';
 import { Notice } from '../../../components/Notice';
 import { Verdict } from '../../../components/Verdict';
 import { Words } from '../../../components/Words';
+import { messageOf } from '../../../domain/text';
+import { useNoRecheck, useSelection } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 import type { StepProps } from './step';
 
-export function Confirmation({ draft: reading, clockWentBack, frozen }: StepProps<'confirmed'>) {
-  const { capture, selection } = useServices().measuring;
+export function Confirmation({ draft }: StepProps<'confirmed'>) {
+  const { capture } = useServices().measuring;
+  const { upNext } = useSelection();
   const display = useDisplay();
-  const next = selection.itemAfter(reading);
-  const failed = reading.result === 'F';
+  const noRecheck = useNoRecheck(draft);
+  const failed = draft.result === 'F';
+  const clockInDoubt = draft.doubts?.includes('clock');
   return (
     <Dialog
       testID="confirmation"
-      title={selection.store.getState().profile?.practice ? 'Practice reading stored' : 'Reading stored'}
+      title={draft.title}
       quietTitle
       failing={failed}
-      firm={failed}
-      frozen={frozen}
+      firm={failed || clockInDoubt}
       onDismiss={capture.acknowledge}
-      footer={<Button large label="OK" onPress={capture.acknowledge} />}
+      footer={
+        <ButtonRow>
+          {noRecheck && (
+            <Button
+              look="outline"
+              className="min-h-16"
+              label="No recheck needed"
+              busy={noRecheck.isPending}
+              onPress={noRecheck.mutate}
+            />
+          )}
+          <Button large label="OK" onPress={capture.acknowledge} />
+        </ButtonRow>
+      }
     >
-      <Verdict reading={reading} unit={display.unit} />
-      {clockWentBack && (
+      <Verdict reading={draft} unit={display.unit} />
+      {!!draft.detail && <Words className="text-center">{draft.detail}</Words>}
+      {clockInDoubt && (
         <Notice
           look="caution"
           icon="schedule"
           text="Check the phone's clock"
-          detail={`It says ${display.date(reading)} ${display.time(reading)}, which is before the newest reading.`}
+          detail={`It says ${display.date(draft)} ${display.time(draft)}, which does not follow from the last reading on this phone.`}
         />
       )}
-      <Words tone="muted" className="text-center">
-        {next ? `Next: ${next.label}` : 'End of the list'}
+      {noRecheck?.error && (
+        <Notice look="alarm" text="Your answer was not saved" detail={messageOf(noRecheck.error)} />
+      )}
+      {/* It is known a moment after the dialog shows, and must not move OK when it comes. */}
+      <Words tone="muted" numberOfLines={1} className="text-center">
+        {upNext || ' '}
       </Words>
     </Dialog>
   );

@@ -8,23 +8,28 @@ import { Field } from '../../../components/Field';
 import { Notice } from '../../../components/Notice';
 import { StepSheet } from '../../../components/StepSheet';
 import { Words } from '../../../components/Words';
-import { describeBreach, describeLimits } from '../../../domain/limits';
+import { describeBreach } from '../../../domain/limits';
 import { readManualEntry } from '../../../domain/manualEntry';
 import { unitSign, type MilliC } from '../../../domain/temperature';
-import { useSelection } from '../../../hooks/useMeasuring';
+import { useSelection, useSideStep, useUser } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
+import { UserBox } from '../pickers/UserBox';
+import { describeTarget } from '../readout/describeTarget';
 
 export function ManualEntrySheet({ onClose }: { onClose(): void }) {
   const { measuring } = useServices();
-  const { item, user } = useSelection();
+  const { subject } = useSelection();
+  const user = useUser();
+  useSideStep();
   const { unit } = useDisplay();
   const [text, setText] = useState('');
   const [submitted, setSubmitted] = useState(false);
   const [discarding, setDiscarding] = useState(false);
 
   const entry = readManualEntry(text, unit);
-  const breach = item && 'value' in entry && describeBreach(entry.value, item, unit);
+  const breach =
+    subject && !subject.aim && 'value' in entry && describeBreach(entry.value, subject.limits, unit);
 
   function store(value: MilliC) {
     if (measuring.storeManual(value)) onClose();
@@ -48,10 +53,15 @@ export function ManualEntrySheet({ onClose }: { onClose(): void }) {
           </ButtonRow>
         }
       >
-        {!user && <Notice look="caution" text="Choose a user again: the phone has been idle" />}
+        {!user && (
+          <>
+            <Notice look="caution" text="Choose a user again: the phone has been idle" />
+            <UserBox />
+          </>
+        )}
         <Field
           testID="manual-value"
-          label={`Temperature of ${item?.label}`}
+          label={`Temperature of ${subject?.label}`}
           number
           large
           autoFocus
@@ -62,7 +72,7 @@ export function ManualEntrySheet({ onClose }: { onClose(): void }) {
           }}
           onSubmitEditing={submit}
           error={submitted && 'error' in entry ? entry.error : undefined}
-          hint={item ? `Limits ${describeLimits(item, unit)}` : undefined}
+          hint={subject ? describeTarget(subject, unit) : undefined}
           suffix={<Words kind="display">{unitSign(unit)}</Words>}
         />
         {breach && <Notice look="alarm" text={breach.alert} />}

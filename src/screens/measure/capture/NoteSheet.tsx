@@ -1,39 +1,33 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
+import { useShield } from '../../../components/layers/shield';
 import { NoteField } from '../../../components/NoteField';
 import { Notice } from '../../../components/Notice';
 import { PresetNotes } from '../../../components/PresetNotes';
-import { ResultBadge } from '../../../components/ResultBadge';
 import { StepSheet } from '../../../components/StepSheet';
-import { Words } from '../../../components/Words';
-import { formatAgainst } from '../../../domain/limits';
 import { noteProblem } from '../../../domain/note';
-import type { PresetNote } from '../../../domain/profile';
+import { useSelection } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
-import { useDisplay } from '../../../hooks/useSettings';
+import { CancelReading, DraftSummary } from './DraftSummary';
 import type { StepProps } from './step';
 
 const CORRECTIVE_QUESTION = 'Add corrective action?';
 
-export function NoteSheet({
-  draft,
-  text,
-  askedAgain,
-  notes,
-  frozen,
-}: StepProps<'note'> & { notes: PresetNote[] }) {
+export function NoteSheet({ draft, recovered, askedAgain }: StepProps<'note'>) {
   const { capture } = useServices().measuring;
-  const { unit, date, time } = useDisplay();
+  const notes = useSelection().profile?.notes ?? [];
   const failed = draft.result === 'F';
-  const tone = failed ? 'fail' : 'ink';
-  const typed = text.trim() !== '';
+  const typed = draft.typed.trim() !== '';
+  // Most presets are corrective actions, which a pass seldom needs.
+  const [folded, setFolded] = useState(!failed);
+  useShield(`${folded} ${askedAgain}`);
 
   return (
     <StepSheet
       firm
-      frozen={frozen}
       title={failed ? CORRECTIVE_QUESTION : 'Add a note?'}
       onDismiss={capture.skip}
       // The field and Skip lie where Store was, so the tail of a double tap can never pick a preset.
@@ -46,7 +40,7 @@ export function NoteSheet({
               detail={typed ? 'It will not be kept.' : 'A failed reading should say what was done.'}
             />
           )}
-          <NoteField text={text} onChange={capture.type} />
+          <NoteField text={draft.typed} onChange={capture.type} />
           <ButtonRow>
             <Button
               large
@@ -55,35 +49,27 @@ export function NoteSheet({
               onPress={capture.skip}
             />
             {typed && (
-              <Button large label="Save note" disabled={!!noteProblem(text)} onPress={capture.saveNote} />
+              <Button
+                large
+                label="Save note"
+                disabled={!!noteProblem(draft.typed)}
+                onPress={capture.saveNote}
+              />
             )}
           </ButtonRow>
         </>
       }
     >
-      <View className="flex-row flex-wrap items-center gap-x-3">
-        <ResultBadge result={draft.result} />
-        <Words kind="title" tone={tone} className="min-w-[6rem] flex-1">
-          {draft.label}
-        </Words>
-        <Words kind="lead" tone={tone}>
-          {formatAgainst(draft.value, draft, unit)}
-        </Words>
-      </View>
-      {/* After a restart, this may be someone else's reading from another day. */}
-      <Words kind="caption" tone="muted">
-        {draft.userName} · {date(draft)} {time(draft)}
-      </Words>
+      <DraftSummary draft={draft} recovered={recovered} />
       {!failed && (
-        <Button
-          look="outline"
-          className="self-start"
-          icon="undo"
-          label="Cancel reading"
-          onPress={capture.cancel}
-        />
+        <View className="flex-row flex-wrap justify-between gap-2">
+          <CancelReading draft={draft} />
+          {folded && notes.length > 0 && (
+            <Button look="outline" icon="expand-more" label="Preset notes" onPress={() => setFolded(false)} />
+          )}
+        </View>
       )}
-      <PresetNotes notes={notes} onPick={capture.saveNote} />
+      {!folded && <PresetNotes notes={notes} onPick={capture.saveNote} />}
     </StepSheet>
   );
 }

@@ -3,33 +3,34 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { Dialog } from '../../../components/Dialog';
 import { Notice } from '../../../components/Notice';
 import { Words } from '../../../components/Words';
-import { formatAgainst, judge } from '../../../domain/limits';
-import { useReadout, type Doubt } from '../../../hooks/useMeasuring';
+import { formatAgainst } from '../../../domain/limits';
+import { useReadout, type Warning } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 import type { StepProps } from './step';
 
-function titleOf(doubt: Doubt) {
-  if (doubt.kind === 'unmoved') return `Probe hasn't moved since ${doubt.since}`;
-  return doubt.kind === 'unstable' ? 'Not stable yet' : `Still ${doubt.kind}, and close to the limit`;
+function titleOf(warning: Warning) {
+  if (warning.doubt === 'unmoved') return `Probe hasn't moved since ${warning.since}`;
+  return warning.doubt === 'unstable' ? 'Not stable yet' : `Still ${warning.doubt}, and close to the limit`;
 }
 
-export function WarningDialog({ draft, doubt, frozen }: StepProps<'warning'>) {
+export function WarningDialog({ draft, warning, crossed }: StepProps<'warning'>) {
   const { capture } = useServices().measuring;
   const { unit } = useDisplay();
   // The dialog covers the live digits, which may turn red while a passing value waits here.
-  const { sample } = useReadout();
-  const failsNow = sample && judge(sample.value, draft) === 'F';
+  const { sample, failing } = useReadout();
+  const now = sample
+    ? `Now ${formatAgainst(sample.value, draft, unit)}${failing ? ', outside the limits' : ''}`
+    : 'No value now';
   return (
     <Dialog
       firm
-      frozen={frozen}
-      title={titleOf(doubt)}
+      title={titleOf(warning)}
       text={`This may not be the true temperature of ${draft.label}.`}
       onDismiss={capture.wait}
       footer={
         <ButtonRow>
-          <Button look="outline" label="Store anyway" onPress={capture.storeAnyway} />
+          <Button look="outline" label="Store anyway" disabled={crossed} onPress={capture.storeAnyway} />
           <Button label="Wait" onPress={capture.wait} />
         </ButtonRow>
       }
@@ -37,15 +38,12 @@ export function WarningDialog({ draft, doubt, frozen }: StepProps<'warning'>) {
       <Words kind="display" tone={draft.result === 'F' ? 'fail' : 'ink'} className="text-center">
         {formatAgainst(draft.value, draft, unit)}
       </Words>
-      {draft.result === 'P' && (
+      {draft.result !== 'F' && (
         <Notice
           silent
-          look={failsNow ? 'alarm' : 'plain'}
-          text={
-            sample
-              ? `Now ${formatAgainst(sample.value, draft, unit)}${failsNow ? ', outside the limits' : ''}`
-              : 'No value now'
-          }
+          look={crossed ? 'alarm' : 'plain'}
+          text={now}
+          detail={crossed ? 'The probe crossed a limit. Measure again.' : undefined}
         />
       )}
     </Dialog>

@@ -1,3 +1,3 @@
 import type { Flow } from '../../../hooks/useMeasuring';
 
-export type StepProps<Step extends Flow['step']> = Extract<Flow, { step: Step }> & { frozen: boolean };
+export type StepProps<Step extends Flow['step']> = Extract<Flow, { step: Step }>;

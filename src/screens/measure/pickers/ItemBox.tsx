@@ -1,120 +1,101 @@
-import { useMemo, useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View, type AccessibilityActionEvent } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
-import { ListRow } from '../../../components/ListRow';
-import { StepSheet } from '../../../components/StepSheet';
+import { useShield } from '../../../components/layers/shield';
+import { Rail } from '../../../components/Rail';
 import { Words } from '../../../components/Words';
-import { describeLimits, resultWord } from '../../../domain/limits';
-import { describeTally } from '../../../domain/round';
+import { progressFor } from '../../../domain/day/agenda';
+import { checkTitle } from '../../../domain/day/checks';
+import { answeredCount, describeCount, describeTally, itemsLeft } from '../../../domain/day/progress';
 import { counted } from '../../../domain/text';
-import { useScreenReaderOn, useSelection } from '../../../hooks/useMeasuring';
-import { useTodaysResults } from '../../../hooks/useReadings';
+import { useProgressInHand, useSelection, useUser } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 import { useLayout } from '../../../theme/layout';
-import type { Choice } from './ItemChoice';
 import { ItemDropdown } from './ItemDropdown';
+import { OffersSheet } from './OffersSheet';
 
 const LONGEST_LARGE_TITLE = 24;
 
-function useChoices(profileId: string): Choice[] {
-  const { items } = useSelection();
-  const { unit } = useDisplay();
-  const { data: results } = useTodaysResults(profileId);
-  return useMemo(
-    () =>
-      items.map((item) => ({
-        id: item.id,
-        label: item.label,
-        limits: describeLimits(item, unit),
-        today: results?.get(item.id),
-      })),
-    [items, results, unit],
-  );
-}
+// The dropdown's wrappers make its whole list one element to VoiceOver, so the box can be stepped through too.
+const STEPS = [
+  { name: 'next', label: 'Next item' },
+  { name: 'previous', label: 'Previous item' },
+];
 
-function useWording() {
-  const { items, item, round } = useSelection();
-  if (item) {
-    const place = `${items.indexOf(item) + 1} of ${items.length}`;
-    return { caption: `${round.resume ? 'Recheck of item' : 'Item'} ${place}`, title: item.label };
+function useWording(): { caption: string; title: string; share?: number } {
+  const { items, subject, agenda } = useSelection();
+  const inHand = useProgressInHand();
+  const display = useDisplay();
+
+  if (subject?.caption) return { caption: subject.caption, title: subject.label };
+  if (subject) {
+    const { itemId = '', label: title } = subject;
+    const progress = agenda && progressFor(agenda, itemId);
+    const list = progress?.items.map(({ item }) => item) ?? items;
+    const place = `${list.findIndex(({ id }) => id === itemId) + 1} of ${list.length}`;
+    if (progress?.kind !== 'check')
+      return { caption: progress?.groupName ? `${progress.groupName} · ${place}` : `Item ${place}`, title };
+    const share = answeredCount(progress) / list.length;
+    return { caption: `${checkTitle(progress, display)} · ${place}`, title, share };
   }
-  return round.finished
-    ? { caption: 'Round finished', title: describeTally(round, items) }
-    : { caption: counted(items.length, 'item'), title: 'Choose an item' };
+
+  const title = 'Choose an item';
+  if (!inHand || answeredCount(inHand) === 0) return { caption: counted(items.length, 'item'), title };
+  const name = inHand.kind === 'check' ? checkTitle(inHand, display) : inHand.groupName;
+  const named = (words: string) => (name ? `${name} · ${words}` : words);
+  return itemsLeft(inHand).length > 0
+    ? { caption: named(`${describeCount(inHand)} measured`), title }
+    : { caption: named(inHand.kind === 'check' ? 'Done' : 'Round finished'), title: describeTally(inHand) };
 }
 
-export function ItemBox({ profileId, onPicking }: { profileId: string; onPicking(open: boolean): void }) {
+export function ItemBox() {
   const { selection } = useServices().measuring;
-  const { item, user, round } = useSelection();
-  const choices = useChoices(profileId);
-  const { caption, title } = useWording();
-  const { short } = useLayout();
-  const screenReaderOn = useScreenReaderOn();
-  const [listOpen, setListOpen] = useState(false);
+  const { items, subject, offers } = useSelection();
+  const user = useUser();
+  const { caption, title, share } = useWording();
+  const { short, cramped } = useLayout();
+  // What lies below the box changes with its item.
+  useShield(subject?.key);
 
-  function toggle(opening: boolean) {
-    setListOpen(opening);
-    onPicking(opening);
+  function step({ nativeEvent }: AccessibilityActionEvent) {
+    const place = items.findIndex(({ id }) => id === subject?.itemId);
+    const item = items[place + (nativeEvent.actionName === 'next' ? 1 : -1)];
+    if (item) selection.chooseItem(item.id);
   }
 
-  const face = (
-    <View
-      className={`flex-1 flex-row items-center gap-3 rounded-row border bg-control px-4 ${short ? 'min-h-14 py-1' : 'min-h-[72px] py-2'} ${user && !item ? 'border-action' : 'border-line'}`}
-    >
-      <View className="flex-1">
-        <Words kind="caption" tone={item && round.resume ? 'caution' : 'muted'}>
-          {caption}
-        </Words>
-        {/* Never cut short: two labels may differ only in their last word. */}
-        <Words kind={title.length > LONGEST_LARGE_TITLE ? 'title' : 'lead'}>{title}</Words>
-      </View>
-      <Icon name="expand-more" size={24} />
-    </View>
-  );
-
-  if (!screenReaderOn) {
-    return (
-      <ItemDropdown
-        choices={choices}
-        chosenId={item?.id}
-        open={listOpen}
-        onChoose={selection.chooseItem}
-        onPicking={toggle}
-      >
-        {face}
-      </ItemDropdown>
-    );
-  }
-
-  // The dropdown's wrappers can hide its rows from a screen reader, which gets a plain list instead.
   return (
     <>
-      <Pressable
-        testID="item-picker"
-        role="button"
-        aria-label={`${caption}, ${title}`}
-        onPress={() => toggle(true)}
-        className="flex-row"
-      >
-        {face}
-      </Pressable>
-      {listOpen && (
-        <StepSheet title="Choose an item" onDismiss={() => toggle(false)}>
-          {choices.map((choice) => (
-            <ListRow
-              key={choice.id}
-              title={choice.label}
-              detail={choice.today ? `${choice.limits}, today: ${resultWord(choice.today)}` : choice.limits}
-              onPress={() => {
-                selection.chooseItem(choice.id);
-                toggle(false);
-              }}
-            />
-          ))}
-        </StepSheet>
-      )}
+      <ItemDropdown>
+        <View
+          accessible
+          role="button"
+          accessibilityActions={STEPS}
+          onAccessibilityAction={step}
+          className={`flex-1 justify-center gap-1 rounded-row border bg-control px-4 ${short ? 'min-h-14 py-1' : 'min-h-[72px] py-2'} ${user && !subject ? 'border-action' : 'border-line'}`}
+        >
+          <View className="flex-row items-center gap-3">
+            <View className="flex-1">
+              <Words
+                kind="caption"
+                tone={subject?.caption ? 'caution' : 'muted'}
+                numberOfLines={cramped ? 1 : undefined}
+              >
+                {caption}
+              </Words>
+              {/* Never cut short: two labels may differ only in their last word. */}
+              <Words kind={cramped || title.length > LONGEST_LARGE_TITLE ? 'title' : 'lead'}>{title}</Words>
+            </View>
+            <Icon name="expand-more" size={24} />
+          </View>
+          {share !== undefined && (
+            <View className="pb-1">
+              <Rail share={share} />
+            </View>
+          )}
+        </View>
+      </ItemDropdown>
+      {offers && <OffersSheet offers={offers} />}
     </>
   );
 }

@@ -1,28 +1,64 @@
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
 
 import { ResultBadge } from '../../../components/ResultBadge';
 import { Words } from '../../../components/Words';
-import type { Result } from '../../../domain/limits';
+import { describeLimits } from '../../../domain/limits';
+import { formatTemperature } from '../../../domain/temperature';
+import { useSelection } from '../../../hooks/useMeasuring';
+import { useDisplay } from '../../../hooks/useSettings';
+import type { Choice } from './choices';
 
-export interface Choice {
-  id: string;
-  label: string;
-  limits: string;
-  today: Result | undefined;
+/** Puts a group's heading above its first row, and outside the part that is pressed. */
+export function ChoiceCell({
+  item,
+  onLayout,
+  children,
+}: {
+  item: Choice;
+  onLayout?: ViewProps['onLayout'];
+  children: ReactNode;
+}) {
+  return (
+    <View onLayout={onLayout}>
+      {!!item.heading && (
+        <View className="justify-end px-4 pb-1" style={{ height: item.headingHeight }}>
+          <Words role="heading" aria-level={2} kind="label" tone="faint" numberOfLines={1}>
+            {item.heading}
+          </Words>
+        </View>
+      )}
+      {children}
+    </View>
+  );
 }
 
-export function ItemChoice({ label, limits, today }: Choice) {
+export function ItemChoice({ choice: { item, lines, rowHeight } }: { choice: Choice }) {
+  const { unit, time } = useDisplay();
+  const lastToday = useSelection().agenda?.lastToday.get(item.id);
+  const failed = lastToday?.result === 'F';
   return (
-    <View role="button" className="min-h-14 flex-row items-center gap-3 px-4 py-1.5">
+    <View accessible role="button" className="flex-row items-center gap-2 px-4" style={{ height: rowHeight }}>
       <View className="flex-1">
-        <Words kind="title" tone={today === 'F' ? 'onAlarm' : 'ink'}>
-          {label}
+        <Words kind="title" numberOfLines={lines}>
+          {item.label}
         </Words>
-        <Words kind="caption" tone="muted">
-          {limits}
+        <Words kind="caption" tone="muted" numberOfLines={1}>
+          {describeLimits(item, unit)}
         </Words>
       </View>
-      {today && <ResultBadge result={today} />}
+      {failed && <ResultBadge result="F" />}
+      {lastToday && (
+        <View className="items-end">
+          {/* The true red is too dark for the chosen row's ground. The badge carries it. */}
+          <Words kind="label" tone={failed ? 'onAlarm' : 'ink'}>
+            {formatTemperature(lastToday.value, unit)}
+          </Words>
+          <Words kind="caption" tone="muted">
+            {time(lastToday)}
+          </Words>
+        </View>
+      )}
     </View>
   );
 }

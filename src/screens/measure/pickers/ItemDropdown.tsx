@@ -1,31 +1,27 @@
-import { useRef, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Field } from '../../../components/Field';
 import { IconButton } from '../../../components/IconButton';
+import { useShield, useShieldUp } from '../../../components/layers/shield';
 import { useFreeHeight } from '../../../components/layers/useFreeHeight';
-import { useJustChanged } from '../../../components/useJustChanged';
 import { Words } from '../../../components/Words';
+import { searchKey } from '../../../domain/text';
+import { useSelection, useSideStep } from '../../../hooks/useMeasuring';
+import { useServices } from '../../../hooks/useServices';
+import { useLayout } from '../../../theme/layout';
 import { COLORS, RADII } from '../../../theme/tokens';
-import { ItemChoice, type Choice } from './ItemChoice';
+import { layOutChoices, type Choice } from './choices';
+import { ChoiceCell, ItemChoice } from './ItemChoice';
 import { nameModal } from './nameModal';
 import { SharedScroller } from './SharedScroller';
 
-interface ItemDropdownProps {
-  choices: Choice[];
-  chosenId: string | undefined;
-  open: boolean;
-  onChoose(id: string): void;
-  onPicking(open: boolean): void;
-  /** The face of the closed box. */
-  children: ReactNode;
-}
-
 const ROWS_IN_VIEW = 16;
-// Only a row that has been laid out can be scrolled to. Past this many, searching is quicker than waiting.
-const FURTHEST_OPENING_ROW = 100;
+const ROWS_ABOVE_CHOSEN = 2;
+const PADDING = 40;
+const LAST_VALUE_WIDTH = 64;
 
 const NO_MATCH = (
   <Words tone="muted" className="p-4 text-center">
@@ -33,78 +29,110 @@ const NO_MATCH = (
   </Words>
 );
 
-export function ItemDropdown({ choices, chosenId, open, onChoose, onPicking, children }: ItemDropdownProps) {
+/** The list of items. Its children are the face of the closed box. */
+export function ItemDropdown({ children }: { children: ReactElement }) {
+  const { selection } = useServices().measuring;
+  const { items, subject } = useSelection();
   const { top, bottom } = useSafeAreaInsets();
   const { freeHeight } = useFreeHeight();
+  const { textScale } = useLayout();
   const dropdown = useRef<IDropdownRef>(null);
   const scroller = useRef<ScrollView>(null);
-  const opening = useJustChanged(open);
-  const place = choices.findIndex(({ id }) => id === chosenId);
-  const opensAtChosen = place < FURTHEST_OPENING_ROW;
+  const [width, setWidth] = useState(320);
+  /** Null while the list is closed. */
+  const [search, setSearch] = useState<string | null>(null);
+  const open = search !== null;
+  useSideStep(open);
+  useShield(open);
+  const shielded = useShieldUp();
+
+  const choices = useMemo(() => {
+    const wanted = searchKey(search ?? '');
+    const matches = items.filter(({ label, group = '' }) =>
+      [label, group].some((name) => searchKey(name).includes(wanted)),
+    );
+    const labelWidth = Math.max(width / 3, width - PADDING - LAST_VALUE_WIDTH * textScale);
+    return layOutChoices(matches, { labelWidth, textScale });
+  }, [items, search, width, textScale]);
+  const chosen = choices.findIndex(({ id }) => id === subject?.itemId);
+
   return (
-    <Dropdown
-      ref={dropdown}
-      testID="item-picker"
-      data={choices}
-      value={chosenId ?? null}
-      valueField="id"
-      labelField="label"
-      itemTestIDField="id"
-      onChange={({ id }: Choice) => onChoose(id)}
-      onFocus={() => onPicking(true)}
-      onBlur={() => onPicking(false)}
-      disable={choices.length === 0}
-      search
-      // Opens at the item in hand. Left on, it would jump back there each time that a long list grows.
-      autoScroll={opening && opensAtChosen}
-      // It would be reversed when it opens upward.
-      inverted={false}
-      mode="modal"
-      backgroundColor={COLORS.scrim}
-      activeColor={COLORS.raised}
-      // Pinned to the top, so that the matches stay above the keyboard.
-      containerStyle={{
-        position: 'absolute',
-        top: top + 8,
-        maxHeight: freeHeight - bottom - 16,
-        overflow: 'hidden',
-        borderRadius: RADII.card,
-        borderColor: COLORS.line,
-        backgroundColor: COLORS.card,
-      }}
-      selectedTextProps={{ style: { display: 'none' } }}
-      flatListProps={{
-        ListEmptyComponent: NO_MATCH,
-        accessibilityLabel: 'Items',
-        role: 'group',
-        renderScrollComponent: (props) => <SharedScroller {...props} handle={scroller} />,
-        pointerEvents: opening ? 'none' : 'auto',
-        initialNumToRender: (opensAtChosen ? place : 0) + ROWS_IN_VIEW,
-      }}
-      renderLeftIcon={() => (
-        <View role="button" className="flex-1 flex-row">
-          {children}
-        </View>
-      )}
-      renderRightIcon={() => null}
-      renderItem={(choice: Choice) => <ItemChoice {...choice} />}
-      renderInputSearch={(onSearch) => (
-        <View ref={nameModal} className="flex-row items-center gap-1 p-3 pr-1">
-          <View className="flex-1">
-            <Field
-              hideLabel
-              label="Search items"
-              placeholder="Search items"
-              autoCorrect={false}
-              onChangeText={(text) => {
-                onSearch(text);
-                scroller.current?.scrollTo({ y: 0, animated: false });
-              }}
-            />
+    <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <Dropdown
+        ref={dropdown}
+        testID="item-picker"
+        data={choices}
+        value={subject?.itemId ?? null}
+        valueField="id"
+        labelField="id"
+        onChange={({ id }: Choice) => selection.chooseItem(id)}
+        onFocus={() => setSearch('')}
+        onBlur={() => setSearch(null)}
+        disable={items.length === 0}
+        search
+        // Its own scrolling would jump back to the chosen item each time that the list draws more rows.
+        autoScroll={false}
+        inverted={false}
+        mode="modal"
+        backgroundColor={COLORS.scrim}
+        activeColor={COLORS.raised}
+        // Pinned to the top, so that the matches stay above the keyboard.
+        containerStyle={{
+          position: 'absolute',
+          top: top + 8,
+          maxHeight: freeHeight - bottom - 16,
+          overflow: 'hidden',
+          borderRadius: RADII.card,
+          borderColor: COLORS.line,
+          backgroundColor: COLORS.card,
+        }}
+        selectedTextProps={{ style: { display: 'none' } }}
+        flatListProps={{
+          ListEmptyComponent: NO_MATCH,
+          CellRendererComponent: ChoiceCell,
+          accessibilityLabel: 'Items',
+          role: 'group',
+          renderScrollComponent: (props) => <SharedScroller {...props} handle={scroller} />,
+          // Its modal lies above the app's shield.
+          pointerEvents: shielded ? 'none' : 'auto',
+          initialNumToRender: ROWS_IN_VIEW,
+          initialScrollIndex: search ? 0 : Math.max(0, chosen - ROWS_ABOVE_CHOSEN),
+          getItemLayout: (rows: ArrayLike<Choice> | null | undefined, index) => {
+            const { offset, headingHeight, rowHeight } = rows![index]!;
+            return { index, offset, length: headingHeight + rowHeight };
+          },
+        }}
+        renderLeftIcon={() => children}
+        renderRightIcon={() => null}
+        renderItem={(choice: Choice) => <ItemChoice choice={choice} />}
+        renderInputSearch={() => (
+          <View ref={nameModal} className="flex-row items-center gap-1 p-3 pr-1">
+            <View className="flex-1">
+              <Field
+                hideLabel
+                label="Search items"
+                placeholder="Search items"
+                autoCorrect={false}
+                onChangeText={(text) => {
+                  setSearch(text);
+                  scroller.current?.scrollTo({ y: 0, animated: false });
+                }}
+              />
+            </View>
+            {subject && (
+              <IconButton
+                icon="checklist"
+                label="Put the item down, and show To do"
+                onPress={() => {
+                  selection.putDown();
+                  dropdown.current?.close();
+                }}
+              />
+            )}
+            <IconButton icon="close" label="Close" onPress={() => dropdown.current?.close()} />
           </View>
-          <IconButton icon="close" label="Close" onPress={() => dropdown.current?.close()} />
-        </View>
-      )}
-    />
+        )}
+      />
+    </View>
   );
 }

@@ -5,19 +5,37 @@ import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { StepSheet } from '../../../components/StepSheet';
 import { Words } from '../../../components/Words';
-import { useSelection } from '../../../hooks/useMeasuring';
+import type { User } from '../../../domain/profile';
+import { useSelection, useSideStep, useUser } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 
-export function UserBox({ onPicking }: { onPicking(open: boolean): void }) {
-  const { selection } = useServices().measuring;
-  const { users, user } = useSelection();
+/** `onClose` is given the user, unless the cook went back. */
+export function UserSheet({ onClose }: { onClose(chosen?: User): void }) {
+  const { measuring } = useServices();
+  const { users } = useSelection();
+  const inHand = useUser();
+  useSideStep();
+  return (
+    <StepSheet title="Who is measuring?" onDismiss={() => onClose()}>
+      {users.map((user) => (
+        <ListRow
+          key={user.id}
+          title={user.name}
+          icon={user.id === inHand?.id ? 'check' : 'person-outline'}
+          onPress={() => {
+            measuring.chooseUser(user);
+            onClose(user);
+          }}
+        />
+      ))}
+    </StepSheet>
+  );
+}
+
+export function UserBox() {
+  const { users } = useSelection();
+  const user = useUser();
   const [open, setOpen] = useState(false);
-
-  function toggle(opening: boolean) {
-    setOpen(opening);
-    onPicking(opening);
-  }
-
   return (
     <>
       <Pressable
@@ -25,8 +43,8 @@ export function UserBox({ onPicking }: { onPicking(open: boolean): void }) {
         role="button"
         aria-label={user ? `User: ${user.name}` : 'Choose a user'}
         disabled={users.length === 0}
-        onPress={() => toggle(true)}
-        className={`min-h-12 flex-row items-center gap-3 rounded-field border bg-control px-4 active:opacity-70 ${user ? 'border-control' : 'border-action'}`}
+        onPress={() => setOpen(true)}
+        className={`min-h-12 flex-row items-center gap-3 rounded-field border bg-control px-4 active:bg-raised ${user ? 'border-control' : 'border-action'}`}
       >
         <Icon name="person-outline" size={24} />
         <Words kind="title" numberOfLines={1} className="flex-1">
@@ -34,21 +52,7 @@ export function UserBox({ onPicking }: { onPicking(open: boolean): void }) {
         </Words>
         <Icon name="expand-more" size={24} />
       </Pressable>
-      {open && (
-        <StepSheet title="Who is measuring?" onDismiss={() => toggle(false)}>
-          {users.map(({ id, name }) => (
-            <ListRow
-              key={id}
-              title={name}
-              icon={id === user?.id ? 'check' : 'person-outline'}
-              onPress={() => {
-                selection.chooseUser(id);
-                toggle(false);
-              }}
-            />
-          ))}
-        </StepSheet>
-      )}
+      {open && <UserSheet onClose={() => setOpen(false)} />}
     </>
   );
 }

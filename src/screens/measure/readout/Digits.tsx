@@ -1,22 +1,20 @@
 import { Text, View } from 'react-native';
 
 import { Words } from '../../../components/Words';
-import { judge } from '../../../domain/limits';
 import { formatNumber, unitSign } from '../../../domain/temperature';
-import { useReadout, useSelection } from '../../../hooks/useMeasuring';
+import { useReadout } from '../../../hooks/useMeasuring';
 import { useDisplay } from '../../../hooks/useSettings';
 import { useLayout } from '../../../theme/layout';
 import { COLORS } from '../../../theme/tokens';
 
 export function Digits() {
-  const { sample, outOfRange } = useReadout();
-  const { item } = useSelection();
+  const { sample, outOfRange, failing } = useReadout();
   const { unit } = useDisplay();
   const { short, twoPanes } = useLayout();
   const size = short ? 68 : twoPanes ? 128 : 88;
   // Fixed, as a browser would make the line taller for the small unit.
   const height = Math.ceil(size * 1.1);
-  const tone = !sample ? 'faint' : item && judge(sample.value, item) === 'F' ? 'fail' : 'ink';
+  const tone = !sample ? 'faint' : failing ? 'fail' : 'ink';
   return (
     <View className="items-center justify-center" style={{ minHeight: height }}>
       {outOfRange ? (

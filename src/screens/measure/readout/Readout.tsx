@@ -2,27 +2,36 @@ import { View } from 'react-native';
 
 import { Notice } from '../../../components/Notice';
 import { Words } from '../../../components/Words';
-import { describeBreach, describeLimits } from '../../../domain/limits';
+import { describeBreach } from '../../../domain/limits';
 import { describeRange } from '../../../domain/temperature';
 import { useReadout, useSelection } from '../../../hooks/useMeasuring';
 import { useDisplay } from '../../../hooks/useSettings';
 import { useLayout } from '../../../theme/layout';
 import { Battery } from './Battery';
+import { describeTarget } from './describeTarget';
 import { Digits } from './Digits';
 import { StabilityPill } from './StabilityPill';
 import { Trace } from './Trace';
 import { useLinkNotice } from './useLinkNotice';
 
+interface ReadoutProps {
+  /** The digits are pinned above, while this card scrolls. */
+  withoutDigits?: boolean;
+  onCheckUnit(): void;
+}
+
 /** The live value. It is the only part of the screen that renders again with each sample. */
-export function Readout({ onCheckUnit }: { onCheckUnit(): void }) {
-  const { sample, outOfRange, run, stable, creep, unmovedSince } = useReadout();
-  const { item } = useSelection();
+export function Readout({ withoutDigits, onCheckUnit }: ReadoutProps) {
+  const { sample, outOfRange, run, stable, seldom, failing, unmovedSince } = useReadout();
+  const { subject } = useSelection();
   const { unit } = useDisplay();
-  const { short, cramped, textScale } = useLayout();
+  const { short, textScale } = useLayout();
   const linkNotice = useLinkNotice(onCheckUnit);
 
-  const breach = sample && item && describeBreach(sample.value, item, unit);
+  const breach = failing && sample && subject && describeBreach(sample.value, subject.limits, unit);
   const unmoved = unmovedSince ? `Probe hasn't moved since ${unmovedSince}` : undefined;
+  // A probe is out of the limits whenever it is between foods. Only a real fail may turn the whole card red.
+  const realFail = failing && stable && !unmoved;
 
   function banner() {
     if (linkNotice) return <Notice {...linkNotice} />;
@@ -30,25 +39,41 @@ export function Readout({ onCheckUnit }: { onCheckUnit(): void }) {
     if (breach)
       return <Notice silent testID="limit-alert" look="alarm" text={breach.alert} detail={unmoved} />;
     if (unmoved) return <Notice look="caution" text={unmoved} />;
-    return <Trace run={run} limits={item} />;
+    if (seldom)
+      return (
+        <Notice
+          look="caution"
+          text="Too few values to be Stable"
+          detail="Set the probe to send each second"
+        />
+      );
+    return subject && <Trace run={run} limits={subject.limits} />;
   }
+  const told = banner();
+
+  // The space is kept for as long as there is an item, so that nothing moves when an alert comes or goes.
+  const bannerSpace = told && (
+    <View className="justify-center" style={{ minHeight: 48 * textScale }}>
+      {told}
+    </View>
+  );
 
   return (
     <View
-      className={`rounded-card border ${short ? 'gap-1 p-2' : 'gap-2 p-4'} ${breach ? 'border-alarm bg-failGround' : 'border-hairline bg-card'}`}
+      testID="readout"
+      className={`rounded-card border ${short ? 'gap-1 p-2' : 'gap-2 p-4'} ${realFail ? 'border-alarm bg-failGround' : 'border-hairline bg-card'}`}
     >
-      {!cramped && <Digits />}
-      <Battery className={cramped ? 'self-center' : 'absolute right-3 top-2'} />
-      <View className={`items-center justify-center gap-x-2 ${short ? 'flex-row flex-wrap' : 'gap-y-2'}`}>
+      {withoutDigits ? bannerSpace : <Digits />}
+      <View
+        className={`items-center justify-center gap-x-2 ${short || !subject ? 'flex-row flex-wrap' : 'gap-y-2'}`}
+      >
         <Words kind={short ? 'label' : 'title'} tone="muted" className="text-center">
-          {item ? `Limits ${describeLimits(item, unit)}` : 'No item chosen'}
+          {subject ? describeTarget(subject, unit) : 'No item chosen'}
         </Words>
-        <StabilityPill hasValue={!!sample} stable={stable} creep={creep} failing={!!breach} />
+        <StabilityPill />
       </View>
-      {/* The space is always kept, so that nothing moves when an alert comes or goes. */}
-      <View className="justify-center" style={{ minHeight: 48 * textScale }}>
-        {banner()}
-      </View>
+      <Battery className={withoutDigits ? 'self-center' : 'absolute right-3 top-2'} />
+      {!withoutDigits && bannerSpace}
     </View>
   );
 }

@@ -2,27 +2,21 @@ import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { Words } from '../../../components/Words';
-import type { Creep } from '../../../domain/stability';
+import { useReadout } from '../../../hooks/useMeasuring';
 import { useLayout } from '../../../theme/layout';
 
-interface StabilityPillProps {
-  hasValue: boolean;
-  stable: boolean;
-  creep: Creep | null;
-  failing: boolean;
-}
-
-function lookOf({ hasValue, stable, creep, failing }: StabilityPillProps) {
-  if (!hasValue) return { text: 'No value', icon: 'remove', tone: 'faint' } as const;
+function lookOf({ sample, stable, seldom, creep, failing }: ReturnType<typeof useReadout>) {
+  if (!sample) return { text: 'No value', icon: 'remove', tone: 'faint' } as const;
   if (creep === 'rising') return { text: 'Rising', icon: 'trending-up', tone: 'caution' } as const;
   if (creep === 'falling') return { text: 'Falling', icon: 'trending-down', tone: 'caution' } as const;
   // Green would say that all is well.
   if (stable) return { text: 'Stable', icon: 'check', tone: failing ? 'ink' : 'good' } as const;
+  if (seldom) return { text: 'Too slow', icon: 'hourglass-empty', tone: 'caution' } as const;
   return { text: 'Settling', icon: 'more-horiz', tone: 'muted' } as const;
 }
 
-export function StabilityPill(props: StabilityPillProps) {
-  const { text, icon, tone } = lookOf(props);
+export function StabilityPill() {
+  const { text, icon, tone } = lookOf(useReadout());
   const { textScale } = useLayout();
   return (
     <View

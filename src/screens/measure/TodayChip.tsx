@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { Words } from '../../components/Words';
+import { toDoOf } from '../../domain/day/agenda';
+import { useSelection } from '../../hooks/useMeasuring';
+
+/** Opens Today, and counts what is waiting there. */
+export function TodayChip({ profileId }: { profileId: string }) {
+  const navigation = useNavigation();
+  const { agenda } = useSelection();
+  const count = agenda
+    ? agenda.batches.length + toDoOf(agenda).filter(({ kind }) => kind !== 'round').length
+    : 0;
+  return (
+    <Pressable
+      testID="today"
+      role="button"
+      aria-label="Today"
+      accessibilityHint={`${count} to do`}
+      onPress={() => navigation.navigate('Today', { profileId })}
+      className="min-h-12 min-w-12 items-center justify-center active:opacity-70"
+    >
+      <View className="min-h-9 flex-row items-center gap-1.5 rounded-full bg-control px-3 py-1">
+        <Icon name="today" size={18} />
+        {count > 0 && (
+          <Words kind="label" tone="caution">
+            {count}
+          </Words>
+        )}
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,54 @@
+import type { FoodItem } from '../../../domain/profile';
+import { characterCount, nameKey } from '../../../domain/text';
+
+/** A row of the item list. Its place is worked out beforehand, so that the list can open at any of them. */
+export interface Choice {
+  id: string;
+  item: FoodItem;
+  /** On the first row of a group. */
+  heading: string | undefined;
+  lines: number;
+  headingHeight: number;
+  rowHeight: number;
+  offset: number;
+}
+
+interface Room {
+  /** What the label has of the row. */
+  labelWidth: number;
+  textScale: number;
+}
+
+const NO_GROUP = 'Other items';
+// Generous for this typeface, as lines also break early, between words.
+const CHARACTER_WIDTH = 10;
+const LINE_HEIGHT = 22;
+const CAPTION_HEIGHT = 16;
+const PADDING = 18;
+
+/** Each group's items together, the groups in the order that the list first names them. */
+function inGroups(items: readonly FoodItem[]): FoodItem[][] {
+  const groups = new Map<string, FoodItem[]>();
+  for (const item of items) {
+    const key = nameKey(item.group ?? '');
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key)!.push(item);
+  }
+  return [...groups.values()];
+}
+
+export function layOutChoices(items: readonly FoodItem[], { labelWidth, textScale }: Room): Choice[] {
+  const headed = items.some(({ group }) => group);
+  let end = 0;
+  return inGroups(items).flatMap((members) =>
+    members.map((item, place) => {
+      const heading = headed && place === 0 ? (item.group ?? NO_GROUP) : undefined;
+      const lines = Math.ceil((characterCount(item.label) * CHARACTER_WIDTH * textScale) / labelWidth);
+      const headingHeight = heading ? Math.ceil(LINE_HEIGHT * textScale) + PADDING : 0;
+      const rowHeight = Math.ceil((lines * LINE_HEIGHT + CAPTION_HEIGHT) * textScale) + PADDING;
+      const offset = end;
+      end += headingHeight + rowHeight;
+      return { id: item.id, item, heading, lines, headingHeight, rowHeight, offset };
+    }),
+  );
+}

@@ -1,0 +1,59 @@
+import { describeAction, describeValueAt, type OpenFail } from '../../domain/day/fails';
+import type { Display } from '../../domain/display';
+import { judge } from '../../domain/limits';
+import type { FoodItem, Profile } from '../../domain/profile';
+import type { Reading } from '../../domain/reading';
+import { fullLabel } from '../../domain/shortLabel';
+import type { Stamp } from '../../domain/time';
+import type { Outcome, Subject } from './subject';
+
+export const outcomeOfReading = (reading: Reading, title = 'Reading stored'): Outcome => ({
+  entry: { ...reading, kind: 'reading' },
+  result: reading.result,
+  title,
+});
+
+/** `followsOn` ties a recheck to its fail, and carries over the answer that the fail was given. */
+function subjectOf(profile: Profile, item: FoodItem, followsOn?: Pick<Reading, 'about' | 'answer'>) {
+  const { id: itemId, label, low, high } = item;
+  return {
+    itemId,
+    limits: { low, high },
+    outcomeOf(measurement) {
+      const result = judge(measurement.value, item);
+      const snapshot = { itemId, label, low, high, location: profile.location };
+      return {
+        ...outcomeOfReading(
+          { ...measurement, ...snapshot, ...followsOn, result, note: null },
+          profile.practice ? 'Practice reading stored' : undefined,
+        ),
+        ...(item.ask && !followsOn && { ask: item.ask }),
+      };
+    },
+  } satisfies Partial<Subject>;
+}
+
+export const foodSubject = (profile: Profile, item: FoodItem): Subject => ({
+  ...subjectOf(profile, item),
+  key: item.id,
+  label: item.label,
+  offer: { title: 'New reading', detail: 'It says nothing of the earlier fail' },
+});
+
+export function recheckSubject(
+  profile: Profile,
+  item: FoodItem,
+  fail: OpenFail,
+  now: Stamp,
+  display: Display,
+): Subject {
+  const { id, first, latest } = fail;
+  const failed = describeValueAt(latest, now, display);
+  return {
+    ...subjectOf(profile, item, { about: id, ...(first.answer && { answer: first.answer }) }),
+    key: id,
+    label: fullLabel(first),
+    caption: `Recheck of ${failed}`,
+    offer: { title: `Recheck ${fullLabel(first)}`, detail: `${failed} · ${describeAction(fail)}` },
+  };
+}

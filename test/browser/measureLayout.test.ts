@@ -1,0 +1,118 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import type { Locator, Page } from 'playwright-core';
+
+import { serveApp } from './support/app';
+import { assertAccessible, SIZES } from './support/browser';
+import {
+  button,
+  chooseItem,
+  chooseUser,
+  importChecklist,
+  openProfile,
+  shown,
+  tap,
+  waitForText,
+} from './support/jobs';
+import { BEFORE_NOON, checklistOf, openKitchen } from './support/round';
+
+const openApp = serveApp();
+
+/** Whether all of it is on screen, with nothing over it, and no scroller cutting it. */
+const isInSight = (part: Locator) =>
+  part.evaluate((element) => {
+    const { left, right, top, bottom } = element.getBoundingClientRect();
+    return [top + 2, bottom - 2].every((y) =>
+      element.contains(document.elementFromPoint((left + right) / 2, y)),
+    );
+  });
+
+async function assertCoreInSight(page: Page) {
+  await button(page, 'View Readings').click({ trial: true });
+  const parts = [shown(page, 'live-value'), shown(page, 'item-picker'), button(page, 'Store Reading')];
+  for (const part of parts) assert.ok(await isInSight(part), `${part} is out of sight`);
+}
+
+for (const [name, viewport, textScale] of [
+  ['a small phone', SIZES.small, 1],
+  ['a phone on its side', { width: 852, height: 393 }, 1],
+  ['the narrowest phone', { width: 320, height: 568 }, 1],
+  ['a small phone at 200% text', SIZES.small, 2],
+] as const) {
+  test(`on ${name} the digits, the item and Store stay in sight, in To do and after a fail in a check`, async (t) => {
+    const { page, context } = await openApp(t, { viewport, textScale });
+    await context.clock.install({ time: BEFORE_NOON });
+    await page.reload();
+    await openKitchen(page, checklistOf(10, { check: true }), 9.2);
+    await shown(page, 'to-do-row').scrollIntoViewIfNeeded();
+    await assertCoreInSight(page);
+    await tap(page, /^Fridges, 12:00/);
+    await waitForText(page, 'stability', 'Stable');
+    for (const step of ['Store Reading', 'Discarded', 'OK']) await tap(page, step);
+    await waitForText(page, 'item-picker', '2 of 10Food 2');
+    await button(page, 'Recheck Food 1').scrollIntoViewIfNeeded();
+    await assertCoreInSight(page);
+  });
+}
+
+test('the list of 500 items opens at item 300, and scrolls on to the last without jumping back', async (t) => {
+  const { page } = await openApp(t);
+  await importChecklist(page, checklistOf(500));
+  await openProfile(page);
+  await shown(page, 'item-picker').click();
+  await page.getByRole('textbox', { name: 'Search items' }).fill('300');
+  await tap(page, /^Food 300/);
+  await shown(page, 'item-picker').click();
+  const list = page.getByRole('group', { name: 'Items' });
+  const waitForSight = async (label: string) =>
+    page.waitForFunction(
+      (row) => row!.getBoundingClientRect().top > 0 && row!.getBoundingClientRect().bottom < innerHeight,
+      await list.getByText(label, { exact: true }).elementHandle(),
+    );
+  await waitForSight('Food 300');
+  await list.evaluate((element) => element.scrollTo(0, element.scrollHeight));
+  await waitForSight('Food 500');
+});
+
+test('To do, the grouped list, a question and the offer of a recheck are accessible', async (t) => {
+  const { page, context } = await openApp(t);
+  await context.clock.install({ time: BEFORE_NOON });
+  await page.reload();
+  const fridges = checklistOf(2, { check: true });
+  const pie = {
+    label: "Shepherd's pie",
+    low: 63,
+    high: 300,
+    unit: 'C',
+    group: 'Cooking',
+    ask: 'Which tray?',
+  };
+  await importChecklist(page, { ...fridges, items: [...fridges.items, pie] });
+  await openProfile(page);
+  await chooseUser(page);
+  await shown(page, 'to-do-row').waitFor();
+  await assertAccessible(page);
+
+  await shown(page, 'item-picker').click();
+  await page.getByRole('textbox', { name: 'Search items' }).fill('Shepherd’s');
+  await page.getByRole('heading', { name: 'Cooking' }).waitFor();
+  await tap(page, /^Shepherd's pie/);
+  await tap(page, 'Manual entry');
+  await shown(page, 'manual-value').fill('50');
+  await page.keyboard.press('Enter');
+  await shown(page, 'ask-value').fill('top');
+  await assertAccessible(page);
+  for (const step of ['Continue', 'Discarded']) await tap(page, step);
+  await waitForText(page, 'confirmation', "Shepherd's pie: top");
+  await assertAccessible(page);
+  await tap(page, 'OK');
+
+  await shown(page, 'item-picker').click();
+  await button(page, /^Shepherd's pie .* 50\.0 °C 11:3\d$/).waitFor();
+  await assertAccessible(page);
+  await tap(page, 'Close');
+  await chooseItem(page, "Shepherd's pie");
+  await button(page, /^New reading/).waitFor();
+  await assertAccessible(page);
+});
