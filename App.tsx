@@ -23,7 +23,7 @@ import { appForeground } from './src/platform/foreground';
 import { deviceExportFiles } from './src/platform/exportFiles';
 import { keepOfflineCopy, takeUpNewVersion } from './src/platform/offlineCopy';
 import { devicePrinter } from './src/platform/printer';
-import { claimRecords } from './src/platform/recordsClaim';
+import { claimRecords, recordsAreKept } from './src/platform/recordsClaim';
 import { openRecordsFile } from './src/platform/recordsFile';
 import { regionalDateStyle, regionalUnit } from './src/platform/region';
 import { deviceScreenReader } from './src/platform/screenReader';
@@ -57,6 +57,7 @@ async function launch() {
       printer: devicePrinter,
       crashReporter: deviceCrashReporter,
       backupDevices,
+      recordsAreKept,
     });
     return { services, draftProfileId: await services.measuring.recoverDraft() };
   } catch (error) {

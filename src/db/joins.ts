@@ -29,7 +29,8 @@ export async function uniteProfiles(tx: Transaction, one: string, other: string)
     keys,
   );
   await tx.runAsync(
-    `UPDATE profiles SET reading_count = profiles.reading_count + gone.reading_count
+    `UPDATE profiles SET reading_count = profiles.reading_count + gone.reading_count,
+       saved_seq = min(profiles.saved_seq, gone.saved_seq)
      FROM profiles AS gone WHERE profiles.key = ? AND gone.key = ?`,
     keys,
   );

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 import { Linking, Platform } from 'react-native';
 
 import type { ChecklistFiles, OfferedFile } from './checklistFiles.types';
@@ -12,6 +12,15 @@ const offer = (uri: string, isCopy: boolean): OfferedFile => ({
   name: uri.startsWith('file:') ? new File(uri).name : undefined,
   size: () => new File(uri).size,
   bytes: () => new File(uri).bytes(),
+  async bytesAt(start, length) {
+    const handle = new File(uri).open(FileMode.ReadOnly);
+    try {
+      handle.offset = start;
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
   release() {
     if (isCopy) new File(uri).delete();
   },

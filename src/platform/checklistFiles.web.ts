@@ -12,6 +12,7 @@ export const deviceChecklistFiles: ChecklistFiles = {
       name: file.name,
       size: () => file.size,
       bytes: async () => new Uint8Array(await file.arrayBuffer()),
+      bytesAt: async (start, length) => new Uint8Array(await file.slice(start, start + length).arrayBuffer()),
       release: () => URL.revokeObjectURL(uri),
     };
   },

@@ -19,3 +19,5 @@ export async function claimRecords() {
   claimed = true;
   void navigator.storage.persist();
 }
+
+export const recordsAreKept = () => navigator.storage.persisted();

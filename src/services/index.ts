@@ -4,6 +4,7 @@ import type { Unit } from '../domain/temperature';
 import type { DateStyle } from '../domain/time';
 import type { CrashReporter } from '../platform/crashReporter.types';
 import { createCloudBackup } from './backup';
+import { createBackupFile } from './backupFile';
 import { createChecklists } from './checklists';
 import { createCore, type Core } from './core';
 import { createDay } from './day';
@@ -21,6 +22,7 @@ type Devices = Pick<Core, 'clock' | 'newId'> &
   Parameters<typeof createProbes>[0] &
   Parameters<typeof createChecklists>[1] &
   Parameters<typeof createExports>[1] &
+  Parameters<typeof createBackupFile>[1] &
   Pick<MeasuringParts, 'buzzer' | 'screenReader'> & {
     sql: Sql;
     /** The region's unit, used until one is chosen. */
@@ -55,6 +57,7 @@ export async function createServices(devices: Devices) {
     profileEditing: createProfileEditing(core),
     checklists: createChecklists(core, devices),
     exports: createExports(core, devices),
+    backupFile: createBackupFile(core, devices),
     backup: createCloudBackup(core, devices.backupDevices),
   };
 }

@@ -1,4 +1,4 @@
-import type { Database } from '../db/database';
+import type { Database, Transaction } from '../db/database';
 import { insertEntries, thisPhone } from '../db/entries';
 import { addEntries } from '../db/journal';
 import { findProfile, ProfileDeletedError } from '../db/profiles';
@@ -24,7 +24,17 @@ export function createJournal({ db, clock, newId, changes }: JournalParts) {
     ...fields,
   });
 
+  async function joinWithin(tx: Transaction, one: string, other: string) {
+    const phoneId = await thisPhone(tx);
+    await addEntries(tx, [
+      stamped({ kind: 'join', profileId: one, other }, phoneId),
+      stamped({ kind: 'join', profileId: other, other: one }, phoneId),
+    ]);
+  }
+
   return {
+    joinWithin,
+
     /** Writes entries of one profile, all or none, ahead of other work. */
     async add(first: NewEntry, ...others: NewEntry[]) {
       await db.runFirst(async (sql) => {
@@ -40,13 +50,7 @@ export function createJournal({ db, clock, newId, changes }: JournalParts) {
 
     /** Makes two profiles one kitchen, on every phone that has either. This phone need not have both yet. */
     async join(one: string, other: string) {
-      await db.transaction(async (tx) => {
-        const phoneId = await thisPhone(tx);
-        await addEntries(tx, [
-          stamped({ kind: 'join', profileId: one, other }, phoneId),
-          stamped({ kind: 'join', profileId: other, other: one }, phoneId),
-        ]);
-      });
+      await db.transaction((tx) => joinWithin(tx, one, other));
       changes.announce('profiles', 'record');
     },
   };

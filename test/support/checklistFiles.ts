@@ -32,6 +32,7 @@ export const fileBytes = (content: object | string) =>
 export const anOfferedFile = (bytes: Uint8Array, changes: Partial<OfferedFile> = {}): OfferedFile => ({
   size: () => bytes.length,
   bytes: async () => bytes,
+  bytesAt: async (start, length) => bytes.subarray(start, start + length),
   release() {},
   ...changes,
 });

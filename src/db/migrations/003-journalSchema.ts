@@ -19,6 +19,8 @@ CREATE TABLE profiles (
   practice INTEGER NOT NULL DEFAULT 0,
   -- The ids of the recipients that are not ticked on this phone.
   unticked TEXT NOT NULL DEFAULT '[]',
+  -- Its readings up to this seq are in a backup file.
+  saved_seq INTEGER NOT NULL DEFAULT 0,
   reading_count INTEGER NOT NULL DEFAULT 0
 ) STRICT;
 

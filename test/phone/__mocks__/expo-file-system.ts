@@ -91,7 +91,14 @@ export class File extends Entry {
   open() {
     if (!this.uri.startsWith('file:')) throw new Error(`File handle is not supported for ${this.uri}`);
     contentOf(this.uri);
-    return { writeBytes: (bytes: Uint8Array) => append(this.uri, bytes), close() {} };
+    const handle = {
+      offset: 0,
+      readBytes: (length: number) =>
+        new Uint8Array(contentOf(this.uri).subarray(handle.offset, (handle.offset += length))),
+      writeBytes: (bytes: Uint8Array) => append(this.uri, bytes),
+      close() {},
+    };
+    return handle;
   }
 
   rename(name: string) {
@@ -134,4 +141,4 @@ export class Directory extends Entry {
 
 export const Paths = { cache: new Directory(CACHE) };
 
-export const FileMode = { WriteOnly: 'w' };
+export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
