@@ -1,3 +1,4 @@
+import { isFail } from '../domain/cooling/batch';
 import { agendaOf, MOST_OLDER_FAILS, olderBefore, type Agenda } from '../domain/day/agenda';
 import { daysOf, MARGIN_DAYS, type DayFacts, type DayRecord } from '../domain/day/days';
 import { closedEntry, notInUseEntry, signOffEntry, takenBackEntry } from '../domain/day/entries';
@@ -5,8 +6,8 @@ import type { EntryKind } from '../domain/journal/entry';
 import type { Profile } from '../domain/profile';
 import type { StoredReading } from '../domain/reading';
 import { dayOf, type Day, type Stamp } from '../domain/time';
-import { lastAccuracyChecks } from './accuracy';
-import { countOlderFailedBatches, unsettledBatches } from './batches';
+import { accuracyChecksBetween, lastAccuracyChecks } from './accuracy';
+import { batchesMatching, countOlderFailedBatches, unsettledBatches } from './batches';
 import type { Sql } from './database';
 import { entriesAbout, entriesBetween, instantsOf, selectEntries } from './entries';
 import { countNeedingActionBefore, needingActionSince, readingsOfSameFails } from './fails';
@@ -51,6 +52,19 @@ async function factsBetween(
   } satisfies DayFacts;
 }
 
+async function othersBetween(sql: Sql, profileId: string, fromDay: Day, toDay: Day, now: Stamp) {
+  const batches = await batchesMatching(sql, { profileId, fromDay, toDay }, now);
+  const probeChecks = await accuracyChecksBetween(sql, profileId, fromDay, toDay);
+  const on = (day: Day, entries: { id: string }[]) => entries.map(({ id }) => ({ id, day }));
+  return [
+    // A batch can fail with no new entry, so one that has failed is listed once more.
+    ...batches.flatMap((batch) =>
+      on(dayOf(batch.start), [...batch.measurements, ...batch.notes, ...(isFail(batch) ? [batch] : [])]),
+    ),
+    ...probeChecks.flatMap((check) => on(dayOf(check), check.points)),
+  ];
+}
+
 /** One record for each day, both ends included. */
 export async function readDays(
   sql: Sql,
@@ -60,7 +74,8 @@ export async function readDays(
   now: Stamp,
 ): Promise<DayRecord[]> {
   const facts = await factsBetween(sql, profileId, fromDay - MARGIN_DAYS, toDay + MARGIN_DAYS);
-  return daysOf(facts, fromDay, toDay, now);
+  const others = await othersBetween(sql, profileId, fromDay, toDay, now);
+  return daysOf({ ...facts, others }, fromDay, toDay, now);
 }
 
 export async function readAgenda(sql: Sql, profile: Profile, now: Stamp): Promise<Agenda> {

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 
 import { addNote, anAmendment } from '../../test/support/amendments';
 import { aProfile, aReading } from '../../test/support/builders';
+import { aBatchStart, anAccuracyPoint } from '../../test/support/cooling';
 import { createTestCore } from '../../test/support/core';
 import { at, fridgesAt, TODAY } from '../../test/support/dayFacts';
 import { createFakeClock } from '../../test/support/fakeClock';
@@ -90,6 +91,22 @@ test('what arrives while the sign-off is being typed is a change since it', asyn
   await read(at('07:59'));
   await day.signOff(profile.id, shown, 'Late shift', '');
   assert.equal((await record()).changedSinceSignOff, true);
+});
+
+test('cooling is on the card, and a batch that fails or a probe check is a change since sign-off', async () => {
+  const { day, clock, profile, receive, record, card } = await aKitchen();
+  const changedBy = async (change: () => unknown) => {
+    await day.signOff(profile.id, await record(), 'Late shift', '');
+    await change();
+    return (await record()).changedSinceSignOff;
+  };
+  await day.close(profile.id, TODAY, 'Late shift');
+  assert.equal(await changedBy(() => receive([aBatchStart(profile.id, clock.now())])), true);
+  assert.equal(await changedBy(() => clock.skip(119 * MINUTE_MS)), false);
+  assert.equal(await card(), '1 cooling');
+  assert.equal(await changedBy(() => clock.skip(2 * MINUTE_MS)), true);
+  assert.equal(await card(), '1 open fail');
+  assert.equal(await changedBy(() => receive([anAccuracyPoint(profile.id, clock.now())])), true);
 });
 
 test('an old fail stays open until it has an action, and a great many are counted only so far', async () => {

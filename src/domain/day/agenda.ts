@@ -1,6 +1,6 @@
 // What a kitchen has in hand at one moment: the source of To do, the item box and a profile's card.
 import type { AccuracyCheck } from '../accuracy/check';
-import type { Batch } from '../cooling/batch';
+import { isOpenFail, isRunning, type Batch } from '../cooling/batch';
 import type { Display } from '../display';
 import type { FoodItem, Profile } from '../profile';
 import type { StoredReading } from '../reading';
@@ -130,9 +130,14 @@ export function describeToDo(task: ToDo, now: Stamp, display: Display): { title:
   }
 }
 
-/** "1 open fail · Fridges overdue". `otherFails` are those that are no readings: cooling that failed. */
-export function describeAgenda({ openFails, olderFails, checks, now }: Agenda, otherFails = 0): string {
-  const fails = openFails.length + olderFails + otherFails;
+export const openFailCount = ({ openFails, olderFails, batches }: Agenda) =>
+  openFails.length + olderFails + batches.filter(isOpenFail).length;
+
+/** "1 open fail · Fridges overdue" */
+export function describeAgenda(agenda: Agenda): string {
+  const { batches, checks, now } = agenda;
+  const fails = openFailCount(agenda);
+  const cooling = batches.filter(isRunning).length;
   const named = (state: Check['state']) => {
     const found = waitingChecks(checks).filter((check) => check.state === state);
     return (
@@ -143,6 +148,7 @@ export function describeAgenda({ openFails, olderFails, checks, now }: Agenda, o
   const missed = checks.filter(({ day, state }) => day === dayOf(now) && state === 'missed').length;
   return [
     fails > 0 && countedUpTo(fails, 'open fail'),
+    cooling > 0 && `${cooling} cooling`,
     named('overdue'),
     named('due'),
     missed > 0 && `${counted(missed, 'check')} missed`,

@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Words } from '../../components/Words';
-import { describeAgenda } from '../../domain/day/agenda';
+import { describeAgenda, openFailCount } from '../../domain/day/agenda';
 import type { ProfileHeading } from '../../domain/profile';
 import { counted } from '../../domain/text';
 import { useAgenda } from '../../hooks/useDay';
@@ -14,7 +14,7 @@ function TodayLine({ id, name }: ProfileHeading) {
   const navigation = useNavigation();
   const { data: agenda, error } = useAgenda(id);
   const waiting = agenda && describeAgenda(agenda);
-  const failing = agenda && agenda.openFails.length + agenda.olderFails > 0;
+  const failing = agenda && openFailCount(agenda) > 0;
   const tone = failing ? 'fail' : waiting || error ? 'caution' : 'muted';
   const line = error ? 'Could not read what is due' : agenda && (waiting || 'Nothing due');
   return (

@@ -1,0 +1,99 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import type { Reading } from '../../src/domain/reading';
+import { MINUTE_MS } from '../../src/domain/time';
+import { aProfile, aReading } from '../support/builders';
+import { at, fridgesAt, TODAY } from '../support/dayFacts';
+import { fakeBle } from './__mocks__/react-native-ble-plx';
+import { button, elapse, launchApp, press, rememberProbe, seed, tap } from './support/app';
+
+/** It is 12:01, in a kitchen that has had checks at 07:00 and 12:00 for a week. */
+async function launchKitchen(...readings: Partial<Reading>[]) {
+  const made = at('12:00', TODAY - 7).instant;
+  const profile = aProfile({ ...fridgesAt('07:00', '12:00'), createdAt: made, updatedAt: made });
+  await seed(
+    profile,
+    readings.map((changes) => aReading(profile, changes)),
+  );
+  await launchApp();
+}
+
+const openToday = () => tap(/^Today at Harbour Kitchen/);
+const chooseDay = (name: RegExp) => press(screen.getByRole('radio', { name }));
+
+async function signAs(name: string, confirmLabel: string) {
+  await tap('Who is signing?');
+  await press(screen.getByRole('radio', { name }));
+  await tap(confirmLabel);
+}
+
+test("a profile's card follows the clock, and opens Today without touching Bluetooth", async () => {
+  await rememberProbe(4);
+  await launchKitchen({ ...at('07:02'), value: 9600, note: 'Door closed' });
+  expect(screen.getByTestId('today-line')).toHaveTextContent(/1 open fail · Fridges due · 1 check missed/);
+  await elapse(29 * MINUTE_MS);
+  await elapse(100);
+  expect(screen.getByTestId('today-line')).toHaveTextContent(/Fridges overdue/);
+
+  await openToday();
+  expect(screen.getByTestId('open-fail')).toHaveTextContent(/Walk-in.*Early shift · Door closed/);
+  const [morning, noon] = screen.getAllByTestId('check-row');
+  expect(morning).toHaveTextContent(/Missed · 2 of 3 not measured/);
+  expect(noon).toHaveTextContent(/Overdue · 0 of 3/);
+  expect(fakeBle.hasManager()).toBe(false);
+});
+
+test('an older fail is unfolded on Today, and closes when its action is noted', async () => {
+  await launchKitchen({ ...at('15:00', TODAY - 3), value: 9600 });
+  await openToday();
+  expect(screen.queryByTestId('open-fail')).toBeNull();
+  await tap(/^1 older fail/);
+  expect(within(screen.getByTestId('open-fail')).queryByRole('button', { name: 'Recheck' })).toBeNull();
+  await tap('Add an action');
+  await press(screen.getByRole('checkbox', { name: 'Discarded' }));
+  await signAs('Late shift', 'Save note');
+  expect(screen.queryByText('Open fails')).toBeNull();
+});
+
+test('a past day is closed, signed off, and shows a change when Closed is taken back', async () => {
+  await launchKitchen(at('15:00', TODAY - 2));
+  await openToday();
+  await chooseDay(/^Mon.*2 missed/);
+  expect(screen.queryByRole('button', { name: 'Closed' })).toBeNull();
+
+  await chooseDay(/^Tue.*2 missed/);
+  await tap('Closed');
+  await signAs('Late shift', 'Confirm');
+  expect(screen.getByText(/^Closed \(said afterwards by Late shift, 6 Jan/)).toBeOnTheScreen();
+
+  await tap('Sign off day');
+  fireEvent.changeText(screen.getByLabelText('Comment'), 'Burst pipe');
+  await tap('Cancel');
+  await tap('Keep editing');
+  await signAs('Early shift', 'Sign off');
+  expect(screen.getByText(/^Early shift, 6 Jan .* · Burst pipe$/)).toBeOnTheScreen();
+  expect(screen.queryByText('Changed since sign-off')).toBeNull();
+
+  await tap('Take back');
+  await signAs('Late shift', 'Take back');
+  expect(screen.getByText('Changed since sign-off')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: /^Tue.*Changed, 2 missed/ })).toBeChecked();
+});
+
+test('a day to come can be closed and cannot be signed off', async () => {
+  await launchKitchen();
+  await openToday();
+  await tap('Week after');
+  expect(button('Sign off day')).toBeDisabled();
+  await tap('Closed');
+  await signAs('Late shift', 'Confirm');
+  expect(screen.getByText('Closed (Late shift)')).toBeOnTheScreen();
+});
+
+test('practice is offered in full until a kitchen has a reading', async () => {
+  await launchKitchen();
+  expect(button('Try the practice probe, Learn the app with no hardware')).toBeOnTheScreen();
+  screen.unmount();
+  await launchKitchen(at('07:00'));
+  expect(button('Try the practice probe')).toBeOnTheScreen();
+});
