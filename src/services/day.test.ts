@@ -82,7 +82,10 @@ test('Closed and a sign-off are found by their day, however long before or after
   assert.equal((await record(TODAY - 400)).changedSinceSignOff, true);
 
   await read(at('15:00', TODAY - 1));
-  await assert.rejects(day.close(profile.id, TODAY - 1, 'Late shift'), /with readings cannot be closed afterwards/);
+  await assert.rejects(
+    day.close(profile.id, TODAY - 1, 'Late shift'),
+    /with readings cannot be closed afterwards/,
+  );
 });
 
 test('what arrives while the sign-off is being typed is a change since it', async () => {
@@ -150,7 +153,11 @@ test('the database finds the fails that the rules leave without an action, in an
       const instant = at('08:00').instant - random.below(12) * (DAY_MS / 4);
       const earlier = readings.length > 0 && random.pick(readings.slice(-6));
       if (earlier && random.chance(0.3)) {
-        const fields = random.pick([{ kind: 'note', text: 'Moved' }, { kind: 'deletion' }, { kind: 'noRecheck' }]);
+        const fields = random.pick([
+          { kind: 'note', text: 'Moved' },
+          { kind: 'deletion' },
+          { kind: 'noRecheck' },
+        ]);
         await receive([anAmendment(earlier, { ...fields, instant })]);
         continue;
       }
@@ -159,12 +166,15 @@ test('the database finds the fails that the rules leave without an action, in an
       readings.push(await read({ instant, value, note, ...(about && { about }) }));
     }
     const { clauses, params } = matching({ profileId: profile.id });
-    const expected = failsOf(await selectReadings(core.sql, clauses, params)).filter(({ end }) => end === 'noAction');
+    const expected = failsOf(await selectReadings(core.sql, clauses, params)).filter(
+      ({ end }) => end === 'noAction',
+    );
     found += expected.length;
 
     const other = await aPhone();
     const entries = await journal();
-    while (entries.length > 0) await other.receive(entries.splice(random.below(entries.length), random.pick([1, 1, 5])));
+    while (entries.length > 0)
+      await other.receive(entries.splice(random.below(entries.length), random.pick([1, 1, 5])));
     for (const phone of [day, other.day]) {
       const { openFails, olderFails } = await phone.agenda(profile.id);
       const older = await phone.olderFails(profile.id, 999);

@@ -72,7 +72,9 @@ function FailCard({ fail, agenda: { profile, now } }: { fail: OpenFail; agenda: 
           />
         )}
       </ButtonRow>
-      {step === 'note' && <AddNoteSheet about={latest.id} profile={profile} onClose={() => setStep(undefined)} />}
+      {step === 'note' && (
+        <AddNoteSheet about={latest.id} profile={profile} onClose={() => setStep(undefined)} />
+      )}
       {step === 'noRecheck' && (
         <SigningSheet
           profile={profile}
