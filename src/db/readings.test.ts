@@ -11,7 +11,7 @@ import { oldestDraft, saveDraft } from './drafts';
 import { thisPhone } from './entries';
 import { loadProfile, saveProfile } from './wholeProfiles';
 import { deleteProfile, findProfile } from './profiles';
-import { insertReading, lastResultsOn, pageOfReadings } from './readings';
+import { insertReading, pageOfReadings } from './readings';
 import { countReadings } from './tallies';
 
 const TODAY = Math.floor(NOON / DAY_MS);
@@ -119,14 +119,6 @@ test('under any filter, the pages and the counts agree with a plain walk through
       deletedFailed: failures(deleted),
     });
   }
-});
-
-test("an item's result for the day is its last one", async () => {
-  const { sql, profile } = await setUp();
-  await insertReading(sql, aReading(profile, { value: 9000 }));
-  await insertReading(sql, aReading(profile, { instant: NOON + 1 }));
-  await insertReading(sql, aReading(profile, { itemId: profile.items[1]!.id, instant: NOON - DAY_MS }));
-  assert.deepEqual(await lastResultsOn(sql, profile.id, TODAY), new Map([[profile.items[0]!.id, 'P']]));
 });
 
 test('a user or item that is removed goes inactive', async () => {

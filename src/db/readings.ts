@@ -1,8 +1,6 @@
 import type { Entry } from '../domain/journal/entry';
 import { ownNote } from '../domain/journal/released';
-import type { Result } from '../domain/limits';
 import type { Reading, ReadingCursor, ReadingFilter, StoredReading } from '../domain/reading';
-import type { Day } from '../domain/time';
 import type { Sql, SqlValue } from './database';
 import { instantsOf } from './entries';
 import { LAST_SEQ, profileKey, wordAt, wordKey } from './keys';
@@ -114,13 +112,3 @@ export const rechecksOf = (sql: Sql, failIds: readonly string[]) =>
      ORDER BY instant, ordinal, readings.id`,
     [JSON.stringify(failIds)],
   );
-
-/** Each item's last result on that day, by item id. */
-export async function lastResultsOn(sql: Sql, profileId: string, day: Day): Promise<Map<string, Result>> {
-  const { clauses, params } = newestFirst({ profileId, fromDay: day, toDay: day });
-  const rows = await sql.getAllAsync<{ itemId: string; result: Result }>(
-    `SELECT ${wordAt('item')} AS itemId, result ${clauses}`,
-    params,
-  );
-  return new Map(rows.reverse().map(({ itemId, result }) => [itemId, result]));
-}

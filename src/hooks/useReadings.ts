@@ -3,7 +3,6 @@ import { useId, useMemo } from 'react';
 
 import { activeOnly, type Profile } from '../domain/profile';
 import type { ReadingFilter } from '../domain/reading';
-import { useCurrentDay } from './useCurrentDay';
 import { useServices } from './useServices';
 import { useStored } from './useStored';
 
@@ -67,12 +66,4 @@ export function useReadingCounts(filter: ReadingFilter) {
 export function useReading(id: string) {
   const { readings } = useServices();
   return useStored(['record', 'backup'], ['reading', id], () => readings.find(id));
-}
-
-export function useTodaysResults(profileId: string) {
-  const { readings } = useServices();
-  const today = useCurrentDay();
-  return useStored(['record'], ['lastResults', profileId, today], () =>
-    readings.lastResults(profileId, today),
-  );
 }

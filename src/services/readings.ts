@@ -1,10 +1,9 @@
 import { chartedReadings } from '../db/chart';
 import { listedReading, withFails } from '../db/listedReadings';
-import { deletedReadings, lastResultsOn } from '../db/readings';
+import { deletedReadings } from '../db/readings';
 import { latestStored } from '../db/storingOrder';
 import { countReadings, signedNames } from '../db/tallies';
 import type { ReadingFilter } from '../domain/reading';
-import type { Day } from '../domain/time';
 import type { Core } from './core';
 import { createReadingFeed } from './readingFeed';
 
@@ -30,8 +29,6 @@ export const createReadings = ({ db, journal }: Core) => ({
   signedNames: (profileId: string) => db.run((sql) => signedNames(sql, profileId)),
 
   find: (id: string) => db.run((sql) => listedReading(sql, id)),
-
-  lastResults: (profileId: string, day: Day) => db.run((sql) => lastResultsOn(sql, profileId, day)),
 
   addNote: (note: Amendment & { text: string }) => journal.add({ kind: 'note', ...note }),
 

@@ -15,15 +15,7 @@ function Shield() {
   return useShieldUp() && <View testID="shield" collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 
-function Surface({
-  title,
-  onDismiss,
-  firm,
-  frozen,
-  testID,
-  children,
-  covered,
-}: LayerProps & { covered: boolean }) {
+function Surface({ title, onDismiss, firm, testID, children, covered }: LayerProps & { covered: boolean }) {
   const answered = useRef(false);
   useLayoutEffect(
     () => () => {
@@ -67,7 +59,6 @@ function Surface({
         className="absolute inset-0 bg-scrim"
       />
       {children}
-      {frozen && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

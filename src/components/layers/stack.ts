@@ -7,8 +7,6 @@ export interface LayerProps {
   onDismiss(): void;
   /** Ignores taps outside, for a step that a slip must not answer. */
   firm?: boolean;
-  /** Ignores every touch. */
-  frozen?: boolean;
   testID?: string;
   children?: ReactNode;
 }
