@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Chip } from './Chip';
+
 /** Chips that wrap, under one name for screen readers. */
 export function Chips({ label, children }: { label: string; children: ReactNode }) {
   return (
@@ -8,4 +10,16 @@ export function Chips({ label, children }: { label: string; children: ReactNode 
       {children}
     </View>
   );
+}
+
+interface ToggleChipProps {
+  label: string;
+  on: boolean;
+  /** For one of which only one can be on. */
+  radio?: boolean;
+  onPress(): void;
+}
+
+export function ToggleChip({ on, radio, ...chip }: ToggleChipProps) {
+  return <Chip role={radio ? 'radio' : 'checkbox'} aria-checked={on} selected={on} {...chip} />;
 }

@@ -5,7 +5,8 @@ import { Words } from './Words';
 interface SegmentsProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
-  value: Value;
+  /** Undefined for a question that has no answer yet. */
+  value: Value | undefined;
   onChange(value: Value): void;
   /** Tabs switch what is shown below; the default sets a value. */
   tabs?: boolean;

@@ -3,6 +3,6 @@ import { Segments } from './Segments';
 
 const OPTIONS = UNITS.map((unit) => ({ value: unit, label: unitSign(unit) }));
 
-export function UnitSegments(props: { label: string; value: Unit; onChange(unit: Unit): void }) {
+export function UnitSegments(props: { label: string; value: Unit | undefined; onChange(unit: Unit): void }) {
   return <Segments options={OPTIONS} {...props} />;
 }

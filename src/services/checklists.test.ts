@@ -17,7 +17,9 @@ import { saveProfile } from '../db/wholeProfiles';
 import { insertReading, pageOfReadings } from '../db/readings';
 import { MOST_BYTES } from '../domain/checklist/checklist';
 import { activeOnly } from '../domain/profile';
+import { areNone, differences } from '../domain/checklist/differences';
 import { formOf } from '../domain/checklist/form';
+import { proposedForm, type Proposal } from '../domain/checklist/proposal';
 import { TOO_LARGE } from '../domain/checklist/read';
 import { labelField } from '../domain/fields';
 import type { Profile } from '../domain/profile';
@@ -29,6 +31,12 @@ async function setUp(profiles: Profile[] = [], sql = openSql()) {
   for (const profile of profiles) await core.db.transaction((sql) => saveProfile(sql, profile));
   return { core, ...createImporter(core), only: async () => (await allProfiles(core))[0]! };
 }
+
+const changesIn = (proposal: Proposal) =>
+  differences(
+    formOf(proposal.replaces!),
+    proposedForm(proposal, () => ''),
+  );
 
 const deli = () => aProfile({ name: 'Deli', items: chilledItems(['Milk', 'Ham']) });
 const deliFile = (changes: object) => ({ profile: { name: ' DELI ' }, items: [], ...changes });
@@ -96,18 +104,93 @@ test('the summary of a replace lists changed limits, however small, and what wou
     aProfile({ name: 'Deli', items: chilledItems(['Milk', 'Ham', 'Egg', 'Cod']) }),
   ]);
   const items = [anItem('milk', { high: 5.02 }), anItem('Egg', { low: 32, high: 41, unit: 'F' })];
-  const { replaces } = await propose(
+  const proposal = await propose(
     deliFile({
       items: [...items, anItem('Cod', { low: -50, high: 2 }), anItem('Hamm', { high: 50 })],
       users: ['late shift', 'Porter'],
     }),
   );
-  assert.deepEqual(replaces?.limits, [
+  const changes = changesIn(proposal);
+  assert.deepEqual(changes.rules, [
     'milk: was 0.0 to 5.0 °C, now 0.00 to 5.02 °C',
     'Cod: was 0.0 to 5.0 °C, now 2.0 °C or below',
   ]);
-  assert.deepEqual(replaces?.removed, ['Early shift (user)', 'Ham (item, 0.0 to 5.0 °C)']);
-  assert.deepEqual(replaces?.added, ['Porter (user)', 'Hamm (item, 0.0 to 50.0 °C)']);
+  assert.deepEqual(changes.removed, ['Early shift (user)', 'Ham (item, 0.0 to 5.0 °C)']);
+  assert.deepEqual(changes.added, ['Porter (user)', 'Hamm (item, 0.0 to 50.0 °C)']);
+});
+
+test('a replace also tells of a new name, location, spelling, unit display and order', async () => {
+  const { propose } = await setUp([deli()]);
+  const items = [anItem('ham'), anItem('Milk', { low: 32, high: 41, unit: 'F' })];
+  assert.deepEqual(changesIn(await propose({ profile: { name: 'DELI', location: 'Quay' }, items })).other, [
+    'Name: was Deli, now DELI',
+    'Location: was Main line, now Quay',
+    'Spelling: was Ham, now ham',
+    'Milk, unit display: was °C, now °F',
+    'The items are in a new order',
+  ]);
+  assert.ok(
+    areNone(changesIn(await propose({ profile: { name: 'Deli' }, items: [anItem('Milk'), anItem('Ham')] }))),
+  );
+});
+
+const COOLING = {
+  from: 57,
+  stages: [
+    { to: 21, minutes: 120 },
+    { to: 5, minutes: 360 },
+  ],
+};
+const TIMED = deliFile({
+  groups: [{ name: 'Fridges', times: ['7am', '12:00'], days: ['Tue', 'Sat'] }],
+  items: [anItem('Milk', { group: 'fridges' }), anItem('Stock', { ask: 'Which food?', cooling: COOLING })],
+});
+
+test('groups, times, questions and cooling stay when a file does not mention them, unless told to go', async () => {
+  const { checklists, importFile, propose, only } = await setUp();
+  await importFile(TIMED);
+  const before = formOf(await only());
+  assert.deepEqual(
+    [before.groups[0]?.times, before.groups[0]?.days, before.items[0]?.group],
+    [[420, 720], [2, 6], 'Fridges'],
+  );
+
+  const plain = deliFile({ items: [anItem('Milk'), anItem('Stock')] });
+  await importFile(plain);
+  assert.deepEqual(formOf(await only()), before);
+  await importFile({ ...plain, groups: [{ name: 'Fridges' }] });
+  assert.deepEqual(formOf(await only()), before);
+
+  await checklists.confirm({ ...(await propose(plain)), dropsExtras: true });
+  const { groups, items } = formOf(await only());
+  assert.deepEqual([groups, items], [[], before.items.map(({ group, ask, cooling, ...item }) => item)]);
+});
+
+test('changes to groups, times, questions and cooling are listed with the limits', async () => {
+  const { importFile, propose } = await setUp();
+  await importFile(TIMED);
+  const items = [anItem('Milk', { group: 'Bar', ask: 'Which jug?' }), anItem('Stock', { high: 8 })];
+  const { rules, added } = changesIn(
+    await propose(deliFile({ groups: [{ name: 'Fridges', times: ['8:00'] }], items })),
+  );
+  assert.deepEqual(rules, [
+    'Milk, group: was Fridges, now Bar',
+    'Milk, question: was none, now “Which jug?”',
+    'Stock: was 0.0 to 5.0 °C, now 0.0 to 8.0 °C',
+    'Stock, cooling: was from 57 °C to 21 °C in 2 h, and to 5 °C in 6 h, now from 57 °C to 21 °C in 2 h, and to 8 °C in 6 h',
+    'Fridges: was 07:00, 12:00 on Tue, Sat, now 08:00 every day',
+  ]);
+  assert.deepEqual(added, ['Bar (group, no set times)']);
+});
+
+test('an export with groups, questions and cooling gives the same checklist on another phone', async () => {
+  const [desk, phone] = [await setUp(), await setUp()];
+  await desk.importFile(TIMED);
+  await desk.checklists.exportForm(formOf(await desk.only()));
+  const { text } = desk.exportFiles.handed.at(-1)!;
+  await phone.importFile(text);
+  assert.ok(areNone(differences(formOf(await desk.only()), formOf(await phone.only()))));
+  assert.deepEqual(JSON.parse(text).items[1].cooling, COOLING);
 });
 
 test('a file with the name of the practice profile makes a real profile beside it', async () => {
@@ -119,20 +202,18 @@ test('a file with the name of the practice profile makes a real profile beside i
 });
 
 test('a profile that appears after the summary is not replaced without a new question', async () => {
-  const { core, checklists, propose, review } = await setUp();
+  const { core, checklists, propose } = await setUp();
   const proposal = await propose(deliFile({}));
   const restored = deli();
   await core.db.transaction((sql) => saveProfile(sql, restored));
 
   assert.equal(await checklists.confirm(proposal), false);
   assert.deepEqual(await allProfiles(core), [restored]);
-  const revised = review();
-  assert.equal(revised.stage === 'proposed' && revised.proposal.replaces?.id, restored.id);
 });
 
 test('a limit that is edited after the summary is not overwritten without a new question', async () => {
   const profile = deli();
-  const { core, checklists, propose, review, only } = await setUp([profile]);
+  const { core, checklists, propose, only } = await setUp([profile]);
   const proposal = await propose(deliFile({ items: [anItem('Milk')] }));
   const items = [{ ...profile.items[0]!, low: 1000 }];
   await core.db.transaction((sql) =>
@@ -141,10 +222,6 @@ test('a limit that is edited after the summary is not overwritten without a new 
 
   assert.equal(await checklists.confirm(proposal), false);
   assert.deepEqual(activeOnly((await only()).items), items);
-  const revised = review();
-  assert.deepEqual(revised.stage === 'proposed' && revised.proposal.replaces?.limits, [
-    'Milk: was 1.0 to 5.0 °C, now 0.0 to 5.0 °C',
-  ]);
 });
 
 test('an import is announced, so that open screens take the new limits', async () => {
@@ -205,7 +282,7 @@ test('of two opened files the later one is shown, even if the first is slower', 
   await settle();
   finish();
   await settle();
-  assert.deepEqual([review().stage, checklists.store.getState().arrived], ['proposed', true]);
+  assert.deepEqual([review().stage, checklists.store.getState().arrived], ['checklist', true]);
 });
 
 test('a kill or a failed write at any statement of a replace leaves the old checklist whole', async (t) => {

@@ -1,13 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { Sql } from '../db/database';
 import { loadProfile, saveProfile } from '../db/wholeProfiles';
 import { listProfiles } from '../db/profiles';
 import { MOST_BYTES, type Checklist } from '../domain/checklist/checklist';
-import { formOf, realProfileNamed, withChecklist, type ProfileForm } from '../domain/checklist/form';
+import { realProfileNamed, type ProfileForm } from '../domain/checklist/form';
 import { emptyProfile, mergeForm } from '../domain/checklist/merge';
-import { readChecklist, TOO_LARGE, type ChecklistOutcome } from '../domain/checklist/read';
-import { differences, type Proposal } from '../domain/checklist/summary';
+import { nameFromFile, openFile, type FileContent } from '../domain/checklist/openFile';
+import { proposedForm, type Proposal } from '../domain/checklist/proposal';
+import { TOO_LARGE } from '../domain/checklist/read';
+import type { Sheet } from '../domain/checklist/sheet/sheet';
 import { writeChecklist } from '../domain/checklist/write';
 import { safeFileName } from '../domain/export/fileName';
 import type { ChecklistFiles, OfferedFile } from '../platform/checklistFiles.types';
@@ -19,29 +20,13 @@ const UNREADABLE = 'The file could not be opened. Save it to this device, then c
 type Review =
   | { stage: 'waiting' | 'reading' }
   | { stage: 'refused'; problems: string[] }
-  | { stage: 'proposed'; proposal: Proposal };
+  | { stage: 'checklist'; checklist: Checklist; ignoredKeys: string[] }
+  | { stage: 'sheets'; sheets: Sheet[]; name: string };
 
 interface ImportState {
   review: Review;
   /** A file has come by "Open with", and nobody has been shown it yet. */
   arrived: boolean;
-}
-
-async function findNamesake(sql: Sql, name: string) {
-  const listed = realProfileNamed(await listProfiles(sql), name);
-  const profile = listed && (await loadProfile(sql, listed.id));
-  return profile ? { profile, readingCount: listed.readingCount } : null;
-}
-
-async function propose(sql: Sql, checklist: Checklist): Promise<Proposal> {
-  const namesake = await findNamesake(sql, checklist.name);
-  if (!namesake) return { checklist, replaces: null };
-  const { profile, readingCount } = namesake;
-  const { id, name, updatedAt } = profile;
-  return {
-    checklist,
-    replaces: { id, name, updatedAt, readingCount, ...differences(formOf(profile), checklist) },
-  };
 }
 
 export function createChecklists(
@@ -52,10 +37,10 @@ export function createChecklists(
   const show = (review: Review) => store.setState({ review });
   let picking = false;
 
-  async function read(file: OfferedFile): Promise<ChecklistOutcome> {
+  async function read(file: OfferedFile): Promise<FileContent> {
     try {
       if ((file.size() ?? 0) > MOST_BYTES) return { problems: [TOO_LARGE] };
-      return readChecklist(await file.bytes());
+      return await openFile(await file.bytes());
     } finally {
       try {
         file.release();
@@ -67,8 +52,8 @@ export function createChecklists(
 
   async function reviewOf(file: OfferedFile): Promise<Review> {
     const outcome = await read(file);
-    if ('checklist' in outcome)
-      return { stage: 'proposed', proposal: await core.db.run((sql) => propose(sql, outcome.checklist)) };
+    if ('checklist' in outcome) return { stage: 'checklist', ...outcome };
+    if ('sheets' in outcome) return { stage: 'sheets', ...outcome, name: nameFromFile(file.name) };
     core.report('checklist_refused', new Error('The checklist has errors'));
     return { stage: 'refused', problems: outcome.problems };
   }
@@ -110,26 +95,26 @@ export function createChecklists(
     markShown: () => store.setState({ arrived: false }),
     dismiss: () => show({ stage: 'waiting' }),
 
-    /** Stores all of it or nothing. False, with a new summary, if the one that was agreed to no longer holds. */
-    async confirm({ checklist, replaces }: Proposal): Promise<boolean> {
-      const revised = await core.db
+    /** Stores all of it or nothing. False if the profile of its name is no longer the one that was shown. */
+    async confirm(proposal: Proposal): Promise<boolean> {
+      const { checklist, replaces } = proposal;
+      const saved = await core.db
         .transaction(async (sql) => {
-          const stored = (await findNamesake(sql, checklist.name))?.profile;
-          if (stored?.id !== replaces?.id || stored?.updatedAt !== replaces?.updatedAt)
-            return propose(sql, checklist);
+          const namesake = realProfileNamed(await listProfiles(sql), checklist.name);
+          const stored = namesake && (await loadProfile(sql, namesake.id));
+          if (stored?.id !== replaces?.id || stored?.revision !== replaces?.revision) return false;
           const now = core.clock.now().instant;
-          const profile = stored ?? emptyProfile(core.newId(), now);
-          await saveProfile(
-            sql,
-            mergeForm(profile, withChecklist(formOf(profile), checklist, core.newId), now),
-            { fromFile: true },
+          const profile = mergeForm(
+            stored ?? emptyProfile(core.newId(), now),
+            proposedForm(proposal, core.newId),
+            now,
           );
-          return null;
+          await saveProfile(sql, profile, { fromFile: true });
+          return true;
         })
         .catch(reportAndRethrow(core, 'checklist_not_saved'));
-      if (revised) show({ stage: 'proposed', proposal: revised });
-      else core.changes.announce('profiles');
-      return !revised;
+      core.changes.announce('profiles');
+      return saved;
     },
 
     /** Hands the form, saved or not, to the share sheet; a desktop browser downloads it. */

@@ -4,10 +4,10 @@ import { test } from 'node:test';
 import { aProfile, aReading } from '../../test/support/builders';
 import { allProfiles } from '../../test/support/checklistServices';
 import { createTestCore } from '../../test/support/core';
-import { saveProfile } from '../db/wholeProfiles';
+import { loadProfile, saveProfile } from '../db/wholeProfiles';
 import { markOutgoing } from '../db/outgoing';
 import { insertReading, pageOfReadings } from '../db/readings';
-import { EMPTY_FORM, formOf, type ProfileForm } from '../domain/checklist/form';
+import { EMPTY_FORM, formOf, type ItemEntry, type ProfileForm } from '../domain/checklist/form';
 import { activeOnly } from '../domain/profile';
 import { createProfileEditing } from './profileEditing';
 
@@ -101,4 +101,26 @@ test('deleting a profile tells its cost first, then removes its readings and no 
   await editing.remove(profile.id);
   assert.deepEqual([await allProfiles(core), await readings()], [[other], []]);
   assert.equal((await editing.readingsAtStake(other.id)).total, 1);
+});
+
+test('Save writes only what was changed since the editor opened, so a change from elsewhere stands', async () => {
+  const { core, profile, editing, change } = await setUp();
+  const opened = (await core.db.run((sql) => loadProfile(sql, profile.id)))!;
+  const form = formOf(opened);
+  const [milk, ham, salad] = form.items as [ItemEntry, ItemEntry, ItemEntry];
+  const oysters = { ...milk, id: core.newId(), label: 'Oysters' };
+  await change({ location: 'Quay', items: [{ ...milk, high: 3000 }, ham, oysters] });
+
+  const items = [{ ...milk, label: 'Milk' }, { ...ham, high: 4000 }, salad];
+  assert.equal(await editing.save(profile.id, { ...form, items }, opened), null);
+  const saved = formOf((await allProfiles(core))[0]!);
+  assert.equal(saved.location, 'Quay');
+  assert.deepEqual(saved.items, [{ ...milk, label: 'Milk', high: 3000 }, { ...ham, high: 4000 }, oysters]);
+});
+
+test('Save does not bring back a profile that was deleted while its editor was open', async () => {
+  const { core, profile, editing } = await setUp();
+  await editing.remove(profile.id);
+  await assert.rejects(editing.save(profile.id, formOf(profile), profile), /has been deleted/);
+  assert.deepEqual(await allProfiles(core), []);
 });

@@ -1,5 +1,5 @@
 import { loadProfile, saveProfile } from '../db/wholeProfiles';
-import { deleteProfile, findProfile, listProfiles } from '../db/profiles';
+import { deleteProfile, findProfile, listProfiles, ProfileDeletedError } from '../db/profiles';
 import { countUnsent } from '../db/outgoing';
 import {
   checkHeading,
@@ -8,25 +8,31 @@ import {
   type ProfileForm,
 } from '../domain/checklist/form';
 import { emptyProfile, mergeForm } from '../domain/checklist/merge';
+import type { Profile } from '../domain/profile';
 import { reportAndRethrow, type Core } from './core';
 
 export function createProfileEditing(core: Core) {
   return {
     newId: () => core.newId(),
 
-    /** Creates the profile or changes it, all or nothing. Gives the faults that stopped it, or null. */
-    async save(profileId: string, typed: ProfileForm): Promise<HeadingFaults | null> {
+    /**
+     * Creates the profile or changes it, all or nothing. Gives the faults that stopped it, or null.
+     * Only what differs from `opened` is written, so what another phone has changed since then stands.
+     */
+    async save(profileId: string, typed: ProfileForm, opened?: Profile): Promise<HeadingFaults | null> {
       const checked = checkHeading(typed);
       if ('faults' in checked) return checked.faults;
       const { form } = checked;
       const faults = await core.db
         .transaction(async (sql) => {
           const now = core.clock.now().instant;
-          const stored = (await loadProfile(sql, profileId)) ?? emptyProfile(profileId, now);
-          const others = (await listProfiles(sql)).filter(({ id }) => id !== profileId);
-          if (!stored.practice && realProfileNamed(others, form.name))
+          const stored = await loadProfile(sql, profileId);
+          if (opened && !stored) throw new ProfileDeletedError();
+          const before = opened ?? stored ?? emptyProfile(profileId, now);
+          const others = (await listProfiles(sql)).filter(({ id }) => id !== stored?.id);
+          if (!before.practice && form.name !== before.name && realProfileNamed(others, form.name))
             return { name: 'Another profile has this name' };
-          await saveProfile(sql, mergeForm(stored, form, now));
+          await saveProfile(sql, mergeForm(before, form, now));
           return null;
         })
         .catch(reportAndRethrow(core, 'profile_not_saved'));

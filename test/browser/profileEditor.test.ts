@@ -81,7 +81,8 @@ test('a profile made by hand, with the keyboard, can be measured', async (t) => 
   await tap(page, 'Add note');
   await field(page, 'Note').fill('Thrown away');
   await page.keyboard.press('Enter');
-  await page.waitForTimeout(200);
+  await see(page, 'Added Thrown away');
+  await field(page, 'Note').and(page.locator(':focus')).waitFor();
   await page.keyboard.type('Refrozen\n');
   await tap(page, 'Close');
   await tap(page, 'Save');
@@ -145,7 +146,7 @@ test('deleting a profile tells what is lost and needs its name typed', async (t)
   const { page } = await openApp(t);
   await withOneReading(page);
   await tap(page, 'Delete profile');
-  await see(page, /removes its 1 reading .* Not backed up: 1 reading/);
+  await see(page, /removes its 1 reading .* There is no other copy\.$/);
   await field(page, "Type the profile's name").fill('Station');
   await tap(page, 'Delete');
   await see(page, 'Type “Station Café” to delete it');

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { listProfiles } from '../../src/db/profiles';
 import { aProfile } from '../support/builders';
 import { aChecklist, anItem, fileText } from '../support/checklistFiles';
+import { aWorkbook, LINE_CHECK, sheetXml } from '../support/spreadsheets';
 import { picker } from './__mocks__/expo-document-picker';
 import { disk } from './__mocks__/expo-file-system';
 import { records } from './__mocks__/expo-sqlite';
@@ -10,7 +12,7 @@ import { button, elapse, launchApp, openProfile, press, seed, tap } from './supp
 
 const ATTACHMENT = 'content://mail.attachments/4711';
 
-const profileNames = () => records.sql.raw.prepare('SELECT name FROM profiles ORDER BY name').pluck().all();
+const profileNames = async () => (await listProfiles(records.sql)).map(({ name }) => name);
 const textsOf = (elements: { props: { children?: unknown } }[]) =>
   elements.map(({ props }) => props.children);
 
@@ -49,7 +51,7 @@ test('acceptance 2: an imported file gives its 3 users and 5 items, and Measure 
   await launchApp();
   await chooseFile(aChecklist());
   expect(textsOf(screen.getAllByText(/^\d (users|items|notes)$/))).toEqual(['3 users', '5 items', '2 notes']);
-  expect([profileNames(), disk.files()]).toEqual([[], []]);
+  expect([await profileNames(), disk.files()]).toEqual([[], []]);
   await tap('Confirm');
 
   await openProfile('Station Café');
@@ -69,7 +71,7 @@ test('acceptance 3: an item with low 10 and high 5 is named in the error, and no
   expect(screen.queryByRole('button', { name: 'Confirm' })).toBeNull();
   await tap('Back');
   expect(screen.getByText('No profiles yet')).toBeTruthy();
-  expect(profileNames()).toEqual([]);
+  expect(await profileNames()).toEqual([]);
 });
 
 test('a file opened over Measure can replace that profile, but only after the question', async () => {
@@ -79,13 +81,13 @@ test('a file opened over Measure can replace that profile, but only after the qu
   await openWith(aChecklist());
   await tap('Confirm');
   await tap('Cancel');
-  expect(records.sql.raw.prepare('SELECT location FROM profiles').pluck().all()).toEqual(['Old place']);
+  expect(await listProfiles(records.sql)).toMatchObject([{ location: 'Old place' }]);
   await tap('Confirm');
   await tap('Replace');
   expect(button(/^Station Café, Platform 2/)).toBeTruthy();
 });
 
-test('a file opened during editing waits, and asks again if the edit has taken its name', async () => {
+test('a file opened during editing waits, and then replaces the profile that has taken its name', async () => {
   await launchApp();
   await tap('New profile');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Station Café');
@@ -93,11 +95,10 @@ test('a file opened during editing waits, and asks again if the edit has taken i
   expect(screen.getByText(/will open when you leave the editor/)).toBeTruthy();
   await tap('Save');
 
-  await tap('Confirm');
-  expect(screen.getByText(/the profiles have changed/)).toBeTruthy();
+  expect(screen.getByText('Replaces the checklist of Station Café')).toBeTruthy();
   await tap('Confirm');
   await tap('Replace');
-  expect(profileNames()).toEqual(['Station Café']);
+  expect(await profileNames()).toEqual(['Station Café']);
   expect(button(/^Station Café, Platform 2/)).toBeTruthy();
 });
 
@@ -108,7 +109,7 @@ test('a failed write says so, and Confirm can be pressed again', async () => {
   await tap('Confirm');
   expect(screen.getByText('database or disk is full')).toBeTruthy();
   await tap('Confirm');
-  expect(profileNames()).toEqual(['Station Café']);
+  expect(await profileNames()).toEqual(['Station Café']);
 });
 
 test('the summary points out lookalike labels, and offers the unit of a file wholly in the other one', async () => {
@@ -120,4 +121,33 @@ test('the summary points out lookalike labels, and offers the unit of a file who
   await tap('Confirm');
   await tap('Settings');
   expect(screen.getByRole('radio', { name: '°F' })).toBeChecked();
+});
+
+test('the summary shows each item with its limits, the keys that were ignored and a list with no items', async () => {
+  await launchApp();
+  await chooseFile(aChecklist({ Staff: [] }));
+  expect(screen.getAllByTestId('review-row')[3]).toHaveTextContent(/^Gravy135.0.°F or above/);
+  expect(screen.getByText('Check the spelling of “Staff”.')).toBeTruthy();
+  picker.choice = fileText(aChecklist({ items: [] }));
+  await tap('Choose another file');
+  expect(screen.getByText('This checklist has no items')).toBeTruthy();
+});
+
+test('a workbook is imported once its questions are answered, and a group can be made an item', async () => {
+  await launchApp();
+  picker.choice = aWorkbook({ Line: sheetXml(LINE_CHECK) });
+  await tap('Import checklist');
+  await tap('Choose file');
+  expect(await screen.findByText('6 items, and 2 rows left out')).toBeTruthy();
+  await press(within(screen.getByLabelText('5 °C')).getByRole('radio', { name: 'or below' }));
+  expect(button('Confirm')).toBeDisabled();
+  await press(within(screen.getByLabelText('165 °F')).getByRole('radio', { name: 'or above' }));
+  await tap(/^FREEZER/);
+  fireEvent.changeText(screen.getByLabelText('Limit'), 'max -18 C');
+  await tap('Make it an item');
+  expect(screen.getByText('7 items, and 2 rows left out')).toBeTruthy();
+  fireEvent.changeText(screen.getByLabelText('Profile name'), 'Grill');
+  expect(await profileNames()).toEqual([]);
+  await tap('Confirm');
+  expect(await profileNames()).toEqual(['Grill']);
 });

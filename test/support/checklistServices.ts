@@ -2,6 +2,9 @@ import assert from 'node:assert/strict';
 
 import { loadProfile } from '../../src/db/wholeProfiles';
 import { listProfiles } from '../../src/db/profiles';
+import type { Checklist } from '../../src/domain/checklist/checklist';
+import { realProfileNamed } from '../../src/domain/checklist/form';
+import type { Proposal } from '../../src/domain/checklist/proposal';
 import type { OfferedFile } from '../../src/platform/checklistFiles.types';
 import { createChecklists } from '../../src/services/checklists';
 import type { Core } from '../../src/services/core';
@@ -40,10 +43,18 @@ export function createImporter(core: Core) {
     return review();
   }
 
+  async function proposalFor(checklist: Checklist): Promise<Proposal> {
+    const namesake = realProfileNamed(await core.db.run(listProfiles), checklist.name);
+    return {
+      checklist,
+      replaces: namesake ? await core.db.run((sql) => loadProfile(sql, namesake.id)) : null,
+    };
+  }
+
   async function propose(content: object | string) {
     const outcome = await choose(anOfferedFile(fileBytes(content)));
-    assert.ok(outcome.stage === 'proposed', outcome.stage === 'refused' ? outcome.problems[0] : undefined);
-    return outcome.proposal;
+    assert.ok(outcome.stage === 'checklist', outcome.stage === 'refused' ? outcome.problems[0] : undefined);
+    return proposalFor(outcome.checklist);
   }
 
   return {
@@ -52,6 +63,7 @@ export function createImporter(core: Core) {
     review,
     choose,
     propose,
+    proposalFor,
     openWith: (file: OfferedFile) => open(file),
     importFile: async (content: object | string) =>
       assert.ok(await checklists.confirm(await propose(content))),

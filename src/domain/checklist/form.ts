@@ -1,6 +1,6 @@
-import { locationField, profileNameField } from '../fields';
+import { locationField, MOST_ENTRIES, profileNameField } from '../fields';
 import { activeOnly, type Group, type Profile, type ProfileHeading } from '../profile';
-import { nameKey } from '../text';
+import { counted, nameKey } from '../text';
 import {
   faultOf,
   TEXT_FIELD,
@@ -9,7 +9,7 @@ import {
   type ChecklistItem,
   type TextListName,
 } from './checklist';
-import { withGroupsSpelledAlike } from './group';
+import { groupCountFault, withGroupsSpelledAlike } from './group';
 import { itemOver } from './item';
 
 export interface TextEntry {
@@ -85,6 +85,31 @@ export function withChecklist(form: ProfileForm, checklist: Checklist, newId: ()
     recipients: entries('recipients'),
   };
 }
+
+/** Pasted items join the list, or take the place of their namesakes. */
+export function withPasted(
+  form: ProfileForm,
+  pasted: readonly ChecklistItem[],
+  newId: () => string,
+): ProfileForm {
+  const all = [...form.items, ...itemsOver(form.items, pasted, newId)];
+  const items = [...new Map(all.map((item) => [nameKey(item.label), item])).values()];
+  return { ...form, items: withGroupsSpelledAlike(items, form.groups) };
+}
+
+/** Why a profile cannot hold so many items or groups. */
+export function countFault(lists: { items: readonly ChecklistItem[]; groups?: readonly Group[] }) {
+  const { length } = lists.items;
+  if (length <= MOST_ENTRIES.items) return groupCountFault(lists);
+  return `There are ${counted(length, 'item')}, and the most is ${MOST_ENTRIES.items}`;
+}
+
+/** With only what every checklist has: no groups, times, questions or cooling. */
+export const withoutExtras = (form: ProfileForm): ProfileForm => ({
+  ...form,
+  groups: [],
+  items: form.items.map(({ id, label, low, high, unit }) => ({ id, label, low, high, unit })),
+});
 
 /** The practice profile has no claim on a name, so no file can replace it. */
 export const realProfileNamed = <Listed extends ProfileHeading>(profiles: readonly Listed[], name: string) =>

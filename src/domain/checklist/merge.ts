@@ -35,7 +35,7 @@ export const emptyProfile = (id: string, now: number): Profile => ({
   recipients: [],
 });
 
-/** What to store for a form. Storing keeps the users and items that it leaves out, if readings refer to them. */
+/** What to store for a form. Storing keeps the users and items that it leaves out, as inactive. */
 export function mergeForm(stored: Profile, form: ProfileForm, now: number): Profile {
   const users = form.users.map(({ id, text }) => ({ id, name: text, active: true }));
   const items = form.items.map((item) => ({ ...item, active: true }));

@@ -7,14 +7,15 @@ import { Screen } from '../../components/Screen';
 import { Words } from '../../components/Words';
 import { counted } from '../../domain/text';
 import { useChecklistReview } from '../../hooks/useChecklistReview';
-import { ImportSummary } from './ImportSummary';
+import { ChecklistImport } from './ChecklistImport';
+import { SheetImport } from './SheetImport';
 
 function Problems({ problems }: { problems: string[] }) {
   return (
     <FlatList
       tabIndex={0}
       data={problems}
-      contentContainerClassName="gap-2 px-4 pb-4 pt-1"
+      contentContainerClassName="px-4 pb-4 pt-1"
       ListHeaderComponent={
         <Notice
           look="alarm"
@@ -23,7 +24,7 @@ function Problems({ problems }: { problems: string[] }) {
         />
       }
       renderItem={({ item }) => (
-        <View testID="import-problem" className="rounded-row bg-card px-4 py-3">
+        <View testID="import-problem" className="mt-2 rounded-row bg-card px-4 py-3">
           <Words selectable>{item}</Words>
         </View>
       )}
@@ -33,8 +34,8 @@ function Problems({ problems }: { problems: string[] }) {
 
 export function ImportChecklistScreen() {
   const { review, choose } = useChecklistReview();
-  if (review.stage === 'proposed')
-    return <ImportSummary proposal={review.proposal} onChooseAnother={choose} />;
+  if (review.stage === 'checklist') return <ChecklistImport {...review} onChooseAnother={choose} />;
+  if (review.stage === 'sheets') return <SheetImport {...review} onChooseAnother={choose} />;
   return (
     <Screen
       title="Import checklist"
@@ -48,8 +49,8 @@ export function ImportChecklistScreen() {
       ) : (
         <EmptyState
           icon="upload-file"
-          title="Choose a checklist file"
-          text="If it came by e-mail, save the attachment first. You will see what is in it before anything is changed."
+          title="Choose a checklist or spreadsheet"
+          text="A checklist file, or your own list of items and limits as .xlsx or CSV. If it came by e-mail, save the attachment first. You will see what is in it before anything is changed."
         />
       )}
     </Screen>

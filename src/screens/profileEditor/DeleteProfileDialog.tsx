@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
@@ -7,7 +8,6 @@ import { Pending } from '../../components/Pending';
 import { Words } from '../../components/Words';
 import type { ProfileHeading } from '../../domain/profile';
 import { counted, nameKey } from '../../domain/text';
-import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { useStored } from '../../hooks/useStored';
 
@@ -15,7 +15,9 @@ function describeLoss({ total, notBackedUp }: { total: number; notBackedUp: numb
   if (total === 0) return 'It has no readings.';
   const loss = `This removes its ${counted(total, 'reading')} from this device for good.`;
   if (practice) return loss;
-  return `${loss} Not backed up: ${counted(notBackedUp, 'reading')}. A backup keeps its copy.`;
+  if (notBackedUp >= total) return `${loss} There is no other copy.`;
+  if (notBackedUp === 0) return `${loss} The backup keeps its copy.`;
+  return `${loss} With no other copy: ${counted(notBackedUp, 'reading')}. The backup keeps the rest.`;
 }
 
 interface DeleteProfileDialogProps {
@@ -33,21 +35,21 @@ export function DeleteProfileDialog({ profile, onDeleted, onCancel }: DeleteProf
   const [tried, setTried] = useState(false);
   const matches = nameKey(typed) === nameKey(profile.name);
 
-  const removal = useAction(async () => {
+  const removal = useMutation({ mutationFn: () => profileEditing.remove(profile.id), onSuccess: onDeleted });
+
+  function confirm() {
     setTried(true);
-    if (!matches || !atStake.data) return;
-    await profileEditing.remove(profile.id);
-    onDeleted();
-  });
+    if (matches && atStake.data) removal.mutate();
+  }
 
   return (
     <ConfirmDialog
       danger
       title={`Delete ${profile.name}?`}
       confirmLabel="Delete"
-      busy={removal.busy}
-      onConfirm={removal.run}
-      onCancel={() => removal.busy || onCancel()}
+      busy={removal.isPending}
+      onConfirm={confirm}
+      onCancel={() => removal.isPending || onCancel()}
     >
       {atStake.data ? (
         <Words tone="muted">{describeLoss(atStake.data, profile.practice)}</Words>
@@ -62,7 +64,7 @@ export function DeleteProfileDialog({ profile, onDeleted, onCancel }: DeleteProf
         error={tried && !matches ? `Type “${profile.name}” to delete it` : undefined}
         onChangeText={setTyped}
       />
-      {removal.error && <Notice look="alarm" text="Not deleted" detail={removal.error} />}
+      {removal.error && <Notice look="alarm" text="Not deleted" detail={removal.error.message} />}
     </ConfirmDialog>
   );
 }

@@ -5,8 +5,8 @@ import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-li
 
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import { describeItem } from '../../domain/checklist/differences';
 import { titleOf, withEntryAt, type Entry } from '../../domain/checklist/form';
-import { describeLimits } from '../../domain/limits';
 import { dragStart } from './dragStart';
 
 const HANDLE_COLUMN = 72;
@@ -20,7 +20,7 @@ const EntryRow = memo(function EntryRow({ entry, onOpen }: { entry: Entry; onOpe
     <View testID="entry-row" className="pb-2">
       <ListRow
         title={titleOf(entry)}
-        detail={'label' in entry ? describeLimits(entry, entry.unit) : undefined}
+        detail={'label' in entry ? describeItem(entry) : undefined}
         onPress={() => onOpen(entry.id)}
         trailing={
           // Screen readers and keyboards have Move up and Move down in the entry's sheet.
@@ -43,13 +43,12 @@ interface EntryListProps {
   ref: Ref<FlatList<Entry>>;
   entries: Entry[];
   header: ReactElement;
-  footer: ReactElement;
   /** Keep it the same function, or every row renders again with each letter typed above. */
   onOpen(id: string): void;
   onReorder(entries: Entry[]): void;
 }
 
-export function EntryList({ ref, entries, header, footer, onOpen, onReorder }: EntryListProps) {
+export function EntryList({ ref, entries, header, onOpen, onReorder }: EntryListProps) {
   // A drag that could start anywhere would take the swipe that goes back.
   const pan = useMemo(() => Gesture.Pan().hitSlop({ right: 0, width: HANDLE_COLUMN }), []);
   const renderRow = useCallback(
@@ -67,7 +66,6 @@ export function EntryList({ ref, entries, header, footer, onOpen, onReorder }: E
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={CONTENT}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
       onReorder={({ from, to }) => onReorder(withEntryAt(entries, entries[from]!, to))}
     />
   );

@@ -1,7 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import { Chip } from '../../components/Chip';
-import { Chips } from '../../components/Chips';
+import { Chips, ToggleChip } from '../../components/Chips';
 import type { Field } from '../../components/Field';
 import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
@@ -48,12 +47,10 @@ export function ItemOptions({ draft, groupNames, field, degrees, onChange }: Ite
           {groupNames.map((name) => {
             const chosen = nameKey(name) === nameKey(draft.text.group);
             return (
-              <Chip
+              <ToggleChip
                 key={name}
                 label={name}
-                role="checkbox"
-                aria-checked={chosen}
-                selected={chosen}
+                on={chosen}
                 onPress={() => onChange(withTyped(draft, 'group', chosen ? '' : name))}
               />
             );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { LookalikeNotice } from '../../components/LookalikeNotice';
@@ -22,15 +23,18 @@ interface ListHeadingProps {
   form: ProfileForm;
   list: ListName;
   onChange(list: ListName): void;
+  /** Stands under the tabs. */
+  children: ReactNode;
 }
 
-export function ListHeading({ form, list, onChange }: ListHeadingProps) {
+export function ListHeading({ form, list, onChange, children }: ListHeadingProps) {
   const { length } = form[list];
   const count =
     counted(length, ENTRY_NOUN[list]) + (isFull(form, list) ? ', the most that a profile holds' : '');
   return (
     <View className="gap-2">
       <Segments tabs label="Lists" options={TABS} value={list} onChange={onChange} />
+      {children}
       <Words aria-live="polite" kind="small" tone="muted" className="px-1">
         {length > 0 ? count : `No ${list} yet. ${LISTS[list].whenEmpty}`}
       </Words>

@@ -1,12 +1,12 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
-import { Section } from '../../components/Section';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { IconButton } from '../../components/IconButton';
 import { useToast } from '../../components/useToast';
 import type { ProfileForm } from '../../domain/checklist/form';
 import type { ProfileHeading } from '../../domain/profile';
-import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { DeleteProfileDialog } from './DeleteProfileDialog';
 
@@ -17,31 +17,43 @@ interface ProfileActionsProps {
   onDeleted(): void;
 }
 
+/** They stand in the header, so that no list is in their way. */
 export function ProfileActions({ stored, check, onDeleted }: ProfileActionsProps) {
   const toast = useToast();
   const { checklists } = useServices();
   const [deleting, setDeleting] = useState(false);
-
-  const exporting = useAction(async () => {
-    const form = check();
-    if (!form) return;
-    const { name, handover } = await checklists.exportForm(form);
-    if (handover === 'downloaded') toast(`Downloaded ${name}`);
+  const exporting = useMutation({
+    mutationFn: checklists.exportForm,
+    onSuccess: ({ name, handover }) => handover === 'downloaded' && toast(`Downloaded ${name}`),
   });
 
+  function exportForm() {
+    const form = check();
+    if (form) exporting.mutate(form);
+  }
+
   return (
-    <Section title="This profile">
-      <ListRow
+    <>
+      <IconButton
         icon="ios-share"
-        title="Export checklist"
-        detail="A file to import on other devices"
-        onPress={exporting.run}
+        label="Export checklist"
+        disabled={exporting.isPending}
+        onPress={exportForm}
       />
-      {exporting.error && <Notice look="alarm" text="Not exported" detail={exporting.error} />}
-      {stored && <ListRow icon="delete-outline" title="Delete profile" onPress={() => setDeleting(true)} />}
+      {stored && (
+        <IconButton icon="delete-outline" label="Delete profile" onPress={() => setDeleting(true)} />
+      )}
+      {exporting.error && (
+        <Dialog
+          title="Not exported"
+          text={exporting.error.message}
+          onDismiss={exporting.reset}
+          footer={<Button label="OK" onPress={exporting.reset} />}
+        />
+      )}
       {stored && deleting && (
         <DeleteProfileDialog profile={stored} onDeleted={onDeleted} onCancel={() => setDeleting(false)} />
       )}
-    </Section>
+    </>
   );
 }

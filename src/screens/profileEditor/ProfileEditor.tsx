@@ -1,8 +1,11 @@
+import { useMutation } from '@tanstack/react-query';
 import { useMemo, useRef, useState } from 'react';
 import { View, type FlatList } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { Chip } from '../../components/Chip';
+import { Chips } from '../../components/Chips';
 import { DiscardDialog } from '../../components/DiscardDialog';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
@@ -16,14 +19,17 @@ import {
   type HeadingFaults,
 } from '../../domain/checklist/form';
 import type { Profile } from '../../domain/profile';
-import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useChecklistWaiting } from '../../hooks/useOpenedChecklists';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { EntryList } from './EntryList';
+import { ExampleOffer } from './ExampleOffer';
+import { GroupsSheet } from './GroupsSheet';
 import { ItemSheet } from './ItemSheet';
 import { isFull, ListHeading } from './ListHeading';
+import { PasteReview } from './PasteReview';
+import { PasteSheet, type Pasted } from './PasteSheet';
 import { ProfileActions } from './ProfileActions';
 import { TextEntrySheet } from './TextEntrySheet';
 
@@ -33,15 +39,17 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
   const { unit } = useSettings();
   const checklistWaiting = useChecklistWaiting();
   const [profileId] = useState(() => stored?.id ?? profileEditing.newId());
-  const [original] = useState(() => (stored ? formOf(stored) : EMPTY_FORM));
+  const [opened] = useState(stored ?? undefined);
+  const [original] = useState(() => (opened ? formOf(opened) : EMPTY_FORM));
   const [form, setForm] = useState(original);
   const [faults, setFaults] = useState<HeadingFaults>({});
   const [list, setList] = useState(firstList);
   const [openId, setOpenId] = useState<string | null>(null);
+  const [grouping, setGrouping] = useState(false);
+  const [pasted, setPasted] = useState<Pasted | null>(null);
   const scroller = useRef<FlatList<Entry>>(null);
-  const guard = useLeaveGuard(
-    useMemo(() => JSON.stringify(form) !== JSON.stringify(original), [form, original]),
-  );
+  const changed = useMemo(() => JSON.stringify(form) !== JSON.stringify(original), [form, original]);
+  const guard = useLeaveGuard(changed || !!pasted?.text);
 
   function showFaults(found: HeadingFaults) {
     setFaults(found);
@@ -54,17 +62,16 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
     showFaults(checked.faults);
   }
 
-  const saving = useAction(async () => {
-    const found = await profileEditing.save(profileId, form);
-    if (found) showFaults(found);
-    else guard.finish();
+  const saving = useMutation({
+    mutationFn: () => profileEditing.save(profileId, form, opened),
+    onSuccess: (found) => (found ? showFaults(found) : guard.finish()),
   });
 
   function changeEntries(entries: Entry[]) {
-    const changed = { ...form, [list]: entries };
+    const next = { ...form, [list]: entries };
     const added = entries.length > form[list].length;
-    setForm(changed);
-    setOpenId(added && !isFull(changed, list) ? profileEditing.newId() : null);
+    setForm(next);
+    setOpenId(added && !isFull(next, list) ? profileEditing.newId() : null);
   }
 
   const headingField = (field: keyof HeadingFaults, label: string) => (
@@ -80,15 +87,41 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
     />
   );
 
+  if (pasted?.sheets) {
+    return (
+      <>
+        <PasteReview
+          form={form}
+          sheets={pasted.sheets}
+          onConfirm={(next) => {
+            setForm(next);
+            setPasted(null);
+          }}
+          onCancel={() => setPasted({ text: pasted.text })}
+        />
+        {guard.asking && (
+          <DiscardDialog
+            onDiscard={() => {
+              guard.stay();
+              setPasted(null);
+            }}
+            onKeep={guard.stay}
+          />
+        )}
+      </>
+    );
+  }
+
   const sheet = openId && { id: openId, onChange: changeEntries, onClose: () => setOpenId(null) };
   return (
     <Screen
       title={stored ? 'Edit profile' : 'New profile'}
       scroll={false}
+      actions={<ProfileActions stored={stored} check={check} onDeleted={guard.finish} />}
       footer={
         <>
           {checklistWaiting && <Notice text="The checklist file will open when you leave the editor." />}
-          {saving.error && <Notice look="alarm" text="Not saved. Try again." detail={saving.error} />}
+          {saving.error && <Notice look="alarm" text="Not saved. Try again." detail={saving.error.message} />}
           <ButtonRow>
             <Button
               look="outline"
@@ -97,7 +130,7 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
               disabled={isFull(form, list)}
               onPress={() => setOpenId(profileEditing.newId())}
             />
-            <Button label="Save" busy={saving.busy} onPress={saving.run} />
+            <Button label="Save" busy={saving.isPending} onPress={saving.mutate} />
           </ButtonRow>
         </>
       }
@@ -111,15 +144,29 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
           <View className="gap-3 pb-2 pt-1">
             {headingField('name', 'Name')}
             {headingField('location', 'Location')}
-            <ListHeading form={form} list={list} onChange={setList} />
-          </View>
-        }
-        footer={
-          <View className="pt-6">
-            <ProfileActions stored={stored} check={check} onDeleted={guard.finish} />
+            {!stored && (
+              <ExampleOffer
+                form={form}
+                onStart={(next) => {
+                  setForm(next);
+                  setFaults({});
+                  setList('items');
+                }}
+              />
+            )}
+            <ListHeading form={form} list={list} onChange={setList}>
+              {list === 'items' && (
+                <Chips label="More for items">
+                  <Chip icon="content-paste" label="Paste rows" onPress={() => setPasted({ text: '' })} />
+                  <Chip icon="schedule" label="Groups and times" onPress={() => setGrouping(true)} />
+                </Chips>
+              )}
+            </ListHeading>
           </View>
         }
       />
+      {grouping && <GroupsSheet form={form} onChange={setForm} onClose={() => setGrouping(false)} />}
+      {pasted && <PasteSheet text={pasted.text} onChange={setPasted} />}
       {sheet &&
         (list === 'items' ? (
           <ItemSheet

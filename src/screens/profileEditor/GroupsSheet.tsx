@@ -1,0 +1,65 @@
+import { useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { ListRow } from '../../components/ListRow';
+import { StepSheet } from '../../components/StepSheet';
+import { Words } from '../../components/Words';
+import type { ChecklistGroup } from '../../domain/checklist/checklist';
+import type { ProfileForm } from '../../domain/checklist/form';
+import { allGroups, describeSchedule } from '../../domain/checklist/group';
+import { MOST_ENTRIES } from '../../domain/fields';
+import { counted } from '../../domain/text';
+import { GroupSheet } from './GroupSheet';
+
+interface GroupsSheetProps {
+  form: ProfileForm;
+  onChange(form: ProfileForm): void;
+  onClose(): void;
+}
+
+export function GroupsSheet({ form, onChange, onClose }: GroupsSheetProps) {
+  const [open, setOpen] = useState<{ group: ChecklistGroup | null }>();
+  const groups = allGroups(form);
+  const sizeOf = ({ name }: ChecklistGroup) => form.items.filter(({ group }) => group === name).length;
+
+  if (open)
+    return (
+      <GroupSheet
+        form={form}
+        group={open.group}
+        onDone={(changed) => {
+          onChange(changed);
+          setOpen(undefined);
+        }}
+      />
+    );
+  return (
+    <StepSheet
+      title="Groups and times"
+      onDismiss={onClose}
+      footer={
+        <ButtonRow>
+          <Button
+            look="outline"
+            icon="add"
+            label="Add group"
+            disabled={groups.length >= MOST_ENTRIES.groups}
+            onPress={() => setOpen({ group: null })}
+          />
+          <Button label="Close" onPress={onClose} />
+        </ButtonRow>
+      }
+    >
+      <Words tone="muted">A group with times is a check that the app expects at those times.</Words>
+      {groups.map((group) => (
+        <ListRow
+          key={group.name}
+          title={group.name}
+          detail={`${counted(sizeOf(group), 'item')}, ${describeSchedule(group)}`}
+          onPress={() => setOpen({ group })}
+        />
+      ))}
+    </StepSheet>
+  );
+}

@@ -1,0 +1,109 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import type { Page } from 'playwright-core';
+
+import { aWorkbook, LINE_CHECK, sheetXml } from '../support/spreadsheets';
+import { serveApp } from './support/app';
+import { assertAccessible } from './support/browser';
+import {
+  button,
+  chooseItem,
+  chooseUser,
+  openProfile,
+  pairProbe,
+  see,
+  shown,
+  tap,
+  waitForText,
+} from './support/jobs';
+
+const openApp = serveApp();
+
+const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+
+async function importFile(page: Page, name: string, content: Uint8Array | string) {
+  await tap(page, 'Import checklist');
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Choose file')]);
+  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
+test('a spreadsheet of 40 items leads from an empty app to a stored reading in 15 taps and one typed name', async (t) => {
+  const { page } = await openApp(t);
+  await button(page, 'Import checklist').waitFor();
+  await page.evaluate(`window.taps = 0; addEventListener('pointerdown', () => taps++, true)`);
+  const rows = Array.from({ length: 40 }, (_, n) => [`Fridge ${n + 1}`, '0 to 5 °C']);
+  await importFile(page, 'Quay_kitchen.xlsx', aWorkbook({ List: sheetXml([['Item', 'Limit'], ...rows]) }));
+  await field(page, 'First user').click();
+  await page.keyboard.type('Opener');
+  await tap(page, 'Confirm');
+
+  await openProfile(page, 'Quay kitchen');
+  await pairProbe(page, 4);
+  await chooseUser(page, 'Opener');
+  await chooseItem(page, 'Fridge 1');
+  await waitForText(page, 'stability', 'Stable');
+  await tap(page, 'Store Reading');
+  await tap(page, 'Skip');
+  await waitForText(page, 'confirmation', 'Fridge 1');
+
+  // One more in each of the system's own choosers: the file and the probe.
+  const taps = (await page.evaluate<number>('taps')) + 2;
+  t.diagnostic(`${taps} taps`);
+  assert.ok(taps <= 15, `${taps} taps`);
+});
+
+test('a workbook asks what it does not say, from the sheet that holds the list', async (t) => {
+  const { page } = await openApp(t, { locale: 'en-US' });
+  const cover = sheetXml([['Site', 'Grill']]);
+  await importFile(page, 'Grill.xlsx', aWorkbook({ Cover: cover, Line: sheetXml(LINE_CHECK) }));
+  await see(page, '6 items, and 2 rows left out');
+  assert.ok(await button(page, 'Confirm').isDisabled());
+  await page.getByRole('radiogroup', { name: '41 °F' }).getByRole('radio', { name: 'or below' }).click();
+  await page.getByRole('radiogroup', { name: '165 °F' }).getByRole('radio', { name: 'or above' }).click();
+  await waitForText(page, 'review-row', '“15 seconds” is not checked');
+  await assertAccessible(page);
+  await tap(page, /^Rolls/);
+  await field(page, 'Limit').waitFor();
+  await assertAccessible(page);
+  await tap(page, 'Cancel');
+  await tap(page, 'Confirm');
+
+  await tap(page, 'Edit Grill');
+  await page.getByRole('tab', { name: 'Items' }).click();
+  await waitForText(page, 'entry-row', /^Brisket \(HOT SIDE\)135.0\s°F or above · HOT SIDE/);
+});
+
+test('pasted rows, groups and cooling can be set in a new profile', async (t) => {
+  const { page } = await openApp(t);
+  await tap(page, 'New profile');
+  await button(page, 'UK example').waitFor();
+  await assertAccessible(page);
+  await tap(page, 'UK example');
+  await tap(page, 'Paste rows');
+  await field(page, 'Rows').fill('Bar fridge\t0\t5\nChest freezer\t\t−18');
+  await assertAccessible(page);
+  await tap(page, 'Review');
+  await see(page, 'Which column is which?');
+  await assertAccessible(page);
+  await tap(page, 'Use these columns');
+  await page.getByRole('radio', { name: '°C' }).click();
+  await tap(page, 'Confirm');
+  await see(page, '10 items');
+
+  await tap(page, 'Groups and times');
+  await button(page, 'Add group').waitFor();
+  await assertAccessible(page);
+  await tap(page, /^Fridges, 2 items/);
+  await page.getByRole('checkbox', { name: 'Bar fridge' }).click();
+  await assertAccessible(page);
+  await tap(page, 'Done');
+  await button(page, /^Fridges, 3 items, 08:00, 20:00 every day/).waitFor();
+  await tap(page, 'Close');
+
+  await shown(page, 'entry-row')
+    .getByRole('button', { name: /^Cooling,/ })
+    .click();
+  assert.equal(await field(page, 'Down to the high limit within').inputValue(), '90');
+  await assertAccessible(page);
+});
