@@ -14,6 +14,7 @@ import { editEntry, joinEntry } from '../src/domain/journal/edit';
 import { ofKind, type Entry } from '../src/domain/journal/entry';
 import { projectProfile } from '../src/domain/journal/project';
 import { removalsBetween } from '../src/domain/journal/released';
+import { apartEntry } from '../src/domain/journal/sameKitchen';
 import type { Db, Tables } from './db/schema';
 import { accountGone, appendPosts, lockAccount } from './journal/append';
 import { NO_LISTS, postOfDocument } from './journal/posts';
@@ -72,7 +73,7 @@ export const saveProfile = (db: Db, signIn: SignIn, { phoneId, ...posted }: Wire
     await appendPosts(transaction, [post]);
   });
 
-/** The edits and joins of a profile, and of every profile that it is joined to. */
+/** What was said of a profile, and of every profile that it is joined to. */
 async function findEdits(db: Db, accountId: string, profileId: string) {
   const ids = new Set([profileId]);
   const entries: Entry[] = [];
@@ -82,7 +83,11 @@ async function findEdits(db: Db, accountId: string, profileId: string) {
     for (const { other } of ofKind(joinEntry, found)) ids.add(other);
     entries.push(...found);
   }
-  return { edits: ofKind(editEntry, entries), joinedTo: [...ids].slice(1) };
+  return {
+    edits: ofKind(editEntry, entries),
+    joinedTo: [...ids].slice(1),
+    apartFrom: ofKind(apartEntry, entries).map(({ other }) => other),
+  };
 }
 
 const aboutProfile = (db: Db, accountId: string, id: string) =>
@@ -94,9 +99,9 @@ async function describeLists(db: Db, accountId: string, id: string) {
   const edited = aboutProfile(db, accountId, id).select('id').where('as_posted', 'is', null).limit(1);
   if (document && !(await edited.executeTakeFirst())) return document;
 
-  const { edits, joinedTo } = await findEdits(db, accountId, id);
+  const { edits, joinedTo, apartFrom } = await findEdits(db, accountId, id);
   const profile = profileToWire(projectProfile(id, edits), Math.max(document?.revision ?? 0, edits.length));
-  return { ...profile, ...(joinedTo.length > 0 && { joinedTo }) };
+  return { ...profile, ...(joinedTo.length > 0 && { joinedTo }), ...(apartFrom.length > 0 && { apartFrom }) };
 }
 
 async function describeProfile(db: Db, stream: Selectable<Tables['streams']>): Promise<BackedUpProfile> {

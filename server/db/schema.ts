@@ -8,7 +8,7 @@ type Counter = ColumnType<number | string, number | undefined, number>;
 type Json = string;
 
 /** The kinds of entry that the plain routes show. The server keeps every other kind without reading it. */
-export type Role = 'reading' | 'note' | 'deletion' | 'edit' | 'join';
+export type Role = 'reading' | 'note' | 'deletion' | 'edit' | 'join' | 'apart';
 
 export interface Tables {
   schema_versions: { version: number };
@@ -43,7 +43,7 @@ export interface Tables {
     /** 2 for the phone's own copy of a reading that first came without its `phoneId`. */
     copy: number;
     role: Role | null;
-    /** The reading that a note or a deletion amends, or the profile of an edit or a join. */
+    /** The reading that a note or a deletion amends, or the profile of the other roles but readings. */
     about: string | null;
     /** These two sort the readings, and only a reading's first copy has them. */
     taken_at: BigInteger | null;

@@ -2,6 +2,8 @@ import { fastifyCors } from '@fastify/cors';
 import { fastifyHelmet } from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 
+import { JOURNAL_HEADER } from '../../src/domain/backupWireEntries';
+
 const SELF = "'self'";
 const NONE = "'none'";
 
@@ -37,6 +39,7 @@ const API_HEADERS = {
   'Cache-Control': 'no-store',
   'Content-Security-Policy': "default-src 'none'; frame-ancestors 'none'",
   'X-Content-Type-Options': 'nosniff',
+  [JOURNAL_HEADER]: '1',
 };
 
 export async function addApiHeaders(app: FastifyInstance) {
@@ -45,7 +48,7 @@ export async function addApiHeaders(app: FastifyInstance) {
   await app.register(fastifyCors, {
     origin: '*',
     methods: ['GET', 'POST'],
-    exposedHeaders: ['Retry-After'],
+    exposedHeaders: ['Retry-After', JOURNAL_HEADER],
     maxAge: PREFLIGHT_KEPT_S,
   });
 }

@@ -18,11 +18,11 @@ export type Outcome = 'added' | 'repeated' | Refusal;
 type Row = Insertable<Tables['entries']>;
 type Stream = Required<Insertable<Tables['streams']>>;
 
-const ROLES: Role[] = ['reading', 'note', 'deletion', 'edit', 'join'];
+const ROLES: Role[] = ['reading', 'note', 'deletion', 'edit', 'join', 'apart'];
 const roleOf = ({ kind }: Entry) => ROLES.find((role) => role === kind) ?? null;
 
 function aboutOf(entry: Entry) {
-  if (entry.kind === 'edit' || entry.kind === 'join') return entry.profileId;
+  if (['edit', 'join', 'apart'].includes(entry.kind)) return entry.profileId;
   return ((entry.kind === 'note' || entry.kind === 'deletion') && entry.about) || null;
 }
 

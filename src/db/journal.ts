@@ -1,7 +1,7 @@
 // The journal as one stream, which is what the server, the other phones and a backup file all get.
 import { joinEntry } from '../domain/journal/edit';
 import { ofKind, type Entry } from '../domain/journal/entry';
-import { readingEntry } from '../domain/journal/readingEntry';
+import { isReading } from '../domain/journal/readingEntry';
 import type { Sql, SqlValue, Transaction } from './database';
 import { insertEntries } from './entries';
 import { uniteProfiles } from './joins';
@@ -9,9 +9,6 @@ import { LAST_SEQ, profileKey } from './keys';
 import { ensureProfiles } from './profiles';
 import { forgetProjections, projectMissing } from './projections';
 import { fromRow, insertReadingRows, readingFields, type ReadingRow } from './readingRows';
-
-/** A reading that this version cannot read is kept with the other entries, and passed on. */
-const isReading = (entry: Entry) => entry.kind === 'reading' && readingEntry.safeParse(entry).success;
 
 /**
  * Adds those that the phone lacks, in any order and however often, and counts them. Each then waits to be sent.

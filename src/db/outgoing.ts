@@ -1,25 +1,36 @@
 // What the server is not known to keep. Every entry gets a row here as it is added.
 import type { Entry } from '../domain/journal/entry';
 import type { SyncState } from '../domain/reading';
-import type { Sql, Transaction } from './database';
+import type { Sql } from './database';
 import { entriesAt } from './journal';
 import { profileKey } from './keys';
 
-/** A profile's entries in one state, in the order in which they were added. */
-export async function pageOfOutgoing(
-  sql: Sql,
-  profileId: string,
-  state: SyncState,
-  size: number,
-  afterSeq = 0,
-) {
+/** What waits in every profile but the practice one, in the order in which it was added. */
+export async function pageOfWaiting(sql: Sql, afterSeq: number, size: number) {
   const rows = await sql.getAllAsync<{ seq: number }>(
-    `SELECT seq FROM outgoing WHERE profile = ${profileKey()} AND state = ? AND seq > ? ORDER BY seq LIMIT ?`,
-    [profileId, state, afterSeq, size],
+    `SELECT waiting.seq FROM profiles CROSS JOIN json_each('["local", "failed"]') AS states CROSS JOIN outgoing AS waiting
+     WHERE NOT practice AND waiting.seq IN (
+       SELECT seq FROM outgoing WHERE profile = profiles.key AND state = states.value AND seq > ? ORDER BY seq LIMIT ?)
+     ORDER BY waiting.seq LIMIT ?`,
+    [afterSeq, size, size],
   );
-  const seqs = rows.map(({ seq }) => seq);
-  return entriesAt(sql, seqs);
+  return entriesAt(
+    sql,
+    rows.map(({ seq }) => seq),
+  );
 }
+
+/** Of these ids, those whose profile the server has not been told of, each with the id that it has here. */
+export async function findUnposted(sql: Sql, ids: readonly string[]) {
+  const rows = await sql.getAllAsync<{ id: string; own: string }>(
+    `SELECT profile_ids.id, profiles.id AS own FROM profile_ids JOIN profiles ON key = profile WHERE NOT posted`,
+    [],
+  );
+  return new Map(rows.filter(({ id }) => ids.includes(id)).map(({ id, own }) => [id, own]));
+}
+
+export const markPosted = (sql: Sql, profileId: string) =>
+  sql.runAsync(`UPDATE profiles SET posted = 1 WHERE key = ${profileKey()}`, [profileId]);
 
 export const markOutgoing = (sql: Sql, seqs: readonly number[], state: SyncState) =>
   sql.runAsync('UPDATE outgoing SET state = ? WHERE seq IN (SELECT value FROM json_each(?))', [
@@ -37,15 +48,14 @@ export const confirmKept = (sql: Sql, entries: readonly Entry[]) =>
     [JSON.stringify(entries.map(({ id, phoneId }) => [id, phoneId !== undefined]))],
   );
 
-/** For another account, or a server that has lost data: nothing of the profile is known to be kept. */
-export async function sendAllAgain(tx: Transaction, profileId: string) {
-  await tx.runAsync(`DELETE FROM outgoing WHERE profile = ${profileKey()}`, [profileId]);
-  for (const table of ['readings', 'entries']) {
-    await tx.runAsync(
-      `INSERT INTO outgoing (seq, profile) SELECT seq, profile FROM ${table} WHERE profile = ${profileKey()}`,
-      [profileId],
-    );
-  }
+/** After a fetch that reached the end: the server accepted these, and has lost them. Counts those that it took. */
+export async function sendUnconfirmedAgain(sql: Sql, most: number) {
+  const { changes } = await sql.runAsync(
+    `UPDATE outgoing SET state = 'local' WHERE seq IN (
+       SELECT seq FROM profiles CROSS JOIN outgoing ON profile = key AND state = 'synced' LIMIT ?)`,
+    [most],
+  );
+  return changes;
 }
 
 /** What waits to be sent, in one profile or in all. The practice profile's entries never count. */

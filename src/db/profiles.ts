@@ -14,20 +14,28 @@ export interface ListedProfile extends ProfileHeading {
   readingCount: number;
   /** Its own id, and that of each profile that was joined to it. */
   ids: string[];
+  /** Some of its record has yet to come from the backup server. */
+  restoring: boolean;
 }
 
-type Row = Omit<ListedProfile, 'practice' | 'ids'> & { practice: number; ids: string };
+type Row = Omit<ListedProfile, 'practice' | 'ids' | 'restoring'> & {
+  practice: number;
+  ids: string;
+  restoring: number;
+};
 
 export async function listProfiles(sql: Sql): Promise<ListedProfile[]> {
   const rows = await sql.getAllAsync<Row>(
     `SELECT id, name, location, practice, created_at AS createdAt, updated_at AS updatedAt,
-       reading_count AS readingCount, (SELECT json_group_array(id) FROM profile_ids WHERE profile = key) AS ids
+       reading_count AS readingCount, (SELECT json_group_array(id) FROM profile_ids WHERE profile = key) AS ids,
+       (SELECT max(restoring) FROM profile_ids WHERE profile = key) AS restoring
      FROM profiles JOIN projections ON profile = key ORDER BY key`,
     [],
   );
   const profiles = rows.map((row) => ({
     ...row,
     practice: !!row.practice,
+    restoring: !!row.restoring,
     ids: JSON.parse(row.ids) as string[],
   }));
   return withDistinctNames(profiles).sort(

@@ -9,7 +9,8 @@ import { profileKey } from './keys';
 import { ensureProfiles, findProfile, setUnticked } from './profiles';
 import { editsOf, projectMissing } from './projections';
 
-async function findProjection(sql: Sql, profileId: string) {
+/** As its edits have it, without this phone's suffix and ticks. */
+export async function findProjection(sql: Sql, profileId: string) {
   const [row] = await sql.getAllAsync<{ whole: string; unticked: string }>(
     `SELECT whole, unticked FROM profiles JOIN projections ON profile = key WHERE key = ${profileKey()}`,
     [profileId],

@@ -121,6 +121,8 @@ const backedUpProfile = wireProfile.extend({
   lastReadingAt: z.string().optional(),
   /** The other profiles that are this same kitchen. */
   joinedTo: z.array(uuid).optional(),
+  /** Profiles of its name that are said to be other kitchens. */
+  apartFrom: z.array(uuid).optional(),
 });
 export const profilesPage = z.object({ profiles: z.array(backedUpProfile), next: uuid.nullable() });
 export const readingsPage = z.object({ readings: z.array(wireReading), next: uuid.nullable() });

@@ -9,6 +9,9 @@ import { entriesOfPlainReading } from './journal/released';
 
 export const MOST_IN_A_PAGE = 1000;
 
+/** On every reply of a server that has these routes. */
+export const JOURNAL_HEADER = 'haccp-journal';
+
 /** Each entry is checked by itself, so that a bad one holds back no other. */
 export const entriesPost = z.object({ entries: listOfAtMost(MOST_IN_A_PAGE, z.unknown()) });
 export const entriesReply = z.object({ refused: z.array(z.object({ index: z.int(), message: z.string() })) });

@@ -1,4 +1,6 @@
 import type { Credentials, ProfilesPage, ReadingsPage, WholeWireProfile, WireReading } from './backupWire';
+import type { EntriesReply, News, NewsQuery } from './backupWireEntries';
+import type { Entry } from './journal/entry';
 
 /** One backup server. Every call rejects with a SyncError. */
 export interface SyncApi {
@@ -8,8 +10,9 @@ export interface SyncApi {
   /** Both pushes give the remote id, and are safe to repeat. */
   pushProfile(token: string, profile: WholeWireProfile): Promise<string>;
   pushReading(token: string, reading: WireReading): Promise<string>;
-  /** Null when the server does not hold it. */
-  findReading(token: string, id: string): Promise<WireReading | null>;
+  /** These two fail as `outdated` on a server that has only the plain routes. */
+  pushEntries(token: string, entries: Entry[]): Promise<EntriesReply>;
+  fetchNews(token: string, query: NewsQuery): Promise<News>;
   listProfiles(token: string, query: { after?: string }): Promise<ProfilesPage>;
   listReadings(
     token: string,
@@ -18,15 +21,13 @@ export interface SyncApi {
 }
 
 /** `refused` is about one request; `unavailable` is about the server or the way to it, and may pass. */
-type SyncFailure = 'unauthorized' | 'refused' | 'unavailable';
+type SyncFailure = 'unauthorized' | 'refused' | 'unavailable' | 'outdated';
 
 /** Its message is written for the person who holds the phone. */
 export class SyncError extends Error {
   constructor(
     readonly failure: SyncFailure,
     message: string,
-    /** The part of the request that the server objects to. */
-    readonly field?: string,
   ) {
     super(message);
   }

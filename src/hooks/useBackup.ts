@@ -1,17 +1,21 @@
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { BackedUpProfile } from '../domain/backupWire';
-import type { RestoredProfile } from '../services/backup/restore';
-import { useAwakeScreen } from './useAwakeScreen';
+import { describeWaiting } from '../domain/waiting';
 import { useServices } from './useServices';
-import { useStoppableAction } from './useStoppableAction';
 import { useStored } from './useStored';
 
 export const useBackupStatus = () => useStore(useServices().backup.store);
 
-export const useWaitingCount = () =>
-  useStored(['profiles', 'record', 'backup'], ['waiting'], useServices().backup.countWaiting).data;
+/** What has yet to be sent, in words. It is empty when that is nothing, and undefined until it is counted. */
+export function useWaiting() {
+  const { data } = useStored(
+    ['profiles', 'record', 'backup'],
+    ['waiting'],
+    useServices().backup.countWaiting,
+  );
+  return data && describeWaiting(data);
+}
 
 export function useBackedUpProfiles() {
   const { backup } = useServices();
@@ -19,29 +23,13 @@ export function useBackedUpProfiles() {
   return useStored([], ['backedUp', account, signIn], backup.listBackedUp);
 }
 
-export interface Outcome {
-  restored: RestoredProfile[];
-  stopped: boolean;
+/** For a screen that shows a profile: what other phones write arrives within a minute. */
+export function useInStep() {
+  const { backup } = useServices();
+  useEffect(() => backup.follow(), [backup]);
 }
 
-/** A restore stops when its screen closes. */
-export function useRestore() {
+export function useLimitNews(profileId: string) {
   const { backup } = useServices();
-
-  const [progress, setProgress] = useState({ done: 0, total: 0 });
-  const [outcome, setOutcome] = useState<Outcome>();
-
-  const action = useStoppableAction(async (signal, profiles: BackedUpProfile[]) => {
-    setProgress({ done: 0, total: 0 });
-    setOutcome(undefined);
-    const restored = await backup.restore(profiles, {
-      signal,
-      onProgress: (done, total) => setProgress({ done, total }),
-    });
-    setOutcome({ restored, stopped: signal.aborted });
-  });
-  // A year's readings take minutes, and a locked phone suspends the app.
-  useAwakeScreen(action.busy);
-
-  return { ...action, progress, outcome };
+  return useStored(['profiles'], ['limitNews', profileId], () => backup.limitNews(profileId)).data;
 }

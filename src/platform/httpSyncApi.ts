@@ -1,15 +1,14 @@
-import { create, type AxiosRequestConfig } from 'axios';
+import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import type { ZodType } from 'zod';
 
-import {
-  errorReply,
-  loginReply,
-  profilesPage,
-  pushReply,
-  readingsPage,
-  wireReading,
-} from '../domain/backupWire';
-import { failedAs, failureOfStatus, SyncError, type SyncApi } from '../domain/syncApi';
+import { errorReply, loginReply, profilesPage, pushReply, readingsPage } from '../domain/backupWire';
+import { entriesReply, JOURNAL_HEADER, newsReply } from '../domain/backupWireEntries';
+import { failureOfStatus, SyncError, type SyncApi } from '../domain/syncApi';
+
+/** What servers and gateways answer for a route that they do not have. */
+const NO_SUCH_ROUTE = [403, 404, 405, 501];
+
+const outdated = () => new SyncError('outdated', 'The server needs updating.');
 
 const NOT_THE_SERVER =
   'The answer did not come from a backup server. Check the address, and whether the Wi-Fi needs a login.';
@@ -25,16 +24,28 @@ export function createHttpSyncApi(server: string, timeoutMs = 10_000): SyncApi {
     validateStatus: null,
   });
 
+  /** A browser hides another origin's 404 unless it has CORS headers, which those of a 1.0.0 server lack. */
+  const lacksJournal = () =>
+    http.get('/health').then(
+      ({ status, headers }) => (status === 200 || status === 404) && !headers[JOURNAL_HEADER],
+      () => false,
+    );
+
   async function ask(token: string | null, request: AxiosRequestConfig): Promise<unknown> {
     const headers = token === null ? {} : { Authorization: `Bearer ${token}` };
-    const { status, data } = await http.request<unknown>({ ...request, headers }).catch(() => {
-      throw new SyncError('unavailable', 'The server could not be reached. Check the connection.');
-    });
+    const forJournal = request.url?.startsWith('/entries');
+    const { status, data } = await http
+      .request<unknown>({ ...request, headers })
+      .catch(async (error: unknown) => {
+        if (forJournal && isAxiosError(error) && error.code === 'ERR_NETWORK' && (await lacksJournal()))
+          throw outdated();
+        throw new SyncError('unavailable', 'The server could not be reached. Check the connection.');
+      });
+    if (forJournal && NO_SUCH_ROUTE.includes(status)) throw outdated();
     if (status >= 200 && status < 300) return data;
     const fallback =
       status < 400 || status === 404 ? NOT_THE_SERVER : `The server answered with error ${status}.`;
-    const refusal = errorReply.safeParse(data).data;
-    throw new SyncError(failureOfStatus(status), refusal?.message ?? fallback, refusal?.field);
+    throw new SyncError(failureOfStatus(status), errorReply.safeParse(data).data?.message ?? fallback);
   }
 
   async function askFor<Reply>(shape: ZodType<Reply>, token: string | null, request: AxiosRequestConfig) {
@@ -52,12 +63,8 @@ export function createHttpSyncApi(server: string, timeoutMs = 10_000): SyncApi {
       (await askFor(pushReply, token, post('/profiles', profile))).remoteId,
     pushReading: async (token, reading) =>
       (await askFor(pushReply, token, post('/readings', reading))).remoteId,
-    findReading: (token, id) =>
-      askFor(wireReading, token, { url: `/readings/${id}` }).catch((error: unknown) => {
-        // A proxy's 404 names no field, and says nothing about the reading.
-        if (failedAs('refused', error) && error.field === 'id') return null;
-        throw error;
-      }),
+    pushEntries: (token, entries) => askFor(entriesReply, token, post('/entries', { entries })),
+    fetchNews: (token, query) => askFor(newsReply, token, post('/entries/new', query)),
     listProfiles: (token, params) => askFor(profilesPage, token, { url: '/profiles', params }),
     listReadings: (token, params) => askFor(readingsPage, token, { url: '/readings', params }),
   };

@@ -1,4 +1,5 @@
-import { saveProfile } from '../../src/db/wholeProfiles';
+import { listProfiles } from '../../src/db/profiles';
+import { loadProfile, saveProfile } from '../../src/db/wholeProfiles';
 import { insertReading } from '../../src/db/readings';
 import type { Profile } from '../../src/domain/profile';
 import type { Reading } from '../../src/domain/reading';
@@ -7,6 +8,7 @@ import type { Network, Secrets } from '../../src/platform/backupDevices.types';
 import { createCloudBackup } from '../../src/services/backup';
 import { createTestCore } from './core';
 import { settle } from './fakeClock';
+import { openSql } from './sqlite';
 import { ACCOUNT } from './syncApi';
 
 export const SERVER = 'https://backup.example.com';
@@ -40,8 +42,8 @@ function createMemorySecrets() {
 }
 
 /** A phone with a real database and the backup service running on it, signed out. */
-export async function createPhone(connect: (server: string) => SyncApi) {
-  const core = await createTestCore();
+export async function createPhone(connect: (server: string) => SyncApi, sql = openSql()) {
+  const core = await createTestCore(sql);
   const devices = { connect, secrets: createMemorySecrets(), network: createFakeNetwork(), presetServer: '' };
   let stop = () => {};
 
@@ -80,7 +82,27 @@ export async function createPhone(connect: (server: string) => SyncApi) {
         .prepare(`SELECT coalesce(state, 'synced') FROM readings LEFT JOIN outgoing USING (seq) ORDER BY seq`)
         .pluck()
         .all(),
-    restoreAll: async () => phone.backup.restore(await phone.backup.listBackedUp()),
+    /** Settles when the queue has no run under way. */
+    idle: () =>
+      new Promise<void>((resolve) => {
+        if (!phone.status().sending) return resolve();
+        const stopListening = phone.backup.store.subscribe(({ sending }) => {
+          if (sending) return;
+          stopListening();
+          resolve();
+        });
+      }),
+    async restoreAll() {
+      await phone.backup.restore(await phone.backup.listBackedUp());
+      await phone.idle();
+    },
+    profiles: () => core.db.run(listProfiles),
+    profile: async (id: string) => (await core.db.run((sql) => loadProfile(sql, id)))!,
+    /** Saves a change to the profile as this phone has it now. */
+    async edit(id: string, change: (profile: Profile) => Partial<Profile>) {
+      const profile = await phone.profile(id);
+      await phone.save({ ...profile, ...change(profile), updatedAt: core.clock.now().instant });
+    },
   };
   await phone.relaunch();
   return phone;

@@ -1,35 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ZodType } from 'zod';
-
-import {
-  wireProfile,
-  wireReading,
-  type WholeWireProfile,
-  type WireReading,
-} from '../../src/domain/backupWire';
+import { checkedEntry } from '../../server/journal/posts';
+import { alteredField } from '../../server/reposts';
+import { profileToWire, wireProfile, wireReading, type WholeWireProfile } from '../../src/domain/backupWire';
+import { entriesFromWire, entryToWire, type News } from '../../src/domain/backupWireEntries';
+import { editEntry } from '../../src/domain/journal/edit';
+import { ofKind, type Entry } from '../../src/domain/journal/entry';
+import { projectProfile } from '../../src/domain/journal/project';
+import { isReading } from '../../src/domain/journal/readingEntry';
 import { failureOfStatus, SyncError, type SyncApi } from '../../src/domain/syncApi';
+import { messageOf } from '../../src/domain/text';
 
 export const ACCOUNT = { email: 'quality@example.com', password: 'correct horse battery' };
 
 const refusal = (status: number, message = `Error ${status}`) =>
   new SyncError(failureOfStatus(status), message);
-
-function check(schema: ZodType, body: unknown) {
-  const [issue] = schema.safeParse(body).error?.issues ?? [];
-  if (issue) throw refusal(400, `${issue.path.join('.')}: ${issue.message}`);
-}
-
-const snapshotOf = (reading: WireReading) => JSON.stringify({ ...reading, note: 0, deleted: 0, seq: 0 });
-
-const oldestFirst = (a: WireReading, b: WireReading) =>
-  Date.parse(a.takenAt) - Date.parse(b.takenAt) || (a.seq ?? 0) - (b.seq ?? 0);
-
-function pageOf<Entry extends { id: string }>(all: Entry[], after: string | undefined, limit: number) {
-  const start = all.findIndex(({ id }) => id === after) + 1;
-  const entries = all.slice(start, start + limit);
-  return { entries, next: start + limit < all.length ? entries.at(-1)!.id : null };
-}
 
 export interface Call {
   method: keyof SyncApi;
@@ -37,23 +22,50 @@ export interface Call {
   id?: string;
 }
 
-/** A backup server with one account, kept in arrays. */
+/** A backup server with one account, kept in arrays. It knows nothing of joins: use the real one for several phones. */
 export function createFakeSyncApi() {
   async function answer<Reply>(call: Call, token: string | null, reply: () => Reply): Promise<Reply> {
     api.calls.push(call);
     await api.delay(call);
     const status = api.failWith(call);
+    if (api.outdated && (call.method === 'pushEntries' || call.method === 'fetchNews'))
+      throw new SyncError('outdated', 'The server needs updating.');
     if (status) throw refusal(status);
     if (token !== null && !api.tokens.has(token)) throw refusal(401);
-    return reply();
+    try {
+      return reply();
+    } catch (error) {
+      throw error instanceof SyncError ? error : refusal(400, messageOf(error));
+    }
   }
+
+  const arrivals: { entry: Entry; cursor: string }[] = [];
+  const entriesOf = (id: string) => arrivals.filter(({ entry }) => entry.profileId === id);
+
+  function keep(sent: unknown) {
+    const entry = checkedEntry(sent);
+    const held = arrivals.find((arrival) => arrival.entry.id === entry.id)?.entry;
+    if (!held) arrivals.push({ entry, cursor: randomUUID() });
+    else if (isReading(held) && alteredField(held, entry)) throw refusal(409);
+  }
+
+  const readings = () =>
+    arrivals.flatMap(({ entry }) => {
+      const deleted = arrivals.some(
+        (other) => other.entry.kind === 'deletion' && other.entry.about === entry.id,
+      );
+      return isReading(entry) ? { ...entryToWire({ ...entry, phoneId: undefined }), deleted } : [];
+    });
 
   const api = {
     profiles: [] as WholeWireProfile[],
-    readings: [] as WireReading[],
+    /** In the order of arrival. */
+    readings,
     /** Clear it, and every call gets a 401. */
     tokens: new Set<string>(),
     calls: [] as Call[],
+    /** Set it, and the server has only the plain routes. */
+    outdated: false,
     /** Replace it to make calls slow. */
     delay: async (_call: Call): Promise<unknown> => null,
     /** Replace it to give the HTTP status with which a call fails. */
@@ -72,43 +84,62 @@ export function createFakeSyncApi() {
     logout: (token) => answer({ method: 'logout' }, token, () => void api.tokens.delete(token)),
     pushProfile: (token, profile) =>
       answer({ method: 'pushProfile', id: profile.id }, token, () => {
-        check(wireProfile, profile);
-        const held = api.profiles.find(({ id }) => id === profile.id);
-        if (!held) api.profiles.push({ ...profile });
-        else if (profile.revision >= held.revision) Object.assign(held, profile);
+        wireProfile.parse(profile);
+        api.profiles = [...api.profiles.filter(({ id }) => id !== profile.id), profile];
         return profile.id;
       }),
     pushReading: (token, reading) =>
       answer({ method: 'pushReading', id: reading.id }, token, () => {
-        check(wireReading, reading);
-        const held = api.readings.find(({ id }) => id === reading.id);
-        if (!held) api.readings.push({ ...reading });
-        else if (snapshotOf(held) !== snapshotOf(reading)) throw refusal(409);
-        else {
-          held.deleted ||= reading.deleted;
-          if (reading.note?.startsWith(held.note ?? '')) held.note = reading.note;
-        }
+        entriesFromWire(wireReading.parse(reading)).forEach(keep);
         return reading.id;
       }),
-    findReading: (token, id) =>
-      answer({ method: 'findReading', id }, token, () => api.readings.find((held) => held.id === id) ?? null),
-    listProfiles: (token, { after }) =>
-      answer({ method: 'listProfiles' }, token, () => {
-        const { entries, next } = pageOf(api.profiles, after, 20);
-        const count = (id: string, deleted: boolean) =>
-          api.readings.filter((held) => held.profileId === id && held.deleted === deleted).length;
-        const profiles = entries.map((profile) => ({
-          ...profile,
-          readingCount: count(profile.id, false),
-          deletedCount: count(profile.id, true),
-        }));
-        return { profiles, next };
+    pushEntries: (token, entries) =>
+      answer({ method: 'pushEntries' }, token, () => ({
+        refused: entries.flatMap((entry, index) => {
+          try {
+            keep(entry);
+            return [];
+          } catch (error) {
+            return { index, message: messageOf(error) };
+          }
+        }),
+      })),
+    fetchNews: (token, { profiles, limit }) =>
+      answer({ method: 'fetchNews' }, token, () => {
+        const news: News = { profiles: [], more: false };
+        for (const { id, cursor } of profiles) {
+          const all = entriesOf(id);
+          const start = all.findIndex((arrival) => arrival.cursor === cursor) + 1;
+          const lost = cursor !== null && start === 0;
+          const page = lost ? [] : all.slice(start, start + limit);
+          const entries = page.map(({ entry }) => entry);
+          if (lost || page.length > 0)
+            news.profiles.push({ id, cursor: page.at(-1)?.cursor ?? null, entries, lost });
+          news.more ||= !lost && start + limit < all.length;
+        }
+        return news;
       }),
+    listProfiles: (token) =>
+      answer({ method: 'listProfiles' }, token, () => ({
+        profiles: api.profiles.map((posted) => {
+          const edits = ofKind(
+            editEntry,
+            entriesOf(posted.id).map(({ entry }) => entry),
+          );
+          const own = readings().filter(({ profileId }) => profileId === posted.id);
+          const deletedCount = own.filter(({ deleted }) => deleted).length;
+          const lists =
+            edits.length > 0 ? profileToWire(projectProfile(posted.id, edits), edits.length) : posted;
+          return { ...lists, readingCount: own.length - deletedCount, deletedCount };
+        }),
+        next: null,
+      })),
     listReadings: (token, { profileId, after, limit }) =>
       answer({ method: 'listReadings', id: profileId }, token, () => {
-        const all = api.readings.filter((held) => held.profileId === profileId).sort(oldestFirst);
-        const { entries, next } = pageOf(all, after, limit);
-        return { readings: entries, next };
+        const all = readings().filter((held) => held.profileId === profileId);
+        all.sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt) || a.seq! - b.seq!);
+        const rest = all.slice(all.findIndex(({ id }) => id === after) + 1);
+        return { readings: rest.slice(0, limit), next: rest.length > limit ? rest[limit - 1]!.id : null };
       }),
   };
 

@@ -5,6 +5,7 @@ import type { Profile } from '../../domain/profile';
 import { dayOf } from '../../domain/time';
 import type { Sql } from '../database';
 import { batchSchema } from './003-batchSchema';
+import { backupStateSchema, MOVE_BACKUP_STATE } from './003-backupSchema';
 import { daySchema } from './003-daySchema';
 import { journalSchema } from './003-journalSchema';
 
@@ -124,8 +125,10 @@ async function moveAmendments(sql: Sql) {
 }
 
 export async function moveToJournal(sql: Sql) {
-  await sql.execAsync(`${SET_ASIDE}; ${journalSchema}; ${daySchema}; ${batchSchema}; ${MOVE}`);
+  await sql.execAsync(
+    `${SET_ASIDE}; ${journalSchema}; ${daySchema}; ${batchSchema}; ${backupStateSchema}; ${MOVE}`,
+  );
   await moveLists(sql);
   await moveAmendments(sql);
-  await sql.execAsync(CLEAR_AWAY);
+  await sql.execAsync(`${MOVE_BACKUP_STATE}; ${CLEAR_AWAY}`);
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { judge } from '../limits';
 import { milliC } from '../profile';
-import { entryKind } from './entry';
+import { entryKind, type Entry } from './entry';
 
 /** A reading as it travels. Everything is a snapshot, so no later change to its item or user alters the record. */
 export const readingEntry = entryKind('reading', {
@@ -31,3 +31,7 @@ export const readingEntry = entryKind('reading', {
 });
 
 export type ReadingEntry = z.infer<typeof readingEntry>;
+
+/** A reading that this version cannot read is kept with the other entries, and passed on. */
+export const isReading = (entry: Entry): entry is Entry & ReadingEntry =>
+  entry.kind === 'reading' && readingEntry.safeParse(entry).success;

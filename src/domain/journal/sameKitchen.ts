@@ -1,5 +1,11 @@
+import { z } from 'zod';
+
 import type { ProfileHeading } from '../profile';
 import { nameKey } from '../text';
+import { entryKind } from './entry';
+
+/** Says that a profile that looks like this one is another kitchen, so that nobody is asked again. */
+export const apartEntry = entryKind('apart', { other: z.guid() });
 
 type Named = Pick<ProfileHeading, 'name' | 'location'>;
 

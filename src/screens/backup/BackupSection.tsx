@@ -8,6 +8,7 @@ import { Section } from '../../components/Section';
 import { useBackupStatus } from '../../hooks/useBackup';
 import { useServices } from '../../hooks/useServices';
 import { QueueState } from './QueueState';
+import { SameKitchenQuestion } from './SameKitchenQuestion';
 import { SignInAgainNotice } from './SignInAgainNotice';
 import { SignOutDialog } from './SignOutDialog';
 
@@ -50,6 +51,7 @@ export function BackupSection() {
           <Button look="outline" label="Back up now" busy={sending} onPress={backup.backUpNow} />
         )}
       </ButtonRow>
+      <SameKitchenQuestion />
       {signingOut && <SignOutDialog onClose={() => setSigningOut(false)} />}
     </Section>
   );

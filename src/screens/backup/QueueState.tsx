@@ -1,20 +1,26 @@
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { counted } from '../../domain/text';
-import { useBackupStatus, useWaitingCount } from '../../hooks/useBackup';
+import { useBackupStatus, useWaiting } from '../../hooks/useBackup';
 
 export function QueueState() {
-  const { online, problem } = useBackupStatus();
-  const waiting = useWaitingCount();
+  const { online, problem, outdated } = useBackupStatus();
+  const waiting = useWaiting();
   if (waiting === undefined) return null;
   return (
     <>
       <ListRow
         icon={!online || problem ? 'cloud-off' : waiting ? 'cloud-queue' : 'cloud-done'}
-        title={waiting ? `${counted(waiting, 'reading')} waiting` : 'No readings waiting'}
+        title={`${waiting || 'Nothing'} waiting`}
         detail={online ? undefined : 'No connection. Backup goes on when it returns.'}
       />
       {problem && <Notice look="caution" text="Backup failed, will retry" detail={problem} />}
+      {outdated && (
+        <Notice
+          look="caution"
+          text="The server needs updating"
+          detail="Profiles and readings are backed up. Other changes wait, and phones are not kept in step."
+        />
+      )}
     </>
   );
 }

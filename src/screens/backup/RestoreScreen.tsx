@@ -1,47 +1,39 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { PendingScreen } from '../../components/PendingScreen';
-import { Progress } from '../../components/Progress';
 import { Screen } from '../../components/Screen';
 import { Words } from '../../components/Words';
+import type { BackedUpProfile } from '../../domain/backupWire';
+import { failedAs } from '../../domain/syncApi';
 import { counted } from '../../domain/text';
-import { useBackedUpProfiles, useBackupStatus, useRestore } from '../../hooks/useBackup';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { stampOf } from '../../domain/time';
+import { useBackedUpProfiles, useBackupStatus } from '../../hooks/useBackup';
 import { useProfiles } from '../../hooks/useProfiles';
-import { RestoreOutcome } from './RestoreOutcome';
+import { useServices } from '../../hooks/useServices';
+import { useDisplay } from '../../hooks/useSettings';
+import { RestoreProgress } from './RestoreProgress';
 import { SignInAgainNotice } from './SignInAgainNotice';
 
 const TITLE = 'Restore';
 
-/** The number shows up a restore that was cut short. */
-const describeOwn = (count?: number) => count !== undefined && `${counted(count, 'reading')} on this phone`;
-
 export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
+  const { backup } = useServices();
   const { signIn } = useBackupStatus();
+  const display = useDisplay();
   const listed = useBackedUpProfiles();
-  const restore = useRestore();
-  const guard = useLeaveGuard(restore.busy);
-  const ownCounts = new Map(useProfiles().data?.map(({ id, readingCount }) => [id, readingCount]));
+  const own = useProfiles().data?.flatMap(({ ids }) => ids);
+  const restore = useMutation({ mutationFn: (profiles: BackedUpProfile[]) => backup.restore(profiles) });
   // Nothing starts ticked: an account may hold other kitchens' profiles.
   const [ticked, setTicked] = useState<Record<string, boolean>>({});
 
-  const chosen = listed.data?.filter(({ id }) => ticked[id]) ?? [];
-  function start() {
-    // A question that the last run outlived must not come back.
-    guard.stay();
-    restore.run(chosen);
-  }
-
-  if (restore.outcome) {
-    const finish = () => navigation.popTo('Profiles');
-    return <RestoreOutcome title={TITLE} {...restore.outcome} onResume={start} onDone={finish} />;
-  }
+  if (restore.isSuccess)
+    return <RestoreProgress chosen={restore.variables} onDone={() => navigation.popTo('Profiles')} />;
   if (signIn === 'expired') {
     return (
       <Screen title={TITLE}>
@@ -62,43 +54,47 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
     );
   }
 
+  const describe = ({ id, location, readingCount, lastReadingAt }: BackedUpProfile) =>
+    [
+      location,
+      counted(readingCount, 'reading'),
+      lastReadingAt && `last on ${display.date(stampOf(new Date(lastReadingAt)))}`,
+      own?.includes(id) && 'on this phone',
+    ]
+      .filter(Boolean)
+      .join(' · ');
+
+  const chosen = listed.data.filter(({ id }) => ticked[id]);
   const footer = (
     <>
-      {restore.busy && <Progress label="Restoring readings" {...restore.progress} />}
-      {restore.error && <Notice look="alarm" text="Restore did not finish" detail={restore.error} />}
-      <Button label="Restore" disabled={chosen.length === 0} busy={restore.busy} onPress={start} />
+      {/* A lost sign-in has its own notice, which goes with the next sign-in. */}
+      {restore.error && !failedAs('unauthorized', restore.error) && (
+        <Notice look="alarm" text="Could not restore" detail={restore.error.message} />
+      )}
+      <Button
+        label="Restore"
+        disabled={chosen.length === 0}
+        busy={restore.isPending}
+        onPress={() => restore.mutate(chosen)}
+      />
     </>
   );
-  // Away from Restore, where the second half of a double tap would land on it.
-  const stop = restore.busy && <Button look="outline" label="Stop" onPress={restore.stop} />;
   return (
-    <Screen title={TITLE} actions={stop} footer={footer}>
+    <Screen title={TITLE} footer={footer}>
       <Words tone="muted">
-        Tick the profiles to bring to this phone. A restore only adds what the phone lacks.
+        Tick the profiles to bring to this phone. It then keeps them in step with your other phones.
       </Words>
       <View className="gap-2">
-        {listed.data.map(({ id, name, location, readingCount }) => (
+        {listed.data.map((profile) => (
           <ListRow
-            key={id}
-            title={name}
-            detail={[counted(readingCount, 'reading'), describeOwn(ownCounts.get(id)), location]
-              .filter(Boolean)
-              .join(' · ')}
-            choice={{ role: 'checkbox', checked: !!ticked[id] }}
-            onPress={() => !restore.busy && setTicked({ ...ticked, [id]: !ticked[id] })}
+            key={profile.id}
+            title={profile.name}
+            detail={describe(profile)}
+            choice={{ role: 'checkbox', checked: !!ticked[profile.id] }}
+            onPress={() => restore.isPending || setTicked({ ...ticked, [profile.id]: !ticked[profile.id] })}
           />
         ))}
       </View>
-      {guard.asking && restore.busy && (
-        <ConfirmDialog
-          title="Stop the restore?"
-          text="Some readings are not on this phone yet. You can restore the rest later."
-          confirmLabel="Leave"
-          cancelLabel="Keep restoring"
-          onConfirm={guard.leave}
-          onCancel={guard.stay}
-        />
-      )}
     </Screen>
   );
 }

@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Notice } from '../../components/Notice';
-import { counted } from '../../domain/text';
-import { useBackupStatus, useWaitingCount } from '../../hooks/useBackup';
+import { useBackupStatus, useWaiting } from '../../hooks/useBackup';
 
 function Expired() {
   const navigation = useNavigation();
-  const waiting = useWaitingCount();
+  const waiting = useWaiting();
   return (
     <Notice
       look="caution"
       icon="cloud-off"
       text="Backup has stopped"
-      detail={waiting ? `${counted(waiting, 'reading')} waiting` : undefined}
+      detail={waiting ? `${waiting} waiting` : undefined}
       action={{ label: 'Sign in again', onPress: () => navigation.navigate('SignIn') }}
     />
   );

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
 import { flattenError } from 'zod';
 import { shallow } from 'zustand/shallow';
 
@@ -11,7 +12,6 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Words } from '../../components/Words';
 import { sameAccount, signInForm, type SignInDetails } from '../../domain/signIn';
-import { useAction } from '../../hooks/useAction';
 import { useBackupStatus } from '../../hooks/useBackup';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';
@@ -23,7 +23,20 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const [typed, setTyped] = useState(preset);
   const [submitted, setSubmitted] = useState<typeof typed>();
   const [otherAccount, setOtherAccount] = useState<SignInDetails | null>(null);
-  const [signedIn, setSignedIn] = useState(false);
+
+  // Whoever leaves during a slow sign-in stays signed out.
+  const leaving = useRef<AbortController>(null);
+  useEffect(() => () => leaving.current?.abort(), []);
+
+  const form = signInForm.safeParse(typed);
+  const errors = submitted && form.error ? flattenError(form.error).fieldErrors : {};
+
+  const signIn = useMutation({
+    mutationFn: (details: SignInDetails) =>
+      backup.signIn(details, (leaving.current = new AbortController()).signal),
+    onMutate: () => setOtherAccount(null),
+  });
+  const signedIn = signIn.isSuccess;
 
   const guard = useLeaveGuard(!signedIn && !shallow(typed, preset));
   // Only once the guard is down.
@@ -31,20 +44,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     if (signedIn && navigation.isFocused()) navigation.goBack();
   }, [signedIn, navigation]);
 
-  const form = signInForm.safeParse(typed);
-  const errors = submitted && form.error ? flattenError(form.error).fieldErrors : {};
-
-  const signIn = useAction(async (details: SignInDetails) => {
-    setOtherAccount(null);
-    await backup.signIn(details);
-    setSignedIn(true);
-  });
-
   function submit() {
     setSubmitted(typed);
-    if (!form.data) return;
+    if (!form.data || signIn.isPending) return;
     if (account && !sameAccount(account, form.data)) setOtherAccount(form.data);
-    else signIn.run(form.data);
+    else signIn.mutate(form.data);
   }
 
   const field = (name: keyof SignInDetails) => ({
@@ -62,9 +66,9 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       footer={
         <>
           {signIn.error && submitted === typed && (
-            <Notice look="alarm" text="Could not sign in" detail={signIn.error} />
+            <Notice look="alarm" text="Could not sign in" detail={signIn.error.message} />
           )}
-          <Button label="Sign in" busy={signIn.busy} onPress={submit} />
+          <Button label="Sign in" busy={signIn.isPending} onPress={submit} />
         </>
       }
     >
@@ -83,7 +87,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         <ConfirmDialog
           title="Use another account?"
           confirmLabel="Copy records"
-          onConfirm={() => signIn.run(otherAccount)}
+          onConfirm={() => signIn.mutate(otherAccount)}
           onCancel={() => setOtherAccount(null)}
         >
           <Words tone="muted">All profiles and readings on this phone will be copied to:</Words>

@@ -1,26 +1,26 @@
+import { useMutation } from '@tanstack/react-query';
+
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
 import { Words } from '../../components/Words';
-import { counted } from '../../domain/text';
-import { useAction } from '../../hooks/useAction';
-import { useWaitingCount } from '../../hooks/useBackup';
+import { useWaiting } from '../../hooks/useBackup';
 import { useServices } from '../../hooks/useServices';
 
 export function SignOutDialog({ onClose }: { onClose(): void }) {
   const { backup } = useServices();
-  const waiting = useWaitingCount();
-  const signOut = useAction(() => backup.signOut().then(onClose));
+  const waiting = useWaiting();
+  const signOut = useMutation({ mutationFn: backup.signOut, onSuccess: onClose });
   return (
     <ConfirmDialog
       title="Stop backing up?"
       confirmLabel="Sign out"
-      busy={signOut.busy}
-      onConfirm={signOut.run}
+      busy={signOut.isPending}
+      onConfirm={signOut.mutate}
       onCancel={onClose}
     >
-      {!!waiting && <Notice look="caution" text={`${counted(waiting, 'reading')} not backed up yet`} />}
+      {!!waiting && <Notice look="caution" text={`${waiting} not backed up yet`} />}
       <Words tone="muted">The records stay on this phone, and the server keeps its copy.</Words>
-      {signOut.error && <Notice look="alarm" text="Could not sign out" detail={signOut.error} />}
+      {signOut.error && <Notice look="alarm" text="Could not sign out" detail={signOut.error.message} />}
     </ConfirmDialog>
   );
 }

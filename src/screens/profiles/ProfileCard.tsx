@@ -35,19 +35,24 @@ function TodayLine({ id, name }: ProfileHeading) {
 }
 
 interface ProfileCardProps {
-  profile: ProfileHeading & { readingCount: number };
+  profile: ProfileHeading & { readingCount: number; restoring: boolean };
   onOpen(): void;
 }
 
 export function ProfileCard({ profile, onOpen }: ProfileCardProps) {
   const navigation = useNavigation();
-  const { id, name, location, practice, readingCount } = profile;
+  const { id, name, location, practice, readingCount, restoring } = profile;
   return (
     <View className="rounded-row bg-card">
       <ListRow
         icon={practice ? 'school' : 'restaurant'}
         title={name}
-        detail={[practice && 'Practice only', location, counted(readingCount, 'reading')]
+        detail={[
+          practice && 'Practice only',
+          location,
+          counted(readingCount, 'reading'),
+          restoring && 'Restore not finished',
+        ]
           .filter(Boolean)
           .join(' · ')}
         onPress={onOpen}

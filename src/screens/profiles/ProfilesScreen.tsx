@@ -12,7 +12,7 @@ import { Screen } from '../../components/Screen';
 import { useOpenedChecklists } from '../../hooks/useOpenedChecklists';
 import { useProfiles } from '../../hooks/useProfiles';
 import { useServices } from '../../hooks/useServices';
-import { SignInAgainNotice } from '../backup/SignInAgainNotice';
+import { BackupNotices } from '../backup/BackupNotices';
 import { ProfileCard } from './ProfileCard';
 
 const PRACTICE = 'Try the practice probe';
@@ -43,7 +43,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
         </ButtonRow>
       }
     >
-      <SignInAgainNotice />
+      <BackupNotices />
       {practise.error && (
         <Notice look="alarm" text="Could not start practice" detail={practise.error.message} />
       )}

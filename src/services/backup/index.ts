@@ -1,14 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 
 import { bindAccount, findAccount, markSignedOut } from '../../db/backupAccount';
+import { findLimitNews, markLimitsSeen } from '../../db/limitNews';
 import { countUnsent } from '../../db/outgoing';
 import type { BackedUpProfile } from '../../domain/backupWire';
 import type { BackupAccount, SignInDetails } from '../../domain/signIn';
+import { MINUTE_MS } from '../../domain/time';
 import type { BackupDevices } from '../../platform/backupDevices.types';
-import type { Core } from '../core';
-import { listBackedUp } from './holdings';
+import { reportAndRethrow, type Core } from '../core';
+import { listBackedUp } from './listing';
+import { answerNamesake, type Namesake } from './namesakes';
 import { IDLE, startQueue, type Queue, type QueueStatus } from './queue';
-import { restoreProfiles, type RestoreOptions } from './restore';
 import { createSession, type Session } from './session';
 import { createTokens } from './tokens';
 
@@ -39,7 +41,7 @@ export function createCloudBackup(core: Core, devices: BackupDevices) {
   function open(account: BackupAccount, token: string) {
     close();
     store.setState({ ...IDLE, signIn: 'in', account });
-    const session = createSession(devices.connect(account.server), token, expire);
+    const session = createSession(core.db, devices.connect(account.server), token, expire);
     live = { session, queue: startQueue(core, session, devices.network, store.setState) };
   }
 
@@ -56,10 +58,17 @@ export function createCloudBackup(core: Core, devices: BackupDevices) {
     else if (!isStopped()) open(account, token);
   }
 
-  async function withSession<Outcome>(job: (session: Session) => Promise<Outcome>) {
+  async function whileSignedIn<Outcome>(job: (session: Session, queue: Queue) => Promise<Outcome>) {
     if (!live) throw new Error('Sign in to the backup first.');
-    const { session } = live;
-    return session.run(() => job(session));
+    const { session, queue } = live;
+    return session.run(() => job(session, queue));
+  }
+
+  /** However many screens show a profile, they share one timer. */
+  const following = { screens: 0, stop: () => {} };
+  function fetchEachMinute() {
+    live?.queue.nudge();
+    following.stop = core.clock.after(MINUTE_MS, fetchEachMinute);
   }
 
   return {
@@ -80,9 +89,11 @@ export function createCloudBackup(core: Core, devices: BackupDevices) {
     },
 
     /** Everything on the phone is then copied to this account, so ask first if it is not the one in the store. */
-    async signIn({ server, email, password }: SignInDetails) {
+    async signIn({ server, email, password }: SignInDetails, signal?: AbortSignal) {
       const account = { server, email };
-      const token = await devices.connect(server).login({ email, password });
+      const api = devices.connect(server);
+      const token = await api.login({ email, password });
+      if (signal?.aborted) return void api.logout(token).catch(() => {});
       if (live) expire();
       await tokens.keep(account, token);
       await core.db.transaction((sql) => bindAccount(sql, account));
@@ -98,11 +109,45 @@ export function createCloudBackup(core: Core, devices: BackupDevices) {
     },
 
     /** Settles when the queue has done what it can. The outcome is in the store. */
-    backUpNow: async () => live?.queue.sendNow(),
-    countWaiting: () => core.db.run(async (sql) => (await countUnsent(sql)).readings),
+    backUpNow: async () => live?.queue.runNow(),
+    countWaiting: () => core.db.run((sql) => countUnsent(sql)),
 
-    listBackedUp: () => withSession(listBackedUp),
-    restore: (profiles: readonly BackedUpProfile[], options: RestoreOptions = {}) =>
-      withSession((session) => restoreProfiles(core, session, profiles, options)),
+    /** Fetches now and then each minute, for as long as a profile is open. Returns the way to stop. */
+    follow(): () => void {
+      following.screens++;
+      following.stop();
+      fetchEachMinute();
+      return () => {
+        if (--following.screens === 0) following.stop();
+      };
+    },
+
+    listBackedUp: () => whileSignedIn(listBackedUp),
+
+    /** Settles once the profiles are on the phone, marked as `restoring`. The queue brings the rest. */
+    restore: (profiles: readonly BackedUpProfile[]) =>
+      whileSignedIn(async (_, queue) => {
+        try {
+          for (const profile of profiles) await queue.beginRestore(profile);
+        } finally {
+          core.changes.announce('profiles', 'record');
+        }
+        void queue.runNow();
+      }).catch(reportAndRethrow(core, 'restore_failed')),
+
+    /** `same` is null to be asked again at the next start. */
+    async answerNamesake(namesake: Namesake, same: boolean | null) {
+      if (same !== null) await answerNamesake(core, namesake, same);
+      const pair = [namesake.profileId, namesake.otherId];
+      const isOpen = ({ profileId, otherId }: Namesake) =>
+        !pair.includes(profileId) || !pair.includes(otherId);
+      store.setState(({ namesakes }) => ({ namesakes: namesakes.filter(isOpen) }));
+    },
+
+    limitNews: (profileId: string) => core.db.run((sql) => findLimitNews(sql, profileId)),
+    async dismissLimitNews(profileId: string, through: number) {
+      await core.db.run((sql) => markLimitsSeen(sql, profileId, through));
+      core.changes.announce('profiles');
+    },
   };
 }

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { anAmendment } from '../../../test/support/amendments';
 import { createPhone } from '../../../test/support/backup';
-import { aProfile, aReading, NOON } from '../../../test/support/builders';
+import { aProfile, aReading } from '../../../test/support/builders';
 import { settle } from '../../../test/support/fakeClock';
 import { createFakeSyncApi, type Call } from '../../../test/support/syncApi';
-import { markDeleted, setNote } from '../../db/readings';
+import { SyncError } from '../../domain/syncApi';
 import { MINUTE_MS } from '../../domain/time';
 
 async function signedIn() {
@@ -26,33 +27,88 @@ test('a reading is sent as soon as it is stored', async () => {
   const reading = aReading(profile);
   await phone.store(reading);
   assert.deepEqual(phone.states(), ['synced']);
-  assert.equal(api.readings[0]?.clientId, reading.id);
+  assert.equal(api.readings()[0]?.clientId, reading.id);
 });
 
 test('offline, readings stay local; on reconnect the profile goes first and then the oldest reading', async () => {
-  const { api, phone } = await signedIn();
+  const { api, phone, profile: first } = await signedIn();
   phone.network.set(false);
   api.calls.length = 0;
   const profile = aProfile({ name: 'Bakery' });
-  const readings = Array.from({ length: 60 }, (_, n) =>
-    aReading(profile, { instant: n < 30 ? NOON : NOON - 1 }),
-  );
+  const readings = [profile, first, profile].map((owner) => aReading(owner));
   await phone.save(profile);
   await phone.store(...readings);
   await phone.clock.advance(30 * MINUTE_MS);
   assert.deepEqual([api.calls.length, new Set(phone.states())], [0, new Set(['local'])]);
-  assert.equal(await phone.backup.countWaiting(), 60);
+  assert.deepEqual(await phone.backup.countWaiting(), { readings: 3, others: 1 });
 
-  let announcements = 0;
-  phone.changes.subscribe(() => announcements++);
   phone.network.set(true);
   await settle();
   assert.deepEqual(
-    api.calls.filter(({ method }) => method.startsWith('push')).map(({ id }) => id),
-    [profile, ...readings.slice(30), ...readings.slice(0, 30)].map(({ id }) => id),
+    api.calls.flatMap(({ id }) => id ?? []),
+    [profile, ...readings].map(({ id }) => id),
   );
-  assert.equal(await phone.backup.countWaiting(), 0);
-  assert.equal(announcements, 4, 'one for the profile and one for each page');
+  assert.deepEqual(await phone.backup.countWaiting(), { readings: 0, others: 0 });
+});
+
+test('a backlog goes in pages, which shrink for a server that takes only small ones', async () => {
+  const { api, phone, profile, pushes } = await signedIn();
+  const { pushEntries } = api;
+  const sizes: number[] = [];
+  api.pushEntries = async (token, entries) => {
+    sizes.push(entries.length);
+    if (entries.length > 300) throw new SyncError('refused', 'Error 413');
+    return pushEntries(token, entries);
+  };
+  const readings = Array.from({ length: 520 }, () => aReading(profile));
+  await phone.store(...readings);
+  assert.deepEqual(
+    [sizes, pushes(), new Set(phone.states())],
+    [[500, 250, 250, 20], [], new Set(['synced'])],
+  );
+  assert.deepEqual(
+    api.readings().map(({ id }) => id),
+    readings.map(({ id }) => id),
+  );
+});
+
+test('a link too slow for a full page gets smaller ones', async () => {
+  const { api, phone, profile } = await signedIn();
+  const { pushEntries } = api;
+  api.pushEntries = async (token, entries) => {
+    if (entries.length > 130) throw new SyncError('unavailable', 'No answer');
+    return pushEntries(token, entries);
+  };
+  await phone.store(...Array.from({ length: 200 }, () => aReading(profile)));
+  await phone.clock.advance(30_000);
+  assert.equal(api.readings().length, 200);
+});
+
+test('a run with nothing new is one request, and an open profile gets one each minute', async () => {
+  const { api, phone } = await signedIn();
+  api.calls.length = 0;
+  await phone.clock.advance(5 * MINUTE_MS);
+  assert.deepEqual(api.calls, [{ method: 'fetchNews' }]);
+
+  const close = phone.backup.follow();
+  await phone.clock.advance(3 * MINUTE_MS);
+  close();
+  await phone.clock.advance(MINUTE_MS);
+  assert.equal(api.calls.length, 1 + 4);
+});
+
+test('a backup that has failed for over an hour says so, also after a restart, until it succeeds', async () => {
+  const { api, phone, profile } = await signedIn();
+  api.failWith = () => 503;
+  await phone.store(aReading(profile));
+  await phone.clock.advance(55 * MINUTE_MS);
+  assert.equal(phone.status().stalled, false);
+  await phone.clock.advance(6 * MINUTE_MS);
+  await phone.relaunch();
+  assert.equal(phone.status().stalled, true);
+  api.failWith = () => null;
+  await phone.backup.backUpNow();
+  assert.equal(phone.status().stalled, false);
 });
 
 for (const status of [500, 408, 429]) {
@@ -73,7 +129,7 @@ for (const status of [500, 408, 429]) {
 
     api.failWith = () => null;
     await phone.clock.advance(10 * MINUTE_MS);
-    assert.deepEqual([api.readings.length, phone.status().problem], [5, null]);
+    assert.deepEqual([api.readings().length, phone.status().problem], [5, null]);
   });
 }
 
@@ -95,12 +151,16 @@ test('a reconnect and "Back up now" cut the backoff short, and a success starts 
   assert.deepEqual(phone.states(), ['synced', 'synced']);
 });
 
-test('a server that is down before any reading is tried still fails the oldest one', async () => {
+test('a server that is down before any reading is tried still fails those that wait', async () => {
   const { api, phone, profile } = await signedIn();
   await phone.store(aReading(profile));
   api.failWith = () => 502;
-  await phone.store(aReading(profile), aReading(profile));
-  assert.deepEqual(phone.states(), ['synced', 'failed', 'local']);
+  phone.network.set(false);
+  const bakery = aProfile({ name: 'Bakery' });
+  await phone.save(bakery);
+  await phone.store(aReading(bakery));
+  await phone.backup.backUpNow();
+  assert.deepEqual(phone.states(), ['synced', 'failed']);
 });
 
 test('a 4xx fails that reading only, and it is tried again every 5 minutes, not with each new reading', async () => {
@@ -121,6 +181,7 @@ test('a 4xx fails that reading only, and it is tried again every 5 minutes, not 
 
 test('a server that refuses everything gets a few readings again at a time, each in its turn', async () => {
   const { api, phone, profile, pushes } = await signedIn();
+  api.outdated = true;
   api.failWith = onPush(404);
   await phone.store(...Array.from({ length: 150 }, () => aReading(profile)));
   api.calls.length = 0;
@@ -136,42 +197,24 @@ test("a refused profile holds back its own readings and no one else's", async ()
   api.failWith = ({ id }) => (id === refused.id ? 400 : null);
   await phone.save(refused);
   await phone.store(...Array.from({ length: 30 }, () => aReading(refused)), aReading(profile));
-  assert.deepEqual([api.readings.length, await phone.backup.countWaiting()], [1, 30]);
+  assert.deepEqual([api.readings().length, (await phone.backup.countWaiting()).readings], [1, 30]);
   assert.equal(api.calls.filter(({ id }) => id === refused.id).length, 1);
 
   api.failWith = () => null;
   await phone.save({ ...refused, name: 'Bakehouse' });
-  assert.equal(api.readings.length, 31);
+  assert.equal(api.readings().length, 31);
 });
 
-test('a note or a deletion is sent again under the same id, even when it is made during the upload', async () => {
+test('a note and an edit that are made during an upload follow it', async () => {
   const { api, phone, profile } = await signedIn();
   const reading = aReading(profile);
   api.delay = () => new Promise<void>((resolve) => phone.clock.after(1000, resolve));
   await phone.store(reading);
-  await phone.db.run((sql) => setNote(sql, reading.id, 'Discarded'));
-  phone.changes.announce('record');
-  await phone.clock.advance(1000);
-  assert.deepEqual([api.readings[0]?.note, phone.states()], [null, ['local']]);
-  await phone.clock.advance(2000);
-  assert.deepEqual([api.readings[0]?.note, phone.states()], ['Discarded', ['synced']]);
-
-  await phone.db.run((sql) => markDeleted(sql, reading.id));
-  phone.changes.announce('record');
-  await phone.clock.advance(2000);
-  assert.deepEqual(
-    api.readings.map(({ deleted }) => deleted),
-    [true],
-  );
-});
-
-test('a profile that is edited during its upload is sent again', async () => {
-  const { api, phone, profile } = await signedIn();
-  api.delay = () => new Promise<void>((resolve) => phone.clock.after(1000, resolve));
-  await phone.save({ ...profile, name: 'First' });
-  await phone.save({ ...profile, name: 'Second' });
-  await phone.clock.advance(2000);
-  assert.equal(api.profiles[0]?.name, 'Second');
+  await phone.journal.add(anAmendment(reading, { kind: 'note', text: 'Discarded' }));
+  await phone.save({ ...profile, name: 'Quay Kitchen' });
+  assert.deepEqual(await phone.backup.countWaiting(), { readings: 1, others: 2 });
+  await phone.clock.advance(10_000);
+  assert.deepEqual(await phone.backup.countWaiting(), { readings: 0, others: 0 });
 });
 
 test('timer, reconnect and button together still make one worker', async () => {
@@ -191,7 +234,10 @@ test('the practice profile is never sent, counted or failed', async () => {
   const practice = aProfile({ name: 'Practice', practice: true });
   await phone.save(practice);
   await phone.store(aReading(practice));
-  assert.deepEqual([api.profiles.length, api.readings, await phone.backup.countWaiting()], [1, [], 0]);
+  assert.deepEqual(
+    [api.profiles.length, api.readings(), await phone.backup.countWaiting()],
+    [1, [], { readings: 0, others: 0 }],
+  );
 
   api.failWith = () => 500;
   await phone.save(aProfile({ name: 'Bakery' }));

@@ -1,26 +1,44 @@
+import { noteFailing } from '../../db/backupAccount';
+import { failedAs } from '../../domain/syncApi';
 import { messageOf } from '../../domain/text';
 import { MINUTE_MS } from '../../domain/time';
 import type { Network } from '../../platform/backupDevices.types';
+import type { Topic } from '../changes';
 import type { Core } from '../core';
+import { createNamesakeFinder, type Namesake } from './namesakes';
+import { createReceiver } from './receiver';
+import { createSender } from './sender';
 import type { Session } from './session';
-import { createUploader } from './uploader';
 
 const INTERVAL_MS = 5 * MINUTE_MS;
 const BACKOFF_MS = [30_000, 2 * MINUTE_MS];
 const LONGEST_BACKOFF_MS = 10 * MINUTE_MS;
+const STALLED_AFTER_MS = 60 * MINUTE_MS;
 /** A server that refuses everything must not get the whole log again every five minutes. */
 const REFUSALS_RETRIED_ON_TIMER = 50;
 
 export interface QueueStatus {
   online: boolean;
   sending: boolean;
-  /** Why the last pass left something behind. */
+  /** Why the last run left something behind. */
   problem: string | null;
+  /** Every run for over an hour has had a problem. */
+  stalled: boolean;
+  /** The server has only the plain routes. */
+  outdated: boolean;
+  namesakes: Namesake[];
 }
 
-export const IDLE: QueueStatus = { online: true, sending: false, problem: null };
+export const IDLE: QueueStatus = {
+  online: true,
+  sending: false,
+  problem: null,
+  stalled: false,
+  outdated: false,
+  namesakes: [],
+};
 
-/** Decides when to send. There is one worker: a call to send during a pass asks for another pass after it. */
+/** Decides when to send and fetch. There is one worker: a call during a run asks for another run after it. */
 export function startQueue(
   core: Core,
   session: Session,
@@ -29,10 +47,19 @@ export function startQueue(
 ) {
   let online = false;
   let failuresInARow = 0;
-  let anotherPass = false;
+  let anotherRun = false;
+  let announcing = false;
   let worker: Promise<void> | null = null;
   let cancelTimer: (() => void) | null = null;
-  const uploader = createUploader(core, session, () => (failuresInARow = 0));
+
+  const sender = createSender(core, session, () => (failuresInARow = 0));
+  const findNamesakes = createNamesakeFinder(core, session);
+  const receiver = createReceiver(core, session, (...topics: Topic[]) => {
+    // What has just come from the server is no reason to go back to it.
+    announcing = true;
+    core.changes.announce(...topics);
+    announcing = false;
+  });
 
   function clearTimer() {
     cancelTimer?.();
@@ -46,54 +73,90 @@ export function startQueue(
     });
   }
 
+  /** Gives whether the fetch found more to send. A long fetch gives way to a reading that was just stored. */
+  async function sendAndFetch() {
+    await sender.sendAll();
+    const wasOutdated = session.isOutdated();
+    return (await receiver.fetchAll(() => anotherRun)) || (wasOutdated && !session.isOutdated());
+  }
+
+  async function runOnce() {
+    await receiver.finishResending();
+    if (await sendAndFetch()) await sendAndFetch();
+    if (anotherRun || session.isOutdated()) return;
+    const namesakes = await findNamesakes().catch((error: unknown) => {
+      if (failedAs('unauthorized', error)) throw error;
+      // The records are safe without it, and the next run asks again.
+      return null;
+    });
+    if (namesakes) show({ namesakes });
+  }
+
+  async function conclude(problem: string | null) {
+    const now = core.clock.now().instant;
+    const since = await session.write((tx) => noteFailing(tx, problem === null ? null : now));
+    show({
+      problem,
+      stalled: Math.abs(now - (since ?? now)) > STALLED_AFTER_MS,
+      outdated: session.isOutdated(),
+    });
+  }
+
   async function work() {
     show({ sending: true });
     try {
       do {
-        anotherPass = false;
-        await uploader.sendAll();
-        session.ensureOpen();
+        anotherRun = false;
+        await session.run(runOnce);
         failuresInARow = 0;
-      } while (anotherPass);
-      if (!cancelTimer) wakeAfter(INTERVAL_MS);
-      const refusal = uploader.refusal();
-      show({ sending: false, problem: refusal ? `The server refused a record: ${refusal}` : null });
+        const refusal = sender.refusal();
+        await conclude(refusal ? `The server refused a record: ${refusal}` : null);
+      } while (anotherRun);
+      if (!cancelTimer && session.isOpen()) wakeAfter(INTERVAL_MS);
     } catch (error) {
       if (!session.isOpen()) return;
       if (failuresInARow === 0) core.report('backup_failed', error);
       wakeAfter(BACKOFF_MS[failuresInARow++] ?? LONGEST_BACKOFF_MS);
-      show({ sending: false, problem: messageOf(error) });
+      const problem = messageOf(error);
+      // The fault may be this phone's own database.
+      await conclude(problem).catch(() => session.isOpen() && show({ problem }));
     } finally {
       worker = null;
+      if (session.isOpen()) show({ sending: false });
     }
   }
 
-  function send() {
-    anotherPass = true;
+  function run() {
+    anotherRun = true;
     return (worker ??= work());
   }
 
   function retry(refusals: number) {
     clearTimer();
-    uploader.release(refusals);
-    return send();
+    sender.release(refusals);
+    return run();
   }
 
-  const checkAndRetryAll = () => retry(Infinity);
+  /** Runs, unless it is offline or backing off. */
+  function nudge() {
+    if (online && failuresInARow === 0) void run();
+  }
 
   const stopListening = core.changes.subscribe((topics) => {
-    if (online && failuresInARow === 0 && topics.some((topic) => topic !== 'backup')) void send();
+    if (!announcing && topics.some((topic) => topic !== 'backup')) nudge();
   });
   const stopWatching = network.watch((isOnline) => {
     const returned = isOnline && !online;
     online = isOnline;
     show({ online });
-    if (returned) void checkAndRetryAll();
+    if (returned) void retry(Infinity);
   });
 
   return {
+    nudge,
     /** Cuts any backoff short, and tries even if the phone believes that it is offline. */
-    sendNow: checkAndRetryAll,
+    runNow: () => retry(Infinity),
+    beginRestore: receiver.beginRestore,
     stop() {
       stopListening();
       stopWatching();

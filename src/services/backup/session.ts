@@ -1,8 +1,13 @@
+import type { Database, Transaction } from '../../db/database';
 import { failedAs, SyncError, type SyncApi } from '../../domain/syncApi';
 
-/** One sign-in. Once it has ended it sends nothing, and drops any answer that is still on its way. */
-export function createSession(api: SyncApi, token: string, onExpired: () => void) {
+const LARGEST_PAGE = 500;
+
+/** One sign-in. Once it has ended it sends nothing, writes nothing, and drops any answer that is still on its way. */
+export function createSession(db: Database, api: SyncApi, token: string, onExpired: () => void) {
   let ended = false;
+  let outdated = false;
+  let pageSize = LARGEST_PAGE;
 
   function ensureOpen() {
     if (ended) throw new SyncError('unauthorized', 'Sign in to the backup again.');
@@ -16,12 +21,32 @@ export function createSession(api: SyncApi, token: string, onExpired: () => void
     },
     /** Without a connection the server never hears of it; the phone forgets the token all the same. */
     revoke: () => void api.logout(token).catch(() => {}),
+
+    /** Whether the server had only the plain routes when one of the others was last tried. */
+    isOutdated: () => outdated,
+    setOutdated: (isOutdated: boolean) => void (outdated = isOutdated),
+    /** Shrinks after a failure and grows again, so that a slow link gets pages that fit in the timeout. */
+    pageSize: () => pageSize,
+
     async call<Reply>(request: (api: SyncApi, token: string) => Promise<Reply>): Promise<Reply> {
       ensureOpen();
-      const reply = await request(api, token);
+      const reply = await request(api, token).catch((error: unknown) => {
+        if (failedAs('unavailable', error)) pageSize = Math.max(LARGEST_PAGE / 25, pageSize >> 2);
+        if (failedAs('outdated', error)) outdated = true;
+        throw error;
+      });
       ensureOpen();
+      pageSize = Math.min(LARGEST_PAGE, pageSize * 2);
       return reply;
     },
+
+    /** What one account answered says nothing about the account that came after it. */
+    write: <Outcome>(job: (tx: Transaction) => Promise<Outcome>) =>
+      db.transaction((tx) => {
+        ensureOpen();
+        return job(tx);
+      }),
+
     /** Runs a job of many calls. A 401 ends the session only after the job has written down what it got done. */
     async run<Outcome>(job: () => Promise<Outcome>): Promise<Outcome> {
       try {

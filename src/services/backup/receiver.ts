@@ -1,0 +1,174 @@
+// Brings in what other phones wrote, and finds out what the server has lost.
+import type { Transaction } from '../../db/database';
+import { addEntries } from '../../db/journal';
+import { confirmKept, markPosted, sendUnconfirmedAgain } from '../../db/outgoing';
+import {
+  forgetStreams,
+  listStreams,
+  resendPage,
+  setCursor,
+  setRestoring,
+  type Stream,
+} from '../../db/streams';
+import { profileFromWire, type BackedUpProfile } from '../../domain/backupWire';
+import { entriesFromWire, MOST_IN_A_PAGE, type News } from '../../domain/backupWireEntries';
+import { uuid } from '../../domain/backupWireFields';
+import { anyEntry, type Entry } from '../../domain/journal/entry';
+import { editOfDocument } from '../../domain/journal/released';
+import { failedAs } from '../../domain/syncApi';
+import type { Topic } from '../changes';
+import type { Core } from '../core';
+import type { Session } from './session';
+
+// A store waits for the database job that is under way, so these are short.
+export const WRITTEN_AT_ONCE = 100;
+export const RESENT_AT_ONCE = 500;
+
+/** No server knows this cursor, so one that is updated later gets all that was restored from its plain routes. */
+const PLAINLY_RESTORED = 'plain';
+
+type Page = Pick<News['profiles'][number], 'id' | 'cursor' | 'entries'>;
+
+const readable = ({ id, entries }: Page) =>
+  entries.filter((entry): entry is Entry => anyEntry.safeParse(entry).data?.profileId === id);
+
+/** Adds entries that the server keeps. A profile's id that is new to the phone has a stream to be restored. */
+export async function keepFetched(tx: Transaction, entries: Entry[], known: Stream[]): Promise<Topic[]> {
+  const added = await addEntries(tx, entries);
+  await confirmKept(tx, entries);
+  if (added.others === 0) return added.readings > 0 ? ['record'] : [];
+  const ids = (await listStreams(tx)).map(({ id }) => id);
+  await setRestoring(
+    tx,
+    ids.filter((id) => !known.some((stream) => stream.id === id)),
+    true,
+  );
+  return entries.some(({ kind }) => kind === 'edit' || kind === 'join') ? ['profiles', 'record'] : ['record'];
+}
+
+export function createReceiver(core: Core, session: Session, announce: (...topics: Topic[]) => void) {
+  async function keepPage(page: Page, asked: Stream[]) {
+    const entries = readable(page);
+    const before = asked.find(({ id }) => id === page.id);
+    const topics = new Set<Topic>(['backup']);
+    for (let from = 0; from === 0 || from < entries.length; from += WRITTEN_AT_ONCE) {
+      const part = entries.slice(from, from + WRITTEN_AT_ONCE);
+      const changed = await session.write(async (tx) => {
+        const known = await listStreams(tx);
+        // A profile that was deleted while the answer was on its way must not come back.
+        if (!known.some(({ id, cursor }) => id === before?.id && cursor === before.cursor)) return [];
+        if (from + WRITTEN_AT_ONCE >= entries.length) await setCursor(tx, page.id, page.cursor);
+        return keepFetched(tx, part, known);
+      });
+      for (const topic of changed) topics.add(topic);
+    }
+    announce(...topics);
+  }
+
+  /** Gives the streams once none has entries left to put back among the waiting. */
+  async function finishResending() {
+    const streams = await core.db.run(listStreams);
+    for (const { id, resendThrough } of streams.filter((stream) => stream.resendThrough > 0)) {
+      for (let through = resendThrough; through > 0;)
+        through = await session.write((tx) => resendPage(tx, id, through, RESENT_AT_ONCE));
+      announce('backup');
+    }
+    return streams;
+  }
+
+  /** A server with only the plain routes can still give back a profile's readings. Nothing else is fetched from it. */
+  async function fetchPlainly(streams: Stream[]): Promise<News> {
+    const stream = streams.find(({ restoring }) => restoring);
+    if (!stream) return { profiles: [], more: false };
+    const query = {
+      profileId: stream.id,
+      after: uuid.safeParse(stream.cursor).data,
+      limit: session.pageSize(),
+    };
+    const { readings, next } = await session.call((api, token) => api.listReadings(token, query));
+    await keepPage(
+      {
+        id: stream.id,
+        cursor: next ?? PLAINLY_RESTORED,
+        entries: readings.flatMap((reading) => entriesFromWire(reading)),
+      },
+      streams,
+    );
+    if (!next) await endRestore([stream]);
+    return { profiles: [], more: true };
+  }
+
+  /** Null from a server with only the plain routes. */
+  async function ask(streams: Pick<Stream, 'id' | 'cursor'>[], limit = session.pageSize()) {
+    const profiles = streams.slice(0, MOST_IN_A_PAGE).map(({ id, cursor }) => ({ id, cursor }));
+    try {
+      const news = await session.call((api, token) => api.fetchNews(token, { profiles, limit }));
+      session.setOutdated(false);
+      return news;
+    } catch (error) {
+      if (failedAs('outdated', error)) return null;
+      throw error;
+    }
+  }
+
+  async function endRestore(streams: Stream[]) {
+    const ids = streams.filter(({ restoring }) => restoring).map(({ id }) => id);
+    if (ids.length === 0) return;
+    await session.write((tx) => setRestoring(tx, ids, false));
+    announce('profiles');
+  }
+
+  /** Whether there may be more. */
+  async function fetchPage(): Promise<boolean> {
+    const streams = await finishResending();
+    if (streams.length === 0) return false;
+    const news = (await ask(streams)) ?? (await fetchPlainly(streams));
+    const lost = news.profiles.filter((page) => page.lost).map(({ id }) => id);
+    if (lost.length > 0) {
+      core.report('backup_lost_data', null);
+      await session.write((tx) => forgetStreams(tx, lost));
+    }
+    for (const page of news.profiles) if (!page.lost) await keepPage(page, streams);
+    if (news.more || lost.length > 0) return true;
+    await endRestore(streams);
+    return (await core.db.run(listStreams)).some(({ id }) => !streams.some((asked) => asked.id === id));
+  }
+
+  return {
+    finishResending,
+
+    /**
+     * Fetches to the end, or until `interrupted`. Gives whether that left entries to send: the server accepted
+     * them, and they did not come back.
+     */
+    async fetchAll(interrupted: () => boolean): Promise<boolean> {
+      while (await fetchPage()) if (interrupted()) return false;
+      if (session.isOutdated()) return false;
+      let count = 0;
+      for (let more = true; more;) {
+        const changes = await session.write((tx) => sendUnconfirmedAgain(tx, RESENT_AT_ONCE));
+        count += changes;
+        more = changes === RESENT_AT_ONCE;
+      }
+      if (count > 0) announce('backup');
+      return count > 0;
+    },
+
+    /** Brings the first of a profile's entries, which name it. The queue fetches the rest, however often it is cut off. */
+    async beginRestore(profile: BackedUpProfile) {
+      const { id } = profile;
+      const news = await ask([{ id, cursor: null }], WRITTEN_AT_ONCE);
+      const [page = { id, cursor: PLAINLY_RESTORED, entries: [editOfDocument(profileFromWire(profile))] }] =
+        news?.profiles ?? [];
+      await session.write(async (tx) => {
+        const known = await listStreams(tx);
+        if (!known.some((stream) => stream.id === id)) {
+          await keepFetched(tx, readable(page), known);
+          await setCursor(tx, id, page.cursor);
+          await markPosted(tx, id);
+        }
+        await setRestoring(tx, [id], true);
+      });
+    },
+  };
+}

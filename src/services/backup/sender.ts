@@ -1,0 +1,156 @@
+import { thisPhone } from '../../db/entries';
+import type { Numbered } from '../../db/journal';
+import { findUnposted, markOutgoing, markPosted, pageOfWaiting } from '../../db/outgoing';
+import { findProjection } from '../../db/wholeProfiles';
+import { profileToWire } from '../../domain/backupWire';
+import { entryToWire } from '../../domain/backupWireEntries';
+import { isReading } from '../../domain/journal/readingEntry';
+import { failedAs } from '../../domain/syncApi';
+import type { Core } from '../core';
+import type { Session } from './session';
+
+/** Up to this many waiting entries are fresh, and each reading among them goes by the plain route. */
+const MOST_FRESH = 10;
+/** One at a time is slow, so what was accepted is written down often. */
+const PLAIN_PAGE = 25;
+
+/** Sends whatever waits, oldest first and one request at a time. `onAccepted` hears of each that is taken. */
+export function createSender(core: Core, session: Session, onAccepted: () => void) {
+  /** The server's reasons for what it refused, longest ago first. These are passed over until they are released. */
+  const refusals = new Map<number | string, string>();
+  /** What the page under way has come to, by seq. */
+  const accepted = new Set<number>();
+
+  function refuse(key: number | string, reason: string) {
+    if (refusals.size === 0) core.report('backup_refused', null);
+    refusals.set(key, reason);
+  }
+
+  function accept(waiting: Numbered[]) {
+    for (const { seq } of waiting) accepted.add(seq);
+    if (waiting.length > 0) onAccepted();
+  }
+
+  /** False when the server refuses this one request. */
+  async function offer(key: number | string, push: Parameters<Session['call']>[0]) {
+    try {
+      await session.call(push);
+      return true;
+    } catch (error) {
+      if (!failedAs('refused', error)) throw error;
+      refuse(key, error.message);
+      return false;
+    }
+  }
+
+  async function sendProfile(id: string): Promise<boolean> {
+    const [found, phoneId] = await core.db.run(
+      async (sql) => [await findProjection(sql, id), await thisPhone(sql)] as const,
+    );
+    const key = `${id}/${found?.whole.revision}`;
+    if (!found || refusals.has(key)) return false;
+    // The time of the last edit never falls, and is above any count of saves that 1.0.0 posted.
+    const wire = { ...profileToWire(found.whole, Math.max(0, found.whole.updatedAt)), phoneId };
+    if (!(await offer(key, (api, token) => api.pushProfile(token, wire)))) return false;
+    await session.write((tx) => markPosted(tx, id));
+    return true;
+  }
+
+  async function sendReadings(page: Numbered[]) {
+    for (const waiting of page) {
+      if (!isReading(waiting.entry)) continue;
+      const wire = entryToWire(waiting.entry);
+      if (await offer(waiting.seq, (api, token) => api.pushReading(token, wire))) accept([waiting]);
+    }
+  }
+
+  async function sendTogether(page: Numbered[]): Promise<void> {
+    if (page.length === 0) return;
+    const entries = page.map(({ entry }) => entry);
+    try {
+      const { refused } = await session.call((api, token) => api.pushEntries(token, entries));
+      for (const { index, message } of refused) if (page[index]) refuse(page[index].seq, message);
+      accept(page.filter(({ seq }) => !refusals.has(seq)));
+    } catch (error) {
+      if (!failedAs('refused', error)) throw error;
+      if (page.length === 1) return refuse(page[0]!.seq, error.message);
+      // The page is too large for the server or its proxy, or one entry spoils it.
+      const half = page.length >> 1;
+      await sendTogether(page.slice(0, half));
+      await sendTogether(page.slice(half));
+    }
+  }
+
+  /** To a server with only the plain routes: a whole profile for its edits, and the readings. The rest waits. */
+  async function sendPlainly(page: Numbered[], justPosted: Set<string>) {
+    const edits = page.filter(({ entry }) => entry.kind === 'edit');
+    for (const id of new Set(edits.map(({ entry }) => entry.profileId)))
+      if (justPosted.has(id) || (await sendProfile(id)))
+        accept(edits.filter(({ entry }) => entry.profileId === id));
+    await sendReadings(page);
+  }
+
+  async function sendPage(waiting: Numbered[]) {
+    const unposted = await core.db.run((sql) =>
+      findUnposted(
+        sql,
+        waiting.map(({ entry }) => entry.profileId),
+      ),
+    );
+    const posted = new Set<string>();
+    for (const id of new Set(unposted.values())) if (await sendProfile(id)) posted.add(id);
+    const page = waiting.filter(
+      ({ entry: { profileId } }) => !unposted.has(profileId) || posted.has(unposted.get(profileId)!),
+    );
+
+    const fresh = page.length > MOST_FRESH ? [] : page.filter(({ entry }) => isReading(entry));
+    if (!session.isOutdated()) {
+      await sendTogether(page.filter((one) => !fresh.includes(one))).catch((error: unknown) => {
+        if (!failedAs('outdated', error)) throw error;
+      });
+    }
+    await (session.isOutdated() ? sendPlainly(page, posted) : sendReadings(fresh));
+  }
+
+  /** If the app is killed before the outcomes are written, the page is sent again, which is harmless. */
+  async function sendAndMark(page: Numbered[]) {
+    const seqs = page.map(({ seq }) => seq);
+    let broken = false;
+    try {
+      await sendPage(page);
+    } catch (error) {
+      broken = failedAs('unavailable', error);
+      throw error;
+    } finally {
+      const failed = seqs.filter((seq) => !accepted.has(seq) && (broken || refusals.has(seq)));
+      const synced = [...accepted];
+      accepted.clear();
+      if (failed.length + synced.length > 0) {
+        await session.write(async (tx) => {
+          await markOutgoing(tx, failed, 'failed');
+          await markOutgoing(tx, synced, 'synced');
+        });
+        core.changes.announce('backup');
+      }
+    }
+  }
+
+  return {
+    /** Rejects at the first fault that is not the refusal of one record. */
+    async sendAll() {
+      for (let after: number | undefined = 0; after !== undefined && session.isOpen();) {
+        const from: number = after;
+        const size = session.isOutdated() ? PLAIN_PAGE : session.pageSize();
+        const page = await core.db.run((sql) => pageOfWaiting(sql, from, size));
+        const due = page.filter(({ seq }) => !refusals.has(seq));
+        if (due.length > 0) await sendAndMark(due);
+        after = page[size - 1]?.seq;
+      }
+    },
+    /** Lets the next `sendAll` try refused records again, those that have waited longest first. */
+    release(most: number) {
+      [...refusals.keys()].slice(0, most).forEach((key) => refusals.delete(key));
+    },
+    refusal: (): string | undefined => refusals.values().next().value,
+  };
+}

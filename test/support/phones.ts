@@ -1,0 +1,76 @@
+// Several phones in one account of the real server, which runs in this process on loopback.
+import type { TestContext } from 'node:test';
+
+import { sql } from 'kysely';
+
+import { addAccount } from '../../server/accounts';
+import type { Storage } from '../../server/db/open';
+import { SyncError, type SyncApi } from '../../src/domain/syncApi';
+import { createHttpSyncApi } from '../../src/platform/httpSyncApi';
+import { createPhone, type Phone } from './backup';
+import { openServer } from './serverHarness';
+import { ACCOUNT } from './syncApi';
+
+/** Stands between a phone and the server. It may fail a call before or after sending it, or change its body. */
+export type Link = (
+  method: keyof SyncApi,
+  send: (changed?: object) => Promise<unknown>,
+  body?: object,
+) => Promise<unknown>;
+
+export const CUT = new SyncError('unavailable', 'The server could not be reached.');
+
+const RECORDS = ['entries', 'streams', 'documents'];
+
+export async function openAccount(t: TestContext, storage?: Storage) {
+  const server = await openServer(t, storage);
+  await addAccount(server.db, ACCOUNT.email, ACCOUNT.password);
+  const api = createHttpSyncApi(await server.app.listen({ host: '127.0.0.1', port: 0 }));
+  let copies = 0;
+
+  const runAll = (statements: string[]) =>
+    server.db.transaction().execute(async (transaction) => {
+      for (const statement of statements) await sql.raw(statement).execute(transaction);
+    });
+
+  return {
+    server,
+
+    /** A new phone, signed out. Replace its `link.through` to spoil its calls. */
+    async newPhone(records?: Phone['sql']) {
+      const link = { through: ((_, send) => send()) as Link };
+      const linked = Object.entries(api).map(([method, call]) => [
+        method,
+        (first: unknown, body?: object) =>
+          link.through(method as keyof SyncApi, (changed = body) => call(first, changed), body),
+      ]);
+      return Object.assign(await createPhone(() => Object.fromEntries(linked), records), { link });
+    },
+
+    /** Copies the server's records, and gives the way to roll it back to them. */
+    async copy() {
+      const copy = `copy${++copies}`;
+      await runAll(
+        [...RECORDS, 'accounts'].map((table) => `CREATE TABLE ${copy}_${table} AS SELECT * FROM ${table}`),
+      );
+      return () =>
+        runAll([
+          `UPDATE accounts SET last_arrival = (SELECT last_arrival FROM ${copy}_accounts WHERE id = accounts.id)`,
+          ...RECORDS.flatMap((table) => [
+            `DELETE FROM ${table}`,
+            `INSERT INTO ${table} SELECT * FROM ${copy}_${table}`,
+          ]),
+        ]);
+    },
+  };
+}
+
+export type LinkedPhone = Awaited<ReturnType<Awaited<ReturnType<typeof openAccount>>['newPhone']>>;
+
+/** Puts the phones online and runs each one's queue twice, so that each has what the others sent. */
+export async function bringInStep(...phones: Phone[]) {
+  for (const phone of [...phones, ...phones]) {
+    phone.network.set(true);
+    await phone.backup.backUpNow();
+  }
+}

@@ -1,0 +1,299 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test, type TestContext } from 'node:test';
+
+import { pageOfEntries } from '../../src/db/journal';
+import { deleteProfile, type ListedProfile } from '../../src/db/profiles';
+import { saveProfile } from '../../src/db/wholeProfiles';
+import { describeLimitNews } from '../../src/domain/journal/limitNews';
+import { activeOnly, type Profile } from '../../src/domain/profile';
+import { SyncError } from '../../src/domain/syncApi';
+import { DAY_MS, MINUTE_MS } from '../../src/domain/time';
+import { anAmendment } from '../support/amendments';
+import type { Phone } from '../support/backup';
+import { aProfile, aReading, chilledItems, NOON } from '../support/builders';
+import { wholeCsv } from '../support/outlets';
+import { bringInStep, CUT, openAccount, type Link } from '../support/phones';
+
+const NOTHING = { readings: 0, others: 0 };
+const direct: Link = (_, send) => send();
+
+const aKitchen = () =>
+  aProfile({
+    items: chilledItems(['Milk', 'Ham']).map((item) => ({ ...item, high: 8000 })),
+    updatedAt: NOON - DAY_MS,
+  });
+
+const withMilk = ({ items: [milk, ...others] }: Profile, changes: object, ...added: string[]) => ({
+  items: [{ ...milk!, ...changes }, ...others, ...chilledItems(added)],
+});
+
+const itemsOn = async (phone: Phone, id: string) =>
+  activeOnly((await phone.profile(id)).items).map(({ label, high }) => `${label} ${high / 1000}`);
+
+const csvOn = (phone: Phone, profileId: string) => wholeCsv(phone, { profileId }, 'C');
+
+const limitNewsOn = async (phone: Phone, id: string) =>
+  (await phone.backup.limitNews(id))?.news.map((news) => describeLimitNews(news, 'C'));
+
+/** A has backed up a kitchen with readings, and B has restored it. */
+async function twoPhones(t: TestContext, count = 2) {
+  const account = await openAccount(t);
+  const profile = aKitchen();
+  const readings = Array.from({ length: count }, (_, n) => aReading(profile, { instant: NOON + n * 1000 }));
+
+  async function restored() {
+    const phone = await account.newPhone();
+    await phone.signIn();
+    await phone.restoreAll();
+    return phone;
+  }
+
+  const a = await account.newPhone();
+  await a.save(profile);
+  await a.store(...readings);
+  await a.signIn();
+  await a.idle();
+  return { account, profile, id: profile.id, readings, a, b: await restored(), restored };
+}
+
+test("two phones' edits all stand, on both and on a restored third", async (t) => {
+  const { id, a, b, restored } = await twoPhones(t);
+  assert.equal(await limitNewsOn(b, id), undefined);
+  b.network.set(false);
+  await a.edit(id, (profile) => withMilk(profile, { high: 5000 }, 'Oysters'));
+  await b.clock.advance(MINUTE_MS);
+  await b.edit(id, (profile) => ({
+    ...withMilk(profile, { label: 'Whole milk' }, 'Fish'),
+    recipients: profile.recipients.map((recipient) => ({ ...recipient, selected: false })),
+  }));
+  await bringInStep(a, b);
+
+  for (const phone of [a, b, await restored()])
+    assert.deepEqual(await itemsOn(phone, id), ['Whole milk 5', 'Ham 8', 'Oysters 5', 'Fish 5']);
+  assert.ok((await a.profile(id)).recipients.every(({ selected }) => selected));
+
+  assert.equal(await limitNewsOn(a, id), undefined);
+  assert.deepEqual(await limitNewsOn(b, id), ['Whole milk: 0.0 to 5.0 °C, in place of 0.0 to 8.0 °C']);
+  await b.backup.dismissLimitNews(id, (await b.backup.limitNews(id))!.through);
+  await bringInStep(a, b);
+  assert.equal(await limitNewsOn(b, id), undefined);
+});
+
+test('of two limits in conflict the tighter holds, and both phones say so', async (t) => {
+  const { id, a, b } = await twoPhones(t);
+  for (const [phone, high] of [
+    [a, 5000],
+    [b, 10_000],
+  ] as const) {
+    phone.network.set(false);
+    await phone.edit(id, (profile) => withMilk(profile, { high }));
+    assert.equal(await limitNewsOn(phone, id), undefined);
+  }
+  await bringInStep(a, b);
+  const reason = 'Two phones set different limits, so the tighter hold.';
+  assert.deepEqual(await limitNewsOn(a, id), [`Milk: 0.0 to 5.0 °C. ${reason}`]);
+  assert.deepEqual(await limitNewsOn(b, id), [`Milk: 0.0 to 5.0 °C, in place of 0.0 to 10.0 °C. ${reason}`]);
+});
+
+test("an item that both phones add is one, with both phones' readings", async (t) => {
+  const { id, a, b } = await twoPhones(t, 0);
+  for (const phone of [a, b]) {
+    phone.network.set(false);
+    await phone.edit(id, (profile) => withMilk(profile, {}, 'Rice'));
+    const profile = await phone.profile(id);
+    await phone.store(aReading({ ...profile, items: profile.items.slice(-1) }));
+  }
+  await bringInStep(a, b);
+  const [rice, ...others] = (await a.profile(id)).items.filter(({ label }) => label === 'Rice');
+  const csv = await wholeCsv(b, { profileId: id, itemId: rice!.id }, 'C');
+  assert.deepEqual([others, csv.match(/Rice/g)?.length], [[], 2]);
+});
+
+test('a note, a deletion and an unknown kind reach an open profile with no tap', async (t) => {
+  const { id, a, b, readings } = await twoPhones(t);
+  b.backup.follow();
+  await b.idle();
+  const unknown = anAmendment(readings[0]!, { kind: 'humidity', percent: { at: [40] } });
+  await a.journal.add(
+    anAmendment(readings[0]!, { kind: 'note', text: 'Thrown away' }),
+    anAmendment(readings[1]!, { kind: 'deletion', reason: 'Duplicate' }),
+    unknown,
+  );
+  await a.idle();
+  await b.clock.advance(MINUTE_MS);
+  await b.idle();
+
+  assert.match(await csvOn(b, id), /Thrown away \(Late shift/);
+  assert.equal(await csvOn(b, id), await csvOn(a, id));
+  const { entry } = (await b.db.run((sql) => pageOfEntries(sql, id, 0, 10))).at(-1)!;
+  assert.deepEqual({ ...entry, phoneId: 0 }, { ...unknown, phoneId: 0 });
+  assert.deepEqual(await b.backup.countWaiting(), NOTHING);
+});
+
+test('a deleted profile stays away, even from an answer that was on its way, until it is restored', async (t) => {
+  const { id, profile, a, b } = await twoPhones(t);
+  await a.store(aReading(profile));
+  await a.idle();
+  b.link.through = (_, send) => send().finally(() => b.db.transaction((tx) => deleteProfile(tx, id)));
+  await bringInStep(b);
+  assert.deepEqual(await b.profiles(), []);
+
+  b.link.through = direct;
+  await b.restoreAll();
+  assert.equal(await csvOn(b, id), await csvOn(a, id));
+});
+
+test('a restore that is cut off says so, and goes on by itself after a restart', async (t) => {
+  const { account, id, a } = await twoPhones(t, 250);
+  const phone = await account.newPhone();
+  await phone.signIn();
+  let pages = 0;
+  phone.link.through = (method, send) =>
+    method === 'fetchNews' && ++pages > 1 ? Promise.reject(CUT) : send();
+  await phone.restoreAll();
+  const state = async () =>
+    (await phone.profiles()).map(({ name, readingCount, restoring }) => [name, readingCount, restoring]);
+  assert.deepEqual(await state(), [['Harbour Kitchen', 99, true]]);
+
+  phone.link.through = direct;
+  await phone.relaunch();
+  await phone.idle();
+  assert.deepEqual(await state(), [['Harbour Kitchen', 250, false]]);
+  assert.equal(await csvOn(phone, id), await csvOn(a, id));
+});
+
+test('a note that a rollback lost returns, though another phone has added readings first', async (t) => {
+  const { account, id, profile, a, b, readings, restored } = await twoPhones(t);
+  b.network.set(false);
+  const rollBack = await account.copy();
+  await a.journal.add(anAmendment(readings[0]!, { kind: 'note', text: 'Thrown away' }));
+  await a.idle();
+  await rollBack();
+  await b.store(aReading(profile), aReading(profile));
+  await bringInStep(b, a);
+
+  assert.deepEqual([a.reports, b.reports], [['backup_lost_data'], []]);
+  assert.match(await csvOn(await restored(), id), /Thrown away/);
+  assert.equal(await csvOn(b, id), await csvOn(a, id));
+});
+
+test('a reading that was accepted and lost before the next fetch is sent again', async (t) => {
+  const { account, profile, a, restored } = await twoPhones(t);
+  const rollBack = await account.copy();
+  a.link.through = async (method, send) => {
+    const reply = await send();
+    if (method !== 'pushReading') return reply;
+    a.link.through = direct;
+    await rollBack();
+    return reply;
+  };
+  await a.store(aReading(profile));
+  await a.idle();
+  assert.equal((await (await restored()).profiles())[0]!.readingCount, 3);
+});
+
+/** A new phone imports last year's checklist of a kitchen whose Milk has since been tightened, and signs in. */
+async function withNamesake(t: TestContext) {
+  const phones = await twoPhones(t);
+  await phones.a.edit(phones.id, (profile) => withMilk(profile, { high: 5000 }));
+  await phones.a.idle();
+  const c = await phones.account.newPhone();
+  const imported = { ...aKitchen(), updatedAt: NOON + DAY_MS };
+  await c.db.transaction((tx) => saveProfile(tx, imported, { fromFile: true }));
+  await c.store(aReading(imported));
+  await c.signIn();
+  await c.idle();
+  return { ...phones, c, imported, namesake: c.status().namesakes[0]! };
+}
+
+test('"Same kitchen" makes one profile on every phone, and the old file loosens nothing', async (t) => {
+  const { id, a, b, c, restored, imported, namesake } = await withNamesake(t);
+  assert.deepEqual([namesake.otherId, await itemsOn(c, imported.id)], [id, ['Milk 8', 'Ham 8']]);
+  await c.backup.answerNamesake(namesake, true);
+  await bringInStep(c, a, b);
+
+  for (const phone of [a, b, c, await restored()]) {
+    const listed = (await phone.profiles()).map(({ name, readingCount, restoring }) => [
+      name,
+      readingCount,
+      restoring,
+    ]);
+    assert.deepEqual([listed, phone.status().namesakes], [[['Harbour Kitchen', 3, false]], []]);
+    assert.deepEqual(await itemsOn(phone, id), ['Milk 5', 'Ham 8']);
+    assert.equal(await csvOn(phone, id), await csvOn(a, id));
+  }
+  assert.deepEqual(
+    (await a.backup.listBackedUp()).map(({ readingCount }) => readingCount),
+    [3],
+  );
+  assert.deepEqual(await limitNewsOn(c, id), ['Milk: 0.0 to 5.0 °C, in place of 0.0 to 8.0 °C']);
+});
+
+test('"Keep apart" is asked of no phone again, and the second kitchen gets a suffix where both are', async (t) => {
+  const { a, c, restored, namesake } = await withNamesake(t);
+  await c.backup.answerNamesake(namesake, false);
+  await c.idle();
+  const both = await restored();
+  for (const phone of [a, c, both]) {
+    await phone.relaunch();
+    await phone.idle();
+    assert.deepEqual(phone.status().namesakes, []);
+  }
+  assert.deepEqual(
+    (await both.profiles()).map(({ name }) => name),
+    ['Harbour Kitchen', 'Harbour Kitchen (2)'],
+  );
+  assert.deepEqual(
+    (await a.backup.listBackedUp()).map(({ name }) => name),
+    ['Harbour Kitchen', 'Harbour Kitchen'],
+  );
+});
+
+test('a server with only the plain routes gets profiles and readings, and the rest once it is updated', async (t) => {
+  const account = await openAccount(t);
+  const [a, b] = [await account.newPhone(), await account.newPhone()];
+  const plainOnly: Link = (method, send, body) => {
+    if (method === 'pushEntries' || method === 'fetchNews')
+      return Promise.reject(new SyncError('outdated', ''));
+    // It drops the fields that it does not know.
+    return send(method.startsWith('push') ? { ...body, phoneId: undefined, extra: undefined } : body);
+  };
+  for (const phone of [a, b]) phone.link.through = plainOnly;
+
+  const profile = aKitchen();
+  const readings = Array.from({ length: 30 }, (_, n) =>
+    aReading(profile, { instant: NOON + n * 1000, note: 'Moved', doubts: ['unstable'] }),
+  );
+  await a.save(profile);
+  await a.store(...readings);
+  await a.journal.add(anAmendment(readings[0]!, { kind: 'note', text: 'Thrown away' }));
+  await a.signIn();
+  await a.edit(profile.id, (before) => withMilk(before, { high: 5000 }));
+  await bringInStep(a);
+  assert.deepEqual(
+    [new Set(a.states()), a.status().outdated, a.status().problem],
+    [new Set(['synced']), true, null],
+  );
+  assert.deepEqual(await a.backup.countWaiting(), { readings: 0, others: 1 });
+
+  await b.signIn();
+  await b.restoreAll();
+  const [{ readingCount, restoring }] = (await b.profiles()) as [ListedProfile];
+  assert.deepEqual([readingCount, restoring, await itemsOn(b, profile.id)], [30, false, ['Milk 5', 'Ham 8']]);
+
+  for (const phone of [a, b]) phone.link.through = direct;
+  await bringInStep(a, b);
+  assert.deepEqual([a.status().outdated, await a.backup.countWaiting()], [false, NOTHING]);
+  assert.match(await csvOn(b, profile.id), /Stored before stable/);
+  assert.equal(await csvOn(b, profile.id), await csvOn(a, profile.id));
+  assert.equal((await csvOn(b, profile.id)).match(/Moved/g)!.length, 30);
+});
+
+test('every profile is listed, past the first page', async (t) => {
+  const phone = await (await openAccount(t)).newPhone();
+  for (let n = 0; n < 23; n++) await phone.save(aProfile({ name: randomUUID() }));
+  await phone.signIn();
+  await phone.idle();
+  assert.equal((await phone.backup.listBackedUp()).length, 23);
+});
