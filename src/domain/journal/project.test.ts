@@ -1,0 +1,207 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+
+import { aProfile, NOON } from '../../../test/support/builders';
+import { createRandom } from '../../../test/support/random';
+import { activeOnly, type FoodItem, type Profile } from '../profile';
+import type { Edit } from './edit';
+import { editFor } from './editFor';
+import { projectProfile, projectVersions } from './project';
+import { editOfDocument } from './released';
+
+const anItem = (label: string, high = 8000, id: string = randomUUID()): FoodItem => ({
+  id,
+  label,
+  low: 0,
+  high,
+  unit: 'C',
+  active: true,
+});
+
+/** The edits that one phone has seen. */
+function aPhone(profileId: string, ...seen: Edit[][]) {
+  const phoneId = randomUUID();
+  const phone = {
+    edits: seen.flat(),
+    profile: () => projectProfile(profileId, phone.edits),
+    save(profile: Profile, minute: number, origin?: string) {
+      const author = { instant: NOON + minute * 60_000, offsetMin: 0, phoneId, ...(origin && { origin }) };
+      const edit = editFor(profile, phone.edits, author);
+      if (edit) phone.edits.push(edit);
+      return phone;
+    },
+    change: (minute: number, change: (profile: Profile) => Partial<Profile>) =>
+      phone.save({ ...phone.profile(), ...change(phone.profile()) }, minute),
+    set: (minute: number, label: string, fields: Partial<FoodItem>) =>
+      phone.change(minute, ({ items }) => ({
+        items: items.map((item) => (item.label === label && item.active ? { ...item, ...fields } : item)),
+      })),
+    add: (minute: number, item: FoodItem) => phone.change(minute, ({ items }) => ({ items: [...items, item] })),
+  };
+  return phone;
+}
+
+const kitchen = aProfile({ items: [anItem('Milk'), anItem('Ham')] });
+const created = aPhone(kitchen.id).save(kitchen, 0).edits;
+const twoPhones = () => [aPhone(kitchen.id, created), aPhone(kitchen.id, created)] as const;
+const together = (...phones: { edits: Edit[] }[]) => aPhone(kitchen.id, ...phones.map(({ edits }) => edits));
+const highs = (phone: ReturnType<typeof aPhone>) =>
+  activeOnly(phone.profile().items).map(({ label, high }) => `${label} ${high / 1000}`);
+
+test('a saved profile comes back as it was, and saving it again writes nothing', () => {
+  const cooling = { from: 57_222, stages: [{ to: 8000, minutes: 360 }] };
+  const full = aProfile({
+    items: [{ ...anItem('Stock'), group: 'Pots', ask: 'Which?', cooling }],
+    groups: [{ id: randomUUID(), name: 'Pots', times: [420], days: [1, 2] }],
+  });
+  const phone = aPhone(full.id).save(full, 0);
+  assert.deepEqual(phone.profile(), { ...full, revision: 1 });
+  assert.equal(phone.save(phone.profile(), 1).edits.length, 1);
+  const [plain] = phone.set(2, 'Stock', { group: undefined, ask: undefined, cooling: undefined }).profile().items;
+  assert.deepEqual(plain, anItem('Stock', 8000, plain!.id));
+});
+
+test('changes to different entries and different fields all stand', () => {
+  const [a, b] = twoPhones();
+  a.set(1, 'Milk', { high: 5000 }).add(2, anItem('Oysters'));
+  b.set(3, 'Milk', { label: 'Whole milk' }).add(4, anItem('Fish'));
+  assert.deepEqual(highs(together(a, b)), ['Whole milk 5', 'Ham 8', 'Oysters 8', 'Fish 8']);
+  assert.equal(together(a, b).profile().conflicts, undefined);
+});
+
+test("adding an entry does not undo another phone's sorting", () => {
+  const [a, b] = twoPhones();
+  a.change(1, ({ items }) => ({ items: [...items].reverse() }));
+  b.add(2, anItem('Fish'));
+  assert.deepEqual(highs(together(a, b)), ['Ham 8', 'Milk 8', 'Fish 8']);
+});
+
+test('for one field the later edit wins, and one made after seeing another is the later on any clock', () => {
+  const [a, b] = twoPhones();
+  a.set(9, 'Milk', { label: 'Cream' });
+  b.set(1, 'Milk', { label: 'Kefir' });
+  const both = together(a, b);
+  assert.deepEqual(highs(both), ['Cream 8', 'Ham 8']);
+  assert.deepEqual(highs(both.set(-500, 'Cream', { label: 'Skyr', high: 9000 })), ['Skyr 9', 'Ham 8']);
+});
+
+test('of two limits in conflict the tighter holds, until someone who saw both changes it', () => {
+  const [a, b] = twoPhones();
+  a.set(1, 'Milk', { high: 5000 });
+  b.set(2, 'Milk', { low: 1000, high: 7000 });
+  const both = together(a, b);
+  const { items, conflicts } = both.profile();
+  assert.deepEqual([items[0]!.low, items[0]!.high, conflicts], [1000, 5000, [items[0]!.id]]);
+  both.set(3, 'Milk', { high: 6000 });
+  assert.deepEqual([highs(both)[0], both.profile().conflicts], ['Milk 6', undefined]);
+});
+
+test('a cold and a hot limit have nothing in common, so the later holds and the conflict is told', () => {
+  const [a, b] = twoPhones();
+  a.set(1, 'Milk', { high: 5000 });
+  b.set(2, 'Milk', { low: 63_000, high: 300_000 });
+  const { items, conflicts } = together(a, b).profile();
+  assert.deepEqual([items[0]!.low, items[0]!.high, conflicts?.length], [63_000, 300_000, 1]);
+});
+
+test('of two cooling rules in conflict the shorter holds, and it ends at the high limit', () => {
+  const [a, b] = twoPhones();
+  a.set(1, 'Ham', { cooling: { stages: [{ to: 8000, minutes: 90 }] } });
+  b.set(2, 'Ham', { high: 5000, cooling: { stages: [{ to: 5000, minutes: 240 }] } });
+  assert.deepEqual(together(a, b).profile().items[1]!.cooling, { stages: [{ to: 5000, minutes: 90 }] });
+});
+
+test('what was removed does not come back when another phone edits it', () => {
+  const [a, b] = twoPhones();
+  a.change(1, () => ({ items: [kitchen.items[1]!], recipients: [], notes: [] }));
+  b.set(2, 'Milk', { high: 4000 }).change(3, ({ notes }) => ({ notes: [...notes].reverse() }));
+  const both = together(a, b);
+  assert.deepEqual([highs(both), both.profile().recipients, both.profile().notes], [['Ham 8'], [], []]);
+});
+
+test('an item that both phones add is one, and stays one when it is renamed', () => {
+  const [a, b] = twoPhones();
+  const [ours, theirs] = [anItem('Rice'), anItem(' rice', 5000)];
+  const both = together(a.add(1, ours), b.add(2, theirs));
+  assert.deepEqual(highs(both).slice(2), [' rice 5']);
+  both.set(3, ' rice', { label: 'Basmati' });
+  assert.deepEqual([highs(both).slice(2), both.profile().sameAs], [['Basmati 5'], { [theirs.id]: ours.id }]);
+});
+
+test('an item renamed to the name of a removed one keeps its own limits', () => {
+  const [a] = twoPhones();
+  a.set(1, 'Milk', { high: 2000 }).set(2, 'Milk', { active: false }).set(3, 'Ham', { label: 'Milk' });
+  assert.deepEqual(highs(a), ['Milk 8']);
+});
+
+test("an old file, joined to its kitchen, overrides none of the kitchen's edits", () => {
+  const [a] = twoPhones();
+  a.set(1, 'Milk', { label: 'Whole milk', high: 5000 }).set(2, 'Ham', { active: false });
+  a.add(3, anItem('Eggs', 9000));
+  const file = aProfile({ items: [anItem('Ham'), anItem('Eggs', 4000), anItem('Milk'), anItem('Fish')] });
+  const imported = aPhone(file.id).save(file, 9, 'import');
+  const joined = together(a, imported);
+  assert.deepEqual(highs(joined), ['Whole milk 5', 'Eggs 9', 'Fish 8']);
+  assert.deepEqual([joined.profile().users.length, joined.profile().notes.length], [2, 2]);
+});
+
+test('copies from 1.0.0 conflict, so the tighter limit holds and no item is lost', () => {
+  const [milk, ham] = kitchen.items as [FoodItem, FoodItem];
+  const tightened = editOfDocument({ ...kitchen, items: [{ ...milk, high: 5000 }, ham, anItem('Oysters')] });
+  const later = editOfDocument({ ...kitchen, updatedAt: NOON + 1 });
+  assert.deepEqual(highs(aPhone(kitchen.id, [tightened, later])), ['Milk 5', 'Ham 8', 'Oysters 8']);
+
+  const edited = aPhone(kitchen.id, [tightened]).set(-1, 'Ham', { label: 'Gammon', high: 9000 });
+  assert.equal(highs(together(edited, { edits: [later] }))[1], 'Gammon 9', 'the later copy only repeats the old value');
+});
+
+test('the versions in force over a time are the one at its start and each that followed', () => {
+  const [a] = twoPhones();
+  a.add(10, anItem('Fish')).set(20, 'Milk', { high: 5000 }).set(30, 'Ham', { active: false });
+  const versions = projectVersions(kitchen.id, a.edits, NOON + 15 * 60_000, NOON + 25 * 60_000);
+  assert.deepEqual(
+    versions.map(({ since, profile }) => [(since - NOON) / 60_000, profile.items.map(({ high }) => high)]),
+    [
+      [10, [8000, 8000, 8000]],
+      [20, [5000, 8000, 8000]],
+    ],
+  );
+  assert.deepEqual(projectVersions(kitchen.id, a.edits, 0, NOON - 1), []);
+});
+
+test('any edits give one profile in whatever order and however often they arrive, with each name once', () => {
+  for (let seed = 0; seed < 60; seed++) {
+    const random = createRandom(seed);
+    const shuffled = <One>(all: One[]) =>
+      all
+        .map((one) => ({ one, place: random.below(1e9) }))
+        .sort((a, b) => a.place - b.place)
+        .map(({ one }) => one);
+    const label = () => random.pick(['Milk', 'Ham', 'Rice', 'Fish', 'Eggs']);
+    const file = aProfile({ items: [anItem('Rice'), anItem('Milk', 6000)] });
+    const phones = [...twoPhones(), aPhone(file.id).save(file, 5, 'import')];
+
+    for (let step = 0; step < 25; step++) {
+      const phone = random.pick(phones);
+      const listed = activeOnly(phone.profile().items);
+      const [minute, name, high] = [random.below(50), label(), 1000 * (1 + random.below(9))];
+      const free = !listed.some((item) => item.label === name);
+      const wanted = random.pick([
+        free ? [...listed, anItem(name, high)] : listed.filter((item) => item.label !== name),
+        listed.map((item, place) => (place === 0 ? { ...item, ...(free ? { label: name } : { high }) } : item)),
+        shuffled(listed),
+      ]);
+      phone.change(minute, () => ({ items: wanted }));
+      const described = wanted.map((item) => `${item.label} ${item.high / 1000}`);
+      assert.deepEqual(highs(phone), described, `a phone shows what was just saved on it (seed ${seed})`);
+      if (random.chance(0.3)) phone.edits = [...new Set([...phone.edits, ...random.pick(phones).edits])];
+    }
+
+    const all = phones.flatMap(({ edits }) => edits);
+    const profile = projectProfile(kitchen.id, all);
+    assert.deepEqual(projectProfile(kitchen.id, shuffled([...all, ...all])), profile);
+    const labels = activeOnly(profile.items).map((item) => item.label);
+    assert.equal(new Set(labels).size, labels.length);
+  }
+});
