@@ -25,19 +25,27 @@ async function aPhone(...profiles: Profile[]) {
     take: (entries: Entry[]) => core.db.transaction((tx) => addEntries(tx, entries)),
     async stream(profileId: string) {
       const all = [];
-      for (let page; (page = await pageOfEntries(core.sql, profileId, all.at(-1)?.seq ?? 0, 3)).length > 0; )
+      for (let page; (page = await pageOfEntries(core.sql, profileId, all.at(-1)?.seq ?? 0, 3)).length > 0;)
         all.push(...page);
       return all.map(({ entry }) => entry);
     },
     /** What screens show, less what is this phone's own. */
     async shown(profileId: string) {
       const filter = { profileId };
-      const readings = [...(await pageOfReadings(core.sql, filter, 999)), ...(await deletedReadings(core.sql, filter))];
+      const readings = [
+        ...(await pageOfReadings(core.sql, filter, 999)),
+        ...(await deletedReadings(core.sql, filter)),
+      ];
       return {
         profile: { ...(await loadProfile(core.sql, profileId)), id: profileId },
         counts: await countReadings(core.sql, filter),
         listed: (await listProfiles(core.sql)).map(({ readingCount }) => readingCount),
-        readings: readings.map((one) => ({ ...one, seq: 0, profileId, amendments: one.amendments.sort(byTime) })),
+        readings: readings.map((one) => ({
+          ...one,
+          seq: 0,
+          profileId,
+          amendments: one.amendments.sort(byTime),
+        })),
       };
     },
   };
@@ -69,7 +77,11 @@ test('kinds and fields that this version does not know are kept and passed on', 
     reading,
     anAmendment(reading, { kind: 'photo', pixels: [1, null, 'é\0'] }),
     { ...reading, id: randomUUID(), source: 'logger' },
-    anAmendment(reading, { kind: 'edit', replaces: [], changes: [{ list: 'suppliers', ids: ['a'], set: {} }] }),
+    anAmendment(reading, {
+      kind: 'edit',
+      replaces: [],
+      changes: [{ list: 'suppliers', ids: ['a'], set: {} }],
+    }),
   ];
   await phone.take(entries);
   assert.deepEqual(new Set(await phone.stream(profile.id)), new Set(entries));
@@ -85,7 +97,12 @@ test('entries in any order and any number of times show the same, through edits,
       const phone = await aPhone(profile);
       for (let n = 0; n < 12; n++) {
         const { id: itemId, label } = random.pick(profile.items);
-        const reading = aReading(profile, { itemId, label, value: random.pick([4000, 9000]), instant: NOON + (n % 3) });
+        const reading = aReading(profile, {
+          itemId,
+          label,
+          value: random.pick([4000, 9000]),
+          instant: NOON + (n % 3),
+        });
         await insertReading(phone.sql, reading);
         if (random.chance(0.3)) await addNote(phone.sql, reading, 'Discarded');
         for (let twice = 0; twice < 2; twice++) if (random.chance(0.2)) await markDeleted(phone.sql, reading);
@@ -96,7 +113,7 @@ test('entries in any order and any number of times show the same, through edits,
 
     const [atOnce, inPieces] = [await aPhone(), await aPhone()];
     await atOnce.take(entries);
-    for (const left = [...entries, ...entries]; left.length > 0; )
+    for (const left = [...entries, ...entries]; left.length > 0;)
       await inPieces.take(left.splice(random.below(left.length), 1 + random.below(3)));
     const shown = await atOnce.shown(kitchens[0]!.id);
     assert.deepEqual(await inPieces.shown(kitchens[0]!.id), shown);
@@ -104,7 +121,9 @@ test('entries in any order and any number of times show the same, through edits,
     const ham = shown.profile.items!.filter(({ label }) => label === 'Sliced ham');
     assert.equal(
       (await countReadings(inPieces.sql, { profileId: kitchens[1]!.id, itemId: ham[0]!.id })).total,
-      shown.readings.filter((one) => one.label === 'Sliced ham' && !one.amendments.some(({ kind }) => kind === 'deletion')).length,
+      shown.readings.filter(
+        (one) => one.label === 'Sliced ham' && !one.amendments.some(({ kind }) => kind === 'deletion'),
+      ).length,
     );
     assert.equal(ham.length, 1);
   }
@@ -132,7 +151,9 @@ test('the past keeps its location and its names', async () => {
   const profile = aProfile({ location: 'Dock 1' });
   const phone = await aPhone(profile);
   await insertReading(phone.sql, aReading(profile, { userName: 'Ann' }));
-  await phone.take(entriesOfPlainReading({ ...aReading(profile, { userName: 'Ann' }), deleted: false, ordinal: 0 }));
+  await phone.take(
+    entriesOfPlainReading({ ...aReading(profile, { userName: 'Ann' }), deleted: false, ordinal: 0 }),
+  );
   await phone.save({ ...profile, location: 'Dock 2', updatedAt: NOON + 1 });
   await insertReading(phone.sql, aReading(profile, { userName: 'Zoe', instant: NOON - 1 }));
   const readings = await pageOfReadings(phone.sql, { profileId: profile.id }, 9);
@@ -141,7 +162,11 @@ test('the past keeps its location and its names', async () => {
     ['Dock 1', 'Dock 1', 'Dock 2'],
   );
   assert.deepEqual(await signedNames(phone.sql, profile.id), ['Ann', 'Zoe']);
-  assert.equal((await latestStored(phone.sql, profile.id, 3))[0]!.userName, 'Zoe', 'the last stored, on any clock');
+  assert.equal(
+    (await latestStored(phone.sql, profile.id, 3))[0]!.userName,
+    'Zoe',
+    'the last stored, on any clock',
+  );
 });
 
 test('saving a profile as it was opened leaves a change that arrived meanwhile', async () => {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { copyFileSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
+import { databaseOf100, releasedDatabase } from '../../test/support/releasedPhone';
 import { newDataDir } from '../../test/support/server';
 import { openSql } from '../../test/support/sqlite';
 import type { Reading } from '../domain/reading';
@@ -11,15 +11,9 @@ import { oldestDraft } from './drafts';
 import { countUnsent } from './outgoing';
 import { prepareDatabase } from './prepare';
 import { listProfiles } from './profiles';
-import { pageOfReadings } from './readings';
+import { deletedReadings, pageOfReadings } from './readings';
 import { countReadings } from './tallies';
 import { loadProfile } from './wholeProfiles';
-
-function openCopy(release: string) {
-  const copy = join(newDataDir(), 'records.db');
-  copyFileSync(`test/fixtures/phone-${release}.db`, copy);
-  return openSql(copy);
-}
 
 const schemaOf = ({ raw }: ReturnType<typeof openSql>) =>
   raw.prepare('SELECT sql FROM sqlite_schema WHERE sql NOT NULL ORDER BY name').pluck().all();
@@ -59,7 +53,7 @@ for (const profile of expected.profiles) {
 }
 
 test('a database written by 1.0.0 opens whole, with the schema of a new one', async () => {
-  const [released, fresh] = [openCopy('1.0.0'), openSql()];
+  const [released, fresh] = [releasedDatabase('1.0.0', newDataDir()), openSql()];
   await Promise.all([prepareDatabase(released), prepareDatabase(fresh)]);
   assert.deepEqual(await shownBy100(released), expected);
   assert.deepEqual(schemaOf(released), schemaOf(fresh), 'a released migration has been edited');
@@ -68,7 +62,7 @@ test('a database written by 1.0.0 opens whole, with the schema of a new one', as
 
 test('an upgrade that is cut off at any statement leaves the old database, and works the next time', async () => {
   for (let allowed = 0, finished = false; !finished; allowed++) {
-    const sql = openCopy('1.0.0');
+    const sql = releasedDatabase('1.0.0', newDataDir());
     let left = allowed;
     const dying =
       <Args extends unknown[], Outcome>(call: (...args: Args) => Promise<Outcome>) =>
@@ -87,4 +81,23 @@ test('an upgrade that is cut off at any statement leaves the old database, and w
     assert.deepEqual(await shownBy100(reopened), expected);
     reopened.raw.close();
   }
+});
+
+test('every reading, note, deletion and sync state of a long record survives the upgrade', async () => {
+  const { sql, profileId } = await databaseOf100(process.env.FULL ? 100_000 : 12_000, newDataDir());
+  const before = sql.raw
+    .prepare(
+      'SELECT id, label, value, note, sync_state FROM readings ORDER BY deleted, taken_at DESC, seq DESC',
+    )
+    .raw()
+    .all();
+  await prepareDatabase(sql);
+  const after = [
+    ...(await pageOfReadings(sql, { profileId }, -1)),
+    ...(await deletedReadings(sql, { profileId })),
+  ];
+  assert.deepEqual(
+    after.map(({ id, label, value, note, syncState }) => [id, label, value, note, syncState]),
+    before,
+  );
 });

@@ -23,6 +23,8 @@ export const editEntry = entryKind('edit', {
   origin: z.string().optional(),
   /** The edits whose values of these fields its author saw. */
   replaces: z.array(z.string()),
+  /** The other profiles of this kitchen whose edits its author saw. */
+  joined: z.array(z.string()).optional(),
   changes: z.array(change),
 });
 export type Edit = z.infer<typeof editEntry>;

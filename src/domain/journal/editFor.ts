@@ -25,9 +25,16 @@ export function editFor(profile: Profile, seen: readonly Edit[], author: Author)
       for (const { edit } of unreplaced(history?.fields.get(field) ?? [])) replaces.add(edit.id);
   }
 
+  const joined = [...new Set(seen.map(({ profileId }) => profileId))].filter((id) => id !== profile.id);
+
   function compose(): Edit {
     const content = { profileId: profile.id, ...author, replaces: [...replaces], changes: [...changes] };
-    return { id: contentId(content, seen.length), kind: 'edit', ...content };
+    return {
+      id: contentId(content, seen.length),
+      kind: 'edit',
+      ...content,
+      ...(joined.length > 0 && { joined }),
+    };
   }
 
   const before = projectProfile(profile.id, seen);

@@ -8,8 +8,8 @@ import { settle, type Version } from './register';
 export interface History {
   /** The first is the one that it goes by. */
   ids: string[];
-  /** The edit that added each id. */
-  births: Edit[];
+  /** The profiles that had it before they were joined. */
+  homes: string[];
   fields: Map<string, Version[]>;
 }
 
@@ -29,77 +29,100 @@ function record(history: History, edit: Edit, list: string, set: Record<string, 
 
 /** The profile's own fields. Edits come oldest first. */
 export function headingHistory(edits: readonly Edit[]): History {
-  const history: History = { ids: [], births: [], fields: new Map() };
+  const history: History = { ids: [], homes: [], fields: new Map() };
   for (const edit of edits)
     for (const { list, set } of edit.changes) if (list === HEADING) record(history, edit, list, set);
   return history;
 }
 
-/** One history for each entry of a list, in the order in which they were added. Edits come oldest first. */
-export function listHistories(edits: readonly Edit[], list: List): History[] {
+/** Histories by any of their ids, in the order in which they began. */
+function createHistories() {
   const byId = new Map<string, History>();
   const places = new Map<History, number>();
-  const all = () => [...places.keys()];
+  return {
+    all: () => [...places.keys()],
+    of: (id: string) => byId.get(id)!,
 
-  function unite(one: History, other: History): History {
-    if (one === other) return one;
-    const [first, second] = places.get(one)! < places.get(other)! ? [one, other] : [other, one];
-    first.ids.push(...second.ids);
-    first.births.push(...second.births);
-    for (const [field, versions] of second.fields) {
-      const both = [...(first.fields.get(field) ?? []), ...versions];
-      first.fields.set(
-        field,
-        both.sort((a, b) => byTime(a.edit, b.edit)),
-      );
-    }
-    for (const id of second.ids) byId.set(id, first);
-    places.delete(second);
-    return first;
-  }
+    begin(id: string) {
+      if (byId.has(id)) return;
+      const history = { ids: [id], homes: [], fields: new Map() };
+      places.set(history, byId.size);
+      byId.set(id, history);
+    },
 
-  for (const edit of edits) {
-    for (const { ids, set } of edit.changes.filter(
-      (change) => change.list === list && change.ids.length > 0,
-    )) {
-      for (const id of ids.filter((one) => !byId.has(one))) {
-        const history = { ids: [id], births: [edit], fields: new Map() };
-        places.set(history, byId.size);
-        byId.set(id, history);
+    unite(one: History, other: History): History {
+      if (one === other) return one;
+      const [first, second] = places.get(one)! < places.get(other)! ? [one, other] : [other, one];
+      first.ids.push(...second.ids);
+      first.homes.push(...second.homes);
+      for (const [field, versions] of second.fields) {
+        const both = [...(first.fields.get(field) ?? []), ...versions];
+        first.fields.set(
+          field,
+          both.sort((a, b) => byTime(a.edit, b.edit)),
+        );
       }
-      const history = ids.reduce((united, id) => unite(united, byId.get(id)!), byId.get(ids[0]!)!);
+      for (const id of second.ids) byId.set(id, first);
+      places.delete(second);
+      return first;
+    },
+  };
+}
+
+type Histories = ReturnType<typeof createHistories>;
+
+const keyOf = (name: unknown) => nameKey(String(name));
+
+/** An old file names entries that the kitchen which it is joined to has since renamed or removed. */
+function matchImport(histories: Histories, file: Edit, list: List) {
+  const field = NAME_FIELD[list];
+  // A name that was given by someone who saw the import was chosen beside its names, and is no match.
+  const unaware = ({ edit }: Version) =>
+    edit.profileId !== file.profileId && !edit.joined?.includes(file.profileId);
+  const bearers = new Map<string, string[]>();
+  const named = histories
+    .all()
+    .map(({ ids, fields }) => ({ id: ids[0]!, names: fields.get(field)?.filter(unaware) ?? [] }))
+    .filter(({ names }) => names.length > 0)
+    .sort((a, b) => byTime(a.names[0]!.edit, b.names[0]!.edit));
+  const bear = (name: unknown, id: string) =>
+    bearers.set(keyOf(name), [...(bearers.get(keyOf(name)) ?? []), id]);
+  for (const { id, names } of named) bear(settle(field, names), id);
+  for (const { id, names } of named) for (const { value } of names) bear(value, id);
+
+  for (const { ids, set } of changesTo(list, file)) {
+    const own = histories.of(ids[0]!);
+    const match = (bearers.get(keyOf(set[field])) ?? [])
+      .map(histories.of)
+      .find(({ homes }) => !homes.some((home) => own.homes.includes(home)));
+    if (match) histories.unite(own, match);
+  }
+}
+
+const changesTo = (list: List, { changes }: Edit) =>
+  changes.filter((change) => change.list === list && change.ids.length > 0);
+
+/** One history for each entry of a list, in the order in which they were added. Edits come oldest first. */
+export function listHistories(edits: readonly Edit[], list: List): History[] {
+  const histories = createHistories();
+  for (const edit of edits) {
+    for (const { ids, set } of changesTo(list, edit)) {
+      for (const id of ids) histories.begin(id);
+      for (const id of ids) histories.unite(histories.of(ids[0]!), histories.of(id));
+      const history = histories.of(ids[0]!);
+      if (!edit.joined && !history.homes.includes(edit.profileId)) history.homes.push(edit.profileId);
       record(history, edit, list, set);
     }
   }
 
-  const nameOf = (history: History) => nameKey(String(valueIn(history, NAME_FIELD[list])));
-  const namesOf = (history: History) =>
-    (history.fields.get(NAME_FIELD[list]) ?? []).map(({ value }) => nameKey(String(value)));
-
-  // An old file names entries that the kitchen it is joined to has since renamed or removed.
-  if (new Set(edits.map(({ profileId }) => profileId)).size > 1) {
-    const bearers = new Map<string, string[]>();
-    for (const history of all())
-      for (const name of new Set(namesOf(history)))
-        bearers.set(name, [...(bearers.get(name) ?? []), history.ids[0]!]);
-    const imported = all()
-      .filter(({ births }) => births[0]!.origin === 'import')
-      .map((history) => ({ id: history.ids[0]!, name: namesOf(history)[0], birth: history.births[0]! }));
-    for (const { id, name = '', birth } of imported) {
-      const own = byId.get(id)!;
-      const strangers = (bearers.get(name) ?? [])
-        .map((other) => byId.get(other)!)
-        .filter(({ births }) => !births.some((a) => own.births.some((b) => a.profileId === b.profileId)));
-      const namesake = strangers.find((one) => nameOf(one) === name && byTime(one.births[0]!, birth) < 0);
-      const match = namesake ?? strangers[0];
-      if (match) unite(own, match);
-    }
-  }
+  const files = edits.filter(({ origin }) => origin === 'import');
+  if (edits.some(({ profileId }) => profileId !== edits[0]!.profileId))
+    for (const file of files) matchImport(histories, file, list);
 
   const named = new Map<string, History>();
-  for (const history of all().filter((one) => valueIn(one, 'active'))) {
-    const name = nameOf(history);
-    named.set(name, unite(named.get(name) ?? history, history));
+  for (const history of histories.all().filter((one) => valueIn(one, 'active'))) {
+    const name = keyOf(valueIn(history, NAME_FIELD[list]));
+    named.set(name, histories.unite(named.get(name) ?? history, history));
   }
-  return all();
+  return histories.all();
 }

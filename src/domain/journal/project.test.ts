@@ -37,7 +37,8 @@ function aPhone(profileId: string, ...seen: Edit[][]) {
       phone.change(minute, ({ items }) => ({
         items: items.map((item) => (item.label === label && item.active ? { ...item, ...fields } : item)),
       })),
-    add: (minute: number, item: FoodItem) => phone.change(minute, ({ items }) => ({ items: [...items, item] })),
+    add: (minute: number, item: FoodItem) =>
+      phone.change(minute, ({ items }) => ({ items: [...items, item] })),
   };
   return phone;
 }
@@ -58,7 +59,9 @@ test('a saved profile comes back as it was, and saving it again writes nothing',
   const phone = aPhone(full.id).save(full, 0);
   assert.deepEqual(phone.profile(), { ...full, revision: 1 });
   assert.equal(phone.save(phone.profile(), 1).edits.length, 1);
-  const [plain] = phone.set(2, 'Stock', { group: undefined, ask: undefined, cooling: undefined }).profile().items;
+  const [plain] = phone
+    .set(2, 'Stock', { group: undefined, ask: undefined, cooling: undefined })
+    .profile().items;
   assert.deepEqual(plain, anItem('Stock', 8000, plain!.id));
 });
 
@@ -146,6 +149,13 @@ test("an old file, joined to its kitchen, overrides none of the kitchen's edits"
   assert.deepEqual([joined.profile().users.length, joined.profile().notes.length], [2, 2]);
 });
 
+test('a name that a joined import had is free for a new item once it has been renamed', () => {
+  const file = aProfile({ items: [anItem('Rice')] });
+  const joined = together(aPhone(file.id).save(file, 9, 'import'), { edits: created });
+  joined.set(10, 'Rice', { label: 'Basmati' }).add(11, anItem('Rice', 5000));
+  assert.deepEqual(highs(joined), ['Milk 8', 'Ham 8', 'Basmati 8', 'Rice 5']);
+});
+
 test('copies from 1.0.0 conflict, so the tighter limit holds and no item is lost', () => {
   const [milk, ham] = kitchen.items as [FoodItem, FoodItem];
   const tightened = editOfDocument({ ...kitchen, items: [{ ...milk, high: 5000 }, ham, anItem('Oysters')] });
@@ -153,7 +163,11 @@ test('copies from 1.0.0 conflict, so the tighter limit holds and no item is lost
   assert.deepEqual(highs(aPhone(kitchen.id, [tightened, later])), ['Milk 5', 'Ham 8', 'Oysters 8']);
 
   const edited = aPhone(kitchen.id, [tightened]).set(-1, 'Ham', { label: 'Gammon', high: 9000 });
-  assert.equal(highs(together(edited, { edits: [later] }))[1], 'Gammon 9', 'the later copy only repeats the old value');
+  assert.equal(
+    highs(together(edited, { edits: [later] }))[1],
+    'Gammon 9',
+    'the later copy only repeats the old value',
+  );
 });
 
 test('the versions in force over a time are the one at its start and each that followed', () => {
@@ -189,7 +203,9 @@ test('any edits give one profile in whatever order and however often they arrive
       const free = !listed.some((item) => item.label === name);
       const wanted = random.pick([
         free ? [...listed, anItem(name, high)] : listed.filter((item) => item.label !== name),
-        listed.map((item, place) => (place === 0 ? { ...item, ...(free ? { label: name } : { high }) } : item)),
+        listed.map((item, place) =>
+          place === 0 ? { ...item, ...(free ? { label: name } : { high }) } : item,
+        ),
         shuffled(listed),
       ]);
       phone.change(minute, () => ({ items: wanted }));

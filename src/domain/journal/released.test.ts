@@ -18,10 +18,17 @@ const copiesOf = (...notes: string[]) =>
   notes.flatMap((note) => unsignedAmendments({ ...reading, note, deleted: false }));
 
 test('the ids made for 1.0.0 data never change, or an upgraded phone and server would hold it twice', () => {
-  const made = [editOfDocument(profile), ...unsignedAmendments({ ...reading, note: 'Discarded', deleted: true })];
+  const made = [
+    editOfDocument(profile),
+    ...unsignedAmendments({ ...reading, note: 'Discarded', deleted: true }),
+  ];
   assert.deepEqual(
     made.map((entry) => anyEntry.parse(entry).id),
-    ['ID0', 'ID1', 'ID2'],
+    [
+      'd9237661-8b37-89a7-8b29-107b47f43b90',
+      '5205cc5f-5beb-87e9-8690-3a67c1385009',
+      '22dcf947-6b11-8366-8359-3f9364d7294c',
+    ],
   );
 });
 
