@@ -112,16 +112,11 @@ export async function batchesMatching(sql: Sql, filter: ReadingFilter, now: Stam
   return selectBatches(sql, where, params, now);
 }
 
-/** The finished batches that started in a span of time, which ends just before `until`. Oldest first. */
-export async function finishedBatches(
-  sql: Sql,
-  filter: ReadingFilter,
-  now: Stamp,
-  span: { since: number; until: number; most: number },
-) {
+/** The newest of those that are over, newest first. */
+export async function finishedBatches(sql: Sql, filter: ReadingFilter, now: Stamp, most: number) {
   const { where, params } = await matching(sql, filter, now);
-  const rest = `${where} AND instant >= ? AND instant < ? AND ${VERDICT} IS NOT NULL ORDER BY instant DESC LIMIT ?`;
-  return selectBatches(sql, rest, [...params, span.since, span.until, span.most], now);
+  const rest = `${where} AND ${VERDICT} IS NOT NULL ORDER BY instant DESC LIMIT ?`;
+  return (await selectBatches(sql, rest, [...params, most], now)).reverse();
 }
 
 export async function countFinishedBatches(sql: Sql, filter: ReadingFilter, now: Stamp) {

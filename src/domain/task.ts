@@ -1,3 +1,5 @@
+import type { AccuracyPlan } from './accuracy/plan';
+
 /** Something that is waiting to be measured. Today, To do and reminders hand one to Measure. */
 export type Task =
   /** The group's check that is open now. */
@@ -5,4 +7,4 @@ export type Task =
   /** `failId` is the first fail of the chain. */
   | { kind: 'recheck'; failId: string }
   | { kind: 'batch'; batchId: string }
-  | { kind: 'accuracy' };
+  | ({ kind: 'accuracy' } & AccuracyPlan);

@@ -6,7 +6,7 @@ import type { Day } from '../domain/time';
 import { useServices } from './useServices';
 
 /** Stored data that the clock changes too. A screen that lies under another catches up when it is seen again. */
-function useTimely<Data>(queryKey: unknown[], queryFn: () => Promise<Data>) {
+export function useTimely<Data>(queryKey: unknown[], queryFn: () => Promise<Data>) {
   const { day } = useServices();
   const queries = useQueryClient();
   const age = useEffectEvent(() => void queries.invalidateQueries({ queryKey }, { cancelRefetch: false }));

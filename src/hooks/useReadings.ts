@@ -31,7 +31,7 @@ export function useReadingPages(filter: ReadingFilter) {
 }
 
 /** For a list of those pages: it fetches the next one well before the end comes into view. */
-export const pagingProps = (pages: ReturnType<typeof useReadingPages>) => ({
+export const pagingProps = (pages: { loadMore(): void }) => ({
   onEndReachedThreshold: 3,
   onEndReached: pages.loadMore,
 });

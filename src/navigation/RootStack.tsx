@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { RestoreScreen } from '../screens/backup/RestoreScreen';
 import { SignInScreen } from '../screens/backup/SignInScreen';
+import { BatchScreen } from '../screens/cooling/BatchScreen';
 import { EmailResultsScreen } from '../screens/emailResults/EmailResultsScreen';
 import { ImportChecklistScreen } from '../screens/importChecklist/ImportChecklistScreen';
 import { MeasureScreen } from '../screens/measure/MeasureScreen';
@@ -47,6 +48,7 @@ export function RootStack({ openProfileId }: { openProfileId: string | null }) {
         <Stack.Screen name="PairProbe" component={PairProbeScreen} />
         <Stack.Screen name="Readings" component={ReadingsScreen} />
         <Stack.Screen name="ReadingDetail" component={ReadingDetailScreen} />
+        <Stack.Screen name="Batch" component={BatchScreen} />
         <Stack.Screen name="EmailResults" component={EmailResultsScreen} />
         <Stack.Screen name="Print" component={PrintScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

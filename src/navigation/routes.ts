@@ -13,6 +13,7 @@ export type Routes = {
   PairProbe: undefined;
   Readings: { profileId: string; day?: Day };
   ReadingDetail: { readingId: string };
+  Batch: { batchId: string };
   EmailResults: { filter: ReadingFilter };
   Print: { filter: ReadingFilter };
   Settings: undefined;

@@ -3,8 +3,10 @@ import { prepareDatabase } from '../db/prepare';
 import type { Unit } from '../domain/temperature';
 import type { DateStyle } from '../domain/time';
 import type { CrashReporter } from '../platform/crashReporter.types';
+import { createAccuracy } from './accuracy';
 import { createCloudBackup } from './backup';
 import { createBackupFile } from './backupFile';
+import { createBatches } from './batches';
 import { createChecklists } from './checklists';
 import { createCore, type Core } from './core';
 import { createDay } from './day';
@@ -54,6 +56,8 @@ export async function createServices(devices: Devices) {
     profiles: createProfiles(core),
     readings: createReadings(core),
     measuring: createMeasuring(core, { ...devices, probes, settings, userInHand, day }),
+    batches: createBatches(core),
+    accuracy: createAccuracy(core),
     profileEditing: createProfileEditing(core),
     checklists: createChecklists(core, devices),
     exports: createExports(core, devices),

@@ -30,7 +30,7 @@ export const createReadings = ({ db, journal }: Core) => ({
 
   find: (id: string) => db.run((sql) => listedReading(sql, id)),
 
-  addNote: (note: Amendment & { text: string }) => journal.add({ kind: 'note', ...note }),
+  addNote: (note: Amendment & { text: string; after?: number }) => journal.add({ kind: 'note', ...note }),
 
   remove: (deletion: Amendment & { reason?: string }) => journal.add({ kind: 'deletion', ...deletion }),
 });

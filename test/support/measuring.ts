@@ -86,8 +86,18 @@ export async function cookAt(core: TestCore, profile: Profile, options?: { scree
     await core.clock.advance(500);
   }
 
+  /** Goes on to the close of the confirmation, and gives its result, title and detail. */
+  async function finish(note?: string) {
+    while (measure.flow().step === 'note') await tap(() => (note ? capture.saveNote(note) : capture.skip()));
+    const flow = measure.flow();
+    await tap(capture.acknowledge);
+    await core.clock.advance(1000);
+    return flow.step === 'confirmed' ? [flow.draft.result, flow.draft.title, flow.draft.detail] : [];
+  }
+
   return {
     ...measure,
+    finish,
     core,
     profile,
     tap,
@@ -101,10 +111,7 @@ export async function cookAt(core: TestCore, profile: Profile, options?: { scree
     /** A whole typed reading of what is in hand, through to the close of its confirmation. */
     async type(celsius: number, note?: string) {
       await tap(() => measure.storeManual(celsius * 1000));
-      while (measure.flow().step === 'note')
-        await tap(() => (note ? capture.saveNote(note) : capture.skip()));
-      await tap(capture.acknowledge);
-      await core.clock.advance(500);
+      return finish(note);
     },
   };
 }

@@ -7,6 +7,7 @@ import { anAccuracyPoint } from '../../../test/support/cooling';
 import { toGrid } from '../temperature';
 import { createDateStyle, DAY_MS, dayOf } from '../time';
 import { checksOf, isDue, lastOfEach, typedThermometer, type AccuracyPoint } from './check';
+import { firstPlan, readPlan } from './plan';
 import { describePoints, describeStanding } from './words';
 
 const PROFILE = randomUUID();
@@ -75,4 +76,20 @@ test('a pass dated by a clock that ran ahead neither hides a later fail nor puts
     lastOfEach(checksOf([ahead, point({ value: -2000, after: ahead.instant })]))[0]!.passed,
     false,
   );
+});
+
+test('a plan starts from the boiling point last used, and refuses one that no kitchen has', () => {
+  const iced = point();
+  const form = firstPlan(checksOf([iced, point({ about: iced.id, expected: 95_000 })]), 'F');
+  assert.deepEqual(readPlan(form, 'F').plan, {});
+  assert.deepEqual(readPlan({ ...form, boils: true }, 'F').plan, { boilingAt: 95_000 });
+  for (const boilingAt of ['', '100', 'hot']) {
+    const { plan, problems } = readPlan({ ...form, boils: true, boilingAt }, 'F');
+    assert.deepEqual([plan, problems.boilingAt], [null, 'Enter 176 to 221 °F']);
+  }
+});
+
+test('a thermometer without Bluetooth must be named', () => {
+  assert.match(readPlan(firstPlan([], 'C', ' '), 'C').problems.name!, /^Enter a name/);
+  assert.deepEqual(readPlan(firstPlan([], 'C', ' Red  dial '), 'C').plan, { typedName: 'Red dial' });
 });

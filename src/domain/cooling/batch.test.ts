@@ -144,7 +144,7 @@ for (const unit of ['F', 'C'] as const)
     });
 
     test('a value that was not stable passes no stage', () => {
-      for (const doubt of ['unstable', 'rising', 'falling', 'unmoved', 'clock']) {
+      for (const doubt of ['unstable', 'rising', 'falling', 'unmoved']) {
         const doubted = batch('12:00', ['10:00', hot], ['11:30', cold, { doubts: [doubt] }]);
         assert.equal(doubted.state, 'failed');
         assert.match(whyNoProof(doubted.last)!, /proves nothing/);

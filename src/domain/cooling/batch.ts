@@ -43,6 +43,10 @@ type Outcome =
 export type Batch = Outcome & {
   id: string;
   start: BatchStart;
+  /** All that are about the start. */
+  entries: readonly Entry[];
+  /** It may have been ended after it had failed. */
+  end?: BatchEnd;
   /** In the order in which they were taken, from the start on. */
   measurements: BatchMeasurement[];
   last: BatchMeasurement;
@@ -64,8 +68,7 @@ export type RunningBatch = Extract<Batch, { state: 'running' }>;
 /** As long as a failed reading stays on offer for a recheck. */
 const MEASURABLE_AFTER_FAIL_MS = 12 * 60 * MINUTE_MS;
 
-export const isMistimed = (measurement: SeriesValue) =>
-  measurement.instant < placeOf(measurement) || (measurement.doubts?.includes('clock') ?? false);
+export const isMistimed = (measurement: SeriesValue) => measurement.instant < placeOf(measurement);
 
 /** Any measurement can tell against a batch. Only these can tell for it. */
 const canProve = (measurement: SeriesValue) => isSettled(measurement) && !isMistimed(measurement);
@@ -152,9 +155,11 @@ export function batchOf(start: BatchStart, entries: readonly Entry[], now: Stamp
   ];
   const failedAt = outcome.state === 'failed' ? outcome.failure.at.instant : Infinity;
   return {
+    end,
     ...outcome,
     id: start.id,
     start,
+    entries,
     measurements,
     last: measurements.at(-1)!,
     timedFrom,

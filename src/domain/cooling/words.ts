@@ -1,6 +1,7 @@
 import type { Display } from '../display';
 import { formatAgainst } from '../limits';
 import { isSettled } from '../series';
+import { fullLabel } from '../shortLabel';
 import {
   formatTemperature,
   RANGE_HIGH,
@@ -23,7 +24,7 @@ export const BATCH_STATE_WORDS: Record<Batch['state'], string> = {
 };
 
 /** "Cooling: chicken stock" */
-export const batchTitle = ({ start: { label, answer } }: Batch) => (answer ? `${label}: ${answer}` : label);
+export const batchTitle = ({ start }: Batch) => fullLabel(start);
 
 /** "70 °F", or "21.1 °C (70 °F)" where the figure is not exact in the unit shown. */
 export function describeTarget(target: MilliC, writtenIn: Unit, unit: Unit): string {
@@ -93,6 +94,20 @@ export function describeVerdict(batch: Batch, display: Display): string {
 export const describeActions = ({ state, actions }: Batch) =>
   state === 'failed' ? actions.map(({ text }) => text).join(' · ') || 'No action recorded' : null;
 
+/** "24.5 °C at 11:55 · 21 °C or below by 12:25", or how it ended and what was done. */
+export function describeProgress(batch: Batch, display: Display): string {
+  const verdict = describeVerdict(batch, display);
+  if (batch.state === 'running') return `${describeMeasurement(batch, batch.last, display)} · ${verdict}`;
+  const state = batch.state !== 'ended' && BATCH_STATE_WORDS[batch.state];
+  return [state, verdict, describeActions(batch)].filter(Boolean).join(' · ');
+}
+
+/** "3 cooling batches, 1 failed". Empty when there are none. */
+export const describeBatchCounts = ({ total, failed }: { total: number; failed: number }) =>
+  total === 0
+    ? ''
+    : `${total.toLocaleString('en')} cooling ${total === 1 ? 'batch' : 'batches'}, ${failed.toLocaleString('en')} failed`;
+
 export const describeWithdrawn = ({ withdrawn }: Batch, display: Display) =>
   withdrawn.length === 0
     ? null
@@ -100,6 +115,6 @@ export const describeWithdrawn = ({ withdrawn }: Batch, display: Display) =>
 
 /** Why a measurement cannot pass a stage. Null if it can. */
 export function whyNoProof(measurement: BatchMeasurement): string | null {
-  if (isMistimed(measurement)) return 'Its time is in doubt, so it proves nothing';
+  if (isMistimed(measurement)) return 'Timed before the one before it, so it proves nothing';
   return isSettled(measurement) ? null : 'Not stable, so it proves nothing';
 }

@@ -8,11 +8,12 @@ import { usePairing, useRealLink, useRealLinkState } from '../../hooks/usePairin
 import { FindButtons } from './FindButtons';
 import { NearbyDevices } from './NearbyDevices';
 import { PairedProbe } from './PairedProbe';
+import { ProbeAccuracy } from './ProbeAccuracy';
 import { RadioBlocked, RemedyButtons } from './RadioBlocked';
 
 export function PairProbeScreen({ navigation }: ScreenProps<'PairProbe'>) {
   const { pairing } = useRealLink();
-  const { search, paired, problem } = usePairing();
+  const { search, trying, paired, problem } = usePairing();
   const radio = useRealLinkState((link) => link.radio);
   const hasProbe = useRealLinkState((link) => link.device !== null);
   const done = useRealLinkState((link) => link.status === 'live') && paired;
@@ -39,6 +40,7 @@ export function PairProbeScreen({ navigation }: ScreenProps<'PairProbe'>) {
       <Screen key={radio} title="Pair probe" footer={footer}>
         <RadioBlocked block={radio} />
         <PairedProbe />
+        <ProbeAccuracy />
       </Screen>
     );
   }
@@ -55,6 +57,7 @@ export function PairProbeScreen({ navigation }: ScreenProps<'PairProbe'>) {
           text="Keep it close by and tap Find probe. It must not be connected to another phone."
         />
       )}
+      {!searching && !trying && <ProbeAccuracy />}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -10,7 +11,6 @@ import { useToast } from '../../components/useToast';
 import { Words } from '../../components/Words';
 import { isBlocked, MOST_RETRIES, STATUS_WORDS, type LinkState } from '../../domain/probe';
 import { formatTemperature, isInRange, type Unit } from '../../domain/temperature';
-import { useAction } from '../../hooks/useAction';
 import { usePairing, useRealLink, useRealLinkState } from '../../hooks/usePairing';
 import { useSettings } from '../../hooks/useSettings';
 
@@ -33,7 +33,10 @@ export function PairedProbe() {
   const { unit } = useSettings();
   const toast = useToast();
   const [forgetting, setForgetting] = useState(false);
-  const identify = useAction(async () => (await pairing.identify()) && toast('Watch for the probe’s light'));
+  const identify = useMutation({
+    mutationFn: pairing.identify,
+    onSuccess: (sent) => sent && toast('Watch for the probe’s light'),
+  });
 
   const { device, status, battery, retry, radio } = state;
   if (!device) return null;
@@ -64,8 +67,8 @@ export function PairedProbe() {
                 look="outline"
                 icon="flare"
                 label="Identify"
-                busy={identify.busy}
-                onPress={identify.run}
+                busy={identify.isPending}
+                onPress={identify.mutate}
               />
             )}
             <Button look="outline" icon="link-off" label="Forget" onPress={() => setForgetting(true)} />

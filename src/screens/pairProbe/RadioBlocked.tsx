@@ -1,7 +1,6 @@
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { BLOCK_WORDS, type RadioBlock } from '../../domain/probe';
-import { useAction } from '../../hooks/useAction';
 import { useRealLink, useRealLinkState } from '../../hooks/usePairing';
 
 export function RadioBlocked({ block }: { block: RadioBlock }) {
@@ -17,7 +16,6 @@ export function RadioBlocked({ block }: { block: RadioBlock }) {
 
 export function RemedyButtons({ block }: { block: RadioBlock }) {
   const link = useRealLink();
-  const find = useAction(link.pairing.find);
   const { button } = link.remedyFor(block);
   // Only a scan can tell whether Location is on now.
   const reconnects = useRealLinkState(({ device }) => device !== null) && block !== 'locationOff';
@@ -27,7 +25,7 @@ export function RemedyButtons({ block }: { block: RadioBlock }) {
         <Button
           look={button ? 'outline' : 'main'}
           label="Try again"
-          onPress={reconnects ? link.reconnect : find.run}
+          onPress={reconnects ? link.reconnect : () => void link.pairing.find()}
         />
       )}
       {!!button && <Button icon="settings" label={button} onPress={link.openSettings} />}

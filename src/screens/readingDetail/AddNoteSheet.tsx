@@ -17,12 +17,14 @@ import { useSigner } from './useSigner';
 interface AddNoteSheetProps {
   /** The entry that the note is about. */
   about: string;
+  /** For a batch: the latest instant in its record. */
+  after?: number;
   profile: Profile;
   onClose(): void;
 }
 
 /** A later note cannot be taken back, so a preset is only selected until Save note. */
-export function AddNoteSheet({ about, profile, onClose }: AddNoteSheetProps) {
+export function AddNoteSheet({ about, after, profile, onClose }: AddNoteSheetProps) {
   const { readings } = useServices();
   const { picker, signed } = useSigner(profile);
   const [presets, setPresets] = useState<string[]>([]);
@@ -51,7 +53,7 @@ export function AddNoteSheet({ about, profile, onClose }: AddNoteSheetProps) {
                 disabled={!text || !!noteProblem(typed)}
                 busy={save.isPending}
                 onPress={() =>
-                  text && signed((by) => save.mutate({ profileId: profile.id, about, by, text }))
+                  text && signed((by) => save.mutate({ profileId: profile.id, about, after, by, text }))
                 }
               />
             </ButtonRow>

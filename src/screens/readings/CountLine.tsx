@@ -6,11 +6,13 @@ import { ListRow } from '../../components/ListRow';
 import { Pending } from '../../components/Pending';
 import { StepSheet } from '../../components/StepSheet';
 import { Words } from '../../components/Words';
+import { describeBatchCounts } from '../../domain/cooling/words';
 import { deletionIn } from '../../domain/journal/amendments';
 import { formatAgainst, resultWord } from '../../domain/limits';
 import type { ReadingFilter } from '../../domain/reading';
 import { describeCounts, describeDeletion } from '../../domain/remarks';
 import { fullLabel } from '../../domain/shortLabel';
+import { useBatchCounts } from '../../hooks/useBatches';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import { useDeletedReadings, useReadingCounts } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
@@ -51,6 +53,7 @@ function DeletedSheet({ filter, onClose }: { filter: ReadingFilter; onClose(): v
 /** What the filter covers. Where that includes deletions, it leads to them. */
 export function CountLine({ filter }: { filter: ReadingFilter }) {
   const { data: counts } = useReadingCounts(filter);
+  const { data: batches } = useBatchCounts(filter);
   const [open, setOpen] = useState(false);
   const words = (
     <Words
@@ -60,6 +63,7 @@ export function CountLine({ filter }: { filter: ReadingFilter }) {
       className="shrink px-1"
     >
       {counts ? describeCounts(counts) : ' '}
+      {counts && !!batches?.total && ` · ${describeBatchCounts(batches)}`}
     </Words>
   );
   if (!counts?.deleted) return words;

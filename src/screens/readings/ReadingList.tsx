@@ -4,13 +4,16 @@ import { FlatList, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
 import { ReadingRow } from '../../components/ReadingRow';
+import { withBatches } from '../../domain/cooling/listing';
 import { withDayHeadings } from '../../domain/dayHeadings';
 import type { ReadingFilter } from '../../domain/reading';
 import { useAlikeLabels } from '../../hooks/useAlikeLabels';
+import { useBatchPages } from '../../hooks/useBatches';
 import { useCurrentDay } from '../../hooks/useCurrentDay';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import { pagingProps, useReadingPages } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
+import { BatchRow } from '../cooling/BatchRow';
 import { DayHeading } from './DayHeading';
 import { ItemChart } from './ItemChart';
 
@@ -20,21 +23,29 @@ export function ReadingList({ filter }: { filter: ReadingFilter }) {
   const today = useCurrentDay();
   const openReading = useOpenReading();
   const alike = useAlikeLabels(filter.profileId, pages.data);
-  const lines = useMemo(() => pages.data && withDayHeadings(pages.data), [pages.data]);
-  if (!lines) return <Pending query={pages} />;
+  const batches = useBatchPages(filter);
+  const list = useMemo(() => {
+    if (!pages.data || !batches.page) return null;
+    const { rows, shortOf } = withBatches({ rows: pages.data, whole: !!pages.whole }, batches.page);
+    return { lines: withDayHeadings(rows), shortOf };
+  }, [pages.data, pages.whole, batches.page]);
+  const failed = [pages, batches.query].find(({ isError }) => isError);
+  if (!list) return <Pending query={failed ?? (pages.data ? batches.query : pages)} />;
 
   const { profileId: _, ...narrowing } = filter;
   const filtered = Object.values(narrowing).some(Boolean);
   return (
     <FlatList
       testID="reading-list"
-      data={lines}
+      data={list.lines}
       keyExtractor={({ id }) => id}
       // The space is inside each line. The list's spacers leave a `gap` out, and the rows drift out of view.
       renderItem={({ item }) => (
         <View className="pb-2">
           {'heads' in item ? (
             <DayHeading day={item.heads} today={today} counts={pages.dayCounts?.get(item.heads)} />
+          ) : 'batch' in item ? (
+            <BatchRow batch={item.batch} display={display} />
           ) : (
             <ReadingRow
               reading={item}
@@ -47,9 +58,9 @@ export function ReadingList({ filter }: { filter: ReadingFilter }) {
       )}
       contentContainerClassName="grow px-4"
       initialNumToRender={16}
-      {...pagingProps(pages)}
+      {...pagingProps(list.shortOf === 'batches' ? batches : pages)}
       ListHeaderComponent={filter.itemId ? <ItemChart filter={filter} /> : null}
-      ListFooterComponent={pages.isError ? <Pending query={pages} /> : null}
+      ListFooterComponent={failed ? <Pending query={failed} /> : null}
       ListEmptyComponent={
         <EmptyState
           icon="list-alt"

@@ -5,6 +5,8 @@ import type { DayRecord } from '../../domain/day/days';
 import { openAmong } from '../../domain/day/fails';
 import { describeDay } from '../../domain/day/glance';
 import { dayOf } from '../../domain/time';
+import { Accuracy } from '../accuracy/Accuracy';
+import { Cooling } from '../cooling/Cooling';
 import { Checks } from './Checks';
 import { Closing } from './Closing';
 import { OpenFails } from './OpenFails';
@@ -30,6 +32,7 @@ export function DayView({ record, agenda }: { record: DayRecord; agenda: Agenda 
         fails={isToday ? agenda.openFails : openAmong(record.fails, profile.items, now)}
         older={isToday ? agenda.olderFails : 0}
       />
+      <Cooling day={record.day} agenda={agenda} />
       <Checks checks={checks} profile={profile} />
       {!scheduled && (
         <Words kind="small" tone="muted" className="px-1">
@@ -37,6 +40,7 @@ export function DayView({ record, agenda }: { record: DayRecord; agenda: Agenda 
           will show here.
         </Words>
       )}
+      <Accuracy day={record.day} agenda={agenda} />
       <Closing record={record} profile={profile} now={now} />
     </>
   );

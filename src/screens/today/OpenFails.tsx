@@ -17,6 +17,7 @@ import { useOlderFails } from '../../hooks/useDay';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
+import { OlderFailedBatches } from '../cooling/Cooling';
 import { AddNoteSheet } from '../readingDetail/AddNoteSheet';
 import { SigningSheet } from './SigningSheet';
 import { useStartTask } from './useStartTask';
@@ -121,6 +122,7 @@ export function OpenFails({ fails, older, agenda }: OpenFailsProps) {
         />
       )}
       {older > 0 && unfolded && <OlderFails agenda={agenda} />}
+      {older > 0 && unfolded && <OlderFailedBatches agenda={agenda} most={OLDER_AT_ONCE} />}
     </Section>
   );
 }

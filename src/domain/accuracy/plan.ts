@@ -1,0 +1,53 @@
+// What the cook settles before a check: which thermometer, and whether to boil water too.
+import { MOST_CHARACTERS } from '../fields';
+import { toGrid, toTypedDegrees, unitSign, type MilliC, type Unit } from '../temperature';
+import { characterCount, tidy } from '../text';
+import { parseTypedNumber } from '../typedNumber';
+import { BOILING_AT_SEA_LEVEL, type AccuracyCheck } from './check';
+
+/** From about 6,000 m up, to the shore of the Dead Sea. */
+const BOILING = { lowest: 80_000, highest: 105_000 };
+
+export interface AccuracyPlan {
+  /** Without it, the probe is checked. */
+  typedName?: string;
+  boilingAt?: MilliC;
+}
+
+interface PlanForm {
+  typed: boolean;
+  name: string;
+  boils: boolean;
+  boilingAt: string;
+}
+
+/** The boiling point is the one that this kitchen last used. */
+export function firstPlan(lastChecks: readonly AccuracyCheck[], unit: Unit, typedName?: string): PlanForm {
+  const boiling = lastChecks.flatMap(({ points }) => points.slice(1))[0]?.expected ?? BOILING_AT_SEA_LEVEL;
+  return {
+    typed: typedName !== undefined,
+    name: typedName ?? '',
+    boils: false,
+    boilingAt: String(toTypedDegrees(boiling, unit)),
+  };
+}
+
+function nameProblem(name: string) {
+  if (!name) return 'Enter a name that tells it from others';
+  if (characterCount(name) > MOST_CHARACTERS.label)
+    return `Shorten the name to ${MOST_CHARACTERS.label} characters`;
+}
+
+/** The plan is null while there is a problem. */
+export function readPlan(form: PlanForm, unit: Unit) {
+  const typedName = tidy(form.name);
+  const boilingAt = toGrid(parseTypedNumber(form.boilingAt) ?? NaN, unit);
+  const [lowest, highest] = [BOILING.lowest, BOILING.highest].map((value) => toTypedDegrees(value, unit));
+  const plausible = boilingAt >= BOILING.lowest && boilingAt <= BOILING.highest;
+  const problems = {
+    name: form.typed ? nameProblem(typedName) : undefined,
+    boilingAt: form.boils && !plausible ? `Enter ${lowest} to ${highest} ${unitSign(unit)}` : undefined,
+  };
+  const plan: AccuracyPlan = { ...(form.typed && { typedName }), ...(form.boils && { boilingAt }) };
+  return { plan: problems.name || problems.boilingAt ? null : plan, problems };
+}

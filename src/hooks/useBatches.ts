@@ -1,0 +1,50 @@
+import { hashKey } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { ReadingFilter } from '../domain/reading';
+import type { Day } from '../domain/time';
+import { useTimely } from './useDay';
+import { useServices } from './useServices';
+
+const PAGE = 60;
+
+export function useBatch(id: string) {
+  const { batches, clock } = useServices();
+  return useTimely(['batch', id], async () => {
+    const batch = await batches.find(id);
+    return batch && { batch, now: clock.now().instant };
+  });
+}
+
+export function useBatchesOn(profileId: string, day: Day) {
+  const { batches } = useServices();
+  return useTimely(['batchesOn', profileId, day], () => batches.startedOn(profileId, day));
+}
+
+export function useOlderFailedBatches(profileId: string, most: number) {
+  const { batches } = useServices();
+  return useTimely(['olderBatches', profileId, most], () => batches.olderFails(profileId, most));
+}
+
+export function useBatchCounts(filter: ReadingFilter) {
+  const { batches } = useServices();
+  return useTimely(['batchCounts', filter], () => batches.counts(filter));
+}
+
+/** A filter's finished batches, newest first, a page at a time. */
+export function useBatchPages(filter: ReadingFilter) {
+  const { batches } = useServices();
+  const of = hashKey([filter]);
+  const [paged, setPaged] = useState({ of, most: PAGE });
+  const most = paged.of === of ? paged.most : PAGE;
+  const query = useTimely(['batchPages', of, most], async () => {
+    const found = await batches.finished(filter, most + 1);
+    return { of, rows: found.slice(0, most), whole: found.length <= most };
+  });
+  return {
+    query,
+    /** While a longer page loads the shorter stays, but never one of another filter. */
+    page: query.data?.of === of ? query.data : undefined,
+    loadMore: () => query.isFetching || setPaged({ of, most: most + PAGE }),
+  };
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+
+import { RecordRow } from '../../components/RecordRow';
+import { isFail, type Batch } from '../../domain/cooling/batch';
+import { batchTitle, describeActions, describeVerdict } from '../../domain/cooling/words';
+import { isolated } from '../../domain/direction';
+import type { Display } from '../../domain/display';
+import { resultWord } from '../../domain/limits';
+import { doubtWords } from '../../domain/remarks';
+import { shortLabel } from '../../domain/shortLabel';
+import { formatTemperature } from '../../domain/temperature';
+
+/** A finished batch among the readings: when it started, its last value, and how it ended. */
+export const BatchRow = memo(function BatchRow({ batch, display }: { batch: Batch; display: Display }) {
+  const navigation = useNavigation();
+  const { start, last, measurements } = batch;
+  const label = batchTitle(batch);
+  const result = isFail(batch) ? 'F' : 'P';
+  const [date, time] = [display.date(start), display.time(start)];
+  const value = formatTemperature(last.value, display.unit);
+  const story = [describeVerdict(batch, display), describeActions(batch)];
+  const remark = [shortLabel(label) !== label && label, ...story];
+  const doubts = doubtWords([...new Set(measurements.flatMap((one) => one.doubts ?? []))]).join(' · ');
+  return (
+    <RecordRow
+      testID="cooling-row"
+      {...{ label, result, date, time, value }}
+      mark={measurements.some(({ source }) => source === 'manual') ? 'keyboard' : undefined}
+      lines={[
+        { icon: 'ac-unit', text: remark.flatMap((part) => (part ? isolated(part) : [])).join(' · ') },
+        { icon: 'help-outline', text: doubts, caution: true },
+      ]}
+      spoken={[label, 'cooling batch', resultWord(result), value, `${date} ${time}`, ...story, doubts]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => navigation.navigate('Batch', { batchId: batch.id })}
+    />
+  );
+});

@@ -1,0 +1,65 @@
+import { useNavigationState } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { ChoiceSheet } from '../../components/ChoiceSheet';
+import { Words } from '../../components/Words';
+import { describeStanding } from '../../domain/accuracy/words';
+import { useLastCheck } from '../../hooks/useAccuracy';
+import { useCurrentDay } from '../../hooks/useCurrentDay';
+import { useSelection } from '../../hooks/useMeasuring';
+import { useRealLinkState } from '../../hooks/usePairing';
+import { useProfiles } from '../../hooks/useProfiles';
+import { useDisplay } from '../../hooks/useSettings';
+import { CheckAccuracySheet } from '../accuracy/CheckAccuracySheet';
+
+/** The profiles that a check could be recorded in: the one that is open on Measure, or else any real one. */
+function useRecordingProfiles() {
+  const real = useProfiles().data?.filter(({ practice }) => !practice) ?? [];
+  const measuring = useNavigationState(({ routes }) => routes.some(({ name }) => name === 'Measure'));
+  const inHand = useSelection().profile;
+  const open = real.filter(({ id }) => measuring && id === inHand?.id);
+  return open.length > 0 ? open : real;
+}
+
+export function ProbeAccuracy() {
+  const profiles = useRecordingProfiles();
+  const [first, second] = profiles;
+  const probeId = useRealLinkState(({ device }) => device?.identity ?? null);
+  const last = useLastCheck(first?.id ?? '', probeId);
+  const display = useDisplay();
+  const today = useCurrentDay();
+  const [step, setStep] = useState<{ profileId?: string }>();
+  const close = () => setStep(undefined);
+  if (!first) return null;
+
+  const never = probeId
+    ? 'Its accuracy has not been checked yet.'
+    : 'A thermometer without Bluetooth can be checked too.';
+  return (
+    <>
+      <View className="gap-2">
+        <Words kind="small" tone={last?.passed === false ? 'caution' : 'muted'} className="px-1">
+          {probeId && last ? `Accuracy: ${describeStanding(last, today, display)}` : never}
+        </Words>
+        <Button
+          look="outline"
+          icon="thermostat"
+          label="Check accuracy"
+          onPress={() => setStep({ profileId: second ? undefined : first.id })}
+        />
+      </View>
+      {step && !step.profileId && (
+        <ChoiceSheet
+          title="Record the check in"
+          choices={profiles.map(({ id, name, location }) => ({ value: id, name, detail: location }))}
+          chosen={step.profileId}
+          onChoose={(profileId) => setStep({ profileId })}
+          onDismiss={close}
+        />
+      )}
+      {step?.profileId && <CheckAccuracySheet profileId={step.profileId} onClose={close} />}
+    </>
+  );
+}
