@@ -74,4 +74,4 @@ export interface NearbyDevice {
   rssi: number | null;
 }
 
-export type PracticeFood = 'cold' | 'warm' | 'hot';
+export type PracticeFood = 'iced' | 'cold' | 'warm' | 'hot' | 'boiling';

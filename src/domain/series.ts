@@ -1,6 +1,7 @@
 // What a cooling batch and an accuracy check record of each value. Neither is a reading.
 import { z } from 'zod';
 
+import type { Measurement } from './measurement';
 import { DOUBTS, type Doubt } from './reading';
 import type { Stamp } from './time';
 
@@ -19,6 +20,20 @@ export const seriesFields = {
 };
 
 export type SeriesValue = z.infer<z.ZodObject<typeof seriesFields>> & Stamp & { id: string; by?: string };
+
+/** The fields that every such entry takes from the tap on Store. */
+export function seriesValueOf({
+  id,
+  profileId,
+  instant,
+  offsetMin,
+  userName,
+  value,
+  source,
+  doubts,
+}: Measurement) {
+  return { id, profileId, instant, offsetMin, by: userName, value, source, ...(doubts && { doubts }) };
+}
 
 /** Its own instant, or that of the one before it if the clock had been put back. */
 export const placeOf = ({ instant, after = instant }: Pick<SeriesValue, 'instant' | 'after'>) =>

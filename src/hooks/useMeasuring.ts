@@ -48,7 +48,10 @@ export function useCanStore() {
   const free = useStore(measuring.capture.store, canBegin);
   const hasValue = useStore(measuring.readout, ({ sample }) => sample !== null);
   const live = useLinkState(linkCanStore);
-  return { manual: chosen && free, fromProbe: chosen && free && hasValue && live };
+  const accepts = useStore(measuring.selection.store, ({ subject }) => subject?.accepts);
+  const probeId = useLinkState(({ device }) => device?.identity ?? null);
+  const takes = (from: string | null) => chosen && free && (accepts?.(from) ?? true);
+  return { manual: takes(null), fromProbe: takes(probeId) && hasValue && live };
 }
 
 /** For whatever takes the cook's attention from the live value, for as long as it is open. */

@@ -10,7 +10,7 @@ import { createInstrument } from './instrument';
 import { createSimulatedTransport } from './simulatedTransport';
 
 const DEVICE = { id: 'practice', name: 'Practice probe' };
-const CELSIUS: Record<PracticeFood, number> = { cold: 3.1, warm: 22.2, hot: 78.3 };
+const CELSIUS: Record<PracticeFood, number> = { iced: 0.2, cold: 3.1, warm: 22.2, hot: 78.3, boiling: 99.7 };
 /** That of a thin thermocouple: the tip covers 63% of what is left in this time. */
 const TIME_CONSTANT_MS = 600;
 const WOBBLE_C = 0.02;

@@ -10,14 +10,16 @@ import { lacks } from '../../domain/day/progress';
 import { messageOf } from '../../domain/text';
 import { useLinkState, useSelection, useUser } from '../../hooks/useMeasuring';
 import { useServices } from '../../hooks/useServices';
+import { AccuracyCaution } from '../accuracy/AccuracyCaution';
 import { UserSheet } from './pickers/UserBox';
 
 /** What to know about the item in hand, below its box. */
 export function Guidance() {
   const { selection } = useServices().measuring;
-  const { subject, agenda } = useSelection();
+  const { profile, subject, agenda } = useSelection();
   const user = useUser();
   const caution = useLinkState((link) => link.caution);
+  const probeId = useLinkState((link) => link.device?.identity);
   const notInUse = useMutation({ mutationFn: selection.notInUse });
   const [askingWho, setAskingWho] = useState(false);
 
@@ -30,7 +32,9 @@ export function Guidance() {
       {subject && (
         <View className="flex-row flex-wrap items-center justify-end">
           <Words kind="small" tone="muted" className={`min-w-40 flex-1 ${owed ? 'pl-1' : 'text-center'}`}>
-            Insert the probe at least ¼ inch (6 mm)
+            {subject.water
+              ? 'Hold the tip in the water, clear of the sides'
+              : 'Insert the probe at least ¼ inch (6 mm)'}
           </Words>
           {owed && (
             <Button
@@ -47,6 +51,7 @@ export function Guidance() {
         <Notice look="alarm" text="Not in use was not saved" detail={messageOf(notInUse.error)} />
       )}
       {!!caution && <Notice look="caution" text={caution} />}
+      {profile && probeId && !subject?.water && <AccuracyCaution profileId={profile.id} probeId={probeId} />}
       {askingWho && (
         <UserSheet
           onClose={(chosen) => {

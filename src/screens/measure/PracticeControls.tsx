@@ -2,7 +2,8 @@ import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Segments } from '../../components/Segments';
-import { usePracticeProbe } from '../../hooks/useMeasuring';
+import type { PracticeFood } from '../../domain/probe';
+import { usePracticeProbe, useSelection } from '../../hooks/useMeasuring';
 import { useServices } from '../../hooks/useServices';
 
 const FOODS = [
@@ -11,16 +12,23 @@ const FOODS = [
   { value: 'hot', label: 'Hot' },
 ] as const;
 
+const WATERS = [
+  { value: 'iced', label: 'Iced' },
+  { value: 'warm', label: 'Warm' },
+  { value: 'boiling', label: 'Boiling' },
+] as const;
+
 /** Stands in for the cook's other hand. */
 export function PracticeControls() {
   const { practiceProbe } = useServices().probes;
   const { food, on } = usePracticeProbe();
+  const options = useSelection().subject?.water ? WATERS : FOODS;
   return (
     <View className="flex-row items-center">
       <View className="flex-1">
-        <Segments
+        <Segments<PracticeFood>
           label="Food that the practice probe is in"
-          options={FOODS}
+          options={options}
           value={food}
           onChange={practiceProbe.putInto}
         />

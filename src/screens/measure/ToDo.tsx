@@ -11,6 +11,7 @@ import { useSelection } from '../../hooks/useMeasuring';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
+import { CoolingToDo } from './CoolingToDo';
 
 /** More would push the latest readings off the screen. Today has them all. */
 const MOST_RECHECKS = 3;
@@ -58,23 +59,30 @@ export function ToDo() {
   // A row can come or go by the clock, or from another phone.
   useShield(subject ? null : waiting.map(({ id }) => id).join());
 
+  if (!agenda) return null;
   if (subject) {
-    return rechecks.map(({ id, first }) => (
-      <Button
-        key={id}
-        look="outline"
-        icon="replay"
-        label={`Recheck ${fullLabel(first)}`}
-        onPress={() => void selection.start({ kind: 'recheck', failId: id })}
-      />
-    ));
+    return (
+      <>
+        <CoolingToDo agenda={agenda} />
+        {rechecks.map(({ id, first }) => (
+          <Button
+            key={id}
+            look="outline"
+            icon="replay"
+            label={`Recheck ${fullLabel(first)}`}
+            onPress={() => void selection.start({ kind: 'recheck', failId: id })}
+          />
+        ))}
+      </>
+    );
   }
-  if (!agenda || waiting.length === 0) return null;
+  if (waiting.length + agenda.batches.length === 0) return null;
   return (
     <>
       <Words role="heading" aria-level={2} kind="label" tone="muted" className="px-1 pt-1">
         To do
       </Words>
+      <CoolingToDo agenda={agenda} />
       {waiting.map((task) => (
         <WaitingRow key={task.id} task={task} agenda={agenda} />
       ))}

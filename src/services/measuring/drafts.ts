@@ -24,12 +24,7 @@ const entryOf = ({ entry, answer, note, doubts }: Draft) => ({
 export function createDrafts({ db, changes, journal }: Core) {
   async function commitReading(draft: Draft) {
     const stored = await db.runFirst(async (sql) => {
-      const doubted = withDoubts(draft, [
-        isClockInDoubt(draft, await lastStoredHere(sql)) && 'clock',
-        draft.source === 'probe' &&
-          (await failedAccuracy(sql, draft.profileId, draft.probeId)) &&
-          'inaccurate',
-      ]);
+      const doubted = withDoubts(draft, [isClockInDoubt(draft, await lastStoredHere(sql)) && 'clock']);
       await insertReading(sql, entryOf(doubted) as unknown as Reading);
       return doubted;
     });
@@ -50,7 +45,11 @@ export function createDrafts({ db, changes, journal }: Core) {
     discard: (draft: Draft) => db.runFirst((sql) => deleteDraft(sql, draft.id)),
 
     /** Gives the draft as it was stored, with the doubts that only the record could raise. */
-    async commit(draft: Draft): Promise<Draft> {
+    async commit(taken: Draft): Promise<Draft> {
+      const inaccurate =
+        taken.entry.kind !== 'accuracy' &&
+        (await db.runFirst((sql) => failedAccuracy(sql, taken.profileId, taken.probeId)));
+      const draft = withDoubts(taken, [inaccurate && 'inaccurate']);
       if (draft.entry.kind === 'reading') return commitReading(draft);
       await journal.add(entryOf(draft));
       return draft;

@@ -87,6 +87,7 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
     const { profile, subject } = selection.store.getState();
     const user = profile && userInHand.current(profile.id);
     if (!user || !subject || !isInRange(value) || !canBegin(capture.store.getState())) return false;
+    if (subject.accepts?.(device?.identity ?? null) === false) return false;
     userInHand.noteUse();
     const measurement: Measurement = {
       id: newId(),

@@ -55,13 +55,14 @@ export function createReadout(current: () => { rule: StabilityRule; subject: Sub
     const { rule, subject } = current();
     const stable = isStable(run, rule);
     const other = sample && subject && unmovedFor.find((earlier) => earlier.subject.key !== subject.key);
+    const bands = stable && subject ? [subject.limits, ...(subject.laterLimits ?? [])] : [];
     store.setState({
       sample,
       outOfRange,
       run,
       stable,
       seldom: longGaps >= SELDOM_AFTER_GAPS,
-      creep: stable && subject ? creepTowardLimit(run, rule, subject.limits) : null,
+      creep: bands.map((limits) => creepTowardLimit(run, rule, limits)).find(Boolean) ?? null,
       unmovedSince: other?.subject.label ?? null,
       failing: !!sample && !!subject && !subject.aim && judge(sample.value, subject.limits) === 'F',
     });

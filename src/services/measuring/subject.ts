@@ -35,6 +35,12 @@ export interface Subject {
   offer?: { title: string; detail?: string };
   /** The band that the value should be in. A value outside it is red, unless there is an `aim`. */
   limits: Limits;
+  /** Narrower bands that the same value may be found to have reached. */
+  laterLimits?: Limits[];
+  /** Whether it takes a value from this probe or, for a null, a typed one. Without it, it takes any. */
+  accepts?(probeId: string | null): boolean;
+  /** Set when it is no food, for the practice probe to be put into. */
+  water?: 'iced' | 'boiling';
   /** For a value that is only on its way to the band: the words that stand in place of the limits. */
   aim?(unit: Unit): string;
   outcomeOf(measurement: Measurement, unit: Unit): Outcome;

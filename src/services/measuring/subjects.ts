@@ -1,26 +1,51 @@
+import type { Sql } from '../../db/database';
+import { newestEntries } from '../../db/entries';
 import { pageOfReadings } from '../../db/readings';
+import { canMeasure } from '../../domain/cooling/batch';
+import { batchStartEntry } from '../../domain/cooling/entries';
 import { rechecksFor, type Agenda } from '../../domain/day/agenda';
 import type { Display } from '../../domain/display';
 import { recentAnswersIn } from '../../domain/note';
-import type { FoodItem, Profile } from '../../domain/profile';
+import { activeOnly, type FoodItem, type Profile } from '../../domain/profile';
 import type { Task } from '../../domain/task';
 import type { Core } from '../core';
+import { accuracySubject } from './accuracySubjects';
+import { batchSubject, newBatchSubject } from './coolingSubjects';
 import { foodSubject, recheckSubject } from './foodSubjects';
 import type { Subject } from './subject';
 
-const RECENT_READINGS = 50;
+const RECENT = 50;
 
 /** Every kind of thing that can be measured is listed here. */
 export function createSubjects({ db }: Core, display: () => Display) {
+  const batchesOf = ({ batches, now }: Agenda) =>
+    batches
+      .filter((batch) => canMeasure(batch, now.instant))
+      .map((batch) => batchSubject(batch, now, display()));
+
+  function newOf(profile: Profile, item: FoodItem): Subject {
+    const filter = { profileId: profile.id, itemId: item.id };
+    const recent = async (sql: Sql) =>
+      item.cooling
+        ? (await newestEntries(sql, profile.id, batchStartEntry, RECENT))
+            .filter(({ itemId }) => itemId === item.id)
+            .reverse()
+        : pageOfReadings(sql, filter, RECENT);
+    return {
+      ...(item.cooling
+        ? newBatchSubject(profile, item, item.cooling, display())
+        : foodSubject(profile, item)),
+      recentAnswers: () => db.run(recent).then(recentAnswersIn),
+    };
+  }
+
   /** What is already under way for the item, then a new one. */
   function ofItem(profile: Profile, agenda: Agenda | null, item: FoodItem): Subject[] {
     const rechecks = agenda
       ? rechecksFor(agenda, item.id).map((fail) => recheckSubject(profile, item, fail, agenda.now, display()))
       : [];
-    const filter = { profileId: profile.id, itemId: item.id };
-    const recentAnswers = () =>
-      db.run((sql) => pageOfReadings(sql, filter, RECENT_READINGS)).then(recentAnswersIn);
-    return [...rechecks, { ...foodSubject(profile, item), recentAnswers }];
+    const batches = agenda ? batchesOf(agenda).filter(({ itemId }) => itemId === item.id) : [];
+    return [...batches, ...rechecks, newOf(profile, item)];
   }
 
   return {
@@ -28,7 +53,13 @@ export function createSubjects({ db }: Core, display: () => Display) {
 
     /** Null when the task is no longer waiting. */
     async ofTask(profile: Profile, agenda: Agenda, task: Exclude<Task, { kind: 'check' }>) {
-      if (task.kind !== 'recheck') return null;
+      if (task.kind === 'accuracy') return accuracySubject(profile, agenda.accuracy, task);
+      if (task.kind === 'batch') {
+        const batch = batchesOf(agenda).find(({ key }) => key === task.batchId);
+        // A batch runs on when its item has left the list.
+        const listed = activeOnly(profile.items).some(({ id }) => id === batch?.itemId);
+        return batch ? { ...batch, itemId: listed ? batch.itemId : undefined } : null;
+      }
       const itemId = agenda.openFails.find(({ id }) => id === task.failId)?.latest.itemId;
       const item = profile.items.find(({ id }) => id === itemId);
       return (item && ofItem(profile, agenda, item).find(({ key }) => key === task.failId)) ?? null;

@@ -14,12 +14,13 @@ import { unitSign, type MilliC } from '../../../domain/temperature';
 import { useSelection, useSideStep, useUser } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
+import { AccuracyCaution } from '../../accuracy/AccuracyCaution';
 import { UserBox } from '../pickers/UserBox';
 import { describeTarget } from '../readout/describeTarget';
 
 export function ManualEntrySheet({ onClose }: { onClose(): void }) {
   const { measuring } = useServices();
-  const { subject } = useSelection();
+  const { profile, subject } = useSelection();
   const user = useUser();
   useSideStep();
   const { unit } = useDisplay();
@@ -76,6 +77,7 @@ export function ManualEntrySheet({ onClose }: { onClose(): void }) {
           suffix={<Words kind="display">{unitSign(unit)}</Words>}
         />
         {breach && <Notice look="alarm" text={breach.alert} />}
+        {profile && !subject?.water && <AccuracyCaution profileId={profile.id} probeId={null} />}
       </StepSheet>
       {discarding && <DiscardDialog onDiscard={onClose} onKeep={() => setDiscarding(false)} />}
       {submitted && 'asFahrenheit' in entry && (

@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { chilledItems } from '../../../test/support/builders';
+import { aCoolingItem } from '../../../test/support/cooling';
+import { cookAt, newKitchen } from '../../../test/support/measuring';
+import { PROBE_NAME } from '../../../test/support/simulatedProbe';
+import { describePoints } from '../../domain/accuracy/words';
+
+type Cook = Awaited<ReturnType<typeof cookAt>>;
+
+async function storeFromProbe(cook: Cook, celsius: number) {
+  cook.probe.setTemperature(celsius);
+  await cook.wait(7000);
+  await cook.tap(cook.storeLive);
+  return cook.finish();
+}
+
+async function doubtsOfNext(cook: Cook, take: () => Promise<unknown>) {
+  cook.choose('Whole milk');
+  await take();
+  return (await cook.stored())[0]!.doubts;
+}
+
+const lastChecks = ({ chosen }: Cook) =>
+  chosen().agenda!.accuracy.map((check) => [
+    check.thermometerName,
+    check.by,
+    describePoints(check, 'C'),
+    check.passed,
+  ]);
+
+test('a probe is checked in iced and then in boiling water, and neither value is a reading', async () => {
+  const cook = await newKitchen();
+  await cook.selection.start({ kind: 'accuracy', boilingAt: 95_000 });
+  assert.equal(cook.storeManual(0), false);
+  assert.deepEqual(await storeFromProbe(cook, 0.2), ['P', 'Iced water passed', undefined]);
+  assert.equal(cook.inHand(), 'Boiling water');
+  assert.deepEqual(await storeFromProbe(cook, 94.6), ['P', 'Accuracy check passed', undefined]);
+  assert.deepEqual(lastChecks(cook), [
+    [PROBE_NAME, 'Early shift', 'Iced water: 0.2 °C · Boiling water at 95.0 °C: 94.6 °C', true],
+  ]);
+  assert.deepEqual([cook.inHand(), await cook.stored()], [undefined, []]);
+});
+
+test('after a fail the probe’s values carry the doubt, unadjusted and through a restart, until a check passes', async () => {
+  const before = await newKitchen({ items: [...chilledItems(['Whole milk']), aCoolingItem()] });
+  await before.selection.start({ kind: 'accuracy', boilingAt: 100_000 });
+  assert.deepEqual((await storeFromProbe(before, -2)).slice(0, 2), ['F', 'Accuracy check failed']);
+  assert.equal(before.inHand(), undefined);
+  before.close();
+
+  const cook = await cookAt(before.core, before.profile);
+  assert.deepEqual(await doubtsOfNext(cook, () => storeFromProbe(cook, 4)), ['inaccurate']);
+  assert.equal((await cook.stored())[0]!.value, 4000);
+  assert.equal(await doubtsOfNext(cook, () => cook.type(4)), undefined);
+  cook.choose('Cooling');
+  await storeFromProbe(cook, 70);
+  assert.deepEqual(cook.chosen().agenda!.batches[0]!.start.doubts, ['inaccurate']);
+
+  await cook.selection.start({ kind: 'accuracy' });
+  await storeFromProbe(cook, 0.5);
+  assert.equal(await doubtsOfNext(cook, () => storeFromProbe(cook, 4)), undefined);
+});
+
+test('a thermometer without Bluetooth is typed in, and its fail puts typed values in doubt', async () => {
+  const cook = await newKitchen();
+  await cook.selection.start({ kind: 'accuracy', typedName: 'Red dial' });
+  cook.probe.setTemperature(0);
+  await cook.wait(7000);
+  await cook.tap(cook.storeLive);
+  assert.equal(cook.step(), 'idle');
+  await cook.type(2);
+  assert.deepEqual(lastChecks(cook), [['Red dial', 'Early shift', 'Iced water: 2.0 °C', false]]);
+  assert.deepEqual(await doubtsOfNext(cook, () => cook.type(4)), ['inaccurate']);
+  assert.equal(await doubtsOfNext(cook, () => storeFromProbe(cook, 4)), undefined);
+});

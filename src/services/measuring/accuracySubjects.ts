@@ -1,0 +1,75 @@
+import {
+  accuracyEntry,
+  ICED_WATER,
+  isAccurate,
+  limitsAround,
+  typedThermometer,
+  type AccuracyCheck,
+  type AccuracyPoint,
+} from '../../domain/accuracy/check';
+import type { AccuracyPlan } from '../../domain/accuracy/plan';
+import { waterName } from '../../domain/accuracy/words';
+import type { Measurement } from '../../domain/measurement';
+import type { Profile } from '../../domain/profile';
+import { isSettled, placeOf, seriesValueOf } from '../../domain/series';
+import type { MilliC } from '../../domain/temperature';
+import type { Outcome, Subject } from './subject';
+
+function outcomeOf(point: AccuracyPoint, boilingFollows: boolean): Outcome {
+  const stored = { entry: point, noNote: true };
+  if (isAccurate(point))
+    return { ...stored, result: 'P', title: boilingFollows ? 'Iced water passed' : 'Accuracy check passed' };
+  const cause = isSettled(point) ? '' : 'The value was not stable. ';
+  const detail = `${cause}Readings from ${point.thermometerName} are marked as in doubt until a check passes.`;
+  return { ...stored, result: 'F', title: 'Accuracy check failed', detail };
+}
+
+/** Iced water, and after a pass there, boiling water if the plan has it. */
+export function accuracySubject(
+  profile: Profile,
+  lastChecks: readonly AccuracyCheck[],
+  { typedName, boilingAt }: AccuracyPlan,
+): Subject {
+  const typed = typedName !== undefined && typedThermometer(typedName);
+
+  const waterAt = (expected: MilliC) => ({
+    key: `water at ${expected}`,
+    label: waterName({ expected }),
+    caption: typed ? `Check accuracy · ${typedName}, by Manual entry` : 'Check accuracy',
+    limits: limitsAround(expected),
+    water: expected === ICED_WATER ? ('iced' as const) : ('boiling' as const),
+  });
+
+  const pointOf = (measurement: Measurement, expected: MilliC): AccuracyPoint => ({
+    ...seriesValueOf(measurement),
+    ...(typed || { thermometerId: measurement.probeId!, thermometerName: measurement.probeName! }),
+    kind: 'accuracy',
+    location: profile.location,
+    expected,
+  });
+
+  const boilingAfter = (iced: AccuracyPoint, expected: MilliC): Subject => ({
+    ...waterAt(expected),
+    accepts: (probeId) => probeId === (typed ? null : iced.thermometerId),
+    outcomeOf: (measurement) => outcomeOf({ ...pointOf(measurement, expected), about: iced.id }, false),
+  });
+
+  return {
+    ...waterAt(ICED_WATER),
+    accepts: (probeId) => (probeId === null) === !!typed,
+    outcomeOf(measurement) {
+      const point = pointOf(measurement, ICED_WATER);
+      const before = lastChecks.find((last) =>
+        typed ? last.typed : last.thermometerId === point.thermometerId,
+      );
+      return outcomeOf(
+        { ...point, ...(before && { after: placeOf(before.points[0]!) }) },
+        boilingAt !== undefined,
+      );
+    },
+    async next(stored) {
+      const iced = accuracyEntry.parse(stored);
+      return boilingAt !== undefined && isAccurate(iced) ? boilingAfter(iced, boilingAt) : null;
+    },
+  };
+}

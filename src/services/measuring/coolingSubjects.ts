@@ -1,0 +1,99 @@
+import { batchOf, isRunning, type Batch } from '../../domain/cooling/batch';
+import type { BatchStart } from '../../domain/cooling/entries';
+import {
+  batchTitle,
+  describeMinutes,
+  describeProgress,
+  describeTarget,
+  describeVerdict,
+  describeWithdrawn,
+  timeLeft,
+  whyNoProof,
+} from '../../domain/cooling/words';
+import type { Display } from '../../domain/display';
+import type { Entry } from '../../domain/journal/entry';
+import type { Measurement } from '../../domain/measurement';
+import type { Cooling, FoodItem, Profile } from '../../domain/profile';
+import { seriesValueOf } from '../../domain/series';
+import { RANGE_HIGH, RANGE_LOW } from '../../domain/temperature';
+import type { Stamp } from '../../domain/time';
+import type { Outcome, Subject } from './subject';
+
+const measured = (measurement: Measurement) => ({
+  ...seriesValueOf(measurement),
+  ...(measurement.probeName && { probeName: measurement.probeName }),
+});
+
+const bandsOf = (stages: readonly Cooling['stages'][number][]) =>
+  stages.map(({ to }) => ({ low: RANGE_LOW, high: to }));
+
+const TITLES = { passed: 'Cooling passed', failed: 'Cooling failed', ended: 'Measurement stored' };
+
+/** The P or F is the batch's, as it stands with this entry. */
+function outcomeOf(entry: Entry, batch: Batch, before: Batch | null, display: Display): Outcome {
+  const verdict = describeVerdict(batch, display);
+  const own = batch.measurements.find(({ id }) => id === entry.id)!;
+  const sentences = [
+    before && batch.withdrawn.length > before.withdrawn.length && describeWithdrawn(batch, display),
+    before && whyNoProof(own),
+    isRunning(batch) ? `Next: ${verdict}` : verdict,
+  ];
+  return {
+    entry,
+    result: isRunning(batch) ? null : batch.state === 'passed' ? 'P' : 'F',
+    title: isRunning(batch) ? (before ? 'Still cooling' : 'Cooling started') : TITLES[batch.state],
+    detail: sentences.filter(Boolean).join('. '),
+  };
+}
+
+/** With `from`, a first value below it fails the batch, so it is red before it is stored. */
+export function newBatchSubject(
+  profile: Profile,
+  item: FoodItem,
+  cooling: Cooling,
+  display: Display,
+): Subject {
+  const { id: itemId, label, unit, ask } = item;
+  const [first, ...later] = bandsOf(cooling.stages);
+  const { to, minutes } = cooling.stages[0]!;
+  return {
+    key: itemId,
+    itemId,
+    label,
+    caption: 'New batch',
+    offer: { title: 'New batch', detail: 'Starts its own clock' },
+    ...(cooling.from === undefined
+      ? {
+          limits: first!,
+          laterLimits: later,
+          aim: (shown) => `To ${describeTarget(to, unit, shown)} in ${describeMinutes(minutes)}`,
+        }
+      : { limits: { low: cooling.from, high: RANGE_HIGH } }),
+    outcomeOf(measurement) {
+      const snapshot = { itemId, label, unit, cooling, location: profile.location };
+      const start: BatchStart = { ...measured(measurement), kind: 'batch', ...snapshot };
+      return { ...outcomeOf(start, batchOf(start, [], measurement), null, display), ...(ask && { ask }) };
+    },
+  };
+}
+
+export function batchSubject(batch: Batch, now: Stamp, display: Display): Subject {
+  const { id, start, entries, latest, stages } = batch;
+  const [limits = bandsOf(stages).at(-1)!, ...laterLimits] = bandsOf(stages.filter(({ proof }) => !proof));
+  const state = isRunning(batch) ? `${timeLeft(batch, now.instant)} left` : 'failed';
+  const caption = `Batch from ${display.time(start)} · ${state}`;
+  return {
+    key: id,
+    itemId: start.itemId,
+    label: batchTitle(batch),
+    caption,
+    offer: { title: batchTitle(batch), detail: `${caption}\n${describeProgress(batch, display)}` },
+    limits,
+    laterLimits,
+    aim: (unit) => describeVerdict(batch, { ...display, unit }),
+    outcomeOf(measurement) {
+      const entry = { ...measured(measurement), kind: 'batchMeasurement', about: id, after: latest };
+      return outcomeOf(entry, batchOf(start, [...entries, entry], measurement), batch, display);
+    },
+  };
+}
