@@ -8,15 +8,15 @@ import { Progress } from './Progress';
 
 interface ExportFooterProps {
   progress: { done: number; total: number } | null;
-  busy: boolean;
+  submittedAt: number;
   stop(): void;
   children: ReactNode;
 }
 
 /** An export's buttons, or its progress in their place. */
-export function ExportFooter({ progress, busy, stop, children }: ExportFooterProps) {
+export function ExportFooter({ progress, submittedAt, stop, children }: ExportFooterProps) {
   // Send and Cancel take each other's place, and a short export is over before a double tap is.
-  useShield(progress ? 'progress' : busy);
+  useShield(progress ? 'progress' : submittedAt);
   return (
     <View className="gap-2">
       {progress ? (

@@ -5,7 +5,7 @@ import type { RecordSummary } from '../domain/export/record';
 
 /** Says what is about to leave the app. */
 export function RecordCard({
-  summary: { title, location, scope, tally, warning },
+  summary: { title, location, scope, tally, warnings },
 }: {
   summary: RecordSummary;
 }) {
@@ -15,11 +15,11 @@ export function RecordCard({
       <Words kind="small" tone="muted">
         {[location, scope, tally].filter(Boolean).join('\n')}
       </Words>
-      {warning && (
-        <Words kind="small" tone="caution">
+      {warnings.map((warning) => (
+        <Words key={warning} kind="small" tone="caution">
           {warning}
         </Words>
-      )}
+      ))}
     </View>
   );
 }

@@ -1,29 +1,54 @@
 import { useState } from 'react';
 
-import { summarise, type Destination } from '../domain/export/record';
+import type { PrintLayout } from '../domain/export/print/limits';
+import { canList, canPrint, canSend, summarise, type Destination } from '../domain/export/record';
+import type { DaySpan } from '../domain/export/sheet/week';
 import type { ReadingFilter } from '../domain/reading';
-import type { Watch } from '../services/exportsSnapshot';
-import { useProfile } from './useProfiles';
-import { useReadingCounts } from './useReadings';
+import type { Topic } from '../services/changes';
+import type { Watch } from '../services/exports/snapshot';
 import { useServices } from './useServices';
 import { useDisplay } from './useSettings';
 import { useStoppableAction } from './useStoppableAction';
+import { useStored } from './useStored';
 
-/** What a filter covers, as one query. Its data is null when the profile no longer exists. */
+const RECORD: Topic[] = ['record', 'profiles'];
+
+/** What a filter covers, and what can be done with it. */
 export function useRecord(filter: ReadingFilter) {
-  const profile = useProfile(filter.profileId);
-  const counts = useReadingCounts(filter);
+  const { exports } = useServices();
   const display = useDisplay();
+  const { data, error, refetch } = useStored(RECORD, ['recordContents', filter], () =>
+    exports.contents(filter),
+  );
   return {
-    data: profile.data &&
-      counts.data && {
-        profile: profile.data,
-        total: counts.data.total,
-        summary: summarise(profile.data, filter, counts.data, display),
-      },
-    error: profile.error ?? counts.error,
-    refetch: () => Promise.all([profile.refetch(), counts.refetch()]),
+    data: data && {
+      ...data,
+      summary: summarise(filter, data, display),
+      canSend: canSend(filter, data),
+      canList: canList(filter, data),
+      canPrint: canPrint(filter, data),
+    },
+    error,
+    refetch,
   };
+}
+
+/** It reads every day that was signed off, so it waits until it is `wanted`. */
+export function useListEnding(filter: ReadingFilter, wanted: boolean) {
+  const { exports } = useServices();
+  return useStored(RECORD, ['listEnding', filter, wanted], async () =>
+    wanted ? exports.listEnding(filter) : null,
+  );
+}
+
+export function useSheetScope(filter: ReadingFilter) {
+  const { exports } = useServices();
+  return useStored(RECORD, ['sheetScope', filter], () => exports.sheetScope(filter));
+}
+
+export function useWeek(profileId: string, days: DaySpan, printed: DaySpan) {
+  const { exports } = useServices();
+  return useStored(RECORD, ['week', profileId, days, printed], () => exports.week(profileId, days, printed));
 }
 
 /** An export that is over sooner shows no progress, so Cancel never flashes in its button's place. */
@@ -56,5 +81,5 @@ export type CsvDelivery = ReturnType<typeof useCsvDelivery>;
 export function usePrinting(filter: ReadingFilter) {
   const { exports } = useServices();
   const display = useDisplay();
-  return useLongAction<void, void>((watch) => exports.print(filter, display, watch));
+  return useLongAction((watch, layout: PrintLayout) => exports.print(layout, filter, display, watch));
 }

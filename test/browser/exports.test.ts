@@ -13,6 +13,7 @@ import {
   importChecklist,
   openProfile,
   see,
+  shieldDown,
   shown,
   storeManually,
   tap,
@@ -135,7 +136,7 @@ test('ticks outlast a restart, a typed address is not lost unasked, and Share an
 test('Print previews the readings, then prints the record and not the app', async (t) => {
   const page = await openReadings(t, [9.2]);
   await tap(page, 'Print');
-  await see(page, 'Note: Discarded');
+  await see(page, /^Note: Discarded/);
   await assertAccessible(page);
   await page.evaluate(`document.addEventListener('load', ({ target }) => {
     target.contentWindow.addEventListener('beforeprint', () => (window.printed = target.contentDocument.body.innerText));
@@ -160,7 +161,7 @@ test("downloads and the print frame work under the server's content policy", asy
   assert.match((await downloadBy(page, 'Save to files')).text, /,9\.2,C,F,/);
   await tap(page, 'Back');
   await tap(page, 'Print');
-  await see(page, 'Note: Discarded');
+  await see(page, /^Note: Discarded/);
   await tap(page, 'Print');
   const box = page.frameLocator('#print-frame').locator('.F .result span');
   assert.equal(await box.evaluate((mark) => getComputedStyle(mark).borderTopStyle), 'solid');
@@ -181,13 +182,30 @@ test('a double tap on + adds the address once, ticked and with no complaint', as
   const page = await openReadings(t, [3]);
   await tap(page, 'E-mail results');
   await page.getByLabel('E-mail address').fill('inspector@example.net');
-  await button(page, 'Add address').hover();
   const { x, y, width, height } = (await button(page, 'Add address').boundingBox())!;
   await tap(page, 'Add address');
   await tickBox(page, 'inspector@example.net').waitFor();
+  await shieldDown(page);
   await page.mouse.click(x + width / 2, y + height / 2);
   await page.evaluate(CATCH_MAILTO);
   await downloadBy(page, 'Send');
   assert.match(await page.evaluate<string>('window.mailto'), /inspector@example\.net\?/);
   assert.equal(await page.getByText(/Write the address/).count(), 0);
+});
+
+test('Week sheet previews each day, then prints the grid on its side', async (t) => {
+  const page = await openReadings(t, [3, 9.2]);
+  await tap(page, 'Print');
+  await tap(page, 'Week sheet');
+  await see(page, '2 readings, 1 failed');
+  await see(page, 'Not signed off');
+  await assertAccessible(page);
+  await tap(page, 'Print');
+  const sheet = page.frameLocator('#print-frame');
+  const fail = sheet.locator('.grid b');
+  assert.equal(
+    await fail.evaluate((box) => `${box.textContent} ${getComputedStyle(box).borderTopStyle}`),
+    '9.2 solid',
+  );
+  assert.match((await sheet.locator('style').textContent())!, /size: landscape/);
 });

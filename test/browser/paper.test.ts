@@ -3,9 +3,14 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
 import { listPrint, printRow } from '../../src/domain/export/print/list';
+import type { Printout } from '../../src/domain/export/print/paper';
 import type { Reading } from '../../src/domain/reading';
 import { createDateStyle } from '../../src/domain/time';
+import { makeList } from '../../src/services/exports/list';
+import { makeSheets } from '../../src/services/exports/sheet';
 import { aProfile, aReading } from '../support/builders';
+import { DISPLAY, TODAY } from '../support/dayFacts';
+import { HOURLY, seedKitchen, THRICE_DAILY, type KitchenPlan } from '../support/seededKitchen';
 import { openPress, PAPER_SIZES, pagesIn } from './support/press';
 
 const opening = openPress();
@@ -23,15 +28,27 @@ const display = { unit: 'F', ...createDateStyle('en-US', false) } as const;
 
 function listOf(changes: (n: number) => Partial<Reading>) {
   const profile = aProfile();
-  const summary = {
-    title: filled(1, 60),
-    location: filled(0, 80),
-    scope: 'All dates',
-    tally: '120',
-    warning: null,
-  };
-  const rows = Array.from({ length: 120 }, (_, n) => printRow(aReading(profile, changes(n)), display));
-  return listPrint(summary, rows, 'Jan 6, 2027');
+  const location = filled(0, 80);
+  const summary = { title: filled(1, 60), location, scope: 'All dates', tally: '120', warnings: [] };
+  const stored = { seq: 0, ordinal: 0, syncState: 'local' as const, amendments: [], location };
+  const rows = Array.from({ length: 120 }, (_, n) =>
+    printRow({ ...aReading(profile, changes(n)), ...stored }, location, display),
+  );
+  return listPrint(summary, rows, [], 'Jan 6, 2027');
+}
+
+/** Also at the narrowest width that it allows for, which is how WebKit lays out US Letter. */
+async function assertPagesFit(printout: Printout) {
+  const press = await opening;
+  for (const size of PAPER_SIZES) assert.equal(await press.sheets(printout, size), pagesIn(printout), size);
+  const { tallest, spilling } = await press.page.evaluate(() => ({
+    tallest: Math.max(...[...document.querySelectorAll('section')].map(({ offsetHeight }) => offsetHeight)),
+    spilling: [...document.querySelectorAll('td, th')].filter(
+      (cell) => cell.scrollWidth > cell.clientWidth + 1,
+    ).length,
+  }));
+  assert.ok(tallest * 0.75 <= printout.paper.height, `a page is ${tallest * 0.75} points high`);
+  assert.equal(spilling, 0);
 }
 
 /** Each gives the changes to the nth reading. */
@@ -48,9 +65,7 @@ const LONG_PRINTS: Record<string, (n: number) => Partial<Reading>> = {
 
 for (const [name, changes] of Object.entries(LONG_PRINTS)) {
   test(`each numbered page of a list of ${name} is one sheet, on A4 and on US Letter`, async () => {
-    const list = listOf(changes);
-    for (const size of PAPER_SIZES)
-      assert.equal(await (await opening).sheets(list, size), pagesIn(list), size);
+    await assertPagesFit(listOf(changes));
   });
 }
 
@@ -67,4 +82,31 @@ test('a long name is not broken in the middle', async () => {
       return range.getClientRects().length;
     });
   assert.equal(lines, 1);
+});
+
+const WEEKS: Record<string, Omit<KitchenPlan, 'firstDay' | 'days'>> = {
+  'three checks a day': { items: 40, times: THRICE_DAILY, failsOneIn: 10 },
+  'four checks a day': { items: 12, times: ['07:00', '11:00', '15:00', '22:00'], failsOneIn: 10 },
+  '24 checks a day': { items: 8, times: HOURLY },
+  'a plain checklist': { items: 40, times: THRICE_DAILY, plain: true },
+  'a plain checklist measured hourly': { items: 4, times: HOURLY, plain: true },
+  '500 items': { items: 500, times: ['07:00'] },
+};
+
+for (const [name, plan] of Object.entries(WEEKS)) {
+  test(`each numbered page of a week of ${name} is one sheet, on A4 and on US Letter`, async () => {
+    const { core, filter } = await seedKitchen({ ...plan, firstDay: TODAY - 2, days: 7 });
+    await assertPagesFit(await makeSheets(core, filter, display, {}));
+  });
+}
+
+test('a week of 40 items and three checks a day takes three pages, and its fails’ list fits too', async () => {
+  const { core, filter } = await seedKitchen({
+    firstDay: TODAY - 2,
+    days: 7,
+    items: 40,
+    times: THRICE_DAILY,
+  });
+  assert.ok(pagesIn(await makeSheets(core, filter, DISPLAY, {})) <= 3);
+  await assertPagesFit(await makeList(core, { ...filter, failedOnly: true }, display, {}));
 });

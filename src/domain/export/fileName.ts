@@ -1,8 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import type { ProfileHeading } from '../profile';
-import { recordTitle } from './record';
+import { recordTitle, type RecordHeading } from './record';
 
 /** File systems allow 255 bytes. The rest is for the words around the name, and a download's own suffix. */
 const MOST_BYTES = 200;
@@ -20,5 +19,5 @@ export function safeFileName(name: string): string {
   return kept.replace(/_$/, '') || 'profile';
 }
 
-export const csvFileName = (profile: ProfileHeading, madeAt: number) =>
-  `readings_${safeFileName(recordTitle(profile))}_${lightFormat(madeAt, 'yyyyMMdd-HHmm')}.csv`;
+export const csvFileName = (profile: RecordHeading, madeAt: number, of = 'readings') =>
+  `${of}_${safeFileName(recordTitle(profile))}_${lightFormat(madeAt, 'yyyyMMdd-HHmm')}.csv`;

@@ -8,12 +8,14 @@ export interface MailMessage {
 
 export const resultsMail = (
   to: string[],
-  { title, location, scope, tally, warning }: RecordSummary,
-  fileName: string,
+  { title, location, scope, tally, warnings }: RecordSummary,
+  fileNames: string[],
 ): MailMessage => ({
   to,
   subject: `Temperature readings: ${title}`,
-  body: [warning, title, location, scope, tally, `File: ${fileName}`].filter(Boolean).join('\n'),
+  body: [...warnings, title, location, scope, tally, ...fileNames.map((name) => `File: ${name}`)]
+    .filter(Boolean)
+    .join('\n'),
 });
 
 // encodeURIComponent throws on half a surrogate pair, which a checklist file can hold.

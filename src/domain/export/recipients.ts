@@ -1,4 +1,4 @@
-import { emailField, MOST_ENTRIES } from '../fields';
+import { MOST_ENTRIES, recipientField } from '../fields';
 import type { Recipient } from '../profile';
 import { nameKey } from '../text';
 
@@ -7,10 +7,10 @@ export const withTick = (recipients: Recipient[], id: string, selected: boolean)
 
 /** The list with this address in it and ticked. It throws, in words for the field, when it cannot be added. */
 export function withAddress(recipients: Recipient[], typed: string, id: string): Recipient[] {
-  const { data: email, error } = emailField.safeParse(typed);
-  if (error) throw new Error(error.issues[0]?.message);
-  const known = recipients.find((recipient) => nameKey(recipient.email) === nameKey(email));
+  const known = recipients.find((recipient) => nameKey(recipient.email) === nameKey(typed));
   if (known) return withTick(recipients, known.id, true);
+  const { data: email, error } = recipientField.safeParse(typed);
+  if (error) throw new Error(error.issues[0]?.message);
   if (recipients.length >= MOST_ENTRIES.recipients)
     throw new Error(
       `A profile holds up to ${MOST_ENTRIES.recipients} addresses. Remove one in the profile editor first.`,

@@ -6,13 +6,17 @@ import { createDateStyle } from '../time';
 import { summarise } from './record';
 
 test('a summary names the filter, and writes all its counts alike', () => {
-  const profile = aProfile();
+  const profile = { ...aProfile(), restoring: false };
   const { scope, tally } = summarise(
-    profile,
-    { profileId: profile.id, userName: profile.users[1]!.name, fromDay: 0, toDay: 0 },
-    { total: 39_959, failed: 1738, deleted: 2100, deletedFailed: 1050 },
+    { profileId: profile.id, userName: 'Late shift', itemId: profile.items[1]!.id, fromDay: 0, toDay: 0 },
+    {
+      profile,
+      counts: { total: 39_959, failed: 1738, deleted: 2100, deletedFailed: 1050 },
+      batches: [],
+      accuracyChecks: [],
+    },
     createDateStyle('en-GB', true),
   );
-  assert.equal(scope, '1 Jan 1970 · Late shift');
-  assert.equal(tally, '39,959 readings, 1,738 failed · 2,100 readings deleted (1,050 failed)');
+  assert.equal(scope, '1 Jan 1970 · Late shift · Sliced ham');
+  assert.equal(tally, '39,959 readings, 1,738 failed · 2,100 deleted (1,050 failed)');
 });

@@ -1,32 +1,49 @@
+import type { AccuracyCheck } from '../accuracy/check';
+import { isFail, type Batch } from '../cooling/batch';
 import type { Profile, ProfileHeading } from '../profile';
-import type { ReadingCounts, ReadingFilter, StoredReading } from '../reading';
+import type { ReadingCounts, ReadingFilter } from '../reading';
+import { describeCounts } from '../remarks';
 import { counted } from '../text';
 import type { DateStyle } from '../time';
-import { describeDates, describeUser } from './filter';
+import { describeDates, describeItem, describeUser } from './filter';
 
 export type Destination = 'mail' | 'share' | 'save';
 
-/** What a CSV line or a printed row needs of a reading. */
-export type ExportedReading = Pick<
-  StoredReading,
-  | 'seq'
-  | 'id'
-  | 'ordinal'
-  | 'instant'
-  | 'offsetMin'
-  | 'userName'
-  | 'label'
-  | 'low'
-  | 'high'
-  | 'value'
-  | 'result'
-  | 'source'
-  | 'note'
->;
+export interface RecordHeading extends Pick<ProfileHeading, 'name' | 'practice'> {
+  /** A restore has not yet brought all of it to this phone. */
+  restoring: boolean;
+}
 
-/** The profile's name wherever a record leaves the app, so that practice can never pass for the real thing. */
-export const recordTitle = ({ name, practice }: ProfileHeading) =>
-  practice ? `PRACTICE ONLY: ${name}` : name;
+/** All that a filter covers, but the readings themselves. */
+export interface RecordContents {
+  profile: Profile & RecordHeading;
+  counts: ReadingCounts;
+  /** Newest first, as the readings are. */
+  batches: Batch[];
+  /** Those of the filter's dates, whatever else it says: they vouch for every reading then. Newest first. */
+  accuracyChecks: AccuracyCheck[];
+}
+
+/** The profile's name wherever a record leaves the app, so that practice or a part can never pass for the whole. */
+export const recordTitle = ({ name, practice, restoring }: RecordHeading) =>
+  `${practice ? 'PRACTICE ONLY: ' : ''}${restoring ? 'RESTORE UNFINISHED: ' : ''}${name}`;
+
+export const warningsOf = ({ practice, restoring }: RecordHeading) => [
+  ...(practice ? ['These are practice readings. They are not a food-safety record.'] : []),
+  ...(restoring ? ['This profile is still being restored, so part of its record may be missing.'] : []),
+];
+
+/** A probe check alone is no answer to a filter by user, item or result. */
+export const canSend = (filter: ReadingFilter, { counts, batches, accuracyChecks }: RecordContents) =>
+  counts.total + batches.length > 0 ||
+  (accuracyChecks.length > 0 && filter.userName === undefined && !filter.itemId && !filter.failedOnly);
+
+export const canList = (filter: ReadingFilter, contents: RecordContents) =>
+  canSend(filter, contents) || contents.counts.deleted > 0;
+
+/** Where checks are owed, days with no readings still make a week sheet, of misses. */
+export const canPrint = (filter: ReadingFilter, contents: RecordContents) =>
+  canList(filter, contents) || contents.profile.groups.some(({ times }) => times.length > 0);
 
 /** What a record is of, in the words that the screens, the mail and the print share. */
 export interface RecordSummary {
@@ -34,32 +51,34 @@ export interface RecordSummary {
   location: string;
   /** "5 Jan 2027 to 6 Jan 2027 · All users · Failed only" */
   scope: string;
-  /** "248 readings, 9 failed · 1 reading deleted (1 failed)" */
+  /** "248 readings, 9 failed · 1 deleted (1 failed) · 2 cooling batches, 0 failed" */
   tally: string;
-  warning: string | null;
+  warnings: string[];
 }
 
-/** "39,959 readings, 1,738 failed" */
-export const describeCounts = ({ total, failed }: ReadingCounts) =>
-  `${counted(total, 'reading')}, ${failed.toLocaleString('en')} failed`;
+export const describeBatchCount = (batches: readonly Batch[]) =>
+  batches.length > 0 &&
+  `${batches.length.toLocaleString('en')} cooling ${batches.length === 1 ? 'batch' : 'batches'}, ${batches.filter(isFail).length} failed`;
 
-export function summarise(
-  profile: Profile,
-  filter: ReadingFilter,
-  counts: ReadingCounts,
-  dates: DateStyle,
-): RecordSummary {
-  const scope = [describeDates(filter, dates), describeUser(filter)];
-  if (filter.failedOnly) scope.push('Failed only');
-  const { deleted, deletedFailed } = counts;
-  const tally = [describeCounts(counts)];
-  if (deleted > 0)
-    tally.push(`${counted(deleted, 'reading')} deleted (${deletedFailed.toLocaleString('en')} failed)`);
+export function summarise(filter: ReadingFilter, contents: RecordContents, dates: DateStyle): RecordSummary {
+  const { profile, counts, batches, accuracyChecks } = contents;
+  const scope = [
+    describeDates(filter, dates),
+    describeUser(filter),
+    filter.itemId && describeItem(filter, profile),
+    filter.failedOnly && 'Failed only',
+  ];
+  const inaccurate = accuracyChecks.filter(({ passed }) => !passed).length;
+  const tally = [
+    describeCounts(counts),
+    describeBatchCount(batches),
+    accuracyChecks.length > 0 && `${counted(accuracyChecks.length, 'probe check')}, ${inaccurate} failed`,
+  ];
   return {
     title: recordTitle(profile),
     location: profile.location,
-    scope: scope.join(' · '),
-    tally: tally.join(' · '),
-    warning: profile.practice ? 'These are practice readings. They are not a food-safety record.' : null,
+    scope: scope.filter(Boolean).join(' · '),
+    tally: tally.filter(Boolean).join(' · '),
+    warnings: warningsOf(profile),
   };
 }

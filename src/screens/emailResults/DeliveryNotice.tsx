@@ -6,7 +6,8 @@ const INSTEAD = 'Use Share or Save to files instead.';
 
 export function DeliveryNotice({ error, delivery }: Pick<CsvDelivery, 'error' | 'delivery'>) {
   // In large text, a long name would fill the screen.
-  const fileName = useLayout().cramped ? undefined : delivery?.fileName;
+  const fileNames = useLayout().cramped ? undefined : delivery?.fileNames.join('\n');
+  const files = delivery?.fileNames.length === 1 ? 'file' : 'files';
   if (error)
     return (
       <Notice look="alarm" text="Could not export. Check the free space and try again." detail={error} />
@@ -17,11 +18,13 @@ export function DeliveryNotice({ error, delivery }: Pick<CsvDelivery, 'error' | 
     case 'mailFailed':
       return <Notice look="caution" text="The mail app did not take the message" detail={INSTEAD} />;
     case 'attachByHand':
-      return <Notice icon="attach-file" text="Attach the downloaded file to the e-mail" detail={fileName} />;
+      return (
+        <Notice icon="attach-file" text={`Attach the downloaded ${files} to the e-mail`} detail={fileNames} />
+      );
     case 'downloaded':
-      return <Notice icon="download" text="Look in your downloads" detail={fileName} />;
+      return <Notice icon="download" text="Look in your downloads" detail={fileNames} />;
     case 'saved':
-      return <Notice icon="check" text="Saved to the chosen folder" detail={fileName} />;
+      return <Notice icon="check" text="Saved to the chosen folder" detail={fileNames} />;
     default:
       return null;
   }

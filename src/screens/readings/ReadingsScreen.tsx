@@ -5,8 +5,8 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import type { ReadingFilter } from '../../domain/reading';
+import { useRecord } from '../../hooks/useExports';
 import { useProfile } from '../../hooks/useProfiles';
-import { useReadingCounts } from '../../hooks/useReadings';
 import { WIDTHS } from '../../theme/tokens';
 import { CountLine } from './CountLine';
 import { FilterBar } from './filters/FilterBar';
@@ -16,10 +16,9 @@ export function ReadingsScreen({ route, navigation }: ScreenProps<'Readings'>) {
   const { profileId, day } = route.params;
   const [filter, setFilter] = useState<ReadingFilter>({ profileId, fromDay: day, toDay: day });
   const profile = useProfile(profileId);
-  const { data: counts } = useReadingCounts(filter);
+  const { data: record } = useRecord(filter);
   if (!profile.data) return <PendingScreen title="Readings" query={profile} />;
 
-  const nothingToSend = !counts?.total;
   return (
     <Screen
       title="Readings"
@@ -32,12 +31,12 @@ export function ReadingsScreen({ route, navigation }: ScreenProps<'Readings'>) {
             look="outline"
             icon="print"
             label="Print"
-            disabled={nothingToSend}
+            disabled={!record?.canPrint}
             onPress={() => navigation.navigate('Print', { filter })}
           />
           <Button
             label="E-mail results"
-            disabled={nothingToSend}
+            disabled={!record?.canSend}
             onPress={() => navigation.navigate('EmailResults', { filter })}
           />
         </ButtonRow>

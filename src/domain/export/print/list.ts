@@ -1,29 +1,37 @@
+import { isolated } from '../../direction';
 import type { Display } from '../../display';
-import { decimalsFor, describeLimits, formatAgainst } from '../../limits';
-import type { ExportedReading, RecordSummary } from '../record';
+import type { ListedReading } from '../../rowWords';
+import { lines, notesUnder, otherLocation } from '../notes';
+import type { RecordSummary } from '../record';
+import { describeSignOffs, readingWords, sideListings, type SideRecords, type SignedDay } from './listings';
 import { pagesOf, printout } from './pages';
 import { UPRIGHT, type Printout } from './paper';
-import { textTable, type Column } from './textTable';
+import { textTable, type Column, type Listing } from './textTable';
 
-/** One web view lays the whole print out at once, and it has no time limit. */
-export const MOST_PRINTED = 5000;
-
-/** A reading in the words of the print, which its preview shows too. */
-export function printRow(reading: Omit<ExportedReading, 'seq'>, { unit, date, time }: Display) {
-  return {
-    date: date(reading),
-    time: time(reading),
-    item: reading.label,
-    user: reading.userName,
-    limits: describeLimits(reading, unit, decimalsFor(reading.value, reading, unit)),
-    value: formatAgainst(reading.value, reading, unit),
-    result: reading.result,
-    source: reading.source === 'manual' ? 'Manual' : 'Probe',
-    note: reading.note,
-  };
-}
+/** A reading in the words of the print, which its preview shows too. `location` is the one in the heading. */
+export const printRow = (reading: ListedReading, location: string, display: Display) => ({
+  ...readingWords(reading, display),
+  date: display.date(reading),
+  time: display.time(reading),
+  result: reading.result,
+  note: lines(notesUnder(reading, reading.fail, display), otherLocation(reading, location)),
+});
 
 export type PrintRow = ReturnType<typeof printRow>;
+
+/** What follows the readings in the list. */
+export interface ListEnding extends SideRecords {
+  signedDays: SignedDay[];
+}
+
+export const endingListings = (ending: ListEnding, location: string, display: Display): Listing[] => [
+  ...sideListings(ending, location, display),
+  {
+    title: 'Signed off',
+    columns: [{ heading: 'Day', kind: 'whole' }, { heading: 'By' }],
+    rows: ending.signedDays.map((day) => ({ cells: [display.day(day.day), describeSignOffs(day)] })),
+  },
+];
 
 const COLUMNS: (Column & { field: keyof PrintRow })[] = [
   { field: 'date', heading: 'Date', kind: 'whole' },
@@ -36,18 +44,23 @@ const COLUMNS: (Column & { field: keyof PrintRow })[] = [
   { field: 'source', heading: 'Source', kind: 'whole' },
 ];
 
-export function listPrint(summary: RecordSummary, readings: PrintRow[], madeAt: string): Printout {
-  const title = [summary.title, summary.location].filter(Boolean).join(' · ');
+export function listPrint(
+  summary: RecordSummary,
+  readings: PrintRow[],
+  ending: Listing[],
+  madeAt: string,
+): Printout {
+  const title = [summary.title, summary.location].filter(Boolean).map(isolated).join(' · ');
   const rows = readings.map((row) => ({
-    cells: COLUMNS.map(({ field }) => row[field] ?? ''),
-    note: row.note ? `Note: ${row.note}` : undefined,
+    cells: COLUMNS.map(({ field }) => row[field]),
+    note: row.note,
     failed: row.result === 'F',
   }));
   const pages = pagesOf(UPRIGHT, {
     title,
-    warnings: summary.warning ? [summary.warning] : [],
-    lines: [`Temperature readings · ${summary.scope}`, `${summary.tally} · As of ${madeAt}`],
-    tables: [textTable(UPRIGHT, { columns: COLUMNS, rows })],
+    warnings: summary.warnings,
+    lines: [`Temperature readings · ${summary.scope}`, summary.tally, `As of ${madeAt}`],
+    tables: [{ columns: COLUMNS, rows }, ...ending].map((listing) => textTable(UPRIGHT, listing)),
   });
   return printout(UPRIGHT, title, pages);
 }

@@ -5,11 +5,15 @@ import type { Paper } from './paper';
 /** The most that letters take in bold Helvetica, as a failure is set, in ems. The first match counts. */
 const WIDTHS: [letters: RegExp, ems: number][] = [
   [/\p{Cf}/u, 0],
-  [/[\s.,'|ijlI]/, 0.28],
-  [/[:;!°frt()-]/, 0.4],
-  [/[bdghnopquF]/, 0.62],
-  [/[mwMW@%ÆŒæœЖМФШЩЫЮфшщыю]/, 1.03],
-  [/[a-z0-9]/, 0.56],
+  [/[\s.,'·|ijlI]/, 0.28],
+  [/[:;!ft()-]/, 0.34],
+  [/[°r]/, 0.4],
+  [/[bdghnopquFLTZ]/, 0.62],
+  [/[EPSVXY]/, 0.67],
+  [/[ABCDHKNRU]/, 0.73],
+  [/[mwM]/, 0.89],
+  [/[W@%ÆŒæœЖМФШЩЫЮфшщыю]/, 1.03],
+  [/[a-z0-9#J]/, 0.56],
   [/[^\u0900-\uffff]/, 0.78],
 ];
 

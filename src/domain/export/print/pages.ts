@@ -79,9 +79,9 @@ p { margin: 0 }
 h1, h2, p, th, td { padding: ${paper.down}pt ${paper.across}pt }
 table { width: 100%; table-layout: fixed; border-collapse: collapse }
 th, td { text-align: left; vertical-align: top; white-space: pre-wrap }
-th { border-bottom: 1pt solid }
+tbody:first-of-type { border-top: 1pt solid }
 tbody { border-bottom: 0.5pt solid #888; break-inside: avoid; page-break-inside: avoid }
-.value { text-align: right }
+.value { text-align: right; padding-right: ${3 * paper.across}pt }
 .whole, .value, .result { white-space: nowrap }
 .note { padding-top: 0; font-weight: normal }
 .F, .warning { font-weight: bold }

@@ -25,13 +25,13 @@ export const UPRIGHT: Paper = {
 
 export const SIDEWAYS: Paper = {
   orientation: 'landscape',
-  margin: 28,
-  width: 688,
-  height: 516,
-  font: 8,
-  line: 9.5,
+  margin: 24,
+  width: 696,
+  height: 526,
+  font: 7.5,
+  line: 9,
   across: 3,
-  down: 1.25,
+  down: 0.75,
 };
 
 /** The page says nothing of its margins, because the systems do not all take them from there. */

@@ -25,7 +25,7 @@ export interface Listing {
 function shareWidth(paper: Paper, { columns, rows }: Listing): number[] {
   const needs = columns.map(({ heading, kind }, index) => {
     const texts = new Set([heading, ...rows.map(({ cells }) => cells[index]!)]);
-    const most = widthFor(paper, texts);
+    const most = widthFor(paper, texts) + (kind === 'value' ? 2 * paper.across : 0);
     return { kind, most, least: kind ? most : widthFor(paper, wordsOf(texts)) };
   });
   // Only where the words cannot all fit across the page do the longest break.
@@ -38,10 +38,15 @@ function shareWidth(paper: Paper, { columns, rows }: Listing): number[] {
   return needs.map(({ least, most }) => least + (most - least) * share);
 }
 
-export const columnTags = (paper: Paper, widths: number[]) =>
-  widths.map((width) => `<col style="width: ${((100 * width) / paper.width).toFixed(3)}%">`).join('');
+export const columnTags = (paper: Paper, widths: number[], classOf = (_index: number) => '') =>
+  widths
+    .map(
+      (width, index) =>
+        `<col class="${classOf(index)}" style="width: ${((100 * width) / paper.width).toFixed(3)}%">`,
+    )
+    .join('');
 
-export const HEADING_GAP = 5;
+export const HEADING_GAP = 4.5;
 
 export function textTable(paper: Paper, listing: Listing): Table {
   const { title, columns, rows } = listing;
@@ -64,12 +69,12 @@ export function textTable(paper: Paper, listing: Listing): Table {
   }
 
   const headings = columns.map(({ heading }) => heading);
+  const headed = headings.some(Boolean);
+  const headingCells = headings.map((heading, at) => `<th${classes[at]}>${escape(heading)}</th>`).join('');
   return {
     head: {
-      html:
-        `${title ? `<h2>${escape(title)}</h2>` : ''}<table>${columnTags(paper, widths)}<thead><tr>` +
-        `${headings.map((heading, at) => `<th${classes[at]}>${escape(heading)}</th>`).join('')}</tr></thead>`,
-      height: (title ? HEADING_GAP + heightOf(paper, title) : 0) + tallest(headings),
+      html: `${title ? `<h2>${escape(title)}</h2>` : ''}<table>${columnTags(paper, widths)}${headed ? `<thead><tr>${headingCells}</tr></thead>` : ''}`,
+      height: (title ? HEADING_GAP + heightOf(paper, title) : 0) + (headed ? tallest(headings) : 1),
     },
     rows: rows.map(layOut),
   };

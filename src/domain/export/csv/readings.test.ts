@@ -4,15 +4,18 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { parse } from 'papaparse';
 
-import { aProfile, aReading } from '../../../test/support/builders';
-import type { Reading } from '../reading';
-import { RANGE_HIGH, RANGE_LOW, toGrid, UNITS, type Unit } from '../temperature';
-import { createCsvLines, CSV_START } from './csv';
+import { aProfile, aReading } from '../../../../test/support/builders';
+import type { Reading } from '../../reading';
+import { RANGE_HIGH, RANGE_LOW, toGrid, UNITS, type Unit } from '../../temperature';
+import { createCsvLines, CSV_START } from './readings';
 
 const profile = aProfile();
 
 const lineOf = (changes: Partial<Reading>, unit: Unit = 'C', place = profile) =>
-  createCsvLines(place, unit)([{ ...aReading(place, changes), seq: 1 }]);
+  createCsvLines(
+    { ...place, restoring: false },
+    unit,
+  )([aReading(place, { location: place.location, ...changes })]);
 
 function cellsOf(...args: Parameters<typeof lineOf>) {
   const { data, errors } = parse<Record<string, string>>(CSV_START + lineOf(...args), {

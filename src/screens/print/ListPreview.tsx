@@ -1,15 +1,19 @@
 import { memo, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Pending } from '../../components/Pending';
 import { ResultBadge } from '../../components/ResultBadge';
 import { Words } from '../../components/Words';
 import type { Display } from '../../domain/display';
-import { printRow } from '../../domain/export/print/list';
-import type { Reading, ReadingFilter } from '../../domain/reading';
+import { endingListings, printRow } from '../../domain/export/print/list';
+import type { TextRow } from '../../domain/export/print/textTable';
+import type { ReadingFilter } from '../../domain/reading';
+import type { ListedReading } from '../../domain/rowWords';
+import { useListEnding } from '../../hooks/useExports';
 import { pagingProps, useReadingPages } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
 import { useLayout } from '../../theme/layout';
+import { PreviewList } from './PreviewList';
 
 type Cells = Record<'when' | 'what' | 'value' | 'result', ReactNode> & { below?: ReactNode };
 
@@ -40,8 +44,20 @@ const caption = (text: string) => (
   </Words>
 );
 
-const PreviewRow = memo(function PreviewRow({ reading, display }: { reading: Reading; display: Display }) {
-  const { date, time, item, user, limits, value, result, source, note } = printRow(reading, display);
+const PreviewRow = memo(function PreviewRow({
+  reading,
+  location,
+  display,
+}: {
+  reading: ListedReading;
+  location: string;
+  display: Display;
+}) {
+  const { date, time, item, user, limits, value, result, source, note } = printRow(
+    reading,
+    location,
+    display,
+  );
   const strong = (text: string) => (
     <Words kind="label" tone={result === 'F' ? 'fail' : 'ink'}>
       {text}
@@ -61,32 +77,69 @@ const PreviewRow = memo(function PreviewRow({ reading, display }: { reading: Rea
       below={
         <>
           {caption(`${user} · ${source}`)}
-          {!!note && <Words kind="caption">{`Note: ${note}`}</Words>}
+          {!!note && <Words kind="caption">{note}</Words>}
         </>
       }
     />
   );
 });
 
-export function PreviewTable({ filter, children }: { filter: ReadingFilter; children: ReactNode }) {
+/** A row of what follows the readings. The first of its kind has the title. */
+type EndingRow = TextRow & { id: string; title?: string };
+
+function EndingLine({ title, cells: [first, ...others], note, failed }: EndingRow) {
+  return (
+    <View>
+      {title && (
+        <Words role="heading" aria-level={2} kind="title" className="pt-4">
+          {title}
+        </Words>
+      )}
+      <View accessible className="gap-1 border-b border-hairline py-2">
+        {caption(first!)}
+        <Words kind="small" tone={failed ? 'fail' : 'ink'}>
+          {others.filter(Boolean).join(' · ')}
+        </Words>
+        {!!note && <Words kind="caption">{note}</Words>}
+      </View>
+    </View>
+  );
+}
+
+export function ListPreview({
+  filter,
+  location,
+  children,
+}: {
+  filter: ReadingFilter;
+  location: string;
+  children: ReactNode;
+}) {
   const pages = useReadingPages(filter);
+  const ending = useListEnding(filter, !!pages.whole);
   const display = useDisplay();
   const { cramped } = useLayout();
+  const listings = pages.whole && ending.data ? endingListings(ending.data, location, display) : [];
+  const endingRows = listings.flatMap(({ title, rows }) =>
+    rows.map((row, at): EndingRow => ({ ...row, id: `${title} ${at}`, title: at === 0 ? title : undefined })),
+  );
+  const awaited = pages.whole ? ending : pages;
   return (
-    <FlatList
-      role="group"
-      aria-label="Preview"
-      // Nothing in it takes focus, and a keyboard must still be able to scroll it.
-      tabIndex={0}
-      data={pages.data}
+    <PreviewList
+      data={[...(pages.data ?? []), ...endingRows]}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <PreviewRow reading={item} display={display} />}
-      contentContainerClassName="px-4 pb-2 pt-1"
+      renderItem={({ item }) =>
+        'cells' in item ? (
+          <EndingLine {...item} />
+        ) : (
+          <PreviewRow reading={item} location={location} display={display} />
+        )
+      }
       {...pagingProps(pages)}
       ListHeaderComponent={
         <View className="gap-2">
           {children}
-          {!cramped && (
+          {!cramped && !!pages.data?.length && (
             <Line
               when={caption('Date')}
               what={caption('Item')}
@@ -96,7 +149,7 @@ export function PreviewTable({ filter, children }: { filter: ReadingFilter; chil
           )}
         </View>
       }
-      ListFooterComponent={pages.isSuccess ? null : <Pending query={pages} />}
+      ListFooterComponent={awaited.isSuccess ? null : <Pending query={awaited} />}
     />
   );
 }

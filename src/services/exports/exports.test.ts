@@ -4,21 +4,21 @@ import { setImmediate } from 'node:timers/promises';
 
 import { parse } from 'papaparse';
 
-import { markDeleted } from '../../test/support/amendments';
-import { aProfile, aReading, NOON } from '../../test/support/builders';
-import { createTestCore } from '../../test/support/core';
-import { draftOfReading } from '../../test/support/measuring';
-import { createFakeOutlets, wholeCsv } from '../../test/support/outlets';
-import type { SqlValue } from '../db/database';
-import { loadProfile, saveProfile } from '../db/wholeProfiles';
-import { countUnsent } from '../db/outgoing';
-import { deleteProfile } from '../db/profiles';
-import { insertReading } from '../db/readings';
-import type { Reading, ReadingFilter } from '../domain/reading';
-import { createDateStyle, DAY_MS } from '../domain/time';
-import { createExports } from './exports';
-import { PAGE_SIZE } from './exportsSnapshot';
-import { createDrafts } from './measuring/drafts';
+import { markDeleted } from '../../../test/support/amendments';
+import { aProfile, aReading, NOON } from '../../../test/support/builders';
+import { createTestCore } from '../../../test/support/core';
+import { draftOfReading } from '../../../test/support/measuring';
+import { createFakeOutlets, wholeCsv } from '../../../test/support/outlets';
+import type { SqlValue } from '../../db/database';
+import { loadProfile, saveProfile } from '../../db/wholeProfiles';
+import { countUnsent } from '../../db/outgoing';
+import { deleteProfile } from '../../db/profiles';
+import { insertReading } from '../../db/readings';
+import type { Reading, ReadingFilter } from '../../domain/reading';
+import { createDateStyle, DAY_MS } from '../../domain/time';
+import { createExports } from '.';
+import { PAGE_SIZE } from './snapshot';
+import { createDrafts } from '../measuring/drafts';
 
 const style = { unit: 'C', ...createDateStyle('en-GB', true) } as const;
 
@@ -130,10 +130,7 @@ test('a reading deleted during an export leaves both the file and its counts', a
   await exports.deliverCsv('mail', all, style, { onProgress });
   assert.equal(exportFiles.handed.length, 1);
   assert.deepEqual(column(exportFiles.handed[0]!.text, 'note'), newestFirst(readings.slice(1)));
-  assert.match(
-    exportFiles.handed[0]!.message!.body,
-    /509 readings, 0 failed · 1 reading deleted \(0 failed\)/,
-  );
+  assert.match(exportFiles.handed[0]!.message!.body, /509 readings, 0 failed · 1 deleted \(0 failed\)/);
 });
 
 test('no file leaves when the profile is deleted, the export is stopped or the filter is empty', async () => {
@@ -196,14 +193,16 @@ test('the print names the record, escapes all text, tells a near miss apart and 
     aProfile({ name: typed, location: typed }),
   );
   await markDeleted(core.sql, readings[0]!);
-  await exports.print(all, style);
+  await exports.print('list', all, style);
   const html = printer.printed[0]!;
   assert.ok(!html.includes('<b>') && !html.includes('A&B'));
   const text = html.replace(/(<[^>]+>)+/g, '|').replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code));
   assert.ok(
-    text.includes(`|6 Jan 2027|12:00|${typed}|${typed}|5.00 °C or below|5.02 °C|F|Manual|Note: ${typed}|`),
+    text.includes(
+      `|6 Jan 2027|12:00|${typed}|${typed}|5.00 °C or below|5.02 °C|F|Manual|Note: ${typed} · not rechecked|`,
+    ),
   );
-  assert.match(text, /All dates · All users\|1 reading, 1 failed · 1 reading deleted \(1 failed\)/);
+  assert.match(text, /All dates · All users\|1 reading, 1 failed · 1 deleted \(1 failed\)/);
   assert.match(text, /Reviewed by\|Signature\|Date\|$/);
 });
 
@@ -212,7 +211,7 @@ test('every printed page has the filter as typed, its number and the headings, a
   const user = Object.assign(profile.users[0]!, { name: '<i>Cook' });
   const values = Array.from({ length: 100 }, (_, n) => ({ value: n % 10 ? 5000 : 5001 }));
   const { exports, printer, all } = await setUp(values, profile);
-  await exports.print({ ...all, userName: user.name }, style);
+  await exports.print('list', { ...all, userName: user.name }, style);
   const html = printer.printed[0]!;
   const pages = html.split('<section>').slice(1);
   assert.ok(pages.length > 1);
@@ -231,24 +230,24 @@ test('every printed page has the filter as typed, its number and the headings, a
 test('the file and the print are both in the chosen unit', async () => {
   const { exports, exportFiles, printer, all } = await setUp([{ value: 5020 }]);
   await exports.deliverCsv('save', all, { ...style, unit: 'F' });
-  await exports.print(all, { ...style, unit: 'F' });
+  await exports.print('list', all, { ...style, unit: 'F' });
   assert.match(exportFiles.handed[0]!.text, /,32\.00,41\.00,41\.04,F,F,/);
   assert.match(printer.printed[0]!, />32\.00 to 41\.00 °F<.*>41\.04 °F</);
 });
 
 test('5,000 readings print whole, and one more is refused', async () => {
   const { core, exports, printer, profile, all } = await setUp(numbered(5000));
-  await exports.print(all, style);
+  await exports.print('list', all, style);
   assert.equal(new Set(printer.printed[0]!.match(/Note: n\d+/g)).size, 5000);
   await insertReading(core.sql, aReading(profile));
-  await assert.rejects(exports.print(all, style), /up to 5,000 readings/);
+  await assert.rejects(exports.print('list', all, style), /up to 5,000 readings/);
   assert.equal(printer.printed.length, 1);
 });
 
 test('practice is marked in the file’s name, the mail and every printed page', async () => {
   const { exports, exportFiles, printer, all } = await setUp(numbered(60), aProfile({ practice: true }));
   await exports.deliverCsv('mail', all, style);
-  await exports.print(all, style);
+  await exports.print('list', all, style);
   const { name, message } = exportFiles.handed[0]!;
   const pages = printer.printed[0]!.split('<section>').slice(1);
   assert.ok(pages.length > 1);

@@ -1,0 +1,72 @@
+import { describeValueAt } from '../../day/fails';
+import type { Display } from '../../display';
+import { decimalsFor } from '../../limits';
+import type { Reading } from '../../reading';
+import { wholeNote } from '../../remarks';
+import type { ListedReading } from '../../rowWords';
+import { fullLabel } from '../../shortLabel';
+import { formatNumber, type Unit } from '../../temperature';
+import { dayOf } from '../../time';
+import { isoDate } from '../calendar';
+import { bracketedDoubts, describeRecheck, lines } from '../notes';
+import { clockTime, plainDisplay } from '../plainStyle';
+import { recordTitle, type RecordHeading } from '../record';
+import { remembering } from '../remembering';
+import { csvStart, textCell } from './cells';
+
+export const CSV_START = csvStart(
+  'profile,location,date,time,operator,item,low,high,value,unit,result,source,note',
+);
+
+/** Most readings have no answer, doubt, amendment or recheck, and this is all that their line needs. */
+export type PlainReading = Pick<
+  Reading,
+  | 'instant'
+  | 'offsetMin'
+  | 'location'
+  | 'userName'
+  | 'label'
+  | 'low'
+  | 'high'
+  | 'value'
+  | 'result'
+  | 'source'
+  | 'note'
+>;
+
+/** What users wrote, then in brackets what the app knows. */
+function noteOf(reading: ListedReading, display: Display): string {
+  const { fail } = reading;
+  const rechecks = fail?.first.id === reading.id ? fail.rechecks : [];
+  const rechecked = rechecks.map((recheck) => `Rechecked: ${describeValueAt(recheck, reading, display)}`);
+  const links = [describeRecheck(reading, fail, display), ...rechecked].map((link) => link && `[${link}]`);
+  return lines(wholeNote(reading), ...links, ...bracketedDoubts(reading));
+}
+
+/** Returns the function that turns each page of one export into its lines. */
+export function createCsvLines(profile: RecordHeading, unit: Unit) {
+  const title = textCell(recordTitle(profile));
+  const display = plainDisplay(unit);
+  const name = remembering(textCell);
+  const noteCell = remembering(textCell);
+  const date = remembering(isoDate);
+  const limit = remembering((value: number) => formatNumber(value, unit));
+
+  function line(reading: PlainReading | ListedReading): string {
+    const { low, high, value, result, location = '' } = reading;
+    const whole = 'amendments' in reading;
+    const label = whole ? fullLabel(reading) : reading.label;
+    const note = whole ? noteOf(reading, display) : reading.note;
+    const decimals = result === 'P' ? 1 : decimalsFor(value, reading, unit);
+    const limits =
+      decimals === 1
+        ? `${limit(low)},${limit(high)}`
+        : `${formatNumber(low, unit, decimals)},${formatNumber(high, unit, decimals)}`;
+    return (
+      `${title},${name(location)},${date(dayOf(reading))},${clockTime(reading)},${name(reading.userName)},${name(label)},` +
+      `${limits},${formatNumber(value, unit, decimals)},${unit},${result},${reading.source},${note ? noteCell(note) : ''}\r\n`
+    );
+  }
+
+  return (page: (PlainReading | ListedReading)[]) => page.map(line).join('');
+}

@@ -1,0 +1,80 @@
+// The files of cooling batches and probe checks. Their first five columns are those of the readings' file.
+import { isAccurate, limitsAround, type AccuracyCheck, type AccuracyPoint } from '../../accuracy/check';
+import type { Batch, Stage } from '../../cooling/batch';
+import { batchTitle, formatBatchValue } from '../../cooling/words';
+import { decimalsFor } from '../../limits';
+import { formatNumber, toTypedDegrees, type MilliC, type Unit } from '../../temperature';
+import { dayOf, type Stamp } from '../../time';
+import { batchNotes, describeMeasured } from '../batchNotes';
+import { isoDate } from '../calendar';
+import { bracketedDoubts, lines } from '../notes';
+import { clockTime, plainDisplay } from '../plainStyle';
+import { recordTitle, type RecordHeading } from '../record';
+import { csvStart, textCell } from './cells';
+
+const LEAD = 'profile,location,date,time,operator';
+
+const lead = (profile: RecordHeading, entry: Stamp & { location: string; by?: string }) => [
+  textCell(recordTitle(profile)),
+  textCell(entry.location),
+  isoDate(dayOf(entry)),
+  clockTime(entry),
+  textCell(entry.by ?? ''),
+];
+
+const file = (header: string, rows: (string | number)[][]) =>
+  csvStart(header) + rows.map((cells) => `${cells.join(',')}\r\n`).join('');
+
+const dateAndTime = (stamp: Stamp) => `${isoDate(dayOf(stamp))} ${clockTime(stamp)}`;
+
+const STAGE_FIELDS = ['target', 'deadline', 'value', 'time'];
+const STAGES = [0, 1];
+
+/** A line for each batch. */
+export function coolingCsv(profile: RecordHeading, batches: readonly Batch[], unit: Unit): string {
+  const display = plainDisplay(unit);
+  const stageHeads = STAGES.flatMap((stage) => STAGE_FIELDS.map((field) => `stage${stage + 1}_${field}`));
+  const rows = batches.map((batch) => {
+    const figure = (value: MilliC) => formatBatchValue(batch, value, unit).split(' ')[0]!;
+    const stageCells = (stage?: Stage) => [
+      stage ? toTypedDegrees(stage.to, unit) : '',
+      stage ? dateAndTime(stage.deadline) : '',
+      stage?.proof ? figure(stage.proof.value) : '',
+      stage?.proof ? dateAndTime(stage.proof) : '',
+    ];
+    return [
+      ...lead(profile, batch.start),
+      textCell(batchTitle(batch)),
+      figure(batch.timedFrom.value),
+      dateAndTime(batch.timedFrom),
+      ...STAGES.flatMap((stage) => stageCells(batch.stages[stage])),
+      unit,
+      batch.state,
+      textCell(lines(...batch.measurements.map((one) => describeMeasured(batch, one, display)))),
+      textCell(lines(...batchNotes(batch, display))),
+    ];
+  });
+  return file(
+    `${LEAD},item,start_value,start_time,${stageHeads.join(',')},unit,result,measurements,note`,
+    rows,
+  );
+}
+
+/** A line for each value in water. */
+export function accuracyCsv(profile: RecordHeading, checks: readonly AccuracyCheck[], unit: Unit): string {
+  function row(point: AccuracyPoint) {
+    const decimals = decimalsFor(point.value, limitsAround(point.expected), unit);
+    return [
+      ...lead(profile, point),
+      textCell(point.thermometerName),
+      formatNumber(point.expected, unit, decimals),
+      formatNumber(point.value, unit, decimals),
+      unit,
+      isAccurate(point) ? 'P' : 'F',
+      point.source,
+      textCell(lines(point.note, ...bracketedDoubts(point))),
+    ];
+  }
+  const rows = checks.flatMap(({ points }) => points.map(row).reverse());
+  return file(`${LEAD},thermometer,expected,value,unit,result,source,note`, rows);
+}

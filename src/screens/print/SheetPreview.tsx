@@ -1,0 +1,98 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { EmptyState } from '../../components/EmptyState';
+import { Pending } from '../../components/Pending';
+import { Words } from '../../components/Words';
+import { describeDates } from '../../domain/export/filter';
+import { describeSignOffs } from '../../domain/export/print/listings';
+import { describeDay, describeWeek } from '../../domain/export/sheet/tally';
+import { isBlank, weeksOf, type DaySpan } from '../../domain/export/sheet/week';
+import { useWeek } from '../../hooks/useExports';
+import { useDisplay } from '../../hooks/useSettings';
+import { PreviewList } from './PreviewList';
+
+interface SheetPreviewProps {
+  profileId: string;
+  span: DaySpan;
+  warnings: string[];
+}
+
+/** About a week's own height, so that the list asks only for the weeks near the screen. */
+const UNREAD_HEIGHT = 480;
+
+const WeekCard = memo(function WeekCard({
+  profileId,
+  span,
+  ...days
+}: DaySpan & Omit<SheetPreviewProps, 'warnings'>) {
+  const week = useWeek(profileId, days, span);
+  const display = useDisplay();
+  const { data } = week;
+  const blank = data && isBlank(data);
+  return (
+    <View className="pt-2">
+      <View
+        className="rounded-row border border-hairline px-4 py-3"
+        style={!data && { minHeight: UNREAD_HEIGHT }}
+      >
+        <Words role="heading" aria-level={2} kind="title">
+          {describeDates(days, display)}
+        </Words>
+        {data ? (
+          <Words kind="small" tone="muted" className="pb-2 pt-1">
+            {blank ? 'Nothing was recorded or owed, so it gets no sheet.' : describeWeek(data)}
+          </Words>
+        ) : (
+          <Pending query={week} />
+        )}
+        {!blank &&
+          data?.days.map((day) => {
+            const { text, amiss } = describeDay(day);
+            return (
+              <View key={day.day} accessible className="border-t border-hairline py-2">
+                <View className="flex-row flex-wrap justify-between gap-x-3">
+                  <Words kind="label">{`${display.weekday(day.day)} ${display.dayAndMonth(day.day)}`}</Words>
+                  <Words kind="small" tone={amiss ? 'caution' : 'ink'}>
+                    {text}
+                  </Words>
+                </View>
+                <Words kind="caption" tone="muted">
+                  {describeSignOffs(day)}
+                </Words>
+              </View>
+            );
+          })}
+      </View>
+    </View>
+  );
+});
+
+/** A grid of 21 columns cannot be read on a phone, so this shows what each sheet will come to. */
+export function SheetPreview({ profileId, span, warnings }: SheetPreviewProps) {
+  return (
+    <PreviewList
+      data={weeksOf(span)}
+      keyExtractor={({ fromDay }) => String(fromDay)}
+      renderItem={({ item }) => <WeekCard profileId={profileId} span={span} {...item} />}
+      initialNumToRender={2}
+      maxToRenderPerBatch={2}
+      windowSize={5}
+      ListHeaderComponent={
+        <View className="gap-1 px-1">
+          <Words kind="small" tone="muted">
+            Items down, days and times across. It holds every item and user on these dates.
+          </Words>
+          {warnings.map((warning) => (
+            <Words key={warning} kind="small" tone="caution">
+              {warning}
+            </Words>
+          ))}
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState icon="event-busy" title="Nothing on these dates" text="Go back and choose other dates." />
+      }
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { contentsOf, readWeek } from '../../db/exports';
+import { ProfileDeletedError } from '../../db/profiles';
+import { loadProfile, saveProfile } from '../../db/wholeProfiles';
+import type { Display } from '../../domain/display';
+import { resultsMail } from '../../domain/export/mail';
+import type { PrintLayout } from '../../domain/export/print/limits';
+import { withAddress, withTick } from '../../domain/export/recipients';
+import { canSend, summarise, type Destination } from '../../domain/export/record';
+import type { DaySpan } from '../../domain/export/sheet/week';
+import type { Recipient } from '../../domain/profile';
+import type { ReadingFilter } from '../../domain/reading';
+import type { ExportFiles, Handover } from '../../platform/exportFiles.types';
+import type { Printer } from '../../platform/printer.types';
+import type { Core } from '../core';
+import { csvFiles } from './files';
+import { listEnding, makeList } from './list';
+import { makeSheets, sheetScope } from './sheet';
+import { withSnapshot, type Watch } from './snapshot';
+
+interface Delivery {
+  handover: Handover | 'mailFailed';
+  fileNames: string[];
+}
+
+export function createExports(
+  core: Core,
+  { exportFiles, printer }: { exportFiles: ExportFiles; printer: Printer },
+) {
+  const { db, clock } = core;
+
+  const reporting = (code: string, watch: Watch) => (error: unknown) => {
+    if (!watch.signal?.aborted) core.report(code, error);
+    throw error;
+  };
+
+  async function changeRecipients(profileId: string, change: (list: Recipient[]) => Recipient[]) {
+    await db.transaction(async (sql) => {
+      const profile = await loadProfile(sql, profileId);
+      if (!profile) throw new ProfileDeletedError();
+      await saveProfile(sql, {
+        ...profile,
+        recipients: change(profile.recipients),
+        updatedAt: clock.now().instant,
+      });
+    });
+    core.changes.announce('profiles');
+  }
+
+  const contents = (filter: ReadingFilter) => db.run((sql) => contentsOf(sql, filter, clock.now()));
+
+  return {
+    contents,
+
+    listEnding: async (filter: ReadingFilter) => listEnding(core, filter, await contents(filter)),
+
+    sheetScope: (filter: ReadingFilter) => sheetScope(core, filter),
+
+    week: (profileId: string, days: DaySpan, printed: DaySpan) =>
+      db.run((sql) => readWeek(sql, profileId, days, printed, clock.now())),
+
+    /** Writes the filter's CSV files and hands them over. A mail is addressed to the ticked recipients. */
+    deliverCsv: (destination: Destination, filter: ReadingFilter, display: Display, watch: Watch = {}) =>
+      withSnapshot(core, filter, watch, async (snapshot): Promise<Delivery> => {
+        if (!canSend(filter, snapshot)) throw new Error('No readings to send.');
+        const files = csvFiles(snapshot, display.unit, clock.now().instant);
+        const fileNames = files.map(({ name }) => name);
+        const written = await exportFiles.write(...files);
+        if (destination !== 'mail') return { fileNames, handover: await written[destination]() };
+
+        const to = snapshot.profile.recipients.filter(({ selected }) => selected).map(({ email }) => email);
+        const message = resultsMail(to, summarise(filter, snapshot, display), fileNames);
+        const handover = await written.mail(message).catch((error: unknown) => {
+          core.report('mail_composer_failed', error);
+          return 'mailFailed' as const;
+        });
+        return { fileNames, handover };
+      }).catch(reporting('csv_export_failed', watch)),
+
+    print: (layout: PrintLayout, filter: ReadingFilter, display: Display, watch: Watch = {}) =>
+      (layout === 'list' ? makeList : makeSheets)(core, filter, display, watch)
+        .then((printout) => printer.print(printout))
+        .catch(reporting('print_failed', watch)),
+
+    tickRecipient: (profileId: string, id: string, selected: boolean) =>
+      changeRecipients(profileId, (list) => withTick(list, id, selected)),
+
+    addRecipient: (profileId: string, typed: string) =>
+      changeRecipients(profileId, (list) => withAddress(list, typed, core.newId())),
+  };
+}
