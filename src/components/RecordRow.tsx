@@ -42,7 +42,7 @@ export function RecordRow({ label, result, date, time, value, mark, lines, spoke
   const short = shortLabel(label);
 
   const when = (
-    <View className={narrow ? 'flex-row flex-wrap gap-x-2' : ''} style={{ minWidth: WHEN_WIDTH * textScale }}>
+    <View className={narrow ? 'flex-row flex-wrap gap-x-3' : ''} style={{ minWidth: WHEN_WIDTH * textScale }}>
       <Words kind="caption" tone={softTone}>
         {date}
       </Words>

@@ -4,7 +4,7 @@ import type { DayRange } from './export/filter';
 import { describeLimits, formatAgainst, judge } from './limits';
 import { extremesOf, limitsInView, scaleFor, type Plot, type PlotPoint } from './plot';
 import type { Reading } from './reading';
-import { formatNumber, RANGE_HIGH, RANGE_LOW, type MilliC } from './temperature';
+import { formatNumber, RANGE_HIGH, RANGE_LOW } from './temperature';
 import { DAY_MS, dayOf, wallClockMs, type Day } from './time';
 
 export type Charted = Pick<Reading, 'id' | 'instant' | 'offsetMin' | 'value' | 'low' | 'high'>;
@@ -25,7 +25,7 @@ export interface Chart extends Plot {
 
 /** Past this many, a dot on each pass would only thicken the line. */
 const MOST_DOTTED = 62;
-const CLOSEST_TICKS = 0.15;
+const CLOSEST_TICKS = 0.17;
 
 const sameLimits = (a: Charted, b: Charted) => a.low === b.low && a.high === b.high;
 
@@ -74,8 +74,12 @@ export function chartOf(
       .reverse(),
   );
   const { least, most } = extremesOf(readings.map(({ value }) => value));
-  const marked: MilliC[] = [...limits, most, least];
-  const yOf = scaleFor(marked, 1.25);
+  const yOf = scaleFor([...limits, most, least], 1.25);
+  // A figure inside the band would be taken for a limit, but one figure alone gives no scale.
+  const marked = [
+    ...limits,
+    ...[most, least].filter((value) => limits.size < 2 || judge(value, latest) === 'F'),
+  ];
 
   const values: Tick[] = [];
   for (const value of marked) {

@@ -1,5 +1,8 @@
 /** Hebrew, Arabic and the other scripts that are written from right to left. */
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
-/** Keeps right-to-left text in one piece inside a line, or the figures around it would mix with its own. */
-export const isolated = (text: string) => (RIGHT_TO_LEFT.test(text) ? `\u2068${text}\u2069` : text);
+/**
+ * Keeps right-to-left text in one piece inside a line, or the figures around it would mix with its own.
+ * The first mark keeps a line that starts with it from turning round as a whole.
+ */
+export const isolated = (text: string) => (RIGHT_TO_LEFT.test(text) ? `\u200e\u2068${text}\u2069` : text);

@@ -14,7 +14,7 @@ export interface ListedReading extends StoredReading {
 }
 
 const inALine = (parts: (string | false | null | undefined)[], between: string) =>
-  parts.flatMap((part) => (part ? isolated(part) : [])).join(between);
+  parts.filter(Boolean).join(between);
 
 /** All that a reading's row says. `alike` is for a label that shortens to the same as another. */
 export function rowWords(reading: ListedReading, display: Display, alike = false) {
@@ -24,7 +24,10 @@ export function rowWords(reading: ListedReading, display: Display, alike = false
   const [date, time] = [display.date(reading), display.time(reading)];
   const note = joinNote(reading.note, ...laterNotes(reading.amendments).map(({ text }) => text));
   // The end is told once, on the first of a fail's rows. It holds that row's notes.
-  const told = fail?.first.id === reading.id ? describeFailEnd(fail, display) : note?.replaceAll('\n', '; ');
+  const told =
+    fail?.first.id === reading.id
+      ? describeFailEnd(fail, display)
+      : note && isolated(note.replaceAll('\n', '; '));
   const story = [reading.about && 'Recheck', told];
   const doubts = doubtWords(reading.doubts).join(' · ');
   return {
@@ -35,7 +38,7 @@ export function rowWords(reading: ListedReading, display: Display, alike = false
     /** "Line fridge 2 · 5.02 °C is above 5.00 °C · Door closed · 3.6 °C at 07:41" */
     remark: inALine(
       [
-        (alike || !!reading.answer) && shortLabel(label) !== label && label,
+        (alike || !!reading.answer) && shortLabel(label) !== label && isolated(label),
         decimalsFor(value, reading, unit) > 1 && describeBreach(value, reading, unit)?.comparison,
         ...story,
       ],

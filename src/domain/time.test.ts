@@ -36,6 +36,6 @@ test('half past midnight reads 00:30 on an engine that counts the hours from 1 t
 
 test('a date in a right-to-left script is set apart from the line around it', () => {
   const { date, time } = createDateStyle('he-IL', true);
-  assert.equal(`${date(newYorkEvening)} ${time(newYorkEvening)}`, '\u206810 במרץ 2027\u2069 21:30');
-  assert.match(createDateStyle('ar-EG', false).time(newYorkEvening), /^\u2068.+\u2069$/);
+  assert.equal(`${date(newYorkEvening)} ${time(newYorkEvening)}`, '\u200e\u206810 במרץ 2027\u2069 21:30');
+  assert.match(createDateStyle('ar-EG', false).time(newYorkEvening), /^\u200e\u2068.+\u2069$/);
 });

@@ -1,3 +1,4 @@
+import { isolated } from '../direction';
 import type { Display } from '../display';
 import { laterNotes } from '../journal/amendments';
 import { ofKind } from '../journal/entry';
@@ -108,7 +109,7 @@ export function describeValueAt(reading: StoredReading, inMind: Stamp, display: 
 }
 
 const oneLine = (actions: readonly CorrectiveAction[]) =>
-  [...new Set(actions.flatMap(({ text }) => text.split('\n')))].join('; ');
+  [...new Set(actions.flatMap(({ text }) => text.split('\n')))].map(isolated).join('; ');
 
 /** What was done since the fail's latest reading. */
 export function describeAction({ latest, rechecks, actions, end }: Fail): string {

@@ -16,7 +16,7 @@ export function FailStory({ fail, shownId, onOpen }: FailStoryProps) {
   const display = useDisplay();
   return (
     <Section title={fail.first.id === shownId ? 'What followed' : 'Recheck of a fail'}>
-      <Words tone={fail.end === 'noAction' ? 'caution' : 'ink'} className="px-1">
+      <Words kind="small" tone={fail.end === 'noAction' ? 'caution' : 'ink'} className="px-1">
         {describeFailEnd(fail, display)}
       </Words>
       {[fail.first, ...fail.rechecks].map(

@@ -58,7 +58,6 @@ function Detail({ reading, navigation }: { reading: ListedReading } & Pick<Props
       {doubtWords(reading.doubts).map((doubt) => (
         <Notice key={doubt} silent look="caution" icon="help-outline" text={doubt} />
       ))}
-      <Facts reading={reading} practice={profile.practice} />
       {reading.fail && !deletion && (
         <FailStory
           fail={reading.fail}
@@ -66,6 +65,7 @@ function Detail({ reading, navigation }: { reading: ListedReading } & Pick<Props
           onOpen={(readingId) => navigation.replace('ReadingDetail', { readingId })}
         />
       )}
+      <Facts reading={reading} practice={profile.practice} />
       {step === 'note' && <AddNoteSheet about={reading.id} profile={profile} onClose={close} />}
       {step === 'delete' && (
         <DeleteDialog about={reading.id} profile={profile} onDeleted={onDeleted} onCancel={close} />

@@ -27,7 +27,7 @@ export function ItemChart({ filter }: { filter: ReadingFilter }) {
   const textScale = useTextScale();
   const [width, setWidth] = useState(0);
   const [height, tickHeight, dateWidth] = [
-    HEIGHT * textScale,
+    (HEIGHT * (1 + textScale)) / 2,
     TICK_HEIGHT * textScale,
     DATE_WIDTH * textScale,
   ];
