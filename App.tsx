@@ -24,15 +24,23 @@ import { deviceExportFiles } from './src/platform/exportFiles';
 import { keepOfflineCopy, takeUpNewVersion } from './src/platform/offlineCopy';
 import { devicePrinter } from './src/platform/printer';
 import { claimRecords, recordsAreKept } from './src/platform/recordsClaim';
-import { openRecordsFile } from './src/platform/recordsFile';
+import { deviceRecordsFile } from './src/platform/recordsFile';
 import { regionalDateStyle, regionalUnit } from './src/platform/region';
 import { deviceScreenReader } from './src/platform/screenReader';
 import { deviceStorage } from './src/platform/storage';
 import { deviceTransport } from './src/probe/transports/deviceTransport';
+import { LostRecordsScreen } from './src/screens/lostRecords/LostRecordsScreen';
 import { createServices } from './src/services';
+import { createRecovery, LostRecordsError } from './src/services/recovery';
 import { FONT_FILES } from './src/theme/fonts';
 
 void SplashScreen.preventAutoHideAsync();
+
+const recovery = createRecovery({
+  recordsFile: deviceRecordsFile,
+  storage: deviceStorage,
+  exportFiles: deviceExportFiles,
+});
 
 /** The one place where the services meet the real devices. */
 async function launch() {
@@ -42,7 +50,7 @@ async function launch() {
     await claimRecords();
     await takeUpNewVersion();
     const services = await createServices({
-      sql: await openRecordsFile(),
+      recovery,
       clock: systemClock,
       newId: randomUUID,
       storage: deviceStorage,
@@ -61,7 +69,7 @@ async function launch() {
     });
     return { services, draftProfileId: await services.measuring.recoverDraft() };
   } catch (error) {
-    return { fault: messageOf(error) };
+    return { fault: messageOf(error), lost: error instanceof LostRecordsError ? error : undefined };
   } finally {
     await fonts;
     SplashScreen.hide();
@@ -76,10 +84,23 @@ function Launched() {
   }, [app]);
 
   if (!app) return null;
-  if (!app.services) {
+  const relaunch = () => setApp(undefined);
+  if (app.lost) {
+    const { loss, symptom } = app.lost;
     return (
-      <FaultScreen title="Could not open the records" cause={app.fault} onRetry={() => setApp(undefined)} />
+      <LayerHost>
+        <LostRecordsScreen
+          loss={loss}
+          symptom={symptom}
+          startAfresh={() => recovery.startAfresh(loss)}
+          openAnyway={recovery.openAnyway}
+          onSettled={relaunch}
+        />
+      </LayerHost>
     );
+  }
+  if (!app.services) {
+    return <FaultScreen title="Could not open the records" cause={app.fault} onRetry={relaunch} />;
   }
   return (
     <FaultBoundary onFault={(error) => app.services.diagnostics.report('render_failed', error)}>

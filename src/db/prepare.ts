@@ -8,6 +8,10 @@ export class NewerDatabaseError extends Error {
   }
 }
 
+/** As SQLite makes it when there is no file. */
+export const isBlank = async (sql: Sql) =>
+  (await sql.getAllAsync('SELECT 1 FROM sqlite_schema LIMIT 1', [])).length === 0;
+
 /** Brings a connection up to today's schema. It never wipes: a database that it cannot use is left as it is. */
 export async function migrate(sql: Sql, migrations: readonly Migration[]): Promise<Database> {
   const [header] = await sql.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);

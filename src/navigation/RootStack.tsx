@@ -4,6 +4,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { RestoreScreen } from '../screens/backup/RestoreScreen';
 import { SignInScreen } from '../screens/backup/SignInScreen';
 import { BatchScreen } from '../screens/cooling/BatchScreen';
+import { RestoreFileScreen } from '../screens/backupFile/RestoreFileScreen';
+import { SaveFileScreen } from '../screens/backupFile/SaveFileScreen';
 import { EmailResultsScreen } from '../screens/emailResults/EmailResultsScreen';
 import { ImportChecklistScreen } from '../screens/importChecklist/ImportChecklistScreen';
 import { MeasureScreen } from '../screens/measure/MeasureScreen';
@@ -54,6 +56,8 @@ export function RootStack({ openProfileId }: { openProfileId: string | null }) {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />
+        <Stack.Screen name="SaveFile" component={SaveFileScreen} />
+        <Stack.Screen name="RestoreFile" component={RestoreFileScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -19,6 +19,8 @@ export type Routes = {
   Settings: undefined;
   SignIn: undefined;
   Restore: undefined;
+  SaveFile: undefined;
+  RestoreFile: undefined;
 };
 
 // Declared globally, so that screens need not import from the navigator that imports them.

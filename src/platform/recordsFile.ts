@@ -1,8 +1,26 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { File, Paths } from 'expo-file-system';
 
-let connection: SQLiteDatabase | undefined;
+import { connect, disconnect } from './recordsConnection';
+import { ASIDE_NAME, RECORDS_NAME, type RecordsFile } from './recordsFile.types';
 
-/** Opened once and kept: on Android two wrappers share a native handle, which either one's collection closes. */
-export async function openRecordsFile(): Promise<SQLiteDatabase> {
-  return (connection ??= await openDatabaseAsync('haccp-log.db', { useNewConnection: true }));
+/** The newest readings may be in the write-ahead log alone. */
+const SUFFIXES = ['', '-wal', '-shm'];
+
+const filesOf = (name: string) =>
+  SUFFIXES.map((suffix) => new File(Paths.document, 'SQLite', name + suffix)).filter(({ exists }) => exists);
+
+async function* contentOf(file: File) {
+  yield await file.bytes();
 }
+
+export const deviceRecordsFile: RecordsFile = {
+  open: connect,
+
+  async setAside() {
+    await disconnect();
+    for (const earlier of filesOf(ASIDE_NAME)) earlier.delete();
+    for (const file of filesOf(RECORDS_NAME)) file.rename(file.name.replace(RECORDS_NAME, ASIDE_NAME));
+  },
+
+  aside: async () => filesOf(ASIDE_NAME).map((file) => ({ name: file.name, pieces: contentOf(file) })),
+};

@@ -1,4 +1,3 @@
-import type { Sql } from '../db/database';
 import { prepareDatabase } from '../db/prepare';
 import type { Unit } from '../domain/temperature';
 import type { DateStyle } from '../domain/time';
@@ -17,6 +16,7 @@ import { createProbes } from './probes';
 import { createProfileEditing } from './profileEditing';
 import { createProfiles } from './profiles';
 import { createReadings } from './readings';
+import type { Recovery } from './recovery';
 import { createSettings } from './settings';
 import { createUserInHand } from './userInHand';
 
@@ -26,7 +26,7 @@ type Devices = Pick<Core, 'clock' | 'newId'> &
   Parameters<typeof createExports>[1] &
   Parameters<typeof createBackupFile>[1] &
   Pick<MeasuringParts, 'buzzer' | 'screenReader'> & {
-    sql: Sql;
+    recovery: Recovery;
     /** The region's unit, used until one is chosen. */
     unit: Unit;
     dateStyle: DateStyle;
@@ -36,10 +36,11 @@ type Devices = Pick<Core, 'clock' | 'newId'> &
 
 export async function createServices(devices: Devices) {
   const { clock, newId, foreground, dateStyle } = devices;
-  const db = await prepareDatabase(devices.sql);
+  const db = await prepareDatabase(await devices.recovery.open());
   const settings = await createSettings(devices.storage, devices.unit);
   const diagnostics = createDiagnostics(devices.crashReporter, settings);
   const core = createCore({ db, clock, newId, report: diagnostics.report });
+  await devices.recovery.watchForReadings(core);
   const probes = await createProbes(devices);
   const userInHand = createUserInHand(clock, foreground);
   const day = createDay(core, foreground);
@@ -61,6 +62,7 @@ export async function createServices(devices: Devices) {
     profileEditing: createProfileEditing(core),
     checklists: createChecklists(core, devices),
     exports: createExports(core, devices),
+    recovery: devices.recovery,
     backupFile: createBackupFile(core, devices),
     backup: createCloudBackup(core, devices.backupDevices),
   };

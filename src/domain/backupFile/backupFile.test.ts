@@ -3,7 +3,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { gunzipSync, gzipSync } from 'node:zlib';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { aProfile, aReading, NOON } from '../../../test/support/builders';
 import type { Entry } from '../journal/entry';
@@ -142,6 +142,7 @@ test('a small file that unpacks to a great deal is refused', async () => {
 
 test('no file is finished when the entries are not those that the head counts', async () => {
   await assert.rejects(async () => {
-    for await (const _ of packFile(headFor(3), [readings(2)]));
+    for await (const piece of packFile(headFor(3), [readings(2)]))
+      assert.ok(!Buffer.from(piece).includes('sha256'));
   }, /Save it again/);
 });

@@ -13,6 +13,7 @@ import { useOpenedChecklists } from '../../hooks/useOpenedChecklists';
 import { useProfiles } from '../../hooks/useProfiles';
 import { useServices } from '../../hooks/useServices';
 import { BackupNotices } from '../backup/BackupNotices';
+import { OnlyCopyNotice } from '../backupFile/OnlyCopyNotice';
 import { ProfileCard } from './ProfileCard';
 
 const PRACTICE = 'Try the practice probe';
@@ -55,7 +56,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
             <EmptyState
               icon="thermostat"
               title="No profiles yet"
-              text="A profile holds one kitchen's users, foods and limits. Import its checklist, or make a new one. To restore a backup, sign in under Settings."
+              text="A profile holds one kitchen's users, foods and limits. Import its checklist, or make a new one. A backup is restored under Settings."
             />
           )}
           {profiles.data.map((profile) => (
@@ -65,6 +66,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
               onOpen={() => (profile.practice ? practise.mutate() : measure(profile.id))}
             />
           ))}
+          <OnlyCopyNotice />
           {!profiles.data.some(({ practice }) => practice) && (
             <View className="mt-auto pt-4">
               {profiles.data.some(({ readingCount }) => readingCount > 0) ? (

@@ -16,6 +16,7 @@ import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { BackupSection } from '../backup/BackupSection';
 import { DiagnosticsSection } from '../backup/DiagnosticsSection';
+import { RecordsSection } from './RecordsSection';
 import { StepperRow } from './StepperRow';
 
 const TOLERANCE_STEP = 100;
@@ -73,6 +74,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           onPress={() => change({ skipNotesOnPass: !skipNotesOnPass })}
         />
       </Section>
+      <RecordsSection />
       <BackupSection />
       <DiagnosticsSection />
       <Words kind="small" tone="muted" className="text-center">

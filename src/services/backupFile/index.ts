@@ -10,7 +10,7 @@ import { restoreFile, type Chosen } from './restore';
 import { saveFile } from './save';
 import type { Watch } from './watch';
 
-export const AT_RISK_AFTER_DAYS = 14;
+const AT_RISK_AFTER_DAYS = 14;
 const NOT_NOW_MS = 30 * DAY_MS;
 const NOT_NOW_KEY = 'backupNoticePutOff';
 

@@ -10,6 +10,7 @@ export const disk = {
   /** What the folder picker answers. Null is a cancel. */
   chosenFolder: null as string | null,
   put: (uri: string, content: string | Uint8Array) => void files.set(uri, Buffer.from(content)),
+  putFolder: (uri: string) => void folders.add(uri),
   text: (uri: string) => contentOf(uri).toString(),
   files: () => [...files.keys()],
   reset() {
@@ -139,6 +140,6 @@ export class Directory extends Entry {
   }
 }
 
-export const Paths = { cache: new Directory(CACHE) };
+export const Paths = { cache: new Directory(CACHE), document: new Directory('file:///documents') };
 
 export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };

@@ -12,4 +12,7 @@ const connection: Omit<typeof records.sql, 'raw'> = {
   getAllAsync: (source, params) => records.sql.getAllAsync(source, params),
 };
 
-export const openDatabaseAsync = async () => connection;
+// Whoever closes it is about to move its file away.
+const closeAsync = async () => void (records.sql = openSql());
+
+export const openDatabaseAsync = async () => ({ ...connection, closeAsync });

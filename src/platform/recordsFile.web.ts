@@ -1,0 +1,67 @@
+import { deleteDatabaseAsync, type SQLiteBindParams, type SQLiteExecuteAsyncResult } from 'expo-sqlite';
+
+import { connect, disconnect } from './recordsConnection';
+import { ASIDE_NAME, RECORDS_NAME, type RecordsFile } from './recordsFile.types';
+
+// expo-sqlite keeps a pool of files with random names. Each begins with a block that holds the path it stands for.
+const POOL = 'expo-sqlite';
+const POOL_HEADER_BYTES = 4096;
+
+/** The library's own calls report every fault, a damaged file or a full disk, as "Error finalizing statement". */
+async function execute<Row, Outcome>(
+  source: string,
+  params: SQLiteBindParams,
+  read: (result: SQLiteExecuteAsyncResult<Row>) => Outcome | Promise<Outcome>,
+) {
+  const statement = await (await connect()).prepareAsync(source);
+  let outcome: Outcome;
+  try {
+    outcome = await read(await statement.executeAsync<Row>(params));
+  } catch (error) {
+    await statement.finalizeAsync().catch(() => {});
+    throw error;
+  }
+  await statement.finalizeAsync();
+  return outcome;
+}
+
+async function filesIn(folder: FileSystemDirectoryHandle) {
+  const files: File[] = [];
+  for await (const handle of folder.values()) if (handle.kind === 'file') files.push(await handle.getFile());
+  return files;
+}
+
+async function* contentOf(file: File) {
+  yield new Uint8Array(await file.arrayBuffer());
+}
+
+export const deviceRecordsFile: RecordsFile = {
+  async open() {
+    const connection = await connect();
+    return {
+      execAsync: (source) => connection.execAsync(source),
+      runAsync: (source, params) => execute(source, params, ({ changes }) => ({ changes })),
+      getAllAsync: <Row>(source: string, params: SQLiteBindParams) =>
+        execute(source, params, (result: SQLiteExecuteAsyncResult<Row>) => result.getAllAsync()),
+    };
+  },
+
+  async setAside() {
+    await disconnect();
+    const root = await navigator.storage.getDirectory();
+    for (const file of await filesIn(await root.getDirectoryHandle(POOL))) {
+      if (!(await file.slice(0, POOL_HEADER_BYTES).text()).includes(`/${RECORDS_NAME}\0`)) continue;
+      const copy = await root.getFileHandle(ASIDE_NAME, { create: true });
+      await file
+        .slice(POOL_HEADER_BYTES)
+        .stream()
+        .pipeTo(await copy.createWritable());
+    }
+    for (const suffix of ['-journal', '']) await deleteDatabaseAsync(RECORDS_NAME + suffix);
+  },
+
+  aside: async () =>
+    (await filesIn(await navigator.storage.getDirectory()))
+      .filter(({ name }) => name === ASIDE_NAME)
+      .map((file) => ({ name: file.name, pieces: contentOf(file) })),
+};

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Section } from '../../components/Section';
+import { Words } from '../../components/Words';
+import { useBackupStatus } from '../../hooks/useBackup';
+import { useServices } from '../../hooks/useServices';
+import { useStored } from '../../hooks/useStored';
+
+export function RecordsSection() {
+  const navigation = useNavigation();
+  const { recovery } = useServices();
+  const signedIn = useBackupStatus().signIn === 'in';
+  const hasDamagedCopy = useStored([], ['damagedCopy'], recovery.hasDamagedCopy).data;
+  const saveDamaged = useMutation({ mutationFn: recovery.saveDamagedCopy });
+
+  return (
+    <Section title="Your records">
+      <Words kind="small" tone="muted" className="px-1">
+        {signedIn
+          ? 'They are stored on this device and copied to your backup server.'
+          : 'They are stored on this device, and the app copies them nowhere unless you ask.'}{' '}
+        Removing the app or clearing its data removes them here.
+      </Words>
+      <ListRow icon="save-alt" title="Save a backup file" onPress={() => navigation.navigate('SaveFile')} />
+      <ListRow
+        icon="settings-backup-restore"
+        title="Restore from a file"
+        onPress={() => navigation.navigate('RestoreFile')}
+      />
+      {hasDamagedCopy && (
+        <ListRow
+          icon="build"
+          title="Save the damaged database"
+          detail="Someone who knows SQLite may get readings out of it"
+          onPress={() => !saveDamaged.isPending && saveDamaged.mutate()}
+        />
+      )}
+      {saveDamaged.error && (
+        <Notice look="alarm" text="It was not saved" detail={saveDamaged.error.message} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,142 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+
+import type { Page } from 'playwright-core';
+
+import { markDeleted } from '../support/amendments';
+import { backupFileOn } from '../support/backupFile';
+import { aProfile, aReading, NOON } from '../support/builders';
+import { CHECKLIST } from '../support/checklist';
+import { createTestCore } from '../support/core';
+import { insertReading } from '../../src/db/readings';
+import { loadProfile, saveProfile } from '../../src/db/wholeProfiles';
+import { serveApp } from './support/app';
+import { assertAccessible } from './support/browser';
+import {
+  button,
+  chooseFile,
+  chooseUser,
+  importChecklist,
+  openProfile,
+  see,
+  storeManually,
+  tap,
+} from './support/jobs';
+
+const openApp = serveApp();
+
+const AT_RISK = /in this browser only/;
+
+async function downloadBy(page: Page, name: string | RegExp) {
+  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, name)]);
+  return readFileSync(await download.path());
+}
+
+async function storeOneReading(page: Page) {
+  await importChecklist(page);
+  await openProfile(page);
+  await chooseUser(page);
+  await storeManually(page, 'Whole milk', '3');
+  await tap(page, 'Back');
+}
+
+async function previewFile(page: Page, file: Buffer) {
+  await tap(page, 'Settings');
+  await tap(page, 'Restore from a file');
+  await chooseFile(page, file);
+}
+
+async function finishRestore(page: Page) {
+  await tap(page, 'Restore');
+  await see(page, 'Restore finished');
+  await tap(page, 'Done');
+}
+
+/** Overwrites bytes of the database's file in the browser's storage, from a page that does not hold it open. */
+async function spoilRecords(page: Page, url: string, position: number) {
+  await page.goto(`${url}/health`);
+  const spoiled = `(async () => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    for await (const handle of pool.values()) {
+      if ((await handle.getFile()).size <= 4096) continue;
+      const writer = await handle.createWritable({ keepExistingData: true });
+      await writer.write({ type: 'write', position: ${position}, data: 'spoiled' });
+      await writer.close();
+      return true;
+    }
+  })().catch(() => false)`;
+  // The page that was left lets go of the file a moment later.
+  while (!(await page.evaluate(spoiled)));
+  await page.goto(url);
+}
+
+test('a file that is saved from the notice brings the records back after the browser has lost them', async (t) => {
+  const { page, server } = await openApp(t);
+  await storeOneReading(page);
+  await see(page, AT_RISK);
+  await assertAccessible(page);
+  await tap(page, 'Save a backup file');
+  const file = await downloadBy(page, 'Save file');
+  await see(page, 'Look in your downloads');
+  await assertAccessible(page);
+  await tap(page, 'Back');
+  await page.getByText(AT_RISK).waitFor({ state: 'detached' });
+
+  await spoilRecords(page, server.url, 3);
+  await see(page, 'The records are gone');
+  await tap(page, 'Start afresh');
+  await previewFile(page, file.subarray(0, -30));
+  await see(page, /cut short/);
+  await assertAccessible(page);
+  await chooseFile(page, file);
+  await finishRestore(page);
+  await button(page, /^Harbour Kitchen,.*1 reading/).waitFor();
+});
+
+test('a file from another phone is joined when asked, and a later one shows its deletion and its limits first', async (t) => {
+  const phone = await createTestCore();
+  const kitchen = aProfile(CHECKLIST.profile);
+  const readings = [aReading(kitchen, { value: 9200 }), aReading(kitchen)];
+  await phone.db.transaction((tx) => saveProfile(tx, kitchen));
+  for (const reading of readings) await insertReading(phone.sql, reading);
+
+  const { page } = await openApp(t);
+  await storeOneReading(page);
+  await previewFile(page, await backupFileOn(phone).save([kitchen.id]));
+  await tap(page, 'Same kitchen');
+  await finishRestore(page);
+  await button(page, /^Harbour Kitchen,.*3 readings/).waitFor();
+
+  await markDeleted(phone.sql, readings[0]!);
+  const opened = (await loadProfile(phone.sql, kitchen.id))!;
+  const items = opened.items.map((item, place) => (place === 0 ? { ...item, high: 8000 } : item));
+  await phone.db.transaction((tx) => saveProfile(tx, { ...opened, items, updatedAt: NOON + 1 }));
+  await previewFile(page, await backupFileOn(phone).save([kitchen.id]));
+  await see(page, /Whole milk: 0.0 to 8.0 °C, in place of 0.0 to 5.0 °C/);
+  await see(page, /Whole milk, 9.2 °C F, .*Deleted: Duplicate \(Late shift/);
+  await assertAccessible(page);
+  await finishRestore(page);
+  await button(page, /^Harbour Kitchen,.*2 readings/).waitFor();
+});
+
+test('a damaged database is named as such, set aside, and can be saved', async (t) => {
+  const { page, server } = await openApp(t);
+  await storeOneReading(page);
+  // In the list of tables.
+  await spoilRecords(page, server.url, 4096 + 100);
+  await see(page, 'The records are damaged');
+  await assertAccessible(page);
+  await tap(page, 'Start afresh');
+  await tap(page, 'Set it aside');
+  await storeOneReading(page);
+
+  await page.reload();
+  await button(page, /^Harbour Kitchen,.*1 reading/).waitFor();
+  await tap(page, 'Settings');
+  const damaged = await downloadBy(page, /^Save the damaged database/);
+  assert.deepEqual(
+    [damaged.toString('latin1', 0, 6), damaged.toString('latin1', 100, 107)],
+    ['SQLite', 'spoiled'],
+  );
+});
