@@ -24,15 +24,20 @@ export function createJournal({ db, clock, newId, changes }: JournalParts) {
     ...fields,
   });
 
-  async function joinWithin(tx: Transaction, one: string, other: string) {
+  /** As part of larger work, whose owner announces the change. */
+  async function addWithin(tx: Transaction, ...entries: NewEntry[]) {
     const phoneId = await thisPhone(tx);
-    await addEntries(tx, [
-      stamped({ kind: 'join', profileId: one, other }, phoneId),
-      stamped({ kind: 'join', profileId: other, other: one }, phoneId),
-    ]);
+    await addEntries(
+      tx,
+      entries.map((fields) => stamped(fields, phoneId)),
+    );
   }
 
+  const joinWithin = (tx: Transaction, one: string, other: string) =>
+    addWithin(tx, { kind: 'join', profileId: one, other }, { kind: 'join', profileId: other, other: one });
+
   return {
+    addWithin,
     joinWithin,
 
     /** Writes entries of one profile, all or none, ahead of other work. */

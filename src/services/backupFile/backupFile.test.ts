@@ -8,7 +8,7 @@ import { createTestCore } from '../../../test/support/core';
 import { createFakeExportFiles, wholeCsv } from '../../../test/support/outlets';
 import { addEntries, pageOfEntries } from '../../db/journal';
 import { markOutgoing } from '../../db/outgoing';
-import { listProfiles } from '../../db/profiles';
+import { deleteProfile, listProfiles } from '../../db/profiles';
 import { insertReading } from '../../db/readings';
 import { loadProfile, saveProfile } from '../../db/wholeProfiles';
 import type { Profile } from '../../domain/profile';
@@ -142,10 +142,13 @@ test('"Same kitchen" makes one profile with all the readings and the kitchen\'s 
 });
 
 test('"Keep apart" leaves two profiles, and is not asked again', async () => {
-  const { b, file } = await withLookalike();
+  const { a, b, kitchen, imported, file } = await withLookalike();
   await b.restore(file);
   assert.equal((await b.listed()).length, 2);
   assert.equal((await b.preview(file)).profiles[0]!.lookalike, undefined);
+  await b.core.db.transaction((tx) => deleteProfile(tx, kitchen.id));
+  assert.equal((await b.preview(file)).profiles[0]!.lookalike, undefined);
+  assert.equal((await a.preview(await b.save([imported.id]))).profiles[0]!.lookalike, undefined);
 });
 
 test('a profile at another location is not taken for the same kitchen', async () => {

@@ -1,6 +1,7 @@
 // Reads a whole file without changing anything, and says what restoring each of its profiles would do.
 import { standingReadings, unknownIds } from '../../db/backupFile';
 import type { Database, Sql } from '../../db/database';
+import { entriesAfter } from '../../db/entries';
 import { listProfiles } from '../../db/profiles';
 import { editsOf } from '../../db/projections';
 import { entryCount, type FileHead } from '../../domain/backupFile/format';
@@ -10,7 +11,7 @@ import { editEntry, type Edit } from '../../domain/journal/edit';
 import { ofKind, type Entry } from '../../domain/journal/entry';
 import { limitChanges, type LimitChange } from '../../domain/journal/limitChanges';
 import { projectProfile } from '../../domain/journal/project';
-import { lookAlike } from '../../domain/journal/sameKitchen';
+import { apartEntry, lookAlike } from '../../domain/journal/sameKitchen';
 import type { StoredReading } from '../../domain/reading';
 import { watched, type Watch } from './watch';
 
@@ -45,7 +46,14 @@ export interface Preview {
   profiles: FiledProfile[];
 }
 
-async function gather(sql: Sql, entries: Entry[], { news, edits }: { news: News; edits: Edit[] }) {
+interface Gathered extends Pick<FiledProfile, 'ids' | 'readings' | 'news'> {
+  edits: Edit[];
+  /** The ids of profiles that someone has said are other kitchens. */
+  apartFrom: string[];
+}
+
+async function gather(sql: Sql, entries: Entry[], { news, edits, apartFrom }: Gathered) {
+  apartFrom.push(...ofKind(apartEntry, entries).map(({ other }) => other));
   edits.push(...ofKind(editEntry, entries));
   const unknown = await unknownIds(
     sql,
@@ -69,8 +77,11 @@ async function profilesHere(sql: Sql) {
   const profiles = [];
   for (const listed of await listProfiles(sql)) {
     const edits = await editsOf(sql, listed.id);
+    const apartFrom = (await entriesAfter(sql, listed.id, apartEntry, Number.MIN_SAFE_INTEGER)).map(
+      ({ other }) => other,
+    );
     // Projected afresh, since the listed name may carry a suffix of this phone's.
-    profiles.push({ ...listed, edits, profile: projectProfile(listed.id, edits) });
+    profiles.push({ ...listed, edits, apartFrom, profile: projectProfile(listed.id, edits) });
   }
   return profiles;
 }
@@ -84,11 +95,12 @@ function limitChangesIn(targets: Here[], filed: Edit[]) {
 
 export async function previewFile(db: Database, file: FileBytes, watch: Watch): Promise<Preview> {
   const head = await readHead(file);
-  const gathered = head.profiles.map(({ ids, readings }) => ({
+  const gathered = head.profiles.map(({ ids, readings }): Gathered => ({
     ids,
     readings,
-    edits: [] as Edit[],
-    news: { readings: 0, others: 0, deletions: 0, struckOut: [] } as News,
+    edits: [],
+    apartFrom: [],
+    news: { readings: 0, others: 0, deletions: 0, struckOut: [] },
   }));
   for await (const page of watched(unpackFile(file, head), entryCount(head.profiles), watch)) {
     for (const filed of gathered) {
@@ -98,19 +110,19 @@ export async function previewFile(db: Database, file: FileBytes, watch: Watch): 
   }
 
   const here = await db.run(profilesHere);
-  const overlap = (one: { ids: string[] }, other: { ids: string[] }) =>
-    one.ids.some((id) => other.ids.includes(id));
-  // Two that are both in the file have been kept apart before.
-  const strangers = here.filter((one) => !one.practice && !gathered.some((filed) => overlap(one, filed)));
+  const overlap = (one: string[], other: string[]) => one.some((id) => other.includes(id));
+  // Two that are both in the file were separate on the phone that saved it.
+  const strangers = here.filter((one) => !one.practice && !gathered.some(({ ids }) => overlap(one.ids, ids)));
 
-  const profiles = gathered.flatMap(({ edits, ...filed }): FiledProfile[] => {
-    const targets = here.filter((one) => overlap(one, filed));
+  const profiles = gathered.flatMap(({ edits, apartFrom, ...filed }): FiledProfile[] => {
+    const targets = here.filter(({ ids }) => overlap(ids, filed.ids));
     if (targets.some(({ practice }) => practice)) return [];
     const { name, location } = projectProfile(filed.ids[0]!, edits);
-    const twin =
-      targets.length > 0
-        ? undefined
-        : strangers.find(({ profile }) => lookAlike(profile, { name, location }));
+    const mayBeSame = (one: Here) =>
+      lookAlike(one.profile, { name, location }) &&
+      !overlap(one.ids, apartFrom) &&
+      !overlap(one.apartFrom, filed.ids);
+    const twin = targets.length > 0 ? undefined : strangers.find(mayBeSame);
     return [
       {
         ...filed,

@@ -28,8 +28,10 @@ export async function restoreFile(core: Core, { file, head }: Preview, chosen: C
       added.others += others;
     }
     for (const { profile, sameKitchen } of chosen) {
-      if (sameKitchen && profile.lookalike)
-        await core.journal.joinWithin(tx, profile.lookalike.id, profile.ids[0]!);
+      if (!profile.lookalike) continue;
+      const [own, other] = [profile.lookalike.id, profile.ids[0]!];
+      if (sameKitchen) await core.journal.joinWithin(tx, own, other);
+      else await core.journal.addWithin(tx, { kind: 'apart', profileId: own, other });
     }
     // What came from a file is in a file.
     for (const { id, ids } of await listProfiles(tx)) {
