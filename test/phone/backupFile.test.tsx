@@ -1,4 +1,4 @@
-import { cleanup, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { profilesWithOnlyCopy } from '../../src/db/backupFile';
@@ -41,7 +41,7 @@ test('the notice leads to a file, which another phone restores', async () => {
     Platform.OS === 'ios' ? shared[0]!.uri : disk.files().find((one) => one.startsWith('content:'))!;
   expect(uri).toMatch(/backup_\d{8}-\d{4}\.haccplog$/);
   picker.choice = await new File(uri).bytes();
-  cleanup();
+  await screen.unmountAsync();
   disk.reset();
   records.sql = openSql();
   await launchApp();
