@@ -11,6 +11,7 @@ import {
   chooseUser,
   importChecklist,
   openProfile,
+  shieldDown,
   shown,
   tap,
   waitForText,
@@ -29,7 +30,7 @@ const isInSight = (part: Locator) =>
   });
 
 async function assertCoreInSight(page: Page) {
-  await button(page, 'View Readings').click({ trial: true });
+  await shieldDown(page);
   const parts = [shown(page, 'live-value'), shown(page, 'item-picker'), button(page, 'Store Reading')];
   for (const part of parts) assert.ok(await isInSight(part), `${part} is out of sight`);
 }

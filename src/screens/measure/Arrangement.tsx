@@ -1,26 +1,29 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSelection, useUser } from '../../hooks/useMeasuring';
 import { useLayout } from '../../theme/layout';
+import { ItemBox } from './pickers/ItemBox';
+import { UserBox } from './pickers/UserBox';
 import { Digits } from './readout/Digits';
+import { Readout } from './readout/Readout';
+import { StoreButton } from './StoreButtons';
 
 /** What one column needs, at the usual text size, to show all but the lists. */
 const COLUMN_HEIGHT = 540;
+/** With less than this, only Store stays below what scrolls. */
+const LESSER_BUTTONS_HEIGHT = 400;
 const SIDE_BY_SIDE_WIDTH = 560;
 
-interface ArrangementProps {
-  user: ReactNode;
-  readout(withoutDigits: boolean): ReactNode;
-  item: ReactNode;
-  /** The part that gives way and scrolls. */
-  rest: ReactNode;
-  buttons: ReactNode;
-}
-
+/** Goes back to its top for each new user or item, where the alert and the hint are. */
 function Scroller({ gap, children }: { gap: string; children: ReactNode }) {
+  const view = useRef<ScrollView>(null);
+  const [subjectKey, userId] = [useSelection().subject?.key, useUser()?.id];
+  useEffect(() => view.current?.scrollTo({ y: 0, animated: false }), [subjectKey, userId]);
   return (
     <ScrollView
+      ref={view}
       className="flex-1"
       keyboardShouldPersistTaps="handled"
       contentContainerClassName={`grow px-4 ${gap}`}
@@ -30,40 +33,58 @@ function Scroller({ gap, children }: { gap: string; children: ReactNode }) {
   );
 }
 
+interface ArrangementProps {
+  lesserButtons: ReactNode;
+  onCheckUnit(): void;
+  /** The part that gives way, and scrolls. */
+  children: ReactNode;
+}
+
 /** Keeps the digits, the item box and Store in view together, whatever the screen and the text size. */
-export function Arrangement({ user, readout, item, rest, buttons }: ArrangementProps) {
+export function Arrangement({ lesserButtons, onCheckUnit, children }: ArrangementProps) {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const { short, cramped, textScale } = useLayout();
+  const signedIn = !!useUser();
   const gap = short ? 'gap-1' : 'gap-2';
-  const oneColumn = !cramped && (height - top - bottom) / textScale >= COLUMN_HEIGHT;
+  const room = (height - top - bottom) / textScale;
+  const oneColumn = !cramped && room >= COLUMN_HEIGHT;
   const sideBySide = !oneColumn && width > height && width >= SIDE_BY_SIDE_WIDTH;
+  const squeezed = !oneColumn && !sideBySide;
+  const lesserScroll = room < LESSER_BUTTONS_HEIGHT && (squeezed || textScale > 1);
+
+  const userAndReadout = (
+    <>
+      <UserBox />
+      <Readout onCheckUnit={onCheckUnit} />
+    </>
+  );
 
   // The item box keeps its place in the tree, so that turning the phone leaves its open list alone.
   return (
     <View className="flex-1 flex-row">
-      {sideBySide && (
-        <Scroller gap={gap}>
-          {user}
-          {readout(false)}
-        </Scroller>
-      )}
+      {sideBySide && <Scroller gap={gap}>{userAndReadout}</Scroller>}
       <View className={`flex-1 ${gap}`}>
         <View className={`px-4 ${gap}`}>
-          {oneColumn && user}
-          {oneColumn ? readout(false) : !sideBySide && <Digits />}
-          {item}
+          {oneColumn && userAndReadout}
+          {squeezed && <Digits />}
+          <ItemBox />
         </View>
         <Scroller gap={gap}>
-          {!oneColumn && !sideBySide && (
-            <>
-              {user}
-              {readout(true)}
-            </>
+          {squeezed && (
+            // Once there is a name, the alert matters more.
+            <View className={`${gap} ${signedIn ? 'flex-col-reverse' : ''}`}>
+              <UserBox />
+              <Readout withoutDigits onCheckUnit={onCheckUnit} />
+            </View>
           )}
-          {rest}
+          {lesserScroll && lesserButtons}
+          {children}
         </Scroller>
-        {buttons}
+        <View className="gap-2 px-4 pb-2">
+          {!lesserScroll && lesserButtons}
+          <StoreButton />
+        </View>
       </View>
     </View>
   );

@@ -31,7 +31,11 @@ export function Guidance() {
     <>
       {subject && (
         <View className="flex-row flex-wrap items-center justify-end">
-          <Words kind="small" tone="muted" className={`min-w-40 flex-1 ${owed ? 'pl-1' : 'text-center'}`}>
+          <Words
+            kind={owed ? 'caption' : 'small'}
+            tone="muted"
+            className={`min-w-40 flex-1 ${owed ? 'pl-1' : 'text-center'}`}
+          >
             {subject.water
               ? 'Hold the tip in the water, clear of the sides'
               : 'Insert the probe at least ¼ inch (6 mm)'}

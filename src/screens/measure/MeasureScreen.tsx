@@ -18,12 +18,9 @@ import { ManualEntrySheet } from './capture/ManualEntrySheet';
 import { Guidance } from './Guidance';
 import { LatestReadings } from './LatestReadings';
 import { MissingLists } from './MissingLists';
-import { ItemBox } from './pickers/ItemBox';
-import { UserBox } from './pickers/UserBox';
 import { PracticeControls } from './PracticeControls';
 import { ProbeChip } from './ProbeChip';
-import { Readout } from './readout/Readout';
-import { StoreButtons } from './StoreButtons';
+import { LesserButtons } from './StoreButtons';
 import { TodayChip } from './TodayChip';
 import { ToDo } from './ToDo';
 import { UnitCheckDialog } from './UnitCheckDialog';
@@ -67,27 +64,20 @@ function Measure({ profile, task }: { profile: Profile; task?: Task }) {
     >
       <View className="flex-1 flex-row">
         <Arrangement
-          user={<UserBox />}
-          readout={(withoutDigits) => (
-            <Readout withoutDigits={withoutDigits} onCheckUnit={() => setOpen('unitCheck')} />
-          )}
-          item={<ItemBox />}
-          rest={
-            <>
-              <MissingLists />
-              <Guidance />
-              {profile.practice && <PracticeControls />}
-              <ToDo />
-              {!twoPanes && latest}
-            </>
-          }
-          buttons={
-            <StoreButtons
+          onCheckUnit={() => setOpen('unitCheck')}
+          lesserButtons={
+            <LesserButtons
               onManualEntry={() => setOpen('manualEntry')}
               onViewReadings={() => navigation.navigate('Readings', { profileId: profile.id })}
             />
           }
-        />
+        >
+          <MissingLists />
+          <Guidance />
+          {profile.practice && <PracticeControls />}
+          <ToDo />
+          {!twoPanes && latest}
+        </Arrangement>
         {twoPanes && <View className="flex-1 px-4 pb-2">{latest}</View>}
       </View>
       {open === 'manualEntry' && <ManualEntrySheet onClose={close} />}

@@ -4,27 +4,31 @@ import { Button } from '../../components/Button';
 import { useCanStore } from '../../hooks/useMeasuring';
 import { useServices } from '../../hooks/useServices';
 
-interface StoreButtonsProps {
-  onManualEntry(): void;
-  onViewReadings(): void;
+export function StoreButton() {
+  const { measuring } = useServices();
+  return (
+    <Button large label="Store Reading" disabled={!useCanStore().fromProbe} onPress={measuring.storeLive} />
+  );
 }
 
-export function StoreButtons({ onManualEntry, onViewReadings }: StoreButtonsProps) {
-  const { measuring } = useServices();
-  const canStore = useCanStore();
+export function LesserButtons({
+  onManualEntry,
+  onViewReadings,
+}: {
+  onManualEntry(): void;
+  onViewReadings(): void;
+}) {
+  const { manual } = useCanStore();
   return (
-    <View className="gap-2 px-4 pb-2">
-      <View className="flex-row gap-2">
-        <Button
-          look="outline"
-          className="flex-1"
-          label="Manual entry"
-          disabled={!canStore.manual}
-          onPress={onManualEntry}
-        />
-        <Button look="outline" className="flex-1" label="View Readings" onPress={onViewReadings} />
-      </View>
-      <Button large label="Store Reading" disabled={!canStore.fromProbe} onPress={measuring.storeLive} />
+    <View className="flex-row gap-2">
+      <Button
+        look="outline"
+        className="flex-1"
+        label="Manual entry"
+        disabled={!manual}
+        onPress={onManualEntry}
+      />
+      <Button look="outline" className="flex-1" label="View Readings" onPress={onViewReadings} />
     </View>
   );
 }

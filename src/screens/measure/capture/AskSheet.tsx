@@ -28,7 +28,7 @@ export function AskSheet({ draft, recovered }: StepProps<'ask'>) {
             hideLabel
             testID="ask-value"
             label={question}
-            placeholder="Type an answer, or leave it blank"
+            placeholder="Answer, if any"
             value={draft.typed}
             onChangeText={capture.type}
             onSubmitEditing={() => capture.answer()}

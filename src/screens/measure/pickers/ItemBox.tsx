@@ -83,8 +83,14 @@ export function ItemBox() {
               >
                 {caption}
               </Words>
-              {/* Never cut short: two labels may differ only in their last word. */}
-              <Words kind={cramped || title.length > LONGEST_LARGE_TITLE ? 'title' : 'lead'}>{title}</Words>
+              {/* Two labels may differ only in their last word, so one is cut only where it would push Store away. */}
+              <Words
+                kind={cramped || title.length > LONGEST_LARGE_TITLE ? 'title' : 'lead'}
+                numberOfLines={cramped ? 2 : undefined}
+                ellipsizeMode="middle"
+              >
+                {title}
+              </Words>
             </View>
             <Icon name="expand-more" size={24} />
           </View>

@@ -1,0 +1,172 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { pageOfReadings } from '../../src/db/readings';
+import type { Profile } from '../../src/domain/profile';
+import { MINUTE_MS } from '../../src/domain/time';
+import { aProfile, chilledItems } from '../support/builders';
+import { records } from './__mocks__/expo-sqlite';
+import { fakeBle } from './__mocks__/react-native-ble-plx';
+import {
+  button,
+  chooseItem,
+  chooseUser,
+  elapse,
+  enterManually,
+  launchApp,
+  openProfile,
+  rememberProbe,
+  seed,
+  tap,
+} from './support/app';
+
+const byId = (testId: string) => screen.getByTestId(testId);
+const hasButton = (name: string | RegExp) => screen.queryByRole('button', { name }) !== null;
+const cardIsRed = () => (byId('readout').props.className as string).includes('bg-failGround');
+
+async function openKitchen(changes: Partial<Profile> = {}, celsius?: number) {
+  const profile = aProfile({ createdAt: 0, updatedAt: 0, ...changes });
+  await seed(profile);
+  if (celsius !== undefined) await rememberProbe(celsius);
+  await launchApp();
+  await openProfile();
+  return () => pageOfReadings(records.sql, { profileId: profile.id }, 9);
+}
+
+async function atMilk(celsius?: number) {
+  const stored = await openKitchen({}, celsius);
+  await chooseUser();
+  await chooseItem('Whole milk');
+  await elapse(7000);
+  return stored;
+}
+
+const FRIDGES: Partial<Profile> = {
+  groups: [{ id: '6f1c1f0e-52a4-4c0b-9a57-0d0f5f3f6a11', name: 'Fridges', times: [12 * 60] }],
+  items: chilledItems(['Fridge 1', 'Fridge 2']).map((item) => ({ ...item, group: 'Fridges' })),
+};
+
+test('the alert shows at once, but the card is red only for a settled probe that has moved', async () => {
+  await atMilk(4);
+  fakeBle.probe.setTemperature(9);
+  await elapse(1000);
+  expect([!!byId('limit-alert'), cardIsRed()]).toEqual([true, false]);
+  await elapse(4000);
+  expect(cardIsRed()).toBe(true);
+  for (const step of ['Store Reading', 'Discarded', 'OK']) await tap(step);
+  await elapse(5000);
+  expect(byId('stability')).toHaveTextContent('Stable');
+  expect([!!byId('limit-alert'), cardIsRed()]).toEqual([true, false]);
+});
+
+test('Store anyway is switched off when the probe crosses a limit', async () => {
+  await atMilk(1);
+  fakeBle.probe.setTemperature(4.9);
+  await elapse(1000);
+  await tap('Store Reading');
+  expect(button('Store anyway')).toBeEnabled();
+  fakeBle.probe.setTemperature(9);
+  await elapse(1000);
+  expect(button('Store anyway')).toBeDisabled();
+});
+
+test('on a pass the presets are folded away, a tap from view', async () => {
+  const stored = await atMilk(4);
+  await tap('Store Reading');
+  expect(hasButton('Discarded')).toBe(false);
+  await tap('Preset notes');
+  await tap('Discarded');
+  expect(await stored()).toMatchObject([{ result: 'P', note: 'Discarded' }]);
+});
+
+test('after a kill the Note sheet says why it is open, and has what was typed', async () => {
+  await atMilk(9.2);
+  await tap('Store Reading');
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Door left open');
+  await elapse(50);
+  screen.unmount();
+  await launchApp();
+  await elapse(500);
+  expect(screen.getByText('The app closed before this was stored')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Door left open');
+});
+
+test('a value typed before the name lapsed is stored without typing it again', async () => {
+  const stored = await atMilk();
+  await tap('Manual entry');
+  fireEvent.changeText(byId('manual-value'), '3.5');
+  jest.setSystemTime(Date.now() + 31 * MINUTE_MS);
+  await tap('Store Reading');
+  await tap('Choose a user');
+  await tap('Late shift');
+  await tap('Store Reading');
+  await tap('Skip');
+  expect(await stored()).toMatchObject([{ value: 3500, userName: 'Late shift' }]);
+});
+
+test('a probe that sends too seldom to be Stable says so, and what to do', async () => {
+  await atMilk(4);
+  fakeBle.probe.goSilent();
+  for (let samples = 0; samples < 3; samples++) {
+    await elapse(3000);
+    fakeBle.probe.sendPacket('00008040');
+  }
+  await elapse(0);
+  expect(byId('stability')).toHaveTextContent('Too slow');
+  expect(screen.getByText('Set the probe to send each second')).toBeOnTheScreen();
+});
+
+test('No recheck needed stands beside OK once there is an action, and closes the fail', async () => {
+  await atMilk();
+  await enterManually('9');
+  await tap('Skip');
+  await tap('Skip anyway');
+  expect(hasButton('No recheck needed')).toBe(false);
+  await tap('OK');
+  await elapse(2000);
+  await enterManually('9');
+  await tap('Discarded');
+  await tap('No recheck needed');
+  expect(byId('item-picker')).toHaveTextContent(/Potato salad/);
+  expect([hasButton('Recheck Whole milk'), hasButton('Recheck Sliced ham')]).toEqual([true, false]);
+});
+
+test('the box tells how much of a round is measured, and one tap goes to what is left', async () => {
+  await openKitchen();
+  await chooseUser();
+  await chooseItem('Potato salad');
+  await enterManually('3');
+  await tap('Skip');
+  await tap('OK');
+  expect(byId('item-picker')).toHaveTextContent(/^1 of 3 measured/);
+  await tap(/^Round, 1 of 3 measured/);
+  expect(byId('item-picker')).toHaveTextContent(/Whole milk/);
+});
+
+test('a check starts from To do, and Not in use asks for a name when none is in hand', async () => {
+  await openKitchen(FRIDGES);
+  expect(button('Today')).toHaveTextContent(/1$/);
+  await tap(/^Fridges, 12:00, Due/);
+  expect(byId('item-picker')).toHaveTextContent(/Fridges, 12:00 · 1 of 2Fridge 1/);
+  await tap('Not in use');
+  await tap('Late shift');
+  await tap('Not in use');
+  expect(byId('item-picker')).toHaveTextContent(/Fridges, 12:00 · Done0 passed, 0 failed, 2 not in use/);
+  expect(button('Today')).not.toHaveTextContent(/\d/);
+});
+
+test('a question offers its recent answers, and one of them takes one tap', async () => {
+  const stored = await openKitchen({
+    items: [{ ...chilledItems(['Delivery'])[0]!, ask: 'Which supplier?' }],
+  });
+  await chooseUser();
+  await chooseItem('Delivery');
+  await enterManually('3');
+  fireEvent.changeText(byId('ask-value'), 'Dairy');
+  for (const step of ['Continue', 'Skip', 'OK']) await tap(step);
+  await chooseItem('Delivery');
+  await enterManually('2');
+  await tap('Dairy');
+  await tap('Skip');
+  expect(byId('confirmation')).toHaveTextContent(/Delivery: Dairy2\.0 °C/);
+  expect(await stored()).toMatchObject([{ answer: 'Dairy' }, { answer: 'Dairy' }]);
+});
