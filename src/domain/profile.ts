@@ -83,5 +83,8 @@ export interface ProfileVersion {
   profile: Profile;
 }
 
+/** A user's or item's id, which changes when it turns out to be another phone's one of the same name. */
+export const presentId = ({ sameAs }: Profile, id: string) => sameAs?.[id] ?? id;
+
 export const activeOnly = <Listed extends { active: boolean }>(entries: readonly Listed[]) =>
   entries.filter(({ active }) => active);

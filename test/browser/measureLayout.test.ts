@@ -9,6 +9,7 @@ import {
   button,
   chooseItem,
   chooseUser,
+  enterManually,
   importChecklist,
   openProfile,
   shieldDown,
@@ -116,4 +117,27 @@ test('To do, the grouped list, a question and the offer of a recheck are accessi
   await chooseItem(page, "Shepherd's pie");
   await button(page, /^New reading/).waitFor();
   await assertAccessible(page);
+});
+
+test('in Hebrew the day, month and year on the Note sheet stay together, before the time', async (t) => {
+  const { page, context } = await openApp(t, { locale: 'he-IL' });
+  await context.clock.install({ time: BEFORE_NOON });
+  await page.reload();
+  await importChecklist(page);
+  await openProfile(page);
+  await chooseUser(page);
+  await chooseItem(page, 'Whole milk');
+  await enterManually(page, '3');
+  const [year, day, time] = await page.getByText(/^Early shift · /).evaluate((line) => {
+    const texts = [...line.childNodes];
+    return [/2027/, /6(?= )/, /11:3/].map((part) => {
+      const text = texts.find((one) => part.test(one.textContent!))!;
+      const range = document.createRange();
+      range.setStart(text, text.textContent!.search(part));
+      range.collapse(true);
+      range.setEnd(text, range.startOffset + 1);
+      return range.getBoundingClientRect().left;
+    });
+  });
+  assert.ok(year! < day! && day! < time!, `year at ${year}, day at ${day}, time at ${time}`);
 });

@@ -7,11 +7,13 @@ import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/useToast';
 import type { Profile } from '../../domain/profile';
 import type { Task } from '../../domain/task';
+import { useInStep } from '../../hooks/useBackup';
 import { useMeasuringSession, useSelection } from '../../hooks/useMeasuring';
 import { useProfile } from '../../hooks/useProfiles';
 import { useServices } from '../../hooks/useServices';
 import { useLayout } from '../../theme/layout';
 import { WIDTHS } from '../../theme/tokens';
+import { LimitNews } from '../backup/LimitNews';
 import { Arrangement } from './Arrangement';
 import { CaptureSteps } from './capture/CaptureSteps';
 import { ManualEntrySheet } from './capture/ManualEntrySheet';
@@ -43,6 +45,7 @@ function Measure({ profile, task }: { profile: Profile; task?: Task }) {
   const { twoPanes } = useLayout();
   const [open, setOpen] = useState<'manualEntry' | 'unitCheck' | null>(null);
   useMeasuringSession(profile);
+  useInStep();
   useTask(task);
   if (useSelection().profile?.id !== profile.id) return null;
 
@@ -74,6 +77,7 @@ function Measure({ profile, task }: { profile: Profile; task?: Task }) {
         >
           <MissingLists />
           <Guidance />
+          <LimitNews profileId={profile.id} />
           {profile.practice && <PracticeControls />}
           <ToDo />
           {!twoPanes && latest}

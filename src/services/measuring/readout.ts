@@ -35,6 +35,10 @@ export interface ReadoutState {
   failing: boolean;
 }
 
+/** A recheck is of the food that failed. Two batches may share a label. */
+const isSameFood = (one: Subject, other: Subject) =>
+  one.key === other.key || (!one.aim && one.label === other.label);
+
 /** Turns the probe's samples into what the cook is told about them. */
 export function createReadout(current: () => { rule: StabilityRule; subject: Subject | null }) {
   const store = createStore<ReadoutState>(() => ({
@@ -54,7 +58,7 @@ export function createReadout(current: () => { rule: StabilityRule; subject: Sub
   function publish(sample: Sample | null, run: readonly Sample[], outOfRange = false) {
     const { rule, subject } = current();
     const stable = isStable(run, rule);
-    const other = sample && subject && unmovedFor.find((earlier) => earlier.subject.key !== subject.key);
+    const other = sample && subject && unmovedFor.find((earlier) => !isSameFood(earlier.subject, subject));
     const bands = stable && subject ? [subject.limits, ...(subject.laterLimits ?? [])] : [];
     store.setState({
       sample,

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import { markDeleted } from '../../../test/support/amendments';
 import { aReading, chilledItems } from '../../../test/support/builders';
-import { cookAt, newKitchen } from '../../../test/support/measuring';
+import { cookAt, newKitchen, readyAt } from '../../../test/support/measuring';
 import { insertReading } from '../../db/readings';
 import { toDoOf } from '../../domain/day/agenda';
 import { describeCount } from '../../domain/day/progress';
@@ -212,5 +212,38 @@ test('a question survives a kill, refuses 61 characters, is not answered by the 
   assert.deepEqual(
     (await cook.stored()).map(({ label, answer }) => [label, answer]),
     Array(2).fill(['Delivery', 'Fish']),
+  );
+});
+
+test('a task from a reminder waits until the reading under way is over', async () => {
+  const cook = await withFridges();
+  cook.choose('Milk');
+  const closeSheet = cook.stepAside();
+  await cook.tap(() => startFridges(cook));
+  assert.ok(cook.storeManual(3000));
+  for (const step of [closeSheet, cook.capture.skip, cook.capture.acknowledge]) await cook.tap(step);
+  assert.deepEqual([(await cook.stored())[0]?.label, cook.inHand()], ['Milk', 'Fridge 1']);
+});
+
+test('a probe left in the food that failed is not “unmoved” for its recheck', async () => {
+  const cook = await readyAt(9);
+  for (const step of [cook.storeLive, () => cook.capture.saveNote('Iced'), cook.capture.acknowledge])
+    await cook.tap(step);
+  assert.equal(cook.readout.getState().unmovedSince, 'Whole milk');
+  await cook.selection.start({ kind: 'recheck', failId: (await cook.stored())[0]!.id });
+  assert.equal(cook.readout.getState().unmovedSince, null);
+});
+
+test('the user and item in hand stay when they turn out to be another phone’s of the same names', async () => {
+  const { profile, selection, chosen, readout } = await readyAt(4);
+  const [user, item] = [
+    { ...profile.users[0]!, id: randomUUID() },
+    { ...profile.items[0]!, id: randomUUID() },
+  ];
+  const sameAs = { [profile.users[0]!.id]: user.id, [profile.items[0]!.id]: item.id };
+  selection.setProfile({ ...profile, users: [user], items: [item], sameAs });
+  assert.deepEqual(
+    [chosen().user, chosen().subject?.itemId, readout.getState().stable],
+    [user, item.id, true],
   );
 });

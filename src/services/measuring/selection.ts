@@ -4,7 +4,7 @@ import { progressFor, type Agenda } from '../../domain/day/agenda';
 import { isWaiting, type Check } from '../../domain/day/checks';
 import { answeredCount, describeCount, itemsLeft } from '../../domain/day/progress';
 import type { Round } from '../../domain/day/rounds';
-import { activeOnly, type FoodItem, type Profile, type User } from '../../domain/profile';
+import { activeOnly, presentId, type FoodItem, type Profile, type User } from '../../domain/profile';
 import type { Task } from '../../domain/task';
 import { MINUTE_MS } from '../../domain/time';
 import type { Core } from '../core';
@@ -67,8 +67,13 @@ export function createSelection({ report, day, subjects, userInHand, isBusy, onS
   let newestProfile: Profile | null = null;
   let loading = Promise.resolve();
   let loads = 0;
+  const waitingUntilFree: (() => void)[] = [];
 
-  const itemOf = (id: unknown) => now().items.find((item) => item.id === id);
+  function itemOf(id: unknown) {
+    const { profile, items } = now();
+    const present = profile && typeof id === 'string' && presentId(profile, id);
+    return items.find((item) => item.id === present);
+  }
 
   function offersOf(item: FoodItem | undefined): Subject[] {
     const { profile, agenda } = now();
@@ -100,11 +105,13 @@ export function createSelection({ report, day, subjects, userInHand, isBusy, onS
   /** Brings the lists and the subject in hand up to date with the record. */
   function catchUp() {
     if (isBusy() || !newestProfile) return;
+    waitingUntilFree.splice(0).forEach((goOn) => goOn());
     if (newestProfile !== now().profile) showProfile(newestProfile);
     const { subject, place } = now();
     if (!subject?.itemId) return;
     if (userInHand.idleMs() >= PUT_DOWN_AFTER_MS) return take(null, {});
-    const renewed = offersOf(itemOf(subject.itemId)).find(({ key }) => key === subject.key);
+    const key = presentId(newestProfile, subject.key);
+    const renewed = offersOf(itemOf(subject.itemId)).find((offer) => offer.key === key);
     // Another food must never slip into the place of one that the probe may be in.
     if (!renewed) return take(null, { progressId: place.progressId });
     store.setState({ subject: renewed });
@@ -172,8 +179,9 @@ export function createSelection({ report, day, subjects, userInHand, isBusy, onS
       else if (offers[0]) takeOffer(offers[0]);
     },
 
-    /** False when the task is no longer waiting. */
+    /** False when the task is no longer waiting. One from a reminder waits for the reading under way. */
     async start(task: Task): Promise<boolean> {
+      while (isBusy()) await new Promise<void>((goOn) => waitingUntilFree.push(goOn));
       await upToDate();
       const { profile, agenda } = now();
       if (!profile || !agenda) return false;

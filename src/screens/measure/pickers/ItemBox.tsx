@@ -32,10 +32,11 @@ function useWording(): { caption: string; title: string; share?: number } {
   if (subject) {
     const { itemId = '', label: title } = subject;
     const progress = agenda && progressFor(agenda, itemId);
-    const list = progress?.items.map(({ item }) => item) ?? items;
+    const group = items.find(({ id }) => id === itemId)?.group;
+    const list = progress?.items.map(({ item }) => item) ?? items.filter((item) => item.group === group);
     const place = `${list.findIndex(({ id }) => id === itemId) + 1} of ${list.length}`;
     if (progress?.kind !== 'check')
-      return { caption: progress?.groupName ? `${progress.groupName} · ${place}` : `Item ${place}`, title };
+      return { caption: group ? `${group} · ${place}` : `Item ${place}`, title };
     const share = answeredCount(progress) / list.length;
     return { caption: `${checkTitle(progress, display)} · ${place}`, title, share };
   }

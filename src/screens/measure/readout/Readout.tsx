@@ -50,6 +50,7 @@ export function Readout({ withoutDigits, onCheckUnit }: ReadoutProps) {
     return subject && <Trace run={run} limits={subject.limits} />;
   }
   const told = banner();
+  if (withoutDigits && !told) return null;
 
   // The space is kept for as long as there is an item, so that nothing moves when an alert comes or goes.
   const bannerSpace = told && (
