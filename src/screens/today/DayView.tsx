@@ -23,7 +23,7 @@ export function DayView({ record, agenda }: { record: DayRecord; agenda: Agenda 
   const scheduled = checks.length > 0 || profile.groups.some(({ times }) => times.length > 0);
   return (
     <>
-      <Words kind="label" className="px-1">
+      <Words testID="day-summary" kind="label" className="px-1">
         {describeDay(record)}
       </Words>
       <SignOffs record={record} />

@@ -1,0 +1,55 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { serveApp } from './support/app';
+import { assertAccessible, SIZES } from './support/browser';
+import { button, chooseUser, see, shown, tap, waitForText } from './support/jobs';
+
+const openApp = serveApp();
+
+test('two minutes before midnight, practice shows a check and a fail, and Today leads to both', async (t) => {
+  const { page, context } = await openApp(t, { viewport: SIZES.small });
+  await context.clock.install({ time: new Date('2027-01-06T23:56:00Z') });
+  await page.reload();
+  await tap(page, /^Try the practice probe/);
+  await chooseUser(page, 'Trainee');
+  await tap(page, /^Fridges, 00:00, Due/);
+  await tap(page, 'Not in use');
+  await waitForText(page, 'item-picker', 'Line fridge');
+  await page.getByRole('radio', { name: 'Warm' }).click();
+  await waitForText(page, 'live-value', '22.2');
+  await waitForText(page, 'stability', 'Stable');
+  await tap(page, 'Store Reading');
+  await tap(page, 'Moved to walk-in chiller');
+  await tap(page, 'OK');
+
+  await tap(page, 'Back');
+  await waitForText(page, 'today-line', '1 open fail');
+  await assertAccessible(page);
+  await tap(page, /^Today at Practice kitchen/);
+  await waitForText(page, 'open-fail', /Line fridge22\.2 °C.*Trainee · Moved to walk-in chiller/);
+  await assertAccessible(page);
+
+  await tap(page, /^Fridges, 00:00, Done/);
+  await see(page, /^Not in use \(Trainee, 6 Jan/);
+  await assertAccessible(page);
+  await tap(page, 'Take back');
+  await page.getByRole('dialog', { name: 'Take back Not in use?' }).getByRole('button', { name: 'Take back' }).click();
+  await see(page, 'Not measured');
+  await tap(page, 'Close');
+
+  await tap(page, 'Sign off day');
+  // Trainee is the user in hand, and is still not chosen for a sign-off.
+  await button(page, 'Who is signing?').waitFor();
+  await assertAccessible(page);
+  await tap(page, 'Cancel');
+
+  await tap(page, 'Recheck');
+  await waitForText(page, 'item-picker', /Recheck.*Line fridge/);
+  await tap(page, 'Today');
+  await tap(page, /^Fridges, 00:00, Due · 1 of 2/);
+  await waitForText(page, 'item-picker', 'Walk-in chiller');
+  await tap(page, 'Back');
+  await button(page, 'New profile').waitFor();
+  assert.equal(await shown(page, 'today-line').count(), 1);
+});
