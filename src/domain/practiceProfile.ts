@@ -1,4 +1,5 @@
 import type { Agenda } from './day/agenda';
+import { isOpenAt } from './day/checks';
 import type { FoodItem, Profile } from './profile';
 import { RANGE_HIGH, RANGE_LOW } from './temperature';
 import { nameKey } from './text';
@@ -85,8 +86,7 @@ export function renewedPractice({ profile, checks, now }: Agenda, newId: () => s
   if (groups.length === 0 && !items.some(({ group, ask, cooling }) => group ?? ask ?? cooling))
     return withWholeDay(profile, newId, now);
   const [fridges] = groups;
-  const time = wallClockMs(now);
-  const open = checks.some(({ opens, ends }) => opens <= time && time < ends);
+  const open = checks.some((check) => isOpenAt(check, now));
   if (open || groups.length > 1 || fridges?.name !== FRIDGES || fridges.times.length !== 1) return null;
   return { ...profile, groups: [{ ...fridges, times: [checkTime(now)] }], updatedAt: now.instant };
 }

@@ -34,7 +34,10 @@ test('two minutes before midnight, practice shows a check and a fail, and Today 
   await see(page, /^Not in use \(Trainee, 6 Jan/);
   await assertAccessible(page);
   await tap(page, 'Take back');
-  await page.getByRole('dialog', { name: 'Take back Not in use?' }).getByRole('button', { name: 'Take back' }).click();
+  await page
+    .getByRole('dialog', { name: 'Take back Not in use?' })
+    .getByRole('button', { name: 'Take back' })
+    .click();
   await see(page, 'Not measured');
   await tap(page, 'Close');
 

@@ -21,7 +21,8 @@ function when(moment: string) {
   return at(time, MONDAY + DAYS.indexOf(day), day === 'Sun' && time >= '02:00' ? 60 : 0);
 }
 
-const chooseDay = (page: Page, day: string) => page.getByRole('radio', { name: new RegExp(`^${day} `) }).click();
+const chooseDay = (page: Page, day: string) =>
+  page.getByRole('radio', { name: new RegExp(`^${day} `) }).click();
 
 async function signAs(page: Page, name: string, confirmLabel: string) {
   await shown(page, 'signer').click();
@@ -142,7 +143,7 @@ test('a 40-item kitchen goes through a week on two phones, and both show it as i
     'Mon 22 Mar',
     'Tue 23 Mar, Signed, 1 missed',
     'Wed 24 Mar',
-    'Thu 25 Mar, Signed',
+    'Thu 25 Mar, Signed, 1 open',
     'Fri 26 Mar, Closed',
     'Sat 27 Mar',
     'Sun 28 Mar',

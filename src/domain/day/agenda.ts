@@ -7,9 +7,9 @@ import type { StoredReading } from '../reading';
 import { fullLabel } from '../shortLabel';
 import { counted } from '../text';
 import { DAY_MS, dayOf, wallClockMs, type Stamp } from '../time';
-import { checkTitle, describeCheck, isWaiting, type Check } from './checks';
+import { checkTitle, describeCheck, isOpenAt, isWaiting, type Check } from './checks';
 import { daysOf, type DayFacts } from './days';
-import { describeAction, describeValueAt, failsOf, openAmong, type OpenFail } from './fails';
+import { describeOpenFail, failsOf, openAmong, type OpenFail } from './fails';
 import { describeCount, inOrderTaken, itemsLeft, lacks, nextItem, readingsIn } from './progress';
 import { nextRound, roundsAt, type Round } from './rounds';
 
@@ -72,10 +72,10 @@ export function agendaOf(
 
 /** The check or round that a reading of this item would count for now. A second reading begins a new round. */
 export function progressFor({ checks, rounds, now }: Agenda, itemId: string): Check | Round | undefined {
-  const time = wallClockMs(now);
   const has = ({ items }: Check | Round) => items.some(({ item }) => item.id === itemId);
-  const open = checks.filter((check) => check.opens <= time && time < check.ends && has(check));
-  const check = open.find((one) => lacks(one, itemId)) ?? open.find(({ closes }) => time < closes);
+  const open = checks.filter((check) => isOpenAt(check, now) && has(check));
+  const check =
+    open.find((one) => lacks(one, itemId)) ?? open.find(({ closes }) => wallClockMs(now) < closes);
   const round = rounds.find(has);
   return check ?? (round && !lacks(round, itemId) ? nextRound(round) : round);
 }
@@ -118,7 +118,7 @@ export function describeToDo(task: ToDo, now: Stamp, display: Display): { title:
       const { latest, canRecheck } = task.fail;
       return {
         title: `${canRecheck ? 'Recheck' : 'Note an action for'} ${fullLabel(latest)}`,
-        detail: `${describeValueAt(latest, now, display)} · ${describeAction(task.fail)}`,
+        detail: describeOpenFail(task.fail, now, display),
       };
     }
     case 'olderFails':

@@ -111,6 +111,10 @@ export function fillChecks(
   });
 }
 
+/** Whether a reading could count for it now, whatever its state. */
+export const isOpenAt = ({ opens, ends }: Check, now: Stamp) =>
+  opens <= wallClockMs(now) && wallClockMs(now) < ends;
+
 /** Whether it can be worked on now, and is not finished. */
 export const isWaiting = ({ state }: Check) => state === 'due' || state === 'overdue';
 

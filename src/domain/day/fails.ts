@@ -81,12 +81,16 @@ export function failsOf(readings: readonly StoredReading[]): Fail[] {
   return fails.sort((a, b) => inOrderTaken(a.first, b.first));
 }
 
+/** 1.0.0 had no way to close a fail, so its fails would stay open for ever. */
+const canBeOpen = ({ latest }: Fail) => latest.phoneId !== undefined;
+
+export const needsAction = (fail: Fail) => fail.end === 'noAction' && canBeOpen(fail);
+
 /** Those that still need an action, or are on offer for a recheck. */
 export function openAmong(fails: readonly Fail[], items: readonly FoodItem[], now: Stamp): OpenFail[] {
   return fails.flatMap((fail) => {
     const { latest, end } = fail;
-    // 1.0.0 had no way to close a fail, so its fails would stay open for ever.
-    if (end === 'passed' || end === 'noRecheckNeeded' || latest.phoneId === undefined) return [];
+    if (end === 'passed' || end === 'noRecheckNeeded' || !canBeOpen(fail)) return [];
     const canRecheck =
       now.instant - latest.instant < RECHECK_WITHIN_MS &&
       items.some(
@@ -98,7 +102,7 @@ export function openAmong(fails: readonly Fail[], items: readonly FoodItem[], no
           low === latest.low &&
           high === latest.high,
       );
-    return canRecheck || end === 'noAction' ? { ...fail, canRecheck } : [];
+    return canRecheck || needsAction(fail) ? { ...fail, canRecheck } : [];
   });
 }
 
@@ -117,6 +121,10 @@ export function describeAction({ latest, rechecks, actions, end }: Fail): string
   return oneLine(actions.filter(({ instant }) => rechecks.length === 0 || instant >= latest.instant));
 }
 
+/** "9.6 °C at 06:33 · Moved to the walk-in" */
+export const describeOpenFail = (fail: Fail, now: Stamp, display: Display) =>
+  `${describeValueAt(fail.latest, now, display)} · ${describeAction(fail)}`;
+
 /** "Door closed · 3.6 °C at 07:41", "Discarded", "Moved to the walk-in · not rechecked", "No action recorded" */
 export function describeFailEnd(fail: Fail, display: Display): string {
   const { first, latest, rechecks, actions, end } = fail;
@@ -126,6 +134,6 @@ export function describeFailEnd(fail: Fail, display: Display): string {
     oneLine(actions.filter(({ instant }) => instant < latest.instant)),
     `still ${recheck()}`,
   ];
-  const unchecked = end === 'notRechecked' && !before && first.phoneId !== undefined;
+  const unchecked = end === 'notRechecked' && !before && canBeOpen(fail);
   return [...(before || []), describeAction(fail), unchecked && 'not rechecked'].filter(Boolean).join(' · ');
 }

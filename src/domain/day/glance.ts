@@ -1,6 +1,7 @@
 // A day in a few words.
 import { counted } from '../text';
 import { missedIn, type DayRecord } from './days';
+import { needsAction } from './fails';
 
 const checkCounts = ({ checks }: DayRecord) => ({
   owed: checks.filter(({ state }) => state !== 'closed').length,
@@ -12,14 +13,16 @@ export function glanceAt(record: DayRecord) {
   const { checks, readings, closed, signOffs, changedSinceSignOff } = record;
   const { owed, done } = checkCounts(record);
   const missed = missedIn(checks).length;
+  const open = record.fails.filter(needsAction).length;
   return {
     share: owed > 0 ? done / owed : Math.min(1, readings.length),
     words: [
       signOffs.length > 0 && (changedSinceSignOff ? 'Changed' : 'Signed'),
+      open > 0 && `${open} open`,
       missed > 0 && `${missed} missed`,
       closed.length > 0 && 'Closed',
     ].filter((word) => word !== false),
-    wanting: missed > 0 || changedSinceSignOff,
+    wanting: open + missed > 0 || changedSinceSignOff,
   };
 }
 

@@ -40,12 +40,10 @@ export function Closing({ record, profile, now }: ClosingProps) {
         />
       )}
       {canClose(record, now) && (
-        <Button
-          look="outline"
+        <ListRow
           icon="do-not-disturb-on"
-          label="Closed"
-          className="self-start"
-          onPress={() => setStep('close')}
+          title="Kitchen not open?"
+          trailing={<Button look="outline" label="Closed" onPress={() => setStep('close')} />}
         />
       )}
       {step === 'close' && (

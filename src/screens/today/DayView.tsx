@@ -1,6 +1,6 @@
 import { Words } from '../../components/Words';
 import type { Agenda } from '../../domain/day/agenda';
-import { isWaiting } from '../../domain/day/checks';
+import { isOpenAt } from '../../domain/day/checks';
 import type { DayRecord } from '../../domain/day/days';
 import { openAmong } from '../../domain/day/fails';
 import { describeDay } from '../../domain/day/glance';
@@ -17,7 +17,7 @@ export function DayView({ record, agenda }: { record: DayRecord; agenda: Agenda 
   const { profile, now } = agenda;
   const isToday = record.day === dayOf(now);
   const overMidnight = agenda.checks.filter(
-    (check) => isToday && check.day !== record.day && isWaiting(check),
+    (check) => isToday && check.day !== record.day && isOpenAt(check, now),
   );
   const checks = [...overMidnight, ...record.checks].sort((a, b) => a.at - b.at);
   const scheduled = checks.length > 0 || profile.groups.some(({ times }) => times.length > 0);

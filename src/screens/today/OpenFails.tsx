@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { Pending } from '../../components/Pending';
 import { ResultBadge } from '../../components/ResultBadge';
 import { Section } from '../../components/Section';
@@ -39,12 +38,7 @@ function FailCard({ fail, agenda: { profile, now } }: { fail: OpenFail; agenda: 
 
   return (
     <View testID="open-fail" className="gap-2 rounded-row bg-failGround p-3">
-      <Pressable
-        role="button"
-        aria-label={`${label}, Fail, ${value}, ${story}`}
-        onPress={() => openReading(latest.id)}
-        className="gap-1 active:opacity-70"
-      >
+      <Pressable role="button" onPress={() => openReading(latest.id)} className="gap-1 active:opacity-70">
         <View className="flex-row items-center gap-2">
           <ResultBadge result="F" />
           <Words kind="title" tone="fail" className="flex-1">
@@ -58,21 +52,23 @@ function FailCard({ fail, agenda: { profile, now } }: { fail: OpenFail; agenda: 
           {story}
         </Words>
       </Pressable>
-      <ButtonRow>
+      <View className="flex-row flex-wrap gap-2">
         <Button
           look="outline"
+          className="grow"
           label={end === 'noAction' ? 'Add an action' : 'No recheck needed'}
           onPress={() => setStep(end === 'noAction' ? 'note' : 'noRecheck')}
         />
         {canRecheck && (
           <Button
             look="outline"
+            className="grow"
             icon="replay"
             label="Recheck"
             onPress={() => start({ kind: 'recheck', failId: fail.id })}
           />
         )}
-      </ButtonRow>
+      </View>
       {step === 'note' && (
         <AddNoteSheet about={latest.id} profile={profile} onClose={() => setStep(undefined)} />
       )}

@@ -3,13 +3,16 @@ import { useState } from 'react';
 import { DiscardDialog } from '../../components/DiscardDialog';
 import { Field } from '../../components/Field';
 import { TaskRow } from '../../components/TaskRow';
-import { describeToDo, type Agenda } from '../../domain/day/agenda';
+import { isOpenFail } from '../../domain/cooling/batch';
+import { batchTitle, describeProgress } from '../../domain/cooling/words';
+import type { Agenda } from '../../domain/day/agenda';
 import { missedIn, type DayRecord } from '../../domain/day/days';
-import { openAmong } from '../../domain/day/fails';
+import { describeOpenFail, openAmong } from '../../domain/day/fails';
 import { describeDay } from '../../domain/day/glance';
 import { noteProblem } from '../../domain/note';
 import { fullLabel } from '../../domain/shortLabel';
 import { tidy } from '../../domain/text';
+import { useBatchesOn } from '../../hooks/useBatches';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
 import { CheckRow } from './CheckRow';
@@ -28,6 +31,17 @@ export function SignOffSheet({ record, agenda: { profile, now }, onClose }: Sign
   const [comment, setComment] = useState('');
   const [discarding, setDiscarding] = useState(false);
   const problem = noteProblem(comment);
+  const batches = useBatchesOn(profile.id, record.day).data;
+  const openFails = [
+    ...openAmong(record.fails, profile.items, now).map((fail) => ({
+      id: fail.id,
+      name: fullLabel(fail.latest),
+      detail: describeOpenFail(fail, now, display),
+    })),
+    ...(batches ?? [])
+      .filter(isOpenFail)
+      .map((batch) => ({ id: batch.id, name: batchTitle(batch), detail: describeProgress(batch, display) })),
+  ];
   return (
     <>
       <SigningSheet
@@ -36,7 +50,7 @@ export function SignOffSheet({ record, agenda: { profile, now }, onClose }: Sign
         title={`Sign off ${display.day(record.day)}`}
         text={describeDay(record)}
         confirmLabel="Sign off"
-        disabled={!!problem}
+        disabled={!!problem || !batches}
         field={
           <Field
             hideLabel
@@ -55,14 +69,8 @@ export function SignOffSheet({ record, agenda: { profile, now }, onClose }: Sign
         {missedIn(record.checks).map((check) => (
           <CheckRow key={check.id} check={check} />
         ))}
-        {openAmong(record.fails, profile.items, now).map((fail) => (
-          <TaskRow
-            key={fail.id}
-            icon="warning"
-            tone="fail"
-            title={`Open fail: ${fullLabel(fail.latest)}`}
-            detail={describeToDo({ kind: 'fail', id: fail.id, fail }, now, display).detail}
-          />
+        {openFails.map(({ id, name, detail }) => (
+          <TaskRow key={id} icon="warning" tone="fail" title={`Open fail: ${name}`} detail={detail} />
         ))}
       </SigningSheet>
       {discarding && <DiscardDialog onDiscard={onClose} onKeep={() => setDiscarding(false)} />}

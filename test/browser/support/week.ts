@@ -11,7 +11,17 @@ import { aReading } from '../../support/builders';
 import { CHECKLIST } from '../../support/checklist';
 import { ACCOUNT } from '../../support/syncApi';
 import type { serveApp } from './app';
-import { button, chooseUser, importChecklist, openProfile, pairProbe, see, shown, tap, waitForText } from './jobs';
+import {
+  button,
+  chooseUser,
+  importChecklist,
+  openProfile,
+  pairProbe,
+  see,
+  shown,
+  tap,
+  waitForText,
+} from './jobs';
 import { checklistOf } from './round';
 
 export const ITEMS = 40;
@@ -63,7 +73,8 @@ function phoneOf({ page, context, probe }: App, user: string) {
       await tap(page, 'Store Reading');
       for (const answer of answers) {
         // A pass would close its own confirmation, on a slow machine before the tap.
-        if (answer === 'OK' && celsius <= 5) await waitForText(page, 'confirmation', 'Pass').then(() => windOn(3000));
+        if (answer === 'OK' && celsius <= 5)
+          await waitForText(page, 'confirmation', 'Pass').then(() => windOn(3000));
         else await tap(page, answer);
       }
       await shown(page, 'confirmation').waitFor({ state: 'hidden' });
@@ -81,7 +92,11 @@ function phoneOf({ page, context, probe }: App, user: string) {
 
 export type Phone = ReturnType<typeof phoneOf>;
 
-export async function openKitchenOfTwoPhones(t: TestContext, openApp: ReturnType<typeof serveApp>, start: Stamp) {
+export async function openKitchenOfTwoPhones(
+  t: TestContext,
+  openApp: ReturnType<typeof serveApp>,
+  start: Stamp,
+) {
   const apps = [await openApp(t), await openApp(t)] as const;
   const { server } = apps[0];
   await server.addAccount(ACCOUNT.email, ACCOUNT.password);
@@ -130,7 +145,8 @@ export async function openKitchenOfTwoPhones(t: TestContext, openApp: ReturnType
       await setClocks(now);
       await phone.open();
       await tap(phone.page, new RegExp(`^Fridges, .* ${ALL_ON_SCREEN ? 0 : passes.length} of ${ITEMS}$`));
-      if (ALL_ON_SCREEN) for (const [n, { label }] of passes.entries()) await phone.measure(label, 2 + (n % 2));
+      if (ALL_ON_SCREEN)
+        for (const [n, { label }] of passes.entries()) await phone.measure(label, 2 + (n % 2));
     },
   };
 }
