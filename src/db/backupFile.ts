@@ -37,12 +37,22 @@ export const markSaved = (sql: Sql, profileId: string, seq: number) =>
     profileId,
   ]);
 
+/** The readings of the profile `key` that are on no server and in no file. */
+const UNCOPIED = `FROM outgoing INDEXED BY outgoing_by_state CROSS JOIN readings USING (seq)
+  WHERE outgoing.profile = key AND state IN ('local', 'failed') AND outgoing.seq > saved_seq`;
+
+export async function countWithOnlyCopy(sql: Sql, profileId: string): Promise<number> {
+  const [row] = await sql.getAllAsync<{ count: number }>(
+    `SELECT (SELECT count(*) ${UNCOPIED} AND NOT deleted) AS count FROM profiles WHERE key = ${profileKey()}`,
+    [profileId],
+  );
+  return row?.count ?? 0;
+}
+
 /** The ids of the profiles with a reading from before this instant that is on no server and in no file. */
 export async function profilesWithOnlyCopy(sql: Sql, before = Number.MAX_SAFE_INTEGER): Promise<string[]> {
   const rows = await sql.getAllAsync<{ id: string }>(
-    `SELECT id FROM profiles WHERE NOT practice AND EXISTS (
-       SELECT 1 FROM outgoing INDEXED BY outgoing_by_state CROSS JOIN readings USING (seq)
-       WHERE outgoing.profile = key AND state IN ('local', 'failed') AND outgoing.seq > saved_seq AND instant < ?)`,
+    `SELECT id FROM profiles WHERE NOT practice AND EXISTS (SELECT 1 ${UNCOPIED} AND instant < ?)`,
     [before],
   );
   return rows.map(({ id }) => id);

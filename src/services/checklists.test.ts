@@ -193,6 +193,17 @@ test('an export with groups, questions and cooling gives the same checklist on a
   assert.deepEqual(JSON.parse(text).items[1].cooling, COOLING);
 });
 
+test('an address of a doubtful form is refused in a file, unless it is stored already', async () => {
+  const file = deliFile({ recipients: ['sam@x.com/'] });
+  const refusal = await (await setUp()).choose(anOfferedFile(fileBytes(file)));
+  assert.match(JSON.stringify(refusal), /Write the address like/);
+  const { importFile, only } = await setUp([
+    { ...deli(), recipients: [{ id: 'sam', email: 'sam@x.com/', selected: true }] },
+  ]);
+  await importFile(file);
+  assert.equal((await only()).recipients[0]?.id, 'sam');
+});
+
 test('a file with the name of the practice profile makes a real profile beside it', async () => {
   const practice = { ...deli(), practice: true };
   const { core, importFile } = await setUp([practice]);

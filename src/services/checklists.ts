@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Sql } from '../db/database';
 import { loadProfile, saveProfile } from '../db/wholeProfiles';
 import { listProfiles } from '../db/profiles';
 import { MOST_BYTES, type Checklist } from '../domain/checklist/checklist';
@@ -29,6 +30,13 @@ interface ImportState {
   arrived: boolean;
 }
 
+async function storedAddresses(sql: Sql): Promise<string[]> {
+  const addresses = [];
+  for (const { id } of await listProfiles(sql))
+    for (const { email } of (await loadProfile(sql, id))?.recipients ?? []) addresses.push(email);
+  return addresses;
+}
+
 export function createChecklists(
   core: Core,
   { files, exportFiles }: { files: ChecklistFiles; exportFiles: ExportFiles },
@@ -40,7 +48,7 @@ export function createChecklists(
   async function read(file: OfferedFile): Promise<FileContent> {
     try {
       if ((file.size() ?? 0) > MOST_BYTES) return { problems: [TOO_LARGE] };
-      return await openFile(await file.bytes());
+      return await openFile(await file.bytes(), await core.db.run(storedAddresses));
     } finally {
       try {
         file.release();

@@ -4,6 +4,8 @@ import { test } from 'node:test';
 import { aProfile, aReading } from '../../test/support/builders';
 import { allProfiles } from '../../test/support/checklistServices';
 import { createTestCore } from '../../test/support/core';
+import { markSaved } from '../db/backupFile';
+import { lastSeq } from '../db/journal';
 import { loadProfile, saveProfile } from '../db/wholeProfiles';
 import { markOutgoing } from '../db/outgoing';
 import { insertReading, pageOfReadings } from '../db/readings';
@@ -123,4 +125,11 @@ test('Save does not bring back a profile that was deleted while its editor was o
   await editing.remove(profile.id);
   await assert.rejects(editing.save(profile.id, formOf(profile), profile), /has been deleted/);
   assert.deepEqual(await allProfiles(core), []);
+});
+
+test('a reading that is in a backup file has a copy, and a later one has none', async () => {
+  const { core, profile, editing } = await setUp();
+  await core.db.run(async (sql) => markSaved(sql, profile.id, await lastSeq(sql)));
+  await core.db.run((sql) => insertReading(sql, aReading(profile)));
+  assert.deepEqual(await editing.readingsAtStake(profile.id), { total: 2, notBackedUp: 1 });
 });

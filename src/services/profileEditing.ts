@@ -1,6 +1,6 @@
 import { loadProfile, saveProfile } from '../db/wholeProfiles';
 import { deleteProfile, findProfile, listProfiles, ProfileDeletedError } from '../db/profiles';
-import { countUnsent } from '../db/outgoing';
+import { countWithOnlyCopy } from '../db/backupFile';
 import {
   checkHeading,
   realProfileNamed,
@@ -44,7 +44,7 @@ export function createProfileEditing(core: Core) {
     readingsAtStake: (profileId: string) =>
       core.db.run(async (sql) => ({
         total: (await findProfile(sql, profileId))?.readingCount ?? 0,
-        notBackedUp: (await countUnsent(sql, profileId)).readings,
+        notBackedUp: await countWithOnlyCopy(sql, profileId),
       })),
 
     async remove(profileId: string): Promise<void> {

@@ -90,6 +90,8 @@ test('a profile made by hand, with the keyboard, can be measured', async (t) => 
   await openProfile(page, 'Van');
   await chooseUser(page, 'Driver');
   await storeManually(page, 'Sorbet', '-17', 'Refrozen');
+  await tap(page, 'View Readings');
+  await see(page, 'Readings');
   await button(page, /^Sorbet, Fail/).waitFor();
 });
 

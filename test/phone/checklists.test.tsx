@@ -141,6 +141,8 @@ test('a workbook is imported once its questions are answered, and a group can be
   expect(await screen.findByText('6 items, and 2 rows left out')).toBeTruthy();
   await press(within(screen.getByLabelText('5 °C')).getByRole('radio', { name: 'or below' }));
   expect(button('Confirm')).toBeDisabled();
+  await press(within(screen.getByLabelText('165 °F')).getByRole('radio', { name: 'or below' }));
+  expect(screen.getByText('Check the limits of “Wings”')).toBeTruthy();
   await press(within(screen.getByLabelText('165 °F')).getByRole('radio', { name: 'or above' }));
   await tap(/^FREEZER/);
   fireEvent.changeText(screen.getByLabelText('Limit'), 'max -18 C');

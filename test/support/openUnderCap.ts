@@ -1,14 +1,14 @@
 // Opens the files named on the command line as a phone would, with no Worker, and prints what became of each.
 import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import threads from 'node:worker_threads';
+
+import type * as Opening from '../../src/domain/checklist/openFile';
 
 async function main() {
   Object.assign(threads, { Worker: undefined });
   // Loaded only now, since the unzipping library takes its Worker as it loads.
-  // eslint-disable-next-line @typescript-eslint/no-require-imports
-  const {
-    openFile,
-  }: typeof import('../../src/domain/checklist/openFile') = require('../../src/domain/checklist/openFile');
+  const { openFile }: typeof Opening = createRequire(__filename)('../../src/domain/checklist/openFile');
   const before = process.resourceUsage().maxRSS;
   const outcomes = [];
   for (const path of process.argv.slice(2)) {

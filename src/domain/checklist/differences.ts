@@ -1,5 +1,5 @@
-import { describeLimits, type Limits } from '../limits';
-import { MOST_DECIMALS, unitSign, type Unit } from '../temperature';
+import { describeLimits } from '../limits';
+import { unitSign } from '../temperature';
 import { nameKey } from '../text';
 import { ENTRY_NOUN, LIST_NAMES, type ChecklistGroup, type ChecklistItem } from './checklist';
 import { titleOf, type Entry, type ProfileForm } from './form';
@@ -9,21 +9,15 @@ import { extrasOf } from './item';
 const wasAndNow = (subject: string, was: string | undefined, now: string | undefined) =>
   was === now ? [] : [`${subject}: was ${was || 'none'}, now ${now || 'none'}`];
 
-/** With as many decimals as it takes to show that they differ. */
-function changedLimits(before: Limits, after: ChecklistItem, unit: Unit): string[] {
-  if (before.low === after.low && before.high === after.high) return [];
-  for (let decimals = 1; ; decimals++) {
-    const [was, now] = [before, after].map((limits) => describeLimits(limits, unit, decimals));
-    if (was !== now || decimals === MOST_DECIMALS) return wasAndNow(after.label, was, now);
-  }
-}
-
 function changedItem(old: ChecklistItem, item: ChecklistItem): string[] {
   const was: Record<string, string | undefined> = extrasOf({ ...old, unit: item.unit });
   const extras = Object.entries(extrasOf(item)).flatMap(([part, now]) =>
     wasAndNow(`${item.label}, ${part}`, was[part], now),
   );
-  return [...changedLimits(old, item, item.unit), ...extras];
+  return [
+    ...wasAndNow(item.label, describeLimits(old, item.unit), describeLimits(item, item.unit)),
+    ...extras,
+  ];
 }
 
 /** The entries that both lists have, as they were and are, and those that only one has. */

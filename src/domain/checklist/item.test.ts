@@ -6,6 +6,7 @@ import * as fc from 'fast-check';
 import { anyUnit, gridValue, holds } from '../../../test/support/property';
 import { RANGE_HIGH, RANGE_LOW, UNITS } from '../temperature';
 import { checkTextEntry, EMPTY_FORM, type ItemEntry } from './form';
+import { groupDraftOf, withGroupDraft, withoutGroup } from './groupDraft';
 import {
   blankDraft,
   checkDraft,
@@ -16,6 +17,7 @@ import {
   inUnit,
   withChoice,
   withFiguresKept,
+  withStages,
   withTyped,
   type ItemDraft,
 } from './itemDraft';
@@ -91,6 +93,29 @@ test('every ready choice makes a sound item, and the two stages are those of the
       { to: 5000, minutes: 360 },
     ],
   });
+});
+
+test('timing an item leaves its limits as they are', () => {
+  assert.deepEqual(check(withStages(draftOf(MILK), 1)).entry, {
+    ...MILK,
+    cooling: { stages: [{ to: 5000, minutes: 90 }] },
+  });
+  assert.deepEqual(check(withStages(withStages(draftOf(MILK), 2), 0)).entry, MILK);
+});
+
+test('renaming a group takes its items along, a taken name is refused, and deleting it keeps them', () => {
+  const fridges = { id: 'fridges', name: 'Fridges', times: [420] };
+  const ham = { ...MILK, id: 'ham', label: 'Ham', group: 'Deli' };
+  const form = { ...EMPTY_FORM, groups: [fridges], items: [{ ...MILK, group: 'Fridges' }, ham] };
+  const renamed = (name: string) =>
+    withGroupDraft(form, fridges, { ...groupDraftOf(form, fridges), name }, () => 'new');
+  assert.deepEqual(renamed('Chillers').form, {
+    ...form,
+    groups: [{ ...fridges, name: 'Chillers' }],
+    items: [{ ...MILK, group: 'Chillers' }, ham],
+  });
+  assert.equal(renamed('deli').faults.name, 'This is already in the list');
+  assert.deepEqual(withoutGroup(form, fridges), { ...form, groups: [], items: [MILK, ham] });
 });
 
 test('the editor refuses the label of another item, but not an item its own', () => {

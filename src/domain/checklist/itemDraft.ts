@@ -55,16 +55,17 @@ export const COMMON_LIMITS: Record<Unit, ReadyChoice[]> = {
 const twoStages = (unit: Unit, from: number, firstTo: number, high: number): ReadyChoice => ({
   label: 'Two stages (US)',
   unit,
-  figures: { low: null, from, firstTo, high },
+  figures: { from, firstTo, high },
   timing: { stages: 2, firstMinutes: '120', minutes: '360' },
 });
 const oneStage = (unit: Unit, high: number, minutes: string): ReadyChoice => ({
   label: 'One stage',
   unit,
-  figures: { low: null, from: null, high },
+  figures: { from: null, high },
   timing: { stages: 1, firstMinutes: '', minutes },
 });
 
+/** By their number of stages, from one. */
 export const COOLING_CHOICES: Record<Unit, ReadyChoice[]> = {
   C: [oneStage('C', 8, '90'), twoStages('C', 57, 21, 5)],
   F: [oneStage('F', 41, '240'), twoStages('F', 135, 70, 41)],
@@ -100,6 +101,14 @@ export function withChoice(
     next.untyped[figure] = degrees === null ? undefined : { degrees, unit };
   }
   return next;
+}
+
+/** Times the item by a ready choice, or not at all. A high limit that it has already is never moved. */
+export function withStages(draft: ItemDraft, stages: number): ItemDraft {
+  const choice = COOLING_CHOICES[draft.unit][stages - 1];
+  if (!choice || stages === draft.stages) return { ...draft, stages };
+  const high = isBlank(draft.text.high) ? choice.figures.high : undefined;
+  return withChoice(draft, { ...choice, figures: { ...choice.figures, high } });
 }
 
 export function draftOf(item: ChecklistItem): ItemDraft {

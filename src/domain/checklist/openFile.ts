@@ -36,12 +36,12 @@ export const openPasted = (text: string) =>
   listsIn(text.length > MOST_BYTES ? TOO_LARGE : readSeparated(text));
 
 /** What a file holds, judged by its content and never by its name or type. */
-export async function openFile(bytes: Uint8Array): Promise<FileContent> {
+export async function openFile(bytes: Uint8Array, storedAddresses?: readonly string[]): Promise<FileContent> {
   const startsWith = (mark: number[]) => mark.every((byte, index) => bytes[index] === byte);
   if (bytes.length > MOST_BYTES) return { problems: [TOO_LARGE] };
   if (startsWith(ZIP)) return listsIn(await readWorkbook(bytes));
   if (startsWith(OLD_OFFICE)) return { problems: [OLD_WORKBOOK] };
-  if (looksLikeJson(bytes)) return readChecklist(bytes);
+  if (looksLikeJson(bytes)) return readChecklist(bytes, storedAddresses);
   const text = decodeText(bytes);
   return text === null ? { problems: [NOT_UTF8] } : openPasted(text);
 }

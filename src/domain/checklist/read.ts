@@ -1,7 +1,7 @@
 import type { Node } from 'jsonc-parser';
 import type { z } from 'zod';
 
-import { locationField, MOST_CHARACTERS, MOST_ENTRIES, profileNameField } from '../fields';
+import { emailField, locationField, MOST_CHARACTERS, MOST_ENTRIES, profileNameField } from '../fields';
 import { counted, nameKey, tidy } from '../text';
 import {
   ENTRY_NOUN,
@@ -31,6 +31,7 @@ const PROFILE_SHAPE = '"profile": {"name": "Main kitchen"}';
 interface Pass extends JsonFile {
   complain(node: Node, subject: string, fault: string): void;
   ignoredKeys: Set<string>;
+  storedAddresses: readonly unknown[];
 }
 
 type FileList = ListName | 'groups';
@@ -110,7 +111,8 @@ function readTexts(pass: Pass, list: TextListName, node: Node | undefined): stri
   const firstWith = repeatFinder();
   return entriesOf(pass, list, node).flatMap((entry, index) => {
     const subject = subjectOf(list, textOf(pass, entry), index);
-    const text = readText(pass, entry, subject, TEXT_FIELD[list]);
+    const isStored = list === 'recipients' && pass.storedAddresses.includes(entry.value);
+    const text = readText(pass, entry, subject, isStored ? emailField : TEXT_FIELD[list]);
     if (text === undefined) return [];
     const first = firstWith(text, entry);
     // Two users of one name may be two people. A repeated note or address says nothing new.
@@ -236,8 +238,11 @@ function readProfile(pass: Pass, node: Node | undefined): Pick<Checklist, 'name'
 
 export type ChecklistOutcome = { checklist: Checklist; ignoredKeys: string[] } | { problems: string[] };
 
-/** The whole checklist, or all that is wrong with it in the order of its lines: never a part. */
-export function readChecklist(bytes: Uint8Array): ChecklistOutcome {
+/**
+ * The whole checklist, or all that is wrong with it in the order of its lines: never a part.
+ * An address that is stored already is taken in any form, so that an export can always be imported again.
+ */
+export function readChecklist(bytes: Uint8Array, storedAddresses: readonly string[] = []): ChecklistOutcome {
   if (bytes.length > MOST_BYTES) return { problems: [TOO_LARGE] };
   const file = parseJsonFile(bytes);
   if (typeof file === 'string') return { problems: [file] };
@@ -246,6 +251,7 @@ export function readChecklist(bytes: Uint8Array): ChecklistOutcome {
   const pass: Pass = {
     ...file,
     ignoredKeys: new Set(),
+    storedAddresses,
     complain(node, subject, fault) {
       const line = file.lineOf(node);
       problems.push({ line, text: `Line ${line}, ${subject}: ${fault}` });

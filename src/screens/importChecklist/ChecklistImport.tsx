@@ -8,7 +8,7 @@ import { describeSchedule } from '../../domain/checklist/group';
 import { counted, someOf } from '../../domain/text';
 import { useNamesake } from '../../hooks/useNamesake';
 import { ImportConfirmation } from './ImportConfirmation';
-import { itemLine, itemSections, ReviewList } from './ReviewList';
+import { itemLine, ReviewList } from './ReviewList';
 
 function Contents({ checklist }: { checklist: Checklist }) {
   const { listed } = useNamesake(checklist.name);
@@ -43,7 +43,7 @@ interface ChecklistImportProps {
 export function ChecklistImport({ checklist, ignoredKeys, onChooseAnother }: ChecklistImportProps) {
   const sections = useMemo(
     () => ({
-      ...itemSections(checklist.items.map(itemLine)),
+      Items: checklist.items.map(itemLine),
       Groups: (checklist.groups ?? []).map((group) => ({
         title: group.name,
         detail: group.times ? describeSchedule(group) : 'No times are given',

@@ -84,8 +84,8 @@ export function ImportConfirmation({
       )}
       {keepsExtras && (
         <ListRow
-          title="Remove what the file leaves out"
-          detail="Otherwise its groups, times, questions and cooling stay"
+          title="Clear groups, times, questions and cooling"
+          detail="Only those that this file does not mention"
           choice={{ role: 'checkbox', checked: dropsExtras }}
           onPress={() => setDropsExtras(!dropsExtras)}
         />

@@ -2,11 +2,13 @@ import { memo, type ReactNode } from 'react';
 import { FlatList, Pressable, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Words } from '../../components/Words';
 import type { ChecklistItem } from '../../domain/checklist/checklist';
 import { describeItem } from '../../domain/checklist/differences';
 import { whyUnlikely } from '../../domain/checklist/unlikely';
+import { someOf } from '../../domain/text';
 
 export interface ReviewLine {
   title: string;
@@ -20,12 +22,6 @@ export const itemLine = (item: ChecklistItem): ReviewLine => ({
   title: item.label,
   detail: describeItem(item),
   caution: whyUnlikely(item),
-});
-
-/** The items under their headings, with the doubtful ones first, where they will be seen. */
-export const itemSections = (lines: ReviewLine[]) => ({
-  'Check these limits': lines.filter(({ caution }) => caution),
-  Items: lines.filter(({ caution }) => !caution),
 });
 
 const Line = memo(function Line({ title, detail, remarks = [], caution, onPress }: ReviewLine) {
@@ -73,11 +69,36 @@ interface ReviewListProps extends ReviewFrame {
 
 /** The one review that every kind of file, and pasted rows, lead to. */
 export function ReviewList({ title, header, footer, sections, children }: ReviewListProps) {
-  const entries = Object.entries(sections).flatMap(([heading, lines]) =>
+  // Doubtful limits come first, and are named beside Confirm, which is in view before they are.
+  const doubtful = Object.values(sections)
+    .flat()
+    .filter(({ caution }) => caution);
+  const sound = Object.entries(sections).map(
+    ([heading, lines]) => [heading, lines.filter(({ caution }) => !caution)] as const,
+  );
+  const entries = [['Check these limits', doubtful] as const, ...sound].flatMap(([heading, lines]) =>
     lines.length > 0 ? [heading, ...lines] : [],
   );
+  const doubt = doubtful.length > 0 && (
+    <Notice
+      look="caution"
+      text={`Check the limits of ${someOf(
+        doubtful.map((line) => line.title),
+        1,
+      )}`}
+    />
+  );
   return (
-    <Screen title={title} scroll={false} footer={footer}>
+    <Screen
+      title={title}
+      scroll={false}
+      footer={
+        <>
+          {doubt}
+          {footer}
+        </>
+      }
+    >
       <FlatList
         tabIndex={0}
         data={entries}

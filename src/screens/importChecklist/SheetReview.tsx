@@ -5,7 +5,7 @@ import type { RowOutcome } from '../../domain/checklist/sheet/readSheet';
 import { counted } from '../../domain/text';
 import { ColumnsStep } from './ColumnsStep';
 import { Questions } from './Questions';
-import { itemLine, itemSections, ReviewList, type ReviewFrame, type ReviewLine } from './ReviewList';
+import { itemLine, ReviewList, type ReviewFrame, type ReviewLine } from './ReviewList';
 import { RowSheet } from './RowSheet';
 import { SheetChoice } from './SheetChoice';
 import type { SheetState } from './useSheetReading';
@@ -26,7 +26,7 @@ function sectionsOf(rows: RowOutcome[], open: (row: RowOutcome) => void) {
   return {
     'Left out': linesOf('leftOut'),
     Groups: linesOf('group'),
-    ...itemSections(linesOf('item', 'waiting')),
+    Items: linesOf('item', 'waiting'),
   };
 }
 
@@ -51,7 +51,7 @@ export function SheetReview({ title, header, footer, state }: ReviewFrame & { st
     );
 
   const leftOut = sections['Left out'].length;
-  const found = counted(reading.rows.length - leftOut - sections.Groups.length, 'item');
+  const found = counted(sections.Items.length, 'item');
   return (
     <ReviewList
       title={title}

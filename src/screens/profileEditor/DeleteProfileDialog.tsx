@@ -16,8 +16,8 @@ function describeLoss({ total, notBackedUp }: { total: number; notBackedUp: numb
   const loss = `This removes its ${counted(total, 'reading')} from this device for good.`;
   if (practice) return loss;
   if (notBackedUp >= total) return `${loss} There is no other copy.`;
-  if (notBackedUp === 0) return `${loss} The backup keeps its copy.`;
-  return `${loss} With no other copy: ${counted(notBackedUp, 'reading')}. The backup keeps the rest.`;
+  if (notBackedUp === 0) return `${loss} A backup has them all.`;
+  return `${loss} With no other copy: ${counted(notBackedUp, 'reading')}. A backup has the rest.`;
 }
 
 interface DeleteProfileDialogProps {

@@ -7,11 +7,12 @@ import { Segments } from '../../components/Segments';
 import { Words } from '../../components/Words';
 import {
   COOLING_CHOICES,
-  withChoice,
+  withStages,
   withTyped,
   type DraftField,
   type ItemDraft,
 } from '../../domain/checklist/itemDraft';
+import { unitSign } from '../../domain/temperature';
 import { nameKey } from '../../domain/text';
 import { FieldRow } from './FieldRow';
 
@@ -31,14 +32,11 @@ interface ItemOptionsProps {
 
 /** What an item may have besides its limits. */
 export function ItemOptions({ draft, groupNames, field, degrees, onChange }: ItemOptionsProps) {
-  const choices = COOLING_CHOICES[draft.unit];
-  const timings = [{ label: 'None' }, ...choices].map(({ label }, value) => ({ label, value }));
-
-  function setStages(stages: number) {
-    const choice = choices[stages - 1];
-    if (stages !== draft.stages) onChange(choice ? withChoice(draft, choice) : { ...draft, stages });
-  }
-
+  const timings = [{ label: 'None' }, ...COOLING_CHOICES[draft.unit]].map(({ label }, value) => ({
+    label,
+    value,
+  }));
+  const { high } = draft.text;
   return (
     <>
       {field('group', { label: 'Group', placeholder: 'None' })}
@@ -59,7 +57,12 @@ export function ItemOptions({ draft, groupNames, field, degrees, onChange }: Ite
       )}
       {field('ask', { label: 'Question before storing', placeholder: 'None', hint: 'Such as “Which dish?”' })}
       <Section title="Timed cooling">
-        <Segments label="Timed cooling" options={timings} value={draft.stages} onChange={setStages} />
+        <Segments
+          label="Timed cooling"
+          options={timings}
+          value={draft.stages}
+          onChange={(stages) => onChange(withStages(draft, stages))}
+        />
         {draft.stages > 0 &&
           field('from', { label: 'Clock starts at', placeholder: 'The first measurement', ...degrees })}
         {draft.stages > 1 && (
@@ -71,7 +74,9 @@ export function ItemOptions({ draft, groupNames, field, degrees, onChange }: Ite
         {draft.stages > 0 &&
           field('minutes', {
             label: 'Down to the high limit within',
-            hint: 'Counted from the start',
+            hint: high
+              ? `To ${high} ${unitSign(draft.unit)}, counted from the start`
+              : 'Counted from the start',
             ...MINUTES,
           })}
       </Section>

@@ -60,7 +60,8 @@ function bounded(bytes: Uint8Array): Uint8Array | undefined {
     cells += cellsSpanned(sheetXml);
     parts[name] = strToU8(sheetXml);
   }
-  return cells > MOST_CELLS ? undefined : zipSync(parts, { level: 0 });
+  // An archive cannot be dated before 1980, as a phone's clock may be.
+  return cells > MOST_CELLS ? undefined : zipSync(parts, { level: 0, mtime: '2000-01-01' });
 }
 
 /** A spreadsheet program makes a date of "1-4". It is written so that no limit can be read from it. */
