@@ -22,6 +22,7 @@ import { deviceCrashReporter } from './src/platform/crashReporter';
 import { appForeground } from './src/platform/foreground';
 import { deviceExportFiles } from './src/platform/exportFiles';
 import { keepOfflineCopy, takeUpNewVersion } from './src/platform/offlineCopy';
+import { deviceNotifier } from './src/platform/notifier';
 import { devicePrinter } from './src/platform/printer';
 import { claimRecords, recordsAreKept } from './src/platform/recordsClaim';
 import { deviceRecordsFile } from './src/platform/recordsFile';
@@ -63,6 +64,7 @@ async function launch() {
       files: deviceChecklistFiles,
       exportFiles: deviceExportFiles,
       printer: devicePrinter,
+      notifier: deviceNotifier,
       crashReporter: deviceCrashReporter,
       backupDevices,
       recordsAreKept,

@@ -69,6 +69,8 @@ module.exports = {
     },
     // Most kitchens have no other backup than the phone's own.
     allowBackup: true,
+    // Without it, Android may hold a cooling reminder back for many minutes.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
       (name) => `android.permission.${name}`,
     ),
@@ -104,6 +106,7 @@ module.exports = {
     // With its link in both variants, the development server could open the real app.
     ['expo-dev-client', { addGeneratedScheme: development }],
     './plugins/withFreshIntents',
+    './plugins/withoutPush',
     ...(firebase.android || firebase.ios ? [withFirebase] : []),
   ],
 };

@@ -3,7 +3,14 @@ import { test } from 'node:test';
 
 import { readSettings } from './settings';
 
-const DEFAULTS = { unit: 'F', windowS: 3, tolerance: 200, skipNotesOnPass: false, diagnostics: false };
+const DEFAULTS = {
+  unit: 'F',
+  windowS: 3,
+  tolerance: 200,
+  skipNotesOnPass: false,
+  diagnostics: false,
+  remindersOff: [],
+};
 
 test("absent or damaged settings fall back to the defaults, in the region's unit", () => {
   for (const stored of [null, 'junk', [], {}]) assert.deepEqual(readSettings(stored, 'F'), DEFAULTS);

@@ -14,6 +14,8 @@ const settingsSchema = (regionalUnit: Unit) =>
     tolerance: z.int().min(TOLERANCE.least).max(TOLERANCE.most).catch(200),
     skipNotesOnPass: z.boolean().catch(false),
     diagnostics: z.boolean().catch(false),
+    /** The ids of the profiles that this phone does not remind of. */
+    remindersOff: z.array(z.string()).catch([]),
   });
 
 export type Settings = z.infer<ReturnType<typeof settingsSchema>>;

@@ -2,6 +2,7 @@ import { prepareDatabase } from '../db/prepare';
 import type { Unit } from '../domain/temperature';
 import type { DateStyle } from '../domain/time';
 import type { CrashReporter } from '../platform/crashReporter.types';
+import type { Notifier } from '../platform/notifier.types';
 import { createAccuracy } from './accuracy';
 import { createCloudBackup } from './backup';
 import { createBackupFile } from './backupFile';
@@ -17,6 +18,7 @@ import { createProfileEditing } from './profileEditing';
 import { createProfiles } from './profiles';
 import { createReadings } from './readings';
 import type { Recovery } from './recovery';
+import { createReminders } from './reminders';
 import { createSettings } from './settings';
 import { createUserInHand } from './userInHand';
 
@@ -31,6 +33,7 @@ type Devices = Pick<Core, 'clock' | 'newId'> &
     unit: Unit;
     dateStyle: DateStyle;
     crashReporter: CrashReporter;
+    notifier: Notifier;
     backupDevices: Parameters<typeof createCloudBackup>[1];
   };
 
@@ -59,6 +62,7 @@ export async function createServices(devices: Devices) {
     measuring: createMeasuring(core, { ...devices, probes, settings, userInHand, day }),
     batches: createBatches(core),
     accuracy: createAccuracy(core),
+    reminders: createReminders(core, { ...devices, settings }),
     profileEditing: createProfileEditing(core),
     checklists: createChecklists(core, devices),
     exports: createExports(core, devices),

@@ -26,7 +26,12 @@ function introspect(extraFiles: Record<string, string>) {
   const config = JSON.parse(expo('config --type introspect --json', extraFiles).output);
   const { android, ios } = config._internal.modResults;
   const plugins = Object.keys(config._internal.pluginHistory);
-  return { plugins, manifest: android.manifest.manifest, infoPlist: ios.infoPlist };
+  return {
+    plugins,
+    manifest: android.manifest.manifest,
+    infoPlist: ios.infoPlist,
+    entitlements: ios.entitlements,
+  };
 }
 
 type Element = { $: Record<string, string> };
@@ -38,7 +43,7 @@ const FIREBASE_FILES = {
 
 for (const withFirebase of [false, true]) {
   test(`the phone builds ask for only what the app needs, ${withFirebase ? 'with' : 'without'} Firebase files`, () => {
-    const { plugins, manifest, infoPlist } = introspect(withFirebase ? FIREBASE_FILES : {});
+    const { plugins, manifest, infoPlist, entitlements } = introspect(withFirebase ? FIREBASE_FILES : {});
     assert.equal(plugins.includes('@react-native-firebase/crashlytics'), withFirebase);
 
     const asked = [...manifest['uses-permission'], ...manifest['uses-permission-sdk-23']]
@@ -54,6 +59,7 @@ for (const withFirebase of [false, true]) {
       'BLUETOOTH_CONNECT',
       'BLUETOOTH_SCAN',
       'INTERNET',
+      'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
     ]);
     const [application] = manifest.application;
@@ -62,6 +68,17 @@ for (const withFirebase of [false, true]) {
       application.$['android:dataExtractionRules'],
       undefined,
       'the database stays in the system backup',
+    );
+    assert.deepEqual(entitlements, {}, 'no push');
+    assert.deepEqual(
+      application.service.map(
+        ({ $ }: Element) => `${$['tools:node']} ${$['android:name']!.split('.').at(-1)}`,
+      ),
+      ['remove ExpoFirebaseMessagingService', 'remove FirebaseMessagingService'],
+    );
+    assert.match(
+      JSON.stringify(application['meta-data']),
+      /messaging_auto_init_enabled","android:value":"false"/,
     );
     const filters = JSON.stringify(application.activity[0]['intent-filter']);
     for (const type of ['application/json', 'spreadsheetml.sheet', 'text/csv', 'text/tab-separated-values'])

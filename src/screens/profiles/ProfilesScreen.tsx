@@ -11,6 +11,7 @@ import { Pending } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
 import { useOpenedChecklists } from '../../hooks/useOpenedChecklists';
 import { useProfiles } from '../../hooks/useProfiles';
+import { useReminders } from '../../hooks/useReminders';
 import { useServices } from '../../hooks/useServices';
 import { BackupNotices } from '../backup/BackupNotices';
 import { OnlyCopyNotice } from '../backupFile/OnlyCopyNotice';
@@ -22,6 +23,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
   const services = useServices();
   const profiles = useProfiles();
   useOpenedChecklists();
+  useReminders();
 
   const measure = (profileId: string) => navigation.navigate('Measure', { profileId });
   const practise = useMutation({ mutationFn: () => services.profiles.openPractice(), onSuccess: measure });

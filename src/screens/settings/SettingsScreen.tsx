@@ -17,6 +17,7 @@ import { useSettings } from '../../hooks/useSettings';
 import { BackupSection } from '../backup/BackupSection';
 import { DiagnosticsSection } from '../backup/DiagnosticsSection';
 import { RecordsSection } from './RecordsSection';
+import { RemindersSection } from './RemindersSection';
 import { StepperRow } from './StepperRow';
 
 const TOLERANCE_STEP = 100;
@@ -74,6 +75,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           onPress={() => change({ skipNotesOnPass: !skipNotesOnPass })}
         />
       </Section>
+      <RemindersSection onChange={change} />
       <RecordsSection />
       <BackupSection />
       <DiagnosticsSection />

@@ -1,0 +1,31 @@
+import { StackActions, useNavigation, useNavigationState } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useServices } from './useServices';
+import { useStored } from './useStored';
+
+export const useRemindable = () => useStored(['profiles'], ['remindable'], useServices().reminders.profiles);
+
+export const useReminderAccess = () => useStore(useServices().reminders.store, ({ access }) => access);
+
+/** Plans reminders, and opens the task of each that is tapped. Call it once, in a screen that is always mounted. */
+export function useReminders() {
+  const { reminders, measuring } = useServices();
+  const navigation = useNavigation();
+  const errand = useStore(reminders.store, ({ opened }) => opened);
+  const inStack = (screen: string) => (state: { routes: { name: string }[] }) =>
+    state.routes.some(({ name }) => name === screen);
+  const measureOpen = useNavigationState(inStack('Measure'));
+  // The task waits for a reading under way, and for an editor that would lose its typing.
+  const editing = useNavigationState(inStack('ProfileEditor'));
+  const waits = useStore(measuring.capture.store, ({ flow }) => !!errand && flow.step !== 'idle') || editing;
+
+  useEffect(() => reminders.start(), [reminders]);
+  useEffect(() => {
+    if (!errand || waits) return;
+    reminders.markOpened();
+    if (measureOpen) navigation.dispatch(StackActions.popTo('Measure', errand));
+    else navigation.navigate('Measure', errand);
+  }, [errand, waits, measureOpen, reminders, navigation]);
+}

@@ -1,0 +1,69 @@
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+
+import type { Errand } from '../domain/reminders';
+import type { Notifier } from './notifier.types';
+
+const channelId = 'reminders';
+
+// Without a handler, one that falls due while the app is in front is dropped.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Android shows none without a channel. On iOS this does nothing. */
+const openChannel = () =>
+  Notifications.setNotificationChannelAsync(channelId, {
+    name: 'Checks and cooling',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+
+export const deviceNotifier: Notifier = {
+  caveat:
+    Platform.OS === 'android' && Platform.Version >= 31
+      ? 'Reminders may come late unless "Alarms & reminders" is allowed in the system settings for this app.'
+      : null,
+
+  async access() {
+    // Android 13 reports "denied" before it has ever asked, so the status alone does not tell.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    return granted ? 'granted' : canAskAgain ? 'unasked' : 'refused';
+  },
+
+  async ask() {
+    await openChannel();
+    await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+  },
+
+  openSettings: () => Linking.openSettings(),
+
+  async schedule(identifier, { instant, title, body, errand }) {
+    await openChannel();
+    await Notifications.scheduleNotificationAsync({
+      identifier,
+      content: { title, body, sound: true, data: { errand } },
+      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: instant, channelId },
+    });
+  },
+
+  cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+  cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+
+  onOpened(listener) {
+    function take(response: Notifications.NotificationResponse | null) {
+      const errand = response?.notification.request.content.data?.errand;
+      if (!errand) return;
+      // The library would give the same tap again each time that it is asked.
+      Notifications.clearLastNotificationResponse();
+      listener(errand as Errand);
+    }
+    take(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(take);
+    return () => subscription.remove();
+  },
+};

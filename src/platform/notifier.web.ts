@@ -1,0 +1,41 @@
+import type { Errand } from '../domain/reminders';
+import type { Notifier } from './notifier.types';
+
+const ACCESS = { granted: 'granted', default: 'unasked', denied: 'refused' } as const;
+
+// A page that is not served over https has neither.
+const worker =
+  'Notification' in window ? (navigator.serviceWorker as ServiceWorkerContainer | undefined) : undefined;
+
+const timers = new Map<string, ReturnType<typeof setTimeout>>();
+
+async function cancel(id: string) {
+  clearTimeout(timers.get(id));
+  timers.delete(id);
+}
+
+export const deviceNotifier: Notifier = {
+  caveat: 'In a browser, reminders show only while the app is open.',
+  access: async () => (worker ? ACCESS[Notification.permission] : 'refused'),
+  ask: async () => void (await Notification.requestPermission()),
+  openSettings: null,
+
+  async schedule(tag, { instant, title, body, errand }) {
+    // On Android only a service worker may show one. It passes a tap back as a message.
+    const show = async () => (await worker?.ready)?.showNotification(title, { body, tag, data: { errand } });
+    timers.set(
+      tag,
+      setTimeout(() => void show().catch(() => {}), instant - Date.now()),
+    );
+  },
+
+  cancel,
+  cancelAll: async () => void (await Promise.all([...timers.keys()].map(cancel))),
+
+  onOpened(listener) {
+    const take = ({ data }: MessageEvent<{ errand?: Errand } | null>) =>
+      data?.errand && listener(data.errand);
+    worker?.addEventListener('message', take);
+    return () => worker?.removeEventListener('message', take);
+  },
+};

@@ -1,0 +1,96 @@
+import { act, cleanup, screen } from '@testing-library/react-native';
+
+import { insertEntries } from '../../src/db/entries';
+import { stampOf } from '../../src/domain/time';
+import { aProfile, NOON } from '../support/builders';
+import { aBatchStart, aCoolingItem } from '../support/cooling';
+import { aGroup, inGroup } from '../support/dayFacts';
+import { notifications } from './__mocks__/expo-notifications';
+import { records } from './__mocks__/expo-sqlite';
+import { chooseUser, elapse, enterManually, launchApp, press, seed, tap } from './support/app';
+
+beforeEach(notifications.reset);
+
+const MINUTE = 60_000;
+const SOON = NOON + 10 * MINUTE;
+const localTime = (instant: number) => new Date(instant).toTimeString().slice(0, 5);
+const timedKitchen = () =>
+  aProfile({ items: inGroup('Fridges', ['Walk-in']), groups: [aGroup('Fridges', [localTime(SOON)])] });
+const pending = () => [...notifications.pending.values()].sort((a, b) => a.trigger.date - b.trigger.date);
+
+async function start() {
+  await launchApp();
+  await elapse(3000);
+}
+
+test('a checklist with no times never asks for notifications, and Settings says nothing of them', async () => {
+  await seed(aProfile());
+  await start();
+  await tap('Settings');
+  expect([notifications.timesAsked, pending(), screen.queryByText('Reminders')]).toEqual([0, [], null]);
+});
+
+test('a tap on the reminder that started the app opens its check, and doing the check takes it back', async () => {
+  await seed(timedKitchen());
+  await start();
+  const [first] = pending();
+  expect([notifications.timesAsked, pending().length, first!.trigger.date]).toEqual([1, 8, SOON]);
+  expect(first!.content.body).toBe('Harbour Kitchen · Check due');
+  expect(await notifications.handler!.handleNotification(null as never)).toMatchObject({
+    shouldShowBanner: true,
+  });
+
+  cleanup();
+  notifications.tap(first!);
+  await start();
+  expect(screen.getByTestId('item-picker')).toHaveTextContent(/Fridges.*Walk-in/);
+  await chooseUser();
+  await enterManually('3');
+  await tap('Skip');
+  await elapse(4000);
+  expect([pending().length, pending()[0]!.trigger.date > SOON]).toEqual([7, true]);
+
+  cleanup();
+  await start();
+  expect(screen.queryByTestId('item-picker')).toBeNull();
+});
+
+test('a tap waits for the reading under way, and then opens its batch', async () => {
+  const item = aCoolingItem();
+  const profile = timedKitchen();
+  await seed({ ...profile, items: [...profile.items, item] });
+  await insertEntries(records.sql, [
+    aBatchStart(profile.id, { itemId: item.id, ...stampOf(new Date(NOON)) }),
+  ]);
+  await start();
+  const cooling = pending().filter(({ content }) => content.title === 'Cooling: chicken stock');
+  expect(cooling.map(({ trigger }) => (trigger.date - NOON) / MINUTE)).toEqual([60, 100, 120]);
+
+  act(() => notifications.tap(pending()[0]!));
+  await elapse(1000);
+  await chooseUser();
+  await enterManually('3');
+  act(() => notifications.tap(cooling[0]!));
+  await elapse(1000);
+  expect(screen.getByTestId('item-picker', { includeHiddenElements: true })).toHaveTextContent(/Walk-in/);
+  await tap('Skip');
+  await elapse(4000);
+  expect(screen.getByTestId('item-picker')).toHaveTextContent(/chicken stock/);
+});
+
+test('refused, the app works and says so in Settings; and a profile can be turned off', async () => {
+  notifications.answer = 'refused';
+  await seed(timedKitchen());
+  await start();
+  await tap('Settings');
+  expect([pending(), notifications.timesAsked]).toEqual([[], 1]);
+  expect(screen.getByText('Notifications are not allowed')).toBeOnTheScreen();
+
+  notifications.permission = 'granted';
+  const toggle = async () => {
+    await press(screen.getByRole('switch', { name: /^Harbour Kitchen/ }));
+    await elapse(3000);
+    return pending().length;
+  };
+  expect([await toggle(), await toggle(), await toggle()]).toEqual([0, 8, 0]);
+});
