@@ -13,7 +13,7 @@ import { selectEntries } from './entries';
 import { failsOfReadings } from './fails';
 import { profileKey, wordAt } from './keys';
 import { withFails } from './listedReadings';
-import { ProfileDeletedError } from './profiles';
+import { findProfile, ProfileDeletedError } from './profiles';
 import { deletedReadings, LOCATION, newestFirst, pageOfReadings, selectReadings } from './readings';
 import { countReadings } from './tallies';
 import { loadProfile } from './wholeProfiles';
@@ -25,8 +25,9 @@ export async function exportedProfile(sql: Sql, profileId: string): Promise<Reco
     `SELECT name FROM projections WHERE profile = ${profileKey()}`,
     [profileId],
   );
-  if (!profile || !shared) throw new ProfileDeletedError();
-  return { ...profile, name: shared.name, restoring: false };
+  const listed = await findProfile(sql, profileId);
+  if (!profile || !shared || !listed) throw new ProfileDeletedError();
+  return { ...profile, name: shared.name, restoring: listed.restoring };
 }
 
 export const contentsOf = async (sql: Sql, filter: ReadingFilter, now: Stamp): Promise<RecordContents> => ({

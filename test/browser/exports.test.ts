@@ -5,30 +5,24 @@ import { test, type TestContext } from 'node:test';
 import { parse } from 'papaparse';
 import type { Page } from 'playwright-core';
 
+import { aProfile } from '../support/builders';
 import { serveApp } from './support/app';
 import { assertAccessible } from './support/browser';
-import {
-  button,
-  chooseUser,
-  importChecklist,
-  openProfile,
-  see,
-  shieldDown,
-  shown,
-  storeManually,
-  tap,
-} from './support/jobs';
+import { button, importChecklist, openProfile, see, shieldDown, shown, tap } from './support/jobs';
+import { viewSeeded } from './support/records';
+import { longRecord, OLDEST } from './support/scrolling';
 
 const openApp = serveApp();
 
 async function openReadings(t: TestContext, values: number[]) {
   const { page } = await openApp(t);
-  await importChecklist(page);
-  await openProfile(page);
-  await chooseUser(page);
-  for (const value of values)
-    await storeManually(page, 'Whole milk', String(value), value > 5 ? 'Discarded' : 'Skip');
-  await tap(page, 'View Readings');
+  const readings = values.map((value, n) => ({
+    value: value * 1000,
+    instant: Date.now() - values.length + n,
+    source: 'manual' as const,
+    note: value > 5 ? 'Discarded' : null,
+  }));
+  await viewSeeded(page, aProfile(), readings);
   return page;
 }
 
@@ -83,7 +77,10 @@ test('acceptance 9: the failed readings go to two ticked recipients as a CSV of 
 });
 
 test('acceptance 10: with no readings there is nothing to send, and E-mail is disabled', async (t) => {
-  const page = await openReadings(t, []);
+  const { page } = await openApp(t);
+  await importChecklist(page);
+  await openProfile(page);
+  await tap(page, 'View Readings');
   await see(page, 'No readings to send');
   assert.ok(await button(page, 'E-mail results').isDisabled());
   assert.ok(await button(page, 'Print').isDisabled());
@@ -208,4 +205,20 @@ test('Week sheet previews each day, then prints the grid on its side', async (t)
     '9.2 solid',
   );
   assert.match((await sheet.locator('style').textContent())!, /size: landscape/);
+});
+
+test('the preview scrolls to its oldest row, and holds only those near the screen', async (t) => {
+  const { page } = await openApp(t);
+  await viewSeeded(page, aProfile(), longRecord(400));
+  await tap(page, 'Print');
+  const preview = page.getByRole('group', { name: 'Preview' });
+  const oldest = preview.getByText(OLDEST);
+  await preview.waitFor();
+  await page.waitForFunction((label) => {
+    const list = document.querySelector('[aria-label=Preview]')!;
+    list.scrollTop += 300;
+    return list.textContent!.includes(label);
+  }, OLDEST);
+  await oldest.scrollIntoViewIfNeeded();
+  assert.ok((await preview.getByText('Whole milk').count()) < 250);
 });

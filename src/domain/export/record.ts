@@ -1,5 +1,6 @@
 import type { AccuracyCheck } from '../accuracy/check';
 import { isFail, type Batch } from '../cooling/batch';
+import { describeBatchCounts } from '../cooling/words';
 import type { Profile, ProfileHeading } from '../profile';
 import type { ReadingCounts, ReadingFilter } from '../reading';
 import { describeCounts } from '../remarks';
@@ -56,9 +57,8 @@ export interface RecordSummary {
   warnings: string[];
 }
 
-export const describeBatchCount = (batches: readonly Batch[]) =>
-  batches.length > 0 &&
-  `${batches.length.toLocaleString('en')} cooling ${batches.length === 1 ? 'batch' : 'batches'}, ${batches.filter(isFail).length} failed`;
+export const tallyOfBatches = (batches: readonly Batch[]) =>
+  describeBatchCounts({ total: batches.length, failed: batches.filter(isFail).length });
 
 export function summarise(filter: ReadingFilter, contents: RecordContents, dates: DateStyle): RecordSummary {
   const { profile, counts, batches, accuracyChecks } = contents;
@@ -71,7 +71,7 @@ export function summarise(filter: ReadingFilter, contents: RecordContents, dates
   const inaccurate = accuracyChecks.filter(({ passed }) => !passed).length;
   const tally = [
     describeCounts(counts),
-    describeBatchCount(batches),
+    tallyOfBatches(batches),
     accuracyChecks.length > 0 && `${counted(accuracyChecks.length, 'probe check')}, ${inaccurate} failed`,
   ];
   return {

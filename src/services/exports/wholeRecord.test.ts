@@ -16,6 +16,7 @@ import { openSql } from '../../../test/support/sqlite';
 import { readDays } from '../../db/days';
 import { addEntries, pageOfEntries } from '../../db/journal';
 import { findProfile } from '../../db/profiles';
+import { setRestoring } from '../../db/streams';
 import { saveProfile } from '../../db/wholeProfiles';
 import { toGrid, UNITS } from '../../domain/temperature';
 import { createDateStyle } from '../../domain/time';
@@ -269,6 +270,25 @@ test('both prints show a sign-off, and that its day has changed since', async ()
   assert.deepEqual(rowsUnder('Signed off', await kitchen.print('sheet')), [
     ['Not signed off', changed, 'Not signed off'],
   ]);
+});
+
+test('an unfinished restore is said in every file, the mail and each print, until it ends', async () => {
+  const kitchen = await openKitchen();
+  await kitchen.read(MILK, at('07:00'));
+  await addSeries(kitchen);
+  async function everything() {
+    const files = await kitchen.mail();
+    const said = files.flatMap(({ name, rows, message }) => [
+      name,
+      message!.subject,
+      ...rows.map(({ profile }) => profile!),
+    ]);
+    return [...said, textOf(await kitchen.print('list')), textOf(await kitchen.print('sheet'))];
+  }
+  await setRestoring(kitchen.core.sql, [kitchen.profile.id], true);
+  for (const text of await everything()) assert.match(text, /RESTORE.UNFINISHED/);
+  await setRestoring(kitchen.core.sql, [kitchen.profile.id], false);
+  for (const text of await everything()) assert.doesNotMatch(text, /restor/i);
 });
 
 test('another phone writes the same bytes, whatever its language, its suffix and the order of arrival', async () => {

@@ -2,7 +2,7 @@ import { missedIn, type DayRecord } from '../../day/days';
 import type { StoredReading } from '../../reading';
 import { describeCounts } from '../../remarks';
 import { counted } from '../../text';
-import { describeBatchCount } from '../record';
+import { tallyOfBatches } from '../record';
 import { readingsOf, type Week } from './week';
 
 const failedIn = (readings: StoredReading[]) => readings.filter(({ result }) => result === 'F').length;
@@ -23,7 +23,7 @@ export function describeWeek(week: Week): string {
     }),
     done + missed > 0 && `${done} of ${counted(done + missed, 'check')} done, ${missed} missed`,
     unanswered > 0 && `${counted(unanswered, 'fail')} with no action recorded`,
-    describeBatchCount(week.batches),
+    tallyOfBatches(week.batches),
   ]
     .filter(Boolean)
     .join(' · ');
