@@ -58,7 +58,7 @@ for (const [name, viewport, textScale] of [
   });
 }
 
-test('the list of 500 items opens at item 300, and scrolls on to the last without jumping back', async (t) => {
+test('the list of 500 items opens at item 300, and scrolls from there to either end', async (t) => {
   const { page } = await openApp(t);
   await importChecklist(page, checklistOf(500));
   await openProfile(page);
@@ -73,8 +73,10 @@ test('the list of 500 items opens at item 300, and scrolls on to the last withou
       await list.getByText(label, { exact: true }).elementHandle(),
     );
   await waitForSight('Food 300');
-  await list.evaluate((element) => element.scrollTo(0, element.scrollHeight));
+  await list.evaluate((element) => (element.scrollTop = element.scrollHeight));
   await waitForSight('Food 500');
+  await list.evaluate((element) => (element.scrollTop = 0));
+  await waitForSight('Food 1');
 });
 
 test('To do, the grouped list, a question and the offer of a recheck are accessible', async (t) => {

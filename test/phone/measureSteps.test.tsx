@@ -144,14 +144,14 @@ test('the box tells how much of a round is measured, and one tap goes to what is
 
 test('a check starts from To do, and Not in use asks for a name when none is in hand', async () => {
   await openKitchen(FRIDGES);
-  expect(button('Today')).toHaveTextContent(/1$/);
+  expect(byId('today')).toHaveTextContent(/1$/);
   await tap(/^Fridges, 12:00, Due/);
   expect(byId('item-picker')).toHaveTextContent(/Fridges, 12:00 · 1 of 2Fridge 1/);
   await tap('Not in use');
   await tap('Late shift');
   await tap('Not in use');
   expect(byId('item-picker')).toHaveTextContent(/Fridges, 12:00 · Done0 passed, 0 failed, 2 not in use/);
-  expect(button('Today')).not.toHaveTextContent(/\d/);
+  expect(byId('today')).not.toHaveTextContent(/\d/);
 });
 
 test('a question offers its recent answers, and one of them takes one tap', async () => {

@@ -14,22 +14,22 @@ export function TodayChip({ profileId }: { profileId: string }) {
     ? agenda.batches.length + toDoOf(agenda).filter(({ kind }) => kind !== 'round').length
     : 0;
   return (
-    <Pressable
-      testID="today"
-      role="button"
-      aria-label="Today"
-      accessibilityHint={`${count} to do`}
-      onPress={() => navigation.navigate('Today', { profileId })}
-      className="min-h-12 min-w-12 items-center justify-center active:opacity-70"
-    >
+    <View testID="today" className="min-h-12 min-w-12 items-center justify-center">
       <View className="min-h-9 flex-row items-center gap-1.5 rounded-full bg-control px-3 py-1">
         <Icon name="today" size={18} />
         {count > 0 && (
-          <Words kind="label" tone="caution">
+          <Words role="img" aria-label={`${count} to do`} kind="label" tone="caution">
             {count}
           </Words>
         )}
       </View>
-    </Pressable>
+      {/* It lies over the count, so that its name stays the same whatever that is. */}
+      <Pressable
+        role="button"
+        aria-label="Today"
+        onPress={() => navigation.navigate('Today', { profileId })}
+        className="absolute inset-0 rounded-full active:bg-scrim"
+      />
+    </View>
   );
 }
