@@ -41,7 +41,7 @@ test('the notice leads to a file, which another phone restores', async () => {
     Platform.OS === 'ios' ? shared[0]!.uri : disk.files().find((one) => one.startsWith('content:'))!;
   expect(uri).toMatch(/backup_\d{8}-\d{4}\.haccplog$/);
   picker.choice = await new File(uri).bytes();
-  await screen.unmountAsync();
+  screen.unmount();
   disk.reset();
   records.sql = openSql();
   await launchApp();

@@ -1,10 +1,9 @@
 import { QueryClient, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { EmptyState } from '../../components/EmptyState';
+import { FaultFrame } from '../../components/FaultFrame';
 import { Notice } from '../../components/Notice';
 import { Words } from '../../components/Words';
 
@@ -52,8 +51,8 @@ export function LostRecordsScreen({
   const damaged = loss === 'damaged';
 
   return (
-    <ScrollView className="flex-1 bg-ground" contentContainerClassName="grow py-12">
-      <EmptyState icon="error-outline" {...WORDS[loss]}>
+    <>
+      <FaultFrame {...WORDS[loss]}>
         {step.error && <Notice look="alarm" text="That did not work" detail={step.error.message} />}
         <Button label="Start afresh" onPress={() => (damaged ? setAsking(true) : step.mutate(startAfresh))} />
         {damaged && (
@@ -64,7 +63,7 @@ export function LostRecordsScreen({
             SQLite reports: {symptom}
           </Words>
         )}
-      </EmptyState>
+      </FaultFrame>
       {asking && (
         <ConfirmDialog
           danger
@@ -76,6 +75,6 @@ export function LostRecordsScreen({
           onCancel={() => setAsking(false)}
         />
       )}
-    </ScrollView>
+    </>
   );
 }
