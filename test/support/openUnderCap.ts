@@ -1,21 +1,22 @@
-// Opens the files named on the command line as a phone would, with no Worker, and prints what became of each.
+// Opens the files named on the command line, and prints what became of each and what that took.
 import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
-import threads from 'node:worker_threads';
+import { setImmediate } from 'node:timers/promises';
 
-import type * as Opening from '../../src/domain/checklist/openFile';
+import { openFile } from '../../src/domain/checklist/openFile';
 
 async function main() {
-  Object.assign(threads, { Worker: undefined });
-  // Loaded only now, since the unzipping library takes its Worker as it loads.
-  const { openFile }: typeof Opening = createRequire(__filename)('../../src/domain/checklist/openFile');
+  // Loading TypeScript may have started a Worker of its own.
+  await setImmediate();
+  let workers = 0;
+  process.on('worker', () => workers++);
   const before = process.resourceUsage().maxRSS;
   const outcomes = [];
   for (const path of process.argv.slice(2)) {
     const content = await openFile(readFileSync(path));
     outcomes.push('sheets' in content ? `${content.sheets[0]!.rows.length} rows` : JSON.stringify(content));
   }
-  console.log(JSON.stringify({ outcomes, grownMb: (process.resourceUsage().maxRSS - before) / 1024 }));
+  const grownMb = (process.resourceUsage().maxRSS - before) / 1024;
+  console.log(JSON.stringify({ outcomes, workers, grownMb }));
 }
 
 void main();

@@ -60,7 +60,10 @@ test('huge and hollow spreadsheets are read or refused under a cap on memory, wi
     return join(folder, String(index));
   });
   const options = ['--max-old-space-size=128', '--require', 'tsx/cjs', 'test/support/openUnderCap.ts'];
-  const { outcomes, grownMb } = JSON.parse(execFileSync(process.execPath, [...options, ...paths]).toString());
+  const { outcomes, workers, grownMb } = JSON.parse(
+    execFileSync(process.execPath, [...options, ...paths]).toString(),
+  );
   FILES.forEach(([, expected], index) => assert.match(outcomes[index], expected, `file ${index}`));
+  assert.equal(workers, 0, 'a phone has no Worker');
   assert.ok(grownMb < 200, `it grew by ${grownMb} MB`);
 });

@@ -17,7 +17,7 @@ function separatorOf(text: string): string {
 
 /** The rows of a CSV or TSV file, or of text copied from a spreadsheet; or why they cannot be read. */
 export function readSeparated(written: string): Sheet | string {
-  const text = written.replace(/\r\n?/g, '\n');
+  const text = written.trimEnd().replace(/\r\n?/g, '\n');
   const rows: Row[] = [];
   let number = 0;
   let problem: string | undefined;

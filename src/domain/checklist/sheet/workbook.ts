@@ -26,7 +26,7 @@ const prepared = (sheetXml: string) =>
     .replace(UNCALCULATED, '<c $1 t="str"><v>#UNCALCULATED</v></c>');
 
 function cellsSpanned(sheetXml: string): number {
-  let rows = sheetXml.match(/[<:]row\b/g)?.length ?? 0;
+  let rows = sheetXml.split(/[<:]row\b/, MOST_CELLS / CELLS_A_ROW_COSTS + 2).length - 1;
   let columns = 0;
   for (const [, letters = '', digits] of sheetXml.matchAll(
     /[\s:]r\s*=\s*["'](?:([A-Z]{0,3})(\d{1,7})["'])?/g,
