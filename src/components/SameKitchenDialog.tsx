@@ -14,7 +14,7 @@ export function SameKitchenDialog({ name, location, source, onAnswer, onDismiss 
   return (
     <Dialog
       title="Is this the same kitchen?"
-      text={`"${[name, location].filter(Boolean).join(', ')}" is both on this phone and in ${source}. As the same kitchen they become one profile with all the readings, which cannot be undone. Keep two sites apart.`}
+      text={`"${[name, location].filter(Boolean).join(', ')}" is both on this phone and in ${source}. As the same kitchen they become one profile with all the readings, which cannot be undone. If they are two sites, keep them apart.`}
       onDismiss={onDismiss}
       footer={
         <>

@@ -114,7 +114,7 @@ test('a file from another phone is joined when asked, and a later one shows its 
   await phone.db.transaction((tx) => saveProfile(tx, { ...opened, items, updatedAt: NOON + 1 }));
   await previewFile(page, await backupFileOn(phone).save([kitchen.id]));
   await see(page, /Whole milk: 0.0 to 8.0 °C, in place of 0.0 to 5.0 °C/);
-  await see(page, /Whole milk, 9.2 °C F, .*Deleted: Duplicate \(Late shift/);
+  await see(page, /Whole milk, 9.2 °C \(Fail\), .*Deleted: Duplicate \(Late shift/);
   await assertAccessible(page);
   await finishRestore(page);
   await button(page, /^Harbour Kitchen,.*2 readings/).waitFor();

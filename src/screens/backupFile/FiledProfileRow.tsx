@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { describeLimitChange } from '../../domain/journal/limitChanges';
-import { formatAgainst } from '../../domain/limits';
+import { formatAgainst, resultWord } from '../../domain/limits';
 import { describeDeletion } from '../../domain/remarks';
 import { counted } from '../../domain/text';
 import type { FiledProfile } from '../../hooks/useBackupFile';
@@ -34,7 +34,7 @@ export function FiledProfileRow({ profile, unticked, sameKitchen, onToggle }: Fi
   const effect = joining ? `Joins "${joining.name}" on this device` : describeNews(profile);
   const deletions = news.struckOut.map(
     ({ reading, deletion }) =>
-      `${reading.label}, ${formatAgainst(reading.value, reading, unit)} ${reading.result}, ${dateStyle.date(reading)} ${dateStyle.time(reading)}. ${describeDeletion(deletion)}`,
+      `${reading.label}, ${formatAgainst(reading.value, reading, unit)} (${resultWord(reading.result)}), ${dateStyle.date(reading)} ${dateStyle.time(reading)}. ${describeDeletion(deletion)}`,
   );
   const unlisted = news.deletions - deletions.length;
   if (deletions.length > 0 && unlisted > 0) deletions.push(`And ${unlisted} more`);

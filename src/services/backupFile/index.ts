@@ -40,12 +40,19 @@ export function createBackupFile(
     async choose(watch: Watch = {}) {
       const offered = await files.pick();
       if (!offered) return null;
+      function release() {
+        try {
+          offered!.release();
+        } catch (error) {
+          core.report('backup_file_not_released', error);
+        }
+      }
       try {
         const file = { size: offered.size() ?? 0, at: offered.bytesAt };
         const preview = await reported('backup_file_not_read', watch, previewFile(core.db, file, watch));
-        return { ...preview, release: offered.release };
+        return { ...preview, release };
       } catch (error) {
-        offered.release();
+        release();
         throw error;
       }
     },
