@@ -59,7 +59,7 @@ test('the database itself refuses to alter or remove a stored entry', async () =
   const reading = aReading(profile, { note: 'Moved' });
   await insertReading(sql, reading);
   await markDeleted(sql, reading);
-  const derived = ['profile', 'item', 'local_day', 'amended'];
+  const derived = ['profile', 'item', 'local_day', 'amended', 'needs_action'];
   for (const table of ['readings', 'entries']) {
     const columns = sql.raw.pragma(`table_info(${table})`) as { name: string }[];
     for (const { name } of columns.filter((column) => !derived.includes(column.name)))

@@ -1,15 +1,21 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import { RECORDS_NAME } from './recordsFile.types';
+import { keepingStatements, type Statements } from './statements';
 
-let connection: SQLiteDatabase | undefined;
+let open: { connection: SQLiteDatabase; statements: Statements } | undefined;
 
 /** Opened once and kept: on Android two wrappers share a native handle, which either one's collection closes. */
-export const connect = async () =>
-  (connection ??= await openDatabaseAsync(RECORDS_NAME, { useNewConnection: true }));
+export async function connect(): Promise<Statements> {
+  if (open) return open.statements;
+  const connection = await openDatabaseAsync(RECORDS_NAME, { useNewConnection: true });
+  open = { connection, statements: keepingStatements(connection) };
+  return open.statements;
+}
 
 export async function disconnect() {
-  const open = connection;
-  connection = undefined;
-  await open?.closeAsync();
+  const closing = open;
+  open = undefined;
+  await closing?.statements.releaseAll();
+  await closing?.connection.closeAsync();
 }

@@ -1,19 +1,11 @@
-import type { SQLiteDatabase } from 'expo-sqlite';
-
 import type { FileToWrite } from './exportFiles.types';
+import type { Statements } from './statements';
 
 export const RECORDS_NAME = 'haccp-log.db';
 export const ASIDE_NAME = 'damaged.db';
 
-type Value = string | number | null;
-
 export interface RecordsFile {
-  open(): Promise<
-    Pick<SQLiteDatabase, 'execAsync'> & {
-      runAsync(source: string, params: Value[]): Promise<{ changes: number }>;
-      getAllAsync<Row>(source: string, params: Value[]): Promise<Row[]>;
-    }
-  >;
+  open(): Promise<Omit<Statements, 'releaseAll'>>;
   /** Moves the database out of the way, in place of any that was before. The next `open` makes an empty one. */
   setAside(): Promise<void>;
   /** The files of the database that was set aside, if one was. */

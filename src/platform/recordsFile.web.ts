@@ -1,4 +1,4 @@
-import { deleteDatabaseAsync, type SQLiteBindParams, type SQLiteExecuteAsyncResult } from 'expo-sqlite';
+import { deleteDatabaseAsync } from 'expo-sqlite';
 
 import { connect, disconnect } from './recordsConnection';
 import { ASIDE_NAME, RECORDS_NAME, type RecordsFile } from './recordsFile.types';
@@ -6,24 +6,6 @@ import { ASIDE_NAME, RECORDS_NAME, type RecordsFile } from './recordsFile.types'
 // expo-sqlite keeps a pool of files with random names. Each begins with a block that holds the path it stands for.
 const POOL = 'expo-sqlite';
 const POOL_HEADER_BYTES = 4096;
-
-/** The library's own calls report every fault, a damaged file or a full disk, as "Error finalizing statement". */
-async function execute<Row, Outcome>(
-  source: string,
-  params: SQLiteBindParams,
-  read: (result: SQLiteExecuteAsyncResult<Row>) => Outcome | Promise<Outcome>,
-) {
-  const statement = await (await connect()).prepareAsync(source);
-  let outcome: Outcome;
-  try {
-    outcome = await read(await statement.executeAsync<Row>(params));
-  } catch (error) {
-    await statement.finalizeAsync().catch(() => {});
-    throw error;
-  }
-  await statement.finalizeAsync();
-  return outcome;
-}
 
 async function filesIn(folder: FileSystemDirectoryHandle) {
   const files: File[] = [];
@@ -36,15 +18,7 @@ async function* contentOf(file: File) {
 }
 
 export const deviceRecordsFile: RecordsFile = {
-  async open() {
-    const connection = await connect();
-    return {
-      execAsync: (source) => connection.execAsync(source),
-      runAsync: (source, params) => execute(source, params, ({ changes }) => ({ changes })),
-      getAllAsync: <Row>(source: string, params: SQLiteBindParams) =>
-        execute(source, params, (result: SQLiteExecuteAsyncResult<Row>) => result.getAllAsync()),
-    };
-  },
+  open: connect,
 
   async setAside() {
     await disconnect();

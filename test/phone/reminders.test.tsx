@@ -1,4 +1,4 @@
-import { act, cleanup, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { insertEntries } from '../../src/db/entries';
 import { stampOf } from '../../src/domain/time';
@@ -40,7 +40,7 @@ test('a tap on the reminder that started the app opens its check, and doing the 
     shouldShowBanner: true,
   });
 
-  cleanup();
+  await screen.unmountAsync();
   notifications.tap(first!);
   await start();
   expect(screen.getByTestId('item-picker')).toHaveTextContent(/Fridges.*Walk-in/);
@@ -50,7 +50,7 @@ test('a tap on the reminder that started the app opens its check, and doing the 
   await elapse(4000);
   expect([pending().length, pending()[0]!.trigger.date > SOON]).toEqual([7, true]);
 
-  cleanup();
+  await screen.unmountAsync();
   await start();
   expect(screen.queryByTestId('item-picker')).toBeNull();
 });

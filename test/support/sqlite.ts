@@ -1,20 +1,32 @@
 import Sqlite from 'better-sqlite3';
 
 import type { Sql } from '../../src/db/database';
+import { keepingStatements } from '../../src/platform/statements';
 
 interface TestSql extends Sql {
   raw: Sqlite.Database;
 }
 
-/** Real SQLite behind expo-sqlite's interface. Like expo-sqlite, it prepares a statement on every call. */
+/** Real SQLite in place of expo-sqlite's. */
 export function openSql(path = ':memory:'): TestSql {
   const raw = new Sqlite(path);
   // better-sqlite3 turns these on by itself; a phone does not.
   raw.pragma('foreign_keys = OFF');
-  return {
-    raw,
+  const statements = keepingStatements({
     execAsync: async (source) => void raw.exec(source),
-    runAsync: async (source, params) => raw.prepare(source).run(params),
-    getAllAsync: async <Row>(source: string, params: unknown[]) => raw.prepare(source).all(params) as Row[],
-  };
+    async prepareAsync(source) {
+      const statement = raw.prepare(source);
+      return {
+        async executeAsync(params) {
+          const rows = statement.reader ? statement.all(params) : [];
+          return {
+            changes: statement.reader ? 0 : statement.run(params).changes,
+            getAllAsync: async () => rows,
+          };
+        },
+        finalizeAsync: async () => {},
+      };
+    },
+  });
+  return { raw, ...statements };
 }
