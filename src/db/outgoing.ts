@@ -8,10 +8,10 @@ import { profileKey } from './keys';
 /** What waits in every profile but the practice one, in the order in which it was added. */
 export async function pageOfWaiting(sql: Sql, afterSeq: number, size: number) {
   const rows = await sql.getAllAsync<{ seq: number }>(
-    `SELECT waiting.seq FROM profiles CROSS JOIN json_each('["local", "failed"]') AS states CROSS JOIN outgoing AS waiting
-     WHERE NOT practice AND waiting.seq IN (
+    `SELECT due.seq FROM profiles CROSS JOIN json_each('["local", "failed"]') AS states CROSS JOIN outgoing AS due
+     WHERE NOT practice AND due.seq IN (
        SELECT seq FROM outgoing WHERE profile = profiles.key AND state = states.value AND seq > ? ORDER BY seq LIMIT ?)
-     ORDER BY waiting.seq LIMIT ?`,
+     ORDER BY due.seq LIMIT ?`,
     [afterSeq, size, size],
   );
   return entriesAt(
@@ -61,9 +61,8 @@ export async function sendUnconfirmedAgain(sql: Sql, most: number) {
 /** What waits to be sent, in one profile or in all. The practice profile's entries never count. */
 export async function countUnsent(sql: Sql, profileId?: string) {
   const [row] = await sql.getAllAsync<{ readings: number; others: number }>(
-    `SELECT count(*) - count(entries.seq) AS readings, count(entries.seq) AS others
-     FROM profiles CROSS JOIN outgoing ON outgoing.profile = key AND state IN ('local', 'failed')
-     LEFT JOIN entries USING (seq) WHERE NOT practice AND (? IS NULL OR key = ${profileKey()})`,
+    `SELECT coalesce(sum(waiting - waiting_others), 0) AS readings, coalesce(sum(waiting_others), 0) AS others
+     FROM profiles WHERE NOT practice AND (? IS NULL OR key = ${profileKey()})`,
     [profileId ?? null, profileId ?? null],
   );
   return row!;

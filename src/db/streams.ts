@@ -46,8 +46,9 @@ export async function resendPage(tx: Transaction, id: string, through: number, s
   const ofStream = { readings: `profile_id = ${wordKey()}`, entries: `body ->> 'profileId' = ?` };
   for (const [table, condition] of Object.entries(ofStream)) {
     await tx.runAsync(
-      `INSERT OR REPLACE INTO outgoing (seq, profile)
-       SELECT seq, profile FROM ${table} NOT INDEXED WHERE seq > ? AND seq <= ? AND ${condition}`,
+      `INSERT INTO outgoing (seq, profile)
+       SELECT seq, profile FROM ${table} NOT INDEXED WHERE seq > ? AND seq <= ? AND ${condition}
+       ON CONFLICT DO UPDATE SET state = 'local'`,
       [after, through, id],
     );
   }

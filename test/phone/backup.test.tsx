@@ -1,8 +1,9 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { profileToWire, readingToWire } from '../../src/domain/backupWire';
+import type { Profile } from '../../src/domain/profile';
 import { MINUTE_MS } from '../../src/domain/time';
+import { createPhone } from '../support/backup';
 import { aProfile, aReading } from '../support/builders';
 import { ACCOUNT, createFakeSyncApi, type FakeSyncApi } from '../support/syncApi';
 import { awakeTags } from './__mocks__/expo-keep-awake';
@@ -79,11 +80,11 @@ test('acceptance 11: a reading stored in airplane mode is local, and is synced o
   await tap('View Readings');
   await tap(/^Whole milk, Pass/);
   expect(screen.getByText('On this phone only')).toBeTruthy();
-  expect(mockApi.readings).toEqual([]);
+  expect(mockApi.readings()).toEqual([]);
 
   await setConnected(true);
   expect(screen.getByText('Backed up')).toBeTruthy();
-  expect(mockApi.readings).toMatchObject([{ labelSnapshot: 'Whole milk', valueC: 3, result: 'P' }]);
+  expect(mockApi.readings()).toMatchObject([{ labelSnapshot: 'Whole milk', valueC: 3, result: 'P' }]);
 });
 
 test('signed out, the app neither calls a server nor wakes NetInfo', async () => {
@@ -151,7 +152,7 @@ test('after a 401, Settings and Profiles ask for a new sign-in with the number w
   await tap('Sign in again');
   await fillSignIn();
   expect(screen.queryByText('Backup has stopped')).toBeNull();
-  expect(mockApi.readings).toHaveLength(1);
+  expect(mockApi.readings()).toHaveLength(1);
 });
 
 test('a failed backup gives its reason, and "Back up now" tries again', async () => {
@@ -162,7 +163,7 @@ test('a failed backup gives its reason, and "Back up now" tries again', async ()
 
   mockApi.failWith = () => null;
   await tap('Back up now');
-  expect(screen.getByText('No readings waiting')).toBeTruthy();
+  expect(screen.getByText('Nothing waiting')).toBeTruthy();
   expect(screen.queryByText('Error 503')).toBeNull();
 });
 
@@ -180,71 +181,118 @@ test('signing in to another server asks before anything is sent to it', async ()
   expect(mockApi.calls).toEqual([]);
   await tap('Sign in');
   await tap('Copy records');
-  expect(mockApi.readings).toHaveLength(1);
+  expect(mockApi.readings()).toHaveLength(1);
 });
 
-test('a restore brings only the ticked profiles, and a failed one can be run again', async () => {
-  const [harbour, bakery] = [aProfile(), aProfile({ name: 'Bakery' })];
-  mockApi.profiles = [harbour, bakery].map((profile) => profileToWire(profile, 1));
-  mockApi.readings = [readingToWire({ ...aReading(harbour), seq: 1, deleted: false })];
+/** Another phone, which has backed up these profiles and so many readings of the first. */
+async function otherPhone(profiles: Profile[], count = 1) {
+  const phone = await createPhone(() => mockApi);
+  for (const profile of profiles) await phone.save(profile);
+  await phone.store(...Array.from({ length: count }, () => aReading(profiles[0]!)));
+  await phone.signIn();
+  return phone;
+}
+
+async function tickHarbour() {
   await launchApp();
   await signIn();
   await tap('Restore from backup');
   expect(button('Restore')).toBeDisabled();
   await press(screen.getByRole('checkbox', { name: /^Harbour Kitchen/ }));
+}
 
-  mockApi.failWith = ({ method }) => (method === 'listReadings' ? 500 : null);
+test('a restore brings only the ticked profiles, and a failed one can be run again', async () => {
+  await otherPhone([aProfile(), aProfile({ name: 'Bakery' })]);
+  await tickHarbour();
+  mockApi.failWith = ({ method }) => (method === 'fetchNews' ? 500 : null);
   await tap('Restore');
-  expect(screen.getByText('Restore did not finish')).toBeTruthy();
+  expect(screen.getByText('Could not restore')).toBeTruthy();
   mockApi.failWith = () => null;
   await tap('Restore');
-  expect(screen.getByText('1 reading added')).toBeTruthy();
+  expect(screen.getByText('Restore finished')).toBeTruthy();
 
   await tap('Done');
   expect(button('Harbour Kitchen, Main line · 1 reading')).toBeTruthy();
   expect(screen.queryByText('Bakery')).toBeNull();
 });
 
-/** A restore of three pages has begun, and each takes a minute. */
-async function startSlowRestore() {
-  const profile = aProfile();
-  mockApi.profiles = [profileToWire(profile, 1)];
-  mockApi.readings = Array.from({ length: 250 }, (_, seq) =>
-    readingToWire({ ...aReading(profile), seq, deleted: false }),
-  );
-  mockApi.delay = async ({ method }) =>
-    method === 'listReadings' && new Promise((resolve) => setTimeout(resolve, MINUTE_MS));
-  await launchApp();
-  await signIn();
-  await tap('Restore from backup');
-  await press(screen.getByRole('checkbox', { name: /^Harbour Kitchen/ }));
+test('a restore keeps the screen awake, and once left it says on Profiles that it is unfinished', async () => {
+  await otherPhone([aProfile()], 150);
+  await tickHarbour();
+  let pages = 0;
+  mockApi.failWith = ({ method }) => (method === 'fetchNews' && ++pages === 2 ? 503 : null);
   await tap('Restore');
-}
-
-test('a restore keeps the screen awake, and one that was stopped goes on with one tap', async () => {
-  await startSlowRestore();
+  expect(screen.getByText('Restore paused, will retry')).toBeTruthy();
   expect(awakeTags.size).toBe(1);
-  await tap('Stop');
-  await elapse(MINUTE_MS);
-  expect(screen.getByText('Restore stopped')).toBeTruthy();
-  expect(awakeTags.size).toBe(0);
 
-  await tap('Restore the rest');
-  await elapse(3 * MINUTE_MS);
-  expect(screen.getByText('Restore finished')).toBeTruthy();
-  expect(screen.getByText('150 readings added')).toBeTruthy();
+  await tap('Done');
+  expect(awakeTags.size).toBe(0);
+  expect(button('Harbour Kitchen, Main line · 99 readings · Restore not finished')).toBeTruthy();
+  await elapse(30_000);
+  expect(
+    await screen.findByRole('button', { name: 'Harbour Kitchen, Main line · 150 readings' }),
+  ).toBeTruthy();
 });
 
-test('Back during a restore asks first, and the list then shows how much has arrived', async () => {
-  await startSlowRestore();
+test('a sign-in that is lost on Restore leaves no trace once it is renewed', async () => {
+  await otherPhone([aProfile()]);
+  await tickHarbour();
+  mockApi.tokens.clear();
+  await tap('Restore');
+  await tap('Sign in again');
+  await fillSignIn();
+  expect(screen.queryByText(/Sign in again|Could not restore/)).toBeNull();
+  await tap('Restore');
+  expect(screen.getByText('Restore finished')).toBeTruthy();
+});
+
+test('Back and Discard during a slow sign-in leave the phone signed out', async () => {
+  await launchWithOneReading();
+  mockApi.delay = () => new Promise((resolve) => setTimeout(resolve, 5000));
+  await signIn();
   await tap('Back');
-  await tap('Keep restoring');
+  await tap('Discard');
   await elapse(MINUTE_MS);
+  expect(button(/^Sign in,/)).toBeTruthy();
+  expect([keychain.size, mockApi.tokens.size, mockApi.profiles]).toEqual([0, 0, []]);
+});
+
+test('Profiles shows a backup that has failed for over an hour, and Sign out names all that waits', async () => {
+  await launchWithOneReading();
+  mockApi.failWith = ({ method }) => (method === 'login' ? null : 503);
+  await signIn();
   await tap('Back');
-  await tap('Leave');
-  await elapse(2 * MINUTE_MS);
-  await tap('Restore from backup');
-  expect(screen.getByText('250 readings · 200 readings on this phone · Main line')).toBeTruthy();
+  await elapse(55 * MINUTE_MS);
+  expect(screen.queryByText('Backup has failed for over an hour')).toBeNull();
+  await elapse(15 * MINUTE_MS);
+  await tap('See why');
+  await tap('Sign out');
+  expect(screen.getByText('1 reading and 1 other change not backed up yet')).toBeTruthy();
+});
+
+test('a server with only the plain routes gets the readings, and Settings says that it needs updating', async () => {
+  await launchWithOneReading();
+  mockApi.outdated = true;
+  await signIn();
+  expect(screen.getByText('The server needs updating')).toBeTruthy();
+  expect(mockApi.readings()).toHaveLength(1);
+});
+
+test("another phone's limit reaches an open profile within a minute, and is pointed out once", async () => {
+  const profile = aProfile();
+  const other = await otherPhone([profile]);
+  await tickHarbour();
+  await tap('Restore');
+  await tap('Done');
+  await tap(/^Today at Harbour Kitchen/);
+  await other.edit(profile.id, ({ items }) => ({
+    items: items.map((item, n) => (n ? item : { ...item, high: 4000 })),
+  }));
+  await elapse(MINUTE_MS);
+  expect(await screen.findByText(/^Whole milk: 0.0 to 4.0 °C, in place of 0.0 to 5.0 °C/)).toBeTruthy();
+  await tap('Got it');
+  await tap('Back');
+  expect(screen.queryByText(/changed limits/)).toBeNull();
 });
 
 test('without Firebase, Settings says that diagnostics are not set up', async () => {

@@ -3,10 +3,10 @@ import assert from 'node:assert/strict';
 import { request as httpRequest } from 'node:http';
 import { test, type TestContext } from 'node:test';
 
-import { markDeleted, setNote } from '../../src/db/readings';
 import { countReadings } from '../../src/db/tallies';
 import { MINUTE_MS } from '../../src/domain/time';
 import { createHttpSyncApi } from '../../src/platform/httpSyncApi';
+import { addNote, markDeleted } from '../support/amendments';
 import { createPhone, type Phone } from '../support/backup';
 import { aProfile, aReading, chilledItems, NOON } from '../support/builders';
 import { serveForTest } from '../support/loopback';
@@ -16,10 +16,12 @@ import { NEEDS_POSTGRES, newPostgresDatabase, startServer, type TestServer } fro
 import { ACCOUNT } from '../support/syncApi';
 
 const COUNT = process.env.FULL ? 10_000 : 400;
+/** Few enough at a time that each reading goes by the plain route, unless a fault leaves a backlog. */
+const AT_A_TIME = 4;
 const KILLS = process.env.FULL ? 12 : 3;
 const FAULTS = ['lost reply', '500', '429'] as const;
 
-/** Stands between the phone and the servers, which take turns, and spoils some of the posts of readings. */
+/** Stands between the phone and the servers, which take turns, and spoils some of the posts. */
 async function startFaultProxy(t: TestContext, servers: TestServer[], databaseUrl?: string) {
   const random = createRandom(11);
   const seen = { 'lost reply': 0, '500': 0, '429': 0, '401': 0, kill: 0 };
@@ -42,7 +44,7 @@ async function startFaultProxy(t: TestContext, servers: TestServer[], databaseUr
 
   const url = await serveForTest(t, async (request, response) => {
     await restarted;
-    const fault = request.method === 'POST' && request.url === '/readings' ? faultForPost() : null;
+    const fault = request.method === 'POST' && request.url !== '/auth/login' ? faultForPost() : null;
     if (fault) seen[fault]++;
     if (Number(fault)) return void response.writeHead(Number(fault)).end();
 
@@ -76,55 +78,40 @@ function aYearOfReadings() {
   return { profile, readings, random };
 }
 
-const passEnded = (phone: Phone) =>
-  new Promise<void>((resolve) => {
-    if (!phone.status().sending) return resolve();
-    const stop = phone.backup.store.subscribe(({ sending }) => {
-      if (sending) return;
-      stop();
-      resolve();
-    });
-  });
-
 async function backUpAndRestore(t: TestContext, servers: TestServer[], databaseUrl?: string) {
   await servers[0]!.addAccount(ACCOUNT.email, ACCOUNT.password);
   const proxy = await startFaultProxy(t, servers, databaseUrl);
   const { profile, readings, random } = aYearOfReadings();
   const phone = await createPhone(createHttpSyncApi);
   await phone.save(profile);
-  await phone.store(...readings);
 
-  // Only the queue's own timers move it on, while the kitchen goes on adding notes and deleting.
-  for (let pass = 0; phone.states().some((state) => state !== 'synced'); pass++) {
+  // Only the queue's own timers move it on, while the kitchen goes on storing, adding notes and deleting.
+  const waits = async () => Object.values(await phone.backup.countWaiting()).some(Boolean);
+  for (let pass = 0; pass * AT_A_TIME < COUNT || (await waits()); pass++) {
     assert.ok(pass < COUNT, `The queue is stuck: ${phone.status().problem}`);
-    if (phone.status().signIn === 'in') await phone.clock.advance(10 * MINUTE_MS);
-    else await phone.signIn(proxy.url);
-    if (pass < COUNT / 40) {
-      await phone.db.run((sql) =>
-        setNote(sql, readings[pass]!.id, `${readings[pass]!.note ?? ''}\nDiscarded`),
-      );
-      await phone.db.run((sql) => markDeleted(sql, random.pick(readings).id));
-    }
-    await passEnded(phone);
+    if (phone.status().signIn !== 'in') await phone.signIn(proxy.url);
+    const fresh = readings.slice(pass * AT_A_TIME, (pass + 1) * AT_A_TIME);
+    await phone.store(...fresh);
+    if (fresh[0] && random.chance(0.3)) await addNote(phone.sql, fresh[0], 'Discarded');
+    if (fresh[1] && random.chance(0.1)) await markDeleted(phone.sql, fresh[1]);
+    await phone.idle();
+    await phone.clock.advance(5 * MINUTE_MS);
+    await phone.idle();
   }
   await proxy.restarted();
   t.diagnostic(`${COUNT} readings through ${JSON.stringify(proxy.seen)}`);
   assert.ok(Object.values(proxy.seen).every((count) => count > 0));
-  assert.ok(
-    !phone.reports.includes('backup_lost_data'),
-    'The server lost a reading that it had acknowledged',
-  );
+  assert.ok(!phone.reports.includes('backup_lost_data'), 'The server lost entries that it had given out');
 
   const fresh = await createPhone(createHttpSyncApi);
   await fresh.signIn(servers.at(-1)!.url);
   const [listed, ...others] = await fresh.backup.listBackedUp();
   assert.deepEqual([listed!.readingCount + listed!.deletedCount, others], [COUNT, []]);
   await fresh.restoreAll();
-  await passEnded(fresh);
 
   const filter = { profileId: profile.id };
   const recordsOn = async (device: Phone) => ({
-    ids: device.sql.raw.prepare('SELECT id, deleted FROM readings ORDER BY taken_at, seq').all(),
+    ids: device.sql.raw.prepare('SELECT id, deleted FROM readings ORDER BY id').all(),
     counts: await device.db.run((sql) => countReadings(sql, filter)),
     csv: await wholeCsv(device, filter, 'C'),
   });
@@ -155,7 +142,7 @@ test('a server that starts again with an empty database gets everything again', 
   await phone.save(profile);
   await phone.store(aReading(profile), aReading(profile));
   await phone.signIn(server.url);
-  await passEnded(phone);
+  await phone.idle();
 
   await server.stop();
   server = await startServer({ port: Number(new URL(server.url).port) });
@@ -163,7 +150,7 @@ test('a server that starts again with an empty database gets everything again', 
   await phone.backup.backUpNow();
   assert.equal(phone.status().signIn, 'expired');
   await phone.signIn(server.url);
-  await passEnded(phone);
+  await phone.idle();
 
   const [listed] = await phone.backup.listBackedUp();
   assert.deepEqual([listed?.name, listed?.readingCount], [profile.name, 2]);

@@ -171,7 +171,7 @@ test('a note that a rollback lost returns, though another phone has added readin
   await a.idle();
   await rollBack();
   await b.store(aReading(profile), aReading(profile));
-  await bringInStep(b, a);
+  for (const phone of [b, a, b]) await phone.backup.backUpNow();
 
   assert.deepEqual([a.reports, b.reports], [['backup_lost_data'], []]);
   assert.match(await csvOn(await restored(), id), /Thrown away/);

@@ -9,8 +9,10 @@ import { Screen } from '../../components/Screen';
 import type { Agenda } from '../../domain/day/agenda';
 import { nameDay } from '../../domain/dayHeadings';
 import { dayOf, type Day } from '../../domain/time';
+import { useInStep } from '../../hooks/useBackup';
 import { useAgenda, useDays } from '../../hooks/useDay';
 import { useDisplay } from '../../hooks/useSettings';
+import { LimitNews } from '../backup/LimitNews';
 import { DAYS_IN_STRIP, DayStrip } from './DayStrip';
 import { DayView } from './DayView';
 import { GoToDaySheet } from './GoToDaySheet';
@@ -54,6 +56,7 @@ function Days({ agenda, navigation }: { agenda: Agenda } & Pick<ScreenProps<'Tod
         </ButtonRow>
       }
     >
+      <LimitNews profileId={profileId} />
       {days.data && <DayStrip records={days.data} chosen={day} onChoose={choose} />}
       {record && !days.error ? (
         <DayView key={day} record={record} agenda={agenda} />
@@ -71,6 +74,7 @@ function Days({ agenda, navigation }: { agenda: Agenda } & Pick<ScreenProps<'Tod
 }
 
 export function TodayScreen({ route, navigation }: ScreenProps<'Today'>) {
+  useInStep();
   const agenda = useAgenda(route.params.profileId);
   if (!agenda.data || agenda.error) return <PendingScreen title="Today" query={agenda} />;
   return <Days agenda={agenda.data} navigation={navigation} />;

@@ -47,6 +47,8 @@ export async function keepFetched(tx: Transaction, entries: Entry[], known: Stre
 }
 
 export function createReceiver(core: Core, session: Session, announce: (...topics: Topic[]) => void) {
+  let foundLoss = false;
+
   async function keepPage(page: Page, asked: Stream[]) {
     const entries = readable(page);
     const before = asked.find(({ id }) => id === page.id);
@@ -125,6 +127,7 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
     const news = (await ask(streams)) ?? (await fetchPlainly(streams));
     const lost = news.profiles.filter((page) => page.lost).map(({ id }) => id);
     if (lost.length > 0) {
+      foundLoss = true;
       core.report('backup_lost_data', null);
       await session.write((tx) => forgetStreams(tx, lost));
     }
@@ -137,21 +140,14 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
   return {
     finishResending,
 
-    /**
-     * Fetches to the end, or until `interrupted`. Gives whether that left entries to send: the server accepted
-     * them, and they did not come back.
-     */
+    /** Fetches to the end, or until `interrupted`. Gives whether the server has lost entries, which now wait again. */
     async fetchAll(interrupted: () => boolean): Promise<boolean> {
-      while (await fetchPage()) if (interrupted()) return false;
+      foundLoss = false;
+      while (await fetchPage()) if (interrupted()) return foundLoss;
       if (session.isOutdated()) return false;
-      let count = 0;
-      for (let more = true; more;) {
-        const changes = await session.write((tx) => sendUnconfirmedAgain(tx, RESENT_AT_ONCE));
-        count += changes;
-        more = changes === RESENT_AT_ONCE;
-      }
-      if (count > 0) announce('backup');
-      return count > 0;
+      while ((await session.write((tx) => sendUnconfirmedAgain(tx, RESENT_AT_ONCE))) > 0) foundLoss = true;
+      if (foundLoss) announce('backup');
+      return foundLoss;
     },
 
     /** Brings the first of a profile's entries, which name it. The queue fetches the rest, however often it is cut off. */

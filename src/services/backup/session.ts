@@ -1,7 +1,7 @@
 import type { Database, Transaction } from '../../db/database';
 import { failedAs, SyncError, type SyncApi } from '../../domain/syncApi';
 
-const LARGEST_PAGE = 500;
+export const LARGEST_PAGE = 500;
 
 /** One sign-in. Once it has ended it sends nothing, writes nothing, and drops any answer that is still on its way. */
 export function createSession(db: Database, api: SyncApi, token: string, onExpired: () => void) {
