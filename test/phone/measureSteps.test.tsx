@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pageOfReadings } from '../../src/db/readings';
 import type { Profile } from '../../src/domain/profile';
@@ -108,7 +108,7 @@ test('a probe that sends too seldom to be Stable says so, and what to do', async
   fakeBle.probe.goSilent();
   for (let samples = 0; samples < 3; samples++) {
     await elapse(3000);
-    fakeBle.probe.sendPacket('00008040');
+    await act(async () => fakeBle.probe.sendPacket('00008040'));
   }
   await elapse(0);
   expect(byId('stability')).toHaveTextContent('Too slow');
@@ -169,4 +169,11 @@ test('a question offers its recent answers, and one of them takes one tap', asyn
   await tap('Skip');
   expect(byId('confirmation')).toHaveTextContent(/Delivery: Dairy2\.0 °C/);
   expect(await stored()).toMatchObject([{ answer: 'Dairy' }, { answer: 'Dairy' }]);
+});
+
+test('a list too short to scroll shows its first item while its last is in hand', async () => {
+  await openKitchen({ items: chilledItems(['Milk', 'Ham', 'Salad', 'Rice', 'Fish']) });
+  await chooseItem('Fish');
+  await chooseItem('Milk');
+  expect(byId('item-picker')).toHaveTextContent(/Item 1 of 5Milk/);
 });

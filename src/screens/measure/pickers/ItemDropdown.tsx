@@ -13,13 +13,13 @@ import { useSelection, useSideStep } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useLayout } from '../../../theme/layout';
 import { COLORS, RADII } from '../../../theme/tokens';
-import { layOutChoices, type Choice } from './choices';
+import { layOutChoices, rowToOpenAt, type Choice } from './choices';
 import { ChoiceCell, ItemChoice } from './ItemChoice';
 import { nameModal } from './nameModal';
 import { SharedScroller } from './SharedScroller';
 
 const ROWS_IN_VIEW = 16;
-const ROWS_ABOVE_CHOSEN = 2;
+const SEARCH_HEIGHT = 72;
 const PADDING = 40;
 const LAST_VALUE_WIDTH = 64;
 
@@ -41,6 +41,7 @@ export function ItemDropdown({ children }: { children: ReactElement }) {
   const [width, setWidth] = useState(320);
   /** Null while the list is closed. */
   const [search, setSearch] = useState<string | null>(null);
+  const [openingRow, setOpeningRow] = useState(0);
   const open = search !== null;
   useSideStep(open);
   useShield(open);
@@ -54,7 +55,12 @@ export function ItemDropdown({ children }: { children: ReactElement }) {
     const labelWidth = Math.max(width / 3, width - PADDING - LAST_VALUE_WIDTH * textScale);
     return layOutChoices(matches, { labelWidth, textScale });
   }, [items, search, width, textScale]);
-  const chosen = choices.findIndex(({ id }) => id === subject?.itemId);
+  const maxHeight = freeHeight - bottom - 16;
+
+  function onOpen() {
+    setSearch('');
+    setOpeningRow(rowToOpenAt(choices, subject?.itemId, maxHeight - SEARCH_HEIGHT));
+  }
 
   return (
     <View onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
@@ -66,7 +72,7 @@ export function ItemDropdown({ children }: { children: ReactElement }) {
         valueField="id"
         labelField="id"
         onChange={({ id }: Choice) => selection.chooseItem(id)}
-        onFocus={() => setSearch('')}
+        onFocus={onOpen}
         onBlur={() => setSearch(null)}
         disable={items.length === 0}
         search
@@ -80,7 +86,7 @@ export function ItemDropdown({ children }: { children: ReactElement }) {
         containerStyle={{
           position: 'absolute',
           top: top + 8,
-          maxHeight: freeHeight - bottom - 16,
+          maxHeight,
           overflow: 'hidden',
           borderRadius: RADII.card,
           borderColor: COLORS.line,
@@ -96,7 +102,9 @@ export function ItemDropdown({ children }: { children: ReactElement }) {
           // Its modal lies above the app's shield.
           pointerEvents: shielded ? 'none' : 'auto',
           initialNumToRender: ROWS_IN_VIEW,
-          initialScrollIndex: search ? 0 : Math.max(0, chosen - ROWS_ABOVE_CHOSEN),
+          initialScrollIndex: openingRow,
+          // Left set, it keeps a browser from drawing the rows at the very top.
+          onScroll: () => setOpeningRow(0),
           getItemLayout: (rows: ArrayLike<Choice> | null | undefined, index) => {
             const { offset, headingHeight, rowHeight } = rows![index]!;
             return { index, offset, length: headingHeight + rowHeight };

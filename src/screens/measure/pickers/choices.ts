@@ -52,3 +52,10 @@ export function layOutChoices(items: readonly FoodItem[], { labelWidth, textScal
     }),
   );
 }
+
+/** The top, if the chosen row shows from there: a list that is told to scroll and cannot leaves the rows above blank. */
+export function rowToOpenAt(choices: readonly Choice[], chosenId: string | undefined, listHeight: number) {
+  const place = choices.findIndex(({ id }) => id === chosenId);
+  const row = choices[place];
+  return row && row.offset + row.headingHeight + row.rowHeight > listHeight ? Math.max(0, place - 1) : 0;
+}
