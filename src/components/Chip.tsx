@@ -4,7 +4,10 @@ import type { Color } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Words } from './Words';
 
-interface ChipProps extends Pick<PressableProps, 'testID' | 'role' | 'aria-label' | 'aria-checked'> {
+interface ChipProps extends Pick<
+  PressableProps,
+  'testID' | 'role' | 'aria-label' | 'aria-checked' | 'accessibilityState'
+> {
   label: string;
   onPress(): void;
   selected?: boolean;

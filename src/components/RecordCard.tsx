@@ -5,7 +5,7 @@ import type { RecordSummary } from '../domain/export/record';
 
 /** Says what is about to leave the app. */
 export function RecordCard({
-  summary: { title, location, scope, tally, warnings },
+  summary: { title, location, scope, tallies, warnings },
 }: {
   summary: RecordSummary;
 }) {
@@ -13,7 +13,7 @@ export function RecordCard({
     <View className="gap-1 rounded-row border border-hairline px-4 py-3">
       <Words kind="title">{title}</Words>
       <Words kind="small" tone="muted">
-        {[location, scope, tally].filter(Boolean).join('\n')}
+        {[location, scope, ...tallies].filter(Boolean).join('\n')}
       </Words>
       {warnings.map((warning) => (
         <Words key={warning} kind="small" tone="caution">

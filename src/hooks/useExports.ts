@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { PrintLayout } from '../domain/export/print/limits';
-import { canList, canPrint, canSend, summarise, type Destination } from '../domain/export/record';
+import { canList, summarise, type Destination } from '../domain/export/record';
 import type { DaySpan } from '../domain/export/sheet/week';
 import type { ReadingFilter } from '../domain/reading';
 import type { Topic } from '../services/changes';
@@ -13,7 +13,12 @@ import { useStored } from './useStored';
 
 const RECORD: Topic[] = ['record', 'profiles'];
 
-/** What a filter covers, and what can be done with it. */
+export function useExportOffers(filter: ReadingFilter) {
+  const { exports } = useServices();
+  return useStored(RECORD, ['exportOffers', filter], () => exports.offers(filter)).data;
+}
+
+/** What a filter covers. */
 export function useRecord(filter: ReadingFilter) {
   const { exports } = useServices();
   const display = useDisplay();
@@ -24,9 +29,7 @@ export function useRecord(filter: ReadingFilter) {
     data: data && {
       ...data,
       summary: summarise(filter, data, display),
-      canSend: canSend(filter, data),
       canList: canList(filter, data),
-      canPrint: canPrint(filter, data),
     },
     error,
     refetch,

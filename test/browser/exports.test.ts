@@ -214,10 +214,11 @@ test('the preview scrolls to its oldest row, and holds only those near the scree
   const preview = page.getByRole('group', { name: 'Preview' });
   const oldest = preview.getByText(OLDEST);
   await preview.waitFor();
-  await page.waitForFunction((label) => {
-    const list = document.querySelector('[aria-label=Preview]')!;
-    list.scrollTop += 300;
-    return list.textContent!.includes(label);
+  await preview.evaluate(async (list, label) => {
+    for (let frames = 0; frames < 3000 && !list.textContent!.includes(label); frames++) {
+      list.scrollTop += 100;
+      await new Promise(requestAnimationFrame);
+    }
   }, OLDEST);
   await oldest.scrollIntoViewIfNeeded();
   assert.ok((await preview.getByText('Whole milk').count()) < 250);

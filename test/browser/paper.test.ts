@@ -29,7 +29,7 @@ const display = { unit: 'F', ...createDateStyle('en-US', false) } as const;
 function listOf(changes: (n: number) => Partial<Reading>) {
   const profile = aProfile();
   const location = filled(0, 80);
-  const summary = { title: filled(1, 60), location, scope: 'All dates', tally: '120', warnings: [] };
+  const summary = { title: filled(1, 60), location, scope: 'All dates', tallies: ['120'], warnings: [] };
   const stored = { seq: 0, ordinal: 0, syncState: 'local' as const, amendments: [], location };
   const rows = Array.from({ length: 120 }, (_, n) =>
     printRow({ ...aReading(profile, changes(n)), ...stored }, location, display),

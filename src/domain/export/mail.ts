@@ -8,12 +8,12 @@ export interface MailMessage {
 
 export const resultsMail = (
   to: string[],
-  { title, location, scope, tally, warnings }: RecordSummary,
+  { title, location, scope, tallies, warnings }: RecordSummary,
   fileNames: string[],
 ): MailMessage => ({
   to,
   subject: `Temperature readings: ${title}`,
-  body: [...warnings, title, location, scope, tally, ...fileNames.map((name) => `File: ${name}`)]
+  body: [...warnings, title, location, scope, ...tallies, ...fileNames.map((name) => `File: ${name}`)]
     .filter(Boolean)
     .join('\n'),
 });

@@ -7,7 +7,7 @@ import { summarise } from './record';
 
 test('a summary names the filter, and writes all its counts alike', () => {
   const profile = { ...aProfile(), restoring: false };
-  const { scope, tally } = summarise(
+  const { scope, tallies } = summarise(
     { profileId: profile.id, userName: 'Late shift', itemId: profile.items[1]!.id, fromDay: 0, toDay: 0 },
     {
       profile,
@@ -18,5 +18,5 @@ test('a summary names the filter, and writes all its counts alike', () => {
     createDateStyle('en-GB', true),
   );
   assert.equal(scope, '1 Jan 1970 · Late shift · Sliced ham');
-  assert.equal(tally, '39,959 readings, 1,738 failed · 2,100 deleted (1,050 failed)');
+  assert.deepEqual(tallies, ['39,959 readings, 1,738 failed · 2,100 deleted (1,050 failed)']);
 });

@@ -52,8 +52,8 @@ export interface RecordSummary {
   location: string;
   /** "5 Jan 2027 to 6 Jan 2027 · All users · Failed only" */
   scope: string;
-  /** "248 readings, 9 failed · 1 deleted (1 failed) · 2 cooling batches, 0 failed" */
-  tally: string;
+  /** "248 readings, 9 failed · 1 deleted (1 failed)", then a line for each other kind of record. */
+  tallies: string[];
   warnings: string[];
 }
 
@@ -69,7 +69,7 @@ export function summarise(filter: ReadingFilter, contents: RecordContents, dates
     filter.failedOnly && 'Failed only',
   ];
   const inaccurate = accuracyChecks.filter(({ passed }) => !passed).length;
-  const tally = [
+  const tallies = [
     describeCounts(counts),
     tallyOfBatches(batches),
     accuracyChecks.length > 0 && `${counted(accuracyChecks.length, 'probe check')}, ${inaccurate} failed`,
@@ -78,7 +78,7 @@ export function summarise(filter: ReadingFilter, contents: RecordContents, dates
     title: recordTitle(profile),
     location: profile.location,
     scope: scope.filter(Boolean).join(' · '),
-    tally: tally.filter(Boolean).join(' · '),
+    tallies: tallies.flatMap((tally) => tally || []),
     warnings: warningsOf(profile),
   };
 }

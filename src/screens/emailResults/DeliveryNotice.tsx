@@ -5,9 +5,11 @@ import { useLayout } from '../../theme/layout';
 const INSTEAD = 'Use Share or Save to files instead.';
 
 export function DeliveryNotice({ error, delivery }: Pick<CsvDelivery, 'error' | 'delivery'>) {
+  const [first, ...others] = delivery?.fileNames ?? [];
+  const files = others.length > 0 ? 'files' : 'file';
+  const named = others.length > 0 ? `${first} and ${others.length} more` : first;
   // In large text, a long name would fill the screen.
-  const fileNames = useLayout().cramped ? undefined : delivery?.fileNames.join('\n');
-  const files = delivery?.fileNames.length === 1 ? 'file' : 'files';
+  const fileNames = useLayout().cramped ? undefined : named;
   if (error)
     return (
       <Notice look="alarm" text="Could not export. Check the free space and try again." detail={error} />

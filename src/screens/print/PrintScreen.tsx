@@ -105,6 +105,7 @@ export function PrintScreen({ route, navigation }: ScreenProps<'Print'>) {
               key={one.layout}
               label={one.label}
               selected={one.layout === layout}
+              accessibilityState={{ selected: one.layout === layout }}
               aria-current={one.layout === layout}
               onPress={() => choose(one.layout)}
             />

@@ -5,7 +5,7 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import type { ReadingFilter } from '../../domain/reading';
-import { useRecord } from '../../hooks/useExports';
+import { useExportOffers } from '../../hooks/useExports';
 import { useProfile } from '../../hooks/useProfiles';
 import { WIDTHS } from '../../theme/tokens';
 import { CountLine } from './CountLine';
@@ -16,7 +16,7 @@ export function ReadingsScreen({ route, navigation }: ScreenProps<'Readings'>) {
   const { profileId, day } = route.params;
   const [filter, setFilter] = useState<ReadingFilter>({ profileId, fromDay: day, toDay: day });
   const profile = useProfile(profileId);
-  const { data: record } = useRecord(filter);
+  const offers = useExportOffers(filter);
   if (!profile.data) return <PendingScreen title="Readings" query={profile} />;
 
   return (
@@ -31,12 +31,12 @@ export function ReadingsScreen({ route, navigation }: ScreenProps<'Readings'>) {
             look="outline"
             icon="print"
             label="Print"
-            disabled={!record?.canPrint}
+            disabled={!offers?.canPrint}
             onPress={() => navigation.navigate('Print', { filter })}
           />
           <Button
             label="E-mail results"
-            disabled={!record?.canSend}
+            disabled={!offers?.canSend}
             onPress={() => navigation.navigate('EmailResults', { filter })}
           />
         </ButtonRow>

@@ -1,11 +1,12 @@
 import { contentsOf, readWeek } from '../../db/exports';
 import { ProfileDeletedError } from '../../db/profiles';
+import { countReadings } from '../../db/tallies';
 import { loadProfile, saveProfile } from '../../db/wholeProfiles';
 import type { Display } from '../../domain/display';
 import { resultsMail } from '../../domain/export/mail';
 import type { PrintLayout } from '../../domain/export/print/limits';
 import { withAddress, withTick } from '../../domain/export/recipients';
-import { canSend, summarise, type Destination } from '../../domain/export/record';
+import { canPrint, canSend, summarise, type Destination } from '../../domain/export/record';
 import type { DaySpan } from '../../domain/export/sheet/week';
 import type { Recipient } from '../../domain/profile';
 import type { ReadingFilter } from '../../domain/reading';
@@ -50,6 +51,14 @@ export function createExports(
 
   return {
     contents,
+
+    /** What can be done with a filter. Its readings mostly settle that, without a walk through years of batches. */
+    async offers(filter: ReadingFilter) {
+      const { total } = await db.run((sql) => countReadings(sql, filter));
+      if (total > 0) return { canSend: true, canPrint: true };
+      const found = await contents(filter);
+      return { canSend: canSend(filter, found), canPrint: canPrint(filter, found) };
+    },
 
     listEnding: async (filter: ReadingFilter) => listEnding(core, filter, await contents(filter)),
 

@@ -166,7 +166,7 @@ test('cooling and probe checks each get a file and a part of the list, on a day 
   assert.deepEqual(others, []);
   assert.match(
     cooling!.message!.body,
-    /0 readings, 0 failed · 2 cooling batches, 1 failed · 1 probe check, 1 failed\nFile: cooling_Harbour_Kitchen_.*\nFile: probe-checks_Harbour_Kitchen_/,
+    /0 readings, 0 failed\n2 cooling batches, 1 failed\n1 probe check, 1 failed\nFile: cooling_Harbour_Kitchen_.*\nFile: probe-checks_Harbour_Kitchen_/,
   );
   assert.deepEqual(cooling!.rows[1], {
     ...{ profile: 'Harbour Kitchen', location: 'Main line', date: '2027-01-06', time: '10:00:00' },

@@ -59,7 +59,7 @@ export function listPrint(
   const pages = pagesOf(UPRIGHT, {
     title,
     warnings: summary.warnings,
-    lines: [`Temperature readings · ${summary.scope}`, summary.tally, `As of ${madeAt}`],
+    lines: [`Temperature readings · ${summary.scope}`, summary.tallies.join(' · '), `As of ${madeAt}`],
     tables: [{ columns: COLUMNS, rows }, ...ending].map((listing) => textTable(UPRIGHT, listing)),
   });
   return printout(UPRIGHT, title, pages);
