@@ -140,7 +140,7 @@ test('signed out with diagnostics off, the app asks for nothing but its own file
   await see(page, /^Diagnostics are not set up/);
 
   const isOwnFile = (request: string) =>
-    request.startsWith(`GET ${server.url}/`) && /\.(js|css|wasm|ttf|png|ico)$/.test(request);
+    request.startsWith(`GET ${server.url}/`) && /\.(js|css|wasm|ttf|png|ico|webmanifest)$/.test(request);
   assert.deepEqual(
     requests.filter((request) => !isOwnFile(request)),
     [`GET ${server.url}/`],
