@@ -34,7 +34,8 @@ export async function saveEntries(
 }
 
 /** With nothing new, this is one look at the streams' last cursors. */
-export async function findNews(db: Db, accountId: string, { profiles, limit }: NewsQuery): Promise<News> {
+export async function findNews(db: Db, accountId: string, query: NewsQuery): Promise<News> {
+  const { profiles, limit, listsOnly } = query;
   const news: News = { profiles: [], more: false };
   if (profiles.length === 0) return news;
   const ids = profiles.map(({ id }) => id);
@@ -52,7 +53,10 @@ export async function findNews(db: Db, accountId: string, { profiles, limit }: N
     if (cursor === end) continue;
     if (room.entries <= 0 || room.size <= 0) return { ...news, more: true };
 
-    const stream = db.selectFrom('entries').where('account_id', '=', accountId).where('profile_id', '=', id);
+    const stream = db
+      .selectFrom('entries')
+      .where('account_id', '=', accountId)
+      .where(listsOnly ? 'about' : 'profile_id', '=', id);
     // One statement both proves the cursor and finds what follows it.
     const found = await stream
       .select(['arrival', 'mark', 'size'])

@@ -38,6 +38,10 @@ export const markOutgoing = (sql: Sql, seqs: readonly number[], state: SyncState
     JSON.stringify(seqs),
   ]);
 
+/** For entries that the server gave ahead of the cursor: they stay until they come back in their turn. */
+export const markSyncedAfter = (sql: Sql, seq: number) =>
+  sql.runAsync(`UPDATE outgoing SET state = 'synced' WHERE seq > ?`, [seq]);
+
 /** These came from the server, so it keeps them. A plain copy of a reading does not stand for the phone's own. */
 export const confirmKept = (sql: Sql, entries: readonly Entry[]) =>
   sql.runAsync(

@@ -22,6 +22,8 @@ const cursor = z.string().max(100).nullable();
 export const newsQuery = z.object({
   profiles: listOfAtMost(MOST_IN_A_PAGE, z.object({ id: uuid, cursor: cursor.default(null) })),
   limit: z.int().min(1).max(MOST_IN_A_PAGE).default(500),
+  /** Only the entries that are about the profile itself, which make its lists. */
+  listsOnly: z.boolean().optional(),
 });
 
 /** Only the profiles with news. `lost` says that the server does not know the cursor, so it has lost data. */

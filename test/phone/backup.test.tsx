@@ -220,14 +220,14 @@ test('a restore keeps the screen awake, and once left it says on Profiles that i
   await otherPhone([aProfile()], 150);
   await tickHarbour();
   let pages = 0;
-  mockApi.failWith = ({ method }) => (method === 'fetchNews' && ++pages === 2 ? 503 : null);
+  mockApi.failWith = ({ method }) => (method === 'fetchNews' && ++pages === 3 ? 503 : null);
   await tap('Restore');
   expect(screen.getByText('Restore paused, will retry')).toBeTruthy();
   expect(awakeTags.size).toBe(1);
 
   await tap('Done');
   expect(awakeTags.size).toBe(0);
-  expect(button('Harbour Kitchen, Main line · 99 readings · Restore not finished')).toBeTruthy();
+  expect(button('Harbour Kitchen, Main line · 0 readings · Restore not finished')).toBeTruthy();
   await elapse(30_000);
   expect(
     await screen.findByRole('button', { name: 'Harbour Kitchen, Main line · 150 readings' }),

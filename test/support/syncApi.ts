@@ -104,11 +104,11 @@ export function createFakeSyncApi() {
           }
         }),
       })),
-    fetchNews: (token, { profiles, limit }) =>
+    fetchNews: (token, { profiles, limit, listsOnly }) =>
       answer({ method: 'fetchNews' }, token, () => {
         const news: News = { profiles: [], more: false };
         for (const { id, cursor } of profiles) {
-          const all = entriesOf(id);
+          const all = entriesOf(id).filter(({ entry }) => !listsOnly || entry.kind === 'edit');
           const start = all.findIndex((arrival) => arrival.cursor === cursor) + 1;
           const lost = cursor !== null && start === 0;
           const page = lost ? [] : all.slice(start, start + limit);

@@ -144,22 +144,25 @@ test('a deleted profile stays away, even from an answer that was on its way, unt
   assert.equal(await csvOn(b, id), await csvOn(a, id));
 });
 
-test('a restore that is cut off says so, and goes on by itself after a restart', async (t) => {
-  const { account, id, a } = await twoPhones(t, 250);
+test('a restore that is cut off has the latest limits, says that it is unfinished, and goes on by itself', async (t) => {
+  const { account, id, a } = await twoPhones(t, 600);
+  await a.edit(id, (profile) => withMilk(profile, { high: 5000 }));
+  await a.idle();
   const phone = await account.newPhone();
   await phone.signIn();
   let pages = 0;
   phone.link.through = (method, send) =>
-    method === 'fetchNews' && ++pages > 1 ? Promise.reject(CUT) : send();
+    method === 'fetchNews' && ++pages > 3 ? Promise.reject(CUT) : send();
   await phone.restoreAll();
   const state = async () =>
     (await phone.profiles()).map(({ name, readingCount, restoring }) => [name, readingCount, restoring]);
-  assert.deepEqual(await state(), [['Harbour Kitchen', 99, true]]);
+  assert.deepEqual(await state(), [['Harbour Kitchen', 499, true]]);
+  assert.deepEqual(await itemsOn(phone, id), ['Milk 5', 'Ham 8']);
 
   phone.link.through = direct;
   await phone.relaunch();
   await phone.idle();
-  assert.deepEqual(await state(), [['Harbour Kitchen', 250, false]]);
+  assert.deepEqual(await state(), [['Harbour Kitchen', 600, false]]);
   assert.equal(await csvOn(phone, id), await csvOn(a, id));
 });
 

@@ -126,6 +126,9 @@ for (const [name, open] of Object.entries(IMPLEMENTATIONS)) {
       const edit = editFor(renamed, [], { instant: NOON, offsetMin: 0, phoneId })!;
       await api.pushEntries(token, [edit, ...readings, anAmendment(readings[0]!, { kind: 'deletion' })]);
 
+      const query = { profiles: [{ id: profile.id, cursor: null }], limit: 10, listsOnly: true };
+      assert.deepEqual((await api.fetchNews(token, query)).profiles[0]!.entries, [edit]);
+
       const { profiles } = await api.listProfiles(token, {});
       const { lastReadingAt: _, ...listed } = profiles.find(({ id }) => id === profile.id)!;
       assert.deepEqual(listed, { ...profileToWire(renamed, 1), readingCount: 2, deletedCount: 1 });

@@ -1,6 +1,8 @@
 import type { BackedUpProfile } from '../../domain/backupWire';
 import type { Session } from './session';
 
+export const idsOf = ({ id, joinedTo = [] }: BackedUpProfile) => [id, ...joinedTo];
+
 /** Profiles that were joined are listed as one, with the counts of all. */
 export async function listBackedUp(session: Session): Promise<BackedUpProfile[]> {
   const kitchens: BackedUpProfile[] = [];

@@ -4,7 +4,7 @@ import { listStreams, setRestoring } from '../../db/streams';
 import type { BackedUpProfile } from '../../domain/backupWire';
 import { lookAlike } from '../../domain/journal/sameKitchen';
 import type { Core } from '../core';
-import { listBackedUp } from './listing';
+import { idsOf, listBackedUp } from './listing';
 import type { Session } from './session';
 
 export interface Namesake {
@@ -13,8 +13,6 @@ export interface Namesake {
   name: string;
   location: string;
 }
-
-export const idsOf = ({ id, joinedTo = [] }: BackedUpProfile) => [id, ...joinedTo];
 
 const keptApart = (one: BackedUpProfile, other: BackedUpProfile) =>
   idsOf(other).some((id) => one.apartFrom?.includes(id));

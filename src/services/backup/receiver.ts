@@ -1,7 +1,7 @@
 // Brings in what other phones wrote, and finds out what the server has lost.
 import type { Transaction } from '../../db/database';
-import { addEntries } from '../../db/journal';
-import { confirmKept, markPosted, sendUnconfirmedAgain } from '../../db/outgoing';
+import { addEntries, lastSeq } from '../../db/journal';
+import { confirmKept, markPosted, markSyncedAfter, sendUnconfirmedAgain } from '../../db/outgoing';
 import {
   forgetStreams,
   listStreams,
@@ -18,6 +18,7 @@ import { editOfDocument } from '../../domain/journal/released';
 import { failedAs } from '../../domain/syncApi';
 import type { Topic } from '../changes';
 import type { Core } from '../core';
+import { idsOf } from './listing';
 import type { Session } from './session';
 
 // A store waits for the database job that is under way, so these are short.
@@ -101,10 +102,11 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
   }
 
   /** Null from a server with only the plain routes. */
-  async function ask(streams: Pick<Stream, 'id' | 'cursor'>[], limit = session.pageSize()) {
+  async function ask(streams: Pick<Stream, 'id' | 'cursor'>[], listsOnly?: true) {
+    const limit = session.pageSize();
     const profiles = streams.slice(0, MOST_IN_A_PAGE).map(({ id, cursor }) => ({ id, cursor }));
     try {
-      const news = await session.call((api, token) => api.fetchNews(token, { profiles, limit }));
+      const news = await session.call((api, token) => api.fetchNews(token, { profiles, limit, listsOnly }));
       session.setOutdated(false);
       return news;
     } catch (error) {
@@ -137,6 +139,20 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
     return (await core.db.run(listStreams)).some(({ id }) => !streams.some((asked) => asked.id === id));
   }
 
+  /** A server with only the plain routes has no edits, and the profile that it lists stands for them. */
+  async function fetchLists(profile: BackedUpProfile): Promise<Entry[]> {
+    const entries: Entry[] = [];
+    for (const id of idsOf(profile)) {
+      for (let cursor: string | null = null, more = true; more;) {
+        const news: News | null = await ask([{ id, cursor }], true);
+        const page = news?.profiles[0];
+        entries.push(...(page ? readable(page) : []));
+        [cursor, more] = [page?.cursor ?? null, !!page];
+      }
+    }
+    return entries.length > 0 ? entries : [editOfDocument(profileFromWire(profile))];
+  }
+
   return {
     finishResending,
 
@@ -150,20 +166,18 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
       return foundLoss;
     },
 
-    /** Brings the first of a profile's entries, which name it. The queue fetches the rest, however often it is cut off. */
+    /**
+     * Brings a profile with all its edits, so that nobody measures against last year's limits meanwhile. The queue
+     * fetches the rest, however often it is cut off.
+     */
     async beginRestore(profile: BackedUpProfile) {
-      const { id } = profile;
-      const news = await ask([{ id, cursor: null }], WRITTEN_AT_ONCE);
-      const [page = { id, cursor: PLAINLY_RESTORED, entries: [editOfDocument(profileFromWire(profile))] }] =
-        news?.profiles ?? [];
+      const entries = await fetchLists(profile);
       await session.write(async (tx) => {
-        const known = await listStreams(tx);
-        if (!known.some((stream) => stream.id === id)) {
-          await keepFetched(tx, readable(page), known);
-          await setCursor(tx, id, page.cursor);
-          await markPosted(tx, id);
-        }
-        await setRestoring(tx, [id], true);
+        const before = await lastSeq(tx);
+        await addEntries(tx, entries);
+        await markSyncedAfter(tx, before);
+        await markPosted(tx, profile.id);
+        await setRestoring(tx, idsOf(profile), true);
       });
     },
   };
