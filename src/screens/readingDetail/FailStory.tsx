@@ -18,6 +18,7 @@ export function FailStory({ fail, shownId, onOpen }: FailStoryProps) {
     <Section title={fail.first.id === shownId ? 'What followed' : 'Recheck of a fail'}>
       <Words kind="small" tone={fail.end === 'noAction' ? 'caution' : 'ink'} className="px-1">
         {describeFailEnd(fail, display)}
+        {fail.end === 'noRecheckNeeded' && ' · no recheck needed'}
       </Words>
       {[fail.first, ...fail.rechecks].map(
         (reading) =>
