@@ -1,9 +1,9 @@
-// Makes the Android and iOS bytecode, which catches imports that only a browser accepts, and weighs each.
+// Makes the Android and iOS bytecode and weighs each, then starts the JavaScript that it is compiled from.
 const fs = require('node:fs');
 const path = require('node:path');
 
 const { filesIn } = require('./files');
-const { ROOT, runExpo } = require('./run');
+const { ROOT, runExpo, runNode } = require('./run');
 
 const ANDROID_BUDGET_MB = 6.94;
 
@@ -18,3 +18,7 @@ for (const platform of ['android', 'ios']) {
     process.exitCode = 1;
   }
 }
+
+const asJavaScript = ['--no-bytecode', '--no-minify', '--output-dir', 'dist/scripts'];
+runExpo('export', '--platform', 'android', '--platform', 'ios', ...asJavaScript);
+runNode([require.resolve('tsx/cli'), '--test', '--test-reporter=spec', 'test/bundle/start.test.ts']);
