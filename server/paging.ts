@@ -10,8 +10,9 @@ export function withinSize<Row extends { size: number }>(rows: Row[], most: numb
   return rows.filter(({ size }) => (before += size) - size < most);
 }
 
-/** Takes the rows of a query that asked for one more than the limit, which tells whether a page follows. */
-export function cutPage<Row extends { id: string }>(found: Row[], limit: number) {
-  const rows = found.slice(0, limit);
-  return { rows, next: found.length > limit ? rows[limit - 1]!.id : null };
-}
+/** In characters. A page of the plain routes ends early rather than pass it by more than one record. */
+export const PAGE_SIZE = 8 * 1024 * 1024;
+
+/** What to pass as `after`, when the query asked for one more than the limit to tell whether a page follows. */
+export const nextAfter = (page: { id: string }[], found: unknown[]) =>
+  found.length > page.length ? page.at(-1)!.id : null;

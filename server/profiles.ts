@@ -18,7 +18,7 @@ import { apartEntry } from '../src/domain/journal/sameKitchen';
 import type { Db, Tables } from './db/schema';
 import { accountGone, appendPosts, lockAccount } from './journal/append';
 import { NO_LISTS, postOfDocument } from './journal/posts';
-import { cutPage } from './paging';
+import { nextAfter, PAGE_SIZE } from './paging';
 import { isStaleProfile } from './reposts';
 import type { SignIn } from './signIns';
 
@@ -122,15 +122,18 @@ export async function pageOfProfiles(
   const found = await db
     .selectFrom('streams')
     .selectAll()
-    .select('profile_id as id')
     .where('account_id', '=', accountId)
     .where('profile_id', '>', after)
     .orderBy('profile_id')
     .limit(limit + 1)
     .execute();
 
-  const { rows, next } = cutPage(found, limit);
   const profiles = [];
-  for (const stream of rows) profiles.push(await describeProfile(db, stream));
-  return { profiles, next };
+  let size = 0;
+  for (const stream of found.slice(0, limit)) {
+    profiles.push(await describeProfile(db, stream));
+    size += JSON.stringify(profiles.at(-1)).length;
+    if (size >= PAGE_SIZE) break;
+  }
+  return { profiles, next: nextAfter(profiles, found) };
 }

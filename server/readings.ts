@@ -16,16 +16,13 @@ import { wholeNote } from '../src/domain/remarks';
 import type { Db, Tables } from './db/schema';
 import type { Appender } from './journal/append';
 import { checkedEntry, postOfReading } from './journal/posts';
-import { cutPage } from './paging';
+import { nextAfter, PAGE_SIZE, withinSize } from './paging';
 import { Refusal } from './refusal';
 
+const entriesOf = (db: Db, accountId: string) => db.selectFrom('entries').where('account_id', '=', accountId);
+
 const readingsOf = (db: Db, accountId: string) =>
-  db
-    .selectFrom('entries')
-    .selectAll()
-    .where('account_id', '=', accountId)
-    .where('copy', '=', 1)
-    .where('taken_at', 'is not', null);
+  entriesOf(db, accountId).where('copy', '=', 1).where('taken_at', 'is not', null);
 
 /** Amendments come in the order of arrival. */
 function toWire(row: Selectable<Tables['entries']>, amendments: Entry[]): WireReading {
@@ -41,26 +38,31 @@ function toWire(row: Selectable<Tables['entries']>, amendments: Entry[]): WireRe
   };
 }
 
-async function withAmendments(db: Db, accountId: string, rows: Selectable<Tables['entries']>[]) {
-  if (rows.length === 0) return [];
-  const amendments = new Map(rows.map(({ id }) => [id, [] as Entry[]]));
-  const found = await db
-    .selectFrom('entries')
-    .select(['about', 'arrival', 'body'])
-    .where('account_id', '=', accountId)
-    .where('about', 'in', [...amendments.keys()])
+/** In the order of the ids. */
+async function loadReadings(db: Db, accountId: string, ids: string[]) {
+  if (ids.length === 0) return [];
+  const rows = await entriesOf(db, accountId)
+    .selectAll()
+    .where('id', 'in', ids)
+    .where('copy', '=', 1)
     .execute();
+  const found = await entriesOf(db, accountId)
+    .select(['about', 'arrival', 'body'])
+    .where('about', 'in', ids)
+    .execute();
+  const amendments = new Map(ids.map((id) => [id, [] as Entry[]]));
   for (const { about, body } of found.sort((a, b) => Number(a.arrival) - Number(b.arrival)))
     amendments.get(about!)!.push(JSON.parse(body));
-  return rows.map((row) => toWire(row, amendments.get(row.id)!));
+  const readings = new Map(
+    rows
+      .filter(({ role }) => role === 'reading')
+      .map((row) => [row.id, toWire(row, amendments.get(row.id)!)]),
+  );
+  return ids.flatMap((id) => readings.get(id) ?? []);
 }
 
 export async function findReading(db: Db, accountId: string, id: string): Promise<WireReading> {
-  const [reading] = await withAmendments(
-    db,
-    accountId,
-    await readingsOf(db, accountId).where('id', '=', id).execute(),
-  );
+  const [reading] = await loadReadings(db, accountId, [id]);
   if (!reading) throw new Refusal('not_found', 'This account holds no such reading', 'id');
   return reading;
 }
@@ -90,13 +92,31 @@ export async function pageOfReadings(
   if (profileId) query = query.where('profile_id', '=', profileId);
 
   if (after) {
-    const last = await query.where('id', '=', after).executeTakeFirst();
+    const last = await query.select(order).where('id', '=', after).executeTakeFirst();
     if (!last) throw new Refusal('invalid', 'Use the `next` of the page before', 'after');
     const columns = sql.join(order.map((column) => sql.ref(column)));
     query = query.where(sql<boolean>`(${columns}) > (${sql.join(order.map((column) => last[column]))})`);
   }
   for (const column of order) query = query.orderBy(column);
 
-  const { rows, next } = cutPage(await query.limit(limit + 1).execute(), limit);
-  return { readings: await withAmendments(db, accountId, rows), next };
+  const sizeWithAmendments = sql<
+    number | string
+  >`size + (SELECT coalesce(sum(size), 0) FROM entries AS amending
+    WHERE amending.account_id = entries.account_id AND amending.about = entries.id)`;
+  const found = await query
+    .select(['id', sizeWithAmendments.as('size')])
+    .limit(limit + 1)
+    .execute();
+  const page = withinSize(
+    found.slice(0, limit).map(({ id, size }) => ({ id, size: Number(size) })),
+    PAGE_SIZE,
+  );
+  return {
+    readings: await loadReadings(
+      db,
+      accountId,
+      page.map(({ id }) => id),
+    ),
+    next: nextAfter(page, found),
+  };
 }

@@ -6,7 +6,6 @@ import {
   fromCelsius,
   isoTime,
   limitsInOrder,
-  listOfAtMost,
   readIsoTime,
   toCelsius,
   uuid,
@@ -22,6 +21,7 @@ import {
   userNameField,
 } from './fields';
 import { judge } from './limits';
+import { listOf } from './listOf';
 import type { Profile } from './profile';
 import type { Reading } from './reading';
 import { UNITS } from './temperature';
@@ -37,7 +37,7 @@ export const pushReply = z.object({ remoteId: uuid });
 export const errorReply = z.object({ error: z.string(), message: z.string(), field: z.string().optional() });
 
 // Inactive users and items pile up over the years.
-const list = <Item extends z.ZodType>(item: Item) => listOfAtMost(10_000, item);
+const list = <Item extends z.ZodType>(item: Item) => listOf(item, 10_000);
 const active = z.boolean().default(true);
 const lists = z.object({
   operators: list(z.object({ id: uuid, name: verbatim(userNameField), active })),

@@ -2,10 +2,11 @@
 import { z } from 'zod';
 
 import { readingFromWire, readingToWire, type WireReading } from './backupWire';
-import { listOfAtMost, uuid } from './backupWireFields';
+import { uuid } from './backupWireFields';
 import type { Entry } from './journal/entry';
 import type { ReadingEntry } from './journal/readingEntry';
 import { entriesOfPlainReading } from './journal/released';
+import { listOf } from './listOf';
 
 export const MOST_IN_A_PAGE = 1000;
 
@@ -13,14 +14,14 @@ export const MOST_IN_A_PAGE = 1000;
 export const JOURNAL_HEADER = 'haccp-journal';
 
 /** Each entry is checked by itself, so that a bad one holds back no other. */
-export const entriesPost = z.object({ entries: listOfAtMost(MOST_IN_A_PAGE, z.unknown()) });
+export const entriesPost = z.object({ entries: listOf(z.unknown(), MOST_IN_A_PAGE) });
 export const entriesReply = z.object({ refused: z.array(z.object({ index: z.int(), message: z.string() })) });
 
 /** Names one arrival at the server. Null is the start. */
 const cursor = z.string().max(100).nullable();
 
 export const newsQuery = z.object({
-  profiles: listOfAtMost(MOST_IN_A_PAGE, z.object({ id: uuid, cursor: cursor.default(null) })),
+  profiles: listOf(z.object({ id: uuid, cursor: cursor.default(null) }), MOST_IN_A_PAGE),
   limit: z.int().min(1).max(MOST_IN_A_PAGE).default(500),
   /** Only the entries that are about the profile itself, which make its lists. */
   listsOnly: z.boolean().optional(),

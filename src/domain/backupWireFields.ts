@@ -12,13 +12,6 @@ export const verbatim = (field: z.ZodType<string>) =>
     for (const { message } of field.safeParse(text).error?.issues ?? []) context.addIssue(message);
   });
 
-/** Counts before it checks, since a list of countless faults would exhaust the memory. */
-export const listOfAtMost = <Item extends z.ZodType>(most: number, item: Item) =>
-  z
-    .array(z.unknown())
-    .max(most, `Send at most ${most}`)
-    .pipe(z.array(item) as z.ZodType<z.output<Item>[], unknown[]>);
-
 export const toCelsius = (value: MilliC) => value / 1000;
 export const fromCelsius = (degrees: number) => toGrid(degrees, 'C');
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { listOf } from './listOf';
 import { RANGE_HIGH, RANGE_LOW, UNITS } from './temperature';
 
 export const milliC = z.int().min(RANGE_LOW).max(RANGE_HIGH);
@@ -10,7 +11,7 @@ const active = z.boolean();
 /** One or two stages, each timed from the start. The last one's `to` is the item's high limit. */
 export const cooling = z.object({
   from: milliC.optional(),
-  stages: z.array(z.object({ to: milliC, minutes: z.number().positive() })).min(1),
+  stages: listOf(z.object({ to: milliC, minutes: z.number().positive() })).refine(({ length }) => length > 0),
 });
 
 /** What a profile's lists hold. A field that is added here is stored, merged and backed up with no more code. */
@@ -34,9 +35,9 @@ export const LISTS = {
     id,
     name: z.string(),
     /** Minutes after local midnight, in order. */
-    times: z.array(z.int().min(0).max(1439)),
+    times: listOf(z.int().min(0).max(1439)),
     /** 0 is Sunday. Without it, every day. */
-    days: z.array(z.int().min(0).max(6)).optional(),
+    days: listOf(z.int().min(0).max(6)).optional(),
   }),
   notes: z.object({ id, text: z.string() }),
   recipients: z.object({ id, email: z.string() }),

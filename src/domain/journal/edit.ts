@@ -1,6 +1,7 @@
 // How a change to a profile is written down.
 import { z } from 'zod';
 
+import { listOf } from '../listOf';
 import { LISTS, milliC, type Profile } from '../profile';
 import { entryKind } from './entry';
 
@@ -13,7 +14,7 @@ export const HEADING = 'heading';
 /** Several ids are one list entry that several phones added. Null takes a field away. */
 const change = z.object({
   list: z.string(),
-  ids: z.array(z.string()),
+  ids: listOf(z.string()),
   set: z.record(z.string(), z.unknown()),
 });
 export type Change = z.infer<typeof change>;
@@ -22,10 +23,10 @@ export const editEntry = entryKind('edit', {
   /** `import` created its profile from a file. `document` is a whole profile, as 1.0.0 kept it. */
   origin: z.string().optional(),
   /** The edits whose values of these fields its author saw. */
-  replaces: z.array(z.string()),
+  replaces: listOf(z.string()),
   /** The other profiles of this kitchen whose edits its author saw. */
-  joined: z.array(z.string()).optional(),
-  changes: z.array(change),
+  joined: listOf(z.string()).optional(),
+  changes: listOf(change),
 });
 export type Edit = z.infer<typeof editEntry>;
 
@@ -54,7 +55,7 @@ export const FIELDS: Record<string, Record<string, z.ZodType>> = {
     name: z.string(),
     location: z.string(),
     createdAt: z.int(),
-    ...Object.fromEntries(LIST_KEYS.map((list) => [list, z.array(z.string())])),
+    ...Object.fromEntries(LIST_KEYS.map((list) => [list, listOf(z.string())])),
   },
   ...Object.fromEntries(LIST_KEYS.map((list) => [list, fieldsOf(list)])),
 };

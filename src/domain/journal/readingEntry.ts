@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { judge } from '../limits';
+import { listOf } from '../listOf';
 import { milliC } from '../profile';
 import { entryKind, type Entry } from './entry';
 
@@ -24,7 +25,7 @@ export const readingEntry = entryKind('reading', {
   location: z.string().optional(),
   /** The answer to the item's `ask`. */
   answer: z.string().optional(),
-  doubts: z.array(z.string()).optional(),
+  doubts: listOf(z.string()).optional(),
 }).refine((reading) => reading.result === judge(reading.value, reading), {
   path: ['result'],
   error: 'The value and the limits give the other result',

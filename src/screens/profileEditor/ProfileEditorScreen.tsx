@@ -1,9 +1,11 @@
 import { PendingScreen } from '../../components/PendingScreen';
 import type { ListName } from '../../domain/checklist/checklist';
+import { useInStep } from '../../hooks/useBackup';
 import { useProfile } from '../../hooks/useProfiles';
 import { ProfileEditor } from './ProfileEditor';
 
 function StoredProfileEditor({ profileId, firstList }: { profileId: string; firstList: ListName }) {
+  useInStep();
   const profile = useProfile(profileId);
   if (!profile.data) return <PendingScreen title="Edit profile" query={profile} />;
   return <ProfileEditor stored={profile.data} firstList={firstList} />;
