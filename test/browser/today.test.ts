@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { serveApp } from './support/app';
 import { assertAccessible, SIZES } from './support/browser';
-import { button, chooseUser, see, shown, tap, waitForText } from './support/jobs';
+import { button, chooseItem, chooseUser, see, shown, tap, waitForText } from './support/jobs';
 
 const openApp = serveApp();
 
@@ -55,4 +55,37 @@ test('two minutes before midnight, practice shows a check and a fail, and Today 
   await tap(page, 'Back');
   await button(page, 'New profile').waitFor();
   assert.equal(await shown(page, 'today-line').count(), 1);
+});
+
+test('practice asks its question, and cools a batch with the three practice foods', async (t) => {
+  const { page } = await openApp(t);
+  async function storeIn(food: string, value: string) {
+    await page.getByRole('radio', { name: food }).click();
+    await waitForText(page, 'live-value', value);
+    await waitForText(page, 'stability', 'Stable');
+    await tap(page, 'Store Reading');
+  }
+  async function skipNote(confirmation: string | RegExp) {
+    await tap(page, 'Skip');
+    await waitForText(page, 'confirmation', confirmation);
+    await shown(page, 'confirmation').waitFor({ state: 'hidden' });
+  }
+
+  await tap(page, /^Try the practice probe/);
+  await chooseUser(page, 'Trainee');
+  await chooseItem(page, 'Cooling stock');
+  await storeIn('Hot', '78.3');
+  await skipNote('Cooling started');
+  await tap(page, /^Cooling stock,/);
+  await storeIn('Warm', '22.2');
+  await skipNote('Still cooling');
+  await tap(page, /^Cooling stock,/);
+  await storeIn('Cold', '3.1');
+  await skipNote(/Reached 5 °C/);
+
+  await chooseItem(page, 'Cooked dish');
+  await storeIn('Hot', '78.3');
+  await shown(page, 'ask-value').fill('duck');
+  await tap(page, 'Continue');
+  await skipNote('Cooked dish: duck');
 });

@@ -90,6 +90,22 @@ test('a day to come can be closed and cannot be signed off', async () => {
   expect(screen.getByText('Closed (Late shift)')).toBeOnTheScreen();
 });
 
+test('of many checks, those that are waiting or missed come first and the rest are a tap away', async () => {
+  const hours = Array.from({ length: 14 }, (_, n) => `${10 + n}:00`);
+  await seed(aProfile({ ...fridgesAt(...hours), updatedAt: at('09:00').instant }));
+  await launchApp();
+  await openToday();
+  const states = () =>
+    screen.getAllByTestId('check-row').map((row) => within(row).getByText(/^(Due|Missed|Later)/));
+  expect(states().map(({ props }) => props.children)).toEqual([
+    'Due · 0 of 3',
+    'Missed · 3 of 3 not measured',
+    'Missed · 3 of 3 not measured',
+  ]);
+  await tap('Show all 14 checks');
+  expect(states()).toHaveLength(14);
+});
+
 test('practice is offered in full until a kitchen has a reading', async () => {
   await launchKitchen();
   expect(button('Try the practice probe, Learn the app with no hardware')).toBeOnTheScreen();

@@ -122,6 +122,14 @@ test('adding a time takes no reading from the check before it, and removing one 
   assert.deepEqual(removed.states(at('07:56')), ['missed']);
 });
 
+test('when a time is moved while its check is open, one reading still answers for only one of the two', () => {
+  const kitchen = createKitchen(fridgesAt('07:00'));
+  kitchen.edit(at('07:10'), retiming('08:00'));
+  kitchen.readAll(at('07:20'));
+  assert.deepEqual(kitchen.states(at('07:29')), ['done', 'later']);
+  assert.deepEqual(kitchen.states(at('07:30')), ['done', 'due']);
+});
+
 test('removing an unmeasured item at 08:55 is said, and the check is not done', () => {
   const kitchen = createKitchen(fridgesAt('07:00'));
   kitchen.read('Walk-in', at('07:00'));

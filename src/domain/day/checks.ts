@@ -10,7 +10,7 @@ const GRACE_MS = 15 * MINUTE_MS;
 const OVERDUE_AFTER_MS = 30 * MINUTE_MS;
 
 /** `closed` is a check that the kitchen's being closed answers for. */
-export type CheckState = 'later' | 'due' | 'overdue' | 'done' | 'missed' | 'closed';
+type CheckState = 'later' | 'due' | 'overdue' | 'done' | 'missed' | 'closed';
 
 /** One group at one of its times on one day. Its times are wall-clock milliseconds. */
 export interface Check extends Progress {

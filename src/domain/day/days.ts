@@ -54,7 +54,7 @@ function byDay<One>(all: readonly One[], dayOfOne: (one: One) => Day): (day: Day
 
 const ownDay = ({ day }: { day: Day }) => day;
 
-export const saidAfterwards = (closed: Closed) => dayOf(closed) > closed.day;
+const saidAfterwards = (closed: Closed) => dayOf(closed) > closed.day;
 
 /** A kitchen that had been measuring was open until then, so closing early leaves the misses before it. */
 function answersFor(closed: Closed, check: Check, readings: readonly StoredReading[]): boolean {

@@ -11,7 +11,7 @@ import { inOrderTaken, isKept } from './progress';
 
 const RECHECK_WITHIN_MS = 12 * 60 * MINUTE_MS;
 
-export interface CorrectiveAction extends Stamp {
+interface CorrectiveAction extends Stamp {
   text: string;
   by: string;
 }

@@ -39,6 +39,8 @@ test('a round goes on from the record alone, over midnight too, until an hour pa
   const [round] = toDoOf(kitchen.agenda(at('00:49', TODAY + 1)));
   assert.equal(round?.kind === 'round' && resumeAt(round)?.label, 'Egg');
   assert.deepEqual(toDoOf(kitchen.agenda(at('00:50', TODAY + 1))), []);
+  kitchen.read('Egg', at('00:50', TODAY + 1));
+  assert.equal(describeCount(roundAt(kitchen, at('00:50', TODAY + 1))), '1 of 4');
 });
 
 test('a second reading of an item begins a new round, and a recheck does not', () => {

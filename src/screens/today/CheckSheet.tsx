@@ -6,6 +6,7 @@ import { ReadingRow } from '../../components/ReadingRow';
 import { StepSheet } from '../../components/StepSheet';
 import { Words } from '../../components/Words';
 import { checkTitle, describeCheck, describeWallTime, type Check } from '../../domain/day/checks';
+import type { Fail } from '../../domain/day/fails';
 import type { ItemProgress } from '../../domain/day/progress';
 import type { Profile } from '../../domain/profile';
 import { signature } from '../../domain/remarks';
@@ -17,11 +18,13 @@ import { SigningSheet } from './SigningSheet';
 interface CheckSheetProps {
   check: Check;
   profile: Profile;
+  /** Those that its readings may have begun. */
+  fails: Fail[];
   onClose(): void;
 }
 
 /** What answers for each of a check's items. */
-export function CheckSheet({ check, profile, onClose }: CheckSheetProps) {
+export function CheckSheet({ check, profile, fails, onClose }: CheckSheetProps) {
   const { day } = useServices();
   const display = useDisplay();
   const openReading = useOpenReading();
@@ -37,7 +40,13 @@ export function CheckSheet({ check, profile, onClose }: CheckSheetProps) {
     const { item, readings, notInUse, removed } = line;
     if (readings.length > 0)
       return readings.map((reading) => (
-        <ReadingRow key={reading.id} reading={reading} display={display} onPress={leaveFor} />
+        <ReadingRow
+          key={reading.id}
+          alike
+          reading={{ ...reading, fail: fails.find(({ first }) => first.id === reading.id) }}
+          display={display}
+          onPress={leaveFor}
+        />
       ));
     const [said] = notInUse;
     const unmeasured = removed ? 'Not measured, and removed from the checklist' : 'Not measured';

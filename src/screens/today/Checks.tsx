@@ -1,9 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Section';
+import { missedIn } from '../../domain/day/days';
 import { checkTitle, isWaiting, type Check } from '../../domain/day/checks';
+import type { Fail } from '../../domain/day/fails';
 import { answeredCount, itemsLeft } from '../../domain/day/progress';
 import type { Profile } from '../../domain/profile';
 import { useDisplay } from '../../hooks/useSettings';
@@ -11,16 +14,28 @@ import { CheckRow } from './CheckRow';
 import { CheckSheet } from './CheckSheet';
 import { useStartTask } from './useStartTask';
 
+/** With more than this, what is done or still to come would bury what is waiting. */
+const MOST_UNFOLDED = 12;
+
+interface ChecksProps {
+  checks: Check[];
+  profile: Profile;
+  fails: Fail[];
+}
+
 /** One tap starts a check that is waiting. Any other shows its items. */
-export function Checks({ checks, profile }: { checks: Check[]; profile: Profile }) {
+export function Checks({ checks, profile, fails }: ChecksProps) {
   const display = useDisplay();
   const start = useStartTask(profile.id);
   const [shownId, setShownId] = useState<string>();
   const shown = checks.find(({ id }) => id === shownId);
+  const [unfolded, setUnfolded] = useState(false);
+  const pressing = [...checks.filter(isWaiting), ...missedIn(checks).reverse()];
+  const listed = unfolded || checks.length <= MOST_UNFOLDED ? checks : pressing.slice(0, MOST_UNFOLDED);
   if (checks.length === 0) return null;
   return (
     <Section title="Checks">
-      {checks.map((check) => {
+      {listed.map((check) => {
         const show = () => setShownId(check.id);
         const startable = isWaiting(check) && itemsLeft(check).length > 0;
         return (
@@ -37,7 +52,12 @@ export function Checks({ checks, profile }: { checks: Check[]; profile: Profile 
           </View>
         );
       })}
-      {shown && <CheckSheet check={shown} profile={profile} onClose={() => setShownId(undefined)} />}
+      {listed !== checks && (
+        <Button look="outline" label={`Show all ${checks.length} checks`} onPress={() => setUnfolded(true)} />
+      )}
+      {shown && (
+        <CheckSheet check={shown} profile={profile} fails={fails} onClose={() => setShownId(undefined)} />
+      )}
     </Section>
   );
 }

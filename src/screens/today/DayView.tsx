@@ -33,7 +33,7 @@ export function DayView({ record, agenda }: { record: DayRecord; agenda: Agenda 
         older={isToday ? agenda.olderFails : 0}
       />
       <Cooling day={record.day} agenda={agenda} />
-      <Checks checks={checks} profile={profile} />
+      <Checks checks={checks} profile={profile} fails={[...record.fails, ...agenda.openFails]} />
       {!scheduled && (
         <Words kind="small" tone="muted" className="px-1">
           No checks are set. Give a group of items its times in the profile editor, and what is due or missed
