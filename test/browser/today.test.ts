@@ -65,9 +65,10 @@ test('practice asks its question, and cools a batch with the three practice food
     await waitForText(page, 'stability', 'Stable');
     await tap(page, 'Store Reading');
   }
-  async function skipNote(confirmation: string | RegExp) {
+  async function skipNote(confirmation: string | RegExp, { waitsForOk = false } = {}) {
     await tap(page, 'Skip');
     await waitForText(page, 'confirmation', confirmation);
+    if (waitsForOk) await tap(page, 'OK');
     await shown(page, 'confirmation').waitFor({ state: 'hidden' });
   }
 
@@ -75,10 +76,10 @@ test('practice asks its question, and cools a batch with the three practice food
   await chooseUser(page, 'Trainee');
   await chooseItem(page, 'Cooling stock');
   await storeIn('Hot', '78.3');
-  await skipNote('Cooling started');
+  await skipNote('Cooling started', { waitsForOk: true });
   await tap(page, /^Cooling stock,/);
   await storeIn('Warm', '22.2');
-  await skipNote('Still cooling');
+  await skipNote('Still cooling', { waitsForOk: true });
   await tap(page, /^Cooling stock,/);
   await storeIn('Cold', '3.1');
   await skipNote(/Reached 5 °C/);

@@ -13,6 +13,8 @@ import { COLORS, type Color } from '../../theme/tokens';
 
 export const DAYS_IN_STRIP = 7;
 const RING_WIDTH = 2.5;
+/** So that "4 missed" stands clear of its neighbours on the narrowest phone. */
+const NARROWED = { transform: [{ scale: 0.9 }], letterSpacing: -0.2, marginHorizontal: -4 };
 
 function Ring({ share, tone, size }: { share: number; tone: Color; size: number }) {
   const [middle, radius] = [size / 2, (size - RING_WIDTH) / 2];
@@ -49,12 +51,7 @@ function DayCell({ record, chosen, onPress }: { record: DayRecord; chosen: boole
         <Ring share={share} tone={wanting ? 'caution' : 'ink'} size={size} />
         <Words kind="label">{new Date(day * DAY_MS).getUTCDate()}</Words>
       </View>
-      <Words
-        kind="caption"
-        tone={wanting ? 'caution' : 'faint'}
-        className="text-center"
-        style={{ letterSpacing: -0.3 }}
-      >
+      <Words kind="caption" tone={wanting ? 'caution' : 'faint'} className="text-center" style={NARROWED}>
         {words[0] ?? ' '}
       </Words>
     </Pressable>

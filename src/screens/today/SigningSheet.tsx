@@ -36,7 +36,6 @@ export function SigningSheet({ profile, write, onDone, onCancel = onDone, ...she
       footer={
         <>
           {save.error && <Notice look="alarm" text="Not saved" detail={save.error.message} />}
-          {picker}
           {sheet.field}
           <ButtonRow>
             <Button look="outline" label="Cancel" onPress={onCancel} />
@@ -52,6 +51,7 @@ export function SigningSheet({ profile, write, onDone, onCancel = onDone, ...she
     >
       <Words tone="muted">{sheet.text}</Words>
       {sheet.children}
+      {picker}
     </StepSheet>
   );
 }
