@@ -16,6 +16,9 @@ export const SAFE_AREA = {
   insets: { top: 24, bottom: 48, left: 0, right: 0 },
 };
 
+/** A native object claims to have every key, which is how libraries tell it from a plain one. */
+const asNative = (view: View) => new Proxy(view, { has: () => true });
+
 const within = (views: View[]): View[] => views.flatMap((view) => [view, ...within(view.children)]);
 
 const textOf = (view: View) =>
@@ -26,11 +29,12 @@ const textOf = (view: View) =>
 export function createRenderer(handOver: HandOver) {
   let mounted: View[] = [];
   let dispatch: (handle: unknown, type: string, event: object) => void;
-  const clone = (view: View, props: object, children: View[]) => ({
-    ...view,
-    props: { ...view.props, ...props },
-    children: [...children],
-  });
+  const clone = (view: View, props: object, children: View[]) =>
+    asNative({
+      ...view,
+      props: { ...view.props, ...props },
+      children: [...children],
+    });
   const frame = [0, 0, 390, 48];
   const laidOut = new Set<number>();
 
@@ -47,7 +51,7 @@ export function createRenderer(handOver: HandOver) {
   return {
     nativeFabricUIManager: {
       createNode: (tag: number, name: string, _root: number, props: object, handle: unknown) =>
-        ({ tag, name, props: { ...props }, children: [], handle }) as View,
+        asNative({ tag, name, props: { ...props }, children: [], handle }),
       cloneNode: (view: View) => clone(view, {}, view.children),
       cloneNodeWithNewChildren: (view: View) => clone(view, {}, []),
       cloneNodeWithNewProps: (view: View, props: object) => clone(view, props, view.children),
