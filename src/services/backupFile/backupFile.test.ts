@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
 import { addNote, anAmendment, markDeleted } from '../../../test/support/amendments';
@@ -9,9 +10,10 @@ import { createFakeExportFiles, wholeCsv } from '../../../test/support/outlets';
 import { addEntries, pageOfEntries } from '../../db/journal';
 import { markOutgoing } from '../../db/outgoing';
 import { deleteProfile, listProfiles } from '../../db/profiles';
-import { insertReading } from '../../db/readings';
+import { insertReading, pageOfReadings } from '../../db/readings';
 import { loadProfile, saveProfile } from '../../db/wholeProfiles';
 import type { Profile } from '../../domain/profile';
+import { wholeNote } from '../../domain/remarks';
 import { DAY_MS } from '../../domain/time';
 import { saveFile } from './save';
 
@@ -64,6 +66,21 @@ test('a new phone gets every entry, of kinds it does not know too, and gives the
   assert.deepEqual(await byId(b), await byId(a));
   assert.equal(await b.csv(kitchen.id), await a.csv(kitchen.id));
   assert.deepEqual(await b.restore(file), { readings: 0, others: 0 });
+});
+
+test('a file of format 1, as it was released, still restores', async () => {
+  const { core, restore } = await aPhone();
+  assert.deepEqual(await restore(readFileSync('test/fixtures/backup-1.haccplog')), { readings: 4, others: 3 });
+  const [profile] = await listProfiles(core.sql);
+  const readings = await pageOfReadings(core.sql, { profileId: profile!.id }, 10);
+  assert.deepEqual(
+    readings.map((reading) => [reading.label, reading.value, reading.result, wholeNote(reading)]),
+    [
+      ['Crème brûlée', 3100, 'P', null],
+      ['Crème brûlée', 9200, 'F', 'Thrown away (Late shift, 6 Jan 12:02)'],
+      ['Crème brûlée', 4000, 'P', null],
+    ],
+  );
 });
 
 test('only the chosen profiles are saved and restored, and never the practice one', async () => {
