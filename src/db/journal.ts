@@ -32,6 +32,16 @@ export async function addEntries(tx: Transaction, entries: readonly Entry[]) {
   return added;
 }
 
+/** Leaves out those that `addEntries` would pass over, at a fraction of its cost. */
+export async function withoutHeld(sql: Sql, entries: readonly Entry[]) {
+  const rows = await sql.getAllAsync<{ place: number }>(
+    `SELECT key AS place FROM json_each(?) AS given WHERE NOT EXISTS (SELECT 1 FROM entries WHERE entries.id = given.value)
+       AND NOT EXISTS (SELECT 1 FROM readings WHERE readings.id = given.value AND phone_id IS NOT NULL)`,
+    [JSON.stringify(entries.map(({ id }) => id))],
+  );
+  return rows.map(({ place }) => entries[place]!);
+}
+
 export interface Numbered {
   seq: number;
   entry: Entry;

@@ -1,6 +1,6 @@
 // Brings in what other phones wrote, and finds out what the server has lost.
 import type { Transaction } from '../../db/database';
-import { addEntries, lastSeq } from '../../db/journal';
+import { addEntries, lastSeq, withoutHeld } from '../../db/journal';
 import { confirmKept, markPosted, markSyncedAfter, sendUnconfirmedAgain } from '../../db/outgoing';
 import {
   forgetStreams,
@@ -35,7 +35,8 @@ const readable = ({ id, entries }: Page) =>
 
 /** Adds entries that the server keeps. A profile's id that is new to the phone has a stream to be restored. */
 export async function keepFetched(tx: Transaction, entries: Entry[], known: Stream[]): Promise<Topic[]> {
-  const added = await addEntries(tx, entries);
+  // Most of what comes back is what this phone sent.
+  const added = await addEntries(tx, await withoutHeld(tx, entries));
   await confirmKept(tx, entries);
   if (added.others === 0) return added.readings > 0 ? ['record'] : [];
   const ids = (await listStreams(tx)).map(({ id }) => id);
