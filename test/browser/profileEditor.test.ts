@@ -103,7 +103,8 @@ test('dragging a row by its handle reorders the list, and the order is saved', a
   await handles.first().hover();
   const { x, y, width, height } = (await handles.last().boundingBox())!;
   await page.mouse.down();
-  await page.waitForTimeout(200);
+  // The row is lifted, and so drawn above the others.
+  await page.locator('[style*="z-index: 999"]').getByTestId('entry-row').waitFor();
   await page.mouse.move(x + width / 2, y + height, { steps: 20 });
   await page.mouse.up();
   await shown(page, 'entry-row').last().getByText('Opener').waitFor();
