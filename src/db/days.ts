@@ -29,6 +29,7 @@ async function factsBetween(
   profileId: string,
   fromDay: Day,
   toDay: Day,
+  now: Stamp,
   more: StoredReading[] = [],
 ) {
   const { clauses, params } = matching({ profileId, fromDay, toDay });
@@ -40,8 +41,8 @@ async function factsBetween(
     versions: await profileVersions(
       sql,
       profileId,
-      instantsOf(fromDay - 1).first,
-      instantsOf(toDay + 1).last,
+      [instantsOf(fromDay - 1).first, instantsOf(toDay + 1).last],
+      now,
     ),
     readings: [...readings, ...(await readingsOfSameFails(sql, readings))],
     notInUse,
@@ -73,7 +74,7 @@ export async function readDays(
   toDay: Day,
   now: Stamp,
 ): Promise<DayRecord[]> {
-  const facts = await factsBetween(sql, profileId, fromDay - MARGIN_DAYS, toDay + MARGIN_DAYS);
+  const facts = await factsBetween(sql, profileId, fromDay - MARGIN_DAYS, toDay + MARGIN_DAYS, now);
   const others = await othersBetween(sql, profileId, fromDay, toDay, now);
   return daysOf({ ...facts, others }, fromDay, toDay, now);
 }
@@ -81,7 +82,14 @@ export async function readDays(
 export async function readAgenda(sql: Sql, profile: Profile, now: Stamp): Promise<Agenda> {
   const today = dayOf(now);
   const unanswered = await needingActionSince(sql, profile.id, olderBefore(now));
-  const facts = await factsBetween(sql, profile.id, today - MARGIN_DAYS, today + MARGIN_DAYS, unanswered);
+  const facts = await factsBetween(
+    sql,
+    profile.id,
+    today - MARGIN_DAYS,
+    today + MARGIN_DAYS,
+    now,
+    unanswered,
+  );
   const batches = await unsettledBatches(sql, profile.id, now);
   const olderFails =
     (await countNeedingActionBefore(sql, profile.id, olderBefore(now), MOST_OLDER_FAILS + 1)) +

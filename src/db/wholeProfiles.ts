@@ -1,7 +1,7 @@
 import { editFor } from '../domain/journal/editFor';
 import { projectVersions } from '../domain/journal/project';
 import type { Profile, ProfileVersion } from '../domain/profile';
-import { stampOf } from '../domain/time';
+import { stampOf, type Stamp } from '../domain/time';
 import type { Sql, Transaction } from './database';
 import { thisPhone } from './entries';
 import { addEntries } from './journal';
@@ -30,9 +30,9 @@ export async function loadProfile(sql: Sql, profileId: string): Promise<Profile 
 export const profileVersions = async (
   sql: Sql,
   id: string,
-  from: number,
-  to: number,
-): Promise<ProfileVersion[]> => projectVersions(id, await editsOf(sql, id), from, to);
+  span: [number, number],
+  now: Stamp,
+): Promise<ProfileVersion[]> => projectVersions(id, await editsOf(sql, id), span, now);
 
 /**
  * Creates the profile, or writes what differs from the `revision` that it was loaded at, timed at `updatedAt`.

@@ -99,6 +99,20 @@ function matchImport(histories: Histories, file: Edit, list: List) {
   }
 }
 
+/** Two phones each added it. But 1.0.0 could list "Joe's" beside "Joe’s", and what one edit lists twice is two. */
+function uniteNamesakes(histories: Histories, field: string) {
+  const named = new Map<string, History>();
+  for (const history of histories.all().filter((one) => valueIn(one, 'active'))) {
+    const name = keyOf(valueIn(history, field));
+    const first = named.get(name);
+    const namedBy = ({ fields }: History) =>
+      (fields.get(field) ?? []).filter(({ value }) => keyOf(value) === name).map(({ edit }) => edit);
+    if (!first) named.set(name, history);
+    else if (!namedBy(history).some((edit) => namedBy(first).includes(edit)))
+      named.set(name, histories.unite(first, history));
+  }
+}
+
 const changesTo = (list: List, { changes }: Edit) =>
   changes.filter((change) => change.list === list && change.ids.length > 0);
 
@@ -119,10 +133,6 @@ export function listHistories(edits: readonly Edit[], list: List): History[] {
   if (edits.some(({ profileId }) => profileId !== edits[0]!.profileId))
     for (const file of files) matchImport(histories, file, list);
 
-  const named = new Map<string, History>();
-  for (const history of histories.all().filter((one) => valueIn(one, 'active'))) {
-    const name = keyOf(valueIn(history, NAME_FIELD[list]));
-    named.set(name, histories.unite(named.get(name) ?? history, history));
-  }
+  uniteNamesakes(histories, NAME_FIELD[list]);
   return histories.all();
 }

@@ -43,6 +43,7 @@ function aPhone(profileId: string, ...seen: Edit[][]) {
   return phone;
 }
 
+const NOW = { instant: NOON + 3_600_000, offsetMin: 0 };
 const kitchen = aProfile({ items: [anItem('Milk'), anItem('Ham')] });
 const created = aPhone(kitchen.id).save(kitchen, 0).edits;
 const twoPhones = () => [aPhone(kitchen.id, created), aPhone(kitchen.id, created)] as const;
@@ -173,7 +174,7 @@ test('copies from 1.0.0 conflict, so the tighter limit holds and no item is lost
 test('the versions in force over a time are the one at its start and each that followed', () => {
   const [a] = twoPhones();
   a.add(10, anItem('Fish')).set(20, 'Milk', { high: 5000 }).set(30, 'Ham', { active: false });
-  const versions = projectVersions(kitchen.id, a.edits, NOON + 15 * 60_000, NOON + 25 * 60_000);
+  const versions = projectVersions(kitchen.id, a.edits, [NOON + 15 * 60_000, NOON + 25 * 60_000], NOW);
   assert.deepEqual(
     versions.map(({ since, profile }) => [(since - NOON) / 60_000, profile.items.map(({ high }) => high)]),
     [
@@ -181,7 +182,26 @@ test('the versions in force over a time are the one at its start and each that f
       [20, [5000, 8000, 8000]],
     ],
   );
-  assert.deepEqual(projectVersions(kitchen.id, a.edits, 0, NOON - 1), []);
+  assert.deepEqual(projectVersions(kitchen.id, a.edits, [0, NOON - 1], NOW), []);
+});
+
+test('an edit made on a clock that was a year ahead is in force today', () => {
+  const [a] = twoPhones();
+  a.add(365 * 24 * 60, anItem('Fish'));
+  const versions = projectVersions(kitchen.id, a.edits, [NOW.instant, NOW.instant], NOW);
+  assert.deepEqual(
+    versions.map(({ profile }) => profile.items.length),
+    [3],
+  );
+});
+
+test('two items that 1.0.0 told apart only by their apostrophes stay two, each with its limits', () => {
+  const items = [anItem("Shepherd's pie"), anItem('Shepherd’s pie', 90_000)];
+  const phone = aPhone(kitchen.id, [editOfDocument({ ...kitchen, items })]);
+  assert.deepEqual(phone.set(1, 'Shepherd’s pie', { unit: 'F' }).profile().items, [
+    items[0],
+    { ...items[1], unit: 'F' },
+  ]);
 });
 
 test('any edits give one profile in whatever order and however often they arrive, with each name once', () => {

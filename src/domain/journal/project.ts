@@ -1,5 +1,6 @@
 // A profile, from its edits. The same edits give the same profile in whatever order they arrived.
 import { LISTS, type FoodItem, type Profile, type ProfileVersion } from '../profile';
+import { DAY_MS, dayOf, MINUTE_MS, type Stamp } from '../time';
 import { LIST_KEYS, type Edit, type List, type Values } from './edit';
 import { byTime } from './entry';
 import { headingHistory, listHistories, valueIn, type History } from './histories';
@@ -87,37 +88,40 @@ export function firstLocation({ heading }: Histories): string {
   return ((documents.at(-1) ?? versions[0])?.value as string | undefined) ?? '';
 }
 
-function asOf(histories: Histories, instant: number): Histories {
-  const earlier = (history: History): History => ({
+/** What would be known had only some of the edits been made. */
+function onlyFrom(histories: Histories, counts: (edit: Edit) => boolean): Histories {
+  const narrowed = (history: History): History => ({
     ...history,
     fields: new Map(
-      [...history.fields].map(([field, all]) => [field, all.filter(({ edit }) => edit.instant <= instant)]),
+      [...history.fields].map(([field, all]) => [field, all.filter(({ edit }) => counts(edit))]),
     ),
   });
+  const lists = Object.fromEntries(LIST_KEYS.map((list) => [list, histories[list].map(narrowed)]));
   return {
-    ...(Object.fromEntries(LIST_KEYS.map((list) => [list, histories[list].map(earlier)])) as Record<
-      List,
-      History[]
-    >),
-    heading: earlier(histories.heading),
-    edits: histories.edits.filter((edit) => edit.instant <= instant),
+    ...(lists as Record<List, History[]>),
+    heading: narrowed(histories.heading),
+    edits: histories.edits.filter(counts),
   };
 }
 
-/** The versions in force from one instant to another, oldest first. Every version uses today's ids. */
+/** The versions in force over a span of instants, oldest first. Every version uses today's ids. */
 export function projectVersions(
   id: string,
   edits: readonly Edit[],
-  from: number,
-  to: number,
+  [from, to]: [number, number],
+  now: Stamp,
 ): ProfileVersion[] {
   const histories = historiesOf(edits);
-  const last = [...new Map(histories.edits.map((edit) => [edit.instant, edit])).values()];
-  return last
-    .filter(({ instant }, index) => instant <= to && (last[index + 1]?.instant ?? Infinity) > from)
-    .map(({ instant, offsetMin }) => ({
-      since: instant,
-      offsetMin,
-      profile: profileOf(id, asOf(histories, instant)),
-    }));
+  // An edit made on a clock that was days ahead must not leave the kitchen without checks until that date.
+  const midnight = dayOf(now) * DAY_MS - now.offsetMin * MINUTE_MS;
+  const sinceOf = ({ instant }: Edit) => (instant > now.instant + DAY_MS ? midnight : instant);
+  const starts = [...new Map(histories.edits.map((edit) => [sinceOf(edit), edit.offsetMin]))].sort(
+    ([a], [b]) => a - b,
+  );
+  return starts
+    .filter(([since], index) => since <= to && (starts[index + 1]?.[0] ?? Infinity) > from)
+    .map(([since, offsetMin]) => {
+      const known = onlyFrom(histories, (edit) => sinceOf(edit) <= since);
+      return { since, offsetMin, profile: profileOf(id, known) };
+    });
 }
