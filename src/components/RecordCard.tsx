@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { RecordWarnings } from './RecordWarnings';
 import { Words } from './Words';
 import type { RecordSummary } from '../domain/export/record';
 
@@ -15,11 +16,7 @@ export function RecordCard({
       <Words kind="small" tone="muted">
         {[location, scope, ...tallies].filter(Boolean).join('\n')}
       </Words>
-      {warnings.map((warning) => (
-        <Words key={warning} kind="small" tone="caution">
-          {warning}
-        </Words>
-      ))}
+      <RecordWarnings warnings={warnings} />
     </View>
   );
 }

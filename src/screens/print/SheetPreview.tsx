@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
+import { RecordWarnings } from '../../components/RecordWarnings';
 import { Words } from '../../components/Words';
 import { describeDates } from '../../domain/export/filter';
 import { describeSignOffs } from '../../domain/export/print/listings';
@@ -83,11 +84,7 @@ export function SheetPreview({ profileId, span, warnings }: SheetPreviewProps) {
           <Words kind="small" tone="muted">
             Items down, days and times across. It holds every item and user on these dates.
           </Words>
-          {warnings.map((warning) => (
-            <Words key={warning} kind="small" tone="caution">
-              {warning}
-            </Words>
-          ))}
+          <RecordWarnings warnings={warnings} />
         </View>
       }
       ListEmptyComponent={

@@ -96,6 +96,24 @@ test('a cell holds each of its readings with time and marks, a miss is a dash, a
     assert.ok(text.includes(meaning), meaning);
 });
 
+test('a recheck outside any check is on its fail’s line, and listed too where that does not tell all of it', async () => {
+  const kitchen = await openKitchen(fridgesAt('07:00'));
+  const { id: about } = await kitchen.read('Walk-in', at('07:02'), { value: 9000 });
+  await kitchen.read('Walk-in', at('10:00'), { value: 7000, about });
+  await kitchen.read('Walk-in', at('11:00'), { value: 3600, about });
+  const other = await kitchen.read('Line fridge', at('07:03'), { value: 9000 });
+  await kitchen.read('Line fridge', at('15:00'), { about: other.id, userName: 'Late shift' });
+  const html = await kitchen.print('sheet', ONLY_TODAY);
+  assert.match(rowsUnder('Fails and what was done', html)[0]!.at(-1)!, /3\.6 °C at 11:00$/);
+  assert.deepEqual(
+    rowsUnder('Other readings', html).map((row) => [row[0], row.at(-1)]),
+    [
+      ['Wed 6 Jan 10:00', 'Recheck of #1'],
+      ['Wed 6 Jan 15:00', 'Recheck of #2'],
+    ],
+  );
+});
+
 test('a plain checklist gets a cell a day, and changed limits start a new row', async () => {
   const kitchen = await openKitchen();
   await kitchen.read('Whole milk', at('07:00', TODAY - 1));

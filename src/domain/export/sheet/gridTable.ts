@@ -11,8 +11,8 @@ import { columnTags, HEADING_GAP } from '../print/textTable';
 import type { Cell, Grid, GridColumn, GridRow } from './grids';
 import type { Marks } from './marks';
 
-const VALUE = { font: 8, line: 8.25 };
-const LABEL = { font: 7, line: 7.125 };
+const VALUE = { font: 7.5, line: 7.5 };
+const LABEL = { font: 7, line: 7.5 };
 /** Android's web view enlarges anything smaller. */
 const SMALL = { font: 6, line: 6 };
 

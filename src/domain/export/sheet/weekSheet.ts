@@ -61,6 +61,13 @@ function failedBatchRow(batch: Batch, display: Display) {
   return { cells: ['', when(batch.start, display), batchTitle(batch), batch.start.by ?? '', '', '', said] };
 }
 
+/** A fail's line gives its last recheck's value and time, so that needs no other unless there is more to say. */
+const toldInFull = (reading: StoredReading, fail?: Fail) =>
+  fail?.rechecks.at(-1)?.id === reading.id &&
+  reading.userName === fail.first.userName &&
+  reading.source === 'probe' &&
+  !reading.doubts?.length;
+
 /** "Dock 1", or "Dock 1, then Dock 2 from Wed 6 Jan 12:00" */
 function describeLocations(readings: StoredReading[], present: string, display: Display): string {
   const firsts = new Map<string, StoredReading>();
@@ -130,7 +137,11 @@ export function weekPages(
       columns: NUMBERED_COLUMNS,
       rows: noted.map((one) => numberedRow(numbers.get(one.id)!, one, wholeNote(one) ?? '', display)),
     },
-    { title: 'Other readings', columns: READING_COLUMNS, rows: others.map(otherRow) },
+    {
+      title: 'Other readings',
+      columns: READING_COLUMNS,
+      rows: others.filter((one) => !toldInFull(one, failOf(one))).map(otherRow),
+    },
     ...sideListings(week, location, display),
   ];
   const signOffs = {
