@@ -65,24 +65,25 @@ test('practice asks its question, and cools a batch with the three practice food
     await waitForText(page, 'stability', 'Stable');
     await tap(page, 'Store Reading');
   }
-  async function skipNote(confirmation: string | RegExp, { waitsForOk = false } = {}) {
+  async function skipNote(confirmation: string | RegExp) {
     await tap(page, 'Skip');
     await waitForText(page, 'confirmation', confirmation);
-    if (waitsForOk) await tap(page, 'OK');
-    await shown(page, 'confirmation').waitFor({ state: 'hidden' });
   }
 
   await tap(page, /^Try the practice probe/);
   await chooseUser(page, 'Trainee');
   await chooseItem(page, 'Cooling stock');
   await storeIn('Hot', '78.3');
-  await skipNote('Cooling started', { waitsForOk: true });
+  await skipNote('Cooling started');
+  await tap(page, 'OK');
   await tap(page, /^Cooling stock,/);
   await storeIn('Warm', '22.2');
-  await skipNote('Still cooling', { waitsForOk: true });
+  await skipNote('Still cooling');
+  await tap(page, 'OK');
   await tap(page, /^Cooling stock,/);
   await storeIn('Cold', '3.1');
   await skipNote(/Reached 5 °C/);
+  await tap(page, 'OK');
 
   await chooseItem(page, 'Cooked dish');
   await storeIn('Hot', '78.3');
