@@ -15,7 +15,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
   const file = found.filePath ?? found.filePaths?.[0];
   // Development keeps everything, so that a new icon shows without a restart.
   if (context.dev || !file) return found;
-  return leanModule(file.replaceAll('\\', '/'), context.originModulePath) ?? found;
+  return leanModule(file.replaceAll('\\', '/'), context.originModulePath, platform) ?? found;
 };
 
 // NativeWind's rem is 14 on phones unless told otherwise, and 16 in browsers.
