@@ -3,13 +3,11 @@ import { useState } from 'react';
 import { Notice } from '../../components/Notice';
 import { useLastCheck } from '../../hooks/useAccuracy';
 import { useSideStep } from '../../hooks/useMeasuring';
-import { useDisplay } from '../../hooks/useSettings';
 import { CheckAccuracySheet } from './CheckAccuracySheet';
 
 /** Shows while the probe's last check is a fail. With a null, it speaks of typed values, and offers nothing. */
 export function AccuracyCaution({ profileId, probeId }: { profileId: string; probeId: string | null }) {
   const last = useLastCheck(profileId, probeId);
-  const { date } = useDisplay();
   const [checking, setChecking] = useState(false);
   useSideStep(checking);
   return (
@@ -19,7 +17,6 @@ export function AccuracyCaution({ profileId, probeId }: { profileId: string; pro
           testID="accuracy-caution"
           look="caution"
           text={`${last.typed ? last.thermometerName : 'This probe'} failed its accuracy check`}
-          detail={`Since ${date(last)}, readings are marked as in doubt.`}
           action={last.typed ? undefined : { label: 'Check accuracy', onPress: () => setChecking(true) }}
         />
       )}

@@ -48,7 +48,7 @@ export async function launchBrowser(
 }
 
 // A row shows a short label and "F", and is rightly spoken with the whole label and "Fail".
-const SPOKEN_IN_FULL = /^label-content-name-mismatch: .*reading-row/;
+const SPOKEN_IN_FULL = /^label-content-name-mismatch: .*(reading|cooling)-row/;
 
 export async function assertAccessible(page: Page) {
   await page.evaluate(axe.source);

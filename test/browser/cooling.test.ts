@@ -1,0 +1,194 @@
+import assert from 'node:assert/strict';
+import { test, type TestContext } from 'node:test';
+
+import type { Page } from 'playwright-core';
+
+import { CHECKLIST } from '../support/checklist';
+import { serveApp } from './support/app';
+import { assertAccessible } from './support/browser';
+import {
+  button,
+  chooseItem,
+  chooseUser,
+  enterManually,
+  importChecklist,
+  openProfile,
+  pairProbe,
+  see,
+  shown,
+  tap,
+  waitForText,
+} from './support/jobs';
+
+const openApp = serveApp();
+
+const COOLING = {
+  label: 'Cooling',
+  low: -50,
+  high: 5,
+  unit: 'C',
+  ask: 'Which food?',
+  cooling: {
+    from: 57,
+    stages: [
+      { to: 21, minutes: 120 },
+      { to: 5, minutes: 360 },
+    ],
+  },
+};
+
+/** The app is closed, and opened again at this time. */
+async function reopenAt(page: Page, time: string) {
+  await page.clock.setSystemTime(`2027-01-06T${time}:00Z`);
+  await page.reload();
+  await openProfile(page);
+  await chooseUser(page);
+}
+
+async function openKitchen(t: TestContext) {
+  const app = await openApp(t);
+  await app.page.clock.setSystemTime('2027-01-06T09:00:00Z');
+  await importChecklist(app.page, { ...CHECKLIST, items: [...CHECKLIST.items, COOLING] });
+  await reopenAt(app.page, '10:00');
+  return app;
+}
+
+async function confirm(page: Page, text: RegExp) {
+  await waitForText(page, 'confirmation', text);
+  await assertAccessible(page);
+  await tap(page, 'OK');
+}
+
+async function nameBatch(page: Page, food: string) {
+  await shown(page, 'ask-value').fill(food);
+  await tap(page, 'Continue');
+  await tap(page, 'Skip');
+  await confirm(page, /Cooling started.*Next: 21 °C or below by 12:0/);
+}
+
+async function storeStable(page: Page, digits: string) {
+  await waitForText(page, 'live-value', digits);
+  await waitForText(page, 'stability', /Stable$/);
+  await tap(page, 'Store Reading');
+}
+
+const rows = (page: Page, testId: string, text: string | RegExp) =>
+  shown(page, testId).filter({ hasText: text });
+
+test('batches are started, measured, ended, failed with the app closed, answered and listed', async (t) => {
+  const { page } = await openKitchen(t);
+  await pairProbe(page, 61);
+  await chooseItem(page, 'Cooling');
+  await storeStable(page, '61.0');
+  await nameBatch(page, 'chicken stock');
+  for (const food of ['rice', 'gravy']) {
+    await chooseItem(page, 'Cooling');
+    await button(page, /^Cooling: chicken stock, Batch from 10:00/).waitFor();
+    await assertAccessible(page);
+    await tap(page, /^New batch/);
+    await enterManually(page, '70');
+    await nameBatch(page, food);
+  }
+
+  await reopenAt(page, '11:42');
+  await waitForText(page, 'to-do-row', /chicken stock.*21 °C or below by 12:00.*1[78] min/);
+  await assertAccessible(page);
+  await rows(page, 'to-do-row', 'chicken stock').click();
+  await waitForText(page, 'item-picker', 'Batch from 10:00');
+  await assertAccessible(page);
+  await enterManually(page, '20');
+  await tap(page, 'Skip');
+  await confirm(page, /Still cooling.*Next: 5 °C or below by 16:00/);
+
+  await tap(page, 'Today');
+  await rows(page, 'cooling-row', 'gravy').click();
+  await waitForText(page, 'batch-verdict', /min left/);
+  await assertAccessible(page);
+  await tap(page, 'End early');
+  await tap(page, 'Reheated');
+  await assertAccessible(page);
+  await tap(page, 'End batch');
+  await waitForText(page, 'batch-verdict', 'Ended early: Reheated');
+
+  await reopenAt(page, '15:50');
+  await tap(page, 'Today');
+  await waitForText(page, 'open-fail', /rice.*Not shown at 21 °C or below by 12:0.*No action recorded/);
+  await assertAccessible(page);
+  await shown(page, 'open-fail').click();
+  await tap(page, 'Add an action');
+  await page.getByRole('checkbox', { name: 'Discarded' }).click();
+  await tap(page, 'Save note');
+  await button(page, 'Add note').waitFor();
+  await assertAccessible(page);
+  await tap(page, 'Back');
+  await waitForText(page, 'cooling-row', /rice.*Discarded/);
+  await rows(page, 'cooling-row', 'chicken stock').click();
+  await tap(page, 'Measure');
+  await waitForText(page, 'item-picker', 'chicken stock');
+  await enterManually(page, '4');
+  await tap(page, 'Skip');
+  await confirm(page, /Cooling passed/);
+
+  await tap(page, 'View Readings');
+  await see(page, '0 readings, 0 failed · 3 cooling batches, 2 failed');
+  await waitForText(page, 'cooling-row', /P6 Jan 202710:00.*4\.0 °C.*Reached 5 °C in 5 h 5\d min/);
+  await assertAccessible(page);
+  await tap(page, 'Failed only');
+  await see(page, '0 readings, 0 failed · 2 cooling batches, 2 failed');
+  await waitForText(page, 'cooling-row', 'gravy');
+  assert.equal(await shown(page, 'cooling-row').count(), 2);
+});
+
+test('a probe that fails its check is doubted until one passes, and a typed thermometer can be checked', async (t) => {
+  const { page, probe } = await openKitchen(t);
+  await pairProbe(page, -2);
+  await shown(page, 'probe-status').click();
+  await see(page, 'Its accuracy has not been checked yet.');
+  await assertAccessible(page);
+  await tap(page, 'Check accuracy');
+  await tap(page, 'Start');
+  await waitForText(page, 'item-picker', 'Iced water');
+  assert.ok(await button(page, 'Manual entry').isDisabled());
+  await storeStable(page, '-2.0');
+  await confirm(page, /Accuracy check failed/);
+
+  await probe.setTemperature(3);
+  await chooseItem(page, CHECKLIST.items[0]!.label);
+  await shown(page, 'accuracy-caution').waitFor();
+  await assertAccessible(page);
+  await storeStable(page, '3.0');
+  await tap(page, 'Skip');
+  await waitForText(page, 'item-picker', CHECKLIST.items[1]!.label);
+  await tap(page, 'View Readings');
+  await waitForText(page, 'reading-row', 'Probe had failed its accuracy check');
+  await tap(page, 'Back');
+
+  await probe.setTemperature(0.2);
+  await tap(page, 'Check accuracy');
+  await page.getByRole('switch', { name: 'Boiling water too' }).click();
+  await page.getByLabel('Water boils here at').fill('95');
+  await assertAccessible(page);
+  await tap(page, 'Start');
+  await storeStable(page, '0.2');
+  await waitForText(page, 'item-picker', 'Boiling water');
+  await probe.setTemperature(94.6);
+  await storeStable(page, '94.6');
+  await shown(page, 'item-picker').filter({ hasText: 'Boiling water' }).waitFor({ state: 'hidden' });
+  assert.equal(await shown(page, 'accuracy-caution').count(), 0);
+
+  await tap(page, 'Today');
+  await tap(page, 'Check accuracy');
+  await page.getByRole('radio', { name: 'Without Bluetooth' }).click();
+  await tap(page, 'Start');
+  await see(page, 'Enter a name that tells it from others');
+  await assertAccessible(page);
+  await page.getByLabel('Name of the thermometer').fill('Red dial');
+  await tap(page, 'Start');
+  await waitForText(page, 'item-picker', 'Red dial');
+  await enterManually(page, '0,5');
+  await shown(page, 'item-picker').filter({ hasText: 'Iced water' }).waitFor({ state: 'hidden' });
+  await tap(page, 'Today');
+  await waitForText(page, 'accuracy-row', /Red dialPassed on 6 Jan 2027 · due 13 Jan 2027/);
+  await waitForText(page, 'accuracy-row', /ThermapenBlue.*Failed · Iced water: -2\.0 °C/);
+  await assertAccessible(page);
+});
