@@ -1,8 +1,9 @@
 import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import type { Agenda } from '../domain/day/agenda';
 import type { ReadingFilter } from '../domain/reading';
-import type { Day } from '../domain/time';
+import { dayOf, type Day } from '../domain/time';
 import { useTimely } from './useDay';
 import { useServices } from './useServices';
 
@@ -16,9 +17,14 @@ export function useBatch(id: string) {
   });
 }
 
-export function useBatchesOn(profileId: string, day: Day) {
+/** Those that started on a day, newest first. Today's begin with all that are running or open. */
+export function useBatchesOn(day: Day, agenda: Agenda) {
   const { batches } = useServices();
-  return useTimely(['batchesOn', profileId, day], () => batches.startedOn(profileId, day));
+  const profileId = agenda.profile.id;
+  const query = useTimely(['batchesOn', profileId, day], () => batches.startedOn(profileId, day));
+  const unsettled = day === dayOf(agenda.now) ? agenda.batches : [];
+  const others = (query.data ?? []).filter(({ id }) => !unsettled.some((batch) => batch.id === id));
+  return { query, batches: [...unsettled, ...others.reverse()] };
 }
 
 export function useOlderFailedBatches(profileId: string, most: number) {

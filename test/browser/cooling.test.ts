@@ -114,7 +114,8 @@ test('batches are started, measured, ended, failed with the app closed, answered
   await tap(page, 'Today');
   await waitForText(page, 'open-fail', /rice.*Not shown at 21 °C or below by 12:0.*No action recorded/);
   await assertAccessible(page);
-  await shown(page, 'open-fail').click();
+  await shown(page, 'open-fail').getByText('Cooling: rice').click();
+  await waitForText(page, 'batch-verdict', 'Failed');
   await tap(page, 'Add an action');
   await page.getByRole('checkbox', { name: 'Discarded' }).click();
   await tap(page, 'Save note');
@@ -133,7 +134,7 @@ test('batches are started, measured, ended, failed with the app closed, answered
   await see(page, '0 readings, 0 failed · 3 cooling batches, 2 failed');
   await waitForText(page, 'cooling-row', /P6 Jan 202710:00.*4\.0 °C.*Reached 5 °C in 5 h 5\d min/);
   await assertAccessible(page);
-  await tap(page, 'Failed only');
+  await page.getByRole('checkbox', { name: 'Failed only' }).click();
   await see(page, '0 readings, 0 failed · 2 cooling batches, 2 failed');
   await waitForText(page, 'cooling-row', 'gravy');
   assert.equal(await shown(page, 'cooling-row').count(), 2);

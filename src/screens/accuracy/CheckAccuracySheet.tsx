@@ -48,10 +48,33 @@ function PlanSheet({ agenda, typedName, onClose }: CheckAccuracySheetProps & { a
       title="Check accuracy"
       onDismiss={onClose}
       footer={
-        <ButtonRow>
-          <Button look="outline" label="Cancel" onPress={onClose} />
-          <Button label="Start" onPress={start} />
-        </ButtonRow>
+        <>
+          {form.typed && (
+            <Field
+              label="Name of the thermometer"
+              returnKeyType="done"
+              value={form.name}
+              error={tried ? problems.name : undefined}
+              onChangeText={(name) => change({ name })}
+            />
+          )}
+          {form.boils && (
+            <Field
+              number
+              label="Water boils here at"
+              hint="Lower it at altitude."
+              returnKeyType="done"
+              suffix={<Words tone="muted">{unitSign(unit)}</Words>}
+              value={form.boilingAt}
+              error={tried ? problems.boilingAt : undefined}
+              onChangeText={(boilingAt) => change({ boilingAt })}
+            />
+          )}
+          <ButtonRow>
+            <Button look="outline" label="Cancel" onPress={onClose} />
+            <Button label="Start" onPress={start} />
+          </ButtonRow>
+        </>
       }
     >
       <Words kind="small" tone="muted">
@@ -72,15 +95,6 @@ function PlanSheet({ agenda, typedName, onClose }: CheckAccuracySheetProps & { a
           />
         </>
       )}
-      {form.typed && (
-        <Field
-          label="Name of the thermometer"
-          returnKeyType="done"
-          value={form.name}
-          error={tried ? problems.name : undefined}
-          onChangeText={(name) => change({ name })}
-        />
-      )}
       {form.typed && names.length > 0 && (
         <Chips label="Checked before">
           {names.map((name) => (
@@ -93,18 +107,6 @@ function PlanSheet({ agenda, typedName, onClose }: CheckAccuracySheetProps & { a
         choice={{ role: 'switch', checked: form.boils }}
         onPress={() => change({ boils: !form.boils })}
       />
-      {form.boils && (
-        <Field
-          number
-          label="Water boils here at"
-          hint="Lower it at altitude."
-          returnKeyType="done"
-          suffix={<Words tone="muted">{unitSign(unit)}</Words>}
-          value={form.boilingAt}
-          error={tried ? problems.boilingAt : undefined}
-          onChangeText={(boilingAt) => change({ boilingAt })}
-        />
-      )}
     </StepSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { TaskRow } from '../../components/TaskRow';
-import { isFail, isOpenFail, isRunning, timeUsed, type Batch } from '../../domain/cooling/batch';
+import { isFail, isRunning, timeUsed, type Batch } from '../../domain/cooling/batch';
 import { batchTitle, describeProgress, timeLeft } from '../../domain/cooling/words';
 import { useDisplay } from '../../hooks/useSettings';
 
@@ -17,12 +17,7 @@ interface BatchTaskProps {
 }
 
 /** A batch as something to do, or done. */
-export function BatchTask({
-  batch,
-  now,
-  onPress,
-  testID = isOpenFail(batch) ? 'open-fail' : 'cooling-row',
-}: BatchTaskProps) {
+export function BatchTask({ batch, now, onPress, testID = 'cooling-row' }: BatchTaskProps) {
   const navigation = useNavigation();
   const display = useDisplay();
   const share = isRunning(batch) ? timeUsed(batch, now) : undefined;

@@ -14,6 +14,8 @@ export function BatchVerdict({ batch, now }: { batch: Batch; now: number }) {
   return (
     <View
       testID="batch-verdict"
+      // With nothing else to focus, a keyboard could not scroll this screen.
+      focusable
       className={`gap-2 rounded-card border p-4 ${failed ? 'border-alarm bg-failGround' : 'border-hairline bg-card'}`}
     >
       <Words kind="lead" className="text-center">

@@ -1,10 +1,13 @@
+import { Pending } from '../../components/Pending';
 import { Words } from '../../components/Words';
+import { isOpenFail } from '../../domain/cooling/batch';
 import type { Agenda } from '../../domain/day/agenda';
 import { isOpenAt } from '../../domain/day/checks';
 import type { DayRecord } from '../../domain/day/days';
 import { openAmong } from '../../domain/day/fails';
 import { describeDay } from '../../domain/day/glance';
 import { dayOf } from '../../domain/time';
+import { useBatchesOn } from '../../hooks/useBatches';
 import { Accuracy } from '../accuracy/Accuracy';
 import { Cooling } from '../cooling/Cooling';
 import { Checks } from './Checks';
@@ -20,6 +23,7 @@ export function DayView({ record, agenda }: { record: DayRecord; agenda: Agenda 
     (check) => isToday && check.day !== record.day && isOpenAt(check, now),
   );
   const checks = [...overMidnight, ...record.checks].sort((a, b) => a.at - b.at);
+  const { batches, query } = useBatchesOn(record.day, agenda);
   const scheduled = checks.length > 0 || profile.groups.some(({ times }) => times.length > 0);
   return (
     <>
@@ -30,9 +34,11 @@ export function DayView({ record, agenda }: { record: DayRecord; agenda: Agenda 
       <OpenFails
         agenda={agenda}
         fails={isToday ? agenda.openFails : openAmong(record.fails, profile.items, now)}
+        batches={batches.filter(isOpenFail)}
         older={isToday ? agenda.olderFails : 0}
       />
-      <Cooling day={record.day} agenda={agenda} />
+      {query.error && <Pending query={query} />}
+      <Cooling batches={batches.filter((batch) => !isOpenFail(batch))} now={now.instant} />
       <Checks checks={checks} profile={profile} fails={[...record.fails, ...agenda.openFails]} />
       {!scheduled && (
         <Words kind="small" tone="muted" className="px-1">

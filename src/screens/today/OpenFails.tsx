@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { OpenFailCard } from '../../components/OpenFailCard';
 import { Pending } from '../../components/Pending';
-import { ResultBadge } from '../../components/ResultBadge';
 import { Section } from '../../components/Section';
 import { TaskRow } from '../../components/TaskRow';
-import { Words } from '../../components/Words';
+import type { Batch } from '../../domain/cooling/batch';
 import { describeToDo, type Agenda } from '../../domain/day/agenda';
 import { describeAction, type OpenFail } from '../../domain/day/fails';
 import { formatAgainst } from '../../domain/limits';
@@ -16,7 +15,7 @@ import { useOlderFails } from '../../hooks/useDay';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
-import { OlderFailedBatches } from '../cooling/Cooling';
+import { FailedBatch, OlderFailedBatches } from '../cooling/FailedBatches';
 import { AddNoteSheet } from '../readingDetail/AddNoteSheet';
 import { SigningSheet } from './SigningSheet';
 import { useStartTask } from './useStartTask';
@@ -37,38 +36,22 @@ function FailCard({ fail, agenda: { profile, now } }: { fail: OpenFail; agenda: 
   const story = `${date}${display.time(latest)} · ${latest.userName} · ${describeAction(fail)}`;
 
   return (
-    <View testID="open-fail" className="gap-2 rounded-row bg-failGround p-3">
-      <Pressable role="button" onPress={() => openReading(latest.id)} className="gap-1 active:opacity-70">
-        <View className="flex-row items-center gap-2">
-          <ResultBadge result="F" />
-          <Words kind="title" tone="fail" className="flex-1">
-            {label}
-          </Words>
-          <Words kind="title" tone="fail">
-            {value}
-          </Words>
-        </View>
-        <Words kind="caption" tone="muted">
-          {story}
-        </Words>
-      </Pressable>
-      <View className="flex-row flex-wrap gap-2">
+    <OpenFailCard {...{ label, value, story }} onOpen={() => openReading(latest.id)}>
+      <Button
+        look="outline"
+        className="grow"
+        label={end === 'noAction' ? 'Add an action' : 'No recheck needed'}
+        onPress={() => setStep(end === 'noAction' ? 'note' : 'noRecheck')}
+      />
+      {canRecheck && (
         <Button
           look="outline"
           className="grow"
-          label={end === 'noAction' ? 'Add an action' : 'No recheck needed'}
-          onPress={() => setStep(end === 'noAction' ? 'note' : 'noRecheck')}
+          icon="replay"
+          label="Recheck"
+          onPress={() => start({ kind: 'recheck', failId: fail.id })}
         />
-        {canRecheck && (
-          <Button
-            look="outline"
-            className="grow"
-            icon="replay"
-            label="Recheck"
-            onPress={() => start({ kind: 'recheck', failId: fail.id })}
-          />
-        )}
-      </View>
+      )}
       {step === 'note' && (
         <AddNoteSheet about={latest.id} profile={profile} onClose={() => setStep(undefined)} />
       )}
@@ -82,7 +65,7 @@ function FailCard({ fail, agenda: { profile, now } }: { fail: OpenFail; agenda: 
           onDone={() => setStep(undefined)}
         />
       )}
-    </View>
+    </OpenFailCard>
   );
 }
 
@@ -94,17 +77,21 @@ function OlderFails({ agenda }: { agenda: Agenda }) {
 
 interface OpenFailsProps {
   fails: OpenFail[];
+  batches: Batch[];
   /** How many more to fold into one line. */
   older: number;
   agenda: Agenda;
 }
 
-export function OpenFails({ fails, older, agenda }: OpenFailsProps) {
+export function OpenFails({ fails, batches, older, agenda }: OpenFailsProps) {
   const display = useDisplay();
   const [unfolded, setUnfolded] = useState(false);
-  if (fails.length + older === 0) return null;
+  if (fails.length + batches.length + older === 0) return null;
   return (
     <Section title="Open fails">
+      {batches.map((batch) => (
+        <FailedBatch key={batch.id} batch={batch} agenda={agenda} />
+      ))}
       {fails.map((fail) => (
         <FailCard key={fail.id} fail={fail} agenda={agenda} />
       ))}

@@ -2,8 +2,8 @@ import { batchOf, isRunning, type Batch } from '../../domain/cooling/batch';
 import type { BatchStart } from '../../domain/cooling/entries';
 import {
   batchTitle,
+  describeMeasurement,
   describeMinutes,
-  describeProgress,
   describeTarget,
   describeVerdict,
   describeWithdrawn,
@@ -87,7 +87,10 @@ export function batchSubject(batch: Batch, now: Stamp, display: Display): Subjec
     itemId: start.itemId,
     label: batchTitle(batch),
     caption,
-    offer: { title: batchTitle(batch), detail: `${caption}\n${describeProgress(batch, display)}` },
+    offer: {
+      title: batchTitle(batch),
+      detail: `${caption}\n${describeMeasurement(batch, batch.last, display)}`,
+    },
     limits,
     laterLimits,
     aim: (unit) => describeVerdict(batch, { ...display, unit }),

@@ -13,7 +13,7 @@ export function OffersSheet({ offers }: { offers: Subject[] }) {
       {offers.map((subject) => (
         <TaskRow
           key={subject.key}
-          icon={subject === fresh ? 'add' : 'replay'}
+          icon={subject === fresh ? 'add' : subject.aim ? 'ac-unit' : 'replay'}
           title={subject.offer?.title ?? subject.label}
           detail={subject.offer?.detail}
           onPress={() => selection.take(subject)}
