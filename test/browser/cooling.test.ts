@@ -170,6 +170,7 @@ test('a probe that fails its check is doubted until one passes, and a typed ther
   await page.getByLabel('Water boils here at').fill('95');
   await assertAccessible(page);
   await tap(page, 'Start');
+  await waitForText(page, 'item-picker', 'Iced water');
   await storeStable(page, '0.2');
   await waitForText(page, 'item-picker', 'Boiling water');
   await probe.setTemperature(94.6);

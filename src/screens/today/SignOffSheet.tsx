@@ -25,13 +25,14 @@ interface SignOffSheetProps {
 }
 
 /** The name goes under what the day still lacks. */
-export function SignOffSheet({ record, agenda: { profile, now }, onClose }: SignOffSheetProps) {
+export function SignOffSheet({ record, agenda, onClose }: SignOffSheetProps) {
+  const { profile, now } = agenda;
   const { day } = useServices();
   const display = useDisplay();
   const [comment, setComment] = useState('');
   const [discarding, setDiscarding] = useState(false);
   const problem = noteProblem(comment);
-  const batches = useBatchesOn(profile.id, record.day).data;
+  const batches = useBatchesOn(record.day, agenda).query.data;
   const openFails = [
     ...openAmong(record.fails, profile.items, now).map((fail) => ({
       id: fail.id,

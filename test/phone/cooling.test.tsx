@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+
+import { MINUTE_MS } from '../../src/domain/time';
+import { aProfile, NOON } from '../support/builders';
+import { aCoolingItem } from '../support/cooling';
+import {
+  chooseItem,
+  chooseUser,
+  elapse,
+  enterManually,
+  launchApp,
+  openProfile,
+  press,
+  seed,
+  tap,
+} from './support/app';
+
+test('a batch fails at its deadline while Measure is open, and is open until an action is noted', async () => {
+  await seed(aProfile({ items: [aCoolingItem()] }));
+  await launchApp();
+  await openProfile();
+  await chooseUser();
+  await chooseItem('Cooling');
+  await enterManually('60');
+  await tap('Skip');
+  await tap('OK');
+  expect(screen.getByTestId('to-do-row')).toHaveTextContent(/by 14:01.*(2 h|1 h 59 min)$/);
+
+  jest.setSystemTime(NOON + 122 * MINUTE_MS);
+  await elapse(30_000);
+  expect(screen.getByTestId('to-do-row')).toHaveTextContent(/Not shown at .* by 14:01 · No action recorded/);
+  await press(screen.getByTestId('to-do-row'));
+  await tap('Add an action');
+  await press(screen.getByRole('checkbox', { name: 'Discarded' }));
+  await tap('Save note');
+  expect(screen.getByText('Early shift, 6 Jan 14:02')).toBeVisible();
+  await tap('Back');
+  expect(screen.queryByTestId('to-do-row')).toBeNull();
+});
