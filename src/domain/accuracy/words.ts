@@ -19,7 +19,7 @@ export const waterName = ({ expected }: Pick<AccuracyPoint, 'expected'>) =>
 export const checkResultWord = ({ passed }: AccuracyCheck) => (passed ? 'Passed' : 'Failed');
 
 /** "Iced water: 0.2 °C", "Boiling water at 95.0 °C: 94.6 °C" */
-export function describePoint(point: AccuracyPoint, unit: Unit): string {
+function describePoint(point: AccuracyPoint, unit: Unit): string {
   const { expected, value } = point;
   const usual = expected === ICED_WATER || expected === BOILING_AT_SEA_LEVEL;
   const water = usual ? waterName(point) : `${waterName(point)} at ${formatTemperature(expected, unit)}`;

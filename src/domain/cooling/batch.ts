@@ -21,13 +21,13 @@ export interface Stage {
   proof?: BatchMeasurement;
 }
 
-export type BatchFailure = { at: Stamp } & (
+type BatchFailure = { at: Stamp } & (
   | { cause: 'startedCool'; from: MilliC }
   | { cause: 'late'; stage: Stage }
   | { cause: 'warmed'; stage: Stage; measurement: BatchMeasurement }
 );
 
-export interface BatchNote extends Stamp {
+interface BatchNote extends Stamp {
   id: string;
   text: string;
   by?: string;

@@ -7,7 +7,7 @@ interface Page<Row> {
   whole: boolean;
 }
 
-export type ListedBatch = Stamp & { id: string; batch: Batch };
+type ListedBatch = Stamp & { id: string; batch: Batch };
 
 const reach = ({ rows, whole }: Page<Stamp>) => (whole ? -Infinity : (rows.at(-1)?.instant ?? -Infinity));
 
