@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 
 import { strToU8, zipSync } from 'fflate';
 
+import { describeItem } from '../../src/domain/checklist/differences';
 import { openFile } from '../../src/domain/checklist/openFile';
-import { readSheet, type Answers } from '../../src/domain/checklist/sheet/readSheet';
+import { readSheet, type Answers, type SheetReading } from '../../src/domain/checklist/sheet/readSheet';
 import type { Unit } from '../../src/domain/temperature';
 
 type Cell = string | number | null;
@@ -42,18 +43,38 @@ export const sheetXml = (rows: Cell[][]) =>
     })
     .join('');
 
-/** The least that makes an .xlsx file, from the XML of each sheet's rows. */
-export function aWorkbook(sheets: Record<string, string>): Uint8Array {
+interface Extras {
+  /** Of the first sheet, such as "B2:B4". */
+  merges?: string[];
+  hiddenSheet?: string;
+  /** The number formats of the cell styles from 1 on. */
+  formats?: string[];
+}
+
+/** An .xlsx file from the XML of each sheet's rows, with the namespaces that spreadsheet programs declare. */
+export function aWorkbook(
+  sheets: Record<string, string>,
+  { merges = [], hiddenSheet, formats = [] }: Extras = {},
+): Uint8Array {
+  const spaces =
+    'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main" xmlns:r="http://schemas.openxmlformats.org/officeDocument/2006/relationships"';
+  const merged = `<mergeCells>${merges.map((cells) => `<mergeCell ref="${cells}"/>`).join('')}</mergeCells>`;
+  const codes = formats.map(
+    (code, n) =>
+      `<numFmt numFmtId="${164 + n}" formatCode="${code.replaceAll('"', '&quot;').replaceAll('<', '&lt;')}"/>`,
+  );
+  const styles = formats.map((_, n) => `<xf numFmtId="${164 + n}"/>`);
   const names = Object.keys(sheets);
   const type = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet';
   const each = (xml: (name: string, n: number) => string) => names.map(xml).join('');
   const parts = {
-    'xl/workbook.xml': `<workbook><sheets>${each((name, n) => `<sheet name="${name}" sheetId="${n + 1}" r:id="s${n}"/>`)}</sheets></workbook>`,
+    'xl/workbook.xml': `<workbook ${spaces}><sheets>${each((name, n) => `<sheet name="${name}" sheetId="${n + 1}"${name === hiddenSheet ? ' state="hidden"' : ''} r:id="s${n}"/>`)}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${each((_, n) => `<Relationship Id="s${n}" Type="${type}" Target="worksheets/s${n}.xml"/>`)}</Relationships>`,
+    'xl/styles.xml': `<styleSheet><numFmts>${codes.join('')}</numFmts><cellXfs><xf numFmtId="0"/>${styles.join('')}</cellXfs></styleSheet>`,
     ...Object.fromEntries(
       names.map((name, n) => [
         `xl/worksheets/s${n}.xml`,
-        `<worksheet><sheetData>${sheets[name]}</sheetData></worksheet>`,
+        `<worksheet ${spaces}><sheetData>${sheets[name]}</sheetData>${n === 0 ? merged : ''}</worksheet>`,
       ]),
     ),
   };
@@ -72,3 +93,8 @@ export async function readingOf(content: Uint8Array | string, answers: Answers =
   assert.ok(reading, 'the columns were not found');
   return reading;
 }
+
+export const itemsIn = ({ items }: SheetReading) =>
+  items.map((item) => `${item.label}: ${describeItem(item)}`.replace(/\s/g, ' '));
+export const leftOutOf = ({ rows }: SheetReading) =>
+  rows.flatMap((row) => (row.kind === 'leftOut' ? `${row.number} ${row.label}: ${row.reason}` : []));

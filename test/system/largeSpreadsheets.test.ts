@@ -46,6 +46,7 @@ const FILES: [Uint8Array | string, RegExp][] = [
   ],
   [aWorkbook({ List: LIST + valueAt('XFD', '1048576') }), /too big inside/],
   [aWorkbook({ List: LIST + valueAt('A', '1e9') }), /too big inside/],
+  [aWorkbook({ List: LIST }, { merges: Array(50_000).fill('A1:A40000') }), /too big inside/],
   [`Item,Limit\nMilk,0-5 C${'\n'.repeat(1_000_000)}`, /^2 rows$/],
   [`Item,Limit${','.repeat(1_000_000)}`, /^1 rows$/],
   [`Item,e${'\u0301\u0316'.repeat(250_000)}`, /^1 rows$/],

@@ -34,9 +34,10 @@ interface ColumnsStepProps {
 
 /** Where headings do not tell which column is which, the user does. */
 export function ColumnsStep({ title, state, onDone }: ColumnsStepProps) {
-  const { sheet, reading } = state;
-  const [shown] = useState(() => columnSamples(sheet.rows));
-  const [columns, setColumns] = useState(() => reading?.columns ?? likelyColumns(sheet.rows));
+  const { chosen, reading } = state;
+  const { rows } = chosen[0]!;
+  const [shown] = useState(() => columnSamples(rows));
+  const [columns, setColumns] = useState(() => reading?.columns ?? likelyColumns(rows));
   return (
     <Screen
       title={title}

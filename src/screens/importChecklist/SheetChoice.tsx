@@ -2,20 +2,25 @@ import { Chips, ToggleChip } from '../../components/Chips';
 import { Section } from '../../components/Section';
 import type { SheetState } from './useSheetReading';
 
-export function SheetChoice({ sheets, sheet, chooseSheet }: SheetState) {
+export function SheetChoice({ sheets, lists, chosen, choose }: SheetState) {
   if (sheets.length < 2) return null;
+  const choices = sheets.map((sheet) => ({ label: sheet.name, sheets: [sheet] }));
+  if (lists.length > 1) choices.unshift({ label: `${lists.length} lists together`, sheets: lists });
   return (
-    <Section title={`One of the ${sheets.length} sheets is imported`}>
+    <Section title={`Importing ${chosen.length} of the ${sheets.length} sheets`}>
       <Chips label="Sheets">
-        {sheets.map((one) => (
-          <ToggleChip
-            key={one.name}
-            label={one.name}
-            radio
-            on={one === sheet}
-            onPress={() => one === sheet || chooseSheet(one)}
-          />
-        ))}
+        {choices.map((choice) => {
+          const on = choice.sheets.length === chosen.length && choice.sheets[0] === chosen[0];
+          return (
+            <ToggleChip
+              key={choice.label}
+              label={choice.label}
+              radio
+              on={on}
+              onPress={() => on || choose(choice.sheets)}
+            />
+          );
+        })}
       </Chips>
     </Section>
   );

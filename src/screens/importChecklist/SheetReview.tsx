@@ -32,15 +32,15 @@ function sectionsOf(rows: RowOutcome[], open: (row: RowOutcome) => void) {
 
 /** The review of a spreadsheet or of pasted rows, with the questions that they raise. */
 export function SheetReview({ title, header, footer, state }: ReviewFrame & { state: SheetState }) {
-  const { sheet, reading, answers, answer } = state;
+  const { chosen, reading, answers, answer } = state;
   const [repicking, setRepicking] = useState(false);
   const [openRow, setOpenRow] = useState<RowOutcome | null>(null);
   const sections = useMemo(() => sectionsOf(reading?.rows ?? [], setOpenRow), [reading]);
 
-  if (!reading || repicking)
+  if (!reading || (repicking && reading.columns))
     return (
       <ColumnsStep
-        key={sheet.name}
+        key={chosen[0]!.name}
         title={title}
         state={state}
         onDone={(columns) => {
@@ -65,7 +65,7 @@ export function SheetReview({ title, header, footer, state }: ReviewFrame & { st
             text={
               reading.problem ?? (leftOut > 0 ? `${found}, and ${counted(leftOut, 'row')} left out` : found)
             }
-            action={{ label: 'Columns', onPress: () => setRepicking(true) }}
+            action={reading.columns && { label: 'Columns', onPress: () => setRepicking(true) }}
           />
           <Questions {...state} />
           {header}

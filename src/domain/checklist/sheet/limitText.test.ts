@@ -24,6 +24,9 @@ test('a limit is read as it is written', () => {
     'between 1 and 4,5': '1 to 4.5',
     'min 0, max 5': '0 to 5',
     '0 min 5 max': '0 to 5',
+    'max 5, 0 min': '0 to 5',
+    '8°C max for 4 hrs': '8 C below',
+    'max: -18': '-18 below',
     '41°F or below': '41 F below',
     'under 40 F': '40 F below',
     'max 8': '8 below',
@@ -69,6 +72,13 @@ test('what could mean two things, or something else, is not read', () => {
     'below 5 or above 63',
     'min 8 max 2',
     '-18-22',
+    '-20-5',
+    'max - 8',
+    'Max-5C',
+    '5 ≥',
+    '63°C <=',
+    '135F to 70F in 2 hours',
+    '57-21°C 2 hrs',
     '40 below',
     '41°F/8°C',
     '≤5°C / ≥41°F',
@@ -145,7 +155,8 @@ test('random limits in each written form are read back', () => {
           .replace('#', write(figure) + (unit ? how.degree + unit : ''));
         const figures = direction ? [figure] : [other, figure].sort((a, b) => a - b);
         // A dash after a negative figure may be the minus of the next.
-        const doubtful = /^@ ?[-–]/.test(text) && other < 0 && figure > 9 && !how.plus;
+        const doubtful =
+          /^@ ?[-–]/.test(text) && other < 0 && figure > 0 && Math.max(-other, figure) > 9 && !how.plus;
         const expected = doubtful
           ? undefined
           : [figures.join(' to '), unit, direction].filter(Boolean).join(' ');

@@ -23,8 +23,10 @@ export interface WrittenLimit {
 const LONGEST_TEXT = 120;
 /** Food codes round their pairs: 135 °F and 57 °C. */
 const PAIR_TOLERANCE = 1000;
-/** "-2-4" is a chiller's range, but "-18-22" is as likely to end at -22. */
-const WARMEST_END_AFTER_A_DASH = 9;
+/** "-2-4" is a chiller's range, but "-18-22" is as likely to end at -22, and "-20-5" at -5. */
+const FARTHEST_END_BESIDE_A_DASH = 9;
+/** The dash of "max - 8" may be no minus, and "5 ≥" is read both ways. */
+const TWO_MEANINGS = /(?:max|min|mum)[.:]?(?: ?- |-)\d|[≤⩽≦≥⩾≧=<>][^\d]*$/;
 
 const WARMER = '(?:above|over|more|higher|greater|warmer|hotter)';
 const COLDER = '(?:below|under|less|lower|colder|cooler)';
@@ -120,10 +122,13 @@ function meaningOf(
   if (shape === 'n') return { figures: degrees };
   if (/^(?:b+nb*|nb+)$/.test(words)) return { figures: degrees, direction: 'below' };
   if (/^(?:a+na*|na+)$/.test(words)) return { figures: degrees, direction: 'above' };
-  if (words === 'n-n') return first < 0 && second > WARMEST_END_AFTER_A_DASH ? undefined : range;
+  if (words === 'n-n')
+    return first < 0 && second > 0 && Math.max(-first, second) > FARTHEST_END_BESIDE_A_DASH
+      ? undefined
+      : range;
   if (words === 'ntn') return range;
-  if (/^(?:ant?bn|nat?nb)$/.test(words)) return first < second ? range : undefined;
-  if (/^(?:bnt?an|nbt?na)$/.test(words)) return first > second ? range : undefined;
+  if (/^(?:ant?bn|nat?nb|ant?nb)$/.test(words)) return first < second ? range : undefined;
+  if (/^(?:bnt?an|nbt?na|bnt?na)$/.test(words)) return first > second ? range : undefined;
   return undefined;
 }
 
@@ -134,13 +139,17 @@ export function parseLimit(written: string, preferred: Unit): WrittenLimit | und
     .replace(/[\u2010-\u2015−]/g, '-')
     // A CSV puts this before a minus, so that it is not run as a formula.
     .replace(/^'/, '');
-  // In "63 min" and "0 min, 5 max" the word is "minimum", so the first figure is never a time.
-  const timed = [...text.matchAll(DURATION)].find(({ index }) => /\d/.test(text.slice(0, index)));
-  if (timed && !/max/.test(text.slice(0, timed.index).replace(/^max/, '')))
+  // In "63 min" and "max 5, 0 min" the word is "minimum": neither a first figure nor a bare one after "max" is a time.
+  const timed = [...text.matchAll(DURATION)].find(({ index, 0: time }) => {
+    const before = text.slice(0, index);
+    return /\d/.test(before) && !(/max/.test(before) && /^[\d., ]+min\.?$/.test(time));
+  });
+  if (timed)
     text = `${text.slice(0, timed.index)} ${text.slice(timed.index + timed[0].length)}`.replace(
       /[\s/,()]+$/,
       '',
     );
+  if (TWO_MEANINGS.test(text)) return undefined;
 
   const whole = scan(text);
   if (!whole) return undefined;
@@ -163,6 +172,13 @@ export function parseLimit(written: string, preferred: Unit): WrittenLimit | und
       part.figures.map(({ degrees }) => degrees),
     );
   if (!meaning) return undefined;
+  // "135 to 70 in 2 hours" is a rule for cooling, and no range to pass in.
+  if (
+    timed &&
+    meaning.figures.length > 1 &&
+    (/^(?:with)?in /.test(timed[0]) || part.figures[0]!.degrees > part.figures[1]!.degrees)
+  )
+    return undefined;
   // After the figure, "40 below" is how some say -40.
   if (/^n[AB]$/.test(whole.shape)) return undefined;
   const unit = paired ? preferred : [...units][0];

@@ -2,17 +2,20 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
-import { aWorkbook, LINE_CHECK, readingOf, sheetsOf, sheetXml } from '../../../../test/support/spreadsheets';
-import { describeItem } from '../differences';
+import {
+  aWorkbook,
+  itemsIn,
+  leftOutOf,
+  LINE_CHECK,
+  readingOf,
+  sheetsOf,
+  sheetXml,
+} from '../../../../test/support/spreadsheets';
 import { nameFromFile, openFile } from '../openFile';
 import { whyUnlikely } from '../unlikely';
 import { likelyColumns, withRole } from './columns';
 import { readSheet, type SheetReading } from './readSheet';
 
-const itemsIn = ({ items }: SheetReading) =>
-  items.map((item) => `${item.label}: ${describeItem(item)}`.replace(/\s/g, ' '));
-const leftOutOf = ({ rows }: SheetReading) =>
-  rows.flatMap((row) => (row.kind === 'leftOut' ? `${row.number} ${row.label}: ${row.reason}` : []));
 const remarksIn = ({ rows }: SheetReading) => rows.flatMap((row) => (row.kind === 'item' ? row.remarks : []));
 const questionsIn = ({ withoutUnit, bareFigures }: SheetReading) => [
   withoutUnit,

@@ -6,18 +6,18 @@ import { countFault } from '../form';
 import { withGroupsSpelledAlike } from '../group';
 import { checkItem, openEnd } from '../item';
 import type { Columns } from './columns';
-import { rowsInColumns, rowsUnderHeadings, type ListedRow } from './layout';
+import { namesGroup, rowsInColumns, rowsOfSheets, rowsUnderHeadings, type ListedRow } from './layout';
 import { limitsOfRow, type LimitAnswers } from './rowLimits';
 import type { Sheet } from './sheet';
 
 export interface Answers extends LimitAnswers {
   columns?: Columns;
   /** Limits typed in the review, by row. One makes its row an item, and a blank one leaves the row out. */
-  typed?: Record<number, string | undefined>;
+  typed?: Record<string, string | undefined>;
 }
 
 /** What became of one row. */
-export type RowOutcome = { number: number; label: string } & (
+export type RowOutcome = { number: string; label: string } & (
   | { kind: 'item'; item: ChecklistItem; remarks: string[] }
   | { kind: 'group' }
   | { kind: 'waiting' }
@@ -25,7 +25,8 @@ export type RowOutcome = { number: number; label: string } & (
 );
 
 export interface SheetReading {
-  columns: Columns;
+  /** Of a single sheet. */
+  columns?: Columns;
   rows: RowOutcome[];
   items: ChecklistItem[];
   /** The labels of the rows with no unit written. */
@@ -45,14 +46,14 @@ function withTyped(row: ListedRow, text: string | undefined): ListedRow {
 const faultIn = (checked: ReturnType<typeof checkItem>) => Object.values(checked.faults).find(Boolean) ?? '';
 
 /** A label that several groups have gets its group's name. */
-function withOwnLabels(rows: RowOutcome[], groupOf: Map<number, string>): RowOutcome[] {
+function withOwnLabels(rows: RowOutcome[], groupOf: Map<string, string>): RowOutcome[] {
   const groupsByLabel = new Map<string, Set<string>>();
   for (const { label, number, kind } of rows) {
     if (kind !== 'item' && kind !== 'waiting') continue;
     const groups = groupsByLabel.get(nameKey(label)) ?? new Set();
     groupsByLabel.set(nameKey(label), groups.add(nameKey(groupOf.get(number) ?? '')));
   }
-  const firstRows = new Map<string, number>();
+  const firstRows = new Map<string, string>();
   return rows.map((row) => {
     if (row.kind !== 'item') return row;
     const { number, item } = row;
@@ -78,14 +79,22 @@ export function readSheet(sheet: Sheet, appUnit: Unit, answers: Answers): SheetR
   const layout = answers.columns
     ? { columns: answers.columns, listed: rowsInColumns(sheet.rows, answers.columns) }
     : rowsUnderHeadings(sheet.rows);
-  if (!layout) return undefined;
-  const listed = layout.listed.map((row) => withTyped(row, answers.typed?.[row.number]));
+  return layout && { columns: layout.columns, ...readRows(layout.listed, appUnit, answers) };
+}
+
+/** As one list. */
+export const readSheets = (sheets: readonly Sheet[], appUnit: Unit, answers: Answers) =>
+  readRows(rowsOfSheets(sheets), appUnit, answers);
+
+function readRows(written: ListedRow[], appUnit: Unit, answers: Answers): SheetReading {
+  const listed = written.map((row) => withTyped(row, answers.typed?.[row.number]));
   const wanted = listed.filter(({ number }) => answers.typed?.[number]?.trim() !== '');
-  const groupRows = new Set(wanted.filter((row, index) => row.alone && wanted[index + 1]?.alone === false));
+  const named = wanted.filter((row) => !row.alone || namesGroup(row));
+  const groupRows = new Set(named.filter((row, index) => row.alone && named[index + 1]?.alone === false));
 
   const withoutUnit: string[] = [];
   const bareFigures = new Map<string, string[]>();
-  const groupOf = new Map<number, string>();
+  const groupOf = new Map<string, string>();
   let groupAbove = '';
 
   function outcomeOf(row: ListedRow): RowOutcome {
@@ -118,7 +127,6 @@ export function readSheet(sheet: Sheet, appUnit: Unit, answers: Answers): SheetR
     [],
   );
   return {
-    columns: layout.columns,
     rows,
     items,
     withoutUnit,

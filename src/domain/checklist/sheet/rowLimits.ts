@@ -3,6 +3,7 @@ import { unitSign, type Unit } from '../../temperature';
 import { parseUnit } from '../degrees';
 import type { Side } from '../item';
 import { parseLimit, type Direction, type WrittenLimit } from './limitText';
+import { DATE } from './sheet';
 
 /** A cell that holds a limit: the whole of it, or one side. */
 export interface LimitCell {
@@ -51,6 +52,7 @@ export function limitsOfRow(
   for (const cell of cells) {
     if (!cell.text || NO_LIMIT.test(cell.text)) continue;
     const limit = parseLimit(cell.text, rowUnit ?? appUnit);
+    if (cell.text.startsWith(DATE)) return `${cell.text} is no limit. A spreadsheet turns “1-5” into a date`;
     if (!limit) return `“${cell.text}” is not a limit like “0 to 5 °C” or “63 or above”`;
     if (cell.side && limit.direction && SIDE_OF[limit.direction] !== cell.side)
       return `“${cell.text}” is in the column of ${cell.side} limits`;

@@ -8,10 +8,16 @@ const MOST_CELL_UNITS = 1000;
 
 export const TOO_MANY_ROWS = `There are more than ${MOST_ROWS} rows. Keep only the list of items.`;
 
+/** Stands before a date, which a spreadsheet program makes of "1-5", so that no limit can be read from it. */
+export const DATE = 'The date';
+
 export interface Row {
   /** As a spreadsheet program numbers it. */
   number: number;
   cells: string[];
+  /** The first and last place of each cell that is merged across columns. */
+  spans?: [number, number][];
+  hidden?: boolean;
 }
 
 /** The rows of a sheet that have anything in them. */
