@@ -40,7 +40,7 @@ export const GRID_STYLE = `
 .grid small { display: block; font-size: ${SMALL.font}pt; line-height: ${SMALL.line}pt }
 .grid div { float: left }
 .grid div.first { clear: left }
-.grid b { display: inline-block; padding: 0 0.75pt; border: 1pt solid; white-space: nowrap }`;
+.grid b { display: inline-block; margin-bottom: 0.75pt; padding: 0 0.75pt; border: 1pt solid; white-space: nowrap }`;
 
 interface Setting {
   display: Display;
