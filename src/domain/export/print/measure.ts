@@ -47,7 +47,7 @@ export const linesOf = (text: string, roomInEms: number) =>
   text.split('\n').reduce((sum, paragraph) => sum + linesOfParagraph(paragraph, roomInEms), 0);
 
 /** A cell's padding above and below, and its rule. */
-export const frameOf = (paper: Paper) => 2 * paper.down + 1;
+const frameOf = (paper: Paper) => 2 * paper.down + 1;
 
 /** The height of a cell of this width. */
 export function heightOf(paper: Paper, text: string, width = paper.width, fontScale = 1): number {

@@ -32,7 +32,7 @@ export function paginate(tables: Table[], room: number, ending: number): Table[]
 }
 
 /** Pages that are numbered and signed together. Each says what it is part of, so a loose sheet makes sense. */
-export interface Chapter {
+interface Chapter {
   title: string;
   warnings: string[];
   /** The page's number is added to the last. */
