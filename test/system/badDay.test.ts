@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { createDatabase, type Sql } from '../../src/db/database';
 import { saveProfile } from '../../src/db/wholeProfiles';
+import { oldestDraft } from '../../src/db/drafts';
 import { pageOfReadings } from '../../src/db/readings';
 import { DAY_MS, type Clock } from '../../src/domain/time';
 import { aProfile, chilledItems } from '../support/builders';
@@ -54,7 +55,8 @@ test(`${READINGS} readings through bad links, garbage, double taps, clock change
         if (random.chance(0.01)) return kill('before a write');
         if (random.chance(0.03) && note('failed write')) throw new Error('disk full');
         const outcome = await disk.runAsync(source, params);
-        if (source.includes('INTO drafts')) drafted.add(params[0] as string);
+        const kept = await oldestDraft(disk);
+        if (kept) drafted.add(kept.id);
         if (random.chance(0.01)) return kill('after a write');
         if (random.chance(0.01) && note('write that only seemed to fail')) throw new Error('I/O error');
         return outcome;
