@@ -3,19 +3,25 @@ const PATIENCE_MS = 1500;
 
 let claimed = false;
 
+/** Says whether it was granted. It is then held until the page closes. */
+const takeLock = (options: LockOptions) =>
+  new Promise<boolean>((answer) => {
+    navigator.locks
+      .request('haccp-log', options, (lock) => (lock ? new Promise(() => answer(true)) : answer(false)))
+      .catch(() => answer(false));
+  });
+
 /** Only one tab can hold the database, and the browser is asked not to clear it when space runs low. */
 export async function claimRecords() {
   if (claimed) return;
   if (!isSecureContext)
     throw new Error('A browser keeps records only for an https address, or on localhost.');
-  await new Promise<void>((granted, refused) => {
-    const holdUntilClosed = () => new Promise(() => granted());
-    navigator.locks
-      .request('haccp-log', { signal: AbortSignal.timeout(PATIENCE_MS) }, holdUntilClosed)
-      .catch(() =>
-        refused(new Error('HACCP Log is already open in another tab. Close that one, then try again.')),
-      );
-  });
+  // First with no time limit, which on a slow start could run out though the lock is free.
+  if (
+    !(await takeLock({ ifAvailable: true })) &&
+    !(await takeLock({ signal: AbortSignal.timeout(PATIENCE_MS) }))
+  )
+    throw new Error('HACCP Log is already open in another tab. Close that one, then try again.');
   claimed = true;
   void navigator.storage.persist();
 }
