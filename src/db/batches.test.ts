@@ -86,12 +86,11 @@ test('open fails over a day old are only counted, until each has an action', asy
   assert.equal(await countOlderFailedBatches(sql, id, stamp(NOON), 100), 1);
 });
 
-test('finding what is running reads no more rows after a year of batches, passed or abandoned', async () => {
+test('finding what is running reads no more rows straight after restoring a year of batches, passed or abandoned', async () => {
   async function rowsRead(days: number) {
     const { sql, add, start, unsettled } = await openKitchen();
     const past = Array.from({ length: days }, (_, day) => start({ instant: NOON - (day + 2) * DAY_MS }));
     await add(start(), ...past, ...past.filter((_, at) => at % 2).map((one) => cooled(one)));
-    await unsettled(NOON);
     const { getAllAsync } = sql;
     let rows = 0;
     sql.getAllAsync = async <Row>(...query: Parameters<typeof getAllAsync>) => {

@@ -34,6 +34,39 @@ function verdictOf(batch: Batch): [verdict: string | null, openSince: number | n
   return [isRunning(batch) ? null : isFail(batch) ? 'failed' : 'passed', null];
 }
 
+async function noteVerdicts(sql: Sql, batches: readonly Batch[]) {
+  if (batches.length === 0) return;
+  await sql.runAsync(
+    `UPDATE batch_verdicts SET verdict = weighed.value ->> 1, open_since = weighed.value ->> 2
+     FROM json_each(?) AS weighed
+     WHERE batch_verdicts.id = weighed.value ->> 0 AND verdict IS NOT weighed.value ->> 1`,
+    [JSON.stringify(batches.map((batch) => [batch.id, ...verdictOf(batch)]))],
+  );
+}
+
+const END_OF_TIME: Stamp = { instant: Number.MAX_SAFE_INTEGER, offsetMin: 0 };
+
+/**
+ * Weighs the batches that these entries touch as they arrive, so that a restore leaves no years of them for a cook
+ * to wait on. It needs no clock: one that still runs is noted as open from its deadline, and so is weighed again.
+ */
+export async function weighArrivals(sql: Sql, entries: readonly Entry[]) {
+  const ids = entries.flatMap(({ id, kind, about }) => (kind === 'batch' ? id : (about ?? [])));
+  if (ids.length === 0) return;
+  const rest = `entries.id IN (SELECT id FROM batch_verdicts
+    WHERE id IN (SELECT value FROM json_each(?)) AND +verdict IS NULL)`;
+  await noteVerdicts(sql, await selectBatches(sql, rest, [JSON.stringify(ids)], END_OF_TIME));
+}
+
+/** Those of every profile that may be running or open by this clock. */
+export const batchesInQuestion = (sql: Sql, now: Stamp) =>
+  selectBatches(
+    sql,
+    `entries.id IN (SELECT id FROM batch_verdicts WHERE verdict IS NULL OR open_since >= ?)`,
+    [olderBefore(now)],
+    now,
+  );
+
 const urgency = (batch: Batch) => (isRunning(batch) ? batch.next.deadline.instant : Number.MAX_SAFE_INTEGER);
 
 /**
@@ -49,13 +82,7 @@ export async function unsettledBatches(sql: Sql, profileId: string, now: Stamp):
     [profileId, profileId, recent],
     now,
   );
-  if (batches.length > 0)
-    await sql.runAsync(
-      `UPDATE batch_verdicts SET verdict = weighed.value ->> 1, open_since = weighed.value ->> 2
-       FROM json_each(?) AS weighed
-       WHERE batch_verdicts.id = weighed.value ->> 0 AND verdict IS NOT weighed.value ->> 1`,
-      [JSON.stringify(batches.map((batch) => [batch.id, ...verdictOf(batch)]))],
-    );
+  await noteVerdicts(sql, batches);
   return batches
     .filter((batch) => isRunning(batch) || (verdictOf(batch)[1] ?? -Infinity) >= recent)
     .sort((a, b) => urgency(a) - urgency(b));

@@ -60,7 +60,7 @@ async function othersBetween(sql: Sql, profileId: string, fromDay: Day, toDay: D
   return [
     // A batch can fail with no new entry, so one that has failed is listed once more.
     ...batches.flatMap((batch) =>
-      on(dayOf(batch.start), [...batch.measurements, ...batch.notes, ...(isFail(batch) ? [batch] : [])]),
+      on(dayOf(batch.start), [batch.start, ...batch.entries, ...(isFail(batch) ? [batch] : [])]),
     ),
     ...probeChecks.flatMap((check) => on(dayOf(check), check.points)),
   ];

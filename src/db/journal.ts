@@ -2,6 +2,7 @@
 import { joinEntry } from '../domain/journal/edit';
 import { ofKind, type Entry } from '../domain/journal/entry';
 import { isReading } from '../domain/journal/readingEntry';
+import { weighArrivals } from './batches';
 import type { Sql, SqlValue, Transaction } from './database';
 import { insertEntries } from './entries';
 import { uniteProfiles } from './joins';
@@ -29,6 +30,7 @@ export async function addEntries(tx: Transaction, entries: readonly Entry[]) {
     .map(({ profileId }) => profileId);
   if (added.others > 0 && edited.length > 0) await forgetProjections(tx, edited);
   await projectMissing(tx);
+  await weighArrivals(tx, others);
   return added;
 }
 

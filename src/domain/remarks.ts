@@ -32,7 +32,7 @@ export const wholeNote = ({ note, amendments }: Pick<StoredReading, 'note' | 'am
   joinNote(note, ...laterNotes(amendments).map((later) => `${later.text} (${signature(later)})`));
 
 /** "Deleted: Duplicate (Late shift, 6 Jan 16:04)". One that is unsigned has no time of its own either. */
-export const describeDeletion = (deletion: Deletion) =>
+export const describeDeletion = (deletion: Pick<Deletion, 'reason' | 'by' | 'instant' | 'offsetMin'>) =>
   `Deleted${deletion.reason ? `: ${deletion.reason}` : ''}${deletion.by ? ` (${signature(deletion)})` : ''}`;
 
 /** "248 readings, 9 failed · 1 deleted (1 failed)" */

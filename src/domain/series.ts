@@ -17,6 +17,8 @@ export const seriesFields = {
   note: z.string().optional(),
   /** The latest instant in its series that the phone knew of, which shows the true order whatever the clock said. */
   after: z.int().optional(),
+  /** How many milliseconds the clock had been put back since its series began. */
+  behind: z.int().optional(),
 };
 
 export type SeriesValue = z.infer<z.ZodObject<typeof seriesFields>> & Stamp & { id: string; by?: string };
@@ -35,9 +37,13 @@ export function seriesValueOf({
   return { id, profileId, instant, offsetMin, by: userName, value, source, ...(doubts && { doubts }) };
 }
 
-/** Its own instant, or that of the one before it if the clock had been put back. */
-export const placeOf = ({ instant, after = instant }: Pick<SeriesValue, 'instant' | 'after'>) =>
-  Math.max(instant, after);
+type Timed = Pick<SeriesValue, 'instant' | 'after' | 'behind'>;
+
+/** Its instant by the clock that its series began on. */
+export const timeOf = ({ instant, behind = 0 }: Timed) => instant + behind;
+
+/** Its own time, or that of the one before it if the clock had been put back unnoticed. */
+export const placeOf = (timed: Timed) => Math.max(timeOf(timed), timed.after ?? -Infinity);
 
 const UNSETTLED: readonly Doubt[] = ['unstable', 'rising', 'falling', 'unmoved'];
 

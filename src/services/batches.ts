@@ -5,26 +5,37 @@ import {
   finishedBatches,
   olderFailedBatches,
 } from '../db/batches';
+import type { Sql } from '../db/database';
 import type { Batch } from '../domain/cooling/batch';
 import type { ReadingFilter } from '../domain/reading';
-import type { Day } from '../domain/time';
+import type { Day, Stamp } from '../domain/time';
 import type { Core } from './core';
 
+const about = ({ id, start, latest }: Batch) => ({ profileId: start.profileId, about: id, after: latest });
+
 /** Cooling batches, apart from measuring them. */
-export const createBatches = ({ db, clock, journal }: Core) => ({
-  find: (id: string) => db.run((sql) => findBatch(sql, id, clock.now())),
+export function createBatches({ db, journal, watchClock }: Core) {
+  const read = <Found>(job: (sql: Sql, now: Stamp) => Promise<Found>) =>
+    db.run(async (sql) => job(sql, await watchClock(sql)));
 
-  startedOn: (profileId: string, day: Day) =>
-    db.run((sql) => batchesMatching(sql, { profileId, fromDay: day, toDay: day }, clock.now())),
+  return {
+    find: (id: string) => read((sql, now) => findBatch(sql, id, now)),
 
-  finished: (filter: ReadingFilter, most: number) =>
-    db.run((sql) => finishedBatches(sql, filter, clock.now(), most)),
+    startedOn: (profileId: string, day: Day) =>
+      read((sql, now) => batchesMatching(sql, { profileId, fromDay: day, toDay: day }, now)),
 
-  counts: (filter: ReadingFilter) => db.run((sql) => countFinishedBatches(sql, filter, clock.now())),
+    finished: (filter: ReadingFilter, most: number) =>
+      read((sql, now) => finishedBatches(sql, filter, now, most)),
 
-  olderFails: (profileId: string, most: number) =>
-    db.run((sql) => olderFailedBatches(sql, profileId, clock.now(), most)),
+    counts: (filter: ReadingFilter) => read((sql, now) => countFinishedBatches(sql, filter, now)),
 
-  end: ({ id, start, latest }: Batch, by: string, reason: string) =>
-    journal.add({ kind: 'batchEnd', profileId: start.profileId, about: id, after: latest, by, reason }),
-});
+    olderFails: (profileId: string, most: number) =>
+      read((sql, now) => olderFailedBatches(sql, profileId, now, most)),
+
+    end: (batch: Batch, by: string, reason: string) =>
+      journal.add({ kind: 'batchEnd', ...about(batch), by, reason }),
+
+    deleteMeasurement: (batch: Batch, measurementId: string, by: string, reason?: string) =>
+      journal.add({ kind: 'measurementDeletion', ...about(batch), measurementId, by, reason }),
+  };
+}

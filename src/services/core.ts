@@ -1,6 +1,7 @@
 import type { Database } from '../db/database';
 import type { Clock } from '../domain/time';
 import { createChanges, type Changes } from './changes';
+import { createClockWatch, type ClockWatch } from './clockWatch';
 import { createJournal, type Journal } from './journal';
 
 /** What every service is handed. */
@@ -10,13 +11,15 @@ export interface Core {
   newId(): string;
   changes: Changes;
   journal: Journal;
+  watchClock: ClockWatch;
   /** Reports a handled fault under a fixed code. The error's message never leaves the phone. */
   report(code: string, error: unknown): void;
 }
 
-export function createCore<Parts extends Omit<Core, 'changes' | 'journal'>>(parts: Parts) {
+export function createCore<Parts extends Omit<Core, 'changes' | 'journal' | 'watchClock'>>(parts: Parts) {
   const changes = createChanges();
-  return { ...parts, changes, journal: createJournal({ ...parts, changes }) };
+  const base = { ...parts, changes };
+  return { ...base, journal: createJournal(base), watchClock: createClockWatch(base) };
 }
 
 /** For the `catch` of a step whose failure the screen must hear of too. */

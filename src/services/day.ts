@@ -16,7 +16,7 @@ const TICK_MS = 30_000;
 
 type Said = Pick<Entry, 'id' | 'profileId'>;
 
-export function createDay({ db, clock, journal }: Core, foreground: Foreground) {
+export function createDay({ db, clock, journal, watchClock }: Core, foreground: Foreground) {
   const days = (profileId: string, fromDay: Day, toDay: Day) =>
     db.run((sql) => readDays(sql, profileId, fromDay, toDay, clock.now()));
 
@@ -28,7 +28,7 @@ export function createDay({ db, clock, journal }: Core, foreground: Foreground) 
       db.runFirst(async (sql) => {
         const profile = await loadProfile(sql, profileId);
         if (!profile) throw new ProfileDeletedError();
-        return readAgenda(sql, profile, clock.now());
+        return readAgenda(sql, profile, await watchClock(sql));
       }),
 
     /** The newest of the open fails that the agenda only counts. */

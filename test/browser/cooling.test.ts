@@ -126,13 +126,29 @@ test('batches are started, measured, ended, failed with the app closed, answered
   await rows(page, 'cooling-row', 'chicken stock').click();
   await tap(page, 'Measure');
   await waitForText(page, 'item-picker', 'chicken stock');
+  await enterManually(page, '40');
+  await tap(page, 'Skip');
+  await confirm(page, /Cooling failed.*Back above 21 °C/);
+  await rows(page, 'to-do-row', 'chicken stock').click();
+  await tap(page, /^Delete 40\.0 °C/);
+  await tap(page, 'Mistyped');
+  await assertAccessible(page);
+  await tap(page, 'Delete measurement');
+  await waitForText(page, 'batch-verdict', /min left/);
+  await assertAccessible(page);
+  await tap(page, 'Measure');
+  await waitForText(page, 'item-picker', 'chicken stock');
   await enterManually(page, '4');
   await tap(page, 'Skip');
   await confirm(page, /Cooling passed/);
 
   await tap(page, 'View Readings');
   await see(page, '0 readings, 0 failed · 3 cooling batches, 2 failed');
-  await waitForText(page, 'cooling-row', /P6 Jan 202710:00.*4\.0 °C.*Reached 5 °C in 5 h 5\d min/);
+  await waitForText(
+    page,
+    'cooling-row',
+    /P6 Jan 202710:00.*4\.0 °C.*Reached 5 °C in 5 h 5\d min.*1 measurement deleted/,
+  );
   await assertAccessible(page);
   await page.getByRole('checkbox', { name: 'Failed only' }).click();
   await see(page, '0 readings, 0 failed · 2 cooling batches, 2 failed');

@@ -16,5 +16,8 @@ CREATE TRIGGER batch_continued AFTER INSERT ON entries WHEN NEW.about IS NOT NUL
   UPDATE batch_verdicts SET verdict = NULL, open_since = NULL WHERE id = NEW.about;
 END;
 
+-- What the clock last read, so that one put back while the app was closed is noticed.
+ALTER TABLE phone ADD COLUMN seen_at INTEGER;
+
 CREATE INDEX checks_by_probe ON entries (body ->> 'thermometerId', instant) WHERE kind = 'accuracy';
 CREATE INDEX typed_checks ON entries (profile, kind, instant) WHERE kind = 'accuracy' AND body ->> 'source' = 'manual'`;

@@ -80,7 +80,10 @@ test('a pass dated by a clock that ran ahead neither hides a later fail nor puts
 
 test('a plan starts from the boiling point last used, and refuses one that no kitchen has', () => {
   const iced = point();
-  const form = firstPlan(checksOf([iced, point({ about: iced.id, expected: 95_000 })]), 'F');
+  const after = (value: number) =>
+    firstPlan(checksOf([iced, point({ about: iced.id, expected: 95_000, value })]), 'F');
+  assert.ok(after(92_000).boils, 'a thermometer that failed in boiling water is offered it again');
+  const form = after(95_000);
   assert.deepEqual(readPlan(form, 'F').plan, {});
   assert.deepEqual(readPlan({ ...form, boils: true }, 'F').plan, { boilingAt: 95_000 });
   for (const boilingAt of ['', '100', 'hot']) {

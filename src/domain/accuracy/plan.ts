@@ -21,13 +21,13 @@ interface PlanForm {
   boilingAt: string;
 }
 
-/** The boiling point is the one that this kitchen last used. */
+/** The boiling point is the one that this kitchen last used. A fail there is not cleared in ice by default. */
 export function firstPlan(lastChecks: readonly AccuracyCheck[], unit: Unit, typedName?: string): PlanForm {
   const boiling = lastChecks.flatMap(({ points }) => points.slice(1))[0]?.expected ?? BOILING_AT_SEA_LEVEL;
   return {
     typed: typedName !== undefined,
     name: typedName ?? '',
-    boils: false,
+    boils: lastChecks.some(({ passed, points }) => !passed && points.length > 1),
     boilingAt: String(toTypedDegrees(boiling, unit)),
   };
 }

@@ -204,6 +204,14 @@ for (const unit of ['F', 'C'] as const)
       assert.match(describeVerdict(plain, display), /by 12:00$/);
     });
 
+    test('with no `from`, food that is already cold when first measured is no pass', () => {
+      assert.equal(
+        describeVerdict(run(unit, { stages }, [['10:00', last]], '10:00'), display),
+        `First measured at ${last} °${unit} or below, so its cooling time is unknown`,
+      );
+      assert.equal(run(unit, { stages }, [['10:00', last + 0.1]], '10:00').state, 'running');
+    });
+
     test('a miss is withdrawn if the food was still hot, and the batch says so', () => {
       const steps: Step[] = [
         ['10:00', boiling],

@@ -1,14 +1,16 @@
 // A batch's state follows from its entries and the clock alone, so it is the same on every phone.
 import { byTime, ofKind, type Entry } from '../journal/entry';
-import { isSettled, placeOf, type SeriesValue } from '../series';
+import { isSettled, placeOf, timeOf, type SeriesValue } from '../series';
 import type { MilliC } from '../temperature';
-import { MINUTE_MS, type Stamp } from '../time';
+import { DAY_MS, MINUTE_MS, type Stamp } from '../time';
 import {
   batchEndEntry,
   batchMeasurementEntry,
   batchNoteEntry,
-  type BatchEnd,
+  clockBackEntry,
+  measurementDeletionEntry,
   type BatchStart,
+  type MeasurementDeletion,
 } from './entries';
 
 export type BatchMeasurement = SeriesValue & { probeName?: string };
@@ -22,7 +24,7 @@ export interface Stage {
 }
 
 type BatchFailure = { at: Stamp } & (
-  | { cause: 'startedCool'; from: MilliC }
+  | { cause: 'startedCool' }
   | { cause: 'late'; stage: Stage }
   | { cause: 'warmed'; stage: Stage; measurement: BatchMeasurement }
 );
@@ -38,7 +40,7 @@ type Outcome =
   | { state: 'running'; next: Stage }
   | { state: 'passed' }
   | { state: 'failed'; failure: BatchFailure }
-  | { state: 'ended'; end: BatchEnd };
+  | { state: 'ended'; end: BatchNote };
 
 export type Batch = Outcome & {
   id: string;
@@ -46,9 +48,10 @@ export type Batch = Outcome & {
   /** All that are about the start. */
   entries: readonly Entry[];
   /** It may have been ended after it had failed. */
-  end?: BatchEnd;
-  /** In the order in which they were taken, from the start on. */
+  end?: BatchNote;
+  /** In the order in which they were taken, from the start on. The start stays even when it is deleted. */
   measurements: BatchMeasurement[];
+  deleted: { measurement: BatchMeasurement; deletion: MeasurementDeletion }[];
   last: BatchMeasurement;
   /** The measurement from which the stages are timed. */
   timedFrom: BatchMeasurement;
@@ -59,7 +62,11 @@ export type Batch = Outcome & {
   notes: BatchNote[];
   /** What was noted once it had failed, oldest first. An answer to a miss that was withdrawn is not among them. */
   actions: BatchNote[];
-  /** The latest instant in its record, which is the next measurement's `after`. */
+  /** How far the clock has been put back since the start. Stages are timed as if it had not been. */
+  behind: number;
+  /** The furthest that it was ever found to be behind. */
+  putBack: number;
+  /** The latest time that it is known to have reached, which is its next entry's `after`. */
   latest: number;
 };
 
@@ -68,7 +75,7 @@ export type RunningBatch = Extract<Batch, { state: 'running' }>;
 /** As long as a failed reading stays on offer for a recheck. */
 const MEASURABLE_AFTER_FAIL_MS = 12 * 60 * MINUTE_MS;
 
-export const isMistimed = (measurement: SeriesValue) => measurement.instant < placeOf(measurement);
+export const isMistimed = (measurement: SeriesValue) => timeOf(measurement) < placeOf(measurement);
 
 /** Any measurement can tell against a batch. Only these can tell for it. */
 const canProve = (measurement: SeriesValue) => isSettled(measurement) && !isMistimed(measurement);
@@ -77,9 +84,9 @@ const canProve = (measurement: SeriesValue) => isSettled(measurement) && !isMist
 const inOrderTaken = (a: SeriesValue, b: SeriesValue) =>
   placeOf(a) - placeOf(b) || (a.after ?? 0) - (b.after ?? 0) || a.value - b.value || byTime(a, b);
 
-const minutesAfter = ({ instant, offsetMin }: Stamp, minutes: number): Stamp => ({
-  instant: instant + minutes * MINUTE_MS,
-  offsetMin,
+const minutesAfter = (measurement: SeriesValue, minutes: number): Stamp => ({
+  instant: timeOf(measurement) + minutes * MINUTE_MS,
+  offsetMin: measurement.offsetMin,
 });
 
 /** The clock starts again at each measurement that shows the food still hot, until one shows that it is not. */
@@ -91,7 +98,7 @@ function startClock({ cooling: { from, stages } }: BatchStart, [first, ...rest]:
     if (measurement.value < from) break;
     if (!canProve(measurement)) continue;
     const deadline = minutesAfter(timedFrom, stages[0]!.minutes);
-    if (deadline.instant < measurement.instant) withdrawn.push(deadline);
+    if (deadline.instant < timeOf(measurement)) withdrawn.push(deadline);
     timedFrom = measurement;
   }
   return { timedFrom, withdrawn };
@@ -101,7 +108,7 @@ function proofOf({ to, deadline }: Stage, measurements: readonly BatchMeasuremen
   let proof: BatchMeasurement | undefined;
   for (const measurement of measurements) {
     if (measurement.value > to) proof = undefined;
-    else if (canProve(measurement) && measurement.instant <= deadline.instant) proof ??= measurement;
+    else if (canProve(measurement) && timeOf(measurement) <= deadline.instant) proof ??= measurement;
   }
   return proof;
 }
@@ -114,44 +121,75 @@ function failureOf(stage: Stage, measurements: readonly BatchMeasurement[]): Bat
     : { cause: 'late', at: stage.deadline, stage };
 }
 
-function firstFailure(start: BatchStart, stages: Stage[], measurements: BatchMeasurement[], now: number) {
-  const { from } = start.cooling;
-  if (from !== undefined && start.value < from)
-    return { cause: 'startedCool', at: minutesAfter(start, 0), from } satisfies BatchFailure;
+/** Food that is first measured when it has already cooled shows nothing of how long that took. */
+const coolestStart = ({ from, stages }: BatchStart['cooling']): MilliC => from ?? stages.at(-1)!.to + 1;
+
+function firstMiss(stages: Stage[], measurements: BatchMeasurement[], now: number) {
   return stages
     .filter(({ proof, deadline }) => !proof && deadline.instant <= now)
     .map((stage) => failureOf(stage, measurements))
     .sort((a, b) => a.at.instant - b.at.instant)[0];
 }
 
-function outcomeOf(stages: Stage[], now: Stamp, failure?: BatchFailure, end?: BatchEnd): Outcome {
+function outcomeOf(
+  stages: Stage[],
+  now: Stamp,
+  behind: number,
+  failure?: BatchFailure,
+  end?: BatchNote,
+): Outcome {
   if (end && !(failure && failure.at.instant <= placeOf(end))) return { state: 'ended', end };
   if (failure) return { state: 'failed', failure };
   const next = stages.find(({ proof }) => !proof);
   if (!next) return { state: 'passed' };
   // A deadline to come is read against the clock on the wall, which may have changed since the start.
-  return { state: 'running', next: { ...next, deadline: { ...next.deadline, offsetMin: now.offsetMin } } };
+  const deadline = { instant: next.deadline.instant - behind, offsetMin: now.offsetMin };
+  return { state: 'running', next: { ...next, deadline } };
+}
+
+/** Deleting the first measurement ends the batch: timed from a later one, late food could pass. */
+function measurementsOf(start: BatchStart, entries: readonly Entry[]) {
+  const later = ofKind(batchMeasurementEntry, entries).sort(inOrderTaken);
+  const deletions = ofKind(measurementDeletionEntry, entries).sort(byTime);
+  const deletionOf = ({ id }: BatchMeasurement) =>
+    deletions.find(({ measurementId }) => measurementId === id);
+  return {
+    measurements: [start, ...later.filter((measurement) => !deletionOf(measurement))],
+    deleted: [start, ...later].flatMap((measurement) => {
+      const deletion = deletionOf(measurement);
+      return deletion ? { measurement, deletion } : [];
+    }),
+    cancelled: deletionOf(start),
+    latestTaken: Math.max(...[start, ...later].map(placeOf)),
+  };
 }
 
 /** `entries` are those about the start, in any order. */
 export function batchOf(start: BatchStart, entries: readonly Entry[], now: Stamp): Batch {
-  const measurements = [start, ...ofKind(batchMeasurementEntry, entries).sort(inOrderTaken)];
-  const [end] = ofKind(batchEndEntry, entries).sort(byTime);
+  const { measurements, deleted, cancelled, latestTaken } = measurementsOf(start, entries);
+  const ends: BatchNote[] = ofKind(batchEndEntry, entries).map((one) => ({ ...one, text: one.reason }));
+  if (cancelled) ends.push({ ...cancelled, text: 'Its first measurement was deleted' });
+  const [end] = ends.sort(byTime);
   const notes = ofKind(batchNoteEntry, entries);
-  const latest = Math.max(...measurements.map(placeOf), ...notes.map(placeOf));
+  const clockBacks = ofKind(clockBackEntry, entries);
+  const behind = Math.max(0, ...clockBacks.map((one) => one.behind));
+  // Putting the clock back does not undo a deadline that the record shows to have passed.
+  const latest = Math.max(now.instant + behind, latestTaken, ...[...notes, ...clockBacks].map(placeOf));
   const { timedFrom, withdrawn } = startClock(start, measurements);
   const stages = start.cooling.stages.map(({ to, minutes }): Stage => {
     const stage = { to, minutes, deadline: minutesAfter(timedFrom, minutes) };
     return { ...stage, proof: proofOf(stage, measurements) };
   });
-  // Putting the clock back does not undo a deadline that the record shows to have passed.
-  const failure = firstFailure(start, stages, measurements, Math.max(now.instant, latest));
-  const outcome = outcomeOf(stages, now, failure, end);
+  const failure: BatchFailure | undefined =
+    start.value < coolestStart(start.cooling) && !cancelled
+      ? { cause: 'startedCool', at: minutesAfter(start, 0) }
+      : firstMiss(stages, measurements, latest);
+  const outcome = outcomeOf(stages, now, behind, failure, end);
 
   const said: BatchNote[] = [
     ...notes,
     ...measurements.flatMap(({ note, ...measurement }) => (note ? { ...measurement, text: note } : [])),
-    ...(end ? [{ ...end, text: end.reason }] : []),
+    ...(end ? [end] : []),
   ];
   const failedAt = outcome.state === 'failed' ? outcome.failure.at.instant : Infinity;
   return {
@@ -161,12 +199,15 @@ export function batchOf(start: BatchStart, entries: readonly Entry[], now: Stamp
     start,
     entries,
     measurements,
+    deleted,
     last: measurements.at(-1)!,
     timedFrom,
     stages,
     withdrawn,
     notes: notes.sort(byTime),
     actions: said.filter((note) => placeOf(note) >= failedAt).sort(byTime),
+    behind,
+    putBack: Math.max(0, ...clockBacks.map((one) => placeOf(one) - one.instant)),
     latest,
   };
 }
@@ -184,6 +225,15 @@ export function canMeasure(batch: Batch, now: number): boolean {
   const { cause, at } = batch.failure;
   return isOpenFail(batch) && cause !== 'startedCool' && now - at.instant < MEASURABLE_AFTER_FAIL_MS;
 }
+
+/**
+ * What a batch records of a clock that has just lost this much. One that lost over a day has been reset, as by a flat
+ * battery, and is expected to come right: until it has, its measurements are mistimed.
+ */
+export const afterClockBack = ({ behind }: Batch, now: number, lost: number) => ({
+  after: now + behind + lost,
+  behind: lost > DAY_MS ? behind : behind + lost,
+});
 
 /** How much of the time to the next deadline has gone, from 0 to 1. */
 export const timeUsed = ({ next }: RunningBatch, now: number) =>

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { noteEntry } from '../journal/amendments';
+import { deletionEntry, noteEntry } from '../journal/amendments';
 import { entryKind } from '../journal/entry';
 import { seriesFields } from '../series';
 import { UNITS } from '../temperature';
@@ -27,5 +27,16 @@ const { after } = seriesFields;
 export const batchEndEntry = entryKind('batchEnd', { about: z.guid(), reason: z.string(), after });
 export const batchNoteEntry = noteEntry.extend({ after });
 
+/** It is about the batch, like the measurement that it names. */
+export const measurementDeletionEntry = entryKind('measurementDeletion', {
+  about: z.guid(),
+  measurementId: z.guid(),
+  reason: deletionEntry.shape.reason,
+  after,
+});
+
+/** A phone found its clock put back from `after`. `behind` is how far it is taken to lag from then on. */
+export const clockBackEntry = entryKind('clockBack', { about: z.guid(), after, behind: z.int() });
+
 export type BatchStart = z.infer<typeof batchStartEntry>;
-export type BatchEnd = z.infer<typeof batchEndEntry>;
+export type MeasurementDeletion = z.infer<typeof measurementDeletionEntry>;

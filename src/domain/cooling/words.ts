@@ -1,6 +1,7 @@
 import type { Display } from '../display';
 import { formatAgainst } from '../limits';
-import { isSettled } from '../series';
+import { describeDeletion } from '../remarks';
+import { isSettled, timeOf } from '../series';
 import { fullLabel } from '../shortLabel';
 import {
   formatTemperature,
@@ -13,7 +14,7 @@ import {
   type MilliC,
   type Unit,
 } from '../temperature';
-import { MINUTE_MS } from '../time';
+import { DAY_MS, MINUTE_MS } from '../time';
 import { isMistimed, type Batch, type BatchMeasurement, type RunningBatch, type Stage } from './batch';
 
 export const BATCH_STATE_WORDS: Record<Batch['state'], string> = {
@@ -73,16 +74,19 @@ export function describeStage(batch: Batch, { to, minutes, proof }: Stage, displ
 export function describeVerdict(batch: Batch, display: Display): string {
   const target = (figure: MilliC) => describeTarget(figure, batch.start.unit, display.unit);
   if (batch.state === 'running') return describeGoal(batch, batch.next, display);
-  if (batch.state === 'ended') return `Ended early: ${batch.end.reason}`;
+  if (batch.state === 'ended') return `Ended early: ${batch.end.text}`;
   if (batch.state === 'passed') {
     const { to, proof } = batch.stages.at(-1)!;
-    const minutes = Math.ceil((proof!.instant - batch.timedFrom.instant) / MINUTE_MS);
+    const minutes = Math.ceil((timeOf(proof!) - timeOf(batch.timedFrom)) / MINUTE_MS);
     return `Reached ${target(to)} in ${describeMinutes(minutes)}`;
   }
   const { failure } = batch;
   switch (failure.cause) {
-    case 'startedCool':
-      return `First measured below ${target(failure.from)}, so its cooling time is unknown`;
+    case 'startedCool': {
+      const { from, stages } = batch.start.cooling;
+      const cool = from === undefined ? `at ${target(stages.at(-1)!.to)} or below` : `below ${target(from)}`;
+      return `First measured ${cool}, so its cooling time is unknown`;
+    }
     case 'late':
       return `Not shown at ${describeGoal(batch, failure.stage, display)}`;
     case 'warmed':
@@ -112,6 +116,20 @@ export const describeWithdrawn = ({ withdrawn }: Batch, display: Display) =>
   withdrawn.length === 0
     ? null
     : `The miss at ${withdrawn.map((deadline) => display.time(deadline)).join(' and ')} is withdrawn: the food was still hot`;
+
+/** Null for less than a minute, which is a clock's own upkeep. */
+export function describeClockBack({ putBack }: Batch): string | null {
+  if (putBack < MINUTE_MS) return null;
+  const far = putBack > DAY_MS ? 'over a day' : describeMinutes(Math.round(putBack / MINUTE_MS));
+  return `A phone's clock was put back ${far}, which gives this batch no more time`;
+}
+
+/** "90.0 °F at 12:10 · Deleted: Mistyped (Late shift, 6 Jan 12:12)" */
+export const describeDeleted = (batch: Batch, display: Display) =>
+  batch.deleted.map(
+    ({ measurement, deletion }) =>
+      `${describeMeasurement(batch, measurement, display)} · ${describeDeletion(deletion)}`,
+  );
 
 /** Why a measurement cannot pass a stage. Null if it can. */
 export function whyNoProof(measurement: BatchMeasurement): string | null {

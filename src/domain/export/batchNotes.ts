@@ -1,6 +1,13 @@
 // What the prints and the file say of a cooling batch beside its figures.
 import { isFail, type Batch, type BatchMeasurement } from '../cooling/batch';
-import { describeActions, describeVerdict, describeWithdrawn, formatBatchValue } from '../cooling/words';
+import {
+  describeActions,
+  describeClockBack,
+  describeDeleted,
+  describeVerdict,
+  describeWithdrawn,
+  formatBatchValue,
+} from '../cooling/words';
 import type { Display } from '../display';
 import { byTime } from '../journal/entry';
 import { doubtWords, signature } from '../remarks';
@@ -23,6 +30,8 @@ export function batchNotes(batch: Batch, display: Display): string[] {
   return [
     isFail(batch) && `${describeVerdict(batch, display)}${ender}`,
     describeWithdrawn(batch, display),
+    describeClockBack(batch),
+    ...describeDeleted(batch, display),
     batch.actions.length === 0 && describeActions(batch),
     ...[...notes.values()].sort(byTime).map((action) => `${action.text} (${signature(action)})`),
   ].flatMap((line) => line || []);

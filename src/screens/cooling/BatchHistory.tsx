@@ -1,9 +1,15 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Section';
 import { TaskRow } from '../../components/TaskRow';
-import type { Batch, BatchMeasurement } from '../../domain/cooling/batch';
+import { isRunning, type Batch, type BatchMeasurement, type Stage } from '../../domain/cooling/batch';
 import { describeMeasurement, describeStage, whyNoProof } from '../../domain/cooling/words';
-import { doubtWords, signature } from '../../domain/remarks';
+import type { Profile } from '../../domain/profile';
+import { describeDeletion, doubtWords, signature } from '../../domain/remarks';
 import { useDisplay } from '../../hooks/useSettings';
+import { DeleteMeasurement } from './DeleteMeasurement';
 
 function aboutMeasurement(batch: Batch, measurement: BatchMeasurement) {
   const { id, source, probeName, doubts, note } = measurement;
@@ -22,10 +28,20 @@ function aboutMeasurement(batch: Batch, measurement: BatchMeasurement) {
     .join('\n');
 }
 
+/** One that is still to come is read against the clock on the wall. */
+const deadlineOf = (batch: Batch, { deadline, proof }: Stage) =>
+  isRunning(batch) && !proof
+    ? { ...batch.next.deadline, instant: deadline.instant - batch.behind }
+    : deadline;
+
 /** A batch's stages, and all that was measured and said. */
-export function BatchHistory({ batch }: { batch: Batch }) {
+export function BatchHistory({ batch, profile }: { batch: Batch; profile: Profile }) {
   const display = useDisplay();
-  const said = [...batch.notes, ...(batch.end ? [{ ...batch.end, text: batch.end.reason }] : [])];
+  const [deleting, setDeleting] = useState<BatchMeasurement>();
+  const said = [...batch.notes, ...(batch.end ? [batch.end] : [])];
+  const kept = batch.measurements.filter(
+    (one) => !batch.deleted.some(({ measurement }) => measurement === one),
+  );
   return (
     <>
       <Section title="Stages">
@@ -35,18 +51,35 @@ export function BatchHistory({ batch }: { batch: Batch }) {
             icon={stage.proof ? 'check-circle' : batch.state === 'running' ? 'schedule' : 'highlight-off'}
             tone={stage.proof ? 'good' : 'muted'}
             title={describeStage(batch, stage, display)}
-            detail={`By ${display.time(stage.deadline)}`}
+            detail={`By ${display.time(deadlineOf(batch, stage))}`}
           />
         ))}
       </Section>
       <Section title="Measurements">
-        {batch.measurements.map((measurement) => (
+        {kept.map((measurement) => (
+          <View key={measurement.id} className="flex-row items-center rounded-row bg-card">
+            <View className="flex-1">
+              <TaskRow
+                icon={measurement.source === 'manual' ? 'keyboard' : 'thermostat'}
+                tone="muted"
+                title={describeMeasurement(batch, measurement, display)}
+                detail={aboutMeasurement(batch, measurement)}
+              />
+            </View>
+            <IconButton
+              icon="delete-outline"
+              label={`Delete ${describeMeasurement(batch, measurement, display)}`}
+              onPress={() => setDeleting(measurement)}
+            />
+          </View>
+        ))}
+        {batch.deleted.map(({ measurement, deletion }) => (
           <TaskRow
             key={measurement.id}
-            icon={measurement.source === 'manual' ? 'keyboard' : 'thermostat'}
+            icon="history"
             tone="muted"
-            title={describeMeasurement(batch, measurement, display)}
-            detail={aboutMeasurement(batch, measurement)}
+            title={`${describeMeasurement(batch, measurement, display)}, deleted`}
+            detail={`${signature(measurement)}\n${describeDeletion(deletion)}`}
           />
         ))}
       </Section>
@@ -62,6 +95,13 @@ export function BatchHistory({ batch }: { batch: Batch }) {
             />
           ))}
         </Section>
+      )}
+      {deleting && (
+        <DeleteMeasurement
+          {...{ batch, profile }}
+          measurement={deleting}
+          onClose={() => setDeleting(undefined)}
+        />
       )}
     </>
   );

@@ -3,25 +3,37 @@ import { memo } from 'react';
 
 import { RecordRow } from '../../components/RecordRow';
 import { isFail, type Batch } from '../../domain/cooling/batch';
-import { batchTitle, describeActions, describeVerdict } from '../../domain/cooling/words';
+import {
+  batchTitle,
+  describeActions,
+  describeClockBack,
+  describeVerdict,
+  formatBatchValue,
+} from '../../domain/cooling/words';
 import { isolated } from '../../domain/direction';
 import type { Display } from '../../domain/display';
 import { resultWord } from '../../domain/limits';
 import { doubtWords } from '../../domain/remarks';
 import { shortLabel } from '../../domain/shortLabel';
-import { formatTemperature } from '../../domain/temperature';
+import { counted } from '../../domain/text';
 
 /** A finished batch among the readings: when it started, its last value, and how it ended. */
 export const BatchRow = memo(function BatchRow({ batch, display }: { batch: Batch; display: Display }) {
   const navigation = useNavigation();
-  const { start, last, measurements } = batch;
+  const { start, last, measurements, deleted } = batch;
   const label = batchTitle(batch);
   const result = isFail(batch) ? 'F' : 'P';
   const [date, time] = [display.date(start), display.time(start)];
-  const value = formatTemperature(last.value, display.unit);
+  const value = formatBatchValue(batch, last.value, display.unit);
   const story = [describeVerdict(batch, display), describeActions(batch)];
   const remark = [shortLabel(label) !== label && label, ...story];
-  const doubts = doubtWords([...new Set(measurements.flatMap((one) => one.doubts ?? []))]).join(' · ');
+  const doubts = [
+    deleted.length > 0 && `${counted(deleted.length, 'measurement')} deleted`,
+    describeClockBack(batch),
+    ...doubtWords([...new Set(measurements.flatMap((one) => one.doubts ?? []))]),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <RecordRow
       testID="cooling-row"

@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import { canMeasure, isOpenFail, isRunning, type Batch } from '../../domain/cooling/batch';
-import { describeWithdrawn } from '../../domain/cooling/words';
+import { describeClockBack, describeWithdrawn } from '../../domain/cooling/words';
 import { useBatch } from '../../hooks/useBatches';
 import { useProfile } from '../../hooks/useProfiles';
 import { useDisplay } from '../../hooks/useSettings';
@@ -33,6 +33,7 @@ function Detail({ batch, now, navigation }: { batch: Batch; now: number } & Pick
   const measure = () =>
     navigation.popTo('Measure', { profileId: profile.id, task: { kind: 'batch', batchId: batch.id } });
   const withdrawn = describeWithdrawn(batch, display);
+  const clockBack = describeClockBack(batch);
   return (
     <Screen
       title={profile.practice ? 'Practice batch' : TITLE}
@@ -59,7 +60,8 @@ function Detail({ batch, now, navigation }: { batch: Batch; now: number } & Pick
         <Notice silent look="caution" text="No action recorded" detail="It stays open until one is." />
       )}
       {withdrawn && <Notice silent icon="history" text={withdrawn} />}
-      <BatchHistory batch={batch} />
+      {clockBack && <Notice silent look="caution" icon="schedule" text={clockBack} />}
+      <BatchHistory batch={batch} profile={profile} />
       {step === 'note' && (
         <AddNoteSheet about={batch.id} after={batch.latest} profile={profile} onClose={close} />
       )}

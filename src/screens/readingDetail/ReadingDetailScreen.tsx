@@ -13,17 +13,21 @@ import { describeDeletion, doubtWords } from '../../domain/remarks';
 import type { ListedReading } from '../../domain/rowWords';
 import { useProfile } from '../../hooks/useProfiles';
 import { useReading } from '../../hooks/useReadings';
+import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
 import { AddNoteSheet } from './AddNoteSheet';
 import { DeleteDialog } from './DeleteDialog';
 import { Facts } from './Facts';
 import { FailStory } from './FailStory';
 
+const REASONS = ['Wrong item', 'Duplicate', 'Probe not in the food'];
+
 type Props = ScreenProps<'ReadingDetail'>;
 
 function Detail({ reading, navigation }: { reading: ListedReading } & Pick<Props, 'navigation'>) {
   const profileQuery = useProfile(reading.profileId);
   const { unit } = useDisplay();
+  const { readings } = useServices();
   const toast = useToast();
   const [step, setStep] = useState<'note' | 'delete' | null>(null);
   const close = () => setStep(null);
@@ -68,7 +72,15 @@ function Detail({ reading, navigation }: { reading: ListedReading } & Pick<Props
       <Facts reading={reading} practice={profile.practice} />
       {step === 'note' && <AddNoteSheet about={reading.id} profile={profile} onClose={close} />}
       {step === 'delete' && (
-        <DeleteDialog about={reading.id} profile={profile} onDeleted={onDeleted} onCancel={close} />
+        <DeleteDialog
+          noun="reading"
+          text="It leaves the list and the CSV for good. The print still shows it, with who deleted it and why."
+          reasons={REASONS}
+          write={(by, reason) => readings.remove({ profileId: profile.id, about: reading.id, by, reason })}
+          profile={profile}
+          onDeleted={onDeleted}
+          onCancel={close}
+        />
       )}
     </Screen>
   );

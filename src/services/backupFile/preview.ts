@@ -6,6 +6,7 @@ import { listProfiles } from '../../db/profiles';
 import { editsOf } from '../../db/projections';
 import { entryCount, type FileHead } from '../../domain/backupFile/format';
 import { readHead, unpackFile, type FileBytes } from '../../domain/backupFile/read';
+import { measurementDeletionEntry } from '../../domain/cooling/entries';
 import { deletionEntry, type Deletion } from '../../domain/journal/amendments';
 import { editEntry, type Edit } from '../../domain/journal/edit';
 import { ofKind, type Entry } from '../../domain/journal/entry';
@@ -63,7 +64,7 @@ async function gather(sql: Sql, entries: Entry[], { news, edits, apartFrom }: Ga
   for (const { kind } of fresh) news[kind === 'reading' ? 'readings' : 'others']++;
 
   const deletions = ofKind(deletionEntry, fresh);
-  news.deletions += deletions.length;
+  news.deletions += deletions.length + ofKind(measurementDeletionEntry, fresh).length;
   if (deletions.length === 0) return;
   const readings = await standingReadings(
     sql,

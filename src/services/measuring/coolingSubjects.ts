@@ -2,6 +2,7 @@ import { batchOf, isRunning, type Batch } from '../../domain/cooling/batch';
 import type { BatchStart } from '../../domain/cooling/entries';
 import {
   batchTitle,
+  describeClockBack,
   describeMeasurement,
   describeMinutes,
   describeTarget,
@@ -35,6 +36,7 @@ function outcomeOf(entry: Entry, batch: Batch, before: Batch | null, display: Di
   const own = batch.measurements.find(({ id }) => id === entry.id)!;
   const sentences = [
     before && batch.withdrawn.length > before.withdrawn.length && describeWithdrawn(batch, display),
+    describeClockBack(batch),
     before && whyNoProof(own),
     isRunning(batch) ? `Next: ${verdict}` : verdict,
   ];
@@ -78,7 +80,7 @@ export function newBatchSubject(
 }
 
 export function batchSubject(batch: Batch, now: Stamp, display: Display): Subject {
-  const { id, start, entries, latest, stages } = batch;
+  const { id, start, entries, behind, latest, stages } = batch;
   const [limits = bandsOf(stages).at(-1)!, ...laterLimits] = bandsOf(stages.filter(({ proof }) => !proof));
   const state = isRunning(batch) ? `${timeLeft(batch, now.instant)} left` : 'failed';
   const caption = `Batch from ${display.time(start)} · ${state}`;
@@ -95,7 +97,13 @@ export function batchSubject(batch: Batch, now: Stamp, display: Display): Subjec
     laterLimits,
     aim: (unit) => describeVerdict(batch, { ...display, unit }),
     outcomeOf(measurement) {
-      const entry = { ...measured(measurement), kind: 'batchMeasurement', about: id, after: latest };
+      const entry = {
+        ...measured(measurement),
+        kind: 'batchMeasurement',
+        about: id,
+        after: latest,
+        ...(behind > 0 && { behind }),
+      };
       return outcomeOf(entry, batchOf(start, [...entries, entry], measurement), batch, display);
     },
   };

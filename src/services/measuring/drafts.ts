@@ -21,7 +21,7 @@ const entryOf = ({ entry, answer, note, doubts }: Draft) => ({
 });
 
 /** The writes of storing. Each is safe to repeat, and goes ahead of other work. */
-export function createDrafts({ db, changes, journal }: Core) {
+export function createDrafts({ db, changes, journal, watchClock }: Core) {
   async function commitReading(draft: Draft) {
     const stored = await db.runFirst(async (sql) => {
       const doubted = withDoubts(draft, [isClockInDoubt(draft, await lastStoredHere(sql)) && 'clock']);
@@ -51,6 +51,8 @@ export function createDrafts({ db, changes, journal }: Core) {
         (await db.runFirst((sql) => failedAccuracy(sql, taken.profileId, taken.probeId)));
       const draft = withDoubts(taken, [inaccurate && 'inaccurate']);
       if (draft.entry.kind === 'reading') return commitReading(draft);
+      // A clock that was put back before a batch began takes none of its time.
+      if (draft.entry.kind === 'batch') await db.runFirst(watchClock);
       await journal.add(entryOf(draft));
       return draft;
     },
