@@ -67,7 +67,7 @@ module.exports = {
       monochromeImage: './assets/mark.png',
       backgroundColor: GROUND,
     },
-    // Most kitchens have no other backup than the phone's own.
+    // A last resort only: Android stops backing an app up once it holds 25 MB.
     allowBackup: true,
     // Without it, Android may hold a cooling reminder back for many minutes.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],

@@ -161,7 +161,7 @@ export function createCapture({
       if (note && !noteProblem(draft.typed)) commit({ ...draft, note });
     }),
 
-    /** A fail cannot be taken back: it is always stored. */
+    /** A fail that has got past any warning cannot be taken back. */
     cancel: during(['ask', 'note', 'notSaved'], ({ draft }) => {
       if (draft.result !== 'F') write(draft, drafts.discard, () => show({ step: 'idle' }));
     }),
