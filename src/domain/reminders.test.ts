@@ -48,6 +48,13 @@ test('cooling is called halfway, 20 minutes before and at the deadline of the st
   assert.deepEqual(plan(at('11:30'), [], [measured(40)]), []);
 });
 
+test('a short stage has no last call from before it began, and what is long past takes no place', () => {
+  const start = aBatchStart(profile.id, { ...at('10:00'), cooling: { stages: [{ to: 5000, minutes: 10 }] } });
+  assert.deepEqual(plan(at('10:00'), [], [batchOf(start, [], at('10:00'))]).map(clockOf), ['10:05', '10:10']);
+  const overdue = [aCheck(at('12:00').instant, 'overdue')];
+  assert.deepEqual([plan(at('12:14'), overdue).length, plan(at('12:15'), overdue).length], [1, 0]);
+});
+
 test('when there are too many, cooling is kept, and then the soonest checks', () => {
   const now = at('10:00');
   const checks = Array.from({ length: 99 }, (_, n) => aCheck(now.instant + (99 - n) * MINUTE_MS));

@@ -27,10 +27,14 @@ const LAST_CALL_MS = 20 * MINUTE_MS;
 /** Android may deliver one this late, so it stays planned although its time has passed. */
 const LATE_MS = 15 * MINUTE_MS;
 
-/** The practice profile always has a check coming, and would never be quiet. */
-export const hasReminders = ({ practice, groups, items }: Profile) =>
-  !practice &&
-  (groups.some(({ times }) => times.length > 0) || items.some((item) => item.active && item.cooling));
+/** The practice profile always has a check coming, and would never be quiet. Its cooling shows a reminder. */
+export const remindsOfChecks = ({ practice, groups }: Profile) =>
+  !practice && groups.some(({ times }) => times.length > 0);
+
+/** Whether Settings has a switch for it. */
+export const hasReminders = (profile: Profile) =>
+  remindsOfChecks(profile) ||
+  (!profile.practice && profile.items.some((item) => item.active && item.cooling));
 
 /** When the kitchen's clock will read this, though the clocks change in between. */
 function instantOf(wallTime: number, now: Stamp): number {

@@ -6,7 +6,14 @@ import { readDays } from '../db/days';
 import { listProfiles } from '../db/profiles';
 import { loadProfile } from '../db/wholeProfiles';
 import { contentId } from '../domain/journal/contentId';
-import { DAYS_AHEAD, hasReminders, planReminders, type Errand, type Outlook } from '../domain/reminders';
+import {
+  DAYS_AHEAD,
+  hasReminders,
+  planReminders,
+  remindsOfChecks,
+  type Errand,
+  type Outlook,
+} from '../domain/reminders';
 import { dayOf, MINUTE_MS, type DateStyle } from '../domain/time';
 import type { Foreground } from '../platform/foreground';
 import type { Notifier, NotifierAccess } from '../platform/notifier.types';
@@ -17,6 +24,8 @@ import type { SettingsService } from './settings';
 const PAUSE_MS = 3000;
 /** A tablet that is left on moves the week along by itself. */
 const REFRESH_MS = 60 * MINUTE_MS;
+/** iOS drops the fraction of a second, and refuses a time that has then passed. */
+const LEAST_NOTICE_MS = 1500;
 
 interface ReminderParts {
   notifier: Notifier;
@@ -25,11 +34,10 @@ interface ReminderParts {
   settings: SettingsService;
 }
 
-/** The profiles that have anything to be reminded of. */
-async function remindable(sql: Sql) {
+async function allProfiles(sql: Sql) {
   const profiles = [];
   for (const { id } of await listProfiles(sql)) profiles.push((await loadProfile(sql, id))!);
-  return profiles.filter(hasReminders);
+  return profiles;
 }
 
 /** Keeps the system's pending notifications the same as the plan. */
@@ -49,9 +57,12 @@ export function createReminders({ db, clock, changes, report }: Core, parts: Rem
     const { remindersOff, unit } = settings.store.getState();
     const now = clock.now();
     const outlooks: Outlook[] = [];
-    for (const profile of await db.run(remindable)) {
+    // Every profile, since a batch runs on when its item has left the list.
+    for (const profile of await db.run(allProfiles)) {
       if (remindersOff.includes(profile.id)) continue;
-      const days = await db.run((sql) => readDays(sql, profile.id, dayOf(now), dayOf(now) + DAYS_AHEAD, now));
+      const days = remindsOfChecks(profile)
+        ? await db.run((sql) => readDays(sql, profile.id, dayOf(now), dayOf(now) + DAYS_AHEAD, now))
+        : [];
       const batches = await db.run((sql) => unsettledBatches(sql, profile.id, now));
       outlooks.push({ profile, batches, checks: days.flatMap(({ checks }) => checks) });
     }
@@ -77,7 +88,7 @@ export function createReminders({ db, clock, changes, report }: Core, parts: Rem
       scheduled.delete(id);
     }
     for (const [id, reminder] of planned) {
-      if (scheduled.has(id) || reminder.instant <= clock.now().instant) continue;
+      if (scheduled.has(id) || reminder.instant < clock.now().instant + LEAST_NOTICE_MS) continue;
       await notifier.schedule(id, reminder);
       scheduled.add(id);
     }
@@ -99,7 +110,7 @@ export function createReminders({ db, clock, changes, report }: Core, parts: Rem
     store,
     caveat: notifier.caveat,
     openSettings: notifier.openSettings,
-    profiles: () => db.run(remindable),
+    profiles: async () => (await db.run(allProfiles)).filter(hasReminders),
     ask: () => notifier.ask().then(() => refresh()),
     markOpened: () => store.setState({ opened: null }),
 

@@ -78,6 +78,17 @@ test('a tap waits for the reading under way, and then opens its batch', async ()
   expect(screen.getByTestId('item-picker')).toHaveTextContent(/chicken stock/);
 });
 
+test.each([
+  ['whose item has left the list', {}],
+  ['in practice', { practice: true, groups: [aGroup('Fridges', [localTime(SOON)])] }],
+])('a batch %s has its reminders', async (_, lists) => {
+  const profile = aProfile({ items: inGroup('Fridges', ['Walk-in']), ...lists });
+  await seed(profile);
+  await insertEntries(records.sql, [aBatchStart(profile.id, stampOf(new Date(NOON)))]);
+  await start();
+  expect(pending().map(({ trigger }) => (trigger.date - NOON) / MINUTE)).toEqual([60, 100, 120]);
+});
+
 test('refused, the app works and says so in Settings; and a profile can be turned off', async () => {
   notifications.answer = 'refused';
   await seed(timedKitchen());

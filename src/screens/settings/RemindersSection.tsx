@@ -41,7 +41,7 @@ export function RemindersSection({ onChange }: { onChange(changes: Partial<Setti
         );
       })}
       {wanted && reminders.caveat && (
-        <Words kind="small" tone="muted">
+        <Words kind="small" tone="muted" className="px-1">
           {reminders.caveat}
         </Words>
       )}

@@ -57,7 +57,7 @@ export async function requestPermissionsAsync() {
 export async function scheduleNotificationAsync(request: Request) {
   if (Platform.OS === 'android' && !channels.has(request.trigger.channelId))
     throw new Error('No such channel');
-  if (Platform.OS === 'ios' && request.trigger.date <= Date.now())
+  if (Platform.OS === 'ios' && Math.floor(request.trigger.date / 1000) * 1000 <= Date.now())
     throw new Error('The interval must be over 0');
   if (Platform.OS === 'android' || notifications.pending.size < 64)
     notifications.pending.set(request.identifier, request);
