@@ -1,5 +1,5 @@
 import type { Agenda } from './day/agenda';
-import { isOpenAt } from './day/checks';
+import { isOpenAt, type Check } from './day/checks';
 import type { FoodItem, Profile } from './profile';
 import { RANGE_HIGH, RANGE_LOW } from './temperature';
 import { nameKey } from './text';
@@ -86,7 +86,9 @@ export function renewedPractice({ profile, checks, now }: Agenda, newId: () => s
   if (groups.length === 0 && !items.some(({ group, ask, cooling }) => group ?? ask ?? cooling))
     return withWholeDay(profile, newId, now);
   const [fridges] = groups;
-  const open = checks.some((check) => isOpenAt(check, now));
+  // A finished check makes way for the next trainee's, once that one could open at once.
+  const spent = ({ state, at }: Check) => state === 'done' && wallClockMs(now) >= at + CHECK_STEP_MS;
+  const open = checks.some((check) => isOpenAt(check, now) && !spent(check));
   if (open || groups.length > 1 || fridges?.name !== FRIDGES || fridges.times.length !== 1) return null;
   return { ...profile, groups: [{ ...fridges, times: [checkTime(now)] }], updatedAt: now.instant };
 }

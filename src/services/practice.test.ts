@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { aProfile, chilledItems } from '../../test/support/builders';
+import { aProfile, aReading, chilledItems } from '../../test/support/builders';
 import { createTestCore } from '../../test/support/core';
 import { aGroup } from '../../test/support/dayFacts';
 import { createFakeClock } from '../../test/support/fakeClock';
 import { readAgenda } from '../db/days';
+import { insertReading } from '../db/readings';
 import { saveProfile } from '../db/wholeProfiles';
 import { toDoOf } from '../domain/day/agenda';
 import { itemsLeft } from '../domain/day/progress';
@@ -20,6 +21,10 @@ async function practising(hour: number, minute: number) {
   const profiles = createProfiles(core);
   return {
     clock,
+    async measureAll(profile: Profile) {
+      for (const { id: itemId } of profile.items)
+        await insertReading(core.sql, aReading(profile, { itemId, ...clock.now() }));
+    },
     save: (profile: Profile) => core.db.transaction((tx) => saveProfile(tx, profile)),
     async open() {
       const profile = (await profiles.profile(await profiles.openPractice()))!;
@@ -47,6 +52,15 @@ test('practice has a check to try at any time of day, and again whenever it is o
       );
     }
   }
+});
+
+test('the next trainee gets a check of their own once the last one is done', async () => {
+  const { clock, open, measureAll } = await practising(15, 2);
+  await measureAll((await open()).profile);
+  clock.skip(MINUTE_MS);
+  assert.deepEqual((await open()).due, []);
+  clock.skip(7 * MINUTE_MS);
+  assert.deepEqual((await open()).due, ['Walk-in chiller', 'Line fridge']);
 });
 
 test('a practice profile from 1.0.0 keeps what it has and gains the rest, once', async () => {
