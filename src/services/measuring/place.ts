@@ -1,20 +1,24 @@
 // Where the cook is in a check or a round. What is left of either is read from the record.
 import { progressFor, progressOf, resumeAt, toDoOf, type Agenda } from '../../domain/day/agenda';
-import { isWaiting, type Check } from '../../domain/day/checks';
+import { isOpenAt, isWaiting, type Check } from '../../domain/day/checks';
 import { itemsLeft, lacks, nextItem } from '../../domain/day/progress';
 import type { Round } from '../../domain/day/rounds';
 import { groupKey, measuredItems } from '../../domain/day/schedule';
 import type { FoodItem, Profile } from '../../domain/profile';
 
 export interface Place {
-  /** The check or round in hand. It stays when that ends, so that the item box can say how it went. */
+  /** The check or round in hand. It stays when that is finished, so that the item box can say how it went. */
   progressId?: string;
   /** The item to measure now, or to come back to after a recheck or anything else out of turn. */
   itemId?: string;
 }
 
-export const progressAt = (agenda: Agenda | null, { progressId }: Place) =>
-  agenda ? [...agenda.checks, ...agenda.rounds].find(({ id }) => id === progressId) : undefined;
+/** A check is let go when it ends, or the morning's tally would stand in the item box all day. */
+export function progressAt(agenda: Agenda | null, { progressId }: Place) {
+  if (!agenda) return undefined;
+  const open = agenda.checks.filter((check) => isOpenAt(check, agenda.now));
+  return [...open, ...agenda.rounds].find(({ id }) => id === progressId);
+}
 
 function checkInHand(agenda: Agenda | null, place: Place): Check | undefined {
   const progress = progressAt(agenda, place);
@@ -42,8 +46,8 @@ export function placeOnChoosing(agenda: Agenda | null, place: Place, item: FoodI
 /** The place to come back to, which another phone may have measured meanwhile. */
 export function placeOnReturn(agenda: Agenda | null, place: Place): Place {
   const progress = progressAt(agenda, place);
-  if (!progress || !place.itemId) return place;
-  if (progress.kind === 'check' && !isWaiting(progress)) return { progressId: progress.id };
+  if (!agenda || !place.progressId || !place.itemId) return place;
+  if (!progress) return {};
   return lacks(progress, place.itemId) ? place : placeAfter(progress, place.itemId);
 }
 
