@@ -87,7 +87,7 @@ test('a day to come can be closed and cannot be signed off', async () => {
   expect(button('Sign off day')).toBeDisabled();
   await tap('Closed');
   await signAs('Late shift', 'Confirm');
-  expect(screen.getByText('Closed (Late shift)')).toBeOnTheScreen();
+  expect(screen.getByText(/^Closed \(Late shift, 6 Jan/)).toBeOnTheScreen();
 });
 
 test('of many checks, those that are waiting or missed come first and the rest are a tap away', async () => {

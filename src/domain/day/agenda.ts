@@ -6,9 +6,9 @@ import type { FoodItem, Profile } from '../profile';
 import type { StoredReading } from '../reading';
 import { fullLabel } from '../shortLabel';
 import { counted } from '../text';
-import { DAY_MS, dayOf, wallClockMs, type Stamp } from '../time';
-import { checkTitle, describeCheck, isOpenAt, isWaiting, type Check } from './checks';
-import { daysOf, type DayFacts } from './days';
+import { DAY_MS, dayOf, wallClockMs, type DateStyle, type Stamp } from '../time';
+import { checkTitle, describeCheck, describeWallTime, isOpenAt, isWaiting, type Check } from './checks';
+import { daysOf, missedIn, type DayFacts } from './days';
 import { describeOpenFail, failsOf, openAmong, type OpenFail } from './fails';
 import { describeCount, inOrderTaken, itemsLeft, lacks, nextItem, readingsIn } from './progress';
 import { nextRound, roundsAt, type Round } from './rounds';
@@ -25,6 +25,8 @@ export interface Agenda extends OtherWork {
   now: Stamp;
   /** Today's and tomorrow's, and any of yesterday's that ran past midnight. In order of time. */
   checks: Check[];
+  /** Yesterday's misses of the last 12 hours, unless someone has signed for them. */
+  missedLastNight: number;
   rounds: Round[];
   /** Those of the last 24 hours, oldest first. */
   openFails: OpenFail[];
@@ -55,6 +57,8 @@ export function agendaOf(
 ): Agenda {
   const today = dayOf(now);
   const days = daysOf(facts, today - 1, today + 1, now);
+  const { checks: ofYesterday, signOffs, changedSinceSignOff } = days[0]!;
+  const unsigned = signOffs.length === 0 || changedSinceSignOff ? missedIn(ofYesterday) : [];
   const recent = days.flatMap(({ readings }) => readings);
   const ofToday = recent.filter((reading) => dayOf(reading) === today);
   const fails = failsOf(facts.readings).filter(({ latest }) => latest.instant >= olderBefore(now));
@@ -63,6 +67,7 @@ export function agendaOf(
     profile,
     now,
     checks: days.flatMap(({ checks }) => checks).filter(({ ends }) => ends > today * DAY_MS),
+    missedLastNight: unsigned.filter(({ ends }) => ends > wallClockMs(now) - DAY_MS / 2).length,
     rounds: roundsAt(profile, recent, now),
     openFails: openAmong(fails, profile.items, now),
     olderFails,
@@ -70,14 +75,23 @@ export function agendaOf(
   };
 }
 
+const owes = ({ items }: Check | Round, itemId: string) => items.some(({ item }) => item.id === itemId);
+
 /** The check or round that a reading of this item would count for now. A second reading begins a new round. */
 export function progressFor({ checks, rounds, now }: Agenda, itemId: string): Check | Round | undefined {
-  const has = ({ items }: Check | Round) => items.some(({ item }) => item.id === itemId);
-  const open = checks.filter((check) => isOpenAt(check, now) && has(check));
+  const open = checks.filter((check) => isOpenAt(check, now) && owes(check, itemId));
   const check =
     open.find((one) => lacks(one, itemId)) ?? open.find(({ closes }) => wallClockMs(now) < closes);
-  const round = rounds.find(has);
+  const round = rounds.find((one) => owes(one, itemId));
   return check ?? (round && !lacks(round, itemId) ? nextRound(round) : round);
+}
+
+/** For a timed item between its checks, so that nobody walks the fridges believing that it counts for one. */
+export function describeWait(agenda: Agenda, itemId: string, style: DateStyle): string | undefined {
+  const next = agenda.checks.find((check) => check.state === 'later' && owes(check, itemId));
+  if (!next || progressFor(agenda, itemId)) return undefined;
+  const tomorrow = next.opens >= (dayOf(agenda.now) + 1) * DAY_MS ? ' tomorrow' : '';
+  return `No check is open. The next opens${tomorrow} at ${describeWallTime(next.opens, style)}.`;
 }
 
 /** The check or round that a stored reading counts for. */
@@ -135,7 +149,7 @@ export const openFailCount = ({ openFails, olderFails, batches }: Agenda) =>
 
 /** "1 open fail · Fridges overdue" */
 export function describeAgenda(agenda: Agenda): string {
-  const { batches, checks, now } = agenda;
+  const { batches, checks, missedLastNight, now } = agenda;
   const fails = openFailCount(agenda);
   const cooling = batches.filter(isRunning).length;
   const named = (state: Check['state']) => {
@@ -152,7 +166,17 @@ export function describeAgenda(agenda: Agenda): string {
     named('overdue'),
     named('due'),
     missed > 0 && `${counted(missed, 'check')} missed`,
+    missedLastNight > 0 &&
+      `${missed > 0 ? missedLastNight : counted(missedLastNight, 'check')} missed yesterday`,
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** What to say when nothing is waiting. */
+export function describeLull({ checks, now }: Agenda, display: Display): string {
+  const ofToday = checks.filter(({ day }) => day === dayOf(now));
+  if (ofToday.some(({ state }) => state === 'closed')) return 'Closed today';
+  const next = ofToday.find(({ state }) => state === 'later');
+  return next ? `Next: ${checkTitle(next, display)}` : 'Nothing due';
 }

@@ -155,7 +155,7 @@ test('Not in use answers for one item in one check, hides no reading, and can be
   kitchen.notInUse('Fish fridge', at('07:02'));
   kitchen.read('Fish fridge', at('07:03'), { value: 9000 });
   const [morning, noon] = kitchen.day(at('11:00')).checks;
-  assert.equal(describeCheck(morning!), 'Done · 3 of 3 · Early shift, Late shift');
+  assert.equal(describeCheck(morning!), 'Done · 3 of 3 · 1 failed · 1 not in use · Early shift, Late shift');
   assert.equal(describeTally(morning!), '1 passed, 1 failed, 1 not in use');
   assert.equal(describeCheck(noon!), 'Due · 0 of 3');
   kitchen.takeBack(said, at('11:00'));

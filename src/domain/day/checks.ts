@@ -3,7 +3,14 @@ import { activeOnly, type Group } from '../profile';
 import type { StoredReading } from '../reading';
 import { MINUTE_MS, wallClockMs, type DateStyle, type Day, type Stamp } from '../time';
 import type { NotInUse } from './entries';
-import { answeredCount, describeCount, isAnswered, type ItemProgress, type Progress } from './progress';
+import {
+  answeredCount,
+  describeCount,
+  isAnswered,
+  tallyOf,
+  type ItemProgress,
+  type Progress,
+} from './progress';
 import type { Period, Slot } from './schedule';
 
 const GRACE_MS = 15 * MINUTE_MS;
@@ -144,11 +151,12 @@ export function namesIn({ items }: Progress): string[] {
   return [...new Set(names)];
 }
 
-/** "Due · 4 of 10", "Done · 10 of 10 · Early shift", "Missed · 3 of 10 not measured" */
+/** "Due · 4 of 10", "Done · 10 of 10 · 1 failed · Early shift", "Missed · 3 of 10 not measured" */
 export function describeCheck(check: Check): string {
   const { state, items } = check;
   const answered = answeredCount(check);
   const removed = items.filter((line) => line.removed).length;
+  const { failed, unused } = tallyOf(check);
   const count =
     state === 'missed'
       ? `${items.length - answered} of ${items.length} not measured`
@@ -156,6 +164,8 @@ export function describeCheck(check: Check): string {
   return [
     STATE_WORDS[state],
     count,
+    !isWaiting(check) && failed > 0 && `${failed} failed`,
+    !isWaiting(check) && unused > 0 && `${unused} not in use`,
     state === 'done' && namesIn(check).join(', '),
     removed > 0 && `${removed} removed from the checklist`,
   ]

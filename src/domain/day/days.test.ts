@@ -14,7 +14,9 @@ test('Closed answers for the whole day, hides no reading, and can be taken back'
   assert.deepEqual(toDoOf(kitchen.agenda(at('12:00'))), []);
   kitchen.readAll(at('12:00'));
   assert.deepEqual(kitchen.states(NEXT_MORNING), ['closed', 'done', 'closed']);
-  assert.deepEqual(kitchen.day(NEXT_MORNING).closed.map(describeClosed), ['Closed (Late shift)']);
+  assert.deepEqual(kitchen.day(NEXT_MORNING).closed.map(describeClosed), [
+    'Closed (Late shift, 6 Jan 10:00)',
+  ]);
   kitchen.takeBack(closed, NEXT_MORNING);
   assert.deepEqual(kitchen.states(NEXT_MORNING), ['missed', 'done', 'missed']);
 });

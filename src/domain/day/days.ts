@@ -120,6 +120,6 @@ export const missedIn = (checks: readonly Check[]) => checks.filter(({ state }) 
 export const canClose = ({ day, readings, closed }: DayRecord, now: Stamp) =>
   closed.length === 0 && (day >= dayOf(now) || readings.length === 0);
 
-/** "Closed (Late shift)", or "Closed (said afterwards by Late shift, 5 Jan 09:10)" */
+/** "Closed (Late shift, 4 Jan 06:30)", or "Closed (said afterwards by Late shift, 5 Jan 09:10)" */
 export const describeClosed = (closed: Closed) =>
-  `Closed (${saidAfterwards(closed) ? `said afterwards by ${signature(closed)}` : closed.by})`;
+  `Closed (${saidAfterwards(closed) ? 'said afterwards by ' : ''}${signature(closed)})`;

@@ -47,9 +47,15 @@ export function nextItem({ items }: Progress, afterItemId: string): FoodItem | u
 /** "5 of 7" */
 export const describeCount = (progress: Progress) => `${answeredCount(progress)} of ${progress.items.length}`;
 
-/** "6 passed, 1 failed, 2 not in use". An item counts once, by its first reading. */
-export function describeTally({ items }: Progress): string {
-  const count = (result: string) => items.filter(({ readings }) => readings[0]?.result === result).length;
-  const unused = items.filter((line) => isAnswered(line) && line.readings.length === 0).length;
-  return `${count('P')} passed, ${count('F')} failed${unused > 0 ? `, ${unused} not in use` : ''}`;
+/** An item counts once, and has failed if any of its readings did. */
+export function tallyOf(progress: Progress) {
+  const measured = progress.items.filter(({ readings }) => readings.length > 0);
+  const failed = measured.filter(({ readings }) => readings.some(({ result }) => result === 'F')).length;
+  return { passed: measured.length - failed, failed, unused: answeredCount(progress) - measured.length };
+}
+
+/** "6 passed, 1 failed, 2 not in use" */
+export function describeTally(progress: Progress): string {
+  const { passed, failed, unused } = tallyOf(progress);
+  return `${passed} passed, ${failed} failed${unused > 0 ? `, ${unused} not in use` : ''}`;
 }

@@ -4,12 +4,15 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { useToast } from '../../components/useToast';
 import { Words } from '../../components/Words';
-import { progressFor } from '../../domain/day/agenda';
+import { describeWait, progressFor } from '../../domain/day/agenda';
 import { lacks } from '../../domain/day/progress';
+import type { User } from '../../domain/profile';
 import { messageOf } from '../../domain/text';
 import { useLinkState, useSelection, useUser } from '../../hooks/useMeasuring';
 import { useServices } from '../../hooks/useServices';
+import { useDisplay } from '../../hooks/useSettings';
 import { AccuracyCaution } from '../accuracy/AccuracyCaution';
 import { UserSheet } from './pickers/UserBox';
 
@@ -20,12 +23,20 @@ export function Guidance() {
   const user = useUser();
   const caution = useLinkState((link) => link.caution);
   const probeId = useLinkState((link) => link.device?.identity);
-  const notInUse = useMutation({ mutationFn: selection.notInUse });
+  const display = useDisplay();
+  const toast = useToast();
+  const notInUse = useMutation({
+    async mutationFn(by: User) {
+      await selection.notInUse(by);
+      toast(`Not in use: ${subject?.label}`);
+    },
+  });
   const [askingWho, setAskingWho] = useState(false);
 
   const itemId = subject?.caption ? undefined : subject?.itemId;
   const progress = agenda && itemId && progressFor(agenda, itemId);
   const owed = !!progress && progress.kind === 'check' && lacks(progress, itemId);
+  const wait = agenda && itemId && describeWait(agenda, itemId, display);
 
   return (
     <>
@@ -50,6 +61,11 @@ export function Guidance() {
             />
           )}
         </View>
+      )}
+      {!!wait && (
+        <Words kind="small" tone="caution" className="text-center">
+          {wait}
+        </Words>
       )}
       {notInUse.error && (
         <Notice look="alarm" text="Not in use was not saved" detail={messageOf(notInUse.error)} />

@@ -5,18 +5,21 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Words } from '../../components/Words';
-import { describeAgenda, openFailCount } from '../../domain/day/agenda';
+import { describeAgenda, describeLull, openFailCount } from '../../domain/day/agenda';
 import type { ProfileHeading } from '../../domain/profile';
 import { counted } from '../../domain/text';
 import { useAgenda } from '../../hooks/useDay';
+import { useDisplay } from '../../hooks/useSettings';
 
-function TodayLine({ id, name }: ProfileHeading) {
+function TodayLine({ id, name, practice }: ProfileHeading) {
   const navigation = useNavigation();
+  const display = useDisplay();
   const { data: agenda, error } = useAgenda(id);
   const waiting = agenda && describeAgenda(agenda);
   const failing = agenda && openFailCount(agenda) > 0;
-  const tone = failing ? 'fail' : waiting || error ? 'caution' : 'muted';
-  const line = error ? 'Could not read what is due' : agenda && (waiting || 'Nothing due');
+  // Practice is missed every day that nobody trains, and must not draw the eye from a real kitchen.
+  const tone = practice ? 'muted' : failing ? 'fail' : waiting || error ? 'caution' : 'muted';
+  const line = error ? 'Could not read what is due' : agenda && (waiting || describeLull(agenda, display));
   return (
     <Pressable
       testID="today-line"
