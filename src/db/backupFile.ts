@@ -30,30 +30,38 @@ export const standingReadings = (sql: Sql, ids: readonly string[]) =>
     JSON.stringify(ids),
   ]);
 
-/** The profile's readings up to this `seq` are in a file, or on a server. */
+/** The profile's entries up to this `seq` are in a file, or on a server. */
 export const markSaved = (sql: Sql, profileId: string, seq: number) =>
   sql.runAsync(`UPDATE profiles SET saved_seq = max(saved_seq, ?) WHERE key = ${profileKey()}`, [
     seq,
     profileId,
   ]);
 
-/** The readings of the profile `key` that are on no server and in no file. */
-const UNCOPIED = `FROM outgoing INDEXED BY outgoing_by_state CROSS JOIN readings USING (seq)
+/** The rows of the profile `key` that are on no server and in no file. */
+const uncopied = (
+  table: string,
+) => `FROM outgoing INDEXED BY outgoing_by_state CROSS JOIN ${table} USING (seq)
   WHERE outgoing.profile = key AND state IN ('local', 'failed') AND outgoing.seq > saved_seq`;
 
-export async function countWithOnlyCopy(sql: Sql, profileId: string): Promise<number> {
-  const [row] = await sql.getAllAsync<{ count: number }>(
-    `SELECT (SELECT count(*) ${UNCOPIED} AND NOT deleted) AS count FROM profiles WHERE key = ${profileKey()}`,
+const READINGS = uncopied('readings');
+/** Cooling, probe checks, notes and the like. The lists can be made again; what happened cannot. */
+const OTHER_RECORDS = `${uncopied('entries')} AND kind NOT IN ('edit', 'join', 'apart')`;
+
+export async function countWithOnlyCopy(sql: Sql, profileId: string) {
+  const [counts] = await sql.getAllAsync<{ readings: number; others: number }>(
+    `SELECT (SELECT count(*) ${READINGS} AND NOT deleted) AS readings, (SELECT count(*) ${OTHER_RECORDS}) AS others
+     FROM profiles WHERE key = ${profileKey()}`,
     [profileId],
   );
-  return row?.count ?? 0;
+  return counts ?? { readings: 0, others: 0 };
 }
 
-/** The ids of the profiles with a reading from before this instant that is on no server and in no file. */
+/** The ids of the profiles with a record from before this instant that is on no server and in no file. */
 export async function profilesWithOnlyCopy(sql: Sql, before = Number.MAX_SAFE_INTEGER): Promise<string[]> {
   const rows = await sql.getAllAsync<{ id: string }>(
-    `SELECT id FROM profiles WHERE NOT practice AND EXISTS (SELECT 1 ${UNCOPIED} AND instant < ?)`,
-    [before],
+    `SELECT id FROM profiles WHERE NOT practice
+       AND (EXISTS (SELECT 1 ${READINGS} AND instant < ?) OR EXISTS (SELECT 1 ${OTHER_RECORDS} AND instant < ?))`,
+    [before, before],
   );
   return rows.map(({ id }) => id);
 }

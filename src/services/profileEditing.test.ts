@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { aProfile, aReading } from '../../test/support/builders';
 import { allProfiles } from '../../test/support/checklistServices';
 import { createTestCore } from '../../test/support/core';
-import { markSaved } from '../db/backupFile';
+import { markSaved, profilesWithOnlyCopy } from '../db/backupFile';
 import { lastSeq } from '../db/journal';
 import { loadProfile, saveProfile } from '../db/wholeProfiles';
 import { markOutgoing } from '../db/outgoing';
@@ -94,11 +94,19 @@ test('deleting a profile tells its cost first, then removes its readings and no 
   const other = aProfile({ name: 'Van' });
   await core.db.transaction((sql) => saveProfile(sql, other));
   await core.db.run((sql) => insertReading(sql, aReading(other)));
-  assert.deepEqual(await editing.readingsAtStake(profile.id), { total: 1, notBackedUp: 1 });
+  assert.deepEqual(await editing.readingsAtStake(profile.id), {
+    total: 1,
+    notBackedUp: 1,
+    othersNotBackedUp: 0,
+  });
   await core.db.run(async (sql) =>
     markOutgoing(sql, [(await pageOfReadings(sql, { profileId: profile.id }, 1))[0]!.seq], 'synced'),
   );
-  assert.deepEqual(await editing.readingsAtStake(profile.id), { total: 1, notBackedUp: 0 });
+  assert.deepEqual(await editing.readingsAtStake(profile.id), {
+    total: 1,
+    notBackedUp: 0,
+    othersNotBackedUp: 0,
+  });
 
   await editing.remove(profile.id);
   assert.deepEqual([await allProfiles(core), await readings()], [[other], []]);
@@ -131,5 +139,33 @@ test('a reading that is in a backup file has a copy, and a later one has none', 
   const { core, profile, editing } = await setUp();
   await core.db.run(async (sql) => markSaved(sql, profile.id, await lastSeq(sql)));
   await core.db.run((sql) => insertReading(sql, aReading(profile)));
-  assert.deepEqual(await editing.readingsAtStake(profile.id), { total: 2, notBackedUp: 1 });
+  assert.deepEqual(await editing.readingsAtStake(profile.id), {
+    total: 2,
+    notBackedUp: 1,
+    othersNotBackedUp: 0,
+  });
+});
+
+test('a record that is no reading can be the only copy too, and an edit of the lists is no such record', async () => {
+  const { core, profile, editing, change } = await setUp();
+  const atRisk = async () => [
+    (await editing.readingsAtStake(profile.id)).othersNotBackedUp,
+    await core.db.run((sql) => profilesWithOnlyCopy(sql)),
+  ];
+  const save = () => core.db.run(async (sql) => markSaved(sql, profile.id, await lastSeq(sql)));
+  await save();
+  await change({ location: 'Quay' });
+  assert.deepEqual(await atRisk(), [0, []]);
+
+  const [reading] = await core.db.run((sql) => pageOfReadings(sql, { profileId: profile.id }, 1));
+  await core.journal.add({
+    kind: 'note',
+    profileId: profile.id,
+    about: reading!.id,
+    by: 'Chef',
+    text: 'Discarded',
+  });
+  assert.deepEqual(await atRisk(), [1, [profile.id]]);
+  await save();
+  assert.deepEqual(await atRisk(), [0, []]);
 });

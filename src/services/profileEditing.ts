@@ -42,10 +42,11 @@ export function createProfileEditing(core: Core) {
 
     /** What deleting the profile would cost. */
     readingsAtStake: (profileId: string) =>
-      core.db.run(async (sql) => ({
-        total: (await findProfile(sql, profileId))?.readingCount ?? 0,
-        notBackedUp: await countWithOnlyCopy(sql, profileId),
-      })),
+      core.db.run(async (sql) => {
+        const { readings, others } = await countWithOnlyCopy(sql, profileId);
+        const total = (await findProfile(sql, profileId))?.readingCount ?? 0;
+        return { total, notBackedUp: readings, othersNotBackedUp: others };
+      }),
 
     async remove(profileId: string): Promise<void> {
       await core.db

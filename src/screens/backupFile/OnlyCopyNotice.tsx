@@ -9,8 +9,8 @@ import { useOnlyCopyRisk } from '../../hooks/useBackupFile';
 import { useServices } from '../../hooks/useServices';
 
 const WORDS = {
-  age: 'Readings more than two weeks old are on this device only. If it is lost, so are they.',
-  browser: 'Some readings are in this browser only, and it may clear them when space runs low.',
+  age: 'Records more than two weeks old are on this device only. If it is lost, so are they.',
+  browser: 'Some records are in this browser only, and it may clear them when space runs low.',
 };
 
 export function OnlyCopyNotice() {

@@ -56,6 +56,11 @@ export function DeleteProfileDialog({ profile, onDeleted, onCancel }: DeleteProf
       ) : (
         <Pending query={atStake} />
       )}
+      {!profile.practice && !!atStake.data?.othersNotBackedUp && (
+        <Words tone="muted">
+          {`Also lost, with no other copy: ${counted(atStake.data.othersNotBackedUp, 'record')} of cooling, checks or notes.`}
+        </Words>
+      )}
       <Field
         label="Type the profile's name"
         autoCapitalize="none"

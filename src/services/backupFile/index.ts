@@ -60,7 +60,7 @@ export function createBackupFile(
     restore: (preview: Preview, chosen: Chosen[], watch: Watch = {}) =>
       reported('backup_file_not_restored', watch, restoreFile(core, preview, chosen, watch)),
 
-    /** Why the only copy of some readings is at risk, unless it is not or the notice has been put off. */
+    /** Why the only copy of some records is at risk, unless it is not or the notice has been put off. */
     async risk(): Promise<'age' | 'browser' | null> {
       const now = core.clock.now().instant;
       const putOff = await storage.read(NOT_NOW_KEY);
