@@ -35,6 +35,18 @@ test('acceptance 12: after an item is renamed, its old reading still shows the o
   expect(screen.getByTestId('reading-row')).toHaveTextContent(/^Whole milk/);
 });
 
+test('a figure typed in the wrong field is pointed out on adding it, and again beside Save', async () => {
+  await edit();
+  await openTab('Items');
+  await tap('Add item');
+  type('Label', 'Chest freezer');
+  type('Low limit', '-18');
+  await tap('Add');
+  expect(screen.getByText(/Any warm food would pass/)).toBeOnTheScreen();
+  await tap('Close');
+  expect(screen.getByText(/^Chest freezer: -18.0\s°C or above/)).toBeOnTheScreen();
+});
+
 test('switching the unit converts the limits, and only a retyped one changes', async () => {
   const gravy = { id: 'gravy', label: 'Gravy', low: 57_222, high: 300_000, unit: 'F', active: true } as const;
   const profile = await edit(aProfile({ items: [gravy] }));

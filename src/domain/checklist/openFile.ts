@@ -16,13 +16,13 @@ const NOT_UTF8 =
   'This is not UTF-8 text. Save it as "CSV UTF-8", or choose the .xlsx. A PDF or picture cannot be imported.';
 const NO_COLUMNS = 'This is not a checklist. A list needs a column of items and a column of limits.';
 
+const SPACE = 0x20;
 const HEAD_BYTES = 4096;
-const LIKE_JSON =
-  /^[\s\u00bb\u00bf\u00ef\u00fe\u00ff]*(?:\{|\[\s*[{"\]]|\/[/*])|```|"(?:items|profile)"\s*:/i;
+const LIKE_JSON = /^[\u00bb\u00bf\u00ef\u00fe\u00ff]*(?:\{|\[[{"\]]|\/[/*])|```|"(?:items|profile)":/i;
 
 /** In whatever encoding, since the advice on a wrong one differs between the formats. */
 const looksLikeJson = (bytes: Uint8Array) =>
-  LIKE_JSON.test(String.fromCharCode(...bytes.subarray(0, HEAD_BYTES).filter(Boolean)));
+  LIKE_JSON.test(String.fromCharCode(...bytes.filter((byte) => byte > SPACE).subarray(0, HEAD_BYTES)));
 
 function listsIn(read: Sheet | Sheet[] | string): { sheets: Sheet[] } | { problems: string[] } {
   if (typeof read === 'string') return { problems: [read] };

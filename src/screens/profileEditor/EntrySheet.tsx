@@ -13,6 +13,7 @@ import { ENTRY_NOUN, type ListName } from '../../domain/checklist/checklist';
 import { titleOf, withEntryAt, withoutEntry, type Entry } from '../../domain/checklist/form';
 import { counted } from '../../domain/text';
 import { useCloseWarning } from '../../hooks/useCloseWarning';
+import { UnlikelyNotice } from './UnlikelyNotice';
 
 export interface EntryEditing<Listed extends Entry> {
   entries: readonly Listed[];
@@ -39,7 +40,7 @@ export function EntrySheet<Listed extends Entry>(props: EntrySheetProps<Listed>)
   const others = withoutEntry(entries, id);
   const firstPlace = listed ? entries.indexOf(listed) : entries.length;
   const [shift, setShift] = useState(0);
-  const [lastAdded, setLastAdded] = useState<string>();
+  const [lastAdded, setLastAdded] = useState<Listed>();
   const [question, setQuestion] = useState<'discard' | 'delete' | null>(null);
   const place = firstPlace + shift;
   const unsaved = retyped || shift !== 0;
@@ -60,7 +61,7 @@ export function EntrySheet<Listed extends Entry>(props: EntrySheetProps<Listed>)
     if (!entry) return;
     onChange(withEntryAt(entries, entry, place));
     if (listed) return;
-    setLastAdded(titleOf(entry));
+    setLastAdded(entry);
     onAdded();
   }
 
@@ -79,10 +80,11 @@ export function EntrySheet<Listed extends Entry>(props: EntrySheetProps<Listed>)
         {lastAdded && (
           <Notice
             icon="check"
-            text={`Added ${lastAdded}`}
+            text={`Added ${titleOf(lastAdded)}`}
             detail={`${counted(entries.length, noun)} in the list`}
           />
         )}
+        {lastAdded && <UnlikelyNotice entries={[lastAdded]} />}
         {children(submit)}
         {listed && others.length > 0 && (
           <ListRow

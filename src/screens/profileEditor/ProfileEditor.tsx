@@ -32,6 +32,7 @@ import { PasteReview } from './PasteReview';
 import { PasteSheet, type Pasted } from './PasteSheet';
 import { ProfileActions } from './ProfileActions';
 import { TextEntrySheet } from './TextEntrySheet';
+import { UnlikelyNotice } from './UnlikelyNotice';
 
 /** Nothing is stored before Save. `stored` is null for a new profile. */
 export function ProfileEditor({ stored, firstList }: { stored: Profile | null; firstList: ListName }) {
@@ -49,6 +50,10 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
   const [pasted, setPasted] = useState<Pasted | null>(null);
   const scroller = useRef<FlatList<Entry>>(null);
   const changed = useMemo(() => JSON.stringify(form) !== JSON.stringify(original), [form, original]);
+  const touchedItems = useMemo(
+    () => form.items.filter((item) => !original.items.includes(item)),
+    [form.items, original],
+  );
   const guard = useLeaveGuard(changed || !!pasted?.text);
 
   function showFaults(found: HeadingFaults) {
@@ -121,6 +126,7 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
       footer={
         <>
           {checklistWaiting && <Notice text="The checklist file will open when you leave the editor." />}
+          {!openId && <UnlikelyNotice entries={touchedItems} />}
           {saving.error && <Notice look="alarm" text="Not saved. Try again." detail={saving.error.message} />}
           <ButtonRow>
             <Button

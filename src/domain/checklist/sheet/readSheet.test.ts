@@ -193,13 +193,16 @@ test('a limit that cannot be meant is pointed out, and those of the examples are
     'Freezer,18 or below',
     'Gravy,63 or below',
     'Salad fridge,max 41',
+    'Soup,63 F or above',
+    'Ham,33-41',
+    'Wings,165+',
     'Milk,0-5',
     'Frozen pie (cooked),75+',
   ];
   const { items } = await readingOf(`Item,Limit °C\n${rows.join('\n')}`);
   assert.deepEqual(
     items.map((item) => !!whyUnlikely(item)),
-    [true, true, true, true, false, false],
+    [true, true, true, true, true, true, true, false, false],
   );
   for (const name of ['uk', 'us']) {
     const example = await openFile(readFileSync(`examples/${name}-kitchen.json`));
@@ -238,4 +241,9 @@ test('a file that cannot be read is told why, in the words of its own format', a
 
 test('the name of the file suggests that of the profile', () => {
   assert.deepEqual(['line_check v2.xlsx', undefined].map(nameFromFile), ['line check v2', '']);
+});
+
+test('a checklist is known after any amount of blank space', async () => {
+  const text = `${'\n'.repeat(5000)}{"profile": {"name": "Bar"}, "items": []}`;
+  assert.ok('checklist' in (await openFile(Buffer.from(text))));
 });
