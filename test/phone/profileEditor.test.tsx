@@ -44,6 +44,8 @@ test('a figure typed in the wrong field is pointed out on adding it, and again b
   await tap('Add');
   expect(screen.getByText(/Any warm food would pass/)).toBeOnTheScreen();
   await tap('Close');
+  expect(screen.getByText('Check the limits of “Chest freezer”')).toBeOnTheScreen();
+  await tap(/^Chest freezer,/);
   expect(screen.getByText(/^Chest freezer: -18.0\s°C or above/)).toBeOnTheScreen();
 });
 

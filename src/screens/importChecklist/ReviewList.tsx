@@ -2,13 +2,12 @@ import { memo, type ReactNode } from 'react';
 import { FlatList, Pressable, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Words } from '../../components/Words';
 import type { ChecklistItem } from '../../domain/checklist/checklist';
 import { describeItem } from '../../domain/checklist/differences';
 import { whyUnlikely } from '../../domain/checklist/unlikely';
-import { someOf } from '../../domain/text';
+import { CheckLimitsNotice } from './CheckLimitsNotice';
 
 export interface ReviewLine {
   title: string;
@@ -69,7 +68,6 @@ interface ReviewListProps extends ReviewFrame {
 
 /** The one review that every kind of file, and pasted rows, lead to. */
 export function ReviewList({ title, header, footer, sections, children }: ReviewListProps) {
-  // Doubtful limits come first, and are named beside Confirm, which is in view before they are.
   const doubtful = Object.values(sections)
     .flat()
     .filter(({ caution }) => caution);
@@ -79,22 +77,13 @@ export function ReviewList({ title, header, footer, sections, children }: Review
   const entries = [['Check these limits', doubtful] as const, ...sound].flatMap(([heading, lines]) =>
     lines.length > 0 ? [heading, ...lines] : [],
   );
-  const doubt = doubtful.length > 0 && (
-    <Notice
-      look="caution"
-      text={`Check the limits of ${someOf(
-        doubtful.map((line) => line.title),
-        1,
-      )}`}
-    />
-  );
   return (
     <Screen
       title={title}
       scroll={false}
       footer={
         <>
-          {doubt}
+          <CheckLimitsNotice labels={doubtful.map((line) => line.title)} />
           {footer}
         </>
       }

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Field } from '../../components/Field';
 import { StepSheet } from '../../components/StepSheet';
+import { Words } from '../../components/Words';
 import { parseLimit } from '../../domain/checklist/sheet/limitText';
 import type { RowOutcome } from '../../domain/checklist/sheet/readSheet';
 
@@ -34,6 +35,7 @@ export function RowSheet({ row, typed, onAnswer, onClose }: RowSheetProps) {
         </ButtonRow>
       }
     >
+      {row.kind === 'leftOut' && <Words tone="muted">{row.reason}</Words>}
       <Field
         label="Limit"
         autoCapitalize="none"

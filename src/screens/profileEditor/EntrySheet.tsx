@@ -84,7 +84,7 @@ export function EntrySheet<Listed extends Entry>(props: EntrySheetProps<Listed>)
             detail={`${counted(entries.length, noun)} in the list`}
           />
         )}
-        {lastAdded && <UnlikelyNotice entries={[lastAdded]} />}
+        {lastAdded && 'label' in lastAdded && <UnlikelyNotice item={lastAdded} />}
         {children(submit)}
         {listed && others.length > 0 && (
           <ListRow

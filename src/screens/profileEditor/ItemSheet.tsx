@@ -27,6 +27,7 @@ import { unitSign, type Unit } from '../../domain/temperature';
 import { EntrySheet, type EntryEditing } from './EntrySheet';
 import { FieldRow } from './FieldRow';
 import { ItemOptions } from './ItemOptions';
+import { UnlikelyNotice } from './UnlikelyNotice';
 
 interface ItemSheetProps extends EntryEditing<ItemEntry> {
   groups: Group[];
@@ -113,6 +114,7 @@ export function ItemSheet({ groups, usualUnit, ...editing }: ItemSheetProps) {
               onSubmitEditing: submit,
             })}
           </FieldRow>
+          {stored && entry && contentOf(draft) === contentOf(original) && <UnlikelyNotice item={entry} />}
           <Chips label="Common limits">
             {COMMON_LIMITS[draft.unit].map((choice) => (
               <Chip

@@ -15,14 +15,17 @@ import {
   checkHeading,
   EMPTY_FORM,
   formOf,
+  titleOf,
   type Entry,
   type HeadingFaults,
 } from '../../domain/checklist/form';
+import { whyUnlikely } from '../../domain/checklist/unlikely';
 import type { Profile } from '../../domain/profile';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useChecklistWaiting } from '../../hooks/useOpenedChecklists';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
+import { CheckLimitsNotice } from '../importChecklist/CheckLimitsNotice';
 import { EntryList } from './EntryList';
 import { ExampleOffer } from './ExampleOffer';
 import { GroupsSheet } from './GroupsSheet';
@@ -32,7 +35,6 @@ import { PasteReview } from './PasteReview';
 import { PasteSheet, type Pasted } from './PasteSheet';
 import { ProfileActions } from './ProfileActions';
 import { TextEntrySheet } from './TextEntrySheet';
-import { UnlikelyNotice } from './UnlikelyNotice';
 
 /** Nothing is stored before Save. `stored` is null for a new profile. */
 export function ProfileEditor({ stored, firstList }: { stored: Profile | null; firstList: ListName }) {
@@ -50,8 +52,8 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
   const [pasted, setPasted] = useState<Pasted | null>(null);
   const scroller = useRef<FlatList<Entry>>(null);
   const changed = useMemo(() => JSON.stringify(form) !== JSON.stringify(original), [form, original]);
-  const touchedItems = useMemo(
-    () => form.items.filter((item) => !original.items.includes(item)),
+  const doubtful = useMemo(
+    () => form.items.filter((item) => !original.items.includes(item) && whyUnlikely(item)).map(titleOf),
     [form.items, original],
   );
   const guard = useLeaveGuard(changed || !!pasted?.text);
@@ -126,7 +128,7 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
       footer={
         <>
           {checklistWaiting && <Notice text="The checklist file will open when you leave the editor." />}
-          {!openId && <UnlikelyNotice entries={touchedItems} />}
+          <CheckLimitsNotice labels={doubtful} />
           {saving.error && <Notice look="alarm" text="Not saved. Try again." detail={saving.error.message} />}
           <ButtonRow>
             <Button

@@ -1,18 +1,12 @@
 import { Notice } from '../../components/Notice';
-import type { Entry } from '../../domain/checklist/form';
+import type { ItemEntry } from '../../domain/checklist/form';
 import { whyUnlikely } from '../../domain/checklist/unlikely';
 import { describeLimits } from '../../domain/limits';
 
-/** Points out the last of these with a doubtful limit. A blank means none, so a figure in the wrong field is no error. */
-export function UnlikelyNotice({ entries }: { entries: readonly Entry[] }) {
-  const item = entries.filter((entry) => 'label' in entry).findLast(whyUnlikely);
+/** A blank limit means none, so a figure in the wrong field is no error, and has to be pointed out. */
+export function UnlikelyNotice({ item }: { item: ItemEntry }) {
+  const why = whyUnlikely(item);
   return (
-    item && (
-      <Notice
-        look="caution"
-        text={`${item.label}: ${describeLimits(item, item.unit)}`}
-        detail={whyUnlikely(item)}
-      />
-    )
+    !!why && <Notice look="caution" text={`${item.label}: ${describeLimits(item, item.unit)}`} detail={why} />
   );
 }
