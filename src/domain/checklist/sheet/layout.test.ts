@@ -64,8 +64,8 @@ test('beside another column of whole limits, the user says which counts', async 
 
 test('a sentence between the rows is no group', async () => {
   const note = 'Call the manager if anything at all is out of range';
-  assert.deepEqual(await itemsOf(`Item,Limit\nFridges\n${note}\nMilk,0-5 C`), [
-    'Milk: 0.0 to 5.0 °C · Fridges',
+  assert.deepEqual(await itemsOf(`Item,Limit °F\nFridges °C\n${note}\nMilk,0-5`), [
+    'Milk: 0.0 to 5.0 °C · Fridges °C',
   ]);
 });
 
@@ -90,5 +90,15 @@ test('several sheets make one list, each under its own headings and name', async
     'Ham: 0.0 to 4.0 °C · Cold',
     'Rice (Hot): 135.0 °F or above · Hot',
     'Pie: 140.0 °F or above · Hot',
+  ]);
+});
+
+test('a heading with both units gives neither, and a range leaves no room for a second limit', async () => {
+  assert.deepEqual(
+    (await readingOf('Item,Limit (°C or °F)\nMilk,0-5', { columns: { item: 0, limit: 1 } })).withoutUnit,
+    ['Milk'],
+  );
+  assert.deepEqual(leftOutOf(await readingOf('Item,Min °C,Max °C\nMilk,1-4,8')), [
+    '2 Milk: It has a range and another limit',
   ]);
 });

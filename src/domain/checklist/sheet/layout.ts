@@ -109,7 +109,7 @@ function listedBelow(rows: readonly Row[], start: Headings, named: (row: Row) =>
       const isName = own.label && own.label !== headings.label;
       return isName ? { ...own, alone: true, limitCells: [], flaw: undefined } : [];
     }
-    if (own.alone) {
+    if (namesGroup(own)) {
       const unit = /°[cf]\b/.exec(withPlainDegrees(/\d/.test(own.label) ? '' : own.label))?.[0];
       headings = { ...headings, sectionUnit: parseUnit(unit) };
     }
