@@ -1,14 +1,15 @@
+import { useMutation } from '@tanstack/react-query';
+
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
-import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 
 export function DiagnosticsSection() {
   const { diagnostics, settings } = useServices();
   const optedIn = useSettings().diagnostics;
-  const toggle = useAction(() => settings.change({ diagnostics: !optedIn }));
+  const toggle = useMutation({ mutationFn: () => settings.change({ diagnostics: !optedIn }) });
   return (
     <Section title="Diagnostics">
       <ListRow
@@ -19,9 +20,9 @@ export function DiagnosticsSection() {
             : 'Diagnostics are not set up in this build, so nothing is sent.'
         }
         choice={{ role: 'switch', checked: optedIn }}
-        onPress={toggle.run}
+        onPress={toggle.mutate}
       />
-      {toggle.error && <Notice look="alarm" text="Not saved" detail={toggle.error} />}
+      {toggle.error && <Notice look="alarm" text="Not saved" detail={toggle.error.message} />}
     </Section>
   );
 }
