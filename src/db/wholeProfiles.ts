@@ -24,7 +24,8 @@ export async function loadProfile(sql: Sql, profileId: string): Promise<Profile 
   if (!listed || !found) return null;
   const { whole, unticked } = found;
   const recipients = whole.recipients.map((one) => ({ ...one, selected: !unticked.includes(one.id) }));
-  return { ...whole, name: listed.name, practice: listed.practice, recipients };
+  const joined = listed.ids.length > 1 && { joinedIds: [...listed.ids].sort() };
+  return { ...whole, name: listed.name, practice: listed.practice, recipients, ...joined };
 }
 
 export const profileVersions = async (

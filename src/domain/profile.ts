@@ -72,6 +72,8 @@ export interface Profile extends ProfileHeading {
   revision?: number;
   /** Where two phones each added one user or item: the id that it now has, by each other id. */
   sameAs?: Record<string, string>;
+  /** Where profiles were joined into this one: the id of each, its own included. */
+  joinedIds?: string[];
   /** The items whose limits two phones set differently, neither having seen the other's. */
   conflicts?: string[];
 }
@@ -86,6 +88,10 @@ export interface ProfileVersion {
 
 /** A user's or item's id, which changes when it turns out to be another phone's one of the same name. */
 export const presentId = ({ sameAs }: Profile, id: string) => sameAs?.[id] ?? id;
+
+/** Also by an id that it had before it was joined to another. */
+export const isKnownAs = ({ id: own, joinedIds = [own] }: Profile, id: string | null | undefined) =>
+  !!id && joinedIds.includes(id);
 
 export const activeOnly = <Listed extends { active: boolean }>(entries: readonly Listed[]) =>
   entries.filter(({ active }) => active);

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { activeOnly, presentId, type Profile, type User } from '../domain/profile';
+import { activeOnly, isKnownAs, presentId, type Profile, type User } from '../domain/profile';
 import { MINUTE_MS, type Clock } from '../domain/time';
 import type { Foreground } from '../platform/foreground';
 
@@ -57,8 +57,8 @@ export function createUserInHand(clock: Clock, foreground: Foreground) {
 
     /** Follows a rename, and lets go of a user who was removed or belongs to another profile. */
     keepTo(profile: Profile) {
-      const before = userIn(store.getState(), profile.id);
-      const id = before && presentId(profile, before.id);
+      const { profileId, user: before } = store.getState();
+      const id = before && isKnownAs(profile, profileId) && presentId(profile, before.id);
       store.setState({
         profileId: profile.id,
         user: activeOnly(profile.users).find((user) => user.id === id) ?? null,

@@ -5,7 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/useToast';
-import type { Profile } from '../../domain/profile';
+import { isKnownAs, type Profile } from '../../domain/profile';
 import type { Task } from '../../domain/task';
 import { useInStep } from '../../hooks/useBackup';
 import { useMeasuringSession, useSelection } from '../../hooks/useMeasuring';
@@ -47,7 +47,7 @@ function Measure({ profile, task }: { profile: Profile; task?: Task }) {
   useMeasuringSession(profile);
   useInStep();
   useTask(task);
-  if (useSelection().profile?.id !== profile.id) return null;
+  if (!isKnownAs(profile, useSelection().profile?.id)) return null;
 
   const close = () => setOpen(null);
   const latest = <LatestReadings profileId={profile.id} />;

@@ -4,7 +4,14 @@ import { progressFor, type Agenda } from '../../domain/day/agenda';
 import { isWaiting, type Check } from '../../domain/day/checks';
 import { answeredCount, describeCount, itemsLeft } from '../../domain/day/progress';
 import type { Round } from '../../domain/day/rounds';
-import { activeOnly, presentId, type FoodItem, type Profile, type User } from '../../domain/profile';
+import {
+  activeOnly,
+  isKnownAs,
+  presentId,
+  type FoodItem,
+  type Profile,
+  type User,
+} from '../../domain/profile';
 import type { Task } from '../../domain/task';
 import { MINUTE_MS } from '../../domain/time';
 import type { Core } from '../core';
@@ -167,7 +174,7 @@ export function createSelection({ report, day, subjects, userInHand, isBusy, onS
     /** Takes up a profile, or the edited lists of the one in hand. */
     setProfile(profile: Profile) {
       newestProfile = profile;
-      if (profile.id === now().profile?.id) return catchUp();
+      if (isKnownAs(profile, now().profile?.id)) return catchUp();
       loads++;
       store.setState({ agenda: null, ...NOTHING_IN_HAND });
       showProfile(profile);
