@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { nameKey } from '../domain/text';
+import { searchKey } from '../domain/text';
+import { Button } from './Button';
 import { Field } from './Field';
 import { ListRow } from './ListRow';
 import { StepSheet } from './StepSheet';
@@ -17,13 +18,15 @@ interface ChoiceSheetProps<Value> {
 
 const SEARCH_FROM = 12;
 // A sheet draws all of its rows at once.
-const MOST_SHOWN = 60;
+const PAGE = 60;
 
 /** One of a list, which can be searched when it is long. */
 export function ChoiceSheet<Value>({ title, choices, chosen, onChoose, onDismiss }: ChoiceSheetProps<Value>) {
   const [search, setSearch] = useState('');
-  const matches = choices.filter(({ name }) => nameKey(name).includes(nameKey(search)));
-  const unshown = matches.length - MOST_SHOWN;
+  const [shown, setShown] = useState(PAGE);
+  const wanted = searchKey(search);
+  const matches = choices.filter(({ name }) => searchKey(name).includes(wanted));
+  const unshown = matches.length - shown;
   return (
     <StepSheet
       title={title}
@@ -42,7 +45,7 @@ export function ChoiceSheet<Value>({ title, choices, chosen, onChoose, onDismiss
       }
     >
       <View role="radiogroup" aria-label={title} className="gap-2">
-        {matches.slice(0, MOST_SHOWN).map(({ value, name, detail }) => (
+        {matches.slice(0, shown).map(({ value, name, detail }) => (
           <ListRow
             key={String(value)}
             title={name}
@@ -52,9 +55,12 @@ export function ChoiceSheet<Value>({ title, choices, chosen, onChoose, onDismiss
           />
         ))}
       </View>
-      {(unshown > 0 || matches.length === 0) && (
+      {unshown > 0 && (
+        <Button look="quiet" label={`Show more (${unshown})`} onPress={() => setShown(shown + PAGE)} />
+      )}
+      {matches.length === 0 && (
         <Words kind="small" tone="muted" className="py-2 text-center">
-          {unshown > 0 ? `Search to find the other ${unshown}` : 'Nothing matches'}
+          Nothing matches
         </Words>
       )}
     </StepSheet>

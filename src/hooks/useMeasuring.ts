@@ -30,6 +30,8 @@ export const useCapture = () => useStore(useServices().measuring.capture.store);
 /** Changes with every sample, so only the readout itself should use it. */
 export const useReadout = () => useStore(useServices().measuring.readout);
 
+export const useScreenReaderOn = () => useStore(useServices().measuring.screenReaderOn);
+
 export const usePracticeProbe = () => useStore(useServices().probes.practiceProbe.store);
 
 /** The link that the profile in hand measures with. */

@@ -186,14 +186,6 @@ test('a probe set to °F stores nothing until it has been seen to agree', async 
   expect(button('Store Reading')).toBeEnabled();
 });
 
-test('a screen reader can step through the items from the box itself', async () => {
-  await measureMilk();
-  const step = (actionName: string) =>
-    fireEvent(button(/^Item \d of 3/), 'accessibilityAction', { nativeEvent: { actionName } });
-  ['next', 'next', 'next', 'previous'].forEach(step);
-  expect(byId('item-picker')).toHaveTextContent(/Item 2 of 3Sliced ham/);
-});
-
 test('a profile with no users links to the editor', async () => {
   await seed(aProfile({ users: [] }));
   await launchApp();

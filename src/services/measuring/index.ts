@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import type { Measurement } from '../../domain/measurement';
 import { LOST_AFTER_MS, type LinkState } from '../../domain/probe';
 import type { Profile, User } from '../../domain/profile';
@@ -41,8 +43,8 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
   const { probes, settings, userInHand, day, dateStyle, buzzer, screenReader, foreground } = parts;
   /** Pickers, sheets and other screens that have the cook's attention. The probe's button waits for them. */
   let sideSteps = 0;
-  let screenReaderOn = false;
-  screenReader.watch((on) => (screenReaderOn = on));
+  const screenReaderOn = createStore(() => false);
+  screenReader.watch((on) => screenReaderOn.setState(on));
 
   const unit = () => settings.store.getState().unit;
   const subject = () => selection.store.getState().subject;
@@ -67,7 +69,7 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
     report,
     drafts,
     skipsNotesOnPass: () => settings.store.getState().skipNotesOnPass,
-    waitsForOk: () => screenReaderOn,
+    waitsForOk: screenReaderOn.getState,
     onStored: selection.planAfter,
   });
 
@@ -143,6 +145,7 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
     readout: readout.store,
     capture,
     linkOf,
+    screenReaderOn,
 
     /** Connects the probe of the profile in hand and follows its day, until the returned function is called. */
     follow(): () => void {

@@ -1,4 +1,4 @@
-import { View, type AccessibilityActionEvent } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { useShield } from '../../../components/layers/shield';
@@ -8,20 +8,14 @@ import { progressFor } from '../../../domain/day/agenda';
 import { checkTitle } from '../../../domain/day/checks';
 import { answeredCount, describeCount, describeTally, itemsLeft } from '../../../domain/day/progress';
 import { counted } from '../../../domain/text';
-import { useProgressInHand, useSelection, useUser } from '../../../hooks/useMeasuring';
-import { useServices } from '../../../hooks/useServices';
+import { useProgressInHand, useScreenReaderOn, useSelection, useUser } from '../../../hooks/useMeasuring';
 import { useDisplay } from '../../../hooks/useSettings';
 import { useLayout } from '../../../theme/layout';
 import { ItemDropdown } from './ItemDropdown';
 import { OffersSheet } from './OffersSheet';
+import { SpokenItemPicker } from './SpokenItemPicker';
 
 const LONGEST_LARGE_TITLE = 24;
-
-// The dropdown's wrappers make its whole list one element to VoiceOver, so the box can be stepped through too.
-const STEPS = [
-  { name: 'next', label: 'Next item' },
-  { name: 'previous', label: 'Previous item' },
-];
 
 function useWording(): { caption: string; title: string; share?: number } {
   const { items, subject, agenda } = useSelection();
@@ -51,29 +45,19 @@ function useWording(): { caption: string; title: string; share?: number } {
 }
 
 export function ItemBox() {
-  const { selection } = useServices().measuring;
-  const { items, subject, offers } = useSelection();
+  const { subject, offers } = useSelection();
   const user = useUser();
   const { caption, title, share } = useWording();
   const { short, cramped } = useLayout();
+  const Picker = useScreenReaderOn() ? SpokenItemPicker : ItemDropdown;
   // What lies below the box changes with its item.
   useShield(subject?.key);
 
-  function step({ nativeEvent }: AccessibilityActionEvent) {
-    const place = items.findIndex(({ id }) => id === subject?.itemId);
-    const item = items[place + (nativeEvent.actionName === 'next' ? 1 : -1)];
-    if (item) selection.chooseItem(item.id);
-  }
-
   return (
     <>
-      <ItemDropdown>
+      <Picker>
         <View
-          accessible
-          role="button"
-          accessibilityActions={STEPS}
-          onAccessibilityAction={step}
-          className={`flex-1 justify-center gap-1 rounded-row border bg-control px-4 ${short ? 'min-h-14 py-1' : 'min-h-[72px] py-2'} ${user && !subject ? 'border-action' : 'border-line'}`}
+          className={`grow justify-center gap-1 rounded-row border bg-control px-4 ${short ? 'min-h-14 py-1' : 'min-h-[72px] py-2'} ${user && !subject ? 'border-action' : 'border-line'}`}
         >
           <View className="flex-row items-center gap-3">
             <View className="flex-1">
@@ -101,7 +85,7 @@ export function ItemBox() {
             </View>
           )}
         </View>
-      </ItemDropdown>
+      </Picker>
       {offers && <OffersSheet offers={offers} />}
     </>
   );

@@ -3,8 +3,7 @@ import { View, type ViewProps } from 'react-native';
 
 import { ResultBadge } from '../../../components/ResultBadge';
 import { Words } from '../../../components/Words';
-import { describeLimits } from '../../../domain/limits';
-import { formatTemperature } from '../../../domain/temperature';
+import { describeLimits, formatAgainst } from '../../../domain/limits';
 import { useSelection } from '../../../hooks/useMeasuring';
 import { useDisplay } from '../../../hooks/useSettings';
 import type { Choice } from './choices';
@@ -52,7 +51,7 @@ export function ItemChoice({ choice: { item, lines, rowHeight } }: { choice: Cho
         <View className="items-end">
           {/* The true red is too dark for the chosen row's ground. The badge carries it. */}
           <Words kind="label" tone={failed ? 'onAlarm' : 'ink'}>
-            {formatTemperature(lastToday.value, unit)}
+            {formatAgainst(lastToday.value, lastToday, unit)}
           </Words>
           <Words kind="caption" tone="muted">
             {time(lastToday)}

@@ -71,6 +71,7 @@ export function ItemDropdown({ children }: { children: ReactElement }) {
         value={subject?.itemId ?? null}
         valueField="id"
         labelField="id"
+        itemAccessibilityLabelField="item.label"
         onChange={({ id }: Choice) => selection.chooseItem(id)}
         onFocus={onOpen}
         onBlur={() => setSearch(null)}
@@ -110,7 +111,11 @@ export function ItemDropdown({ children }: { children: ReactElement }) {
             return { index, offset, length: headingHeight + rowHeight };
           },
         }}
-        renderLeftIcon={() => children}
+        renderLeftIcon={() => (
+          <View accessible role="button" className="flex-1">
+            {children}
+          </View>
+        )}
         renderRightIcon={() => null}
         renderItem={(choice: Choice) => <ItemChoice choice={choice} />}
         renderInputSearch={() => (

@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { Pressable } from 'react-native';
+
+import { ChoiceSheet } from '../../../components/ChoiceSheet';
+import { describeLimits } from '../../../domain/limits';
+import { useSelection, useSideStep } from '../../../hooks/useMeasuring';
+import { useServices } from '../../../hooks/useServices';
+import { useDisplay } from '../../../hooks/useSettings';
+
+const PUT_DOWN = { value: undefined, name: 'No item', detail: 'Shows To do' };
+
+/** Stands in for the dropdown, whose wrappers make its search and all of its rows one element to VoiceOver. */
+export function SpokenItemPicker({ children }: { children: ReactElement }) {
+  const { selection } = useServices().measuring;
+  const { items, subject } = useSelection();
+  const { unit } = useDisplay();
+  const [open, setOpen] = useState(false);
+  useSideStep(open);
+
+  return (
+    <>
+      <Pressable
+        testID="item-picker"
+        role="button"
+        disabled={items.length === 0}
+        onPress={() => setOpen(true)}
+      >
+        {children}
+      </Pressable>
+      {open && (
+        <ChoiceSheet<string | undefined>
+          title="Choose an item"
+          choices={[
+            ...(subject ? [PUT_DOWN] : []),
+            ...items.map((item) => ({
+              value: item.id,
+              name: item.label,
+              detail: describeLimits(item, unit),
+            })),
+          ]}
+          chosen={subject?.itemId}
+          onChoose={(id) => {
+            if (id) selection.chooseItem(id);
+            else selection.putDown();
+            setOpen(false);
+          }}
+          onDismiss={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
