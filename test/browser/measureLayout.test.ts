@@ -53,10 +53,30 @@ for (const [name, viewport, textScale] of [
     await waitForText(page, 'stability', 'Stable');
     for (const step of ['Store Reading', 'Discarded', 'OK']) await tap(page, step);
     await waitForText(page, 'item-picker', '2 of 10Food 2');
+    await shieldDown(page);
+    assert.ok(await isInSight(shown(page, 'stability')), 'Stable is out of sight');
     await button(page, 'Recheck Food 1').scrollIntoViewIfNeeded();
     await assertCoreInSight(page);
   });
 }
+
+test('however many fails wait for a recheck, the reading just stored is in sight', async (t) => {
+  const { page } = await openApp(t);
+  await importChecklist(page, checklistOf(5));
+  await openProfile(page);
+  await chooseUser(page);
+  await chooseItem(page, 'Food 1');
+  for (let fails = 0; fails < 3; fails++) {
+    await enterManually(page, '9');
+    for (const step of ['Discarded', 'OK']) await tap(page, step);
+  }
+  await button(page, /^Food 3, Fail/).waitFor();
+  await shieldDown(page);
+  assert.ok(await isInSight(button(page, /^Food 3, Fail/)));
+  await assertAccessible(page);
+  await tap(page, 'Recheck Food 1');
+  await waitForText(page, 'item-picker', /^Recheck of .*Food 1/);
+});
 
 test('the list of 500 items opens at item 300, and scrolls from there to either end', async (t) => {
   const { page } = await openApp(t);

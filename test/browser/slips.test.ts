@@ -72,6 +72,7 @@ test('a double tap on OK does not start a recheck, and one on Recheck does not g
   await fail();
   await tap(page, 'OK');
   await doubleTap(button(page, 'Recheck Food 2'));
+  await waitForText(page, 'item-picker', 'Recheck');
   assert.equal(await caption(), 'Recheck Food 2');
 });
 

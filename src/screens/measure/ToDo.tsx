@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { ScrollView } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { useShield } from '../../components/layers/shield';
@@ -12,9 +13,6 @@ import { useOpenReading } from '../../hooks/useOpenReading';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
 import { CoolingToDo } from './CoolingToDo';
-
-/** More would push the latest readings off the screen. Today has them all. */
-const MOST_RECHECKS = 3;
 
 function lookOf(task: Waiting) {
   if (task.kind === 'fail')
@@ -54,7 +52,6 @@ export function ToDo() {
   const waiting = agenda ? toDoOf(agenda) : [];
   const rechecks = (agenda?.openFails ?? [])
     .filter(({ id, canRecheck }) => canRecheck && id !== subject?.key)
-    .slice(-MOST_RECHECKS)
     .reverse();
   // A row can come or go by the clock, or from another phone.
   useShield(subject ? null : waiting.map(({ id }) => id).join());
@@ -64,15 +61,21 @@ export function ToDo() {
     return (
       <>
         <CoolingToDo agenda={agenda} />
-        {rechecks.map(({ id, first }) => (
-          <Button
-            key={id}
-            look="outline"
-            icon="replay"
-            label={`Recheck ${fullLabel(first)}`}
-            onPress={() => void selection.start({ kind: 'recheck', failId: id })}
-          />
-        ))}
+        {/* One line however many there are, or they would push the latest readings off the screen. */}
+        {rechecks.length > 0 && (
+          <ScrollView horizontal className="grow-0" contentContainerClassName="grow gap-2">
+            {rechecks.map(({ id, first }) => (
+              <Button
+                key={id}
+                look="outline"
+                className="grow"
+                icon="replay"
+                label={`Recheck ${fullLabel(first)}`}
+                onPress={() => void selection.start({ kind: 'recheck', failId: id })}
+              />
+            ))}
+          </ScrollView>
+        )}
       </>
     );
   }

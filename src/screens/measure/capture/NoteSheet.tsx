@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -11,6 +11,7 @@ import { StepSheet } from '../../../components/StepSheet';
 import { noteProblem } from '../../../domain/note';
 import { useSelection } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
+import { useLayout } from '../../../theme/layout';
 import { CancelReading, DraftSummary } from './DraftSummary';
 import type { StepProps } from './step';
 
@@ -23,6 +24,10 @@ export function NoteSheet({ draft, recovered, askedAgain }: StepProps<'note'>) {
   const typed = draft.typed.trim() !== '';
   // Most presets are corrective actions, which a pass seldom needs.
   const [folded, setFolded] = useState(!failed);
+  const { short, cramped } = useLayout();
+  const { width, height } = useWindowDimensions();
+  // On its side, a phone needs its height for the presets.
+  const oneLine = short && width > height;
   useShield(`${folded} ${askedAgain}`);
 
   return (
@@ -37,26 +42,38 @@ export function NoteSheet({ draft, recovered, askedAgain }: StepProps<'note'>) {
             <Notice
               look="caution"
               text={typed ? 'Skip the note you typed?' : CORRECTIVE_QUESTION}
-              detail={typed ? 'It will not be kept.' : 'A failed reading should say what was done.'}
+              detail={
+                cramped || oneLine
+                  ? undefined
+                  : typed
+                    ? 'It will not be kept.'
+                    : 'A failed reading should say what was done.'
+              }
             />
           )}
-          <NoteField text={draft.typed} onChange={capture.type} />
-          <ButtonRow>
-            <Button
-              large
-              look={typed || failed ? 'outline' : 'main'}
-              label={askedAgain ? 'Skip anyway' : 'Skip'}
-              onPress={capture.skip}
-            />
-            {typed && (
-              <Button
-                large
-                label="Save note"
-                disabled={!!noteProblem(draft.typed)}
-                onPress={capture.saveNote}
-              />
-            )}
-          </ButtonRow>
+          <View className={oneLine ? 'flex-row items-center gap-2' : 'gap-2'}>
+            <View className={oneLine ? 'flex-1' : ''}>
+              <NoteField text={draft.typed} onChange={capture.type} />
+            </View>
+            <View className={oneLine ? 'flex-1' : ''}>
+              <ButtonRow>
+                <Button
+                  large
+                  look={typed || failed ? 'outline' : 'main'}
+                  label={askedAgain ? 'Skip anyway' : 'Skip'}
+                  onPress={capture.skip}
+                />
+                {typed && (
+                  <Button
+                    large
+                    label="Save note"
+                    disabled={!!noteProblem(draft.typed)}
+                    onPress={capture.saveNote}
+                  />
+                )}
+              </ButtonRow>
+            </View>
+          </View>
         </>
       }
     >

@@ -4,7 +4,7 @@ import { Icon } from '../../../components/Icon';
 import { Words } from '../../../components/Words';
 import { useLinkState } from '../../../hooks/useMeasuring';
 
-export function Battery({ className }: { className: string }) {
+export function Battery({ className = '' }: { className?: string }) {
   const battery = useLinkState((link) => (link.status === 'live' ? link.battery : null));
   if (!battery || (!battery.low && battery.percent === null)) return null;
   const tone = battery.low ? 'caution' : 'faint';

@@ -28,13 +28,13 @@ export function Digits() {
           kind="display"
           tone={tone}
           allowFontScaling={false}
-          style={{ fontSize: size, lineHeight: height, height }}
+          style={{ fontSize: size, lineHeight: height, height, letterSpacing: -size / 25 }}
         >
           {sample ? formatNumber(sample.value, unit) : '– –'}
           <Text
             allowFontScaling={false}
             className="font-strong"
-            style={{ fontSize: size / 3, color: COLORS[tone] }}
+            style={{ fontSize: size / 3, letterSpacing: 0, color: COLORS[tone] }}
           >
             {` ${unitSign(unit)}`}
           </Text>

@@ -59,22 +59,42 @@ export function Readout({ withoutDigits, onCheckUnit }: ReadoutProps) {
     </View>
   );
 
+  const target = (
+    <Words kind={short ? 'label' : 'title'} tone="muted" className="text-center">
+      {subject ? describeTarget(subject, unit) : 'No item chosen'}
+    </Words>
+  );
+
   return (
     <View
       testID="readout"
       className={`rounded-card border ${short ? 'gap-1 p-2' : 'gap-2 p-4'} ${realFail ? 'border-alarm bg-failGround' : 'border-hairline bg-card'}`}
     >
-      {withoutDigits ? bannerSpace : <Digits />}
-      <View
-        className={`items-center justify-center gap-x-2 ${short || !subject ? 'flex-row flex-wrap' : 'gap-y-2'}`}
-      >
-        <Words kind={short ? 'label' : 'title'} tone="muted" className="text-center">
-          {subject ? describeTarget(subject, unit) : 'No item chosen'}
-        </Words>
-        <StabilityPill />
-      </View>
-      <Battery className={withoutDigits ? 'self-center' : 'absolute right-3 top-2'} />
-      {!withoutDigits && bannerSpace}
+      {withoutDigits ? (
+        // Only the top of this card may be in view, and Stable is what the cook is waiting for.
+        <>
+          {sample && (
+            <View className="flex-row flex-wrap items-center justify-center gap-x-2">
+              <StabilityPill />
+              <Battery />
+            </View>
+          )}
+          {bannerSpace}
+          {target}
+        </>
+      ) : (
+        <>
+          <Digits />
+          <View
+            className={`items-center justify-center gap-x-2 ${short || !subject ? 'flex-row flex-wrap' : 'gap-y-2'}`}
+          >
+            {target}
+            <StabilityPill />
+          </View>
+          <Battery className="absolute right-3 top-2" />
+          {bannerSpace}
+        </>
+      )}
     </View>
   );
 }
