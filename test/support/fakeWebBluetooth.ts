@@ -1,7 +1,12 @@
 import { companyOf, viewOf } from '../../src/probe/drivers/driver';
 import type { Peripheral } from '../../src/probe/practice/peripheral';
 import type { Advert } from '../../src/probe/transports/transport';
-import type { WebCharacteristic, WebDevice, WebFilter, WebRequest } from '../../src/probe/transports/webBluetooth.types';
+import type {
+  WebCharacteristic,
+  WebDevice,
+  WebFilter,
+  WebRequest,
+} from '../../src/probe/transports/webBluetooth.types';
 
 type Link = NonNullable<ReturnType<Peripheral['connect']>>;
 

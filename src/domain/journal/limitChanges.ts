@@ -14,7 +14,12 @@ export const limitChanges = (before: Profile, after: Profile): LimitChange[] =>
   activeOnly(before.items).flatMap(({ id, low, high }) => {
     const item = activeOnly(after.items).find((one) => one.id === (after.sameAs?.[id] ?? id));
     if (!item || (item.low === low && item.high === high)) return [];
-    return { itemId: item.id, label: item.label, from: { low, high }, to: { low: item.low, high: item.high } };
+    return {
+      itemId: item.id,
+      label: item.label,
+      from: { low, high },
+      to: { low: item.low, high: item.high },
+    };
   });
 
 /** "Whole milk: 0.0 to 5.0 °C, in place of 0.0 to 8.0 °C" */

@@ -70,7 +70,10 @@ test('a new phone gets every entry, of kinds it does not know too, and gives the
 
 test('a file of format 1, as it was released, still restores', async () => {
   const { core, restore } = await aPhone();
-  assert.deepEqual(await restore(readFileSync('test/fixtures/backup-1.haccplog')), { readings: 4, others: 3 });
+  assert.deepEqual(await restore(readFileSync('test/fixtures/backup-1.haccplog')), {
+    readings: 4,
+    others: 3,
+  });
   const [profile] = await listProfiles(core.sql);
   const readings = await pageOfReadings(core.sql, { profileId: profile!.id }, 10);
   assert.deepEqual(
