@@ -17,16 +17,16 @@ import { describeTally } from './progress';
 test("the card tells the morning of last night's miss, until it is signed for or 12 hours old", () => {
   const kitchen = createKitchen(fridgesAt('22:00'));
   const line = (time: string) => describeAgenda(kitchen.agenda(at(time, TODAY + 1)));
-  assert.deepEqual([line('06:00'), line('12:00')], ['1 check missed yesterday', '']);
+  assert.deepEqual([line('06:00'), line('12:00')], ['1 check missed last night', '']);
   kitchen.signOff(TODAY, at('23:00'));
-  assert.equal(line('06:00'), '1 check missed yesterday');
+  assert.equal(line('06:00'), '1 check missed last night');
   kitchen.signOff(TODAY, at('05:00', TODAY + 1));
   assert.equal(line('06:00'), '');
 });
 
-test('a check that is missed after midnight is told once, as of yesterday', () => {
+test('a check that is missed after midnight is told once', () => {
   const agenda = createKitchen(fridgesAt('23:30')).agenda(at('06:00', TODAY + 1));
-  assert.equal(describeAgenda(agenda), '1 check missed yesterday');
+  assert.equal(describeAgenda(agenda), '1 check missed last night');
 });
 
 test('an overdue check comes before a due one that closes sooner', () => {
@@ -60,9 +60,9 @@ test('a timed item between its checks says when the next opens', () => {
   const kitchen = createKitchen(fridgesAt('07:00', '12:00'));
   const wait = (time: string) => describeWait(kitchen.agenda(at(time)), kitchen.item('Walk-in').id, DISPLAY);
   assert.deepEqual(['05:59', '06:00', '14:00'].map(wait), [
-    'No check is open. The next opens at 06:00.',
+    'Between checks. The next opens at 06:00.',
     undefined,
-    'No check is open. The next opens tomorrow at 06:00.',
+    'Between checks. The next opens tomorrow at 06:00.',
   ]);
 });
 

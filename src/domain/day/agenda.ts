@@ -91,7 +91,7 @@ export function describeWait(agenda: Agenda, itemId: string, style: DateStyle): 
   const next = agenda.checks.find((check) => check.state === 'later' && owes(check, itemId));
   if (!next || progressFor(agenda, itemId)) return undefined;
   const tomorrow = next.opens >= (dayOf(agenda.now) + 1) * DAY_MS ? ' tomorrow' : '';
-  return `No check is open. The next opens${tomorrow} at ${describeWallTime(next.opens, style)}.`;
+  return `Between checks. The next opens${tomorrow} at ${describeWallTime(next.opens, style)}.`;
 }
 
 /** The check or round that a stored reading counts for. */
@@ -167,7 +167,7 @@ export function describeAgenda(agenda: Agenda): string {
     named('due'),
     missed > 0 && `${counted(missed, 'check')} missed`,
     missedLastNight > 0 &&
-      `${missed > 0 ? missedLastNight : counted(missedLastNight, 'check')} missed yesterday`,
+      `${missed > 0 ? missedLastNight : counted(missedLastNight, 'check')} missed last night`,
   ]
     .filter(Boolean)
     .join(' · ');
