@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import * as fc from 'fast-check';
+
 import { aCoolingItem } from '../../test/support/cooling';
 import { createTestCore } from '../../test/support/core';
 import { cookAt, newKitchen } from '../../test/support/measuring';
@@ -72,6 +74,48 @@ test('nor by measuring before the app has looked at the clock again', async () =
   cook.core.clock.wall.start -= HOUR_MS;
   assert.equal((await cook.type(3))[0], 'F');
   assert.equal(batchesOf(cook)[0]?.state, 'failed');
+});
+
+test('nor from a sheet that was opened in good time', async () => {
+  const cook = await cooling();
+  await cook.selection.start({ kind: 'batch', batchId: batchesOf(cook)[0]!.id });
+  cook.stepAside();
+  await away(cook, { minutes: 121 });
+  await away(cook, { clockMs: -HOUR_MS });
+  assert.equal((await cook.type(3))[0], 'F');
+});
+
+test('food that is still hot after the clock was put back gets its full time from then', async () => {
+  const cook = await cooling();
+  await away(cook, { minutes: 60, clockMs: -30 * MINUTE_MS });
+  assert.match((await measure(cook, 59))[2]!, /by 14:00$/);
+});
+
+test('no changes of the clock, sleeps and restarts pass a batch that was late in true time', async () => {
+  const step = fc.record({
+    minutes: fc.integer({ min: 0, max: 90 }),
+    asleep: fc.boolean(),
+    clockMinutes: fc.integer({ min: -200, max: 20 }),
+    restart: fc.boolean(),
+  });
+  const results = new Set<unknown>();
+  const property = fc.asyncProperty(fc.array(step, { minLength: 1, maxLength: 4 }), async (steps) => {
+    let cook = await cooling();
+    for (const { minutes, asleep, clockMinutes, restart } of steps) {
+      await away(cook, asleep ? { clockMs: minutes * MINUTE_MS } : { minutes });
+      cook.core.clock.wall.start += clockMinutes * MINUTE_MS;
+      if (restart) {
+        cook.close();
+        cook = await cookAt(await createTestCore(cook.core.sql, cook.core.clock), cook.profile);
+      }
+      await away(cook, {});
+    }
+    const [result] = await measure(cook, 3);
+    results.add(result);
+    if (steps.reduce((sum, { minutes }) => sum + minutes, 0) > 120) assert.equal(result, 'F');
+  });
+  await fc.assert(property, { seed: 1, numRuns: 30 });
+  assert.ok(results.has('P') && results.has('F'));
 });
 
 test('a deadline that passed unseen in the background is known from the monotonic clock', async () => {

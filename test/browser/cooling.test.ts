@@ -128,6 +128,7 @@ test('batches are started, measured, ended, failed with the app closed, answered
   await waitForText(page, 'item-picker', 'chicken stock');
   await enterManually(page, '40');
   await tap(page, 'Skip');
+  await tap(page, 'Skip anyway');
   await confirm(page, /Cooling failed.*Back above 21 °C/);
   await rows(page, 'to-do-row', 'chicken stock').click();
   await tap(page, /^Delete 40\.0 °C/);
@@ -147,7 +148,7 @@ test('batches are started, measured, ended, failed with the app closed, answered
   await waitForText(
     page,
     'cooling-row',
-    /P6 Jan 202710:00.*4\.0 °C.*Reached 5 °C in 5 h 5\d min.*1 measurement deleted/,
+    /P6 Jan 202710:00.*4\.0 °C.*Reached 5 °C in 5 h 5\d min.*61\.0 °C at 10:00, 4\.0 °C at 15:5.*1 measurement deleted/,
   );
   await assertAccessible(page);
   await page.getByRole('checkbox', { name: 'Failed only' }).click();

@@ -140,6 +140,7 @@ for (const unit of ['F', 'C'] as const)
       const late = batch('12:30', ['10:00', hot]);
       assert.ok(canMeasure(late, at('23:59')));
       assert.ok(!canMeasure(late, at('23:59') + MINUTE_MS));
+      assert.ok(!canMeasure(batch('10:05', ['10:00', warm]), at('10:05')));
       assert.ok(!canMeasure(batch('12:30', ['10:00', hot], ['12:20', note('Discarded')]), at('12:30')));
     });
 

@@ -34,7 +34,7 @@ test('a batch is judged again without a deleted measurement, which its record st
   const batch = after(135, cool, slip, deleted(132, slip), deleted(133, slip));
   assert.deepEqual([batch.state, batch.last.id], ['running', cool.id]);
   assert.deepEqual(batchNotes(batch, plainDisplay('F')), [
-    '600.0 °F at 14:10 · Deleted: Mistyped (Early shift, 6 Jan 14:12)',
+    '600.0 °F (Early shift, 6 Jan 14:10), Stirred · Deleted: Mistyped (Early shift, 6 Jan 14:12)',
   ]);
 });
 

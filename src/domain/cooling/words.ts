@@ -1,6 +1,5 @@
 import type { Display } from '../display';
 import { formatAgainst } from '../limits';
-import { describeDeletion } from '../remarks';
 import { isSettled, timeOf } from '../series';
 import { fullLabel } from '../shortLabel';
 import {
@@ -123,13 +122,6 @@ export function describeClockBack({ putBack }: Batch): string | null {
   const far = putBack > DAY_MS ? 'over a day' : describeMinutes(Math.round(putBack / MINUTE_MS));
   return `A phone's clock was put back ${far}, which gives this batch no more time`;
 }
-
-/** "90.0 °F at 12:10 · Deleted: Mistyped (Late shift, 6 Jan 12:12)" */
-export const describeDeleted = (batch: Batch, display: Display) =>
-  batch.deleted.map(
-    ({ measurement, deletion }) =>
-      `${describeMeasurement(batch, measurement, display)} · ${describeDeletion(deletion)}`,
-  );
 
 /** Why a measurement cannot pass a stage. Null if it can. */
 export function whyNoProof(measurement: BatchMeasurement): string | null {

@@ -3,14 +3,13 @@ import { isFail, type Batch, type BatchMeasurement } from '../cooling/batch';
 import {
   describeActions,
   describeClockBack,
-  describeDeleted,
   describeVerdict,
   describeWithdrawn,
   formatBatchValue,
 } from '../cooling/words';
 import type { Display } from '../display';
 import { byTime } from '../journal/entry';
-import { doubtWords, signature } from '../remarks';
+import { describeDeletion, doubtWords, signature } from '../remarks';
 
 /** "68.0 °F (Early shift, 6 Jan 11:55), manual" */
 export const describeMeasured = (batch: Batch, measurement: BatchMeasurement, { unit }: Display) =>
@@ -31,7 +30,10 @@ export function batchNotes(batch: Batch, display: Display): string[] {
     isFail(batch) && `${describeVerdict(batch, display)}${ender}`,
     describeWithdrawn(batch, display),
     describeClockBack(batch),
-    ...describeDeleted(batch, display),
+    ...batch.deleted.map(
+      ({ measurement, deletion }) =>
+        `${describeMeasured(batch, measurement, display)} · ${describeDeletion(deletion)}`,
+    ),
     batch.actions.length === 0 && describeActions(batch),
     ...[...notes.values()].sort(byTime).map((action) => `${action.text} (${signature(action)})`),
   ].flatMap((line) => line || []);

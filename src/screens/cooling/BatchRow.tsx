@@ -7,6 +7,7 @@ import {
   batchTitle,
   describeActions,
   describeClockBack,
+  describeMeasurement,
   describeVerdict,
   formatBatchValue,
 } from '../../domain/cooling/words';
@@ -26,6 +27,9 @@ export const BatchRow = memo(function BatchRow({ batch, display }: { batch: Batc
   const [date, time] = [display.date(start), display.time(start)];
   const value = formatBatchValue(batch, last.value, display.unit);
   const story = [describeVerdict(batch, display), describeActions(batch)];
+  // The time and the value would otherwise read as one measurement.
+  const course =
+    last === start ? '' : [start, last].map((one) => describeMeasurement(batch, one, display)).join(', ');
   const remark = [shortLabel(label) !== label && label, ...story];
   const doubts = [
     deleted.length > 0 && `${counted(deleted.length, 'measurement')} deleted`,
@@ -41,9 +45,10 @@ export const BatchRow = memo(function BatchRow({ batch, display }: { batch: Batc
       mark={measurements.some(({ source }) => source === 'manual') ? 'keyboard' : undefined}
       lines={[
         { icon: 'ac-unit', text: remark.flatMap((part) => (part ? isolated(part) : [])).join(' · ') },
+        { icon: 'thermostat', text: course },
         { icon: 'help-outline', text: doubts, caution: true },
       ]}
-      spoken={[label, 'cooling batch', resultWord(result), value, `${date} ${time}`, ...story, doubts]
+      spoken={[label, 'cooling batch', resultWord(result), value, `${date} ${time}`, ...story, course, doubts]
         .filter(Boolean)
         .join(', ')}
       onPress={() => navigation.navigate('Batch', { batchId: batch.id })}

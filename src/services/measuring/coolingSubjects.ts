@@ -79,8 +79,14 @@ export function newBatchSubject(
   };
 }
 
-export function batchSubject(batch: Batch, now: Stamp, display: Display): Subject {
-  const { id, start, entries, behind, latest, stages } = batch;
+/** A subject is not renewed while a sheet is open, so a value is judged against the `newest` that is known. */
+export function batchSubject(
+  batch: Batch,
+  now: Stamp,
+  display: Display,
+  newest: () => Batch | undefined,
+): Subject {
+  const { id, start, stages } = batch;
   const [limits = bandsOf(stages).at(-1)!, ...laterLimits] = bandsOf(stages.filter(({ proof }) => !proof));
   const state = isRunning(batch) ? `${timeLeft(batch, now.instant)} left` : 'failed';
   const caption = `Batch from ${display.time(start)} · ${state}`;
@@ -97,6 +103,8 @@ export function batchSubject(batch: Batch, now: Stamp, display: Display): Subjec
     laterLimits,
     aim: (unit) => describeVerdict(batch, { ...display, unit }),
     outcomeOf(measurement) {
+      const before = newest() ?? batch;
+      const { entries, behind, latest } = before;
       const entry = {
         ...measured(measurement),
         kind: 'batchMeasurement',
@@ -104,7 +112,7 @@ export function batchSubject(batch: Batch, now: Stamp, display: Display): Subjec
         after: latest,
         ...(behind > 0 && { behind }),
       };
-      return outcomeOf(entry, batchOf(start, [...entries, entry], measurement), batch, display);
+      return outcomeOf(entry, batchOf(start, [...entries, entry], measurement), before, display);
     },
   };
 }

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { Agenda } from '../../domain/day/agenda';
 import type { Measurement } from '../../domain/measurement';
 import { LOST_AFTER_MS, type LinkState } from '../../domain/probe';
 import type { Profile, User } from '../../domain/profile';
@@ -48,6 +49,7 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
 
   const unit = () => settings.store.getState().unit;
   const subject = () => selection.store.getState().subject;
+  const agenda = (): Agenda | null => selection.store.getState().agenda;
   const isBusy = (): boolean => sideSteps > 0 || capture.store.getState().flow.step !== 'idle';
 
   const drafts = createDrafts(core);
@@ -57,7 +59,7 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
     report,
     day,
     userInHand,
-    subjects: createSubjects(core, () => ({ ...dateStyle, unit: unit() })),
+    subjects: createSubjects(core, () => ({ ...dateStyle, unit: unit() }), agenda),
     isBusy,
     onSubject(fresh) {
       if (fresh) alerts.reset();

@@ -17,11 +17,13 @@ import type { Subject } from './subject';
 const RECENT = 50;
 
 /** Every kind of thing that can be measured is listed here. */
-export function createSubjects({ db }: Core, display: () => Display) {
+export function createSubjects({ db }: Core, display: () => Display, newestAgenda: () => Agenda | null) {
   const batchesOf = ({ batches, now }: Agenda) =>
     batches
       .filter((batch) => canMeasure(batch, now.instant))
-      .map((batch) => batchSubject(batch, now, display()));
+      .map((batch) =>
+        batchSubject(batch, now, display(), () => newestAgenda()?.batches.find(({ id }) => id === batch.id)),
+      );
 
   function newOf(profile: Profile, item: FoodItem): Subject {
     const filter = { profileId: profile.id, itemId: item.id };
