@@ -1,7 +1,6 @@
 import type { Database, Sql } from '../db/database';
-import { lastSeq } from '../db/journal';
 import { withFails } from '../db/listedReadings';
-import { instantsChangedAfter, readingsAt, regroupedAfter } from '../db/readingChanges';
+import { instantsChangedAfter, journalMark, readingsAt, regroupedAfter, type JournalMark } from '../db/readingChanges';
 import { pageOfReadings } from '../db/readings';
 import { countsByDay } from '../db/tallies';
 import { extremesOf } from '../domain/plot';
@@ -18,8 +17,8 @@ interface Loaded {
   readings: ListedReading[];
   /** The last reading that was paged in, or null when there is none beyond it. */
   through: ReadingCursor | null;
-  /** The last entry that they reflect. */
-  seq: number;
+  /** The state of the journal that they reflect. */
+  mark: JournalMark;
 }
 
 const newestFirst = (a: ReadingCursor, b: ReadingCursor) =>
@@ -33,16 +32,16 @@ export function createReadingFeed(db: Database, filter: ReadingFilter) {
   async function pageIn(
     sql: Sql,
     before: ListedReading[],
-    seq: number,
+    mark: JournalMark,
     after?: ReadingCursor,
   ): Promise<Loaded> {
     const size = wanted - before.length;
     const page = await withFails(sql, await pageOfReadings(sql, filter, size, after));
-    return { readings: [...before, ...page], through: page[size - 1] ?? null, seq };
+    return { readings: [...before, ...page], through: page[size - 1] ?? null, mark };
   }
 
-  async function patched(sql: Sql, { readings, through, seq: since }: Loaded, seq: number): Promise<Loaded> {
-    const changed = new Set(await instantsChangedAfter(sql, since));
+  async function patched(sql: Sql, { readings, through, mark: since }: Loaded, mark: JournalMark): Promise<Loaded> {
+    const changed = new Set(await instantsChangedAfter(sql, since.seq));
     const fresh = await withFails(sql, await readingsAt(sql, filter, [...changed]));
     return {
       readings: [
@@ -50,16 +49,17 @@ export function createReadingFeed(db: Database, filter: ReadingFilter) {
         ...fresh.filter((reading) => !through || newestFirst(reading, through) <= 0),
       ].sort(newestFirst),
       through,
-      seq,
+      mark,
     };
   }
 
   async function upToDate(sql: Sql): Promise<Loaded> {
-    const seq = await lastSeq(sql);
-    if (loaded?.seq === seq) return loaded;
-    if (!loaded || seq - loaded.seq > MOST_PATCHED || (await regroupedAfter(sql, loaded.seq)))
-      return pageIn(sql, [], seq);
-    return patched(sql, loaded, seq);
+    const mark = await journalMark(sql);
+    if (loaded?.mark.completions !== mark.completions) return pageIn(sql, [], mark);
+    const since = loaded.mark.seq;
+    if (since === mark.seq) return loaded;
+    if (mark.seq - since > MOST_PATCHED || (await regroupedAfter(sql, since))) return pageIn(sql, [], mark);
+    return patched(sql, loaded, mark);
   }
 
   return {
@@ -74,7 +74,7 @@ export function createReadingFeed(db: Database, filter: ReadingFilter) {
       db.run(async (sql) => {
         loaded = await upToDate(sql);
         if (loaded.through && loaded.readings.length < wanted)
-          loaded = await pageIn(sql, loaded.readings, loaded.seq, loaded.through);
+          loaded = await pageIn(sql, loaded.readings, loaded.mark, loaded.through);
         const { readings, through } = loaded;
         const days = readings.length > 0 && extremesOf(readings.map(dayOf));
         return {

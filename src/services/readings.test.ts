@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
 import { aProfile, aReading, NOON } from '../../test/support/builders';
 import { createTestCore } from '../../test/support/core';
+import { addEntries } from '../db/journal';
 import { withFails } from '../db/listedReadings';
 import { insertReading, pageOfReadings } from '../db/readings';
 import { saveProfile } from '../db/wholeProfiles';
@@ -135,6 +137,17 @@ test('after any changes and scrolling, a list holds what a fresh query would giv
     ),
     { seed: 7, numRuns: 12 },
   );
+});
+
+test("an open list shows the phone's own copy of a reading, once that follows a plain one", async () => {
+  const { core, profile, readings, all, stored } = await setUp([{ value: 9000 }]);
+  const plain = { ...aReading(profile, { instant: NOON + HOUR_MS }), kind: 'reading', ordinal: 0 };
+  await core.db.transaction((tx) => addEntries(tx, [plain]));
+  const feed = readings.feed(all);
+  const ends = async () => (await feed.read()).readings.map(({ fail }) => fail?.end);
+  assert.deepEqual(await ends(), [undefined, 'noAction']);
+  await core.db.transaction((tx) => addEntries(tx, [{ ...plain, phoneId: randomUUID(), about: stored[0]!.id }]));
+  assert.deepEqual(await ends(), ['passed', 'passed']);
 });
 
 test('thinning a long chart keeps its ends, every fail, every pair of limits and the extremes of any stretch', async () => {

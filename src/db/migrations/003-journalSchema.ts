@@ -8,7 +8,9 @@ export const journalSchema = `
 CREATE TABLE phone (
   id TEXT NOT NULL,
   -- A seq is never used twice, even after the profile that had it was deleted.
-  used_seq INTEGER NOT NULL DEFAULT 0
+  used_seq INTEGER NOT NULL DEFAULT 0,
+  -- Counts the plain copies that were completed in place, which takes no new seq.
+  completions INTEGER NOT NULL DEFAULT 0
 ) STRICT;
 INSERT INTO phone (id) VALUES (lower(printf('%s-%s-4%.3s-8%.3s-%s',
   hex(randomblob(4)), hex(randomblob(2)), hex(randomblob(2)), hex(randomblob(2)), hex(randomblob(6)))));
@@ -83,7 +85,8 @@ CREATE TABLE readings (
 -- One index for each shape of filter, so that a page costs the same at any size.
 CREATE INDEX readings_by_time ON readings (profile, instant);
 CREATE INDEX readings_by_user ON readings (profile, user_name, instant);
-CREATE INDEX readings_by_item ON readings (profile, item, instant);
+-- This one also holds what an item's counts and chart need, as its readings lie scattered through the table.
+CREATE INDEX readings_by_item ON readings (profile, item, instant, local_day, value, low, high, result, deleted);
 CREATE INDEX failures_by_time ON readings (profile, instant) WHERE result = 'F';
 CREATE INDEX failures_by_user ON readings (profile, user_name, instant) WHERE result = 'F';
 CREATE INDEX failures_by_item ON readings (profile, item, instant) WHERE result = 'F';
@@ -154,6 +157,7 @@ CREATE TRIGGER reading_kept BEFORE UPDATE OF seq, id, profile_id, user_id, user_
 CREATE TRIGGER reading_completed_once BEFORE UPDATE OF phone_id, location, ordinal, note, about, extra ON readings
   WHEN OLD.phone_id IS NOT NULL OR NEW.phone_id IS NULL ${refuse};
 CREATE TRIGGER reading_completed AFTER UPDATE OF phone_id ON readings BEGIN
+  UPDATE phone SET completions = completions + 1;
   DELETE FROM outgoing WHERE seq = NEW.seq;
   INSERT INTO outgoing (seq, profile) VALUES (NEW.seq, NEW.profile);
 END;
