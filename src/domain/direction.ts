@@ -6,3 +6,6 @@ const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
  * The first mark keeps a line that starts with it from turning round as a whole.
  */
 export const isolated = (text: string) => (RIGHT_TO_LEFT.test(text) ? `\u200e\u2068${text}\u2069` : text);
+
+/** For a file, whose text is searched and compared as well as read. */
+export const withoutIsolation = (text: string) => text.replace(/\u200e\u2068([^\u2069]*)\u2069/g, '$1');

@@ -13,6 +13,8 @@ const inside = (tag: string, html: string) =>
 
 const plain = (html: string) => textOf(html).replaceAll('|', '');
 
+const largePrint = (html: string) => plain(html.split('<small>')[0]!);
+
 /** The rows under a title, from all pages. A row's note is its last cell. Readings in the list have no title. */
 export function rowsUnder(title: string | null, html: string): string[][] {
   const tables = [...html.matchAll(/(?:<h2>([^<]*)<\/h2>)?<table>(.*?)<\/table>/gs)];
@@ -45,13 +47,13 @@ export function gridPieces(html: string): GridPiece[] {
     const times = timeRow ? inside('th', timeRow) : [];
     const group = plain(inside('th', head!)[0]!);
     return inside('tr', table.split('</tfoot>')[1]!).flatMap((row) => {
-      const [label, limits] = inside('th', row).map(plain) as [string, string];
+      const [label, limits] = inside('th', row).map(largePrint) as [string, string];
       const cells = inside('td', row);
       assert.equal(cells.length, days.length);
       return cells.flatMap((cell, at) =>
         (cell.startsWith('<div') ? inside('div', cell) : [cell]).filter(Boolean).map((piece) => ({
           ...{ group, label, limits, day: days[at]!, time: times[at] },
-          text: plain(piece.split('<small>')[0]!),
+          text: largePrint(piece),
           small: plain(inside('small', piece)[0] ?? ''),
           boxed: piece.startsWith('<b'),
         })),

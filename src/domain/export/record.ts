@@ -1,6 +1,7 @@
 import type { AccuracyCheck } from '../accuracy/check';
 import { isFail, type Batch } from '../cooling/batch';
 import { describeBatchCounts } from '../cooling/words';
+import { isolated } from '../direction';
 import type { Profile, ProfileHeading } from '../profile';
 import type { ReadingCounts, ReadingFilter } from '../reading';
 import { describeCounts } from '../remarks';
@@ -64,8 +65,8 @@ export function summarise(filter: ReadingFilter, contents: RecordContents, dates
   const { profile, counts, batches, accuracyChecks } = contents;
   const scope = [
     describeDates(filter, dates),
-    describeUser(filter),
-    filter.itemId && describeItem(filter, profile),
+    isolated(describeUser(filter)),
+    filter.itemId && isolated(describeItem(filter, profile)),
     filter.failedOnly && 'Failed only',
   ];
   const inaccurate = accuracyChecks.filter(({ passed }) => !passed).length;

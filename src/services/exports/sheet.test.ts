@@ -72,7 +72,7 @@ test('a cell holds each of its readings with time and marks, a miss is a dash, a
       'Early shift',
       '0.00 to 5.00 °C',
       '5.02 °C',
-      'Door closed · 3.6 °C at 07:41',
+      'Door closed · 3.6 °C at 07:41 (recheck passed)',
     ],
   ]);
   assert.deepEqual(
@@ -89,6 +89,7 @@ test('a cell holds each of its readings with time and marks, a miss is a dash, a
     'r recheck',
     's Stored before stable',
     '– missed',
+    'Blank: not owed, or still to do',
     'n/u not in use',
     'ES Early shift',
     'Fa Fatima',
@@ -104,7 +105,7 @@ test('a recheck outside any check is on its fail’s line, and listed too where 
   const other = await kitchen.read('Line fridge', at('07:03'), { value: 9000 });
   await kitchen.read('Line fridge', at('15:00'), { about: other.id, userName: 'Late shift' });
   const html = await kitchen.print('sheet', ONLY_TODAY);
-  assert.match(rowsUnder('Fails and what was done', html)[0]!.at(-1)!, /3\.6 °C at 11:00$/);
+  assert.match(rowsUnder('Fails and what was done', html)[0]!.at(-1)!, /3\.6 °C at 11:00 \(recheck passed\)$/);
   assert.deepEqual(
     rowsUnder('Other readings', html).map((row) => [row[0], row.at(-1)]),
     [
@@ -133,6 +134,34 @@ test('a plain checklist gets a cell a day, and changed limits start a new row', 
     ],
   );
   assert.equal(rowsUnder('Signed off', html)[0]![0], 'Closed (said afterwards by Late shift, 5 Jan 09:10)');
+});
+
+test('a renamed item’s new row says what it was called', async () => {
+  const kitchen = await openKitchen();
+  await kitchen.read('Whole milk', at('07:00', TODAY - 1));
+  await kitchen.edit(at('06:00'), changing('Whole milk', { label: 'Oat milk' }));
+  await kitchen.read('Oat milk', at('07:00'));
+  await kitchen.edit(at('08:00'), changing('Oat milk', { high: 4000 }));
+  await kitchen.read('Oat milk', at('09:00'));
+  assert.deepEqual(textOf(await kitchen.print('sheet')).match(/[^|]*milk\|(was [^|]*)?/g), [
+    'Whole milk|',
+    'Oat milk|was Whole milk',
+    'Oat milk|',
+  ]);
+});
+
+test('the heading counts the fails that still need an action, of readings and of cooling', async () => {
+  const kitchen = await openKitchen();
+  const fail = (time: string, note?: string) => kitchen.read('Whole milk', at(time), { value: 9000, note: note ?? null });
+  await kitchen.read('Whole milk', at('07:30'), { about: (await fail('07:00')).id });
+  await kitchen.say('noRecheck', at('08:01'), { about: (await fail('08:00', 'Discarded')).id });
+  const settled = await kitchen.print('sheet');
+  assert.doesNotMatch(textOf(settled), /still open/);
+  assert.equal(rowsUnder('Fails and what was done', settled)[1]!.at(-1), 'Discarded · no recheck needed');
+
+  await fail('09:00');
+  await kitchen.add(aBatchStart(kitchen.profile.id, at('10:00')));
+  assert.match(textOf(await kitchen.print('sheet')), / · 2 fails still open · /);
 });
 
 test('a reading after midnight is in the evening’s cell, and still on a sheet that begins with its own date', async () => {

@@ -47,6 +47,14 @@ test('a later note says who and when, and a doubt stays with its reading', async
   ]);
 });
 
+test('right-to-left notes and names reach the file with no marks added', async () => {
+  const kitchen = await openKitchen();
+  const { id: about } = await kitchen.read('Whole milk', at('12:00'), { note: '=נזרק' });
+  await kitchen.say('note', at('16:04'), { about, by: 'משמרת ערב', text: '5 מגשים' });
+  const [file] = await kitchen.mail();
+  assert.equal(file!.rows[0]!.note, "'=נזרק\n5 מגשים (משמרת ערב, 6 Jan 16:04)");
+});
+
 test('a day whose only fail was deleted does not print as a clean day', async () => {
   const kitchen = await openKitchen();
   await kitchen.read(MILK, at('07:00'));

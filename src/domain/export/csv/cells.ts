@@ -1,5 +1,7 @@
 import { unparse } from 'papaparse';
 
+import { withoutIsolation } from '../../direction';
+
 /** The byte-order mark is what makes Excel read the file as UTF-8. */
 export const csvStart = (header: string) => `\uFEFF${header}\r\n`;
 
@@ -10,4 +12,4 @@ const TEXT_RULES = {
   quotes: (text: string) => /[;\t]/.test(text),
 };
 
-export const textCell = (text: string) => unparse([[text]], TEXT_RULES);
+export const textCell = (text: string) => unparse([[withoutIsolation(text)]], TEXT_RULES);

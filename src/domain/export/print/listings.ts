@@ -4,6 +4,7 @@ import { checkResultWord, describePoints } from '../../accuracy/words';
 import { isFail, type Batch } from '../../cooling/batch';
 import { BATCH_STATE_WORDS, batchTitle, describeMeasurement, describeStage } from '../../cooling/words';
 import { describeClosed, type DayRecord } from '../../day/days';
+import { isolated } from '../../direction';
 import type { Display } from '../../display';
 import { deletionIn } from '../../journal/amendments';
 import { decimalsFor, describeLimits, formatAgainst, resultWord } from '../../limits';
@@ -19,8 +20,8 @@ export const when = (stamp: Stamp, display: Display) => `${display.date(stamp)} 
 
 /** A reading's fields in the words of the prints. */
 export const readingWords = (reading: Reading, { unit }: Display) => ({
-  item: fullLabel(reading),
-  user: reading.userName,
+  item: isolated(fullLabel(reading)),
+  user: isolated(reading.userName),
   limits: describeLimits(reading, unit, decimalsFor(reading.value, reading, unit)),
   value: formatAgainst(reading.value, reading, unit),
   source: reading.source === 'manual' ? 'Manual' : 'Probe',
@@ -122,6 +123,6 @@ export type SignedDay = Pick<DayRecord, 'day' | 'closed' | 'signOffs' | 'changed
 export const describeSignOffs = ({ closed, signOffs, changedSinceSignOff }: SignedDay) =>
   lines(
     ...closed.slice(0, 1).map(describeClosed),
-    ...signOffs.map((one) => `${signature(one)}${one.comment ? `: ${one.comment}` : ''}`),
+    ...signOffs.map((one) => `${signature(one)}${one.comment ? `: ${isolated(one.comment)}` : ''}`),
     changedSinceSignOff && 'Changed since sign-off',
   ) || 'Not signed off';

@@ -163,6 +163,8 @@ function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting:
     columns.map((column, at) => piecesOf(cells.get(column), names[at]!.length > 1, setting)),
   );
 
+  if (timed && pieces.flat().some(({ length }) => length === 0)) marks.mark('Blank:', 'not owed, or still to do');
+
   const fullest = timed
     ? 1
     : largest(
@@ -184,13 +186,14 @@ function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting:
   function setRow(row: GridRow, index: number): Block {
     const limits = describeLimits(row, display.unit).replace(` ${sign}`, '');
     const cells = pieces[index]!.map((cell) => setCell(cell, room, across));
+    const was = row.formerly ? `was ${isolated(row.formerly)}` : '';
     const heights = [
-      labelHeight(row.label, labelWidth),
+      labelHeight(row.label, labelWidth) + (was ? heightIn(was, labelWidth - 5, SMALL) : 0),
       labelHeight(limits, limitsWidth),
       ...cells.map(({ height }) => height),
     ];
     return {
-      html: `<tr><th>${escape(row.label)}</th><th>${limits}</th>${cells.map(({ html }) => `<td>${html}</td>`).join('')}</tr>`,
+      html: `<tr><th>${escape(isolated(row.label))}${was && `<small>${escape(was)}</small>`}</th><th>${limits}</th>${cells.map(({ html }) => `<td>${html}</td>`).join('')}</tr>`,
       height: largest(heights, VALUE.line) + FRAME,
     };
   }

@@ -28,6 +28,8 @@ export interface GridColumn {
 export interface GridRow extends Limits {
   itemId: string;
   label: string;
+  /** Its label in the row above, if it was renamed in this week. */
+  formerly?: string;
   cells: Map<GridColumn, Cell>;
 }
 
@@ -79,6 +81,11 @@ function unscheduled({ checks, readings }: DayRecord) {
     .map((reading) => ({ reading, daily: !timed.has(reading.itemId) && !reading.answer }));
 }
 
+function withFormerLabel(row: GridRow, place: number, rows: GridRow[]): GridRow {
+  const above = rows[place - 1];
+  return above?.itemId === row.itemId && above.label !== row.label ? { ...row, formerly: above.label } : row;
+}
+
 /** `items` gives the order of the rows, and the groups of the items without times. */
 export function placeReadings({ days, strays }: Week, items: readonly FoodItem[]) {
   const listed = new Map(items.map(({ id, group }, place) => [id, { group, place }]));
@@ -109,7 +116,7 @@ export function placeReadings({ days, strays }: Week, items: readonly FoodItem[]
   const placeOf = ({ itemId }: GridRow) => listed.get(itemId)?.place ?? items.length;
   const inOrder = (drafts: Map<string, Draft>): Grid[] =>
     [...drafts.values()]
-      .map((grid) => ({ ...grid, rows: [...grid.rows.values()].sort((a, b) => placeOf(a) - placeOf(b)) }))
+      .map((grid) => ({ ...grid, rows: [...grid.rows.values()].sort((a, b) => placeOf(a) - placeOf(b)).map(withFormerLabel) }))
       .sort((a, b) => placeOf(a.rows[0]!) - placeOf(b.rows[0]!));
   return { grids: [...inOrder(timed), ...inOrder(untimed)], others: others.sort(byTime) };
 }

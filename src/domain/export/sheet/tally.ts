@@ -1,4 +1,6 @@
+import { isOpenFail } from '../../cooling/batch';
 import { missedIn, type DayRecord } from '../../day/days';
+import { needsAction } from '../../day/fails';
 import type { StoredReading } from '../../reading';
 import { describeCounts } from '../../remarks';
 import { counted } from '../../text';
@@ -7,13 +9,13 @@ import { readingsOf, type Week } from './week';
 
 const failedIn = (readings: StoredReading[]) => readings.filter(({ result }) => result === 'F').length;
 
-/** "840 readings, 2 failed · 29 of 30 checks done, 1 missed · 1 fail with no action recorded" */
+/** "840 readings, 2 failed · 29 of 30 checks done, 1 missed · 1 fail still open" */
 export function describeWeek(week: Week): string {
   const readings = readingsOf(week);
   const checks = week.days.flatMap((day) => day.checks);
   const done = checks.filter(({ state }) => state === 'done').length;
   const missed = missedIn(checks).length;
-  const unanswered = [...week.fails.values()].filter(({ end }) => end === 'noAction').length;
+  const open = [...week.fails.values()].filter(needsAction).length + week.batches.filter(isOpenFail).length;
   return [
     describeCounts({
       total: readings.length,
@@ -22,8 +24,8 @@ export function describeWeek(week: Week): string {
       deletedFailed: failedIn(week.deleted),
     }),
     done + missed > 0 && `${done} of ${counted(done + missed, 'check')} done, ${missed} missed`,
-    unanswered > 0 && `${counted(unanswered, 'fail')} with no action recorded`,
     tallyOfBatches(week.batches),
+    open > 0 && `${counted(open, 'fail')} still open`,
   ]
     .filter(Boolean)
     .join(' · ');

@@ -56,6 +56,15 @@ function numberedRow(number: number, reading: StoredReading, said: string, displ
   return { cells: [`#${number}`, when(reading, display), item, user, limits, value, said] };
 }
 
+/** The sheet may have no other line for a recheck, so this one says what its value is. */
+const END_WORDS: Partial<Record<Fail['end'], string>> = {
+  passed: ' (recheck passed)',
+  noRecheckNeeded: ' · no recheck needed',
+};
+
+const failRow = (number: number, fail: Fail, display: Display) =>
+  numberedRow(number, fail.first, signedFailEnd(fail, display) + (END_WORDS[fail.end] ?? ''), display);
+
 function failedBatchRow(batch: Batch, display: Display) {
   const said = batchNotes(batch, display).join(' · ');
   return { cells: ['', when(batch.start, display), batchTitle(batch), batch.start.by ?? '', '', '', said] };
@@ -128,7 +137,7 @@ export function weekPages(
       title: 'Fails and what was done',
       columns: NUMBERED_COLUMNS,
       rows: [
-        ...fails.map((fail, at) => numberedRow(at + 1, fail.first, signedFailEnd(fail, display), display)),
+        ...fails.map((fail, at) => failRow(at + 1, fail, display)),
         ...week.batches.filter(isFail).map((batch) => failedBatchRow(batch, display)),
       ],
     },
