@@ -28,6 +28,7 @@ test('every point is in the frame, and is red just when it lies outside the band
   const limits = fc.constantFrom(
     { low: 0, high: 5000 },
     { low: 0, high: 8000 },
+    { low: -50_000, high: 8000 },
     { low: 63_000, high: 300_000 },
   );
   holds(
@@ -66,4 +67,9 @@ test('a tap finds the nearest reading, and none when it is far from all', () => 
   const size = { width: 200, height: 100 };
   assert.equal(readingAt(chart, { x: 160, y: 15 }, size), '1');
   assert.equal(readingAt(chart, { x: 50, y: 15 }, size), undefined);
+});
+
+test('a tap midway between a pass and a fail opens the fail', () => {
+  const chart = chartOf(daily({ value: 5000 }, { value: 5001 }), {}, display, 4)!;
+  assert.equal(readingAt(chart, { x: 19, y: chart.points[0]!.y * 100 }, { width: 40, height: 100 }), '1');
 });

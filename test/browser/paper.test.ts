@@ -3,14 +3,16 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
 import { listPrint, printRow } from '../../src/domain/export/print/list';
-import type { Printout } from '../../src/domain/export/print/paper';
+import { UPRIGHT, type Printout } from '../../src/domain/export/print/paper';
 import type { Reading } from '../../src/domain/reading';
 import { createDateStyle } from '../../src/domain/time';
 import { makeList } from '../../src/services/exports/list';
 import { makeSheets } from '../../src/services/exports/sheet';
 import { aProfile, aReading } from '../support/builders';
-import { DISPLAY, TODAY } from '../support/dayFacts';
+import { at, DISPLAY, TODAY } from '../support/dayFacts';
+import { openKitchen } from '../support/handedOver';
 import { HOURLY, seedKitchen, THRICE_DAILY, type KitchenPlan } from '../support/seededKitchen';
+import { assertLeftToRight } from './support/drawn';
 import { openPress, PAPER_SIZES, pagesIn } from './support/press';
 
 const opening = openPress();
@@ -82,6 +84,16 @@ test('a long name is not broken in the middle', async () => {
       return range.getClientRects().length;
     });
   assert.equal(lines, 1);
+});
+
+test('in Hebrew, a note reads from the right, and its signer’s name stays clear of the date', async () => {
+  const kitchen = await openKitchen();
+  const { id: about } = await kitchen.read('Whole milk', at('12:00'));
+  await kitchen.say('note', at('16:04'), { about, by: 'ערב', text: '5 מגשים' });
+  const press = await opening;
+  const html = await kitchen.print('list', {}, { ...createDateStyle('he-IL', true), unit: 'C' });
+  await press.show({ paper: UPRIGHT, html });
+  await assertLeftToRight(press.page.locator('.note'), ['מגשים', '5', 'ערב', '6', 'Jan']);
 });
 
 const WEEKS: Record<string, Omit<KitchenPlan, 'firstDay' | 'days'>> = {

@@ -1,34 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import type { Locator } from 'playwright-core';
-
 import { DAY_MS } from '../../src/domain/time';
 import { aProfile, chilledItems, NOON } from '../support/builders';
 import { CHECKLIST } from '../support/checklist';
 import { serveApp } from './support/app';
 import { assertAccessible, SIZES } from './support/browser';
+import { assertLeftToRight, boxesOf } from './support/drawn';
 import { importChecklist, see, shieldDown, shown, tap } from './support/jobs';
 import { viewSeeded } from './support/records';
 import { longRecord, scrollBy } from './support/scrolling';
 
 const openApp = serveApp();
-
-/** Where each of these pieces of an element's text is drawn, in the same order. */
-const boxesOf = (element: Locator, pieces: string[]) =>
-  element.evaluate((root, wanted) => {
-    const texts: Text[] = [];
-    const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
-    while (walker.nextNode()) texts.push(walker.currentNode as Text);
-    return wanted.map((piece) => {
-      const text = texts.find(({ data }) => data.includes(piece))!;
-      const range = new Range();
-      range.setStart(text, text.data.indexOf(piece));
-      range.setEnd(text, text.data.indexOf(piece) + piece.length);
-      const { left, right } = range.getBoundingClientRect();
-      return { left, right, lines: new Set([...range.getClientRects()].map(({ top }) => top)).size };
-    });
-  }, pieces);
 
 test('a long list can be scrolled to its oldest row, and is never left blank', async (t) => {
   const { page } = await openApp(t);
@@ -67,13 +50,6 @@ for (const [width, textScale] of [
 test('in Hebrew, a date and a note each read from the right, and stay clear of the figures beside them', async (t) => {
   const { page } = await openApp(t, { locale: 'he-IL' });
   await viewSeeded(page, aProfile(), [{ instant: NOON + 10 * DAY_MS, value: 5020, note: 'נזרק' }]);
-  async function assertLeftToRight(element: Locator, pieces: string[]) {
-    const lefts = (await boxesOf(element, pieces)).map(({ left }) => left);
-    assert.deepEqual(
-      lefts,
-      [...lefts].sort((a, b) => a - b),
-    );
-  }
   await assertLeftToRight(shown(page, 'reading-row'), ['5.02 °C', 'נזרק', 'not rechecked']);
   await shown(page, 'reading-row').click();
   await assertLeftToRight(page.getByText(/2027.*, 12:00/), ['2027', 'בינו', '16', '12:00']);

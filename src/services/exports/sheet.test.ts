@@ -164,6 +164,36 @@ test('the heading counts the fails that still need an action, of readings and of
   assert.match(textOf(await kitchen.print('sheet')), / · 2 fails still open · /);
 });
 
+test('a recheck that was typed in or is in doubt says so on a line of its own', async () => {
+  const kitchen = await openKitchen(fridgesAt('07:00'));
+  const fail = async (label: string) => (await kitchen.read(label, at('07:02'), { value: 9000 })).id;
+  await kitchen.read('Walk-in', at('10:00'), { about: await fail('Walk-in'), source: 'manual' });
+  await kitchen.read('Line fridge', at('11:00'), { about: await fail('Line fridge'), doubts: ['unstable'] });
+  const [typed, doubted] = rowsUnder('Other readings', await kitchen.print('sheet', ONLY_TODAY));
+  assert.ok(typed!.includes('Manual'));
+  assert.match(doubted!.at(-1)!, /\[Stored before stable\]$/);
+});
+
+test('a cell leads to its answer, tells users of the same initials apart, and marks a removed item', async () => {
+  const kitchen = await openKitchen(fridgesAt('07:00'));
+  await kitchen.read('Walk-in', at('07:00'), { answer: 'top shelf' });
+  await kitchen.read('Line fridge', at('07:01'), { userName: 'Evening shift' });
+  await kitchen.edit(at('08:55'), changing('Fish fridge', { active: false }));
+  const html = await kitchen.print('sheet', ONLY_TODAY);
+  assert.deepEqual(
+    gridPieces(html).map(({ small }) => small),
+    ['07:00 ES #1', '07:01 ES2', 'rem.'],
+  );
+  assert.equal(rowsUnder('Notes', html)[0]![2], 'Walk-in: top shelf');
+});
+
+test('closing early hides none of that day’s readings', async () => {
+  const kitchen = await openKitchen();
+  await kitchen.read('Whole milk', at('07:00'), { value: 9000 });
+  await kitchen.say('closed', at('09:00'), { day: TODAY });
+  assert.deepEqual(cells(await kitchen.print('sheet'), 'Whole milk'), ['Wed 6 Jan : [9.0] 07:00 #1']);
+});
+
 test('a reading after midnight is in the evening’s cell, and still on a sheet that begins with its own date', async () => {
   const kitchen = await openKitchen(fridgesAt('23:30'));
   await kitchen.read('Walk-in', at('00:20'));

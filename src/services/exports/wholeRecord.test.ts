@@ -278,6 +278,9 @@ test('both prints show a sign-off, and that its day has changed since', async ()
   assert.deepEqual(rowsUnder('Signed off', await kitchen.print('sheet')), [
     ['Not signed off', changed, 'Not signed off'],
   ]);
+
+  await kitchen.read(MILK, at('11:00'));
+  assert.deepEqual(rowsUnder('Signed off', await kitchen.print('list', { fromDay: TODAY })), []);
 });
 
 test('an unfinished restore is said in every file, the mail and each print, until it ends', async () => {
