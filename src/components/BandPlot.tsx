@@ -13,8 +13,16 @@ const DOTS = [
 /** Kept free at both sides, so that a dot at either end is whole. */
 export const PLOT_MARGIN = 8;
 
+interface BandPlotProps {
+  plot: Plot;
+  width: number;
+  height: number;
+  /** No line, which would claim that the values in between were like these. */
+  dotsOnly?: boolean;
+}
+
 /** A line of temperatures over their safe band. */
-export function BandPlot({ plot, width, height }: { plot: Plot; width: number; height: number }) {
+export function BandPlot({ plot, width, height, dotsOnly }: BandPlotProps) {
   const xOf = (x: number) => PLOT_MARGIN + x * (width - 2 * PLOT_MARGIN);
   const edgeOf = (x: number) => (x <= 0 ? 0 : x >= 1 ? width : xOf(x));
   const place = ({ x, y }: PlotPoint) => `${xOf(x).toFixed(1)},${(y * height).toFixed(1)}`;
@@ -31,14 +39,17 @@ export function BandPlot({ plot, width, height }: { plot: Plot; width: number; h
           fill={COLORS.goodGround}
         />
       ))}
-      <Polyline
-        points={plot.points.map(place).join(' ')}
-        fill="none"
-        stroke={COLORS.ink}
-        strokeWidth={1.5}
-        strokeLinejoin="round"
-        strokeLinecap="round"
-      />
+      {!dotsOnly && (
+        <Polyline
+          testID="plot-line"
+          points={plot.points.map(place).join(' ')}
+          fill="none"
+          stroke={COLORS.ink}
+          strokeWidth={1.5}
+          strokeLinejoin="round"
+          strokeLinecap="round"
+        />
+      )}
       {DOTS.map(({ dot, size, color }) => {
         // The round ends of tiny strokes: a year's fails are one native view, not hundreds.
         const strokes = plot.points.flatMap((point) => (point.dot === dot ? `M${place(point)}h0.01` : []));

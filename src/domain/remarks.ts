@@ -25,12 +25,17 @@ export const doubtWords = (doubts: readonly string[] = []) =>
 /** "Late shift, 6 Jan 16:04", by the signer's own clock. It goes into the CSV, so no phone's style may change it. */
 export function signature(entry: Pick<Entry, 'by' | 'instant' | 'offsetMin'>): string {
   const [, day, month, , time = ''] = new Date(wallClockMs(entry)).toUTCString().split(' ');
-  return [entry.by && isolated(entry.by), `${Number(day)} ${month} ${time.slice(0, 5)}`].filter(Boolean).join(', ');
+  return [entry.by && isolated(entry.by), `${Number(day)} ${month} ${time.slice(0, 5)}`]
+    .filter(Boolean)
+    .join(', ');
 }
 
 /** What was noted at the time, then each later note with who added it and when. */
 export const wholeNote = ({ note, amendments }: Pick<StoredReading, 'note' | 'amendments'>) =>
-  joinNote(note && isolated(note), ...laterNotes(amendments).map((later) => `${isolated(later.text)} (${signature(later)})`));
+  joinNote(
+    note && isolated(note),
+    ...laterNotes(amendments).map((later) => `${isolated(later.text)} (${signature(later)})`),
+  );
 
 /** "Deleted: Duplicate (Late shift, 6 Jan 16:04)". One that is unsigned has no time of its own either. */
 export const describeDeletion = (deletion: Pick<Deletion, 'reason' | 'by' | 'instant' | 'offsetMin'>) =>

@@ -1,6 +1,12 @@
 import type { Database, Sql } from '../db/database';
 import { withFails } from '../db/listedReadings';
-import { instantsChangedAfter, journalMark, readingsAt, regroupedAfter, type JournalMark } from '../db/readingChanges';
+import {
+  instantsChangedAfter,
+  journalMark,
+  readingsAt,
+  regroupedAfter,
+  type JournalMark,
+} from '../db/readingChanges';
 import { pageOfReadings } from '../db/readings';
 import { countsByDay } from '../db/tallies';
 import { extremesOf } from '../domain/plot';
@@ -40,7 +46,11 @@ export function createReadingFeed(db: Database, filter: ReadingFilter) {
     return { readings: [...before, ...page], through: page[size - 1] ?? null, mark };
   }
 
-  async function patched(sql: Sql, { readings, through, mark: since }: Loaded, mark: JournalMark): Promise<Loaded> {
+  async function patched(
+    sql: Sql,
+    { readings, through, mark: since }: Loaded,
+    mark: JournalMark,
+  ): Promise<Loaded> {
     const changed = new Set(await instantsChangedAfter(sql, since.seq));
     const fresh = await withFails(sql, await readingsAt(sql, filter, [...changed]));
     return {

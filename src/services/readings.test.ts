@@ -146,7 +146,9 @@ test("an open list shows the phone's own copy of a reading, once that follows a 
   const feed = readings.feed(all);
   const ends = async () => (await feed.read()).readings.map(({ fail }) => fail?.end);
   assert.deepEqual(await ends(), [undefined, 'noAction']);
-  await core.db.transaction((tx) => addEntries(tx, [{ ...plain, phoneId: randomUUID(), about: stored[0]!.id }]));
+  await core.db.transaction((tx) =>
+    addEntries(tx, [{ ...plain, phoneId: randomUUID(), about: stored[0]!.id }]),
+  );
   assert.deepEqual(await ends(), ['passed', 'passed']);
 });
 

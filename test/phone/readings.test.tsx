@@ -135,6 +135,19 @@ test("one item's history has its own rows, day headings and a chart that a scree
   );
 });
 
+test('a chart of failed readings only draws no line over the passes between them', async () => {
+  await viewReadings({ value: 9000 }, { instant: NOON - 1000 }, { value: 8000, instant: NOON - 2000 });
+  await tap('All items');
+  await choose('radio', 'Whole milk');
+  const layOut = () =>
+    fireEvent(screen.getByTestId('chart-plot'), 'layout', { nativeEvent: { layout: { width: 300 } } });
+  await layOut();
+  expect(screen.getByTestId('plot-line')).toBeOnTheScreen();
+  await choose('checkbox', 'Failed only');
+  await layOut();
+  expect(screen.queryByTestId('plot-line')).toBeNull();
+});
+
 test('labels that shorten alike are told apart on a second line', async () => {
   await viewReadings({ label: 'Line fridge 1' }, { label: 'Line fridge 2' }, { label: 'Delivery, chilled' });
   expect(rows()[0]).toHaveTextContent(/^Delivery, ch….*°C$/);

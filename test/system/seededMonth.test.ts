@@ -183,7 +183,9 @@ test('the sheets give each reading one place, each miss a dash and each fail a l
   assertSame(shown(numbered.map((row) => row.slice(1))), listed(kept.filter(fails)));
 
   assertSame(
-    numbered.flatMap((row) => row.at(-1)!.match(/\S+ °C at \d\d:\d\d(?= \(recheck passed\)$)/) ?? []).map((recheck) => [recheck]),
+    numbered
+      .flatMap((row) => row.at(-1)!.match(/\S+ °C at \d\d:\d\d(?= \(recheck passed\)$)/) ?? [])
+      .map((recheck) => [recheck]),
     kept
       .filter(({ about }) => about)
       .map(({ value, instant }) => [`${degrees(value)} °C at ${timeOf(instant)}`]),

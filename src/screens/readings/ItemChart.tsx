@@ -80,7 +80,9 @@ export function ItemChart({ filter }: { filter: ReadingFilter }) {
           onResponderRelease={onTap}
         >
           <View className="absolute">
-            {width > 0 && <BandPlot plot={chart} width={width} height={height} />}
+            {width > 0 && (
+              <BandPlot plot={chart} width={width} height={height} dotsOnly={filter.failedOnly} />
+            )}
           </View>
           {width > 0 &&
             chart.dates.map(({ at, text }) => (

@@ -105,7 +105,10 @@ test('a recheck outside any check is on its fail’s line, and listed too where 
   const other = await kitchen.read('Line fridge', at('07:03'), { value: 9000 });
   await kitchen.read('Line fridge', at('15:00'), { about: other.id, userName: 'Late shift' });
   const html = await kitchen.print('sheet', ONLY_TODAY);
-  assert.match(rowsUnder('Fails and what was done', html)[0]!.at(-1)!, /3\.6 °C at 11:00 \(recheck passed\)$/);
+  assert.match(
+    rowsUnder('Fails and what was done', html)[0]!.at(-1)!,
+    /3\.6 °C at 11:00 \(recheck passed\)$/,
+  );
   assert.deepEqual(
     rowsUnder('Other readings', html).map((row) => [row[0], row.at(-1)]),
     [
@@ -152,7 +155,8 @@ test('a renamed item’s new row says what it was called', async () => {
 
 test('the heading counts the fails that still need an action, of readings and of cooling', async () => {
   const kitchen = await openKitchen();
-  const fail = (time: string, note?: string) => kitchen.read('Whole milk', at(time), { value: 9000, note: note ?? null });
+  const fail = (time: string, note?: string) =>
+    kitchen.read('Whole milk', at(time), { value: 9000, note: note ?? null });
   await kitchen.read('Whole milk', at('07:30'), { about: (await fail('07:00')).id });
   await kitchen.say('noRecheck', at('08:01'), { about: (await fail('08:00', 'Discarded')).id });
   const settled = await kitchen.print('sheet');

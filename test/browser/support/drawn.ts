@@ -20,5 +20,8 @@ export const boxesOf = (element: Locator, pieces: string[]) =>
 
 export async function assertLeftToRight(element: Locator, pieces: string[]) {
   const lefts = (await boxesOf(element, pieces)).map(({ left }) => left);
-  assert.deepEqual(lefts, [...lefts].sort((a, b) => a - b));
+  assert.deepEqual(
+    lefts,
+    [...lefts].sort((a, b) => a - b),
+  );
 }

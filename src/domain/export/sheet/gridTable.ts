@@ -163,7 +163,8 @@ function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting:
     columns.map((column, at) => piecesOf(cells.get(column), names[at]!.length > 1, setting)),
   );
 
-  if (timed && pieces.flat().some(({ length }) => length === 0)) marks.mark('Blank:', 'not owed, or still to do');
+  if (timed && pieces.flat().some(({ length }) => length === 0))
+    marks.mark('Blank:', 'not owed, or still to do');
 
   const fullest = timed
     ? 1

@@ -116,7 +116,10 @@ export function placeReadings({ days, strays }: Week, items: readonly FoodItem[]
   const placeOf = ({ itemId }: GridRow) => listed.get(itemId)?.place ?? items.length;
   const inOrder = (drafts: Map<string, Draft>): Grid[] =>
     [...drafts.values()]
-      .map((grid) => ({ ...grid, rows: [...grid.rows.values()].sort((a, b) => placeOf(a) - placeOf(b)).map(withFormerLabel) }))
+      .map((grid) => ({
+        ...grid,
+        rows: [...grid.rows.values()].sort((a, b) => placeOf(a) - placeOf(b)).map(withFormerLabel),
+      }))
       .sort((a, b) => placeOf(a.rows[0]!) - placeOf(b.rows[0]!));
   return { grids: [...inOrder(timed), ...inOrder(untimed)], others: others.sort(byTime) };
 }
