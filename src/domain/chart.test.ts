@@ -73,3 +73,13 @@ test('a tap midway between a pass and a fail opens the fail', () => {
   const chart = chartOf(daily({ value: 5000 }, { value: 5001 }), {}, display, 4)!;
   assert.equal(readingAt(chart, { x: 19, y: chart.points[0]!.y * 100 }, { width: 40, height: 100 }), '1');
 });
+
+test('dates never crowd each other, however wide the chart', () => {
+  holds(
+    fc.property(fc.integer({ min: 8, max: 60 }), fc.integer({ min: 1, max: 14 }), (days, most) => {
+      const { dates } = chartOf(daily({}), { fromDay: TODAY - days + 1, toDay: TODAY }, display, most)!;
+      assert.ok(dates.length > 0);
+      dates.slice(1).forEach(({ at }, n) => assert.ok(at - dates[n]!.at > 0.89 / most));
+    }),
+  );
+});

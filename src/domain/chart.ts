@@ -26,10 +26,12 @@ export interface Chart extends Plot {
 /** Past this many, a dot on each pass would only thicken the line. */
 const MOST_DOTTED = 62;
 const CLOSEST_TICKS = 0.17;
+/** A date can do with this share of its room, which lets a phone show a month by weeks. */
+const TIGHTEST_DATES = 0.9;
 
 const sameLimits = (a: Charted, b: Charted) => a.low === b.low && a.high === b.high;
 
-/** At most `most` of them. A day's name stands in the middle of that day. */
+/** About `most` of them, or fewer. A day's name stands in the middle of that day. */
 function dateTicks(from: Day, days: number, most: number, display: Display): Tick[] {
   if (days === 1) {
     const hours = most < 3 ? [12] : [6, 12, 18];
@@ -44,8 +46,8 @@ function dateTicks(from: Day, days: number, most: number, display: Display): Tic
       : days <= 365
         ? [display.dayAndMonth, most]
         : [display.day, most - 1];
-  const count = Math.max(1, Math.min(days, room));
-  const step = Math.floor(days / count);
+  const step = Math.ceil((TIGHTEST_DATES * days) / Math.max(1, room));
+  const count = Math.floor(days / step);
   const first = Math.floor((days - 1 - step * (count - 1)) / 2);
   return Array.from({ length: count }, (_, n) => first + n * step).map((n) => ({
     at: (n + 0.5) / days,
