@@ -27,6 +27,11 @@ test('a new recipient must have a deliverable form, and a stored one need not', 
     assert.match(recipientField.safeParse(address).error?.issues[0]?.message ?? '', /like name@example.com/);
     assert.equal(emailField.parse(address), address);
   }
-  for (const address of ['f&b@hotel.example', "o'neill+qa@example.co.uk", 'josé@bücher.example'])
+  for (const address of [
+    'f&b@hotel.example',
+    "o'neill+qa@example.co.uk",
+    'josé@bücher.example',
+    'qa@example.xn--p1ai',
+  ])
     assert.equal(recipientField.parse(address), address);
 });

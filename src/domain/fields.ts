@@ -47,6 +47,8 @@ const deliverable = z.email({ pattern: z.regexes.rfc5322Email });
 
 /** An address as it is first entered. The library knows only Latin letters, and a domain may have any. */
 export const recipientField = emailField.refine(
-  (address) => deliverable.safeParse(address.replace(/[\p{L}\p{M}]/gu, 'a')).success,
+  (address) =>
+    deliverable.safeParse(address.replace(/\.xn--[a-z\d-]+$/i, '.example').replace(/[\p{L}\p{M}]/gu, 'a'))
+      .success,
   ADDRESS_FAULT,
 );

@@ -10,16 +10,17 @@ export const useRemindable = () => useStored(['profiles'], ['remindable'], useSe
 export const useReminderAccess = () => useStore(useServices().reminders.store, ({ access }) => access);
 
 /** Plans reminders, and opens the task of each that is tapped. Call it once, in a screen that is always mounted. */
-export function useReminders() {
+export function useReminders(sheetOpen: boolean) {
   const { reminders, measuring } = useServices();
   const navigation = useNavigation();
   const errand = useStore(reminders.store, ({ opened }) => opened);
   const inStack = (screen: string) => (state: { routes: { name: string }[] }) =>
     state.routes.some(({ name }) => name === screen);
   const measureOpen = useNavigationState(inStack('Measure'));
-  // The task waits for a reading under way, and for an editor that would lose its typing.
+  // The task waits for a reading under way, and for an editor or a sheet that would lose its typing.
   const editing = useNavigationState(inStack('ProfileEditor'));
-  const waits = useStore(measuring.capture.store, ({ flow }) => !!errand && flow.step !== 'idle') || editing;
+  const storing = useStore(measuring.capture.store, ({ flow }) => !!errand && flow.step !== 'idle');
+  const waits = storing || editing || sheetOpen;
 
   useEffect(() => reminders.start(), [reminders]);
   useEffect(() => {

@@ -2,12 +2,12 @@ import { act, screen } from '@testing-library/react-native';
 
 import { insertEntries } from '../../src/db/entries';
 import { stampOf } from '../../src/domain/time';
-import { aProfile, NOON } from '../support/builders';
+import { aProfile, aReading, NOON } from '../support/builders';
 import { aBatchStart, aCoolingItem } from '../support/cooling';
 import { aGroup, inGroup } from '../support/dayFacts';
 import { notifications } from './__mocks__/expo-notifications';
 import { records } from './__mocks__/expo-sqlite';
-import { chooseUser, elapse, enterManually, launchApp, press, seed, tap } from './support/app';
+import { chooseUser, elapse, enterManually, launchApp, openProfile, press, seed, tap } from './support/app';
 
 beforeEach(notifications.reset);
 
@@ -87,6 +87,19 @@ test.each([
   await insertEntries(records.sql, [aBatchStart(profile.id, stampOf(new Date(NOON)))]);
   await start();
   expect(pending().map(({ trigger }) => (trigger.date - NOON) / MINUTE)).toEqual([60, 100, 120]);
+});
+
+test('a tap waits for a sheet that is being typed in', async () => {
+  const profile = timedKitchen();
+  await seed(profile, [aReading(profile)]);
+  await start();
+  await openProfile();
+  await tap('View Readings');
+  await press(screen.getAllByTestId('reading-row').at(-1)!);
+  await tap('Add note');
+  act(() => notifications.tap(pending()[0]!));
+  await elapse(1000);
+  expect(screen.getByText('Save note')).toBeOnTheScreen();
 });
 
 test('refused, the app works and says so in Settings; and a profile can be turned off', async () => {

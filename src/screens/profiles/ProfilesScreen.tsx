@@ -11,11 +11,11 @@ import { Pending } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
 import { useOpenedChecklists } from '../../hooks/useOpenedChecklists';
 import { useProfiles } from '../../hooks/useProfiles';
-import { useReminders } from '../../hooks/useReminders';
 import { useServices } from '../../hooks/useServices';
 import { BackupNotices } from '../backup/BackupNotices';
 import { OnlyCopyNotice } from '../backupFile/OnlyCopyNotice';
 import { ProfileCard } from './ProfileCard';
+import { Reminders } from './Reminders';
 
 const PRACTICE = 'Try the practice probe';
 
@@ -23,7 +23,6 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
   const services = useServices();
   const profiles = useProfiles();
   useOpenedChecklists();
-  useReminders();
 
   const measure = (profileId: string) => navigation.navigate('Measure', { profileId });
   const practise = useMutation({ mutationFn: () => services.profiles.openPractice(), onSuccess: measure });
@@ -46,6 +45,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
         </ButtonRow>
       }
     >
+      <Reminders />
       <BackupNotices />
       {practise.error && (
         <Notice look="alarm" text="Could not start practice" detail={practise.error.message} />
