@@ -180,6 +180,20 @@ test('saving a profile as it was opened leaves a change that arrived meanwhile',
   assert.deepEqual([items[0]!.high, notes, location], [3000, [], 'Bar']);
 });
 
+test('saving a profile that was joined to another while it was open changes only what was touched', async () => {
+  const other = aProfile({ items: chilledItems(['Milk', 'Oysters']) });
+  const own = aProfile({ items: chilledItems(['Milk']).map((item) => ({ ...item, high: 8000 })) });
+  const phone = await aPhone(other, own);
+  const opened = (await loadProfile(phone.sql, own.id))!;
+  await phone.journal.join(own.id, other.id);
+  await phone.save({ ...opened, location: 'Bar', updatedAt: NOON + 1 });
+  const { items, location } = (await loadProfile(phone.sql, own.id))!;
+  assert.deepEqual(
+    [location, ...items.map(({ label, high, active }) => `${label} ${high} ${active}`).sort()],
+    ['Bar', 'Milk 5000 true', 'Oysters 5000 true'],
+  );
+});
+
 test("a second kitchen of one name has a suffix that is this phone's alone", async () => {
   const [first, second] = [aProfile(), aProfile({ location: 'Bar' })];
   const [phone, other] = [await aPhone(first, second, aProfile({ practice: true })), await aPhone()];

@@ -6,11 +6,17 @@ import type { Sql, Transaction } from './database';
 import { profileKey, wordKey } from './keys';
 import { keepWords } from './readingRows';
 
-/** In the order in which they came to this phone. */
+/**
+ * In the order in which they became this profile's on this phone, so the first `revision` of them are always those
+ * that it was opened with. Another profile's edits count from its join.
+ */
 export async function editsOf(sql: Sql, profileId: string): Promise<Edit[]> {
   const rows = await sql.getAllAsync<{ body: string }>(
-    `SELECT body FROM entries WHERE profile = ${profileKey()} AND kind = 'edit' ORDER BY +seq`,
-    [profileId],
+    `SELECT body FROM entries AS edit WHERE profile = ${profileKey()} AND kind = 'edit'
+     ORDER BY max(seq, coalesce((
+       SELECT min(+seq) FROM entries WHERE profile = edit.profile AND kind = 'join'
+         AND nullif(edit.body ->> 'profileId', ?) IN (body ->> 'profileId', body ->> 'other')), 0)), +seq`,
+    [profileId, profileId],
   );
   return ofKind(
     editEntry,

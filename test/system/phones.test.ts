@@ -18,6 +18,11 @@ import { bringInStep, CUT, openAccount, type Link } from '../support/phones';
 const NOTHING = { readings: 0, others: 0 };
 const direct: Link = (_, send) => send();
 
+const cutAfterFirstReadings =
+  (phone: Phone): Link =>
+  async (_, send) =>
+    (await phone.profiles()).some(({ readingCount }) => readingCount > 0) ? Promise.reject(CUT) : send();
+
 const aKitchen = () =>
   aProfile({
     items: chilledItems(['Milk', 'Ham']).map((item) => ({ ...item, high: 8000 })),
@@ -150,9 +155,7 @@ test('a restore that is cut off has the latest limits, says that it is unfinishe
   await a.idle();
   const phone = await account.newPhone();
   await phone.signIn();
-  let pages = 0;
-  phone.link.through = (method, send) =>
-    method === 'fetchNews' && ++pages > 3 ? Promise.reject(CUT) : send();
+  phone.link.through = cutAfterFirstReadings(phone);
   await phone.restoreAll();
   const state = async () =>
     (await phone.profiles()).map(({ name, readingCount, restoring }) => [name, readingCount, restoring]);
@@ -231,6 +234,26 @@ test('"Same kitchen" makes one profile on every phone, and the old file loosens 
     [3],
   );
   assert.deepEqual(await limitNewsOn(c, id), ['Milk: 0.0 to 5.0 °C, in place of 0.0 to 8.0 °C']);
+});
+
+test('a join that is cut off has the latest limits, not those that the kitchen had a year ago', async (t) => {
+  const { account, id, profile, a } = await twoPhones(t, 0);
+  await a.edit(id, (opened) => withMilk(opened, { high: 9000 }));
+  await a.store(...Array.from({ length: 600 }, () => aReading(profile)));
+  await a.edit(id, (opened) => withMilk(opened, { high: 5000 }));
+  await a.idle();
+  const c = await account.newPhone();
+  const imported = aKitchen();
+  await c.db.transaction((tx) => saveProfile(tx, imported, { fromFile: true }));
+  await c.signIn();
+  await c.idle();
+  c.link.through = cutAfterFirstReadings(c);
+  await c.backup.answerNamesake(c.status().namesakes[0]!, true);
+  await c.backup.backUpNow();
+
+  const [{ restoring, readingCount }] = (await c.profiles()) as [ListedProfile];
+  assert.deepEqual([restoring, readingCount > 0], [true, true]);
+  assert.deepEqual(await itemsOn(c, imported.id), ['Milk 5', 'Ham 8']);
 });
 
 test('"Keep apart" is asked of no phone again, and the second kitchen gets a suffix where both are', async (t) => {

@@ -1,27 +1,30 @@
-import { describeLimits, type Limits } from '../limits';
-import { activeOnly, type Profile } from '../profile';
+import { describeCoolingRule } from '../checklist/cooling';
+import { describeLimits } from '../limits';
+import { activeOnly, type FoodItem, type Profile } from '../profile';
 import type { Unit } from '../temperature';
+import { sameValue } from './register';
 
+/** An item whose limits or cooling rule have changed. */
 export interface LimitChange {
-  itemId: string;
-  label: string;
-  from: Limits;
-  to: Limits;
+  item: FoodItem;
+  was: FoodItem;
 }
 
-/** The items of both versions whose limits differ. An item may have come to go by another phone's id. */
-export const limitChanges = (before: Profile, after: Profile): LimitChange[] =>
-  activeOnly(before.items).flatMap(({ id, low, high }) => {
-    const item = activeOnly(after.items).find((one) => one.id === (after.sameAs?.[id] ?? id));
-    if (!item || (item.low === low && item.high === high)) return [];
-    return {
-      itemId: item.id,
-      label: item.label,
-      from: { low, high },
-      to: { low: item.low, high: item.high },
-    };
+const ruleOf = ({ low, high, cooling }: FoodItem) => ({ low, high, cooling });
+
+/** Of the items that `after` measures. One may have come to go by another phone's id. */
+export function limitChanges(before: Profile, after: Profile): LimitChange[] {
+  // Inactive ones come last, and must not stand for an active one that they have become one with.
+  const earlier = new Map([...before.items].reverse().map((was) => [after.sameAs?.[was.id] ?? was.id, was]));
+  return activeOnly(after.items).flatMap((item) => {
+    const was = earlier.get(item.id);
+    return was && !sameValue(ruleOf(was), ruleOf(item)) ? { item, was } : [];
   });
+}
+
+const describeRule = (item: FoodItem, unit: Unit) =>
+  item.cooling ? `cooling ${describeCoolingRule(item.cooling, unit)}` : describeLimits(item, unit);
 
 /** "Whole milk: 0.0 to 5.0 °C, in place of 0.0 to 8.0 °C" */
-export const describeLimitChange = ({ label, from, to }: LimitChange, unit: Unit) =>
-  `${label}: ${describeLimits(to, unit)}, in place of ${describeLimits(from, unit)}`;
+export const describeLimitChange = ({ item, was }: { item: FoodItem; was?: FoodItem }, unit: Unit) =>
+  `${item.label}: ${describeRule(item, unit)}${was ? `, in place of ${describeRule(was, unit)}` : ''}`;

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import { aProfile, NOON } from '../../../test/support/builders';
 import { createRandom } from '../../../test/support/random';
-import { activeOnly, type FoodItem, type Profile } from '../profile';
+import { activeOnly, type Cooling, type FoodItem, type Profile } from '../profile';
 import type { Edit } from './edit';
 import { editFor } from './editFor';
 import { projectProfile, projectVersions } from './project';
@@ -114,6 +114,28 @@ test('of two cooling rules in conflict the shorter holds, and it ends at the hig
   a.set(1, 'Ham', { cooling: { stages: [{ to: 8000, minutes: 90 }] } });
   b.set(2, 'Ham', { high: 5000, cooling: { stages: [{ to: 5000, minutes: 240 }] } });
   assert.deepEqual(together(a, b).profile().items[1]!.cooling, { stages: [{ to: 5000, minutes: 90 }] });
+});
+
+test("a conflict of cooling rules loosens neither phone's start, first stage or total time", () => {
+  const rule = (from: number, first: number, total: number) => ({
+    from,
+    stages: [
+      { to: 21_000, minutes: first },
+      { to: 8000, minutes: total },
+    ],
+  });
+  const merged = (ours: Cooling | undefined, theirs: Cooling | undefined) => {
+    const seen = aPhone(kitchen.id, created).set(1, 'Ham', { cooling: rule(57_000, 120, 360) }).edits;
+    const [a, b] = [aPhone(kitchen.id, seen), aPhone(kitchen.id, seen)];
+    a.set(2, 'Ham', { cooling: ours });
+    b.set(3, 'Ham', { cooling: theirs });
+    return together(a, b).profile().items[1]!.cooling;
+  };
+  const within = (minutes: number) => ({ stages: [{ to: 8000, minutes }] });
+  assert.deepEqual(merged(rule(63_000, 60, 360), rule(57_000, 120, 300)), rule(63_000, 60, 300));
+  assert.deepEqual(merged(rule(57_000, 90, 360), within(240)), rule(57_000, 90, 240));
+  assert.deepEqual(merged(rule(57_000, 100, 360), within(90)), { from: 57_000, ...within(90) });
+  assert.deepEqual(merged(within(400), undefined), within(400));
 });
 
 test('what was removed does not come back when another phone edits it', () => {

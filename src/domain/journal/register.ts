@@ -36,15 +36,29 @@ function tighterLimits(one: Limits, favourite: Limits): Limits {
   return low < high ? { low, high } : favourite;
 }
 
-const minutesAllowed = (rule: Cooling | null) => rule?.stages.at(-1)?.minutes ?? Infinity;
+/** Whatever passes this passes both. A rule holds over none. */
+function tighterCooling(one: Cooling | null, other: Cooling | null): Cooling | null {
+  if (!one || !other) return one ?? other;
+  const tightest = (stages: Cooling['stages']) => ({
+    to: Math.min(...stages.map(({ to }) => to)),
+    minutes: Math.min(...stages.map(({ minutes }) => minutes)),
+  });
+  const last = tightest([one, other].map(({ stages }) => stages.at(-1)!));
+  const earlier = [one, other]
+    .flatMap(({ stages }) => stages.slice(0, -1))
+    .filter(({ minutes }) => minutes < last.minutes);
+  const starts = [one, other].flatMap(({ from }) => from ?? []);
+  return {
+    ...(starts.length > 0 && { from: Math.max(...starts) }),
+    stages: earlier.length > 0 ? [tightest(earlier), last] : [last],
+  };
+}
 
 /** The later edit wins, but a limit never loosens by accident. Versions come oldest first. */
 export function settle(field: string, versions: readonly Version[]): unknown {
   const values = rivals(versions);
   if (values.length < 2) return values[0];
   if (field === 'limits') return (values as Limits[]).reduceRight((kept, one) => tighterLimits(one, kept));
-  if (field !== 'cooling') return values.at(-1);
-  return (values as (Cooling | null)[]).reduceRight((kept, one) =>
-    minutesAllowed(one) < minutesAllowed(kept) ? one : kept,
-  );
+  if (field === 'cooling') return (values as (Cooling | null)[]).reduce(tighterCooling);
+  return values.at(-1);
 }

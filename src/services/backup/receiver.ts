@@ -33,18 +33,31 @@ type Page = Pick<News['profiles'][number], 'id' | 'cursor' | 'entries'>;
 const readable = ({ id, entries }: Page) =>
   entries.filter((entry): entry is Entry => anyEntry.safeParse(entry).data?.profileId === id);
 
-/** Adds entries that the server keeps. A profile's id that is new to the phone has a stream to be restored. */
-export async function keepFetched(tx: Transaction, entries: Entry[], known: Stream[]): Promise<Topic[]> {
-  // Most of what comes back is what this phone sent.
-  const added = await addEntries(tx, await withoutHeld(tx, entries));
-  await confirmKept(tx, entries);
-  if (added.others === 0) return added.readings > 0 ? ['record'] : [];
+/** A profile's id that is new to the phone has a stream to be restored. */
+async function restoreNewStreams(tx: Transaction, known: Stream[]) {
   const ids = (await listStreams(tx)).map(({ id }) => id);
   await setRestoring(
     tx,
     ids.filter((id) => !known.some((stream) => stream.id === id)),
     true,
   );
+}
+
+/** Adds entries that the server gave ahead of the cursor. */
+async function keepLists(tx: Transaction, entries: Entry[], known: Stream[]) {
+  const before = await lastSeq(tx);
+  await addEntries(tx, entries);
+  await markSyncedAfter(tx, before);
+  await restoreNewStreams(tx, known);
+}
+
+/** Adds entries that the server keeps. */
+export async function keepFetched(tx: Transaction, entries: Entry[], known: Stream[]): Promise<Topic[]> {
+  // Most of what comes back is what this phone sent.
+  const added = await addEntries(tx, await withoutHeld(tx, entries));
+  await confirmKept(tx, entries);
+  if (added.others === 0) return added.readings > 0 ? ['record'] : [];
+  await restoreNewStreams(tx, known);
   return entries.some(({ kind }) => kind === 'edit' || kind === 'join') ? ['profiles', 'record'] : ['record'];
 }
 
@@ -123,10 +136,37 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
     announce('profiles');
   }
 
+  /** Every edit of these streams. A server with only the plain routes has none. */
+  async function fetchLists(ids: string[]): Promise<Entry[]> {
+    const entries: Entry[] = [];
+    for (const id of ids) {
+      for (let cursor: string | null = null, more = true; more;) {
+        const news: News | null = await ask([{ id, cursor }], true);
+        const page = news?.profiles[0];
+        entries.push(...(page ? readable(page) : []));
+        [cursor, more] = [page?.cursor ?? null, !!page];
+      }
+    }
+    return entries;
+  }
+
+  /** A stream that a join brought is read oldest first, which alone would put last year's limits in force a while. */
+  async function fetchListsAhead(streams: Stream[]) {
+    for (const { id } of streams.filter(({ restoring, cursor }) => restoring && cursor === null)) {
+      const entries = await fetchLists([id]);
+      await session.write(async (tx) => {
+        const known = await listStreams(tx);
+        if (known.some((stream) => stream.id === id)) await keepLists(tx, entries, known);
+      });
+      announce('profiles', 'record');
+    }
+  }
+
   /** Whether there may be more. */
   async function fetchPage(): Promise<boolean> {
     const streams = await finishResending();
     if (streams.length === 0) return false;
+    await fetchListsAhead(streams);
     const news = (await ask(streams)) ?? (await fetchPlainly(streams));
     const lost = news.profiles.filter((page) => page.lost).map(({ id }) => id);
     if (lost.length > 0) {
@@ -138,20 +178,6 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
     if (news.more || lost.length > 0) return true;
     await endRestore(streams);
     return (await core.db.run(listStreams)).some(({ id }) => !streams.some((asked) => asked.id === id));
-  }
-
-  /** A server with only the plain routes has no edits, and the profile that it lists stands for them. */
-  async function fetchLists(profile: BackedUpProfile): Promise<Entry[]> {
-    const entries: Entry[] = [];
-    for (const id of idsOf(profile)) {
-      for (let cursor: string | null = null, more = true; more;) {
-        const news: News | null = await ask([{ id, cursor }], true);
-        const page = news?.profiles[0];
-        entries.push(...(page ? readable(page) : []));
-        [cursor, more] = [page?.cursor ?? null, !!page];
-      }
-    }
-    return entries.length > 0 ? entries : [editOfDocument(profileFromWire(profile))];
   }
 
   return {
@@ -172,11 +198,10 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
      * fetches the rest, however often it is cut off.
      */
     async beginRestore(profile: BackedUpProfile) {
-      const entries = await fetchLists(profile);
+      const edits = await fetchLists(idsOf(profile));
+      const entries = edits.length > 0 ? edits : [editOfDocument(profileFromWire(profile))];
       await session.write(async (tx) => {
-        const before = await lastSeq(tx);
-        await addEntries(tx, entries);
-        await markSyncedAfter(tx, before);
+        await keepLists(tx, entries, await listStreams(tx));
         await markPosted(tx, profile.id);
         await setRestoring(tx, idsOf(profile), true);
       });

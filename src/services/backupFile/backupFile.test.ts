@@ -15,6 +15,7 @@ import { loadProfile, saveProfile } from '../../db/wholeProfiles';
 import type { Profile } from '../../domain/profile';
 import { wholeNote } from '../../domain/remarks';
 import { DAY_MS } from '../../domain/time';
+import { describeLimitChange } from '../../domain/journal/limitChanges';
 import { saveFile } from './save';
 
 async function aPhone(options?: { recordsAreKept: boolean }) {
@@ -116,11 +117,28 @@ test('the preview gives the counts, deletions and changes of limits, and changes
     [[readings[0]!.id, 'Late shift']],
   );
   assert.deepEqual(
-    shown.limitChanges.map(({ label, from, to }) => [label, from.high, to.high]),
+    shown.limitChanges.map(({ was, item }) => [item.label, was.high, item.high]),
     [['Whole milk', 5000, 8000]],
   );
   assert.deepEqual([shown.addsTo, shown.lookalike], [['Harbour Kitchen'], undefined]);
   assert.deepEqual(await b.entries(kitchen.id), before);
+});
+
+test('the preview names a cooling rule that the file would change', async () => {
+  const { a, b, kitchen } = await twoPhones();
+  async function fileWithCooling(minutes: number) {
+    const opened = (await loadProfile(a.core.sql, kitchen.id))!;
+    const [first, ...others] = opened.items;
+    const cooling = { stages: [{ to: first!.high, minutes }] };
+    await a.keep({ ...opened, items: [{ ...first!, cooling }, ...others], updatedAt: NOON + minutes });
+    return a.save([kitchen.id]);
+  }
+  await b.restore(await fileWithCooling(90));
+  const { limitChanges } = (await b.preview(await fileWithCooling(240))).profiles[0]!;
+  assert.deepEqual(
+    limitChanges.map((change) => describeLimitChange(change, 'C')),
+    ['Whole milk: cooling to 5 °C in 4 h, in place of cooling to 5 °C in 90 min'],
+  );
 });
 
 test('an old file brings back neither a deleted reading nor an old limit', async () => {
@@ -148,7 +166,7 @@ test('"Same kitchen" makes one profile with all the readings and the kitchen\'s 
   const { lookalike } = (await b.preview(file)).profiles[0]!;
   assert.equal(lookalike!.id, imported.id);
   assert.deepEqual(
-    lookalike!.limitChanges.map(({ from, to }) => [from.high, to.high]),
+    lookalike!.limitChanges.map(({ was, item }) => [was.high, item.high]),
     [[8000, 5000]],
   );
 
