@@ -96,7 +96,7 @@ test('of two limits in conflict the tighter holds, and both phones say so', asyn
     assert.equal(await limitNewsOn(phone, id), undefined);
   }
   await bringInStep(a, b);
-  const reason = 'Two phones set different limits, so the tighter hold.';
+  const reason = 'Two copies differed, so the tighter hold.';
   assert.deepEqual(await limitNewsOn(a, id), [`Milk: 0.0 to 5.0 °C. ${reason}`]);
   assert.deepEqual(await limitNewsOn(b, id), [`Milk: 0.0 to 5.0 °C, in place of 0.0 to 10.0 °C. ${reason}`]);
 });

@@ -8,7 +8,7 @@ export interface LimitNews {
   item: FoodItem;
   /** The item as this phone had it, if another phone has changed its limits or its cooling rule. */
   was?: FoodItem;
-  /** Two phones set them differently, neither having seen the other's. */
+  /** Two phones set them, neither having seen the other's, or 1.0.0 left a phone and its backup differing. */
   conflict: boolean;
 }
 
@@ -32,6 +32,12 @@ export function limitNews(
   });
 }
 
+const minutesAllowed = ({ cooling }: FoodItem) => cooling?.stages.at(-1)?.minutes ?? Infinity;
+
+/** The tighter of two other copies can still be looser than what this phone had, and must not be called tight. */
+const isLoosened = ({ item, was = item }: LimitNews) =>
+  item.low < was.low || item.high > was.high || minutesAllowed(item) > minutesAllowed(was);
+
 export const describeLimitNews = (news: LimitNews, unit: Unit) =>
   describeLimitChange(news, unit) +
-  (news.conflict ? '. Two phones set different limits, so the tighter hold.' : '');
+  (news.conflict && !isLoosened(news) ? '. Two copies differed, so the tighter hold.' : '');

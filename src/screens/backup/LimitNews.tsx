@@ -23,7 +23,7 @@ export function LimitNews({ profileId, name }: { profileId: string; name?: strin
   return (
     <Notice
       look="caution"
-      text={`Another phone changed limits${name ? ` in ${name}` : ''}`}
+      text={`Limits have changed${name ? ` in ${name}` : ''}`}
       detail={[...lines, unlisted > 0 && `And ${unlisted} more`, dismiss.error?.message]
         .filter(Boolean)
         .join('\n')}

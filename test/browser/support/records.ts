@@ -22,6 +22,18 @@ async function overwrite([name, base64]: readonly [string, string]) {
   throw new Error(`The browser has no ${name}`);
 }
 
+/** From Profiles: restarts the app with this file as its database. */
+export async function restartWith(page: Page, database: Buffer) {
+  const app = page.url();
+  await page.getByRole('button', { name: 'New profile' }).waitFor();
+  await Promise.all([
+    ...page.workers().map((worker) => worker.waitForEvent('close')),
+    page.goto(new URL('favicon.ico', app).href),
+  ]);
+  await page.evaluate(overwrite, ['haccp-log.db', database.toString('base64')] as const);
+  await page.goto(app);
+}
+
 /** From Profiles: restarts the app with these readings, too many or too old to tap in, and opens View Readings. */
 export async function viewSeeded(page: Page, profile: Profile, readings: Partial<Reading>[]) {
   const { db, sql } = await createTestCore();
@@ -29,14 +41,7 @@ export async function viewSeeded(page: Page, profile: Profile, readings: Partial
     await saveProfile(tx, profile);
     for (const fields of readings) await insertReading(tx, aReading(profile, fields));
   });
-  const app = page.url();
-  await page.getByRole('button', { name: 'New profile' }).waitFor();
-  await Promise.all([
-    ...page.workers().map((worker) => worker.waitForEvent('close')),
-    page.goto(new URL('favicon.ico', app).href),
-  ]);
-  await page.evaluate(overwrite, ['haccp-log.db', sql.raw.serialize().toString('base64')] as const);
-  await page.goto(app);
+  await restartWith(page, sql.raw.serialize());
   await openProfile(page, profile.name);
   await tap(page, 'View Readings');
   await shown(page, 'reading-row').first().waitFor();

@@ -1,0 +1,29 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+
+import { serveApp } from './support/app';
+import { see, shown, tap } from './support/jobs';
+import { restartWith } from './support/records';
+
+const openApp = serveApp();
+
+// The app's SQLite is not the one that the logic tests run on, and refuses some statements that theirs accepts.
+test("1.0.0's database opens in the app, with its unfinished reading and the CSV that it gave", async (t) => {
+  const { page } = await openApp(t);
+  await restartWith(page, readFileSync('test/fixtures/phone-1.0.0.db'));
+  await see(page, 'The app closed before this was stored');
+  await tap(page, 'Discarded');
+  await tap(page, 'OK');
+  await tap(page, 'View Readings');
+  await shown(page, 'reading-row').first().waitFor();
+  await tap(page, 'E-mail results');
+  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Save to files')]);
+
+  const [released] = Object.values<{ C: string }>(
+    JSON.parse(readFileSync('test/fixtures/phone-1.0.0-csv.json', 'utf8')),
+  );
+  const finished =
+    'Café du Port,Main line,2027-01-06,12:00:09,Early shift,Sliced ham,0.0,5.0,7.0,C,F,probe,Discarded';
+  assert.equal(readFileSync(await download.path(), 'utf8'), released!.C.replace('\r\n', `\r\n${finished}\r\n`));
+});
