@@ -11,7 +11,9 @@ const openApp = serveApp();
 // The app's SQLite is not the one that the logic tests run on, and refuses some statements that theirs accepts.
 test("1.0.0's database opens in the app, with its unfinished reading and the CSV that it gave", async (t) => {
   const { page } = await openApp(t);
-  await restartWith(page, readFileSync('test/fixtures/phone-1.0.0.db'));
+  const database = readFileSync('test/fixtures/phone-1.0.0.db');
+  // These two bytes say that a file keeps a write-ahead log, as a phone's does and a browser's cannot.
+  await restartWith(page, database.fill(1, 18, 20));
   await see(page, 'The app closed before this was stored');
   await tap(page, 'Discarded');
   await tap(page, 'OK');
@@ -25,5 +27,8 @@ test("1.0.0's database opens in the app, with its unfinished reading and the CSV
   );
   const finished =
     'Café du Port,Main line,2027-01-06,12:00:09,Early shift,Sliced ham,0.0,5.0,7.0,C,F,probe,Discarded';
-  assert.equal(readFileSync(await download.path(), 'utf8'), released!.C.replace('\r\n', `\r\n${finished}\r\n`));
+  assert.equal(
+    readFileSync(await download.path(), 'utf8'),
+    released!.C.replace('\r\n', `\r\n${finished}\r\n`),
+  );
 });

@@ -236,6 +236,19 @@ test('"Same kitchen" makes one profile on every phone, and the old file loosens 
   assert.deepEqual(await limitNewsOn(c, id), ['Milk: 0.0 to 5.0 °C, in place of 0.0 to 8.0 °C']);
 });
 
+test('a profile that is deleted while the lists of its join are on their way stays away', async (t) => {
+  const { c, imported, namesake } = await withNamesake(t);
+  c.network.set(false);
+  await c.backup.answerNamesake(namesake, true);
+  c.link.through = (method, send) => {
+    if (method !== 'fetchNews') return send();
+    c.link.through = direct;
+    return send().finally(() => c.db.transaction((tx) => deleteProfile(tx, imported.id)));
+  };
+  await bringInStep(c);
+  assert.deepEqual(await c.profiles(), []);
+});
+
 test('a join that is cut off has the latest limits, not those that the kitchen had a year ago', async (t) => {
   const { account, id, profile, a } = await twoPhones(t, 0);
   await a.edit(id, (opened) => withMilk(opened, { high: 9000 }));

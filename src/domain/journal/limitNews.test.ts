@@ -9,9 +9,10 @@ test('a conflict is called the tighter only where nothing has loosened on this p
   const milk = chilledItems(['Milk'])[0]!;
   const within = (minutes: number) => ({ cooling: { stages: [{ to: milk.high, minutes }] } });
   const callsItTighter = (now: Partial<FoodItem>, before: Partial<FoodItem> = {}) =>
-    describeLimitNews({ item: { ...milk, ...now }, was: { ...milk, ...before }, conflict: true }, 'C').includes(
-      'tighter',
-    );
+    describeLimitNews(
+      { item: { ...milk, ...now }, was: { ...milk, ...before }, conflict: true },
+      'C',
+    ).includes('tighter');
   assert.ok(callsItTighter({ high: 4000 }));
   assert.ok(callsItTighter(within(90), within(120)));
   assert.ok(!callsItTighter({ high: 8000 }));

@@ -93,6 +93,15 @@ test('another account gets everything, even if the app is killed as it signs in'
   assert.deepEqual(await phone.backup.countWaiting(), { readings: 0, others: 0 });
 });
 
+test('another account gets everything, though its server cannot say what it lacks', async () => {
+  const { other, phone } = await phoneWith(3);
+  await phone.signIn();
+  await phone.backup.signOut();
+  other.outdated = true;
+  await phone.signIn(OTHER_SERVER);
+  assert.deepEqual([other.profiles.length, other.readings().length], [1, 3]);
+});
+
 test('a late answer from the last account does not mark a reading as safe with the next', async () => {
   const { api, other, phone, readings } = await phoneWith(2);
   api.delay = async ({ id }) =>

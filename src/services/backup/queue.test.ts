@@ -179,6 +179,15 @@ test('a 4xx fails that reading only, and it is tried again every 5 minutes, not 
   assert.deepEqual([phone.states()[0], tries(), phone.status().problem], ['synced', 2, null]);
 });
 
+test('a reading that is refused within a page stays failed, and the rest of the page is backed up', async () => {
+  const { api, phone, profile } = await signedIn();
+  const readings = Array.from({ length: 12 }, (_, n) => aReading(profile, n ? {} : { label: '' }));
+  // With no fetch to correct it, the state is what the answer to the page said.
+  api.failWith = ({ method }) => (method === 'fetchNews' ? 503 : null);
+  await phone.store(...readings);
+  assert.deepEqual(phone.states(), ['failed', ...Array<string>(11).fill('synced')]);
+});
+
 test('a server that refuses everything gets a few readings again at a time, each in its turn', async () => {
   const { api, phone, profile, pushes } = await signedIn();
   api.outdated = true;
