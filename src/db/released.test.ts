@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
-import { databaseOf100, releasedDatabase } from '../../test/support/releasedPhone';
+import { databaseOf100, releasedDatabase, schemaOf } from '../../test/support/releasedPhone';
 import { newDataDir } from '../../test/support/server';
 import { openSql } from '../../test/support/sqlite';
 import type { Reading } from '../domain/reading';
@@ -14,9 +14,6 @@ import { listProfiles } from './profiles';
 import { deletedReadings, pageOfReadings } from './readings';
 import { countReadings } from './tallies';
 import { loadProfile } from './wholeProfiles';
-
-const schemaOf = ({ raw }: ReturnType<typeof openSql>) =>
-  raw.prepare('SELECT sql FROM sqlite_schema WHERE sql NOT NULL ORDER BY name').pluck().all();
 
 const inOldWords = ({ userId, userName, instant, ...rest }: Reading) => ({
   ...rest,

@@ -24,3 +24,6 @@ export async function databaseOf100(count: number, folder: string) {
     FROM numbers CROSS JOIN readings ON seq = 1 + n % 4`);
   return { sql, profileId: sql.raw.prepare('SELECT profile_id FROM readings').pluck().get() as string };
 }
+
+export const schemaOf = ({ raw }: ReturnType<typeof openSql>) =>
+  raw.prepare('SELECT sql FROM sqlite_schema WHERE sql NOT NULL ORDER BY name').pluck().all();
