@@ -6,22 +6,39 @@ import type { Sql, Transaction } from './database';
 import { profileKey, wordKey } from './keys';
 import { keepWords } from './readingRows';
 
+const MOST_PROFILES_KEPT = 20;
+const parsed = new Map<string, { ids: string; edits: readonly Edit[] }>();
+
 /**
  * In the order in which they became this profile's on this phone, so the first `revision` of them are always those
- * that it was opened with. Another profile's edits count from its join.
+ * that it was opened with. Another profile's edits count from its join. They are asked for after every reading, so
+ * while they are the same edits this is the same list, and what was worked out from it is used again.
  */
-export async function editsOf(sql: Sql, profileId: string): Promise<Edit[]> {
+export async function editsOf(sql: Sql, profileId: string): Promise<readonly Edit[]> {
+  const edited = `FROM entries AS edit WHERE profile = ${profileKey()} AND kind = 'edit'`;
+  const joined = `FROM entries WHERE profile = ${profileKey()} AND kind = 'join'`;
+  const listed = await sql.getAllAsync(`SELECT seq, id ${edited} UNION ALL SELECT seq, id ${joined}`, [
+    profileId,
+    profileId,
+  ]);
+  const ids = JSON.stringify(listed);
+  const known = parsed.get(profileId);
+  if (known?.ids === ids) return known.edits;
+
   const rows = await sql.getAllAsync<{ body: string }>(
-    `SELECT body FROM entries AS edit WHERE profile = ${profileKey()} AND kind = 'edit'
+    `SELECT body ${edited}
      ORDER BY max(seq, coalesce((
        SELECT min(+seq) FROM entries WHERE profile = edit.profile AND kind = 'join'
          AND nullif(edit.body ->> 'profileId', ?) IN (body ->> 'profileId', body ->> 'other')), 0)), +seq`,
     [profileId, profileId],
   );
-  return ofKind(
+  const edits = ofKind(
     editEntry,
     rows.map(({ body }) => JSON.parse(body) as Entry),
   );
+  if (parsed.size === MOST_PROFILES_KEPT) parsed.clear();
+  parsed.set(profileId, { ids, edits });
+  return edits;
 }
 
 /** Files each reading under the id that its item now goes by. */

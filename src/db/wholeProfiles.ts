@@ -44,7 +44,9 @@ export async function saveProfile(tx: Transaction, profile: Profile, { fromFile 
   await ensureProfiles(tx, [profile.id], profile.practice);
   // A suffix that tells two kitchens apart is this phone's alone.
   const name = found && profile.name === shown?.name ? found.whole.name : profile.name;
-  const edit = editFor({ ...profile, name }, (await editsOf(tx, profile.id)).slice(0, profile.revision), {
+  const edits = await editsOf(tx, profile.id);
+  const seen = profile.revision === edits.length ? edits : edits.slice(0, profile.revision);
+  const edit = editFor({ ...profile, name }, seen, {
     ...stampOf(new Date(profile.updatedAt)),
     phoneId: await thisPhone(tx),
     ...(fromFile && !found && { origin: 'import' }),

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 
 import { aProfile, aReading, NOON } from '../../test/support/builders';
+import { aCoolingItem } from '../../test/support/cooling';
 import {
   profileFromWire,
   profileToWire,
@@ -84,4 +85,13 @@ test('a bad reading is refused by the name of its field', () => {
   ];
   for (const [field, change] of faults)
     assert.deepEqual(wireReading.safeParse({ ...aBody(), ...change }).error?.issues[0]?.path, [field]);
+});
+
+test('a whole profile leaves out its cooling items, which would come back untimed', () => {
+  const profile = aProfile();
+  const { items } = profileToWire({ ...profile, items: [aCoolingItem(), ...profile.items] }, 1);
+  assert.deepEqual(
+    items.map(({ id }) => id),
+    profile.items.map(({ id }) => id),
+  );
 });

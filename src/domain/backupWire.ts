@@ -150,11 +150,14 @@ export const profileToWire = (profile: Profile, revision: number): WholeWireProf
   updatedAt: writeIsoTime({ instant: profile.updatedAt, offsetMin: 0 }),
   revision,
   operators: profile.users,
-  items: profile.items.map(({ low, high, ...item }) => ({
-    ...item,
-    lowC: toCelsius(low),
-    highC: toCelsius(high),
-  })),
+  // A document has no place for a cooling rule, and without it the item would pass after any delay.
+  items: profile.items
+    .filter(({ cooling }) => !cooling)
+    .map(({ low, high, ...item }) => ({
+      ...item,
+      lowC: toCelsius(low),
+      highC: toCelsius(high),
+    })),
   notes: profile.notes,
   recipients: profile.recipients,
 });

@@ -2,7 +2,7 @@ import type { Profile } from '../profile';
 import { contentId } from './contentId';
 import { HEADING, LIST_KEYS, toValues, type Change, type Edit, type List, type Values } from './edit';
 import { valueIn, type History } from './histories';
-import { historiesOf, projectProfile } from './project';
+import { historiesOf, profileOf, projectProfile } from './project';
 import { sameValue, unreplaced } from './register';
 
 export type Author = Pick<Edit, 'instant' | 'offsetMin' | 'phoneId' | 'origin'>;
@@ -37,7 +37,7 @@ export function editFor(profile: Profile, seen: readonly Edit[], author: Author)
     };
   }
 
-  const before = projectProfile(profile.id, seen);
+  const before = profileOf(profile.id, histories);
   const { name, location, createdAt } = profile;
   write(HEADING, [], histories.heading, { name, location, createdAt });
   for (const list of LIST_KEYS) {

@@ -15,7 +15,7 @@ export interface LimitNews {
 /** What the edits with the `unseen` ids did to limits, other than what this phone itself asked for. */
 export function limitNews(
   profileId: string,
-  edits: Edit[],
+  edits: readonly Edit[],
   unseen: Set<string>,
   phoneId: string,
 ): LimitNews[] {

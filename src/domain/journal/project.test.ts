@@ -28,7 +28,7 @@ function aPhone(profileId: string, ...seen: Edit[][]) {
     save(profile: Profile, minute: number, origin?: string) {
       const author = { instant: NOON + minute * 60_000, offsetMin: 0, phoneId, ...(origin && { origin }) };
       const edit = editFor(profile, phone.edits, author);
-      if (edit) phone.edits.push(edit);
+      if (edit) phone.edits = [...phone.edits, edit];
       return phone;
     },
     change: (minute: number, change: (profile: Profile) => Partial<Profile>) =>

@@ -11,11 +11,17 @@ export interface Histories extends Record<List, History[]> {
   edits: Edit[];
 }
 
-export function historiesOf(arrived: readonly Edit[]): Histories {
+/** Works each list of edits out once, for as long as that very list is in use. So no list may be changed. */
+function onceEach<Outcome>(work: (edits: readonly Edit[]) => Outcome) {
+  const known = new WeakMap<readonly Edit[], Outcome>();
+  return (edits: readonly Edit[]) => known.get(edits) ?? known.set(edits, work(edits)).get(edits)!;
+}
+
+export const historiesOf = onceEach((arrived): Histories => {
   const edits = [...new Map(arrived.map((edit) => [edit.id, edit])).values()].sort(byTime);
   const lists = Object.fromEntries(LIST_KEYS.map((list) => [list, listHistories(edits, list)]));
   return { ...(lists as Record<List, History[]>), heading: headingHistory(edits), edits };
-}
+});
 
 export const valuesIn = (history: History): Values =>
   Object.fromEntries(
@@ -104,6 +110,8 @@ function onlyFrom(histories: Histories, counts: (edit: Edit) => boolean): Histor
   };
 }
 
+const versionsOf = onceEach(() => new Map<string, Profile>());
+
 /** The versions in force over a span of instants, oldest first. Every version uses today's ids. */
 export function projectVersions(
   id: string,
@@ -121,7 +129,10 @@ export function projectVersions(
   return starts
     .filter(([since], index) => since <= to && (starts[index + 1]?.[0] ?? Infinity) > from)
     .map(([since, offsetMin]) => {
-      const known = onlyFrom(histories, (edit) => sinceOf(edit) <= since);
-      return { since, offsetMin, profile: profileOf(id, known) };
+      const counts = (edit: Edit) => sinceOf(edit) <= since;
+      const key = `${id} ${histories.edits.map((edit) => Number(counts(edit))).join('')}`;
+      const known = versionsOf(edits);
+      if (!known.has(key)) known.set(key, profileOf(id, onlyFrom(histories, counts)));
+      return { since, offsetMin, profile: known.get(key)! };
     });
 }
