@@ -1,6 +1,7 @@
 import { use } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useLayout } from '../theme/layout';
 import type { Color } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Rail } from './Rail';
@@ -15,7 +16,7 @@ interface TaskRowProps {
   detail?: string;
   /** From 0 to 1. Draws a rail under the words. */
   share?: number;
-  /** Stands in the chevron's place: "18 min". */
+  /** "18 min". It stands in the chevron's place, or under the title where text is large. */
   figure?: string;
   onPress?(): void;
   testID?: string;
@@ -24,11 +25,18 @@ interface TaskRowProps {
 /** Something to do, or done: a check, a recheck, a batch that is cooling. */
 export function TaskRow({ icon, tone = 'ink', title, detail, share, figure, onPress, testID }: TaskRowProps) {
   const frame = `min-h-14 flex-row items-center gap-3 rounded-row px-3 py-2 ${use(InSheet) ? 'bg-control' : 'bg-card'}`;
+  const { cramped } = useLayout();
+  const shownFigure = !!figure && (
+    <Words kind="title" tone={tone}>
+      {figure}
+    </Words>
+  );
   const content = (
     <>
       <Icon name={icon} tone={tone} size={24} />
       <View className="flex-1">
         <Words kind="title">{title}</Words>
+        {cramped && shownFigure}
         {!!detail && (
           <Words kind="caption" tone="muted">
             {detail}
@@ -40,13 +48,7 @@ export function TaskRow({ icon, tone = 'ink', title, detail, share, figure, onPr
           </View>
         )}
       </View>
-      {figure ? (
-        <Words kind="title" tone={tone}>
-          {figure}
-        </Words>
-      ) : (
-        onPress && <Icon name="chevron-right" tone="muted" />
-      )}
+      {(!cramped && shownFigure) || (onPress && <Icon name="chevron-right" tone="muted" />)}
     </>
   );
   return onPress ? (

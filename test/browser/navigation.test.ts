@@ -10,6 +10,7 @@ import {
   importChecklist,
   openProfile,
   see,
+  shieldDown,
   storeManually,
   tap,
 } from './support/jobs';
@@ -67,6 +68,7 @@ test('a toast takes no tap from the buttons at the foot of a screen that has no 
   await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: { bottom: 0 } });
   await page.reload();
   await importChecklist(page);
+  await shieldDown(page);
   await see(page, 'Imported Harbour Kitchen');
   const { x, y, height } = (await button(page, 'Import checklist').boundingBox())!;
   const touched = await page.evaluate(
