@@ -42,13 +42,19 @@ async function downloadBy(page: Page, name: string) {
 
 const tickBox = (page: Page, name: string) => page.getByRole('checkbox', { name });
 
+/** A recipient's tick shows a moment after the click, which is too late for Playwright's own `check`. */
+async function setTick(page: Page, name: string, checked: boolean) {
+  if ((await tickBox(page, name).isChecked()) !== checked) await tickBox(page, name).click();
+  await page.getByRole('checkbox', { name, checked }).waitFor();
+}
+
 test('acceptance 9: the failed readings go to two ticked recipients as a CSV of a header and 2 rows', async (t) => {
   const page = await openReadings(t, [1, 2, 9.2, 3, 4, 5, 5.02, 0, 1, 2]);
   await tickBox(page, 'Failed only').check();
   await see(page, '2 readings, 2 failed');
   await tap(page, 'E-mail results');
-  await tickBox(page, 'quality@example.com').check();
-  await tickBox(page, 'manager@example.org').uncheck();
+  await setTick(page, 'quality@example.com', true);
+  await setTick(page, 'manager@example.org', false);
   await page.getByLabel('E-mail address').fill('a&b?c@example.net');
   await tap(page, 'Add address');
   await tickBox(page, 'a&b?c@example.net').waitFor();
@@ -112,8 +118,8 @@ test('dates and user narrow the list, and an incomplete date or year cannot be c
 test('ticks outlast a restart, a typed address is not lost unasked, and Share and Save give the file', async (t) => {
   const page = await openReadings(t, [3]);
   await tap(page, 'E-mail results');
-  await tickBox(page, 'quality@example.com').uncheck();
-  await tickBox(page, 'manager@example.org').check();
+  await setTick(page, 'quality@example.com', false);
+  await setTick(page, 'manager@example.org', true);
   await page.evaluate('navigator.share = undefined');
   for (const way of ['Share', 'Save to files'])
     assert.match((await downloadBy(page, way)).text, /,3\.0,C,P,/);
