@@ -103,12 +103,3 @@ export async function findReading(sql: Sql, id: string): Promise<StoredReading |
   const [reading] = await selectReadings(sql, 'FROM readings WHERE readings.id = ? AND NOT deleted', [id]);
   return reading ?? null;
 }
-
-/** The rechecks of these fails, oldest first. A deleted one is undone, so it is left out. */
-export const rechecksOf = (sql: Sql, failIds: readonly string[]) =>
-  selectReadings(
-    sql,
-    `FROM readings WHERE about IN (SELECT value FROM json_each(?)) AND NOT deleted
-     ORDER BY instant, ordinal, readings.id`,
-    [JSON.stringify(failIds)],
-  );
