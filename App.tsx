@@ -12,7 +12,7 @@ import { FaultBoundary } from './src/components/FaultBoundary';
 import { FaultScreen } from './src/components/FaultScreen';
 import { LayerHost } from './src/components/layers/LayerHost';
 import { ServicesProvider } from './src/context/ServicesProvider';
-import { messageOf } from './src/domain/text';
+import { messageOf } from './src/domain/basics/text';
 import { RootStack } from './src/navigation/RootStack';
 import { backupDevices } from './src/platform/backupDevices';
 import { deviceBuzzer } from './src/platform/buzzer';

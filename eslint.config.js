@@ -1,3 +1,5 @@
+const fs = require('node:fs');
+
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
@@ -21,6 +23,12 @@ const zones = [
     target: `./src/${layer}`,
     from: './src',
     except: [...new Set([layer, 'domain', ...allowed])].map((folder) => `./${folder}`),
+  })),
+  // A route's folder imports no other route's. What routes have in common is in `shared`.
+  ...fs.readdirSync(`src/screens`).map((route) => ({
+    target: `./src/screens/${route}`,
+    from: './src/screens',
+    except: [...new Set([`./${route}`, './shared'])],
   })),
   { target: './server', from: './src', except: ['./domain'] },
   { target: './src', from: ['./server', './test', './bench'] },

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { profileToWire } from '../src/domain/backupWire';
+import { profileToWire } from '../src/domain/backup/wire';
 import { aProfile } from '../test/support/builders';
 import {
   aWireReading,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { counted, tidy } from '../src/domain/text';
+import { counted, tidy } from '../src/domain/basics/text';
 import type { Db } from './db/schema';
 import { hashNewPassword } from './passwords';
 

@@ -5,8 +5,8 @@ import { InvalidArgumentError, Option, program, type Command } from 'commander';
 import { z } from 'zod';
 
 import { version } from '../package.json';
-import { emailField } from '../src/domain/fields';
-import { messageOf } from '../src/domain/text';
+import { emailField } from '../src/domain/basics/fields';
+import { messageOf } from '../src/domain/basics/text';
 import { runAdd, runPassword, runRemove } from './commands/account';
 import { serve } from './commands/serve';
 

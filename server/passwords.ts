@@ -1,6 +1,6 @@
 import { hash, verify } from '@node-rs/argon2';
 
-import { characterCount } from '../src/domain/text';
+import { characterCount } from '../src/domain/basics/text';
 
 const LENGTH = { least: 8, most: 200 };
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { profileFromWire, profileToWire } from '../src/domain/backupWire';
-import { DAY_MS } from '../src/domain/time';
+import { profileFromWire, profileToWire } from '../src/domain/backup/wire';
+import { DAY_MS } from '../src/domain/basics/time';
 import { aProfile, chilledItems, NOON } from '../test/support/builders';
 import { aWireReading, onBothDatabases, openServer } from '../test/support/serverHarness';
 

@@ -9,7 +9,7 @@ import {
   type ProfilesQuery,
   type WholeWireProfile,
   type WireProfile,
-} from '../src/domain/backupWire';
+} from '../src/domain/backup/wire';
 import { editEntry, joinEntry } from '../src/domain/journal/edit';
 import { ofKind, type Entry } from '../src/domain/journal/entry';
 import { projectProfile } from '../src/domain/journal/project';

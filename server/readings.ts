@@ -6,13 +6,13 @@ import {
   type ReadingsPage,
   type ReadingsQuery,
   type WireReading,
-} from '../src/domain/backupWire';
-import { entryToWire } from '../src/domain/backupWireEntries';
+} from '../src/domain/backup/wire';
+import { entryToWire } from '../src/domain/backup/wireEntries';
 import { noteEntry } from '../src/domain/journal/amendments';
 import { ofKind, type Entry } from '../src/domain/journal/entry';
 import type { ReadingEntry } from '../src/domain/journal/readingEntry';
 import { mergeNotes, unsignedAmendments } from '../src/domain/journal/released';
-import { wholeNote } from '../src/domain/remarks';
+import { wholeNote } from '../src/domain/readings/remarks';
 import type { Db, Tables } from './db/schema';
 import type { Appender } from './journal/append';
 import { checkedEntry, postOfReading } from './journal/posts';

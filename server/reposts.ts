@@ -1,6 +1,6 @@
 // What a second post under the same id may change.
-import type { WireProfile, WireReading } from '../src/domain/backupWire';
-import { entryToWire } from '../src/domain/backupWireEntries';
+import type { WireProfile, WireReading } from '../src/domain/backup/wire';
+import { entryToWire } from '../src/domain/backup/wireEntries';
 import type { Entry } from '../src/domain/journal/entry';
 import type { ReadingEntry } from '../src/domain/journal/readingEntry';
 

@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 
-import type { Credentials } from '../src/domain/backupWire';
-import { DAY_MS } from '../src/domain/time';
+import type { Credentials } from '../src/domain/backup/wire';
+import { DAY_MS } from '../src/domain/basics/time';
 import { findAccount } from './accounts';
 import { batched } from './batched';
 import type { Db } from './db/schema';

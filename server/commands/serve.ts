@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 
-import { messageOf } from '../../src/domain/text';
+import { messageOf } from '../../src/domain/basics/text';
 import { openDatabase, type Storage } from '../db/open';
 import { createApp, type AppParts } from '../http/app';
 

@@ -1,4 +1,4 @@
-import { messageOf } from '../../src/domain/text';
+import { messageOf } from '../../src/domain/basics/text';
 import { migrate } from './migrate';
 import { postgresAt } from './postgres';
 import type { Engine } from './schema';

@@ -5,7 +5,7 @@ import { randomUUID } from 'node:crypto';
 
 import { sql } from 'kysely';
 
-import { profileToWire, type BackedUpProfile, type WireReading } from '../../src/domain/backupWire';
+import { profileToWire, type BackedUpProfile, type WireReading } from '../../src/domain/backup/wire';
 import { aProfile, NOON } from '../../test/support/builders';
 import { aWireReading, EMAIL, onBothDatabases, openServer, PASSWORD } from '../../test/support/serverHarness';
 import { inChunks } from '../paging';

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 
 import { sql } from 'kysely';
 
-import { profileToWire } from '../../src/domain/backupWire';
+import { profileToWire } from '../../src/domain/backup/wire';
 import { aProfile } from '../../test/support/builders';
 import { newDataDir } from '../../test/support/server';
 import {

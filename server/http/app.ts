@@ -1,6 +1,6 @@
 import { fastify, type FastifyInstance } from 'fastify';
 
-import { MINUTE_MS } from '../../src/domain/time';
+import { MINUTE_MS } from '../../src/domain/basics/time';
 import type { Db } from '../db/schema';
 import { backupRoutes } from './backupRoutes';
 import { answerError, nothingHere, type Log } from './errors';

@@ -6,8 +6,8 @@ import {
   readingsQuery,
   wireProfile,
   wireReading,
-} from '../../src/domain/backupWire';
-import { entriesPost, newsQuery } from '../../src/domain/backupWireEntries';
+} from '../../src/domain/backup/wire';
+import { entriesPost, newsQuery } from '../../src/domain/backup/wireEntries';
 import type { Db } from '../db/schema';
 import { createAppender } from '../journal/append';
 import { findNews, saveEntries } from '../journal/streams';

@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import type { ErrorReply } from '../../src/domain/backupWire';
+import type { ErrorReply } from '../../src/domain/backup/wire';
 import { Refusal } from '../refusal';
 
 export type Log = (line: string) => void;

@@ -2,7 +2,7 @@ import { fastifyCors } from '@fastify/cors';
 import { fastifyHelmet } from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 
-import { JOURNAL_HEADER } from '../../src/domain/backupWireEntries';
+import { JOURNAL_HEADER } from '../../src/domain/backup/wireEntries';
 
 const SELF = "'self'";
 const NONE = "'none'";

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import type { InjectOptions } from 'fastify';
 
-import { MINUTE_MS } from '../../src/domain/time';
+import { MINUTE_MS } from '../../src/domain/basics/time';
 import { EMAIL, openServer, PASSWORD, refusalIn } from '../../test/support/serverHarness';
 import { addAccount } from '../accounts';
 

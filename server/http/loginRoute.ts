@@ -1,9 +1,9 @@
 import { fastifyRateLimit, normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
-import { credentials } from '../../src/domain/backupWire';
-import { counted } from '../../src/domain/text';
-import { MINUTE_MS } from '../../src/domain/time';
+import { credentials } from '../../src/domain/backup/wire';
+import { counted } from '../../src/domain/basics/text';
+import { MINUTE_MS } from '../../src/domain/basics/time';
 import { accountKey } from '../accounts';
 import type { Db } from '../db/schema';
 import { checked, Refusal } from '../refusal';

@@ -2,14 +2,14 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { profileToWire } from '../../src/domain/backupWire';
-import { entryToWire } from '../../src/domain/backupWireEntries';
+import { profileToWire } from '../../src/domain/backup/wire';
+import { entryToWire } from '../../src/domain/backup/wireEntries';
 import { editEntry } from '../../src/domain/journal/edit';
 import { editFor } from '../../src/domain/journal/editFor';
 import { ofKind, type Entry } from '../../src/domain/journal/entry';
 import { projectProfile } from '../../src/domain/journal/project';
-import type { Reading } from '../../src/domain/reading';
-import { DAY_MS } from '../../src/domain/time';
+import type { Reading } from '../../src/domain/readings/reading';
+import { DAY_MS } from '../../src/domain/basics/time';
 import { aProfile, aReading, NOON } from '../../test/support/builders';
 import { NEEDS_POSTGRES } from '../../test/support/server';
 import {

@@ -4,8 +4,8 @@ import {
   wireReading,
   type WireProfile,
   type WireReading,
-} from '../../src/domain/backupWire';
-import { entriesFromWire, entryToWire } from '../../src/domain/backupWireEntries';
+} from '../../src/domain/backup/wire';
+import { entriesFromWire, entryToWire } from '../../src/domain/backup/wireEntries';
 import { HEADING } from '../../src/domain/journal/edit';
 import { anyEntry, type Entry } from '../../src/domain/journal/entry';
 import { readingEntry, type ReadingEntry } from '../../src/domain/journal/readingEntry';

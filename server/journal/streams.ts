@@ -1,5 +1,5 @@
 // The two routes that carry entries of any kind.
-import type { EntriesReply, News, NewsQuery } from '../../src/domain/backupWireEntries';
+import type { EntriesReply, News, NewsQuery } from '../../src/domain/backup/wireEntries';
 import type { Db } from '../db/schema';
 import { withinSize } from '../paging';
 import { Refusal } from '../refusal';

@@ -1,6 +1,6 @@
 import Svg, { Path, Polyline, Rect } from 'react-native-svg';
 
-import type { Plot, PlotPoint } from '../domain/plot';
+import type { Plot, PlotPoint } from '../domain/basics/plot';
 import { COLORS } from '../theme/tokens';
 
 // In the order of drawing, so that nothing covers a fail.

@@ -3,7 +3,7 @@ import { ActivityIndicator, Pressable, View } from 'react-native';
 import { PRESSED_IN } from '../theme/motion';
 import { COLORS, type Color } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 type Look = { frame: string; tone: Color };
 
@@ -59,13 +59,13 @@ export function Button({
           ) : (
             icon && <Icon name={icon} tone={tone} />
           )}
-          <Words
+          <AppText
             kind={large ? 'lead' : look === 'main' ? 'title' : 'label'}
             tone={tone}
             className="shrink text-center"
           >
             {label}
-          </Words>
+          </AppText>
         </View>
       )}
     </Pressable>

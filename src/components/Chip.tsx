@@ -2,7 +2,7 @@ import { Pressable, View, type PressableProps } from 'react-native';
 
 import type { Color } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface ChipProps extends Pick<
   PressableProps,
@@ -31,9 +31,9 @@ export function Chip({ label, onPress, selected, tone = 'ink', icon, trailingIco
         className={`min-h-9 flex-row items-center gap-1.5 rounded-full px-3 py-1 ${selected ? 'bg-action' : 'bg-control'}`}
       >
         {icon && <Icon name={icon} size={16} tone={ink} />}
-        <Words kind="label" tone={ink} numberOfLines={1} className="shrink">
+        <AppText kind="label" tone={ink} numberOfLines={1} className="shrink">
           {label}
-        </Words>
+        </AppText>
         {trailingIcon && <Icon name={trailingIcon} size={18} tone={ink} />}
       </View>
     </Pressable>

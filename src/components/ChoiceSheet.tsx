@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { searchKey } from '../domain/text';
+import { searchKey } from '../domain/basics/text';
 import { Button } from './Button';
 import { Field } from './Field';
 import { ListRow } from './ListRow';
 import { StepSheet } from './StepSheet';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface ChoiceSheetProps<Value> {
   title: string;
@@ -59,9 +59,9 @@ export function ChoiceSheet<Value>({ title, choices, chosen, onChoose, onDismiss
         <Button look="quiet" label={`Show more (${unshown})`} onPress={() => setShown(shown + PAGE)} />
       )}
       {matches.length === 0 && (
-        <Words kind="small" tone="muted" className="py-2 text-center">
+        <AppText kind="small" tone="muted" className="py-2 text-center">
           Nothing matches
-        </Words>
+        </AppText>
       )}
     </StepSheet>
   );

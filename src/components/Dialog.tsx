@@ -6,7 +6,7 @@ import { WIDTHS } from '../theme/tokens';
 import { Layer } from './layers/Layer';
 import type { LayerProps } from './layers/stack';
 import { useFreeHeight } from './layers/useFreeHeight';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface DialogProps extends LayerProps {
   text?: string;
@@ -33,7 +33,7 @@ export function Dialog({ text, footer, quietTitle, failing, children, ...layer }
           style={{ maxWidth: WIDTHS.dialog }}
         >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-6">
-            <Words
+            <AppText
               role="heading"
               aria-level={2}
               {...(quietTitle
@@ -41,8 +41,8 @@ export function Dialog({ text, footer, quietTitle, failing, children, ...layer }
                 : { kind: 'lead' })}
             >
               {layer.title}
-            </Words>
-            {!!text && <Words tone="muted">{text}</Words>}
+            </AppText>
+            {!!text && <AppText tone="muted">{text}</AppText>}
             {children}
           </ScrollView>
           <View className="gap-2 px-6">{footer}</View>

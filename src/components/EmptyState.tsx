@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -18,13 +18,13 @@ export function EmptyState({ icon, title, text, children }: EmptyStateProps) {
       <View className="mb-2 h-16 w-16 items-center justify-center rounded-full bg-control">
         <Icon name={icon} size={32} tone="muted" />
       </View>
-      <Words role="heading" aria-level={2} kind="headline" className="text-center">
+      <AppText role="heading" aria-level={2} kind="headline" className="text-center">
         {title}
-      </Words>
+      </AppText>
       {!!text && (
-        <Words tone="muted" className="max-w-[420px] text-center">
+        <AppText tone="muted" className="max-w-[420px] text-center">
           {text}
-        </Words>
+        </AppText>
       )}
       {children && <View className="mt-4 w-full max-w-[420px] gap-2">{children}</View>}
     </View>

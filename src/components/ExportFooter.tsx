@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { counted } from '../domain/text';
+import { counted } from '../domain/basics/text';
 import { Button } from './Button';
 import { useShield } from './layers/shield';
 import { Progress } from './Progress';

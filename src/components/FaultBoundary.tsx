@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from 'react';
 
-import { messageOf } from '../domain/text';
+import { messageOf } from '../domain/basics/text';
 import { FaultScreen } from './FaultScreen';
 
 /** Catches a screen that throws, which would otherwise close the app and put its message in a native crash report. */

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from './EmptyState';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 /** Stands in place of the whole app, so it needs no navigator and no service. */
 export function FaultFrame(props: { title: string; text: string; children: ReactNode }) {
@@ -13,9 +13,9 @@ export function FaultFrame(props: { title: string; text: string; children: React
       className="flex-1 bg-ground"
       contentContainerStyle={{ flexGrow: 1, paddingTop: top, paddingBottom: bottom }}
     >
-      <Words role="heading" aria-level={1} kind="lead" className="p-4">
+      <AppText role="heading" aria-level={1} kind="lead" className="p-4">
         HACCP Log
-      </Words>
+      </AppText>
       <EmptyState icon="error-outline" {...props} />
     </ScrollView>
   );

@@ -4,7 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { COLORS, FONTS, TYPE_SCALE } from '../theme/tokens';
 import { INPUT_TEXT_SCALE, SIGNED_KEYPAD } from './inputs';
 import { useAnnounced } from './useAnnounced';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface FieldProps extends Omit<TextInputProps, 'style' | 'className'> {
   label: string;
@@ -39,9 +39,9 @@ export function Field({
   return (
     <View className="gap-1">
       {!hideLabel && (
-        <Words aria-hidden kind="label" tone="muted" className="px-1">
+        <AppText aria-hidden kind="label" tone="muted" className="px-1">
           {label}
-        </Words>
+        </AppText>
       )}
       <View
         className={`flex-row items-center rounded-field border bg-sunken ${error ? 'border-fail' : focused ? 'border-action' : 'border-line'}`}
@@ -78,14 +78,14 @@ export function Field({
         {suffix && <View className="pr-4">{suffix}</View>}
       </View>
       {!!(error ?? hint) && (
-        <Words
+        <AppText
           role={error ? 'alert' : undefined}
           kind="small"
           tone={error ? 'fail' : 'muted'}
           className="px-1"
         >
           {error ?? hint}
-        </Words>
+        </AppText>
       )}
     </View>
   );

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { InSheet } from './StepSheet';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 const MARKS = {
   checkbox: ['check-box-outline-blank', 'check-box'],
@@ -29,11 +29,11 @@ export function ListRow({ title, detail, icon, onPress, choice, trailing }: List
     <>
       {icon && <Icon name={icon} tone="muted" size={24} />}
       <View className="flex-1">
-        <Words kind="title">{title}</Words>
+        <AppText kind="title">{title}</AppText>
         {!!detail && (
-          <Words kind="small" tone="muted">
+          <AppText kind="small" tone="muted">
             {detail}
-          </Words>
+          </AppText>
         )}
       </View>
       {choice ? (

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { lookalikeLabels } from '../domain/checklist/summary';
-import { someOf } from '../domain/text';
+import { someOf } from '../domain/basics/text';
 import { Notice } from './Notice';
 
 export function LookalikeNotice({ items }: { items: readonly { label: string }[] }) {

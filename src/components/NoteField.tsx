@@ -1,8 +1,8 @@
-import { MOST_CHARACTERS } from '../domain/fields';
-import { noteProblem } from '../domain/note';
-import { characterCount } from '../domain/text';
+import { MOST_CHARACTERS } from '../domain/basics/fields';
+import { noteProblem } from '../domain/readings/note';
+import { characterCount } from '../domain/basics/text';
 import { Field } from './Field';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export function NoteField({ text, onChange }: { text: string; onChange(text: string): void }) {
   return (
@@ -15,9 +15,9 @@ export function NoteField({ text, onChange }: { text: string; onChange(text: str
       error={noteProblem(text)}
       returnKeyType="done"
       suffix={
-        <Words kind="caption" tone="muted">
+        <AppText kind="caption" tone="muted">
           {characterCount(text.trim())}/{MOST_CHARACTERS.note}
-        </Words>
+        </AppText>
       }
     />
   );

@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { useAnnounced } from './useAnnounced';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 const LOOKS = {
   alarm: { frame: 'bg-alarm', tone: 'onAlarm', icon: 'warning' },
@@ -33,13 +33,13 @@ export function Notice({ text, detail, look = 'plain', icon, action, silent, tes
       <View className="min-w-32 grow basis-1/2 flex-row items-center gap-2 px-3 py-1">
         <Icon name={icon ?? usualIcon} tone={tone} />
         <View className="flex-1" role={silent ? undefined : 'alert'}>
-          <Words kind="label" tone={tone}>
+          <AppText kind="label" tone={tone}>
             {text}
-          </Words>
+          </AppText>
           {!!detail && (
-            <Words kind="caption" tone={tone}>
+            <AppText kind="caption" tone={tone}>
               {detail}
-            </Words>
+            </AppText>
           )}
         </View>
       </View>
@@ -50,9 +50,9 @@ export function Notice({ text, detail, look = 'plain', icon, action, silent, tes
           onPress={() => action.onPress()}
           className="min-h-12 justify-center px-3 active:opacity-70"
         >
-          <Words kind="label" tone="action" className="underline">
+          <AppText kind="label" tone="action" className="underline">
             {action.label}
-          </Words>
+          </AppText>
         </Pressable>
       )}
     </View>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { ResultBadge } from './ResultBadge';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface OpenFailCardProps {
   label: string;
@@ -20,16 +20,16 @@ export function OpenFailCard({ label, value, story, onOpen, children }: OpenFail
       <Pressable role="button" onPress={() => onOpen()} className="gap-1 active:opacity-70">
         <View className="flex-row items-center gap-2">
           <ResultBadge result="F" />
-          <Words kind="title" tone="fail" className="flex-1">
+          <AppText kind="title" tone="fail" className="flex-1">
             {label}
-          </Words>
-          <Words kind="title" tone="fail">
+          </AppText>
+          <AppText kind="title" tone="fail">
             {value}
-          </Words>
+          </AppText>
         </View>
-        <Words kind="caption" tone="muted">
+        <AppText kind="caption" tone="muted">
           {story}
-        </Words>
+        </AppText>
       </Pressable>
       <View className="flex-row flex-wrap gap-2">{children}</View>
     </View>

@@ -1,7 +1,7 @@
 import { Pressable } from 'react-native';
 
-import type { PresetNote } from '../domain/profile';
-import { Words } from './Words';
+import type { PresetNote } from '../domain/profile/profile';
+import { AppText } from './AppText';
 
 export function PresetNotes({ notes, onPick }: { notes: PresetNote[]; onPick(text: string): void }) {
   return notes.map(({ id, text }) => (
@@ -12,7 +12,7 @@ export function PresetNotes({ notes, onPick }: { notes: PresetNote[]; onPick(tex
       onPress={() => onPick(text)}
       className="min-h-14 justify-center rounded-row bg-control px-4 py-2 active:bg-line"
     >
-      <Words kind="title">{text}</Words>
+      <AppText kind="title">{text}</AppText>
     </Pressable>
   ));
 }

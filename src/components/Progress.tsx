@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { Rail } from './Rail';
-import { Words } from './Words';
+import { ProgressBar } from './ProgressBar';
+import { AppText } from './AppText';
 
 export function Progress({ label, done, total }: { label: string; done: number; total: number }) {
   const percent = total > 0 ? Math.min(100, Math.floor((done / total) * 100)) : 0;
@@ -15,10 +15,10 @@ export function Progress({ label, done, total }: { label: string; done: number; 
       aria-valuenow={percent}
       className="gap-2"
     >
-      <Words kind="small" tone="muted">
+      <AppText kind="small" tone="muted">
         {label}
-      </Words>
-      <Rail share={percent / 100} />
+      </AppText>
+      <ProgressBar share={percent / 100} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
-import type { Display } from '../domain/display';
-import { rowWords, type ListedReading } from '../domain/rowWords';
+import type { Display } from '../domain/basics/time';
+import { rowWords, type ListedReading } from '../domain/readings/rowWords';
 import { RecordRow } from './RecordRow';
 
 interface ReadingRowProps {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { RecordWarnings } from './RecordWarnings';
-import { Words } from './Words';
+import { AppText } from './AppText';
 import type { RecordSummary } from '../domain/export/record';
 
 /** Says what is about to leave the app. */
@@ -12,10 +12,10 @@ export function RecordCard({
 }) {
   return (
     <View className="gap-1 rounded-row border border-hairline px-4 py-3">
-      <Words kind="title">{title}</Words>
-      <Words kind="small" tone="muted">
+      <AppText kind="title">{title}</AppText>
+      <AppText kind="small" tone="muted">
         {[location, scope, ...tallies].filter(Boolean).join('\n')}
-      </Words>
+      </AppText>
       <RecordWarnings warnings={warnings} />
     </View>
   );

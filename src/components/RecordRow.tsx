@@ -1,12 +1,11 @@
 import { Pressable, View } from 'react-native';
 
-import { isolated } from '../domain/direction';
-import type { Result } from '../domain/limits';
-import { shortLabel } from '../domain/shortLabel';
+import { isolated, shortLabel } from '../domain/basics/text';
+import type { Result } from '../domain/basics/limits';
 import { useLayout } from '../theme/layout';
 import { Icon, type IconName } from './Icon';
 import { ResultBadge } from './ResultBadge';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface RowLine {
   text: string;
@@ -43,13 +42,13 @@ export function RecordRow({ label, result, date, time, value, mark, lines, spoke
 
   const when = (
     <View className={narrow ? 'flex-row flex-wrap gap-x-3' : ''} style={{ minWidth: WHEN_WIDTH * textScale }}>
-      <Words kind="caption" tone={softTone}>
+      <AppText kind="caption" tone={softTone}>
         {date}
-      </Words>
+      </AppText>
       <View className="flex-row items-center gap-1">
-        <Words kind="caption" tone={softTone}>
+        <AppText kind="caption" tone={softTone}>
           {time}
-        </Words>
+        </AppText>
         {mark && <Icon name={mark} size={16 * textScale} tone={softTone} />}
       </View>
     </View>
@@ -64,25 +63,25 @@ export function RecordRow({ label, result, date, time, value, mark, lines, spoke
       className={`min-h-14 justify-center gap-1 rounded-row px-3 py-2 active:opacity-70 ${failed ? 'bg-failGround' : 'bg-card'}`}
     >
       <View className={`flex-row items-center justify-end gap-x-2 ${narrow ? 'flex-wrap' : ''}`}>
-        <Words kind="label" tone={tone} className={narrow ? 'max-w-full grow' : 'flex-1'}>
+        <AppText kind="label" tone={tone} className={narrow ? 'max-w-full grow' : 'flex-1'}>
           {isolated(short.trimEnd())}
           {short !== label && (
-            <Words kind="label" tone="faint">
+            <AppText kind="label" tone="faint">
               …
-            </Words>
+            </AppText>
           )}
-        </Words>
+        </AppText>
         <View className="flex-row items-center gap-2">
           <ResultBadge result={result} />
           {!narrow && when}
-          <Words
+          <AppText
             kind="title"
             tone={tone}
             className="text-right"
             style={{ minWidth: VALUE_WIDTH * textScale }}
           >
             {value}
-          </Words>
+          </AppText>
         </View>
       </View>
       {narrow && when}
@@ -91,9 +90,14 @@ export function RecordRow({ label, result, date, time, value, mark, lines, spoke
           text !== '' && (
             <View key={n} className="flex-row items-center gap-1.5">
               {icon && <Icon name={icon} size={20 * textScale} tone={caution ? 'caution' : 'ink'} />}
-              <Words kind="caption" tone={caution ? 'caution' : 'muted'} numberOfLines={3} className="flex-1">
+              <AppText
+                kind="caption"
+                tone={caution ? 'caution' : 'muted'}
+                numberOfLines={3}
+                className="flex-1"
+              >
                 {text}
-              </Words>
+              </AppText>
             </View>
           ),
       )}

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { resultWord, type Result } from '../domain/limits';
+import { resultWord, type Result } from '../domain/basics/limits';
 import { useTextScale } from '../theme/textScale';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export function ResultBadge({ result }: { result: Result }) {
   const size = 14 + 14 * useTextScale();
@@ -14,9 +14,9 @@ export function ResultBadge({ result }: { result: Result }) {
       className={`items-center justify-center rounded-full ${result === 'F' ? 'bg-fail' : 'bg-raised'}`}
       style={{ width: size, height: size }}
     >
-      <Words kind="label" tone={result === 'F' ? 'onAction' : 'ink'}>
+      <AppText kind="label" tone={result === 'F' ? 'onAction' : 'ink'}>
         {result}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { WIDTHS } from '../theme/tokens';
 import { IconButton } from './IconButton';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface ScreenProps {
   title: string;
@@ -43,18 +43,18 @@ export function Screen({
           <View className={`min-h-14 flex-row items-center gap-1 pr-4 ${home ? 'pl-4' : 'pl-1'}`}>
             {!home && <IconButton icon="arrow-back" label="Back" onPress={navigation.goBack} />}
             <View className="flex-1 py-1">
-              <Words
+              <AppText
                 role="heading"
                 aria-level={1}
                 kind={home ? 'headline' : subtitle ? 'title' : 'lead'}
                 numberOfLines={1}
               >
                 {title}
-              </Words>
+              </AppText>
               {!!subtitle && (
-                <Words kind="caption" tone="muted" numberOfLines={1}>
+                <AppText kind="caption" tone="muted" numberOfLines={1}>
                   {subtitle}
-                </Words>
+                </AppText>
               )}
             </View>
             {actions}

@@ -1,6 +1,6 @@
 import { Pressable, View } from 'react-native';
 
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface SegmentsProps<Value> {
   label: string;
@@ -35,9 +35,9 @@ export function Segments<Value extends string | number>({
             onPress={() => onChange(option.value)}
             className={`min-h-12 min-w-12 grow items-center justify-center rounded-card px-3 active:opacity-70 ${chosen ? 'bg-action' : ''}`}
           >
-            <Words kind="label" tone={chosen ? 'onAction' : 'muted'}>
+            <AppText kind="label" tone={chosen ? 'onAction' : 'muted'}>
               {option.label}
-            </Words>
+            </AppText>
           </Pressable>
         );
       })}

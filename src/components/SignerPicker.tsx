@@ -1,13 +1,13 @@
 import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { Pressable, type TextInput } from 'react-native';
 
-import { MOST_CHARACTERS } from '../domain/fields';
-import { activeOnly, type User } from '../domain/profile';
-import { tidy } from '../domain/text';
+import { MOST_CHARACTERS } from '../domain/basics/fields';
+import { activeOnly, type User } from '../domain/profile/profile';
+import { tidy } from '../domain/basics/text';
 import { ChoiceSheet } from './ChoiceSheet';
 import { Field } from './Field';
 import { Icon } from './Icon';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export interface SignerHandle {
   /** Puts the question, as a tap on the picker would. */
@@ -52,9 +52,9 @@ export function SignerPicker({ users, name, onChange, ref }: SignerPickerProps) 
         className={`min-h-12 flex-row items-center gap-3 rounded-field border bg-control px-4 active:bg-raised ${name ? 'border-control' : 'border-action'}`}
       >
         <Icon name="person-outline" size={24} />
-        <Words kind="title" numberOfLines={2} className="flex-1">
+        <AppText kind="title" numberOfLines={2} className="flex-1">
           {face}
-        </Words>
+        </AppText>
         <Icon name="expand-more" size={24} />
       </Pressable>
       {open && (

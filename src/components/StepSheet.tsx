@@ -10,7 +10,7 @@ import { Layer } from './layers/Layer';
 import { shieldMotion } from './layers/shield';
 import type { LayerProps } from './layers/stack';
 import { useFreeHeight } from './layers/useFreeHeight';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 /** Tells a row that it lies on a sheet's lighter ground. */
 export const InSheet = createContext(false);
@@ -84,9 +84,9 @@ export function StepSheet({ footer, children, ...layer }: StepSheetProps) {
               }}
             >
               <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 px-4">
-                <Words role="heading" aria-level={2} kind={cramped ? 'title' : 'headline'}>
+                <AppText role="heading" aria-level={2} kind={cramped ? 'title' : 'headline'}>
                   {layer.title}
-                </Words>
+                </AppText>
                 {children}
               </ScrollView>
               {footer && <View className="gap-2 px-4">{footer}</View>}

@@ -4,9 +4,9 @@ import { Pressable, View } from 'react-native';
 import { useLayout } from '../theme/layout';
 import type { Color } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
-import { Rail } from './Rail';
+import { ProgressBar } from './ProgressBar';
 import { InSheet } from './StepSheet';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface TaskRowProps {
   icon: IconName;
@@ -27,24 +27,24 @@ export function TaskRow({ icon, tone = 'ink', title, detail, share, figure, onPr
   const frame = `min-h-14 flex-row items-center gap-3 rounded-row px-3 py-2 ${use(InSheet) ? 'bg-control' : 'bg-card'}`;
   const { cramped } = useLayout();
   const shownFigure = !!figure && (
-    <Words kind="title" tone={tone}>
+    <AppText kind="title" tone={tone}>
       {figure}
-    </Words>
+    </AppText>
   );
   const content = (
     <>
       <Icon name={icon} tone={tone} size={24} />
       <View className="flex-1">
-        <Words kind="title">{title}</Words>
+        <AppText kind="title">{title}</AppText>
         {cramped && shownFigure}
         {!!detail && (
-          <Words kind="caption" tone="muted">
+          <AppText kind="caption" tone="muted">
             {detail}
-          </Words>
+          </AppText>
         )}
         {share !== undefined && (
           <View className="pb-0.5 pt-1.5">
-            <Rail share={share} />
+            <ProgressBar share={share} />
           </View>
         )}
       </View>

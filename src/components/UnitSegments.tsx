@@ -1,4 +1,4 @@
-import { UNITS, unitSign, type Unit } from '../domain/temperature';
+import { UNITS, unitSign, type Unit } from '../domain/basics/temperature';
 import { Segments } from './Segments';
 
 const OPTIONS = UNITS.map((unit) => ({ value: unit, label: unitSign(unit) }));

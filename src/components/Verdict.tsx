@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
-import { describeBreach, formatAgainst, resultWord, type Result } from '../domain/limits';
-import type { Reading } from '../domain/reading';
-import { fullLabel } from '../domain/shortLabel';
-import type { Unit } from '../domain/temperature';
+import { describeBreach, formatAgainst, resultWord, type Result } from '../domain/basics/limits';
+import type { Reading } from '../domain/readings/reading';
+import { fullLabel } from '../domain/basics/text';
+import type { Unit } from '../domain/basics/temperature';
 import { ResultBadge } from './ResultBadge';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface VerdictProps {
   /** A value that is only on its way to the limits has no result. */
@@ -19,24 +19,24 @@ export function Verdict({ reading, unit }: VerdictProps) {
   const breach = failed && describeBreach(reading.value, reading, unit);
   return (
     <View className="items-center gap-2">
-      <Words kind="lead" className="text-center">
+      <AppText kind="lead" className="text-center">
         {fullLabel(reading)}
-      </Words>
-      <Words kind="display" tone={failed ? 'fail' : 'ink'} className="text-center">
+      </AppText>
+      <AppText kind="display" tone={failed ? 'fail' : 'ink'} className="text-center">
         {formatAgainst(reading.value, reading, unit)}
-      </Words>
+      </AppText>
       {reading.result && (
         <View className="flex-row items-center gap-2">
           <ResultBadge result={reading.result} />
-          <Words aria-hidden kind="title" tone={failed ? 'fail' : 'good'}>
+          <AppText aria-hidden kind="title" tone={failed ? 'fail' : 'good'}>
             {resultWord(reading.result)}
-          </Words>
+          </AppText>
         </View>
       )}
       {breach && (
-        <Words kind="small" tone="onAlarm" className="text-center">
+        <AppText kind="small" tone="onAlarm" className="text-center">
           {breach.comparison}
-        </Words>
+        </AppText>
       )}
     </View>
   );

@@ -4,7 +4,7 @@ import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { WIDTHS } from '../theme/tokens';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 // The library's own frame lies over the screen's main button, and would take its taps if it had any height.
 function Untouchable({ children }: { children?: ReactNode }) {
@@ -39,9 +39,9 @@ export function useToast() {
             className="rounded-row bg-ink px-4 py-3"
             style={{ maxWidth, transform: [{ translateY: -LIFT - bottom }] }}
           >
-            <Words kind="label" tone="onAction">
+            <AppText kind="label" tone="onAction">
               {message}
-            </Words>
+            </AppText>
           </View>
         ),
       });

@@ -1,6 +1,6 @@
 import { createDatabase, type Database, type Sql } from './database';
 import { MIGRATIONS, type Migration } from './migrations';
-import { projectMissing } from './projections';
+import { projectMissing } from './profiles/projections';
 
 export class NewerDatabaseError extends Error {
   constructor() {

@@ -1,4 +1,4 @@
-import type { Day } from '../domain/time';
+import type { Day } from '../domain/basics/time';
 import { useServices } from './useServices';
 import { useStored } from './useStored';
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { describeWaiting } from '../domain/waiting';
+import { describeWaiting } from '../domain/backup/syncApi';
 import { useServices } from './useServices';
 import { useStored } from './useStored';
 

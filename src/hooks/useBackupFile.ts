@@ -1,15 +1,15 @@
 import { useEffect, useState } from 'react';
 
-import type { Preview } from '../services/backupFile/preview';
-import type { Chosen } from '../services/backupFile/restore';
-import type { Watch } from '../services/backupFile/watch';
+import type { Preview } from '../services/backup/file/preview';
+import type { Chosen } from '../services/backup/file/restore';
+import type { Watch } from '../services/backup/file/watch';
 import { useAwakeScreen } from './useAwakeScreen';
 import { useCurrentDay } from './useCurrentDay';
 import { useServices } from './useServices';
 import { useStoppableAction } from './useStoppableAction';
 import { useStored } from './useStored';
 
-export type { FiledProfile } from '../services/backupFile/preview';
+export type { FiledProfile } from '../services/backup/file/preview';
 
 /** Work through a whole record, which takes minutes for a large one. A locked phone would suspend it. */
 function useLongWork<Input, Outcome>(work: (input: Input, watch: Watch) => Promise<Outcome>) {

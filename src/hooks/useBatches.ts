@@ -2,16 +2,16 @@ import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { Agenda } from '../domain/day/agenda';
-import type { ReadingFilter } from '../domain/reading';
-import { dayOf, type Day } from '../domain/time';
-import { useTimely } from './useDay';
+import type { ReadingFilter } from '../domain/readings/reading';
+import { dayOf, type Day } from '../domain/basics/time';
+import { useClockQuery } from './useDay';
 import { useServices } from './useServices';
 
 const PAGE = 60;
 
 export function useBatch(id: string) {
   const { batches, clock } = useServices();
-  return useTimely(['batch', id], async () => {
+  return useClockQuery(['batch', id], async () => {
     const batch = await batches.find(id);
     return batch && { batch, now: clock.now().instant };
   });
@@ -21,7 +21,7 @@ export function useBatch(id: string) {
 export function useBatchesOn(day: Day, agenda: Agenda) {
   const { batches } = useServices();
   const profileId = agenda.profile.id;
-  const query = useTimely(['batchesOn', profileId, day], () => batches.startedOn(profileId, day));
+  const query = useClockQuery(['batchesOn', profileId, day], () => batches.startedOn(profileId, day));
   const unsettled = day === dayOf(agenda.now) ? agenda.batches : [];
   const others = (query.data ?? []).filter(({ id }) => !unsettled.some((batch) => batch.id === id));
   return { query, batches: [...unsettled, ...others.reverse()] };
@@ -29,12 +29,12 @@ export function useBatchesOn(day: Day, agenda: Agenda) {
 
 export function useOlderFailedBatches(profileId: string, most: number) {
   const { batches } = useServices();
-  return useTimely(['olderBatches', profileId, most], () => batches.olderFails(profileId, most));
+  return useClockQuery(['olderBatches', profileId, most], () => batches.olderFails(profileId, most));
 }
 
 export function useBatchCounts(filter: ReadingFilter) {
   const { batches } = useServices();
-  return useTimely(['batchCounts', filter], () => batches.counts(filter));
+  return useClockQuery(['batchCounts', filter], () => batches.counts(filter));
 }
 
 /** A filter's finished batches, newest first, a page at a time. */
@@ -43,7 +43,7 @@ export function useBatchPages(filter: ReadingFilter) {
   const of = hashKey([filter]);
   const [paged, setPaged] = useState({ of, most: PAGE });
   const most = paged.of === of ? paged.most : PAGE;
-  const query = useTimely(['batchPages', of, most], async () => {
+  const query = useClockQuery(['batchPages', of, most], async () => {
     const found = await batches.finished(filter, most + 1);
     return { of, rows: found.slice(0, most), whole: found.length <= most };
   });

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { dayOf, MINUTE_MS, type Day } from '../domain/time';
+import { dayOf, MINUTE_MS, type Day } from '../domain/basics/time';
 import { useServices } from './useServices';
 
 /** Today by the phone's clock, kept right over midnight and over a return from the background. */

@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import type { Day } from '../domain/time';
+import type { Day } from '../domain/basics/time';
 import { useServices } from './useServices';
 
 /** Stored data that the clock changes too. A screen that lies under another catches up when it is seen again. */
-export function useTimely<Data>(queryKey: unknown[], queryFn: () => Promise<Data>) {
+export function useClockQuery<Data>(queryKey: unknown[], queryFn: () => Promise<Data>) {
   const { day } = useServices();
   const queries = useQueryClient();
   const age = useEffectEvent(() => void queries.invalidateQueries({ queryKey }, { cancelRefetch: false }));
@@ -23,15 +23,15 @@ export function useTimely<Data>(queryKey: unknown[], queryFn: () => Promise<Data
 
 export function useAgenda(profileId: string) {
   const { day } = useServices();
-  return useTimely(['agenda', profileId], () => day.agenda(profileId));
+  return useClockQuery(['agenda', profileId], () => day.agenda(profileId));
 }
 
 export function useDays(profileId: string, fromDay: Day, toDay: Day) {
   const { day } = useServices();
-  return useTimely(['days', profileId, fromDay, toDay], () => day.days(profileId, fromDay, toDay));
+  return useClockQuery(['days', profileId, fromDay, toDay], () => day.days(profileId, fromDay, toDay));
 }
 
 export function useOlderFails(profileId: string, most: number) {
   const { day } = useServices();
-  return useTimely(['olderFails', profileId, most], () => day.olderFails(profileId, most));
+  return useClockQuery(['olderFails', profileId, most], () => day.olderFails(profileId, most));
 }

@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import type { PrintLayout } from '../domain/export/print/limits';
 import { canList, summarise, type Destination } from '../domain/export/record';
-import type { DaySpan } from '../domain/export/sheet/week';
-import type { ReadingFilter } from '../domain/reading';
+import type { DaySpan } from '../domain/export/weekSheet/week';
+import type { ReadingFilter } from '../domain/readings/reading';
 import type { Topic } from '../services/changes';
-import type { Watch } from '../services/exports/snapshot';
+import type { Watch } from '../services/export/snapshot';
 import { useServices } from './useServices';
 import { useDisplay } from './useSettings';
 import { useStoppableAction } from './useStoppableAction';

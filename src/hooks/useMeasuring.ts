@@ -3,21 +3,21 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { LinkState } from '../domain/probe';
-import type { Profile } from '../domain/profile';
+import type { LinkState } from '../domain/measuring/probe';
+import type { Profile } from '../domain/profile/profile';
 import { linkCanStore } from '../services/measuring';
 import { canBegin, type Draft } from '../services/measuring/flow';
 import { progressAt } from '../services/measuring/place';
 import { useAwakeScreen } from './useAwakeScreen';
 import { useServices } from './useServices';
-import { useUserInHand } from './useUserInHand';
+import { useCurrentUser } from './useCurrentUser';
 
 export type { Draft, Flow, Warning } from '../services/measuring/flow';
 export type { Subject } from '../services/measuring/subject';
 
 export const useSelection = () => useStore(useServices().measuring.selection.store);
 
-export const useUser = () => useUserInHand(useSelection().profile?.id ?? '');
+export const useUser = () => useCurrentUser(useSelection().profile?.id ?? '');
 
 /** The check or round that the cook is in, or has just ended. */
 export function useProgressInHand() {

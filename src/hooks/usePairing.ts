@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import type { LinkState } from '../domain/probe';
+import type { LinkState } from '../domain/measuring/probe';
 import { useServices } from './useServices';
 
 /** The link to a real probe, whichever profile is in hand. */

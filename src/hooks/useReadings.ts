@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useId, useMemo } from 'react';
 
-import { activeOnly, type Profile } from '../domain/profile';
-import type { ReadingFilter } from '../domain/reading';
+import { activeOnly, type Profile } from '../domain/profile/profile';
+import type { ReadingFilter } from '../domain/readings/reading';
 import { useServices } from './useServices';
 import { useStored } from './useStored';
 

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { withTick } from '../domain/export/recipients';
-import type { Profile } from '../domain/profile';
+import type { Profile } from '../domain/profile/profile';
 import { useServices } from './useServices';
 
 /** A profile's recipients, and the address that is being typed. */

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { Display } from '../domain/display';
+import type { Display } from '../domain/basics/time';
 import { useServices } from './useServices';
 
 export const useSettings = () => useStore(useServices().settings.store);

@@ -1,11 +1,11 @@
 import { DarkTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { RestoreScreen } from '../screens/backup/RestoreScreen';
-import { SignInScreen } from '../screens/backup/SignInScreen';
-import { BatchScreen } from '../screens/cooling/BatchScreen';
-import { RestoreFileScreen } from '../screens/backupFile/RestoreFileScreen';
-import { SaveFileScreen } from '../screens/backupFile/SaveFileScreen';
+import { RestoreScreen } from '../screens/restore/RestoreScreen';
+import { SignInScreen } from '../screens/signIn/SignInScreen';
+import { BatchScreen } from '../screens/batch/BatchScreen';
+import { RestoreFileScreen } from '../screens/restoreFile/RestoreFileScreen';
+import { SaveFileScreen } from '../screens/saveFile/SaveFileScreen';
 import { EmailResultsScreen } from '../screens/emailResults/EmailResultsScreen';
 import { ImportChecklistScreen } from '../screens/importChecklist/ImportChecklistScreen';
 import { MeasureScreen } from '../screens/measure/MeasureScreen';

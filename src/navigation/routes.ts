@@ -1,8 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { ReadingFilter } from '../domain/reading';
-import type { Task } from '../domain/task';
-import type { Day } from '../domain/time';
+import type { ReadingFilter } from '../domain/readings/reading';
+import type { Task } from '../domain/measuring/task';
+import type { Day } from '../domain/basics/time';
 
 export type Routes = {
   Profiles: undefined;

@@ -1,4 +1,4 @@
-import type { SyncApi } from '../domain/syncApi';
+import type { SyncApi } from '../domain/backup/syncApi';
 
 /** Holds one secret. */
 export interface Secrets {

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, type Clock } from '../domain/time';
+import { DAY_MS, MINUTE_MS, type Clock } from '../domain/basics/time';
 
 /** Hermes keeps the time zone that it started in for `Date`'s own fields. Its formatting asks the system each time. */
 function offsetAt(instant: number): number {

@@ -4,7 +4,7 @@ import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { DAY_MS } from '../domain/time';
+import { DAY_MS } from '../domain/basics/time';
 import { hasCode } from './errorCode';
 import type { ExportFiles, FileToWrite, Handover } from './exportFiles.types';
 

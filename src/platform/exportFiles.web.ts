@@ -1,5 +1,5 @@
 import { mailtoLink } from '../domain/export/mail';
-import { MINUTE_MS } from '../domain/time';
+import { MINUTE_MS } from '../domain/basics/time';
 import type { ExportFiles, Handover } from './exportFiles.types';
 
 const follow = (link: Partial<Pick<HTMLAnchorElement, 'href' | 'download' | 'target'>>) =>

@@ -1,9 +1,9 @@
 import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
 import type { ZodType } from 'zod';
 
-import { errorReply, loginReply, profilesPage, pushReply, readingsPage } from '../domain/backupWire';
-import { entriesReply, JOURNAL_HEADER, newsReply } from '../domain/backupWireEntries';
-import { failureOfStatus, SyncError, type SyncApi } from '../domain/syncApi';
+import { errorReply, loginReply, profilesPage, pushReply, readingsPage } from '../domain/backup/wire';
+import { entriesReply, JOURNAL_HEADER, newsReply } from '../domain/backup/wireEntries';
+import { failureOfStatus, SyncError, type SyncApi } from '../domain/backup/syncApi';
 
 /** What servers and gateways answer for a route that they do not have. */
 const NO_SUCH_ROUTE = [403, 404, 405, 501];

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-import type { Errand } from '../domain/reminders';
+import type { Errand } from '../domain/day/reminders';
 import type { Notifier } from './notifier.types';
 
 const channelId = 'reminders';

@@ -1,4 +1,4 @@
-import type { Errand, Reminder } from '../domain/reminders';
+import type { Errand, Reminder } from '../domain/day/reminders';
 
 export type NotifierAccess = 'granted' | 'unasked' | 'refused';
 

@@ -1,4 +1,4 @@
-import type { Errand } from '../domain/reminders';
+import type { Errand } from '../domain/day/reminders';
 import type { Notifier } from './notifier.types';
 
 const ACCESS = { granted: 'granted', default: 'unasked', denied: 'refused' } as const;

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../domain/time';
+import { MINUTE_MS } from '../domain/basics/time';
 
 const LOOK_FOR_VERSION_MS = 60 * MINUTE_MS;
 

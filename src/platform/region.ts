@@ -1,7 +1,7 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import type { Unit } from '../domain/temperature';
-import { createDateStyle } from '../domain/time';
+import type { Unit } from '../domain/basics/temperature';
+import { createDateStyle } from '../domain/basics/time';
 
 export const regionalUnit = (): Unit => (getLocales()[0].temperatureUnit === 'fahrenheit' ? 'F' : 'C');
 

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import { isBlocked, type LinkState, type RadioBlock, type Remedy } from '../domain/probe';
+import { isBlocked, type LinkState, type RadioBlock, type Remedy } from '../domain/measuring/probe';
 import { chooseAgain } from './pairing/chooser';
 import { createConnector, type Connector, type LinkParts } from './link/connector';
 import { createPairing, type Pairing } from './pairing/pairing';

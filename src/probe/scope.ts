@@ -1,4 +1,4 @@
-import type { Clock } from '../domain/time';
+import type { Clock } from '../domain/basics/time';
 
 /**
  * The lifetime of one piece of work, such as one try at connecting. Closing it stops its timers and deafens its

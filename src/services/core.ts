@@ -1,7 +1,7 @@
 import type { Database } from '../db/database';
-import type { Clock } from '../domain/time';
+import type { Clock } from '../domain/basics/time';
 import { createChanges, type Changes } from './changes';
-import { createClockWatch, type ClockWatch } from './clockWatch';
+import { createClockWatch, type ClockWatch } from './day/clockWatch';
 import { createJournal, type Journal } from './journal';
 
 /** What every service is handed. */

@@ -1,26 +1,26 @@
 import { prepareDatabase } from '../db/prepare';
-import type { Unit } from '../domain/temperature';
-import type { DateStyle } from '../domain/time';
+import type { Unit } from '../domain/basics/temperature';
+import type { DateStyle } from '../domain/basics/time';
 import type { CrashReporter } from '../platform/crashReporter.types';
 import type { Notifier } from '../platform/notifier.types';
-import { createAccuracy } from './accuracy';
+import { createAccuracy } from './day/accuracy';
 import { createCloudBackup } from './backup';
-import { createBackupFile } from './backupFile';
-import { createBatches } from './batches';
-import { createChecklists } from './checklists';
+import { createBackupFile } from './backup/file';
+import { createBatches } from './day/batches';
+import { createChecklists } from './checklist/checklists';
 import { createCore, type Core } from './core';
-import { createDay } from './day';
+import { createDay } from './day/day';
 import { createDiagnostics } from './diagnostics';
-import { createExports } from './exports';
+import { createExports } from './export';
 import { createMeasuring, type MeasuringParts } from './measuring';
-import { createProbes } from './probes';
-import { createProfileEditing } from './profileEditing';
-import { createProfiles } from './profiles';
-import { createReadings } from './readings';
+import { createProbes } from './measuring/probes';
+import { createProfileEditing } from './profile/profileEditing';
+import { createProfiles } from './profile/profiles';
+import { createReadings } from './readings/readings';
 import type { Recovery } from './recovery';
-import { createReminders } from './reminders';
+import { createReminders } from './day/reminders';
 import { createSettings } from './settings';
-import { createUserInHand } from './userInHand';
+import { createCurrentUser } from './measuring/currentUser';
 
 type Devices = Pick<Core, 'clock' | 'newId'> &
   Parameters<typeof createProbes>[0] &
@@ -45,7 +45,7 @@ export async function createServices(devices: Devices) {
   const core = createCore({ db, clock, newId, report: diagnostics.report });
   await devices.recovery.watchForReadings(core);
   const probes = await createProbes(devices);
-  const userInHand = createUserInHand(clock, foreground);
+  const currentUser = createCurrentUser(clock, foreground);
   const day = createDay(core, foreground);
   return {
     clock,
@@ -55,11 +55,11 @@ export async function createServices(devices: Devices) {
     settings,
     diagnostics,
     probes,
-    userInHand,
+    currentUser,
     day,
     profiles: createProfiles(core),
     readings: createReadings(core),
-    measuring: createMeasuring(core, { ...devices, probes, settings, userInHand, day }),
+    measuring: createMeasuring(core, { ...devices, probes, settings, currentUser, day }),
     batches: createBatches(core),
     accuracy: createAccuracy(core),
     reminders: createReminders(core, { ...devices, settings }),

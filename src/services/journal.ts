@@ -1,9 +1,9 @@
 import type { Database, Transaction } from '../db/database';
-import { insertEntries, thisPhone } from '../db/entries';
-import { addEntries } from '../db/journal';
-import { findProfile, ProfileDeletedError } from '../db/profiles';
+import { insertEntries, thisPhone } from '../db/journal/entries';
+import { addEntries } from '../db/journal/journal';
+import { findProfile, ProfileDeletedError } from '../db/profiles/profiles';
 import type { Entry } from '../domain/journal/entry';
-import type { Clock } from '../domain/time';
+import type { Clock } from '../domain/basics/time';
 import type { Changes } from './changes';
 
 /** An entry of any kind but a reading or an edit. Give its id to make a retry safe. */

@@ -10,9 +10,9 @@ import { createFakeExportFiles } from '../../test/support/outlets';
 import { newDataDir } from '../../test/support/server';
 import { openSql } from '../../test/support/sqlite';
 import { prepareDatabase } from '../db/prepare';
-import { deleteProfile, listProfiles } from '../db/profiles';
-import { insertReading, pageOfReadings } from '../db/readings';
-import { saveProfile } from '../db/wholeProfiles';
+import { deleteProfile, listProfiles } from '../db/profiles/profiles';
+import { insertReading, pageOfReadings } from '../db/readings/readings';
+import { saveProfile } from '../db/profiles/wholeProfiles';
 import { createCore } from './core';
 import { createRecovery } from './recovery';
 

@@ -1,8 +1,8 @@
 // Notices a database that is damaged or has been emptied, and gives the way out.
 import type { Sql } from '../db/database';
 import { isBlank } from '../db/prepare';
-import { listProfiles } from '../db/profiles';
-import { messageOf } from '../domain/text';
+import { listProfiles } from '../db/profiles/profiles';
+import { messageOf } from '../domain/basics/text';
 import type { ExportFiles } from '../platform/exportFiles.types';
 import type { RecordsFile } from '../platform/recordsFile.types';
 import type { Storage } from '../platform/storage';

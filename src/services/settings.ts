@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import { readSettings, type Settings } from '../domain/settings';
-import type { Unit } from '../domain/temperature';
+import { readSettings, type Settings } from '../domain/basics/settings';
+import type { Unit } from '../domain/basics/temperature';
 import type { Storage } from '../platform/storage';
 
 const KEY = 'settings';

@@ -6,7 +6,7 @@ const SETTLE = Easing.bezier(0.2, 0, 0, 1);
 /** Timings for Reanimated, which skips them when the system asks for reduced motion. */
 export const MOTION = {
   sheet: { duration: 220, easing: SETTLE },
-  rail: { duration: 300, easing: SETTLE },
+  progress: { duration: 300, easing: SETTLE },
 };
 
 /** A filled button gives a little under the finger. Everything else only dims or lightens. */

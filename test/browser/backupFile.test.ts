@@ -9,8 +9,8 @@ import { backupFileOn } from '../support/backupFile';
 import { aProfile, aReading, NOON } from '../support/builders';
 import { CHECKLIST } from '../support/checklist';
 import { createTestCore } from '../support/core';
-import { insertReading } from '../../src/db/readings';
-import { loadProfile, saveProfile } from '../../src/db/wholeProfiles';
+import { insertReading } from '../../src/db/readings/readings';
+import { loadProfile, saveProfile } from '../../src/db/profiles/wholeProfiles';
 import { serveApp } from './support/app';
 import { assertAccessible } from './support/browser';
 import {

@@ -4,10 +4,10 @@ import { after, test } from 'node:test';
 
 import { listPrint, printRow } from '../../src/domain/export/print/list';
 import { UPRIGHT, type Printout } from '../../src/domain/export/print/paper';
-import type { Reading } from '../../src/domain/reading';
-import { createDateStyle } from '../../src/domain/time';
-import { makeList } from '../../src/services/exports/list';
-import { makeSheets } from '../../src/services/exports/sheet';
+import type { Reading } from '../../src/domain/readings/reading';
+import { createDateStyle } from '../../src/domain/basics/time';
+import { makeList } from '../../src/services/export/list';
+import { makeSheets } from '../../src/services/export/weekSheet';
 import { aProfile, aReading } from '../support/builders';
 import { at, DISPLAY, TODAY } from '../support/dayFacts';
 import { openKitchen } from '../support/handedOver';

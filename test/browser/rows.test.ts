@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { DAY_MS } from '../../src/domain/time';
+import { DAY_MS } from '../../src/domain/basics/time';
 import { aProfile, chilledItems, NOON } from '../support/builders';
 import { CHECKLIST } from '../support/checklist';
 import { serveApp } from './support/app';

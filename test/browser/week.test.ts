@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import type { Page } from 'playwright-core';
 
-import { DAY_MS } from '../../src/domain/time';
+import { DAY_MS } from '../../src/domain/basics/time';
 import { at } from '../support/dayFacts';
 import { serveApp } from './support/app';
 import { see, shown, tap, waitForText } from './support/jobs';

@@ -1,8 +1,8 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { Profile } from '../../src/domain/profile';
-import { MINUTE_MS } from '../../src/domain/time';
+import type { Profile } from '../../src/domain/profile/profile';
+import { MINUTE_MS } from '../../src/domain/basics/time';
 import { createPhone } from '../support/backup';
 import { aProfile, aReading } from '../support/builders';
 import { ACCOUNT, createFakeSyncApi, type FakeSyncApi } from '../support/syncApi';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { profilesWithOnlyCopy } from '../../src/db/backupFile';
-import { DAY_MS } from '../../src/domain/time';
+import { profilesWithOnlyCopy } from '../../src/db/backup/file';
+import { DAY_MS } from '../../src/domain/basics/time';
 import { aProfile, aReading, NOON } from '../support/builders';
 import { openSql } from '../support/sqlite';
 import { picker } from './__mocks__/expo-document-picker';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { listProfiles } from '../../src/db/profiles';
+import { listProfiles } from '../../src/db/profiles/profiles';
 import { aProfile } from '../support/builders';
 import { aChecklist, anItem, fileText } from '../support/checklistFiles';
 import { aWorkbook, LINE_CHECK, sheetXml } from '../support/spreadsheets';

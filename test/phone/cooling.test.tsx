@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { MINUTE_MS } from '../../src/domain/time';
+import { MINUTE_MS } from '../../src/domain/basics/time';
 import { aProfile, NOON } from '../support/builders';
 import { aCoolingItem } from '../support/cooling';
 import {

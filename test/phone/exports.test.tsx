@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import type { Reading } from '../../src/domain/reading';
-import { DAY_MS } from '../../src/domain/time';
-import { PAGE_SIZE } from '../../src/services/exports/snapshot';
+import type { Reading } from '../../src/domain/readings/reading';
+import { DAY_MS } from '../../src/domain/basics/time';
+import { PAGE_SIZE } from '../../src/services/export/snapshot';
 import { markDeleted } from '../support/amendments';
 import { aProfile, aReading, NOON } from '../support/builders';
 import { fridgesAt } from '../support/dayFacts';

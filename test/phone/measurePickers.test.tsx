@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { pageOfReadings } from '../../src/db/readings';
+import { pageOfReadings } from '../../src/db/readings/readings';
 import * as core from '../../src/services/core';
 import { aProfile, chilledItems } from '../support/builders';
 import { records } from './__mocks__/expo-sqlite';

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pageOfReadings } from '../../src/db/readings';
-import type { Profile } from '../../src/domain/profile';
-import { MINUTE_MS } from '../../src/domain/time';
+import { pageOfReadings } from '../../src/db/readings/readings';
+import type { Profile } from '../../src/domain/profile/profile';
+import { MINUTE_MS } from '../../src/domain/basics/time';
 import { aProfile, chilledItems } from '../support/builders';
 import { records } from './__mocks__/expo-sqlite';
 import { fakeBle } from './__mocks__/react-native-ble-plx';

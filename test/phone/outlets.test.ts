@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import { printout } from '../../src/domain/export/print/pages';
 import { SIDEWAYS, UPRIGHT } from '../../src/domain/export/print/paper';
-import { DAY_MS } from '../../src/domain/time';
+import { DAY_MS } from '../../src/domain/basics/time';
 import { deviceExportFiles } from '../../src/platform/exportFiles';
 import { devicePrinter } from '../../src/platform/printer';
 import { disk } from './__mocks__/expo-file-system';

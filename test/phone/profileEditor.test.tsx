@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { listProfiles } from '../../src/db/profiles';
-import { loadProfile } from '../../src/db/wholeProfiles';
-import type { Profile } from '../../src/domain/profile';
+import { listProfiles } from '../../src/db/profiles/profiles';
+import { loadProfile } from '../../src/db/profiles/wholeProfiles';
+import type { Profile } from '../../src/domain/profile/profile';
 import { aProfile, aReading } from '../support/builders';
 import { disk } from './__mocks__/expo-file-system';
 import { shared } from './__mocks__/expo-sharing';

@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import type { Reading } from '../../src/domain/reading';
+import type { Reading } from '../../src/domain/readings/reading';
 import { aProfile, aReading, NOON } from '../support/builders';
 import { records } from './__mocks__/expo-sqlite';
 import { button, chooseUser, launchApp, openProfile, press, seed, tap } from './support/app';

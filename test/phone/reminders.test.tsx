@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { insertEntries } from '../../src/db/entries';
-import { stampOf } from '../../src/domain/time';
+import { insertEntries } from '../../src/db/journal/entries';
+import { stampOf } from '../../src/domain/basics/time';
 import { aProfile, aReading, NOON } from '../support/builders';
 import { aBatchStart, aCoolingItem } from '../support/cooling';
 import { aGroup, inGroup } from '../support/dayFacts';

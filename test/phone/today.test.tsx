@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import type { Reading } from '../../src/domain/reading';
-import { MINUTE_MS } from '../../src/domain/time';
+import type { Reading } from '../../src/domain/readings/reading';
+import { MINUTE_MS } from '../../src/domain/basics/time';
 import { aProfile, aReading } from '../support/builders';
 import { at, fridgesAt, TODAY } from '../support/dayFacts';
 import { fakeBle } from './__mocks__/react-native-ble-plx';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Sql } from '../../src/db/database';
-import { insertEntries } from '../../src/db/entries';
+import { insertEntries } from '../../src/db/journal/entries';
 import type { Entry } from '../../src/domain/journal/entry';
-import type { Reading } from '../../src/domain/reading';
+import type { Reading } from '../../src/domain/readings/reading';
 
 /** An entry about a reading, made a minute after it. */
 export const anAmendment = (reading: Reading, fields: Pick<Entry, 'kind'> & Partial<Entry>): Entry => ({

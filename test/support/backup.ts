@@ -1,9 +1,9 @@
-import { listProfiles } from '../../src/db/profiles';
-import { loadProfile, saveProfile } from '../../src/db/wholeProfiles';
-import { insertReading } from '../../src/db/readings';
-import type { Profile } from '../../src/domain/profile';
-import type { Reading } from '../../src/domain/reading';
-import type { SyncApi } from '../../src/domain/syncApi';
+import { listProfiles } from '../../src/db/profiles/profiles';
+import { loadProfile, saveProfile } from '../../src/db/profiles/wholeProfiles';
+import { insertReading } from '../../src/db/readings/readings';
+import type { Profile } from '../../src/domain/profile/profile';
+import type { Reading } from '../../src/domain/readings/reading';
+import type { SyncApi } from '../../src/domain/backup/syncApi';
 import type { Network, Secrets } from '../../src/platform/backupDevices.types';
 import { createCloudBackup } from '../../src/services/backup';
 import { createTestCore } from './core';

@@ -1,4 +1,4 @@
-import { createBackupFile } from '../../src/services/backupFile';
+import { createBackupFile } from '../../src/services/backup/file';
 import type { Core } from '../../src/services/core';
 import { anOfferedFile } from './checklistFiles';
 import { createMemoryStorage } from './devices';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { judge } from '../../src/domain/limits';
-import type { Profile } from '../../src/domain/profile';
-import type { Reading } from '../../src/domain/reading';
+import { judge } from '../../src/domain/basics/limits';
+import type { Profile } from '../../src/domain/profile/profile';
+import type { Reading } from '../../src/domain/readings/reading';
 
 export const NOON = Date.UTC(2027, 0, 6, 12);
 

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 
-import { loadProfile } from '../../src/db/wholeProfiles';
-import { listProfiles } from '../../src/db/profiles';
+import { loadProfile } from '../../src/db/profiles/wholeProfiles';
+import { listProfiles } from '../../src/db/profiles/profiles';
 import type { Checklist } from '../../src/domain/checklist/checklist';
 import { realProfileNamed } from '../../src/domain/checklist/form';
 import type { Proposal } from '../../src/domain/checklist/proposal';
 import type { OfferedFile } from '../../src/platform/checklistFiles.types';
-import { createChecklists } from '../../src/services/checklists';
+import { createChecklists } from '../../src/services/checklist/checklists';
 import type { Core } from '../../src/services/core';
 import { anOfferedFile, fileBytes } from './checklistFiles';
 import { createFakeExportFiles } from './outlets';

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { AccuracyPoint } from '../../src/domain/accuracy/check';
 import type { BatchStart } from '../../src/domain/cooling/entries';
 import type { Entry } from '../../src/domain/journal/entry';
-import type { Cooling, FoodItem } from '../../src/domain/profile';
-import { RANGE_LOW, toGrid } from '../../src/domain/temperature';
+import type { Cooling, FoodItem } from '../../src/domain/profile/profile';
+import { RANGE_LOW, toGrid } from '../../src/domain/basics/temperature';
 import { NOON } from './builders';
 
 /** From 135 °F: to 70 °F in two hours, and to 41 °F in six. */

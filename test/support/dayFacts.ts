@@ -4,10 +4,17 @@ import { randomUUID } from 'node:crypto';
 import { agendaOf, olderBefore } from '../../src/domain/day/agenda';
 import { daysOf, type DayFacts } from '../../src/domain/day/days';
 import { failsOf, openAmong } from '../../src/domain/day/fails';
-import type { Display } from '../../src/domain/display';
-import type { FoodItem, Profile } from '../../src/domain/profile';
-import type { Reading, StoredReading } from '../../src/domain/reading';
-import { createDateStyle, DAY_MS, dayOf, MINUTE_MS, type Day, type Stamp } from '../../src/domain/time';
+import {
+  createDateStyle,
+  DAY_MS,
+  dayOf,
+  MINUTE_MS,
+  type Day,
+  type Display,
+  type Stamp,
+} from '../../src/domain/basics/time';
+import type { FoodItem, Profile } from '../../src/domain/profile/profile';
+import type { Reading, StoredReading } from '../../src/domain/readings/reading';
 import { aProfile, aReading, chilledItems, NOON } from './builders';
 
 /** A Wednesday. */

@@ -1,4 +1,4 @@
-import type { Clock } from '../../src/domain/time';
+import type { Clock } from '../../src/domain/basics/time';
 
 /** Lets every promise that is ready settle. */
 export const settle = () => new Promise<void>((resolve) => setImmediate(resolve));

@@ -1,5 +1,5 @@
-import type { RadioBlock, RadioState } from '../../src/domain/probe';
-import type { Clock } from '../../src/domain/time';
+import type { RadioBlock, RadioState } from '../../src/domain/measuring/probe';
+import type { Clock } from '../../src/domain/basics/time';
 import { createSimulatedTransport } from '../../src/probe/practice/simulatedTransport';
 import { TransportError, type Transport, type TransportFault } from '../../src/probe/transports/transport';
 import { createSimulatedProbe } from './simulatedProbe';

@@ -3,14 +3,14 @@ import { randomUUID } from 'node:crypto';
 
 import { parse } from 'papaparse';
 
-import { addEntries } from '../../src/db/journal';
-import { loadProfile, saveProfile } from '../../src/db/wholeProfiles';
+import { addEntries } from '../../src/db/journal/journal';
+import { loadProfile, saveProfile } from '../../src/db/profiles/wholeProfiles';
 import type { PrintLayout } from '../../src/domain/export/print/limits';
 import type { Entry } from '../../src/domain/journal/entry';
-import type { Profile } from '../../src/domain/profile';
-import type { Reading, ReadingFilter } from '../../src/domain/reading';
-import type { Stamp } from '../../src/domain/time';
-import { createExports } from '../../src/services/exports';
+import type { Profile } from '../../src/domain/profile/profile';
+import type { Reading, ReadingFilter } from '../../src/domain/readings/reading';
+import type { Stamp } from '../../src/domain/basics/time';
+import { createExports } from '../../src/services/export';
 import { aProfile, aReading } from './builders';
 import { createTestCore } from './core';
 import { at, DISPLAY, TODAY } from './dayFacts';

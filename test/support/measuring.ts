@@ -1,16 +1,16 @@
-import { pageOfReadings } from '../../src/db/readings';
-import { saveProfile } from '../../src/db/wholeProfiles';
-import type { Profile } from '../../src/domain/profile';
-import type { Reading } from '../../src/domain/reading';
-import { createDateStyle } from '../../src/domain/time';
+import { pageOfReadings } from '../../src/db/readings/readings';
+import { saveProfile } from '../../src/db/profiles/wholeProfiles';
+import type { Profile } from '../../src/domain/profile/profile';
+import type { Reading } from '../../src/domain/readings/reading';
+import { createDateStyle } from '../../src/domain/basics/time';
 import type { Core } from '../../src/services/core';
-import { createDay } from '../../src/services/day';
+import { createDay } from '../../src/services/day/day';
 import { createMeasuring } from '../../src/services/measuring';
 import { draftOf } from '../../src/services/measuring/flow';
 import { outcomeOfReading } from '../../src/services/measuring/foodSubjects';
-import { createProbes } from '../../src/services/probes';
+import { createProbes } from '../../src/services/measuring/probes';
 import { createSettings } from '../../src/services/settings';
-import { createUserInHand } from '../../src/services/userInHand';
+import { createCurrentUser } from '../../src/services/measuring/currentUser';
 import { aProfile } from './builders';
 import { createTestCore } from './core';
 import { createFakeForeground, createMemoryStorage } from './devices';
@@ -29,7 +29,7 @@ export async function openMeasure(core: Core, profile: Profile, { screenReaderOn
   const { transport, probe } = createFakeTransport(core.clock);
   const probes = await createProbes({ clock: core.clock, transport, storage, foreground });
   const settings = await createSettings(storage, 'C');
-  const userInHand = createUserInHand(core.clock, foreground);
+  const currentUser = createCurrentUser(core.clock, foreground);
   const day = createDay(core, foreground);
   const buzzes: string[] = [];
   const spoken: string[] = [];
@@ -38,7 +38,7 @@ export async function openMeasure(core: Core, profile: Profile, { screenReaderOn
   const measuring = createMeasuring(core, {
     probes,
     settings,
-    userInHand,
+    currentUser,
     day,
     dateStyle,
     foreground,
@@ -67,7 +67,7 @@ export async function openMeasure(core: Core, profile: Profile, { screenReaderOn
     buzzes,
     spoken,
     flow: () => measuring.capture.store.getState().flow,
-    chosen: () => ({ ...measuring.selection.store.getState(), user: userInHand.store.getState().user }),
+    chosen: () => ({ ...measuring.selection.store.getState(), user: currentUser.store.getState().user }),
   };
 }
 

@@ -1,11 +1,11 @@
 import type { MailMessage } from '../../src/domain/export/mail';
 import type { Printout } from '../../src/domain/export/print/paper';
-import type { ReadingFilter } from '../../src/domain/reading';
-import type { Unit } from '../../src/domain/temperature';
-import { createDateStyle } from '../../src/domain/time';
+import type { ReadingFilter } from '../../src/domain/readings/reading';
+import type { Unit } from '../../src/domain/basics/temperature';
+import { createDateStyle } from '../../src/domain/basics/time';
 import type { ExportFiles, FileToWrite } from '../../src/platform/exportFiles.types';
 import type { Core } from '../../src/services/core';
-import { createExports } from '../../src/services/exports';
+import { createExports } from '../../src/services/export';
 
 const DATES = createDateStyle('en-GB', true);
 

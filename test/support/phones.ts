@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 
 import { addAccount } from '../../server/accounts';
 import type { Storage } from '../../server/db/open';
-import { SyncError, type SyncApi } from '../../src/domain/syncApi';
+import { SyncError, type SyncApi } from '../../src/domain/backup/syncApi';
 import { createHttpSyncApi } from '../../src/platform/httpSyncApi';
 import { createPhone, type Phone } from './backup';
 import { openServer } from './serverHarness';

@@ -1,5 +1,5 @@
-import type { LinkState } from '../../src/domain/probe';
-import { createProbes } from '../../src/services/probes';
+import type { LinkState } from '../../src/domain/measuring/probe';
+import { createProbes } from '../../src/services/measuring/probes';
 import { createFakeForeground, createMemoryStorage } from './devices';
 import { createFakeClock } from './fakeClock';
 import { createFakeTransport } from './fakeTransport';

@@ -1,14 +1,14 @@
 // Weeks of a working kitchen on a real database, with a ledger of what happened that the app had no part in.
 import { randomUUID } from 'node:crypto';
 
-import { readDays } from '../../src/db/days';
-import { addEntries } from '../../src/db/journal';
-import { loadProfile, saveProfile } from '../../src/db/wholeProfiles';
+import { readDays } from '../../src/db/day/days';
+import { addEntries } from '../../src/db/journal/journal';
+import { loadProfile, saveProfile } from '../../src/db/profiles/wholeProfiles';
 import type { Entry } from '../../src/domain/journal/entry';
-import type { FoodItem, Profile } from '../../src/domain/profile';
-import type { Reading } from '../../src/domain/reading';
-import { RANGE_HIGH, RANGE_LOW, toGrid } from '../../src/domain/temperature';
-import { DAY_MS, stampOf, type Day } from '../../src/domain/time';
+import type { FoodItem, Profile } from '../../src/domain/profile/profile';
+import type { Reading } from '../../src/domain/readings/reading';
+import { RANGE_HIGH, RANGE_LOW, toGrid } from '../../src/domain/basics/temperature';
+import { DAY_MS, stampOf, type Day } from '../../src/domain/basics/time';
 import { anAmendment } from './amendments';
 import { aProfile, aReading, chilledItems } from './builders';
 import { aBatchStart, aboutBatch, anAccuracyPoint } from './cooling';

@@ -6,10 +6,10 @@ import type { FastifyInstance, InjectOptions } from 'fastify';
 import { addAccount } from '../../server/accounts';
 import { openDatabase, type Storage } from '../../server/db/open';
 import { createApp, type AppParts } from '../../server/http/app';
-import { profilesPage, readingsPage, readingToWire, type MarkedReading } from '../../src/domain/backupWire';
-import { newsReply } from '../../src/domain/backupWireEntries';
+import { profilesPage, readingsPage, readingToWire, type MarkedReading } from '../../src/domain/backup/wire';
+import { newsReply } from '../../src/domain/backup/wireEntries';
 import type { Entry } from '../../src/domain/journal/entry';
-import type { Profile } from '../../src/domain/profile';
+import type { Profile } from '../../src/domain/profile/profile';
 import { aReading } from './builders';
 import { NEEDS_POSTGRES, newDataDir, newPostgresDatabase } from './server';
 

@@ -1,4 +1,4 @@
-import type { Clock } from '../../src/domain/time';
+import type { Clock } from '../../src/domain/basics/time';
 import { BATTERY } from '../../src/probe/drivers/battery';
 import { BLUETHERM, COMMAND, encodeCode, NOTICE } from '../../src/probe/drivers/bluetherm';
 import { createInstrument } from '../../src/probe/practice/instrument';

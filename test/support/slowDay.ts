@@ -1,8 +1,8 @@
 // The rules of checks, rounds and fails, read as plainly as they can be: every half minute is looked at in turn.
 import type { DayFacts } from '../../src/domain/day/days';
-import type { Profile } from '../../src/domain/profile';
-import type { StoredReading } from '../../src/domain/reading';
-import type { Stamp } from '../../src/domain/time';
+import type { Profile } from '../../src/domain/profile/profile';
+import type { StoredReading } from '../../src/domain/readings/reading';
+import type { Stamp } from '../../src/domain/basics/time';
 
 const DAY = 1440;
 const TICK = 0.5;

@@ -1,6 +1,6 @@
-import { judge } from '../../src/domain/limits';
-import { addSample, creepTowardLimit, isStable, type Sample } from '../../src/domain/stability';
-import { toGrid } from '../../src/domain/temperature';
+import { judge } from '../../src/domain/basics/limits';
+import { addSample, creepTowardLimit, isStable, type Sample } from '../../src/domain/measuring/stability';
+import { toGrid } from '../../src/domain/basics/temperature';
 import { createRandom, type Random } from './random';
 
 const RULE = { windowS: 3, tolerance: 200 };

@@ -4,8 +4,8 @@ import { strToU8, zipSync } from 'fflate';
 
 import { describeItem } from '../../src/domain/checklist/differences';
 import { openFile } from '../../src/domain/checklist/openFile';
-import { readSheet, type Answers, type SheetReading } from '../../src/domain/checklist/sheet/readSheet';
-import type { Unit } from '../../src/domain/temperature';
+import { readSheet, type Answers, type SheetReading } from '../../src/domain/checklist/spreadsheet/readSheet';
+import type { Unit } from '../../src/domain/basics/temperature';
 
 type Cell = string | number | null;
 

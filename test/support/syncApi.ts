@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { checkedEntry } from '../../server/journal/posts';
 import { alteredField } from '../../server/reposts';
-import { profileToWire, wireProfile, wireReading, type WholeWireProfile } from '../../src/domain/backupWire';
-import { entriesFromWire, entryToWire, type News } from '../../src/domain/backupWireEntries';
+import { profileToWire, wireProfile, wireReading, type WholeWireProfile } from '../../src/domain/backup/wire';
+import { entriesFromWire, entryToWire, type News } from '../../src/domain/backup/wireEntries';
 import { editEntry } from '../../src/domain/journal/edit';
 import { ofKind, type Entry } from '../../src/domain/journal/entry';
 import { projectProfile } from '../../src/domain/journal/project';
 import { isReading } from '../../src/domain/journal/readingEntry';
-import { failureOfStatus, SyncError, type SyncApi } from '../../src/domain/syncApi';
-import { messageOf } from '../../src/domain/text';
+import { failureOfStatus, SyncError, type SyncApi } from '../../src/domain/backup/syncApi';
+import { messageOf } from '../../src/domain/basics/text';
 
 export const ACCOUNT = { email: 'quality@example.com', password: 'correct horse battery' };
 

@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createDatabase, type Sql } from '../../src/db/database';
-import { saveProfile } from '../../src/db/wholeProfiles';
-import { oldestDraft } from '../../src/db/drafts';
-import { pageOfReadings } from '../../src/db/readings';
-import { DAY_MS, type Clock } from '../../src/domain/time';
+import { saveProfile } from '../../src/db/profiles/wholeProfiles';
+import { oldestDraft } from '../../src/db/readings/drafts';
+import { pageOfReadings } from '../../src/db/readings/readings';
+import { DAY_MS, type Clock } from '../../src/domain/basics/time';
 import { aProfile, chilledItems } from '../support/builders';
 import { createTestCore } from '../support/core';
 import { openMeasure } from '../support/measuring';

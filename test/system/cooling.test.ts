@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test, type TestContext } from 'node:test';
 
 import { isOpenFail } from '../../src/domain/cooling/batch';
-import { DAY_MS, MINUTE_MS } from '../../src/domain/time';
-import { createBatches } from '../../src/services/batches';
+import { DAY_MS, MINUTE_MS } from '../../src/domain/basics/time';
+import { createBatches } from '../../src/services/day/batches';
 import type { Phone } from '../support/backup';
 import { aProfile, chilledItems, NOON } from '../support/builders';
 import { aCoolingItem } from '../support/cooling';

@@ -3,8 +3,8 @@ import assert from 'node:assert/strict';
 import { request as httpRequest } from 'node:http';
 import { test, type TestContext } from 'node:test';
 
-import { countReadings } from '../../src/db/tallies';
-import { MINUTE_MS } from '../../src/domain/time';
+import { countReadings } from '../../src/db/readings/tallies';
+import { MINUTE_MS } from '../../src/domain/basics/time';
 import { createHttpSyncApi } from '../../src/platform/httpSyncApi';
 import { addNote, markDeleted } from '../support/amendments';
 import { createPhone, type Phone } from '../support/backup';

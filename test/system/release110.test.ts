@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 
 import { DATABASE_FILE } from '../../server/db/sqlite';
-import { pageOfEntries } from '../../src/db/journal';
+import { pageOfEntries } from '../../src/db/journal/journal';
 import { byTime } from '../../src/domain/journal/entry';
 import type { Core } from '../../src/services/core';
 import { backupFileOn } from '../support/backupFile';

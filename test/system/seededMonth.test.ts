@@ -3,11 +3,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { chartedReadings } from '../../src/db/chart';
-import { chartOf } from '../../src/domain/chart';
-import { DAY_MS } from '../../src/domain/time';
-import { makeList } from '../../src/services/exports/list';
-import { makeSheets } from '../../src/services/exports/sheet';
+import { chartedReadings } from '../../src/db/readings/chart';
+import { chartOf } from '../../src/domain/readings/chart';
+import { DAY_MS } from '../../src/domain/basics/time';
+import { makeList } from '../../src/services/export/list';
+import { makeSheets } from '../../src/services/export/weekSheet';
 import { DISPLAY } from '../support/dayFacts';
 import { csvRows } from '../support/handedOver';
 import { wholeCsv } from '../support/outlets';

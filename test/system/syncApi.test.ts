@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, describe, test } from 'node:test';
 
-import { profileToWire, readingToWire } from '../../src/domain/backupWire';
-import { entryToWire, JOURNAL_HEADER } from '../../src/domain/backupWireEntries';
+import { profileToWire, readingToWire } from '../../src/domain/backup/wire';
+import { entryToWire, JOURNAL_HEADER } from '../../src/domain/backup/wireEntries';
 import { editFor } from '../../src/domain/journal/editFor';
-import type { Reading } from '../../src/domain/reading';
-import type { SyncApi } from '../../src/domain/syncApi';
+import type { Reading } from '../../src/domain/readings/reading';
+import type { SyncApi } from '../../src/domain/backup/syncApi';
 import { createHttpSyncApi } from '../../src/platform/httpSyncApi';
 import { anAmendment } from '../support/amendments';
 import { aProfile, aReading, NOON } from '../support/builders';

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import type { WholeWireProfile } from '../../../src/domain/backupWire';
+import type { WholeWireProfile } from '../../../src/domain/backup/wire';
 import { appendPosts } from '../../journal/append';
 import { postOfDocument, postOfReading } from '../../journal/posts';
 import type { Db } from '../schema';

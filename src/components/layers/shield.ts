@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 import { create } from 'zustand';
 
-import { DOUBLE_TAP_MS } from '../../domain/doubleTap';
+import { DOUBLE_TAP_MS } from '../../domain/basics/time';
 
 /** A motion that never reports its end must not leave the app deaf. */
 const LONGEST_MOTION_MS = 3000;

@@ -1,8 +1,8 @@
 // Moves what 1.0.0 stored into the journal. It has SQL of its own, since the rest of src/db follows later schemas.
 import type { Entry } from '../../domain/journal/entry';
 import { editOfDocument, unsignedAmendments } from '../../domain/journal/released';
-import type { Profile } from '../../domain/profile';
-import { dayOf } from '../../domain/time';
+import type { Profile } from '../../domain/profile/profile';
+import { dayOf } from '../../domain/basics/time';
 import type { Sql } from '../database';
 import { batchSchema } from './003-batchSchema';
 import { backupStateSchema, MOVE_BACKUP_STATE } from './003-backupSchema';

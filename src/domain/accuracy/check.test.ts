@@ -4,8 +4,8 @@ import { test } from 'node:test';
 
 import { NOON } from '../../../test/support/builders';
 import { anAccuracyPoint } from '../../../test/support/cooling';
-import { toGrid } from '../temperature';
-import { createDateStyle, DAY_MS, dayOf } from '../time';
+import { toGrid } from '../basics/temperature';
+import { createDateStyle, DAY_MS, dayOf } from '../basics/time';
 import { checksOf, isDue, lastOfEach, typedThermometer, type AccuracyPoint } from './check';
 import { firstPlan, readPlan } from './plan';
 import { describePoints, describeStanding } from './words';

@@ -2,11 +2,11 @@
 import { z } from 'zod';
 
 import { byTime, entryKind } from '../journal/entry';
-import { judge, type Limits } from '../limits';
-import { isSettled, seriesFields, placeOf } from '../series';
-import type { MilliC } from '../temperature';
-import { nameKey } from '../text';
-import { dayOf, type Day, type Stamp } from '../time';
+import { judge, type Limits } from '../basics/limits';
+import { isSettled, seriesFields, sortTimeOf } from '../measuring/series';
+import type { MilliC } from '../basics/temperature';
+import { nameKey } from '../basics/text';
+import { dayOf, type Day, type Stamp } from '../basics/time';
 
 export const ICED_WATER: MilliC = 0;
 export const BOILING_AT_SEA_LEVEL: MilliC = 100_000;
@@ -56,7 +56,7 @@ export const isAccurate = (point: Pick<AccuracyPoint, 'value' | 'expected' | 'do
 export function checksOf(points: readonly AccuracyPoint[]): AccuracyCheck[] {
   return points
     .filter(({ about }) => about === undefined)
-    .sort((a, b) => placeOf(a) - placeOf(b) || (a.after ?? 0) - (b.after ?? 0) || byTime(a, b))
+    .sort((a, b) => sortTimeOf(a) - sortTimeOf(b) || (a.after ?? 0) - (b.after ?? 0) || byTime(a, b))
     .map((iced) => {
       const { id, profileId, by, instant, offsetMin, thermometerId, thermometerName, source } = iced;
       const own = [iced, ...points.filter(({ about }) => about === id).sort(byTime)];

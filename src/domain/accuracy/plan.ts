@@ -1,8 +1,8 @@
 // What the cook settles before a check: which thermometer, and whether to boil water too.
-import { MOST_CHARACTERS } from '../fields';
-import { toGrid, toTypedDegrees, unitSign, type MilliC, type Unit } from '../temperature';
-import { characterCount, tidy } from '../text';
-import { parseTypedNumber } from '../typedNumber';
+import { MOST_CHARACTERS } from '../basics/fields';
+import { toGrid, toTypedDegrees, unitSign, type MilliC, type Unit } from '../basics/temperature';
+import { characterCount, tidy } from '../basics/text';
+import { parseTypedNumber } from '../basics/typedNumber';
 import { BOILING_AT_SEA_LEVEL, type AccuracyCheck } from './check';
 
 /** From about 6,000 m up, to the shore of the Dead Sea. */

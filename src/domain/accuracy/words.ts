@@ -1,8 +1,7 @@
-import type { Display } from '../display';
-import { formatAgainst } from '../limits';
-import { isSettled } from '../series';
-import { formatTemperature, type Unit } from '../temperature';
-import type { Day } from '../time';
+import type { Day, Display } from '../basics/time';
+import { formatAgainst } from '../basics/limits';
+import { isSettled } from '../measuring/series';
+import { formatTemperature, type Unit } from '../basics/temperature';
 import {
   BOILING_AT_SEA_LEVEL,
   dueDay,

@@ -1,8 +1,8 @@
 import type { z } from 'zod';
 
-import { presetNoteField, recipientField, userNameField } from '../fields';
-import type { FoodItem, Group } from '../profile';
-import { tidy } from '../text';
+import { presetNoteField, recipientField, userNameField } from '../basics/fields';
+import type { FoodItem, Group } from '../profile/profile';
+import { tidy } from '../basics/text';
 
 export const MOST_BYTES = 1_048_576;
 

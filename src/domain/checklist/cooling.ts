@@ -1,5 +1,5 @@
-import type { Cooling } from '../profile';
-import { RANGE_HIGH, toGrid, toTypedDegrees, unitSign, type MilliC, type Unit } from '../temperature';
+import type { Cooling } from '../profile/profile';
+import { RANGE_HIGH, toGrid, toTypedDegrees, unitSign, type MilliC, type Unit } from '../basics/temperature';
 import { definedIn, isBlank } from './checklist';
 import { checkDegrees, numberIn } from './degrees';
 

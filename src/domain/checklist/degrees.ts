@@ -1,5 +1,5 @@
-import { describeRange, isInRange, toGrid, type Unit } from '../temperature';
-import { parseTypedNumber } from '../typedNumber';
+import { describeRange, isInRange, toGrid, type Unit } from '../basics/temperature';
+import { parseTypedNumber } from '../basics/typedNumber';
 
 /** Lower-case text in which all that passes for a degree sign is one. The letter o is left to the patterns. */
 export const withPlainDegrees = (text: string) =>

@@ -1,6 +1,6 @@
-import { describeLimits } from '../limits';
-import { unitSign } from '../temperature';
-import { nameKey } from '../text';
+import { describeLimits } from '../basics/limits';
+import { unitSign } from '../basics/temperature';
+import { nameKey } from '../basics/text';
 import { ENTRY_NOUN, LIST_NAMES, type ChecklistGroup, type ChecklistItem } from './checklist';
 import { titleOf, type Entry, type ProfileForm } from './form';
 import { allGroups, describeSchedule } from './group';

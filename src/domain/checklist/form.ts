@@ -1,6 +1,6 @@
-import { locationField, MOST_ENTRIES, profileNameField } from '../fields';
-import { activeOnly, type Group, type Profile, type ProfileHeading } from '../profile';
-import { counted, nameKey } from '../text';
+import { locationField, MOST_ENTRIES, profileNameField } from '../basics/fields';
+import { activeOnly, type Group, type Profile, type ProfileHeading } from '../profile/profile';
+import { counted, nameKey } from '../basics/text';
 import {
   faultOf,
   TEXT_FIELD,

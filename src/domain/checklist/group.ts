@@ -1,6 +1,6 @@
-import { groupNameField, MOST_ENTRIES } from '../fields';
-import { counted, nameKey } from '../text';
-import { withPlainDigits } from '../typedNumber';
+import { groupNameField, MOST_ENTRIES } from '../basics/fields';
+import { counted, nameKey } from '../basics/text';
+import { withPlainDigits } from '../basics/typedNumber';
 import { definedIn, faultOf, isBlank, type ChecklistGroup, type ChecklistItem } from './checklist';
 
 export const GROUP_KEYS = ['name', 'times', 'days'] as const;

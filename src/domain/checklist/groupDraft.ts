@@ -1,5 +1,5 @@
 // A group while it stands in the editor's fields.
-import { nameKey } from '../text';
+import { nameKey } from '../basics/text';
 import { definedIn, type ChecklistGroup } from './checklist';
 import type { ProfileForm } from './form';
 import { allGroups, checkGroup, WEEK, writtenDays, writtenTime, type GroupFaults } from './group';

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 
 import { anyUnit, gridValue, holds } from '../../../test/support/property';
-import { RANGE_HIGH, RANGE_LOW, UNITS } from '../temperature';
+import { RANGE_HIGH, RANGE_LOW, UNITS } from '../basics/temperature';
 import { checkTextEntry, EMPTY_FORM, type ItemEntry } from './form';
 import { groupDraftOf, withGroupDraft, withoutGroup } from './groupDraft';
 import {

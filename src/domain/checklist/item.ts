@@ -1,8 +1,8 @@
 // All that an item's fields need on their way in and out: their check, their written form and their words.
 import type { z } from 'zod';
 
-import { askField, groupNameField, labelField } from '../fields';
-import { RANGE_HIGH, RANGE_LOW, toGrid, toTypedDegrees, type Unit } from '../temperature';
+import { askField, groupNameField, labelField } from '../basics/fields';
+import { RANGE_HIGH, RANGE_LOW, toGrid, toTypedDegrees, type Unit } from '../basics/temperature';
 import { definedIn, faultOf, isBlank, type ChecklistItem } from './checklist';
 import {
   checkCooling,

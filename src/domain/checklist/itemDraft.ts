@@ -1,5 +1,5 @@
 // An item while it stands in the editor's fields.
-import { toGrid, toTypedDegrees, unitSign, type Unit } from '../temperature';
+import { toGrid, toTypedDegrees, unitSign, type Unit } from '../basics/temperature';
 import { isBlank, type ChecklistItem } from './checklist';
 import type { CoolingFaults, GivenCooling } from './cooling';
 import { repeatFault, type ItemEntry, type ProfileForm } from './form';

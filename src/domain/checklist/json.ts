@@ -1,6 +1,6 @@
 import { parseTree, printParseErrorCode, type Node, type ParseError } from 'jsonc-parser';
 
-import { nameKey } from '../text';
+import { nameKey } from '../basics/text';
 import { decodeText, EMPTY_FILE } from './fileText';
 
 /** A parsed file. Unlike JSON.parse it knows its lines, and keeps both values of a repeated key. */

@@ -1,5 +1,5 @@
-import type { Profile } from '../profile';
-import { nameKey } from '../text';
+import type { Profile } from '../profile/profile';
+import { nameKey } from '../basics/text';
 import type { ProfileForm } from './form';
 
 /** A new entry takes over the id, and so the readings, of a stored one of its name that nothing else continues. */

@@ -1,10 +1,10 @@
-import { tidy } from '../text';
+import { tidy } from '../basics/text';
 import { MOST_BYTES } from './checklist';
 import { decodeText, EMPTY_FILE } from './fileText';
 import { readChecklist, TOO_LARGE, type ChecklistOutcome } from './read';
-import { readSeparated } from './sheet/separated';
-import { filledCells, type Sheet } from './sheet/sheet';
-import { readWorkbook } from './sheet/workbook';
+import { readSeparated } from './spreadsheet/separated';
+import { filledCells, type Sheet } from './spreadsheet/sheet';
+import { readWorkbook } from './spreadsheet/workbook';
 
 export type FileContent = ChecklistOutcome | { sheets: Sheet[] };
 

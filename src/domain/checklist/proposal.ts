@@ -1,4 +1,4 @@
-import type { Profile } from '../profile';
+import type { Profile } from '../profile/profile';
 import type { Checklist } from './checklist';
 import { EMPTY_FORM, formOf, withChecklist, withoutExtras, type ProfileForm } from './form';
 

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 
 import { aChecklist, anItem, fileBytes, fileText } from '../../../test/support/checklistFiles';
-import { isInRange } from '../temperature';
+import { isInRange } from '../basics/temperature';
 import { MOST_BYTES } from './checklist';
 import { readChecklist } from './read';
 import { lookalikeLabels, soleUnit } from './summary';

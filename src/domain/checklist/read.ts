@@ -1,8 +1,8 @@
 import type { Node } from 'jsonc-parser';
 import type { z } from 'zod';
 
-import { emailField, locationField, MOST_CHARACTERS, MOST_ENTRIES, profileNameField } from '../fields';
-import { counted, nameKey, tidy } from '../text';
+import { emailField, locationField, MOST_CHARACTERS, MOST_ENTRIES, profileNameField } from '../basics/fields';
+import { counted, nameKey, tidy } from '../basics/text';
 import {
   ENTRY_NOUN,
   faultOf,

@@ -1,6 +1,5 @@
-import { shortLabel } from '../shortLabel';
-import type { Unit } from '../temperature';
-import { nameKey } from '../text';
+import { nameKey, shortLabel } from '../basics/text';
+import type { Unit } from '../basics/temperature';
 import type { ChecklistItem } from './checklist';
 
 /** Groups of labels that a reading's row would show alike. */

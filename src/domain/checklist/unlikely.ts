@@ -1,4 +1,4 @@
-import { RANGE_HIGH, RANGE_LOW } from '../temperature';
+import { RANGE_HIGH, RANGE_LOW } from '../basics/temperature';
 import type { ChecklistItem } from './checklist';
 
 const FROZEN = /\b(?:frozen|freezers?|ice cream)\b/i;

@@ -7,9 +7,9 @@ import * as fc from 'fast-check';
 import { aBatchStart, aboutBatch, TWO_STAGES } from '../../../test/support/cooling';
 import { holds } from '../../../test/support/property';
 import type { Entry } from '../journal/entry';
-import type { Cooling } from '../profile';
-import { toGrid, type Unit } from '../temperature';
-import { createDateStyle, MINUTE_MS } from '../time';
+import type { Cooling } from '../profile/profile';
+import { toGrid, type Unit } from '../basics/temperature';
+import { createDateStyle, MINUTE_MS } from '../basics/time';
 import { batchOf, canMeasure, isFail, isOpenFail, isRunning, timeUsed } from './batch';
 import {
   describeActions,

@@ -1,8 +1,8 @@
 // A batch's state follows from its entries and the clock alone, so it is the same on every phone.
 import { byTime, ofKind, type Entry } from '../journal/entry';
-import { isSettled, placeOf, timeOf, type SeriesValue } from '../series';
-import type { MilliC } from '../temperature';
-import { DAY_MS, MINUTE_MS, type Stamp } from '../time';
+import { isSettled, sortTimeOf, timeOf, type SeriesValue } from '../measuring/series';
+import type { MilliC } from '../basics/temperature';
+import { DAY_MS, MINUTE_MS, type Stamp } from '../basics/time';
 import {
   batchEndEntry,
   batchMeasurementEntry,
@@ -75,14 +75,14 @@ export type RunningBatch = Extract<Batch, { state: 'running' }>;
 /** As long as a failed reading stays on offer for a recheck. */
 const MEASURABLE_AFTER_FAIL_MS = 12 * 60 * MINUTE_MS;
 
-export const isMistimed = (measurement: SeriesValue) => timeOf(measurement) < placeOf(measurement);
+export const isMistimed = (measurement: SeriesValue) => timeOf(measurement) < sortTimeOf(measurement);
 
 /** Any measurement can tell against a batch. Only these can tell for it. */
 const canProve = (measurement: SeriesValue) => isSettled(measurement) && !isMistimed(measurement);
 
 // Where nothing shows which came last, the warmer did, so that a tie never passes a batch.
 const inOrderTaken = (a: SeriesValue, b: SeriesValue) =>
-  placeOf(a) - placeOf(b) || (a.after ?? 0) - (b.after ?? 0) || a.value - b.value || byTime(a, b);
+  sortTimeOf(a) - sortTimeOf(b) || (a.after ?? 0) - (b.after ?? 0) || a.value - b.value || byTime(a, b);
 
 const minutesAfter = (measurement: SeriesValue, minutes: number): Stamp => ({
   instant: timeOf(measurement) + minutes * MINUTE_MS,
@@ -114,10 +114,15 @@ function proofOf({ to, deadline }: Stage, measurements: readonly BatchMeasuremen
 }
 
 function failureOf(stage: Stage, measurements: readonly BatchMeasurement[]): BatchFailure {
-  const inTime = measurements.filter((measurement) => placeOf(measurement) <= stage.deadline.instant);
+  const inTime = measurements.filter((measurement) => sortTimeOf(measurement) <= stage.deadline.instant);
   const warm = measurements.slice(inTime.length).find(({ value }) => value > stage.to);
   return warm && proofOf(stage, inTime)
-    ? { cause: 'warmed', at: { instant: placeOf(warm), offsetMin: warm.offsetMin }, stage, measurement: warm }
+    ? {
+        cause: 'warmed',
+        at: { instant: sortTimeOf(warm), offsetMin: warm.offsetMin },
+        stage,
+        measurement: warm,
+      }
     : { cause: 'late', at: stage.deadline, stage };
 }
 
@@ -138,7 +143,7 @@ function outcomeOf(
   failure?: BatchFailure,
   end?: BatchNote,
 ): Outcome {
-  if (end && !(failure && failure.at.instant <= placeOf(end))) return { state: 'ended', end };
+  if (end && !(failure && failure.at.instant <= sortTimeOf(end))) return { state: 'ended', end };
   if (failure) return { state: 'failed', failure };
   const next = stages.find(({ proof }) => !proof);
   if (!next) return { state: 'passed' };
@@ -160,7 +165,7 @@ function measurementsOf(start: BatchStart, entries: readonly Entry[]) {
       return deletion ? { measurement, deletion } : [];
     }),
     cancelled: deletionOf(start),
-    latestTaken: Math.max(...[start, ...later].map(placeOf)),
+    latestTaken: Math.max(...[start, ...later].map(sortTimeOf)),
   };
 }
 
@@ -174,7 +179,7 @@ export function batchOf(start: BatchStart, entries: readonly Entry[], now: Stamp
   const clockBacks = ofKind(clockBackEntry, entries);
   const behind = Math.max(0, ...clockBacks.map((one) => one.behind));
   // Putting the clock back does not undo a deadline that the record shows to have passed.
-  const latest = Math.max(now.instant + behind, latestTaken, ...[...notes, ...clockBacks].map(placeOf));
+  const latest = Math.max(now.instant + behind, latestTaken, ...[...notes, ...clockBacks].map(sortTimeOf));
   const { timedFrom, withdrawn } = startClock(start, measurements);
   const stages = start.cooling.stages.map(({ to, minutes }): Stage => {
     const stage = { to, minutes, deadline: minutesAfter(timedFrom, minutes) };
@@ -205,9 +210,9 @@ export function batchOf(start: BatchStart, entries: readonly Entry[], now: Stamp
     stages,
     withdrawn,
     notes: notes.sort(byTime),
-    actions: said.filter((note) => placeOf(note) >= failedAt).sort(byTime),
+    actions: said.filter((note) => sortTimeOf(note) >= failedAt).sort(byTime),
     behind,
-    putBack: Math.max(0, ...clockBacks.map((one) => placeOf(one) - one.instant)),
+    putBack: Math.max(0, ...clockBacks.map((one) => sortTimeOf(one) - one.instant)),
     latest,
   };
 }

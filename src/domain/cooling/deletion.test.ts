@@ -7,8 +7,8 @@ import { aBatchStart, aboutBatch } from '../../../test/support/cooling';
 import { batchNotes } from '../export/batchNotes';
 import { plainDisplay } from '../export/plainStyle';
 import type { Entry } from '../journal/entry';
-import { toGrid } from '../temperature';
-import { MINUTE_MS } from '../time';
+import { toGrid } from '../basics/temperature';
+import { MINUTE_MS } from '../basics/time';
 import { batchOf, isOpenFail } from './batch';
 import type { BatchStart } from './entries';
 

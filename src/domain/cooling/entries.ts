@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { deletionEntry, noteEntry } from '../journal/amendments';
 import { entryKind } from '../journal/entry';
-import { seriesFields } from '../series';
-import { UNITS } from '../temperature';
+import { seriesFields } from '../measuring/series';
+import { UNITS } from '../basics/temperature';
 
 const measured = { ...seriesFields, probeName: z.string().optional() };
 

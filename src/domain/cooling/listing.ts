@@ -1,4 +1,4 @@
-import type { Stamp } from '../time';
+import type { Stamp } from '../basics/time';
 import type { Batch } from './batch';
 
 /** Newest first. `whole` is false while older ones are still to be read. */

@@ -1,7 +1,7 @@
-import type { Display } from '../display';
-import { formatAgainst } from '../limits';
-import { isSettled, timeOf } from '../series';
-import { fullLabel } from '../shortLabel';
+import type { Display } from '../basics/time';
+import { formatAgainst } from '../basics/limits';
+import { isSettled, timeOf } from '../measuring/series';
+import { fullLabel } from '../basics/text';
 import {
   formatTemperature,
   RANGE_HIGH,
@@ -12,8 +12,8 @@ import {
   unitSign,
   type MilliC,
   type Unit,
-} from '../temperature';
-import { DAY_MS, MINUTE_MS } from '../time';
+} from '../basics/temperature';
+import { DAY_MS, MINUTE_MS } from '../basics/time';
 import { isMistimed, type Batch, type BatchMeasurement, type RunningBatch, type Stage } from './batch';
 
 export const BATCH_STATE_WORDS: Record<Batch['state'], string> = {

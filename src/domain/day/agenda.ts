@@ -1,12 +1,10 @@
 // What a kitchen has in hand at one moment: the source of To do, the item box and a profile's card.
 import type { AccuracyCheck } from '../accuracy/check';
 import { isOpenFail, isRunning, type Batch } from '../cooling/batch';
-import type { Display } from '../display';
-import type { FoodItem, Profile } from '../profile';
-import type { StoredReading } from '../reading';
-import { fullLabel } from '../shortLabel';
-import { counted } from '../text';
-import { DAY_MS, dayOf, wallClockMs, type DateStyle, type Stamp } from '../time';
+import { DAY_MS, dayOf, wallClockMs, type DateStyle, type Display, type Stamp } from '../basics/time';
+import type { FoodItem, Profile } from '../profile/profile';
+import type { StoredReading } from '../readings/reading';
+import { counted, fullLabel } from '../basics/text';
 import { checkTitle, describeCheck, describeWallTime, isOpenAt, isWaiting, type Check } from './checks';
 import { daysOf, missedIn, type DayFacts } from './days';
 import { describeOpenFail, failsOf, openAmong, type OpenFail } from './fails';

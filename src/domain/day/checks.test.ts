@@ -12,7 +12,7 @@ import {
   retiming,
   TODAY,
 } from '../../../test/support/dayFacts';
-import { DAY_MS } from '../time';
+import { DAY_MS } from '../basics/time';
 import { describeAgenda, describeToDo, progressFor, progressOf, toDoOf } from './agenda';
 import { checkTitle, describeCheck } from './checks';
 import { answeredCount, describeTally, nextItem } from './progress';

@@ -1,7 +1,7 @@
 import { byTime } from '../journal/entry';
-import { activeOnly, type Group } from '../profile';
-import type { StoredReading } from '../reading';
-import { MINUTE_MS, wallClockMs, type DateStyle, type Day, type Stamp } from '../time';
+import { activeOnly, type Group } from '../profile/profile';
+import type { StoredReading } from '../readings/reading';
+import { MINUTE_MS, wallClockMs, type DateStyle, type Day, type Stamp } from '../basics/time';
 import type { NotInUse } from './entries';
 import {
   answeredCount,

@@ -1,9 +1,9 @@
 // A day as Today and the week sheet show it.
 import { byTime } from '../journal/entry';
-import type { ProfileVersion } from '../profile';
-import type { StoredReading } from '../reading';
-import { signature } from '../remarks';
-import { dayOf, wallClockMs, type Day, type Stamp } from '../time';
+import type { ProfileVersion } from '../profile/profile';
+import type { StoredReading } from '../readings/reading';
+import { signature } from '../readings/remarks';
+import { dayOf, wallClockMs, type Day, type Stamp } from '../basics/time';
 import { fillChecks, type Check } from './checks';
 import type { Closed, NotInUse, SignOff, TakenBack } from './entries';
 import { failsOf, type Fail } from './fails';

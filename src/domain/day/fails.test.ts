@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { at, changing, createKitchen, DISPLAY, TODAY } from '../../../test/support/dayFacts';
-import type { Stamp } from '../time';
+import type { Stamp } from '../basics/time';
 import { describeToDo, rechecksFor, toDoOf } from './agenda';
 import { describeFailEnd } from './fails';
 

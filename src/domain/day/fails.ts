@@ -1,11 +1,10 @@
-import { isolated } from '../direction';
-import type { Display } from '../display';
+import { isolated } from '../basics/text';
+import { dayOf, MINUTE_MS, type Display, type Stamp } from '../basics/time';
 import { laterNotes } from '../journal/amendments';
 import { ofKind } from '../journal/entry';
-import { formatAgainst } from '../limits';
-import type { FoodItem } from '../profile';
-import type { StoredReading } from '../reading';
-import { dayOf, MINUTE_MS, type Stamp } from '../time';
+import { formatAgainst } from '../basics/limits';
+import type { FoodItem } from '../profile/profile';
+import type { StoredReading } from '../readings/reading';
 import { noRecheckEntry } from './entries';
 import { inOrderTaken, isKept } from './progress';
 

@@ -1,5 +1,5 @@
 // A day in a few words.
-import { counted } from '../text';
+import { counted } from '../basics/text';
 import { missedIn, type DayRecord } from './days';
 import { needsAction } from './fails';
 

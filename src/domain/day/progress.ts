@@ -1,8 +1,8 @@
 // How far a check or a round has got.
 import { deletionIn } from '../journal/amendments';
 import { byTime } from '../journal/entry';
-import type { FoodItem } from '../profile';
-import type { StoredReading } from '../reading';
+import type { FoodItem } from '../profile/profile';
+import type { StoredReading } from '../readings/reading';
 import type { NotInUse } from './entries';
 
 export interface ItemProgress {

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { chilledItems } from '../../../test/support/builders';
 import { aGroup, at, createKitchen, inGroup, TODAY } from '../../../test/support/dayFacts';
-import type { Stamp } from '../time';
+import type { Stamp } from '../basics/time';
 import { progressFor, progressOf, resumeAt, toDoOf } from './agenda';
 import { describeCount, describeTally, itemsLeft, nextItem } from './progress';
 

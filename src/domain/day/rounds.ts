@@ -1,7 +1,7 @@
-import type { FoodItem, Profile } from '../profile';
-import type { StoredReading } from '../reading';
-import { nameKey } from '../text';
-import { MINUTE_MS, type Stamp } from '../time';
+import type { FoodItem, Profile } from '../profile/profile';
+import type { StoredReading } from '../readings/reading';
+import { nameKey } from '../basics/text';
+import { MINUTE_MS, type Stamp } from '../basics/time';
 import { inOrderTaken, isKept, type Progress } from './progress';
 import { groupKey, measuredItems } from './schedule';
 

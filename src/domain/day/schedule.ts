@@ -1,8 +1,8 @@
 // Which checks are owed, and when each is open. All times here are wall-clock milliseconds (see
 // `wallClockMs`), so a night when the clocks change has each check once, and no phone's zone matters.
-import { activeOnly, type FoodItem, type Group, type Profile, type ProfileVersion } from '../profile';
-import { nameKey } from '../text';
-import { DAY_MS, MINUTE_MS, wallClockMs, type Day } from '../time';
+import { activeOnly, type FoodItem, type Group, type Profile, type ProfileVersion } from '../profile/profile';
+import { nameKey } from '../basics/text';
+import { DAY_MS, MINUTE_MS, wallClockMs, type Day } from '../basics/time';
 
 const OPENS_BEFORE_MS = 60 * MINUTE_MS;
 const CLOSES_AFTER_MS = 120 * MINUTE_MS;

@@ -7,9 +7,9 @@ import {
   describeWithdrawn,
   formatBatchValue,
 } from '../cooling/words';
-import type { Display } from '../display';
+import type { Display } from '../basics/time';
 import { byTime } from '../journal/entry';
-import { describeDeletion, doubtWords, signature } from '../remarks';
+import { describeDeletion, doubtWords, signature } from '../readings/remarks';
 
 /** "68.0 °F (Early shift, 6 Jan 11:55), manual" */
 export const describeMeasured = (batch: Batch, measurement: BatchMeasurement, { unit }: Display) =>

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { DAY_MS } from '../time';
+import { DAY_MS } from '../basics/time';
 import { fromPickerDate, isoDate, toPickerDate } from './calendar';
 
 test('a picker shows and returns the same date on every day of a year, in any zone', () => {

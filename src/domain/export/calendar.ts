@@ -1,4 +1,4 @@
-import { DAY_MS, dayOf, stampOf, type Day } from '../time';
+import { DAY_MS, dayOf, stampOf, type Day } from '../basics/time';
 
 /** "2027-01-06" */
 export const isoDate = (day: Day) => new Date(day * DAY_MS).toISOString().slice(0, 10);

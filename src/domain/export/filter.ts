@@ -1,6 +1,6 @@
-import type { Profile } from '../profile';
-import type { ReadingFilter } from '../reading';
-import type { DateStyle, Day } from '../time';
+import type { Profile } from '../profile/profile';
+import type { ReadingFilter } from '../readings/reading';
+import type { DateStyle, Day } from '../basics/time';
 
 export type DayRange = Pick<ReadingFilter, 'fromDay' | 'toDay'>;
 

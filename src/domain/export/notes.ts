@@ -1,8 +1,8 @@
 // What the prints and the file say of a reading beside its figures.
 import { describeFailEnd, describeValueAt, type Fail } from '../day/fails';
-import type { Display } from '../display';
-import type { StoredReading } from '../reading';
-import { doubtWords, signature, wholeNote } from '../remarks';
+import type { Display } from '../basics/time';
+import type { StoredReading } from '../readings/reading';
+import { doubtWords, signature, wholeNote } from '../readings/remarks';
 
 /** The words of the failed row on screen, with who added each later note and when. */
 export function signedFailEnd(fail: Fail, display: Display): string {

@@ -1,6 +1,5 @@
-import type { Display } from '../display';
-import type { Unit } from '../temperature';
-import { DAY_MS, dayOf, wallClockMs, type Stamp } from '../time';
+import { DAY_MS, dayOf, wallClockMs, type Display, type Stamp } from '../basics/time';
+import type { Unit } from '../basics/temperature';
 import { isoDate } from './calendar';
 
 const TWO_DIGITS = Array.from({ length: 60 }, (_, number) => String(number).padStart(2, '0'));

@@ -1,6 +1,6 @@
-import { MOST_ENTRIES, recipientField } from '../fields';
-import type { Recipient } from '../profile';
-import { nameKey } from '../text';
+import { MOST_ENTRIES, recipientField } from '../basics/fields';
+import type { Recipient } from '../profile/profile';
+import { nameKey } from '../basics/text';
 
 export const withTick = (recipients: Recipient[], id: string, selected: boolean) =>
   recipients.map((recipient) => (recipient.id === id ? { ...recipient, selected } : recipient));

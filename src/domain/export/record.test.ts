@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { aProfile } from '../../../test/support/builders';
-import { createDateStyle } from '../time';
+import { createDateStyle } from '../basics/time';
 import { summarise } from './record';
 
 test('a summary names the filter, and writes all its counts alike', () => {

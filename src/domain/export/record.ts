@@ -1,12 +1,11 @@
 import type { AccuracyCheck } from '../accuracy/check';
 import { isFail, type Batch } from '../cooling/batch';
 import { describeBatchCounts } from '../cooling/words';
-import { isolated } from '../direction';
-import type { Profile, ProfileHeading } from '../profile';
-import type { ReadingCounts, ReadingFilter } from '../reading';
-import { describeCounts } from '../remarks';
-import { counted } from '../text';
-import type { DateStyle } from '../time';
+import { counted, isolated } from '../basics/text';
+import type { Profile, ProfileHeading } from '../profile/profile';
+import type { ReadingCounts, ReadingFilter } from '../readings/reading';
+import { describeCounts } from '../readings/remarks';
+import type { DateStyle } from '../basics/time';
 import { describeDates, describeItem, describeUser } from './filter';
 
 export type Destination = 'mail' | 'share' | 'save';

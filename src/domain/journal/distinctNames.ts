@@ -1,8 +1,8 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import { MOST_CHARACTERS } from '../fields';
-import type { ProfileHeading } from '../profile';
-import { nameKey, tidy } from '../text';
+import { MOST_CHARACTERS } from '../basics/fields';
+import type { ProfileHeading } from '../profile/profile';
+import { nameKey, tidy } from '../basics/text';
 
 function numbered(name: string, copy: number): string {
   const suffix = ` (${copy})`;

@@ -1,8 +1,8 @@
 // How a change to a profile is written down.
 import { z } from 'zod';
 
-import { listOf } from '../listOf';
-import { LISTS, milliC, type Profile } from '../profile';
+import { listOf } from '../basics/listOf';
+import { LISTS, milliC, type Profile } from '../profile/profile';
 import { entryKind } from './entry';
 
 export type List = keyof typeof LISTS;

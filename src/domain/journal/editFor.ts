@@ -1,9 +1,9 @@
-import type { Profile } from '../profile';
+import type { Profile } from '../profile/profile';
 import { contentId } from './contentId';
 import { HEADING, LIST_KEYS, toValues, type Change, type Edit, type List, type Values } from './edit';
 import { valueIn, type History } from './histories';
 import { historiesOf, profileOf, projectProfile } from './project';
-import { sameValue, unreplaced } from './register';
+import { sameValue, unreplaced } from './versions';
 
 export type Author = Pick<Edit, 'instant' | 'offsetMin' | 'phoneId' | 'origin'>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { WIDEST_OFFSET_MIN } from '../time';
+import { WIDEST_OFFSET_MIN } from '../basics/time';
 
 /** Years 0 to 9999, which is what a date can be written as. */
 const INSTANT = z.int().min(-62_167_219_200_000).max(253_402_300_799_999);

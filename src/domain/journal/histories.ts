@@ -1,8 +1,8 @@
 // Gathers edits by the list entry that they are of, which is not always the id that they name.
-import { nameKey } from '../text';
+import { nameKey } from '../basics/text';
 import { FIELDS, HEADING, NAME_FIELD, type Edit, type List } from './edit';
 import { byTime } from './entry';
-import { settle, type Version } from './register';
+import { settle, type Version } from './versions';
 
 /** All that was ever said of one list entry. */
 export interface History {

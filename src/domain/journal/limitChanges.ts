@@ -1,8 +1,8 @@
 import { describeCoolingRule } from '../checklist/cooling';
-import { describeLimits } from '../limits';
-import { activeOnly, type FoodItem, type Profile } from '../profile';
-import type { Unit } from '../temperature';
-import { sameValue } from './register';
+import { describeLimits } from '../basics/limits';
+import { activeOnly, type FoodItem, type Profile } from '../profile/profile';
+import type { Unit } from '../basics/temperature';
+import { sameValue } from './versions';
 
 /** An item whose limits or cooling rule have changed. */
 export interface LimitChange {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { chilledItems } from '../../../test/support/builders';
-import type { FoodItem } from '../profile';
+import type { FoodItem } from '../profile/profile';
 import { describeLimitNews } from './limitNews';
 
 test('a conflict is called the tighter only where nothing has loosened on this phone', () => {

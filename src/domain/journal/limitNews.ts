@@ -1,5 +1,5 @@
-import { activeOnly, type FoodItem } from '../profile';
-import type { Unit } from '../temperature';
+import { activeOnly, type FoodItem } from '../profile/profile';
+import type { Unit } from '../basics/temperature';
 import type { Edit } from './edit';
 import { describeLimitChange, limitChanges } from './limitChanges';
 import { projectProfile } from './project';

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
-import { joinNote } from '../reading';
+import { joinNote } from '../readings/reading';
 import { mergeNotes } from './released';
 
 const entries = fc.array(fc.constantFrom('Moved', 'Discarded', 'Rechecked', 'Told the supervisor'), {

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import { aProfile, NOON } from '../../../test/support/builders';
 import { createRandom } from '../../../test/support/random';
-import { activeOnly, type Cooling, type FoodItem, type Profile } from '../profile';
+import { activeOnly, type Cooling, type FoodItem, type Profile } from '../profile/profile';
 import type { Edit } from './edit';
 import { editFor } from './editFor';
 import { projectProfile, projectVersions } from './project';

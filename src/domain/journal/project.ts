@@ -1,10 +1,10 @@
 // A profile, from its edits. The same edits give the same profile in whatever order they arrived.
-import { LISTS, type FoodItem, type Profile, type ProfileVersion } from '../profile';
-import { DAY_MS, dayOf, MINUTE_MS, type Stamp } from '../time';
+import { LISTS, type FoodItem, type Profile, type ProfileVersion } from '../profile/profile';
+import { DAY_MS, dayOf, MINUTE_MS, type Stamp } from '../basics/time';
 import { LIST_KEYS, type Edit, type List, type Values } from './edit';
 import { byTime } from './entry';
 import { headingHistory, listHistories, valueIn, type History } from './histories';
-import { rivals, sameValue } from './register';
+import { rivals, sameValue } from './versions';
 
 export interface Histories extends Record<List, History[]> {
   heading: History;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { judge } from '../limits';
-import { listOf } from '../listOf';
-import { milliC } from '../profile';
+import { judge } from '../basics/limits';
+import { listOf } from '../basics/listOf';
+import { milliC } from '../profile/profile';
 import { entryKind, type Entry } from './entry';
 
 /** A reading as it travels. Everything is a snapshot, so no later change to its item or user alters the record. */

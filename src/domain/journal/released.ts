@@ -1,7 +1,7 @@
 // What 1.0.0 stored, and what the plain routes are sent, as entries. A phone and the server each convert their
 // own copy, so the ids come from the content. Changing what goes into one would double every such entry.
-import type { Profile } from '../profile';
-import type { Reading } from '../reading';
+import type { Profile } from '../profile/profile';
+import type { Reading } from '../readings/reading';
 import { noteEntry } from './amendments';
 import { contentId } from './contentId';
 import { HEADING, toValues, type Edit } from './edit';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { ProfileHeading } from '../profile';
-import { nameKey } from '../text';
+import type { ProfileHeading } from '../profile/profile';
+import { nameKey } from '../basics/text';
 import { entryKind } from './entry';
 
 /** Says that a profile that looks like this one is another kitchen, so that nobody is asked again. */

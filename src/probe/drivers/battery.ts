@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../domain/time';
+import { MINUTE_MS } from '../../domain/basics/time';
 import { standardUuid, type Connection } from '../transports/transport';
 import type { DriverContext, ProbeEvent } from './driver';
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { createProbeRig } from '../../../test/support/probeRig';
 import { createOtherDevice, fromHex } from '../../../test/support/simulatedProbe';
-import { MINUTE_MS } from '../../domain/time';
+import { MINUTE_MS } from '../../domain/basics/time';
 
 const AT_5 = 'f401';
 const AT_63 = '7c06';

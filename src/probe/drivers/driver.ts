@@ -1,4 +1,4 @@
-import type { Clock } from '../../domain/time';
+import type { Clock } from '../../domain/basics/time';
 import type { Scope } from '../scope';
 import type { Advert, Connection } from '../transports/transport';
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { createProbeRig } from '../../../test/support/probeRig';
 import { createOtherDevice, fromHex } from '../../../test/support/simulatedProbe';
-import { wallClockMs } from '../../domain/time';
+import { wallClockMs } from '../../domain/basics/time';
 import { HEALTH_THERMOMETER } from './healthThermometer';
 import { DEVICE_INFORMATION } from './serial';
 

@@ -1,5 +1,5 @@
-import { LOST_AFTER_MS } from '../../domain/probe';
-import { wallClockMs, type Clock } from '../../domain/time';
+import { LOST_AFTER_MS } from '../../domain/measuring/probe';
+import { wallClockMs, type Clock } from '../../domain/basics/time';
 
 /** A stamp is in whole seconds, and a packet may be a little late. */
 const SLACK_MS = 1500;

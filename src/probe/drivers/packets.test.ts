@@ -6,7 +6,7 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 
 import { fromHex } from '../../../test/support/simulatedProbe';
-import { toGrid } from '../../domain/temperature';
+import { toGrid } from '../../domain/basics/temperature';
 import { decodeBattery } from './battery';
 import { BLUETHERM, decodeNotice, decodeSensor } from './bluetherm';
 import { decodeCombustion } from './combustion';

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { isBlocked, type LinkState, type RadioState } from '../../domain/probe';
-import { MINUTE_MS, type Clock } from '../../domain/time';
+import { isBlocked, type LinkState, type RadioState } from '../../domain/measuring/probe';
+import { MINUTE_MS, type Clock } from '../../domain/basics/time';
 import { identityOf, type Target } from '../drivers';
 import type { Controls } from '../drivers/driver';
 import type { Memory } from './memory';

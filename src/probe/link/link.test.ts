@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { createProbeRig, TO_LIVE_MS } from '../../../test/support/probeRig';
 import { createRandom } from '../../../test/support/random';
 import { createSimulatedProbe, PAIRED } from '../../../test/support/simulatedProbe';
-import { LOST_AFTER_MS, MOST_RETRIES } from '../../domain/probe';
+import { LOST_AFTER_MS, MOST_RETRIES } from '../../domain/measuring/probe';
 
 const LIVE = ['live', 0, 4000];
 const GAVE_UP = ['lost', 0, null];

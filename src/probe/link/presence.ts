@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { MINUTE_MS, type Clock } from '../../domain/time';
+import { MINUTE_MS, type Clock } from '../../domain/basics/time';
 import type { Scope } from '../scope';
 
 /** One screen may let go just before the next takes hold. */

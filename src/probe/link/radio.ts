@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { RadioState } from '../../domain/probe';
+import type { RadioState } from '../../domain/measuring/probe';
 import type { Memory } from './memory';
 import type { Transport } from '../transports/transport';
 

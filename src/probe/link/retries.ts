@@ -1,4 +1,4 @@
-import { MOST_RETRIES, type LinkState } from '../../domain/probe';
+import { MOST_RETRIES, type LinkState } from '../../domain/measuring/probe';
 import type { Target } from '../drivers';
 import type { Scope } from '../scope';
 import { runSession, type Ending, type SessionParts } from './session';

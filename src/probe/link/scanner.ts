@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Clock } from '../../domain/time';
+import { MINUTE_MS, type Clock } from '../../domain/basics/time';
 import type { Radio } from './radio';
 import { createScope, type Scope } from '../scope';
 import { isRadioFault, type Advert, type ScanFinder, type TransportFault } from '../transports/transport';

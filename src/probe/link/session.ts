@@ -1,6 +1,6 @@
-import { LOST_AFTER_MS, type LinkState } from '../../domain/probe';
-import { toGrid } from '../../domain/temperature';
-import type { Clock } from '../../domain/time';
+import { LOST_AFTER_MS, type LinkState } from '../../domain/measuring/probe';
+import { toGrid } from '../../domain/basics/temperature';
+import type { Clock } from '../../domain/basics/time';
 import { driverById, type Target } from '../drivers';
 import type { ProbeEvent } from '../drivers/driver';
 import type { Presence } from './presence';

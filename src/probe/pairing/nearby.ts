@@ -1,5 +1,5 @@
-import type { NearbyDevice } from '../../domain/probe';
-import type { Clock } from '../../domain/time';
+import type { NearbyDevice } from '../../domain/measuring/probe';
+import type { Clock } from '../../domain/basics/time';
 import { recognise, type Target } from '../drivers';
 import type { Advert } from '../transports/transport';
 

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { NearbyDevice } from '../../domain/probe';
+import type { NearbyDevice } from '../../domain/measuring/probe';
 import { chooseDevice } from './chooser';
 import type { Connector, LinkParts, PairOutcome } from '../link/connector';
 import { PROBE_FILTERS, type Target } from '../drivers';

@@ -1,4 +1,4 @@
-import type { Clock } from '../../domain/time';
+import type { Clock } from '../../domain/basics/time';
 import { BATTERY } from '../drivers/battery';
 import { BLUETHERM, COMMAND, encodeCode, NOTICE } from '../drivers/bluetherm';
 import { viewOf } from '../drivers/driver';

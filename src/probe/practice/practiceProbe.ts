@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { PracticeFood } from '../../domain/probe';
-import type { Clock } from '../../domain/time';
+import type { PracticeFood } from '../../domain/measuring/probe';
+import type { Clock } from '../../domain/basics/time';
 import { bluetherm } from '../drivers/bluetherm';
 import { createFixedLink } from '../probeLink';
 import { createMemory } from '../link/memory';

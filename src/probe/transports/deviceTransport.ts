@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { BleManager, ScanMode, State, type BleError, type Device } from 'react-native-ble-plx';
 
-import type { RadioState } from '../../domain/probe';
+import type { RadioState } from '../../domain/measuring/probe';
 import { bleFault, bytesOf, connectBle } from './bleConnection';
 import { isPermitted, openSettings, remedyFor, requestAccess } from './phoneAccess';
 import { TransportError, type Advert, type ScanFinder, type Transport } from './transport';

@@ -6,7 +6,7 @@ import { createFakeClock } from '../../../test/support/fakeClock';
 import { createFakeWebBluetooth } from '../../../test/support/fakeWebBluetooth';
 import { TO_LIVE_MS } from '../../../test/support/probeRig';
 import { createSimulatedProbe, PAIRED } from '../../../test/support/simulatedProbe';
-import { createProbes } from '../../services/probes';
+import { createProbes } from '../../services/measuring/probes';
 import { deviceTransport } from './deviceTransport.web';
 import { PROBE_SERVICES } from '../drivers';
 import type { WebBluetooth } from './webBluetooth.types';

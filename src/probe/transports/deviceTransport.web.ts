@@ -1,4 +1,4 @@
-import type { RadioBlock } from '../../domain/probe';
+import type { RadioBlock } from '../../domain/measuring/probe';
 import { TransportError, type ChooserFilter, type ChooserFinder, type Transport } from './transport';
 import type { WebBluetooth, WebDevice, WebFilter } from './webBluetooth.types';
 import { connectWeb } from './webConnection';

@@ -1,6 +1,6 @@
 import { Linking, PermissionsAndroid, Platform, type Permission } from 'react-native';
 
-import type { RadioBlock, Remedy } from '../../domain/probe';
+import type { RadioBlock, Remedy } from '../../domain/measuring/probe';
 
 const isAndroid = () => Platform.OS === 'android';
 /** Before Android 12, finding Bluetooth devices counts as finding the phone's location. */

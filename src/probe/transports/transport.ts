@@ -1,4 +1,4 @@
-import type { RadioBlock, RadioState, Remedy } from '../../domain/probe';
+import type { RadioBlock, RadioState, Remedy } from '../../domain/measuring/probe';
 import type { Scope } from '../scope';
 
 export const CONNECT_TIMEOUT_MS = 10_000;

@@ -9,7 +9,7 @@ import { PendingScreen } from '../../components/PendingScreen';
 import { RecordCard } from '../../components/RecordCard';
 import { Screen } from '../../components/Screen';
 import type { Destination, RecordSummary } from '../../domain/export/record';
-import type { Profile } from '../../domain/profile';
+import type { Profile } from '../../domain/profile/profile';
 import { useCsvDelivery, useRecord } from '../../hooks/useExports';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRecipients } from '../../hooks/useRecipients';

@@ -2,31 +2,31 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Notice } from '../../components/Notice';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import { ENTRY_NOUN, LIST_NAMES, type Checklist } from '../../domain/checklist/checklist';
 import { describeSchedule } from '../../domain/checklist/group';
-import { counted, someOf } from '../../domain/text';
+import { counted, someOf } from '../../domain/basics/text';
 import { useNamesake } from '../../hooks/useNamesake';
 import { ImportConfirmation } from './ImportConfirmation';
-import { itemLine, ReviewList } from './ReviewList';
+import { itemLine, ReviewList } from '../shared/checklist/ReviewList';
 
 function Contents({ checklist }: { checklist: Checklist }) {
   const { listed } = useNamesake(checklist.name);
   return (
     <View className="gap-3 rounded-card bg-card p-4">
       <View>
-        <Words role="heading" aria-level={2} kind="headline">
+        <AppText role="heading" aria-level={2} kind="headline">
           {checklist.name}
-        </Words>
-        {!!checklist.location && <Words tone="muted">{checklist.location}</Words>}
+        </AppText>
+        {!!checklist.location && <AppText tone="muted">{checklist.location}</AppText>}
       </View>
       <View className="flex-row flex-wrap gap-x-4 gap-y-1 border-t border-line pt-3">
         {LIST_NAMES.map((list) => (
-          <Words key={list}>
+          <AppText key={list}>
             {!checklist[list] && listed
               ? `The ${list} stay as they are`
               : counted(checklist[list]?.length ?? 0, ENTRY_NOUN[list])}
-          </Words>
+          </AppText>
         ))}
       </View>
     </View>

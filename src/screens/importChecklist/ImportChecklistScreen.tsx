@@ -4,8 +4,8 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { Words } from '../../components/Words';
-import { counted } from '../../domain/text';
+import { AppText } from '../../components/AppText';
+import { counted } from '../../domain/basics/text';
 import { useChecklistReview } from '../../hooks/useChecklistReview';
 import { ChecklistImport } from './ChecklistImport';
 import { SheetImport } from './SheetImport';
@@ -25,7 +25,7 @@ function Problems({ problems }: { problems: string[] }) {
       }
       renderItem={({ item }) => (
         <View testID="import-problem" className="mt-2 rounded-row bg-card px-4 py-3">
-          <Words selectable>{item}</Words>
+          <AppText selectable>{item}</AppText>
         </View>
       )}
     />

@@ -12,7 +12,7 @@ import { areNone, differences } from '../../domain/checklist/differences';
 import { countFault, formOf } from '../../domain/checklist/form';
 import { proposedForm, type Proposal } from '../../domain/checklist/proposal';
 import { soleUnit } from '../../domain/checklist/summary';
-import { unitSign } from '../../domain/temperature';
+import { unitSign } from '../../domain/basics/temperature';
 import { useNamesake } from '../../hooks/useNamesake';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';

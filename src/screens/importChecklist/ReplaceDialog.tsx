@@ -1,7 +1,7 @@
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { areNone, type Differences } from '../../domain/checklist/differences';
-import { counted } from '../../domain/text';
-import { ChangeList } from './ChangeList';
+import { counted } from '../../domain/basics/text';
+import { ChangeList } from '../shared/checklist/ChangeList';
 
 interface ReplaceDialogProps {
   name: string;

@@ -2,12 +2,12 @@ import { useMemo, useState } from 'react';
 
 import { Field } from '../../components/Field';
 import { faultOf, isBlank } from '../../domain/checklist/checklist';
-import type { Sheet } from '../../domain/checklist/sheet/sheet';
-import { profileNameField, userNameField } from '../../domain/fields';
+import type { Sheet } from '../../domain/checklist/spreadsheet/sheet';
+import { profileNameField, userNameField } from '../../domain/basics/fields';
 import { useNamesake } from '../../hooks/useNamesake';
 import { ImportConfirmation } from './ImportConfirmation';
-import { SheetReview } from './SheetReview';
-import { useSheetReading } from './useSheetReading';
+import { SheetReview } from '../shared/checklist/SheetReview';
+import { useSheetReading } from '../shared/checklist/useSheetReading';
 
 interface SheetImportProps {
   sheets: Sheet[];

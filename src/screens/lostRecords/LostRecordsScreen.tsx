@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { FaultFrame } from '../../components/FaultFrame';
 import { Notice } from '../../components/Notice';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 
 const RESTORE = 'Start afresh, then restore from a backup file or your backup server.';
 
@@ -59,9 +59,9 @@ export function LostRecordsScreen({
           <Button look="outline" label="Try to open them" onPress={() => step.mutate(openAnyway)} />
         )}
         {!!symptom && (
-          <Words kind="small" tone="muted" className="text-center">
+          <AppText kind="small" tone="muted" className="text-center">
             SQLite reports: {symptom}
-          </Words>
+          </AppText>
         )}
       </FaultFrame>
       {asking && (

@@ -3,7 +3,7 @@ import { isRunning } from '../../domain/cooling/batch';
 import type { Agenda } from '../../domain/day/agenda';
 import { useSelection } from '../../hooks/useMeasuring';
 import { useServices } from '../../hooks/useServices';
-import { BatchTask } from '../cooling/BatchTask';
+import { BatchTask } from '../shared/cooling/BatchTask';
 
 /** More would push the latest readings off the screen. Today has them all. */
 const MOST_BESIDE_AN_ITEM = 2;

@@ -5,15 +5,15 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/useToast';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import { describeWait, progressFor } from '../../domain/day/agenda';
 import { lacks } from '../../domain/day/progress';
-import type { User } from '../../domain/profile';
-import { messageOf } from '../../domain/text';
+import type { User } from '../../domain/profile/profile';
+import { messageOf } from '../../domain/basics/text';
 import { useLinkState, useSelection, useUser } from '../../hooks/useMeasuring';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
-import { AccuracyCaution } from '../accuracy/AccuracyCaution';
+import { AccuracyCaution } from './AccuracyCaution';
 import { UserSheet } from './pickers/UserBox';
 
 /** What to know about the item in hand, below its box. */
@@ -42,7 +42,7 @@ export function Guidance() {
     <>
       {subject && (
         <View className="flex-row flex-wrap items-center justify-end">
-          <Words
+          <AppText
             kind={owed ? 'caption' : 'small'}
             tone="muted"
             className={`min-w-40 flex-1 ${owed ? 'pl-1' : 'text-center'}`}
@@ -50,7 +50,7 @@ export function Guidance() {
             {subject.water
               ? 'Hold the tip in the water, clear of the sides'
               : 'Insert the probe at least ¼ inch (6 mm)'}
-          </Words>
+          </AppText>
           {owed && (
             <Button
               look="quiet"
@@ -63,9 +63,9 @@ export function Guidance() {
         </View>
       )}
       {!!wait && (
-        <Words kind="small" tone="caution" className="text-center">
+        <AppText kind="small" tone="caution" className="text-center">
           {wait}
-        </Words>
+        </AppText>
       )}
       {notInUse.error && (
         <Notice look="alarm" text="Not in use was not saved" detail={messageOf(notInUse.error)} />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { coveredProps } from '../../components/layers/covered';
 import { ReadingRow } from '../../components/ReadingRow';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import { useAlikeLabels } from '../../hooks/useAlikeLabels';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import { useLatestReadings } from '../../hooks/useReadings';
@@ -54,9 +54,9 @@ export function LatestReadings({ profileId }: { profileId: string }) {
           </View>
         ))}
         {readings?.length === 0 && room >= LEAST_ROW_HEIGHT && (
-          <Words kind="small" tone="faint" className="py-4 text-center">
+          <AppText kind="small" tone="faint" className="py-4 text-center">
             Stored readings appear here
-          </Words>
+          </AppText>
         )}
       </View>
     </View>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Segments } from '../../components/Segments';
-import type { PracticeFood } from '../../domain/probe';
+import type { PracticeFood } from '../../domain/measuring/probe';
 import { usePracticeProbe, useSelection } from '../../hooks/useMeasuring';
 import { useServices } from '../../hooks/useServices';
 

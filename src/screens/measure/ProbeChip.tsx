@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Chip } from '../../components/Chip';
 import { useToast } from '../../components/useToast';
-import { STATUS_WORDS } from '../../domain/probe';
+import { STATUS_WORDS } from '../../domain/measuring/probe';
 import { useLinkState } from '../../hooks/useMeasuring';
 
 const LOOKS = {

@@ -4,10 +4,10 @@ import { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
 import { useShield } from '../../components/layers/shield';
 import { TaskRow } from '../../components/TaskRow';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import { describeToDo, toDoOf, type Agenda, type ToDo as Waiting } from '../../domain/day/agenda';
 import { answeredCount } from '../../domain/day/progress';
-import { fullLabel } from '../../domain/shortLabel';
+import { fullLabel } from '../../domain/basics/text';
 import { useSelection } from '../../hooks/useMeasuring';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import { useServices } from '../../hooks/useServices';
@@ -82,9 +82,9 @@ export function ToDo() {
   if (waiting.length + agenda.batches.length === 0) return null;
   return (
     <>
-      <Words role="heading" aria-level={2} kind="label" tone="muted" className="px-1 pt-1">
+      <AppText role="heading" aria-level={2} kind="label" tone="muted" className="px-1 pt-1">
         To do
-      </Words>
+      </AppText>
       <CoolingToDo agenda={agenda} />
       {waiting.map((task) => (
         <WaitingRow key={task.id} task={task} agenda={agenda} />

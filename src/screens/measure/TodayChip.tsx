@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Pressable, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import { toDoOf } from '../../domain/day/agenda';
 import { useSelection } from '../../hooks/useMeasuring';
 
@@ -18,9 +18,9 @@ export function TodayChip({ profileId }: { profileId: string }) {
       <View className="min-h-9 flex-row items-center gap-1.5 rounded-full bg-control px-3 py-1">
         <Icon name="today" size={18} />
         {count > 0 && (
-          <Words role="img" aria-label={`${count} to do`} kind="label" tone="caution">
+          <AppText role="img" aria-label={`${count} to do`} kind="label" tone="caution">
             {count}
-          </Words>
+          </AppText>
         )}
       </View>
       {/* It lies over the count, so that its name stays the same whatever that is. */}

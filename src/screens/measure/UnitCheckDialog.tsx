@@ -1,7 +1,7 @@
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
-import { Words } from '../../components/Words';
-import { formatTemperature } from '../../domain/temperature';
+import { AppText } from '../../components/AppText';
+import { formatTemperature } from '../../domain/basics/temperature';
 import { useLink, useLinkState, useSideStep } from '../../hooks/useMeasuring';
 
 /** Nobody knows for sure what an instrument set to °F sends. A wrong guess would pass 140 °F food as 140 °C. */
@@ -25,9 +25,9 @@ export function UnitCheckDialog({ onClose }: { onClose(): void }) {
         </>
       }
     >
-      <Words kind="display" className="text-center">
+      <AppText kind="display" className="text-center">
         {sample ? formatTemperature(sample.value, 'F') : 'No value'}
-      </Words>
+      </AppText>
     </Dialog>
   );
 }

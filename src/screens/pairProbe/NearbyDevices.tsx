@@ -4,8 +4,8 @@ import { ActivityIndicator, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { Words } from '../../components/Words';
-import type { NearbyDevice } from '../../domain/probe';
+import { AppText } from '../../components/AppText';
+import type { NearbyDevice } from '../../domain/measuring/probe';
 import { usePairing, useRealLink } from '../../hooks/usePairing';
 import { COLORS } from '../../theme/tokens';
 
@@ -34,13 +34,13 @@ export function NearbyDevices() {
         {probes.map(rowOf)}
         <View className="min-h-12 flex-row items-center gap-3 px-4">
           <ActivityIndicator aria-hidden color={COLORS.muted} />
-          <Words role="status" aria-live="polite" kind="small" tone="muted" className="flex-1">
+          <AppText role="status" aria-live="polite" kind="small" tone="muted" className="flex-1">
             {search === 'waiting'
               ? 'The phone has paused the search. It goes on within half a minute.'
               : probes.length
                 ? 'Tap your probe to connect.'
                 : 'Searching. The probe must be on, and not connected to another phone.'}
-          </Words>
+          </AppText>
         </View>
       </Section>
       {others.length > 0 &&

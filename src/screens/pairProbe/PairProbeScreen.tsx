@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { isBlocked } from '../../domain/probe';
+import { isBlocked } from '../../domain/measuring/probe';
 import { usePairing, useRealLink, useRealLinkState } from '../../hooks/usePairing';
 import { FindButtons } from './FindButtons';
 import { NearbyDevices } from './NearbyDevices';

@@ -8,9 +8,9 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { useToast } from '../../components/useToast';
-import { Words } from '../../components/Words';
-import { isBlocked, MOST_RETRIES, STATUS_WORDS, type LinkState } from '../../domain/probe';
-import { formatTemperature, isInRange, type Unit } from '../../domain/temperature';
+import { AppText } from '../../components/AppText';
+import { isBlocked, MOST_RETRIES, STATUS_WORDS, type LinkState } from '../../domain/measuring/probe';
+import { formatTemperature, isInRange, type Unit } from '../../domain/basics/temperature';
 import { usePairing, useRealLink, useRealLinkState } from '../../hooks/usePairing';
 import { useSettings } from '../../hooks/useSettings';
 
@@ -47,13 +47,15 @@ export function PairedProbe() {
     <Section title={trying ? 'Pairing' : 'Your probe'}>
       <View className="gap-3 rounded-card bg-card p-4">
         <View className="gap-1">
-          <Words kind="title">{device.name}</Words>
+          <AppText kind="title">{device.name}</AppText>
           <View className="flex-row flex-wrap gap-x-4">
-            <Words role="status" aria-live="polite" kind="title" tone={TONES[status]}>
+            <AppText role="status" aria-live="polite" kind="title" tone={TONES[status]}>
               {STATUS_WORDS[status]}
-            </Words>
-            {!!value && <Words tone="muted">{value}</Words>}
-            {battery && <Words tone={battery.low ? 'caution' : 'muted'}>{describeBattery(battery)}</Words>}
+            </AppText>
+            {!!value && <AppText tone="muted">{value}</AppText>}
+            {battery && (
+              <AppText tone={battery.low ? 'caution' : 'muted'}>{describeBattery(battery)}</AppText>
+            )}
           </View>
         </View>
         {!!warning && <Notice look="caution" text={warning} />}

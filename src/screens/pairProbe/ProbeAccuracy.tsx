@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import { describeStanding } from '../../domain/accuracy/words';
 import { useLastCheck } from '../../hooks/useAccuracy';
 import { useCurrentDay } from '../../hooks/useCurrentDay';
@@ -12,7 +12,7 @@ import { useSelection } from '../../hooks/useMeasuring';
 import { useRealLinkState } from '../../hooks/usePairing';
 import { useProfiles } from '../../hooks/useProfiles';
 import { useDisplay } from '../../hooks/useSettings';
-import { CheckAccuracySheet } from '../accuracy/CheckAccuracySheet';
+import { CheckAccuracySheet } from '../shared/accuracy/CheckAccuracySheet';
 
 /** The profiles that a check could be recorded in: the one that is open on Measure, or else any real one. */
 function useRecordingProfiles() {
@@ -40,9 +40,9 @@ export function ProbeAccuracy() {
   return (
     <>
       <View className="gap-2">
-        <Words kind="small" tone={last?.passed === false ? 'caution' : 'muted'} className="px-1">
+        <AppText kind="small" tone={last?.passed === false ? 'caution' : 'muted'} className="px-1">
           {probeId && last ? `Accuracy: ${describeStanding(last, today, display)}` : never}
-        </Words>
+        </AppText>
         <Button
           look="outline"
           icon="thermostat"

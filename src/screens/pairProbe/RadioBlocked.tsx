@@ -1,6 +1,6 @@
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { BLOCK_WORDS, type RadioBlock } from '../../domain/probe';
+import { BLOCK_WORDS, type RadioBlock } from '../../domain/measuring/probe';
 import { useRealLink, useRealLinkState } from '../../hooks/usePairing';
 
 export function RadioBlocked({ block }: { block: RadioBlock }) {

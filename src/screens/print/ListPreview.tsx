@@ -3,12 +3,12 @@ import { View } from 'react-native';
 
 import { Pending } from '../../components/Pending';
 import { ResultBadge } from '../../components/ResultBadge';
-import { Words } from '../../components/Words';
-import type { Display } from '../../domain/display';
+import { AppText } from '../../components/AppText';
+import type { Display } from '../../domain/basics/time';
 import { endingListings, printRow } from '../../domain/export/print/list';
 import type { TextRow } from '../../domain/export/print/textTable';
-import type { ReadingFilter } from '../../domain/reading';
-import type { ListedReading } from '../../domain/rowWords';
+import type { ReadingFilter } from '../../domain/readings/reading';
+import type { ListedReading } from '../../domain/readings/rowWords';
 import { useListEnding } from '../../hooks/useExports';
 import { pagingProps, useReadingPages } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
@@ -39,9 +39,9 @@ function Line({ when, what, value, result, below }: Cells) {
 }
 
 const caption = (text: string) => (
-  <Words kind="caption" tone="muted">
+  <AppText kind="caption" tone="muted">
     {text}
-  </Words>
+  </AppText>
 );
 
 const PreviewRow = memo(function PreviewRow({
@@ -59,9 +59,9 @@ const PreviewRow = memo(function PreviewRow({
     display,
   );
   const strong = (text: string) => (
-    <Words kind="label" tone={result === 'F' ? 'fail' : 'ink'}>
+    <AppText kind="label" tone={result === 'F' ? 'fail' : 'ink'}>
       {text}
-    </Words>
+    </AppText>
   );
   return (
     <Line
@@ -77,7 +77,7 @@ const PreviewRow = memo(function PreviewRow({
       below={
         <>
           {caption(`${user} · ${source}`)}
-          {!!note && <Words kind="caption">{note}</Words>}
+          {!!note && <AppText kind="caption">{note}</AppText>}
         </>
       }
     />
@@ -91,16 +91,16 @@ function EndingLine({ title, cells: [first, ...others], note, failed }: EndingRo
   return (
     <View>
       {title && (
-        <Words role="heading" aria-level={2} kind="title" className="pt-4">
+        <AppText role="heading" aria-level={2} kind="title" className="pt-4">
           {title}
-        </Words>
+        </AppText>
       )}
       <View accessible className="gap-1 border-b border-hairline py-2">
         {caption(first!)}
-        <Words kind="small" tone={failed ? 'fail' : 'ink'}>
+        <AppText kind="small" tone={failed ? 'fail' : 'ink'}>
           {others.filter(Boolean).join(' · ')}
-        </Words>
-        {!!note && <Words kind="caption">{note}</Words>}
+        </AppText>
+        {!!note && <AppText kind="caption">{note}</AppText>}
       </View>
     </View>
   );

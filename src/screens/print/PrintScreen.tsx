@@ -12,7 +12,7 @@ import { PendingScreen } from '../../components/PendingScreen';
 import { RecordCard } from '../../components/RecordCard';
 import { Screen } from '../../components/Screen';
 import { MOST_PRINTED, printedCount, type PrintLayout } from '../../domain/export/print/limits';
-import { counted } from '../../domain/text';
+import { counted } from '../../domain/basics/text';
 import { usePrinting, useRecord, useSheetScope } from '../../hooks/useExports';
 import { WIDTHS } from '../../theme/tokens';
 import { ListPreview } from './ListPreview';

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
 import { RecordWarnings } from '../../components/RecordWarnings';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import { describeDates } from '../../domain/export/filter';
 import { describeSignOffs } from '../../domain/export/print/listings';
-import { describeDay, describeWeek } from '../../domain/export/sheet/tally';
-import { isBlank, weeksOf, type DaySpan } from '../../domain/export/sheet/week';
+import { describeDay, describeWeek } from '../../domain/export/weekSheet/tally';
+import { isBlank, weeksOf, type DaySpan } from '../../domain/export/weekSheet/week';
 import { useWeek } from '../../hooks/useExports';
 import { useDisplay } from '../../hooks/useSettings';
 import { PreviewList } from './PreviewList';
@@ -37,13 +37,13 @@ const WeekCard = memo(function WeekCard({
         className="rounded-row border border-hairline px-4 py-3"
         style={!data && { minHeight: UNREAD_HEIGHT }}
       >
-        <Words role="heading" aria-level={2} kind="title">
+        <AppText role="heading" aria-level={2} kind="title">
           {describeDates(days, display)}
-        </Words>
+        </AppText>
         {data ? (
-          <Words kind="small" tone="muted" className="pb-2 pt-1">
+          <AppText kind="small" tone="muted" className="pb-2 pt-1">
             {blank ? 'Nothing was recorded or owed, so it gets no sheet.' : describeWeek(data)}
-          </Words>
+          </AppText>
         ) : (
           <Pending query={week} />
         )}
@@ -53,14 +53,14 @@ const WeekCard = memo(function WeekCard({
             return (
               <View key={day.day} accessible className="border-t border-hairline py-2">
                 <View className="flex-row flex-wrap justify-between gap-x-3">
-                  <Words kind="label">{`${display.weekday(day.day)} ${display.dayAndMonth(day.day)}`}</Words>
-                  <Words kind="small" tone={amiss ? 'caution' : 'ink'}>
+                  <AppText kind="label">{`${display.weekday(day.day)} ${display.dayAndMonth(day.day)}`}</AppText>
+                  <AppText kind="small" tone={amiss ? 'caution' : 'ink'}>
                     {text}
-                  </Words>
+                  </AppText>
                 </View>
-                <Words kind="caption" tone="muted">
+                <AppText kind="caption" tone="muted">
                   {describeSignOffs(day)}
-                </Words>
+                </AppText>
               </View>
             );
           })}
@@ -81,9 +81,9 @@ export function SheetPreview({ profileId, span, warnings }: SheetPreviewProps) {
       windowSize={5}
       ListHeaderComponent={
         <View className="gap-1 px-1">
-          <Words kind="small" tone="muted">
+          <AppText kind="small" tone="muted">
             Items down, days and times across. It holds every item and user on these dates.
-          </Words>
+          </AppText>
           <RecordWarnings warnings={warnings} />
         </View>
       }

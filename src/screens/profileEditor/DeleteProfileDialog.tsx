@@ -5,9 +5,9 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Pending } from '../../components/Pending';
-import { Words } from '../../components/Words';
-import type { ProfileHeading } from '../../domain/profile';
-import { counted, nameKey } from '../../domain/text';
+import { AppText } from '../../components/AppText';
+import type { ProfileHeading } from '../../domain/profile/profile';
+import { counted, nameKey } from '../../domain/basics/text';
 import { useServices } from '../../hooks/useServices';
 import { useStored } from '../../hooks/useStored';
 
@@ -52,14 +52,14 @@ export function DeleteProfileDialog({ profile, onDeleted, onCancel }: DeleteProf
       onCancel={() => removal.isPending || onCancel()}
     >
       {atStake.data ? (
-        <Words tone="muted">{describeLoss(atStake.data, profile.practice)}</Words>
+        <AppText tone="muted">{describeLoss(atStake.data, profile.practice)}</AppText>
       ) : (
         <Pending query={atStake} />
       )}
       {!profile.practice && !!atStake.data?.othersNotBackedUp && (
-        <Words tone="muted">
+        <AppText tone="muted">
           {`Also lost, with no other copy: ${counted(atStake.data.othersNotBackedUp, 'record')} of cooling, checks or notes.`}
-        </Words>
+        </AppText>
       )}
       <Field
         label="Type the profile's name"

@@ -11,7 +11,7 @@ import { Notice } from '../../components/Notice';
 import { StepSheet } from '../../components/StepSheet';
 import { ENTRY_NOUN, type ListName } from '../../domain/checklist/checklist';
 import { titleOf, withEntryAt, withoutEntry, type Entry } from '../../domain/checklist/form';
-import { counted } from '../../domain/text';
+import { counted } from '../../domain/basics/text';
 import { useCloseWarning } from '../../hooks/useCloseWarning';
 import { UnlikelyNotice } from './UnlikelyNotice';
 

@@ -4,12 +4,12 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ListRow } from '../../components/ListRow';
 import { StepSheet } from '../../components/StepSheet';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import type { ChecklistGroup } from '../../domain/checklist/checklist';
 import type { ProfileForm } from '../../domain/checklist/form';
 import { allGroups, describeSchedule } from '../../domain/checklist/group';
-import { MOST_ENTRIES } from '../../domain/fields';
-import { counted } from '../../domain/text';
+import { MOST_ENTRIES } from '../../domain/basics/fields';
+import { counted } from '../../domain/basics/text';
 import { GroupSheet } from './GroupSheet';
 
 interface GroupsSheetProps {
@@ -51,7 +51,7 @@ export function GroupsSheet({ form, onChange, onClose }: GroupsSheetProps) {
         </ButtonRow>
       }
     >
-      <Words tone="muted">A group with times is a check that the app expects at those times.</Words>
+      <AppText tone="muted">A group with times is a check that the app expects at those times.</AppText>
       {groups.map((group) => (
         <ListRow
           key={group.name}

@@ -4,7 +4,7 @@ import { Chips, ToggleChip } from '../../components/Chips';
 import type { Field } from '../../components/Field';
 import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import {
   COOLING_CHOICES,
   withStages,
@@ -12,13 +12,13 @@ import {
   type DraftField,
   type ItemDraft,
 } from '../../domain/checklist/itemDraft';
-import { unitSign } from '../../domain/temperature';
-import { nameKey } from '../../domain/text';
+import { unitSign } from '../../domain/basics/temperature';
+import { nameKey } from '../../domain/basics/text';
 import { FieldRow } from './FieldRow';
 
 type FieldProps = ComponentProps<typeof Field>;
 
-const MINUTES = { inputMode: 'numeric', suffix: <Words tone="muted">min</Words> } as const;
+const MINUTES = { inputMode: 'numeric', suffix: <AppText tone="muted">min</AppText> } as const;
 
 interface ItemOptionsProps {
   draft: ItemDraft;

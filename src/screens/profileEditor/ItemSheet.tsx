@@ -7,7 +7,7 @@ import { Chips } from '../../components/Chips';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { UnitSegments } from '../../components/UnitSegments';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import type { ItemEntry } from '../../domain/checklist/form';
 import { allGroups } from '../../domain/checklist/group';
 import {
@@ -22,8 +22,8 @@ import {
   withTyped,
   type DraftField,
 } from '../../domain/checklist/itemDraft';
-import type { Group } from '../../domain/profile';
-import { unitSign, type Unit } from '../../domain/temperature';
+import type { Group } from '../../domain/profile/profile';
+import { unitSign, type Unit } from '../../domain/basics/temperature';
 import { EntrySheet, type EntryEditing } from './EntrySheet';
 import { FieldRow } from './FieldRow';
 import { ItemOptions } from './ItemOptions';
@@ -74,7 +74,7 @@ export function ItemSheet({ groups, usualUnit, ...editing }: ItemSheetProps) {
       {...props}
     />
   );
-  const degrees = { number: true, suffix: <Words tone="muted">{unitSign(draft.unit)}</Words> };
+  const degrees = { number: true, suffix: <AppText tone="muted">{unitSign(draft.unit)}</AppText> };
   const leadsTo = (next: DraftField) => ({
     returnKeyType: 'next' as const,
     onSubmitEditing: () => focus(next),

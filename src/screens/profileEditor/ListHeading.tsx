@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { LookalikeNotice } from '../../components/LookalikeNotice';
 import { Segments } from '../../components/Segments';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import { ENTRY_NOUN, LIST_NAMES, type ListName } from '../../domain/checklist/checklist';
 import type { ProfileForm } from '../../domain/checklist/form';
-import { MOST_ENTRIES } from '../../domain/fields';
-import { counted } from '../../domain/text';
+import { MOST_ENTRIES } from '../../domain/basics/fields';
+import { counted } from '../../domain/basics/text';
 
 const LISTS: Record<ListName, { label: string; whenEmpty: string }> = {
   users: { label: 'Users', whenEmpty: 'Add the people who take readings.' },
@@ -35,9 +35,9 @@ export function ListHeading({ form, list, onChange, children }: ListHeadingProps
     <View className="gap-2">
       <Segments tabs label="Lists" options={TABS} value={list} onChange={onChange} />
       {children}
-      <Words aria-live="polite" kind="small" tone="muted" className="px-1">
+      <AppText aria-live="polite" kind="small" tone="muted" className="px-1">
         {length > 0 ? count : `No ${list} yet. ${LISTS[list].whenEmpty}`}
-      </Words>
+      </AppText>
       {list === 'items' && <LookalikeNotice items={form.items} />}
     </View>
   );

@@ -6,7 +6,7 @@ import { Dialog } from '../../components/Dialog';
 import { IconButton } from '../../components/IconButton';
 import { useToast } from '../../components/useToast';
 import type { ProfileForm } from '../../domain/checklist/form';
-import type { ProfileHeading } from '../../domain/profile';
+import type { ProfileHeading } from '../../domain/profile/profile';
 import { useServices } from '../../hooks/useServices';
 import { DeleteProfileDialog } from './DeleteProfileDialog';
 

@@ -20,12 +20,12 @@ import {
   type HeadingFaults,
 } from '../../domain/checklist/form';
 import { whyUnlikely } from '../../domain/checklist/unlikely';
-import type { Profile } from '../../domain/profile';
+import type { Profile } from '../../domain/profile/profile';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useChecklistWaiting } from '../../hooks/useOpenedChecklists';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
-import { CheckLimitsNotice } from '../importChecklist/CheckLimitsNotice';
+import { CheckLimitsNotice } from '../shared/checklist/CheckLimitsNotice';
 import { EntryList } from './EntryList';
 import { ExampleOffer } from './ExampleOffer';
 import { GroupsSheet } from './GroupsSheet';

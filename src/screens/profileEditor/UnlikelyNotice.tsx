@@ -1,7 +1,7 @@
 import { Notice } from '../../components/Notice';
 import type { ItemEntry } from '../../domain/checklist/form';
 import { whyUnlikely } from '../../domain/checklist/unlikely';
-import { describeLimits } from '../../domain/limits';
+import { describeLimits } from '../../domain/basics/limits';
 
 /** A blank limit means none, so a figure in the wrong field is no error, and has to be pointed out. */
 export function UnlikelyNotice({ item }: { item: ItemEntry }) {

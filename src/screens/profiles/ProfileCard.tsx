@@ -4,10 +4,10 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import { describeAgenda, describeLull, openFailCount } from '../../domain/day/agenda';
-import type { ProfileHeading } from '../../domain/profile';
-import { counted } from '../../domain/text';
+import type { ProfileHeading } from '../../domain/profile/profile';
+import { counted } from '../../domain/basics/text';
 import { useAgenda } from '../../hooks/useDay';
 import { useDisplay } from '../../hooks/useSettings';
 
@@ -29,9 +29,9 @@ function TodayLine({ id, name, practice }: ProfileHeading) {
       className="min-h-12 flex-row items-center gap-3 rounded-b-row border-t border-hairline py-1 pl-4 pr-5 active:bg-raised"
     >
       <Icon name="today" tone={tone} size={24} />
-      <Words kind="small" tone={tone} className="flex-1">
+      <AppText kind="small" tone={tone} className="flex-1">
         {line}
-      </Words>
+      </AppText>
       <Icon name="chevron-right" tone="muted" size={24} />
     </Pressable>
   );

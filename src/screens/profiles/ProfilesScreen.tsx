@@ -12,8 +12,8 @@ import { Screen } from '../../components/Screen';
 import { useOpenedChecklists } from '../../hooks/useOpenedChecklists';
 import { useProfiles } from '../../hooks/useProfiles';
 import { useServices } from '../../hooks/useServices';
-import { BackupNotices } from '../backup/BackupNotices';
-import { OnlyCopyNotice } from '../backupFile/OnlyCopyNotice';
+import { BackupNotices } from './BackupNotices';
+import { OnlyCopyNotice } from './OnlyCopyNotice';
 import { ProfileCard } from './ProfileCard';
 import { Reminders } from './Reminders';
 

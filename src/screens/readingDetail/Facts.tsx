@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { Words } from '../../components/Words';
-import { decimalsFor, describeLimits } from '../../domain/limits';
-import type { StoredReading, SyncState } from '../../domain/reading';
-import { wholeNote } from '../../domain/remarks';
+import { AppText } from '../../components/AppText';
+import { decimalsFor, describeLimits } from '../../domain/basics/limits';
+import type { StoredReading, SyncState } from '../../domain/readings/reading';
+import { wholeNote } from '../../domain/readings/remarks';
 import { useDisplay } from '../../hooks/useSettings';
 
 const BACKUP_WORDS: Record<SyncState, string> = {
@@ -32,12 +32,12 @@ export function Facts({ reading, practice }: { reading: StoredReading; practice:
           accessible
           className={`flex-row flex-wrap gap-x-4 py-3 ${index > 0 ? 'border-t border-hairline' : ''}`}
         >
-          <Words tone="muted" className="min-w-[4.5rem]">
+          <AppText tone="muted" className="min-w-[4.5rem]">
             {name}
-          </Words>
-          <Words selectable className="min-w-[10rem] flex-1">
+          </AppText>
+          <AppText selectable className="min-w-[10rem] flex-1">
             {fact}
-          </Words>
+          </AppText>
         </View>
       ))}
     </View>

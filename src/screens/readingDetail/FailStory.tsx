@@ -1,6 +1,6 @@
 import { ReadingRow } from '../../components/ReadingRow';
 import { Section } from '../../components/Section';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import { describeFailEnd, type Fail } from '../../domain/day/fails';
 import { useDisplay } from '../../hooks/useSettings';
 
@@ -16,10 +16,10 @@ export function FailStory({ fail, shownId, onOpen }: FailStoryProps) {
   const display = useDisplay();
   return (
     <Section title={fail.first.id === shownId ? 'What followed' : 'Recheck of a fail'}>
-      <Words kind="small" tone={fail.end === 'noAction' ? 'caution' : 'ink'} className="px-1">
+      <AppText kind="small" tone={fail.end === 'noAction' ? 'caution' : 'ink'} className="px-1">
         {describeFailEnd(fail, display)}
         {fail.end === 'noRecheckNeeded' && ' · no recheck needed'}
-      </Words>
+      </AppText>
       {[fail.first, ...fail.rechecks].map(
         (reading) =>
           reading.id !== shownId && (

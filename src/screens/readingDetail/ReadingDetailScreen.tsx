@@ -9,14 +9,14 @@ import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/useToast';
 import { Verdict } from '../../components/Verdict';
 import { deletionIn } from '../../domain/journal/amendments';
-import { describeDeletion, doubtWords } from '../../domain/remarks';
-import type { ListedReading } from '../../domain/rowWords';
+import { describeDeletion, doubtWords } from '../../domain/readings/remarks';
+import type { ListedReading } from '../../domain/readings/rowWords';
 import { useProfile } from '../../hooks/useProfiles';
 import { useReading } from '../../hooks/useReadings';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
-import { AddNoteSheet } from './AddNoteSheet';
-import { DeleteDialog } from './DeleteDialog';
+import { AddNoteSheet } from '../shared/readings/AddNoteSheet';
+import { DeleteDialog } from '../shared/readings/DeleteDialog';
 import { Facts } from './Facts';
 import { FailStory } from './FailStory';
 

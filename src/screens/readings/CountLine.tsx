@@ -5,13 +5,13 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Pending } from '../../components/Pending';
 import { StepSheet } from '../../components/StepSheet';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import { describeBatchCounts } from '../../domain/cooling/words';
 import { deletionIn } from '../../domain/journal/amendments';
-import { formatAgainst, resultWord } from '../../domain/limits';
-import type { ReadingFilter } from '../../domain/reading';
-import { describeCounts, describeDeletion } from '../../domain/remarks';
-import { fullLabel } from '../../domain/shortLabel';
+import { formatAgainst, resultWord } from '../../domain/basics/limits';
+import type { ReadingFilter } from '../../domain/readings/reading';
+import { describeCounts, describeDeletion } from '../../domain/readings/remarks';
+import { fullLabel } from '../../domain/basics/text';
 import { useBatchCounts } from '../../hooks/useBatches';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import { useDeletedReadings, useReadingCounts } from '../../hooks/useReadings';
@@ -42,9 +42,9 @@ function DeletedSheet({ filter, onClose }: { filter: ReadingFilter; onClose(): v
         );
       })}
       {!!deleted.data?.[MOST_SHOWN] && (
-        <Words kind="small" tone="muted" className="py-2 text-center">
+        <AppText kind="small" tone="muted" className="py-2 text-center">
           These are the newest {MOST_SHOWN}. The print lists them all.
-        </Words>
+        </AppText>
       )}
     </StepSheet>
   );
@@ -56,7 +56,7 @@ export function CountLine({ filter }: { filter: ReadingFilter }) {
   const { data: batches } = useBatchCounts(filter);
   const [open, setOpen] = useState(false);
   const words = (
-    <Words
+    <AppText
       aria-live="polite"
       kind="caption"
       tone={counts?.deletedFailed ? 'caution' : 'muted'}
@@ -64,7 +64,7 @@ export function CountLine({ filter }: { filter: ReadingFilter }) {
     >
       {counts ? describeCounts(counts) : ' '}
       {counts && !!batches?.total && ` · ${describeBatchCounts(batches)}`}
-    </Words>
+    </AppText>
   );
   if (!counts?.deleted) return words;
   return (

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import { Words } from '../../components/Words';
-import { nameDay } from '../../domain/dayHeadings';
-import type { ReadingCounts } from '../../domain/reading';
-import { describeCounts } from '../../domain/remarks';
-import type { Day } from '../../domain/time';
+import { AppText } from '../../components/AppText';
+import { nameDay } from '../../domain/basics/time';
+import type { ReadingCounts } from '../../domain/readings/reading';
+import { describeCounts } from '../../domain/readings/remarks';
+import type { Day } from '../../domain/basics/time';
 import { useDisplay } from '../../hooks/useSettings';
 
 export function DayHeading({ day, today, counts }: { day: Day; today: Day; counts?: ReadingCounts }) {
@@ -14,13 +14,13 @@ export function DayHeading({ day, today, counts }: { day: Day; today: Day; count
       testID="day-heading"
       className="flex-row flex-wrap items-baseline justify-between gap-x-4 px-1 pt-2"
     >
-      <Words role="heading" aria-level={2} kind="label">
+      <AppText role="heading" aria-level={2} kind="label">
         {nameDay(day, today, display)}
-      </Words>
+      </AppText>
       {counts && (
-        <Words kind="caption" tone="muted">
+        <AppText kind="caption" tone="muted">
           {describeCounts(counts)}
-        </Words>
+        </AppText>
       )}
     </View>
   );

@@ -3,10 +3,10 @@ import { View, type GestureResponderEvent } from 'react-native';
 
 import { BandPlot, PLOT_MARGIN } from '../../components/BandPlot';
 import { Notice } from '../../components/Notice';
-import { Words } from '../../components/Words';
-import { chartOf, readingAt } from '../../domain/chart';
-import type { ReadingFilter } from '../../domain/reading';
-import { describeCounts } from '../../domain/remarks';
+import { AppText } from '../../components/AppText';
+import { chartOf, readingAt } from '../../domain/readings/chart';
+import type { ReadingFilter } from '../../domain/readings/reading';
+import { describeCounts } from '../../domain/readings/remarks';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import { useChartedReadings, useReadingCounts } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
@@ -59,7 +59,7 @@ export function ItemChart({ filter }: { filter: ReadingFilter }) {
       <View className="flex-row">
         <View style={{ width: AXIS_WIDTH * textScale }}>
           {chart.values.map(({ at, text }) => (
-            <Words
+            <AppText
               key={at}
               kind="caption"
               tone="faint"
@@ -67,7 +67,7 @@ export function ItemChart({ filter }: { filter: ReadingFilter }) {
               style={{ top: at * height - tickHeight / 2 }}
             >
               {text}
-            </Words>
+            </AppText>
           ))}
         </View>
         <View
@@ -86,7 +86,7 @@ export function ItemChart({ filter }: { filter: ReadingFilter }) {
           </View>
           {width > 0 &&
             chart.dates.map(({ at, text }) => (
-              <Words
+              <AppText
                 key={at}
                 kind="caption"
                 tone="faint"
@@ -94,13 +94,13 @@ export function ItemChart({ filter }: { filter: ReadingFilter }) {
                 style={{ left: PLOT_MARGIN + at * innerWidth - dateWidth * 0.7, width: dateWidth * 1.4 }}
               >
                 {text}
-              </Words>
+              </AppText>
             ))}
         </View>
       </View>
-      <Words kind="caption" tone="muted" className="px-1">
+      <AppText kind="caption" tone="muted" className="px-1">
         {chart.summary}
-      </Words>
+      </AppText>
     </View>
   );
 }

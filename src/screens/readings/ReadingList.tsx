@@ -5,15 +5,15 @@ import { EmptyState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
 import { ReadingRow } from '../../components/ReadingRow';
 import { withBatches } from '../../domain/cooling/listing';
-import { withDayHeadings } from '../../domain/dayHeadings';
-import type { ReadingFilter } from '../../domain/reading';
+import { withDayHeadings } from '../../domain/basics/time';
+import type { ReadingFilter } from '../../domain/readings/reading';
 import { useAlikeLabels } from '../../hooks/useAlikeLabels';
 import { useBatchPages } from '../../hooks/useBatches';
 import { useCurrentDay } from '../../hooks/useCurrentDay';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import { pagingProps, useReadingPages } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
-import { BatchRow } from '../cooling/BatchRow';
+import { BatchRow } from './BatchRow';
 import { DayHeading } from './DayHeading';
 import { ItemChart } from './ItemChart';
 

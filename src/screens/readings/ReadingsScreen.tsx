@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
-import type { ReadingFilter } from '../../domain/reading';
+import type { ReadingFilter } from '../../domain/readings/reading';
 import { useExportOffers } from '../../hooks/useExports';
 import { useProfile } from '../../hooks/useProfiles';
 import { WIDTHS } from '../../theme/tokens';

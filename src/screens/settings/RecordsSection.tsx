@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import { useBackupStatus } from '../../hooks/useBackup';
 import { useServices } from '../../hooks/useServices';
 import { useStored } from '../../hooks/useStored';
@@ -18,12 +18,12 @@ export function RecordsSection() {
 
   return (
     <Section title="Your records">
-      <Words kind="small" tone="muted" className="px-1">
+      <AppText kind="small" tone="muted" className="px-1">
         {signedIn
           ? 'They are stored on this device and copied to your backup server.'
           : 'They are stored on this device, and the app copies them nowhere unless you ask.'}{' '}
         Removing the app or clearing its data removes them here.
-      </Words>
+      </AppText>
       <ListRow icon="save-alt" title="Save a backup file" onPress={() => navigation.navigate('SaveFile')} />
       <ListRow
         icon="settings-backup-restore"

@@ -1,8 +1,8 @@
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
-import { Words } from '../../components/Words';
-import type { Settings } from '../../domain/settings';
+import { AppText } from '../../components/AppText';
+import type { Settings } from '../../domain/basics/settings';
 import { useRemindable, useReminderAccess } from '../../hooks/useReminders';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
@@ -41,9 +41,9 @@ export function RemindersSection({ onChange }: { onChange(changes: Partial<Setti
         );
       })}
       {wanted && reminders.caveat && (
-        <Words kind="small" tone="muted" className="px-1">
+        <AppText kind="small" tone="muted" className="px-1">
           {reminders.caveat}
-        </Words>
+        </AppText>
       )}
     </Section>
   );

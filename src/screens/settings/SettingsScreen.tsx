@@ -6,16 +6,16 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { UnitSegments } from '../../components/UnitSegments';
-import { Words } from '../../components/Words';
-import { STATUS_WORDS } from '../../domain/probe';
-import { TOLERANCE, WINDOW_S, type Settings } from '../../domain/settings';
-import { formatDifference } from '../../domain/temperature';
-import { counted } from '../../domain/text';
+import { AppText } from '../../components/AppText';
+import { STATUS_WORDS } from '../../domain/measuring/probe';
+import { TOLERANCE, WINDOW_S, type Settings } from '../../domain/basics/settings';
+import { formatDifference } from '../../domain/basics/temperature';
+import { counted } from '../../domain/basics/text';
 import { useRealLinkState } from '../../hooks/usePairing';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
-import { BackupSection } from '../backup/BackupSection';
-import { DiagnosticsSection } from '../backup/DiagnosticsSection';
+import { BackupSection } from './BackupSection';
+import { DiagnosticsSection } from './DiagnosticsSection';
 import { RecordsSection } from './RecordsSection';
 import { RemindersSection } from './RemindersSection';
 import { StepperRow } from './StepperRow';
@@ -79,9 +79,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <RecordsSection />
       <BackupSection />
       <DiagnosticsSection />
-      <Words kind="small" tone="muted" className="text-center">
+      <AppText kind="small" tone="muted" className="text-center">
         HACCP Log {version}
-      </Words>
+      </AppText>
     </Screen>
   );
 }

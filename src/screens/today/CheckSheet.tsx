@@ -4,16 +4,16 @@ import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { ReadingRow } from '../../components/ReadingRow';
 import { StepSheet } from '../../components/StepSheet';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import { checkTitle, describeCheck, describeWallTime, type Check } from '../../domain/day/checks';
 import type { Fail } from '../../domain/day/fails';
 import type { ItemProgress } from '../../domain/day/progress';
-import type { Profile } from '../../domain/profile';
-import { signature } from '../../domain/remarks';
+import type { Profile } from '../../domain/profile/profile';
+import { signature } from '../../domain/readings/remarks';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
-import { SigningSheet } from './SigningSheet';
+import { SigningSheet } from '../shared/day/SigningSheet';
 
 interface CheckSheetProps {
   check: Check;
@@ -67,9 +67,9 @@ export function CheckSheet({ check, profile, fails, onClose }: CheckSheetProps) 
         onDismiss={onClose}
         footer={<Button look="outline" label="Close" onPress={onClose} />}
       >
-        <Words kind="small" tone="muted">
+        <AppText kind="small" tone="muted">
           {describeCheck(check)} · open {hours}
-        </Words>
+        </AppText>
         {check.items.flatMap(rowsOf)}
       </StepSheet>
       {takingBack && (

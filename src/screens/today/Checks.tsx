@@ -8,7 +8,7 @@ import { missedIn } from '../../domain/day/days';
 import { checkTitle, isWaiting, type Check } from '../../domain/day/checks';
 import type { Fail } from '../../domain/day/fails';
 import { answeredCount, itemsLeft } from '../../domain/day/progress';
-import type { Profile } from '../../domain/profile';
+import type { Profile } from '../../domain/profile/profile';
 import { useDisplay } from '../../hooks/useSettings';
 import { CheckRow } from './CheckRow';
 import { CheckSheet } from './CheckSheet';

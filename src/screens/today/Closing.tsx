@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { canClose, describeClosed, type DayRecord } from '../../domain/day/days';
-import type { Profile } from '../../domain/profile';
-import { dayOf, type Stamp } from '../../domain/time';
+import type { Profile } from '../../domain/profile/profile';
+import { dayOf, type Stamp } from '../../domain/basics/time';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
-import { SigningSheet } from './SigningSheet';
+import { SigningSheet } from '../shared/day/SigningSheet';
 
 interface ClosingProps {
   record: DayRecord;

@@ -1,15 +1,15 @@
 import { Pending } from '../../components/Pending';
-import { Words } from '../../components/Words';
+import { AppText } from '../../components/AppText';
 import { isOpenFail } from '../../domain/cooling/batch';
 import type { Agenda } from '../../domain/day/agenda';
 import { isOpenAt } from '../../domain/day/checks';
 import type { DayRecord } from '../../domain/day/days';
 import { openAmong } from '../../domain/day/fails';
 import { describeDay } from '../../domain/day/glance';
-import { dayOf } from '../../domain/time';
+import { dayOf } from '../../domain/basics/time';
 import { useBatchesOn } from '../../hooks/useBatches';
-import { Accuracy } from '../accuracy/Accuracy';
-import { Cooling } from '../cooling/Cooling';
+import { Accuracy } from './Accuracy';
+import { Cooling } from './Cooling';
 import { Checks } from './Checks';
 import { Closing } from './Closing';
 import { OpenFails } from './OpenFails';
@@ -27,9 +27,9 @@ export function DayView({ record, agenda }: { record: DayRecord; agenda: Agenda 
   const scheduled = checks.length > 0 || profile.groups.some(({ times }) => times.length > 0);
   return (
     <>
-      <Words testID="day-summary" kind="label" className="px-1">
+      <AppText testID="day-summary" kind="label" className="px-1">
         {describeDay(record)}
-      </Words>
+      </AppText>
       <SignOffs record={record} />
       <OpenFails
         agenda={agenda}
@@ -41,10 +41,10 @@ export function DayView({ record, agenda }: { record: DayRecord; agenda: Agenda 
       <Cooling batches={batches.filter((batch) => !isOpenFail(batch))} now={now.instant} />
       <Checks checks={checks} profile={profile} fails={[...record.fails, ...agenda.openFails]} />
       {!scheduled && (
-        <Words kind="small" tone="muted" className="px-1">
+        <AppText kind="small" tone="muted" className="px-1">
           No checks are set. Give a group of items its times in the profile editor, and what is due or missed
           will show here.
-        </Words>
+        </AppText>
       )}
       <Accuracy day={record.day} agenda={agenda} />
       <Closing record={record} profile={profile} now={now} />

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { StepSheet } from '../../components/StepSheet';
-import type { Day } from '../../domain/time';
-import { DayInput } from '../readings/filters/DayInput';
+import type { Day } from '../../domain/basics/time';
+import { DayInput } from '../shared/readings/DayInput';
 
 interface GoToDaySheetProps {
   initial: Day;

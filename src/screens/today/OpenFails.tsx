@@ -8,16 +8,16 @@ import { TaskRow } from '../../components/TaskRow';
 import type { Batch } from '../../domain/cooling/batch';
 import { describeToDo, type Agenda } from '../../domain/day/agenda';
 import { describeAction, type OpenFail } from '../../domain/day/fails';
-import { formatAgainst } from '../../domain/limits';
-import { fullLabel } from '../../domain/shortLabel';
-import { dayOf } from '../../domain/time';
+import { formatAgainst } from '../../domain/basics/limits';
+import { fullLabel } from '../../domain/basics/text';
+import { dayOf } from '../../domain/basics/time';
 import { useOlderFails } from '../../hooks/useDay';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
-import { FailedBatch, OlderFailedBatches } from '../cooling/FailedBatches';
-import { AddNoteSheet } from '../readingDetail/AddNoteSheet';
-import { SigningSheet } from './SigningSheet';
+import { FailedBatch, OlderFailedBatches } from './FailedBatches';
+import { AddNoteSheet } from '../shared/readings/AddNoteSheet';
+import { SigningSheet } from '../shared/day/SigningSheet';
 import { useStartTask } from './useStartTask';
 
 /** As each is answered, an older one takes its place. */

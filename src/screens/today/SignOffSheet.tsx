@@ -9,14 +9,13 @@ import type { Agenda } from '../../domain/day/agenda';
 import { missedIn, type DayRecord } from '../../domain/day/days';
 import { describeOpenFail, openAmong } from '../../domain/day/fails';
 import { describeDay } from '../../domain/day/glance';
-import { noteProblem } from '../../domain/note';
-import { fullLabel } from '../../domain/shortLabel';
-import { tidy } from '../../domain/text';
+import { noteProblem } from '../../domain/readings/note';
+import { fullLabel, tidy } from '../../domain/basics/text';
 import { useBatchesOn } from '../../hooks/useBatches';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
 import { CheckRow } from './CheckRow';
-import { SigningSheet } from './SigningSheet';
+import { SigningSheet } from '../shared/day/SigningSheet';
 
 interface SignOffSheetProps {
   record: DayRecord;

@@ -1,7 +1,7 @@
 import { Notice } from '../../components/Notice';
 import { TaskRow } from '../../components/TaskRow';
 import type { DayRecord } from '../../domain/day/days';
-import { signature } from '../../domain/remarks';
+import { signature } from '../../domain/readings/remarks';
 
 export function SignOffs({ record: { signOffs, changedSinceSignOff } }: { record: DayRecord }) {
   return (

@@ -7,13 +7,13 @@ import { Pending } from '../../components/Pending';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import type { Agenda } from '../../domain/day/agenda';
-import { nameDay } from '../../domain/dayHeadings';
-import { dayOf, type Day } from '../../domain/time';
+import { nameDay } from '../../domain/basics/time';
+import { dayOf, type Day } from '../../domain/basics/time';
 import { useInStep } from '../../hooks/useBackup';
 import { useAgenda, useDays } from '../../hooks/useDay';
 import { useDisplay } from '../../hooks/useSettings';
-import { LimitNews } from '../backup/LimitNews';
-import { DAYS_IN_STRIP, DayStrip } from './DayStrip';
+import { LimitNews } from '../shared/backup/LimitNews';
+import { DAYS_IN_STRIP, DayPicker } from './DayPicker';
 import { DayView } from './DayView';
 import { GoToDaySheet } from './GoToDaySheet';
 import { SignOffSheet } from './SignOffSheet';
@@ -57,7 +57,7 @@ function Days({ agenda, navigation }: { agenda: Agenda } & Pick<ScreenProps<'Tod
       }
     >
       <LimitNews profileId={profileId} />
-      {days.data && <DayStrip records={days.data} chosen={day} onChoose={choose} />}
+      {days.data && <DayPicker records={days.data} chosen={day} onChoose={choose} />}
       {record && !days.error ? (
         <DayView key={day} record={record} agenda={agenda} />
       ) : (

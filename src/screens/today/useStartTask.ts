@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { Task } from '../../domain/task';
+import type { Task } from '../../domain/measuring/task';
 
 /** Goes back to the Measure that Today was opened from, or puts one in Today's place. */
 export function useStartTask(profileId: string) {

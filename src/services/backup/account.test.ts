@@ -5,7 +5,7 @@ import { createPhone, SERVER } from '../../../test/support/backup';
 import { aProfile, aReading } from '../../../test/support/builders';
 import { settle } from '../../../test/support/fakeClock';
 import { ACCOUNT, createFakeSyncApi } from '../../../test/support/syncApi';
-import { MINUTE_MS } from '../../domain/time';
+import { MINUTE_MS } from '../../domain/basics/time';
 
 const OTHER_SERVER = 'https://other.example.com';
 

@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
-import { bindAccount, findAccount, markSignedOut } from '../../db/backupAccount';
-import { findLimitNews, markLimitsSeen } from '../../db/limitNews';
-import { countUnsent } from '../../db/outgoing';
-import type { BackedUpProfile } from '../../domain/backupWire';
-import type { BackupAccount, SignInDetails } from '../../domain/signIn';
-import { MINUTE_MS } from '../../domain/time';
+import { bindAccount, findAccount, markSignedOut } from '../../db/backup/account';
+import { findLimitNews, markLimitsSeen } from '../../db/profiles/limitNews';
+import { countUnsent } from '../../db/backup/outgoing';
+import type { BackedUpProfile } from '../../domain/backup/wire';
+import type { BackupAccount, SignInDetails } from '../../domain/backup/signIn';
+import { MINUTE_MS } from '../../domain/basics/time';
 import type { BackupDevices } from '../../platform/backupDevices.types';
 import { reportAndRethrow, type Core } from '../core';
 import { listBackedUp } from './listing';

@@ -1,4 +1,4 @@
-import type { BackedUpProfile } from '../../domain/backupWire';
+import type { BackedUpProfile } from '../../domain/backup/wire';
 import type { Session } from './session';
 
 export const idsOf = ({ id, joinedTo = [] }: BackedUpProfile) => [id, ...joinedTo];

@@ -1,7 +1,7 @@
 // Finds the profiles on this phone that the account seems to hold a second time.
-import { findProfile, listProfiles, ProfileDeletedError } from '../../db/profiles';
-import { listStreams, setRestoring } from '../../db/streams';
-import type { BackedUpProfile } from '../../domain/backupWire';
+import { findProfile, listProfiles, ProfileDeletedError } from '../../db/profiles/profiles';
+import { listStreams, setRestoring } from '../../db/backup/streams';
+import type { BackedUpProfile } from '../../domain/backup/wire';
 import { lookAlike } from '../../domain/journal/sameKitchen';
 import type { Core } from '../core';
 import { idsOf, listBackedUp } from './listing';

@@ -6,8 +6,8 @@ import { createPhone } from '../../../test/support/backup';
 import { aProfile, aReading } from '../../../test/support/builders';
 import { settle } from '../../../test/support/fakeClock';
 import { createFakeSyncApi, type Call } from '../../../test/support/syncApi';
-import { SyncError } from '../../domain/syncApi';
-import { MINUTE_MS } from '../../domain/time';
+import { SyncError } from '../../domain/backup/syncApi';
+import { MINUTE_MS } from '../../domain/basics/time';
 
 async function signedIn() {
   const api = createFakeSyncApi();

@@ -1,7 +1,7 @@
-import { noteFailing } from '../../db/backupAccount';
-import { failedAs } from '../../domain/syncApi';
-import { messageOf } from '../../domain/text';
-import { MINUTE_MS } from '../../domain/time';
+import { noteFailing } from '../../db/backup/account';
+import { failedAs } from '../../domain/backup/syncApi';
+import { messageOf } from '../../domain/basics/text';
+import { MINUTE_MS } from '../../domain/basics/time';
 import type { Network } from '../../platform/backupDevices.types';
 import type { Topic } from '../changes';
 import type { Core } from '../core';

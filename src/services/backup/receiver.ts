@@ -1,7 +1,7 @@
 // Brings in what other phones wrote, and finds out what the server has lost.
 import type { Transaction } from '../../db/database';
-import { addEntries, lastSeq, withoutHeld } from '../../db/journal';
-import { confirmKept, markPosted, markSyncedAfter, sendUnconfirmedAgain } from '../../db/outgoing';
+import { addEntries, lastSeq, withoutHeld } from '../../db/journal/journal';
+import { confirmKept, markPosted, markSyncedAfter, sendUnconfirmedAgain } from '../../db/backup/outgoing';
 import {
   forgetStreams,
   listStreams,
@@ -9,13 +9,13 @@ import {
   setCursor,
   setRestoring,
   type Stream,
-} from '../../db/streams';
-import { profileFromWire, type BackedUpProfile } from '../../domain/backupWire';
-import { entriesFromWire, MOST_IN_A_PAGE, type News } from '../../domain/backupWireEntries';
-import { uuid } from '../../domain/backupWireFields';
+} from '../../db/backup/streams';
+import { profileFromWire, type BackedUpProfile } from '../../domain/backup/wire';
+import { entriesFromWire, MOST_IN_A_PAGE, type News } from '../../domain/backup/wireEntries';
+import { uuid } from '../../domain/backup/wireFields';
 import { anyEntry, type Entry } from '../../domain/journal/entry';
 import { editOfDocument } from '../../domain/journal/released';
-import { failedAs } from '../../domain/syncApi';
+import { failedAs } from '../../domain/backup/syncApi';
 import type { Topic } from '../changes';
 import type { Core } from '../core';
 import { idsOf } from './listing';

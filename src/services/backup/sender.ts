@@ -1,11 +1,11 @@
-import { thisPhone } from '../../db/entries';
-import type { Numbered } from '../../db/journal';
-import { findUnposted, markOutgoing, markPosted, pageOfWaiting } from '../../db/outgoing';
-import { findProjection } from '../../db/wholeProfiles';
-import { profileToWire } from '../../domain/backupWire';
-import { entryToWire } from '../../domain/backupWireEntries';
+import { thisPhone } from '../../db/journal/entries';
+import type { Numbered } from '../../db/journal/journal';
+import { findUnposted, markOutgoing, markPosted, pageOfWaiting } from '../../db/backup/outgoing';
+import { findProjection } from '../../db/profiles/wholeProfiles';
+import { profileToWire } from '../../domain/backup/wire';
+import { entryToWire } from '../../domain/backup/wireEntries';
 import { isReading } from '../../domain/journal/readingEntry';
-import { failedAs } from '../../domain/syncApi';
+import { failedAs } from '../../domain/backup/syncApi';
 import type { Core } from '../core';
 import type { Session } from './session';
 

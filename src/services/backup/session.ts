@@ -1,5 +1,5 @@
 import type { Database, Transaction } from '../../db/database';
-import { failedAs, SyncError, type SyncApi } from '../../domain/syncApi';
+import { failedAs, SyncError, type SyncApi } from '../../domain/backup/syncApi';
 
 export const LARGEST_PAGE = 500;
 

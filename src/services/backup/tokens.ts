@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { sameAccount, type BackupAccount } from '../../domain/signIn';
+import { sameAccount, type BackupAccount } from '../../domain/backup/signIn';
 import type { Secrets } from '../../platform/backupDevices.types';
 
 const keptToken = z.object({ server: z.string(), email: z.string(), token: z.string() });

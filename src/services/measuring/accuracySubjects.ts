@@ -9,10 +9,10 @@ import {
 } from '../../domain/accuracy/check';
 import type { AccuracyPlan } from '../../domain/accuracy/plan';
 import { waterName } from '../../domain/accuracy/words';
-import type { Measurement } from '../../domain/measurement';
-import type { Profile } from '../../domain/profile';
-import { isSettled, placeOf, seriesValueOf } from '../../domain/series';
-import type { MilliC } from '../../domain/temperature';
+import type { Measurement } from '../../domain/measuring/measurement';
+import type { Profile } from '../../domain/profile/profile';
+import { isSettled, sortTimeOf, seriesValueOf } from '../../domain/measuring/series';
+import type { MilliC } from '../../domain/basics/temperature';
 import type { Outcome, Subject } from './subject';
 
 function outcomeOf(point: AccuracyPoint, boilingFollows: boolean): Outcome {
@@ -63,7 +63,7 @@ export function accuracySubject(
         typed ? last.typed : last.thermometerId === point.thermometerId,
       );
       return outcomeOf(
-        { ...point, ...(before && { after: placeOf(before.points[0]!) }) },
+        { ...point, ...(before && { after: sortTimeOf(before.points[0]!) }) },
         boilingAt !== undefined,
       );
     },

@@ -1,6 +1,6 @@
-import { describeBreach, formatAgainst, resultWord } from '../../domain/limits';
-import { fullLabel } from '../../domain/shortLabel';
-import { formatTemperature, type MilliC, type Unit } from '../../domain/temperature';
+import { describeBreach, formatAgainst, resultWord } from '../../domain/basics/limits';
+import { fullLabel } from '../../domain/basics/text';
+import { formatTemperature, type MilliC, type Unit } from '../../domain/basics/temperature';
 import type { Buzzer } from '../../platform/buzzer';
 import type { Draft } from './flow';
 import type { ReadoutState } from './readout';

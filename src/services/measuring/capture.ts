@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
-import { DOUBLE_TAP_MS } from '../../domain/doubleTap';
-import { judge } from '../../domain/limits';
-import { answerProblem, noteProblem } from '../../domain/note';
-import { joinNote } from '../../domain/reading';
-import type { MilliC } from '../../domain/temperature';
-import { messageOf, tidy } from '../../domain/text';
+import { DOUBLE_TAP_MS } from '../../domain/basics/time';
+import { judge } from '../../domain/basics/limits';
+import { answerProblem, noteProblem } from '../../domain/readings/note';
+import { joinNote } from '../../domain/readings/reading';
+import type { MilliC } from '../../domain/basics/temperature';
+import { messageOf, tidy } from '../../domain/basics/text';
 import type { Core } from '../core';
 import type { Drafts } from './drafts';
 import { canBegin, mustBeRead, type CaptureState, type Draft, type Flow, type Warning } from './flow';

@@ -4,9 +4,9 @@ import { test } from 'node:test';
 import { chilledItems } from '../../../test/support/builders';
 import { aCoolingItem } from '../../../test/support/cooling';
 import { cookAt, newKitchen } from '../../../test/support/measuring';
-import { saveProfile } from '../../db/wholeProfiles';
-import { MINUTE_MS } from '../../domain/time';
-import { createBatches } from '../batches';
+import { saveProfile } from '../../db/profiles/wholeProfiles';
+import { MINUTE_MS } from '../../domain/basics/time';
+import { createBatches } from '../day/batches';
 
 type Cook = Awaited<ReturnType<typeof cookAt>>;
 

@@ -11,13 +11,12 @@ import {
   timeLeft,
   whyNoProof,
 } from '../../domain/cooling/words';
-import type { Display } from '../../domain/display';
+import type { Display, Stamp } from '../../domain/basics/time';
 import type { Entry } from '../../domain/journal/entry';
-import type { Measurement } from '../../domain/measurement';
-import type { Cooling, FoodItem, Profile } from '../../domain/profile';
-import { seriesValueOf } from '../../domain/series';
-import { RANGE_HIGH, RANGE_LOW } from '../../domain/temperature';
-import type { Stamp } from '../../domain/time';
+import type { Measurement } from '../../domain/measuring/measurement';
+import type { Cooling, FoodItem, Profile } from '../../domain/profile/profile';
+import { seriesValueOf } from '../../domain/measuring/series';
+import { RANGE_HIGH, RANGE_LOW } from '../../domain/basics/temperature';
 import type { Outcome, Subject } from './subject';
 
 const measured = (measurement: Measurement) => ({

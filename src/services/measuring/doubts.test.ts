@@ -3,8 +3,8 @@ import { test } from 'node:test';
 
 import { aReading } from '../../../test/support/builders';
 import { cookAt, newKitchen, readyAt } from '../../../test/support/measuring';
-import { saveDraft } from '../../db/drafts';
-import { DAY_MS } from '../../domain/time';
+import { saveDraft } from '../../db/readings/drafts';
+import { DAY_MS } from '../../domain/basics/time';
 
 type Cook = Awaited<ReturnType<typeof readyAt>>;
 

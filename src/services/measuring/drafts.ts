@@ -1,9 +1,9 @@
-import { failedAccuracy } from '../../db/accuracy';
-import { deleteDraft, oldestDraft, saveDraft } from '../../db/drafts';
-import { insertReading } from '../../db/readings';
-import { lastStoredHere } from '../../db/storingOrder';
-import { isClockInDoubt } from '../../domain/clockDoubt';
-import type { Doubt, Reading } from '../../domain/reading';
+import { failedAccuracy } from '../../db/day/accuracy';
+import { deleteDraft, oldestDraft, saveDraft } from '../../db/readings/drafts';
+import { insertReading } from '../../db/readings/readings';
+import { lastStoredHere } from '../../db/readings/storingOrder';
+import { isClockInDoubt } from '../../domain/measuring/measurement';
+import type { Doubt, Reading } from '../../domain/readings/reading';
 import type { Core } from '../core';
 import { draftOf, type Draft } from './flow';
 import { outcomeOfReading } from './foodSubjects';

@@ -1,5 +1,5 @@
-import type { Limits } from '../../domain/limits';
-import type { Measurement } from '../../domain/measurement';
+import type { Limits } from '../../domain/basics/limits';
+import type { Measurement } from '../../domain/measuring/measurement';
 import type { Outcome } from './subject';
 
 /** All that is needed to finish storing, also after a restart. Only what the cook types can change. */

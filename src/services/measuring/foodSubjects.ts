@@ -1,10 +1,9 @@
 import { describeAction, describeValueAt, type OpenFail } from '../../domain/day/fails';
-import type { Display } from '../../domain/display';
-import { judge } from '../../domain/limits';
-import type { FoodItem, Profile } from '../../domain/profile';
-import type { Reading } from '../../domain/reading';
-import { fullLabel } from '../../domain/shortLabel';
-import type { Stamp } from '../../domain/time';
+import type { Display, Stamp } from '../../domain/basics/time';
+import { judge } from '../../domain/basics/limits';
+import type { FoodItem, Profile } from '../../domain/profile/profile';
+import type { Reading } from '../../domain/readings/reading';
+import { fullLabel } from '../../domain/basics/text';
 import type { Outcome, Subject } from './subject';
 
 export const outcomeOfReading = (reading: Reading, title = 'Reading stored'): Outcome => ({

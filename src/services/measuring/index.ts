@@ -1,21 +1,21 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { Agenda } from '../../domain/day/agenda';
-import type { Measurement } from '../../domain/measurement';
-import { LOST_AFTER_MS, type LinkState } from '../../domain/probe';
-import type { Profile, User } from '../../domain/profile';
-import type { Doubt } from '../../domain/reading';
-import { LONGEST_GAP_MS } from '../../domain/stability';
-import { isInRange, type MilliC } from '../../domain/temperature';
-import type { DateStyle } from '../../domain/time';
+import type { Measurement } from '../../domain/measuring/measurement';
+import { LOST_AFTER_MS, type LinkState } from '../../domain/measuring/probe';
+import type { Profile, User } from '../../domain/profile/profile';
+import type { Doubt } from '../../domain/readings/reading';
+import { LONGEST_GAP_MS } from '../../domain/measuring/stability';
+import { isInRange, type MilliC } from '../../domain/basics/temperature';
+import type { DateStyle } from '../../domain/basics/time';
 import type { Buzzer } from '../../platform/buzzer';
 import type { Foreground } from '../../platform/foreground';
 import type { ScreenReader } from '../../platform/screenReader.types';
 import type { ProbeLink } from '../../probe/probeLink';
 import type { Core } from '../core';
-import type { DayService } from '../day';
+import type { DayService } from '../day/day';
 import type { SettingsService } from '../settings';
-import type { UserInHand } from '../userInHand';
+import type { CurrentUser } from './currentUser';
 import { createAlerts } from './alerts';
 import { createCapture } from './capture';
 import { createDrafts } from './drafts';
@@ -27,7 +27,7 @@ import { createSubjects } from './subjects';
 export interface MeasuringParts {
   probes: { real: ProbeLink; practice: ProbeLink };
   settings: SettingsService;
-  userInHand: UserInHand;
+  currentUser: CurrentUser;
   day: DayService;
   dateStyle: DateStyle;
   buzzer: Buzzer;
@@ -41,7 +41,7 @@ export const linkCanStore = ({ status, unitCheck }: LinkState) =>
 /** Joins the probe, the selection and the capture machine into the job of the Measure screen. */
 export function createMeasuring(core: Core, parts: MeasuringParts) {
   const { clock, newId, report, changes } = core;
-  const { probes, settings, userInHand, day, dateStyle, buzzer, screenReader, foreground } = parts;
+  const { probes, settings, currentUser, day, dateStyle, buzzer, screenReader, foreground } = parts;
   /** Pickers, sheets and other screens that have the cook's attention. The probe's button waits for them. */
   let sideSteps = 0;
   const screenReaderOn = createStore(() => false);
@@ -58,7 +58,7 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
   const selection = createSelection({
     report,
     day,
-    userInHand,
+    currentUser,
     subjects: createSubjects(core, () => ({ ...dateStyle, unit: unit() }), agenda),
     isBusy,
     onSubject(fresh) {
@@ -89,10 +89,10 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
   /** False when there is nothing to store, nobody to sign it, or a reading under way. */
   function begin(value: MilliC, device: LinkState['device'], doubts: Doubt[], warning: Warning | null) {
     const { profile, subject } = selection.store.getState();
-    const user = profile && userInHand.current(profile.id);
+    const user = profile && currentUser.current(profile.id);
     if (!user || !subject || !isInRange(value) || !canBegin(capture.store.getState())) return false;
     if (subject.accepts?.(device?.identity ?? null) === false) return false;
-    userInHand.noteUse();
+    currentUser.noteUse();
     const measurement: Measurement = {
       id: newId(),
       profileId: profile.id,
@@ -181,7 +181,7 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
 
     chooseUser(user: User) {
       const { profile } = selection.store.getState();
-      if (profile) userInHand.choose(profile.id, user);
+      if (profile) currentUser.choose(profile.id, user);
     },
 
     storeLive: () => storeLive({ unseen: false }),

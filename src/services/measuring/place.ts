@@ -4,7 +4,7 @@ import { isOpenAt, isWaiting, type Check } from '../../domain/day/checks';
 import { itemsLeft, lacks, nextItem } from '../../domain/day/progress';
 import type { Round } from '../../domain/day/rounds';
 import { groupKey, measuredItems } from '../../domain/day/schedule';
-import type { FoodItem, Profile } from '../../domain/profile';
+import type { FoodItem, Profile } from '../../domain/profile/profile';
 
 export interface Place {
   /** The check or round in hand. It stays when that is finished, so that the item box can say how it went. */

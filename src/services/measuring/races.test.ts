@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import { aProfile, chilledItems } from '../../../test/support/builders';
 import { cookAt, newKitchen, readyAt } from '../../../test/support/measuring';
-import { DAY_MS } from '../../domain/time';
+import { DAY_MS } from '../../domain/basics/time';
 
 test('a keystroke at any moment of the last write leaves no draft to come back', async () => {
   const cook = await readyAt(9.2);

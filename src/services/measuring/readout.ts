@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { judge } from '../../domain/limits';
+import { judge } from '../../domain/basics/limits';
 import {
   addSample,
   creepTowardLimit,
@@ -9,8 +9,8 @@ import {
   type Creep,
   type Sample,
   type StabilityRule,
-} from '../../domain/stability';
-import { isInRange, type MilliC } from '../../domain/temperature';
+} from '../../domain/measuring/stability';
+import { isInRange, type MilliC } from '../../domain/basics/temperature';
 import type { Subject } from './subject';
 
 /** A probe that has changed this much has been somewhere else. */

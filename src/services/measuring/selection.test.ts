@@ -5,10 +5,10 @@ import { test } from 'node:test';
 import { markDeleted } from '../../../test/support/amendments';
 import { aReading, chilledItems } from '../../../test/support/builders';
 import { cookAt, newKitchen, readyAt } from '../../../test/support/measuring';
-import { insertReading } from '../../db/readings';
+import { insertReading } from '../../db/readings/readings';
 import { toDoOf } from '../../domain/day/agenda';
 import { describeCount } from '../../domain/day/progress';
-import { DAY_MS, MINUTE_MS } from '../../domain/time';
+import { DAY_MS, MINUTE_MS } from '../../domain/basics/time';
 import { progressAt } from './place';
 
 type Cook = Awaited<ReturnType<typeof newKitchen>>;

@@ -11,12 +11,12 @@ import {
   type FoodItem,
   type Profile,
   type User,
-} from '../../domain/profile';
-import type { Task } from '../../domain/task';
-import { MINUTE_MS } from '../../domain/time';
+} from '../../domain/profile/profile';
+import type { Task } from '../../domain/measuring/task';
+import { MINUTE_MS } from '../../domain/basics/time';
 import type { Core } from '../core';
-import type { DayService } from '../day';
-import type { UserInHand } from '../userInHand';
+import type { DayService } from '../day/day';
+import type { CurrentUser } from './currentUser';
 import type { Draft } from './flow';
 import {
   placeAfter,
@@ -51,7 +51,7 @@ interface SelectionState {
 interface SelectionParts extends Pick<Core, 'report'> {
   day: DayService;
   subjects: Subjects;
-  userInHand: UserInHand;
+  currentUser: CurrentUser;
   /** While this holds, an edit from anywhere waits: nothing may change under the cook's finger. */
   isBusy(): boolean;
   /** `fresh` is false when it is the same subject as before, perhaps with other limits. */
@@ -61,7 +61,7 @@ interface SelectionParts extends Pick<Core, 'report'> {
 const NOTHING_IN_HAND = { subject: null, offers: null, place: {} };
 
 /** What is being measured, and what comes after it. Only the place is kept in memory. */
-export function createSelection({ report, day, subjects, userInHand, isBusy, onSubject }: SelectionParts) {
+export function createSelection({ report, day, subjects, currentUser, isBusy, onSubject }: SelectionParts) {
   const store = createStore<SelectionState>(() => ({
     profile: null,
     users: [],
@@ -90,7 +90,7 @@ export function createSelection({ report, day, subjects, userInHand, isBusy, onS
   const subjectAt = ({ itemId }: Place) => offersOf(itemOf(itemId)).at(-1) ?? null;
 
   function take(subject: Subject | null, place = now().place) {
-    userInHand.noteUse();
+    currentUser.noteUse();
     store.setState({ subject, place, offers: null });
     onSubject(true);
   }
@@ -105,7 +105,7 @@ export function createSelection({ report, day, subjects, userInHand, isBusy, onS
   }
 
   function showProfile(profile: Profile) {
-    userInHand.keepTo(profile);
+    currentUser.keepTo(profile);
     store.setState({ profile, users: activeOnly(profile.users), items: activeOnly(profile.items) });
   }
 
@@ -116,7 +116,7 @@ export function createSelection({ report, day, subjects, userInHand, isBusy, onS
     if (newestProfile !== now().profile) showProfile(newestProfile);
     const { subject, place } = now();
     if (!subject?.itemId) return;
-    if (userInHand.idleMs() >= PUT_DOWN_AFTER_MS) return take(null, {});
+    if (currentUser.idleMs() >= PUT_DOWN_AFTER_MS) return take(null, {});
     const key = presentId(newestProfile, subject.key);
     const renewed = offersOf(itemOf(subject.itemId)).find((offer) => offer.key === key);
     // Another food must never slip into the place of one that the probe may be in.

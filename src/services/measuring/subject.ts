@@ -1,7 +1,7 @@
 import type { Entry } from '../../domain/journal/entry';
-import type { Limits, Result } from '../../domain/limits';
-import type { Measurement } from '../../domain/measurement';
-import type { Unit } from '../../domain/temperature';
+import type { Limits, Result } from '../../domain/basics/limits';
+import type { Measurement } from '../../domain/measuring/measurement';
+import type { Unit } from '../../domain/basics/temperature';
 
 /** What a measurement comes to. It is plain data, so that a draft can be finished after a restart. */
 export interface Outcome {

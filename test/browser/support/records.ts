@@ -1,9 +1,9 @@
 import type { Page } from 'playwright-core';
 
-import { insertReading } from '../../../src/db/readings';
-import { saveProfile } from '../../../src/db/wholeProfiles';
-import type { Profile } from '../../../src/domain/profile';
-import type { Reading } from '../../../src/domain/reading';
+import { insertReading } from '../../../src/db/readings/readings';
+import { saveProfile } from '../../../src/db/profiles/wholeProfiles';
+import type { Profile } from '../../../src/domain/profile/profile';
+import type { Reading } from '../../../src/domain/readings/reading';
 import { aReading } from '../../support/builders';
 import { createTestCore } from '../../support/core';
 import { openProfile, shown, tap } from './jobs';

@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import type { Reading } from '../../../src/domain/reading';
+import type { Reading } from '../../../src/domain/readings/reading';
 import { NOON } from '../../support/builders';
 
 export const OLDEST = 'The oldest';

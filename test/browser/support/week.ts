@@ -5,7 +5,7 @@ import type { TestContext } from 'node:test';
 import { editEntry } from '../../../src/domain/journal/edit';
 import { anyEntry, ofKind } from '../../../src/domain/journal/entry';
 import { projectProfile } from '../../../src/domain/journal/project';
-import type { Stamp } from '../../../src/domain/time';
+import type { Stamp } from '../../../src/domain/basics/time';
 import { createHttpSyncApi } from '../../../src/platform/httpSyncApi';
 import { aReading } from '../../support/builders';
 import { CHECKLIST } from '../../support/checklist';

@@ -2,11 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup, fireEvent, render, screen, within } from '@testing-library/react-native';
 
 import { App } from '../../../App';
-import { saveProfile } from '../../../src/db/wholeProfiles';
+import { saveProfile } from '../../../src/db/profiles/wholeProfiles';
 import { prepareDatabase } from '../../../src/db/prepare';
-import { insertReading } from '../../../src/db/readings';
-import type { Profile } from '../../../src/domain/profile';
-import type { Reading } from '../../../src/domain/reading';
+import { insertReading } from '../../../src/db/readings/readings';
+import type { Profile } from '../../../src/domain/profile/profile';
+import type { Reading } from '../../../src/domain/readings/reading';
 import { deviceStorage } from '../../../src/platform/storage';
 import { NOON } from '../../support/builders';
 import { PAIRED } from '../../support/simulatedProbe';

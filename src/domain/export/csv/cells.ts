@@ -1,6 +1,6 @@
 import { unparse } from 'papaparse';
 
-import { withoutIsolation } from '../../direction';
+import { withoutIsolation } from '../../basics/text';
 
 /** The byte-order mark is what makes Excel read the file as UTF-8. */
 export const csvStart = (header: string) => `\uFEFF${header}\r\n`;

@@ -5,8 +5,8 @@ import * as fc from 'fast-check';
 import { parse } from 'papaparse';
 
 import { aProfile, aReading } from '../../../../test/support/builders';
-import type { Reading } from '../../reading';
-import { RANGE_HIGH, RANGE_LOW, toGrid, UNITS, type Unit } from '../../temperature';
+import type { Reading } from '../../readings/reading';
+import { RANGE_HIGH, RANGE_LOW, toGrid, UNITS, type Unit } from '../../basics/temperature';
 import { createCsvLines, CSV_START } from './readings';
 
 const profile = aProfile();

@@ -1,17 +1,17 @@
 import { describeValueAt } from '../../day/fails';
-import type { Display } from '../../display';
-import { decimalsFor } from '../../limits';
-import type { Reading } from '../../reading';
-import { wholeNote } from '../../remarks';
-import type { ListedReading } from '../../rowWords';
-import { fullLabel } from '../../shortLabel';
-import { formatNumber, type Unit } from '../../temperature';
-import { dayOf } from '../../time';
+import type { Display } from '../../basics/time';
+import { decimalsFor } from '../../basics/limits';
+import type { Reading } from '../../readings/reading';
+import { wholeNote } from '../../readings/remarks';
+import type { ListedReading } from '../../readings/rowWords';
+import { fullLabel } from '../../basics/text';
+import { formatNumber, type Unit } from '../../basics/temperature';
+import { dayOf } from '../../basics/time';
 import { isoDate } from '../calendar';
 import { bracketedDoubts, describeRecheck, lines } from '../notes';
 import { clockTime, plainDisplay } from '../plainStyle';
 import { recordTitle, type RecordHeading } from '../record';
-import { remembering } from '../remembering';
+import { memoize } from '../../basics/memoize';
 import { csvStart, textCell } from './cells';
 
 export const CSV_START = csvStart(
@@ -47,10 +47,10 @@ function noteOf(reading: ListedReading, display: Display): string {
 export function createCsvLines(profile: RecordHeading, unit: Unit) {
   const title = textCell(recordTitle(profile));
   const display = plainDisplay(unit);
-  const name = remembering(textCell);
-  const noteCell = remembering(textCell);
-  const date = remembering(isoDate);
-  const limit = remembering((value: number) => formatNumber(value, unit));
+  const name = memoize(textCell);
+  const noteCell = memoize(textCell);
+  const date = memoize(isoDate);
+  const limit = memoize((value: number) => formatNumber(value, unit));
 
   function line(reading: PlainReading | ListedReading): string {
     const { low, high, value, result, location = '' } = reading;

@@ -2,9 +2,9 @@
 import { isAccurate, limitsAround, type AccuracyCheck, type AccuracyPoint } from '../../accuracy/check';
 import type { Batch, Stage } from '../../cooling/batch';
 import { batchTitle, formatBatchValue } from '../../cooling/words';
-import { decimalsFor } from '../../limits';
-import { formatNumber, toTypedDegrees, type MilliC, type Unit } from '../../temperature';
-import { dayOf, type Stamp } from '../../time';
+import { decimalsFor } from '../../basics/limits';
+import { formatNumber, toTypedDegrees, type MilliC, type Unit } from '../../basics/temperature';
+import { dayOf, type Stamp } from '../../basics/time';
 import { batchNotes, describeMeasured } from '../batchNotes';
 import { isoDate } from '../calendar';
 import { bracketedDoubts, lines } from '../notes';

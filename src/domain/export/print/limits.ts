@@ -1,5 +1,5 @@
 // One web view lays a whole print out at once, and it has no time limit.
-import type { ReadingCounts } from '../../reading';
+import type { ReadingCounts } from '../../readings/reading';
 
 export type PrintLayout = 'list' | 'sheet';
 

@@ -1,6 +1,6 @@
-import { isolated } from '../../direction';
-import type { Display } from '../../display';
-import type { ListedReading } from '../../rowWords';
+import { isolated } from '../../basics/text';
+import type { Display } from '../../basics/time';
+import type { ListedReading } from '../../readings/rowWords';
 import { lines, notesUnder, otherLocation } from '../notes';
 import type { RecordSummary } from '../record';
 import { describeSignOffs, readingWords, sideListings, type SideRecords, type SignedDay } from './listings';

@@ -1,5 +1,5 @@
 // Pages are filled before any browser sees them, so the room that a text takes is estimated, on the safe side.
-import { remembering } from '../remembering';
+import { memoize } from '../../basics/memoize';
 import type { Paper } from './paper';
 
 /** The most that letters take in bold Helvetica, as a failure is set, in ems. The first match counts. */
@@ -20,11 +20,11 @@ const WIDTHS: [letters: RegExp, ems: number][] = [
 /** Asian scripts and emoji. */
 const WIDEST_EMS = 1.1;
 
-const emsOfLetter = remembering(
+const emsOfLetter = memoize(
   (letter: string) => WIDTHS.find(([letters]) => letters.test(letter))?.[1] ?? WIDEST_EMS,
 );
 
-export const emsOf = remembering((text: string) =>
+export const emsOf = memoize((text: string) =>
   [...text].reduce((sum, letter) => sum + emsOfLetter(letter), 0),
 );
 

@@ -5,7 +5,7 @@ import { Chip } from '../../../components/Chip';
 import { Chips } from '../../../components/Chips';
 import { Field } from '../../../components/Field';
 import { StepSheet } from '../../../components/StepSheet';
-import { answerProblem } from '../../../domain/note';
+import { answerProblem } from '../../../domain/readings/note';
 import { useRecentAnswers } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { CancelReading, DraftSummary } from './DraftSummary';

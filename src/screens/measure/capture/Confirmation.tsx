@@ -3,8 +3,8 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { Dialog } from '../../../components/Dialog';
 import { Notice } from '../../../components/Notice';
 import { Verdict } from '../../../components/Verdict';
-import { Words } from '../../../components/Words';
-import { messageOf } from '../../../domain/text';
+import { AppText } from '../../../components/AppText';
+import { messageOf } from '../../../domain/basics/text';
 import { useNoRecheck, useSelection } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
@@ -41,7 +41,7 @@ export function Confirmation({ draft }: StepProps<'confirmed'>) {
       }
     >
       <Verdict reading={draft} unit={display.unit} />
-      {!!draft.detail && <Words className="text-center">{draft.detail}</Words>}
+      {!!draft.detail && <AppText className="text-center">{draft.detail}</AppText>}
       {clockInDoubt && (
         <Notice
           look="caution"
@@ -54,9 +54,9 @@ export function Confirmation({ draft }: StepProps<'confirmed'>) {
         <Notice look="alarm" text="Your answer was not saved" detail={messageOf(noRecheck.error)} />
       )}
       {/* It is known a moment after the dialog shows, and must not move OK when it comes. */}
-      <Words tone="muted" numberOfLines={1} className="text-center">
+      <AppText tone="muted" numberOfLines={1} className="text-center">
         {upNext || ' '}
-      </Words>
+      </AppText>
     </Dialog>
   );
 }

@@ -3,10 +3,9 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { ResultBadge } from '../../../components/ResultBadge';
-import { Words } from '../../../components/Words';
-import { isolated } from '../../../domain/direction';
-import { formatAgainst } from '../../../domain/limits';
-import { fullLabel } from '../../../domain/shortLabel';
+import { AppText } from '../../../components/AppText';
+import { fullLabel, isolated } from '../../../domain/basics/text';
+import { formatAgainst } from '../../../domain/basics/limits';
 import type { Draft } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
@@ -28,17 +27,17 @@ export function DraftSummary({ draft, recovered }: { draft: Draft; recovered: bo
       <View className="flex-row flex-wrap items-center gap-x-3">
         {draft.result && <ResultBadge result={draft.result} />}
         {/* A long label takes the whole line, and sends the value to the next. */}
-        <Words kind="title" tone={tone} className="shrink grow basis-auto">
+        <AppText kind="title" tone={tone} className="shrink grow basis-auto">
           {fullLabel(draft)}
-        </Words>
-        <Words kind="lead" tone={tone}>
+        </AppText>
+        <AppText kind="lead" tone={tone}>
           {formatAgainst(draft.value, draft, unit)}
-        </Words>
+        </AppText>
       </View>
-      {!!draft.detail && <Words kind="small">{draft.detail}</Words>}
-      <Words kind="caption" tone="muted">
+      {!!draft.detail && <AppText kind="small">{draft.detail}</AppText>}
+      <AppText kind="caption" tone="muted">
         {isolated(draft.userName)} · {date(draft)} {time(draft)}
-      </Words>
+      </AppText>
     </>
   );
 }

@@ -7,14 +7,14 @@ import { DiscardDialog } from '../../../components/DiscardDialog';
 import { Field } from '../../../components/Field';
 import { Notice } from '../../../components/Notice';
 import { StepSheet } from '../../../components/StepSheet';
-import { Words } from '../../../components/Words';
-import { describeBreach } from '../../../domain/limits';
-import { readManualEntry } from '../../../domain/manualEntry';
-import { unitSign, type MilliC } from '../../../domain/temperature';
+import { AppText } from '../../../components/AppText';
+import { describeBreach } from '../../../domain/basics/limits';
+import { readManualEntry } from '../../../domain/measuring/manualEntry';
+import { unitSign, type MilliC } from '../../../domain/basics/temperature';
 import { useSelection, useSideStep, useUser } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
-import { AccuracyCaution } from '../../accuracy/AccuracyCaution';
+import { AccuracyCaution } from '../AccuracyCaution';
 import { UserBox } from '../pickers/UserBox';
 import { describeTarget } from '../readout/describeTarget';
 
@@ -74,7 +74,7 @@ export function ManualEntrySheet({ onClose }: { onClose(): void }) {
           onSubmitEditing={submit}
           error={submitted && 'error' in entry ? entry.error : undefined}
           hint={subject ? describeTarget(subject, unit) : undefined}
-          suffix={<Words kind="display">{unitSign(unit)}</Words>}
+          suffix={<AppText kind="display">{unitSign(unit)}</AppText>}
         />
         {breach && <Notice look="alarm" text={breach.alert} />}
         {profile && !subject?.water && <AccuracyCaution profileId={profile.id} probeId={null} />}

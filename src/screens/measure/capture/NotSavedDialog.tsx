@@ -1,7 +1,7 @@
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
-import { Words } from '../../../components/Words';
-import { formatAgainst } from '../../../domain/limits';
+import { AppText } from '../../../components/AppText';
+import { formatAgainst } from '../../../domain/basics/limits';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 import type { StepProps } from './step';
@@ -23,9 +23,9 @@ export function NotSavedDialog({ draft, cause }: StepProps<'notSaved'>) {
         </>
       }
     >
-      <Words kind="small" tone="muted">
+      <AppText kind="small" tone="muted">
         {cause}
-      </Words>
+      </AppText>
     </Dialog>
   );
 }

@@ -8,7 +8,7 @@ import { NoteField } from '../../../components/NoteField';
 import { Notice } from '../../../components/Notice';
 import { PresetNotes } from '../../../components/PresetNotes';
 import { StepSheet } from '../../../components/StepSheet';
-import { noteProblem } from '../../../domain/note';
+import { noteProblem } from '../../../domain/readings/note';
 import { useSelection } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useLayout } from '../../../theme/layout';

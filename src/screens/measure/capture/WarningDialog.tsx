@@ -2,8 +2,8 @@ import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Dialog } from '../../../components/Dialog';
 import { Notice } from '../../../components/Notice';
-import { Words } from '../../../components/Words';
-import { formatAgainst } from '../../../domain/limits';
+import { AppText } from '../../../components/AppText';
+import { formatAgainst } from '../../../domain/basics/limits';
 import { useReadout, type Warning } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
@@ -35,9 +35,9 @@ export function WarningDialog({ draft, warning, crossed }: StepProps<'warning'>)
         </ButtonRow>
       }
     >
-      <Words kind="display" tone={draft.result === 'F' ? 'fail' : 'ink'} className="text-center">
+      <AppText kind="display" tone={draft.result === 'F' ? 'fail' : 'ink'} className="text-center">
         {formatAgainst(draft.value, draft, unit)}
-      </Words>
+      </AppText>
       {draft.result !== 'F' && (
         <Notice
           silent

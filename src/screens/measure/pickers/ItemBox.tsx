@@ -2,12 +2,12 @@ import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { useShield } from '../../../components/layers/shield';
-import { Rail } from '../../../components/Rail';
-import { Words } from '../../../components/Words';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { AppText } from '../../../components/AppText';
 import { progressFor } from '../../../domain/day/agenda';
 import { checkTitle } from '../../../domain/day/checks';
 import { answeredCount, describeCount, describeTally, itemsLeft } from '../../../domain/day/progress';
-import { counted } from '../../../domain/text';
+import { counted } from '../../../domain/basics/text';
 import { useProgressInHand, useScreenReaderOn, useSelection, useUser } from '../../../hooks/useMeasuring';
 import { useDisplay } from '../../../hooks/useSettings';
 import { useLayout } from '../../../theme/layout';
@@ -61,27 +61,27 @@ export function ItemBox() {
         >
           <View className="flex-row items-center gap-3">
             <View className="flex-1">
-              <Words
+              <AppText
                 kind="caption"
                 tone={subject?.caption ? 'caution' : 'muted'}
                 numberOfLines={cramped ? 1 : undefined}
               >
                 {caption}
-              </Words>
+              </AppText>
               {/* Two labels may differ only in their last word, so one is cut only where it would push Store away. */}
-              <Words
+              <AppText
                 kind={cramped || title.length > LONGEST_LARGE_TITLE ? 'title' : 'lead'}
                 numberOfLines={cramped ? 2 : undefined}
                 ellipsizeMode="middle"
               >
                 {title}
-              </Words>
+              </AppText>
             </View>
             <Icon name="expand-more" size={24} />
           </View>
           {share !== undefined && (
             <View className="pb-1">
-              <Rail share={share} />
+              <ProgressBar share={share} />
             </View>
           )}
         </View>

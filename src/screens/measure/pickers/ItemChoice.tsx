@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { ResultBadge } from '../../../components/ResultBadge';
-import { Words } from '../../../components/Words';
-import { describeLimits, formatAgainst } from '../../../domain/limits';
+import { AppText } from '../../../components/AppText';
+import { describeLimits, formatAgainst } from '../../../domain/basics/limits';
 import { useSelection } from '../../../hooks/useMeasuring';
 import { useDisplay } from '../../../hooks/useSettings';
 import type { Choice } from './choices';
@@ -22,9 +22,9 @@ export function ChoiceCell({
     <View onLayout={onLayout}>
       {!!item.heading && (
         <View className="justify-end px-4 pb-1" style={{ height: item.headingHeight }}>
-          <Words role="heading" aria-level={2} kind="label" tone="faint" numberOfLines={1}>
+          <AppText role="heading" aria-level={2} kind="label" tone="faint" numberOfLines={1}>
             {item.heading}
-          </Words>
+          </AppText>
         </View>
       )}
       {children}
@@ -39,23 +39,23 @@ export function ItemChoice({ choice: { item, lines, rowHeight } }: { choice: Cho
   return (
     <View accessible role="button" className="flex-row items-center gap-2 px-4" style={{ height: rowHeight }}>
       <View className="flex-1">
-        <Words kind="title" numberOfLines={lines}>
+        <AppText kind="title" numberOfLines={lines}>
           {item.label}
-        </Words>
-        <Words kind="caption" tone="muted" numberOfLines={1}>
+        </AppText>
+        <AppText kind="caption" tone="muted" numberOfLines={1}>
           {describeLimits(item, unit)}
-        </Words>
+        </AppText>
       </View>
       {failed && <ResultBadge result="F" />}
       {lastToday && (
         <View className="items-end">
           {/* The true red is too dark for the chosen row's ground. The badge carries it. */}
-          <Words kind="label" tone={failed ? 'onAlarm' : 'ink'}>
+          <AppText kind="label" tone={failed ? 'onAlarm' : 'ink'}>
             {formatAgainst(lastToday.value, lastToday, unit)}
-          </Words>
-          <Words kind="caption" tone="muted">
+          </AppText>
+          <AppText kind="caption" tone="muted">
             {time(lastToday)}
-          </Words>
+          </AppText>
         </View>
       )}
     </View>

@@ -7,8 +7,8 @@ import { Field } from '../../../components/Field';
 import { IconButton } from '../../../components/IconButton';
 import { useShield, useShieldUp } from '../../../components/layers/shield';
 import { useFreeHeight } from '../../../components/layers/useFreeHeight';
-import { Words } from '../../../components/Words';
-import { searchKey } from '../../../domain/text';
+import { AppText } from '../../../components/AppText';
+import { searchKey } from '../../../domain/basics/text';
 import { useSelection, useSideStep } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useLayout } from '../../../theme/layout';
@@ -24,9 +24,9 @@ const PADDING = 40;
 const LAST_VALUE_WIDTH = 64;
 
 const NO_MATCH = (
-  <Words tone="muted" className="p-4 text-center">
+  <AppText tone="muted" className="p-4 text-center">
     No item matches
-  </Words>
+  </AppText>
 );
 
 /** The list of items. Its children are the face of the closed box. */

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
-import { describeLimits } from '../../../domain/limits';
+import { describeLimits } from '../../../domain/basics/limits';
 import { useSelection, useSideStep } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';

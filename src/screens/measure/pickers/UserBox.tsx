@@ -4,8 +4,8 @@ import { Pressable } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { StepSheet } from '../../../components/StepSheet';
-import { Words } from '../../../components/Words';
-import type { User } from '../../../domain/profile';
+import { AppText } from '../../../components/AppText';
+import type { User } from '../../../domain/profile/profile';
 import { useSelection, useSideStep, useUser } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 
@@ -47,9 +47,9 @@ export function UserBox() {
         className={`min-h-12 flex-row items-center gap-3 rounded-field border bg-control px-4 active:bg-raised ${user ? 'border-control' : 'border-action'}`}
       >
         <Icon name="person-outline" size={24} />
-        <Words kind="title" numberOfLines={1} className="flex-1">
+        <AppText kind="title" numberOfLines={1} className="flex-1">
           {user?.name ?? 'Choose a user'}
-        </Words>
+        </AppText>
         <Icon name="expand-more" size={24} />
       </Pressable>
       {open && <UserSheet onClose={() => setOpen(false)} />}

@@ -1,5 +1,5 @@
-import type { FoodItem } from '../../../domain/profile';
-import { characterCount, nameKey } from '../../../domain/text';
+import type { FoodItem } from '../../../domain/profile/profile';
+import { characterCount, nameKey } from '../../../domain/basics/text';
 
 /** A row of the item list. Its place is worked out beforehand, so that the list can open at any of them. */
 export interface Choice {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
-import { Words } from '../../../components/Words';
+import { AppText } from '../../../components/AppText';
 import { useLinkState } from '../../../hooks/useMeasuring';
 
 export function Battery({ className = '' }: { className?: string }) {
@@ -17,9 +17,9 @@ export function Battery({ className = '' }: { className?: string }) {
       className={`flex-row items-center ${className}`}
     >
       <Icon name={battery.low ? 'battery-alert' : 'battery-std'} size={14} tone={tone} />
-      <Words kind="caption" tone={tone}>
+      <AppText kind="caption" tone={tone}>
         {level}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { Text, View } from 'react-native';
 
-import { Words } from '../../../components/Words';
-import { formatNumber, unitSign } from '../../../domain/temperature';
+import { AppText } from '../../../components/AppText';
+import { formatNumber, unitSign } from '../../../domain/basics/temperature';
 import { useReadout } from '../../../hooks/useMeasuring';
 import { useDisplay } from '../../../hooks/useSettings';
 import { useLayout } from '../../../theme/layout';
@@ -18,12 +18,12 @@ export function Digits() {
   return (
     <View className="items-center justify-center" style={{ minHeight: height }}>
       {outOfRange ? (
-        <Words testID="live-value" kind="headline" tone="caution">
+        <AppText testID="live-value" kind="headline" tone="caution">
           Out of range
-        </Words>
+        </AppText>
       ) : (
         // Already larger than any text size, and five digits must fit the narrowest phone.
-        <Words
+        <AppText
           testID="live-value"
           kind="display"
           tone={tone}
@@ -38,7 +38,7 @@ export function Digits() {
           >
             {` ${unitSign(unit)}`}
           </Text>
-        </Words>
+        </AppText>
       )}
     </View>
   );

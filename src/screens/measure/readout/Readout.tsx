@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { Notice } from '../../../components/Notice';
-import { Words } from '../../../components/Words';
-import { describeBreach } from '../../../domain/limits';
-import { describeRange } from '../../../domain/temperature';
+import { AppText } from '../../../components/AppText';
+import { describeBreach } from '../../../domain/basics/limits';
+import { describeRange } from '../../../domain/basics/temperature';
 import { useReadout, useSelection } from '../../../hooks/useMeasuring';
 import { useDisplay } from '../../../hooks/useSettings';
 import { useLayout } from '../../../theme/layout';
@@ -60,9 +60,9 @@ export function Readout({ withoutDigits, onCheckUnit }: ReadoutProps) {
   );
 
   const target = (
-    <Words kind={short ? 'label' : 'title'} tone="muted" className="text-center">
+    <AppText kind={short ? 'label' : 'title'} tone="muted" className="text-center">
       {subject ? describeTarget(subject, unit) : 'No item chosen'}
-    </Words>
+    </AppText>
   );
 
   return (

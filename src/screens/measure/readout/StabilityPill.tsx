@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
-import { Words } from '../../../components/Words';
+import { AppText } from '../../../components/AppText';
 import { useReadout } from '../../../hooks/useMeasuring';
 import { useLayout } from '../../../theme/layout';
 
@@ -24,9 +24,9 @@ export function StabilityPill() {
       style={{ minWidth: 36 + 62 * textScale }}
     >
       <Icon name={icon} size={16} tone={tone} />
-      <Words testID="stability" kind="label" tone={tone}>
+      <AppText testID="stability" kind="label" tone={tone}>
         {text}
-      </Words>
+      </AppText>
     </View>
   );
 }

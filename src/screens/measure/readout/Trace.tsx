@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { BandPlot } from '../../../components/BandPlot';
-import type { Limits } from '../../../domain/limits';
-import type { Sample } from '../../../domain/stability';
-import { plotTrace } from '../../../domain/trace';
+import type { Limits } from '../../../domain/basics/limits';
+import type { Sample } from '../../../domain/measuring/stability';
+import { plotTrace } from '../../../domain/basics/plot';
 
 const HEIGHT = 48;
 

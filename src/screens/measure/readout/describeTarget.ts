@@ -1,5 +1,5 @@
-import { describeLimits } from '../../../domain/limits';
-import type { Unit } from '../../../domain/temperature';
+import { describeLimits } from '../../../domain/basics/limits';
+import type { Unit } from '../../../domain/basics/temperature';
 import type { Subject } from '../../../hooks/useMeasuring';
 
 export const describeTarget = ({ aim, limits }: Subject, unit: Unit) =>

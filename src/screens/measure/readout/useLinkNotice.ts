@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { NoticeProps } from '../../../components/Notice';
-import { BLOCK_WORDS, isBlocked, MOST_RETRIES } from '../../../domain/probe';
+import { BLOCK_WORDS, isBlocked, MOST_RETRIES } from '../../../domain/measuring/probe';
 import { useLink, useLinkState } from '../../../hooks/useMeasuring';
 
 /** What stands between the cook and a storable value from the probe, with the way past it. */

@@ -6,8 +6,8 @@ import { Chip } from '../../../components/Chip';
 import { Section } from '../../../components/Section';
 import { StepSheet } from '../../../components/StepSheet';
 import { quickRangeName, quickRanges, rangeBetween, type DayRange } from '../../../domain/export/filter';
-import type { Day } from '../../../domain/time';
-import { DayInput } from './DayInput';
+import type { Day } from '../../../domain/basics/time';
+import { DayInput } from '../../shared/readings/DayInput';
 
 interface DatesSheetProps {
   range: DayRange;

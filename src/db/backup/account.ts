@@ -1,0 +1,42 @@
+import { sameAccount, type BackupAccount } from '../../domain/backup/signIn';
+import type { Sql, Transaction } from '../database';
+import { forgetStreams, listStreams } from './streams';
+
+export async function findAccount(sql: Sql): Promise<(BackupAccount & { signedIn: number }) | null> {
+  const [account] = await sql.getAllAsync<BackupAccount & { signedIn: number }>(
+    'SELECT server, email, signed_in AS signedIn FROM backup_account',
+    [],
+  );
+  return account ?? null;
+}
+
+/** What another account holds counts for nothing with this one. */
+export async function bindAccount(tx: Transaction, account: BackupAccount) {
+  const before = await findAccount(tx);
+  await tx.runAsync(
+    `INSERT INTO backup_account (only_row, server, email, signed_in) VALUES (1, ?, ?, 1)
+     ON CONFLICT DO UPDATE SET server = excluded.server, email = excluded.email, signed_in = 1`,
+    [account.server, account.email],
+  );
+  if (!before || sameAccount(before, account)) return;
+  await noteFailing(tx, null);
+  await forgetStreams(
+    tx,
+    (await listStreams(tx)).map(({ id }) => id),
+  );
+}
+
+export const markSignedOut = (sql: Sql) => sql.runAsync('UPDATE backup_account SET signed_in = 0', []);
+
+/** Takes the time of a run that failed, or null for one that did not. Gives the time of the first failure in a row. */
+export async function noteFailing(sql: Sql, instant: number | null): Promise<number | null> {
+  await sql.runAsync(
+    'UPDATE backup_account SET failing_since = ? WHERE (failing_since IS NULL) <> (? IS NULL)',
+    [instant, instant],
+  );
+  const [account] = await sql.getAllAsync<{ since: number | null }>(
+    'SELECT failing_since AS since FROM backup_account',
+    [],
+  );
+  return account?.since ?? null;
+}

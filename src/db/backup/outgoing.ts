@@ -1,0 +1,73 @@
+// What the server is not known to keep. Every entry gets a row here as it is added.
+import type { Entry } from '../../domain/journal/entry';
+import type { SyncState } from '../../domain/readings/reading';
+import type { Sql } from '../database';
+import { entriesAt } from '../journal/journal';
+import { profileKey } from '../journal/keys';
+
+/** What waits in every profile but the practice one, in the order in which it was added. */
+export async function pageOfWaiting(sql: Sql, afterSeq: number, size: number) {
+  const rows = await sql.getAllAsync<{ seq: number }>(
+    `SELECT due.seq FROM profiles CROSS JOIN json_each('["local", "failed"]') AS states CROSS JOIN outgoing AS due
+     WHERE NOT practice AND due.seq IN (
+       SELECT seq FROM outgoing WHERE profile = profiles.key AND state = states.value AND seq > ? ORDER BY seq LIMIT ?)
+     ORDER BY due.seq LIMIT ?`,
+    [afterSeq, size, size],
+  );
+  return entriesAt(
+    sql,
+    rows.map(({ seq }) => seq),
+  );
+}
+
+/** Of these ids, those whose profile the server has not been told of, each with the id that it has here. */
+export async function findUnposted(sql: Sql, ids: readonly string[]) {
+  const rows = await sql.getAllAsync<{ id: string; own: string }>(
+    `SELECT profile_ids.id, profiles.id AS own FROM profile_ids JOIN profiles ON key = profile WHERE NOT posted`,
+    [],
+  );
+  return new Map(rows.filter(({ id }) => ids.includes(id)).map(({ id, own }) => [id, own]));
+}
+
+export const markPosted = (sql: Sql, profileId: string) =>
+  sql.runAsync(`UPDATE profiles SET posted = 1 WHERE key = ${profileKey()}`, [profileId]);
+
+export const markOutgoing = (sql: Sql, seqs: readonly number[], state: SyncState) =>
+  sql.runAsync('UPDATE outgoing SET state = ? WHERE seq IN (SELECT value FROM json_each(?))', [
+    state,
+    JSON.stringify(seqs),
+  ]);
+
+/** For entries that the server gave ahead of the cursor: they stay until they come back in their turn. */
+export const markSyncedAfter = (sql: Sql, seq: number) =>
+  sql.runAsync(`UPDATE outgoing SET state = 'synced' WHERE seq > ?`, [seq]);
+
+/** These came from the server, so it keeps them. A plain copy of a reading does not stand for the phone's own. */
+export const confirmKept = (sql: Sql, entries: readonly Entry[]) =>
+  sql.runAsync(
+    `WITH kept (id, whole) AS MATERIALIZED (SELECT value ->> 0, value ->> 1 FROM json_each(?))
+     DELETE FROM outgoing WHERE seq IN (
+       SELECT seq FROM kept CROSS JOIN entries USING (id) UNION ALL
+       SELECT seq FROM kept CROSS JOIN readings USING (id) WHERE whole OR phone_id IS NULL)`,
+    [JSON.stringify(entries.map(({ id, phoneId }) => [id, phoneId !== undefined]))],
+  );
+
+/** After a fetch that reached the end: the server accepted these, and has lost them. Counts those that it took. */
+export async function sendUnconfirmedAgain(sql: Sql, most: number) {
+  const { changes } = await sql.runAsync(
+    `UPDATE outgoing SET state = 'local' WHERE seq IN (
+       SELECT seq FROM profiles CROSS JOIN outgoing ON profile = key AND state = 'synced' LIMIT ?)`,
+    [most],
+  );
+  return changes;
+}
+
+/** What waits to be sent, in one profile or in all. The practice profile's entries never count. */
+export async function countUnsent(sql: Sql, profileId?: string) {
+  const [row] = await sql.getAllAsync<{ readings: number; others: number }>(
+    `SELECT coalesce(sum(waiting - waiting_others), 0) AS readings, coalesce(sum(waiting_others), 0) AS others
+     FROM profiles WHERE NOT practice AND (? IS NULL OR key = ${profileKey()})`,
+    [profileId ?? null, profileId ?? null],
+  );
+  return row!;
+}

@@ -1,0 +1,57 @@
+// How far this phone has read each of its profiles' streams on the server. A joined profile has one for each id.
+import type { Sql, Transaction } from '../database';
+import { LAST_SEQ, wordKey } from '../journal/keys';
+
+export interface Stream {
+  id: string;
+  cursor: string | null;
+  restoring: number;
+  resendThrough: number;
+}
+
+export const listStreams = (sql: Sql) =>
+  sql.getAllAsync<Stream>(
+    `SELECT profile_ids.id, cursor, restoring, resend_through AS resendThrough
+     FROM profile_ids JOIN profiles ON key = profile WHERE NOT practice ORDER BY restoring, key`,
+    [],
+  );
+
+const AMONG = 'id IN (SELECT value FROM json_each(?))';
+
+export const setCursor = (sql: Sql, id: string, cursor: string | null) =>
+  sql.runAsync('UPDATE profile_ids SET cursor = ? WHERE id = ?', [cursor, id]);
+
+export const setRestoring = (sql: Sql, ids: readonly string[], restoring: boolean) =>
+  sql.runAsync(`UPDATE profile_ids SET restoring = ? WHERE ${AMONG}`, [
+    Number(restoring),
+    JSON.stringify(ids),
+  ]);
+
+/** For another account, or a server that has lost data. Then call `resendPage` until nothing is left. */
+export async function forgetStreams(tx: Transaction, ids: readonly string[]) {
+  const among = [JSON.stringify(ids)];
+  await tx.runAsync(
+    `UPDATE profile_ids SET cursor = NULL, resend_through = ${LAST_SEQ} WHERE ${AMONG}`,
+    among,
+  );
+  await tx.runAsync(
+    `UPDATE profiles SET posted = 0 WHERE key IN (SELECT profile FROM profile_ids WHERE ${AMONG})`,
+    among,
+  );
+}
+
+/** Puts entries back among the waiting, and gives the new `resendThrough`. A killed app goes on from there. */
+export async function resendPage(tx: Transaction, id: string, through: number, size: number) {
+  const after = Math.max(0, through - size);
+  const ofStream = { readings: `profile_id = ${wordKey()}`, entries: `body ->> 'profileId' = ?` };
+  for (const [table, condition] of Object.entries(ofStream)) {
+    await tx.runAsync(
+      `INSERT INTO outgoing (seq, profile)
+       SELECT seq, profile FROM ${table} NOT INDEXED WHERE seq > ? AND seq <= ? AND ${condition}
+       ON CONFLICT DO UPDATE SET state = 'local'`,
+      [after, through, id],
+    );
+  }
+  await tx.runAsync('UPDATE profile_ids SET resend_through = ? WHERE id = ?', [after, id]);
+  return after;
+}

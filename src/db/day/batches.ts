@@ -1,0 +1,157 @@
+import { batchOf, isFail, isOpenFail, isRunning, type Batch } from '../../domain/cooling/batch';
+import { batchStartEntry } from '../../domain/cooling/entries';
+import { olderBefore } from '../../domain/day/agenda';
+import type { Entry } from '../../domain/journal/entry';
+import type { ReadingFilter } from '../../domain/readings/reading';
+import type { Stamp } from '../../domain/basics/time';
+import type { Sql, SqlValue } from '../database';
+import { instantsOf, selectEntries } from '../journal/entries';
+import { profileKey } from '../journal/keys';
+
+/** The batches whose first entries the rest of a WHERE clause picks, oldest first. */
+async function selectBatches(sql: Sql, rest: string, params: SqlValue[], now: Stamp): Promise<Batch[]> {
+  const starts = await selectEntries(sql, batchStartEntry, rest, params);
+  if (starts.length === 0) return [];
+  const about = new Map(starts.map(({ id }) => [id, [] as Entry[]]));
+  const rows = await sql.getAllAsync<{ about: string; body: string }>(
+    'SELECT about, body FROM entries WHERE about IN (SELECT value FROM json_each(?))',
+    [JSON.stringify([...about.keys()])],
+  );
+  for (const row of rows) about.get(row.about)!.push(JSON.parse(row.body) as Entry);
+  return starts.map((start) => batchOf(start, about.get(start.id)!, now));
+}
+
+export async function findBatch(sql: Sql, id: string, now: Stamp): Promise<Batch | null> {
+  const [batch] = await selectBatches(sql, 'entries.id = ?', [id], now);
+  return batch ?? null;
+}
+
+const VERDICTS = `FROM batch_verdicts WHERE profile = ${profileKey()}`;
+const OLDER_OPEN = `${VERDICTS} AND verdict = 'open' AND open_since < ?`;
+
+function verdictOf(batch: Batch): [verdict: string | null, openSince: number | null] {
+  if (batch.state === 'failed' && isOpenFail(batch)) return ['open', batch.failure.at.instant];
+  return [isRunning(batch) ? null : isFail(batch) ? 'failed' : 'passed', null];
+}
+
+async function noteVerdicts(sql: Sql, batches: readonly Batch[]) {
+  if (batches.length === 0) return;
+  await sql.runAsync(
+    `UPDATE batch_verdicts SET verdict = weighed.value ->> 1, open_since = weighed.value ->> 2
+     FROM json_each(?) AS weighed
+     WHERE batch_verdicts.id = weighed.value ->> 0 AND verdict IS NOT weighed.value ->> 1`,
+    [JSON.stringify(batches.map((batch) => [batch.id, ...verdictOf(batch)]))],
+  );
+}
+
+const END_OF_TIME: Stamp = { instant: Number.MAX_SAFE_INTEGER, offsetMin: 0 };
+
+/**
+ * Weighs the batches that these entries touch as they arrive, so that a restore leaves no years of them for a cook
+ * to wait on. It needs no clock: one that still runs is noted as open from its deadline, and so is weighed again.
+ */
+export async function judgeArrivingBatches(sql: Sql, entries: readonly Entry[]) {
+  const ids = entries.flatMap(({ id, kind, about }) => (kind === 'batch' ? id : (about ?? [])));
+  if (ids.length === 0) return;
+  const rest = `entries.id IN (SELECT id FROM batch_verdicts
+    WHERE id IN (SELECT value FROM json_each(?)) AND +verdict IS NULL)`;
+  await noteVerdicts(sql, await selectBatches(sql, rest, [JSON.stringify(ids)], END_OF_TIME));
+}
+
+/** Those of every profile that may be running or open by this clock. */
+export const batchesInQuestion = (sql: Sql, now: Stamp) =>
+  selectBatches(
+    sql,
+    `entries.id IN (SELECT id FROM batch_verdicts WHERE verdict IS NULL OR open_since >= ?)`,
+    [olderBefore(now)],
+    now,
+  );
+
+const urgency = (batch: Batch) => (isRunning(batch) ? batch.next.deadline.instant : Number.MAX_SAFE_INTEGER);
+
+/**
+ * The running batches, the nearest deadline first, and then those that failed in the last day and have no action.
+ * On the way it notes each verdict that time or a new entry has brought, so that no batch is weighed for ever.
+ */
+export async function unsettledBatches(sql: Sql, profileId: string, now: Stamp): Promise<Batch[]> {
+  const recent = olderBefore(now);
+  const batches = await selectBatches(
+    sql,
+    `entries.id IN (SELECT id ${VERDICTS} AND verdict IS NULL
+       UNION ALL SELECT id ${VERDICTS} AND verdict = 'open' AND open_since >= ?)`,
+    [profileId, profileId, recent],
+    now,
+  );
+  await noteVerdicts(sql, batches);
+  return batches
+    .filter((batch) => isRunning(batch) || (verdictOf(batch)[1] ?? -Infinity) >= recent)
+    .sort((a, b) => urgency(a) - urgency(b));
+}
+
+/** Of the failed batches with no action that `unsettledBatches` last left out. Stops counting at `most`. */
+export async function countOlderFailedBatches(sql: Sql, profileId: string, now: Stamp, most: number) {
+  const [row] = await sql.getAllAsync<{ count: number }>(
+    `SELECT count(*) AS count FROM (SELECT 1 ${OLDER_OPEN} LIMIT ?)`,
+    [profileId, olderBefore(now), most],
+  );
+  return row!.count;
+}
+
+/** The newest of them, newest first. */
+export async function olderFailedBatches(sql: Sql, profileId: string, now: Stamp, most: number) {
+  const rest = `entries.id IN (SELECT id ${OLDER_OPEN} ORDER BY open_since DESC LIMIT ?)`;
+  return (await selectBatches(sql, rest, [profileId, olderBefore(now), most], now)).reverse();
+}
+
+const VERDICT = '(SELECT verdict FROM batch_verdicts WHERE batch_verdicts.id = entries.id)';
+const FAILED = `${VERDICT} <> 'passed'`;
+
+/** A batch belongs to the day on which it started, and to each user who had a hand in it. */
+async function matching(sql: Sql, filter: ReadingFilter, now: Stamp) {
+  const { profileId, fromDay, toDay, userName, itemId, failedOnly } = filter;
+  await unsettledBatches(sql, profileId, now);
+  const conditions: [string, ...SqlValue[]][] = [[`profile = ${profileKey()}`, profileId]];
+  if (fromDay !== undefined)
+    conditions.push(['local_day >= ? AND instant >= ?', fromDay, instantsOf(fromDay).first]);
+  if (toDay !== undefined)
+    conditions.push(['local_day <= ? AND instant <= ?', toDay, instantsOf(toDay).last]);
+  if (userName !== undefined)
+    conditions.push([
+      `? IN (SELECT own.body ->> 'by' FROM entries AS own WHERE own.id = entries.id OR own.about = entries.id)`,
+      userName,
+    ]);
+  if (itemId)
+    conditions.push([
+      `? IN (body ->> 'itemId',
+         (SELECT same_as FROM aliases WHERE profile = entries.profile AND aliases.id = body ->> 'itemId'))`,
+      itemId,
+    ]);
+  if (failedOnly) conditions.push([FAILED]);
+  return {
+    where: conditions.map(([condition]) => condition).join(' AND '),
+    params: conditions.flatMap(([, ...values]) => values),
+  };
+}
+
+/** Oldest first, running ones included. */
+export async function batchesMatching(sql: Sql, filter: ReadingFilter, now: Stamp): Promise<Batch[]> {
+  const { where, params } = await matching(sql, filter, now);
+  return selectBatches(sql, where, params, now);
+}
+
+/** The newest of those that are over, newest first. */
+export async function finishedBatches(sql: Sql, filter: ReadingFilter, now: Stamp, most: number) {
+  const { where, params } = await matching(sql, filter, now);
+  const rest = `${where} AND ${VERDICT} IS NOT NULL ORDER BY instant DESC LIMIT ?`;
+  return (await selectBatches(sql, rest, [...params, most], now)).reverse();
+}
+
+export async function countFinishedBatches(sql: Sql, filter: ReadingFilter, now: Stamp) {
+  const { where, params } = await matching(sql, filter, now);
+  const [counts] = await sql.getAllAsync<{ total: number; failed: number }>(
+    `SELECT count(${VERDICT}) AS total, count(*) FILTER (WHERE ${FAILED}) AS failed
+     FROM entries WHERE kind = 'batch' AND ${where}`,
+    params,
+  );
+  return counts!;
+}

@@ -1,0 +1,99 @@
+import { isFail } from '../../domain/cooling/batch';
+import { agendaOf, MOST_OLDER_FAILS, olderBefore, type Agenda } from '../../domain/day/agenda';
+import { daysOf, MARGIN_DAYS, type DayFacts, type DayRecord } from '../../domain/day/days';
+import { closedEntry, notInUseEntry, signOffEntry, takenBackEntry } from '../../domain/day/entries';
+import type { EntryKind } from '../../domain/journal/entry';
+import type { Profile } from '../../domain/profile/profile';
+import type { StoredReading } from '../../domain/readings/reading';
+import { dayOf, type Day, type Stamp } from '../../domain/basics/time';
+import { accuracyChecksBetween, lastAccuracyChecks } from './accuracy';
+import { batchesMatching, countOlderFailedBatches, unsettledBatches } from './batches';
+import type { Sql } from '../database';
+import { entriesAbout, entriesBetween, instantsOf, selectEntries } from '../journal/entries';
+import { countNeedingActionBefore, needingActionSince, readingsOfSameFails } from '../readings/fails';
+import { profileKey } from '../journal/keys';
+import { matching, selectReadings } from '../readings/readings';
+import { profileVersions } from '../profiles/wholeProfiles';
+
+/** By the day that they speak of, whenever they were said. */
+const entriesOfDays = <Parsed>(sql: Sql, profileId: string, kind: EntryKind<Parsed>, from: Day, to: Day) =>
+  selectEntries(
+    sql,
+    kind,
+    `kind IN ('closed', 'signOff') AND profile = ${profileKey()} AND body ->> 'day' BETWEEN ? AND ?`,
+    [profileId, from, to],
+  );
+
+async function factsBetween(
+  sql: Sql,
+  profileId: string,
+  fromDay: Day,
+  toDay: Day,
+  now: Stamp,
+  more: StoredReading[] = [],
+) {
+  const { clauses, params } = matching({ profileId, fromDay, toDay });
+  const readings = [...(await selectReadings(sql, clauses, params)), ...more];
+  const notInUse = await entriesBetween(sql, profileId, notInUseEntry, fromDay, toDay);
+  const closed = await entriesOfDays(sql, profileId, closedEntry, fromDay, toDay);
+  const said = [...notInUse, ...closed].map(({ id }) => id);
+  return {
+    versions: await profileVersions(
+      sql,
+      profileId,
+      [instantsOf(fromDay - 1).first, instantsOf(toDay + 1).last],
+      now,
+    ),
+    readings: [...readings, ...(await readingsOfSameFails(sql, readings))],
+    notInUse,
+    closed,
+    takenBack: await entriesAbout(sql, takenBackEntry, said),
+    signOffs: await entriesOfDays(sql, profileId, signOffEntry, fromDay, toDay),
+    others: [],
+  } satisfies DayFacts;
+}
+
+async function othersBetween(sql: Sql, profileId: string, fromDay: Day, toDay: Day, now: Stamp) {
+  const batches = await batchesMatching(sql, { profileId, fromDay, toDay }, now);
+  const probeChecks = await accuracyChecksBetween(sql, profileId, fromDay, toDay);
+  const on = (day: Day, entries: { id: string }[]) => entries.map(({ id }) => ({ id, day }));
+  return [
+    // A batch can fail with no new entry, so one that has failed is listed once more.
+    ...batches.flatMap((batch) =>
+      on(dayOf(batch.start), [batch.start, ...batch.entries, ...(isFail(batch) ? [batch] : [])]),
+    ),
+    ...probeChecks.flatMap((check) => on(dayOf(check), check.points)),
+  ];
+}
+
+/** One record for each day, both ends included. */
+export async function readDays(
+  sql: Sql,
+  profileId: string,
+  fromDay: Day,
+  toDay: Day,
+  now: Stamp,
+): Promise<DayRecord[]> {
+  const facts = await factsBetween(sql, profileId, fromDay - MARGIN_DAYS, toDay + MARGIN_DAYS, now);
+  const others = await othersBetween(sql, profileId, fromDay, toDay, now);
+  return daysOf({ ...facts, others }, fromDay, toDay, now);
+}
+
+export async function readAgenda(sql: Sql, profile: Profile, now: Stamp): Promise<Agenda> {
+  const today = dayOf(now);
+  const unanswered = await needingActionSince(sql, profile.id, olderBefore(now));
+  const facts = await factsBetween(
+    sql,
+    profile.id,
+    today - MARGIN_DAYS,
+    today + MARGIN_DAYS,
+    now,
+    unanswered,
+  );
+  const batches = await unsettledBatches(sql, profile.id, now);
+  const olderFails =
+    (await countNeedingActionBefore(sql, profile.id, olderBefore(now), MOST_OLDER_FAILS + 1)) +
+    (await countOlderFailedBatches(sql, profile.id, now, MOST_OLDER_FAILS + 1));
+  const accuracy = await lastAccuracyChecks(sql, profile.id, now.instant);
+  return agendaOf(profile, facts, olderFails, now, { batches, accuracy });
+}

@@ -1,0 +1,57 @@
+import { editFor } from '../../domain/journal/editFor';
+import { projectVersions } from '../../domain/journal/project';
+import type { Profile, ProfileVersion } from '../../domain/profile/profile';
+import { stampOf, type Stamp } from '../../domain/basics/time';
+import type { Sql, Transaction } from '../database';
+import { thisPhone } from '../journal/entries';
+import { addEntries } from '../journal/journal';
+import { profileKey } from '../journal/keys';
+import { ensureProfiles, findProfile, setUnticked } from './profiles';
+import { editsOf, projectMissing } from './projections';
+
+/** As its edits have it, without this phone's suffix and ticks. */
+export async function findProjection(sql: Sql, profileId: string) {
+  const [row] = await sql.getAllAsync<{ whole: string; unticked: string }>(
+    `SELECT whole, unticked FROM profiles JOIN projections ON profile = key WHERE key = ${profileKey()}`,
+    [profileId],
+  );
+  return row && { whole: JSON.parse(row.whole) as Profile, unticked: JSON.parse(row.unticked) as string[] };
+}
+
+/** By any of its ids. Its name and its ticks are this phone's. */
+export async function loadProfile(sql: Sql, profileId: string): Promise<Profile | null> {
+  const [listed, found] = [await findProfile(sql, profileId), await findProjection(sql, profileId)];
+  if (!listed || !found) return null;
+  const { whole, unticked } = found;
+  const recipients = whole.recipients.map((one) => ({ ...one, selected: !unticked.includes(one.id) }));
+  const joined = listed.ids.length > 1 && { joinedIds: [...listed.ids].sort() };
+  return { ...whole, name: listed.name, practice: listed.practice, recipients, ...joined };
+}
+
+export const profileVersions = async (
+  sql: Sql,
+  id: string,
+  span: [number, number],
+  now: Stamp,
+): Promise<ProfileVersion[]> => projectVersions(id, await editsOf(sql, id), span, now);
+
+/**
+ * Creates the profile, or writes what differs from the `revision` that it was loaded at, timed at `updatedAt`.
+ * One that is created from a file yields to the kitchen's own edits, should the two be joined.
+ */
+export async function saveProfile(tx: Transaction, profile: Profile, { fromFile = false } = {}) {
+  const [shown, found] = [await findProfile(tx, profile.id), await findProjection(tx, profile.id)];
+  await ensureProfiles(tx, [profile.id], profile.practice);
+  // A suffix that tells two kitchens apart is this phone's alone.
+  const name = found && profile.name === shown?.name ? found.whole.name : profile.name;
+  const edits = await editsOf(tx, profile.id);
+  const seen = profile.revision === edits.length ? edits : edits.slice(0, profile.revision);
+  const edit = editFor({ ...profile, name }, seen, {
+    ...stampOf(new Date(profile.updatedAt)),
+    phoneId: await thisPhone(tx),
+    ...(fromFile && !found && { origin: 'import' }),
+  });
+  await (edit ? addEntries(tx, [edit]) : projectMissing(tx));
+  const unticked = profile.recipients.filter(({ selected }) => !selected).map(({ id }) => id);
+  await setUnticked(tx, profile.id, unticked);
+}

@@ -1,0 +1,45 @@
+import { failIdOf, failsOf, isOfAFail, type Fail } from '../../domain/day/fails';
+import type { StoredReading } from '../../domain/readings/reading';
+import type { Sql } from '../database';
+import { profileKey } from '../journal/keys';
+import { selectReadings } from './readings';
+
+/** Every reading of each fail that one of these readings belongs to. */
+export async function readingsOfSameFails(sql: Sql, readings: readonly StoredReading[]) {
+  const ids = JSON.stringify([...new Set(readings.filter(isOfAFail).map(failIdOf))]);
+  if (ids === '[]') return [];
+  const among = 'IN (SELECT value FROM json_each(?))';
+  return selectReadings(sql, `FROM readings WHERE readings.id ${among} OR about ${among}`, [ids, ids]);
+}
+
+/** By `failIdOf` a reading. */
+export async function failsOfReadings(
+  sql: Sql,
+  readings: readonly StoredReading[],
+): Promise<Map<string, Fail>> {
+  return new Map(failsOf(await readingsOfSameFails(sql, readings)).map((fail) => [fail.id, fail]));
+}
+
+const NEEDING_ACTION = `FROM readings INDEXED BY fails_needing_action
+  WHERE needs_action AND profile = ${profileKey()}`;
+
+/** The latest reading of each fail that has no corrective action, from an instant on. */
+export const needingActionSince = (sql: Sql, profileId: string, instant: number) =>
+  selectReadings(sql, `${NEEDING_ACTION} AND instant >= ?`, [profileId, instant]);
+
+/** The newest of those before an instant. */
+export const needingActionBefore = (sql: Sql, profileId: string, instant: number, most: number) =>
+  selectReadings(sql, `${NEEDING_ACTION} AND instant < ? ORDER BY instant DESC LIMIT ?`, [
+    profileId,
+    instant,
+    most,
+  ]);
+
+/** Stops counting at `most`, so that years of fails that nobody answered cost no more than a month of them. */
+export async function countNeedingActionBefore(sql: Sql, profileId: string, instant: number, most: number) {
+  const [row] = await sql.getAllAsync<{ count: number }>(
+    `SELECT count(*) AS count FROM (SELECT 1 ${NEEDING_ACTION} AND instant < ? LIMIT ?)`,
+    [profileId, instant, most],
+  );
+  return row!.count;
+}

@@ -1,0 +1,47 @@
+// What a list that is already on screen needs to bring itself up to date.
+import type { ReadingFilter } from '../../domain/readings/reading';
+import type { Sql } from '../database';
+import { LAST_SEQ } from '../journal/keys';
+import { matching, selectReadings } from './readings';
+
+/** Whatever changes a reading changes one of these. */
+export interface JournalMark {
+  seq: number;
+  completions: number;
+}
+
+export async function journalMark(sql: Sql): Promise<JournalMark> {
+  const [mark] = await sql.getAllAsync<JournalMark>(`SELECT ${LAST_SEQ} AS seq, completions FROM phone`, []);
+  return mark!;
+}
+
+/** The instants of the readings that were stored or amended after `seq`, and of the others in their fails. */
+export async function instantsChangedAfter(sql: Sql, seq: number): Promise<number[]> {
+  const rows = await sql.getAllAsync<{ instant: number }>(
+    `WITH changed (id) AS (
+       SELECT coalesce(about, id) FROM readings WHERE seq > ?
+       UNION ALL SELECT coalesce(readings.about, readings.id)
+         FROM entries NOT INDEXED CROSS JOIN readings ON readings.id = entries.about WHERE entries.seq > ?)
+     SELECT instant FROM readings WHERE id IN changed UNION SELECT instant FROM readings WHERE about IN changed`,
+    [seq, seq],
+  );
+  return rows.map(({ instant }) => instant);
+}
+
+/** Whether an entry after `seq` may have moved readings to another profile or item. */
+export async function regroupedAfter(sql: Sql, seq: number): Promise<boolean> {
+  const rows = await sql.getAllAsync(
+    `SELECT 1 FROM entries WHERE seq > ? AND kind IN ('edit', 'join') LIMIT 1`,
+    [seq],
+  );
+  return rows.length > 0;
+}
+
+/** The filter's readings at these instants, in no order. */
+export function readingsAt(sql: Sql, filter: ReadingFilter, instants: readonly number[]) {
+  const { clauses, params } = matching(filter);
+  return selectReadings(sql, `${clauses} AND NOT deleted AND instant IN (SELECT value FROM json_each(?))`, [
+    ...params,
+    JSON.stringify(instants),
+  ]);
+}

@@ -1,0 +1,34 @@
+// The order in which this phone stored its own readings, which no wrong clock can upset.
+import type { StoredReading } from '../../domain/readings/reading';
+import type { Stamp } from '../../domain/basics/time';
+import type { Sql } from '../database';
+import { profileKey, wordKey } from '../journal/keys';
+import { pageOfReadings, selectReadings } from './readings';
+
+/** A phone that has only been restored to has none of its own, and must not search all the rest for one. */
+const LOOK_BACK = 2000;
+
+// What 1.0.0 stored does not say which phone took it.
+const OWN = `FROM readings NOT INDEXED WHERE seq > (SELECT max(seq) FROM readings) - ${LOOK_BACK}
+  AND phone_id = ${wordKey('(SELECT id FROM phone)')}`;
+
+/** When the reading that this phone stored last was taken, in whichever profile. */
+export async function lastStoredHere(sql: Sql): Promise<Stamp | null> {
+  const [last] = await sql.getAllAsync<Stamp>(
+    `SELECT instant, offset_min AS offsetMin ${OWN} ORDER BY seq DESC LIMIT 1`,
+    [],
+  );
+  return last ?? null;
+}
+
+/** The last that this phone stored, the latest first; filled up with the newest that came from elsewhere. */
+export async function latestStored(sql: Sql, profileId: string, count: number): Promise<StoredReading[]> {
+  const own = await selectReadings(
+    sql,
+    `${OWN} AND profile = ${profileKey()} AND NOT deleted ORDER BY seq DESC LIMIT ?`,
+    [profileId, count],
+  );
+  if (own.length === count) return own;
+  const newest = await pageOfReadings(sql, { profileId }, count);
+  return [...own, ...newest.filter(({ id }) => !own.some((one) => one.id === id))].slice(0, count);
+}

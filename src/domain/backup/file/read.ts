@@ -1,0 +1,104 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { Gunzip, strFromU8 } from 'fflate';
+import { z } from 'zod';
+
+import type { Entry } from '../../journal/entry';
+import { entryCount, fileHead, FORMAT, RefusedFileError, sealOf, VERSION, type FileHead } from './format';
+import { createLineReader, parseLine } from './lines';
+
+export interface FileBytes {
+  size: number;
+  /** Fewer at the end of the file. */
+  at(start: number, length: number): Promise<Uint8Array>;
+}
+
+/** gzip unpacks to 1,000 times its size at most, so this bounds the memory of a step. */
+const STEP_BYTES = 8192;
+const MOST_PAGE_ENTRIES = 500;
+/** The largest real entry, an edit of 500 items, is a tenth of this. */
+const LONGEST_LINE = 4e6;
+/** Real files unpack to between 2 and 15 times their size. */
+const mostUnpacked = (size: number) => 32e6 + 50 * size;
+
+const BLANK_SEAL = strFromU8(sealOf(new Uint8Array(sha256.outputLen)), true);
+const SEAL_START = BLANK_SEAL.slice(0, BLANK_SEAL.indexOf(':"'));
+const HEAD_START = `{"format":"${FORMAT}"`;
+const GZIP_START = '\x1f\x8b';
+
+const textAt = async (file: FileBytes, start: number, length: number) =>
+  strFromU8(await file.at(start, length), true);
+
+/** The whole lines in each step through the bytes before `end`. */
+async function* linesOf(file: FileBytes, end: number, onBytes?: (bytes: Uint8Array) => void) {
+  let [text, unpacked] = ['', 0];
+  const gunzip = new Gunzip((bytes) => {
+    unpacked += bytes.length;
+    text += strFromU8(bytes, true);
+  });
+  for (let start = 0; start < end; start += STEP_BYTES) {
+    const bytes = await file.at(start, Math.min(STEP_BYTES, end - start));
+    onBytes?.(bytes);
+    try {
+      gunzip.push(bytes);
+    } catch {
+      throw new RefusedFileError('altered');
+    }
+    if (start === 0 && !HEAD_START.startsWith(text.slice(0, HEAD_START.length)))
+      throw new RefusedFileError('foreign');
+    const lines = text.split('\n');
+    if (unpacked > mostUnpacked(file.size) || lines.some(({ length }) => length > LONGEST_LINE))
+      throw new RefusedFileError('oversized');
+    text = lines.pop()!;
+    yield lines;
+  }
+}
+
+async function endsWithSealLine(file: FileBytes) {
+  let last = '';
+  for await (const lines of linesOf(file, file.size)) last = lines.at(-1) ?? last;
+  return last.startsWith('{"sha256"');
+}
+
+const newerHead = z.object({ version: z.number().gt(VERSION) });
+
+/** Reads only the two ends of the file. */
+export async function readHead(file: FileBytes): Promise<FileHead> {
+  if ((await textAt(file, 0, GZIP_START.length)) !== GZIP_START) throw new RefusedFileError('foreign');
+  for await (const [line] of linesOf(file, file.size)) {
+    if (line === undefined) continue;
+    const head = parseLine(line);
+    if (newerHead.safeParse(head).success) throw new RefusedFileError('newer');
+    const end = await textAt(file, Math.max(0, file.size - BLANK_SEAL.length), BLANK_SEAL.length);
+    if (!end.startsWith(SEAL_START)) {
+      // One that was unpacked and packed again has its seal no longer in the open, but has it still.
+      const repacked = !end.includes(SEAL_START) && (await endsWithSealLine(file));
+      throw new RefusedFileError(repacked ? 'altered' : 'cut');
+    }
+    const { data } = fileHead.safeParse(head);
+    if (!data) throw new RefusedFileError('altered');
+    return data;
+  }
+  throw new RefusedFileError('cut');
+}
+
+/** The entries, a page at a time. Only at its end is the file known to be whole, so trust none before then. */
+export async function* unpackFile(file: FileBytes, head: FileHead): AsyncGenerator<Entry[]> {
+  const end = file.size - BLANK_SEAL.length;
+  const hash = sha256.create();
+  const entryOf = createLineReader();
+  const profileIds = new Set(head.profiles.flatMap(({ ids }) => ids));
+  let [unread, pastHead] = [entryCount(head.profiles), false];
+
+  for await (const lines of linesOf(file, end, (bytes) => hash.update(bytes))) {
+    pastHead ||= lines.shift() !== undefined;
+    for (let start = 0; start < lines.length; start += MOST_PAGE_ENTRIES) {
+      const page = lines.slice(start, start + MOST_PAGE_ENTRIES).map(entryOf);
+      unread -= page.length;
+      if (unread < 0 || page.some(({ profileId }) => !profileIds.has(profileId)))
+        throw new RefusedFileError('altered');
+      yield page;
+    }
+  }
+  const seal = await textAt(file, end, BLANK_SEAL.length);
+  if (unread > 0 || seal !== strFromU8(sealOf(hash.digest()), true)) throw new RefusedFileError('altered');
+}

@@ -1,0 +1,97 @@
+import { isolated } from './text';
+import type { Unit } from './temperature';
+
+/** An instant together with the offset of the clock that saw it. */
+export interface Stamp {
+  /** Milliseconds since 1970, UTC. */
+  instant: number;
+  /** Minutes east of UTC. */
+  offsetMin: number;
+}
+
+/** A calendar date, as days since 1 January 1970. */
+export type Day = number;
+
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 86_400_000;
+/** No clock on Earth is set further from UTC. */
+export const WIDEST_OFFSET_MIN = 14 * 60;
+
+export interface Clock {
+  now(): Stamp;
+  /** Milliseconds that never jump when someone sets the time. */
+  monotonic(): number;
+  /** Calls back once, and returns the way to cancel. */
+  after(ms: number, callback: () => void): () => void;
+}
+
+export const stampOf = (date: Date): Stamp => ({
+  instant: date.getTime(),
+  offsetMin: 0 - date.getTimezoneOffset(),
+});
+
+/** Shifted so that its UTC fields read what the kitchen's clock read, wherever the phone is now. */
+export const wallClockMs = ({ instant, offsetMin }: Stamp) => instant + offsetMin * MINUTE_MS;
+
+export const dayOf = (stamp: Stamp): Day => Math.floor(wallClockMs(stamp) / DAY_MS);
+
+export interface DateStyle {
+  day(day: Day): string;
+  /** "6 Jan" */
+  dayAndMonth(day: Day): string;
+  /** "Wed" */
+  weekday(day: Day): string;
+  date(stamp: Stamp): string;
+  time(stamp: Stamp): string;
+}
+
+/** Dates and times in the phone's own style. `uses24Hours` is null where the system does not tell. */
+export function createDateStyle(locale: string, uses24Hours: boolean | null): DateStyle {
+  function daysWith(parts: Intl.DateTimeFormatOptions) {
+    const style = new Intl.DateTimeFormat(locale, { ...parts, timeZone: 'UTC' });
+    return (day: Day) => isolated(style.format(day * DAY_MS));
+  }
+  const day = daysWith({ day: 'numeric', month: 'short', year: 'numeric' });
+  const twelveHours =
+    uses24Hours === null
+      ? new Intl.DateTimeFormat(locale, { hour: 'numeric' }).resolvedOptions().hour12
+      : !uses24Hours;
+  const times = new Intl.DateTimeFormat(locale, {
+    ...(twelveHours ? { hour: 'numeric', hourCycle: 'h12' } : { hour: '2-digit', hourCycle: 'h23' }),
+    minute: '2-digit',
+    timeZone: 'UTC',
+  });
+  return {
+    day,
+    dayAndMonth: daysWith({ day: 'numeric', month: 'short' }),
+    weekday: daysWith({ weekday: 'short' }),
+    date: (stamp) => day(dayOf(stamp)),
+    // Whatever the hour cycle, Hermes on Android asks for the hours 1 to 24, so 00:30 would read 24:30.
+    time: (stamp) => isolated(times.format(wallClockMs(stamp)).replace(/^24/, '00')),
+  };
+}
+
+export interface DayHeading {
+  id: string;
+  heads: Day;
+}
+
+/** Puts a heading before each day's rows. After a journey west, a day can come twice. */
+export const withDayHeadings = <Row extends Stamp & { id: string }>(rows: readonly Row[]) =>
+  rows.flatMap((row, n): (Row | DayHeading)[] =>
+    n > 0 && dayOf(rows[n - 1]!) === dayOf(row)
+      ? [row]
+      : [{ id: `before ${row.id}`, heads: dayOf(row) }, row],
+  );
+
+/** "Today", "Yesterday", "Mon 4 Jan 2027" */
+export const nameDay = (day: Day, today: Day, dates: DateStyle) =>
+  day === today ? 'Today' : day === today - 1 ? 'Yesterday' : `${dates.weekday(day)} ${dates.day(day)}`;
+
+/** How this phone shows temperatures, dates and times. */
+export interface Display extends DateStyle {
+  unit: Unit;
+}
+
+/** A touch this soon after something appears was meant for what was there before. */
+export const DOUBLE_TAP_MS = 400;

@@ -1,0 +1,186 @@
+// Reads a limit as people write it in a cell. Any word that it does not know could turn the meaning round
+// ("discard if above 8"), so one such word makes the whole cell unreadable.
+import { toGrid, type Unit } from '../../basics/temperature';
+import { withPlainDigits } from '../../basics/typedNumber';
+import { UNIT_PATTERN, unitNamed, withPlainDegrees } from '../degrees';
+
+export type Direction = 'below' | 'above';
+
+export interface WrittenLimit {
+  /** One, or the ends of a range with the colder first. */
+  figures: number[];
+  /** Of a single figure, where it is written. */
+  direction?: Direction;
+  unit?: Unit;
+  /** "under 40" leaves 40 out, which a limit cannot. */
+  strict: boolean;
+  /** It is written in the other unit too. */
+  paired: boolean;
+  /** A time that it names, such as "15 seconds". */
+  duration?: string;
+}
+
+const LONGEST_TEXT = 120;
+/** Food codes round their pairs: 135 °F and 57 °C. */
+const PAIR_TOLERANCE = 1000;
+/** "-2-4" is a chiller's range, but "-18-22" is as likely to end at -22, and "-20-5" at -5. */
+const FARTHEST_END_BESIDE_A_DASH = 9;
+/** The dash of "max - 8" may be no minus, and "5 ≥" is read both ways. */
+const TWO_MEANINGS = /(?:max|min|mum)[.:]?(?: ?- |-)\d|[≤⩽≦≥⩾≧=<>][^\d]*$/;
+
+const WARMER = '(?:above|over|more|higher|greater|warmer|hotter)';
+const COLDER = '(?:below|under|less|lower|colder|cooler)';
+const NEGATED = '(?:must )?(?:no|not)(?: to)?(?: be)? ';
+const inclusive = (way: string) =>
+  `(?:or|and|&) ${way}|(?:at|equal to) or ${way}(?: than)?|${way} than or equal to`;
+
+// Each kind of word has a letter: b(elow), a(bove), their strict capitals, t(o), / for what parts two forms.
+const WORDS = Object.entries({
+  b: `${inclusive(COLDER)}|${NEGATED}(?:${WARMER}(?: than)?|exceed(?:ing)?)|at most|up to|max(?:imum)?`,
+  a: `${inclusive(WARMER)}|${NEGATED}${COLDER}(?: than)?|at least|min(?:imum)?|and up|plus`,
+  B: `${COLDER}(?: than)?`,
+  A: `${WARMER}(?: than)?`,
+  t: 'to|and|through|à|bis',
+  '': 'between|from|of|at|keep|hold|held|must be|core|internal|temp(?:erature)?',
+}).map(([kind, words]) => ({ kind, pattern: new RegExp(`^(?:${words})(?![a-z])[.:]?`) }));
+
+const SIGNS = Object.entries({
+  b: /^(?:[≤⩽≦]|<=|=<)/,
+  a: /^(?:[≥⩾≧]|>=|=>)/,
+  B: /^</,
+  A: /^>/,
+  t: /^(?:\.\.\.?|…|~)/,
+  '/': /^[/()[\];]|^,(?!\d)/,
+  '': /^[.*]$/,
+}).map(([kind, pattern]) => ({ kind, pattern }));
+
+const FIGURE = new RegExp(
+  String.raw`^(minus|[+-])? ?(\d+(?:[.,]\d+)?|[.,]\d+)(?: ?(?:${UNIT_PATTERN}|°|o|deg(?:rees?)?)(?![a-z]))?`,
+);
+const DURATION =
+  /(?:\b(?:for|within|in) |[×@] ?|\bx ?)?(?:at least )?(\d+(?:[.,]\d+)? ?(?:s|secs?|seconds?|mins?|minutes?|h|hrs?|hours?))(?![a-z])\.?/g;
+
+interface Figure {
+  degrees: number;
+  unit?: Unit;
+}
+
+/** The text as a letter for each word and "n" for each figure, with the figures. */
+function scan(text: string): { shape: string; figures: Figure[] } | undefined {
+  let shape = '';
+  const figures: Figure[] = [];
+  for (let rest = text.trim(); rest; rest = rest.trimStart()) {
+    const afterFigure = shape.endsWith('n');
+    const figure = !afterFigure || /^\d/.test(rest) ? FIGURE.exec(rest) : null;
+    const word = [...WORDS, ...SIGNS].find(({ pattern }) => pattern.test(rest));
+    if (figure) {
+      const [whole, sign, digits = '', unit] = figure;
+      const size = Number(digits.replace(',', '.'));
+      figures.push({
+        degrees: sign && sign !== '+' ? 0 - size : size,
+        unit: unit ? unitNamed(unit) : undefined,
+      });
+      shape += 'n';
+      rest = rest.slice(whole.length);
+    } else if (word) {
+      shape += word.kind;
+      rest = rest.replace(word.pattern, '');
+    } else if (afterFigure && /^(?:-|\+(?! ?\d))/.test(rest)) {
+      shape += rest.startsWith('+') ? 'a' : /^- ?[+]/.test(rest) ? 't' : '-';
+      rest = rest.slice(1);
+    } else return undefined;
+  }
+  return { shape, figures };
+}
+
+/** Of a limit in both units, the part in this one; nothing if the two do not say the same. */
+function partIn(unit: Unit, shape: string, figures: Figure[]) {
+  const own = figures.filter((figure) => figure.unit === unit);
+  const other = figures.filter((figure) => figure.unit !== unit);
+  const gridOf = (part: Figure[]) =>
+    part.map((figure) => toGrid(figure.degrees, figure.unit!)).sort((a, b) => a - b);
+  const [ownValues, otherValues] = [gridOf(own), gridOf(other)];
+  const agree = ownValues.every((value, index) => Math.abs(value - otherValues[index]!) <= PAIR_TOLERANCE);
+  if (own.length !== other.length || !agree) return undefined;
+  let index = 0;
+  const ownShape = shape.replace(/n/g, () => (figures[index++]!.unit === unit ? 'n' : ''));
+  // What is left of the other part is its joining word, or the same direction again.
+  const [direction, ...others] = new Set(ownShape.match(/[ab]/gi));
+  if (own.length === 1 && others.length === 0 && !/[t-]/.test(ownShape))
+    return { shape: `n${direction ?? ''}`, figures: own };
+  if (own.length === 2 && !direction && /n\/*[t-]\/*n/.test(ownShape)) return { shape: 'ntn', figures: own };
+  return undefined;
+}
+
+function meaningOf(
+  shape: string,
+  degrees: number[],
+): Pick<WrittenLimit, 'figures' | 'direction'> | undefined {
+  const [first = 0, second = 0] = degrees;
+  const words = shape.replaceAll('/', '').toLowerCase();
+  const range = { figures: [Math.min(first, second), Math.max(first, second)] };
+  if (shape === 'n') return { figures: degrees };
+  if (/^(?:b+nb*|nb+)$/.test(words)) return { figures: degrees, direction: 'below' };
+  if (/^(?:a+na*|na+)$/.test(words)) return { figures: degrees, direction: 'above' };
+  if (words === 'n-n')
+    return first < 0 && second > 0 && Math.max(-first, second) > FARTHEST_END_BESIDE_A_DASH
+      ? undefined
+      : range;
+  if (words === 'ntn') return range;
+  if (/^(?:ant?bn|nat?nb|ant?nb)$/.test(words)) return first < second ? range : undefined;
+  if (/^(?:bnt?an|nbt?na|bnt?na)$/.test(words)) return first > second ? range : undefined;
+  return undefined;
+}
+
+/** Nothing if the text is not plainly a limit. Of one in both units, it takes the figure in `preferred`. */
+export function parseLimit(written: string, preferred: Unit): WrittenLimit | undefined {
+  if (written.length > LONGEST_TEXT) return undefined;
+  let text = withPlainDegrees(withPlainDigits(written))
+    .replace(/[\u2010-\u2015−]/g, '-')
+    // A CSV puts this before a minus, so that it is not run as a formula.
+    .replace(/^'/, '');
+  // In "63 min" and "max 5, 0 min" the word is "minimum": neither a first figure nor a bare one after "max" is a time.
+  const timed = [...text.matchAll(DURATION)].find(({ index, 0: time }) => {
+    const before = text.slice(0, index);
+    return /\d/.test(before) && !(/max/.test(before) && /^[\d., ]+min\.?$/.test(time));
+  });
+  if (timed)
+    text = `${text.slice(0, timed.index)} ${text.slice(timed.index + timed[0].length)}`.replace(
+      /[\s/,()]+$/,
+      '',
+    );
+  if (TWO_MEANINGS.test(text)) return undefined;
+
+  const whole = scan(text);
+  if (!whole) return undefined;
+  // In "0 to 5 °C" one unit is written for both ends.
+  const joined = whole.shape.split('n').slice(1, -1);
+  const figures = whole.figures.map((figure, index, all) => {
+    const partner = joined[index]?.match(/^[t-]$/)
+      ? all[index + 1]
+      : joined[index - 1]?.match(/^[t-]$/) && all[index - 1];
+    return { ...figure, unit: figure.unit ?? partner?.unit };
+  });
+  const units = new Set(figures.flatMap(({ unit }) => unit ?? []));
+  const paired = units.size > 1;
+  if (paired && figures.some(({ unit }) => !unit)) return undefined;
+  const part = paired ? partIn(preferred, whole.shape, figures) : whole;
+  const meaning =
+    part &&
+    meaningOf(
+      part.shape,
+      part.figures.map(({ degrees }) => degrees),
+    );
+  if (!meaning) return undefined;
+  // "135 to 70 in 2 hours" is a rule for cooling, and no range to pass in.
+  if (
+    timed &&
+    meaning.figures.length > 1 &&
+    (/^(?:with)?in /.test(timed[0]) || part.figures[0]!.degrees > part.figures[1]!.degrees)
+  )
+    return undefined;
+  // After the figure, "40 below" is how some say -40.
+  if (/^n[AB]$/.test(whole.shape)) return undefined;
+  const unit = paired ? preferred : [...units][0];
+  return { ...meaning, unit, strict: /[AB]/.test(whole.shape), paired, duration: timed?.[1] };
+}

@@ -1,0 +1,93 @@
+// When the phone should speak up while the app is closed.
+import { isRunning, type Batch, type RunningBatch } from '../cooling/batch';
+import { batchTitle, describeGoal } from '../cooling/words';
+import { checkTitle, type Check } from './checks';
+import { MINUTE_MS, stampOf, type Display, type Stamp } from '../basics/time';
+import type { Profile, ProfileHeading } from '../profile/profile';
+import type { Task } from '../measuring/task';
+
+/** What a tap on a reminder opens. */
+export interface Errand {
+  profileId: string;
+  task: Task;
+}
+
+export interface Reminder {
+  instant: number;
+  title: string;
+  body: string;
+  errand: Errand;
+}
+
+/** iOS keeps no more than 64. */
+export const MOST_REMINDERS = 60;
+export const DAYS_AHEAD = 7;
+const LAST_CALL_MS = 20 * MINUTE_MS;
+/** Android may deliver one this late, so it stays planned although its time has passed. */
+const LATE_MS = 15 * MINUTE_MS;
+
+/** The practice profile always has a check coming, and would never be quiet. Its cooling shows a reminder. */
+export const remindsOfChecks = ({ practice, groups }: Profile) =>
+  !practice && groups.some(({ times }) => times.length > 0);
+
+/** Whether Settings has a switch for it. */
+export const hasReminders = (profile: Profile) =>
+  remindsOfChecks(profile) ||
+  (!profile.practice && profile.items.some((item) => item.active && item.cooling));
+
+/** When the kitchen's clock will read this, though the clocks change in between. */
+function instantOf(wallTime: number, now: Stamp): number {
+  const zoneAt = (instant: number) => stampOf(new Date(instant)).offsetMin;
+  const unchanged = wallTime - now.offsetMin * MINUTE_MS;
+  return unchanged - (zoneAt(unchanged) - zoneAt(now.instant)) * MINUTE_MS;
+}
+
+function ofCheck(
+  { id: profileId, name }: ProfileHeading,
+  check: Check,
+  now: Stamp,
+  display: Display,
+): Reminder {
+  return {
+    instant: instantOf(check.at, now),
+    title: checkTitle(check, display),
+    body: `${name} · Check due`,
+    errand: { profileId, task: { kind: 'check', groupId: check.group.id } },
+  };
+}
+
+function ofBatch({ id: profileId, name }: ProfileHeading, batch: RunningBatch, display: Display): Reminder[] {
+  const [start, deadline] = [batch.timedFrom.instant, batch.next.deadline.instant];
+  const instants = new Set([Math.round((start + deadline) / 2), deadline - LAST_CALL_MS, deadline]);
+  const goal = describeGoal(batch, batch.next, display);
+  return [...instants]
+    .filter((instant) => instant > start)
+    .map((instant) => ({
+      instant,
+      title: batchTitle(batch),
+      body: `${name} · ${instant === deadline ? 'Time is up' : 'Measure it'}: ${goal}`,
+      errand: { profileId, task: { kind: 'batch', batchId: batch.id } },
+    }));
+}
+
+export interface Outlook {
+  profile: ProfileHeading;
+  checks: Check[];
+  batches: Batch[];
+}
+
+/** Cooling first, and then the soonest checks. */
+export function planReminders(outlooks: readonly Outlook[], now: Stamp, display: Display): Reminder[] {
+  const cooling = outlooks.flatMap(({ profile, batches }) =>
+    batches.filter(isRunning).flatMap((batch) => ofBatch(profile, batch, display)),
+  );
+  const checking = outlooks.flatMap(({ profile, checks }) =>
+    checks
+      .filter(({ state }) => state === 'later' || state === 'due' || state === 'overdue')
+      .map((check) => ofCheck(profile, check, now, display)),
+  );
+  return [cooling, checking]
+    .flatMap((reminders) => reminders.sort((a, b) => a.instant - b.instant))
+    .filter(({ instant }) => instant > now.instant - LATE_MS)
+    .slice(0, MOST_REMINDERS);
+}

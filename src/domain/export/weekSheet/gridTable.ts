@@ -1,0 +1,249 @@
+// Sets a grid on paper. Lengths are points.
+import { isolated } from '../../basics/text';
+import type { Display } from '../../basics/time';
+import { decimalsFor, describeLimits } from '../../basics/limits';
+import type { StoredReading } from '../../readings/reading';
+import { formatNumber, unitSign } from '../../basics/temperature';
+import { clockMinute } from '../plainStyle';
+import { emsOf, linesOf } from '../print/measure';
+import { escape, SIDEWAYS, type Block, type Table } from '../print/paper';
+import { columnTags, HEADING_GAP } from '../print/textTable';
+import type { Cell, Grid, GridColumn, GridRow } from './grids';
+import type { Marks } from './marks';
+
+const VALUE = { font: 7.5, line: 7.5 };
+const LABEL = { font: 7, line: 7.5 };
+/** Android's web view enlarges anything smaller. */
+const SMALL = { font: 6, line: 6 };
+
+/** A row's padding and rule, and the same for the box around a fail. */
+const FRAME = 1.5;
+const BOX = { across: 4.5, down: 2.25 };
+
+/** Four checks a day fit across a page. With more, the week is cut into bands of whole days. */
+const MOST_COLUMNS = 28;
+/** What a value with its time and initials would like, and the least that it can do with. */
+const ROOMY = 27;
+const TIGHT = 20;
+/** The item and its limits together. */
+const LEAD = { least: 128, most: 240, labelShare: 0.62 };
+
+export const GRID_STYLE = `
+.grid { margin-top: ${HEADING_GAP}pt; line-height: ${VALUE.line}pt }
+.grid tbody { border: 0 }
+.grid th, .grid td { padding: 0.375pt 0; border: 0.5pt solid #999; text-align: center; vertical-align: middle; white-space: normal }
+.grid th { font-size: ${LABEL.font}pt; line-height: ${LABEL.line}pt; font-weight: normal; padding: 0.375pt 2pt }
+.grid th:first-child:not(.at) { text-align: left }
+.grid th.at { padding: 0.375pt 0 }
+.grid thead tr:first-child th { font-weight: bold }
+.grid .day { border-left: 1.5pt solid #000 }
+.grid small { display: block; font-size: ${SMALL.font}pt; line-height: ${SMALL.line}pt }
+.grid div { float: left }
+.grid div.first { clear: left }
+.grid b { display: inline-block; margin-bottom: 0.75pt; padding: 0 0.75pt; border: 1pt solid; white-space: nowrap }`;
+
+interface Setting {
+  display: Display;
+  marks: Marks;
+  /** The number of each reading that has a line under the grids. */
+  numbers: ReadonlyMap<string, number>;
+}
+
+/** One thing in a cell, with its small print under it. */
+interface Piece {
+  text: string;
+  small?: string;
+  boxed?: boolean;
+}
+
+const heightIn = (text: string, width: number, { font, line }: typeof VALUE) =>
+  linesOf(text, width / font) * line;
+const labelHeight = (text: string, width: number) => heightIn(text, width - 5, LABEL);
+const largest = (numbers: number[], least: number) => numbers.reduce((a, b) => Math.max(a, b), least);
+
+/** The size at which a figure stays on one line. */
+const fontFor = (ems: number, width: number) =>
+  Math.max(SMALL.font, Math.min(VALUE.font, Math.floor((10 * width) / ems) / 10));
+
+const namesIn = ({ readings, notInUse }: Cell) => [
+  ...readings.map(({ userName }) => userName),
+  ...notInUse.flatMap(({ by }) => by ?? []),
+];
+
+/** Where a column had several users, each piece says whose it is. */
+function piecesOf(
+  cell: Cell | undefined,
+  shared: boolean,
+  { display: { unit }, marks, numbers }: Setting,
+): Piece[] {
+  if (!cell) return [];
+  if (cell.gap === 'closed') return [{ text: '', small: 'closed' }];
+  if (cell.gap)
+    return [
+      {
+        text: marks.mark('–', 'missed'),
+        small: cell.gap === 'removed' ? marks.mark('rem.', 'removed from the checklist') : '',
+      },
+    ];
+  const small = (...words: (string | false | undefined)[]) => words.filter(Boolean).join(' ');
+  const ofReading = (reading: StoredReading): Piece => ({
+    text: formatNumber(reading.value, unit, decimalsFor(reading.value, reading, unit)),
+    boxed: reading.result === 'F',
+    small: small(
+      clockMinute(reading),
+      shared && marks.initials(reading.userName),
+      marks.on(reading),
+      numbers.has(reading.id) && `#${numbers.get(reading.id)}`,
+    ),
+  });
+  return [
+    ...cell.readings.map(ofReading),
+    ...cell.notInUse.map((said) => ({
+      text: marks.mark('n/u', 'not in use'),
+      small: small(clockMinute(said), shared && said.by && marks.initials(said.by)),
+    })),
+  ];
+}
+
+function setPiece({ text, small, boxed }: Piece, width: number): Block {
+  const size = boxed && fontFor(emsOf(text), width - BOX.across);
+  return {
+    html: `${size ? `<b style="font-size: ${size}pt">${text}</b>` : text}${small ? `<small>${escape(small)}</small>` : ''}`,
+    height: (text ? VALUE.line : 0) + (boxed ? BOX.down : 0) + (small ? heightIn(small, width, SMALL) : 0),
+  };
+}
+
+/** Pieces stand side by side as far as the cell's width allows. */
+function setCell(pieces: Piece[], width: number, mostAcross: number): Block {
+  if (pieces.length < 2) return setPiece(pieces[0] ?? { text: '' }, width);
+  const across = Math.min(pieces.length, mostAcross);
+  const cell = { html: '', height: 0 };
+  for (let first = 0; first < pieces.length; first += across) {
+    const line = pieces.slice(first, first + across).map((piece) => setPiece(piece, width / across));
+    const style = `style="width: ${Math.floor(1000 / across) / 10}%"`;
+    cell.html += line
+      .map(({ html }, at) => `<div${at ? '' : ' class="first"'} ${style}>${html}</div>`)
+      .join('');
+    cell.height += largest(
+      line.map(({ height }) => height),
+      0,
+    );
+  }
+  return cell;
+}
+
+/** Runs of columns that belong to one day, and fit across a page. */
+function daysIn(columns: GridColumn[]): GridColumn[][] {
+  const days: GridColumn[][] = [];
+  for (const column of columns) {
+    const last = days.at(-1);
+    if (last?.[0]!.day === column.day && last.length < MOST_COLUMNS) last.push(column);
+    else days.push([column]);
+  }
+  return days;
+}
+
+function bandsOf(columns: GridColumn[]): GridColumn[][] {
+  const bands: GridColumn[][] = [];
+  for (const day of daysIn(columns)) {
+    const last = bands.at(-1);
+    if (last && last.length + day.length <= MOST_COLUMNS) last.push(...day);
+    else bands.push(day);
+  }
+  return bands;
+}
+
+function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting: Setting): Table {
+  const { display, marks } = setting;
+  const timed = columns[0]!.at !== undefined;
+  const names = columns.map((column) => [
+    ...new Set(rows.flatMap(({ cells }) => (cells.has(column) ? namesIn(cells.get(column)!) : []))),
+  ]);
+  const pieces = rows.map(({ cells }) =>
+    columns.map((column, at) => piecesOf(cells.get(column), names[at]!.length > 1, setting)),
+  );
+
+  if (timed && pieces.flat().some(({ length }) => length === 0))
+    marks.mark('Blank:', 'not owed, or still to do');
+
+  const fullest = timed
+    ? 1
+    : largest(
+        pieces.flat().map(({ length }) => length),
+        1,
+      );
+  const lead = Math.min(LEAD.most, Math.max(LEAD.least, SIDEWAYS.width - columns.length * fullest * ROOMY));
+  const [labelWidth, limitsWidth] = [lead * LEAD.labelShare, lead * (1 - LEAD.labelShare)];
+  const width = (SIDEWAYS.width - lead) / columns.length;
+  const room = width - 1;
+  const across = Math.max(1, Math.floor(room / (timed ? ROOMY : TIGHT)));
+  const widest = largest(
+    pieces.flat(2).map(({ text, boxed }) => (boxed ? 0 : emsOf(text))),
+    1,
+  );
+  const font = fontFor(widest, room / Math.min(across, fullest) - 0.5);
+
+  const sign = unitSign(display.unit);
+  function setRow(row: GridRow, index: number): Block {
+    const limits = describeLimits(row, display.unit).replace(` ${sign}`, '');
+    const cells = pieces[index]!.map((cell) => setCell(cell, room, across));
+    const was = row.formerly ? `was ${isolated(row.formerly)}` : '';
+    const heights = [
+      labelHeight(row.label, labelWidth) + (was ? heightIn(was, labelWidth - 5, SMALL) : 0),
+      labelHeight(limits, limitsWidth),
+      ...cells.map(({ height }) => height),
+    ];
+    return {
+      html: `<tr><th>${escape(isolated(row.label))}${was && `<small>${escape(was)}</small>`}</th><th>${limits}</th>${cells.map(({ html }) => `<td>${html}</td>`).join('')}</tr>`,
+      height: largest(heights, VALUE.line) + FRAME,
+    };
+  }
+
+  const days = daysIn(columns).map((day) => ({
+    span: day.length,
+    text: `${display.weekday(day[0]!.day)} ${display.dayAndMonth(day[0]!.day)}`,
+  }));
+  const tall = timed ? ' rowspan="2"' : '';
+  const times = timed
+    ? columns.map(({ at }) => `<th class="at">${clockMinute({ instant: at!, offsetMin: 0 })}</th>`)
+    : [];
+  const takers = names.map((column) => column.map(marks.initials).join(' '));
+  const dayHeight = largest(
+    days.map(({ text, span }) => labelHeight(text, span * width)),
+    0,
+  );
+  const startsDay = (index: number) => index > 1 && columns[index - 2]!.day !== columns[index - 3]?.day;
+  return {
+    head: {
+      html:
+        `<table class="grid" style="font-size: ${font}pt">` +
+        columnTags(SIDEWAYS, [labelWidth, limitsWidth, ...columns.map(() => width)], (index) =>
+          startsDay(index) ? 'day' : '',
+        ) +
+        `<thead><tr><th${tall}>${escape(isolated(title))}</th><th${tall}>Limits ${sign}</th>` +
+        `${days.map(({ text, span }) => `<th colspan="${span}">${escape(text)}</th>`).join('')}</tr>` +
+        `${timed ? `<tr>${times.join('')}</tr>` : ''}</thead><tfoot><tr><th colspan="2">Taken by</th>` +
+        `${takers.map((text) => `<td><small>${escape(text)}</small></td>`).join('')}</tr></tfoot>`,
+      height:
+        HEADING_GAP +
+        Math.max(labelHeight(title, labelWidth), dayHeight + (timed ? LABEL.line + FRAME : 0)) +
+        largest(
+          takers.map((text) => heightIn(text, room, SMALL)),
+          LABEL.line,
+        ) +
+        2 * FRAME,
+    },
+    rows: rows.map(setRow),
+  };
+}
+
+/** A row shows only in the bands where it has something, so old limits end where they did. */
+export const gridTables = ({ title, columns, rows }: Grid, setting: Setting): Table[] =>
+  bandsOf(columns).map((band) =>
+    setBand(
+      title,
+      band,
+      rows.filter(({ cells }) => band.some((column) => cells.has(column))),
+      setting,
+    ),
+  );

@@ -1,0 +1,45 @@
+import type { DayRecord } from '../../day/days';
+import type { Fail } from '../../day/fails';
+import type { StoredReading } from '../../readings/reading';
+import type { Day } from '../../basics/time';
+import type { SideRecords } from '../print/listings';
+
+/** All that one week's sheet shows. */
+export interface Week extends SideRecords {
+  days: DayRecord[];
+  /** Readings of the first or last date printed that count for a check of a day that is not printed. */
+  strays: StoredReading[];
+  /** Those that any of its readings began or rechecks, by id. */
+  fails: Map<string, Fail>;
+}
+
+export const readingsOf = ({ days, strays }: Pick<Week, 'days' | 'strays'>) => [
+  ...days.flatMap(({ readings }) => readings),
+  ...strays,
+];
+
+/** Nothing was done in it, and nothing was owed yet. */
+export const isBlank = (week: Week) =>
+  [week.batches, week.accuracyChecks, week.deleted, readingsOf(week)].every(({ length }) => length === 0) &&
+  week.days.every(
+    ({ checks, closed, signOffs }) =>
+      closed.length + signOffs.length === 0 && checks.every(({ state }) => state === 'later'),
+  );
+
+export interface DaySpan {
+  fromDay: Day;
+  toDay: Day;
+}
+
+/** 5 January 1970 */
+const A_MONDAY = 4;
+
+/** Up to seven days are one sheet, whichever they are. More are split from Monday to Sunday. */
+export function weeksOf({ fromDay, toDay }: DaySpan): DaySpan[] {
+  if (toDay < fromDay) return [];
+  if (toDay - fromDay < 7) return [{ fromDay, toDay }];
+  const weeks: DaySpan[] = [];
+  for (let monday = A_MONDAY + 7 * Math.floor((fromDay - A_MONDAY) / 7); monday <= toDay; monday += 7)
+    weeks.push({ fromDay: Math.max(fromDay, monday), toDay: Math.min(toDay, monday + 6) });
+  return weeks;
+}

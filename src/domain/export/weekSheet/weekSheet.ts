@@ -1,0 +1,174 @@
+import { isFail, type Batch } from '../../cooling/batch';
+import { batchTitle } from '../../cooling/words';
+import { failIdOf, type Fail } from '../../day/fails';
+import { isolated } from '../../basics/text';
+import type { Display } from '../../basics/time';
+import { byTime } from '../../journal/entry';
+import type { StoredReading } from '../../readings/reading';
+import { wholeNote } from '../../readings/remarks';
+import { dayOf } from '../../basics/time';
+import { batchNotes } from '../batchNotes';
+import { describeDates } from '../filter';
+import { clockMinute } from '../plainStyle';
+import {
+  describeSignOffs,
+  READING_COLUMNS,
+  readingRow,
+  readingWords,
+  sideListings,
+  when,
+} from '../print/listings';
+import { bracketedDoubts, lines, notesUnder, signedFailEnd } from '../notes';
+import { pagesOf, printout } from '../print/pages';
+import { SIDEWAYS } from '../print/paper';
+import { textTable, type Column, type Listing } from '../print/textTable';
+import { recordTitle, warningsOf, type RecordContents, type RecordHeading } from '../record';
+import { placeReadings } from './grids';
+import { GRID_STYLE, gridTables } from './gridTable';
+import { createMarks } from './marks';
+import { describeWeek } from './tally';
+import { readingsOf, type Week } from './week';
+
+/** Longer notes keep a line of their own, where they take less paper than in a narrow column. */
+const SHORT_NOTE = 90;
+
+/** Headings go, as the cells explain themselves, and notes take as few lines as they can. */
+function terse({ title, columns, rows }: Listing): Listing {
+  const notes = rows.map(({ note = '' }) => note.replaceAll('\n', ' · '));
+  const beside = notes.some(Boolean) && notes.every(({ length }) => length <= SHORT_NOTE);
+  return {
+    title,
+    columns: [...columns.map(({ kind }) => ({ heading: '', kind })), ...(beside ? [{ heading: '' }] : [])],
+    rows: rows.map(({ cells, failed }, at) =>
+      beside ? { cells: [...cells, notes[at]!], failed } : { cells, note: notes[at], failed },
+    ),
+  };
+}
+
+const NUMBERED_COLUMNS: Column[] = [
+  { heading: 'No.', kind: 'whole' },
+  ...READING_COLUMNS.slice(0, 5),
+  { heading: 'Note' },
+];
+
+function numberedRow(number: number, reading: StoredReading, said: string, display: Display) {
+  const { item, user, limits, value } = readingWords(reading, display);
+  return { cells: [`#${number}`, when(reading, display), item, user, limits, value, said] };
+}
+
+/** The sheet may have no other line for a recheck, so this one says what its value is. */
+const END_WORDS: Partial<Record<Fail['end'], string>> = {
+  passed: ' (recheck passed)',
+  noRecheckNeeded: ' · no recheck needed',
+};
+
+const failRow = (number: number, fail: Fail, display: Display) =>
+  numberedRow(number, fail.first, signedFailEnd(fail, display) + (END_WORDS[fail.end] ?? ''), display);
+
+function failedBatchRow(batch: Batch, display: Display) {
+  const said = batchNotes(batch, display).join(' · ');
+  return { cells: ['', when(batch.start, display), batchTitle(batch), batch.start.by ?? '', '', '', said] };
+}
+
+/** A fail's line gives its last recheck's value and time, so that needs no other unless there is more to say. */
+const toldInFull = (reading: StoredReading, fail?: Fail) =>
+  fail?.rechecks.at(-1)?.id === reading.id &&
+  reading.userName === fail.first.userName &&
+  reading.source === 'probe' &&
+  !reading.doubts?.length;
+
+/** "Dock 1", or "Dock 1, then Dock 2 from Wed 6 Jan 12:00" */
+function describeLocations(readings: StoredReading[], present: string, display: Display): string {
+  const firsts = new Map<string, StoredReading>();
+  for (const reading of readings)
+    if (!firsts.has(reading.location ?? present)) firsts.set(reading.location ?? present, reading);
+  const stays = [...firsts].map(([location, first], at) =>
+    at === 0 ? location : `then ${isolated(location || 'no location')} from ${when(first, display)}`,
+  );
+  return stays.length > 0 ? stays.filter(Boolean).join(', ') : present;
+}
+
+/** One week's pages. */
+export function weekPages(
+  week: Week,
+  profile: RecordContents['profile'],
+  madeAt: string,
+  phone: Display,
+): string[] {
+  // A cell has no room for AM and PM, so the whole sheet is on the 24-hour clock.
+  const display: Display = {
+    ...phone,
+    date: (stamp) => `${phone.weekday(dayOf(stamp))} ${phone.dayAndMonth(dayOf(stamp))}`,
+    time: clockMinute,
+  };
+  const { grids, others } = placeReadings(week, profile.items);
+  const readings = readingsOf(week).sort(byTime);
+  const failOf = (reading: StoredReading): Fail | undefined => week.fails.get(failIdOf(reading));
+
+  const fails = [...week.fails.values()].sort((a, b) => byTime(a.first, b.first));
+  const listed = new Set(others);
+  const noted = readings.filter((one) => !listed.has(one) && (one.answer || wholeNote(one)) && !failOf(one));
+  const numbers = new Map([
+    ...fails.flatMap(({ first, rechecks }, at) =>
+      [first, ...rechecks].map(({ id }) => [id, at + 1] as const),
+    ),
+    ...noted.map(({ id }, at) => [id, fails.length + at + 1] as const),
+  ]);
+
+  const marks = createMarks();
+  if (grids.length > 0) marks.mark('Boxed:', 'failed');
+  if (numbers.size > 0) marks.mark('#', 'see the numbered line');
+  const tables = grids.flatMap((grid) => gridTables(grid, { display, marks, numbers }));
+
+  function otherRow(reading: StoredReading) {
+    const number = numbers.get(reading.id);
+    const note = number
+      ? lines(
+          `${failOf(reading)!.first.id === reading.id ? 'See' : 'Recheck of'} #${number}`,
+          ...bracketedDoubts(reading),
+        )
+      : notesUnder(reading, undefined, display);
+    return readingRow(reading, note, display);
+  }
+
+  const location = describeLocations(readings, profile.location, display);
+  const listings: Listing[] = [
+    {
+      title: 'Fails and what was done',
+      columns: NUMBERED_COLUMNS,
+      rows: [
+        ...fails.map((fail, at) => failRow(at + 1, fail, display)),
+        ...week.batches.filter(isFail).map((batch) => failedBatchRow(batch, display)),
+      ],
+    },
+    {
+      title: 'Notes',
+      columns: NUMBERED_COLUMNS,
+      rows: noted.map((one) => numberedRow(numbers.get(one.id)!, one, wholeNote(one) ?? '', display)),
+    },
+    {
+      title: 'Other readings',
+      columns: READING_COLUMNS,
+      rows: others.filter((one) => !toldInFull(one, failOf(one))).map(otherRow),
+    },
+    ...sideListings(week, location, display),
+  ];
+  const signOffs = {
+    title: 'Signed off',
+    columns: week.days.map(({ day }) => ({ heading: `${phone.weekday(day)} ${phone.dayAndMonth(day)}` })),
+    rows: [{ cells: week.days.map((day) => describeSignOffs(day)) }],
+  };
+
+  return pagesOf(SIDEWAYS, {
+    title: [recordTitle(profile), location].filter(Boolean).map(isolated).join(' · '),
+    warnings: warningsOf(profile),
+    lines: [
+      `${describeDates({ fromDay: week.days[0]!.day, toDay: week.days.at(-1)!.day }, phone)} · ${describeWeek(week)} · As of ${madeAt}`,
+    ],
+    key: marks.key(),
+    tables: [...tables, ...[...listings.map(terse), signOffs].map((listing) => textTable(SIDEWAYS, listing))],
+  });
+}
+
+export const sheetPrint = (profile: RecordHeading, pages: string[]) =>
+  printout(SIDEWAYS, `${recordTitle(profile)} · Week sheet`, pages, GRID_STYLE);

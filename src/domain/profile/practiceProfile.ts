@@ -1,0 +1,94 @@
+import type { Agenda } from '../day/agenda';
+import { isOpenAt, type Check } from '../day/checks';
+import type { FoodItem, Profile } from './profile';
+import { RANGE_HIGH, RANGE_LOW } from '../basics/temperature';
+import { nameKey } from '../basics/text';
+import { DAY_MS, MINUTE_MS, wallClockMs, type Stamp } from '../basics/time';
+
+const CHILLED = { low: 0, high: 5000 };
+const HOT = { low: 63_000, high: RANGE_HIGH };
+const FRIDGES = 'Fridges';
+const CHECK_STEP_MS = 5 * MINUTE_MS;
+
+type ItemPlan = Omit<FoodItem, 'id' | 'unit' | 'active'>;
+
+const ROUND: ItemPlan[] = [
+  { label: 'Whole milk', ...CHILLED },
+  { label: 'Tuna mayonnaise', ...CHILLED },
+  { label: 'Potato salad', ...CHILLED },
+  { label: 'Chicken soup', ...HOT },
+  { label: 'Rice, hot held', ...HOT },
+];
+
+/** The practice probe's hot, warm and cold foods start this cooling item and meet its stages. */
+const REST_OF_THE_DAY: ItemPlan[] = [
+  { label: 'Walk-in chiller', ...CHILLED, group: FRIDGES },
+  { label: 'Line fridge', ...CHILLED, group: FRIDGES },
+  { label: 'Cooked dish', low: 75_000, high: RANGE_HIGH, ask: 'Which dish?' },
+  {
+    label: 'Cooling stock',
+    low: RANGE_LOW,
+    high: 5000,
+    cooling: {
+      from: 63_000,
+      stages: [
+        { to: 25_000, minutes: 2 },
+        { to: 5000, minutes: 5 },
+      ],
+    },
+  },
+];
+
+const itemsOf = (plans: ItemPlan[], newId: () => string) =>
+  plans.map((plan): FoodItem => ({ ...plan, id: newId(), unit: 'C', active: true }));
+
+/** A time whose check is open at once. */
+const checkTime = (now: Stamp) =>
+  (((Math.floor(wallClockMs(now) / CHECK_STEP_MS) + 1) * CHECK_STEP_MS) % DAY_MS) / MINUTE_MS;
+
+function withWholeDay(profile: Profile, newId: () => string, now: Stamp): Profile {
+  const labels = profile.items.map(({ label }) => nameKey(label));
+  const lacking = REST_OF_THE_DAY.filter(({ label }) => !labels.includes(nameKey(label)));
+  return {
+    ...profile,
+    items: [...profile.items, ...itemsOf(lacking, newId)],
+    groups: [{ id: newId(), name: FRIDGES, times: [checkTime(now)] }],
+    updatedAt: now.instant,
+  };
+}
+
+/** A small checklist on which the practice probe's cold, warm and hot foods give both passes and fails. */
+export const practiceProfile = (newId: () => string, now: Stamp): Profile =>
+  withWholeDay(
+    {
+      id: newId(),
+      name: 'Practice kitchen',
+      location: '',
+      practice: true,
+      createdAt: now.instant,
+      updatedAt: now.instant,
+      users: ['Trainee', 'Trainer'].map((name) => ({ id: newId(), name, active: true })),
+      items: itemsOf(ROUND, newId),
+      notes: ['Moved to walk-in chiller', 'Reheated', 'Discarded'].map((text) => ({ id: newId(), text })),
+      groups: [],
+      recipients: [],
+    },
+    newId,
+    now,
+  );
+
+/**
+ * The practice profile with a check to try now, or null if it needs no change. One that 1.0.0 stored gains
+ * the rest of the day. A schedule of the trainer's own, with other groups or more times, is left alone.
+ */
+export function renewedPractice({ profile, checks, now }: Agenda, newId: () => string): Profile | null {
+  const { groups, items } = profile;
+  if (groups.length === 0 && !items.some(({ group, ask, cooling }) => group ?? ask ?? cooling))
+    return withWholeDay(profile, newId, now);
+  const [fridges] = groups;
+  // A finished check makes way for the next trainee's, once that one could open at once.
+  const spent = ({ state, at }: Check) => state === 'done' && wallClockMs(now) >= at + CHECK_STEP_MS;
+  const open = checks.some((check) => isOpenAt(check, now) && !spent(check));
+  if (open || groups.length > 1 || fridges?.name !== FRIDGES || fridges.times.length !== 1) return null;
+  return { ...profile, groups: [{ ...fridges, times: [checkTime(now)] }], updatedAt: now.instant };
+}

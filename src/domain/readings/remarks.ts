@@ -1,0 +1,48 @@
+// What is said of readings beside their figures, in the words that screens, print and CSV share.
+import { laterNotes, type Deletion } from '../journal/amendments';
+import type { Entry } from '../journal/entry';
+import { joinNote, type Doubt, type ReadingCounts, type StoredReading } from './reading';
+import { counted, isolated } from '../basics/text';
+import { wallClockMs } from '../basics/time';
+
+const DOUBT_WORDS: Record<Doubt, string> = {
+  unstable: 'Stored before stable',
+  rising: 'Stored while still rising',
+  falling: 'Stored while still falling',
+  unmoved: 'Probe had not moved since the last reading',
+  infrared: 'Infrared, surface only',
+  clock: "Phone's clock in doubt",
+  inaccurate: 'Probe had failed its accuracy check',
+};
+
+/** A later version may have stored a doubt that this one has no words for. */
+export const doubtWords = (doubts: readonly string[] = []) =>
+  doubts.map((doubt) =>
+    Object.hasOwn(DOUBT_WORDS, doubt) ? DOUBT_WORDS[doubt as Doubt] : `In doubt: ${doubt}`,
+  );
+
+/** "Late shift, 6 Jan 16:04", by the signer's own clock. It goes into the CSV, so no phone's style may change it. */
+export function signature(entry: Pick<Entry, 'by' | 'instant' | 'offsetMin'>): string {
+  const [, day, month, , time = ''] = new Date(wallClockMs(entry)).toUTCString().split(' ');
+  return [entry.by && isolated(entry.by), `${Number(day)} ${month} ${time.slice(0, 5)}`]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** What was noted at the time, then each later note with who added it and when. */
+export const wholeNote = ({ note, amendments }: Pick<StoredReading, 'note' | 'amendments'>) =>
+  joinNote(
+    note && isolated(note),
+    ...laterNotes(amendments).map((later) => `${isolated(later.text)} (${signature(later)})`),
+  );
+
+/** "Deleted: Duplicate (Late shift, 6 Jan 16:04)". One that is unsigned has no time of its own either. */
+export const describeDeletion = (deletion: Pick<Deletion, 'reason' | 'by' | 'instant' | 'offsetMin'>) =>
+  `Deleted${deletion.reason ? `: ${isolated(deletion.reason)}` : ''}${deletion.by ? ` (${signature(deletion)})` : ''}`;
+
+/** "248 readings, 9 failed · 1 deleted (1 failed)" */
+export function describeCounts({ total, failed, deleted, deletedFailed }: ReadingCounts): string {
+  const figure = (count: number) => count.toLocaleString('en');
+  const kept = `${counted(total, 'reading')}, ${figure(failed)} failed`;
+  return deleted > 0 ? `${kept} · ${figure(deleted)} deleted (${figure(deletedFailed)} failed)` : kept;
+}

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { useShield } from '../../components/layers/shield';
+import { Notice } from '../../components/Notice';
+import { PendingScreen } from '../../components/PendingScreen';
+import { Screen } from '../../components/Screen';
+import { canMeasure, isOpenFail, isRunning, type Batch } from '../../domain/cooling/batch';
+import { describeClockBack, describeWithdrawn } from '../../domain/cooling/words';
+import { useBatch } from '../../hooks/useBatches';
+import { useProfile } from '../../hooks/useProfiles';
+import { useDisplay } from '../../hooks/useSettings';
+import { AddNoteSheet } from '../shared/readings/AddNoteSheet';
+import { BatchHistory } from './BatchHistory';
+import { BatchVerdict } from './BatchVerdict';
+import { EndEarlySheet } from './EndEarlySheet';
+
+const TITLE = 'Cooling batch';
+
+type Props = ScreenProps<'Batch'>;
+
+function Detail({ batch, now, navigation }: { batch: Batch; now: number } & Pick<Props, 'navigation'>) {
+  const profileQuery = useProfile(batch.start.profileId);
+  const display = useDisplay();
+  const [step, setStep] = useState<'note' | 'end' | null>(null);
+  // A deadline changes the buttons by itself.
+  useShield(batch.state);
+  const profile = profileQuery.data;
+  if (!profile) return <PendingScreen title={TITLE} query={profileQuery} />;
+
+  const close = () => setStep(null);
+  const measure = () =>
+    navigation.popTo('Measure', { profileId: profile.id, task: { kind: 'batch', batchId: batch.id } });
+  const withdrawn = describeWithdrawn(batch, display);
+  const clockBack = describeClockBack(batch);
+  return (
+    <Screen
+      title={profile.practice ? 'Practice batch' : TITLE}
+      subtitle={[display.date(batch.start), batch.start.location].filter(Boolean).join(' · ')}
+      footer={
+        isRunning(batch) ? (
+          <ButtonRow>
+            <Button look="outline" label="End early" onPress={() => setStep('end')} />
+            <Button icon="thermostat" label="Measure" onPress={measure} />
+          </ButtonRow>
+        ) : (
+          <ButtonRow>
+            {canMeasure(batch, now) && <Button look="outline" label="Measure" onPress={measure} />}
+            <Button
+              label={isOpenFail(batch) ? 'Add an action' : 'Add note'}
+              onPress={() => setStep('note')}
+            />
+          </ButtonRow>
+        )
+      }
+    >
+      <BatchVerdict batch={batch} now={now} />
+      {isOpenFail(batch) && (
+        <Notice silent look="caution" text="No action recorded" detail="It stays open until one is." />
+      )}
+      {withdrawn && <Notice silent icon="history" text={withdrawn} />}
+      {clockBack && <Notice silent look="caution" icon="schedule" text={clockBack} />}
+      <BatchHistory batch={batch} profile={profile} />
+      {step === 'note' && (
+        <AddNoteSheet about={batch.id} after={batch.latest} profile={profile} onClose={close} />
+      )}
+      {step === 'end' && <EndEarlySheet batch={batch} profile={profile} onClose={close} />}
+    </Screen>
+  );
+}
+
+export function BatchScreen({ route, navigation }: Props) {
+  const found = useBatch(route.params.batchId);
+  return found.data ? (
+    <Detail {...found.data} navigation={navigation} />
+  ) : (
+    <PendingScreen title={TITLE} query={found} />
+  );
+}

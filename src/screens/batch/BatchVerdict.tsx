@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+
+import { ProgressBar } from '../../components/ProgressBar';
+import { ResultBadge } from '../../components/ResultBadge';
+import { AppText } from '../../components/AppText';
+import { isFail, isRunning, timeUsed, type Batch } from '../../domain/cooling/batch';
+import { BATCH_STATE_WORDS, batchTitle, describeVerdict, timeLeft } from '../../domain/cooling/words';
+import { useDisplay } from '../../hooks/useSettings';
+
+/** How a batch stands, large enough to take in at arm's length. */
+export function BatchVerdict({ batch, now }: { batch: Batch; now: number }) {
+  const display = useDisplay();
+  const failed = isFail(batch);
+  return (
+    <View
+      testID="batch-verdict"
+      // With nothing else to focus, a keyboard could not scroll this screen.
+      focusable
+      className={`gap-2 rounded-card border p-4 ${failed ? 'border-alarm bg-failGround' : 'border-hairline bg-card'}`}
+    >
+      <AppText kind="lead" className="text-center">
+        {batchTitle(batch)}
+      </AppText>
+      {isRunning(batch) ? (
+        <>
+          <AppText kind="headline" className="text-center">
+            {timeLeft(batch, now)} left
+          </AppText>
+          <ProgressBar share={timeUsed(batch, now)} />
+        </>
+      ) : (
+        <View className="flex-row items-center justify-center gap-2">
+          <ResultBadge result={failed ? 'F' : 'P'} />
+          <AppText kind="headline" tone={failed ? 'fail' : 'good'} className="shrink">
+            {BATCH_STATE_WORDS[batch.state]}
+          </AppText>
+        </View>
+      )}
+      <AppText tone={failed ? 'onAlarm' : 'muted'} className="text-center">
+        {describeVerdict(batch, display)}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Batch, BatchMeasurement } from '../../domain/cooling/batch';
+import { describeMeasurement } from '../../domain/cooling/words';
+import type { Profile } from '../../domain/profile/profile';
+import { useServices } from '../../hooks/useServices';
+import { useDisplay } from '../../hooks/useSettings';
+import { DeleteDialog } from '../shared/readings/DeleteDialog';
+
+const REASONS = ['Mistyped', 'Wrong batch', 'Probe not in the food'];
+
+interface DeleteMeasurementProps {
+  batch: Batch;
+  measurement: BatchMeasurement;
+  profile: Profile;
+  onClose(): void;
+}
+
+export function DeleteMeasurement({ batch, measurement, profile, onClose }: DeleteMeasurementProps) {
+  const { batches } = useServices();
+  const what = describeMeasurement(batch, measurement, useDisplay());
+  const effect =
+    measurement.id === batch.id
+      ? `The batch began with ${what}, so it ends and is no pass.`
+      : `The batch is judged again without ${what}.`;
+  return (
+    <DeleteDialog
+      noun="measurement"
+      text={`${effect} The record still shows it, with who deleted it and why.`}
+      reasons={REASONS}
+      profile={profile}
+      write={(by, reason) => batches.deleteMeasurement(batch, measurement.id, by, reason)}
+      onDeleted={onClose}
+      onCancel={onClose}
+    />
+  );
+}

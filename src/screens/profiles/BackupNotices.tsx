@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Notice } from '../../components/Notice';
+import { useBackupStatus, useWaiting } from '../../hooks/useBackup';
+import { useProfiles } from '../../hooks/useProfiles';
+import { LimitNews } from '../shared/backup/LimitNews';
+import { SameKitchenQuestion } from '../shared/backup/SameKitchenQuestion';
+import { SignInAgainNotice } from '../shared/backup/SignInAgainNotice';
+
+function Trouble({ stalled }: { stalled: boolean }) {
+  const navigation = useNavigation();
+  const waiting = useWaiting();
+  if (!stalled && !waiting) return null;
+  return (
+    <Notice
+      look="caution"
+      icon="cloud-off"
+      text={stalled ? 'Backup has failed for over an hour' : 'The backup server needs updating'}
+      detail={waiting && `${waiting} waiting`}
+      action={{ label: 'See why', onPress: () => navigation.navigate('Settings') }}
+    />
+  );
+}
+
+/** What Profiles says of the backup and of other phones. Most days that is nothing. */
+export function BackupNotices() {
+  const { stalled, outdated } = useBackupStatus();
+  const profiles = useProfiles().data?.filter(({ practice }) => !practice);
+  return (
+    <>
+      <SignInAgainNotice />
+      {(stalled || outdated) && <Trouble stalled={stalled} />}
+      {profiles?.map(({ id, name }) => (
+        <LimitNews key={id} profileId={id} name={name} />
+      ))}
+      <SameKitchenQuestion />
+    </>
+  );
+}

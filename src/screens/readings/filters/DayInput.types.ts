@@ -1,8 +1,0 @@
-import type { Day } from '../../../domain/time';
-
-export interface DayInputProps {
-  label: string;
-  initial: Day;
-  /** Null while a typed date is incomplete. */
-  onChange(day: Day | null): void;
-}

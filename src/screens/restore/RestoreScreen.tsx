@@ -1,0 +1,100 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { PendingScreen } from '../../components/PendingScreen';
+import { Screen } from '../../components/Screen';
+import { AppText } from '../../components/AppText';
+import type { BackedUpProfile } from '../../domain/backup/wire';
+import { failedAs } from '../../domain/backup/syncApi';
+import { counted } from '../../domain/basics/text';
+import { stampOf } from '../../domain/basics/time';
+import { useBackedUpProfiles, useBackupStatus } from '../../hooks/useBackup';
+import { useProfiles } from '../../hooks/useProfiles';
+import { useServices } from '../../hooks/useServices';
+import { useDisplay } from '../../hooks/useSettings';
+import { RestoreProgress } from './RestoreProgress';
+import { SignInAgainNotice } from '../shared/backup/SignInAgainNotice';
+
+const TITLE = 'Restore';
+
+export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
+  const { backup } = useServices();
+  const { signIn } = useBackupStatus();
+  const display = useDisplay();
+  const listed = useBackedUpProfiles();
+  const own = useProfiles().data?.flatMap(({ ids }) => ids);
+  const restore = useMutation({ mutationFn: (profiles: BackedUpProfile[]) => backup.restore(profiles) });
+  // Nothing starts ticked: an account may hold other kitchens' profiles.
+  const [ticked, setTicked] = useState<Record<string, boolean>>({});
+
+  if (restore.isSuccess)
+    return <RestoreProgress chosen={restore.variables} onDone={() => navigation.popTo('Profiles')} />;
+  if (signIn === 'expired') {
+    return (
+      <Screen title={TITLE}>
+        <SignInAgainNotice />
+      </Screen>
+    );
+  }
+  if (!listed.data) return <PendingScreen title={TITLE} query={listed} />;
+  if (listed.data.length === 0) {
+    return (
+      <Screen title={TITLE}>
+        <EmptyState
+          icon="cloud-queue"
+          title="Nothing to restore"
+          text="No phone has backed up to this account yet."
+        />
+      </Screen>
+    );
+  }
+
+  const describe = ({ id, location, readingCount, lastReadingAt }: BackedUpProfile) =>
+    [
+      location,
+      counted(readingCount, 'reading'),
+      lastReadingAt && `last on ${display.date(stampOf(new Date(lastReadingAt)))}`,
+      own?.includes(id) && 'on this phone',
+    ]
+      .filter(Boolean)
+      .join(' · ');
+
+  const chosen = listed.data.filter(({ id }) => ticked[id]);
+  const footer = (
+    <>
+      {/* A lost sign-in has its own notice, which goes with the next sign-in. */}
+      {restore.error && !failedAs('unauthorized', restore.error) && (
+        <Notice look="alarm" text="Could not restore" detail={restore.error.message} />
+      )}
+      <Button
+        label="Restore"
+        disabled={chosen.length === 0}
+        busy={restore.isPending}
+        onPress={() => restore.mutate(chosen)}
+      />
+    </>
+  );
+  return (
+    <Screen title={TITLE} footer={footer}>
+      <AppText tone="muted">
+        Tick the profiles to bring to this phone. It then keeps them in step with your other phones.
+      </AppText>
+      <View className="gap-2">
+        {listed.data.map((profile) => (
+          <ListRow
+            key={profile.id}
+            title={profile.name}
+            detail={describe(profile)}
+            choice={{ role: 'checkbox', checked: !!ticked[profile.id] }}
+            onPress={() => restore.isPending || setTicked({ ...ticked, [profile.id]: !ticked[profile.id] })}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { SameKitchenDialog } from '../../components/SameKitchenDialog';
+import { Screen } from '../../components/Screen';
+import { AppText } from '../../components/AppText';
+import { counted } from '../../domain/basics/text';
+import { useRestoreFile } from '../../hooks/useBackupFile';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useServices } from '../../hooks/useServices';
+import { FiledProfileRow } from './FiledProfileRow';
+import { WorkProgress } from '../shared/backup/WorkProgress';
+
+type Choice = { unticked?: boolean; sameKitchen?: boolean };
+
+const describeAdded = ({ readings, others }: { readings: number; others: number }) =>
+  readings + others === 0
+    ? 'This device already had everything in the file.'
+    : `Added ${counted(readings, 'reading')} and ${counted(others, 'other change')}.`;
+
+export function FilePreview({
+  title,
+  preview,
+}: {
+  title: string;
+  preview: Parameters<typeof useRestoreFile>[0];
+}) {
+  const navigation = useNavigation();
+  const { dateStyle } = useServices();
+  const restoring = useRestoreFile(preview);
+  const guard = useLeaveGuard(restoring.busy);
+  const [choices, setChoices] = useState<Choice[]>([]);
+
+  if (restoring.outcome) {
+    const done = <Button label="Done" onPress={() => navigation.dispatch(StackActions.popToTop())} />;
+    return (
+      <Screen title={title} footer={done}>
+        <EmptyState icon="check" title="Restore finished" text={describeAdded(restoring.outcome)} />
+      </Screen>
+    );
+  }
+
+  const rows = preview.profiles.map((profile, place) => ({
+    profile,
+    ...choices[place],
+    choose: (choice: Choice) => setChoices(Object.assign([...choices], { [place]: choice })),
+  }));
+  const chosen = rows.filter(({ unticked }) => !unticked);
+  const asked = chosen.find(({ profile, sameKitchen }) => profile.lookalike && sameKitchen === undefined);
+
+  function start() {
+    // A question that the last run outlived must not come back.
+    guard.stay();
+    restoring.run(chosen);
+  }
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          <WorkProgress label="Restoring" work={restoring} />
+          {restoring.error && <Notice look="alarm" text="Nothing was restored" detail={restoring.error} />}
+          <Button label="Restore" disabled={chosen.length === 0} busy={restoring.busy} onPress={start} />
+        </>
+      }
+    >
+      <AppText tone="muted">
+        Saved {dateStyle.date(preview.head)} at {dateStyle.time(preview.head)}. Tick the profiles to restore.
+      </AppText>
+      {rows.map(({ choose, ...row }, place) => (
+        <FiledProfileRow
+          key={place}
+          {...row}
+          onToggle={() => !restoring.busy && choose({ unticked: !row.unticked })}
+        />
+      ))}
+      {asked && (
+        <SameKitchenDialog
+          key={asked.profile.ids[0]}
+          name={asked.profile.lookalike!.name}
+          location={asked.profile.location}
+          source="this file"
+          onAnswer={(sameKitchen) => asked.choose({ sameKitchen })}
+          onDismiss={() => asked.choose({ unticked: true })}
+        />
+      )}
+      {guard.asking && restoring.busy && (
+        <ConfirmDialog
+          title="Stop the restore?"
+          text="Nothing from the file will be kept."
+          confirmLabel="Leave"
+          cancelLabel="Keep restoring"
+          onConfirm={guard.leave}
+          onCancel={guard.stay}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { View } from 'react-native';
+
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { describeLimitChange } from '../../domain/journal/limitChanges';
+import { formatAgainst, resultWord } from '../../domain/basics/limits';
+import { describeDeletion } from '../../domain/readings/remarks';
+import { counted } from '../../domain/basics/text';
+import type { FiledProfile } from '../../hooks/useBackupFile';
+import { useServices } from '../../hooks/useServices';
+import { useSettings } from '../../hooks/useSettings';
+
+interface FiledProfileRowProps {
+  profile: FiledProfile;
+  unticked?: boolean;
+  sameKitchen?: boolean;
+  onToggle(): void;
+}
+
+function describeNews({ news, addsTo }: FiledProfile) {
+  if (addsTo.length === 0) return 'New to this device';
+  if (news.readings + news.others === 0) return 'All on this device already';
+  return `Adds ${counted(news.readings, 'reading')} and ${counted(news.others, 'other change')}`;
+}
+
+/** A profile in a backup file, and below it whatever restoring it would alter on this device. */
+export function FiledProfileRow({ profile, unticked, sameKitchen, onToggle }: FiledProfileRowProps) {
+  const { unit } = useSettings();
+  const { dateStyle } = useServices();
+  const { name, location, readings, news, addsTo, lookalike } = profile;
+  const joining = sameKitchen ? lookalike : undefined;
+  const { limitChanges } = joining ?? profile;
+
+  const effect = joining ? `Joins "${joining.name}" on this device` : describeNews(profile);
+  const deletions = news.struckOut.map(
+    ({ reading, deletion }) =>
+      `${reading.label}, ${formatAgainst(reading.value, reading, unit)} (${resultWord(reading.result)}), ${dateStyle.date(reading)} ${dateStyle.time(reading)}. ${describeDeletion(deletion)}`,
+  );
+  const unlisted = news.deletions - deletions.length;
+  if (deletions.length > 0 && unlisted > 0) deletions.push(`And ${unlisted} more`);
+
+  return (
+    <View className="gap-2">
+      <ListRow
+        title={name}
+        detail={`${[location, counted(readings, 'reading')].filter(Boolean).join(' · ')}\n${effect}`}
+        choice={{ role: 'checkbox', checked: !unticked }}
+        onPress={onToggle}
+      />
+      {!unticked && (
+        <>
+          {addsTo.length > 1 && (
+            <Notice look="caution" text="Joins profiles on this device" detail={addsTo.join('\n')} />
+          )}
+          {limitChanges.length > 0 && (
+            <Notice
+              look="caution"
+              text={`Changes the limits of ${counted(limitChanges.length, 'item')}`}
+              detail={limitChanges.map((change) => describeLimitChange(change, unit)).join('\n')}
+            />
+          )}
+          {news.deletions > 0 && (
+            <Notice
+              look={deletions.length > 0 ? 'caution' : 'plain'}
+              icon="delete-outline"
+              text={`Brings ${counted(news.deletions, 'deletion')}`}
+              detail={deletions.join('\n')}
+            />
+          )}
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { Chip } from '../../../components/Chip';
+import { Chips } from '../../../components/Chips';
+import { Field } from '../../../components/Field';
+import { ListRow } from '../../../components/ListRow';
+import { Pending } from '../../../components/Pending';
+import { StepSheet } from '../../../components/StepSheet';
+import { AppText } from '../../../components/AppText';
+import { ACCURATE_WITHIN } from '../../../domain/accuracy/check';
+import { firstPlan, readPlan } from '../../../domain/accuracy/plan';
+import type { Agenda } from '../../../domain/day/agenda';
+import { formatDifference, unitSign } from '../../../domain/basics/temperature';
+import { useAgenda } from '../../../hooks/useDay';
+import { useServices } from '../../../hooks/useServices';
+import { useDisplay } from '../../../hooks/useSettings';
+
+interface CheckAccuracySheetProps {
+  profileId: string;
+  /** Starts with this typed thermometer chosen. */
+  typedName?: string;
+  onClose(): void;
+}
+
+function PlanSheet({ agenda, typedName, onClose }: CheckAccuracySheetProps & { agenda: Agenda }) {
+  const navigation = useNavigation<ScreenProps<'Today'>['navigation']>();
+  const { measuring } = useServices();
+  const { unit } = useDisplay();
+  const { profile, accuracy } = agenda;
+  const probe = measuring.linkOf(profile).store.getState().device;
+  const [form, setForm] = useState(() => firstPlan(accuracy, unit, typedName ?? (probe ? undefined : '')));
+  const [tried, setTried] = useState(false);
+  const change = (changes: Partial<typeof form>) => setForm({ ...form, ...changes });
+  const { plan, problems } = readPlan(form, unit);
+  const names = accuracy.filter(({ typed }) => typed).map(({ thermometerName }) => thermometerName);
+
+  function start() {
+    if (!plan) return setTried(true);
+    onClose();
+    navigation.popTo('Measure', { profileId: profile.id, task: { kind: 'accuracy', ...plan } });
+  }
+
+  return (
+    <StepSheet
+      title="Check accuracy"
+      onDismiss={onClose}
+      footer={
+        <>
+          {form.typed && (
+            <Field
+              label="Name of the thermometer"
+              returnKeyType="done"
+              value={form.name}
+              error={tried ? problems.name : undefined}
+              onChangeText={(name) => change({ name })}
+            />
+          )}
+          {form.boils && (
+            <Field
+              number
+              label="Water boils here at"
+              hint="Lower it at altitude."
+              returnKeyType="done"
+              suffix={<AppText tone="muted">{unitSign(unit)}</AppText>}
+              value={form.boilingAt}
+              error={tried ? problems.boilingAt : undefined}
+              onChangeText={(boilingAt) => change({ boilingAt })}
+            />
+          )}
+          <ButtonRow>
+            <Button look="outline" label="Cancel" onPress={onClose} />
+            <Button label="Start" onPress={start} />
+          </ButtonRow>
+        </>
+      }
+    >
+      <AppText kind="small" tone="muted">
+        Fill a cup with crushed ice, top it up with water and stir. The thermometer passes within{' '}
+        {formatDifference(ACCURATE_WITHIN, unit)}. Its values are never adjusted.
+      </AppText>
+      {probe && (
+        <>
+          <ListRow
+            title={probe.name}
+            choice={{ role: 'radio', checked: !form.typed }}
+            onPress={() => change({ typed: false })}
+          />
+          <ListRow
+            title="Without Bluetooth"
+            choice={{ role: 'radio', checked: form.typed }}
+            onPress={() => change({ typed: true })}
+          />
+        </>
+      )}
+      {form.typed && names.length > 0 && (
+        <Chips label="Checked before">
+          {names.map((name) => (
+            <Chip key={name} label={name} selected={name === form.name} onPress={() => change({ name })} />
+          ))}
+        </Chips>
+      )}
+      <ListRow
+        title="Boiling water too"
+        choice={{ role: 'switch', checked: form.boils }}
+        onPress={() => change({ boils: !form.boils })}
+      />
+    </StepSheet>
+  );
+}
+
+/** Asks which thermometer and which water, and hands the check to Measure. */
+export function CheckAccuracySheet(props: CheckAccuracySheetProps) {
+  const agenda = useAgenda(props.profileId);
+  if (agenda.data) return <PlanSheet {...props} agenda={agenda.data} />;
+  return (
+    agenda.error && (
+      <StepSheet title="Check accuracy" onDismiss={props.onClose}>
+        <Pending query={agenda} />
+      </StepSheet>
+    )
+  );
+}

@@ -1,0 +1,111 @@
+import { memo, type ReactNode } from 'react';
+import { FlatList, Pressable, View } from 'react-native';
+
+import { Icon } from '../../../components/Icon';
+import { Screen } from '../../../components/Screen';
+import { AppText } from '../../../components/AppText';
+import type { ChecklistItem } from '../../../domain/checklist/checklist';
+import { describeItem } from '../../../domain/checklist/differences';
+import { whyUnlikely } from '../../../domain/checklist/unlikely';
+import { CheckLimitsNotice } from './CheckLimitsNotice';
+
+export interface ReviewLine {
+  title: string;
+  detail: string;
+  remarks?: string[];
+  caution?: string;
+  onPress?(): void;
+}
+
+export const itemLine = (item: ChecklistItem): ReviewLine => ({
+  title: item.label,
+  detail: describeItem(item),
+  caution: whyUnlikely(item),
+});
+
+const Line = memo(function Line({ title, detail, remarks = [], caution, onPress }: ReviewLine) {
+  const frame = 'mb-1 min-h-12 flex-row items-center gap-2 rounded-row bg-card px-4 py-2';
+  const content = (
+    <View className="flex-1">
+      <AppText kind="title">{title}</AppText>
+      <AppText kind="small">{detail}</AppText>
+      {remarks.map((remark) => (
+        <AppText key={remark} kind="small" tone="muted">
+          {remark}
+        </AppText>
+      ))}
+      {!!caution && (
+        <AppText kind="small" tone="caution">
+          {caution}
+        </AppText>
+      )}
+    </View>
+  );
+  return onPress ? (
+    <Pressable testID="review-row" role="button" onPress={onPress} className={`${frame} active:bg-raised`}>
+      {content}
+      <Icon name="edit" tone="muted" />
+    </Pressable>
+  ) : (
+    <View testID="review-row" className={frame}>
+      {content}
+    </View>
+  );
+});
+
+/** What stands above and below the lines of a review. */
+export interface ReviewFrame {
+  title: string;
+  header: ReactNode;
+  footer: ReactNode;
+}
+
+interface ReviewListProps extends ReviewFrame {
+  /** The lines under each heading. */
+  sections: Record<string, ReviewLine[]>;
+  children?: ReactNode;
+}
+
+/** The one review that every kind of file, and pasted rows, lead to. */
+export function ReviewList({ title, header, footer, sections, children }: ReviewListProps) {
+  const doubtful = Object.values(sections)
+    .flat()
+    .filter(({ caution }) => caution);
+  const sound = Object.entries(sections).map(
+    ([heading, lines]) => [heading, lines.filter(({ caution }) => !caution)] as const,
+  );
+  const entries = [['Check these limits', doubtful] as const, ...sound].flatMap(([heading, lines]) =>
+    lines.length > 0 ? [heading, ...lines] : [],
+  );
+  return (
+    <Screen
+      title={title}
+      scroll={false}
+      footer={
+        <>
+          <CheckLimitsNotice labels={doubtful.map((line) => line.title)} />
+          {footer}
+        </>
+      }
+    >
+      <FlatList
+        tabIndex={0}
+        data={entries}
+        initialNumToRender={20}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="px-4 pb-4 pt-1"
+        ListHeaderComponent={<View className="gap-3">{header}</View>}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <AppText role="heading" aria-level={2} kind="label" tone="muted" className="px-1 pb-2 pt-4">
+              {item}
+            </AppText>
+          ) : (
+            <Line {...item} />
+          )
+        }
+      />
+      {children}
+    </Screen>
+  );
+}

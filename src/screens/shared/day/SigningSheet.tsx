@@ -1,0 +1,57 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { Notice } from '../../../components/Notice';
+import { StepSheet } from '../../../components/StepSheet';
+import { AppText } from '../../../components/AppText';
+import type { Profile } from '../../../domain/profile/profile';
+import { useSigner } from '../readings/useSigner';
+
+interface SigningSheetProps {
+  profile: Profile;
+  title: string;
+  text: string;
+  confirmLabel: string;
+  /** The name must be chosen here, whoever is measuring. */
+  deliberate?: boolean;
+  disabled?: boolean;
+  /** Stands above the buttons, and so above the keyboard. */
+  field?: ReactNode;
+  write(by: string): Promise<void>;
+  onDone(): void;
+  onCancel?(): void;
+  children?: ReactNode;
+}
+
+/** Something that is said of the day under a user's name. */
+export function SigningSheet({ profile, write, onDone, onCancel = onDone, ...sheet }: SigningSheetProps) {
+  const { picker, signed } = useSigner(profile, sheet.deliberate);
+  const save = useMutation({ mutationFn: (by: string) => write(by), onSuccess: onDone });
+  return (
+    <StepSheet
+      title={sheet.title}
+      onDismiss={onCancel}
+      footer={
+        <>
+          {save.error && <Notice look="alarm" text="Not saved" detail={save.error.message} />}
+          {sheet.field}
+          <ButtonRow>
+            <Button look="outline" label="Cancel" onPress={onCancel} />
+            <Button
+              label={sheet.confirmLabel}
+              disabled={sheet.disabled}
+              busy={save.isPending}
+              onPress={() => signed(save.mutate)}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      <AppText tone="muted">{sheet.text}</AppText>
+      {sheet.children}
+      {picker}
+    </StepSheet>
+  );
+}

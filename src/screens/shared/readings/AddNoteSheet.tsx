@@ -1,0 +1,76 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { Button } from '../../../components/Button';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { DiscardDialog } from '../../../components/DiscardDialog';
+import { ListRow } from '../../../components/ListRow';
+import { NoteField } from '../../../components/NoteField';
+import { Notice } from '../../../components/Notice';
+import { StepSheet } from '../../../components/StepSheet';
+import { noteProblem } from '../../../domain/readings/note';
+import type { Profile } from '../../../domain/profile/profile';
+import { joinNote } from '../../../domain/readings/reading';
+import { useServices } from '../../../hooks/useServices';
+import { useSigner } from './useSigner';
+
+interface AddNoteSheetProps {
+  /** The entry that the note is about. */
+  about: string;
+  /** For a batch: the latest instant in its record. */
+  after?: number;
+  profile: Profile;
+  onClose(): void;
+}
+
+/** A later note cannot be taken back, so a preset is only selected until Save note. */
+export function AddNoteSheet({ about, after, profile, onClose }: AddNoteSheetProps) {
+  const { readings } = useServices();
+  const { picker, signed } = useSigner(profile);
+  const [presets, setPresets] = useState<string[]>([]);
+  const [typed, setTyped] = useState('');
+  const [discarding, setDiscarding] = useState(false);
+  const text = joinNote(...presets, typed);
+  const leave = () => (typed.trim() ? setDiscarding(true) : onClose());
+  const save = useMutation({ mutationFn: readings.addNote, onSuccess: onClose });
+
+  const toggle = (preset: string) =>
+    setPresets(presets.includes(preset) ? presets.filter((one) => one !== preset) : [...presets, preset]);
+
+  return (
+    <>
+      <StepSheet
+        title="Add note"
+        onDismiss={leave}
+        footer={
+          <>
+            {save.error && <Notice look="alarm" text="Not saved" detail={save.error.message} />}
+            <NoteField text={typed} onChange={setTyped} />
+            <ButtonRow>
+              <Button look="outline" label="Cancel" onPress={leave} />
+              <Button
+                label="Save note"
+                disabled={!text || !!noteProblem(typed)}
+                busy={save.isPending}
+                onPress={() =>
+                  text && signed((by) => save.mutate({ profileId: profile.id, about, after, by, text }))
+                }
+              />
+            </ButtonRow>
+          </>
+        }
+      >
+        {picker}
+        {profile.notes.map((preset) => (
+          <ListRow
+            key={preset.id}
+            title={preset.text}
+            choice={{ role: 'checkbox', checked: presets.includes(preset.text) }}
+            onPress={() => toggle(preset.text)}
+          />
+        ))}
+      </StepSheet>
+      {discarding && <DiscardDialog onDiscard={onClose} onKeep={() => setDiscarding(false)} />}
+    </>
+  );
+}

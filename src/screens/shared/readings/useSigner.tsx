@@ -1,0 +1,17 @@
+import { useRef, useState } from 'react';
+
+import { SignerPicker, type SignerHandle } from '../../../components/SignerPicker';
+import type { Profile } from '../../../domain/profile/profile';
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
+
+/** Who signs an amendment: the user in hand on Measure, unless another is picked or it must be `deliberate`. */
+export function useSigner({ id, users }: Profile, deliberate = false) {
+  const inHand = useCurrentUser(id);
+  const [name, setName] = useState(deliberate ? undefined : inHand?.name);
+  const picker = useRef<SignerHandle>(null);
+  return {
+    picker: <SignerPicker ref={picker} users={users} name={name} onChange={setName} />,
+    /** Takes the step under that name, or asks for one. */
+    signed: (step: (by: string) => void) => (name ? step(name) : picker.current?.ask()),
+  };
+}

@@ -1,0 +1,102 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { flattenError } from 'zod';
+import { shallow } from 'zustand/shallow';
+
+import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { DiscardDialog } from '../../components/DiscardDialog';
+import { Field } from '../../components/Field';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { AppText } from '../../components/AppText';
+import { sameAccount, signInForm, type SignInDetails } from '../../domain/backup/signIn';
+import { useBackupStatus } from '../../hooks/useBackup';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useServices } from '../../hooks/useServices';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const { backup } = useServices();
+  const { account } = useBackupStatus();
+  const [preset] = useState({ server: backup.presetServer, email: '', password: '', ...account });
+  const [typed, setTyped] = useState(preset);
+  const [submitted, setSubmitted] = useState<typeof typed>();
+  const [otherAccount, setOtherAccount] = useState<SignInDetails | null>(null);
+
+  // Whoever leaves during a slow sign-in stays signed out.
+  const leaving = useRef<AbortController>(null);
+  useEffect(() => () => leaving.current?.abort(), []);
+
+  const form = signInForm.safeParse(typed);
+  const errors = submitted && form.error ? flattenError(form.error).fieldErrors : {};
+
+  const signIn = useMutation({
+    mutationFn: (details: SignInDetails) =>
+      backup.signIn(details, (leaving.current = new AbortController()).signal),
+    onMutate: () => setOtherAccount(null),
+  });
+  const signedIn = signIn.isSuccess;
+
+  const guard = useLeaveGuard(!signedIn && !shallow(typed, preset));
+  // Only once the guard is down.
+  useEffect(() => {
+    if (signedIn && navigation.isFocused()) navigation.goBack();
+  }, [signedIn, navigation]);
+
+  function submit() {
+    setSubmitted(typed);
+    if (!form.data || signIn.isPending) return;
+    if (account && !sameAccount(account, form.data)) setOtherAccount(form.data);
+    else signIn.mutate(form.data);
+  }
+
+  const field = (name: keyof SignInDetails) => ({
+    value: typed[name],
+    error: errors[name]?.[0],
+    onChangeText: (text: string) => setTyped((before) => ({ ...before, [name]: text })),
+    onSubmitEditing: submit,
+    autoCapitalize: 'none' as const,
+    autoCorrect: false,
+  });
+
+  return (
+    <Screen
+      title="Cloud backup"
+      footer={
+        <>
+          {signIn.error && submitted === typed && (
+            <Notice look="alarm" text="Could not sign in" detail={signIn.error.message} />
+          )}
+          <Button label="Sign in" busy={signIn.isPending} onPress={submit} />
+        </>
+      }
+    >
+      <Field
+        label="Server address"
+        placeholder="https://backup.example.com"
+        inputMode="url"
+        {...field('server')}
+      />
+      <Field label="E-mail" inputMode="email" autoComplete="username" {...field('email')} />
+      <Field label="Password" secureTextEntry autoComplete="current-password" {...field('password')} />
+      <AppText kind="small" className="px-1" tone="muted">
+        Records stay on this phone, and your server gets a copy. Whoever runs it makes your account.
+      </AppText>
+      {account && otherAccount && (
+        <ConfirmDialog
+          title="Use another account?"
+          confirmLabel="Copy records"
+          onConfirm={() => signIn.mutate(otherAccount)}
+          onCancel={() => setOtherAccount(null)}
+        >
+          <AppText tone="muted">All profiles and readings on this phone will be copied to:</AppText>
+          <ListRow title={otherAccount.email} detail={otherAccount.server} />
+          <AppText tone="muted">Until now they went to:</AppText>
+          <ListRow title={account.email} detail={account.server} />
+        </ConfirmDialog>
+      )}
+      {guard.asking && <DiscardDialog onDiscard={guard.leave} onKeep={guard.stay} />}
+    </Screen>
+  );
+}

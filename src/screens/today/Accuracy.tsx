@@ -1,0 +1,59 @@
+import { useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { Pending } from '../../components/Pending';
+import { Section } from '../../components/Section';
+import { TaskRow } from '../../components/TaskRow';
+import { isDue, type AccuracyCheck } from '../../domain/accuracy/check';
+import { checkResultWord, describePoints, describeStanding } from '../../domain/accuracy/words';
+import type { Agenda } from '../../domain/day/agenda';
+import { dayOf, type Day } from '../../domain/basics/time';
+import { useChecksOn } from '../../hooks/useAccuracy';
+import { useDisplay } from '../../hooks/useSettings';
+import { CheckAccuracySheet } from '../shared/accuracy/CheckAccuracySheet';
+
+/** A day's checks. Today also says how each thermometer stands, and starts a check. */
+export function Accuracy({ day, agenda: { profile, now, accuracy } }: { day: Day; agenda: Agenda }) {
+  const display = useDisplay();
+  const made = useChecksOn(profile.id, day);
+  const [starting, setStarting] = useState<{ typedName?: string }>();
+  const isToday = day === dayOf(now);
+  const standing = isToday ? accuracy : [];
+  const earlier = (made.data ?? []).filter(({ id }) => !standing.some((last) => last.id === id)).reverse();
+  if (made.error) return <Pending query={made} />;
+  if (!isToday && earlier.length === 0) return null;
+
+  const figuresOf = (check: AccuracyCheck) =>
+    [describePoints(check, display.unit), display.time(check), check.by].filter(Boolean).join(' · ');
+  return (
+    <Section title="Probe accuracy">
+      {standing.map((last) => (
+        <TaskRow
+          key={last.id}
+          testID="accuracy-row"
+          icon={last.passed ? 'thermostat' : 'error-outline'}
+          tone={!last.passed ? 'fail' : isDue(last, day) ? 'caution' : 'good'}
+          title={last.thermometerName}
+          detail={`${describeStanding(last, day, display)}\n${figuresOf(last)}`}
+          onPress={() => setStarting({ typedName: last.typed ? last.thermometerName : undefined })}
+        />
+      ))}
+      {earlier.map((check) => (
+        <TaskRow
+          key={check.id}
+          testID="accuracy-row"
+          icon={check.passed ? 'thermostat' : 'error-outline'}
+          tone={check.passed ? 'good' : 'fail'}
+          title={check.thermometerName}
+          detail={`${checkResultWord(check)} · ${figuresOf(check)}`}
+        />
+      ))}
+      {isToday && (
+        <Button look="outline" icon="thermostat" label="Check accuracy" onPress={() => setStarting({})} />
+      )}
+      {starting && (
+        <CheckAccuracySheet profileId={profile.id} {...starting} onClose={() => setStarting(undefined)} />
+      )}
+    </Section>
+  );
+}

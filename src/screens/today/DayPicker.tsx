@@ -1,0 +1,109 @@
+import { useRef } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { IconButton } from '../../components/IconButton';
+import { AppText } from '../../components/AppText';
+import type { DayRecord } from '../../domain/day/days';
+import { glanceAt } from '../../domain/day/glance';
+import { DAY_MS, type Day } from '../../domain/basics/time';
+import { useDisplay } from '../../hooks/useSettings';
+import { useLayout } from '../../theme/layout';
+import { COLORS, type Color } from '../../theme/tokens';
+
+export const DAYS_IN_STRIP = 7;
+const RING_WIDTH = 2.5;
+/** So that "4 missed" stands clear of its neighbours on the narrowest phone. */
+const NARROWED = { transform: [{ scale: 0.9 }], letterSpacing: -0.2, marginHorizontal: -4 };
+
+function Ring({ share, tone, size }: { share: number; tone: Color; size: number }) {
+  const [middle, radius] = [size / 2, (size - RING_WIDTH) / 2];
+  const around = 2 * Math.PI * radius;
+  const circle = { cx: middle, cy: middle, r: radius, fill: 'none', strokeWidth: RING_WIDTH };
+  return (
+    <Svg width={size} height={size} style={{ position: 'absolute', transform: [{ rotate: '-90deg' }] }}>
+      <Circle {...circle} stroke={COLORS.line} />
+      <Circle {...circle} stroke={COLORS[tone]} strokeDasharray={[share * around, around]} />
+    </Svg>
+  );
+}
+
+function DayButton({ record, chosen, onPress }: { record: DayRecord; chosen: boolean; onPress(): void }) {
+  const display = useDisplay();
+  const { textScale } = useLayout();
+  const { day } = record;
+  const { share, words, wanting } = glanceAt(record);
+  const size = 12 + 22 * textScale;
+  return (
+    <Pressable
+      testID="strip-day"
+      role="radio"
+      aria-checked={chosen}
+      aria-label={[`${display.weekday(day)} ${display.dayAndMonth(day)}`, ...words].join(', ')}
+      onPress={() => onPress()}
+      className={`grow items-center gap-0.5 rounded-row py-1.5 active:bg-raised ${chosen ? 'bg-control' : ''}`}
+      style={{ width: 50 * textScale }}
+    >
+      <AppText kind="caption" tone={chosen ? 'ink' : 'muted'}>
+        {display.weekday(day)}
+      </AppText>
+      <View className="items-center justify-center" style={{ width: size, height: size }}>
+        <Ring share={share} tone={wanting ? 'caution' : 'ink'} size={size} />
+        <AppText kind="label">{new Date(day * DAY_MS).getUTCDate()}</AppText>
+      </View>
+      <AppText kind="caption" tone={wanting ? 'caution' : 'faint'} className="text-center" style={NARROWED}>
+        {words[0] ?? ' '}
+      </AppText>
+    </Pressable>
+  );
+}
+
+interface DayPickerProps {
+  records: DayRecord[];
+  chosen: Day;
+  onChoose(day: Day): void;
+}
+
+export function DayPicker({ records, chosen, onChoose }: DayPickerProps) {
+  const display = useDisplay();
+  const scroller = useRef<ScrollView>(null);
+  const [first, last] = [records[0]!.day, records.at(-1)!.day];
+  return (
+    <View className="-mx-3 -mt-2">
+      <View className="flex-row items-center justify-between">
+        <IconButton
+          icon="chevron-left"
+          label="Week before"
+          onPress={() => onChoose(chosen - DAYS_IN_STRIP)}
+        />
+        <AppText kind="label" tone="muted" className="shrink text-center">
+          {display.dayAndMonth(first)} to {display.day(last)}
+        </AppText>
+        <IconButton
+          icon="chevron-right"
+          label="Week after"
+          onPress={() => onChoose(chosen + DAYS_IN_STRIP)}
+        />
+      </View>
+      {/* It scrolls only when large text leaves no room, and today is at its end. */}
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow"
+        onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+      >
+        <View role="radiogroup" aria-label="Day" className="grow flex-row">
+          {records.map((record) => (
+            <DayButton
+              key={record.day}
+              record={record}
+              chosen={record.day === chosen}
+              onPress={() => onChoose(record.day)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

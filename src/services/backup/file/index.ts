@@ -1,0 +1,80 @@
+import { profilesWithOnlyCopy } from '../../../db/backup/file';
+import { RefusedFileError } from '../../../domain/backup/file/format';
+import { DAY_MS } from '../../../domain/basics/time';
+import type { ChecklistFiles } from '../../../platform/checklistFiles.types';
+import type { ExportFiles } from '../../../platform/exportFiles.types';
+import type { Storage } from '../../../platform/storage';
+import type { Core } from '../../core';
+import { previewFile, type Preview } from './preview';
+import { restoreFile, type Chosen } from './restore';
+import { saveFile } from './save';
+import type { Watch } from './watch';
+
+const AT_RISK_AFTER_DAYS = 14;
+const NOT_NOW_MS = 30 * DAY_MS;
+const NOT_NOW_KEY = 'backupNoticePutOff';
+
+interface BackupFileDevices {
+  files: Pick<ChecklistFiles, 'pick'>;
+  exportFiles: ExportFiles;
+  storage: Storage;
+  /** False where a browser may clear the site's data by itself. */
+  recordsAreKept(): Promise<boolean>;
+}
+
+export function createBackupFile(
+  core: Core,
+  { files, exportFiles, storage, recordsAreKept }: BackupFileDevices,
+) {
+  const reported = <Outcome>(code: string, watch: Watch, work: Promise<Outcome>) =>
+    work.catch((error: unknown) => {
+      if (!watch.signal?.aborted && !(error instanceof RefusedFileError)) core.report(code, error);
+      throw error;
+    });
+
+  return {
+    save: (wanted: Parameters<typeof saveFile>[2], watch: Watch = {}) =>
+      reported('backup_file_not_saved', watch, saveFile(core, exportFiles, wanted, watch)),
+
+    /** Asks for a file and checks all of it. Null when none is chosen. Release it when it is no longer shown. */
+    async choose(watch: Watch = {}) {
+      const offered = await files.pick();
+      if (!offered) return null;
+      function release() {
+        try {
+          offered!.release();
+        } catch (error) {
+          core.report('backup_file_not_released', error);
+        }
+      }
+      try {
+        const file = { size: offered.size() ?? 0, at: offered.bytesAt };
+        const preview = await reported('backup_file_not_read', watch, previewFile(core.db, file, watch));
+        return { ...preview, release };
+      } catch (error) {
+        release();
+        throw error;
+      }
+    },
+
+    restore: (preview: Preview, chosen: Chosen[], watch: Watch = {}) =>
+      reported('backup_file_not_restored', watch, restoreFile(core, preview, chosen, watch)),
+
+    /** Why the only copy of some records is at risk, unless it is not or the notice has been put off. */
+    async risk(): Promise<'age' | 'browser' | null> {
+      const now = core.clock.now().instant;
+      const putOff = await storage.read(NOT_NOW_KEY);
+      // Either way round, so that a clock which was wrong then cannot silence it for years.
+      if (typeof putOff === 'number' && Math.abs(now - putOff) < NOT_NOW_MS) return null;
+      const kept = await recordsAreKept();
+      const before = kept ? now - AT_RISK_AFTER_DAYS * DAY_MS : undefined;
+      if ((await core.db.run((sql) => profilesWithOnlyCopy(sql, before))).length === 0) return null;
+      return kept ? 'age' : 'browser';
+    },
+
+    async putOffNotice() {
+      await storage.write(NOT_NOW_KEY, core.clock.now().instant);
+      core.changes.announce('backup');
+    },
+  };
+}

@@ -1,0 +1,139 @@
+// Reads a whole file without changing anything, and says what restoring each of its profiles would do.
+import { standingReadings, unknownIds } from '../../../db/backup/file';
+import type { Database, Sql } from '../../../db/database';
+import { entriesAfter } from '../../../db/journal/entries';
+import { listProfiles } from '../../../db/profiles/profiles';
+import { editsOf } from '../../../db/profiles/projections';
+import { entryCount, type FileHead } from '../../../domain/backup/file/format';
+import { readHead, unpackFile, type FileBytes } from '../../../domain/backup/file/read';
+import { measurementDeletionEntry } from '../../../domain/cooling/entries';
+import { deletionEntry, type Deletion } from '../../../domain/journal/amendments';
+import { editEntry, type Edit } from '../../../domain/journal/edit';
+import { ofKind, type Entry } from '../../../domain/journal/entry';
+import { limitChanges, type LimitChange } from '../../../domain/journal/limitChanges';
+import { projectProfile } from '../../../domain/journal/project';
+import { apartEntry, lookAlike } from '../../../domain/journal/sameKitchen';
+import type { StoredReading } from '../../../domain/readings/reading';
+import { watched, type Watch } from './watch';
+
+const MOST_DELETIONS_LISTED = 20;
+
+/** What the file has of a profile, and the phone lacks. */
+interface News {
+  readings: number;
+  others: number;
+  /** Among the others. */
+  deletions: number;
+  /** The first of those that strike out a reading which this phone shows. */
+  struckOut: { reading: StoredReading; deletion: Deletion }[];
+}
+
+export interface FiledProfile {
+  ids: string[];
+  name: string;
+  location: string;
+  readings: number;
+  news: News;
+  /** The names of the profiles on this phone that it adds to. If there are several, the file joins them. */
+  addsTo: string[];
+  limitChanges: LimitChange[];
+  /** A profile on this phone that may be the same kitchen, and what saying so would do to its limits. */
+  lookalike?: { id: string; name: string; limitChanges: LimitChange[] };
+}
+
+export interface Preview {
+  file: FileBytes;
+  head: FileHead;
+  profiles: FiledProfile[];
+}
+
+interface Gathered extends Pick<FiledProfile, 'ids' | 'readings' | 'news'> {
+  edits: Edit[];
+  /** The ids of profiles that someone has said are other kitchens. */
+  apartFrom: string[];
+}
+
+async function gather(sql: Sql, entries: Entry[], { news, edits, apartFrom }: Gathered) {
+  apartFrom.push(...ofKind(apartEntry, entries).map(({ other }) => other));
+  edits.push(...ofKind(editEntry, entries));
+  const unknown = await unknownIds(
+    sql,
+    entries.map(({ id }) => id),
+  );
+  const fresh = entries.filter(({ id }) => unknown.has(id));
+  for (const { kind } of fresh) news[kind === 'reading' ? 'readings' : 'others']++;
+
+  const deletions = ofKind(deletionEntry, fresh);
+  news.deletions += deletions.length + ofKind(measurementDeletionEntry, fresh).length;
+  if (deletions.length === 0) return;
+  const readings = await standingReadings(
+    sql,
+    deletions.map(({ about }) => about),
+  );
+  for (const reading of readings.slice(0, MOST_DELETIONS_LISTED - news.struckOut.length))
+    news.struckOut.push({ reading, deletion: deletions.find(({ about }) => about === reading.id)! });
+}
+
+async function profilesHere(sql: Sql) {
+  const profiles = [];
+  for (const listed of await listProfiles(sql)) {
+    const edits = await editsOf(sql, listed.id);
+    const apartFrom = (await entriesAfter(sql, listed.id, apartEntry, Number.MIN_SAFE_INTEGER)).map(
+      ({ other }) => other,
+    );
+    // Projected afresh, since the listed name may carry a suffix of this phone's.
+    profiles.push({ ...listed, edits, apartFrom, profile: projectProfile(listed.id, edits) });
+  }
+  return profiles;
+}
+
+type Here = Awaited<ReturnType<typeof profilesHere>>[number];
+
+function limitChangesIn(targets: Here[], filed: Edit[]) {
+  const edits = [...targets.flatMap((target) => target.edits), ...filed];
+  return targets.flatMap(({ id, profile }) => limitChanges(profile, projectProfile(id, edits)));
+}
+
+export async function previewFile(db: Database, file: FileBytes, watch: Watch): Promise<Preview> {
+  const head = await readHead(file);
+  const gathered = head.profiles.map(({ ids, readings }): Gathered => ({
+    ids,
+    readings,
+    edits: [],
+    apartFrom: [],
+    news: { readings: 0, others: 0, deletions: 0, struckOut: [] },
+  }));
+  for await (const page of watched(unpackFile(file, head), entryCount(head.profiles), watch)) {
+    for (const filed of gathered) {
+      const entries = page.filter(({ profileId }) => filed.ids.includes(profileId));
+      if (entries.length > 0) await db.run((sql) => gather(sql, entries, filed));
+    }
+  }
+
+  const here = await db.run(profilesHere);
+  const overlap = (one: string[], other: string[]) => one.some((id) => other.includes(id));
+  // Two that are both in the file were separate on the phone that saved it.
+  const strangers = here.filter((one) => !one.practice && !gathered.some(({ ids }) => overlap(one.ids, ids)));
+
+  const profiles = gathered.flatMap(({ edits, apartFrom, ...filed }): FiledProfile[] => {
+    const targets = here.filter(({ ids }) => overlap(ids, filed.ids));
+    if (targets.some(({ practice }) => practice)) return [];
+    const { name, location } = projectProfile(filed.ids[0]!, edits);
+    const mayBeSame = (one: Here) =>
+      lookAlike(one.profile, { name, location }) &&
+      !overlap(one.ids, apartFrom) &&
+      !overlap(one.apartFrom, filed.ids);
+    const twin = targets.length > 0 ? undefined : strangers.find(mayBeSame);
+    return [
+      {
+        ...filed,
+        name,
+        location,
+        addsTo: targets.map((target) => target.name),
+        limitChanges: limitChangesIn(targets, edits),
+        lookalike: twin && { id: twin.id, name: twin.name, limitChanges: limitChangesIn([twin], edits) },
+      },
+    ];
+  });
+  return { file, head, profiles };
+}

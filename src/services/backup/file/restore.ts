@@ -1,0 +1,45 @@
+import { markSaved, profilesWithOnlyCopy } from '../../../db/backup/file';
+import { addEntries, lastSeq } from '../../../db/journal/journal';
+import { listProfiles } from '../../../db/profiles/profiles';
+import { entryCount } from '../../../domain/backup/file/format';
+import { unpackFile } from '../../../domain/backup/file/read';
+import type { Core } from '../../core';
+import type { FiledProfile, Preview } from './preview';
+import { watched, type Watch } from './watch';
+
+export interface Chosen {
+  profile: FiledProfile;
+  /** The answer about its lookalike. */
+  sameKitchen?: boolean;
+}
+
+/** One transaction, so that a restore which is stopped, killed or out of space leaves no record half there. */
+export async function restoreFile(core: Core, { file, head }: Preview, chosen: Chosen[], watch: Watch) {
+  const wanted = new Set(chosen.flatMap(({ profile }) => profile.ids));
+  const added = await core.db.transaction(async (tx) => {
+    const unsaved = await profilesWithOnlyCopy(tx);
+    const added = { readings: 0, others: 0 };
+    for await (const page of watched(unpackFile(file, head), entryCount(head.profiles), watch)) {
+      const { readings, others } = await addEntries(
+        tx,
+        page.filter(({ profileId }) => wanted.has(profileId)),
+      );
+      added.readings += readings;
+      added.others += others;
+    }
+    for (const { profile, sameKitchen } of chosen) {
+      if (!profile.lookalike) continue;
+      const [own, other] = [profile.lookalike.id, profile.ids[0]!];
+      if (sameKitchen) await core.journal.joinWithin(tx, own, other);
+      else await core.journal.addWithin(tx, { kind: 'apart', profileId: own, other });
+    }
+    // What came from a file is in a file.
+    for (const { id, ids } of await listProfiles(tx)) {
+      if (ids.some((one) => wanted.has(one)) && !unsaved.some((one) => ids.includes(one)))
+        await markSaved(tx, id, await lastSeq(tx));
+    }
+    return added;
+  });
+  core.changes.announce('profiles', 'record');
+  return added;
+}

@@ -1,0 +1,41 @@
+import {
+  batchesMatching,
+  countFinishedBatches,
+  findBatch,
+  finishedBatches,
+  olderFailedBatches,
+} from '../../db/day/batches';
+import type { Sql } from '../../db/database';
+import type { Batch } from '../../domain/cooling/batch';
+import type { ReadingFilter } from '../../domain/readings/reading';
+import type { Day, Stamp } from '../../domain/basics/time';
+import type { Core } from '../core';
+
+const about = ({ id, start, latest }: Batch) => ({ profileId: start.profileId, about: id, after: latest });
+
+/** Cooling batches, apart from measuring them. */
+export function createBatches({ db, journal, watchClock }: Core) {
+  const read = <Found>(job: (sql: Sql, now: Stamp) => Promise<Found>) =>
+    db.run(async (sql) => job(sql, await watchClock(sql)));
+
+  return {
+    find: (id: string) => read((sql, now) => findBatch(sql, id, now)),
+
+    startedOn: (profileId: string, day: Day) =>
+      read((sql, now) => batchesMatching(sql, { profileId, fromDay: day, toDay: day }, now)),
+
+    finished: (filter: ReadingFilter, most: number) =>
+      read((sql, now) => finishedBatches(sql, filter, now, most)),
+
+    counts: (filter: ReadingFilter) => read((sql, now) => countFinishedBatches(sql, filter, now)),
+
+    olderFails: (profileId: string, most: number) =>
+      read((sql, now) => olderFailedBatches(sql, profileId, now, most)),
+
+    end: (batch: Batch, by: string, reason: string) =>
+      journal.add({ kind: 'batchEnd', ...about(batch), by, reason }),
+
+    deleteMeasurement: (batch: Batch, measurementId: string, by: string, reason?: string) =>
+      journal.add({ kind: 'measurementDeletion', ...about(batch), measurementId, by, reason }),
+  };
+}

@@ -1,0 +1,214 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+
+import { addNote, anAmendment } from '../../../test/support/amendments';
+import { aProfile, aReading } from '../../../test/support/builders';
+import { aBatchStart, anAccuracyPoint } from '../../../test/support/cooling';
+import { createTestCore } from '../../../test/support/core';
+import { at, fridgesAt, TODAY } from '../../../test/support/dayFacts';
+import { createFakeClock } from '../../../test/support/fakeClock';
+import { createRandom } from '../../../test/support/random';
+import { addEntries, pageOfEntries } from '../../db/journal/journal';
+import { insertReading, matching, selectReadings } from '../../db/readings/readings';
+import { saveProfile } from '../../db/profiles/wholeProfiles';
+import { describeAgenda } from '../../domain/day/agenda';
+import { failsOf } from '../../domain/day/fails';
+import type { Entry } from '../../domain/journal/entry';
+import type { Reading } from '../../domain/readings/reading';
+import { DAY_MS, MINUTE_MS } from '../../domain/basics/time';
+import { createDay } from './day';
+
+async function aPhone() {
+  const clock = createFakeClock(at('08:00').instant);
+  const core = await createTestCore(undefined, clock);
+  const returns = new Set<(inFront: boolean) => void>();
+  const day = createDay(core, {
+    subscribe(listener) {
+      returns.add(listener);
+      return () => void returns.delete(listener);
+    },
+  });
+  const receive = (entries: Entry[]) => core.db.transaction((tx) => addEntries(tx, entries));
+  return { core, clock, day, receive, comeBack: () => returns.forEach((listener) => listener(true)) };
+}
+
+async function aKitchen() {
+  const phone = await aPhone();
+  const made = at('12:00', TODAY - 800).instant;
+  const profile = aProfile({ ...fridgesAt('07:00', '12:00'), createdAt: made, updatedAt: made });
+  await phone.core.db.transaction((tx) => saveProfile(tx, profile));
+  return {
+    ...phone,
+    profile,
+    async read(changes: Partial<Reading>) {
+      const reading = aReading(profile, changes);
+      await insertReading(phone.core.sql, reading);
+      return reading;
+    },
+    record: async (day = TODAY) => (await phone.day.days(profile.id, day, day))[0]!,
+    card: async () => describeAgenda(await phone.day.agenda(profile.id)),
+    journal: async () => (await pageOfEntries(phone.core.sql, profile.id, 0, 9999)).map(({ entry }) => entry),
+  };
+}
+
+test('Not in use, No recheck needed and taking back are read back as they were said', async () => {
+  const { day, profile, read, record, card } = await aKitchen();
+  const fail = await read({ ...at('07:00'), value: 9000, note: 'Discarded' });
+  assert.equal(await card(), '1 open fail · Fridges overdue');
+  for (const { id } of profile.items.slice(1)) await day.notInUse(profile.id, id, 'Late shift');
+  await day.noRecheck(fail, 'Late shift');
+  assert.equal(await card(), '');
+  await day.takeBack((await record()).checks[0]!.items[2]!.notInUse, 'Early shift');
+  assert.equal(await card(), 'Fridges overdue');
+});
+
+test('Closed and a sign-off are found by their day, however long before or after it they were said', async () => {
+  const { day, profile, read, record } = await aKitchen();
+  await day.close(profile.id, TODAY + 400, 'Late shift');
+  await day.close(profile.id, TODAY - 400, 'Late shift');
+  await day.signOff(profile.id, await record(TODAY - 400), 'Early shift', 'Refit');
+  for (const { checks } of [await record(TODAY + 400), await record(TODAY - 400)])
+    assert.deepEqual(
+      checks.map(({ state }) => state),
+      ['closed', 'closed'],
+    );
+  const signed = await record(TODAY - 400);
+  assert.deepEqual(
+    [signed.signOffs.map(({ by, comment }) => [by, comment]), signed.changedSinceSignOff],
+    [[['Early shift', 'Refit']], false],
+  );
+  await day.takeBack(signed.closed, 'Late shift');
+  assert.equal((await record(TODAY - 400)).changedSinceSignOff, true);
+
+  await read(at('15:00', TODAY - 1));
+  await assert.rejects(
+    day.close(profile.id, TODAY - 1, 'Late shift'),
+    /with readings cannot be closed afterwards/,
+  );
+});
+
+test('what arrives while the sign-off is being typed is a change since it', async () => {
+  const { day, profile, read, record } = await aKitchen();
+  const shown = await record();
+  await read(at('07:59'));
+  await day.signOff(profile.id, shown, 'Late shift', '');
+  assert.equal((await record()).changedSinceSignOff, true);
+});
+
+test('cooling is on the card, and a batch that fails or a probe check is a change since sign-off', async () => {
+  const { day, clock, profile, receive, record, card } = await aKitchen();
+  const changedBy = async (change: () => unknown) => {
+    await day.signOff(profile.id, await record(), 'Late shift', '');
+    await change();
+    return (await record()).changedSinceSignOff;
+  };
+  await day.close(profile.id, TODAY, 'Late shift');
+  assert.equal(await changedBy(() => receive([aBatchStart(profile.id, clock.now())])), true);
+  assert.equal(await changedBy(() => clock.skip(119 * MINUTE_MS)), false);
+  assert.equal(await card(), '1 cooling');
+  assert.equal(await changedBy(() => clock.skip(2 * MINUTE_MS)), true);
+  assert.equal(await card(), '1 open fail');
+  assert.equal(await changedBy(() => receive([anAccuracyPoint(profile.id, clock.now())])), true);
+});
+
+test('an old fail stays open until it has an action, and a great many are counted only so far', async () => {
+  const { core, day, profile, read, card } = await aKitchen();
+  const old = await read({ ...at('15:00', TODAY - 700), value: 9000 });
+  assert.equal(await card(), '1 open fail · Fridges overdue');
+  await addNote(core.sql, old, 'Discarded');
+  assert.equal(await card(), 'Fridges overdue');
+
+  for (let ago = 2; ago < 120; ago++) await read({ ...at('15:00', TODAY - ago), value: 9000 + ago });
+  assert.equal(await card(), 'Over 99 open fails · Fridges overdue');
+  assert.deepEqual(
+    (await day.olderFails(profile.id, 2)).map(({ latest }) => latest.value),
+    [9002, 9003],
+  );
+});
+
+test('the clock is heard each half minute and on a return from the background, until that is stopped', async () => {
+  const { day, clock, comeBack } = await aPhone();
+  const heard: number[] = [];
+  await clock.advance(10_000);
+  const stop = day.onTick(() => heard.push(clock.monotonic()));
+  await clock.advance(55_000);
+  clock.skip(MINUTE_MS);
+  comeBack();
+  await clock.advance(25_000);
+  stop();
+  comeBack();
+  await clock.advance(MINUTE_MS);
+  assert.deepEqual(heard, [30_000, 60_000, 125_000, 150_000]);
+});
+
+test('the database finds the fails that the rules leave without an action, in any order of arrival', async () => {
+  let found = 0;
+  for (let seed = 0; seed < 12; seed++) {
+    const random = createRandom(seed);
+    const { core, day, profile, read, receive, journal } = await aKitchen();
+    const readings: Reading[] = [];
+    for (let step = 0; step < 120; step++) {
+      // Few times and in no order, as phones with wrong clocks give them.
+      const instant = at('08:00').instant - random.below(12) * (DAY_MS / 4);
+      const earlier = readings.length > 0 && random.pick(readings.slice(-6));
+      if (earlier && random.chance(0.3)) {
+        const fields = random.pick([
+          { kind: 'note', text: 'Moved' },
+          { kind: 'deletion' },
+          { kind: 'noRecheck' },
+        ]);
+        await receive([anAmendment(earlier, { ...fields, instant })]);
+        continue;
+      }
+      const about = earlier && earlier.result === 'F' && random.chance(0.6) && (earlier.about ?? earlier.id);
+      const [value, note] = [random.pick([3000, 9000, 9000]), random.pick([null, null, 'Moved'])];
+      readings.push(await read({ instant, value, note, ...(about && { about }) }));
+    }
+    const { clauses, params } = matching({ profileId: profile.id });
+    const expected = failsOf(await selectReadings(core.sql, clauses, params)).filter(
+      ({ end }) => end === 'noAction',
+    );
+    found += expected.length;
+
+    const other = await aPhone();
+    const entries = await journal();
+    while (entries.length > 0)
+      await other.receive(entries.splice(random.below(entries.length), random.pick([1, 1, 5])));
+    for (const phone of [day, other.day]) {
+      const { openFails, olderFails } = await phone.agenda(profile.id);
+      const older = await phone.olderFails(profile.id, 999);
+      assert.equal(older.length, olderFails, `seed ${seed}`);
+      assert.deepEqual(
+        [...openFails, ...older].flatMap(({ id, end }) => (end === 'noAction' ? id : [])).sort(),
+        expected.map(({ id }) => id).sort(),
+        `seed ${seed}`,
+      );
+    }
+  }
+  assert.ok(found > 100);
+});
+
+test('two phones that each imported the kitchen owe each check once when they are joined', async () => {
+  const [one, other] = [await aKitchen(), await aKitchen()];
+  await one.read(at('07:00'));
+  const { id: itemId, label } = other.profile.items[1]!;
+  await other.read({ ...at('07:01'), itemId, label });
+  await other.day.notInUse(other.profile.id, other.profile.items[2]!.id, 'Late shift');
+  await one.core.journal.join(one.profile.id, other.profile.id);
+  await one.receive(await other.journal());
+  await other.receive(await one.journal());
+  const [here, there] = [await one.record(), await other.record()];
+  assert.deepEqual(
+    here.checks.map(({ state }) => state),
+    ['done', 'later'],
+  );
+  assert.deepEqual(
+    [there.fingerprint, there.checks.map(({ id }) => id)],
+    [here.fingerprint, here.checks.map(({ id }) => id)],
+  );
+});
+
+test('a deleted profile has no agenda', async () => {
+  await assert.rejects((await aPhone()).day.agenda(randomUUID()), /deleted/);
+});

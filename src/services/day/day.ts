@@ -1,0 +1,93 @@
+import { readAgenda, readDays } from '../../db/day/days';
+import { failsOfReadings, needingActionBefore } from '../../db/readings/fails';
+import { ProfileDeletedError } from '../../db/profiles/profiles';
+import { loadProfile } from '../../db/profiles/wholeProfiles';
+import { olderBefore } from '../../domain/day/agenda';
+import { canClose, type DayRecord } from '../../domain/day/days';
+import { failIdOf, type OpenFail } from '../../domain/day/fails';
+import type { Entry } from '../../domain/journal/entry';
+import type { Reading } from '../../domain/readings/reading';
+import type { Day } from '../../domain/basics/time';
+import type { Foreground } from '../../platform/foreground';
+import type { Core } from '../core';
+
+/** Checks open and close on whole and half minutes. */
+const TICK_MS = 30_000;
+
+type Said = Pick<Entry, 'id' | 'profileId'>;
+
+export function createDay({ db, clock, journal, watchClock }: Core, foreground: Foreground) {
+  const days = (profileId: string, fromDay: Day, toDay: Day) =>
+    db.run((sql) => readDays(sql, profileId, fromDay, toDay, clock.now()));
+
+  return {
+    days,
+
+    /** What the kitchen has in hand now. It goes ahead of other work, since a cook waits for it. */
+    agenda: (profileId: string) =>
+      db.runFirst(async (sql) => {
+        const profile = await loadProfile(sql, profileId);
+        if (!profile) throw new ProfileDeletedError();
+        return readAgenda(sql, profile, await watchClock(sql));
+      }),
+
+    /** The newest of the open fails that the agenda only counts. */
+    olderFails: (profileId: string, most: number): Promise<OpenFail[]> =>
+      db.run(async (sql) => {
+        const latest = await needingActionBefore(sql, profileId, olderBefore(clock.now()), most);
+        const fails = await failsOfReadings(sql, latest);
+        return latest.map((reading) => ({ ...fails.get(failIdOf(reading))!, canRecheck: false }));
+      }),
+
+    /** Calls back whenever time alone may have changed what is due. Timers stop in the background. */
+    onTick(listener: () => void): () => void {
+      let cancel = () => {};
+      function wait() {
+        cancel();
+        cancel = clock.after(TICK_MS - (clock.now().instant % TICK_MS), tick);
+      }
+      function tick() {
+        wait();
+        listener();
+      }
+      wait();
+      const unsubscribe = foreground.subscribe(tick);
+      return () => {
+        cancel();
+        unsubscribe();
+      };
+    },
+
+    notInUse: (profileId: string, itemId: string, by: string) =>
+      journal.add({ kind: 'notInUse', profileId, itemId, by }),
+
+    /** Of a fail's latest reading. */
+    noRecheck: ({ id, profileId }: Pick<Reading, 'id' | 'profileId'>, by: string) =>
+      journal.add({ kind: 'noRecheck', profileId, about: id, by }),
+
+    async close(profileId: string, day: Day, by: string) {
+      const [record] = await days(profileId, day, day);
+      if (record!.closed.length > 0) return;
+      if (!canClose(record!, clock.now()))
+        throw new Error('A day with readings cannot be closed afterwards.');
+      await journal.add({ kind: 'closed', profileId, day, by });
+    },
+
+    /** Withdraws a Not in use or a Closed, from each phone that said it. */
+    async takeBack(said: readonly Said[], by: string) {
+      const [first, ...others] = said.map(({ id, profileId }) => ({
+        kind: 'takenBack',
+        profileId,
+        about: id,
+        by,
+      }));
+      if (first) await journal.add(first, ...others);
+    },
+
+    /** Signs the day as it was shown, so that whatever arrived meanwhile counts as a change. */
+    signOff: (profileId: string, { day, fingerprint }: DayRecord, by: string, comment: string) =>
+      journal.add({ kind: 'signOff', profileId, day, by, seen: fingerprint, ...(comment && { comment }) }),
+  };
+}
+
+export type DayService = ReturnType<typeof createDay>;

@@ -1,0 +1,132 @@
+import { createStore } from 'zustand/vanilla';
+
+import { unsettledBatches } from '../../db/day/batches';
+import type { Sql } from '../../db/database';
+import { readDays } from '../../db/day/days';
+import { listProfiles } from '../../db/profiles/profiles';
+import { loadProfile } from '../../db/profiles/wholeProfiles';
+import { contentId } from '../../domain/journal/contentId';
+import {
+  DAYS_AHEAD,
+  hasReminders,
+  planReminders,
+  remindsOfChecks,
+  type Errand,
+  type Outlook,
+} from '../../domain/day/reminders';
+import { dayOf, MINUTE_MS, type DateStyle } from '../../domain/basics/time';
+import type { Foreground } from '../../platform/foreground';
+import type { Notifier, NotifierAccess } from '../../platform/notifier.types';
+import type { Core } from '../core';
+import type { SettingsService } from '../settings';
+
+/** Planning waits for a pause, so that it is never in the way of a cook going from one food to the next. */
+const PAUSE_MS = 3000;
+/** A tablet that is left on moves the week along by itself. */
+const REFRESH_MS = 60 * MINUTE_MS;
+/** iOS drops the fraction of a second, and refuses a time that has then passed. */
+const LEAST_NOTICE_MS = 1500;
+
+interface ReminderParts {
+  notifier: Notifier;
+  foreground: Foreground;
+  dateStyle: DateStyle;
+  settings: SettingsService;
+}
+
+async function allProfiles(sql: Sql) {
+  const profiles = [];
+  for (const { id } of await listProfiles(sql)) profiles.push((await loadProfile(sql, id))!);
+  return profiles;
+}
+
+/** Keeps the system's pending notifications the same as the plan. */
+export function createReminders({ db, clock, changes, report }: Core, parts: ReminderParts) {
+  const { notifier, foreground, dateStyle, settings } = parts;
+  const store = createStore<{ access: NotifierAccess | null; opened: Errand | null }>(() => ({
+    access: null,
+    opened: null,
+  }));
+  /** Null at first: what an earlier run scheduled may be stale, or have been dropped by a forced stop. */
+  let scheduled: Set<string> | null = null;
+  let asked = false;
+  let turn = Promise.resolve();
+  let cancelTimer = () => {};
+
+  async function plan() {
+    const { remindersOff, unit } = settings.store.getState();
+    const now = clock.now();
+    const outlooks: Outlook[] = [];
+    // Every profile, since a batch runs on when its item has left the list.
+    for (const profile of await db.run(allProfiles)) {
+      if (remindersOff.includes(profile.id)) continue;
+      const days = remindsOfChecks(profile)
+        ? await db.run((sql) => readDays(sql, profile.id, dayOf(now), dayOf(now) + DAYS_AHEAD, now))
+        : [];
+      const batches = await db.run((sql) => unsettledBatches(sql, profile.id, now));
+      outlooks.push({ profile, batches, checks: days.flatMap(({ checks }) => checks) });
+    }
+    const reminders = planReminders(outlooks, now, { ...dateStyle, unit });
+    return new Map(reminders.map((reminder) => [contentId(reminder), reminder]));
+  }
+
+  async function apply(mayAsk: boolean) {
+    const planned = await plan();
+    const access = await notifier.access();
+    store.setState({ access });
+    if (access === 'unasked' && planned.size > 0 && mayAsk && !asked) {
+      asked = true;
+      // Not waited for: a browser's question can stay open for ever.
+      notifier.ask().then(() => refresh(), fail);
+    }
+    if (access !== 'granted') planned.clear();
+
+    if (!scheduled) await notifier.cancelAll();
+    scheduled ??= new Set();
+    for (const id of [...scheduled].filter((one) => !planned.has(one))) {
+      await notifier.cancel(id);
+      scheduled.delete(id);
+    }
+    for (const [id, reminder] of planned) {
+      if (scheduled.has(id) || reminder.instant < clock.now().instant + LEAST_NOTICE_MS) continue;
+      await notifier.schedule(id, reminder);
+      scheduled.add(id);
+    }
+  }
+
+  const fail = (error: unknown) => report('reminders_failed', error);
+
+  function refreshAfter(ms: number) {
+    cancelTimer();
+    cancelTimer = clock.after(ms, () => void refresh());
+  }
+
+  function refresh(inFront = true) {
+    refreshAfter(REFRESH_MS);
+    return (turn = turn.then(() => apply(inFront)).catch(fail));
+  }
+
+  return {
+    store,
+    caveat: notifier.caveat,
+    openSettings: notifier.openSettings,
+    profiles: async () => (await db.run(allProfiles)).filter(hasReminders),
+    ask: () => notifier.ask().then(() => refresh()),
+    markOpened: () => store.setState({ opened: null }),
+
+    /** Returns the way to stop. */
+    start(): () => void {
+      const soon = () => refreshAfter(PAUSE_MS);
+      const stops = [
+        notifier.onOpened((opened) => store.setState({ opened })),
+        changes.subscribe((topics) => topics.some((topic) => topic !== 'backup') && soon()),
+        settings.store.subscribe(soon),
+        // Timers stop in the background, so leaving the app cannot wait for the pause.
+        foreground.subscribe((inFront) => void refresh(inFront)),
+        () => cancelTimer(),
+      ];
+      soon();
+      return () => stops.forEach((stop) => stop());
+    },
+  };
+}

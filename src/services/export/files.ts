@@ -1,0 +1,30 @@
+import { pageToFile } from '../../db/readings/exports';
+import { createCsvLines, CSV_START } from '../../domain/export/csv/readings';
+import { accuracyCsv, coolingCsv } from '../../domain/export/csv/series';
+import { csvFileName } from '../../domain/export/fileName';
+import type { Unit } from '../../domain/basics/temperature';
+import type { FileToWrite } from '../../platform/exportFiles.types';
+import type { Snapshot } from './snapshot';
+
+async function* readingsCsv({ profile, pages }: Snapshot, unit: Unit) {
+  const lines = createCsvLines(profile, unit);
+  yield CSV_START;
+  for await (const page of pages(pageToFile)) yield lines(page);
+}
+
+/** One for each kind of record that the snapshot holds. */
+export function csvFiles(snapshot: Snapshot, unit: Unit, madeAt: number): FileToWrite[] {
+  const { profile, counts, batches, accuracyChecks } = snapshot;
+  const kinds = [
+    { of: 'readings', count: counts.total, pieces: readingsCsv(snapshot, unit) },
+    { of: 'cooling', count: batches.length, pieces: [coolingCsv(profile, batches, unit)] },
+    {
+      of: 'probe-checks',
+      count: accuracyChecks.length,
+      pieces: [accuracyCsv(profile, accuracyChecks, unit)],
+    },
+  ];
+  return kinds
+    .filter(({ count }) => count > 0)
+    .map(({ of, pieces }) => ({ name: csvFileName(profile, madeAt, of), mimeType: 'text/csv', pieces }));
+}

@@ -1,0 +1,99 @@
+import { contentsOf, readWeek } from '../../db/readings/exports';
+import { ProfileDeletedError } from '../../db/profiles/profiles';
+import { countReadings } from '../../db/readings/tallies';
+import { loadProfile, saveProfile } from '../../db/profiles/wholeProfiles';
+import type { Display } from '../../domain/basics/time';
+import { resultsMail } from '../../domain/export/mail';
+import type { PrintLayout } from '../../domain/export/print/limits';
+import { withAddress, withTick } from '../../domain/export/recipients';
+import { canPrint, canSend, summarise, type Destination } from '../../domain/export/record';
+import type { DaySpan } from '../../domain/export/weekSheet/week';
+import type { Recipient } from '../../domain/profile/profile';
+import type { ReadingFilter } from '../../domain/readings/reading';
+import type { ExportFiles, Handover } from '../../platform/exportFiles.types';
+import type { Printer } from '../../platform/printer.types';
+import type { Core } from '../core';
+import { csvFiles } from './files';
+import { listEnding, makeList } from './list';
+import { makeSheets, sheetScope } from './weekSheet';
+import { withSnapshot, type Watch } from './snapshot';
+
+interface Delivery {
+  handover: Handover | 'mailFailed';
+  fileNames: string[];
+}
+
+export function createExports(
+  core: Core,
+  { exportFiles, printer }: { exportFiles: ExportFiles; printer: Printer },
+) {
+  const { db, clock } = core;
+
+  const reporting = (code: string, watch: Watch) => (error: unknown) => {
+    if (!watch.signal?.aborted) core.report(code, error);
+    throw error;
+  };
+
+  async function changeRecipients(profileId: string, change: (list: Recipient[]) => Recipient[]) {
+    await db.transaction(async (sql) => {
+      const profile = await loadProfile(sql, profileId);
+      if (!profile) throw new ProfileDeletedError();
+      await saveProfile(sql, {
+        ...profile,
+        recipients: change(profile.recipients),
+        updatedAt: clock.now().instant,
+      });
+    });
+    core.changes.announce('profiles');
+  }
+
+  const contents = (filter: ReadingFilter) => db.run((sql) => contentsOf(sql, filter, clock.now()));
+
+  return {
+    contents,
+
+    /** What can be done with a filter. Its readings mostly settle that, without a walk through years of batches. */
+    async offers(filter: ReadingFilter) {
+      const { total } = await db.run((sql) => countReadings(sql, filter));
+      if (total > 0) return { canSend: true, canPrint: true };
+      const found = await contents(filter);
+      return { canSend: canSend(filter, found), canPrint: canPrint(filter, found) };
+    },
+
+    listEnding: async (filter: ReadingFilter) => listEnding(core, filter, await contents(filter)),
+
+    sheetScope: (filter: ReadingFilter) => sheetScope(core, filter),
+
+    week: (profileId: string, days: DaySpan, printed: DaySpan) =>
+      db.run((sql) => readWeek(sql, profileId, days, printed, clock.now())),
+
+    /** Writes the filter's CSV files and hands them over. A mail is addressed to the ticked recipients. */
+    deliverCsv: (destination: Destination, filter: ReadingFilter, display: Display, watch: Watch = {}) =>
+      withSnapshot(core, filter, watch, async (snapshot): Promise<Delivery> => {
+        if (!canSend(filter, snapshot)) throw new Error('No readings to send.');
+        const files = csvFiles(snapshot, display.unit, clock.now().instant);
+        const fileNames = files.map(({ name }) => name);
+        const written = await exportFiles.write(...files);
+        if (destination !== 'mail') return { fileNames, handover: await written[destination]() };
+
+        const to = snapshot.profile.recipients.filter(({ selected }) => selected).map(({ email }) => email);
+        const message = resultsMail(to, summarise(filter, snapshot, display), fileNames);
+        const handover = await written.mail(message).catch((error: unknown) => {
+          core.report('mail_composer_failed', error);
+          return 'mailFailed' as const;
+        });
+        return { fileNames, handover };
+      }).catch(reporting('csv_export_failed', watch)),
+
+    print: (layout: PrintLayout, filter: ReadingFilter, display: Display, watch: Watch = {}) =>
+      (layout === 'list' ? makeList : makeSheets)(core, filter, display, watch)
+        .then((printout) => printer.print(printout))
+        .catch(reporting('print_failed', watch)),
+
+    tickRecipient: (profileId: string, id: string, selected: boolean) =>
+      changeRecipients(profileId, (list) => withTick(list, id, selected)),
+
+    addRecipient: (profileId: string, typed: string) =>
+      changeRecipients(profileId, (list) => withAddress(list, typed, core.newId())),
+  };
+}

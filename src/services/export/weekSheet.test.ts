@@ -1,0 +1,270 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import * as fc from 'fast-check';
+
+import { aBatchStart, anAccuracyPoint } from '../../../test/support/cooling';
+import { aGroup, at, changing, DISPLAY, fridgesAt, inGroup, TODAY } from '../../../test/support/dayFacts';
+import { openKitchen } from '../../../test/support/handedOver';
+import { gridPieces, rowsUnder, textOf } from '../../../test/support/printed';
+import { weeksOf } from '../../domain/export/weekSheet/week';
+
+process.env.TZ = 'UTC';
+
+const ONLY_TODAY = { fromDay: TODAY, toDay: TODAY };
+
+const cells = (html: string, label: string) =>
+  gridPieces(html)
+    .filter((piece) => piece.label === label)
+    .map(({ day, time = '', text, small, boxed }) =>
+      `${day} ${time}: ${boxed ? `[${text}]` : text} ${small}`.trim(),
+    );
+
+test('up to seven days are one sheet, and more are cut before each Monday', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: -400, max: 30_000 }), fc.nat(60), (fromDay, more) => {
+      const weeks = weeksOf({ fromDay, toDay: fromDay + more });
+      const days = weeks.flatMap((week) =>
+        Array.from({ length: week.toDay - week.fromDay + 1 }, (_, n) => week.fromDay + n),
+      );
+      assert.deepEqual(
+        days,
+        Array.from({ length: more + 1 }, (_, n) => fromDay + n),
+      );
+      assert.equal(weeks.length === 1, more < 7);
+      for (const week of weeks) assert.ok(week.toDay - week.fromDay < 7);
+      for (const week of weeks.slice(1)) assert.equal(new Date(week.fromDay * 86_400_000).getUTCDay(), 1);
+    }),
+    { seed: 73 },
+  );
+});
+
+test('a cell holds each of its readings with time and marks, a miss is a dash, and a check to come is empty', async () => {
+  const kitchen = await openKitchen(fridgesAt('07:00', '12:00', '22:00'));
+  const fail = await kitchen.read('Walk-in', at('07:02'), {
+    value: 5020,
+    note: 'Door closed',
+    source: 'manual',
+  });
+  await kitchen.read('Walk-in', at('07:41'), {
+    value: 3600,
+    about: fail.id,
+    doubts: ['unstable'],
+    userName: 'Fatima',
+  });
+  await kitchen.read('Walk-in', at('09:30'), { value: 3000 });
+  await kitchen.read('Line fridge', at('12:05'), { note: 'Just stocked' });
+  await kitchen.say('notInUse', at('07:05'), { itemId: kitchen.profile.items[2]!.id, by: 'Early shift' });
+
+  const html = await kitchen.print('sheet', { ...ONLY_TODAY, failedOnly: true, userName: 'Nobody' });
+  assert.deepEqual(cells(html, 'Walk-in'), [
+    'Wed 6 Jan 07:00: [5.02] 07:02 ES m #1',
+    'Wed 6 Jan 07:00: 3.6 07:41 Fa rs #1',
+    'Wed 6 Jan 12:00: –',
+  ]);
+  assert.deepEqual(cells(html, 'Line fridge'), ['Wed 6 Jan 07:00: –', 'Wed 6 Jan 12:00: 4.0 12:05 #2']);
+  assert.deepEqual(cells(html, 'Fish fridge'), ['Wed 6 Jan 07:00: n/u 07:05 ES', 'Wed 6 Jan 12:00: –']);
+  assert.deepEqual(rowsUnder('Fails and what was done', html), [
+    [
+      '#1',
+      'Wed 6 Jan 07:02',
+      'Walk-in',
+      'Early shift',
+      '0.00 to 5.00 °C',
+      '5.02 °C',
+      'Door closed · 3.6 °C at 07:41 (recheck passed)',
+    ],
+  ]);
+  assert.deepEqual(
+    rowsUnder('Notes', html).map((row) => [row[0], row.at(-1)]),
+    [['#2', 'Just stocked']],
+  );
+  assert.deepEqual(rowsUnder('Other readings', html), [
+    ['Wed 6 Jan 09:30', 'Walk-in', 'Early shift', '0.0 to 5.0 °C', '3.0 °C', 'Probe', 'Pass'],
+  ]);
+  const text = textOf(html);
+  assert.match(text, /4 readings, 1 failed · 0 of 2 checks done, 2 missed/);
+  for (const meaning of [
+    'm manual',
+    'r recheck',
+    's Stored before stable',
+    '– missed',
+    'Blank: not owed, or still to do',
+    'n/u not in use',
+    'ES Early shift',
+    'Fa Fatima',
+  ])
+    assert.ok(text.includes(meaning), meaning);
+});
+
+test('a recheck outside any check is on its fail’s line, and listed too where that does not tell all of it', async () => {
+  const kitchen = await openKitchen(fridgesAt('07:00'));
+  const { id: about } = await kitchen.read('Walk-in', at('07:02'), { value: 9000 });
+  await kitchen.read('Walk-in', at('10:00'), { value: 7000, about });
+  await kitchen.read('Walk-in', at('11:00'), { value: 3600, about });
+  const other = await kitchen.read('Line fridge', at('07:03'), { value: 9000 });
+  await kitchen.read('Line fridge', at('15:00'), { about: other.id, userName: 'Late shift' });
+  const html = await kitchen.print('sheet', ONLY_TODAY);
+  assert.match(
+    rowsUnder('Fails and what was done', html)[0]!.at(-1)!,
+    /3\.6 °C at 11:00 \(recheck passed\)$/,
+  );
+  assert.deepEqual(
+    rowsUnder('Other readings', html).map((row) => [row[0], row.at(-1)]),
+    [
+      ['Wed 6 Jan 10:00', 'Recheck of #1'],
+      ['Wed 6 Jan 15:00', 'Recheck of #2'],
+    ],
+  );
+});
+
+test('a plain checklist gets a cell a day, and changed limits start a new row', async () => {
+  const kitchen = await openKitchen();
+  await kitchen.read('Whole milk', at('07:00', TODAY - 1));
+  await kitchen.read('Whole milk', at('15:00', TODAY - 1), { value: 4500 });
+  await kitchen.edit(at('06:00'), changing('Whole milk', { high: 4000 }));
+  await kitchen.read('Whole milk', at('07:00'), { value: 4500 });
+  await kitchen.say('closed', at('09:10', TODAY - 1), { day: TODAY - 2 });
+  const html = await kitchen.print('sheet');
+  assert.deepEqual(
+    gridPieces(html).map(({ limits, day, text, small, boxed }) => [limits, day, text || small, boxed]),
+    [
+      ['0.0 to 5.0', 'Mon 4 Jan', 'closed', false],
+      ['0.0 to 5.0', 'Tue 5 Jan', '4.0', false],
+      ['0.0 to 5.0', 'Tue 5 Jan', '4.5', false],
+      ['0.0 to 4.0', 'Mon 4 Jan', 'closed', false],
+      ['0.0 to 4.0', 'Wed 6 Jan', '4.5', true],
+    ],
+  );
+  assert.equal(rowsUnder('Signed off', html)[0]![0], 'Closed (said afterwards by Late shift, 5 Jan 09:10)');
+});
+
+test('a renamed item’s new row says what it was called', async () => {
+  const kitchen = await openKitchen();
+  await kitchen.read('Whole milk', at('07:00', TODAY - 1));
+  await kitchen.edit(at('06:00'), changing('Whole milk', { label: 'Oat milk' }));
+  await kitchen.read('Oat milk', at('07:00'));
+  await kitchen.edit(at('08:00'), changing('Oat milk', { high: 4000 }));
+  await kitchen.read('Oat milk', at('09:00'));
+  assert.deepEqual(textOf(await kitchen.print('sheet')).match(/[^|]*milk\|(was [^|]*)?/g), [
+    'Whole milk|',
+    'Oat milk|was Whole milk',
+    'Oat milk|',
+  ]);
+});
+
+test('the heading counts the fails that still need an action, of readings and of cooling', async () => {
+  const kitchen = await openKitchen();
+  const fail = (time: string, note?: string) =>
+    kitchen.read('Whole milk', at(time), { value: 9000, note: note ?? null });
+  await kitchen.read('Whole milk', at('07:30'), { about: (await fail('07:00')).id });
+  await kitchen.say('noRecheck', at('08:01'), { about: (await fail('08:00', 'Discarded')).id });
+  const settled = await kitchen.print('sheet');
+  assert.doesNotMatch(textOf(settled), /still open/);
+  assert.equal(rowsUnder('Fails and what was done', settled)[1]!.at(-1), 'Discarded · no recheck needed');
+
+  await fail('09:00');
+  await kitchen.add(aBatchStart(kitchen.profile.id, at('10:00')));
+  assert.match(textOf(await kitchen.print('sheet')), / · 2 fails still open · /);
+});
+
+test('a recheck that was typed in or is in doubt says so on a line of its own', async () => {
+  const kitchen = await openKitchen(fridgesAt('07:00'));
+  const fail = async (label: string) => (await kitchen.read(label, at('07:02'), { value: 9000 })).id;
+  await kitchen.read('Walk-in', at('10:00'), { about: await fail('Walk-in'), source: 'manual' });
+  await kitchen.read('Line fridge', at('11:00'), { about: await fail('Line fridge'), doubts: ['unstable'] });
+  const [typed, doubted] = rowsUnder('Other readings', await kitchen.print('sheet', ONLY_TODAY));
+  assert.ok(typed!.includes('Manual'));
+  assert.match(doubted!.at(-1)!, /\[Stored before stable\]$/);
+});
+
+test('a cell leads to its answer, tells users of the same initials apart, and marks a removed item', async () => {
+  const kitchen = await openKitchen(fridgesAt('07:00'));
+  await kitchen.read('Walk-in', at('07:00'), { answer: 'top shelf' });
+  await kitchen.read('Line fridge', at('07:01'), { userName: 'Evening shift' });
+  await kitchen.edit(at('08:55'), changing('Fish fridge', { active: false }));
+  const html = await kitchen.print('sheet', ONLY_TODAY);
+  assert.deepEqual(
+    gridPieces(html).map(({ small }) => small),
+    ['07:00 ES #1', '07:01 ES2', 'rem.'],
+  );
+  assert.equal(rowsUnder('Notes', html)[0]![2], 'Walk-in: top shelf');
+});
+
+test('closing early hides none of that day’s readings', async () => {
+  const kitchen = await openKitchen();
+  await kitchen.read('Whole milk', at('07:00'), { value: 9000 });
+  await kitchen.say('closed', at('09:00'), { day: TODAY });
+  assert.deepEqual(cells(await kitchen.print('sheet'), 'Whole milk'), ['Wed 6 Jan : [9.0] 07:00 #1']);
+});
+
+test('a reading after midnight is in the evening’s cell, and still on a sheet that begins with its own date', async () => {
+  const kitchen = await openKitchen(fridgesAt('23:30'));
+  await kitchen.read('Walk-in', at('00:20'));
+  assert.ok(cells(await kitchen.print('sheet'), 'Walk-in').includes('Tue 5 Jan 23:30: 4.0 00:20'));
+  assert.deepEqual(
+    rowsUnder('Other readings', await kitchen.print('sheet', ONLY_TODAY)).map(([when]) => when),
+    ['Wed 6 Jan 00:20'],
+  );
+});
+
+test('days of nothing but misses print, and days before the profile or after today do not', async () => {
+  const kitchen = await openKitchen(fridgesAt('07:00'));
+  const html = await kitchen.print('sheet', { fromDay: TODAY - 400, toDay: TODAY + 400 });
+  assert.match(
+    textOf(html),
+    /4 Jan 2027 to 6 Jan 2027 · 0 readings, 0 failed · 0 of 3 checks done, 3 missed.*Page 1 of 1/,
+  );
+  await assert.rejects(kitchen.print('sheet', { toDay: TODAY - 3 }), /Nothing was recorded or owed/);
+});
+
+test('a reading dated by a wrong clock gets its own sheet, with no empty ones between', async () => {
+  const kitchen = await openKitchen();
+  for (const day of [TODAY - 700, TODAY, TODAY + 365]) await kitchen.read('Whole milk', at('07:00', day));
+  const html = await kitchen.print('sheet');
+  assert.deepEqual([gridPieces(html).length, html.match(/<section>/g)!.length], [3, 3]);
+});
+
+test('users’ text stays text, and no bare F stands by a temperature', async () => {
+  const typed = '<i>&amp;';
+  const items = [...inGroup(typed, [typed]), ...inGroup(`${typed}2`, ['Soup'])];
+  const kitchen = await openKitchen({
+    name: typed,
+    location: typed,
+    items,
+    groups: [aGroup(typed, ['07:00'])],
+  });
+  const profileId = kitchen.profile.id;
+  const texts = { userName: typed, note: typed };
+  await kitchen.read(typed, at('07:00'), { ...texts, value: 9000 });
+  await kitchen.read(typed, at('07:01'), { ...texts, answer: typed, userName: 'F' });
+  await kitchen.read('Soup', at('08:00'), { ...texts, value: 9000 });
+  const { id } = await kitchen.read('Soup', at('09:00'), { ...texts, value: 9000 });
+  await kitchen.read('Soup', at('10:00'), { ...texts, value: 9000, answer: typed });
+  await kitchen.say('deletion', at('10:00'), { about: id, by: typed, reason: typed });
+  await kitchen.say('signOff', at('11:00'), { day: TODAY, by: typed, comment: typed, seen: '' });
+  await kitchen.add(
+    aBatchStart(profileId, { label: typed, by: typed, note: typed }),
+    anAccuracyPoint(profileId, { thermometerName: typed, by: typed, note: typed }),
+  );
+  for (const layout of ['list', 'sheet'] as const)
+    assert.doesNotMatch(await kitchen.print(layout), /<i|&amp/i);
+
+  const html = await kitchen.print('sheet', {}, { ...DISPLAY, unit: 'F' });
+  assert.doesNotMatch(
+    gridPieces(html)
+      .map(({ text, small }) => `${text} ${small}`)
+      .join(' '),
+    /\bF\b/,
+  );
+  assert.doesNotMatch(textOf(html), /°F\|F\|/);
+});
+
+test('a stopped print goes no further and is not reported', async () => {
+  const { exports, core, profile } = await openKitchen(fridgesAt('07:00'));
+  await assert.rejects(
+    exports.print('sheet', { profileId: profile.id }, DISPLAY, { signal: AbortSignal.abort() }),
+    /stopped/,
+  );
+  assert.deepEqual(core.reports, []);
+});
