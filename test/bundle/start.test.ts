@@ -106,7 +106,7 @@ for (const platform of ['android', 'ios']) {
     await press(/^Fridges, /);
     await see(/Stable/);
     await press(/^Store Reading/);
-    await press(/^Skip$/);
+    await press(/^Skip note$/);
     await see(/Pass/);
     assert.deepEqual(records.prepare('SELECT result FROM readings').pluck().all(), ['P']);
   });

@@ -75,7 +75,7 @@ test('acceptance 11: a reading stored in airplane mode is local, and is synced o
   await chooseUser();
   await chooseItem('Whole milk');
   await enterManually('3');
-  await tap('Skip');
+  await tap('Skip note');
   await tap('OK');
   await tap('View Readings');
   await tap(/^Whole milk, Pass/);

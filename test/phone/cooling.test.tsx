@@ -22,7 +22,7 @@ test('a batch fails at its deadline while Measure is open, and is open until an 
   await chooseUser();
   await chooseItem('Cooling');
   await enterManually('60');
-  await tap('Skip');
+  await tap('Skip note');
   await tap('OK');
   expect(screen.getByTestId('to-do-row')).toHaveTextContent(/by 14:01.*(2 h|1 h 59 min)$/);
 

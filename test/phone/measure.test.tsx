@@ -50,7 +50,7 @@ test('acceptance 4: 4.0 °C is confirmed as P, and its row is in the normal colo
   await measureMilk(4);
   expect(byId('stability')).toHaveTextContent('Stable');
   await tap('Store Reading');
-  await tap('Skip');
+  await tap('Skip note');
   expect(byId('confirmation')).toHaveTextContent(/Whole milk4\.0 °CP/);
   await tap('OK');
   expect(byId('item-picker')).toHaveTextContent(/Item 2 of 3Sliced ham/);
@@ -83,7 +83,7 @@ test('acceptance 7: with no probe Store is disabled, and a manual 3 is saved as 
   expect(byId('probe-status')).toHaveTextContent(/Not paired/);
   expect(button('Store Reading')).toBeDisabled();
   await enterManually('3');
-  await tap('Skip');
+  await tap('Skip note');
   expect(stored()).toEqual([{ value: 3000, result: 'P', source: 'manual', note: null }]);
 });
 
@@ -171,7 +171,7 @@ test('a failed write says Not saved, and Retry stores the reading', async () => 
   expect(screen.getByText('Not saved')).toBeOnTheScreen();
   records.sql.raw.pragma('query_only = OFF');
   await tap('Retry');
-  await tap('Skip');
+  await tap('Skip note');
   expect(stored()).toHaveLength(1);
 });
 

@@ -70,7 +70,7 @@ test('a typed value, the user and the place outlast a join of the open profile t
   await elapse(500);
   await elapse(500);
   expect(byId('manual-value')).toHaveDisplayValue('3.5');
-  for (const step of ['Store Reading', 'Skip', 'OK']) await tap(step);
+  for (const step of ['Store Reading', 'Skip note', 'OK']) await tap(step);
   expect(await pageOfReadings(records.sql, { profileId: older.id }, 9)).toMatchObject([
     { label: 'Whole milk', value: 3500, userName: 'Early shift' },
   ]);

@@ -99,7 +99,7 @@ test('a value typed before the name lapsed is stored without typing it again', a
   await tap('Choose a user');
   await tap('Late shift');
   await tap('Store Reading');
-  await tap('Skip');
+  await tap('Skip note');
   expect(await stored()).toMatchObject([{ value: 3500, userName: 'Late shift' }]);
 });
 
@@ -118,7 +118,7 @@ test('a probe that sends too seldom to be Stable says so, and what to do', async
 test('No recheck needed stands beside OK once there is an action, and closes the fail', async () => {
   await atMilk();
   await enterManually('9');
-  await tap('Skip');
+  await tap('Skip note');
   await tap('Skip anyway');
   expect(hasButton('No recheck needed')).toBe(false);
   await tap('OK');
@@ -135,7 +135,7 @@ test('the box tells how much of a round is measured, and one tap goes to what is
   await chooseUser();
   await chooseItem('Potato salad');
   await enterManually('3');
-  await tap('Skip');
+  await tap('Skip note');
   await tap('OK');
   expect(byId('item-picker')).toHaveTextContent(/^1 of 3 measured/);
   await tap(/^Round, 1 of 3 measured/);
@@ -162,11 +162,11 @@ test('a question offers its recent answers, and one of them takes one tap', asyn
   await chooseItem('Delivery');
   await enterManually('3');
   fireEvent.changeText(byId('ask-value'), 'Dairy');
-  for (const step of ['Continue', 'Skip', 'OK']) await tap(step);
+  for (const step of ['Continue', 'Skip note', 'OK']) await tap(step);
   await chooseItem('Delivery');
   await enterManually('2');
   await tap('Dairy');
-  await tap('Skip');
+  await tap('Skip note');
   expect(byId('confirmation')).toHaveTextContent(/Delivery: Dairy2\.0 °C/);
   expect(await stored()).toMatchObject([{ answer: 'Dairy' }, { answer: 'Dairy' }]);
 });

@@ -46,7 +46,7 @@ test('a tap on the reminder that started the app opens its check, and doing the 
   expect(screen.getByTestId('item-picker')).toHaveTextContent(/Fridges.*Walk-in/);
   await chooseUser();
   await enterManually('3');
-  await tap('Skip');
+  await tap('Skip note');
   await elapse(4000);
   expect([pending().length, pending()[0]!.trigger.date > SOON]).toEqual([7, true]);
 
@@ -73,7 +73,7 @@ test('a tap waits for the reading under way, and then opens its batch', async ()
   act(() => notifications.tap(cooling[0]!));
   await elapse(1000);
   expect(screen.getByTestId('item-picker', { includeHiddenElements: true })).toHaveTextContent(/Walk-in/);
-  await tap('Skip');
+  await tap('Skip note');
   await elapse(4000);
   expect(screen.getByTestId('item-picker')).toHaveTextContent(/chicken stock/);
 });

@@ -60,7 +60,7 @@ export function NoteSheet({ draft, recovered, askedAgain }: StepProps<'note'>) {
                 <Button
                   large
                   look={typed || failed ? 'outline' : 'main'}
-                  label={askedAgain ? 'Skip anyway' : 'Skip'}
+                  label={askedAgain ? 'Skip anyway' : 'Skip note'}
                   onPress={capture.skip}
                 />
                 {typed && (
