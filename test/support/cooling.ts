@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { AccuracyPoint } from '../../src/domain/accuracy/check';
+import type { AccuracyPoint } from '../../src/domain/accuracy/accuracyTest';
 import type { BatchStart } from '../../src/domain/cooling/entries';
 import type { Entry } from '../../src/domain/journal/entry';
 import type { Cooling, FoodItem } from '../../src/domain/profile/profile';

@@ -1,10 +1,10 @@
 import {
   accuracyEntry,
-  checksOf,
+  testsOf,
   lastOfEach,
-  type AccuracyCheck,
+  type AccuracyTest,
   type AccuracyPoint,
-} from '../../domain/accuracy/check';
+} from '../../domain/accuracy/accuracyTest';
 import { DAY_MS, type Day } from '../../domain/basics/time';
 import type { Sql, SqlValue } from '../database';
 import { entriesAbout, entriesBetween, newestEntries, selectEntries } from '../journal/entries';
@@ -21,44 +21,42 @@ async function withBoiling(sql: Sql, points: readonly AccuracyPoint[]) {
   const iced = points.filter(({ about }) => about === undefined);
   if (iced.length === 0) return [];
   const ids = iced.map(({ id }) => id);
-  return checksOf([...iced, ...(await entriesAbout(sql, accuracyEntry, ids))]);
+  return testsOf([...iced, ...(await entriesAbout(sql, accuracyEntry, ids))]);
 }
 
 /** By the day on which each began, both ends included. Oldest first. */
-export const accuracyChecksBetween = async (
+export const accuracyTestsBetween = async (
   sql: Sql,
   profileId: string,
   fromDay: Day = -EVERY_DAY,
   toDay: Day = EVERY_DAY,
 ) => withBoiling(sql, await entriesBetween(sql, profileId, accuracyEntry, fromDay, toDay));
 
-async function lastWhere(sql: Sql, condition: string, param: SqlValue): Promise<AccuracyCheck | undefined> {
+async function lastWhere(sql: Sql, condition: string, param: SqlValue): Promise<AccuracyTest | undefined> {
   const rest = `kind = 'accuracy' AND ${condition} ORDER BY instant DESC LIMIT ${NEWEST_OF_ONE}`;
   return (await withBoiling(sql, await selectEntries(sql, accuracyEntry, rest, [param]))).at(-1);
 }
 
 /**
- * A probe's last check, in whichever of this phone's profiles it was made. Manual entry names no thermometer,
- * so with a null it is the profile's last typed check.
+ * A probe's last test, in whichever of this phone's profiles it was made. Manual entry names no thermometer,
+ * so with a null it is the profile's last typed test.
  */
-export const lastAccuracyCheck = (sql: Sql, profileId: string, probeId: string | null) =>
+export const lastAccuracyTest = (sql: Sql, profileId: string, probeId: string | null) =>
   probeId === null
     ? lastWhere(sql, `body ->> 'source' = 'manual' AND profile = ${profileKey()}`, profileId)
     : lastWhere(sql, `body ->> 'thermometerId' = ?`, probeId);
 
 export const failedAccuracy = async (sql: Sql, profileId: string, probeId: string | null) =>
-  (await lastAccuracyCheck(sql, profileId, probeId))?.passed === false;
+  (await lastAccuracyTest(sql, profileId, probeId))?.passed === false;
 
-/** The last check of each thermometer that the profile has in use, the most recent first. */
-export async function lastAccuracyChecks(sql: Sql, profileId: string, now: number): Promise<AccuracyCheck[]> {
-  const checks = lastOfEach(
+/** The last test of each thermometer that the profile has in use, the most recent first. */
+export async function lastAccuracyTests(sql: Sql, profileId: string, now: number): Promise<AccuracyTest[]> {
+  const tests = lastOfEach(
     await withBoiling(sql, await newestEntries(sql, profileId, accuracyEntry, NEWEST_OF_ALL)),
   );
-  const inUse = checks.filter(
-    ({ instant }) => Math.min(now, checks[0]!.instant) - instant < RETIRED_AFTER_MS,
-  );
-  const last: AccuracyCheck[] = [];
-  for (const check of inUse)
-    last.push((!check.typed && (await lastAccuracyCheck(sql, profileId, check.thermometerId))) || check);
+  const inUse = tests.filter(({ instant }) => Math.min(now, tests[0]!.instant) - instant < RETIRED_AFTER_MS);
+  const last: AccuracyTest[] = [];
+  for (const test of inUse)
+    last.push((!test.typed && (await lastAccuracyTest(sql, profileId, test.thermometerId))) || test);
   return last;
 }

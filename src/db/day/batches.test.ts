@@ -5,12 +5,12 @@ import { test } from 'node:test';
 import { aProfile, NOON } from '../../../test/support/builders';
 import { aBatchStart, aboutBatch, anAccuracyPoint } from '../../../test/support/cooling';
 import { openSql } from '../../../test/support/sqlite';
-import { typedThermometer } from '../../domain/accuracy/check';
+import { typedThermometer } from '../../domain/accuracy/accuracyTest';
 import type { BatchStart } from '../../domain/cooling/entries';
 import type { Entry } from '../../domain/journal/entry';
 import type { ReadingFilter } from '../../domain/readings/reading';
 import { DAY_MS, dayOf, MINUTE_MS } from '../../domain/basics/time';
-import { accuracyChecksBetween, failedAccuracy, lastAccuracyChecks } from './accuracy';
+import { accuracyTestsBetween, failedAccuracy, lastAccuracyTests } from './accuracy';
 import {
   batchesMatching,
   countFinishedBatches,
@@ -143,11 +143,11 @@ test('a probe that failed is in doubt in every profile, until a check of it pass
   await add(anAccuracyPoint(otherId, { instant: NOON + 3 }));
   assert.equal(await inDoubt(), false);
   assert.deepEqual(
-    (await lastAccuracyChecks(sql, id, NOON)).map(({ passed }) => passed),
+    (await lastAccuracyTests(sql, id, NOON)).map(({ passed }) => passed),
     [true, true],
   );
   assert.deepEqual(
-    (await accuracyChecksBetween(sql, id)).map(({ passed }) => passed),
+    (await accuracyTestsBetween(sql, id)).map(({ passed }) => passed),
     [false, true],
   );
 });
@@ -164,7 +164,7 @@ test('typed values are in doubt after a typed check fails, and a replaced thermo
   await add(typed('Blue dial', NOON, 0));
   assert.equal(await failedAccuracy(sql, id, null), false);
   assert.deepEqual(
-    (await lastAccuracyChecks(sql, id, NOON)).map((one) => one.thermometerName),
+    (await lastAccuracyTests(sql, id, NOON)).map((one) => one.thermometerName),
     ['Blue dial'],
   );
 });

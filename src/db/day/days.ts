@@ -6,7 +6,7 @@ import type { EntryKind } from '../../domain/journal/entry';
 import type { Profile } from '../../domain/profile/profile';
 import type { StoredReading } from '../../domain/readings/reading';
 import { dayOf, type Day, type Stamp } from '../../domain/basics/time';
-import { accuracyChecksBetween, lastAccuracyChecks } from './accuracy';
+import { accuracyTestsBetween, lastAccuracyTests } from './accuracy';
 import { batchesMatching, countOlderFailedBatches, unsettledBatches } from './batches';
 import type { Sql } from '../database';
 import { entriesAbout, entriesBetween, instantsOf, selectEntries } from '../journal/entries';
@@ -55,14 +55,14 @@ async function factsBetween(
 
 async function othersBetween(sql: Sql, profileId: string, fromDay: Day, toDay: Day, now: Stamp) {
   const batches = await batchesMatching(sql, { profileId, fromDay, toDay }, now);
-  const probeChecks = await accuracyChecksBetween(sql, profileId, fromDay, toDay);
+  const accuracyTests = await accuracyTestsBetween(sql, profileId, fromDay, toDay);
   const on = (day: Day, entries: { id: string }[]) => entries.map(({ id }) => ({ id, day }));
   return [
     // A batch can fail with no new entry, so one that has failed is listed once more.
     ...batches.flatMap((batch) =>
       on(dayOf(batch.start), [batch.start, ...batch.entries, ...(isFail(batch) ? [batch] : [])]),
     ),
-    ...probeChecks.flatMap((check) => on(dayOf(check), check.points)),
+    ...accuracyTests.flatMap((check) => on(dayOf(check), check.points)),
   ];
 }
 
@@ -94,6 +94,6 @@ export async function readAgenda(sql: Sql, profile: Profile, now: Stamp): Promis
   const olderFails =
     (await countNeedingActionBefore(sql, profile.id, olderBefore(now), MOST_OLDER_FAILS + 1)) +
     (await countOlderFailedBatches(sql, profile.id, now, MOST_OLDER_FAILS + 1));
-  const accuracy = await lastAccuracyChecks(sql, profile.id, now.instant);
+  const accuracy = await lastAccuracyTests(sql, profile.id, now.instant);
   return agendaOf(profile, facts, olderFails, now, { batches, accuracy });
 }

@@ -5,7 +5,7 @@ import { readingsOf, type DaySpan, type Week } from '../../domain/export/weekShe
 import type { ReadingCursor, ReadingFilter } from '../../domain/readings/reading';
 import type { ListedReading } from '../../domain/readings/rowWords';
 import { dayOf, type Day, type Stamp } from '../../domain/basics/time';
-import { accuracyChecksBetween } from '../day/accuracy';
+import { accuracyTestsBetween } from '../day/accuracy';
 import { batchesMatching } from '../day/batches';
 import type { Sql } from '../database';
 import { readDays } from '../day/days';
@@ -34,9 +34,7 @@ export const contentsOf = async (sql: Sql, filter: ReadingFilter, now: Stamp): P
   profile: await exportedProfile(sql, filter.profileId),
   counts: await countReadings(sql, filter),
   batches: (await batchesMatching(sql, filter, now)).reverse(),
-  accuracyChecks: (
-    await accuracyChecksBetween(sql, filter.profileId, filter.fromDay, filter.toDay)
-  ).reverse(),
+  accuracyTests: (await accuracyTestsBetween(sql, filter.profileId, filter.fromDay, filter.toDay)).reverse(),
 });
 
 /** `last` is missing when the page is empty. */
@@ -131,6 +129,6 @@ export async function readWeek(
     fails: await failsOfReadings(sql, readingsOf({ days, strays })),
     deleted: (await deletedReadings(sql, { profileId, ...span })).reverse(),
     batches: await batchesMatching(sql, { profileId, ...span }, now),
-    accuracyChecks: await accuracyChecksBetween(sql, profileId, fromDay, toDay),
+    accuracyTests: await accuracyTestsBetween(sql, profileId, fromDay, toDay),
   };
 }

@@ -1,9 +1,9 @@
-// What the cook settles before a check: which thermometer, and whether to boil water too.
+// What the cook settles before a test: which thermometer, and whether to boil water too.
 import { MOST_CHARACTERS } from '../basics/fields';
 import { toGrid, toTypedDegrees, unitSign, type MilliC, type Unit } from '../basics/temperature';
 import { characterCount, tidy } from '../basics/text';
 import { parseTypedNumber } from '../basics/typedNumber';
-import { BOILING_AT_SEA_LEVEL, type AccuracyCheck } from './check';
+import { BOILING_AT_SEA_LEVEL, type AccuracyTest } from './accuracyTest';
 
 /** From about 6,000 m up, to the shore of the Dead Sea. */
 const BOILING = { lowest: 80_000, highest: 105_000 };
@@ -22,12 +22,12 @@ interface PlanForm {
 }
 
 /** The boiling point is the one that this kitchen last used. A fail there is not cleared in ice by default. */
-export function firstPlan(lastChecks: readonly AccuracyCheck[], unit: Unit, typedName?: string): PlanForm {
-  const boiling = lastChecks.flatMap(({ points }) => points.slice(1))[0]?.expected ?? BOILING_AT_SEA_LEVEL;
+export function firstPlan(lastTests: readonly AccuracyTest[], unit: Unit, typedName?: string): PlanForm {
+  const boiling = lastTests.flatMap(({ points }) => points.slice(1))[0]?.expected ?? BOILING_AT_SEA_LEVEL;
   return {
     typed: typedName !== undefined,
     name: typedName ?? '',
-    boils: lastChecks.some(({ passed, points }) => !passed && points.length > 1),
+    boils: lastTests.some(({ passed, points }) => !passed && points.length > 1),
     boilingAt: String(toTypedDegrees(boiling, unit)),
   };
 }

@@ -8,14 +8,14 @@ import {
   ICED_WATER,
   isDue,
   limitsAround,
-  type AccuracyCheck,
+  type AccuracyTest,
   type AccuracyPoint,
-} from './check';
+} from './accuracyTest';
 
 export const waterName = ({ expected }: Pick<AccuracyPoint, 'expected'>) =>
   expected === ICED_WATER ? 'Iced water' : 'Boiling water';
 
-export const checkResultWord = ({ passed }: AccuracyCheck) => (passed ? 'Passed' : 'Failed');
+export const testResultWord = ({ passed }: AccuracyTest) => (passed ? 'Passed' : 'Failed');
 
 /** "Iced water: 0.2 °C", "Boiling water at 95.0 °C: 94.6 °C" */
 function describePoint(point: AccuracyPoint, unit: Unit): string {
@@ -25,11 +25,11 @@ function describePoint(point: AccuracyPoint, unit: Unit): string {
   return `${water}: ${formatAgainst(value, limitsAround(expected), unit)}${isSettled(point) ? '' : ', not stable'}`;
 }
 
-export const describePoints = ({ points }: AccuracyCheck, unit: Unit) =>
+export const describePoints = ({ points }: AccuracyTest, unit: Unit) =>
   points.map((point) => describePoint(point, unit)).join(' · ');
 
 /** "Passed on 4 Jan 2027 · due 11 Jan 2027" */
-export function describeStanding(last: AccuracyCheck, today: Day, display: Display): string {
+export function describeStanding(last: AccuracyTest, today: Day, display: Display): string {
   const due = isDue(last, today) ? 'due now' : `due ${display.day(dueDay(last))}`;
-  return `${checkResultWord(last)} on ${display.date(last)} · ${due}`;
+  return `${testResultWord(last)} on ${display.date(last)} · ${due}`;
 }

@@ -36,13 +36,13 @@ interface BatchNote extends Stamp {
   after?: number;
 }
 
-type Outcome =
+type BatchState =
   | { state: 'running'; next: Stage }
   | { state: 'passed' }
   | { state: 'failed'; failure: BatchFailure }
   | { state: 'ended'; end: BatchNote };
 
-export type Batch = Outcome & {
+export type Batch = BatchState & {
   id: string;
   start: BatchStart;
   /** All that are about the start. */
@@ -136,13 +136,13 @@ function firstMiss(stages: Stage[], measurements: BatchMeasurement[], now: numbe
     .sort((a, b) => a.at.instant - b.at.instant)[0];
 }
 
-function outcomeOf(
+function stateOf(
   stages: Stage[],
   now: Stamp,
   behind: number,
   failure?: BatchFailure,
   end?: BatchNote,
-): Outcome {
+): BatchState {
   if (end && !(failure && failure.at.instant <= sortTimeOf(end))) return { state: 'ended', end };
   if (failure) return { state: 'failed', failure };
   const next = stages.find(({ proof }) => !proof);
@@ -189,7 +189,7 @@ export function batchOf(start: BatchStart, entries: readonly Entry[], now: Stamp
     start.value < coolestStart(start.cooling) && !cancelled
       ? { cause: 'startedCool', at: minutesAfter(start, 0) }
       : firstMiss(stages, measurements, latest);
-  const outcome = outcomeOf(stages, now, behind, failure, end);
+  const outcome = stateOf(stages, now, behind, failure, end);
 
   const said: BatchNote[] = [
     ...notes,

@@ -1,5 +1,5 @@
 // What a kitchen has in hand at one moment: the source of To do, the item box and a profile's card.
-import type { AccuracyCheck } from '../accuracy/check';
+import type { AccuracyTest } from '../accuracy/accuracyTest';
 import { isOpenFail, isRunning, type Batch } from '../cooling/batch';
 import { DAY_MS, dayOf, wallClockMs, type DateStyle, type Display, type Stamp } from '../basics/time';
 import type { FoodItem, Profile } from '../profile/profile';
@@ -15,7 +15,7 @@ interface OtherWork {
   /** Those that are running, the nearest deadline first, and then the open fails of the last 24 hours. */
   batches: Batch[];
   /** Each thermometer's last check. */
-  accuracy: AccuracyCheck[];
+  accuracy: AccuracyTest[];
 }
 
 export interface Agenda extends OtherWork {

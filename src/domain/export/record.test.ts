@@ -13,7 +13,7 @@ test('a summary names the filter, and writes all its counts alike', () => {
       profile,
       counts: { total: 39_959, failed: 1738, deleted: 2100, deletedFailed: 1050 },
       batches: [],
-      accuracyChecks: [],
+      accuracyTests: [],
     },
     createDateStyle('en-GB', true),
   );

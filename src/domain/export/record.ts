@@ -1,4 +1,4 @@
-import type { AccuracyCheck } from '../accuracy/check';
+import type { AccuracyTest } from '../accuracy/accuracyTest';
 import { isFail, type Batch } from '../cooling/batch';
 import { describeBatchCounts } from '../cooling/words';
 import { counted, isolated } from '../basics/text';
@@ -22,7 +22,7 @@ export interface RecordContents {
   /** Newest first, as the readings are. */
   batches: Batch[];
   /** Those of the filter's dates, whatever else it says: they vouch for every reading then. Newest first. */
-  accuracyChecks: AccuracyCheck[];
+  accuracyTests: AccuracyTest[];
 }
 
 /** The profile's name wherever a record leaves the app, so that practice or a part can never pass for the whole. */
@@ -35,9 +35,9 @@ export const warningsOf = ({ practice, restoring }: RecordHeading) => [
 ];
 
 /** A probe check alone is no answer to a filter by user, item or result. */
-export const canSend = (filter: ReadingFilter, { counts, batches, accuracyChecks }: RecordContents) =>
+export const canSend = (filter: ReadingFilter, { counts, batches, accuracyTests }: RecordContents) =>
   counts.total + batches.length > 0 ||
-  (accuracyChecks.length > 0 && filter.userName === undefined && !filter.itemId && !filter.failedOnly);
+  (accuracyTests.length > 0 && filter.userName === undefined && !filter.itemId && !filter.failedOnly);
 
 export const canList = (filter: ReadingFilter, contents: RecordContents) =>
   canSend(filter, contents) || contents.counts.deleted > 0;
@@ -61,18 +61,18 @@ export const tallyOfBatches = (batches: readonly Batch[]) =>
   describeBatchCounts({ total: batches.length, failed: batches.filter(isFail).length });
 
 export function summarise(filter: ReadingFilter, contents: RecordContents, dates: DateStyle): RecordSummary {
-  const { profile, counts, batches, accuracyChecks } = contents;
+  const { profile, counts, batches, accuracyTests } = contents;
   const scope = [
     describeDates(filter, dates),
     isolated(describeUser(filter)),
     filter.itemId && isolated(describeItem(filter, profile)),
     filter.failedOnly && 'Failed only',
   ];
-  const inaccurate = accuracyChecks.filter(({ passed }) => !passed).length;
+  const inaccurate = accuracyTests.filter(({ passed }) => !passed).length;
   const tallies = [
     describeCounts(counts),
     tallyOfBatches(batches),
-    accuracyChecks.length > 0 && `${counted(accuracyChecks.length, 'probe check')}, ${inaccurate} failed`,
+    accuracyTests.length > 0 && `${counted(accuracyTests.length, 'probe check')}, ${inaccurate} failed`,
   ];
   return {
     title: recordTitle(profile),

@@ -1,6 +1,6 @@
 import type { Scope } from '../scope';
 import { BATTERY, watchBattery } from './battery';
-import { SENSOR_ERROR, viewOf, type ConnectingDriver, type Measurement } from './driver';
+import { SENSOR_ERROR, viewOf, type ConnectingDriver, type Decoded } from './driver';
 
 const uuid = (lastByte: string) => `45544942-4c55-4554-4845-524db87ad7${lastByte}`;
 
@@ -22,7 +22,7 @@ const ECHO_MS = 1000;
 
 export const encodeCode = (code: number) => Uint8Array.of(code, 0);
 
-export function decodeSensor(bytes: Uint8Array): Measurement | null {
+export function decodeSensor(bytes: Uint8Array): Decoded | null {
   if (bytes.length !== 4) return null;
   const celsius = viewOf(bytes).getFloat32(0, true);
   return Number.isFinite(celsius) ? { kind: 'temperature', celsius } : SENSOR_ERROR;
@@ -104,10 +104,10 @@ export const bluetherm: ConnectingDriver = {
     }
 
     await sensor.subscribe((bytes) => {
-      const measurement = measuring?.open && decodeSensor(bytes);
-      if (!measurement) return;
+      const decoded = measuring?.open && decodeSensor(bytes);
+      if (!decoded) return;
       polling?.noteReading();
-      emit(measurement);
+      emit(decoded);
     });
     await control.subscribe((bytes) => {
       const notice = decodeNotice(bytes);

@@ -1,4 +1,4 @@
-import { companyOf, SENSOR_ERROR, viewOf, type ListeningDriver, type Measurement } from './driver';
+import { companyOf, SENSOR_ERROR, viewOf, type ListeningDriver, type Decoded } from './driver';
 
 const COMPANY_ID = 0x09c7;
 const SHORTEST = 21;
@@ -17,7 +17,7 @@ function serialIn(data: Uint8Array): number | null {
 const modeIn = (data: Uint8Array) => (data[AT.mode] ?? 0) & 0b11;
 
 /** Reads the tip, which is the only one of the eight sensors that is sure to be in the food. */
-export function decodeCombustion(data: Uint8Array): Measurement | null {
+export function decodeCombustion(data: Uint8Array): Decoded | null {
   if (serialIn(data) === null || modeIn(data) === MODE.reserved) return null;
   const raw = viewOf(data).getUint16(AT.tip, true) & 0x1fff;
   if (modeIn(data) === MODE.error || raw > HIGHEST_RAW) return SENSOR_ERROR;
@@ -45,8 +45,8 @@ export const combustion: ListeningDriver = {
 
       if (modeIn(data) === MODE.instant) instantAt = clock.monotonic();
       if (modeIn(data) === MODE.normal && clock.monotonic() - instantAt < INSTANT_HOLDS_MS) return;
-      const measurement = decodeCombustion(data);
-      if (measurement) emit(measurement);
+      const decoded = decodeCombustion(data);
+      if (decoded) emit(decoded);
     };
   },
 };

@@ -3,10 +3,10 @@ import type { Scope } from '../scope';
 import type { Advert, Connection } from '../transports/transport';
 
 /** What one packet says about the temperature. A packet that says nothing is decoded as null. */
-export type Measurement = { kind: 'temperature'; celsius: number } | { kind: 'fault'; message: string };
+export type Decoded = { kind: 'temperature'; celsius: number } | { kind: 'fault'; message: string };
 
 export type ProbeEvent =
-  | Measurement
+  | Decoded
   | { kind: 'button' }
   | { kind: 'shutdown' }
   | { kind: 'battery'; percent: number | null; low: boolean }
@@ -15,7 +15,7 @@ export type ProbeEvent =
   /** In doubt when the values might not be in °C. It comes before any value that it applies to. */
   | { kind: 'unit'; inDoubt: boolean };
 
-export const SENSOR_ERROR: Measurement = {
+export const SENSOR_ERROR: Decoded = {
   kind: 'fault',
   message: 'Sensor error. Check the probe’s tip and lead.',
 };

@@ -1,6 +1,6 @@
 import { standardUuid } from '../transports/transport';
 import { BATTERY, watchBattery } from './battery';
-import { SENSOR_ERROR, viewOf, type ConnectingDriver, type Measurement } from './driver';
+import { SENSOR_ERROR, viewOf, type ConnectingDriver, type Decoded } from './driver';
 import { createStampJudge } from './liveStamps';
 
 export const HEALTH_THERMOMETER = {
@@ -14,7 +14,7 @@ const FLAG = { fahrenheit: 1, timeStamp: 2, bodySite: 4 };
 const FIRST_SPECIAL = 0x7ffffe;
 
 /** The value is an IEEE 11073 FLOAT: a 24-bit mantissa and a power of ten, both signed. */
-export function decodeThermometer(bytes: Uint8Array): Measurement | null {
+export function decodeThermometer(bytes: Uint8Array): Decoded | null {
   const [flags = 0] = bytes;
   const promised = 5 + (flags & FLAG.timeStamp ? 7 : 0) + (flags & FLAG.bodySite ? 1 : 0);
   if (bytes.length < promised) return null;
@@ -32,7 +32,7 @@ function stampIn(bytes: Uint8Array): number | null {
   return Date.UTC(viewOf(bytes).getUint16(5, true), month - 1, day, hours, minutes, seconds);
 }
 
-const STORED_EARLIER: Measurement = {
+const STORED_EARLIER: Decoded = {
   kind: 'fault',
   message: 'The probe’s value is dated another time. Waiting for a new one.',
 };
@@ -50,10 +50,10 @@ export const healthThermometer: ConnectingDriver = {
     const settling = await connection.find(HEALTH_THERMOMETER.service, HEALTH_THERMOMETER.settling);
     const isLive = createStampJudge(context.clock);
     const hear = (bytes: Uint8Array) => {
-      const measurement = decodeThermometer(bytes);
-      if (!measurement) return;
+      const decoded = decodeThermometer(bytes);
+      if (!decoded) return;
       const stamp = stampIn(bytes);
-      context.emit(stamp === null || isLive(stamp) ? measurement : STORED_EARLIER);
+      context.emit(stamp === null || isLive(stamp) ? decoded : STORED_EARLIER);
     };
     await final.subscribe(hear);
     await settling?.subscribe(hear);

@@ -10,7 +10,7 @@ import { toGrid } from '../../domain/basics/temperature';
 import { decodeBattery } from './battery';
 import { BLUETHERM, decodeNotice, decodeSensor } from './bluetherm';
 import { decodeCombustion } from './combustion';
-import { viewOf, type Measurement } from './driver';
+import { viewOf, type Decoded } from './driver';
 import { decodeThermometer } from './healthThermometer';
 
 const SEEDED = { seed: 20270106, numRuns: 500 };
@@ -23,11 +23,11 @@ const DECODERS = {
 };
 
 /** The value on the grid, "fault" for a packet that says the sensor has none, or null for one that says nothing. */
-const outcome = (measurement: Measurement | null) =>
-  measurement?.kind === 'temperature' ? toGrid(measurement.celsius, 'C') : (measurement?.kind ?? null);
+const outcome = (decoded: Decoded | null) =>
+  decoded?.kind === 'temperature' ? toGrid(decoded.celsius, 'C') : (decoded?.kind ?? null);
 
 function check(
-  decode: (bytes: Uint8Array) => Measurement | null,
+  decode: (bytes: Uint8Array) => Decoded | null,
   cases: Record<string, ReturnType<typeof outcome>>,
 ) {
   for (const [hex, expected] of Object.entries(cases)) {
@@ -141,8 +141,8 @@ test('each packet of the outside collection gives its value', { skip: !existsSyn
       assert.equal(notice === 'button' || notice === 'shutdown' ? notice : undefined, expect.event, hex);
       continue;
     }
-    const measurement = DECODERS[probe](fromHex(hex));
-    const celsius = measurement?.kind === 'temperature' ? measurement.celsius : undefined;
+    const decoded = DECODERS[probe](fromHex(hex));
+    const celsius = decoded?.kind === 'temperature' ? decoded.celsius : undefined;
     if (expect.celsius === undefined) assert.equal(celsius, undefined, hex);
     else assert.ok(Math.abs(celsius! - expect.celsius) <= 0.0001, `${hex} gave ${celsius}`);
   }

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { Notice } from '../../components/Notice';
-import { useLastCheck } from '../../hooks/useAccuracy';
+import { useLastAccuracyTest } from '../../hooks/useAccuracy';
 import { useSideStep } from '../../hooks/useMeasuring';
 import { CheckAccuracySheet } from '../shared/accuracy/CheckAccuracySheet';
 
 /** Shows while the probe's last check is a fail. With a null, it speaks of typed values, and offers nothing. */
 export function AccuracyCaution({ profileId, probeId }: { profileId: string; probeId: string | null }) {
-  const last = useLastCheck(profileId, probeId);
+  const last = useLastAccuracyTest(profileId, probeId);
   const [checking, setChecking] = useState(false);
   useSideStep(checking);
   return (

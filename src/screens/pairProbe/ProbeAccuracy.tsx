@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { AppText } from '../../components/AppText';
 import { describeStanding } from '../../domain/accuracy/words';
-import { useLastCheck } from '../../hooks/useAccuracy';
+import { useLastAccuracyTest } from '../../hooks/useAccuracy';
 import { useCurrentDay } from '../../hooks/useCurrentDay';
 import { useSelection } from '../../hooks/useMeasuring';
 import { useRealLinkState } from '../../hooks/usePairing';
@@ -27,7 +27,7 @@ export function ProbeAccuracy() {
   const profiles = useRecordingProfiles();
   const [first, second] = profiles;
   const probeId = useRealLinkState(({ device }) => device?.identity ?? null);
-  const last = useLastCheck(first?.id ?? '', probeId);
+  const last = useLastAccuracyTest(first?.id ?? '', probeId);
   const display = useDisplay();
   const today = useCurrentDay();
   const [step, setStep] = useState<{ profileId?: string }>();

@@ -4,18 +4,18 @@ import { Button } from '../../components/Button';
 import { Pending } from '../../components/Pending';
 import { Section } from '../../components/Section';
 import { TaskRow } from '../../components/TaskRow';
-import { isDue, type AccuracyCheck } from '../../domain/accuracy/check';
-import { checkResultWord, describePoints, describeStanding } from '../../domain/accuracy/words';
+import { isDue, type AccuracyTest } from '../../domain/accuracy/accuracyTest';
+import { testResultWord, describePoints, describeStanding } from '../../domain/accuracy/words';
 import type { Agenda } from '../../domain/day/agenda';
 import { dayOf, type Day } from '../../domain/basics/time';
-import { useChecksOn } from '../../hooks/useAccuracy';
+import { useAccuracyTestsOn } from '../../hooks/useAccuracy';
 import { useDisplay } from '../../hooks/useSettings';
 import { CheckAccuracySheet } from '../shared/accuracy/CheckAccuracySheet';
 
 /** A day's checks. Today also says how each thermometer stands, and starts a check. */
 export function Accuracy({ day, agenda: { profile, now, accuracy } }: { day: Day; agenda: Agenda }) {
   const display = useDisplay();
-  const made = useChecksOn(profile.id, day);
+  const made = useAccuracyTestsOn(profile.id, day);
   const [starting, setStarting] = useState<{ typedName?: string }>();
   const isToday = day === dayOf(now);
   const standing = isToday ? accuracy : [];
@@ -23,8 +23,8 @@ export function Accuracy({ day, agenda: { profile, now, accuracy } }: { day: Day
   if (made.error) return <Pending query={made} />;
   if (!isToday && earlier.length === 0) return null;
 
-  const figuresOf = (check: AccuracyCheck) =>
-    [describePoints(check, display.unit), display.time(check), check.by].filter(Boolean).join(' · ');
+  const figuresOf = (test: AccuracyTest) =>
+    [describePoints(test, display.unit), display.time(test), test.by].filter(Boolean).join(' · ');
   return (
     <Section title="Probe accuracy">
       {standing.map((last) => (
@@ -38,14 +38,14 @@ export function Accuracy({ day, agenda: { profile, now, accuracy } }: { day: Day
           onPress={() => setStarting({ typedName: last.typed ? last.thermometerName : undefined })}
         />
       ))}
-      {earlier.map((check) => (
+      {earlier.map((test) => (
         <TaskRow
-          key={check.id}
+          key={test.id}
           testID="accuracy-row"
-          icon={check.passed ? 'thermostat' : 'error-outline'}
-          tone={check.passed ? 'good' : 'fail'}
-          title={check.thermometerName}
-          detail={`${checkResultWord(check)} · ${figuresOf(check)}`}
+          icon={test.passed ? 'thermostat' : 'error-outline'}
+          tone={test.passed ? 'good' : 'fail'}
+          title={test.thermometerName}
+          detail={`${testResultWord(test)} · ${figuresOf(test)}`}
         />
       ))}
       {isToday && (

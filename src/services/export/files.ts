@@ -14,14 +14,14 @@ async function* readingsCsv({ profile, pages }: Snapshot, unit: Unit) {
 
 /** One for each kind of record that the snapshot holds. */
 export function csvFiles(snapshot: Snapshot, unit: Unit, madeAt: number): FileToWrite[] {
-  const { profile, counts, batches, accuracyChecks } = snapshot;
+  const { profile, counts, batches, accuracyTests } = snapshot;
   const kinds = [
     { of: 'readings', count: counts.total, pieces: readingsCsv(snapshot, unit) },
     { of: 'cooling', count: batches.length, pieces: [coolingCsv(profile, batches, unit)] },
     {
       of: 'probe-checks',
-      count: accuracyChecks.length,
-      pieces: [accuracyCsv(profile, accuracyChecks, unit)],
+      count: accuracyTests.length,
+      pieces: [accuracyCsv(profile, accuracyTests, unit)],
     },
   ];
   return kinds

@@ -34,11 +34,11 @@ async function signedDays({ db, clock }: Core, filter: ReadingFilter, watch: Wat
 export const listEnding = async (
   core: Core,
   filter: ReadingFilter,
-  { batches, accuracyChecks }: RecordContents,
+  { batches, accuracyTests }: RecordContents,
   watch: Watch = {},
 ): Promise<ListEnding> => ({
   batches,
-  accuracyChecks,
+  accuracyTests,
   deleted: await core.db.run((sql) => deletedReadings(sql, filter)),
   signedDays: await signedDays(core, filter, watch),
 });

@@ -22,7 +22,7 @@ async function doubtsOfNext(cook: Cook, take: () => Promise<unknown>) {
   return (await cook.stored())[0]!.doubts;
 }
 
-const lastChecks = ({ chosen }: Cook) =>
+const lastTests = ({ chosen }: Cook) =>
   chosen().agenda!.accuracy.map((check) => [
     check.thermometerName,
     check.by,
@@ -37,7 +37,7 @@ test('a probe is checked in iced and then in boiling water, and neither value is
   assert.deepEqual(await storeFromProbe(cook, 0.2), ['P', 'Iced water passed', undefined]);
   assert.equal(cook.inHand(), 'Boiling water');
   assert.deepEqual(await storeFromProbe(cook, 94.6), ['P', 'Accuracy check passed', undefined]);
-  assert.deepEqual(lastChecks(cook), [
+  assert.deepEqual(lastTests(cook), [
     [PROBE_NAME, 'Early shift', 'Iced water: 0.2 °C · Boiling water at 95.0 °C: 94.6 °C', true],
   ]);
   assert.deepEqual([cook.inHand(), await cook.stored()], [undefined, []]);
@@ -71,7 +71,7 @@ test('a thermometer without Bluetooth is typed in, and its fail puts typed value
   await cook.tap(cook.storeLive);
   assert.equal(cook.step(), 'idle');
   await cook.type(2);
-  assert.deepEqual(lastChecks(cook), [['Red dial', 'Early shift', 'Iced water: 2.0 °C', false]]);
+  assert.deepEqual(lastTests(cook), [['Red dial', 'Early shift', 'Iced water: 2.0 °C', false]]);
   assert.deepEqual(await doubtsOfNext(cook, () => cook.type(4)), ['inaccurate']);
   assert.equal(await doubtsOfNext(cook, () => storeFromProbe(cook, 4)), undefined);
 });

@@ -4,9 +4,9 @@ import {
   isAccurate,
   limitsAround,
   typedThermometer,
-  type AccuracyCheck,
+  type AccuracyTest,
   type AccuracyPoint,
-} from '../../domain/accuracy/check';
+} from '../../domain/accuracy/accuracyTest';
 import type { AccuracyPlan } from '../../domain/accuracy/plan';
 import { waterName } from '../../domain/accuracy/words';
 import type { Measurement } from '../../domain/measuring/measurement';
@@ -27,7 +27,7 @@ function outcomeOf(point: AccuracyPoint, boilingFollows: boolean): Outcome {
 /** Iced water, and after a pass there, boiling water if the plan has it. */
 export function accuracySubject(
   profile: Profile,
-  lastChecks: readonly AccuracyCheck[],
+  lastTests: readonly AccuracyTest[],
   { typedName, boilingAt }: AccuracyPlan,
 ): Subject {
   const typed = typedName !== undefined && typedThermometer(typedName);
@@ -59,7 +59,7 @@ export function accuracySubject(
     accepts: (probeId) => (probeId === null) === !!typed,
     outcomeOf(measurement) {
       const point = pointOf(measurement, ICED_WATER);
-      const before = lastChecks.find((last) =>
+      const before = lastTests.find((last) =>
         typed ? last.typed : last.thermometerId === point.thermometerId,
       );
       return outcomeOf(

@@ -1,5 +1,5 @@
 // The files of cooling batches and probe checks. Their first five columns are those of the readings' file.
-import { isAccurate, limitsAround, type AccuracyCheck, type AccuracyPoint } from '../../accuracy/check';
+import { isAccurate, limitsAround, type AccuracyTest, type AccuracyPoint } from '../../accuracy/accuracyTest';
 import type { Batch, Stage } from '../../cooling/batch';
 import { batchTitle, formatBatchValue } from '../../cooling/words';
 import { decimalsFor } from '../../basics/limits';
@@ -61,7 +61,7 @@ export function coolingCsv(profile: RecordHeading, batches: readonly Batch[], un
 }
 
 /** A line for each value in water. */
-export function accuracyCsv(profile: RecordHeading, checks: readonly AccuracyCheck[], unit: Unit): string {
+export function accuracyCsv(profile: RecordHeading, checks: readonly AccuracyTest[], unit: Unit): string {
   function row(point: AccuracyPoint) {
     const decimals = decimalsFor(point.value, limitsAround(point.expected), unit);
     return [

@@ -1,6 +1,6 @@
 // The parts that both prints have after their readings. Results are words, as an F by a value reads as Fahrenheit.
-import type { AccuracyCheck } from '../../accuracy/check';
-import { checkResultWord, describePoints } from '../../accuracy/words';
+import type { AccuracyTest } from '../../accuracy/accuracyTest';
+import { testResultWord, describePoints } from '../../accuracy/words';
 import { isFail, type Batch } from '../../cooling/batch';
 import { BATCH_STATE_WORDS, batchTitle, describeMeasurement, describeStage } from '../../cooling/words';
 import { describeClosed, type DayRecord } from '../../day/days';
@@ -44,7 +44,7 @@ export function readingRow(reading: Reading, note: string, display: Display): Te
 /** What stands beside the readings of some dates. Each list is in the order in which it is printed. */
 export interface SideRecords {
   batches: Batch[];
-  accuracyChecks: AccuracyCheck[];
+  accuracyTests: AccuracyTest[];
   deleted: StoredReading[];
 }
 
@@ -74,7 +74,7 @@ const cooling = (batches: Batch[], location: string, display: Display): Listing 
   })),
 });
 
-const accuracy = (checks: AccuracyCheck[], location: string, display: Display): Listing => ({
+const accuracy = (checks: AccuracyTest[], location: string, display: Display): Listing => ({
   title: 'Probe accuracy',
   columns: [
     { heading: 'When', kind: 'whole' },
@@ -89,7 +89,7 @@ const accuracy = (checks: AccuracyCheck[], location: string, display: Display): 
       `${check.thermometerName}${check.typed ? ' (typed in)' : ''}`,
       check.by ?? '',
       describePoints(check, display.unit),
-      checkResultWord(check),
+      testResultWord(check),
     ],
     note: lines(
       ...check.points.map(({ note }) => note && `Note: ${note}`),
@@ -112,7 +112,7 @@ const deletions = (readings: StoredReading[], location: string, display: Display
 /** `location` is the one in the page's heading. */
 export const sideListings = (records: SideRecords, location: string, display: Display): Listing[] => [
   cooling(records.batches, location, display),
-  accuracy(records.accuracyChecks, location, display),
+  accuracy(records.accuracyTests, location, display),
   deletions(records.deleted, location, display),
 ];
 

@@ -20,7 +20,7 @@ export const readingsOf = ({ days, strays }: Pick<Week, 'days' | 'strays'>) => [
 
 /** Nothing was done in it, and nothing was owed yet. */
 export const isBlank = (week: Week) =>
-  [week.batches, week.accuracyChecks, week.deleted, readingsOf(week)].every(({ length }) => length === 0) &&
+  [week.batches, week.accuracyTests, week.deleted, readingsOf(week)].every(({ length }) => length === 0) &&
   week.days.every(
     ({ checks, closed, signOffs }) =>
       closed.length + signOffs.length === 0 && checks.every(({ state }) => state === 'later'),

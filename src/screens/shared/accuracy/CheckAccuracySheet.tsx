@@ -10,7 +10,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Pending } from '../../../components/Pending';
 import { StepSheet } from '../../../components/StepSheet';
 import { AppText } from '../../../components/AppText';
-import { ACCURATE_WITHIN } from '../../../domain/accuracy/check';
+import { ACCURATE_WITHIN } from '../../../domain/accuracy/accuracyTest';
 import { firstPlan, readPlan } from '../../../domain/accuracy/plan';
 import type { Agenda } from '../../../domain/day/agenda';
 import { formatDifference, unitSign } from '../../../domain/basics/temperature';

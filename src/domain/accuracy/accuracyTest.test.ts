@@ -6,13 +6,13 @@ import { NOON } from '../../../test/support/builders';
 import { anAccuracyPoint } from '../../../test/support/cooling';
 import { toGrid } from '../basics/temperature';
 import { createDateStyle, DAY_MS, dayOf } from '../basics/time';
-import { checksOf, isDue, lastOfEach, typedThermometer, type AccuracyPoint } from './check';
+import { testsOf, isDue, lastOfEach, typedThermometer, type AccuracyPoint } from './accuracyTest';
 import { firstPlan, readPlan } from './plan';
 import { describePoints, describeStanding } from './words';
 
 const PROFILE = randomUUID();
 const point = (changes: Partial<AccuracyPoint> = {}) => anAccuracyPoint(PROFILE, changes);
-const passes = (changes: Partial<AccuracyPoint>) => checksOf([point(changes)])[0]!.passed;
+const passes = (changes: Partial<AccuracyPoint>) => testsOf([point(changes)])[0]!.passed;
 const TODAY = dayOf({ instant: NOON, offsetMin: 0 });
 
 test('iced water passes within 1 °C, in either unit', () => {
@@ -29,7 +29,7 @@ test('a value that was not stable is no pass', () => {
 test('boiling water is judged against the boiling point that was given, and can fail the check', () => {
   const iced = point();
   const withBoiling = (expected: number, value: number) =>
-    checksOf([point({ about: iced.id, expected, value }), iced]);
+    testsOf([point({ about: iced.id, expected, value }), iced]);
   assert.equal(withBoiling(100_000, toGrid(210.2, 'F'))[0]!.passed, true);
   assert.equal(withBoiling(100_000, 95_000)[0]!.passed, false);
   const [high, ...others] = withBoiling(95_000, 94_600);
@@ -39,13 +39,13 @@ test('boiling water is judged against the boiling point that was given, and can 
 });
 
 test('a fail never reads like a pass', () => {
-  assert.equal(describePoints(checksOf([point({ value: 1020 })])[0]!, 'C'), 'Iced water: 1.02 °C');
+  assert.equal(describePoints(testsOf([point({ value: 1020 })])[0]!, 'C'), 'Iced water: 1.02 °C');
 });
 
 test('a check is due again in 7 days, and at once after a fail', () => {
-  const [passed] = checksOf([point()]);
+  const [passed] = testsOf([point()]);
   assert.deepEqual([isDue(passed!, TODAY + 6), isDue(passed!, TODAY + 7)], [false, true]);
-  assert.ok(isDue(checksOf([point({ value: -2000 })])[0]!, TODAY));
+  assert.ok(isDue(testsOf([point({ value: -2000 })])[0]!, TODAY));
   const display = { ...createDateStyle('en-GB', true), unit: 'C' as const };
   assert.equal(describeStanding(passed!, TODAY, display), 'Passed on 6 Jan 2027 · due 13 Jan 2027');
 });
@@ -53,7 +53,7 @@ test('a check is due again in 7 days, and at once after a fail', () => {
 test('each thermometer stands on its own last check', () => {
   const typed = { ...typedThermometer('Red dial'), source: 'manual' as const };
   const last = lastOfEach(
-    checksOf([
+    testsOf([
       point({ value: -2000 }),
       point({ instant: NOON + 1 }),
       point({ ...typed, instant: NOON + 2 }),
@@ -71,17 +71,14 @@ test('each thermometer stands on its own last check', () => {
 
 test('a pass dated by a clock that ran ahead neither hides a later fail nor puts off the next check', () => {
   const ahead = point({ instant: NOON + 365 * DAY_MS });
-  assert.ok(isDue(checksOf([ahead])[0]!, TODAY));
-  assert.equal(
-    lastOfEach(checksOf([ahead, point({ value: -2000, after: ahead.instant })]))[0]!.passed,
-    false,
-  );
+  assert.ok(isDue(testsOf([ahead])[0]!, TODAY));
+  assert.equal(lastOfEach(testsOf([ahead, point({ value: -2000, after: ahead.instant })]))[0]!.passed, false);
 });
 
 test('a plan starts from the boiling point last used, and refuses one that no kitchen has', () => {
   const iced = point();
   const after = (value: number) =>
-    firstPlan(checksOf([iced, point({ about: iced.id, expected: 95_000, value })]), 'F');
+    firstPlan(testsOf([iced, point({ about: iced.id, expected: 95_000, value })]), 'F');
   assert.ok(after(92_000).boils, 'a thermometer that failed in boiling water is offered it again');
   const form = after(95_000);
   assert.deepEqual(readPlan(form, 'F').plan, {});

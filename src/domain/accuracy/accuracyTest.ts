@@ -11,9 +11,9 @@ import { dayOf, type Day, type Stamp } from '../basics/time';
 export const ICED_WATER: MilliC = 0;
 export const BOILING_AT_SEA_LEVEL: MilliC = 100_000;
 export const ACCURATE_WITHIN: MilliC = 1000;
-const DAYS_BETWEEN_CHECKS = 7;
+const DAYS_BETWEEN_TESTS = 7;
 
-/** One value in water. A check begins in iced water, and its value in boiling water is about that entry. */
+/** One value in water. A test begins in iced water, and its value in boiling water is about that entry. */
 export const accuracyEntry = entryKind('accuracy', {
   ...seriesFields,
   /** The same on every phone: see `probeIdentity` and `typedThermometer`. */
@@ -33,7 +33,7 @@ export const typedThermometer = (name: string): Thermometer => ({
   thermometerName: name,
 });
 
-export interface AccuracyCheck extends Thermometer, Stamp {
+export interface AccuracyTest extends Thermometer, Stamp {
   id: string;
   profileId: string;
   by?: string;
@@ -52,8 +52,8 @@ export const limitsAround = (expected: MilliC): Limits => ({
 export const isAccurate = (point: Pick<AccuracyPoint, 'value' | 'expected' | 'doubts'>) =>
   isSettled(point) && judge(point.value, limitsAround(point.expected)) === 'P';
 
-/** The checks that these entries make up, in the order in which they were made. */
-export function checksOf(points: readonly AccuracyPoint[]): AccuracyCheck[] {
+/** The tests that these entries make up, in the order in which they were made. */
+export function testsOf(points: readonly AccuracyPoint[]): AccuracyTest[] {
   return points
     .filter(({ about }) => about === undefined)
     .sort((a, b) => sortTimeOf(a) - sortTimeOf(b) || (a.after ?? 0) - (b.after ?? 0) || byTime(a, b))
@@ -69,14 +69,14 @@ export function checksOf(points: readonly AccuracyPoint[]): AccuracyCheck[] {
     });
 }
 
-/** Each thermometer's last check, the most recent first. */
-export const lastOfEach = (checks: readonly AccuracyCheck[]): AccuracyCheck[] =>
-  checks
-    .filter((check, at) => !checks.slice(at + 1).some((later) => later.thermometerId === check.thermometerId))
+/** Each thermometer's last test, the most recent first. */
+export const lastOfEach = (tests: readonly AccuracyTest[]): AccuracyTest[] =>
+  tests
+    .filter((test, at) => !tests.slice(at + 1).some((later) => later.thermometerId === test.thermometerId))
     .reverse();
 
-export const dueDay = (check: AccuracyCheck): Day => dayOf(check) + DAYS_BETWEEN_CHECKS;
+export const dueDay = (test: AccuracyTest): Day => dayOf(test) + DAYS_BETWEEN_TESTS;
 
-/** After a fail it is due at once. So it is after a check dated in the future, which would put off the next. */
-export const isDue = (last: AccuracyCheck, today: Day) =>
+/** After a fail it is due at once. So it is after a test dated in the future, which would put off the next. */
+export const isDue = (last: AccuracyTest, today: Day) =>
   !last.passed || today >= dueDay(last) || today < dayOf(last) - 1;
