@@ -71,4 +71,14 @@ module.exports = [
       message: 'The rules are pure: no React, no I/O.',
     }),
   },
+  {
+    files: ['{src,server}/db/migrations/[0-9]*.ts', 'src/domain/journal/frozen.ts'],
+    ignores: TESTS,
+    rules: forbid({
+      // Anything of ours but a numbered migration and frozen.ts.
+      regex: '^\\.(?!/\\d|.*/frozen$)',
+      allowTypeImports: true,
+      message: 'A migration must do the same for ever, so it may not call code that can change.',
+    }),
+  },
 ];

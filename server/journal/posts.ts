@@ -6,10 +6,10 @@ import {
   type WireReading,
 } from '../../src/domain/backup/wire';
 import { entriesFromWire, entryToWire } from '../../src/domain/backup/wireEntries';
-import { HEADING } from '../../src/domain/journal/edit';
+import { HEADING, type Edit } from '../../src/domain/journal/edit';
 import { anyEntry, type Entry } from '../../src/domain/journal/entry';
 import { readingEntry, type ReadingEntry } from '../../src/domain/journal/readingEntry';
-import { editOfDocument } from '../../src/domain/journal/released';
+import { editOfDocument } from '../../src/domain/journal/frozen';
 import { checked, Refusal } from '../refusal';
 
 export interface Post {
@@ -42,7 +42,7 @@ export function postOfReading(accountId: string, posted: WireReading): Post {
 
 /** The edit says nothing of a list that the post leaves out. */
 export function postOfDocument(accountId: string, posted: WireProfile): Post {
-  const edit = editOfDocument(profileFromWire({ ...NO_LISTS, ...posted }));
+  const edit: Edit = editOfDocument(profileFromWire({ ...NO_LISTS, ...posted }));
   const { operators: users, items, notes, recipients } = posted;
   const heading = edit.changes.find(({ list }) => list === HEADING)!;
   for (const [list, given] of Object.entries({ users, items, notes, recipients }))

@@ -7,7 +7,7 @@ import type { Storage } from '../../server/db/open';
 import { pageOfEntries } from '../../src/db/journal/journal';
 import { editsOf } from '../../src/db/profiles/projections';
 import { saveProfile } from '../../src/db/profiles/wholeProfiles';
-import { contentId } from '../../src/domain/journal/contentId';
+import { contentId } from '../../src/domain/journal/frozen';
 import { activeOnly, type FoodItem, type Profile } from '../../src/domain/profile/profile';
 import type { Reading } from '../../src/domain/readings/reading';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/basics/time';

@@ -1,56 +1,106 @@
+// Moves what 1.0.0 stored into the journal. It has SQL of its own, since the rest of the server follows later schemas.
+import { randomBytes } from 'node:crypto';
+
 import { sql } from 'kysely';
 
-import type { WholeWireProfile } from '../../../src/domain/backup/wire';
-import { appendPosts } from '../../journal/append';
-import { postOfDocument, postOfReading } from '../../journal/posts';
+import { editOfDocument, unsignedAmendments } from '../../../src/domain/journal/frozen';
 import type { Db } from '../schema';
 
 const owner = 'account_id TEXT NOT NULL REFERENCES accounts (id) ON DELETE CASCADE';
 
-const PAGE = 500;
+type OldRow = Record<
+  'account_id' | 'id' | 'document' | 'profile_id' | 'snapshot' | 'note' | 'seq' | 'deleted',
+  string
+>;
 
-interface OldReading extends Record<'account_id' | 'id' | 'profile_id' | 'snapshot' | 'note', string> {
-  seq: number | string;
-  deleted: number;
+interface Converted {
+  entry: { id: string; profileId: string; kind: string; instant: number; about?: string; ordinal?: number };
+  asPosted?: object;
 }
 
-/** Goes through a table whose key is `account_id` and `id`, a page at a time. */
-async function* pagesOf<Row extends { account_id: string; id: string }>(db: Db, table: string, size: number) {
-  for (let after: Pick<Row, 'account_id' | 'id'> | undefined = { account_id: '', id: '' }; after;) {
-    const { rows }: { rows: Row[] } = await sql<Row>`SELECT * FROM ${sql.table(table)}
-      WHERE (account_id, id) > (${after.account_id}, ${after.id}) ORDER BY account_id, id LIMIT ${size}`.execute(
-      db,
-    );
-    yield rows;
-    after = rows.at(-1);
-  }
+const thousandths = (degrees: number) => Math.sign(degrees) * Math.round(Math.abs(degrees * 1000));
+
+function convertProfile({ document }: OldRow): Converted[] {
+  const posted = JSON.parse(document);
+  const entry = editOfDocument({
+    ...posted,
+    createdAt: Date.parse(posted.createdAt),
+    updatedAt: Date.parse(posted.updatedAt),
+    users: posted.operators,
+    items: posted.items.map((item: { lowC: number; highC: number }) => ({
+      ...item,
+      low: thousandths(item.lowC),
+      high: thousandths(item.highC),
+    })),
+  });
+  return [{ entry }];
+}
+
+function convertReading(row: OldRow): Converted[] {
+  const [posted, note] = [JSON.parse(row.snapshot), JSON.parse(row.note)];
+  const [, sign = '+', hours = 0, minutes = 0] = /([+-])(\d\d):(\d\d)$/.exec(posted.takenAt) ?? [];
+  const entry = {
+    id: row.id,
+    profileId: row.profile_id,
+    userId: posted.operatorId,
+    userName: posted.operatorName,
+    itemId: posted.itemId,
+    label: posted.labelSnapshot,
+    low: thousandths(posted.lowC),
+    high: thousandths(posted.highC),
+    value: thousandths(posted.valueC),
+    result: posted.result,
+    instant: Date.parse(posted.takenAt),
+    offsetMin: Number(sign + (Number(hours) * 60 + Number(minutes))),
+    source: posted.source,
+    probeId: posted.probeId,
+    probeName: posted.probeName,
+    note: null,
+    ordinal: Number(row.seq),
+    kind: 'reading',
+  };
+  // The fields that the entry would give back in another spelling.
+  const respelled = [
+    ...(/\.\d{3}(?!-00:00)[+-]/.test(posted.takenAt) ? [] : ['takenAt']),
+    ...['lowC', 'highC', 'valueC'].filter((field) => posted[field] !== thousandths(posted[field]) / 1000),
+  ];
+  const asPosted = Object.fromEntries(respelled.map((field) => [field, posted[field]]));
+  const amendments = unsignedAmendments({ ...entry, note, deleted: Number(row.deleted) === 1 });
+  return [
+    { entry, asPosted: { ...asPosted, ...(note === '' && { note }) } },
+    ...amendments.map((amendment) => ({ entry: amendment })),
+  ];
 }
 
 /** Nothing is checked again: what was accepted once is kept. */
 async function convertRecords(db: Db) {
-  await db.updateTable('sign_ins').set({ used_at: Date.now() }).execute();
-  for await (const rows of pagesOf<{ account_id: string; id: string; document: string }>(
-    db,
-    'documents',
-    10,
-  )) {
-    const posts = rows.map((row) =>
-      postOfDocument(row.account_id, JSON.parse(row.document) as WholeWireProfile),
-    );
-    await appendPosts(db, posts);
+  await sql`UPDATE sign_ins SET used_at = ${Date.now()}`.execute(db);
+  const mark = randomBytes(9).toString('base64url');
+  const arrivals = new Map<string, number>();
+
+  function valuesOf(account: string, { entry, asPosted = {} }: Converted) {
+    arrivals.set(account, (arrivals.get(account) ?? 0) + 1);
+    const { id, profileId, kind, instant, about = null, ordinal = null } = entry;
+    const body = JSON.stringify(entry);
+    return sql`(${account}, ${profileId}, ${arrivals.get(account)}, ${mark}, ${id}, 1, ${kind},
+      ${kind === 'edit' ? profileId : about}, ${kind === 'reading' ? instant : null}, ${ordinal},
+      ${body.length}, ${JSON.stringify(asPosted)}, ${body})`;
   }
-  for await (const rows of pagesOf<OldReading>(db, 'readings', PAGE)) {
-    const posts = rows.map(({ account_id, id, profile_id, snapshot, note, deleted, seq }) =>
-      postOfReading(account_id, {
-        ...JSON.parse(snapshot),
-        id,
-        profileId: profile_id,
-        note: JSON.parse(note),
-        deleted: deleted === 1,
-        seq: Number(seq),
-      }),
-    );
-    await appendPosts(db, posts);
+
+  for (const [table, size, convert] of [
+    ['documents', 10, convertProfile],
+    ['readings', 250, convertReading],
+  ] as const) {
+    for (let after = { account_id: '', id: '' }; ;) {
+      const { rows } = await sql<OldRow>`SELECT * FROM ${sql.table(table)}
+        WHERE (account_id, id) > (${after.account_id}, ${after.id}) ORDER BY account_id, id LIMIT ${size}`.execute(
+        db,
+      );
+      if (rows.length === 0) break;
+      const values = rows.flatMap((row) => convert(row).map((made) => valuesOf(row.account_id, made)));
+      await sql`INSERT INTO entries VALUES ${sql.join(values)}`.execute(db);
+      after = rows.at(-1)!;
+    }
   }
 }
 
@@ -89,5 +139,10 @@ export const journal = [
   'CREATE INDEX readings_by_time ON entries (account_id, profile_id, taken_at, seq, id) WHERE taken_at IS NOT NULL',
 
   convertRecords,
+  `INSERT INTO streams
+    SELECT account_id, profile_id, CAST(max(arrival) AS TEXT) || '.' || max(mark), count(taken_at),
+      count(*) FILTER (WHERE role = 'deletion'), max(taken_at)
+    FROM entries GROUP BY account_id, profile_id`,
+  'UPDATE accounts SET last_arrival = (SELECT count(*) FROM entries WHERE account_id = accounts.id)',
   'DROP TABLE readings',
 ];

@@ -1,8 +1,10 @@
 // Moves what 1.0.0 stored into the journal. It has SQL of its own, since the rest of src/db follows later schemas.
-import type { Entry } from '../../domain/journal/entry';
-import { editOfDocument, unsignedAmendments } from '../../domain/journal/released';
-import type { Profile } from '../../domain/profile/profile';
-import { dayOf } from '../../domain/basics/time';
+import {
+  editOfDocument,
+  unsignedAmendments,
+  type MarkedReading,
+  type ProfileDocument,
+} from '../../domain/journal/frozen';
 import type { Sql } from '../database';
 import { batchSchema } from './003-batchSchema';
 import { backupStateSchema, MOVE_BACKUP_STATE } from './003-backupSchema';
@@ -62,7 +64,11 @@ const CLEAR_AWAY = [
   .map((table) => `DROP TABLE ${table}`)
   .join(';');
 
-async function insert(sql: Sql, made: { entry: Entry; synced: number }[]) {
+type Stamped = Record<'instant' | 'offsetMin', number>;
+
+const dayOf = ({ instant, offsetMin }: Stamped) => Math.floor((instant + offsetMin * 60_000) / 86_400_000);
+
+async function insert(sql: Sql, made: { entry: Stamped; synced: number }[]) {
   const rows = JSON.stringify(made.map(({ entry, synced }) => ({ entry, synced, day: dayOf(entry) })));
   await sql.runAsync(
     `INSERT INTO entries (seq, id, body, kind, instant, local_day, about, profile)
@@ -81,7 +87,7 @@ async function insert(sql: Sql, made: { entry: Entry; synced: number }[]) {
 }
 
 async function moveLists(sql: Sql) {
-  const headings = await sql.getAllAsync<Profile & { synced: number }>(
+  const headings = await sql.getAllAsync<ProfileDocument & { synced: number }>(
     `SELECT id, name, location, created_at AS createdAt, updated_at AS updatedAt,
        remote_id IS NOT NULL AND revision = synced_revision AS synced FROM old_profiles`,
     [],
@@ -96,17 +102,16 @@ async function moveLists(sql: Sql) {
     };
     const entry = editOfDocument({
       ...heading,
-      users: await list<Profile['users'][number]>('operators'),
-      items: await list<Profile['items'][number]>('items'),
-      notes: await list<Profile['notes'][number]>('preset_notes'),
-      recipients: await list<Profile['recipients'][number]>('recipients'),
+      users: await list<ProfileDocument['users'][number]>('operators'),
+      items: await list<ProfileDocument['items'][number]>('items'),
+      notes: await list<ProfileDocument['notes'][number]>('preset_notes'),
+      recipients: await list<ProfileDocument['recipients'][number]>('recipients'),
     });
     await insert(sql, [{ entry, synced }]);
   }
 }
 
-type Amended = Omit<Parameters<typeof unsignedAmendments>[0], 'deleted'> &
-  Record<'seq' | 'deleted' | 'synced', number>;
+type Amended = Omit<MarkedReading, 'deleted'> & Record<'seq' | 'deleted' | 'synced', number>;
 
 async function moveAmendments(sql: Sql) {
   for (let after: number | undefined = 0; after !== undefined;) {

@@ -1,5 +1,5 @@
 import type { Profile } from '../profile/profile';
-import { contentId } from './contentId';
+import { contentId } from './frozen';
 import { HEADING, LIST_KEYS, toValues, type Change, type Edit, type List, type Values } from './edit';
 import { valueIn, type History } from './histories';
 import { historiesOf, profileOf, projectProfile } from './project';

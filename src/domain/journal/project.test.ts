@@ -8,7 +8,7 @@ import { activeOnly, type Cooling, type FoodItem, type Profile } from '../profil
 import type { Edit } from './edit';
 import { editFor } from './editFor';
 import { projectProfile, projectVersions } from './project';
-import { editOfDocument } from './released';
+import { editOfDocument } from './frozen';
 
 const anItem = (label: string, high = 8000, id: string = randomUUID()): FoodItem => ({
   id,

@@ -3,7 +3,8 @@ import { test } from 'node:test';
 
 import { aProfile, aReading } from '../../../test/support/builders';
 import { anyEntry } from './entry';
-import { editOfDocument, ownNote, unsignedAmendments } from './released';
+import { editOfDocument, unsignedAmendments } from './frozen';
+import { ownNote } from './released';
 
 const id = (digit: number) => `${String(digit).repeat(8)}-0000-4000-8000-000000000000`;
 const profile = aProfile({

@@ -3,21 +3,10 @@
 import type { Profile } from '../profile/profile';
 import type { Reading } from '../readings/reading';
 import { noteEntry } from './amendments';
-import { contentId } from './contentId';
-import { HEADING, toValues, type Edit } from './edit';
+import { contentId, editOfDocument, unsignedAmendments } from './frozen';
+import type { Edit } from './edit';
 import { ofKind, type Entry } from './entry';
 import type { ReadingEntry } from './readingEntry';
-
-type Amended = Pick<Reading, 'id' | 'profileId' | 'instant' | 'offsetMin' | 'note'> & { deleted: boolean };
-
-/** A note that grew and a deletion mark say neither who nor when, so they bear the reading's own time. */
-export function unsignedAmendments({ id, profileId, instant, offsetMin, note, deleted }: Amended): Entry[] {
-  const amending = { profileId, instant, offsetMin, about: id };
-  return [
-    ...(note ? [{ id: contentId('note', id, note), kind: 'note', ...amending, text: note }] : []),
-    ...(deleted ? [{ id: contentId('deletion', id), kind: 'deletion', ...amending }] : []),
-  ];
-}
 
 export function entriesOfPlainReading(plain: Reading & { deleted: boolean; ordinal: number }): Entry[] {
   const { deleted: _, ...snapshot } = plain;
@@ -51,28 +40,6 @@ export function ownNote(stored: string | null, amendments: readonly Entry[]): st
 }
 
 const lists = ['users', 'items', 'notes', 'recipients'] as const;
-
-/** A whole profile does not say what its author had seen, so its limits conflict with any other copy's. */
-export function editOfDocument(profile: Profile): Edit {
-  const { id: profileId, name, location, createdAt, updatedAt } = profile;
-  const orders = Object.fromEntries(lists.map((list) => [list, profile[list].map(({ id }) => id)]));
-  const changes = [
-    { list: HEADING, ids: [], set: { name, location, createdAt, ...orders } },
-    ...lists.flatMap((list) =>
-      profile[list].map((entry) => ({ list, ids: [entry.id], set: toValues(list, entry) })),
-    ),
-  ];
-  return {
-    id: contentId('document', profileId, updatedAt, changes),
-    kind: 'edit',
-    profileId,
-    instant: updatedAt,
-    offsetMin: 0,
-    origin: 'document',
-    replaces: [],
-    changes,
-  };
-}
 
 /** A document cannot say what its phone removed, but that phone's document before it can. */
 export function removalsBetween(before: Profile, after: Profile): Edit[] {

@@ -14,7 +14,7 @@ import { profileFromWire, type BackedUpProfile } from '../../domain/backup/wire'
 import { entriesFromWire, MOST_IN_A_PAGE, type News } from '../../domain/backup/wireEntries';
 import { uuid } from '../../domain/backup/wireFields';
 import { anyEntry, type Entry } from '../../domain/journal/entry';
-import { editOfDocument } from '../../domain/journal/released';
+import { editOfDocument } from '../../domain/journal/frozen';
 import { failedAs } from '../../domain/backup/syncApi';
 import type { Topic } from '../changes';
 import type { Core } from '../core';

@@ -5,7 +5,7 @@ import type { Sql } from '../../db/database';
 import { readDays } from '../../db/day/days';
 import { listProfiles } from '../../db/profiles/profiles';
 import { loadProfile } from '../../db/profiles/wholeProfiles';
-import { contentId } from '../../domain/journal/contentId';
+import { contentId } from '../../domain/journal/frozen';
 import {
   DAYS_AHEAD,
   hasReminders,
