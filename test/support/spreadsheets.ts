@@ -4,7 +4,7 @@ import { strToU8, zipSync } from 'fflate';
 
 import { describeItem } from '../../src/domain/checklist/differences';
 import { openFile } from '../../src/domain/checklist/openFile';
-import { readSheet, type Answers, type SheetReading } from '../../src/domain/checklist/spreadsheet/readSheet';
+import { readSheet, type Answers, type SheetReading } from '../../src/domain/checklist/spreadsheet/parseList';
 import type { Unit } from '../../src/domain/basics/temperature';
 
 type Cell = string | number | null;

@@ -3,7 +3,7 @@ import { MOST_BYTES } from './checklist';
 import { decodeText, EMPTY_FILE } from './fileText';
 import { readChecklist, TOO_LARGE, type ChecklistOutcome } from './read';
 import { readSeparated } from './spreadsheet/separated';
-import { filledCells, type Sheet } from './spreadsheet/sheet';
+import { filledCells, type Sheet } from './spreadsheet/worksheet';
 import { readWorkbook } from './spreadsheet/workbook';
 
 export type FileContent = ChecklistOutcome | { sheets: Sheet[] };

@@ -8,7 +8,7 @@ import { AppText } from '../../components/AppText';
 import { counted } from '../../domain/basics/text';
 import { useChecklistReview } from '../../hooks/useChecklistReview';
 import { ChecklistImport } from './ChecklistImport';
-import { SheetImport } from './SheetImport';
+import { SheetImport } from './SpreadsheetImport';
 
 function Problems({ problems }: { problems: string[] }) {
   return (

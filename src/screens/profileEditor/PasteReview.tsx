@@ -5,11 +5,11 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { Notice } from '../../components/Notice';
 import { differences } from '../../domain/checklist/differences';
 import { countFault, withPasted, type ProfileForm } from '../../domain/checklist/form';
-import type { Sheet } from '../../domain/checklist/spreadsheet/sheet';
+import type { Sheet } from '../../domain/checklist/spreadsheet/worksheet';
 import { useServices } from '../../hooks/useServices';
 import { ChangeList } from '../shared/checklist/ChangeList';
-import { SheetReview } from '../shared/checklist/SheetReview';
-import { useSheetReading } from '../shared/checklist/useSheetReading';
+import { SheetReview } from '../shared/checklist/SpreadsheetReview';
+import { useSheetReading } from '../shared/checklist/useSpreadsheet';
 
 interface PasteReviewProps {
   form: ProfileForm;

@@ -6,7 +6,7 @@ import { DiscardDialog } from '../../components/DiscardDialog';
 import { Field } from '../../components/Field';
 import { StepSheet } from '../../components/StepSheet';
 import { openPasted } from '../../domain/checklist/openFile';
-import type { Sheet } from '../../domain/checklist/spreadsheet/sheet';
+import type { Sheet } from '../../domain/checklist/spreadsheet/worksheet';
 
 export interface Pasted {
   text: string;

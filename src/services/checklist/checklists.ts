@@ -9,7 +9,7 @@ import { emptyProfile, mergeForm } from '../../domain/checklist/merge';
 import { nameFromFile, openFile, type FileContent } from '../../domain/checklist/openFile';
 import { proposedForm, type Proposal } from '../../domain/checklist/proposal';
 import { TOO_LARGE } from '../../domain/checklist/read';
-import type { Sheet } from '../../domain/checklist/spreadsheet/sheet';
+import type { Sheet } from '../../domain/checklist/spreadsheet/worksheet';
 import { writeChecklist } from '../../domain/checklist/write';
 import { safeFileName } from '../../domain/export/fileName';
 import type { ChecklistFiles, OfferedFile } from '../../platform/checklistFiles.types';

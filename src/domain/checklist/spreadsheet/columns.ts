@@ -2,7 +2,7 @@ import type { Unit } from '../../basics/temperature';
 import { nameKey } from '../../basics/text';
 import { parseUnit, withPlainDegrees } from '../degrees';
 import { parseLimit } from './limitText';
-import { filledCells, type Row } from './sheet';
+import { filledCells, type Row } from './worksheet';
 
 export const ROLES = ['item', 'limit', 'low', 'high', 'unit', 'group'] as const;
 export type Role = (typeof ROLES)[number];

@@ -10,7 +10,7 @@ import {
   sheetXml,
 } from '../../../../test/support/spreadsheets';
 import { likelyColumns } from './columns';
-import { readSheet, readSheets } from './readSheet';
+import { readSheet, readSheets } from './parseList';
 
 const itemsOf = async (content: Uint8Array | string) => itemsIn(await readingOf(content));
 

@@ -13,7 +13,7 @@ import {
 } from './columns';
 import { parseLimit } from './limitText';
 import type { LimitCell } from './rowLimits';
-import { filledCells, type Row, type Sheet } from './sheet';
+import { filledCells, type Row, type Sheet } from './worksheet';
 
 export interface ListedRow {
   /** "8", or "8 of Freezers" among several sheets. */

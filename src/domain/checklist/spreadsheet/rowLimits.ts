@@ -3,7 +3,7 @@ import { unitSign, type Unit } from '../../basics/temperature';
 import { parseUnit } from '../degrees';
 import type { Side } from '../item';
 import { parseLimit, type Direction, type WrittenLimit } from './limitText';
-import { DATE } from './sheet';
+import { DATE } from './worksheet';
 
 /** A cell that holds a limit: the whole of it, or one side. */
 export interface LimitCell {

@@ -1,6 +1,6 @@
 import { parse } from 'papaparse';
 
-import { MOST_ROWS, rowOf, TOO_MANY_ROWS, type Row, type Sheet } from './sheet';
+import { MOST_ROWS, rowOf, TOO_MANY_ROWS, type Row, type Sheet } from './worksheet';
 
 // In a tie the rarer in ordinary text wins: "Milk;0,5" has a decimal comma.
 const SEPARATORS = ['\t', ';', '|', ','];

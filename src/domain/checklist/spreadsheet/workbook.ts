@@ -1,8 +1,8 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readWorkbookFile from 'read-excel-file/universal';
 
-import { elementsIn, formatsIn, withNumbersAsShown, withRunsAsShown } from './asShown';
-import { DATE, MOST_ROWS, rowOf, TOO_MANY_ROWS, type Row, type Sheet } from './sheet';
+import { elementsIn, formatsIn, withNumbersAsShown, withRunsAsShown } from './numberFormat';
+import { DATE, MOST_ROWS, rowOf, TOO_MANY_ROWS, type Row, type Sheet } from './worksheet';
 
 const MOST_UNZIPPED_BYTES = 8 * 1_048_576;
 /** The library fills in every row and cell up to the last one with a value. */

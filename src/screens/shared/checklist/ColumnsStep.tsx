@@ -14,8 +14,8 @@ import {
   type Columns,
   type Role,
 } from '../../../domain/checklist/spreadsheet/columns';
-import { SheetChoice } from './SheetChoice';
-import type { SheetState } from './useSheetReading';
+import { SheetChoice } from './WorksheetChoice';
+import type { SheetState } from './useSpreadsheet';
 
 const ROLE_LABELS: Record<Role, string> = {
   item: 'Item',

@@ -5,7 +5,7 @@ import { Segments } from '../../../components/Segments';
 import { UnitSegments } from '../../../components/UnitSegments';
 import { AppText } from '../../../components/AppText';
 import { someOf } from '../../../domain/basics/text';
-import type { SheetState } from './useSheetReading';
+import type { SheetState } from './useSpreadsheet';
 
 const DIRECTIONS = (['below', 'above'] as const).map((value) => ({ value, label: `or ${value}` }));
 

@@ -6,7 +6,7 @@ import { Field } from '../../../components/Field';
 import { StepSheet } from '../../../components/StepSheet';
 import { AppText } from '../../../components/AppText';
 import { parseLimit } from '../../../domain/checklist/spreadsheet/limitText';
-import type { RowOutcome } from '../../../domain/checklist/spreadsheet/readSheet';
+import type { RowOutcome } from '../../../domain/checklist/spreadsheet/parseList';
 
 const ADVICE = 'Write it like “0 to 5 °C” or “63 °C or above”';
 

@@ -3,8 +3,8 @@ import { useMemo, useState } from 'react';
 import type { ChecklistItem } from '../../../domain/checklist/checklist';
 import { columnsNamedBy } from '../../../domain/checklist/spreadsheet/columns';
 import { rowsUnderHeadings } from '../../../domain/checklist/spreadsheet/layout';
-import { readSheet, readSheets, type Answers } from '../../../domain/checklist/spreadsheet/readSheet';
-import type { Sheet } from '../../../domain/checklist/spreadsheet/sheet';
+import { readSheet, readSheets, type Answers } from '../../../domain/checklist/spreadsheet/parseList';
+import type { Sheet } from '../../../domain/checklist/spreadsheet/worksheet';
 import { useSettings } from '../../../hooks/useSettings';
 
 const NO_ITEMS: ChecklistItem[] = [];

@@ -1,14 +1,14 @@
 import { useMemo, useState } from 'react';
 
 import { Notice } from '../../../components/Notice';
-import type { RowOutcome } from '../../../domain/checklist/spreadsheet/readSheet';
+import type { RowOutcome } from '../../../domain/checklist/spreadsheet/parseList';
 import { counted } from '../../../domain/basics/text';
 import { ColumnsStep } from './ColumnsStep';
 import { Questions } from './Questions';
 import { itemLine, ReviewList, type ReviewFrame, type ReviewLine } from './ReviewList';
 import { RowSheet } from './RowSheet';
-import { SheetChoice } from './SheetChoice';
-import type { SheetState } from './useSheetReading';
+import { SheetChoice } from './WorksheetChoice';
+import type { SheetState } from './useSpreadsheet';
 
 function lineOf(row: RowOutcome): ReviewLine {
   if (row.kind === 'item') return { ...itemLine(row.item), remarks: row.remarks };

@@ -8,7 +8,7 @@ import { checkItem, openEnd } from '../item';
 import type { Columns } from './columns';
 import { namesGroup, rowsInColumns, rowsOfSheets, rowsUnderHeadings, type ListedRow } from './layout';
 import { limitsOfRow, type LimitAnswers } from './rowLimits';
-import type { Sheet } from './sheet';
+import type { Sheet } from './worksheet';
 
 export interface Answers extends LimitAnswers {
   columns?: Columns;

@@ -2,12 +2,12 @@ import { useMemo, useState } from 'react';
 
 import { Field } from '../../components/Field';
 import { faultOf, isBlank } from '../../domain/checklist/checklist';
-import type { Sheet } from '../../domain/checklist/spreadsheet/sheet';
+import type { Sheet } from '../../domain/checklist/spreadsheet/worksheet';
 import { profileNameField, userNameField } from '../../domain/basics/fields';
 import { useNamesake } from '../../hooks/useNamesake';
 import { ImportConfirmation } from './ImportConfirmation';
-import { SheetReview } from '../shared/checklist/SheetReview';
-import { useSheetReading } from '../shared/checklist/useSheetReading';
+import { SheetReview } from '../shared/checklist/SpreadsheetReview';
+import { useSheetReading } from '../shared/checklist/useSpreadsheet';
 
 interface SheetImportProps {
   sheets: Sheet[];

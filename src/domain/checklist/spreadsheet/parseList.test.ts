@@ -14,7 +14,7 @@ import {
 import { nameFromFile, openFile } from '../openFile';
 import { whyUnlikely } from '../unlikely';
 import { likelyColumns, withRole } from './columns';
-import { readSheet, type SheetReading } from './readSheet';
+import { readSheet, type SheetReading } from './parseList';
 
 const remarksIn = ({ rows }: SheetReading) => rows.flatMap((row) => (row.kind === 'item' ? row.remarks : []));
 const questionsIn = ({ withoutUnit, bareFigures }: SheetReading) => [

@@ -1,6 +1,6 @@
 import { Chips, ToggleChip } from '../../../components/Chips';
 import { Section } from '../../../components/Section';
-import type { SheetState } from './useSheetReading';
+import type { SheetState } from './useSpreadsheet';
 
 export function SheetChoice({ sheets, lists, chosen, choose }: SheetState) {
   if (sheets.length < 2) return null;
