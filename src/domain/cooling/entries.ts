@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { deletionEntry, noteEntry } from '../journal/amendments';
+import { noteEntry, reasonFields } from '../journal/amendments';
 import { entryKind } from '../journal/entry';
 import { seriesFields } from '../measuring/series';
 import { UNITS } from '../basics/temperature';
@@ -31,7 +31,7 @@ export const batchNoteEntry = noteEntry.extend({ after });
 export const measurementDeletionEntry = entryKind('measurementDeletion', {
   about: z.guid(),
   measurementId: z.guid(),
-  reason: deletionEntry.shape.reason,
+  ...reasonFields,
   after,
 });
 

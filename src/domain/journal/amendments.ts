@@ -4,10 +4,16 @@ import { z } from 'zod';
 import { byTime, entryKind, ofKind, type Entry } from './entry';
 
 export const noteEntry = entryKind('note', { about: z.guid(), text: z.string() });
-export const deletionEntry = entryKind('deletion', { about: z.guid(), reason: z.string().optional() });
+
+/** A typed reason is stored as text. One of the app's own is stored as a code, so that it can be translated. */
+export const reasonFields = { reason: z.string().optional(), reasonCode: z.string().optional() };
+export const deletionEntry = entryKind('deletion', { about: z.guid(), ...reasonFields });
 
 export type Note = z.infer<typeof noteEntry>;
 export type Deletion = z.infer<typeof deletionEntry>;
+
+/** Who deletes an entry, and why. */
+export type DeletionDetails = Pick<Deletion, 'reason' | 'reasonCode'> & { by: string };
 
 /** The signed notes among an entry's amendments, oldest first. */
 export const laterNotes = (amendments: readonly Entry[]): Note[] =>

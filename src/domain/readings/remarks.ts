@@ -36,9 +36,24 @@ export const wholeNote = ({ note, amendments }: Pick<StoredReading, 'note' | 'am
     ...laterNotes(amendments).map((later) => `${isolated(later.text)} (${signature(later)})`),
   );
 
+export const REASON_WORDS = {
+  wrongItem: 'Wrong item',
+  wrongBatch: 'Wrong batch',
+  duplicate: 'Duplicate',
+  mistyped: 'Mistyped',
+  notInFood: 'Probe not in the food',
+};
+export type ReasonCode = keyof typeof REASON_WORDS;
+
+/** A code from a later version shows as it is. */
+const reasonWords = (code: string) =>
+  Object.hasOwn(REASON_WORDS, code) ? REASON_WORDS[code as ReasonCode] : code;
+
 /** "Deleted: Duplicate (Late shift, 6 Jan 16:04)". One that is unsigned has no time of its own either. */
-export const describeDeletion = (deletion: Pick<Deletion, 'reason' | 'by' | 'instant' | 'offsetMin'>) =>
-  `Deleted${deletion.reason ? `: ${isolated(deletion.reason)}` : ''}${deletion.by ? ` (${signature(deletion)})` : ''}`;
+export function describeDeletion(deletion: Omit<Deletion, 'kind'>) {
+  const reason = deletion.reasonCode ? reasonWords(deletion.reasonCode) : deletion.reason;
+  return `Deleted${reason ? `: ${isolated(reason)}` : ''}${deletion.by ? ` (${signature(deletion)})` : ''}`;
+}
 
 /** "248 readings, 9 failed · 1 deleted (1 failed)" */
 export function describeCounts({ total, failed, deleted, deletedFailed }: ReadingCounts): string {

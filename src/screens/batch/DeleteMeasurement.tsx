@@ -5,8 +5,6 @@ import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
 import { DeleteDialog } from '../shared/readings/DeleteDialog';
 
-const REASONS = ['Mistyped', 'Wrong batch', 'Probe not in the food'];
-
 interface DeleteMeasurementProps {
   batch: Batch;
   measurement: BatchMeasurement;
@@ -25,9 +23,8 @@ export function DeleteMeasurement({ batch, measurement, profile, onClose }: Dele
     <DeleteDialog
       noun="measurement"
       text={`${effect} The record still shows it, with who deleted it and why.`}
-      reasons={REASONS}
       profile={profile}
-      write={(by, reason) => batches.deleteMeasurement(batch, measurement.id, by, reason)}
+      write={(details) => batches.deleteMeasurement(batch, measurement.id, details)}
       onDeleted={onClose}
       onCancel={onClose}
     />

@@ -20,7 +20,6 @@ import { DeleteDialog } from '../shared/readings/DeleteDialog';
 import { Facts } from './Facts';
 import { FailStory } from './FailStory';
 
-const REASONS = ['Wrong item', 'Duplicate', 'Probe not in the food'];
 
 type Props = ScreenProps<'ReadingDetail'>;
 
@@ -75,8 +74,7 @@ function Detail({ reading, navigation }: { reading: ListedReading } & Pick<Props
         <DeleteDialog
           noun="reading"
           text="It leaves the list and the CSV for good. The print still shows it, with who deleted it and why."
-          reasons={REASONS}
-          write={(by, reason) => readings.remove({ profileId: profile.id, about: reading.id, by, reason })}
+          write={(details) => readings.remove({ profileId: profile.id, about: reading.id, ...details })}
           profile={profile}
           onDeleted={onDeleted}
           onCancel={close}

@@ -7,6 +7,7 @@ import {
 } from '../../db/day/batches';
 import type { Sql } from '../../db/database';
 import type { Batch } from '../../domain/cooling/batch';
+import type { DeletionDetails } from '../../domain/journal/amendments';
 import type { ReadingFilter } from '../../domain/readings/reading';
 import type { Day, Stamp } from '../../domain/basics/time';
 import type { Core } from '../core';
@@ -35,7 +36,7 @@ export function createBatches({ db, journal, watchClock }: Core) {
     end: (batch: Batch, by: string, reason: string) =>
       journal.add({ kind: 'batchEnd', ...about(batch), by, reason }),
 
-    deleteMeasurement: (batch: Batch, measurementId: string, by: string, reason?: string) =>
-      journal.add({ kind: 'measurementDeletion', ...about(batch), measurementId, by, reason }),
+    deleteMeasurement: (batch: Batch, measurementId: string, details: DeletionDetails) =>
+      journal.add({ kind: 'measurementDeletion', ...about(batch), measurementId, ...details }),
   };
 }

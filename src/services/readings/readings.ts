@@ -3,6 +3,7 @@ import { listedReading, withFails } from '../../db/readings/listedReadings';
 import { deletedReadings } from '../../db/readings/readings';
 import { latestStored } from '../../db/readings/storingOrder';
 import { countReadings, signedNames } from '../../db/readings/tallies';
+import type { DeletionDetails } from '../../domain/journal/amendments';
 import type { ReadingFilter } from '../../domain/readings/reading';
 import type { Core } from '../core';
 import { createReadingFeed } from './readingFeed';
@@ -32,5 +33,5 @@ export const createReadings = ({ db, journal }: Core) => ({
 
   addNote: (note: Amendment & { text: string; after?: number }) => journal.add({ kind: 'note', ...note }),
 
-  remove: (deletion: Amendment & { reason?: string }) => journal.add({ kind: 'deletion', ...deletion }),
+  remove: (deletion: Amendment & DeletionDetails) => journal.add({ kind: 'deletion', ...deletion }),
 });

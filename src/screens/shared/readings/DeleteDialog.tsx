@@ -6,36 +6,40 @@ import { Chips } from '../../../components/Chips';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Field } from '../../../components/Field';
 import { Notice } from '../../../components/Notice';
+import type { DeletionDetails } from '../../../domain/journal/amendments';
 import { noteProblem } from '../../../domain/readings/note';
+import { REASON_WORDS, type ReasonCode } from '../../../domain/readings/remarks';
 import type { Profile } from '../../../domain/profile/profile';
 import { tidy } from '../../../domain/basics/text';
 import { useSigner } from './useSigner';
 
+const USUAL_REASONS = {
+  reading: ['wrongItem', 'duplicate', 'notInFood'],
+  measurement: ['mistyped', 'wrongBatch', 'notInFood'],
+} satisfies Record<string, ReasonCode[]>;
+
 interface DeleteDialogProps {
-  noun: string;
+  noun: keyof typeof USUAL_REASONS;
   /** What deleting it will do. */
   text: string;
-  reasons: string[];
+  needsReason?: boolean;
   profile: Profile;
-  write(by: string, reason?: string): Promise<void>;
+  write(details: DeletionDetails): Promise<void>;
   onDeleted(): void;
   onCancel(): void;
 }
 
-export function DeleteDialog({
-  noun,
-  text,
-  reasons,
-  profile,
-  write,
-  onDeleted,
-  onCancel,
-}: DeleteDialogProps) {
+export function DeleteDialog({ noun, text, needsReason, profile, write, onDeleted, onCancel }: DeleteDialogProps) {
   const { picker, signed } = useSigner(profile);
   const [typed, setTyped] = useState('');
-  const problem = noteProblem(typed);
+  const [tried, setTried] = useState(false);
   const reason = tidy(typed) || undefined;
-  const remove = useMutation({ mutationFn: (by: string) => write(by, reason), onSuccess: onDeleted });
+  const reasonCode = USUAL_REASONS[noun].find((code) => REASON_WORDS[code] === reason);
+  const problem = needsReason && !reason ? 'Pick a reason, or type one' : noteProblem(typed);
+  const remove = useMutation({
+    mutationFn: (by: string) => write(reasonCode ? { by, reasonCode } : { by, reason }),
+    onSuccess: onDeleted,
+  });
   return (
     <ConfirmDialog
       danger
@@ -44,15 +48,15 @@ export function DeleteDialog({
       text={text}
       confirmLabel={`Delete ${noun}`}
       busy={remove.isPending}
-      onConfirm={() => !problem && signed(remove.mutate)}
+      onConfirm={() => (problem ? setTried(true) : signed(remove.mutate))}
       onCancel={onCancel}
     >
       {remove.error && <Notice look="alarm" text="Not deleted" detail={remove.error.message} />}
       {picker}
-      <Field label="Reason" returnKeyType="done" value={typed} error={problem} onChangeText={setTyped} />
+      <Field label="Reason" returnKeyType="done" value={typed} error={tried || reason ? problem : undefined} onChangeText={setTyped} />
       <Chips label="Usual reasons">
-        {reasons.map((usual) => (
-          <Chip key={usual} label={usual} selected={usual === reason} onPress={() => setTyped(usual)} />
+        {USUAL_REASONS[noun].map((code) => (
+          <Chip key={code} label={REASON_WORDS[code]} selected={code === reasonCode} onPress={() => setTyped(REASON_WORDS[code])} />
         ))}
       </Chips>
     </ConfirmDialog>
