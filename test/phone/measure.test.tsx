@@ -127,7 +127,7 @@ test('a bad typed value keeps its text and gets its error, and 120 asks which un
   expect(stored()).toMatchObject([{ value: 48_889, result: 'F' }]);
 });
 
-test('Back on the Note sheet acts as Skip, so a fail is asked about once more and then stored', async () => {
+test('Back on the Note sheet acts as Skip note, and at its question returns to the typed note', async () => {
   const listen = jest.spyOn(BackHandler, 'addEventListener');
   const goBack = async () => {
     await elapse(0);
@@ -136,10 +136,13 @@ test('Back on the Note sheet acts as Skip, so a fail is asked about once more an
   };
   await measureMilk(9.2);
   await tap('Store Reading');
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Door open');
   await goBack();
   expect(button('Skip anyway')).toBeOnTheScreen();
   await goBack();
-  expect(stored()).toMatchObject([{ value: 9200, result: 'F', note: null }]);
+  expect(stored()).toEqual([]);
+  await tap('Save note');
+  expect(stored()).toMatchObject([{ value: 9200, result: 'F', note: 'Door open' }]);
 });
 
 test('the warning over a frozen pass says so when the probe has since left the limits', async () => {

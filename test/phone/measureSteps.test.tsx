@@ -162,11 +162,10 @@ test('a question offers its recent answers, and one of them takes one tap', asyn
   await chooseItem('Delivery');
   await enterManually('3');
   fireEvent.changeText(byId('ask-value'), 'Dairy');
-  for (const step of ['Continue', 'Skip note', 'OK']) await tap(step);
+  for (const step of ['Skip note', 'OK']) await tap(step);
   await chooseItem('Delivery');
   await enterManually('2');
   await tap('Dairy');
-  await tap('Skip note');
   expect(byId('confirmation')).toHaveTextContent(/Delivery: Dairy2\.0 °C/);
   expect(await stored()).toMatchObject([{ answer: 'Dairy' }, { answer: 'Dairy' }]);
 });

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { DOUBLE_TAP_MS } from '../../domain/basics/time';
 import { judge } from '../../domain/basics/limits';
+import type { DeletionDetails } from '../../domain/journal/amendments';
 import { answerProblem, noteProblem } from '../../domain/readings/note';
 import { joinNote } from '../../domain/readings/reading';
 import type { MilliC } from '../../domain/basics/temperature';
@@ -19,6 +20,8 @@ interface CaptureParts extends Pick<Core, 'clock' | 'report'> {
   waitsForOk(): boolean;
   /** Called once for each stored draft, as its confirmation shows. It gives the step to take as that closes. */
   onStored(draft: Draft): Promise<() => void>;
+  /** Called for a draft that was cancelled, or stored as deleted. */
+  onTakenBack(draft: Draft): void;
 }
 
 type At<Step extends Flow['step']> = Extract<Flow, { step: Step }>;
@@ -31,6 +34,7 @@ export function createCapture({
   skipsNotesOnPass,
   waitsForOk,
   onStored,
+  onTakenBack,
 }: CaptureParts) {
   const store = createStore<CaptureState>(() => ({
     flow: { step: 'idle' },
@@ -85,22 +89,49 @@ export function createCapture({
     });
   }
 
-  const commit = (draft: Draft) =>
-    write(draft, drafts.commit, (stored) => {
-      moveOn = onStored(stored);
-      show({ step: 'confirmed', draft: stored });
-      if (!mustBeRead(stored) && !waitsForOk()) stepTimers.push(clock.after(PASS_SHOWN_MS, finish));
-    });
+  /** Puts the answer and the note in their stored form. Goes no further while either is too long. */
+  function withText(draft: Draft, typed: string, preset: string | undefined, then: (ready: Draft) => void) {
+    const answer = draft.answer && tidy(draft.answer);
+    if (!noteProblem(typed) && !answerProblem(answer ?? ''))
+      then({ ...draft, answer, note: joinNote(preset, typed) || undefined });
+  }
+
+  const commit = (draft: Draft, typed = '', preset?: string) =>
+    withText(draft, typed, preset, (ready) =>
+      write(ready, drafts.commit, (stored) => {
+        moveOn = onStored(stored);
+        show({ step: 'confirmed', draft: stored });
+        if (!mustBeRead(stored) && !waitsForOk()) stepTimers.push(clock.after(PASS_SHOWN_MS, finish));
+      }),
+    );
 
   /** Takes the next step of a draft that is on disk. A recovered one is never stored unseen. */
   function goOn(draft: Draft, recovered: boolean) {
-    const noNote = draft.noNote || (draft.result !== 'F' && skipsNotesOnPass());
-    if (draft.ask && draft.answer === undefined) show({ step: 'ask', draft, recovered });
-    else if (noNote && !recovered) commit(draft);
+    const failed = draft.result === 'F';
+    const noSheet = draft.noNote || (!failed && !draft.ask && skipsNotesOnPass());
+    if (draft.ask && failed) show({ step: 'ask', draft, recovered });
+    else if (noSheet && !recovered) commit(draft);
     else show({ step: 'note', draft, recovered, askedAgain: false });
   }
 
   const keep = (draft: Draft, recovered = false) => write(draft, drafts.keep, () => goOn(draft, recovered));
+
+  function edit(fields: Partial<Pick<Draft, 'typed' | 'answer'>>) {
+    const { flow } = store.getState();
+    // Kept after its entry, a draft would come back at the next start.
+    if (writing || (flow.step !== 'note' && flow.step !== 'ask')) return;
+    const draft = { ...flow.draft, ...fields };
+    store.setState({
+      flow: flow.step === 'note' ? { ...flow, draft, askedAgain: false } : { ...flow, draft },
+    });
+    // The text is still on screen, and the write that stores it says so if the disk is full.
+    drafts.keep(draft).catch((error: unknown) => report('draft_not_saved', error));
+  }
+
+  function leave(draft: Draft) {
+    onTakenBack(draft);
+    show({ step: 'idle' });
+  }
 
   function accept(draft: Draft) {
     store.setState({ flow: { step: 'drafting', draft } });
@@ -139,32 +170,37 @@ export function createCapture({
     storeAnyway: during(['warning'], ({ draft, crossed }) => crossed || accept(draft)),
     wait: during(['warning'], () => show({ step: 'idle' })),
 
-    type(typed: string) {
-      const { flow } = store.getState();
-      // Kept after its entry, a draft would come back at the next start.
-      if (writing || (flow.step !== 'note' && flow.step !== 'ask')) return;
-      const draft = { ...flow.draft, typed };
-      store.setState({
-        flow: flow.step === 'note' ? { ...flow, draft, askedAgain: false } : { ...flow, draft },
-      });
-      // The text is still on screen, and the write that stores it says so if the disk is full.
-      drafts.keep(draft).catch((error: unknown) => report('draft_not_saved', error));
-    },
+    type: (typed: string) => edit({ typed }),
+    typeAnswer: (answer: string) => edit({ answer }),
 
-    answer: during(['ask'], ({ draft, recovered }, chip?: string) => {
-      const answer = tidy(chip ?? draft.typed);
-      if (!answerProblem(answer)) keep({ ...draft, answer, typed: '' }, recovered);
+    /** Takes a recent answer, or else the typed one. A pass is then stored, and a fail goes on to its note. */
+    answer: during(['ask', 'note'], ({ step, draft, recovered }, recent?: string) => {
+      const answered = { ...draft, answer: recent ?? draft.answer };
+      if (step === 'ask') withText(answered, '', undefined, (ready) => keep({ ...ready, ask: undefined }, recovered));
+      else if (draft.ask) commit(answered, draft.typed);
     }),
 
     saveNote: during(['note'], ({ draft }, preset?: string) => {
-      const note = joinNote(preset, draft.typed);
-      if (note && !noteProblem(draft.typed)) commit({ ...draft, note });
+      if (joinNote(preset, draft.typed)) commit(draft, draft.typed, preset);
     }),
 
-    /** A fail that has got past any warning cannot be taken back. */
-    cancel: during(['ask', 'note', 'notSaved'], ({ draft }) => {
-      if (draft.result !== 'F') write(draft, drafts.discard, () => show({ step: 'idle' }));
+    /** Back and a swipe act as Skip note, but never answer its question. */
+    back: during(['note'], (flow) => (flow.askedAgain ? show({ ...flow, askedAgain: false }) : skip())),
+
+    /** A fail that has got past any warning always leaves a trace: see `storeDeleted`. */
+    cancel: during(['note', 'notSaved'], ({ draft }) => {
+      if (draft.result !== 'F') write(draft, drafts.discard, () => leave(draft));
     }),
+
+    /** Stores a fail that was a mistake together with its deletion, and stays on the item. */
+    storeDeleted: during(['ask', 'note'], ({ draft }, details: DeletionDetails, onDone: () => void) =>
+      withText(draft, draft.typed, undefined, (ready) =>
+        write(ready, () => drafts.commit(ready, details), () => {
+          leave(ready);
+          onDone();
+        }),
+      ),
+    ),
 
     retry: during(['notSaved'], ({ retry }) => retry()),
     acknowledge: during(['confirmed'], finish),
@@ -172,7 +208,7 @@ export function createCapture({
     /** The probe's button: it only moves a clean pass along, and never answers a warning or a failure. */
     pressOn: during(['note', 'confirmed'], ({ step, draft }) => {
       if (draft.result === 'F') return;
-      if (step === 'note' && draft.typed.trim() === '') skip();
+      if (step === 'note' && !draft.ask && draft.typed.trim() === '') skip();
       else if (step === 'confirmed' && !mustBeRead(draft)) finish();
     }),
   };

@@ -69,7 +69,6 @@ test('several run at once, are offered before a new one, and keep their own answ
     if (fresh) cook.selection.take(fresh);
     await cook.tap(() => cook.storeManual(70_000));
     await cook.tap(() => cook.capture.answer(food));
-    await cook.tap(cook.capture.skip);
     await cook.tap(cook.capture.acknowledge);
     await pass(cook, 10);
   }

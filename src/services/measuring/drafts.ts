@@ -1,10 +1,14 @@
+import type { Sql } from '../../db/database';
 import { failedAccuracy } from '../../db/day/accuracy';
 import { deleteDraft, oldestDraft, saveDraft } from '../../db/readings/drafts';
 import { insertReading } from '../../db/readings/readings';
 import { lastStoredHere } from '../../db/readings/storingOrder';
+import type { DeletionDetails } from '../../domain/journal/amendments';
+import { sortTimeOf } from '../../domain/measuring/series';
 import { isClockInDoubt } from '../../domain/measuring/measurement';
 import type { Doubt, Reading } from '../../domain/readings/reading';
 import type { Core } from '../core';
+import type { NewEntry } from '../journal';
 import { draftOf, type Draft } from './flow';
 import { outcomeOfReading } from './foodSubjects';
 
@@ -20,14 +24,29 @@ const entryOf = ({ entry, answer, note, doubts }: Draft) => ({
   ...(doubts && { doubts }),
 });
 
+function deletionOf({ id, profileId, entry }: Draft, details: DeletionDetails): NewEntry {
+  if (entry.kind === 'reading') return { kind: 'deletion', profileId, about: id, ...details };
+  const batch = { about: entry.about ?? id, after: sortTimeOf(entry) };
+  return { kind: 'measurementDeletion', profileId, ...batch, measurementId: id, ...details };
+}
+
 /** The writes of storing. Each is safe to repeat, and goes ahead of other work. */
 export function createDrafts({ db, changes, journal, watchClock }: Core) {
-  async function commitReading(draft: Draft) {
-    const stored = await db.runFirst(async (sql) => {
+  let newest: Draft | null = null;
+
+  async function commitReading(draft: Draft, details?: DeletionDetails) {
+    async function insert(sql: Sql) {
       const doubted = withDoubts(draft, [isClockInDoubt(draft, await lastStoredHere(sql)) && 'clock']);
       await insertReading(sql, entryOf(doubted) as unknown as Reading);
       return doubted;
-    });
+    }
+    const stored = await (details
+      ? db.transaction(async (tx) => {
+          const doubted = await insert(tx);
+          await journal.addWithin(tx, deletionOf(draft, details));
+          return doubted;
+        })
+      : db.runFirst(insert));
     changes.announce('record');
     return stored;
   }
@@ -35,25 +54,30 @@ export function createDrafts({ db, changes, journal, watchClock }: Core) {
   return {
     async unfinished(): Promise<Draft | null> {
       const left = await db.run(oldestDraft<Draft | Reading>);
-      // What 1.0.0 left on the Note sheet is a bare reading.
-      if (!left || 'entry' in left) return left;
-      return { ...draftOf(left, left, outcomeOfReading(left)), note: undefined };
+      if (!left) return null;
+      // 1.0.0 kept a bare reading, and 1.1.0 kept an unfinished answer as `typed`.
+      if (!('entry' in left)) return { ...draftOf(left, left, outcomeOfReading(left)), note: undefined };
+      return left.ask && left.answer === undefined ? { ...left, answer: left.typed, typed: '' } : left;
     },
 
-    keep: (draft: Draft) => db.runFirst((sql) => saveDraft(sql, draft)),
+    /** Of the keystrokes that wait for a slow disk, only the last is written. */
+    keep(draft: Draft) {
+      newest = draft;
+      return db.runFirst(async (sql) => draft === newest && saveDraft(sql, draft));
+    },
 
     discard: (draft: Draft) => db.runFirst((sql) => deleteDraft(sql, draft.id)),
 
-    /** Gives the draft as it was stored, with the doubts that only the record could raise. */
-    async commit(taken: Draft): Promise<Draft> {
+    /** Gives the draft as stored, with the doubts that only the record could raise. `details` also deletes it. */
+    async commit(taken: Draft, details?: DeletionDetails): Promise<Draft> {
       const inaccurate =
         taken.entry.kind !== 'accuracy' &&
         (await db.runFirst((sql) => failedAccuracy(sql, taken.profileId, taken.probeId)));
       const draft = withDoubts(taken, [inaccurate && 'inaccurate']);
-      if (draft.entry.kind === 'reading') return commitReading(draft);
+      if (draft.entry.kind === 'reading') return commitReading(draft, details);
       // A clock that was put back before a batch began takes none of its time.
       if (draft.entry.kind === 'batch') await db.runFirst(watchClock);
-      await journal.add(entryOf(draft));
+      await journal.add(entryOf(draft), ...(details ? [deletionOf(draft, details)] : []));
       return draft;
     },
   };

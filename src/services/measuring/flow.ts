@@ -5,8 +5,9 @@ import type { Outcome } from './subject';
 /** All that is needed to finish storing, also after a restart. Only what the cook types can change. */
 export interface Draft extends Measurement, Outcome, Limits {
   label: string;
+  /** As typed. It is tidied when the draft is stored. */
   answer?: string;
-  /** What stands in the field of the step in hand. */
+  /** The text in the note field. */
   typed: string;
   note?: string;
 }
@@ -21,6 +22,7 @@ export const draftOf = (
   low: of.low,
   high: of.high,
   ...outcome,
+  ...(outcome.ask && { answer: '' }),
   typed: '',
 });
 
@@ -33,6 +35,7 @@ export type Flow =
   /** `crossed`: the probe has since left the limits, so the frozen value is known to be too good. */
   | { step: 'warning'; draft: Draft; warning: Warning; crossed: boolean }
   | { step: 'drafting'; draft: Draft }
+  /** Only a fail has its question on a sheet of its own, as its corrective action needs the whole of the next. */
   | { step: 'ask'; draft: Draft; recovered: boolean }
   | { step: 'note'; draft: Draft; recovered: boolean; askedAgain: boolean }
   | { step: 'notSaved'; draft: Draft; cause: string; retry(): void }
@@ -54,6 +57,6 @@ export const mustBeRead = ({ result, detail, doubts }: Draft) =>
 
 /** The steps that only a touch on the screen gets past. */
 export function needsAnswer(flow: Flow) {
-  if (flow.step === 'note') return flow.draft.result === 'F';
+  if (flow.step === 'note') return flow.draft.result === 'F' || !!flow.draft.ask;
   return flow.step === 'warning' || flow.step === 'ask' || flow.step === 'notSaved';
 }

@@ -54,7 +54,7 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
 
   const drafts = createDrafts(core);
   const alerts = createAlerts(buzzer, screenReader.announce);
-  const readout = createReadout(() => ({ rule: settings.store.getState(), subject: subject() }));
+  const readout = createReadout(clock, () => ({ rule: settings.store.getState(), subject: subject() }));
   const selection = createSelection({
     report,
     day,
@@ -63,7 +63,7 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
     isBusy,
     onSubject(fresh) {
       if (fresh) alerts.reset();
-      readout.judgeAgain({ keepRun: !fresh });
+      readout.judgeAgain(fresh);
     },
   });
   const capture = createCapture({
@@ -73,12 +73,13 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
     skipsNotesOnPass: () => settings.store.getState().skipNotesOnPass,
     waitsForOk: screenReaderOn.getState,
     onStored: selection.planAfter,
+    onTakenBack: readout.forget,
   });
 
   capture.store.subscribe(({ flow }, { flow: before }) => {
     if (flow.step === before.step) return;
     if (flow.step === 'idle') selection.catchUp();
-    if (flow.step === 'drafting' && flow.draft.source === 'probe') readout.restAt(flow.draft.value);
+    if (flow.step === 'drafting' && flow.draft.source === 'probe') readout.restAt(flow.draft);
     if (flow.step === 'confirmed') alerts.tellStored(flow.draft, unit());
     if (needsAnswer(flow)) buzzer.attention();
   });

@@ -10,7 +10,9 @@ import {
   type Sample,
   type StabilityRule,
 } from '../../domain/measuring/stability';
+import type { Measurement } from '../../domain/measuring/measurement';
 import { isInRange, type MilliC } from '../../domain/basics/temperature';
+import type { Clock } from '../../domain/basics/time';
 import type { Subject } from './subject';
 
 /** A probe that has changed this much has been somewhere else. */
@@ -23,7 +25,7 @@ export interface ReadoutState {
   /** The latest sample, when it can be stored. */
   sample: Sample | null;
   outOfRange: boolean;
-  /** The unbroken samples taken for this subject. */
+  /** The latest samples, back to the last gap. */
   run: readonly Sample[];
   stable: boolean;
   /** The samples come too far apart for the value ever to be stable. */
@@ -40,7 +42,7 @@ const isSameFood = (one: Subject, other: Subject) =>
   one.key === other.key || (!one.aim && one.label === other.label);
 
 /** Turns the probe's samples into what the cook is told about them. */
-export function createReadout(current: () => { rule: StabilityRule; subject: Subject | null }) {
+export function createReadout(clock: Clock, current: () => { rule: StabilityRule; subject: Subject | null }) {
   const store = createStore<ReadoutState>(() => ({
     sample: null,
     outOfRange: false,
@@ -51,9 +53,10 @@ export function createReadout(current: () => { rule: StabilityRule; subject: Sub
     unmovedSince: null,
     failing: false,
   }));
-  /** What was measured since the probe last moved, the latest first. That one may have been cancelled. */
-  let unmovedFor: { subject: Subject; value: MilliC }[] = [];
+  /** The readings since the probe last moved, the latest first. */
+  let unmovedFor: { id: string; subject: Subject; value: MilliC }[] = [];
   let longGaps = 0;
+  let stopWaiting = () => {};
 
   function publish(sample: Sample | null, run: readonly Sample[], outOfRange = false) {
     const { rule, subject } = current();
@@ -80,20 +83,28 @@ export function createReadout(current: () => { rule: StabilityRule; subject: Sub
       longGaps = sample && before && sample.at - before.at > LONGEST_GAP_MS ? longGaps + 1 : 0;
       const [latest] = unmovedFor;
       if (sample && latest && Math.abs(sample.value - latest.value) >= MOVED_BY) unmovedFor = [];
-      if (sample && isInRange(sample.value)) publish(sample, addSample(run, sample));
-      else publish(null, [], sample !== null);
+      stopWaiting();
+      if (!sample || !isInRange(sample.value)) return publish(null, [], sample !== null);
+      publish(sample, addSample(run, sample));
+      // Stable ends when a gap is too long, and not only when the sample after it comes.
+      const gapEndsAt = sample.at + LONGEST_GAP_MS + 1;
+      stopWaiting = clock.after(Math.max(0, gapEndsAt - clock.monotonic()), () => publish(sample, []));
     },
 
-    /** Holds the value against the subject now in hand. Without its run, it must prove again that it is stable. */
-    judgeAgain({ keepRun }: { keepRun: boolean }) {
+    /** Holds the value against the subject now in hand. For a new one, a probe that has not moved must settle again. */
+    judgeAgain(newSubject: boolean) {
       const { sample, run, outOfRange } = store.getState();
-      publish(sample, keepRun ? run : [], outOfRange);
+      publish(sample, newSubject && unmovedFor.length > 0 ? [] : run, outOfRange);
     },
 
     /** Watches for the probe to leave the subject in hand. It often does so before the confirmation. */
-    restAt(value: MilliC) {
+    restAt({ id, value }: Measurement) {
       const { subject } = current();
-      if (subject) unmovedFor = [{ subject, value }, ...unmovedFor];
+      if (subject) unmovedFor = [{ id, subject, value }, ...unmovedFor];
+    },
+
+    forget({ id }: Measurement) {
+      unmovedFor = unmovedFor.filter((reading) => reading.id !== id);
     },
 
     forgetFoods() {

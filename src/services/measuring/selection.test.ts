@@ -171,10 +171,11 @@ test('an item that asks keeps its answer, offers it again, and is never chosen b
   async function deliver(answer: () => unknown) {
     cook.choose('Delivery');
     await tap(() => cook.storeManual(3000));
-    for (const step of [answer, capture.skip, capture.acknowledge]) await tap(step);
+    for (const step of [answer, capture.acknowledge]) await tap(step);
+    await cook.wait(500);
   }
   cook.choose('Ham');
-  await deliver(() => (capture.type(' Dairy  van '), capture.answer()));
+  await deliver(() => (capture.typeAnswer(' Dairy  van '), capture.skip()));
   await deliver(capture.answer);
   await deliver(() => capture.answer('dairy van'));
   assert.deepEqual(
@@ -196,7 +197,7 @@ test('a question survives a kill, refuses 61 characters, is not answered by the 
   const before = await withFridges();
   before.choose('Delivery');
   await before.tap(() => before.storeManual(9000));
-  await before.tap(() => before.capture.type('x'.repeat(61)));
+  await before.tap(() => before.capture.typeAnswer('x'.repeat(61)));
   const cook = await restart(before);
   await cook.wait(7000);
   await cook.tap(cook.probe.pressButton);

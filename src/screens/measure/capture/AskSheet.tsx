@@ -1,53 +1,62 @@
-import { View } from 'react-native';
-
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { Chips } from '../../../components/Chips';
 import { Field } from '../../../components/Field';
 import { StepSheet } from '../../../components/StepSheet';
 import { answerProblem } from '../../../domain/readings/note';
-import { useRecentAnswers } from '../../../hooks/useMeasuring';
+import { useRecentAnswers, type Draft } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
-import { CancelReading, DraftSummary } from './DraftSummary';
+import { DraftSummary } from './DraftSummary';
 import type { StepProps } from './step';
 
-export function AskSheet({ draft, recovered }: StepProps<'ask'>) {
+export function RecentAnswers() {
   const { capture } = useServices().measuring;
   const recent = useRecentAnswers();
-  const question = draft.ask ?? '';
-  const problem = answerProblem(draft.typed);
-
   return (
-    <StepSheet
-      firm
-      title={question}
-      onDismiss={capture.answer}
-      footer={
-        <>
-          <Field
-            hideLabel
-            testID="ask-value"
-            label={question}
-            placeholder="Answer, if any"
-            value={draft.typed}
-            onChangeText={capture.type}
-            onSubmitEditing={() => capture.answer()}
-            error={problem}
-            returnKeyType="next"
-          />
-          <Button large label="Continue" disabled={!!problem} onPress={capture.answer} />
-        </>
-      }
-    >
-      <DraftSummary draft={draft} recovered={recovered} />
-      <View className="flex-row">
-        <CancelReading draft={draft} />
-      </View>
+    recent.length > 0 && (
       <Chips label="Recent answers">
         {recent.map((answer) => (
           <Chip key={answer} label={answer} onPress={() => capture.answer(answer)} />
         ))}
       </Chips>
+    )
+  );
+}
+
+export function AnswerField({ draft: { ask = '', answer = '' }, onSubmit }: { draft: Draft; onSubmit?(): void }) {
+  const { capture } = useServices().measuring;
+  return (
+    <Field
+      hideLabel
+      testID="ask-value"
+      label={ask}
+      placeholder="Type the answer"
+      value={answer}
+      onChangeText={capture.typeAnswer}
+      onSubmitEditing={() => onSubmit?.()}
+      error={answerProblem(answer)}
+      returnKeyType={onSubmit ? 'next' : 'done'}
+    />
+  );
+}
+
+/** The question of a failed reading. A pass has its question on the Note sheet. */
+export function AskSheet({ draft, recovered }: StepProps<'ask'>) {
+  const { capture } = useServices().measuring;
+  return (
+    <StepSheet
+      firm
+      title={draft.ask ?? ''}
+      onDismiss={() => capture.answer()}
+      footer={
+        <>
+          <AnswerField draft={draft} onSubmit={capture.answer} />
+          <Button large label="Continue" disabled={!!answerProblem(draft.answer ?? '')} onPress={capture.answer} />
+        </>
+      }
+    >
+      <DraftSummary draft={draft} recovered={recovered} />
+      <RecentAnswers />
     </StepSheet>
   );
 }

@@ -1,14 +1,13 @@
 import { View } from 'react-native';
 
-import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { ResultBadge } from '../../../components/ResultBadge';
 import { AppText } from '../../../components/AppText';
 import { fullLabel, isolated } from '../../../domain/basics/text';
 import { formatAgainst } from '../../../domain/basics/limits';
 import type { Draft } from '../../../hooks/useMeasuring';
-import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
+import { WrongReading } from './WrongReading';
 
 /** The head of a sheet that stands between the tap and the confirmation. */
 export function DraftSummary({ draft, recovered }: { draft: Draft; recovered: boolean }) {
@@ -35,19 +34,12 @@ export function DraftSummary({ draft, recovered }: { draft: Draft; recovered: bo
         </AppText>
       </View>
       {!!draft.detail && <AppText kind="small">{draft.detail}</AppText>}
-      <AppText kind="caption" tone="muted">
-        {isolated(draft.userName)} · {date(draft)} {time(draft)}
-      </AppText>
+      <View className="flex-row flex-wrap items-center justify-between">
+        <AppText kind="caption" tone="muted">
+          {isolated(draft.userName)} · {date(draft)} {time(draft)}
+        </AppText>
+        {draft.result === 'F' && !draft.noNote && <WrongReading draft={draft} />}
+      </View>
     </>
-  );
-}
-
-/** A slip can be taken back, unless it failed. */
-export function CancelReading({ draft }: { draft: Draft }) {
-  const { capture } = useServices().measuring;
-  return (
-    draft.result !== 'F' && (
-      <Button look="outline" icon="undo" label="Cancel reading" onPress={capture.cancel} />
-    )
   );
 }

@@ -8,11 +8,12 @@ import { NoteField } from '../../../components/NoteField';
 import { Notice } from '../../../components/Notice';
 import { PresetNotes } from '../../../components/PresetNotes';
 import { StepSheet } from '../../../components/StepSheet';
-import { noteProblem } from '../../../domain/readings/note';
+import { answerProblem, noteProblem } from '../../../domain/readings/note';
 import { useSelection } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useLayout } from '../../../theme/layout';
-import { CancelReading, DraftSummary } from './DraftSummary';
+import { AnswerField, RecentAnswers } from './AskSheet';
+import { DraftSummary } from './DraftSummary';
 import type { StepProps } from './step';
 
 const CORRECTIVE_QUESTION = 'Add corrective action?';
@@ -22,6 +23,7 @@ export function NoteSheet({ draft, recovered, askedAgain }: StepProps<'note'>) {
   const notes = useSelection().profile?.notes ?? [];
   const failed = draft.result === 'F';
   const typed = draft.typed.trim() !== '';
+  const longAnswer = !!answerProblem(draft.answer ?? '');
   // Most presets are corrective actions, which a pass seldom needs.
   const [folded, setFolded] = useState(!failed);
   const { short, cramped } = useLayout();
@@ -33,9 +35,9 @@ export function NoteSheet({ draft, recovered, askedAgain }: StepProps<'note'>) {
   return (
     <StepSheet
       firm
-      title={failed ? CORRECTIVE_QUESTION : 'Add a note?'}
-      onDismiss={capture.skip}
-      // The field and Skip lie where Store was, so the tail of a double tap can never pick a preset.
+      title={failed ? CORRECTIVE_QUESTION : (draft.ask ?? 'Add a note?')}
+      onDismiss={capture.back}
+      // The field and Skip note lie where Store was, so the tail of a double tap can never pick a preset.
       footer={
         <>
           {askedAgain && (
@@ -52,6 +54,11 @@ export function NoteSheet({ draft, recovered, askedAgain }: StepProps<'note'>) {
             />
           )}
           <View className={oneLine ? 'flex-row items-center gap-2' : 'gap-2'}>
+            {!!draft.ask && (
+              <View className={oneLine ? 'flex-1' : ''}>
+                <AnswerField draft={draft} />
+              </View>
+            )}
             <View className={oneLine ? 'flex-1' : ''}>
               <NoteField text={draft.typed} onChange={capture.type} />
             </View>
@@ -61,13 +68,14 @@ export function NoteSheet({ draft, recovered, askedAgain }: StepProps<'note'>) {
                   large
                   look={typed || failed ? 'outline' : 'main'}
                   label={askedAgain ? 'Skip anyway' : 'Skip note'}
+                  disabled={longAnswer}
                   onPress={capture.skip}
                 />
                 {typed && (
                   <Button
                     large
                     label="Save note"
-                    disabled={!!noteProblem(draft.typed)}
+                    disabled={longAnswer || !!noteProblem(draft.typed)}
                     onPress={capture.saveNote}
                   />
                 )}
@@ -78,9 +86,10 @@ export function NoteSheet({ draft, recovered, askedAgain }: StepProps<'note'>) {
       }
     >
       <DraftSummary draft={draft} recovered={recovered} />
+      {!!draft.ask && <RecentAnswers />}
       {!failed && (
         <View className="flex-row flex-wrap justify-between gap-2">
-          <CancelReading draft={draft} />
+          <Button look="outline" icon="undo" label="Cancel reading" onPress={capture.cancel} />
           {folded && notes.length > 0 && (
             <Button look="outline" icon="expand-more" label="Preset notes" onPress={() => setFolded(false)} />
           )}

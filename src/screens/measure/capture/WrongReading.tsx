@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import { Button } from '../../../components/Button';
+import { useToast } from '../../../components/useToast';
+import { formatAgainst } from '../../../domain/basics/limits';
+import { fullLabel } from '../../../domain/basics/text';
+import { answerProblem, noteProblem } from '../../../domain/readings/note';
+import { useSelection, type Draft } from '../../../hooks/useMeasuring';
+import { useServices } from '../../../hooks/useServices';
+import { useDisplay } from '../../../hooks/useSettings';
+import { DeleteDialog } from '../../shared/readings/DeleteDialog';
+
+/** A fail cannot be cancelled, but one that was a mistake can be deleted as it is stored. */
+export function WrongReading({ draft }: { draft: Draft }) {
+  const { capture } = useServices().measuring;
+  const { profile } = useSelection();
+  const what = `${fullLabel(draft)}, ${formatAgainst(draft.value, draft, useDisplay().unit)}`;
+  const toast = useToast();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        look="quiet"
+        icon="undo"
+        label="Wrong reading"
+        className="-mr-3"
+        disabled={!!(noteProblem(draft.typed) ?? answerProblem(draft.answer ?? ''))}
+        onPress={() => setOpen(true)}
+      />
+      {open && profile && (
+        <DeleteDialog
+          needsReason
+          noun={draft.entry.kind === 'reading' ? 'reading' : 'measurement'}
+          text={`The record will show ${what} as deleted, with your name and reason.`}
+          profile={profile}
+          write={(details) => new Promise((done) => capture.storeDeleted(details, done))}
+          onDeleted={() => toast(`Deleted: ${what}`)}
+          onCancel={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
