@@ -9,6 +9,7 @@ type Look = { frame: string; tone: Color };
 
 const LOOKS = {
   main: { frame: 'bg-action', tone: 'onAction' },
+  tonal: { frame: 'bg-tonal', tone: 'onTonal' },
   outline: { frame: 'border border-line', tone: 'ink' },
   quiet: { frame: '', tone: 'ink' },
   danger: { frame: 'bg-alarm', tone: 'onAlarm' },
@@ -16,6 +17,8 @@ const LOOKS = {
 
 interface ButtonProps {
   label: string;
+  /** A small second line, such as why it is disabled. */
+  hint?: string;
   onPress(): void;
   look?: keyof typeof LOOKS;
   icon?: IconName;
@@ -28,6 +31,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  hint,
   onPress,
   look = 'main',
   icon,
@@ -36,7 +40,7 @@ export function Button({
   large,
   className = '',
 }: ButtonProps) {
-  const filled = look === 'main' || look === 'danger';
+  const filled = look !== 'outline' && look !== 'quiet';
   const { frame, tone }: Look = disabled
     ? { frame: filled ? 'bg-control' : LOOKS[look].frame, tone: 'faint' }
     : LOOKS[look];
@@ -44,6 +48,7 @@ export function Button({
     <Pressable
       role="button"
       aria-label={label}
+      accessibilityHint={hint}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
@@ -59,13 +64,20 @@ export function Button({
           ) : (
             icon && <Icon name={icon} tone={tone} />
           )}
-          <AppText
-            kind={large ? 'lead' : look === 'main' ? 'title' : 'label'}
-            tone={tone}
-            className="shrink text-center"
-          >
-            {label}
-          </AppText>
+          <View className="shrink">
+            <AppText
+              kind={large ? 'lead' : look === 'main' ? 'title' : 'label'}
+              tone={tone}
+              className="text-center"
+            >
+              {label}
+            </AppText>
+            {!!hint && (
+              <AppText kind="caption" className="text-center">
+                {hint}
+              </AppText>
+            )}
+          </View>
         </View>
       )}
     </Pressable>

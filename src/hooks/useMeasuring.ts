@@ -43,18 +43,25 @@ export function useLink() {
 /** Pick only what is shown: the whole state changes with every sample. */
 export const useLinkState = <Picked>(pick: (state: LinkState) => Picked) => useStore(useLink().store, pick);
 
-export function useCanStore() {
+/** The first thing that stops a reading from the probe, or a typed one. `busy` is a reading under way. */
+export function useStoreObstacle(source: 'probe' | 'manual') {
   const { measuring } = useServices();
   const user = useUser();
-  const chosen = useStore(measuring.selection.store, ({ subject }) => !!subject) && !!user;
+  const subject = useStore(measuring.selection.store, (selection) => selection.subject);
   const free = useStore(measuring.capture.store, canBegin);
   const hasValue = useStore(measuring.readout, ({ sample }) => sample !== null);
   const live = useLinkState(linkCanStore);
-  const accepts = useStore(measuring.selection.store, ({ subject }) => subject?.accepts);
-  const probeId = useLinkState(({ device }) => device?.identity ?? null);
-  const takes = (from: string | null) => chosen && free && (accepts?.(from) ?? true);
-  return { manual: takes(null), fromProbe: takes(probeId) && hasValue && live };
+  const probeId = useLinkState(({ device }) => device?.identity ?? '');
+  if (!user) return 'user';
+  if (!subject) return 'item';
+  if (subject.accepts?.(source === 'probe' ? probeId : null) === false) return 'thermometer';
+  if (source === 'probe' && !(live && hasValue)) return 'probe';
+  return free ? null : 'busy';
 }
+
+/** Whether Store would take the live value without a warning. */
+export const useSettled = () =>
+  useStore(useServices().measuring.readout, ({ stable, creep }) => stable && !creep);
 
 /** For whatever takes the cook's attention from the live value, for as long as it is open. */
 export function useSideStep(open = true) {

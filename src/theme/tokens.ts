@@ -15,6 +15,8 @@ export const COLORS = {
   faint: '#9aa0aa',
   action: '#ffffff',
   onAction: '#0f1117',
+  tonal: '#3f4759',
+  onTonal: '#dbe2f9',
 
   // These carry meaning, and are used for nothing else.
   fail: '#ff5449',

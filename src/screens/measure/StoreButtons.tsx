@@ -1,13 +1,65 @@
-import { View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ComponentProps } from 'react';
+import { Pressable, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { useCanStore } from '../../hooks/useMeasuring';
+import { useSelection, useSettled, useStoreObstacle } from '../../hooks/useMeasuring';
 import { useServices } from '../../hooks/useServices';
+import { itemPicker } from './pickers/itemPicker';
+import { UserSheet } from './pickers/UserBox';
+
+const HINTS = {
+  user: 'Choose a user first',
+  item: 'Choose an item first',
+  thermometer: 'This check is for another thermometer',
+  probe: 'The probe is not ready',
+  busy: undefined,
+};
+
+type GatedButtonProps = ComponentProps<typeof Button> & { obstacle: keyof typeof HINTS | null };
+
+/** Disabled while there is an obstacle. If that is a missing user or item, a tap opens the list to choose from. */
+function GatedButton({ obstacle, className, ...button }: GatedButtonProps) {
+  const navigation = useNavigation();
+  const { profile, users, items } = useSelection();
+  const [askingWho, setAskingWho] = useState(false);
+  const missing = obstacle === 'user' || obstacle === 'item';
+
+  function openList() {
+    const list = obstacle === 'user' ? 'users' : 'items';
+    if ({ users, items }[list].length === 0)
+      navigation.navigate('ProfileEditor', { profileId: profile?.id, list });
+    else if (list === 'users') setAskingWho(true);
+    else itemPicker.current?.open();
+  }
+
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      className={className}
+      onPress={missing ? openList : undefined}
+    >
+      <Button {...button} className="grow" disabled={!!obstacle} />
+      {/* A browser passes on no click from inside a disabled button. */}
+      {missing && <View className="absolute inset-0" />}
+      {askingWho && <UserSheet onClose={() => setAskingWho(false)} />}
+    </Pressable>
+  );
+}
 
 export function StoreButton() {
   const { measuring } = useServices();
+  const obstacle = useStoreObstacle('probe');
   return (
-    <Button large label="Store Reading" disabled={!useCanStore().fromProbe} onPress={measuring.storeLive} />
+    <GatedButton
+      large
+      look={useSettled() ? 'main' : 'tonal'}
+      label="Store Reading"
+      hint={obstacle ? HINTS[obstacle] : undefined}
+      obstacle={obstacle}
+      onPress={measuring.storeLive}
+    />
   );
 }
 
@@ -18,14 +70,13 @@ export function LesserButtons({
   onManualEntry(): void;
   onViewReadings(): void;
 }) {
-  const { manual } = useCanStore();
   return (
     <View className="flex-row gap-2">
-      <Button
+      <GatedButton
         look="outline"
         className="flex-1"
         label="Manual entry"
-        disabled={!manual}
+        obstacle={useStoreObstacle('manual')}
         onPress={onManualEntry}
       />
       <Button look="outline" className="flex-1" label="View Readings" onPress={onViewReadings} />

@@ -59,9 +59,7 @@ export function PairedProbe() {
           </View>
         </View>
         {!!warning && <Notice look="caution" text={warning} />}
-        {status === 'lost' && retry === 0 && !isBlocked(radio) && (
-          <Button label="Reconnect" onPress={reconnect} />
-        )}
+        {status === 'lost' && !isBlocked(radio) && <Button label="Reconnect" onPress={reconnect} />}
         {!trying && (
           <ButtonRow>
             {state.canIdentify && (

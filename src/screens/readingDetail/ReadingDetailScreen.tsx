@@ -20,7 +20,6 @@ import { DeleteDialog } from '../shared/readings/DeleteDialog';
 import { Facts } from './Facts';
 import { FailStory } from './FailStory';
 
-
 type Props = ScreenProps<'ReadingDetail'>;
 
 function Detail({ reading, navigation }: { reading: ListedReading } & Pick<Props, 'navigation'>) {

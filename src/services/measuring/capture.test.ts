@@ -78,7 +78,9 @@ test('a wrong reading is stored with its signed deletion and its note, and the i
 test('a wrong reading is never stored without its deletion', async () => {
   const cook = await readyAt(22);
   await cook.tap(cook.storeLive);
-  cook.core.sql.raw.exec(`CREATE TRIGGER full BEFORE INSERT ON entries BEGIN SELECT raise(ABORT, 'full'); END`);
+  cook.core.sql.raw.exec(
+    `CREATE TRIGGER full BEFORE INSERT ON entries BEGIN SELECT raise(ABORT, 'full'); END`,
+  );
   await callWrong(cook);
   assert.deepEqual([cook.step(), cook.draftCount(), await cook.stored()], ['notSaved', 1, []]);
   cook.core.sql.raw.exec('DROP TRIGGER full');
@@ -137,7 +139,8 @@ test('neither the probe’s button nor an answer that is too long gets past the 
   await wait(7000);
   await tap(probe.pressButton);
   capture.typeAnswer('x'.repeat(61));
-  for (const way of [capture.skip, capture.back, capture.answer, () => capture.saveNote('Iced')]) await tap(way);
+  for (const way of [capture.skip, capture.back, capture.answer, () => capture.saveNote('Iced')])
+    await tap(way);
   assert.equal(step(), 'note');
 });
 

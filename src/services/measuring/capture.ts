@@ -176,7 +176,8 @@ export function createCapture({
     /** Takes a recent answer, or else the typed one. A pass is then stored, and a fail goes on to its note. */
     answer: during(['ask', 'note'], ({ step, draft, recovered }, recent?: string) => {
       const answered = { ...draft, answer: recent ?? draft.answer };
-      if (step === 'ask') withText(answered, '', undefined, (ready) => keep({ ...ready, ask: undefined }, recovered));
+      if (step === 'ask')
+        withText(answered, '', undefined, (ready) => keep({ ...ready, ask: undefined }, recovered));
       else if (draft.ask) commit(answered, draft.typed);
     }),
 
@@ -195,10 +196,14 @@ export function createCapture({
     /** Stores a fail that was a mistake together with its deletion, and stays on the item. */
     storeDeleted: during(['ask', 'note'], ({ draft }, details: DeletionDetails, onDone: () => void) =>
       withText(draft, draft.typed, undefined, (ready) =>
-        write(ready, () => drafts.commit(ready, details), () => {
-          leave(ready);
-          onDone();
-        }),
+        write(
+          ready,
+          () => drafts.commit(ready, details),
+          () => {
+            leave(ready);
+            onDone();
+          },
+        ),
       ),
     ),
 

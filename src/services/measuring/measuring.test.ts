@@ -241,10 +241,7 @@ test('bad food buzzes strongly even when the probe has already settled in the ai
 
 test('a lost link and a return from the background each restart the window', async () => {
   const { readout, wait, probe, foreground } = await readyAt(4);
-  const upsets = [
-    probe.dropLink,
-    () => [false, true].forEach(foreground.set),
-  ];
+  const upsets = [probe.dropLink, () => [false, true].forEach(foreground.set)];
   for (const upset of upsets) {
     assert.equal(readout.getState().stable, true);
     upset();

@@ -23,7 +23,13 @@ export function RecentAnswers() {
   );
 }
 
-export function AnswerField({ draft: { ask = '', answer = '' }, onSubmit }: { draft: Draft; onSubmit?(): void }) {
+export function AnswerField({
+  draft: { ask = '', answer = '' },
+  onSubmit,
+}: {
+  draft: Draft;
+  onSubmit?(): void;
+}) {
   const { capture } = useServices().measuring;
   return (
     <Field
@@ -51,7 +57,12 @@ export function AskSheet({ draft, recovered }: StepProps<'ask'>) {
       footer={
         <>
           <AnswerField draft={draft} onSubmit={capture.answer} />
-          <Button large label="Continue" disabled={!!answerProblem(draft.answer ?? '')} onPress={capture.answer} />
+          <Button
+            large
+            label="Continue"
+            disabled={!!answerProblem(draft.answer ?? '')}
+            onPress={capture.answer}
+          />
         </>
       }
     >

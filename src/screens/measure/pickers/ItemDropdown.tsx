@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useImperativeHandle, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,7 @@ import { useLayout } from '../../../theme/layout';
 import { COLORS, RADII } from '../../../theme/tokens';
 import { layOutChoices, rowToOpenAt, type Choice } from './choices';
 import { ChoiceCell, ItemChoice } from './ItemChoice';
+import { itemPicker } from './itemPicker';
 import { nameModal } from './nameModal';
 import { SharedScroller } from './SharedScroller';
 
@@ -45,6 +46,7 @@ export function ItemDropdown({ children }: { children: ReactElement }) {
   const open = search !== null;
   useSideStep(open);
   useShield(open);
+  useImperativeHandle(itemPicker, () => ({ open: () => dropdown.current?.open() }));
   const shielded = useShieldUp();
 
   const choices = useMemo(() => {

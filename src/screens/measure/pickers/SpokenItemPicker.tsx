@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useImperativeHandle, useState, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
@@ -6,6 +6,7 @@ import { describeLimits } from '../../../domain/basics/limits';
 import { useSelection, useSideStep } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
+import { itemPicker } from './itemPicker';
 
 const PUT_DOWN = { value: undefined, name: 'No item', detail: 'Shows To do' };
 
@@ -16,6 +17,7 @@ export function SpokenItemPicker({ children }: { children: ReactElement }) {
   const { unit } = useDisplay();
   const [open, setOpen] = useState(false);
   useSideStep(open);
+  useImperativeHandle(itemPicker, () => ({ open: () => setOpen(true) }));
 
   return (
     <>

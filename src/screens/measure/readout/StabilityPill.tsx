@@ -9,8 +9,9 @@ function lookOf({ sample, stable, seldom, creep, failing }: ReturnType<typeof us
   if (!sample) return { text: 'No value', icon: 'remove', tone: 'faint' } as const;
   if (creep === 'rising') return { text: 'Rising', icon: 'trending-up', tone: 'caution' } as const;
   if (creep === 'falling') return { text: 'Falling', icon: 'trending-down', tone: 'caution' } as const;
-  // Green would say that all is well.
-  if (stable) return { text: 'Stable', icon: 'check', tone: failing ? 'ink' : 'good' } as const;
+  // A tick, or green, would say that the food is fine.
+  if (stable && failing) return { text: 'Stable', icon: null, tone: 'ink' } as const;
+  if (stable) return { text: 'Stable', icon: 'check', tone: 'good' } as const;
   if (seldom) return { text: 'Too slow', icon: 'hourglass-empty', tone: 'caution' } as const;
   return { text: 'Settling', icon: 'more-horiz', tone: 'muted' } as const;
 }
@@ -20,10 +21,11 @@ export function StabilityPill() {
   const { textScale } = useLayout();
   return (
     <View
+      testID="stability-pill"
       className="flex-row items-center justify-center gap-1 rounded-full bg-control px-2 py-1"
       style={{ minWidth: 36 + 62 * textScale }}
     >
-      <Icon name={icon} size={16} tone={tone} />
+      {icon && <Icon name={icon} size={16} tone={tone} />}
       <AppText testID="stability" kind="label" tone={tone}>
         {text}
       </AppText>

@@ -22,13 +22,11 @@ export function useLinkNotice(onCheckUnit: () => void): NoticeProps | null {
   if (status === 'unpaired') {
     return { icon: 'bluetooth', text: 'No probe yet', action: { label: 'Pair probe', onPress: openPairing } };
   }
-  if (status === 'lost' && retry > 0) {
-    return { ...caution, icon: 'sync', text: `Probe lost. Reconnecting, ${retry} of ${MOST_RETRIES}` };
-  }
   if (status === 'lost') {
     return {
       ...caution,
       text: fault ?? 'Probe lost',
+      detail: retry > 0 ? `Reconnecting, ${retry} of ${MOST_RETRIES}` : undefined,
       action: { label: 'Reconnect', onPress: link.reconnect },
     };
   }

@@ -29,7 +29,15 @@ interface DeleteDialogProps {
   onCancel(): void;
 }
 
-export function DeleteDialog({ noun, text, needsReason, profile, write, onDeleted, onCancel }: DeleteDialogProps) {
+export function DeleteDialog({
+  noun,
+  text,
+  needsReason,
+  profile,
+  write,
+  onDeleted,
+  onCancel,
+}: DeleteDialogProps) {
   const { picker, signed } = useSigner(profile);
   const [typed, setTyped] = useState('');
   const [tried, setTried] = useState(false);
@@ -53,10 +61,21 @@ export function DeleteDialog({ noun, text, needsReason, profile, write, onDelete
     >
       {remove.error && <Notice look="alarm" text="Not deleted" detail={remove.error.message} />}
       {picker}
-      <Field label="Reason" returnKeyType="done" value={typed} error={tried || reason ? problem : undefined} onChangeText={setTyped} />
+      <Field
+        label="Reason"
+        returnKeyType="done"
+        value={typed}
+        error={tried || reason ? problem : undefined}
+        onChangeText={setTyped}
+      />
       <Chips label="Usual reasons">
         {USUAL_REASONS[noun].map((code) => (
-          <Chip key={code} label={REASON_WORDS[code]} selected={code === reasonCode} onPress={() => setTyped(REASON_WORDS[code])} />
+          <Chip
+            key={code}
+            label={REASON_WORDS[code]}
+            selected={code === reasonCode}
+            onPress={() => setTyped(REASON_WORDS[code])}
+          />
         ))}
       </Chips>
     </ConfirmDialog>
