@@ -2,8 +2,8 @@ import {
   accuracyEntry,
   testsOf,
   lastOfEach,
-  type AccuracyTest,
   type AccuracyPoint,
+  type LastTest,
 } from '../../domain/accuracy/accuracyTest';
 import { DAY_MS, type Day } from '../../domain/basics/time';
 import type { Sql, SqlValue } from '../database';
@@ -14,7 +14,7 @@ const EVERY_DAY = 3_000_000;
 /** More than one, since a wrong clock may have dated some too late. */
 const NEWEST_OF_ONE = 10;
 const NEWEST_OF_ALL = 100;
-/** A thermometer that goes this long unchecked, while others are checked, is no longer in use. */
+/** A thermometer that goes this long untested, while others are tested, is no longer in use. */
 const RETIRED_AFTER_MS = 35 * DAY_MS;
 
 async function withBoiling(sql: Sql, points: readonly AccuracyPoint[]) {
@@ -32,9 +32,12 @@ export const accuracyTestsBetween = async (
   toDay: Day = EVERY_DAY,
 ) => withBoiling(sql, await entriesBetween(sql, profileId, accuracyEntry, fromDay, toDay));
 
-async function lastWhere(sql: Sql, condition: string, param: SqlValue): Promise<AccuracyTest | undefined> {
-  const rest = `kind = 'accuracy' AND ${condition} ORDER BY instant DESC LIMIT ${NEWEST_OF_ONE}`;
-  return (await withBoiling(sql, await selectEntries(sql, accuracyEntry, rest, [param]))).at(-1);
+/** Reads the newest tests, and the newest that went on to boiling water, however long ago those were. */
+async function lastWhere(sql: Sql, condition: string, param: SqlValue): Promise<LastTest | undefined> {
+  const newest = (column: string, about: string) => `SELECT * FROM (SELECT ${column} FROM entries
+    WHERE kind = 'accuracy' AND ${condition} AND +about IS ${about} ORDER BY instant DESC LIMIT ${NEWEST_OF_ONE})`;
+  const rest = `entries.id IN (${newest('id', 'NULL')} UNION ${newest('about', 'NOT NULL')})`;
+  return lastOfEach(await withBoiling(sql, await selectEntries(sql, accuracyEntry, rest, [param, param])))[0];
 }
 
 /**
@@ -47,15 +50,15 @@ export const lastAccuracyTest = (sql: Sql, profileId: string, probeId: string | 
     : lastWhere(sql, `body ->> 'thermometerId' = ?`, probeId);
 
 export const failedAccuracy = async (sql: Sql, profileId: string, probeId: string | null) =>
-  (await lastAccuracyTest(sql, profileId, probeId))?.passed === false;
+  !!(await lastAccuracyTest(sql, profileId, probeId))?.failedIn;
 
 /** The last test of each thermometer that the profile has in use, the most recent first. */
-export async function lastAccuracyTests(sql: Sql, profileId: string, now: number): Promise<AccuracyTest[]> {
+export async function lastAccuracyTests(sql: Sql, profileId: string, now: number): Promise<LastTest[]> {
   const tests = lastOfEach(
     await withBoiling(sql, await newestEntries(sql, profileId, accuracyEntry, NEWEST_OF_ALL)),
   );
   const inUse = tests.filter(({ instant }) => Math.min(now, tests[0]!.instant) - instant < RETIRED_AFTER_MS);
-  const last: AccuracyTest[] = [];
+  const last: LastTest[] = [];
   for (const test of inUse)
     last.push((!test.typed && (await lastAccuracyTest(sql, profileId, test.thermometerId))) || test);
   return last;

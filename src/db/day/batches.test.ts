@@ -131,7 +131,7 @@ test('batches obey each filter, and only finished ones are counted', async () =>
   }
 });
 
-test('a probe that failed is in doubt in every profile, until a check of it passes in any', async () => {
+test('a probe that failed is in doubt in every profile, until it passes in the same water in any', async () => {
   const { sql, id, otherId, add } = await openKitchen();
   const iced = anAccuracyPoint(id);
   const inDoubt = () => failedAccuracy(sql, otherId, iced.thermometerId);
@@ -140,7 +140,12 @@ test('a probe that failed is in doubt in every profile, until a check of it pass
   await add(anAccuracyPoint(id, { about: iced.id, instant: NOON + 1, expected: 100_000, value: 97_000 }));
   await add(anAccuracyPoint(id, { instant: NOON + 2, thermometerId: 'another' }));
   assert.deepEqual([await inDoubt(), await failedAccuracy(sql, id, null)], [true, false]);
-  await add(anAccuracyPoint(otherId, { instant: NOON + 3 }));
+  const again = anAccuracyPoint(otherId, { instant: NOON + 3 });
+  await add(again);
+  assert.equal(await inDoubt(), true);
+  await add(
+    anAccuracyPoint(otherId, { about: again.id, instant: NOON + 4, expected: 100_000, value: 99_500 }),
+  );
   assert.equal(await inDoubt(), false);
   assert.deepEqual(
     (await lastAccuracyTests(sql, id, NOON)).map(({ passed }) => passed),

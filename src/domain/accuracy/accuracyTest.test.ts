@@ -45,7 +45,7 @@ test('a fail never reads like a pass', () => {
 test('a check is due again in 7 days, and at once after a fail', () => {
   const [passed] = testsOf([point()]);
   assert.deepEqual([isDue(passed!, TODAY + 6), isDue(passed!, TODAY + 7)], [false, true]);
-  assert.ok(isDue(testsOf([point({ value: -2000 })])[0]!, TODAY));
+  assert.ok(isDue(lastOfEach(testsOf([point({ value: -2000 })]))[0]!, TODAY));
   const display = { ...createDateStyle('en-GB', true), unit: 'C' as const };
   assert.equal(describeStanding(passed!, TODAY, display), 'Passed on 6 Jan 2027 · due 13 Jan 2027');
 });
@@ -69,6 +69,18 @@ test('each thermometer stands on its own last check', () => {
   );
 });
 
+test('a fail in boiling water outlasts a pass in ice, stays due, and is offered again', () => {
+  const iced = point();
+  const failed = point({ about: iced.id, expected: 100_000, value: 96_500 });
+  const last = lastOfEach(testsOf([iced, failed, point({ instant: NOON + DAY_MS })]));
+  const display = { ...createDateStyle('en-GB', true), unit: 'C' as const };
+  assert.equal(
+    describeStanding(last[0]!, TODAY + 1, display),
+    'Failed in boiling water on 6 Jan 2027 · due now',
+  );
+  assert.ok(firstPlan(last, 'C').boils);
+});
+
 test('a pass dated by a clock that ran ahead neither hides a later fail nor puts off the next check', () => {
   const ahead = point({ instant: NOON + 365 * DAY_MS });
   assert.ok(isDue(testsOf([ahead])[0]!, TODAY));
@@ -78,7 +90,7 @@ test('a pass dated by a clock that ran ahead neither hides a later fail nor puts
 test('a plan starts from the boiling point last used, and refuses one that no kitchen has', () => {
   const iced = point();
   const after = (value: number) =>
-    firstPlan(testsOf([iced, point({ about: iced.id, expected: 95_000, value })]), 'F');
+    firstPlan(lastOfEach(testsOf([iced, point({ about: iced.id, expected: 95_000, value })])), 'F');
   assert.ok(after(92_000).boils, 'a thermometer that failed in boiling water is offered it again');
   const form = after(95_000);
   assert.deepEqual(readPlan(form, 'F').plan, {});

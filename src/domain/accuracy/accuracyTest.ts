@@ -1,4 +1,4 @@
-// A thermometer is checked against water. Its values are never adjusted: one that is off is doubted.
+// An accuracy test tries a thermometer in water. Screens call it an accuracy check. No value is ever adjusted.
 import { z } from 'zod';
 
 import { byTime, entryKind } from '../journal/entry';
@@ -69,14 +69,28 @@ export function testsOf(points: readonly AccuracyPoint[]): AccuracyTest[] {
     });
 }
 
-/** Each thermometer's last test, the most recent first. */
-export const lastOfEach = (tests: readonly AccuracyTest[]): AccuracyTest[] =>
-  tests
-    .filter((test, at) => !tests.slice(at + 1).some((later) => later.thermometerId === test.thermometerId))
-    .reverse();
+/** A thermometer's last test, with what its earlier tests still count for. */
+export interface LastTest extends AccuracyTest {
+  /** Its latest value in boiling water, which may be from an earlier test. */
+  boiling?: AccuracyPoint;
+  /** A fail stands until the thermometer passes in the same water. */
+  failedIn?: AccuracyPoint;
+}
+
+/** One for each thermometer, the most recent first. The tests are oldest first. */
+export function lastOfEach(tests: readonly AccuracyTest[]): LastTest[] {
+  const last = new Map<string, LastTest>();
+  for (const test of tests) {
+    const [iced, boiling = last.get(test.thermometerId)?.boiling] = test.points;
+    const failedIn = [boiling, iced].find((point) => point && !isAccurate(point));
+    last.delete(test.thermometerId);
+    last.set(test.thermometerId, { ...test, boiling, failedIn });
+  }
+  return [...last.values()].reverse();
+}
 
 export const dueDay = (test: AccuracyTest): Day => dayOf(test) + DAYS_BETWEEN_TESTS;
 
 /** After a fail it is due at once. So it is after a test dated in the future, which would put off the next. */
-export const isDue = (last: AccuracyTest, today: Day) =>
-  !last.passed || today >= dueDay(last) || today < dayOf(last) - 1;
+export const isDue = (last: LastTest, today: Day) =>
+  !!last.failedIn || today >= dueDay(last) || today < dayOf(last) - 1;

@@ -3,13 +3,13 @@ import { MOST_CHARACTERS } from '../basics/fields';
 import { toGrid, toTypedDegrees, unitSign, type MilliC, type Unit } from '../basics/temperature';
 import { characterCount, tidy } from '../basics/text';
 import { parseTypedNumber } from '../basics/typedNumber';
-import { BOILING_AT_SEA_LEVEL, type AccuracyTest } from './accuracyTest';
+import { BOILING_AT_SEA_LEVEL, isAccurate, type LastTest } from './accuracyTest';
 
 /** From about 6,000 m up, to the shore of the Dead Sea. */
 const BOILING = { lowest: 80_000, highest: 105_000 };
 
 export interface AccuracyPlan {
-  /** Without it, the probe is checked. */
+  /** Without it, the probe is tested. */
   typedName?: string;
   boilingAt?: MilliC;
 }
@@ -21,14 +21,14 @@ interface PlanForm {
   boilingAt: string;
 }
 
-/** The boiling point is the one that this kitchen last used. A fail there is not cleared in ice by default. */
-export function firstPlan(lastTests: readonly AccuracyTest[], unit: Unit, typedName?: string): PlanForm {
-  const boiling = lastTests.flatMap(({ points }) => points.slice(1))[0]?.expected ?? BOILING_AT_SEA_LEVEL;
+/** Starts from the boiling point last used, with boiling water switched on while a thermometer has failed there. */
+export function firstPlan(lastTests: readonly LastTest[], unit: Unit, typedName?: string): PlanForm {
+  const boiled = lastTests.flatMap(({ boiling }) => boiling ?? []);
   return {
     typed: typedName !== undefined,
     name: typedName ?? '',
-    boils: lastTests.some(({ passed, points }) => !passed && points.length > 1),
-    boilingAt: String(toTypedDegrees(boiling, unit)),
+    boils: !boiled.every(isAccurate),
+    boilingAt: String(toTypedDegrees(boiled[0]?.expected ?? BOILING_AT_SEA_LEVEL, unit)),
   };
 }
 

@@ -10,6 +10,7 @@ import {
   limitsAround,
   type AccuracyTest,
   type AccuracyPoint,
+  type LastTest,
 } from './accuracyTest';
 
 export const waterName = ({ expected }: Pick<AccuracyPoint, 'expected'>) =>
@@ -28,8 +29,19 @@ function describePoint(point: AccuracyPoint, unit: Unit): string {
 export const describePoints = ({ points }: AccuracyTest, unit: Unit) =>
   points.map((point) => describePoint(point, unit)).join(' · ');
 
-/** "Passed on 4 Jan 2027 · due 11 Jan 2027" */
-export function describeStanding(last: AccuracyTest, today: Day, display: Display): string {
+const inWater = (point: AccuracyPoint) =>
+  point.expected === ICED_WATER ? 'in iced water' : 'in boiling water';
+
+/** "Passed on 4 Jan 2027 · due 11 Jan 2027", "Failed in boiling water on 4 Jan 2027 · due now" */
+export function describeStanding(last: LastTest, today: Day, display: Display): string {
+  const { failedIn } = last;
+  const result = failedIn ? `Failed ${inWater(failedIn)}` : 'Passed';
   const due = isDue(last, today) ? 'due now' : `due ${display.day(dueDay(last))}`;
-  return `${testResultWord(last)} on ${display.date(last)} · ${due}`;
+  return `${result} on ${display.date(failedIn ?? last)} · ${due}`;
 }
+
+/** What a fail means for later values. A typed value names no thermometer, so any typed pass ends its warning. */
+export const describeFailEffect = (failedIn: AccuracyPoint) =>
+  failedIn.source === 'manual'
+    ? 'Typed values carry a warning until a thermometer without Bluetooth passes a check.'
+    : `Readings from ${failedIn.thermometerName} carry a warning until it passes ${inWater(failedIn)}.`;

@@ -5,14 +5,14 @@ import { useLastAccuracyTest } from '../../hooks/useAccuracy';
 import { useSideStep } from '../../hooks/useMeasuring';
 import { CheckAccuracySheet } from '../shared/accuracy/CheckAccuracySheet';
 
-/** Shows while the probe's last check is a fail. With a null, it speaks of typed values, and offers nothing. */
+/** Shows while the probe's fail stands. With a null, it speaks of typed values, and offers nothing. */
 export function AccuracyCaution({ profileId, probeId }: { profileId: string; probeId: string | null }) {
   const last = useLastAccuracyTest(profileId, probeId);
   const [checking, setChecking] = useState(false);
   useSideStep(checking);
   return (
     <>
-      {last?.passed === false && (
+      {last?.failedIn && (
         <Notice
           testID="accuracy-caution"
           look="caution"

@@ -14,7 +14,7 @@ import { useProfiles } from '../../hooks/useProfiles';
 import { useDisplay } from '../../hooks/useSettings';
 import { CheckAccuracySheet } from '../shared/accuracy/CheckAccuracySheet';
 
-/** The profiles that a check could be recorded in: the one that is open on Measure, or else any real one. */
+/** The profiles that a test could be recorded in: the one that is open on Measure, or else any real one. */
 function useRecordingProfiles() {
   const real = useProfiles().data?.filter(({ practice }) => !practice) ?? [];
   const measuring = useNavigationState(({ routes }) => routes.some(({ name }) => name === 'Measure'));
@@ -40,7 +40,7 @@ export function ProbeAccuracy() {
   return (
     <>
       <View className="gap-2">
-        <AppText kind="small" tone={last?.passed === false ? 'caution' : 'muted'} className="px-1">
+        <AppText kind="small" tone={last?.failedIn ? 'caution' : 'muted'} className="px-1">
           {probeId && last ? `Accuracy: ${describeStanding(last, today, display)}` : never}
         </AppText>
         <Button

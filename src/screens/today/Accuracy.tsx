@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Pending } from '../../components/Pending';
 import { Section } from '../../components/Section';
 import { TaskRow } from '../../components/TaskRow';
-import { isDue, type AccuracyTest } from '../../domain/accuracy/accuracyTest';
+import { isDue, type AccuracyTest, type LastTest } from '../../domain/accuracy/accuracyTest';
 import { testResultWord, describePoints, describeStanding } from '../../domain/accuracy/words';
 import type { Agenda } from '../../domain/day/agenda';
 import { dayOf, type Day } from '../../domain/basics/time';
@@ -12,13 +12,13 @@ import { useAccuracyTestsOn } from '../../hooks/useAccuracy';
 import { useDisplay } from '../../hooks/useSettings';
 import { CheckAccuracySheet } from '../shared/accuracy/CheckAccuracySheet';
 
-/** A day's checks. Today also says how each thermometer stands, and starts a check. */
+/** A day's accuracy tests. Today also says how each thermometer stands, and starts a test. */
 export function Accuracy({ day, agenda: { profile, now, accuracy } }: { day: Day; agenda: Agenda }) {
   const display = useDisplay();
   const made = useAccuracyTestsOn(profile.id, day);
   const [starting, setStarting] = useState<{ typedName?: string }>();
   const isToday = day === dayOf(now);
-  const standing = isToday ? accuracy : [];
+  const standing: LastTest[] = isToday ? accuracy : [];
   const earlier = (made.data ?? []).filter(({ id }) => !standing.some((last) => last.id === id)).reverse();
   if (made.error) return <Pending query={made} />;
   if (!isToday && earlier.length === 0) return null;
@@ -31,8 +31,8 @@ export function Accuracy({ day, agenda: { profile, now, accuracy } }: { day: Day
         <TaskRow
           key={last.id}
           testID="accuracy-row"
-          icon={last.passed ? 'thermostat' : 'error-outline'}
-          tone={!last.passed ? 'fail' : isDue(last, day) ? 'caution' : 'good'}
+          icon={last.failedIn ? 'error-outline' : 'thermostat'}
+          tone={last.failedIn ? 'fail' : isDue(last, day) ? 'caution' : 'good'}
           title={last.thermometerName}
           detail={`${describeStanding(last, day, display)}\n${figuresOf(last)}`}
           onPress={() => setStarting({ typedName: last.typed ? last.thermometerName : undefined })}

@@ -2,7 +2,7 @@ import { accuracyTestsBetween, lastAccuracyTest } from '../../db/day/accuracy';
 import type { Day } from '../../domain/basics/time';
 import type { Core } from '../core';
 
-/** Checks of a thermometer's accuracy, apart from making them. */
+/** Reads the accuracy tests that Measure has stored. */
 export const createAccuracy = ({ db }: Core) => ({
   madeOn: (profileId: string, day: Day) => db.run((sql) => accuracyTestsBetween(sql, profileId, day, day)),
 

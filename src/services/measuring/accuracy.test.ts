@@ -75,3 +75,26 @@ test('a thermometer without Bluetooth is typed in, and its fail puts typed value
   assert.deepEqual(await doubtsOfNext(cook, () => cook.type(4)), ['inaccurate']);
   assert.equal(await doubtsOfNext(cook, () => storeFromProbe(cook, 4)), undefined);
 });
+
+test('a probe that failed in boiling water is cleared only there, however often it passes in ice', async () => {
+  const cook = await newKitchen();
+  async function check(plan: { boilingAt?: number }, ...values: number[]) {
+    await cook.selection.start({ kind: 'accuracy', ...plan });
+    const confirmations = [];
+    for (const value of values) confirmations.push(await storeFromProbe(cook, value));
+    return confirmations.at(-1)!;
+  }
+  const doubts = () => doubtsOfNext(cook, () => storeFromProbe(cook, 4));
+  await check({ boilingAt: 100_000 }, 0.2, 96.5);
+  await check({ boilingAt: 100_000 }, 0.2);
+  assert.deepEqual(await doubts(), ['inaccurate']);
+  for (let weeks = 0; weeks < 12; weeks++) await check({}, 0.2);
+  assert.deepEqual(await check({}, 0.2), [
+    'P',
+    'Iced water passed',
+    `Readings from ${PROBE_NAME} carry a warning until it passes in boiling water.`,
+  ]);
+  assert.deepEqual(await doubts(), ['inaccurate']);
+  await check({ boilingAt: 100_000 }, 0.2, 99.5);
+  assert.equal(await doubts(), undefined);
+});

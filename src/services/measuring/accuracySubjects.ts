@@ -4,30 +4,33 @@ import {
   isAccurate,
   limitsAround,
   typedThermometer,
-  type AccuracyTest,
   type AccuracyPoint,
+  type LastTest,
 } from '../../domain/accuracy/accuracyTest';
 import type { AccuracyPlan } from '../../domain/accuracy/plan';
-import { waterName } from '../../domain/accuracy/words';
+import { describeFailEffect, waterName } from '../../domain/accuracy/words';
 import type { Measurement } from '../../domain/measuring/measurement';
 import type { Profile } from '../../domain/profile/profile';
 import { isSettled, sortTimeOf, seriesValueOf } from '../../domain/measuring/series';
-import type { MilliC } from '../../domain/basics/temperature';
+import { formatTemperature, type MilliC, type Unit } from '../../domain/basics/temperature';
 import type { Outcome, Subject } from './subject';
 
-function outcomeOf(point: AccuracyPoint, boilingFollows: boolean): Outcome {
+function outcomeOf(point: AccuracyPoint): Outcome {
   const stored = { entry: point, noNote: true };
-  if (isAccurate(point))
-    return { ...stored, result: 'P', title: boilingFollows ? 'Iced water passed' : 'Accuracy check passed' };
+  if (isAccurate(point)) return { ...stored, result: 'P', title: 'Accuracy check passed' };
   const cause = isSettled(point) ? '' : 'The value was not stable. ';
-  const detail = `${cause}Readings from ${point.thermometerName} are marked as in doubt until a check passes.`;
-  return { ...stored, result: 'F', title: 'Accuracy check failed', detail };
+  return {
+    ...stored,
+    result: 'F',
+    title: 'Accuracy check failed',
+    detail: cause + describeFailEffect(point),
+  };
 }
 
 /** Iced water, and after a pass there, boiling water if the plan has it. */
 export function accuracySubject(
   profile: Profile,
-  lastTests: readonly AccuracyTest[],
+  lastTests: readonly LastTest[],
   { typedName, boilingAt }: AccuracyPlan,
 ): Subject {
   const typed = typedName !== undefined && typedThermometer(typedName);
@@ -37,6 +40,8 @@ export function accuracySubject(
     label: waterName({ expected }),
     caption: typed ? `Check accuracy · ${typedName}, by Manual entry` : 'Check accuracy',
     limits: limitsAround(expected),
+    // With an aim the readout is not red while the probe is on its way to the water.
+    aim: (unit: Unit) => `Should read ${formatTemperature(expected, unit)}`,
     water: expected === ICED_WATER ? ('iced' as const) : ('boiling' as const),
   });
 
@@ -51,7 +56,7 @@ export function accuracySubject(
   const boilingAfter = (iced: AccuracyPoint, expected: MilliC): Subject => ({
     ...waterAt(expected),
     accepts: (probeId) => probeId === (typed ? null : iced.thermometerId),
-    outcomeOf: (measurement) => outcomeOf({ ...pointOf(measurement, expected), about: iced.id }, false),
+    outcomeOf: (measurement) => outcomeOf({ ...pointOf(measurement, expected), about: iced.id }),
   });
 
   return {
@@ -62,10 +67,12 @@ export function accuracySubject(
       const before = lastTests.find((last) =>
         typed ? last.typed : last.thermometerId === point.thermometerId,
       );
-      return outcomeOf(
-        { ...point, ...(before && { after: sortTimeOf(before.points[0]!) }) },
-        boilingAt !== undefined,
-      );
+      const outcome = outcomeOf({ ...point, ...(before && { after: sortTimeOf(before.points[0]!) }) });
+      if (outcome.result === 'F') return outcome;
+      const halfDone = { ...outcome, title: 'Iced water passed' };
+      if (boilingAt !== undefined) return halfDone;
+      const { boiling } = lastTests.find((last) => last.thermometerId === point.thermometerId) ?? {};
+      return boiling && !isAccurate(boiling) ? { ...halfDone, detail: describeFailEffect(boiling) } : outcome;
     },
     async next(stored) {
       const iced = accuracyEntry.parse(stored);

@@ -10,10 +10,11 @@ import { ListRow } from '../../../components/ListRow';
 import { Pending } from '../../../components/Pending';
 import { StepSheet } from '../../../components/StepSheet';
 import { AppText } from '../../../components/AppText';
-import { ACCURATE_WITHIN } from '../../../domain/accuracy/accuracyTest';
+import { ACCURATE_WITHIN, type LastTest } from '../../../domain/accuracy/accuracyTest';
 import { firstPlan, readPlan } from '../../../domain/accuracy/plan';
 import type { Agenda } from '../../../domain/day/agenda';
 import { formatDifference, unitSign } from '../../../domain/basics/temperature';
+import { useLastAccuracyTest } from '../../../hooks/useAccuracy';
 import { useAgenda } from '../../../hooks/useDay';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
@@ -25,22 +26,26 @@ interface CheckAccuracySheetProps {
   onClose(): void;
 }
 
-function PlanSheet({ agenda, typedName, onClose }: CheckAccuracySheetProps & { agenda: Agenda }) {
+interface PlanSheetProps extends CheckAccuracySheetProps {
+  lastTests: LastTest[];
+  probeName?: string;
+}
+
+function PlanSheet({ profileId, lastTests, probeName, typedName, onClose }: PlanSheetProps) {
   const navigation = useNavigation<ScreenProps<'Today'>['navigation']>();
-  const { measuring } = useServices();
   const { unit } = useDisplay();
-  const { profile, accuracy } = agenda;
-  const probe = measuring.linkOf(profile).store.getState().device;
-  const [form, setForm] = useState(() => firstPlan(accuracy, unit, typedName ?? (probe ? undefined : '')));
+  const [form, setForm] = useState(() =>
+    firstPlan(lastTests, unit, typedName ?? (probeName ? undefined : '')),
+  );
   const [tried, setTried] = useState(false);
   const change = (changes: Partial<typeof form>) => setForm({ ...form, ...changes });
   const { plan, problems } = readPlan(form, unit);
-  const names = accuracy.filter(({ typed }) => typed).map(({ thermometerName }) => thermometerName);
+  const names = lastTests.filter(({ typed }) => typed).map(({ thermometerName }) => thermometerName);
 
   function start() {
     if (!plan) return setTried(true);
     onClose();
-    navigation.popTo('Measure', { profileId: profile.id, task: { kind: 'accuracy', ...plan } });
+    navigation.popTo('Measure', { profileId, task: { kind: 'accuracy', ...plan } });
   }
 
   return (
@@ -81,10 +86,10 @@ function PlanSheet({ agenda, typedName, onClose }: CheckAccuracySheetProps & { a
         Fill a cup with crushed ice, top it up with water and stir. The thermometer passes within{' '}
         {formatDifference(ACCURATE_WITHIN, unit)}. Its values are never adjusted.
       </AppText>
-      {probe && (
+      {!!probeName && (
         <>
           <ListRow
-            title={probe.name}
+            title={probeName}
             choice={{ role: 'radio', checked: !form.typed }}
             onPress={() => change({ typed: false })}
           />
@@ -111,10 +116,17 @@ function PlanSheet({ agenda, typedName, onClose }: CheckAccuracySheetProps & { a
   );
 }
 
-/** Asks which thermometer and which water, and hands the check to Measure. */
+/** Asks which thermometer and which water, and hands the test to Measure. */
 export function CheckAccuracySheet(props: CheckAccuracySheetProps) {
   const agenda = useAgenda(props.profileId);
-  if (agenda.data) return <PlanSheet {...props} agenda={agenda.data} />;
+  const { measuring } = useServices();
+  const probe = agenda.data && measuring.linkOf(agenda.data.profile).store.getState().device;
+  // The probe may have failed in another profile.
+  const ofProbe = useLastAccuracyTest(props.profileId, probe?.identity ?? null);
+  if (agenda.data && ofProbe !== undefined) {
+    const lastTests = [...agenda.data.accuracy, ...(probe && ofProbe ? [ofProbe] : [])];
+    return <PlanSheet {...props} lastTests={lastTests} probeName={probe?.name} />;
+  }
   return (
     agenda.error && (
       <StepSheet title="Check accuracy" onDismiss={props.onClose}>
