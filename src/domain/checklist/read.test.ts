@@ -312,6 +312,15 @@ test('no input makes the reader throw, and what it accepts is valid JSON with so
   );
 });
 
+test('each example has a freezer, and labels and actions that a row shows whole', () => {
+  for (const name of readdirSync('examples')) {
+    const { items, notes = [] } = checklistOf(readFileSync(`examples/${name}`));
+    assert.ok(items.some(({ label }) => label === 'Freezer'), name);
+    assert.deepEqual(items.filter(({ label }) => label.length > 12), []);
+    assert.deepEqual(notes.filter(({ length }) => length > 20), []);
+  }
+});
+
 test('the examples are valid, each in one unit, with labels that differ when shortened', () => {
   const examples = readdirSync('examples').map((name) => checklistOf(readFileSync(`examples/${name}`)));
   assert.deepEqual(

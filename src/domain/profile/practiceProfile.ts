@@ -14,19 +14,19 @@ type ItemPlan = Omit<FoodItem, 'id' | 'unit' | 'active'>;
 
 const ROUND: ItemPlan[] = [
   { label: 'Whole milk', ...CHILLED },
-  { label: 'Tuna mayonnaise', ...CHILLED },
+  { label: 'Tuna mayo', ...CHILLED },
   { label: 'Potato salad', ...CHILLED },
   { label: 'Chicken soup', ...HOT },
-  { label: 'Rice, hot held', ...HOT },
+  { label: 'Hot rice', ...HOT },
 ];
 
 /** The practice probe's hot, warm and cold foods start this cooling item and meet its stages. */
 const REST_OF_THE_DAY: ItemPlan[] = [
-  { label: 'Walk-in chiller', ...CHILLED, group: FRIDGES },
+  { label: 'Walk-in', ...CHILLED, group: FRIDGES },
   { label: 'Line fridge', ...CHILLED, group: FRIDGES },
   { label: 'Cooked dish', low: 75_000, high: RANGE_HIGH, ask: 'Which dish?' },
   {
-    label: 'Cooling stock',
+    label: 'Cooling soup',
     low: RANGE_LOW,
     high: 5000,
     cooling: {
@@ -69,7 +69,7 @@ export const practiceProfile = (newId: () => string, now: Stamp): Profile =>
       updatedAt: now.instant,
       users: ['Trainee', 'Trainer'].map((name) => ({ id: newId(), name, active: true })),
       items: itemsOf(ROUND, newId),
-      notes: ['Moved to walk-in chiller', 'Reheated', 'Discarded'].map((text) => ({ id: newId(), text })),
+      notes: ['Moved to walk-in', 'Reheated', 'Discarded'].map((text) => ({ id: newId(), text })),
       groups: [],
       recipients: [],
     },

@@ -47,7 +47,7 @@ test('practice has a check to try at any time of day, and again whenever it is o
       clock.skip(wait * MINUTE_MS);
       assert.deepEqual(
         (await open()).due,
-        ['Walk-in chiller', 'Line fridge'],
+        ['Walk-in', 'Line fridge'],
         `${hour}:${minute}, then ${wait}`,
       );
     }
@@ -60,7 +60,7 @@ test('the next trainee gets a check of their own once the last one is done', asy
   clock.skip(MINUTE_MS);
   assert.deepEqual((await open()).due, []);
   clock.skip(7 * MINUTE_MS);
-  assert.deepEqual((await open()).due, ['Walk-in chiller', 'Line fridge']);
+  assert.deepEqual((await open()).due, ['Walk-in', 'Line fridge']);
 });
 
 test('a practice profile from 1.0.0 keeps what it has and gains the rest, once', async () => {
@@ -72,9 +72,9 @@ test('a practice profile from 1.0.0 keeps what it has and gains the rest, once',
   assert.deepEqual(profile.items.slice(0, 2), items);
   assert.deepEqual(
     profile.items.slice(2).map(({ label }) => label),
-    ['Walk-in chiller', 'Cooked dish', 'Cooling stock'],
+    ['Walk-in', 'Cooked dish', 'Cooling soup'],
   );
-  assert.deepEqual(due, ['Walk-in chiller']);
+  assert.deepEqual(due, ['Walk-in']);
 
   await save({ ...profile, items, groups: [], updatedAt: instant + 1 });
   assert.deepEqual(activeOnly((await open()).profile.items), items);
