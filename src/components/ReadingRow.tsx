@@ -1,29 +1,30 @@
 import { memo } from 'react';
 
-import type { Display } from '../domain/basics/time';
+import type { Day, Display } from '../domain/basics/time';
 import { rowWords, type ListedReading } from '../domain/readings/rowWords';
 import { RecordRow } from './RecordRow';
 
 interface ReadingRowProps {
   reading: ListedReading;
   display: Display;
+  today: Day;
   /** Another label shortens to the same twelve characters. */
   alike?: boolean;
   onPress(id: string): void;
 }
 
-export const ReadingRow = memo(function ReadingRow({ reading, display, alike, onPress }: ReadingRowProps) {
-  const { remark, noted, doubts, ...words } = rowWords(reading, display, alike);
+export const ReadingRow = memo(function ReadingRow({
+  reading,
+  display,
+  today,
+  alike,
+  onPress,
+}: ReadingRowProps) {
   return (
     <RecordRow
-      {...words}
+      {...rowWords(reading, display, today)}
       testID="reading-row"
-      result={reading.result}
-      mark={reading.source === 'manual' ? 'keyboard' : undefined}
-      lines={[
-        { text: remark, icon: noted ? 'sticky-note-2' : undefined },
-        { text: doubts, icon: 'help-outline', caution: true },
-      ]}
+      alike={alike}
       onPress={() => onPress(reading.id)}
     />
   );

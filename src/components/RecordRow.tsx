@@ -1,105 +1,124 @@
 import { Pressable, View } from 'react-native';
 
-import { isolated, shortLabel } from '../domain/basics/text';
 import type { Result } from '../domain/basics/limits';
-import { useLayout } from '../theme/layout';
+import { isolated, shortLabel } from '../domain/basics/text';
+import { useLayout, type RowSize } from '../theme/layout';
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { ResultBadge } from './ResultBadge';
-import { AppText } from './AppText';
-
-interface RowLine {
-  text: string;
-  icon?: IconName;
-  caution?: boolean;
-}
 
 interface RecordRowProps {
-  /** In full. The row shortens it. */
+  /** In full. Only a wide row shows more than its first twelve characters. */
   label: string;
+  /** Another label starts with the same twelve, so the second line gives this one in full. */
+  alike?: boolean;
   result: Result;
+  user: string;
   date: string;
   time: string;
+  /** "4.0 °C" */
   value: string;
-  /** Stands beside the time. */
-  mark?: IconName;
-  /** Under the five parts. One with no text is left out. */
-  lines: RowLine[];
+  /** A word or two in small type under the value. */
+  underValue?: string;
+  /** The second line. */
+  remarks: string[];
+  icon?: IconName;
+  /** Each reason to distrust the result. They mark the badge, and a wide row spells them out. */
+  doubts: string[];
   spoken: string;
   onPress(): void;
   testID: string;
 }
 
-// Fixed columns keep badges, dates and values in line down the list.
-const WHEN_WIDTH = 76;
-const VALUE_WIDTH = 68;
+// Columns have a least width, which keeps badges, dates and values in line down the list.
+const SIZES: Record<RowSize, { padding: number; gap: number; when: number; value: number }> = {
+  stacked: { padding: 12, gap: 8, when: 0, value: 0 },
+  small: { padding: 12, gap: 6, when: 44, value: 62 },
+  regular: { padding: 16, gap: 8, when: 44, value: 76 },
+  wide: { padding: 16, gap: 12, when: 88, value: 76 },
+};
+/** What AM or PM adds to the time's column. */
+const MERIDIEM_WIDTH = 17;
 
-/** The layout of something that was measured and judged: label, P or F, date, time and value. */
-export function RecordRow({ label, result, date, time, value, mark, lines, spoken, ...row }: RecordRowProps) {
-  const { narrow, textScale } = useLayout();
+/** Something that was measured and judged: label, P or F, date, time and value, over one quiet line. */
+export function RecordRow({ label, result, value, doubts, ...row }: RecordRowProps) {
+  const { rowSize, textScale } = useLayout();
+  const [stacked, wide] = [rowSize === 'stacked', rowSize === 'wide'];
+  const small = stacked || rowSize === 'small';
   const failed = result === 'F';
-  const [tone, softTone] = failed ? (['fail', 'fail'] as const) : (['ink', 'muted'] as const);
-  const short = shortLabel(label);
-
-  const when = (
-    <View className={narrow ? 'flex-row flex-wrap gap-x-3' : ''} style={{ minWidth: WHEN_WIDTH * textScale }}>
-      <AppText kind="caption" tone={softTone}>
-        {date}
-      </AppText>
-      <View className="flex-row items-center gap-1">
-        <AppText kind="caption" tone={softTone}>
-          {time}
-        </AppText>
-        {mark && <Icon name={mark} size={16 * textScale} tone={softTone} />}
-      </View>
-    </View>
-  );
+  const [strong, quiet] = failed ? (['fail', 'fail'] as const) : (['ink', 'faint'] as const);
+  const shown = wide ? label : shortLabel(label);
+  const cut = shown !== label;
+  const remarks = [...(cut && row.alike ? [label] : []), ...row.remarks].map(isolated).join(' · ');
+  const warning = wide ? doubts.join(' · ') : '';
+  const unitAt = value.lastIndexOf(' ');
+  const { padding, gap, ...least } = SIZES[rowSize];
+  const whenWidth = least.when + (/\p{L}/u.test(row.time) ? MERIDIEM_WIDTH : 0);
 
   return (
     <Pressable
       testID={row.testID}
       role="button"
-      aria-label={spoken}
+      aria-label={row.spoken}
       onPress={() => row.onPress()}
-      className={`min-h-14 justify-center gap-1 rounded-row px-3 py-2 active:opacity-70 ${failed ? 'bg-failGround' : 'bg-card'}`}
+      className={`min-h-14 justify-center gap-0.5 rounded-row py-2.5 active:opacity-70 ${failed ? 'bg-failGround' : 'bg-card'}`}
+      style={{ paddingHorizontal: padding }}
     >
-      <View className={`flex-row items-center justify-end gap-x-2 ${narrow ? 'flex-wrap' : ''}`}>
-        <AppText kind="label" tone={tone} className={narrow ? 'max-w-full grow' : 'flex-1'}>
-          {isolated(short.trimEnd())}
-          {short !== label && (
-            <AppText kind="label" tone="faint">
-              …
+      <View className={stacked ? '' : 'flex-row items-center'} style={{ columnGap: gap }}>
+        <View className={`flex-row items-center ${stacked ? '' : 'flex-1'}`} style={{ gap }}>
+          <AppText kind={small ? 'label' : 'title'} tone={strong} className="min-w-0 flex-[2]">
+            {isolated(shown.trimEnd())}
+            {cut && (
+              <AppText kind="caption" tone="faint">
+                …
+              </AppText>
+            )}
+          </AppText>
+          {wide && (
+            <AppText kind="small" tone={quiet} numberOfLines={1} className="flex-1">
+              {isolated(row.user)}
             </AppText>
           )}
-        </AppText>
-        <View className="flex-row items-center gap-2">
-          <ResultBadge result={result} />
-          {!narrow && when}
-          <AppText
-            kind="title"
-            tone={tone}
-            className="text-right"
-            style={{ minWidth: VALUE_WIDTH * textScale }}
-          >
-            {value}
-          </AppText>
+          <ResultBadge result={result} doubted={doubts.length > 0} />
+        </View>
+        <View
+          className={`flex-row items-center ${stacked ? 'flex-wrap' : ''}`}
+          style={{ columnGap: 2 * gap }}
+        >
+          <View className={wide ? 'flex-row gap-1.5' : ''} style={{ minWidth: whenWidth * textScale }}>
+            <AppText kind="caption" tone={quiet}>
+              {row.date}
+            </AppText>
+            <AppText kind="caption" tone={quiet}>
+              {row.time}
+            </AppText>
+          </View>
+          <View className="ml-auto items-end" style={{ minWidth: least.value * textScale }}>
+            <AppText kind={small ? 'title' : 'lead'} tone={strong}>
+              {value.slice(0, unitAt)}
+              <AppText kind="caption" tone={quiet}>
+                {value.slice(unitAt)}
+              </AppText>
+            </AppText>
+            {!!row.underValue && (
+              <AppText kind="caption" tone={quiet} className="-mt-1">
+                {row.underValue}
+              </AppText>
+            )}
+          </View>
         </View>
       </View>
-      {narrow && when}
-      {lines.map(
-        ({ text, icon, caution }, n) =>
-          text !== '' && (
-            <View key={n} className="flex-row items-center gap-1.5">
-              {icon && <Icon name={icon} size={20 * textScale} tone={caution ? 'caution' : 'ink'} />}
-              <AppText
-                kind="caption"
-                tone={caution ? 'caution' : 'muted'}
-                numberOfLines={3}
-                className="flex-1"
-              >
-                {text}
-              </AppText>
-            </View>
-          ),
+      {!!(remarks || warning) && (
+        <View className="flex-row gap-1.5">
+          {row.icon && <Icon name={row.icon} size={16 * textScale} tone="muted" />}
+          <AppText kind="caption" tone="muted" numberOfLines={stacked ? 4 : 2} className="flex-1">
+            {remarks}
+            {!!(remarks && warning) && ' · '}
+            <AppText kind="caption" tone="caution">
+              {warning}
+            </AppText>
+          </AppText>
+        </View>
       )}
     </Pressable>
   );

@@ -3,9 +3,11 @@ import { View } from 'react-native';
 import { resultWord, type Result } from '../domain/basics/limits';
 import { useTextScale } from '../theme/textScale';
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 
-export function ResultBadge({ result }: { result: Result }) {
-  const size = 14 + 14 * useTextScale();
+/** `doubted` adds a warning mark to its corner. */
+export function ResultBadge({ result, doubted }: { result: Result; doubted?: boolean }) {
+  const size = 10 + 14 * useTextScale();
   return (
     <View
       accessible
@@ -17,6 +19,11 @@ export function ResultBadge({ result }: { result: Result }) {
       <AppText kind="label" tone={result === 'F' ? 'onAction' : 'ink'}>
         {result}
       </AppText>
+      {doubted && (
+        <View testID="doubt-mark" className="absolute -left-1.5 -top-2 rounded-full bg-card">
+          <Icon name="error" size={size * 0.65} tone="caution" />
+        </View>
+      )}
     </View>
   );
 }

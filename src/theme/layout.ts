@@ -6,7 +6,12 @@ import { WIDTHS } from './tokens';
 
 const ROOMY_HEIGHT = 720;
 const NARROWEST_ROW = 300;
-const NARROWEST_COLUMNS = 360;
+
+/** How a reading's row is drawn. `stacked` is for text so large that its five parts need two lines. */
+export type RowSize = 'stacked' | 'small' | 'regular' | 'wide';
+
+const rowSizeFor = (width: number): RowSize =>
+  width < 320 ? 'stacked' : width < 390 ? 'small' : width < 600 ? 'regular' : 'wide';
 
 export function useLayout() {
   const { width, height } = useWindowDimensions();
@@ -16,8 +21,7 @@ export function useLayout() {
     textScale,
     twoPanes: width >= WIDTHS.twoPanesFrom,
     short: (height - top - bottom) / textScale < ROOMY_HEIGHT,
-    /** A reading's five parts do not fit on one line. */
-    narrow: width / textScale < NARROWEST_COLUMNS,
+    rowSize: rowSizeFor(width / textScale),
     /** The text is so large for this width that what sat side by side must stack. */
     cramped: width / textScale < NARROWEST_ROW,
   };

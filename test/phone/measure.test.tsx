@@ -55,7 +55,7 @@ test('acceptance 4: 4.0 °C is confirmed as P, and its row is in the normal colo
   await tap('OK');
   expect(byId('item-picker')).toHaveTextContent(/Item 2 of 3Sliced ham/);
   await tap('View Readings');
-  expect(byId('reading-row')).toHaveTextContent('Whole milkP6 Jan 202712:014.0 °C');
+  expect(byId('reading-row')).toHaveTextContent('Whole milkP6 Jan12:014.0 °C');
   expect(within(byId('reading-row')).getByText('4.0 °C')).toHaveStyle({ color: COLORS.ink });
 });
 

@@ -25,7 +25,7 @@ test('rows are newest first, short on screen and whole to a screen reader', asyn
   );
   expect(rows()).toHaveLength(2);
   expect(rows()[0]).toHaveTextContent(
-    /^Tuna mayonna…F6 Jan 202712:00\D*5\.0 °C\D*5\.02 °C is above 5\.00 °C · Discarded/,
+    /^Tuna mayonna…F6 Jan12:005\.0 °Cmanual5\.02 °C is above 5\.00 °C · Discarded/,
   );
   expect(rows()[0]).toHaveAccessibleName(
     'Tuna mayonnaise, Fail, 5.02 °C, 6 Jan 2027 12:00, manual entry, Discarded · not rechecked',

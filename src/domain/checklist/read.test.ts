@@ -315,9 +315,18 @@ test('no input makes the reader throw, and what it accepts is valid JSON with so
 test('each example has a freezer, and labels and actions that a row shows whole', () => {
   for (const name of readdirSync('examples')) {
     const { items, notes = [] } = checklistOf(readFileSync(`examples/${name}`));
-    assert.ok(items.some(({ label }) => label === 'Freezer'), name);
-    assert.deepEqual(items.filter(({ label }) => label.length > 12), []);
-    assert.deepEqual(notes.filter(({ length }) => length > 20), []);
+    assert.ok(
+      items.some(({ label }) => label === 'Freezer'),
+      name,
+    );
+    assert.deepEqual(
+      items.filter(({ label }) => label.length > 12),
+      [],
+    );
+    assert.deepEqual(
+      notes.filter(({ length }) => length > 20),
+      [],
+    );
   }
 });
 

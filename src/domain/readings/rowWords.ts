@@ -1,61 +1,57 @@
-import { describeFailEnd, type Fail } from '../day/fails';
-import { fullLabel, isolated, shortLabel } from '../basics/text';
-import type { Display } from '../basics/time';
-import { laterNotes } from '../journal/amendments';
 import { decimalsFor, describeBreach, formatAgainst, resultWord } from '../basics/limits';
+import { formatTemperature } from '../basics/temperature';
+import { fullLabel } from '../basics/text';
+import { shortDate, type Day, type Display } from '../basics/time';
+import { describeFailEnd, type Fail } from '../day/fails';
+import { laterNotes } from '../journal/amendments';
 import { joinNote, type StoredReading } from './reading';
 import { doubtWords } from './remarks';
-import { formatTemperature } from '../basics/temperature';
 
 /** A reading with the fail that it began or rechecked. */
 export interface ListedReading extends StoredReading {
   fail?: Fail;
 }
 
-const inALine = (parts: (string | false | null | undefined)[], between: string) =>
-  parts.filter(Boolean).join(between);
+/** A fail's end is told on its first row, and holds that row's notes. */
+function noteOrEnd({ id, note, amendments, fail }: ListedReading, display: Display) {
+  if (fail?.first.id === id) return describeFailEnd(fail, display);
+  if (fail?.latest.id === id && fail.end === 'noAction') return 'No action recorded';
+  return joinNote(note, ...laterNotes(amendments).map(({ text }) => text))?.replaceAll('\n', '; ');
+}
 
-/** All that a reading's row says. `alike` is for a label that shortens to the same as another. */
-export function rowWords(reading: ListedReading, display: Display, alike = false) {
-  const { value, fail } = reading;
+/** All that a reading's row says. */
+export function rowWords(reading: ListedReading, display: Display, today: Day) {
+  const { label, result, value } = reading;
   const { unit } = display;
-  const label = fullLabel(reading);
-  const [date, time] = [display.date(reading), display.time(reading)];
-  const note = joinNote(reading.note, ...laterNotes(reading.amendments).map(({ text }) => text));
-  // The end is told once, on the first of a fail's rows. It holds that row's notes.
-  const told =
-    fail?.first.id === reading.id
-      ? describeFailEnd(fail, display)
-      : note && isolated(note.replaceAll('\n', '; '));
-  const story = [reading.about && 'Recheck', told];
-  const doubts = doubtWords(reading.doubts).join(' · ');
+  const time = display.time(reading);
+  const manual = reading.source === 'manual';
+  const story = [reading.about && 'Recheck', noteOrEnd(reading, display)];
+  const printsAsLimit = decimalsFor(value, reading, unit) > 1;
+  const doubts = doubtWords(reading.doubts);
   return {
     label,
-    date,
+    result,
+    user: reading.userName,
+    date: shortDate(reading, today, display),
     time,
     value: formatTemperature(value, unit),
-    /** "Line fridge 2 · 5.02 °C is above 5.00 °C · Door closed · 3.6 °C at 07:41" */
-    remark: inALine(
-      [
-        (alike || !!reading.answer) && shortLabel(label) !== label && isolated(label),
-        decimalsFor(value, reading, unit) > 1 && describeBreach(value, reading, unit)?.comparison,
-        ...story,
-      ],
-      ' · ',
-    ),
-    noted: note !== null,
+    underValue: manual ? 'manual' : undefined,
+    remarks: [
+      reading.answer,
+      printsAsLimit && describeBreach(value, reading, unit)?.comparison,
+      ...story,
+    ].flatMap((remark) => remark || []),
     doubts,
-    spoken: inALine(
-      [
-        label,
-        resultWord(reading.result),
-        formatAgainst(value, reading, unit),
-        `${date} ${time}`,
-        reading.source === 'manual' && 'manual entry',
-        ...story,
-        doubts,
-      ],
-      ', ',
-    ),
+    spoken: [
+      fullLabel(reading),
+      resultWord(result),
+      formatAgainst(value, reading, unit),
+      `${display.date(reading)} ${time}`,
+      manual && 'manual entry',
+      ...story,
+      ...doubts,
+    ]
+      .filter(Boolean)
+      .join(', '),
   };
 }

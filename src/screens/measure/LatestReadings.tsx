@@ -5,6 +5,7 @@ import { coveredProps } from '../../components/layers/covered';
 import { ReadingRow } from '../../components/ReadingRow';
 import { AppText } from '../../components/AppText';
 import { useAlikeLabels } from '../../hooks/useAlikeLabels';
+import { useCurrentDay } from '../../hooks/useCurrentDay';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import { useLatestReadings } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
@@ -18,6 +19,7 @@ export function LatestReadings({ profileId }: { profileId: string }) {
   const { data: readings } = useLatestReadings(profileId, MOST_ROWS);
   const alike = useAlikeLabels(profileId, readings);
   const display = useDisplay();
+  const today = useCurrentDay();
   const openReading = useOpenReading();
   const [room, setRoom] = useState(0);
   const [heights, setHeights] = useState<Record<string, number>>({});
@@ -48,6 +50,7 @@ export function LatestReadings({ profileId }: { profileId: string }) {
             <ReadingRow
               reading={reading}
               display={display}
+              today={today}
               alike={alike.has(reading.label)}
               onPress={openReading}
             />

@@ -2,6 +2,7 @@ import { ReadingRow } from '../../components/ReadingRow';
 import { Section } from '../../components/Section';
 import { AppText } from '../../components/AppText';
 import { describeFailEnd, type Fail } from '../../domain/day/fails';
+import { useCurrentDay } from '../../hooks/useCurrentDay';
 import { useDisplay } from '../../hooks/useSettings';
 
 interface FailStoryProps {
@@ -14,6 +15,7 @@ interface FailStoryProps {
 /** How a fail ended, with links to its other readings. */
 export function FailStory({ fail, shownId, onOpen }: FailStoryProps) {
   const display = useDisplay();
+  const today = useCurrentDay();
   return (
     <Section title={fail.first.id === shownId ? 'What followed' : 'Recheck of a fail'}>
       <AppText kind="small" tone={fail.end === 'noAction' ? 'caution' : 'ink'} className="px-1">
@@ -23,7 +25,7 @@ export function FailStory({ fail, shownId, onOpen }: FailStoryProps) {
       {[fail.first, ...fail.rechecks].map(
         (reading) =>
           reading.id !== shownId && (
-            <ReadingRow key={reading.id} reading={reading} display={display} onPress={onOpen} />
+            <ReadingRow key={reading.id} reading={reading} display={display} today={today} onPress={onOpen} />
           ),
       )}
     </Section>

@@ -45,11 +45,17 @@ export function ReadingList({ filter }: { filter: ReadingFilter }) {
           {'heads' in item ? (
             <DayHeading day={item.heads} today={today} counts={pages.dayCounts?.get(item.heads)} />
           ) : 'batch' in item ? (
-            <BatchRow batch={item.batch} display={display} />
+            <BatchRow
+              batch={item.batch}
+              display={display}
+              today={today}
+              alike={alike.has(item.batch.start.label)}
+            />
           ) : (
             <ReadingRow
               reading={item}
               display={display}
+              today={today}
               alike={alike.has(item.label)}
               onPress={openReading}
             />

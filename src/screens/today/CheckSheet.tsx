@@ -10,6 +10,7 @@ import type { Fail } from '../../domain/day/fails';
 import type { ItemProgress } from '../../domain/day/progress';
 import type { Profile } from '../../domain/profile/profile';
 import { signature } from '../../domain/readings/remarks';
+import { useCurrentDay } from '../../hooks/useCurrentDay';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
@@ -27,6 +28,7 @@ interface CheckSheetProps {
 export function CheckSheet({ check, profile, fails, onClose }: CheckSheetProps) {
   const { day } = useServices();
   const display = useDisplay();
+  const today = useCurrentDay();
   const openReading = useOpenReading();
   const [takingBack, setTakingBack] = useState<ItemProgress>();
   const hours = [check.opens, check.closes].map((time) => describeWallTime(time, display)).join(' to ');
@@ -45,6 +47,7 @@ export function CheckSheet({ check, profile, fails, onClose }: CheckSheetProps) 
           alike
           reading={{ ...reading, fail: fails.find(({ first }) => first.id === reading.id) }}
           display={display}
+          today={today}
           onPress={leaveFor}
         />
       ));

@@ -45,11 +45,7 @@ test('practice has a check to try at any time of day, and again whenever it is o
     const { clock, open } = await practising(hour, minute);
     for (const wait of [0, 4, 20, 101, 60, 700, 1380, 3000]) {
       clock.skip(wait * MINUTE_MS);
-      assert.deepEqual(
-        (await open()).due,
-        ['Walk-in', 'Line fridge'],
-        `${hour}:${minute}, then ${wait}`,
-      );
+      assert.deepEqual((await open()).due, ['Walk-in', 'Line fridge'], `${hour}:${minute}, then ${wait}`);
     }
   }
 });
