@@ -10,7 +10,7 @@ export function withinSize<Row extends { size: number }>(rows: Row[], most: numb
   return rows.filter(({ size }) => (before += size) - size < most);
 }
 
-/** In characters. A page of the plain routes ends early rather than pass it by more than one record. */
+/** In characters. A page of the GET routes ends early rather than pass it by more than one record. */
 export const PAGE_SIZE = 8 * 1024 * 1024;
 
 /** What to pass as `after`, when the query asked for one more than the limit to tell whether a page follows. */

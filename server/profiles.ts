@@ -1,4 +1,4 @@
-// Profiles as the plain routes take and give them: one whole document.
+// Profiles as `/profiles` takes and gives them: one whole document.
 import type { Selectable } from 'kysely';
 
 import {
@@ -7,101 +7,99 @@ import {
   type BackedUpProfile,
   type ProfilesPage,
   type ProfilesQuery,
-  type WholeWireProfile,
   type WireProfile,
 } from '../src/domain/backup/wire';
 import { editEntry, joinEntry } from '../src/domain/journal/edit';
+import { editFor } from '../src/domain/journal/editFor';
 import { ofKind, type Entry } from '../src/domain/journal/entry';
 import { projectProfile } from '../src/domain/journal/project';
-import { removalsBetween } from '../src/domain/journal/released';
 import { apartEntry } from '../src/domain/journal/sameKitchen';
 import type { Db, Tables } from './db/schema';
 import { accountGone, appendPosts, lockAccount } from './journal/append';
-import { NO_LISTS, postOfDocument } from './journal/posts';
 import { nextAfter, PAGE_SIZE } from './paging';
-import { isStaleProfile } from './reposts';
-import type { SignIn } from './signIns';
+import { withPostedChanges } from './postedChanges';
 
-async function findDocument(db: Db, accountId: string, id: string) {
+async function findLastPost(db: Db, accountId: string, id: string) {
   const row = await db
     .selectFrom('documents')
-    .selectAll()
+    .select('document')
     .where('account_id', '=', accountId)
     .where('id', '=', id)
     .executeTakeFirst();
-  return row && { ...row, stored: JSON.parse(row.document) as WholeWireProfile };
+  return row && (JSON.parse(row.document) as WireProfile);
 }
 
-async function keepDocument(
-  db: Db,
-  { accountId, tokenHash }: SignIn,
-  whole: WholeWireProfile,
-  revision: number,
-) {
-  const row = { document: JSON.stringify(whole), posted_by: tokenHash, posted_revision: revision };
+async function keepPost(db: Db, accountId: string, posted: WireProfile) {
+  const document = JSON.stringify(posted);
   await db
     .insertInto('documents')
-    .values({ account_id: accountId, id: whole.id, ...row })
-    .onConflict((conflict) => conflict.columns(['account_id', 'id']).doUpdateSet(row))
+    .values({ account_id: accountId, id: posted.id, document })
+    .onConflict((conflict) => conflict.columns(['account_id', 'id']).doUpdateSet({ document }))
     .execute();
   await db
     .insertInto('streams')
-    .values({ account_id: accountId, profile_id: whole.id })
+    .values({ account_id: accountId, profile_id: posted.id })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
-
-export const saveProfile = (db: Db, signIn: SignIn, { phoneId, ...posted }: WireProfile) =>
-  db.transaction().execute(async (transaction) => {
-    const { accountId, tokenHash } = signIn;
-    if ((await lockAccount(transaction, accountId)) === null) throw accountGone();
-    const before = await findDocument(transaction, accountId, posted.id);
-    const whole = { ...NO_LISTS, ...before?.stored, ...posted };
-    // A phone that keeps a journal sends its edits next. Its document only names the profile until they arrive.
-    if (phoneId)
-      return void (before || (await keepDocument(transaction, signIn, { ...whole, revision: 0 }, 0)));
-
-    const ownRevision = before?.posted_by === tokenHash ? Number(before.posted_revision) : null;
-    if (before && isStaleProfile(before.stored, posted, ownRevision)) return;
-    const revision = Math.max(before?.stored.revision ?? 0, posted.revision);
-    await keepDocument(transaction, signIn, { ...whole, revision }, posted.revision);
-
-    const post = postOfDocument(accountId, posted);
-    // What another phone's document lacks, that phone may never have seen.
-    if (before && ownRevision !== null)
-      post.entries.push(...removalsBetween(profileFromWire(before.stored), profileFromWire(whole)));
-    await appendPosts(transaction, [post]);
-  });
 
 /** What was said of a profile, and of every profile that it is joined to. */
 async function findEdits(db: Db, accountId: string, profileId: string) {
   const ids = new Set([profileId]);
   const entries: Entry[] = [];
+  let onlyPosted = true;
   for (const id of ids) {
-    const rows = await aboutProfile(db, accountId, id).select('body').execute();
+    const rows = await db
+      .selectFrom('entries')
+      .select(['body', 'as_posted'])
+      .where('account_id', '=', accountId)
+      .where('about', '=', id)
+      .execute();
     const found = rows.map(({ body }): Entry => JSON.parse(body));
     for (const { other } of ofKind(joinEntry, found)) ids.add(other);
     entries.push(...found);
+    onlyPosted &&= rows.every(({ as_posted }) => as_posted !== null);
   }
   return {
     edits: ofKind(editEntry, entries),
+    /** Nothing but `POST /profiles` has changed it. */
+    onlyPosted,
     joinedTo: [...ids].slice(1),
     apartFrom: ofKind(apartEntry, entries).map(({ other }) => other),
   };
 }
 
-const aboutProfile = (db: Db, accountId: string, id: string) =>
-  db.selectFrom('entries').where('account_id', '=', accountId).where('about', '=', id);
+export const saveProfile = (db: Db, accountId: string, { phoneId, ...posted }: WireProfile) =>
+  db.transaction().execute(async (transaction) => {
+    if ((await lockAccount(transaction, accountId)) === null) throw accountGone();
+    const last = await findLastPost(transaction, accountId, posted.id);
+    const instant = Date.parse(posted.updatedAt);
+    // A phone's post only names a new profile. Its edits follow as entries.
+    if (last && (phoneId || instant < Date.parse(last.updatedAt))) return;
+    await keepPost(transaction, accountId, { ...last, ...posted });
+    if (phoneId) return;
 
-/** The last document, as it was posted, until a phone sends edits. From then on, what the edits come to. */
+    const { edits, onlyPosted } = await findEdits(transaction, accountId, posted.id);
+    const current = projectProfile(posted.id, edits);
+    // With no phone's edit to spare, the post holds whole. That also mends a limit that 1.1.0 would not loosen.
+    const before = onlyPosted ? current : last ? profileFromWire(last) : projectProfile(posted.id, []);
+    const edit = editFor(withPostedChanges(current, before, posted), edits, { instant, offsetMin: 0 });
+    if (edit) await appendPosts(transaction, [{ accountId, entries: [edit], asPosted: {} }]);
+  });
+
+/** What the edits come to, which is what phones show. Until the first arrives, what a phone posted. */
 async function describeLists(db: Db, accountId: string, id: string) {
-  const document = (await findDocument(db, accountId, id))?.stored;
-  const edited = aboutProfile(db, accountId, id).select('id').where('as_posted', 'is', null).limit(1);
-  if (document && !(await edited.executeTakeFirst())) return document;
-
+  const last = await findLastPost(db, accountId, id);
   const { edits, joinedTo, apartFrom } = await findEdits(db, accountId, id);
-  const profile = profileToWire(projectProfile(id, edits), Math.max(document?.revision ?? 0, edits.length));
-  return { ...profile, ...(joinedTo.length > 0 && { joinedTo }), ...(apartFrom.length > 0 && { apartFrom }) };
+  const profile = last && edits.length === 0 ? profileFromWire(last) : projectProfile(id, edits);
+  // No edit holds a tick, so a script's ticks come from its post.
+  const unticked = new Set(last?.recipients?.filter(({ selected }) => !selected).map((one) => one.id));
+  const recipients = profile.recipients.map((one) => ({ ...one, selected: !unticked.has(one.id) }));
+  return {
+    ...profileToWire({ ...profile, recipients }, Math.max(last?.revision ?? 0, edits.length)),
+    ...(joinedTo.length > 0 && { joinedTo }),
+    ...(apartFrom.length > 0 && { apartFrom }),
+  };
 }
 
 async function describeProfile(db: Db, stream: Selectable<Tables['streams']>): Promise<BackedUpProfile> {

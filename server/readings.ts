@@ -1,4 +1,4 @@
-// Readings as the plain routes take and give them: one body, with its note and its deletion mark.
+// Readings as `/readings` takes and gives them: one body, with its note and its deletion mark.
 import { sql, type Selectable } from 'kysely';
 
 import {
@@ -8,11 +8,10 @@ import {
   type WireReading,
 } from '../src/domain/backup/wire';
 import { entryToWire } from '../src/domain/backup/wireEntries';
-import { noteEntry } from '../src/domain/journal/amendments';
+import { mergeNotes, noteEntry } from '../src/domain/journal/amendments';
 import { ofKind, type Entry } from '../src/domain/journal/entry';
 import type { ReadingEntry } from '../src/domain/journal/readingEntry';
 import { unsignedAmendments } from '../src/domain/journal/frozen';
-import { mergeNotes } from '../src/domain/journal/released';
 import { wholeNote } from '../src/domain/readings/remarks';
 import type { Db, Tables } from './db/schema';
 import type { Appender } from './journal/append';
@@ -22,8 +21,7 @@ import { Refusal } from './refusal';
 
 const entriesOf = (db: Db, accountId: string) => db.selectFrom('entries').where('account_id', '=', accountId);
 
-const readingsOf = (db: Db, accountId: string) =>
-  entriesOf(db, accountId).where('copy', '=', 1).where('taken_at', 'is not', null);
+const readingsOf = (db: Db, accountId: string) => entriesOf(db, accountId).where('taken_at', 'is not', null);
 
 /** Amendments come in the order of arrival. */
 function toWire(row: Selectable<Tables['entries']>, amendments: Entry[]): WireReading {
@@ -42,11 +40,7 @@ function toWire(row: Selectable<Tables['entries']>, amendments: Entry[]): WireRe
 /** In the order of the ids. */
 async function loadReadings(db: Db, accountId: string, ids: string[]) {
   if (ids.length === 0) return [];
-  const rows = await entriesOf(db, accountId)
-    .selectAll()
-    .where('id', 'in', ids)
-    .where('copy', '=', 1)
-    .execute();
+  const rows = await entriesOf(db, accountId).selectAll().where('id', 'in', ids).execute();
   const found = await entriesOf(db, accountId)
     .select(['about', 'arrival', 'body'])
     .where('about', 'in', ids)

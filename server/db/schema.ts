@@ -7,7 +7,7 @@ type Counter = ColumnType<number | string, number | undefined, number>;
 // What users wrote is kept as JSON, whose escapes carry a NUL or half a surrogate pair through PostgreSQL.
 type Json = string;
 
-/** The kinds of entry that the plain routes show. The server keeps every other kind without reading it. */
+/** The kinds of entry that the GET routes show. The server keeps every other kind without reading it. */
 export type Role = 'reading' | 'note' | 'deletion' | 'edit' | 'join' | 'apart';
 
 export interface Tables {
@@ -15,15 +15,7 @@ export interface Tables {
   accounts: { id: string; email: string; password_hash: string; last_arrival: Counter };
   sign_ins: { token_hash: string; account_id: string; used_at: BigInteger };
   /** The profile that `POST /profiles` last accepted. */
-  documents: {
-    account_id: string;
-    id: string;
-    /** Its `revision` is the highest that any phone has posted. */
-    document: Json;
-    /** The sign-in that posted it last, and the revision that it gave. */
-    posted_by: string;
-    posted_revision: BigInteger;
-  };
+  documents: { account_id: string; id: string; document: Json };
   /** What each profile's entries come to, so that nothing is counted on request. */
   streams: {
     account_id: string;
@@ -40,16 +32,16 @@ export interface Tables {
     arrival: BigInteger;
     mark: string;
     id: string;
-    /** 2 for the phone's own copy of a reading that first came without its `phoneId`. */
-    copy: number;
+    /** Always 1. It is part of the primary key, which 1.1.0 needed for second copies. */
+    copy: 1;
     role: Role | null;
     /** The reading that a note or a deletion amends, or the profile of the other roles but readings. */
     about: string | null;
-    /** These two sort the readings, and only a reading's first copy has them. */
+    /** These two sort the readings, and are null for other kinds. */
     taken_at: BigInteger | null;
     seq: BigInteger | null;
     size: number;
-    /** Null unless a plain route made the entry. */
+    /** Null if it came by `POST /entries`. Otherwise the posted fields that its body spells differently. */
     as_posted: Json | null;
     body: Json;
   };

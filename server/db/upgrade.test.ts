@@ -6,7 +6,7 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 
 import { profileToWire, type BackedUpProfile, type WireReading } from '../../src/domain/backup/wire';
-import { aProfile, NOON } from '../../test/support/builders';
+import { aProfile, aReading, NOON } from '../../test/support/builders';
 import { aWireReading, EMAIL, onBothDatabases, openServer, PASSWORD } from '../../test/support/serverHarness';
 import { inChunks } from '../paging';
 import { hashNewPassword } from '../passwords';
@@ -72,5 +72,32 @@ onBothDatabases(
     });
     const { entries } = await phone.news(profile.id, null, 1000);
     assert.equal(entries.length, 1 + COUNT + Math.ceil(COUNT / 7) + COUNT / 10);
+  },
+);
+
+onBothDatabases(
+  'a reading that 1.1.0 stored twice is kept once, as its phone wrote it',
+  async (t, storage) => {
+    const engine = engineOf(storage);
+    await migrate(engine, MIGRATIONS.slice(0, 2));
+    const account = randomUUID();
+    const stripped = { ...aReading(profile), kind: 'reading', ordinal: 1 };
+    const whole = { ...stripped, phoneId: randomUUID(), doubts: ['unstable'] };
+    const rowOf = (copy: number, body: object, takenAt: number | null) =>
+      sql`(${account}, ${profile.id}, ${copy}, 'mark', ${whole.id}, ${copy}, 'reading', NULL, ${takenAt}, ${takenAt && 1}, 1, NULL, ${JSON.stringify(body)})`;
+    for (const statement of [
+      sql`INSERT INTO accounts VALUES (${account}, ${EMAIL}, ${await hashNewPassword(PASSWORD)}, 2)`,
+      sql`INSERT INTO streams VALUES (${account}, ${profile.id}, '2.mark', 1, 0, ${NOON})`,
+      sql`INSERT INTO entries VALUES ${rowOf(1, stripped, NOON)}, ${rowOf(2, whole, null)}`,
+    ])
+      await statement.execute(engine.db);
+    await engine.db.destroy();
+
+    const phone = await (await openServer(t, storage)).signIn();
+    assert.deepEqual((await phone.news(profile.id)).entries, [whole]);
+    assert.deepEqual(
+      (await phone.readings()).map(({ id }) => id),
+      [whole.id],
+    );
   },
 );

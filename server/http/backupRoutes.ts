@@ -39,7 +39,7 @@ export async function backupRoutes(app: FastifyInstance, { db }: { db: Db }) {
 
   app.post('/profiles', { bodyLimit: BODY_LIMIT.profile }, async (request) => {
     const profile = checked(wireProfile, request.body);
-    await saveProfile(db, signInOf(request), profile);
+    await saveProfile(db, signInOf(request).accountId, profile);
     return { remoteId: profile.id };
   });
 

@@ -2,8 +2,6 @@ import { fastifyCors } from '@fastify/cors';
 import { fastifyHelmet } from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
 
-import { JOURNAL_HEADER } from '../../src/domain/backup/wireEntries';
-
 const SELF = "'self'";
 const NONE = "'none'";
 
@@ -39,7 +37,6 @@ const API_HEADERS = {
   'Cache-Control': 'no-store',
   'Content-Security-Policy': "default-src 'none'; frame-ancestors 'none'",
   'X-Content-Type-Options': 'nosniff',
-  [JOURNAL_HEADER]: '1',
 };
 
 export async function addApiHeaders(app: FastifyInstance) {
@@ -48,7 +45,7 @@ export async function addApiHeaders(app: FastifyInstance) {
   await app.register(fastifyCors, {
     origin: '*',
     methods: ['GET', 'POST'],
-    exposedHeaders: ['Retry-After', JOURNAL_HEADER],
+    exposedHeaders: ['Retry-After'],
     maxAge: PREFLIGHT_KEPT_S,
   });
 }

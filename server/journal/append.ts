@@ -4,16 +4,17 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { sql, type Insertable } from 'kysely';
 
+import { entryToWire } from '../../src/domain/backup/wireEntries';
 import type { Entry } from '../../src/domain/journal/entry';
+import type { ReadingEntry } from '../../src/domain/journal/readingEntry';
 import { batched } from '../batched';
 import type { Db, Role, Tables } from '../db/schema';
 import { inChunks } from '../paging';
 import { Refusal } from '../refusal';
-import { alteredField } from '../reposts';
 import { writeCursor } from './cursor';
 import type { Post } from './posts';
 
-export type Outcome = 'added' | 'repeated' | Refusal;
+type Appended = 'added' | 'repeated' | Refusal;
 
 type Row = Insertable<Tables['entries']>;
 type Stream = Required<Insertable<Tables['streams']>>;
@@ -26,6 +27,16 @@ function aboutOf(entry: Entry) {
   return ((entry.kind === 'note' || entry.kind === 'deletion') && entry.about) || null;
 }
 
+/** The first field of `POST /readings` that a second copy would alter, the note and the order of storing aside. */
+export function alteredField(stored: Entry, sent: Entry): string | undefined {
+  // A script that posts what it got from `GET /readings` has no `phoneId` or `extra` to compare.
+  const unshown = !(stored.phoneId && sent.phoneId) && { phoneId: undefined };
+  const [before, after] = [stored, sent].map((reading): Record<string, unknown> =>
+    entryToWire({ ...(reading as ReadingEntry), ...unshown, note: null, ordinal: 0 }),
+  );
+  return Object.keys(before!).find((field) => !isDeepStrictEqual(before![field], after![field]));
+}
+
 /** Why this entry cannot have the id of one that is stored. */
 function conflictBetween(stored: Entry, sent: Entry): Refusal | null {
   if (stored.kind === 'reading' && sent.kind === 'reading') {
@@ -33,7 +44,7 @@ function conflictBetween(stored: Entry, sent: Entry): Refusal | null {
     const reason = 'A stored reading can change only its note and deletion mark';
     return field ? new Refusal('conflict', reason, field) : null;
   }
-  // Those that were made from 1.0.0's records have ids that come from their content.
+  // An entry that no phone wrote has an id made from its content, so the same id is the same entry.
   const same = stored.kind === sent.kind && (!sent.phoneId || isDeepStrictEqual(stored, sent));
   return same ? null : new Refusal('conflict', 'Another entry has this id', 'id');
 }
@@ -45,8 +56,8 @@ async function findRelated(db: Db, accountId: string, entries: Entry[]) {
   const ids = entries.flatMap(({ id, kind, about }) => (kind === 'deletion' && about ? [id, about] : id));
   const ofAccount = db.selectFrom('entries').where('account_id', '=', accountId);
   for (const chunk of inChunks(ids)) {
-    const copies = await ofAccount.select(['id', 'copy', 'body']).where('id', 'in', chunk).execute();
-    for (const { id, body } of copies.sort((a, b) => a.copy - b.copy)) held.set(id, JSON.parse(body));
+    const stored = await ofAccount.select(['id', 'body']).where('id', 'in', chunk).execute();
+    for (const { id, body } of stored) held.set(id, JSON.parse(body));
     const deletions = ofAccount.select('about').where('about', 'in', chunk).where('role', '=', 'deletion');
     for (const { about } of await deletions.execute()) deleted.add(about!);
   }
@@ -90,7 +101,7 @@ export async function lockAccount(db: Db, accountId: string): Promise<number | n
   return account ? Number(account.last_arrival) : null;
 }
 
-async function appendToAccount(db: Db, accountId: string, posts: Post[]): Promise<Outcome[]> {
+async function appendToAccount(db: Db, accountId: string, posts: Post[]): Promise<Appended[]> {
   const last = await lockAccount(db, accountId);
   if (last === null) return posts.map(accountGone);
   const sent = posts.flatMap(({ entries }) => entries);
@@ -119,14 +130,11 @@ async function appendToAccount(db: Db, accountId: string, posts: Post[]): Promis
     }
   }
 
-  function add(entry: Entry, asPosted?: object): Outcome {
+  function add(entry: Entry, asPosted?: object): Appended {
     const stored = held.get(entry.id);
-    const conflict = stored && conflictBetween(stored, entry);
-    if (conflict) return conflict;
-    // A reading that first came without its phone's fields is completed by a second copy that has them.
-    if (stored && !(entry.kind === 'reading' && entry.phoneId && !stored.phoneId)) return 'repeated';
+    if (stored) return conflictBetween(stored, entry) ?? 'repeated';
 
-    const listed = entry.kind === 'reading' && !stored;
+    const isReading = entry.kind === 'reading';
     const arrival = last! + rows.length + 1;
     const body = JSON.stringify(entry);
     rows.push({
@@ -135,17 +143,17 @@ async function appendToAccount(db: Db, accountId: string, posts: Post[]): Promis
       arrival,
       mark,
       id: entry.id,
-      copy: stored ? 2 : 1,
+      copy: 1,
       role: roleOf(entry),
       about: aboutOf(entry),
-      taken_at: listed ? entry.instant : null,
-      seq: listed ? (entry.ordinal as number) : null,
+      taken_at: isReading ? entry.instant : null,
+      seq: isReading ? (entry.ordinal as number) : null,
       size: body.length,
       as_posted: asPosted ? JSON.stringify(asPosted) : null,
       body,
     });
     growthOf(entry).last_cursor = writeCursor({ arrival, mark });
-    if (!stored) count(entry);
+    count(entry);
     held.set(entry.id, entry);
     return 'added';
   }
@@ -160,8 +168,8 @@ async function appendToAccount(db: Db, accountId: string, posts: Post[]): Promis
 }
 
 /** Needs a transaction. Gives an outcome for each post. */
-export async function appendPosts(transaction: Db, posts: Post[]): Promise<Outcome[]> {
-  const outcomes = new Map<Post, Outcome>();
+export async function appendPosts(transaction: Db, posts: Post[]): Promise<Appended[]> {
+  const outcomes = new Map<Post, Appended>();
   // Two servers that take their accounts in the same order cannot deadlock.
   for (const accountId of [...new Set(posts.map((post) => post.accountId))].sort()) {
     const own = posts.filter((post) => post.accountId === accountId);

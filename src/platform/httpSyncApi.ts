@@ -1,14 +1,12 @@
-import { create, isAxiosError, type AxiosRequestConfig } from 'axios';
+import { create, type AxiosRequestConfig } from 'axios';
 import type { ZodType } from 'zod';
 
 import { errorReply, loginReply, profilesPage, pushReply, readingsPage } from '../domain/backup/wire';
-import { entriesReply, JOURNAL_HEADER, newsReply } from '../domain/backup/wireEntries';
+import { entriesReply, newsReply } from '../domain/backup/wireEntries';
 import { failureOfStatus, SyncError, type SyncApi } from '../domain/backup/syncApi';
 
-/** What servers and gateways answer for a route that they do not have. */
-const NO_SUCH_ROUTE = [403, 404, 405, 501];
-
-const outdated = () => new SyncError('outdated', 'The server needs updating.');
+/** What a server or a proxy answers for a route that it lacks or bars. */
+const ROUTE_CLOSED = [403, 404, 405];
 
 const NOT_THE_SERVER =
   'The answer did not come from a backup server. Check the address, and whether the Wi-Fi needs a login.';
@@ -24,28 +22,20 @@ export function createHttpSyncApi(server: string, timeoutMs = 10_000): SyncApi {
     validateStatus: null,
   });
 
-  /** A browser hides another origin's 404 unless it has CORS headers, which those of a 1.0.0 server lack. */
-  const lacksJournal = () =>
-    http.get('/health').then(
-      ({ status, headers }) => (status === 200 || status === 404) && !headers[JOURNAL_HEADER],
-      () => false,
-    );
-
   async function ask(token: string | null, request: AxiosRequestConfig): Promise<unknown> {
     const headers = token === null ? {} : { Authorization: `Bearer ${token}` };
-    const forJournal = request.url?.startsWith('/entries');
-    const { status, data } = await http
-      .request<unknown>({ ...request, headers })
-      .catch(async (error: unknown) => {
-        if (forJournal && isAxiosError(error) && error.code === 'ERR_NETWORK' && (await lacksJournal()))
-          throw outdated();
-        throw new SyncError('unavailable', 'The server could not be reached. Check the connection.');
-      });
-    if (forJournal && NO_SUCH_ROUTE.includes(status)) throw outdated();
+    const { status, data } = await http.request<unknown>({ ...request, headers }).catch(() => {
+      throw new SyncError('unavailable', 'The server could not be reached. Check the connection.');
+    });
     if (status >= 200 && status < 300) return data;
-    const fallback =
-      status < 400 || status === 404 ? NOT_THE_SERVER : `The server answered with error ${status}.`;
-    throw new SyncError(failureOfStatus(status), errorReply.safeParse(data).data?.message ?? fallback);
+    if (status < 400) throw new SyncError('unavailable', NOT_THE_SERVER);
+
+    const answered = `${server}${request.url} answered with error ${status}.`;
+    if (!ROUTE_CLOSED.includes(status))
+      throw new SyncError(failureOfStatus(status), errorReply.safeParse(data).data?.message ?? answered);
+    // A page that is refused is tried again in halves, which is of no use when the whole route is closed.
+    const failure = request.url === '/entries' ? 'unavailable' : 'refused';
+    throw new SyncError(failure, `${answered} Check the address, and that the server is up to date.`);
   }
 
   async function askFor<Reply>(shape: ZodType<Reply>, token: string | null, request: AxiosRequestConfig) {

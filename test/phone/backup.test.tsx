@@ -270,14 +270,6 @@ test('Profiles shows a backup that has failed for over an hour, and Sign out nam
   expect(screen.getByText('1 reading and 1 other change not backed up yet')).toBeTruthy();
 });
 
-test('a server with only the plain routes gets the readings, and Settings says that it needs updating', async () => {
-  await launchWithOneReading();
-  mockApi.outdated = true;
-  await signIn();
-  expect(screen.getByText('The server needs updating')).toBeTruthy();
-  expect(mockApi.readings()).toHaveLength(1);
-});
-
 test("another phone's limit reaches an open profile within a minute, and is pointed out once", async () => {
   const profile = aProfile();
   const other = await otherPhone([profile]);

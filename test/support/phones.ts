@@ -8,6 +8,7 @@ import type { Storage } from '../../server/db/open';
 import { SyncError, type SyncApi } from '../../src/domain/backup/syncApi';
 import { createHttpSyncApi } from '../../src/platform/httpSyncApi';
 import { createPhone, type Phone } from './backup';
+import { serveForTest } from './loopback';
 import { openServer } from './serverHarness';
 import { ACCOUNT } from './syncApi';
 
@@ -25,7 +26,15 @@ const RECORDS = ['entries', 'streams', 'documents'];
 export async function openAccount(t: TestContext, storage?: Storage) {
   const server = await openServer(t, storage);
   await addAccount(server.db, ACCOUNT.email, ACCOUNT.password);
-  const api = createHttpSyncApi(await server.app.listen({ host: '127.0.0.1', port: 0 }));
+  await server.app.ready();
+  /** Replace `refuses` to give the status with which a proxy answers a path itself. */
+  const proxy = { refuses: (_path: string): number | null => null };
+  const url = await serveForTest(t, (request, response) => {
+    const status = proxy.refuses(request.url!);
+    if (status) response.writeHead(status).end('<html>Refused</html>');
+    else server.app.routing(request, response);
+  });
+  const api = createHttpSyncApi(url);
   let copies = 0;
 
   const runAll = (statements: string[]) =>
@@ -35,6 +44,8 @@ export async function openAccount(t: TestContext, storage?: Storage) {
 
   return {
     server,
+    url,
+    proxy,
 
     /** A new phone, signed out. Replace its `link.through` to spoil its calls. */
     async newPhone(records?: Phone['sql']) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { checkedEntry } from '../../server/journal/posts';
-import { alteredField } from '../../server/reposts';
+import { alteredField } from '../../server/journal/append';
 import { profileToWire, wireProfile, wireReading, type WholeWireProfile } from '../../src/domain/backup/wire';
 import { entriesFromWire, entryToWire, type News } from '../../src/domain/backup/wireEntries';
 import { editEntry } from '../../src/domain/journal/edit';
@@ -28,8 +28,6 @@ export function createFakeSyncApi() {
     api.calls.push(call);
     await api.delay(call);
     const status = api.failWith(call);
-    if (api.outdated && (call.method === 'pushEntries' || call.method === 'fetchNews'))
-      throw new SyncError('outdated', 'The server needs updating.');
     if (status) throw refusal(status);
     if (token !== null && !api.tokens.has(token)) throw refusal(401);
     try {
@@ -64,8 +62,6 @@ export function createFakeSyncApi() {
     /** Clear it, and every call gets a 401. */
     tokens: new Set<string>(),
     calls: [] as Call[],
-    /** Set it, and the server has only the plain routes. */
-    outdated: false,
     /** Replace it to make calls slow. */
     delay: async (_call: Call): Promise<unknown> => null,
     /** Replace it to give the HTTP status with which a call fails. */

@@ -7,13 +7,14 @@ import { deleteProfile, type ListedProfile } from '../../src/db/profiles/profile
 import { saveProfile } from '../../src/db/profiles/wholeProfiles';
 import { describeLimitNews } from '../../src/domain/journal/limitNews';
 import { activeOnly, type Profile } from '../../src/domain/profile/profile';
-import { SyncError } from '../../src/domain/backup/syncApi';
+import { profileToWire } from '../../src/domain/backup/wire';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/basics/time';
 import { anAmendment } from '../support/amendments';
-import type { Phone } from '../support/backup';
+import { SERVER, type Phone } from '../support/backup';
 import { aProfile, aReading, chilledItems, NOON } from '../support/builders';
 import { wholeCsv } from '../support/outlets';
 import { bringInStep, CUT, openAccount, type Link } from '../support/phones';
+import { EMAIL, PASSWORD } from '../support/serverHarness';
 
 const NOTHING = { readings: 0, others: 0 };
 const direct: Link = (_, send) => send();
@@ -37,6 +38,9 @@ const itemsOn = async (phone: Phone, id: string) =>
   activeOnly((await phone.profile(id)).items).map(({ label, high }) => `${label} ${high / 1000}`);
 
 const csvOn = (phone: Phone, profileId: string) => wholeCsv(phone, { profileId }, 'C');
+
+const entryIdsOn = async (phone: Phone, id: string) =>
+  (await phone.db.run((sql) => pageOfEntries(sql, id, 0, 1000))).map(({ entry }) => entry.id).sort();
 
 const limitNewsOn = async (phone: Phone, id: string) =>
   (await phone.backup.limitNews(id))?.news.map((news) => describeLimitNews(news, 'C'));
@@ -289,44 +293,80 @@ test('"Keep apart" is asked of no phone again, and the second kitchen gets a suf
   );
 });
 
-test('a server with only the plain routes gets profiles and readings, and the rest once it is updated', async (t) => {
-  const account = await openAccount(t);
-  const [a, b] = [await account.newPhone(), await account.newPhone()];
-  const plainOnly: Link = (method, send, body) => {
-    if (method === 'pushEntries' || method === 'fetchNews')
-      return Promise.reject(new SyncError('outdated', ''));
-    // It drops the fields that it does not know.
-    return send(method.startsWith('push') ? { ...body, phoneId: undefined, extra: undefined } : body);
-  };
-  for (const phone of [a, b]) phone.link.through = plainOnly;
+for (const status of [403, 404]) {
+  test(`one ${status} in the middle of a restore leaves the record the same as without it`, async (t) => {
+    const { account, id, a, readings } = await twoPhones(t, 600);
+    await a.journal.add(anAmendment(readings[0]!, { kind: 'note', text: 'Thrown away' }));
+    await a.idle();
+    const before = await entryIdsOn(a, id);
+    const phone = await account.newPhone();
+    await phone.signIn();
+    // The sixth request asks for the second page of readings.
+    let fetches = 0;
+    account.proxy.refuses = (path) => (path === '/entries/new' && ++fetches === 6 ? status : null);
+    await phone.restoreAll();
+    const { problem } = phone.status();
 
-  const profile = aKitchen();
-  const readings = Array.from({ length: 30 }, (_, n) =>
-    aReading(profile, { instant: NOON + n * 1000, note: 'Moved', doubts: ['unstable'] }),
-  );
-  await a.save(profile);
-  await a.store(...readings);
+    await bringInStep(phone, a);
+    for (const each of [phone, a]) assert.deepEqual(await entryIdsOn(each, id), before);
+    assert.equal(await csvOn(phone, id), await csvOn(a, id));
+    assert.ok(problem?.startsWith(`${account.url}/entries/new answered with error ${status}.`));
+  });
+}
+
+async function passAnHour(phone: Phone) {
+  for (let step = 0; step < 16; step++) {
+    await phone.clock.advance(5 * MINUTE_MS);
+    await phone.idle();
+  }
+}
+
+test('a proxy that refuses only POST /entries is named, is warned of after an hour, and loses nothing', async (t) => {
+  const { account, id, a, b, readings } = await twoPhones(t);
+  account.proxy.refuses = (path) => (path === '/entries' ? 403 : null);
   await a.journal.add(anAmendment(readings[0]!, { kind: 'note', text: 'Thrown away' }));
-  await a.signIn();
-  await a.edit(profile.id, (before) => withMilk(before, { high: 5000 }));
-  await bringInStep(a);
-  assert.deepEqual(
-    [new Set(a.states()), a.status().outdated, a.status().problem],
-    [new Set(['synced']), true, null],
-  );
-  assert.deepEqual(await a.backup.countWaiting(), { readings: 0, others: 1 });
+  await a.idle();
+  await passAnHour(a);
+  assert.deepEqual([a.status().stalled, await a.backup.countWaiting()], [true, { readings: 0, others: 1 }]);
+  assert.ok(a.status().problem?.startsWith(`${account.url}/entries answered with error 403.`));
 
-  await b.signIn();
-  await b.restoreAll();
-  const [{ readingCount, restoring }] = (await b.profiles()) as [ListedProfile];
-  assert.deepEqual([readingCount, restoring, await itemsOn(b, profile.id)], [30, false, ['Milk 5', 'Ham 8']]);
-
-  for (const phone of [a, b]) phone.link.through = direct;
+  account.proxy.refuses = () => null;
   await bringInStep(a, b);
-  assert.deepEqual([a.status().outdated, await a.backup.countWaiting()], [false, NOTHING]);
-  assert.match(await csvOn(b, profile.id), /Stored before stable/);
-  assert.equal(await csvOn(b, profile.id), await csvOn(a, profile.id));
-  assert.equal((await csvOn(b, profile.id)).match(/Moved/g)!.length, 30);
+  assert.deepEqual([a.status().stalled, a.status().problem], [false, null]);
+  assert.match(await csvOn(b, id), /Thrown away/);
+});
+
+test('behind a proxy that refuses everything, the backup fails and nothing counts as backed up', async (t) => {
+  const { account, profile, a } = await twoPhones(t, 0);
+  account.proxy.refuses = () => 403;
+  await a.backup.backUpNow();
+  assert.match(a.status().problem ?? '', /answered with error 403/);
+  await a.store(aReading(profile));
+  await passAnHour(a);
+  assert.deepEqual([a.status().stalled, a.states()], [true, ['failed']]);
+});
+
+test("a script's post changes what differs from its post before, on the server and on every phone", async (t) => {
+  const account = await openAccount(t);
+  const script = await account.server.signIn();
+  const phone = await account.newPhone();
+  const profile = aKitchen();
+  let updatedAt = NOON;
+
+  async function highAfterPosting(high: number) {
+    const posted = { ...profile, ...withMilk(profile, { high }), updatedAt: ++updatedAt };
+    await script.push('/profiles', profileToWire(posted, 0));
+    await phone.restoreAll();
+    return [(await script.profiles())[0]!.items[0]!.highC, (await itemsOn(phone, profile.id))[0]];
+  }
+
+  await phone.backup.signIn({ server: SERVER, email: EMAIL, password: PASSWORD });
+  assert.deepEqual(await highAfterPosting(5000), [5, 'Milk 5']);
+  assert.deepEqual(await highAfterPosting(8000), [8, 'Milk 8']);
+  await phone.edit(profile.id, (opened) => withMilk(opened, { high: 4000 }));
+  await phone.idle();
+  assert.deepEqual(await highAfterPosting(8000), [4, 'Milk 4']);
+  assert.deepEqual(await highAfterPosting(7000), [7, 'Milk 7']);
 });
 
 test('every profile is listed, past the first page', async (t) => {

@@ -42,14 +42,13 @@ export const markOutgoing = (sql: Sql, seqs: readonly number[], state: SyncState
 export const markSyncedAfter = (sql: Sql, seq: number) =>
   sql.runAsync(`UPDATE outgoing SET state = 'synced' WHERE seq > ?`, [seq]);
 
-/** These came from the server, so it keeps them. A plain copy of a reading does not stand for the phone's own. */
+/** These came from the server, so it keeps them. */
 export const confirmKept = (sql: Sql, entries: readonly Entry[]) =>
   sql.runAsync(
-    `WITH kept (id, whole) AS MATERIALIZED (SELECT value ->> 0, value ->> 1 FROM json_each(?))
+    `WITH kept (id) AS MATERIALIZED (SELECT value FROM json_each(?))
      DELETE FROM outgoing WHERE seq IN (
-       SELECT seq FROM kept CROSS JOIN entries USING (id) UNION ALL
-       SELECT seq FROM kept CROSS JOIN readings USING (id) WHERE whole OR phone_id IS NULL)`,
-    [JSON.stringify(entries.map(({ id, phoneId }) => [id, phoneId !== undefined]))],
+       SELECT seq FROM kept CROSS JOIN entries USING (id) UNION ALL SELECT seq FROM kept CROSS JOIN readings USING (id))`,
+    [JSON.stringify(entries.map(({ id }) => id))],
   );
 
 /** After a fetch that reached the end: the server accepted these, and has lost them. Counts those that it took. */

@@ -7,10 +7,8 @@ import { aProfile, aReading, chilledItems, NOON } from '../../../test/support/bu
 import { createTestCore } from '../../../test/support/core';
 import { createRandom } from '../../../test/support/random';
 import { byTime, type Entry } from '../../domain/journal/entry';
-import { entriesOfPlainReading } from '../../domain/journal/released';
 import type { Profile } from '../../domain/profile/profile';
 import { addEntries, lastSeq, pageOfEntries } from './journal';
-import { confirmKept, countUnsent } from '../backup/outgoing';
 import { deleteProfile, listProfiles } from '../profiles/profiles';
 import { deletedReadings, findReading, insertReading, pageOfReadings } from '../readings/readings';
 import { latestStored } from '../readings/storingOrder';
@@ -129,31 +127,21 @@ test('entries in any order and any number of times show the same, through edits,
   }
 });
 
-test("a plain copy of a reading is completed by the phone's own, and never the other way", async () => {
+test('a second copy of a reading changes nothing of the first', async () => {
   const profile = aProfile();
-  const [own, other] = [await aPhone(profile), await aPhone(profile)];
-  const plain = aReading(profile, { note: 'Moved' });
-  await insertReading(own.sql, { ...plain, answer: 'duck', doubts: ['unstable'] });
-  const copy = entriesOfPlainReading({ ...plain, deleted: false, ordinal: 2 });
-  for (const phone of [own, other]) {
-    await phone.take(copy);
-    await confirmKept(phone.sql, copy);
-  }
-  assert.deepEqual([(await countUnsent(own.sql)).readings, (await countUnsent(other.sql)).readings], [1, 0]);
-  await other.take(await own.stream(profile.id));
-  for (const { sql } of [own, other]) {
-    const { answer, doubts, note, syncState } = (await findReading(sql, plain.id))!;
-    assert.deepEqual([answer, doubts, note, syncState], ['duck', ['unstable'], 'Moved', 'local']);
-  }
+  const phone = await aPhone(profile);
+  const first = { ...aReading(profile), kind: 'reading', ordinal: 2 };
+  await phone.take([first]);
+  await phone.take([{ ...first, phoneId: profile.id, answer: 'duck' }]);
+  assert.deepEqual((await phone.stream(profile.id)).at(-1), first);
+  assert.throws(() => phone.sql.raw.exec('UPDATE readings SET phone_id = 1'), /cannot be altered/);
 });
 
 test('the past keeps its location and its names', async () => {
   const profile = aProfile({ location: 'Dock 1' });
   const phone = await aPhone(profile);
   await insertReading(phone.sql, aReading(profile, { userName: 'Ann' }));
-  await phone.take(
-    entriesOfPlainReading({ ...aReading(profile, { userName: 'Ann' }), deleted: false, ordinal: 0 }),
-  );
+  await phone.take([{ ...aReading(profile, { userName: 'Ann' }), kind: 'reading', ordinal: 0 }]);
   await phone.save({ ...profile, location: 'Dock 2', updatedAt: NOON + 1 });
   await insertReading(phone.sql, aReading(profile, { userName: 'Zoe', instant: NOON - 1 }));
   const readings = await pageOfReadings(phone.sql, { profileId: profile.id }, 9);

@@ -23,7 +23,7 @@ export async function addEntries(tx: Transaction, entries: readonly Entry[]) {
 
   const added = {
     others: others.length > 0 ? await insertEntries(tx, others) : 0,
-    readings: readings.length > 0 ? await insertReadingRows(tx, readings, { completing: true }) : 0,
+    readings: readings.length > 0 ? await insertReadingRows(tx, readings) : 0,
   };
   const edited = others
     .filter(({ kind }) => kind === 'edit' || kind === 'join')
@@ -38,7 +38,7 @@ export async function addEntries(tx: Transaction, entries: readonly Entry[]) {
 export async function withoutHeld(sql: Sql, entries: readonly Entry[]) {
   const rows = await sql.getAllAsync<{ place: number }>(
     `SELECT key AS place FROM json_each(?) AS given WHERE NOT EXISTS (SELECT 1 FROM entries WHERE entries.id = given.value)
-       AND NOT EXISTS (SELECT 1 FROM readings WHERE readings.id = given.value AND phone_id IS NOT NULL)`,
+       AND NOT EXISTS (SELECT 1 FROM readings WHERE readings.id = given.value)`,
     [JSON.stringify(entries.map(({ id }) => id))],
   );
   return rows.map(({ place }) => entries[place]!);

@@ -1,19 +1,7 @@
 // What a list that is already on screen needs to bring itself up to date.
 import type { ReadingFilter } from '../../domain/readings/reading';
 import type { Sql } from '../database';
-import { LAST_SEQ } from '../journal/keys';
 import { matching, selectReadings } from './readings';
-
-/** Whatever changes a reading changes one of these. */
-export interface JournalMark {
-  seq: number;
-  completions: number;
-}
-
-export async function journalMark(sql: Sql): Promise<JournalMark> {
-  const [mark] = await sql.getAllAsync<JournalMark>(`SELECT ${LAST_SEQ} AS seq, completions FROM phone`, []);
-  return mark!;
-}
 
 /** The instants of the readings that were stored or amended after `seq`, and of the others in their fails. */
 export async function instantsChangedAfter(sql: Sql, seq: number): Promise<number[]> {

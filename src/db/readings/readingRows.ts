@@ -19,7 +19,7 @@ export const WORD_COLUMNS = {
   location: 'location',
 } satisfies Partial<Record<keyof ReadingEntry, string>>;
 
-const PLAIN_COLUMNS = {
+const VALUE_COLUMNS = {
   id: 'id',
   low: 'low',
   high: 'high',
@@ -32,7 +32,7 @@ const PLAIN_COLUMNS = {
   about: 'about',
 } satisfies Partial<Record<keyof ReadingEntry, string>>;
 
-const COLUMN_OF = { ...WORD_COLUMNS, ...PLAIN_COLUMNS };
+const COLUMN_OF = { ...WORD_COLUMNS, ...VALUE_COLUMNS };
 type Field = keyof typeof COLUMN_OF;
 const FIELDS = Object.keys(COLUMN_OF) as Field[];
 const WORD_FIELDS = Object.keys(WORD_COLUMNS) as Field[];
@@ -77,11 +77,7 @@ SELECT ${LAST_SEQ} + given.key + 1,
   given.value ->> ${FIELDS.length}, given.value ->> ${FIELDS.length + 1}, ${PROFILE},
   ${wordKey(`coalesce((SELECT same_as FROM aliases WHERE profile = ${PROFILE} AND aliases.id = ${given('itemId')}), ${given('itemId')})`)},
   ${amendedBy('')}, ${amendedBy(`AND kind = 'deletion'`)}
-FROM json_each(?) AS given WHERE true`;
-
-const COMPLETE = `UPDATE SET (phone_id, location, ordinal, note, about, extra) =
-  (excluded.phone_id, excluded.location, excluded.ordinal, excluded.note, excluded.about, excluded.extra)
-  WHERE phone_id IS NULL AND excluded.phone_id IS NOT NULL`;
+FROM json_each(?) AS given WHERE true ON CONFLICT (id) DO NOTHING`;
 
 export const keepWords = (sql: Sql, words: Iterable<unknown>) =>
   sql.runAsync('INSERT OR IGNORE INTO words (text) SELECT value FROM json_each(?)', [
@@ -89,14 +85,11 @@ export const keepWords = (sql: Sql, words: Iterable<unknown>) =>
   ]);
 
 /** Adds those that are new, and counts them. A word that is left over by a failure does no harm. */
-export async function insertReadingRows(sql: Sql, readings: readonly Entry[], { completing = false } = {}) {
+export async function insertReadingRows(sql: Sql, readings: readonly Entry[]) {
   await keepWords(
     sql,
     readings.flatMap((reading) => WORD_FIELDS.map((field) => reading[field])),
   );
-  const { changes } = await sql.runAsync(
-    `${INSERT} ON CONFLICT (id) DO ${completing ? COMPLETE : 'NOTHING'}`,
-    [JSON.stringify(readings.map(toValues))],
-  );
+  const { changes } = await sql.runAsync(INSERT, [JSON.stringify(readings.map(toValues))]);
   return changes;
 }

@@ -1,5 +1,5 @@
 import type { Entry } from '../../domain/journal/entry';
-import { ownNote } from '../../domain/journal/released';
+import { ownNote } from '../../domain/journal/amendments';
 import type { Reading, ReadingCursor, ReadingFilter, StoredReading } from '../../domain/readings/reading';
 import type { Sql, SqlValue } from '../database';
 import { instantsOf } from '../journal/entries';

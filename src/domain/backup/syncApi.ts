@@ -11,7 +11,6 @@ export interface SyncApi {
   /** Both pushes give the remote id, and are safe to repeat. */
   pushProfile(token: string, profile: WholeWireProfile): Promise<string>;
   pushReading(token: string, reading: WireReading): Promise<string>;
-  /** These two fail as `outdated` on a server that has only the plain routes. */
   pushEntries(token: string, entries: Entry[]): Promise<EntriesReply>;
   fetchNews(token: string, query: NewsQuery): Promise<News>;
   listProfiles(token: string, query: { after?: string }): Promise<ProfilesPage>;
@@ -22,7 +21,7 @@ export interface SyncApi {
 }
 
 /** `refused` is about one request; `unavailable` is about the server or the way to it, and may pass. */
-type SyncFailure = 'unauthorized' | 'refused' | 'unavailable' | 'outdated';
+type SyncFailure = 'unauthorized' | 'refused' | 'unavailable';
 
 /** Its message is written for the person who holds the phone. */
 export class SyncError extends Error {

@@ -64,9 +64,9 @@ export const wireProfile = z.object({
   location: verbatim(locationField).default(''),
   createdAt: isoTime,
   updatedAt: isoTime,
-  /** Counts the phone's saves, and so orders them whatever its clock says. A restore goes on counting from it. */
+  /** Kept and given back, for a script that counts its posts. It decides nothing. */
   revision: z.int().min(0).default(0),
-  /** Marks a phone that keeps a journal. Its edits follow as entries, so this body is not taken for one. */
+  /** Set by the app, whose post only names a new profile. Its edits follow as entries. */
   phoneId: uuid.optional(),
   ...lists.partial().shape,
 });
@@ -142,7 +142,7 @@ export interface MarkedReading extends Reading {
   deleted: boolean;
 }
 
-export const profileToWire = (profile: Profile, revision: number): WholeWireProfile => ({
+export const profileToWire = (profile: Profile, revision = 0): WholeWireProfile => ({
   id: profile.id,
   name: profile.name,
   location: profile.location,
@@ -162,22 +162,23 @@ export const profileToWire = (profile: Profile, revision: number): WholeWireProf
   recipients: profile.recipients,
 });
 
-export const profileFromWire = (wire: WholeWireProfile): Profile => ({
+/** A list that is left out is empty. */
+export const profileFromWire = (wire: WireProfile): Profile => ({
   id: wire.id,
   name: wire.name,
   location: wire.location,
   practice: false,
   createdAt: Date.parse(wire.createdAt),
   updatedAt: Date.parse(wire.updatedAt),
-  users: wire.operators,
-  items: wire.items.map(({ lowC, highC, ...item }) => ({
+  users: wire.operators ?? [],
+  items: (wire.items ?? []).map(({ lowC, highC, ...item }) => ({
     ...item,
     low: fromCelsius(lowC),
     high: fromCelsius(highC),
   })),
   groups: [],
-  notes: wire.notes,
-  recipients: wire.recipients,
+  notes: wire.notes ?? [],
+  recipients: wire.recipients ?? [],
 });
 
 export const readingToWire = (reading: MarkedReading & { seq: number }): WireReading => ({

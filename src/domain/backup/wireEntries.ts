@@ -1,17 +1,14 @@
-// The journal on the wire: the two routes that carry entries, and a reading's way through the plain route.
+// The journal on the wire: the two routes that carry entries, and a reading's way through `POST /readings`.
 import { z } from 'zod';
 
 import { readingFromWire, readingToWire, type WireReading } from './wire';
 import { uuid } from './wireFields';
 import type { Entry } from '../journal/entry';
 import type { ReadingEntry } from '../journal/readingEntry';
-import { entriesOfPlainReading } from '../journal/released';
+import { unsignedAmendments } from '../journal/frozen';
 import { listOf } from '../basics/listOf';
 
 export const MOST_IN_A_PAGE = 1000;
-
-/** On every reply of a server that has these routes. */
-export const JOURNAL_HEADER = 'haccp-journal';
 
 /** Each entry is checked by itself, so that a bad one holds back no other. */
 export const entriesPost = z.object({ entries: listOf(z.unknown(), MOST_IN_A_PAGE) });
@@ -51,6 +48,10 @@ export function entryToWire({ kind: _, ordinal, phoneId, ...reading }: ReadingEn
 /** The reading comes first. A body with no `phoneId` may bring a note and a deletion mark, which follow it. */
 export function entriesFromWire(wire: WireReading, ordinal = wire.seq ?? 0): Entry[] {
   const { deleted, ...reading } = readingFromWire(wire);
-  if (!wire.phoneId) return entriesOfPlainReading({ ...reading, deleted, ordinal });
-  return [{ ...wire.extra, ...reading, kind: 'reading', ordinal, phoneId: wire.phoneId }];
+  const { phoneId, extra } = wire;
+  if (phoneId) return [{ ...extra, ...reading, kind: 'reading', ordinal, phoneId }];
+  return [
+    { ...reading, kind: 'reading', ordinal, note: null },
+    ...unsignedAmendments({ ...reading, deleted }),
+  ];
 }

@@ -1,4 +1,4 @@
-// What can be said of an entry afterwards. Those from 1.0.0 have no `by`, and no time of their own.
+// What can be said of an entry afterwards. Those from 1.0.0 or `POST /readings` have no `by`, and no time of their own.
 import { z } from 'zod';
 
 import { byTime, entryKind, ofKind, type Entry } from './entry';
@@ -25,4 +25,29 @@ export const laterNotes = (amendments: readonly Entry[]): Note[] =>
 export function deletionIn(amendments: readonly Entry[]): Deletion | undefined {
   const deletions = ofKind(deletionEntry, amendments).sort(byTime);
   return deletions.find(({ by }) => by !== undefined) ?? deletions[0];
+}
+
+/** Loses nothing of either. When two phones have added to one note, it gets the lines of both. */
+export function mergeNotes(first: string | null, second: string | null): string | null {
+  if (!first || !second) return first || second || first;
+  if (second.startsWith(first)) return second;
+  if (first.startsWith(second)) return first;
+
+  const unmatched = new Map<string, number>();
+  for (const line of first.split('\n')) unmatched.set(line, (unmatched.get(line) ?? 0) + 1);
+  const added = second.split('\n').filter((line) => {
+    const left = unmatched.get(line) ?? 0;
+    unmatched.set(line, left - 1);
+    return left <= 0;
+  });
+  return [first, ...added].join('\n');
+}
+
+/** A reading's own note. Each unsigned note is its whole text at one time, and two of them may have grown apart. */
+export function ownNote(stored: string | null, amendments: readonly Entry[]): string | null {
+  const copies = ofKind(noteEntry, amendments).flatMap(({ by, text }) => (by === undefined ? text : []));
+  if (copies.length === 0) return stored;
+  return [...copies, stored ?? '']
+    .sort((a, b) => b.length - a.length || Number(a > b) - Number(a < b))
+    .reduce(mergeNotes, null);
 }

@@ -10,7 +10,7 @@ const envelope = {
   profileId: z.string(),
   instant: INSTANT,
   offsetMin: z.int().min(-WIDEST_OFFSET_MIN).max(WIDEST_OFFSET_MIN),
-  /** The phone that wrote it. What came from 1.0.0, or through the plain routes, has none. */
+  /** The phone that wrote it. What came from 1.0.0, or from a script, has none. */
   phoneId: z.string().optional(),
   /** The user who acted. */
   by: z.string().optional(),

@@ -7,15 +7,14 @@ import { LimitNews } from '../shared/backup/LimitNews';
 import { SameKitchenQuestion } from '../shared/backup/SameKitchenQuestion';
 import { SignInAgainNotice } from '../shared/backup/SignInAgainNotice';
 
-function Trouble({ stalled }: { stalled: boolean }) {
+function StalledNotice() {
   const navigation = useNavigation();
   const waiting = useWaiting();
-  if (!stalled && !waiting) return null;
   return (
     <Notice
       look="caution"
       icon="cloud-off"
-      text={stalled ? 'Backup has failed for over an hour' : 'The backup server needs updating'}
+      text="Backup has failed for over an hour"
       detail={waiting && `${waiting} waiting`}
       action={{ label: 'See why', onPress: () => navigation.navigate('Settings') }}
     />
@@ -24,12 +23,12 @@ function Trouble({ stalled }: { stalled: boolean }) {
 
 /** What Profiles says of the backup and of other phones. Most days that is nothing. */
 export function BackupNotices() {
-  const { stalled, outdated } = useBackupStatus();
+  const { stalled } = useBackupStatus();
   const profiles = useProfiles().data?.filter(({ practice }) => !practice);
   return (
     <>
       <SignInAgainNotice />
-      {(stalled || outdated) && <Trouble stalled={stalled} />}
+      {stalled && <StalledNotice />}
       {profiles?.map(({ id, name }) => (
         <LimitNews key={id} profileId={id} name={name} />
       ))}

@@ -3,7 +3,7 @@ import { Notice } from '../../components/Notice';
 import { useBackupStatus, useWaiting } from '../../hooks/useBackup';
 
 export function QueueState() {
-  const { online, problem, outdated } = useBackupStatus();
+  const { online, problem } = useBackupStatus();
   const waiting = useWaiting();
   if (waiting === undefined) return null;
   return (
@@ -14,13 +14,6 @@ export function QueueState() {
         detail={online ? undefined : 'No connection. Backup goes on when it returns.'}
       />
       {problem && <Notice look="caution" text="Backup failed, will retry" detail={problem} />}
-      {outdated && (
-        <Notice
-          look="caution"
-          text="The server needs updating"
-          detail="Profiles and readings are backed up. Other changes wait, and phones are not kept in step."
-        />
-      )}
     </>
   );
 }

@@ -97,7 +97,7 @@ test('another account gets everything, though its server cannot say what it lack
   const { other, phone } = await phoneWith(3);
   await phone.signIn();
   await phone.backup.signOut();
-  other.outdated = true;
+  other.failWith = ({ method }) => (method === 'fetchNews' ? 503 : null);
   await phone.signIn(OTHER_SERVER);
   assert.deepEqual([other.profiles.length, other.readings().length], [1, 3]);
 });

@@ -189,15 +189,18 @@ test('a reading that is refused within a page stays failed, and the rest of the 
 });
 
 test('a server that refuses everything gets a few readings again at a time, each in its turn', async () => {
-  const { api, phone, profile, pushes } = await signedIn();
-  api.outdated = true;
-  api.failWith = onPush(404);
+  const { api, phone, profile } = await signedIn();
+  const offered: string[] = [];
+  api.pushEntries = async (_, entries) => {
+    offered.push(...entries.map(({ id }) => id));
+    return { refused: entries.map((__, index) => ({ index, message: 'No' })) };
+  };
   await phone.store(...Array.from({ length: 150 }, () => aReading(profile)));
-  api.calls.length = 0;
+  offered.length = 0;
   await phone.clock.advance(5 * MINUTE_MS);
-  assert.equal(pushes().length, 50);
+  assert.equal(offered.length, 50);
   await phone.clock.advance(10 * MINUTE_MS);
-  assert.deepEqual([pushes().length, new Set(pushes()).size], [150, 150]);
+  assert.deepEqual([offered.length, new Set(offered).size], [150, 150]);
 });
 
 test("a refused profile holds back its own readings and no one else's", async () => {

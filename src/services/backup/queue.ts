@@ -24,8 +24,6 @@ export interface QueueStatus {
   problem: string | null;
   /** Every run for over an hour has had a problem. */
   stalled: boolean;
-  /** The server has only the plain routes. */
-  outdated: boolean;
   namesakes: Namesake[];
 }
 
@@ -34,7 +32,6 @@ export const IDLE: QueueStatus = {
   sending: false,
   problem: null,
   stalled: false,
-  outdated: false,
   namesakes: [],
 };
 
@@ -76,14 +73,13 @@ export function startQueue(
   /** Gives whether the fetch found more to send. A long fetch gives way to a reading that was just stored. */
   async function sendAndFetch() {
     await sender.sendAll();
-    const wasOutdated = session.isOutdated();
-    return (await receiver.fetchAll(() => anotherRun)) || (wasOutdated && !session.isOutdated());
+    return receiver.fetchAll(() => anotherRun);
   }
 
   async function runOnce() {
     await receiver.finishResending();
     if (await sendAndFetch()) await sendAndFetch();
-    if (anotherRun || session.isOutdated()) return;
+    if (anotherRun) return;
     const namesakes = await findNamesakes().catch((error: unknown) => {
       if (failedAs('unauthorized', error)) throw error;
       // The records are safe without it, and the next run asks again.
@@ -95,11 +91,7 @@ export function startQueue(
   async function conclude(problem: string | null) {
     const now = core.clock.now().instant;
     const since = await session.write((tx) => noteFailing(tx, problem === null ? null : now));
-    show({
-      problem,
-      stalled: Math.abs(now - (since ?? now)) > STALLED_AFTER_MS,
-      outdated: session.isOutdated(),
-    });
+    show({ problem, stalled: Math.abs(now - (since ?? now)) > STALLED_AFTER_MS });
   }
 
   async function work() {

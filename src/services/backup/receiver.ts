@@ -11,29 +11,30 @@ import {
   type Stream,
 } from '../../db/backup/streams';
 import { profileFromWire, type BackedUpProfile } from '../../domain/backup/wire';
-import { entriesFromWire, MOST_IN_A_PAGE, type News } from '../../domain/backup/wireEntries';
-import { uuid } from '../../domain/backup/wireFields';
+import { MOST_IN_A_PAGE, type News } from '../../domain/backup/wireEntries';
 import { anyEntry, type Entry } from '../../domain/journal/entry';
-import { editOfDocument } from '../../domain/journal/frozen';
-import { failedAs } from '../../domain/backup/syncApi';
+import { editFor } from '../../domain/journal/editFor';
 import type { Topic } from '../changes';
 import type { Core } from '../core';
 import { idsOf } from './listing';
 import type { Session } from './session';
 
-// A store waits for the database job that is under way, so these are short.
+// Storing a reading waits for the database job that is under way, so these jobs are kept short.
 export const WRITTEN_AT_ONCE = 100;
 export const RESENT_AT_ONCE = 500;
 
-/** No server knows this cursor, so one that is updated later gets all that was restored from its plain routes. */
-const PLAINLY_RESTORED = 'plain';
-
-type Page = Pick<News['profiles'][number], 'id' | 'cursor' | 'entries'>;
+type Page = News['profiles'][number];
 
 const readable = ({ id, entries }: Page) =>
   entries.filter((entry): entry is Entry => anyEntry.safeParse(entry).data?.profileId === id);
 
-/** A profile's id that is new to the phone has a stream to be restored. */
+/** For a profile whose edits never reached the server. As an import, it yields to them if they come after all. */
+function editOfListing(listed: BackedUpProfile) {
+  const profile = profileFromWire(listed);
+  return editFor(profile, [], { instant: profile.updatedAt, offsetMin: 0, origin: 'import' })!;
+}
+
+/** A join can bring in a profile that this phone never had. Its entries are then still to be fetched. */
 async function restoreNewStreams(tx: Transaction, known: Stream[]) {
   const ids = (await listStreams(tx)).map(({ id }) => id);
   await setRestoring(
@@ -82,7 +83,7 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
     announce(...topics);
   }
 
-  /** Gives the streams once none has entries left to put back among the waiting. */
+  /** After a loss or a change of account, marks the phone's entries as waiting again. Gives the streams. */
   async function finishResending() {
     const streams = await core.db.run(listStreams);
     for (const { id, resendThrough } of streams.filter((stream) => stream.resendThrough > 0)) {
@@ -93,40 +94,10 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
     return streams;
   }
 
-  /** A server with only the plain routes can still give back a profile's readings. Nothing else is fetched from it. */
-  async function fetchPlainly(streams: Stream[]): Promise<News> {
-    const stream = streams.find(({ restoring }) => restoring);
-    if (!stream) return { profiles: [], more: false };
-    const query = {
-      profileId: stream.id,
-      after: uuid.safeParse(stream.cursor).data,
-      limit: session.pageSize(),
-    };
-    const { readings, next } = await session.call((api, token) => api.listReadings(token, query));
-    await keepPage(
-      {
-        id: stream.id,
-        cursor: next ?? PLAINLY_RESTORED,
-        entries: readings.flatMap((reading) => entriesFromWire(reading)),
-      },
-      streams,
-    );
-    if (!next) await endRestore([stream]);
-    return { profiles: [], more: true };
-  }
-
-  /** Null from a server with only the plain routes. */
-  async function ask(streams: Pick<Stream, 'id' | 'cursor'>[], listsOnly?: true) {
+  function ask(streams: Pick<Stream, 'id' | 'cursor'>[], listsOnly?: true) {
     const limit = session.pageSize();
     const profiles = streams.slice(0, MOST_IN_A_PAGE).map(({ id, cursor }) => ({ id, cursor }));
-    try {
-      const news = await session.call((api, token) => api.fetchNews(token, { profiles, limit, listsOnly }));
-      session.setOutdated(false);
-      return news;
-    } catch (error) {
-      if (failedAs('outdated', error)) return null;
-      throw error;
-    }
+    return session.call((api, token) => api.fetchNews(token, { profiles, limit, listsOnly }));
   }
 
   async function endRestore(streams: Stream[]) {
@@ -136,13 +107,13 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
     announce('profiles');
   }
 
-  /** Every edit of these streams. A server with only the plain routes has none. */
+  /** Every edit of these streams. */
   async function fetchLists(ids: string[]): Promise<Entry[]> {
     const entries: Entry[] = [];
     for (const id of ids) {
       for (let cursor: string | null = null, more = true; more;) {
-        const news: News | null = await ask([{ id, cursor }], true);
-        const page = news?.profiles[0];
+        const news: News = await ask([{ id, cursor }], true);
+        const page = news.profiles[0];
         entries.push(...(page ? readable(page) : []));
         [cursor, more] = [page?.cursor ?? null, !!page];
       }
@@ -150,7 +121,7 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
     return entries;
   }
 
-  /** A stream that a join brought is read oldest first, which alone would put last year's limits in force a while. */
+  /** A restore goes oldest first, so its edits are fetched ahead. Otherwise last year's limits would apply meanwhile. */
   async function fetchListsAhead(streams: Stream[]) {
     for (const { id } of streams.filter(({ restoring, cursor }) => restoring && cursor === null)) {
       const entries = await fetchLists([id]);
@@ -167,7 +138,7 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
     const streams = await finishResending();
     if (streams.length === 0) return false;
     await fetchListsAhead(streams);
-    const news = (await ask(streams)) ?? (await fetchPlainly(streams));
+    const news = await ask(streams);
     const lost = news.profiles.filter((page) => page.lost).map(({ id }) => id);
     if (lost.length > 0) {
       foundLoss = true;
@@ -187,7 +158,6 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
     async fetchAll(interrupted: () => boolean): Promise<boolean> {
       foundLoss = false;
       while (await fetchPage()) if (interrupted()) return foundLoss;
-      if (session.isOutdated()) return false;
       while ((await session.write((tx) => sendUnconfirmedAgain(tx, RESENT_AT_ONCE))) > 0) foundLoss = true;
       if (foundLoss) announce('backup');
       return foundLoss;
@@ -199,7 +169,7 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
      */
     async beginRestore(profile: BackedUpProfile) {
       const edits = await fetchLists(idsOf(profile));
-      const entries = edits.length > 0 ? edits : [editOfDocument(profileFromWire(profile))];
+      const entries = edits.length > 0 ? edits : [editOfListing(profile)];
       await session.write(async (tx) => {
         await keepLists(tx, entries, await listStreams(tx));
         await markPosted(tx, profile.id);

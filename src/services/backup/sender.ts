@@ -9,16 +9,14 @@ import { failedAs } from '../../domain/backup/syncApi';
 import type { Core } from '../core';
 import type { Session } from './session';
 
-/** Up to this many waiting entries are fresh, and each reading among them goes by the plain route. */
-const MOST_FRESH = 10;
-/** One at a time is slow, so what was accepted is written down often. */
-const PLAIN_PAGE = 25;
+/** When no more than this many entries wait, each reading goes by itself, by `POST /readings`. */
+const MOST_SENT_SINGLY = 10;
 
 /** Sends whatever waits, oldest first and one request at a time. `onAccepted` hears of each that is taken. */
 export function createSender(core: Core, session: Session, onAccepted: () => void) {
   /** The server's reasons for what it refused, longest ago first. These are passed over until they are released. */
   const refusals = new Map<number | string, string>();
-  /** What the page under way has come to, by seq. */
+  /** The seqs that the server has taken of the page under way. */
   const accepted = new Set<number>();
 
   function refuse(key: number | string, reason: string) {
@@ -49,8 +47,7 @@ export function createSender(core: Core, session: Session, onAccepted: () => voi
     );
     const key = `${id}/${found?.whole.revision}`;
     if (!found || refusals.has(key)) return false;
-    // The time of the last edit never falls, and is above any count of saves that 1.0.0 posted.
-    const wire = { ...profileToWire(found.whole, Math.max(0, found.whole.updatedAt)), phoneId };
+    const wire = { ...profileToWire(found.whole), phoneId };
     if (!(await offer(key, (api, token) => api.pushProfile(token, wire)))) return false;
     await session.write((tx) => markPosted(tx, id));
     return true;
@@ -81,15 +78,6 @@ export function createSender(core: Core, session: Session, onAccepted: () => voi
     }
   }
 
-  /** To a server with only the plain routes: a whole profile for its edits, and the readings. The rest waits. */
-  async function sendPlainly(page: Numbered[], justPosted: Set<string>) {
-    const edits = page.filter(({ entry }) => entry.kind === 'edit');
-    for (const id of new Set(edits.map(({ entry }) => entry.profileId)))
-      if (justPosted.has(id) || (await sendProfile(id)))
-        accept(edits.filter(({ entry }) => entry.profileId === id));
-    await sendReadings(page);
-  }
-
   async function sendPage(waiting: Numbered[]) {
     const unposted = await core.db.run((sql) =>
       findUnposted(
@@ -103,13 +91,9 @@ export function createSender(core: Core, session: Session, onAccepted: () => voi
       ({ entry: { profileId } }) => !unposted.has(profileId) || posted.has(unposted.get(profileId)!),
     );
 
-    const fresh = page.length > MOST_FRESH ? [] : page.filter(({ entry }) => isReading(entry));
-    if (!session.isOutdated()) {
-      await sendTogether(page.filter((one) => !fresh.includes(one))).catch((error: unknown) => {
-        if (!failedAs('outdated', error)) throw error;
-      });
-    }
-    await (session.isOutdated() ? sendPlainly(page, posted) : sendReadings(fresh));
+    const singly = page.length > MOST_SENT_SINGLY ? [] : page.filter(({ entry }) => isReading(entry));
+    await sendTogether(page.filter((one) => !singly.includes(one)));
+    await sendReadings(singly);
   }
 
   /** If the app is killed before the outcomes are written, the page is sent again, which is harmless. */
@@ -140,7 +124,7 @@ export function createSender(core: Core, session: Session, onAccepted: () => voi
     async sendAll() {
       for (let after: number | undefined = 0; after !== undefined && session.isOpen();) {
         const from: number = after;
-        const size = session.isOutdated() ? PLAIN_PAGE : session.pageSize();
+        const size = session.pageSize();
         const page = await core.db.run((sql) => pageOfWaiting(sql, from, size));
         const due = page.filter(({ seq }) => !refusals.has(seq));
         if (due.length > 0) await sendAndMark(due);

@@ -6,7 +6,6 @@ export const LARGEST_PAGE = 500;
 /** One sign-in. Once it has ended it sends nothing, writes nothing, and drops any answer that is still on its way. */
 export function createSession(db: Database, api: SyncApi, token: string, onExpired: () => void) {
   let ended = false;
-  let outdated = false;
   let pageSize = LARGEST_PAGE;
 
   function ensureOpen() {
@@ -22,9 +21,6 @@ export function createSession(db: Database, api: SyncApi, token: string, onExpir
     /** Without a connection the server never hears of it; the phone forgets the token all the same. */
     revoke: () => void api.logout(token).catch(() => {}),
 
-    /** Whether the server had only the plain routes when one of the others was last tried. */
-    isOutdated: () => outdated,
-    setOutdated: (isOutdated: boolean) => void (outdated = isOutdated),
     /** Shrinks after a failure and grows again, so that a slow link gets pages that fit in the timeout. */
     pageSize: () => pageSize,
 
@@ -32,7 +28,6 @@ export function createSession(db: Database, api: SyncApi, token: string, onExpir
       ensureOpen();
       const reply = await request(api, token).catch((error: unknown) => {
         if (failedAs('unavailable', error)) pageSize = Math.max(LARGEST_PAGE / 25, pageSize >> 2);
-        if (failedAs('outdated', error)) outdated = true;
         throw error;
       });
       ensureOpen();

@@ -1,12 +1,7 @@
 import type { Database, Sql } from '../../db/database';
+import { lastSeq } from '../../db/journal/journal';
 import { withFails } from '../../db/readings/listedReadings';
-import {
-  instantsChangedAfter,
-  journalMark,
-  readingsAt,
-  regroupedAfter,
-  type JournalMark,
-} from '../../db/readings/readingChanges';
+import { instantsChangedAfter, readingsAt, regroupedAfter } from '../../db/readings/readingChanges';
 import { pageOfReadings } from '../../db/readings/readings';
 import { countsByDay } from '../../db/readings/tallies';
 import { extremesOf } from '../../domain/basics/plot';
@@ -23,8 +18,8 @@ interface Loaded {
   readings: ListedReading[];
   /** The last reading that was paged in, or null when there is none beyond it. */
   through: ReadingCursor | null;
-  /** The state of the journal that they reflect. */
-  mark: JournalMark;
+  /** The last entry of the journal that they reflect. */
+  seq: number;
 }
 
 const newestFirst = (a: ReadingCursor, b: ReadingCursor) =>
@@ -38,20 +33,16 @@ export function createReadingFeed(db: Database, filter: ReadingFilter) {
   async function pageIn(
     sql: Sql,
     before: ListedReading[],
-    mark: JournalMark,
+    seq: number,
     after?: ReadingCursor,
   ): Promise<Loaded> {
     const size = wanted - before.length;
     const page = await withFails(sql, await pageOfReadings(sql, filter, size, after));
-    return { readings: [...before, ...page], through: page[size - 1] ?? null, mark };
+    return { readings: [...before, ...page], through: page[size - 1] ?? null, seq };
   }
 
-  async function patched(
-    sql: Sql,
-    { readings, through, mark: since }: Loaded,
-    mark: JournalMark,
-  ): Promise<Loaded> {
-    const changed = new Set(await instantsChangedAfter(sql, since.seq));
+  async function patched(sql: Sql, { readings, through, seq: since }: Loaded, seq: number): Promise<Loaded> {
+    const changed = new Set(await instantsChangedAfter(sql, since));
     const fresh = await withFails(sql, await readingsAt(sql, filter, [...changed]));
     return {
       readings: [
@@ -59,17 +50,17 @@ export function createReadingFeed(db: Database, filter: ReadingFilter) {
         ...fresh.filter((reading) => !through || newestFirst(reading, through) <= 0),
       ].sort(newestFirst),
       through,
-      mark,
+      seq,
     };
   }
 
   async function upToDate(sql: Sql): Promise<Loaded> {
-    const mark = await journalMark(sql);
-    if (loaded?.mark.completions !== mark.completions) return pageIn(sql, [], mark);
-    const since = loaded.mark.seq;
-    if (since === mark.seq) return loaded;
-    if (mark.seq - since > MOST_PATCHED || (await regroupedAfter(sql, since))) return pageIn(sql, [], mark);
-    return patched(sql, loaded, mark);
+    const seq = await lastSeq(sql);
+    if (!loaded) return pageIn(sql, [], seq);
+    const since = loaded.seq;
+    if (since === seq) return loaded;
+    if (seq - since > MOST_PATCHED || (await regroupedAfter(sql, since))) return pageIn(sql, [], seq);
+    return patched(sql, loaded, seq);
   }
 
   return {
@@ -84,7 +75,7 @@ export function createReadingFeed(db: Database, filter: ReadingFilter) {
       db.run(async (sql) => {
         loaded = await upToDate(sql);
         if (loaded.through && loaded.readings.length < wanted)
-          loaded = await pageIn(sql, loaded.readings, loaded.mark, loaded.through);
+          loaded = await pageIn(sql, loaded.readings, loaded.seq, loaded.through);
         const { readings, through } = loaded;
         const days = readings.length > 0 && extremesOf(readings.map(dayOf));
         return {

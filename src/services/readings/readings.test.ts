@@ -139,19 +139,6 @@ test('after any changes and scrolling, a list holds what a fresh query would giv
   );
 });
 
-test("an open list shows the phone's own copy of a reading, once that follows a plain one", async () => {
-  const { core, profile, readings, all, stored } = await setUp([{ value: 9000 }]);
-  const plain = { ...aReading(profile, { instant: NOON + HOUR_MS }), kind: 'reading', ordinal: 0 };
-  await core.db.transaction((tx) => addEntries(tx, [plain]));
-  const feed = readings.feed(all);
-  const ends = async () => (await feed.read()).readings.map(({ fail }) => fail?.end);
-  assert.deepEqual(await ends(), [undefined, 'noAction']);
-  await core.db.transaction((tx) =>
-    addEntries(tx, [{ ...plain, phoneId: randomUUID(), about: stored[0]!.id }]),
-  );
-  assert.deepEqual(await ends(), ['passed', 'passed']);
-});
-
 test('thinning a long chart keeps its ends, every fail, every pair of limits and the extremes of any stretch', async () => {
   const { readings, all, stored, profile, signed, store } = await setUp(
     hourly(3000, (n) => ({ value: n % 97 ? (n * 7919) % 4900 : 9000 + n, high: n === 1501 ? 8000 : 5000 })),

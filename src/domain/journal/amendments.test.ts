@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 
 import { joinNote } from '../readings/reading';
-import { mergeNotes } from './released';
+import { mergeNotes } from './amendments';
 
 const entries = fc.array(fc.constantFrom('Moved', 'Discarded', 'Rechecked', 'Told the supervisor'), {
   maxLength: 5,

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { aProfile, aReading } from '../../../test/support/builders';
 import { anyEntry } from './entry';
 import { editOfDocument, unsignedAmendments } from './frozen';
-import { ownNote } from './released';
+import { ownNote } from './amendments';
 
 const id = (digit: number) => `${String(digit).repeat(8)}-0000-4000-8000-000000000000`;
 const profile = aProfile({
