@@ -28,7 +28,7 @@ test('a batch fails at its deadline while Measure is open, and is open until an 
 
   jest.setSystemTime(NOON + 122 * MINUTE_MS);
   await elapse(30_000);
-  expect(screen.getByTestId('to-do-row')).toHaveTextContent(/Not shown at .* by 14:01 · No action recorded/);
+  expect(screen.getByTestId('to-do-row')).toHaveTextContent(/Not measured by 14:01 · No action recorded/);
   await press(screen.getByTestId('to-do-row'));
   await tap('Add an action');
   await press(screen.getByRole('checkbox', { name: 'Discarded' }));

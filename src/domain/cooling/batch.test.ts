@@ -13,12 +13,13 @@ import { createDateStyle, MINUTE_MS } from '../basics/time';
 import { batchOf, canMeasure, isFail, isOpenFail, isRunning, timeUsed } from './batch';
 import {
   describeActions,
+  describeProgress,
   describeStage,
   describeVerdict,
   describeWithdrawn,
   formatBatchValue,
   timeLeft,
-  whyNoProof,
+  whyNotCounted,
 } from './words';
 
 const PROFILE = randomUUID();
@@ -94,10 +95,55 @@ for (const unit of ['F', 'C'] as const)
     });
 
     test('a cool value that comes late proves nothing', () => {
+      assert.equal(verdict('15:05', ['10:00', hot], ['15:05', milder]), 'Not measured by 12:00');
+    });
+
+    test('a missed deadline names the value that was too warm, if the stage has one', () => {
+      const tooWarm = (time: string) => `Not cooled in time: ${warm}.0 °${unit} at ${time}`;
+      assert.equal(verdict('12:00', ['10:00', hot], ['11:40', warm]), tooWarm('11:40'));
+      assert.equal(verdict('12:30', ['10:00', hot], ['11:40', warm], ['12:10', warm]), tooWarm('12:10'));
+      assert.equal(verdict('16:00', ['10:00', hot], ['11:55', mild]), 'Not measured by 16:00');
+    });
+
+    test('a batch that failed because the date was briefly wrong says so', () => {
+      const wrongClock = "A phone's clock was wrong, so the cooling time is unknown";
+      const putRight = { kind: 'clockBack', behind: 0 };
+      assert.equal(verdict('10:30', ['10:00', hot], ['22:00', warm]), wrongClock);
+      assert.equal(verdict('23:00', ['10:00', hot], ['22:00', warm], ['10:30', note('Binned')]), wrongClock);
+      assert.equal(verdict('23:00', ['10:00', hot], ['10:30', putRight, { after: at('22:00') }]), wrongClock);
       assert.equal(
-        verdict('15:05', ['10:00', hot], ['15:05', milder]),
-        `Not shown at ${first} °${unit} or below by 12:00`,
+        verdict('23:00', ['10:00', hot], ['10:30', putRight, { after: at('10:40') }]),
+        'Not measured by 12:00',
       );
+    });
+
+    test('a stage is not passed across two phones if either had a wrong clock', () => {
+      const [a, b, wrong] = [{ phoneId: 'a' }, { phoneId: 'b' }, { doubts: ['clock'] }];
+      const state = (started: object, measured: object) =>
+        batch('12:00', ['10:00', hot, started], ['11:30', cold, measured]).state;
+      assert.equal(state(a, b), 'passed');
+      assert.equal(state(a, { ...b, ...wrong }), 'failed');
+      assert.equal(state({ ...a, ...wrong }, b), 'failed');
+      assert.equal(state({ ...a, ...wrong }, { ...b, ...wrong }), 'failed');
+      assert.equal(state({ ...a, ...wrong }, { ...a, ...wrong }), 'passed');
+      assert.equal(state(a, { ...a, ...wrong }), 'failed', 'its clock was changed on the way');
+      assert.match(verdict('11:00', ['10:00', boiling, a], ['11:00', hot, { ...b, ...wrong }]), /by 12:00$/);
+    });
+
+    test('a pass that rests on a probe that had failed its accuracy test is not a plain pass', () => {
+      const bad = { doubts: ['inaccurate'] };
+      const progress = (...steps: Step[]) => describeProgress(batch('12:00', ...steps), display);
+      const warned = /^Passed with a warning · Reached .* · Probe had failed its accuracy check$/;
+      assert.match(progress(['10:00', hot], ['11:30', cold, bad]), warned);
+      assert.match(progress(['10:00', hot, bad], ['11:30', cold]), warned);
+      assert.match(progress(['10:00', hot], ['11:00', warm, bad], ['11:30', cold]), /^Passed · /);
+    });
+
+    test('a reason that the app offered is read from its code, and an unknown code shows as it is', () => {
+      const endedWith = (reasonCode: string) =>
+        verdict('11:00', ['10:00', hot], ['10:30', { kind: 'batchEnd', reasonCode }]);
+      assert.equal(endedWith('mistake'), 'Ended early: Started by mistake');
+      assert.equal(endedWith('frozen'), 'Ended early: frozen');
     });
 
     test('one measurement can pass both stages', () => {
@@ -148,7 +194,7 @@ for (const unit of ['F', 'C'] as const)
       for (const doubt of ['unstable', 'rising', 'falling', 'unmoved']) {
         const doubted = batch('12:00', ['10:00', hot], ['11:30', cold, { doubts: [doubt] }]);
         assert.equal(doubted.state, 'failed');
-        assert.match(whyNoProof(doubted.last)!, /proves nothing/);
+        assert.equal(whyNotCounted(doubted, doubted.last), 'Not counted: the value was not stable');
       }
     });
 
@@ -221,7 +267,7 @@ for (const unit of ['F', 'C'] as const)
       ];
       const running = batch('12:10', ...steps);
       assert.equal(describeVerdict(running, display), `${first} °${unit} or below by 14:10`);
-      assert.match(describeWithdrawn(running, display)!, /^The miss at 12:00 is withdrawn/);
+      assert.match(describeWithdrawn(running, display)!, /miss at 12:00 no longer counts$/);
       assert.ok(isOpenFail(batch('14:10', ...steps)));
     });
 
@@ -234,8 +280,8 @@ for (const unit of ['F', 'C'] as const)
   });
 
 test('a target that is not exact in the unit shown is followed by the figure as written', () => {
-  const batch = run('F', TWO_STAGES, [['10:00', 140]], '12:00');
-  assert.equal(describeVerdict(batch, shownIn('C')), 'Not shown at 21.1 °C (70 °F) or below by 12:00');
+  const batch = run('F', TWO_STAGES, [['10:00', 140]], '11:00');
+  assert.equal(describeVerdict(batch, shownIn('C')), '21.1 °C (70 °F) or below by 12:00');
   assert.equal(formatBatchValue(batch, toGrid(70.02, 'F'), 'F'), '70.02 °F');
   assert.equal(formatBatchValue(batch, 57_200, 'F'), '134.96 °F');
 });

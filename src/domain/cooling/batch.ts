@@ -13,7 +13,7 @@ import {
   type MeasurementDeletion,
 } from './entries';
 
-export type BatchMeasurement = SeriesValue & { probeName?: string };
+export type BatchMeasurement = SeriesValue & Pick<BatchStart, 'probeName' | 'phoneId' | 'deadlineOffsets'>;
 
 export interface Stage {
   to: MilliC;
@@ -25,19 +25,25 @@ export interface Stage {
 
 type BatchFailure = { at: Stamp } & (
   | { cause: 'startedCool' }
-  | { cause: 'late'; stage: Stage }
+  /** `warm` shows the food still above the target. Without it, nothing was measured in time. */
+  | { cause: 'late'; stage: Stage; warm?: BatchMeasurement }
+  /** A deadline was missed, but a wrong clock had a part in that. */
+  | { cause: 'clock' }
   | { cause: 'warmed'; stage: Stage; measurement: BatchMeasurement }
 );
 
-interface BatchNote extends Stamp {
+export interface BatchNote extends Stamp {
   id: string;
-  text: string;
+  text?: string;
+  /** Stands for the text when the app offered the words. */
+  code?: string;
   by?: string;
   after?: number;
 }
 
 type BatchState =
-  | { state: 'running'; next: Stage }
+  /** `toCome` are the stages not yet passed, `next` first, with their deadlines as this phone's clock will read. */
+  | { state: 'running'; next: Stage; toCome: Stage[] }
   | { state: 'passed' }
   | { state: 'failed'; failure: BatchFailure }
   | { state: 'ended'; end: BatchNote };
@@ -72,84 +78,110 @@ export type Batch = BatchState & {
 
 export type RunningBatch = Extract<Batch, { state: 'running' }>;
 
-/** As long as a failed reading stays on offer for a recheck. */
 const MEASURABLE_AFTER_FAIL_MS = 12 * 60 * MINUTE_MS;
 
-export const isMistimed = (measurement: SeriesValue) => timeOf(measurement) < sortTimeOf(measurement);
+export const hasWrongClock = ({ doubts = [] }: SeriesValue) => doubts.includes('clock');
 
-/** Any measurement can tell against a batch. Only these can tell for it. */
-const canProve = (measurement: SeriesValue) => isSettled(measurement) && !isMistimed(measurement);
+/** Whether the time from one to the other is unknown. A phone that was wrong from the start still times itself. */
+export function isMistimed(measurement: BatchMeasurement, timedFrom: BatchMeasurement) {
+  if (timeOf(measurement) < sortTimeOf(measurement)) return true;
+  return hasWrongClock(timedFrom) ? measurement.phoneId !== timedFrom.phoneId : hasWrongClock(measurement);
+}
+
+/** Any measurement can fail a batch. Only these can pass it. */
+const canProve = (measurement: BatchMeasurement, timedFrom: BatchMeasurement) =>
+  isSettled(measurement) && !isMistimed(measurement, timedFrom);
 
 // Where nothing shows which came last, the warmer did, so that a tie never passes a batch.
 const inOrderTaken = (a: SeriesValue, b: SeriesValue) =>
   sortTimeOf(a) - sortTimeOf(b) || (a.after ?? 0) - (b.after ?? 0) || a.value - b.value || byTime(a, b);
 
-const minutesAfter = (measurement: SeriesValue, minutes: number): Stamp => ({
-  instant: timeOf(measurement) + minutes * MINUTE_MS,
-  offsetMin: measurement.offsetMin,
+const deadlineOf = ({ cooling }: BatchStart, stage: number, timedFrom: BatchMeasurement): Stamp => ({
+  instant: timeOf(timedFrom) + cooling.stages[stage]!.minutes * MINUTE_MS,
+  offsetMin: timedFrom.deadlineOffsets?.[stage] ?? timedFrom.offsetMin,
 });
 
 /** The clock starts again at each measurement that shows the food still hot, until one shows that it is not. */
-function startClock({ cooling: { from, stages } }: BatchStart, [first, ...rest]: BatchMeasurement[]) {
+function startClock(start: BatchStart, [first, ...rest]: BatchMeasurement[]) {
+  const { from } = start.cooling;
   let timedFrom = first!;
   const withdrawn: Stamp[] = [];
   if (from === undefined || timedFrom.value < from) return { timedFrom, withdrawn };
   for (const measurement of rest) {
     if (measurement.value < from) break;
-    if (!canProve(measurement)) continue;
-    const deadline = minutesAfter(timedFrom, stages[0]!.minutes);
+    if (!canProve(measurement, timedFrom)) continue;
+    const deadline = deadlineOf(start, 0, timedFrom);
     if (deadline.instant < timeOf(measurement)) withdrawn.push(deadline);
     timedFrom = measurement;
   }
   return { timedFrom, withdrawn };
 }
 
-function proofOf({ to, deadline }: Stage, measurements: readonly BatchMeasurement[]) {
+/** What a stage is judged by. */
+interface Course {
+  timedFrom: BatchMeasurement;
+  measurements: readonly BatchMeasurement[];
+}
+
+function proofOf({ to, deadline }: Stage, { timedFrom, measurements }: Course) {
   let proof: BatchMeasurement | undefined;
   for (const measurement of measurements) {
     if (measurement.value > to) proof = undefined;
-    else if (canProve(measurement) && timeOf(measurement) <= deadline.instant) proof ??= measurement;
+    else if (canProve(measurement, timedFrom) && timeOf(measurement) <= deadline.instant)
+      proof ??= measurement;
   }
   return proof;
 }
 
-function failureOf(stage: Stage, measurements: readonly BatchMeasurement[]): BatchFailure {
+/** `began` is the measurement with which the stage began: being above its target then is no fault. */
+function failureOf(stage: Stage, began: BatchMeasurement, { timedFrom, measurements }: Course): BatchFailure {
   const inTime = measurements.filter((measurement) => sortTimeOf(measurement) <= stage.deadline.instant);
-  const warm = measurements.slice(inTime.length).find(({ value }) => value > stage.to);
-  return warm && proofOf(stage, inTime)
-    ? {
-        cause: 'warmed',
-        at: { instant: sortTimeOf(warm), offsetMin: warm.offsetMin },
-        stage,
-        measurement: warm,
-      }
-    : { cause: 'late', at: stage.deadline, stage };
+  const warmLater = measurements.slice(inTime.length).find(({ value }) => value > stage.to);
+  if (warmLater && proofOf(stage, { timedFrom, measurements: inTime })) {
+    const at = { instant: sortTimeOf(warmLater), offsetMin: warmLater.offsetMin };
+    return { cause: 'warmed', at, stage, measurement: warmLater };
+  }
+  const warm = warmLater ?? inTime.slice(-1).find((last) => last !== began && last.value > stage.to);
+  return { cause: 'late', at: stage.deadline, stage, warm };
 }
 
 /** Food that is first measured when it has already cooled shows nothing of how long that took. */
 const coolestStart = ({ from, stages }: BatchStart['cooling']): MilliC => from ?? stages.at(-1)!.to + 1;
 
-function firstMiss(stages: Stage[], measurements: BatchMeasurement[], now: number) {
+function firstMiss(stages: Stage[], course: Course, now: number) {
   return stages
-    .filter(({ proof, deadline }) => !proof && deadline.instant <= now)
-    .map((stage) => failureOf(stage, measurements))
+    .flatMap((stage, index) =>
+      !stage.proof && stage.deadline.instant <= now
+        ? failureOf(stage, stages[index - 1]?.proof ?? course.timedFrom, course)
+        : [],
+    )
     .sort((a, b) => a.at.instant - b.at.instant)[0];
+}
+
+/** Whether a cool value was not counted for its time, or a clock went past the deadline and then came back. */
+function isDueToClock(
+  { to, deadline }: Stage,
+  course: Course,
+  seen: readonly Pick<SeriesValue, 'instant' | 'after'>[],
+) {
+  return (
+    course.measurements.some((one) => one.value <= to && isMistimed(one, course.timedFrom)) ||
+    seen.some((one) => one.instant < deadline.instant && deadline.instant <= sortTimeOf(one))
+  );
 }
 
 function stateOf(
   stages: Stage[],
-  now: Stamp,
-  behind: number,
+  onTheWall: (deadline: Stamp) => Stamp,
   failure?: BatchFailure,
   end?: BatchNote,
 ): BatchState {
   if (end && !(failure && failure.at.instant <= sortTimeOf(end))) return { state: 'ended', end };
   if (failure) return { state: 'failed', failure };
-  const next = stages.find(({ proof }) => !proof);
-  if (!next) return { state: 'passed' };
-  // A deadline to come is read against the clock on the wall, which may have changed since the start.
-  const deadline = { instant: next.deadline.instant - behind, offsetMin: now.offsetMin };
-  return { state: 'running', next: { ...next, deadline } };
+  const toCome = stages.flatMap((stage) =>
+    stage.proof ? [] : { ...stage, deadline: onTheWall(stage.deadline) },
+  );
+  return toCome[0] ? { state: 'running', next: toCome[0], toCome } : { state: 'passed' };
 }
 
 /** Deleting the first measurement ends the batch: timed from a later one, late food could pass. */
@@ -172,8 +204,12 @@ function measurementsOf(start: BatchStart, entries: readonly Entry[]) {
 /** `entries` are those about the start, in any order. */
 export function batchOf(start: BatchStart, entries: readonly Entry[], now: Stamp): Batch {
   const { measurements, deleted, cancelled, latestTaken } = measurementsOf(start, entries);
-  const ends: BatchNote[] = ofKind(batchEndEntry, entries).map((one) => ({ ...one, text: one.reason }));
-  if (cancelled) ends.push({ ...cancelled, text: 'Its first measurement was deleted' });
+  const ends: BatchNote[] = ofKind(batchEndEntry, entries).map((one) => ({
+    ...one,
+    text: one.reason,
+    code: one.reasonCode,
+  }));
+  if (cancelled) ends.push({ ...cancelled, code: 'firstDeleted' });
   const [end] = ends.sort(byTime);
   const notes = ofKind(batchNoteEntry, entries);
   const clockBacks = ofKind(clockBackEntry, entries);
@@ -181,15 +217,23 @@ export function batchOf(start: BatchStart, entries: readonly Entry[], now: Stamp
   // Putting the clock back does not undo a deadline that the record shows to have passed.
   const latest = Math.max(now.instant + behind, latestTaken, ...[...notes, ...clockBacks].map(sortTimeOf));
   const { timedFrom, withdrawn } = startClock(start, measurements);
-  const stages = start.cooling.stages.map(({ to, minutes }): Stage => {
-    const stage = { to, minutes, deadline: minutesAfter(timedFrom, minutes) };
-    return { ...stage, proof: proofOf(stage, measurements) };
+  const course = { timedFrom, measurements };
+  const stages = start.cooling.stages.map(({ to, minutes }, index): Stage => {
+    const stage = { to, minutes, deadline: deadlineOf(start, index, timedFrom) };
+    return { ...stage, proof: proofOf(stage, course) };
   });
-  const failure: BatchFailure | undefined =
+  let failure: BatchFailure | undefined =
     start.value < coolestStart(start.cooling) && !cancelled
-      ? { cause: 'startedCool', at: minutesAfter(start, 0) }
-      : firstMiss(stages, measurements, latest);
-  const outcome = stateOf(stages, now, behind, failure, end);
+      ? { cause: 'startedCool', at: { instant: start.instant, offsetMin: start.offsetMin } }
+      : firstMiss(stages, course, latest);
+  const clockReadings = [...notes, ...clockBacks, { instant: now.instant + behind, after: latest }];
+  if (failure?.cause === 'late' && isDueToClock(failure.stage, course, clockReadings))
+    failure = { cause: 'clock', at: failure.at };
+  const onTheWall = ({ instant, offsetMin }: Stamp) => ({
+    instant: instant - behind,
+    offsetMin: now.offsetMin === timedFrom.offsetMin ? offsetMin : now.offsetMin,
+  });
+  const outcome = stateOf(stages, onTheWall, failure, end);
 
   const said: BatchNote[] = [
     ...notes,
@@ -219,7 +263,13 @@ export function batchOf(start: BatchStart, entries: readonly Entry[], now: Stamp
 
 export const isRunning = (batch: Batch): batch is RunningBatch => batch.state === 'running';
 
-/** A batch that was ended early is no pass, so it counts among the fails. */
+/** The doubts on the values that a pass rests on, such as a probe that had failed its accuracy test. */
+export const doubtsOnPass = ({ state, timedFrom, stages }: Batch) =>
+  state === 'passed'
+    ? [...new Set([timedFrom, ...stages.map(({ proof }) => proof!)].flatMap(({ doubts = [] }) => doubts))]
+    : [];
+
+/** A batch that was ended early has not passed, so it counts among the fails. */
 export const isFail = ({ state }: Batch) => state === 'failed' || state === 'ended';
 
 export const isOpenFail = ({ state, actions }: Batch) => state === 'failed' && actions.length === 0;
@@ -232,8 +282,8 @@ export function canMeasure(batch: Batch, now: number): boolean {
 }
 
 /**
- * What a batch records of a clock that has just lost this much. One that lost over a day has been reset, as by a flat
- * battery, and is expected to come right: until it has, its measurements are mistimed.
+ * What a batch records when the clock is put back by `lost`. A clock that lost over a day was probably reset by a flat
+ * battery and will be put right, so deadlines do not move for it. Until then its measurements do not count.
  */
 export const afterClockBack = ({ behind }: Batch, now: number, lost: number) => ({
   after: now + behind + lost,

@@ -5,7 +5,12 @@ import { entryKind } from '../journal/entry';
 import { seriesFields } from '../measuring/series';
 import { UNITS } from '../basics/temperature';
 
-const measured = { ...seriesFields, probeName: z.string().optional() };
+const measured = {
+  ...seriesFields,
+  probeName: z.string().optional(),
+  /** The offset from UTC at each stage's deadline, timed from this value. Only stored when the clocks will change. */
+  deadlineOffsets: z.array(z.int()).optional(),
+};
 
 /** A batch's first measurement. It keeps the item as it then was, and the batch's other entries are about it. */
 export const batchStartEntry = entryKind('batch', {
@@ -24,7 +29,16 @@ export const batchStartEntry = entryKind('batch', {
 export const batchMeasurementEntry = entryKind('batchMeasurement', { ...measured, about: z.guid() });
 
 const { after } = seriesFields;
-export const batchEndEntry = entryKind('batchEnd', { about: z.guid(), reason: z.string(), after });
+export const END_REASONS = ['discarded', 'reheated', 'served', 'mistake'] as const;
+export type EndReason = (typeof END_REASONS)[number];
+
+/** A reason that the app offered is stored as `reasonCode`, and a typed one as `reason`. */
+export const batchEndEntry = entryKind('batchEnd', {
+  about: z.guid(),
+  reason: z.string().optional(),
+  reasonCode: z.string().optional(),
+  after,
+});
 export const batchNoteEntry = noteEntry.extend({ after });
 
 /** It is about the batch, like the measurement that it names. */

@@ -14,14 +14,39 @@ import {
   type Unit,
 } from '../basics/temperature';
 import { DAY_MS, MINUTE_MS } from '../basics/time';
-import { isMistimed, type Batch, type BatchMeasurement, type RunningBatch, type Stage } from './batch';
+import { doubtWords } from '../readings/remarks';
+import {
+  doubtsOnPass,
+  isMistimed,
+  type Batch,
+  type BatchMeasurement,
+  type BatchNote,
+  type RunningBatch,
+  type Stage,
+} from './batch';
+import type { EndReason } from './entries';
 
-export const BATCH_STATE_WORDS: Record<Batch['state'], string> = {
+const STATE_WORDS: Record<Batch['state'], string> = {
   running: 'Cooling',
   passed: 'Passed',
   failed: 'Failed',
   ended: 'Ended early',
 };
+
+export const describeBatchState = (batch: Batch) =>
+  doubtsOnPass(batch).length > 0 ? 'Passed with a warning' : STATE_WORDS[batch.state];
+
+export const END_WORDS: Record<EndReason | 'firstDeleted', string> = {
+  discarded: 'Discarded',
+  reheated: 'Reheated',
+  served: 'Served',
+  mistake: 'Started by mistake',
+  firstDeleted: 'The first measurement was deleted',
+};
+
+/** A code from a later version shows as it is. */
+export const noteText = ({ text = '', code }: BatchNote) =>
+  code && Object.hasOwn(END_WORDS, code) ? END_WORDS[code as EndReason] : text || (code ?? '');
 
 /** "Cooling: chicken stock" */
 export const batchTitle = ({ start }: Batch) => fullLabel(start);
@@ -64,7 +89,7 @@ export const describeGoal = ({ start }: Batch, { to, deadline }: Stage, display:
 
 /** "70 °F in 2 h: 68.0 °F at 11:55" */
 export function describeStage(batch: Batch, { to, minutes, proof }: Stage, display: Display): string {
-  const unproven = batch.state === 'running' ? 'not yet' : 'not shown';
+  const unproven = batch.state === 'running' ? 'not yet' : 'not passed';
   const shown = proof ? describeMeasurement(batch, proof, display) : unproven;
   return `${describeTarget(to, batch.start.unit, display.unit)} in ${describeMinutes(minutes)}: ${shown}`;
 }
@@ -73,7 +98,7 @@ export function describeStage(batch: Batch, { to, minutes, proof }: Stage, displ
 export function describeVerdict(batch: Batch, display: Display): string {
   const target = (figure: MilliC) => describeTarget(figure, batch.start.unit, display.unit);
   if (batch.state === 'running') return describeGoal(batch, batch.next, display);
-  if (batch.state === 'ended') return `Ended early: ${batch.end.text}`;
+  if (batch.state === 'ended') return `Ended early: ${noteText(batch.end)}`;
   if (batch.state === 'passed') {
     const { to, proof } = batch.stages.at(-1)!;
     const minutes = Math.ceil((timeOf(proof!) - timeOf(batch.timedFrom)) / MINUTE_MS);
@@ -87,7 +112,11 @@ export function describeVerdict(batch: Batch, display: Display): string {
       return `First measured ${cool}, so its cooling time is unknown`;
     }
     case 'late':
-      return `Not shown at ${describeGoal(batch, failure.stage, display)}`;
+      return failure.warm
+        ? `Not cooled in time: ${describeMeasurement(batch, failure.warm, display)}`
+        : `Not measured by ${display.time(failure.stage.deadline)}`;
+    case 'clock':
+      return "A phone's clock was wrong, so the cooling time is unknown";
     case 'warmed':
       return `Back above ${target(failure.stage.to)}: ${describeMeasurement(batch, failure.measurement, display)}`;
   }
@@ -95,14 +124,16 @@ export function describeVerdict(batch: Batch, display: Display): string {
 
 /** What was done about a failed batch. Null for any other. */
 export const describeActions = ({ state, actions }: Batch) =>
-  state === 'failed' ? actions.map(({ text }) => text).join(' · ') || 'No action recorded' : null;
+  state === 'failed' ? actions.map(noteText).join(' · ') || 'No action recorded' : null;
 
 /** "24.5 °C at 11:55 · 21 °C or below by 12:25", or how it ended and what was done. */
 export function describeProgress(batch: Batch, display: Display): string {
   const verdict = describeVerdict(batch, display);
   if (batch.state === 'running') return `${describeMeasurement(batch, batch.last, display)} · ${verdict}`;
-  const state = batch.state !== 'ended' && BATCH_STATE_WORDS[batch.state];
-  return [state, verdict, describeActions(batch)].filter(Boolean).join(' · ');
+  const state = batch.state !== 'ended' && describeBatchState(batch);
+  return [state, verdict, ...doubtWords(doubtsOnPass(batch)), describeActions(batch)]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /** "3 cooling batches, 1 failed". Empty when there are none. */
@@ -114,17 +145,18 @@ export const describeBatchCounts = ({ total, failed }: { total: number; failed: 
 export const describeWithdrawn = ({ withdrawn }: Batch, display: Display) =>
   withdrawn.length === 0
     ? null
-    : `The miss at ${withdrawn.map((deadline) => display.time(deadline)).join(' and ')} is withdrawn: the food was still hot`;
+    : `The food was still hot, so the miss at ${withdrawn.map((deadline) => display.time(deadline)).join(' and ')} no longer counts`;
 
-/** Null for less than a minute, which is a clock's own upkeep. */
+/** Null for less than a minute: clocks correct themselves by that much. */
 export function describeClockBack({ putBack }: Batch): string | null {
   if (putBack < MINUTE_MS) return null;
   const far = putBack > DAY_MS ? 'over a day' : describeMinutes(Math.round(putBack / MINUTE_MS));
-  return `A phone's clock was put back ${far}, which gives this batch no more time`;
+  return `A phone's clock was put back ${far}. The batch gets no extra time`;
 }
 
 /** Why a measurement cannot pass a stage. Null if it can. */
-export function whyNoProof(measurement: BatchMeasurement): string | null {
-  if (isMistimed(measurement)) return 'Timed before the one before it, so it proves nothing';
-  return isSettled(measurement) ? null : 'Not stable, so it proves nothing';
+export function whyNotCounted({ timedFrom }: Batch, measurement: BatchMeasurement): string | null {
+  if (measurement.id === timedFrom.id) return null;
+  if (isMistimed(measurement, timedFrom)) return "Not counted: the phone's clock was wrong";
+  return isSettled(measurement) ? null : 'Not counted: the value was not stable';
 }

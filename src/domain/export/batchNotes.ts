@@ -1,11 +1,12 @@
 // What the prints and the file say of a cooling batch beside its figures.
-import { isFail, type Batch, type BatchMeasurement } from '../cooling/batch';
+import { doubtsOnPass, isFail, type Batch, type BatchMeasurement } from '../cooling/batch';
 import {
   describeActions,
   describeClockBack,
   describeVerdict,
   describeWithdrawn,
   formatBatchValue,
+  noteText,
 } from '../cooling/words';
 import type { Display } from '../basics/time';
 import { byTime } from '../journal/entry';
@@ -28,6 +29,7 @@ export function batchNotes(batch: Batch, display: Display): string[] {
   const ender = batch.state === 'ended' ? ` (${signature(batch.end)})` : '';
   return [
     isFail(batch) && `${describeVerdict(batch, display)}${ender}`,
+    ...doubtWords(doubtsOnPass(batch)).map((doubt) => `[${doubt}]`),
     describeWithdrawn(batch, display),
     describeClockBack(batch),
     ...batch.deleted.map(
@@ -35,6 +37,6 @@ export function batchNotes(batch: Batch, display: Display): string[] {
         `${describeMeasured(batch, measurement, display)} · ${describeDeletion(deletion)}`,
     ),
     batch.actions.length === 0 && describeActions(batch),
-    ...[...notes.values()].sort(byTime).map((action) => `${action.text} (${signature(action)})`),
+    ...[...notes.values()].sort(byTime).map((action) => `${noteText(action)} (${signature(action)})`),
   ].flatMap((line) => line || []);
 }

@@ -5,7 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Section';
 import { TaskRow } from '../../components/TaskRow';
 import { isRunning, type Batch, type BatchMeasurement, type Stage } from '../../domain/cooling/batch';
-import { describeMeasurement, describeStage, whyNoProof } from '../../domain/cooling/words';
+import { describeMeasurement, describeStage, noteText, whyNotCounted } from '../../domain/cooling/words';
 import type { Profile } from '../../domain/profile/profile';
 import { describeDeletion, doubtWords, signature } from '../../domain/readings/remarks';
 import { useDisplay } from '../../hooks/useSettings';
@@ -18,21 +18,13 @@ function aboutMeasurement(batch: Batch, measurement: BatchMeasurement) {
     source === 'manual' ? 'Manual entry' : probeName,
     id === batch.timedFrom.id && 'Timed from here',
   ];
-  return [
-    how.filter(Boolean).join(' · '),
-    ...doubtWords(doubts),
-    id !== batch.id && whyNoProof(measurement),
-    note,
-  ]
+  return [how.filter(Boolean).join(' · '), ...doubtWords(doubts), whyNotCounted(batch, measurement), note]
     .filter(Boolean)
     .join('\n');
 }
 
-/** One that is still to come is read against the clock on the wall. */
-const deadlineOf = (batch: Batch, { deadline, proof }: Stage) =>
-  isRunning(batch) && !proof
-    ? { ...batch.next.deadline, instant: deadline.instant - batch.behind }
-    : deadline;
+const deadlineOf = (batch: Batch, stage: Stage) =>
+  ((isRunning(batch) && batch.toCome.find(({ to }) => to === stage.to)) || stage).deadline;
 
 /** A batch's stages, and all that was measured and said. */
 export function BatchHistory({ batch, profile }: { batch: Batch; profile: Profile }) {
@@ -90,7 +82,7 @@ export function BatchHistory({ batch, profile }: { batch: Batch; profile: Profil
               key={note.id}
               icon="sticky-note-2"
               tone="muted"
-              title={note.text}
+              title={noteText(note)}
               detail={signature(note)}
             />
           ))}

@@ -3,14 +3,16 @@ import { View } from 'react-native';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ResultBadge } from '../../components/ResultBadge';
 import { AppText } from '../../components/AppText';
-import { isFail, isRunning, timeUsed, type Batch } from '../../domain/cooling/batch';
-import { BATCH_STATE_WORDS, batchTitle, describeVerdict, timeLeft } from '../../domain/cooling/words';
+import { doubtsOnPass, isFail, isRunning, timeUsed, type Batch } from '../../domain/cooling/batch';
+import { batchTitle, describeBatchState, describeVerdict, timeLeft } from '../../domain/cooling/words';
+import { doubtWords } from '../../domain/readings/remarks';
 import { useDisplay } from '../../hooks/useSettings';
 
 /** How a batch stands, large enough to take in at arm's length. */
 export function BatchVerdict({ batch, now }: { batch: Batch; now: number }) {
   const display = useDisplay();
   const failed = isFail(batch);
+  const warnings = doubtWords(doubtsOnPass(batch));
   return (
     <View
       testID="batch-verdict"
@@ -31,13 +33,17 @@ export function BatchVerdict({ batch, now }: { batch: Batch; now: number }) {
       ) : (
         <View className="flex-row items-center justify-center gap-2">
           <ResultBadge result={failed ? 'F' : 'P'} />
-          <AppText kind="headline" tone={failed ? 'fail' : 'good'} className="shrink">
-            {BATCH_STATE_WORDS[batch.state]}
+          <AppText
+            kind="headline"
+            tone={failed ? 'fail' : warnings.length > 0 ? 'caution' : 'good'}
+            className="shrink"
+          >
+            {describeBatchState(batch)}
           </AppText>
         </View>
       )}
       <AppText tone={failed ? 'onAlarm' : 'muted'} className="text-center">
-        {describeVerdict(batch, display)}
+        {[describeVerdict(batch, display), ...warnings].join('\n')}
       </AppText>
     </View>
   );

@@ -17,7 +17,7 @@ export function DeleteMeasurement({ batch, measurement, profile, onClose }: Dele
   const what = describeMeasurement(batch, measurement, useDisplay());
   const effect =
     measurement.id === batch.id
-      ? `The batch began with ${what}, so it ends and is no pass.`
+      ? `The batch began with ${what}, so the batch ends and counts as failed.`
       : `The batch is judged again without ${what}.`;
   return (
     <DeleteDialog

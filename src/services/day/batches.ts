@@ -6,8 +6,10 @@ import {
   olderFailedBatches,
 } from '../../db/day/batches';
 import type { Sql } from '../../db/database';
+import { ProfileDeletedError } from '../../db/profiles/profiles';
 import type { Batch } from '../../domain/cooling/batch';
 import type { DeletionDetails } from '../../domain/journal/amendments';
+import type { EndReason } from '../../domain/cooling/entries';
 import type { ReadingFilter } from '../../domain/readings/reading';
 import type { Day, Stamp } from '../../domain/basics/time';
 import type { Core } from '../core';
@@ -18,9 +20,10 @@ const about = ({ id, start, latest }: Batch) => ({ profileId: start.profileId, a
 export function createBatches({ db, journal, watchClock }: Core) {
   const read = <Found>(job: (sql: Sql, now: Stamp) => Promise<Found>) =>
     db.run(async (sql) => job(sql, await watchClock(sql)));
+  const find = (id: string) => read((sql, now) => findBatch(sql, id, now));
 
   return {
-    find: (id: string) => read((sql, now) => findBatch(sql, id, now)),
+    find,
 
     startedOn: (profileId: string, day: Day) =>
       read((sql, now) => batchesMatching(sql, { profileId, fromDay: day, toDay: day }, now)),
@@ -33,8 +36,11 @@ export function createBatches({ db, journal, watchClock }: Core) {
     olderFails: (profileId: string, most: number) =>
       read((sql, now) => olderFailedBatches(sql, profileId, now, most)),
 
-    end: (batch: Batch, by: string, reason: string) =>
-      journal.add({ kind: 'batchEnd', ...about(batch), by, reason }),
+    async end(id: string, by: string, why: { reasonCode: EndReason } | { reason: string }) {
+      const batch = await find(id);
+      if (!batch) throw new ProfileDeletedError();
+      await journal.add({ kind: 'batchEnd', ...about(batch), by, ...why });
+    },
 
     deleteMeasurement: (batch: Batch, measurementId: string, details: DeletionDetails) =>
       journal.add({ kind: 'measurementDeletion', ...about(batch), measurementId, ...details }),

@@ -7,6 +7,8 @@ import { aCoolingItem } from '../../../test/support/cooling';
 import { createTestCore } from '../../../test/support/core';
 import { cookAt, newKitchen } from '../../../test/support/measuring';
 import { DAY_MS, MINUTE_MS } from '../../domain/basics/time';
+import { describeVerdict } from '../../domain/cooling/words';
+import { plainDisplay } from '../../domain/export/plainStyle';
 import { createBatches } from './batches';
 
 type Cook = Awaited<ReturnType<typeof cookAt>>;
@@ -51,7 +53,7 @@ test('a batch that was shown as failed is not passed by putting the clock back',
   assert.deepEqual(await measure(cook, 3), [
     'F',
     'Cooling failed',
-    "A phone's clock was put back 1 h, which gives this batch no more time. Not shown at 21.1 °C (70 °F) or below by 13:30",
+    "A phone's clock was put back 1 h. The batch gets no extra time. A phone's clock was wrong, so the cooling time is unknown",
   ]);
 });
 
@@ -131,7 +133,7 @@ test('a fail that only the batch screen showed is kept too, and an action closes
   cook.core.clock.wall.start += 3 * HOUR_MS;
   await batches.find(id);
   cook.core.clock.wall.start -= 2 * HOUR_MS;
-  await batches.end((await batches.find(id))!, 'Late shift', 'Discarded');
+  await batches.end(id, 'Late shift', { reasonCode: 'discarded' });
   const { state, actions } = (await batches.find(id))!;
   assert.deepEqual([state, actions.length], ['failed', 1]);
 });
@@ -148,14 +150,14 @@ test('a clock put back in good time brings the deadline with it, step by step', 
     await away(cook, { minutes });
     const [got, , detail] = await measure(cook, 3);
     assert.equal(got, result);
-    assert.match(detail!, result === 'P' ? /Reached 5 °C in 1 h 56 min$/ : /Not shown/);
+    assert.match(detail!, result === 'P' ? /Reached 5 °C in 1 h 56 min$/ : /Not cooled in time/);
   }
 });
 
 test('a clock that was reset proves nothing until it is right again, and then the batch goes on', async () => {
   const cook = await cooling();
   await away(cook, { minutes: 30, clockMs: -400 * DAY_MS });
-  assert.match((await measure(cook, 3))[2]!, /over a day.*proves nothing/);
+  assert.match((await measure(cook, 3))[2]!, /over a day.*Not counted/);
   await away(cook, { minutes: 30, clockMs: 400 * DAY_MS });
   assert.equal((await measure(cook, 3))[0], 'P');
 });
@@ -167,4 +169,14 @@ test('a batch begun after the clock was put back, or through its upkeep, has all
   await away(cook, { minutes: 119, clockMs: -3000 });
   assert.deepEqual(batchesOf(cook)[0]!.entries, []);
   assert.equal((await measure(cook, 3))[0], 'P');
+});
+
+test('a batch that fails because the date was a year ahead for a moment says so, then and later', async () => {
+  const cook = await cooling();
+  await away(cook, { minutes: 10, clockMs: 365 * DAY_MS });
+  await away(cook, { clockMs: -365 * DAY_MS });
+  for (const minutes of [0, 300]) {
+    await away(cook, { minutes });
+    assert.match(describeVerdict(batchesOf(cook)[0]!, plainDisplay('C')), /^A phone's clock was wrong/);
+  }
 });

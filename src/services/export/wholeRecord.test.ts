@@ -203,7 +203,7 @@ test('cooling and probe checks each get a file and a part of the list, on a day 
   const { result, stage1_value, measurements, note } = cooling!.rows[0]!;
   assert.deepEqual(
     [result, stage1_value, note],
-    ['failed', '', 'Not shown at 70 °F or below by 13:00\nNo action recorded'],
+    ['failed', '', 'Not cooled in time: 70.02 °F at 12:55\nNo action recorded'],
   );
   assert.match(measurements!, /70\.02 °F/);
   assert.deepEqual(

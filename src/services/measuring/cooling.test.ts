@@ -105,11 +105,7 @@ test('a deadline that passes with the app closed has failed the batch when it op
     batchesOf(cook).map(({ state }) => state),
     ['failed'],
   );
-  assert.deepEqual(await measure(cook, 19, 'Discarded'), [
-    'F',
-    'Cooling failed',
-    'Not shown at 21.1 °C (70 °F) or below by 13:30',
-  ]);
+  assert.deepEqual(await measure(cook, 19, 'Discarded'), ['F', 'Cooling failed', 'Not measured by 13:30']);
   assert.deepEqual(batchesOf(cook), []);
 });
 
@@ -136,7 +132,7 @@ test('food that proves to be still hot has its miss withdrawn, and the cook is t
   await pass(cook, 130);
   const [result, , detail] = await measure(cook, 59);
   assert.equal(result, null);
-  assert.match(detail!, /^The miss at 13:30 is withdrawn.*by 15:40$/);
+  assert.match(detail!, /miss at 13:30 no longer counts.*by 15:40$/);
 });
 
 test('a value stored before stable, or after the clock was put back, passes nothing, and the cook is told', async () => {
@@ -148,9 +144,9 @@ test('a value stored before stable, or after the clock was put back, passes noth
   await cook.selection.start({ kind: 'batch', batchId: batchesOf(cook)[0]!.id });
   await cook.tap(cook.storeLive);
   await cook.tap(cook.capture.storeAnyway);
-  assert.match((await cook.finish())[2]!, /^Not stable, so it proves nothing/);
+  assert.match((await cook.finish())[2]!, /^Not counted: the value was not stable/);
   cook.core.clock.wall.start -= 10 * MINUTE_MS;
-  assert.match((await measure(cook, 3))[2]!, /^Timed before the one before it/);
+  assert.match((await measure(cook, 3))[2]!, /^Not counted: the phone's clock was wrong/);
   assert.equal(batchesOf(cook)[0]?.state, 'running');
 });
 
@@ -179,7 +175,7 @@ test('a batch keeps the rule that it started with, runs on without its item, and
 
   const [batch] = batchesOf(cook);
   const batches = createBatches(cook.core);
-  await batches.end(batch!, 'Late shift', 'Reheated');
+  await batches.end(batch!.id, 'Late shift', { reasonCode: 'reheated' });
   assert.equal((await batches.find(batch!.id))?.state, 'ended');
   assert.equal(await cook.selection.start({ kind: 'batch', batchId: batch!.id }), false);
 });

@@ -1,4 +1,4 @@
-import { batchOf, isRunning, type Batch } from '../../domain/cooling/batch';
+import { batchOf, doubtsOnPass, isRunning, type Batch } from '../../domain/cooling/batch';
 import type { BatchStart } from '../../domain/cooling/entries';
 import {
   batchTitle,
@@ -9,7 +9,7 @@ import {
   describeVerdict,
   describeWithdrawn,
   timeLeft,
-  whyNoProof,
+  whyNotCounted,
 } from '../../domain/cooling/words';
 import type { Display, Stamp } from '../../domain/basics/time';
 import type { Entry } from '../../domain/journal/entry';
@@ -17,6 +17,7 @@ import type { Measurement } from '../../domain/measuring/measurement';
 import type { Cooling, FoodItem, Profile } from '../../domain/profile/profile';
 import { seriesValueOf } from '../../domain/measuring/series';
 import { RANGE_HIGH, RANGE_LOW } from '../../domain/basics/temperature';
+import { doubtWords } from '../../domain/readings/remarks';
 import type { Outcome, Subject } from './subject';
 
 const measured = (measurement: Measurement) => ({
@@ -36,8 +37,9 @@ function outcomeOf(entry: Entry, batch: Batch, before: Batch | null, display: Di
   const sentences = [
     before && batch.withdrawn.length > before.withdrawn.length && describeWithdrawn(batch, display),
     describeClockBack(batch),
-    before && whyNoProof(own),
+    whyNotCounted(batch, own),
     isRunning(batch) ? `Next: ${verdict}` : verdict,
+    ...doubtWords(doubtsOnPass(batch)),
   ];
   return {
     entry,

@@ -2,7 +2,7 @@
 import type { AccuracyTest } from '../../accuracy/accuracyTest';
 import { testResultWord, describePoints } from '../../accuracy/words';
 import { isFail, type Batch } from '../../cooling/batch';
-import { BATCH_STATE_WORDS, batchTitle, describeMeasurement, describeStage } from '../../cooling/words';
+import { batchTitle, describeBatchState, describeMeasurement, describeStage } from '../../cooling/words';
 import { describeClosed, type DayRecord } from '../../day/days';
 import { fullLabel, isolated } from '../../basics/text';
 import type { Display, Stamp } from '../../basics/time';
@@ -63,7 +63,7 @@ const cooling = (batches: Batch[], location: string, display: Display): Listing 
       batchTitle(batch),
       describeMeasurement(batch, batch.timedFrom, display),
       batch.stages.map((stage) => describeStage(batch, stage, display)).join(' · '),
-      BATCH_STATE_WORDS[batch.state],
+      describeBatchState(batch),
     ],
     note: lines(
       `Measured: ${batch.measurements.map((one) => describeMeasured(batch, one, display)).join(' · ')}`,

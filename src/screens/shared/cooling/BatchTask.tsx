@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { TaskRow } from '../../../components/TaskRow';
-import { isFail, isRunning, timeUsed, type Batch } from '../../../domain/cooling/batch';
+import { doubtsOnPass, isFail, isRunning, timeUsed, type Batch } from '../../../domain/cooling/batch';
 import { batchTitle, describeProgress, timeLeft } from '../../../domain/cooling/words';
 import { useDisplay } from '../../../hooks/useSettings';
 
@@ -21,7 +21,7 @@ export function BatchTask({ batch, now, onPress, testID = 'cooling-row' }: Batch
   const navigation = useNavigation();
   const display = useDisplay();
   const share = isRunning(batch) ? timeUsed(batch, now) : undefined;
-  const finishedTone = isFail(batch) ? 'fail' : 'good';
+  const finishedTone = isFail(batch) ? 'fail' : doubtsOnPass(batch).length > 0 ? 'caution' : 'good';
   return (
     <TaskRow
       testID={testID}
