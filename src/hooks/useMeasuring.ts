@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { tasksOf } from '../domain/day/agenda';
 import type { LinkState } from '../domain/measuring/probe';
 import type { Profile } from '../domain/profile/profile';
 import { linkCanStore } from '../services/measuring';
-import { canBegin, type Draft } from '../services/measuring/flow';
-import { progressAt } from '../services/measuring/place';
+import { canBegin } from '../services/measuring/flow';
+import { checkAt } from '../services/measuring/place';
 import { useAwakeScreen } from './useAwakeScreen';
 import { useServices } from './useServices';
 import { useCurrentUser } from './useCurrentUser';
@@ -19,10 +20,16 @@ export const useSelection = () => useStore(useServices().measuring.selection.sto
 
 export const useUser = () => useCurrentUser(useSelection().profile?.id ?? '');
 
-/** The check or round that the cook is in, or has just ended. */
-export function useProgressInHand() {
+/** The check that the cook is in, or has just ended. */
+export function useCurrentCheck() {
   const { agenda, place } = useSelection();
-  return progressAt(agenda, place);
+  return checkAt(agenda, place);
+}
+
+export function useTasks() {
+  const { agenda } = useSelection();
+  const probeId = useLinkState(({ device }) => device?.identity);
+  return agenda ? tasksOf(agenda, probeId) : [];
 }
 
 export const useCapture = () => useStore(useServices().measuring.capture.store);
@@ -34,7 +41,7 @@ export const useScreenReaderOn = () => useStore(useServices().measuring.screenRe
 
 export const usePracticeProbe = () => useStore(useServices().probes.practiceProbe.store);
 
-/** The link that the profile in hand measures with. */
+/** The link that the current profile measures with. */
 export function useLink() {
   const { measuring } = useServices();
   return useStore(measuring.selection.store, ({ profile }) => measuring.linkOf(profile));
@@ -85,14 +92,4 @@ export function useRecentAnswers(): string[] {
   const { subject } = useSelection();
   const queryFn = async () => (await subject?.recentAnswers?.()) ?? [];
   return useQuery({ queryKey: ['recentAnswers', subject?.key], queryFn }).data ?? [];
-}
-
-/** Null unless the draft is a failed reading with a corrective action. The answer also closes its confirmation. */
-export function useNoRecheck({ id, profileId, entry, result, note, userName }: Draft) {
-  const { day, measuring } = useServices();
-  const answer = useMutation({
-    mutationFn: () => day.noRecheck({ id, profileId }, userName),
-    onSuccess: () => measuring.capture.acknowledge(),
-  });
-  return entry.kind === 'reading' && result === 'F' && note ? answer : null;
 }

@@ -1,14 +1,14 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ReadingFilter } from '../domain/readings/reading';
-import type { Task } from '../domain/measuring/task';
+import type { TaskRef } from '../domain/measuring/task';
 import type { Day } from '../domain/basics/time';
 
 export type Routes = {
   Profiles: undefined;
   ImportChecklist: undefined;
   ProfileEditor: { profileId?: string; list?: 'users' | 'items' };
-  Measure: { profileId: string; task?: Task };
+  Measure: { profileId: string; task?: TaskRef };
   Today: { profileId: string };
   PairProbe: undefined;
   Readings: { profileId: string; day?: Day };

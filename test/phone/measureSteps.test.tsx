@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { pageOfReadings } from '../../src/db/readings/readings';
 import type { Profile } from '../../src/domain/profile/profile';
-import { MINUTE_MS } from '../../src/domain/basics/time';
+import { DAY_MS, MINUTE_MS } from '../../src/domain/basics/time';
 import { aProfile, chilledItems } from '../support/builders';
 import { records } from './__mocks__/expo-sqlite';
 import { fakeBle } from './__mocks__/react-native-ble-plx';
@@ -115,34 +115,52 @@ test('a probe that sends too seldom to be Stable says so, and what to do', async
   expect(screen.getByText('Set the probe to send each second')).toBeOnTheScreen();
 });
 
-test('No recheck needed stands beside OK once there is an action, and closes the fail', async () => {
-  await atMilk();
-  await enterManually('9');
-  await tap('Skip note');
-  await tap('Skip anyway');
-  expect(hasButton('No recheck needed')).toBe(false);
-  await tap('OK');
-  await elapse(2000);
+test('a fail is confirmed with OK alone, and its recheck is a chip that costs no tap', async () => {
+  const stored = await atMilk();
   await enterManually('9');
   await tap('Discarded');
-  await tap('No recheck needed');
-  expect(byId('item-picker')).toHaveTextContent(/Potato salad/);
-  expect([hasButton('Recheck Whole milk'), hasButton('Recheck Sliced ham')]).toEqual([true, false]);
-});
-
-test('the box tells how much of a round is measured, and one tap goes to what is left', async () => {
-  await openKitchen();
-  await chooseUser();
-  await chooseItem('Potato salad');
+  expect(within(byId('confirmation')).getAllByRole('button')).toEqual([button('OK')]);
+  await tap('OK');
+  expect(hasButton(/^Recheck/)).toBe(false);
+  expect(byId('today')).not.toHaveTextContent(/\d/);
+  await chooseItem('Whole milk');
+  expect(byId('item-picker')).toHaveTextContent(/Item 1 of 3Whole milk/);
+  await tap('Recheck Whole milk');
+  await elapse(2000);
   await enterManually('3');
   await tap('Skip note');
-  await tap('OK');
-  expect(byId('item-picker')).toHaveTextContent(/^1 of 3 measured/);
-  await tap(/^Round, 1 of 3 measured/);
-  expect(byId('item-picker')).toHaveTextContent(/Whole milk/);
+  const [recheck, fail] = await stored();
+  expect(recheck?.about).toBe(fail?.id);
 });
 
-test('a check starts from To do, and Not in use asks for a name when none is in hand', async () => {
+test('To do takes a corrective action for an open fail, and dismisses its recheck', async () => {
+  await atMilk();
+  await chooseItem('Potato salad');
+  await enterManually('9');
+  for (const step of ['Skip note', 'Skip anyway', 'OK', /^Potato salad failed/]) await tap(step);
+  expect(screen.getByText('Add corrective action')).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Binned');
+  await tap('Save note');
+  expect(byId('to-do-row')).toHaveTextContent(/Recheck Potato salad9\.0 °C at .* · Binned/);
+  await tap('Dismiss: Recheck Potato salad');
+  expect(screen.queryByText('To do')).toBeNull();
+});
+
+test('a fridge that failed earlier says so in the item box and on Today', async () => {
+  await openKitchen(FRIDGES);
+  await chooseUser();
+  await chooseItem('Fridge 1');
+  await enterManually('11.2');
+  for (const step of ['Discarded', 'OK']) await tap(step);
+  jest.setSystemTime(Date.now() + DAY_MS);
+  await elapse(30_000);
+  await chooseItem('Fridge 1');
+  expect(byId('item-picker')).toHaveTextContent(/Fridge 1Failed yesterday .*, 11\.2 °C/);
+  await tap('Today');
+  expect(hasButton(/^Fridge 1, Failed yesterday/)).toBe(true);
+});
+
+test('a check starts from To do, and Not in use asks for a name when none is chosen', async () => {
   await openKitchen(FRIDGES);
   expect(byId('today')).toHaveTextContent(/1$/);
   await tap(/^Fridges, 12:00, Due/);
@@ -150,7 +168,9 @@ test('a check starts from To do, and Not in use asks for a name when none is in 
   await tap('Not in use');
   await tap('Late shift');
   await tap('Not in use');
-  expect(byId('item-picker')).toHaveTextContent(/Fridges, 12:00 · Done0 passed, 0 failed, 2 not in use/);
+  expect(byId('item-picker')).toHaveTextContent(
+    /Fridges, 12:00 · Done · 2 of 2 · 2 not in use.*Choose an item/,
+  );
   expect(byId('today')).not.toHaveTextContent(/\d/);
 });
 
@@ -170,7 +190,7 @@ test('a question offers its recent answers, and one of them takes one tap', asyn
   expect(await stored()).toMatchObject([{ answer: 'Dairy' }, { answer: 'Dairy' }]);
 });
 
-test('a list too short to scroll shows its first item while its last is in hand', async () => {
+test('a list too short to scroll shows its first item while its last is selected', async () => {
   await openKitchen({ items: chilledItems(['Milk', 'Ham', 'Salad', 'Rice', 'Fish']) });
   await chooseItem('Fish');
   await chooseItem('Milk');

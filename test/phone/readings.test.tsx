@@ -28,7 +28,7 @@ test('rows are newest first, short on screen and whole to a screen reader', asyn
     /^Tuna mayonna…F6 Jan12:005\.0 °Cmanual5\.02 °C is above 5\.00 °C · Discarded/,
   );
   expect(rows()[0]).toHaveAccessibleName(
-    'Tuna mayonnaise, Fail, 5.02 °C, 6 Jan 2027 12:00, manual entry, Discarded · not rechecked',
+    'Tuna mayonnaise, Fail, 5.02 °C, 6 Jan 2027 12:00, manual entry, Discarded',
   );
   await press(rows()[0]!);
   expect(screen.getByText('5.02 °C is above 5.00 °C')).toBeOnTheScreen();
@@ -74,7 +74,7 @@ test('a preset is only selected until Save note, which signs with the user in ha
   await tap('Save note');
   expect(screen.getByText('Discarded (Late shift, 6 Jan 12:01)')).toBeOnTheScreen();
   await tap('Back');
-  expect(rows()[0]).toHaveTextContent(/°C\W*Discarded · not rechecked$/);
+  expect(rows()[0]).toHaveTextContent(/°C\W*Discarded$/);
 });
 
 test('a reading is deleted only after a confirmation, and leaves a trace with who, when and why', async () => {

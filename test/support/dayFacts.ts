@@ -1,9 +1,9 @@
 // A kitchen's record in memory, for the rules of its day.
 import { randomUUID } from 'node:crypto';
 
-import { agendaOf, olderBefore } from '../../src/domain/day/agenda';
+import { agendaOf, describeTask, olderBefore, tasksOf } from '../../src/domain/day/agenda';
 import { daysOf, type DayFacts } from '../../src/domain/day/days';
-import { failsOf, openAmong } from '../../src/domain/day/fails';
+import { failsOf, needsAction } from '../../src/domain/day/fails';
 import {
   createDateStyle,
   DAY_MS,
@@ -69,7 +69,12 @@ export function createKitchen(lists: Partial<Profile> = {}, made = at('00:00', T
   const amend = (reading: StoredReading, kind: string, when: Stamp, fields = {}) =>
     void reading.amendments.push(entry(kind, when, { about: reading.id, ...fields }));
   const day = (now: Stamp, which: Day = TODAY) => daysOf(facts, which, which, now)[0]!;
-  const openFails = (now: Stamp) => openAmong(failsOf(facts.readings), profile.items, now);
+  const openFails = () => failsOf(facts.readings).filter(needsAction);
+
+  function agenda(now: Stamp) {
+    const older = openFails().filter(({ latest }) => latest.instant < olderBefore(now));
+    return agendaOf(profile, facts, older.length, now);
+  }
 
   function read(label: string, when: Stamp, changes: Partial<Reading> = {}) {
     const { id: itemId, low, high } = item(label);
@@ -106,10 +111,9 @@ export function createKitchen(lists: Partial<Profile> = {}, made = at('00:00', T
       keep(facts.signOffs, entry('signOff', when, { day: which, seen: day(when, which).fingerprint })),
     states: (now: Stamp, which?: Day) => day(now, which).checks.map(({ state }) => state),
     openFails,
-    agenda(now: Stamp) {
-      const older = openFails(now).filter(({ latest }) => latest.instant < olderBefore(now));
-      return agendaOf(profile, facts, older.length, now);
-    },
+    agenda,
+    toDo: (now: Stamp) =>
+      tasksOf(agenda(now)).flatMap((task) => (task.kind === 'batch' ? [] : describeTask(task, now, DISPLAY))),
     fails: () => failsOf(facts.readings),
   };
 }

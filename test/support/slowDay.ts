@@ -1,4 +1,4 @@
-// The rules of checks, rounds and fails, read as plainly as they can be: every half minute is looked at in turn.
+// The rules of checks and fails, read as plainly as they can be: every half minute is looked at in turn.
 import type { DayFacts } from '../../src/domain/day/days';
 import type { Profile } from '../../src/domain/profile/profile';
 import type { StoredReading } from '../../src/domain/readings/reading';
@@ -113,33 +113,8 @@ export function slowChecks(facts: DayFacts, firstDay: number, lastDay: number, n
     }));
 }
 
-/** The readings in the rounds that are under way. */
-export function slowRounds(facts: DayFacts, now: Stamp): string[] {
-  const { profile } = facts.versions.at(-1)!;
-  const hasTimes = (name?: string) =>
-    profile.groups.some((group) => group.name === name && group.times.length > 0);
-  const items = profile.items.filter(
-    (item) => item.active && !item.ask && !item.cooling && !hasTimes(item.group),
-  );
-  return [...new Set(items.map(({ group }) => group))].flatMap((name) => {
-    const own = keptReadings(facts).filter(({ itemId }) =>
-      items.some(({ id, group }) => id === itemId && group === name),
-    );
-    const rounds: StoredReading[][] = [[]];
-    own.forEach((reading, place) => {
-      const afterBreak = place > 0 && reading.instant - own[place - 1]!.instant >= HOUR_MS;
-      const second = !reading.about && rounds.at(-1)!.some(({ itemId }) => itemId === reading.itemId);
-      if (afterBreak || second) rounds.push([]);
-      if (!reading.about) rounds.at(-1)!.push(reading);
-    });
-    return own.some(({ instant }) => now.instant - instant < HOUR_MS)
-      ? rounds.at(-1)!.map(({ id }) => id)
-      : [];
-  });
-}
-
-/** Replays what happened to each fail, and gives those that are open, with whether a recheck is on offer. */
-export function slowOpenFails(facts: DayFacts, now: Stamp): Record<string, boolean> {
+/** Replays what happened to each fail, and gives the ids of those that are open and of those on offer for a recheck. */
+export function slowFails(facts: DayFacts, now: Stamp) {
   const events = keptReadings(facts)
     .flatMap((reading) => [reading, ...reading.amendments].map((what) => ({ reading, what })))
     .sort((a, b) => a.what.instant - b.what.instant);
@@ -152,10 +127,15 @@ export function slowOpenFails(facts: DayFacts, now: Stamp): Record<string, boole
     else if (fail && 'text' in what) fail.acted = true;
     else if (fail?.last === reading) fail.waived = true;
   }
-  const open = [...fails].flatMap(([id, { last, acted, waived }]) => {
+  const offered = [...fails].filter(([, { last, waived }]) => {
     const item = facts.versions.at(-1)!.profile.items.find((one) => one.id === last.itemId)!;
-    const offered = item.active && item.high === last.high && now.instant < last.instant + 12 * HOUR_MS;
-    return !acted || (offered && !waived) ? [[id, offered] as const] : [];
+    const readings = keptReadings(facts);
+    const since = readings.slice(readings.indexOf(last));
+    const passed = !item.ask && since.some(({ itemId, result }) => itemId === item.id && result === 'P');
+    return (
+      item.active && item.high === last.high && now.instant < last.instant + 4 * HOUR_MS && !waived && !passed
+    );
   });
-  return Object.fromEntries(open);
+  const open = [...fails].filter(([, { acted }]) => !acted);
+  return [open, offered].map((found) => found.map(([id]) => id).sort());
 }

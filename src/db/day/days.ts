@@ -2,15 +2,21 @@ import { isFail } from '../../domain/cooling/batch';
 import { agendaOf, MOST_OLDER_FAILS, olderBefore, type Agenda } from '../../domain/day/agenda';
 import { daysOf, MARGIN_DAYS, type DayFacts, type DayRecord } from '../../domain/day/days';
 import { closedEntry, notInUseEntry, signOffEntry, takenBackEntry } from '../../domain/day/entries';
+import { timedItems } from '../../domain/day/schedule';
 import type { EntryKind } from '../../domain/journal/entry';
 import type { Profile } from '../../domain/profile/profile';
 import type { StoredReading } from '../../domain/readings/reading';
-import { dayOf, type Day, type Stamp } from '../../domain/basics/time';
+import { DAY_MS, dayOf, type Day, type Stamp } from '../../domain/basics/time';
 import { accuracyTestsBetween, lastAccuracyTests } from './accuracy';
 import { batchesMatching, countOlderFailedBatches, unsettledBatches } from './batches';
 import type { Sql } from '../database';
 import { entriesAbout, entriesBetween, instantsOf, selectEntries } from '../journal/entries';
-import { countNeedingActionBefore, needingActionSince, readingsOfSameFails } from '../readings/fails';
+import {
+  countNeedingActionBefore,
+  failingReadings,
+  needingActionSince,
+  readingsOfSameFails,
+} from '../readings/fails';
 import { profileKey } from '../journal/keys';
 import { matching, selectReadings } from '../readings/readings';
 import { profileVersions } from '../profiles/wholeProfiles';
@@ -95,5 +101,8 @@ export async function readAgenda(sql: Sql, profile: Profile, now: Stamp): Promis
     (await countNeedingActionBefore(sql, profile.id, olderBefore(now), MOST_OLDER_FAILS + 1)) +
     (await countOlderFailedBatches(sql, profile.id, now, MOST_OLDER_FAILS + 1));
   const accuracy = await lastAccuracyTests(sql, profile.id, now.instant);
-  return agendaOf(profile, facts, olderFails, now, { batches, accuracy });
+  // A reading from a clock that was far ahead must not pass for the latest.
+  const timed = timedItems(profile).map(({ id }) => id);
+  const failing = await failingReadings(sql, profile.id, timed, now.instant + DAY_MS);
+  return agendaOf(profile, facts, olderFails, now, { batches, accuracy, failing });
 }

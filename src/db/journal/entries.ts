@@ -33,6 +33,10 @@ export async function insertEntries(sql: Sql, entries: readonly Entry[]): Promis
   return changes;
 }
 
+/** The id that an entry's item has now, or null. */
+export const PRESENT_ITEM_ID = `coalesce(
+  (SELECT same_as FROM aliases WHERE profile = entries.profile AND aliases.id = body ->> 'itemId'), body ->> 'itemId')`;
+
 /** The entries of a kind that the rest of a WHERE clause picks, oldest first, under their items' present ids. */
 export async function selectEntries<Parsed>(
   sql: Sql,
@@ -41,8 +45,7 @@ export async function selectEntries<Parsed>(
   params: SqlValue[],
 ) {
   const rows = await sql.getAllAsync<{ body: string; itemId: string | null }>(
-    `SELECT body, (SELECT same_as FROM aliases WHERE profile = entries.profile AND aliases.id = body ->> 'itemId')
-       AS itemId FROM entries WHERE kind = ? AND ${rest}`,
+    `SELECT body, ${PRESENT_ITEM_ID} AS itemId FROM entries WHERE kind = ? AND ${rest}`,
     [kind.shape.kind.value, ...params],
   );
   const entries = rows.map(({ body, itemId }) => ({

@@ -1,7 +1,8 @@
 import { failIdOf, failsOf, isOfAFail, type Fail } from '../../domain/day/fails';
 import type { StoredReading } from '../../domain/readings/reading';
 import type { Sql } from '../database';
-import { profileKey } from '../journal/keys';
+import { PRESENT_ITEM_ID } from '../journal/entries';
+import { profileKey, wordKey } from '../journal/keys';
 import { selectReadings } from './readings';
 
 /** Every reading of each fail that one of these readings belongs to. */
@@ -42,4 +43,24 @@ export async function countNeedingActionBefore(sql: Sql, profileId: string, inst
     [profileId, instant, most],
   );
   return row!.count;
+}
+
+/** The latest reading of each of these items up to an instant, where it failed and no Not in use has followed. */
+export async function failingReadings(sql: Sql, profileId: string, itemIds: string[], until: number) {
+  if (itemIds.length === 0) return [];
+  return selectReadings(
+    sql,
+    `FROM readings WHERE seq IN (
+       SELECT (SELECT seq FROM readings INDEXED BY readings_by_item
+         WHERE profile = ${profileKey()} AND item = ${wordKey('ids.value')} AND instant <= ? AND NOT deleted
+         ORDER BY instant DESC, ordinal DESC LIMIT 1)
+       FROM json_each(?) AS ids)
+     AND result = 'F' AND NOT EXISTS (
+       SELECT 1 FROM entries
+       WHERE entries.profile = readings.profile AND kind = 'notInUse' AND entries.instant > readings.instant
+         AND ${wordKey(PRESENT_ITEM_ID)} = readings.item
+         AND NOT EXISTS (SELECT 1 FROM entries AS later WHERE later.about = entries.id AND later.kind = 'takenBack'))
+     ORDER BY instant`,
+    [profileId, until, JSON.stringify(itemIds)],
+  );
 }

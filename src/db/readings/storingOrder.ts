@@ -32,3 +32,9 @@ export async function latestStored(sql: Sql, profileId: string, count: number): 
   const newest = await pageOfReadings(sql, { profileId }, count);
   return [...own, ...newest.filter(({ id }) => !own.some((one) => one.id === id))].slice(0, count);
 }
+
+/** The reading of a profile that this phone stored last, rechecks aside. */
+export async function lastReadingHere(sql: Sql, profileId: string): Promise<StoredReading | undefined> {
+  const clauses = `${OWN} AND profile = ${profileKey()} AND about IS NULL AND NOT deleted`;
+  return (await selectReadings(sql, `${clauses} ORDER BY seq DESC LIMIT 1`, [profileId]))[0];
+}

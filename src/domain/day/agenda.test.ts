@@ -10,9 +10,9 @@ import {
   inGroup,
   TODAY,
 } from '../../../test/support/dayFacts';
-import { describeAgenda, describeLull, describeToDo, describeWait, toDoOf } from './agenda';
+import { describeAgenda, describeLull, describeWait } from './agenda';
 import { describeDay } from './glance';
-import { describeTally } from './progress';
+import { tallyOf } from './progress';
 
 test("the card tells the morning of last night's miss, until it is signed for or 12 hours old", () => {
   const kitchen = createKitchen(fridgesAt('22:00'));
@@ -30,12 +30,12 @@ test('a check that is missed after midnight is told once', () => {
 });
 
 test('an overdue check comes before a due one that closes sooner', () => {
-  const agenda = createKitchen({
+  const tasks = createKitchen({
     groups: [aGroup('Hot wells', ['12:30', '13:30']), aGroup('Fridges', ['12:00'])],
     items: [...inGroup('Hot wells', ['Soup']), ...inGroup('Fridges', ['Walk-in'])],
-  }).agenda(at('12:35'));
+  }).toDo(at('12:35'));
   assert.deepEqual(
-    toDoOf(agenda).map((one) => describeToDo(one, agenda.now, DISPLAY).title),
+    tasks.map(({ title }) => title),
     ['Fridges, 12:00', 'Hot wells, 12:30'],
   );
 });
@@ -70,5 +70,5 @@ test('an item that passes and then fails in one check is counted as failed', () 
   const kitchen = createKitchen(fridgesAt('07:00'));
   kitchen.readAll(at('07:00'));
   kitchen.read('Walk-in', at('07:20'), { value: 9000 });
-  assert.equal(describeTally(kitchen.day(at('08:00')).checks[0]!), '2 passed, 1 failed');
+  assert.deepEqual(tallyOf(kitchen.day(at('08:00')).checks[0]!), { passed: 2, failed: 1, unused: 0 });
 });

@@ -1,21 +1,23 @@
-// What a kitchen has in hand at one moment: the source of To do, the item box and a profile's card.
-import type { AccuracyTest } from '../accuracy/accuracyTest';
+// A kitchen at one moment: the source of To do, the item box and a profile's card.
+import { isDue, type AccuracyTest } from '../accuracy/accuracyTest';
+import { describeStanding } from '../accuracy/words';
 import { isOpenFail, isRunning, type Batch } from '../cooling/batch';
 import { DAY_MS, dayOf, wallClockMs, type DateStyle, type Display, type Stamp } from '../basics/time';
-import type { FoodItem, Profile } from '../profile/profile';
+import type { Profile } from '../profile/profile';
 import type { StoredReading } from '../readings/reading';
 import { counted, fullLabel } from '../basics/text';
 import { checkTitle, describeCheck, describeWallTime, isOpenAt, isWaiting, type Check } from './checks';
 import { daysOf, missedIn, type DayFacts } from './days';
-import { describeOpenFail, failsOf, openAmong, type OpenFail } from './fails';
-import { describeCount, inOrderTaken, itemsLeft, lacks, nextItem, readingsIn } from './progress';
-import { nextRound, roundsAt, type Round } from './rounds';
+import { describeFail, failsOf, needsAction, offersRecheck, type Fail } from './fails';
+import { inOrderTaken, itemsLeft, lacks } from './progress';
 
 interface OtherWork {
   /** Those that are running, the nearest deadline first, and then the open fails of the last 24 hours. */
   batches: Batch[];
   /** Each thermometer's last check. */
   accuracy: AccuracyTest[];
+  /** For each item with check times, its latest reading if that failed and no Not in use followed. */
+  failing: StoredReading[];
 }
 
 export interface Agenda extends OtherWork {
@@ -25,20 +27,23 @@ export interface Agenda extends OtherWork {
   checks: Check[];
   /** Yesterday's misses of the last 12 hours, unless someone has signed for them. */
   missedLastNight: number;
-  rounds: Round[];
   /** Those of the last 24 hours, oldest first. */
-  openFails: OpenFail[];
+  openFails: Fail[];
+  /** The fails with a recheck on offer, newest first. */
+  rechecks: Fail[];
   /** How many more are open, batches included. Counting stops one past `MOST_OLDER_FAILS`. */
   olderFails: number;
   /** By item id. */
   lastToday: Map<string, StoredReading>;
 }
 
-export type ToDo =
-  | { kind: 'fail'; id: string; fail: OpenFail }
+/** A row of To do. */
+export type Task =
+  | { kind: 'batch'; id: string; batch: Batch }
+  | { kind: 'fail' | 'recheck'; id: string; fail: Fail }
   | { kind: 'olderFails'; id: string; count: number }
-  | Check
-  | Round;
+  | { kind: 'accuracy'; id: string; last: AccuracyTest }
+  | Check;
 
 export const MOST_OLDER_FAILS = 99;
 
@@ -51,7 +56,7 @@ export function agendaOf(
   facts: DayFacts,
   olderFails: number,
   now: Stamp,
-  other: OtherWork = { batches: [], accuracy: [] },
+  other: OtherWork = { batches: [], accuracy: [], failing: [] },
 ): Agenda {
   const today = dayOf(now);
   const days = daysOf(facts, today - 1, today + 1, now);
@@ -66,79 +71,73 @@ export function agendaOf(
     now,
     checks: days.flatMap(({ checks }) => checks).filter(({ ends }) => ends > today * DAY_MS),
     missedLastNight: unsigned.filter(({ ends }) => ends > wallClockMs(now) - DAY_MS / 2).length,
-    rounds: roundsAt(profile, recent, now),
-    openFails: openAmong(fails, profile.items, now),
+    openFails: fails.filter(needsAction),
+    rechecks: fails.filter((fail) => offersRecheck(fail, profile.items, recent, now)).reverse(),
     olderFails,
     lastToday: new Map(ofToday.sort(inOrderTaken).map((one) => [one.itemId, one])),
   };
 }
 
-const owes = ({ items }: Check | Round, itemId: string) => items.some(({ item }) => item.id === itemId);
+const owes = ({ items }: Check, itemId: string) => items.some(({ item }) => item.id === itemId);
 
-/** The check or round that a reading of this item would count for now. A second reading begins a new round. */
-export function progressFor({ checks, rounds, now }: Agenda, itemId: string): Check | Round | undefined {
+/** The check that a reading of this item would count for now. */
+export function checkFor({ checks, now }: Agenda, itemId: string): Check | undefined {
   const open = checks.filter((check) => isOpenAt(check, now) && owes(check, itemId));
-  const check =
-    open.find((one) => lacks(one, itemId)) ?? open.find(({ closes }) => wallClockMs(now) < closes);
-  const round = rounds.find((one) => owes(one, itemId));
-  return check ?? (round && !lacks(round, itemId) ? nextRound(round) : round);
+  return open.find((one) => lacks(one, itemId)) ?? open.find(({ closes }) => wallClockMs(now) < closes);
 }
 
 /** For a timed item between its checks, so that nobody walks the fridges believing that it counts for one. */
 export function describeWait(agenda: Agenda, itemId: string, style: DateStyle): string | undefined {
   const next = agenda.checks.find((check) => check.state === 'later' && owes(check, itemId));
-  if (!next || progressFor(agenda, itemId)) return undefined;
+  if (!next || checkFor(agenda, itemId)) return undefined;
   const tomorrow = next.opens >= (dayOf(agenda.now) + 1) * DAY_MS ? ' tomorrow' : '';
   return `Between checks. The next opens${tomorrow} at ${describeWallTime(next.opens, style)}.`;
 }
-
-/** The check or round that a stored reading counts for. */
-export const progressOf = ({ checks, rounds }: Agenda, readingId: string): Check | Round | undefined =>
-  [...checks, ...rounds].find((progress) => readingsIn(progress).some(({ id }) => id === readingId));
-
-/** Where to take it up: after the item that was measured last, or else at the first that is left. */
-export function resumeAt(progress: Check | Round): FoodItem | undefined {
-  const last = progress.kind === 'round' ? progress.lastItemId : undefined;
-  return (last && nextItem(progress, last)) || itemsLeft(progress)[0];
-}
-
-/** The rechecks that choosing this item offers before a new reading, the newest first. */
-export const rechecksFor = ({ openFails }: Agenda, itemId: string) =>
-  openFails.filter(({ canRecheck, latest }) => canRecheck && latest.itemId === itemId).reverse();
 
 const waitingChecks = (checks: readonly Check[]) =>
   checks
     .filter((check) => isWaiting(check) && itemsLeft(check).length > 0)
     .sort((a, b) => Number(b.state === 'overdue') - Number(a.state === 'overdue') || a.closes - b.closes);
 
-/** Most urgent first: open fails, overdue and due checks, and rounds that were left halfway. */
-export function toDoOf({ openFails, olderFails, checks, rounds }: Agenda): ToDo[] {
+/** The paired probe's last accuracy test, if another is due. */
+const dueTestOf = ({ accuracy, now }: Agenda, probeId?: string) =>
+  accuracy.find((last) => last.thermometerId === probeId && isDue(last, dayOf(now)));
+
+/** Most urgent first. `probeId` is the paired probe's. */
+export function tasksOf(agenda: Agenda, probeId?: string): Task[] {
+  const { batches, openFails, olderFails, checks, rechecks } = agenda;
+  const last = dueTestOf(agenda, probeId);
   return [
-    ...openFails.map((fail) => ({ kind: 'fail' as const, id: fail.id, fail })),
+    ...batches.map((batch): Task => ({ kind: 'batch', id: batch.id, batch })),
+    ...openFails.map((fail): Task => ({ kind: 'fail', id: fail.id, fail })),
     ...(olderFails > 0 ? [{ kind: 'olderFails' as const, id: 'olderFails', count: olderFails }] : []),
     ...waitingChecks(checks),
-    ...rounds.filter((round) => round.lastItemId && itemsLeft(round).length > 0),
+    ...(last ? [{ kind: 'accuracy' as const, id: last.id, last }] : []),
+    ...rechecks.map((fail): Task => ({ kind: 'recheck', id: `recheck ${fail.id}`, fail })),
   ];
 }
 
 const countedUpTo = (count: number, noun: string) =>
   count > MOST_OLDER_FAILS ? `Over ${counted(MOST_OLDER_FAILS, noun)}` : counted(count, noun);
 
-export function describeToDo(task: ToDo, now: Stamp, display: Display): { title: string; detail: string } {
+export function describeTask(task: Exclude<Task, { kind: 'batch' }>, now: Stamp, display: Display) {
   switch (task.kind) {
-    case 'fail': {
-      const { latest, canRecheck } = task.fail;
+    case 'fail':
       return {
-        title: `${canRecheck ? 'Recheck' : 'Note an action for'} ${fullLabel(latest)}`,
-        detail: describeOpenFail(task.fail, now, display),
+        title: `${fullLabel(task.fail.latest)} failed`,
+        detail: describeFail(task.fail, now, display),
       };
-    }
     case 'olderFails':
       return { title: countedUpTo(task.count, 'older fail'), detail: 'No action recorded' };
     case 'check':
       return { title: checkTitle(task, display), detail: describeCheck(task) };
-    case 'round':
-      return { title: task.groupName ?? 'Round', detail: `${describeCount(task)} measured` };
+    case 'accuracy':
+      return { title: 'Probe accuracy', detail: describeStanding(task.last, dayOf(now), display) };
+    case 'recheck':
+      return {
+        title: `Recheck ${fullLabel(task.fail.first)}`,
+        detail: describeFail(task.fail, now, display),
+      };
   }
 }
 
@@ -146,8 +145,9 @@ export const openFailCount = ({ openFails, olderFails, batches }: Agenda) =>
   openFails.length + olderFails + batches.filter(isOpenFail).length;
 
 /** "1 open fail · Fridges overdue" */
-export function describeAgenda(agenda: Agenda): string {
-  const { batches, checks, missedLastNight, now } = agenda;
+export function describeAgenda(agenda: Agenda, probeId?: string): string {
+  const { batches, failing, checks, missedLastNight, now } = agenda;
+  const dueTest = dueTestOf(agenda, probeId);
   const fails = openFailCount(agenda);
   const cooling = batches.filter(isRunning).length;
   const named = (state: Check['state']) => {
@@ -160,9 +160,12 @@ export function describeAgenda(agenda: Agenda): string {
   const missed = checks.filter(({ day, state }) => day === dayOf(now) && state === 'missed').length;
   return [
     fails > 0 && countedUpTo(fails, 'open fail'),
+    failing.length > 0 &&
+      `${failing.length > 1 ? counted(failing.length, 'item') : failing[0]!.label} failing`,
     cooling > 0 && `${cooling} cooling`,
     named('overdue'),
     named('due'),
+    dueTest && (dueTest.passed ? 'Probe check due' : 'Probe check failed'),
     missed > 0 && `${counted(missed, 'check')} missed`,
     missedLastNight > 0 &&
       `${missed > 0 ? missedLastNight : counted(missedLastNight, 'check')} missed last night`,

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { at, changing, createKitchen, fridgesAt, TODAY } from '../../../test/support/dayFacts';
-import { toDoOf } from './agenda';
+import { tasksOf } from './agenda';
 import { canClose, describeClosed } from './days';
 
 const NEXT_MORNING = at('09:10', TODAY + 1);
@@ -11,7 +11,7 @@ const NEXT_MORNING = at('09:10', TODAY + 1);
 test('Closed answers for the whole day, hides no reading, and can be taken back', () => {
   const kitchen = createKitchen(fridgesAt('07:00', '12:00', '22:00'));
   const closed = kitchen.close(TODAY, at('10:00'));
-  assert.deepEqual(toDoOf(kitchen.agenda(at('12:00'))), []);
+  assert.deepEqual(tasksOf(kitchen.agenda(at('12:00'))), []);
   kitchen.readAll(at('12:00'));
   assert.deepEqual(kitchen.states(NEXT_MORNING), ['closed', 'done', 'closed']);
   assert.deepEqual(kitchen.day(NEXT_MORNING).closed.map(describeClosed), [

@@ -8,7 +8,7 @@ export const notInUseEntry = entryKind('notInUse', { itemId: z.string() });
 export const closedEntry = entryKind('closed', { day: z.int() });
 /** Withdraws a Not in use or a Closed. */
 export const takenBackEntry = entryKind('takenBack', { about: z.guid() });
-/** It is about the latest reading of a fail, so a recheck that fails afterwards needs its own answer. */
+/** Dismisses the offer to recheck a fail's latest reading. */
 export const noRecheckEntry = entryKind('noRecheck', { about: z.guid() });
 export const signOffEntry = entryKind('signOff', {
   day: z.int(),

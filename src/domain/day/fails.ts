@@ -8,7 +8,7 @@ import type { StoredReading } from '../readings/reading';
 import { noRecheckEntry } from './entries';
 import { inOrderTaken, isKept } from './progress';
 
-const RECHECK_WITHIN_MS = 12 * 60 * MINUTE_MS;
+const RECHECK_WITHIN_MS = 4 * 60 * MINUTE_MS;
 
 interface CorrectiveAction extends Stamp {
   text: string;
@@ -22,16 +22,12 @@ export interface Fail {
   first: StoredReading;
   /** Oldest first. */
   rechecks: StoredReading[];
-  /** The last recheck, or the first reading. A further note or No recheck needed is about this one. */
+  /** The last recheck, or the first reading. A further note, or a dismissed recheck, is about this reading. */
   latest: StoredReading;
   /** Oldest first. */
   actions: CorrectiveAction[];
   /** An action that a failed recheck has followed did not work, so that fail is `noAction` again. */
-  end: 'passed' | 'noRecheckNeeded' | 'notRechecked' | 'noAction';
-}
-
-export interface OpenFail extends Fail {
-  canRecheck: boolean;
+  end: 'passed' | 'acted' | 'noAction';
 }
 
 /** The id of the fail that a failed reading or a recheck belongs to. */
@@ -53,8 +49,7 @@ const stampIn = ({ instant, offsetMin }: Stamp): Stamp => ({ instant, offsetMin 
 function endOf(latest: StoredReading, actions: readonly CorrectiveAction[]): Fail['end'] {
   if (latest.result === 'P') return 'passed';
   const acted = actionsOn(latest).length > 0 || actions.some(({ instant }) => instant > latest.instant);
-  if (!acted) return 'noAction';
-  return ofKind(noRecheckEntry, latest.amendments).length > 0 ? 'noRecheckNeeded' : 'notRechecked';
+  return acted ? 'acted' : 'noAction';
 }
 
 /** The fails among the readings, oldest first. It needs every reading of each: the first and its rechecks. */
@@ -83,26 +78,35 @@ export function failsOf(readings: readonly StoredReading[]): Fail[] {
 /** 1.0.0 had no way to close a fail, so its fails would stay open for ever. */
 const canBeOpen = ({ latest }: Fail) => latest.phoneId !== undefined;
 
+/** Whether the fail is open. */
 export const needsAction = (fail: Fail) => fail.end === 'noAction' && canBeOpen(fail);
 
-/** Those that still need an action, or are on offer for a recheck. */
-export function openAmong(fails: readonly Fail[], items: readonly FoodItem[], now: Stamp): OpenFail[] {
-  return fails.flatMap((fail) => {
-    const { latest, end } = fail;
-    if (end === 'passed' || end === 'noRecheckNeeded' || !canBeOpen(fail)) return [];
-    const canRecheck =
-      now.instant - latest.instant < RECHECK_WITHIN_MS &&
-      items.some(
-        ({ id, active, cooling, label, low, high }) =>
-          id === latest.itemId &&
-          active &&
-          !cooling &&
-          label === latest.label &&
-          low === latest.low &&
-          high === latest.high,
-      );
-    return canRecheck || needsAction(fail) ? { ...fail, canRecheck } : [];
-  });
+/** Whether a recheck is on offer. `readings` are those that may have followed the fail. */
+export function offersRecheck(
+  fail: Fail,
+  items: readonly FoodItem[],
+  readings: readonly StoredReading[],
+  now: Stamp,
+): boolean {
+  const { latest } = fail;
+  if (fail.end === 'passed' || !canBeOpen(fail)) return false;
+  // A fail that is dated next year must not be on offer until then.
+  if (Math.abs(now.instant - latest.instant) >= RECHECK_WITHIN_MS) return false;
+  if (ofKind(noRecheckEntry, latest.amendments).length > 0) return false;
+  const item = items.find(({ id }) => id === latest.itemId);
+  if (!item?.active || item.cooling) return false;
+  if (item.label !== latest.label || item.low !== latest.low || item.high !== latest.high) return false;
+  const passedSince = (reading: StoredReading) =>
+    reading.itemId === item.id && reading.result === 'P' && inOrderTaken(latest, reading) < 0;
+  // The next delivery says nothing of the one that failed.
+  return !!item.ask || !readings.some(passedSince);
+}
+
+/** "Failed yesterday 10:10, 11.2 °C" */
+export function describeFailing(reading: StoredReading, now: Stamp, display: Display): string {
+  const daysAgo = dayOf(now) - dayOf(reading);
+  const day = daysAgo === 0 ? 'today' : daysAgo === 1 ? 'yesterday' : display.date(reading);
+  return `Failed ${day} ${display.time(reading)}, ${formatAgainst(reading.value, reading, display.unit)}`;
 }
 
 /** "3.6 °C at 07:41", with the date if it is not of the day in mind. */
@@ -121,10 +125,10 @@ export function describeAction({ latest, rechecks, actions, end }: Fail): string
 }
 
 /** "9.6 °C at 06:33 · Moved to the walk-in" */
-export const describeOpenFail = (fail: Fail, now: Stamp, display: Display) =>
+export const describeFail = (fail: Fail, now: Stamp, display: Display) =>
   `${describeValueAt(fail.latest, now, display)} · ${describeAction(fail)}`;
 
-/** "Door closed · 3.6 °C at 07:41", "Discarded", "Moved to the walk-in · not rechecked", "No action recorded" */
+/** "Door closed · 3.6 °C at 07:41", "Discarded", "No action recorded" */
 export function describeFailEnd(fail: Fail, display: Display): string {
   const { first, latest, rechecks, actions, end } = fail;
   const recheck = () => describeValueAt(latest, first, display);
@@ -133,6 +137,5 @@ export function describeFailEnd(fail: Fail, display: Display): string {
     oneLine(actions.filter(({ instant }) => instant < latest.instant)),
     `still ${recheck()}`,
   ];
-  const unchecked = end === 'notRechecked' && !before && canBeOpen(fail);
-  return [...(before || []), describeAction(fail), unchecked && 'not rechecked'].filter(Boolean).join(' · ');
+  return [...(before || []), describeAction(fail)].filter(Boolean).join(' · ');
 }

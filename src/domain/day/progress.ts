@@ -1,4 +1,4 @@
-// How far a check or a round has got.
+// How far a check has got.
 import { deletionIn } from '../journal/amendments';
 import { byTime } from '../journal/entry';
 import type { FoodItem } from '../profile/profile';
@@ -52,10 +52,4 @@ export function tallyOf(progress: Progress) {
   const measured = progress.items.filter(({ readings }) => readings.length > 0);
   const failed = measured.filter(({ readings }) => readings.some(({ result }) => result === 'F')).length;
   return { passed: measured.length - failed, failed, unused: answeredCount(progress) - measured.length };
-}
-
-/** "6 passed, 1 failed, 2 not in use" */
-export function describeTally(progress: Progress): string {
-  const { passed, failed, unused } = tallyOf(progress);
-  return `${passed} passed, ${failed} failed${unused > 0 ? `, ${unused} not in use` : ''}`;
 }

@@ -4,12 +4,12 @@ import { batchTitle, describeGoal } from '../cooling/words';
 import { checkTitle, type Check } from './checks';
 import { MINUTE_MS, stampOf, type Display, type Stamp } from '../basics/time';
 import type { Profile, ProfileHeading } from '../profile/profile';
-import type { Task } from '../measuring/task';
+import type { TaskRef } from '../measuring/task';
 
 /** What a tap on a reminder opens. */
 export interface Errand {
   profileId: string;
-  task: Task;
+  task: TaskRef;
 }
 
 export interface Reminder {

@@ -1,6 +1,13 @@
 // Which checks are owed, and when each is open. All times here are wall-clock milliseconds (see
 // `wallClockMs`), so a night when the clocks change has each check once, and no phone's zone matters.
-import { activeOnly, type FoodItem, type Group, type Profile, type ProfileVersion } from '../profile/profile';
+import {
+  activeOnly,
+  groupKey,
+  type FoodItem,
+  type Group,
+  type Profile,
+  type ProfileVersion,
+} from '../profile/profile';
 import { nameKey } from '../basics/text';
 import { DAY_MS, MINUTE_MS, wallClockMs, type Day } from '../basics/time';
 
@@ -29,10 +36,8 @@ export interface Period {
   groups: Map<string, TimedGroup>;
 }
 
-export const groupKey = ({ group }: FoodItem) => nameKey(group ?? '');
-
 /** A cooling item makes batches and no readings, so nothing could answer for it. */
-export const measuredItems = ({ items }: Profile) => activeOnly(items).filter(({ cooling }) => !cooling);
+const measuredItems = ({ items }: Profile) => activeOnly(items).filter(({ cooling }) => !cooling);
 
 function timedGroups(profile: Profile): Map<string, TimedGroup> {
   const timed = profile.groups.filter(({ times }) => times.length > 0);
@@ -41,6 +46,9 @@ function timedGroups(profile: Profile): Map<string, TimedGroup> {
     for (const item of measuredItems(profile)) byName.get(groupKey(item))?.items.push(item);
   return new Map([...byName.values()].flatMap((one) => (one.items.length > 0 ? [[one.group.id, one]] : [])));
 }
+
+export const timedItems = (profile: Profile) =>
+  [...timedGroups(profile).values()].flatMap(({ items }) => items);
 
 /** In order and with no overlap: an edit in the hour that repeats can read earlier than the one before it. */
 export function periodsOf(versions: readonly ProfileVersion[]): Period[] {

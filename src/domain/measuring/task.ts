@@ -1,10 +1,9 @@
 import type { AccuracyPlan } from '../accuracy/plan';
 
-/** Something that is waiting to be measured. Today, To do and reminders hand one to Measure. */
-export type Task =
+/** Names a task in plain data, so that Today or a reminder can ask Measure to start it. */
+export type TaskRef =
   /** The group's check that is open now. */
   | { kind: 'check'; groupId: string }
-  /** `failId` is the first fail of the chain. */
   | { kind: 'recheck'; failId: string }
   | { kind: 'batch'; batchId: string }
   | ({ kind: 'accuracy' } & AccuracyPlan);

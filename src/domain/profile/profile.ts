@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { listOf } from '../basics/listOf';
 import { RANGE_HIGH, RANGE_LOW, UNITS } from '../basics/temperature';
+import { nameKey } from '../basics/text';
 
 export const milliC = z.int().min(RANGE_LOW).max(RANGE_HIGH);
 
@@ -95,3 +96,12 @@ export const isKnownAs = ({ id: own, joinedIds = [own] }: Profile, id: string | 
 
 export const activeOnly = <Listed extends { active: boolean }>(entries: readonly Listed[]) =>
   entries.filter(({ active }) => active);
+
+export const groupKey = ({ group }: { group?: string }) => nameKey(group ?? '');
+
+/** The order of measuring: file order, with each group's items moved up to its first. */
+export function inListOrder<Item extends { group?: string }>(items: readonly Item[]): Item[] {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) if (!groups.get(groupKey(item))?.push(item)) groups.set(groupKey(item), [item]);
+  return [...groups.values()].flat();
+}

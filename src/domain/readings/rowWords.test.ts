@@ -61,7 +61,7 @@ test('a failed row tells its end, and a recheck says what it is', () => {
   const recheck = (value: number) => stored({ value, instant: NOON + 41 * MINUTE_MS, about: fail.id });
   assert.deepEqual(remarksOf(fail, recheck(3600)), ['Door closed · 3.6 °C at 12:41', 'Recheck']);
   assert.equal(remarksOf(fail, recheck(8000))[1], 'Recheck · No action recorded');
-  assert.deepEqual(remarksOf(fail), ['Door closed · not rechecked']);
+  assert.deepEqual(remarksOf(fail), ['Door closed']);
   assert.deepEqual(remarksOf({ ...fail, note: null }), ['No action recorded']);
 });
 

@@ -63,7 +63,13 @@ function Detail({ batch, now, navigation }: { batch: Batch; now: number } & Pick
       {clockBack && <Notice silent look="caution" icon="schedule" text={clockBack} />}
       <BatchHistory batch={batch} profile={profile} />
       {step === 'note' && (
-        <AddNoteSheet about={batch.id} after={batch.latest} profile={profile} onClose={close} />
+        <AddNoteSheet
+          about={batch.id}
+          after={batch.latest}
+          corrective={isOpenFail(batch)}
+          profile={profile}
+          onClose={close}
+        />
       )}
       {step === 'end' && <EndEarlySheet batch={batch} profile={profile} onClose={close} />}
     </Screen>

@@ -2,12 +2,15 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Notice } from '../../components/Notice';
 import { useSelection, useUser } from '../../hooks/useMeasuring';
 import { useLayout } from '../../theme/layout';
 import { ItemBox } from './pickers/ItemBox';
 import { UserBox } from './pickers/UserBox';
 import { Digits } from './readout/Digits';
 import { Readout } from './readout/Readout';
+import { ReadoutLine } from './readout/ReadoutLine';
+import { useLinkNotice } from './readout/useLinkNotice';
 import { StoreButton } from './StoreButtons';
 
 /** What one column needs, at the usual text size, to show all but the lists. */
@@ -34,6 +37,8 @@ function Scroller({ gap, children }: { gap: string; children: ReactNode }) {
 }
 
 interface ArrangementProps {
+  /** To do has tasks to show, so the readout gives up its room. */
+  showsToDo: boolean;
   lesserButtons: ReactNode;
   onCheckUnit(): void;
   /** The part that gives way, and scrolls. */
@@ -41,19 +46,27 @@ interface ArrangementProps {
 }
 
 /** Keeps the digits, the item box and Store in view together, whatever the screen and the text size. */
-export function Arrangement({ lesserButtons, onCheckUnit, children }: ArrangementProps) {
+export function Arrangement({ showsToDo, lesserButtons, onCheckUnit, children }: ArrangementProps) {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const { short, cramped, textScale } = useLayout();
   const signedIn = !!useUser();
+  const linkNotice = useLinkNotice(onCheckUnit);
   const gap = short ? 'gap-1' : 'gap-2';
   const room = (height - top - bottom) / textScale;
-  const oneColumn = !cramped && room >= COLUMN_HEIGHT;
+  const oneColumn = !cramped && room >= (showsToDo ? LESSER_BUTTONS_HEIGHT : COLUMN_HEIGHT);
   const sideBySide = !oneColumn && width > height && width >= SIDE_BY_SIDE_WIDTH;
   const squeezed = !oneColumn && !sideBySide;
   const lesserScroll = room < LESSER_BUTTONS_HEIGHT && (squeezed || textScale > 1);
 
-  const userAndReadout = (
+  const userAndReadout = showsToDo ? (
+    <View className={cramped ? gap : 'flex-row items-center gap-2 pr-1'}>
+      <View className={cramped ? '' : 'flex-1'}>
+        <UserBox />
+      </View>
+      <ReadoutLine />
+    </View>
+  ) : (
     <>
       <UserBox />
       <Readout onCheckUnit={onCheckUnit} />
@@ -67,11 +80,13 @@ export function Arrangement({ lesserButtons, onCheckUnit, children }: Arrangemen
       <View className={`flex-1 ${gap}`}>
         <View className={`px-4 ${gap}`}>
           {oneColumn && userAndReadout}
-          {squeezed && <Digits />}
+          {squeezed && !showsToDo && <Digits />}
           <ItemBox />
         </View>
         <Scroller gap={gap}>
-          {squeezed && (
+          {squeezed && showsToDo && userAndReadout}
+          {showsToDo && linkNotice && <Notice {...linkNotice} />}
+          {squeezed && !showsToDo && (
             // Once there is a name, the alert matters more.
             <View className={`${gap} ${signedIn ? 'flex-col-reverse' : ''}`}>
               <UserBox />

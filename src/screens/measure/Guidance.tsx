@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/useToast';
 import { AppText } from '../../components/AppText';
-import { describeWait, progressFor } from '../../domain/day/agenda';
+import { checkFor, describeWait } from '../../domain/day/agenda';
 import { lacks } from '../../domain/day/progress';
 import type { User } from '../../domain/profile/profile';
 import { messageOf } from '../../domain/basics/text';
@@ -16,7 +16,7 @@ import { useDisplay } from '../../hooks/useSettings';
 import { AccuracyCaution } from './AccuracyCaution';
 import { UserSheet } from './pickers/UserBox';
 
-/** What to know about the item in hand, below its box. */
+/** What to know about the selected item, below its box. */
 export function Guidance() {
   const { selection } = useServices().measuring;
   const { profile, subject, agenda } = useSelection();
@@ -34,8 +34,8 @@ export function Guidance() {
   const [askingWho, setAskingWho] = useState(false);
 
   const itemId = subject?.caption ? undefined : subject?.itemId;
-  const progress = agenda && itemId && progressFor(agenda, itemId);
-  const owed = !!progress && progress.kind === 'check' && lacks(progress, itemId);
+  const check = agenda && itemId && checkFor(agenda, itemId);
+  const owed = !!check && lacks(check, itemId);
   const wait = agenda && itemId && describeWait(agenda, itemId, display);
 
   return (

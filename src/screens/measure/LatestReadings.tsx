@@ -9,23 +9,26 @@ import { useCurrentDay } from '../../hooks/useCurrentDay';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import { useLatestReadings } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
+import { useLayout } from '../../theme/layout';
 
 const MOST_ROWS = 16;
 const LEAST_ROW_HEIGHT = 56;
+const HEADING_HEIGHT = 28;
 const GAP = 8;
 
 /** The readings that were stored last: as many whole rows as the rest of the screen leaves room for. */
-export function LatestReadings({ profileId }: { profileId: string }) {
+export function LatestReadings({ profileId, headed }: { profileId: string; headed: boolean }) {
   const { data: readings } = useLatestReadings(profileId, MOST_ROWS);
   const alike = useAlikeLabels(profileId, readings);
   const display = useDisplay();
   const today = useCurrentDay();
   const openReading = useOpenReading();
+  const { textScale } = useLayout();
   const [room, setRoom] = useState(0);
   const [heights, setHeights] = useState<Record<string, number>>({});
 
   // Rows differ in height, so each that might fit is laid out, and shown once it is known to.
-  let top = 0;
+  let top = headed ? HEADING_HEIGHT * textScale + GAP : 0;
   const rows = [];
   for (const reading of readings ?? []) {
     if (top + LEAST_ROW_HEIGHT > room) break;
@@ -37,6 +40,11 @@ export function LatestReadings({ profileId }: { profileId: string }) {
   return (
     <View className="grow overflow-hidden" onLayout={(event) => setRoom(event.nativeEvent.layout.height)}>
       <View className="absolute inset-x-0 top-0 gap-2">
+        {headed && rows[0]?.fits && (
+          <AppText role="heading" aria-level={2} kind="label" tone="muted" className="px-1 pt-2">
+            Latest readings
+          </AppText>
+        )}
         {rows.map(({ reading, fits }) => (
           <View
             key={reading.id}

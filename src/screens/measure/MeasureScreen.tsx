@@ -6,9 +6,9 @@ import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/useToast';
 import { isKnownAs, type Profile } from '../../domain/profile/profile';
-import type { Task } from '../../domain/measuring/task';
+import type { TaskRef } from '../../domain/measuring/task';
 import { useInStep } from '../../hooks/useBackup';
-import { useMeasuringSession, useSelection } from '../../hooks/useMeasuring';
+import { useMeasuringSession, useSelection, useTasks } from '../../hooks/useMeasuring';
 import { useProfile } from '../../hooks/useProfiles';
 import { useServices } from '../../hooks/useServices';
 import { useLayout } from '../../theme/layout';
@@ -28,18 +28,18 @@ import { ToDo } from './ToDo';
 import { UnitCheckDialog } from './UnitCheckDialog';
 
 /** Starts each task that the route is given, once. */
-function useTask(task: Task | undefined) {
+function useTask(task: TaskRef | undefined) {
   const { selection } = useServices().measuring;
   const navigation = useNavigation<ScreenProps<'Measure'>['navigation']>();
   const toast = useToast();
-  const start = useEffectEvent(async (given: Task) => {
+  const start = useEffectEvent(async (given: TaskRef) => {
     navigation.setParams({ task: undefined });
     if (!(await selection.start(given))) toast('That is no longer waiting');
   });
   useEffect(() => void (task && start(task)), [task]);
 }
 
-function Measure({ profile, task }: { profile: Profile; task?: Task }) {
+function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
   const { twoPanes } = useLayout();
@@ -47,10 +47,12 @@ function Measure({ profile, task }: { profile: Profile; task?: Task }) {
   useMeasuringSession(profile);
   useInStep();
   useTask(task);
-  if (!isKnownAs(profile, useSelection().profile?.id)) return null;
+  const { profile: current, subject } = useSelection();
+  const showsToDo = useTasks().length > 0 && !subject;
+  if (!isKnownAs(profile, current?.id)) return null;
 
   const close = () => setOpen(null);
-  const latest = <LatestReadings profileId={profile.id} />;
+  const latest = <LatestReadings profileId={profile.id} headed={showsToDo || twoPanes} />;
 
   return (
     <Screen
@@ -67,6 +69,7 @@ function Measure({ profile, task }: { profile: Profile; task?: Task }) {
     >
       <View className="flex-1 flex-row">
         <Arrangement
+          showsToDo={showsToDo}
           onCheckUnit={() => setOpen('unitCheck')}
           lesserButtons={
             <LesserButtons

@@ -1,94 +1,120 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
+import { IconButton } from '../../components/IconButton';
 import { useShield } from '../../components/layers/shield';
+import { Section } from '../../components/Section';
 import { TaskRow } from '../../components/TaskRow';
-import { AppText } from '../../components/AppText';
-import { describeToDo, toDoOf, type Agenda, type ToDo as Waiting } from '../../domain/day/agenda';
+import { useToast } from '../../components/useToast';
+import { isRunning, type Batch } from '../../domain/cooling/batch';
+import { describeTask, type Agenda, type Task } from '../../domain/day/agenda';
 import { answeredCount } from '../../domain/day/progress';
-import { fullLabel } from '../../domain/basics/text';
-import { useSelection } from '../../hooks/useMeasuring';
-import { useOpenReading } from '../../hooks/useOpenReading';
+import { messageOf } from '../../domain/basics/text';
+import { useSelection, useSideStep, useTasks, useUser } from '../../hooks/useMeasuring';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
-import { CoolingToDo } from './CoolingToDo';
+import { CheckAccuracySheet } from '../shared/accuracy/CheckAccuracySheet';
+import { BatchTask } from '../shared/cooling/BatchTask';
+import { AddNoteSheet } from '../shared/readings/AddNoteSheet';
 
-function lookOf(task: Waiting) {
-  if (task.kind === 'fail')
-    return { icon: task.fail.canRecheck ? 'replay' : 'edit-note', tone: 'fail' } as const;
-  if (task.kind === 'olderFails') return { icon: 'history', tone: 'fail' } as const;
-  const tone = task.kind === 'check' && task.state === 'overdue' ? 'caution' : 'ink';
-  return { icon: 'checklist', tone, share: answeredCount(task) / task.items.length } as const;
-}
+/** More would push the latest readings off the screen. Today has them all. */
+const MOST_BATCHES_BESIDE_AN_ITEM = 2;
 
-function WaitingRow({ task, agenda }: { task: Waiting; agenda: Agenda }) {
-  const navigation = useNavigation();
+const LOOKS = {
+  fail: { icon: 'edit-note', tone: 'fail' },
+  olderFails: { icon: 'history', tone: 'fail' },
+  check: { icon: 'checklist', tone: 'ink' },
+  accuracy: { icon: 'thermostat', tone: 'caution' },
+  recheck: { icon: 'replay', tone: 'muted' },
+} as const;
+
+/** A tap measures a running batch. It opens a batch that has failed, or that is selected already. */
+function CoolingRow({ batch, now, testID }: { batch: Batch; now: number; testID?: string }) {
   const { selection } = useServices().measuring;
-  const openReading = useOpenReading();
-  const display = useDisplay();
-
-  function start() {
-    if (task.kind === 'olderFails') navigation.navigate('Today', { profileId: agenda.profile.id });
-    else if (task.kind !== 'fail') selection.resume(task);
-    else if (task.fail.canRecheck) void selection.start({ kind: 'recheck', failId: task.id });
-    else openReading(task.fail.latest.id);
-  }
-
+  const selected = useSelection().subject?.key === batch.id;
+  const measure = () => void selection.start({ kind: 'batch', batchId: batch.id });
   return (
-    <TaskRow
-      testID="to-do-row"
-      {...lookOf(task)}
-      {...describeToDo(task, agenda.now, display)}
-      onPress={start}
-    />
+    <BatchTask {...{ batch, now, testID }} onPress={isRunning(batch) && !selected ? measure : undefined} />
   );
 }
 
-/** With no item in hand, all that is waiting. With one, only the rechecks, which must not be forgotten. */
-export function ToDo() {
-  const { selection } = useServices().measuring;
-  const { agenda, subject } = useSelection();
-  const waiting = agenda ? toDoOf(agenda) : [];
-  const rechecks = (agenda?.openFails ?? [])
-    .filter(({ id, canRecheck }) => canRecheck && id !== subject?.key)
-    .reverse();
-  // A row can come or go by the clock, or from another phone.
-  useShield(subject ? null : waiting.map(({ id }) => id).join());
+function Row({ task, agenda, onSheet }: { task: Task; agenda: Agenda; onSheet(): void }) {
+  const navigation = useNavigation();
+  const { day, measuring } = useServices();
+  const display = useDisplay();
+  const user = useUser();
+  const toast = useToast();
+  if (task.kind === 'batch')
+    return <CoolingRow testID="to-do-row" batch={task.batch} now={agenda.now.instant} />;
 
-  if (!agenda) return null;
-  if (subject) {
-    return (
-      <>
-        <CoolingToDo agenda={agenda} />
-        {/* One line however many there are, or they would push the latest readings off the screen. */}
-        {rechecks.length > 0 && (
-          <ScrollView horizontal className="grow-0" contentContainerClassName="grow gap-2">
-            {rechecks.map(({ id, first }) => (
-              <Button
-                key={id}
-                look="outline"
-                className="grow"
-                icon="replay"
-                label={`Recheck ${fullLabel(first)}`}
-                onPress={() => void selection.start({ kind: 'recheck', failId: id })}
-              />
-            ))}
-          </ScrollView>
-        )}
-      </>
-    );
+  function start() {
+    if (task.kind === 'check') void measuring.selection.start({ kind: 'check', groupId: task.group.id });
+    else if (task.kind === 'recheck')
+      void measuring.selection.start({ kind: 'recheck', failId: task.fail.id });
+    else if (task.kind === 'olderFails') navigation.navigate('Today', { profileId: agenda.profile.id });
+    else onSheet();
   }
-  if (waiting.length + agenda.batches.length === 0) return null;
+
+  const words = describeTask(task, agenda.now, display);
+  const row = (
+    <TaskRow
+      testID="to-do-row"
+      {...LOOKS[task.kind]}
+      {...words}
+      {...(task.kind === 'check' && {
+        share: answeredCount(task) / task.items.length,
+        tone: task.state === 'overdue' ? 'caution' : 'ink',
+      })}
+      onPress={start}
+    />
+  );
+  if (task.kind !== 'recheck') return row;
+  const notSaved = (error: unknown) => toast(`Not saved: ${messageOf(error)}`);
+  return (
+    <View className="flex-row items-center rounded-row bg-card">
+      <View className="flex-1">{row}</View>
+      <IconButton
+        icon="close"
+        label={`Dismiss: ${words.title}`}
+        onPress={() => void day.dismissRecheck(task.fail.latest, user?.name).catch(notSaved)}
+      />
+    </View>
+  );
+}
+
+/** With no item selected, every task. With an item, only cooling, whose deadlines do not wait. */
+export function ToDo() {
+  const { agenda, subject } = useSelection();
+  const tasks = useTasks();
+  const [sheetOf, setSheetOf] = useState<Task>();
+  const close = () => setSheetOf(undefined);
+  useSideStep(!!sheetOf);
+  // A row can come or go by the clock, or from another phone.
+  useShield(
+    subject ? null : tasks.map((task) => `${task.id} ${task.kind === 'batch' && task.batch.state}`).join(),
+  );
+  if (!agenda) return null;
+
+  const { profile, batches, now } = agenda;
+  if (subject) {
+    const selected = batches.filter(({ id }) => id === subject.key);
+    const shown = selected.length > 0 ? selected : batches.slice(0, MOST_BATCHES_BESIDE_AN_ITEM);
+    return shown.map((batch) => <CoolingRow key={batch.id} batch={batch} now={now.instant} />);
+  }
   return (
     <>
-      <AppText role="heading" aria-level={2} kind="label" tone="muted" className="px-1 pt-1">
-        To do
-      </AppText>
-      <CoolingToDo agenda={agenda} />
-      {waiting.map((task) => (
-        <WaitingRow key={task.id} task={task} agenda={agenda} />
-      ))}
+      {tasks.length > 0 && (
+        <Section title="To do" dense>
+          {tasks.map((task) => (
+            <Row key={task.id} task={task} agenda={agenda} onSheet={() => setSheetOf(task)} />
+          ))}
+        </Section>
+      )}
+      {sheetOf?.kind === 'fail' && (
+        <AddNoteSheet corrective about={sheetOf.fail.latest.id} profile={profile} onClose={close} />
+      )}
+      {sheetOf?.kind === 'accuracy' && <CheckAccuracySheet profileId={profile.id} onClose={close} />}
     </>
   );
 }

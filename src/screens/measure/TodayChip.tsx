@@ -3,16 +3,13 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { AppText } from '../../components/AppText';
-import { toDoOf } from '../../domain/day/agenda';
-import { useSelection } from '../../hooks/useMeasuring';
+import { useTasks } from '../../hooks/useMeasuring';
 
 /** Opens Today, and counts what is waiting there. */
 export function TodayChip({ profileId }: { profileId: string }) {
   const navigation = useNavigation();
-  const { agenda } = useSelection();
-  const count = agenda
-    ? agenda.batches.length + toDoOf(agenda).filter(({ kind }) => kind !== 'round').length
-    : 0;
+  // A recheck is only an offer.
+  const count = useTasks().filter(({ kind }) => kind !== 'recheck').length;
   return (
     <View testID="today" className="min-h-12 min-w-12 items-center justify-center">
       <View className="min-h-9 flex-row items-center gap-1.5 rounded-full bg-control px-3 py-1">

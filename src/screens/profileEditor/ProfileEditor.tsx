@@ -20,7 +20,7 @@ import {
   type HeadingFaults,
 } from '../../domain/checklist/form';
 import { whyUnlikely } from '../../domain/checklist/unlikely';
-import type { Profile } from '../../domain/profile/profile';
+import { inListOrder, type Profile } from '../../domain/profile/profile';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useChecklistWaiting } from '../../hooks/useOpenedChecklists';
 import { useServices } from '../../hooks/useServices';
@@ -45,6 +45,7 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
   const [opened] = useState(stored ?? undefined);
   const [original] = useState(() => (opened ? formOf(opened) : EMPTY_FORM));
   const [form, setForm] = useState(original);
+  const items = useMemo(() => inListOrder(form.items), [form.items]);
   const [faults, setFaults] = useState<HeadingFaults>({});
   const [list, setList] = useState(firstList);
   const [openId, setOpenId] = useState<string | null>(null);
@@ -145,7 +146,7 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
     >
       <EntryList
         ref={scroller}
-        entries={form[list]}
+        entries={list === 'items' ? items : form[list]}
         onOpen={setOpenId}
         onReorder={changeEntries}
         header={
@@ -179,7 +180,7 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
         (list === 'items' ? (
           <ItemSheet
             {...sheet}
-            entries={form.items}
+            entries={items}
             groups={form.groups}
             usualUnit={form.items.at(-1)?.unit ?? unit}
           />

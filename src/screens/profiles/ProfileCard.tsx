@@ -9,14 +9,16 @@ import { describeAgenda, describeLull, openFailCount } from '../../domain/day/ag
 import type { ProfileHeading } from '../../domain/profile/profile';
 import { counted } from '../../domain/basics/text';
 import { useAgenda } from '../../hooks/useDay';
+import { useRealLinkState } from '../../hooks/usePairing';
 import { useDisplay } from '../../hooks/useSettings';
 
 function TodayLine({ id, name, practice }: ProfileHeading) {
   const navigation = useNavigation();
   const display = useDisplay();
   const { data: agenda, error } = useAgenda(id);
-  const waiting = agenda && describeAgenda(agenda);
-  const failing = agenda && openFailCount(agenda) > 0;
+  const probeId = useRealLinkState(({ device }) => device?.identity);
+  const waiting = agenda && describeAgenda(agenda, probeId);
+  const failing = agenda && openFailCount(agenda) + agenda.failing.length > 0;
   // Practice is missed every day that nobody trains, and must not draw the eye from a real kitchen.
   const tone = practice ? 'muted' : failing ? 'fail' : waiting || error ? 'caution' : 'muted';
   const line = error ? 'Could not read what is due' : agenda && (waiting || describeLull(agenda, display));

@@ -20,7 +20,6 @@ export function FailStory({ fail, shownId, onOpen }: FailStoryProps) {
     <Section title={fail.first.id === shownId ? 'What followed' : 'Recheck of a fail'}>
       <AppText kind="small" tone={fail.end === 'noAction' ? 'caution' : 'ink'} className="px-1">
         {describeFailEnd(fail, display)}
-        {fail.end === 'noRecheckNeeded' && ' · no recheck needed'}
       </AppText>
       {[fail.first, ...fail.rechecks].map(
         (reading) =>

@@ -8,6 +8,7 @@ import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/useToast';
 import { Verdict } from '../../components/Verdict';
+import { needsAction } from '../../domain/day/fails';
 import { deletionIn } from '../../domain/journal/amendments';
 import { describeDeletion, doubtWords } from '../../domain/readings/remarks';
 import type { ListedReading } from '../../domain/readings/rowWords';
@@ -68,7 +69,14 @@ function Detail({ reading, navigation }: { reading: ListedReading } & Pick<Props
         />
       )}
       <Facts reading={reading} practice={profile.practice} />
-      {step === 'note' && <AddNoteSheet about={reading.id} profile={profile} onClose={close} />}
+      {step === 'note' && (
+        <AddNoteSheet
+          about={reading.id}
+          corrective={reading.fail && needsAction(reading.fail)}
+          profile={profile}
+          onClose={close}
+        />
+      )}
       {step === 'delete' && (
         <DeleteDialog
           noun="reading"

@@ -4,7 +4,7 @@ import { isOpenFail } from '../../domain/cooling/batch';
 import type { Agenda } from '../../domain/day/agenda';
 import { isOpenAt } from '../../domain/day/checks';
 import type { DayRecord } from '../../domain/day/days';
-import { openAmong } from '../../domain/day/fails';
+import { needsAction } from '../../domain/day/fails';
 import { describeDay } from '../../domain/day/glance';
 import { dayOf } from '../../domain/basics/time';
 import { useBatchesOn } from '../../hooks/useBatches';
@@ -12,7 +12,7 @@ import { Accuracy } from './Accuracy';
 import { Cooling } from './Cooling';
 import { Checks } from './Checks';
 import { Closing } from './Closing';
-import { OpenFails } from './OpenFails';
+import { OpenFails, StillFailing } from './OpenFails';
 import { SignOffs } from './SignOffs';
 
 /** One day's record. Today also has whatever other days have left to do. */
@@ -33,13 +33,18 @@ export function DayView({ record, agenda }: { record: DayRecord; agenda: Agenda 
       <SignOffs record={record} />
       <OpenFails
         agenda={agenda}
-        fails={isToday ? agenda.openFails : openAmong(record.fails, profile.items, now)}
+        fails={isToday ? agenda.openFails : record.fails.filter(needsAction)}
         batches={batches.filter(isOpenFail)}
         older={isToday ? agenda.olderFails : 0}
       />
+      {isToday && <StillFailing agenda={agenda} />}
       {query.error && <Pending query={query} />}
       <Cooling batches={batches.filter((batch) => !isOpenFail(batch))} now={now.instant} />
-      <Checks checks={checks} profile={profile} fails={[...record.fails, ...agenda.openFails]} />
+      <Checks
+        checks={checks}
+        profile={profile}
+        fails={[...record.fails, ...agenda.openFails, ...agenda.rechecks]}
+      />
       {!scheduled && (
         <AppText kind="small" tone="muted" className="px-1">
           No checks are set. Give a group of items its times in the profile editor, and what is due or missed

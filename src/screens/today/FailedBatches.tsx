@@ -38,7 +38,13 @@ export function FailedBatch({ batch, agenda: { profile, now } }: { batch: Batch;
         />
       )}
       {noting && (
-        <AddNoteSheet about={batchId} after={latest} profile={profile} onClose={() => setNoting(false)} />
+        <AddNoteSheet
+          corrective
+          about={batchId}
+          after={latest}
+          profile={profile}
+          onClose={() => setNoting(false)}
+        />
       )}
     </OpenFailCard>
   );

@@ -6,30 +6,27 @@ import { Pending } from '../../components/Pending';
 import { Section } from '../../components/Section';
 import { TaskRow } from '../../components/TaskRow';
 import type { Batch } from '../../domain/cooling/batch';
-import { describeToDo, type Agenda } from '../../domain/day/agenda';
-import { describeAction, type OpenFail } from '../../domain/day/fails';
+import { describeTask, type Agenda } from '../../domain/day/agenda';
+import { describeAction, describeFailing, type Fail } from '../../domain/day/fails';
 import { formatAgainst } from '../../domain/basics/limits';
 import { fullLabel } from '../../domain/basics/text';
 import { dayOf } from '../../domain/basics/time';
 import { useOlderFails } from '../../hooks/useDay';
 import { useOpenReading } from '../../hooks/useOpenReading';
-import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
 import { FailedBatch, OlderFailedBatches } from './FailedBatches';
 import { AddNoteSheet } from '../shared/readings/AddNoteSheet';
-import { SigningSheet } from '../shared/day/SigningSheet';
 import { useStartTask } from './useStartTask';
 
 /** As each is answered, an older one takes its place. */
 const OLDER_AT_ONCE = 20;
 
-function FailCard({ fail, agenda: { profile, now } }: { fail: OpenFail; agenda: Agenda }) {
-  const { day } = useServices();
+function FailCard({ fail, agenda: { profile, rechecks, now } }: { fail: Fail; agenda: Agenda }) {
   const display = useDisplay();
   const openReading = useOpenReading();
   const start = useStartTask(profile.id);
-  const [step, setStep] = useState<'note' | 'noRecheck'>();
-  const { latest, canRecheck, end } = fail;
+  const [noting, setNoting] = useState(false);
+  const { latest } = fail;
   const label = fullLabel(latest);
   const value = formatAgainst(latest.value, latest, display.unit);
   const date = dayOf(latest) === dayOf(now) ? '' : `${display.date(latest)} `;
@@ -37,13 +34,8 @@ function FailCard({ fail, agenda: { profile, now } }: { fail: OpenFail; agenda: 
 
   return (
     <OpenFailCard {...{ label, value, story }} onOpen={() => openReading(latest.id)}>
-      <Button
-        look="outline"
-        className="grow"
-        label={end === 'noAction' ? 'Add an action' : 'No recheck needed'}
-        onPress={() => setStep(end === 'noAction' ? 'note' : 'noRecheck')}
-      />
-      {canRecheck && (
+      <Button look="outline" className="grow" label="Add an action" onPress={() => setNoting(true)} />
+      {rechecks.some(({ id }) => id === fail.id) && (
         <Button
           look="outline"
           className="grow"
@@ -52,18 +44,8 @@ function FailCard({ fail, agenda: { profile, now } }: { fail: OpenFail; agenda: 
           onPress={() => start({ kind: 'recheck', failId: fail.id })}
         />
       )}
-      {step === 'note' && (
-        <AddNoteSheet about={latest.id} profile={profile} onClose={() => setStep(undefined)} />
-      )}
-      {step === 'noRecheck' && (
-        <SigningSheet
-          profile={profile}
-          title="No recheck needed?"
-          text={`${label}, ${value}. Its record will end with: ${describeAction(fail)}`}
-          confirmLabel="Confirm"
-          write={(by) => day.noRecheck(latest, by)}
-          onDone={() => setStep(undefined)}
-        />
+      {noting && (
+        <AddNoteSheet corrective about={latest.id} profile={profile} onClose={() => setNoting(false)} />
       )}
     </OpenFailCard>
   );
@@ -76,7 +58,7 @@ function OlderFails({ agenda }: { agenda: Agenda }) {
 }
 
 interface OpenFailsProps {
-  fails: OpenFail[];
+  fails: Fail[];
   batches: Batch[];
   /** How many more to fold into one line. */
   older: number;
@@ -99,13 +81,35 @@ export function OpenFails({ fails, batches, older, agenda }: OpenFailsProps) {
         <TaskRow
           icon="history"
           tone="fail"
-          {...describeToDo({ kind: 'olderFails', id: 'olderFails', count: older }, agenda.now, display)}
+          {...describeTask({ kind: 'olderFails', id: 'olderFails', count: older }, agenda.now, display)}
           figure={unfolded ? 'Hide' : 'Show'}
           onPress={() => setUnfolded(!unfolded)}
         />
       )}
       {older > 0 && unfolded && <OlderFails agenda={agenda} />}
       {older > 0 && unfolded && <OlderFailedBatches agenda={agenda} most={OLDER_AT_ONCE} />}
+    </Section>
+  );
+}
+
+/** The items with check times whose latest reading failed. An open fail has a card of its own. */
+export function StillFailing({ agenda: { failing, openFails, now } }: { agenda: Agenda }) {
+  const display = useDisplay();
+  const openReading = useOpenReading();
+  const shown = failing.filter(({ id }) => !openFails.some(({ latest }) => latest.id === id));
+  if (shown.length === 0) return null;
+  return (
+    <Section title="Failing">
+      {shown.map((reading) => (
+        <TaskRow
+          key={reading.id}
+          icon="error-outline"
+          tone="fail"
+          title={fullLabel(reading)}
+          detail={describeFailing(reading, now, display)}
+          onPress={() => openReading(reading.id)}
+        />
+      ))}
     </Section>
   );
 }

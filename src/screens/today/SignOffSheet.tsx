@@ -7,7 +7,7 @@ import { isOpenFail } from '../../domain/cooling/batch';
 import { batchTitle, describeProgress } from '../../domain/cooling/words';
 import type { Agenda } from '../../domain/day/agenda';
 import { missedIn, type DayRecord } from '../../domain/day/days';
-import { describeOpenFail, openAmong } from '../../domain/day/fails';
+import { describeFail, needsAction } from '../../domain/day/fails';
 import { describeDay } from '../../domain/day/glance';
 import { noteProblem } from '../../domain/readings/note';
 import { fullLabel, tidy } from '../../domain/basics/text';
@@ -33,10 +33,10 @@ export function SignOffSheet({ record, agenda, onClose }: SignOffSheetProps) {
   const problem = noteProblem(comment);
   const batches = useBatchesOn(record.day, agenda).query.data;
   const openFails = [
-    ...openAmong(record.fails, profile.items, now).map((fail) => ({
+    ...record.fails.filter(needsAction).map((fail) => ({
       id: fail.id,
       name: fullLabel(fail.latest),
-      detail: describeOpenFail(fail, now, display),
+      detail: describeFail(fail, now, display),
     })),
     ...(batches ?? [])
       .filter(isOpenFail)

@@ -12,7 +12,7 @@ import { createRandom } from '../../../test/support/random';
 import { addEntries, pageOfEntries } from '../../db/journal/journal';
 import { insertReading, matching, selectReadings } from '../../db/readings/readings';
 import { saveProfile } from '../../db/profiles/wholeProfiles';
-import { describeAgenda } from '../../domain/day/agenda';
+import { describeAgenda, tasksOf } from '../../domain/day/agenda';
 import { failsOf } from '../../domain/day/fails';
 import type { Entry } from '../../domain/journal/entry';
 import type { Reading } from '../../domain/readings/reading';
@@ -52,15 +52,55 @@ async function aKitchen() {
   };
 }
 
-test('Not in use, No recheck needed and taking back are read back as they were said', async () => {
+test('Not in use, a dismissed recheck and taking back are read back as they were said', async () => {
   const { day, profile, read, record, card } = await aKitchen();
   const fail = await read({ ...at('07:00'), value: 9000, note: 'Discarded' });
-  assert.equal(await card(), '1 open fail · Fridges overdue');
+  assert.equal(await card(), 'Walk-in failing · Fridges overdue');
   for (const { id } of profile.items.slice(1)) await day.notInUse(profile.id, id, 'Late shift');
-  await day.noRecheck(fail, 'Late shift');
-  assert.equal(await card(), '');
+  await day.dismissRecheck(fail, 'Late shift');
+  assert.deepEqual([await card(), (await day.agenda(profile.id)).rechecks], ['Walk-in failing', []]);
   await day.takeBack((await record()).checks[0]!.items[2]!.notInUse, 'Early shift');
-  assert.equal(await card(), 'Fridges overdue');
+  assert.equal(await card(), 'Walk-in failing · Fridges overdue');
+});
+
+test('a fridge is failing until it passes or is not in use, however long ago it failed', async () => {
+  const { core, day, profile, read, record, receive } = await aKitchen();
+  const failing = async () => (await day.agenda(profile.id)).failing.map(({ value }) => value);
+  await read(at('10:10', TODAY + 365));
+  await read({ ...at('10:10', TODAY - 30), value: 11_200, note: 'Food moved' });
+  await day.notInUse(profile.id, profile.items[1]!.id, 'Late shift');
+  assert.deepEqual(await failing(), [11_200]);
+
+  await day.notInUse(profile.id, profile.items[0]!.id, 'Late shift');
+  assert.deepEqual(await failing(), []);
+  await day.takeBack((await record()).checks[0]!.items[0]!.notInUse, 'Late shift');
+  assert.deepEqual(await failing(), [11_200]);
+
+  const pass = await read(at('07:30'));
+  assert.deepEqual(await failing(), []);
+  await receive([anAmendment(pass, { kind: 'deletion' })]);
+  assert.deepEqual(await failing(), [11_200]);
+  await core.db.transaction((tx) =>
+    saveProfile(tx, { ...profile, groups: [], updatedAt: at('08:00').instant }),
+  );
+  assert.deepEqual(await failing(), []);
+});
+
+test("the paired probe's accuracy test is a task, and on the card, once it is due again", async () => {
+  const { day, clock, profile, receive } = await aKitchen();
+  const point = anAccuracyPoint(profile.id, clock.now());
+  await receive([point]);
+  const told = async (probeId: string) => {
+    const agenda = await day.agenda(profile.id);
+    return [
+      tasksOf(agenda, probeId).at(-1)?.kind,
+      describeAgenda(agenda, probeId).includes('Probe check due'),
+    ];
+  };
+  assert.deepEqual(await told(point.thermometerId), ['check', false]);
+  clock.skip(7 * DAY_MS);
+  assert.deepEqual(await told(point.thermometerId), ['accuracy', true]);
+  assert.deepEqual(await told('another probe'), ['check', false]);
 });
 
 test('Closed and a sign-off are found by their day, however long before or after it they were said', async () => {
@@ -114,6 +154,7 @@ test('cooling is on the card, and a batch that fails or a probe check is a chang
 
 test('an old fail stays open until it has an action, and a great many are counted only so far', async () => {
   const { core, day, profile, read, card } = await aKitchen();
+  await read(at('15:00', TODAY - 1));
   const old = await read({ ...at('15:00', TODAY - 700), value: 9000 });
   assert.equal(await card(), '1 open fail · Fridges overdue');
   await addNote(core.sql, old, 'Discarded');

@@ -1,12 +1,12 @@
 import { readAgenda, readDays } from '../../db/day/days';
 import { failsOfReadings, needingActionBefore } from '../../db/readings/fails';
+import { lastReadingHere } from '../../db/readings/storingOrder';
 import { ProfileDeletedError } from '../../db/profiles/profiles';
 import { loadProfile } from '../../db/profiles/wholeProfiles';
 import { olderBefore } from '../../domain/day/agenda';
 import { canClose, type DayRecord } from '../../domain/day/days';
-import { failIdOf, type OpenFail } from '../../domain/day/fails';
+import { failIdOf, type Fail } from '../../domain/day/fails';
 import type { Entry } from '../../domain/journal/entry';
-import type { Reading } from '../../domain/readings/reading';
 import type { Day } from '../../domain/basics/time';
 import type { Foreground } from '../../platform/foreground';
 import type { Core } from '../core';
@@ -23,7 +23,7 @@ export function createDay({ db, clock, journal, watchClock }: Core, foreground: 
   return {
     days,
 
-    /** What the kitchen has in hand now. It goes ahead of other work, since a cook waits for it. */
+    /** The kitchen as it is now. It goes ahead of other work, since a cook waits for it. */
     agenda: (profileId: string) =>
       db.runFirst(async (sql) => {
         const profile = await loadProfile(sql, profileId);
@@ -31,12 +31,14 @@ export function createDay({ db, clock, journal, watchClock }: Core, foreground: 
         return readAgenda(sql, profile, await watchClock(sql));
       }),
 
+    lastReadingHere: (profileId: string) => db.runFirst((sql) => lastReadingHere(sql, profileId)),
+
     /** The newest of the open fails that the agenda only counts. */
-    olderFails: (profileId: string, most: number): Promise<OpenFail[]> =>
+    olderFails: (profileId: string, most: number): Promise<Fail[]> =>
       db.run(async (sql) => {
         const latest = await needingActionBefore(sql, profileId, olderBefore(clock.now()), most);
         const fails = await failsOfReadings(sql, latest);
-        return latest.map((reading) => ({ ...fails.get(failIdOf(reading))!, canRecheck: false }));
+        return latest.map((reading) => fails.get(failIdOf(reading))!);
       }),
 
     /** Calls back whenever time alone may have changed what is due. Timers stop in the background. */
@@ -61,8 +63,8 @@ export function createDay({ db, clock, journal, watchClock }: Core, foreground: 
     notInUse: (profileId: string, itemId: string, by: string) =>
       journal.add({ kind: 'notInUse', profileId, itemId, by }),
 
-    /** Of a fail's latest reading. */
-    noRecheck: ({ id, profileId }: Pick<Reading, 'id' | 'profileId'>, by: string) =>
+    /** Takes a fail's latest reading. */
+    dismissRecheck: ({ id, profileId }: Said, by?: string) =>
       journal.add({ kind: 'noRecheck', profileId, about: id, by }),
 
     async close(profileId: string, day: Day, by: string) {

@@ -161,7 +161,7 @@ test('the heading counts the fails that still need an action, of readings and of
   await kitchen.say('noRecheck', at('08:01'), { about: (await fail('08:00', 'Discarded')).id });
   const settled = await kitchen.print('sheet');
   assert.doesNotMatch(textOf(settled), /still open/);
-  assert.equal(rowsUnder('Fails and what was done', settled)[1]!.at(-1), 'Discarded · no recheck needed');
+  assert.equal(rowsUnder('Fails and what was done', settled)[1]!.at(-1), 'Discarded');
 
   await fail('09:00');
   await kitchen.add(aBatchStart(kitchen.profile.id, at('10:00')));

@@ -132,7 +132,7 @@ test('the list tells each fail’s end, and the file adds a line only for a rech
   const kitchen = await kitchenWithFails();
   assert.deepEqual(printedNotes(await kitchen.print('list')), [
     'No action recorded',
-    'Note: Moved to the walk-in (Late shift, 6 Jan 09:30) · not rechecked',
+    'Note: Moved to the walk-in (Late shift, 6 Jan 09:30)',
     'Note: Discarded',
     'Recheck of 9.2 °C at 07:02',
     'Note: Door closed · 3.6 °C at 07:41',

@@ -1,4 +1,4 @@
-import { describeAction, describeValueAt, type OpenFail } from '../../domain/day/fails';
+import { describeValueAt, type Fail } from '../../domain/day/fails';
 import type { Display, Stamp } from '../../domain/basics/time';
 import { judge } from '../../domain/basics/limits';
 import type { FoodItem, Profile } from '../../domain/profile/profile';
@@ -36,23 +36,19 @@ export const foodSubject = (profile: Profile, item: FoodItem): Subject => ({
   ...subjectOf(profile, item),
   key: item.id,
   label: item.label,
-  offer: { title: 'New reading', detail: 'It says nothing of the earlier fail' },
 });
 
 export function recheckSubject(
   profile: Profile,
   item: FoodItem,
-  fail: OpenFail,
+  { id, first, latest }: Fail,
   now: Stamp,
   display: Display,
 ): Subject {
-  const { id, first, latest } = fail;
-  const failed = describeValueAt(latest, now, display);
   return {
     ...subjectOf(profile, item, { about: id, ...(first.answer && { answer: first.answer }) }),
     key: id,
     label: fullLabel(first),
-    caption: `Recheck of ${failed}`,
-    offer: { title: `Recheck ${fullLabel(first)}`, detail: `${failed} · ${describeAction(fail)}` },
+    caption: `Recheck of ${describeValueAt(latest, now, display)}`,
   };
 }

@@ -60,6 +60,8 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
     day,
     currentUser,
     subjects: createSubjects(core, () => ({ ...dateStyle, unit: unit() }), agenda),
+    pairedProbeId: (): string | undefined =>
+      linkOf(selection.store.getState().profile).store.getState().device?.identity,
     isBusy,
     onSubject(fresh) {
       if (fresh) alerts.reset();
@@ -150,7 +152,7 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
     linkOf,
     screenReaderOn,
 
-    /** Connects the probe of the profile in hand and follows its day, until the returned function is called. */
+    /** Connects the probe of the current profile and follows its day, until the returned function is called. */
     follow(): () => void {
       const link = linkOf(selection.store.getState().profile);
       const release = link.hold();

@@ -43,7 +43,7 @@ test('Not in use does not move a cook who has gone elsewhere while it was writte
   });
   cook.choose('Fridge 1');
   const answered = cook.selection.notInUse(cook.profile.users[0]!);
-  cook.selection.putDown();
+  cook.selection.clear();
   await answered;
   assert.equal(cook.inHand(), undefined);
 });

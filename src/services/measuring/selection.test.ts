@@ -2,19 +2,19 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { markDeleted } from '../../../test/support/amendments';
 import { aReading, chilledItems } from '../../../test/support/builders';
 import { cookAt, newKitchen, readyAt } from '../../../test/support/measuring';
+import { createRandom } from '../../../test/support/random';
 import { insertReading } from '../../db/readings/readings';
-import { toDoOf } from '../../domain/day/agenda';
+import { tasksOf } from '../../domain/day/agenda';
 import { describeCount } from '../../domain/day/progress';
-import { DAY_MS, MINUTE_MS } from '../../domain/basics/time';
-import { progressAt } from './place';
+import { MINUTE_MS } from '../../domain/basics/time';
+import { checkAt } from './place';
 
 type Cook = Awaited<ReturnType<typeof newKitchen>>;
 
-const countOf = ({ chosen }: Cook) => describeCount(progressAt(chosen().agenda, chosen().place)!);
-const waiting = ({ chosen }: Cook) => toDoOf(chosen().agenda!).map(({ kind }) => kind);
+const countOf = ({ chosen }: Cook) => describeCount(checkAt(chosen().agenda, chosen().place)!);
+const waiting = ({ chosen }: Cook) => tasksOf(chosen().agenda!).map(({ kind }) => kind);
 
 function restart(cook: Cook, laterMs = 0) {
   cook.close();
@@ -37,46 +37,91 @@ const withFridges = () =>
 
 const startFridges = (cook: Cook) => cook.selection.start({ kind: 'check', groupId: FRIDGES.id });
 
-test('a skipped item is all that is left of its round, and measuring it ends the round', async () => {
-  const cook = await newKitchen();
-  cook.choose('Whole milk');
-  await cook.type(3);
-  cook.choose('Potato salad');
-  await cook.type(3);
-  assert.deepEqual([cook.inHand(), countOf(cook), waiting(cook)], [undefined, '2 of 3', ['round']]);
-  cook.selection.resume(cook.chosen().agenda!.rounds[0]!);
-  assert.equal(cook.inHand(), 'Sliced ham');
-  await cook.type(3);
-  assert.deepEqual([cook.inHand(), countOf(cook), waiting(cook)], [undefined, '3 of 3', []]);
+const FIVE = ['Milk', 'Ham', 'Salad', 'Ice cream', 'Soup'];
+
+test('with a plain checklist the next item is the next in the list, and a pass is two taps, whatever came before', async () => {
+  let passes = 0;
+  for (let seed = 0; seed < 8; seed++) {
+    const random = createRandom(seed);
+    let cook = await newKitchen({ items: chilledItems(FIVE) });
+    const { core, profile } = cook;
+    for (let step = 0; step < 25; step++) {
+      const where = `seed ${seed}, step ${step}`;
+      const laterMs = random.pick([0, 0, 0, 10, 45, 300]) * MINUTE_MS;
+      if (laterMs > 0) cook = await restart(cook, laterMs);
+      const { id: itemId, label } = random.pick(profile.items);
+      const ofOtherPhone = { itemId, label, value: random.pick([3000, 9000]), phoneId: randomUUID() };
+      if (random.chance(0.3))
+        await insertReading(core.sql, aReading(profile, { ...ofOtherPhone, ...core.clock.now() }));
+
+      const chosen = !cook.inHand() || random.chance(0.4) ? random.pick(FIVE) : undefined;
+      if (chosen) cook.choose(chosen);
+      const measured = chosen ?? cook.inHand()!;
+      assert.deepEqual([cook.inHand(), cook.chosen().offers], [measured, null], where);
+      if (random.chance(0.3)) await cook.type(9, random.pick([undefined, 'Binned']));
+      else {
+        cook.probe.setTemperature(random.pick([1, 3]));
+        await cook.wait(12_000);
+        await cook.tap(cook.storeLive);
+        await cook.tap(cook.capture.skip);
+        await cook.wait(3000);
+        passes++;
+      }
+      const [newest] = await cook.stored();
+      assert.deepEqual(
+        [cook.step(), newest?.label, newest?.about, cook.inHand()],
+        ['idle', measured, undefined, FIVE[FIVE.indexOf(measured) + 1]],
+        where,
+      );
+    }
+    cook.close();
+  }
+  assert.ok(passes > 100);
 });
 
-test('a round goes on after a restart, and half of one from yesterday counts for nothing', async () => {
-  const cook = await newKitchen();
-  cook.choose('Whole milk');
+test('advancing keeps to a group, passes over questions and cooling, and lists nothing as unfinished', async () => {
+  const [milk, ham, delivery, stock, cream, brie] = chilledItems([
+    'Milk',
+    'Ham',
+    'Delivery',
+    'Stock',
+    'Cream',
+    'Brie',
+  ]);
+  const cooling = { stages: [{ to: 5000, minutes: 90 }] };
+  const bar = [milk!, { ...delivery!, ask: 'From?' }, { ...stock!, cooling }, cream!].map((item) => ({
+    ...item,
+    group: 'Bar',
+  }));
+  const cook = await newKitchen({ items: [bar[0]!, ham!, ...bar.slice(1), brie!] });
+  assert.deepEqual(
+    cook.chosen().items.map(({ label }) => label),
+    ['Milk', 'Delivery', 'Stock', 'Cream', 'Ham', 'Brie'],
+  );
+  cook.choose('Milk');
   await cook.type(3);
-  const soon = await restart(cook, 10 * MINUTE_MS);
-  assert.equal(soon.inHand(), 'Sliced ham');
-  const nextDay = await restart(soon, DAY_MS);
-  assert.deepEqual([nextDay.inHand(), waiting(nextDay)], [undefined, []]);
-  nextDay.choose('Sliced ham');
-  await nextDay.type(3);
-  assert.equal(countOf(nextDay), '1 of 3');
+  assert.deepEqual([cook.inHand(), waiting(cook)], ['Cream', []]);
+  await cook.type(3);
+  assert.deepEqual([cook.inHand(), cook.chosen().upNext], [undefined, 'End of the list']);
 });
 
-test('a deleted reading does not count, and one from another phone does', async () => {
+test("reopened within an hour of this phone's last reading, with nothing on To do, Measure goes on from it", async () => {
   const cook = await newKitchen();
   const { core, profile } = cook;
-  const ham = aReading(profile, { itemId: profile.items[1]!.id, label: 'Sliced ham', ...core.clock.now() });
-  await insertReading(core.sql, ham);
   cook.choose('Whole milk');
   await cook.type(3);
-  assert.deepEqual([cook.inHand(), countOf(cook)], ['Potato salad', '2 of 3']);
-  await markDeleted(core.sql, ham);
-  await cook.type(3);
-  assert.deepEqual([cook.inHand(), countOf(cook)], [undefined, '2 of 3']);
+  const ofOtherPhone = { itemId: profile.items[1]!.id, phoneId: randomUUID(), ...core.clock.now() };
+  await insertReading(core.sql, aReading(profile, ofOtherPhone));
+  const soon = await restart(cook, 59 * MINUTE_MS);
+  assert.equal(soon.inHand(), 'Sliced ham');
+  const later = await restart(soon, MINUTE_MS);
+  assert.deepEqual([later.inHand(), waiting(later)], [undefined, []]);
+  later.choose('Whole milk');
+  await later.type(9);
+  assert.equal((await restart(later)).inHand(), undefined);
 });
 
-test('an item left in hand for an hour is put down, so that To do shows', async () => {
+test('an item that is left for an hour is cleared, so that To do shows', async () => {
   const cook = await newKitchen();
   cook.choose('Sliced ham');
   cook.probe.switchOff();
@@ -95,7 +140,7 @@ test('a check goes down its group, takes Not in use, and stops at the end', asyn
   assert.equal(cook.inHand(), 'Fridge 3');
   await cook.type(3);
   assert.deepEqual([cook.inHand(), cook.chosen().upNext, waiting(cook)], [undefined, 'Check done', []]);
-  const check = progressAt(cook.chosen().agenda, cook.chosen().place);
+  const check = checkAt(cook.chosen().agenda, cook.chosen().place);
   assert.equal(check?.items[1]?.notInUse[0]?.by, 'Late shift');
   assert.equal(await startFridges(cook), false);
 });
@@ -107,7 +152,7 @@ test('a reading of another item, and a recheck, each return to the check', async
   cook.choose('Milk');
   await cook.type(3);
   assert.equal(cook.inHand(), 'Fridge 2');
-  await cook.selection.start({ kind: 'recheck', failId: cook.chosen().agenda!.openFails[0]!.id });
+  await cook.selection.start({ kind: 'recheck', failId: cook.chosen().agenda!.rechecks[0]!.id });
   await cook.type(3);
   assert.deepEqual([cook.inHand(), countOf(cook)], ['Fridge 2', '1 of 3']);
 });
@@ -121,46 +166,34 @@ test('between its checks a group is still measured in order, and does not run on
   assert.equal(cook.inHand(), undefined);
 });
 
-test('two fails are both offered after a restart, and only a recheck closes one', async () => {
+test('a recheck from To do goes back to To do, and a recheck of the selected item moves on', async () => {
   const before = await newKitchen();
   before.choose('Whole milk');
   await before.type(9, 'Moved to walk-in chiller');
-  await before.type(8);
   const cook = await restart(before);
-  assert.deepEqual(waiting(cook), ['fail', 'fail', 'round']);
+  const [first] = await cook.stored();
+  const recheck = () => cook.selection.start({ kind: 'recheck', failId: first!.id });
 
-  const take = (title: string) => {
-    cook.choose('Whole milk');
-    const offers = cook.chosen().offers!;
-    assert.deepEqual(
-      offers.map(({ offer }) => offer?.title),
-      ['Recheck Whole milk', 'New reading'],
-    );
-    cook.selection.take(offers.find(({ offer }) => offer?.title === title)!);
-  };
-  take('New reading');
-  await cook.type(3);
-  take('Recheck Whole milk');
-  await cook.type(7, 'Turned down');
-  take('Recheck Whole milk');
+  await recheck();
+  await cook.type(7);
+  assert.deepEqual([cook.inHand(), waiting(cook)], [undefined, ['fail', 'recheck']]);
+  cook.choose('Whole milk');
+  await recheck();
   await cook.type(4);
-
-  const [passed, stillWarm, fresh, , first] = await cook.stored();
-  assert.deepEqual([passed?.about, stillWarm?.about, fresh?.about], [first?.id, first?.id, undefined]);
+  assert.deepEqual([cook.inHand(), waiting(cook)], ['Sliced ham', []]);
   assert.deepEqual(
-    cook.chosen().agenda?.openFails.map(({ first }) => first.label),
-    ['Sliced ham'],
+    (await cook.stored()).map(({ about }) => about),
+    [first!.id, first!.id, undefined],
   );
-  assert.equal(cook.inHand(), 'Sliced ham');
 });
 
-test('a recheck in hand is put down when another phone has closed its fail', async () => {
+test('a selected recheck is cleared when another phone has dismissed it', async () => {
   const cook = await newKitchen();
   cook.choose('Whole milk');
   await cook.type(9, 'Discarded');
   const [fail] = await cook.stored();
   await cook.selection.start({ kind: 'recheck', failId: fail!.id });
-  await cook.tap(() => cook.day.noRecheck(fail!, 'Late shift'));
+  await cook.tap(() => cook.day.dismissRecheck(fail!, 'Late shift'));
   assert.equal(cook.inHand(), undefined);
   assert.equal(await cook.selection.start({ kind: 'recheck', failId: fail!.id }), false);
 });
@@ -174,7 +207,6 @@ test('an item that asks keeps its answer, offers it again, and is never chosen b
     for (const step of [answer, capture.acknowledge]) await tap(step);
     await cook.wait(500);
   }
-  cook.choose('Ham');
   await deliver(() => (capture.typeAnswer(' Dairy  van '), capture.skip()));
   await deliver(capture.answer);
   await deliver(() => capture.answer('dairy van'));
@@ -186,7 +218,7 @@ test('an item that asks keeps its answer, offers it again, and is never chosen b
       ['Dairy van', null],
     ],
   );
-  assert.equal(cook.inHand(), 'Ham');
+  cook.choose('Ham');
   await cook.type(3);
   assert.equal(cook.inHand(), undefined);
   cook.choose('Delivery');
@@ -235,7 +267,7 @@ test('a probe left in the food that failed is not “unmoved” for its recheck'
   assert.equal(cook.readout.getState().unmovedSince, null);
 });
 
-test('the user and item in hand stay when they turn out to be another phone’s of the same names', async () => {
+test('the selected user and item stay when they turn out to be another phone’s of the same names', async () => {
   const { profile, selection, chosen, readout } = await readyAt(4);
   const [user, item] = [
     { ...profile.users[0]!, id: randomUUID() },

@@ -1,47 +1,48 @@
 import { createStore } from 'zustand/vanilla';
 
-import { progressFor, type Agenda } from '../../domain/day/agenda';
-import { isWaiting, type Check } from '../../domain/day/checks';
-import { answeredCount, describeCount, itemsLeft } from '../../domain/day/progress';
-import type { Round } from '../../domain/day/rounds';
+import { checkFor, tasksOf, type Agenda } from '../../domain/day/agenda';
+import { isWaiting } from '../../domain/day/checks';
+import { describeCount, itemsLeft } from '../../domain/day/progress';
 import {
   activeOnly,
+  inListOrder,
   isKnownAs,
   presentId,
   type FoodItem,
   type Profile,
   type User,
 } from '../../domain/profile/profile';
-import type { Task } from '../../domain/measuring/task';
+import type { Reading } from '../../domain/readings/reading';
+import type { TaskRef } from '../../domain/measuring/task';
 import { MINUTE_MS } from '../../domain/basics/time';
 import type { Core } from '../core';
 import type { DayService } from '../day/day';
 import type { CurrentUser } from './currentUser';
 import type { Draft } from './flow';
 import {
+  checkAt,
   placeAfter,
   placeAfterReading,
   placeIn,
   placeOnChoosing,
-  placeOnOpening,
   placeOnReturn,
-  progressAt,
   type Place,
 } from './place';
 import type { Subject } from './subject';
 import type { Subjects } from './subjects';
 
-/** An item left in hand for this long would hide what has come due since. */
-const PUT_DOWN_AFTER_MS = 60 * MINUTE_MS;
+/** A selection that is older than this would hide what has come due since. */
+const KEPT_FOR_MS = 60 * MINUTE_MS;
 
 interface SelectionState {
   profile: Profile | null;
   users: User[];
+  /** The active ones, in the order of measuring. */
   items: FoodItem[];
   /** Null until it has been read. Measuring does not wait for it. */
   agenda: Agenda | null;
   subject: Subject | null;
-  /** What the item just chosen could be measured as, while the cook decides. */
+  /** The batches of the cooling item just chosen, and a new one, while the cook decides. */
   offers: Subject[] | null;
   place: Place;
   /** The confirmation's last line. */
@@ -52,23 +53,32 @@ interface SelectionParts extends Pick<Core, 'report'> {
   day: DayService;
   subjects: Subjects;
   currentUser: CurrentUser;
+  pairedProbeId(): string | undefined;
   /** While this holds, an edit from anywhere waits: nothing may change under the cook's finger. */
   isBusy(): boolean;
   /** `fresh` is false when it is the same subject as before, perhaps with other limits. */
   onSubject(fresh: boolean): void;
 }
 
-const NOTHING_IN_HAND = { subject: null, offers: null, place: {} };
+const NOTHING_SELECTED = { subject: null, offers: null, place: {} };
 
 /** What is being measured, and what comes after it. Only the place is kept in memory. */
-export function createSelection({ report, day, subjects, currentUser, isBusy, onSubject }: SelectionParts) {
+export function createSelection({
+  report,
+  day,
+  subjects,
+  currentUser,
+  pairedProbeId,
+  isBusy,
+  onSubject,
+}: SelectionParts) {
   const store = createStore<SelectionState>(() => ({
     profile: null,
     users: [],
     items: [],
     agenda: null,
     upNext: '',
-    ...NOTHING_IN_HAND,
+    ...NOTHING_SELECTED,
   }));
   const now = store.getState;
   let newestProfile: Profile | null = null;
@@ -82,12 +92,12 @@ export function createSelection({ report, day, subjects, currentUser, isBusy, on
     return items.find((item) => item.id === present);
   }
 
-  function offersOf(item: FoodItem | undefined): Subject[] {
+  function subjectsOf(item: FoodItem | undefined): Subject[] {
     const { profile, agenda } = now();
     return profile && item ? subjects.ofItem(profile, agenda, item) : [];
   }
 
-  const subjectAt = ({ itemId }: Place) => offersOf(itemOf(itemId)).at(-1) ?? null;
+  const subjectAt = ({ itemId }: Place) => subjectsOf(itemOf(itemId)).at(-1) ?? null;
 
   function take(subject: Subject | null, place = now().place) {
     currentUser.noteUse();
@@ -100,42 +110,52 @@ export function createSelection({ report, day, subjects, currentUser, isBusy, on
   function takeOffer(subject: Subject) {
     const { agenda, place } = now();
     const item = itemOf(subject.itemId);
-    const fresh = item && subject.key === offersOf(item).at(-1)?.key;
+    const fresh = item && subject.key === subjectsOf(item).at(-1)?.key;
     take(subject, fresh ? placeOnChoosing(agenda, place, item) : place);
   }
 
   function showProfile(profile: Profile) {
     currentUser.keepTo(profile);
-    store.setState({ profile, users: activeOnly(profile.users), items: activeOnly(profile.items) });
+    store.setState({
+      profile,
+      users: activeOnly(profile.users),
+      items: inListOrder(activeOnly(profile.items)),
+    });
   }
 
-  /** Brings the lists and the subject in hand up to date with the record. */
+  /** Brings the lists and the selected subject up to date with the record. */
   function catchUp() {
     if (isBusy() || !newestProfile) return;
     waitingUntilFree.splice(0).forEach((goOn) => goOn());
     if (newestProfile !== now().profile) showProfile(newestProfile);
     const { subject, place } = now();
+    if (subject && currentUser.idleMs() >= KEPT_FOR_MS) return take(null, {});
     if (!subject?.itemId) return;
-    if (currentUser.idleMs() >= PUT_DOWN_AFTER_MS) return take(null, {});
     const key = presentId(newestProfile, subject.key);
-    const renewed = offersOf(itemOf(subject.itemId)).find((offer) => offer.key === key);
+    const renewed = subjectsOf(itemOf(subject.itemId)).find((offer) => offer.key === key);
     // Another food must never slip into the place of one that the probe may be in.
-    if (!renewed) return take(null, { progressId: place.progressId });
+    if (!renewed) return take(null, { checkId: place.checkId });
     store.setState({ subject: renewed });
     onSubject(false);
   }
 
   async function load(profileId: string) {
     const turn = ++loads;
-    const agenda = await day.agenda(profileId).catch((error: unknown) => {
-      report('agenda_not_read', error);
-      return null;
-    });
+    const notRead = (error: unknown) => void report('agenda_not_read', error);
+    const last = now().agenda ? undefined : await day.lastReadingHere(profileId).catch(notRead);
+    const agenda = (await day.agenda(profileId).catch(notRead)) ?? null;
     if (turn !== loads) return;
-    const opening = !now().agenda && !now().subject && !isBusy();
     store.setState({ agenda });
-    if (opening && agenda?.batches.length === 0) goTo(placeOnOpening(agenda));
+    if (agenda && last && !now().subject && !isBusy()) reopenAfter(last, agenda);
     catchUp();
+  }
+
+  /** Goes on from this phone's last reading if that is recent, unless To do has something to show. */
+  function reopenAfter({ id, itemId, instant }: Reading, agenda: Agenda) {
+    const item = itemOf(itemId);
+    const recent = Math.abs(agenda.now.instant - instant) < KEPT_FOR_MS;
+    if (item && recent && tasksOf(agenda, pairedProbeId()).length === 0)
+      goTo(placeAfterReading(now().items, agenda, {}, { id, item }));
   }
 
   /** Waits until the agenda holds every change so far. */
@@ -143,18 +163,19 @@ export function createSelection({ report, day, subjects, currentUser, isBusy, on
     for (let awaited; awaited !== loading;) await (awaited = loading);
   }
 
-  function describeEnd(place: Place) {
-    const progress = progressAt(now().agenda, place);
-    if (!progress || answeredCount(progress) === 0) return '';
-    if (itemsLeft(progress).length > 0) return `End of the list: ${describeCount(progress)} measured`;
-    return progress.kind === 'check' ? 'Check done' : 'End of the list';
+  function describeEnd(place: Place, { entry }: Draft) {
+    if (entry.kind !== 'reading' || entry.about) return '';
+    const check = checkAt(now().agenda, place);
+    if (!check) return 'End of the list';
+    return itemsLeft(check).length > 0 ? `End of the list: ${describeCount(check)} measured` : 'Check done';
   }
 
   function placeAfterStoring({ id, entry }: Draft): Place {
-    const { profile, agenda, place } = now();
-    const item = entry.kind === 'reading' && !entry.about && itemOf(entry.itemId);
-    return profile && item
-      ? placeAfterReading(profile, agenda, place, { id, item })
+    const { items, agenda, place } = now();
+    const item = entry.kind === 'reading' && itemOf(entry.itemId);
+    // A recheck moves on only if its item was the selected one.
+    return item && (!entry.about || item.id === place.itemId)
+      ? placeAfterReading(items, agenda, place, { id, item })
       : placeOnReturn(agenda, place);
   }
 
@@ -162,32 +183,32 @@ export function createSelection({ report, day, subjects, currentUser, isBusy, on
     store,
     catchUp,
     take: takeOffer,
-    putDown: () => goTo({}),
+    clear: () => goTo({}),
     dropOffers: () => store.setState({ offers: null }),
-    resume: (progress: Check | Round) => goTo(placeIn(progress)),
 
     /** Reads the agenda again. */
     refresh() {
       if (newestProfile) loading = load(newestProfile.id);
     },
 
-    /** Takes up a profile, or the edited lists of the one in hand. */
+    /** Takes up a profile, or the edited lists of the current one. */
     setProfile(profile: Profile) {
       newestProfile = profile;
       if (isKnownAs(profile, now().profile?.id)) return catchUp();
       loads++;
-      store.setState({ agenda: null, ...NOTHING_IN_HAND });
+      store.setState({ agenda: null, ...NOTHING_SELECTED });
       showProfile(profile);
     },
 
     chooseItem(id: string) {
-      const offers = offersOf(itemOf(id));
-      if (offers.length > 1) store.setState({ offers });
-      else if (offers[0]) takeOffer(offers[0]);
+      const item = itemOf(id);
+      const offers = subjectsOf(item);
+      if (item?.cooling && offers.length > 1) store.setState({ offers });
+      else if (item) takeOffer(offers.at(-1)!);
     },
 
     /** False when the task is no longer waiting. One from a reminder waits for the reading under way. */
-    async start(task: Task): Promise<boolean> {
+    async start(task: TaskRef): Promise<boolean> {
       while (isBusy()) await new Promise<void>((goOn) => waitingUntilFree.push(goOn));
       await upToDate();
       const { profile, agenda } = now();
@@ -202,17 +223,17 @@ export function createSelection({ report, day, subjects, currentUser, isBusy, on
       return !!subject;
     },
 
-    /** Answers for the item in hand in its open check, and moves on. */
+    /** Answers for the selected item in its open check, and moves on. */
     async notInUse(by: User) {
       const { profile, agenda, subject, place } = now();
       const itemId = subject?.itemId;
-      const check = agenda && itemId && progressFor(agenda, itemId);
+      const check = agenda && itemId && checkFor(agenda, itemId);
       if (!profile || !check) return;
       await day.notInUse(profile.id, itemId, by.name);
       await upToDate();
       if (now().subject?.key !== subject.key) return;
       const outOfTurn = place.itemId && place.itemId !== itemId;
-      const present = progressAt(now().agenda, { progressId: check.id }) ?? check;
+      const present = checkAt(now().agenda, { checkId: check.id }) ?? check;
       goTo(outOfTurn ? placeOnReturn(now().agenda, place) : placeAfter(present, itemId));
     },
 
@@ -225,7 +246,7 @@ export function createSelection({ report, day, subjects, currentUser, isBusy, on
       await upToDate();
       const place = placeAfterStoring(draft);
       const next = own ?? subjectAt(place);
-      store.setState({ upNext: next ? `Next: ${next.label}` : describeEnd(place) });
+      store.setState({ upNext: next ? `Next: ${next.label}` : describeEnd(place, draft) });
       return () => (own ? take(own) : goTo(placeOnReturn(now().agenda, place)));
     },
   };

@@ -29,9 +29,9 @@ export interface Subject {
   label: string;
   /** The list's item, where it has one. */
   itemId?: string;
-  /** The small line of the item box. Without it, the box tells the item's place in its round or check. */
+  /** The small line of the item box. Without it, the box tells the item's place in the list or its check. */
   caption?: string;
-  /** How it is offered when its item gives a choice. */
+  /** How a batch is offered when its item is chosen. */
   offer?: { title: string; detail?: string };
   /** The band that the value should be in. A value outside it is red, unless there is an `aim`. */
   limits: Limits;

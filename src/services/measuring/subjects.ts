@@ -3,11 +3,11 @@ import { newestEntries } from '../../db/journal/entries';
 import { pageOfReadings } from '../../db/readings/readings';
 import { canMeasure } from '../../domain/cooling/batch';
 import { batchStartEntry } from '../../domain/cooling/entries';
-import { rechecksFor, type Agenda } from '../../domain/day/agenda';
+import type { Agenda } from '../../domain/day/agenda';
 import type { Display } from '../../domain/basics/time';
 import { recentAnswersIn } from '../../domain/readings/note';
 import { activeOnly, type FoodItem, type Profile } from '../../domain/profile/profile';
-import type { Task } from '../../domain/measuring/task';
+import type { TaskRef } from '../../domain/measuring/task';
 import type { Core } from '../core';
 import { accuracySubject } from './accuracySubjects';
 import { batchSubject, newBatchSubject } from './coolingSubjects';
@@ -41,10 +41,12 @@ export function createSubjects({ db }: Core, display: () => Display, newestAgend
     };
   }
 
-  /** What is already under way for the item, then a new one. */
+  /** The item's running batches or its rechecks, and last a new batch or reading. */
   function ofItem(profile: Profile, agenda: Agenda | null, item: FoodItem): Subject[] {
     const rechecks = agenda
-      ? rechecksFor(agenda, item.id).map((fail) => recheckSubject(profile, item, fail, agenda.now, display()))
+      ? agenda.rechecks
+          .filter(({ latest }) => latest.itemId === item.id)
+          .map((fail) => recheckSubject(profile, item, fail, agenda.now, display()))
       : [];
     const batches = agenda ? batchesOf(agenda).filter(({ itemId }) => itemId === item.id) : [];
     return [...batches, ...rechecks, newOf(profile, item)];
@@ -54,7 +56,7 @@ export function createSubjects({ db }: Core, display: () => Display, newestAgend
     ofItem,
 
     /** Null when the task is no longer waiting. */
-    async ofTask(profile: Profile, agenda: Agenda, task: Exclude<Task, { kind: 'check' }>) {
+    async ofTask(profile: Profile, agenda: Agenda, task: Exclude<TaskRef, { kind: 'check' }>) {
       if (task.kind === 'accuracy') return accuracySubject(profile, agenda.accuracy, task);
       if (task.kind === 'batch') {
         const batch = batchesOf(agenda).find(({ key }) => key === task.batchId);
@@ -62,7 +64,7 @@ export function createSubjects({ db }: Core, display: () => Display, newestAgend
         const listed = activeOnly(profile.items).some(({ id }) => id === batch?.itemId);
         return batch ? { ...batch, itemId: listed ? batch.itemId : undefined } : null;
       }
-      const itemId = agenda.openFails.find(({ id }) => id === task.failId)?.latest.itemId;
+      const itemId = agenda.rechecks.find(({ id }) => id === task.failId)?.latest.itemId;
       const item = profile.items.find(({ id }) => id === itemId);
       return (item && ofItem(profile, agenda, item).find(({ key }) => key === task.failId)) ?? null;
     },

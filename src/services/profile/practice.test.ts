@@ -8,7 +8,7 @@ import { createFakeClock } from '../../../test/support/fakeClock';
 import { readAgenda } from '../../db/day/days';
 import { insertReading } from '../../db/readings/readings';
 import { saveProfile } from '../../db/profiles/wholeProfiles';
-import { toDoOf } from '../../domain/day/agenda';
+import { tasksOf } from '../../domain/day/agenda';
 import { itemsLeft } from '../../domain/day/progress';
 import { activeOnly, type Profile } from '../../domain/profile/profile';
 import { MINUTE_MS, stampOf } from '../../domain/basics/time';
@@ -29,7 +29,7 @@ async function practising(hour: number, minute: number) {
     async open() {
       const profile = (await profiles.profile(await profiles.openPractice()))!;
       const agenda = await readAgenda(core.sql, profile, clock.now());
-      const due = toDoOf(agenda).flatMap((one) => (one.kind === 'check' ? itemsLeft(one) : []));
+      const due = tasksOf(agenda).flatMap((one) => (one.kind === 'check' ? itemsLeft(one) : []));
       return { profile, due: due.map(({ label }) => label) };
     },
   };

@@ -57,13 +57,13 @@ function numberedRow(number: number, reading: StoredReading, said: string, displ
 }
 
 /** The sheet may have no other line for a recheck, so this one says what its value is. */
-const END_WORDS: Partial<Record<Fail['end'], string>> = {
-  passed: ' (recheck passed)',
-  noRecheckNeeded: ' · no recheck needed',
-};
-
 const failRow = (number: number, fail: Fail, display: Display) =>
-  numberedRow(number, fail.first, signedFailEnd(fail, display) + (END_WORDS[fail.end] ?? ''), display);
+  numberedRow(
+    number,
+    fail.first,
+    signedFailEnd(fail, display) + (fail.end === 'passed' ? ' (recheck passed)' : ''),
+    display,
+  );
 
 function failedBatchRow(batch: Batch, display: Display) {
   const said = batchNotes(batch, display).join(' · ');

@@ -1,11 +1,9 @@
 import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
 import { Dialog } from '../../../components/Dialog';
 import { Notice } from '../../../components/Notice';
 import { Verdict } from '../../../components/Verdict';
 import { AppText } from '../../../components/AppText';
-import { messageOf } from '../../../domain/basics/text';
-import { useNoRecheck, useSelection } from '../../../hooks/useMeasuring';
+import { useSelection } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 import type { StepProps } from './step';
@@ -14,7 +12,6 @@ export function Confirmation({ draft }: StepProps<'confirmed'>) {
   const { capture } = useServices().measuring;
   const { upNext } = useSelection();
   const display = useDisplay();
-  const noRecheck = useNoRecheck(draft);
   const failed = draft.result === 'F';
   const clockInDoubt = draft.doubts?.includes('clock');
   return (
@@ -25,20 +22,7 @@ export function Confirmation({ draft }: StepProps<'confirmed'>) {
       failing={failed}
       firm={failed || clockInDoubt}
       onDismiss={capture.acknowledge}
-      footer={
-        <ButtonRow>
-          {noRecheck && (
-            <Button
-              look="outline"
-              className="min-h-16"
-              label="No recheck needed"
-              busy={noRecheck.isPending}
-              onPress={noRecheck.mutate}
-            />
-          )}
-          <Button large label="OK" onPress={capture.acknowledge} />
-        </ButtonRow>
-      }
+      footer={<Button large label="OK" onPress={capture.acknowledge} />}
     >
       <Verdict reading={draft} unit={display.unit} />
       {!!draft.detail && <AppText className="text-center">{draft.detail}</AppText>}
@@ -49,9 +33,6 @@ export function Confirmation({ draft }: StepProps<'confirmed'>) {
           text="Check the phone's clock"
           detail={`It says ${display.date(draft)} ${display.time(draft)}, which does not follow from the last reading on this phone.`}
         />
-      )}
-      {noRecheck?.error && (
-        <Notice look="alarm" text="Your answer was not saved" detail={messageOf(noRecheck.error)} />
       )}
       {/* It is known a moment after the dialog shows, and must not move OK when it comes. */}
       <AppText tone="muted" numberOfLines={1} className="text-center">

@@ -1,14 +1,18 @@
 import { View } from 'react-native';
 
+import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
 import { useShield } from '../../../components/layers/shield';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { AppText } from '../../../components/AppText';
-import { progressFor } from '../../../domain/day/agenda';
-import { checkTitle } from '../../../domain/day/checks';
-import { answeredCount, describeCount, describeTally, itemsLeft } from '../../../domain/day/progress';
-import { counted } from '../../../domain/basics/text';
-import { useProgressInHand, useScreenReaderOn, useSelection, useUser } from '../../../hooks/useMeasuring';
+import { checkFor } from '../../../domain/day/agenda';
+import { checkTitle, describeCheck, isWaiting } from '../../../domain/day/checks';
+import { describeFailing } from '../../../domain/day/fails';
+import { answeredCount } from '../../../domain/day/progress';
+import { groupKey } from '../../../domain/profile/profile';
+import { counted, fullLabel } from '../../../domain/basics/text';
+import { useCurrentCheck, useScreenReaderOn, useSelection, useUser } from '../../../hooks/useMeasuring';
+import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 import { useLayout } from '../../../theme/layout';
 import { ItemDropdown } from './ItemDropdown';
@@ -17,54 +21,65 @@ import { SpokenItemPicker } from './SpokenItemPicker';
 
 const LONGEST_LARGE_TITLE = 24;
 
-function useWording(): { caption: string; title: string; share?: number } {
+/** Where the cook is: "Item 2 of 5", "Fridges, 12:00 · 5 of 10". */
+function useCaption(): { caption: string; share?: number } {
   const { items, subject, agenda } = useSelection();
-  const inHand = useProgressInHand();
+  const ended = useCurrentCheck();
   const display = useDisplay();
+  const item = items.find(({ id }) => id === subject?.itemId);
 
-  if (subject?.caption) return { caption: subject.caption, title: subject.label };
-  if (subject) {
-    const { itemId = '', label: title } = subject;
-    const progress = agenda && progressFor(agenda, itemId);
-    const group = items.find(({ id }) => id === itemId)?.group;
-    const list = progress?.items.map(({ item }) => item) ?? items.filter((item) => item.group === group);
-    const place = `${list.findIndex(({ id }) => id === itemId) + 1} of ${list.length}`;
-    if (progress?.kind !== 'check')
-      return { caption: group ? `${group} · ${place}` : `Item ${place}`, title };
-    const share = answeredCount(progress) / list.length;
-    return { caption: `${checkTitle(progress, display)} · ${place}`, title, share };
-  }
+  if (subject?.caption) return { caption: subject.caption };
+  if (!item && ended && !isWaiting(ended))
+    return { caption: `${checkTitle(ended, display)} · ${describeCheck(ended)}` };
+  if (!item) return { caption: counted(items.length, 'item') };
 
-  const title = 'Choose an item';
-  if (!inHand || answeredCount(inHand) === 0) return { caption: counted(items.length, 'item'), title };
-  const name = inHand.kind === 'check' ? checkTitle(inHand, display) : inHand.groupName;
-  const named = (words: string) => (name ? `${name} · ${words}` : words);
-  return itemsLeft(inHand).length > 0
-    ? { caption: named(`${describeCount(inHand)} measured`), title }
-    : { caption: named(inHand.kind === 'check' ? 'Done' : 'Round finished'), title: describeTally(inHand) };
+  const check = agenda && checkFor(agenda, item.id);
+  const list =
+    check?.items.map((line) => line.item) ?? items.filter((one) => groupKey(one) === groupKey(item));
+  const place = `${list.findIndex(({ id }) => id === item.id) + 1} of ${list.length}`;
+  if (!check) return { caption: item.group ? `${item.group} · ${place}` : `Item ${place}` };
+  return { caption: `${checkTitle(check, display)} · ${place}`, share: answeredCount(check) / list.length };
+}
+
+/** Offers the selected item's newest recheck. To do lists them all. */
+function RecheckChip() {
+  const { selection } = useServices().measuring;
+  const { subject, agenda } = useSelection();
+  const fail = agenda?.rechecks.find(({ latest }) => latest.itemId === subject?.key);
+  if (!fail) return null;
+  return (
+    <View className="-mt-2 flex-row px-1">
+      <Chip
+        icon="replay"
+        label={`Recheck ${fullLabel(fail.first)}`}
+        onPress={() => void selection.start({ kind: 'recheck', failId: fail.id })}
+      />
+    </View>
+  );
 }
 
 export function ItemBox() {
-  const { subject, offers } = useSelection();
+  const { subject, offers, agenda } = useSelection();
   const user = useUser();
-  const { caption, title, share } = useWording();
+  const display = useDisplay();
+  const { caption, share } = useCaption();
+  const title = subject?.label ?? 'Choose an item';
+  const failing = agenda?.failing.find(({ itemId }) => itemId === subject?.key);
   const { short, cramped } = useLayout();
   const Picker = useScreenReaderOn() ? SpokenItemPicker : ItemDropdown;
   // What lies below the box changes with its item.
   useShield(subject?.key);
 
   return (
-    <>
+    <View className={`rounded-row border bg-control ${user && !subject ? 'border-action' : 'border-line'}`}>
       <Picker>
-        <View
-          className={`grow justify-center gap-1 rounded-row border bg-control px-4 ${short ? 'min-h-14 py-1' : 'min-h-[72px] py-2'} ${user && !subject ? 'border-action' : 'border-line'}`}
-        >
+        <View className={`grow justify-center gap-1 px-4 ${short ? 'min-h-14 py-1' : 'min-h-[72px] py-2'}`}>
           <View className="flex-row items-center gap-3">
             <View className="flex-1">
               <AppText
                 kind="caption"
                 tone={subject?.caption ? 'caution' : 'muted'}
-                numberOfLines={cramped ? 1 : undefined}
+                numberOfLines={cramped || !subject ? 1 : undefined}
               >
                 {caption}
               </AppText>
@@ -76,6 +91,12 @@ export function ItemBox() {
               >
                 {title}
               </AppText>
+              {agenda && failing && (
+                // The true red is too dark for this ground.
+                <AppText kind="caption" tone="onAlarm" numberOfLines={cramped ? 1 : undefined}>
+                  {describeFailing(failing, agenda.now, display)}
+                </AppText>
+              )}
             </View>
             <Icon name="expand-more" size={24} />
           </View>
@@ -86,7 +107,8 @@ export function ItemBox() {
           )}
         </View>
       </Picker>
+      <RecheckChip />
       {offers && <OffersSheet offers={offers} />}
-    </>
+    </View>
   );
 }

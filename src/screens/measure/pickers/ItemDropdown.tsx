@@ -137,9 +137,9 @@ export function ItemDropdown({ children }: { children: ReactElement }) {
             {subject && (
               <IconButton
                 icon="checklist"
-                label="Put the item down, and show To do"
+                label="Show To do"
                 onPress={() => {
-                  selection.putDown();
+                  selection.clear();
                   dropdown.current?.close();
                 }}
               />

@@ -8,7 +8,7 @@ import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 import { itemPicker } from './itemPicker';
 
-const PUT_DOWN = { value: undefined, name: 'No item', detail: 'Shows To do' };
+const NO_ITEM = { value: undefined, name: 'No item', detail: 'Shows To do' };
 
 /** Stands in for the dropdown, whose wrappers make its search and all of its rows one element to VoiceOver. */
 export function SpokenItemPicker({ children }: { children: ReactElement }) {
@@ -33,7 +33,7 @@ export function SpokenItemPicker({ children }: { children: ReactElement }) {
         <ChoiceSheet<string | undefined>
           title="Choose an item"
           choices={[
-            ...(subject ? [PUT_DOWN] : []),
+            ...(subject ? [NO_ITEM] : []),
             ...items.map((item) => ({
               value: item.id,
               name: item.label,
@@ -43,7 +43,7 @@ export function SpokenItemPicker({ children }: { children: ReactElement }) {
           chosen={subject?.itemId}
           onChoose={(id) => {
             if (id) selection.chooseItem(id);
-            else selection.putDown();
+            else selection.clear();
             setOpen(false);
           }}
           onDismiss={() => setOpen(false)}

@@ -1,5 +1,5 @@
-import type { FoodItem } from '../../../domain/profile/profile';
-import { characterCount, nameKey } from '../../../domain/basics/text';
+import { groupKey, type FoodItem } from '../../../domain/profile/profile';
+import { characterCount } from '../../../domain/basics/text';
 
 /** A row of the item list. Its place is worked out beforehand, so that the list can open at any of them. */
 export interface Choice {
@@ -26,31 +26,19 @@ const LINE_HEIGHT = 22;
 const CAPTION_HEIGHT = 16;
 const PADDING = 18;
 
-/** Each group's items together, the groups in the order that the list first names them. */
-function inGroups(items: readonly FoodItem[]): FoodItem[][] {
-  const groups = new Map<string, FoodItem[]>();
-  for (const item of items) {
-    const key = nameKey(item.group ?? '');
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key)!.push(item);
-  }
-  return [...groups.values()];
-}
-
 export function layOutChoices(items: readonly FoodItem[], { labelWidth, textScale }: Room): Choice[] {
   const headed = items.some(({ group }) => group);
   let end = 0;
-  return inGroups(items).flatMap((members) =>
-    members.map((item, place) => {
-      const heading = headed && place === 0 ? (item.group ?? NO_GROUP) : undefined;
-      const lines = Math.ceil((characterCount(item.label) * CHARACTER_WIDTH * textScale) / labelWidth);
-      const headingHeight = heading ? Math.ceil(LINE_HEIGHT * textScale) + PADDING : 0;
-      const rowHeight = Math.ceil((lines * LINE_HEIGHT + CAPTION_HEIGHT) * textScale) + PADDING;
-      const offset = end;
-      end += headingHeight + rowHeight;
-      return { id: item.id, item, heading, lines, headingHeight, rowHeight, offset };
-    }),
-  );
+  return items.map((item, place) => {
+    const startsGroup = place === 0 || groupKey(item) !== groupKey(items[place - 1]!);
+    const heading = headed && startsGroup ? (item.group ?? NO_GROUP) : undefined;
+    const lines = Math.ceil((characterCount(item.label) * CHARACTER_WIDTH * textScale) / labelWidth);
+    const headingHeight = heading ? Math.ceil(LINE_HEIGHT * textScale) + PADDING : 0;
+    const rowHeight = Math.ceil((lines * LINE_HEIGHT + CAPTION_HEIGHT) * textScale) + PADDING;
+    const offset = end;
+    end += headingHeight + rowHeight;
+    return { id: item.id, item, heading, lines, headingHeight, rowHeight, offset };
+  });
 }
 
 /** The top, if the chosen row shows from there: a list that is told to scroll and cannot leaves the rows above blank. */

@@ -19,12 +19,14 @@ interface AddNoteSheetProps {
   about: string;
   /** For a batch: the latest instant in its record. */
   after?: number;
+  /** The note will close an open fail. */
+  corrective?: boolean;
   profile: Profile;
   onClose(): void;
 }
 
 /** A later note cannot be taken back, so a preset is only selected until Save note. */
-export function AddNoteSheet({ about, after, profile, onClose }: AddNoteSheetProps) {
+export function AddNoteSheet({ about, after, corrective, profile, onClose }: AddNoteSheetProps) {
   const { readings } = useServices();
   const { picker, signed } = useSigner(profile);
   const [presets, setPresets] = useState<string[]>([]);
@@ -40,7 +42,7 @@ export function AddNoteSheet({ about, after, profile, onClose }: AddNoteSheetPro
   return (
     <>
       <StepSheet
-        title="Add note"
+        title={corrective ? 'Add corrective action' : 'Add note'}
         onDismiss={leave}
         footer={
           <>

@@ -1,0 +1,15 @@
+import { AppText } from '../../../components/AppText';
+import { formatTemperature } from '../../../domain/basics/temperature';
+import { useReadout } from '../../../hooks/useMeasuring';
+import { useDisplay } from '../../../hooks/useSettings';
+
+/** The live value on one line, while To do has the screen. */
+export function ReadoutLine() {
+  const { sample, outOfRange } = useReadout();
+  const { unit } = useDisplay();
+  return (
+    <AppText testID="live-value" kind="lead" tone={sample ? 'ink' : 'faint'} className="min-w-24 text-right">
+      {outOfRange ? 'Out of range' : sample ? formatTemperature(sample.value, unit) : '– –'}
+    </AppText>
+  );
+}
