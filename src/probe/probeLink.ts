@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import { isBlocked, type LinkState, type RadioBlock, type Remedy } from '../domain/measuring/probe';
 import { chooseAgain } from './pairing/chooser';
 import { createConnector, type Connector, type LinkParts } from './link/connector';
+import { createProbeLog } from './log';
 import { createPairing, type Pairing } from './pairing/pairing';
 
 export interface ProbeLink {
@@ -22,6 +23,8 @@ export interface ProbeLink {
 
 interface PairableLink extends ProbeLink {
   pairing: Pairing;
+  /** The probe log, as the lines of a file. */
+  logLines(): string[];
 }
 
 function linkOver(connector: Connector, { transport, memory }: LinkParts): ProbeLink {
@@ -58,7 +61,10 @@ function linkOver(connector: Connector, { transport, memory }: LinkParts): Probe
 /** A link that stays with the probe in its memory. */
 export const createFixedLink = (parts: LinkParts) => linkOver(createConnector(parts), parts);
 
-export function createPairableLink(parts: LinkParts): PairableLink {
+export function createPairableLink(given: LinkParts): PairableLink {
+  const log = createProbeLog(given.clock, given.transport);
+  const parts = { ...given, transport: log.transport };
   const connector = createConnector(parts);
-  return { ...linkOver(connector, parts), pairing: createPairing(connector, parts) };
+  connector.store.subscribe(log.noteState);
+  return { ...linkOver(connector, parts), pairing: createPairing(connector, parts), logLines: log.lines };
 }

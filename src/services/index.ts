@@ -13,7 +13,7 @@ import { createDay } from './day/day';
 import { createDiagnostics } from './diagnostics';
 import { createExports } from './export';
 import { createMeasuring, type MeasuringParts } from './measuring';
-import { createProbes } from './measuring/probes';
+import { createProbes, shareProbeLog } from './measuring/probes';
 import { createProfileEditing } from './profile/profileEditing';
 import { createProfiles } from './profile/profiles';
 import { createReadings } from './readings/readings';
@@ -55,6 +55,7 @@ export async function createServices(devices: Devices) {
     settings,
     diagnostics,
     probes,
+    shareProbeLog: () => shareProbeLog(probes, devices.exportFiles),
     currentUser,
     day,
     profiles: createProfiles(core),

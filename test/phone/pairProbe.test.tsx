@@ -4,7 +4,10 @@ import { AppState, Linking, Platform, type AppStateStatus } from 'react-native';
 import { systemClock } from '../../src/platform/clock';
 import { COMMAND } from '../../src/probe/drivers/bluetherm';
 import { aProfile } from '../support/builders';
+import { readProbeLog } from '../support/replayProbeLog';
 import { createOtherDevice, fromHex, PROBE_NAME } from '../support/simulatedProbe';
+import { disk } from './__mocks__/expo-file-system';
+import { shared } from './__mocks__/expo-sharing';
 import { fakeBle } from './__mocks__/react-native-ble-plx';
 import { button, elapse, launchApp, openProfile, press, rememberProbe, seed, tap } from './support/app';
 
@@ -63,6 +66,25 @@ test('Bluetooth is untouched until Find probe, and a tap on the probe leads back
   await elapse(2000);
   expectLiveOnMeasure(/^(0|32)\.0/);
   expect(fakeBle.isScanning()).toBe(false);
+});
+
+test('the probe log leaves the phone only by its button, with the packets and nothing of the kitchen', async () => {
+  disk.reset();
+  await rememberProbe(2.5);
+  await openPairing();
+  await elapse(3000);
+  expect([shared, disk.files()]).toEqual([[], []]);
+
+  disk.freeBytes = 0;
+  await tap('Share probe log');
+  expect(screen.getByText('The probe log was not shared')).toBeOnTheScreen();
+  disk.freeBytes = Infinity;
+  await tap('Share probe log');
+  expect(shared).toMatchObject([{ dialogTitle: 'probe-log.txt' }]);
+  const text = disk.text(shared[0]!.uri);
+  expect(readProbeLog(text).events.at(-1)).toMatchObject({ kind: 'packet', hex: '00002040' });
+  const { name, users, items } = aProfile();
+  for (const word of [name, users[0]!.name, items[0]!.label]) expect(text).not.toContain(word);
 });
 
 test('a Combustion probe is read from its adverts', async () => {

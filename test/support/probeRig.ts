@@ -9,11 +9,12 @@ import { PAIRED } from './simulatedProbe';
 export const TO_LIVE_MS = 2000;
 
 /** The real link over a fake phone. Nothing holds it yet. */
-export async function createProbeRig(stored: unknown = PAIRED) {
+export async function createProbeRig(stored: unknown = PAIRED, pairingDialogHidesApp = false) {
   const clock = createFakeClock();
   const foreground = createFakeForeground();
   const storage = createMemoryStorage();
   const fake = createFakeTransport(clock);
+  fake.transport.pairingDialogHidesApp = pairingDialogHidesApp;
   await storage.write('probe', stored);
   const startApp = () => createProbes({ clock, transport: fake.transport, storage, foreground });
   const probes = await startApp();

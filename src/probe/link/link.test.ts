@@ -184,9 +184,8 @@ test('a permission taken away shows without a prompt, and Reconnect asks for it'
 test('whatever happens in whatever order, a value shows only while it is fresh and Live', async () => {
   for (let seed = 1; seed <= 10; seed++) {
     const random = createRandom(seed);
-    const { link, probe, phone, clock, foreground, history, state, brief, goLive, transport } =
-      await createProbeRig();
-    transport.pairingDialogHidesApp = seed % 2 === 0;
+    const { link, probe, phone, clock, foreground, history, state, brief, goLive } =
+      await createProbeRig(PAIRED, seed % 2 === 0);
     let release = await goLive();
     const steps = [
       () => probe.setTemperature(random.pick([4, 4, 4, NaN])),
@@ -228,8 +227,7 @@ test('a BlueTherm is known by the same serial number on every phone, whichever o
 });
 
 test('a user who leaves while a probe that needs no dialog is connecting leaves it free, with no value', async () => {
-  const { transport, link, foreground, probe, clock, history, brief } = await createProbeRig();
-  transport.pairingDialogHidesApp = true;
+  const { link, foreground, probe, clock, history, brief } = await createProbeRig(PAIRED, true);
   probe.setTemperature(4);
   link.hold();
   await clock.advance(500);

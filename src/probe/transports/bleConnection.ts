@@ -30,7 +30,7 @@ export const bytesOf = (base64: string | null) => toByteArray(base64 ?? '');
 
 const ignore = () => undefined;
 
-function wrap(found: BleCharacteristic, scope: Scope, onDrop: () => void): Characteristic {
+function wrap(found: BleCharacteristic, scope: Scope, onDrop: (cause?: unknown) => void): Characteristic {
   return {
     read: async () => bytesOf((await found.read()).value),
     async write(bytes) {
@@ -42,7 +42,7 @@ function wrap(found: BleCharacteristic, scope: Scope, onDrop: () => void): Chara
     async subscribe(listener) {
       // Removing a monitor sends its listener an error, which the closed scope keeps out.
       const monitor = found.monitor(
-        scope.guard((_error, changed) => (changed ? listener(bytesOf(changed.value)) : onDrop())),
+        scope.guard((error, changed) => (changed ? listener(bytesOf(changed.value)) : onDrop(error))),
       );
       scope.onClose(() => monitor.remove());
     },
@@ -53,7 +53,7 @@ async function discover(
   manager: BleManager,
   id: string,
   scope: Scope,
-  onDrop: () => void,
+  onDrop: (cause?: unknown) => void,
 ): Promise<Connection> {
   // The event also follows a failed connect and the app's own cancel, so it may belong to an earlier try.
   const disconnects = manager.onDeviceDisconnected(id, () => {
@@ -77,7 +77,7 @@ async function discover(
 let released: Promise<unknown> = Promise.resolve();
 
 /** One connection at a time: the library cancels by device, so a late cancel would cut the next connection. */
-export async function connectBle(manager: BleManager, id: string, scope: Scope, onDrop: () => void) {
+export async function connectBle(manager: BleManager, id: string, scope: Scope, onDrop: (cause?: unknown) => void) {
   const cancel = () => manager.cancelDeviceConnection(id).catch(ignore);
   const connected = released.then(() => {
     if (!scope.open) throw new TransportError('unreachable');
@@ -91,6 +91,6 @@ export async function connectBle(manager: BleManager, id: string, scope: Scope, 
     await connected;
     return await discover(manager, id, scope, scope.guard(onDrop));
   } catch (error) {
-    throw new TransportError(bleFault(error as BleError));
+    throw new TransportError(bleFault(error as BleError), error);
   }
 }

@@ -32,8 +32,8 @@ export interface Connection {
 export type TransportFault = RadioBlock | 'unknownDevice' | 'unreachable';
 
 export class TransportError extends Error {
-  constructor(readonly fault: TransportFault) {
-    super(`Bluetooth: ${fault}`);
+  constructor(readonly fault: TransportFault, cause?: unknown) {
+    super(`Bluetooth: ${fault}`, { cause });
   }
 }
 
@@ -71,7 +71,7 @@ export interface Transport {
   /** Tells when `radioState` may have a new answer. Returns the way to stop. */
   onRadioChange(listener: () => void): () => void;
   /** Connects until the scope closes. `onDrop` tells of any other end. Rejects with a `TransportError`. */
-  connect(id: string, scope: Scope, onDrop: () => void): Promise<Connection>;
+  connect(id: string, scope: Scope, onDrop: (cause?: unknown) => void): Promise<Connection>;
   remedyFor(block: RadioBlock): Remedy;
   openSettings(block: RadioBlock): void;
 }

@@ -10,6 +10,7 @@ import { NearbyDevices } from './NearbyDevices';
 import { PairedProbe } from './PairedProbe';
 import { ProbeAccuracy } from './ProbeAccuracy';
 import { RadioBlocked, RemedyButtons } from './RadioBlocked';
+import { ShareLogButton } from './ShareLogButton';
 
 export function PairProbeScreen({ navigation }: ScreenProps<'PairProbe'>) {
   const { pairing } = useRealLink();
@@ -41,6 +42,7 @@ export function PairProbeScreen({ navigation }: ScreenProps<'PairProbe'>) {
         <RadioBlocked block={radio} />
         <PairedProbe />
         <ProbeAccuracy />
+        <ShareLogButton />
       </Screen>
     );
   }
@@ -58,6 +60,7 @@ export function PairProbeScreen({ navigation }: ScreenProps<'PairProbe'>) {
         />
       )}
       {!searching && !trying && <ProbeAccuracy />}
+      <ShareLogButton />
     </Screen>
   );
 }

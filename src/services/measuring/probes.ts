@@ -1,4 +1,5 @@
 import type { Clock } from '../../domain/basics/time';
+import type { ExportFiles } from '../../platform/exportFiles.types';
 import type { Foreground } from '../../platform/foreground';
 import type { Storage } from '../../platform/storage';
 import { createPairableLink } from '../../probe/probeLink';
@@ -27,3 +28,8 @@ export async function createProbes({ clock, transport, storage, foreground }: Pr
 }
 
 export type Probes = Awaited<ReturnType<typeof createProbes>>;
+
+export async function shareProbeLog({ real }: Probes, files: ExportFiles) {
+  const written = await files.write({ name: 'probe-log.txt', mimeType: 'text/plain', pieces: real.logLines() });
+  await written.share();
+}
