@@ -107,6 +107,8 @@ module.exports = {
     ['expo-dev-client', { addGeneratedScheme: development }],
     './plugins/withFreshIntents',
     './plugins/withoutPush',
+    // Later plugins act first, so this stays below the one that takes its push entitlement out.
+    ['expo-notifications', { icon: './assets/notification.png' }],
     ...(firebase.android || firebase.ios ? [withFirebase] : []),
   ],
 };

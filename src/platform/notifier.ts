@@ -4,7 +4,9 @@ import { Linking, Platform } from 'react-native';
 import type { Errand } from '../domain/day/reminders';
 import type { Notifier } from './notifier.types';
 
-const channelId = 'reminders';
+// A channel cannot be changed once it is made, so new settings need a new id.
+const channelId = 'checks-and-cooling';
+const EARLIER_CHANNEL = 'reminders';
 
 // Without a handler, one that falls due while the app is in front is dropped.
 Notifications.setNotificationHandler({
@@ -16,18 +18,19 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** Android shows none without a channel. On iOS this does nothing. */
-const openChannel = () =>
-  Notifications.setNotificationChannelAsync(channelId, {
+/** Android shows none without a channel. */
+async function openChannel() {
+  if (Platform.OS !== 'android') return;
+  await Notifications.deleteNotificationChannelAsync(EARLIER_CHANNEL);
+  await Notifications.setNotificationChannelAsync(channelId, {
     name: 'Checks and cooling',
     importance: Notifications.AndroidImportance.HIGH,
+    enableVibrate: true,
   });
+}
 
 export const deviceNotifier: Notifier = {
-  caveat:
-    Platform.OS === 'android' && Platform.Version >= 31
-      ? 'Reminders may come late unless "Alarms & reminders" is allowed in the system settings for this app.'
-      : null,
+  needsOpenApp: false,
 
   async access() {
     // Android 13 reports "denied" before it has ever asked, so the status alone does not tell.
@@ -42,6 +45,17 @@ export const deviceNotifier: Notifier = {
 
   openSettings: () => Linking.openSettings(),
 
+  allowExactTimes:
+    Platform.OS === 'android' && Platform.Version >= 31
+      ? () =>
+          Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(() =>
+            Linking.openSettings(),
+          )
+      : null,
+
+  pending: async () =>
+    (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+
   async schedule(identifier, { instant, title, body, errand }) {
     await openChannel();
     await Notifications.scheduleNotificationAsync({
@@ -52,7 +66,6 @@ export const deviceNotifier: Notifier = {
   },
 
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
-  cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
 
   onOpened(listener) {
     function take(response: Notifications.NotificationResponse | null) {

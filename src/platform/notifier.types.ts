@@ -4,15 +4,19 @@ export type NotifierAccess = 'granted' | 'unasked' | 'refused';
 
 /** Local notifications. Nothing here reaches a push service. */
 export interface Notifier {
-  /** What a user should know of reminders on this kind of device. */
-  caveat: string | null;
+  /** True in a browser. */
+  needsOpenApp: boolean;
   access(): Promise<NotifierAccess>;
   ask(): Promise<void>;
   /** Null where the app has no way to its own settings. */
   openSettings: (() => Promise<void>) | null;
+  /** Opens Android's "Alarms & reminders". Null where reminders are on time without it. */
+  allowExactTimes: (() => Promise<void>) | null;
+  /** The ids of those that have not been shown yet, from earlier runs too. */
+  pending(): Promise<string[]>;
+  /** Replaces any with the same id. */
   schedule(id: string, reminder: Reminder): Promise<void>;
   cancel(id: string): Promise<void>;
-  cancelAll(): Promise<void>;
   /** Hears of each tap on one, and of the tap that started the app. Returns the way to stop. */
   onOpened(listener: (errand: Errand) => void): () => void;
 }

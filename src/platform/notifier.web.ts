@@ -15,14 +15,17 @@ async function cancel(id: string) {
 }
 
 export const deviceNotifier: Notifier = {
-  caveat: 'In a browser, reminders show only while the app is open.',
+  needsOpenApp: true,
   access: async () => (worker ? ACCESS[Notification.permission] : 'refused'),
   ask: async () => void (await Notification.requestPermission()),
   openSettings: null,
+  allowExactTimes: null,
+  pending: async () => [...timers.keys()],
 
   async schedule(tag, { instant, title, body, errand }) {
     // On Android only a service worker may show one. It passes a tap back as a message.
     const show = async () => (await worker?.ready)?.showNotification(title, { body, tag, data: { errand } });
+    clearTimeout(timers.get(tag));
     timers.set(
       tag,
       setTimeout(() => void show().catch(() => {}), instant - Date.now()),
@@ -30,7 +33,6 @@ export const deviceNotifier: Notifier = {
   },
 
   cancel,
-  cancelAll: async () => void (await Promise.all([...timers.keys()].map(cancel))),
 
   onOpened(listener) {
     const take = ({ data }: MessageEvent<{ errand?: Errand } | null>) =>

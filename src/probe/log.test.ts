@@ -31,7 +31,9 @@ test('a log replays to the same values, presses, faults and tries', async () => 
   assert.deepEqual([replay.values, replay.presses], [[4000, -18_250, -18_250, 63_000], [-18_250]]);
   const shown = ({ history }: typeof replay | typeof rig) =>
     history
-      .map(({ status, retry, fault, sample, battery }) => JSON.stringify([status, retry, fault, sample, battery]))
+      .map(({ status, retry, fault, sample, battery }) =>
+        JSON.stringify([status, retry, fault, sample, battery]),
+      )
       .filter((line, index, lines) => line !== lines[index - 1]);
   assert.deepEqual(shown(replay), shown(rig));
   assert.equal(replay.state.fault, 'The probe switched off.');
@@ -86,13 +88,10 @@ test('it holds the advert, writes and packets of the probe, and nothing of other
     events.flatMap((event) => (event.kind === 'advert' ? event.name : [])),
     [PROBE_NAME],
   );
-  assert.deepEqual(
-    events.filter(({ kind }) => kind !== 'shown').slice(-2),
-    [
-      { ms: 3000, kind: 'packet', uuid: BLUETHERM.sensor, hex: '00002040' },
-      { ms: 3000, kind: 'write', uuid: BLUETHERM.control, hex: '2000' },
-    ],
-  );
+  assert.deepEqual(events.filter(({ kind }) => kind !== 'shown').slice(-2), [
+    { ms: 3000, kind: 'packet', uuid: BLUETHERM.sensor, hex: '00002040' },
+    { ms: 3000, kind: 'write', uuid: BLUETHERM.control, hex: '2000' },
+  ]);
   assert.equal(zero.instant + 3000, rig.clock.now().instant);
 });
 

@@ -101,7 +101,7 @@ function sqliteModule(records: Sqlite.Database) {
 export function expoGlobal(records: Sqlite.Database) {
   const quiet = `ExpoApplication ExpoBackgroundNotificationTasksModule ExpoBadgeModule ExpoDocumentPicker ExpoHaptics
     ExpoKeepAwake ExpoMailComposer ExpoNotificationCategoriesModule ExpoNotificationChannelGroupManager
-    ExpoNotificationChannelManager ExpoNotificationPresenter ExpoNotificationScheduler
+    ExpoNotificationChannelManager ExpoNotificationPresenter
     ExpoNotificationsHandlerModule ExpoPrint ExpoPushTokenManager ExpoSecureStore ExpoSharing ExpoSplashScreen`;
   class Native extends EventEmitter {}
   const modules = {
@@ -118,6 +118,7 @@ export function expoGlobal(records: Sqlite.Database) {
     ExpoNotificationPermissionsModule: expoModule({
       getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
     }),
+    ExpoNotificationScheduler: expoModule({ getAllScheduledNotificationsAsync: async () => [] }),
     ExpoNotificationsEmitter: expoModule({ getLastNotificationResponse: () => null }),
     NotificationsServerRegistrationModule: expoModule(),
     FileSystem: expoModule({

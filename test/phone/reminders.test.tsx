@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AppState, Linking, Platform, type AppStateStatus } from 'react-native';
 
 import { insertEntries } from '../../src/db/journal/entries';
 import { stampOf } from '../../src/domain/basics/time';
@@ -8,6 +9,13 @@ import { aGroup, inGroup } from '../support/dayFacts';
 import { notifications } from './__mocks__/expo-notifications';
 import { records } from './__mocks__/expo-sqlite';
 import { chooseUser, elapse, enterManually, launchApp, openProfile, press, seed, tap } from './support/app';
+
+// The notifier reads the version as it loads.
+jest.mock('../../src/platform/notifier', () => {
+  const { Platform } = jest.requireActual('react-native');
+  if (Platform.OS === 'android') jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+  return jest.requireActual('../../src/platform/notifier');
+});
 
 beforeEach(notifications.reset);
 
@@ -118,3 +126,47 @@ test('refused, the app works and says so in Settings; and a profile can be turne
   };
   expect([await toggle(), await toggle(), await toggle()]).toEqual([0, 8, 0]);
 });
+
+test('a start keeps a reminder that is under an hour late, and drops those that are no longer planned', async () => {
+  await seed(timedKitchen());
+  await start();
+  const late = pending()[0]!;
+  notifications.pending.set('stale', { ...late, identifier: 'stale' });
+  await screen.unmountAsync();
+  jest.setSystemTime(SOON + 50 * MINUTE);
+  await start();
+  expect(pending().filter(({ trigger }) => trigger.date === SOON)).toEqual([late]);
+  expect(pending().at(-1)!.content.body).toMatch(/Open the app to keep getting reminders/);
+});
+
+if (Platform.OS === 'android') {
+  test('reminders vibrate, also on a phone that has the earlier, silent channel', async () => {
+    notifications.channels.set('reminders', {});
+    await seed(timedKitchen());
+    await start();
+    expect([...notifications.channels]).toMatchObject([
+      [pending()[0]!.trigger.channelId, { enableVibrate: true }],
+    ]);
+  });
+
+  test('Settings leads to "Alarms & reminders", and on the return every reminder becomes exact', async () => {
+    const listeners = new Set<(state: AppStateStatus) => void>();
+    jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
+      listeners.add(listener);
+      return { remove: () => void listeners.delete(listener) };
+    });
+    const sendIntent = jest.spyOn(Linking, 'sendIntent').mockResolvedValue();
+    await seed(timedKitchen());
+    await start();
+    await tap('Settings');
+    await press(screen.getByRole('button', { name: /^Get reminders on time/ }));
+    expect(sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+
+    act(() => listeners.forEach((listener) => listener('background')));
+    await elapse(1000);
+    notifications.exactAllowed = true;
+    act(() => listeners.forEach((listener) => listener('active')));
+    await elapse(1000);
+    expect(pending().map(({ exact }) => exact)).toEqual(Array(8).fill(true));
+  });
+}

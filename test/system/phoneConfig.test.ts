@@ -99,12 +99,14 @@ for (const withFirebase of [false, true]) {
   });
 }
 
-test('the Android release project has a link to open it by, and drops an attachment that the system replays', () => {
+test('the Android release project has a link to open it by and an icon for reminders, and drops an attachment that the system replays', () => {
   const { copy } = expo('prebuild --platform android --no-install');
   const read = (path: string) => readFileSync(join(copy, 'android/app/src/main', path), 'utf8');
   const activity = /<activity[^]*?<\/activity>/.exec(read('AndroidManifest.xml'))![0];
   const schemes = new Set([...activity.matchAll(/android:scheme="(.*?)"/g)].map(([, scheme]) => scheme));
   assert.deepEqual([...schemes].sort(), ['content', 'haccp-log']);
+  assert.match(read('AndroidManifest.xml'), /default_notification_icon"[^>]*@drawable\/notification_icon/);
+  assert.ok(read('res/drawable-xxhdpi/notification_icon.png').length > 0);
   const source = read('java/app/haccplog/MainActivity.kt');
   assert.match(source, /fun onCreate[^}]*LAUNCHED_FROM_HISTORY[^}]*intent\.data = null[^}]*super\.onCreate/);
   assert.match(source, /fun onNewIntent[^}]*setIntent\(intent\)/);

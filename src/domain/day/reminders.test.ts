@@ -52,7 +52,7 @@ test('a short stage has no last call from before it began, and what is long past
   const start = aBatchStart(profile.id, { ...at('10:00'), cooling: { stages: [{ to: 5000, minutes: 10 }] } });
   assert.deepEqual(plan(at('10:00'), [], [batchOf(start, [], at('10:00'))]).map(clockOf), ['10:05', '10:10']);
   const overdue = [aCheck(at('12:00').instant, 'overdue')];
-  assert.deepEqual([plan(at('12:14'), overdue).length, plan(at('12:15'), overdue).length], [1, 0]);
+  assert.deepEqual([plan(at('12:59'), overdue).length, plan(at('13:00'), overdue).length], [1, 0]);
 });
 
 test('when there are too many, cooling is kept, and then the soonest checks', () => {
@@ -62,6 +62,21 @@ test('when there are too many, cooling is kept, and then the soonest checks', ()
   assert.deepEqual(
     [kept.length, kept.filter(({ errand }) => errand.task.kind === 'batch').length, clockOf(kept.at(-1)!)],
     [MOST_REMINDERS, 3, '10:57'],
+  );
+});
+
+test('the last check that is planned says to open the app, and cooling that simply ends does not', () => {
+  const now = at('10:00');
+  const batch = batchOf(aBatchStart(profile.id, now), [], now);
+  const asking = (count: number, batches: Batch[]) => {
+    const checks = Array.from({ length: count }, (_, n) => aCheck(now.instant + (n + 1) * MINUTE_MS));
+    return plan(now, checks, batches)
+      .filter(({ body }) => body.includes('Open the app'))
+      .map(clockOf);
+  };
+  assert.deepEqual(
+    [asking(3, []), asking(99, [batch]), asking(0, [batch]), asking(0, Array(21).fill(batch))],
+    [['10:03'], ['10:57'], [], ['12:00']],
   );
 });
 

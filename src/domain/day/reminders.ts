@@ -24,7 +24,7 @@ export const MOST_REMINDERS = 60;
 export const DAYS_AHEAD = 7;
 const LAST_CALL_MS = 20 * MINUTE_MS;
 /** Android may deliver one this late, so it stays planned although its time has passed. */
-const LATE_MS = 15 * MINUTE_MS;
+const LATE_MS = 60 * MINUTE_MS;
 
 /** The practice profile always has a check coming, and would never be quiet. Its cooling shows a reminder. */
 export const remindsOfChecks = ({ practice, groups }: Profile) =>
@@ -76,7 +76,7 @@ export interface Outlook {
   batches: Batch[];
 }
 
-/** Cooling first, and then the soonest checks. */
+/** Cooling first, and then the soonest checks. Only the open app can plan more, so the last one says so. */
 export function planReminders(outlooks: readonly Outlook[], now: Stamp, display: Display): Reminder[] {
   const cooling = outlooks.flatMap(({ profile, batches }) =>
     batches.filter(isRunning).flatMap((batch) => ofBatch(profile, batch, display)),
@@ -86,8 +86,15 @@ export function planReminders(outlooks: readonly Outlook[], now: Stamp, display:
       .filter(({ state }) => state === 'later' || state === 'due' || state === 'overdue')
       .map((check) => ofCheck(profile, check, now, display)),
   );
-  return [cooling, checking]
+  const wanted = [cooling, checking]
     .flatMap((reminders) => reminders.sort((a, b) => a.instant - b.instant))
-    .filter(({ instant }) => instant > now.instant - LATE_MS)
-    .slice(0, MOST_REMINDERS);
+    .filter(({ instant }) => instant > now.instant - LATE_MS);
+  const planned = wanted.slice(0, MOST_REMINDERS);
+  // Checks come round for ever, and cooling ends.
+  const runsOut = checking.length > 0 || wanted.length > planned.length;
+  return planned.map((reminder) =>
+    runsOut && reminder === planned.at(-1)
+      ? { ...reminder, body: `${reminder.body}\nOpen the app to keep getting reminders.` }
+      : reminder,
+  );
 }

@@ -184,8 +184,10 @@ test('a permission taken away shows without a prompt, and Reconnect asks for it'
 test('whatever happens in whatever order, a value shows only while it is fresh and Live', async () => {
   for (let seed = 1; seed <= 10; seed++) {
     const random = createRandom(seed);
-    const { link, probe, phone, clock, foreground, history, state, brief, goLive } =
-      await createProbeRig(PAIRED, seed % 2 === 0);
+    const { link, probe, phone, clock, foreground, history, state, brief, goLive } = await createProbeRig(
+      PAIRED,
+      seed % 2 === 0,
+    );
     let release = await goLive();
     const steps = [
       () => probe.setTemperature(random.pick([4, 4, 4, NaN])),

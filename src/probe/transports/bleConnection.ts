@@ -77,7 +77,12 @@ async function discover(
 let released: Promise<unknown> = Promise.resolve();
 
 /** One connection at a time: the library cancels by device, so a late cancel would cut the next connection. */
-export async function connectBle(manager: BleManager, id: string, scope: Scope, onDrop: (cause?: unknown) => void) {
+export async function connectBle(
+  manager: BleManager,
+  id: string,
+  scope: Scope,
+  onDrop: (cause?: unknown) => void,
+) {
   const cancel = () => manager.cancelDeviceConnection(id).catch(ignore);
   const connected = released.then(() => {
     if (!scope.open) throw new TransportError('unreachable');

@@ -32,7 +32,10 @@ export interface Connection {
 export type TransportFault = RadioBlock | 'unknownDevice' | 'unreachable';
 
 export class TransportError extends Error {
-  constructor(readonly fault: TransportFault, cause?: unknown) {
+  constructor(
+    readonly fault: TransportFault,
+    cause?: unknown,
+  ) {
     super(`Bluetooth: ${fault}`, { cause });
   }
 }

@@ -16,6 +16,7 @@ export function RemindersSection({ onChange }: { onChange(changes: Partial<Setti
   if (profiles.length === 0) return null;
 
   const wanted = profiles.some(({ id }) => !remindersOff.includes(id));
+  const { allowExactTimes } = reminders;
   const allow = access === 'unasked' ? reminders.ask : reminders.openSettings;
   return (
     <Section title="Reminders">
@@ -40,9 +41,17 @@ export function RemindersSection({ onChange }: { onChange(changes: Partial<Setti
           />
         );
       })}
-      {wanted && reminders.caveat && (
+      {wanted && allowExactTimes && (
+        <ListRow
+          icon="alarm"
+          title="Get reminders on time"
+          detail="Android can be an hour late. Allow “Alarms & reminders” for HACCP Log."
+          onPress={() => void allowExactTimes().catch(() => {})}
+        />
+      )}
+      {wanted && reminders.needsOpenApp && (
         <AppText kind="small" tone="muted" className="px-1">
-          {reminders.caveat}
+          In a browser, reminders show only while the app is open.
         </AppText>
       )}
     </Section>

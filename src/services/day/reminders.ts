@@ -47,8 +47,11 @@ export function createReminders({ db, clock, changes, report }: Core, parts: Rem
     access: null,
     opened: null,
   }));
-  /** Null at first: what an earlier run scheduled may be stale, or have been dropped by a forced stop. */
-  let scheduled: Set<string> | null = null;
+  /**
+   * Emptied at each return to the front, so that all are scheduled again. Android makes an alarm exact only if that
+   * is allowed when it is scheduled, and drops every alarm at a forced stop.
+   */
+  const scheduled = new Set<string>();
   let asked = false;
   let turn = Promise.resolve();
   let cancelTimer = () => {};
@@ -81,9 +84,7 @@ export function createReminders({ db, clock, changes, report }: Core, parts: Rem
     }
     if (access !== 'granted') planned.clear();
 
-    if (!scheduled) await notifier.cancelAll();
-    scheduled ??= new Set();
-    for (const id of [...scheduled].filter((one) => !planned.has(one))) {
+    for (const id of (await notifier.pending()).filter((one) => !planned.has(one))) {
       await notifier.cancel(id);
       scheduled.delete(id);
     }
@@ -108,7 +109,8 @@ export function createReminders({ db, clock, changes, report }: Core, parts: Rem
 
   return {
     store,
-    caveat: notifier.caveat,
+    needsOpenApp: notifier.needsOpenApp,
+    allowExactTimes: notifier.allowExactTimes,
     openSettings: notifier.openSettings,
     profiles: async () => (await db.run(allProfiles)).filter(hasReminders),
     ask: () => notifier.ask().then(() => refresh()),
@@ -122,7 +124,10 @@ export function createReminders({ db, clock, changes, report }: Core, parts: Rem
         changes.subscribe((topics) => topics.some((topic) => topic !== 'backup') && soon()),
         settings.store.subscribe(soon),
         // Timers stop in the background, so leaving the app cannot wait for the pause.
-        foreground.subscribe((inFront) => void refresh(inFront)),
+        foreground.subscribe((inFront) => {
+          if (inFront) turn = turn.then(() => scheduled.clear());
+          void refresh(inFront);
+        }),
         () => cancelTimer(),
       ];
       soon();

@@ -30,6 +30,10 @@ export async function createProbes({ clock, transport, storage, foreground }: Pr
 export type Probes = Awaited<ReturnType<typeof createProbes>>;
 
 export async function shareProbeLog({ real }: Probes, files: ExportFiles) {
-  const written = await files.write({ name: 'probe-log.txt', mimeType: 'text/plain', pieces: real.logLines() });
+  const written = await files.write({
+    name: 'probe-log.txt',
+    mimeType: 'text/plain',
+    pieces: real.logLines(),
+  });
   await written.share();
 }

@@ -10,7 +10,7 @@ type Request = NotificationRequestInput & {
 };
 
 const listeners = new Set<(response: NotificationResponse) => void>();
-const channels = new Set<string>();
+const channels = new Map<string, { enableVibrate?: boolean }>();
 let lastResponse: NotificationResponse | null = null;
 
 export const notifications = {
@@ -19,7 +19,10 @@ export const notifications = {
   /** What the user says to the system's question. */
   answer: 'granted' as 'granted' | 'refused',
   timesAsked: 0,
-  pending: new Map<string, Request>(),
+  channels,
+  /** Android's "Alarms & reminders". */
+  exactAllowed: false,
+  pending: new Map<string, Request & { exact: boolean }>(),
   /** The system keeps data as JSON, and repeats the last tap until it is cleared. */
   tap(request: Request) {
     lastResponse = JSON.parse(JSON.stringify({ notification: { request } }));
@@ -30,6 +33,7 @@ export const notifications = {
       permission: 'unasked',
       answer: 'granted',
       timesAsked: 0,
+      exactAllowed: false,
       pending: new Map(),
     });
     channels.clear();
@@ -39,7 +43,10 @@ export const notifications = {
 
 export const setNotificationHandler = (handler: NotificationHandler) => (notifications.handler = handler);
 
-export const setNotificationChannelAsync = async (id: string) => void channels.add(id);
+/** A channel keeps the settings that it was made with. */
+export const setNotificationChannelAsync = async (id: string, settings: object) =>
+  void channels.set(id, channels.get(id) ?? settings);
+export const deleteNotificationChannelAsync = async (id: string) => void channels.delete(id);
 
 export async function getPermissionsAsync() {
   const { permission } = notifications;
@@ -60,12 +67,12 @@ export async function scheduleNotificationAsync(request: Request) {
   if (Platform.OS === 'ios' && Math.floor(request.trigger.date / 1000) * 1000 <= Date.now())
     throw new Error('The interval must be over 0');
   if (Platform.OS === 'android' || notifications.pending.size < 64)
-    notifications.pending.set(request.identifier, request);
+    notifications.pending.set(request.identifier, { ...request, exact: notifications.exactAllowed });
   return request.identifier;
 }
 
 export const cancelScheduledNotificationAsync = async (id: string) => void notifications.pending.delete(id);
-export const cancelAllScheduledNotificationsAsync = async () => notifications.pending.clear();
+export const getAllScheduledNotificationsAsync = async () => [...notifications.pending.values()];
 
 export const getLastNotificationResponse = () => lastResponse;
 export const clearLastNotificationResponse = () => void (lastResponse = null);
