@@ -19,6 +19,12 @@ export type Measurement = Pick<
 
 const LONGEST_PAUSE_MS = 60 * DAY_MS;
 
-/** Held against the reading stored last, not the newest, so that one wrong time cannot taint those after it. */
-export const isClockInDoubt = ({ instant }: Stamp, lastStored: Stamp | null) =>
-  !!lastStored && (instant < lastStored.instant || instant - lastStored.instant > LONGEST_PAUSE_MS);
+/**
+ * How a time differs from that of the reading stored last. The newest reading is not used, or one wrong time
+ * would taint all those after it.
+ */
+export function clockJump({ instant }: Stamp, lastStored: Stamp | null): 'back' | 'ahead' | undefined {
+  const pause = instant - (lastStored?.instant ?? instant);
+  if (pause < 0) return 'back';
+  if (pause > LONGEST_PAUSE_MS) return 'ahead';
+}

@@ -41,7 +41,7 @@ export function createAlerts(buzzer: Buzzer, announce: (message: string) => void
     },
 
     tellStored(draft: Draft, unit: Unit) {
-      if (draft.result === 'F' || draft.doubts?.includes('clock')) buzzer.attention();
+      if (draft.result === 'F' || draft.clockJumped) buzzer.attention();
       else buzzer.done();
       const parts = [
         fullLabel(draft),

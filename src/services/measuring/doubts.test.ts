@@ -72,7 +72,7 @@ test('an infrared value is stored with that doubt, at no extra tap', async () =>
   assert.deepEqual(await doubtsOf(cook), [['infrared']]);
 });
 
-test('a clock set a year ahead and put right draws two warnings that wait for OK, and then none', async () => {
+test('a clock set a year ahead and put right draws two warnings that wait for OK, and marks only the step back', async () => {
   const cook = await newKitchen();
   const waited: boolean[] = [];
   for (const days of [0, 365, -365, 0, 59]) {
@@ -90,7 +90,7 @@ test('a clock set a year ahead and put right draws two warnings that wait for OK
   const inOrder = (await cook.stored()).sort((a, b) => a.ordinal - b.ordinal);
   assert.deepEqual(
     inOrder.map(({ doubts }) => doubts),
-    [undefined, ['clock'], ['clock'], undefined, undefined],
+    [undefined, undefined, ['clock'], undefined, undefined],
   );
 });
 

@@ -5,7 +5,7 @@ import { insertReading } from '../../db/readings/readings';
 import { lastStoredHere } from '../../db/readings/storingOrder';
 import type { DeletionDetails } from '../../domain/journal/amendments';
 import { sortTimeOf } from '../../domain/measuring/series';
-import { isClockInDoubt } from '../../domain/measuring/measurement';
+import { clockJump } from '../../domain/measuring/measurement';
 import type { Doubt, Reading } from '../../domain/readings/reading';
 import type { Core } from '../core';
 import type { NewEntry } from '../journal';
@@ -36,7 +36,9 @@ export function createDrafts({ db, changes, journal, watchClock }: Core) {
 
   async function commitReading(draft: Draft, details?: DeletionDetails) {
     async function insert(sql: Sql) {
-      const doubted = withDoubts(draft, [isClockInDoubt(draft, await lastStoredHere(sql)) && 'clock']);
+      const jump = clockJump(draft, await lastStoredHere(sql));
+      // A long pause is not marked on the record: a kitchen may close for the winter.
+      const doubted = withDoubts({ ...draft, clockJumped: !!jump }, [jump === 'back' && 'clock']);
       await insertReading(sql, entryOf(doubted) as unknown as Reading);
       return doubted;
     }

@@ -10,6 +10,8 @@ export interface Draft extends Measurement, Outcome, Limits {
   /** The text in the note field. */
   typed: string;
   note?: string;
+  /** Its time does not follow from the last reading's. It is known once the draft is stored. */
+  clockJumped?: boolean;
 }
 
 export const draftOf = (
@@ -52,8 +54,8 @@ export interface CaptureState {
 export const canBegin = ({ flow, justTapped }: CaptureState) => flow.step === 'idle' && !justTapped;
 
 /** Whether its confirmation has something to say that the cook must not miss. */
-export const mustBeRead = ({ result, detail, doubts }: Draft) =>
-  result === 'F' || !!detail || !!doubts?.includes('clock');
+export const mustBeRead = ({ result, detail, clockJumped }: Draft) =>
+  result === 'F' || !!detail || !!clockJumped;
 
 /** The steps that only a touch on the screen gets past. */
 export function needsAnswer(flow: Flow) {

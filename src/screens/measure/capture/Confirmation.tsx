@@ -13,20 +13,19 @@ export function Confirmation({ draft }: StepProps<'confirmed'>) {
   const { upNext } = useSelection();
   const display = useDisplay();
   const failed = draft.result === 'F';
-  const clockInDoubt = draft.doubts?.includes('clock');
   return (
     <Dialog
       testID="confirmation"
       title={draft.title}
       quietTitle
       failing={failed}
-      firm={failed || clockInDoubt}
+      firm={failed || draft.clockJumped}
       onDismiss={capture.acknowledge}
       footer={<Button large label="OK" onPress={capture.acknowledge} />}
     >
       <Verdict reading={draft} unit={display.unit} />
       {!!draft.detail && <AppText className="text-center">{draft.detail}</AppText>}
-      {clockInDoubt && (
+      {draft.clockJumped && (
         <Notice
           look="caution"
           icon="schedule"
