@@ -5,4 +5,4 @@ import { useServices } from './useServices';
 
 /** The name chosen on Measure, or null when there is none for this profile. */
 export const useCurrentUser = (profileId: string) =>
-  useStore(useServices().currentUser.store, (inHand) => userIn(inHand, profileId));
+  useStore(useServices().currentUser.store, (state) => userIn(state, profileId));

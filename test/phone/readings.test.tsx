@@ -58,7 +58,7 @@ test('a later note asks who is signing, and is added even to a note that is alre
   expect(screen.getByText(`${full}\nBinned (Late shift, 6 Jan 12:01)`)).toBeOnTheScreen();
 });
 
-test('a preset is only selected until Save note, which signs with the user in hand and mends the row', async () => {
+test('a preset is only selected until Save note, which signs with the current user and mends the row', async () => {
   await viewReadings({ value: 9000 });
   await tap('Back');
   await chooseUser('Late shift');

@@ -103,12 +103,12 @@ export async function cookAt(core: TestCore, profile: Profile, options?: { scree
     tap,
     wait: core.clock.advance,
     step: () => measure.flow().step,
-    inHand: () => measure.chosen().subject?.label,
+    selected: () => measure.chosen().subject?.label,
     choose: (label: string) => selection.chooseItem(profile.items.find((item) => item.label === label)!.id),
     stored: () => pageOfReadings(core.sql, { profileId: profile.id }, 99),
     draftCount: () => core.sql.raw.prepare('SELECT count(*) FROM drafts').pluck().get(),
 
-    /** A whole typed reading of what is in hand, through to the close of its confirmation. */
+    /** A whole typed reading of what is selected, through to the close of its confirmation. */
     async type(celsius: number, note?: string) {
       await tap(() => measure.storeManual(celsius * 1000));
       return finish(note);

@@ -18,8 +18,8 @@ import { CheckAccuracySheet } from '../shared/accuracy/CheckAccuracySheet';
 function useRecordingProfiles() {
   const real = useProfiles().data?.filter(({ practice }) => !practice) ?? [];
   const measuring = useNavigationState(({ routes }) => routes.some(({ name }) => name === 'Measure'));
-  const inHand = useSelection().profile;
-  const open = real.filter(({ id }) => measuring && id === inHand?.id);
+  const current = useSelection().profile;
+  const open = real.filter(({ id }) => measuring && id === current?.id);
   return open.length > 0 ? open : real;
 }
 

@@ -35,19 +35,19 @@ test('a probe is checked in iced and then in boiling water, and neither value is
   await cook.selection.start({ kind: 'accuracy', boilingAt: 95_000 });
   assert.equal(cook.storeManual(0), false);
   assert.deepEqual(await storeFromProbe(cook, 0.2), ['P', 'Iced water passed', undefined]);
-  assert.equal(cook.inHand(), 'Boiling water');
+  assert.equal(cook.selected(), 'Boiling water');
   assert.deepEqual(await storeFromProbe(cook, 94.6), ['P', 'Accuracy check passed', undefined]);
   assert.deepEqual(lastTests(cook), [
     [PROBE_NAME, 'Early shift', 'Iced water: 0.2 °C · Boiling water at 95.0 °C: 94.6 °C', true],
   ]);
-  assert.deepEqual([cook.inHand(), await cook.stored()], [undefined, []]);
+  assert.deepEqual([cook.selected(), await cook.stored()], [undefined, []]);
 });
 
 test('after a fail the probe’s values carry the doubt, unadjusted and through a restart, until a check passes', async () => {
   const before = await newKitchen({ items: [...chilledItems(['Whole milk']), aCoolingItem()] });
   await before.selection.start({ kind: 'accuracy', boilingAt: 100_000 });
   assert.deepEqual((await storeFromProbe(before, -2)).slice(0, 2), ['F', 'Accuracy check failed']);
-  assert.equal(before.inHand(), undefined);
+  assert.equal(before.selected(), undefined);
   before.close();
 
   const cook = await cookAt(before.core, before.profile);

@@ -70,7 +70,7 @@ test('a wrong reading is stored with its signed deletion and its note, and the i
   );
   assert.match(describeDeletion(deletion), /^Deleted: Probe not in the food \(Late shift, /);
   assert.deepEqual(
-    [cook.step(), cook.inHand(), cook.draftCount(), await cook.stored()],
+    [cook.step(), cook.selected(), cook.draftCount(), await cook.stored()],
     ['idle', 'Whole milk', 0, []],
   );
 });
@@ -96,7 +96,7 @@ test('a batch that is started in the air by mistake is ended, and is no open fai
   await callWrong(cook);
   const [batch] = await batchesMatching(cook.core.sql, { profileId: cook.profile.id }, cook.core.clock.now());
   assert.deepEqual(
-    [batch?.state, batch?.deleted[0]?.deletion.reasonCode, cook.inHand()],
+    [batch?.state, batch?.deleted[0]?.deletion.reasonCode, cook.selected()],
     ['ended', 'notInFood', item.label],
   );
 });

@@ -92,7 +92,7 @@ test('a batch measured in the middle of a round leads back to the round', async 
   cook.choose('Whole milk');
   await cook.type(3);
   await start(cook, 60);
-  assert.equal(cook.inHand(), 'Sliced ham');
+  assert.equal(cook.selected(), 'Sliced ham');
 });
 
 test('a deadline that passes with the app closed has failed the batch when it opens', async () => {

@@ -6,17 +6,17 @@ import type { Foreground } from '../../platform/foreground';
 
 const IDLE_MS = 30 * MINUTE_MS;
 
-export interface InHand {
+export interface CurrentUserState {
   profileId: string | null;
   user: User | null;
 }
 
-export const userIn = (inHand: InHand, profileId: string) =>
-  inHand.profileId === profileId ? inHand.user : null;
+export const userIn = (state: CurrentUserState, profileId: string) =>
+  state.profileId === profileId ? state.user : null;
 
 /** Who has the phone. A name left on an idle phone would sign someone else's work, so it lapses. */
 export function createCurrentUser(clock: Clock, foreground: Foreground) {
-  const store = createStore<InHand>(() => ({ profileId: null, user: null }));
+  const store = createStore<CurrentUserState>(() => ({ profileId: null, user: null }));
   let lastUse = { wall: 0, monotonic: 0 };
   let cancelLapse = () => {};
 

@@ -30,7 +30,7 @@ for (const [later, name] of [
     await cook.tap(cook.capture.storeAnyway);
     assert.deepEqual([cook.step(), cook.draftCount()], ['warning', 0]);
     await cook.tap(cook.capture.wait);
-    assert.deepEqual([cook.step(), cook.inHand(), await cook.stored()], ['idle', 'Whole milk', []]);
+    assert.deepEqual([cook.step(), cook.selected(), await cook.stored()], ['idle', 'Whole milk', []]);
   });
 }
 
@@ -162,7 +162,7 @@ test('an edit from elsewhere neither restarts the window nor touches a reading u
   await cook.tap(cook.storeLive);
   const [, ham, salad] = profile.items;
   selection.setProfile({ ...profile, notes: [], users: [], items: [{ ...ham!, high: 3000 }, salad!] });
-  assert.deepEqual([cook.chosen().profile?.notes, cook.inHand()], [profile.notes, 'Whole milk']);
+  assert.deepEqual([cook.chosen().profile?.notes, cook.selected()], [profile.notes, 'Whole milk']);
   await cook.tap(cook.capture.skip);
   await cook.tap(cook.capture.acknowledge);
   assert.deepEqual(
@@ -181,7 +181,7 @@ test('an item that is removed while its value is typed is still stored, and othe
   await cook.tap(closeSheet);
   await cook.tap(cook.capture.skip);
   await cook.tap(cook.capture.acknowledge);
-  assert.deepEqual([(await cook.stored())[0]?.label, cook.inHand()], ['Whole milk', 'Sliced ham']);
+  assert.deepEqual([(await cook.stored())[0]?.label, cook.selected()], ['Whole milk', 'Sliced ham']);
   cook.selection.setProfile(without(2));
-  assert.equal(cook.inHand(), undefined);
+  assert.equal(cook.selected(), undefined);
 });

@@ -302,7 +302,7 @@ test('the user lapses after 30 idle minutes, also while the phone sleeps, and wi
   assert.deepEqual([chosen().user, chosen().subject], [null, null]);
 });
 
-test('an edited limit applies to the item in hand', async () => {
+test('an edited limit applies to the selected item', async () => {
   const { selection, profile, tap, storeLive, capture, stored } = await readyAt(4);
   selection.setProfile({ ...profile, items: profile.items.map((item) => ({ ...item, high: 3000 })) });
   await tap(storeLive);

@@ -45,7 +45,7 @@ test('Not in use does not move a cook who has gone elsewhere while it was writte
   const answered = cook.selection.notInUse(cook.profile.users[0]!);
   cook.selection.clear();
   await answered;
-  assert.equal(cook.inHand(), undefined);
+  assert.equal(cook.selected(), undefined);
 });
 
 test("one profile's day, read late, is not shown for the next profile", async () => {

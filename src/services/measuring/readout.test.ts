@@ -11,7 +11,7 @@ async function onToTheNext(celsius: number) {
   await cook.wait(1000);
   cook.capture.skip();
   await cook.wait(3100);
-  assert.equal(cook.inHand(), 'Sliced ham');
+  assert.equal(cook.selected(), 'Sliced ham');
   return cook;
 }
 

@@ -91,13 +91,13 @@ export function createReadout(clock: Clock, current: () => { rule: StabilityRule
       stopWaiting = clock.after(Math.max(0, gapEndsAt - clock.monotonic()), () => publish(sample, []));
     },
 
-    /** Holds the value against the subject now in hand. For a new one, a probe that has not moved must settle again. */
+    /** Holds the value against the selected subject. For a new one, a probe that has not moved must settle again. */
     judgeAgain(newSubject: boolean) {
       const { sample, run, outOfRange } = store.getState();
       publish(sample, newSubject && unmovedFor.length > 0 ? [] : run, outOfRange);
     },
 
-    /** Watches for the probe to leave the subject in hand. It often does so before the confirmation. */
+    /** Watches for the probe to leave the selected subject. It often does so before the confirmation. */
     restAt({ id, value }: Measurement) {
       const { subject } = current();
       if (subject) unmovedFor = [{ id, subject, value }, ...unmovedFor];

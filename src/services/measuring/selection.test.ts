@@ -54,10 +54,10 @@ test('with a plain checklist the next item is the next in the list, and a pass i
       if (random.chance(0.3))
         await insertReading(core.sql, aReading(profile, { ...ofOtherPhone, ...core.clock.now() }));
 
-      const chosen = !cook.inHand() || random.chance(0.4) ? random.pick(FIVE) : undefined;
+      const chosen = !cook.selected() || random.chance(0.4) ? random.pick(FIVE) : undefined;
       if (chosen) cook.choose(chosen);
-      const measured = chosen ?? cook.inHand()!;
-      assert.deepEqual([cook.inHand(), cook.chosen().offers], [measured, null], where);
+      const measured = chosen ?? cook.selected()!;
+      assert.deepEqual([cook.selected(), cook.chosen().offers], [measured, null], where);
       if (random.chance(0.3)) await cook.type(9, random.pick([undefined, 'Binned']));
       else {
         cook.probe.setTemperature(random.pick([1, 3]));
@@ -69,7 +69,7 @@ test('with a plain checklist the next item is the next in the list, and a pass i
       }
       const [newest] = await cook.stored();
       assert.deepEqual(
-        [cook.step(), newest?.label, newest?.about, cook.inHand()],
+        [cook.step(), newest?.label, newest?.about, cook.selected()],
         ['idle', measured, undefined, FIVE[FIVE.indexOf(measured) + 1]],
         where,
       );
@@ -100,9 +100,9 @@ test('advancing keeps to a group, passes over questions and cooling, and lists n
   );
   cook.choose('Milk');
   await cook.type(3);
-  assert.deepEqual([cook.inHand(), waiting(cook)], ['Cream', []]);
+  assert.deepEqual([cook.selected(), waiting(cook)], ['Cream', []]);
   await cook.type(3);
-  assert.deepEqual([cook.inHand(), cook.chosen().upNext], [undefined, 'End of the list']);
+  assert.deepEqual([cook.selected(), cook.chosen().upNext], [undefined, 'End of the list']);
 });
 
 test("reopened within an hour of this phone's last reading, with nothing on To do, Measure goes on from it", async () => {
@@ -113,12 +113,12 @@ test("reopened within an hour of this phone's last reading, with nothing on To d
   const ofOtherPhone = { itemId: profile.items[1]!.id, phoneId: randomUUID(), ...core.clock.now() };
   await insertReading(core.sql, aReading(profile, ofOtherPhone));
   const soon = await restart(cook, 59 * MINUTE_MS);
-  assert.equal(soon.inHand(), 'Sliced ham');
+  assert.equal(soon.selected(), 'Sliced ham');
   const later = await restart(soon, MINUTE_MS);
-  assert.deepEqual([later.inHand(), waiting(later)], [undefined, []]);
+  assert.deepEqual([later.selected(), waiting(later)], [undefined, []]);
   later.choose('Whole milk');
   await later.type(9);
-  assert.equal((await restart(later)).inHand(), undefined);
+  assert.equal((await restart(later)).selected(), undefined);
 });
 
 test('an item that is left for an hour is cleared, so that To do shows', async () => {
@@ -126,20 +126,20 @@ test('an item that is left for an hour is cleared, so that To do shows', async (
   cook.choose('Sliced ham');
   cook.probe.switchOff();
   await cook.wait(59 * MINUTE_MS);
-  assert.equal(cook.inHand(), 'Sliced ham');
+  assert.equal(cook.selected(), 'Sliced ham');
   await cook.wait(2 * MINUTE_MS);
-  assert.equal(cook.inHand(), undefined);
+  assert.equal(cook.selected(), undefined);
 });
 
 test('a check goes down its group, takes Not in use, and stops at the end', async () => {
   const cook = await withFridges();
-  assert.deepEqual([cook.inHand(), waiting(cook)], [undefined, ['check']]);
+  assert.deepEqual([cook.selected(), waiting(cook)], [undefined, ['check']]);
   assert.ok(await startFridges(cook));
   await cook.type(3);
   await cook.selection.notInUse(cook.profile.users[1]!);
-  assert.equal(cook.inHand(), 'Fridge 3');
+  assert.equal(cook.selected(), 'Fridge 3');
   await cook.type(3);
-  assert.deepEqual([cook.inHand(), cook.chosen().upNext, waiting(cook)], [undefined, 'Check done', []]);
+  assert.deepEqual([cook.selected(), cook.chosen().upNext, waiting(cook)], [undefined, 'Check done', []]);
   const check = checkAt(cook.chosen().agenda, cook.chosen().place);
   assert.equal(check?.items[1]?.notInUse[0]?.by, 'Late shift');
   assert.equal(await startFridges(cook), false);
@@ -151,19 +151,19 @@ test('a reading of another item, and a recheck, each return to the check', async
   await cook.type(9, 'Door closed');
   cook.choose('Milk');
   await cook.type(3);
-  assert.equal(cook.inHand(), 'Fridge 2');
+  assert.equal(cook.selected(), 'Fridge 2');
   await cook.selection.start({ kind: 'recheck', failId: cook.chosen().agenda!.rechecks[0]!.id });
   await cook.type(3);
-  assert.deepEqual([cook.inHand(), countOf(cook)], ['Fridge 2', '1 of 3']);
+  assert.deepEqual([cook.selected(), countOf(cook)], ['Fridge 2', '1 of 3']);
 });
 
 test('between its checks a group is still measured in order, and does not run on into other items', async () => {
   const cook = await restart(await withFridges(), 5 * 60 * MINUTE_MS);
   cook.choose('Fridge 2');
   await cook.type(3);
-  assert.equal(cook.inHand(), 'Fridge 3');
+  assert.equal(cook.selected(), 'Fridge 3');
   await cook.type(3);
-  assert.equal(cook.inHand(), undefined);
+  assert.equal(cook.selected(), undefined);
 });
 
 test('a recheck from To do goes back to To do, and a recheck of the selected item moves on', async () => {
@@ -176,11 +176,11 @@ test('a recheck from To do goes back to To do, and a recheck of the selected ite
 
   await recheck();
   await cook.type(7);
-  assert.deepEqual([cook.inHand(), waiting(cook)], [undefined, ['fail', 'recheck']]);
+  assert.deepEqual([cook.selected(), waiting(cook)], [undefined, ['fail', 'recheck']]);
   cook.choose('Whole milk');
   await recheck();
   await cook.type(4);
-  assert.deepEqual([cook.inHand(), waiting(cook)], ['Sliced ham', []]);
+  assert.deepEqual([cook.selected(), waiting(cook)], ['Sliced ham', []]);
   assert.deepEqual(
     (await cook.stored()).map(({ about }) => about),
     [first!.id, first!.id, undefined],
@@ -194,7 +194,7 @@ test('a selected recheck is cleared when another phone has dismissed it', async 
   const [fail] = await cook.stored();
   await cook.selection.start({ kind: 'recheck', failId: fail!.id });
   await cook.tap(() => cook.day.dismissRecheck(fail!, 'Late shift'));
-  assert.equal(cook.inHand(), undefined);
+  assert.equal(cook.selected(), undefined);
   assert.equal(await cook.selection.start({ kind: 'recheck', failId: fail!.id }), false);
 });
 
@@ -220,7 +220,7 @@ test('an item that asks keeps its answer, offers it again, and is never chosen b
   );
   cook.choose('Ham');
   await cook.type(3);
-  assert.equal(cook.inHand(), undefined);
+  assert.equal(cook.selected(), undefined);
   cook.choose('Delivery');
   assert.deepEqual(await cook.chosen().subject?.recentAnswers?.(), ['dairy van']);
 });
@@ -240,7 +240,7 @@ test('a question survives a kill, refuses 61 characters, is not answered by the 
   await cook.tap(cook.capture.acknowledge);
 
   await cook.selection.start({ kind: 'recheck', failId: (await cook.stored())[0]!.id });
-  assert.equal(cook.inHand(), 'Delivery: Fish');
+  assert.equal(cook.selected(), 'Delivery: Fish');
   await cook.type(3);
   assert.deepEqual(
     (await cook.stored()).map(({ label, answer }) => [label, answer]),
@@ -255,7 +255,7 @@ test('a task from a reminder waits until the reading under way is over', async (
   await cook.tap(() => startFridges(cook));
   assert.ok(cook.storeManual(3000));
   for (const step of [closeSheet, cook.capture.skip, cook.capture.acknowledge]) await cook.tap(step);
-  assert.deepEqual([(await cook.stored())[0]?.label, cook.inHand()], ['Milk', 'Fridge 1']);
+  assert.deepEqual([(await cook.stored())[0]?.label, cook.selected()], ['Milk', 'Fridge 1']);
 });
 
 test('a probe left in the food that failed is not “unmoved” for its recheck', async () => {

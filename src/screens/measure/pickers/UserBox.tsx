@@ -13,7 +13,7 @@ import { useServices } from '../../../hooks/useServices';
 export function UserSheet({ onClose }: { onClose(chosen?: User): void }) {
   const { measuring } = useServices();
   const { users } = useSelection();
-  const inHand = useUser();
+  const current = useUser();
   useSideStep();
   return (
     <StepSheet title="Who is measuring?" onDismiss={() => onClose()}>
@@ -21,7 +21,7 @@ export function UserSheet({ onClose }: { onClose(chosen?: User): void }) {
         <ListRow
           key={user.id}
           title={user.name}
-          icon={user.id === inHand?.id ? 'check' : 'person-outline'}
+          icon={user.id === current?.id ? 'check' : 'person-outline'}
           onPress={() => {
             measuring.chooseUser(user);
             onClose(user);

@@ -4,10 +4,10 @@ import { SignerPicker, type SignerHandle } from '../../../components/SignerPicke
 import type { Profile } from '../../../domain/profile/profile';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 
-/** Who signs an amendment: the user in hand on Measure, unless another is picked or it must be `deliberate`. */
+/** Who signs an amendment: the current user on Measure, unless another is picked or it must be `deliberate`. */
 export function useSigner({ id, users }: Profile, deliberate = false) {
-  const inHand = useCurrentUser(id);
-  const [name, setName] = useState(deliberate ? undefined : inHand?.name);
+  const current = useCurrentUser(id);
+  const [name, setName] = useState(deliberate ? undefined : current?.name);
   const picker = useRef<SignerHandle>(null);
   return {
     picker: <SignerPicker ref={picker} users={users} name={name} onChange={setName} />,
