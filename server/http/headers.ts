@@ -45,7 +45,7 @@ export async function addApiHeaders(app: FastifyInstance) {
   await app.register(fastifyCors, {
     origin: '*',
     methods: ['GET', 'POST'],
-    exposedHeaders: ['Retry-After'],
+    exposedHeaders: ['Retry-After', 'Date'],
     maxAge: PREFLIGHT_KEPT_S,
   });
 }

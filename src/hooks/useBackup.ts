@@ -33,3 +33,6 @@ export function useLimitNews(profileId: string) {
   const { backup } = useServices();
   return useStored(['profiles'], ['limitNews', profileId], () => backup.limitNews(profileId)).data;
 }
+
+/** How far this phone's clock is ahead of the server's. It is 0 unless the clock is wrong. */
+export const useClockDifference = () => useStore(useServices().backup.clockDifference);

@@ -13,7 +13,8 @@ export interface Network {
 }
 
 export interface BackupDevices {
-  connect(server: string): SyncApi;
+  /** `onTime` hears the server's time with each good reply. */
+  connect(server: string, onTime?: (instant: number) => void): SyncApi;
   secrets: Secrets;
   network: Network;
   /** The address that the sign-in form starts with. It may be empty. */

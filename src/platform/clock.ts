@@ -21,6 +21,7 @@ export const systemClock: Clock = {
     if (second !== known.second) known = { second, offsetMin: offsetAt(instant) };
     return { instant, offsetMin: known.offsetMin };
   },
+  offsetAt,
   monotonic: () => performance.now(),
   after(ms, callback) {
     const timer = setTimeout(callback, ms);

@@ -11,7 +11,11 @@ const ROUTE_CLOSED = [403, 404, 405];
 const NOT_THE_SERVER =
   'The answer did not come from a backup server. Check the address, and whether the Wi-Fi needs a login.';
 
-export function createHttpSyncApi(server: string, timeoutMs = 10_000): SyncApi {
+export function createHttpSyncApi(
+  server: string,
+  onTime?: (instant: number) => void,
+  timeoutMs = 10_000,
+): SyncApi {
   const http = create({
     baseURL: server,
     // XMLHttpRequest always follows redirects, and on iOS its timeout is only for silence. Fetch has neither fault.
@@ -24,10 +28,20 @@ export function createHttpSyncApi(server: string, timeoutMs = 10_000): SyncApi {
 
   async function ask(token: string | null, request: AxiosRequestConfig): Promise<unknown> {
     const headers = token === null ? {} : { Authorization: `Bearer ${token}` };
-    const { status, data } = await http.request<unknown>({ ...request, headers }).catch(() => {
+    const sentAt = Date.now();
+    const {
+      status,
+      data,
+      headers: replied,
+    } = await http.request<unknown>({ ...request, headers }).catch(() => {
       throw new SyncError('unavailable', 'The server could not be reached. Check the connection.');
     });
-    if (status >= 200 && status < 300) return data;
+    if (status >= 200 && status < 300) {
+      const time = Date.parse(String(replied.date));
+      // A reply that waited while the app was suspended carries an old time.
+      if (time && Date.now() - sentAt <= timeoutMs) onTime?.(time);
+      return data;
+    }
     if (status < 400) throw new SyncError('unavailable', NOT_THE_SERVER);
 
     const answered = `${server}${request.url} answered with error ${status}.`;

@@ -2,6 +2,7 @@ import type { Database } from '../db/database';
 import type { Clock } from '../domain/basics/time';
 import { createChanges, type Changes } from './changes';
 import { createClockWatch, type ClockWatch } from './day/clockWatch';
+import { createServerClock, type ServerClock } from './day/serverClock';
 import { createJournal, type Journal } from './journal';
 
 /** What every service is handed. */
@@ -12,13 +13,16 @@ export interface Core {
   changes: Changes;
   journal: Journal;
   watchClock: ClockWatch;
+  serverClock: ServerClock;
   /** Reports a handled fault under a fixed code. The error's message never leaves the phone. */
   report(code: string, error: unknown): void;
 }
 
-export function createCore<Parts extends Omit<Core, 'changes' | 'journal' | 'watchClock'>>(parts: Parts) {
+export function createCore<Parts extends Omit<Core, 'changes' | 'journal' | 'watchClock' | 'serverClock'>>(
+  parts: Parts,
+) {
   const changes = createChanges();
-  const base = { ...parts, changes };
+  const base = { ...parts, changes, serverClock: createServerClock(parts.clock) };
   return { ...base, journal: createJournal(base), watchClock: createClockWatch(base) };
 }
 

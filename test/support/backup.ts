@@ -3,8 +3,7 @@ import { loadProfile, saveProfile } from '../../src/db/profiles/wholeProfiles';
 import { insertReading } from '../../src/db/readings/readings';
 import type { Profile } from '../../src/domain/profile/profile';
 import type { Reading } from '../../src/domain/readings/reading';
-import type { SyncApi } from '../../src/domain/backup/syncApi';
-import type { Network, Secrets } from '../../src/platform/backupDevices.types';
+import type { BackupDevices, Network, Secrets } from '../../src/platform/backupDevices.types';
 import { createCloudBackup } from '../../src/services/backup';
 import { createTestCore } from './core';
 import { settle } from './fakeClock';
@@ -42,7 +41,7 @@ function createMemorySecrets() {
 }
 
 /** A phone with a real database and the backup service running on it, signed out. */
-export async function createPhone(connect: (server: string) => SyncApi, sql = openSql()) {
+export async function createPhone(connect: BackupDevices['connect'], sql = openSql()) {
   const core = await createTestCore(sql);
   const devices = { connect, secrets: createMemorySecrets(), network: createFakeNetwork(), presetServer: '' };
   let stop = () => {};

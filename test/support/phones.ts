@@ -29,12 +29,15 @@ export async function openAccount(t: TestContext, storage?: Storage) {
   await server.app.ready();
   /** Replace `refuses` to give the status with which a proxy answers a path itself. */
   const proxy = { refuses: (_path: string): number | null => null };
+  /** Give it `now` to date the replies. Phones run on fake clocks, so the real date would make them all wrong. */
+  const serverClock: { now?: () => number } = {};
   const url = await serveForTest(t, (request, response) => {
+    response.sendDate = false;
+    if (serverClock.now) response.setHeader('Date', new Date(serverClock.now()).toUTCString());
     const status = proxy.refuses(request.url!);
     if (status) response.writeHead(status).end('<html>Refused</html>');
     else server.app.routing(request, response);
   });
-  const api = createHttpSyncApi(url);
   let copies = 0;
 
   const runAll = (statements: string[]) =>
@@ -46,16 +49,20 @@ export async function openAccount(t: TestContext, storage?: Storage) {
     server,
     url,
     proxy,
+    serverClock,
 
     /** A new phone, signed out. Replace its `link.through` to spoil its calls. */
     async newPhone(records?: Phone['sql']) {
       const link = { through: ((_, send) => send()) as Link };
-      const linked = Object.entries(api).map(([method, call]) => [
-        method,
-        (first: unknown, body?: object) =>
-          link.through(method as keyof SyncApi, (changed = body) => call(first, changed), body),
-      ]);
-      return Object.assign(await createPhone(() => Object.fromEntries(linked), records), { link });
+      const connect: Phone['connect'] = (_, onTime) =>
+        Object.fromEntries(
+          Object.entries(createHttpSyncApi(url, onTime)).map(([method, call]) => [
+            method,
+            (first: unknown, body?: object) =>
+              link.through(method as keyof SyncApi, (changed = body) => call(first, changed), body),
+          ]),
+        ) as unknown as SyncApi;
+      return Object.assign(await createPhone(connect, records), { link });
     },
 
     /** Copies the server's records, and gives the way to roll it back to them. */

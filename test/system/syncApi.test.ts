@@ -178,6 +178,6 @@ describe('the axios client, when something else answers', () => {
       const trickle = setInterval(() => response.write(' '), 10);
       response.on('close', () => clearInterval(trickle));
     });
-    await assert.rejects(createHttpSyncApi(url, 200).pushReading('token', reading), UNAVAILABLE);
+    await assert.rejects(createHttpSyncApi(url, undefined, 200).pushReading('token', reading), UNAVAILABLE);
   });
 });

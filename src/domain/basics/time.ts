@@ -19,6 +19,8 @@ export const WIDEST_OFFSET_MIN = 14 * 60;
 
 export interface Clock {
   now(): Stamp;
+  /** The offset from UTC that the phone's time zone has at that instant. */
+  offsetAt(instant: number): number;
   /** Milliseconds that never jump when someone sets the time. */
   monotonic(): number;
   /** Calls back once, and returns the way to cancel. */

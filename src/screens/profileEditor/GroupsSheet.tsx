@@ -10,6 +10,7 @@ import type { ProfileForm } from '../../domain/checklist/form';
 import { allGroups, describeSchedule } from '../../domain/checklist/group';
 import { MOST_ENTRIES } from '../../domain/basics/fields';
 import { counted } from '../../domain/basics/text';
+import { WrongClockNotice } from '../shared/backup/WrongClockNotice';
 import { GroupSheet } from './GroupSheet';
 
 interface GroupsSheetProps {
@@ -52,6 +53,7 @@ export function GroupsSheet({ form, onChange, onClose }: GroupsSheetProps) {
       }
     >
       <AppText tone="muted">A group with times is a check that the app expects at those times.</AppText>
+      <WrongClockNotice />
       {groups.map((group) => (
         <ListRow
           key={group.name}

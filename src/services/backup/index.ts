@@ -30,6 +30,7 @@ export function createCloudBackup(core: Core, devices: BackupDevices) {
     live?.session.end();
     live?.queue.stop();
     live = null;
+    core.serverClock.forget();
   }
 
   function expire() {
@@ -41,7 +42,8 @@ export function createCloudBackup(core: Core, devices: BackupDevices) {
   function open(account: BackupAccount, token: string) {
     close();
     store.setState({ ...IDLE, signIn: 'in', account });
-    const session = createSession(core.db, devices.connect(account.server), token, expire);
+    const api = devices.connect(account.server, (time) => session.isOpen() && core.serverClock.compare(time));
+    const session: Session = createSession(core.db, api, token, expire);
     live = { session, queue: startQueue(core, session, devices.network, store.setState) };
   }
 
@@ -73,6 +75,7 @@ export function createCloudBackup(core: Core, devices: BackupDevices) {
 
   return {
     store,
+    clockDifference: core.serverClock.store,
     presetServer: devices.presetServer,
 
     /** Picks up the last sign-in, if there is one. Returns the way to stop. */

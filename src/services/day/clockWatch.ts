@@ -5,25 +5,36 @@ import { insertEntries, thisPhone } from '../../db/journal/entries';
 import { afterClockBack, canMeasure } from '../../domain/cooling/batch';
 import type { Clock, Stamp } from '../../domain/basics/time';
 import type { Changes } from '../changes';
+import { MOST_DIFFERENCE_MS, type ServerClock } from './serverClock';
 
-/** A clock that keeps itself right takes steps up to this. */
+/** A phone corrects its own clock by steps of up to this. */
 const UPKEEP_MS = 5000;
 
 interface ClockWatchParts {
   clock: Clock;
   newId(): string;
   changes: Changes;
+  serverClock: ServerClock;
   report(code: string, error: unknown): void;
 }
 
-/** Reads the clock. If it has been put back, that is first written into each batch that would gain by it. */
-export function createClockWatch({ clock, newId, changes, report }: ClockWatchParts) {
-  let last: { instant: number; monotonic: number } | undefined;
+/**
+ * Reads the clock. If it has been put back, that is first written into each batch that would gain time by it. This is
+ * the only guard of a phone that has no server to compare its clock with.
+ */
+export function createClockWatch({ clock, newId, changes, serverClock, report }: ClockWatchParts) {
+  let last: { instant: number; monotonic: number; serverTime: number } | undefined;
 
   async function tellBatches(sql: Sql, now: Stamp, lost: number) {
-    const batches = (await batchesInQuestion(sql, now)).filter((batch) => canMeasure(batch, now.instant));
+    const phoneId = await thisPhone(sql);
+    // A fast clock that has been put right gains no time on a batch that another phone started.
+    const putRight =
+      last && last.serverTime < last.instant && now.instant > last.serverTime - MOST_DIFFERENCE_MS;
+    const batches = (await batchesInQuestion(sql, now)).filter(
+      (batch) => canMeasure(batch, now.instant) && !(putRight && batch.timedFrom.phoneId !== phoneId),
+    );
     if (batches.length === 0) return;
-    const told = { kind: 'clockBack', ...now, phoneId: await thisPhone(sql) };
+    const told = { kind: 'clockBack', ...now, phoneId };
     await insertEntries(
       sql,
       batches.map((batch) => ({
@@ -44,7 +55,7 @@ export function createClockWatch({ clock, newId, changes, report }: ClockWatchPa
       const reached = last ? last.instant + monotonic - last.monotonic : await clockLastSeen(sql);
       const lost = Math.round((reached ?? now.instant) - now.instant);
       if (lost > UPKEEP_MS) await tellBatches(sql, now, lost);
-      last = { instant: now.instant, monotonic };
+      last = { instant: now.instant, monotonic, serverTime: serverClock.timeAt(now.instant) };
       await keepClockSeen(sql, now.instant, UPKEEP_MS);
     } catch (error) {
       // A full disk must not hide what is cooling. The next look tries again.

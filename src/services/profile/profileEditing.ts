@@ -3,6 +3,7 @@ import { deleteProfile, findProfile, listProfiles, ProfileDeletedError } from '.
 import { countWithOnlyCopy } from '../../db/backup/file';
 import {
   checkHeading,
+  formOf,
   realProfileNamed,
   type HeadingFaults,
   type ProfileForm,
@@ -10,6 +11,12 @@ import {
 import { emptyProfile, mergeForm } from '../../domain/checklist/merge';
 import type { Profile } from '../../domain/profile/profile';
 import { reportAndRethrow, type Core } from '../core';
+
+const checkTimesIn = (groups: ProfileForm['groups'] = []) =>
+  groups
+    .flatMap(({ id, times, days }) => (times.length > 0 ? JSON.stringify([id, times, days]) : []))
+    .sort()
+    .join();
 
 export function createProfileEditing(core: Core) {
   return {
@@ -23,6 +30,14 @@ export function createProfileEditing(core: Core) {
       const checked = checkHeading(typed);
       if ('faults' in checked) return checked.faults;
       const { form } = checked;
+      // New times apply from when they were saved, so a wrong clock would change checks that are over.
+      if (
+        core.serverClock.differs() &&
+        checkTimesIn(form.groups) !== checkTimesIn(opened && formOf(opened).groups)
+      )
+        throw new Error(
+          "This phone's clock is wrong. Set the right date and time before you change check times.",
+        );
       const faults = await core.db
         .transaction(async (sql) => {
           const now = core.clock.now().instant;

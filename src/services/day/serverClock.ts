@@ -1,0 +1,24 @@
+import { createStore } from 'zustand/vanilla';
+
+import { MINUTE_MS, type Clock } from '../../domain/basics/time';
+
+export const MOST_DIFFERENCE_MS = 5 * MINUTE_MS;
+
+/** Compares this phone's clock with the time on the backup server's last reply. */
+export function createServerClock(clock: Clock) {
+  /** How far the phone is ahead, or behind if negative. It is 0 while the clocks agree, and when signed out. */
+  const store = createStore(() => 0);
+  return {
+    store,
+    compare(serverTime: number) {
+      const ahead = clock.now().instant - serverTime;
+      store.setState(Math.abs(ahead) > MOST_DIFFERENCE_MS ? ahead : 0);
+    },
+    forget: () => store.setState(0),
+    differs: () => store.getState() !== 0,
+    /** What the server's clock reads when this phone's reads `instant`. */
+    timeAt: (instant: number) => instant - store.getState(),
+  };
+}
+
+export type ServerClock = ReturnType<typeof createServerClock>;
