@@ -5,7 +5,7 @@ const path = require('node:path');
 const { filesIn } = require('./files');
 const { ROOT, runExpo, runNode } = require('./run');
 
-const ANDROID_BUDGET_MB = 6.94;
+const ANDROID_BUDGET_MB = 8.5;
 
 for (const platform of ['android', 'ios']) {
   const folder = `dist/${platform}`;

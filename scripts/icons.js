@@ -4,12 +4,17 @@ const path = require('node:path');
 
 const subsetFont = require('subset-font');
 
-const { appSource } = require('./appSource');
+const { filesIn } = require('./files');
+const { ROOT } = require('./run');
 
 const VENDOR = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 
 async function writeUsedIcons(folder) {
-  const quoted = new Set(appSource().match(/(?<=['"`])[\w-]+(?=['"`])/g));
+  const source = filesIn('App.tsx', 'src')
+    .filter((file) => !/\.test\./.test(file))
+    .map((file) => fs.readFileSync(path.join(ROOT, file), 'utf8'))
+    .join('\n');
+  const quoted = new Set(source.match(/(?<=['"`])[\w-]+(?=['"`])/g));
   const used = Object.entries(require(`${VENDOR}/glyphmaps/MaterialIcons.json`)).filter(([name]) =>
     quoted.has(name),
   );

@@ -1,1 +1,0 @@
-exports.debounce = require('lodash/debounce');
