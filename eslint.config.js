@@ -37,6 +37,20 @@ const zones = [
 const forbid = (pattern) => ({
   '@typescript-eslint/no-restricted-imports': ['error', { patterns: [pattern] }],
 });
+
+// Types and tests run on Node, so only lint can tell that a phone's engine lacks these.
+const LACKING = 'Hermes lacks this.';
+const hermesRules = (...more) => ({
+  'no-restricted-globals': ['error', ...['FinalizationRegistry', 'WebAssembly'].map((name) => ({ name, message: LACKING }))],
+  'no-restricted-properties': [
+    'error',
+    { property: 'toSorted', message: 'Hermes lacks this. Sort a copy.' },
+    ...['toReversed', 'with'].map((property) => ({ property, message: 'Hermes lacks this on typed arrays. Change a copy.' })),
+    { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'], message: LACKING },
+    ...more,
+  ],
+});
+
 const TESTS = ['**/*.test.{ts,tsx}'];
 
 module.exports = [
@@ -54,6 +68,13 @@ module.exports = [
       '@typescript-eslint/no-floating-promises': 'error',
     },
   },
+  {
+    files: ['App.tsx', 'index.ts', 'src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.web.{ts,tsx}'],
+    rules: hermesRules({ object: 'Date', property: 'parse', message: 'Hermes reads only ISO dates.' }),
+  },
+  // Their schemas let only ISO dates through.
+  { files: ['src/domain/backup/wire*.ts'], ignores: TESTS, rules: hermesRules() },
   {
     files: ['src/services/**/*.ts'],
     ignores: TESTS,
