@@ -9,6 +9,41 @@ const GROUND = '#111318';
 const development = process.env.APP_VARIANT === 'development';
 const appId = development ? 'app.haccplog.dev' : 'app.haccplog';
 
+// Each upload to a store needs a higher number than the last. 1.2.3 gives 1002003.
+const buildNumber = version.split('.', 3).reduce((number, part) => number * 1000 + parseInt(part, 10), 0);
+
+/** What libraries declare for features that the app does not use. */
+const UNUSED_PERMISSIONS = [
+  // Expo's template and file system, NetInfo's Wi-Fi details, and the secure store's fingerprint prompt.
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  // Push messages and the install referrer, which come with expo-notifications.
+  'android.permission.WAKE_LOCK',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // Its badge on the app's icon, for each maker's home screen.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 /** What a checklist comes as: its Apple type, and the types that Android's apps give it. */
 const CHECKLIST_TYPES = {
   'public.json': ['application/json'],
@@ -44,6 +79,7 @@ module.exports = {
   backgroundColor: GROUND,
   ios: {
     bundleIdentifier: appId,
+    buildNumber: String(buildNumber),
     supportsTablet: true,
     googleServicesFile: firebase.ios ?? undefined,
     infoPlist: {
@@ -61,6 +97,7 @@ module.exports = {
   },
   android: {
     package: appId,
+    versionCode: buildNumber,
     googleServicesFile: firebase.android ?? undefined,
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
@@ -69,11 +106,9 @@ module.exports = {
     },
     // A last resort only: Android stops backing an app up once it holds 25 MB.
     allowBackup: true,
-    // Without it, Android may hold a cooling reminder back for many minutes.
+    // Without it, Android may hold a reminder back for an hour.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: UNUSED_PERMISSIONS,
     // A mail app's attachment has no file name in its address, and often no better type than "bytes".
     intentFilters: [
       {

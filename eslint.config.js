@@ -41,12 +41,22 @@ const forbid = (pattern) => ({
 // Types and tests run on Node, so only lint can tell that a phone's engine lacks these.
 const LACKING = 'Hermes lacks this.';
 const hermesRules = (...more) => ({
-  'no-restricted-globals': ['error', ...['FinalizationRegistry', 'WebAssembly'].map((name) => ({ name, message: LACKING }))],
+  'no-restricted-globals': [
+    'error',
+    ...['FinalizationRegistry', 'WebAssembly'].map((name) => ({ name, message: LACKING })),
+  ],
   'no-restricted-properties': [
     'error',
     { property: 'toSorted', message: 'Hermes lacks this. Sort a copy.' },
-    ...['toReversed', 'with'].map((property) => ({ property, message: 'Hermes lacks this on typed arrays. Change a copy.' })),
-    { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'], message: LACKING },
+    ...['toReversed', 'with'].map((property) => ({
+      property,
+      message: 'Hermes lacks this on typed arrays. Change a copy.',
+    })),
+    {
+      object: 'Intl',
+      allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'],
+      message: LACKING,
+    },
     ...more,
   ],
 });

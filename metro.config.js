@@ -19,8 +19,10 @@ config.resolver.resolveRequest = (context, name, platform) => {
   const found = context.resolveRequest(context, request, platform);
   // Development keeps every icon, so that a new one shows without a restart.
   if (context.dev) return found;
-  if (name.endsWith('/MaterialIcons.ttf')) return { type: 'assetFiles', filePaths: [path.join(ICONS, 'MaterialIcons.ttf')] };
-  if (name.endsWith('/MaterialIcons.json')) return { type: 'sourceFile', filePath: path.join(ICONS, 'MaterialIcons.json') };
+  if (name.endsWith('/MaterialIcons.ttf'))
+    return { type: 'assetFiles', filePaths: [path.join(ICONS, 'MaterialIcons.ttf')] };
+  if (name.endsWith('/MaterialIcons.json'))
+    return { type: 'sourceFile', filePath: path.join(ICONS, 'MaterialIcons.json') };
   return found;
 };
 

@@ -17,6 +17,7 @@ export type Routes = {
   EmailResults: { filter: ReadingFilter };
   Print: { filter: ReadingFilter };
   Settings: undefined;
+  Privacy: undefined;
   SignIn: undefined;
   Restore: undefined;
   SaveFile: undefined;

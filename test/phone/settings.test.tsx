@@ -39,3 +39,10 @@ test('a setting that cannot be kept says so', async () => {
   await press(screen.getByRole('switch', { name: /^Skip notes on a pass/ }));
   expect(screen.getByText('Not saved')).toBeTruthy();
 });
+
+test('Settings leads to the privacy statement', async () => {
+  await launchApp();
+  await tap('Settings');
+  await press(screen.getByRole('button', { name: /^Privacy/ }));
+  expect(screen.getByText(/They are off unless you turn them on/)).toBeOnTheScreen();
+});

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { cpSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { test } from 'node:test';
 
+import packageJson from '../../package.json';
 import { newDataDir } from '../support/server';
 
 /** Runs Expo's command line on a copy of the project that holds these extra files. */
@@ -28,6 +29,7 @@ function introspect(extraFiles: Record<string, string>) {
   const plugins = Object.keys(config._internal.pluginHistory);
   return {
     plugins,
+    versionCode: config.android.versionCode,
     manifest: android.manifest.manifest,
     infoPlist: ios.infoPlist,
     entitlements: ios.entitlements,
@@ -35,6 +37,15 @@ function introspect(extraFiles: Record<string, string>) {
 }
 
 type Element = { $: Record<string, string> };
+
+/** The permissions in the manifests that Gradle merges into the app's. A package's newer manifest replaces its old one. */
+const permissionsOfPackages = () =>
+  Object.keys(packageJson.dependencies).flatMap((name) => {
+    const file = ['AndroidManifestNew.xml', 'AndroidManifest.xml']
+      .map((one) => join('node_modules', name, 'android/src/main', one))
+      .find(existsSync);
+    return (file && readFileSync(file, 'utf8').match(/(?<=<uses-permission[^>]*android:name=")[^"]+/g)) || [];
+  });
 
 const FIREBASE_FILES = {
   'google-services.json': '{}',
@@ -62,6 +73,17 @@ for (const withFirebase of [false, true]) {
       'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
     ]);
+    const declared: Element[] = [...manifest['uses-permission'], ...manifest['uses-permission-sdk-23']];
+    const blocked = declared
+      .filter(({ $ }) => $['tools:node'] === 'remove')
+      .map(({ $ }) => $['android:name']);
+    const merged = [...declared.map(({ $ }) => $['android:name']!), ...permissionsOfPackages()]
+      .filter((name) => !blocked.includes(name))
+      .map((name) => name.replace('android.permission.', ''));
+    const table = /## Permissions[^#]*/.exec(readFileSync('docs/phones.md', 'utf8'))![0];
+    assert.deepEqual(new Set(table.match(/(?<=`)[A-Z_]+(?=`)/g)), new Set(merged));
+    assert.ok(blocked.includes('com.google.android.c2dm.permission.RECEIVE'));
+
     const [application] = manifest.application;
     assert.equal(application.$['android:allowBackup'], 'true');
     assert.equal(
@@ -98,6 +120,19 @@ for (const withFirebase of [false, true]) {
     assert.equal(infoPlist.UIFileSharingEnabled, undefined);
   });
 }
+
+test('a later version has a higher build number, the same on both systems', () => {
+  const numbers = ['1.9.12', '1.10.0'].map((version) => {
+    const { versionCode, infoPlist } = introspect({
+      'package.json': JSON.stringify({ ...packageJson, version }),
+    });
+    return [versionCode, infoPlist.CFBundleVersion];
+  });
+  assert.deepEqual(numbers, [
+    [1_009_012, '1009012'],
+    [1_010_000, '1010000'],
+  ]);
+});
 
 test('the Android release project has a link to open it by and an icon for reminders, and drops an attachment that the system replays', () => {
   const { copy } = expo('prebuild --platform android --no-install');

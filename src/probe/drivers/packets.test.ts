@@ -37,13 +37,13 @@ test('a BlueTherm value is four bytes of finite float, and nothing else is a num
     '00000000': 0,
     '8fc2f5bc': -30,
     '0000f8c0': -7750,
-    'e17a0041': 8030,
+    e17a0041: 8030,
     '48e16342': 56_970,
     '33338e42': 71_100,
-    'cdcc48c2': -50_200,
+    cdcc48c2: -50_200,
     '00009644': 1_200_000,
     // 155 °F.
-    'abaa8842': 68_333,
+    abaa8842: 68_333,
     '0000c07f': 'fault',
     '0000807f': 'fault',
     '': null,
@@ -55,7 +55,9 @@ test('a BlueTherm value is four bytes of finite float, and nothing else is a num
 });
 
 test('only a two-byte BlueTherm code is an event', () => {
-  const notices = ['0100', '0200', '0500', '0000', '0300', '0400', '0101', '010000', '01', ''].map((hex) => decodeNotice(fromHex(hex)));
+  const notices = ['0100', '0200', '0500', '0000', '0300', '0400', '0101', '010000', '01', ''].map((hex) =>
+    decodeNotice(fromHex(hex)),
+  );
   assert.deepEqual(notices, ['button', 'shutdown', 'settingsChanged', ...Array(7).fill(null)]);
 });
 
@@ -157,4 +159,3 @@ test('no bytes make a decoder throw or give a value that is not finite', () => {
     SEEDED,
   );
 });
-

@@ -5,24 +5,19 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { AppText } from '../../components/AppText';
-import { useBackupStatus } from '../../hooks/useBackup';
 import { useServices } from '../../hooks/useServices';
 import { useStored } from '../../hooks/useStored';
 
 export function RecordsSection() {
   const navigation = useNavigation();
   const { recovery } = useServices();
-  const signedIn = useBackupStatus().signIn === 'in';
   const hasDamagedCopy = useStored([], ['damagedCopy'], recovery.hasDamagedCopy).data;
   const saveDamaged = useMutation({ mutationFn: recovery.saveDamagedCopy });
 
   return (
     <Section title="Your records">
       <AppText kind="small" tone="muted" className="px-1">
-        {signedIn
-          ? 'They are stored on this device and copied to your backup server.'
-          : 'They are stored on this device, and the app copies them nowhere unless you ask.'}{' '}
-        Removing the app or clearing its data removes them here.
+        Removing the app or clearing its data removes the records from this device.
       </AppText>
       <ListRow icon="save-alt" title="Save a backup file" onPress={() => navigation.navigate('SaveFile')} />
       <ListRow

@@ -79,6 +79,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <RecordsSection />
       <BackupSection />
       <DiagnosticsSection />
+      <ListRow
+        icon="privacy-tip"
+        title="Privacy"
+        detail="What the app stores, and what it sends"
+        onPress={() => navigation.navigate('Privacy')}
+      />
       <AppText kind="small" tone="muted" className="text-center">
         HACCP Log {version}
       </AppText>
