@@ -14,7 +14,7 @@ import { Refusal } from '../refusal';
 import { writeCursor } from './cursor';
 import type { Post } from './posts';
 
-type Appended = 'added' | 'repeated' | Refusal;
+type AppendResult = 'added' | 'repeated' | Refusal;
 
 type Row = Insertable<Tables['entries']>;
 type Stream = Required<Insertable<Tables['streams']>>;
@@ -101,7 +101,7 @@ export async function lockAccount(db: Db, accountId: string): Promise<number | n
   return account ? Number(account.last_arrival) : null;
 }
 
-async function appendToAccount(db: Db, accountId: string, posts: Post[]): Promise<Appended[]> {
+async function appendToAccount(db: Db, accountId: string, posts: Post[]): Promise<AppendResult[]> {
   const last = await lockAccount(db, accountId);
   if (last === null) return posts.map(accountGone);
   const sent = posts.flatMap(({ entries }) => entries);
@@ -130,7 +130,7 @@ async function appendToAccount(db: Db, accountId: string, posts: Post[]): Promis
     }
   }
 
-  function add(entry: Entry, asPosted?: object): Appended {
+  function add(entry: Entry, asPosted?: object): AppendResult {
     const stored = held.get(entry.id);
     if (stored) return conflictBetween(stored, entry) ?? 'repeated';
 
@@ -168,8 +168,8 @@ async function appendToAccount(db: Db, accountId: string, posts: Post[]): Promis
 }
 
 /** Needs a transaction. Gives an outcome for each post. */
-export async function appendPosts(transaction: Db, posts: Post[]): Promise<Appended[]> {
-  const outcomes = new Map<Post, Appended>();
+export async function appendPosts(transaction: Db, posts: Post[]): Promise<AppendResult[]> {
+  const outcomes = new Map<Post, AppendResult>();
   // Two servers that take their accounts in the same order cannot deadlock.
   for (const accountId of [...new Set(posts.map((post) => post.accountId))].sort()) {
     const own = posts.filter((post) => post.accountId === accountId);

@@ -10,7 +10,7 @@ export function releasedDatabase(release: string, folder: string) {
   return openSql(copy);
 }
 
-/** 1.0.0's database grown to this many readings. One in 10 has a note, one in 50 is deleted, one in 3 is unsent. */
+/** 1.0.0's database grown to this many readings. One in 10 has a note, one in 50 is deleted, one in 3 waits. */
 export async function databaseOf100(count: number, folder: string) {
   const sql = releasedDatabase('1.0.0', folder);
   const same = `profile_id, operator_id, operator_name, item_id, label, low, high, value, result, offset_min, source,

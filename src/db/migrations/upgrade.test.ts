@@ -8,7 +8,7 @@ import { openSql } from '../../../test/support/sqlite';
 import type { Reading } from '../../domain/readings/reading';
 import type { Sql } from '../database';
 import { oldestDraft } from '../readings/drafts';
-import { countUnsent } from '../backup/outgoing';
+import { countWaiting } from '../backup/waiting';
 import { prepareDatabase } from '../prepare';
 import { listProfiles } from '../profiles/profiles';
 import { deletedReadings, pageOfReadings } from '../readings/readings';
@@ -54,7 +54,7 @@ test('a database written by 1.0.0 opens whole, with the schema of a new one', as
   await Promise.all([prepareDatabase(released), prepareDatabase(fresh)]);
   assert.deepEqual(await shownBy100(released), expected);
   assert.deepEqual(schemaOf(released), schemaOf(fresh), 'a released migration has been edited');
-  assert.equal((await countUnsent(released)).readings, 3, 'two that were waiting, and a deleted one');
+  assert.equal((await countWaiting(released)).readings, 3, 'two that were waiting, and a deleted one');
 });
 
 test('an upgrade that is cut off at any statement leaves the old database, and works the next time', async () => {

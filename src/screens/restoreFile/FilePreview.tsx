@@ -50,7 +50,7 @@ export function FilePreview({
     choose: (choice: Choice) => setChoices(Object.assign([...choices], { [place]: choice })),
   }));
   const chosen = rows.filter(({ unticked }) => !unticked);
-  const asked = chosen.find(({ profile, sameKitchen }) => profile.lookalike && sameKitchen === undefined);
+  const asked = chosen.find(({ profile, sameKitchen }) => profile.namesake && sameKitchen === undefined);
 
   function start() {
     // A question that the last run outlived must not come back.
@@ -82,7 +82,7 @@ export function FilePreview({
       {asked && (
         <SameKitchenDialog
           key={asked.profile.ids[0]}
-          name={asked.profile.lookalike!.name}
+          name={asked.profile.namesake!.name}
           location={asked.profile.location}
           source="this file"
           onAnswer={(sameKitchen) => asked.choose({ sameKitchen })}

@@ -17,26 +17,26 @@ interface FiledProfileRowProps {
   onToggle(): void;
 }
 
-function describeNews({ news, addsTo }: FiledProfile) {
+function describeAdditions({ additions, addsTo }: FiledProfile) {
   if (addsTo.length === 0) return 'New to this device';
-  if (news.readings + news.others === 0) return 'All on this device already';
-  return `Adds ${counted(news.readings, 'reading')} and ${counted(news.others, 'other change')}`;
+  if (additions.readings + additions.others === 0) return 'All on this device already';
+  return `Adds ${counted(additions.readings, 'reading')} and ${counted(additions.others, 'other change')}`;
 }
 
 /** A profile in a backup file, and below it whatever restoring it would alter on this device. */
 export function FiledProfileRow({ profile, unticked, sameKitchen, onToggle }: FiledProfileRowProps) {
   const { unit } = useSettings();
   const { dateStyle } = useServices();
-  const { name, location, readings, news, addsTo, lookalike } = profile;
-  const joining = sameKitchen ? lookalike : undefined;
+  const { name, location, readings, additions, addsTo, namesake } = profile;
+  const joining = sameKitchen ? namesake : undefined;
   const { limitChanges } = joining ?? profile;
 
-  const effect = joining ? `Joins "${joining.name}" on this device` : describeNews(profile);
-  const deletions = news.struckOut.map(
+  const effect = joining ? `Joins "${joining.name}" on this device` : describeAdditions(profile);
+  const deletions = additions.struckOut.map(
     ({ reading, deletion }) =>
       `${reading.label}, ${formatAgainst(reading.value, reading, unit)} (${resultWord(reading.result)}), ${dateStyle.date(reading)} ${dateStyle.time(reading)}. ${describeDeletion(deletion)}`,
   );
-  const unlisted = news.deletions - deletions.length;
+  const unlisted = additions.deletions - deletions.length;
   if (deletions.length > 0 && unlisted > 0) deletions.push(`And ${unlisted} more`);
 
   return (
@@ -59,11 +59,11 @@ export function FiledProfileRow({ profile, unticked, sameKitchen, onToggle }: Fi
               detail={limitChanges.map((change) => describeLimitChange(change, unit)).join('\n')}
             />
           )}
-          {news.deletions > 0 && (
+          {additions.deletions > 0 && (
             <Notice
               look={deletions.length > 0 ? 'caution' : 'plain'}
               icon="delete-outline"
-              text={`Brings ${counted(news.deletions, 'deletion')}`}
+              text={`Brings ${counted(additions.deletions, 'deletion')}`}
               detail={deletions.join('\n')}
             />
           )}

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { bindAccount, findAccount, markSignedOut } from '../../db/backup/account';
 import { findLimitNews, markLimitsSeen } from '../../db/profiles/limitNews';
-import { countUnsent } from '../../db/backup/outgoing';
+import { countWaiting } from '../../db/backup/waiting';
 import type { BackedUpProfile } from '../../domain/backup/wire';
 import type { BackupAccount, SignInDetails } from '../../domain/backup/signIn';
 import { MINUTE_MS } from '../../domain/basics/time';
@@ -113,7 +113,7 @@ export function createCloudBackup(core: Core, devices: BackupDevices) {
 
     /** Settles when the queue has done what it can. The outcome is in the store. */
     backUpNow: async () => live?.queue.runNow(),
-    countWaiting: () => core.db.run((sql) => countUnsent(sql)),
+    countWaiting: () => core.db.run((sql) => countWaiting(sql)),
 
     /** Fetches now and then each minute, for as long as a profile is open. Returns the way to stop. */
     follow(): () => void {

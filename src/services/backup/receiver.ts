@@ -1,7 +1,7 @@
 // Brings in what other phones wrote, and finds out what the server has lost.
 import type { Transaction } from '../../db/database';
 import { addEntries, lastSeq, withoutHeld } from '../../db/journal/journal';
-import { confirmKept, markPosted, markSyncedAfter, sendUnconfirmedAgain } from '../../db/backup/outgoing';
+import { confirmKept, markPosted, markSyncedAfter, sendUnconfirmedAgain } from '../../db/backup/waiting';
 import {
   forgetStreams,
   listStreams,

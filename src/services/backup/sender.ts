@@ -1,6 +1,6 @@
 import { thisPhone } from '../../db/journal/entries';
 import type { Numbered } from '../../db/journal/journal';
-import { findUnposted, markOutgoing, markPosted, pageOfWaiting } from '../../db/backup/outgoing';
+import { findUnposted, setSyncState, markPosted, pageOfWaiting } from '../../db/backup/waiting';
 import { findProjection } from '../../db/profiles/wholeProfiles';
 import { profileToWire } from '../../domain/backup/wire';
 import { entryToWire } from '../../domain/backup/wireEntries';
@@ -111,8 +111,8 @@ export function createSender(core: Core, session: Session, onAccepted: () => voi
       accepted.clear();
       if (failed.length + synced.length > 0) {
         await session.write(async (tx) => {
-          await markOutgoing(tx, failed, 'failed');
-          await markOutgoing(tx, synced, 'synced');
+          await setSyncState(tx, failed, 'failed');
+          await setSyncState(tx, synced, 'synced');
         });
         core.changes.announce('backup');
       }

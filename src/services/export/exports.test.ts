@@ -11,7 +11,7 @@ import { draftOfReading } from '../../../test/support/measuring';
 import { createFakeOutlets, wholeCsv } from '../../../test/support/outlets';
 import type { SqlValue } from '../../db/database';
 import { loadProfile, saveProfile } from '../../db/profiles/wholeProfiles';
-import { countUnsent } from '../../db/backup/outgoing';
+import { countWaiting } from '../../db/backup/waiting';
 import { deleteProfile } from '../../db/profiles/profiles';
 import { insertReading } from '../../db/readings/readings';
 import type { Reading, ReadingFilter } from '../../domain/readings/reading';
@@ -164,7 +164,7 @@ test('a mail goes to the ticked recipients and says what is attached', async () 
 
 test('a new recipient waits to be backed up, and a tick stays on this phone', async () => {
   const { core, exports, profile } = await setUp([]);
-  const waiting = async () => (await countUnsent(core.sql)).others;
+  const waiting = async () => (await countWaiting(core.sql)).others;
   const before = await waiting();
   await exports.tickRecipient(profile.id, profile.recipients[0]!.id, false);
   assert.equal(await waiting(), before);

@@ -7,7 +7,7 @@ import { createTestCore } from '../../../test/support/core';
 import { markSaved, profilesWithOnlyCopy } from '../../db/backup/file';
 import { lastSeq } from '../../db/journal/journal';
 import { loadProfile, saveProfile } from '../../db/profiles/wholeProfiles';
-import { markOutgoing } from '../../db/backup/outgoing';
+import { setSyncState } from '../../db/backup/waiting';
 import { insertReading, pageOfReadings } from '../../db/readings/readings';
 import { EMPTY_FORM, formOf, type ItemEntry, type ProfileForm } from '../../domain/checklist/form';
 import { activeOnly } from '../../domain/profile/profile';
@@ -100,7 +100,7 @@ test('deleting a profile tells its cost first, then removes its readings and no 
     othersNotBackedUp: 0,
   });
   await core.db.run(async (sql) =>
-    markOutgoing(sql, [(await pageOfReadings(sql, { profileId: profile.id }, 1))[0]!.seq], 'synced'),
+    setSyncState(sql, [(await pageOfReadings(sql, { profileId: profile.id }, 1))[0]!.seq], 'synced'),
   );
   assert.deepEqual(await editing.readingsAtStake(profile.id), {
     total: 1,

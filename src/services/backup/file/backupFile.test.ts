@@ -8,7 +8,7 @@ import { aProfile, aReading, chilledItems, NOON } from '../../../../test/support
 import { createTestCore } from '../../../../test/support/core';
 import { createFakeExportFiles, wholeCsv } from '../../../../test/support/outlets';
 import { addEntries, pageOfEntries } from '../../../db/journal/journal';
-import { markOutgoing } from '../../../db/backup/outgoing';
+import { setSyncState } from '../../../db/backup/waiting';
 import { deleteProfile, listProfiles } from '../../../db/profiles/profiles';
 import { insertReading, pageOfReadings } from '../../../db/readings/readings';
 import { loadProfile, saveProfile } from '../../../db/profiles/wholeProfiles';
@@ -110,17 +110,17 @@ test('the preview gives the counts, deletions and changes of limits, and changes
   await a.setMilk(kitchen.id, 8000, NOON + 1);
   const before = await b.entries(kitchen.id);
 
-  const { news, ...shown } = (await b.preview(await a.save([kitchen.id]))).profiles[0]!;
-  assert.deepEqual([shown.readings, news.readings, news.others, news.deletions], [5, 2, 3, 2]);
+  const { additions, ...shown } = (await b.preview(await a.save([kitchen.id]))).profiles[0]!;
+  assert.deepEqual([shown.readings, additions.readings, additions.others, additions.deletions], [5, 2, 3, 2]);
   assert.deepEqual(
-    news.struckOut.map(({ reading, deletion }) => [reading.id, deletion.by]),
+    additions.struckOut.map(({ reading, deletion }) => [reading.id, deletion.by]),
     [[readings[0]!.id, 'Late shift']],
   );
   assert.deepEqual(
     shown.limitChanges.map(({ was, item }) => [item.label, was.high, item.high]),
     [['Whole milk', 5000, 8000]],
   );
-  assert.deepEqual([shown.addsTo, shown.lookalike], [['Harbour Kitchen'], undefined]);
+  assert.deepEqual([shown.addsTo, shown.namesake], [['Harbour Kitchen'], undefined]);
   assert.deepEqual(await b.entries(kitchen.id), before);
 });
 
@@ -163,10 +163,10 @@ async function withLookalike() {
 
 test('"Same kitchen" makes one profile with all the readings and the kitchen\'s own limits, on both phones', async () => {
   const { a, b, kitchen, imported, file } = await withLookalike();
-  const { lookalike } = (await b.preview(file)).profiles[0]!;
-  assert.equal(lookalike!.id, imported.id);
+  const { namesake } = (await b.preview(file)).profiles[0]!;
+  assert.equal(namesake!.id, imported.id);
   assert.deepEqual(
-    lookalike!.limitChanges.map(({ was, item }) => [was.high, item.high]),
+    namesake!.limitChanges.map(({ was, item }) => [was.high, item.high]),
     [[8000, 5000]],
   );
 
@@ -183,16 +183,16 @@ test('"Keep apart" leaves two profiles, and is not asked again', async () => {
   const { a, b, kitchen, imported, file } = await withLookalike();
   await b.restore(file);
   assert.equal((await b.listed()).length, 2);
-  assert.equal((await b.preview(file)).profiles[0]!.lookalike, undefined);
+  assert.equal((await b.preview(file)).profiles[0]!.namesake, undefined);
   await b.core.db.transaction((tx) => deleteProfile(tx, kitchen.id));
-  assert.equal((await b.preview(file)).profiles[0]!.lookalike, undefined);
-  assert.equal((await a.preview(await b.save([imported.id]))).profiles[0]!.lookalike, undefined);
+  assert.equal((await b.preview(file)).profiles[0]!.namesake, undefined);
+  assert.equal((await a.preview(await b.save([imported.id]))).profiles[0]!.namesake, undefined);
 });
 
 test('a profile at another location is not taken for the same kitchen', async () => {
   const { a, b, kitchen } = await twoPhones();
   await b.keep(aProfile({ location: 'Airport' }));
-  assert.equal((await b.preview(await a.save([kitchen.id]))).profiles[0]!.lookalike, undefined);
+  assert.equal((await b.preview(await a.save([kitchen.id]))).profiles[0]!.namesake, undefined);
 });
 
 test('a restore that is stopped, or whose file goes bad after the preview, changes nothing', async () => {
@@ -246,7 +246,7 @@ test('the notice is due once a reading is over 14 days old, until it is in a fil
 
   await a.store(kitchen);
   assert.equal(await a.service.risk(), 'age');
-  await markOutgoing(sql, [(await pageOfEntries(sql, kitchen.id, 0, 9)).at(-1)!.seq], 'synced');
+  await setSyncState(sql, [(await pageOfEntries(sql, kitchen.id, 0, 9)).at(-1)!.seq], 'synced');
   assert.equal(await a.service.risk(), null);
 });
 

@@ -19,7 +19,7 @@ import { watched, type Watch } from './watch';
 const MOST_DELETIONS_LISTED = 20;
 
 /** What the file has of a profile, and the phone lacks. */
-interface News {
+interface Additions {
   readings: number;
   others: number;
   /** Among the others. */
@@ -33,12 +33,12 @@ export interface FiledProfile {
   name: string;
   location: string;
   readings: number;
-  news: News;
+  additions: Additions;
   /** The names of the profiles on this phone that it adds to. If there are several, the file joins them. */
   addsTo: string[];
   limitChanges: LimitChange[];
   /** A profile on this phone that may be the same kitchen, and what saying so would do to its limits. */
-  lookalike?: { id: string; name: string; limitChanges: LimitChange[] };
+  namesake?: { id: string; name: string; limitChanges: LimitChange[] };
 }
 
 export interface Preview {
@@ -47,13 +47,13 @@ export interface Preview {
   profiles: FiledProfile[];
 }
 
-interface Gathered extends Pick<FiledProfile, 'ids' | 'readings' | 'news'> {
+interface Gathered extends Pick<FiledProfile, 'ids' | 'readings' | 'additions'> {
   edits: Edit[];
   /** The ids of profiles that someone has said are other kitchens. */
   apartFrom: string[];
 }
 
-async function gather(sql: Sql, entries: Entry[], { news, edits, apartFrom }: Gathered) {
+async function gather(sql: Sql, entries: Entry[], { additions, edits, apartFrom }: Gathered) {
   apartFrom.push(...ofKind(apartEntry, entries).map(({ other }) => other));
   edits.push(...ofKind(editEntry, entries));
   const unknown = await unknownIds(
@@ -61,17 +61,17 @@ async function gather(sql: Sql, entries: Entry[], { news, edits, apartFrom }: Ga
     entries.map(({ id }) => id),
   );
   const fresh = entries.filter(({ id }) => unknown.has(id));
-  for (const { kind } of fresh) news[kind === 'reading' ? 'readings' : 'others']++;
+  for (const { kind } of fresh) additions[kind === 'reading' ? 'readings' : 'others']++;
 
   const deletions = ofKind(deletionEntry, fresh);
-  news.deletions += deletions.length + ofKind(measurementDeletionEntry, fresh).length;
+  additions.deletions += deletions.length + ofKind(measurementDeletionEntry, fresh).length;
   if (deletions.length === 0) return;
   const readings = await standingReadings(
     sql,
     deletions.map(({ about }) => about),
   );
-  for (const reading of readings.slice(0, MOST_DELETIONS_LISTED - news.struckOut.length))
-    news.struckOut.push({ reading, deletion: deletions.find(({ about }) => about === reading.id)! });
+  for (const reading of readings.slice(0, MOST_DELETIONS_LISTED - additions.struckOut.length))
+    additions.struckOut.push({ reading, deletion: deletions.find(({ about }) => about === reading.id)! });
 }
 
 async function profilesHere(sql: Sql) {
@@ -101,7 +101,7 @@ export async function previewFile(db: Database, file: FileBytes, watch: Watch): 
     readings,
     edits: [],
     apartFrom: [],
-    news: { readings: 0, others: 0, deletions: 0, struckOut: [] },
+    additions: { readings: 0, others: 0, deletions: 0, struckOut: [] },
   }));
   for await (const page of watched(unpackFile(file, head), entryCount(head.profiles), watch)) {
     for (const filed of gathered) {
@@ -123,7 +123,7 @@ export async function previewFile(db: Database, file: FileBytes, watch: Watch): 
       lookAlike(one.profile, { name, location }) &&
       !overlap(one.ids, apartFrom) &&
       !overlap(one.apartFrom, filed.ids);
-    const twin = targets.length > 0 ? undefined : strangers.find(mayBeSame);
+    const namesake = targets.length > 0 ? undefined : strangers.find(mayBeSame);
     return [
       {
         ...filed,
@@ -131,7 +131,7 @@ export async function previewFile(db: Database, file: FileBytes, watch: Watch): 
         location,
         addsTo: targets.map((target) => target.name),
         limitChanges: limitChangesIn(targets, edits),
-        lookalike: twin && { id: twin.id, name: twin.name, limitChanges: limitChangesIn([twin], edits) },
+        namesake: namesake && { id: namesake.id, name: namesake.name, limitChanges: limitChangesIn([namesake], edits) },
       },
     ];
   });

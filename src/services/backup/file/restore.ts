@@ -9,7 +9,7 @@ import { watched, type Watch } from './watch';
 
 export interface Chosen {
   profile: FiledProfile;
-  /** The answer about its lookalike. */
+  /** The answer about its namesake. */
   sameKitchen?: boolean;
 }
 
@@ -28,8 +28,8 @@ export async function restoreFile(core: Core, { file, head }: Preview, chosen: C
       added.others += others;
     }
     for (const { profile, sameKitchen } of chosen) {
-      if (!profile.lookalike) continue;
-      const [own, other] = [profile.lookalike.id, profile.ids[0]!];
+      if (!profile.namesake) continue;
+      const [own, other] = [profile.namesake.id, profile.ids[0]!];
       if (sameKitchen) await core.journal.joinWithin(tx, own, other);
       else await core.journal.addWithin(tx, { kind: 'apart', profileId: own, other });
     }

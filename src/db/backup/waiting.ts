@@ -1,4 +1,4 @@
-// What the server is not known to keep. Every entry gets a row here as it is added.
+// What waits to be sent. Each new entry gets a row in `outgoing`, which stays until the server sends the entry back.
 import type { Entry } from '../../domain/journal/entry';
 import type { SyncState } from '../../domain/readings/reading';
 import type { Sql } from '../database';
@@ -20,7 +20,7 @@ export async function pageOfWaiting(sql: Sql, afterSeq: number, size: number) {
   );
 }
 
-/** Of these ids, those whose profile the server has not been told of, each with the id that it has here. */
+/** Picks the profile ids that `POST /profiles` has yet to name, and maps each to its profile's id on this phone. */
 export async function findUnposted(sql: Sql, ids: readonly string[]) {
   const rows = await sql.getAllAsync<{ id: string; own: string }>(
     `SELECT profile_ids.id, profiles.id AS own FROM profile_ids JOIN profiles ON key = profile WHERE NOT posted`,
@@ -32,7 +32,7 @@ export async function findUnposted(sql: Sql, ids: readonly string[]) {
 export const markPosted = (sql: Sql, profileId: string) =>
   sql.runAsync(`UPDATE profiles SET posted = 1 WHERE key = ${profileKey()}`, [profileId]);
 
-export const markOutgoing = (sql: Sql, seqs: readonly number[], state: SyncState) =>
+export const setSyncState = (sql: Sql, seqs: readonly number[], state: SyncState) =>
   sql.runAsync('UPDATE outgoing SET state = ? WHERE seq IN (SELECT value FROM json_each(?))', [
     state,
     JSON.stringify(seqs),
@@ -51,7 +51,7 @@ export const confirmKept = (sql: Sql, entries: readonly Entry[]) =>
     [JSON.stringify(entries.map(({ id }) => id))],
   );
 
-/** After a fetch that reached the end: the server accepted these, and has lost them. Counts those that it took. */
+/** After a complete fetch, what the server accepted and did not send back is lost, so it waits again. Gives how many. */
 export async function sendUnconfirmedAgain(sql: Sql, most: number) {
   const { changes } = await sql.runAsync(
     `UPDATE outgoing SET state = 'local' WHERE seq IN (
@@ -62,7 +62,7 @@ export async function sendUnconfirmedAgain(sql: Sql, most: number) {
 }
 
 /** What waits to be sent, in one profile or in all. The practice profile's entries never count. */
-export async function countUnsent(sql: Sql, profileId?: string) {
+export async function countWaiting(sql: Sql, profileId?: string) {
   const [row] = await sql.getAllAsync<{ readings: number; others: number }>(
     `SELECT coalesce(sum(waiting - waiting_others), 0) AS readings, coalesce(sum(waiting_others), 0) AS others
      FROM profiles WHERE NOT practice AND (? IS NULL OR key = ${profileKey()})`,
