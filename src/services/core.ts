@@ -1,4 +1,5 @@
 import type { Database } from '../db/database';
+import { RefusedFileError } from '../domain/backup/file/format';
 import type { Clock } from '../domain/basics/time';
 import { createChanges, type Changes } from './changes';
 import { createClockWatch, type ClockWatch } from './day/clockWatch';
@@ -26,8 +27,8 @@ export function createCore<Parts extends Omit<Core, 'changes' | 'journal' | 'wat
   return { ...base, journal: createJournal(base), watchClock: createClockWatch(base) };
 }
 
-/** For the `catch` of a step whose failure the screen must hear of too. */
-export const reportAndRethrow = (core: Core, code: string) => (error: unknown) => {
-  core.report(code, error);
+/** For the `catch` of a step whose failure the screen must hear of too. A cancelled step or a bad file is no fault. */
+export const reportAndRethrow = (core: Core, code: string, signal?: AbortSignal) => (error: unknown) => {
+  if (!signal?.aborted && !(error instanceof RefusedFileError)) core.report(code, error);
   throw error;
 };

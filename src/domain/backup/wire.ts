@@ -20,11 +20,11 @@ import {
   profileNameField,
   userNameField,
 } from '../basics/fields';
-import { judge } from '../basics/limits';
+import { judge, type Limits } from '../basics/limits';
 import { listOf } from '../basics/listOf';
-import type { Profile } from '../profile/profile';
+import { readingEntry } from '../journal/readingEntry';
+import { LISTS, type Profile } from '../profile/profile';
 import type { Reading } from '../readings/reading';
-import { UNITS } from '../basics/temperature';
 
 const LARGEST_PAGE = 1000;
 
@@ -39,18 +39,14 @@ export const errorReply = z.object({ error: z.string(), message: z.string(), fie
 // Inactive users and items pile up over the years.
 const list = <Item extends z.ZodType>(item: Item) => listOf(item, 10_000);
 const active = z.boolean().default(true);
+const limits = z.object({ lowC: celsius, highC: celsius });
+const limitsToWire = ({ low, high }: Limits) => ({ lowC: toCelsius(low), highC: toCelsius(high) });
+const limitsFromWire = ({ lowC, highC }: z.infer<typeof limits>) => ({ low: fromCelsius(lowC), high: fromCelsius(highC) });
+
 const lists = z.object({
   operators: list(z.object({ id: uuid, name: verbatim(userNameField), active })),
   items: list(
-    z
-      .object({
-        id: uuid,
-        label: verbatim(labelField),
-        lowC: celsius,
-        highC: celsius,
-        unit: z.enum(UNITS).default('C'),
-        active,
-      })
+    limits.extend({ id: uuid, label: verbatim(labelField), unit: LISTS.items.shape.unit.default('C'), active })
       .check(limitsInOrder),
   ),
   notes: list(z.object({ id: uuid, text: verbatim(presetNoteField) })),
@@ -71,25 +67,30 @@ export const wireProfile = z.object({
   ...lists.partial().shape,
 });
 
-export const wireReading = z
-  .object({
-    id: uuid,
+const { result, source, probeId, probeName, note } = readingEntry.shape;
+
+/** The fields of a reading that the wire neither renames nor converts. */
+const shared = {
+  id: uuid,
+  profileId: uuid,
+  itemId: uuid,
+  result,
+  source,
+  probeId: probeId.default(null),
+  probeName: probeName.default(null),
+  note: note.default(null),
+};
+type Shared = Pick<Reading, keyof typeof shared>;
+
+export const wireReading = limits
+  .extend({
+    ...shared,
     clientId: uuid.optional(),
-    profileId: uuid,
     operatorId: uuid,
     operatorName: verbatim(userNameField),
-    itemId: uuid,
     labelSnapshot: verbatim(labelField),
-    lowC: celsius,
-    highC: celsius,
     valueC: celsius,
-    result: z.enum(['P', 'F']),
     takenAt: isoTime,
-    source: z.enum(['probe', 'manual']),
-    probeId: z.string().nullable().default(null),
-    probeName: z.string().nullable().default(null),
-    // Of any length, since entries are appended to it.
-    note: z.string().nullable().default(null),
     deleted: z.boolean().default(false),
     /** The order of storing. The server keeps the first that it hears. */
     seq: z.int().min(0).optional(),
@@ -100,8 +101,7 @@ export const wireReading = z
   .check(limitsInOrder)
   .refine(({ id, clientId = id }) => clientId === id, { path: ['clientId'], error: "Use the reading's id" })
   .refine(
-    ({ valueC, lowC, highC, result }) =>
-      result === judge(fromCelsius(valueC), { low: fromCelsius(lowC), high: fromCelsius(highC) }),
+    (wire) => wire.result === judge(fromCelsius(wire.valueC), limitsFromWire(wire)),
     { path: ['result'], error: 'The value and the limits give the other result' },
   );
 
@@ -150,14 +150,10 @@ export const profileToWire = (profile: Profile, revision = 0): WholeWireProfile 
   updatedAt: writeIsoTime({ instant: profile.updatedAt, offsetMin: 0 }),
   revision,
   operators: profile.users,
-  // A document has no place for a cooling rule, and without it the item would pass after any delay.
+  // The wire has no place for a cooling rule, and without it the item would pass after any delay.
   items: profile.items
     .filter(({ cooling }) => !cooling)
-    .map(({ low, high, ...item }) => ({
-      ...item,
-      lowC: toCelsius(low),
-      highC: toCelsius(high),
-    })),
+    .map(({ low, high, ...item }) => ({ ...item, ...limitsToWire({ low, high }) })),
   notes: profile.notes,
   recipients: profile.recipients,
 });
@@ -171,52 +167,35 @@ export const profileFromWire = (wire: WireProfile): Profile => ({
   createdAt: Date.parse(wire.createdAt),
   updatedAt: Date.parse(wire.updatedAt),
   users: wire.operators ?? [],
-  items: (wire.items ?? []).map(({ lowC, highC, ...item }) => ({
-    ...item,
-    low: fromCelsius(lowC),
-    high: fromCelsius(highC),
-  })),
+  items: (wire.items ?? []).map(({ lowC, highC, ...item }) => ({ ...item, ...limitsFromWire({ lowC, highC }) })),
   groups: [],
   notes: wire.notes ?? [],
   recipients: wire.recipients ?? [],
 });
 
+const sharedOf = (reading: Shared) =>
+  Object.fromEntries(Object.keys(shared).map((field) => [field, reading[field as keyof Shared]])) as Shared;
+
 export const readingToWire = (reading: MarkedReading & { seq: number }): WireReading => ({
-  id: reading.id,
+  ...sharedOf(reading),
+  ...limitsToWire(reading),
   clientId: reading.id,
-  profileId: reading.profileId,
   operatorId: reading.userId,
   operatorName: reading.userName,
-  itemId: reading.itemId,
   labelSnapshot: reading.label,
-  lowC: toCelsius(reading.low),
-  highC: toCelsius(reading.high),
   valueC: toCelsius(reading.value),
-  result: reading.result,
   takenAt: writeIsoTime(reading),
-  source: reading.source,
-  probeId: reading.probeId,
-  probeName: reading.probeName,
-  note: reading.note,
   deleted: reading.deleted,
   seq: reading.seq,
 });
 
 export const readingFromWire = (wire: WireReading): MarkedReading => ({
-  id: wire.id,
-  profileId: wire.profileId,
+  ...sharedOf(wire),
+  ...limitsFromWire(wire),
+  ...readIsoTime(wire.takenAt),
   userId: wire.operatorId,
   userName: wire.operatorName,
-  itemId: wire.itemId,
   label: wire.labelSnapshot,
-  low: fromCelsius(wire.lowC),
-  high: fromCelsius(wire.highC),
   value: fromCelsius(wire.valueC),
-  result: wire.result,
-  ...readIsoTime(wire.takenAt),
-  source: wire.source,
-  probeId: wire.probeId,
-  probeName: wire.probeName,
-  note: wire.note,
   deleted: wire.deleted,
 });

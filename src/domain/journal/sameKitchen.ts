@@ -4,11 +4,22 @@ import type { ProfileHeading } from '../profile/profile';
 import { nameKey } from '../basics/text';
 import { entryKind } from './entry';
 
-/** Says that a profile that looks like this one is another kitchen, so that nobody is asked again. */
+/** Says that a profile of this one's name is another kitchen, so that nobody is asked again. */
 export const apartEntry = entryKind('apart', { other: z.guid() });
 
-type Named = Pick<ProfileHeading, 'name' | 'location'>;
+interface Kitchen extends Pick<ProfileHeading, 'name' | 'location'> {
+  /** Its own id, and those of the profiles that are joined to it. */
+  ids: readonly string[];
+  /** The ids that its `apart` entries name. */
+  apartFrom?: readonly string[];
+}
 
-/** Two profiles that may be one kitchen. Only their owner knows, since two sites can start from one checklist. */
-export const lookAlike = (one: Named, other: Named) =>
-  nameKey(one.name) === nameKey(other.name) && nameKey(one.location) === nameKey(other.location);
+export const shareAnId = (one: readonly string[], other: readonly string[] = []) => one.some((id) => other.includes(id));
+
+/** Whether to ask if two profiles are one kitchen. Only their owner knows, since two sites can start from one checklist. */
+export const areNamesakes = (one: Kitchen, other: Kitchen) =>
+  nameKey(one.name) === nameKey(other.name) &&
+  nameKey(one.location) === nameKey(other.location) &&
+  !shareAnId(one.ids, other.ids) &&
+  !shareAnId(one.ids, other.apartFrom) &&
+  !shareAnId(other.ids, one.apartFrom);

@@ -1,8 +1,7 @@
 // Finds the profiles on this phone that the account seems to hold a second time.
 import { findProfile, listProfiles, ProfileDeletedError } from '../../db/profiles/profiles';
 import { listStreams, setRestoring } from '../../db/backup/streams';
-import type { BackedUpProfile } from '../../domain/backup/wire';
-import { lookAlike } from '../../domain/journal/sameKitchen';
+import { areNamesakes, shareAnId } from '../../domain/journal/sameKitchen';
 import type { Core } from '../core';
 import { idsOf, listBackedUp } from './listing';
 import type { Session } from './session';
@@ -14,9 +13,6 @@ export interface Namesake {
   location: string;
 }
 
-const keptApart = (one: BackedUpProfile, other: BackedUpProfile) =>
-  idsOf(other).some((id) => one.apartFrom?.includes(id));
-
 /** The finder asks the server only when this phone's profiles have changed, and otherwise gives null. */
 export function createNamesakeFinder(core: Core, session: Session) {
   let compared = '[]';
@@ -26,17 +22,13 @@ export function createNamesakeFinder(core: Core, session: Session) {
     );
     const summary = JSON.stringify(own.map(({ ids, name, location }) => [ids, name, location]));
     if (summary === compared) return null;
-    const listed = await listBackedUp(session);
+    const listed = (await listBackedUp(session)).map((profile) => ({ ...profile, ids: idsOf(profile) }));
     compared = summary;
     return own.flatMap(({ id: profileId, ids }) => {
-      const isOwn = (profile: BackedUpProfile) => idsOf(profile).some((id) => ids.includes(id));
-      const mine = listed.find(isOwn);
+      const mine = listed.find((profile) => shareAnId(profile.ids, ids));
       if (!mine) return [];
       return listed
-        .filter(
-          (other) =>
-            !isOwn(other) && lookAlike(mine, other) && !keptApart(mine, other) && !keptApart(other, mine),
-        )
+        .filter((other) => areNamesakes({ ...mine, ids: [...mine.ids, ...ids] }, other))
         .map((other) => ({ profileId, otherId: other.id, name: mine.name, location: mine.location }));
     });
   };

@@ -12,7 +12,7 @@ import type { Recipient } from '../../domain/profile/profile';
 import type { ReadingFilter } from '../../domain/readings/reading';
 import type { ExportFiles, Handover } from '../../platform/exportFiles.types';
 import type { Printer } from '../../platform/printer.types';
-import type { Core } from '../core';
+import { reportAndRethrow, type Core } from '../core';
 import { csvFiles } from './files';
 import { listEnding, makeList } from './list';
 import { makeSheets, sheetScope } from './weekSheet';
@@ -28,11 +28,6 @@ export function createExports(
   { exportFiles, printer }: { exportFiles: ExportFiles; printer: Printer },
 ) {
   const { db, clock } = core;
-
-  const reporting = (code: string, watch: Watch) => (error: unknown) => {
-    if (!watch.signal?.aborted) core.report(code, error);
-    throw error;
-  };
 
   async function changeRecipients(profileId: string, change: (list: Recipient[]) => Recipient[]) {
     await db.transaction(async (sql) => {
@@ -83,12 +78,12 @@ export function createExports(
           return 'mailFailed' as const;
         });
         return { fileNames, handover };
-      }).catch(reporting('csv_export_failed', watch)),
+      }).catch(reportAndRethrow(core, 'csv_export_failed', watch.signal)),
 
     print: (layout: PrintLayout, filter: ReadingFilter, display: Display, watch: Watch = {}) =>
       (layout === 'list' ? makeList : makeSheets)(core, filter, display, watch)
         .then((printout) => printer.print(printout))
-        .catch(reporting('print_failed', watch)),
+        .catch(reportAndRethrow(core, 'print_failed', watch.signal)),
 
     tickRecipient: (profileId: string, id: string, selected: boolean) =>
       changeRecipients(profileId, (list) => withTick(list, id, selected)),

@@ -1,10 +1,9 @@
 import { profilesWithOnlyCopy } from '../../../db/backup/file';
-import { RefusedFileError } from '../../../domain/backup/file/format';
 import { DAY_MS } from '../../../domain/basics/time';
 import type { ChecklistFiles } from '../../../platform/checklistFiles.types';
 import type { ExportFiles } from '../../../platform/exportFiles.types';
 import type { Storage } from '../../../platform/storage';
-import type { Core } from '../../core';
+import { reportAndRethrow, type Core } from '../../core';
 import { previewFile, type Preview } from './preview';
 import { restoreFile, type Chosen } from './restore';
 import { saveFile } from './save';
@@ -26,15 +25,9 @@ export function createBackupFile(
   core: Core,
   { files, exportFiles, storage, recordsAreKept }: BackupFileDevices,
 ) {
-  const reported = <Outcome>(code: string, watch: Watch, work: Promise<Outcome>) =>
-    work.catch((error: unknown) => {
-      if (!watch.signal?.aborted && !(error instanceof RefusedFileError)) core.report(code, error);
-      throw error;
-    });
-
   return {
     save: (wanted: Parameters<typeof saveFile>[2], watch: Watch = {}) =>
-      reported('backup_file_not_saved', watch, saveFile(core, exportFiles, wanted, watch)),
+      saveFile(core, exportFiles, wanted, watch).catch(reportAndRethrow(core, 'backup_file_not_saved', watch.signal)),
 
     /** Asks for a file and checks all of it. Null when none is chosen. Release it when it is no longer shown. */
     async choose(watch: Watch = {}) {
@@ -49,7 +42,7 @@ export function createBackupFile(
       }
       try {
         const file = { size: offered.size() ?? 0, at: offered.bytesAt };
-        const preview = await reported('backup_file_not_read', watch, previewFile(core.db, file, watch));
+        const preview = await previewFile(core.db, file, watch).catch(reportAndRethrow(core, 'backup_file_not_read', watch.signal));
         return { ...preview, release };
       } catch (error) {
         release();
@@ -58,7 +51,7 @@ export function createBackupFile(
     },
 
     restore: (preview: Preview, chosen: Chosen[], watch: Watch = {}) =>
-      reported('backup_file_not_restored', watch, restoreFile(core, preview, chosen, watch)),
+      restoreFile(core, preview, chosen, watch).catch(reportAndRethrow(core, 'backup_file_not_restored', watch.signal)),
 
     /** Why the only copy of some records is at risk, unless it is not or the notice has been put off. */
     async risk(): Promise<'age' | 'browser' | null> {

@@ -12,7 +12,7 @@ import { editEntry, type Edit } from '../../../domain/journal/edit';
 import { ofKind, type Entry } from '../../../domain/journal/entry';
 import { limitChanges, type LimitChange } from '../../../domain/journal/limitChanges';
 import { projectProfile } from '../../../domain/journal/project';
-import { apartEntry, lookAlike } from '../../../domain/journal/sameKitchen';
+import { apartEntry, areNamesakes, shareAnId } from '../../../domain/journal/sameKitchen';
 import type { StoredReading } from '../../../domain/readings/reading';
 import { watched, type Watch } from './watch';
 
@@ -111,18 +111,15 @@ export async function previewFile(db: Database, file: FileBytes, watch: Watch): 
   }
 
   const here = await db.run(profilesHere);
-  const overlap = (one: string[], other: string[]) => one.some((id) => other.includes(id));
   // Two that are both in the file were separate on the phone that saved it.
-  const strangers = here.filter((one) => !one.practice && !gathered.some(({ ids }) => overlap(one.ids, ids)));
+  const strangers = here.filter((one) => !one.practice && !gathered.some(({ ids }) => shareAnId(one.ids, ids)));
 
   const profiles = gathered.flatMap(({ edits, apartFrom, ...filed }): FiledProfile[] => {
-    const targets = here.filter(({ ids }) => overlap(ids, filed.ids));
+    const targets = here.filter(({ ids }) => shareAnId(ids, filed.ids));
     if (targets.some(({ practice }) => practice)) return [];
     const { name, location } = projectProfile(filed.ids[0]!, edits);
     const mayBeSame = (one: Here) =>
-      lookAlike(one.profile, { name, location }) &&
-      !overlap(one.ids, apartFrom) &&
-      !overlap(one.apartFrom, filed.ids);
+ areNamesakes({ ...one, name: one.profile.name }, { ids: filed.ids, name, location, apartFrom });
     const namesake = targets.length > 0 ? undefined : strangers.find(mayBeSame);
     return [
       {
