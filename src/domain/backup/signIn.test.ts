@@ -15,7 +15,15 @@ test('one server has one spelling', () => {
   assert.equal(read('example.com:8443/haccp/').data, 'https://example.com:8443/haccp');
 });
 
-test('plain http is for loopback only', () => {
+test('a loopback address with no scheme is http, as the server speaks it', () => {
+  for (const typed of ['127.0.0.1:8080', 'localhost:8080', '[::1]:8080'])
+    assert.equal(read(typed).data, `http://${typed}`);
+  assert.equal(read('LocalHost:443').data, 'http://localhost:443');
+  assert.equal(read('https://localhost:8443').data, 'https://localhost:8443');
+  assert.equal(read('127.0.0.1.example.com').data, 'https://127.0.0.1.example.com');
+});
+
+test('http is for loopback only', () => {
   for (const typed of ['http://localhost:8080', 'http://127.0.0.1:8080', 'http://[::1]:8080'])
     assert.equal(read(typed).data, typed);
   for (const typed of [

@@ -4,9 +4,12 @@ import { credentials } from './wire';
 
 const LOOPBACK = /^(?:localhost|127(?:\.\d+){3}|\[::1\])$/;
 
+/** With no scheme it is https, except on loopback, where the server itself answers in http. */
 function readUrl(typed: string): URL | null {
   try {
-    return new URL(typed.includes('://') ? typed : `https://${typed}`);
+    if (typed.includes('://')) return new URL(typed);
+    const local = new URL(`http://${typed}`);
+    return LOOPBACK.test(local.hostname.toLowerCase()) ? local : new URL(`https://${typed}`);
   } catch {
     return null;
   }

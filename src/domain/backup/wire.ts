@@ -41,12 +41,16 @@ const list = <Item extends z.ZodType>(item: Item) => listOf(item, 10_000);
 const active = z.boolean().default(true);
 const limits = z.object({ lowC: celsius, highC: celsius });
 const limitsToWire = ({ low, high }: Limits) => ({ lowC: toCelsius(low), highC: toCelsius(high) });
-const limitsFromWire = ({ lowC, highC }: z.infer<typeof limits>) => ({ low: fromCelsius(lowC), high: fromCelsius(highC) });
+const limitsFromWire = ({ lowC, highC }: z.infer<typeof limits>) => ({
+  low: fromCelsius(lowC),
+  high: fromCelsius(highC),
+});
 
 const lists = z.object({
   operators: list(z.object({ id: uuid, name: verbatim(userNameField), active })),
   items: list(
-    limits.extend({ id: uuid, label: verbatim(labelField), unit: LISTS.items.shape.unit.default('C'), active })
+    limits
+      .extend({ id: uuid, label: verbatim(labelField), unit: LISTS.items.shape.unit.default('C'), active })
       .check(limitsInOrder),
   ),
   notes: list(z.object({ id: uuid, text: verbatim(presetNoteField) })),
@@ -100,10 +104,10 @@ export const wireReading = limits
   })
   .check(limitsInOrder)
   .refine(({ id, clientId = id }) => clientId === id, { path: ['clientId'], error: "Use the reading's id" })
-  .refine(
-    (wire) => wire.result === judge(fromCelsius(wire.valueC), limitsFromWire(wire)),
-    { path: ['result'], error: 'The value and the limits give the other result' },
-  );
+  .refine((wire) => wire.result === judge(fromCelsius(wire.valueC), limitsFromWire(wire)), {
+    path: ['result'],
+    error: 'The value and the limits give the other result',
+  });
 
 const paging = (size: number) => ({
   after: uuid.optional(),
@@ -167,7 +171,10 @@ export const profileFromWire = (wire: WireProfile): Profile => ({
   createdAt: Date.parse(wire.createdAt),
   updatedAt: Date.parse(wire.updatedAt),
   users: wire.operators ?? [],
-  items: (wire.items ?? []).map(({ lowC, highC, ...item }) => ({ ...item, ...limitsFromWire({ lowC, highC }) })),
+  items: (wire.items ?? []).map(({ lowC, highC, ...item }) => ({
+    ...item,
+    ...limitsFromWire({ lowC, highC }),
+  })),
   groups: [],
   notes: wire.notes ?? [],
   recipients: wire.recipients ?? [],

@@ -14,7 +14,8 @@ interface Kitchen extends Pick<ProfileHeading, 'name' | 'location'> {
   apartFrom?: readonly string[];
 }
 
-export const shareAnId = (one: readonly string[], other: readonly string[] = []) => one.some((id) => other.includes(id));
+export const shareAnId = (one: readonly string[], other: readonly string[] = []) =>
+  one.some((id) => other.includes(id));
 
 /** Whether to ask if two profiles are one kitchen. Only their owner knows, since two sites can start from one checklist. */
 export const areNamesakes = (one: Kitchen, other: Kitchen) =>

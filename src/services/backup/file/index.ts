@@ -27,7 +27,9 @@ export function createBackupFile(
 ) {
   return {
     save: (wanted: Parameters<typeof saveFile>[2], watch: Watch = {}) =>
-      saveFile(core, exportFiles, wanted, watch).catch(reportAndRethrow(core, 'backup_file_not_saved', watch.signal)),
+      saveFile(core, exportFiles, wanted, watch).catch(
+        reportAndRethrow(core, 'backup_file_not_saved', watch.signal),
+      ),
 
     /** Asks for a file and checks all of it. Null when none is chosen. Release it when it is no longer shown. */
     async choose(watch: Watch = {}) {
@@ -42,7 +44,9 @@ export function createBackupFile(
       }
       try {
         const file = { size: offered.size() ?? 0, at: offered.bytesAt };
-        const preview = await previewFile(core.db, file, watch).catch(reportAndRethrow(core, 'backup_file_not_read', watch.signal));
+        const preview = await previewFile(core.db, file, watch).catch(
+          reportAndRethrow(core, 'backup_file_not_read', watch.signal),
+        );
         return { ...preview, release };
       } catch (error) {
         release();
@@ -51,7 +55,9 @@ export function createBackupFile(
     },
 
     restore: (preview: Preview, chosen: Chosen[], watch: Watch = {}) =>
-      restoreFile(core, preview, chosen, watch).catch(reportAndRethrow(core, 'backup_file_not_restored', watch.signal)),
+      restoreFile(core, preview, chosen, watch).catch(
+        reportAndRethrow(core, 'backup_file_not_restored', watch.signal),
+      ),
 
     /** Why the only copy of some records is at risk, unless it is not or the notice has been put off. */
     async risk(): Promise<'age' | 'browser' | null> {

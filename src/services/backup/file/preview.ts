@@ -112,14 +112,16 @@ export async function previewFile(db: Database, file: FileBytes, watch: Watch): 
 
   const here = await db.run(profilesHere);
   // Two that are both in the file were separate on the phone that saved it.
-  const strangers = here.filter((one) => !one.practice && !gathered.some(({ ids }) => shareAnId(one.ids, ids)));
+  const strangers = here.filter(
+    (one) => !one.practice && !gathered.some(({ ids }) => shareAnId(one.ids, ids)),
+  );
 
   const profiles = gathered.flatMap(({ edits, apartFrom, ...filed }): FiledProfile[] => {
     const targets = here.filter(({ ids }) => shareAnId(ids, filed.ids));
     if (targets.some(({ practice }) => practice)) return [];
     const { name, location } = projectProfile(filed.ids[0]!, edits);
     const mayBeSame = (one: Here) =>
- areNamesakes({ ...one, name: one.profile.name }, { ids: filed.ids, name, location, apartFrom });
+      areNamesakes({ ...one, name: one.profile.name }, { ids: filed.ids, name, location, apartFrom });
     const namesake = targets.length > 0 ? undefined : strangers.find(mayBeSame);
     return [
       {
@@ -128,7 +130,11 @@ export async function previewFile(db: Database, file: FileBytes, watch: Watch): 
         location,
         addsTo: targets.map((target) => target.name),
         limitChanges: limitChangesIn(targets, edits),
-        namesake: namesake && { id: namesake.id, name: namesake.name, limitChanges: limitChangesIn([namesake], edits) },
+        namesake: namesake && {
+          id: namesake.id,
+          name: namesake.name,
+          limitChanges: limitChangesIn([namesake], edits),
+        },
       },
     ];
   });
