@@ -84,6 +84,7 @@ export function useMeasuringSession(profile: Profile) {
 
   useLayoutEffect(() => measuring.selection.setProfile(profile), [measuring, profile]);
   useEffect(() => measuring.follow(), [measuring, profile.id]);
+  useEffect(() => (focused ? measuring.selection.stopAccuracyTest : undefined), [measuring, focused]);
   useSideStep(!focused);
   useAwakeScreen(focused && live);
 }

@@ -46,7 +46,7 @@ export async function createServices(devices: Devices) {
   await devices.recovery.watchForReadings(core);
   const probes = await createProbes(devices);
   const currentUser = createCurrentUser(clock, foreground);
-  const day = createDay(core, foreground);
+  const day = createDay(core, foreground, () => probes.real.store.getState().device?.identity);
   return {
     clock,
     foreground,

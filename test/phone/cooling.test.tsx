@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS } from '../../src/domain/basics/time';
 import { aProfile, NOON } from '../support/builders';
@@ -36,4 +36,49 @@ test('a batch fails at its deadline while Measure is open, and is open until an 
   expect(screen.getByText('Early shift, 6 Jan 14:02')).toBeVisible();
   await tap('Back');
   expect(screen.queryByTestId('to-do-row')).toBeNull();
+});
+
+test('a note on a batch that is still too warm offers to end it with that note', async () => {
+  await seed(aProfile({ items: [aCoolingItem()] }));
+  await launchApp();
+  await openProfile();
+  await chooseUser();
+  await chooseItem('Cooling');
+  await enterManually('60');
+  await tap('Skip note');
+  expect(screen.queryByText('End batch with this note')).toBeNull();
+  await tap('OK');
+  await elapse(2000);
+  await press(screen.getByTestId('to-do-row'));
+  await enterManually('45');
+  await tap('Discarded');
+  await tap('End batch with this note');
+  expect(screen.queryByTestId('confirmation')).toBeNull();
+
+  jest.setSystemTime(NOON + 122 * MINUTE_MS);
+  await elapse(30_000);
+  expect(screen.queryByTestId('to-do-row')).toBeNull();
+  await tap('Today');
+  expect(screen.getByTestId('cooling-row')).toHaveTextContent(/Ended early: Discarded/);
+});
+
+test('an accuracy test ends with Stop check, or when Measure is left', async () => {
+  await seed(aProfile());
+  await launchApp();
+  await openProfile();
+  await chooseUser();
+  async function begin() {
+    await tap('Today');
+    await tap('Check accuracy');
+    fireEvent.changeText(screen.getByLabelText('Name of the thermometer'), 'Red dial');
+    await tap('Start');
+    expect(screen.getByText('Iced water')).toBeVisible();
+  }
+  await begin();
+  await tap('Stop check');
+  expect(screen.queryByText('Iced water')).toBeNull();
+  await begin();
+  await tap('View Readings');
+  await tap('Back');
+  expect(screen.getByText('Choose an item')).toBeVisible();
 });

@@ -30,7 +30,7 @@ export async function openMeasure(core: Core, profile: Profile, { screenReaderOn
   const probes = await createProbes({ clock: core.clock, transport, storage, foreground });
   const settings = await createSettings(storage, 'C');
   const currentUser = createCurrentUser(core.clock, foreground);
-  const day = createDay(core, foreground);
+  const day = createDay(core, foreground, () => probes.real.store.getState().device?.identity);
   const buzzes: string[] = [];
   const spoken: string[] = [];
   const buzz = (name: string) => () => void buzzes.push(name);

@@ -1,9 +1,14 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test, type TestContext } from 'node:test';
 
 import { isOpenFail } from '../../src/domain/cooling/batch';
+import { describeVerdict } from '../../src/domain/cooling/words';
+import { formOf, type ProfileForm } from '../../src/domain/checklist/form';
+import { plainDisplay } from '../../src/domain/export/plainStyle';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/basics/time';
 import { createBatches } from '../../src/services/day/batches';
+import { createProfileEditing } from '../../src/services/profile/profileEditing';
 import type { Phone } from '../support/backup';
 import { aProfile, chilledItems, NOON } from '../support/builders';
 import { aCoolingItem } from '../support/cooling';
@@ -42,6 +47,8 @@ async function startOnOnePhone(t: TestContext) {
     a,
     b,
     on,
+    profile,
+    serverClock: account.serverClock,
     pass: (minutes: number) => [a, b].forEach(({ clock }) => clock.skip(minutes * MINUTE_MS)),
     batchOn: async (phone: Phone) => (await createBatches(phone).find(batchId))!,
     measure: (phone: Phone, celsius: number) =>
@@ -91,4 +98,78 @@ test('a probe that fails its check on one phone is in doubt on the other', async
   await bringInStep(a, b);
   const [reading] = await store(b, async (cook) => cook.choose('Milk'));
   assert.deepEqual(reading?.doubts, ['inaccurate']);
+});
+
+/** The first phone's clock is the server's, and the second's is slow by this much. */
+async function withSlowPhone(t: TestContext, minutes: number) {
+  const kitchen = await startOnOnePhone(t);
+  kitchen.serverClock.now = () => kitchen.a.clock.now().instant;
+  kitchen.b.clock.wall.start =
+    kitchen.a.clock.now().instant - kitchen.b.clock.monotonic() - minutes * MINUTE_MS;
+  return kitchen;
+}
+
+test('a synced phone that is an hour slow does not pass late cooling, and the batch says why', async (t) => {
+  const { a, b, pass, measure, batchOn } = await withSlowPhone(t, 60);
+  pass(135);
+  await bringInStep(a, b);
+  assert.deepEqual((await measure(b, 4)).slice(0, 2), ['F', 'Cooling failed']);
+  await bringInStep(b, a);
+  for (const batch of [await batchOn(a), await batchOn(b)]) {
+    assert.deepEqual([isOpenFail(batch), batch.last.doubts], [true, ['clock']]);
+    assert.match(describeVerdict(batch, plainDisplay('C')), /^A phone's clock was wrong/);
+  }
+});
+
+test('a phone that is two minutes slow passes a good batch', async (t) => {
+  const { a, b, pass, measure, batchOn } = await withSlowPhone(t, 2);
+  pass(100);
+  await bringInStep(a, b);
+  assert.equal((await measure(b, 4))[0], 'P');
+  await bringInStep(b, a);
+  assert.deepEqual([(await batchOn(a)).state, (await batchOn(a)).last.doubts], ['passed', undefined]);
+});
+
+test('putting a fast phone right takes no time from a batch that another phone started', async (t) => {
+  const { a, b, pass, measure, batchOn } = await withSlowPhone(t, -60);
+  pass(30);
+  await bringInStep(a, b);
+  await batchOn(b);
+  b.clock.wall.start -= 60 * MINUTE_MS;
+  await batchOn(b);
+  pass(80);
+  await bringInStep(b, a);
+  assert.equal((await measure(b, 4))[0], 'P');
+});
+
+test('while its clock is wrong a phone marks its readings, and saves any edit but one of check times', async (t) => {
+  const { a, b, on, profile } = await withSlowPhone(t, 2 * 24 * 60);
+  const doubtsOfReading = () =>
+    on(b, async (cook) => {
+      cook.choose('Milk');
+      await cook.type(3);
+      return (await cook.stored())[0]!.doubts;
+    });
+  async function save(changes: Partial<ProfileForm>) {
+    const opened = await b.profile(profile.id);
+    return createProfileEditing(b).save(profile.id, { ...formOf(opened), ...changes }, opened);
+  }
+  const groups = [{ id: randomUUID(), name: 'Fridges', times: [8 * 60] }];
+
+  await bringInStep(a, b);
+  assert.deepEqual(await doubtsOfReading(), ['clock']);
+  await assert.rejects(save({ groups }), /clock is wrong/);
+  assert.equal(await save({ location: 'Dock 2' }), null);
+
+  b.clock.wall.start += 2 * DAY_MS;
+  await bringInStep(b);
+  assert.equal(await doubtsOfReading(), undefined);
+  assert.equal(await save({ groups }), null);
+
+  b.clock.wall.start += DAY_MS;
+  await bringInStep(b);
+  assert.equal(await save({ location: 'Dock 3' }), null);
+  await assert.rejects(save({ groups: [] }), /clock is wrong/);
+  await b.backup.signOut();
+  assert.equal(await save({ groups: [] }), null);
 });

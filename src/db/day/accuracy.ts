@@ -52,14 +52,16 @@ export const lastAccuracyTest = (sql: Sql, profileId: string, probeId: string | 
 export const failedAccuracy = async (sql: Sql, profileId: string, probeId: string | null) =>
   !!(await lastAccuracyTest(sql, profileId, probeId))?.failedIn;
 
-/** The last test of each thermometer that the profile has in use, the most recent first. */
-export async function lastAccuracyTests(sql: Sql, profileId: string, now: number): Promise<LastTest[]> {
+/** The last test of each thermometer that the profile has in use, the most recent first, and of the paired probe. */
+export async function lastAccuracyTests(sql: Sql, profileId: string, now: number, pairedProbeId?: string) {
   const tests = lastOfEach(
     await withBoiling(sql, await newestEntries(sql, profileId, accuracyEntry, NEWEST_OF_ALL)),
   );
   const inUse = tests.filter(({ instant }) => Math.min(now, tests[0]!.instant) - instant < RETIRED_AFTER_MS);
-  const last: LastTest[] = [];
-  for (const test of inUse)
-    last.push((!test.typed && (await lastAccuracyTest(sql, profileId, test.thermometerId))) || test);
-  return last;
+  const last: (LastTest | undefined)[] = [];
+  for (const id of new Set([...inUse.map(({ thermometerId }) => thermometerId), pairedProbeId])) {
+    const typed = inUse.find((test) => test.typed && test.thermometerId === id);
+    if (id) last.push(typed ?? (await lastAccuracyTest(sql, profileId, id)));
+  }
+  return last.filter((test) => test !== undefined);
 }

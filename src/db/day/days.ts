@@ -85,7 +85,12 @@ export async function readDays(
   return daysOf({ ...facts, others }, fromDay, toDay, now);
 }
 
-export async function readAgenda(sql: Sql, profile: Profile, now: Stamp): Promise<Agenda> {
+export async function readAgenda(
+  sql: Sql,
+  profile: Profile,
+  now: Stamp,
+  pairedProbeId?: string,
+): Promise<Agenda> {
   const today = dayOf(now);
   const unanswered = await needingActionSince(sql, profile.id, olderBefore(now));
   const facts = await factsBetween(
@@ -100,7 +105,7 @@ export async function readAgenda(sql: Sql, profile: Profile, now: Stamp): Promis
   const olderFails =
     (await countNeedingActionBefore(sql, profile.id, olderBefore(now), MOST_OLDER_FAILS + 1)) +
     (await countOlderFailedBatches(sql, profile.id, now, MOST_OLDER_FAILS + 1));
-  const accuracy = await lastAccuracyTests(sql, profile.id, now.instant);
+  const accuracy = await lastAccuracyTests(sql, profile.id, now.instant, pairedProbeId);
   // A reading from a clock that was far ahead must not pass for the latest.
   const timed = timedItems(profile).map(({ id }) => id);
   const failing = await failingReadings(sql, profile.id, timed, now.instant + DAY_MS);

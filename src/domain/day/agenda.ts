@@ -1,5 +1,5 @@
 // A kitchen at one moment: the source of To do, the item box and a profile's card.
-import { isDue, type AccuracyTest } from '../accuracy/accuracyTest';
+import { isDue, type LastTest } from '../accuracy/accuracyTest';
 import { describeStanding } from '../accuracy/words';
 import { isOpenFail, isRunning, type Batch } from '../cooling/batch';
 import { DAY_MS, dayOf, wallClockMs, type DateStyle, type Display, type Stamp } from '../basics/time';
@@ -14,8 +14,8 @@ import { inOrderTaken, itemsLeft, lacks } from './progress';
 interface OtherWork {
   /** Those that are running, the nearest deadline first, and then the open fails of the last 24 hours. */
   batches: Batch[];
-  /** Each thermometer's last check. */
-  accuracy: AccuracyTest[];
+  /** Each thermometer's last accuracy test. */
+  accuracy: LastTest[];
   /** For each item with check times, its latest reading if that failed and no Not in use followed. */
   failing: StoredReading[];
 }
@@ -42,7 +42,7 @@ export type Task =
   | { kind: 'batch'; id: string; batch: Batch }
   | { kind: 'fail' | 'recheck'; id: string; fail: Fail }
   | { kind: 'olderFails'; id: string; count: number }
-  | { kind: 'accuracy'; id: string; last: AccuracyTest }
+  | { kind: 'accuracy'; id: string; last: LastTest }
   | Check;
 
 export const MOST_OLDER_FAILS = 99;
@@ -165,7 +165,7 @@ export function describeAgenda(agenda: Agenda, probeId?: string): string {
     cooling > 0 && `${cooling} cooling`,
     named('overdue'),
     named('due'),
-    dueTest && (dueTest.passed ? 'Probe check due' : 'Probe check failed'),
+    dueTest && (dueTest.failedIn ? 'Probe check failed' : 'Probe check due'),
     missed > 0 && `${counted(missed, 'check')} missed`,
     missedLastNight > 0 &&
       `${missed > 0 ? missedLastNight : counted(missedLastNight, 'check')} missed last night`,

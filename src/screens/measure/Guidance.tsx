@@ -36,6 +36,7 @@ export function Guidance() {
   const itemId = subject?.caption ? undefined : subject?.itemId;
   const check = agenda && itemId && checkFor(agenda, itemId);
   const owed = !!check && lacks(check, itemId);
+  const hasButton = owed || !!subject?.water;
   const wait = agenda && itemId && describeWait(agenda, itemId, display);
 
   return (
@@ -43,14 +44,17 @@ export function Guidance() {
       {subject && (
         <View className="flex-row flex-wrap items-center justify-end">
           <AppText
-            kind={owed ? 'caption' : 'small'}
+            kind={hasButton ? 'caption' : 'small'}
             tone="muted"
-            className={`min-w-40 flex-1 ${owed ? 'pl-1' : 'text-center'}`}
+            className={`min-w-40 flex-1 ${hasButton ? 'pl-1' : 'text-center'}`}
           >
             {subject.water
               ? 'Hold the tip in the water, clear of the sides'
               : 'Insert the probe at least ¼ inch (6 mm)'}
           </AppText>
+          {subject.water && (
+            <Button look="quiet" label="Stop check" className="-mr-3" onPress={selection.clear} />
+          )}
           {owed && (
             <Button
               look="quiet"

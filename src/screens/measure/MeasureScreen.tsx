@@ -14,6 +14,7 @@ import { useServices } from '../../hooks/useServices';
 import { useLayout } from '../../theme/layout';
 import { WIDTHS } from '../../theme/tokens';
 import { LimitNews } from '../shared/backup/LimitNews';
+import { WrongClockNotice } from '../shared/backup/WrongClockNotice';
 import { Arrangement } from './Arrangement';
 import { CaptureSteps } from './capture/CaptureSteps';
 import { ManualEntrySheet } from './capture/ManualEntrySheet';
@@ -79,6 +80,7 @@ function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
           }
         >
           <MissingLists />
+          <WrongClockNotice />
           <Guidance />
           <LimitNews profileId={profile.id} />
           {profile.practice && <PracticeControls />}

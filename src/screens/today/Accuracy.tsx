@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Pending } from '../../components/Pending';
 import { Section } from '../../components/Section';
 import { TaskRow } from '../../components/TaskRow';
-import { isDue, type AccuracyTest, type LastTest } from '../../domain/accuracy/accuracyTest';
+import { isDue, type AccuracyTest } from '../../domain/accuracy/accuracyTest';
 import { testResultWord, describePoints, describeStanding } from '../../domain/accuracy/words';
 import type { Agenda } from '../../domain/day/agenda';
 import { dayOf, type Day } from '../../domain/basics/time';
@@ -18,7 +18,7 @@ export function Accuracy({ day, agenda: { profile, now, accuracy } }: { day: Day
   const made = useAccuracyTestsOn(profile.id, day);
   const [starting, setStarting] = useState<{ typedName?: string }>();
   const isToday = day === dayOf(now);
-  const standing: LastTest[] = isToday ? accuracy : [];
+  const standing = isToday ? accuracy : [];
   const earlier = (made.data ?? []).filter(({ id }) => !standing.some((last) => last.id === id)).reverse();
   if (made.error) return <Pending query={made} />;
   if (!isToday && earlier.length === 0) return null;

@@ -16,7 +16,11 @@ const TICK_MS = 30_000;
 
 type Said = Pick<Entry, 'id' | 'profileId'>;
 
-export function createDay({ db, clock, journal, watchClock }: Core, foreground: Foreground) {
+export function createDay(
+  { db, clock, journal, watchClock }: Core,
+  foreground: Foreground,
+  pairedProbeId?: () => string | undefined,
+) {
   const days = (profileId: string, fromDay: Day, toDay: Day) =>
     db.run((sql) => readDays(sql, profileId, fromDay, toDay, clock.now()));
 
@@ -28,7 +32,12 @@ export function createDay({ db, clock, journal, watchClock }: Core, foreground: 
       db.runFirst(async (sql) => {
         const profile = await loadProfile(sql, profileId);
         if (!profile) throw new ProfileDeletedError();
-        return readAgenda(sql, profile, await watchClock(sql));
+        return readAgenda(
+          sql,
+          profile,
+          await watchClock(sql),
+          profile.practice ? undefined : pairedProbeId?.(),
+        );
       }),
 
     lastReadingHere: (profileId: string) => db.runFirst((sql) => lastReadingHere(sql, profileId)),

@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { chilledItems } from '../../../test/support/builders';
+import { aProfile, chilledItems } from '../../../test/support/builders';
 import { aCoolingItem } from '../../../test/support/cooling';
 import { cookAt, newKitchen } from '../../../test/support/measuring';
 import { PROBE_NAME } from '../../../test/support/simulatedProbe';
+import { saveProfile } from '../../db/profiles/wholeProfiles';
+import { describeAgenda } from '../../domain/day/agenda';
 import { describePoints } from '../../domain/accuracy/words';
 
 type Cook = Awaited<ReturnType<typeof cookAt>>;
@@ -97,4 +99,25 @@ test('a probe that failed in boiling water is cleared only there, however often 
   assert.deepEqual(await doubts(), ['inaccurate']);
   await check({ boilingAt: 100_000 }, 0.2, 99.5);
   assert.equal(await doubts(), undefined);
+});
+
+test('the readout is not red on the way to the water', async () => {
+  const cook = await newKitchen();
+  await cook.selection.start({ kind: 'accuracy' });
+  cook.probe.setTemperature(21);
+  await cook.wait(7000);
+  assert.equal(cook.readout.getState().failing, false);
+});
+
+test('the card names the paired probe’s fail in every profile, until it passes in the same water', async () => {
+  const cook = await newKitchen();
+  await cook.selection.start({ kind: 'accuracy', boilingAt: 100_000 });
+  for (const value of [0.2, 96.5]) await storeFromProbe(cook, value);
+  await cook.selection.start({ kind: 'accuracy' });
+  await storeFromProbe(cook, 0.2);
+  const other = aProfile({ name: 'Bar' });
+  await cook.core.db.transaction((tx) => saveProfile(tx, other));
+  const probeId = cook.link.store.getState().device!.identity;
+  for (const { id } of [cook.profile, other])
+    assert.equal(describeAgenda(await cook.day.agenda(id), probeId), 'Probe check failed');
 });

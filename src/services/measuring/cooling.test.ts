@@ -47,6 +47,21 @@ test('a batch is started, measured and passed through Measure, and none of it is
   assert.deepEqual([batchesOf(cook), await cook.stored(), cook.draftCount()], [[], [], 0]);
 });
 
+test('a deadline across a change of the clocks is shown as the clock will read then, and stays so', async () => {
+  const cook = await openKitchen();
+  const { clock } = cook.core;
+  const goBack = Date.parse('2027-10-31T01:00Z');
+  clock.offsetAt = (instant) => (instant < goBack ? 60 : 0);
+  Object.assign(clock.wall, { start: Date.parse('2027-10-30T21:30Z') - clock.monotonic(), offsetMin: 60 });
+  await pass(cook, 0);
+  assert.match((await start(cook, 60))[2]!, /by 00:30$/);
+  await pass(cook, 60);
+  assert.match((await measure(cook, 20))[2]!, /by 03:30$/);
+  clock.wall.offsetMin = 0;
+  await pass(cook, 360);
+  assert.equal((await measure(cook, 4))[2], 'Not measured by 03:30');
+});
+
 test('a warm value is no alert, but a start that is too cool is red before it is stored', async () => {
   const cook = await openKitchen();
   await start(cook, 60);

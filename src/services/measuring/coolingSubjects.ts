@@ -1,4 +1,4 @@
-import { batchOf, doubtsOnPass, isRunning, type Batch } from '../../domain/cooling/batch';
+import { batchOf, doubtsOnPass, hasWrongClock, isRunning, type Batch } from '../../domain/cooling/batch';
 import type { BatchStart } from '../../domain/cooling/entries';
 import {
   batchTitle,
@@ -11,19 +11,32 @@ import {
   timeLeft,
   whyNotCounted,
 } from '../../domain/cooling/words';
-import type { Display, Stamp } from '../../domain/basics/time';
+import { MINUTE_MS, type Display, type Stamp } from '../../domain/basics/time';
 import type { Entry } from '../../domain/journal/entry';
 import type { Measurement } from '../../domain/measuring/measurement';
 import type { Cooling, FoodItem, Profile } from '../../domain/profile/profile';
 import { seriesValueOf } from '../../domain/measuring/series';
 import { RANGE_HIGH, RANGE_LOW } from '../../domain/basics/temperature';
 import { doubtWords } from '../../domain/readings/remarks';
+import type { Core } from '../core';
 import type { Outcome, Subject } from './subject';
 
-const measured = (measurement: Measurement) => ({
-  ...seriesValueOf(measurement),
-  ...(measurement.probeName && { probeName: measurement.probeName }),
-});
+/** The phone that measures. */
+export interface Phone extends Pick<Core, 'clock' | 'serverClock'> {
+  id?: string;
+  display(): Display;
+}
+
+function measured(measurement: Measurement, { stages }: Cooling, { id, clock }: Phone) {
+  const { instant, offsetMin, probeName } = measurement;
+  const deadlineOffsets = stages.map(({ minutes }) => clock.offsetAt(instant + minutes * MINUTE_MS));
+  return {
+    ...seriesValueOf(measurement),
+    ...(id && { phoneId: id }),
+    ...(probeName && { probeName }),
+    ...(deadlineOffsets.some((offset) => offset !== offsetMin) && { deadlineOffsets }),
+  };
+}
 
 const bandsOf = (stages: readonly Cooling['stages'][number][]) =>
   stages.map(({ to }) => ({ low: RANGE_LOW, high: to }));
@@ -50,12 +63,7 @@ function outcomeOf(entry: Entry, batch: Batch, before: Batch | null, display: Di
 }
 
 /** With `from`, a first value below it fails the batch, so it is red before it is stored. */
-export function newBatchSubject(
-  profile: Profile,
-  item: FoodItem,
-  cooling: Cooling,
-  display: Display,
-): Subject {
+export function newBatchSubject(profile: Profile, item: FoodItem, cooling: Cooling, phone: Phone): Subject {
   const { id: itemId, label, unit, ask } = item;
   const [first, ...later] = bandsOf(cooling.stages);
   const { to, minutes } = cooling.stages[0]!;
@@ -74,8 +82,11 @@ export function newBatchSubject(
       : { limits: { low: cooling.from, high: RANGE_HIGH } }),
     outcomeOf(measurement) {
       const snapshot = { itemId, label, unit, cooling, location: profile.location };
-      const start: BatchStart = { ...measured(measurement), kind: 'batch', ...snapshot };
-      return { ...outcomeOf(start, batchOf(start, [], measurement), null, display), ...(ask && { ask }) };
+      const start: BatchStart = { ...measured(measurement, cooling, phone), kind: 'batch', ...snapshot };
+      return {
+        ...outcomeOf(start, batchOf(start, [], measurement), null, phone.display()),
+        ...(ask && { ask }),
+      };
     },
   };
 }
@@ -84,10 +95,11 @@ export function newBatchSubject(
 export function batchSubject(
   batch: Batch,
   now: Stamp,
-  display: Display,
+  phone: Phone,
   newest: () => Batch | undefined,
 ): Subject {
   const { id, start, stages } = batch;
+  const display = phone.display();
   const [limits = bandsOf(stages).at(-1)!, ...laterLimits] = bandsOf(stages.filter(({ proof }) => !proof));
   const state = isRunning(batch) ? `${timeLeft(batch, now.instant)} left` : 'failed';
   const caption = `Batch from ${display.time(start)} · ${state}`;
@@ -105,12 +117,14 @@ export function batchSubject(
     aim: (unit) => describeVerdict(batch, { ...display, unit }),
     outcomeOf(measurement) {
       const before = newest() ?? batch;
-      const { entries, behind, latest } = before;
+      const { entries, behind, latest, timedFrom } = before;
+      // On a slow phone, the server's time shows which deadlines have really passed.
+      const trueTime = hasWrongClock(timedFrom) ? -Infinity : phone.serverClock.timeAt(measurement.instant);
       const entry = {
-        ...measured(measurement),
+        ...measured(measurement, start.cooling, phone),
         kind: 'batchMeasurement',
         about: id,
-        after: latest,
+        after: Math.max(latest, trueTime),
         ...(behind > 0 && { behind }),
       };
       return outcomeOf(entry, batchOf(start, [...entries, entry], measurement), before, display);

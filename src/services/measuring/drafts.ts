@@ -13,7 +13,7 @@ import { draftOf, type Draft } from './flow';
 import { outcomeOfReading } from './foodSubjects';
 
 const withDoubts = (draft: Draft, found: (Doubt | false)[]): Draft => {
-  const doubts = [...(draft.doubts ?? []), ...found.filter((doubt) => doubt !== false)];
+  const doubts = [...new Set([...(draft.doubts ?? []), ...found.filter((doubt) => doubt !== false)])];
   return doubts.length > 0 ? { ...draft, doubts } : draft;
 };
 

@@ -40,7 +40,7 @@ export const linkCanStore = ({ status, unitCheck }: LinkState) =>
 
 /** Joins the probe, the selection and the capture machine into the job of the Measure screen. */
 export function createMeasuring(core: Core, parts: MeasuringParts) {
-  const { clock, newId, report, changes } = core;
+  const { clock, serverClock, newId, report, changes } = core;
   const { probes, settings, currentUser, day, dateStyle, buzzer, screenReader, foreground } = parts;
   /** Pickers, sheets and other screens that have the cook's attention. The probe's button waits for them. */
   let sideSteps = 0;
@@ -96,6 +96,7 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
     if (!user || !subject || !isInRange(value) || !canBegin(capture.store.getState())) return false;
     if (subject.accepts?.(device?.identity ?? null) === false) return false;
     currentUser.noteUse();
+    if (serverClock.differs()) doubts = [...doubts, 'clock'];
     const measurement: Measurement = {
       id: newId(),
       profileId: profile.id,

@@ -184,6 +184,8 @@ export function createSelection({
     catchUp,
     take: takeOffer,
     clear: () => goTo({}),
+    /** For leaving Measure: whoever comes back to it would not expect to be measuring water. */
+    stopAccuracyTest: () => void (now().subject?.water && goTo({})),
     dropOffers: () => store.setState({ offers: null }),
 
     /** Reads the agenda again. */

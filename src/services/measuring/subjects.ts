@@ -1,5 +1,5 @@
 import type { Sql } from '../../db/database';
-import { newestEntries } from '../../db/journal/entries';
+import { newestEntries, thisPhone } from '../../db/journal/entries';
 import { pageOfReadings } from '../../db/readings/readings';
 import { canMeasure } from '../../domain/cooling/batch';
 import { batchStartEntry } from '../../domain/cooling/entries';
@@ -10,19 +10,26 @@ import { activeOnly, type FoodItem, type Profile } from '../../domain/profile/pr
 import type { TaskRef } from '../../domain/measuring/task';
 import type { Core } from '../core';
 import { accuracySubject } from './accuracySubjects';
-import { batchSubject, newBatchSubject } from './coolingSubjects';
+import { batchSubject, newBatchSubject, type Phone } from './coolingSubjects';
 import { foodSubject, recheckSubject } from './foodSubjects';
 import type { Subject } from './subject';
 
 const RECENT = 50;
 
 /** Every kind of thing that can be measured is listed here. */
-export function createSubjects({ db }: Core, display: () => Display, newestAgenda: () => Agenda | null) {
+export function createSubjects(core: Core, display: () => Display, newestAgenda: () => Agenda | null) {
+  const { db, clock, serverClock, report } = core;
+  const phone: Phone = { clock, serverClock, display };
+  db.runFirst(thisPhone).then(
+    (id) => (phone.id = id),
+    (error: unknown) => report('agenda_not_read', error),
+  );
+
   const batchesOf = ({ batches, now }: Agenda) =>
     batches
       .filter((batch) => canMeasure(batch, now.instant))
       .map((batch) =>
-        batchSubject(batch, now, display(), () => newestAgenda()?.batches.find(({ id }) => id === batch.id)),
+        batchSubject(batch, now, phone, () => newestAgenda()?.batches.find(({ id }) => id === batch.id)),
       );
 
   function newOf(profile: Profile, item: FoodItem): Subject {
@@ -34,9 +41,7 @@ export function createSubjects({ db }: Core, display: () => Display, newestAgend
             .reverse()
         : pageOfReadings(sql, filter, RECENT);
     return {
-      ...(item.cooling
-        ? newBatchSubject(profile, item, item.cooling, display())
-        : foodSubject(profile, item)),
+      ...(item.cooling ? newBatchSubject(profile, item, item.cooling, phone) : foodSubject(profile, item)),
       recentAnswers: () => db.run(recent).then(recentAnswersIn),
     };
   }

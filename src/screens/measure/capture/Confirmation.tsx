@@ -3,9 +3,11 @@ import { Dialog } from '../../../components/Dialog';
 import { Notice } from '../../../components/Notice';
 import { Verdict } from '../../../components/Verdict';
 import { AppText } from '../../../components/AppText';
+import { doubtWords } from '../../../domain/readings/remarks';
 import { useSelection } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
+import { EndWithNote } from '../../shared/cooling/EndWithNote';
 import type { StepProps } from './step';
 
 export function Confirmation({ draft }: StepProps<'confirmed'>) {
@@ -13,6 +15,13 @@ export function Confirmation({ draft }: StepProps<'confirmed'>) {
   const { upNext } = useSelection();
   const display = useDisplay();
   const failed = draft.result === 'F';
+  const { id, entry, note, userName } = draft;
+  const stillCooling = draft.result === null;
+  // The other doubts were shown before storing. This one is only found as the value is stored.
+  const [probeWarning] =
+    entry.kind === 'batchMeasurement' && draft.doubts?.includes('inaccurate')
+      ? doubtWords(['inaccurate'])
+      : [];
   return (
     <Dialog
       testID="confirmation"
@@ -25,6 +34,10 @@ export function Confirmation({ draft }: StepProps<'confirmed'>) {
     >
       <Verdict reading={draft} unit={display.unit} />
       {!!draft.detail && <AppText className="text-center">{draft.detail}</AppText>}
+      {probeWarning && <Notice look="caution" text={probeWarning} />}
+      {stillCooling && !!note && (
+        <EndWithNote batchId={entry.about ?? id} by={userName} note={note} onEnded={capture.acknowledge} />
+      )}
       {draft.clockJumped && (
         <Notice
           look="caution"

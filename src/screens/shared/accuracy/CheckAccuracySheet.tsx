@@ -14,7 +14,6 @@ import { ACCURATE_WITHIN, type LastTest } from '../../../domain/accuracy/accurac
 import { firstPlan, readPlan } from '../../../domain/accuracy/plan';
 import type { Agenda } from '../../../domain/day/agenda';
 import { formatDifference, unitSign } from '../../../domain/basics/temperature';
-import { useLastAccuracyTest } from '../../../hooks/useAccuracy';
 import { useAgenda } from '../../../hooks/useDay';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
@@ -120,12 +119,9 @@ function PlanSheet({ profileId, lastTests, probeName, typedName, onClose }: Plan
 export function CheckAccuracySheet(props: CheckAccuracySheetProps) {
   const agenda = useAgenda(props.profileId);
   const { measuring } = useServices();
-  const probe = agenda.data && measuring.linkOf(agenda.data.profile).store.getState().device;
-  // The probe may have failed in another profile.
-  const ofProbe = useLastAccuracyTest(props.profileId, probe?.identity ?? null);
-  if (agenda.data && ofProbe !== undefined) {
-    const lastTests = [...agenda.data.accuracy, ...(probe && ofProbe ? [ofProbe] : [])];
-    return <PlanSheet {...props} lastTests={lastTests} probeName={probe?.name} />;
+  if (agenda.data) {
+    const probe = measuring.linkOf(agenda.data.profile).store.getState().device;
+    return <PlanSheet {...props} lastTests={agenda.data.accuracy} probeName={probe?.name} />;
   }
   return (
     agenda.error && (
