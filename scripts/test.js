@@ -9,10 +9,7 @@ const nodeTests = (files, ...flags) =>
 const SUITES = {
   logic: () => nodeTests(testsIn('src', 'server', 'test/system')),
   screens: () => runNode([require.resolve('jest/bin/jest')]),
-  browser: () => {
-    process.env.CHROME_PATH = require('./browser').ensureBrowser();
-    nodeTests(testsIn('test/browser'), '--test-concurrency=2');
-  },
+  browser: () => runNode([require.resolve('@playwright/test/cli'), 'test']),
 };
 
 const asked = process.argv.slice(2);

@@ -1,14 +1,12 @@
-import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { test, type TestContext } from 'node:test';
 
-import type { Page } from 'playwright-core';
+import type { Page } from '@playwright/test';
 
 import { createHttpSyncApi } from '../../src/platform/httpSyncApi';
 import { CHECKLIST } from '../support/checklist';
 import { runCli } from '../support/server';
 import { ACCOUNT } from '../support/syncApi';
-import { serveApp } from './support/app';
+import { expect, test, type OpenApp } from './support/app';
 import { assertAccessible } from './support/browser';
 import {
   button,
@@ -20,8 +18,6 @@ import {
   storeManually,
   tap,
 } from './support/jobs';
-
-const openApp = serveApp();
 
 async function fillSignIn(page: Page, email: string, password = ACCOUNT.password) {
   await page.getByLabel('E-mail', { exact: true }).fill(email);
@@ -38,11 +34,10 @@ async function signIn(page: Page, email: string) {
 }
 
 /** The app with a checklist, signed in to an account of its own, on Profiles. */
-async function openSignedIn(t: TestContext) {
-  const app = await openApp(t);
+async function openSignedIn(openApp: OpenApp) {
+  const app = await openApp({ checklist: CHECKLIST });
   const email = `${randomUUID()}@example.com`;
   await app.server.addAccount(email, ACCOUNT.password);
-  await importChecklist(app.page);
   await signIn(app.page, email);
   await tap(app.page, 'Back');
   return { ...app, email };
@@ -55,8 +50,10 @@ async function storeMilk(page: Page) {
   await storeManually(page, 'Whole milk', '3');
 }
 
-test('acceptance 11: a reading stored in airplane mode is local, and is synced on reconnect', async (t) => {
-  const { page, context, server, email } = await openSignedIn(t);
+test('acceptance 11: a reading stored in airplane mode is local, and is synced on reconnect', async ({
+  openApp,
+}) => {
+  const { page, context, server, email } = await openSignedIn(openApp);
   await context.setOffline(true);
   await storeMilk(page);
   await tap(page, 'View Readings');
@@ -69,14 +66,15 @@ test('acceptance 11: a reading stored in airplane mode is local, and is synced o
   const token = await api.login({ ...ACCOUNT, email });
   const [profile] = (await api.listProfiles(token, {})).profiles;
   const { readings } = await api.listReadings(token, { profileId: profile!.id, limit: 10 });
-  assert.deepEqual(
-    readings.map(({ labelSnapshot, valueC, result }) => [labelSnapshot, valueC, result]),
-    [['Whole milk', 3, 'P']],
-  );
+  expect(readings.map(({ labelSnapshot, valueC, result }) => [labelSnapshot, valueC, result])).toStrictEqual([
+    ['Whole milk', 3, 'P'],
+  ]);
 });
 
-test('after a new password the app asks for a sign-in, catches up, and another browser restores it all', async (t) => {
-  const { page, server, email } = await openSignedIn(t);
+test('after a new password the app asks for a sign-in, catches up, and another browser restores it all', async ({
+  openApp,
+}) => {
+  const { page, server, email } = await openSignedIn(openApp);
   await runCli(['account', 'password', email, '--data', server.dataDir], { input: ACCOUNT.password });
   await storeMilk(page);
   await page.reload();
@@ -92,7 +90,7 @@ test('after a new password the app asks for a sign-in, catches up, and another b
   await see(page, 'Nothing waiting');
   await assertAccessible(page);
 
-  const { page: fresh } = await openApp(t);
+  const { page: fresh } = await openApp();
   await signIn(fresh, email);
   await tap(fresh, 'Restore from backup');
   await fresh.getByRole('checkbox', { name: CHECKLIST.profile.name }).click();
@@ -108,13 +106,14 @@ test('after a new password the app asks for a sign-in, catches up, and another b
   await see(fresh, 'Backed up');
 });
 
-test('a second browser with an old copy of the checklist is asked once, and becomes the same kitchen', async (t) => {
-  const { page, email } = await openSignedIn(t);
+test('a second browser with an old copy of the checklist is asked once, and becomes the same kitchen', async ({
+  openApp,
+}) => {
+  const { page, email } = await openSignedIn(openApp);
   await storeMilk(page);
 
-  const { page: second } = await openApp(t);
   const items = CHECKLIST.items.map((item, n) => (n ? item : { ...item, high: 8 }));
-  await importChecklist(second, { ...CHECKLIST, items });
+  const { page: second } = await openApp({ checklist: { ...CHECKLIST, items } });
   await signIn(second, email);
   await see(second, 'Is this the same kitchen?');
   await assertAccessible(second);
@@ -123,11 +122,11 @@ test('a second browser with an old copy of the checklist is asked once, and beco
   await see(second, /^Whole milk: 0.0 to 5.0 °C, in place of 0.0 to 8.0 °C/);
   await see(second, /· 1 reading$/);
   await assertAccessible(second);
-  assert.equal(await button(second, new RegExp(`^${CHECKLIST.profile.name}`)).count(), 1);
+  await expect(button(second, new RegExp(`^${CHECKLIST.profile.name}`))).toHaveCount(1);
 });
 
-test('signed out with diagnostics off, the app asks for nothing but its own files', async (t) => {
-  const { page, context, server } = await openApp(t);
+test('signed out with diagnostics off, the app asks for nothing but its own files', async ({ openApp }) => {
+  const { page, context, server } = await openApp();
   const requests: string[] = [];
   context.on('request', (request) => requests.push(`${request.method()} ${request.url()}`));
   await page.reload();
@@ -141,8 +140,5 @@ test('signed out with diagnostics off, the app asks for nothing but its own file
 
   const isOwnFile = (request: string) =>
     request.startsWith(`GET ${server.url}/`) && /\.(js|css|wasm|ttf|png|ico|webmanifest)$/.test(request);
-  assert.deepEqual(
-    requests.filter((request) => !isOwnFile(request)),
-    [`GET ${server.url}/`],
-  );
+  expect(requests.filter((request) => !isOwnFile(request))).toStrictEqual([`GET ${server.url}/`]);
 });

@@ -1,40 +1,30 @@
-import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
-import { test } from 'node:test';
+import type { Page } from '@playwright/test';
 
-import type { Page } from 'playwright-core';
-
+import { loadProfile, saveProfile } from '../../src/db/profiles/wholeProfiles';
+import { insertReading } from '../../src/db/readings/readings';
 import { markDeleted } from '../support/amendments';
 import { backupFileOn } from '../support/backupFile';
 import { aProfile, aReading, NOON } from '../support/builders';
 import { CHECKLIST } from '../support/checklist';
 import { createTestCore } from '../support/core';
-import { insertReading } from '../../src/db/readings/readings';
-import { loadProfile, saveProfile } from '../../src/db/profiles/wholeProfiles';
-import { serveApp } from './support/app';
+import { expect, test } from './support/app';
 import { assertAccessible } from './support/browser';
 import {
   button,
   chooseFile,
   chooseUser,
+  downloadBy,
   importChecklist,
   openProfile,
   see,
   storeManually,
   tap,
 } from './support/jobs';
-
-const openApp = serveApp();
+import { leaveApp } from './support/records';
 
 const AT_RISK = /in this browser only/;
 
-async function downloadBy(page: Page, name: string | RegExp) {
-  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, name)]);
-  return readFileSync(await download.path());
-}
-
 async function storeOneReading(page: Page) {
-  await importChecklist(page);
   await openProfile(page);
   await chooseUser(page);
   await storeManually(page, 'Whole milk', '3');
@@ -55,7 +45,7 @@ async function finishRestore(page: Page) {
 
 /** Overwrites bytes of the database's file in the browser's storage, from a page that does not hold it open. */
 async function spoilRecords(page: Page, url: string, position: number) {
-  await page.goto(`${url}/health`);
+  await leaveApp(page, url);
   const spoiled = `(async () => {
     const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
     for await (const handle of pool.values()) {
@@ -71,13 +61,15 @@ async function spoilRecords(page: Page, url: string, position: number) {
   await page.goto(url);
 }
 
-test('a file that is saved from the notice brings the records back after the browser has lost them', async (t) => {
-  const { page, server } = await openApp(t);
+test('a file that is saved from the notice brings the records back after the browser has lost them', async ({
+  openApp,
+}) => {
+  const { page, server } = await openApp({ checklist: CHECKLIST });
   await storeOneReading(page);
   await see(page, AT_RISK);
   await assertAccessible(page);
   await tap(page, 'Save a backup file');
-  const file = await downloadBy(page, 'Save file');
+  const { bytes: file } = await downloadBy(page, 'Save file');
   await see(page, 'Look in your downloads');
   await assertAccessible(page);
   await tap(page, 'Back');
@@ -94,14 +86,16 @@ test('a file that is saved from the notice brings the records back after the bro
   await button(page, /^Harbour Kitchen,.*1 reading/).waitFor();
 });
 
-test('a file from another phone is joined when asked, and a later one shows its deletion and its limits first', async (t) => {
+test('a file from another phone is joined when asked, and a later one shows its deletion and its limits first', async ({
+  openApp,
+}) => {
   const phone = await createTestCore();
   const kitchen = aProfile(CHECKLIST.profile);
   const readings = [aReading(kitchen, { value: 9200 }), aReading(kitchen)];
   await phone.db.transaction((tx) => saveProfile(tx, kitchen));
   for (const reading of readings) await insertReading(phone.sql, reading);
 
-  const { page } = await openApp(t);
+  const { page } = await openApp({ checklist: CHECKLIST });
   await storeOneReading(page);
   await previewFile(page, await backupFileOn(phone).save([kitchen.id]));
   await tap(page, 'Same kitchen');
@@ -120,8 +114,8 @@ test('a file from another phone is joined when asked, and a later one shows its 
   await button(page, /^Harbour Kitchen,.*2 readings/).waitFor();
 });
 
-test('a damaged database is named as such, set aside, and can be saved', async (t) => {
-  const { page, server } = await openApp(t);
+test('a damaged database is named as such, set aside, and can be saved', async ({ openApp }) => {
+  const { page, server } = await openApp({ checklist: CHECKLIST });
   await storeOneReading(page);
   // In the list of tables.
   await spoilRecords(page, server.url, 4096 + 100);
@@ -129,14 +123,15 @@ test('a damaged database is named as such, set aside, and can be saved', async (
   await assertAccessible(page);
   await tap(page, 'Start afresh');
   await tap(page, 'Set it aside');
+  await importChecklist(page);
   await storeOneReading(page);
 
   await page.reload();
   await button(page, /^Harbour Kitchen,.*1 reading/).waitFor();
   await tap(page, 'Settings');
-  const damaged = await downloadBy(page, /^Save the damaged database/);
-  assert.deepEqual(
-    [damaged.toString('latin1', 0, 6), damaged.toString('latin1', 100, 107)],
-    ['SQLite', 'spoiled'],
-  );
+  const { bytes: damaged } = await downloadBy(page, /^Save the damaged database/);
+  expect([damaged.toString('latin1', 0, 6), damaged.toString('latin1', 100, 107)]).toStrictEqual([
+    'SQLite',
+    'spoiled',
+  ]);
 });

@@ -1,26 +1,22 @@
-import assert from 'node:assert/strict';
-import { test, type TestContext } from 'node:test';
-
-import type { Page } from 'playwright-core';
+import type { Page } from '@playwright/test';
 
 import { CHECKLIST } from '../support/checklist';
-import { serveApp } from './support/app';
+import { expect, test, type OpenApp } from './support/app';
 import { assertAccessible } from './support/browser';
 import {
   button,
   chooseItem,
   chooseUser,
+  confirmPass,
   enterManually,
-  importChecklist,
   openProfile,
   pairProbe,
   see,
+  settle,
   shown,
   tap,
   waitForText,
 } from './support/jobs';
-
-const openApp = serveApp();
 
 const COOLING = {
   label: 'Cooling',
@@ -45,11 +41,11 @@ async function reopenAt(page: Page, time: string) {
   await chooseUser(page);
 }
 
-async function openKitchen(t: TestContext) {
-  const app = await openApp(t);
-  await app.page.clock.setSystemTime('2027-01-06T09:00:00Z');
-  await importChecklist(app.page, { ...CHECKLIST, items: [...CHECKLIST.items, COOLING] });
-  await reopenAt(app.page, '10:00');
+async function openKitchen(openApp: OpenApp) {
+  const checklist = { ...CHECKLIST, items: [...CHECKLIST.items, COOLING] };
+  const app = await openApp({ checklist, time: new Date('2027-01-06T10:00:00Z') });
+  await openProfile(app.page);
+  await chooseUser(app.page);
   return app;
 }
 
@@ -67,16 +63,17 @@ async function nameBatch(page: Page, food: string) {
 }
 
 async function storeStable(page: Page, digits: string) {
-  await waitForText(page, 'live-value', digits);
-  await waitForText(page, 'stability', /Stable$/);
+  await settle(page, digits);
   await tap(page, 'Store Reading');
 }
 
 const rows = (page: Page, testId: string, text: string | RegExp) =>
   shown(page, testId).filter({ hasText: text });
 
-test('batches are started, measured, ended, failed with the app closed, answered and listed', async (t) => {
-  const { page } = await openKitchen(t);
+test('batches are started, measured, ended, failed with the app closed, answered and listed', async ({
+  openApp,
+}) => {
+  const { page } = await openKitchen(openApp);
   await pairProbe(page, 61);
   await chooseItem(page, 'Cooling');
   await storeStable(page, '61.0');
@@ -154,11 +151,13 @@ test('batches are started, measured, ended, failed with the app closed, answered
   await page.getByRole('checkbox', { name: 'Failed only' }).click();
   await see(page, '0 readings, 0 failed · 2 cooling batches, 2 failed');
   await waitForText(page, 'cooling-row', 'gravy');
-  assert.equal(await shown(page, 'cooling-row').count(), 2);
+  await expect(shown(page, 'cooling-row')).toHaveCount(2);
 });
 
-test('a probe that fails its check is doubted until one passes, and a typed thermometer can be checked', async (t) => {
-  const { page, probe } = await openKitchen(t);
+test('a probe that fails its check is doubted until one passes, and a typed thermometer can be checked', async ({
+  openApp,
+}) => {
+  const { page, probe } = await openKitchen(openApp);
   await pairProbe(page, -2);
   await shown(page, 'probe-status').click();
   await see(page, 'Its accuracy has not been checked yet.');
@@ -166,7 +165,7 @@ test('a probe that fails its check is doubted until one passes, and a typed ther
   await tap(page, 'Check accuracy');
   await tap(page, 'Start');
   await waitForText(page, 'item-picker', 'Iced water');
-  assert.ok(await button(page, 'Manual entry').isDisabled());
+  await expect(button(page, 'Manual entry')).toBeDisabled();
   await storeStable(page, '-2.0');
   await confirm(page, /Accuracy check failed/);
 
@@ -175,7 +174,7 @@ test('a probe that fails its check is doubted until one passes, and a typed ther
   await shown(page, 'accuracy-caution').waitFor();
   await assertAccessible(page);
   await storeStable(page, '3.0');
-  await tap(page, 'Skip');
+  await confirmPass(page);
   await waitForText(page, 'item-picker', CHECKLIST.items[1]!.label);
   await tap(page, 'View Readings');
   await waitForText(page, 'reading-row', 'Probe had failed its accuracy check');
@@ -193,7 +192,7 @@ test('a probe that fails its check is doubted until one passes, and a typed ther
   await probe.setTemperature(94.6);
   await storeStable(page, '94.6');
   await shown(page, 'item-picker').filter({ hasText: 'Boiling water' }).waitFor({ state: 'hidden' });
-  assert.equal(await shown(page, 'accuracy-caution').count(), 0);
+  await expect(shown(page, 'accuracy-caution')).toHaveCount(0);
 
   await tap(page, 'Today');
   await tap(page, 'Check accuracy');

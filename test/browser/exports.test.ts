@@ -1,28 +1,32 @@
-import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
-import { test, type TestContext } from 'node:test';
-
+import type { Page } from '@playwright/test';
 import { parse } from 'papaparse';
-import type { Page } from 'playwright-core';
 
-import { aProfile } from '../support/builders';
-import { serveApp } from './support/app';
+import { aProfile, NOON } from '../support/builders';
+import { expect, test, type OpenApp } from './support/app';
 import { assertAccessible } from './support/browser';
-import { button, importChecklist, openProfile, see, shieldDown, shown, tap } from './support/jobs';
-import { viewSeeded } from './support/records';
+import { shieldDown } from './support/clock';
+import {
+  button,
+  downloadBy,
+  importChecklist,
+  openProfile,
+  see,
+  shown,
+  tap,
+  viewReadings,
+} from './support/jobs';
+import { databaseWithReadings } from './support/records';
 import { longRecord, OLDEST } from './support/scrolling';
 
-const openApp = serveApp();
-
-async function openReadings(t: TestContext, values: number[]) {
-  const { page } = await openApp(t);
+async function openReadings(openApp: OpenApp, values: number[]) {
   const readings = values.map((value, n) => ({
     value: value * 1000,
-    instant: Date.now() - values.length + n,
+    instant: NOON + n,
     source: 'manual' as const,
     note: value > 5 ? 'Discarded' : null,
   }));
-  await viewSeeded(page, aProfile(), readings);
+  const { page } = await openApp({ database: await databaseWithReadings(aProfile(), readings) });
+  await viewReadings(page);
   return page;
 }
 
@@ -35,11 +39,6 @@ const CATCH_MAILTO = `{
   };
 }`;
 
-async function downloadBy(page: Page, name: string) {
-  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, name)]);
-  return { name: download.suggestedFilename(), text: readFileSync(await download.path(), 'utf8') };
-}
-
 const tickBox = (page: Page, name: string) => page.getByRole('checkbox', { name });
 
 /** A recipient's tick shows a moment after the click, which is too late for Playwright's own `check`. */
@@ -48,8 +47,10 @@ async function setTick(page: Page, name: string, checked: boolean) {
   await page.getByRole('checkbox', { name, checked }).waitFor();
 }
 
-test('acceptance 9: the failed readings go to two ticked recipients as a CSV of a header and 2 rows', async (t) => {
-  const page = await openReadings(t, [1, 2, 9.2, 3, 4, 5, 5.02, 0, 1, 2]);
+test('acceptance 9: the failed readings go to two ticked recipients as a CSV of a header and 2 rows', async ({
+  openApp,
+}) => {
+  const page = await openReadings(openApp, [1, 2, 9.2, 3, 4, 5, 5.02, 0, 1, 2]);
   await tickBox(page, 'Failed only').check();
   await see(page, '2 readings, 2 failed');
   await tap(page, 'E-mail results');
@@ -63,42 +64,48 @@ test('acceptance 9: the failed readings go to two ticked recipients as a CSV of 
 
   await see(page, 'Attach the downloaded file to the e-mail');
   const { pathname } = new URL(await page.evaluate<string>('window.mailto'));
-  assert.deepEqual(pathname.split(',').map(decodeURIComponent), ['quality@example.com', 'a&b?c@example.net']);
-  assert.match(name, /^readings_Harbour_Kitchen_\d{8}-\d{4}\.csv$/);
-  assert.ok(
+  expect(pathname.split(',').map(decodeURIComponent)).toStrictEqual([
+    'quality@example.com',
+    'a&b?c@example.net',
+  ]);
+  expect(name).toMatch(/^readings_Harbour_Kitchen_\d{8}-\d{4}\.csv$/);
+  expect(
     text.startsWith(
       '\uFEFFprofile,location,date,time,operator,item,low,high,value,unit,result,source,note\r\n',
     ),
-  );
-  assert.deepEqual(
+  ).toBe(true);
+  expect(
     parse<string[]>(text, { skipEmptyLines: true })
       .data.slice(1)
       .map((row) => row.slice(4).join()),
-    [
-      'Early shift,Whole milk,0.00,5.00,5.02,C,F,manual,Discarded',
-      'Early shift,Whole milk,0.0,5.0,9.2,C,F,manual,Discarded',
-    ],
-  );
+  ).toStrictEqual([
+    'Early shift,Whole milk,0.00,5.00,5.02,C,F,manual,Discarded',
+    'Early shift,Whole milk,0.0,5.0,9.2,C,F,manual,Discarded',
+  ]);
   await assertAccessible(page);
 });
 
-test('acceptance 10: with no readings there is nothing to send, and E-mail is disabled', async (t) => {
-  const { page } = await openApp(t);
+test('acceptance 10: with no readings there is nothing to send, and E-mail is disabled', async ({
+  openApp,
+}) => {
+  const { page } = await openApp();
   await importChecklist(page);
   await openProfile(page);
   await tap(page, 'View Readings');
   await see(page, 'No readings to send');
-  assert.ok(await button(page, 'E-mail results').isDisabled());
-  assert.ok(await button(page, 'Print').isDisabled());
+  await expect(button(page, 'E-mail results')).toBeDisabled();
+  await expect(button(page, 'Print')).toBeDisabled();
 });
 
-test('dates and user narrow the list, and an incomplete date or year cannot be chosen', async (t) => {
-  const page = await openReadings(t, [3]);
+test('dates and user narrow the list, and an incomplete date or year cannot be chosen', async ({
+  openApp,
+}) => {
+  const page = await openReadings(openApp, [3]);
   await tap(page, 'All dates');
   await assertAccessible(page);
   for (const incomplete of ['', '0020-03-01']) {
     await page.getByLabel('From', { exact: true }).fill(incomplete);
-    assert.ok(await button(page, 'Show these dates').isDisabled());
+    await expect(button(page, 'Show these dates')).toBeDisabled();
   }
   await page.getByLabel('To', { exact: true }).focus();
   await see(page, /all four digits of the year$/);
@@ -115,14 +122,16 @@ test('dates and user narrow the list, and an incomplete date or year cannot be c
   await see(page, 'No readings to send');
 });
 
-test('ticks outlast a restart, a typed address is not lost unasked, and Share and Save give the file', async (t) => {
-  const page = await openReadings(t, [3]);
+test('ticks outlast a restart, a typed address is not lost unasked, and Share and Save give the file', async ({
+  openApp,
+}) => {
+  const page = await openReadings(openApp, [3]);
   await tap(page, 'E-mail results');
   await setTick(page, 'quality@example.com', false);
   await setTick(page, 'manager@example.org', true);
   await page.evaluate('navigator.share = undefined');
   for (const way of ['Share', 'Save to files'])
-    assert.match((await downloadBy(page, way)).text, /,3\.0,C,P,/);
+    expect((await downloadBy(page, way)).text).toMatch(/,3\.0,C,P,/);
   await page.getByLabel('E-mail address').fill('half@');
   await tap(page, 'Back');
   await tap(page, 'Discard');
@@ -132,12 +141,12 @@ test('ticks outlast a restart, a typed address is not lost unasked, and Share an
   await openProfile(page);
   await tap(page, 'View Readings');
   await tap(page, 'E-mail results');
-  assert.equal(await tickBox(page, 'quality@example.com').isChecked(), false);
-  assert.equal(await tickBox(page, 'manager@example.org').isChecked(), true);
+  await expect(tickBox(page, 'quality@example.com')).not.toBeChecked();
+  await expect(tickBox(page, 'manager@example.org')).toBeChecked();
 });
 
-test('Print previews the readings, then prints the record and not the app', async (t) => {
-  const page = await openReadings(t, [9.2]);
+test('Print previews the readings, then prints the record and not the app', async ({ openApp }) => {
+  const page = await openReadings(openApp, [9.2]);
   await tap(page, 'Print');
   await see(page, /^Note: Discarded/);
   await assertAccessible(page);
@@ -147,42 +156,46 @@ test('Print previews the readings, then prints the record and not the app', asyn
   await tap(page, 'Print');
   const record = page.frameLocator('#print-frame');
   await record.locator('.F').waitFor({ state: 'attached' });
-  assert.equal(await record.locator('.F').evaluate((row) => getComputedStyle(row).fontWeight), '700');
+  await expect
+    .poll(() => record.locator('.F').evaluate((row) => getComputedStyle(row).fontWeight))
+    .toBe('700');
   await page.getByRole('button', { name: 'Print', disabled: false }).waitFor();
-  assert.match(await page.evaluate<string>('window.printed'), /Harbour Kitchen.*Note: Discarded.*Signature/s);
+  await expect
+    .poll(() => page.evaluate<string>('window.printed'))
+    .toMatch(/Harbour Kitchen.*Note: Discarded.*Signature/s);
 });
 
-test("downloads and the print frame work under the server's content policy", async (t) => {
-  const page = await openReadings(t, [9.2]);
+test("downloads and the print frame work under the server's content policy", async ({ openApp }) => {
+  const page = await openReadings(openApp, [9.2]);
   const policy = (await page.request.get(page.url())).headers()['content-security-policy'];
-  assert.match(policy!, /default-src 'self'/);
+  expect(policy!).toMatch(/default-src 'self'/);
   // The console hears of a refusal in the frame too, where no script could listen.
   const refusals: string[] = [];
   page.on('console', (line) => /Content.Security.Policy/i.test(line.text()) && refusals.push(line.text()));
 
   await tap(page, 'E-mail results');
-  assert.match((await downloadBy(page, 'Save to files')).text, /,9\.2,C,F,/);
+  expect((await downloadBy(page, 'Save to files')).text).toMatch(/,9\.2,C,F,/);
   await tap(page, 'Back');
   await tap(page, 'Print');
   await see(page, /^Note: Discarded/);
   await tap(page, 'Print');
   const box = page.frameLocator('#print-frame').locator('.F .result span');
-  assert.equal(await box.evaluate((mark) => getComputedStyle(mark).borderTopStyle), 'solid');
-  assert.deepEqual(refusals, []);
+  await expect.poll(() => box.evaluate((mark) => getComputedStyle(mark).borderTopStyle)).toBe('solid');
+  expect(refusals).toStrictEqual([]);
 });
 
-test('the printed page leaves the browser once the app is used again', async (t) => {
-  const page = await openReadings(t, [3]);
+test('the printed page leaves the browser once the app is used again', async ({ openApp }) => {
+  const page = await openReadings(openApp, [3]);
   await tap(page, 'Print');
   await see(page, 'Early shift · Manual');
   await tap(page, 'Print');
   await page.frameLocator('#print-frame').locator('footer').waitFor({ state: 'attached' });
   await tap(page, 'Back');
-  assert.equal(page.frames().length, 1);
+  await expect.poll(() => page.frames()).toHaveLength(1);
 });
 
-test('a double tap on + adds the address once, ticked and with no complaint', async (t) => {
-  const page = await openReadings(t, [3]);
+test('a double tap on + adds the address once, ticked and with no complaint', async ({ openApp }) => {
+  const page = await openReadings(openApp, [3]);
   await tap(page, 'E-mail results');
   await page.getByLabel('E-mail address').fill('inspector@example.net');
   const { x, y, width, height } = (await button(page, 'Add address').boundingBox())!;
@@ -192,12 +205,12 @@ test('a double tap on + adds the address once, ticked and with no complaint', as
   await page.mouse.click(x + width / 2, y + height / 2);
   await page.evaluate(CATCH_MAILTO);
   await downloadBy(page, 'Send');
-  assert.match(await page.evaluate<string>('window.mailto'), /inspector@example\.net\?/);
-  assert.equal(await page.getByText(/Write the address/).count(), 0);
+  await expect.poll(() => page.evaluate<string>('window.mailto')).toMatch(/inspector@example\.net\?/);
+  await expect(page.getByText(/Write the address/)).toHaveCount(0);
 });
 
-test('Week sheet previews each day, then prints the grid on its side', async (t) => {
-  const page = await openReadings(t, [3, 9.2]);
+test('Week sheet previews each day, then prints the grid on its side', async ({ openApp }) => {
+  const page = await openReadings(openApp, [3, 9.2]);
   await tap(page, 'Print');
   await tap(page, 'Week sheet');
   await see(page, '2 readings, 1 failed');
@@ -206,16 +219,17 @@ test('Week sheet previews each day, then prints the grid on its side', async (t)
   await tap(page, 'Print');
   const sheet = page.frameLocator('#print-frame');
   const fail = sheet.locator('.grid b');
-  assert.equal(
-    await fail.evaluate((box) => `${box.textContent} ${getComputedStyle(box).borderTopStyle}`),
-    '9.2 solid',
-  );
-  assert.match((await sheet.locator('style').textContent())!, /size: landscape/);
+  await expect
+    .poll(() => fail.evaluate((box) => `${box.textContent} ${getComputedStyle(box).borderTopStyle}`))
+    .toBe('9.2 solid');
+  await expect.poll(() => sheet.locator('style').textContent()).toMatch(/size: landscape/);
 });
 
-test('the preview scrolls to its oldest row, and holds only those near the screen', async (t) => {
-  const { page } = await openApp(t);
-  await viewSeeded(page, aProfile(), longRecord(400));
+test('the preview scrolls to its oldest row, and holds only those near the screen', async ({ openApp }) => {
+  const database = await databaseWithReadings(aProfile(), longRecord(400));
+  // The real clock, for real frames.
+  const { page } = await openApp({ database, time: undefined });
+  await viewReadings(page);
   await tap(page, 'Print');
   const preview = page.getByRole('group', { name: 'Preview' });
   const oldest = preview.getByText(OLDEST);
@@ -227,5 +241,5 @@ test('the preview scrolls to its oldest row, and holds only those near the scree
     }
   }, OLDEST);
   await oldest.scrollIntoViewIfNeeded();
-  assert.ok((await preview.getByText('Whole milk').count()) < 250);
+  await expect.poll(async () => await preview.getByText('Whole milk').count()).toBeLessThan(250);
 });

@@ -1,10 +1,9 @@
-import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import type { Locator, Page } from '@playwright/test';
 
-import type { Locator, Page } from 'playwright-core';
-
-import { serveApp } from './support/app';
+import { expect, test } from './support/app';
 import { assertAccessible, SIZES } from './support/browser';
+import { shieldDown } from './support/clock';
+import { assertLeftToRight } from './support/drawn';
 import {
   button,
   chooseItem,
@@ -12,14 +11,12 @@ import {
   enterManually,
   importChecklist,
   openProfile,
-  shieldDown,
+  settle,
   shown,
   tap,
   waitForText,
 } from './support/jobs';
 import { BEFORE_NOON, checklistOf, openKitchen } from './support/round';
-
-const openApp = serveApp();
 
 /** Whether all of it is on screen, with nothing over it, and no scroller cutting it. */
 const isInSight = (part: Locator) =>
@@ -33,7 +30,7 @@ const isInSight = (part: Locator) =>
 async function assertCoreInSight(page: Page) {
   await shieldDown(page);
   const parts = [shown(page, 'live-value'), shown(page, 'item-picker'), button(page, 'Store Reading')];
-  for (const part of parts) assert.ok(await isInSight(part), `${part} is out of sight`);
+  for (const part of parts) await expect.poll(() => isInSight(part), `${part} is out of sight`).toBe(true);
 }
 
 for (const [name, viewport, textScale] of [
@@ -42,26 +39,31 @@ for (const [name, viewport, textScale] of [
   ['the narrowest phone', { width: 320, height: 568 }, 1],
   ['a small phone at 200% text', SIZES.small, 2],
 ] as const) {
-  test(`on ${name} the digits, the item and Store stay in sight, in To do and after a fail in a check`, async (t) => {
-    const { page, context } = await openApp(t, { viewport, textScale });
-    await context.clock.install({ time: BEFORE_NOON });
-    await page.reload();
-    await openKitchen(page, checklistOf(10, { check: true }), 9.2);
+  test(`on ${name} the digits, the item and Store stay in sight, in To do and after a fail in a check`, async ({
+    openApp,
+  }) => {
+    const { page } = await openApp({
+      viewport,
+      textScale,
+      time: BEFORE_NOON,
+      checklist: checklistOf(10, { check: true }),
+    });
+    await openKitchen(page, 9.2);
     await shown(page, 'to-do-row').scrollIntoViewIfNeeded();
     await assertCoreInSight(page);
     await tap(page, /^Fridges, 12:00/);
-    await waitForText(page, 'stability', 'Stable');
+    await settle(page);
     for (const step of ['Store Reading', 'Discarded', 'OK']) await tap(page, step);
     await waitForText(page, 'item-picker', '2 of 10Food 2');
     await shieldDown(page);
-    assert.ok(await isInSight(shown(page, 'stability')), 'Stable is out of sight');
+    await expect.poll(() => isInSight(shown(page, 'stability')), 'Stable is out of sight').toBe(true);
     await button(page, 'Recheck Food 1').scrollIntoViewIfNeeded();
     await assertCoreInSight(page);
   });
 }
 
-test('however many fails wait for a recheck, the reading just stored is in sight', async (t) => {
-  const { page } = await openApp(t);
+test('however many fails wait for a recheck, the reading just stored is in sight', async ({ openApp }) => {
+  const { page } = await openApp();
   await importChecklist(page, checklistOf(5));
   await openProfile(page);
   await chooseUser(page);
@@ -72,14 +74,14 @@ test('however many fails wait for a recheck, the reading just stored is in sight
   }
   await button(page, /^Food 3, Fail/).waitFor();
   await shieldDown(page);
-  assert.ok(await isInSight(button(page, /^Food 3, Fail/)));
+  await expect.poll(() => isInSight(button(page, /^Food 3, Fail/))).toBe(true);
   await assertAccessible(page);
   await tap(page, 'Recheck Food 1');
   await waitForText(page, 'item-picker', /^Recheck of .*Food 1/);
 });
 
-test('the list of 500 items opens at item 300, and scrolls from there to either end', async (t) => {
-  const { page } = await openApp(t);
+test('the list of 500 items opens at item 300, and scrolls from there to either end', async ({ openApp }) => {
+  const { page } = await openApp();
   await importChecklist(page, checklistOf(500));
   await openProfile(page);
   await shown(page, 'item-picker').click();
@@ -99,10 +101,7 @@ test('the list of 500 items opens at item 300, and scrolls from there to either 
   await waitForSight('Food 1');
 });
 
-test('To do, the grouped list, a question and the offer of a recheck are accessible', async (t) => {
-  const { page, context } = await openApp(t);
-  await context.clock.install({ time: BEFORE_NOON });
-  await page.reload();
+test('To do, the grouped list, a question and the offer of a recheck are accessible', async ({ openApp }) => {
   const fridges = checklistOf(2, { check: true });
   const pie = {
     label: "Shepherd's pie",
@@ -112,7 +111,8 @@ test('To do, the grouped list, a question and the offer of a recheck are accessi
     group: 'Cooking',
     ask: 'Which tray?',
   };
-  await importChecklist(page, { ...fridges, items: [...fridges.items, pie] });
+  const checklist = { ...fridges, items: [...fridges.items, pie] };
+  const { page } = await openApp({ time: BEFORE_NOON, checklist });
   await openProfile(page);
   await chooseUser(page);
   await shown(page, 'to-do-row').waitFor();
@@ -141,25 +141,14 @@ test('To do, the grouped list, a question and the offer of a recheck are accessi
   await assertAccessible(page);
 });
 
-test('in Hebrew the day, month and year on the Note sheet stay together, before the time', async (t) => {
-  const { page, context } = await openApp(t, { locale: 'he-IL' });
-  await context.clock.install({ time: BEFORE_NOON });
-  await page.reload();
+test('in Hebrew the day, month and year on the Note sheet stay together, before the time', async ({
+  openApp,
+}) => {
+  const { page } = await openApp({ locale: 'he-IL', time: BEFORE_NOON });
   await importChecklist(page);
   await openProfile(page);
   await chooseUser(page);
   await chooseItem(page, 'Whole milk');
   await enterManually(page, '3');
-  const [year, day, time] = await page.getByText(/^Early shift · /).evaluate((line) => {
-    const texts = [...line.childNodes];
-    return [/2027/, /6(?= )/, /11:3/].map((part) => {
-      const text = texts.find((one) => part.test(one.textContent!))!;
-      const range = document.createRange();
-      range.setStart(text, text.textContent!.search(part));
-      range.collapse(true);
-      range.setEnd(text, range.startOffset + 1);
-      return range.getBoundingClientRect().left;
-    });
-  });
-  assert.ok(year! < day! && day! < time!, `year at ${year}, day at ${day}, time at ${time}`);
+  await assertLeftToRight(page.getByText(/^Early shift · /), ['2027', '6 ', '11:3']);
 });

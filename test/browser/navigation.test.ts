@@ -1,7 +1,6 @@
-import assert from 'node:assert/strict';
-import { test } from 'node:test';
-
-import { serveApp } from './support/app';
+import { CHECKLIST } from '../support/checklist';
+import { expect, test } from './support/app';
+import { holdClock, releaseClock, shieldDown } from './support/clock';
 import {
   button,
   chooseItem,
@@ -10,31 +9,31 @@ import {
   importChecklist,
   openProfile,
   see,
-  shieldDown,
   storeManually,
   tap,
 } from './support/jobs';
 
-const openApp = serveApp();
-
-test('the second half of a double tap does not answer the dialog that the first half opened', async (t) => {
-  const { page } = await openApp(t);
-  await importChecklist(page);
+test('the second half of a double tap does not answer the dialog that the first half opened', async ({
+  openApp,
+}) => {
+  const { page } = await openApp({ checklist: CHECKLIST });
   await openProfile(page);
   await chooseUser(page);
   await storeManually(page, 'Whole milk', '3');
   await tap(page, /^Whole milk, Pass/);
+  await button(page, 'Delete').waitFor();
+  await holdClock(page);
   await button(page, 'Delete').dblclick();
+  await releaseClock(page);
   await see(page, 'Delete this reading?');
   await tap(page, 'Delete reading');
   await see(page, 'Stored readings appear here');
-  assert.equal(await page.getByRole('dialog').count(), 0);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
-test("the browser's Back goes back one screen, and on the Note sheet acts as Skip", async (t) => {
-  const { page, server } = await openApp(t);
+test("the browser's Back goes back one screen, and on the Note sheet acts as Skip", async ({ openApp }) => {
+  const { page, server } = await openApp({ checklist: CHECKLIST });
   const goBack = () => page.evaluate('history.back()');
-  await importChecklist(page);
   await openProfile(page);
   await tap(page, 'View Readings');
   await see(page, 'No readings to send');
@@ -48,11 +47,11 @@ test("the browser's Back goes back one screen, and on the Note sheet acts as Ski
   await tap(page, 'OK');
   await goBack();
   await see(page, 'Main line · 1 reading');
-  assert.equal(new URL(page.url()).origin, server.url);
+  expect(new URL(page.url()).origin).toBe(server.url);
 });
 
-test("the browser's Back asks before it discards an edit, and works after a reload", async (t) => {
-  const { page } = await openApp(t);
+test("the browser's Back asks before it discards an edit, and works after a reload", async ({ openApp }) => {
+  const { page } = await openApp();
   await tap(page, 'Settings');
   await page.reload();
   await tap(page, 'New profile');
@@ -63,8 +62,10 @@ test("the browser's Back asks before it discards an edit, and works after a relo
   await page.waitForFunction('!history.state?.depth');
 });
 
-test('a toast takes no tap from the buttons at the foot of a screen that has no inset', async (t) => {
-  const { page, devtools } = await openApp(t);
+test('a toast takes no tap from the buttons at the foot of a screen that has no inset', async ({
+  openApp,
+}) => {
+  const { page, devtools } = await openApp();
   await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: { bottom: 0 } });
   await page.reload();
   await importChecklist(page);
@@ -74,5 +75,5 @@ test('a toast takes no tap from the buttons at the foot of a screen that has no 
   const touched = await page.evaluate(
     `document.elementFromPoint(${x + 24}, ${y + height / 2}).closest('[role=button]')?.ariaLabel`,
   );
-  assert.equal(touched, 'Import checklist');
+  expect(touched).toBe('Import checklist');
 });

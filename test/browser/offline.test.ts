@@ -1,23 +1,23 @@
-import assert from 'node:assert/strict';
-import { after, test, type TestContext } from 'node:test';
+import type { Page } from '@playwright/test';
 
-import type { Page } from 'playwright-core';
-
-import { startServer } from '../support/server';
-import { launchBrowser } from './support/browser';
+import { newDataDir } from '../support/server';
+import { expect, test as base } from './support/app';
+import type { App } from './support/browser';
 import { chooseUser, storeManually, tap } from './support/jobs';
 import { keptOffline, tapWire } from './support/wire';
 
-const serving = startServer();
-after(async () => (await serving).stop());
+type KeptApp = App & { wire: Awaited<ReturnType<typeof tapWire>> };
 
-async function openKeptApp(t: TestContext) {
-  const wire = await tapWire((await serving).url);
-  const app = await launchBrowser(wire.url, { serviceWorkers: 'allow' });
-  t.after(() => app.context.close().then(wire.cut));
-  await keptOffline(app.page);
-  return { ...app, wire };
-}
+const test = base.extend<{ keptApp: KeptApp }>({
+  async keptApp({ openApp, server }, provide) {
+    const wire = await tapWire(server.url);
+    // A private window cannot install an app.
+    const app = await openApp({ url: wire.url, serviceWorkers: 'allow', userDataDir: newDataDir() });
+    await keptOffline(app.page);
+    await provide({ ...app, wire });
+    wire.cut();
+  },
+});
 
 async function storeInPractice(page: Page, opener: RegExp, value: string) {
   await tap(page, opener);
@@ -25,24 +25,28 @@ async function storeInPractice(page: Page, opener: RegExp, value: string) {
   await storeManually(page, 'Whole milk', value);
 }
 
-test('with no connection the app opens again, and stores another reading', async (t) => {
-  const { page, wire, faults } = await openKeptApp(t);
+test('with no connection the app opens again, and stores another reading', async ({ keptApp }) => {
+  const { page, wire, faults } = keptApp;
   await storeInPractice(page, /^Try the practice probe/, '3');
   wire.cut();
   await page.reload();
   await storeInPractice(page, /^Practice kitchen/, '4');
   await tap(page, /^View Readings/);
   await page.getByText('2 readings').last().waitFor();
-  assert.deepEqual(faults, []);
+  expect(faults).toStrictEqual([]);
 });
 
-test('the browser finds nothing against installing it', async (t) => {
-  const { devtools } = await openKeptApp(t);
-  assert.deepEqual(await devtools.send('Page.getInstallabilityErrors'), { installabilityErrors: [] });
+test('the browser finds nothing against installing it', async ({ keptApp }) => {
+  const { devtools } = keptApp;
+  await expect
+    .poll(() => devtools.send('Page.getInstallabilityErrors'))
+    .toStrictEqual({ installabilityErrors: [] });
 });
 
-test('a new version waits while the app is in use, also past a second tab, and is there at the next start', async (t) => {
-  const { page, context, wire } = await openKeptApp(t);
+test('a new version waits while the app is in use, also past a second tab, and is there at the next start', async ({
+  keptApp,
+}) => {
+  const { page, context, wire } = keptApp;
   await page.getByText('No profiles yet').waitFor();
   const textOf = async (path: string) => (await fetch(wire.url + path)).text();
   const worker = await textOf(/'(.*)'/.exec(await textOf('/sw.js'))![1]!);
@@ -61,9 +65,9 @@ test('a new version waits while the app is in use, also past a second tab, and i
   await second.getByText(/already open in another tab/).waitFor();
   await second.close();
   await storeInPractice(page, /^Try the practice probe/, '3');
-  assert.equal(await isNext(), false);
+  expect(await isNext()).toBe(false);
 
   await page.reload({ waitUntil: 'commit' });
   await page.getByRole('button', { name: /^Practice kitchen/ }).waitFor();
-  assert.equal(await isNext(), true);
+  expect(await isNext()).toBe(true);
 });

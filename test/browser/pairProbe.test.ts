@@ -1,32 +1,21 @@
-import assert from 'node:assert/strict';
-import { test, type TestContext } from 'node:test';
-
 import { COMMAND } from '../../src/probe/drivers/bluetherm';
 import { PROBE_NAME } from '../support/simulatedProbe';
-import { serveApp } from './support/app';
+import { expect, test, type OpenApp } from './support/app';
 import { assertAccessible } from './support/browser';
-import {
-  button,
-  importChecklist,
-  openProfile,
-  pairProbe,
-  see,
-  shown,
-  tap,
-  waitForText,
-} from './support/jobs';
+import { windUntil } from './support/clock';
+import { button, importChecklist, openProfile, pairProbe, see, shown, tap } from './support/jobs';
 
-const openApp = serveApp();
-
-async function openMeasure(t: TestContext) {
-  const app = await openApp(t);
+async function openMeasure(openApp: OpenApp) {
+  const app = await openApp();
   await importChecklist(app.page);
   await openProfile(app.page);
   return app;
 }
 
-test('a paired probe is reconnected after a reload, and can be identified and forgotten', async (t) => {
-  const { page, probe } = await openMeasure(t);
+test('a paired probe is reconnected after a reload, and can be identified and forgotten', async ({
+  openApp,
+}) => {
+  const { page, probe } = await openMeasure(openApp);
   await pairProbe(page, 4);
 
   await page.reload();
@@ -34,7 +23,7 @@ test('a paired probe is reconnected after a reload, and can be identified and fo
   await probe.setTemperature(2.5);
   await see(page, 'Tap Reconnect and pick the probe again.');
   await tap(page, 'Reconnect');
-  await waitForText(page, 'live-value', '2.5');
+  await windUntil(shown(page, 'live-value').filter({ hasText: '2.5' }));
 
   await shown(page, 'probe-status').click();
   await see(page, PROBE_NAME);
@@ -42,16 +31,16 @@ test('a paired probe is reconnected after a reload, and can be identified and fo
   await assertAccessible(page);
   await tap(page, 'Identify');
   await see(page, 'Watch for the probe’s light');
-  assert.deepEqual(await probe.commands(), [COMMAND.identify]);
+  await expect.poll(() => probe.commands()).toStrictEqual([COMMAND.identify]);
 
   await tap(page, 'Forget');
   await tap(page, 'Forget probe');
   await see(page, 'Switch the probe on');
-  assert.equal(await probe.isConnected(), false);
+  await expect.poll(() => probe.isConnected()).toBe(false);
 });
 
-test('a device that is no probe says so', async (t) => {
-  const { page, probe } = await openMeasure(t);
+test('a device that is no probe says so', async ({ openApp }) => {
+  const { page, probe } = await openMeasure(openApp);
   await probe.switchOff();
   await shown(page, 'probe-status').click();
   await tap(page, 'Find probe');
@@ -60,11 +49,11 @@ test('a device that is no probe says so', async (t) => {
   await assertAccessible(page);
 });
 
-test('a browser with no Bluetooth says which browsers have it', async (t) => {
-  const { page } = await openMeasure(t);
+test('a browser with no Bluetooth says which browsers have it', async ({ openApp }) => {
+  const { page } = await openMeasure(openApp);
   await page.evaluate(`Object.defineProperty(navigator, 'bluetooth', { value: undefined })`);
   await shown(page, 'probe-status').click();
   await see(page, /chrome:\/\/flags|Chrome or Edge/);
-  assert.equal(await button(page, 'Find probe').count(), 0);
+  await expect(button(page, 'Find probe')).toHaveCount(0);
   await assertAccessible(page);
 });

@@ -1,11 +1,11 @@
 // The prints as Chromium lays them out, without the app around them.
-import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
 
+import { expect, test, type Page } from '@playwright/test';
+
+import { createDateStyle } from '../../src/domain/basics/time';
 import { listPrint, printRow } from '../../src/domain/export/print/list';
 import { UPRIGHT, type Printout } from '../../src/domain/export/print/paper';
 import type { Reading } from '../../src/domain/readings/reading';
-import { createDateStyle } from '../../src/domain/basics/time';
 import { makeList } from '../../src/services/export/list';
 import { makeSheets } from '../../src/services/export/weekSheet';
 import { aProfile, aReading } from '../support/builders';
@@ -13,10 +13,7 @@ import { at, DISPLAY, TODAY } from '../support/dayFacts';
 import { openKitchen } from '../support/handedOver';
 import { HOURLY, seedKitchen, THRICE_DAILY, type KitchenPlan } from '../support/seededKitchen';
 import { assertLeftToRight } from './support/drawn';
-import { openPress, PAPER_SIZES, pagesIn } from './support/press';
-
-const opening = openPress();
-after(async () => (await opening).close());
+import { pressOn, PAPER_SIZES, pagesIn } from './support/press';
 
 const TEXTS = [
   'Moved to the walk-in chiller and checked again. ',
@@ -40,17 +37,19 @@ function listOf(changes: (n: number) => Partial<Reading>) {
 }
 
 /** Also at the narrowest width that it allows for, which is how WebKit lays out US Letter. */
-async function assertPagesFit(printout: Printout) {
-  const press = await opening;
-  for (const size of PAPER_SIZES) assert.equal(await press.sheets(printout, size), pagesIn(printout), size);
-  const { tallest, spilling } = await press.page.evaluate(() => ({
+async function assertPagesFit(page: Page, printout: Printout) {
+  const press = pressOn(page);
+  for (const size of PAPER_SIZES) expect(await press.sheets(printout, size), size).toBe(pagesIn(printout));
+  const { tallest, spilling } = await page.evaluate(() => ({
     tallest: Math.max(...[...document.querySelectorAll('section')].map(({ offsetHeight }) => offsetHeight)),
     spilling: [...document.querySelectorAll('td, th')].filter(
       (cell) => cell.scrollWidth > cell.clientWidth + 1,
     ).length,
   }));
-  assert.ok(tallest * 0.75 <= printout.paper.height, `a page is ${tallest * 0.75} points high`);
-  assert.equal(spilling, 0);
+  expect(tallest * 0.75, `a page is ${tallest * 0.75} points high`).toBeLessThanOrEqual(
+    printout.paper.height,
+  );
+  expect(spilling).toBe(0);
 }
 
 /** Each gives the changes to the nth reading. */
@@ -66,16 +65,16 @@ const LONG_PRINTS: Record<string, (n: number) => Partial<Reading>> = {
 };
 
 for (const [name, changes] of Object.entries(LONG_PRINTS)) {
-  test(`each numbered page of a list of ${name} is one sheet, on A4 and on US Letter`, async () => {
-    await assertPagesFit(listOf(changes));
+  test(`each numbered page of a list of ${name} is one sheet, on A4 and on US Letter`, async ({ page }) => {
+    await assertPagesFit(page, listOf(changes));
   });
 }
 
-test('a long name is not broken in the middle', async () => {
-  const press = await opening;
+test('a long name is not broken in the middle', async ({ page }) => {
+  const press = pressOn(page);
   const userName = 'Wolfeschlegelsteinhausen';
   await press.show(listOf(() => ({ value: 9000, userName, label: 'Chicken and sweetcorn soup, hot well' })));
-  const lines = await press.page
+  const lines = await page
     .getByText(userName)
     .first()
     .evaluate((cell) => {
@@ -83,17 +82,19 @@ test('a long name is not broken in the middle', async () => {
       range.selectNodeContents(cell);
       return range.getClientRects().length;
     });
-  assert.equal(lines, 1);
+  expect(lines).toBe(1);
 });
 
-test('in Hebrew, a note reads from the right, and its signer’s name stays clear of the date', async () => {
+test('in Hebrew, a note reads from the right, and its signer’s name stays clear of the date', async ({
+  page,
+}) => {
   const kitchen = await openKitchen();
   const { id: about } = await kitchen.read('Whole milk', at('12:00'));
   await kitchen.say('note', at('16:04'), { about, by: 'ערב', text: '5 מגשים' });
-  const press = await opening;
+  const press = pressOn(page);
   const html = await kitchen.print('list', {}, { ...createDateStyle('he-IL', true), unit: 'C' });
   await press.show({ paper: UPRIGHT, html });
-  await assertLeftToRight(press.page.locator('.note'), ['מגשים', '5', 'ערב', '6', 'Jan']);
+  await assertLeftToRight(page.locator('.note'), ['מגשים', '5', 'ערב', '6', 'Jan']);
 });
 
 const WEEKS: Record<string, Omit<KitchenPlan, 'firstDay' | 'days'>> = {
@@ -106,19 +107,21 @@ const WEEKS: Record<string, Omit<KitchenPlan, 'firstDay' | 'days'>> = {
 };
 
 for (const [name, plan] of Object.entries(WEEKS)) {
-  test(`each numbered page of a week of ${name} is one sheet, on A4 and on US Letter`, async () => {
+  test(`each numbered page of a week of ${name} is one sheet, on A4 and on US Letter`, async ({ page }) => {
     const { core, filter } = await seedKitchen({ ...plan, firstDay: TODAY - 2, days: 7 });
-    await assertPagesFit(await makeSheets(core, filter, display, {}));
+    await assertPagesFit(page, await makeSheets(core, filter, display, {}));
   });
 }
 
-test('a week of 40 items and three checks a day takes three pages, and its fails’ list fits too', async () => {
+test('a week of 40 items and three checks a day takes three pages, and its fails’ list fits too', async ({
+  page,
+}) => {
   const { core, filter } = await seedKitchen({
     firstDay: TODAY - 2,
     days: 7,
     items: 40,
     times: THRICE_DAILY,
   });
-  assert.ok(pagesIn(await makeSheets(core, filter, DISPLAY, {})) <= 3);
-  await assertPagesFit(await makeList(core, { ...filter, failedOnly: true }, display, {}));
+  expect(pagesIn(await makeSheets(core, filter, DISPLAY, {}))).toBeLessThanOrEqual(3);
+  await assertPagesFit(page, await makeList(core, { ...filter, failedOnly: true }, display, {}));
 });

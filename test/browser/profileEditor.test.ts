@@ -1,14 +1,12 @@
-import assert from 'node:assert/strict';
-import { test } from 'node:test';
-
-import type { Page } from 'playwright-core';
+import type { Page } from '@playwright/test';
 
 import { aChecklist, anItem } from '../support/checklistFiles';
-import { serveApp } from './support/app';
+import { expect, test } from './support/app';
 import { assertAccessible } from './support/browser';
 import {
   button,
   chooseUser,
+  field,
   importChecklist,
   openProfile,
   see,
@@ -17,15 +15,11 @@ import {
   tap,
 } from './support/jobs';
 
-const openApp = serveApp();
-
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 const rowTitles = async (page: Page) =>
   (await shown(page, 'entry-row').allInnerTexts()).map((text) => text.split('\n')[0]);
 
 async function withOneReading(page: Page) {
-  await importChecklist(page, aChecklist());
   await openProfile(page, 'Station Café');
   await chooseUser(page, 'Opener');
   await storeManually(page, 'Yoghurt', '4');
@@ -33,8 +27,10 @@ async function withOneReading(page: Page) {
   await tap(page, 'Edit Station Café');
 }
 
-test('acceptance 12: after an item is renamed, its old reading still shows the old label', async (t) => {
-  const { page } = await openApp(t);
+test('acceptance 12: after an item is renamed, its old reading still shows the old label', async ({
+  openApp,
+}) => {
+  const { page } = await openApp({ checklist: aChecklist() });
   await withOneReading(page);
   await openTab(page, 'Items');
   await assertAccessible(page);
@@ -50,11 +46,13 @@ test('acceptance 12: after an item is renamed, its old reading still shows the o
   await tap(page, 'View Readings');
   await see(page, 'Readings');
   await button(page, /^Yoghurt, Pass/).waitFor();
-  assert.match((await shown(page, 'reading-row').allInnerTexts()).join(), /^Skyr.*3\.0.*,Yoghurt.*4\.0/s);
+  await expect
+    .poll(async () => (await shown(page, 'reading-row').allInnerTexts()).join())
+    .toMatch(/^Skyr.*3\.0.*,Yoghurt.*4\.0/s);
 });
 
-test('a profile made by hand, with the keyboard, can be measured', async (t) => {
-  const { page } = await openApp(t);
+test('a profile made by hand, with the keyboard, can be measured', async ({ openApp }) => {
+  const { page } = await openApp();
   await tap(page, 'New profile');
   await tap(page, 'Save');
   await see(page, 'Enter the profile name');
@@ -70,13 +68,13 @@ test('a profile made by hand, with the keyboard, can be measured', async (t) => 
   await field(page, 'Label').waitFor();
   await page.keyboard.type('Milk\n0\n5\nSorbet\n−25,5\n-30\n');
   await see(page, 'The low limit (-25.5) must be less than the high limit (-30)');
-  assert.equal(await page.locator(':focus').getAttribute('aria-label'), 'Low limit');
+  await expect(page.locator(':focus')).toHaveAttribute('aria-label', 'Low limit');
   await field(page, 'High limit').fill('-18');
   await page.keyboard.press('Enter');
   await see(page, 'Added Sorbet');
   await assertAccessible(page);
   await tap(page, 'Close');
-  assert.deepEqual(await rowTitles(page), ['Milk', 'Sorbet']);
+  await expect.poll(() => rowTitles(page)).toStrictEqual(['Milk', 'Sorbet']);
   await openTab(page, 'Notes');
   await tap(page, 'Add note');
   await field(page, 'Note').fill('Thrown away');
@@ -95,8 +93,8 @@ test('a profile made by hand, with the keyboard, can be measured', async (t) => 
   await button(page, /^Sorbet, Fail/).waitFor();
 });
 
-test('dragging a row by its handle reorders the list, and the order is saved', async (t) => {
-  const { page } = await openApp(t);
+test('dragging a row by its handle reorders the list, and the order is saved', async ({ openApp }) => {
+  const { page } = await openApp();
   await importChecklist(page, aChecklist());
   await tap(page, 'Edit Station Café');
   const handles = shown(page, 'drag-handle');
@@ -112,11 +110,13 @@ test('dragging a row by its handle reorders the list, and the order is saved', a
 
   await tap(page, 'Edit Station Café');
   await see(page, '3 users');
-  assert.deepEqual(await rowTitles(page), ['Closer', 'Manager', 'Opener']);
+  await expect.poll(() => rowTitles(page)).toStrictEqual(['Closer', 'Manager', 'Opener']);
 });
 
-test('of 500 items only those near the view are drawn, a finger scrolls them, and no more can be added', async (t) => {
-  const { page, devtools } = await openApp(t, { hasTouch: true });
+test('of 500 items only those near the view are drawn, a finger scrolls them, and no more can be added', async ({
+  openApp,
+}) => {
+  const { page, devtools } = await openApp({ hasTouch: true });
   await importChecklist(
     page,
     aChecklist({ items: Array.from({ length: 500 }, (_, n) => anItem(`Tray ${n}`)) }),
@@ -124,7 +124,7 @@ test('of 500 items only those near the view are drawn, a finger scrolls them, an
   await tap(page, 'Edit Station Café');
   await openTab(page, 'Items');
   await see(page, '500 items, the most that a profile holds');
-  assert.ok(await button(page, 'Add item').isDisabled());
+  await expect(button(page, 'Add item')).toBeDisabled();
 
   const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: { x: number; y: number }[]) =>
     devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
@@ -132,21 +132,21 @@ test('of 500 items only those near the view are drawn, a finger scrolls them, an
   for (let y = 630; y > 150; y -= 20) await touch('touchMove', { x: 150, y });
   await touch('touchEnd');
   await page.waitForFunction(`document.querySelector('[role=tablist]').getBoundingClientRect().top < 0`);
-  assert.ok((await rowTitles(page)).length < 150);
+  await expect.poll(async () => (await rowTitles(page)).length).toBeLessThan(150);
 });
 
-test('the browser asks before it reloads over unsaved changes', async (t) => {
-  const { page } = await openApp(t);
+test('the browser asks before it reloads over unsaved changes', async ({ openApp }) => {
+  const { page } = await openApp();
   await tap(page, 'New profile');
   await field(page, 'Name').fill('Van');
   const asked = page.waitForEvent('dialog');
   await page.evaluate('setTimeout(() => location.reload())');
   await (await asked).dismiss();
-  assert.equal(await field(page, 'Name').inputValue(), 'Van');
+  await expect(field(page, 'Name')).toHaveValue('Van');
 });
 
-test('deleting a profile tells what is lost and needs its name typed', async (t) => {
-  const { page } = await openApp(t);
+test('deleting a profile tells what is lost and needs its name typed', async ({ openApp }) => {
+  const { page } = await openApp({ checklist: aChecklist() });
   await withOneReading(page);
   await tap(page, 'Delete profile');
   await see(page, /removes its 1 reading .* There is no other copy\.$/);

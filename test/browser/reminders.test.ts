@@ -1,22 +1,21 @@
-import assert from 'node:assert/strict';
-import { test } from 'node:test';
-
 import { CHECKLIST } from '../support/checklist';
-import { serveApp } from './support/app';
+import { newDataDir } from '../support/server';
+import { expect, test } from './support/app';
 import { assertAccessible } from './support/browser';
 import { importChecklist, see, tap, waitForText } from './support/jobs';
 import { keptOffline } from './support/wire';
 
-const openApp = serveApp();
-
-test('while the page is open, a reminder shows at its time, and a tap on it opens the check', async (t) => {
-  const { page, context } = await openApp(t, {
+test('while the page is open, a reminder shows at its time, and a tap on it opens the check', async ({
+  openApp,
+}) => {
+  const { page, context } = await openApp({
     serviceWorkers: 'allow',
     permissions: ['notifications'],
+    // A private window shows no notifications.
+    userDataDir: newDataDir(),
+    time: new Date('2027-01-06T11:50:00Z'),
   });
   await keptOffline(page);
-  await page.clock.install({ time: new Date('2027-01-06T11:50:00Z') });
-  await page.reload();
   await importChecklist(page, {
     ...CHECKLIST,
     groups: [{ name: 'Fridges', times: ['12:00'] }],
@@ -31,10 +30,10 @@ test('while the page is open, a reminder shows at its time, and a tap on it open
       (await (await navigator.serviceWorker.ready).getNotifications()).map(({ title }) => title),
     );
   await page.clock.fastForward('00:05');
-  assert.deepEqual(await titles(), []);
+  await expect.poll(() => titles()).toStrictEqual([]);
   for (let minute = 0; minute < 20 && (await titles()).length === 0; minute++)
     await page.clock.fastForward('01:00');
-  assert.deepEqual(await titles(), ['Fridges, 12:00']);
+  await expect.poll(() => titles()).toStrictEqual(['Fridges, 12:00']);
 
   // No test can press a system notification, so the worker is sent the event that a press would raise.
   await context.serviceWorkers()[0]!.evaluate(`registration.getNotifications().then(([notification]) => {

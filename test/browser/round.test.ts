@@ -1,16 +1,13 @@
-import assert from 'node:assert/strict';
-import { test } from 'node:test';
-
-import { serveApp } from './support/app';
+import { expect, test } from './support/app';
 import { waitForText } from './support/jobs';
-import { ROUND_WAYS, walkRound } from './support/round';
-
-const openApp = serveApp();
+import { kitchenFor, ROUND_WAYS, walkRound } from './support/round';
 
 for (const how of ROUND_WAYS) {
-  test(`of 40 items with two failures, touches for each pass by ${how.way}: ${how.touches}`, async (t) => {
-    const app = await openApp(t);
-    assert.deepEqual(await walkRound(app, how), {
+  test(`of 40 items with two failures, touches for each pass by ${how.way}: ${how.touches}`, async ({
+    openApp,
+  }) => {
+    const app = await openApp(kitchenFor(how));
+    expect(await walkRound(app, how)).toStrictEqual({
       toStart: how.check ? 1 : 2,
       forPasses: Array(38).fill(how.touches),
     });

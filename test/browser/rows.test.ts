@@ -1,32 +1,29 @@
-import assert from 'node:assert/strict';
-import { test } from 'node:test';
-
 import { DAY_MS } from '../../src/domain/basics/time';
 import { aProfile, chilledItems, NOON } from '../support/builders';
 import { CHECKLIST } from '../support/checklist';
-import { serveApp } from './support/app';
+import { expect, test } from './support/app';
 import { assertAccessible, SIZES } from './support/browser';
 import { assertLeftToRight, boxesOf } from './support/drawn';
-import { importChecklist, see, shieldDown, shown, tap } from './support/jobs';
-import { viewSeeded } from './support/records';
+import { importChecklist, see, shown, tap, viewReadings } from './support/jobs';
+import { databaseWithReadings } from './support/records';
 import { longRecord, scrollBy } from './support/scrolling';
 
-const openApp = serveApp();
-
-test('a long list can be scrolled to its oldest row, and is never left blank', async (t) => {
-  const { page } = await openApp(t);
-  await viewSeeded(page, aProfile(), longRecord(1000));
+test('a long list can be scrolled to its oldest row, and is never left blank', async ({ openApp }) => {
+  const database = await databaseWithReadings(aProfile(), longRecord(1000));
+  // The real clock, for real frames.
+  const { page } = await openApp({ database, time: undefined });
+  await viewReadings(page);
   const sizes = [];
   for (let view = await scrollBy(page, 0), steps = 0; !view.atOldest; steps++) {
-    assert.ok(steps < 1000, 'the list is stuck');
+    expect(steps, 'the list is stuck').toBeLessThan(1000);
     view = await scrollBy(page, 600);
     for (let frames = 0; view.isBlank; frames++) {
-      assert.ok(frames < 300, `the list stays blank at ${view.offset} px`);
+      expect(frames, `the list stays blank at ${view.offset} px`).toBeLessThan(300);
       view = await scrollBy(page, 0);
     }
     sizes.push(view.elements);
   }
-  assert.ok(Math.max(...sizes) < 5000, 'rows far out of view are let go');
+  expect(Math.max(...sizes), 'rows far out of view are let go').toBeLessThan(5000);
 });
 
 for (const [width, textScale] of [
@@ -34,41 +31,56 @@ for (const [width, textScale] of [
   [360, 1],
   [360, 2],
 ] as const) {
-  test(`at ${width} px and ${textScale * 100}% text, no part of a row wraps or is cut off`, async (t) => {
-    const { page } = await openApp(t, { viewport: { width, height: 640 }, textScale });
-    await viewSeeded(page, aProfile(), [{ label: 'Tuna mayonnaise', value: -19_500, source: 'manual' }]);
+  test(`at ${width} px and ${textScale * 100}% text, no part of a row wraps or is cut off`, async ({
+    openApp,
+  }) => {
+    const database = await databaseWithReadings(aProfile(), [
+      { label: 'Tuna mayonnaise', value: -19_500, source: 'manual' },
+    ]);
+    const { page } = await openApp({ database, viewport: { width, height: 640 }, textScale });
+    await viewReadings(page);
     const boxes = await boxesOf(shown(page, 'reading-row'), [
       'Tuna mayonna',
       '6 Jan 2027',
       '12:00',
       '-19.5 °C',
     ]);
-    for (const { left, right, lines } of boxes) assert.ok(lines === 1 && left > 16 && right < width - 16);
+    for (const { left, right, lines } of boxes) {
+      expect(lines).toBe(1);
+      expect(left).toBeGreaterThan(16);
+      expect(right).toBeLessThan(width - 16);
+    }
   });
 }
 
-test('in Hebrew, a date and a note each read from the right, and stay clear of the figures beside them', async (t) => {
-  const { page } = await openApp(t, { locale: 'he-IL' });
-  await viewSeeded(page, aProfile(), [{ instant: NOON + 10 * DAY_MS, value: 5020, note: 'נזרק' }]);
+test('in Hebrew, a date and a note each read from the right, and stay clear of the figures beside them', async ({
+  openApp,
+}) => {
+  const database = await databaseWithReadings(aProfile(), [
+    { instant: NOON + 10 * DAY_MS, value: 5020, note: 'נזרק' },
+  ]);
+  const { page } = await openApp({ database, locale: 'he-IL' });
+  await viewReadings(page);
   await assertLeftToRight(shown(page, 'reading-row'), ['5.02 °C', 'נזרק', 'not rechecked']);
   await shown(page, 'reading-row').click();
   await assertLeftToRight(page.getByText(/2027.*, 12:00/), ['2027', 'בינו', '16', '12:00']);
 });
 
-test('a tap on a point of the chart opens that reading, and every step from there is accessible', async (t) => {
-  const { page } = await openApp(t);
+test('a tap on a point of the chart opens that reading, and every step from there is accessible', async ({
+  openApp,
+}) => {
   const profile = aProfile({ items: chilledItems(['Line fridge 1', 'Line fridge 2']) });
-  await viewSeeded(page, profile, [
+  const database = await databaseWithReadings(profile, [
     { instant: NOON - DAY_MS, value: 2600, doubts: ['unstable'] },
     { value: 9100, note: 'Door closed' },
   ]);
+  const { page } = await openApp({ database });
+  await viewReadings(page);
   await tap(page, 'All items');
-  await shieldDown(page);
   await assertAccessible(page);
   await page.getByRole('radio', { name: 'Line fridge 1' }).click();
   const redDot = shown(page, 'item-chart').locator('path[stroke="#ff5449"]');
   await redDot.waitFor({ state: 'attached' });
-  await shieldDown(page);
   await assertAccessible(page);
 
   const { x, y } = await redDot.evaluate((dot) => dot.getBoundingClientRect().toJSON());
@@ -77,20 +89,19 @@ test('a tap on a point of the chart opens that reading, and every step from ther
   await assertAccessible(page);
   for (const step of ['Add note', 'Cancel', 'Delete', 'Delete reading']) {
     await tap(page, step);
-    await shieldDown(page);
     await assertAccessible(page);
   }
   await page.getByRole('radio', { name: 'Late shift' }).click();
   await tap(page, 'Delete reading');
   await tap(page, '1 reading, 0 failed · 1 deleted (1 failed)');
   await see(page, 'Line fridge 1, 9.1 °C');
-  await shieldDown(page);
   await assertAccessible(page);
 });
 
-test('a toast with a long name stays on the screen', async (t) => {
-  const { page } = await openApp(t, { viewport: SIZES.small });
+test('a toast with a long name stays on the screen', async ({ openApp }) => {
+  const { page } = await openApp({ viewport: SIZES.small });
   await importChecklist(page, { ...CHECKLIST, profile: { name: 'W'.repeat(60) } });
   const { x, width } = (await page.getByRole('status').filter({ hasText: 'Imported' }).boundingBox())!;
-  assert.ok(x >= 0 && x + width <= SIZES.small.width);
+  expect(x).toBeGreaterThanOrEqual(0);
+  expect(x + width).toBeLessThanOrEqual(SIZES.small.width);
 });

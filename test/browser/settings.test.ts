@@ -1,14 +1,9 @@
-import assert from 'node:assert/strict';
-import { test } from 'node:test';
-
-import { serveApp } from './support/app';
+import { expect, test } from './support/app';
 import { assertAccessible } from './support/browser';
 import { button, importChecklist, openProfile, pairProbe, see, tap, waitForText } from './support/jobs';
 
-const openApp = serveApp();
-
-test('acceptance 6: with the unit set to °F, a reading of 4.0 °C displays as 39.2', async (t) => {
-  const { page } = await openApp(t);
+test('acceptance 6: with the unit set to °F, a reading of 4.0 °C displays as 39.2', async ({ openApp }) => {
+  const { page } = await openApp();
   await importChecklist(page);
   await tap(page, 'Settings');
   await page.getByRole('radio', { name: '°F' }).click();
@@ -21,8 +16,8 @@ test('acceptance 6: with the unit set to °F, a reading of 4.0 °C displays as 3
   await waitForText(page, 'live-value', /39\.2\s*°F/);
 });
 
-test('the stability rule stays within its range, and settings outlive a restart', async (t) => {
-  const { page } = await openApp(t);
+test('the stability rule stays within its range, and settings outlive a restart', async ({ openApp }) => {
+  const { page } = await openApp();
   await tap(page, 'Settings');
   await tap(page, 'Increase stability window');
   await tap(page, 'Decrease stability tolerance');
@@ -32,6 +27,6 @@ test('the stability rule stays within its range, and settings outlive a restart'
   await tap(page, 'Settings');
   await see(page, 'Steady for 4 seconds');
   await see(page, /Within ±0.1\s°C/);
-  assert.ok(await button(page, 'Decrease stability tolerance').isDisabled());
-  assert.ok(await page.getByRole('switch', { name: 'Skip notes on a pass' }).isChecked());
+  await expect(button(page, 'Decrease stability tolerance')).toBeDisabled();
+  await expect(page.getByRole('switch', { name: 'Skip notes on a pass' })).toBeChecked();
 });

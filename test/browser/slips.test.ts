@@ -1,10 +1,8 @@
-import assert from 'node:assert/strict';
-import { test, type TestContext } from 'node:test';
-
-import type { Locator } from 'playwright-core';
+import type { Locator } from '@playwright/test';
 
 import { CHECKLIST } from '../support/checklist';
-import { serveApp } from './support/app';
+import { expect, test, type OpenApp } from './support/app';
+import { holdClock, releaseClock, windOn } from './support/clock';
 import {
   button,
   chooseItem,
@@ -18,18 +16,14 @@ import {
   waitForText,
 } from './support/jobs';
 
-const openApp = serveApp();
-
 const checklist = {
   ...CHECKLIST,
   users: [...CHECKLIST.users, ...Array.from({ length: 12 }, (_, n) => `Station ${n + 1}`)],
   items: Array.from({ length: 40 }, (_, n) => ({ label: `Food ${n + 1}`, low: 0, high: 5, unit: 'C' })),
 };
 
-async function atFirstFood(t: TestContext) {
-  const { page, context } = await openApp(t);
-  await context.clock.install();
-  await page.reload();
+async function atFirstFood(openApp: OpenApp) {
+  const { page } = await openApp();
   await importChecklist(page, checklist);
   await openProfile(page);
   await chooseUser(page);
@@ -38,17 +32,17 @@ async function atFirstFood(t: TestContext) {
   /** The page's clock is held, so that the taps are 200 ms apart however slow the machine is. */
   async function doubleTap(target: Locator, second = target) {
     await target.click({ trial: true });
-    await context.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+    await holdClock(page);
     const centreOf = async (one: Locator) => {
       const { x, y, width, height } = (await one.boundingBox())!;
       return [x + width / 2, y + height / 2] as const;
     };
     const first = await centreOf(target);
     await page.mouse.click(...first);
-    await context.clock.runFor(200);
+    await windOn(page, 200);
     await page.mouse.click(...(second === target ? first : await centreOf(second)));
-    await context.clock.runFor(1000);
-    await context.clock.resume();
+    await windOn(page, 1000);
+    await releaseClock(page);
   }
 
   async function fail() {
@@ -64,22 +58,26 @@ async function atFirstFood(t: TestContext) {
   return { page, doubleTap, fail, caption };
 }
 
-test('a double tap on OK does not start a recheck, and one on Recheck does not go on to an earlier fail', async (t) => {
-  const { page, doubleTap, fail, caption } = await atFirstFood(t);
+test('a double tap on OK does not start a recheck, and one on Recheck does not go on to an earlier fail', async ({
+  openApp,
+}) => {
+  const { page, doubleTap, fail, caption } = await atFirstFood(openApp);
   await fail();
   await doubleTap(button(page, 'OK'), button(page, 'Recheck Food 1'));
-  assert.equal(await caption(), 'Item Food 2');
+  await expect.poll(() => caption()).toBe('Item Food 2');
   await fail();
   await tap(page, 'OK');
   await doubleTap(button(page, 'Recheck Food 2'));
   await waitForText(page, 'item-picker', 'Recheck');
-  assert.equal(await caption(), 'Recheck Food 2');
+  await expect.poll(() => caption()).toBe('Recheck Food 2');
 });
 
-test('a double tap on the item box or the user box does not choose the row that opens under it', async (t) => {
-  const { page, doubleTap, caption } = await atFirstFood(t);
+test('a double tap on the item box or the user box does not choose the row that opens under it', async ({
+  openApp,
+}) => {
+  const { page, doubleTap, caption } = await atFirstFood(openApp);
   await doubleTap(shown(page, 'item-picker'));
-  assert.equal(await caption(), 'Item Food 1');
+  await expect.poll(() => caption()).toBe('Item Food 1');
   await tap(page, 'Close');
   await doubleTap(shown(page, 'user-picker'), button(page, 'Station 3'));
   await see(page, 'Who is measuring?');
@@ -87,8 +85,8 @@ test('a double tap on the item box or the user box does not choose the row that 
   await waitForText(page, 'user-picker', 'Early shift');
 });
 
-test('a double tap does not answer the question about °F', async (t) => {
-  const { page, doubleTap } = await atFirstFood(t);
+test('a double tap does not answer the question about °F', async ({ openApp }) => {
+  const { page, doubleTap } = await atFirstFood(openApp);
   await tap(page, 'Manual entry');
   await shown(page, 'manual-value').fill('120');
   await doubleTap(
@@ -98,8 +96,8 @@ test('a double tap does not answer the question about °F', async (t) => {
   await see(page, 'Did you mean 120 °F?');
 });
 
-test('the item list opens at the item in hand, and a search at its first match', async (t) => {
-  const { page } = await atFirstFood(t);
+test('the item list opens at the item in hand, and a search at its first match', async ({ openApp }) => {
+  const { page } = await atFirstFood(openApp);
   await chooseItem(page, 'Food 30');
   await shown(page, 'item-picker').click();
   const next = await button(page, /^Food 31/).elementHandle();

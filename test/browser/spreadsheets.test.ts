@@ -1,35 +1,33 @@
-import assert from 'node:assert/strict';
-import { test } from 'node:test';
-
-import type { Page } from 'playwright-core';
+import type { Page } from '@playwright/test';
 
 import { aWorkbook, LINE_CHECK, sheetXml } from '../support/spreadsheets';
-import { serveApp } from './support/app';
+import { expect, test } from './support/app';
 import { assertAccessible } from './support/browser';
 import {
   button,
+  chooseFile,
   chooseItem,
   chooseUser,
+  confirmPass,
+  field,
   openProfile,
   pairProbe,
   see,
+  settle,
   shown,
   tap,
   waitForText,
 } from './support/jobs';
 
-const openApp = serveApp();
-
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-
 async function importFile(page: Page, name: string, content: Uint8Array | string) {
   await tap(page, 'Import checklist');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Choose file')]);
-  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  await chooseFile(page, Buffer.from(content), name);
 }
 
-test('a spreadsheet of 40 items leads from an empty app to a stored reading in 15 taps and one typed name', async (t) => {
-  const { page } = await openApp(t);
+test('a spreadsheet of 40 items leads from an empty app to a stored reading in 15 taps and one typed name', async ({
+  openApp,
+}) => {
+  const { page } = await openApp();
   await button(page, 'Import checklist').waitFor();
   await page.evaluate(`window.taps = 0; addEventListener('pointerdown', () => taps++, true)`);
   const rows = Array.from({ length: 40 }, (_, n) => [`Fridge ${n + 1}`, '0 to 5 °C']);
@@ -42,23 +40,21 @@ test('a spreadsheet of 40 items leads from an empty app to a stored reading in 1
   await pairProbe(page, 4);
   await chooseUser(page, 'Opener');
   await chooseItem(page, 'Fridge 1');
-  await waitForText(page, 'stability', 'Stable');
+  await settle(page);
   await tap(page, 'Store Reading');
-  await tap(page, 'Skip');
-  await waitForText(page, 'confirmation', 'Fridge 1');
+  await confirmPass(page, 'Fridge 1');
 
   // One more in each of the system's own choosers: the file and the probe.
   const taps = (await page.evaluate<number>('taps')) + 2;
-  t.diagnostic(`${taps} taps`);
-  assert.ok(taps <= 15, `${taps} taps`);
+  expect(taps).toBeLessThanOrEqual(15);
 });
 
-test('a workbook asks what it does not say, from the sheet that holds the list', async (t) => {
-  const { page } = await openApp(t, { locale: 'en-US' });
+test('a workbook asks what it does not say, from the sheet that holds the list', async ({ openApp }) => {
+  const { page } = await openApp({ locale: 'en-US' });
   const cover = sheetXml([['Site', 'Grill']]);
   await importFile(page, 'Grill.xlsx', aWorkbook({ Cover: cover, Line: sheetXml(LINE_CHECK) }));
   await see(page, '6 items, and 2 rows left out');
-  assert.ok(await button(page, 'Confirm').isDisabled());
+  await expect(button(page, 'Confirm')).toBeDisabled();
   await page.getByRole('radiogroup', { name: '41 °F' }).getByRole('radio', { name: 'or below' }).click();
   await page.getByRole('radiogroup', { name: '165 °F' }).getByRole('radio', { name: 'or above' }).click();
   await waitForText(page, 'review-row', '“15 seconds” is not checked');
@@ -74,8 +70,8 @@ test('a workbook asks what it does not say, from the sheet that holds the list',
   await waitForText(page, 'entry-row', /^Brisket \(HOT SIDE\)135.0\s°F or above · HOT SIDE/);
 });
 
-test('pasted rows, groups and cooling can be set in a new profile', async (t) => {
-  const { page } = await openApp(t);
+test('pasted rows, groups and cooling can be set in a new profile', async ({ openApp }) => {
+  const { page } = await openApp();
   await tap(page, 'New profile');
   await button(page, 'UK example').waitFor();
   await assertAccessible(page);
@@ -104,6 +100,6 @@ test('pasted rows, groups and cooling can be set in a new profile', async (t) =>
   await shown(page, 'entry-row')
     .getByRole('button', { name: /^Cooling,/ })
     .click();
-  assert.equal(await field(page, 'Down to the high limit within').inputValue(), '90');
+  await expect(field(page, 'Down to the high limit within')).toHaveValue('90');
   await assertAccessible(page);
 });

@@ -1,24 +1,28 @@
-import assert from 'node:assert/strict';
-import { test } from 'node:test';
-
-import { serveApp } from './support/app';
+import { expect, test } from './support/app';
 import { assertAccessible, SIZES } from './support/browser';
-import { button, chooseItem, chooseUser, see, shown, tap, waitForText } from './support/jobs';
+import {
+  button,
+  chooseItem,
+  chooseUser,
+  confirmPass,
+  see,
+  settle,
+  shown,
+  tap,
+  waitForText,
+} from './support/jobs';
 
-const openApp = serveApp();
-
-test('two minutes before midnight, practice shows a check and a fail, and Today leads to both', async (t) => {
-  const { page, context } = await openApp(t, { viewport: SIZES.small });
-  await context.clock.install({ time: new Date('2027-01-06T23:56:00Z') });
-  await page.reload();
+test('two minutes before midnight, practice shows a check and a fail, and Today leads to both', async ({
+  openApp,
+}) => {
+  const { page } = await openApp({ viewport: SIZES.small, time: new Date('2027-01-06T23:56:00Z') });
   await tap(page, /^Try the practice probe/);
   await chooseUser(page, 'Trainee');
   await tap(page, /^Fridges, 00:00, Due/);
   await tap(page, 'Not in use');
   await waitForText(page, 'item-picker', 'Line fridge');
   await page.getByRole('radio', { name: 'Warm' }).click();
-  await waitForText(page, 'live-value', '22.2');
-  await waitForText(page, 'stability', 'Stable');
+  await settle(page, '22.2');
   await tap(page, 'Store Reading');
   await tap(page, 'Moved to walk-in chiller');
   await tap(page, 'OK');
@@ -54,15 +58,14 @@ test('two minutes before midnight, practice shows a check and a fail, and Today 
   await waitForText(page, 'item-picker', 'Walk-in chiller');
   await tap(page, 'Back');
   await button(page, 'New profile').waitFor();
-  assert.equal(await shown(page, 'today-line').count(), 1);
+  await expect(shown(page, 'today-line')).toHaveCount(1);
 });
 
-test('practice asks its question, and cools a batch with the three practice foods', async (t) => {
-  const { page } = await openApp(t);
+test('practice asks its question, and cools a batch with the three practice foods', async ({ openApp }) => {
+  const { page } = await openApp();
   async function storeIn(food: string, value: string) {
     await page.getByRole('radio', { name: food }).click();
-    await waitForText(page, 'live-value', value);
-    await waitForText(page, 'stability', 'Stable');
+    await settle(page, value);
     await tap(page, 'Store Reading');
   }
   async function skipNote(confirmation: string | RegExp) {
@@ -89,5 +92,5 @@ test('practice asks its question, and cools a batch with the three practice food
   await storeIn('Hot', '78.3');
   await shown(page, 'ask-value').fill('duck');
   await tap(page, 'Continue');
-  await skipNote('Cooked dish: duck');
+  await confirmPass(page, 'Cooked dish: duck');
 });

@@ -1,34 +1,27 @@
-import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
-import { test } from 'node:test';
 
-import { serveApp } from './support/app';
-import { see, shown, tap } from './support/jobs';
-import { restartWith } from './support/records';
-
-const openApp = serveApp();
+import { expect, test } from './support/app';
+import { downloadBy, see, shown, tap } from './support/jobs';
 
 // The app's SQLite is not the one that the logic tests run on, and refuses some statements that theirs accepts.
-test("1.0.0's database opens in the app, with its unfinished reading and the CSV that it gave", async (t) => {
-  const { page } = await openApp(t);
+test("1.0.0's database opens in the app, with its unfinished reading and the CSV that it gave", async ({
+  openApp,
+}) => {
   const database = readFileSync('test/fixtures/phone-1.0.0.db');
   // These two bytes say that a file keeps a write-ahead log, as a phone's does and a browser's cannot.
-  await restartWith(page, database.fill(1, 18, 20));
+  const { page } = await openApp({ database: database.fill(1, 18, 20) });
   await see(page, 'The app closed before this was stored');
   await tap(page, 'Discarded');
   await tap(page, 'OK');
   await tap(page, 'View Readings');
   await shown(page, 'reading-row').first().waitFor();
   await tap(page, 'E-mail results');
-  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Save to files')]);
+  const { text } = await downloadBy(page, 'Save to files');
 
   const [released] = Object.values<{ C: string }>(
     JSON.parse(readFileSync('test/fixtures/phone-1.0.0-csv.json', 'utf8')),
   );
   const finished =
     'Café du Port,Main line,2027-01-06,12:00:09,Early shift,Sliced ham,0.0,5.0,7.0,C,F,probe,Discarded';
-  assert.equal(
-    readFileSync(await download.path(), 'utf8'),
-    released!.C.replace('\r\n', `\r\n${finished}\r\n`),
-  );
+  expect(text).toBe(released!.C.replace('\r\n', `\r\n${finished}\r\n`));
 });

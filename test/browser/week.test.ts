@@ -1,15 +1,10 @@
-import assert from 'node:assert/strict';
-import { test } from 'node:test';
-
-import type { Page } from 'playwright-core';
+import type { Page } from '@playwright/test';
 
 import { DAY_MS } from '../../src/domain/basics/time';
 import { at } from '../support/dayFacts';
-import { serveApp } from './support/app';
+import { expect, test } from './support/app';
 import { see, shown, tap, waitForText } from './support/jobs';
 import { ITEMS, openKitchenOfTwoPhones, type Phone } from './support/week';
-
-const openApp = serveApp();
 
 const DAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const MONDAY = Date.UTC(2027, 2, 22) / DAY_MS;
@@ -55,8 +50,11 @@ async function weekOn({ page }: Phone) {
   return { days, summaries, checks, failedRows: await labelsOf(page, 'reading-row') };
 }
 
-test('a 40-item kitchen goes through a week on two phones, and both show it as it was', async (t) => {
-  const kitchen = await openKitchenOfTwoPhones(t, openApp, when('Mon 06:30'));
+test('a 40-item kitchen goes through a week on two phones, and both show it as it was', async ({
+  openApp,
+}) => {
+  test.slow();
+  const kitchen = await openKitchenOfTwoPhones(openApp, when('Mon 06:30'));
   const { first, second, setClocks } = kitchen;
 
   async function check(phone: Phone, moment: string, celsius = 4, answers?: string[]) {
@@ -138,8 +136,8 @@ test('a 40-item kitchen goes through a week on two phones, and both show it as i
     await waitForText(phone.page, 'today-line', /1 open fail[^·]*$/);
   }
   const week = await weekOn(first);
-  assert.deepEqual(await weekOn(second), week);
-  assert.deepEqual(week.days, [
+  expect(await weekOn(second)).toStrictEqual(week);
+  expect(week.days).toStrictEqual([
     'Mon 22 Mar',
     'Tue 23 Mar, Signed, 1 missed',
     'Wed 24 Mar',
@@ -148,7 +146,7 @@ test('a 40-item kitchen goes through a week on two phones, and both show it as i
     'Sat 27 Mar',
     'Sun 28 Mar',
   ]);
-  assert.deepEqual(week.summaries, [
+  expect(week.summaries).toStrictEqual([
     '121 readings, 1 failed · 3 of 3 checks done',
     '80 readings, 1 failed · 2 of 3 checks done',
     '119 readings, 1 failed · 3 of 3 checks done',
@@ -157,7 +155,7 @@ test('a 40-item kitchen goes through a week on two phones, and both show it as i
     '121 readings, 2 failed · 3 of 3 checks done',
     '120 readings, 0 failed · 3 of 3 checks done',
   ]);
-  assert.deepEqual(week.checks[1]![2], 'Fridges, 22:00, Missed · 40 of 40 not measured');
+  expect(week.checks[1]![2]).toStrictEqual('Fridges, 22:00, Missed · 40 of 40 not measured');
   const ends = [
     /Recheck, Discarded$/,
     /Door closed · still 8\.0 °C at 07:\d\d · Discarded$/,
@@ -166,6 +164,6 @@ test('a 40-item kitchen goes through a week on two phones, and both show it as i
     /, Discarded$/,
     /Door closed · 3\.6 °C at 07:\d\d$/,
   ];
-  assert.equal(week.failedRows.length, ends.length);
-  ends.forEach((end, n) => assert.match(week.failedRows[n]!, end));
+  expect(week.failedRows.length).toBe(ends.length);
+  ends.forEach((end, n) => expect(week.failedRows[n]!).toMatch(end));
 });

@@ -1,20 +1,40 @@
-import assert from 'node:assert/strict';
-import { after, type TestContext } from 'node:test';
+import { test as base, expect } from '@playwright/test';
 
-import { startServer } from '../../support/server';
-import { launchBrowser, type AppOptions } from './browser';
+import { startServer, type TestServer } from '../../support/server';
+import { launchBrowser, openInBrowser, type App, type AppOptions } from './browser';
 
-/** Call it once at the top of a test file. Gives the way to open the app, served by the real server. */
-export function serveApp() {
-  const serving = startServer();
-  after(async () => (await serving).stop());
-  return async (t: TestContext, options?: AppOptions) => {
-    const server = await serving;
-    const app = await launchBrowser(server.url, options);
-    t.after(async () => {
-      await app.context.close();
-      assert.deepEqual(app.faults, [], 'the page threw');
+export { expect };
+
+/** What the app's clock says when a test starts, unless the test gives a time. */
+const AFTERNOON = new Date('2027-01-06T14:00:00Z');
+
+/** Each call is another phone. It gets a whole browser of its own only if it is given a `userDataDir`. */
+export type OpenApp = (options?: AppOptions & { url?: string }) => Promise<App & { server: TestServer }>;
+
+export const test = base.extend<{ openApp: OpenApp }, { server: TestServer }>({
+  server: [
+    async ({}, provide) => {
+      const server = await startServer();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  async openApp({ browser, server }, provide) {
+    const apps: App[] = [];
+    await provide(async ({ url = server.url, ...given } = {}) => {
+      const options = { time: AFTERNOON, ...given };
+      const app = await (given.userDataDir
+        ? launchBrowser(url, options)
+        : openInBrowser(browser, url, options));
+      apps.push(app);
+      return { ...app, server };
     });
-    return { ...app, server };
-  };
-}
+    for (const { context } of apps) await context.close();
+    expect(
+      apps.flatMap(({ faults }) => faults),
+      'errors that the page threw',
+    ).toStrictEqual([]);
+  },
+});

@@ -1,5 +1,5 @@
 import { buildSync } from 'esbuild';
-import type { BrowserContext, Page } from 'playwright-core';
+import type { BrowserContext, Page } from '@playwright/test';
 
 import type { ProbeControls } from '../../support/simulatedProbe';
 
@@ -9,14 +9,16 @@ type RemoteProbe = {
   ) => Promise<ReturnType<ProbeControls[Name]>>;
 };
 
+let script: string | undefined;
+
 /** Gives each page a `navigator.bluetooth` with a BlueTherm in range. Each load starts with a new, silent probe. */
 export async function installBluetooth(context: BrowserContext) {
-  const { outputFiles } = buildSync({
+  script ??= buildSync({
     entryPoints: ['test/browser/support/bluetoothInPage.ts'],
     bundle: true,
     write: false,
-  });
-  await context.addInitScript({ content: outputFiles[0]!.text });
+  }).outputFiles[0]!.text;
+  await context.addInitScript({ content: script });
 }
 
 /** The controls of the probe in that page. */

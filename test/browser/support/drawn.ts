@@ -1,6 +1,4 @@
-import assert from 'node:assert/strict';
-
-import type { Locator } from 'playwright-core';
+import { expect, type Locator } from '@playwright/test';
 
 /** Where each of these pieces of an element's text is drawn, in the same order. */
 export const boxesOf = (element: Locator, pieces: string[]) =>
@@ -19,9 +17,8 @@ export const boxesOf = (element: Locator, pieces: string[]) =>
   }, pieces);
 
 export async function assertLeftToRight(element: Locator, pieces: string[]) {
-  const lefts = (await boxesOf(element, pieces)).map(({ left }) => left);
-  assert.deepEqual(
-    lefts,
-    [...lefts].sort((a, b) => a - b),
-  );
+  await expect(async () => {
+    const lefts = (await boxesOf(element, pieces)).map(({ left }) => left);
+    expect(lefts).toStrictEqual([...lefts].sort((a, b) => a - b));
+  }).toPass();
 }

@@ -1,14 +1,16 @@
-import type { Page } from 'playwright-core';
+import type { Page } from '@playwright/test';
 
 import { CHECKLIST } from '../../support/checklist';
-import type { launchBrowser } from './browser';
+import type { App } from './browser';
+import { windOn } from './clock';
 import {
   button,
   chooseItem,
   chooseUser,
-  importChecklist,
+  confirmPass,
   openProfile,
   pairProbe,
+  settle,
   shown,
   tap,
   waitForText,
@@ -40,22 +42,22 @@ export function checklistOf(count: number, { check = false } = {}) {
 }
 
 /** From Profiles to Measure, with a user chosen and the probe Live. */
-export async function openKitchen(page: Page, checklist: object, celsius: number) {
-  await importChecklist(page, checklist);
+export async function openKitchen(page: Page, celsius: number) {
   await openProfile(page);
   await pairProbe(page, celsius);
   await chooseUser(page);
 }
 
+type Way = (typeof ROUND_WAYS)[number];
+
+/** How to open the app for `walkRound`. */
+export const kitchenFor = ({ check }: Way) => ({
+  time: BEFORE_NOON,
+  checklist: checklistOf(ITEMS, { check }),
+});
+
 /** Does 40 items with two failures, and gives the screen touches that it took to start, and for each pass. */
-export async function walkRound(
-  { page, probe, context }: Awaited<ReturnType<typeof launchBrowser>>,
-  { check, byButton, skipNotes }: (typeof ROUND_WAYS)[number],
-) {
-  // The page's clock runs as usual, and is also wound on, to save waiting for each food to settle.
-  await context.clock.install({ time: BEFORE_NOON });
-  await page.reload();
-  const windOn = (ms: number) => context.clock.runFor(ms);
+export async function walkRound({ page, probe }: App, { check, byButton, skipNotes }: Way) {
   await page.evaluate(`touches = 0; addEventListener('click', () => touches++, true)`);
   async function touchesOf(job: () => Promise<void>) {
     const before = await page.evaluate<number>('touches');
@@ -68,7 +70,7 @@ export async function walkRound(
     await page.getByRole('switch', { name: /^Skip notes on a pass/ }).click();
     await tap(page, 'Back');
   }
-  await openKitchen(page, checklistOf(ITEMS, { check }), 3);
+  await openKitchen(page, 3);
   const toStart = await touchesOf(() => (check ? tap(page, /^Fridges, 12:00/) : chooseItem(page, 'Food 1')));
 
   const step = (name: string) => (byButton ? probe.pressButton() : tap(page, name));
@@ -76,19 +78,20 @@ export async function walkRound(
   for (let n = 1; n <= ITEMS; n++) {
     const fails = FAILING.includes(n);
     await waitForText(page, 'item-picker', `${n} of ${ITEMS}Food ${n}`);
-    await probe.setTemperature(fails ? 9 : 2 + (n % 2));
-    await windOn(5000);
-    await waitForText(page, 'stability', 'Stable');
+    const celsius = fails ? 9 : 2 + (n % 2);
+    await probe.setTemperature(celsius);
+    await windOn(page, 5000);
+    await settle(page, celsius.toFixed(1));
     const touches = await touchesOf(async () => {
+      if (skipNotes && !fails) return confirmPass(page, 'Pass', () => step('Store Reading'));
       await step('Store Reading');
-      if (fails || !skipNotes) {
-        await button(page, 'Skip').waitFor();
-        await windOn(400);
-        await (fails ? tap(page, 'Discarded') : step('Skip'));
-      }
-      await waitForText(page, 'confirmation', fails ? 'Fail' : 'Pass');
-      await windOn(3000);
-      if (fails) await tap(page, 'OK');
+      await button(page, 'Skip').waitFor();
+      if (!fails) return confirmPass(page, 'Pass', () => step('Skip'));
+      await tap(page, 'Discarded');
+      await waitForText(page, 'confirmation', 'Fail');
+      // Unlike a pass, it is still there after a while.
+      await windOn(page, 3000);
+      await tap(page, 'OK');
       await shown(page, 'confirmation').waitFor({ state: 'hidden' });
     });
     if (!fails) forPasses.push(touches);

@@ -1,4 +1,4 @@
-import type { Page } from 'playwright-core';
+import type { Page } from '@playwright/test';
 
 import type { Reading } from '../../../src/domain/readings/reading';
 import { NOON } from '../../support/builders';

@@ -1,23 +1,25 @@
 // A 40-item kitchen with two phones on the real server, and a clock that the test moves.
 import { randomUUID } from 'node:crypto';
-import type { TestContext } from 'node:test';
 
+import type { Stamp } from '../../../src/domain/basics/time';
 import { editEntry } from '../../../src/domain/journal/edit';
 import { anyEntry, ofKind } from '../../../src/domain/journal/entry';
 import { projectProfile } from '../../../src/domain/journal/project';
-import type { Stamp } from '../../../src/domain/basics/time';
 import { createHttpSyncApi } from '../../../src/platform/httpSyncApi';
 import { aReading } from '../../support/builders';
 import { CHECKLIST } from '../../support/checklist';
 import { ACCOUNT } from '../../support/syncApi';
-import type { serveApp } from './app';
+import type { OpenApp } from './app';
+import type { App } from './browser';
+import { windOn, windUntil } from './clock';
 import {
   button,
   chooseUser,
-  importChecklist,
+  confirmPass,
   openProfile,
   pairProbe,
   see,
+  settle,
   shown,
   tap,
   waitForText,
@@ -28,11 +30,8 @@ export const ITEMS = 40;
 /** Otherwise a third phone, which the test plays, takes most of the passes. */
 const ALL_ON_SCREEN = !!process.env.FULL;
 
-type App = Awaited<ReturnType<ReturnType<typeof serveApp>>>;
-
 function phoneOf({ page, context, probe }: App, user: string) {
   let paired = false;
-  const windOn = (ms: number) => context.clock.runFor(ms);
 
   return {
     page,
@@ -59,24 +58,19 @@ function phoneOf({ page, context, probe }: App, user: string) {
       await openProfile(page);
       if (!paired) await pairProbe(page, 3);
       paired = true;
-      await waitForText(page, 'probe-status', 'Live');
+      await windUntil(shown(page, 'probe-status').filter({ hasText: 'Live' }));
       await chooseUser(page, user);
     },
 
-    /** Stores the item in hand. The answers are the buttons from the Note sheet on. */
-    async measure(label: string, celsius: number, answers = ['Skip', 'OK']) {
+    /** Stores the item in hand. A fail needs answers: the buttons from the Note sheet on. */
+    async measure(label: string, celsius: number, answers?: string[]) {
       await waitForText(page, 'item-picker', new RegExp(`${label}(?!\\d)`));
       await probe.setTemperature(celsius);
-      await windOn(5000);
-      await waitForText(page, 'live-value', celsius.toFixed(1));
-      await waitForText(page, 'stability', 'Stable');
+      await windOn(page, 5000);
+      await settle(page, celsius.toFixed(1));
       await tap(page, 'Store Reading');
-      for (const answer of answers) {
-        // A pass would close its own confirmation, on a slow machine before the tap.
-        if (answer === 'OK' && celsius <= 5)
-          await waitForText(page, 'confirmation', 'Pass').then(() => windOn(3000));
-        else await tap(page, answer);
-      }
+      if (!answers) return confirmPass(page);
+      for (const answer of answers) await tap(page, answer);
       await shown(page, 'confirmation').waitFor({ state: 'hidden' });
     },
 
@@ -92,22 +86,16 @@ function phoneOf({ page, context, probe }: App, user: string) {
 
 export type Phone = ReturnType<typeof phoneOf>;
 
-export async function openKitchenOfTwoPhones(
-  t: TestContext,
-  openApp: ReturnType<typeof serveApp>,
-  start: Stamp,
-) {
-  const apps = [await openApp(t), await openApp(t)] as const;
+export async function openKitchenOfTwoPhones(openApp: OpenApp, { instant: time }: Stamp) {
+  const groups = [{ name: 'Fridges', times: ['07:00', '12:00', '22:00'] }];
+  const notes = ['Door closed', 'Discarded', 'Moved to the walk-in'];
+  const checklist = { ...checklistOf(ITEMS, { check: true }), groups, notes };
+  const apps = [await openApp({ time, checklist }), await openApp({ time })] as const;
   const { server } = apps[0];
   await server.addAccount(ACCOUNT.email, ACCOUNT.password);
   const phones = [phoneOf(apps[0], 'Early shift'), phoneOf(apps[1], 'Late shift')] as const;
   const [first, second] = phones;
-  for (const { context } of apps) await context.clock.install({ time: start.instant });
-  for (const phone of phones) await phone.restart();
 
-  const groups = [{ name: 'Fridges', times: ['07:00', '12:00', '22:00'] }];
-  const notes = ['Door closed', 'Discarded', 'Moved to the walk-in'];
-  await importChecklist(first.page, { ...checklistOf(ITEMS, { check: true }), groups, notes });
   await first.signIn();
   await tap(first.page, 'Back');
   await second.signIn();

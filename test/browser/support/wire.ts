@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, request } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-import type { Page } from 'playwright-core';
+import type { Page } from '@playwright/test';
 
 /** Stands between a browser and the server, where it sees what the page, its workers and the browser fetch. */
 export async function tapWire(serverUrl: string) {
