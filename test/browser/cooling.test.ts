@@ -58,7 +58,7 @@ async function confirm(page: Page, text: RegExp) {
 async function nameBatch(page: Page, food: string) {
   await shown(page, 'ask-value').fill(food);
   await tap(page, 'Continue');
-  await tap(page, 'Skip');
+  await tap(page, 'Skip note');
   await confirm(page, /Cooling started.*Next: 21 °C or below by 12:0/);
 }
 
@@ -94,7 +94,7 @@ test('batches are started, measured, ended, failed with the app closed, answered
   await waitForText(page, 'item-picker', 'Batch from 10:00');
   await assertAccessible(page);
   await enterManually(page, '20');
-  await tap(page, 'Skip');
+  await tap(page, 'Skip note');
   await confirm(page, /Still cooling.*Next: 5 °C or below by 16:00/);
 
   await tap(page, 'Today');
@@ -124,7 +124,7 @@ test('batches are started, measured, ended, failed with the app closed, answered
   await tap(page, 'Measure');
   await waitForText(page, 'item-picker', 'chicken stock');
   await enterManually(page, '40');
-  await tap(page, 'Skip');
+  await tap(page, 'Skip note');
   await tap(page, 'Skip anyway');
   await confirm(page, /Cooling failed.*Back above 21 °C/);
   await rows(page, 'to-do-row', 'chicken stock').click();
@@ -137,7 +137,7 @@ test('batches are started, measured, ended, failed with the app closed, answered
   await tap(page, 'Measure');
   await waitForText(page, 'item-picker', 'chicken stock');
   await enterManually(page, '4');
-  await tap(page, 'Skip');
+  await tap(page, 'Skip note');
   await confirm(page, /Cooling passed/);
 
   await tap(page, 'View Readings');

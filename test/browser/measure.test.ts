@@ -52,7 +52,7 @@ test('acceptance 4: 4.0 °C is confirmed as P, in the normal colour, and is ther
   await assertAccessible(page);
   // The browser closes while the confirmation shows.
   await holdClock(page);
-  await tap(page, 'Skip');
+  await tap(page, 'Skip note');
   await windUntil(shown(page, 'confirmation'), 100);
   await waitForText(page, 'confirmation', /Whole milk4\.0 °CP/);
   await context.close();

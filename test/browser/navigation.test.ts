@@ -1,12 +1,12 @@
 import { CHECKLIST } from '../support/checklist';
 import { expect, test } from './support/app';
-import { holdClock, releaseClock, shieldDown } from './support/clock';
+import { holdClock, releaseClock } from './support/clock';
 import {
   button,
   chooseItem,
   chooseUser,
   enterManually,
-  importChecklist,
+  holdImportToast,
   openProfile,
   see,
   storeManually,
@@ -41,7 +41,7 @@ test("the browser's Back goes back one screen, and on the Note sheet acts as Ski
   await chooseUser(page);
   await chooseItem(page, 'Whole milk');
   await enterManually(page, '9');
-  await button(page, 'Skip').click({ trial: true });
+  await button(page, 'Skip note').click({ trial: true });
   await goBack();
   await tap(page, 'Skip anyway');
   await tap(page, 'OK');
@@ -68,8 +68,7 @@ test('a toast takes no tap from the buttons at the foot of a screen that has no 
   const { page, devtools } = await openApp();
   await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: { bottom: 0 } });
   await page.reload();
-  await importChecklist(page);
-  await shieldDown(page);
+  await holdImportToast(page);
   await see(page, 'Imported Harbour Kitchen');
   const { x, y, height } = (await button(page, 'Import checklist').boundingBox())!;
   const touched = await page.evaluate(

@@ -4,7 +4,7 @@ import { CHECKLIST } from '../support/checklist';
 import { expect, test } from './support/app';
 import { assertAccessible, SIZES } from './support/browser';
 import { assertLeftToRight, boxesOf } from './support/drawn';
-import { importChecklist, see, shown, tap, viewReadings } from './support/jobs';
+import { holdImportToast, see, shown, tap, viewReadings } from './support/jobs';
 import { databaseWithReadings } from './support/records';
 import { longRecord, scrollBy } from './support/scrolling';
 
@@ -100,8 +100,8 @@ test('a tap on a point of the chart opens that reading, and every step from ther
 
 test('a toast with a long name stays on the screen', async ({ openApp }) => {
   const { page } = await openApp({ viewport: SIZES.small });
-  await importChecklist(page, { ...CHECKLIST, profile: { name: 'W'.repeat(60) } });
-  const { x, width } = (await page.getByRole('status').filter({ hasText: 'Imported' }).boundingBox())!;
+  const toast = await holdImportToast(page, { ...CHECKLIST, profile: { name: 'W'.repeat(60) } });
+  const { x, width } = (await toast.boundingBox())!;
   expect(x).toBeGreaterThanOrEqual(0);
   expect(x + width).toBeLessThanOrEqual(SIZES.small.width);
 });

@@ -35,9 +35,9 @@ test('a tap meant for a confirmation that has just closed by itself lands on not
   await chooseUser(page);
   await chooseItem(page, 'Whole milk');
   await enterManually(page, '3');
-  await button(page, 'Skip').waitFor();
+  await button(page, 'Skip note').waitFor();
   await holdClock(page);
-  await touch(button(page, 'Skip'));
+  await touch(button(page, 'Skip note'));
   await shown(page, 'confirmation').waitFor();
   await windOn(page, 3000);
   await shown(page, 'confirmation').waitFor({ state: 'detached' });

@@ -69,7 +69,7 @@ test('practice asks its question, and cools a batch with the three practice food
     await tap(page, 'Store Reading');
   }
   async function skipNote(confirmation: string | RegExp) {
-    await tap(page, 'Skip');
+    await tap(page, 'Skip note');
     await waitForText(page, 'confirmation', confirmation);
   }
 

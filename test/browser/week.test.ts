@@ -98,7 +98,7 @@ test('a 40-item kitchen goes through a week on two phones, and both show it as i
   await check(second, 'Wed 22:00');
 
   await check(first, 'Thu 07:00');
-  await check(first, 'Thu 12:00', 9, ['Skip', 'Skip anyway', 'OK']);
+  await check(first, 'Thu 12:00', 9, ['Skip note', 'Skip anyway', 'OK']);
   await check(second, 'Thu 22:00');
 
   await setClocks(when('Sat 06:00'));

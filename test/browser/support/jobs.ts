@@ -4,7 +4,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { CHECKLIST } from '../../support/checklist';
 import { probeOf } from './bluetooth';
-import { holdClock, releaseClock, windOn, windUntil } from './clock';
+import { holdClock, releaseClock, shieldDown, windOn, windUntil } from './clock';
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
@@ -46,6 +46,20 @@ export async function importChecklist(page: Page, content: object | Buffer = CHE
   await chooseFile(page, content);
   await tap(page, 'Confirm');
   await button(page, 'New profile').waitFor();
+}
+
+/** From Profiles: imports it, and holds the clock while the toast shows. Gives the toast. */
+export async function holdImportToast(page: Page, content: object = CHECKLIST) {
+  const toast = page.getByRole('status').filter({ hasText: 'Imported' });
+  await tap(page, 'Import checklist');
+  await chooseFile(page, content);
+  await button(page, 'Confirm').waitFor();
+  await holdClock(page);
+  await tap(page, 'Confirm');
+  await windUntil(toast, 100);
+  await windUntil(button(page, 'New profile'), 100);
+  await shieldDown(page);
+  return toast;
 }
 
 export const openProfile = (page: Page, name = CHECKLIST.profile.name) => tap(page, new RegExp(`^${name},`));
@@ -96,7 +110,7 @@ export async function enterManually(page: Page, typed: string) {
 export async function confirmPass(
   page: Page,
   text: string | RegExp = 'Pass',
-  step: string | (() => Promise<unknown>) = 'Skip',
+  step: string | (() => Promise<unknown>) = 'Skip note',
 ) {
   const confirmation = shown(page, 'confirmation');
   if (typeof step === 'string') await button(page, step).waitFor();

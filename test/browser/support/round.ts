@@ -85,8 +85,8 @@ export async function walkRound({ page, probe }: App, { check, byButton, skipNot
     const touches = await touchesOf(async () => {
       if (skipNotes && !fails) return confirmPass(page, 'Pass', () => step('Store Reading'));
       await step('Store Reading');
-      await button(page, 'Skip').waitFor();
-      if (!fails) return confirmPass(page, 'Pass', () => step('Skip'));
+      await button(page, 'Skip note').waitFor();
+      if (!fails) return confirmPass(page, 'Pass', () => step('Skip note'));
       await tap(page, 'Discarded');
       await waitForText(page, 'confirmation', 'Fail');
       // Unlike a pass, it is still there after a while.
