@@ -45,6 +45,7 @@ test("the browser's Back goes back one screen, and on the Note sheet acts as Ski
   await goBack();
   await tap(page, 'Skip anyway');
   await tap(page, 'OK');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await goBack();
   await see(page, 'Main line · 1 reading');
   expect(new URL(page.url()).origin).toBe(server.url);
