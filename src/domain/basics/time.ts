@@ -37,7 +37,11 @@ export const wallClockMs = ({ instant, offsetMin }: Stamp) => instant + offsetMi
 
 export const dayOf = (stamp: Stamp): Day => Math.floor(wallClockMs(stamp) / DAY_MS);
 
+export const MONDAY = 1;
+
 export interface DateStyle {
+  /** The day that weeks start on. Sunday is 0. */
+  firstWeekday: number;
   day(day: Day): string;
   /** "6 Jan" */
   dayAndMonth(day: Day): string;
@@ -48,7 +52,7 @@ export interface DateStyle {
 }
 
 /** Dates and times in the phone's own style. `uses24Hours` is null where the system does not tell. */
-export function createDateStyle(locale: string, uses24Hours: boolean | null): DateStyle {
+export function createDateStyle(locale: string, uses24Hours: boolean | null, firstWeekday = MONDAY): DateStyle {
   function daysWith(parts: Intl.DateTimeFormatOptions) {
     const style = new Intl.DateTimeFormat(locale, { ...parts, timeZone: 'UTC' });
     return (day: Day) => isolated(style.format(day * DAY_MS));
@@ -64,6 +68,7 @@ export function createDateStyle(locale: string, uses24Hours: boolean | null): Da
     timeZone: 'UTC',
   });
   return {
+    firstWeekday,
     day,
     dayAndMonth: daysWith({ day: 'numeric', month: 'short' }),
     weekday: daysWith({ weekday: 'short' }),

@@ -1,18 +1,31 @@
 // What the prints and the file say of a reading beside its figures.
-import { describeFailEnd, describeValueAt, type Fail } from '../day/fails';
+import { formatAgainst } from '../basics/limits';
+import { isolated } from '../basics/text';
 import type { Display } from '../basics/time';
+import { describeValueAt, type Fail } from '../day/fails';
+import { laterNotes } from '../journal/amendments';
 import type { StoredReading } from '../readings/reading';
 import { doubtWords, signature, wholeNote } from '../readings/remarks';
 
-/** The words of the failed row on screen, with who added each later note and when. */
-export function signedFailEnd(fail: Fail, display: Display): string {
-  const readings = [fail.first, ...fail.rechecks];
-  const actions = fail.actions.map((action) =>
-    readings.some(({ instant, note }) => instant === action.instant && note === action.text)
-      ? action
-      : { ...action, text: `${action.text} (${signature(action)})` },
+/** All that followed a fail, oldest first: a line for each action and recheck, with who and when. */
+export function failStory({ first, rechecks, actions, end }: Fail, { unit }: Display): string {
+  const steps = [first, ...rechecks].flatMap((reading) => {
+    const signed = { ...reading, by: reading.userName };
+    const verdict = reading.result === 'P' ? 'passed' : 'failed';
+    const value = formatAgainst(reading.value, reading, unit);
+    const notes = [{ ...signed, text: reading.note }, ...laterNotes(reading.amendments)];
+    return [
+      ...(reading === first ? [] : [{ ...signed, text: `Recheck ${verdict}: ${value}` }]),
+      ...notes.flatMap((note) => (note.text ? { ...note, text: `Note: ${isolated(note.text)}` } : [])),
+    ];
+  });
+  // The row itself says who made a note that stands alone.
+  if (steps.length === 1 && first.note) return steps[0]!.text;
+  return lines(
+    actions.length === 0 && 'No action recorded',
+    ...steps.sort((a, b) => a.instant - b.instant).map((step) => `${step.text} (${signature(step)})`),
+    actions.length > 0 && end === 'noAction' && 'No further action recorded',
   );
-  return describeFailEnd({ ...fail, actions }, display);
 }
 
 /** "Recheck of 9.2 °C at 07:02". Nothing, for a reading that is no recheck. */
@@ -33,7 +46,7 @@ export function notesUnder(reading: StoredReading, fail: Fail | undefined, displ
   const note = wholeNote(reading);
   const said =
     fail?.first.id === reading.id
-      ? `${fail.actions.length > 0 ? 'Note: ' : ''}${signedFailEnd(fail, display)}`
+      ? failStory(fail, display)
       : note && `Note: ${note}`;
   return lines(describeRecheck(reading, fail, display), said, ...bracketedDoubts(reading));
 }

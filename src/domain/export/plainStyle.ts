@@ -1,4 +1,4 @@
-import { DAY_MS, dayOf, wallClockMs, type Display, type Stamp } from '../basics/time';
+import { DAY_MS, dayOf, MONDAY, wallClockMs, type Display, type Stamp } from '../basics/time';
 import type { Unit } from '../basics/temperature';
 import { isoDate } from './calendar';
 
@@ -17,6 +17,7 @@ export const clockMinute = (stamp: Stamp) => clockTime(stamp).slice(0, 5);
 /** For the words in a file, which must be the same whatever the phone's language and clock style. */
 export const plainDisplay = (unit: Unit): Display => ({
   unit,
+  firstWeekday: MONDAY,
   day: isoDate,
   dayAndMonth: isoDate,
   weekday: isoDate,

@@ -21,7 +21,7 @@ export interface RecordContents {
   counts: ReadingCounts;
   /** Newest first, as the readings are. */
   batches: Batch[];
-  /** Those of the filter's dates, whatever else it says: they vouch for every reading then. Newest first. */
+  /** Those of the filter's dates, for any user or item, as they vouch for every reading then. Newest first. */
   accuracyTests: AccuracyTest[];
 }
 

@@ -71,9 +71,10 @@ const WeekCard = memo(function WeekCard({
 
 /** A grid of 21 columns cannot be read on a phone, so this shows what each sheet will come to. */
 export function SheetPreview({ profileId, span, warnings }: SheetPreviewProps) {
+  const { firstWeekday } = useDisplay();
   return (
     <PreviewList
-      data={weeksOf(span)}
+      data={weeksOf(span, firstWeekday)}
       keyExtractor={({ fromDay }) => String(fromDay)}
       renderItem={({ item }) => <WeekCard profileId={profileId} span={span} {...item} />}
       initialNumToRender={2}

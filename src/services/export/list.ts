@@ -1,7 +1,7 @@
 import { readDays } from '../../db/day/days';
 import { pageToPrint, signedOffDays } from '../../db/readings/exports';
 import { deletedReadings } from '../../db/readings/readings';
-import type { Display } from '../../domain/basics/time';
+import { MONDAY, type Display } from '../../domain/basics/time';
 import { MOST_PRINTED, printedCount, tooMuchToPrint } from '../../domain/export/print/limits';
 import {
   endingListings,
@@ -21,7 +21,7 @@ import { stopIfAsked, withSnapshot, type Watch } from './snapshot';
 async function signedDays({ db, clock }: Core, filter: ReadingFilter, watch: Watch) {
   const signed = await db.run((sql) => signedOffDays(sql, filter));
   const found: SignedDay[] = [];
-  for (const { fromDay, toDay } of weeksOf({ fromDay: signed[0] ?? 1, toDay: signed.at(-1) ?? 0 })) {
+  for (const { fromDay, toDay } of weeksOf({ fromDay: signed[0] ?? 1, toDay: signed.at(-1) ?? 0 }, MONDAY)) {
     if (!signed.some((day) => day >= fromDay && day <= toDay)) continue;
     const days = await db.run((sql) => readDays(sql, filter.profileId, fromDay, toDay, clock.now()));
     stopIfAsked(watch);

@@ -26,7 +26,7 @@ export async function makeSheets(core: Core, filter: ReadingFilter, display: Dis
   const now = core.clock.now();
   const pages: string[] = [];
   let done = 0;
-  for (const days of weeksOf(span)) {
+  for (const days of weeksOf(span, display.firstWeekday)) {
     const week = await core.db.run((sql) => readWeek(sql, profileId, days, span, now));
     stopIfAsked(watch);
     if (!isBlank(week)) pages.push(...weekPages(week, profile, when(now, display), display));

@@ -135,7 +135,7 @@ test('the list tells each fail’s end, and the file adds a line only for a rech
     'Note: Moved to the walk-in (Late shift, 6 Jan 09:30)',
     'Note: Discarded',
     'Recheck of 9.2 °C at 07:02',
-    'Note: Door closed · 3.6 °C at 07:41',
+    'Note: Door closed (Early shift, 6 Jan 07:02)\nRecheck passed: 3.6 °C (Early shift, 6 Jan 07:41)',
   ]);
   const [file] = await kitchen.mail();
   assert.deepEqual(
@@ -148,6 +148,35 @@ test('the list tells each fail’s end, and the file adds a line only for a rech
       'F Door closed\n[Rechecked: 3.6 °C at 07:41]',
     ],
   );
+});
+
+test('both prints put each action in its place in time, under its own author', async () => {
+  const kitchen = await openKitchen();
+  const { id: about } = await kitchen.read(MILK, at('07:02'), { value: 9200, userName: 'Ann', note: 'Door closed' });
+  await kitchen.say('note', at('07:10'), { about, by: 'Bo', text: 'Engineer called' });
+  await kitchen.read(MILK, at('07:30'), { value: 8000, about, userName: 'Cy', note: 'Food moved' });
+  await kitchen.read(MILK, at('08:00'), { value: 3600, about, userName: 'Cy' });
+  await kitchen.say('note', at('09:00'), { about, by: 'Di', text: 'Door closed' });
+  const steps = [
+    'Note: Door closed (Ann, 6 Jan 07:02)',
+    'Note: Engineer called (Bo, 6 Jan 07:10)',
+    'Recheck failed: 8.0 °C (Cy, 6 Jan 07:30)',
+    'Note: Food moved (Cy, 6 Jan 07:30)',
+    'Recheck passed: 3.6 °C (Cy, 6 Jan 08:00)',
+    'Note: Door closed (Di, 6 Jan 09:00)',
+  ];
+  assert.equal(printedNotes(await kitchen.print('list')).at(-1), steps.join('\n'));
+  const [row] = rowsUnder('Fails and what was done', await kitchen.print('sheet'));
+  assert.equal(row!.at(-1), steps.join(' · '));
+});
+
+test('Failed only leaves out the probe checks that passed', async () => {
+  const kitchen = await openKitchen();
+  await kitchen.read(MILK, at('07:00'), { value: 9200 });
+  await kitchen.add(anAccuracyPoint(kitchen.profile.id, at('06:50')));
+  assert.equal((await kitchen.mail()).length, 2);
+  assert.equal((await kitchen.mail({ failedOnly: true })).length, 1);
+  assert.deepEqual(rowsUnder('Probe accuracy', await kitchen.print('list', { failedOnly: true })), []);
 });
 
 async function addSeries({ profile, add }: Awaited<ReturnType<typeof openKitchen>>) {

@@ -21,21 +21,50 @@ export interface Listing {
   rows: TextRow[];
 }
 
-/** Each column gets room for its longest word, and what is left goes to those that would wrap. */
-function shareWidth(paper: Paper, { columns, rows }: Listing): number[] {
-  const needs = columns.map(({ heading, kind }, index) => {
-    const texts = new Set([heading, ...rows.map(({ cells }) => cells[index]!)]);
-    const most = widthFor(paper, texts) + (kind === 'value' ? 2 * paper.across : 0);
-    return { kind, most, least: kind ? most : widthFor(paper, wordsOf(texts)) };
-  });
-  // Only where the words cannot all fit across the page do the longest break.
-  for (let cap = paper.width; sum(needs.map(({ least }) => least)) > paper.width && cap > 30; cap -= 5)
-    for (const need of needs) if (!need.kind) need.least = Math.min(need.least, cap);
+/** A word wider than this is broken rather than given a column of its width. */
+const WIDEST_WORD = 125;
+const NARROWEST_COLUMN = 30;
+const WIDTH_STEP = 3;
+/** Outweighs any number of wrapped lines. */
+const BROKEN_WORD_COST = 1e6;
 
-  const [allLeast, allMost] = [sum(needs.map(({ least }) => least)), sum(needs.map(({ most }) => most))];
-  if (allMost <= paper.width) return needs.map(({ most }) => (most * paper.width) / allMost);
-  const share = (paper.width - allLeast) / (allMost - allLeast);
-  return needs.map(({ least, most }) => least + (most - least) * share);
+/** Narrows the columns that wrap the fewest rows, so that one long name squeezes no other row. */
+function shareWidth(paper: Paper, { columns, rows }: Listing): number[] {
+  const sized = columns.map(({ heading, kind }, index) => {
+    const counts = new Map([[heading, 1]]);
+    for (const { cells } of rows) counts.set(cells[index]!, (counts.get(cells[index]!) ?? 0) + 1);
+    const words = wordsOf(counts.keys()).filter((word) => widthFor(paper, [word]) <= WIDEST_WORD);
+    return {
+      kind,
+      width: widthFor(paper, counts.keys()) + (kind === 'value' ? 2 * paper.across : 0),
+      longestWord: widthFor(paper, words),
+      texts: [...counts].map(([text, count]) => ({ width: widthFor(paper, [text]), count })),
+    };
+  });
+  /** Roughly the lines that one more step would add. */
+  function costOfNarrowing({ width, longestWord, texts }: (typeof sized)[number]) {
+    const next = width - WIDTH_STEP;
+    const wrapped = sum(texts.map((text) => (text.width > next ? text.width * text.count : 0)));
+    return (wrapped + (next < longestWord ? BROKEN_WORD_COST : 0)) / next ** 2;
+  }
+  const total = () => sum(sized.map(({ width }) => width));
+  while (total() > paper.width) {
+    const wrapping = sized.filter(({ kind, width }) => !kind && width > NARROWEST_COLUMN);
+    if (wrapping.length === 0) break;
+    const costs = wrapping.map(costOfNarrowing);
+    wrapping[costs.indexOf(Math.min(...costs))]!.width -= WIDTH_STEP;
+  }
+  return sized.map(({ width }) => (width * paper.width) / total());
+}
+
+/** A note that would take half a page is halved, at a line's end or else a word's, so that it can cross pages. */
+function piecesOf(paper: Paper, note: string, width: number): string[] {
+  if (heightOf(paper, note, width) < paper.height / 2 - 4 * paper.line) return [note];
+  const between = note.includes('\n') ? '\n' : ' ';
+  const parts = note.split(between);
+  if (parts.length === 1) return parts;
+  const half = Math.floor(parts.length / 2);
+  return [parts.slice(0, half), parts.slice(half)].flatMap((some) => piecesOf(paper, some.join(between), width));
 }
 
 export const columnTags = (paper: Paper, widths: number[], classOf = (_index: number) => '') =>
@@ -55,17 +84,21 @@ export function textTable(paper: Paper, listing: Listing): Table {
   const tallest = (texts: string[]) =>
     Math.max(...texts.map((text, at) => heightOf(paper, text, widths[at])));
 
-  function layOut({ cells, note, failed }: TextRow): Block {
+  const noteWidth = paper.width - widths[0]!;
+
+  function layOut({ cells, note, failed }: TextRow): Block[] {
     const line = cells.map((text, at) => {
       const boxed = failed && columns[at]!.kind === 'result';
       return `<td${classes[at]}>${boxed ? `<span>${escape(text)}</span>` : escape(text)}</td>`;
     });
-    const under =
-      note && `<tr><td></td><td class="note" colspan="${cells.length - 1}">${escape(note)}</td></tr>`;
-    return {
-      html: `<tbody${failed ? ' class="F"' : ''}><tr>${line.join('')}</tr>${under ?? ''}</tbody>`,
-      height: tallest(cells) + (note ? heightOf(paper, note, paper.width - widths[0]!) - paper.down : 0),
-    };
+    return (note ? piecesOf(paper, note, noteWidth) : ['']).map((piece, at) => {
+      const under =
+        piece && `<tr><td></td><td class="note" colspan="${cells.length - 1}">${escape(piece)}</td></tr>`;
+      return {
+        html: `<tbody${failed ? ' class="F"' : ''}>${at === 0 ? `<tr>${line.join('')}</tr>` : ''}${under}</tbody>`,
+        height: (at === 0 ? tallest(cells) : 0) + (piece ? heightOf(paper, piece, noteWidth) - paper.down : 0),
+      };
+    });
   }
 
   const headings = columns.map(({ heading }) => heading);
@@ -76,6 +109,6 @@ export function textTable(paper: Paper, listing: Listing): Table {
       html: `${title ? `<h2>${escape(title)}</h2>` : ''}<table>${columnTags(paper, widths)}${headed ? `<thead><tr>${headingCells}</tr></thead>` : ''}`,
       height: (title ? HEADING_GAP + heightOf(paper, title) : 0) + (headed ? tallest(headings) : 1),
     },
-    rows: rows.map(layOut),
+    rows: rows.flatMap(layOut),
   };
 }

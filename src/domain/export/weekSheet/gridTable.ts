@@ -25,6 +25,8 @@ const MOST_COLUMNS = 28;
 /** What a value with its time and initials would like, and the least that it can do with. */
 const ROOMY = 27;
 const TIGHT = 20;
+/** A cell with more lines of values goes on in a further row, as a row cannot cross pages. */
+const MOST_LINES = 6;
 /** The item and its limits together. */
 const LEAD = { least: 128, most: 240, labelShare: 0.62 };
 
@@ -184,9 +186,9 @@ function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting:
   const font = fontFor(widest, room / Math.min(across, fullest) - 0.5);
 
   const sign = unitSign(display.unit);
-  function setRow(row: GridRow, index: number): Block {
+  function setRow(row: GridRow, held: Piece[][]): Block {
     const limits = describeLimits(row, display.unit).replace(` ${sign}`, '');
-    const cells = pieces[index]!.map((cell) => setCell(cell, room, across));
+    const cells = held.map((cell) => setCell(cell, room, across));
     const was = row.formerly ? `was ${isolated(row.formerly)}` : '';
     const heights = [
       labelHeight(row.label, labelWidth) + (was ? heightIn(was, labelWidth - 5, SMALL) : 0),
@@ -197,6 +199,14 @@ function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting:
       html: `<tr><th>${escape(isolated(row.label))}${was && `<small>${escape(was)}</small>`}</th><th>${limits}</th>${cells.map(({ html }) => `<td>${html}</td>`).join('')}</tr>`,
       height: largest(heights, VALUE.line) + FRAME,
     };
+  }
+
+  function setRows(row: GridRow, index: number): Block[] {
+    const most = MOST_LINES * across;
+    const parts = Math.ceil(Math.max(1, ...pieces[index]!.map(({ length }) => length)) / most);
+    return Array.from({ length: parts }, (_, part) =>
+      setRow(row, pieces[index]!.map((cell) => cell.slice(part * most, (part + 1) * most))),
+    );
   }
 
   const days = daysIn(columns).map((day) => ({
@@ -233,7 +243,7 @@ function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting:
         ) +
         2 * FRAME,
     },
-    rows: rows.map(setRow),
+    rows: rows.flatMap(setRows),
   };
 }
 

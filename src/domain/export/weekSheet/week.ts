@@ -31,15 +31,16 @@ export interface DaySpan {
   toDay: Day;
 }
 
-/** 5 January 1970 */
-const A_MONDAY = 4;
+/** 4 January 1970 */
+const A_SUNDAY = 3;
 
-/** Up to seven days are one sheet, whichever they are. More are split from Monday to Sunday. */
-export function weeksOf({ fromDay, toDay }: DaySpan): DaySpan[] {
+/** Up to seven days are one sheet, whichever they are. More are split before each `firstWeekday`. */
+export function weeksOf({ fromDay, toDay }: DaySpan, firstWeekday: number): DaySpan[] {
   if (toDay < fromDay) return [];
   if (toDay - fromDay < 7) return [{ fromDay, toDay }];
   const weeks: DaySpan[] = [];
-  for (let monday = A_MONDAY + 7 * Math.floor((fromDay - A_MONDAY) / 7); monday <= toDay; monday += 7)
-    weeks.push({ fromDay: Math.max(fromDay, monday), toDay: Math.min(toDay, monday + 6) });
+  const aStart = A_SUNDAY + firstWeekday;
+  for (let start = aStart + 7 * Math.floor((fromDay - aStart) / 7); start <= toDay; start += 7)
+    weeks.push({ fromDay: Math.max(fromDay, start), toDay: Math.min(toDay, start + 6) });
   return weeks;
 }

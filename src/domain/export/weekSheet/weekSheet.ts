@@ -18,7 +18,7 @@ import {
   sideListings,
   when,
 } from '../print/listings';
-import { bracketedDoubts, lines, notesUnder, signedFailEnd } from '../notes';
+import { bracketedDoubts, failStory, lines, notesUnder } from '../notes';
 import { pagesOf, printout } from '../print/pages';
 import { SIDEWAYS } from '../print/paper';
 import { textTable, type Column, type Listing } from '../print/textTable';
@@ -30,52 +30,35 @@ import { describeWeek } from './tally';
 import { readingsOf, type Week } from './week';
 
 /** Longer notes keep a line of their own, where they take less paper than in a narrow column. */
-const SHORT_NOTE = 90;
+const SHORT_NOTE = 120;
 
 /** Headings go, as the cells explain themselves, and notes take as few lines as they can. */
 function terse({ title, columns, rows }: Listing): Listing {
-  const notes = rows.map(({ note = '' }) => note.replaceAll('\n', ' · '));
-  const beside = notes.some(Boolean) && notes.every(({ length }) => length <= SHORT_NOTE);
   return {
     title,
-    columns: [...columns.map(({ kind }) => ({ heading: '', kind })), ...(beside ? [{ heading: '' }] : [])],
-    rows: rows.map(({ cells, failed }, at) =>
-      beside ? { cells: [...cells, notes[at]!], failed } : { cells, note: notes[at], failed },
-    ),
+    columns: [...columns.map(({ kind }) => ({ heading: '', kind })), { heading: '' }],
+    rows: rows.map(({ cells, failed, note: whole = '' }) => {
+      const note = whole.replaceAll('\n', ' · ');
+      return note.length <= SHORT_NOTE ? { cells: [...cells, note], failed } : { cells: [...cells, ''], note, failed };
+    }),
   };
 }
 
-const NUMBERED_COLUMNS: Column[] = [
-  { heading: 'No.', kind: 'whole' },
-  ...READING_COLUMNS.slice(0, 5),
-  { heading: 'Note' },
-];
+const NUMBERED_COLUMNS: Column[] = [{ heading: 'No.', kind: 'whole' }, ...READING_COLUMNS.slice(0, 5)];
 
-function numberedRow(number: number, reading: StoredReading, said: string, display: Display) {
+function numberedRow(number: number, reading: StoredReading, note: string, display: Display) {
   const { item, user, limits, value } = readingWords(reading, display);
-  return { cells: [`#${number}`, when(reading, display), item, user, limits, value, said] };
+  return { cells: [`#${number}`, when(reading, display), item, user, limits, value], note };
 }
 
-/** The sheet may have no other line for a recheck, so this one says what its value is. */
-const failRow = (number: number, fail: Fail, display: Display) =>
-  numberedRow(
-    number,
-    fail.first,
-    signedFailEnd(fail, display) + (fail.end === 'passed' ? ' (recheck passed)' : ''),
-    display,
-  );
+const failedBatchRow = (batch: Batch, display: Display) => ({
+  cells: ['', when(batch.start, display), batchTitle(batch), batch.start.by ?? '', '', ''],
+  note: lines(...batchNotes(batch, display)),
+});
 
-function failedBatchRow(batch: Batch, display: Display) {
-  const said = batchNotes(batch, display).join(' · ');
-  return { cells: ['', when(batch.start, display), batchTitle(batch), batch.start.by ?? '', '', '', said] };
-}
-
-/** A fail's line gives its last recheck's value and time, so that needs no other unless there is more to say. */
+/** A fail's line gives each recheck's value, user and time, so a recheck is listed only if there is more to say. */
 const toldInFull = (reading: StoredReading, fail?: Fail) =>
-  fail?.rechecks.at(-1)?.id === reading.id &&
-  reading.userName === fail.first.userName &&
-  reading.source === 'probe' &&
-  !reading.doubts?.length;
+  !!fail && fail.first.id !== reading.id && reading.source === 'probe' && !reading.doubts?.length;
 
 /** "Dock 1", or "Dock 1, then Dock 2 from Wed 6 Jan 12:00" */
 function describeLocations(readings: StoredReading[], present: string, display: Display): string {
@@ -137,7 +120,7 @@ export function weekPages(
       title: 'Fails and what was done',
       columns: NUMBERED_COLUMNS,
       rows: [
-        ...fails.map((fail, at) => failRow(at + 1, fail, display)),
+        ...fails.map((fail, at) => numberedRow(at + 1, fail.first, failStory(fail, display), display)),
         ...week.batches.filter(isFail).map((batch) => failedBatchRow(batch, display)),
       ],
     },
