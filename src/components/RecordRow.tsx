@@ -33,9 +33,9 @@ interface RecordRowProps {
 // Columns have a least width, which keeps badges, dates and values in line down the list.
 const SIZES: Record<RowSize, { padding: number; gap: number; when: number; value: number }> = {
   stacked: { padding: 12, gap: 8, when: 0, value: 0 },
-  small: { padding: 12, gap: 6, when: 44, value: 62 },
-  regular: { padding: 16, gap: 8, when: 44, value: 76 },
-  wide: { padding: 16, gap: 12, when: 88, value: 76 },
+  small: { padding: 12, gap: 6, when: 42, value: 64 },
+  regular: { padding: 16, gap: 8, when: 44, value: 78 },
+  wide: { padding: 16, gap: 12, when: 88, value: 78 },
 };
 /** What AM or PM adds to the time's column. */
 const MERIDIEM_WIDTH = 17;

@@ -34,7 +34,9 @@ export const contentsOf = async (sql: Sql, filter: ReadingFilter, now: Stamp): P
   profile: await exportedProfile(sql, filter.profileId),
   counts: await countReadings(sql, filter),
   batches: (await batchesMatching(sql, filter, now)).reverse(),
-  accuracyTests: (await accuracyTestsBetween(sql, filter.profileId, filter.fromDay, filter.toDay)).filter(({ passed }) => !(filter.failedOnly && passed)).reverse(),
+  accuracyTests: (await accuracyTestsBetween(sql, filter.profileId, filter.fromDay, filter.toDay))
+    .filter(({ passed }) => !(filter.failedOnly && passed))
+    .reverse(),
 });
 
 /** `last` is missing when the page is empty. */

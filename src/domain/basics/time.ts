@@ -52,7 +52,11 @@ export interface DateStyle {
 }
 
 /** Dates and times in the phone's own style. `uses24Hours` is null where the system does not tell. */
-export function createDateStyle(locale: string, uses24Hours: boolean | null, firstWeekday = MONDAY): DateStyle {
+export function createDateStyle(
+  locale: string,
+  uses24Hours: boolean | null,
+  firstWeekday = MONDAY,
+): DateStyle {
   function daysWith(parts: Intl.DateTimeFormatOptions) {
     const style = new Intl.DateTimeFormat(locale, { ...parts, timeZone: 'UTC' });
     return (day: Day) => isolated(style.format(day * DAY_MS));

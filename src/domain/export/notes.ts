@@ -44,9 +44,6 @@ export const otherLocation = ({ location }: { location?: string }, present: stri
 /** `fail` is the one that the reading began or rechecks. */
 export function notesUnder(reading: StoredReading, fail: Fail | undefined, display: Display): string {
   const note = wholeNote(reading);
-  const said =
-    fail?.first.id === reading.id
-      ? failStory(fail, display)
-      : note && `Note: ${note}`;
+  const said = fail?.first.id === reading.id ? failStory(fail, display) : note && `Note: ${note}`;
   return lines(describeRecheck(reading, fail, display), said, ...bracketedDoubts(reading));
 }

@@ -10,6 +10,7 @@ import {
   batchTitle,
   describeActions,
   describeClockBack,
+  describeMeasurement,
   describeVerdict,
   formatBatchValue,
 } from '../../domain/cooling/words';
@@ -29,10 +30,12 @@ export const BatchRow = memo(function BatchRow({ batch, display, today, alike }:
   const result = isFail(batch) ? 'F' : 'P';
   const time = display.time(start);
   const value = formatBatchValue(batch, last.value, display.unit);
-  // Without its own time, the last value would read as taken at the start.
-  const underValue = last === start ? undefined : `at ${display.time(last)}`;
+  const verdict = describeVerdict(batch, display);
+  // The row's time is the start's, so the last value needs its own, unless the verdict gives it.
+  const timeIsTold = last === start || verdict.includes(describeMeasurement(batch, last, display));
+  const underValue = timeIsTold ? undefined : `at ${display.time(last)}`;
   const manual = measurements.some(({ source }) => source === 'manual');
-  const story = [describeVerdict(batch, display), describeActions(batch), manual && 'manual entry'];
+  const story = [verdict, describeActions(batch), manual && 'manual entry'];
   const doubts = [
     deleted.length > 0 && `${counted(deleted.length, 'measurement')} deleted`,
     describeClockBack(batch),

@@ -198,9 +198,7 @@ test('the print names the record, escapes all text, tells a near miss apart and 
   assert.ok(!html.includes('<b>') && !html.includes('A&B'));
   const text = html.replace(/(<[^>]+>)+/g, '|').replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code));
   assert.ok(
-    text.includes(
-      `|6 Jan 2027|12:00|${typed}|${typed}|5.00 °C or below|5.02 °C|F|Manual|Note: ${typed}|`,
-    ),
+    text.includes(`|6 Jan 2027|12:00|${typed}|${typed}|5.00 °C or below|5.02 °C|F|Manual|Note: ${typed}|`),
   );
   assert.match(text, /All dates · All users\|1 reading, 1 failed · 1 deleted \(1 failed\)/);
   assert.match(text, /Reviewed by\|Signature\|Date\|$/);

@@ -22,19 +22,25 @@ const cells = (html: string, label: string) =>
 
 test('up to seven days are one sheet, and more are cut where the region’s week starts', () => {
   fc.assert(
-    fc.property(fc.integer({ min: -400, max: 30_000 }), fc.nat(60), fc.nat(6), (fromDay, more, firstWeekday) => {
-      const weeks = weeksOf({ fromDay, toDay: fromDay + more }, firstWeekday);
-      const days = weeks.flatMap((week) =>
-        Array.from({ length: week.toDay - week.fromDay + 1 }, (_, n) => week.fromDay + n),
-      );
-      assert.deepEqual(
-        days,
-        Array.from({ length: more + 1 }, (_, n) => fromDay + n),
-      );
-      assert.equal(weeks.length === 1, more < 7);
-      for (const week of weeks) assert.ok(week.toDay - week.fromDay < 7);
-      for (const week of weeks.slice(1)) assert.equal(new Date(week.fromDay * 86_400_000).getUTCDay(), firstWeekday);
-    }),
+    fc.property(
+      fc.integer({ min: -400, max: 30_000 }),
+      fc.nat(60),
+      fc.nat(6),
+      (fromDay, more, firstWeekday) => {
+        const weeks = weeksOf({ fromDay, toDay: fromDay + more }, firstWeekday);
+        const days = weeks.flatMap((week) =>
+          Array.from({ length: week.toDay - week.fromDay + 1 }, (_, n) => week.fromDay + n),
+        );
+        assert.deepEqual(
+          days,
+          Array.from({ length: more + 1 }, (_, n) => fromDay + n),
+        );
+        assert.equal(weeks.length === 1, more < 7);
+        for (const week of weeks) assert.ok(week.toDay - week.fromDay < 7);
+        for (const week of weeks.slice(1))
+          assert.equal(new Date(week.fromDay * 86_400_000).getUTCDay(), firstWeekday);
+      },
+    ),
     { seed: 73 },
   );
 });
@@ -44,7 +50,9 @@ test('a fortnight from a Sunday takes two sheets where weeks start on Sunday', a
   const sunday = TODAY - 17;
   for (let day = sunday; day < sunday + 14; day++) await kitchen.read('Whole milk', at('07:00', day));
   const sheets = async (firstWeekday: number) =>
-    (await kitchen.print('sheet', { fromDay: sunday, toDay: sunday + 13 }, { ...DISPLAY, firstWeekday })).match(/<section>/g)!.length;
+    (
+      await kitchen.print('sheet', { fromDay: sunday, toDay: sunday + 13 }, { ...DISPLAY, firstWeekday })
+    ).match(/<section>/g)!.length;
   assert.deepEqual([await sheets(0), await sheets(1)], [2, 3]);
 });
 
@@ -130,7 +138,10 @@ test('a recheck outside any check is on its fail’s line, and is not listed aga
     rowsUnder('Fails and what was done', html)[0]!.at(-1)!,
     /^No action recorded · Recheck failed: 7\.0 °C .* · Recheck passed: 3\.6 °C \(Early shift, 6 Jan 11:00\)$/,
   );
-  assert.match(rowsUnder('Fails and what was done', html)[1]!.at(-1)!, /4\.0 °C \(Late shift, 6 Jan 15:00\)$/);
+  assert.match(
+    rowsUnder('Fails and what was done', html)[1]!.at(-1)!,
+    /4\.0 °C \(Late shift, 6 Jan 15:00\)$/,
+  );
   assert.deepEqual(rowsUnder('Other readings', html), []);
 });
 

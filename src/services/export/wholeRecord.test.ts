@@ -152,7 +152,11 @@ test('the list tells each fail’s end, and the file adds a line only for a rech
 
 test('both prints put each action in its place in time, under its own author', async () => {
   const kitchen = await openKitchen();
-  const { id: about } = await kitchen.read(MILK, at('07:02'), { value: 9200, userName: 'Ann', note: 'Door closed' });
+  const { id: about } = await kitchen.read(MILK, at('07:02'), {
+    value: 9200,
+    userName: 'Ann',
+    note: 'Door closed',
+  });
   await kitchen.say('note', at('07:10'), { about, by: 'Bo', text: 'Engineer called' });
   await kitchen.read(MILK, at('07:30'), { value: 8000, about, userName: 'Cy', note: 'Food moved' });
   await kitchen.read(MILK, at('08:00'), { value: 3600, about, userName: 'Cy' });

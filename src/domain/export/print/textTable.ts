@@ -64,7 +64,9 @@ function piecesOf(paper: Paper, note: string, width: number): string[] {
   const parts = note.split(between);
   if (parts.length === 1) return parts;
   const half = Math.floor(parts.length / 2);
-  return [parts.slice(0, half), parts.slice(half)].flatMap((some) => piecesOf(paper, some.join(between), width));
+  return [parts.slice(0, half), parts.slice(half)].flatMap((some) =>
+    piecesOf(paper, some.join(between), width),
+  );
 }
 
 export const columnTags = (paper: Paper, widths: number[], classOf = (_index: number) => '') =>
@@ -96,7 +98,8 @@ export function textTable(paper: Paper, listing: Listing): Table {
         piece && `<tr><td></td><td class="note" colspan="${cells.length - 1}">${escape(piece)}</td></tr>`;
       return {
         html: `<tbody${failed ? ' class="F"' : ''}>${at === 0 ? `<tr>${line.join('')}</tr>` : ''}${under}</tbody>`,
-        height: (at === 0 ? tallest(cells) : 0) + (piece ? heightOf(paper, piece, noteWidth) - paper.down : 0),
+        height:
+          (at === 0 ? tallest(cells) : 0) + (piece ? heightOf(paper, piece, noteWidth) - paper.down : 0),
       };
     });
   }

@@ -205,7 +205,10 @@ function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting:
     const most = MOST_LINES * across;
     const parts = Math.ceil(Math.max(1, ...pieces[index]!.map(({ length }) => length)) / most);
     return Array.from({ length: parts }, (_, part) =>
-      setRow(row, pieces[index]!.map((cell) => cell.slice(part * most, (part + 1) * most))),
+      setRow(
+        row,
+        pieces[index]!.map((cell) => cell.slice(part * most, (part + 1) * most)),
+      ),
     );
   }
 

@@ -39,7 +39,9 @@ function terse({ title, columns, rows }: Listing): Listing {
     columns: [...columns.map(({ kind }) => ({ heading: '', kind })), { heading: '' }],
     rows: rows.map(({ cells, failed, note: whole = '' }) => {
       const note = whole.replaceAll('\n', ' · ');
-      return note.length <= SHORT_NOTE ? { cells: [...cells, note], failed } : { cells: [...cells, ''], note, failed };
+      return note.length <= SHORT_NOTE
+        ? { cells: [...cells, note], failed }
+        : { cells: [...cells, ''], note, failed };
     }),
   };
 }
