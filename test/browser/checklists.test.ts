@@ -6,7 +6,6 @@ import {
   chooseFile,
   chooseUser,
   downloadBy,
-  importChecklist,
   openProfile,
   see,
   shown,
@@ -63,8 +62,7 @@ test('acceptance 3: an item with low 10 and high 5 is named in the error, and no
 });
 
 test('a replace asks first, shows the changed limits and keeps the readings', async ({ openApp }) => {
-  const { page } = await openApp();
-  await importChecklist(page, aChecklist());
+  const { page } = await openApp({ checklist: aChecklist() });
   await openProfile(page, 'Station Café');
   await chooseUser(page, 'Opener');
   await storeManually(page, 'Pâté', '4');
@@ -87,8 +85,7 @@ test('a replace asks first, shows the changed limits and keeps the readings', as
 });
 
 test('Export checklist downloads the file that was imported', async ({ openApp }) => {
-  const { page } = await openApp();
-  await importChecklist(page, aChecklist());
+  const { page } = await openApp({ checklist: aChecklist() });
   await tap(page, 'Edit Station Café');
   const { name, text } = await downloadBy(page, /^Export checklist/);
   expect(name).toBe('checklist_Station_Café.json');

@@ -2,19 +2,11 @@ import type { Page } from '@playwright/test';
 import { parse } from 'papaparse';
 
 import { aProfile, NOON } from '../support/builders';
+import { CHECKLIST } from '../support/checklist';
 import { expect, test, type OpenApp } from './support/app';
 import { assertAccessible } from './support/browser';
 import { shieldDown } from './support/clock';
-import {
-  button,
-  downloadBy,
-  importChecklist,
-  openProfile,
-  see,
-  shown,
-  tap,
-  viewReadings,
-} from './support/jobs';
+import { button, downloadBy, openProfile, see, shown, tap, viewReadings } from './support/jobs';
 import { databaseWithReadings } from './support/records';
 import { longRecord, OLDEST } from './support/scrolling';
 
@@ -88,8 +80,7 @@ test('acceptance 9: the failed readings go to two ticked recipients as a CSV of 
 test('acceptance 10: with no readings there is nothing to send, and E-mail is disabled', async ({
   openApp,
 }) => {
-  const { page } = await openApp();
-  await importChecklist(page);
+  const { page } = await openApp({ checklist: CHECKLIST });
   await openProfile(page);
   await tap(page, 'View Readings');
   await see(page, 'No readings to send');

@@ -1,5 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
+import { CHECKLIST } from '../support/checklist';
 import { expect, test } from './support/app';
 import { assertAccessible, SIZES } from './support/browser';
 import { shieldDown } from './support/clock';
@@ -9,7 +10,6 @@ import {
   chooseItem,
   chooseUser,
   enterManually,
-  importChecklist,
   openProfile,
   settle,
   shown,
@@ -63,8 +63,7 @@ for (const [name, viewport, textScale] of [
 }
 
 test('however many fails wait for a recheck, the reading just stored is in sight', async ({ openApp }) => {
-  const { page } = await openApp();
-  await importChecklist(page, checklistOf(5));
+  const { page } = await openApp({ checklist: checklistOf(5) });
   await openProfile(page);
   await chooseUser(page);
   await chooseItem(page, 'Food 1');
@@ -81,8 +80,7 @@ test('however many fails wait for a recheck, the reading just stored is in sight
 });
 
 test('the list of 500 items opens at item 300, and scrolls from there to either end', async ({ openApp }) => {
-  const { page } = await openApp();
-  await importChecklist(page, checklistOf(500));
+  const { page } = await openApp({ checklist: checklistOf(500) });
   await openProfile(page);
   await shown(page, 'item-picker').click();
   await page.getByRole('textbox', { name: 'Search items' }).fill('300');
@@ -144,8 +142,7 @@ test('To do, the grouped list, a question and the offer of a recheck are accessi
 test('in Hebrew the day, month and year on the Note sheet stay together, before the time', async ({
   openApp,
 }) => {
-  const { page } = await openApp({ locale: 'he-IL', time: BEFORE_NOON });
-  await importChecklist(page);
+  const { page } = await openApp({ locale: 'he-IL', time: BEFORE_NOON, checklist: CHECKLIST });
   await openProfile(page);
   await chooseUser(page);
   await chooseItem(page, 'Whole milk');

@@ -1,13 +1,13 @@
 import { COMMAND } from '../../src/probe/drivers/bluetherm';
+import { CHECKLIST } from '../support/checklist';
 import { PROBE_NAME } from '../support/simulatedProbe';
 import { expect, test, type OpenApp } from './support/app';
 import { assertAccessible } from './support/browser';
 import { windUntil } from './support/clock';
-import { button, importChecklist, openProfile, pairProbe, see, shown, tap } from './support/jobs';
+import { button, openProfile, pairProbe, see, shown, tap } from './support/jobs';
 
 async function openMeasure(openApp: OpenApp) {
-  const app = await openApp();
-  await importChecklist(app.page);
+  const app = await openApp({ checklist: CHECKLIST });
   await openProfile(app.page);
   return app;
 }

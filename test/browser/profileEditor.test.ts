@@ -3,17 +3,7 @@ import type { Page } from '@playwright/test';
 import { aChecklist, anItem } from '../support/checklistFiles';
 import { expect, test } from './support/app';
 import { assertAccessible } from './support/browser';
-import {
-  button,
-  chooseUser,
-  field,
-  importChecklist,
-  openProfile,
-  see,
-  shown,
-  storeManually,
-  tap,
-} from './support/jobs';
+import { button, chooseUser, field, openProfile, see, shown, storeManually, tap } from './support/jobs';
 
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 const rowTitles = async (page: Page) =>
@@ -94,8 +84,7 @@ test('a profile made by hand, with the keyboard, can be measured', async ({ open
 });
 
 test('dragging a row by its handle reorders the list, and the order is saved', async ({ openApp }) => {
-  const { page } = await openApp();
-  await importChecklist(page, aChecklist());
+  const { page } = await openApp({ checklist: aChecklist() });
   await tap(page, 'Edit Station Café');
   const handles = shown(page, 'drag-handle');
   await handles.first().hover();
@@ -116,11 +105,10 @@ test('dragging a row by its handle reorders the list, and the order is saved', a
 test('of 500 items only those near the view are drawn, a finger scrolls them, and no more can be added', async ({
   openApp,
 }) => {
-  const { page, devtools } = await openApp({ hasTouch: true });
-  await importChecklist(
-    page,
-    aChecklist({ items: Array.from({ length: 500 }, (_, n) => anItem(`Tray ${n}`)) }),
-  );
+  const { page, devtools } = await openApp({
+    hasTouch: true,
+    checklist: aChecklist({ items: Array.from({ length: 500 }, (_, n) => anItem(`Tray ${n}`)) }),
+  });
   await tap(page, 'Edit Station Café');
   await openTab(page, 'Items');
   await see(page, '500 items, the most that a profile holds');

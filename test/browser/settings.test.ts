@@ -1,10 +1,10 @@
+import { CHECKLIST } from '../support/checklist';
 import { expect, test } from './support/app';
 import { assertAccessible } from './support/browser';
-import { button, importChecklist, openProfile, pairProbe, see, tap, waitForText } from './support/jobs';
+import { button, openProfile, pairProbe, see, tap, waitForText } from './support/jobs';
 
 test('acceptance 6: with the unit set to °F, a reading of 4.0 °C displays as 39.2', async ({ openApp }) => {
-  const { page } = await openApp();
-  await importChecklist(page);
+  const { page } = await openApp({ checklist: CHECKLIST });
   await tap(page, 'Settings');
   await page.getByRole('radio', { name: '°F' }).click();
   await see(page, /Within ±0.36\s°F/);

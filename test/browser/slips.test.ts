@@ -8,7 +8,6 @@ import {
   chooseItem,
   chooseUser,
   enterManually,
-  importChecklist,
   openProfile,
   see,
   shown,
@@ -23,8 +22,7 @@ const checklist = {
 };
 
 async function atFirstFood(openApp: OpenApp) {
-  const { page } = await openApp();
-  await importChecklist(page, checklist);
+  const { page } = await openApp({ checklist });
   await openProfile(page);
   await chooseUser(page);
   await chooseItem(page, 'Food 1');
