@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { PendingScreen } from '../../components/PendingScreen';
 import type { ListName } from '../../domain/checklist/checklist';
 import { useInStep } from '../../hooks/useBackup';
@@ -7,7 +9,10 @@ import { ProfileEditor } from './ProfileEditor';
 function StoredProfileEditor({ profileId, firstList }: { profileId: string; firstList: ListName }) {
   useInStep();
   const profile = useProfile(profileId);
-  if (!profile.data) return <PendingScreen title="Edit profile" query={profile} />;
+  // The editor copies the profile once, so it must wait for a save that is still being read back.
+  const [fresh, setFresh] = useState(false);
+  if (!fresh && !profile.isFetching) setFresh(true);
+  if (!fresh || !profile.data) return <PendingScreen title="Edit profile" query={profile} />;
   return <ProfileEditor stored={profile.data} firstList={firstList} />;
 }
 
