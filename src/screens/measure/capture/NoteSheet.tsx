@@ -86,7 +86,6 @@ export function NoteSheet({ draft, recovered, askedAgain }: StepProps<'note'>) {
       }
     >
       <DraftSummary draft={draft} recovered={recovered} />
-      {!!draft.ask && <RecentAnswers />}
       {!failed && (
         <View className="flex-row flex-wrap justify-between gap-2">
           <Button look="outline" icon="undo" label="Cancel reading" onPress={capture.cancel} />
@@ -96,6 +95,7 @@ export function NoteSheet({ draft, recovered, askedAgain }: StepProps<'note'>) {
         </View>
       )}
       {!folded && <PresetNotes notes={notes} onPick={capture.saveNote} />}
+      {!!draft.ask && <RecentAnswers />}
     </StepSheet>
   );
 }
