@@ -2,6 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { listProfiles } from '../../src/db/profiles/profiles';
+import { loadProfile } from '../../src/db/profiles/wholeProfiles';
 import { aProfile } from '../support/builders';
 import { aChecklist, anItem, fileText } from '../support/checklistFiles';
 import { aWorkbook, LINE_CHECK, sheetXml } from '../support/spreadsheets';
@@ -21,6 +22,15 @@ async function chooseFile(content: object) {
   await tap('Import checklist');
   await tap('Choose file');
 }
+
+async function chooseSpreadsheet(text: string, name: string) {
+  picker.choice = text;
+  await tap('Import checklist');
+  await tap('Choose file');
+  fireEvent.changeText(await screen.findByLabelText('Profile name'), name);
+}
+
+const onlyProfile = async () => (await loadProfile(records.sql, (await listProfiles(records.sql))[0]!.id))!;
 
 async function openWith(content: object) {
   disk.put(ATTACHMENT, fileText(content));
@@ -142,7 +152,7 @@ test('a workbook is imported once its questions are answered, and a group can be
   await press(within(screen.getByLabelText('5 °C')).getByRole('radio', { name: 'or below' }));
   expect(button('Confirm')).toBeDisabled();
   await press(within(screen.getByLabelText('165 °F')).getByRole('radio', { name: 'or below' }));
-  expect(screen.getByText('Check the limits of “Wings”')).toBeTruthy();
+  expect(screen.getByText('5 items, and 3 rows left out')).toBeTruthy();
   await press(within(screen.getByLabelText('165 °F')).getByRole('radio', { name: 'or above' }));
   await tap(/^FREEZER/);
   fireEvent.changeText(screen.getByLabelText('Limit'), 'max -18 C');
@@ -152,4 +162,30 @@ test('a workbook is imported once its questions are answered, and a group can be
   expect(await profileNames()).toEqual([]);
   await tap('Confirm');
   expect(await profileNames()).toEqual(['Grill']);
+});
+
+test('a lukewarm limit is saved only once its row is confirmed, and Back asks before it drops that', async () => {
+  await launchApp();
+  await chooseSpreadsheet('Item,Temp\nCooler,41°F or below\nRice,135-70°F\nDough,75-85°F', 'Bakery');
+  await tap(/^Dough/);
+  await tap('Keep this lukewarm limit');
+  await tap('Back');
+  await tap('Keep editing');
+  await tap('Confirm');
+  const { items, notes } = await onlyProfile();
+  expect([items.map(({ label }) => label), notes.length]).toEqual([['Cooler', 'Dough'], 5]);
+});
+
+test('a replace shows each item as it will be, and keeps the item of a row that is left out', async () => {
+  const profile = aProfile();
+  profile.items[0]!.ask = 'Which jug?';
+  await seed(profile);
+  await launchApp();
+  await chooseSpreadsheet('Item,Limit\nWhole milk,0-3 °C\nSliced ham,ask the chef', profile.name);
+  expect(await screen.findByText(/^0.0 to 3.0.°C · “Which jug\?”/)).toBeTruthy();
+  expect(screen.getByText(/^The item of this name stays: 0.0 to 5.0/)).toBeTruthy();
+  await tap('Confirm');
+  await tap('Replace');
+  const { items, notes } = await onlyProfile();
+  expect([items[1], notes]).toEqual([profile.items[1], profile.notes]);
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { listProfiles } from '../../src/db/profiles/profiles';
 import { loadProfile } from '../../src/db/profiles/wholeProfiles';
@@ -42,7 +42,7 @@ test('a figure typed in the wrong field is pointed out on adding it, and again b
   type('Label', 'Chest freezer');
   type('Low limit', '-18');
   await tap('Add');
-  expect(screen.getByText(/Any warm food would pass/)).toBeOnTheScreen();
+  expect(screen.getByText(/Lukewarm food would pass/)).toBeOnTheScreen();
   await tap('Close');
   expect(screen.getByText('Check the limits of “Chest freezer”')).toBeOnTheScreen();
   await tap(/^Chest freezer,/);
@@ -121,6 +121,9 @@ test('pasted rows are reviewed, then join the list or change their namesakes', a
   await tap('Paste rows');
   type('Rows', 'Whole milk\t0\t3\nChest freezer\t\t−18\n');
   await tap('Review');
+  expect(button('Use these columns')).toBeDisabled();
+  await press(within(screen.getByLabelText('Column B')).getByRole('checkbox', { name: 'Low' }));
+  await press(within(screen.getByLabelText('Column C')).getByRole('checkbox', { name: 'High' }));
   await tap('Use these columns');
   expect(button('Confirm')).toBeDisabled();
   await press(screen.getByRole('radio', { name: '°C' }));
@@ -132,15 +135,31 @@ test('pasted rows are reviewed, then join the list or change their namesakes', a
   expect(items[3]).toMatchObject({ label: 'Chest freezer', low: -50_000, high: -18_000 });
 });
 
-test('a new profile can start from an example, which is said to hold starting values', async () => {
+test('a new profile can start from an example, which asks for a user and offers its unit', async () => {
   await launchApp();
   await tap('New profile');
   type('Name', 'Diner');
   await tap('US example');
   expect(screen.getByText('These are starting values')).toBeTruthy();
+  type('First user', 'Opener');
+  await press(screen.getByRole('checkbox', { name: /^Switch the app to °F/ }));
   await tap('Save');
   const { name, users, groups, items, notes } = await stored((await listProfiles(records.sql))[0]!);
-  expect([name, users, groups.length, items.length, notes.length]).toEqual(['Diner', [], 2, 9, 6]);
+  expect([name, users[0]?.name, groups.length, items.length, notes.length]).toEqual(['Diner', 'Opener', 2, 10, 6]);
+  await tap('Settings');
+  expect(screen.getByRole('radio', { name: '°F' })).toBeChecked();
+});
+
+test('a profile made by hand starts with five corrective actions, which can be deleted', async () => {
+  await launchApp();
+  await tap('New profile');
+  type('Name', 'Diner');
+  await openTab('Notes');
+  await tap('Thrown away');
+  await tap('Delete note');
+  await tap('Delete');
+  await tap('Save');
+  expect((await stored((await listProfiles(records.sql))[0]!)).notes).toHaveLength(4);
 });
 
 test('a new item keeps its figures when the unit is corrected, and the next starts with only that unit', async () => {

@@ -12,8 +12,8 @@ async function main() {
   const before = process.resourceUsage().maxRSS;
   const outcomes = [];
   for (const path of process.argv.slice(2)) {
-    const content = await openFile(readFileSync(path));
-    outcomes.push('sheets' in content ? `${content.sheets[0]!.rows.length} rows` : JSON.stringify(content));
+    const content = openFile(readFileSync(path));
+    outcomes.push('worksheets' in content ? `${content.worksheets[0]!.rows.length} rows` : JSON.stringify(content));
   }
   const grownMb = (process.resourceUsage().maxRSS - before) / 1024;
   console.log(JSON.stringify({ outcomes, workers, grownMb }));

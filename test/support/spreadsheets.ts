@@ -4,7 +4,8 @@ import { strToU8, zipSync } from 'fflate';
 
 import { describeItem } from '../../src/domain/checklist/differences';
 import { openFile } from '../../src/domain/checklist/openFile';
-import { readSheet, type Answers, type SheetReading } from '../../src/domain/checklist/spreadsheet/parseList';
+import { itemsOf, parseList, type Answers, type ParsedList } from '../../src/domain/checklist/spreadsheet/parseList';
+import { describeRefusal, describeRowProblem } from '../../src/domain/checklist/wording';
 import type { Unit } from '../../src/domain/basics/temperature';
 
 type Cell = string | number | null;
@@ -81,20 +82,46 @@ export function aWorkbook(
   return zipSync(Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)])));
 }
 
-export async function sheetsOf(content: Uint8Array | string) {
-  const outcome = await openFile(typeof content === 'string' ? strToU8(content) : content);
-  assert.ok('sheets' in outcome, JSON.stringify(outcome));
-  return outcome.sheets;
+type Content = Uint8Array | string;
+
+const opened = (content: Content) => openFile(typeof content === 'string' ? strToU8(content) : content);
+
+export function spreadsheetOf(content: Content) {
+  const outcome = opened(content);
+  assert.ok('worksheets' in outcome, JSON.stringify(outcome));
+  return outcome;
 }
 
-/** The file's first sheet, whose columns must be known. */
-export async function readingOf(content: Uint8Array | string, answers: Answers = {}, appUnit: Unit = 'C') {
-  const reading = readSheet((await sheetsOf(content))[0]!, appUnit, answers);
-  assert.ok(reading, 'the columns were not found');
-  return reading;
+export function refusalOf(content: Content) {
+  const outcome = opened(content);
+  assert.ok('code' in outcome || 'problems' in outcome, 'the file was accepted');
+  return 'code' in outcome ? describeRefusal(outcome) : outcome.problems.join();
 }
 
-export const itemsIn = ({ items }: SheetReading) =>
-  items.map((item) => `${item.label}: ${describeItem(item)}`.replace(/\s/g, ' '));
-export const leftOutOf = ({ rows }: SheetReading) =>
-  rows.flatMap((row) => (row.kind === 'leftOut' ? `${row.number} ${row.label}: ${row.reason}` : []));
+export const asksColumns = (content: Content) => !parseList(spreadsheetOf(content).worksheets, 'C', {});
+
+/** The file's first worksheet, whose columns must be known. */
+export function listOf(content: Content, answers: Answers = {}, appUnit: Unit = 'C') {
+  const list = parseList(spreadsheetOf(content).worksheets.slice(0, 1), appUnit, answers);
+  assert.ok(list, 'the columns were not found');
+  return list;
+}
+
+const plainSpaces = (text: string) => text.replace(/\s/g, ' ');
+
+export const itemsIn = ({ rows }: ParsedList) =>
+  itemsOf(rows).map((item) => plainSpaces(`${item.label}: ${describeItem(item)}`));
+
+/** Titles aside. */
+export const leftOutOf = ({ rows }: ParsedList) =>
+  rows.flatMap((row) =>
+    row.kind === 'leftOut' && row.problem.code !== 'title'
+      ? plainSpaces(`${row.number} ${row.label}: ${describeRowProblem(row.problem)}`)
+      : [],
+  );
+
+export const unusedIn = ({ unusedColumns }: ParsedList) => unusedColumns.map(({ firstCell }) => firstCell);
+
+/** What the user would give to accept every lukewarm limit. */
+export const confirmationsIn = ({ rows }: ParsedList) =>
+  rows.flatMap((row) => (row.kind === 'leftOut' && row.problem.code === 'lukewarm' ? row.problem.confirmation : []));

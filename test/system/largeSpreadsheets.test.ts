@@ -32,11 +32,12 @@ const formattedRows = Array.from(
   { length: 20_000 },
   (_, n) => `<row r="${n + 3}" ht="20"><c r="A${n + 3}" s="1"/></row>`,
 );
+const wideRows = Array.from({ length: 2000 }, (_, n) => valueAt('XFD', String(n + 1))).join('');
 
 const FILES: [Uint8Array | string, RegExp][] = [
-  [swollen(950 * MB), /too big inside/],
+  [swollen(950 * MB), /tooBigInside/],
   [swollen(1000), /damaged/],
-  [aWorkbook({ List: LIST + '<row/>'.repeat(1_000_000) }), /too big inside/],
+  [aWorkbook({ List: LIST + '<row/>'.repeat(1_000_000) }), /^2 rows$/],
   [aWorkbook({ List: `${LIST}<row r="1048576" ht="20"><c r="XFD1048576" s="1"/></row>` }), /^2 rows$/],
   // Over the size at which the unzipping library would start a Worker.
   [aWorkbook({ List: LIST + formattedRows.join('') }), /^2 rows$/],
@@ -44,13 +45,15 @@ const FILES: [Uint8Array | string, RegExp][] = [
     aWorkbook({ List: sheetXml(Array.from({ length: 600 }, () => ['Milk', 'x'.repeat(1000)])) }),
     /^600 rows$/,
   ],
-  [aWorkbook({ List: LIST + valueAt('XFD', '1048576') }), /too big inside/],
-  [aWorkbook({ List: LIST + valueAt('A', '1e9') }), /too big inside/],
-  [aWorkbook({ List: LIST }, { merges: Array(50_000).fill('A1:A40000') }), /too big inside/],
+  [aWorkbook({ List: LIST + valueAt('XFD', '1048576') }), /^3 rows$/],
+  [aWorkbook({ List: LIST + valueAt('A', '1e9') }), /^3 rows$/],
+  [aWorkbook({ List: LIST }, { merges: Array(50_000).fill('A1:A40000') }), /^2 rows$/],
+  [aWorkbook({ List: wideRows }, { merges: Array(50_000).fill('A1:A40000') }), /tooBigInside/],
+  [aWorkbook(Object.fromEntries([...'ABCDEF'].map((name) => [name, wideRows]))), /tooBigInside/],
   [`Item,Limit\nMilk,0-5 C${'\n'.repeat(1_000_000)}`, /^2 rows$/],
   [`Item,Limit${','.repeat(1_000_000)}`, /^1 rows$/],
   [`Item,e${'\u0301\u0316'.repeat(250_000)}`, /^1 rows$/],
-  [`Item,${' '.repeat(1_000_000)}x`, /needs a column/],
+  [`Item,${' '.repeat(1_000_000)}x`, /noList/],
 ];
 
 test('huge and hollow spreadsheets are read or refused under a cap on memory, with no Worker', (t) => {

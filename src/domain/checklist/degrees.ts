@@ -10,7 +10,7 @@ export const withPlainDegrees = (text: string) =>
     .toLowerCase();
 
 /** A unit in plain, lower-case text. Its one group is the name. */
-export const UNIT_PATTERN = String.raw`(?:°|o|deg(?:rees?)?\.?)? ?(celsius|centigrade|fahrenheit|c|f)`;
+export const UNIT_PATTERN = String.raw`(?:°|o|deg(?:rees?)?\.?|grados?)? ?(celsius|centigrade|centigrados|fahrenheit|c|f)`;
 const UNIT_ALONE = new RegExp(`^${UNIT_PATTERN}$`);
 
 export const unitNamed = (name: string): Unit => (name.startsWith('c') ? 'C' : 'F');

@@ -2,6 +2,7 @@ import { locationField, MOST_ENTRIES, profileNameField } from '../basics/fields'
 import { activeOnly, type Group, type Profile, type ProfileHeading } from '../profile/profile';
 import { counted, nameKey } from '../basics/text';
 import {
+  definedIn,
   faultOf,
   TEXT_FIELD,
   type Checklist,
@@ -58,7 +59,7 @@ function itemsOver(known: readonly ItemEntry[], items: readonly ChecklistItem[],
   const namesakes = new Map(known.map((item) => [nameKey(item.label), item]));
   return items.map((item) => {
     const old = namesakes.get(nameKey(item.label));
-    return old ? { ...itemOver(old, item), id: old.id } : { ...item, id: newId() };
+    return old ? { ...itemOver(old, item), id: old.id } : definedIn({ ...item, id: newId() });
   });
 }
 

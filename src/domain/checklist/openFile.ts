@@ -1,20 +1,16 @@
 import { tidy } from '../basics/text';
 import { MOST_BYTES } from './checklist';
-import { decodeText, EMPTY_FILE } from './fileText';
-import { readChecklist, TOO_LARGE, type ChecklistOutcome } from './read';
+import { decodeText } from './fileText';
+import { readChecklist, type ChecklistOutcome } from './read';
+import { splitLimit } from './spreadsheet/limitText';
 import { readSeparated } from './spreadsheet/separated';
-import { filledCells, type Sheet } from './spreadsheet/worksheet';
 import { readWorkbook } from './spreadsheet/workbook';
+import { filledCells, type Refusal, type Row, type Spreadsheet } from './spreadsheet/worksheet';
 
-export type FileContent = ChecklistOutcome | { sheets: Sheet[] };
+export type FileContent = ChecklistOutcome | Spreadsheet | Refusal;
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
 const OLD_OFFICE = [0xd0, 0xcf, 0x11, 0xe0];
-
-const OLD_WORKBOOK = 'This is an old .xls workbook, or one with a password. Save it as .xlsx with none.';
-const NOT_UTF8 =
-  'This is not UTF-8 text. Save it as "CSV UTF-8", or choose the .xlsx. A PDF or picture cannot be imported.';
-const NO_COLUMNS = 'This is not a checklist. A list needs a column of items and a column of limits.';
 
 const SPACE = 0x20;
 const HEAD_BYTES = 4096;
@@ -24,26 +20,33 @@ const LIKE_JSON = /^[\u00bb\u00bf\u00ef\u00fe\u00ff]*(?:\{|\[[{"\]]|\/[/*])|```|
 const looksLikeJson = (bytes: Uint8Array) =>
   LIKE_JSON.test(String.fromCharCode(...bytes.filter((byte) => byte > SPACE).subarray(0, HEAD_BYTES)));
 
-function listsIn(read: Sheet | Sheet[] | string): { sheets: Sheet[] } | { problems: string[] } {
-  if (typeof read === 'string') return { problems: [read] };
-  const all = [read].flat().filter(({ rows }) => rows.length > 0);
-  const sheets = all.filter(({ rows }) => rows.some((row) => filledCells(row).length > 1));
-  return sheets.length > 0 ? { sheets } : { problems: [all.length > 0 ? NO_COLUMNS : EMPTY_FILE] };
+const mayBeItem = (row: Row) => filledCells(row).length > 1 || splitLimit(filledCells(row)[0]!);
+
+/** With only the worksheets that could hold a list. */
+function listsIn(read: Spreadsheet | Refusal): Spreadsheet | Refusal {
+  if ('code' in read) return read;
+  const filled = read.worksheets.filter(({ rows }) => rows.length > 0);
+  const worksheets = filled.filter(({ rows }) => rows.some(mayBeItem));
+  const others = filled.filter((worksheet) => !worksheets.includes(worksheet));
+  const skipped = [...read.skipped, ...others.map(({ name }) => ({ name, why: 'noList' }) as const)];
+  if (worksheets.length > 0) return { worksheets, skipped };
+  if (skipped.some(({ why }) => why === 'tooManyRows')) return { code: 'tooManyRows' };
+  return { code: skipped.length > 0 ? 'noList' : 'empty' };
 }
 
 /** Rows copied from a spreadsheet. */
 export const openPasted = (text: string) =>
-  listsIn(text.length > MOST_BYTES ? TOO_LARGE : readSeparated(text));
+  listsIn(text.length > MOST_BYTES ? { code: 'tooLarge' } : readSeparated(text));
 
 /** What a file holds, judged by its content and never by its name or type. */
-export async function openFile(bytes: Uint8Array, storedAddresses?: readonly string[]): Promise<FileContent> {
+export function openFile(bytes: Uint8Array, storedAddresses?: readonly string[]): FileContent {
   const startsWith = (mark: number[]) => mark.every((byte, index) => bytes[index] === byte);
-  if (bytes.length > MOST_BYTES) return { problems: [TOO_LARGE] };
-  if (startsWith(ZIP)) return listsIn(await readWorkbook(bytes));
-  if (startsWith(OLD_OFFICE)) return { problems: [OLD_WORKBOOK] };
+  if (bytes.length > MOST_BYTES) return { code: 'tooLarge' };
+  if (startsWith(ZIP)) return listsIn(readWorkbook(bytes));
+  if (startsWith(OLD_OFFICE)) return { code: 'oldWorkbook' };
   if (looksLikeJson(bytes)) return readChecklist(bytes, storedAddresses);
   const text = decodeText(bytes);
-  return text === null ? { problems: [NOT_UTF8] } : openPasted(text);
+  return text === null ? { code: 'notUtf8' } : openPasted(text);
 }
 
 /** "line_check.xlsx" suggests "line check". */

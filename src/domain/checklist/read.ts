@@ -201,7 +201,9 @@ function readItems(pass: Pass, node: Node | undefined): ChecklistItem[] {
       });
       for (const fault of Object.values(coolingFaults))
         if (fault && cooling) pass.complain(cooling, subject, fault);
-      return { entry: item, faults };
+      // A key that is given blank is kept as undefined, so that it clears what a replaced item had.
+      const stated = Object.keys({ ...members, ...(cooling && { cooling }) }).map((key) => [key, undefined]);
+      return { entry: item && { ...Object.fromEntries(stated), ...item }, faults };
     },
   });
 }

@@ -1,36 +1,34 @@
-import { RANGE_HIGH, RANGE_LOW } from '../basics/temperature';
+import type { Limits } from '../basics/limits';
 import type { ChecklistItem } from './checklist';
 
-const FROZEN = /\b(?:frozen|freezers?|ice cream)\b/i;
-const CHILLED = /\b(?:chill(?:ed|ers?)|cold|coolers?|fridges?|refrigerat\w+)\b/i;
-const HOT = /\b(?:hot (?:h[oe]ld\w*|side|line|wells?|food)|cooking|reheat\w*)\b/i;
+const LUKEWARM = { low: 25_000, high: 50_000 };
+
+/** Bacteria grow fastest here, so such a limit is right only for the likes of dough and hand-wash water. */
+export const passesLukewarm = ({ low, high }: Limits) => low <= LUKEWARM.high && high >= LUKEWARM.low;
+
+/** The first that fits a name counts. */
+const KINDS = Object.entries({
+  cooling: /\b(?:cool(?:ed|ing)|chilling|enfria\w+)\b/i,
+  hot: /\b(?:hot (?:h[oe]ld\w*|side|line|wells?|food)|cooking|reheat\w*|calientes?)\b/i,
+  frozen: /\b(?:frozen|freezers?|ice cream|congelad\w+)\b/i,
+  chilled: /\b(?:chill(?:ed|ers?)|cold|coolers?|fridges?|refrigera\w+)\b/i,
+});
+
+const kindOf = (name = '') => KINDS.find(([, words]) => words.test(name))?.[0];
+
+export type Unlikely = 'lukewarm' | 'fahrenheit' | 'coldForHot' | 'thawed' | 'warmForChilled' | 'freezing';
 
 /** Why a valid limit is probably not what was meant: a lost minus, the wrong direction or the wrong unit. */
-export function whyUnlikely({
-  label,
-  group = '',
-  low,
-  high,
-  unit,
-  cooling,
-}: ChecklistItem): string | undefined {
+export function whyUnlikely(item: ChecklistItem): Unlikely | undefined {
+  const { label, group, low, high, unit, cooling } = item;
+  if (passesLukewarm(item)) return 'lukewarm';
+  // The figures of the US code, such as 135 and 165, mean nothing for food in °C.
+  if (low > LUKEWARM.high) return unit === 'C' && low >= 130_000 ? 'fahrenheit' : undefined;
   if (cooling) return undefined;
-  const names = `${label} ${group}`;
-  if (high === RANGE_HIGH && low !== RANGE_LOW && low <= 10_000)
-    return 'Any warm food would pass. Should it be “or below”?';
-  if (high === RANGE_HIGH && low !== RANGE_LOW && low < 40_000)
-    return 'Lukewarm food would pass. Is the unit right?';
-  // The figures of the US code, such as 41 and 135, mean nothing for food in °C.
-  if (unit === 'C' && (high === RANGE_HIGH ? low >= 130_000 : high >= 38_000 && high <= 45_000))
-    return 'That looks like °F. Is the unit right?';
-  if (low === RANGE_LOW && high !== RANGE_HIGH && high >= 50_000)
-    return 'Any cold food would pass. Should it be “or above”?';
-  if (HOT.test(names))
-    return low < 40_000 && high < 40_000 ? 'That is cold for hot food. Is the unit right?' : undefined;
-  if (high === RANGE_HIGH) return undefined;
-  if (FROZEN.test(names) && high > 0) return 'Thawed food would pass. Is a minus missing?';
-  if (CHILLED.test(names) && high > 15_000) return 'That is warm for chilled food. Is the unit right?';
-  if (CHILLED.test(names) && !FROZEN.test(names) && high < -5000)
-    return 'That is freezing, for chilled food. Is the unit right?';
+  const kinds = [kindOf(label), kindOf(group)];
+  const kind = kinds[0] ?? kinds[1];
+  if (kind === 'hot') return 'coldForHot';
+  if (kind === 'frozen' || (kind === 'chilled' && kinds[1] === 'frozen')) return high > 0 ? 'thawed' : undefined;
+  if (kind === 'chilled') return high > 15_000 ? 'warmForChilled' : high < -5000 ? 'freezing' : undefined;
   return undefined;
 }

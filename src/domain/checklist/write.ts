@@ -4,7 +4,7 @@ import { writtenItem } from './item';
 
 const texts = (entries: readonly TextEntry[]) => entries.map(({ text }) => text);
 
-/** The text of a checklist file. A profile with none of the optional parts gives a file with none. */
+/** The text of a checklist file. It states every field, so a replaced profile keeps nothing that this one lacks. */
 export function writeChecklist({
   name,
   location,
@@ -17,8 +17,8 @@ export function writeChecklist({
   const file = {
     profile: { name, location },
     users: texts(users),
-    groups: groups.length > 0 ? groups.map(writtenGroup) : undefined,
-    items: items.map(writtenItem),
+    groups: groups.map(writtenGroup),
+    items: items.map(writtenItem).map(({ group = null, ask = null, cooling = null, ...limits }) => ({ ...limits, group, ask, cooling })),
     notes: texts(notes),
     recipients: texts(recipients),
   };

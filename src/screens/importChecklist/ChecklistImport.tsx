@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Notice } from '../../components/Notice';
@@ -41,22 +40,16 @@ interface ChecklistImportProps {
 
 /** The review of a JSON checklist, which leaves nothing to ask. */
 export function ChecklistImport({ checklist, ignoredKeys, onChooseAnother }: ChecklistImportProps) {
-  const sections = useMemo(
-    () => ({
-      Items: checklist.items.map(itemLine),
-      Groups: (checklist.groups ?? []).map((group) => ({
-        title: group.name,
-        detail: group.times ? describeSchedule(group) : 'No times are given',
-      })),
-    }),
-    [checklist],
-  );
+  const groups = (checklist.groups ?? []).map((group) => ({
+    title: group.name,
+    detail: group.times ? describeSchedule(group) : 'No times are given',
+  }));
   return (
     <ImportConfirmation checklist={checklist} onChooseAnother={onChooseAnother}>
-      {({ effects, footer }) => (
+      {({ after, effects, footer }) => (
         <ReviewList
           title="Import checklist"
-          sections={sections}
+          sections={{ Items: after.map(itemLine), Groups: groups }}
           footer={footer}
           header={
             <>

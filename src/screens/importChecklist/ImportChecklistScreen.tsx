@@ -8,7 +8,7 @@ import { AppText } from '../../components/AppText';
 import { counted } from '../../domain/basics/text';
 import { useChecklistReview } from '../../hooks/useChecklistReview';
 import { ChecklistImport } from './ChecklistImport';
-import { SheetImport } from './SpreadsheetImport';
+import { SpreadsheetImport } from './SpreadsheetImport';
 
 function Problems({ problems }: { problems: string[] }) {
   return (
@@ -35,7 +35,7 @@ function Problems({ problems }: { problems: string[] }) {
 export function ImportChecklistScreen() {
   const { review, choose } = useChecklistReview();
   if (review.stage === 'checklist') return <ChecklistImport {...review} onChooseAnother={choose} />;
-  if (review.stage === 'sheets') return <SheetImport {...review} onChooseAnother={choose} />;
+  if (review.stage === 'spreadsheet') return <SpreadsheetImport {...review} onChooseAnother={choose} />;
   return (
     <Screen
       title="Import checklist"

@@ -1,71 +1,65 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
+import { DiscardDialog } from '../../components/DiscardDialog';
 import { ListRow } from '../../components/ListRow';
 import { LookalikeNotice } from '../../components/LookalikeNotice';
 import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/useToast';
-import type { Checklist } from '../../domain/checklist/checklist';
+import type { Checklist, ChecklistItem } from '../../domain/checklist/checklist';
 import { areNone, differences } from '../../domain/checklist/differences';
 import { countFault, formOf } from '../../domain/checklist/form';
-import { proposedForm, type Proposal } from '../../domain/checklist/proposal';
-import { soleUnit } from '../../domain/checklist/summary';
-import { unitSign } from '../../domain/basics/temperature';
+import { proposedForm } from '../../domain/checklist/proposal';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useNamesake } from '../../hooks/useNamesake';
 import { useServices } from '../../hooks/useServices';
-import { useSettings } from '../../hooks/useSettings';
+import { useUnitOffer } from '../shared/checklist/useUnitOffer';
 import { ReplaceDialog } from './ReplaceDialog';
-
-const preview = (proposal: Proposal) => proposedForm(proposal, () => '');
 
 interface ImportConfirmationProps {
   checklist: Checklist;
   /** Something is still to be answered or mended. */
   unfinished?: boolean;
+  /** The user has entered something that leaving would lose. */
+  answered?: boolean;
   onChooseAnother(): void;
-  /** Lays out what the import would do, and its buttons. */
-  children(parts: { effects: ReactNode; footer: ReactNode }): ReactNode;
+  /** Lays out the items as they will be stored, what else the import would do, and its buttons. */
+  children(parts: { after: ChecklistItem[]; effects: ReactNode; footer: ReactNode }): ReactNode;
 }
 
 /** Says what a checklist would do, and stores it on Confirm. */
 export function ImportConfirmation({
   checklist,
   unfinished,
+  answered = false,
   onChooseAnother,
   children,
 }: ImportConfirmationProps) {
-  const navigation = useNavigation();
+  const guard = useLeaveGuard(answered);
   const toast = useToast();
-  const { unit } = useSettings();
-  const { checklists, settings } = useServices();
+  const { checklists } = useServices();
   const { listed, profile: replaces, error: loadError } = useNamesake(checklist.name);
   const [asking, setAsking] = useState(false);
-  const [switchUnit, setSwitchUnit] = useState(false);
   const [dropsExtras, setDropsExtras] = useState(false);
-  const fileUnit = soleUnit(checklist.items);
+  const unitOffer = useUnitOffer(checklist.items);
   const proposal = { checklist, replaces: replaces ?? null, dropsExtras };
 
-  const { keepsExtras, crowded } = useMemo(() => {
-    if (!replaces) return {};
-    const [kept, dropped] = [false, true].map((drops) =>
-      preview({ checklist, replaces, dropsExtras: drops }),
-    );
-    return {
-      keepsExtras: !areNone(differences(kept!, dropped!)),
-      crowded: !dropsExtras && countFault(kept!),
-    };
+  const { after, keepsExtras } = useMemo(() => {
+    const preview = (drops: boolean) =>
+      proposedForm({ checklist, replaces: replaces ?? null, dropsExtras: drops }, () => '');
+    const shown = preview(dropsExtras);
+    return { after: shown, keepsExtras: !!replaces && !areNone(differences(shown, preview(!dropsExtras))) };
   }, [checklist, replaces, dropsExtras]);
+  const crowded = countFault(after);
 
   const saving = useMutation({
     mutationFn: () => checklists.confirm(proposal),
     onMutate: () => setAsking(false),
     async onSuccess(saved) {
       if (!saved) return;
-      // The checklist is stored, and the unit holds for this run even if it cannot be kept.
-      if (switchUnit && fileUnit) await settings.change({ unit: fileUnit }).catch(() => {});
-      navigation.dispatch(StackActions.popToTop());
+      await unitOffer.apply();
+      guard.finish();
       toast(`Imported ${checklist.name}`);
     },
   });
@@ -90,14 +84,7 @@ export function ImportConfirmation({
           onPress={() => setDropsExtras(!dropsExtras)}
         />
       )}
-      {fileUnit && fileUnit !== unit && (
-        <ListRow
-          title={`Switch the app to ${unitSign(fileUnit)}`}
-          detail={`Every limit in this file is in ${unitSign(fileUnit)}`}
-          choice={{ role: 'checkbox', checked: switchUnit }}
-          onPress={() => setSwitchUnit(!switchUnit)}
-        />
-      )}
+      {unitOffer.row}
       <LookalikeNotice items={checklist.items} />
     </>
   );
@@ -123,12 +110,13 @@ export function ImportConfirmation({
 
   return (
     <>
-      {children({ effects, footer })}
+      {children({ after: after.items, effects, footer })}
+      {guard.asking && <DiscardDialog onDiscard={guard.leave} onKeep={guard.stay} />}
       {asking && listed && replaces && (
         <ReplaceDialog
           name={listed.name}
           readingCount={listed.readingCount}
-          changes={differences(formOf(replaces), preview(proposal))}
+          changes={differences(formOf(replaces), after)}
           onConfirm={() => saving.mutate()}
           onCancel={() => setAsking(false)}
         />

@@ -1,44 +1,52 @@
 import { useMemo, useState } from 'react';
 
 import { Field } from '../../components/Field';
-import { faultOf, isBlank } from '../../domain/checklist/checklist';
-import type { Sheet } from '../../domain/checklist/spreadsheet/worksheet';
-import { profileNameField, userNameField } from '../../domain/basics/fields';
+import { profileNameField } from '../../domain/basics/fields';
+import { faultOf } from '../../domain/checklist/checklist';
+import { STARTER_ACTIONS } from '../../domain/checklist/examples';
+import { formOf } from '../../domain/checklist/form';
+import type { Spreadsheet } from '../../domain/checklist/spreadsheet/worksheet';
 import { useNamesake } from '../../hooks/useNamesake';
+import { SpreadsheetReview } from '../shared/checklist/SpreadsheetReview';
+import { useFirstUser } from '../shared/checklist/useFirstUser';
+import { useSpreadsheet } from '../shared/checklist/useSpreadsheet';
 import { ImportConfirmation } from './ImportConfirmation';
-import { SheetReview } from '../shared/checklist/SpreadsheetReview';
-import { useSheetReading } from '../shared/checklist/useSpreadsheet';
 
-interface SheetImportProps {
-  sheets: Sheet[];
+interface SpreadsheetImportProps {
+  spreadsheet: Spreadsheet;
   /** From the file's own name. */
   name: string;
   onChooseAnother(): void;
 }
 
 /** A spreadsheet has only items, so its review also asks for the profile's name and a first user. */
-export function SheetImport({ sheets, name: suggested, onChooseAnother }: SheetImportProps) {
-  const state = useSheetReading(sheets);
+export function SpreadsheetImport({ spreadsheet, name: suggested, onChooseAnother }: SpreadsheetImportProps) {
   const [typedName, setTypedName] = useState(suggested);
-  const [typedUser, setTypedUser] = useState('');
   const checkedName = profileNameField.safeParse(typedName);
   const name = checkedName.data ?? '';
-  const isNew = !useNamesake(name).listed;
-  const checkedUser = isNew && !isBlank(typedUser) ? userNameField.safeParse(typedUser) : undefined;
-  const user = checkedUser?.data;
+  const { listed, profile } = useNamesake(name);
+  const stored = useMemo(() => (profile ? formOf(profile).items : undefined), [profile]);
+  const state = useSpreadsheet(spreadsheet, stored);
+  const isNew = !listed;
+  const { name: user, faulty, field } = useFirstUser(isNew);
   const { items } = state;
-  const checklist = useMemo(() => ({ name, items, users: user ? [user] : undefined }), [name, items, user]);
+  const checklist = useMemo(
+    () => ({ name, items, users: user ? [user] : undefined, notes: isNew ? STARTER_ACTIONS : undefined }),
+    [name, items, user, isNew],
+  );
 
   return (
     <ImportConfirmation
       checklist={checklist}
-      unfinished={!state.settled || !checkedName.success || checkedUser?.success === false}
+      unfinished={!state.settled || !checkedName.success || faulty}
+      answered={state.answered || typedName !== suggested || !!user}
       onChooseAnother={onChooseAnother}
     >
-      {({ effects, footer }) => (
-        <SheetReview
+      {({ after, effects, footer }) => (
+        <SpreadsheetReview
           title="Import checklist"
           state={state}
+          after={after}
           footer={footer}
           header={
             <>
@@ -49,17 +57,7 @@ export function SheetImport({ sheets, name: suggested, onChooseAnother }: SheetI
                 error={faultOf(checkedName)}
                 onChangeText={setTypedName}
               />
-              {isNew && (
-                <Field
-                  label="First user"
-                  placeholder="Who takes the readings?"
-                  autoCapitalize="words"
-                  autoCorrect={false}
-                  value={typedUser}
-                  error={checkedUser && faultOf(checkedUser)}
-                  onChangeText={setTypedUser}
-                />
-              )}
+              {field}
               {effects}
             </>
           }

@@ -1,29 +1,24 @@
-import { useState } from 'react';
-
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
-import { EXAMPLES, withExample, type Example } from '../../domain/checklist/examples';
+import { EXAMPLES, type Example } from '../../domain/checklist/examples';
 import type { ProfileForm } from '../../domain/checklist/form';
-import { useServices } from '../../hooks/useServices';
+
+interface ExampleOfferProps {
+  form: ProfileForm;
+  taken: Example | undefined;
+  onTake(example: Example): void;
+}
 
 /** Offers the examples to a new profile that has no items yet. */
-export function ExampleOffer({ form, onStart }: { form: ProfileForm; onStart(form: ProfileForm): void }) {
-  const { newId } = useServices().profileEditing;
-  const [taken, setTaken] = useState<Example>();
-
-  function start(example: Example) {
-    setTaken(example);
-    onStart(withExample(form, example, newId));
-  }
-
+export function ExampleOffer({ form, taken, onTake }: ExampleOfferProps) {
   if (form.items.length === 0 && form.groups.length === 0)
     return (
       <Section title="Start from an example">
         <ButtonRow>
           {EXAMPLES.map((example) => (
-            <Button key={example.label} look="outline" label={example.label} onPress={() => start(example)} />
+            <Button key={example.label} look="outline" label={example.label} onPress={() => onTake(example)} />
           ))}
         </ButtonRow>
       </Section>

@@ -1,43 +1,46 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { DiscardDialog } from '../../components/DiscardDialog';
 import { Notice } from '../../components/Notice';
 import { differences } from '../../domain/checklist/differences';
 import { countFault, withPasted, type ProfileForm } from '../../domain/checklist/form';
-import type { Sheet } from '../../domain/checklist/spreadsheet/worksheet';
+import type { Spreadsheet } from '../../domain/checklist/spreadsheet/worksheet';
 import { useServices } from '../../hooks/useServices';
 import { ChangeList } from '../shared/checklist/ChangeList';
-import { SheetReview } from '../shared/checklist/SpreadsheetReview';
-import { useSheetReading } from '../shared/checklist/useSpreadsheet';
+import { SpreadsheetReview } from '../shared/checklist/SpreadsheetReview';
+import { useSpreadsheet } from '../shared/checklist/useSpreadsheet';
 
 interface PasteReviewProps {
   form: ProfileForm;
-  sheets: Sheet[];
+  spreadsheet: Spreadsheet;
   onConfirm(form: ProfileForm): void;
   onCancel(): void;
 }
 
-export function PasteReview({ form, sheets, onConfirm, onCancel }: PasteReviewProps) {
+export function PasteReview({ form, spreadsheet, onConfirm, onCancel }: PasteReviewProps) {
   const { newId } = useServices().profileEditing;
-  const state = useSheetReading(sheets);
+  const state = useSpreadsheet(spreadsheet);
+  const [asking, setAsking] = useState(false);
   const after = useMemo(() => withPasted(form, state.items, newId), [form, state.items, newId]);
   const { rules } = useMemo(() => differences(form, after), [form, after]);
   const crowded = countFault(after);
   return (
-    <SheetReview
+    <><SpreadsheetReview
       title="Pasted rows"
-      state={state}
+      state={state} after={after.items}
       header={<ChangeList changes={{ rules }} />}
       footer={
         <>
           {!!crowded && <Notice look="alarm" text={crowded} />}
           <ButtonRow>
-            <Button look="outline" label="Cancel" onPress={onCancel} />
+            <Button look="outline" label="Cancel" onPress={state.answered ? () => setAsking(true) : onCancel} />
             <Button label="Confirm" disabled={!state.settled || !!crowded} onPress={() => onConfirm(after)} />
           </ButtonRow>
         </>
       }
     />
+{asking && <DiscardDialog onDiscard={onCancel} onKeep={() => setAsking(false)} />}</>
   );
 }

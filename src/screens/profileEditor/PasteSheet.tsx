@@ -6,12 +6,13 @@ import { DiscardDialog } from '../../components/DiscardDialog';
 import { Field } from '../../components/Field';
 import { StepSheet } from '../../components/StepSheet';
 import { openPasted } from '../../domain/checklist/openFile';
-import type { Sheet } from '../../domain/checklist/spreadsheet/worksheet';
+import type { Spreadsheet } from '../../domain/checklist/spreadsheet/worksheet';
+import { describeRefusal } from '../../domain/checklist/wording';
 
 export interface Pasted {
   text: string;
   /** Set while they are being reviewed. */
-  sheets?: Sheet[];
+  spreadsheet?: Spreadsheet;
 }
 
 interface PasteSheetProps {
@@ -29,8 +30,8 @@ export function PasteSheet({ text, onChange }: PasteSheetProps) {
   function review() {
     if (!text.trim()) return setProblem('Paste the rows first');
     const content = openPasted(text);
-    if ('sheets' in content) onChange({ text, ...content });
-    else setProblem(content.problems[0]);
+    if ('code' in content) setProblem(describeRefusal(content));
+    else onChange({ text, spreadsheet: content });
   }
 
   return (
@@ -52,7 +53,7 @@ export function PasteSheet({ text, onChange }: PasteSheetProps) {
           textAlignVertical="top"
           autoFocus
           autoCorrect={false}
-          hint="Copy the items and their limits from a spreadsheet, with their headings if they have any."
+          hint="Copy the items and their limits from a spreadsheet, or write a line for each, like “Milk: 0 to 5 °C”."
           value={text}
           error={problem}
           onChangeText={(typed) => {

@@ -11,13 +11,15 @@ import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ENTRY_NOUN, type ListName } from '../../domain/checklist/checklist';
+import { starterForm, withExample, type Example } from '../../domain/checklist/examples';
 import {
   checkHeading,
-  EMPTY_FORM,
   formOf,
+  repeatFault,
   titleOf,
   type Entry,
   type HeadingFaults,
+  type ProfileForm,
 } from '../../domain/checklist/form';
 import { whyUnlikely } from '../../domain/checklist/unlikely';
 import { inListOrder, type Profile } from '../../domain/profile/profile';
@@ -26,6 +28,8 @@ import { useChecklistWaiting } from '../../hooks/useOpenedChecklists';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { CheckLimitsNotice } from '../shared/checklist/CheckLimitsNotice';
+import { useFirstUser } from '../shared/checklist/useFirstUser';
+import { useUnitOffer } from '../shared/checklist/useUnitOffer';
 import { EntryList } from './EntryList';
 import { ExampleOffer } from './ExampleOffer';
 import { GroupsSheet } from './GroupsSheet';
@@ -43,7 +47,7 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
   const checklistWaiting = useChecklistWaiting();
   const [profileId] = useState(() => stored?.id ?? profileEditing.newId());
   const [opened] = useState(stored ?? undefined);
-  const [original] = useState(() => (opened ? formOf(opened) : EMPTY_FORM));
+  const [original] = useState(() => (opened ? formOf(opened) : starterForm(profileEditing.newId)));
   const [form, setForm] = useState(original);
   const items = useMemo(() => inListOrder(form.items), [form.items]);
   const [faults, setFaults] = useState<HeadingFaults>({});
@@ -51,6 +55,9 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
   const [openId, setOpenId] = useState<string | null>(null);
   const [grouping, setGrouping] = useState(false);
   const [pasted, setPasted] = useState<Pasted | null>(null);
+  const [example, setExample] = useState<Example>();
+  const firstUser = useFirstUser(!!example);
+  const unitOffer = useUnitOffer(example ? form.items : []);
   const scroller = useRef<FlatList<Entry>>(null);
   const changed = useMemo(() => JSON.stringify(form) !== JSON.stringify(original), [form, original]);
   const doubtful = useMemo(
@@ -64,16 +71,29 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
     scroller.current?.scrollToOffset({ offset: 0 });
   }
 
+  /** The form as it would be saved, or nothing after showing its faults. */
   function check() {
-    const checked = checkHeading(form);
-    if ('form' in checked) return checked.form;
-    showFaults(checked.faults);
+    const { name: text, faulty } = firstUser;
+    const id = profileEditing.newId();
+    const users = text && !repeatFault(form.users, id, text) ? [{ id, text }, ...form.users] : form.users;
+    const checked = checkHeading({ ...form, users });
+    if ('form' in checked && !faulty) return checked.form;
+    showFaults('faults' in checked ? checked.faults : {});
   }
 
   const saving = useMutation({
-    mutationFn: () => profileEditing.save(profileId, form, opened),
-    onSuccess: (found) => (found ? showFaults(found) : guard.finish()),
+    mutationFn: (checked: ProfileForm) => profileEditing.save(profileId, checked, opened),
+    async onSuccess(found) {
+      if (found) return showFaults(found);
+      await unitOffer.apply();
+      guard.finish();
+    },
   });
+
+  function save() {
+    const checked = check();
+    if (checked) saving.mutate(checked);
+  }
 
   function changeEntries(entries: Entry[]) {
     const next = { ...form, [list]: entries };
@@ -95,12 +115,12 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
     />
   );
 
-  if (pasted?.sheets) {
+  if (pasted?.spreadsheet) {
     return (
       <>
         <PasteReview
           form={form}
-          sheets={pasted.sheets}
+          spreadsheet={pasted.spreadsheet}
           onConfirm={(next) => {
             setForm(next);
             setPasted(null);
@@ -139,7 +159,7 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
               disabled={isFull(form, list)}
               onPress={() => setOpenId(profileEditing.newId())}
             />
-            <Button label="Save" busy={saving.isPending} onPress={saving.mutate} />
+            <Button label="Save" busy={saving.isPending} onPress={save} />
           </ButtonRow>
         </>
       }
@@ -156,13 +176,17 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
             {!stored && (
               <ExampleOffer
                 form={form}
-                onStart={(next) => {
-                  setForm(next);
+                taken={example}
+                onTake={(taken) => {
+                  setExample(taken);
+                  setForm(withExample(form, taken, profileEditing.newId));
                   setFaults({});
                   setList('items');
                 }}
               />
             )}
+            {firstUser.field}
+            {unitOffer.row}
             <ListHeading form={form} list={list} onChange={setList}>
               {list === 'items' && (
                 <Chips label="More for items">

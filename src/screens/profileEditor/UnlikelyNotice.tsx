@@ -1,12 +1,13 @@
 import { Notice } from '../../components/Notice';
 import type { ItemEntry } from '../../domain/checklist/form';
 import { whyUnlikely } from '../../domain/checklist/unlikely';
+import { UNLIKELY_WORDS } from '../../domain/checklist/wording';
 import { describeLimits } from '../../domain/basics/limits';
 
 /** A blank limit means none, so a figure in the wrong field is no error, and has to be pointed out. */
 export function UnlikelyNotice({ item }: { item: ItemEntry }) {
   const why = whyUnlikely(item);
   return (
-    !!why && <Notice look="caution" text={`${item.label}: ${describeLimits(item, item.unit)}`} detail={why} />
+    !!why && <Notice look="caution" text={`${item.label}: ${describeLimits(item, item.unit)}`} detail={UNLIKELY_WORDS[why]} />
   );
 }

@@ -193,6 +193,16 @@ test('an export with groups, questions and cooling gives the same checklist on a
   assert.deepEqual(JSON.parse(text).items[1].cooling, COOLING);
 });
 
+test('an export over a profile that has more gives exactly the exported profile, with no tick', async () => {
+  const [desk, phone] = [await setUp(), await setUp()];
+  await phone.importFile(TIMED);
+  await desk.importFile(deliFile({ items: [anItem('Milk'), anItem('Stock')] }));
+  await desk.checklists.exportForm(formOf(await desk.only()));
+  await phone.importFile(desk.exportFiles.handed.at(-1)!.text);
+  const changes = differences(formOf(await desk.only()), formOf(await phone.only()));
+  assert.deepEqual(Object.values(changes).flat(), []);
+});
+
 test('an address of a doubtful form is refused in a file, unless it is stored already', async () => {
   const file = deliFile({ recipients: ['sam@x.com/'] });
   const refusal = await (await setUp()).choose(anOfferedFile(fileBytes(file)));

@@ -8,8 +8,8 @@ import { realProfileNamed, type ProfileForm } from '../../domain/checklist/form'
 import { emptyProfile, mergeForm } from '../../domain/checklist/merge';
 import { nameFromFile, openFile, type FileContent } from '../../domain/checklist/openFile';
 import { proposedForm, type Proposal } from '../../domain/checklist/proposal';
-import { TOO_LARGE } from '../../domain/checklist/read';
-import type { Sheet } from '../../domain/checklist/spreadsheet/worksheet';
+import type { Spreadsheet } from '../../domain/checklist/spreadsheet/worksheet';
+import { describeRefusal } from '../../domain/checklist/wording';
 import { writeChecklist } from '../../domain/checklist/write';
 import { safeFileName } from '../../domain/export/fileName';
 import type { ChecklistFiles, OfferedFile } from '../../platform/checklistFiles.types';
@@ -22,7 +22,7 @@ type Review =
   | { stage: 'waiting' | 'reading' }
   | { stage: 'refused'; problems: string[] }
   | { stage: 'checklist'; checklist: Checklist; ignoredKeys: string[] }
-  | { stage: 'sheets'; sheets: Sheet[]; name: string };
+  | { stage: 'spreadsheet'; spreadsheet: Spreadsheet; name: string };
 
 interface ImportState {
   review: Review;
@@ -47,8 +47,8 @@ export function createChecklists(
 
   async function read(file: OfferedFile): Promise<FileContent> {
     try {
-      if ((file.size() ?? 0) > MOST_BYTES) return { problems: [TOO_LARGE] };
-      return await openFile(await file.bytes(), await core.db.run(storedAddresses));
+      if ((file.size() ?? 0) > MOST_BYTES) return { code: 'tooLarge' };
+      return openFile(await file.bytes(), await core.db.run(storedAddresses));
     } finally {
       try {
         file.release();
@@ -61,9 +61,9 @@ export function createChecklists(
   async function reviewOf(file: OfferedFile): Promise<Review> {
     const outcome = await read(file);
     if ('checklist' in outcome) return { stage: 'checklist', ...outcome };
-    if ('sheets' in outcome) return { stage: 'sheets', ...outcome, name: nameFromFile(file.name) };
+    if ('worksheets' in outcome) return { stage: 'spreadsheet', spreadsheet: outcome, name: nameFromFile(file.name) };
     core.report('checklist_refused', new Error('The checklist has errors'));
-    return { stage: 'refused', problems: outcome.problems };
+    return { stage: 'refused', problems: 'code' in outcome ? [describeRefusal(outcome)] : outcome.problems };
   }
 
   function unreadable(error: unknown): Review {

@@ -3,18 +3,20 @@ import { test } from 'node:test';
 
 import {
   aWorkbook,
+  asksColumns,
   itemsIn,
   leftOutOf,
-  readingOf,
-  sheetsOf,
+  listOf,
+  spreadsheetOf,
   sheetXml,
+  unusedIn,
 } from '../../../../test/support/spreadsheets';
 import { likelyColumns } from './columns';
-import { readSheet, readSheets } from './parseList';
+import { parseList } from './parseList';
 
-const itemsOf = async (content: Uint8Array | string) => itemsIn(await readingOf(content));
+const itemsOf = (content: Uint8Array | string) => itemsIn(listOf(content));
 
-test('a second row of headings gives the sides or the unit', async () => {
+test('a second row of headings gives the sides or the unit', () => {
   for (const headings of [
     'Item,Temperature (°F),,Notes\n,Min,Max',
     'Item,Limit °F,,Notes\nItem,From,To,',
@@ -22,55 +24,129 @@ test('a second row of headings gives the sides or the unit', async () => {
     'Daily log\nItem,Temperature (°F),,Notes\nItem,Min,Max,Notes',
     'Item,Min (°F),Max,Notes',
   ]) {
-    const reading = await readingOf(`${headings}\nMilk,33,41,Top shelf\nPeas,,0,`);
+    const list = listOf(`${headings}\nMilk,33,41,Top shelf\nPeas,,0,`);
     assert.deepEqual(
-      [itemsIn(reading), leftOutOf(reading)],
+      [itemsIn(list), leftOutOf(list)],
       [['Milk: 33.0 to 41.0 °F', 'Peas: 0.0 °F or below'], []],
       headings,
     );
   }
 });
 
-test('a section may turn the side round or change the unit', async () => {
+test('a section may turn the side round or change the unit', () => {
   const turned = 'Item,Max °C\nMilk,5\nHot food,Min\nSoup,63';
   const expected = ['Milk: 5.0 °C or below', 'Soup: 63.0 °C or above · Hot food'];
-  assert.deepEqual(await itemsOf(turned), expected);
-  assert.deepEqual(itemsIn(await readingOf(turned, { columns: { item: 0, high: 1 } })), expected);
-  assert.deepEqual(await itemsOf('Item,Min °C,Max °C\nGrill,Min °F,\nBurger,155,200'), [
+  assert.deepEqual(itemsOf(turned), expected);
+  assert.deepEqual(itemsIn(listOf(turned, { columns: ['item', 'high'] })), expected);
+  assert.deepEqual(itemsOf('Item,Min °C,Max °C\nGrill,Min °F,\nBurger,155,200'), [
     'Burger: 155.0 to 200.0 °F · Grill',
   ]);
-  assert.deepEqual(await itemsOf('Item,Max °C\nBar (°F)\nMilk,41\nLine F\nHam,5'), [
+  assert.deepEqual(itemsOf('Item,Max °C\nBar (°F)\nMilk,41\nLine F\nHam,5'), [
     'Milk: 41.0 °F or below · Bar (°F)',
     'Ham: 5.0 °C or below · Line F',
   ]);
 });
 
-test('a word in the place of a limit is no heading', async () => {
-  const reading = await readingOf('Item,Max °C\nOven,Low\nBread,N/C\nMilk,5');
-  assert.deepEqual([itemsIn(reading), leftOutOf(reading).length], [['Milk: 5.0 °C or below'], 2]);
+test('a word in the place of a limit is no heading', () => {
+  const list = listOf('Item,Max °C\nOven,Low\nBread,N/C\nMilk,5');
+  assert.deepEqual([itemsIn(list), leftOutOf(list).length], [['Milk: 5.0 °C or below'], 2]);
 });
 
-test('beside another column of whole limits, the user says which counts', async () => {
-  const [stock] = await sheetsOf('Item,Min,Max,Temp\nMilk,2,6,41F or below\nSoup,1,3,135F+');
-  assert.equal(readSheet(stock!, 'C', {}), undefined);
-  const reading = readSheet(stock!, 'C', { columns: likelyColumns(stock!.rows) })!;
-  assert.deepEqual(
-    [itemsIn(reading), leftOutOf(reading)],
-    [['Milk: 41.0 °F or below', 'Soup: 135.0 °F or above'], []],
-  );
-  const [two] = await sheetsOf('Item,Cook temp,Holding temp\nWings,165+,135+');
-  assert.equal(readSheet(two!, 'C', {}), undefined);
+const marksFor = (text: string) =>
+  Array.from(likelyColumns(spreadsheetOf(text).worksheets[0]!.rows), (role) => role ?? '').join().replace(/,+$/, '');
+
+test('beside another column of whole limits, the user says which counts', () => {
+  const stock = 'Item,Min,Max,Temp\nMilk,2,6,41F or below\nSoup,1,3,135F+';
+  assert.ok(asksColumns(stock));
+  assert.ok(asksColumns('Item,Cook temp,Holding temp\nWings,165+,135+'));
+  const list = listOf(stock, { columns: ['item', undefined, undefined, 'limit'] });
+  assert.deepEqual(itemsIn(list), ['Milk: 41.0 °F or below', 'Soup: 135.0 °F or above']);
+  assert.deepEqual(unusedIn(list), ['Min', 'Max']);
 });
 
-test('a sentence between the rows is no group', async () => {
-  const note = 'Call the manager if anything at all is out of range';
-  assert.deepEqual(await itemsOf(`Item,Limit °F\nFridges °C\n${note}\nMilk,0-5`), [
-    'Milk: 0.0 to 5.0 °C · Fridges °C',
+test('Low and High are never marked for the user', () => {
+  for (const text of ['Food,Cold,Hot\nRice,41°F,135°F', 'Dish,Core temp °C,Min\nPie,75,2', 'Milk\t0\t5\nHam\t0\t4'])
+    assert.deepEqual([asksColumns(text), marksFor(text)], [true, 'item'], text);
+  assert.ok(asksColumns('Dish,Min\nPie,75'));
+  assert.equal(marksFor('Area,Item,Keep at\nBar,Milk,0-5\nBar,Ham,0-4'), 'group,item,limit');
+});
+
+test('each of several Limit columns makes its own item', () => {
+  const list = listOf('Food,Cold,Hot\nRice,41°F,135°F\nDip,41°F,\nStew,,135°F', {
+    columns: ['item', 'limit', 'limit'],
+    directions: { '41 °F': 'below', '135 °F': 'above' },
+  });
+  assert.deepEqual(itemsIn(list), [
+    'Rice (Cold): 41.0 °F or below',
+    'Rice (Hot): 135.0 °F or above',
+    'Dip (Cold): 41.0 °F or below',
+    'Stew (Hot): 135.0 °F or above',
   ]);
 });
 
-test('several sheets make one list, each under its own headings and name', async () => {
-  const sheets = await sheetsOf(
+test('lists side by side are all read, each with its own groups, or the other is listed as not used', () => {
+  const text = 'Group,Item,Limit °C,,Group,Item,Limit °F\nBar,Milk,0-5,,Grill,Patty,155+\n,Ham,0-4';
+  assert.ok(asksColumns(text));
+  const one = ['group', 'item', 'limit'] as const;
+  assert.deepEqual(itemsIn(listOf(text, { columns: [...one, undefined, ...one] })), [
+    'Milk: 0.0 to 5.0 °C · Bar',
+    'Ham: 0.0 to 4.0 °C · Bar',
+    'Patty: 155.0 °F or above · Grill',
+  ]);
+  assert.deepEqual(unusedIn(listOf(text, { columns: [...one] })), ['Group', 'Item', 'Limit °F']);
+});
+
+test('an item’s cell may hold its limit, unless a dash could be a minus', () => {
+  const lines = ['Milk: 0-5°C', 'Fish 2: 0,5 to 2 °C', 'Lamb max. +2°C', 'HOT', 'Hot hold 135°F+', 'Soup - 63°C or above'];
+  const doubtful = ['Freezer - 18°C or below', 'Freezer 2 -18°C', 'Jam 5°C unless sealed'];
+  const text = [...lines, ...doubtful].join('\n');
+  assert.equal(marksFor(text), 'itemWithLimit');
+  const list = listOf(text, { columns: ['itemWithLimit'] });
+  assert.deepEqual(itemsIn(list), [
+    'Milk: 0.0 to 5.0 °C',
+    'Fish 2: 0.5 to 2.0 °C',
+    'Lamb: 2.0 °C or below',
+    'Hot hold: 135.0 °F or above · HOT',
+    'Soup: 63.0 °C or above · HOT',
+  ]);
+  assert.equal(leftOutOf(list).length, doubtful.length);
+});
+
+test('a heading ends the group above it, however long it is and whatever its unused cells hold', () => {
+  const list = listOf(
+    [
+      'Item,Limit °C,When',
+      'FREEZERS\nPeas,max -18,08:00',
+      'HOT WELLS - probe every two hours while we serve\nSoup,63+',
+      'Oven,,Each batch\nPie,75+',
+      'Everything below is checked by the duty manager only\nStew,75+',
+    ].join('\n'),
+  );
+  assert.deepEqual(itemsIn(list), [
+    'Peas: -18.0 °C or below · FREEZERS',
+    'Soup: 63.0 °C or above · HOT WELLS',
+    'Pie: 75.0 °C or above · Oven',
+    'Stew: 75.0 °C or above',
+  ]);
+  assert.deepEqual(unusedIn(list), ['When']);
+});
+
+test('a group that is written only on a section’s first row holds for the section', () => {
+  const list = listOf('Group,Item,Limit °C\nBar,Milk,0-5\n,Ham,0-5\nOven,Bread,\n,Pie,75+');
+  assert.deepEqual(itemsIn(list).map((item) => item.split(' · ')[1]), ['Bar', 'Bar', 'Oven']);
+});
+
+test('Spanish headings are known, with or without their accents', () => {
+  for (const text of [
+    'Artículo,Límite,Grupo\nLeche,de 0 a 4 °C,Barra',
+    'ALIMENTO;Mín;Máx;Unidad;Grupo\nLeche;0;4;°C;Barra',
+    'Producto,Temperatura minima (°C),Temperatura máxima (°C),Grupo\nLeche,0,4,Barra',
+  ])
+    assert.deepEqual(itemsOf(text), ['Leche: 0.0 to 4.0 °C · Barra'], text);
+});
+
+test('several worksheets make one list, each under its own headings and name', () => {
+  const { worksheets } = spreadsheetOf(
     aWorkbook({
       Cold: sheetXml([
         ['Item', 'Max °C'],
@@ -84,8 +160,8 @@ test('several sheets make one list, each under its own headings and name', async
       ]),
     }),
   );
-  const reading = readSheets(sheets, 'C', { typed: { '3 of Cold': '0-4 C' } });
-  assert.deepEqual(itemsIn(reading), [
+  const list = parseList(worksheets, 'C', { typed: { 'Cold:3:0': '0-4 C' } })!;
+  assert.deepEqual(itemsIn(list), [
     'Rice (Cold): 5.0 °C or below · Cold',
     'Ham: 0.0 to 4.0 °C · Cold',
     'Rice (Hot): 135.0 °F or above · Hot',
@@ -93,12 +169,12 @@ test('several sheets make one list, each under its own headings and name', async
   ]);
 });
 
-test('a heading with both units gives neither, and a range leaves no room for a second limit', async () => {
+test('a heading with both units gives neither, and a range leaves no room for a second limit', () => {
   assert.deepEqual(
-    (await readingOf('Item,Limit (°C or °F)\nMilk,0-5', { columns: { item: 0, limit: 1 } })).withoutUnit,
+    (listOf('Item,Limit (°C or °F)\nMilk,0-5', { columns: ['item', 'limit'] })).withoutUnit,
     ['Milk'],
   );
-  assert.deepEqual(leftOutOf(await readingOf('Item,Min °C,Max °C\nMilk,1-4,8')), [
-    '2 Milk: It has a range and another limit',
+  assert.deepEqual(leftOutOf(listOf('Item,Min °C,Max °C\nMilk,1-4,8')), [
+    '2 Milk: The row has a range and another limit',
   ]);
 });

@@ -1,179 +1,216 @@
-// Sorts a sheet's rows into headings, groups and items, before any limit is judged.
-import { groupNameField } from '../../basics/fields';
+// Sorts a worksheet's cells into titles, column headings and lists of rows, before any limit is judged.
 import type { Unit } from '../../basics/temperature';
 import { parseUnit, withPlainDegrees } from '../degrees';
 import {
   columnsAmendedBy,
   columnsNamedBy,
-  headsAnyOf,
+  hasOtherLimits,
   limitPlaces,
-  otherLimitColumn,
+  listsOf,
   unitInHeading,
   type Columns,
+  type ListColumns,
 } from './columns';
-import { parseLimit } from './limitText';
-import type { LimitCell } from './rowLimits';
-import { filledCells, type Row, type Sheet } from './worksheet';
+import { parseLimit, splitLimit } from './limitText';
+import type { LimitCell, RowProblem } from './rowLimits';
+import { columnLetters, filledCells, type Row, type Worksheet } from './worksheet';
 
+/** One would-be item. A row of the worksheet gives several where it has several lists or limits. */
 export interface ListedRow {
-  /** "8", or "8 of Freezers" among several sheets. */
-  number: string;
+  key: string;
+  worksheet: string;
+  number: number;
   label: string;
-  /** From its own column. */
+  /** From the group column. */
   group: string;
   unitCell: string;
+  /** Only the filled ones. */
   limitCells: LimitCell[];
-  /** It has only a first cell, as a group's row does. */
-  alone: boolean;
   /** Why it cannot be an item, whatever its limit says. */
-  flaw?: string;
+  problem?: RowProblem;
 }
 
-/** A sentence across the sheet is a note, and too long for a group's name. */
-export const namesGroup = ({ alone, label }: ListedRow) => alone && groupNameField.safeParse(label).success;
+export interface UnusedColumn {
+  worksheet: string;
+  place: number;
+  firstCell: string;
+}
+
+export interface Layout {
+  columns: Columns;
+  titles: ListedRow[];
+  lists: ListedRow[][];
+  unusedColumns: UnusedColumn[];
+}
 
 /** What holds for the rows below, until a later row says otherwise. */
 interface Headings {
-  columns: Columns;
-  /** The heading of the items, and how many cells the headings have. */
-  label?: string;
-  width: number;
-  /** Of the figures in each place. */
+  list: ListColumns;
+  cells: string[];
+  /** Of the figures at each place. */
   units: (Unit | undefined)[];
   /** From a section's name, such as "Grill (°F)". */
   sectionUnit?: Unit;
 }
 
 /** A column with no unit in its heading has that of the other side, or of the heading that this one amends. */
-function headingsOf(row: Row | undefined, columns: Columns, amended?: Headings): Headings {
-  const own = limitPlaces(columns).map((place) => unitInHeading(row?.cells[place]));
+function headingsOf(cells: string[], list: ListColumns, amended?: Headings): Headings {
+  const ownUnit = (place = -1) => unitInHeading(cells[place]);
   const units: Headings['units'] = [];
-  limitPlaces(columns).forEach((place, index) => {
-    units[place] = own[index] ?? own.find(Boolean) ?? amended?.units[place] ?? amended?.units.find(Boolean);
-  });
-  const width = Math.max(row?.cells.length ?? Infinity, amended?.width ?? 0);
-  return { columns, label: amended?.label ?? row?.cells[columns.item!], width, units };
+  for (const place of limitPlaces(list))
+    units[place] =
+      ownUnit(place) ??
+      ownUnit(list.low) ??
+      ownUnit(list.high) ??
+      amended?.units[place] ??
+      (list.limits.length > 1 ? undefined : amended?.units.find(Boolean));
+  return { list, cells: amended ? Object.assign([...cells], amended.cells) : cells, units };
 }
 
-function listedRow(row: Row, { columns, width, units, sectionUnit }: Headings): ListedRow {
-  const cellAt = (place: number | undefined) => row.cells[place ?? -1] ?? '';
-  const limitCell = (place: number | undefined, side?: LimitCell['side']): LimitCell => ({
-    text: cellAt(place),
-    side,
-    headingUnit: sectionUnit ?? units[place ?? -1],
-  });
-  const places = limitPlaces(columns);
+const blankRow = (worksheet: string, { number }: Row, slot: string, label: string): ListedRow => ({
+  key: `${worksheet}:${number}:${slot}`,
+  worksheet,
+  number,
+  label,
+  group: '',
+  unitCell: '',
+  limitCells: [],
+});
+
+/** The label and the limit of each item that a row gives. */
+function itemsIn({ cells, spans }: Row, { list, units, sectionUnit, cells: headings }: Headings) {
+  const label = cells[list.item] ?? '';
+  const cellAt = (place = -1, side?: LimitCell['side']): LimitCell[] =>
+    cells[place] ? [{ text: cells[place], side, headingUnit: sectionUnit ?? units[place] }] : [];
+  const places = limitPlaces(list);
+  if (places.length === 0) {
+    const split = splitLimit(label);
+    const limitCells = split ? [{ text: split.limit, headingUnit: sectionUnit }] : [];
+    return [{ place: list.item, label: split?.label ?? label, limitCells }];
+  }
+  const filled = list.limits.filter((place) => cells[place]);
+  if (list.limits.length > 1 && filled.length > 0)
+    return filled.map((place) => ({
+      place,
+      label: label && `${label} (${headings[place] || columnLetters(place)})`,
+      limitCells: cellAt(place),
+    }));
   // One cell across both columns belongs to neither side.
-  const across = row.spans?.find(
+  const across = spans?.find(
     ([left, right]) => places.includes(left) && places.some((place) => place > left && place <= right),
   );
-  const first = row.cells.findIndex(Boolean);
-  const leads = first === columns.group || (first <= columns.item! && !places.includes(first));
-  const alone = filledCells(row).length === 1 && leads && !row.hidden;
-  const spills = row.cells.slice(width).some(Boolean);
-  return {
-    number: String(row.number),
-    label: alone ? cellAt(first) : cellAt(columns.item),
-    group: alone ? '' : cellAt(columns.group),
-    unitCell: cellAt(columns.unit),
-    limitCells: across
-      ? [limitCell(across[0])]
-      : [limitCell(columns.limit), limitCell(columns.low, 'low'), limitCell(columns.high, 'high')],
-    alone,
-    flaw: row.hidden
-      ? 'It is hidden in the spreadsheet'
-      : spills
-        ? 'It has more cells than there are headings. Put quotes around a cell with a comma'
-        : undefined,
-  };
+  const sides = [...cellAt(list.low, 'low'), ...cellAt(list.high, 'high'), ...cellAt(filled[0])];
+  return [{ place: list.item, label, limitCells: across ? cellAt(across[0]) : sides }];
 }
 
-/** The rows below the first headings. Later ones may be whole, if `named` finds them, or give only a side or a unit. */
-function listedBelow(rows: readonly Row[], start: Headings, named: (row: Row) => Columns | undefined) {
+const placesIn = (list: ListColumns) =>
+  [list.item, list.unit, list.group, ...limitPlaces(list)].filter((place) => place !== undefined);
+
+interface Walk {
+  worksheet: string;
+  /** Finds whole headings further down. */
+  named(row: Row): Columns | undefined;
+  use(row: Row, places: number[]): void;
+}
+
+/** One list's rows. Later headings may be whole, or give only a side or a unit. */
+function listBelow(rows: readonly Row[], start: Headings, isFirst: boolean, { worksheet, named, use }: Walk) {
   let headings = start;
-  let directlyBelow = true;
-  let repeated = false;
-  const listed = rows.flatMap((row): ListedRow | [] => {
-    const whole = named(row);
-    const amended = whole ? undefined : columnsAmendedBy(row, headings.columns);
-    const amends = directlyBelow;
-    directlyBelow = !!(whole ?? amended);
-    if (whole) {
-      headings = headingsOf(row, whole, amends ? headings : undefined);
-      repeated ||= !amends;
-      return [];
+  let followsHeadings = true;
+  return rows.flatMap((row): ListedRow[] => {
+    const columns = named(row);
+    const whole = columns && listsOf(columns)![0];
+    const amended = whole ?? columnsAmendedBy(row, headings.list);
+    const repeatsName = row.cells[headings.list.item] === headings.cells[headings.list.item];
+    if (amended) headings = headingsOf(row.cells, amended, whole && !followsHeadings ? undefined : headings);
+    followsHeadings = !!amended;
+    const { list } = headings;
+    const places = placesIn(list);
+    use(row, places);
+    const [name = '', group = '', unitCell = ''] = [list.item, list.group, list.unit].map(
+      (place = -1) => row.cells[place],
+    );
+    const blank = (place: number, label: string) => blankRow(worksheet, row, String(place), label);
+    if (amended) return whole || repeatsName || !name ? [] : [blank(list.item, name)];
+
+    const hidden = row.hidden ? ({ code: 'hidden' } as const) : undefined;
+    const items = itemsIn(row, headings);
+    if (items[0]!.limitCells.length === 0 && !(name && group)) {
+      // A section's name may stand in the group column, or further left than the items.
+      const lead = row.cells.findIndex((cell, place) => isFirst && place < list.item && /\p{L}/u.test(cell));
+      const label = name || group || (places.includes(lead) ? '' : (row.cells[lead] ?? ''));
+      if (!name && !group) use(row, [lead]);
+      const unit = /\d/.test(label) ? undefined : /°[cf]\b/.exec(withPlainDegrees(label))?.[0];
+      if (label) headings = { ...headings, sectionUnit: parseUnit(unit) };
+      return label || unitCell ? [{ ...blank(list.item, label), problem: hidden }] : [];
     }
-    const own = listedRow(row, headings);
-    if (amended) {
-      headings = headingsOf(row, amended, headings);
-      const isName = own.label && own.label !== headings.label;
-      return isName ? { ...own, alone: true, limitCells: [], flaw: undefined } : [];
-    }
-    if (namesGroup(own)) {
-      const unit = /°[cf]\b/.exec(withPlainDegrees(/\d/.test(own.label) ? '' : own.label))?.[0];
-      headings = { ...headings, sectionUnit: parseUnit(unit) };
-    }
-    return row.cells.some(Boolean) ? own : [];
+    // In a text file, a comma that is not in quotes moves every later cell to the right.
+    const spills = !worksheet && headings.cells.length > 0 && row.cells.slice(headings.cells.length).some(Boolean);
+    const problem = hidden ?? (spills ? ({ code: 'extraCells' } as const) : undefined);
+    return items.map(({ place, label, limitCells }) => ({
+      ...blank(place, label),
+      group,
+      unitCell,
+      limitCells,
+      problem,
+    }));
   });
-  return { listed, repeated };
 }
 
-/** Without the unused columns that say nothing of a row: a numbering, or one word all the way down. */
-function withoutIdleColumns(rows: readonly Row[], start: number, columns: Columns): Row[] {
+/** With the column headings at `start`, which is -1 if there are none. */
+function layoutFrom({ name, rows }: Worksheet, columns: Columns, start: number, named: Walk['named']): Layout {
+  const used = new Map(rows.map((row) => [row, new Set<number>()]));
+  const use: Walk['use'] = (row, places) => places.forEach((place) => used.get(row)!.add(place));
+  const headingRow = rows[start];
   const below = rows.slice(start + 1);
-  const idle = rows[start]!.cells.map((_, place) => {
-    if (Object.values(columns).includes(place)) return false;
-    const cells = below.map((row) => row.cells[place] ?? '');
-    return cells.every((cell) => cell === cells[0]) || cells.every((cell) => /^\d+$/.test(cell));
+  const all = listsOf(columns)!;
+  const lists = all.map((list, index) => {
+    if (headingRow) use(headingRow, placesIn(list));
+    const headings = headingsOf(headingRow?.cells ?? [], list);
+    return listBelow(below, headings, index === 0, { worksheet: name, named, use });
   });
-  return rows.map((row, index) =>
-    index > start ? { ...row, cells: row.cells.map((cell, place) => (idle[place] ? '' : cell)) } : row,
-  );
-}
 
-/** By the sheet's own headings, which may be repeated or change further down. Nothing if it has none. */
-export function rowsUnderHeadings(
-  rows: readonly Row[],
-): { columns: Columns; listed: ListedRow[] } | undefined {
-  const start = rows.findIndex(columnsNamedBy);
-  const columns = rows[start] && columnsNamedBy(rows[start]);
-  if (!columns) return undefined;
-  const below = withoutIdleColumns(rows, start, columns).slice(start + 1);
-  const section = rows.slice(start + 1);
-  const next = section.findIndex((row) => columnsNamedBy(row) ?? columnsAmendedBy(row, columns));
-  if (otherLimitColumn(next < 0 ? section : section.slice(0, next), columns) !== undefined) return undefined;
-  const { listed, repeated } = listedBelow(below, headingsOf(rows[start], columns), columnsNamedBy);
+  // Headings that are not known may be an item with an unreadable limit, so they are shown like a title.
+  const above = rows.slice(0, headingRow && named(headingRow) ? start : start + 1);
+  const last = above.at(-1);
   // Where each section has headings of its own, the row above the first is its name and no title.
-  const above = repeated && rows[start - 1] && listedRow(rows[start - 1]!, headingsOf(undefined, columns));
-  return { columns, listed: above && above.alone ? [above, ...listed] : listed };
+  if (last && filledCells(last).length === 1 && !last.hidden && below.slice(1).some(named))
+    lists[0]!.unshift(blankRow(name, above.pop()!, 'title', filledCells(last)[0]!));
+  const titles = above.map((row) => ({
+    ...blankRow(name, row, 'title', row.cells[all[0]!.item] ?? ''),
+    problem: { code: 'title', text: filledCells(row).join(' · ') } as const,
+  }));
+
+  const unused = new Map<number, UnusedColumn>();
+  for (const row of rows.slice(Math.max(start, 0)))
+    row.cells.forEach((firstCell, place) => {
+      if (firstCell && !used.get(row)!.has(place) && !unused.has(place))
+        unused.set(place, { worksheet: name, place, firstCell });
+    });
+  return { columns, titles, lists, unusedColumns: [...unused.values()].sort((a, b) => a.place - b.place) };
 }
 
-/** By the columns that the user has named. */
-export function rowsInColumns(rows: readonly Row[], columns: Columns): ListedRow[] {
-  const firstItem = rows.findIndex(({ cells }) =>
-    limitPlaces(columns).some((place) => parseLimit(cells[place] ?? '', 'C')),
-  );
-  const start = rows.slice(0, Math.max(firstItem, 0)).findLastIndex((row) => filledCells(row).length > 1);
-  const above = rows
-    .slice(0, rows[start] && headsAnyOf(rows[start], columns) ? start : start + 1)
-    .map((row) => ({
-      ...listedRow(row, headingsOf(undefined, columns)),
-      alone: false,
-      flaw: 'It is above the first item',
-    }));
-  return [
-    ...above,
-    ...listedBelow(rows.slice(start + 1), headingsOf(rows[start], columns), () => undefined).listed,
-  ];
+/** By the worksheet's own headings. Nothing if they are missing or leave a doubt. */
+export function layoutByHeadings(worksheet: Worksheet): Layout | undefined {
+  const start = worksheet.rows.findIndex(columnsNamedBy);
+  const columns = start >= 0 && columnsNamedBy(worksheet.rows[start]!);
+  if (!columns) return undefined;
+  const [list] = listsOf(columns)!;
+  const below = worksheet.rows.slice(start + 1);
+  const next = below.findIndex((row) => columnsNamedBy(row) ?? columnsAmendedBy(row, list!));
+  if (hasOtherLimits(next < 0 ? below : below.slice(0, next), columns)) return undefined;
+  return layoutFrom(worksheet, columns, start, columnsNamedBy);
 }
 
-/** Each sheet by its own headings. Its name is the group of its first rows. */
-export const rowsOfSheets = (sheets: readonly Sheet[]): ListedRow[] =>
-  sheets.flatMap(({ name, rows }) => {
-    const listed = rowsUnderHeadings(rows)?.listed ?? [];
-    const tab = { number: '0', label: name, group: '', unitCell: '', limitCells: [], alone: true };
-    return (listed[0] && !namesGroup(listed[0]) ? [tab, ...listed] : listed).map((row) => ({
-      ...row,
-      number: `${row.number} of ${name}`,
-    }));
-  });
+/** By the columns that the user has marked. Their headings are the last words above the first limit. */
+export function layoutByMarks(worksheet: Worksheet, columns: Columns): Layout {
+  const lists = listsOf(columns)!;
+  const limitsIn = (row: Row) =>
+    lists.flatMap((list) => itemsIn(row, headingsOf([], list)).flatMap(({ limitCells }) => limitCells));
+  const firstItem = worksheet.rows.findIndex((row) => limitsIn(row).some(({ text }) => parseLimit(text, 'C')));
+  const above = worksheet.rows.slice(0, Math.max(firstItem, 0));
+  const heads = (row: Row) =>
+    columns.includes('itemWithLimit') ? filledCells(row).length > 1 : limitsIn(row).length > 0;
+  const whole = above.findLastIndex((row) => heads(row) && row.cells[lists[0]!.item]);
+  return layoutFrom(worksheet, columns, whole >= 0 ? whole : above.findLastIndex(heads), () => undefined);
+}

@@ -47,6 +47,17 @@ test('a limit is read as it is written', () => {
     '41°F': '41 F',
     '165° F/15 seconds': '165 F',
     '٦٣+': '63 above',
+    '41°F o menos': '41 F below',
+    '4 o menos': '4 below',
+    '-18 o más frío': '-18 below',
+    'máx. 4': '4 below',
+    'no más de 4 grados C': '4 C below',
+    'por debajo de 5': '5 below',
+    'mínimo 135°F': '135 F above',
+    '63 O MAS': '63 above',
+    'al menos 165°F por 15 segundos': '165 F above',
+    'de 0 a 4': '0 to 4',
+    'entre 0 y 4': '0 to 4',
   };
   for (const [text, expected] of Object.entries(cases)) assert.equal(read(text), expected, text);
 });
@@ -80,6 +91,10 @@ test('what could mean two things, or something else, is not read', () => {
     '135F to 70F in 2 hours',
     '57-21°C 2 hrs',
     '40 below',
+    'menos 18',
+    '18 bajo cero',
+    'máximo - 8',
+    'de 135 a 70 en 2 horas',
     '41°F/8°C',
     '≤5°C / ≥41°F',
     '5/41',

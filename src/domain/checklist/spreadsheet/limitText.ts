@@ -26,7 +26,7 @@ const PAIR_TOLERANCE = 1000;
 /** "-2-4" is a chiller's range, but "-18-22" is as likely to end at -22, and "-20-5" at -5. */
 const FARTHEST_END_BESIDE_A_DASH = 9;
 /** The dash of "max - 8" may be no minus, and "5 ≥" is read both ways. */
-const TWO_MEANINGS = /(?:max|min|mum)[.:]?(?: ?- |-)\d|[≤⩽≦≥⩾≧=<>][^\d]*$/;
+const TWO_MEANINGS = /(?:max|min|mum|im[oa])[.:]?(?: ?- |-)\d|[≤⩽≦≥⩾≧=<>][^\d]*$/;
 
 const WARMER = '(?:above|over|more|higher|greater|warmer|hotter)';
 const COLDER = '(?:below|under|less|lower|colder|cooler)';
@@ -34,15 +34,21 @@ const NEGATED = '(?:must )?(?:no|not)(?: to)?(?: be)? ';
 const inclusive = (way: string) =>
   `(?:or|and|&) ${way}|(?:at|equal to) or ${way}(?: than)?|${way} than or equal to`;
 
+const MAS = '(?:mas(?: caliente| alt[oa])?|mayor|superior|(?:por )?encima|arriba)';
+const MENOS = '(?:menos|mas (?:fri|baj)[oa]|menor|inferior|(?:por )?debajo|abajo)';
+const QUE = ' (?:de|que|a)';
+
 // Each kind of word has a letter: b(elow), a(bove), their strict capitals, t(o), / for what parts two forms.
-const WORDS = Object.entries({
-  b: `${inclusive(COLDER)}|${NEGATED}(?:${WARMER}(?: than)?|exceed(?:ing)?)|at most|up to|max(?:imum)?`,
-  a: `${inclusive(WARMER)}|${NEGATED}${COLDER}(?: than)?|at least|min(?:imum)?|and up|plus`,
-  B: `${COLDER}(?: than)?`,
-  A: `${WARMER}(?: than)?`,
-  t: 'to|and|through|à|bis',
-  '': 'between|from|of|at|keep|hold|held|must be|core|internal|temp(?:erature)?',
-}).map(([kind, words]) => ({ kind, pattern: new RegExp(`^(?:${words})(?![a-z])[.:]?`) }));
+const WORDS = [
+  ['b', `${inclusive(COLDER)}|${NEGATED}(?:${WARMER}(?: than)?|exceed(?:ing)?)|at most|up to|max(?:imum)?`],
+  ['a', `${inclusive(WARMER)}|${NEGATED}${COLDER}(?: than)?|at least|min(?:imum)?|and up|plus`],
+  ['b', `o ${MENOS}|no ${MAS}${QUE}|(?:como )?maxim[oa]|hasta`],
+  ['a', `o ${MAS}|no ${MENOS}${QUE}|(?:como )?minim[oa]|(?:al|por lo) menos`],
+  ['B', `${COLDER}(?: than)?|${MENOS}${QUE}`],
+  ['A', `${WARMER}(?: than)?|${MAS}${QUE}`],
+  ['t', 'to|and|through|a|y|bis'],
+  ['', 'between|from|of|at|keep|hold|held|must be|core|internal|temp(?:eratur[ea])?|entre|de|mantener'],
+].map(([kind, words]) => ({ kind, pattern: new RegExp(`^(?:${words})(?![a-z])[.:]?`) }));
 
 const SIGNS = Object.entries({
   b: /^(?:[≤⩽≦]|<=|=<)/,
@@ -55,10 +61,13 @@ const SIGNS = Object.entries({
 }).map(([kind, pattern]) => ({ kind, pattern }));
 
 const FIGURE = new RegExp(
-  String.raw`^(minus|[+-])? ?(\d+(?:[.,]\d+)?|[.,]\d+)(?: ?(?:${UNIT_PATTERN}|°|o|deg(?:rees?)?)(?![a-z]))?`,
+  String.raw`^(minus|[+-])? ?(\d+(?:[.,]\d+)?|[.,]\d+)(?:(?: ?(?:${UNIT_PATTERN}|°|deg(?:rees?)?|grados?)|o)(?![a-z]))?`,
 );
 const DURATION =
-  /(?:\b(?:for|within|in) |[×@] ?|\bx ?)?(?:at least )?(\d+(?:[.,]\d+)? ?(?:s|secs?|seconds?|mins?|minutes?|h|hrs?|hours?))(?![a-z])\.?/g;
+  /(?:\b(?:for|within|in|por|durante|en) |[×@] ?|\bx ?)?(?:at least )?(\d+(?:[.,]\d+)? ?(?:s|secs?|seconds?|mins?|minutes?|h|hrs?|hours?|seg(?:undos?)?|minutos?|horas?))(?![a-z])\.?/g;
+
+/** For lower-case text: people type "maximo" as often as "máximo". */
+export const withoutAccents = (text: string) => text.replace(/[à-ü]/g, (letter) => letter.normalize('NFD')[0]!);
 
 interface Figure {
   degrees: number;
@@ -135,7 +144,7 @@ function meaningOf(
 /** Nothing if the text is not plainly a limit. Of one in both units, it takes the figure in `preferred`. */
 export function parseLimit(written: string, preferred: Unit): WrittenLimit | undefined {
   if (written.length > LONGEST_TEXT) return undefined;
-  let text = withPlainDegrees(withPlainDigits(written))
+  let text = withoutAccents(withPlainDegrees(withPlainDigits(written)))
     .replace(/[\u2010-\u2015−]/g, '-')
     // A CSV puts this before a minus, so that it is not run as a formula.
     .replace(/^'/, '');
@@ -176,11 +185,34 @@ export function parseLimit(written: string, preferred: Unit): WrittenLimit | und
   if (
     timed &&
     meaning.figures.length > 1 &&
-    (/^(?:with)?in /.test(timed[0]) || part.figures[0]!.degrees > part.figures[1]!.degrees)
+    (/^(?:within|in|en) /.test(timed[0]) || part.figures[0]!.degrees > part.figures[1]!.degrees)
   )
     return undefined;
   // After the figure, "40 below" is how some say -40.
   if (/^n[AB]$/.test(whole.shape)) return undefined;
   const unit = paired ? preferred : [...units][0];
   return { ...meaning, unit, strict: /[AB]/.test(whole.shape), paired, duration: timed?.[1] };
+}
+
+/** "Freezer - 18°C" may be at -18, and "Freezer 2 -18°C" is no range from 2 to 18. */
+const DASH_OR_MINUS = /^(?:[-–—−] (?:[1-9]|[1-5]\d)(?!\d)|[1-9]\d* [-–—−])/;
+/** A limit may start with these, but they end a label more often: "Hot hold 135°F+". */
+const END_OF_A_LABEL = /^(?:[-–—−] |(?:hold|core|internal|temp\w*)\b)/i;
+
+/**
+ * Parts "Minced lamb max. +2°C" at the first word from which the rest is a limit. Nothing if it holds no
+ * temperature. If it holds one that is not clear, the whole text is given as the limit, and cannot be read.
+ */
+export function splitLimit(text: string): { label: string; limit: string } | undefined {
+  if (text.length > 2 * LONGEST_TEXT || !/\d/.test(text)) return undefined;
+  for (const { index, 0: gap } of text.matchAll(/[:=] ?| /g)) {
+    const rest = text.slice(index + gap.length);
+    const label = text.slice(0, index).replace(/[\s–—-]+$/, '');
+    const limit = parseLimit(rest, 'C');
+    const followsColon = gap !== ' ';
+    if (!limit || !(followsColon || limit.unit || limit.direction || limit.figures.length > 1)) continue;
+    if (!followsColon && DASH_OR_MINUS.test(rest)) return { label, limit: text };
+    if (followsColon || !END_OF_A_LABEL.test(rest)) return { label, limit: rest };
+  }
+  return /\d ?°/.test(withPlainDegrees(text)) ? { label: text, limit: text } : undefined;
 }

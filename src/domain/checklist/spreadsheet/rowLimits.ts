@@ -1,9 +1,9 @@
 // The limits of one row, from its cells and from what the user has answered.
 import { unitSign, type Unit } from '../../basics/temperature';
+import type { ChecklistItem } from '../checklist';
 import { parseUnit } from '../degrees';
 import type { Side } from '../item';
 import { parseLimit, type Direction, type WrittenLimit } from './limitText';
-import { DATE } from './worksheet';
 
 /** A cell that holds a limit: the whole of it, or one side. */
 export interface LimitCell {
@@ -19,25 +19,39 @@ export interface LimitAnswers {
   directions?: Record<string, Direction>;
 }
 
-export interface RowLimits {
+/** Why a row is left out. */
+export type RowProblem =
+  | { code: 'hidden' | 'extraCells' | 'byUser' | 'noItem' | 'noLimit' | 'bothUnits' | 'twoLimits' }
+  | { code: 'title' | 'unreadable' | 'date' | 'notAUnit'; text: string }
+  | { code: 'wrongSide'; text: string; side: Side }
+  | { code: 'sameLabel'; row: number }
+  | { code: 'invalid'; fault: string }
+  | { code: 'lukewarm'; item: ChecklistItem; confirmation: string };
+
+/** Where an item's limit is not quite what its cell says. */
+export type Remark =
+  | { code: 'bothUnits' | 'timeNotChecked'; text: string }
+  | { code: 'madeInclusive'; text: string; figures: number[]; direction?: Direction };
+
+interface RowLimits {
   /** Set once nothing is left to ask. */
   limits?: Partial<Record<Side, number>> & { unit: Unit };
   asksUnit: boolean;
   /** The figure whose direction is asked. */
   bareFigure?: string;
-  remarks: string[];
+  remarks: Remark[];
 }
 
-const NO_LIMIT = /^(?:[-–—]+|n\/?a|none|no limit)$/i;
+const NO_LIMIT = /^(?:[-–—]+|n\/?a|none|no limit|ninguno|sin l[ií]mite)$/i;
+const DATE = /^\d{4}-\d\d-\d\d/;
 const SIDE_OF: Record<Direction, Side> = { below: 'high', above: 'low' };
 
-function remarksOn(text: string, { figures, direction, strict, paired, duration }: WrittenLimit): string[] {
-  const became = direction ? `${figures[0]} or ${direction}` : figures.join(' to ');
-  return [
-    paired && `Written as “${text}”`,
-    strict && `“${text}” became “${became}”`,
-    duration && `“${duration}” is not checked`,
-  ].filter((remark) => typeof remark === 'string');
+function remarksOn({ text, figures, direction, strict, paired, duration }: LimitCell & WrittenLimit) {
+  const remarks: Remark[] = [];
+  if (paired) remarks.push({ code: 'bothUnits', text });
+  if (strict) remarks.push({ code: 'madeInclusive', text, figures, direction });
+  if (duration) remarks.push({ code: 'timeNotChecked', text: duration });
+  return remarks;
 }
 
 /** The row's limits, or why it has none. */
@@ -46,34 +60,33 @@ export function limitsOfRow(
   unitCell: string,
   appUnit: Unit,
   answers: LimitAnswers,
-): RowLimits | string {
+): RowLimits | RowProblem {
   const rowUnit = parseUnit(unitCell);
   const written: (LimitCell & WrittenLimit)[] = [];
   for (const cell of cells) {
-    if (!cell.text || NO_LIMIT.test(cell.text)) continue;
-    const limit = parseLimit(cell.text, rowUnit ?? appUnit);
-    if (cell.text.startsWith(DATE)) return `${cell.text} is no limit. A spreadsheet turns “1-5” into a date`;
-    if (!limit) return `“${cell.text}” is not a limit like “0 to 5 °C” or “63 or above”`;
-    if (cell.side && limit.direction && SIDE_OF[limit.direction] !== cell.side)
-      return `“${cell.text}” is in the column of ${cell.side} limits`;
+    const { text, side } = cell;
+    if (NO_LIMIT.test(text)) continue;
+    const limit = parseLimit(text, rowUnit ?? appUnit);
+    if (!limit) return { code: DATE.test(text) ? 'date' : 'unreadable', text };
+    if (side && limit.direction && SIDE_OF[limit.direction] !== side) return { code: 'wrongSide', text, side };
     written.push({ ...cell, ...limit });
   }
-  if (written.length === 0) return 'It has no limit';
+  if (written.length === 0) return { code: 'noLimit' };
 
   const [stated, otherUnit] = new Set([
     ...written.flatMap((cell) => cell.unit ?? rowUnit ?? cell.headingUnit ?? []),
     ...(rowUnit ? [rowUnit] : []),
   ]);
-  if (otherUnit) return 'It has both °C and °F';
-  if (!stated && unitCell) return `“${unitCell}” is not °C or °F`;
+  if (otherUnit) return { code: 'bothUnits' };
+  if (!stated && unitCell) return { code: 'notAUnit', text: unitCell };
   const unit = stated ?? answers.unit;
-  const remarks = written.flatMap((cell) => remarksOn(cell.text, cell));
+  const remarks = written.flatMap(remarksOn);
 
   let ends: Partial<Record<Side, number>> = {};
   let bareFigure: string | undefined;
   for (const { figures, direction, side } of written) {
     const [first, second] = figures;
-    if (second !== undefined && written.length > 1) return 'It has a range and another limit';
+    if (second !== undefined && written.length > 1) return { code: 'twoLimits' };
     if (second !== undefined) ends = { low: first, high: second };
     else if (side) ends[side] = first;
     else {

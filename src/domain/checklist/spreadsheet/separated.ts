@@ -1,37 +1,45 @@
 import { parse } from 'papaparse';
 
-import { MOST_ROWS, rowOf, TOO_MANY_ROWS, type Row, type Sheet } from './worksheet';
+import { splitLimit } from './limitText';
+import { cellText, MOST_COLUMNS, MOST_ROWS, type Refusal, type Row, type Spreadsheet } from './worksheet';
 
+/** No text has it, so each line is one cell, as in "Milk: 0,5 to 4 °C". */
+const NO_SEPARATOR = '\0';
 // In a tie the rarer in ordinary text wins: "Milk;0,5" has a decimal comma.
-const SEPARATORS = ['\t', ';', '|', ','];
+const SEPARATORS = ['\t', ';', '|', NO_SEPARATOR, ','];
 const SAMPLE_UNITS = 20_000;
+
+const holdsOwnLimit = ([line = '']: string[]) => /^[^\t;|,]+$/.test(splitLimit(line)?.label ?? '');
 
 // The library's own guess goes by the average of ten rows, which title and group rows pull below its threshold.
 function separatorOf(text: string): string {
   const sample = text.slice(0, SAMPLE_UNITS);
-  const splitRows = SEPARATORS.map(
-    (delimiter) => parse<string[]>(sample, { delimiter }).data.filter((cells) => cells.length > 1).length,
-  );
-  return SEPARATORS[splitRows.indexOf(Math.max(...splitRows))]!;
+  const fitting = SEPARATORS.map((delimiter) => {
+    const { data } = parse<string[]>(sample, { delimiter });
+    return data.filter(delimiter === NO_SEPARATOR ? holdsOwnLimit : (cells) => cells.length > 1).length;
+  });
+  return SEPARATORS[fitting.indexOf(Math.max(...fitting))]!;
 }
 
-/** The rows of a CSV or TSV file, or of text copied from a spreadsheet; or why they cannot be read. */
-export function readSeparated(written: string): Sheet | string {
+/** The rows of a CSV or TSV file, or of text copied from a spreadsheet. */
+export function readSeparated(written: string): Spreadsheet | Refusal {
   const text = written.trimEnd().replace(/\r\n?/g, '\n');
   const rows: Row[] = [];
   let number = 0;
-  let problem: string | undefined;
-  // A space after the separator would make a quote part of the text, and its commas separators.
+  let refusal: Refusal | undefined;
   const delimiter = separatorOf(text.trimStart());
+  // A space after the separator would make a quote part of the text, and its commas separators.
   parse<string[]>(text.replace(new RegExp(`([${delimiter}\n]) +"`, 'g'), '$1"'), {
     delimiter,
     step({ data, errors }, parser) {
-      const row = rowOf(++number, data);
-      if (errors.length > 0)
-        problem = `Row ${number} has a double quote that is not closed. Remove or close it.`;
-      else if (row && rows.push(row) > MOST_ROWS) problem = TOO_MANY_ROWS;
-      if (problem) parser.abort();
+      number++;
+      if (data.length > MOST_COLUMNS) data.push(data.splice(MOST_COLUMNS).join(''));
+      const cells = data.map(cellText);
+      if (errors.length > 0) refusal = { code: 'openQuote', row: number };
+      else if (cells.some(Boolean) && rows.push({ number, cells }) > MOST_ROWS)
+        refusal = { code: 'tooManyRows' };
+      if (refusal) parser.abort();
     },
   });
-  return problem ?? { name: '', rows };
+  return refusal ?? { worksheets: [{ name: '', rows }], skipped: [] };
 }

@@ -1,22 +1,25 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { strToU8, zipSync } from 'fflate';
+
 import {
   aWorkbook,
   itemsIn,
   leftOutOf,
-  readingOf,
-  sheetsOf,
+  listOf,
+  refusalOf,
+  spreadsheetOf,
   sheetXml,
 } from '../../../../test/support/spreadsheets';
 
 /** What is read from a cell with this XML after its address. */
-async function shown(xml: string, formats: string[] = []) {
+function shown(xml: string, formats: string[] = []) {
   const row = `<row r="1"><c r="A1"><v>1</v></c><c r="B1"${xml}</c></row>`;
-  return (await sheetsOf(aWorkbook({ List: row }, { formats })))[0]!.rows[0]!.cells[1];
+  return spreadsheetOf(aWorkbook({ List: row }, { formats })).worksheets[0]!.rows[0]!.cells[1];
 }
 
-test('a merged cell holds for each row beside it, and one across both limits is of neither side', async () => {
+test('a merged cell holds for each row beside it, and one across both limits is of neither side', () => {
   const List = sheetXml([
     ['Area', 'Item', 'Min °C', 'Max °C'],
     ['Dairy', 'Milk', 0, 5],
@@ -25,17 +28,17 @@ test('a merged cell holds for each row beside it, and one across both limits is 
     ['Bar', 'Juice', 8],
     [null, 'Soup', 63],
   ]);
-  const reading = await readingOf(aWorkbook({ List }, { merges: ['A2:A4', 'D2:D3', 'C4:D4', 'C5:D5'] }));
-  assert.deepEqual(itemsIn(reading), [
+  const list = listOf(aWorkbook({ List }, { merges: ['A2:A4', 'D2:D3', 'C4:D4', 'C5:D5'] }));
+  assert.deepEqual(itemsIn(list), [
     'Milk: 0.0 to 5.0 °C · Dairy',
     'Cream: 1.0 to 5.0 °C · Dairy',
     'Ices: -18.0 °C or below · Dairy',
     'Soup: 63.0 °C or above',
   ]);
-  assert.deepEqual([...reading.bareFigures], [['8 °C', ['Juice']]]);
+  assert.deepEqual([...list.bareFigures], [['8 °C', ['Juice']]]);
 });
 
-test('a number is read with the words of its format, and never loses its sign', async () => {
+test('a number is read with the words of its format, and never loses its sign', () => {
   const cases: [number, string, string][] = [
     [41, '0"°F"', '41°F'],
     [18, '"-"0\\ \\°\\C', '-18 °C'],
@@ -47,42 +50,81 @@ test('a number is read with the words of its format, and never loses its sign', 
     [0, '_(* #,##0_);_(* \\(#,##0\\);_(* "-"_)', '0'],
   ];
   for (const [value, format, expected] of cases)
-    assert.equal(await shown(` s="1"><v>${value}</v>`, [format]), expected, format);
+    assert.equal(shown(` s="1"><v>${value}</v>`, [format]), expected, format);
 });
 
-test('a range that was taken for a sum is read as typed, and one taken for a date is told so', async () => {
-  assert.equal(await shown('><f>-18--22</f><v>4</v>'), '-18--22');
-  assert.equal(await shown('><f>C1-2</f><v>4</v>'), '4');
+test('a range that was taken for a sum is read as typed, and one taken for a date is told so', () => {
+  assert.equal(shown('><f>-18--22</f><v>4</v>'), '-18--22');
+  assert.equal(shown('><f>C1-2</f><v>4</v>'), '4');
   const List = sheetXml([
     ['Item', 'Limit'],
     ['Milk', 46392],
   ]).replace('<c r="B2"', '$& s="1"');
-  const reading = await readingOf(aWorkbook({ List }, { formats: ['d\\-mmm'] }));
-  assert.match(leftOutOf(reading).join(), /Milk: The date 2027-01-05 .* turns “1-5” into a date/);
+  const list = listOf(aWorkbook({ List }, { formats: ['d\\-mmm'] }));
+  assert.match(leftOutOf(list).join(), /Milk: 2027-01-05 is a date.* turns “1-5” into a date/);
 });
 
-test('a raised or struck-out digit does not join the figure beside it', async () => {
+test('a raised or struck-out digit does not join the figure beside it', () => {
   const rich = (look: string, text: string, after: string) =>
     shown(
       ` t="inlineStr"><is><r><t>0-5</t></r><r><rPr>${look}<sz val="11"/></rPr><t>${text}</t></r><r><t>${after}</t></r></is>`,
     );
   const raised = '<vertAlign val="superscript"/>';
-  assert.equal(await rich(raised, '0', 'C'), '0-5°C');
-  assert.equal(await rich(raised, '1', ''), '0-5^1');
-  assert.equal(await rich('<strike/>', '8', 'C'), '0-5 C');
-  assert.equal(await rich('<strike val="0"/>', '8', 'C'), '0-58C');
+  assert.equal(rich(raised, '0', 'C'), '0-5°C');
+  assert.equal(rich(raised, '1', ''), '0-5^1');
+  assert.equal(rich('<strike/>', '8', 'C'), '0-5 C');
+  assert.equal(rich('<strike val="0"/>', '8', 'C'), '0-58C');
 });
 
-test('a hidden sheet is not offered, and a hidden row is left out', async () => {
-  const list = sheetXml([
+test('a hidden sheet is not offered, and a hidden row is left out', () => {
+  const old = sheetXml([
     ['Item', 'Max °C'],
     ['Milk', 8],
     ['Milk', 5],
   ]);
-  const now = list.replace('<row r="2"', '$& hidden="1"');
-  const reading = await readingOf(aWorkbook({ Old: list, Now: now }, { hiddenSheet: 'Old' }));
+  const now = old.replace('<row r="2"', '$& hidden="1"');
+  const list = listOf(aWorkbook({ Old: old, Now: now }, { hiddenSheet: 'Old' }));
   assert.deepEqual(
-    [itemsIn(reading), leftOutOf(reading)],
-    [['Milk: 5.0 °C or below'], ['2 Milk: It is hidden in the spreadsheet']],
+    [itemsIn(list), leftOutOf(list)],
+    [['Milk: 5.0 °C or below'], ['2 Milk: The row is hidden in the spreadsheet']],
   );
+});
+
+test('a cell is never taken for a blank, however its XML is written', () => {
+  const cases = {
+    ' t="inlineStr"><is><t><![CDATA[5 °C]]></t></is>': '5 °C',
+    ' t="inlineStr"><is><t>5<!-- old -->&#176;C_x000D_</t><rPh><t>go</t></rPh></is>': '5°C',
+    ' t="inlineStr"><is><r><rPr><strike/></rPr><t>5</t></r></is>': '#STRUCK 5',
+    ' t="d"><v>07:00:00</v>': '07:00:00',
+    ' t="b"><v>0</v>': 'FALSE',
+    ' t="s"><v>7</v>': '#UNCALCULATED',
+    ' t="e">': '#UNCALCULATED',
+    '><f t="shared" si="0"/>': '#UNCALCULATED',
+    '>\n  <v> 4.0999999999999996 </v>\n': '4.1',
+  };
+  for (const [xml, expected] of Object.entries(cases)) assert.equal(shown(xml), expected, xml);
+});
+
+test('rows and cells need no addresses', () => {
+  const List = sheetXml([
+    ['Item', 'Min °C', 'Max °C'],
+    ['Milk', 0, 5],
+  ]).replace(/ r="\w+"/g, '');
+  assert.deepEqual(itemsIn(listOf(aWorkbook({ List }))), ['Milk: 0.0 to 5.0 °C']);
+});
+
+test('a worksheet that is too long, hidden or no list is named', () => {
+  const rows = (length: number) => sheetXml(Array.from({ length }, () => ['Milk', 5]));
+  const tabs = { List: rows(2), Stock: rows(2001), Old: rows(2), Cover: sheetXml([['Our kitchen']]), Blank: '' };
+  assert.deepEqual(spreadsheetOf(aWorkbook(tabs, { hiddenSheet: 'Old' })).skipped, [
+    { name: 'Stock', why: 'tooManyRows' },
+    { name: 'Old', why: 'hidden' },
+    { name: 'Cover', why: 'noList' },
+  ]);
+});
+
+test('an .ods or Numbers file is named for what it is, and broken XML is refused', () => {
+  assert.match(refusalOf(zipSync({ 'content.xml': strToU8('<a/>') })), /OpenDocument/);
+  assert.match(refusalOf(zipSync({ 'Index/Document.iwa': strToU8('x') })), /Apple Numbers/);
+  assert.match(refusalOf(aWorkbook({ List: '<row><c><v>1</c></row>' })), /damaged/);
 });

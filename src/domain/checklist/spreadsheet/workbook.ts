@@ -1,142 +1,194 @@
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import readWorkbookFile from 'read-excel-file/universal';
+// Workbook libraries give a blank for an error or an uncalculated formula, and a blank here means "no limit".
+// So an XML parser reads the parts, and this file decides what each cell shows.
+import { strFromU8, unzipSync } from 'fflate';
+import { SaxesParser } from 'saxes';
 
-import { elementsIn, formatsIn, withNumbersAsShown, withRunsAsShown } from './numberFormat';
-import { DATE, MOST_ROWS, rowOf, TOO_MANY_ROWS, type Row, type Sheet } from './worksheet';
+import { builtInFormat, formatted, parseFormat, type NumberFormat } from './numberFormat';
+import { cellText, MOST_COLUMNS, MOST_ROWS, type Refusal, type Row, type Spreadsheet } from './worksheet';
 
 const MOST_UNZIPPED_BYTES = 8 * 1_048_576;
-/** The library fills in every row and cell up to the last one with a value. */
 const MOST_CELLS = 1_000_000;
-const CELLS_A_ROW_COSTS = 20;
+/** Shown for a cell whose value the file does not hold. */
+const NO_VALUE = '#UNCALCULATED';
+/** A spreadsheet program works out a typed "-18 - -22" as 4. */
+const RANGE_AS_A_SUM = /^[+-]? ?[\d.]+ ?- ?[+-]? ?[\d.]+$/;
 
-const TOO_BIG = 'The workbook is too big inside. Copy the list of items into a new workbook.';
-const DAMAGED = 'This is not an .xlsx workbook, or it is damaged. Save it again as .xlsx or "CSV UTF-8".';
+class TooBigError extends Error {}
 
-const EMPTY_CELL = /<(?:\w+:)?c(?: [^<>]*)?\/>/g;
-const EMPTY_ROW = /<((?:\w+:)?row) r=[^<>]*(?:\/>|><\/\1>)/g;
-const ERROR_TYPE = /(<(?:\w+:)?c [^<>]*?t=")e"/g;
-const UNCALCULATED =
-  /<c (r="\w+")(?![^<>]*t="str")[^<>]*><f[^<>]*>(?:[^<]*<\/f>)?(?:<v ?\/>|<v><\/v>)?<\/c>/g;
+type Attributes = Partial<Record<string, string>>;
+/** By an element's name. Each is called at the element's end, with the text directly before that. */
+type Handlers = Partial<Record<string, (attributes: Attributes, text: string, parent?: string) => unknown>>;
 
-/** Without cells that are only formatted. The library reads an error or an uncalculated formula as a blank, which here would mean "no limit". */
-const prepared = (sheetXml: string) =>
-  sheetXml
-    .replace(EMPTY_CELL, '')
-    .replace(EMPTY_ROW, '')
-    .replace(ERROR_TYPE, '$1str"')
-    .replace(UNCALCULATED, '<c $1 t="str"><v>#UNCALCULATED</v></c>');
+const withoutPrefix = (name: string) => name.slice(name.indexOf(':') + 1);
 
-const columnNumber = (letters: string) =>
-  [...letters].reduce((column, letter) => column * 26 + letter.charCodeAt(0) - 64, 0);
-
-function cellsSpanned(sheetXml: string): number {
-  let rows = sheetXml.split(/[<:]row\b/, MOST_CELLS / CELLS_A_ROW_COSTS + 2).length - 1;
-  let columns = 0;
-  for (const [, letters = '', digits] of sheetXml
-    .replaceAll('xmlns:r', '')
-    .matchAll(/[\s:]r\s*=\s*["'](?:([A-Z]{0,3})(\d{1,7})["'])?/g)) {
-    if (!digits) return Infinity;
-    rows = Math.max(rows, Number(digits));
-    columns = Math.max(columns, columnNumber(letters));
-  }
-  return rows * Math.max(columns, CELLS_A_ROW_COSTS);
-}
-
-/** What the library does not tell of a sheet. Rows are counted from 1, and places in them from 0. */
-interface Layout {
-  merges: { top: number; bottom: number; left: number; right: number }[];
-  hiddenRows: Set<number>;
-}
-
-const HIDDEN_ROW = /<(?:\w+:)?row r="(\d+)"[^<>]* hidden="(?:1|true)"/g;
-const MERGE = /[<:]mergeCell ref="([A-Z]{1,3})(\d{1,7}):([A-Z]{1,3})(\d{1,7})"/g;
-
-const layoutOf = (sheetXml: string): Layout => ({
-  merges: Array.from(sheetXml.matchAll(MERGE), ([, left, top, right, bottom]) => ({
-    top: Number(top),
-    bottom: Number(bottom),
-    left: columnNumber(left!) - 1,
-    right: columnNumber(right!) - 1,
-  })),
-  hiddenRows: new Set(Array.from(sheetXml.matchAll(HIDDEN_ROW), ([, number]) => Number(number))),
-});
-
-/**
- * The workbook's XML in an archive with no compression, or nothing if it is too big. The library has no limits
- * of its own, and would unzip a large part in a Worker, which a phone does not have.
- */
-function bounded(bytes: Uint8Array) {
-  let size = 0;
-  const parts = unzipSync(bytes, {
-    filter: (part) =>
-      /\.xml(\.rels)?$/.test(part.name) && (size += part.size + part.originalSize) <= MOST_UNZIPPED_BYTES,
+function walk(xml: Uint8Array | undefined, handlers: Handlers) {
+  if (!xml) return;
+  const parser = new SaxesParser();
+  const open: string[] = [];
+  let text = '';
+  parser.on('text', (more) => (text += more));
+  parser.on('cdata', (more) => (text += more));
+  parser.on('opentag', ({ name }) => {
+    open.push(withoutPrefix(name));
+    text = '';
   });
-  if (size > MOST_UNZIPPED_BYTES) return undefined;
-  const xmlOf = (path: string) => strFromU8(parts[path] ?? new Uint8Array());
-  const formats = formatsIn(xmlOf('xl/styles.xml'));
-  const layouts = new Map<string, Layout>();
+  parser.on('closetag', ({ attributes }) => handlers[open.pop()!]?.(attributes, text, open.at(-1)));
+  parser.write(strFromU8(xml)).close();
+}
+
+const isOn = (flag: string | undefined) => flag === '1' || flag === 'true';
+
+/** Gathers text that comes in runs. Struck-out words are skipped, and a raised 0 is a degree sign. */
+function richText() {
+  let [shown, struck] = ['', ''];
+  let look: 'struck' | 'raised' | undefined;
+  const handlers: Handlers = {
+    strike: ({ val = '1' }) => isOn(val) && (look = 'struck'),
+    vertAlign: ({ val }) => val === 'superscript' && (look ??= 'raised'),
+    t(_, text, parent) {
+      if (parent === 'rPh') return;
+      const plain = text.replace(/_x([\dA-F]{4})_/g, (_, hex) => String.fromCharCode(parseInt(hex, 16)));
+      if (look === 'struck') [shown, struck] = [`${shown} `, struck + plain];
+      else shown += look ? plain.replace(/^( ?)0/, '$1°').replace(/^\d/, '^$&') : plain;
+      look = undefined;
+    },
+  };
+  function take() {
+    const text = cellText(shown) || (struck && cellText(`#STRUCK ${struck}`));
+    [shown, struck] = ['', ''];
+    return text;
+  }
+  return { handlers, take };
+}
+
+const placeOf = (address: string) =>
+  [...address.replace(/\d+$/, '')].reduce((place, letter) => place * 26 + letter.charCodeAt(0) - 64, 0) - 1;
+
+interface Lookups {
+  strings: string[];
+  formats: NumberFormat[];
+  /** Throws once the workbook has too many cells. */
+  count(cells: number): void;
+}
+
+/** Nothing if there are too many. */
+function rowsIn(xml: Uint8Array, { strings, formats, count }: Lookups): Row[] | undefined {
+  const rows: Row[] = [];
+  const inline = richText();
+  let cells: string[] = [];
+  let [number, place] = [0, -1];
+  let value = '';
+  let formula: string | undefined;
+
+  function shown({ t: type = 'n', s: style = '0' }: Attributes): string {
+    if (type === 's' && value) return strings[Number(value)] ?? NO_VALUE;
+    if (formula && RANGE_AS_A_SUM.test(formula)) return formula;
+    if (!value) return type === 'e' || (formula !== undefined && type !== 'str') ? NO_VALUE : '';
+    if (type === 'b') return isOn(value) ? 'TRUE' : 'FALSE';
+    return cellText(type === 'n' ? formatted(Number(value), formats[Number(style)]) : value);
+  }
+
+  walk(xml, {
+    ...inline.handlers,
+    v: (_, text) => (value = text.trim()),
+    f: (_, text, parent) => parent === 'c' && (formula = text),
+    c(attributes) {
+      place = attributes.r ? placeOf(attributes.r) : place + 1;
+      const text = inline.take() || shown(attributes);
+      if (text) cells[Math.min(place, MOST_COLUMNS)] = text;
+      [value, formula] = ['', undefined];
+    },
+    row({ r, hidden }, _, parent) {
+      if (parent !== 'sheetData') return;
+      number = r ? Number(r) : number + 1;
+      if (cells.length > 0 && rows.length <= MOST_ROWS) {
+        count(cells.length);
+        rows.push({ number, cells: Array.from(cells, (cell = '') => cell), hidden: isOn(hidden) });
+      }
+      [cells, place] = [[], -1];
+    },
+    // A merged cell holds for every row that it stands beside: left blank, it would mean "no limit".
+    mergeCell({ ref = '' }) {
+      const [from = '', to = from] = ref.split(':');
+      const [top, bottom] = [from, to].map((address) => Number(address.replace(/^\D+/, '')));
+      const [left, right] = [placeOf(from), placeOf(to)];
+      const beside = rows.filter((row) => row.number >= top! && row.number <= bottom!);
+      count(beside.length + rows.length / MOST_COLUMNS);
+      const text = beside[0]?.number === top && beside[0]?.cells[left];
+      if (!text) return;
+      for (const row of beside) {
+        while (row.cells.length < left) row.cells.push('');
+        row.cells[left] = text;
+        if (right > left) (row.spans ??= []).push([left, right]);
+      }
+    },
+  });
+  return rows.length > MOST_ROWS ? undefined : rows;
+}
+
+function worksheetsIn(parts: Partial<Record<string, Uint8Array>>): Spreadsheet {
+  const paths = new Map<string | undefined, string>();
+  walk(parts['xl/_rels/workbook.xml.rels'], {
+    Relationship({ Id, Type = '', Target = '' }) {
+      const path = Target.startsWith('/') ? Target.slice(1) : `xl/${Target}`;
+      paths.set(Id, path).set(Type.split('/').at(-1), path);
+    },
+  });
+
   let cells = 0;
-  for (const path of Object.keys(parts)) {
-    let xml = withRunsAsShown(xmlOf(path));
-    if (/[<:]sheetData\b/.test(xml)) {
-      xml = prepared(xml);
-      const layout = layoutOf(xml);
-      layouts.set(path, layout);
-      cells += layout.merges.reduce(
-        (sum, { top, bottom }) => sum + Math.abs(bottom - top),
-        cellsSpanned(xml),
-      );
-      if (cells > MOST_CELLS) return undefined;
-      xml = withNumbersAsShown(xml, formats);
-    }
-    parts[path] = strToU8(xml);
-  }
-  const paths = new Map(
-    elementsIn(xmlOf('xl/_rels/workbook.xml.rels'), 'Relationship').map(({ Id, Target = '' }) => [
-      Id,
-      Target.startsWith('/') ? Target.slice(1) : `xl/${Target}`,
-    ]),
-  );
-  // Nothing for a sheet that is hidden, or is a chart.
-  const tabs = elementsIn(xmlOf('xl/workbook.xml'), 'sheet').map(({ id, state = 'visible' }) =>
-    state === 'visible' ? layouts.get(paths.get(id) ?? '') : undefined,
-  );
-  // An archive cannot be dated before 1980, as a phone's clock may be.
-  return { archive: zipSync(parts, { level: 0, mtime: '2000-01-01' }), tabs };
+  const lookups: Lookups = {
+    strings: [],
+    formats: [],
+    count(more) {
+      if ((cells += more) > MOST_CELLS) throw new TooBigError();
+    },
+  };
+  const shared = richText();
+  walk(parts[paths.get('sharedStrings') ?? 'xl/sharedStrings.xml'], {
+    ...shared.handlers,
+    si: () => lookups.strings.push(shared.take()),
+  });
+  const custom = new Map<string | undefined, NumberFormat>();
+  walk(parts[paths.get('styles') ?? 'xl/styles.xml'], {
+    numFmt: ({ numFmtId, formatCode = '' }) => custom.set(numFmtId, parseFormat(formatCode)),
+    xf: ({ numFmtId = '0' }, _, parent) =>
+      parent === 'cellXfs' && lookups.formats.push(custom.get(numFmtId) ?? builtInFormat(numFmtId)),
+  });
+
+  const found: Spreadsheet = { worksheets: [], skipped: [] };
+  walk(parts['xl/workbook.xml'], {
+    sheet({ name = '', state = 'visible', ...others }) {
+      if (state !== 'visible') return found.skipped.push({ name, why: 'hidden' });
+      const path = paths.get(Object.entries(others).find(([key]) => withoutPrefix(key) === 'id')?.[1]) ?? '';
+      const xml = parts[path];
+      if (!xml) throw new Error('A worksheet is missing');
+      // Each part is read once, however many tabs name it.
+      delete parts[path];
+      const rows = rowsIn(xml, lookups);
+      if (rows) found.worksheets.push({ name, rows });
+      else found.skipped.push({ name, why: 'tooManyRows' });
+    },
+  });
+  return found;
 }
 
-const textOf = (value: unknown) =>
-  value instanceof Date ? `${DATE} ${value.toISOString().slice(0, 10)}` : String(value ?? '');
-
-/** A merged cell holds for every row that it stands beside: left blank, it would mean "no limit". */
-function rowsOf(data: unknown[][], { merges, hiddenRows }: Layout): Row[] {
-  const rows = data.map((values, index) => rowOf(index + 1, values.map(textOf)));
-  for (const { top, bottom, left, right } of merges) {
-    const text = rows[top - 1]?.cells[left];
-    if (!text) continue;
-    for (const row of rows.slice(top - 1, bottom)) {
-      if (!row) continue;
-      row.cells[left] = text;
-      if (right > left) (row.spans ??= []).push([left, right]);
-    }
-  }
-  return rows.flatMap((row) => (row ? { ...row, hidden: hiddenRows.has(row.number) } : []));
-}
-
-/** The visible sheets of an .xlsx file that could hold a list, or why there are none. */
-export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[] | string> {
+/** The worksheets of an .xlsx file. */
+export function readWorkbook(bytes: Uint8Array): Spreadsheet | Refusal {
   try {
-    const workbook = bounded(bytes);
-    if (!workbook) return TOO_BIG;
-    const read = await readWorkbookFile(workbook.archive);
-    if (read.length !== workbook.tabs.length) return DAMAGED;
-    const sheets = read.flatMap(({ sheet, data = [] }, index) => {
-      const layout = workbook.tabs[index];
-      return layout ? { name: sheet, rows: rowsOf(data, layout) } : [];
+    const names = new Set<string>();
+    let size = 0;
+    const parts = unzipSync(bytes, {
+      filter(part) {
+        names.add(part.name);
+        if (!/^xl\/.*\.xml(?:\.rels)?$/.test(part.name)) return false;
+        if ((size += part.size + part.originalSize) > MOST_UNZIPPED_BYTES) throw new TooBigError();
+        return true;
+      },
     });
-    const lists = sheets.filter(({ rows }) => rows.length > 0 && rows.length <= MOST_ROWS);
-    return lists.length === 0 && sheets.some(({ rows }) => rows.length > 0) ? TOO_MANY_ROWS : lists;
-  } catch {
-    return DAMAGED;
+    if (names.has('xl/workbook.xml')) return worksheetsIn(parts);
+    if (names.has('content.xml')) return { code: 'openDocument' };
+    return { code: [...names].some((name) => /\.iwa$|Index\.zip$/.test(name)) ? 'appleNumbers' : 'damaged' };
+  } catch (error) {
+    return { code: error instanceof TooBigError ? 'tooBigInside' : 'damaged' };
   }
 }

@@ -2,14 +2,10 @@ import { tidy } from '../../basics/text';
 
 /** Far above 500 items with their groups, and low enough to read at once on a phone. */
 export const MOST_ROWS = 2000;
-const MOST_COLUMNS = 100;
+/** Cells further right count as one more column, so that the review can list it as not used. */
+export const MOST_COLUMNS = 100;
 /** More than any label or limit, so a cell that is cut is still refused. */
 const MOST_CELL_UNITS = 1000;
-
-export const TOO_MANY_ROWS = `There are more than ${MOST_ROWS} rows. Keep only the list of items.`;
-
-/** Stands before a date, which a spreadsheet program makes of "1-5", so that no limit can be read from it. */
-export const DATE = 'The date';
 
 export interface Row {
   /** As a spreadsheet program numbers it. */
@@ -20,16 +16,33 @@ export interface Row {
   hidden?: boolean;
 }
 
-/** The rows of a sheet that have anything in them. */
-export interface Sheet {
+export interface Worksheet {
+  /** Empty for a CSV or TSV file, and for pasted rows. */
   name: string;
+  /** Only those that have anything in them. */
   rows: Row[];
 }
 
-/** Nothing for an empty row. */
-export function rowOf(number: number, texts: readonly string[]): Row | undefined {
-  const cells = texts.slice(0, MOST_COLUMNS).map((text) => text && tidy(text.slice(0, MOST_CELL_UNITS)));
-  return cells.some(Boolean) ? { number, cells } : undefined;
+export interface SkippedWorksheet {
+  name: string;
+  why: 'hidden' | 'tooManyRows' | 'noList' | 'notChosen';
 }
 
+export interface Spreadsheet {
+  worksheets: Worksheet[];
+  skipped: SkippedWorksheet[];
+}
+
+/** Why a file, or pasted text, cannot be reviewed at all. */
+export type Refusal =
+  | { code: 'tooLarge' | 'empty' | 'notUtf8' | 'noList' | 'tooManyRows' | 'tooBigInside' | 'damaged' }
+  | { code: 'oldWorkbook' | 'openDocument' | 'appleNumbers' }
+  | { code: 'openQuote'; row: number };
+
+export const cellText = (text: string) => text && tidy(text.slice(0, MOST_CELL_UNITS));
+
 export const filledCells = ({ cells }: Row) => cells.filter(Boolean);
+
+/** "A" for place 0, and "AA" for 26. */
+export const columnLetters = (place: number): string =>
+  place < 0 ? '' : columnLetters(Math.floor(place / 26) - 1) + String.fromCharCode(65 + (place % 26));

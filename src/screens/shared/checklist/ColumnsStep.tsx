@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
@@ -6,64 +6,65 @@ import { Chips, ToggleChip } from '../../../components/Chips';
 import { Screen } from '../../../components/Screen';
 import { AppText } from '../../../components/AppText';
 import {
-  areEnough,
   columnSamples,
   likelyColumns,
+  listsOf,
   ROLES,
-  withRole,
-  type Columns,
   type Role,
 } from '../../../domain/checklist/spreadsheet/columns';
-import { SheetChoice } from './WorksheetChoice';
-import type { SheetState } from './useSpreadsheet';
+import { columnLetters } from '../../../domain/checklist/spreadsheet/worksheet';
+import type { SpreadsheetState } from './useSpreadsheet';
+import { WorksheetChoice } from './WorksheetChoice';
 
 const ROLE_LABELS: Record<Role, string> = {
   item: 'Item',
   limit: 'Limit',
   low: 'Low',
   high: 'High',
+  itemWithLimit: 'Item with limit',
   unit: 'Unit',
   group: 'Group',
 };
 
-interface ColumnsStepProps {
-  title: string;
-  state: SheetState;
-  onDone(columns: Columns): void;
-}
-
 /** Where headings do not tell which column is which, the user does. */
-export function ColumnsStep({ title, state, onDone }: ColumnsStepProps) {
-  const { chosen, reading } = state;
+export function ColumnsStep({ title, state }: { title: string; state: SpreadsheetState }) {
+  const { chosen, marks, setMarks, answer } = state;
   const { rows } = chosen[0]!;
-  const [shown] = useState(() => columnSamples(rows));
-  const [columns, setColumns] = useState(() => reading?.columns ?? likelyColumns(rows));
+  const shown = useMemo(() => columnSamples(rows), [rows]);
+  const columns = marks ?? likelyColumns(rows);
+
+  const toggle = (role: Role, place: number) =>
+    setMarks(Object.assign([...columns], { [place]: columns[place] === role ? undefined : role }));
+
+  function finish() {
+    answer({ columns });
+    setMarks(undefined);
+  }
+
   return (
     <Screen
       title={title}
-      footer={
-        <Button label="Use these columns" disabled={!areEnough(columns)} onPress={() => onDone(columns)} />
-      }
+      footer={<Button label="Use these columns" disabled={!listsOf(columns)} onPress={finish} />}
     >
-      <SheetChoice {...state} />
+      <WorksheetChoice {...state} />
       <View>
         <AppText role="heading" aria-level={2} kind="headline">
           Which column is which?
         </AppText>
-        <AppText tone="muted">Mark the item, and either its limit or its low and high.</AppText>
+        <AppText tone="muted">Mark each Item column, and either its Limit columns or its Low and High. Each Limit column makes its own item.</AppText>
       </View>
       {shown.map(({ place, samples }) => (
         <View key={place} className="rounded-row bg-card px-4 pb-1 pt-3">
           <AppText kind="title" numberOfLines={2}>
-            {samples.join(' · ')}
+            {samples.slice(0, 3).join(' · ')}
           </AppText>
-          <Chips label={`Column ${place + 1}`}>
+          <Chips label={`Column ${columnLetters(place)}`}>
             {ROLES.map((role) => (
               <ToggleChip
                 key={role}
                 label={ROLE_LABELS[role]}
-                on={columns[role] === place}
-                onPress={() => setColumns(withRole(columns, role, place))}
+                on={columns[place] === role}
+                onPress={() => toggle(role, place)}
               />
             ))}
           </Chips>

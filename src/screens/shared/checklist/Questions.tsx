@@ -5,7 +5,7 @@ import { Segments } from '../../../components/Segments';
 import { UnitSegments } from '../../../components/UnitSegments';
 import { AppText } from '../../../components/AppText';
 import { someOf } from '../../../domain/basics/text';
-import type { SheetState } from './useSpreadsheet';
+import type { SpreadsheetState } from './useSpreadsheet';
 
 const DIRECTIONS = (['below', 'above'] as const).map((value) => ({ value, label: `or ${value}` }));
 
@@ -23,17 +23,17 @@ function Question({ text, labels, children }: { text: string; labels: string[]; 
   );
 }
 
-/** What the sheet does not say, each asked once. */
-export function Questions({ reading, answers, answer }: SheetState) {
-  if (!reading) return null;
+/** What the spreadsheet does not say, each asked once. */
+export function Questions({ list, answers, answer }: SpreadsheetState) {
+  if (!list) return null;
   return (
     <>
-      {reading.withoutUnit.length > 0 && (
-        <Question text="No unit is written. Which is it?" labels={reading.withoutUnit}>
+      {list.withoutUnit.length > 0 && (
+        <Question text="No unit is written. Which is it?" labels={list.withoutUnit}>
           <UnitSegments label="Unit" value={answers.unit} onChange={(unit) => answer({ unit })} />
         </Question>
       )}
-      {[...reading.bareFigures].map(([figure, labels]) => (
+      {[...list.bareFigures].map(([figure, labels]) => (
         <Question key={figure} text={`${figure} or below, or above?`} labels={labels}>
           <Segments
             label={figure}

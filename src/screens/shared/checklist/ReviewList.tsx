@@ -7,6 +7,7 @@ import { AppText } from '../../../components/AppText';
 import type { ChecklistItem } from '../../../domain/checklist/checklist';
 import { describeItem } from '../../../domain/checklist/differences';
 import { whyUnlikely } from '../../../domain/checklist/unlikely';
+import { UNLIKELY_WORDS } from '../../../domain/checklist/wording';
 import { CheckLimitsNotice } from './CheckLimitsNotice';
 
 export interface ReviewLine {
@@ -17,11 +18,10 @@ export interface ReviewLine {
   onPress?(): void;
 }
 
-export const itemLine = (item: ChecklistItem): ReviewLine => ({
-  title: item.label,
-  detail: describeItem(item),
-  caution: whyUnlikely(item),
-});
+export function itemLine(item: ChecklistItem): ReviewLine {
+  const why = whyUnlikely(item);
+  return { title: item.label, detail: describeItem(item), caution: why && UNLIKELY_WORDS[why] };
+}
 
 const Line = memo(function Line({ title, detail, remarks = [], caution, onPress }: ReviewLine) {
   const frame = 'mb-1 min-h-12 flex-row items-center gap-2 rounded-row bg-card px-4 py-2';

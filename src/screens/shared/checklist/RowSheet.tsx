@@ -6,24 +6,27 @@ import { Field } from '../../../components/Field';
 import { StepSheet } from '../../../components/StepSheet';
 import { AppText } from '../../../components/AppText';
 import { parseLimit } from '../../../domain/checklist/spreadsheet/limitText';
-import type { RowOutcome } from '../../../domain/checklist/spreadsheet/parseList';
+import type { Answers, ParsedRow } from '../../../domain/checklist/spreadsheet/parseList';
+import { describeRowProblem } from '../../../domain/checklist/wording';
 
 const ADVICE = 'Write it like “0 to 5 °C” or “63 °C or above”';
 
 interface RowSheetProps {
-  row: RowOutcome;
-  /** What was typed for it before. */
-  typed: string | undefined;
-  /** A limit makes the row an item, a blank leaves it out, and nothing goes back to what the file says. */
-  onAnswer(typed: string | undefined): void;
+  row: ParsedRow;
+  answers: Answers;
+  onAnswer(more: Answers): void;
   onClose(): void;
 }
 
-export function RowSheet({ row, typed, onAnswer, onClose }: RowSheetProps) {
+export function RowSheet({ row, answers, onAnswer, onClose }: RowSheetProps) {
+  const typed = answers.typed?.[row.key];
+  const problem = row.kind === 'leftOut' ? row.problem : undefined;
+  /** A limit makes the row an item, a blank leaves it out, and nothing goes back to what the file says. */
+  const answer = (limit: string | undefined) => onAnswer({ typed: { ...answers.typed, [row.key]: limit } });
   const [text, setText] = useState(typed ?? '');
   const [tried, setTried] = useState(false);
   const readable = !!parseLimit(text, 'C');
-  const submit = () => (readable ? onAnswer(text) : setTried(true));
+  const submit = () => (readable ? answer(text) : setTried(true));
   return (
     <StepSheet
       title={row.label}
@@ -31,11 +34,18 @@ export function RowSheet({ row, typed, onAnswer, onClose }: RowSheetProps) {
       footer={
         <ButtonRow>
           <Button look="outline" label="Cancel" onPress={onClose} />
-          <Button label={row.kind === 'item' ? 'Change limit' : 'Make it an item'} onPress={submit} />
+          <Button label={row.kind === 'item' || problem?.code === 'lukewarm' ? 'Change limit' : 'Make it an item'} onPress={submit} />
         </ButtonRow>
       }
     >
-      {row.kind === 'leftOut' && <AppText tone="muted">{row.reason}</AppText>}
+      {problem && <AppText tone="muted">{describeRowProblem(problem)}</AppText>}
+      {problem?.code === 'lukewarm' && (
+        <Button
+          look="outline"
+          label="Keep this lukewarm limit"
+          onPress={() => onAnswer({ confirmed: [...(answers.confirmed ?? []), problem.confirmation] })}
+        />
+      )}
       <Field
         label="Limit"
         autoCapitalize="none"
@@ -47,9 +57,9 @@ export function RowSheet({ row, typed, onAnswer, onClose }: RowSheetProps) {
         onChangeText={setText}
         onSubmitEditing={submit}
       />
-      {row.kind !== 'leftOut' && <Button look="quiet" label="Leave it out" onPress={() => onAnswer('')} />}
+      {!problem && <Button look="quiet" label="Leave it out" onPress={() => answer('')} />}
       {typed !== undefined && (
-        <Button look="quiet" label="Use what the file says" onPress={() => onAnswer(undefined)} />
+        <Button look="quiet" label="Use what the file says" onPress={() => answer(undefined)} />
       )}
     </StepSheet>
   );

@@ -1,25 +1,18 @@
 import { Chips, ToggleChip } from '../../../components/Chips';
 import { Section } from '../../../components/Section';
-import type { SheetState } from './useSpreadsheet';
+import type { SpreadsheetState } from './useSpreadsheet';
 
-export function SheetChoice({ sheets, lists, chosen, choose }: SheetState) {
-  if (sheets.length < 2) return null;
-  const choices = sheets.map((sheet) => ({ label: sheet.name, sheets: [sheet] }));
-  if (lists.length > 1) choices.unshift({ label: `${lists.length} lists together`, sheets: lists });
+export function WorksheetChoice({ worksheets, withHeadings, chosen, choose }: SpreadsheetState) {
+  if (worksheets.length < 2) return null;
+  const choices = worksheets.map((worksheet) => ({ label: worksheet.name, offered: [worksheet] }));
+  if (withHeadings.length > 1)
+    choices.unshift({ label: `${withHeadings.length} lists together`, offered: withHeadings });
   return (
-    <Section title={`Importing ${chosen.length} of the ${sheets.length} sheets`}>
+    <Section title={`Importing ${chosen.length} of the ${worksheets.length} sheets`}>
       <Chips label="Sheets">
-        {choices.map((choice) => {
-          const on = choice.sheets.length === chosen.length && choice.sheets[0] === chosen[0];
-          return (
-            <ToggleChip
-              key={choice.label}
-              label={choice.label}
-              radio
-              on={on}
-              onPress={() => on || choose(choice.sheets)}
-            />
-          );
+        {choices.map(({ label, offered }) => {
+          const on = offered.length === chosen.length && offered[0] === chosen[0];
+          return <ToggleChip key={label} label={label} radio on={on} onPress={() => on || choose(offered)} />;
         })}
       </Chips>
     </Section>

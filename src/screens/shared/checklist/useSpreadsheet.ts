@@ -1,43 +1,48 @@
 import { useMemo, useState } from 'react';
 
 import type { ChecklistItem } from '../../../domain/checklist/checklist';
-import { columnsNamedBy } from '../../../domain/checklist/spreadsheet/columns';
-import { rowsUnderHeadings } from '../../../domain/checklist/spreadsheet/layout';
-import { readSheet, readSheets, type Answers } from '../../../domain/checklist/spreadsheet/parseList';
-import type { Sheet } from '../../../domain/checklist/spreadsheet/worksheet';
+import { columnsNamedBy, type Columns } from '../../../domain/checklist/spreadsheet/columns';
+import { layoutByHeadings } from '../../../domain/checklist/spreadsheet/layout';
+import { itemsOf, parseList, type Answers } from '../../../domain/checklist/spreadsheet/parseList';
+import type { Spreadsheet, Worksheet } from '../../../domain/checklist/spreadsheet/worksheet';
 import { useSettings } from '../../../hooks/useSettings';
 
-const NO_ITEMS: ChecklistItem[] = [];
-
-/** One of a file's sheets, or all its lists, as read with the answers given so far. */
-export function useSheetReading(sheets: Sheet[]) {
+/** The chosen worksheets as one list, with the answers given so far. `stored` are the items that it replaces. */
+export function useSpreadsheet({ worksheets, skipped }: Spreadsheet, stored?: readonly ChecklistItem[]) {
   // Held, since confirming may switch the app's unit while the review still shows.
   const [appUnit] = useState(useSettings().unit);
-  const lists = useMemo(() => sheets.filter(({ rows }) => rowsUnderHeadings(rows)), [sheets]);
+  const withHeadings = useMemo(() => worksheets.filter(layoutByHeadings), [worksheets]);
   const [chosen, setChosen] = useState(() => [
-    sheets.find(({ rows }) => rows.some(columnsNamedBy)) ?? sheets[0]!,
+    worksheets.find(({ rows }) => rows.some(columnsNamedBy)) ?? worksheets[0]!,
   ]);
   const [answers, setAnswers] = useState<Answers>({});
-  const reading = useMemo(
-    () =>
-      chosen.length > 1 ? readSheets(chosen, appUnit, answers) : readSheet(chosen[0]!, appUnit, answers),
-    [chosen, appUnit, answers],
-  );
+  /** Set while the user marks the columns. */
+  const [marks, setMarks] = useState<Columns>();
+  const list = useMemo(() => parseList(chosen, appUnit, answers), [chosen, appUnit, answers]);
+  const items = useMemo(() => itemsOf(list?.rows ?? [], stored), [list, stored]);
+  const has = (wanted: string) => !!list?.rows.some(({ kind }) => kind === wanted);
+  const notChosen = worksheets.filter((worksheet) => !chosen.includes(worksheet));
   return {
-    sheets,
-    /** The sheets whose headings are clear, which can be read together. */
-    lists,
+    worksheets,
+    /** These can be read together. */
+    withHeadings,
     chosen,
+    skipped: [...notChosen.map(({ name }) => ({ name, why: 'notChosen' }) as const), ...skipped],
     answers,
-    reading,
-    items: reading?.items ?? NO_ITEMS,
-    settled: !!reading && !reading.problem && reading.rows.every(({ kind }) => kind !== 'waiting'),
+    marks,
+    setMarks,
+    list,
+    items,
+    answered: !!marks || Object.values(answers).some(Boolean),
+    settled: has('item') && !has('waiting'),
     answer: (more: Answers) => setAnswers({ ...answers, ...more }),
-    choose(others: Sheet[]) {
+    choose(others: Worksheet[]) {
       setChosen(others);
-      setAnswers({});
+      setMarks(undefined);
+      // The other answers were given for many rows at once, and may not hold for these.
+      setAnswers({ typed: answers.typed, confirmed: answers.confirmed });
     },
   };
 }
 
-export type SheetState = ReturnType<typeof useSheetReading>;
+export type SpreadsheetState = ReturnType<typeof useSpreadsheet>;
