@@ -145,7 +145,13 @@ test('a new profile can start from an example, which asks for a user and offers 
   await press(screen.getByRole('checkbox', { name: /^Switch the app to °F/ }));
   await tap('Save');
   const { name, users, groups, items, notes } = await stored((await listProfiles(records.sql))[0]!);
-  expect([name, users[0]?.name, groups.length, items.length, notes.length]).toEqual(['Diner', 'Opener', 2, 10, 6]);
+  expect([name, users[0]?.name, groups.length, items.length, notes.length]).toEqual([
+    'Diner',
+    'Opener',
+    2,
+    10,
+    6,
+  ]);
   await tap('Settings');
   expect(screen.getByRole('radio', { name: '°F' })).toBeChecked();
 });

@@ -13,7 +13,9 @@ async function main() {
   const outcomes = [];
   for (const path of process.argv.slice(2)) {
     const content = openFile(readFileSync(path));
-    outcomes.push('worksheets' in content ? `${content.worksheets[0]!.rows.length} rows` : JSON.stringify(content));
+    outcomes.push(
+      'worksheets' in content ? `${content.worksheets[0]!.rows.length} rows` : JSON.stringify(content),
+    );
   }
   const grownMb = (process.resourceUsage().maxRSS - before) / 1024;
   console.log(JSON.stringify({ outcomes, workers, grownMb }));

@@ -4,7 +4,12 @@ import { strToU8, zipSync } from 'fflate';
 
 import { describeItem } from '../../src/domain/checklist/differences';
 import { openFile } from '../../src/domain/checklist/openFile';
-import { itemsOf, parseList, type Answers, type ParsedList } from '../../src/domain/checklist/spreadsheet/parseList';
+import {
+  itemsOf,
+  parseList,
+  type Answers,
+  type ParsedList,
+} from '../../src/domain/checklist/spreadsheet/parseList';
 import { describeRefusal, describeRowProblem } from '../../src/domain/checklist/wording';
 import type { Unit } from '../../src/domain/basics/temperature';
 
@@ -124,4 +129,6 @@ export const unusedIn = ({ unusedColumns }: ParsedList) => unusedColumns.map(({ 
 
 /** What the user would give to accept every lukewarm limit. */
 export const confirmationsIn = ({ rows }: ParsedList) =>
-  rows.flatMap((row) => (row.kind === 'leftOut' && row.problem.code === 'lukewarm' ? row.problem.confirmation : []));
+  rows.flatMap((row) =>
+    row.kind === 'leftOut' && row.problem.code === 'lukewarm' ? row.problem.confirmation : [],
+  );

@@ -28,7 +28,8 @@ export function whyUnlikely(item: ChecklistItem): Unlikely | undefined {
   const kinds = [kindOf(label), kindOf(group)];
   const kind = kinds[0] ?? kinds[1];
   if (kind === 'hot') return 'coldForHot';
-  if (kind === 'frozen' || (kind === 'chilled' && kinds[1] === 'frozen')) return high > 0 ? 'thawed' : undefined;
+  if (kind === 'frozen' || (kind === 'chilled' && kinds[1] === 'frozen'))
+    return high > 0 ? 'thawed' : undefined;
   if (kind === 'chilled') return high > 15_000 ? 'warmForChilled' : high < -5000 ? 'freezing' : undefined;
   return undefined;
 }

@@ -18,7 +18,9 @@ export function writeChecklist({
     profile: { name, location },
     users: texts(users),
     groups: groups.map(writtenGroup),
-    items: items.map(writtenItem).map(({ group = null, ask = null, cooling = null, ...limits }) => ({ ...limits, group, ask, cooling })),
+    items: items
+      .map(writtenItem)
+      .map(({ group = null, ask = null, cooling = null, ...limits }) => ({ ...limits, group, ask, cooling })),
     notes: texts(notes),
     recipients: texts(recipients),
   };

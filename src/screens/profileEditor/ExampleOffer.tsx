@@ -18,7 +18,12 @@ export function ExampleOffer({ form, taken, onTake }: ExampleOfferProps) {
       <Section title="Start from an example">
         <ButtonRow>
           {EXAMPLES.map((example) => (
-            <Button key={example.label} look="outline" label={example.label} onPress={() => onTake(example)} />
+            <Button
+              key={example.label}
+              look="outline"
+              label={example.label}
+              onPress={() => onTake(example)}
+            />
           ))}
         </ButtonRow>
       </Section>

@@ -27,20 +27,31 @@ export function PasteReview({ form, spreadsheet, onConfirm, onCancel }: PasteRev
   const { rules } = useMemo(() => differences(form, after), [form, after]);
   const crowded = countFault(after);
   return (
-    <><SpreadsheetReview
-      title="Pasted rows"
-      state={state} after={after.items}
-      header={<ChangeList changes={{ rules }} />}
-      footer={
-        <>
-          {!!crowded && <Notice look="alarm" text={crowded} />}
-          <ButtonRow>
-            <Button look="outline" label="Cancel" onPress={state.answered ? () => setAsking(true) : onCancel} />
-            <Button label="Confirm" disabled={!state.settled || !!crowded} onPress={() => onConfirm(after)} />
-          </ButtonRow>
-        </>
-      }
-    />
-{asking && <DiscardDialog onDiscard={onCancel} onKeep={() => setAsking(false)} />}</>
+    <>
+      <SpreadsheetReview
+        title="Pasted rows"
+        state={state}
+        after={after.items}
+        header={<ChangeList changes={{ rules }} />}
+        footer={
+          <>
+            {!!crowded && <Notice look="alarm" text={crowded} />}
+            <ButtonRow>
+              <Button
+                look="outline"
+                label="Cancel"
+                onPress={state.answered ? () => setAsking(true) : onCancel}
+              />
+              <Button
+                label="Confirm"
+                disabled={!state.settled || !!crowded}
+                onPress={() => onConfirm(after)}
+              />
+            </ButtonRow>
+          </>
+        }
+      />
+      {asking && <DiscardDialog onDiscard={onCancel} onKeep={() => setAsking(false)} />}
+    </>
   );
 }

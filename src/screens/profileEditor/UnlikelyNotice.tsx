@@ -8,6 +8,12 @@ import { describeLimits } from '../../domain/basics/limits';
 export function UnlikelyNotice({ item }: { item: ItemEntry }) {
   const why = whyUnlikely(item);
   return (
-    !!why && <Notice look="caution" text={`${item.label}: ${describeLimits(item, item.unit)}`} detail={UNLIKELY_WORDS[why]} />
+    !!why && (
+      <Notice
+        look="caution"
+        text={`${item.label}: ${describeLimits(item, item.unit)}`}
+        detail={UNLIKELY_WORDS[why]}
+      />
+    )
   );
 }

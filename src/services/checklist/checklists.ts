@@ -61,7 +61,8 @@ export function createChecklists(
   async function reviewOf(file: OfferedFile): Promise<Review> {
     const outcome = await read(file);
     if ('checklist' in outcome) return { stage: 'checklist', ...outcome };
-    if ('worksheets' in outcome) return { stage: 'spreadsheet', spreadsheet: outcome, name: nameFromFile(file.name) };
+    if ('worksheets' in outcome)
+      return { stage: 'spreadsheet', spreadsheet: outcome, name: nameFromFile(file.name) };
     core.report('checklist_refused', new Error('The checklist has errors'));
     return { stage: 'refused', problems: 'code' in outcome ? [describeRefusal(outcome)] : outcome.problems };
   }

@@ -25,7 +25,11 @@ const FIGURES = [-18, 0, 5, 24, 25, 41, 50, 63, 70, 135];
 
 const figure = fc.constantFrom(...FIGURES);
 const limit = fc
-  .tuple(fc.constantFrom('#', '#', '# or below', '# or above', '@ to #', 'max #', '#+', 'ask', '-'), figure, figure)
+  .tuple(
+    fc.constantFrom('#', '#', '# or below', '# or above', '@ to #', 'max #', '#+', 'ask', '-'),
+    figure,
+    figure,
+  )
   .chain(([form, one, other]) =>
     fc.constantFrom('', '°C', '°F').map((unit) => form.replace('@', `${other}`).replace('#', one + unit)),
   );
@@ -50,10 +54,16 @@ const spreadsheet = fc
         return role === 'unit' ? unit : role && role !== 'item' && role !== 'group' ? text : name;
       }),
     );
-    const rows: Row[] = [...[['Our kitchen'], ['Date', '', 'Site']].slice(0, titles), headings.split(','), ...filled]
+    const rows: Row[] = [
+      ...[['Our kitchen'], ['Date', '', 'Site']].slice(0, titles),
+      headings.split(','),
+      ...filled,
+    ]
       .map((cells, index) => ({ number: index + 1, cells }))
       .filter(({ cells }) => cells.some(Boolean));
-    const directions = Object.fromEntries(FIGURES.flatMap((at) => [`${at} °C`, `${at} °F`]).map((at) => [at, way]));
+    const directions = Object.fromEntries(
+      FIGURES.flatMap((at) => [`${at} °C`, `${at} °F`]).map((at) => [at, way]),
+    );
     const answers: Answers = { columns: marked ? columns : undefined, unit, directions };
     const parse = (more?: Answers) => parseList([{ name: 'List', rows }], unit, { ...answers, ...more })!;
     return { rows, columns, headingRow: titles + 1, parse };
@@ -90,7 +100,9 @@ test('every filled cell is used, or its row or column is listed', () =>
 test('no limit that passes lukewarm food is saved without its own confirmation', async () => {
   const lukewarmIn = ({ rows }: ParsedList) =>
     itemsOf(rows).filter((item) =>
-      Array.from({ length: 251 }, (_, tenths) => 25_000 + tenths * 100).some((value) => judge(value, item) === 'P'),
+      Array.from({ length: 251 }, (_, tenths) => 25_000 + tenths * 100).some(
+        (value) => judge(value, item) === 'P',
+      ),
     );
   let confirmations = 0;
   await holds(

@@ -38,7 +38,11 @@ const HEADINGS: [Role, RegExp[]][] = [
   ],
   [
     'limit',
-    [/^(?:range|rango|standard)$/, /^only.*\b(?:limit|critic|safe|segura|required|acceptable|target)/, /^only.*\btemp/],
+    [
+      /^(?:range|rango|standard)$/,
+      /^only.*\b(?:limit|critic|safe|segura|required|acceptable|target)/,
+      /^only.*\btemp/,
+    ],
   ],
   ['low', [LOW]],
   ['high', [HIGH]],

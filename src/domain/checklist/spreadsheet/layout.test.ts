@@ -53,7 +53,9 @@ test('a word in the place of a limit is no heading', () => {
 });
 
 const marksFor = (text: string) =>
-  Array.from(likelyColumns(spreadsheetOf(text).worksheets[0]!.rows), (role) => role ?? '').join().replace(/,+$/, '');
+  Array.from(likelyColumns(spreadsheetOf(text).worksheets[0]!.rows), (role) => role ?? '')
+    .join()
+    .replace(/,+$/, '');
 
 test('beside another column of whole limits, the user says which counts', () => {
   const stock = 'Item,Min,Max,Temp\nMilk,2,6,41F or below\nSoup,1,3,135F+';
@@ -65,7 +67,11 @@ test('beside another column of whole limits, the user says which counts', () => 
 });
 
 test('Low and High are never marked for the user', () => {
-  for (const text of ['Food,Cold,Hot\nRice,41°F,135°F', 'Dish,Core temp °C,Min\nPie,75,2', 'Milk\t0\t5\nHam\t0\t4'])
+  for (const text of [
+    'Food,Cold,Hot\nRice,41°F,135°F',
+    'Dish,Core temp °C,Min\nPie,75,2',
+    'Milk\t0\t5\nHam\t0\t4',
+  ])
     assert.deepEqual([asksColumns(text), marksFor(text)], [true, 'item'], text);
   assert.ok(asksColumns('Dish,Min\nPie,75'));
   assert.equal(marksFor('Area,Item,Keep at\nBar,Milk,0-5\nBar,Ham,0-4'), 'group,item,limit');
@@ -97,7 +103,14 @@ test('lists side by side are all read, each with its own groups, or the other is
 });
 
 test('an item’s cell may hold its limit, unless a dash could be a minus', () => {
-  const lines = ['Milk: 0-5°C', 'Fish 2: 0,5 to 2 °C', 'Lamb max. +2°C', 'HOT', 'Hot hold 135°F+', 'Soup - 63°C or above'];
+  const lines = [
+    'Milk: 0-5°C',
+    'Fish 2: 0,5 to 2 °C',
+    'Lamb max. +2°C',
+    'HOT',
+    'Hot hold 135°F+',
+    'Soup - 63°C or above',
+  ];
   const doubtful = ['Freezer - 18°C or below', 'Freezer 2 -18°C', 'Jam 5°C unless sealed'];
   const text = [...lines, ...doubtful].join('\n');
   assert.equal(marksFor(text), 'itemWithLimit');
@@ -133,7 +146,10 @@ test('a heading ends the group above it, however long it is and whatever its unu
 
 test('a group that is written only on a section’s first row holds for the section', () => {
   const list = listOf('Group,Item,Limit °C\nBar,Milk,0-5\n,Ham,0-5\nOven,Bread,\n,Pie,75+');
-  assert.deepEqual(itemsIn(list).map((item) => item.split(' · ')[1]), ['Bar', 'Bar', 'Oven']);
+  assert.deepEqual(
+    itemsIn(list).map((item) => item.split(' · ')[1]),
+    ['Bar', 'Bar', 'Oven'],
+  );
 });
 
 test('Spanish headings are known, with or without their accents', () => {
@@ -170,10 +186,9 @@ test('several worksheets make one list, each under its own headings and name', (
 });
 
 test('a heading with both units gives neither, and a range leaves no room for a second limit', () => {
-  assert.deepEqual(
-    (listOf('Item,Limit (°C or °F)\nMilk,0-5', { columns: ['item', 'limit'] })).withoutUnit,
-    ['Milk'],
-  );
+  assert.deepEqual(listOf('Item,Limit (°C or °F)\nMilk,0-5', { columns: ['item', 'limit'] }).withoutUnit, [
+    'Milk',
+  ]);
   assert.deepEqual(leftOutOf(listOf('Item,Min °C,Max °C\nMilk,1-4,8')), [
     '2 Milk: The row has a range and another limit',
   ]);

@@ -145,7 +145,8 @@ function listBelow(rows: readonly Row[], start: Headings, isFirst: boolean, { wo
       return label || unitCell ? [{ ...blank(list.item, label), problem: hidden }] : [];
     }
     // In a text file, a comma that is not in quotes moves every later cell to the right.
-    const spills = !worksheet && headings.cells.length > 0 && row.cells.slice(headings.cells.length).some(Boolean);
+    const spills =
+      !worksheet && headings.cells.length > 0 && row.cells.slice(headings.cells.length).some(Boolean);
     const problem = hidden ?? (spills ? ({ code: 'extraCells' } as const) : undefined);
     return items.map(({ place, label, limitCells }) => ({
       ...blank(place, label),
@@ -158,7 +159,12 @@ function listBelow(rows: readonly Row[], start: Headings, isFirst: boolean, { wo
 }
 
 /** With the column headings at `start`, which is -1 if there are none. */
-function layoutFrom({ name, rows }: Worksheet, columns: Columns, start: number, named: Walk['named']): Layout {
+function layoutFrom(
+  { name, rows }: Worksheet,
+  columns: Columns,
+  start: number,
+  named: Walk['named'],
+): Layout {
   const used = new Map(rows.map((row) => [row, new Set<number>()]));
   const use: Walk['use'] = (row, places) => places.forEach((place) => used.get(row)!.add(place));
   const headingRow = rows[start];
@@ -207,7 +213,9 @@ export function layoutByMarks(worksheet: Worksheet, columns: Columns): Layout {
   const lists = listsOf(columns)!;
   const limitsIn = (row: Row) =>
     lists.flatMap((list) => itemsIn(row, headingsOf([], list)).flatMap(({ limitCells }) => limitCells));
-  const firstItem = worksheet.rows.findIndex((row) => limitsIn(row).some(({ text }) => parseLimit(text, 'C')));
+  const firstItem = worksheet.rows.findIndex((row) =>
+    limitsIn(row).some(({ text }) => parseLimit(text, 'C')),
+  );
   const above = worksheet.rows.slice(0, Math.max(firstItem, 0));
   const heads = (row: Row) =>
     columns.includes('itemWithLimit') ? filledCells(row).length > 1 : limitsIn(row).length > 0;

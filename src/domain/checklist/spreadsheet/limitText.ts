@@ -67,7 +67,8 @@ const DURATION =
   /(?:\b(?:for|within|in|por|durante|en) |[×@] ?|\bx ?)?(?:at least )?(\d+(?:[.,]\d+)? ?(?:s|secs?|seconds?|mins?|minutes?|h|hrs?|hours?|seg(?:undos?)?|minutos?|horas?))(?![a-z])\.?/g;
 
 /** For lower-case text: people type "maximo" as often as "máximo". */
-export const withoutAccents = (text: string) => text.replace(/[à-ü]/g, (letter) => letter.normalize('NFD')[0]!);
+export const withoutAccents = (text: string) =>
+  text.replace(/[à-ü]/g, (letter) => letter.normalize('NFD')[0]!);
 
 interface Figure {
   degrees: number;

@@ -48,11 +48,7 @@ test('a list with headings and units needs no question, however it was saved', (
     COLUMNS.replaceAll('\r\n', ',checked\r\n'),
   ]) {
     const list = listOf(text);
-    assert.deepEqual(
-      [itemsIn(list), leftOutOf(list), questionsIn(list)],
-      [COLUMN_ITEMS, [], [[], {}]],
-      text,
-    );
+    assert.deepEqual([itemsIn(list), leftOutOf(list), questionsIn(list)], [COLUMN_ITEMS, [], [[], {}]], text);
   }
 });
 
@@ -61,9 +57,12 @@ const DIRECTIONS = { '41 °F': 'below', '165 °F': 'above' } as const;
 
 test('a bare figure is asked about once, and its rows wait for the answer', () => {
   const list = listOf(lineCheck, {}, 'F');
-  assert.deepEqual(questionsIn(list), [[], { '41 °F': ['Slaw', 'Brisket (COLD SIDE)'], '165 °F': ['Wings'] }]);
+  assert.deepEqual(questionsIn(list), [
+    [],
+    { '41 °F': ['Slaw', 'Brisket (COLD SIDE)'], '165 °F': ['Wings'] },
+  ]);
   assert.equal(list.rows.filter(({ kind }) => kind === 'waiting').length, 3);
-  assert.deepEqual([...(listOf(lineCheck, {}, 'C')).bareFigures.keys()], ['5 °C', '165 °F']);
+  assert.deepEqual([...listOf(lineCheck, {}, 'C').bareFigures.keys()], ['5 °C', '165 °F']);
 });
 
 test('a line check gives its sections as groups, and says what it left out and does not check', () => {
@@ -139,10 +138,7 @@ test('a heading may give the unit, a limit wins over a reading, and each section
   const text =
     'Fridges\nItem,Temp,Critical limit (°C)\nMilk,3.1,under 5\n\nGrill\nItem,Min °F,Max °F\nBurger,155,\n';
   const list = listOf(text);
-  assert.deepEqual(itemsIn(list), [
-    'Milk: 5.0 °C or below · Fridges',
-    'Burger: 155.0 °F or above · Grill',
-  ]);
+  assert.deepEqual(itemsIn(list), ['Milk: 5.0 °C or below · Fridges', 'Burger: 155.0 °F or above · Grill']);
   assert.deepEqual(remarksIn(list), ['“under 5” became “5 or below”']);
 });
 
@@ -217,7 +213,8 @@ test('a limit that cannot be meant is pointed out, and those of the examples are
 });
 
 test('a limit that passes lukewarm food is left out until its own row is confirmed', () => {
-  const text = 'Item,Min,Max\nRice,135-70°F\nMilk,0 °C,\nDough,24 °C,25 °C\nWater,50 °C,\nWine,,24.9 °C\nTea,50.1 °C,';
+  const text =
+    'Item,Min,Max\nRice,135-70°F\nMilk,0 °C,\nDough,24 °C,25 °C\nWater,50 °C,\nWine,,24.9 °C\nTea,50.1 °C,';
   const list = listOf(text);
   assert.deepEqual(itemsIn(list), ['Wine: 24.9 °C or below', 'Tea: 50.1 °C or above']);
   assert.equal(leftOutOf(list)[0], '2 Rice: 70.0 to 135.0 °F would pass lukewarm food');
@@ -228,7 +225,8 @@ test('a limit that passes lukewarm food is left out until its own row is confirm
 test('a confirmation does not hold for a limit that a later answer changes', () => {
   const text = 'Item,Limit\nDough,30°C';
   const confirmed = confirmationsIn(listOf(text, { directions: { '30 °C': 'below' } }));
-  const count = (way: 'below' | 'above') => itemsIn(listOf(text, { confirmed, directions: { '30 °C': way } })).length;
+  const count = (way: 'below' | 'above') =>
+    itemsIn(listOf(text, { confirmed, directions: { '30 °C': way } })).length;
   assert.deepEqual([count('below'), count('above')], [1, 0]);
 });
 
@@ -253,7 +251,10 @@ test('more than 500 items cannot be confirmed', () => {
   const list = (length: number) =>
     `Item,Limit\n${Array.from({ length }, (_, n) => `Tray ${n},0-5 C`).join('\n')}`;
   assert.equal(countFault({ items: itemsOf(listOf(list(500)).rows) }), undefined);
-  assert.equal(countFault({ items: itemsOf(listOf(list(501)).rows) }), 'There are 501 items, and the most is 500');
+  assert.equal(
+    countFault({ items: itemsOf(listOf(list(501)).rows) }),
+    'There are 501 items, and the most is 500',
+  );
   assert.match(refusalOf(list(2001)), /more than 2000 rows/);
 });
 
@@ -263,10 +264,7 @@ test('a file that cannot be read is told why, in the words of its own format', (
     /Save it as "CSV UTF-8", or choose the .xlsx/,
   );
   for (const encoding of ['latin1', 'utf16le'] as const)
-    assert.match(
-      refusalOf(Buffer.from('{"profile": {"name": "Café"}}', encoding)),
-      /Save the file as UTF-8/,
-    );
+    assert.match(refusalOf(Buffer.from('{"profile": {"name": "Café"}}', encoding)), /Save the file as UTF-8/);
   assert.match(refusalOf(readFileSync('assets/icon.png')), /picture cannot be imported/);
   assert.match(refusalOf(Buffer.from('d0cf11e0a1b11ae1', 'hex')), /old .xls workbook/);
   assert.match(refusalOf(lineCheck.subarray(0, 400)), /damaged/);
@@ -281,7 +279,7 @@ test('the name of the file suggests that of the profile', () => {
 
 test('a checklist is known after any amount of blank space', () => {
   const text = `${'\n'.repeat(5000)}{"profile": {"name": "Bar"}, "items": []}`;
-  assert.ok('checklist' in (openFile(Buffer.from(text))));
+  assert.ok('checklist' in openFile(Buffer.from(text)));
 });
 
 const SAMPLES = '../shared/spreadsheets';
@@ -290,7 +288,11 @@ const holding = { '41 °F': 'below', '135 °F': 'above', '165 °F': 'above' } as
 
 /** The user's answers, the items, and the first words of all that is listed as left out or not used. */
 const SAMPLE_RESULTS: Record<string, [Answers, string, string]> = {
-  'columns.csv': [{}, 'Whole milk: 0 to 5 °C · Fridges; Ice cream: -18 °C or below · Freezers; Soup, tomato: 63 °C or above · Hot wells', ''],
+  'columns.csv': [
+    {},
+    'Whole milk: 0 to 5 °C · Fridges; Ice cream: -18 °C or below · Freezers; Soup, tomato: 63 °C or above · Hot wells',
+    '',
+  ],
   'line-check.xlsx': [
     { directions: holding },
     'Coleslaw: 41 °F or below · COLD SIDE; Pulled pork (COLD SIDE): 41 °F or below · COLD SIDE; Pulled pork (HOT SIDE): 135 °F or above · HOT SIDE; Gravy: 135 °F or above · HOT SIDE; Chicken breast: 165 °F or above · HOT SIDE; Fries: 0 °F or below · FREEZER',
@@ -344,7 +346,11 @@ if (existsSync(SAMPLES))
       const list = listOf(sample(name), answers, name === 'line-check.xlsx' ? 'F' : 'C');
       const leftOut = leftOutOf(list).map((line) => line.split(':')[0]);
       assert.deepEqual(
-        [asksColumns(sample(name)), itemsIn(list).join('; ').replaceAll('.0 ', ' '), [...leftOut, ...unusedIn(list)].join('; ')],
+        [
+          asksColumns(sample(name)),
+          itemsIn(list).join('; ').replaceAll('.0 ', ' '),
+          [...leftOut, ...unusedIn(list)].join('; '),
+        ],
         [!!answers.columns, items, listed],
         name,
       );

@@ -48,7 +48,9 @@ function withTyped(row: ListedRow, typed: string | undefined): ListedRow {
 
 /** A heading that is too long for a group gives its first words: "HOT HOLDING - check every 2 hours…". */
 const groupNamedBy = (heading: string) =>
-  [heading, heading.split(/ [-–—] |[:(,.]/)[0]].map((name) => groupNameField.safeParse(name).data).find(Boolean);
+  [heading, heading.split(/ [-–—] |[:(,.]/)[0]]
+    .map((name) => groupNameField.safeParse(name).data)
+    .find(Boolean);
 
 type GroupedRow = ListedRow & { isHeading?: boolean };
 
@@ -56,7 +58,9 @@ type GroupedRow = ListedRow & { isHeading?: boolean };
 function grouped(list: ListedRow[], firstGroup: string): GroupedRow[] {
   const wanted = list.filter(({ problem }) => problem?.code !== 'byUser' && problem?.code !== 'hidden');
   const isName = (row: ListedRow) => row.limitCells.length === 0 && !row.group && !!row.label;
-  const headings = new Set(wanted.filter((row, n) => isName(row) && wanted[n + 1] && !isName(wanted[n + 1]!)));
+  const headings = new Set(
+    wanted.filter((row, n) => isName(row) && wanted[n + 1] && !isName(wanted[n + 1]!)),
+  );
   // Where the group column repeats its names, a blank in it means no group.
   const fillsDown = !list.some(
     ({ group, number }, n) => group && group === list[n + 1]?.group && number !== list[n + 1]?.number,
@@ -74,7 +78,8 @@ function withOwnLabels(rows: GroupedRow[]): GroupedRow[] {
   const groupsByLabel = new Map<string, Set<string>>();
   for (const { label, group, limitCells } of rows) {
     const key = nameKey(label);
-    if (limitCells.length > 0) groupsByLabel.set(key, (groupsByLabel.get(key) ?? new Set()).add(nameKey(group)));
+    if (limitCells.length > 0)
+      groupsByLabel.set(key, (groupsByLabel.get(key) ?? new Set()).add(nameKey(group)));
   }
   return rows.map((row) => {
     const { label, group, isHeading } = row;

@@ -68,7 +68,8 @@ export function limitsOfRow(
     if (NO_LIMIT.test(text)) continue;
     const limit = parseLimit(text, rowUnit ?? appUnit);
     if (!limit) return { code: DATE.test(text) ? 'date' : 'unreadable', text };
-    if (side && limit.direction && SIDE_OF[limit.direction] !== side) return { code: 'wrongSide', text, side };
+    if (side && limit.direction && SIDE_OF[limit.direction] !== side)
+      return { code: 'wrongSide', text, side };
     written.push({ ...cell, ...limit });
   }
   if (written.length === 0) return { code: 'noLimit' };

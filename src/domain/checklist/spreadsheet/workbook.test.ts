@@ -115,7 +115,13 @@ test('rows and cells need no addresses', () => {
 
 test('a worksheet that is too long, hidden or no list is named', () => {
   const rows = (length: number) => sheetXml(Array.from({ length }, () => ['Milk', 5]));
-  const tabs = { List: rows(2), Stock: rows(2001), Old: rows(2), Cover: sheetXml([['Our kitchen']]), Blank: '' };
+  const tabs = {
+    List: rows(2),
+    Stock: rows(2001),
+    Old: rows(2),
+    Cover: sheetXml([['Our kitchen']]),
+    Blank: '',
+  };
   assert.deepEqual(spreadsheetOf(aWorkbook(tabs, { hiddenSheet: 'Old' })).skipped, [
     { name: 'Stock', why: 'tooManyRows' },
     { name: 'Old', why: 'hidden' },

@@ -51,7 +51,10 @@ export function ColumnsStep({ title, state }: { title: string; state: Spreadshee
         <AppText role="heading" aria-level={2} kind="headline">
           Which column is which?
         </AppText>
-        <AppText tone="muted">Mark each Item column, and either its Limit columns or its Low and High. Each Limit column makes its own item.</AppText>
+        <AppText tone="muted">
+          Mark each Item column, and either its Limit columns or its Low and High. Each Limit column makes its
+          own item.
+        </AppText>
       </View>
       {shown.map(({ place, samples }) => (
         <View key={place} className="rounded-row bg-card px-4 pb-1 pt-3">

@@ -34,7 +34,10 @@ export function RowSheet({ row, answers, onAnswer, onClose }: RowSheetProps) {
       footer={
         <ButtonRow>
           <Button look="outline" label="Cancel" onPress={onClose} />
-          <Button label={row.kind === 'item' || problem?.code === 'lukewarm' ? 'Change limit' : 'Make it an item'} onPress={submit} />
+          <Button
+            label={row.kind === 'item' || problem?.code === 'lukewarm' ? 'Change limit' : 'Make it an item'}
+            onPress={submit}
+          />
         </ButtonRow>
       }
     >

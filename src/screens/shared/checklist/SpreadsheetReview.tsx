@@ -16,7 +16,8 @@ import { WorksheetChoice } from './WorksheetChoice';
 
 /** `after` is the item of the row's name, as it will be stored. */
 function lineOf(row: ParsedRow, after: ChecklistItem | undefined, ofSeveral: boolean): ReviewLine {
-  if (row.kind === 'item') return { ...itemLine(after ?? row.item), remarks: row.remarks.map(describeRemark) };
+  if (row.kind === 'item')
+    return { ...itemLine(after ?? row.item), remarks: row.remarks.map(describeRemark) };
   if (row.kind === 'waiting') return { title: row.label, detail: 'Waits for your answer above' };
   const remarks = after && [`The item of this name stays: ${describeItem(after)}`];
   if (row.kind === 'heading') {
@@ -85,7 +86,9 @@ export function SpreadsheetReview({ title, header, footer, state, after }: Sprea
           <Notice
             look={items.length === 0 ? 'alarm' : missing > 0 ? 'caution' : 'plain'}
             text={missing > 0 ? `${found}, and ${counted(missing, 'row')} left out` : found}
-            action={chosen.length > 1 ? undefined : { label: 'Columns', onPress: () => setMarks(list.columns) }}
+            action={
+              chosen.length > 1 ? undefined : { label: 'Columns', onPress: () => setMarks(list.columns) }
+            }
           />
           <Questions {...state} />
           {header}
