@@ -5,6 +5,15 @@ import { errorReply, loginReply, profilesPage, pushReply, readingsPage } from '.
 import { entriesReply, newsReply } from '../domain/backup/wireEntries';
 import { failureOfStatus, SyncError, type SyncApi } from '../domain/backup/syncApi';
 
+const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
+/** Reads "Wed, 06 Jan 2027 11:30:00 GMT", and gives NaN for other text. Hermes parses only ISO dates. */
+function readHttpDate(text: string): number {
+  const [, day, name = '', year, ...time] = /^\w+, (\d+) (\w+) (\d+) (\d+):(\d+):(\d+) GMT$/.exec(text) ?? [];
+  const month = MONTHS.indexOf(name);
+  return month < 0 ? NaN : Date.UTC(Number(year), month, Number(day), ...time.map(Number));
+}
+
 /** What a server or a proxy answers for a route that it lacks or bars. */
 const ROUTE_CLOSED = [403, 404, 405];
 
@@ -37,7 +46,7 @@ export function createHttpSyncApi(
       throw new SyncError('unavailable', 'The server could not be reached. Check the connection.');
     });
     if (status >= 200 && status < 300) {
-      const time = Date.parse(String(replied.date));
+      const time = readHttpDate(String(replied.date));
       // A reply that waited while the app was suspended carries an old time.
       if (time && Date.now() - sentAt <= timeoutMs) onTime?.(time);
       return data;
