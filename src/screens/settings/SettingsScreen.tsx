@@ -82,7 +82,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <ListRow
         icon="privacy-tip"
         title="Privacy"
-        detail="What the app stores, and what it sends"
+        detail="What is stored and sent"
         onPress={() => navigation.navigate('Privacy')}
       />
       <AppText kind="small" tone="muted" className="text-center">
