@@ -74,7 +74,7 @@ export function Button({
             </AppText>
             {!!hint && (
               <AppText kind="caption" className="text-center">
-                {hint}
+                ({hint})
               </AppText>
             )}
           </View>
