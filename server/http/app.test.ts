@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { gunzipSync, gzipSync } from 'node:zlib';
 
 import { sql } from 'kysely';
 
@@ -17,6 +18,22 @@ import {
 } from '../../test/support/serverHarness';
 
 const profile = aProfile();
+
+test('a long reply is compressed for a client that asks, and a compressed request is refused', async (t) => {
+  const { app, signIn } = await openServer(t);
+  const phone = await signIn();
+  for (let n = 0; n < 5; n++) await phone.push('/readings', aWireReading(profile));
+  const authorization = `Bearer ${phone.token}`;
+  const packed = await app.inject({
+    url: '/readings',
+    headers: { authorization, 'accept-encoding': 'br, gzip' },
+  });
+  assert.equal(String(gunzipSync(packed.rawPayload)), (await phone.get('/readings')).body);
+
+  const headers = { authorization, 'content-type': 'application/json', 'content-encoding': 'gzip' };
+  const body = gzipSync(JSON.stringify(aWireReading(profile)));
+  assert.equal((await app.inject({ method: 'POST', url: '/readings', headers, body })).statusCode, 400);
+});
 
 test('every backup route needs a token', async (t) => {
   const { app } = await openServer(t);

@@ -1,3 +1,4 @@
+import { fastifyCompress } from '@fastify/compress';
 import { fastify, type FastifyInstance } from 'fastify';
 
 import { MINUTE_MS } from '../../src/domain/basics/time';
@@ -42,6 +43,8 @@ export async function createApp({ db, log, webRoot, trustProxy }: AppParts): Pro
   await app.register(webApp, { root: webRoot });
   await app.register(async (api) => {
     await addApiHeaders(api);
+    // Every phone and browser reads gzip. Requests are not unpacked, since a small one could hold gigabytes.
+    await api.register(fastifyCompress, { encodings: ['gzip', 'identity'], globalDecompression: false });
     api.get('/health', async () => {
       await db.selectFrom('schema_versions').select('version').execute();
       return { status: 'ok' };
