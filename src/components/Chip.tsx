@@ -11,13 +11,15 @@ interface ChipProps extends Pick<
   label: string;
   onPress(): void;
   selected?: boolean;
+  /** For a ground of the chip's own colour. */
+  outlined?: boolean;
   tone?: Color;
   icon?: IconName;
   trailingIcon?: IconName;
 }
 
 /** A small pill with a full-size touch target. One that toggles passes `role` and `aria-checked`. */
-export function Chip({ label, onPress, selected, tone = 'ink', icon, trailingIcon, ...rest }: ChipProps) {
+export function Chip({ label, onPress, selected, outlined, tone = 'ink', icon, trailingIcon, ...rest }: ChipProps) {
   const ink = selected ? 'onAction' : tone;
   return (
     <Pressable
@@ -28,7 +30,7 @@ export function Chip({ label, onPress, selected, tone = 'ink', icon, trailingIco
       {...rest}
     >
       <View
-        className={`min-h-9 flex-row items-center gap-1.5 rounded-full px-3 py-1 ${selected ? 'bg-action' : 'bg-control'}`}
+        className={`min-h-9 flex-row items-center gap-1.5 rounded-full px-3 py-1 ${selected ? 'bg-action' : 'bg-control'} ${outlined ? 'border border-line' : ''}`}
       >
         {icon && <Icon name={icon} size={16} tone={ink} />}
         <AppText kind="label" tone={ink} numberOfLines={1} className="shrink">

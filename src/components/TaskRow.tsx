@@ -18,12 +18,14 @@ interface TaskRowProps {
   share?: number;
   /** "18 min". It stands in the chevron's place, or under the title where text is large. */
   figure?: string;
+  /** False where a button stands beside the row. */
+  chevron?: boolean;
   onPress?(): void;
   testID?: string;
 }
 
 /** Something to do, or done: a check, a recheck, a batch that is cooling. */
-export function TaskRow({ icon, tone = 'ink', title, detail, share, figure, onPress, testID }: TaskRowProps) {
+export function TaskRow({ icon, tone = 'ink', title, detail, share, figure, chevron = true, onPress, testID }: TaskRowProps) {
   const frame = `min-h-14 flex-row items-center gap-3 rounded-row px-3 py-2 ${use(InSheet) ? 'bg-control' : 'bg-card'}`;
   const { cramped } = useLayout();
   const shownFigure = !!figure && (
@@ -48,7 +50,7 @@ export function TaskRow({ icon, tone = 'ink', title, detail, share, figure, onPr
           </View>
         )}
       </View>
-      {(!cramped && shownFigure) || (onPress && <Icon name="chevron-right" tone="muted" />)}
+      {(!cramped && shownFigure) || (onPress && chevron && <Icon name="chevron-right" tone="muted" />)}
     </>
   );
   return onPress ? (

@@ -70,6 +70,7 @@ test('acceptance 5: 9.2 °C is red with an alert, asks for a corrective action, 
   expect(screen.getByText('Add corrective action?')).toBeOnTheScreen();
   await tap('Discarded');
   await tap('OK');
+  await chooseItem('Whole milk');
   expect(button('Recheck Whole milk')).toBeEnabled();
   await tap('View Readings');
   expect(within(byId('reading-row')).getByText('9.2 °C')).toHaveStyle({ color: COLORS.fail });

@@ -73,10 +73,23 @@ export function Arrangement({ showsToDo, lesserButtons, onCheckUnit, children }:
     </>
   );
 
+  const toDo = showsToDo && (
+    <>
+      {/* The header's chip is enough for a probe that is only unpaired or connecting. */}
+      {linkNotice?.look === 'caution' && <Notice {...linkNotice} />}
+      {children}
+    </>
+  );
+
   // The item box keeps its place in the tree, so that turning the phone leaves its open list alone.
   return (
     <View className="flex-1 flex-row">
-      {sideBySide && <Scroller gap={gap}>{userAndReadout}</Scroller>}
+      {sideBySide && (
+        <Scroller gap={gap}>
+          {userAndReadout}
+          {toDo}
+        </Scroller>
+      )}
       <View className={`flex-1 ${gap}`}>
         <View className={`px-4 ${gap}`}>
           {oneColumn && userAndReadout}
@@ -85,7 +98,7 @@ export function Arrangement({ showsToDo, lesserButtons, onCheckUnit, children }:
         </View>
         <Scroller gap={gap}>
           {squeezed && showsToDo && userAndReadout}
-          {showsToDo && linkNotice && <Notice {...linkNotice} />}
+          {!sideBySide && toDo}
           {squeezed && !showsToDo && (
             // Once there is a name, the alert matters more.
             <View className={`${gap} ${signedIn ? 'flex-col-reverse' : ''}`}>
@@ -94,7 +107,7 @@ export function Arrangement({ showsToDo, lesserButtons, onCheckUnit, children }:
             </View>
           )}
           {lesserScroll && lesserButtons}
-          {children}
+          {!showsToDo && children}
         </Scroller>
         <View className="gap-2 px-4 pb-2">
           {!lesserScroll && lesserButtons}

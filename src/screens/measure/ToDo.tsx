@@ -66,6 +66,7 @@ function Row({ task, agenda, onSheet }: { task: Task; agenda: Agenda; onSheet():
         share: answeredCount(task) / task.items.length,
         tone: task.state === 'overdue' ? 'caution' : 'ink',
       })}
+      chevron={task.kind !== 'recheck'}
       onPress={start}
     />
   );

@@ -48,8 +48,9 @@ function RecheckChip() {
   const fail = agenda?.rechecks.find(({ latest }) => latest.itemId === subject?.key);
   if (!fail) return null;
   return (
-    <View className="-mt-2 flex-row px-1">
+    <View className="-mt-1 flex-row px-3">
       <Chip
+        outlined
         icon="replay"
         label={`Recheck ${fullLabel(fail.first)}`}
         onPress={() => void selection.start({ kind: 'recheck', failId: fail.id })}

@@ -8,7 +8,7 @@ export function ReadoutLine() {
   const { sample, outOfRange } = useReadout();
   const { unit } = useDisplay();
   return (
-    <AppText testID="live-value" kind="lead" tone={sample ? 'ink' : 'faint'} className="min-w-24 text-right">
+    <AppText testID="live-value" kind="lead" tone={sample ? 'ink' : 'faint'} className="min-w-20 text-right">
       {outOfRange ? 'Out of range' : sample ? formatTemperature(sample.value, unit) : '– –'}
     </AppText>
   );
