@@ -19,7 +19,16 @@ interface ChipProps extends Pick<
 }
 
 /** A small pill with a full-size touch target. One that toggles passes `role` and `aria-checked`. */
-export function Chip({ label, onPress, selected, outlined, tone = 'ink', icon, trailingIcon, ...rest }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  selected,
+  outlined,
+  tone = 'ink',
+  icon,
+  trailingIcon,
+  ...rest
+}: ChipProps) {
   const ink = selected ? 'onAction' : tone;
   return (
     <Pressable

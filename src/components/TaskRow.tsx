@@ -25,7 +25,17 @@ interface TaskRowProps {
 }
 
 /** Something to do, or done: a check, a recheck, a batch that is cooling. */
-export function TaskRow({ icon, tone = 'ink', title, detail, share, figure, chevron = true, onPress, testID }: TaskRowProps) {
+export function TaskRow({
+  icon,
+  tone = 'ink',
+  title,
+  detail,
+  share,
+  figure,
+  chevron = true,
+  onPress,
+  testID,
+}: TaskRowProps) {
   const frame = `min-h-14 flex-row items-center gap-3 rounded-row px-3 py-2 ${use(InSheet) ? 'bg-control' : 'bg-card'}`;
   const { cramped } = useLayout();
   const shownFigure = !!figure && (

@@ -13,20 +13,20 @@ export const useReminderAccess = () => useStore(useServices().reminders.store, (
 export function useReminders(sheetOpen: boolean) {
   const { reminders, measuring } = useServices();
   const navigation = useNavigation();
-  const errand = useStore(reminders.store, ({ opened }) => opened);
+  const link = useStore(reminders.store, ({ opened }) => opened);
   const inStack = (screen: string) => (state: { routes: { name: string }[] }) =>
     state.routes.some(({ name }) => name === screen);
   const measureOpen = useNavigationState(inStack('Measure'));
   // The task waits for a reading under way, and for an editor or a sheet that would lose its typing.
   const editing = useNavigationState(inStack('ProfileEditor'));
-  const storing = useStore(measuring.capture.store, ({ flow }) => !!errand && flow.step !== 'idle');
+  const storing = useStore(measuring.capture.store, ({ flow }) => !!link && flow.step !== 'idle');
   const waits = storing || editing || sheetOpen;
 
   useEffect(() => reminders.start(), [reminders]);
   useEffect(() => {
-    if (!errand || waits) return;
+    if (!link || waits) return;
     reminders.markOpened();
-    if (measureOpen) navigation.dispatch(StackActions.popTo('Measure', errand));
-    else navigation.navigate('Measure', errand);
-  }, [errand, waits, measureOpen, reminders, navigation]);
+    if (measureOpen) navigation.dispatch(StackActions.popTo('Measure', link));
+    else navigation.navigate('Measure', link);
+  }, [link, waits, measureOpen, reminders, navigation]);
 }

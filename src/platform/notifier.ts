@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
-import type { Errand } from '../domain/day/reminders';
+import type { TaskLink } from '../domain/day/reminders';
 import type { Notifier } from './notifier.types';
 
 // A channel cannot be changed once it is made, so new settings need a new id.
@@ -56,11 +56,11 @@ export const deviceNotifier: Notifier = {
   pending: async () =>
     (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
 
-  async schedule(identifier, { instant, title, body, errand }) {
+  async schedule(identifier, { instant, title, body, link }) {
     await openChannel();
     await Notifications.scheduleNotificationAsync({
       identifier,
-      content: { title, body, sound: true, data: { errand } },
+      content: { title, body, sound: true, data: { link } },
       trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: instant, channelId },
     });
   },
@@ -69,11 +69,11 @@ export const deviceNotifier: Notifier = {
 
   onOpened(listener) {
     function take(response: Notifications.NotificationResponse | null) {
-      const errand = response?.notification.request.content.data?.errand;
-      if (!errand) return;
+      const link = response?.notification.request.content.data?.link;
+      if (!link) return;
       // The library would give the same tap again each time that it is asked.
       Notifications.clearLastNotificationResponse();
-      listener(errand as Errand);
+      listener(link as TaskLink);
     }
     take(Notifications.getLastNotificationResponse());
     const subscription = Notifications.addNotificationResponseReceivedListener(take);

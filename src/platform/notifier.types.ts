@@ -1,4 +1,4 @@
-import type { Errand, Reminder } from '../domain/day/reminders';
+import type { TaskLink, Reminder } from '../domain/day/reminders';
 
 export type NotifierAccess = 'granted' | 'unasked' | 'refused';
 
@@ -18,5 +18,5 @@ export interface Notifier {
   schedule(id: string, reminder: Reminder): Promise<void>;
   cancel(id: string): Promise<void>;
   /** Hears of each tap on one, and of the tap that started the app. Returns the way to stop. */
-  onOpened(listener: (errand: Errand) => void): () => void;
+  onOpened(listener: (link: TaskLink) => void): () => void;
 }

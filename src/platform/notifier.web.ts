@@ -1,4 +1,4 @@
-import type { Errand } from '../domain/day/reminders';
+import type { TaskLink } from '../domain/day/reminders';
 import type { Notifier } from './notifier.types';
 
 const ACCESS = { granted: 'granted', default: 'unasked', denied: 'refused' } as const;
@@ -22,9 +22,9 @@ export const deviceNotifier: Notifier = {
   allowExactTimes: null,
   pending: async () => [...timers.keys()],
 
-  async schedule(tag, { instant, title, body, errand }) {
+  async schedule(tag, { instant, title, body, link }) {
     // On Android only a service worker may show one. It passes a tap back as a message.
-    const show = async () => (await worker?.ready)?.showNotification(title, { body, tag, data: { errand } });
+    const show = async () => (await worker?.ready)?.showNotification(title, { body, tag, data: { link } });
     clearTimeout(timers.get(tag));
     timers.set(
       tag,
@@ -35,8 +35,7 @@ export const deviceNotifier: Notifier = {
   cancel,
 
   onOpened(listener) {
-    const take = ({ data }: MessageEvent<{ errand?: Errand } | null>) =>
-      data?.errand && listener(data.errand);
+    const take = ({ data }: MessageEvent<{ link?: TaskLink } | null>) => data?.link && listener(data.link);
     worker?.addEventListener('message', take);
     return () => worker?.removeEventListener('message', take);
   },

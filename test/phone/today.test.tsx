@@ -30,7 +30,9 @@ async function signAs(name: string, confirmLabel: string) {
 test("a profile's card follows the clock, and opens Today without touching Bluetooth", async () => {
   await rememberProbe(4);
   await launchKitchen({ ...at('07:02'), value: 9600, note: 'Door closed' });
-  expect(screen.getByTestId('today-line')).toHaveTextContent(/^\W*Walk-in failing · Fridges due · 1 check missed/);
+  expect(screen.getByTestId('today-line')).toHaveTextContent(
+    /^\W*Walk-in failing · Fridges due · 1 check missed/,
+  );
   await elapse(29 * MINUTE_MS);
   await elapse(100);
   expect(screen.getByTestId('today-line')).toHaveTextContent(/Fridges overdue/);

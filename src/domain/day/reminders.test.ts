@@ -36,7 +36,7 @@ test('a check after the clocks change is called when the wall clock reads its ti
   assert.deepEqual(plan(now, checks).map(clockOf), ['07:00', '06:00']);
 });
 
-test('cooling is called halfway, 20 minutes before and at the deadline of the stage in hand', () => {
+test('cooling is called halfway, 20 minutes before and at the deadline of the current stage', () => {
   const start = aBatchStart(profile.id, at('10:00'));
   const first = plan(at('10:00'), [], [batchOf(start, [], at('10:00'))]);
   assert.deepEqual(first.map(clockOf), ['11:00', '11:40', '12:00']);
@@ -60,7 +60,7 @@ test('when there are too many, cooling is kept, and then the soonest checks', ()
   const checks = Array.from({ length: 99 }, (_, n) => aCheck(now.instant + (99 - n) * MINUTE_MS));
   const kept = plan(now, checks, [batchOf(aBatchStart(profile.id, now), [], now)]);
   assert.deepEqual(
-    [kept.length, kept.filter(({ errand }) => errand.task.kind === 'batch').length, clockOf(kept.at(-1)!)],
+    [kept.length, kept.filter(({ link }) => link.task.kind === 'batch').length, clockOf(kept.at(-1)!)],
     [MOST_REMINDERS, 3, '10:57'],
   );
 });

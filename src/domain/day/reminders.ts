@@ -7,7 +7,7 @@ import type { Profile, ProfileHeading } from '../profile/profile';
 import type { TaskRef } from '../measuring/task';
 
 /** What a tap on a reminder opens. */
-export interface Errand {
+export interface TaskLink {
   profileId: string;
   task: TaskRef;
 }
@@ -16,7 +16,7 @@ export interface Reminder {
   instant: number;
   title: string;
   body: string;
-  errand: Errand;
+  link: TaskLink;
 }
 
 /** iOS keeps no more than 64. */
@@ -52,7 +52,7 @@ function ofCheck(
     instant: instantOf(check.at, now),
     title: checkTitle(check, display),
     body: `${name} · Check due`,
-    errand: { profileId, task: { kind: 'check', groupId: check.group.id } },
+    link: { profileId, task: { kind: 'check', groupId: check.group.id } },
   };
 }
 
@@ -66,7 +66,7 @@ function ofBatch({ id: profileId, name }: ProfileHeading, batch: RunningBatch, d
       instant,
       title: batchTitle(batch),
       body: `${name} · ${instant === deadline ? 'Time is up' : 'Measure it'}: ${goal}`,
-      errand: { profileId, task: { kind: 'batch', batchId: batch.id } },
+      link: { profileId, task: { kind: 'batch', batchId: batch.id } },
     }));
 }
 

@@ -11,7 +11,7 @@ import {
   hasReminders,
   planReminders,
   remindsOfChecks,
-  type Errand,
+  type TaskLink,
   type Outlook,
 } from '../../domain/day/reminders';
 import { dayOf, MINUTE_MS, type DateStyle } from '../../domain/basics/time';
@@ -43,7 +43,7 @@ async function allProfiles(sql: Sql) {
 /** Keeps the system's pending notifications the same as the plan. */
 export function createReminders({ db, clock, changes, report }: Core, parts: ReminderParts) {
   const { notifier, foreground, dateStyle, settings } = parts;
-  const store = createStore<{ access: NotifierAccess | null; opened: Errand | null }>(() => ({
+  const store = createStore<{ access: NotifierAccess | null; opened: TaskLink | null }>(() => ({
     access: null,
     opened: null,
   }));
