@@ -159,6 +159,7 @@ test('on a small phone nothing that a reading needs is off screen, with an alert
   await tap(page, 'Store Reading');
   await tap(page, 'Discarded');
   await tap(page, 'OK');
+  await chooseItem(page, 'Whole milk');
   const parts = ['user-picker', 'live-value', 'limit-alert', 'item-picker'].map((id) => shown(page, id));
   const buttons = ['Recheck Whole milk', 'View Readings', 'Store Reading'].map((name) => button(page, name));
   await expect(async () => {

@@ -57,7 +57,8 @@ for (const [name, viewport, textScale] of [
     await waitForText(page, 'item-picker', '2 of 10Food 2');
     await shieldDown(page);
     await expect.poll(() => isInSight(shown(page, 'stability')), 'Stable is out of sight').toBe(true);
-    await button(page, 'Recheck Food 1').scrollIntoViewIfNeeded();
+    await chooseItem(page, 'Food 1');
+    await button(page, 'Recheck Food 1').waitFor();
     await assertCoreInSight(page);
   });
 }
@@ -74,9 +75,29 @@ test('however many fails wait for a recheck, the reading just stored is in sight
   await button(page, /^Food 3, Fail/).waitFor();
   await shieldDown(page);
   await expect.poll(() => isInSight(button(page, /^Food 3, Fail/))).toBe(true);
+  await chooseItem(page, 'Food 1');
   await assertAccessible(page);
   await tap(page, 'Recheck Food 1');
   await waitForText(page, 'item-picker', /^Recheck of .*Food 1/);
+});
+
+test('three tasks are in sight on a small phone, and the latest readings have a heading', async ({
+  openApp,
+}) => {
+  const { page } = await openApp({ viewport: SIZES.small, checklist: checklistOf(3) });
+  await openProfile(page);
+  await chooseUser(page);
+  await chooseItem(page, 'Food 1');
+  for (let fails = 0; fails < 3; fails++) {
+    await enterManually(page, '9');
+    for (const step of ['Discarded', 'OK']) await tap(page, step);
+  }
+  await expect(shown(page, 'to-do-row')).toHaveCount(3);
+  await assertCoreInSight(page);
+  for (const row of await shown(page, 'to-do-row').all()) expect(await isInSight(row)).toBe(true);
+  await page.setViewportSize(SIZES.phone);
+  await page.getByRole('heading', { name: 'Latest readings' }).waitFor();
+  await assertAccessible(page);
 });
 
 test('the list of 500 items opens at item 300, and scrolls from there to either end', async ({ openApp }) => {
@@ -135,7 +156,7 @@ test('To do, the grouped list, a question and the offer of a recheck are accessi
   await assertAccessible(page);
   await tap(page, 'Close');
   await chooseItem(page, "Shepherd's pie");
-  await button(page, /^New reading/).waitFor();
+  await button(page, "Recheck Shepherd's pie: top").waitFor();
   await assertAccessible(page);
 });
 

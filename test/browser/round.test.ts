@@ -11,7 +11,7 @@ for (const how of ROUND_WAYS) {
       toStart: how.check ? 1 : 2,
       forPasses: Array(38).fill(how.touches),
     });
-    const end = how.check ? 'Fridges, 12:00 · Done' : 'Round finished';
-    await waitForText(app.page, 'item-picker', new RegExp(`${end}38 passed, 2 failed(?!,)`));
+    const end = how.check ? 'Fridges, 12:00 · Done · 40 of 40 · 2 failed.*' : '40 items';
+    await waitForText(app.page, 'item-picker', new RegExp(`^${end}Choose an item`));
   });
 }

@@ -24,14 +24,14 @@ test('two minutes before midnight, practice shows a check and a fail, and Today 
   await page.getByRole('radio', { name: 'Warm' }).click();
   await settle(page, '22.2');
   await tap(page, 'Store Reading');
-  await tap(page, 'Moved to walk-in chiller');
+  for (const step of ['Skip note', 'Skip anyway']) await tap(page, step);
   await tap(page, 'OK');
 
   await tap(page, 'Back');
   await waitForText(page, 'today-line', '1 open fail');
   await assertAccessible(page);
   await tap(page, /^Today at Practice kitchen/);
-  await waitForText(page, 'open-fail', /Line fridge22\.2 °C.*Trainee · Moved to walk-in chiller/);
+  await waitForText(page, 'open-fail', /Line fridge22\.2 °C.*Trainee · No action recorded/);
   await assertAccessible(page);
 
   await tap(page, /^Fridges, 00:00, Done/);
@@ -46,7 +46,7 @@ test('two minutes before midnight, practice shows a check and a fail, and Today 
   await tap(page, 'Close');
 
   await tap(page, 'Sign off day');
-  // Trainee is the user in hand, and is still not chosen for a sign-off.
+  // Trainee is the current user, and is still not chosen for a sign-off.
   await button(page, 'Who is signing?').waitFor();
   await assertAccessible(page);
   await tap(page, 'Cancel');

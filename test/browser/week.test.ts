@@ -79,7 +79,7 @@ test('a 40-item kitchen goes through a week on two phones, and both show it as i
   await check(second, 'Mon 22:00');
 
   await check(first, 'Tue 07:00');
-  await check(first, 'Tue 12:00', 9, ['Discarded', 'No recheck needed']);
+  await check(first, 'Tue 12:00', 9, ['Discarded', 'OK']);
 
   await check(first, 'Wed 07:00', 9, ['Moved to the walk-in', 'OK']);
   // One check, through a restart and then on the other phone.
@@ -118,7 +118,7 @@ test('a 40-item kitchen goes through a week on two phones, and both show it as i
   await second.leave();
 
   await check(first, 'Sat 07:00', 9, ['Door closed', 'OK']);
-  await recheck(second, 'Sat 07:45', 8, ['Discarded', 'No recheck needed']);
+  await recheck(second, 'Sat 07:45', 8, ['Discarded', 'OK']);
   await check(first, 'Sat 12:00');
   // Begun before it closes at midnight, and finished after.
   await kitchen.startCheck(second, when('Sat 23:45'));
@@ -160,7 +160,7 @@ test('a 40-item kitchen goes through a week on two phones, and both show it as i
     /Recheck, Discarded$/,
     /Door closed · still 8\.0 °C at 07:\d\d · Discarded$/,
     /No action recorded$/,
-    /Moved to the walk-in · not rechecked$/,
+    /Moved to the walk-in$/,
     /, Discarded$/,
     /Door closed · 3\.6 °C at 07:\d\d$/,
   ];

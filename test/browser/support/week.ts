@@ -62,7 +62,7 @@ function phoneOf({ page, context, probe }: App, user: string) {
       await chooseUser(page, user);
     },
 
-    /** Stores the item in hand. A fail needs answers: the buttons from the Note sheet on. */
+    /** Stores the selected item. A fail needs answers: the buttons from the Note sheet on. */
     async measure(label: string, celsius: number, answers?: string[]) {
       await waitForText(page, 'item-picker', new RegExp(`${label}(?!\\d)`));
       await probe.setTemperature(celsius);
