@@ -84,10 +84,13 @@ test('a replace asks first, shows the changed limits and keeps the readings', as
   await button(page, /^Pâté, Pass/).waitFor();
 });
 
-test('Export checklist downloads the file that was imported', async ({ openApp }) => {
+test('Export checklist downloads the file that was imported, with every field stated', async ({
+  openApp,
+}) => {
   const { page } = await openApp({ checklist: aChecklist() });
   await tap(page, 'Edit Station Café');
   const { name, text } = await downloadBy(page, /^Export checklist/);
   expect(name).toBe('checklist_Station_Café.json');
-  expect(JSON.parse(text)).toStrictEqual(aChecklist());
+  const items = aChecklist().items.map((item) => ({ ...item, group: null, ask: null, cooling: null }));
+  expect(JSON.parse(text)).toStrictEqual(aChecklist({ groups: [], items }));
 });

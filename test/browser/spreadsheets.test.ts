@@ -82,19 +82,21 @@ test('pasted rows, groups and cooling can be set in a new profile', async ({ ope
   await tap(page, 'Review');
   await see(page, 'Which column is which?');
   await assertAccessible(page);
+  await page.getByRole('group', { name: 'Column B' }).getByRole('checkbox', { name: 'Low' }).click();
+  await page.getByRole('group', { name: 'Column C' }).getByRole('checkbox', { name: 'High' }).click();
   await tap(page, 'Use these columns');
   await page.getByRole('radio', { name: '°C' }).click();
   await tap(page, 'Confirm');
-  await see(page, '10 items');
+  await see(page, '11 items');
 
   await tap(page, 'Groups and times');
   await button(page, 'Add group').waitFor();
   await assertAccessible(page);
-  await tap(page, /^Fridges, 2 items/);
+  await tap(page, /^Fridges, 3 items/);
   await page.getByRole('checkbox', { name: 'Bar fridge' }).click();
   await assertAccessible(page);
   await tap(page, 'Done');
-  await button(page, /^Fridges, 3 items, 08:00, 20:00 every day/).waitFor();
+  await button(page, /^Fridges, 4 items, 08:00, 20:00 every day/).waitFor();
   await tap(page, 'Close');
 
   await shown(page, 'entry-row')

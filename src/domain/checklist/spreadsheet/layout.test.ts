@@ -111,7 +111,12 @@ test('an item’s cell may hold its limit, unless a dash could be a minus', () =
     'Hot hold 135°F+',
     'Soup - 63°C or above',
   ];
-  const doubtful = ['Freezer - 18°C or below', 'Freezer 2 -18°C', 'Jam 5°C unless sealed'];
+  const doubtful = [
+    'Freezer - 18°C or below',
+    'Freezer 2 -18°C',
+    'Jam 5°C unless sealed',
+    'Stew 75°C then 0-5°C',
+  ];
   const text = [...lines, ...doubtful].join('\n');
   assert.equal(marksFor(text), 'itemWithLimit');
   const list = listOf(text, { columns: ['itemWithLimit'] });

@@ -56,6 +56,7 @@ test('a limit is read as it is written', () => {
     'mínimo 135°F': '135 F above',
     '63 O MAS': '63 above',
     'al menos 165°F por 15 segundos': '165 F above',
+    'menor o igual a 4': '4 below',
     'de 0 a 4': '0 to 4',
     'entre 0 y 4': '0 to 4',
   };

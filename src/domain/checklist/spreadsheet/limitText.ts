@@ -42,8 +42,8 @@ const QUE = ' (?:de|que|a)';
 const WORDS = [
   ['b', `${inclusive(COLDER)}|${NEGATED}(?:${WARMER}(?: than)?|exceed(?:ing)?)|at most|up to|max(?:imum)?`],
   ['a', `${inclusive(WARMER)}|${NEGATED}${COLDER}(?: than)?|at least|min(?:imum)?|and up|plus`],
-  ['b', `o ${MENOS}|no ${MAS}${QUE}|(?:como )?maxim[oa]|hasta`],
-  ['a', `o ${MAS}|no ${MENOS}${QUE}|(?:como )?minim[oa]|(?:al|por lo) menos`],
+  ['b', `o ${MENOS}|menor o igual${QUE}|no ${MAS}${QUE}|(?:como )?maxim[oa]|hasta`],
+  ['a', `o ${MAS}|mayor o igual${QUE}|no ${MENOS}${QUE}|(?:como )?minim[oa]|(?:al|por lo) menos`],
   ['B', `${COLDER}(?: than)?|${MENOS}${QUE}`],
   ['A', `${WARMER}(?: than)?|${MAS}${QUE}`],
   ['t', 'to|and|through|a|y|bis'],
@@ -200,6 +200,8 @@ const DASH_OR_MINUS = /^(?:[-–—−] (?:[1-9]|[1-5]\d)(?!\d)|[1-9]\d* [-–�
 /** A limit may start with these, but they end a label more often: "Hot hold 135°F+". */
 const END_OF_A_LABEL = /^(?:[-–—−] |(?:hold|core|internal|temp\w*)\b)/i;
 
+const hasDegrees = (text: string) => /\d ?°/.test(withPlainDegrees(text));
+
 /**
  * Parts "Minced lamb max. +2°C" at the first word from which the rest is a limit. Nothing if it holds no
  * temperature. If it holds one that is not clear, the whole text is given as the limit, and cannot be read.
@@ -212,8 +214,9 @@ export function splitLimit(text: string): { label: string; limit: string } | und
     const limit = parseLimit(rest, 'C');
     const followsColon = gap !== ' ';
     if (!limit || !(followsColon || limit.unit || limit.direction || limit.figures.length > 1)) continue;
+    if (hasDegrees(label)) break;
     if (!followsColon && DASH_OR_MINUS.test(rest)) return { label, limit: text };
     if (followsColon || !END_OF_A_LABEL.test(rest)) return { label, limit: rest };
   }
-  return /\d ?°/.test(withPlainDegrees(text)) ? { label: text, limit: text } : undefined;
+  return hasDegrees(text) ? { label: text, limit: text } : undefined;
 }

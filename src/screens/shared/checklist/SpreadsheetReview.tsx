@@ -59,11 +59,14 @@ export function SpreadsheetReview({ title, header, footer, state, after }: Sprea
   if (!list || marks) return <ColumnsStep title={title} state={state} />;
 
   const afterByName = new Map(after.map((item) => [nameKey(item.label), item]));
+  const imported = new Set(list.rows.flatMap(({ kind, label }) => (kind === 'item' ? nameKey(label) : [])));
+  const afterOf = ({ kind, label }: ParsedRow) =>
+    kind === 'item' || !imported.has(nameKey(label)) ? afterByName.get(nameKey(label)) : undefined;
   const linesOf = (section: ReturnType<typeof sectionOf>) =>
     list.rows
       .filter((row) => sectionOf(row) === section)
       .map((row) => ({
-        ...lineOf(row, afterByName.get(nameKey(row.label)), chosen.length > 1),
+        ...lineOf(row, afterOf(row), chosen.length > 1),
         onPress: row.label ? () => setOpenRow(row) : undefined,
       }));
   const [lukewarm, leftOut, items] = [linesOf('lukewarm'), linesOf('leftOut'), linesOf('items')];
