@@ -38,7 +38,7 @@ export function PairedProbe() {
     onSuccess: (sent) => sent && toast('Watch for the probe’s light'),
   });
 
-  const { device, status, battery, retry, radio } = state;
+  const { device, status, battery, radio } = state;
   if (!device) return null;
   const value = describeValue(state, unit);
   const warning = state.fault ?? state.caution;
