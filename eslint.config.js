@@ -66,6 +66,8 @@ const TESTS = ['**/*.test.{ts,tsx}'];
 module.exports = [
   ...expo,
   { ignores: ['dist/**', '.expo/**', 'android/**', 'ios/**'] },
+  // The import rules would parse the libraries too, and forget what they had resolved every 30 seconds.
+  { settings: { 'import/ignore': ['node_modules'], 'import/cache': { lifetime: 600 } } },
   { files: ['*.js', '{scripts,plugins}/**/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['{src,server}/**/*.{ts,tsx}'],
@@ -74,6 +76,8 @@ module.exports = [
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The type checker covers it.
+      'import/namespace': 'off',
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
     },

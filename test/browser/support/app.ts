@@ -13,6 +13,7 @@ export type OpenApp = (options?: AppOptions & { url?: string }) => Promise<App &
 
 export const test = base.extend<{ openApp: OpenApp }, { server: TestServer }>({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern
     async ({}, provide) => {
       const server = await startServer();
       await provide(server);
