@@ -51,6 +51,7 @@ test('a note on a batch that is still too warm offers to end it with that note',
   await elapse(2000);
   await press(screen.getByTestId('to-do-row'));
   await enterManually('45');
+  await tap('Preset notes');
   await tap('Discarded');
   await tap('End batch with this note');
   expect(screen.queryByTestId('confirmation')).toBeNull();

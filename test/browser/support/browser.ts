@@ -4,7 +4,7 @@ import axe from 'axe-core';
 import { newDataDir } from '../../support/server';
 import { installBluetooth, probeOf } from './bluetooth';
 import { LAUNCH, PATIENCE_MS } from './chromium';
-import { installClock, shieldDown } from './clock';
+import { agreeWithServer, installClock, shieldDown } from './clock';
 import { databaseWithChecklist, plantDatabase } from './records';
 
 export const SIZES = {
@@ -24,6 +24,8 @@ const PHONE: BrowserContextOptions = {
 export interface AppOptions extends BrowserContextOptions {
   /** Starts a fake clock at this time. With none, the clock is the real one. */
   time?: Date | number;
+  /** Lets the app see the real time on the server's replies. */
+  realServerTime?: boolean;
   /** The app starts with this checklist file imported. */
   checklist?: object;
   /** The app starts with this SQLite file as its database. */
@@ -35,12 +37,14 @@ export interface AppOptions extends BrowserContextOptions {
 }
 
 /** Opens the production build, with a phone's insets and a probe in range. */
-async function load(page: Page, url: string, { time, checklist, database, textScale = 1 }: AppOptions) {
+async function load(page: Page, url: string, options: AppOptions) {
+  const { time, realServerTime, checklist, database, textScale = 1 } = options;
   const context = page.context();
   context.setDefaultTimeout(PATIENCE_MS);
   const records = checklist ? await databaseWithChecklist(checklist, Number(time ?? Date.now())) : database;
   if (records) await plantDatabase(page, url, records);
   if (time !== undefined) await installClock(page, time);
+  if (!realServerTime) await agreeWithServer(page);
   await installBluetooth(context);
   const faults: string[] = [];
   page.on('pageerror', (error) => faults.push(error.message));

@@ -59,3 +59,16 @@ export async function releaseClock(page: Page) {
   await page.clock.resume();
   await skipShields(page);
 }
+
+const DATE_REPLIES = `{
+  const realFetch = fetch;
+  globalThis.fetch = async (...request) => {
+    const reply = await realFetch(...request);
+    const headers = new Headers(reply.headers);
+    if (headers.has('date')) headers.set('date', new Date().toUTCString());
+    return Object.defineProperty(reply, 'headers', { value: headers });
+  };
+}`;
+
+/** Dates the server's replies by the page's clock. Otherwise the app would rightly find its fake clock wrong. */
+export const agreeWithServer = (page: Page) => page.addInitScript(DATE_REPLIES);

@@ -12,7 +12,6 @@ import { StepSheet } from '../../../components/StepSheet';
 import { AppText } from '../../../components/AppText';
 import { ACCURATE_WITHIN, type LastTest } from '../../../domain/accuracy/accuracyTest';
 import { firstPlan, readPlan } from '../../../domain/accuracy/plan';
-import type { Agenda } from '../../../domain/day/agenda';
 import { formatDifference, unitSign } from '../../../domain/basics/temperature';
 import { useAgenda } from '../../../hooks/useDay';
 import { useServices } from '../../../hooks/useServices';
