@@ -55,7 +55,7 @@ test('two minutes before midnight, practice shows a check and a fail, and Today 
   await waitForText(page, 'item-picker', /Recheck.*Line fridge/);
   await tap(page, 'Today');
   await tap(page, /^Fridges, 00:00, Due · 1 of 2/);
-  await waitForText(page, 'item-picker', 'Walk-in chiller');
+  await waitForText(page, 'item-picker', 'Walk-in');
   await tap(page, 'Back');
   await button(page, 'New profile').waitFor();
   await expect(shown(page, 'today-line')).toHaveCount(1);
@@ -75,15 +75,15 @@ test('practice asks its question, and cools a batch with the three practice food
 
   await tap(page, /^Try the practice probe/);
   await chooseUser(page, 'Trainee');
-  await chooseItem(page, 'Cooling stock');
+  await chooseItem(page, 'Cooling soup');
   await storeIn('Hot', '78.3');
   await skipNote('Cooling started');
   await tap(page, 'OK');
-  await tap(page, /^Cooling stock,/);
+  await tap(page, /^Cooling soup,/);
   await storeIn('Warm', '22.2');
   await skipNote('Still cooling');
   await tap(page, 'OK');
-  await tap(page, /^Cooling stock,/);
+  await tap(page, /^Cooling soup,/);
   await storeIn('Cold', '3.1');
   await skipNote(/Reached 5 °C/);
   await tap(page, 'OK');
