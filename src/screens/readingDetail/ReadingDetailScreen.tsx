@@ -61,7 +61,8 @@ function Detail({ reading, navigation }: { reading: ListedReading } & Pick<Props
       {doubtWords(reading.doubts).map((doubt) => (
         <Notice key={doubt} silent look="caution" icon="help-outline" text={doubt} />
       ))}
-      {reading.fail && !deletion && (
+      {/* An action with no recheck is told among the notes. */}
+      {reading.fail && (reading.fail.end !== 'acted' || reading.fail.rechecks.length > 0) && !deletion && (
         <FailStory
           fail={reading.fail}
           shownId={reading.id}
