@@ -91,7 +91,7 @@ onBothDatabases(
 
     const looser = { ...ham, high: 8000 };
     const expected = ['Gammon 0 to 8', 'Milk 1 to 3', 'Fish 0 to 5', 'Rice 0 to 5'];
-    for (const _ of ['first', 'repeated'])
+    for (let posts = 0; posts < 2; posts++)
       assert.deepEqual(await afterPosting({ ...milk, low: 1000 }, looser, rice), expected);
     assert.deepEqual([(await edits()).length, (await script.profiles())[0]!.name], [3, 'Quay Kitchen']);
 

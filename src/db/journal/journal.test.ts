@@ -10,7 +10,7 @@ import { byTime, type Entry } from '../../domain/journal/entry';
 import type { Profile } from '../../domain/profile/profile';
 import { addEntries, lastSeq, pageOfEntries } from './journal';
 import { deleteProfile, listProfiles } from '../profiles/profiles';
-import { deletedReadings, findReading, insertReading, pageOfReadings } from '../readings/readings';
+import { deletedReadings, insertReading, pageOfReadings } from '../readings/readings';
 import { latestStored } from '../readings/storingOrder';
 import { countReadings, signedNames } from '../readings/tallies';
 import { loadProfile, saveProfile } from '../profiles/wholeProfiles';

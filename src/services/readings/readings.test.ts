@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
 import { aProfile, aReading, NOON } from '../../../test/support/builders';
 import { createTestCore } from '../../../test/support/core';
-import { addEntries } from '../../db/journal/journal';
 import { withFails } from '../../db/readings/listedReadings';
 import { insertReading, pageOfReadings } from '../../db/readings/readings';
 import { saveProfile } from '../../db/profiles/wholeProfiles';
