@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { agendaOf, describeTask, olderBefore, tasksOf } from '../../src/domain/day/agenda';
+import { describeCheck } from '../../src/domain/day/checks';
 import { daysOf, type DayFacts } from '../../src/domain/day/days';
 import { failsOf, needsAction } from '../../src/domain/day/fails';
 import {
@@ -56,7 +57,8 @@ export function createKitchen(lists: Partial<Profile> = {}, made = at('00:00', T
     closed: [],
     takenBack: [],
     signOffs: [],
-    others: [],
+    batches: [],
+    accuracyPoints: [],
   };
   const phoneId = randomUUID();
   const entry = <Kind extends string, Fields>(kind: Kind, when: Stamp, fields: Fields) => ({
@@ -110,6 +112,7 @@ export function createKitchen(lists: Partial<Profile> = {}, made = at('00:00', T
     signOff: (which: Day, when: Stamp) =>
       keep(facts.signOffs, entry('signOff', when, { day: which, seen: day(when, which).fingerprint })),
     states: (now: Stamp, which?: Day) => day(now, which).checks.map(({ state }) => state),
+    words: (now: Stamp, which?: Day) => day(now, which).checks.map((check) => describeCheck(check, DISPLAY)),
     openFails,
     agenda,
     toDo: (now: Stamp) =>

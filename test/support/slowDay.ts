@@ -21,6 +21,9 @@ function* ticks(from: number, to: number) {
 const membersOf = (profile: Profile, name: string) =>
   profile.items.filter(({ active, cooling, group }) => active && !cooling && group === name);
 
+const onTimeUntil = ({ closes, answers }: { closes: number; answers: Stamp[] }) =>
+  closes + (answers.some((answer) => minuteOf(answer) < closes) ? 15 : 0);
+
 export function slowChecks(facts: DayFacts, firstDay: number, lastDay: number, now: Stamp) {
   const versions = facts.versions.map(({ since, offsetMin, profile }) => {
     const timesOf = (name: string) => {
@@ -61,7 +64,14 @@ export function slowChecks(facts: DayFacts, firstDay: number, lastDay: number, n
           listed(minute).every((before) => before >= time || nearEnough(minute, time, before)),
       )!;
       const items = membersOf(inForce(time)!.profile, name).map(({ id }) => id);
-      return { name, time, opens, closes, items, answers: [] as typeof answers };
+      const midnight = (Math.floor(time / DAY) + 1) * DAY;
+      let lateUntil = time;
+      const pastHalfway = (minute: number) =>
+        listed(minute).some(
+          (next) => next > time && next >= inForce(minute)!.from && minute >= (time + next) / 2,
+        );
+      while (lateUntil < midnight && !pastHalfway(lateUntil)) lateUntil += TICK;
+      return { name, time, opens, closes, lateUntil, items, answers: [] as typeof answers };
     });
 
     for (const answer of answers) {
@@ -70,8 +80,7 @@ export function slowChecks(facts: DayFacts, firstDay: number, lastDay: number, n
         (check) =>
           check.items.includes(answer.itemId) &&
           minute >= check.closes &&
-          minute < check.closes + 15 &&
-          check.answers.length > 0 &&
+          (minute < onTimeUntil(check) || (minute < check.lateUntil && 'value' in answer)) &&
           check.answers.every(({ itemId }) => itemId !== answer.itemId),
       );
       const open = own.find(({ opens, closes }) => minute >= opens && minute < closes);
@@ -88,13 +97,18 @@ export function slowChecks(facts: DayFacts, firstDay: number, lastDay: number, n
     return last.length > 0 ? Math.floor(Math.max(...last) / DAY) : dateOf(reading);
   };
 
-  function stateOf({ time, opens, closes, items, answers: given }: (typeof checks)[number]) {
-    if (items.every((id) => given.some(({ itemId }) => itemId === id))) return 'done';
-    const [day, ends] = [Math.floor(time / DAY), closes + (given.length > 0 ? 15 : 0)];
+  function stateOf(check: (typeof checks)[number]) {
+    const { time, opens, closes, lateUntil, items, answers: given } = check;
+    if (items.every((id) => given.some(({ itemId }) => itemId === id))) {
+      if (given.some((answer) => minuteOf(answer) >= onTimeUntil(check))) return 'late';
+      return given.some((answer) => 'value' in answer) ? 'done' : 'notInUse';
+    }
+    const [day, ends] = [Math.floor(time / DAY), Math.max(onTimeUntil(check), lateUntil)];
     for (const closed of facts.closed.filter((one) => one.day === day && stands(one))) {
-      const work = keptReadings(facts).filter((reading) => workDayOf(reading) === day);
-      if (dateOf(closed) > day && work.length > 0) continue;
-      if (minuteOf(closed) < ends || work.every(({ instant }) => instant >= closed.instant)) return 'closed';
+      const worked = facts.readings.some(
+        (one) => workDayOf(one) === day || (dateOf(one) === day && workDayOf(one) > day),
+      );
+      if (!worked || minuteOf(closed) < time) return 'closed';
     }
     const minute = minuteOf(now);
     if (minute >= ends) return 'missed';

@@ -1,4 +1,3 @@
-import { isFail } from '../../domain/cooling/batch';
 import { agendaOf, MOST_OLDER_FAILS, olderBefore, type Agenda } from '../../domain/day/agenda';
 import { daysOf, MARGIN_DAYS, type DayFacts, type DayRecord } from '../../domain/day/days';
 import { closedEntry, notInUseEntry, signOffEntry, takenBackEntry } from '../../domain/day/entries';
@@ -55,21 +54,9 @@ async function factsBetween(
     closed,
     takenBack: await entriesAbout(sql, takenBackEntry, said),
     signOffs: await entriesOfDays(sql, profileId, signOffEntry, fromDay, toDay),
-    others: [],
+    batches: [],
+    accuracyPoints: [],
   } satisfies DayFacts;
-}
-
-async function othersBetween(sql: Sql, profileId: string, fromDay: Day, toDay: Day, now: Stamp) {
-  const batches = await batchesMatching(sql, { profileId, fromDay, toDay }, now);
-  const accuracyTests = await accuracyTestsBetween(sql, profileId, fromDay, toDay);
-  const on = (day: Day, entries: { id: string }[]) => entries.map(({ id }) => ({ id, day }));
-  return [
-    // A batch can fail with no new entry, so one that has failed is listed once more.
-    ...batches.flatMap((batch) =>
-      on(dayOf(batch.start), [batch.start, ...batch.entries, ...(isFail(batch) ? [batch] : [])]),
-    ),
-    ...accuracyTests.flatMap((check) => on(dayOf(check), check.points)),
-  ];
 }
 
 /** One record for each day, both ends included. */
@@ -81,8 +68,10 @@ export async function readDays(
   now: Stamp,
 ): Promise<DayRecord[]> {
   const facts = await factsBetween(sql, profileId, fromDay - MARGIN_DAYS, toDay + MARGIN_DAYS, now);
-  const others = await othersBetween(sql, profileId, fromDay, toDay, now);
-  return daysOf({ ...facts, others }, fromDay, toDay, now);
+  const batches = await batchesMatching(sql, { profileId, fromDay, toDay }, now);
+  const tests = await accuracyTestsBetween(sql, profileId, fromDay, toDay);
+  const accuracyPoints = tests.flatMap((test) => test.points.map(({ id }) => ({ id, day: dayOf(test) })));
+  return daysOf({ ...facts, batches, accuracyPoints }, fromDay, toDay, now);
 }
 
 export async function readAgenda(
@@ -109,5 +98,10 @@ export async function readAgenda(
   // A reading from a clock that was far ahead must not pass for the latest.
   const timed = timedItems(profile).map(({ id }) => id);
   const failing = await failingReadings(sql, profile.id, timed, now.instant + DAY_MS);
-  return agendaOf(profile, facts, olderFails, now, { batches, accuracy, failing });
+  // A batch shows that the kitchen was open, which decides what Closed excuses.
+  const started =
+    facts.closed.length > 0
+      ? await batchesMatching(sql, { profileId: profile.id, fromDay: today - 1 }, now)
+      : [];
+  return agendaOf(profile, { ...facts, batches: started }, olderFails, now, { batches, accuracy, failing });
 }

@@ -18,7 +18,7 @@ test("the card tells the morning of last night's miss, until it is signed for or
   const kitchen = createKitchen(fridgesAt('22:00'));
   const line = (time: string) => describeAgenda(kitchen.agenda(at(time, TODAY + 1)));
   assert.deepEqual([line('06:00'), line('12:00')], ['1 check missed last night', '']);
-  kitchen.signOff(TODAY, at('23:00'));
+  kitchen.signOff(TODAY, at('22:10'));
   assert.equal(line('06:00'), '1 check missed last night');
   kitchen.signOff(TODAY, at('05:00', TODAY + 1));
   assert.equal(line('06:00'), '');
@@ -51,7 +51,7 @@ test('with nothing waiting, the card names the next check, or says that the day 
   const kitchen = createKitchen(fridgesAt('07:00', '12:00'));
   kitchen.readAll(at('07:00'));
   const line = (time: string) => describeLull(kitchen.agenda(at(time)), DISPLAY);
-  assert.deepEqual([line('08:00'), line('15:00')], ['Next: Fridges, 12:00', 'Nothing due']);
+  assert.deepEqual([line('08:00'), line('22:00')], ['Next: Fridges, 12:00', 'Nothing due']);
   kitchen.close(TODAY, at('09:00'));
   assert.equal(line('10:00'), 'Closed today');
 });
@@ -59,7 +59,7 @@ test('with nothing waiting, the card names the next check, or says that the day 
 test('a timed item between its checks says when the next opens', () => {
   const kitchen = createKitchen(fridgesAt('07:00', '12:00'));
   const wait = (time: string) => describeWait(kitchen.agenda(at(time)), kitchen.item('Walk-in').id, DISPLAY);
-  assert.deepEqual(['05:59', '06:00', '14:00'].map(wait), [
+  assert.deepEqual(['05:59', '06:00', '22:00'].map(wait), [
     'Between checks. The next opens at 06:00.',
     undefined,
     'Between checks. The next opens tomorrow at 06:00.',

@@ -97,7 +97,7 @@ export function describeWait(agenda: Agenda, itemId: string, style: DateStyle): 
 const waitingChecks = (checks: readonly Check[]) =>
   checks
     .filter((check) => isWaiting(check) && itemsLeft(check).length > 0)
-    .sort((a, b) => Number(b.state === 'overdue') - Number(a.state === 'overdue') || a.closes - b.closes);
+    .sort((a, b) => Number(b.state === 'overdue') - Number(a.state === 'overdue') || a.ends - b.ends);
 
 /** The paired probe's last accuracy test, if another is due. */
 const dueTestOf = ({ accuracy, now }: Agenda, probeId?: string) =>
@@ -130,7 +130,7 @@ export function describeTask(task: Exclude<Task, { kind: 'batch' }>, now: Stamp,
     case 'olderFails':
       return { title: countedUpTo(task.count, 'older fail'), detail: 'No action recorded' };
     case 'check':
-      return { title: checkTitle(task, display), detail: describeCheck(task) };
+      return { title: checkTitle(task, display), detail: describeCheck(task, display) };
     case 'accuracy':
       return { title: 'Probe accuracy', detail: describeStanding(task.last, dayOf(now), display) };
     case 'recheck':

@@ -20,7 +20,7 @@ import { answeredCount, nextItem } from './progress';
 test('a check is later, due, overdue and then missed', () => {
   const kitchen = createKitchen(fridgesAt('07:00'));
   assert.deepEqual(
-    ['05:59', '06:00', '07:29', '07:30', '08:59', '09:00'].flatMap((time) => kitchen.states(at(time))),
+    ['05:59', '06:00', '07:29', '07:30', '18:59', '19:00'].flatMap((time) => kitchen.states(at(time))),
     ['later', 'due', 'due', 'overdue', 'overdue', 'missed'],
   );
 });
@@ -36,21 +36,24 @@ test('a reading at 06:10 counts for 07:00, and one at 09:30 counts for neither a
   const kitchen = createKitchen(fridgesAt('07:00', '12:00'));
   kitchen.read('Walk-in', at('06:10'));
   kitchen.read('Line fridge', at('09:30'));
-  const { checks, readings } = kitchen.day(at('15:00'));
-  assert.deepEqual(checks.map(describeCheck), [
+  const { readings } = kitchen.day(at('22:00'));
+  assert.deepEqual(kitchen.words(at('22:00')), [
     'Missed · 2 of 3 not measured',
     'Missed · 3 of 3 not measured',
   ]);
   assert.equal(readings.length, 2);
 });
 
-test('a 23:30 check done at 00:20 belongs to the day before', () => {
+test('a 23:30 check done at 00:20 is done for the day before, and its readings count on their own date', () => {
   const kitchen = createKitchen(fridgesAt('23:30'));
   kitchen.readAll(at('00:20', TODAY + 1));
   const now = at('08:00', TODAY + 1);
-  assert.deepEqual(kitchen.day(now).checks.map(describeCheck), ['Done · 3 of 3 · Early shift']);
+  assert.deepEqual(kitchen.words(now), ['Done · 3 of 3 · Early shift']);
   assert.deepEqual(kitchen.states(now, TODAY + 1), ['later']);
-  assert.deepEqual(kitchen.day(now, TODAY + 1).readings, []);
+  assert.deepEqual(
+    [TODAY, TODAY + 1].map((day) => kitchen.day(now, day).readings.length),
+    [0, 3],
+  );
 });
 
 test('with hourly times, a round from 12:28 to 12:33 completes 12:00 and leaves 13:00 to do', () => {
@@ -67,14 +70,41 @@ test('with hourly times, a round from 12:28 to 12:33 completes 12:00 and leaves 
   assert.deepEqual(kitchen.day(at('12:34')).checks.map(answeredCount), [3, 0]);
 });
 
-test('only a check that has begun gets 15 minutes more', () => {
+test('only a check that has begun is on time for 15 minutes more', () => {
   const kitchen = createKitchen(fridgesAt('07:00'));
-  kitchen.read('Line fridge', at('09:14'));
-  assert.deepEqual(kitchen.day(at('09:14')).checks.map(describeCheck), ['Missed · 3 of 3 not measured']);
-  kitchen.read('Walk-in', at('08:59'));
-  assert.deepEqual(kitchen.states(at('09:14')), ['overdue']);
-  kitchen.read('Fish fridge', at('09:15'));
-  assert.deepEqual(kitchen.day(at('09:15')).checks.map(describeCheck), ['Missed · 1 of 3 not measured']);
+  kitchen.read('Line fridge', at('09:13'));
+  kitchen.read('Fish fridge', at('09:14'));
+  const first = kitchen.read('Walk-in', at('09:12'));
+  assert.deepEqual(kitchen.words(at('09:14')), ['Late, 09:14 · 3 of 3 · Early shift']);
+  Object.assign(first, at('08:59'));
+  assert.deepEqual(kitchen.words(at('09:14')), ['Done · 3 of 3 · Early shift']);
+});
+
+test('a check stays on To do and takes late readings until halfway to the next, or midnight', () => {
+  const kitchen = createKitchen(fridgesAt('08:00', '20:00'));
+  assert.deepEqual(kitchen.toDo(at('10:10')), [{ title: 'Fridges, 08:00', detail: 'Overdue · 0 of 3' }]);
+  assert.deepEqual(kitchen.states(at('13:59')), ['overdue', 'later']);
+  kitchen.readAll(at('16:50'));
+  assert.deepEqual(kitchen.words(at('16:51')), ['Missed · 3 of 3 not measured', 'Later']);
+  assert.deepEqual(kitchen.states(at('23:59')), ['missed', 'overdue']);
+  assert.deepEqual(kitchen.states(at('00:00', TODAY + 1)), ['missed', 'missed']);
+
+  kitchen.read('Walk-in', at('07:10'));
+  kitchen.read('Line fridge', at('10:16'), { value: 11_200 });
+  kitchen.read('Fish fridge', at('10:20'));
+  const [morning] = kitchen.day(at('16:51')).checks;
+  assert.equal(describeCheck(morning!, DISPLAY), 'Late, 10:20 · 3 of 3 · 1 failed · Early shift');
+  assert.deepEqual(
+    morning!.items.map(({ late }) => late),
+    [false, true, true],
+  );
+});
+
+test('a check with nothing in use is not done, and Not in use cannot be said late', () => {
+  const kitchen = createKitchen(fridgesAt('08:00', '20:00'));
+  for (const label of ['Walk-in', 'Line fridge', 'Fish fridge'])
+    for (const time of ['08:00', '22:00']) kitchen.notInUse(label, at(time));
+  assert.deepEqual(kitchen.words(at('23:00')), ['Not in use · Late shift', 'Overdue · 0 of 3']);
 });
 
 test('both nights that the clocks change give each check once', () => {
@@ -86,13 +116,13 @@ test('both nights that the clocks change give each check once', () => {
 
   kitchen.readAll(at('01:30', back, 60));
   assert.deepEqual(kitchen.states(at('01:30', back, 0), back), ['done', 'later']);
-  assert.deepEqual(kitchen.states(at('09:00', back, 0), back), ['done', 'missed']);
+  assert.deepEqual(kitchen.states(at('17:00', back, 0), back), ['done', 'missed']);
 });
 
 test('a group is owed only on its days', () => {
   const kitchen = createKitchen({ ...fridgesAt(), groups: [aGroup('fridges ', ['07:00'], [2, 4])] });
   assert.deepEqual(
-    [TODAY - 1, TODAY, TODAY + 1].map((day) => kitchen.states(at('12:00'), day)),
+    [TODAY - 1, TODAY, TODAY + 1].map((day) => kitchen.states(at('18:00'), day)),
     [['missed'], [], ['later']],
   );
 });
@@ -136,7 +166,7 @@ test('removing an unmeasured item at 08:55 is said, and the check is not done', 
   kitchen.read('Line fridge', at('07:01'));
   kitchen.edit(at('08:55'), changing('Fish fridge', { active: false }));
   assert.deepEqual(tasksOf(kitchen.agenda(at('08:56'))), []);
-  assert.deepEqual(kitchen.day(at('10:00')).checks.map(describeCheck), [
+  assert.deepEqual(kitchen.words(at('19:00')), [
     'Missed · 1 of 3 not measured · 1 removed from the checklist',
   ]);
 });
@@ -145,7 +175,7 @@ test('a deleted reading does not count for its check', () => {
   const kitchen = createKitchen(fridgesAt('07:00'));
   const [first] = kitchen.readAll(at('07:00'));
   kitchen.remove(first!, at('07:05'));
-  assert.deepEqual(kitchen.day(at('07:06')).checks.map(describeCheck), ['Due · 2 of 3']);
+  assert.deepEqual(kitchen.words(at('07:06')), ['Due · 2 of 3']);
 });
 
 test('Not in use answers for one item in one check, hides no reading, and can be taken back', () => {
@@ -155,8 +185,11 @@ test('Not in use answers for one item in one check, hides no reading, and can be
   kitchen.notInUse('Fish fridge', at('07:02'));
   kitchen.read('Fish fridge', at('07:03'), { value: 9000 });
   const [morning, noon] = kitchen.day(at('11:00')).checks;
-  assert.equal(describeCheck(morning!), 'Done · 3 of 3 · 1 failed · 1 not in use · Early shift, Late shift');
-  assert.equal(describeCheck(noon!), 'Due · 0 of 3');
+  assert.equal(
+    describeCheck(morning!, DISPLAY),
+    'Done · 3 of 3 · 1 failed · 1 not in use · Early shift, Late shift',
+  );
+  assert.equal(describeCheck(noon!, DISPLAY), 'Due · 0 of 3');
   kitchen.takeBack(said, at('11:00'));
   assert.deepEqual(kitchen.states(at('11:00')), ['missed', 'due']);
 });

@@ -16,8 +16,8 @@ import type { Period, Slot } from './schedule';
 const GRACE_MS = 15 * MINUTE_MS;
 const OVERDUE_AFTER_MS = 30 * MINUTE_MS;
 
-/** `closed` is a check that the kitchen's being closed answers for. */
-type CheckState = 'later' | 'due' | 'overdue' | 'done' | 'missed' | 'closed';
+/** `late` was finished by late readings, `notInUse` with no reading at all, and `closed` is excused by Closed. */
+type CheckState = 'later' | 'due' | 'overdue' | 'done' | 'late' | 'notInUse' | 'missed' | 'closed';
 
 /** One group at one of its times on one day. Its times are wall-clock milliseconds. */
 export interface Check extends Progress {
@@ -29,9 +29,14 @@ export interface Check extends Progress {
   day: Day;
   at: number;
   opens: number;
+  /** From here on it takes only the items that it lacks. */
   closes: number;
-  /** Until when it takes the items that it lacks: later than `closes` once it has begun. */
+  /** Later than `closes` once it has been begun. */
+  onTimeUntil: number;
+  /** Until when it takes late readings. */
   ends: number;
+  /** When a late check got its last reading. */
+  finishedAt?: number;
   state: CheckState;
 }
 
@@ -51,26 +56,36 @@ function firstFrom(answers: readonly Answer[], time: number): number {
 }
 
 /** `taken` holds the answers that the group's earlier checks kept after they closed. */
-function fill({ items, opens, closes }: Slot, answers: readonly Answer[], taken: Set<Answer>) {
+function fill({ items, opens, closes, lateUntil }: Slot, answers: readonly Answer[], taken: Set<Answer>) {
   const lines = new Map<string, ItemProgress>();
-  for (const item of items) lines.set(item.id, { item, readings: [], notInUse: [], removed: false });
-  let ends = closes;
-  for (let place = firstFrom(answers, opens); (answers[place]?.at ?? ends) < ends; place++) {
+  for (const item of items)
+    lines.set(item.id, { item, readings: [], notInUse: [], late: false, removed: false });
+  let onTimeUntil = closes;
+  let lastLate: number | undefined;
+  const ends = () => Math.max(onTimeUntil, lateUntil);
+  for (let place = firstFrom(answers, opens); (answers[place]?.at ?? Infinity) < ends(); place++) {
     const answer = answers[place]!;
-    const line = lines.get(answer.said.itemId);
+    const { at, said } = answer;
+    const line = lines.get(said.itemId);
     if (!line || taken.has(answer)) continue;
-    if (answer.at >= closes) {
-      if (isAnswered(line)) continue;
-      taken.add(answer);
-    }
-    if ('value' in answer.said) line.readings.push(answer.said);
-    else line.notInUse.push(answer.said);
-    ends = closes + GRACE_MS;
+    const late = at >= onTimeUntil;
+    if (at < closes) onTimeUntil = closes + GRACE_MS;
+    else if (isAnswered(line) || (late && !('value' in said))) continue;
+    else taken.add(answer);
+    if ('value' in said) line.readings.push(said);
+    else line.notInUse.push(said);
+    line.late = late;
+    if (late) lastLate = at;
   }
-  return { lines: [...lines.values()], ends };
+  return { items: [...lines.values()], onTimeUntil, ends: ends(), lastLate };
 }
 
-function stateAt(now: number, { at, opens, closes }: Slot, ends: number): CheckState {
+function stateAt(now: number, { at, opens, closes }: Slot, filled: ReturnType<typeof fill>): CheckState {
+  const { items, ends, lastLate } = filled;
+  if (items.every(isAnswered)) {
+    if (lastLate !== undefined) return 'late';
+    return items.some(({ readings }) => readings.length > 0) ? 'done' : 'notInUse';
+  }
   if (now >= ends) return 'missed';
   if (now < opens) return 'later';
   return now < at + Math.min(OVERDUE_AFTER_MS, (closes - at) / 2) ? 'due' : 'overdue';
@@ -99,10 +114,11 @@ export function fillChecks(
   return slots.map((slot) => {
     const { group, day, at, opens, closes } = slot;
     if (!takenByGroup.has(group.id)) takenByGroup.set(group.id, new Set());
-    const { lines, ends } = fill(slot, answers, takenByGroup.get(group.id)!);
-    const unanswered = lines.filter((line) => !isAnswered(line));
+    const filled = fill(slot, answers, takenByGroup.get(group.id)!);
+    const { items, onTimeUntil, ends, lastLate } = filled;
+    const unanswered = items.filter((line) => !isAnswered(line));
     if (unanswered.length > 0 && wallNow > at) markRemoved(unanswered, periods, Math.min(wallNow, ends - 1));
-    const state = unanswered.length === 0 ? 'done' : stateAt(wallNow, slot, ends);
+    const state = stateAt(wallNow, slot, filled);
     return {
       kind: 'check',
       id: `${group.id}@${at}`,
@@ -111,19 +127,26 @@ export function fillChecks(
       at,
       opens,
       closes,
+      onTimeUntil,
       ends,
-      items: lines,
+      items,
       state,
+      ...(state === 'late' && { finishedAt: lastLate }),
     };
   });
 }
 
-/** Whether a reading could count for it now, whatever its state. */
-export const isOpenAt = ({ opens, ends }: Check, now: Stamp) =>
-  opens <= wallClockMs(now) && wallClockMs(now) < ends;
+export const isFinished = ({ state }: Check) => state === 'done' || state === 'late' || state === 'notInUse';
 
 /** Whether it can be worked on now, and is not finished. */
 export const isWaiting = ({ state }: Check) => state === 'due' || state === 'overdue';
+
+export const isOnTime = ({ opens, onTimeUntil }: Check, now: Stamp) =>
+  opens <= wallClockMs(now) && wallClockMs(now) < onTimeUntil;
+
+/** Whether the cook may be busy with it: it is on time, takes late readings, or has just had its last. */
+export const isOpenAt = (check: Check, now: Stamp) =>
+  isOnTime(check, now) || isWaiting(check) || wallClockMs(now) < (check.finishedAt ?? -Infinity) + GRACE_MS;
 
 /** A wall-clock time, in the phone's style. */
 export const describeWallTime = (time: number, style: DateStyle) =>
@@ -138,6 +161,8 @@ const STATE_WORDS = {
   due: 'Due',
   overdue: 'Overdue',
   done: 'Done',
+  late: 'Late',
+  notInUse: 'Not in use',
   missed: 'Missed',
   closed: 'Closed',
 };
@@ -152,8 +177,8 @@ export function namesIn({ items }: Progress): string[] {
 }
 
 /** "Due · 4 of 10", "Done · 10 of 10 · 1 failed · Early shift", "Missed · 3 of 10 not measured" */
-export function describeCheck(check: Check): string {
-  const { state, items } = check;
+export function describeCheck(check: Check, style: DateStyle): string {
+  const { state, items, finishedAt } = check;
   const answered = answeredCount(check);
   const removed = items.filter((line) => line.removed).length;
   const { failed, unused } = tallyOf(check);
@@ -162,11 +187,11 @@ export function describeCheck(check: Check): string {
       ? `${items.length - answered} of ${items.length} not measured`
       : (answered > 0 || isWaiting(check)) && describeCount(check);
   return [
-    STATE_WORDS[state],
-    count,
+    finishedAt === undefined ? STATE_WORDS[state] : `Late, ${describeWallTime(finishedAt, style)}`,
+    state !== 'notInUse' && count,
     !isWaiting(check) && failed > 0 && `${failed} failed`,
-    !isWaiting(check) && unused > 0 && `${unused} not in use`,
-    state === 'done' && namesIn(check).join(', '),
+    !isWaiting(check) && state !== 'notInUse' && unused > 0 && `${unused} not in use`,
+    isFinished(check) && namesIn(check).join(', '),
     removed > 0 && `${removed} removed from the checklist`,
   ]
     .filter(Boolean)

@@ -8,14 +8,14 @@ import { canClose, describeClosed } from './days';
 
 const NEXT_MORNING = at('09:10', TODAY + 1);
 
-test('Closed answers for the whole day, hides no reading, and can be taken back', () => {
+test('Closed said beforehand answers for the whole day, hides no reading, and can be taken back', () => {
   const kitchen = createKitchen(fridgesAt('07:00', '12:00', '22:00'));
-  const closed = kitchen.close(TODAY, at('10:00'));
+  const closed = kitchen.close(TODAY, at('06:30'));
   assert.deepEqual(tasksOf(kitchen.agenda(at('12:00'))), []);
   kitchen.readAll(at('12:00'));
   assert.deepEqual(kitchen.states(NEXT_MORNING), ['closed', 'done', 'closed']);
   assert.deepEqual(kitchen.day(NEXT_MORNING).closed.map(describeClosed), [
-    'Closed (Late shift, 6 Jan 10:00)',
+    'Closed (Late shift, 6 Jan 06:30)',
   ]);
   kitchen.takeBack(closed, NEXT_MORNING);
   assert.deepEqual(kitchen.states(NEXT_MORNING), ['missed', 'done', 'missed']);
@@ -47,6 +47,30 @@ test('closing early on a day of work answers only for the checks still to come',
   assert.deepEqual(kitchen.states(NEXT_MORNING), ['missed', 'done', 'closed']);
 });
 
+test('Closed does not excuse a check that is already overdue on a day of work', () => {
+  const kitchen = createKitchen(fridgesAt('07:00', '12:00', '17:00'));
+  const morning = kitchen.readAll(at('07:00'));
+  kitchen.close(TODAY, at('13:50'));
+  assert.deepEqual(kitchen.states(NEXT_MORNING), ['done', 'missed', 'closed']);
+  for (const reading of morning) kitchen.remove(reading, at('13:55'));
+  assert.deepEqual(kitchen.states(NEXT_MORNING), ['missed', 'missed', 'closed']);
+});
+
+test("readings for the night before's check do not stop a day from being closed", () => {
+  const kitchen = createKitchen(fridgesAt('23:30'));
+  kitchen.readAll(at('00:15'));
+  assert.deepEqual(
+    [TODAY - 1, TODAY].map((day) => canClose(kitchen.day(NEXT_MORNING, day), NEXT_MORNING)),
+    [false, true],
+  );
+});
+
+test('a check that was overdue at the sign-off is no change when it is missed', () => {
+  const kitchen = createKitchen(fridgesAt('20:00'));
+  kitchen.signOff(TODAY, at('22:30'));
+  assert.equal(kitchen.day(NEXT_MORNING).changedSinceSignOff, false);
+});
+
 function signedKitchen() {
   const kitchen = createKitchen(fridgesAt('07:00', '22:00'));
   const fail = kitchen.read('Walk-in', at('21:00'), { value: 9000 });
@@ -70,7 +94,7 @@ const CHANGES: Record<string, (kitchen: ReturnType<typeof signedKitchen>) => unk
   'a recheck': (kitchen) => kitchen.read('Walk-in', at('05:00', TODAY + 1), { about: kitchen.fail.id }),
   'a Not in use taken back': (kitchen) => kitchen.takeBack(kitchen.unused, NEXT_MORNING),
   'an earlier reading that another phone delivers late': (kitchen) => kitchen.read('Walk-in', at('15:00')),
-  'a cooling measurement': (kitchen) => kitchen.facts.others.push({ id: randomUUID(), day: TODAY }),
+  'an accuracy test': (kitchen) => kitchen.facts.accuracyPoints.push({ id: randomUUID(), day: TODAY }),
 };
 
 for (const [name, change] of Object.entries(CHANGES))
@@ -86,6 +110,6 @@ for (const [name, change] of Object.entries(CHANGES))
 test('a check that is missed after the sign-off is a change too', () => {
   const kitchen = createKitchen(fridgesAt('22:00'));
   kitchen.signOff(TODAY, at('15:00'));
-  assert.equal(kitchen.day(at('23:00')).changedSinceSignOff, false);
+  assert.equal(kitchen.day(at('22:10')).changedSinceSignOff, false);
   assert.equal(kitchen.day(NEXT_MORNING).changedSinceSignOff, true);
 });

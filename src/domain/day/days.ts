@@ -1,13 +1,14 @@
 // A day as Today and the week sheet show it.
+import { isFail, type Batch } from '../cooling/batch';
 import { byTime } from '../journal/entry';
 import type { ProfileVersion } from '../profile/profile';
 import type { StoredReading } from '../readings/reading';
 import { signature } from '../readings/remarks';
 import { dayOf, wallClockMs, type Day, type Stamp } from '../basics/time';
-import { fillChecks, type Check } from './checks';
+import { fillChecks, isFinished, type Check } from './checks';
 import type { Closed, NotInUse, SignOff, TakenBack } from './entries';
 import { failsOf, type Fail } from './fails';
-import { inOrderTaken, isKept } from './progress';
+import { inOrderTaken, isKept, readingsIn } from './progress';
 import { periodsOf, slotsBetween } from './schedule';
 
 /** A check can open the day before its own and close the day after, so a day needs its neighbours' facts. */
@@ -22,16 +23,22 @@ export interface DayFacts {
   closed: readonly Closed[];
   takenBack: readonly TakenBack[];
   signOffs: readonly SignOff[];
-  /** Whatever else a sign-off vouches for, such as cooling and probe checks. */
-  others: readonly { id: string; day: Day }[];
+  batches: readonly Batch[];
+  /** The measurements of accuracy tests, which a sign-off vouches for too. */
+  accuracyPoints: readonly { id: string; day: Day }[];
 }
 
 export interface DayRecord {
   day: Day;
   /** In order of time. */
   checks: Check[];
-  /** Those that count for its checks, and those of its date that count for no check. Oldest first, none deleted. */
+  /** Those of its date, whichever day's check they count for. Oldest first, none deleted. */
   readings: StoredReading[];
+  deleted: StoredReading[];
+  /** Those started on it, oldest first. */
+  batches: Batch[];
+  /** Whether anything was measured, other than for a check of the day before. Deleted readings count. */
+  worked: boolean;
   /** Those whose first reading is among its readings. */
   fails: Fail[];
   /** Oldest first, and empty for a day that is not closed. Two phones may each have said it. */
@@ -56,15 +63,26 @@ const ownDay = ({ day }: { day: Day }) => day;
 
 const saidAfterwards = (closed: Closed) => dayOf(closed) > closed.day;
 
-/** A kitchen that had been measuring was open until then, so closing early leaves the misses before it. */
-function answersFor(closed: Closed, check: Check, readings: readonly StoredReading[]): boolean {
-  return check.ends > wallClockMs(closed) || !readings.some(({ instant }) => instant < closed.instant);
+/** Ids are random, so a count and a sum of their heads tell two sets apart, in any order. */
+function digestOf(entries: readonly { id: string }[]): string {
+  const sum = entries.reduce((total, { id }) => (total + parseInt(id.slice(0, 8), 16)) % 2 ** 32, 0);
+  return `${entries.length}.${sum.toString(36)}`;
 }
 
-/** Ids are random, so a count and a sum of their heads tell two sets apart, in any order. */
-function fingerprintOf(ids: readonly string[], missed: number): string {
-  const sum = ids.reduce((total, id) => (total + parseInt(id.slice(0, 8), 16)) % 2 ** 32, 0);
-  return `${ids.length}.${sum.toString(36)}.${missed}`;
+/** What a sign-off vouches for. Stored sign-offs hold a digest of these entries, so the choice must never change. */
+function signatureState(
+  entries: readonly { id: string }[],
+  { checks, batches, signOffs }: Pick<DayRecord, 'checks' | 'batches' | 'signOffs'>,
+) {
+  const stored = [...entries, ...batches.flatMap((batch) => [batch.start, ...batch.entries])];
+  // A batch fails and a check is missed with no new entry. The signer of an overdue check has seen that it is lacking.
+  const digest = digestOf([...stored, ...batches.filter(isFail)]);
+  const lacking = checks.filter(({ state }) => state === 'missed' || state === 'overdue').length;
+  const fingerprint = `${digest}/${lacking}`;
+  // 1.1.0 ended its fingerprints with a dot and its count of misses, by rules that have changed since.
+  const matches = ({ seen }: SignOff) =>
+    seen === fingerprint || [digest, digestOf(stored)].some((one) => seen.startsWith(`${one}.`));
+  return { fingerprint, changedSinceSignOff: signOffs.length > 0 && !signOffs.some(matches) };
 }
 
 export function daysOf(facts: DayFacts, fromDay: Day, toDay: Day, now: Stamp): DayRecord[] {
@@ -79,46 +97,57 @@ export function daysOf(facts: DayFacts, fromDay: Day, toDay: Day, now: Stamp): D
     now,
   );
 
-  const dayOfCheck = new Map<string, Day>();
-  for (const { day, items } of checks)
-    for (const line of items) for (const { id } of line.readings) dayOfCheck.set(id, day);
-  const dayOfReading = (reading: StoredReading) => dayOfCheck.get(reading.id) ?? dayOf(reading);
+  const dayOfCheck = new Map(checks.flatMap((check) => readingsIn(check).map(({ id }) => [id, check.day])));
+  const workDayOf = (reading: StoredReading) => dayOfCheck.get(reading.id) ?? dayOf(reading);
+  const fails = failsOf(readings);
 
   const checksOn = byDay(checks, ownDay);
-  const readingsOn = byDay(readings, dayOfReading);
-  const failsOn = byDay(failsOf(readings), ({ first }) => dayOfReading(first));
+  const readingsOn = byDay(readings, dayOf);
+  const workOn = byDay(readings, workDayOf);
   const closedOn = byDay(facts.closed.filter(stands).sort(byTime), ownDay);
   const signOffsOn = byDay([...facts.signOffs].sort(byTime), ownDay);
-  const othersOn = byDay(facts.others, ownDay);
+  const batchesOn = byDay(facts.batches, ({ start }) => dayOf(start));
+  const pointsOn = byDay(facts.accuracyPoints, ownDay);
 
   return Array.from({ length: toDay - fromDay + 1 }, (_, place): DayRecord => {
     const day = fromDay + place;
-    const [kept, fails, signOffs] = [readingsOn(day).filter(isKept), failsOn(day), signOffsOn(day)];
+    const [dated, work, batches] = [readingsOn(day), workOn(day), batchesOn(day)];
+    const worked = work.length + batches.length > 0 || dated.some((one) => workDayOf(one) > day);
     // Another phone may have closed it without having heard of its readings.
-    const closed = closedOn(day).filter((one) => kept.length === 0 || !saidAfterwards(one));
-    const own = checksOn(day).map((check): Check => {
-      const excused = check.state !== 'done' && closed.some((one) => answersFor(one, check, kept));
-      return excused ? { ...check, state: 'closed' } : check;
-    });
+    const closedUnless = (measured: boolean) =>
+      closedOn(day).filter((one) => !measured || !saidAfterwards(one));
+    const closed = closedUnless(worked);
+    const excused = (check: Check) =>
+      !isFinished(check) && closed.some((one) => !worked || check.at > wallClockMs(one));
+    const record = {
+      day,
+      checks: checksOn(day).map((check): Check => (excused(check) ? { ...check, state: 'closed' } : check)),
+      readings: dated.filter(isKept),
+      deleted: dated.filter((one) => !isKept(one)),
+      fails: fails.filter(({ first }) => dayOf(first) === day),
+      signOffs: signOffsOn(day),
+      batches,
+      worked,
+      closed,
+    };
 
-    const ids: string[] = [];
-    for (const { id, amendments } of [...readingsOn(day), ...fails.flatMap(({ rechecks }) => rechecks)]) {
-      ids.push(id);
-      for (const amendment of amendments) ids.push(amendment.id);
-    }
-    for (const { items } of own)
-      for (const { notInUse } of items) for (const { id } of notInUse) ids.push(id);
-    for (const { id } of [...closed, ...othersOn(day)]) ids.push(id);
-    const fingerprint = fingerprintOf(ids, missedIn(own).length);
-    const changedSinceSignOff = signOffs.length > 0 && !signOffs.some(({ seen }) => seen === fingerprint);
-    return { day, checks: own, readings: kept, fails, closed, signOffs, changedSinceSignOff, fingerprint };
+    const rechecks = fails.flatMap((fail) => (workDayOf(fail.first) === day ? fail.rechecks : []));
+    const entries = [
+      ...[...work, ...rechecks].flatMap((reading) => [reading, ...reading.amendments]),
+      ...record.checks.flatMap(({ items }) => items.flatMap(({ notInUse }) => notInUse)),
+      ...closedUnless(work.some(isKept)),
+      ...pointsOn(day),
+    ];
+    return { ...record, ...signatureState(entries, record) };
   });
 }
 
 export const missedIn = (checks: readonly Check[]) => checks.filter(({ state }) => state === 'missed');
 
-export const canClose = ({ day, readings, closed }: DayRecord, now: Stamp) =>
-  closed.length === 0 && (day >= dayOf(now) || readings.length === 0);
+export const lateIn = (checks: readonly Check[]) => checks.filter(({ state }) => state === 'late');
+
+export const canClose = ({ day, worked, closed }: DayRecord, now: Stamp) =>
+  closed.length === 0 && (day >= dayOf(now) || !worked);
 
 /** "Closed (Late shift, 4 Jan 06:30)", or "Closed (said afterwards by Late shift, 5 Jan 09:10)" */
 export const describeClosed = (closed: Closed) =>

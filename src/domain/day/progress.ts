@@ -10,6 +10,8 @@ export interface ItemProgress {
   /** Oldest first. */
   readings: StoredReading[];
   notInUse: NotInUse[];
+  /** Its reading came after its check's time had run out. */
+  late: boolean;
   /** It left the checklist while its check was open, so it is owed and cannot be measured. */
   removed: boolean;
 }

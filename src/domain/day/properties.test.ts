@@ -107,7 +107,7 @@ test('checks, open fails and rechecks agree with a plain, slow reading of the ru
       `fails, seed ${seed}`,
     );
   }
-  assert.equal(states.size, 6);
+  assert.equal(states.size, 8);
 });
 
 test('a day is the same whatever order its facts arrived in, and whatever range it is asked for in', () => {

@@ -19,7 +19,10 @@ export interface Slot {
   day: Day;
   at: number;
   opens: number;
+  /** The end of its time, unless it has been begun. */
   closes: number;
+  /** Until when it takes late readings. This can be before `closes`, and then it takes none. */
+  lateUntil: number;
   items: FoodItem[];
 }
 
@@ -80,17 +83,20 @@ const opensAfter = (before: number, at: number) => Math.max(at - OPENS_BEFORE_MS
 
 /** Each moment is judged by the schedule then in force, so an edit never moves what has already happened. */
 function windowOf(periods: readonly Period[], groupId: string, day: Day, at: number) {
-  let [opens, closes] = [at, at + CLOSES_AFTER_MS];
-  for (const { period, times } of listings(periods, groupId, day, at - OPENS_BEFORE_MS, closes)) {
+  let [opens, closes, lateUntil] = [at, at + CLOSES_AFTER_MS, (day + 1) * DAY_MS];
+  const last = Math.max(closes, lateUntil);
+  for (const { period, times } of listings(periods, groupId, day, at - OPENS_BEFORE_MS, last)) {
     const place = times.indexOf(at);
     const opening = Math.max(period.from, opensAfter(times[place - 1] ?? -Infinity, at));
     if (place >= 0 && opening < period.until) opens = Math.min(opens, opening);
 
-    const next = times.find((time) => time > at && time >= period.from);
-    const closing = Math.max(period.from, opensAfter(at, next ?? Infinity));
+    const next = times.find((time) => time > at && time >= period.from) ?? Infinity;
+    const closing = Math.max(period.from, opensAfter(at, next));
     if (closing < period.until) closes = Math.min(closes, closing);
+    const halfway = Math.max(period.from, (at + next) / 2);
+    if (halfway < period.until) lateUntil = Math.min(lateUntil, halfway);
   }
-  return { opens, closes };
+  return { opens, closes, lateUntil };
 }
 
 /** The checks owed on those days, in order of time. A check is owed if the lists in force at its time have it. */
@@ -103,13 +109,14 @@ export function slotsBetween(periods: readonly Period[], fromDay: Day, toDay: Da
       for (const { group, items } of period.groups.values())
         for (const at of timesOn(group, day)) {
           if (at < period.from || at >= period.until) continue;
-          const { opens, closes } = windowOf(near, group.id, day, at);
+          const { opens, closes, lateUntil } = windowOf(near, group.id, day, at);
           slots.push({
             group,
             day,
             at,
             items,
             closes,
+            lateUntil,
             opens: Math.max(opens, lastClose.get(group.id) ?? opens),
           });
           lastClose.set(group.id, closes);

@@ -1,5 +1,5 @@
 import type { Agenda } from '../day/agenda';
-import { isOpenAt, type Check } from '../day/checks';
+import { isFinished, isOnTime, type Check } from '../day/checks';
 import type { FoodItem, Profile } from './profile';
 import { RANGE_HIGH, RANGE_LOW } from '../basics/temperature';
 import { nameKey } from '../basics/text';
@@ -87,8 +87,8 @@ export function renewedPractice({ profile, checks, now }: Agenda, newId: () => s
     return withWholeDay(profile, newId, now);
   const [fridges] = groups;
   // A finished check makes way for the next trainee's, once that one could open at once.
-  const spent = ({ state, at }: Check) => state === 'done' && wallClockMs(now) >= at + CHECK_STEP_MS;
-  const open = checks.some((check) => isOpenAt(check, now) && !spent(check));
+  const spent = (check: Check) => isFinished(check) && wallClockMs(now) >= check.at + CHECK_STEP_MS;
+  const open = checks.some((check) => isOnTime(check, now) && !spent(check));
   if (open || groups.length > 1 || fridges?.name !== FRIDGES || fridges.times.length !== 1) return null;
   return { ...profile, groups: [{ ...fridges, times: [checkTime(now)] }], updatedAt: now.instant };
 }

@@ -7,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/useToast';
 import { AppText } from '../../components/AppText';
 import { checkFor, describeWait } from '../../domain/day/agenda';
+import { isOnTime } from '../../domain/day/checks';
 import { lacks } from '../../domain/day/progress';
 import type { User } from '../../domain/profile/profile';
 import { messageOf } from '../../domain/basics/text';
@@ -35,7 +36,7 @@ export function Guidance() {
 
   const itemId = subject?.caption ? undefined : subject?.itemId;
   const check = agenda && itemId && checkFor(agenda, itemId);
-  const owed = !!check && lacks(check, itemId);
+  const owed = !!check && lacks(check, itemId) && isOnTime(check, agenda.now);
   const hasButton = owed || !!subject?.water;
   const wait = agenda && itemId && describeWait(agenda, itemId, display);
 

@@ -8,17 +8,20 @@ const LOOKS = {
   due: { icon: 'checklist', tone: 'ink' },
   overdue: { icon: 'checklist', tone: 'caution' },
   done: { icon: 'check-circle', tone: 'good' },
+  late: { icon: 'schedule', tone: 'caution' },
+  notInUse: { icon: 'do-not-disturb-on', tone: 'faint' },
   missed: { icon: 'error-outline', tone: 'caution' },
   closed: { icon: 'do-not-disturb-on', tone: 'faint' },
 } as const;
 
 export function CheckRow({ check, onPress }: { check: Check; onPress?(): void }) {
+  const display = useDisplay();
   return (
     <TaskRow
       testID="check-row"
       {...LOOKS[check.state]}
-      title={checkTitle(check, useDisplay())}
-      detail={describeCheck(check)}
+      title={checkTitle(check, display)}
+      detail={describeCheck(check, display)}
       share={isWaiting(check) ? answeredCount(check) / check.items.length : undefined}
       onPress={onPress}
     />

@@ -71,7 +71,7 @@ export function CheckSheet({ check, profile, fails, onClose }: CheckSheetProps) 
         footer={<Button look="outline" label="Close" onPress={onClose} />}
       >
         <AppText kind="small" tone="muted">
-          {describeCheck(check)} · open {hours}
+          {describeCheck(check, display)} · on time {hours}
         </AppText>
         {check.items.flatMap(rowsOf)}
       </StepSheet>

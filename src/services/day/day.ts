@@ -80,7 +80,7 @@ export function createDay(
       const [record] = await days(profileId, day, day);
       if (record!.closed.length > 0) return;
       if (!canClose(record!, clock.now()))
-        throw new Error('A day with readings cannot be closed afterwards.');
+        throw new Error('Food was measured on this day, so it cannot be marked Closed.');
       await journal.add({ kind: 'closed', profileId, day, by });
     },
 

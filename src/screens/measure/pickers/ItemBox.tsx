@@ -30,7 +30,7 @@ function useCaption(): { caption: string; share?: number } {
 
   if (subject?.caption) return { caption: subject.caption };
   if (!item && ended && !isWaiting(ended))
-    return { caption: `${checkTitle(ended, display)} · ${describeCheck(ended)}` };
+    return { caption: `${checkTitle(ended, display)} · ${describeCheck(ended, display)}` };
   if (!item) return { caption: counted(items.length, 'item') };
 
   const check = agenda && checkFor(agenda, item.id);
