@@ -67,9 +67,9 @@ test('a profile made by hand, with the keyboard, can be measured', async ({ open
   await expect.poll(() => rowTitles(page)).toStrictEqual(['Milk', 'Sorbet']);
   await openTab(page, 'Notes');
   await tap(page, 'Add note');
-  await field(page, 'Note').fill('Thrown away');
+  await field(page, 'Note').fill('Given to staff');
   await page.keyboard.press('Enter');
-  await see(page, 'Added Thrown away');
+  await see(page, 'Added Given to staff');
   await field(page, 'Note').and(page.locator(':focus')).waitFor();
   await page.keyboard.type('Refrozen\n');
   await tap(page, 'Close');
