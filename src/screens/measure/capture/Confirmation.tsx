@@ -34,7 +34,7 @@ export function Confirmation({ draft }: StepProps<'confirmed'>) {
     >
       <Verdict reading={draft} unit={display.unit} />
       {!!draft.detail && <AppText className="text-center">{draft.detail}</AppText>}
-      {probeWarning && <Notice look="caution" text={probeWarning} />}
+      {probeWarning && !draft.detail?.includes(probeWarning) && <Notice look="caution" text={probeWarning} />}
       {stillCooling && !!note && (
         <EndWithNote batchId={entry.about ?? id} by={userName} note={note} onEnded={capture.acknowledge} />
       )}
