@@ -29,7 +29,12 @@ const isInSight = (part: Locator) =>
 
 async function assertCoreInSight(page: Page) {
   await shieldDown(page);
-  const parts = [shown(page, 'live-value'), shown(page, 'item-picker'), button(page, 'Store Reading')];
+  // With no item chosen, a clear layer over Store takes the tap, so its wrapper is looked for.
+  const parts = [
+    shown(page, 'live-value'),
+    shown(page, 'item-picker'),
+    button(page, 'Store Reading').locator('..'),
+  ];
   for (const part of parts) await expect.poll(() => isInSight(part), `${part} is out of sight`).toBe(true);
 }
 

@@ -48,7 +48,7 @@ function RecheckChip() {
   const fail = agenda?.rechecks.find(({ latest }) => latest.itemId === subject?.key);
   if (!fail) return null;
   return (
-    <View className="-mt-1 flex-row px-3">
+    <View className="flex-row px-3">
       <Chip
         outlined
         icon="replay"
