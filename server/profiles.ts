@@ -9,15 +9,17 @@ import {
   type ProfilesQuery,
   type WireProfile,
 } from '../src/domain/backup/wire';
-import { editEntry, joinEntry } from '../src/domain/journal/edit';
+import { editEntry, joinEntry, type Edit } from '../src/domain/journal/edit';
 import { editFor } from '../src/domain/journal/editFor';
 import { ofKind, type Entry } from '../src/domain/journal/entry';
 import { projectProfile } from '../src/domain/journal/project';
 import { apartEntry } from '../src/domain/journal/sameKitchen';
+import { hasTooManyValues, LARGEST_ENTRY } from '../src/domain/journal/size';
 import type { Db, Tables } from './db/schema';
 import { accountGone, appendPosts, lockAccount } from './journal/append';
 import { nextAfter, PAGE_SIZE } from './paging';
 import { withPostedChanges } from './postedChanges';
+import { Refusal } from './refusal';
 
 async function findLastPost(db: Db, accountId: string, id: string) {
   const row = await db
@@ -43,30 +45,35 @@ async function keepPost(db: Db, accountId: string, posted: WireProfile) {
     .execute();
 }
 
-/** What was said of a profile, and of every profile that it is joined to. */
+const ENTRIES_READ_AT_ONCE = 10;
+
+/** What was said of a profile, and of every profile that it is joined to. Only what can be read stays in memory. */
 async function findEdits(db: Db, accountId: string, profileId: string) {
   const ids = new Set([profileId]);
-  const entries: Entry[] = [];
+  const [edits, apartFrom]: [Edit[], string[]] = [[], []];
+  /** Nothing but `POST /profiles` has changed it. */
   let onlyPosted = true;
   for (const id of ids) {
-    const rows = await db
-      .selectFrom('entries')
-      .select(['body', 'as_posted'])
-      .where('account_id', '=', accountId)
-      .where('about', '=', id)
-      .execute();
-    const found = rows.map(({ body }): Entry => JSON.parse(body));
-    for (const { other } of ofKind(joinEntry, found)) ids.add(other);
-    entries.push(...found);
-    onlyPosted &&= rows.every(({ as_posted }) => as_posted !== null);
+    for (let after: number | undefined = 0; after !== undefined;) {
+      const rows: Pick<Selectable<Tables['entries']>, 'arrival' | 'body' | 'as_posted'>[] = await db
+        .selectFrom('entries')
+        .select(['arrival', 'body', 'as_posted'])
+        .where('account_id', '=', accountId)
+        .where('about', '=', id)
+        .where('arrival', '>', after)
+        .where('size', '<=', LARGEST_ENTRY)
+        .orderBy('arrival')
+        .limit(ENTRIES_READ_AT_ONCE)
+        .execute();
+      const found = rows.flatMap(({ body }): Entry | [] => (hasTooManyValues(body) ? [] : JSON.parse(body)));
+      edits.push(...ofKind(editEntry, found));
+      apartFrom.push(...ofKind(apartEntry, found).map(({ other }) => other));
+      for (const { other } of ofKind(joinEntry, found)) ids.add(other);
+      onlyPosted &&= rows.every(({ as_posted }) => as_posted !== null);
+      after = rows.length === ENTRIES_READ_AT_ONCE ? Number(rows.at(-1)!.arrival) : undefined;
+    }
   }
-  return {
-    edits: ofKind(editEntry, entries),
-    /** Nothing but `POST /profiles` has changed it. */
-    onlyPosted,
-    joinedTo: [...ids].slice(1),
-    apartFrom: ofKind(apartEntry, entries).map(({ other }) => other),
-  };
+  return { edits, onlyPosted, joinedTo: [...ids].slice(1), apartFrom };
 }
 
 export const saveProfile = (db: Db, accountId: string, { phoneId, ...posted }: WireProfile) =>
@@ -84,7 +91,9 @@ export const saveProfile = (db: Db, accountId: string, { phoneId, ...posted }: W
     // With no phone's edit to spare, the post holds whole. That also mends a limit that 1.1.0 would not loosen.
     const before = onlyPosted ? current : last ? profileFromWire(last) : projectProfile(posted.id, []);
     const edit = editFor(withPostedChanges(current, before, posted), edits, { instant, offsetMin: 0 });
-    if (edit) await appendPosts(transaction, [{ accountId, entries: [edit], asPosted: {} }]);
+    if (!edit) return;
+    const [outcome] = await appendPosts(transaction, [{ accountId, entries: [edit], asPosted: {} }]);
+    if (outcome instanceof Refusal) throw outcome;
   });
 
 /** What the edits come to, which is what phones show. Until the first arrives, what a phone posted. */

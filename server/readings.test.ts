@@ -192,9 +192,9 @@ onBothDatabases(
   'a page of very long notes ends early, and the next goes on from there',
   async (t, storage) => {
     const phone = await (await openServer(t, storage)).signIn();
-    const stored = [0, 1, 2, 3].map((seq) => aWireReading(profile, { seq, note: 'x'.repeat(3e6) }));
+    const stored = [0, 1, 2, 3, 4, 5].map((seq) => aWireReading(profile, { seq, note: 'x'.repeat(1.9e6) }));
     for (const reading of stored) await phone.push('/readings', reading);
-    assert.deepEqual(idsOf((await phone.get('/readings')).json().readings), idsOf(stored.slice(0, 3)));
+    assert.deepEqual(idsOf((await phone.get('/readings')).json().readings), idsOf(stored.slice(0, 5)));
     assert.deepEqual(idsOf(await phone.readings()), idsOf(stored));
   },
 );

@@ -12,6 +12,7 @@ import { mergeNotes, noteEntry } from '../src/domain/journal/amendments';
 import { ofKind, type Entry } from '../src/domain/journal/entry';
 import type { ReadingEntry } from '../src/domain/journal/readingEntry';
 import { unsignedAmendments } from '../src/domain/journal/frozen';
+import { LARGEST_ENTRY } from '../src/domain/journal/size';
 import { wholeNote } from '../src/domain/readings/remarks';
 import type { Db, Tables } from './db/schema';
 import type { Appender } from './journal/append';
@@ -44,6 +45,7 @@ async function loadReadings(db: Db, accountId: string, ids: string[]) {
   const found = await entriesOf(db, accountId)
     .select(['about', 'arrival', 'body'])
     .where('about', 'in', ids)
+    .where('size', '<=', LARGEST_ENTRY)
     .execute();
   const amendments = new Map(ids.map((id) => [id, [] as Entry[]]));
   for (const { about, body } of found.sort((a, b) => Number(a.arrival) - Number(b.arrival)))

@@ -7,6 +7,7 @@ import { sql, type Insertable } from 'kysely';
 import { entryToWire } from '../../src/domain/backup/wireEntries';
 import type { Entry } from '../../src/domain/journal/entry';
 import type { ReadingEntry } from '../../src/domain/journal/readingEntry';
+import { ENTRY_LIMIT, isOversized, LARGEST_ENTRY } from '../../src/domain/journal/size';
 import { batched } from '../batched';
 import type { Db, Role, Tables } from '../db/schema';
 import { inChunks } from '../paging';
@@ -49,6 +50,9 @@ function conflictBetween(stored: Entry, sent: Entry): Refusal | null {
   return same ? null : new Refusal('conflict', 'Another entry has this id', 'id');
 }
 
+/** An entry that was stored before there was a size limit is never read again. It only keeps its id. */
+const BODY = sql<string>`CASE WHEN size > ${LARGEST_ENTRY} THEN '{}' ELSE body END`.as('body');
+
 /** What the account holds that bears on these entries: those of their ids, and the deletions of their readings. */
 async function findRelated(db: Db, accountId: string, entries: Entry[]) {
   const held = new Map<string, Entry>();
@@ -56,7 +60,7 @@ async function findRelated(db: Db, accountId: string, entries: Entry[]) {
   const ids = entries.flatMap(({ id, kind, about }) => (kind === 'deletion' && about ? [id, about] : id));
   const ofAccount = db.selectFrom('entries').where('account_id', '=', accountId);
   for (const chunk of inChunks(ids)) {
-    const stored = await ofAccount.select(['id', 'body']).where('id', 'in', chunk).execute();
+    const stored = await ofAccount.select(['id', BODY]).where('id', 'in', chunk).execute();
     for (const { id, body } of stored) held.set(id, JSON.parse(body));
     const deletions = ofAccount.select('about').where('about', 'in', chunk).where('role', '=', 'deletion');
     for (const { about } of await deletions.execute()) deleted.add(about!);
@@ -158,7 +162,9 @@ async function appendToAccount(db: Db, accountId: string, posts: Post[]): Promis
     return 'added';
   }
 
-  const outcomes = posts.map(({ entries: [first, ...others], asPosted }) => {
+  const outcomes = posts.map(({ entries, asPosted }) => {
+    if (entries.some(isOversized)) return new Refusal('too_large', ENTRY_LIMIT, 'body');
+    const [first, ...others] = entries;
     const outcome = add(first!, asPosted);
     if (!(outcome instanceof Refusal)) for (const entry of others) add(entry, asPosted && {});
     return outcome;

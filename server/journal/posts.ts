@@ -1,5 +1,5 @@
 // What each route is sent, as entries for the one store.
-import { wireReading, type WireReading } from '../../src/domain/backup/wire';
+import type { WireReading } from '../../src/domain/backup/wire';
 import { entriesFromWire, entryToWire } from '../../src/domain/backup/wireEntries';
 import { anyEntry, type Entry } from '../../src/domain/journal/entry';
 import { readingEntry, type ReadingEntry } from '../../src/domain/journal/readingEntry';
@@ -17,7 +17,7 @@ export function checkedEntry(sent: unknown): Entry {
   const entry = checked(anyEntry, sent);
   for (const field of ['id', 'profileId', 'about'] as const)
     if (entry[field] !== entry[field]?.toLowerCase()) throw new Refusal('invalid', 'Use lower case', field);
-  if (entry.kind === 'reading') checked(wireReading, entryToWire(checked(readingEntry, sent)));
+  if (entry.kind === 'reading') checked(readingEntry, sent);
   return entry;
 }
 

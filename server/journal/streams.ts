@@ -1,5 +1,6 @@
 // The two routes that carry entries of any kind.
 import type { EntriesReply, News, NewsQuery } from '../../src/domain/backup/wireEntries';
+import { LARGEST_ENTRY } from '../../src/domain/journal/size';
 import type { Db } from '../db/schema';
 import { withinSize } from '../paging';
 import { Refusal } from '../refusal';
@@ -74,6 +75,7 @@ export async function findNews(db: Db, accountId: string, query: NewsQuery): Pro
       .select('body')
       .where('arrival', '>', arrivalOf(cursor))
       .where('arrival', '<=', Number(last.arrival))
+      .where('size', '<=', LARGEST_ENTRY)
       .orderBy('arrival')
       .execute();
     const entries = rows.map(({ body }): unknown => JSON.parse(body));

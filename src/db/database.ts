@@ -20,6 +20,14 @@ export interface Database {
   transaction<Outcome>(job: Job<Outcome, Transaction>): Promise<Outcome>;
 }
 
+/** Work that the transaction can do without. If it fails, it is undone and the rest goes on. */
+export async function attempt(tx: Transaction, job: () => Promise<unknown>) {
+  await tx.execAsync('SAVEPOINT attempt');
+  // A full disk has rolled the whole transaction back, and then nothing may go on.
+  await job().catch((error) => tx.execAsync('ROLLBACK TO attempt').catch(() => Promise.reject(error)));
+  await tx.execAsync('RELEASE attempt');
+}
+
 export function createDatabase(sql: Sql): Database {
   const urgent: (() => Promise<void>)[] = [];
   const ordinary: (() => Promise<void>)[] = [];

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { listProfiles } from '../../src/db/profiles/profiles';
@@ -50,7 +52,7 @@ test('a figure typed in the wrong field is pointed out on adding it, and again b
 });
 
 test('switching the unit converts the limits, and only a retyped one changes', async () => {
-  const gravy = { id: 'gravy', label: 'Gravy', low: 57_222, high: 300_000, unit: 'F', active: true } as const;
+  const gravy = { ...aProfile().items[0]!, label: 'Gravy', low: 57_222, high: 300_000, unit: 'F' } as const;
   const profile = await edit(aProfile({ items: [gravy] }));
   await openTab('Items');
   await tap(/^Gravy,/);
@@ -190,7 +192,7 @@ test('a new item keeps its figures when the unit is corrected, and the next star
 
 test('the sheet closes with the entry that fills its list', async () => {
   const recipients = Array.from({ length: 19 }, (_, n) => ({
-    id: `site${n}`,
+    id: randomUUID(),
     email: `site${n}@example.com`,
     selected: true,
   }));

@@ -4,7 +4,7 @@ import { olderBefore } from '../../domain/day/agenda';
 import type { Entry } from '../../domain/journal/entry';
 import type { ReadingFilter } from '../../domain/readings/reading';
 import type { Stamp } from '../../domain/basics/time';
-import type { Sql, SqlValue } from '../database';
+import { attempt, type Sql, type SqlValue, type Transaction } from '../database';
 import { instantsOf, selectEntries } from '../journal/entries';
 import { profileKey } from '../journal/keys';
 
@@ -46,16 +46,34 @@ async function noteVerdicts(sql: Sql, batches: readonly Batch[]) {
 
 const END_OF_TIME: Stamp = { instant: Number.MAX_SAFE_INTEGER, offsetMin: 0 };
 
+const WEIGHED_AT_ONCE = 500;
+
 /**
- * Weighs the batches that these entries touch as they arrive, so that a restore leaves no years of them for a cook
- * to wait on. It needs no clock: one that still runs is noted as open from its deadline, and so is weighed again.
+ * Weighs batches ahead of need, so that a restore or an upgrade leaves no years of them for a cook to wait on. It needs
+ * no clock: one that still runs is noted as open from its deadline, and so is weighed again. A fault here stores
+ * nothing less, as a batch with no verdict is weighed when it is shown.
  */
-export async function judgeArrivingBatches(sql: Sql, entries: readonly Entry[]) {
-  const ids = entries.flatMap(({ id, kind, about }) => (kind === 'batch' ? id : (about ?? [])));
-  if (ids.length === 0) return;
+async function judgeBatches(tx: Transaction, ids: string[]) {
   const rest = `entries.id IN (SELECT id FROM batch_verdicts
     WHERE id IN (SELECT value FROM json_each(?)) AND +verdict IS NULL)`;
-  await noteVerdicts(sql, await selectBatches(sql, rest, [JSON.stringify(ids)], END_OF_TIME));
+  while (ids.length > 0) {
+    const some = JSON.stringify(ids.splice(0, WEIGHED_AT_ONCE));
+    await attempt(tx, async () => noteVerdicts(tx, await selectBatches(tx, rest, [some], END_OF_TIME)));
+  }
+}
+
+export const judgeArrivingBatches = (tx: Transaction, entries: readonly Entry[]) =>
+  judgeBatches(
+    tx,
+    entries.flatMap(({ id, kind, about }) => (kind === 'batch' ? id : (about ?? []))),
+  );
+
+export async function judgeAllBatches(tx: Transaction) {
+  const batches = await tx.getAllAsync<{ id: string }>('SELECT id FROM batch_verdicts', []);
+  await judgeBatches(
+    tx,
+    batches.map(({ id }) => id),
+  );
 }
 
 /** Those of every profile that may be running or open by this clock. */

@@ -5,4 +5,9 @@ DROP TRIGGER reading_completed_once;
 CREATE TRIGGER reading_details_kept BEFORE UPDATE OF phone_id, location, ordinal, note, about, extra ON readings
   BEGIN SELECT RAISE(ABORT, 'A stored entry cannot be altered'); END`;
 
-export const release120 = [READINGS_ARE_FINAL].join(';');
+/** What was derived from entries that are now outside the bounds is worked out again. */
+const DERIVE_AGAIN = `
+DELETE FROM projections;
+UPDATE batch_verdicts SET verdict = NULL, open_since = NULL`;
+
+export const release120 = [DERIVE_AGAIN, READINGS_ARE_FINAL].join(';');

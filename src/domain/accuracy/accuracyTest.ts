@@ -1,9 +1,10 @@
 // An accuracy test tries a thermometer in water. Screens call it an accuracy check. No value is ever adjusted.
 import { z } from 'zod';
 
-import { byTime, entryKind } from '../journal/entry';
+import { byTime, entryKind, shortText } from '../journal/entry';
 import { judge, type Limits } from '../basics/limits';
 import { isSettled, seriesFields, sortTimeOf } from '../measuring/series';
+import { milliC } from '../profile/profile';
 import type { MilliC } from '../basics/temperature';
 import { nameKey } from '../basics/text';
 import { dayOf, type Day, type Stamp } from '../basics/time';
@@ -19,9 +20,9 @@ export const accuracyEntry = entryKind('accuracy', {
   /** The same on every phone: see `probeIdentity` and `typedThermometer`. */
   thermometerId: z.string(),
   thermometerName: z.string(),
-  location: z.string(),
+  location: shortText,
   /** The water's true temperature. */
-  expected: z.int(),
+  expected: milliC,
 });
 export type AccuracyPoint = z.infer<typeof accuracyEntry>;
 

@@ -9,7 +9,6 @@ import {
   readIsoTime,
   toCelsius,
   uuid,
-  verbatim,
   writeIsoTime,
 } from './wireFields';
 import {
@@ -19,6 +18,7 @@ import {
   presetNoteField,
   profileNameField,
   userNameField,
+  verbatim,
 } from '../basics/fields';
 import { judge, type Limits } from '../basics/limits';
 import { listOf } from '../basics/listOf';

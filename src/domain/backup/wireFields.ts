@@ -6,12 +6,6 @@ import { wallClockMs, WIDEST_OFFSET_MIN, type Stamp } from '../basics/time';
 /** Letter case is no part of a UUID, so it must not make one reading into two. */
 export const uuid = z.guid('Write the id as a UUID').toLowerCase();
 
-/** Checks text by the app's rule for it, but keeps it exactly as it came: a backup tidies nothing. */
-export const verbatim = (field: z.ZodType<string>) =>
-  z.string().superRefine((text, context) => {
-    for (const { message } of field.safeParse(text).error?.issues ?? []) context.addIssue(message);
-  });
-
 export const toCelsius = (value: MilliC) => value / 1000;
 export const fromCelsius = (degrees: number) => toGrid(degrees, 'C');
 

@@ -35,6 +35,19 @@ export const presetNoteField = requiredLine('note', MOST_CHARACTERS.note);
 export const groupNameField = requiredLine('group name', MOST_CHARACTERS.group);
 export const askField = requiredLine('question', MOST_CHARACTERS.ask);
 
+/** In lower case, as the server keeps it. */
+export const storedId = z.guid().lowercase();
+
+/** Short, with a letter or digit. Every name may be that, and it is quicker to see than by counting characters. */
+const PLAIN_NAME = /^(?=.*\w).{1,40}$/;
+
+/** Checks text by the app's rule for it, but keeps it exactly as it came: a record tidies nothing. */
+export const verbatim = (field: z.ZodType<string>) =>
+  z.string().superRefine((text, context) => {
+    if (field !== emailField && PLAIN_NAME.test(text)) return;
+    for (const { message } of field.safeParse(text).error?.issues ?? []) context.addIssue(message);
+  });
+
 const ADDRESS_FAULT = 'Write the address like name@example.com';
 
 /** An address that may be stored already, or be an account's: only its outline is checked. */

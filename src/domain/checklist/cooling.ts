@@ -1,11 +1,10 @@
-import type { Cooling } from '../profile/profile';
+import { MOST_COOLING_MINUTES, type Cooling } from '../profile/profile';
 import { RANGE_HIGH, toGrid, toTypedDegrees, unitSign, type MilliC, type Unit } from '../basics/temperature';
 import { definedIn, isBlank } from './checklist';
 import { checkDegrees, numberIn } from './degrees';
 
 export const COOLING_SHAPE =
   '{"from": 135, "stages": [{"to": 70, "minutes": 120}, {"to": 41, "minutes": 360}]}';
-const MOST_MINUTES = 48 * 60;
 
 /** Cooling as a file or the editor has it. The last stage may leave its `to` to the item's high limit. */
 export interface GivenCooling {
@@ -39,8 +38,8 @@ export function checkCooling(
   }
   function duration(key: keyof CoolingFaults, figure: unknown) {
     const minutes = numberIn(figure) ?? 0;
-    if (!Number.isInteger(minutes) || minutes < 1 || minutes > MOST_MINUTES)
-      faults[key] = `Give the minutes of cooling as a whole number from 1 to ${MOST_MINUTES}`;
+    if (!Number.isInteger(minutes) || minutes < 1 || minutes > MOST_COOLING_MINUTES)
+      faults[key] = `Give the minutes of cooling as a whole number from 1 to ${MOST_COOLING_MINUTES}`;
     return minutes;
   }
 

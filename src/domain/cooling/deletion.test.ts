@@ -29,12 +29,12 @@ function begun(changes: Partial<BatchStart> = {}) {
 
 test('a batch is judged again without a deleted measurement, which its record still shows once', () => {
   const { measured, deleted, after } = begun();
-  const [cool, slip] = [measured(100, 68), measured(130, 600, { note: 'Stirred' })];
+  const [cool, slip] = [measured(100, 68), measured(130, 500, { note: 'Stirred' })];
   assert.equal(after(131, cool, slip).state, 'failed');
   const batch = after(135, cool, slip, deleted(132, slip), deleted(133, slip));
   assert.deepEqual([batch.state, batch.last.id], ['running', cool.id]);
   assert.deepEqual(batchNotes(batch, plainDisplay('F')), [
-    '600.0 °F (Early shift, 6 Jan 14:10), Stirred · Deleted: Mistyped (Early shift, 6 Jan 14:12)',
+    '500.0 °F (Early shift, 6 Jan 14:10), Stirred · Deleted: Mistyped (Early shift, 6 Jan 14:12)',
   ]);
 });
 

@@ -1,30 +1,29 @@
 import { z } from 'zod';
 
 import { noteEntry, reasonFields } from '../journal/amendments';
-import { entryKind } from '../journal/entry';
+import { entryKind, lagField, offsetField, shortText } from '../journal/entry';
 import { seriesFields } from '../measuring/series';
+import { cooling } from '../profile/profile';
+import { listOf } from '../basics/listOf';
 import { UNITS } from '../basics/temperature';
 
 const measured = {
   ...seriesFields,
-  probeName: z.string().optional(),
+  probeName: shortText.optional(),
   /** The offset from UTC at each stage's deadline, timed from this value. Only stored when the clocks will change. */
-  deadlineOffsets: z.array(z.int()).optional(),
+  deadlineOffsets: listOf(offsetField, 2).optional(),
 };
 
 /** A batch's first measurement. It keeps the item as it then was, and the batch's other entries are about it. */
 export const batchStartEntry = entryKind('batch', {
   ...measured,
   itemId: z.guid(),
-  label: z.string(),
+  label: shortText,
   answer: z.string().optional(),
-  location: z.string(),
+  location: shortText,
   /** The unit in which the rule was written. */
   unit: z.enum(UNITS),
-  cooling: z.object({
-    from: z.int().optional(),
-    stages: z.array(z.object({ to: z.int(), minutes: z.number().positive() })).min(1),
-  }),
+  cooling,
 });
 export const batchMeasurementEntry = entryKind('batchMeasurement', { ...measured, about: z.guid() });
 
@@ -35,8 +34,7 @@ export type EndReason = (typeof END_REASONS)[number];
 /** A reason that the app offered is stored as `reasonCode`, and a typed one as `reason`. */
 export const batchEndEntry = entryKind('batchEnd', {
   about: z.guid(),
-  reason: z.string().optional(),
-  reasonCode: z.string().optional(),
+  ...reasonFields,
   after,
 });
 export const batchNoteEntry = noteEntry.extend({ after });
@@ -50,7 +48,7 @@ export const measurementDeletionEntry = entryKind('measurementDeletion', {
 });
 
 /** A phone found its clock put back from `after`. `behind` is how far it is taken to lag from then on. */
-export const clockBackEntry = entryKind('clockBack', { about: z.guid(), after, behind: z.int() });
+export const clockBackEntry = entryKind('clockBack', { about: z.guid(), after, behind: lagField });
 
 export type BatchStart = z.infer<typeof batchStartEntry>;
 export type MeasurementDeletion = z.infer<typeof measurementDeletionEntry>;

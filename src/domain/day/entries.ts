@@ -1,20 +1,20 @@
 // What people say about a day, beside its readings.
 import { z } from 'zod';
 
-import { entryKind } from '../journal/entry';
+import { dayField, entryKind, shortText } from '../journal/entry';
 
 /** Answers for one item in the check that is open at its own local time, as a reading would. */
-export const notInUseEntry = entryKind('notInUse', { itemId: z.string() });
-export const closedEntry = entryKind('closed', { day: z.int() });
+export const notInUseEntry = entryKind('notInUse', { itemId: shortText });
+export const closedEntry = entryKind('closed', { day: dayField });
 /** Withdraws a Not in use or a Closed. */
 export const takenBackEntry = entryKind('takenBack', { about: z.guid() });
 /** Dismisses the offer to recheck a fail's latest reading. */
 export const noRecheckEntry = entryKind('noRecheck', { about: z.guid() });
 export const signOffEntry = entryKind('signOff', {
-  day: z.int(),
+  day: dayField,
   comment: z.string().optional(),
   /** A fingerprint of what the day held. Times cannot show a change that another phone delivers late. */
-  seen: z.string(),
+  seen: shortText,
 });
 
 export type NotInUse = z.infer<typeof notInUseEntry>;

@@ -1,12 +1,18 @@
 // What can be said of an entry afterwards. Those from 1.0.0 or `POST /readings` have no `by`, and no time of their own.
 import { z } from 'zod';
 
-import { byTime, entryKind, ofKind, type Entry } from './entry';
+import { byTime, entryKind, ofKind, shortText, type Entry } from './entry';
 
 export const noteEntry = entryKind('note', { about: z.guid(), text: z.string() });
 
-/** A typed reason is stored as text. One of the app's own is stored as a code, so that it can be translated. */
-export const reasonFields = { reason: z.string().optional(), reasonCode: z.string().optional() };
+/**
+ * A typed reason is stored as text. One of the app's own is stored as a code, so that it can be translated.
+ * A deletion stands even when its reason cannot be read, as the database goes by its kind alone.
+ */
+export const reasonFields = {
+  reason: z.string().optional().catch(undefined),
+  reasonCode: shortText.optional().catch(undefined),
+};
 export const deletionEntry = entryKind('deletion', { about: z.guid(), ...reasonFields });
 
 export type Note = z.infer<typeof noteEntry>;

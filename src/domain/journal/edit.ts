@@ -1,9 +1,10 @@
 // How a change to a profile is written down.
 import { z } from 'zod';
 
+import { locationField, profileNameField, storedId, verbatim } from '../basics/fields';
 import { listOf } from '../basics/listOf';
 import { LISTS, milliC, type Profile } from '../profile/profile';
-import { entryKind } from './entry';
+import { entryKind, instantField, shortText } from './entry';
 
 export type List = keyof typeof LISTS;
 export const LIST_KEYS = Object.keys(LISTS) as List[];
@@ -12,26 +13,35 @@ export const LIST_KEYS = Object.keys(LISTS) as List[];
 export const HEADING = 'heading';
 
 /** Several ids are one list entry that several phones added. Null takes a field away. */
-const change = z.object({
-  list: z.string(),
-  ids: listOf(z.string()),
-  set: z.record(z.string(), z.unknown()),
-});
+const change = z
+  .object({ list: shortText, ids: listOf(shortText), set: z.record(z.string(), z.unknown()) })
+  .overwrite(({ list, ids, set }) => ({ list, ids, set: readableIn(list, set) }));
+
+/** A field that is unknown, or outside its bounds, is passed over and takes no memory. */
+function readableIn(list: string, set: Values): Values {
+  const fields = Object.entries(FIELDS[list] ?? {}).filter(([field]) => field in set);
+  return Object.fromEntries(
+    fields.flatMap(([field, schema]) => {
+      const { success, data = null } = schema.safeParse(set[field] ?? undefined);
+      return success ? [[field, data]] : [];
+    }),
+  );
+}
 export type Change = z.infer<typeof change>;
 
 export const editEntry = entryKind('edit', {
   /** `import` created its profile from a file. `document` is a whole profile, as 1.0.0 kept it. */
-  origin: z.string().optional(),
+  origin: shortText.optional(),
   /** The edits whose values of these fields its author saw. */
-  replaces: listOf(z.string()),
+  replaces: listOf(shortText),
   /** The other profiles of this kitchen whose edits its author saw. */
-  joined: listOf(z.string()).optional(),
+  joined: listOf(shortText).optional(),
   changes: listOf(change),
 });
 export type Edit = z.infer<typeof editEntry>;
 
 /** Says that two profiles are one kitchen. Each of the two gets one. */
-export const joinEntry = entryKind('join', { other: z.guid() });
+export const joinEntry = entryKind('join', { other: storedId });
 
 /** The field by which two phones' entries are told to be one. */
 export const NAME_FIELD = {
@@ -52,10 +62,10 @@ function fieldsOf(list: List): Record<string, z.ZodType> {
 /** What each field of a change must look like. The two limits are one field, since neither holds without the other. */
 export const FIELDS: Record<string, Record<string, z.ZodType>> = {
   [HEADING]: {
-    name: z.string(),
-    location: z.string(),
-    createdAt: z.int(),
-    ...Object.fromEntries(LIST_KEYS.map((list) => [list, listOf(z.string())])),
+    name: verbatim(profileNameField),
+    location: verbatim(locationField),
+    createdAt: instantField,
+    ...Object.fromEntries(LIST_KEYS.map((list) => [list, listOf(shortText)])),
   },
   ...Object.fromEntries(LIST_KEYS.map((list) => [list, fieldsOf(list)])),
 };

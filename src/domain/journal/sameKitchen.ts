@@ -1,11 +1,10 @@
-import { z } from 'zod';
-
 import type { ProfileHeading } from '../profile/profile';
+import { storedId } from '../basics/fields';
 import { nameKey } from '../basics/text';
 import { entryKind } from './entry';
 
 /** Says that a profile of this one's name is another kitchen, so that nobody is asked again. */
-export const apartEntry = entryKind('apart', { other: z.guid() });
+export const apartEntry = entryKind('apart', { other: storedId });
 
 interface Kitchen extends Pick<ProfileHeading, 'name' | 'location'> {
   /** Its own id, and those of the profiles that are joined to it. */

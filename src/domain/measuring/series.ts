@@ -2,23 +2,26 @@
 import { z } from 'zod';
 
 import type { Measurement } from './measurement';
+import { instantField, lagField, shortText } from '../journal/entry';
+import { MOST_DOUBTS } from '../journal/readingEntry';
+import { milliC } from '../profile/profile';
+import { listOf } from '../basics/listOf';
 import { DOUBTS, type Doubt } from '../readings/reading';
 import type { Stamp } from '../basics/time';
 
 const isDoubt = (name: string): name is Doubt => DOUBTS.some((doubt) => doubt === name);
 
 export const seriesFields = {
-  value: z.int(),
+  value: milliC,
   source: z.enum(['probe', 'manual']),
-  doubts: z
-    .array(z.string())
+  doubts: listOf(shortText, MOST_DOUBTS)
     .transform((names) => names.filter(isDoubt))
     .optional(),
   note: z.string().optional(),
   /** The latest instant in its series that the phone knew of, which shows the true order whatever the clock said. */
-  after: z.int().optional(),
+  after: instantField.optional(),
   /** How many milliseconds the clock had been put back since its series began. */
-  behind: z.int().optional(),
+  behind: lagField.optional(),
 };
 
 export type SeriesValue = z.infer<z.ZodObject<typeof seriesFields>> & Stamp & { id: string; by?: string };

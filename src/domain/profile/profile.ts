@@ -1,47 +1,62 @@
 import { z } from 'zod';
 
+import {
+  askField,
+  emailField,
+  groupNameField,
+  labelField,
+  presetNoteField,
+  storedId as id,
+  userNameField,
+  verbatim,
+} from '../basics/fields';
 import { listOf } from '../basics/listOf';
 import { RANGE_HIGH, RANGE_LOW, UNITS } from '../basics/temperature';
 import { nameKey } from '../basics/text';
 
 export const milliC = z.int().min(RANGE_LOW).max(RANGE_HIGH);
 
-const id = z.string();
+export const MOST_COOLING_MINUTES = 48 * 60;
+/** Merged edits can leave a group with more times than one editor may give it. */
+const MOST_MERGED_TIMES = 96;
+
 const active = z.boolean();
 
 /** One or two stages, each timed from the start. The last one's `to` is the item's high limit. */
 export const cooling = z.object({
   from: milliC.optional(),
-  stages: listOf(z.object({ to: milliC, minutes: z.number().positive() })).refine(({ length }) => length > 0),
+  stages: listOf(z.object({ to: milliC, minutes: z.int().min(1).max(MOST_COOLING_MINUTES) }), 2).refine(
+    ({ length }) => length > 0,
+  ),
 });
 
 /** What a profile's lists hold. A field that is added here is stored, merged and backed up with no more code. */
 export const LISTS = {
-  users: z.object({ id, name: z.string(), active }),
+  users: z.object({ id, name: verbatim(userNameField), active }),
   items: z.object({
     id,
-    label: z.string(),
+    label: verbatim(labelField),
     low: milliC,
     high: milliC,
     /** The unit in which its limits are typed and written to a checklist file. */
     unit: z.enum(UNITS),
     active,
     /** A group's name. A group that only items name has no times. */
-    group: z.string().optional(),
+    group: verbatim(groupNameField).optional(),
     /** The question that is put before storing. */
-    ask: z.string().optional(),
+    ask: verbatim(askField).optional(),
     cooling: cooling.optional(),
   }),
   groups: z.object({
-    id,
-    name: z.string(),
+    id: z.string(),
+    name: verbatim(groupNameField),
     /** Minutes after local midnight, in order. */
-    times: listOf(z.int().min(0).max(1439)),
+    times: listOf(z.int().min(0).max(1439), MOST_MERGED_TIMES),
     /** 0 is Sunday. Without it, every day. */
-    days: listOf(z.int().min(0).max(6)).optional(),
+    days: listOf(z.int().min(0).max(6), 7).optional(),
   }),
-  notes: z.object({ id, text: z.string() }),
-  recipients: z.object({ id, email: z.string() }),
+  notes: z.object({ id, text: verbatim(presetNoteField) }),
+  recipients: z.object({ id, email: verbatim(emailField) }),
 };
 
 export type User = z.infer<typeof LISTS.users>;

@@ -1,5 +1,6 @@
 // Brings in what other phones wrote, and finds out what the server has lost.
 import type { Transaction } from '../../db/database';
+import { emptyLog } from '../../db/space';
 import { addEntries, lastSeq, withoutHeld } from '../../db/journal/journal';
 import { confirmKept, markPosted, markSyncedAfter, sendUnconfirmedAgain } from '../../db/backup/waiting';
 import {
@@ -14,6 +15,7 @@ import { profileFromWire, type BackedUpProfile } from '../../domain/backup/wire'
 import { MOST_IN_A_PAGE, type News } from '../../domain/backup/wireEntries';
 import { anyEntry, type Entry } from '../../domain/journal/entry';
 import { editFor } from '../../domain/journal/editFor';
+import { isOversized } from '../../domain/journal/size';
 import type { Topic } from '../changes';
 import type { Core } from '../core';
 import { idsOf } from './listing';
@@ -26,7 +28,9 @@ export const RESENT_AT_ONCE = 500;
 type Page = News['profiles'][number];
 
 const readable = ({ id, entries }: Page) =>
-  entries.filter((entry): entry is Entry => anyEntry.safeParse(entry).data?.profileId === id);
+  entries.filter(
+    (entry): entry is Entry => anyEntry.safeParse(entry).data?.profileId === id && !isOversized(entry),
+  );
 
 /** For a profile whose edits never reached the server. As an import, it yields to them if they come after all. */
 function editOfListing(listed: BackedUpProfile) {
@@ -104,6 +108,7 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
     const ids = streams.filter(({ restoring }) => restoring).map(({ id }) => id);
     if (ids.length === 0) return;
     await session.write((tx) => setRestoring(tx, ids, false));
+    await emptyLog(core.db);
     announce('profiles');
   }
 

@@ -2,7 +2,7 @@ import { thisPhone } from '../../db/journal/entries';
 import type { Numbered } from '../../db/journal/journal';
 import { findUnposted, setSyncState, markPosted, pageOfWaiting } from '../../db/backup/waiting';
 import { findProjection } from '../../db/profiles/wholeProfiles';
-import { profileToWire } from '../../domain/backup/wire';
+import { profileToWire, wireReading } from '../../domain/backup/wire';
 import { entryToWire } from '../../domain/backup/wireEntries';
 import { isReading } from '../../domain/journal/readingEntry';
 import { failedAs } from '../../domain/backup/syncApi';
@@ -11,6 +11,10 @@ import type { Session } from './session';
 
 /** When no more than this many entries wait, each reading goes by itself, by `POST /readings`. */
 const MOST_SENT_SINGLY = 10;
+
+/** That route takes less than a reading may hold, such as only a UUID for its item. */
+const fitsWire = (entry: Numbered['entry']) =>
+  isReading(entry) && wireReading.safeParse(entryToWire(entry)).success;
 
 /** Sends whatever waits, oldest first and one request at a time. `onAccepted` hears of each that is taken. */
 export function createSender(core: Core, session: Session, onAccepted: () => void) {
@@ -91,7 +95,7 @@ export function createSender(core: Core, session: Session, onAccepted: () => voi
       ({ entry: { profileId } }) => !unposted.has(profileId) || posted.has(unposted.get(profileId)!),
     );
 
-    const singly = page.length > MOST_SENT_SINGLY ? [] : page.filter(({ entry }) => isReading(entry));
+    const singly = page.length > MOST_SENT_SINGLY ? [] : page.filter(({ entry }) => fitsWire(entry));
     await sendTogether(page.filter((one) => !singly.includes(one)));
     await sendReadings(singly);
   }

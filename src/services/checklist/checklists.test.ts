@@ -207,11 +207,12 @@ test('an address of a doubtful form is refused in a file, unless it is stored al
   const file = deliFile({ recipients: ['sam@x.com/'] });
   const refusal = await (await setUp()).choose(anOfferedFile(fileBytes(file)));
   assert.match(JSON.stringify(refusal), /Write the address like/);
+  const { id } = deli().users[0]!;
   const { importFile, only } = await setUp([
-    { ...deli(), recipients: [{ id: 'sam', email: 'sam@x.com/', selected: true }] },
+    { ...deli(), recipients: [{ id, email: 'sam@x.com/', selected: true }] },
   ]);
   await importFile(file);
-  assert.equal((await only()).recipients[0]?.id, 'sam');
+  assert.equal((await only()).recipients[0]?.id, id);
 });
 
 test('a file with the name of the practice profile makes a real profile beside it', async () => {

@@ -31,8 +31,14 @@ function deletionOf({ id, profileId, entry }: Draft, details: DeletionDetails): 
 }
 
 /** The writes of storing. Each is safe to repeat, and goes ahead of other work. */
-export function createDrafts({ db, changes, journal, watchClock }: Core) {
+export function createDrafts({ db, changes, journal, watchClock, report }: Core) {
   let newest: Draft | null = null;
+
+  /** A fault in what only adds a doubt must not keep the value from being stored. */
+  function notKnown(error: unknown) {
+    report('accuracy_not_read', error);
+    return false;
+  }
 
   async function commitReading(draft: Draft, details?: DeletionDetails) {
     async function insert(sql: Sql) {
@@ -74,7 +80,7 @@ export function createDrafts({ db, changes, journal, watchClock }: Core) {
     async commit(taken: Draft, details?: DeletionDetails): Promise<Draft> {
       const inaccurate =
         taken.entry.kind !== 'accuracy' &&
-        (await db.runFirst((sql) => failedAccuracy(sql, taken.profileId, taken.probeId)));
+        (await db.runFirst((sql) => failedAccuracy(sql, taken.profileId, taken.probeId)).catch(notKnown));
       const draft = withDoubts(taken, [inaccurate && 'inaccurate']);
       if (draft.entry.kind === 'reading') return commitReading(draft, details);
       // A clock that was put back before a batch began takes none of its time.

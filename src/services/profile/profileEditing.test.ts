@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { aProfile, aReading } from '../../../test/support/builders';
@@ -59,16 +60,16 @@ test('the practice profile and a real one may share a name, and it stays practic
 test('a renamed item keeps its id and leaves its readings as they were', async () => {
   const { profile, change, readings } = await setUp();
   const before = await readings();
-  const milk = formOf(profile).items[0]!;
+  const [milk, another] = [formOf(profile).items[0]!, randomUUID()];
   const { items } = await change({
     items: [
-      { ...milk, id: 'another' },
+      { ...milk, id: another },
       { ...milk, label: 'Cream', high: 3000 },
     ],
   });
   assert.deepEqual(
     activeOnly(items).map(({ id }) => id),
-    ['another', milk.id],
+    [another, milk.id],
   );
   assert.deepEqual([before[0]?.label, await readings()], ['Whole milk', before]);
 });

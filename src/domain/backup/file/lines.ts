@@ -3,13 +3,14 @@
 import { z } from 'zod';
 
 import { anyEntry, type Entry } from '../../journal/entry';
+import { DEEPEST, hasTooManyValues, isOversized, LARGEST_ENTRY, measureJson } from '../../journal/size';
 import { RefusedFileError } from './format';
 
 /** Each reading that is written in full is the next pattern, from 0. After this many, the numbers start again. */
 const MOST_PATTERNS = 5000;
 const LONGEST_PATTERN = 2000;
-/** SQLite refuses JSON that is nested very deeply, and would then fail on every read of its kind. */
-const MOST_DEPTH = 32;
+/** Stands for an entry that was stored before there was a size limit, and would get the whole file refused. */
+const LEFT_OUT = 'null';
 
 const repeat = z.tuple([z.int(), anyEntry.shape.id, anyEntry.shape.instant, z.number(), z.number()]);
 
@@ -30,6 +31,7 @@ export function createLineWriter() {
     const key = JSON.stringify(rest);
     const pattern = patterns.get(key);
     if (pattern !== undefined && isPattern(entry, '')) return toLine([pattern, id, instant, ordinal, value]);
+    if (isOversized(entry)) return `${LEFT_OUT}\n`;
     const line = toLine(entry);
     if (isPattern(entry, line.trimEnd())) {
       if (patterns.size === MOST_PATTERNS) patterns.clear();
@@ -39,12 +41,8 @@ export function createLineWriter() {
   };
 }
 
-const nestsWithin = (value: unknown, depth: number): boolean =>
-  typeof value !== 'object' ||
-  value === null ||
-  (depth > 0 && Object.values(value).every((inner) => nestsWithin(inner, depth - 1)));
-
 export function parseLine(line: string): unknown {
+  if (hasTooManyValues(line)) throw new RefusedFileError('oversized');
   try {
     return JSON.parse(line);
   } catch {
@@ -54,15 +52,17 @@ export function parseLine(line: string): unknown {
 
 export function createLineReader() {
   const patterns: Entry[] = [];
-  return (line: string): Entry => {
+  return (line: string): Entry | [] => {
+    if (line === LEFT_OUT) return [];
     const parsed = parseLine(line);
     if (repeat.safeParse(parsed).success) {
       const [number, id, instant, ordinal, value] = parsed as z.infer<typeof repeat>;
       const pattern = patterns[number];
       if (pattern) return { ...pattern, id, instant, ordinal, value };
     }
-    if (!anyEntry.safeParse(parsed).success || !nestsWithin(parsed, MOST_DEPTH))
+    if (!anyEntry.safeParse(parsed).success || measureJson(line).depth > DEEPEST)
       throw new RefusedFileError('altered');
+    if (line.length > LARGEST_ENTRY && isOversized(parsed)) throw new RefusedFileError('oversized');
     // As it was written, not as the schema would order it.
     const entry = parsed as Entry;
     if (isPattern(entry, line)) {

@@ -3,6 +3,7 @@ import { Gunzip, strFromU8 } from 'fflate';
 import { z } from 'zod';
 
 import type { Entry } from '../../journal/entry';
+import { LARGEST_ENTRY } from '../../journal/size';
 import { entryCount, fileHead, FORMAT, RefusedFileError, sealOf, VERSION, type FileHead } from './format';
 import { createLineReader, parseLine } from './lines';
 
@@ -15,8 +16,10 @@ export interface FileBytes {
 /** gzip unpacks to 1,000 times its size at most, so this bounds the memory of a step. */
 const STEP_BYTES = 8192;
 const MOST_PAGE_ENTRIES = 500;
-/** The largest real entry, an edit of 500 items, is a tenth of this. */
-const LONGEST_LINE = 4e6;
+/** A character outside ASCII is written as six. */
+const LONGEST_LINE = 6 * LARGEST_ENTRY;
+/** A page ends at this many characters, since parsed they can take twenty times the memory. */
+const PAGE_CHARACTERS = 500_000;
 /** Real files unpack to between 2 and 15 times their size. */
 const mostUnpacked = (size: number) => 32e6 + 50 * size;
 
@@ -30,7 +33,7 @@ const textAt = async (file: FileBytes, start: number, length: number) =>
 
 /** The whole lines in each step through the bytes before `end`. */
 async function* linesOf(file: FileBytes, end: number, onBytes?: (bytes: Uint8Array) => void) {
-  let [text, unpacked] = ['', 0];
+  let [unfinished, text, unpacked] = ['', '', 0];
   const gunzip = new Gunzip((bytes) => {
     unpacked += bytes.length;
     text += strFromU8(bytes, true);
@@ -46,9 +49,10 @@ async function* linesOf(file: FileBytes, end: number, onBytes?: (bytes: Uint8Arr
     if (start === 0 && !HEAD_START.startsWith(text.slice(0, HEAD_START.length)))
       throw new RefusedFileError('foreign');
     const lines = text.split('\n');
+    [lines[0], text] = [unfinished + lines[0], ''];
     if (unpacked > mostUnpacked(file.size) || lines.some(({ length }) => length > LONGEST_LINE))
       throw new RefusedFileError('oversized');
-    text = lines.pop()!;
+    unfinished = lines.pop()!;
     yield lines;
   }
 }
@@ -81,6 +85,14 @@ export async function readHead(file: FileBytes): Promise<FileHead> {
   throw new RefusedFileError('cut');
 }
 
+function* inPages(lines: string[]) {
+  for (let start = 0, end = 0; start < lines.length; start = end) {
+    const last = Math.min(lines.length, start + MOST_PAGE_ENTRIES);
+    for (let size = 0; end < last && size < PAGE_CHARACTERS; end++) size += lines[end]!.length;
+    yield lines.slice(start, end);
+  }
+}
+
 /** The entries, a page at a time. Only at its end is the file known to be whole, so trust none before then. */
 export async function* unpackFile(file: FileBytes, head: FileHead): AsyncGenerator<Entry[]> {
   const end = file.size - BLANK_SEAL.length;
@@ -91,9 +103,9 @@ export async function* unpackFile(file: FileBytes, head: FileHead): AsyncGenerat
 
   for await (const lines of linesOf(file, end, (bytes) => hash.update(bytes))) {
     pastHead ||= lines.shift() !== undefined;
-    for (let start = 0; start < lines.length; start += MOST_PAGE_ENTRIES) {
-      const page = lines.slice(start, start + MOST_PAGE_ENTRIES).map(entryOf);
-      unread -= page.length;
+    for (const pageLines of inPages(lines)) {
+      const page = pageLines.flatMap(entryOf);
+      unread -= pageLines.length;
       if (unread < 0 || page.some(({ profileId }) => !profileIds.has(profileId)))
         throw new RefusedFileError('altered');
       yield page;

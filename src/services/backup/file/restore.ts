@@ -1,6 +1,7 @@
 import { markSaved, profilesWithOnlyCopy } from '../../../db/backup/file';
 import { addEntries, lastSeq } from '../../../db/journal/journal';
 import { listProfiles } from '../../../db/profiles/profiles';
+import { emptyLog } from '../../../db/space';
 import { entryCount } from '../../../domain/backup/file/format';
 import { unpackFile } from '../../../domain/backup/file/read';
 import type { Core } from '../../core';
@@ -40,6 +41,7 @@ export async function restoreFile(core: Core, { file, head }: Preview, chosen: C
     }
     return added;
   });
+  await emptyLog(core.db);
   core.changes.announce('profiles', 'record');
   return added;
 }
