@@ -160,6 +160,15 @@ test('a fridge that failed earlier says so in the item box and on Today', async 
   expect(hasButton(/^Fridge 1, Failed yesterday/)).toBe(true);
 });
 
+test('the list of users stays open when a check falls due behind it', async () => {
+  await openKitchen({ ...FRIDGES, groups: [{ ...FRIDGES.groups![0]!, times: [14 * 60] }] });
+  await tap('Choose a user');
+  jest.setSystemTime(Date.now() + 90 * MINUTE_MS);
+  await elapse(31_000);
+  await tap('Late shift');
+  expect(byId('to-do-row')).toHaveTextContent(/Fridges, 14:00/);
+});
+
 test('a check starts from To do, and Not in use asks for a name when none is chosen', async () => {
   await openKitchen(FRIDGES);
   expect(byId('today')).toHaveTextContent(/1$/);

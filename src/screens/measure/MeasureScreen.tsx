@@ -8,7 +8,7 @@ import { useToast } from '../../components/useToast';
 import { isKnownAs, type Profile } from '../../domain/profile/profile';
 import type { TaskRef } from '../../domain/measuring/task';
 import { useInStep } from '../../hooks/useBackup';
-import { useMeasuringSession, useSelection, useTasks } from '../../hooks/useMeasuring';
+import { useMeasuringSession, useSelection } from '../../hooks/useMeasuring';
 import { useProfile } from '../../hooks/useProfiles';
 import { useServices } from '../../hooks/useServices';
 import { useLayout } from '../../theme/layout';
@@ -48,8 +48,8 @@ function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
   useMeasuringSession(profile);
   useInStep();
   useTask(task);
-  const { profile: current, subject } = useSelection();
-  const showsToDo = useTasks().length > 0 && !subject;
+  const { profile: current, subject, hasTasks } = useSelection();
+  const showsToDo = hasTasks && !subject;
   if (!isKnownAs(profile, current?.id)) return null;
 
   const close = () => setOpen(null);

@@ -41,6 +41,8 @@ interface SelectionState {
   items: FoodItem[];
   /** Null until it has been read. Measuring does not wait for it. */
   agenda: Agenda | null;
+  /** It decides the layout, so it never changes under an open sheet, which would then close. */
+  hasTasks: boolean;
   subject: Subject | null;
   /** The batches of the cooling item just chosen, and a new one, while the cook decides. */
   offers: Subject[] | null;
@@ -77,6 +79,7 @@ export function createSelection({
     users: [],
     items: [],
     agenda: null,
+    hasTasks: false,
     upNext: '',
     ...NOTHING_SELECTED,
   }));
@@ -128,7 +131,9 @@ export function createSelection({
     if (isBusy() || !newestProfile) return;
     waitingUntilFree.splice(0).forEach((goOn) => goOn());
     if (newestProfile !== now().profile) showProfile(newestProfile);
-    const { subject, place } = now();
+    const { agenda, subject, place } = now();
+    const hasTasks = !!agenda && tasksOf(agenda, pairedProbeId()).length > 0;
+    if (hasTasks !== now().hasTasks) store.setState({ hasTasks });
     if (subject && currentUser.idleMs() >= KEPT_FOR_MS) return take(null, {});
     if (!subject?.itemId) return;
     const key = presentId(newestProfile, subject.key);
@@ -198,7 +203,7 @@ export function createSelection({
       newestProfile = profile;
       if (isKnownAs(profile, now().profile?.id)) return catchUp();
       loads++;
-      store.setState({ agenda: null, ...NOTHING_SELECTED });
+      store.setState({ agenda: null, hasTasks: false, ...NOTHING_SELECTED });
       showProfile(profile);
     },
 
