@@ -8,11 +8,15 @@ import { saveProfile } from '../../src/db/profiles/wholeProfiles';
 import { describeLimitNews } from '../../src/domain/journal/limitNews';
 import { activeOnly, type Profile } from '../../src/domain/profile/profile';
 import { profileToWire } from '../../src/domain/backup/wire';
-import { DAY_MS, MINUTE_MS } from '../../src/domain/basics/time';
+import { isLagging } from '../../src/domain/backup/lag';
+import { createDateStyle, DAY_MS, dayOf, MINUTE_MS } from '../../src/domain/basics/time';
+import { createDay } from '../../src/services/day/day';
+import { createExports } from '../../src/services/export';
 import { anAmendment } from '../support/amendments';
 import { SERVER, type Phone } from '../support/backup';
 import { aProfile, aReading, chilledItems, NOON } from '../support/builders';
-import { wholeCsv } from '../support/outlets';
+import { fridgesAt } from '../support/dayFacts';
+import { createFakeOutlets, wholeCsv } from '../support/outlets';
 import { bringInStep, CUT, openAccount, type Link } from '../support/phones';
 import { EMAIL, PASSWORD } from '../support/serverHarness';
 
@@ -320,6 +324,57 @@ async function passAnHour(phone: Phone) {
     await phone.idle();
   }
 }
+
+test('a phone whose backup has stopped knows since when, also after a restart', async (t) => {
+  const { account, b } = await twoPhones(t);
+  const lagging = () => isLagging(b.status(), b.clock.now().instant);
+  const { instant } = b.clock.now();
+  b.network.set(false);
+  await b.clock.advance(59 * MINUTE_MS);
+  assert.equal(lagging(), false);
+  await b.clock.advance(2 * MINUTE_MS);
+  assert.deepEqual([lagging(), b.status().syncedAt], [true, instant]);
+
+  await bringInStep(b);
+  assert.equal(lagging(), false);
+  await b.clock.advance(MINUTE_MS);
+  await account.server.db.deleteFrom('tokens').execute();
+  await b.backup.backUpNow();
+  await b.relaunch();
+  assert.deepEqual([lagging(), b.status().signIn, b.status().syncedAt], [true, 'expired', instant + 61 * MINUTE_MS]);
+  await b.backup.signOut();
+  assert.equal(lagging(), false);
+});
+
+test('until a restore ends no check is overdue, and no day is signed, closed or printed', async (t) => {
+  const account = await openAccount(t);
+  const profile = aProfile({ ...fridgesAt('10:00', '18:00'), updatedAt: NOON - DAY_MS });
+  const [a, b] = [await account.newPhone(), await account.newPhone()];
+  await a.save(profile);
+  await a.store(...Array.from({ length: 600 }, () => aReading(profile, { instant: NOON - DAY_MS })));
+  await a.signIn();
+  await a.idle();
+  await b.signIn();
+  b.link.through = cutAfterFirstReadings(b);
+  await b.restoreAll();
+
+  const day = createDay(b, { subscribe: () => () => {} });
+  const today = dayOf(b.clock.now());
+  const [record] = await day.days(profile.id, today, today);
+  const states = async () => new Set((await day.agenda(profile.id)).checks.map(({ state }) => state));
+  const sign = () => day.signOff(profile.id, record!, 'Late shift', '');
+  const display = { unit: 'C' as const, ...createDateStyle('en-GB', true) };
+  const print = () => createExports(b, createFakeOutlets()).print('sheet', { profileId: profile.id }, display);
+  assert.deepEqual(await states(), new Set(['later']));
+  for (const step of [sign, print, () => day.close(profile.id, today, 'Late shift')])
+    await assert.rejects(step(), /still being restored/);
+
+  b.link.through = direct;
+  await b.backup.backUpNow();
+  assert.ok((await states()).has('overdue'));
+  await sign();
+  await print();
+});
 
 test('a proxy that refuses only POST /entries is named, is warned of after an hour, and loses nothing', async (t) => {
   const { account, id, a, b, readings } = await twoPhones(t);

@@ -2,9 +2,11 @@ import { sameAccount, type BackupAccount } from '../../domain/backup/signIn';
 import type { Sql, Transaction } from '../database';
 import { forgetStreams, listStreams } from './streams';
 
-export async function findAccount(sql: Sql): Promise<(BackupAccount & { signedIn: number }) | null> {
-  const [account] = await sql.getAllAsync<BackupAccount & { signedIn: number }>(
-    'SELECT server, email, signed_in AS signedIn FROM backup_account',
+type BoundAccount = BackupAccount & { signedIn: number; syncedAt: number | null };
+
+export async function findAccount(sql: Sql): Promise<BoundAccount | null> {
+  const [account] = await sql.getAllAsync<BoundAccount>(
+    'SELECT server, email, signed_in AS signedIn, synced_at AS syncedAt FROM backup_account',
     [],
   );
   return account ?? null;
@@ -20,6 +22,7 @@ export async function bindAccount(tx: Transaction, account: BackupAccount) {
   );
   if (!before || sameAccount(before, account)) return;
   await noteFailing(tx, null);
+  await noteSynced(tx, null);
   await forgetStreams(
     tx,
     (await listStreams(tx)).map(({ id }) => id),
@@ -27,6 +30,9 @@ export async function bindAccount(tx: Transaction, account: BackupAccount) {
 }
 
 export const markSignedOut = (sql: Sql) => sql.runAsync('UPDATE backup_account SET signed_in = 0', []);
+
+export const noteSynced = (sql: Sql, instant: number | null) =>
+  sql.runAsync('UPDATE backup_account SET synced_at = ?', [instant]);
 
 /** Takes the time of a run that failed, or null for one that did not. Gives the time of the first failure in a row. */
 export async function noteFailing(sql: Sql, instant: number | null): Promise<number | null> {

@@ -1,6 +1,7 @@
 // How far this phone has read each of its profiles' streams on the server. A joined profile has one for each id.
+import type { Check } from '../../domain/day/checks';
 import type { Sql, Transaction } from '../database';
-import { LAST_SEQ, wordKey } from '../journal/keys';
+import { LAST_SEQ, profileKey, wordKey } from '../journal/keys';
 
 export interface Stream {
   id: string;
@@ -26,6 +27,21 @@ export const setRestoring = (sql: Sql, ids: readonly string[], restoring: boolea
     Number(restoring),
     JSON.stringify(ids),
   ]);
+
+/** Until this is false the phone holds only part of the profile's record, so no day can be judged. */
+export async function isRestoring(sql: Sql, profileId: string) {
+  const query = `SELECT 1 FROM profile_ids WHERE restoring AND profile = ${profileKey()}`;
+  return (await sql.getAllAsync(query, [profileId])).length > 0;
+}
+
+export async function refuseWhileRestoring(sql: Sql, profileId: string) {
+  if (await isRestoring(sql, profileId))
+    throw new Error('This profile is still being restored. Try again when the restore has finished.');
+}
+
+/** Today's readings are restored last, so until then a check that has opened may be done already. */
+export const knownChecks = async (sql: Sql, profileId: string, checks: Check[]) =>
+  (await isRestoring(sql, profileId)) ? checks.filter(({ state }) => state === 'later') : checks;
 
 /** For another account, or a server that has lost data. Then call `resendPage` until nothing is left. */
 export async function forgetStreams(tx: Transaction, ids: readonly string[]) {

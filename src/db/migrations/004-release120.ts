@@ -10,4 +10,7 @@ const DERIVE_AGAIN = `
 DELETE FROM projections;
 UPDATE batch_verdicts SET verdict = NULL, open_since = NULL`;
 
-export const release120 = [DERIVE_AGAIN, READINGS_ARE_FINAL].join(';');
+/** When the phone last had all that the server had. */
+const LAST_SYNC = 'ALTER TABLE backup_account ADD COLUMN synced_at INTEGER';
+
+export const release120 = [DERIVE_AGAIN, READINGS_ARE_FINAL, LAST_SYNC].join(';');

@@ -14,6 +14,7 @@ import { useCsvDelivery, useRecord } from '../../hooks/useExports';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useRecipients } from '../../hooks/useRecipients';
 import { useLayout } from '../../theme/layout';
+import { LagNotice } from '../shared/backup/LagNotice';
 import { DeliveryNotice } from './DeliveryNotice';
 import { RecipientList } from './RecipientList';
 
@@ -82,6 +83,7 @@ function EmailForm({ route, profile, summary }: Props & { profile: Profile; summ
         </ExportFooter>
       }
     >
+      <LagNotice practice={profile.practice} />
       <RecordCard summary={summary} />
       <RecipientList {...recipients} />
       {cramped && otherWays}

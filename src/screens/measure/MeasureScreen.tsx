@@ -14,6 +14,8 @@ import { useServices } from '../../hooks/useServices';
 import { useLayout } from '../../theme/layout';
 import { WIDTHS } from '../../theme/tokens';
 import { LimitNews } from '../shared/backup/LimitNews';
+import { RestoringNotice } from '../shared/backup/RestoringNotice';
+import { SignInAgainNotice } from '../shared/backup/SignInAgainNotice';
 import { WrongClockNotice } from '../shared/backup/WrongClockNotice';
 import { Arrangement } from './Arrangement';
 import { CaptureSteps } from './capture/CaptureSteps';
@@ -81,10 +83,12 @@ function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
         >
           <MissingLists />
           <WrongClockNotice />
+<RestoringNotice profileId={profile.id} />
           <Guidance />
           <LimitNews profileId={profile.id} />
           {profile.practice && <PracticeControls />}
           <ToDo />
+{!profile.practice && <SignInAgainNotice quiet />}
           {!twoPanes && latest}
         </Arrangement>
         {twoPanes && <View className="flex-1 px-4 pb-2">{latest}</View>}

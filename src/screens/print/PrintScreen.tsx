@@ -15,6 +15,7 @@ import { MOST_PRINTED, printedCount, type PrintLayout } from '../../domain/expor
 import { counted } from '../../domain/basics/text';
 import { usePrinting, useRecord, useSheetScope } from '../../hooks/useExports';
 import { WIDTHS } from '../../theme/tokens';
+import { LagNotice } from '../shared/backup/LagNotice';
 import { ListPreview } from './ListPreview';
 import { SheetPreview } from './SheetPreview';
 
@@ -31,13 +32,13 @@ export function PrintScreen({ route, navigation }: ScreenProps<'Print'>) {
   const [chosen, choose] = useState<PrintLayout>();
   if (!record.data) return <PendingScreen title="Print" query={record} />;
 
-  const { summary, canList } = record.data;
+  const { summary, canList, profile } = record.data;
   const layout = chosen ?? (canList ? 'list' : 'sheet');
   const counts = layout === 'list' ? record.data.counts : sheets.data?.counts;
   const count = counts ? printedCount(counts) : 0;
   const tooMany = count > MOST_PRINTED[layout];
   const printable =
-    layout === 'list' ? canList : !!sheets.data && sheets.data.span.fromDay <= sheets.data.span.toDay;
+    layout === 'list' ? canList : !profile.restoring && !!sheets.data && sheets.data.span.fromDay <= sheets.data.span.toDay;
 
   function content() {
     if (tooMany)
@@ -47,6 +48,10 @@ export function PrintScreen({ route, navigation }: ScreenProps<'Print'>) {
           title="Too many to print"
           text={`This covers ${counted(count, 'reading')}, and this layout holds up to ${counted(MOST_PRINTED[layout], 'reading')}. A CSV file holds them all.`}
         />
+      );
+    if (layout === 'sheet' && profile.restoring)
+      return (
+        <EmptyState icon="print-disabled" title="Restore not finished" text="Print the week sheet when the restore has finished." />
       );
     if (layout === 'sheet')
       return sheets.data ? (
@@ -98,7 +103,7 @@ export function PrintScreen({ route, navigation }: ScreenProps<'Print'>) {
         )
       }
     >
-      <View className="px-4">
+      <View className="gap-1 px-4">
         <Chips label="Layout">
           {LAYOUTS.map((one) => (
             <Chip
@@ -111,6 +116,7 @@ export function PrintScreen({ route, navigation }: ScreenProps<'Print'>) {
             />
           ))}
         </Chips>
+        <LagNotice practice={profile.practice} />
       </View>
       {tooMany ? (
         <ScrollView contentContainerClassName="grow" tabIndex={0}>

@@ -69,7 +69,7 @@ export function ProfileCard({ profile, onOpen }: ProfileCardProps) {
           />
         }
       />
-      <TodayLine {...profile} />
+      {!restoring && <TodayLine {...profile} />}
     </View>
   );
 }

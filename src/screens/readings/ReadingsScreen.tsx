@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -8,6 +9,8 @@ import type { ReadingFilter } from '../../domain/readings/reading';
 import { useExportOffers } from '../../hooks/useExports';
 import { useProfile } from '../../hooks/useProfiles';
 import { WIDTHS } from '../../theme/tokens';
+import { LagNotice } from '../shared/backup/LagNotice';
+import { RestoringNotice } from '../shared/backup/RestoringNotice';
 import { CountLine } from './CountLine';
 import { FilterBar } from './filters/FilterBar';
 import { ReadingList } from './ReadingList';
@@ -45,6 +48,10 @@ export function ReadingsScreen({ route, navigation }: ScreenProps<'Readings'>) {
       <FilterBar profile={profile.data} filter={filter} onChange={setFilter}>
         <CountLine filter={filter} />
       </FilterBar>
+      <View className="gap-1 px-4">
+        <RestoringNotice profileId={profileId} />
+        <LagNotice practice={profile.data.practice} />
+      </View>
       <ReadingList filter={filter} />
     </Screen>
   );

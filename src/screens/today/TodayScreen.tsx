@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { IconButton } from '../../components/IconButton';
@@ -11,8 +12,10 @@ import { nameDay } from '../../domain/basics/time';
 import { dayOf, type Day } from '../../domain/basics/time';
 import { useInStep } from '../../hooks/useBackup';
 import { useAgenda, useDays } from '../../hooks/useDay';
+import { useRestoring } from '../../hooks/useProfiles';
 import { useDisplay } from '../../hooks/useSettings';
 import { LimitNews } from '../shared/backup/LimitNews';
+import { RestoringNotice } from '../shared/backup/RestoringNotice';
 import { DAYS_IN_STRIP, DayPicker } from './DayPicker';
 import { DayView } from './DayView';
 import { GoToDaySheet } from './GoToDaySheet';
@@ -76,6 +79,14 @@ function Days({ agenda, navigation }: { agenda: Agenda } & Pick<ScreenProps<'Tod
 export function TodayScreen({ route, navigation }: ScreenProps<'Today'>) {
   useInStep();
   const agenda = useAgenda(route.params.profileId);
+  const restoring = useRestoring(route.params.profileId);
+  if (restoring)
+    return (
+      <Screen title="Today" subtitle={restoring.name}>
+        <RestoringNotice profileId={restoring.id} />
+        <AppText tone="muted">You can measure now. Days can be seen and signed off when the restore has finished.</AppText>
+      </Screen>
+    );
   if (!agenda.data || agenda.error) return <PendingScreen title="Today" query={agenda} />;
   return <Days agenda={agenda.data} navigation={navigation} />;
 }

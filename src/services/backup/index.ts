@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { bindAccount, findAccount, markSignedOut } from '../../db/backup/account';
 import { findLimitNews, markLimitsSeen } from '../../db/profiles/limitNews';
+import { setRestoring } from '../../db/backup/streams';
 import { countWaiting } from '../../db/backup/waiting';
 import type { BackedUpProfile } from '../../domain/backup/wire';
 import type { BackupAccount, SignInDetails } from '../../domain/backup/signIn';
@@ -19,10 +20,12 @@ interface BackupStatus extends QueueStatus {
   signIn: 'loading' | 'out' | 'in' | 'expired';
   /** Whom the readings' sync states speak of. It outlasts a sign-out. */
   account: BackupAccount | null;
+  /** When this phone last had all that the account had. */
+  syncedAt: number | null;
 }
 
 export function createCloudBackup(core: Core, devices: BackupDevices) {
-  const store = createStore<BackupStatus>(() => ({ ...IDLE, signIn: 'loading', account: null }));
+  const store = createStore<BackupStatus>(() => ({ ...IDLE, signIn: 'loading', account: null, syncedAt: null }));
   const tokens = createTokens(devices.secrets);
   let live: { session: Session; queue: Queue } | null = null;
 
@@ -50,6 +53,7 @@ export function createCloudBackup(core: Core, devices: BackupDevices) {
   async function resume(isStopped: () => boolean) {
     const bound = await core.db.run(findAccount);
     const account = bound && { server: bound.server, email: bound.email };
+    store.setState({ syncedAt: bound?.syncedAt ?? null });
     if (!account || !bound.signedIn) {
       // On iOS a token outlives the app that stored it.
       await tokens.forget();
@@ -100,6 +104,7 @@ export function createCloudBackup(core: Core, devices: BackupDevices) {
       if (live) expire();
       await tokens.keep(account, token);
       await core.db.transaction((sql) => bindAccount(sql, account));
+      store.setState({ syncedAt: (await core.db.run(findAccount))!.syncedAt });
       open(account, token);
     },
 
@@ -137,6 +142,12 @@ export function createCloudBackup(core: Core, devices: BackupDevices) {
         }
         void queue.runNow();
       }).catch(reportAndRethrow(core, 'restore_failed')),
+
+    /** For when the rest of a record is gone for good. Otherwise its days could never be judged again. */
+    async giveUpRestore(ids: readonly string[]) {
+      await core.db.run((sql) => setRestoring(sql, ids, false));
+      core.changes.announce('profiles');
+    },
 
     /** `same` is null to be asked again at the next start. */
     async answerNamesake(namesake: Namesake, same: boolean | null) {

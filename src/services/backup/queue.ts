@@ -1,4 +1,5 @@
-import { noteFailing } from '../../db/backup/account';
+import { noteFailing, noteSynced } from '../../db/backup/account';
+import { STALLED_AFTER_MS } from '../../domain/backup/lag';
 import { failedAs } from '../../domain/backup/syncApi';
 import { messageOf } from '../../domain/basics/text';
 import { MINUTE_MS } from '../../domain/basics/time';
@@ -13,7 +14,6 @@ import type { Session } from './session';
 const INTERVAL_MS = 5 * MINUTE_MS;
 const BACKOFF_MS = [30_000, 2 * MINUTE_MS];
 const LONGEST_BACKOFF_MS = 10 * MINUTE_MS;
-const STALLED_AFTER_MS = 60 * MINUTE_MS;
 /** A server that refuses everything must not get the whole log again every five minutes. */
 const REFUSALS_RETRIED_ON_TIMER = 50;
 
@@ -40,7 +40,7 @@ export function startQueue(
   core: Core,
   session: Session,
   network: Network,
-  show: (status: Partial<QueueStatus>) => void,
+  show: (status: Partial<QueueStatus & { syncedAt: number }>) => void,
 ) {
   let online = false;
   let failuresInARow = 0;
@@ -90,8 +90,12 @@ export function startQueue(
 
   async function conclude(problem: string | null) {
     const now = core.clock.now().instant;
-    const since = await session.write((tx) => noteFailing(tx, problem === null ? null : now));
-    show({ problem, stalled: Math.abs(now - (since ?? now)) > STALLED_AFTER_MS });
+    const synced = problem === null && !anotherRun;
+    const since = await session.write(async (tx) => {
+      if (synced) await noteSynced(tx, now);
+      return noteFailing(tx, problem === null ? null : now);
+    });
+    show({ problem, stalled: Math.abs(now - (since ?? now)) > STALLED_AFTER_MS, ...(synced && { syncedAt: now }) });
   }
 
   async function work() {

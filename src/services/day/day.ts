@@ -1,3 +1,4 @@
+import { knownChecks, refuseWhileRestoring } from '../../db/backup/streams';
 import { readAgenda, readDays } from '../../db/day/days';
 import { failsOfReadings, needingActionBefore } from '../../db/readings/fails';
 import { lastReadingHere } from '../../db/readings/storingOrder';
@@ -32,12 +33,13 @@ export function createDay(
       db.runFirst(async (sql) => {
         const profile = await loadProfile(sql, profileId);
         if (!profile) throw new ProfileDeletedError();
-        return readAgenda(
+        const agenda = await readAgenda(
           sql,
           profile,
           await watchClock(sql),
           profile.practice ? undefined : pairedProbeId?.(),
         );
+        return { ...agenda, checks: await knownChecks(sql, profileId, agenda.checks) };
       }),
 
     lastReadingHere: (profileId: string) => db.runFirst((sql) => lastReadingHere(sql, profileId)),
@@ -77,6 +79,7 @@ export function createDay(
       journal.add({ kind: 'noRecheck', profileId, about: id, by }),
 
     async close(profileId: string, day: Day, by: string) {
+      await db.run((sql) => refuseWhileRestoring(sql, profileId));
       const [record] = await days(profileId, day, day);
       if (record!.closed.length > 0) return;
       if (!canClose(record!, clock.now()))
@@ -96,8 +99,10 @@ export function createDay(
     },
 
     /** Signs the day as it was shown, so that whatever arrived meanwhile counts as a change. */
-    signOff: (profileId: string, { day, fingerprint }: DayRecord, by: string, comment: string) =>
-      journal.add({ kind: 'signOff', profileId, day, by, seen: fingerprint, ...(comment && { comment }) }),
+    async signOff(profileId: string, { day, fingerprint }: DayRecord, by: string, comment: string) {
+ await db.run((sql) => refuseWhileRestoring(sql, profileId));
+ return journal.add({ kind: 'signOff', profileId, day, by, seen: fingerprint, ...(comment && { comment }) });
+},
   };
 }
 

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { knownChecks } from '../../db/backup/streams';
 import { unsettledBatches } from '../../db/day/batches';
 import type { Sql } from '../../db/database';
 import { readDays } from '../../db/day/days';
@@ -67,7 +68,8 @@ export function createReminders({ db, clock, changes, report }: Core, parts: Rem
         ? await db.run((sql) => readDays(sql, profile.id, dayOf(now), dayOf(now) + DAYS_AHEAD, now))
         : [];
       const batches = await db.run((sql) => unsettledBatches(sql, profile.id, now));
-      outlooks.push({ profile, batches, checks: days.flatMap(({ checks }) => checks) });
+      const all = days.flatMap(({ checks }) => checks);
+outlooks.push({ profile, batches, checks: await db.run((sql) => knownChecks(sql, profile.id, all)) });
     }
     const reminders = planReminders(outlooks, now, { ...dateStyle, unit });
     return new Map(reminders.map((reminder) => [contentId(reminder), reminder]));

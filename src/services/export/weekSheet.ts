@@ -1,3 +1,4 @@
+import { refuseWhileRestoring } from '../../db/backup/streams';
 import { exportedProfile, readWeek, recordedSpan } from '../../db/readings/exports';
 import { countReadings } from '../../db/readings/tallies';
 import type { Display } from '../../domain/basics/time';
@@ -20,6 +21,7 @@ export const sheetScope = ({ db, clock }: Core, filter: ReadingFilter) =>
 /** Each week is one turn in the database's queue, and true to that moment. */
 export async function makeSheets(core: Core, filter: ReadingFilter, display: Display, watch: Watch) {
   const { profileId } = filter;
+  await core.db.run((sql) => refuseWhileRestoring(sql, profileId));
   const profile = await core.db.run((sql) => exportedProfile(sql, profileId));
   const { span, counts } = await sheetScope(core, filter);
   if (printedCount(counts) > MOST_PRINTED.sheet) throw tooMuchToPrint(MOST_PRINTED.sheet, 'readings');
