@@ -60,6 +60,8 @@ const CHECKLIST_TYPES = {
   'public.tab-separated-values-text': ['text/tab-separated-values'],
 };
 
+const BACKUP_TYPE = 'app.haccplog.backup';
+
 /** Firebase's plugins change both platforms and fail on one that lacks its file, so their steps for it are undone. */
 function withFirebase(config) {
   const without = Object.keys(firebase).filter((platform) => !firebase[platform]);
@@ -89,6 +91,20 @@ module.exports = {
           CFBundleTypeRole: 'Viewer',
           LSHandlerRank: 'Alternate',
           LSItemContentTypes: Object.keys(CHECKLIST_TYPES),
+        },
+        {
+          CFBundleTypeName: 'Backup file',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Owner',
+          LSItemContentTypes: [BACKUP_TYPE],
+        },
+      ],
+      UTExportedTypeDeclarations: [
+        {
+          UTTypeIdentifier: BACKUP_TYPE,
+          UTTypeDescription: 'HACCP Log backup',
+          UTTypeConformsTo: ['public.data'],
+          UTTypeTagSpecification: { 'public.filename-extension': ['haccplog'] },
         },
       ],
       // The app is handed a copy, which it may read without unlocking the original.

@@ -1,40 +1,31 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
+import type { OfferedFile } from '../platform/checklistFiles.types';
 import type { Preview } from '../services/backup/file/preview';
 import type { Chosen } from '../services/backup/file/restore';
-import type { Watch } from '../services/backup/file/watch';
-import { useAwakeScreen } from './useAwakeScreen';
 import { useCurrentDay } from './useCurrentDay';
+import { useLongAction } from './useLongAction';
 import { useServices } from './useServices';
-import { useStoppableAction } from './useStoppableAction';
 import { useStored } from './useStored';
 
+export type { OfferedFile };
 export type { FiledProfile } from '../services/backup/file/preview';
 
-/** Work through a whole record, which takes minutes for a large one. A locked phone would suspend it. */
-function useLongWork<Input, Outcome>(work: (input: Input, watch: Watch) => Promise<Outcome>) {
-  const [progress, setProgress] = useState<{ done: number; total: number }>();
-  const action = useStoppableAction((signal, input: Input) =>
-    work(input, { signal, onProgress: (done, total) => setProgress({ done, total }) }).finally(() =>
-      setProgress(undefined),
-    ),
-  );
-  useAwakeScreen(action.busy);
-  return { ...action, progress };
-}
+export const useSaveFile = () => useLongAction(useServices().backupFile.save);
 
-export const useSaveFile = () => useLongWork(useServices().backupFile.save);
-
-export function useChosenFile() {
+/** A file that is `offered` is checked at once. */
+export function useChosenFile(offered?: OfferedFile) {
   const { backupFile } = useServices();
-  const choosing = useLongWork((_: void, watch) => backupFile.choose(watch));
+  const choosing = useLongAction((given: OfferedFile | undefined, watch) => backupFile.choose(watch, given));
   useEffect(() => choosing.outcome?.release, [choosing.outcome]);
+  const check = useEffectEvent(choosing.run);
+  useEffect(() => offered && check(offered), [offered]);
   return choosing;
 }
 
 export function useRestoreFile(preview: Preview) {
   const { backupFile } = useServices();
-  return useLongWork((chosen: Chosen[], watch) => backupFile.restore(preview, chosen, watch));
+  return useLongAction((chosen: Chosen[], watch) => backupFile.restore(preview, chosen, watch));
 }
 
 export function useOnlyCopyRisk() {

@@ -1,14 +1,11 @@
-import { useState } from 'react';
-
 import type { PrintLayout } from '../domain/export/print/limits';
 import { canList, summarise, type Destination } from '../domain/export/record';
 import type { DaySpan } from '../domain/export/weekSheet/week';
 import type { ReadingFilter } from '../domain/readings/reading';
 import type { Topic } from '../services/changes';
-import type { Watch } from '../services/export/snapshot';
+import { useLongAction } from './useLongAction';
 import { useServices } from './useServices';
 import { useDisplay } from './useSettings';
-import { useStoppableAction } from './useStoppableAction';
 import { useStored } from './useStored';
 
 const RECORD: Topic[] = ['record', 'profiles'];
@@ -54,26 +51,10 @@ export function useWeek(profileId: string, days: DaySpan, printed: DaySpan) {
   return useStored(RECORD, ['week', profileId, days, printed], () => exports.week(profileId, days, printed));
 }
 
-/** An export that is over sooner shows no progress, so Cancel never flashes in its button's place. */
-const BRIEF_MS = 400;
-
-/** An action with progress. Cancel stops it, and so does leaving the screen. */
-function useLongAction<Input, Outcome>(work: (watch: Watch, input: Input) => Promise<Outcome>) {
-  const { clock } = useServices();
-  const [progress, setProgress] = useState<{ done: number; total: number } | null>(null);
-  const action = useStoppableAction((signal, input: Input) => {
-    const startedAt = clock.monotonic();
-    const onProgress = (done: number, total: number) =>
-      setProgress(done < total && clock.monotonic() - startedAt > BRIEF_MS ? { done, total } : null);
-    return work({ signal, onProgress }, input).finally(() => setProgress(null));
-  });
-  return { ...action, progress };
-}
-
 export function useCsvDelivery(filter: ReadingFilter) {
   const { exports } = useServices();
   const display = useDisplay();
-  const { input, outcome, ...action } = useLongAction((watch, destination: Destination) =>
+  const { input, outcome, ...action } = useLongAction((destination: Destination, watch) =>
     exports.deliverCsv(destination, filter, display, watch),
   );
   return { ...action, destination: input, delivery: outcome };
@@ -84,5 +65,5 @@ export type CsvDelivery = ReturnType<typeof useCsvDelivery>;
 export function usePrinting(filter: ReadingFilter) {
   const { exports } = useServices();
   const display = useDisplay();
-  return useLongAction((watch, layout: PrintLayout) => exports.print(layout, filter, display, watch));
+  return useLongAction((layout: PrintLayout, watch) => exports.print(layout, filter, display, watch));
 }

@@ -8,23 +8,33 @@ const FILE_ADDRESS = /^(content|file):/;
 // iOS hands over a copy, in Documents/Inbox or in tmp/<app id>-Inbox.
 const INBOX_COPY = /^file:.*[/-]Inbox\/[^/]+$/;
 
-const offer = (uri: string, isCopy: boolean): OfferedFile => ({
-  name: uri.startsWith('file:') ? new File(uri).name : undefined,
-  size: () => new File(uri).size,
-  bytes: () => new File(uri).bytes(),
-  async bytesAt(start, length) {
-    const handle = new File(uri).open(FileMode.ReadOnly);
-    try {
-      handle.offset = start;
-      return handle.readBytes(length);
-    } finally {
-      handle.close();
-    }
-  },
-  release() {
-    if (isCopy) new File(uri).delete();
-  },
-});
+/** An attachment on Android can only be read whole. A backup of a million readings is within this. */
+const LARGEST_ATTACHMENT = 64e6;
+
+function offer(uri: string, isCopy: boolean): OfferedFile {
+  const isAttachment = uri.startsWith('content:');
+  let whole: Promise<Uint8Array> | undefined;
+  const bytes = () => (whole ??= new File(uri).bytes());
+  return {
+    name: isAttachment ? undefined : new File(uri).name,
+    size: () => new File(uri).size,
+    bytes,
+    async bytesAt(start, length) {
+      if (isAttachment && (whole || new File(uri).size <= LARGEST_ATTACHMENT))
+        return (await bytes()).subarray(start, start + length);
+      const handle = new File(uri).open(FileMode.ReadOnly);
+      try {
+        handle.offset = start;
+        return handle.readBytes(length);
+      } finally {
+        handle.close();
+      }
+    },
+    release() {
+      if (isCopy) new File(uri).delete();
+    },
+  };
+}
 
 // The system repeats the launching address whenever it is asked, and iOS sends it as an event too.
 const opened = new Set<string>();

@@ -5,7 +5,7 @@ export interface OfferedFile {
   /** Null where the system does not tell. */
   size(): number | null;
   bytes(): Promise<Uint8Array>;
-  /** A part of a picked file. Fewer bytes at its end. */
+  /** A part of the file. Fewer bytes at its end. */
   bytesAt(start: number, length: number): Promise<Uint8Array>;
   /** Deletes the copy that the system made for the app, if it made one. Never the original. */
   release(): void;

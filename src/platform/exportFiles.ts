@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Alert, Platform } from 'react-native';
 
 import { DAY_MS } from '../domain/basics/time';
 import { hasCode } from './errorCode';
@@ -52,9 +52,20 @@ async function copyToChosenFolder(files: CachedFile[]): Promise<Handover> {
   }
 }
 
-/** expo-sharing takes one file, so each gets a sheet in turn. */
+const wantsNext = (fileName: string) =>
+  new Promise<boolean>((resolve) =>
+    Alert.alert('Share the next file too?', fileName, [
+      { text: 'Cancel', style: 'cancel', onPress: () => resolve(false) },
+      { text: 'Share', onPress: () => resolve(true) },
+    ]),
+  );
+
+/** expo-sharing takes one file, and does not tell whether its sheet was cancelled. So it asks before each further one. */
 async function share(files: CachedFile[]): Promise<Handover> {
-  for (const { file, name, mimeType } of files) await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  for (const [place, { file, name, mimeType }] of files.entries()) {
+    if (place > 0 && !(await wantsNext(name))) break;
+    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  }
   return 'opened';
 }
 

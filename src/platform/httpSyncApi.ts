@@ -1,7 +1,7 @@
 import { create, type AxiosRequestConfig } from 'axios';
 import type { ZodType } from 'zod';
 
-import { errorReply, loginReply, profilesPage, pushReply, readingsPage } from '../domain/backup/wire';
+import { errorReply, loginReply, profilesPage, pushReply } from '../domain/backup/wire';
 import { entriesReply, newsReply } from '../domain/backup/wireEntries';
 import { failureOfStatus, SyncError, type SyncApi } from '../domain/backup/syncApi';
 
@@ -79,6 +79,5 @@ export function createHttpSyncApi(
     pushEntries: (token, entries) => askFor(entriesReply, token, post('/entries', { entries })),
     fetchNews: (token, query) => askFor(newsReply, token, post('/entries/new', query)),
     listProfiles: (token, params) => askFor(profilesPage, token, { url: '/profiles', params }),
-    listReadings: (token, params) => askFor(readingsPage, token, { url: '/readings', params }),
   };
 }

@@ -6,6 +6,7 @@ import { ASIDE_NAME, RECORDS_NAME, type RecordsFile } from './recordsFile.types'
 // expo-sqlite keeps a pool of files with random names. Each begins with a block that holds the path it stands for.
 const POOL = 'expo-sqlite';
 const POOL_HEADER_BYTES = 4096;
+const ASIDE_KEY = `/${ASIDE_NAME}`;
 
 async function filesIn(folder: FileSystemDirectoryHandle) {
   const files: File[] = [];
@@ -13,7 +14,7 @@ async function filesIn(folder: FileSystemDirectoryHandle) {
   return files;
 }
 
-async function* contentOf(file: File) {
+async function* contentOf(file: Blob | Response) {
   yield new Uint8Array(await file.arrayBuffer());
 }
 
@@ -25,17 +26,17 @@ export const deviceRecordsFile: RecordsFile = {
     const root = await navigator.storage.getDirectory();
     for (const file of await filesIn(await root.getDirectoryHandle(POOL))) {
       if (!(await file.slice(0, POOL_HEADER_BYTES).text()).includes(`/${RECORDS_NAME}\0`)) continue;
-      const copy = await root.getFileHandle(ASIDE_NAME, { create: true });
-      await file
-        .slice(POOL_HEADER_BYTES)
-        .stream()
-        .pipeTo(await copy.createWritable());
+      // Safari before 26 cannot write a file from a page, so the copy goes in a cache.
+      await (await caches.open(ASIDE_NAME)).put(ASIDE_KEY, new Response(file.slice(POOL_HEADER_BYTES)));
     }
     for (const suffix of ['-journal', '']) await deleteDatabaseAsync(RECORDS_NAME + suffix);
   },
 
-  aside: async () =>
-    (await filesIn(await navigator.storage.getDirectory()))
-      .filter(({ name }) => name === ASIDE_NAME)
-      .map((file) => ({ name: file.name, pieces: contentOf(file) })),
+  async aside() {
+    const copy =
+      (await caches.match(ASIDE_KEY, { cacheName: ASIDE_NAME })) ??
+      // Where 1.1.0 put it.
+      (await filesIn(await navigator.storage.getDirectory())).find(({ name }) => name === ASIDE_NAME);
+    return copy ? [{ name: ASIDE_NAME, pieces: contentOf(copy) }] : [];
+  },
 };

@@ -112,3 +112,18 @@ test('deleting the last profile is no loss, and neither is losing only practice'
   rmSync(learner.path);
   await learner.start();
 });
+
+test('a full browser is named in plain words, and is not taken for damage', async () => {
+  const full = () => Promise.reject(new Error("QuotaExceededError: Failed to execute 'write'"));
+  const recovery = createRecovery({
+    storage: createMemoryStorage(),
+    exportFiles: createFakeExportFiles(),
+    recordsFile: {
+      open: async () => ({ execAsync: full, runAsync: full, getAllAsync: full }),
+      setAside: full,
+      aside: async () => [],
+    },
+  });
+  await assert.rejects((await recovery.open()).runAsync('', []), /This device is full/);
+  await assert.rejects((await recovery.open()).execAsync(''), /This device is full/);
+});

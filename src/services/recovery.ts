@@ -16,6 +16,9 @@ const HELD_READINGS_KEY = 'recordsHeldReadings';
 const DAMAGE =
   /(database disk image is malformed|file is not a database|malformed database schema|unsupported file format|no such (table|column|index)).*/;
 
+/** A browser's words, and SQLite's. */
+const FULL = /QuotaExceededError|disk is full/;
+
 export class LostRecordsError extends Error {
   constructor(
     readonly loss: 'damaged' | 'emptied',
@@ -33,6 +36,8 @@ interface RecoveryDevices {
 
 export function createRecovery({ recordsFile, storage, exportFiles }: RecoveryDevices) {
   async function explain(error: unknown): Promise<never> {
+    if (FULL.test(String(error)))
+      throw new Error('This device is full. Free some space, then try again.', { cause: error });
     const symptom = DAMAGE.exec(messageOf(error))?.[0];
     if (!symptom) throw error;
     await storage.write(DAMAGE_KEY, symptom).catch(() => {});
@@ -77,7 +82,7 @@ export function createRecovery({ recordsFile, storage, exportFiles }: RecoveryDe
       await storage.write(HELD_READINGS_KEY, false);
       await storage.write(DAMAGE_KEY, null);
       // Last, or a kill in between would have the next start set an empty database aside in its place.
-      if (loss === 'damaged') await recordsFile.setAside();
+      if (loss === 'damaged') await recordsFile.setAside().catch(explain);
     },
 
     hasDamagedCopy: async () => (await recordsFile.aside()).length > 0,

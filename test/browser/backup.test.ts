@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
+import { readingsPage } from '../../src/domain/backup/wire';
 import { createHttpSyncApi } from '../../src/platform/httpSyncApi';
 import { CHECKLIST } from '../support/checklist';
 import { runCli } from '../support/server';
@@ -65,7 +66,8 @@ test('acceptance 11: a reading stored in airplane mode is local, and is synced o
   const api = createHttpSyncApi(server.url);
   const token = await api.login({ ...ACCOUNT, email });
   const [profile] = (await api.listProfiles(token, {})).profiles;
-  const { readings } = await api.listReadings(token, { profileId: profile!.id, limit: 10 });
+  const reply = await fetch(`${server.url}/readings?profileId=${profile!.id}`, { headers: { authorization: `Bearer ${token}` } });
+  const { readings } = readingsPage.parse(await reply.json());
   expect(readings.map(({ labelSnapshot, valueC, result }) => [labelSnapshot, valueC, result])).toStrictEqual([
     ['Whole milk', 3, 'P'],
   ]);
@@ -104,6 +106,45 @@ test('after a new password the app asks for a sign-in, catches up, and another b
   await tap(fresh, 'View Readings');
   await shown(fresh, 'reading-row').click();
   await see(fresh, 'Backed up');
+});
+
+test('part of a record is never shown as the whole', async ({ openApp }) => {
+  const { page: first, server, email } = await openSignedIn(openApp);
+  await storeMilk(first);
+  await tap(first, 'View Readings');
+  await shown(first, 'reading-row').click();
+  await see(first, 'Backed up');
+
+  const { page } = await openApp();
+  await signIn(page, email);
+  await page.context().route('**/entries/new', (route) =>
+    route.request().postDataJSON().listsOnly ? route.continue() : route.abort(),
+  );
+  await tap(page, 'Restore from backup');
+  await page.getByRole('checkbox', { name: CHECKLIST.profile.name }).click();
+  await button(page, 'Restore').click();
+  await see(page, 'Restore paused, will retry');
+  await tap(page, 'Done');
+  await expect(shown(page, 'today-line')).toHaveCount(0);
+  await openProfile(page);
+  await expect(shown(page, 'restoring')).toBeVisible();
+  await tap(page, 'Today');
+  await see(page, /when the restore has finished/);
+  await expect(button(page, 'Sign off day')).toHaveCount(0);
+  await assertAccessible(page);
+
+  await runCli(['account', 'password', email, '--data', server.dataDir], { input: ACCOUNT.password });
+  await first.reload();
+  await see(first, 'Backup has stopped');
+  await openProfile(first);
+  await see(first, 'Backup stopped');
+  await assertAccessible(first);
+  await tap(first, 'View Readings');
+  await expect(shown(first, 'backup-lag')).toContainText(/may be missing.*No backup since/);
+  await assertAccessible(first);
+  await tap(first, 'E-mail results');
+  await expect(shown(first, 'backup-lag')).toBeVisible();
+  await assertAccessible(first);
 });
 
 test('a second browser with an old copy of the checklist is asked once, and becomes the same kitchen', async ({

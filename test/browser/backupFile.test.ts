@@ -117,6 +117,8 @@ test('a file from another phone is joined when asked, and a later one shows its 
 test('a damaged database is named as such, set aside, and can be saved', async ({ openApp }) => {
   const { page, server } = await openApp({ checklist: CHECKLIST });
   await storeOneReading(page);
+  // As in Safari before 26.
+  await page.addInitScript('delete FileSystemFileHandle.prototype.createWritable');
   // In the list of tables.
   await spoilRecords(page, server.url, 4096 + 100);
   await see(page, 'The records are damaged');

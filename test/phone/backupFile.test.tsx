@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Alert, Linking, Platform } from 'react-native';
 
 import { profilesWithOnlyCopy } from '../../src/db/backup/file';
+import { saveProfile } from '../../src/db/profiles/wholeProfiles';
 import { DAY_MS } from '../../src/domain/basics/time';
+import { backupFileOn } from '../support/backupFile';
 import { aProfile, aReading, NOON } from '../support/builders';
+import { createTestCore } from '../support/core';
 import { openSql } from '../support/sqlite';
 import { picker } from './__mocks__/expo-document-picker';
 import { disk, File } from './__mocks__/expo-file-system';
@@ -59,6 +62,18 @@ test('the notice leads to a file, which another phone restores', async () => {
   expect(disk.files()).toEqual([]);
 });
 
+test("a mail's attachment leads to its restore", async () => {
+  const [other, profile] = [await createTestCore(), aProfile()];
+  await other.db.transaction((tx) => saveProfile(tx, profile));
+  disk.put('content://mail.attachments/7', await backupFileOn(other).save([profile.id]));
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('content://mail.attachments/7');
+  await launchApp();
+  await screen.findByRole('checkbox', { name: /New to this device/ });
+  await tap('Restore');
+  await tap('Done');
+  await screen.findByRole('button', { name: /^Harbour Kitchen,/ });
+});
+
 test('a full disk is reported, and the notice stays', async () => {
   await launchWithOldReadings();
   disk.freeBytes = 100;
@@ -96,6 +111,7 @@ test('a damaged database is set aside with its log, and Settings hands both over
   expect(disk.files()).toEqual([`${folder}/damaged.db`, `${folder}/damaged.db-wal`]);
 
   await tap('Settings');
+  jest.spyOn(Alert, 'alert').mockImplementation((_title, _text, buttons) => buttons![1]!.onPress!());
   await tap(/^Save the damaged database/);
   const handed =
     Platform.OS === 'ios'

@@ -117,7 +117,7 @@ test('a failed write says so, and Confirm can be pressed again', async () => {
   await chooseFile(aChecklist());
   jest.spyOn(records.sql, 'runAsync').mockRejectedValueOnce(new Error('database or disk is full'));
   await tap('Confirm');
-  expect(screen.getByText('database or disk is full')).toBeTruthy();
+  expect(screen.getByText(/This device is full/)).toBeTruthy();
   await tap('Confirm');
   expect(await profileNames()).toEqual(['Station Café']);
 });

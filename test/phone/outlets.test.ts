@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Alert, Platform } from 'react-native';
 
 import { printout } from '../../src/domain/export/print/pages';
 import { SIDEWAYS, UPRIGHT } from '../../src/domain/export/print/paper';
@@ -82,7 +82,18 @@ if (onAndroid) {
   });
 }
 
+const answerEachAlert = (label: string) =>
+  jest.spyOn(Alert, 'alert').mockImplementation((_title, _text, buttons) => buttons!.find(({ text }) => text === label)!.onPress!());
+
+test("the next file's sheet opens only when it is wanted", async () => {
+  answerEachAlert('Cancel');
+  const files = ['a.csv', 'b.csv', 'c.csv'].map((name) => ({ name, mimeType: 'text/csv', pieces: [name] }));
+  await (await deviceExportFiles.write(...files)).share();
+  expect(shared).toMatchObject([{ dialogTitle: 'a.csv' }]);
+});
+
 test('several files go in one mail, and each is shared and saved', async () => {
+  answerEachAlert('Share');
   const files = await deviceExportFiles.write(
     ...['readings.csv', 'cooling.csv'].map((name) => ({ name, mimeType: 'text/csv', pieces: [name] })),
   );

@@ -262,7 +262,7 @@ test('a failed save says so and keeps the form', async () => {
   type('Location', 'Cellar');
   jest.spyOn(records.sql, 'runAsync').mockRejectedValueOnce(new Error('database or disk is full'));
   await tap('Save');
-  expect(screen.getByText('database or disk is full')).toBeTruthy();
+  expect(screen.getByText(/This device is full/)).toBeTruthy();
   await tap('Save');
   expect((await stored(profile)).location).toBe('Cellar');
 });

@@ -130,13 +130,6 @@ export function createFakeSyncApi() {
         }),
         next: null,
       })),
-    listReadings: (token, { profileId, after, limit }) =>
-      answer({ method: 'listReadings', id: profileId }, token, () => {
-        const all = readings().filter((held) => held.profileId === profileId);
-        all.sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt) || a.seq! - b.seq!);
-        const rest = all.slice(all.findIndex(({ id }) => id === after) + 1);
-        return { readings: rest.slice(0, limit), next: rest.length > limit ? rest[limit - 1]!.id : null };
-      }),
   };
 
   return Object.assign(api, calls);

@@ -117,6 +117,9 @@ for (const withFirebase of [false, true]) {
       'public.comma-separated-values-text',
       'public.tab-separated-values-text',
     ]);
+    const [{ UTTypeIdentifier, UTTypeTagSpecification }] = infoPlist.UTExportedTypeDeclarations;
+    assert.deepEqual(infoPlist.CFBundleDocumentTypes[1].LSItemContentTypes, [UTTypeIdentifier]);
+    assert.deepEqual(UTTypeTagSpecification['public.filename-extension'], ['haccplog']);
     assert.equal(infoPlist.UIFileSharingEnabled, undefined);
   });
 }

@@ -338,7 +338,7 @@ test('a phone whose backup has stopped knows since when, also after a restart', 
   await bringInStep(b);
   assert.equal(lagging(), false);
   await b.clock.advance(MINUTE_MS);
-  await account.server.db.deleteFrom('tokens').execute();
+  await account.server.db.deleteFrom('sign_ins').execute();
   await b.backup.backUpNow();
   await b.relaunch();
   assert.deepEqual([lagging(), b.status().signIn, b.status().syncedAt], [true, 'expired', instant + 61 * MINUTE_MS]);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, describe, test } from 'node:test';
 
-import { profileToWire, readingToWire } from '../../src/domain/backup/wire';
+import { profileToWire, readingsPage, readingToWire } from '../../src/domain/backup/wire';
 import { entryToWire } from '../../src/domain/backup/wireEntries';
 import { editFor } from '../../src/domain/journal/editFor';
 import type { Reading } from '../../src/domain/readings/reading';
@@ -39,9 +39,6 @@ for (const [name, open] of Object.entries(IMPLEMENTATIONS)) {
     });
     after(() => stop?.());
 
-    const held = async (profileId: string) =>
-      (await api.listReadings(token, { profileId, limit: 10 })).readings;
-
     test('a wrong password and a revoked token are unauthorized', async () => {
       await assert.rejects(api.login({ ...ACCOUNT, password: 'not this one' }), {
         failure: 'unauthorized',
@@ -63,7 +60,6 @@ for (const [name, open] of Object.entries(IMPLEMENTATIONS)) {
       assert.equal(await api.pushReading(token, body), await api.pushReading(token, body));
       assert.deepEqual(await api.pushEntries(token, [reading]), { refused: [] });
       assert.deepEqual((await news(reading.profileId)).profiles[0]!.entries, [reading]);
-      assert.deepEqual(await held(reading.profileId), [wire(reading)]);
     });
 
     test('a page is taken but for its bad entries, and comes back from a cursor', async () => {
@@ -100,22 +96,6 @@ for (const [name, open] of Object.entries(IMPLEMENTATIONS)) {
       });
       await api.pushReading(token, reading);
       await assert.rejects(api.pushReading(token, { ...reading, valueC: 3 }), { failure: 'refused' });
-    });
-
-    test('readings come back in pages, oldest first and then in their order of storing', async () => {
-      const profile = aProfile();
-      const [first, second, third] = [NOON - 1, NOON, NOON].map((instant, n) =>
-        wire(aReading(profile, { instant }), n || 9),
-      );
-      for (const reading of [third!, second!, first!]) await api.pushReading(token, reading);
-
-      const query = { profileId: profile.id, limit: 2 };
-      const page = await api.listReadings(token, query);
-      assert.deepEqual(page.readings, [first, second]);
-      assert.deepEqual(await api.listReadings(token, { ...query, after: page.next! }), {
-        readings: [third],
-        next: null,
-      });
     });
 
     test('a profile is listed as its edits leave it, with its counts', async () => {
@@ -180,4 +160,26 @@ describe('the axios client, when something else answers', () => {
     });
     await assert.rejects(createHttpSyncApi(url, undefined, 200).pushReading('token', reading), UNAVAILABLE);
   });
+});
+
+test("GET /readings gives a phone's readings whole and in pages, oldest first and then in their order of storing", async (t) => {
+  const server = await startServer();
+  t.after(server.stop);
+  await server.addAccount(ACCOUNT.email, ACCOUNT.password);
+  const api = createHttpSyncApi(server.url);
+  const token = await api.login(ACCOUNT);
+  const profile = aProfile();
+  const page = async (query = '') => {
+    const headers = { authorization: `Bearer ${token}` };
+    const reply = await fetch(`${server.url}/readings?profileId=${profile.id}&limit=2${query}`, { headers });
+    return readingsPage.parse(await reply.json());
+  };
+
+  const oldest = entry(aReading(profile, { instant: NOON - 1, note: 'Crème 🍲\n"two"', value: -18_251, offsetMin: -210, doubts: ['clock'] }));
+  const [second, third] = [1, 2].map((seq) => wire(aReading(profile, { instant: NOON }), seq));
+  for (const reading of [third!, second!, entryToWire({ ...oldest, ordinal: 9 })]) await api.pushReading(token, reading);
+
+  const { readings, next } = await page();
+  assert.deepEqual(readings, [wire(oldest, 9), second]);
+  assert.deepEqual(await page(`&after=${next}`), { readings: [third], next: null });
 });

@@ -1,4 +1,4 @@
-import type { Credentials, ProfilesPage, ReadingsPage, WholeWireProfile, WireReading } from './wire';
+import type { Credentials, ProfilesPage, WholeWireProfile, WireReading } from './wire';
 import type { EntriesReply, News, NewsQuery } from './wireEntries';
 import type { Entry } from '../journal/entry';
 import { counted } from '../basics/text';
@@ -14,10 +14,6 @@ export interface SyncApi {
   pushEntries(token: string, entries: Entry[]): Promise<EntriesReply>;
   fetchNews(token: string, query: NewsQuery): Promise<News>;
   listProfiles(token: string, query: { after?: string }): Promise<ProfilesPage>;
-  listReadings(
-    token: string,
-    query: { profileId: string; after?: string; limit: number },
-  ): Promise<ReadingsPage>;
 }
 
 /** `refused` is about one request; `unavailable` is about the server or the way to it, and may pass. */

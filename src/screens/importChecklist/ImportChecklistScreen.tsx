@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { AppText } from '../../components/AppText';
 import { counted } from '../../domain/basics/text';
 import { useChecklistReview } from '../../hooks/useChecklistReview';
+import { RestoreFile } from '../restoreFile/RestoreFileScreen';
 import { ChecklistImport } from './ChecklistImport';
 import { SpreadsheetImport } from './SpreadsheetImport';
 
@@ -34,6 +35,7 @@ function Problems({ problems }: { problems: string[] }) {
 
 export function ImportChecklistScreen() {
   const { review, choose } = useChecklistReview();
+  if (review.stage === 'backupFile') return <RestoreFile offered={review.file} />;
   if (review.stage === 'checklist') return <ChecklistImport {...review} onChooseAnother={choose} />;
   if (review.stage === 'spreadsheet') return <SpreadsheetImport {...review} onChooseAnother={choose} />;
   return (

@@ -1,10 +1,8 @@
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Progress } from '../../components/Progress';
-import { Screen } from '../../components/Screen';
 import { AppText } from '../../components/AppText';
 import type { BackedUpProfile } from '../../domain/backup/wire';
 import { counted } from '../../domain/basics/text';
@@ -12,12 +10,13 @@ import { useAwakeScreen } from '../../hooks/useAwakeScreen';
 import { useBackupStatus } from '../../hooks/useBackup';
 import { useProfiles } from '../../hooks/useProfiles';
 import { useServices } from '../../hooks/useServices';
+import { RestoreEnd } from '../shared/backup/RestoreEnd';
 import { SignInAgainNotice } from '../shared/backup/SignInAgainNotice';
 
 const readingsIn = (profiles: { readingCount: number }[]) =>
   profiles.reduce((sum, { readingCount }) => sum + readingCount, 0);
 
-export function RestoreProgress({ chosen, onDone }: { chosen: BackedUpProfile[]; onDone(): void }) {
+export function RestoreProgress({ chosen }: { chosen: BackedUpProfile[] }) {
   const { backup } = useServices();
   const { problem } = useBackupStatus();
   const arrived = useProfiles().data?.filter(({ ids }) => chosen.some(({ id }) => ids.includes(id))) ?? [];
@@ -26,10 +25,7 @@ export function RestoreProgress({ chosen, onDone }: { chosen: BackedUpProfile[];
   useAwakeScreen(!finished);
 
   return (
-    <Screen
-      title="Restore"
-      footer={<Button look={finished ? 'main' : 'outline'} label="Done" onPress={onDone} />}
-    >
+    <RestoreEnd title="Restore" profileIds={chosen.map(({ id }) => id)} finished={finished}>
       {finished ? (
         <Notice icon="cloud-done" text="Restore finished" />
       ) : (
@@ -54,6 +50,6 @@ export function RestoreProgress({ chosen, onDone }: { chosen: BackedUpProfile[];
           <ListRow key={id} title={name} detail={`${counted(readingCount, 'reading')} on this phone`} />
         ))}
       </View>
-    </Screen>
+    </RestoreEnd>
   );
 }

@@ -22,7 +22,7 @@ import { SignInAgainNotice } from '../shared/backup/SignInAgainNotice';
 
 const TITLE = 'Restore';
 
-export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
+export function RestoreScreen() {
   const { backup } = useServices();
   const { signIn } = useBackupStatus();
   const display = useDisplay();
@@ -33,7 +33,7 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>) {
   const [ticked, setTicked] = useState<Record<string, boolean>>({});
 
   if (restore.isSuccess)
-    return <RestoreProgress chosen={restore.variables} onDone={() => navigation.popTo('Profiles')} />;
+    return <RestoreProgress chosen={restore.variables} />;
   if (signIn === 'expired') {
     return (
       <Screen title={TITLE}>

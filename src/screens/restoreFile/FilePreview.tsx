@@ -1,9 +1,7 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { SameKitchenDialog } from '../../components/SameKitchenDialog';
 import { Screen } from '../../components/Screen';
@@ -13,6 +11,7 @@ import { useRestoreFile } from '../../hooks/useBackupFile';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';
 import { FiledProfileRow } from './FiledProfileRow';
+import { RestoreEnd } from '../shared/backup/RestoreEnd';
 import { WorkProgress } from '../shared/backup/WorkProgress';
 
 type Choice = { unticked?: boolean; sameKitchen?: boolean };
@@ -29,18 +28,23 @@ export function FilePreview({
   title: string;
   preview: Parameters<typeof useRestoreFile>[0];
 }) {
-  const navigation = useNavigation();
   const { dateStyle } = useServices();
   const restoring = useRestoreFile(preview);
   const guard = useLeaveGuard(restoring.busy);
   const [choices, setChoices] = useState<Choice[]>([]);
 
   if (restoring.outcome) {
-    const done = <Button label="Done" onPress={() => navigation.dispatch(StackActions.popToTop())} />;
+    const restored = restoring.input!.map(({ profile }) => profile);
+    const partial = restored.some((profile) => profile.partial);
     return (
-      <Screen title={title} footer={done}>
-        <EmptyState icon="check" title="Restore finished" text={describeAdded(restoring.outcome)} />
-      </Screen>
+      <RestoreEnd title={title} profileIds={restored.map(({ ids }) => ids[0]!)} finished>
+        <Notice
+          look={partial ? 'caution' : 'plain'}
+          icon={partial ? undefined : 'check'}
+          text={partial ? 'The file held only part of the record' : 'Restore finished'}
+          detail={describeAdded(restoring.outcome)}
+        />
+      </RestoreEnd>
     );
   }
 

@@ -2,14 +2,16 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { useChosenFile } from '../../hooks/useBackupFile';
+import { useChosenFile, type OfferedFile } from '../../hooks/useBackupFile';
 import { FilePreview } from './FilePreview';
 import { WorkProgress } from '../shared/backup/WorkProgress';
 
 const TITLE = 'Restore from a file';
 
-export function RestoreFileScreen() {
-  const choosing = useChosenFile();
+export const RestoreFileScreen = () => <RestoreFile />;
+
+export function RestoreFile({ offered }: { offered?: OfferedFile }) {
+  const choosing = useChosenFile(offered);
   if (choosing.outcome) return <FilePreview title={TITLE} preview={choosing.outcome} />;
   return (
     <Screen
@@ -18,7 +20,7 @@ export function RestoreFileScreen() {
         <>
           <WorkProgress label="Checking the file" work={choosing} />
           {choosing.error && <Notice look="alarm" text="Nothing was restored" detail={choosing.error} />}
-          <Button label="Choose file" busy={choosing.busy} onPress={choosing.run} />
+          <Button label="Choose file" busy={choosing.busy} onPress={() => choosing.run(undefined)} />
         </>
       }
     >

@@ -13,6 +13,7 @@ import { AppText } from '../../components/AppText';
 import { counted } from '../../domain/basics/text';
 import { useSaveFile } from '../../hooks/useBackupFile';
 import { useProfiles } from '../../hooks/useProfiles';
+import { LagNotice } from '../shared/backup/LagNotice';
 import { WorkProgress } from '../shared/backup/WorkProgress';
 
 const TITLE = 'Save a backup file';
@@ -72,16 +73,20 @@ export function SaveFileScreen() {
         </>
       }
     >
+      {profiles.some(({ id, restoring }) => restoring && !unticked[id]) && (
+        <Notice look="caution" text="The file will hold only part of the record" detail="Save another when the restore has finished." />
+      )}
+      <LagNotice />
       <AppText tone="muted">
-        One file holds the whole record of each ticked profile. Keep it somewhere other than this device. It
+        One file holds all that this device has of each ticked profile. Keep it somewhere other than this device. It
         is not encrypted, so anyone who has it can read it.
       </AppText>
       <View className="gap-2">
-        {profiles.map(({ id, name, location, readingCount }) => (
+        {profiles.map(({ id, name, location, readingCount, restoring }) => (
           <ListRow
             key={id}
             title={name}
-            detail={[location, counted(readingCount, 'reading')].filter(Boolean).join(' · ')}
+            detail={[location, counted(readingCount, 'reading'), restoring && 'Restore not finished'].filter(Boolean).join(' · ')}
             choice={{ role: 'checkbox', checked: !unticked[id] }}
             onPress={() => !saving.busy && setUnticked({ ...unticked, [id]: !unticked[id] })}
           />

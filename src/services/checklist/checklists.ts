@@ -14,12 +14,14 @@ import { writeChecklist } from '../../domain/checklist/write';
 import { safeFileName } from '../../domain/export/fileName';
 import type { ChecklistFiles, OfferedFile } from '../../platform/checklistFiles.types';
 import type { ExportFiles } from '../../platform/exportFiles.types';
+import { isBackupFile } from '../backup/file';
 import { reportAndRethrow, type Core } from '../core';
 
 const UNREADABLE = 'The file could not be opened. Save it to this device, then choose it again.';
 
 type Review =
   | { stage: 'waiting' | 'reading' }
+  | { stage: 'backupFile'; file: OfferedFile }
   | { stage: 'refused'; problems: string[] }
   | { stage: 'checklist'; checklist: Checklist; ignoredKeys: string[] }
   | { stage: 'spreadsheet'; spreadsheet: Spreadsheet; name: string };
@@ -59,6 +61,7 @@ export function createChecklists(
   }
 
   async function reviewOf(file: OfferedFile): Promise<Review> {
+    if (await isBackupFile(file)) return { stage: 'backupFile', file };
     const outcome = await read(file);
     if ('checklist' in outcome) return { stage: 'checklist', ...outcome };
     if ('worksheets' in outcome)

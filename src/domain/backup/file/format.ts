@@ -21,6 +21,8 @@ export const fileHead = z.object({
       /** Deleted ones too. */
       readings: z.int().min(0),
       others: z.int().min(0),
+      /** It was saved before its own restore had finished. */
+      partial: z.literal(true).optional(),
     }),
   ),
 });

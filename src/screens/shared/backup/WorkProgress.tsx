@@ -5,7 +5,7 @@ import { Progress } from '../../../components/Progress';
 
 interface WorkProgressProps {
   label: string;
-  work: { progress?: { done: number; total: number }; stop(): void };
+  work: { progress: { done: number; total: number } | null; stop(): void };
 }
 
 /** Goes above the button that began the work, where the second half of a double tap cannot land on Stop. */

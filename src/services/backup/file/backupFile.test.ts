@@ -1,13 +1,17 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { gzipSync } from 'node:zlib';
 
 import { addNote, anAmendment, markDeleted } from '../../../../test/support/amendments';
 import { backupFileOn } from '../../../../test/support/backupFile';
 import { aProfile, aReading, chilledItems, NOON } from '../../../../test/support/builders';
+import { anOfferedFile } from '../../../../test/support/checklistFiles';
+import { createImporter } from '../../../../test/support/checklistServices';
 import { createTestCore } from '../../../../test/support/core';
 import { createFakeExportFiles, wholeCsv } from '../../../../test/support/outlets';
 import { addEntries, pageOfEntries } from '../../../db/journal/journal';
+import { isRestoring, setRestoring } from '../../../db/backup/streams';
 import { setSyncState } from '../../../db/backup/waiting';
 import { deleteProfile, listProfiles } from '../../../db/profiles/profiles';
 import { insertReading, pageOfReadings } from '../../../db/readings/readings';
@@ -61,7 +65,7 @@ test('a new phone gets every entry, of kinds it does not know too, and gives the
   );
   const file = await a.save([kitchen.id]);
 
-  assert.deepEqual(await b.restore(file), { readings: 1203, others: 4 });
+  assert.deepEqual(await b.restore(file), { readings: 1202, others: 4 });
   const byId = async (phone: typeof a) =>
     new Map((await phone.entries(kitchen.id)).map((one) => [one.id, one]));
   assert.deepEqual(await byId(b), await byId(a));
@@ -69,10 +73,42 @@ test('a new phone gets every entry, of kinds it does not know too, and gives the
   assert.deepEqual(await b.restore(file), { readings: 0, others: 0 });
 });
 
+test('a file counts its readings as the profile did, without the deleted ones', async () => {
+  const { a, b, kitchen, readings } = await twoPhones();
+  await markDeleted(a.core.sql, readings[0]!);
+  const file = await a.save([kitchen.id]);
+  assert.deepEqual(await a.listed(), [['Harbour Kitchen', 2]]);
+  assert.equal((await b.preview(file)).profiles[0]!.readings, 2);
+  assert.equal((await b.restore(file)).readings, 2);
+});
+
+test('a file saved during a restore says so, and only a complete file completes it', async () => {
+  const { a, b, kitchen } = await twoPhones();
+  const whole = await a.save([kitchen.id]);
+  await setRestoring(a.core.sql, [kitchen.id], true);
+  const part = await a.save([kitchen.id]);
+  assert.equal((await b.preview(part)).profiles[0]!.partial, true);
+
+  const unfinishedAfter = async (file: Uint8Array) => (await b.restore(file), isRestoring(b.core.sql, kitchen.id));
+  assert.equal(await unfinishedAfter(part), true);
+  assert.equal(await unfinishedAfter(part), true);
+  assert.equal(await unfinishedAfter(whole), false);
+  assert.equal(await unfinishedAfter(part), false);
+});
+
+test('Import checklist passes a backup file on to its restore, and a cut one too', async () => {
+  const { a, b, kitchen } = await twoPhones();
+  const file = await a.save([kitchen.id]);
+  const stageOf = async (bytes: Uint8Array) => (await createImporter(b.core).choose(anOfferedFile(bytes))).stage;
+  assert.equal(await stageOf(file), 'backupFile');
+  assert.equal(await stageOf(file.subarray(0, -9)), 'backupFile');
+  assert.equal(await stageOf(gzipSync('Item,Limit')), 'refused');
+});
+
 test('a file of format 1, as it was released, still restores', async () => {
   const { core, restore } = await aPhone();
   assert.deepEqual(await restore(readFileSync('test/fixtures/backup-1.haccplog')), {
-    readings: 4,
+    readings: 3,
     others: 3,
   });
   const [profile] = await listProfiles(core.sql);

@@ -1,6 +1,8 @@
 import { profilesWithOnlyCopy } from '../../../db/backup/file';
+import { RefusedFileError } from '../../../domain/backup/file/format';
+import { readHead } from '../../../domain/backup/file/read';
 import { DAY_MS } from '../../../domain/basics/time';
-import type { ChecklistFiles } from '../../../platform/checklistFiles.types';
+import type { ChecklistFiles, OfferedFile } from '../../../platform/checklistFiles.types';
 import type { ExportFiles } from '../../../platform/exportFiles.types';
 import type { Storage } from '../../../platform/storage';
 import { reportAndRethrow, type Core } from '../../core';
@@ -21,6 +23,17 @@ interface BackupFileDevices {
   recordsAreKept(): Promise<boolean>;
 }
 
+const bytesOf = (file: OfferedFile) => ({ size: file.size() ?? 0, at: file.bytesAt });
+
+/** True of a cut, altered or newer one too, since its restore then names the cause. */
+export async function isBackupFile(file: OfferedFile) {
+  try {
+    return !!(await readHead(bytesOf(file)));
+  } catch (error) {
+    return error instanceof RefusedFileError && error.reason !== 'foreign';
+  }
+}
+
 export function createBackupFile(
   core: Core,
   { files, exportFiles, storage, recordsAreKept }: BackupFileDevices,
@@ -31,9 +44,9 @@ export function createBackupFile(
         reportAndRethrow(core, 'backup_file_not_saved', watch.signal),
       ),
 
-    /** Asks for a file and checks all of it. Null when none is chosen. Release it when it is no longer shown. */
-    async choose(watch: Watch = {}) {
-      const offered = await files.pick();
+    /** Asks for a file, unless one is given, and checks all of it. Null when none is chosen. Release it when it is no longer shown. */
+    async choose(watch: Watch = {}, given?: OfferedFile) {
+      const offered = given ?? (await files.pick());
       if (!offered) return null;
       function release() {
         try {
@@ -43,8 +56,7 @@ export function createBackupFile(
         }
       }
       try {
-        const file = { size: offered.size() ?? 0, at: offered.bytesAt };
-        const preview = await previewFile(core.db, file, watch).catch(
+        const preview = await previewFile(core.db, bytesOf(offered), watch).catch(
           reportAndRethrow(core, 'backup_file_not_read', watch.signal),
         );
         return { ...preview, release };

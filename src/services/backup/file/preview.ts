@@ -32,7 +32,9 @@ export interface FiledProfile {
   ids: string[];
   name: string;
   location: string;
+  /** As everywhere in the app, deleted readings are not counted. */
   readings: number;
+  partial?: boolean;
   additions: Additions;
   /** The names of the profiles on this phone that it adds to. If there are several, the file joins them. */
   addsTo: string[];
@@ -47,15 +49,17 @@ export interface Preview {
   profiles: FiledProfile[];
 }
 
-interface Gathered extends Pick<FiledProfile, 'ids' | 'readings' | 'additions'> {
+interface Gathered extends Pick<FiledProfile, 'ids' | 'readings' | 'partial' | 'additions'> {
+  deletedIds: Set<string>;
   edits: Edit[];
   /** The ids of profiles that someone has said are other kitchens. */
   apartFrom: string[];
 }
 
-async function gather(sql: Sql, entries: Entry[], { additions, edits, apartFrom }: Gathered) {
+async function gather(sql: Sql, entries: Entry[], { additions, edits, apartFrom, deletedIds }: Gathered) {
   apartFrom.push(...ofKind(apartEntry, entries).map(({ other }) => other));
   edits.push(...ofKind(editEntry, entries));
+  for (const { about } of ofKind(deletionEntry, entries)) deletedIds.add(about);
   const unknown = await unknownIds(
     sql,
     entries.map(({ id }) => id),
@@ -96,9 +100,11 @@ function limitChangesIn(targets: Here[], filed: Edit[]) {
 
 export async function previewFile(db: Database, file: FileBytes, watch: Watch): Promise<Preview> {
   const head = await readHead(file);
-  const gathered = head.profiles.map(({ ids, readings }): Gathered => ({
+  const gathered = head.profiles.map(({ ids, readings, partial }): Gathered => ({
     ids,
     readings,
+    partial,
+    deletedIds: new Set(),
     edits: [],
     apartFrom: [],
     additions: { readings: 0, others: 0, deletions: 0, struckOut: [] },
@@ -110,13 +116,18 @@ export async function previewFile(db: Database, file: FileBytes, watch: Watch): 
     }
   }
 
+  for (const filed of gathered) {
+    filed.readings -= filed.deletedIds.size;
+    filed.additions.readings -= (await db.run((sql) => unknownIds(sql, [...filed.deletedIds]))).size;
+  }
+
   const here = await db.run(profilesHere);
   // Two that are both in the file were separate on the phone that saved it.
   const strangers = here.filter(
     (one) => !one.practice && !gathered.some(({ ids }) => shareAnId(one.ids, ids)),
   );
 
-  const profiles = gathered.flatMap(({ edits, apartFrom, ...filed }): FiledProfile[] => {
+  const profiles = gathered.flatMap(({ edits, apartFrom, deletedIds, ...filed }): FiledProfile[] => {
     const targets = here.filter(({ ids }) => shareAnId(ids, filed.ids));
     if (targets.some(({ practice }) => practice)) return [];
     const { name, location } = projectProfile(filed.ids[0]!, edits);

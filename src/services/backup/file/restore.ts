@@ -1,4 +1,6 @@
+import { findAccount } from '../../../db/backup/account';
 import { markSaved, profilesWithOnlyCopy } from '../../../db/backup/file';
+import { setRestoring } from '../../../db/backup/streams';
 import { addEntries, lastSeq } from '../../../db/journal/journal';
 import { listProfiles } from '../../../db/profiles/profiles';
 import { emptyLog } from '../../../db/space';
@@ -17,18 +19,20 @@ export interface Chosen {
 /** One transaction, so that a restore which is stopped, killed or out of space leaves no record half there. */
 export async function restoreFile(core: Core, { file, head }: Preview, chosen: Chosen[], watch: Watch) {
   const wanted = new Set(chosen.flatMap(({ profile }) => profile.ids));
-  const added = await core.db.transaction(async (tx) => {
+  await core.db.transaction(async (tx) => {
     const unsaved = await profilesWithOnlyCopy(tx);
-    const added = { readings: 0, others: 0 };
+    const known = (await listProfiles(tx)).flatMap(({ ids }) => ids);
+    const signedIn = (await findAccount(tx))?.signedIn;
     for await (const page of watched(unpackFile(file, head), entryCount(head.profiles), watch)) {
-      const { readings, others } = await addEntries(
+      await addEntries(
         tx,
         page.filter(({ profileId }) => wanted.has(profileId)),
       );
-      added.readings += readings;
-      added.others += others;
     }
     for (const { profile, sameKitchen } of chosen) {
+      if (profile.partial) await setRestoring(tx, profile.ids.filter((id) => !known.includes(id)), true);
+      // A restore from the server goes on, since the file may be old.
+      else if (!signedIn) await setRestoring(tx, profile.ids, false);
       if (!profile.namesake) continue;
       const [own, other] = [profile.namesake.id, profile.ids[0]!];
       if (sameKitchen) await core.journal.joinWithin(tx, own, other);
@@ -39,9 +43,9 @@ export async function restoreFile(core: Core, { file, head }: Preview, chosen: C
       if (ids.some((one) => wanted.has(one)) && !unsaved.some((one) => ids.includes(one)))
         await markSaved(tx, id, await lastSeq(tx));
     }
-    return added;
   });
   await emptyLog(core.db);
   core.changes.announce('profiles', 'record');
-  return added;
+  const sum = (of: 'readings' | 'others') => chosen.reduce((all, { profile }) => all + profile.additions[of], 0);
+  return { readings: sum('readings'), others: sum('others') };
 }

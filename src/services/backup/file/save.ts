@@ -20,9 +20,9 @@ export async function saveFile(
 ) {
   const { chosen, throughSeq } = await db.run(async (sql) => {
     const chosen = [];
-    for (const { id, ids, name, practice } of await listProfiles(sql)) {
+    for (const { id, ids, name, practice, restoring } of await listProfiles(sql)) {
       if (!practice && ids.some((one) => profileIds.includes(one)))
-        chosen.push({ id, listing: { ids, name, ...(await countEntries(sql, id)) } });
+        chosen.push({ id, listing: { ids, name, ...(await countEntries(sql, id)), ...(restoring && { partial: true as const }) } });
     }
     return { chosen, throughSeq: await lastSeq(sql) };
   });
