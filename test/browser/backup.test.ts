@@ -66,7 +66,9 @@ test('acceptance 11: a reading stored in airplane mode is local, and is synced o
   const api = createHttpSyncApi(server.url);
   const token = await api.login({ ...ACCOUNT, email });
   const [profile] = (await api.listProfiles(token, {})).profiles;
-  const reply = await fetch(`${server.url}/readings?profileId=${profile!.id}`, { headers: { authorization: `Bearer ${token}` } });
+  const reply = await fetch(`${server.url}/readings?profileId=${profile!.id}`, {
+    headers: { authorization: `Bearer ${token}` },
+  });
   const { readings } = readingsPage.parse(await reply.json());
   expect(readings.map(({ labelSnapshot, valueC, result }) => [labelSnapshot, valueC, result])).toStrictEqual([
     ['Whole milk', 3, 'P'],
@@ -117,9 +119,11 @@ test('part of a record is never shown as the whole', async ({ openApp }) => {
 
   const { page } = await openApp();
   await signIn(page, email);
-  await page.context().route('**/entries/new', (route) =>
-    route.request().postDataJSON().listsOnly ? route.continue() : route.abort(),
-  );
+  await page
+    .context()
+    .route('**/entries/new', (route) =>
+      route.request().postDataJSON().listsOnly ? route.continue() : route.abort(),
+    );
   await tap(page, 'Restore from backup');
   await page.getByRole('checkbox', { name: CHECKLIST.profile.name }).click();
   await button(page, 'Restore').click();

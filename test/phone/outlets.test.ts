@@ -83,7 +83,9 @@ if (onAndroid) {
 }
 
 const answerEachAlert = (label: string) =>
-  jest.spyOn(Alert, 'alert').mockImplementation((_title, _text, buttons) => buttons!.find(({ text }) => text === label)!.onPress!());
+  jest
+    .spyOn(Alert, 'alert')
+    .mockImplementation((_title, _text, buttons) => buttons!.find(({ text }) => text === label)!.onPress!());
 
 test("the next file's sheet opens only when it is wanted", async () => {
   answerEachAlert('Cancel');

@@ -341,7 +341,10 @@ test('a phone whose backup has stopped knows since when, also after a restart', 
   await account.server.db.deleteFrom('sign_ins').execute();
   await b.backup.backUpNow();
   await b.relaunch();
-  assert.deepEqual([lagging(), b.status().signIn, b.status().syncedAt], [true, 'expired', instant + 61 * MINUTE_MS]);
+  assert.deepEqual(
+    [lagging(), b.status().signIn, b.status().syncedAt],
+    [true, 'expired', instant + 61 * MINUTE_MS],
+  );
   await b.backup.signOut();
   assert.equal(lagging(), false);
 });
@@ -364,7 +367,8 @@ test('until a restore ends no check is overdue, and no day is signed, closed or 
   const states = async () => new Set((await day.agenda(profile.id)).checks.map(({ state }) => state));
   const sign = () => day.signOff(profile.id, record!, 'Late shift', '');
   const display = { unit: 'C' as const, ...createDateStyle('en-GB', true) };
-  const print = () => createExports(b, createFakeOutlets()).print('sheet', { profileId: profile.id }, display);
+  const print = () =>
+    createExports(b, createFakeOutlets()).print('sheet', { profileId: profile.id }, display);
   assert.deepEqual(await states(), new Set(['later']));
   for (const step of [sign, print, () => day.close(profile.id, today, 'Late shift')])
     await assert.rejects(step(), /still being restored/);

@@ -175,9 +175,18 @@ test("GET /readings gives a phone's readings whole and in pages, oldest first an
     return readingsPage.parse(await reply.json());
   };
 
-  const oldest = entry(aReading(profile, { instant: NOON - 1, note: 'Crème 🍲\n"two"', value: -18_251, offsetMin: -210, doubts: ['clock'] }));
+  const oldest = entry(
+    aReading(profile, {
+      instant: NOON - 1,
+      note: 'Crème 🍲\n"two"',
+      value: -18_251,
+      offsetMin: -210,
+      doubts: ['clock'],
+    }),
+  );
   const [second, third] = [1, 2].map((seq) => wire(aReading(profile, { instant: NOON }), seq));
-  for (const reading of [third!, second!, entryToWire({ ...oldest, ordinal: 9 })]) await api.pushReading(token, reading);
+  for (const reading of [third!, second!, entryToWire({ ...oldest, ordinal: 9 })])
+    await api.pushReading(token, reading);
 
   const { readings, next } = await page();
   assert.deepEqual(readings, [wire(oldest, 9), second]);

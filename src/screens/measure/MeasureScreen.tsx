@@ -83,12 +83,12 @@ function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
         >
           <MissingLists />
           <WrongClockNotice />
-<RestoringNotice profileId={profile.id} />
+          <RestoringNotice profileId={profile.id} />
           <Guidance />
           <LimitNews profileId={profile.id} />
           {profile.practice && <PracticeControls />}
           <ToDo />
-{!profile.practice && <SignInAgainNotice quiet />}
+          {!profile.practice && <SignInAgainNotice quiet />}
           {!twoPanes && latest}
         </Arrangement>
         {twoPanes && <View className="flex-1 px-4 pb-2">{latest}</View>}

@@ -38,7 +38,9 @@ export function PrintScreen({ route, navigation }: ScreenProps<'Print'>) {
   const count = counts ? printedCount(counts) : 0;
   const tooMany = count > MOST_PRINTED[layout];
   const printable =
-    layout === 'list' ? canList : !profile.restoring && !!sheets.data && sheets.data.span.fromDay <= sheets.data.span.toDay;
+    layout === 'list'
+      ? canList
+      : !profile.restoring && !!sheets.data && sheets.data.span.fromDay <= sheets.data.span.toDay;
 
   function content() {
     if (tooMany)
@@ -51,7 +53,11 @@ export function PrintScreen({ route, navigation }: ScreenProps<'Print'>) {
       );
     if (layout === 'sheet' && profile.restoring)
       return (
-        <EmptyState icon="print-disabled" title="Restore not finished" text="Print the week sheet when the restore has finished." />
+        <EmptyState
+          icon="print-disabled"
+          title="Restore not finished"
+          text="Print the week sheet when the restore has finished."
+        />
       );
     if (layout === 'sheet')
       return sheets.data ? (

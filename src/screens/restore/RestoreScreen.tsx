@@ -32,8 +32,7 @@ export function RestoreScreen() {
   // Nothing starts ticked: an account may hold other kitchens' profiles.
   const [ticked, setTicked] = useState<Record<string, boolean>>({});
 
-  if (restore.isSuccess)
-    return <RestoreProgress chosen={restore.variables} />;
+  if (restore.isSuccess) return <RestoreProgress chosen={restore.variables} />;
   if (signIn === 'expired') {
     return (
       <Screen title={TITLE}>

@@ -50,7 +50,11 @@ export function FiledProfileRow({ profile, unticked, sameKitchen, onToggle }: Fi
       {!unticked && (
         <>
           {profile.partial && (
-            <Notice look="caution" text="The file holds only part of this record" detail="It was saved before a restore had finished." />
+            <Notice
+              look="caution"
+              text="The file holds only part of this record"
+              detail="It was saved before a restore had finished."
+            />
           )}
           {addsTo.length > 1 && (
             <Notice look="caution" text="Joins profiles on this device" detail={addsTo.join('\n')} />

@@ -74,19 +74,25 @@ export function SaveFileScreen() {
       }
     >
       {profiles.some(({ id, restoring }) => restoring && !unticked[id]) && (
-        <Notice look="caution" text="The file will hold only part of the record" detail="Save another when the restore has finished." />
+        <Notice
+          look="caution"
+          text="The file will hold only part of the record"
+          detail="Save another when the restore has finished."
+        />
       )}
       <LagNotice />
       <AppText tone="muted">
-        One file holds all that this device has of each ticked profile. Keep it somewhere other than this device. It
-        is not encrypted, so anyone who has it can read it.
+        One file holds all that this device has of each ticked profile. Keep it somewhere other than this
+        device. It is not encrypted, so anyone who has it can read it.
       </AppText>
       <View className="gap-2">
         {profiles.map(({ id, name, location, readingCount, restoring }) => (
           <ListRow
             key={id}
             title={name}
-            detail={[location, counted(readingCount, 'reading'), restoring && 'Restore not finished'].filter(Boolean).join(' · ')}
+            detail={[location, counted(readingCount, 'reading'), restoring && 'Restore not finished']
+              .filter(Boolean)
+              .join(' · ')}
             choice={{ role: 'checkbox', checked: !unticked[id] }}
             onPress={() => !saving.busy && setUnticked({ ...unticked, [id]: !unticked[id] })}
           />

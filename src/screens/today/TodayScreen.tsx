@@ -84,7 +84,9 @@ export function TodayScreen({ route, navigation }: ScreenProps<'Today'>) {
     return (
       <Screen title="Today" subtitle={restoring.name}>
         <RestoringNotice profileId={restoring.id} />
-        <AppText tone="muted">You can measure now. Days can be seen and signed off when the restore has finished.</AppText>
+        <AppText tone="muted">
+          You can measure now. Days can be seen and signed off when the restore has finished.
+        </AppText>
       </Screen>
     );
   if (!agenda.data || agenda.error) return <PendingScreen title="Today" query={agenda} />;

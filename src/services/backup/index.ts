@@ -25,7 +25,12 @@ interface BackupStatus extends QueueStatus {
 }
 
 export function createCloudBackup(core: Core, devices: BackupDevices) {
-  const store = createStore<BackupStatus>(() => ({ ...IDLE, signIn: 'loading', account: null, syncedAt: null }));
+  const store = createStore<BackupStatus>(() => ({
+    ...IDLE,
+    signIn: 'loading',
+    account: null,
+    syncedAt: null,
+  }));
   const tokens = createTokens(devices.secrets);
   let live: { session: Session; queue: Queue } | null = null;
 

@@ -95,7 +95,11 @@ export function startQueue(
       if (synced) await noteSynced(tx, now);
       return noteFailing(tx, problem === null ? null : now);
     });
-    show({ problem, stalled: Math.abs(now - (since ?? now)) > STALLED_AFTER_MS, ...(synced && { syncedAt: now }) });
+    show({
+      problem,
+      stalled: Math.abs(now - (since ?? now)) > STALLED_AFTER_MS,
+      ...(synced && { syncedAt: now }),
+    });
   }
 
   async function work() {

@@ -100,9 +100,16 @@ export function createDay(
 
     /** Signs the day as it was shown, so that whatever arrived meanwhile counts as a change. */
     async signOff(profileId: string, { day, fingerprint }: DayRecord, by: string, comment: string) {
- await db.run((sql) => refuseWhileRestoring(sql, profileId));
- return journal.add({ kind: 'signOff', profileId, day, by, seen: fingerprint, ...(comment && { comment }) });
-},
+      await db.run((sql) => refuseWhileRestoring(sql, profileId));
+      return journal.add({
+        kind: 'signOff',
+        profileId,
+        day,
+        by,
+        seen: fingerprint,
+        ...(comment && { comment }),
+      });
+    },
   };
 }
 

@@ -69,7 +69,7 @@ export function createReminders({ db, clock, changes, report }: Core, parts: Rem
         : [];
       const batches = await db.run((sql) => unsettledBatches(sql, profile.id, now));
       const all = days.flatMap(({ checks }) => checks);
-outlooks.push({ profile, batches, checks: await db.run((sql) => knownChecks(sql, profile.id, all)) });
+      outlooks.push({ profile, batches, checks: await db.run((sql) => knownChecks(sql, profile.id, all)) });
     }
     const reminders = planReminders(outlooks, now, { ...dateStyle, unit });
     return new Map(reminders.map((reminder) => [contentId(reminder), reminder]));

@@ -22,7 +22,10 @@ export function RestoreEnd({ title, profileIds, finished, children }: RestoreEnd
     navigation.dispatch(StackActions.popToTop());
   }
   return (
-    <Screen title={title} footer={<Button look={finished ? 'main' : 'outline'} label="Done" onPress={leave} />}>
+    <Screen
+      title={title}
+      footer={<Button look={finished ? 'main' : 'outline'} label="Done" onPress={leave} />}
+    >
       {children}
       {unitOffer.row}
     </Screen>

@@ -22,7 +22,9 @@ export function RestoringNotice({ profileId }: { profileId: string }) {
         look="caution"
         icon="settings-backup-restore"
         text="Restore not finished"
-        detail={giveUp.error?.message ?? 'Some readings, checks and cooling batches are not on this phone yet.'}
+        detail={
+          giveUp.error?.message ?? 'Some readings, checks and cooling batches are not on this phone yet.'
+        }
         action={signedOut ? { label: 'End restore', onPress: () => setAsking(true) } : undefined}
       />
       {asking && (

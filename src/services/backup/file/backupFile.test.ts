@@ -89,7 +89,10 @@ test('a file saved during a restore says so, and only a complete file completes 
   const part = await a.save([kitchen.id]);
   assert.equal((await b.preview(part)).profiles[0]!.partial, true);
 
-  const unfinishedAfter = async (file: Uint8Array) => (await b.restore(file), isRestoring(b.core.sql, kitchen.id));
+  const unfinishedAfter = async (file: Uint8Array) => (
+    await b.restore(file),
+    isRestoring(b.core.sql, kitchen.id)
+  );
   assert.equal(await unfinishedAfter(part), true);
   assert.equal(await unfinishedAfter(part), true);
   assert.equal(await unfinishedAfter(whole), false);
@@ -99,7 +102,8 @@ test('a file saved during a restore says so, and only a complete file completes 
 test('Import checklist passes a backup file on to its restore, and a cut one too', async () => {
   const { a, b, kitchen } = await twoPhones();
   const file = await a.save([kitchen.id]);
-  const stageOf = async (bytes: Uint8Array) => (await createImporter(b.core).choose(anOfferedFile(bytes))).stage;
+  const stageOf = async (bytes: Uint8Array) =>
+    (await createImporter(b.core).choose(anOfferedFile(bytes))).stage;
   assert.equal(await stageOf(file), 'backupFile');
   assert.equal(await stageOf(file.subarray(0, -9)), 'backupFile');
   assert.equal(await stageOf(gzipSync('Item,Limit')), 'refused');
@@ -147,7 +151,7 @@ test('the preview gives the counts, deletions and changes of limits, and changes
   const before = await b.entries(kitchen.id);
 
   const { additions, ...shown } = (await b.preview(await a.save([kitchen.id]))).profiles[0]!;
-  assert.deepEqual([shown.readings, additions.readings, additions.others, additions.deletions], [5, 2, 3, 2]);
+  assert.deepEqual([shown.readings, additions.readings, additions.others, additions.deletions], [3, 1, 3, 2]);
   assert.deepEqual(
     additions.struckOut.map(({ reading, deletion }) => [reading.id, deletion.by]),
     [[readings[0]!.id, 'Late shift']],

@@ -30,7 +30,12 @@ export async function restoreFile(core: Core, { file, head }: Preview, chosen: C
       );
     }
     for (const { profile, sameKitchen } of chosen) {
-      if (profile.partial) await setRestoring(tx, profile.ids.filter((id) => !known.includes(id)), true);
+      if (profile.partial)
+        await setRestoring(
+          tx,
+          profile.ids.filter((id) => !known.includes(id)),
+          true,
+        );
       // A restore from the server goes on, since the file may be old.
       else if (!signedIn) await setRestoring(tx, profile.ids, false);
       if (!profile.namesake) continue;
@@ -46,6 +51,7 @@ export async function restoreFile(core: Core, { file, head }: Preview, chosen: C
   });
   await emptyLog(core.db);
   core.changes.announce('profiles', 'record');
-  const sum = (of: 'readings' | 'others') => chosen.reduce((all, { profile }) => all + profile.additions[of], 0);
+  const sum = (of: 'readings' | 'others') =>
+    chosen.reduce((all, { profile }) => all + profile.additions[of], 0);
   return { readings: sum('readings'), others: sum('others') };
 }

@@ -22,7 +22,15 @@ export async function saveFile(
     const chosen = [];
     for (const { id, ids, name, practice, restoring } of await listProfiles(sql)) {
       if (!practice && ids.some((one) => profileIds.includes(one)))
-        chosen.push({ id, listing: { ids, name, ...(await countEntries(sql, id)), ...(restoring && { partial: true as const }) } });
+        chosen.push({
+          id,
+          listing: {
+            ids,
+            name,
+            ...(await countEntries(sql, id)),
+            ...(restoring && { partial: true as const }),
+          },
+        });
     }
     return { chosen, throughSeq: await lastSeq(sql) };
   });
