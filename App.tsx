@@ -12,7 +12,7 @@ import { FaultBoundary } from './src/components/FaultBoundary';
 import { FaultScreen } from './src/components/FaultScreen';
 import { LayerHost } from './src/components/layers/LayerHost';
 import { ServicesProvider } from './src/context/ServicesProvider';
-import { messageOf } from './src/domain/basics/text';
+import { i18n, type Language } from './src/language';
 import { RootStack } from './src/navigation/RootStack';
 import { backupDevices } from './src/platform/backupDevices';
 import { deviceBuzzer } from './src/platform/buzzer';
@@ -26,13 +26,16 @@ import { deviceNotifier } from './src/platform/notifier';
 import { devicePrinter } from './src/platform/printer';
 import { claimRecords, recordsAreKept } from './src/platform/recordsClaim';
 import { deviceRecordsFile } from './src/platform/recordsFile';
-import { regionalDateStyle, regionalUnit } from './src/platform/region';
+import { setPageLanguage } from './src/platform/pageLanguage';
+import { phoneRegion, regionalUnit } from './src/platform/region';
 import { deviceScreenReader } from './src/platform/screenReader';
 import { deviceStorage } from './src/platform/storage';
 import { deviceTransport } from './src/probe/transports/deviceTransport';
 import { LostRecordsScreen } from './src/screens/lostRecords/LostRecordsScreen';
 import { createServices } from './src/services';
+import { kitchenLanguage } from './src/services/language';
 import { createRecovery, LostRecordsError } from './src/services/recovery';
+import { createSettings } from './src/services/settings';
 import { FONT_FILES } from './src/theme/fonts';
 
 void SplashScreen.preventAutoHideAsync();
@@ -43,11 +46,20 @@ const recovery = createRecovery({
   exportFiles: deviceExportFiles,
 });
 
+function showLanguage(language: Language) {
+  if (language !== i18n.language) void i18n.changeLanguage(language);
+  setPageLanguage(language);
+}
+
 /** The one place where the services meet the real devices. */
 async function launch() {
   // Without its typeface the app is plainer, and still works.
   const fonts = loadFonts(FONT_FILES).catch(() => {});
   try {
+    // First, so that a fault in opening the records is told in the right language.
+    const region = phoneRegion();
+    const settings = await createSettings(deviceStorage, regionalUnit());
+    showLanguage(kitchenLanguage(settings.store.getState(), region));
     await claimRecords();
     await takeUpNewVersion();
     const services = await createServices({
@@ -56,8 +68,8 @@ async function launch() {
       newId: randomUUID,
       storage: deviceStorage,
       foreground: appForeground,
-      unit: regionalUnit(),
-      dateStyle: regionalDateStyle(),
+      settings,
+      region,
       transport: deviceTransport,
       buzzer: deviceBuzzer,
       screenReader: deviceScreenReader,
@@ -69,9 +81,10 @@ async function launch() {
       backupDevices,
       recordsAreKept,
     });
+    services.language.store.subscribe(({ screens }) => showLanguage(screens.language));
     return { services, draftProfileId: await services.measuring.recoverDraft() };
   } catch (error) {
-    return { fault: messageOf(error), lost: error instanceof LostRecordsError ? error : undefined };
+    return { error, lost: error instanceof LostRecordsError ? error : undefined };
   } finally {
     await fonts;
     SplashScreen.hide();
@@ -102,7 +115,7 @@ function Launched() {
     );
   }
   if (!app.services) {
-    return <FaultScreen title="Could not open the records" cause={app.fault} onRetry={relaunch} />;
+    return <FaultScreen kind="notOpened" error={app.error} onRetry={relaunch} />;
   }
   return (
     <FaultBoundary onFault={(error) => app.services.diagnostics.report('render_failed', error)}>

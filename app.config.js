@@ -79,6 +79,9 @@ module.exports = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'dark',
   backgroundColor: GROUND,
+  locales: {
+    es: { ios: { NSBluetoothAlwaysUsageDescription: 'HACCP Log usa Bluetooth para leer su termómetro.' } },
+  },
   ios: {
     bundleIdentifier: appId,
     buildNumber: String(buildNumber),

@@ -3,17 +3,21 @@ const fs = require('node:fs');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
+const noBareWords = require('./scripts/noBareWords');
+
 // What each folder of src may import besides itself and domain.
 const MAY_IMPORT = {
   navigation: ['screens', 'components', 'theme'],
-  screens: ['components', 'hooks', 'theme'],
-  components: ['theme'],
-  hooks: ['context', 'services'],
+  screens: ['components', 'hooks', 'theme', 'reports', 'language'],
+  components: ['theme', 'language'],
+  hooks: ['context', 'services', 'reports', 'language'],
   context: ['services'],
-  services: ['db', 'probe', 'platform'],
+  services: ['db', 'probe', 'platform', 'reports', 'language'],
+  reports: ['language'],
+  language: [],
   probe: [],
   db: [],
-  platform: [],
+  platform: ['language'],
   domain: [],
   theme: [],
 };
@@ -86,6 +90,16 @@ module.exports = [
     files: ['App.tsx', 'index.ts', 'src/**/*.{ts,tsx}'],
     ignores: [...TESTS, '**/*.web.{ts,tsx}'],
     rules: hermesRules({ object: 'Date', property: 'parse', message: 'Hermes reads only ISO dates.' }),
+  },
+  {
+    files: [
+      'App.tsx',
+      'src/{navigation,screens,components,hooks,services,reports}/**/*.{ts,tsx}',
+      'src/language/*.ts',
+    ],
+    ignores: TESTS,
+    plugins: { app: { rules: { 'no-bare-words': noBareWords } } },
+    rules: { 'app/no-bare-words': process.env.STRICT_WORDS ? 'error' : 'off' },
   },
   // Their schemas let only ISO dates through.
   { files: ['src/domain/backup/wire*.ts'], ignores: TESTS, rules: hermesRules() },

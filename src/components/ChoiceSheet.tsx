@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { searchKey } from '../domain/basics/text';
@@ -22,6 +23,7 @@ const PAGE = 60;
 
 /** One of a list, which can be searched when it is long. */
 export function ChoiceSheet<Value>({ title, choices, chosen, onChoose, onDismiss }: ChoiceSheetProps<Value>) {
+  const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [shown, setShown] = useState(PAGE);
   const wanted = searchKey(search);
@@ -35,8 +37,8 @@ export function ChoiceSheet<Value>({ title, choices, chosen, onChoose, onDismiss
         choices.length >= SEARCH_FROM && (
           <Field
             hideLabel
-            label="Search"
-            placeholder="Search"
+            label={t('common.search')}
+            placeholder={t('common.search')}
             autoCorrect={false}
             value={search}
             onChangeText={setSearch}
@@ -56,11 +58,15 @@ export function ChoiceSheet<Value>({ title, choices, chosen, onChoose, onDismiss
         ))}
       </View>
       {unshown > 0 && (
-        <Button look="quiet" label={`Show more (${unshown})`} onPress={() => setShown(shown + PAGE)} />
+        <Button
+          look="quiet"
+          label={t('common.showMore', { more: unshown })}
+          onPress={() => setShown(shown + PAGE)}
+        />
       )}
       {matches.length === 0 && (
         <AppText kind="small" tone="muted" className="py-2 text-center">
-          Nothing matches
+          {t('common.nothingFound')}
         </AppText>
       )}
     </StepSheet>

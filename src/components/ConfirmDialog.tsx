@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
@@ -21,20 +22,21 @@ interface ConfirmDialogProps {
 
 export function ConfirmDialog({
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel,
   danger,
   busy,
   onConfirm,
   onCancel,
   ...dialog
 }: ConfirmDialogProps) {
+  const { t } = useTranslation();
   return (
     <Dialog
       {...dialog}
       onDismiss={onCancel}
       footer={
         <ButtonRow>
-          <Button look="outline" label={cancelLabel} onPress={onCancel} />
+          <Button look="outline" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
           <Button look={danger ? 'danger' : 'main'} label={confirmLabel} busy={busy} onPress={onConfirm} />
         </ButtonRow>
       }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { counted } from '../domain/basics/text';
 import { Button } from './Button';
 import { useShield } from './layers/shield';
 import { Progress } from './Progress';
@@ -15,14 +15,15 @@ interface ExportFooterProps {
 
 /** An export's buttons, or its progress in their place. */
 export function ExportFooter({ progress, submittedAt, stop, children }: ExportFooterProps) {
+  const { t } = useTranslation();
   // Send and Cancel take each other's place, and a short export is over before a double tap is.
   useShield(progress ? 'progress' : submittedAt);
   return (
     <View className="gap-2">
       {progress ? (
         <>
-          <Progress label={`Preparing ${counted(progress.total, 'reading')}`} {...progress} />
-          <Button look="outline" label="Cancel" onPress={stop} />
+          <Progress label={t('common.preparing', { count: progress.total })} {...progress} />
+          <Button look="outline" label={t('common.cancel')} onPress={stop} />
         </>
       ) : (
         children

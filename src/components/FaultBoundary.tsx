@@ -1,27 +1,20 @@
 import { Component, type ReactNode } from 'react';
 
-import { messageOf } from '../domain/basics/text';
 import { FaultScreen } from './FaultScreen';
 
 /** Catches a screen that throws, which would otherwise close the app and put its message in a native crash report. */
 export class FaultBoundary extends Component<{ onFault(error: unknown): void; children: ReactNode }> {
-  state: { cause: string | null } = { cause: null };
+  state: { fault: { error: unknown } | null } = { fault: null };
 
-  static getDerivedStateFromError = (error: unknown) => ({ cause: messageOf(error) });
+  static getDerivedStateFromError = (error: unknown) => ({ fault: { error } });
 
   componentDidCatch(error: unknown) {
     this.props.onFault(error);
   }
 
   render() {
-    const { cause } = this.state;
-    if (cause === null) return this.props.children;
-    return (
-      <FaultScreen
-        title="Something went wrong"
-        cause={cause}
-        onRetry={() => this.setState({ cause: null })}
-      />
-    );
+    const { fault } = this.state;
+    if (!fault) return this.props.children;
+    return <FaultScreen kind="crashed" error={fault.error} onRetry={() => this.setState({ fault: null })} />;
   }
 }

@@ -1,13 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { describeError } from '../language/errors';
 import { Button } from './Button';
 import { FaultFrame } from './FaultFrame';
 import { AppText } from './AppText';
 
-export function FaultScreen({ title, cause, onRetry }: { title: string; cause: string; onRetry(): void }) {
+interface FaultScreenProps {
+  kind: 'crashed' | 'notOpened';
+  error: unknown;
+  onRetry(): void;
+}
+
+export function FaultScreen({ kind, error, onRetry }: FaultScreenProps) {
+  const { t } = useTranslation();
   return (
-    <FaultFrame title={title} text={cause}>
-      <Button label="Try again" onPress={onRetry} />
+    <FaultFrame title={t(`errors.fault.${kind}`)} text={describeError(error, t)}>
+      <Button label={t('common.tryAgain')} onPress={onRetry} />
       <AppText kind="small" tone="muted" className="text-center">
-        Nothing has been changed or removed.
+        {t('errors.fault.nothingLost')}
       </AppText>
     </FaultFrame>
   );

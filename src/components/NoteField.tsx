@@ -1,18 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
 import { MOST_CHARACTERS } from '../domain/basics/fields';
 import { noteProblem } from '../domain/readings/note';
 import { characterCount } from '../domain/basics/text';
+import { describeProblem } from '../language/errors';
 import { Field } from './Field';
 import { AppText } from './AppText';
 
 export function NoteField({ text, onChange }: { text: string; onChange(text: string): void }) {
+  const { t } = useTranslation();
   return (
     <Field
       hideLabel
-      label="Note"
-      placeholder="Type a note"
+      label={t('common.note.label')}
+      placeholder={t('common.note.placeholder')}
       value={text}
       onChangeText={onChange}
-      error={noteProblem(text)}
+      error={describeProblem(noteProblem(text), t)}
       returnKeyType="done"
       suffix={
         <AppText kind="caption" tone="muted">

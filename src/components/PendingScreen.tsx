@@ -1,4 +1,5 @@
 import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './EmptyState';
 import { Pending } from './Pending';
@@ -11,10 +12,11 @@ interface PendingScreenProps {
 }
 
 export function PendingScreen({ title, query }: PendingScreenProps) {
+  const { t } = useTranslation();
   return (
     <Screen title={title}>
       {query.data === null ? (
-        <EmptyState icon="delete-outline" title="This has been deleted" />
+        <EmptyState icon="delete-outline" title={t('common.deleted')} />
       ) : (
         <Pending query={query} />
       )}

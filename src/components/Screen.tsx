@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -31,6 +32,7 @@ export function Screen({
   maxWidth = WIDTHS.form,
   children,
 }: ScreenProps) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
@@ -41,7 +43,7 @@ export function Screen({
       >
         <View className="w-full flex-1 self-center" style={{ maxWidth }}>
           <View className={`min-h-14 flex-row items-center gap-1 pr-4 ${home ? 'pl-4' : 'pl-1'}`}>
-            {!home && <IconButton icon="arrow-back" label="Back" onPress={navigation.goBack} />}
+            {!home && <IconButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />}
             <View className="flex-1 py-1">
               <AppText
                 role="heading"

@@ -1,4 +1,5 @@
 import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, type TextInput } from 'react-native';
 
 import { MOST_CHARACTERS } from '../domain/basics/fields';
@@ -22,10 +23,9 @@ interface SignerPickerProps {
   ref?: Ref<SignerHandle>;
 }
 
-const QUESTION = 'Who is signing?';
-
 /** The name that goes on a later note, a deletion or a sign-off. It is typed where the profile has no users. */
 export function SignerPicker({ users, name, onChange, ref }: SignerPickerProps) {
+  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   const field = useRef<TextInput>(null);
   useImperativeHandle(ref, () => ({ ask: () => (field.current ? field.current.focus() : setOpen(true)) }));
@@ -34,14 +34,14 @@ export function SignerPicker({ users, name, onChange, ref }: SignerPickerProps) 
     return (
       <Field
         ref={field}
-        label={QUESTION}
+        label={t('common.signer.question')}
         defaultValue={name}
         maxLength={MOST_CHARACTERS.userName}
         onChangeText={(typed) => onChange(tidy(typed) || undefined)}
       />
     );
   }
-  const face = name ? `Signed by ${name}` : QUESTION;
+  const face = name ? t('common.signer.signedBy', { name }) : t('common.signer.question');
   return (
     <>
       <Pressable
@@ -59,7 +59,7 @@ export function SignerPicker({ users, name, onChange, ref }: SignerPickerProps) 
       </Pressable>
       {open && (
         <ChoiceSheet
-          title={QUESTION}
+          title={t('common.signer.question')}
           choices={choices}
           chosen={name}
           onChoose={(chosen) => {

@@ -1,9 +1,11 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { describeBreach, formatAgainst, resultWord, type Result } from '../domain/basics/limits';
+import { formatAgainst, type Result } from '../domain/basics/limits';
 import type { Reading } from '../domain/readings/reading';
 import { fullLabel } from '../domain/basics/text';
 import type { Unit } from '../domain/basics/temperature';
+import { describeBreach, resultWord } from '../language/common';
 import { ResultBadge } from './ResultBadge';
 import { AppText } from './AppText';
 
@@ -15,8 +17,9 @@ interface VerdictProps {
 
 /** A reading's food, value and result, large enough to take in at arm's length. */
 export function Verdict({ reading, unit }: VerdictProps) {
+  const { t } = useTranslation();
   const failed = reading.result === 'F';
-  const breach = failed && describeBreach(reading.value, reading, unit);
+  const breach = failed && describeBreach(reading.value, reading, unit, t);
   return (
     <View className="items-center gap-2">
       <AppText kind="lead" className="text-center">
@@ -29,7 +32,7 @@ export function Verdict({ reading, unit }: VerdictProps) {
         <View className="flex-row items-center gap-2">
           <ResultBadge result={reading.result} />
           <AppText aria-hidden kind="title" tone={failed ? 'fail' : 'good'}>
-            {resultWord(reading.result)}
+            {resultWord(reading.result, t)}
           </AppText>
         </View>
       )}

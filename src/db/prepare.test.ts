@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { openSql } from '../../test/support/sqlite';
-import { migrate, NewerDatabaseError } from './prepare';
+import { migrate } from './prepare';
 
 const FIRST = 'CREATE TABLE kept (n); INSERT INTO kept VALUES (1)';
 
@@ -19,6 +19,6 @@ test('a failed migration and a newer database are both left as they were', async
   await migrate(sql, [FIRST]);
   const before = sql.raw.serialize();
   await assert.rejects(migrate(sql, [FIRST, 'DELETE FROM kept; no such statement']));
-  await assert.rejects(migrate(sql, []), NewerDatabaseError);
+  await assert.rejects(migrate(sql, []), /newerDatabase/);
   assert.deepEqual(sql.raw.serialize(), before);
 });

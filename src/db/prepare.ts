@@ -1,3 +1,4 @@
+import { UserError } from '../domain/basics/errors';
 import { createDatabase, type Database, type Sql } from './database';
 import { judgeAllBatches } from './day/batches';
 import { MIGRATIONS, type Migration } from './migrations';
@@ -6,12 +7,6 @@ import { reclaimSpace } from './space';
 
 /** The log grows to about this between two checkpoints. One that a long transaction made larger is cut back. */
 const LARGEST_LOG_BYTES = 4 * 1024 * 1024;
-
-export class NewerDatabaseError extends Error {
-  constructor() {
-    super('These records were saved by a newer version of HACCP Log. Update the app to open them.');
-  }
-}
 
 /** As SQLite makes it when there is no file. */
 export const isBlank = async (sql: Sql) =>
@@ -25,7 +20,7 @@ async function versionOf(sql: Sql) {
 /** Brings a connection up to today's schema. It never wipes: a database that it cannot use is left as it is. */
 export async function migrate(sql: Sql, migrations: readonly Migration[]): Promise<Database> {
   const version = await versionOf(sql);
-  if (version > migrations.length) throw new NewerDatabaseError();
+  if (version > migrations.length) throw new UserError('newerDatabase');
 
   await sql.execAsync(`
     PRAGMA busy_timeout = 5000;

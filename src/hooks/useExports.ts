@@ -5,7 +5,7 @@ import type { ReadingFilter } from '../domain/readings/reading';
 import type { Topic } from '../services/changes';
 import { useLongAction } from './useLongAction';
 import { useServices } from './useServices';
-import { useDisplay } from './useSettings';
+import { useDisplay, useKitchenDisplay } from './useSettings';
 import { useStored } from './useStored';
 
 const RECORD: Topic[] = ['record', 'profiles'];
@@ -64,6 +64,6 @@ export type CsvDelivery = ReturnType<typeof useCsvDelivery>;
 
 export function usePrinting(filter: ReadingFilter) {
   const { exports } = useServices();
-  const display = useDisplay();
+  const display = useKitchenDisplay();
   return useLongAction((layout: PrintLayout, watch) => exports.print(layout, filter, display, watch));
 }

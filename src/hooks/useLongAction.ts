@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { describeError } from '../language/errors';
 import type { Watch } from '../services/backup/file/watch';
 import { useAwakeScreen } from './useAwakeScreen';
 import { useServices } from './useServices';
@@ -14,6 +16,7 @@ const REDRAW_MS = 1000;
 export function useLongAction<Input = void, Outcome = unknown>(
   work: (input: Input, watch: Watch) => Promise<Outcome>,
 ) {
+  const { t } = useTranslation();
   const { clock } = useServices();
   const [progress, setProgress] = useState<{ done: number; total: number } | null>(null);
   const stopper = useRef<AbortController>(null);
@@ -44,7 +47,7 @@ export function useLongAction<Input = void, Outcome = unknown>(
     busy: isPending,
     progress,
     submittedAt,
-    error: error?.message,
+    error: error ? describeError(error, t) : undefined,
     input: variables?.input,
     outcome: data ?? undefined,
     run(input: Input) {

@@ -1,12 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { withTick } from '../domain/export/recipients';
 import type { Profile } from '../domain/profile/profile';
+import { describeError } from '../language/errors';
 import { useServices } from './useServices';
 
 /** A profile's recipients, and the address that is being typed. */
 export function useRecipients({ id: profileId, recipients: stored }: Profile) {
+  const { t } = useTranslation();
   const { exports } = useServices();
   const [typed, setTyped] = useState('');
   const ticking = useMutation({
@@ -28,8 +31,12 @@ export function useRecipients({ id: profileId, recipients: stored }: Profile) {
   return {
     list,
     anyTicked: list.some(({ selected }) => selected),
-    tickError: ticking.error?.message,
-    address: { typed, blank: typed.trim() === '', error: adding.error?.message },
+    tickError: ticking.error ? describeError(ticking.error, t) : undefined,
+    address: {
+      typed,
+      blank: typed.trim() === '',
+      error: adding.error ? describeError(adding.error, t) : undefined,
+    },
     tick: (id: string, selected: boolean) => ticking.mutate({ id, selected, over: stored }),
     type(text: string) {
       adding.reset();

@@ -1,13 +1,17 @@
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { Display } from '../domain/basics/time';
+import { languageOfName } from '../services/language';
 import { useServices } from './useServices';
 
 export const useSettings = () => useStore(useServices().settings.store);
 
-export function useDisplay(): Display {
-  const { settings, dateStyle } = useServices();
-  const unit = useStore(settings.store, (state) => state.unit);
-  return useMemo(() => ({ ...dateStyle, unit }), [dateStyle, unit]);
+export const useDisplay = () => useStore(useServices().language.store, ({ screens }) => screens);
+
+/** For mail and prints, which are in the language of Settings whoever has the phone. */
+export const useKitchenDisplay = () => useStore(useServices().language.store, ({ kitchen }) => kitchen);
+
+/** Null for a name that follows Settings. */
+export function useLanguageOfName() {
+  const settings = useSettings();
+  return (name: string) => languageOfName(settings, name);
 }

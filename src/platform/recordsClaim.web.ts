@@ -1,3 +1,5 @@
+import { UserError } from '../domain/basics/errors';
+
 // A reload starts before the old page has let go.
 const PATIENCE_MS = 1500;
 
@@ -14,14 +16,13 @@ const takeLock = (options: LockOptions) =>
 /** Only one tab can hold the database, and the browser is asked not to clear it when space runs low. */
 export async function claimRecords() {
   if (claimed) return;
-  if (!isSecureContext)
-    throw new Error('A browser keeps records only for an https address, or on localhost.');
+  if (!isSecureContext) throw new UserError('insecureAddress');
   // First with no time limit, which on a slow start could run out though the lock is free.
   if (
     !(await takeLock({ ifAvailable: true })) &&
     !(await takeLock({ signal: AbortSignal.timeout(PATIENCE_MS) }))
   )
-    throw new Error('HACCP Log is already open in another tab. Close that one, then try again.');
+    throw new UserError('openInAnotherTab');
   claimed = true;
   void navigator.storage.persist();
 }

@@ -1,6 +1,4 @@
 import { prepareDatabase } from '../db/prepare';
-import type { Unit } from '../domain/basics/temperature';
-import type { DateStyle } from '../domain/basics/time';
 import type { CrashReporter } from '../platform/crashReporter.types';
 import type { Notifier } from '../platform/notifier.types';
 import { createAccuracy } from './day/accuracy';
@@ -19,7 +17,8 @@ import { createProfiles } from './profile/profiles';
 import { createReadings } from './readings/readings';
 import type { Recovery } from './recovery';
 import { createReminders } from './day/reminders';
-import { createSettings } from './settings';
+import { createLanguage, type Region } from './language';
+import type { SettingsService } from './settings';
 import { createCurrentUser } from './measuring/currentUser';
 
 type Devices = Pick<Core, 'clock' | 'newId'> &
@@ -29,28 +28,27 @@ type Devices = Pick<Core, 'clock' | 'newId'> &
   Parameters<typeof createBackupFile>[1] &
   Pick<MeasuringParts, 'buzzer' | 'screenReader'> & {
     recovery: Recovery;
-    /** The region's unit, used until one is chosen. */
-    unit: Unit;
-    dateStyle: DateStyle;
+    settings: SettingsService;
+    region: Region;
     crashReporter: CrashReporter;
     notifier: Notifier;
     backupDevices: Parameters<typeof createCloudBackup>[1];
   };
 
 export async function createServices(devices: Devices) {
-  const { clock, newId, foreground, dateStyle } = devices;
+  const { clock, newId, foreground, settings } = devices;
   const db = await prepareDatabase(await devices.recovery.open());
-  const settings = await createSettings(devices.storage, devices.unit);
   const diagnostics = createDiagnostics(devices.crashReporter, settings);
   const core = createCore({ db, clock, newId, report: diagnostics.report });
   await devices.recovery.watchForReadings(core);
   const probes = await createProbes(devices);
   const currentUser = createCurrentUser(clock, foreground);
+  const language = createLanguage(devices.region, settings, currentUser);
   const day = createDay(core, foreground, () => probes.real.store.getState().device?.identity);
   return {
     clock,
     foreground,
-    dateStyle,
+    language,
     changes: core.changes,
     settings,
     diagnostics,
@@ -60,10 +58,10 @@ export async function createServices(devices: Devices) {
     day,
     profiles: createProfiles(core),
     readings: createReadings(core),
-    measuring: createMeasuring(core, { ...devices, probes, settings, currentUser, day }),
+    measuring: createMeasuring(core, { ...devices, probes, language, currentUser, day }),
     batches: createBatches(core),
     accuracy: createAccuracy(core),
-    reminders: createReminders(core, { ...devices, settings }),
+    reminders: createReminders(core, { ...devices, language }),
     profileEditing: createProfileEditing(core),
     checklists: createChecklists(core, devices),
     exports: createExports(core, devices),

@@ -1,7 +1,8 @@
 import type { Database, Transaction } from '../db/database';
 import { insertEntries, thisPhone } from '../db/journal/entries';
 import { addEntries } from '../db/journal/journal';
-import { findProfile, ProfileDeletedError } from '../db/profiles/profiles';
+import { findProfile } from '../db/profiles/profiles';
+import { UserError } from '../domain/basics/errors';
 import type { Entry } from '../domain/journal/entry';
 import type { Clock } from '../domain/basics/time';
 import type { Changes } from './changes';
@@ -43,7 +44,7 @@ export function createJournal({ db, clock, newId, changes }: JournalParts) {
     /** Writes entries of one profile, all or none, ahead of other work. */
     async add(first: NewEntry, ...others: NewEntry[]) {
       await db.runFirst(async (sql) => {
-        if (!(await findProfile(sql, first.profileId))) throw new ProfileDeletedError();
+        if (!(await findProfile(sql, first.profileId))) throw new UserError('profileDeleted');
         const phoneId = await thisPhone(sql);
         await insertEntries(
           sql,

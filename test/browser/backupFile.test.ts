@@ -77,7 +77,7 @@ test('a file that is saved from the notice brings the records back after the bro
 
   await spoilRecords(page, server.url, 3);
   await see(page, 'The records are gone');
-  await tap(page, 'Start afresh');
+  await tap(page, 'Start again');
   await previewFile(page, file.subarray(0, -30));
   await see(page, /cut short/);
   await assertAccessible(page);
@@ -123,8 +123,8 @@ test('a damaged database is named as such, set aside, and can be saved', async (
   await spoilRecords(page, server.url, 4096 + 100);
   await see(page, 'The records are damaged');
   await assertAccessible(page);
-  await tap(page, 'Start afresh');
-  await tap(page, 'Set it aside');
+  await tap(page, 'Start again');
+  await tap(page, 'Start empty');
   await importChecklist(page);
   await storeOneReading(page);
 

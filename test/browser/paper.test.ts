@@ -6,6 +6,7 @@ import { createDateStyle } from '../../src/domain/basics/time';
 import { listPrint, printRow } from '../../src/domain/export/print/list';
 import { UPRIGHT, type Printout } from '../../src/domain/export/print/paper';
 import type { Reading } from '../../src/domain/readings/reading';
+import { createDisplay } from '../../src/language/display';
 import { makeList } from '../../src/services/export/list';
 import { makeSheets } from '../../src/services/export/weekSheet';
 import { aProfile, aReading } from '../support/builders';
@@ -92,7 +93,7 @@ test('in Hebrew, a note reads from the right, and its signer’s name stays clea
   const { id: about } = await kitchen.read('Whole milk', at('12:00'));
   await kitchen.say('note', at('16:04'), { about, by: 'ערב', text: '5 מגשים' });
   const press = pressOn(page);
-  const html = await kitchen.print('list', {}, { ...createDateStyle('he-IL', true), unit: 'C' });
+  const html = await kitchen.print('list', {}, createDisplay('en', 'C', createDateStyle('he-IL', true)));
   await press.show({ paper: UPRIGHT, html });
   await assertLeftToRight(page.locator('.note'), ['מגשים', '5', 'ערב', '6', 'Jan']);
 });

@@ -49,7 +49,7 @@ test('the notice leads to a file, which another phone restores', async () => {
   records.sql = openSql();
   await launchApp();
   await screen.findByText('The records are gone');
-  await tap('Start afresh');
+  await tap('Start again');
   await tap('Settings');
   await tap('Restore from a file');
   await tap('Choose file');
@@ -105,8 +105,8 @@ test('a damaged database is set aside with its log, and Settings hands both over
   records.sql.getAllAsync = () => Promise.reject(new Error('Error code 26: file is not a database'));
   await launchApp();
   await screen.findByText('The records are damaged');
-  await tap('Start afresh');
-  await tap('Set it aside');
+  await tap('Start again');
+  await tap('Start empty');
   await screen.findByText('No profiles yet');
   expect(disk.files()).toEqual([`${folder}/damaged.db`, `${folder}/damaged.db-wal`]);
 

@@ -11,6 +11,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
+// A component that is drawn without the app needs the catalogues too.
+require('../../src/language');
+
 // The dropdown opens only once it has been measured.
 require('@react-native/jest-preset/jest/MockNativeMethods').default.measureInWindow.mockImplementation(
   (report: (...frame: number[]) => void) => report(0, 0, 300, 40),

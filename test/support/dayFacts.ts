@@ -5,22 +5,15 @@ import { agendaOf, describeTask, olderBefore, tasksOf } from '../../src/domain/d
 import { describeCheck } from '../../src/domain/day/checks';
 import { daysOf, type DayFacts } from '../../src/domain/day/days';
 import { failsOf, needsAction } from '../../src/domain/day/fails';
-import {
-  createDateStyle,
-  DAY_MS,
-  dayOf,
-  MINUTE_MS,
-  type Day,
-  type Display,
-  type Stamp,
-} from '../../src/domain/basics/time';
+import { DAY_MS, dayOf, MINUTE_MS, type Day, type Stamp } from '../../src/domain/basics/time';
 import type { FoodItem, Profile } from '../../src/domain/profile/profile';
 import type { Reading, StoredReading } from '../../src/domain/readings/reading';
 import { aProfile, aReading, chilledItems, NOON } from './builders';
+import { displayIn } from './language';
 
 /** A Wednesday. */
 export const TODAY = dayOf({ instant: NOON, offsetMin: 0 });
-export const DISPLAY: Display = { ...createDateStyle('en-GB', true), unit: 'C' };
+export const DISPLAY = displayIn('en');
 
 export const minutesOf = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 

@@ -2,9 +2,9 @@ import { pageOfReadings } from '../../src/db/readings/readings';
 import { saveProfile } from '../../src/db/profiles/wholeProfiles';
 import type { Profile } from '../../src/domain/profile/profile';
 import type { Reading } from '../../src/domain/readings/reading';
-import { createDateStyle } from '../../src/domain/basics/time';
 import type { Core } from '../../src/services/core';
 import { createDay } from '../../src/services/day/day';
+import { createLanguage } from '../../src/services/language';
 import { createMeasuring } from '../../src/services/measuring';
 import { draftOf } from '../../src/services/measuring/flow';
 import { outcomeOfReading } from '../../src/services/measuring/foodSubjects';
@@ -15,9 +15,8 @@ import { aProfile } from './builders';
 import { createTestCore } from './core';
 import { createFakeForeground, createMemoryStorage } from './devices';
 import { createFakeTransport } from './fakeTransport';
+import { REGION } from './language';
 import { PAIRED } from './simulatedProbe';
-
-const dateStyle = createDateStyle('en-GB', true);
 
 export const draftOfReading = (reading: Reading) => draftOf(reading, reading, outcomeOfReading(reading));
 
@@ -30,6 +29,7 @@ export async function openMeasure(core: Core, profile: Profile, { screenReaderOn
   const probes = await createProbes({ clock: core.clock, transport, storage, foreground });
   const settings = await createSettings(storage, 'C');
   const currentUser = createCurrentUser(core.clock, foreground);
+  const language = createLanguage(REGION, settings, currentUser);
   const day = createDay(core, foreground, () => probes.real.store.getState().device?.identity);
   const buzzes: string[] = [];
   const spoken: string[] = [];
@@ -40,7 +40,7 @@ export async function openMeasure(core: Core, profile: Profile, { screenReaderOn
     settings,
     currentUser,
     day,
-    dateStyle,
+    language,
     foreground,
     buzzer: {
       light: buzz('light'),

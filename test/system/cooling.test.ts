@@ -158,7 +158,7 @@ test('while its clock is wrong a phone marks its readings, and saves any edit bu
 
   await bringInStep(a, b);
   assert.deepEqual(await doubtsOfReading(), ['clock']);
-  await assert.rejects(save({ groups }), /clock is wrong/);
+  await assert.rejects(save({ groups }), /wrongClockForTimes/);
   assert.equal(await save({ location: 'Dock 2' }), null);
 
   b.clock.wall.start += 2 * DAY_MS;
@@ -169,7 +169,7 @@ test('while its clock is wrong a phone marks its readings, and saves any edit bu
   b.clock.wall.start += DAY_MS;
   await bringInStep(b);
   assert.equal(await save({ location: 'Dock 3' }), null);
-  await assert.rejects(save({ groups: [] }), /clock is wrong/);
+  await assert.rejects(save({ groups: [] }), /wrongClockForTimes/);
   await b.backup.signOut();
   assert.equal(await save({ groups: [] }), null);
 });

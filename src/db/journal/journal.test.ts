@@ -200,8 +200,8 @@ test('a deleted profile leaves no name behind, takes no more entries, and its nu
   const before = await lastSeq(phone.sql);
   await phone.db.transaction((tx) => deleteProfile(tx, gone.id));
   assert.deepEqual(phone.sql.raw.prepare('SELECT text FROM words').all(), []);
-  await assert.rejects(insertReading(phone.sql, aReading(gone)), /has been deleted/);
-  await assert.rejects(phone.journal.add({ kind: 'note', profileId: gone.id }), /has been deleted/);
+  await assert.rejects(insertReading(phone.sql, aReading(gone)), /profileDeleted/);
+  await assert.rejects(phone.journal.add({ kind: 'note', profileId: gone.id }), /profileDeleted/);
   await insertReading(phone.sql, aReading(kept));
   assert.equal(await lastSeq(phone.sql), before + 1);
 });

@@ -4,12 +4,6 @@ import type { Sql, Transaction } from '../database';
 import { profileKey } from '../journal/keys';
 import { WORD_COLUMNS } from '../readings/readingRows';
 
-export class ProfileDeletedError extends Error {
-  constructor() {
-    super('This profile has been deleted.');
-  }
-}
-
 export interface ListedProfile extends ProfileHeading {
   readingCount: number;
   /** Its own id, and that of each profile that was joined to it. */

@@ -1,3 +1,4 @@
+import { UserError } from '../../domain/basics/errors';
 import { signOffEntry } from '../../domain/day/entries';
 import type { PlainReading } from '../../domain/export/csv/readings';
 import type { RecordContents } from '../../domain/export/record';
@@ -13,7 +14,7 @@ import { selectEntries } from '../journal/entries';
 import { failsOfReadings } from './fails';
 import { profileKey, wordAt } from '../journal/keys';
 import { withFails } from './listedReadings';
-import { findProfile, ProfileDeletedError } from '../profiles/profiles';
+import { findProfile } from '../profiles/profiles';
 import { deletedReadings, LOCATION, newestFirst, pageOfReadings, selectReadings } from './readings';
 import { countReadings } from './tallies';
 import { loadProfile } from '../profiles/wholeProfiles';
@@ -26,7 +27,7 @@ export async function exportedProfile(sql: Sql, profileId: string): Promise<Reco
     [profileId],
   );
   const listed = await findProfile(sql, profileId);
-  if (!profile || !shared || !listed) throw new ProfileDeletedError();
+  if (!profile || !shared || !listed) throw new UserError('profileDeleted');
   return { ...profile, name: shared.name, restoring: listed.restoring };
 }
 

@@ -1,10 +1,10 @@
+import { UserError } from '../../domain/basics/errors';
 import type { Entry } from '../../domain/journal/entry';
 import { ownNote } from '../../domain/journal/amendments';
 import type { Reading, ReadingCursor, ReadingFilter, StoredReading } from '../../domain/readings/reading';
 import type { Sql, SqlValue } from '../database';
 import { instantsOf } from '../journal/entries';
 import { LAST_SEQ, profileKey, wordAt, wordKey } from '../journal/keys';
-import { ProfileDeletedError } from '../profiles/profiles';
 import { fromRow, insertReadingRows, readingFields, type ReadingRow } from './readingRows';
 
 export const LOCATION = `coalesce(${wordAt('readings.location')},
@@ -44,7 +44,7 @@ export async function insertReading(sql: Sql, reading: Reading) {
      FROM phone, projections WHERE profile = ${profileKey()}`,
     [reading.profileId],
   );
-  if (!here) throw new ProfileDeletedError();
+  if (!here) throw new UserError('profileDeleted');
   await insertReadingRows(sql, [{ ...here, ...reading, kind: 'reading' }]);
 }
 

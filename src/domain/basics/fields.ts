@@ -15,25 +15,42 @@ export const MOST_CHARACTERS = {
 };
 export const MOST_ENTRIES = { items: 500, users: 100, notes: 100, recipients: 20, groups: 50 };
 
-function line(what: string, most: number) {
-  const error = `Shorten the ${what} to ${most} characters`;
-  return z
-    .string({ error: `Write the ${what} as text` })
-    .refine((text) => text.length <= most * MOST_UNITS_A_CHARACTER, { error, abort: true })
-    .overwrite(tidy)
-    .refine((text) => characterCount(text) <= most, { error, abort: true });
+type Field = keyof typeof MOST_CHARACTERS;
+type RequiredField = Exclude<Field, 'location' | 'answer' | 'email'>;
+
+export type FieldProblem =
+  | { code: 'notText' | 'notAddress' }
+  | { code: 'empty'; field: RequiredField }
+  | { code: 'tooLong'; field: Field; most: number };
+
+/** Each refusal has a problem for screens to word, beside the English message that the server gives. */
+const refusal = (params: FieldProblem, error: string) => ({ params, error, abort: true });
+
+export function fieldProblem({ issues: [issue] }: z.ZodError): FieldProblem {
+  return issue?.code === 'custom' ? (issue.params as FieldProblem) : { code: 'notText' };
 }
 
-const requiredLine = (what: string, most: number) => line(what, most).min(1, `Enter the ${what}`);
+function line(field: Field, what: string) {
+  const most = MOST_CHARACTERS[field];
+  const tooLong = refusal({ code: 'tooLong', field, most }, `Shorten the ${what} to ${most} characters`);
+  return z
+    .string({ error: `Write the ${what} as text` })
+    .refine((text) => text.length <= most * MOST_UNITS_A_CHARACTER, tooLong)
+    .overwrite(tidy)
+    .refine((text) => characterCount(text) <= most, tooLong);
+}
+
+const requiredLine = (field: RequiredField, what: string) =>
+  line(field, what).refine((text) => text !== '', refusal({ code: 'empty', field }, `Enter the ${what}`));
 
 // The editor, the checklist reader and the server all check text with these.
-export const profileNameField = requiredLine('profile name', MOST_CHARACTERS.profileName);
-export const locationField = line('location', MOST_CHARACTERS.location);
-export const userNameField = requiredLine('name', MOST_CHARACTERS.userName);
-export const labelField = requiredLine('label', MOST_CHARACTERS.label);
-export const presetNoteField = requiredLine('note', MOST_CHARACTERS.note);
-export const groupNameField = requiredLine('group name', MOST_CHARACTERS.group);
-export const askField = requiredLine('question', MOST_CHARACTERS.ask);
+export const profileNameField = requiredLine('profileName', 'profile name');
+export const locationField = line('location', 'location');
+export const userNameField = requiredLine('userName', 'name');
+export const labelField = requiredLine('label', 'label');
+export const presetNoteField = requiredLine('note', 'note');
+export const groupNameField = requiredLine('group', 'group name');
+export const askField = requiredLine('ask', 'question');
 
 /** In lower case, as the server keeps it. */
 export const storedId = z.guid().lowercase();
@@ -48,12 +65,12 @@ export const verbatim = (field: z.ZodType<string>) =>
     for (const { message } of field.safeParse(text).error?.issues ?? []) context.addIssue(message);
   });
 
-const ADDRESS_FAULT = 'Write the address like name@example.com';
+const ADDRESS_FAULT = refusal({ code: 'notAddress' }, 'Write the address like name@example.com');
 
 /** An address that may be stored already, or be an account's: only its outline is checked. */
-export const emailField = line('address', MOST_CHARACTERS.email).regex(
-  /^[^\s@,;:<>()"]+@(?:[^\s@,;:<>()".]+\.)+[^\s@,;:<>()".]+$/,
-  { error: ADDRESS_FAULT, abort: true },
+export const emailField = line('email', 'address').refine(
+  (address) => /^[^\s@,;:<>()"]+@(?:[^\s@,;:<>()".]+\.)+[^\s@,;:<>()".]+$/.test(address),
+  ADDRESS_FAULT,
 );
 
 const deliverable = z.email({ pattern: z.regexes.rfc5322Email });

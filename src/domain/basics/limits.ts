@@ -22,6 +22,7 @@ export interface Limits {
 export const judge = (value: MilliC, { low, high }: Limits): Result =>
   value >= low && value <= high ? 'P' : 'F';
 
+/** @deprecated Use the one in language/common. */
 export const resultWord = (result: Result) => (result === 'P' ? 'Pass' : 'Fail');
 
 const brokenLimit = (value: MilliC, { low, high }: Limits) =>
@@ -48,39 +49,53 @@ function exactDecimals(limits: MilliC[], unit: Unit): number {
   return [0, 1, 2].find(lands) ?? MOST_DECIMALS;
 }
 
-/** "0.0 to 5.0 °C". A figure that is only near its limit is followed by the one typed: "57.2 °C (135 °F) or above". */
-export function describeLimits({ low, high }: Limits, unit: Unit, decimals = 1): string {
+/** Which limits there are, and their figures. Figures that are only near the limits are followed by those typed. */
+export function limitFigures({ low, high }: Limits, unit: Unit, decimals: number) {
   const [hasLow, hasHigh] = [low !== RANGE_LOW, high !== RANGE_HIGH];
-  const [limits, side] =
-    hasLow === hasHigh ? [[low, high], ''] : hasLow ? [[low], ' or above'] : [[high], ' or below'];
-  const written = (inUnit: Unit, places: number) =>
-    `${limits.map((limit) => formatNumber(limit, inUnit, places)).join(' to ')} ${unitSign(inUnit)}`;
+  const side = hasLow === hasHigh ? 'both' : hasLow ? 'low' : 'high';
+  const limits = { both: [low, high], low: [low], high: [high] }[side];
+  const written = (inUnit: Unit, places: number) => ({
+    low: formatNumber(low, inUnit, places),
+    high: formatNumber(high, inUnit, places),
+    sign: unitSign(inUnit),
+  });
 
   // A reading does not keep the unit of its limits, but they are roundest in the one that they were typed in.
   const other = unit === 'C' ? 'F' : 'C';
   const [needed, neededInOther] = [exactDecimals(limits, unit), exactDecimals(limits, other)];
-  return needed > decimals && neededInOther < needed
-    ? `${written(unit, decimals)} (${written(other, neededInOther)})${side}`
-    : `${written(unit, Math.max(decimals, needed))}${side}`;
+  const figures =
+    needed > decimals && neededInOther < needed
+      ? [written(unit, decimals), written(other, neededInOther)]
+      : [written(unit, Math.max(decimals, needed))];
+  return { side, figures } as const;
 }
 
-interface Breach {
-  /** "Too warm: 4.2 °C above the limit" */
-  alert: string;
-  /** "5.02 °C is above 5.00 °C" */
-  comparison: string;
-}
-
-export function describeBreach(value: MilliC, limits: Limits, unit: Unit): Breach | null {
+/** The figures of a value that is outside its limits, or null. */
+export function breachOf(value: MilliC, limits: Limits, unit: Unit) {
   const limit = brokenLimit(value, limits);
   if (limit === null) return null;
   const decimals = decimalsFor(value, limits, unit);
-  const [direction, side] =
-    value > limit ? (['Too warm', 'above'] as const) : (['Too cold', 'below'] as const);
   // Taken between the shown figures, so that the three on screen always add up.
   const gap = Math.abs(toSteps(value, unit, decimals) - toSteps(limit, unit, decimals));
   return {
-    alert: `${direction}: ${formatSteps(gap, decimals)} ${unitSign(unit)} ${side} the limit`,
-    comparison: `${formatTemperature(value, unit, decimals)} is ${side} ${formatTemperature(limit, unit, decimals)}`,
-  };
+    side: value > limit ? 'above' : 'below',
+    value: formatTemperature(value, unit, decimals),
+    limit: formatTemperature(limit, unit, decimals),
+    gap: `${formatSteps(gap, decimals)} ${unitSign(unit)}`,
+  } as const;
+}
+
+/** @deprecated Use the one in language/common. */
+export function describeLimits(limits: Limits, unit: Unit, decimals = 1): string {
+  const { side, figures } = limitFigures(limits, unit, decimals);
+  const [shown, typed] = figures.map(
+    ({ low, high, sign }) => `${{ both: `${low} to ${high}`, low, high }[side]} ${sign}`,
+  );
+  return `${shown}${typed ? ` (${typed})` : ''}${{ both: '', low: ' or above', high: ' or below' }[side]}`;
+}
+
+/** @deprecated Use the one in language/common. */
+export function describeBreach(value: MilliC, limits: Limits, unit: Unit) {
+  const breach = breachOf(value, limits, unit);
+  return breach && { comparison: `${breach.value} is ${breach.side} ${breach.limit}` };
 }

@@ -5,6 +5,8 @@ import { readSettings } from './settings';
 
 const DEFAULTS = {
   unit: 'F',
+  language: null,
+  nameLanguages: [],
   windowS: 3,
   tolerance: 200,
   skipNotesOnPass: false,

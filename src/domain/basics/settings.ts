@@ -10,6 +10,10 @@ export const TOLERANCE = { least: 100, most: 500 };
 const settingsSchema = (regionalUnit: Unit) =>
   z.object({
     unit: z.enum(UNITS).catch(regionalUnit),
+    /** Null follows the phone. */
+    language: z.string().nullable().catch(null),
+    /** The key of each name that has a language of its own, with that language. */
+    nameLanguages: z.array(z.tuple([z.string(), z.string()])).catch([]),
     windowS: z.int().min(WINDOW_S.least).max(WINDOW_S.most).catch(3),
     tolerance: z.int().min(TOLERANCE.least).max(TOLERANCE.most).catch(200),
     skipNotesOnPass: z.boolean().catch(false),

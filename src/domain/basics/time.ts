@@ -95,17 +95,13 @@ export const withDayHeadings = <Row extends Stamp & { id: string }>(rows: readon
       : [{ id: `before ${row.id}`, heads: dayOf(row) }, row],
   );
 
-/** "Today", "Yesterday", "Mon 4 Jan 2027" */
-export const nameDay = (day: Day, today: Day, dates: DateStyle) =>
-  day === today ? 'Today' : day === today - 1 ? 'Yesterday' : `${dates.weekday(day)} ${dates.day(day)}`;
-
 const yearOf = (day: Day) => new Date(day * DAY_MS).getUTCFullYear();
 
 /** "6 Jan", with the year only when that is not this year. */
 export const shortDate = (stamp: Stamp, today: Day, dates: DateStyle) =>
   yearOf(dayOf(stamp)) === yearOf(today) ? dates.dayAndMonth(dayOf(stamp)) : dates.date(stamp);
 
-/** How this phone shows temperatures, dates and times. */
+/** @deprecated Use the one in language/display, or `DateStyle` and a unit where nothing is worded. */
 export interface Display extends DateStyle {
   unit: Unit;
 }

@@ -1,13 +1,15 @@
 // What a cook types on the way to storing.
-import { MOST_CHARACTERS } from '../basics/fields';
+import { MOST_CHARACTERS, type FieldProblem } from '../basics/fields';
 import { characterCount, nameKey } from '../basics/text';
 
 const MOST_CHIPS = 8;
 
-const lengthProblem = (what: 'note' | 'answer') => (typed: string) =>
-  characterCount(typed.trim()) > MOST_CHARACTERS[what]
-    ? `Shorten the ${what} to ${MOST_CHARACTERS[what]} characters`
-    : undefined;
+const lengthProblem =
+  (field: 'note' | 'answer') =>
+  (typed: string): FieldProblem | undefined =>
+    characterCount(typed.trim()) > MOST_CHARACTERS[field]
+      ? { code: 'tooLong', field, most: MOST_CHARACTERS[field] }
+      : undefined;
 
 /** The limit is for each typed entry, so a long note never blocks a later corrective action. */
 export const noteProblem = lengthProblem('note');

@@ -2,13 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { aProfile, aReading, NOON } from '../../../test/support/builders';
+import { displayIn } from '../../../test/support/language';
+import { nameDay } from '../../language/common';
 import { failsOf } from '../day/fails';
-import { createDateStyle, dayOf, MINUTE_MS, nameDay, withDayHeadings } from '../basics/time';
+import { dayOf, MINUTE_MS, withDayHeadings } from '../basics/time';
 import type { Reading, StoredReading } from './reading';
 import { rowWords } from './rowWords';
 
 const profile = aProfile();
-const display = { ...createDateStyle('en-GB', true), unit: 'C' } as const;
+const display = displayIn('en');
 
 const stored = (fields: Partial<Reading>): StoredReading => ({
   ...aReading(profile, fields),

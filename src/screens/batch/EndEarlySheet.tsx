@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/Chip';
 import { Chips } from '../../components/Chips';
@@ -10,6 +11,7 @@ import { noteProblem } from '../../domain/readings/note';
 import type { Profile } from '../../domain/profile/profile';
 import { tidy } from '../../domain/basics/text';
 import { useServices } from '../../hooks/useServices';
+import { describeProblem } from '../../language/errors';
 import { SigningSheet } from '../shared/day/SigningSheet';
 
 export function EndEarlySheet({
@@ -21,9 +23,10 @@ export function EndEarlySheet({
   profile: Profile;
   onClose(): void;
 }) {
+  const { t } = useTranslation();
   const { batches } = useServices();
   const [typed, setTyped] = useState('');
-  const [reason, problem] = [tidy(typed), noteProblem(typed)];
+  const [reason, problem] = [tidy(typed), describeProblem(noteProblem(typed), t)];
   const reasonCode = END_REASONS.find((code) => END_WORDS[code] === reason);
   return (
     <SigningSheet

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { DiscardDialog } from '../../components/DiscardDialog';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { ListRow } from '../../components/ListRow';
 import { LookalikeNotice } from '../../components/LookalikeNotice';
 import { Notice } from '../../components/Notice';
@@ -90,7 +91,7 @@ export function ImportConfirmation({
   );
   const footer = (
     <>
-      {error && <Notice look="alarm" text="Not saved. Nothing was changed." detail={error.message} />}
+      <ErrorNotice text="Not saved. Nothing was changed." error={error} />
       {!!crowded && <Notice look="alarm" text={crowded} />}
       {saving.data === false && (
         <Notice

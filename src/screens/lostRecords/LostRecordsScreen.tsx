@@ -1,27 +1,15 @@
 import { QueryClient, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { FaultFrame } from '../../components/FaultFrame';
-import { Notice } from '../../components/Notice';
 import { AppText } from '../../components/AppText';
-
-const RESTORE = 'Start afresh, then restore from a backup file or your backup server.';
-
-const WORDS = {
-  damaged: {
-    title: 'The records are damaged',
-    text: `Some or all of the database on this device cannot be read. ${RESTORE} If it still opens, first save a backup file or export what you can.`,
-  },
-  emptied: {
-    title: 'The records are gone',
-    text: `This device held readings, and its database is now empty. The system has cleared it, or the file was damaged. ${RESTORE}`,
-  },
-};
+import { ErrorNotice } from '../../components/ErrorNotice';
 
 interface LostRecordsScreenProps {
-  loss: keyof typeof WORDS;
+  loss: 'damaged' | 'emptied';
   /** In SQLite's words. */
   symptom?: string;
   startAfresh(): Promise<void>;
@@ -37,6 +25,7 @@ export function LostRecordsScreen({
   openAnyway,
   onSettled,
 }: LostRecordsScreenProps) {
+  const { t } = useTranslation();
   const [client] = useState(() => new QueryClient());
   const [asking, setAsking] = useState(false);
   const step = useMutation(
@@ -52,24 +41,27 @@ export function LostRecordsScreen({
 
   return (
     <>
-      <FaultFrame {...WORDS[loss]}>
-        {step.error && <Notice look="alarm" text="That did not work" detail={step.error.message} />}
-        <Button label="Start afresh" onPress={() => (damaged ? setAsking(true) : step.mutate(startAfresh))} />
+      <FaultFrame title={t(`errors.lost.${loss}.title`)} text={t(`errors.lost.${loss}.text`)}>
+        <ErrorNotice text={t('errors.lost.failed')} error={step.error} />
+        <Button
+          label={t('errors.lost.startAgain')}
+          onPress={() => (damaged ? setAsking(true) : step.mutate(startAfresh))}
+        />
         {damaged && (
-          <Button look="outline" label="Try to open them" onPress={() => step.mutate(openAnyway)} />
+          <Button look="outline" label={t('errors.lost.tryToOpen')} onPress={() => step.mutate(openAnyway)} />
         )}
         {!!symptom && (
           <AppText kind="small" tone="muted" className="text-center">
-            SQLite reports: {symptom}
+            {t('errors.lost.symptom', { symptom })}
           </AppText>
         )}
       </FaultFrame>
       {asking && (
         <ConfirmDialog
           danger
-          title="Start with no records?"
-          text="The damaged database is set aside, in place of any earlier one. The app will not open it again, but Settings can save it for repair."
-          confirmLabel="Set it aside"
+          title={t('errors.lost.confirm.title')}
+          text={t('errors.lost.confirm.text')}
+          confirmLabel={t('errors.lost.confirm.button')}
           busy={step.isPending}
           onConfirm={() => step.mutate(startAfresh)}
           onCancel={() => setAsking(false)}

@@ -6,11 +6,11 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/useToast';
 import { AppText } from '../../components/AppText';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { checkFor, describeWait } from '../../domain/day/agenda';
 import { isOnTime } from '../../domain/day/checks';
 import { lacks } from '../../domain/day/progress';
 import type { User } from '../../domain/profile/profile';
-import { messageOf } from '../../domain/basics/text';
 import { useLinkState, useSelection, useUser } from '../../hooks/useMeasuring';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
@@ -72,9 +72,7 @@ export function Guidance() {
           {wait}
         </AppText>
       )}
-      {notInUse.error && (
-        <Notice look="alarm" text="Not in use was not saved" detail={messageOf(notInUse.error)} />
-      )}
+      <ErrorNotice text="Not in use was not saved" error={notInUse.error} />
       {!!caution && <Notice look="caution" text={caution} />}
       {profile && probeId && !subject?.water && <AccuracyCaution profileId={profile.id} probeId={probeId} />}
       {askingWho && (

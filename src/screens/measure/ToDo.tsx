@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
@@ -10,10 +11,10 @@ import { useToast } from '../../components/useToast';
 import { isRunning, type Batch } from '../../domain/cooling/batch';
 import { describeTask, type Agenda, type Task } from '../../domain/day/agenda';
 import { answeredCount } from '../../domain/day/progress';
-import { messageOf } from '../../domain/basics/text';
 import { useSelection, useSideStep, useTasks, useUser } from '../../hooks/useMeasuring';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
+import { describeError } from '../../language/errors';
 import { CheckAccuracySheet } from '../shared/accuracy/CheckAccuracySheet';
 import { BatchTask } from '../shared/cooling/BatchTask';
 import { AddNoteSheet } from '../shared/readings/AddNoteSheet';
@@ -40,6 +41,7 @@ function CoolingRow({ batch, now, testID }: { batch: Batch; now: number; testID?
 }
 
 function Row({ task, agenda, onSheet }: { task: Task; agenda: Agenda; onSheet(): void }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { day, measuring } = useServices();
   const display = useDisplay();
@@ -71,7 +73,7 @@ function Row({ task, agenda, onSheet }: { task: Task; agenda: Agenda; onSheet():
     />
   );
   if (task.kind !== 'recheck') return row;
-  const notSaved = (error: unknown) => toast(`Not saved: ${messageOf(error)}`);
+  const notSaved = (error: unknown) => toast(`Not saved: ${describeError(error, t)}`);
   return (
     <View className="flex-row items-center rounded-row bg-card">
       <View className="flex-1">{row}</View>

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { useServices } from '../../hooks/useServices';
 
 export function ShareLogButton() {
@@ -15,9 +15,7 @@ export function ShareLogButton() {
         busy={share.isPending}
         onPress={share.mutate}
       />
-      {share.error && (
-        <Notice look="alarm" text="The probe log was not shared" detail={share.error.message} />
-      )}
+      <ErrorNotice text="The probe log was not shared" error={share.error} />
     </>
   );
 }

@@ -3,9 +3,9 @@ import { useState } from 'react';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Field } from '../../components/Field';
-import { Notice } from '../../components/Notice';
 import { Pending } from '../../components/Pending';
 import { AppText } from '../../components/AppText';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import type { ProfileHeading } from '../../domain/profile/profile';
 import { counted, nameKey } from '../../domain/basics/text';
 import { useServices } from '../../hooks/useServices';
@@ -69,7 +69,7 @@ export function DeleteProfileDialog({ profile, onDeleted, onCancel }: DeleteProf
         error={tried && !matches ? `Type “${profile.name}” to delete it` : undefined}
         onChangeText={setTyped}
       />
-      {removal.error && <Notice look="alarm" text="Not deleted" detail={removal.error.message} />}
+      <ErrorNotice text="Not deleted" error={removal.error} />
     </ConfirmDialog>
   );
 }

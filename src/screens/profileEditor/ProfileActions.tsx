@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -8,6 +9,7 @@ import { useToast } from '../../components/useToast';
 import type { ProfileForm } from '../../domain/checklist/form';
 import type { ProfileHeading } from '../../domain/profile/profile';
 import { useServices } from '../../hooks/useServices';
+import { describeError } from '../../language/errors';
 import { DeleteProfileDialog } from './DeleteProfileDialog';
 
 interface ProfileActionsProps {
@@ -19,6 +21,7 @@ interface ProfileActionsProps {
 
 /** They stand in the header, so that no list is in their way. */
 export function ProfileActions({ stored, check, onDeleted }: ProfileActionsProps) {
+  const { t } = useTranslation();
   const toast = useToast();
   const { checklists } = useServices();
   const [deleting, setDeleting] = useState(false);
@@ -46,7 +49,7 @@ export function ProfileActions({ stored, check, onDeleted }: ProfileActionsProps
       {exporting.error && (
         <Dialog
           title="Not exported"
-          text={exporting.error.message}
+          text={describeError(exporting.error, t)}
           onDismiss={exporting.reset}
           footer={<Button label="OK" onPress={exporting.reset} />}
         />

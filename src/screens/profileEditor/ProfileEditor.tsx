@@ -7,6 +7,7 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { Chip } from '../../components/Chip';
 import { Chips } from '../../components/Chips';
 import { DiscardDialog } from '../../components/DiscardDialog';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -150,7 +151,7 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
         <>
           {checklistWaiting && <Notice text="The checklist file will open when you leave the editor." />}
           <CheckLimitsNotice labels={doubtful} />
-          {saving.error && <Notice look="alarm" text="Not saved. Try again." detail={saving.error.message} />}
+          <ErrorNotice text="Not saved. Try again." error={saving.error} />
           <ButtonRow>
             <Button
               look="outline"

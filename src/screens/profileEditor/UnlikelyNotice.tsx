@@ -1,17 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
 import { Notice } from '../../components/Notice';
 import type { ItemEntry } from '../../domain/checklist/form';
 import { whyUnlikely } from '../../domain/checklist/unlikely';
 import { UNLIKELY_WORDS } from '../../domain/checklist/wording';
-import { describeLimits } from '../../domain/basics/limits';
+import { describeLimits } from '../../language/common';
 
 /** A blank limit means none, so a figure in the wrong field is no error, and has to be pointed out. */
 export function UnlikelyNotice({ item }: { item: ItemEntry }) {
+  const { t } = useTranslation();
   const why = whyUnlikely(item);
   return (
     !!why && (
       <Notice
         look="caution"
-        text={`${item.label}: ${describeLimits(item, item.unit)}`}
+        text={`${item.label}: ${describeLimits(item, item.unit, t)}`}
         detail={UNLIKELY_WORDS[why]}
       />
     )

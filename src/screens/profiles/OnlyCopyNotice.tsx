@@ -3,8 +3,8 @@ import { useMutation } from '@tanstack/react-query';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
 import { AppText } from '../../components/AppText';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { useOnlyCopyRisk } from '../../hooks/useBackupFile';
 import { useServices } from '../../hooks/useServices';
 
@@ -23,7 +23,7 @@ export function OnlyCopyNotice() {
       <AppText kind="small" tone="muted">
         {WORDS[risk]}
       </AppText>
-      {putOff.error && <Notice look="alarm" text="Not saved" detail={putOff.error.message} />}
+      <ErrorNotice error={putOff.error} />
       <View className="flex-row flex-wrap justify-end gap-2">
         <Button look="quiet" label="Not now" onPress={putOff.mutate} />
         <Button look="outline" label="Save a backup file" onPress={() => navigation.navigate('SaveFile')} />

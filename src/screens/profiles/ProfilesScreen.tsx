@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { Pending } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
 import { useOpenedChecklists } from '../../hooks/useOpenedChecklists';
@@ -47,9 +47,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
     >
       <Reminders />
       <BackupNotices />
-      {practise.error && (
-        <Notice look="alarm" text="Could not start practice" detail={practise.error.message} />
-      )}
+      <ErrorNotice text="Could not start practice" error={practise.error} />
       {!profiles.data ? (
         <Pending query={profiles} />
       ) : (

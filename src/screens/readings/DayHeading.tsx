@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { nameDay } from '../../domain/basics/time';
 import type { ReadingCounts } from '../../domain/readings/reading';
 import { describeCounts } from '../../domain/readings/remarks';
 import type { Day } from '../../domain/basics/time';
 import { useDisplay } from '../../hooks/useSettings';
+import { nameDay } from '../../language/common';
 
 export function DayHeading({ day, today, counts }: { day: Day; today: Day; counts?: ReadingCounts }) {
   const display = useDisplay();

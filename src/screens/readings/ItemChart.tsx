@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 
 import { BandPlot, PLOT_MARGIN } from '../../components/BandPlot';
-import { Notice } from '../../components/Notice';
 import { AppText } from '../../components/AppText';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { chartOf, readingAt } from '../../domain/readings/chart';
 import type { ReadingFilter } from '../../domain/readings/reading';
 import { describeCounts } from '../../domain/readings/remarks';
@@ -39,7 +39,7 @@ export function ItemChart({ filter }: { filter: ReadingFilter }) {
   );
   if (error) {
     const action = { label: 'Try again', onPress: refetch };
-    return <Notice look="alarm" text="Could not draw the chart" detail={error.message} action={action} />;
+    return <ErrorNotice text="Could not draw the chart" error={error} action={action} />;
   }
   if (!chart) return null;
 

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import { AppText } from '../../components/AppText';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import type { BackedUpProfile } from '../../domain/backup/wire';
 import { failedAs } from '../../domain/backup/syncApi';
 import { counted } from '../../domain/basics/text';
@@ -68,7 +68,7 @@ export function RestoreScreen() {
     <>
       {/* A lost sign-in has its own notice, which goes with the next sign-in. */}
       {restore.error && !failedAs('unauthorized', restore.error) && (
-        <Notice look="alarm" text="Could not restore" detail={restore.error.message} />
+        <ErrorNotice text="Could not restore" error={restore.error} />
       )}
       <Button
         label="Restore"

@@ -9,7 +9,7 @@ import { AppText } from '../../components/AppText';
 import { counted } from '../../domain/basics/text';
 import { useRestoreFile } from '../../hooks/useBackupFile';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useServices } from '../../hooks/useServices';
+import { useDisplay } from '../../hooks/useSettings';
 import { FiledProfileRow } from './FiledProfileRow';
 import { RestoreEnd } from '../shared/backup/RestoreEnd';
 import { WorkProgress } from '../shared/backup/WorkProgress';
@@ -28,7 +28,7 @@ export function FilePreview({
   title: string;
   preview: Parameters<typeof useRestoreFile>[0];
 }) {
-  const { dateStyle } = useServices();
+  const display = useDisplay();
   const restoring = useRestoreFile(preview);
   const guard = useLeaveGuard(restoring.busy);
   const [choices, setChoices] = useState<Choice[]>([]);
@@ -74,7 +74,7 @@ export function FilePreview({
       }
     >
       <AppText tone="muted">
-        Saved {dateStyle.date(preview.head)} at {dateStyle.time(preview.head)}. Tick the profiles to restore.
+        Saved {display.date(preview.head)} at {display.time(preview.head)}. Tick the profiles to restore.
       </AppText>
       {rows.map(({ choose, ...row }, place) => (
         <FiledProfileRow
@@ -88,7 +88,7 @@ export function FilePreview({
           key={asked.profile.ids[0]}
           name={asked.profile.namesake!.name}
           location={asked.profile.location}
-          source="this file"
+          source="file"
           onAnswer={(sameKitchen) => asked.choose({ sameKitchen })}
           onDismiss={() => asked.choose({ unticked: true })}
         />

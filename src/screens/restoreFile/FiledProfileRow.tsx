@@ -7,8 +7,7 @@ import { formatAgainst, resultWord } from '../../domain/basics/limits';
 import { describeDeletion } from '../../domain/readings/remarks';
 import { counted } from '../../domain/basics/text';
 import type { FiledProfile } from '../../hooks/useBackupFile';
-import { useServices } from '../../hooks/useServices';
-import { useSettings } from '../../hooks/useSettings';
+import { useDisplay } from '../../hooks/useSettings';
 
 interface FiledProfileRowProps {
   profile: FiledProfile;
@@ -25,8 +24,8 @@ function describeAdditions({ additions, addsTo }: FiledProfile) {
 
 /** A profile in a backup file, and below it whatever restoring it would alter on this device. */
 export function FiledProfileRow({ profile, unticked, sameKitchen, onToggle }: FiledProfileRowProps) {
-  const { unit } = useSettings();
-  const { dateStyle } = useServices();
+  const display = useDisplay();
+  const { unit } = display;
   const { name, location, readings, additions, addsTo, namesake } = profile;
   const joining = sameKitchen ? namesake : undefined;
   const { limitChanges } = joining ?? profile;
@@ -34,7 +33,7 @@ export function FiledProfileRow({ profile, unticked, sameKitchen, onToggle }: Fi
   const effect = joining ? `Joins "${joining.name}" on this device` : describeAdditions(profile);
   const deletions = additions.struckOut.map(
     ({ reading, deletion }) =>
-      `${reading.label}, ${formatAgainst(reading.value, reading, unit)} (${resultWord(reading.result)}), ${dateStyle.date(reading)} ${dateStyle.time(reading)}. ${describeDeletion(deletion)}`,
+      `${reading.label}, ${formatAgainst(reading.value, reading, unit)} (${resultWord(reading.result)}), ${display.date(reading)} ${display.time(reading)}. ${describeDeletion(deletion)}`,
   );
   const unlisted = additions.deletions - deletions.length;
   if (deletions.length > 0 && unlisted > 0) deletions.push(`And ${unlisted} more`);

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -13,19 +14,21 @@ import { AppText } from '../../components/AppText';
 import { counted } from '../../domain/basics/text';
 import { useSaveFile } from '../../hooks/useBackupFile';
 import { useProfiles } from '../../hooks/useProfiles';
+import { describeError } from '../../language/errors';
 import { LagNotice } from '../shared/backup/LagNotice';
 import { WorkProgress } from '../shared/backup/WorkProgress';
 
 const TITLE = 'Save a backup file';
 
 function Saved({ fileName, handover, confirmKept }: NonNullable<ReturnType<typeof useSaveFile>['outcome']>) {
+  const { t } = useTranslation();
   const confirm = useMutation({ mutationFn: confirmKept });
   if (handover === 'cancelled') return null;
   if (handover === 'opened' && !confirm.isSuccess) {
     return (
       <Notice
         text="Did you save or send it?"
-        detail={confirm.error?.message ?? 'The system does not tell the app.'}
+        detail={confirm.error ? describeError(confirm.error, t) : 'The system does not tell the app.'}
         action={{ label: 'Yes', onPress: confirm.mutate }}
       />
     );

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { AppText } from '../../components/AppText';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { useServices } from '../../hooks/useServices';
 import { useStored } from '../../hooks/useStored';
 
@@ -33,9 +33,7 @@ export function RecordsSection() {
           onPress={() => !saveDamaged.isPending && saveDamaged.mutate()}
         />
       )}
-      {saveDamaged.error && (
-        <Notice look="alarm" text="It was not saved" detail={saveDamaged.error.message} />
-      )}
+      <ErrorNotice text="It was not saved" error={saveDamaged.error} />
     </Section>
   );
 }

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
@@ -9,6 +11,7 @@ import { useSettings } from '../../hooks/useSettings';
 
 /** A kitchen with no timed checks and no cooling never sees it. */
 export function RemindersSection({ onChange }: { onChange(changes: Partial<Settings>): void }) {
+  const { t } = useTranslation();
   const { reminders } = useServices();
   const { remindersOff } = useSettings();
   const access = useReminderAccess();
@@ -19,13 +22,17 @@ export function RemindersSection({ onChange }: { onChange(changes: Partial<Setti
   const { allowExactTimes } = reminders;
   const allow = access === 'unasked' ? reminders.ask : reminders.openSettings;
   return (
-    <Section title="Reminders">
+    <Section title={t('settings.reminders.title')}>
       {wanted && access && access !== 'granted' && (
         <Notice
           look="caution"
-          text="Notifications are not allowed"
-          detail={allow ? undefined : "Allow them in the browser's settings for this site."}
-          action={allow ? { label: 'Allow', onPress: () => void allow().catch(() => {}) } : undefined}
+          text={t('settings.reminders.notAllowed')}
+          detail={allow ? undefined : t('settings.reminders.allowInBrowser')}
+          action={
+            allow
+              ? { label: t('settings.reminders.allow'), onPress: () => void allow().catch(() => {}) }
+              : undefined
+          }
         />
       )}
       {profiles.map(({ id, name }) => {
@@ -35,7 +42,7 @@ export function RemindersSection({ onChange }: { onChange(changes: Partial<Setti
           <ListRow
             key={id}
             title={name}
-            detail="Checks that are due, and cooling deadlines"
+            detail={t('settings.reminders.detail')}
             choice={{ role: 'switch', checked: !off }}
             onPress={() => onChange({ remindersOff: toggled })}
           />
@@ -44,14 +51,14 @@ export function RemindersSection({ onChange }: { onChange(changes: Partial<Setti
       {wanted && allowExactTimes && (
         <ListRow
           icon="alarm"
-          title="Get reminders on time"
-          detail="Android can be an hour late. Allow “Alarms & reminders” for HACCP Log."
+          title={t('settings.reminders.onTime')}
+          detail={t('settings.reminders.onTimeDetail')}
           onPress={() => void allowExactTimes().catch(() => {})}
         />
       )}
       {wanted && reminders.needsOpenApp && (
         <AppText kind="small" tone="muted" className="px-1">
-          In a browser, reminders show only while the app is open.
+          {t('settings.reminders.onlyWhileOpen')}
         </AppText>
       )}
     </Section>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { version } from '../../../package.json';
 import { ListRow } from '../../components/ListRow';
@@ -7,15 +8,14 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { UnitSegments } from '../../components/UnitSegments';
 import { AppText } from '../../components/AppText';
-import { STATUS_WORDS } from '../../domain/measuring/probe';
 import { TOLERANCE, WINDOW_S, type Settings } from '../../domain/basics/settings';
 import { formatDifference } from '../../domain/basics/temperature';
-import { counted } from '../../domain/basics/text';
 import { useRealLinkState } from '../../hooks/usePairing';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { BackupSection } from './BackupSection';
 import { DiagnosticsSection } from './DiagnosticsSection';
+import { LanguageRow } from './LanguageRow';
 import { RecordsSection } from './RecordsSection';
 import { RemindersSection } from './RemindersSection';
 import { StepperRow } from './StepperRow';
@@ -23,6 +23,7 @@ import { StepperRow } from './StepperRow';
 const TOLERANCE_STEP = 100;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+  const { t } = useTranslation();
   const { settings } = useServices();
   const { unit, windowS, tolerance, skipNotesOnPass } = useSettings();
   const [unsaved, setUnsaved] = useState(false);
@@ -36,41 +37,42 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
 
   return (
     <Screen
-      title="Settings"
+      title={t('settings.title')}
       footer={
-        unsaved && (
-          <Notice look="alarm" text="Not saved" detail="The change holds only until the app is closed." />
-        )
+        unsaved && <Notice look="alarm" text={t('common.notSaved')} detail={t('settings.lostOnClose')} />
       }
     >
-      <Section title="Temperature unit">
-        <UnitSegments label="Temperature unit" value={unit} onChange={(unit) => change({ unit })} />
+      <LanguageRow onChange={(language) => change({ language })} />
+      <Section title={t('settings.unit')}>
+        <UnitSegments label={t('settings.unit')} value={unit} onChange={(unit) => change({ unit })} />
       </Section>
-      <Section title="Measuring">
+      <Section title={t('settings.measuring')}>
         <ListRow
-          title="Paired probe"
-          detail={probeName ?? STATUS_WORDS.unpaired}
+          title={t('settings.pairedProbe')}
+          detail={probeName ?? t('settings.noProbe')}
           onPress={() => navigation.navigate('PairProbe')}
         />
         <StepperRow
-          title="Stability window"
+          title={t('settings.window.title')}
           value={windowS}
           range={WINDOW_S}
           step={1}
-          describe={(seconds) => `Steady for ${counted(seconds, 'second')}`}
+          describe={(count) => t('settings.window.value', { count })}
           onChange={(windowS) => change({ windowS })}
         />
         <StepperRow
-          title="Stability tolerance"
+          title={t('settings.tolerance.title')}
           value={tolerance}
           range={TOLERANCE}
           step={TOLERANCE_STEP}
-          describe={(difference) => `Within ±${formatDifference(difference, unit)}`}
+          describe={(difference) =>
+            t('settings.tolerance.value', { difference: formatDifference(difference, unit) })
+          }
           onChange={(tolerance) => change({ tolerance })}
         />
         <ListRow
-          title="Skip notes on a pass"
-          detail="A fail still asks for a corrective action"
+          title={t('settings.skipNotes.title')}
+          detail={t('settings.skipNotes.detail')}
           choice={{ role: 'switch', checked: skipNotesOnPass }}
           onPress={() => change({ skipNotesOnPass: !skipNotesOnPass })}
         />
@@ -81,8 +83,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <DiagnosticsSection />
       <ListRow
         icon="privacy-tip"
-        title="Privacy"
-        detail="What is stored and sent"
+        title={t('settings.privacy.title')}
+        detail={t('settings.privacy.detail')}
         onPress={() => navigation.navigate('Privacy')}
       />
       <AppText kind="small" tone="muted" className="text-center">

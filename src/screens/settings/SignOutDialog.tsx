@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
 import { AppText } from '../../components/AppText';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { useWaiting } from '../../hooks/useBackup';
 import { useServices } from '../../hooks/useServices';
 
@@ -20,7 +21,7 @@ export function SignOutDialog({ onClose }: { onClose(): void }) {
     >
       {!!waiting && <Notice look="caution" text={`${waiting} not backed up yet`} />}
       <AppText tone="muted">The records stay on this phone, and the server keeps its copy.</AppText>
-      {signOut.error && <Notice look="alarm" text="Could not sign out" detail={signOut.error.message} />}
+      <ErrorNotice text="Could not sign out" error={signOut.error} />
     </ConfirmDialog>
   );
 }

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
@@ -20,13 +21,14 @@ export function StepperRow({
   describe,
   onChange,
 }: StepperRowProps) {
+  const { t } = useTranslation();
   function stepBy(change: number) {
     const next = Math.min(most, Math.max(least, value + change));
     onChange(next);
     AccessibilityInfo.announceForAccessibility(describe(next));
   }
 
-  const name = title.toLowerCase();
+  const setting = title.toLowerCase();
   return (
     <ListRow
       title={title}
@@ -35,13 +37,13 @@ export function StepperRow({
         <>
           <IconButton
             icon="remove"
-            label={`Decrease ${name}`}
+            label={t('settings.decrease', { setting })}
             disabled={value <= least}
             onPress={() => stepBy(-step)}
           />
           <IconButton
             icon="add"
-            label={`Increase ${name}`}
+            label={t('settings.increase', { setting })}
             disabled={value >= most}
             onPress={() => stepBy(step)}
           />

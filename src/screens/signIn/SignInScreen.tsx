@@ -8,9 +8,9 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { DiscardDialog } from '../../components/DiscardDialog';
 import { Field } from '../../components/Field';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { AppText } from '../../components/AppText';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { sameAccount, signInForm, type SignInDetails } from '../../domain/backup/signIn';
 import { useBackupStatus } from '../../hooks/useBackup';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -66,7 +66,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       footer={
         <>
           {signIn.error && submitted === typed && (
-            <Notice look="alarm" text="Could not sign in" detail={signIn.error.message} />
+            <ErrorNotice text="Could not sign in" error={signIn.error} />
           )}
           <Button label="Sign in" busy={signIn.isPending} onPress={submit} />
         </>

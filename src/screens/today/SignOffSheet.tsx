@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { DiscardDialog } from '../../components/DiscardDialog';
 import { Field } from '../../components/Field';
@@ -14,6 +15,7 @@ import { fullLabel, tidy } from '../../domain/basics/text';
 import { useBatchesOn } from '../../hooks/useBatches';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
+import { describeProblem } from '../../language/errors';
 import { CheckRow } from './CheckRow';
 import { SigningSheet } from '../shared/day/SigningSheet';
 
@@ -25,12 +27,13 @@ interface SignOffSheetProps {
 
 /** The name goes under what the day still lacks. */
 export function SignOffSheet({ record, agenda, onClose }: SignOffSheetProps) {
+  const { t } = useTranslation();
   const { profile, now } = agenda;
   const { day } = useServices();
   const display = useDisplay();
   const [comment, setComment] = useState('');
   const [discarding, setDiscarding] = useState(false);
-  const problem = noteProblem(comment);
+  const problem = describeProblem(noteProblem(comment), t);
   const batches = useBatchesOn(record.day, agenda).query.data;
   const openFails = [
     ...record.fails.filter(needsAction).map((fail) => ({

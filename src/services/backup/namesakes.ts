@@ -1,6 +1,7 @@
 // Finds the profiles on this phone that the account seems to hold a second time.
-import { findProfile, listProfiles, ProfileDeletedError } from '../../db/profiles/profiles';
+import { findProfile, listProfiles } from '../../db/profiles/profiles';
 import { listStreams, setRestoring } from '../../db/backup/streams';
+import { UserError } from '../../domain/basics/errors';
 import { areNamesakes, shareAnId } from '../../domain/journal/sameKitchen';
 import type { Core } from '../core';
 import { idsOf, listBackedUp } from './listing';
@@ -40,7 +41,7 @@ export async function answerNamesake(core: Core, { profileId, otherId }: Namesak
   const [own, known] = await core.db.run(
     async (sql) => [await findProfile(sql, profileId), await listStreams(sql)] as const,
   );
-  if (!own) throw new ProfileDeletedError();
+  if (!own) throw new UserError('profileDeleted');
   await core.journal.join(profileId, otherId);
   if (known.some(({ id }) => id === otherId)) return;
   await core.db.run((sql) => setRestoring(sql, [otherId], true));

@@ -6,7 +6,7 @@ import {
   olderFailedBatches,
 } from '../../db/day/batches';
 import type { Sql } from '../../db/database';
-import { ProfileDeletedError } from '../../db/profiles/profiles';
+import { UserError } from '../../domain/basics/errors';
 import type { Batch } from '../../domain/cooling/batch';
 import type { DeletionDetails } from '../../domain/journal/amendments';
 import type { EndReason } from '../../domain/cooling/entries';
@@ -38,7 +38,7 @@ export function createBatches({ db, journal, watchClock }: Core) {
 
     async end(id: string, by: string, why: { reasonCode: EndReason } | { reason: string }) {
       const batch = await find(id);
-      if (!batch) throw new ProfileDeletedError();
+      if (!batch) throw new UserError('profileDeleted');
       await journal.add({ kind: 'batchEnd', ...about(batch), by, ...why });
     },
 

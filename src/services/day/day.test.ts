@@ -122,10 +122,7 @@ test('Closed and a sign-off are found by their day, however long before or after
   assert.equal((await record(TODAY - 400)).changedSinceSignOff, true);
 
   await read(at('15:00', TODAY - 1));
-  await assert.rejects(
-    day.close(profile.id, TODAY - 1, 'Late shift'),
-    /with readings cannot be closed afterwards/,
-  );
+  await assert.rejects(day.close(profile.id, TODAY - 1, 'Late shift'), /dayHasReadings/);
 });
 
 test('what arrives while the sign-off is being typed is a change since it', async () => {
@@ -251,5 +248,5 @@ test('two phones that each imported the kitchen owe each check once when they ar
 });
 
 test('a deleted profile has no agenda', async () => {
-  await assert.rejects((await aPhone()).day.agenda(randomUUID()), /deleted/);
+  await assert.rejects((await aPhone()).day.agenda(randomUUID()), /profileDeleted/);
 });

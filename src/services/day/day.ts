@@ -2,8 +2,8 @@ import { knownChecks, refuseWhileRestoring } from '../../db/backup/streams';
 import { readAgenda, readDays } from '../../db/day/days';
 import { failsOfReadings, needingActionBefore } from '../../db/readings/fails';
 import { lastReadingHere } from '../../db/readings/storingOrder';
-import { ProfileDeletedError } from '../../db/profiles/profiles';
 import { loadProfile } from '../../db/profiles/wholeProfiles';
+import { UserError } from '../../domain/basics/errors';
 import { olderBefore } from '../../domain/day/agenda';
 import { canClose, type DayRecord } from '../../domain/day/days';
 import { failIdOf, type Fail } from '../../domain/day/fails';
@@ -32,7 +32,7 @@ export function createDay(
     agenda: (profileId: string) =>
       db.runFirst(async (sql) => {
         const profile = await loadProfile(sql, profileId);
-        if (!profile) throw new ProfileDeletedError();
+        if (!profile) throw new UserError('profileDeleted');
         const agenda = await readAgenda(
           sql,
           profile,
@@ -82,8 +82,7 @@ export function createDay(
       await db.run((sql) => refuseWhileRestoring(sql, profileId));
       const [record] = await days(profileId, day, day);
       if (record!.closed.length > 0) return;
-      if (!canClose(record!, clock.now()))
-        throw new Error('Food was measured on this day, so it cannot be marked Closed.');
+      if (!canClose(record!, clock.now())) throw new UserError('dayHasReadings');
       await journal.add({ kind: 'closed', profileId, day, by });
     },
 

@@ -15,10 +15,11 @@ import {
   type TaskLink,
   type Outlook,
 } from '../../domain/day/reminders';
-import { dayOf, MINUTE_MS, type DateStyle } from '../../domain/basics/time';
+import { dayOf, MINUTE_MS } from '../../domain/basics/time';
 import type { Foreground } from '../../platform/foreground';
 import type { Notifier, NotifierAccess } from '../../platform/notifier.types';
 import type { Core } from '../core';
+import type { LanguageService } from '../language';
 import type { SettingsService } from '../settings';
 
 /** Planning waits for a pause, so that it is never in the way of a cook going from one food to the next. */
@@ -31,7 +32,7 @@ const LEAST_NOTICE_MS = 1500;
 interface ReminderParts {
   notifier: Notifier;
   foreground: Foreground;
-  dateStyle: DateStyle;
+  language: LanguageService;
   settings: SettingsService;
 }
 
@@ -43,7 +44,7 @@ async function allProfiles(sql: Sql) {
 
 /** Keeps the system's pending notifications the same as the plan. */
 export function createReminders({ db, clock, changes, report }: Core, parts: ReminderParts) {
-  const { notifier, foreground, dateStyle, settings } = parts;
+  const { notifier, foreground, language, settings } = parts;
   const store = createStore<{ access: NotifierAccess | null; opened: TaskLink | null }>(() => ({
     access: null,
     opened: null,
@@ -58,7 +59,7 @@ export function createReminders({ db, clock, changes, report }: Core, parts: Rem
   let cancelTimer = () => {};
 
   async function plan() {
-    const { remindersOff, unit } = settings.store.getState();
+    const { remindersOff } = settings.store.getState();
     const now = clock.now();
     const outlooks: Outlook[] = [];
     // Every profile, since a batch runs on when its item has left the list.
@@ -71,7 +72,7 @@ export function createReminders({ db, clock, changes, report }: Core, parts: Rem
       const all = days.flatMap(({ checks }) => checks);
       outlooks.push({ profile, batches, checks: await db.run((sql) => knownChecks(sql, profile.id, all)) });
     }
-    const reminders = planReminders(outlooks, now, { ...dateStyle, unit });
+    const reminders = planReminders(outlooks, now, language.store.getState().kitchen);
     return new Map(reminders.map((reminder) => [contentId(reminder), reminder]));
   }
 

@@ -144,7 +144,7 @@ test('no file leaves when the profile is deleted, the export is stopped or the f
     /No readings to send/,
   );
   const onProgress = () => void core.db.run((sql) => deleteProfile(sql, profile.id));
-  await assert.rejects(exports.deliverCsv('share', all, style, { onProgress }), /profile has been deleted/);
+  await assert.rejects(exports.deliverCsv('share', all, style, { onProgress }), /profileDeleted/);
   assert.deepEqual(exportFiles.handed, []);
 });
 
@@ -174,9 +174,9 @@ test('a new recipient waits to be backed up, and a tick stays on this phone', as
 
 test('an address must be well formed, is listed once, and is one of 20 at most', async () => {
   const { core, exports, profile } = await setUp([]);
-  await assert.rejects(exports.addRecipient(profile.id, 'a@b, c@example.com'), /like name@example.com/);
+  await assert.rejects(exports.addRecipient(profile.id, 'a@b, c@example.com'), /notAddress/);
   for (let n = 0; n < 18; n++) await exports.addRecipient(profile.id, `cook${n}@example.com`);
-  await assert.rejects(exports.addRecipient(profile.id, 'more@example.com'), /up to 20 addresses/);
+  await assert.rejects(exports.addRecipient(profile.id, 'more@example.com'), /tooManyAddresses/);
   await exports.tickRecipient(profile.id, profile.recipients[0]!.id, false);
   await exports.addRecipient(profile.id, 'Quality@Example.com');
   const { recipients } = (await loadProfile(core.sql, profile.id))!;

@@ -1,7 +1,7 @@
 import { contentsOf, readWeek } from '../../db/readings/exports';
-import { ProfileDeletedError } from '../../db/profiles/profiles';
 import { countReadings } from '../../db/readings/tallies';
 import { loadProfile, saveProfile } from '../../db/profiles/wholeProfiles';
+import { UserError } from '../../domain/basics/errors';
 import type { Display } from '../../domain/basics/time';
 import { resultsMail } from '../../domain/export/mail';
 import type { PrintLayout } from '../../domain/export/print/limits';
@@ -32,7 +32,7 @@ export function createExports(
   async function changeRecipients(profileId: string, change: (list: Recipient[]) => Recipient[]) {
     await db.transaction(async (sql) => {
       const profile = await loadProfile(sql, profileId);
-      if (!profile) throw new ProfileDeletedError();
+      if (!profile) throw new UserError('profileDeleted');
       await saveProfile(sql, {
         ...profile,
         recipients: change(profile.recipients),

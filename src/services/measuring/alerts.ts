@@ -1,6 +1,8 @@
-import { describeBreach, formatAgainst, resultWord } from '../../domain/basics/limits';
+import { formatAgainst } from '../../domain/basics/limits';
 import { fullLabel } from '../../domain/basics/text';
-import { formatTemperature, type MilliC, type Unit } from '../../domain/basics/temperature';
+import { formatTemperature, type MilliC } from '../../domain/basics/temperature';
+import { describeBreach, resultWord } from '../../language/common';
+import type { Display } from '../../language/display';
 import type { Buzzer } from '../../platform/buzzer';
 import type { Draft } from './flow';
 import type { ReadoutState } from './readout';
@@ -21,8 +23,12 @@ export function createAlerts(buzzer: Buzzer, announce: (message: string) => void
       told = nothingTold();
     },
 
-    tell({ sample, stable, failing, unmovedSince }: ReadoutState, subject: Subject | null, unit: Unit) {
-      const breach = failing && sample && subject && describeBreach(sample.value, subject.limits, unit);
+    tell(
+      { sample, stable, failing, unmovedSince }: ReadoutState,
+      subject: Subject | null,
+      { unit, t }: Display,
+    ) {
+      const breach = failing && sample && subject && describeBreach(sample.value, subject.limits, unit, t);
       // The last food's value says nothing of this one, and a buzz for it would teach cooks to ignore them.
       if (breach && !unmovedSince) {
         if (stable && Math.abs(sample.value - told.settledAt) >= SETTLED_ELSEWHERE) {
@@ -40,13 +46,13 @@ export function createAlerts(buzzer: Buzzer, announce: (message: string) => void
       told.stable = stable;
     },
 
-    tellStored(draft: Draft, unit: Unit) {
+    tellStored(draft: Draft, { unit, t }: Display) {
       if (draft.result === 'F' || draft.clockJumped) buzzer.attention();
       else buzzer.done();
       const parts = [
         fullLabel(draft),
         formatAgainst(draft.value, draft, unit),
-        draft.result && resultWord(draft.result),
+        draft.result && resultWord(draft.result, t),
         draft.detail,
       ];
       announce(`Stored: ${parts.filter(Boolean).join(', ')}`);

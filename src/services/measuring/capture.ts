@@ -6,7 +6,7 @@ import type { DeletionDetails } from '../../domain/journal/amendments';
 import { answerProblem, noteProblem } from '../../domain/readings/note';
 import { joinNote } from '../../domain/readings/reading';
 import type { MilliC } from '../../domain/basics/temperature';
-import { messageOf, tidy } from '../../domain/basics/text';
+import { tidy } from '../../domain/basics/text';
 import type { Core } from '../core';
 import type { Drafts } from './drafts';
 import { canBegin, mustBeRead, type CaptureState, type Draft, type Flow, type Warning } from './flow';
@@ -77,7 +77,7 @@ export function createCapture({
     store.setState(deafen());
     job(draft).then(then, (error: unknown) => {
       report('reading_not_saved', error);
-      show({ step: 'notSaved', draft, cause: messageOf(error), retry: () => write(draft, job, then) });
+      show({ step: 'notSaved', draft, error, retry: () => write(draft, job, then) });
     });
   }
 

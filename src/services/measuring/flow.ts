@@ -40,7 +40,7 @@ export type Flow =
   /** Only a fail has its question on a sheet of its own, as its corrective action needs the whole of the next. */
   | { step: 'ask'; draft: Draft; recovered: boolean }
   | { step: 'note'; draft: Draft; recovered: boolean; askedAgain: boolean }
-  | { step: 'notSaved'; draft: Draft; cause: string; retry(): void }
+  | { step: 'notSaved'; draft: Draft; error: unknown; retry(): void }
   | { step: 'confirmed'; draft: Draft };
 
 export interface CaptureState {

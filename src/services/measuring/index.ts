@@ -7,13 +7,13 @@ import type { Profile, User } from '../../domain/profile/profile';
 import type { Doubt } from '../../domain/readings/reading';
 import { LONGEST_GAP_MS } from '../../domain/measuring/stability';
 import { isInRange, type MilliC } from '../../domain/basics/temperature';
-import type { DateStyle } from '../../domain/basics/time';
 import type { Buzzer } from '../../platform/buzzer';
 import type { Foreground } from '../../platform/foreground';
 import type { ScreenReader } from '../../platform/screenReader.types';
 import type { ProbeLink } from '../../probe/probeLink';
 import type { Core } from '../core';
 import type { DayService } from '../day/day';
+import type { LanguageService } from '../language';
 import type { SettingsService } from '../settings';
 import type { CurrentUser } from './currentUser';
 import { createAlerts } from './alerts';
@@ -29,7 +29,7 @@ export interface MeasuringParts {
   settings: SettingsService;
   currentUser: CurrentUser;
   day: DayService;
-  dateStyle: DateStyle;
+  language: LanguageService;
   buzzer: Buzzer;
   screenReader: ScreenReader;
   foreground: Foreground;
@@ -41,13 +41,13 @@ export const linkCanStore = ({ status, unitCheck }: LinkState) =>
 /** Joins the probe, the selection and the capture machine into the job of the Measure screen. */
 export function createMeasuring(core: Core, parts: MeasuringParts) {
   const { clock, serverClock, newId, report, changes } = core;
-  const { probes, settings, currentUser, day, dateStyle, buzzer, screenReader, foreground } = parts;
+  const { probes, settings, currentUser, day, language, buzzer, screenReader, foreground } = parts;
   /** Pickers, sheets and other screens that have the cook's attention. The probe's button waits for them. */
   let sideSteps = 0;
   const screenReaderOn = createStore(() => false);
   screenReader.watch((on) => screenReaderOn.setState(on));
 
-  const unit = () => settings.store.getState().unit;
+  const display = () => language.store.getState().screens;
   const subject = () => selection.store.getState().subject;
   const agenda = (): Agenda | null => selection.store.getState().agenda;
   const isBusy = (): boolean => sideSteps > 0 || capture.store.getState().flow.step !== 'idle';
@@ -59,7 +59,7 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
     report,
     day,
     currentUser,
-    subjects: createSubjects(core, () => ({ ...dateStyle, unit: unit() }), agenda),
+    subjects: createSubjects(core, display, agenda),
     pairedProbeId: (): string | undefined =>
       linkOf(selection.store.getState().profile).store.getState().device?.identity,
     isBusy,
@@ -82,7 +82,7 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
     if (flow.step === before.step) return;
     if (flow.step === 'idle') selection.catchUp();
     if (flow.step === 'drafting' && flow.draft.source === 'probe') readout.restAt(flow.draft);
-    if (flow.step === 'confirmed') alerts.tellStored(flow.draft, unit());
+    if (flow.step === 'confirmed') alerts.tellStored(flow.draft, display());
     if (needsAnswer(flow)) buzzer.attention();
   });
 
@@ -109,7 +109,7 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
       probeName: device?.name ?? null,
       ...(doubts.length > 0 && { doubts }),
     };
-    const outcome = subject.outcomeOf(measurement, unit());
+    const outcome = subject.outcomeOf(measurement, display().unit);
     capture.begin(draftOf(measurement, { label: subject.label, ...subject.limits }, outcome), warning);
     return true;
   }
@@ -143,7 +143,7 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
   function onSample(sample: LinkState['sample']) {
     readout.take(sample);
     if (sample) capture.watch(sample.value);
-    if (!isBusy()) alerts.tell(readout.store.getState(), subject(), unit());
+    if (!isBusy()) alerts.tell(readout.store.getState(), subject(), display());
   }
 
   return {

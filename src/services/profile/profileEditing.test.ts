@@ -132,7 +132,7 @@ test('Save writes only what was changed since the editor opened, so a change fro
 test('Save does not bring back a profile that was deleted while its editor was open', async () => {
   const { core, profile, editing } = await setUp();
   await editing.remove(profile.id);
-  await assert.rejects(editing.save(profile.id, formOf(profile), profile), /has been deleted/);
+  await assert.rejects(editing.save(profile.id, formOf(profile), profile), /profileDeleted/);
   assert.deepEqual(await allProfiles(core), []);
 });
 

@@ -1,6 +1,7 @@
 import { loadProfile, saveProfile } from '../../db/profiles/wholeProfiles';
-import { deleteProfile, findProfile, listProfiles, ProfileDeletedError } from '../../db/profiles/profiles';
+import { deleteProfile, findProfile, listProfiles } from '../../db/profiles/profiles';
 import { countWithOnlyCopy } from '../../db/backup/file';
+import { UserError } from '../../domain/basics/errors';
 import {
   checkHeading,
   formOf,
@@ -35,14 +36,12 @@ export function createProfileEditing(core: Core) {
         core.serverClock.differs() &&
         checkTimesIn(form.groups) !== checkTimesIn(opened && formOf(opened).groups)
       )
-        throw new Error(
-          "This phone's clock is wrong. Set the right date and time before you change check times.",
-        );
+        throw new UserError('wrongClockForTimes');
       const faults = await core.db
         .transaction(async (sql) => {
           const now = core.clock.now().instant;
           const stored = await loadProfile(sql, profileId);
-          if (opened && !stored) throw new ProfileDeletedError();
+          if (opened && !stored) throw new UserError('profileDeleted');
           const before = opened ?? stored ?? emptyProfile(profileId, now);
           const others = (await listProfiles(sql)).filter(({ id }) => id !== stored?.id);
           if (!before.practice && form.name !== before.name && realProfileNamed(others, form.name))

@@ -1,4 +1,9 @@
-export const region = { languageTag: 'en-GB', temperatureUnit: 'celsius', uses24hourClock: true };
+export const region = {
+  languageTag: 'en-GB',
+  regionCode: 'GB',
+  temperatureUnit: 'celsius',
+  uses24hourClock: true,
+};
 
 export const getLocales = () => [region];
 export const getCalendars = () => [region];

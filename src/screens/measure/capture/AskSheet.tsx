@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
 import { Chips } from '../../../components/Chips';
@@ -6,6 +8,7 @@ import { StepSheet } from '../../../components/StepSheet';
 import { answerProblem } from '../../../domain/readings/note';
 import { useRecentAnswers, type Draft } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
+import { describeProblem } from '../../../language/errors';
 import { DraftSummary } from './DraftSummary';
 import type { StepProps } from './step';
 
@@ -30,6 +33,7 @@ export function AnswerField({
   draft: Draft;
   onSubmit?(): void;
 }) {
+  const { t } = useTranslation();
   const { capture } = useServices().measuring;
   return (
     <Field
@@ -40,7 +44,7 @@ export function AnswerField({
       value={answer}
       onChangeText={capture.typeAnswer}
       onSubmitEditing={() => onSubmit?.()}
-      error={answerProblem(answer)}
+      error={describeProblem(answerProblem(answer), t)}
       returnKeyType={onSubmit ? 'next' : 'done'}
     />
   );

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -8,17 +9,18 @@ import { Field } from '../../../components/Field';
 import { Notice } from '../../../components/Notice';
 import { StepSheet } from '../../../components/StepSheet';
 import { AppText } from '../../../components/AppText';
-import { describeBreach } from '../../../domain/basics/limits';
 import { readManualEntry } from '../../../domain/measuring/manualEntry';
 import { unitSign, type MilliC } from '../../../domain/basics/temperature';
 import { useSelection, useSideStep, useUser } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
+import { describeBreach } from '../../../language/common';
 import { AccuracyCaution } from '../AccuracyCaution';
 import { UserBox } from '../pickers/UserBox';
 import { describeTarget } from '../readout/describeTarget';
 
 export function ManualEntrySheet({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation();
   const { measuring } = useServices();
   const { profile, subject } = useSelection();
   const user = useUser();
@@ -30,7 +32,7 @@ export function ManualEntrySheet({ onClose }: { onClose(): void }) {
 
   const entry = readManualEntry(text, unit);
   const breach =
-    subject && !subject.aim && 'value' in entry && describeBreach(entry.value, subject.limits, unit);
+    subject && !subject.aim && 'value' in entry && describeBreach(entry.value, subject.limits, unit, t);
 
   function store(value: MilliC) {
     if (measuring.storeManual(value)) onClose();

@@ -1,12 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { AppText } from '../../../components/AppText';
 import { formatAgainst } from '../../../domain/basics/limits';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
+import { describeError } from '../../../language/errors';
 import type { StepProps } from './step';
 
-export function NotSavedDialog({ draft, cause }: StepProps<'notSaved'>) {
+export function NotSavedDialog({ draft, error }: StepProps<'notSaved'>) {
+  const { t } = useTranslation();
   const { capture } = useServices().measuring;
   const { unit } = useDisplay();
   return (
@@ -24,7 +28,7 @@ export function NotSavedDialog({ draft, cause }: StepProps<'notSaved'>) {
       }
     >
       <AppText kind="small" tone="muted">
-        {cause}
+        {describeError(error, t)}
       </AppText>
     </Dialog>
   );

@@ -1,17 +1,19 @@
 import { useImperativeHandle, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
-import { describeLimits } from '../../../domain/basics/limits';
 import { useSelection, useSideStep } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
+import { describeLimits } from '../../../language/common';
 import { itemPicker } from './itemPicker';
 
 const NO_ITEM = { value: undefined, name: 'No item', detail: 'Shows To do' };
 
 /** Stands in for the dropdown, whose wrappers make its search and all of its rows one element to VoiceOver. */
 export function SpokenItemPicker({ children }: { children: ReactElement }) {
+  const { t } = useTranslation();
   const { selection } = useServices().measuring;
   const { items, subject } = useSelection();
   const { unit } = useDisplay();
@@ -37,7 +39,7 @@ export function SpokenItemPicker({ children }: { children: ReactElement }) {
             ...items.map((item) => ({
               value: item.id,
               name: item.label,
-              detail: describeLimits(item, unit),
+              detail: describeLimits(item, unit, t),
             })),
           ]}
           chosen={subject?.itemId}

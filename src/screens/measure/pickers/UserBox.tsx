@@ -1,33 +1,72 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { StepSheet } from '../../../components/StepSheet';
 import { AppText } from '../../../components/AppText';
+import { ErrorNotice } from '../../../components/ErrorNotice';
+import { IconButton } from '../../../components/IconButton';
+import { LanguageSheet } from '../../../components/LanguageSheet';
 import type { User } from '../../../domain/profile/profile';
 import { useSelection, useSideStep, useUser } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
+import { useLanguageOfName } from '../../../hooks/useSettings';
+import { nameLanguage, type Language } from '../../../language';
 
 /** `onClose` is given the user, unless the cook went back. */
 export function UserSheet({ onClose }: { onClose(chosen?: User): void }) {
-  const { measuring } = useServices();
+  const { t } = useTranslation();
+  const { measuring, language } = useServices();
   const { users } = useSelection();
   const current = useUser();
+  const languageOf = useLanguageOfName();
+  const [asked, setAsked] = useState<User>();
+  const choose = useMutation({
+    mutationFn: ([{ name }, choice]: [User, Language | null]) => language.chooseFor(name, choice),
+  });
   useSideStep();
+  if (asked) {
+    return (
+      <LanguageSheet
+        title={t('settings.language.forName', { name: asked.name })}
+        usual={t('settings.language.ofSettings')}
+        chosen={languageOf(asked.name)}
+        onChoose={(choice) => {
+          choose.mutate([asked, choice]);
+          setAsked(undefined);
+        }}
+        onDismiss={() => setAsked(undefined)}
+      />
+    );
+  }
   return (
     <StepSheet title="Who is measuring?" onDismiss={() => onClose()}>
-      {users.map((user) => (
-        <ListRow
-          key={user.id}
-          title={user.name}
-          icon={user.id === current?.id ? 'check' : 'person-outline'}
-          onPress={() => {
-            measuring.chooseUser(user);
-            onClose(user);
-          }}
-        />
-      ))}
+      <ErrorNotice error={choose.error} />
+      {users.map((user) => {
+        const own = languageOf(user.name);
+        return (
+          <ListRow
+            key={user.id}
+            title={user.name}
+            detail={own ? nameLanguage(own) : undefined}
+            icon={user.id === current?.id ? 'check' : 'person-outline'}
+            onPress={() => {
+              measuring.chooseUser(user);
+              onClose(user);
+            }}
+            trailing={
+              <IconButton
+                icon="translate"
+                label={t('settings.language.forName', { name: user.name })}
+                onPress={() => setAsked(user)}
+              />
+            }
+          />
+        );
+      })}
     </StepSheet>
   );
 }

@@ -1,11 +1,12 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice } from '../../../components/Notice';
 import { AppText } from '../../../components/AppText';
-import { describeBreach } from '../../../domain/basics/limits';
 import { describeRange } from '../../../domain/basics/temperature';
 import { useReadout, useSelection } from '../../../hooks/useMeasuring';
 import { useDisplay } from '../../../hooks/useSettings';
+import { describeBreach } from '../../../language/common';
 import { useLayout } from '../../../theme/layout';
 import { Battery } from './Battery';
 import { describeTarget } from './describeTarget';
@@ -22,13 +23,14 @@ interface ReadoutProps {
 
 /** The live value. It is the only part of the screen that renders again with each sample. */
 export function Readout({ withoutDigits, onCheckUnit }: ReadoutProps) {
+  const { t } = useTranslation();
   const { sample, outOfRange, run, stable, seldom, failing, unmovedSince } = useReadout();
   const { subject } = useSelection();
   const { unit } = useDisplay();
   const { short, textScale } = useLayout();
   const linkNotice = useLinkNotice(onCheckUnit);
 
-  const breach = failing && sample && subject && describeBreach(sample.value, subject.limits, unit);
+  const breach = failing && sample && subject && describeBreach(sample.value, subject.limits, unit, t);
   const unmoved = unmovedSince ? `Probe hasn't moved since ${unmovedSince}` : undefined;
   // A probe is out of the limits whenever it is between foods. Only a real fail may turn the whole card red.
   const realFail = failing && stable && !unmoved;

@@ -1,14 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Notice } from '../../../components/Notice';
 import { useBackupStatus } from '../../../hooks/useBackup';
 import { useRestoring } from '../../../hooks/useProfiles';
 import { useServices } from '../../../hooks/useServices';
+import { describeError } from '../../../language/errors';
 
 /** For every screen that shows or judges a record, until all of it is on this phone. */
 export function RestoringNotice({ profileId }: { profileId: string }) {
+  const { t } = useTranslation();
   const { backup } = useServices();
   const profile = useRestoring(profileId);
   const signedOut = useBackupStatus().signIn === 'out';
@@ -23,7 +26,9 @@ export function RestoringNotice({ profileId }: { profileId: string }) {
         icon="settings-backup-restore"
         text="Restore not finished"
         detail={
-          giveUp.error?.message ?? 'Some readings, checks and cooling batches are not on this phone yet.'
+          giveUp.error
+            ? describeError(giveUp.error, t)
+            : 'Some readings, checks and cooling batches are not on this phone yet.'
         }
         action={signedOut ? { label: 'End restore', onPress: () => setAsking(true) } : undefined}
       />

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
-import { Notice } from '../../../components/Notice';
+import { ErrorNotice } from '../../../components/ErrorNotice';
 import { SameKitchenDialog } from '../../../components/SameKitchenDialog';
 import { useBackupStatus } from '../../../hooks/useBackup';
 import { useServices } from '../../../hooks/useServices';
@@ -17,15 +17,13 @@ export function SameKitchenQuestion() {
 
   if (answer.error) {
     const action = { label: 'OK', onPress: answer.reset };
-    return (
-      <Notice look="alarm" text="Your answer was not saved" detail={answer.error.message} action={action} />
-    );
+    return <ErrorNotice text="Your answer was not saved" error={answer.error} action={action} />;
   }
   if (!namesake || !focused || answer.isPending) return null;
   return (
     <SameKitchenDialog
       {...namesake}
-      source="the backup"
+      source="backup"
       onAnswer={answer.mutate}
       onDismiss={() => answer.mutate(null)}
     />

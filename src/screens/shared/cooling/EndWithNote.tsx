@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { Button } from '../../../components/Button';
-import { Notice } from '../../../components/Notice';
+import { ErrorNotice } from '../../../components/ErrorNotice';
 import { useServices } from '../../../hooks/useServices';
 
 interface EndWithNoteProps {
@@ -20,7 +20,7 @@ export function EndWithNote({ batchId, by, note, onEnded }: EndWithNoteProps) {
   });
   return (
     <>
-      {end.error && <Notice look="alarm" text="The batch was not ended" detail={end.error.message} />}
+      <ErrorNotice text="The batch was not ended" error={end.error} />
       <Button look="outline" label="End batch with this note" busy={end.isPending} onPress={end.mutate} />
     </>
   );

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
-import { Notice } from '../../../components/Notice';
 import { StepSheet } from '../../../components/StepSheet';
 import { AppText } from '../../../components/AppText';
+import { ErrorNotice } from '../../../components/ErrorNotice';
 import type { Profile } from '../../../domain/profile/profile';
 import { useSigner } from '../readings/useSigner';
 
@@ -35,7 +35,7 @@ export function SigningSheet({ profile, write, onDone, onCancel = onDone, ...she
       onDismiss={onCancel}
       footer={
         <>
-          {save.error && <Notice look="alarm" text="Not saved" detail={save.error.message} />}
+          <ErrorNotice error={save.error} />
           {sheet.field}
           <ButtonRow>
             <Button look="outline" label="Cancel" onPress={onCancel} />

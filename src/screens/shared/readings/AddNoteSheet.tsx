@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { DiscardDialog } from '../../../components/DiscardDialog';
+import { ErrorNotice } from '../../../components/ErrorNotice';
 import { ListRow } from '../../../components/ListRow';
 import { NoteField } from '../../../components/NoteField';
-import { Notice } from '../../../components/Notice';
 import { StepSheet } from '../../../components/StepSheet';
 import { noteProblem } from '../../../domain/readings/note';
 import type { Profile } from '../../../domain/profile/profile';
@@ -46,7 +46,7 @@ export function AddNoteSheet({ about, after, corrective, profile, onClose }: Add
         onDismiss={leave}
         footer={
           <>
-            {save.error && <Notice look="alarm" text="Not saved" detail={save.error.message} />}
+            <ErrorNotice error={save.error} />
             <NoteField text={typed} onChange={setTyped} />
             <ButtonRow>
               <Button look="outline" label="Cancel" onPress={leave} />

@@ -1,16 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../../components/Chip';
 import { Chips } from '../../../components/Chips';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Field } from '../../../components/Field';
-import { Notice } from '../../../components/Notice';
 import type { DeletionDetails } from '../../../domain/journal/amendments';
 import { noteProblem } from '../../../domain/readings/note';
 import { REASON_WORDS, type ReasonCode } from '../../../domain/readings/remarks';
 import type { Profile } from '../../../domain/profile/profile';
 import { tidy } from '../../../domain/basics/text';
+import { describeProblem } from '../../../language/errors';
 import { useSigner } from './useSigner';
 
 const USUAL_REASONS = {
@@ -38,12 +40,14 @@ export function DeleteDialog({
   onDeleted,
   onCancel,
 }: DeleteDialogProps) {
+  const { t } = useTranslation();
   const { picker, signed } = useSigner(profile);
   const [typed, setTyped] = useState('');
   const [tried, setTried] = useState(false);
   const reason = tidy(typed) || undefined;
   const reasonCode = USUAL_REASONS[noun].find((code) => REASON_WORDS[code] === reason);
-  const problem = needsReason && !reason ? 'Pick a reason, or type one' : noteProblem(typed);
+  const problem =
+    needsReason && !reason ? 'Pick a reason, or type one' : describeProblem(noteProblem(typed), t);
   const remove = useMutation({
     mutationFn: (by: string) => write(reasonCode ? { by, reasonCode } : { by, reason }),
     onSuccess: onDeleted,
@@ -59,7 +63,7 @@ export function DeleteDialog({
       onConfirm={() => (problem ? setTried(true) : signed(remove.mutate))}
       onCancel={onCancel}
     >
-      {remove.error && <Notice look="alarm" text="Not deleted" detail={remove.error.message} />}
+      <ErrorNotice text="Not deleted" error={remove.error} />
       {picker}
       <Field
         label="Reason"

@@ -1,0 +1,22 @@
+import type { FieldProblem } from './fields';
+
+type PlainCode =
+  | 'profileDeleted'
+  | 'newerDatabase'
+  | 'insecureAddress'
+  | 'openInAnotherTab'
+  | 'dayHasReadings'
+  | 'wrongClockForTimes';
+
+/** Why something cannot be done. `describeProblem` puts it into words. */
+export type Problem = { code: PlainCode } | FieldProblem | { code: 'tooManyAddresses'; most: number };
+
+/** A failure that a user can meet and put right. Its message is only the code. */
+export class UserError extends Error {
+  readonly problem: Problem;
+
+  constructor(problem: Problem | PlainCode) {
+    super(typeof problem === 'string' ? problem : problem.code);
+    this.problem = typeof problem === 'string' ? { code: problem } : problem;
+  }
+}

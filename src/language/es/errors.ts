@@ -1,0 +1,63 @@
+import type en from '../en/errors';
+import type { Translation } from '../translation';
+
+export default {
+  plain: {
+    profileDeleted: 'Este perfil fue eliminado.',
+    newerDatabase:
+      'Estos registros se guardaron con una versión más nueva de HACCP Log. Actualice la app para abrirlos.',
+    insecureAddress: 'El navegador solo guarda registros en una dirección https o en localhost.',
+    openInAnotherTab: 'HACCP Log ya está abierto en otra pestaña. Cierre esa pestaña y vuelva a intentar.',
+    dayHasReadings: 'Ese día se midieron alimentos, así que no se puede marcar como Cerrado.',
+    wrongClockForTimes:
+      'El reloj de este teléfono está mal. Corrija la fecha y la hora antes de cambiar las horas de revisión.',
+    notText: 'Escriba esto como texto',
+    notAddress: 'Escriba la dirección así: nombre@ejemplo.com',
+  },
+  empty: {
+    profileName: 'Escriba el nombre del perfil',
+    userName: 'Escriba el nombre',
+    label: 'Escriba el nombre del artículo',
+    group: 'Escriba el nombre del grupo',
+    ask: 'Escriba la pregunta',
+    note: 'Escriba la nota',
+  },
+  tooLong: {
+    profileName: 'Acorte el nombre del perfil a {{most}} caracteres',
+    location: 'Acorte la ubicación a {{most}} caracteres',
+    userName: 'Acorte el nombre a {{most}} caracteres',
+    label: 'Acorte el nombre del artículo a {{most}} caracteres',
+    group: 'Acorte el nombre del grupo a {{most}} caracteres',
+    ask: 'Acorte la pregunta a {{most}} caracteres',
+    answer: 'Acorte la respuesta a {{most}} caracteres',
+    note: 'Acorte la nota a {{most}} caracteres',
+    email: 'Acorte la dirección a {{most}} caracteres',
+  },
+  tooManyAddresses:
+    'Un perfil admite hasta {{most}} direcciones. Primero quite una dirección en el editor del perfil.',
+  fault: {
+    crashed: 'Algo salió mal',
+    notOpened: 'No se pudieron abrir los registros',
+    notRead: 'No se pudieron leer los registros',
+    nothingLost: 'No se cambió ni se borró nada.',
+  },
+  lost: {
+    damaged: {
+      title: 'Los registros están dañados',
+      text: 'La app no puede leer todos o algunos de los registros de este dispositivo. Primero intente abrir los registros y guarde un archivo de respaldo o exporte lo que pueda. Luego empiece de nuevo y restaure desde un archivo de respaldo o su servidor de respaldo.',
+    },
+    emptied: {
+      title: 'Los registros se perdieron',
+      text: 'Este dispositivo tenía lecturas y ahora no tiene ninguna. El sistema borró los registros, o su archivo se dañó. Empiece de nuevo y luego restaure desde un archivo de respaldo o su servidor de respaldo.',
+    },
+    startAgain: 'Empezar de nuevo',
+    tryToOpen: 'Intentar abrir los registros',
+    failed: 'Eso no funcionó',
+    symptom: 'SQLite informa: {{symptom}}',
+    confirm: {
+      title: '¿Empezar sin registros?',
+      text: 'La app conserva el archivo dañado, en lugar de cualquier archivo dañado anterior, y no lo vuelve a abrir. En Ajustes puede guardar el archivo para repararlo.',
+      button: 'Empezar vacío',
+    },
+  },
+} satisfies Translation<typeof en>;

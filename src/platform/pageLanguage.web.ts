@@ -1,0 +1,4 @@
+/** Screen readers choose their voice by it. */
+export function setPageLanguage(language: string) {
+  document.documentElement.lang = language;
+}
