@@ -1,9 +1,7 @@
 import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { Agenda } from '../domain/day/agenda';
 import type { ReadingFilter } from '../domain/readings/reading';
-import { dayOf, type Day } from '../domain/basics/time';
 import { useClockQuery } from './useDay';
 import { useServices } from './useServices';
 
@@ -15,16 +13,6 @@ export function useBatch(id: string) {
     const batch = await batches.find(id);
     return batch && { batch, now: clock.now().instant };
   });
-}
-
-/** Those that started on a day, newest first. Today's begin with all that are running or open. */
-export function useBatchesOn(day: Day, agenda: Agenda) {
-  const { batches } = useServices();
-  const profileId = agenda.profile.id;
-  const query = useClockQuery(['batchesOn', profileId, day], () => batches.startedOn(profileId, day));
-  const unsettled = day === dayOf(agenda.now) ? agenda.batches : [];
-  const others = (query.data ?? []).filter(({ id }) => !unsettled.some((batch) => batch.id === id));
-  return { query, batches: [...unsettled, ...others.reverse()] };
 }
 
 export function useOlderFailedBatches(profileId: string, most: number) {

@@ -35,3 +35,8 @@ export function useOlderFails(profileId: string, most: number) {
   const { day } = useServices();
   return useClockQuery(['olderFails', profileId, most], () => day.olderFails(profileId, most));
 }
+
+export function useLastWorkingDay(profileId: string) {
+  const { day } = useServices();
+  return useClockQuery(['lastWorkingDay', profileId], () => day.lastWorkingDay(profileId));
+}

@@ -105,6 +105,7 @@ test('a 40-item kitchen goes through a week on two phones, and both show it as i
   await second.restart();
   await tap(second.page, /^Today at/);
   await chooseDay(second.page, 'Fri');
+  await tap(second.page, 'Menu');
   await tap(second.page, 'Closed');
   await signAs(second.page, 'Supervisor', 'Confirm');
   await see(second.page, /^Closed \(said afterwards by Supervisor, 27 Mar/);
@@ -133,27 +134,27 @@ test('a 40-item kitchen goes through a week on two phones, and both show it as i
   await setClocks(when('Sun 23:30'));
   for (const phone of [first, second]) {
     await phone.restart();
-    await waitForText(phone.page, 'today-line', /1 open fail[^·]*$/);
+    await waitForText(phone.page, 'today-line', /1 open fail · Yesterday: 2 failed[^·]*$/);
   }
   const week = await weekOn(first);
   expect(await weekOn(second)).toStrictEqual(week);
   expect(week.days).toStrictEqual([
-    'Mon 22 Mar',
-    'Tue 23 Mar, Signed, 1 missed',
-    'Wed 24 Mar',
-    'Thu 25 Mar, Signed, 1 open',
+    'Mon 22 Mar, 1 failed',
+    'Tue 23 Mar, 1 failed, 1 missed, Signed',
+    'Wed 24 Mar, 1 failed',
+    'Thu 25 Mar, 1 open, Signed',
     'Fri 26 Mar, Closed',
-    'Sat 27 Mar',
+    'Sat 27 Mar, 2 failed',
     'Sun 28 Mar',
   ]);
   expect(week.summaries).toStrictEqual([
     '121 readings, 1 failed · 3 of 3 checks done',
-    '80 readings, 1 failed · 2 of 3 checks done',
+    '80 readings, 1 failed · 2 of 3 checks done, 1 missed',
     '119 readings, 1 failed · 3 of 3 checks done',
     '120 readings, 1 failed · 3 of 3 checks done',
     'No readings',
-    '121 readings, 2 failed · 3 of 3 checks done',
-    '120 readings, 0 failed · 3 of 3 checks done',
+    '120 readings, 2 failed · 3 of 3 checks done',
+    '121 readings, 0 failed · 3 of 3 checks done',
   ]);
   expect(week.checks[1]![2]).toStrictEqual('Fridges, 22:00, Missed · 40 of 40 not measured');
   const ends = [

@@ -31,7 +31,7 @@ test("a profile's card follows the clock, and opens Today without touching Bluet
   await rememberProbe(4);
   await launchKitchen({ ...at('07:02'), value: 9600, note: 'Door closed' });
   expect(screen.getByTestId('today-line')).toHaveTextContent(
-    /^\W*Walk-in failing · Fridges due · 1 check missed/,
+    /^\W*Walk-in failing · Fridges due · 1 check missed · Yesterday: 2 checks missed/,
   );
   await elapse(29 * MINUTE_MS);
   await elapse(100);
@@ -62,9 +62,12 @@ test('a past day is closed, signed off, and shows a change when Closed is taken 
   await launchKitchen(at('15:00', TODAY - 2));
   await openToday();
   await chooseDay(/^Mon.*2 missed/);
-  expect(screen.queryByRole('button', { name: 'Closed' })).toBeNull();
+  await tap('Menu');
+  expect(button('Closed')).toBeDisabled();
+  await tap('Cancel');
 
   await chooseDay(/^Tue.*2 missed/);
+  await tap('Menu');
   await tap('Closed');
   await signAs('Late shift', 'Confirm');
   expect(screen.getByText(/^Closed \(said afterwards by Late shift, 6 Jan/)).toBeOnTheScreen();
@@ -80,7 +83,32 @@ test('a past day is closed, signed off, and shows a change when Closed is taken 
   await tap('Take back');
   await signAs('Late shift', 'Take back');
   expect(screen.getByText('Changed since sign-off')).toBeOnTheScreen();
-  expect(screen.getByRole('radio', { name: /^Tue.*Changed, 2 missed/ })).toBeChecked();
+  expect(screen.getByRole('radio', { name: /^Tue.*2 missed, Changed/ })).toBeChecked();
+});
+
+test('a past day lists its fails, and a double click signs it once', async () => {
+  await launchKitchen({ ...at('15:00', TODAY - 1), value: 9600, note: 'Discarded' });
+  await openToday();
+  await chooseDay(/^Tue.*1 failed/);
+  expect(screen.getByTestId('fail-row')).toHaveTextContent(/9\.6 °C at 15:00 · Discarded/);
+  await tap('Sign off day');
+  await tap('Who is signing?');
+  await press(screen.getByRole('radio', { name: 'Late shift' }));
+  fireEvent.press(button('Sign off'));
+  fireEvent.press(button('Sign off'));
+  await elapse(1000);
+  expect(screen.getAllByText('Signed off')).toHaveLength(1);
+});
+
+test('Measure says that today is marked Closed', async () => {
+  await launchKitchen();
+  await openToday();
+  await tap('Menu');
+  await tap('Closed');
+  await signAs('Late shift', 'Confirm');
+  await tap('Back');
+  await tap(/^Harbour Kitchen/);
+  expect(screen.getByText('Today is marked Closed')).toBeOnTheScreen();
 });
 
 test('a day to come can be closed and cannot be signed off', async () => {
@@ -88,6 +116,7 @@ test('a day to come can be closed and cannot be signed off', async () => {
   await openToday();
   await tap('Week after');
   expect(button('Sign off day')).toBeDisabled();
+  await tap('Menu');
   await tap('Closed');
   await signAs('Late shift', 'Confirm');
   expect(screen.getByText(/^Closed \(Late shift, 6 Jan/)).toBeOnTheScreen();

@@ -1,8 +1,8 @@
 // A kitchen's record in memory, for the rules of its day.
 import { randomUUID } from 'node:crypto';
 
-import { agendaOf, describeTask, olderBefore, tasksOf } from '../../src/domain/day/agenda';
-import { describeCheck } from '../../src/domain/day/checks';
+import { agendaOf, olderBefore, tasksOf } from '../../src/domain/day/agenda';
+import { describeCheck, describeTask } from '../../src/domain/day/words';
 import { daysOf, type DayFacts } from '../../src/domain/day/days';
 import { failsOf, needsAction } from '../../src/domain/day/fails';
 import { DAY_MS, dayOf, MINUTE_MS, type Day, type Stamp } from '../../src/domain/basics/time';
@@ -45,6 +45,7 @@ export function createKitchen(lists: Partial<Profile> = {}, made = at('00:00', T
   let profile = aProfile(lists);
   const facts: Growing<DayFacts> = {
     versions: [{ since: made.instant, offsetMin: made.offsetMin, profile }],
+    zones: [],
     readings: [],
     notInUse: [],
     closed: [],
@@ -100,6 +101,8 @@ export function createKitchen(lists: Partial<Profile> = {}, made = at('00:00', T
     notInUse: (label: string, when: Stamp) =>
       keep(facts.notInUse, entry('notInUse', when, { itemId: item(label).id })),
     close: (which: Day, when: Stamp) => keep(facts.closed, entry('closed', when, { day: which })),
+    setZone: (zone: string, when: Stamp, chosen?: boolean) =>
+      keep(facts.zones, entry('timeZone', when, { zone, chosen })),
     takeBack: ({ id }: { id: string }, when: Stamp) =>
       keep(facts.takenBack, entry('takenBack', when, { about: id })),
     signOff: (which: Day, when: Stamp) =>

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 
 import { DATABASE_FILE } from '../../server/db/sqlite';
+import { readDays } from '../../src/db/day/days';
 import { pageOfEntries } from '../../src/db/journal/journal';
 import { byTime } from '../../src/domain/journal/entry';
 import type { Core } from '../../src/services/core';
@@ -17,10 +18,22 @@ import { newDataDir } from '../support/server';
 
 const { profileId, csv, entries } = JSON.parse(readFileSync('test/fixtures/record-1.1.0.json', 'utf8'));
 
+const SIGNED = [20_816, 20_817, 20_818, 20_819, 20_820];
+
 async function assertWhole(core: Core) {
   const held = await core.db.run((sql) => pageOfEntries(sql, profileId, 0, 9999));
   assert.deepEqual(held.map(({ entry }) => entry).sort(byTime), entries.sort(byTime));
   assert.equal(await wholeCsv(core, { profileId }, 'C'), csv);
+  const days = await core.db.run((sql) =>
+    readDays(sql, profileId, SIGNED[0]!, SIGNED.at(-1)!, core.clock.now()),
+  );
+  assert.deepEqual(
+    days
+      .filter(({ signOffs, changedSinceSignOff }) => signOffs.length > 0 && !changedSinceSignOff)
+      .map(({ day }) => day),
+    SIGNED,
+    'the upgrade has changed a signed day',
+  );
 }
 
 test("1.1.0's phone database opens whole, with the schema of a new one", async () => {

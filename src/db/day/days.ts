@@ -1,7 +1,14 @@
 import { agendaOf, MOST_OLDER_FAILS, olderBefore, type Agenda } from '../../domain/day/agenda';
 import { daysOf, MARGIN_DAYS, type DayFacts, type DayRecord } from '../../domain/day/days';
-import { closedEntry, notInUseEntry, signOffEntry, takenBackEntry } from '../../domain/day/entries';
+import {
+  closedEntry,
+  notInUseEntry,
+  signOffEntry,
+  takenBackEntry,
+  timeZoneEntry,
+} from '../../domain/day/entries';
 import { timedItems } from '../../domain/day/schedule';
+import { kitchenClock } from '../../domain/day/zones';
 import type { EntryKind } from '../../domain/journal/entry';
 import type { Profile } from '../../domain/profile/profile';
 import type { StoredReading } from '../../domain/readings/reading';
@@ -29,6 +36,12 @@ const entriesOfDays = <Parsed>(sql: Sql, profileId: string, kind: EntryKind<Pars
     [profileId, from, to],
   );
 
+export const zonesOf = (sql: Sql, profileId: string) =>
+  selectEntries(sql, timeZoneEntry, `profile = ${profileKey()}`, [profileId]);
+
+export const readKitchenClock = async (sql: Sql, profileId: string) =>
+  kitchenClock(await zonesOf(sql, profileId));
+
 async function factsBetween(
   sql: Sql,
   profileId: string,
@@ -49,6 +62,7 @@ async function factsBetween(
       [instantsOf(fromDay - 1).first, instantsOf(toDay + 1).last],
       now,
     ),
+    zones: await zonesOf(sql, profileId),
     readings: [...readings, ...(await readingsOfSameFails(sql, readings))],
     notInUse,
     closed,
@@ -80,7 +94,7 @@ export async function readAgenda(
   now: Stamp,
   pairedProbeId?: string,
 ): Promise<Agenda> {
-  const today = dayOf(now);
+  const today = dayOf((await readKitchenClock(sql, profile.id))(now));
   const unanswered = await needingActionSince(sql, profile.id, olderBefore(now));
   const facts = await factsBetween(
     sql,

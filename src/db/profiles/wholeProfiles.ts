@@ -1,7 +1,7 @@
 import { editFor } from '../../domain/journal/editFor';
 import { projectVersions } from '../../domain/journal/project';
 import type { Profile, ProfileVersion } from '../../domain/profile/profile';
-import { stampOf, type Stamp } from '../../domain/basics/time';
+import { DAY_MS, stampOf, type Stamp } from '../../domain/basics/time';
 import type { Sql, Transaction } from '../database';
 import { thisPhone } from '../journal/entries';
 import { addEntries } from '../journal/journal';
@@ -35,6 +35,17 @@ export const profileVersions = async (
   now: Stamp,
 ): Promise<ProfileVersion[]> => projectVersions(id, await editsOf(sql, id), span, now);
 
+/** A reading that is further ahead than this came from a wrong clock itself. */
+const MOST_AHEAD_MS = 7 * DAY_MS;
+
+async function newestReadingBy(sql: Sql, profileId: string, instant: number) {
+  const [row] = await sql.getAllAsync<{ instant: number }>(
+    `SELECT instant FROM readings WHERE profile = ${profileKey()} AND instant <= ? ORDER BY instant DESC LIMIT 1`,
+    [profileId, instant],
+  );
+  return row?.instant ?? null;
+}
+
 /**
  * Creates the profile, or writes what differs from the `revision` that it was loaded at, timed at `updatedAt`.
  * One that is created from a file yields to the kitchen's own edits, should the two be joined.
@@ -46,9 +57,11 @@ export async function saveProfile(tx: Transaction, profile: Profile, { fromFile 
   const name = found && profile.name === shown?.name ? found.whole.name : profile.name;
   const edits = await editsOf(tx, profile.id);
   const seen = profile.revision === edits.length ? edits : edits.slice(0, profile.revision);
+  const newestReading = await newestReadingBy(tx, profile.id, profile.updatedAt + MOST_AHEAD_MS);
   const edit = editFor({ ...profile, name }, seen, {
     ...stampOf(new Date(profile.updatedAt)),
     phoneId: await thisPhone(tx),
+    ...(newestReading !== null && { newestReading }),
     ...(fromFile && !found && { origin: 'import' }),
   });
   await (edit ? addEntries(tx, [edit]) : projectMissing(tx));

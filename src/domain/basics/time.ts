@@ -21,6 +21,8 @@ export interface Clock {
   now(): Stamp;
   /** The offset from UTC that the phone's time zone has at that instant. */
   offsetAt(instant: number): number;
+  /** The name of the phone's time zone, such as "America/Chicago". */
+  zone(): string | undefined;
   /** Milliseconds that never jump when someone sets the time. */
   monotonic(): number;
   /** Calls back once, and returns the way to cancel. */
@@ -31,6 +33,19 @@ export const stampOf = (date: Date): Stamp => ({
   instant: date.getTime(),
   offsetMin: 0 - date.getTimezoneOffset(),
 });
+
+/** Hermes keeps the time zone that it started in for `Date`'s own fields. Its formatting asks the system each time. */
+export function offsetAt(instant: number, timeZone?: string): number {
+  const date = new Date(instant);
+  const text = date.toLocaleString('en-US', timeZone ? { timeZone } : undefined);
+  const [, day, , hour = 0, minute = 0] = (text.match(/\d+/g) ?? []).map(Number);
+  // The phone's 24-hour setting can override the locale's.
+  const hours = /[AP]M/i.test(text) ? (hour % 12) + (/PM/i.test(text) ? 12 : 0) : hour % 24;
+  const ahead = (hours - date.getUTCHours()) * 60 + minute - date.getUTCMinutes();
+  return day === date.getUTCDate() ? ahead : ahead - (Math.sign(ahead) * DAY_MS) / MINUTE_MS;
+}
+
+export const systemZone = (): string | undefined => new Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** Shifted so that its UTC fields read what the kitchen's clock read, wherever the phone is now. */
 export const wallClockMs = ({ instant, offsetMin }: Stamp) => instant + offsetMin * MINUTE_MS;

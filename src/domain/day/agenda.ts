@@ -1,15 +1,14 @@
 // A kitchen at one moment: the source of To do, the item box and a profile's card.
 import { isDue, type LastTest } from '../accuracy/accuracyTest';
-import { describeStanding } from '../accuracy/words';
-import { isOpenFail, isRunning, type Batch } from '../cooling/batch';
-import { DAY_MS, dayOf, wallClockMs, type DateStyle, type Display, type Stamp } from '../basics/time';
+import { isOpenFail, type Batch } from '../cooling/batch';
+import { DAY_MS, dayOf, wallClockMs, type Stamp } from '../basics/time';
 import type { Profile } from '../profile/profile';
 import type { StoredReading } from '../readings/reading';
-import { counted, fullLabel } from '../basics/text';
-import { checkTitle, describeCheck, describeWallTime, isOpenAt, isWaiting, type Check } from './checks';
-import { daysOf, missedIn, type DayFacts } from './days';
-import { describeFail, failsOf, needsAction, offersRecheck, type Fail } from './fails';
+import { isOpenAt, isWaiting, type Check } from './checks';
+import { daysOf, type DayFacts } from './days';
+import { failsOf, needsAction, offersRecheck, type Fail } from './fails';
 import { inOrderTaken, itemsLeft, lacks } from './progress';
+import { kitchenClock } from './zones';
 
 interface OtherWork {
   /** Those that are running, the nearest deadline first, and then the open fails of the last 24 hours. */
@@ -22,11 +21,13 @@ interface OtherWork {
 
 export interface Agenda extends OtherWork {
   profile: Profile;
+  /** As the kitchen's clock reads. */
   now: Stamp;
+  /** Whether this phone's clock reads otherwise. */
+  inOtherZone: boolean;
+  closedToday: boolean;
   /** Today's and tomorrow's, and any of yesterday's that ran past midnight. In order of time. */
   checks: Check[];
-  /** Yesterday's misses of the last 12 hours, unless someone has signed for them. */
-  missedLastNight: number;
   /** Those of the last 24 hours, oldest first. */
   openFails: Fail[];
   /** The fails with a recheck on offer, newest first. */
@@ -55,13 +56,12 @@ export function agendaOf(
   profile: Profile,
   facts: DayFacts,
   olderFails: number,
-  now: Stamp,
+  phoneNow: Stamp,
   other: OtherWork = { batches: [], accuracy: [], failing: [] },
 ): Agenda {
+  const now = kitchenClock(facts.zones)(phoneNow);
   const today = dayOf(now);
   const days = daysOf(facts, today - 1, today + 1, now);
-  const { checks: ofYesterday, signOffs, changedSinceSignOff } = days[0]!;
-  const unsigned = signOffs.length === 0 || changedSinceSignOff ? missedIn(ofYesterday) : [];
   const recent = days.flatMap(({ readings }) => readings);
   const ofToday = recent.filter((reading) => dayOf(reading) === today);
   const fails = failsOf(facts.readings).filter(({ latest }) => latest.instant >= olderBefore(now));
@@ -69,8 +69,9 @@ export function agendaOf(
     ...other,
     profile,
     now,
+    inOtherZone: now.offsetMin !== phoneNow.offsetMin,
+    closedToday: days[1]!.closed.length > 0,
     checks: days.flatMap(({ checks }) => checks).filter(({ ends }) => ends > today * DAY_MS),
-    missedLastNight: unsigned.filter(({ ends }) => ends > wallClockMs(now) - DAY_MS / 2).length,
     openFails: fails.filter(needsAction),
     rechecks: fails.filter((fail) => offersRecheck(fail, profile.items, recent, now)).reverse(),
     olderFails,
@@ -86,21 +87,16 @@ export function checkFor({ checks, now }: Agenda, itemId: string): Check | undef
   return open.find((one) => lacks(one, itemId)) ?? open.find(({ closes }) => wallClockMs(now) < closes);
 }
 
-/** For a timed item between its checks, so that nobody walks the fridges believing that it counts for one. */
-export function describeWait(agenda: Agenda, itemId: string, style: DateStyle): string | undefined {
-  const next = agenda.checks.find((check) => check.state === 'later' && owes(check, itemId));
-  if (!next || checkFor(agenda, itemId)) return undefined;
-  const tomorrow = next.opens >= (dayOf(agenda.now) + 1) * DAY_MS ? ' tomorrow' : '';
-  return `Between checks. The next opens${tomorrow} at ${describeWallTime(next.opens, style)}.`;
-}
+export const nextCheckOf = ({ checks }: Agenda, itemId: string) =>
+  checks.find((check) => check.state === 'later' && owes(check, itemId));
 
-const waitingChecks = (checks: readonly Check[]) =>
+export const waitingChecks = (checks: readonly Check[]) =>
   checks
     .filter((check) => isWaiting(check) && itemsLeft(check).length > 0)
     .sort((a, b) => Number(b.state === 'overdue') - Number(a.state === 'overdue') || a.ends - b.ends);
 
 /** The paired probe's last accuracy test, if another is due. */
-const dueTestOf = ({ accuracy, now }: Agenda, probeId?: string) =>
+export const dueTestOf = ({ accuracy, now }: Agenda, probeId?: string) =>
   accuracy.find((last) => last.thermometerId === probeId && isDue(last, dayOf(now)));
 
 /** Most urgent first. `probeId` is the paired probe's. */
@@ -117,67 +113,5 @@ export function tasksOf(agenda: Agenda, probeId?: string): Task[] {
   ];
 }
 
-const countedUpTo = (count: number, noun: string) =>
-  count > MOST_OLDER_FAILS ? `Over ${counted(MOST_OLDER_FAILS, noun)}` : counted(count, noun);
-
-export function describeTask(task: Exclude<Task, { kind: 'batch' }>, now: Stamp, display: Display) {
-  switch (task.kind) {
-    case 'fail':
-      return {
-        title: `${fullLabel(task.fail.latest)} failed`,
-        detail: describeFail(task.fail, now, display),
-      };
-    case 'olderFails':
-      return { title: countedUpTo(task.count, 'older fail'), detail: 'No action recorded' };
-    case 'check':
-      return { title: checkTitle(task, display), detail: describeCheck(task, display) };
-    case 'accuracy':
-      return { title: 'Probe accuracy', detail: describeStanding(task.last, dayOf(now), display) };
-    case 'recheck':
-      return {
-        title: `Recheck ${fullLabel(task.fail.first)}`,
-        detail: describeFail(task.fail, now, display),
-      };
-  }
-}
-
 export const openFailCount = ({ openFails, olderFails, batches }: Agenda) =>
   openFails.length + olderFails + batches.filter(isOpenFail).length;
-
-/** "1 open fail · Fridges overdue" */
-export function describeAgenda(agenda: Agenda, probeId?: string): string {
-  const { batches, failing, checks, missedLastNight, now } = agenda;
-  const dueTest = dueTestOf(agenda, probeId);
-  const fails = openFailCount(agenda);
-  const cooling = batches.filter(isRunning).length;
-  const named = (state: Check['state']) => {
-    const found = waitingChecks(checks).filter((check) => check.state === state);
-    return (
-      found.length > 0 &&
-      `${found.length > 1 ? counted(found.length, 'check') : found[0]!.group.name} ${state}`
-    );
-  };
-  const missed = checks.filter(({ day, state }) => day === dayOf(now) && state === 'missed').length;
-  return [
-    fails > 0 && countedUpTo(fails, 'open fail'),
-    failing.length > 0 &&
-      `${failing.length > 1 ? counted(failing.length, 'item') : failing[0]!.label} failing`,
-    cooling > 0 && `${cooling} cooling`,
-    named('overdue'),
-    named('due'),
-    dueTest && (dueTest.failedIn ? 'Probe check failed' : 'Probe check due'),
-    missed > 0 && `${counted(missed, 'check')} missed`,
-    missedLastNight > 0 &&
-      `${missed > 0 ? missedLastNight : counted(missedLastNight, 'check')} missed last night`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}
-
-/** What to say when nothing is waiting. */
-export function describeLull({ checks, now }: Agenda, display: Display): string {
-  const ofToday = checks.filter(({ day }) => day === dayOf(now));
-  if (ofToday.some(({ state }) => state === 'closed')) return 'Closed today';
-  const next = ofToday.find(({ state }) => state === 'later');
-  return next ? `Next: ${checkTitle(next, display)}` : 'Nothing due';
-}

@@ -13,8 +13,8 @@ import {
   TODAY,
 } from '../../../test/support/dayFacts';
 import { DAY_MS } from '../basics/time';
-import { describeAgenda, checkFor, tasksOf } from './agenda';
-import { checkTitle, describeCheck } from './checks';
+import { checkFor, tasksOf } from './agenda';
+import { checkTitle, describeAgenda, describeCheck } from './words';
 import { answeredCount, nextItem } from './progress';
 
 test('a check is later, due, overdue and then missed', () => {

@@ -1,17 +1,11 @@
 import { byTime } from '../journal/entry';
 import { activeOnly, type Group } from '../profile/profile';
 import type { StoredReading } from '../readings/reading';
-import { MINUTE_MS, wallClockMs, type DateStyle, type Day, type Stamp } from '../basics/time';
+import { MINUTE_MS, wallClockMs, type Day, type Stamp } from '../basics/time';
 import type { NotInUse } from './entries';
-import {
-  answeredCount,
-  describeCount,
-  isAnswered,
-  tallyOf,
-  type ItemProgress,
-  type Progress,
-} from './progress';
+import { isAnswered, type ItemProgress, type Progress } from './progress';
 import type { Period, Slot } from './schedule';
+import type { KitchenClock } from './zones';
 
 const GRACE_MS = 15 * MINUTE_MS;
 const OVERDUE_AFTER_MS = 30 * MINUTE_MS;
@@ -103,12 +97,13 @@ export function fillChecks(
   periods: readonly Period[],
   said: readonly (StoredReading | NotInUse)[],
   now: Stamp,
+  inKitchen: KitchenClock,
 ): Check[] {
   if (slots.length === 0) return [];
   const answers = said
-    .map((one) => ({ at: wallClockMs(one), said: one }))
+    .map((one) => ({ at: wallClockMs(inKitchen(one)), said: one }))
     .sort((a, b) => a.at - b.at || byTime(a.said, b.said));
-  const wallNow = wallClockMs(now);
+  const wallNow = wallClockMs(inKitchen(now));
   const takenByGroup = new Map<string, Set<Answer>>();
 
   return slots.map((slot) => {
@@ -147,53 +142,3 @@ export const isOnTime = ({ opens, onTimeUntil }: Check, now: Stamp) =>
 /** Whether the cook may be busy with it: it is on time, takes late readings, or has just had its last. */
 export const isOpenAt = (check: Check, now: Stamp) =>
   isOnTime(check, now) || isWaiting(check) || wallClockMs(now) < (check.finishedAt ?? -Infinity) + GRACE_MS;
-
-/** A wall-clock time, in the phone's style. */
-export const describeWallTime = (time: number, style: DateStyle) =>
-  style.time({ instant: time, offsetMin: 0 });
-
-/** "Fridges, 12:00" */
-export const checkTitle = ({ group, at }: Check, style: DateStyle) =>
-  `${group.name}, ${describeWallTime(at, style)}`;
-
-const STATE_WORDS = {
-  later: 'Later',
-  due: 'Due',
-  overdue: 'Overdue',
-  done: 'Done',
-  late: 'Late',
-  notInUse: 'Not in use',
-  missed: 'Missed',
-  closed: 'Closed',
-};
-
-/** Who answered for it, in the checklist's order. */
-export function namesIn({ items }: Progress): string[] {
-  const names = items.flatMap(({ readings, notInUse }) => [
-    ...readings.map(({ userName }) => userName),
-    ...notInUse.flatMap(({ by }) => by ?? []),
-  ]);
-  return [...new Set(names)];
-}
-
-/** "Due · 4 of 10", "Done · 10 of 10 · 1 failed · Early shift", "Missed · 3 of 10 not measured" */
-export function describeCheck(check: Check, style: DateStyle): string {
-  const { state, items, finishedAt } = check;
-  const answered = answeredCount(check);
-  const removed = items.filter((line) => line.removed).length;
-  const { failed, unused } = tallyOf(check);
-  const count =
-    state === 'missed'
-      ? `${items.length - answered} of ${items.length} not measured`
-      : (answered > 0 || isWaiting(check)) && describeCount(check);
-  return [
-    finishedAt === undefined ? STATE_WORDS[state] : `Late, ${describeWallTime(finishedAt, style)}`,
-    state !== 'notInUse' && count,
-    !isWaiting(check) && failed > 0 && `${failed} failed`,
-    !isWaiting(check) && state !== 'notInUse' && unused > 0 && `${unused} not in use`,
-    isFinished(check) && namesIn(check).join(', '),
-    removed > 0 && `${removed} removed from the checklist`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}

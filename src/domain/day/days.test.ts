@@ -4,7 +4,8 @@ import { test } from 'node:test';
 
 import { at, changing, createKitchen, fridgesAt, TODAY } from '../../../test/support/dayFacts';
 import { tasksOf } from './agenda';
-import { canClose, describeClosed } from './days';
+import { canClose, canSignOff } from './days';
+import { describeClosed } from './words';
 
 const NEXT_MORNING = at('09:10', TODAY + 1);
 
@@ -69,6 +70,15 @@ test('a check that was overdue at the sign-off is no change when it is missed', 
   const kitchen = createKitchen(fridgesAt('20:00'));
   kitchen.signOff(TODAY, at('22:30'));
   assert.equal(kitchen.day(NEXT_MORNING).changedSinceSignOff, false);
+});
+
+test('a day can be signed off from the day when the profile was made, up to today', () => {
+  const { day, agenda } = createKitchen({ createdAt: at('15:00', TODAY - 1).instant });
+  const { profile, now } = agenda(at('12:00'));
+  assert.deepEqual(
+    [-2, -1, 0, 1].map((ahead) => canSignOff(day(now, TODAY + ahead), profile, now)),
+    [false, true, true, false],
+  );
 });
 
 function signedKitchen() {

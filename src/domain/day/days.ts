@@ -1,15 +1,15 @@
 // A day as Today and the week sheet show it.
 import { isFail, type Batch } from '../cooling/batch';
 import { byTime } from '../journal/entry';
-import type { ProfileVersion } from '../profile/profile';
+import type { Profile, ProfileVersion } from '../profile/profile';
 import type { StoredReading } from '../readings/reading';
-import { signature } from '../readings/remarks';
 import { dayOf, wallClockMs, type Day, type Stamp } from '../basics/time';
 import { fillChecks, isFinished, type Check } from './checks';
-import type { Closed, NotInUse, SignOff, TakenBack } from './entries';
+import type { Closed, KitchenZone, NotInUse, SignOff, TakenBack } from './entries';
 import { failsOf, type Fail } from './fails';
 import { inOrderTaken, isKept, readingsIn } from './progress';
 import { periodsOf, slotsBetween } from './schedule';
+import { kitchenClock } from './zones';
 
 /** A check can open the day before its own and close the day after, so a day needs its neighbours' facts. */
 export const MARGIN_DAYS = 1;
@@ -17,6 +17,7 @@ export const MARGIN_DAYS = 1;
 /** What is stored about some days and their margins, in any order. */
 export interface DayFacts {
   versions: readonly ProfileVersion[];
+  zones: readonly KitchenZone[];
   /** Deleted ones too, and every reading of each fail among them, whatever its date. */
   readings: readonly StoredReading[];
   notInUse: readonly NotInUse[];
@@ -61,7 +62,7 @@ function byDay<One>(all: readonly One[], dayOfOne: (one: One) => Day): (day: Day
 
 const ownDay = ({ day }: { day: Day }) => day;
 
-const saidAfterwards = (closed: Closed) => dayOf(closed) > closed.day;
+export const saidAfterwards = (closed: Closed) => dayOf(closed) > closed.day;
 
 /** Ids are random, so a count and a sum of their heads tell two sets apart, in any order. */
 function digestOf(entries: readonly { id: string }[]): string {
@@ -89,12 +90,16 @@ export function daysOf(facts: DayFacts, fromDay: Day, toDay: Day, now: Stamp): D
   const withdrawn = new Set(facts.takenBack.map(({ about }) => about));
   const stands = ({ id }: { id: string }) => !withdrawn.has(id);
   const readings = [...new Map(facts.readings.map((one) => [one.id, one])).values()].sort(inOrderTaken);
-  const periods = periodsOf(facts.versions);
+  const inKitchen = kitchenClock(facts.zones);
+  const periods = periodsOf(
+    facts.versions.map((version) => inKitchen({ ...version, instant: version.since })),
+  );
   const checks = fillChecks(
     slotsBetween(periods, fromDay - MARGIN_DAYS, toDay + MARGIN_DAYS),
     periods,
     [...readings.filter(isKept), ...facts.notInUse.filter(stands)],
     now,
+    inKitchen,
   );
 
   const dayOfCheck = new Map(checks.flatMap((check) => readingsIn(check).map(({ id }) => [id, check.day])));
@@ -104,7 +109,7 @@ export function daysOf(facts: DayFacts, fromDay: Day, toDay: Day, now: Stamp): D
   const checksOn = byDay(checks, ownDay);
   const readingsOn = byDay(readings, dayOf);
   const workOn = byDay(readings, workDayOf);
-  const closedOn = byDay(facts.closed.filter(stands).sort(byTime), ownDay);
+  const closedOn = byDay(facts.closed.filter(stands).map(inKitchen).sort(byTime), ownDay);
   const signOffsOn = byDay([...facts.signOffs].sort(byTime), ownDay);
   const batchesOn = byDay(facts.batches, ({ start }) => dayOf(start));
   const pointsOn = byDay(facts.accuracyPoints, ownDay);
@@ -149,6 +154,6 @@ export const lateIn = (checks: readonly Check[]) => checks.filter(({ state }) =>
 export const canClose = ({ day, worked, closed }: DayRecord, now: Stamp) =>
   closed.length === 0 && (day >= dayOf(now) || !worked);
 
-/** "Closed (Late shift, 4 Jan 06:30)", or "Closed (said afterwards by Late shift, 5 Jan 09:10)" */
-export const describeClosed = (closed: Closed) =>
-  `Closed (${saidAfterwards(closed) ? 'said afterwards by ' : ''}${signature(closed)})`;
+/** A day before the profile was made has nothing to sign for. */
+export const canSignOff = ({ day, worked, checks }: DayRecord, { createdAt }: Profile, now: Stamp) =>
+  day <= dayOf(now) && (worked || checks.length > 0 || day >= dayOf({ ...now, instant: createdAt }));

@@ -17,6 +17,13 @@ export const signOffEntry = entryKind('signOff', {
   seen: shortText,
 });
 
+/** Written with a kitchen's first reading, and again whenever someone has `chosen` another zone. */
+export const timeZoneEntry = entryKind('timeZone', {
+  zone: shortText,
+  chosen: z.boolean().optional(),
+});
+
+export type KitchenZone = z.infer<typeof timeZoneEntry>;
 export type NotInUse = z.infer<typeof notInUseEntry>;
 export type Closed = z.infer<typeof closedEntry>;
 export type TakenBack = z.infer<typeof takenBackEntry>;

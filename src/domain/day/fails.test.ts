@@ -3,7 +3,8 @@ import { test } from 'node:test';
 
 import { at, changing, createKitchen, DISPLAY, TODAY } from '../../../test/support/dayFacts';
 import type { Stamp } from '../basics/time';
-import { describeAgenda, tasksOf } from './agenda';
+import { tasksOf } from './agenda';
+import { describeAgenda } from './words';
 import { describeFailEnd } from './fails';
 
 function failedKitchen(note: string | null = null, when = at('07:02')) {

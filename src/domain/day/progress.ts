@@ -55,3 +55,12 @@ export function tallyOf(progress: Progress) {
   const failed = measured.filter(({ readings }) => readings.some(({ result }) => result === 'F')).length;
   return { passed: measured.length - failed, failed, unused: answeredCount(progress) - measured.length };
 }
+
+/** Who answered for it, in the checklist's order. */
+export function namesIn({ items }: Progress): string[] {
+  const names = items.flatMap(({ readings, notInUse }) => [
+    ...readings.map(({ userName }) => userName),
+    ...notInUse.flatMap(({ by }) => by ?? []),
+  ]);
+  return [...new Set(names)];
+}

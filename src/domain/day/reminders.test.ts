@@ -3,10 +3,11 @@ import { test } from 'node:test';
 
 import { aProfile } from '../../../test/support/builders';
 import { aBatchStart, aboutBatch, aCoolingItem } from '../../../test/support/cooling';
-import { aGroup, at, DISPLAY, fridgesAt } from '../../../test/support/dayFacts';
+import { aGroup, at, createKitchen, DISPLAY, fridgesAt } from '../../../test/support/dayFacts';
 import { batchOf, type Batch } from '../cooling/batch';
 import type { Check } from './checks';
 import { hasReminders, MOST_REMINDERS, planReminders } from './reminders';
+import { kitchenClock } from './zones';
 import { toGrid } from '../basics/temperature';
 import { MINUTE_MS, type Stamp } from '../basics/time';
 
@@ -14,8 +15,8 @@ const profile = aProfile();
 const group = aGroup('Fridges', []);
 const aCheck = (wallTime: number, state: Check['state'] = 'later') =>
   ({ group, at: wallTime, state }) as Check;
-const plan = (now: Stamp, checks: Check[], batches: Batch[] = []) =>
-  planReminders([{ profile, checks, batches }], now, DISPLAY);
+const plan = (now: Stamp, checks: Check[], batches: Batch[] = [], inKitchen = kitchenClock([])) =>
+  planReminders([{ profile, inKitchen, checks, batches }], now, DISPLAY);
 const clockOf = ({ instant }: { instant: number }) => new Date(instant).toISOString().slice(11, 16);
 
 test('a check is called at its time unless it is done, missed or closed', () => {
@@ -34,6 +35,13 @@ test('a check after the clocks change is called when the wall clock reads its ti
   const now = { instant: Date.UTC(2027, 2, 27, 5), offsetMin: 0 };
   const checks = [27, 28].map((date) => aCheck(Date.UTC(2027, 2, date, 7)));
   assert.deepEqual(plan(now, checks).map(clockOf), ['07:00', '06:00']);
+});
+
+test("a check is called by the kitchen's clock, wherever the phone is", () => {
+  const kitchen = createKitchen();
+  kitchen.setZone('America/Chicago', at('00:00'));
+  const planned = plan(at('09:00'), [aCheck(at('07:00').instant)], [], kitchenClock(kitchen.facts.zones));
+  assert.deepEqual(planned.map(clockOf), ['13:00']);
 });
 
 test('cooling is called halfway, 20 minutes before and at the deadline of the current stage', () => {

@@ -1,9 +1,11 @@
 // When the phone should speak up while the app is closed.
 import { isRunning, type Batch, type RunningBatch } from '../cooling/batch';
 import { batchTitle, describeGoal } from '../cooling/words';
-import { checkTitle, type Check } from './checks';
+import type { Check } from './checks';
+import { checkTitle } from './words';
 import { MINUTE_MS, stampOf, type Display, type Stamp } from '../basics/time';
 import type { Profile, ProfileHeading } from '../profile/profile';
+import type { KitchenClock } from './zones';
 import type { TaskRef } from '../measuring/task';
 
 /** What a tap on a reminder opens. */
@@ -36,20 +38,20 @@ export const hasReminders = (profile: Profile) =>
   (!profile.practice && profile.items.some((item) => item.active && item.cooling));
 
 /** When the kitchen's clock will read this, though the clocks change in between. */
-function instantOf(wallTime: number, now: Stamp): number {
-  const zoneAt = (instant: number) => stampOf(new Date(instant)).offsetMin;
-  const unchanged = wallTime - now.offsetMin * MINUTE_MS;
+function instantOf(wallTime: number, now: Stamp, inKitchen: KitchenClock): number {
+  const zoneAt = (instant: number) => inKitchen(stampOf(new Date(instant))).offsetMin;
+  const unchanged = wallTime - inKitchen(now).offsetMin * MINUTE_MS;
   return unchanged - (zoneAt(unchanged) - zoneAt(now.instant)) * MINUTE_MS;
 }
 
 function ofCheck(
-  { id: profileId, name }: ProfileHeading,
+  { profile: { id: profileId, name }, inKitchen }: Outlook,
   check: Check,
   now: Stamp,
   display: Display,
 ): Reminder {
   return {
-    instant: instantOf(check.at, now),
+    instant: instantOf(check.at, now, inKitchen),
     title: checkTitle(check, display),
     body: `${name} · Check due`,
     link: { profileId, task: { kind: 'check', groupId: check.group.id } },
@@ -72,6 +74,7 @@ function ofBatch({ id: profileId, name }: ProfileHeading, batch: RunningBatch, d
 
 export interface Outlook {
   profile: ProfileHeading;
+  inKitchen: KitchenClock;
   checks: Check[];
   batches: Batch[];
 }
@@ -81,10 +84,10 @@ export function planReminders(outlooks: readonly Outlook[], now: Stamp, display:
   const cooling = outlooks.flatMap(({ profile, batches }) =>
     batches.filter(isRunning).flatMap((batch) => ofBatch(profile, batch, display)),
   );
-  const checking = outlooks.flatMap(({ profile, checks }) =>
-    checks
+  const checking = outlooks.flatMap((outlook) =>
+    outlook.checks
       .filter(({ state }) => state === 'later' || state === 'due' || state === 'overdue')
-      .map((check) => ofCheck(profile, check, now, display)),
+      .map((check) => ofCheck(outlook, check, now, display)),
   );
   const wanted = [cooling, checking]
     .flatMap((reminders) => reminders.sort((a, b) => a.instant - b.instant))

@@ -36,6 +36,8 @@ export const editEntry = entryKind('edit', {
   replaces: listOf(shortText),
   /** The other profiles of this kitchen whose edits its author saw. */
   joined: listOf(shortText).optional(),
+  /** When the newest reading on its author's phone was taken. Check times never change from before that. */
+  newestReading: z.int().optional(),
   changes: listOf(change),
 });
 export type Edit = z.infer<typeof editEntry>;

@@ -5,7 +5,7 @@ import { valueIn, type History } from './histories';
 import { historiesOf, profileOf, projectProfile } from './project';
 import { sameValue, unreplaced } from './versions';
 
-export type Author = Pick<Edit, 'instant' | 'offsetMin' | 'phoneId' | 'origin'>;
+export type Author = Pick<Edit, 'instant' | 'offsetMin' | 'phoneId' | 'origin' | 'newestReading'>;
 
 const activeIds = (entries: Profile[List]) =>
   entries.filter((entry) => !('active' in entry) || entry.active).map(({ id }) => id);

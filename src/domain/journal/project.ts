@@ -120,9 +120,12 @@ export function projectVersions(
   now: Stamp,
 ): ProfileVersion[] {
   const histories = historiesOf(edits);
-  // An edit made on a clock that was days ahead must not leave the kitchen without checks until that date.
   const midnight = dayOf(now) * DAY_MS - now.offsetMin * MINUTE_MS;
-  const sinceOf = ({ instant }: Edit) => (instant > now.instant + DAY_MS ? midnight : instant);
+  function sinceOf({ instant, newestReading }: Edit) {
+    if (instant <= now.instant + DAY_MS) return Math.max(instant, newestReading ?? instant);
+    // An edit made on a clock that was days ahead must not leave the kitchen without checks until that date.
+    return newestReading !== undefined && newestReading <= now.instant ? newestReading : midnight;
+  }
   const starts = [...new Map(histories.edits.map((edit) => [sinceOf(edit), edit.offsetMin]))].sort(
     ([a], [b]) => a - b,
   );

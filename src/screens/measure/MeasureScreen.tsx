@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { Notice } from '../../components/Notice';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
+import { describeKitchenTime } from '../../domain/day/words';
 import { useToast } from '../../components/useToast';
 import { isKnownAs, type Profile } from '../../domain/profile/profile';
 import type { TaskRef } from '../../domain/measuring/task';
@@ -11,6 +13,7 @@ import { useInStep } from '../../hooks/useBackup';
 import { useMeasuringSession, useSelection } from '../../hooks/useMeasuring';
 import { useProfile } from '../../hooks/useProfiles';
 import { useServices } from '../../hooks/useServices';
+import { useDisplay } from '../../hooks/useSettings';
 import { useLayout } from '../../theme/layout';
 import { WIDTHS } from '../../theme/tokens';
 import { LimitNews } from '../shared/backup/LimitNews';
@@ -46,21 +49,23 @@ function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
   const { twoPanes } = useLayout();
+  const display = useDisplay();
   const [open, setOpen] = useState<'manualEntry' | 'unitCheck' | null>(null);
   useMeasuringSession(profile);
   useInStep();
   useTask(task);
-  const { profile: current, subject, hasTasks } = useSelection();
+  const { profile: current, subject, hasTasks, agenda } = useSelection();
   const showsToDo = hasTasks && !subject;
   if (!isKnownAs(profile, current?.id)) return null;
 
+  const kitchenTime = agenda && describeKitchenTime(agenda, display);
   const close = () => setOpen(null);
   const latest = <LatestReadings profileId={profile.id} headed={showsToDo || twoPanes} />;
 
   return (
     <Screen
       title={profile.name}
-      subtitle={profile.practice ? 'Practice, not a real record' : profile.location}
+      subtitle={profile.practice ? 'Practice, not a real record' : (kitchenTime ?? profile.location)}
       actions={
         <>
           <TodayChip profileId={profile.id} />
@@ -85,6 +90,13 @@ function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
           <WrongClockNotice />
           <RestoringNotice profileId={profile.id} />
           <Guidance />
+          {agenda?.closedToday && (
+            <Notice
+              icon="do-not-disturb-on"
+              text="Today is marked Closed"
+              detail="If the kitchen is open, take that back on Today."
+            />
+          )}
           <LimitNews profileId={profile.id} />
           {profile.practice && <PracticeControls />}
           <ToDo />

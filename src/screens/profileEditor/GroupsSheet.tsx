@@ -12,14 +12,17 @@ import { MOST_ENTRIES } from '../../domain/basics/fields';
 import { counted } from '../../domain/basics/text';
 import { WrongClockNotice } from '../shared/backup/WrongClockNotice';
 import { GroupSheet } from './GroupSheet';
+import { KitchenZone } from './KitchenZone';
 
 interface GroupsSheetProps {
+  /** Undefined for a new profile. */
+  profileId?: string;
   form: ProfileForm;
   onChange(form: ProfileForm): void;
   onClose(): void;
 }
 
-export function GroupsSheet({ form, onChange, onClose }: GroupsSheetProps) {
+export function GroupsSheet({ profileId, form, onChange, onClose }: GroupsSheetProps) {
   const [open, setOpen] = useState<{ group: ChecklistGroup | null }>();
   const groups = allGroups(form);
   const sizeOf = ({ name }: ChecklistGroup) => form.items.filter(({ group }) => group === name).length;
@@ -54,6 +57,7 @@ export function GroupsSheet({ form, onChange, onClose }: GroupsSheetProps) {
     >
       <AppText tone="muted">A group with times is a check that the app expects at those times.</AppText>
       <WrongClockNotice />
+      {profileId && <KitchenZone profileId={profileId} />}
       {groups.map((group) => (
         <ListRow
           key={group.name}

@@ -199,7 +199,14 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
           </View>
         }
       />
-      {grouping && <GroupsSheet form={form} onChange={setForm} onClose={() => setGrouping(false)} />}
+      {grouping && (
+        <GroupsSheet
+          profileId={stored?.id}
+          form={form}
+          onChange={setForm}
+          onClose={() => setGrouping(false)}
+        />
+      )}
       {pasted && <PasteSheet text={pasted.text} onChange={setPasted} />}
       {sheet &&
         (list === 'items' ? (

@@ -5,23 +5,29 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { AppText } from '../../components/AppText';
-import { describeAgenda, describeLull, openFailCount } from '../../domain/day/agenda';
+import { openFailCount } from '../../domain/day/agenda';
+import { describeAgenda, describeKitchenTime, describeLastDay, describeLull } from '../../domain/day/words';
 import type { ProfileHeading } from '../../domain/profile/profile';
 import { counted } from '../../domain/basics/text';
-import { useAgenda } from '../../hooks/useDay';
+import { useAgenda, useLastWorkingDay } from '../../hooks/useDay';
 import { useRealLinkState } from '../../hooks/usePairing';
 import { useDisplay } from '../../hooks/useSettings';
 
 function TodayLine({ id, name, practice }: ProfileHeading) {
   const navigation = useNavigation();
   const display = useDisplay();
-  const { data: agenda, error } = useAgenda(id);
+  const [present, past] = [useAgenda(id), useLastWorkingDay(id)];
+  const [agenda, error] = [present.data, present.error ?? past.error];
   const probeId = useRealLinkState(({ device }) => device?.identity);
-  const waiting = agenda && describeAgenda(agenda, probeId);
+  const lastDay = agenda && past.data && describeLastDay(past.data, agenda.now, display);
+  const waiting = [agenda && describeAgenda(agenda, probeId), lastDay].filter(Boolean).join(' · ');
   const failing = agenda && openFailCount(agenda) + agenda.failing.length > 0;
   // Practice is missed every day that nobody trains, and must not draw the eye from a real kitchen.
   const tone = practice ? 'muted' : failing ? 'fail' : waiting || error ? 'caution' : 'muted';
-  const line = error ? 'Could not read what is due' : agenda && (waiting || describeLull(agenda, display));
+  const parts = agenda
+    ? [describeKitchenTime(agenda, display), waiting || describeLull(agenda, display)]
+    : [];
+  const line = error ? 'Could not read what is due' : parts.filter(Boolean).join(' · ');
   return (
     <Pressable
       testID="today-line"

@@ -1,5 +1,6 @@
 import { TaskRow } from '../../components/TaskRow';
-import { checkTitle, describeCheck, isWaiting, type Check } from '../../domain/day/checks';
+import { isWaiting, type Check } from '../../domain/day/checks';
+import { checkTitle, describeCheck } from '../../domain/day/words';
 import { answeredCount } from '../../domain/day/progress';
 import { useDisplay } from '../../hooks/useSettings';
 

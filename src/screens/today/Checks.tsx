@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Section';
-import { missedIn } from '../../domain/day/days';
-import { checkTitle, isWaiting, type Check } from '../../domain/day/checks';
+import { lateIn, missedIn } from '../../domain/day/days';
+import { isWaiting, type Check } from '../../domain/day/checks';
+import { checkTitle } from '../../domain/day/words';
 import type { Fail } from '../../domain/day/fails';
 import { answeredCount, itemsLeft } from '../../domain/day/progress';
 import type { Profile } from '../../domain/profile/profile';
@@ -30,7 +31,7 @@ export function Checks({ checks, profile, fails }: ChecksProps) {
   const [shownId, setShownId] = useState<string>();
   const shown = checks.find(({ id }) => id === shownId);
   const [unfolded, setUnfolded] = useState(false);
-  const pressing = [...checks.filter(isWaiting), ...missedIn(checks).reverse()];
+  const pressing = [...checks.filter(isWaiting), ...missedIn(checks).reverse(), ...lateIn(checks).reverse()];
   const listed = unfolded || checks.length <= MOST_UNFOLDED ? checks : pressing.slice(0, MOST_UNFOLDED);
   if (checks.length === 0) return null;
   return (

@@ -6,12 +6,14 @@ import { IconButton } from '../../components/IconButton';
 import { AppText } from '../../components/AppText';
 import type { DayRecord } from '../../domain/day/days';
 import { glanceAt } from '../../domain/day/glance';
+import { dayMarks } from '../../domain/day/words';
 import { DAY_MS, type Day } from '../../domain/basics/time';
 import { useDisplay } from '../../hooks/useSettings';
 import { useLayout } from '../../theme/layout';
 import { COLORS, type Color } from '../../theme/tokens';
 
 export const DAYS_IN_STRIP = 7;
+const MOST_MARKS = 3;
 const RING_WIDTH = 2.5;
 /** So that "4 missed" stands clear of its neighbours on the narrowest phone. */
 const NARROWED = { transform: [{ scale: 0.9 }], letterSpacing: -0.2, marginHorizontal: -4 };
@@ -32,7 +34,10 @@ function DayButton({ record, chosen, onPress }: { record: DayRecord; chosen: boo
   const display = useDisplay();
   const { textScale } = useLayout();
   const { day } = record;
-  const { share, words, wanting } = glanceAt(record);
+  const { owed, done, late, missed, failed } = glanceAt(record);
+  const share = owed > 0 ? (done + late) / owed : Number(record.worked);
+  const words = dayMarks(record);
+  const alert = failed > 0 ? 'fail' : (missed + late > 0 || record.changedSinceSignOff) && 'caution';
   const size = 12 + 22 * textScale;
   return (
     <Pressable
@@ -48,11 +53,11 @@ function DayButton({ record, chosen, onPress }: { record: DayRecord; chosen: boo
         {display.weekday(day)}
       </AppText>
       <View className="items-center justify-center" style={{ width: size, height: size }}>
-        <Ring share={share} tone={wanting ? 'caution' : 'ink'} size={size} />
+        <Ring share={share} tone={alert || 'ink'} size={size} />
         <AppText kind="label">{new Date(day * DAY_MS).getUTCDate()}</AppText>
       </View>
-      <AppText kind="caption" tone={wanting ? 'caution' : 'faint'} className="text-center" style={NARROWED}>
-        {words[0] ?? ' '}
+      <AppText kind="caption" tone={alert || 'faint'} className="text-center" style={NARROWED}>
+        {words.slice(0, MOST_MARKS).join('\n') || ' '}
       </AppText>
     </Pressable>
   );

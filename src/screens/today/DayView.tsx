@@ -1,18 +1,17 @@
-import { Pending } from '../../components/Pending';
 import { AppText } from '../../components/AppText';
 import { isOpenFail } from '../../domain/cooling/batch';
 import type { Agenda } from '../../domain/day/agenda';
 import { isOpenAt } from '../../domain/day/checks';
 import type { DayRecord } from '../../domain/day/days';
 import { needsAction } from '../../domain/day/fails';
-import { describeDay } from '../../domain/day/glance';
+import { describeDay } from '../../domain/day/words';
 import { dayOf } from '../../domain/basics/time';
-import { useBatchesOn } from '../../hooks/useBatches';
 import { Accuracy } from './Accuracy';
 import { Cooling } from './Cooling';
 import { Checks } from './Checks';
-import { Closing } from './Closing';
-import { OpenFails, StillFailing } from './OpenFails';
+import { ClosedRow } from './Closing';
+import { Fails } from './Fails';
+import { OpenFails } from './OpenFails';
 import { SignOffs } from './SignOffs';
 
 /** One day's record. Today also has whatever other days have left to do. */
@@ -23,13 +22,16 @@ export function DayView({ record, agenda }: { record: DayRecord; agenda: Agenda 
     (check) => isToday && check.day !== record.day && isOpenAt(check, now),
   );
   const checks = [...overMidnight, ...record.checks].sort((a, b) => a.at - b.at);
-  const { batches, query } = useBatchesOn(record.day, agenda);
+  const unsettled = isToday ? agenda.batches : [];
+  const settled = record.batches.filter(({ id }) => !unsettled.some((batch) => batch.id === id));
+  const batches = [...unsettled, ...settled.reverse()];
   const scheduled = checks.length > 0 || profile.groups.some(({ times }) => times.length > 0);
   return (
     <>
       <AppText testID="day-summary" kind="label" className="px-1">
         {describeDay(record)}
       </AppText>
+      <ClosedRow record={record} agenda={agenda} />
       <SignOffs record={record} />
       <OpenFails
         agenda={agenda}
@@ -37,8 +39,7 @@ export function DayView({ record, agenda }: { record: DayRecord; agenda: Agenda 
         batches={batches.filter(isOpenFail)}
         older={isToday ? agenda.olderFails : 0}
       />
-      {isToday && <StillFailing agenda={agenda} />}
-      {query.error && <Pending query={query} />}
+      <Fails record={record} agenda={agenda} />
       <Cooling batches={batches.filter((batch) => !isOpenFail(batch))} now={now.instant} />
       <Checks
         checks={checks}
@@ -52,7 +53,6 @@ export function DayView({ record, agenda }: { record: DayRecord; agenda: Agenda 
         </AppText>
       )}
       <Accuracy day={record.day} agenda={agenda} />
-      <Closing record={record} profile={profile} now={now} />
     </>
   );
 }

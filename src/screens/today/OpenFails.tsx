@@ -6,8 +6,9 @@ import { Pending } from '../../components/Pending';
 import { Section } from '../../components/Section';
 import { TaskRow } from '../../components/TaskRow';
 import type { Batch } from '../../domain/cooling/batch';
-import { describeTask, type Agenda } from '../../domain/day/agenda';
-import { describeAction, describeFailing, type Fail } from '../../domain/day/fails';
+import type { Agenda } from '../../domain/day/agenda';
+import { describeTask } from '../../domain/day/words';
+import { describeAction, type Fail } from '../../domain/day/fails';
 import { formatAgainst } from '../../domain/basics/limits';
 import { fullLabel } from '../../domain/basics/text';
 import { dayOf } from '../../domain/basics/time';
@@ -88,28 +89,6 @@ export function OpenFails({ fails, batches, older, agenda }: OpenFailsProps) {
       )}
       {older > 0 && unfolded && <OlderFails agenda={agenda} />}
       {older > 0 && unfolded && <OlderFailedBatches agenda={agenda} most={OLDER_AT_ONCE} />}
-    </Section>
-  );
-}
-
-/** The items with check times whose latest reading failed. An open fail has a card of its own. */
-export function StillFailing({ agenda: { failing, openFails, now } }: { agenda: Agenda }) {
-  const display = useDisplay();
-  const openReading = useOpenReading();
-  const shown = failing.filter(({ id }) => !openFails.some(({ latest }) => latest.id === id));
-  if (shown.length === 0) return null;
-  return (
-    <Section title="Failing">
-      {shown.map((reading) => (
-        <TaskRow
-          key={reading.id}
-          icon="error-outline"
-          tone="fail"
-          title={fullLabel(reading)}
-          detail={describeFailing(reading, now, display)}
-          onPress={() => openReading(reading.id)}
-        />
-      ))}
     </Section>
   );
 }

@@ -4,19 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { DiscardDialog } from '../../components/DiscardDialog';
 import { Field } from '../../components/Field';
 import { TaskRow } from '../../components/TaskRow';
-import { isOpenFail } from '../../domain/cooling/batch';
+import { isOpenFail, isRunning } from '../../domain/cooling/batch';
 import { batchTitle, describeProgress } from '../../domain/cooling/words';
 import type { Agenda } from '../../domain/day/agenda';
-import { missedIn, type DayRecord } from '../../domain/day/days';
+import type { DayRecord } from '../../domain/day/days';
 import { describeFail, needsAction } from '../../domain/day/fails';
-import { describeDay } from '../../domain/day/glance';
+import { describeDay } from '../../domain/day/words';
 import { noteProblem } from '../../domain/readings/note';
 import { fullLabel, tidy } from '../../domain/basics/text';
-import { useBatchesOn } from '../../hooks/useBatches';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
 import { describeProblem } from '../../language/errors';
 import { CheckRow } from './CheckRow';
+import { DeletedFails } from './Fails';
 import { SigningSheet } from '../shared/day/SigningSheet';
 
 interface SignOffSheetProps {
@@ -34,14 +34,14 @@ export function SignOffSheet({ record, agenda, onClose }: SignOffSheetProps) {
   const [comment, setComment] = useState('');
   const [discarding, setDiscarding] = useState(false);
   const problem = describeProblem(noteProblem(comment), t);
-  const batches = useBatchesOn(record.day, agenda).query.data;
+  const { batches, checks } = record;
   const openFails = [
     ...record.fails.filter(needsAction).map((fail) => ({
       id: fail.id,
       name: fullLabel(fail.latest),
       detail: describeFail(fail, now, display),
     })),
-    ...(batches ?? [])
+    ...batches
       .filter(isOpenFail)
       .map((batch) => ({ id: batch.id, name: batchTitle(batch), detail: describeProgress(batch, display) })),
   ];
@@ -53,7 +53,7 @@ export function SignOffSheet({ record, agenda, onClose }: SignOffSheetProps) {
         title={`Sign off ${display.day(record.day)}`}
         text={describeDay(record)}
         confirmLabel="Sign off"
-        disabled={!!problem || !batches}
+        disabled={!!problem}
         field={
           <Field
             hideLabel
@@ -69,11 +69,22 @@ export function SignOffSheet({ record, agenda, onClose }: SignOffSheetProps) {
         onDone={onClose}
         onCancel={() => (tidy(comment) ? setDiscarding(true) : onClose())}
       >
-        {missedIn(record.checks).map((check) => (
-          <CheckRow key={check.id} check={check} />
-        ))}
+        {checks
+          .filter(({ state }) => state === 'missed' || state === 'late' || state === 'overdue')
+          .map((check) => (
+            <CheckRow key={check.id} check={check} />
+          ))}
         {openFails.map(({ id, name, detail }) => (
           <TaskRow key={id} icon="warning" tone="fail" title={`Open fail: ${name}`} detail={detail} />
+        ))}
+        <DeletedFails record={record} />
+        {batches.filter(isRunning).map((batch) => (
+          <TaskRow
+            key={batch.id}
+            icon="ac-unit"
+            title={`Still cooling: ${batchTitle(batch)}`}
+            detail={describeProgress(batch, display)}
+          />
         ))}
       </SigningSheet>
       {discarding && <DiscardDialog onDiscard={onClose} onKeep={() => setDiscarding(false)} />}

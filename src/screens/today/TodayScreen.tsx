@@ -8,6 +8,8 @@ import { Pending } from '../../components/Pending';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import type { Agenda } from '../../domain/day/agenda';
+import { canSignOff } from '../../domain/day/days';
+import { describeKitchenTime } from '../../domain/day/words';
 import { dayOf, type Day } from '../../domain/basics/time';
 import { useInStep } from '../../hooks/useBackup';
 import { useAgenda, useDays } from '../../hooks/useDay';
@@ -16,6 +18,7 @@ import { useDisplay } from '../../hooks/useSettings';
 import { nameDay } from '../../language/common';
 import { LimitNews } from '../shared/backup/LimitNews';
 import { RestoringNotice } from '../shared/backup/RestoringNotice';
+import { DayMenu } from './Closing';
 import { DAYS_IN_STRIP, DayPicker } from './DayPicker';
 import { DayView } from './DayView';
 import { GoToDaySheet } from './GoToDaySheet';
@@ -26,7 +29,7 @@ function Days({ agenda, navigation }: { agenda: Agenda } & Pick<ScreenProps<'Tod
   const { id: profileId, name } = agenda.profile;
   const today = dayOf(agenda.now);
   const [picked, setPicked] = useState<Day>();
-  const [sheet, setSheet] = useState<'date' | 'signOff'>();
+  const [sheet, setSheet] = useState<'date' | 'menu' | 'signOff'>();
   const day = picked ?? today;
   const lastInStrip = today + DAYS_IN_STRIP * Math.ceil((day - today) / DAYS_IN_STRIP);
   const days = useDays(profileId, lastInStrip - DAYS_IN_STRIP + 1, lastInStrip);
@@ -37,17 +40,22 @@ function Days({ agenda, navigation }: { agenda: Agenda } & Pick<ScreenProps<'Tod
     setSheet(undefined);
   }
 
-  function signOff() {
+  function openOnDay(which: typeof sheet) {
     // Midnight must not change the day under a signature.
     setPicked(day);
-    setSheet('signOff');
+    setSheet(which);
   }
 
   return (
     <Screen
       title={nameDay(day, today, display)}
-      subtitle={name}
-      actions={<IconButton icon="calendar-today" label="Choose a day" onPress={() => setSheet('date')} />}
+      subtitle={[describeKitchenTime(agenda, display), name].filter(Boolean).join(' · ')}
+      actions={
+        <>
+          <IconButton icon="calendar-today" label="Choose a day" onPress={() => setSheet('date')} />
+          <IconButton icon="more-vert" label="Menu" onPress={() => openOnDay('menu')} />
+        </>
+      }
       footer={
         <ButtonRow>
           <Button
@@ -55,7 +63,11 @@ function Days({ agenda, navigation }: { agenda: Agenda } & Pick<ScreenProps<'Tod
             label="View Readings"
             onPress={() => navigation.navigate('Readings', { profileId, day })}
           />
-          <Button label="Sign off day" disabled={!record || day > today} onPress={signOff} />
+          <Button
+            label="Sign off day"
+            disabled={!record || !canSignOff(record, agenda.profile, agenda.now)}
+            onPress={() => openOnDay('signOff')}
+          />
         </ButtonRow>
       }
     >
@@ -69,6 +81,7 @@ function Days({ agenda, navigation }: { agenda: Agenda } & Pick<ScreenProps<'Tod
       {sheet === 'date' && (
         <GoToDaySheet initial={day} onChoose={choose} onDismiss={() => setSheet(undefined)} />
       )}
+      {sheet === 'menu' && record && <DayMenu record={record} agenda={agenda} onClose={() => choose(day)} />}
       {sheet === 'signOff' && record && (
         <SignOffSheet record={record} agenda={agenda} onClose={() => choose(day)} />
       )}

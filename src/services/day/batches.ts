@@ -1,17 +1,11 @@
-import {
-  batchesMatching,
-  countFinishedBatches,
-  findBatch,
-  finishedBatches,
-  olderFailedBatches,
-} from '../../db/day/batches';
+import { countFinishedBatches, findBatch, finishedBatches, olderFailedBatches } from '../../db/day/batches';
 import type { Sql } from '../../db/database';
 import { UserError } from '../../domain/basics/errors';
 import type { Batch } from '../../domain/cooling/batch';
 import type { DeletionDetails } from '../../domain/journal/amendments';
 import type { EndReason } from '../../domain/cooling/entries';
 import type { ReadingFilter } from '../../domain/readings/reading';
-import type { Day, Stamp } from '../../domain/basics/time';
+import type { Stamp } from '../../domain/basics/time';
 import type { Core } from '../core';
 
 const about = ({ id, start, latest }: Batch) => ({ profileId: start.profileId, about: id, after: latest });
@@ -24,9 +18,6 @@ export function createBatches({ db, journal, watchClock }: Core) {
 
   return {
     find,
-
-    startedOn: (profileId: string, day: Day) =>
-      read((sql, now) => batchesMatching(sql, { profileId, fromDay: day, toDay: day }, now)),
 
     finished: (filter: ReadingFilter, most: number) =>
       read((sql, now) => finishedBatches(sql, filter, now, most)),

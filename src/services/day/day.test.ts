@@ -6,13 +6,14 @@ import { addNote, anAmendment } from '../../../test/support/amendments';
 import { aProfile, aReading } from '../../../test/support/builders';
 import { aBatchStart, anAccuracyPoint } from '../../../test/support/cooling';
 import { createTestCore } from '../../../test/support/core';
-import { at, fridgesAt, TODAY } from '../../../test/support/dayFacts';
+import { at, fridgesAt, retiming, TODAY } from '../../../test/support/dayFacts';
 import { createFakeClock } from '../../../test/support/fakeClock';
 import { createRandom } from '../../../test/support/random';
 import { addEntries, pageOfEntries } from '../../db/journal/journal';
 import { insertReading, matching, selectReadings } from '../../db/readings/readings';
-import { saveProfile } from '../../db/profiles/wholeProfiles';
-import { describeAgenda, tasksOf } from '../../domain/day/agenda';
+import { loadProfile, saveProfile } from '../../db/profiles/wholeProfiles';
+import { tasksOf } from '../../domain/day/agenda';
+import { dayMarks, describeAgenda, describeDay } from '../../domain/day/words';
 import { failsOf } from '../../domain/day/fails';
 import type { Entry } from '../../domain/journal/entry';
 import type { Reading } from '../../domain/readings/reading';
@@ -143,9 +144,9 @@ test('cooling is on the card, and a batch that fails or a probe check is a chang
   await day.close(profile.id, TODAY, 'Late shift');
   assert.equal(await changedBy(() => receive([aBatchStart(profile.id, clock.now())])), true);
   assert.equal(await changedBy(() => clock.skip(119 * MINUTE_MS)), false);
-  assert.equal(await card(), '1 cooling');
+  assert.equal(await card(), '1 cooling · 1 check missed');
   assert.equal(await changedBy(() => clock.skip(2 * MINUTE_MS)), true);
-  assert.equal(await card(), '1 open fail');
+  assert.equal(await card(), '1 open fail · 1 check missed');
   assert.equal(await changedBy(() => receive([anAccuracyPoint(profile.id, clock.now())])), true);
 });
 
@@ -250,3 +251,40 @@ test('two phones that each imported the kitchen owe each check once when they ar
 test('a deleted profile has no agenda', async () => {
   await assert.rejects((await aPhone()).day.agenda(randomUUID()), /profileDeleted/);
 });
+
+test('a day with only a failed batch shows the fail, is a working day, and cannot be closed afterwards', async () => {
+  const { day, profile, receive, record } = await aKitchen();
+  await receive([aBatchStart(profile.id, at('10:00', TODAY - 2))]);
+  await day.close(profile.id, TODAY - 1, 'Late shift');
+  const last = (await day.lastWorkingDay(profile.id))!;
+  assert.equal(describeDay(last), '1 cooling batch, 1 failed · 0 of 2 checks done, 2 missed');
+  assert.deepEqual(dayMarks(last), ['1 open', '2 missed']);
+  await assert.rejects(day.close(profile.id, TODAY - 2, 'Late shift'), /dayHasReadings/);
+  assert.deepEqual((await record(TODAY - 2)).closed, []);
+});
+
+for (const [name, daysOut] of [
+  ['two days slow', -2],
+  ['a year ahead', 365],
+] as const)
+  test(`a phone that is ${name} moves a check time, and checks that were done stay done`, async () => {
+    const { core, clock, profile, read, record } = await aKitchen();
+    async function readAll(when: Pick<Reading, 'instant' | 'offsetMin'>) {
+      for (const { id } of profile.items) await read({ ...when, itemId: id });
+    }
+    for (const day of [TODAY - 1, TODAY]) await readAll(at('07:05', day));
+    await read(at('07:05', TODAY + 500));
+    const opened = (await loadProfile(core.sql, profile.id))!;
+    const moved = {
+      ...opened,
+      ...retiming('09:00')(opened),
+      updatedAt: at('08:00', TODAY + daysOut).instant,
+    };
+    await core.db.transaction((tx) => saveProfile(tx, moved));
+    await readAll(at('09:00'));
+
+    clock.skip(DAY_MS);
+    const states = async (day: number) => (await record(day)).checks.map(({ state }) => state);
+    assert.deepEqual(await states(TODAY - 1), ['done', 'missed']);
+    assert.deepEqual(await states(TODAY), ['done', 'done']);
+  });

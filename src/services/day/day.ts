@@ -1,5 +1,5 @@
 import { knownChecks, refuseWhileRestoring } from '../../db/backup/streams';
-import { readAgenda, readDays } from '../../db/day/days';
+import { readAgenda, readDays, readKitchenClock } from '../../db/day/days';
 import { failsOfReadings, needingActionBefore } from '../../db/readings/fails';
 import { lastReadingHere } from '../../db/readings/storingOrder';
 import { loadProfile } from '../../db/profiles/wholeProfiles';
@@ -7,13 +7,17 @@ import { UserError } from '../../domain/basics/errors';
 import { olderBefore } from '../../domain/day/agenda';
 import { canClose, type DayRecord } from '../../domain/day/days';
 import { failIdOf, type Fail } from '../../domain/day/fails';
+import { isWorkingDay } from '../../domain/day/glance';
 import type { Entry } from '../../domain/journal/entry';
-import type { Day } from '../../domain/basics/time';
+import { dayOf, type Day } from '../../domain/basics/time';
 import type { Foreground } from '../../platform/foreground';
 import type { Core } from '../core';
 
 /** Checks open and close on whole and half minutes. */
 const TICK_MS = 30_000;
+
+/** How far back the last working day is looked for. Further back, a weekday would not name it. */
+const LOOK_BACK_DAYS = 6;
 
 type Said = Pick<Entry, 'id' | 'profileId'>;
 
@@ -25,8 +29,23 @@ export function createDay(
   const days = (profileId: string, fromDay: Day, toDay: Day) =>
     db.run((sql) => readDays(sql, profileId, fromDay, toDay, clock.now()));
 
+  const kitchenNow = (profileId: string) =>
+    db.run(async (sql) => (await readKitchenClock(sql, profileId))(clock.now()));
+
   return {
     days,
+
+    async lastWorkingDay(profileId: string): Promise<DayRecord | null> {
+      const today = dayOf(await kitchenNow(profileId));
+      const [yesterday] = await days(profileId, today - 1, today - 1);
+      if (isWorkingDay(yesterday!)) return yesterday!;
+      return (await days(profileId, today - LOOK_BACK_DAYS, today - 2)).filter(isWorkingDay).at(-1) ?? null;
+    },
+
+    async adoptPhoneZone(profileId: string) {
+      const zone = clock.zone();
+      if (zone) await journal.add({ kind: 'timeZone', profileId, zone, chosen: true });
+    },
 
     /** The kitchen as it is now. It goes ahead of other work, since a cook waits for it. */
     agenda: (profileId: string) =>
@@ -82,7 +101,7 @@ export function createDay(
       await db.run((sql) => refuseWhileRestoring(sql, profileId));
       const [record] = await days(profileId, day, day);
       if (record!.closed.length > 0) return;
-      if (!canClose(record!, clock.now())) throw new UserError('dayHasReadings');
+      if (!canClose(record!, await kitchenNow(profileId))) throw new UserError('dayHasReadings');
       await journal.add({ kind: 'closed', profileId, day, by });
     },
 

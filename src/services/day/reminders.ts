@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { knownChecks } from '../../db/backup/streams';
 import { unsettledBatches } from '../../db/day/batches';
 import type { Sql } from '../../db/database';
-import { readDays } from '../../db/day/days';
+import { readDays, readKitchenClock } from '../../db/day/days';
 import { listProfiles } from '../../db/profiles/profiles';
 import { loadProfile } from '../../db/profiles/wholeProfiles';
 import { contentId } from '../../domain/journal/frozen';
@@ -65,12 +65,19 @@ export function createReminders({ db, clock, changes, report }: Core, parts: Rem
     // Every profile, since a batch runs on when its item has left the list.
     for (const profile of await db.run(allProfiles)) {
       if (remindersOff.includes(profile.id)) continue;
+      const inKitchen = await db.run((sql) => readKitchenClock(sql, profile.id));
+      const today = dayOf(inKitchen(now));
       const days = remindsOfChecks(profile)
-        ? await db.run((sql) => readDays(sql, profile.id, dayOf(now), dayOf(now) + DAYS_AHEAD, now))
+        ? await db.run((sql) => readDays(sql, profile.id, today, today + DAYS_AHEAD, now))
         : [];
       const batches = await db.run((sql) => unsettledBatches(sql, profile.id, now));
       const all = days.flatMap(({ checks }) => checks);
-      outlooks.push({ profile, batches, checks: await db.run((sql) => knownChecks(sql, profile.id, all)) });
+      outlooks.push({
+        profile,
+        inKitchen,
+        batches,
+        checks: await db.run((sql) => knownChecks(sql, profile.id, all)),
+      });
     }
     const reminders = planReminders(outlooks, now, language.store.getState().kitchen);
     return new Map(reminders.map((reminder) => [contentId(reminder), reminder]));

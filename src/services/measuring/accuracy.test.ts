@@ -6,7 +6,7 @@ import { aCoolingItem } from '../../../test/support/cooling';
 import { cookAt, newKitchen } from '../../../test/support/measuring';
 import { PROBE_NAME } from '../../../test/support/simulatedProbe';
 import { saveProfile } from '../../db/profiles/wholeProfiles';
-import { describeAgenda } from '../../domain/day/agenda';
+import { describeAgenda } from '../../domain/day/words';
 import { describePoints } from '../../domain/accuracy/words';
 
 type Cook = Awaited<ReturnType<typeof cookAt>>;

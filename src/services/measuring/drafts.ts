@@ -1,5 +1,7 @@
 import type { Sql } from '../../db/database';
 import { failedAccuracy } from '../../db/day/accuracy';
+import { zonesOf } from '../../db/day/days';
+import { findProfile } from '../../db/profiles/profiles';
 import { deleteDraft, oldestDraft, saveDraft } from '../../db/readings/drafts';
 import { insertReading } from '../../db/readings/readings';
 import { lastStoredHere } from '../../db/readings/storingOrder';
@@ -31,13 +33,21 @@ function deletionOf({ id, profileId, entry }: Draft, details: DeletionDetails): 
 }
 
 /** The writes of storing. Each is safe to repeat, and goes ahead of other work. */
-export function createDrafts({ db, changes, journal, watchClock, report }: Core) {
+export function createDrafts({ db, clock, changes, journal, watchClock, report }: Core) {
   let newest: Draft | null = null;
 
   /** A fault in what only adds a doubt must not keep the value from being stored. */
   function notKnown(error: unknown) {
     report('accuracy_not_read', error);
     return false;
+  }
+
+  /** A kitchen takes the time zone of the first phone that stores a reading in it. Practice goes where the phone does. */
+  async function giveZone(profileId: string) {
+    if ((await db.run((sql) => zonesOf(sql, profileId))).length > 0) return;
+    const zone = clock.zone();
+    if (zone && !(await db.run((sql) => findProfile(sql, profileId)))?.practice)
+      await journal.add({ kind: 'timeZone', profileId, zone });
   }
 
   async function commitReading(draft: Draft, details?: DeletionDetails) {
@@ -56,6 +66,8 @@ export function createDrafts({ db, changes, journal, watchClock, report }: Core)
         })
       : db.runFirst(insert));
     changes.announce('record');
+    // The cook does not wait for it, and after a failure the next reading tries again.
+    giveZone(draft.profileId).catch((error) => report('zone_not_kept', error));
     return stored;
   }
 

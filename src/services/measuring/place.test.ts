@@ -33,5 +33,5 @@ test('a finished check leaves the item box when the check ends', () => {
 });
 
 test('a check that has ended is not returned to', () => {
-  assert.equal(afterWalkIn(createKitchen(fridgesAt('07:00')), '08:50', '09:15'), undefined);
+  assert.equal(afterWalkIn(createKitchen(fridgesAt('07:00')), '08:50', '19:00'), undefined);
 });

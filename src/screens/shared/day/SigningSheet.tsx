@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -28,7 +28,19 @@ interface SigningSheetProps {
 /** Something that is said of the day under a user's name. */
 export function SigningSheet({ profile, write, onDone, onCancel = onDone, ...sheet }: SigningSheetProps) {
   const { picker, signed } = useSigner(profile, sheet.deliberate);
-  const save = useMutation({ mutationFn: (by: string) => write(by), onSuccess: onDone });
+  // The second click of a double click comes before the button is drawn busy, or after the save.
+  const sent = useRef(false);
+  const save = useMutation({
+    mutationFn: (by: string) => write(by),
+    onSuccess: onDone,
+    onError: () => (sent.current = false),
+  });
+
+  function saveOnce(by: string) {
+    if (!sent.current) save.mutate(by);
+    sent.current = true;
+  }
+
   return (
     <StepSheet
       title={sheet.title}
@@ -43,7 +55,7 @@ export function SigningSheet({ profile, write, onDone, onCancel = onDone, ...she
               label={sheet.confirmLabel}
               disabled={sheet.disabled}
               busy={save.isPending}
-              onPress={() => signed(save.mutate)}
+              onPress={() => signed(saveOnce)}
             />
           </ButtonRow>
         </>

@@ -1,0 +1,45 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { Notice } from '../../components/Notice';
+import { useToast } from '../../components/useToast';
+import { describeKitchenTime } from '../../domain/day/words';
+import { useServices } from '../../hooks/useServices';
+import { useDisplay } from '../../hooks/useSettings';
+
+/** Shown only on a phone whose clock reads otherwise than the kitchen's. */
+export function KitchenZone({ profileId }: { profileId: string }) {
+  const { day } = useServices();
+  const display = useDisplay();
+  const toast = useToast();
+  const { data: agenda } = useQuery({
+    queryKey: ['kitchenZone', profileId],
+    queryFn: () => day.agenda(profileId),
+    gcTime: 0,
+    meta: { topics: ['record'] },
+  });
+  const change = useMutation({
+    mutationFn: () => day.adoptPhoneZone(profileId),
+    onSuccess: () => toast("The kitchen now has this phone's time zone"),
+  });
+  const time = agenda && describeKitchenTime(agenda, display);
+  if (!time) return null;
+  return (
+    <>
+      <Notice
+        silent
+        icon="public"
+        text={time}
+        detail="Check times follow the kitchen's clock, not this phone's."
+      />
+      <ErrorNotice text="Not saved" error={change.error} />
+      <Button
+        look="outline"
+        label="Use this phone's time zone"
+        busy={change.isPending}
+        onPress={change.mutate}
+      />
+    </>
+  );
+}

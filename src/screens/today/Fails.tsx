@@ -1,0 +1,75 @@
+import { AppText } from '../../components/AppText';
+import { Section } from '../../components/Section';
+import { TaskRow } from '../../components/TaskRow';
+import { fullLabel } from '../../domain/basics/text';
+import { dayOf } from '../../domain/basics/time';
+import type { Agenda } from '../../domain/day/agenda';
+import type { DayRecord } from '../../domain/day/days';
+import { describeFailEnd, describeFailing, describeValueAt, needsAction } from '../../domain/day/fails';
+import { glanceAt } from '../../domain/day/glance';
+import { deletionIn } from '../../domain/journal/amendments';
+import { describeDeletion } from '../../domain/readings/remarks';
+import { useOpenReading } from '../../hooks/useOpenReading';
+import { useDisplay } from '../../hooks/useSettings';
+
+const MOST_LISTED = 20;
+
+export function DeletedFails({ record }: { record: DayRecord }) {
+  const display = useDisplay();
+  return glanceAt(record).deletedFails.map((reading) => (
+    <TaskRow
+      key={reading.id}
+      icon="delete-outline"
+      tone="caution"
+      title={`Deleted fail: ${fullLabel(reading)}`}
+      detail={`${describeValueAt(reading, reading, display)} · ${describeDeletion(deletionIn(reading.amendments)!)}`}
+    />
+  ));
+}
+
+/** The day's fails that need no action, after the items that are still failing today. Open fails have cards of their own. */
+export function Fails({
+  record,
+  agenda: { failing, openFails, now },
+}: {
+  record: DayRecord;
+  agenda: Agenda;
+}) {
+  const display = useDisplay();
+  const openReading = useOpenReading();
+  const stillFailing = failing.filter(
+    ({ id }) => record.day === dayOf(now) && !openFails.some(({ latest }) => latest.id === id),
+  );
+  const ended = record.fails.filter(
+    (fail) => !needsAction(fail) && !stillFailing.some(({ id }) => id === fail.latest.id),
+  );
+  const rows = [
+    ...stillFailing.map((reading) => ({ reading, detail: describeFailing(reading, now, display) })),
+    ...ended.slice(0, MOST_LISTED).map((fail) => ({
+      reading: fail.first,
+      detail: `${describeValueAt(fail.first, fail.first, display)} · ${describeFailEnd(fail, display)}`,
+    })),
+  ];
+  if (rows.length + glanceAt(record).deletedFails.length === 0) return null;
+  return (
+    <Section title="Fails">
+      {rows.map(({ reading, detail }) => (
+        <TaskRow
+          key={reading.id}
+          testID="fail-row"
+          icon="error-outline"
+          tone="fail"
+          title={fullLabel(reading)}
+          detail={detail}
+          onPress={() => openReading(reading.id)}
+        />
+      ))}
+      {ended.length > MOST_LISTED && (
+        <AppText kind="small" tone="muted" className="px-1">
+          {ended.length - MOST_LISTED} more are in View Readings.
+        </AppText>
+      )}
+      <DeletedFails record={record} />
+    </Section>
+  );
+}

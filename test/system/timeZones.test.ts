@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { saveProfile } from '../../src/db/profiles/wholeProfiles';
+import { describeKitchenTime } from '../../src/domain/day/words';
+import { createDay } from '../../src/services/day/day';
+import { createDrafts } from '../../src/services/measuring/drafts';
+import { draftOf } from '../../src/services/measuring/flow';
+import { outcomeOfReading } from '../../src/services/measuring/foodSubjects';
+import { aProfile, aReading } from '../support/builders';
+import { at, DISPLAY, fridgesAt, TODAY } from '../support/dayFacts';
+import { settle } from '../support/fakeClock';
+import { bringInStep, openAccount } from '../support/phones';
+
+test('a kitchen takes the zone of the first phone that measures in it, until another is chosen', async (t) => {
+  const account = await openAccount(t);
+  const profile = aProfile({ ...fridgesAt('07:00'), updatedAt: at('00:00', TODAY - 1).instant });
+
+  async function phoneIn(zone: string, offsetMin: number) {
+    const phone = await account.newPhone();
+    Object.assign(phone.clock.wall, { start: at('09:35').instant, offsetMin });
+    phone.clock.zone = () => zone;
+    await phone.signIn();
+    const day = createDay(phone, { subscribe: () => () => {} });
+    return {
+      phone,
+      day,
+      async measure() {
+        const reading = aReading(profile, phone.clock.now());
+        await createDrafts(phone).commit(draftOf(reading, reading, outcomeOfReading(reading)));
+        await settle();
+      },
+      async sees() {
+        const agenda = await day.agenda(profile.id);
+        return [agenda.checks[0]!.state, describeKitchenTime(agenda, DISPLAY)];
+      },
+    };
+  }
+
+  const [chicago, london] = [await phoneIn('America/Chicago', -360), await phoneIn('Europe/London', 0)];
+  await chicago.phone.db.transaction((tx) => saveProfile(tx, profile));
+  await chicago.measure();
+  await bringInStep(chicago.phone);
+  await london.phone.restoreAll();
+  await london.measure();
+  await bringInStep(london.phone, chicago.phone);
+  assert.deepEqual(await chicago.sees(), ['later', undefined]);
+  assert.deepEqual(await london.sees(), ['later', 'Kitchen time 03:35']);
+
+  for (const { phone } of [chicago, london]) phone.clock.skip(60_000);
+  await london.day.adoptPhoneZone(profile.id);
+  await bringInStep(london.phone, chicago.phone);
+  assert.deepEqual(await chicago.sees(), ['overdue', 'Kitchen time 09:36']);
+});
