@@ -1,3 +1,5 @@
+import { statSync } from 'node:fs';
+
 import Sqlite from 'better-sqlite3';
 
 import type { Sql } from '../../src/db/database';
@@ -29,4 +31,11 @@ export function openSql(path = ':memory:'): TestSql {
     },
   });
   return { raw, ...statements };
+}
+
+/** The bytes that a database on disk takes with its log, and those of a copy that has no room to spare. */
+export function spaceOf({ raw }: TestSql) {
+  const taken = statSync(raw.name).size + statSync(`${raw.name}-wal`).size;
+  raw.prepare('VACUUM INTO ?').run(`${raw.name}-packed`);
+  return { taken, needed: statSync(`${raw.name}-packed`).size };
 }

@@ -1,0 +1,67 @@
+// Gives padded edits to the backup file's reader and to the server, and prints what became of them.
+import { createHash, randomUUID } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
+
+import { sql } from 'kysely';
+
+import { addAccount } from '../../server/accounts';
+import { openDatabase } from '../../server/db/open';
+import { createAppender } from '../../server/journal/append';
+import { findNews } from '../../server/journal/streams';
+import { pageOfProfiles } from '../../server/profiles';
+import { FORMAT, sealOf } from '../../src/domain/backup/file/format';
+import { editFor } from '../../src/domain/journal/editFor';
+import { backupFileOn } from './backupFile';
+import { aProfile, NOON } from './builders';
+import { createTestCore } from './core';
+import { newDataDir } from './server';
+import { ACCOUNT } from './syncApi';
+
+const profile = aProfile();
+const stamp = { instant: NOON, offsetMin: 0 };
+const edit = editFor(profile, [], stamp)!;
+
+const paddedWith = (pad: string) =>
+  JSON.stringify({ ...edit, id: randomUUID() }).replace('"set":{', `"set":{"pad":${pad},`);
+
+async function previewOf(edits: number, objects: number) {
+  const profiles = [{ ids: [profile.id], name: profile.name, readings: 0, others: edits }];
+  const lines = Array.from({ length: edits }, () => paddedWith(`[${'{},'.repeat(objects)}{}]`));
+  const body = gzipSync(`${[JSON.stringify({ format: FORMAT, version: 1, ...stamp, profiles }), ...lines].join('\n')}\n`);
+  return backupFileOn(await createTestCore())
+    .preview(Buffer.concat([body, sealOf(createHash('sha256').update(body).digest())]))
+    .then(
+      (preview) => preview.profiles[0]!.name,
+      (error) => error.reason,
+    );
+}
+
+/** Forty edits of 7.5 MB, as 1.1.0 would have taken them, before a real one. */
+async function serverWithPaddedEdits() {
+  const { db } = await openDatabase({ dataDir: newDataDir() });
+  await addAccount(db, ACCOUNT.email, ACCOUNT.password);
+  const { id: accountId } = await db.selectFrom('accounts').select('id').executeTakeFirstOrThrow();
+  const copies = Array.from({ length: 40 }, () => ({ ...edit, id: randomUUID() }));
+  await createAppender(db)([{ accountId, entries: [...copies, edit] }]);
+  await sql`PRAGMA synchronous = OFF`.execute(db);
+  const body = paddedWith(`"${'x'.repeat(7.5e6)}"`);
+  for (const { id } of copies)
+    await db.updateTable('entries').set({ body, size: body.length }).where('id', '=', id).execute();
+
+  const { profiles } = await pageOfProfiles(db, accountId, { limit: 20 });
+  let fetched = 0;
+  for (let cursor: string | null = null, more = true; more;) {
+    const news = await findNews(db, accountId, { profiles: [{ id: profile.id, cursor }], limit: 500 });
+    fetched += news.profiles[0]!.entries.length;
+    [cursor, more] = [news.profiles[0]!.cursor, news.more];
+  }
+  await db.destroy();
+  return { listed: profiles[0]!.name, fetched };
+}
+
+async function main() {
+  const files = { filePastLimit: await previewOf(8, 1_300_000), fileWithinLimit: await previewOf(150, 49_000) };
+  console.log(JSON.stringify({ ...files, ...(await serverWithPaddedEdits()) }));
+}
+
+void main();
