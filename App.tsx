@@ -11,6 +11,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FaultBoundary } from './src/components/FaultBoundary';
 import { FaultScreen } from './src/components/FaultScreen';
 import { LayerHost } from './src/components/layers/LayerHost';
+import { UpdatingScreen } from './src/components/UpdatingScreen';
 import { ServicesProvider } from './src/context/ServicesProvider';
 import { i18n, type Language } from './src/language';
 import { RootStack } from './src/navigation/RootStack';
@@ -52,9 +53,14 @@ function showLanguage(language: Language) {
 }
 
 /** The one place where the services meet the real devices. */
-async function launch() {
+async function launch(showUpdating: () => void) {
   // Without its typeface the app is plainer, and still works.
   const fonts = loadFonts(FONT_FILES).catch(() => {});
+  async function onUpgrade() {
+    await fonts;
+    showUpdating();
+    SplashScreen.hide();
+  }
   try {
     // First, so that a fault in opening the records is told in the right language.
     const region = phoneRegion();
@@ -80,6 +86,7 @@ async function launch() {
       crashReporter: deviceCrashReporter,
       backupDevices,
       recordsAreKept,
+      onUpgrade,
     });
     services.language.store.subscribe(({ screens }) => showLanguage(screens.language));
     return { services, draftProfileId: await services.measuring.recoverDraft() };
@@ -93,12 +100,13 @@ async function launch() {
 
 function Launched() {
   const [app, setApp] = useState<Awaited<ReturnType<typeof launch>>>();
+  const [updating, setUpdating] = useState(false);
   useEffect(() => {
-    if (!app) void launch().then(setApp);
+    if (!app) void launch(() => setUpdating(true)).then(setApp);
     return app?.services?.backup.start();
   }, [app]);
 
-  if (!app) return null;
+  if (!app) return updating && <UpdatingScreen />;
   const relaunch = () => setApp(undefined);
   if (app.lost) {
     const { loss, symptom } = app.lost;

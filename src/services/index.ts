@@ -28,6 +28,7 @@ type Devices = Pick<Core, 'clock' | 'newId'> &
   Parameters<typeof createBackupFile>[1] &
   Pick<MeasuringParts, 'buzzer' | 'screenReader'> & {
     recovery: Recovery;
+    onUpgrade?(): void;
     settings: SettingsService;
     region: Region;
     crashReporter: CrashReporter;
@@ -37,7 +38,7 @@ type Devices = Pick<Core, 'clock' | 'newId'> &
 
 export async function createServices(devices: Devices) {
   const { clock, newId, foreground, settings } = devices;
-  const db = await prepareDatabase(await devices.recovery.open());
+  const db = await prepareDatabase(await devices.recovery.open(), devices.onUpgrade);
   const diagnostics = createDiagnostics(devices.crashReporter, settings);
   const core = createCore({ db, clock, newId, report: diagnostics.report });
   await devices.recovery.watchForReadings(core);

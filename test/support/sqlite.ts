@@ -10,7 +10,7 @@ interface TestSql extends Sql {
 }
 
 /** Real SQLite in place of expo-sqlite's. */
-export function openSql(path = ':memory:'): TestSql {
+export function openSql(path: string | Buffer = ':memory:'): TestSql {
   const raw = new Sqlite(path);
   // better-sqlite3 turns these on by itself; a phone does not.
   raw.pragma('foreign_keys = OFF');

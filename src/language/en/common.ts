@@ -5,6 +5,7 @@ export default {
   tryAgain: 'Try again',
   notSaved: 'Not saved',
   loading: 'Loading',
+  updating: { title: 'Updating your records', text: 'This can take a minute. Keep the app open.' },
   search: 'Search',
   nothingFound: 'Nothing found',
   showMore: 'Show more ({{more}})',

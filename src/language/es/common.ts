@@ -8,6 +8,7 @@ export default {
   tryAgain: 'Reintentar',
   notSaved: 'No se guardó',
   loading: 'Cargando',
+  updating: { title: 'Actualizando sus registros', text: 'Puede tardar un minuto. Deje la app abierta.' },
   search: 'Buscar',
   nothingFound: 'No se encontró nada',
   showMore: 'Ver más ({{more}})',

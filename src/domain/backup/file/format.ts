@@ -40,7 +40,7 @@ const CAUSES = {
   newer: 'This file was saved by a newer version of HACCP Log. Update the app to restore it.',
   cut: 'This file is cut short: its end is missing. Copy or download it again.',
   altered: 'This file has been damaged or altered since it was saved. Use another copy.',
-  oversized: 'This file unpacks to far more than any backup of its size would.',
+  oversized: 'This file holds far more than any real backup would. Use another copy.',
 };
 
 export class RefusedFileError extends Error {
