@@ -27,7 +27,9 @@ const paddedWith = (pad: string) =>
 async function previewOf(edits: number, objects: number) {
   const profiles = [{ ids: [profile.id], name: profile.name, readings: 0, others: edits }];
   const lines = Array.from({ length: edits }, () => paddedWith(`[${'{},'.repeat(objects)}{}]`));
-  const body = gzipSync(`${[JSON.stringify({ format: FORMAT, version: 1, ...stamp, profiles }), ...lines].join('\n')}\n`);
+  const body = gzipSync(
+    `${[JSON.stringify({ format: FORMAT, version: 1, ...stamp, profiles }), ...lines].join('\n')}\n`,
+  );
   return backupFileOn(await createTestCore())
     .preview(Buffer.concat([body, sealOf(createHash('sha256').update(body).digest())]))
     .then(
@@ -60,7 +62,10 @@ async function serverWithPaddedEdits() {
 }
 
 async function main() {
-  const files = { filePastLimit: await previewOf(8, 1_300_000), fileWithinLimit: await previewOf(150, 49_000) };
+  const files = {
+    filePastLimit: await previewOf(8, 1_300_000),
+    fileWithinLimit: await previewOf(150, 49_000),
+  };
   console.log(JSON.stringify({ ...files, ...(await serverWithPaddedEdits()) }));
 }
 

@@ -22,8 +22,16 @@ const padded = (pad: unknown) => ({ id: randomUUID(), profileId: profile.id, kin
 const TOO_LONG = 'x'.repeat(LARGEST_ENTRY);
 
 test('the import of the largest checklist is far below the limit', () => {
-  const texts = (n: number) => ({ label: `${n}`.padEnd(60, '冷'), group: '冷'.repeat(40), ask: '冷'.repeat(60) });
-  const edit = editFor(aProfile({ items: Array.from({ length: 500 }, (_, n) => aCoolingItem(texts(n))) }), [], stamp);
+  const texts = (n: number) => ({
+    label: `${n}`.padEnd(60, '冷'),
+    group: '冷'.repeat(40),
+    ask: '冷'.repeat(60),
+  });
+  const edit = editFor(
+    aProfile({ items: Array.from({ length: 500 }, (_, n) => aCoolingItem(texts(n))) }),
+    [],
+    stamp,
+  );
   assert.equal(isOversized(Array(8).fill(edit)), false);
 });
 
@@ -59,7 +67,11 @@ test('a phone does not take one from a server', async (t) => {
 });
 
 test('a phone that already holds one still saves a file that restores', async (t) => {
-  const [phone, fresh, fitting] = [await (await openAccount(t)).newPhone(), await createTestCore(), padded('x')];
+  const [phone, fresh, fitting] = [
+    await (await openAccount(t)).newPhone(),
+    await createTestCore(),
+    padded('x'),
+  ];
   await phone.save(profile);
   await insertEntries(phone.sql, [padded(TOO_LONG), fitting]);
   await backupFileOn(fresh).restore(await backupFileOn(phone).save([profile.id]));

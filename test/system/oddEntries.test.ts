@@ -43,7 +43,10 @@ const ODD_VALUES: unknown[] = [
 
 const pathsIn = (value: unknown): string[][] =>
   typeof value === 'object' && value !== null
-    ? Object.entries(value).flatMap(([key, inner]) => [[key], ...pathsIn(inner).map((path) => [key, ...path])])
+    ? Object.entries(value).flatMap(([key, inner]) => [
+        [key],
+        ...pathsIn(inner).map((path) => [key, ...path]),
+      ])
     : [];
 
 /** A new entry, like this one but for a field or two. A number mostly stays a number, to get past the type. */
@@ -168,6 +171,7 @@ function oneOfEachKind({ profile }: Awaited<ReturnType<typeof openKitchen>>): En
     say('notInUse', { itemId: profile.items[0]!.id }),
     say('noRecheck', { about: fail.id }),
     say('signOff', { day: TODAY - 1, comment: 'Fine', seen: 'then' }),
+    say('timeZone', { zone: 'Europe/London', chosen: true }),
     say('apart', { other: randomUUID() }),
     say('join', { other: randomUUID() }),
   ];
@@ -179,7 +183,12 @@ for (let seed = 1; seed <= ROUNDS; seed++) {
     const kitchen = await openKitchen(t);
     const { phone, profile, edit, post, assertWorks } = kitchen;
     const real = oneOfEachKind(kitchen);
-    const edits = (edit.changes as object[]).map((change) => ({ ...edit, replaces: [edit.id], changes: [change] }));
+    const edits = (edit.changes as object[]).map((change) => ({
+      ...edit,
+      replaces: [edit.id],
+      newestReading: MORNING,
+      changes: [change],
+    }));
     const mutants = [...real, ...edits].flatMap((entry) =>
       Array.from({ length: MUTANTS_OF_EACH }, () => mutate(entry, real, random)),
     );
@@ -211,7 +220,9 @@ test('what an edit holds outside the bounds is passed over, and the rest of it h
     { list: 'items', ids: ['cream'], set: item },
     { list: 'items', ids: [profile.items[0]!.id], set: { label: 'x'.repeat(61) } },
   ];
-  await assertWorks(await post({ ...edit, id: randomUUID(), instant: MORNING, replaces: [edit.id], changes }));
+  await assertWorks(
+    await post({ ...edit, id: randomUUID(), instant: MORNING, replaces: [edit.id], changes }),
+  );
   const { createdAt, location, items } = await phone.profile(profile.id);
   assert.deepEqual([createdAt, location, items], [profile.createdAt, 'Dock 2', profile.items]);
 });
@@ -236,7 +247,9 @@ test('such a batch is passed over too where 1.1.0 had stored and judged it', asy
 
 test('a fault in judging a batch loses nothing that came with it', async (t) => {
   const { phone, profile, post } = await openKitchen(t);
-  phone.sql.raw.exec(`CREATE TRIGGER fault BEFORE UPDATE ON batch_verdicts BEGIN SELECT RAISE(ABORT, 'No'); END`);
+  phone.sql.raw.exec(
+    `CREATE TRIGGER fault BEFORE UPDATE ON batch_verdicts BEGIN SELECT RAISE(ABORT, 'No'); END`,
+  );
   const [start, reading] = [aBatchStart(profile.id), { ...aReading(profile), kind: 'reading', ordinal: 1 }];
   await post(start, reading);
   await bringInStep(phone);
