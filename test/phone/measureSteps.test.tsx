@@ -177,9 +177,7 @@ test('a check starts from To do, and Not in use asks for a name when none is cho
   await tap('Not in use');
   await tap('Late shift');
   await tap('Not in use');
-  expect(byId('item-picker')).toHaveTextContent(
-    /Fridges, 12:00 · Done · 2 of 2 · 2 not in use.*Choose an item/,
-  );
+  expect(byId('item-picker')).toHaveTextContent(/Fridges, 12:00 · Not in use · Late shiftChoose an item/);
   expect(byId('today')).not.toHaveTextContent(/\d/);
 });
 
