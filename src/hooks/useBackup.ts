@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { describeWaiting } from '../domain/backup/syncApi';
+import type { Namesake } from '../services/backup/namesakes';
 import { useServices } from './useServices';
 import { useStored } from './useStored';
 
@@ -27,6 +28,14 @@ export function useBackedUpProfiles() {
 export function useInStep() {
   const { backup } = useServices();
   useEffect(() => backup.follow(), [backup]);
+}
+
+export function useJoinPreview(namesake: Namesake | undefined) {
+  const { backup } = useServices();
+  const { online } = useBackupStatus();
+  return useStored(['profiles'], ['joinPreview', namesake, online], async () =>
+    namesake ? backup.previewJoin(namesake) : null,
+  ).data;
 }
 
 export function useLimitNews(profileId: string) {

@@ -161,6 +161,7 @@ test('a second browser with an old copy of the checklist is asked once, and beco
   const { page: second } = await openApp({ checklist: { ...CHECKLIST, items } });
   await signIn(second, email);
   await see(second, 'Is this the same kitchen?');
+  await see(second, /Whole milk: was 0.0 to 8.0 °C, now 0.0 to 5.0 °C/);
   await assertAccessible(second);
   await tap(second, 'Same kitchen');
   await tap(second, 'Back');

@@ -287,6 +287,30 @@ test("another phone's limit reaches an open profile within a minute, and is poin
   expect(screen.queryByText(/changed limits/)).toBeNull();
 });
 
+test("the editor takes up a check time that another phone has just added, so that both phones' times stand", async () => {
+  const profile = aProfile({ groups: [{ id: aProfile().id, name: 'Fridges', times: [420] }] });
+  const other = await otherPhone([profile]);
+  await tickHarbour();
+  await tap('Restore');
+  await tap('Done');
+  await other.edit(profile.id, ({ groups }) => ({ groups: [{ ...groups[0]!, times: [420, 900] }] }));
+  await other.backup.backUpNow();
+  await tap('Edit Harbour Kitchen');
+  await elapse(1000);
+  await press(screen.getByRole('tab', { name: 'Items' }));
+  await tap('Groups and times');
+  await tap(/^Fridges/);
+  expect(screen.getByLabelText('Times')).toHaveDisplayValue('07:00, 15:00');
+  fireEvent.changeText(screen.getByLabelText('Times'), '07:00, 15:00, 22:00');
+  await tap('Done');
+  await tap('Close');
+  await tap('Save');
+  await elapse(1000);
+  await other.backup.backUpNow();
+  expect((await other.profile(profile.id)).groups[0]!.times).toEqual([420, 900, 1320]);
+  expect(screen.queryByText(/^Check times have changed/)).toBeNull();
+});
+
 test('without Firebase, Settings says that diagnostics are not set up', async () => {
   await launchApp();
   await tap('Settings');

@@ -5,7 +5,7 @@ import { test, type TestContext } from 'node:test';
 import { pageOfEntries } from '../../src/db/journal/journal';
 import { deleteProfile, type ListedProfile } from '../../src/db/profiles/profiles';
 import { saveProfile } from '../../src/db/profiles/wholeProfiles';
-import { describeLimitNews } from '../../src/domain/journal/limitNews';
+import { describeLimitNews } from '../../src/domain/journal/wording';
 import { activeOnly, type Profile } from '../../src/domain/profile/profile';
 import { profileToWire } from '../../src/domain/backup/wire';
 import { isLagging } from '../../src/domain/backup/lag';
@@ -104,7 +104,7 @@ test('of two limits in conflict the tighter holds, and both phones say so', asyn
     assert.equal(await limitNewsOn(phone, id), undefined);
   }
   await bringInStep(a, b);
-  const reason = 'Two copies differed, so the tighter hold.';
+  const reason = 'Two phones set different limits. The stricter one is used.';
   assert.deepEqual(await limitNewsOn(a, id), [`Milk: 0.0 to 5.0 °C. ${reason}`]);
   assert.deepEqual(await limitNewsOn(b, id), [`Milk: 0.0 to 5.0 °C, in place of 0.0 to 10.0 °C. ${reason}`]);
 });

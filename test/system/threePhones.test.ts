@@ -8,7 +8,7 @@ import { pageOfEntries } from '../../src/db/journal/journal';
 import { editsOf } from '../../src/db/profiles/projections';
 import { saveProfile } from '../../src/db/profiles/wholeProfiles';
 import { contentId } from '../../src/domain/journal/frozen';
-import { activeOnly, type FoodItem, type Profile } from '../../src/domain/profile/profile';
+import { activeOnly, type FoodItem, type Group, type Profile } from '../../src/domain/profile/profile';
 import type { Reading } from '../../src/domain/readings/reading';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/basics/time';
 import { backupFileOn } from '../support/backupFile';
@@ -35,6 +35,7 @@ const FOODS = [
   'Cream',
   'Salad',
 ];
+const GROUPS = ['Fridges', 'Freezers', 'Deli', 'Bar', 'Cellar'];
 const NAMES = ['Early shift', 'Late shift', 'Night shift', 'Weekend'];
 
 class Killed extends Error {}
@@ -78,15 +79,18 @@ async function simulate(t: TestContext, storage?: Storage) {
     'wrong clocks': 0,
     offline: 0,
     edits: 0,
+    'renamed groups': 0,
+    'renamed items': 0,
   };
   const confirmed = new Set<string>();
   const limits: LimitSet[] = [];
   const copies = [await account.copy()];
   let unlucky = false;
 
-  const anItem = (label: string, high = 8000): FoodItem => ({
+  const anItem = (label: string, group: string, high = 8000): FoodItem => ({
     id: newId(),
     label,
+    group,
     low: 0,
     high,
     unit: 'C',
@@ -95,7 +99,8 @@ async function simulate(t: TestContext, storage?: Storage) {
   const checklist = () =>
     aProfile({
       id: newId(),
-      items: FOODS.slice(0, 4).map((label) => anItem(label)),
+      groups: GROUPS.slice(0, 2).map((name, place) => ({ id: newId(), name, times: [420 + 60 * place] })),
+      items: FOODS.slice(0, 4).map((label, place) => anItem(label, GROUPS[place % 2]!)),
       users: NAMES.slice(0, 2).map((name) => ({ id: newId(), name, active: true })),
       notes: [{ id: newId(), text: 'Discarded' }],
       recipients: [{ id: newId(), email: 'quality@example.com', selected: true }],
@@ -137,6 +142,18 @@ async function simulate(t: TestContext, storage?: Storage) {
     }
   }
 
+  /** However they were renamed, no two items have one label, and each is in one of the two groups with checks. */
+  async function assertAllChecked(phone: Phone) {
+    const { items, groups } = await kitchenOn(phone);
+    const labels = activeOnly(items).map(({ label }) => label);
+    assert.deepEqual([groups.length, new Set(labels).size], [2, labels.length]);
+    for (const { label, group } of activeOnly(items))
+      assert.ok(
+        groups.some(({ name }) => name === group),
+        `${label} is in ${group}, which has no checks`,
+      );
+  }
+
   function changeOf(kitchen: Profile): Partial<Profile> {
     const items = activeOnly(kitchen.items);
     const item = random.pick(items);
@@ -147,11 +164,22 @@ async function simulate(t: TestContext, storage?: Storage) {
     const name = random.pick(NAMES);
     const user = kitchen.users.find((one) => one.name === name);
     const high = 1000 * (2 + random.below(10));
+    const group = random.pick(kitchen.groups);
+    const groupName = random.pick(GROUPS.filter((free) => !kitchen.groups.some((one) => one.name === free)));
+    const changedGroup = (changes: Partial<Group>) => ({
+      groups: kitchen.groups.map((one) => (one === group ? { ...one, ...changes } : one)),
+      items: kitchen.items.map((one) =>
+        one.active && one.group === group.name ? { ...one, group: changes.name ?? group.name } : one,
+      ),
+    });
     return random.pick([
+      changedGroup({ name: groupName }),
+      changedGroup({ times: [420, 720 + 60 * random.below(10)] }),
+      changed({ group: group.name }),
       changed({ high }),
       changed({ high }),
       label ? changed({ label }) : {},
-      label ? { items: [...kitchen.items, anItem(label, high)] } : {},
+      label ? { items: [...kitchen.items, anItem(label, group.name, high)] } : {},
       items.length > 4 ? changed({ active: false }) : {},
       { items: [...items].reverse().concat(kitchen.items.filter(({ active }) => !active)) },
       {
@@ -174,6 +202,9 @@ async function simulate(t: TestContext, storage?: Storage) {
     if (edits.length === before.revision) return;
     const editId = edits.at(-1)!.id;
     luck.edits++;
+    if (after.groups.some(({ name }, place) => name !== before.groups[place]!.name)) luck['renamed groups']++;
+    if (after.items.some(({ id, label }) => before.items.some((was) => was.id === id && was.label !== label)))
+      luck['renamed items']++;
     confirmed.add(editId);
     for (const { id, high } of after.items.filter(
       (item) => before.items.find((was) => was.id === item.id)?.high !== item.high,
@@ -306,13 +337,13 @@ async function simulate(t: TestContext, storage?: Storage) {
   assert.ok(Object.values(luck).every((count) => count > 0));
 
   async function recordOn(phone: Phone) {
-    const { name, location, users, items, notes, recipients } = await phone.profile(original.id);
+    const { name, location, users, groups, items, notes, recipients } = await phone.profile(original.id);
     const entries = (await phone.db.run((sql) => pageOfEntries(sql, original.id, 0, 2 * ENTRIES))).map(
       ({ entry }) => entry,
     );
     return {
       profiles: (await phone.profiles()).map(({ readingCount, restoring }) => ({ readingCount, restoring })),
-      lists: { name, location, users, items, notes, recipients },
+      lists: { name, location, users, groups, items, notes, recipients },
       entries: entries.sort((one, other) => (one.id < other.id ? -1 : 1)),
       csv: await wholeCsv(phone, { profileId: original.id }, 'C'),
     };
@@ -326,6 +357,7 @@ async function simulate(t: TestContext, storage?: Storage) {
       [null, { readings: 0, others: 0 }],
     );
     await assertNoneLoosened(phone);
+    await assertAllChecked(phone);
   }
 
   const written = record.entries.filter(

@@ -1,4 +1,4 @@
-import { limitNews, type LimitNews } from '../../domain/journal/limitNews';
+import { limitNews } from '../../domain/journal/limitNews';
 import type { Sql } from '../database';
 import { thisPhone } from '../journal/entries';
 import { profileKey } from '../journal/keys';
@@ -9,11 +9,8 @@ import { editsOf } from './projections';
 export const markLimitsSeen = (sql: Sql, profileId: string, through: number) =>
   sql.runAsync(`UPDATE profiles SET limits_seen = ? WHERE key = ${profileKey()}`, [through, profileId]);
 
-/** What has happened to a profile's limits since it was last looked at. Edits with nothing to tell count as seen. */
-export async function findLimitNews(
-  sql: Sql,
-  profileId: string,
-): Promise<{ news: LimitNews[]; through: number } | null> {
+/** What has happened to a profile's limits and check times since it was last looked at. Edits with nothing to tell count as seen. */
+export async function findLimitNews(sql: Sql, profileId: string) {
   const unseen = await sql.getAllAsync<{ id: string; seq: number }>(
     `SELECT entries.id, seq FROM profiles JOIN entries ON profile = key AND kind = 'edit' AND +seq > limits_seen
      WHERE key = ${profileKey()} ORDER BY +seq`,
@@ -23,8 +20,8 @@ export async function findLimitNews(
   if (!through || (await findProfile(sql, profileId))?.restoring) return null;
 
   const ids = new Set(unseen.map(({ id }) => id));
-  const news = limitNews(profileId, await editsOf(sql, profileId), ids, await thisPhone(sql));
-  if (news.length > 0) return { news, through };
+  const found = limitNews(profileId, await editsOf(sql, profileId), ids, await thisPhone(sql));
+  if (found.news.length + found.dropped.length > 0) return { ...found, through };
   await markLimitsSeen(sql, profileId, through);
   return null;
 }

@@ -4,23 +4,26 @@ import { MOST_CHARACTERS } from '../basics/fields';
 import type { ProfileHeading } from '../profile/profile';
 import { nameKey, tidy } from '../basics/text';
 
-function numbered(name: string, copy: number): string {
-  const suffix = ` (${copy})`;
-  return tidy(
-    [...splitGraphemes(name)].slice(0, MOST_CHARACTERS.profileName - suffix.length).join('') + suffix,
-  );
+/** Gives each repeat of a name a suffix, such as "Soup (2)", within `most` characters. */
+export function distinctNames(names: readonly string[], most: number): string[] {
+  const taken = new Set(names.map(nameKey));
+  const claimed = new Set<string>();
+  return names.map((given) => {
+    let name = given;
+    for (let copy = 2; claimed.has(nameKey(given)) && taken.has(nameKey(name)); copy++) {
+      const suffix = ` (${copy})`;
+      name = tidy([...splitGraphemes(given)].slice(0, most - suffix.length).join('') + suffix);
+    }
+    for (const keys of [taken, claimed]) keys.add(nameKey(name));
+    return name;
+  });
 }
 
 /** Of two kitchens with one name, the one that came to this phone later gets a suffix. Practice claims no name. */
 export function withDistinctNames<Listed extends ProfileHeading>(profiles: readonly Listed[]): Listed[] {
-  const taken = new Set(profiles.map(({ name }) => nameKey(name)));
-  const claimed = new Set<string>();
-  return profiles.map((profile) => {
-    if (profile.practice) return profile;
-    let { name } = profile;
-    if (claimed.has(nameKey(name)))
-      for (let copy = 2; taken.has(nameKey(name)); copy++) name = numbered(profile.name, copy);
-    for (const names of [taken, claimed]) names.add(nameKey(name));
-    return { ...profile, name };
-  });
+  const names = distinctNames(
+    profiles.flatMap(({ name, practice }) => (practice ? [] : name)),
+    MOST_CHARACTERS.profileName,
+  );
+  return profiles.map((profile) => (profile.practice ? profile : { ...profile, name: names.shift()! }));
 }

@@ -1,28 +1,14 @@
 // Gathers edits by the list entry that they are of, which is not always the id that they name.
-import { nameKey } from '../basics/text';
-import { FIELDS, HEADING, NAME_FIELD, type Edit, type List } from './edit';
+import { HEADING, NAME_FIELD, type Edit, type List, type Values } from './edit';
 import { byTime } from './entry';
-import { settle, type Version } from './versions';
+import { groupFinder, keyOf } from './names';
+import { areOne, overlap, shareAHome } from './namesakes';
+import { settle, valueIn, versionsIn, type History, type Version } from './versions';
 
-/** All that was ever said of one list entry. */
-export interface History {
-  /** The first is the one that it goes by. */
-  ids: string[];
-  /** The profiles that had it before they were joined. */
-  homes: string[];
-  fields: Map<string, Version[]>;
-}
-
-export const valueIn = (history: History, field: string) => settle(field, history.fields.get(field) ?? []);
-
-function record(history: History, edit: Edit, list: string, set: Record<string, unknown>) {
-  for (const [field, schema] of Object.entries(FIELDS[list]!)) {
-    if (!(field in set)) continue;
-    // A value that this version cannot read leaves the field as it was.
-    const value = schema.safeParse(set[field] ?? undefined);
-    if (!value.success) continue;
-    const versions = history.fields.get(field) ?? [];
-    versions.push({ edit, value: value.data ?? null });
+function record(history: History, edit: Edit, set: Values, renamedGroups: unknown[] = []) {
+  for (const [field, value] of Object.entries(set)) {
+    const versions = versionsIn(history, field);
+    versions.push({ edit, value, carried: field === 'group' && renamedGroups.includes(value) });
     history.fields.set(field, versions);
   }
 }
@@ -31,7 +17,7 @@ function record(history: History, edit: Edit, list: string, set: Record<string, 
 export function headingHistory(edits: readonly Edit[]): History {
   const history: History = { ids: [], homes: [], fields: new Map() };
   for (const edit of edits)
-    for (const { list, set } of edit.changes) if (list === HEADING) record(history, edit, list, set);
+    for (const { list, set } of edit.changes) if (list === HEADING) record(history, edit, set);
   return history;
 }
 
@@ -71,7 +57,11 @@ function createHistories() {
 
 type Histories = ReturnType<typeof createHistories>;
 
-const keyOf = (name: unknown) => nameKey(String(name));
+/** A file's hot soup is not the kitchen's cold one. */
+function wasNear(kitchens: History, own: History, file: Edit) {
+  const filed = versionsIn(own, 'limits').find(({ edit }) => edit === file);
+  return !filed || versionsIn(kitchens, 'limits').some(({ value }) => overlap(value, filed.value));
+}
 
 /** An old file names entries that the kitchen which it is joined to has since renamed or removed. */
 function matchImport(histories: Histories, file: Edit, list: List) {
@@ -94,22 +84,20 @@ function matchImport(histories: Histories, file: Edit, list: List) {
     const own = histories.of(ids[0]!);
     const match = (bearers.get(keyOf(set[field])) ?? [])
       .map(histories.of)
-      .find(({ homes }) => !homes.some((home) => own.homes.includes(home)));
+      .find((other) => !shareAHome(own, other) && wasNear(other, own, file));
     if (match) histories.unite(own, match);
   }
 }
 
-/** Two phones each added it. But 1.0.0 could list "Joe's" beside "Joe’s", and what one edit lists twice is two. */
-function uniteNamesakes(histories: Histories, field: string) {
-  const named = new Map<string, History>();
+function uniteNamesakes(histories: Histories, list: List, groups: readonly History[]) {
+  const groupOf = groupFinder(groups);
+  const named = new Map<string, History[]>();
   for (const history of histories.all().filter((one) => valueIn(one, 'active'))) {
-    const name = keyOf(valueIn(history, field));
-    const first = named.get(name);
-    const namedBy = ({ fields }: History) =>
-      (fields.get(field) ?? []).filter(({ value }) => keyOf(value) === name).map(({ edit }) => edit);
-    if (!first) named.set(name, history);
-    else if (!namedBy(history).some((edit) => namedBy(first).includes(edit)))
-      named.set(name, histories.unite(first, history));
+    const name = keyOf(valueIn(history, NAME_FIELD[list]));
+    const namesakes = named.get(name) ?? [];
+    const same = namesakes.find((other) => areOne(other, history, list, groupOf));
+    if (same) histories.unite(same, history);
+    else named.set(name, [...namesakes, history]);
   }
 }
 
@@ -117,15 +105,22 @@ const changesTo = (list: List, { changes }: Edit) =>
   changes.filter((change) => change.list === list && change.ids.length > 0);
 
 /** One history for each entry of a list, in the order in which they were added. Edits come oldest first. */
-export function listHistories(edits: readonly Edit[], list: List): History[] {
+export function listHistories(
+  edits: readonly Edit[],
+  list: List,
+  groups: readonly History[] = [],
+): History[] {
   const histories = createHistories();
   for (const edit of edits) {
+    const renamedGroups = changesTo('groups', edit).flatMap(({ set }) =>
+      'active' in set ? [] : (set.name ?? []),
+    );
     for (const { ids, set } of changesTo(list, edit)) {
       for (const id of ids) histories.begin(id);
       for (const id of ids) histories.unite(histories.of(ids[0]!), histories.of(id));
       const history = histories.of(ids[0]!);
       if (!edit.joined && !history.homes.includes(edit.profileId)) history.homes.push(edit.profileId);
-      record(history, edit, list, set);
+      record(history, edit, set, renamedGroups);
     }
   }
 
@@ -133,6 +128,6 @@ export function listHistories(edits: readonly Edit[], list: List): History[] {
   if (edits.some(({ profileId }) => profileId !== edits[0]!.profileId))
     for (const file of files) matchImport(histories, file, list);
 
-  uniteNamesakes(histories, NAME_FIELD[list]);
+  uniteNamesakes(histories, list, groups);
   return histories.all();
 }

@@ -1,7 +1,4 @@
-import { describeCoolingRule } from '../checklist/cooling';
-import { describeLimits } from '../basics/limits';
 import { activeOnly, type FoodItem, type Profile } from '../profile/profile';
-import type { Unit } from '../basics/temperature';
 import { sameValue } from './versions';
 
 /** An item whose limits or cooling rule have changed. */
@@ -21,10 +18,3 @@ export function limitChanges(before: Profile, after: Profile): LimitChange[] {
     return was && !sameValue(ruleOf(was), ruleOf(item)) ? { item, was } : [];
   });
 }
-
-const describeRule = (item: FoodItem, unit: Unit) =>
-  item.cooling ? `cooling ${describeCoolingRule(item.cooling, unit)}` : describeLimits(item, unit);
-
-/** "Whole milk: 0.0 to 5.0 °C, in place of 0.0 to 8.0 °C" */
-export const describeLimitChange = ({ item, was }: { item: FoodItem; was?: FoodItem }, unit: Unit) =>
-  `${item.label}: ${describeRule(item, unit)}${was ? `, in place of ${describeRule(was, unit)}` : ''}`;

@@ -1,43 +1,76 @@
-import { activeOnly, type FoodItem } from '../profile/profile';
-import type { Unit } from '../basics/temperature';
+// What other phones' edits have done to the limits and check times that this phone had.
+import type { Limits } from '../basics/limits';
+import { WEEK } from '../checklist/group';
+import { activeOnly, type FoodItem, type Group } from '../profile/profile';
 import type { Edit } from './edit';
-import { describeLimitChange, limitChanges } from './limitChanges';
-import { projectProfile } from './project';
+import { limitChanges } from './limitChanges';
+import { historiesOf, profileOf, type Histories } from './project';
+import { rivals, valueIn, versionsIn, type History } from './versions';
 
 export interface LimitNews {
   item: FoodItem;
   /** The item as this phone had it, if another phone has changed its limits or its cooling rule. */
   was?: FoodItem;
-  /** Two phones set them, neither having seen the other's, or 1.0.0 left a phone and its backup differing. */
-  conflict: boolean;
+  /** Two phones set them, neither having seen the other's. `looser` is where the outcome is not the stricter. */
+  conflict?: 'stricter' | 'looser';
 }
 
-/** What the edits with the `unseen` ids did to limits, other than what this phone itself asked for. */
-export function limitNews(
-  profileId: string,
-  edits: readonly Edit[],
-  unseen: Set<string>,
-  phoneId: string,
-): LimitNews[] {
-  const projected = (keep: (edit: Edit) => boolean) => projectProfile(profileId, edits.filter(keep));
-  const now = projected(() => true);
-  const expected = projected((edit) => !unseen.has(edit.id) || edit.phoneId === phoneId);
-  const changes = new Map(limitChanges(expected, now).map((change) => [change.item.id, change]));
-  const told = projected((edit) => !unseen.has(edit.id)).conflicts?.map((id) => now.sameAs?.[id] ?? id);
-
-  return activeOnly(now.items).flatMap((item) => {
-    const change = changes.get(item.id);
-    const conflict = !!now.conflicts?.includes(item.id);
-    return change || (conflict && !told?.includes(item.id)) ? { item, ...change, conflict } : [];
-  });
+/** The times and days that one phone gave a group, and that another phone's later edit left out unseen. */
+export interface DroppedChecks {
+  group: Group;
+  times: number[];
+  days: number[];
 }
 
 const minutesAllowed = ({ cooling }: FoodItem) => cooling?.stages.at(-1)?.minutes ?? Infinity;
 
-/** The tighter of two other copies can still be looser than what this phone had, and must not be called tight. */
-const isLoosened = ({ item, was = item }: LimitNews) =>
-  item.low < was.low || item.high > was.high || minutesAllowed(item) > minutesAllowed(was);
+/** A hot and a cold limit have no stricter one, and the stricter of two can be looser than what this phone had. */
+const isStrictest = (item: FoodItem, was: FoodItem, history: History) =>
+  minutesAllowed(item) <= minutesAllowed(was) &&
+  [was, ...rivals(versionsIn(history, 'limits')).map(({ value }) => value as Limits)].every(
+    ({ low, high }) => item.low >= low && item.high <= high,
+  );
 
-export const describeLimitNews = (news: LimitNews, unit: Unit) =>
-  describeLimitChange(news, unit) +
-  (news.conflict && !isLoosened(news) ? '. Two copies differed, so the tighter hold.' : '');
+function droppedFrom(history: History | undefined, field: 'times' | 'days'): number[] {
+  if (!history) return [];
+  const listed = (value: unknown) => (value as number[] | undefined) ?? WEEK;
+  const kept = listed(valueIn(history, field));
+  const given = rivals(versionsIn(history, field)).flatMap(({ value }) => listed(value));
+  return [...new Set(given)].filter((one) => !kept.includes(one)).sort((a, b) => a - b);
+}
+
+const historyIn = (histories: Histories, list: 'items' | 'groups', wanted: string[]) =>
+  histories[list].find(({ ids }) => ids.some((id) => wanted.includes(id)));
+
+/** Of the edits with the `unseen` ids. What this phone asked for, or never had, is no news. */
+export function limitNews(profileId: string, edits: readonly Edit[], unseen: Set<string>, phoneId: string) {
+  const now = historiesOf(edits);
+  const told = historiesOf(edits.filter(({ id }) => !unseen.has(id)));
+  const own = edits.filter((edit) => !unseen.has(edit.id) || edit.phoneId === phoneId);
+  const expected = own.length === edits.length ? now : historiesOf(own);
+  const profile = profileOf(profileId, now);
+  const changes = new Map(
+    limitChanges(profileOf(profileId, expected), profile).map(({ item, was }) => [item.id, was]),
+  );
+  const toldConflicts = profileOf(profileId, told).conflicts?.map((id) => profile.sameAs?.[id] ?? id);
+
+  const news = activeOnly(profile.items).flatMap((item): LimitNews | [] => {
+    const was = changes.get(item.id);
+    if (!profile.conflicts?.includes(item.id)) return was ? { item, was } : [];
+    const history = historyIn(now, 'items', [item.id])!;
+    if (!was && (toldConflicts?.includes(item.id) || !historyIn(expected, 'items', history.ids))) return [];
+    return { item, was, conflict: isStrictest(item, was ?? item, history) ? 'stricter' : 'looser' };
+  });
+
+  const dropped = profile.groups.flatMap((group): DroppedChecks | [] => {
+    const history = historyIn(now, 'groups', [group.id])!;
+    const untold = (field: 'times' | 'days') => {
+      const known = droppedFrom(historyIn(told, 'groups', history.ids), field);
+      return droppedFrom(history, field).filter((one) => !known.includes(one));
+    };
+    const [times, days] = [untold('times'), untold('days')];
+    const isNews = times.length + days.length > 0 && historyIn(expected, 'groups', history.ids);
+    return isNews ? { group, times, days } : [];
+  });
+  return { news, dropped };
+}

@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { aProfile, NOON } from '../../../test/support/builders';
 import { createRandom } from '../../../test/support/random';
 import { activeOnly, type Cooling, type FoodItem, type Profile } from '../profile/profile';
+import { allGroups } from '../checklist/group';
 import type { Edit } from './edit';
 import { editFor } from './editFor';
 import { projectProfile, projectVersions } from './project';
@@ -172,6 +173,21 @@ test("an old file, joined to its kitchen, overrides none of the kitchen's edits"
   assert.deepEqual([joined.profile().users.length, joined.profile().notes.length], [2, 2]);
 });
 
+test('joined profiles have one item of each name, whatever its group, but a hot and a cold soup are two', () => {
+  const [a] = twoPhones();
+  a.add(1, anItem('Soup'));
+  const other = aProfile({
+    items: [
+      { ...anItem('Milk'), group: 'Dairy' },
+      { ...anItem('Soup', 90_000), low: 63_000 },
+    ],
+  });
+  for (const origin of ['import', undefined]) {
+    const joined = together(a, aPhone(other.id).save(other, 9, origin));
+    assert.deepEqual(highs(joined), ['Milk 8', 'Ham 8', 'Soup 8', 'Soup (2) 90']);
+  }
+});
+
 test('a name that a joined import had is free for a new item once it has been renamed', () => {
   const file = aProfile({ items: [anItem('Rice')] });
   const joined = together(aPhone(file.id).save(file, 9, 'import'), { edits: created });
@@ -227,7 +243,7 @@ test('two items that 1.0.0 told apart only by their apostrophes stay two, each w
 });
 
 test('any edits give one profile in whatever order and however often they arrive, with each name once', () => {
-  for (let seed = 0; seed < 60; seed++) {
+  for (let seed = 0; seed < (process.env.FULL ? 1500 : 60); seed++) {
     const random = createRandom(seed);
     const shuffled = <One>(all: One[]) =>
       all
@@ -235,6 +251,7 @@ test('any edits give one profile in whatever order and however often they arrive
         .sort((a, b) => a.place - b.place)
         .map(({ one }) => one);
     const label = () => random.pick(['Milk', 'Ham', 'Rice', 'Fish', 'Eggs']);
+    const groupName = () => random.pick(['Fridges', 'Freezers', 'Deli', 'Bar']);
     const file = aProfile({ items: [anItem('Rice'), anItem('Milk', 6000)] });
     const phones = [...twoPhones(), aPhone(file.id).save(file, 5, 'import')];
 
@@ -250,9 +267,23 @@ test('any edits give one profile in whatever order and however often they arrive
         ),
         shuffled(listed),
       ]);
-      phone.change(minute, () => ({ items: wanted }));
-      const described = wanted.map((item) => `${item.label} ${item.high / 1000}`);
-      assert.deepEqual(highs(phone), described, `a phone shows what was just saved on it (seed ${seed})`);
+      const [from, to, moved] = [groupName(), groupName(), random.below(6)];
+      const { groups } = phone.profile();
+      const renames = !allGroups({ groups, items: wanted }).some((group) => group.name === to);
+      const regrouped = wanted.map((item, place) =>
+        (renames ? item.group === from : place === moved) ? { ...item, group: to } : item,
+      );
+      const renamed = groups.some((group) => group.name === from)
+        ? groups.map((group) => (group.name === from ? { ...group, name: to } : group))
+        : [...groups, { id: randomUUID(), name: to, times: [30 * step] }];
+      phone.change(minute, () => ({ items: regrouped, groups: renames ? renamed : groups }));
+      const shown = phone.profile();
+      const timed = (all: typeof groups) => all.filter(({ times }) => times.length > 0);
+      assert.deepEqual(
+        [activeOnly(shown.items), timed(shown.groups)],
+        [regrouped, timed(renames ? renamed : groups)],
+        `a phone shows what was just saved on it (seed ${seed}, step ${step})`,
+      );
       if (random.chance(0.3)) phone.edits = [...new Set([...phone.edits, ...random.pick(phones).edits])];
     }
 

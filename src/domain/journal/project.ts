@@ -1,10 +1,11 @@
 // A profile, from its edits. The same edits give the same profile in whatever order they arrived.
 import { LISTS, type FoodItem, type Profile, type ProfileVersion } from '../profile/profile';
 import { DAY_MS, dayOf, MINUTE_MS, type Stamp } from '../basics/time';
-import { LIST_KEYS, type Edit, type List, type Values } from './edit';
+import { LIST_KEYS, NAME_FIELD, type Edit, type List, type Values } from './edit';
 import { byTime } from './entry';
-import { headingHistory, listHistories, valueIn, type History } from './histories';
-import { rivals, sameValue } from './versions';
+import { headingHistory, listHistories } from './histories';
+import { groupFinder, shownNames } from './names';
+import { rivals, sameValue, valueIn, versionsIn, winnerIn, type History } from './versions';
 
 export interface Histories extends Record<List, History[]> {
   heading: History;
@@ -19,30 +20,44 @@ function onceEach<Outcome>(work: (edits: readonly Edit[]) => Outcome) {
 
 export const historiesOf = onceEach((arrived): Histories => {
   const edits = [...new Map(arrived.map((edit) => [edit.id, edit])).values()].sort(byTime);
-  const lists = Object.fromEntries(LIST_KEYS.map((list) => [list, listHistories(edits, list)]));
+  const groups = listHistories(edits, 'groups');
+  const lists = Object.fromEntries(
+    LIST_KEYS.map((list) => [list, list === 'groups' ? groups : listHistories(edits, list, groups)]),
+  );
   return { ...(lists as Record<List, History[]>), heading: headingHistory(edits), edits };
 });
 
-export const valuesIn = (history: History): Values =>
-  Object.fromEntries(
-    [...history.fields.keys()]
-      .map((field) => [field, valueIn(history, field)])
-      .filter(([, value]) => value != null),
-  );
+const definedIn = (values: [string, unknown][]): Values =>
+  Object.fromEntries(values.filter(([, value]) => value != null));
 
-/** Active entries first. Those that the order leaves out, since another phone added them, follow the rest. */
-function entriesOf<Key extends List>(histories: Histories, list: Key) {
+/** Those that the order leaves out, since they were added after it, follow the rest. */
+export function inOrder(histories: Histories, list: List): History[] {
   const order = (valueIn(histories.heading, list) ?? []) as string[];
   const places = new Map(order.map((id, place) => [id, place]));
-  const placed = histories[list].flatMap((history) => {
-    const { limits, ...values } = valuesIn(history);
+  const placeOf = ({ ids }: History) => Math.min(...ids.map((id) => places.get(id) ?? order.length));
+  return [...histories[list]].sort((a, b) => placeOf(a) - placeOf(b));
+}
+
+/** Active entries first. */
+function entriesOf<Key extends List>(histories: Histories, list: Key) {
+  const names = list === 'items' || list === 'groups' ? shownNames(histories[list], list) : undefined;
+  const groupOf = groupFinder(list === 'items' ? histories.groups : []);
+  const shownIn = (history: History, field: string) => {
+    if (field === 'group') return groupOf(winnerIn(history, field));
+    return (field === NAME_FIELD[list] && names?.get(history)) || valueIn(history, field);
+  };
+  const listed = [
+    ...inOrder(histories, list).filter((history) => valueIn(history, 'active')),
+    ...histories[list].filter((history) => !valueIn(history, 'active')),
+  ];
+  return listed.flatMap((history) => {
+    const { limits, ...values } = definedIn(
+      [...history.fields.keys()].map((field) => [field, shownIn(history, field)]),
+    );
     // An entry whose first edit has not arrived yet lacks fields, and is left out until it does.
     const entry = LISTS[list].safeParse({ id: history.ids[0], ...values, ...(limits as object) }).data;
-    if (!entry || !(values.active || 'active' in entry)) return [];
-    const place = Math.min(...history.ids.map((id) => places.get(id) ?? order.length));
-    return { entry, place: values.active ? place : order.length + 1 };
-  });
-  return placed.sort((a, b) => a.place - b.place).map(({ entry }) => entry) as Profile[Key];
+    return entry && (values.active || 'active' in entry) ? entry : [];
+  }) as Profile[Key];
 }
 
 /** Two phones may have changed the high limit and the stages, and the limit is where cooling ends. */
@@ -57,7 +72,7 @@ function endingAtLimit(item: FoodItem): FoodItem {
 
 const inConflict = (history: History) =>
   ['limits', 'cooling'].some((field) =>
-    rivals(history.fields.get(field) ?? []).some((value, _, [first]) => !sameValue(value, first)),
+    rivals(versionsIn(history, field)).some(({ value }, _, [first]) => !sameValue(value, first!.value)),
   );
 
 export function profileOf(id: string, histories: Histories): Profile {

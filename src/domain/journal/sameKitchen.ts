@@ -1,7 +1,10 @@
+import { formOf } from '../checklist/form';
 import type { ProfileHeading } from '../profile/profile';
 import { storedId } from '../basics/fields';
 import { nameKey } from '../basics/text';
+import type { Edit } from './edit';
 import { entryKind } from './entry';
+import { projectProfile } from './project';
 
 /** Says that a profile of this one's name is another kitchen, so that nobody is asked again. */
 export const apartEntry = entryKind('apart', { other: storedId });
@@ -23,3 +26,10 @@ export const areNamesakes = (one: Kitchen, other: Kitchen) =>
   !shareAnId(one.ids, other.ids) &&
   !shareAnId(one.ids, other.apartFrom) &&
   !shareAnId(other.ids, one.apartFrom);
+
+/** This phone's checklist as it is, and as it would be with the other profile's edits. */
+export const previewJoin = (profileId: string, own: readonly Edit[], others: readonly Edit[]) => ({
+  before: formOf(projectProfile(profileId, own)),
+  after: formOf(projectProfile(profileId, [...own, ...others])),
+});
+export type JoinPreview = ReturnType<typeof previewJoin>;

@@ -6,6 +6,17 @@ import type { Edit } from './edit';
 export interface Version {
   edit: Edit;
   value: unknown;
+  /** An item's group, written only because the same edit renamed that group. */
+  carried?: boolean;
+}
+
+/** All that was ever said of one list entry. */
+export interface History {
+  /** The first is the one that it goes by. */
+  ids: string[];
+  /** The profiles that had it before they were joined. */
+  homes: string[];
+  fields: Map<string, Version[]>;
 }
 
 export const sameValue = (a: unknown, b: unknown) => JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
@@ -23,17 +34,23 @@ export function unreplaced(versions: readonly Version[]): readonly Version[] {
   );
 }
 
-/** The values in contention, the favourite last. An import that created a profile yields to all that was there. */
-export function rivals(versions: readonly Version[]): unknown[] {
+/**
+ * The versions in contention, the favourite last. An import that created a profile yields to all that was there,
+ * and a group's rename does not undo an item's move to another group.
+ */
+export function rivals(versions: readonly Version[]): readonly Version[] {
   const standing = unreplaced(versions);
+  if (standing.length < 2) return standing;
   const edited = standing.filter(({ edit }) => edit.origin !== 'import');
-  return (edited.length > 0 ? edited : [...standing].reverse()).map(({ value }) => value);
+  if (edited.length === 0) return [...standing].reverse();
+  const chosen = edited.filter(({ carried }) => !carried);
+  return chosen.length > 0 ? chosen : edited;
 }
 
-/** What passes both. Where nothing would, such as a cold and a hot limit, the favourite. */
-function tighterLimits(one: Limits, favourite: Limits): Limits {
-  const [low, high] = [Math.max(one.low, favourite.low), Math.min(one.high, favourite.high)];
-  return low < high ? { low, high } : favourite;
+/** What passes both. A cold and a hot limit have nothing in common. */
+export function overlapOf(one: Limits, other: Limits): Limits | undefined {
+  const [low, high] = [Math.max(one.low, other.low), Math.min(one.high, other.high)];
+  return low < high ? { low, high } : undefined;
 }
 
 /** Whatever passes this passes both. A rule holds over none. */
@@ -56,9 +73,14 @@ function tighterCooling(one: Cooling | null, other: Cooling | null): Cooling | n
 
 /** The later edit wins, but a limit never loosens by accident. Versions come oldest first. */
 export function settle(field: string, versions: readonly Version[]): unknown {
-  const values = rivals(versions);
+  const values = rivals(versions).map(({ value }) => value);
   if (values.length < 2) return values[0];
-  if (field === 'limits') return (values as Limits[]).reduceRight((kept, one) => tighterLimits(one, kept));
+  if (field === 'limits')
+    return (values as Limits[]).reduceRight((kept, one) => overlapOf(one, kept) ?? kept);
   if (field === 'cooling') return (values as (Cooling | null)[]).reduce(tighterCooling);
   return values.at(-1);
 }
+
+export const versionsIn = (history: History, field: string) => history.fields.get(field) ?? [];
+export const valueIn = (history: History, field: string) => settle(field, versionsIn(history, field));
+export const winnerIn = (history: History, field: string) => rivals(versionsIn(history, field)).at(-1);

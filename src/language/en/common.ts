@@ -37,6 +37,8 @@ export default {
     text: 'The list of readings shows only the first 12 characters of {{labels}}.',
   },
   sameKitchen: {
+    changes: "Joining changes this phone's checklist:",
+    changesNothing: "Joining changes nothing in this phone's checklist.",
     title: 'Is this the same kitchen?',
     foundIn: {
       backup: '“{{kitchen}}” is on this phone and in the backup.',

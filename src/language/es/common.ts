@@ -43,6 +43,8 @@ export default {
     text: 'La lista de lecturas muestra solo los primeros 12 caracteres de {{labels}}.',
   },
   sameKitchen: {
+    changes: 'Al unirlas cambia la lista de este teléfono:',
+    changesNothing: 'Al unirlas no cambia la lista de este teléfono.',
     title: '¿Es la misma cocina?',
     foundIn: {
       backup: '“{{kitchen}}” está en este teléfono y en el respaldo.',

@@ -47,8 +47,10 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
   const { unit } = useSettings();
   const checklistWaiting = useChecklistWaiting();
   const [profileId] = useState(() => stored?.id ?? profileEditing.newId());
-  const [opened] = useState(stored ?? undefined);
-  const [original] = useState(() => (opened ? formOf(opened) : starterForm(profileEditing.newId)));
+  const [opened, setOpened] = useState(stored ?? undefined);
+  const [original, setOriginal] = useState(() =>
+    opened ? formOf(opened) : starterForm(profileEditing.newId),
+  );
   const [form, setForm] = useState(original);
   const items = useMemo(() => inListOrder(form.items), [form.items]);
   const [faults, setFaults] = useState<HeadingFaults>({});
@@ -66,6 +68,14 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
     [form.items, original],
   );
   const guard = useLeaveGuard(changed || !!pasted?.text);
+
+  // Until something is typed, the editor takes up what other phones have saved, so that a save does not drop it.
+  if (stored && stored.revision !== opened?.revision && !changed && !openId && !grouping && !pasted) {
+    const latest = formOf(stored);
+    setOpened(stored);
+    setOriginal(latest);
+    setForm(latest);
+  }
 
   function showFaults(found: HeadingFaults) {
     setFaults(found);

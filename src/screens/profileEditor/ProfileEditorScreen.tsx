@@ -9,7 +9,7 @@ import { ProfileEditor } from './ProfileEditor';
 function StoredProfileEditor({ profileId, firstList }: { profileId: string; firstList: ListName }) {
   useInStep();
   const profile = useProfile(profileId);
-  // The editor copies the profile once, so it must wait for a save that is still being read back.
+  // It waits for this phone's last save to be read back, but never for the server.
   const [fresh, setFresh] = useState(false);
   if (!fresh && !profile.isFetching) setFresh(true);
   if (!fresh || !profile.data) return <PendingScreen title="Edit profile" query={profile} />;

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
-import { SameKitchenDialog } from '../../components/SameKitchenDialog';
 import { Screen } from '../../components/Screen';
 import { AppText } from '../../components/AppText';
 import { counted } from '../../domain/basics/text';
@@ -12,6 +11,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useDisplay } from '../../hooks/useSettings';
 import { FiledProfileRow } from './FiledProfileRow';
 import { RestoreEnd } from '../shared/backup/RestoreEnd';
+import { SameKitchenDialog } from '../shared/backup/SameKitchenDialog';
 import { WorkProgress } from '../shared/backup/WorkProgress';
 
 type Choice = { unticked?: boolean; sameKitchen?: boolean };
@@ -89,6 +89,7 @@ export function FilePreview({
           name={asked.profile.namesake!.name}
           location={asked.profile.location}
           source="file"
+          preview={asked.profile.namesake!.preview}
           onAnswer={(sameKitchen) => asked.choose({ sameKitchen })}
           onDismiss={() => asked.choose({ unticked: true })}
         />

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { describeLimitChange } from '../../domain/journal/limitChanges';
+import { describeLimitNews } from '../../domain/journal/wording';
 import { formatAgainst, resultWord } from '../../domain/basics/limits';
 import { describeDeletion } from '../../domain/readings/remarks';
 import { counted } from '../../domain/basics/text';
@@ -62,7 +62,7 @@ export function FiledProfileRow({ profile, unticked, sameKitchen, onToggle }: Fi
             <Notice
               look="caution"
               text={`Changes the limits of ${counted(limitChanges.length, 'item')}`}
-              detail={limitChanges.map((change) => describeLimitChange(change, unit)).join('\n')}
+              detail={limitChanges.map((change) => describeLimitNews(change, unit)).join('\n')}
             />
           )}
           {additions.deletions > 0 && (

@@ -10,7 +10,7 @@ import { MINUTE_MS } from '../../domain/basics/time';
 import type { BackupDevices } from '../../platform/backupDevices.types';
 import { reportAndRethrow, type Core } from '../core';
 import { listBackedUp } from './listing';
-import { answerNamesake, type Namesake } from './namesakes';
+import { answerNamesake, previewNamesake, type Namesake } from './namesakes';
 import { IDLE, startQueue, type Queue, type QueueStatus } from './queue';
 import { createSession, type Session } from './session';
 import { createTokens } from './tokens';
@@ -153,6 +153,11 @@ export function createCloudBackup(core: Core, devices: BackupDevices) {
       await core.db.run((sql) => setRestoring(sql, ids, false));
       core.changes.announce('profiles');
     },
+
+    previewJoin: (namesake: Namesake) =>
+      whileSignedIn(async (_, queue) =>
+        previewNamesake(core, namesake, await queue.fetchLists(namesake.otherIds)),
+      ),
 
     /** `same` is null to be asked again at the next start. */
     async answerNamesake(namesake: Namesake, same: boolean | null) {

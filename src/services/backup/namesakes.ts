@@ -2,7 +2,10 @@
 import { findProfile, listProfiles } from '../../db/profiles/profiles';
 import { listStreams, setRestoring } from '../../db/backup/streams';
 import { UserError } from '../../domain/basics/errors';
-import { areNamesakes, shareAnId } from '../../domain/journal/sameKitchen';
+import { editsOf } from '../../db/profiles/projections';
+import { editEntry } from '../../domain/journal/edit';
+import { ofKind, type Entry } from '../../domain/journal/entry';
+import { areNamesakes, previewJoin, shareAnId } from '../../domain/journal/sameKitchen';
 import type { Core } from '../core';
 import { idsOf, listBackedUp } from './listing';
 import type { Session } from './session';
@@ -10,6 +13,8 @@ import type { Session } from './session';
 export interface Namesake {
   profileId: string;
   otherId: string;
+  /** With those of the profiles that are joined to the other. */
+  otherIds: string[];
   name: string;
   location: string;
 }
@@ -30,9 +35,21 @@ export function createNamesakeFinder(core: Core, session: Session) {
       if (!mine) return [];
       return listed
         .filter((other) => areNamesakes({ ...mine, ids: [...mine.ids, ...ids] }, other))
-        .map((other) => ({ profileId, otherId: other.id, name: mine.name, location: mine.location }));
+        .map((other) => ({
+          profileId,
+          otherId: other.id,
+          otherIds: other.ids,
+          name: mine.name,
+          location: mine.location,
+        }));
     });
   };
+}
+
+/** What "Same kitchen" would do, given the other profile's lists as the server has them now. */
+export async function previewNamesake(core: Core, { profileId }: Namesake, lists: Entry[]) {
+  const own = await core.db.run((sql) => editsOf(sql, profileId));
+  return previewJoin(profileId, own, ofKind(editEntry, lists));
 }
 
 /** Either answer is an entry, so no phone of the account asks again. */

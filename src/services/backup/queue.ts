@@ -157,6 +157,7 @@ export function startQueue(
     /** Cuts any backoff short, and tries even if the phone believes that it is offline. */
     runNow: () => retry(Infinity),
     beginRestore: receiver.beginRestore,
+    fetchLists: receiver.fetchLists,
     stop() {
       stopListening();
       stopWatching();

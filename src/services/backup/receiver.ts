@@ -158,6 +158,7 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
 
   return {
     finishResending,
+    fetchLists,
 
     /** Fetches to the end, or until `interrupted`. Gives whether the server has lost entries, which now wait again. */
     async fetchAll(interrupted: () => boolean): Promise<boolean> {

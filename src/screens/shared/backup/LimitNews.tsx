@@ -2,13 +2,19 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
-import { describeLimitNews } from '../../../domain/journal/limitNews';
+import { describeDroppedChecks, describeLimitNews } from '../../../domain/journal/wording';
 import { useLimitNews } from '../../../hooks/useBackup';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 import { describeError } from '../../../language/errors';
 
 const MOST_LISTED = 8;
+
+const TITLES = {
+  limits: 'Limits have changed',
+  checks: 'Check times have changed',
+  both: 'Limits and check times have changed',
+};
 
 /** Stays until it is answered, on any screen. `name` is for a screen that shows several profiles. */
 export function LimitNews({ profileId, name }: { profileId: string; name?: string }) {
@@ -21,12 +27,17 @@ export function LimitNews({ profileId, name }: { profileId: string; name?: strin
   });
   if (!found) return null;
 
-  const lines = found.news.slice(0, MOST_LISTED).map((news) => describeLimitNews(news, unit));
-  const unlisted = found.news.length - lines.length;
+  const all = [
+    ...found.dropped.map(describeDroppedChecks),
+    ...found.news.map((news) => describeLimitNews(news, unit)),
+  ];
+  const lines = all.slice(0, MOST_LISTED);
+  const unlisted = all.length - lines.length;
+  const subject = found.dropped.length === 0 ? 'limits' : found.news.length === 0 ? 'checks' : 'both';
   return (
     <Notice
       look="caution"
-      text={`Limits have changed${name ? ` in ${name}` : ''}`}
+      text={`${TITLES[subject]}${name ? ` in ${name}` : ''}`}
       detail={[
         ...lines,
         unlisted > 0 && `And ${unlisted} more`,

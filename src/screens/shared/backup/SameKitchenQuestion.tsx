@@ -2,15 +2,16 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 
 import { ErrorNotice } from '../../../components/ErrorNotice';
-import { SameKitchenDialog } from '../../../components/SameKitchenDialog';
-import { useBackupStatus } from '../../../hooks/useBackup';
+import { useBackupStatus, useJoinPreview } from '../../../hooks/useBackup';
 import { useServices } from '../../../hooks/useServices';
+import { SameKitchenDialog } from './SameKitchenDialog';
 
-/** Asked only by the screen in front, so never over Measure. */
+/** Asked only by the screen in front, so never over Measure, and only once it is known what joining would change. */
 export function SameKitchenQuestion() {
   const { backup } = useServices();
   const [namesake] = useBackupStatus().namesakes;
   const focused = useIsFocused();
+  const preview = useJoinPreview(focused ? namesake : undefined);
   const answer = useMutation({
     mutationFn: (same: boolean | null) => backup.answerNamesake(namesake!, same),
   });
@@ -19,11 +20,12 @@ export function SameKitchenQuestion() {
     const action = { label: 'OK', onPress: answer.reset };
     return <ErrorNotice text="Your answer was not saved" error={answer.error} action={action} />;
   }
-  if (!namesake || !focused || answer.isPending) return null;
+  if (!namesake || !preview || answer.isPending) return null;
   return (
     <SameKitchenDialog
       {...namesake}
       source="backup"
+      preview={preview}
       onAnswer={answer.mutate}
       onDismiss={() => answer.mutate(null)}
     />

@@ -19,7 +19,7 @@ import { loadProfile, saveProfile } from '../../../db/profiles/wholeProfiles';
 import type { Profile } from '../../../domain/profile/profile';
 import { wholeNote } from '../../../domain/readings/remarks';
 import { DAY_MS } from '../../../domain/basics/time';
-import { describeLimitChange } from '../../../domain/journal/limitChanges';
+import { describeLimitNews } from '../../../domain/journal/wording';
 import { saveFile } from './save';
 
 async function aPhone(options?: { recordsAreKept: boolean }) {
@@ -176,7 +176,7 @@ test('the preview names a cooling rule that the file would change', async () => 
   await b.restore(await fileWithCooling(90));
   const { limitChanges } = (await b.preview(await fileWithCooling(240))).profiles[0]!;
   assert.deepEqual(
-    limitChanges.map((change) => describeLimitChange(change, 'C')),
+    limitChanges.map((change) => describeLimitNews(change, 'C')),
     ['Whole milk: cooling to 5 °C in 4 h, in place of cooling to 5 °C in 90 min'],
   );
 });

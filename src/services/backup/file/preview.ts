@@ -12,7 +12,13 @@ import { editEntry, type Edit } from '../../../domain/journal/edit';
 import { ofKind, type Entry } from '../../../domain/journal/entry';
 import { limitChanges, type LimitChange } from '../../../domain/journal/limitChanges';
 import { projectProfile } from '../../../domain/journal/project';
-import { apartEntry, areNamesakes, shareAnId } from '../../../domain/journal/sameKitchen';
+import {
+  apartEntry,
+  areNamesakes,
+  previewJoin,
+  shareAnId,
+  type JoinPreview,
+} from '../../../domain/journal/sameKitchen';
 import type { StoredReading } from '../../../domain/readings/reading';
 import { watched, type Watch } from './watch';
 
@@ -39,8 +45,8 @@ export interface FiledProfile {
   /** The names of the profiles on this phone that it adds to. If there are several, the file joins them. */
   addsTo: string[];
   limitChanges: LimitChange[];
-  /** A profile on this phone that may be the same kitchen, and what saying so would do to its limits. */
-  namesake?: { id: string; name: string; limitChanges: LimitChange[] };
+  /** A profile on this phone that may be the same kitchen, and what saying so would do to its checklist. */
+  namesake?: { id: string; name: string; limitChanges: LimitChange[]; preview: JoinPreview };
 }
 
 export interface Preview {
@@ -145,6 +151,7 @@ export async function previewFile(db: Database, file: FileBytes, watch: Watch): 
           id: namesake.id,
           name: namesake.name,
           limitChanges: limitChangesIn([namesake], edits),
+          preview: previewJoin(namesake.id, namesake.edits, edits),
         },
       },
     ];

@@ -1,20 +1,33 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from './Button';
-import { Dialog } from './Dialog';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Dialog } from '../../../components/Dialog';
+import { areNone, differences } from '../../../domain/checklist/differences';
+import type { JoinPreview } from '../../../domain/journal/sameKitchen';
+import { ChangeList } from '../checklist/ChangeList';
 
 interface SameKitchenDialogProps {
   name: string;
   location: string;
   /** Where the other profile is. */
   source: 'backup' | 'file';
+  preview: JoinPreview;
   onAnswer(same: boolean): void;
   onDismiss(): void;
 }
 
-export function SameKitchenDialog({ name, location, source, onAnswer, onDismiss }: SameKitchenDialogProps) {
+export function SameKitchenDialog({
+  name,
+  location,
+  source,
+  preview,
+  onAnswer,
+  onDismiss,
+}: SameKitchenDialogProps) {
   const { t } = useTranslation();
   const kitchen = [name, location].filter(Boolean).join(', ');
+  const changes = differences(preview.before, preview.after);
   return (
     <Dialog
       title={t('common.sameKitchen.title')}
@@ -26,6 +39,11 @@ export function SameKitchenDialog({ name, location, source, onAnswer, onDismiss 
           <Button look="outline" label={t('common.sameKitchen.apart')} onPress={() => onAnswer(false)} />
         </>
       }
-    />
+    >
+      <AppText>
+        {t(areNone(changes) ? 'common.sameKitchen.changesNothing' : 'common.sameKitchen.changes')}
+      </AppText>
+      <ChangeList changes={changes} />
+    </Dialog>
   );
 }

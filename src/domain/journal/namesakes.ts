@@ -1,0 +1,57 @@
+// Whether two list entries of one name are one entry that two phones added.
+import type { Limits } from '../basics/limits';
+import { NAME_FIELD, type List } from './edit';
+import { keyOf, type GroupFinder } from './names';
+import { overlapOf, sameValue, settle, versionsIn, type History, type Version } from './versions';
+
+export const overlap = (one: unknown, other: unknown) =>
+  !one || !other || !!overlapOf(one as Limits, other as Limits);
+
+export const shareAHome = (one: History, other: History) =>
+  one.homes.some((home) => other.homes.includes(home));
+
+/** Two profiles each had it, under one name, when they were joined. */
+function wereAlikeWhenJoined(one: History, other: History, field: string) {
+  const whenJoined = (history: History, of: string) =>
+    settle(
+      of,
+      versionsIn(history, of).filter(({ edit }) => !edit.joined),
+    );
+  return (
+    one.homes.length > 0 &&
+    other.homes.length > 0 &&
+    !shareAHome(one, other) &&
+    keyOf(whenJoined(one, field)) === keyOf(whenJoined(other, field)) &&
+    overlap(whenJoined(one, 'limits'), whenJoined(other, 'limits'))
+  );
+}
+
+/** All that they have ever been is compared, so a later edit cannot make one of two that were shown apart. */
+function wereAddedAlike(one: History, other: History, field: string, groupOf: GroupFinder) {
+  const namesOf = (history: History) => versionsIn(history, field).map(({ value }) => value);
+  const groupsOf = (history: History) => {
+    const given = versionsIn(history, 'group');
+    const addedWithNone = given[0]?.edit !== versionsIn(history, field)[0]?.edit;
+    return [...(addedWithNone ? [undefined] : []), ...given].map(groupOf);
+  };
+  const agree = (keysOf: (history: History) => unknown[]) => {
+    const [ours, theirs] = [one, other].map((history) => [...new Set(keysOf(history).map(keyOf))]);
+    return sameValue(ours, theirs);
+  };
+  const fitsOther = ({ value }: Version) =>
+    versionsIn(other, 'limits').every((theirs) => overlap(value, theirs.value));
+  return agree(namesOf) && agree(groupsOf) && versionsIn(one, 'limits').every(fitsOther);
+}
+
+/** For two active entries that have one name now. */
+export function areOne(one: History, other: History, list: List, groupOf: GroupFinder): boolean {
+  const field = NAME_FIELD[list];
+  const name = keyOf(settle(field, versionsIn(one, field)));
+  const namedBy = (history: History) =>
+    versionsIn(history, field).flatMap(({ edit, value }) => (keyOf(value) === name ? edit : []));
+  // 1.0.0 could list "Joe's" beside "Joe’s", and what one edit lists twice is two.
+  if (namedBy(one).some((edit) => namedBy(other).includes(edit))) return false;
+  // A user, a note or an address is nothing but its name.
+  if (list !== 'items' && list !== 'groups') return true;
+  return wereAlikeWhenJoined(one, other, field) || wereAddedAlike(one, other, field, groupOf);
+}
