@@ -97,7 +97,8 @@ module.exports = [
       'src/{navigation,screens,components,hooks,services,reports}/**/*.{ts,tsx}',
       'src/language/*.ts',
     ],
-    ignores: TESTS,
+    // Crash reports are for programmers.
+    ignores: [...TESTS, 'src/services/diagnostics.ts'],
     plugins: { app: { rules: { 'no-bare-words': noBareWords } } },
     rules: { 'app/no-bare-words': process.env.STRICT_WORDS ? 'error' : 'off' },
   },

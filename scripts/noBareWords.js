@@ -1,4 +1,5 @@
 // An ESLint rule: words that a user may read must come from the catalogues in src/language.
+const fs = require('node:fs');
 
 /** The same in every language. */
 const NAMES = /HACCP Log|°[CF]/g;
@@ -8,8 +9,7 @@ const PROSE = /(^|[\s“"(])\p{Lu}\p{Ll}+\b|(^|\s)\p{L}{2,}[,.:?]?\s|\s\p{L}{2,}
 const MARKUP = /^[^A-Z]*(^|\s)-?[a-z:]+-[\w[-]|^\s*<|<\/?[a-z]+[ >]|[a-z]: ?[^;]+;/;
 /** Here even one word in lower case is shown. */
 const TEXT_PROPS = /^(aria-label|label|title|subtitle|text|detail|hint|placeholder|error|\w+Label)$/;
-/** They take the name of a route. */
-const EXEMPT_CALLS = /^(navigate|replace|push|popTo)$/;
+const ROUTES = fs.readdirSync('src/screens').map((folder) => folder[0].toUpperCase() + folder.slice(1));
 
 const PASSING = ['ConditionalExpression', 'LogicalExpression', 'JSXExpressionContainer', 'TemplateLiteral'];
 const nameOf = (node) => node?.name ?? node?.value ?? node?.property?.name;
@@ -22,9 +22,10 @@ function holderOf({ parent }) {
 function isExempt(holder, text) {
   if (/^(Import|Export|TSLiteralType|SwitchCase)/.test(holder.type)) return true;
   if (holder.type === 'BinaryExpression') return holder.operator !== '+';
-  if (holder.callee) return EXEMPT_CALLS.test(nameOf(holder.callee)) && !/^\S+ /.test(text);
+  // Only a programmer meets a TypeError.
+  if (holder.callee) return ROUTES.includes(text) || nameOf(holder.callee) === 'TypeError';
   const prop = nameOf(holder.key ?? holder.name);
-  return /[cC]lassName$/.test(prop) || (prop === 'name' && /^\w+$/.test(text));
+  return /^key$|[cC]lassName$/.test(prop) || (prop === 'name' && ROUTES.includes(text));
 }
 
 module.exports = {

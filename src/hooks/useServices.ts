@@ -4,6 +4,6 @@ import { ServicesContext } from '../context/ServicesProvider';
 
 export function useServices() {
   const services = use(ServicesContext);
-  if (!services) throw new Error('useServices needs a ServicesProvider above it');
+  if (!services) throw new TypeError('useServices needs a ServicesProvider above it');
   return services;
 }

@@ -77,7 +77,7 @@ test('damage that is met later is named then, and stops the next start until it 
   const { db } = await start();
   await assert.rejects(
     db.run((sql) => pageOfReadings(sql, { profileId: profile.id }, 10)),
-    /records on this device are damaged/,
+    /recordsLost/,
   );
   await assert.rejects(start(), { loss: 'damaged' });
   await recovery.openAnyway();
@@ -124,6 +124,6 @@ test('a full browser is named in plain words, and is not taken for damage', asyn
       aside: async () => [],
     },
   });
-  await assert.rejects((await recovery.open()).runAsync('', []), /This device is full/);
-  await assert.rejects((await recovery.open()).execAsync(''), /This device is full/);
+  await assert.rejects((await recovery.open()).runAsync('', []), /deviceFull/);
+  await assert.rejects((await recovery.open()).execAsync(''), /deviceFull/);
 });

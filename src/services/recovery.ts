@@ -2,6 +2,7 @@
 import type { Sql } from '../db/database';
 import { isBlank } from '../db/prepare';
 import { listProfiles } from '../db/profiles/profiles';
+import { UserError } from '../domain/basics/errors';
 import { messageOf } from '../domain/basics/text';
 import type { ExportFiles } from '../platform/exportFiles.types';
 import type { RecordsFile } from '../platform/recordsFile.types';
@@ -19,12 +20,12 @@ const DAMAGE =
 /** A browser's words, and SQLite's. */
 const FULL = /QuotaExceededError|disk is full/;
 
-export class LostRecordsError extends Error {
+export class LostRecordsError extends UserError {
   constructor(
     readonly loss: 'damaged' | 'emptied',
     readonly symptom?: string,
   ) {
-    super(`The records on this device are ${loss}. Close the app and open it again to see what can be done.`);
+    super('recordsLost');
   }
 }
 
@@ -36,8 +37,7 @@ interface RecoveryDevices {
 
 export function createRecovery({ recordsFile, storage, exportFiles }: RecoveryDevices) {
   async function explain(error: unknown): Promise<never> {
-    if (FULL.test(String(error)))
-      throw new Error('This device is full. Free some space, then try again.', { cause: error });
+    if (FULL.test(String(error))) throw new UserError('deviceFull');
     const symptom = DAMAGE.exec(messageOf(error))?.[0];
     if (!symptom) throw error;
     await storage.write(DAMAGE_KEY, symptom).catch(() => {});

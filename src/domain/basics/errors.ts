@@ -3,6 +3,8 @@ import type { FieldProblem } from './fields';
 type PlainCode =
   | 'profileDeleted'
   | 'newerDatabase'
+  | 'recordsLost'
+  | 'deviceFull'
   | 'insecureAddress'
   | 'openInAnotherTab'
   | 'dayHasReadings'

@@ -2,6 +2,8 @@ export default {
   plain: {
     profileDeleted: 'This profile has been deleted.',
     newerDatabase: 'These records were saved by a newer version of HACCP Log. Update the app to open them.',
+    recordsLost: 'The records on this device are damaged. Close the app and open it again to see what to do.',
+    deviceFull: 'This device is full. Free some space, then try again.',
     insecureAddress: 'A browser keeps records only for an https address, or on localhost.',
     openInAnotherTab: 'HACCP Log is already open in another tab. Close that tab, then try again.',
     dayHasReadings: 'Food was measured on this day, so it cannot be marked Closed.',

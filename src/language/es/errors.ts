@@ -6,6 +6,9 @@ export default {
     profileDeleted: 'Este perfil fue eliminado.',
     newerDatabase:
       'Estos registros se guardaron con una versión más nueva de HACCP Log. Actualice la app para abrirlos.',
+    recordsLost:
+      'Los registros de este dispositivo están dañados. Cierre la app y vuelva a abrirla para ver qué hacer.',
+    deviceFull: 'Este dispositivo está lleno. Libere espacio y vuelva a intentar.',
     insecureAddress: 'El navegador solo guarda registros en una dirección https o en localhost.',
     openInAnotherTab: 'HACCP Log ya está abierto en otra pestaña. Cierre esa pestaña y vuelva a intentar.',
     dayHasReadings: 'Ese día se midieron alimentos, así que no se puede marcar como Cerrado.',
