@@ -218,6 +218,7 @@ test('what an edit holds outside the bounds is passed over, and the rest of it h
   const changes = [
     { list: 'heading', ids: [], set: { createdAt: 9e15, location: 'Dock 2' } },
     { list: 'items', ids: ['cream'], set: item },
+    { list: 'items', ids: ['constructor'], set: { ...item, label: 'Whole milk' } },
     { list: 'items', ids: [profile.items[0]!.id], set: { label: 'x'.repeat(61) } },
   ];
   await assertWorks(

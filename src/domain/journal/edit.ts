@@ -15,7 +15,14 @@ export const HEADING = 'heading';
 /** Several ids are one list entry that several phones added. Null takes a field away. */
 const change = z
   .object({ list: shortText, ids: listOf(shortText), set: z.record(z.string(), z.unknown()) })
-  .overwrite(({ list, ids, set }) => ({ list, ids, set: readableIn(list, set) }));
+  .overwrite(({ list, ids, set }) => ({ list, ids: readableIds(list, ids), set: readableIn(list, set) }));
+export type Change = z.infer<typeof change>;
+
+/** A row with an id outside the bounds must not become one with a real row of its name. */
+function readableIds(list: string, ids: string[]): string[] {
+  const known = LIST_KEYS.find((key) => key === list);
+  return known ? ids.filter((id) => LISTS[known].shape.id.safeParse(id).success) : ids;
+}
 
 /** A field that is unknown, or outside its bounds, is passed over and takes no memory. */
 function readableIn(list: string, set: Values): Values {
@@ -27,7 +34,6 @@ function readableIn(list: string, set: Values): Values {
     }),
   );
 }
-export type Change = z.infer<typeof change>;
 
 export const editEntry = entryKind('edit', {
   /** `import` created its profile from a file. `document` is a whole profile, as 1.0.0 kept it. */
@@ -37,7 +43,7 @@ export const editEntry = entryKind('edit', {
   /** The other profiles of this kitchen whose edits its author saw. */
   joined: listOf(shortText).optional(),
   /** When the newest reading on its author's phone was taken. Check times never change from before that. */
-  newestReading: z.int().optional(),
+  newestReading: instantField.optional(),
   changes: listOf(change),
 });
 export type Edit = z.infer<typeof editEntry>;

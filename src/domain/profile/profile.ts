@@ -103,7 +103,8 @@ export interface ProfileVersion {
 }
 
 /** A user's or item's id, which changes when it turns out to be another phone's one of the same name. */
-export const presentId = ({ sameAs }: Profile, id: string) => sameAs?.[id] ?? id;
+export const presentId = ({ sameAs = {} }: Profile, id: string) =>
+  Object.hasOwn(sameAs, id) ? sameAs[id]! : id;
 
 /** Also by an id that it had before it was joined to another. */
 export const isKnownAs = ({ id: own, joinedIds = [own] }: Profile, id: string | null | undefined) =>
