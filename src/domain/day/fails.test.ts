@@ -5,7 +5,7 @@ import { at, changing, createKitchen, DISPLAY, TODAY } from '../../../test/suppo
 import type { Stamp } from '../basics/time';
 import { tasksOf } from './agenda';
 import { describeAgenda } from './words';
-import { describeFailEnd } from './fails';
+import { describeFailEnd } from './failWords';
 
 function failedKitchen(note: string | null = null, when = at('07:02')) {
   const kitchen = createKitchen();

@@ -18,7 +18,7 @@ import {
 import { isFinished, isWaiting, type Check } from './checks';
 import { lateIn, missedIn, saidAfterwards, type DayRecord } from './days';
 import type { Closed } from './entries';
-import { describeFail } from './fails';
+import { describeFail } from './failWords';
 import { glanceAt } from './glance';
 import { answeredCount, describeCount, namesIn, tallyOf } from './progress';
 

@@ -2,7 +2,8 @@
 import { formatAgainst } from '../basics/limits';
 import { isolated } from '../basics/text';
 import type { Display } from '../basics/time';
-import { describeValueAt, type Fail } from '../day/fails';
+import type { Fail } from '../day/fails';
+import { describeValueAt } from '../day/failWords';
 import { laterNotes } from '../journal/amendments';
 import type { StoredReading } from '../readings/reading';
 import { doubtWords, signature, wholeNote } from '../readings/remarks';

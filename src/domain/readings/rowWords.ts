@@ -2,7 +2,8 @@ import { decimalsFor, describeBreach, formatAgainst, resultWord } from '../basic
 import { formatTemperature } from '../basics/temperature';
 import { fullLabel } from '../basics/text';
 import { shortDate, type Day, type Display } from '../basics/time';
-import { describeFailEnd, type Fail } from '../day/fails';
+import type { Fail } from '../day/fails';
+import { describeFailEnd } from '../day/failWords';
 import { laterNotes } from '../journal/amendments';
 import { joinNote, type StoredReading } from './reading';
 import { doubtWords } from './remarks';

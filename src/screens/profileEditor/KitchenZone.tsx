@@ -33,7 +33,7 @@ export function KitchenZone({ profileId }: { profileId: string }) {
         text={time}
         detail="Check times follow the kitchen's clock, not this phone's."
       />
-      <ErrorNotice text="Not saved" error={change.error} />
+      <ErrorNotice error={change.error} />
       <Button
         look="outline"
         label="Use this phone's time zone"

@@ -1,7 +1,8 @@
 import { ReadingRow } from '../../components/ReadingRow';
 import { Section } from '../../components/Section';
 import { AppText } from '../../components/AppText';
-import { describeFailEnd, type Fail } from '../../domain/day/fails';
+import type { Fail } from '../../domain/day/fails';
+import { describeFailEnd } from '../../domain/day/failWords';
 import { useCurrentDay } from '../../hooks/useCurrentDay';
 import { useDisplay } from '../../hooks/useSettings';
 

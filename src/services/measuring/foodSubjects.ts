@@ -1,4 +1,5 @@
-import { describeValueAt, type Fail } from '../../domain/day/fails';
+import type { Fail } from '../../domain/day/fails';
+import { describeValueAt } from '../../domain/day/failWords';
 import type { Display, Stamp } from '../../domain/basics/time';
 import { judge } from '../../domain/basics/limits';
 import type { FoodItem, Profile } from '../../domain/profile/profile';

@@ -1,4 +1,4 @@
-import { describeValueAt } from '../../day/fails';
+import { describeValueAt } from '../../day/failWords';
 import type { Display } from '../../basics/time';
 import { decimalsFor } from '../../basics/limits';
 import type { Reading } from '../../readings/reading';

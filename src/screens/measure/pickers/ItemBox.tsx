@@ -8,7 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { checkFor } from '../../../domain/day/agenda';
 import { isWaiting } from '../../../domain/day/checks';
 import { checkTitle, describeCheck } from '../../../domain/day/words';
-import { describeFailing } from '../../../domain/day/fails';
+import { describeFailing } from '../../../domain/day/failWords';
 import { answeredCount } from '../../../domain/day/progress';
 import { groupKey } from '../../../domain/profile/profile';
 import { counted, fullLabel } from '../../../domain/basics/text';
