@@ -46,9 +46,9 @@ export function useSheetScope(filter: ReadingFilter) {
   return useStored(RECORD, ['sheetScope', filter], () => exports.sheetScope(filter));
 }
 
-export function useWeek(profileId: string, days: DaySpan, printed: DaySpan) {
+export function useWeek(profileId: string, days: DaySpan) {
   const { exports } = useServices();
-  return useStored(RECORD, ['week', profileId, days, printed], () => exports.week(profileId, days, printed));
+  return useStored(RECORD, ['week', profileId, days], () => exports.week(profileId, days));
 }
 
 export function useCsvDelivery(filter: ReadingFilter) {

@@ -17,7 +17,8 @@ export const devicePrinter: Printer = {
   async print(printout) {
     const frame = Object.assign(document.createElement('iframe'), {
       id: 'print-frame',
-      srcdoc: withPageRule(printout),
+      // The frame is never seen, so only the print dialog need lay its pages out.
+      srcdoc: withPageRule(printout).replace('</style>', '@media screen { body { display: none } }</style>'),
       inert: true,
     });
     frame.setAttribute('sandbox', 'allow-same-origin allow-modals');

@@ -204,7 +204,7 @@ test('Week sheet previews each day, then prints the grid on its side', async ({ 
   const page = await openReadings(openApp, [3, 9.2]);
   await tap(page, 'Print');
   await tap(page, 'Week sheet');
-  await see(page, '2 readings, 1 failed');
+  await see(page, /^2 readings, 1 failed/);
   await see(page, 'Not signed off');
   await assertAccessible(page);
   await tap(page, 'Print');

@@ -27,11 +27,15 @@ export interface KitchenPlan {
   plain?: boolean;
   /** One reading in this many fails. */
   failsOneIn?: number;
+  /** The kitchen's time zone, and that of a second phone, which does the last check of each fourth day. */
+  zones?: [kitchen: string, visitor: string];
 }
 
 export interface LedgerLine extends Reading {
   /** The check that it was taken for. */
-  check?: { day: Day; time: string };
+  check?: { day: Day; time: string; late: boolean };
+  /** The time zone of its phone, if not the kitchen's. */
+  zone?: string;
   deleted: boolean;
 }
 
@@ -44,6 +48,9 @@ const GROUPS = [
   { name: 'Hot wells', label: 'Soup kettle', low: 63_000, high: RANGE_HIGH, usual: 71_000 },
   { name: 'Display', label: 'Crème brûlée, tray', low: 0, high: 8000, usual: 5000 },
 ];
+
+const offsetIn = (timeZone: string, instant: number) =>
+  Math.round((Date.parse(`${new Date(instant).toLocaleString('sv', { timeZone })}Z`) - instant) / 60_000);
 
 /** Minutes into a day on the machine's clock, so that a test's time zone brings its clock changes. */
 const onTheClock = (day: Day, minutes: number) => {
@@ -68,10 +75,11 @@ function profileFor({ firstDay, items, times, plain }: KitchenPlan): Profile {
 
 /**
  * On the third day of each week an item is renamed and another's limit tightened, and the kitchen moves in the
- * second week. The seventh day is closed. Fails, rechecks, misses, notes and deletions fall at random.
+ * second week. The fifth day closes early, and the seventh is closed. Fails, rechecks, notes, deletions, and early,
+ * late and missed checks fall at random.
  */
 export async function seedKitchen(plan: KitchenPlan) {
-  const { firstDay, days, times, plain, failsOneIn = 50 } = plan;
+  const { firstDay, days, times, plain, zones, failsOneIn = 50 } = plan;
   const random = createRandom(73);
   const now = onTheClock(firstDay + days, 4 * 60);
   const core = await createTestCore(undefined, createFakeClock(now.instant, now.offsetMin));
@@ -81,6 +89,7 @@ export async function seedKitchen(plan: KitchenPlan) {
 
   const ledger: LedgerLine[] = [];
   const missed: { day: Day; time: string; label: string }[] = [];
+  const checks: { day: Day; state: 'done' | 'late' | 'missed' | 'notInUse' }[] = [];
   const entries: Entry[] = [];
   const say = (kind: string, day: Day, minutes: number, fields: object) =>
     entries.push({
@@ -102,13 +111,16 @@ export async function seedKitchen(plan: KitchenPlan) {
   ) {
     const { id: userId, name: userName } = profile.users[minutes < 14 * 60 ? 0 : 1]!;
     const { id: itemId, label, low, high } = item;
+    const stamp = onTheClock(day, minutes);
+    const zone = check && check.time === times.at(-1) && day % 4 === 0 ? zones?.[1] : undefined;
     const reading = aReading(profile, {
       ...{ itemId, label, low, high, userId, userName, phoneId, location: profile.location },
-      ...onTheClock(day, minutes),
+      ...stamp,
+      ...(zone && { offsetMin: offsetIn(zone, stamp.instant) }),
       ...changes,
     });
     entries.push({ ...reading, kind: 'reading', ordinal: ledger.length + 1 });
-    return ledger[ledger.push({ ...reading, check, deleted: false }) - 1]!;
+    return ledger[ledger.push({ ...reading, check, zone, deleted: false }) - 1]!;
   }
 
   function measure(item: FoodItem, usual: number, day: Day, minutes: number, check: LedgerLine['check']) {
@@ -139,14 +151,31 @@ export async function seedKitchen(plan: KitchenPlan) {
   }
 
   function runCheck(day: Day, time: string) {
-    const skipped = random.chance(0.05) ? random.pick(GROUPS) : undefined;
-    const late = times.length < 6 ? random.below(40) : 0;
-    for (const [n, item] of profile.items.slice(0, plan.items).entries()) {
-      const group = GROUPS[Math.floor((n * GROUPS.length) / plan.items)]!;
-      const minutes = minutesOf(time) + late + (n * 20) / plan.items;
-      if (!plain && random.chance(0.004)) say('notInUse', day, minutes, { itemId: item.id });
-      else if (group === skipped || measure(item, group.usual, day, minutes, { day, time }).deleted)
+    const sometimes = (chance: number) => (!plain && random.chance(chance) ? random.pick(GROUPS) : undefined);
+    const [skipped, unused, delayed] = [
+      sometimes(0.05),
+      sometimes(0.03),
+      time === '12:00' && times.length < 6 && sometimes(0.3),
+    ];
+    const earliest = time === times[0] ? 0 : -45;
+    const after = times.length < 6 ? earliest + random.below(40 - earliest) : 0;
+    const measured = profile.items.slice(0, plan.items);
+    for (const [place, group] of GROUPS.entries()) {
+      const late = group === delayed;
+      const ends = measured.flatMap((item, n) => {
+        if (Math.floor((n * GROUPS.length) / plan.items) !== place) return [];
+        const minutes = minutesOf(time) + (late ? 150 : after) + (n * 20) / plan.items;
+        if (!plain && !late && (group === unused || random.chance(0.004))) {
+          say('notInUse', day, minutes, { itemId: item.id });
+          return 'notInUse';
+        }
+        if (group !== skipped && !measure(item, group.usual, day, minutes, { day, time, late }).deleted)
+          return late ? 'late' : 'done';
         missed.push({ day, time, label: item.label });
+        return 'missed';
+      });
+      const state = (['missed', 'late', 'done', 'notInUse'] as const).find((one) => ends.includes(one));
+      if (state) checks.push({ day, state });
     }
   }
 
@@ -183,12 +212,15 @@ export async function seedKitchen(plan: KitchenPlan) {
     }
   }
 
+  if (zones) say('timeZone', firstDay, 0, { zone: zones[0] });
   for (let n = 0; n < days; n++) {
     const [day, weekday] = [firstDay + n, n % 7];
     if (weekday === 2) await edit(day, Math.floor(n / 7));
     if (weekday === 6 && !plain) say('closed', day, 0, { day });
     else {
-      for (const time of times) runCheck(day, time);
+      const closing = weekday === 4 && !plain ? 20 * 60 + 30 : Infinity;
+      if (closing < Infinity) say('closed', day, closing, { day });
+      for (const time of times) if (minutesOf(time) < closing) runCheck(day, time);
       if (!plain) besides(day, weekday);
     }
     await core.db.transaction((tx) => addEntries(tx, entries.splice(0)));
@@ -208,6 +240,7 @@ export async function seedKitchen(plan: KitchenPlan) {
     profile,
     ledger,
     missed,
+    checks,
     filter: { profileId, fromDay: firstDay, toDay: firstDay + days - 1 },
   };
 }

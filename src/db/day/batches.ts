@@ -164,12 +164,19 @@ export async function finishedBatches(sql: Sql, filter: ReadingFilter, now: Stam
   return (await selectBatches(sql, rest, [...params, most], now)).reverse();
 }
 
-export async function countFinishedBatches(sql: Sql, filter: ReadingFilter, now: Stamp) {
+async function countWhere(sql: Sql, filter: ReadingFilter, now: Stamp, counted: string) {
   const { where, params } = await matching(sql, filter, now);
   const [counts] = await sql.getAllAsync<{ total: number; failed: number }>(
-    `SELECT count(${VERDICT}) AS total, count(*) FILTER (WHERE ${FAILED}) AS failed
+    `SELECT count(${counted}) AS total, count(*) FILTER (WHERE ${FAILED}) AS failed
      FROM entries WHERE kind = 'batch' AND ${where}`,
     params,
   );
   return counts!;
 }
+
+/** Running ones included. */
+export const countBatches = (sql: Sql, filter: ReadingFilter, now: Stamp) =>
+  countWhere(sql, filter, now, '*');
+
+export const countFinishedBatches = (sql: Sql, filter: ReadingFilter, now: Stamp) =>
+  countWhere(sql, filter, now, VERDICT);

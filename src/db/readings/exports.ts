@@ -2,22 +2,23 @@ import { UserError } from '../../domain/basics/errors';
 import { signOffEntry } from '../../domain/day/entries';
 import type { PlainReading } from '../../domain/export/csv/readings';
 import type { RecordContents } from '../../domain/export/record';
-import { readingsOf, type DaySpan, type Week } from '../../domain/export/weekSheet/week';
+import { readingsIn } from '../../domain/day/progress';
+import type { DaySpan, Week } from '../../domain/export/weekSheet/week';
 import type { ReadingCursor, ReadingFilter } from '../../domain/readings/reading';
 import type { ListedReading } from '../../domain/readings/rowWords';
-import { dayOf, type Day, type Stamp } from '../../domain/basics/time';
+import { type Day, type Stamp } from '../../domain/basics/time';
 import { accuracyTestsBetween } from '../day/accuracy';
-import { batchesMatching } from '../day/batches';
+import { countBatches } from '../day/batches';
 import type { Sql } from '../database';
-import { readDays } from '../day/days';
-import { selectEntries } from '../journal/entries';
+import { readDays, readKitchenClock } from '../day/days';
+import { instantsOf, selectEntries } from '../journal/entries';
 import { failsOfReadings } from './fails';
 import { profileKey, wordAt } from '../journal/keys';
 import { withFails } from './listedReadings';
 import { findProfile } from '../profiles/profiles';
-import { deletedReadings, LOCATION, newestFirst, pageOfReadings, selectReadings } from './readings';
+import { LOCATION, newestFirst, pageOfReadings, selectReadings } from './readings';
 import { countReadings } from './tallies';
-import { loadProfile } from '../profiles/wholeProfiles';
+import { loadProfile, profileVersions } from '../profiles/wholeProfiles';
 
 /** Under the name that every phone has for it, without this one's suffix. */
 export async function exportedProfile(sql: Sql, profileId: string): Promise<RecordContents['profile']> {
@@ -34,7 +35,7 @@ export async function exportedProfile(sql: Sql, profileId: string): Promise<Reco
 export const contentsOf = async (sql: Sql, filter: ReadingFilter, now: Stamp): Promise<RecordContents> => ({
   profile: await exportedProfile(sql, filter.profileId),
   counts: await countReadings(sql, filter),
-  batches: (await batchesMatching(sql, filter, now)).reverse(),
+  batchCounts: await countBatches(sql, filter, now),
   accuracyTests: (await accuracyTestsBetween(sql, filter.profileId, filter.fromDay, filter.toDay))
     .filter(({ passed }) => !(filter.failedOnly && passed))
     .reverse(),
@@ -95,43 +96,38 @@ export async function recordedSpan(sql: Sql, filter: ReadingFilter, today: Day):
   };
 }
 
-/** The days that someone signed off, oldest first. */
-export async function signedOffDays(
-  sql: Sql,
-  { profileId, fromDay = -Infinity, toDay = Infinity }: ReadingFilter,
-) {
-  const signOffs = await selectEntries(sql, signOffEntry, `profile = ${profileKey()}`, [profileId]);
-  const days = new Set(signOffs.map(({ day }) => day));
-  return [...days].filter((day) => day >= fromDay && day <= toDay).sort((a, b) => a - b);
+export const signedOffDays = async (sql: Sql, profileId: string) =>
+  (await selectEntries(sql, signOffEntry, `profile = ${profileKey()}`, [profileId])).map(({ day }) => day);
+
+/** Whether any group had check times on or near these days. */
+export async function hadCheckTimes(sql: Sql, profileId: string, { fromDay, toDay }: DaySpan, now: Stamp) {
+  const versions = await profileVersions(
+    sql,
+    profileId,
+    [instantsOf(fromDay).first, instantsOf(toDay).last],
+    now,
+  );
+  return versions.some(({ profile }) => profile.groups.some(({ times }) => times.length > 0));
 }
 
-/** `printed` is the whole run of days of which this week is a part. */
 export async function readWeek(
   sql: Sql,
   profileId: string,
-  span: DaySpan,
-  printed: DaySpan,
+  { fromDay, toDay }: DaySpan,
   now: Stamp,
 ): Promise<Week> {
-  const { fromDay, toDay } = span;
-  const within = (day: Day) => day >= fromDay && day <= toDay;
-  const around = await readDays(
-    sql,
-    profileId,
-    fromDay - Number(fromDay === printed.fromDay),
-    toDay + Number(toDay === printed.toDay),
-    now,
-  );
-  const days = around.filter(({ day }) => within(day));
-  const strays = around
-    .flatMap(({ day, readings }) => (within(day) ? [] : readings))
-    .filter((reading) => within(dayOf(reading)));
+  const around = await readDays(sql, profileId, fromDay - 1, toDay + 1, now);
+  const days = around.slice(1, -1);
+  const inChecksOf = (some: typeof days) => some.flatMap(({ checks }) => checks.flatMap(readingsIn));
+  const readings = days.flatMap((day) => day.readings);
   return {
     days,
-    strays,
-    fails: await failsOfReadings(sql, readingsOf({ days, strays })),
-    deleted: (await deletedReadings(sql, { profileId, ...span })).reverse(),
-    batches: await batchesMatching(sql, { profileId, ...span }, now),
+    readings,
+    forOtherChecks: new Set(inChecksOf([around[0]!, around.at(-1)!]).map(({ id }) => id)),
+    fails: await failsOfReadings(sql, [...readings, ...inChecksOf(days)]),
+    inKitchen: await readKitchenClock(sql, profileId),
+    deleted: days.flatMap((day) => day.deleted),
+    batches: days.flatMap((day) => day.batches),
     accuracyTests: await accuracyTestsBetween(sql, profileId, fromDay, toDay),
   };
 }

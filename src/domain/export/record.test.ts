@@ -12,7 +12,7 @@ test('a summary names the filter, and writes all its counts alike', () => {
     {
       profile,
       counts: { total: 39_959, failed: 1738, deleted: 2100, deletedFailed: 1050 },
-      batches: [],
+      batchCounts: { total: 0, failed: 0 },
       accuracyTests: [],
     },
     createDateStyle('en-GB', true),

@@ -1,6 +1,6 @@
 import type { AccuracyTest } from '../accuracy/accuracyTest';
-import { isFail, type Batch } from '../cooling/batch';
 import { describeBatchCounts } from '../cooling/words';
+import type { DayRecord } from '../day/days';
 import { counted, isolated } from '../basics/text';
 import type { Profile, ProfileHeading } from '../profile/profile';
 import type { ReadingCounts, ReadingFilter } from '../readings/reading';
@@ -15,12 +15,11 @@ export interface RecordHeading extends Pick<ProfileHeading, 'name' | 'practice'>
   restoring: boolean;
 }
 
-/** All that a filter covers, but the readings themselves. */
+/** All that a filter covers, but the readings and batches themselves. */
 export interface RecordContents {
   profile: Profile & RecordHeading;
   counts: ReadingCounts;
-  /** Newest first, as the readings are. */
-  batches: Batch[];
+  batchCounts: { total: number; failed: number };
   /** Those of the filter's dates, for any user or item, as they vouch for every reading then. Newest first. */
   accuracyTests: AccuracyTest[];
 }
@@ -35,8 +34,8 @@ export const warningsOf = ({ practice, restoring }: RecordHeading) => [
 ];
 
 /** A probe check alone is no answer to a filter by user, item or result. */
-export const canSend = (filter: ReadingFilter, { counts, batches, accuracyTests }: RecordContents) =>
-  counts.total + batches.length > 0 ||
+export const canSend = (filter: ReadingFilter, { counts, batchCounts, accuracyTests }: RecordContents) =>
+  counts.total + batchCounts.total > 0 ||
   (accuracyTests.length > 0 && filter.userName === undefined && !filter.itemId && !filter.failedOnly);
 
 export const canList = (filter: ReadingFilter, contents: RecordContents) =>
@@ -57,11 +56,27 @@ export interface RecordSummary {
   warnings: string[];
 }
 
-export const tallyOfBatches = (batches: readonly Batch[]) =>
-  describeBatchCounts({ total: batches.length, failed: batches.filter(isFail).length });
+/** The checks that are over, by how they ended. One that Closed excuses is not among them. */
+export function countChecks(
+  days: readonly Pick<DayRecord, 'checks'>[],
+  counts = { done: 0, late: 0, missed: 0, notInUse: 0 },
+) {
+  for (const { checks } of days)
+    for (const { state } of checks) if (state in counts) counts[state as keyof typeof counts]++;
+  return counts;
+}
+
+export type CheckCounts = ReturnType<typeof countChecks>;
+
+/** "30 checks: 28 done, 1 late, 1 missed". Empty when there are none. */
+export function describeChecks({ done, late, missed, notInUse }: CheckCounts): string {
+  const total = done + late + missed + notInUse;
+  const ends = `${done} done, ${late} late, ${missed} missed${notInUse > 0 ? `, ${notInUse} not in use` : ''}`;
+  return total > 0 ? `${counted(total, 'check')}: ${ends}` : '';
+}
 
 export function summarise(filter: ReadingFilter, contents: RecordContents, dates: DateStyle): RecordSummary {
-  const { profile, counts, batches, accuracyTests } = contents;
+  const { profile, counts, batchCounts, accuracyTests } = contents;
   const scope = [
     describeDates(filter, dates),
     isolated(describeUser(filter)),
@@ -71,7 +86,7 @@ export function summarise(filter: ReadingFilter, contents: RecordContents, dates
   const inaccurate = accuracyTests.filter(({ passed }) => !passed).length;
   const tallies = [
     describeCounts(counts),
-    tallyOfBatches(batches),
+    describeBatchCounts(batchCounts),
     accuracyTests.length > 0 && `${counted(accuracyTests.length, 'probe check')}, ${inaccurate} failed`,
   ];
   return {

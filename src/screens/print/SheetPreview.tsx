@@ -7,7 +7,7 @@ import { RecordWarnings } from '../../components/RecordWarnings';
 import { AppText } from '../../components/AppText';
 import { describeDates } from '../../domain/export/filter';
 import { describeSignOffs } from '../../domain/export/print/listings';
-import { describeDay, describeWeek } from '../../domain/export/weekSheet/tally';
+import { tallyOfDays } from '../../domain/export/weekSheet/tally';
 import { isBlank, weeksOf, type DaySpan } from '../../domain/export/weekSheet/week';
 import { useWeek } from '../../hooks/useExports';
 import { useDisplay } from '../../hooks/useSettings';
@@ -22,12 +22,8 @@ interface SheetPreviewProps {
 /** About a week's own height, so that the list asks only for the weeks near the screen. */
 const UNREAD_HEIGHT = 480;
 
-const WeekCard = memo(function WeekCard({
-  profileId,
-  span,
-  ...days
-}: DaySpan & Omit<SheetPreviewProps, 'warnings'>) {
-  const week = useWeek(profileId, days, span);
+const WeekCard = memo(function WeekCard({ profileId, ...days }: DaySpan & { profileId: string }) {
+  const week = useWeek(profileId, days);
   const display = useDisplay();
   const { data } = week;
   const blank = data && isBlank(data);
@@ -42,14 +38,14 @@ const WeekCard = memo(function WeekCard({
         </AppText>
         {data ? (
           <AppText kind="small" tone="muted" className="pb-2 pt-1">
-            {blank ? 'Nothing was recorded or owed, so it gets no sheet.' : describeWeek(data)}
+            {blank ? 'Nothing was recorded or owed, so it gets no sheet.' : tallyOfDays(data.days).text}
           </AppText>
         ) : (
           <Pending query={week} />
         )}
         {!blank &&
           data?.days.map((day) => {
-            const { text, amiss } = describeDay(day);
+            const { text, amiss } = tallyOfDays([day]);
             return (
               <View key={day.day} accessible className="border-t border-hairline py-2">
                 <View className="flex-row flex-wrap justify-between gap-x-3">
@@ -76,7 +72,7 @@ export function SheetPreview({ profileId, span, warnings }: SheetPreviewProps) {
     <PreviewList
       data={weeksOf(span, firstWeekday)}
       keyExtractor={({ fromDay }) => String(fromDay)}
-      renderItem={({ item }) => <WeekCard profileId={profileId} span={span} {...item} />}
+      renderItem={({ item }) => <WeekCard profileId={profileId} {...item} />}
       initialNumToRender={2}
       maxToRenderPerBatch={2}
       windowSize={5}

@@ -47,7 +47,7 @@ export function createExports(
   return {
     contents,
 
-    /** What can be done with a filter. Its readings mostly settle that, without a walk through years of batches. */
+    /** What can be done with a filter. Its readings mostly settle that. */
     async offers(filter: ReadingFilter) {
       const { total } = await db.run((sql) => countReadings(sql, filter));
       if (total > 0) return { canSend: true, canPrint: true };
@@ -55,12 +55,12 @@ export function createExports(
       return { canSend: canSend(filter, found), canPrint: canPrint(filter, found) };
     },
 
-    listEnding: async (filter: ReadingFilter) => listEnding(core, filter, await contents(filter)),
+    listEnding: (filter: ReadingFilter) =>
+      withSnapshot(core, filter, {}, (snapshot) => listEnding(core, filter, snapshot)),
 
     sheetScope: (filter: ReadingFilter) => sheetScope(core, filter),
 
-    week: (profileId: string, days: DaySpan, printed: DaySpan) =>
-      db.run((sql) => readWeek(sql, profileId, days, printed, clock.now())),
+    week: (profileId: string, days: DaySpan) => db.run((sql) => readWeek(sql, profileId, days, clock.now())),
 
     /** Writes the filter's CSV files and hands them over. A mail is addressed to the ticked recipients. */
     deliverCsv: (destination: Destination, filter: ReadingFilter, display: Display, watch: Watch = {}) =>

@@ -1,4 +1,5 @@
 import { contentsOf, type PageReader } from '../../db/readings/exports';
+import { batchesMatching } from '../../db/day/batches';
 import { lastSeq } from '../../db/journal/journal';
 import type { ReadingCursor, ReadingFilter } from '../../domain/readings/reading';
 import type { Core } from '../core';
@@ -25,6 +26,7 @@ class DeletedMeanwhile extends Error {
 async function takeSnapshot({ db, clock }: Core, filter: ReadingFilter, watch: Watch) {
   const { newestSeq, ...contents } = await db.run(async (sql) => ({
     ...(await contentsOf(sql, filter, clock.now())),
+    batches: (await batchesMatching(sql, filter, clock.now())).reverse(),
     newestSeq: await lastSeq(sql),
   }));
   const { total } = contents.counts;

@@ -4,9 +4,19 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 
 import { aBatchStart, anAccuracyPoint } from '../../../test/support/cooling';
-import { aGroup, at, changing, DISPLAY, fridgesAt, inGroup, TODAY } from '../../../test/support/dayFacts';
+import {
+  aGroup,
+  at,
+  changing,
+  DISPLAY,
+  fridgesAt,
+  inGroup,
+  retiming,
+  TODAY,
+} from '../../../test/support/dayFacts';
 import { openKitchen } from '../../../test/support/handedOver';
 import { gridPieces, rowsUnder, textOf } from '../../../test/support/printed';
+import { setRestoring } from '../../db/backup/streams';
 import { weeksOf } from '../../domain/export/weekSheet/week';
 
 process.env.TZ = 'UTC';
@@ -68,7 +78,7 @@ test('150 readings of one item in a day go on in further rows, and each is print
   assert.ok(html.split('<th>Whole milk').length > 2);
 });
 
-test('a cell holds each of its readings with time and marks, a miss is a dash, and a check to come is empty', async () => {
+test('a cell holds each of its readings with time and marks, a miss is boxed, and a check to come is empty', async () => {
   const kitchen = await openKitchen(fridgesAt('07:00', '12:00', '22:00'));
   const fail = await kitchen.read('Walk-in', at('07:02'), {
     value: 5020,
@@ -81,7 +91,7 @@ test('a cell holds each of its readings with time and marks, a miss is a dash, a
     doubts: ['unstable'],
     userName: 'Fatima',
   });
-  await kitchen.read('Walk-in', at('09:30'), { value: 3000 });
+  await kitchen.read('Walk-in', at('09:20'), { value: 3000 });
   await kitchen.read('Line fridge', at('12:05'), { note: 'Just stocked' });
   await kitchen.say('notInUse', at('07:05'), { itemId: kitchen.profile.items[2]!.id, by: 'Early shift' });
 
@@ -89,10 +99,11 @@ test('a cell holds each of its readings with time and marks, a miss is a dash, a
   assert.deepEqual(cells(html, 'Walk-in'), [
     'Wed 6 Jan 07:00: [5.02] 07:02 ES m #1',
     'Wed 6 Jan 07:00: 3.6 07:41 Fa rs #1',
-    'Wed 6 Jan 12:00: –',
+    'Wed 6 Jan 07:00: 3.0 09:20 extra ES',
+    'Wed 6 Jan 12:00: [MISS]',
   ]);
-  assert.deepEqual(cells(html, 'Line fridge'), ['Wed 6 Jan 07:00: –', 'Wed 6 Jan 12:00: 4.0 12:05 #2']);
-  assert.deepEqual(cells(html, 'Fish fridge'), ['Wed 6 Jan 07:00: n/u 07:05 ES', 'Wed 6 Jan 12:00: –']);
+  assert.deepEqual(cells(html, 'Line fridge'), ['Wed 6 Jan 07:00: [MISS]', 'Wed 6 Jan 12:00: 4.0 12:05 #2']);
+  assert.deepEqual(cells(html, 'Fish fridge'), ['Wed 6 Jan 07:00: n/u 07:05 ES', 'Wed 6 Jan 12:00: [MISS]']);
   assert.deepEqual(rowsUnder('Fails and what was done', html), [
     [
       '#1',
@@ -108,17 +119,16 @@ test('a cell holds each of its readings with time and marks, a miss is a dash, a
     rowsUnder('Notes', html).map((row) => [row[0], row.at(-1)]),
     [['#2', 'Just stocked']],
   );
-  assert.deepEqual(rowsUnder('Other readings', html), [
-    ['Wed 6 Jan 09:30', 'Walk-in', 'Early shift', '0.0 to 5.0 °C', '3.0 °C', 'Probe', 'Pass'],
-  ]);
+  assert.deepEqual(rowsUnder('Other readings', html), []);
   const text = textOf(html);
-  assert.match(text, /4 readings, 1 failed · 0 of 2 checks done, 2 missed/);
+  assert.match(text, /4 readings, 1 failed · 2 checks: 0 done, 0 late, 2 missed/);
   for (const meaning of [
     'm manual',
     'r recheck',
     's Stored before stable',
-    '– missed',
-    'Blank: not owed, or still to do',
+    'MISS not measured',
+    'extra counts for no check',
+    'Blank: not due, or still to do',
     'n/u not in use',
     'ES Early shift',
     'Fa Fatima',
@@ -126,7 +136,7 @@ test('a cell holds each of its readings with time and marks, a miss is a dash, a
     assert.ok(text.includes(meaning), meaning);
 });
 
-test('a recheck outside any check is on its fail’s line, and is not listed again', async () => {
+test('a recheck outside any check is in its item’s row, and on its fail’s line', async () => {
   const kitchen = await openKitchen(fridgesAt('07:00'));
   const { id: about } = await kitchen.read('Walk-in', at('07:02'), { value: 9000 });
   await kitchen.read('Walk-in', at('10:00'), { value: 7000, about });
@@ -142,7 +152,7 @@ test('a recheck outside any check is on its fail’s line, and is not listed aga
     rowsUnder('Fails and what was done', html)[1]!.at(-1)!,
     /4\.0 °C \(Late shift, 6 Jan 15:00\)$/,
   );
-  assert.deepEqual(rowsUnder('Other readings', html), []);
+  assert.equal(cells(html, 'Line fridge').at(-1), 'Wed 6 Jan 07:00: 4.0 15:00 extra LS r #2');
 });
 
 test('a plain checklist gets a cell a day, and changed limits start a new row', async () => {
@@ -195,14 +205,69 @@ test('the heading counts the fails that still need an action, of readings and of
   assert.match(textOf(await kitchen.print('sheet')), / · 2 fails still open · /);
 });
 
-test('a recheck that was typed in or is in doubt says so on a line of its own', async () => {
+test('a late reading is in its check’s cell, a miss stays beside an extra reading, and both prints count them', async () => {
+  const kitchen = await openKitchen(fridgesAt('08:00', '20:00'));
+  const [yesterday, lastTwo] = [TODAY - 1, { fromDay: TODAY - 1, toDay: TODAY }];
+  await kitchen.read('Walk-in', at('16:50', yesterday));
+  for (const { id: itemId, label } of kitchen.profile.items) {
+    await kitchen.say('notInUse', at('20:00', yesterday), { itemId });
+    await kitchen.read(label, at('10:10'), { value: label === 'Walk-in' ? 11_200 : 4000 });
+  }
+  const html = await kitchen.print('sheet', lastTwo);
+  assert.deepEqual(cells(html, 'Walk-in'), [
+    'Tue 5 Jan 08:00: [MISS]',
+    'Tue 5 Jan 20:00: 4.0 16:50 extra ES',
+    'Tue 5 Jan 20:00: n/u 20:00 LS',
+    'Wed 6 Jan 08:00: [11.2] 10:10 late #1',
+  ]);
+  for (const print of [html, await kitchen.print('list', { ...lastTwo, failedOnly: true })])
+    assert.match(textOf(print), /3 checks: 0 done, 1 late, 1 missed, 1 not in use/);
+
+  await kitchen.read('Walk-in', at('06:00', yesterday));
+  assert.deepEqual(cells(await kitchen.print('sheet', lastTwo), 'Walk-in').slice(0, 2), [
+    'Tue 5 Jan 08:00: [MISS]',
+    'Tue 5 Jan 08:00: 4.0 06:00 extra',
+  ]);
+});
+
+test('the list counts the misses of check times that were removed since, and none during a restore', async () => {
   const kitchen = await openKitchen(fridgesAt('07:00'));
-  const fail = async (label: string) => (await kitchen.read(label, at('07:02'), { value: 9000 })).id;
-  await kitchen.read('Walk-in', at('10:00'), { about: await fail('Walk-in'), source: 'manual' });
-  await kitchen.read('Line fridge', at('11:00'), { about: await fail('Line fridge'), doubts: ['unstable'] });
-  const [typed, doubted] = rowsUnder('Other readings', await kitchen.print('sheet', ONLY_TODAY));
-  assert.ok(typed!.includes('Manual'));
-  assert.match(doubted!.at(-1)!, /\[Stored before stable\]$/);
+  await kitchen.edit(at('06:00'), retiming());
+  await kitchen.read('Walk-in', at('12:00'));
+  assert.match(textOf(await kitchen.print('list')), /2 checks: 0 done, 0 late, 2 missed/);
+  await setRestoring(kitchen.core.sql, [kitchen.profile.id], true);
+  assert.doesNotMatch(textOf(await kitchen.print('list')), /missed/);
+});
+
+test('a reading on a day with no checks is still in its item’s row', async () => {
+  const kitchen = await openKitchen({ ...fridgesAt(), groups: [aGroup('Fridges', ['07:00'], [1, 3])] });
+  for (const day of [TODAY - 1, TODAY]) await kitchen.read('Walk-in', at('07:00', day));
+  assert.deepEqual(cells(await kitchen.print('sheet'), 'Walk-in'), [
+    'Mon 4 Jan 07:00: [MISS]',
+    'Tue 5 Jan : 4.0 07:00 extra',
+    'Wed 6 Jan 07:00: 4.0 07:00',
+  ]);
+});
+
+test('a deleted fail is named in its cell, also when a pass took its place', async () => {
+  const kitchen = await openKitchen(fridgesAt('07:00', '23:30'));
+  const { id: about } = await kitchen.read('Walk-in', at('00:10'), { value: 9200 });
+  await kitchen.say('deletion', at('00:11'), { about, reason: 'Wrong item' });
+  await kitchen.read('Walk-in', at('00:12'));
+  const html = await kitchen.print('sheet');
+  assert.deepEqual(
+    cells(html, 'Walk-in').filter((cell) => cell.startsWith('Tue 5 Jan 23:30')),
+    ['Tue 5 Jan 23:30: [9.2] 00:10 deleted fail', 'Tue 5 Jan 23:30: 4.0 00:12'],
+  );
+  assert.match(html, /<s>9\.2<\/s>/);
+});
+
+test('an item with a question and no times is listed below, even with no answer', async () => {
+  const kitchen = await openKitchen();
+  await kitchen.edit(at('06:00'), changing('Whole milk', { ask: 'Which supplier?' }));
+  await kitchen.read('Whole milk', at('07:00'));
+  const html = await kitchen.print('sheet');
+  assert.deepEqual([gridPieces(html).length, rowsUnder('Other readings', html).length], [0, 1]);
 });
 
 test('a cell leads to its answer, tells users of the same initials apart, and marks a removed item', async () => {
@@ -225,14 +290,19 @@ test('closing early hides none of that day’s readings', async () => {
   assert.deepEqual(cells(await kitchen.print('sheet'), 'Whole milk'), ['Wed 6 Jan : [9.0] 07:00 #1']);
 });
 
-test('a reading after midnight is in the evening’s cell, and still on a sheet that begins with its own date', async () => {
+test('a reading after midnight is in the evening’s cell, and is counted only on a sheet of its own date', async () => {
   const kitchen = await openKitchen(fridgesAt('23:30'));
-  await kitchen.read('Walk-in', at('00:20'));
-  assert.ok(cells(await kitchen.print('sheet'), 'Walk-in').includes('Tue 5 Jan 23:30: 4.0 00:20'));
-  assert.deepEqual(
-    rowsUnder('Other readings', await kitchen.print('sheet', ONLY_TODAY)).map(([when]) => when),
-    ['Wed 6 Jan 00:20'],
-  );
+  await kitchen.read('Walk-in', at('00:20'), { value: 9000 });
+  assert.ok(cells(await kitchen.print('sheet'), 'Walk-in').includes('Tue 5 Jan 23:30: [9.0] 00:20 #1'));
+
+  const before = await kitchen.print('sheet', { fromDay: TODAY - 1, toDay: TODAY - 1 });
+  assert.deepEqual(cells(before, 'Walk-in'), ['Tue 5 Jan 23:30: [9.0] 00:20* #1']);
+  assert.match(textOf(before), / · 0 readings, 0 failed · .*\* taken outside these dates, not counted/);
+  assert.match(rowsUnder('Fails and what was done', before)[0]!.at(-1)!, /^Taken outside these dates/);
+
+  const own = await kitchen.print('sheet', ONLY_TODAY);
+  assert.deepEqual(cells(own, 'Walk-in'), ['Wed 6 Jan 23:30: [9.0] 00:20 + #1']);
+  assert.match(textOf(own), / · 1 reading, 1 failed · /);
 });
 
 test('days of nothing but misses print, and days before the profile or after today do not', async () => {
@@ -240,7 +310,7 @@ test('days of nothing but misses print, and days before the profile or after tod
   const html = await kitchen.print('sheet', { fromDay: TODAY - 400, toDay: TODAY + 400 });
   assert.match(
     textOf(html),
-    /4 Jan 2027 to 6 Jan 2027 · 0 readings, 0 failed · 0 of 3 checks done, 3 missed.*Page 1 of 1/,
+    /4 Jan 2027 to 6 Jan 2027 · 0 readings, 0 failed · 3 checks: 0 done, 0 late, 3 missed.*Page 1 of 1/,
   );
   await assert.rejects(kitchen.print('sheet', { toDay: TODAY - 3 }), /Nothing was recorded or owed/);
 });

@@ -4,7 +4,7 @@ import { countReadings } from '../../db/readings/tallies';
 import type { Display } from '../../domain/basics/time';
 import { MOST_PAGES, MOST_PRINTED, printedCount, tooMuchToPrint } from '../../domain/export/print/limits';
 import { when } from '../../domain/export/print/listings';
-import { isBlank, readingsOf, weeksOf } from '../../domain/export/weekSheet/week';
+import { isBlank, weeksOf } from '../../domain/export/weekSheet/week';
 import { sheetPrint, weekPages } from '../../domain/export/weekSheet/weekSheet';
 import type { ReadingFilter } from '../../domain/readings/reading';
 import { dayOf } from '../../domain/basics/time';
@@ -29,11 +29,11 @@ export async function makeSheets(core: Core, filter: ReadingFilter, display: Dis
   const pages: string[] = [];
   let done = 0;
   for (const days of weeksOf(span, display.firstWeekday)) {
-    const week = await core.db.run((sql) => readWeek(sql, profileId, days, span, now));
+    const week = await core.db.run((sql) => readWeek(sql, profileId, days, now));
     stopIfAsked(watch);
     if (!isBlank(week)) pages.push(...weekPages(week, profile, when(now, display), display));
     if (pages.length > MOST_PAGES) throw tooMuchToPrint(MOST_PAGES, 'pages');
-    watch.onProgress?.((done += readingsOf(week).length), counts.total);
+    watch.onProgress?.((done += week.readings.length), counts.total);
   }
   // Had it been deleted meanwhile, its last weeks would have seemed blank.
   await core.db.run((sql) => exportedProfile(sql, profileId));

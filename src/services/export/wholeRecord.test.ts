@@ -316,7 +316,7 @@ test('both prints show a sign-off, and that its day has changed since', async ()
   assert.deepEqual(rowsUnder('Signed off', await kitchen.print('list', { fromDay: TODAY })), []);
 });
 
-test('an unfinished restore is said in every file, the mail and each print, until it ends', async () => {
+test('an unfinished restore is said in every file, the mail and the list, until it ends', async () => {
   const kitchen = await openKitchen();
   await kitchen.read(MILK, at('07:00'));
   await addSeries(kitchen);
@@ -327,10 +327,11 @@ test('an unfinished restore is said in every file, the mail and each print, unti
       message!.subject,
       ...rows.map(({ profile }) => profile!),
     ]);
-    return [...said, textOf(await kitchen.print('list')), textOf(await kitchen.print('sheet'))];
+    return [...said, textOf(await kitchen.print('list'))];
   }
   await setRestoring(kitchen.core.sql, [kitchen.profile.id], true);
   for (const text of await everything()) assert.match(text, /RESTORE.UNFINISHED/);
+  await assert.rejects(kitchen.print('sheet'), /restor/i);
   await setRestoring(kitchen.core.sql, [kitchen.profile.id], false);
   for (const text of await everything()) assert.doesNotMatch(text, /restor/i);
 });

@@ -2,7 +2,7 @@ import { isolated } from '../../basics/text';
 import type { Display } from '../../basics/time';
 import type { ListedReading } from '../../readings/rowWords';
 import { lines, notesUnder, otherLocation } from '../notes';
-import type { RecordSummary } from '../record';
+import { describeChecks, type CheckCounts, type RecordSummary } from '../record';
 import { describeSignOffs, readingWords, sideListings, type SideRecords, type SignedDay } from './listings';
 import { pagesOf, printout } from './pages';
 import { UPRIGHT, type Printout } from './paper';
@@ -22,7 +22,14 @@ export type PrintRow = ReturnType<typeof printRow>;
 /** What follows the readings in the list. */
 export interface ListEnding extends SideRecords {
   signedDays: SignedDay[];
+  /** Of the filter's dates, for every item and user. */
+  checks: CheckCounts;
 }
+
+export const withChecks = (summary: RecordSummary, { checks }: ListEnding): RecordSummary => ({
+  ...summary,
+  tallies: [...summary.tallies, describeChecks(checks)].filter(Boolean),
+});
 
 export const endingListings = (ending: ListEnding, location: string, display: Display): Listing[] => [
   ...sideListings(ending, location, display),

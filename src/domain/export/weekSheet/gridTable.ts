@@ -3,12 +3,13 @@ import { isolated } from '../../basics/text';
 import type { Display } from '../../basics/time';
 import { decimalsFor, describeLimits } from '../../basics/limits';
 import type { StoredReading } from '../../readings/reading';
+import { inOrderTaken } from '../../day/progress';
 import { formatNumber, unitSign } from '../../basics/temperature';
 import { clockMinute } from '../plainStyle';
 import { emsOf, linesOf } from '../print/measure';
 import { escape, SIDEWAYS, type Block, type Table } from '../print/paper';
 import { columnTags, HEADING_GAP } from '../print/textTable';
-import type { Cell, Grid, GridColumn, GridRow } from './grids';
+import type { Cell, Grid, GridColumn, GridRow, PlacedReading } from './grids';
 import type { Marks } from './marks';
 
 const VALUE = { font: 7.5, line: 7.5 };
@@ -49,6 +50,7 @@ interface Setting {
   marks: Marks;
   /** The number of each reading that has a line under the grids. */
   numbers: ReadonlyMap<string, number>;
+  isOutside(reading: StoredReading): boolean;
 }
 
 /** One thing in a cell, with its small print under it. */
@@ -56,6 +58,7 @@ interface Piece {
   text: string;
   small?: string;
   boxed?: boolean;
+  struck?: boolean;
 }
 
 const heightIn = (text: string, width: number, { font, line }: typeof VALUE) =>
@@ -68,38 +71,51 @@ const fontFor = (ems: number, width: number) =>
   Math.max(SMALL.font, Math.min(VALUE.font, Math.floor((10 * width) / ems) / 10));
 
 const namesIn = ({ readings, notInUse }: Cell) => [
-  ...readings.map(({ userName }) => userName),
+  ...readings.map(({ reading }) => reading.userName),
   ...notInUse.flatMap(({ by }) => by ?? []),
 ];
 
+const ROLE_MARKS = {
+  late: ['late', 'taken after its check’s time'],
+  extra: ['extra', 'counts for no check'],
+  otherCheck: ['+', 'counts for a check outside these dates'],
+  deleted: ['deleted fail', 'see Deleted readings'],
+} as const;
+
 /** Where a column had several users, each piece says whose it is. */
-function piecesOf(
-  cell: Cell | undefined,
-  shared: boolean,
-  { display: { unit }, marks, numbers }: Setting,
-): Piece[] {
+function piecesOf(cell: Cell | undefined, shared: boolean, setting: Setting): Piece[] {
   if (!cell) return [];
-  if (cell.gap === 'closed') return [{ text: '', small: 'closed' }];
-  if (cell.gap)
-    return [
-      {
-        text: marks.mark('–', 'missed'),
-        small: cell.gap === 'removed' ? marks.mark('rem.', 'removed from the checklist') : '',
-      },
-    ];
+  const {
+    display: { unit },
+    marks,
+    numbers,
+    isOutside,
+  } = setting;
   const small = (...words: (string | false | undefined)[]) => words.filter(Boolean).join(' ');
-  const ofReading = (reading: StoredReading): Piece => ({
+  const ofGap = (gap: Cell['gap']): Piece =>
+    gap === 'closed'
+      ? { text: '', small: 'closed' }
+      : {
+          text: marks.mark('MISS', 'not measured'),
+          boxed: true,
+          small: small(gap === 'removed' && marks.mark('rem.', 'removed from the checklist')),
+        };
+  const ofReading = ({ reading, role }: PlacedReading): Piece => ({
     text: formatNumber(reading.value, unit, decimalsFor(reading.value, reading, unit)),
     boxed: reading.result === 'F',
+    struck: role === 'deleted',
     small: small(
-      clockMinute(reading),
+      clockMinute(reading) +
+        (isOutside(reading) ? marks.mark('*', 'taken outside these dates, not counted') : ''),
+      role && marks.mark(ROLE_MARKS[role][0], ROLE_MARKS[role][1]),
       shared && marks.initials(reading.userName),
       marks.on(reading),
       numbers.has(reading.id) && `#${numbers.get(reading.id)}`,
     ),
   });
   return [
-    ...cell.readings.map(ofReading),
+    ...(cell.gap ? [ofGap(cell.gap)] : []),
+    ...[...cell.readings].sort((a, b) => inOrderTaken(a.reading, b.reading)).map(ofReading),
     ...cell.notInUse.map((said) => ({
       text: marks.mark('n/u', 'not in use'),
       small: small(clockMinute(said), shared && said.by && marks.initials(said.by)),
@@ -107,10 +123,11 @@ function piecesOf(
   ];
 }
 
-function setPiece({ text, small, boxed }: Piece, width: number): Block {
+function setPiece({ text, small, boxed, struck }: Piece, width: number): Block {
+  const shown = struck ? `<s>${text}</s>` : text;
   const size = boxed && fontFor(emsOf(text), width - BOX.across);
   return {
-    html: `${size ? `<b style="font-size: ${size}pt">${text}</b>` : text}${small ? `<small>${escape(small)}</small>` : ''}`,
+    html: `${size ? `<b style="font-size: ${size}pt">${shown}</b>` : shown}${small ? `<small>${escape(small)}</small>` : ''}`,
     height: (text ? VALUE.line : 0) + (boxed ? BOX.down : 0) + (small ? heightIn(small, width, SMALL) : 0),
   };
 }
@@ -157,7 +174,7 @@ function bandsOf(columns: GridColumn[]): GridColumn[][] {
 
 function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting: Setting): Table {
   const { display, marks } = setting;
-  const timed = columns[0]!.at !== undefined;
+  const timed = columns.some(({ check }) => check);
   const names = columns.map((column) => [
     ...new Set(rows.flatMap(({ cells }) => (cells.has(column) ? namesIn(cells.get(column)!) : []))),
   ]);
@@ -166,7 +183,7 @@ function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting:
   );
 
   if (timed && pieces.flat().some(({ length }) => length === 0))
-    marks.mark('Blank:', 'not owed, or still to do');
+    marks.mark('Blank:', 'not due, or still to do');
 
   const fullest = timed
     ? 1
@@ -218,7 +235,9 @@ function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting:
   }));
   const tall = timed ? ' rowspan="2"' : '';
   const times = timed
-    ? columns.map(({ at }) => `<th class="at">${clockMinute({ instant: at!, offsetMin: 0 })}</th>`)
+    ? columns.map(
+        ({ check }) => `<th class="at">${check ? clockMinute({ instant: check.at, offsetMin: 0 }) : ''}</th>`,
+      )
     : [];
   const takers = names.map((column) => column.map(marks.initials).join(' '));
   const dayHeight = largest(

@@ -1,27 +1,31 @@
 // Gives each of a week's readings its one place: a check's cell, a day's cell, or the list of other readings.
-import type { Check } from '../../day/checks';
-import type { DayRecord } from '../../day/days';
-import type { NotInUse } from '../../day/entries';
-import { isAnswered, readingsIn } from '../../day/progress';
-import { byTime } from '../../journal/entry';
 import type { Limits } from '../../basics/limits';
+import { nameKey } from '../../basics/text';
+import { dayOf, wallClockMs, type Day } from '../../basics/time';
+import type { Check } from '../../day/checks';
+import type { NotInUse } from '../../day/entries';
+import { inOrderTaken, isAnswered, readingsIn } from '../../day/progress';
 import type { FoodItem } from '../../profile/profile';
 import type { StoredReading } from '../../readings/reading';
-import { nameKey } from '../../basics/text';
-import type { Day } from '../../basics/time';
 import type { Week } from './week';
 
+export interface PlacedReading {
+  reading: StoredReading;
+  /** Without one, it was on time for its cell. An `extra` counts for no check at all. */
+  role?: 'late' | 'extra' | 'otherCheck' | 'deleted';
+}
+
 export interface Cell {
-  readings: StoredReading[];
+  readings: PlacedReading[];
   notInUse: NotInUse[];
-  /** Why it holds nothing. A check that is still to come has no cell at all. */
+  /** Why its check has no answer. A check that is still to come has none. */
   gap?: 'missed' | 'removed' | 'closed';
 }
 
 export interface GridColumn {
   day: Day;
-  /** The check's wall-clock time. Items without times have a column a day. */
-  at?: number;
+  /** A column without one is for its whole day. */
+  check?: Check;
 }
 
 /** An item under one label and one pair of limits. */
@@ -57,13 +61,14 @@ function cellOf(grid: Draft, { itemId, label, low, high }: Omit<GridRow, 'cells'
   return held(row.cells, column, () => ({ readings: [], notInUse: [] }));
 }
 
-function placeCheck(grids: Map<string, Draft>, { group, day, at, items, state }: Check) {
-  const grid = held(grids, group.id, () => ({ title: '', columns: [], rows: new Map() }));
-  const column = { day, at };
-  grid.title = group.name;
+function placeCheck(grid: Draft, check: Check) {
+  const { day, items, state } = check;
+  const column = { day, check };
+  grid.title = check.group.name;
   grid.columns.push(column);
   for (const line of items) {
-    for (const reading of line.readings) cellOf(grid, reading, column).readings.push(reading);
+    for (const reading of line.readings)
+      cellOf(grid, reading, column).readings.push({ reading, role: line.late ? 'late' : undefined });
     if (line.readings.length > 0 && line.notInUse.length === 0) continue;
     const cell = cellOf(grid, { ...line.item, itemId: line.item.id }, column);
     cell.notInUse = line.notInUse;
@@ -72,13 +77,23 @@ function placeCheck(grids: Map<string, Draft>, { group, day, at, items, state }:
   }
 }
 
-/** Those that count for no check, and whether a day's cell can hold each: it has no room for an answer. */
-function unscheduled({ checks, readings }: DayRecord) {
-  const counted = new Set(checks.flatMap(readingsIn));
-  const timed = new Set(checks.flatMap(({ items }) => items.map(({ item }) => item.id)));
-  return readings
-    .filter((reading) => !counted.has(reading))
-    .map((reading) => ({ reading, daily: !timed.has(reading.itemId) && !reading.answer }));
+function nearest(checks: Check[], time: number): Check | undefined {
+  const distances = checks.map(({ at }) => Math.abs(at - time));
+  return checks[distances.indexOf(Math.min(...distances))];
+}
+
+/** The nearest check that is of that day or was open at that time. Failing that, a column for the day. */
+function columnFor({ columns }: Draft, day: Day, time: number): GridColumn {
+  const near = columns.flatMap(({ check }) =>
+    check && (check.day === day || (check.opens <= time && time < check.ends)) ? check : [],
+  );
+  const check = nearest(near, time);
+  const column = columns.find((one) => one.check === check && (check || one.day === day));
+  if (column) return column;
+  const later = columns.findIndex((one) => one.day > day);
+  const added = { day };
+  columns.splice(later < 0 ? columns.length : later, 0, added);
+  return added;
 }
 
 function withFormerLabel(row: GridRow, place: number, rows: GridRow[]): GridRow {
@@ -87,27 +102,40 @@ function withFormerLabel(row: GridRow, place: number, rows: GridRow[]): GridRow 
 }
 
 /** `items` gives the order of the rows, and the groups of the items without times. */
-export function placeReadings({ days, strays }: Week, items: readonly FoodItem[]) {
-  const listed = new Map(items.map(({ id, group }, place) => [id, { group, place }]));
+export function placeReadings(week: Week, items: readonly FoodItem[]) {
+  const listed = new Map(items.map((item, place) => [item.id, { ...item, place }]));
   const [timed, untimed] = [new Map<string, Draft>(), new Map<string, Draft>()];
-  const dayColumns = days.map(({ day }) => ({ day }));
-  const others = [...strays];
+  const emptyGrid = (title: string, columns: GridColumn[]) => () => ({ title, columns, rows: new Map() });
+  const dayColumns = week.days.map(({ day }) => ({ day }));
+  const checks = week.days.flatMap((day) => day.checks);
+  const checksOfItem = new Map<string, Check[]>();
+  for (const check of checks) {
+    placeCheck(held(timed, check.group.id, emptyGrid('', [])), check);
+    for (const { item } of check.items) held(checksOfItem, item.id, () => []).push(check);
+  }
 
-  for (const [index, day] of days.entries()) {
-    for (const check of day.checks) placeCheck(timed, check);
-    for (const { reading, daily } of unscheduled(day)) {
-      if (!daily) {
-        others.push(reading);
-        continue;
-      }
-      const title = listed.get(reading.itemId)?.group ?? 'Item';
-      const grid = held(untimed, nameKey(title), () => ({ title, columns: dayColumns, rows: new Map() }));
-      cellOf(grid, reading, dayColumns[index]!).readings.push(reading);
+  const placed = new Set(checks.flatMap(readingsIn));
+  const loose = [...week.readings, ...week.deleted.filter(({ result }) => result === 'F')];
+  const others: StoredReading[] = [];
+  for (const reading of loose.filter((one) => !placed.has(one)).sort(inOrderTaken)) {
+    const item = listed.get(reading.itemId);
+    const time = wallClockMs(week.inKitchen(reading));
+    const check = nearest(checksOfItem.get(reading.itemId) ?? [], time);
+    const deleted = week.deleted.includes(reading);
+    if (!check && (item?.ask || reading.answer)) {
+      if (!deleted) others.push(reading);
+      continue;
     }
+    const title = item?.group ?? 'Item';
+    const grid = check
+      ? timed.get(check.group.id)!
+      : held(untimed, nameKey(title), emptyGrid(title, dayColumns));
+    const role = deleted ? 'deleted' : week.forOtherChecks.has(reading.id) ? 'otherCheck' : check && 'extra';
+    cellOf(grid, reading, columnFor(grid, dayOf(reading), time)).readings.push({ reading, role });
   }
 
   const closedColumns = dayColumns.filter(
-    (_, at) => days[at]!.closed.length > 0 && days[at]!.readings.length === 0,
+    (_, at) => week.days[at]!.closed.length > 0 && !week.days[at]!.worked,
   );
   for (const grid of untimed.values())
     for (const row of grid.rows.values())
@@ -121,5 +149,5 @@ export function placeReadings({ days, strays }: Week, items: readonly FoodItem[]
         rows: [...grid.rows.values()].sort((a, b) => placeOf(a) - placeOf(b)).map(withFormerLabel),
       }))
       .sort((a, b) => placeOf(a.rows[0]!) - placeOf(b.rows[0]!));
-  return { grids: [...inOrder(timed), ...inOrder(untimed)], others: others.sort(byTime) };
+  return { grids: [...inOrder(timed), ...inOrder(untimed)], others };
 }

@@ -1,43 +1,35 @@
-import { isOpenFail } from '../../cooling/batch';
-import { missedIn, type DayRecord } from '../../day/days';
+import { counted } from '../../basics/text';
+import { isFail, isOpenFail } from '../../cooling/batch';
+import { describeBatchCounts } from '../../cooling/words';
+import type { DayRecord } from '../../day/days';
 import { needsAction } from '../../day/fails';
 import type { StoredReading } from '../../readings/reading';
 import { describeCounts } from '../../readings/remarks';
-import { counted } from '../../basics/text';
-import { tallyOfBatches } from '../record';
-import { readingsOf, type Week } from './week';
+import { describeChecks, countChecks } from '../record';
 
 const failedIn = (readings: StoredReading[]) => readings.filter(({ result }) => result === 'F').length;
 
-/** "840 readings, 2 failed · 29 of 30 checks done, 1 missed · 1 fail still open" */
-export function describeWeek(week: Week): string {
-  const readings = readingsOf(week);
-  const checks = week.days.flatMap((day) => day.checks);
-  const done = checks.filter(({ state }) => state === 'done').length;
-  const missed = missedIn(checks).length;
-  const open = [...week.fails.values()].filter(needsAction).length + week.batches.filter(isOpenFail).length;
-  return [
-    describeCounts({
-      total: readings.length,
-      failed: failedIn(readings),
-      deleted: week.deleted.length,
-      deletedFailed: failedIn(week.deleted),
-    }),
-    done + missed > 0 && `${done} of ${counted(done + missed, 'check')} done, ${missed} missed`,
-    tallyOfBatches(week.batches),
-    open > 0 && `${counted(open, 'fail')} still open`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
-}
-
-/** "120 readings, 1 failed, 2 checks missed" */
-export function describeDay({ readings, checks }: DayRecord) {
-  const [failed, missed] = [failedIn(readings), missedIn(checks).length];
-  const parts = [
-    counted(readings.length, 'reading'),
-    failed > 0 && `${failed} failed`,
-    missed > 0 && `${counted(missed, 'check')} missed`,
+/** "840 readings, 2 failed · 30 checks: 28 done, 1 late, 1 missed · 1 fail still open" */
+export function tallyOfDays(days: DayRecord[]) {
+  const readings = days.flatMap((day) => day.readings);
+  const deleted = days.flatMap((day) => day.deleted);
+  const batches = days.flatMap((day) => day.batches);
+  const checks = countChecks(days);
+  const open =
+    days.flatMap(({ fails }) => fails).filter(needsAction).length + batches.filter(isOpenFail).length;
+  const [failed, deletedFailed, failedBatches] = [
+    failedIn(readings),
+    failedIn(deleted),
+    batches.filter(isFail).length,
   ];
-  return { text: parts.filter(Boolean).join(', '), amiss: failed + missed > 0 };
+  const parts = [
+    describeCounts({ total: readings.length, failed, deleted: deleted.length, deletedFailed }),
+    describeChecks(checks),
+    describeBatchCounts({ total: batches.length, failed: failedBatches }),
+    open > 0 && `${counted(open, 'fail')} still open`,
+  ];
+  return {
+    text: parts.filter(Boolean).join(' · '),
+    amiss: failed + deletedFailed + failedBatches + checks.late + checks.missed > 0,
+  };
 }

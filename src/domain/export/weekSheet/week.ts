@@ -1,5 +1,6 @@
 import type { DayRecord } from '../../day/days';
 import type { Fail } from '../../day/fails';
+import type { KitchenClock } from '../../day/zones';
 import type { StoredReading } from '../../readings/reading';
 import type { Day } from '../../basics/time';
 import type { SideRecords } from '../print/listings';
@@ -7,20 +8,18 @@ import type { SideRecords } from '../print/listings';
 /** All that one week's sheet shows. */
 export interface Week extends SideRecords {
   days: DayRecord[];
-  /** Readings of the first or last date printed that count for a check of a day that is not printed. */
-  strays: StoredReading[];
-  /** Those that any of its readings began or rechecks, by id. */
+  /** Those of its dates, oldest first. Only these are counted. */
+  readings: StoredReading[];
+  /** The ids of the readings that count for a check of the day before or after it. */
+  forOtherChecks: Set<string>;
+  /** Those that any reading on the sheet began or rechecks, by id. */
   fails: Map<string, Fail>;
+  inKitchen: KitchenClock;
 }
-
-export const readingsOf = ({ days, strays }: Pick<Week, 'days' | 'strays'>) => [
-  ...days.flatMap(({ readings }) => readings),
-  ...strays,
-];
 
 /** Nothing was done in it, and nothing was owed yet. */
 export const isBlank = (week: Week) =>
-  [week.batches, week.accuracyTests, week.deleted, readingsOf(week)].every(({ length }) => length === 0) &&
+  [week.batches, week.accuracyTests, week.deleted, week.readings].every(({ length }) => length === 0) &&
   week.days.every(
     ({ checks, closed, signOffs }) =>
       closed.length + signOffs.length === 0 && checks.every(({ state }) => state === 'later'),

@@ -26,8 +26,8 @@ import { recordTitle, warningsOf, type RecordContents, type RecordHeading } from
 import { placeReadings } from './grids';
 import { GRID_STYLE, gridTables } from './gridTable';
 import { createMarks } from './marks';
-import { describeWeek } from './tally';
-import { readingsOf, type Week } from './week';
+import { tallyOfDays } from './tally';
+import { type Week } from './week';
 
 /** Longer notes keep a line of their own, where they take less paper than in a narrow column. */
 const SHORT_NOTE = 120;
@@ -58,10 +58,6 @@ const failedBatchRow = (batch: Batch, display: Display) => ({
   note: lines(...batchNotes(batch, display)),
 });
 
-/** A fail's line gives each recheck's value, user and time, so a recheck is listed only if there is more to say. */
-const toldInFull = (reading: StoredReading, fail?: Fail) =>
-  !!fail && fail.first.id !== reading.id && reading.source === 'probe' && !reading.doubts?.length;
-
 /** "Dock 1", or "Dock 1, then Dock 2 from Wed 6 Jan 12:00" */
 function describeLocations(readings: StoredReading[], present: string, display: Display): string {
   const firsts = new Map<string, StoredReading>();
@@ -87,7 +83,9 @@ export function weekPages(
     time: clockMinute,
   };
   const { grids, others } = placeReadings(week, profile.items);
-  const readings = readingsOf(week).sort(byTime);
+  const { readings } = week;
+  const [fromDay, toDay] = [week.days[0]!.day, week.days.at(-1)!.day];
+  const isOutside = (reading: StoredReading) => dayOf(reading) < fromDay || dayOf(reading) > toDay;
   const failOf = (reading: StoredReading): Fail | undefined => week.fails.get(failIdOf(reading));
 
   const fails = [...week.fails.values()].sort((a, b) => byTime(a.first, b.first));
@@ -101,9 +99,9 @@ export function weekPages(
   ]);
 
   const marks = createMarks();
-  if (grids.length > 0) marks.mark('Boxed:', 'failed');
+  if (grids.length > 0) marks.mark('Boxed value:', 'failed');
   if (numbers.size > 0) marks.mark('#', 'see the numbered line');
-  const tables = grids.flatMap((grid) => gridTables(grid, { display, marks, numbers }));
+  const tables = grids.flatMap((grid) => gridTables(grid, { display, marks, numbers, isOutside }));
 
   function otherRow(reading: StoredReading) {
     const number = numbers.get(reading.id);
@@ -122,7 +120,13 @@ export function weekPages(
       title: 'Fails and what was done',
       columns: NUMBERED_COLUMNS,
       rows: [
-        ...fails.map((fail, at) => numberedRow(at + 1, fail.first, failStory(fail, display), display)),
+        ...fails.map((fail, at) => {
+          const note = lines(
+            isOutside(fail.first) && 'Taken outside these dates, not counted',
+            failStory(fail, display),
+          );
+          return numberedRow(at + 1, fail.first, note, display);
+        }),
         ...week.batches.filter(isFail).map((batch) => failedBatchRow(batch, display)),
       ],
     },
@@ -134,7 +138,7 @@ export function weekPages(
     {
       title: 'Other readings',
       columns: READING_COLUMNS,
-      rows: others.filter((one) => !toldInFull(one, failOf(one))).map(otherRow),
+      rows: others.map(otherRow),
     },
     ...sideListings(week, location, display),
   ];
@@ -147,9 +151,7 @@ export function weekPages(
   return pagesOf(SIDEWAYS, {
     title: [recordTitle(profile), location].filter(Boolean).map(isolated).join(' · '),
     warnings: warningsOf(profile),
-    lines: [
-      `${describeDates({ fromDay: week.days[0]!.day, toDay: week.days.at(-1)!.day }, phone)} · ${describeWeek(week)} · As of ${madeAt}`,
-    ],
+    lines: [`${describeDates({ fromDay, toDay }, phone)} · ${tallyOfDays(week.days).text} · As of ${madeAt}`],
     key: marks.key(),
     tables: [...tables, ...[...listings.map(terse), signOffs].map((listing) => textTable(SIDEWAYS, listing))],
   });
