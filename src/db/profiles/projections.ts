@@ -1,4 +1,5 @@
 // Keeps what a profile's edits come to, so that opening one costs a single row.
+import { memoize } from '../../domain/basics/memoize';
 import { editEntry, type Edit } from '../../domain/journal/edit';
 import { ofKind, type Entry } from '../../domain/journal/entry';
 import { firstLocation, historiesOf, profileOf } from '../../domain/journal/project';
@@ -6,8 +7,7 @@ import type { Sql, Transaction } from '../database';
 import { profileKey, wordKey } from '../journal/keys';
 import { keepWords } from '../readings/readingRows';
 
-const MOST_PROFILES_KEPT = 20;
-const parsed = new Map<string, { ids: string; edits: readonly Edit[] }>();
+const lastParsed = memoize((_profileId: string) => ({ ids: '', edits: [] as readonly Edit[] }));
 
 /**
  * In the order in which they became this profile's on this phone, so the first `revision` of them are always those
@@ -22,8 +22,8 @@ export async function editsOf(sql: Sql, profileId: string): Promise<readonly Edi
     profileId,
   ]);
   const ids = JSON.stringify(listed);
-  const known = parsed.get(profileId);
-  if (known?.ids === ids) return known.edits;
+  const known = lastParsed(profileId);
+  if (known.ids === ids) return known.edits;
 
   const rows = await sql.getAllAsync<{ body: string }>(
     `SELECT body ${edited}
@@ -36,9 +36,7 @@ export async function editsOf(sql: Sql, profileId: string): Promise<readonly Edi
     editEntry,
     rows.map(({ body }) => JSON.parse(body) as Entry),
   );
-  if (parsed.size === MOST_PROFILES_KEPT) parsed.clear();
-  parsed.set(profileId, { ids, edits });
-  return edits;
+  return Object.assign(known, { ids, edits }).edits;
 }
 
 /** Files each reading under the id that its item now goes by. */

@@ -1,5 +1,6 @@
 // A profile, from its edits. The same edits give the same profile in whatever order they arrived.
 import { LISTS, type FoodItem, type Profile, type ProfileVersion } from '../profile/profile';
+import { memoize } from '../basics/memoize';
 import { DAY_MS, dayOf, MINUTE_MS, type Stamp } from '../basics/time';
 import { LIST_KEYS, NAME_FIELD, type Edit, type List, type Values } from './edit';
 import { byTime } from './entry';
@@ -12,13 +13,7 @@ export interface Histories extends Record<List, History[]> {
   edits: Edit[];
 }
 
-/** Works each list of edits out once, for as long as that very list is in use. So no list may be changed. */
-function onceEach<Outcome>(work: (edits: readonly Edit[]) => Outcome) {
-  const known = new WeakMap<readonly Edit[], Outcome>();
-  return (edits: readonly Edit[]) => known.get(edits) ?? known.set(edits, work(edits)).get(edits)!;
-}
-
-export const historiesOf = onceEach((arrived): Histories => {
+export const historiesOf = memoize((arrived: readonly Edit[]): Histories => {
   const edits = [...new Map(arrived.map((edit) => [edit.id, edit])).values()].sort(byTime);
   const groups = listHistories(edits, 'groups');
   const lists = Object.fromEntries(
@@ -125,7 +120,7 @@ function onlyFrom(histories: Histories, counts: (edit: Edit) => boolean): Histor
   };
 }
 
-const versionsOf = onceEach(() => new Map<string, Profile>());
+const versionsOf = memoize((_: readonly Edit[]) => new Map<string, Profile>());
 
 /** The versions in force over a span of instants, oldest first. Every version uses today's ids. */
 export function projectVersions(
