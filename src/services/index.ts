@@ -62,7 +62,7 @@ export async function createServices(devices: Devices) {
     measuring: createMeasuring(core, { ...devices, probes, language, currentUser, day }),
     batches: createBatches(core),
     accuracy: createAccuracy(core),
-    reminders: createReminders(core, { ...devices, language }),
+    reminders: createReminders(core, { ...devices, day, language }),
     profileEditing: createProfileEditing(core),
     checklists: createChecklists(core, devices),
     exports: createExports(core, devices),

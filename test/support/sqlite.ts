@@ -39,3 +39,13 @@ export function spaceOf({ raw }: TestSql) {
   raw.prepare('VACUUM INTO ?').run(`${raw.name}-packed`);
   return { taken, needed: statSync(`${raw.name}-packed`).size };
 }
+
+/** Gives the way to ask how many statements have run since. */
+export function countStatements(sql: Sql) {
+  let count = 0;
+  for (const name of ['execAsync', 'runAsync', 'getAllAsync'] as const) {
+    const run = sql[name] as (...args: unknown[]) => unknown;
+    Object.assign(sql, { [name]: (...args: unknown[]) => (count++, run(...args)) });
+  }
+  return () => count;
+}

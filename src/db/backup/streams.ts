@@ -1,5 +1,4 @@
 // How far this phone has read each of its profiles' streams on the server. A joined profile has one for each id.
-import type { Check } from '../../domain/day/checks';
 import type { Sql, Transaction } from '../database';
 import { LAST_SEQ, profileKey, wordKey } from '../journal/keys';
 
@@ -38,10 +37,6 @@ export async function refuseWhileRestoring(sql: Sql, profileId: string) {
   if (await isRestoring(sql, profileId))
     throw new Error('This profile is still being restored. Try again when the restore has finished.');
 }
-
-/** Today's readings are restored last, so until then a check that has opened may be done already. */
-export const knownChecks = async (sql: Sql, profileId: string, checks: Check[]) =>
-  (await isRestoring(sql, profileId)) ? checks.filter(({ state }) => state === 'later') : checks;
 
 /** For another account, or a server that has lost data. Then call `resendPage` until nothing is left. */
 export async function forgetStreams(tx: Transaction, ids: readonly string[]) {

@@ -39,7 +39,7 @@ const entriesOfDays = <Parsed>(sql: Sql, profileId: string, kind: EntryKind<Pars
 export const zonesOf = (sql: Sql, profileId: string) =>
   selectEntries(sql, timeZoneEntry, `profile = ${profileKey()}`, [profileId]);
 
-export const readKitchenClock = async (sql: Sql, profileId: string) =>
+const readKitchenClock = async (sql: Sql, profileId: string) =>
   kitchenClock(await zonesOf(sql, profileId));
 
 async function factsBetween(

@@ -84,3 +84,10 @@ export const newestEntries = <Parsed>(sql: Sql, profileId: string, kind: EntryKi
 
 export const entriesAbout = <Parsed>(sql: Sql, kind: EntryKind<Parsed>, ids: readonly string[]) =>
   selectEntries(sql, kind, 'about IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]);
+
+/** Which profiles have gained which kinds of entry after `seq`. */
+export const entryKindsAfter = (sql: Sql, seq: number) =>
+  sql.getAllAsync<{ profileId: string; kind: string }>(
+    `SELECT DISTINCT profiles.id AS profileId, kind FROM entries NOT INDEXED CROSS JOIN profiles ON key = profile WHERE seq > ?`,
+    [seq],
+  );

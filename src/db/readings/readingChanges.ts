@@ -33,3 +33,7 @@ export function readingsAt(sql: Sql, filter: ReadingFilter, instants: readonly n
     JSON.stringify(instants),
   ]);
 }
+
+/** Those of every profile that were stored after `seq`. */
+export const readingsAfter = (sql: Sql, seq: number) =>
+  selectReadings(sql, 'FROM readings NOT INDEXED WHERE seq > ?', [seq]);

@@ -1,13 +1,13 @@
 // A kitchen at one moment: the source of To do, the item box and a profile's card.
 import { isDue, type LastTest } from '../accuracy/accuracyTest';
 import { isOpenFail, type Batch } from '../cooling/batch';
-import { DAY_MS, dayOf, wallClockMs, type Stamp } from '../basics/time';
+import { DAY_MS, dayOf, MINUTE_MS, wallClockMs, type Stamp } from '../basics/time';
 import type { Profile } from '../profile/profile';
 import type { StoredReading } from '../readings/reading';
-import { isOpenAt, isWaiting, type Check } from './checks';
+import { advanceChecks, isOpenAt, isWaiting, type Check } from './checks';
 import { daysOf, type DayFacts } from './days';
-import { failsOf, needsAction, offersRecheck, type Fail } from './fails';
-import { inOrderTaken, itemsLeft, lacks } from './progress';
+import { failsOf, isOfAFail, needsAction, offersRecheck, type Fail } from './fails';
+import { inOrderTaken, isKept, itemsLeft, lacks } from './progress';
 import { kitchenClock } from './zones';
 
 interface OtherWork {
@@ -36,6 +36,9 @@ export interface Agenda extends OtherWork {
   olderFails: number;
   /** By item id. */
   lastToday: Map<string, StoredReading>;
+  zones: DayFacts['zones'];
+  /** From this wall-clock time on it can be carried on: all that it holds has happened, and yesterday's checks are over. */
+  completeTo: number;
 }
 
 /** A row of To do. */
@@ -59,23 +62,68 @@ export function agendaOf(
   phoneNow: Stamp,
   other: OtherWork = { batches: [], accuracy: [], failing: [] },
 ): Agenda {
-  const now = kitchenClock(facts.zones)(phoneNow);
+  const inKitchen = kitchenClock(facts.zones);
+  const now = inKitchen(phoneNow);
   const today = dayOf(now);
   const days = daysOf(facts, today - 1, today + 1, now);
   const recent = days.flatMap(({ readings }) => readings);
   const ofToday = recent.filter((reading) => dayOf(reading) === today);
   const fails = failsOf(facts.readings).filter(({ latest }) => latest.instant >= olderBefore(now));
+  const checks = days.flatMap(({ checks }) => checks).filter(({ ends }) => ends > today * DAY_MS);
+  const onClockNow = (instant: number) => instant + now.offsetMin * MINUTE_MS;
+  const times = [
+    [today * DAY_MS, onClockNow(profile.updatedAt)],
+    checks.filter(({ day }) => day < today).map(({ ends }) => ends),
+    facts.versions.map(({ since }) => onClockNow(since)),
+    [...facts.readings, ...facts.notInUse, ...facts.zones, ...other.accuracy].map((one) =>
+      Math.max(onClockNow(one.instant), wallClockMs(inKitchen(one))),
+    ),
+  ];
   return {
     ...other,
+    zones: facts.zones,
+    completeTo: times.flat().reduce((latest, time) => Math.max(latest, time)),
     profile,
     now,
     inOtherZone: now.offsetMin !== phoneNow.offsetMin,
     closedToday: days[1]!.closed.length > 0,
-    checks: days.flatMap(({ checks }) => checks).filter(({ ends }) => ends > today * DAY_MS),
+    checks,
     openFails: fails.filter(needsAction),
     rechecks: fails.filter((fail) => offersRecheck(fail, profile.items, recent, now)).reverse(),
     olderFails,
     lastToday: new Map(ofToday.sort(inOrderTaken).map((one) => [one.itemId, one])),
+  };
+}
+
+/**
+ * The same agenda later on the same day, after these passes. It is null after anything else, such as a fail, a reading
+ * out of order or a change of the clock: the day must then be read again. Batches are left as they were.
+ */
+export function carriedOn(agenda: Agenda, readings: readonly StoredReading[], phoneNow: Stamp): Agenda | null {
+  const { profile, checks, openFails, completeTo } = agenda;
+  const inKitchen = kitchenClock(agenda.zones);
+  const now = inKitchen(phoneNow);
+  const isToday = (moment: Stamp) =>
+    moment.offsetMin === agenda.now.offsetMin && dayOf(moment) === dayOf(agenda.now) && moment.instant <= now.instant;
+  const follows = (one: StoredReading) =>
+    !isOfAFail(one) && isKept(one) && isToday(one) && isToday(inKitchen(one)) && wallClockMs(one) > completeTo;
+  if (!isToday(now) || !isToday(agenda.now) || wallClockMs(agenda.now) < completeTo) return null;
+  // A reading changes what Closed excuses.
+  if (!readings.every(follows) || (readings.length > 0 && checks.some(({ state }) => state === 'closed'))) return null;
+
+  const passes = [...readings].sort(inOrderTaken);
+  const recentFails = openFails.filter(({ latest }) => latest.instant >= olderBefore(now));
+  return {
+    ...agenda,
+    now,
+    inOtherZone: now.offsetMin !== phoneNow.offsetMin,
+    completeTo: Math.max(completeTo, ...passes.map(wallClockMs)),
+    checks: advanceChecks(checks, passes, now, inKitchen),
+    openFails: recentFails,
+    olderFails: agenda.olderFails + openFails.length - recentFails.length,
+    rechecks: agenda.rechecks.filter((fail) => offersRecheck(fail, profile.items, passes, now)),
+    failing: agenda.failing.filter(({ itemId }) => !passes.some((pass) => pass.itemId === itemId)),
+    lastToday: new Map([...agenda.lastToday, ...passes.map((pass) => [pass.itemId, pass] as const)]),
   };
 }
 

@@ -1,5 +1,6 @@
 import { byTime } from '../journal/entry';
-import { activeOnly, type Group } from '../profile/profile';
+import { memoize } from '../basics/memoize';
+import { activeOnly, type FoodItem, type Group, type Profile } from '../profile/profile';
 import type { StoredReading } from '../readings/reading';
 import { MINUTE_MS, wallClockMs, type Day, type Stamp } from '../basics/time';
 import type { NotInUse } from './entries';
@@ -49,35 +50,34 @@ function firstFrom(answers: readonly Answer[], time: number): number {
   return low;
 }
 
-/** `taken` holds the answers that the group's earlier checks kept after they closed. */
-function fill({ items, opens, closes, lateUntil }: Slot, answers: readonly Answer[], taken: Set<Answer>) {
-  const lines = new Map<string, ItemProgress>();
-  for (const item of items)
-    lines.set(item.id, { item, readings: [], notInUse: [], late: false, removed: false });
-  let onTimeUntil = closes;
-  let lastLate: number | undefined;
-  const ends = () => Math.max(onTimeUntil, lateUntil);
-  for (let place = firstFrom(answers, opens); (answers[place]?.at ?? Infinity) < ends(); place++) {
+/** Adds answers that are later than all that it has. `taken` holds those that its group's earlier checks kept after they closed. */
+function fill(check: Check, answers: readonly Answer[], taken: Set<Answer>): Check {
+  let { onTimeUntil, ends, finishedAt } = check;
+  let lines: Map<string, ItemProgress> | undefined;
+  for (let place = firstFrom(answers, check.opens); (answers[place]?.at ?? Infinity) < ends; place++) {
     const answer = answers[place]!;
     const { at, said } = answer;
+    lines ??= new Map(check.items.map((line) => [line.item.id, line]));
     const line = lines.get(said.itemId);
     if (!line || taken.has(answer)) continue;
     const late = at >= onTimeUntil;
-    if (at < closes) onTimeUntil = closes + GRACE_MS;
+    if (at < check.closes) onTimeUntil = check.closes + GRACE_MS;
     else if (isAnswered(line) || (late && !('value' in said))) continue;
     else taken.add(answer);
-    if ('value' in said) line.readings.push(said);
-    else line.notInUse.push(said);
-    line.late = late;
-    if (late) lastLate = at;
+    const added =
+      'value' in said ? { readings: [...line.readings, said] } : { notInUse: [...line.notInUse, said] };
+    lines.set(said.itemId, { ...line, ...added, late, removed: false });
+    ends = Math.max(ends, onTimeUntil);
+    if (late) finishedAt = at;
   }
-  return { items: [...lines.values()], onTimeUntil, ends: ends(), lastLate };
+  if (!lines) return check;
+  const items = [...lines.values()];
+  return { ...check, items, onTimeUntil, ends, ...(finishedAt && items.every(isAnswered) && { finishedAt }) };
 }
 
-function stateAt(now: number, { at, opens, closes }: Slot, filled: ReturnType<typeof fill>): CheckState {
-  const { items, ends, lastLate } = filled;
+function stateAt(now: number, { at, opens, closes, ends, items, finishedAt }: Check): CheckState {
   if (items.every(isAnswered)) {
-    if (lastLate !== undefined) return 'late';
+    if (finishedAt !== undefined) return 'late';
     return items.some(({ readings }) => readings.length > 0) ? 'done' : 'notInUse';
   }
   if (now >= ends) return 'missed';
@@ -85,10 +85,45 @@ function stateAt(now: number, { at, opens, closes }: Slot, filled: ReturnType<ty
   return now < at + Math.min(OVERDUE_AFTER_MS, (closes - at) / 2) ? 'due' : 'overdue';
 }
 
-function markRemoved(unanswered: ItemProgress[], periods: readonly Period[], time: number) {
-  const profile = periods.find(({ until }) => time < until)!.profile;
-  const listed = new Set(activeOnly(profile.items).map(({ id }) => id));
-  for (const line of unanswered) line.removed = !listed.has(line.item.id);
+/** Gives the checks more readings and Not in use, which are later than all that they have, and their states by now. */
+export function advanceChecks(
+  checks: readonly Check[],
+  said: readonly (StoredReading | NotInUse)[],
+  now: Stamp,
+  inKitchen: KitchenClock,
+): Check[] {
+  if (checks.length === 0) return [];
+  const answers = said
+    .map((one) => ({ at: wallClockMs(inKitchen(one)), said: one }))
+    .sort((a, b) => a.at - b.at || byTime(a.said, b.said));
+  const wallNow = wallClockMs(inKitchen(now));
+  const takenIn = memoize((_groupId: string) => new Set<Answer>());
+  return checks.map((check) => {
+    if (check.state === 'closed') return check;
+    const filled = fill(check, answers, takenIn(check.group.id));
+    return { ...filled, state: stateAt(wallNow, filled) };
+  });
+}
+
+/** A group's checks all start from the same lines, so no line is ever changed in place. */
+const blankLines = memoize((items: FoodItem[]) =>
+  items.map((item): ItemProgress => ({ item, readings: [], notInUse: [], late: false, removed: false })),
+);
+
+function blankCheck({ items, lateUntil, ...times }: Slot): Check {
+  const { group, at, closes } = times;
+  const [id, ends] = [`${group.id}@${at}`, Math.max(closes, lateUntil)];
+  return { ...times, kind: 'check', id, items: blankLines(items), onTimeUntil: closes, ends, state: 'later' };
+}
+
+const listedIn = memoize(({ items }: Profile) => new Set(activeOnly(items).map(({ id }) => id)));
+
+function markRemoved(check: Check, periods: readonly Period[], now: number): Check {
+  if (now <= check.at || isFinished(check)) return check;
+  const listed = listedIn(periods.find(({ until }) => Math.min(now, check.ends - 1) < until)!.profile);
+  const marked = (line: ItemProgress) =>
+    isAnswered(line) || listed.has(line.item.id) ? line : { ...line, removed: true };
+  return { ...check, items: check.items.map(marked) };
 }
 
 /** Gives each slot the readings and Not in use that count for it. */
@@ -99,36 +134,9 @@ export function fillChecks(
   now: Stamp,
   inKitchen: KitchenClock,
 ): Check[] {
-  if (slots.length === 0) return [];
-  const answers = said
-    .map((one) => ({ at: wallClockMs(inKitchen(one)), said: one }))
-    .sort((a, b) => a.at - b.at || byTime(a.said, b.said));
   const wallNow = wallClockMs(inKitchen(now));
-  const takenByGroup = new Map<string, Set<Answer>>();
-
-  return slots.map((slot) => {
-    const { group, day, at, opens, closes } = slot;
-    if (!takenByGroup.has(group.id)) takenByGroup.set(group.id, new Set());
-    const filled = fill(slot, answers, takenByGroup.get(group.id)!);
-    const { items, onTimeUntil, ends, lastLate } = filled;
-    const unanswered = items.filter((line) => !isAnswered(line));
-    if (unanswered.length > 0 && wallNow > at) markRemoved(unanswered, periods, Math.min(wallNow, ends - 1));
-    const state = stateAt(wallNow, slot, filled);
-    return {
-      kind: 'check',
-      id: `${group.id}@${at}`,
-      group,
-      day,
-      at,
-      opens,
-      closes,
-      onTimeUntil,
-      ends,
-      items,
-      state,
-      ...(state === 'late' && { finishedAt: lastLate }),
-    };
-  });
+  const checks = advanceChecks(slots.map(blankCheck), said, now, inKitchen);
+  return checks.map((check) => markRemoved(check, periods, wallNow));
 }
 
 export const isFinished = ({ state }: Check) => state === 'done' || state === 'late' || state === 'notInUse';

@@ -1,17 +1,19 @@
-import { knownChecks, refuseWhileRestoring } from '../../db/backup/streams';
-import { readAgenda, readDays, readKitchenClock } from '../../db/day/days';
+import { refuseWhileRestoring } from '../../db/backup/streams';
+import { readDays } from '../../db/day/days';
 import { failsOfReadings, needingActionBefore } from '../../db/readings/fails';
 import { lastReadingHere } from '../../db/readings/storingOrder';
-import { loadProfile } from '../../db/profiles/wholeProfiles';
 import { UserError } from '../../domain/basics/errors';
 import { olderBefore } from '../../domain/day/agenda';
 import { canClose, type DayRecord } from '../../domain/day/days';
 import { failIdOf, type Fail } from '../../domain/day/fails';
 import { isWorkingDay } from '../../domain/day/glance';
+import { DAYS_AHEAD, remindsOfChecks, type Outlook } from '../../domain/day/reminders';
+import { kitchenClock } from '../../domain/day/zones';
 import type { Entry } from '../../domain/journal/entry';
-import { dayOf, type Day } from '../../domain/basics/time';
+import { dayOf, type Day, type Stamp } from '../../domain/basics/time';
 import type { Foreground } from '../../platform/foreground';
 import type { Core } from '../core';
+import { createAgendas } from './agendas';
 
 /** Checks open and close on whole and half minutes. */
 const TICK_MS = 30_000;
@@ -21,45 +23,74 @@ const LOOK_BACK_DAYS = 6;
 
 type Said = Pick<Entry, 'id' | 'profileId'>;
 
-export function createDay(
-  { db, clock, journal, watchClock }: Core,
-  foreground: Foreground,
-  pairedProbeId?: () => string | undefined,
-) {
+export function createDay(core: Core, foreground: Foreground, pairedProbeId = (): string | undefined => undefined) {
+  const { db, clock, journal } = core;
+  const agendas = createAgendas(core, pairedProbeId);
+  const tickListeners = new Set<() => void>();
+  let cancelTick = () => {};
+
   const days = (profileId: string, fromDay: Day, toDay: Day) =>
     db.run((sql) => readDays(sql, profileId, fromDay, toDay, clock.now()));
 
-  const kitchenNow = (profileId: string) =>
-    db.run(async (sql) => (await readKitchenClock(sql, profileId))(clock.now()));
+  /** It goes ahead of other work, since a cook waits for it. */
+  async function present(profileId: string) {
+    const now = await agendas.look();
+    return db.runFirst((sql) => agendas.at(sql, profileId, now));
+  }
+
+  async function lastWorkedBefore(profileId: string, today: Day) {
+    const [yesterday] = await days(profileId, today - 1, today - 1);
+    if (isWorkingDay(yesterday!)) return yesterday!;
+    return (await days(profileId, today - LOOK_BACK_DAYS, today - 2)).filter(isWorkingDay).at(-1) ?? null;
+  }
+
+  async function outlookOf(profileId: string, now: Stamp): Promise<Outlook> {
+    const { agenda, otherDays } = await db.run((sql) => agendas.at(sql, profileId, now));
+    const { profile, batches } = agenda;
+    const [today, inKitchen] = [dayOf(agenda.now), kitchenClock(agenda.zones)];
+    if (!remindsOfChecks(profile)) return { profile, inKitchen, batches, checks: [] };
+    otherDays.laterChecks ??= (await days(profileId, today + 2, today + DAYS_AHEAD)).flatMap(({ checks }) => checks);
+    const checks = [...agenda.checks, ...otherDays.laterChecks].filter(({ day }) => day >= today);
+    return { profile, inKitchen, batches, checks };
+  }
+
+  function awaitTick() {
+    cancelTick();
+    if (tickListeners.size > 0) cancelTick = clock.after(TICK_MS - (clock.now().instant % TICK_MS), tick);
+  }
+
+  function tick() {
+    awaitTick();
+    tickListeners.forEach((listener) => listener());
+  }
+
+  // Timers stop in the background.
+  foreground.subscribe(tick);
 
   return {
     days,
 
+    /** The kitchen as it is now. */
+    agenda: async (profileId: string) => (await present(profileId)).agenda,
+
     async lastWorkingDay(profileId: string): Promise<DayRecord | null> {
-      const today = dayOf(await kitchenNow(profileId));
-      const [yesterday] = await days(profileId, today - 1, today - 1);
-      if (isWorkingDay(yesterday!)) return yesterday!;
-      return (await days(profileId, today - LOOK_BACK_DAYS, today - 2)).filter(isWorkingDay).at(-1) ?? null;
+      const { agenda, otherDays } = await present(profileId);
+      if (otherDays.lastWorked === undefined) otherDays.lastWorked = await lastWorkedBefore(profileId, dayOf(agenda.now));
+      return otherDays.lastWorked;
+    },
+
+    /** What reminders are planned from. */
+    async outlooks(profileIds: readonly string[]) {
+      const now = await agendas.look();
+      const outlooks: Outlook[] = [];
+      for (const id of profileIds) outlooks.push(await outlookOf(id, now));
+      return outlooks;
     },
 
     async adoptPhoneZone(profileId: string) {
       const zone = clock.zone();
       if (zone) await journal.add({ kind: 'timeZone', profileId, zone, chosen: true });
     },
-
-    /** The kitchen as it is now. It goes ahead of other work, since a cook waits for it. */
-    agenda: (profileId: string) =>
-      db.runFirst(async (sql) => {
-        const profile = await loadProfile(sql, profileId);
-        if (!profile) throw new UserError('profileDeleted');
-        const agenda = await readAgenda(
-          sql,
-          profile,
-          await watchClock(sql),
-          profile.practice ? undefined : pairedProbeId?.(),
-        );
-        return { ...agenda, checks: await knownChecks(sql, profileId, agenda.checks) };
-      }),
 
     lastReadingHere: (profileId: string) => db.runFirst((sql) => lastReadingHere(sql, profileId)),
 
@@ -71,22 +102,13 @@ export function createDay(
         return latest.map((reading) => fails.get(failIdOf(reading))!);
       }),
 
-    /** Calls back whenever time alone may have changed what is due. Timers stop in the background. */
+    /** Calls back whenever time alone may have changed what is due. */
     onTick(listener: () => void): () => void {
-      let cancel = () => {};
-      function wait() {
-        cancel();
-        cancel = clock.after(TICK_MS - (clock.now().instant % TICK_MS), tick);
-      }
-      function tick() {
-        wait();
-        listener();
-      }
-      wait();
-      const unsubscribe = foreground.subscribe(tick);
+      tickListeners.add(listener);
+      if (tickListeners.size === 1) awaitTick();
       return () => {
-        cancel();
-        unsubscribe();
+        tickListeners.delete(listener);
+        if (tickListeners.size === 0) cancelTick();
       };
     },
 
@@ -101,7 +123,7 @@ export function createDay(
       await db.run((sql) => refuseWhileRestoring(sql, profileId));
       const [record] = await days(profileId, day, day);
       if (record!.closed.length > 0) return;
-      if (!canClose(record!, await kitchenNow(profileId))) throw new UserError('dayHasReadings');
+      if (!canClose(record!, (await present(profileId)).agenda.now)) throw new UserError('dayHasReadings');
       await journal.add({ kind: 'closed', profileId, day, by });
     },
 

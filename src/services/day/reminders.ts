@@ -1,26 +1,17 @@
 import { createStore } from 'zustand/vanilla';
 
-import { knownChecks } from '../../db/backup/streams';
-import { unsettledBatches } from '../../db/day/batches';
 import type { Sql } from '../../db/database';
-import { readDays, readKitchenClock } from '../../db/day/days';
 import { listProfiles } from '../../db/profiles/profiles';
 import { loadProfile } from '../../db/profiles/wholeProfiles';
 import { contentId } from '../../domain/journal/frozen';
-import {
-  DAYS_AHEAD,
-  hasReminders,
-  planReminders,
-  remindsOfChecks,
-  type TaskLink,
-  type Outlook,
-} from '../../domain/day/reminders';
-import { dayOf, MINUTE_MS } from '../../domain/basics/time';
+import { hasReminders, planReminders, type TaskLink } from '../../domain/day/reminders';
+import { MINUTE_MS } from '../../domain/basics/time';
 import type { Foreground } from '../../platform/foreground';
 import type { Notifier, NotifierAccess } from '../../platform/notifier.types';
 import type { Core } from '../core';
 import type { LanguageService } from '../language';
 import type { SettingsService } from '../settings';
+import type { DayService } from './day';
 
 /** Planning waits for a pause, so that it is never in the way of a cook going from one food to the next. */
 const PAUSE_MS = 3000;
@@ -30,6 +21,7 @@ const REFRESH_MS = 60 * MINUTE_MS;
 const LEAST_NOTICE_MS = 1500;
 
 interface ReminderParts {
+  day: DayService;
   notifier: Notifier;
   foreground: Foreground;
   language: LanguageService;
@@ -44,7 +36,7 @@ async function allProfiles(sql: Sql) {
 
 /** Keeps the system's pending notifications the same as the plan. */
 export function createReminders({ db, clock, changes, report }: Core, parts: ReminderParts) {
-  const { notifier, foreground, language, settings } = parts;
+  const { day, notifier, foreground, language, settings } = parts;
   const store = createStore<{ access: NotifierAccess | null; opened: TaskLink | null }>(() => ({
     access: null,
     opened: null,
@@ -60,26 +52,10 @@ export function createReminders({ db, clock, changes, report }: Core, parts: Rem
 
   async function plan() {
     const { remindersOff } = settings.store.getState();
-    const now = clock.now();
-    const outlooks: Outlook[] = [];
     // Every profile, since a batch runs on when its item has left the list.
-    for (const profile of await db.run(allProfiles)) {
-      if (remindersOff.includes(profile.id)) continue;
-      const inKitchen = await db.run((sql) => readKitchenClock(sql, profile.id));
-      const today = dayOf(inKitchen(now));
-      const days = remindsOfChecks(profile)
-        ? await db.run((sql) => readDays(sql, profile.id, today, today + DAYS_AHEAD, now))
-        : [];
-      const batches = await db.run((sql) => unsettledBatches(sql, profile.id, now));
-      const all = days.flatMap(({ checks }) => checks);
-      outlooks.push({
-        profile,
-        inKitchen,
-        batches,
-        checks: await db.run((sql) => knownChecks(sql, profile.id, all)),
-      });
-    }
-    const reminders = planReminders(outlooks, now, language.store.getState().kitchen);
+    const ids = (await db.run(listProfiles)).map(({ id }) => id);
+    const outlooks = await day.outlooks(ids.filter((id) => !remindersOff.includes(id)));
+    const reminders = planReminders(outlooks, clock.now(), language.store.getState().kitchen);
     return new Map(reminders.map((reminder) => [contentId(reminder), reminder]));
   }
 
