@@ -10,6 +10,7 @@ const ANDROID_ONLY = [
   'readings',
   'settings',
   'shield',
+  'statements',
   'today',
 ];
 
