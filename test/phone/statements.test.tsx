@@ -8,7 +8,16 @@ import { fridgesAt } from '../support/dayFacts';
 import { countStatements } from '../support/sqlite';
 import { ACCOUNT, createFakeSyncApi, type FakeSyncApi } from '../support/syncApi';
 import { records } from './__mocks__/expo-sqlite';
-import { chooseItem, chooseUser, elapse, enterManually, launchApp, openProfile, seed, tap } from './support/app';
+import {
+  chooseItem,
+  chooseUser,
+  elapse,
+  enterManually,
+  launchApp,
+  openProfile,
+  seed,
+  tap,
+} from './support/app';
 
 let mockApi: FakeSyncApi;
 jest.mock('../../src/platform/httpSyncApi', () => ({ createHttpSyncApi: () => mockApi }));
@@ -39,15 +48,18 @@ async function storePass() {
   await elapse(4000);
 }
 
-test.each([1, 30])('a reading takes at most 25 statements with %i profiles on the phone', async (profiles) => {
-  await launchWith(profiles);
-  await openProfile('Kitchen 0');
-  await chooseUser();
-  await chooseItem('Walk-in');
-  // A kitchen's first reading also notes its time zone.
-  await storePass();
-  expect(await statementsOf(storePass)).toBeLessThanOrEqual(25);
-});
+test.each([1, 30])(
+  'a reading takes at most 25 statements with %i profiles on the phone',
+  async (profiles) => {
+    await launchWith(profiles);
+    await openProfile('Kitchen 0');
+    await chooseUser();
+    await chooseItem('Walk-in');
+    // A kitchen's first reading also notes its time zone.
+    await storePass();
+    expect(await statementsOf(storePass)).toBeLessThanOrEqual(25);
+  },
+);
 
 test('an idle minute on Profiles takes at most 60 statements with 30 profiles', async () => {
   await launchWith(30);

@@ -21,7 +21,6 @@ export async function bindAccount(tx: Transaction, account: BackupAccount) {
     [account.server, account.email],
   );
   if (!before || sameAccount(before, account)) return;
-  await noteFailing(tx, null);
   await noteSynced(tx, null);
   await forgetStreams(
     tx,
@@ -31,8 +30,9 @@ export async function bindAccount(tx: Transaction, account: BackupAccount) {
 
 export const markSignedOut = (sql: Sql) => sql.runAsync('UPDATE backup_account SET signed_in = 0', []);
 
+/** It also ends a row of failures. */
 export const noteSynced = (sql: Sql, instant: number | null) =>
-  sql.runAsync('UPDATE backup_account SET synced_at = ?', [instant]);
+  sql.runAsync('UPDATE backup_account SET synced_at = ?, failing_since = NULL', [instant]);
 
 /** Takes the time of a run that failed, or null for one that did not. Gives the time of the first failure in a row. */
 export async function noteFailing(sql: Sql, instant: number | null): Promise<number | null> {

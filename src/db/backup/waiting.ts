@@ -14,6 +14,7 @@ export async function pageOfWaiting(sql: Sql, afterSeq: number, size: number) {
      ORDER BY due.seq LIMIT ?`,
     [afterSeq, size, size],
   );
+  if (rows.length === 0) return [];
   return entriesAt(
     sql,
     rows.map(({ seq }) => seq),

@@ -99,17 +99,28 @@ export function agendaOf(
  * The same agenda later on the same day, after these passes. It is null after anything else, such as a fail, a reading
  * out of order or a change of the clock: the day must then be read again. Batches are left as they were.
  */
-export function carriedOn(agenda: Agenda, readings: readonly StoredReading[], phoneNow: Stamp): Agenda | null {
+export function carriedOn(
+  agenda: Agenda,
+  readings: readonly StoredReading[],
+  phoneNow: Stamp,
+): Agenda | null {
   const { profile, checks, openFails, completeTo } = agenda;
   const inKitchen = kitchenClock(agenda.zones);
   const now = inKitchen(phoneNow);
   const isToday = (moment: Stamp) =>
-    moment.offsetMin === agenda.now.offsetMin && dayOf(moment) === dayOf(agenda.now) && moment.instant <= now.instant;
+    moment.offsetMin === agenda.now.offsetMin &&
+    dayOf(moment) === dayOf(agenda.now) &&
+    moment.instant <= now.instant;
   const follows = (one: StoredReading) =>
-    !isOfAFail(one) && isKept(one) && isToday(one) && isToday(inKitchen(one)) && wallClockMs(one) > completeTo;
+    !isOfAFail(one) &&
+    isKept(one) &&
+    isToday(one) &&
+    isToday(inKitchen(one)) &&
+    wallClockMs(one) > completeTo;
   if (!isToday(now) || !isToday(agenda.now) || wallClockMs(agenda.now) < completeTo) return null;
   // A reading changes what Closed excuses.
-  if (!readings.every(follows) || (readings.length > 0 && checks.some(({ state }) => state === 'closed'))) return null;
+  if (!readings.every(follows) || (readings.length > 0 && checks.some(({ state }) => state === 'closed')))
+    return null;
 
   const passes = [...readings].sort(inOrderTaken);
   const recentFails = openFails.filter(({ latest }) => latest.instant >= olderBefore(now));

@@ -46,6 +46,7 @@ export function startQueue(
   let failuresInARow = 0;
   let anotherRun = false;
   let announcing = false;
+  let profilesChanged = true;
   let worker: Promise<void> | null = null;
   let cancelTimer: (() => void) | null = null;
 
@@ -79,10 +80,12 @@ export function startQueue(
   async function runOnce() {
     await receiver.finishResending();
     if (await sendAndFetch()) await sendAndFetch();
-    if (anotherRun) return;
+    if (anotherRun || !profilesChanged) return;
+    profilesChanged = false;
     const namesakes = await findNamesakes().catch((error: unknown) => {
       if (failedAs('unauthorized', error)) throw error;
       // The records are safe without it, and the next run asks again.
+      profilesChanged = true;
       return null;
     });
     if (namesakes) show({ namesakes });
@@ -91,10 +94,8 @@ export function startQueue(
   async function conclude(problem: string | null) {
     const now = core.clock.now().instant;
     const synced = problem === null && !anotherRun;
-    const since = await session.write(async (tx) => {
-      if (synced) await noteSynced(tx, now);
-      return noteFailing(tx, problem === null ? null : now);
-    });
+    if (synced) await session.writeOne((sql) => noteSynced(sql, now));
+    const since = synced ? null : await session.write((tx) => noteFailing(tx, problem === null ? null : now));
     show({
       problem,
       stalled: Math.abs(now - (since ?? now)) > STALLED_AFTER_MS,
@@ -143,6 +144,7 @@ export function startQueue(
   }
 
   const stopListening = core.changes.subscribe((topics) => {
+    profilesChanged ||= topics.includes('profiles');
     if (!announcing && topics.some((topic) => topic !== 'backup')) nudge();
   });
   const stopWatching = network.watch((isOnline) => {

@@ -164,7 +164,8 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
     async fetchAll(interrupted: () => boolean): Promise<boolean> {
       foundLoss = false;
       while (await fetchPage()) if (interrupted()) return foundLoss;
-      while ((await session.write((tx) => sendUnconfirmedAgain(tx, RESENT_AT_ONCE))) > 0) foundLoss = true;
+      while ((await session.writeOne((sql) => sendUnconfirmedAgain(sql, RESENT_AT_ONCE))) > 0)
+        foundLoss = true;
       if (foundLoss) announce('backup');
       return foundLoss;
     },

@@ -1,4 +1,4 @@
-import type { Database, Transaction } from '../../db/database';
+import type { Database, Sql, Transaction } from '../../db/database';
 import { failedAs, SyncError, type SyncApi } from '../../domain/backup/syncApi';
 
 export const LARGEST_PAGE = 500;
@@ -40,6 +40,13 @@ export function createSession(db: Database, api: SyncApi, token: string, onExpir
       db.transaction((tx) => {
         ensureOpen();
         return job(tx);
+      }),
+
+    /** The same for a single statement, which needs no transaction. */
+    writeOne: <Outcome>(job: (sql: Sql) => Promise<Outcome>) =>
+      db.run((sql) => {
+        ensureOpen();
+        return job(sql);
       }),
 
     /** Runs a job of many calls. A 401 ends the session only after the job has written down what it got done. */

@@ -27,7 +27,10 @@ async function aPhone() {
   const [profile, other] = ['Harbour Kitchen', 'Hill Kitchen'].map((name) =>
     aProfile({
       name,
-      groups: [aGroup('Fridges', ['00:15', '07:00', '07:30', '12:00', '23:30']), aGroup('Wells', ['11:00', '18:00'])],
+      groups: [
+        aGroup('Fridges', ['00:15', '07:00', '07:30', '12:00', '23:30']),
+        aGroup('Wells', ['11:00', '18:00']),
+      ],
       items: [...inGroup('Fridges', ['Walk-in', 'Line fridge']), ...inGroup('Wells', ['Soup', 'Rice'])],
       createdAt: made,
       updatedAt: made,
@@ -50,11 +53,16 @@ for (let seed = 1; seed <= (process.env.FULL ? 12 : 2); seed++) {
     let last = aReading(profile, clock.now());
     function read(changes = {}) {
       const { id: itemId, label } = random.pick(profile.items);
-      return insertReading(core.sql, (last = aReading(profile, { itemId, label, ...clock.now(), ...changes })));
+      return insertReading(
+        core.sql,
+        (last = aReading(profile, { itemId, label, ...clock.now(), ...changes })),
+      );
     }
     async function removeOrRestoreItem() {
       const shown = (await loadProfile(core.sql, profileId))!;
-      const items = shown.items.map((item) => (item.label === 'Rice' ? { ...item, active: !item.active } : item));
+      const items = shown.items.map((item) =>
+        item.label === 'Rice' ? { ...item, active: !item.active } : item,
+      );
       const updatedAt = minutesAway(random.pick([0, 0, 40]));
       await core.db.transaction((tx) => saveProfile(tx, { ...shown, items, updatedAt }));
     }
@@ -70,7 +78,13 @@ for (let seed = 1; seed <= (process.env.FULL ? 12 : 2); seed++) {
       () => insertReading(core.sql, aReading(other, clock.now())),
       () => day.notInUse(profileId, random.pick(profile.items).id, 'Late shift'),
       () => core.journal.add({ kind: 'closed', profileId, day: TODAY + random.below(12) }),
-      () => core.journal.add({ kind: 'timeZone', profileId, zone: random.pick(['UTC', 'Europe/Paris']), chosen: true }),
+      () =>
+        core.journal.add({
+          kind: 'timeZone',
+          profileId,
+          zone: random.pick(['UTC', 'Europe/Paris']),
+          chosen: true,
+        }),
       () => (clock.wall.start -= random.pick([1, 45]) * MINUTE_MS),
       () => (clock.wall.offsetMin = random.pick([0, 0, 60])),
       removeOrRestoreItem,

@@ -49,7 +49,8 @@ export function createAgendas({ db, changes, watchClock }: Core, pairedProbeId: 
     const [entries, readings] = [await entryKindsAfter(sql, seen), await readingsAfter(sql, seen)];
     for (const [id, one] of kept) {
       const isOwn = ({ profileId }: { profileId: string }) => profileId === one.agenda.profile.id;
-      if (entries.some((entry) => isOwn(entry) || BEAR_ON_EVERY_PROFILE.includes(entry.kind))) kept.delete(id);
+      if (entries.some((entry) => isOwn(entry) || BEAR_ON_EVERY_PROFILE.includes(entry.kind)))
+        kept.delete(id);
       else one.readings.push(...readings.filter(isOwn));
     }
     seen = seq;
@@ -82,7 +83,12 @@ export function createAgendas({ db, changes, watchClock }: Core, pairedProbeId: 
       const [last, probeId] = [kept.get(profileId), pairedProbeId()];
       const next = last && last.probeId === probeId && (await carriedOnWithBatches(sql, last, now));
       if (next) return Object.assign(last, { agenda: next, readings: [] });
-      const fresh = { agenda: await readAfresh(sql, profileId, now, probeId), probeId, readings: [], otherDays: {} };
+      const fresh = {
+        agenda: await readAfresh(sql, profileId, now, probeId),
+        probeId,
+        readings: [],
+        otherDays: {},
+      };
       kept.set(profileId, fresh);
       return fresh;
     },

@@ -23,7 +23,11 @@ const LOOK_BACK_DAYS = 6;
 
 type Said = Pick<Entry, 'id' | 'profileId'>;
 
-export function createDay(core: Core, foreground: Foreground, pairedProbeId = (): string | undefined => undefined) {
+export function createDay(
+  core: Core,
+  foreground: Foreground,
+  pairedProbeId = (): string | undefined => undefined,
+) {
   const { db, clock, journal } = core;
   const agendas = createAgendas(core, pairedProbeId);
   const tickListeners = new Set<() => void>();
@@ -49,7 +53,9 @@ export function createDay(core: Core, foreground: Foreground, pairedProbeId = ()
     const { profile, batches } = agenda;
     const [today, inKitchen] = [dayOf(agenda.now), kitchenClock(agenda.zones)];
     if (!remindsOfChecks(profile)) return { profile, inKitchen, batches, checks: [] };
-    otherDays.laterChecks ??= (await days(profileId, today + 2, today + DAYS_AHEAD)).flatMap(({ checks }) => checks);
+    otherDays.laterChecks ??= (await days(profileId, today + 2, today + DAYS_AHEAD)).flatMap(
+      ({ checks }) => checks,
+    );
     const checks = [...agenda.checks, ...otherDays.laterChecks].filter(({ day }) => day >= today);
     return { profile, inKitchen, batches, checks };
   }
@@ -75,7 +81,8 @@ export function createDay(core: Core, foreground: Foreground, pairedProbeId = ()
 
     async lastWorkingDay(profileId: string): Promise<DayRecord | null> {
       const { agenda, otherDays } = await present(profileId);
-      if (otherDays.lastWorked === undefined) otherDays.lastWorked = await lastWorkedBefore(profileId, dayOf(agenda.now));
+      if (otherDays.lastWorked === undefined)
+        otherDays.lastWorked = await lastWorkedBefore(profileId, dayOf(agenda.now));
       return otherDays.lastWorked;
     },
 
