@@ -39,7 +39,8 @@ const entriesOfDays = <Parsed>(sql: Sql, profileId: string, kind: EntryKind<Pars
 export const zonesOf = (sql: Sql, profileId: string) =>
   selectEntries(sql, timeZoneEntry, `profile = ${profileKey()}`, [profileId]);
 
-const readKitchenClock = async (sql: Sql, profileId: string) => kitchenClock(await zonesOf(sql, profileId));
+export const readKitchenClock = async (sql: Sql, profileId: string) =>
+  kitchenClock(await zonesOf(sql, profileId));
 
 async function factsBetween(
   sql: Sql,
