@@ -65,7 +65,7 @@ function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
   return (
     <Screen
       title={profile.name}
-      subtitle={profile.practice ? 'Practice, not a real record' : (kitchenTime ?? profile.location)}
+      subtitle={profile.practice ? 'Practice, not a real record' : profile.location}
       actions={
         <>
           <TodayChip profileId={profile.id} />
@@ -90,6 +90,7 @@ function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
           <WrongClockNotice />
           <RestoringNotice profileId={profile.id} />
           <Guidance />
+          {kitchenTime && <Notice silent icon="public" text={kitchenTime} />}
           {agenda?.closedToday && (
             <Notice
               icon="do-not-disturb-on"

@@ -83,8 +83,8 @@ export function SignOffSheet({ record, agenda, onClose }: SignOffSheetProps) {
           <TaskRow
             key={batch.id}
             icon="ac-unit"
-            title={`Still cooling: ${batchTitle(batch)}`}
-            detail={describeProgress(batch, display)}
+            title={batchTitle(batch)}
+            detail={`Still cooling · ${describeProgress(batch, display)}`}
           />
         ))}
       </SigningSheet>
