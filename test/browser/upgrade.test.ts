@@ -10,7 +10,7 @@ test("1.0.0's database opens in the app, with its unfinished reading and the CSV
   const database = readFileSync('test/fixtures/phone-1.0.0.db');
   // These two bytes say that a file keeps a write-ahead log, as a phone's does and a browser's cannot.
   const { page } = await openApp({ database: database.fill(1, 18, 20) });
-  await see(page, 'The app closed before this was stored');
+  await see(page, 'The app closed before this reading was stored');
   await tap(page, 'Discarded');
   await tap(page, 'OK');
   await tap(page, 'View Readings');

@@ -186,7 +186,7 @@ test('a probe set to °F stores nothing until it has been seen to agree', async 
   expect(button('Store Reading')).toBeDisabled();
   await tap('Check');
   expect(screen.getByText('39.2 °F')).toBeOnTheScreen();
-  await tap('Yes, they agree');
+  await tap('Yes, the same');
   expect(button('Store Reading')).toBeEnabled();
 });
 

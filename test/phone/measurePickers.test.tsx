@@ -37,7 +37,7 @@ test('with a screen reader on, any of 500 items is reached by a search or by rea
   expect(byId('item-picker')).toHaveTextContent(/^Item 100 of 500/);
 
   await press(byId('item-picker'));
-  await press(screen.getByText('No item'));
+  await press(screen.getByText('Show To do'));
   expect(byId('item-picker')).toHaveTextContent(/Choose an item/);
 });
 

@@ -86,7 +86,7 @@ test('after a kill the Note sheet says why it is open, and has what was typed', 
   screen.unmount();
   await launchApp();
   await elapse(500);
-  expect(screen.getByText('The app closed before this was stored')).toBeOnTheScreen();
+  expect(screen.getByText('The app closed before this reading was stored')).toBeOnTheScreen();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Door left open');
 });
 

@@ -2,6 +2,7 @@ import { pageOfReadings } from '../../src/db/readings/readings';
 import { saveProfile } from '../../src/db/profiles/wholeProfiles';
 import type { Profile } from '../../src/domain/profile/profile';
 import type { Reading } from '../../src/domain/readings/reading';
+import { describeOutcome, describeUpNext, nameOf } from '../../src/language/measuring';
 import type { Core } from '../../src/services/core';
 import { createDay } from '../../src/services/day/day';
 import { createLanguage } from '../../src/services/language';
@@ -15,7 +16,7 @@ import { aProfile } from './builders';
 import { createTestCore } from './core';
 import { createFakeForeground, createMemoryStorage } from './devices';
 import { createFakeTransport } from './fakeTransport';
-import { REGION } from './language';
+import { REGION, english } from './language';
 import { PAIRED } from './simulatedProbe';
 
 export const draftOfReading = (reading: Reading) => draftOf(reading, reading, outcomeOfReading(reading));
@@ -64,6 +65,8 @@ export async function openMeasure(core: Core, profile: Profile, { screenReaderOn
     settings,
     day,
     foreground,
+    language,
+    display: () => language.store.getState().screens,
     buzzes,
     spoken,
     flow: () => measuring.capture.store.getState().flow,
@@ -92,7 +95,9 @@ export async function cookAt(core: TestCore, profile: Profile, options?: { scree
     const flow = measure.flow();
     await tap(capture.acknowledge);
     await core.clock.advance(1000);
-    return flow.step === 'confirmed' ? [flow.draft.result, flow.draft.title, flow.draft.detail] : [];
+    if (flow.step !== 'confirmed') return [];
+    const { title, detail } = describeOutcome(flow.draft, measure.display());
+    return [flow.draft.result, title, detail];
   }
 
   return {
@@ -103,7 +108,11 @@ export async function cookAt(core: TestCore, profile: Profile, options?: { scree
     tap,
     wait: core.clock.advance,
     step: () => measure.flow().step,
-    selected: () => measure.chosen().subject?.label,
+    selected() {
+      const { subject } = measure.chosen();
+      return subject ? nameOf(subject, english) : undefined;
+    },
+    upNext: () => describeUpNext(measure.chosen().upNext!, english),
     choose: (label: string) => selection.chooseItem(profile.items.find((item) => item.label === label)!.id),
     stored: () => pageOfReadings(core.sql, { profileId: profile.id }, 99),
     draftCount: () => core.sql.raw.prepare('SELECT count(*) FROM drafts').pluck().get(),

@@ -14,9 +14,7 @@ test('a Celsius value above boiling may have been meant as Fahrenheit', () => {
   assert.deepEqual(readManualEntry('120', 'F'), { value: 48_889 });
 });
 
-test('the error says what to type', () => {
-  assert.deepEqual(readManualEntry('573', 'F'), { error: 'Out of range: enter -58 to 572 °F' });
-  assert.deepEqual(readManualEntry('warm', 'C'), {
-    error: 'Enter the temperature as a number, such as 3.5 or -18',
-  });
+test('text that cannot be stored gives its cause', () => {
+  assert.deepEqual(readManualEntry('573', 'F'), { error: 'outOfRange' });
+  assert.deepEqual(readManualEntry('warm', 'C'), { error: 'notNumber' });
 });

@@ -1,18 +1,18 @@
-import { describeRange, isInRange, toGrid, type MilliC, type Unit } from '../basics/temperature';
+import { isInRange, toGrid, type MilliC, type Unit } from '../basics/temperature';
 import { parseTypedNumber } from '../basics/typedNumber';
 
 const BOILING_C = 100;
 
 type ManualEntry =
-  | { error: string }
+  | { error: 'notNumber' | 'outOfRange' }
   | { value: MilliC }
   /** Few foods are hotter than boiling water, and 120 °F is lukewarm soup. */
   | { degrees: number; value: MilliC; asFahrenheit: MilliC };
 
 export function readManualEntry(text: string, unit: Unit): ManualEntry {
   const degrees = parseTypedNumber(text);
-  if (degrees === null) return { error: 'Enter the temperature as a number, such as 3.5 or -18' };
+  if (degrees === null) return { error: 'notNumber' };
   const [value, asFahrenheit] = [toGrid(degrees, unit), toGrid(degrees, 'F')];
-  if (!isInRange(value)) return { error: `Out of range: enter ${describeRange(unit)}` };
+  if (!isInRange(value)) return { error: 'outOfRange' };
   return unit === 'C' && degrees > BOILING_C ? { degrees, value, asFahrenheit } : { value };
 }

@@ -7,26 +7,33 @@ import { DAY_MS, MINUTE_MS, wallClockMs, type Stamp } from '../basics/time';
 
 const CHILLED = { low: 0, high: 5000 };
 const HOT = { low: 63_000, high: RANGE_HIGH };
-const FRIDGES = 'Fridges';
 const CHECK_STEP_MS = 5 * MINUTE_MS;
 
 type ItemPlan = Omit<FoodItem, 'id' | 'unit' | 'active'>;
 
-const ROUND: ItemPlan[] = [
-  { label: 'Whole milk', ...CHILLED },
-  { label: 'Tuna mayo', ...CHILLED },
-  { label: 'Potato salad', ...CHILLED },
-  { label: 'Chicken soup', ...HOT },
-  { label: 'Hot rice', ...HOT },
+// prettier-ignore
+type Name = 'milk' | 'tuna' | 'salad' | 'soup' | 'rice' | 'walkIn' |
+  'lineFridge' | 'dish' | 'whichDish' | 'coolingSoup' | 'kitchen' | 'trainee' | 'trainer' |
+  'moved' | 'reheated' | 'discarded' | 'fridges';
+
+/** Its words, in the language in which it is made. After that they stay, like any kitchen's own. */
+export type NameOf = (name: Name) => string;
+
+const plainItems = (nameOf: NameOf): ItemPlan[] => [
+  { label: nameOf('milk'), ...CHILLED },
+  { label: nameOf('tuna'), ...CHILLED },
+  { label: nameOf('salad'), ...CHILLED },
+  { label: nameOf('soup'), ...HOT },
+  { label: nameOf('rice'), ...HOT },
 ];
 
 /** The practice probe's hot, warm and cold foods start this cooling item and meet its stages. */
-const REST_OF_THE_DAY: ItemPlan[] = [
-  { label: 'Walk-in', ...CHILLED, group: FRIDGES },
-  { label: 'Line fridge', ...CHILLED, group: FRIDGES },
-  { label: 'Cooked dish', low: 75_000, high: RANGE_HIGH, ask: 'Which dish?' },
+const restOfTheDay = (nameOf: NameOf): ItemPlan[] => [
+  { label: nameOf('walkIn'), ...CHILLED, group: nameOf('fridges') },
+  { label: nameOf('lineFridge'), ...CHILLED, group: nameOf('fridges') },
+  { label: nameOf('dish'), low: 75_000, high: RANGE_HIGH, ask: nameOf('whichDish') },
   {
-    label: 'Cooling soup',
+    label: nameOf('coolingSoup'),
     low: RANGE_LOW,
     high: 5000,
     cooling: {
@@ -46,49 +53,66 @@ const itemsOf = (plans: ItemPlan[], newId: () => string) =>
 const checkTime = (now: Stamp) =>
   (((Math.floor(wallClockMs(now) / CHECK_STEP_MS) + 1) * CHECK_STEP_MS) % DAY_MS) / MINUTE_MS;
 
-function withWholeDay(profile: Profile, newId: () => string, now: Stamp): Profile {
+function withWholeDay(profile: Profile, newId: () => string, now: Stamp, nameOf: NameOf): Profile {
   const labels = profile.items.map(({ label }) => nameKey(label));
-  const lacking = REST_OF_THE_DAY.filter(({ label }) => !labels.includes(nameKey(label)));
+  const lacking = restOfTheDay(nameOf).filter(({ label }) => !labels.includes(nameKey(label)));
   return {
     ...profile,
     items: [...profile.items, ...itemsOf(lacking, newId)],
-    groups: [{ id: newId(), name: FRIDGES, times: [checkTime(now)] }],
+    groups: [{ id: newId(), name: nameOf('fridges'), times: [checkTime(now)] }],
     updatedAt: now.instant,
   };
 }
 
 /** A small checklist on which the practice probe's cold, warm and hot foods give both passes and fails. */
-export const practiceProfile = (newId: () => string, now: Stamp): Profile =>
+export const practiceProfile = (newId: () => string, now: Stamp, nameOf: NameOf): Profile =>
   withWholeDay(
     {
       id: newId(),
-      name: 'Practice kitchen',
+      name: nameOf('kitchen'),
       location: '',
       practice: true,
       createdAt: now.instant,
       updatedAt: now.instant,
-      users: ['Trainee', 'Trainer'].map((name) => ({ id: newId(), name, active: true })),
-      items: itemsOf(ROUND, newId),
-      notes: ['Moved to walk-in', 'Reheated', 'Discarded'].map((text) => ({ id: newId(), text })),
+      users: [nameOf('trainee'), nameOf('trainer')].map((name) => ({ id: newId(), name, active: true })),
+      items: itemsOf(plainItems(nameOf), newId),
+      notes: [nameOf('moved'), nameOf('reheated'), nameOf('discarded')].map((text) => ({
+        id: newId(),
+        text,
+      })),
       groups: [],
       recipients: [],
     },
     newId,
     now,
+    nameOf,
   );
 
 /**
  * The practice profile with a check to try now, or null if it needs no change. One that 1.0.0 stored gains
  * the rest of the day. A schedule of the trainer's own, with other groups or more times, is left alone.
+ * `everyFridges` is the name of its own group in each language.
  */
-export function renewedPractice({ profile, checks, now }: Agenda, newId: () => string): Profile | null {
+export function renewedPractice(
+  { profile, checks, now }: Agenda,
+  newId: () => string,
+  nameOf: NameOf,
+  everyFridges: string[],
+): Profile | null {
   const { groups, items } = profile;
   if (groups.length === 0 && !items.some(({ group, ask, cooling }) => group ?? ask ?? cooling))
-    return withWholeDay(profile, newId, now);
+    return withWholeDay(profile, newId, now, nameOf);
   const [fridges] = groups;
   // A finished check makes way for the next trainee's, once that one could open at once.
   const spent = (check: Check) => isFinished(check) && wallClockMs(now) >= check.at + CHECK_STEP_MS;
   const open = checks.some((check) => isOnTime(check, now) && !spent(check));
-  if (open || groups.length > 1 || fridges?.name !== FRIDGES || fridges.times.length !== 1) return null;
+  if (
+    open ||
+    groups.length > 1 ||
+    !fridges ||
+    !everyFridges.includes(fridges.name) ||
+    fridges.times.length !== 1
+  )
+    return null;
   return { ...profile, groups: [{ ...fridges, times: [checkTime(now)] }], updatedAt: now.instant };
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/Notice';
 import { useLastAccuracyTest } from '../../hooks/useAccuracy';
@@ -7,6 +8,7 @@ import { CheckAccuracySheet } from '../shared/accuracy/CheckAccuracySheet';
 
 /** Shows while the probe's fail stands. With a null, it speaks of typed values, and offers nothing. */
 export function AccuracyCaution({ profileId, probeId }: { profileId: string; probeId: string | null }) {
+  const { t } = useTranslation();
   const last = useLastAccuracyTest(profileId, probeId);
   const [checking, setChecking] = useState(false);
   useSideStep(checking);
@@ -16,8 +18,16 @@ export function AccuracyCaution({ profileId, probeId }: { profileId: string; pro
         <Notice
           testID="accuracy-caution"
           look="caution"
-          text={`${last.typed ? last.thermometerName : 'This probe'} failed its accuracy check`}
-          action={last.typed ? undefined : { label: 'Check accuracy', onPress: () => setChecking(true) }}
+          text={
+            last.typed
+              ? t('measuring.accuracy.typedFailed', { name: last.thermometerName })
+              : t('measuring.accuracy.probeFailed')
+          }
+          action={
+            last.typed
+              ? undefined
+              : { label: t('measuring.accuracy.check'), onPress: () => setChecking(true) }
+          }
         />
       )}
       {checking && <CheckAccuracySheet profileId={profileId} onClose={() => setChecking(false)} />}

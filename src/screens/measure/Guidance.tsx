@@ -26,11 +26,12 @@ export function Guidance() {
   const caution = useLinkState((link) => link.caution);
   const probeId = useLinkState((link) => link.device?.identity);
   const display = useDisplay();
+  const { t } = display;
   const toast = useToast();
   const notInUse = useMutation({
     async mutationFn(by: User) {
       await selection.notInUse(by);
-      toast(`Not in use: ${subject?.label}`);
+      toast(t('measuring.notInUse.saved', { label: subject?.label ?? '' }));
     },
   });
   const [askingWho, setAskingWho] = useState(false);
@@ -50,17 +51,20 @@ export function Guidance() {
             tone="muted"
             className={`min-w-40 flex-1 ${hasButton ? 'pl-1' : 'text-center'}`}
           >
-            {subject.water
-              ? 'Hold the tip in the water, clear of the sides'
-              : 'Insert the probe at least ¼ inch (6 mm)'}
+            {subject.water ? t('measuring.accuracy.holdTip') : t('measuring.item.insertProbe')}
           </AppText>
           {subject.water && (
-            <Button look="quiet" label="Stop check" className="-mr-3" onPress={selection.clear} />
+            <Button
+              look="quiet"
+              label={t('measuring.accuracy.stop')}
+              className="-mr-3"
+              onPress={selection.clear}
+            />
           )}
           {owed && (
             <Button
               look="quiet"
-              label="Not in use"
+              label={t('measuring.notInUse.label')}
               className="-mr-3"
               disabled={notInUse.isPending}
               onPress={() => (user ? notInUse.mutate(user) : setAskingWho(true))}
@@ -73,7 +77,7 @@ export function Guidance() {
           {wait}
         </AppText>
       )}
-      <ErrorNotice text="Not in use was not saved" error={notInUse.error} />
+      <ErrorNotice text={t('measuring.notInUse.notSaved')} error={notInUse.error} />
       {!!caution && <Notice look="caution" text={caution} />}
       {profile && probeId && !subject?.water && <AccuracyCaution profileId={profile.id} probeId={probeId} />}
       {askingWho && (

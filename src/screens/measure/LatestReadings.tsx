@@ -42,7 +42,7 @@ export function LatestReadings({ profileId, headed }: { profileId: string; heade
       <View className="absolute inset-x-0 top-0 gap-2">
         {headed && rows[0]?.fits && (
           <AppText role="heading" aria-level={2} kind="label" tone="muted" className="px-1 pt-2">
-            Latest readings
+            {display.t('measuring.latest.title')}
           </AppText>
         )}
         {rows.map(({ reading, fits }) => (
@@ -66,7 +66,7 @@ export function LatestReadings({ profileId, headed }: { profileId: string; heade
         ))}
         {readings?.length === 0 && room >= LEAST_ROW_HEIGHT && (
           <AppText kind="small" tone="faint" className="py-4 text-center">
-            Stored readings appear here
+            {display.t('measuring.latest.none')}
           </AppText>
         )}
       </View>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Notice } from '../../components/Notice';
@@ -35,12 +36,13 @@ import { UnitCheckDialog } from './UnitCheckDialog';
 
 /** Starts each task that the route is given, once. */
 function useTask(task: TaskRef | undefined) {
+  const { t } = useTranslation();
   const { selection } = useServices().measuring;
   const navigation = useNavigation<ScreenProps<'Measure'>['navigation']>();
   const toast = useToast();
   const start = useEffectEvent(async (given: TaskRef) => {
     navigation.setParams({ task: undefined });
-    if (!(await selection.start(given))) toast('That is no longer waiting');
+    if (!(await selection.start(given))) toast(t('measuring.toDo.gone'));
   });
   useEffect(() => void (task && start(task)), [task]);
 }
@@ -50,6 +52,7 @@ function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
   const { width, height } = useWindowDimensions();
   const { twoPanes } = useLayout();
   const display = useDisplay();
+  const { t } = display;
   const [open, setOpen] = useState<'manualEntry' | 'unitCheck' | null>(null);
   useMeasuringSession(profile);
   useInStep();
@@ -65,7 +68,7 @@ function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
   return (
     <Screen
       title={profile.name}
-      subtitle={profile.practice ? 'Practice, not a real record' : profile.location}
+      subtitle={profile.practice ? t('measuring.practice.subtitle') : profile.location}
       actions={
         <>
           <TodayChip profileId={profile.id} />
@@ -94,8 +97,8 @@ function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
           {agenda?.closedToday && (
             <Notice
               icon="do-not-disturb-on"
-              text="Today is marked Closed"
-              detail="If the kitchen is open, take that back on Today."
+              text={t('measuring.closed.text')}
+              detail={t('measuring.closed.detail')}
             />
           )}
           <LimitNews profileId={profile.id} />
@@ -114,10 +117,11 @@ function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
 }
 
 export function MeasureScreen({ route }: ScreenProps<'Measure'>) {
+  const { t } = useTranslation();
   const profile = useProfile(route.params.profileId);
   return profile.data ? (
     <Measure profile={profile.data} task={route.params.task} />
   ) : (
-    <PendingScreen title="Measure" query={profile} />
+    <PendingScreen title={t('measuring.title')} query={profile} />
   );
 }

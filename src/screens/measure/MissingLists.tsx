@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/Notice';
 import { useSelection } from '../../hooks/useMeasuring';
 
 export function MissingLists() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { profile, users, items } = useSelection();
   const list = users.length === 0 ? 'users' : items.length === 0 ? 'items' : null;
@@ -11,9 +13,9 @@ export function MissingLists() {
   return (
     <Notice
       look="caution"
-      text={`This profile has no ${list}`}
+      text={t(`measuring.missing.${list}`)}
       action={{
-        label: `Add ${list}`,
+        label: t(`measuring.add.${list}`),
         onPress: () => navigation.navigate('ProfileEditor', { profileId: profile?.id, list }),
       }}
     />

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
@@ -6,42 +7,34 @@ import type { PracticeFood } from '../../domain/measuring/probe';
 import { usePracticeProbe, useSelection } from '../../hooks/useMeasuring';
 import { useServices } from '../../hooks/useServices';
 
-const FOODS = [
-  { value: 'cold', label: 'Cold' },
-  { value: 'warm', label: 'Warm' },
-  { value: 'hot', label: 'Hot' },
-] as const;
-
-const WATERS = [
-  { value: 'iced', label: 'Iced' },
-  { value: 'warm', label: 'Warm' },
-  { value: 'boiling', label: 'Boiling' },
-] as const;
+const FOODS = ['cold', 'warm', 'hot'] as const;
+const WATERS = ['iced', 'warm', 'boiling'] as const;
 
 /** Stands in for the cook's other hand. */
 export function PracticeControls() {
+  const { t } = useTranslation();
   const { practiceProbe } = useServices().probes;
   const { food, on } = usePracticeProbe();
-  const options = useSelection().subject?.water ? WATERS : FOODS;
+  const foods = useSelection().subject?.water ? WATERS : FOODS;
   return (
     <View className="flex-row items-center">
       <View className="flex-1">
         <Segments<PracticeFood>
-          label="Food that the practice probe is in"
-          options={options}
+          label={t('measuring.practice.foods')}
+          options={foods.map((value) => ({ value, label: t(`measuring.practice.food.${value}`) }))}
           value={food}
           onChange={practiceProbe.putInto}
         />
       </View>
       <IconButton
         icon="touch-app"
-        label="Press the probe's button"
+        label={t('measuring.practice.press')}
         disabled={!on}
         onPress={practiceProbe.pressButton}
       />
       <IconButton
         icon={on ? 'power-settings-new' : 'power-off'}
-        label={on ? 'Switch the probe off' : 'Switch the probe on'}
+        label={on ? t('measuring.practice.switchOff') : t('measuring.practice.switchOn')}
         onPress={() => practiceProbe.setOn(!on)}
       />
     </View>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/Chip';
 import { useToast } from '../../components/useToast';
@@ -13,6 +14,7 @@ const LOOKS = {
 } as const;
 
 export function ProbeChip({ practice }: { practice: boolean }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
   const status = useLinkState((link) => link.status);
@@ -21,9 +23,7 @@ export function ProbeChip({ practice }: { practice: boolean }) {
       testID="probe-status"
       label={STATUS_WORDS[status]}
       {...LOOKS[status]}
-      onPress={() =>
-        practice ? toast('This profile always uses the practice probe') : navigation.navigate('PairProbe')
-      }
+      onPress={() => (practice ? toast(t('measuring.practice.onlyProbe')) : navigation.navigate('PairProbe'))}
     />
   );
 }

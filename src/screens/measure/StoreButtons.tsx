@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -8,15 +9,7 @@ import { useServices } from '../../hooks/useServices';
 import { itemPicker } from './pickers/itemPicker';
 import { UserSheet } from './pickers/UserBox';
 
-const HINTS = {
-  user: 'Choose a user first',
-  item: 'Choose an item first',
-  thermometer: 'This check is for another thermometer',
-  probe: 'The probe is not ready',
-  busy: undefined,
-};
-
-type GatedButtonProps = ComponentProps<typeof Button> & { obstacle: keyof typeof HINTS | null };
+type GatedButtonProps = ComponentProps<typeof Button> & { obstacle: ReturnType<typeof useStoreObstacle> };
 
 /** Disabled while there is an obstacle. If that is a missing user or item, a tap opens the list to choose from. */
 function GatedButton({ obstacle, className, ...button }: GatedButtonProps) {
@@ -49,14 +42,15 @@ function GatedButton({ obstacle, className, ...button }: GatedButtonProps) {
 }
 
 export function StoreButton() {
+  const { t } = useTranslation();
   const { measuring } = useServices();
   const obstacle = useStoreObstacle('probe');
   return (
     <GatedButton
       large
       look={useSettled() ? 'main' : 'tonal'}
-      label="Store Reading"
-      hint={obstacle ? HINTS[obstacle] : undefined}
+      label={t('measuring.store.label')}
+      hint={obstacle && obstacle !== 'busy' ? t(`measuring.store.needs.${obstacle}`) : undefined}
       obstacle={obstacle}
       onPress={measuring.storeLive}
     />
@@ -70,16 +64,22 @@ export function LesserButtons({
   onManualEntry(): void;
   onViewReadings(): void;
 }) {
+  const { t } = useTranslation();
   return (
     <View className="flex-row gap-2">
       <GatedButton
         look="outline"
         className="flex-1"
-        label="Manual entry"
+        label={t('measuring.manualEntry')}
         obstacle={useStoreObstacle('manual')}
         onPress={onManualEntry}
       />
-      <Button look="outline" className="flex-1" label="View Readings" onPress={onViewReadings} />
+      <Button
+        look="outline"
+        className="flex-1"
+        label={t('measuring.viewReadings')}
+        onPress={onViewReadings}
+      />
     </View>
   );
 }

@@ -74,13 +74,13 @@ function Row({ task, agenda, onSheet }: { task: Task; agenda: Agenda; onSheet():
     />
   );
   if (task.kind !== 'recheck') return row;
-  const notSaved = (error: unknown) => toast(`Not saved: ${describeError(error, t)}`);
+  const notSaved = (error: unknown) => toast(`${t('common.notSaved')}: ${describeError(error, t)}`);
   return (
     <View className="flex-row items-center rounded-row bg-card">
       <View className="flex-1">{row}</View>
       <IconButton
         icon="close"
-        label={`Dismiss: ${words.title}`}
+        label={t('measuring.toDo.dismiss', { task: words.title })}
         onPress={() => void day.dismissRecheck(task.fail.latest, user?.name).catch(notSaved)}
       />
     </View>
@@ -89,6 +89,7 @@ function Row({ task, agenda, onSheet }: { task: Task; agenda: Agenda; onSheet():
 
 /** With no item selected, every task. With an item, only cooling, whose deadlines do not wait. */
 export function ToDo() {
+  const { t } = useTranslation();
   const { agenda, subject } = useSelection();
   const tasks = useTasks();
   const [sheetOf, setSheetOf] = useState<Task>();
@@ -109,7 +110,7 @@ export function ToDo() {
   return (
     <>
       {tasks.length > 0 && (
-        <Section title="To do" dense>
+        <Section title={t('measuring.toDo.title')} dense>
           {tasks.map((task) => (
             <Row key={task.id} task={task} agenda={agenda} onSheet={() => setSheetOf(task)} />
           ))}

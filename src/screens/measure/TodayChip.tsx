@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
@@ -7,6 +8,7 @@ import { useTasks } from '../../hooks/useMeasuring';
 
 /** Opens Today, and counts what is waiting there. */
 export function TodayChip({ profileId }: { profileId: string }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   // A recheck is only an offer.
   const count = useTasks().filter(({ kind }) => kind !== 'recheck').length;
@@ -15,7 +17,7 @@ export function TodayChip({ profileId }: { profileId: string }) {
       <View className="min-h-9 flex-row items-center gap-1.5 rounded-full bg-control px-3 py-1">
         <Icon name="today" size={18} />
         {count > 0 && (
-          <AppText role="img" aria-label={`${count} to do`} kind="label" tone="caution">
+          <AppText role="img" aria-label={t('measuring.toDo.count', { count })} kind="label" tone="caution">
             {count}
           </AppText>
         )}
@@ -23,7 +25,7 @@ export function TodayChip({ profileId }: { profileId: string }) {
       {/* It lies over the count, so that its name stays the same whatever that is. */}
       <Pressable
         role="button"
-        aria-label="Today"
+        aria-label={t('common.today')}
         onPress={() => navigation.navigate('Today', { profileId })}
         className="absolute inset-0 rounded-full active:bg-scrim"
       />

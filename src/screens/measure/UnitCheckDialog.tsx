@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { AppText } from '../../components/AppText';
@@ -6,6 +8,7 @@ import { useLink, useLinkState, useSideStep } from '../../hooks/useMeasuring';
 
 /** Nobody knows for sure what an instrument set to °F sends. A wrong guess would pass 140 °F food as 140 °C. */
 export function UnitCheckDialog({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation();
   useSideStep();
   const link = useLink();
   const sample = useLinkState((state) => state.sample);
@@ -15,18 +18,23 @@ export function UnitCheckDialog({ onClose }: { onClose(): void }) {
   };
   return (
     <Dialog
-      title="Does the probe show this too?"
-      text="This probe is set to °F. Compare its own display with the app's value, once."
+      title={t('measuring.unitCheck.title')}
+      text={t('measuring.unitCheck.text')}
       onDismiss={onClose}
       footer={
         <>
-          <Button label="Yes, they agree" disabled={!sample} onPress={() => answer(true)} />
-          <Button look="outline" label="No, they differ" disabled={!sample} onPress={() => answer(false)} />
+          <Button label={t('measuring.unitCheck.yes')} disabled={!sample} onPress={() => answer(true)} />
+          <Button
+            look="outline"
+            label={t('measuring.unitCheck.no')}
+            disabled={!sample}
+            onPress={() => answer(false)}
+          />
         </>
       }
     >
       <AppText kind="display" className="text-center">
-        {sample ? formatTemperature(sample.value, 'F') : 'No value'}
+        {sample ? formatTemperature(sample.value, 'F') : '– –'}
       </AppText>
     </Dialog>
   );

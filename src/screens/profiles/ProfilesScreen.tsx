@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -20,12 +21,13 @@ import { Reminders } from './Reminders';
 const PRACTICE = 'Try the practice probe';
 
 export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
+  const { t } = useTranslation();
   const services = useServices();
   const profiles = useProfiles();
   useOpenedChecklists();
 
   const measure = (profileId: string) => navigation.navigate('Measure', { profileId });
-  const practise = useMutation({ mutationFn: () => services.profiles.openPractice(), onSuccess: measure });
+  const practise = useMutation({ mutationFn: () => services.profiles.openPractice(t), onSuccess: measure });
 
   return (
     <Screen

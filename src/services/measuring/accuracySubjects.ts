@@ -8,24 +8,14 @@ import {
   type LastTest,
 } from '../../domain/accuracy/accuracyTest';
 import type { AccuracyPlan } from '../../domain/accuracy/plan';
-import { describeFailEffect, waterName } from '../../domain/accuracy/words';
-import type { Measurement } from '../../domain/measuring/measurement';
+import type { Measurement, Outcome } from '../../domain/measuring/measurement';
 import type { Profile } from '../../domain/profile/profile';
-import { isSettled, sortTimeOf, seriesValueOf } from '../../domain/measuring/series';
-import { formatTemperature, type MilliC, type Unit } from '../../domain/basics/temperature';
-import type { Outcome, Subject } from './subject';
+import { sortTimeOf, seriesValueOf } from '../../domain/measuring/series';
+import { formatTemperature, type MilliC } from '../../domain/basics/temperature';
+import type { Subject } from './subject';
 
-function outcomeOf(point: AccuracyPoint): Outcome {
-  const stored = { entry: point, noNote: true };
-  if (isAccurate(point)) return { ...stored, result: 'P', title: 'Accuracy check passed' };
-  const cause = isSettled(point) ? '' : 'The value was not stable. ';
-  return {
-    ...stored,
-    result: 'F',
-    title: 'Accuracy check failed',
-    detail: cause + describeFailEffect(point),
-  };
-}
+const outcomeOf = (point: AccuracyPoint): Outcome =>
+  isAccurate(point) ? { entry: point, result: 'P' } : { entry: point, result: 'F', failedIn: point };
 
 /** Iced water, and after a pass there, boiling water if the plan has it. */
 export function accuracySubject(
@@ -35,14 +25,15 @@ export function accuracySubject(
 ): Subject {
   const typed = typedName !== undefined && typedThermometer(typedName);
 
-  const waterAt = (expected: MilliC) => ({
+  const waterAt = (expected: MilliC): Omit<Subject, 'outcomeOf'> => ({
     key: `water at ${expected}`,
-    label: waterName({ expected }),
-    caption: typed ? `Check accuracy · ${typedName}, by Manual entry` : 'Check accuracy',
+    label: '',
+    caption: ({ t }) =>
+      typed ? t('measuring.accuracy.typed', { name: typedName }) : t('measuring.accuracy.check'),
     limits: limitsAround(expected),
     // With an aim the readout is not red while the probe is on its way to the water.
-    aim: (unit: Unit) => `Should read ${formatTemperature(expected, unit)}`,
-    water: expected === ICED_WATER ? ('iced' as const) : ('boiling' as const),
+    aim: ({ t, unit }) => t('measuring.accuracy.aim', { value: formatTemperature(expected, unit) }),
+    water: expected === ICED_WATER ? 'iced' : 'boiling',
   });
 
   const pointOf = (measurement: Measurement, expected: MilliC): AccuracyPoint => ({
@@ -69,10 +60,10 @@ export function accuracySubject(
       );
       const outcome = outcomeOf({ ...point, ...(before && { after: sortTimeOf(before.points[0]!) }) });
       if (outcome.result === 'F') return outcome;
-      const halfDone = { ...outcome, title: 'Iced water passed' };
+      const halfDone = { ...outcome, halfDone: true };
       if (boilingAt !== undefined) return halfDone;
       const { boiling } = lastTests.find((last) => last.thermometerId === point.thermometerId) ?? {};
-      return boiling && !isAccurate(boiling) ? { ...halfDone, detail: describeFailEffect(boiling) } : outcome;
+      return boiling && !isAccurate(boiling) ? { ...halfDone, failedIn: boiling } : outcome;
     },
     async next(stored) {
       const iced = accuracyEntry.parse(stored);

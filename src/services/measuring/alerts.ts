@@ -1,8 +1,8 @@
 import { formatAgainst } from '../../domain/basics/limits';
-import { fullLabel } from '../../domain/basics/text';
 import { formatTemperature, type MilliC } from '../../domain/basics/temperature';
 import { describeBreach, resultWord } from '../../language/common';
 import type { Display } from '../../language/display';
+import { describeOutcome, nameOf } from '../../language/measuring';
 import type { Buzzer } from '../../platform/buzzer';
 import type { Draft } from './flow';
 import type { ReadoutState } from './readout';
@@ -41,21 +41,23 @@ export function createAlerts(buzzer: Buzzer, announce: (message: string) => void
         told.breach = true;
       }
       if (sample && stable && !told.stable) {
-        announce(`Stable at ${formatTemperature(sample.value, unit)}${breach ? `. ${breach.alert}` : ''}`);
+        const value = t('measuring.spoken.stable', { value: formatTemperature(sample.value, unit) });
+        announce(breach ? `${value}. ${breach.alert}` : value);
       }
       told.stable = stable;
     },
 
-    tellStored(draft: Draft, { unit, t }: Display) {
+    tellStored(draft: Draft, display: Display) {
+      const { unit, t } = display;
       if (draft.result === 'F' || draft.clockJumped) buzzer.attention();
       else buzzer.done();
       const parts = [
-        fullLabel(draft),
+        nameOf(draft, t),
         formatAgainst(draft.value, draft, unit),
         draft.result && resultWord(draft.result, t),
-        draft.detail,
+        describeOutcome(draft, display).detail,
       ];
-      announce(`Stored: ${parts.filter(Boolean).join(', ')}`);
+      announce(t('measuring.spoken.stored', { reading: parts.filter(Boolean).join(', ') }));
     },
   };
 }

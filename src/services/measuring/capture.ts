@@ -108,7 +108,7 @@ export function createCapture({
   /** Takes the next step of a draft that is on disk. A recovered one is never stored unseen. */
   function goOn(draft: Draft, recovered: boolean) {
     const failed = draft.result === 'F';
-    const noSheet = draft.noNote || (!failed && !draft.ask && skipsNotesOnPass());
+    const noSheet = draft.entry.kind === 'accuracy' || (!failed && !draft.ask && skipsNotesOnPass());
     if (draft.ask && failed) show({ step: 'ask', draft, recovered });
     else if (noSheet && !recovered) commit(draft);
     else show({ step: 'note', draft, recovered, askedAgain: false });

@@ -90,7 +90,7 @@ test('several run at once, are offered before a new one, and keep their own answ
   cook.choose('Cooling');
   const offers = cook.chosen().offers!;
   assert.deepEqual(
-    offers.map(({ offer }) => offer?.title),
+    offers.map(({ offer }) => offer?.(cook.display()).title),
     ['Cooling: stock', 'Cooling: rice', 'New batch'],
   );
   assert.deepEqual(await offers.at(-1)!.recentAnswers!(), ['rice', 'stock']);

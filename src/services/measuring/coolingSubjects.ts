@@ -1,30 +1,26 @@
-import { batchOf, doubtsOnPass, hasWrongClock, isRunning, type Batch } from '../../domain/cooling/batch';
+import { batchOf, hasWrongClock, isRunning, type Batch } from '../../domain/cooling/batch';
 import type { BatchStart } from '../../domain/cooling/entries';
 import {
   batchTitle,
-  describeClockBack,
   describeMeasurement,
   describeMinutes,
   describeTarget,
   describeVerdict,
-  describeWithdrawn,
   timeLeft,
-  whyNotCounted,
 } from '../../domain/cooling/words';
-import { MINUTE_MS, type Display, type Stamp } from '../../domain/basics/time';
+import { MINUTE_MS, type Stamp } from '../../domain/basics/time';
 import type { Entry } from '../../domain/journal/entry';
-import type { Measurement } from '../../domain/measuring/measurement';
+import type { Measurement, Outcome } from '../../domain/measuring/measurement';
 import type { Cooling, FoodItem, Profile } from '../../domain/profile/profile';
 import { seriesValueOf } from '../../domain/measuring/series';
 import { RANGE_HIGH, RANGE_LOW } from '../../domain/basics/temperature';
-import { doubtWords } from '../../domain/readings/remarks';
+import type { Display } from '../../language/display';
 import type { Core } from '../core';
-import type { Outcome, Subject } from './subject';
+import type { Subject } from './subject';
 
 /** The phone that measures. */
 export interface Phone extends Pick<Core, 'clock' | 'serverClock'> {
   id?: string;
-  display(): Display;
 }
 
 function measured(measurement: Measurement, { stages }: Cooling, { id, clock }: Phone) {
@@ -41,24 +37,14 @@ function measured(measurement: Measurement, { stages }: Cooling, { id, clock }: 
 const bandsOf = (stages: readonly Cooling['stages'][number][]) =>
   stages.map(({ to }) => ({ low: RANGE_LOW, high: to }));
 
-const TITLES = { passed: 'Cooling passed', failed: 'Cooling failed', ended: 'Measurement stored' };
-
-/** The P or F is the batch's, as it stands with this entry. */
-function outcomeOf(entry: Entry, batch: Batch, before: Batch | null, display: Display): Outcome {
-  const verdict = describeVerdict(batch, display);
-  const own = batch.measurements.find(({ id }) => id === entry.id)!;
-  const sentences = [
-    before && batch.withdrawn.length > before.withdrawn.length && describeWithdrawn(batch, display),
-    describeClockBack(batch),
-    whyNotCounted(batch, own),
-    isRunning(batch) ? `Next: ${verdict}` : verdict,
-    ...doubtWords(doubtsOnPass(batch)),
-  ];
+/** The P or F is the batch's, as it stands with the last of its entries. */
+function outcomeOf(start: BatchStart, entries: Entry[]): Outcome {
+  const entry = entries.at(-1) ?? start;
+  const { state } = batchOf(start, entries, entry);
   return {
     entry,
-    result: isRunning(batch) ? null : batch.state === 'passed' ? 'P' : 'F',
-    title: isRunning(batch) ? (before ? 'Still cooling' : 'Cooling started') : TITLES[batch.state],
-    detail: sentences.filter(Boolean).join('. '),
+    batch: { start, entries },
+    result: state === 'running' ? null : state === 'passed' ? 'P' : 'F',
   };
 }
 
@@ -71,22 +57,23 @@ export function newBatchSubject(profile: Profile, item: FoodItem, cooling: Cooli
     key: itemId,
     itemId,
     label,
-    caption: 'New batch',
-    offer: { title: 'New batch', detail: 'Starts its own clock' },
+    caption: ({ t }) => t('measuring.batch.new'),
+    offer: ({ t }) => ({ title: t('measuring.batch.new'), detail: t('measuring.batch.newDetail') }),
     ...(cooling.from === undefined
       ? {
           limits: first!,
           laterLimits: later,
-          aim: (shown) => `To ${describeTarget(to, unit, shown)} in ${describeMinutes(minutes)}`,
+          aim: ({ t, unit: shown }) =>
+            t('measuring.batch.aim', {
+              target: describeTarget(to, unit, shown),
+              time: describeMinutes(minutes),
+            }),
         }
       : { limits: { low: cooling.from, high: RANGE_HIGH } }),
     outcomeOf(measurement) {
       const snapshot = { itemId, label, unit, cooling, location: profile.location };
       const start: BatchStart = { ...measured(measurement, cooling, phone), kind: 'batch', ...snapshot };
-      return {
-        ...outcomeOf(start, batchOf(start, [], measurement), null, phone.display()),
-        ...(ask && { ask }),
-      };
+      return { ...outcomeOf(start, []), ...(ask && { ask }) };
     },
   };
 }
@@ -99,25 +86,25 @@ export function batchSubject(
   newest: () => Batch | undefined,
 ): Subject {
   const { id, start, stages } = batch;
-  const display = phone.display();
   const [limits = bandsOf(stages).at(-1)!, ...laterLimits] = bandsOf(stages.filter(({ proof }) => !proof));
-  const state = isRunning(batch) ? `${timeLeft(batch, now.instant)} left` : 'failed';
-  const caption = `Batch from ${display.time(start)} · ${state}`;
+  const caption = ({ t, time }: Display) =>
+    isRunning(batch)
+      ? t('measuring.batch.running', { time: time(start), left: timeLeft(batch, now.instant) })
+      : t('measuring.batch.over', { time: time(start) });
   return {
     key: id,
     itemId: start.itemId,
     label: batchTitle(batch),
     caption,
-    offer: {
+    offer: (display) => ({
       title: batchTitle(batch),
-      detail: `${caption}\n${describeMeasurement(batch, batch.last, display)}`,
-    },
+      detail: `${caption(display)}\n${describeMeasurement(batch, batch.last, display)}`,
+    }),
     limits,
     laterLimits,
-    aim: (unit) => describeVerdict(batch, { ...display, unit }),
+    aim: (display) => describeVerdict(batch, display),
     outcomeOf(measurement) {
-      const before = newest() ?? batch;
-      const { entries, behind, latest, timedFrom } = before;
+      const { entries, behind, latest, timedFrom } = newest() ?? batch;
       // On a slow phone, the server's time shows which deadlines have really passed.
       const trueTime = hasWrongClock(timedFrom) ? -Infinity : phone.serverClock.timeAt(measurement.instant);
       const entry = {
@@ -127,7 +114,7 @@ export function batchSubject(
         after: Math.max(latest, trueTime),
         ...(behind > 0 && { behind }),
       };
-      return outcomeOf(entry, batchOf(start, [...entries, entry], measurement), before, display);
+      return outcomeOf(start, [...entries, entry]);
     },
   };
 }

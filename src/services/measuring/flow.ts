@@ -1,10 +1,9 @@
 import type { Limits } from '../../domain/basics/limits';
-import type { Measurement } from '../../domain/measuring/measurement';
-import type { Outcome } from './subject';
+import type { Measurement, Outcome } from '../../domain/measuring/measurement';
+import type { Named } from '../../domain/measuring/task';
 
 /** All that is needed to finish storing, also after a restart. Only what the cook types can change. */
-export interface Draft extends Measurement, Outcome, Limits {
-  label: string;
+export interface Draft extends Measurement, Outcome, Limits, Named {
   /** As typed. It is tidied when the draft is stored. */
   answer?: string;
   /** The text in the note field. */
@@ -16,20 +15,21 @@ export interface Draft extends Measurement, Outcome, Limits {
 
 export const draftOf = (
   measurement: Measurement,
-  of: Limits & { label: string },
+  { label, water, low, high }: Limits & Named,
   outcome: Outcome,
 ): Draft => ({
   ...measurement,
-  label: of.label,
-  low: of.low,
-  high: of.high,
+  label,
+  ...(water && { water }),
+  low,
+  high,
   ...outcome,
   ...(outcome.ask && { answer: '' }),
   typed: '',
 });
 
 /** Why a value may not be the food's own temperature. */
-export type Warning = { doubt: 'unstable' | 'rising' | 'falling' } | { doubt: 'unmoved'; since: string };
+export type Warning = { doubt: 'unstable' | 'rising' | 'falling' } | { doubt: 'unmoved'; since: Named };
 
 /** The steps from a tap on Store to its confirmation. */
 export type Flow =
@@ -54,8 +54,8 @@ export interface CaptureState {
 export const canBegin = ({ flow, justTapped }: CaptureState) => flow.step === 'idle' && !justTapped;
 
 /** Whether its confirmation has something to say that the cook must not miss. */
-export const mustBeRead = ({ result, detail, clockJumped }: Draft) =>
-  result === 'F' || !!detail || !!clockJumped;
+export const mustBeRead = ({ result, batch, failedIn, clockJumped }: Draft) =>
+  result === 'F' || !!(batch ?? failedIn ?? clockJumped);
 
 /** The steps that only a touch on the screen gets past. */
 export function needsAnswer(flow: Flow) {

@@ -1,16 +1,16 @@
 import type { Fail } from '../../domain/day/fails';
 import { describeValueAt } from '../../domain/day/failWords';
-import type { Display, Stamp } from '../../domain/basics/time';
+import type { Stamp } from '../../domain/basics/time';
 import { judge } from '../../domain/basics/limits';
 import type { FoodItem, Profile } from '../../domain/profile/profile';
 import type { Reading } from '../../domain/readings/reading';
 import { fullLabel } from '../../domain/basics/text';
-import type { Outcome, Subject } from './subject';
+import type { Outcome } from '../../domain/measuring/measurement';
+import type { Subject } from './subject';
 
-export const outcomeOfReading = (reading: Reading, title = 'Reading stored'): Outcome => ({
+export const outcomeOfReading = (reading: Reading): Outcome => ({
   entry: { ...reading, kind: 'reading' },
   result: reading.result,
-  title,
 });
 
 /** `followsOn` ties a recheck to its fail, and carries over the answer that the fail was given. */
@@ -23,10 +23,8 @@ function subjectOf(profile: Profile, item: FoodItem, followsOn?: Pick<Reading, '
       const result = judge(measurement.value, item);
       const snapshot = { itemId, label, low, high, location: profile.location };
       return {
-        ...outcomeOfReading(
-          { ...measurement, ...snapshot, ...followsOn, result, note: null },
-          profile.practice ? 'Practice reading stored' : undefined,
-        ),
+        ...outcomeOfReading({ ...measurement, ...snapshot, ...followsOn, result, note: null }),
+        practice: profile.practice,
         ...(item.ask && !followsOn && { ask: item.ask }),
       };
     },
@@ -44,12 +42,12 @@ export function recheckSubject(
   item: FoodItem,
   { id, first, latest }: Fail,
   now: Stamp,
-  display: Display,
 ): Subject {
   return {
     ...subjectOf(profile, item, { about: id, ...(first.answer && { answer: first.answer }) }),
     key: id,
     label: fullLabel(first),
-    caption: `Recheck of ${describeValueAt(latest, now, display)}`,
+    caption: (display) =>
+      display.t('measuring.recheck.caption', { reading: describeValueAt(latest, now, display) }),
   };
 }

@@ -59,7 +59,7 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
     report,
     day,
     currentUser,
-    subjects: createSubjects(core, display, agenda),
+    subjects: createSubjects(core, agenda),
     pairedProbeId: (): string | undefined =>
       linkOf(selection.store.getState().profile).store.getState().device?.identity,
     isBusy,
@@ -109,8 +109,10 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
       probeName: device?.name ?? null,
       ...(doubts.length > 0 && { doubts }),
     };
-    const outcome = subject.outcomeOf(measurement, display().unit);
-    capture.begin(draftOf(measurement, { label: subject.label, ...subject.limits }, outcome), warning);
+    capture.begin(
+      draftOf(measurement, { ...subject, ...subject.limits }, subject.outcomeOf(measurement)),
+      warning,
+    );
     return true;
   }
 

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { aProfile } from '../../../test/support/builders';
 import { openMeasure, readyAt } from '../../../test/support/measuring';
+import type { Flow } from './flow';
 
 test('a pass takes two taps, closes its own confirmation and moves on', async () => {
   const { tap, storeLive, capture, step, stored, wait, chosen, draftCount } = await readyAt(4);
@@ -167,19 +168,18 @@ test("the probe's button does nothing while the cook is elsewhere", async () => 
   assert.equal(step(), 'idle');
 });
 
+const unmovedIn = (flow: Flow) =>
+  flow.step === 'warning' && flow.warning.doubt === 'unmoved' && flow.warning.since.label;
+
 test('an unmoved probe is a hint for a tap, and a warning for its button', async () => {
   const { tap, storeLive, capture, probe, wait, flow, step, readout } = await readyAt(4);
   await tap(storeLive);
   await tap(capture.skip);
   probe.setTemperature(4.4);
   await wait(8000);
-  assert.equal(readout.getState().unmovedSince, 'Whole milk');
+  assert.equal(readout.getState().unmovedSince?.label, 'Whole milk');
   await tap(probe.pressButton);
-  assert.deepEqual(flow(), {
-    ...flow(),
-    step: 'warning',
-    warning: { doubt: 'unmoved', since: 'Whole milk' },
-  });
+  assert.equal(unmovedIn(flow()), 'Whole milk');
   await tap(capture.wait);
   await wait(2000);
   await tap(storeLive);
@@ -199,11 +199,7 @@ test('cancelling a reading from an unmoved probe keeps the warning for its butto
   await tap(capture.cancel);
   await wait(2000);
   await tap(probe.pressButton);
-  assert.deepEqual(flow(), {
-    ...flow(),
-    step: 'warning',
-    warning: { doubt: 'unmoved', since: 'Whole milk' },
-  });
+  assert.equal(unmovedIn(flow()), 'Whole milk');
 });
 
 test('a press that meets a fail, or stores nothing, calls the cook to the screen', async () => {

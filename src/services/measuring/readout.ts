@@ -31,8 +31,8 @@ export interface ReadoutState {
   /** The samples come too far apart for the value ever to be stable. */
   seldom: boolean;
   creep: Creep | null;
-  /** The label of the food that the probe seems still to be in. */
-  unmovedSince: string | null;
+  /** The food that the probe seems still to be in. */
+  unmovedSince: Subject | null;
   /** The value is outside the subject's limits, and that is a fail. */
   failing: boolean;
 }
@@ -70,7 +70,7 @@ export function createReadout(clock: Clock, current: () => { rule: StabilityRule
       stable,
       seldom: longGaps >= SELDOM_AFTER_GAPS,
       creep: bands.map((limits) => creepTowardLimit(run, rule, limits)).find(Boolean) ?? null,
-      unmovedSince: other?.subject.label ?? null,
+      unmovedSince: other?.subject ?? null,
       failing: !!sample && !!subject && !subject.aim && judge(sample.value, subject.limits) === 'F',
     });
   }

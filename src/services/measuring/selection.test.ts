@@ -102,7 +102,7 @@ test('advancing keeps to a group, passes over questions and cooling, and lists n
   await cook.type(3);
   assert.deepEqual([cook.selected(), waiting(cook)], ['Cream', []]);
   await cook.type(3);
-  assert.deepEqual([cook.selected(), cook.chosen().upNext], [undefined, 'End of the list']);
+  assert.deepEqual([cook.selected(), cook.upNext()], [undefined, 'End of the list']);
 });
 
 test("reopened within an hour of this phone's last reading, with nothing on To do, Measure goes on from it", async () => {
@@ -139,7 +139,7 @@ test('a check goes down its group, takes Not in use, and stops at the end', asyn
   await cook.selection.notInUse(cook.profile.users[1]!);
   assert.equal(cook.selected(), 'Fridge 3');
   await cook.type(3);
-  assert.deepEqual([cook.selected(), cook.chosen().upNext, waiting(cook)], [undefined, 'Check done', []]);
+  assert.deepEqual([cook.selected(), cook.upNext(), waiting(cook)], [undefined, 'Check done', []]);
   const check = checkAt(cook.chosen().agenda, cook.chosen().place);
   assert.equal(check?.items[1]?.notInUse[0]?.by, 'Late shift');
   assert.equal(await startFridges(cook), false);
@@ -262,7 +262,7 @@ test('a probe left in the food that failed is not “unmoved” for its recheck'
   const cook = await readyAt(9);
   for (const step of [cook.storeLive, () => cook.capture.saveNote('Iced'), cook.capture.acknowledge])
     await cook.tap(step);
-  assert.equal(cook.readout.getState().unmovedSince, 'Whole milk');
+  assert.equal(cook.readout.getState().unmovedSince?.label, 'Whole milk');
   await cook.selection.start({ kind: 'recheck', failId: (await cook.stored())[0]!.id });
   assert.equal(cook.readout.getState().unmovedSince, null);
 });

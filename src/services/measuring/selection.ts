@@ -2,7 +2,6 @@ import { createStore } from 'zustand/vanilla';
 
 import { checkFor, tasksOf, type Agenda } from '../../domain/day/agenda';
 import { isWaiting } from '../../domain/day/checks';
-import { describeCount, itemsLeft } from '../../domain/day/progress';
 import {
   activeOnly,
   inListOrder,
@@ -13,7 +12,7 @@ import {
   type User,
 } from '../../domain/profile/profile';
 import type { Reading } from '../../domain/readings/reading';
-import type { TaskRef } from '../../domain/measuring/task';
+import type { TaskRef, UpNext } from '../../domain/measuring/task';
 import { MINUTE_MS } from '../../domain/basics/time';
 import type { Core } from '../core';
 import type { DayService } from '../day/day';
@@ -48,7 +47,7 @@ interface SelectionState {
   offers: Subject[] | null;
   place: Place;
   /** The confirmation's last line. */
-  upNext: string;
+  upNext: UpNext | null;
 }
 
 interface SelectionParts extends Pick<Core, 'report'> {
@@ -80,7 +79,7 @@ export function createSelection({
     items: [],
     agenda: null,
     hasTasks: false,
-    upNext: '',
+    upNext: null,
     ...NOTHING_SELECTED,
   }));
   const now = store.getState;
@@ -168,13 +167,6 @@ export function createSelection({
     for (let awaited; awaited !== loading;) await (awaited = loading);
   }
 
-  function describeEnd(place: Place, { entry }: Draft) {
-    if (entry.kind !== 'reading' || entry.about) return '';
-    const check = checkAt(now().agenda, place);
-    if (!check) return 'End of the list';
-    return itemsLeft(check).length > 0 ? `End of the list: ${describeCount(check)} measured` : 'Check done';
-  }
-
   function placeAfterStoring({ id, entry }: Draft): Place {
     const { items, agenda, place } = now();
     const item = entry.kind === 'reading' && itemOf(entry.itemId);
@@ -246,14 +238,16 @@ export function createSelection({
 
     /** Works out what follows a stored draft, and gives the step that goes there. */
     async planAfter(draft: Draft): Promise<() => void> {
-      store.setState({ upNext: '' });
+      store.setState({ upNext: null });
       const own = await now()
         .subject?.next?.(draft.entry)
         .catch((error: unknown) => report('agenda_not_read', error));
       await upToDate();
       const place = placeAfterStoring(draft);
       const next = own ?? subjectAt(place);
-      store.setState({ upNext: next ? `Next: ${next.label}` : describeEnd(place, draft) });
+      // A recheck, a batch or water is no step along the list, so it ends nothing.
+      const listed = draft.entry.kind === 'reading' && !draft.entry.about;
+      if (next || listed) store.setState({ upNext: { next, check: checkAt(now().agenda, place) } });
       return () => (own ? take(own) : goTo(placeOnReturn(now().agenda, place)));
     },
   };

@@ -4,7 +4,6 @@ import { pageOfReadings } from '../../db/readings/readings';
 import { canMeasure } from '../../domain/cooling/batch';
 import { batchStartEntry } from '../../domain/cooling/entries';
 import type { Agenda } from '../../domain/day/agenda';
-import type { Display } from '../../domain/basics/time';
 import { recentAnswersIn } from '../../domain/readings/note';
 import { activeOnly, type FoodItem, type Profile } from '../../domain/profile/profile';
 import type { TaskRef } from '../../domain/measuring/task';
@@ -17,9 +16,9 @@ import type { Subject } from './subject';
 const RECENT = 50;
 
 /** Every kind of thing that can be measured is listed here. */
-export function createSubjects(core: Core, display: () => Display, newestAgenda: () => Agenda | null) {
+export function createSubjects(core: Core, newestAgenda: () => Agenda | null) {
   const { db, clock, serverClock, report } = core;
-  const phone: Phone = { clock, serverClock, display };
+  const phone: Phone = { clock, serverClock };
   db.runFirst(thisPhone).then(
     (id) => (phone.id = id),
     (error: unknown) => report('agenda_not_read', error),
@@ -51,7 +50,7 @@ export function createSubjects(core: Core, display: () => Display, newestAgenda:
     const rechecks = agenda
       ? agenda.rechecks
           .filter(({ latest }) => latest.itemId === item.id)
-          .map((fail) => recheckSubject(profile, item, fail, agenda.now, display()))
+          .map((fail) => recheckSubject(profile, item, fail, agenda.now))
       : [];
     const batches = agenda ? batchesOf(agenda).filter(({ itemId }) => itemId === item.id) : [];
     return [...batches, ...rechecks, newOf(profile, item)];

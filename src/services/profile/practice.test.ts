@@ -5,6 +5,7 @@ import { aProfile, aReading, chilledItems } from '../../../test/support/builders
 import { createTestCore } from '../../../test/support/core';
 import { aGroup } from '../../../test/support/dayFacts';
 import { createFakeClock } from '../../../test/support/fakeClock';
+import { english } from '../../../test/support/language';
 import { readAgenda } from '../../db/day/days';
 import { insertReading } from '../../db/readings/readings';
 import { saveProfile } from '../../db/profiles/wholeProfiles';
@@ -27,7 +28,7 @@ async function practising(hour: number, minute: number) {
     },
     save: (profile: Profile) => core.db.transaction((tx) => saveProfile(tx, profile)),
     async open() {
-      const profile = (await profiles.profile(await profiles.openPractice()))!;
+      const profile = (await profiles.profile(await profiles.openPractice(english)))!;
       const agenda = await readAgenda(core.sql, profile, clock.now());
       const due = tasksOf(agenda).flatMap((one) => (one.kind === 'check' ? itemsLeft(one) : []));
       return { profile, due: due.map(({ label }) => label) };

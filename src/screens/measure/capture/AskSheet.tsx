@@ -13,11 +13,12 @@ import { DraftSummary } from './DraftSummary';
 import type { StepProps } from './step';
 
 export function RecentAnswers() {
+  const { t } = useTranslation();
   const { capture } = useServices().measuring;
   const recent = useRecentAnswers();
   return (
     recent.length > 0 && (
-      <Chips label="Recent answers">
+      <Chips label={t('measuring.ask.recent')}>
         {recent.map((answer) => (
           <Chip key={answer} label={answer} onPress={() => capture.answer(answer)} />
         ))}
@@ -40,7 +41,7 @@ export function AnswerField({
       hideLabel
       testID="ask-value"
       label={ask}
-      placeholder="Type the answer"
+      placeholder={t('measuring.ask.placeholder')}
       value={answer}
       onChangeText={capture.typeAnswer}
       onSubmitEditing={() => onSubmit?.()}
@@ -52,6 +53,7 @@ export function AnswerField({
 
 /** The question of a failed reading. A pass has its question on the Note sheet. */
 export function AskSheet({ draft, recovered }: StepProps<'ask'>) {
+  const { t } = useTranslation();
   const { capture } = useServices().measuring;
   return (
     <StepSheet
@@ -63,7 +65,7 @@ export function AskSheet({ draft, recovered }: StepProps<'ask'>) {
           <AnswerField draft={draft} onSubmit={capture.answer} />
           <Button
             large
-            label="Continue"
+            label={t('measuring.ask.continue')}
             disabled={!!answerProblem(draft.answer ?? '')}
             onPress={capture.answer}
           />

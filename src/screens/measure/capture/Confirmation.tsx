@@ -7,6 +7,7 @@ import { doubtWords } from '../../../domain/readings/remarks';
 import { useSelection } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
+import { describeOutcome, describeUpNext, nameOf } from '../../../language/measuring';
 import { EndWithNote } from '../../shared/cooling/EndWithNote';
 import type { StepProps } from './step';
 
@@ -14,6 +15,8 @@ export function Confirmation({ draft }: StepProps<'confirmed'>) {
   const { capture } = useServices().measuring;
   const { upNext } = useSelection();
   const display = useDisplay();
+  const { t } = display;
+  const { title, detail } = describeOutcome(draft, display);
   const failed = draft.result === 'F';
   const { id, entry, note, userName } = draft;
   const stillCooling = draft.result === null;
@@ -25,16 +28,16 @@ export function Confirmation({ draft }: StepProps<'confirmed'>) {
   return (
     <Dialog
       testID="confirmation"
-      title={draft.title}
+      title={title}
       quietTitle
       failing={failed}
       firm={failed || draft.clockJumped}
       onDismiss={capture.acknowledge}
-      footer={<Button large label="OK" onPress={capture.acknowledge} />}
+      footer={<Button large label={t('measuring.stored.ok')} onPress={capture.acknowledge} />}
     >
-      <Verdict reading={draft} unit={display.unit} />
-      {!!draft.detail && <AppText className="text-center">{draft.detail}</AppText>}
-      {probeWarning && !draft.detail?.includes(probeWarning) && <Notice look="caution" text={probeWarning} />}
+      <Verdict reading={draft.water ? { ...draft, label: nameOf(draft, t) } : draft} unit={display.unit} />
+      {!!detail && <AppText className="text-center">{detail}</AppText>}
+      {probeWarning && !detail?.includes(probeWarning) && <Notice look="caution" text={probeWarning} />}
       {stillCooling && !!note && (
         <EndWithNote batchId={entry.about ?? id} by={userName} note={note} onEnded={capture.acknowledge} />
       )}
@@ -42,13 +45,13 @@ export function Confirmation({ draft }: StepProps<'confirmed'>) {
         <Notice
           look="caution"
           icon="schedule"
-          text="Check the phone's clock"
-          detail={`It says ${display.date(draft)} ${display.time(draft)}, which does not follow from the last reading on this phone.`}
+          text={t('measuring.stored.checkClock')}
+          detail={t('measuring.stored.clockSays', { date: display.date(draft), time: display.time(draft) })}
         />
       )}
       {/* It is known a moment after the dialog shows, and must not move OK when it comes. */}
       <AppText tone="muted" numberOfLines={1} className="text-center">
-        {upNext || ' '}
+        {upNext ? describeUpNext(upNext, t) : ' '}
       </AppText>
     </Dialog>
   );

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -14,18 +13,19 @@ import { unitSign, type MilliC } from '../../../domain/basics/temperature';
 import { useSelection, useSideStep, useUser } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
-import { describeBreach } from '../../../language/common';
+import { describeBreach, describeRange } from '../../../language/common';
+import { nameOf } from '../../../language/measuring';
 import { AccuracyCaution } from '../AccuracyCaution';
 import { UserBox } from '../pickers/UserBox';
 import { describeTarget } from '../readout/describeTarget';
 
 export function ManualEntrySheet({ onClose }: { onClose(): void }) {
-  const { t } = useTranslation();
   const { measuring } = useServices();
   const { profile, subject } = useSelection();
   const user = useUser();
   useSideStep();
-  const { unit } = useDisplay();
+  const display = useDisplay();
+  const { t, unit } = display;
   const [text, setText] = useState('');
   const [submitted, setSubmitted] = useState(false);
   const [discarding, setDiscarding] = useState(false);
@@ -47,24 +47,24 @@ export function ManualEntrySheet({ onClose }: { onClose(): void }) {
   return (
     <>
       <StepSheet
-        title="Manual entry"
+        title={t('measuring.manualEntry')}
         onDismiss={text.trim() ? () => setDiscarding(true) : onClose}
         footer={
           <ButtonRow>
-            <Button look="outline" label="Cancel" onPress={onClose} />
-            <Button label="Store Reading" disabled={!user} onPress={submit} />
+            <Button look="outline" label={t('common.cancel')} onPress={onClose} />
+            <Button label={t('measuring.store.label')} disabled={!user} onPress={submit} />
           </ButtonRow>
         }
       >
         {!user && (
           <>
-            <Notice look="caution" text="Choose a user again: the phone has been idle" />
+            <Notice look="caution" text={t('measuring.manual.idle')} />
             <UserBox />
           </>
         )}
         <Field
           testID="manual-value"
-          label={`Temperature of ${subject?.label}`}
+          label={t('measuring.manual.label', { label: subject ? nameOf(subject, t) : '' })}
           number
           large
           autoFocus
@@ -74,8 +74,12 @@ export function ManualEntrySheet({ onClose }: { onClose(): void }) {
             setSubmitted(false);
           }}
           onSubmitEditing={submit}
-          error={submitted && 'error' in entry ? entry.error : undefined}
-          hint={subject ? describeTarget(subject, unit) : undefined}
+          error={
+            submitted && 'error' in entry
+              ? t(`measuring.manual.${entry.error}`, { range: describeRange(unit, t) })
+              : undefined
+          }
+          hint={subject ? describeTarget(subject, display) : undefined}
           suffix={<AppText kind="display">{unitSign(unit)}</AppText>}
         />
         {breach && <Notice look="alarm" text={breach.alert} />}
@@ -84,22 +88,22 @@ export function ManualEntrySheet({ onClose }: { onClose(): void }) {
       {discarding && <DiscardDialog onDiscard={onClose} onKeep={() => setDiscarding(false)} />}
       {submitted && 'asFahrenheit' in entry && (
         <Dialog
-          title={`Did you mean ${entry.degrees} °F?`}
-          text={`The app is set to °C, and ${entry.degrees} °C is hotter than boiling water.`}
+          title={t('measuring.manual.meant', { degrees: entry.degrees })}
+          text={t('measuring.manual.overBoiling', { degrees: entry.degrees })}
           onDismiss={() => setSubmitted(false)}
           footer={
             <>
               <Button
                 look="outline"
-                label={`Store as ${entry.degrees} °F`}
+                label={t('measuring.manual.storeAs', { degrees: entry.degrees, unit: unitSign('F') })}
                 onPress={() => store(entry.asFahrenheit)}
               />
               <Button
                 look="outline"
-                label={`Store as ${entry.degrees} °C`}
+                label={t('measuring.manual.storeAs', { degrees: entry.degrees, unit: unitSign('C') })}
                 onPress={() => store(entry.value)}
               />
-              <Button look="quiet" label="Change the value" onPress={() => setSubmitted(false)} />
+              <Button look="quiet" label={t('measuring.manual.change')} onPress={() => setSubmitted(false)} />
             </>
           }
         />

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { AppText } from '../../../components/AppText';
@@ -7,23 +5,28 @@ import { formatAgainst } from '../../../domain/basics/limits';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 import { describeError } from '../../../language/errors';
+import { nameOf } from '../../../language/measuring';
 import type { StepProps } from './step';
 
 export function NotSavedDialog({ draft, error }: StepProps<'notSaved'>) {
-  const { t } = useTranslation();
   const { capture } = useServices().measuring;
-  const { unit } = useDisplay();
+  const { t, unit } = useDisplay();
   return (
     <Dialog
       firm
       failing
-      title="Not saved"
-      text={`${draft.label}, ${formatAgainst(draft.value, draft, unit)}, is not in the record yet. If the phone is full, free some space and retry.`}
+      title={t('common.notSaved')}
+      text={t('measuring.draft.notSaved', {
+        label: nameOf(draft, t),
+        value: formatAgainst(draft.value, draft, unit),
+      })}
       onDismiss={() => {}}
       footer={
         <>
-          <Button label="Retry" onPress={capture.retry} />
-          {draft.result !== 'F' && <Button look="quiet" label="Cancel reading" onPress={capture.cancel} />}
+          <Button label={t('measuring.draft.retry')} onPress={capture.retry} />
+          {draft.result !== 'F' && (
+            <Button look="quiet" label={t('measuring.draft.cancel')} onPress={capture.cancel} />
+          )}
         </>
       }
     >

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
@@ -16,9 +17,8 @@ import { AnswerField, RecentAnswers } from './AskSheet';
 import { DraftSummary } from './DraftSummary';
 import type { StepProps } from './step';
 
-const CORRECTIVE_QUESTION = 'Add corrective action?';
-
 export function NoteSheet({ draft, recovered, askedAgain }: StepProps<'note'>) {
+  const { t } = useTranslation();
   const { capture } = useServices().measuring;
   const notes = useSelection().profile?.notes ?? [];
   const failed = draft.result === 'F';
@@ -35,7 +35,7 @@ export function NoteSheet({ draft, recovered, askedAgain }: StepProps<'note'>) {
   return (
     <StepSheet
       firm
-      title={failed ? CORRECTIVE_QUESTION : (draft.ask ?? 'Add a note?')}
+      title={failed ? t('measuring.note.corrective') : (draft.ask ?? t('measuring.note.question'))}
       onDismiss={capture.back}
       // The field and Skip note lie where Store was, so the tail of a double tap can never pick a preset.
       footer={
@@ -43,13 +43,11 @@ export function NoteSheet({ draft, recovered, askedAgain }: StepProps<'note'>) {
           {askedAgain && (
             <Notice
               look="caution"
-              text={typed ? 'Skip the note you typed?' : CORRECTIVE_QUESTION}
+              text={typed ? t('measuring.note.skipTyped') : t('measuring.note.corrective')}
               detail={
                 cramped || oneLine
                   ? undefined
-                  : typed
-                    ? 'It will not be kept.'
-                    : 'A failed reading should say what was done.'
+                  : t(typed ? 'measuring.note.typedIsLost' : 'measuring.note.whyCorrective')
               }
             />
           )}
@@ -67,14 +65,14 @@ export function NoteSheet({ draft, recovered, askedAgain }: StepProps<'note'>) {
                 <Button
                   large
                   look={typed || failed ? 'outline' : 'main'}
-                  label={askedAgain ? 'Skip anyway' : 'Skip note'}
+                  label={askedAgain ? t('measuring.note.skipAnyway') : t('measuring.note.skip')}
                   disabled={longAnswer}
                   onPress={capture.skip}
                 />
                 {typed && (
                   <Button
                     large
-                    label="Save note"
+                    label={t('measuring.note.save')}
                     disabled={longAnswer || !!noteProblem(draft.typed)}
                     onPress={capture.saveNote}
                   />
@@ -88,9 +86,14 @@ export function NoteSheet({ draft, recovered, askedAgain }: StepProps<'note'>) {
       <DraftSummary draft={draft} recovered={recovered} />
       {!failed && (
         <View className="flex-row flex-wrap justify-between gap-2">
-          <Button look="outline" icon="undo" label="Cancel reading" onPress={capture.cancel} />
+          <Button look="outline" icon="undo" label={t('measuring.draft.cancel')} onPress={capture.cancel} />
           {folded && notes.length > 0 && (
-            <Button look="outline" icon="expand-more" label="Preset notes" onPress={() => setFolded(false)} />
+            <Button
+              look="outline"
+              icon="expand-more"
+              label={t('measuring.note.presets')}
+              onPress={() => setFolded(false)}
+            />
           )}
         </View>
       )}

@@ -4,34 +4,41 @@ import { Dialog } from '../../../components/Dialog';
 import { Notice } from '../../../components/Notice';
 import { AppText } from '../../../components/AppText';
 import { formatAgainst } from '../../../domain/basics/limits';
-import { useReadout, type Warning } from '../../../hooks/useMeasuring';
+import { useReadout } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
+import { nameOf } from '../../../language/measuring';
 import type { StepProps } from './step';
-
-function titleOf(warning: Warning) {
-  if (warning.doubt === 'unmoved') return `Probe hasn't moved since ${warning.since}`;
-  return warning.doubt === 'unstable' ? 'Not stable yet' : `Still ${warning.doubt}, and close to the limit`;
-}
 
 export function WarningDialog({ draft, warning, crossed }: StepProps<'warning'>) {
   const { capture } = useServices().measuring;
-  const { unit } = useDisplay();
+  const { t, unit } = useDisplay();
   // The dialog covers the live digits, which may turn red while a passing value waits here.
   const { sample, failing } = useReadout();
   const now = sample
-    ? `Now ${formatAgainst(sample.value, draft, unit)}${failing ? ', outside the limits' : ''}`
-    : 'No value now';
+    ? t(failing ? 'measuring.warning.nowFailing' : 'measuring.warning.now', {
+        value: formatAgainst(sample.value, draft, unit),
+      })
+    : t('measuring.warning.silent');
   return (
     <Dialog
       firm
-      title={titleOf(warning)}
-      text={`This may not be the true temperature of ${draft.label}.`}
+      title={
+        warning.doubt === 'unmoved'
+          ? t('measuring.readout.unmoved', { label: nameOf(warning.since, t) })
+          : t(`measuring.warning.${warning.doubt}`)
+      }
+      text={t('measuring.warning.text', { label: nameOf(draft, t) })}
       onDismiss={capture.wait}
       footer={
         <ButtonRow>
-          <Button look="outline" label="Store anyway" disabled={crossed} onPress={capture.storeAnyway} />
-          <Button label="Wait" onPress={capture.wait} />
+          <Button
+            look="outline"
+            label={t('measuring.warning.storeAnyway')}
+            disabled={crossed}
+            onPress={capture.storeAnyway}
+          />
+          <Button label={t('measuring.warning.wait')} onPress={capture.wait} />
         </ButtonRow>
       }
     >
@@ -43,7 +50,7 @@ export function WarningDialog({ draft, warning, crossed }: StepProps<'warning'>)
           silent
           look={crossed ? 'alarm' : 'plain'}
           text={now}
-          detail={crossed ? 'The probe crossed a limit. Measure again.' : undefined}
+          detail={crossed ? t('measuring.warning.crossed') : undefined}
         />
       )}
     </Dialog>

@@ -14,7 +14,8 @@ import { DeleteDialog } from '../../shared/readings/DeleteDialog';
 export function WrongReading({ draft }: { draft: Draft }) {
   const { capture } = useServices().measuring;
   const { profile } = useSelection();
-  const what = `${fullLabel(draft)}, ${formatAgainst(draft.value, draft, useDisplay().unit)}`;
+  const { t, unit } = useDisplay();
+  const reading = `${fullLabel(draft)}, ${formatAgainst(draft.value, draft, unit)}`;
   const toast = useToast();
   const [open, setOpen] = useState(false);
   return (
@@ -22,7 +23,7 @@ export function WrongReading({ draft }: { draft: Draft }) {
       <Button
         look="quiet"
         icon="undo"
-        label="Wrong reading"
+        label={t('measuring.wrong.label')}
         className="-mr-3"
         disabled={!!(noteProblem(draft.typed) ?? answerProblem(draft.answer ?? ''))}
         onPress={() => setOpen(true)}
@@ -31,10 +32,10 @@ export function WrongReading({ draft }: { draft: Draft }) {
         <DeleteDialog
           needsReason
           noun={draft.entry.kind === 'reading' ? 'reading' : 'measurement'}
-          text={`The record will show ${what} as deleted, with your name and reason.`}
+          text={t('measuring.wrong.text', { reading })}
           profile={profile}
           write={(details) => new Promise((done) => capture.storeDeleted(details, done))}
-          onDeleted={() => toast(`Deleted: ${what}`)}
+          onDeleted={() => toast(t('measuring.wrong.deleted', { reading }))}
           onCancel={() => setOpen(false)}
         />
       )}

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
@@ -11,10 +12,11 @@ import { checkTitle, describeCheck } from '../../../domain/day/words';
 import { describeFailing } from '../../../domain/day/failWords';
 import { answeredCount } from '../../../domain/day/progress';
 import { groupKey } from '../../../domain/profile/profile';
-import { counted, fullLabel } from '../../../domain/basics/text';
+import { fullLabel } from '../../../domain/basics/text';
 import { useCurrentCheck, useScreenReaderOn, useSelection, useUser } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
+import { nameOf } from '../../../language/measuring';
 import { useLayout } from '../../../theme/layout';
 import { ItemDropdown } from './ItemDropdown';
 import { OffersSheet } from './OffersSheet';
@@ -27,23 +29,28 @@ function useCaption(): { caption: string; share?: number } {
   const { items, subject, agenda } = useSelection();
   const ended = useCurrentCheck();
   const display = useDisplay();
+  const { t } = display;
   const item = items.find(({ id }) => id === subject?.itemId);
 
-  if (subject?.caption) return { caption: subject.caption };
+  if (subject?.caption) return { caption: subject.caption(display) };
   if (!item && ended && !isWaiting(ended))
     return { caption: `${checkTitle(ended, display)} · ${describeCheck(ended, display)}` };
-  if (!item) return { caption: counted(items.length, 'item') };
+  if (!item) return { caption: t('measuring.item.count', { count: items.length }) };
 
   const check = agenda && checkFor(agenda, item.id);
   const list =
     check?.items.map((line) => line.item) ?? items.filter((one) => groupKey(one) === groupKey(item));
-  const place = `${list.findIndex(({ id }) => id === item.id) + 1} of ${list.length}`;
-  if (!check) return { caption: item.group ? `${item.group} · ${place}` : `Item ${place}` };
-  return { caption: `${checkTitle(check, display)} · ${place}`, share: answeredCount(check) / list.length };
+  const place = { place: list.findIndex(({ id }) => id === item.id) + 1, total: list.length };
+  const name = check ? checkTitle(check, display) : item.group;
+  return {
+    caption: name ? t('measuring.item.placeIn', { list: name, ...place }) : t('measuring.item.place', place),
+    share: check ? answeredCount(check) / list.length : undefined,
+  };
 }
 
 /** Offers the selected item's newest recheck. To do lists them all. */
 function RecheckChip() {
+  const { t } = useTranslation();
   const { selection } = useServices().measuring;
   const { subject, agenda } = useSelection();
   const fail = agenda?.rechecks.find(({ latest }) => latest.itemId === subject?.key);
@@ -53,7 +60,7 @@ function RecheckChip() {
       <Chip
         outlined
         icon="replay"
-        label={`Recheck ${fullLabel(fail.first)}`}
+        label={t('measuring.recheck.offer', { label: fullLabel(fail.first) })}
         onPress={() => void selection.start({ kind: 'recheck', failId: fail.id })}
       />
     </View>
@@ -64,8 +71,9 @@ export function ItemBox() {
   const { subject, offers, agenda } = useSelection();
   const user = useUser();
   const display = useDisplay();
+  const { t } = display;
   const { caption, share } = useCaption();
-  const title = subject?.label ?? 'Choose an item';
+  const title = subject ? nameOf(subject, t) : t('measuring.item.choose');
   const failing = agenda?.failing.find(({ itemId }) => itemId === subject?.key);
   const { short, cramped } = useLayout();
   const Picker = useScreenReaderOn() ? SpokenItemPicker : ItemDropdown;

@@ -3,9 +3,10 @@ import { View, type ViewProps } from 'react-native';
 
 import { ResultBadge } from '../../../components/ResultBadge';
 import { AppText } from '../../../components/AppText';
-import { describeLimits, formatAgainst } from '../../../domain/basics/limits';
+import { formatAgainst } from '../../../domain/basics/limits';
 import { useSelection } from '../../../hooks/useMeasuring';
 import { useDisplay } from '../../../hooks/useSettings';
+import { describeLimits } from '../../../language/common';
 import type { Choice } from './choices';
 
 /** Puts a group's heading above its first row, and outside the part that is pressed. */
@@ -33,7 +34,7 @@ export function ChoiceCell({
 }
 
 export function ItemChoice({ choice: { item, lines, rowHeight } }: { choice: Choice }) {
-  const { unit, time } = useDisplay();
+  const { t, unit, time } = useDisplay();
   const lastToday = useSelection().agenda?.lastToday.get(item.id);
   const failed = lastToday?.result === 'F';
   return (
@@ -43,7 +44,7 @@ export function ItemChoice({ choice: { item, lines, rowHeight } }: { choice: Cho
           {item.label}
         </AppText>
         <AppText kind="caption" tone="muted" numberOfLines={1}>
-          {describeLimits(item, unit)}
+          {describeLimits(item, unit, t)}
         </AppText>
       </View>
       {failed && <ResultBadge result="F" />}

@@ -1,4 +1,5 @@
 import { useImperativeHandle, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,14 +25,9 @@ const SEARCH_HEIGHT = 72;
 const PADDING = 40;
 const LAST_VALUE_WIDTH = 64;
 
-const NO_MATCH = (
-  <AppText tone="muted" className="p-4 text-center">
-    No item matches
-  </AppText>
-);
-
 /** The list of items. Its children are the face of the closed box. */
 export function ItemDropdown({ children }: { children: ReactElement }) {
+  const { t } = useTranslation();
   const { selection } = useServices().measuring;
   const { items, subject } = useSelection();
   const { top, bottom } = useSafeAreaInsets();
@@ -55,8 +51,8 @@ export function ItemDropdown({ children }: { children: ReactElement }) {
       [label, group].some((name) => searchKey(name).includes(wanted)),
     );
     const labelWidth = Math.max(width / 3, width - PADDING - LAST_VALUE_WIDTH * textScale);
-    return layOutChoices(matches, { labelWidth, textScale });
-  }, [items, search, width, textScale]);
+    return layOutChoices(matches, { labelWidth, textScale }, t('measuring.item.others'));
+  }, [items, search, width, textScale, t]);
   const maxHeight = freeHeight - bottom - 16;
 
   function onOpen() {
@@ -97,9 +93,13 @@ export function ItemDropdown({ children }: { children: ReactElement }) {
         }}
         selectedTextProps={{ style: { display: 'none' } }}
         flatListProps={{
-          ListEmptyComponent: NO_MATCH,
+          ListEmptyComponent: (
+            <AppText tone="muted" className="p-4 text-center">
+              {t('measuring.item.noMatch')}
+            </AppText>
+          ),
           CellRendererComponent: ChoiceCell,
-          accessibilityLabel: 'Items',
+          accessibilityLabel: t('measuring.item.list'),
           role: 'group',
           renderScrollComponent: (props) => <SharedScroller {...props} handle={scroller} />,
           // Its modal lies above the app's shield.
@@ -121,12 +121,15 @@ export function ItemDropdown({ children }: { children: ReactElement }) {
         renderRightIcon={() => null}
         renderItem={(choice: Choice) => <ItemChoice choice={choice} />}
         renderInputSearch={() => (
-          <View ref={nameModal} className="flex-row items-center gap-1 p-3 pr-1">
+          <View
+            ref={(inside) => nameModal(inside, t('measuring.item.choose'))}
+            className="flex-row items-center gap-1 p-3 pr-1"
+          >
             <View className="flex-1">
               <Field
                 hideLabel
-                label="Search items"
-                placeholder="Search items"
+                label={t('measuring.item.search')}
+                placeholder={t('measuring.item.search')}
                 autoCorrect={false}
                 onChangeText={(text) => {
                   setSearch(text);
@@ -137,14 +140,18 @@ export function ItemDropdown({ children }: { children: ReactElement }) {
             {subject && (
               <IconButton
                 icon="checklist"
-                label="Show To do"
+                label={t('measuring.toDo.show')}
                 onPress={() => {
                   selection.clear();
                   dropdown.current?.close();
                 }}
               />
             )}
-            <IconButton icon="close" label="Close" onPress={() => dropdown.current?.close()} />
+            <IconButton
+              icon="close"
+              label={t('measuring.item.close')}
+              onPress={() => dropdown.current?.close()}
+            />
           </View>
         )}
       />

@@ -9,8 +9,6 @@ import { useDisplay } from '../../../hooks/useSettings';
 import { describeLimits } from '../../../language/common';
 import { itemPicker } from './itemPicker';
 
-const NO_ITEM = { value: undefined, name: 'No item', detail: 'Shows To do' };
-
 /** Stands in for the dropdown, whose wrappers make its search and all of its rows one element to VoiceOver. */
 export function SpokenItemPicker({ children }: { children: ReactElement }) {
   const { t } = useTranslation();
@@ -33,9 +31,9 @@ export function SpokenItemPicker({ children }: { children: ReactElement }) {
       </Pressable>
       {open && (
         <ChoiceSheet<string | undefined>
-          title="Choose an item"
+          title={t('measuring.item.choose')}
           choices={[
-            ...(subject ? [NO_ITEM] : []),
+            ...(subject ? [{ value: undefined, name: t('measuring.toDo.show') }] : []),
             ...items.map((item) => ({
               value: item.id,
               name: item.label,

@@ -43,7 +43,7 @@ export function UserSheet({ onClose }: { onClose(chosen?: User): void }) {
     );
   }
   return (
-    <StepSheet title="Who is measuring?" onDismiss={() => onClose()}>
+    <StepSheet title={t('measuring.user.question')} onDismiss={() => onClose()}>
       <ErrorNotice error={choose.error} />
       {users.map((user) => {
         const own = languageOf(user.name);
@@ -72,6 +72,7 @@ export function UserSheet({ onClose }: { onClose(chosen?: User): void }) {
 }
 
 export function UserBox() {
+  const { t } = useTranslation();
   const { users } = useSelection();
   const user = useUser();
   const [open, setOpen] = useState(false);
@@ -80,14 +81,14 @@ export function UserBox() {
       <Pressable
         testID="user-picker"
         role="button"
-        aria-label={user ? `User: ${user.name}` : 'Choose a user'}
+        aria-label={user ? t('measuring.user.chosen', { name: user.name }) : t('measuring.user.choose')}
         disabled={users.length === 0}
         onPress={() => setOpen(true)}
         className={`min-h-12 flex-row items-center gap-3 rounded-field border bg-control px-4 active:bg-raised ${user ? 'border-control' : 'border-action'}`}
       >
         <Icon name="person-outline" size={24} />
         <AppText kind="title" numberOfLines={1} className="flex-1">
-          {user?.name ?? 'Choose a user'}
+          {user?.name ?? t('measuring.user.choose')}
         </AppText>
         <Icon name="expand-more" size={24} />
       </Pressable>

@@ -19,19 +19,22 @@ interface Room {
   textScale: number;
 }
 
-const NO_GROUP = 'Other items';
 // Generous for this typeface, as lines also break early, between words.
 const CHARACTER_WIDTH = 10;
 const LINE_HEIGHT = 22;
 const CAPTION_HEIGHT = 16;
 const PADDING = 18;
 
-export function layOutChoices(items: readonly FoodItem[], { labelWidth, textScale }: Room): Choice[] {
+export function layOutChoices(
+  items: readonly FoodItem[],
+  { labelWidth, textScale }: Room,
+  noGroup: string,
+): Choice[] {
   const headed = items.some(({ group }) => group);
   let end = 0;
   return items.map((item, place) => {
     const startsGroup = place === 0 || groupKey(item) !== groupKey(items[place - 1]!);
-    const heading = headed && startsGroup ? (item.group ?? NO_GROUP) : undefined;
+    const heading = headed && startsGroup ? (item.group ?? noGroup) : undefined;
     const lines = Math.ceil((characterCount(item.label) * CHARACTER_WIDTH * textScale) / labelWidth);
     const headingHeight = heading ? Math.ceil(LINE_HEIGHT * textScale) + PADDING : 0;
     const rowHeight = Math.ceil((lines * LINE_HEIGHT + CAPTION_HEIGHT) * textScale) + PADDING;

@@ -1,2 +1,2 @@
 /** A phone announces a modal by itself. */
-export const nameModal = (_inside: unknown) => {};
+export const nameModal = (_inside: unknown, _name: string) => {};

@@ -1,3 +1,3 @@
 /** The dropdown gives no way to name its modal, which a browser's screen reader would call just "dialog". */
-export const nameModal = (inside: unknown) =>
-  (inside as HTMLElement | null)?.closest('[aria-modal]')?.setAttribute('aria-label', 'Choose an item');
+export const nameModal = (inside: unknown, name: string) =>
+  (inside as HTMLElement | null)?.closest('[aria-modal]')?.setAttribute('aria-label', name);

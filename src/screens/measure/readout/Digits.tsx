@@ -9,7 +9,7 @@ import { COLORS } from '../../../theme/tokens';
 
 export function Digits() {
   const { sample, outOfRange, failing } = useReadout();
-  const { unit } = useDisplay();
+  const { t, unit } = useDisplay();
   const { short, twoPanes } = useLayout();
   const size = short ? 68 : twoPanes ? 128 : 88;
   // Fixed, as a browser would make the line taller for the small unit.
@@ -19,7 +19,7 @@ export function Digits() {
     <View className="items-center justify-center" style={{ minHeight: height }}>
       {outOfRange ? (
         <AppText testID="live-value" kind="headline" tone="caution">
-          Out of range
+          {t('measuring.readout.outOfRange')}
         </AppText>
       ) : (
         // Already larger than any text size, and five digits must fit the narrowest phone.

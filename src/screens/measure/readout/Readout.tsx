@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice } from '../../../components/Notice';
 import { AppText } from '../../../components/AppText';
-import { describeRange } from '../../../domain/basics/temperature';
 import { useReadout, useSelection } from '../../../hooks/useMeasuring';
 import { useDisplay } from '../../../hooks/useSettings';
-import { describeBreach } from '../../../language/common';
+import { describeBreach, describeRange } from '../../../language/common';
+import { nameOf } from '../../../language/measuring';
 import { useLayout } from '../../../theme/layout';
 import { Battery } from './Battery';
 import { describeTarget } from './describeTarget';
@@ -23,21 +22,24 @@ interface ReadoutProps {
 
 /** The live value. It is the only part of the screen that renders again with each sample. */
 export function Readout({ withoutDigits, onCheckUnit }: ReadoutProps) {
-  const { t } = useTranslation();
   const { sample, outOfRange, run, stable, seldom, failing, unmovedSince } = useReadout();
   const { subject } = useSelection();
-  const { unit } = useDisplay();
+  const display = useDisplay();
+  const { t, unit } = display;
   const { short, textScale } = useLayout();
   const linkNotice = useLinkNotice(onCheckUnit);
 
   const breach = failing && sample && subject && describeBreach(sample.value, subject.limits, unit, t);
-  const unmoved = unmovedSince ? `Probe hasn't moved since ${unmovedSince}` : undefined;
+  const unmoved = unmovedSince
+    ? t('measuring.readout.unmoved', { label: nameOf(unmovedSince, t) })
+    : undefined;
   // A probe is out of the limits whenever it is between foods. Only a real fail may turn the whole card red.
   const realFail = failing && stable && !unmoved;
 
   function banner() {
     if (linkNotice) return <Notice {...linkNotice} />;
-    if (outOfRange) return <Notice look="caution" text={`The probe reads only ${describeRange(unit)}`} />;
+    if (outOfRange)
+      return <Notice look="caution" text={t('measuring.readout.range', { range: describeRange(unit, t) })} />;
     if (breach)
       return <Notice silent testID="limit-alert" look="alarm" text={breach.alert} detail={unmoved} />;
     if (unmoved) return <Notice look="caution" text={unmoved} />;
@@ -45,8 +47,8 @@ export function Readout({ withoutDigits, onCheckUnit }: ReadoutProps) {
       return (
         <Notice
           look="caution"
-          text="Too few values to be Stable"
-          detail="Set the probe to send each second"
+          text={t('measuring.readout.seldom')}
+          detail={t('measuring.readout.seldomRemedy')}
         />
       );
     return subject && <Trace run={run} limits={subject.limits} />;
@@ -61,9 +63,9 @@ export function Readout({ withoutDigits, onCheckUnit }: ReadoutProps) {
     </View>
   );
 
-  const target = (
+  const target = subject && (
     <AppText kind={short ? 'label' : 'title'} tone="muted" className="text-center">
-      {subject ? describeTarget(subject, unit) : 'No item chosen'}
+      {describeTarget(subject, display)}
     </AppText>
   );
 
@@ -87,9 +89,7 @@ export function Readout({ withoutDigits, onCheckUnit }: ReadoutProps) {
       ) : (
         <>
           <Digits />
-          <View
-            className={`items-center justify-center gap-x-2 ${short || !subject ? 'flex-row flex-wrap' : 'gap-y-2'}`}
-          >
+          <View className={`items-center justify-center gap-x-2 ${short ? 'flex-row flex-wrap' : 'gap-y-2'}`}>
             {target}
             <StabilityPill />
           </View>

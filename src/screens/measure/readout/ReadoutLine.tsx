@@ -6,10 +6,14 @@ import { useDisplay } from '../../../hooks/useSettings';
 /** The live value on one line, while To do has the screen. */
 export function ReadoutLine() {
   const { sample, outOfRange } = useReadout();
-  const { unit } = useDisplay();
+  const { t, unit } = useDisplay();
   return (
     <AppText testID="live-value" kind="lead" tone={sample ? 'ink' : 'faint'} className="min-w-20 text-right">
-      {outOfRange ? 'Out of range' : sample ? formatTemperature(sample.value, unit) : '– –'}
+      {outOfRange
+        ? t('measuring.readout.outOfRange')
+        : sample
+          ? formatTemperature(sample.value, unit)
+          : '– –'}
     </AppText>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { NoticeProps } from '../../../components/Notice';
@@ -7,6 +8,7 @@ import { useLink, useLinkState } from '../../../hooks/useMeasuring';
 
 /** What stands between the cook and a storable value from the probe, with the way past it. */
 export function useLinkNotice(onCheckUnit: () => void): NoticeProps | null {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const link = useLink();
   const { status, radio, fault, retry, unitCheck } = useLinkState(
@@ -16,26 +18,33 @@ export function useLinkNotice(onCheckUnit: () => void): NoticeProps | null {
   const caution = { look: 'caution', icon: 'bluetooth-disabled' } as const;
 
   if (isBlocked(radio) && status !== 'live') {
-    const action = { label: radio === 'unsupported' ? 'Help' : 'Fix', onPress: openPairing };
-    return { ...caution, text: BLOCK_WORDS[radio], detail: 'Manual entry still works', action };
+    const action = {
+      label: radio === 'unsupported' ? t('measuring.link.help') : t('measuring.link.fix'),
+      onPress: openPairing,
+    };
+    return { ...caution, text: BLOCK_WORDS[radio], detail: t('measuring.link.manualWorks'), action };
   }
   if (status === 'unpaired') {
-    return { icon: 'bluetooth', text: 'No probe yet', action: { label: 'Pair probe', onPress: openPairing } };
+    return {
+      icon: 'bluetooth',
+      text: t('measuring.link.unpaired'),
+      action: { label: t('measuring.link.pair'), onPress: openPairing },
+    };
   }
   if (status === 'lost') {
     return {
       ...caution,
-      text: fault ?? 'Probe lost',
-      detail: retry > 0 ? `Reconnecting, ${retry} of ${MOST_RETRIES}` : undefined,
-      action: { label: 'Reconnect', onPress: link.reconnect },
+      text: fault ?? t('measuring.link.lost'),
+      detail: retry > 0 ? t('measuring.link.retrying', { retry, most: MOST_RETRIES }) : undefined,
+      action: { label: t('measuring.link.reconnect'), onPress: link.reconnect },
     };
   }
   if (fault) return { look: 'caution', icon: 'warning', text: fault };
-  if (status === 'connecting') return { icon: 'bluetooth-searching', text: 'Waiting for the probe' };
+  if (status === 'connecting') return { icon: 'bluetooth-searching', text: t('measuring.link.waiting') };
   if (unitCheck === 'settled') return null;
   return {
     look: 'caution',
-    text: unitCheck === 'needed' ? 'Check this probe before storing' : 'Set the probe to °C to store from it',
-    action: { label: 'Check', onPress: onCheckUnit },
+    text: t(`measuring.unitCheck.${unitCheck}`),
+    action: { label: t('measuring.unitCheck.open'), onPress: onCheckUnit },
   };
 }
