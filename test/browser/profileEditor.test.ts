@@ -111,7 +111,7 @@ test('of 500 items only those near the view are drawn, a finger scrolls them, an
   });
   await tap(page, 'Edit Station Café');
   await openTab(page, 'Items');
-  await see(page, '500 items, the most that a profile holds');
+  await see(page, '500 items · This list is full');
   await expect(button(page, 'Add item')).toBeDisabled();
 
   const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...touchPoints: { x: number; y: number }[]) =>
@@ -137,10 +137,10 @@ test('deleting a profile tells what is lost and needs its name typed', async ({ 
   const { page } = await openApp({ checklist: aChecklist() });
   await withOneReading(page);
   await tap(page, 'Delete profile');
-  await see(page, /removes its 1 reading .* There is no other copy\.$/);
+  await see(page, /deletes 1 reading .* There is no other copy\.$/);
   await field(page, "Type the profile's name").fill('Station');
   await tap(page, 'Delete');
-  await see(page, 'Type “Station Café” to delete it');
+  await see(page, 'Type “Station Café” to delete the profile');
   await assertAccessible(page);
   await field(page, "Type the profile's name").fill('station café');
   await tap(page, 'Delete');

@@ -53,7 +53,7 @@ test('a workbook asks what it does not say, from the sheet that holds the list',
   const { page } = await openApp({ locale: 'en-US' });
   const cover = sheetXml([['Site', 'Grill']]);
   await importFile(page, 'Grill.xlsx', aWorkbook({ Cover: cover, Line: sheetXml(LINE_CHECK) }));
-  await see(page, '6 items, and 2 rows left out');
+  await see(page, '6 items, 2 rows left out');
   await expect(button(page, 'Confirm')).toBeDisabled();
   await page.getByRole('radiogroup', { name: '41 °F' }).getByRole('radio', { name: 'or below' }).click();
   await page.getByRole('radiogroup', { name: '165 °F' }).getByRole('radio', { name: 'or above' }).click();

@@ -148,16 +148,16 @@ test('a workbook is imported once its questions are answered, and a group can be
   picker.choice = aWorkbook({ Line: sheetXml(LINE_CHECK) });
   await tap('Import checklist');
   await tap('Choose file');
-  expect(await screen.findByText('6 items, and 2 rows left out')).toBeTruthy();
+  expect(await screen.findByText('6 items, 2 rows left out')).toBeTruthy();
   await press(within(screen.getByLabelText('5 °C')).getByRole('radio', { name: 'or below' }));
   expect(button('Confirm')).toBeDisabled();
   await press(within(screen.getByLabelText('165 °F')).getByRole('radio', { name: 'or below' }));
-  expect(screen.getByText('5 items, and 3 rows left out')).toBeTruthy();
+  expect(screen.getByText('5 items, 3 rows left out')).toBeTruthy();
   await press(within(screen.getByLabelText('165 °F')).getByRole('radio', { name: 'or above' }));
   await tap(/^FREEZER/);
   fireEvent.changeText(screen.getByLabelText('Limit'), 'max -18 C');
   await tap('Make it an item');
-  expect(screen.getByText('7 items, and 2 rows left out')).toBeTruthy();
+  expect(screen.getByText('7 items, 2 rows left out')).toBeTruthy();
   fireEvent.changeText(screen.getByLabelText('Profile name'), 'Grill');
   expect(await profileNames()).toEqual([]);
   await tap('Confirm');
@@ -183,7 +183,7 @@ test('a replace shows each item as it will be, and keeps the item of a row that 
   await launchApp();
   await chooseSpreadsheet('Item,Limit\nWhole milk,0-3 °C\nSliced ham,ask the chef', profile.name);
   expect(await screen.findByText(/^0.0 to 3.0.°C · “Which jug\?”/)).toBeTruthy();
-  expect(screen.getByText(/^The item of this name stays: 0.0 to 5.0/)).toBeTruthy();
+  expect(screen.getByText(/^The saved item stays: 0.0 to 5.0/)).toBeTruthy();
   await tap('Confirm');
   await tap('Replace');
   const { items, notes } = await onlyProfile();

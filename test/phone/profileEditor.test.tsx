@@ -83,7 +83,7 @@ test('converted limits are pointed out, and their figures can be kept', async ()
   await tap(/^Sliced ham,/);
   await press(screen.getByRole('radio', { name: '°F' }));
   expect(screen.getByText('0 °C became 32 °F, 5 °C became 41 °F')).toBeTruthy();
-  await tap('Keep the figures');
+  await tap('Keep the numbers');
   expect(screen.getByLabelText('High limit')).toHaveDisplayValue('5');
 });
 

@@ -53,7 +53,7 @@ export function createImporter(core: Core) {
 
   async function propose(content: object | string) {
     const outcome = await choose(anOfferedFile(fileBytes(content)));
-    assert.ok(outcome.stage === 'checklist', outcome.stage === 'refused' ? outcome.problems[0] : undefined);
+    assert.ok(outcome.stage === 'checklist', JSON.stringify(outcome));
     return proposalFor(outcome.checklist);
   }
 

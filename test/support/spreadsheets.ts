@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 
 import { strToU8, zipSync } from 'fflate';
 
-import { describeItem } from '../../src/domain/checklist/differences';
 import { openFile } from '../../src/domain/checklist/openFile';
 import {
   itemsOf,
@@ -10,8 +9,9 @@ import {
   type Answers,
   type ParsedList,
 } from '../../src/domain/checklist/spreadsheet/parseList';
-import { describeRefusal, describeRowProblem } from '../../src/domain/checklist/wording';
 import type { Unit } from '../../src/domain/basics/temperature';
+import { describeFileProblem, describeItem, describeRowProblem } from '../../src/language/checklist';
+import { english } from './language';
 
 type Cell = string | number | null;
 
@@ -100,7 +100,7 @@ export function spreadsheetOf(content: Content) {
 export function refusalOf(content: Content) {
   const outcome = opened(content);
   assert.ok('code' in outcome || 'problems' in outcome, 'the file was accepted');
-  return 'code' in outcome ? describeRefusal(outcome) : outcome.problems.join();
+  return ('code' in outcome ? [outcome] : outcome.problems).map((problem) => describeFileProblem(problem, english)).join();
 }
 
 export const asksColumns = (content: Content) => !parseList(spreadsheetOf(content).worksheets, 'C', {});
@@ -115,13 +115,13 @@ export function listOf(content: Content, answers: Answers = {}, appUnit: Unit = 
 const plainSpaces = (text: string) => text.replace(/\s/g, ' ');
 
 export const itemsIn = ({ rows }: ParsedList) =>
-  itemsOf(rows).map((item) => plainSpaces(`${item.label}: ${describeItem(item)}`));
+  itemsOf(rows).map((item) => plainSpaces(`${item.label}: ${describeItem(item, english)}`));
 
 /** Titles aside. */
 export const leftOutOf = ({ rows }: ParsedList) =>
   rows.flatMap((row) =>
     row.kind === 'leftOut' && row.problem.code !== 'title'
-      ? plainSpaces(`${row.number} ${row.label}: ${describeRowProblem(row.problem)}`)
+      ? plainSpaces(`${row.number} ${row.label}: ${describeRowProblem(row.problem, english)}`)
       : [],
   );
 

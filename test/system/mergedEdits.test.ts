@@ -5,16 +5,17 @@ import { test, type TestContext } from 'node:test';
 
 import { saveProfile } from '../../src/db/profiles/wholeProfiles';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/basics/time';
-import { differences } from '../../src/domain/checklist/differences';
 import { formOf, type ProfileForm } from '../../src/domain/checklist/form';
 import { allGroups } from '../../src/domain/checklist/group';
 import { groupDraftOf, withGroupDraft, type GroupDraft } from '../../src/domain/checklist/groupDraft';
 import { mergeForm } from '../../src/domain/checklist/merge';
 import { describeDroppedChecks, describeLimitNews } from '../../src/domain/journal/wording';
 import { activeOnly, type FoodItem } from '../../src/domain/profile/profile';
+import { differences } from '../../src/language/differences';
 import type { Phone } from '../support/backup';
 import { backupFileOn } from '../support/backupFile';
 import { aProfile, chilledItems, NOON } from '../support/builders';
+import { english } from '../support/language';
 import { bringInStep, openAccount } from '../support/phones';
 
 const HOT = { low: 63_000, high: 100_000 };
@@ -226,7 +227,7 @@ test('the "Same kitchen" question lists exactly what joining then changes on thi
   await meetAfter((form) => ({ ...form, items: form.items.filter(({ label }) => label !== 'Fridge 2') }));
 
   const preview = await c.backup.previewJoin(namesake);
-  const { rules, removed, added } = differences(preview.before, preview.after);
+  const { rules, removed, added } = differences(preview.before, preview.after, english);
   assert.deepEqual(
     [rules, removed, added],
     [

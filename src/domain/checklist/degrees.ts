@@ -1,5 +1,6 @@
-import { describeRange, isInRange, toGrid, type Unit } from '../basics/temperature';
+import { isInRange, toGrid, type Unit } from '../basics/temperature';
 import { parseTypedNumber } from '../basics/typedNumber';
+import { type Fault, type Figure } from './fault';
 
 /** Lower-case text in which all that passes for a degree sign is one. The letter o is left to the patterns. */
 export const withPlainDegrees = (text: string) =>
@@ -26,15 +27,15 @@ export function numberIn(given: unknown): number | null {
   return typeof given === 'number' ? given : null;
 }
 
-/** A temperature that `what` names, as written. Without a unit, its range cannot be checked. */
+/** A temperature as written. Without a unit, its range cannot be checked. */
 export function checkDegrees(
-  what: string,
+  of: Figure,
   given: unknown,
   unit: Unit | undefined,
-): { degrees?: number; fault?: string } {
+): { degrees?: number; fault?: Fault } {
   const degrees = numberIn(given);
-  if (degrees === null) return { fault: `Write the ${what} as a plain number, like -18 or 4.5` };
+  if (degrees === null) return { fault: { code: 'notNumber', of } };
   if (unit && !isInRange(toGrid(degrees, unit)))
-    return { fault: `Keep the ${what} within ${describeRange(unit)}` };
+    return { fault: { code: 'outOfRange', of, unit } };
   return { degrees };
 }

@@ -1,15 +1,8 @@
-import { locationField, MOST_ENTRIES, profileNameField } from '../basics/fields';
+import { locationField, profileNameField } from '../basics/fields';
 import { activeOnly, type Group, type Profile, type ProfileHeading } from '../profile/profile';
-import { counted, nameKey } from '../basics/text';
-import {
-  definedIn,
-  faultOf,
-  TEXT_FIELD,
-  type Checklist,
-  type ChecklistGroup,
-  type ChecklistItem,
-  type TextListName,
-} from './checklist';
+import { nameKey } from '../basics/text';
+import { definedIn, TEXT_FIELD, type Checklist, type ChecklistGroup, type ChecklistItem, type TextListName } from './checklist';
+import { faultOf, lengthFault, type Fault } from './fault';
 import { groupCountFault, withGroupsSpelledAlike } from './group';
 import { itemOver } from './item';
 
@@ -99,11 +92,8 @@ export function withPasted(
 }
 
 /** Why a profile cannot hold so many items or groups. */
-export function countFault(lists: { items: readonly ChecklistItem[]; groups?: readonly Group[] }) {
-  const { length } = lists.items;
-  if (length <= MOST_ENTRIES.items) return groupCountFault(lists);
-  return `There are ${counted(length, 'item')}, and the most is ${MOST_ENTRIES.items}`;
-}
+export const countFault = (lists: { items: readonly ChecklistItem[]; groups?: readonly Group[] }) =>
+  lengthFault('items', lists.items.length) ?? groupCountFault(lists);
 
 /** With only what every checklist has: no groups, times, questions or cooling. */
 export const withoutExtras = (form: ProfileForm): ProfileForm => ({
@@ -116,7 +106,7 @@ export const withoutExtras = (form: ProfileForm): ProfileForm => ({
 export const realProfileNamed = <Listed extends ProfileHeading>(profiles: readonly Listed[], name: string) =>
   profiles.find((profile) => !profile.practice && nameKey(profile.name) === nameKey(name));
 
-export type HeadingFaults = Partial<Record<'name' | 'location', string>>;
+export type HeadingFaults = Partial<Record<'name' | 'location', Fault>>;
 
 /** The form with its name and location tidied, or their faults. Its entries were checked as they were typed. */
 export function checkHeading(form: ProfileForm): { form: ProfileForm } | { faults: HeadingFaults } {
@@ -136,17 +126,17 @@ export function withEntryAt<Listed extends Entry>(entries: readonly Listed[], en
   return [...others.slice(0, place), entry, ...others.slice(place)];
 }
 
-export function repeatFault(entries: readonly Entry[], id: string, title: string) {
+export function repeatFault(entries: readonly Entry[], id: string, title: string): Fault | undefined {
   const key = nameKey(title);
   const repeated = entries.some((entry) => entry.id !== id && nameKey(titleOf(entry)) === key);
-  return repeated ? 'This is already in the list' : undefined;
+  return repeated ? { code: 'inList' } : undefined;
 }
 
 export function checkTextEntry(
   list: TextListName,
   entries: readonly TextEntry[],
   { id, text }: TextEntry,
-): { entry?: TextEntry; fault?: string } {
+): { entry?: TextEntry; fault?: Fault } {
   // What is stored already stays usable, even if it would not be taken today.
   if (entries.some((entry) => entry.id === id && entry.text === text)) return { entry: { id, text } };
   const checked = TEXT_FIELD[list].safeParse(text);

@@ -1,10 +1,11 @@
-import { groupNameField, MOST_ENTRIES } from '../basics/fields';
-import { counted, nameKey } from '../basics/text';
+import { groupNameField } from '../basics/fields';
+import { nameKey } from '../basics/text';
 import { withPlainDigits } from '../basics/typedNumber';
-import { definedIn, faultOf, isBlank, type ChecklistGroup, type ChecklistItem } from './checklist';
+import { definedIn, isBlank, type ChecklistGroup, type ChecklistItem } from './checklist';
+import { faultOf, lengthFault, type Fault } from './fault';
 
 export const GROUP_KEYS = ['name', 'times', 'days'] as const;
-export type GroupFaults = Partial<Record<keyof ChecklistGroup, string>>;
+export type GroupFaults = Partial<Record<keyof ChecklistGroup, Fault>>;
 
 const MOST_TIMES = 24;
 const LEAST_GAP_MIN = 30;
@@ -12,6 +13,7 @@ const DAY_MIN = 24 * 60;
 const LONGEST_WORD = 20;
 
 const DAY_NAMES = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+const SHORT_DAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'] as const;
 /** The days as lists show them. */
 export const WEEK = [1, 2, 3, 4, 5, 6, 0];
 const DAY_SETS = new Map([
@@ -30,9 +32,8 @@ const CLOCK = /^(\d\d?)(?:[:.h]?([0-5]\d)(?::00)?|(h))? ?(?:([ap])\.? ?m\.?)?$/;
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 export const writtenTime = (minutes: number) =>
   `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
-export const writtenDay = (day: number) => DAY_NAMES[day]!.slice(0, 3);
 export const writtenDays = (days: readonly number[]) =>
-  WEEK.filter((day) => days.includes(day)).map(writtenDay);
+  WEEK.filter((day) => days.includes(day)).map((day) => SHORT_DAY_NAMES[day]!);
 
 /** Minutes after midnight. A bare "7" could be morning or evening, so it is no time. */
 function parseTime(word: string): number | undefined {
@@ -60,41 +61,41 @@ function parseEach<Value>(given: unknown, parse: (word: string) => Value | undef
   const values: Value[] = [];
   for (const entry of [given].flat()) {
     if (isBlank(entry)) continue;
-    if (typeof entry !== 'string') return 'That';
+    if (typeof entry !== 'string') return typeof entry === 'object' ? '…' : String(entry);
     for (const word of entry.split(/[,;،]/)) {
       if (isBlank(word)) continue;
       const value = parse(nameKey(word));
-      if (value === undefined) return `"${word.trim().slice(0, LONGEST_WORD)}"`;
+      if (value === undefined) return word.trim().slice(0, LONGEST_WORD);
       values.push(value);
     }
   }
   return values;
 }
 
-function checkTimes(given: unknown): { times?: number[]; fault?: string } {
+function checkTimes(given: unknown): { times?: number[]; fault?: Fault } {
   if (given == null) return {};
   const times = parseEach(given, parseTime);
   if (typeof times === 'string')
-    return { fault: `${times} is not a time of day. Write it like 07:00 or 7am` };
+    return { fault: { code: 'notTime', text: times } };
   if (times.length > MOST_TIMES)
-    return { fault: `There are ${times.length} times, and the most is ${MOST_TIMES}` };
+    return { fault: { code: 'tooMany', list: 'times', found: times.length, most: MOST_TIMES } };
   times.sort((a, b) => a - b);
   for (const [index, time] of times.entries()) {
     const next = times[index + 1] ?? times[0]! + DAY_MIN;
     if (next - time < LEAST_GAP_MIN)
       return {
-        fault: `Keep ${writtenTime(time)} and ${writtenTime(next % DAY_MIN)} at least ${LEAST_GAP_MIN} minutes apart`,
+        fault: { code: 'tooClose', first: writtenTime(time), second: writtenTime(next % DAY_MIN), minutes: LEAST_GAP_MIN },
       };
   }
   return { times };
 }
 
-function checkDays(given: unknown): { days?: number[]; fault?: string } {
+function checkDays(given: unknown): { days?: number[]; fault?: Fault } {
   if (isBlank(given)) return {};
   const runs = parseEach(given, parseDays);
-  if (typeof runs === 'string') return { fault: `${runs} is not a day. Write it like Mon or Monday` };
+  if (typeof runs === 'string') return { fault: { code: 'notDay', text: runs } };
   const days = [...new Set(runs.flat())].sort();
-  if (days.length === 0) return { fault: 'Name at least one day' };
+  if (days.length === 0) return { fault: { code: 'noDays' } };
   return days.length === WEEK.length ? {} : { days };
 }
 
@@ -117,13 +118,6 @@ export const writtenGroup = ({ name, times = [], days }: ChecklistGroup) => ({
   days: days && writtenDays(days),
 });
 
-/** "07:00, 12:00 on Tue, Wed" */
-export function describeSchedule(group: ChecklistGroup): string {
-  const { times, days } = writtenGroup(group);
-  if (times.length === 0) return 'no set times';
-  return `${times.join(', ')} ${days ? `on ${days.join(', ')}` : 'every day'}`;
-}
-
 interface Grouped {
   groups?: readonly ChecklistGroup[];
   items: readonly Pick<ChecklistItem, 'group'>[];
@@ -139,11 +133,7 @@ function groupsByKey({ groups = [], items }: Grouped) {
 
 export const allGroups = (lists: Grouped) => [...groupsByKey(lists).values()];
 
-export function groupCountFault(lists: Grouped): string | undefined {
-  const { size } = groupsByKey(lists);
-  if (size > MOST_ENTRIES.groups)
-    return `There are ${counted(size, 'group')}, and the most is ${MOST_ENTRIES.groups}`;
-}
+export const groupCountFault = (lists: Grouped) => lengthFault('groups', groupsByKey(lists).size);
 
 /** "fridges" on an item is the group "Fridges". */
 export function withGroupsSpelledAlike<Item extends ChecklistItem>(

@@ -41,7 +41,7 @@ export function withGroupDraft(
   const { group, faults } = checkGroup({ ...draft, days: writtenDays(draft.days) });
   const rest = withoutGroup(form, old);
   if (allGroups(rest).some((other) => isNamed(draft.name, other)))
-    faults.name = 'This is already in the list';
+    faults.name = { code: 'inList' };
   if (!group || faults.name) return { faults };
 
   const listed = form.groups.find(({ name }) => isNamed(name, old));

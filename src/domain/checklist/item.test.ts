@@ -38,7 +38,8 @@ test('figures that were just typed stay as typed when the unit is switched', () 
 
 test('untouched figures are converted, which is said, and can be kept instead', () => {
   const draft = inUnit(draftOf({ ...MILK, low: 135_000, high: RANGE_HIGH }), 'F');
-  assert.deepEqual(conversionsIn(draft), ['135 °C became 275 °F']);
+  assert.deepEqual(conversionsIn(draft), [{ figure: 'low', degrees: 135, unit: 'C' }]);
+  assert.equal(draft.text.low, '275');
   assert.deepEqual(conversionsIn(inUnit(draft, 'C')), []);
   const kept = withFiguresKept(draft);
   assert.deepEqual(check(kept).entry, { ...MILK, low: 57_222, high: RANGE_HIGH, unit: 'F' });
@@ -75,7 +76,7 @@ test('a blank limit is none, and is shown blank again; two blanks are refused', 
   const { entry } = check(typedLimits(' ', '8'));
   assert.deepEqual([entry?.low, draftOf(entry!).text.low], [RANGE_LOW, '']);
   assert.equal(check(typedLimits('63', '')).entry?.high, RANGE_HIGH);
-  assert.match(check(typedLimits('', '')).faults.low!, /Enter a low limit, a high limit or both/);
+  assert.deepEqual(check(typedLimits('', '')).faults.low, { code: 'noLimits' });
   const boundless = { ...MILK, low: RANGE_LOW, high: RANGE_HIGH };
   assert.deepEqual(check(draftOf(boundless)).entry, boundless);
 });
@@ -85,7 +86,7 @@ test('every ready choice makes a sound item, and the two stages are those of the
     check(withChoice(withTyped(blankDraft(choice.unit), 'label', 'Stock'), choice)).entry;
   for (const unit of UNITS)
     for (const choice of [...COMMON_LIMITS[unit], ...COOLING_CHOICES[unit]])
-      assert.ok(chosen(choice), choice.label);
+      assert.ok(chosen(choice), JSON.stringify(choice));
   assert.deepEqual(chosen(COOLING_CHOICES.F[1]!)?.cooling, {
     from: 57_222,
     stages: [
@@ -114,14 +115,14 @@ test('renaming a group takes its items along, a taken name is refused, and delet
     groups: [{ ...fridges, name: 'Chillers' }],
     items: [{ ...MILK, group: 'Chillers' }, ham],
   });
-  assert.equal(renamed('deli').faults.name, 'This is already in the list');
+  assert.deepEqual(renamed('deli').faults.name, { code: 'inList' });
   assert.deepEqual(withoutGroup(form, fridges), { ...form, groups: [], items: [MILK, ham] });
 });
 
 test('the editor refuses the label of another item, but not an item its own', () => {
   const draft = withTyped(draftOf(MILK), 'label', ' MILK');
   const { entry, faults } = check(draft, [MILK], 'new');
-  assert.deepEqual([entry, faults.label], [undefined, 'This is already in the list']);
+  assert.deepEqual([entry, faults.label], [undefined, { code: 'inList' }]);
   assert.deepEqual(check(draft, [MILK]).entry, { ...MILK, label: 'MILK' });
 });
 
@@ -133,7 +134,7 @@ test('a group typed in another letter case is the group that is there', () => {
 test('a stored address that would now be refused can still be opened and moved', () => {
   const stored = { id: 'sam', text: 'sam@x.com/' };
   assert.deepEqual(checkTextEntry('recipients', [stored], stored).entry, stored);
-  assert.match(checkTextEntry('recipients', [], stored).fault!, /like name@example.com/);
+  assert.deepEqual(checkTextEntry('recipients', [], stored).fault, { code: 'notAddress' });
 });
 
 test('a file that mixes units has no unit to switch the app to', () => {

@@ -1,24 +1,17 @@
-// All that an item's fields need on their way in and out: their check, their written form and their words.
+// An item's check and its written form.
 import type { z } from 'zod';
 
 import { askField, groupNameField, labelField } from '../basics/fields';
 import { RANGE_HIGH, RANGE_LOW, toGrid, toTypedDegrees, type Unit } from '../basics/temperature';
-import { definedIn, faultOf, isBlank, type ChecklistItem } from './checklist';
-import {
-  checkCooling,
-  coolingTo,
-  describeCoolingRule,
-  writtenCooling,
-  type CoolingFaults,
-  type GivenCooling,
-} from './cooling';
+import { definedIn, isBlank, type ChecklistItem, type Side } from './checklist';
+import { checkCooling, coolingTo, writtenCooling, type CoolingFaults, type GivenCooling } from './cooling';
 import { checkDegrees, parseUnit } from './degrees';
+import { faultOf, type Fault } from './fault';
 
 export const ITEM_KEYS = ['label', 'unit', 'low', 'high', 'group', 'ask', 'cooling'] as const;
 
-export type Side = 'low' | 'high';
 type PlainKey = Exclude<keyof ChecklistItem, 'cooling'>;
-export type ItemFaults = Partial<Record<PlainKey, string>>;
+export type ItemFaults = Partial<Record<PlainKey, Fault>>;
 type GivenItem = Partial<Record<PlainKey, unknown>> & { cooling?: GivenCooling };
 
 /** What to write for a side that has no limit. */
@@ -27,8 +20,8 @@ export const openEnd = (side: Side, unit: Unit) =>
 
 const checkLimit = (side: Side, given: unknown, unit: Unit | undefined): ReturnType<typeof checkDegrees> =>
   isBlank(given)
-    ? { fault: `Enter the ${side} limit${unit ? `, or ${openEnd(side, unit)} if there is none` : ''}` }
-    : checkDegrees(`${side} limit`, given, unit);
+    ? { fault: { code: 'missing', side, none: unit && openEnd(side, unit) } }
+    : checkDegrees(side, given, unit);
 
 const optional = (field: z.ZodType<string>, given: unknown) =>
   isBlank(given) ? undefined : field.safeParse(given);
@@ -45,9 +38,9 @@ export function checkItem(given: GivenItem): {
   const high = checkLimit('high', given.high, unit);
   const group = optional(groupNameField, given.group);
   const ask = optional(askField, given.ask);
-  const faults = {
+  const faults: ItemFaults = {
     label: faultOf(label),
-    unit: unit ? undefined : 'Give the unit as "C" or "F"',
+    unit: unit ? undefined : { code: 'noUnit' },
     low: low.fault,
     high: high.fault,
     group: group && faultOf(group),
@@ -58,7 +51,7 @@ export function checkItem(given: GivenItem): {
   // Which is the lower does not depend on the unit.
   const limits = { low: toGrid(low.degrees, unit ?? 'C'), high: toGrid(high.degrees, unit ?? 'C') };
   if (limits.low >= limits.high)
-    faults.low = `The low limit (${low.degrees}) must be less than the high limit (${high.degrees})`;
+    faults.low = { code: 'lowNotLess', low: low.degrees, high: high.degrees };
   const timed = given.cooling && unit && checkCooling(given.cooling, limits.high, unit);
   const coolingFaults = timed?.faults ?? {};
   if (!label.success || !unit || Object.values({ ...faults, ...coolingFaults }).some(Boolean))
@@ -81,10 +74,3 @@ export const writtenItem = ({ label, low, high, unit, group, ask, cooling }: Che
 /** The item with whatever it does not mention of the one that it replaces. */
 export const itemOver = (old: ChecklistItem, item: ChecklistItem): ChecklistItem =>
   definedIn({ ...old, cooling: old.cooling && coolingTo(old.cooling, item.high), ...item });
-
-/** What an item has besides its limits, in words and by name. */
-export const extrasOf = ({ group, ask, cooling, unit }: ChecklistItem) => ({
-  group,
-  question: ask && `“${ask}”`,
-  cooling: cooling && describeCoolingRule(cooling, unit),
-});

@@ -1,10 +1,10 @@
 // An item while it stands in the editor's fields.
-import { toGrid, toTypedDegrees, unitSign, type Unit } from '../basics/temperature';
-import { isBlank, type ChecklistItem } from './checklist';
+import { toGrid, toTypedDegrees, type Unit } from '../basics/temperature';
+import { isBlank, type ChecklistItem, type Side } from './checklist';
 import type { CoolingFaults, GivenCooling } from './cooling';
 import { repeatFault, type ItemEntry, type ProfileForm } from './form';
 import { groupCountFault, withGroupsSpelledAlike } from './group';
-import { checkItem, openEnd, writtenItem, type ItemFaults, type Side } from './item';
+import { checkItem, openEnd, writtenItem, type ItemFaults } from './item';
 
 const FIGURES = ['low', 'high', 'from', 'firstTo'] as const;
 type Figure = (typeof FIGURES)[number];
@@ -22,22 +22,12 @@ export interface ItemDraft {
 
 /** Figures to put in the fields at one tap. A blank limit is none. */
 export interface ReadyChoice {
-  label: string;
   unit: Unit;
   figures: Partial<Record<Figure, number | null>>;
   timing?: { stages: number; firstMinutes: string; minutes: string };
 }
 
-function commonLimit(unit: Unit, low: number | null, high: number | null): ReadyChoice {
-  const sign = unitSign(unit);
-  const label =
-    low === null
-      ? `${high} ${sign} or below`
-      : high === null
-        ? `${low} ${sign} or above`
-        : `${low} to ${high} ${sign}`;
-  return { label, unit, figures: { low, high } };
-}
+const commonLimit = (unit: Unit, low: number | null, high: number | null): ReadyChoice => ({ unit, figures: { low, high } });
 
 export const COMMON_LIMITS: Record<Unit, ReadyChoice[]> = {
   C: [
@@ -53,13 +43,11 @@ export const COMMON_LIMITS: Record<Unit, ReadyChoice[]> = {
 
 // The US Food Code states each figure in both units.
 const twoStages = (unit: Unit, from: number, firstTo: number, high: number): ReadyChoice => ({
-  label: 'Two stages (US)',
   unit,
   figures: { from, firstTo, high },
   timing: { stages: 2, firstMinutes: '120', minutes: '360' },
 });
 const oneStage = (unit: Unit, high: number, minutes: string): ReadyChoice => ({
-  label: 'One stage',
   unit,
   figures: { from: null, high },
   timing: { stages: 1, firstMinutes: '', minutes },
@@ -90,7 +78,7 @@ export const blankDraft = (unit: Unit, group = ''): ItemDraft => ({
 
 export function withChoice(
   draft: ItemDraft,
-  { unit, figures, timing }: Omit<ReadyChoice, 'label'>,
+  { unit, figures, timing }: ReadyChoice,
 ): ItemDraft {
   const { stages = draft.stages, ...minutes } = timing ?? {};
   const next = { ...draft, stages, text: { ...draft.text, ...minutes }, untyped: { ...draft.untyped } };
@@ -149,23 +137,17 @@ export function inUnit(draft: ItemDraft, unit: Unit): ItemDraft {
   return { ...draft, text, unit };
 }
 
-const convertedIn = (draft: ItemDraft) =>
+/** Each figure that a change of unit has converted, as it came. */
+export const conversionsIn = (draft: ItemDraft) =>
   FIGURES.flatMap((figure) => {
     const came = draft.untyped[figure];
     const inUse = draft.stages >= { low: 0, high: 0, from: 1, firstTo: 2 }[figure];
     return came && inUse && came.unit !== draft.unit ? [{ figure, ...came }] : [];
   });
 
-/** "135 °C became 275 °F", for each figure that a change of unit has converted. */
-export const conversionsIn = (draft: ItemDraft) =>
-  convertedIn(draft).map(
-    ({ figure, degrees, unit }) =>
-      `${degrees} ${unitSign(unit)} became ${draft.text[figure]} ${unitSign(draft.unit)}`,
-  );
-
 /** For figures that were right all along, under the wrong unit. */
 export const withFiguresKept = (draft: ItemDraft) =>
-  convertedIn(draft).reduce((kept, { figure, degrees }) => withTyped(kept, figure, String(degrees)), draft);
+  conversionsIn(draft).reduce((kept, { figure, degrees }) => withTyped(kept, figure, String(degrees)), draft);
 
 function givenCooling({ text, stages }: ItemDraft): GivenCooling | undefined {
   const both = [{ to: text.firstTo, minutes: text.firstMinutes }, { minutes: text.minutes }];
@@ -191,7 +173,7 @@ export function checkDraft(
   const { to, ...faults } = { ...checked.faults, ...checked.coolingFaults };
   faults.label ??= repeatFault(items, id, text.label);
   faults.high ??= to;
-  if (isBlank(text.low) && isBlank(text.high)) faults.low = 'Enter a low limit, a high limit or both';
+  if (isBlank(text.low) && isBlank(text.high)) faults.low = { code: 'noLimits' };
   faults.group ??= groupCountFault({ groups, items: [...others, { group: checked.item?.group }] });
   if (!checked.item || Object.values(faults).some(Boolean)) return { faults };
   return { entry: withGroupsSpelledAlike([...others, { id, ...checked.item }], groups).at(-1), faults };

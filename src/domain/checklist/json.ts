@@ -1,7 +1,8 @@
 import { parseTree, printParseErrorCode, type Node, type ParseError } from 'jsonc-parser';
 
 import { nameKey } from '../basics/text';
-import { decodeText, EMPTY_FILE } from './fileText';
+import { decodeText } from './checklist';
+import type { Refusal, Syntax } from './fault';
 
 /** A parsed file. Unlike JSON.parse it knows its lines, and keeps both values of a repeated key. */
 export interface JsonFile {
@@ -10,23 +11,16 @@ export interface JsonFile {
   sourceOf(node: Node): string;
 }
 
-const NOT_UTF8 = 'This is not UTF-8 text. Save the file as UTF-8, then choose it again.';
-const FENCED =
-  'The checklist is inside a code fence, as a chat shows it. Remove the lines with ``` and any text outside them.';
-const NOT_JSON = 'This is not a checklist. A checklist is a JSON file that starts with {.';
-const CUT_SHORT = 'The file ends too early: a closing } or ] is missing';
-const QUOTES = 'Put text in straight double quotes, like "Milk", and write numbers like -18 or 4.5';
-
-const SYNTAX_ADVICE: Partial<Record<ReturnType<typeof printParseErrorCode>, string>> = {
-  CommaExpected: 'A comma is missing here, or at the end of the line before',
-  ColonExpected: 'A colon is missing',
-  ValueExpected: 'A value is missing',
-  InvalidCommentToken: 'Remove the comment',
-  UnexpectedEndOfString: 'A closing double quote is missing',
-  InvalidCharacter: 'Remove the tab or hidden character from the quoted text',
-  InvalidEscapeCharacter: 'Write a backslash as \\\\',
-  InvalidUnicode: 'Write a backslash as \\\\',
-  EndOfFileExpected: 'Remove what follows the last }',
+const SYNTAX: Partial<Record<ReturnType<typeof printParseErrorCode>, Syntax>> = {
+  CommaExpected: 'noComma',
+  ColonExpected: 'noColon',
+  ValueExpected: 'noValue',
+  InvalidCommentToken: 'comment',
+  UnexpectedEndOfString: 'noQuote',
+  InvalidCharacter: 'hiddenCharacter',
+  InvalidEscapeCharacter: 'backslash',
+  InvalidUnicode: 'backslash',
+  EndOfFileExpected: 'afterEnd',
 };
 
 function lineFinder(text: string) {
@@ -42,35 +36,35 @@ function lineFinder(text: string) {
   };
 }
 
-function explainSyntax(text: string, { error, offset }: ParseError): { offset: number; advice: string } {
+function explainSyntax(text: string, { error, offset }: ParseError): { offset: number; syntax: Syntax } {
   const before = text.slice(0, offset).trimEnd();
-  if (offset >= text.length) return { offset: before.length, advice: CUT_SHORT };
+  if (offset >= text.length) return { offset: before.length, syntax: 'cutShort' };
   if (before.endsWith(',') && /[\]},]/.test(text.charAt(offset)))
-    return { offset: before.length - 1, advice: 'Remove the extra comma' };
-  return { offset, advice: SYNTAX_ADVICE[printParseErrorCode(error)] ?? QUOTES };
+    return { offset: before.length - 1, syntax: 'extraComma' };
+  return { offset, syntax: SYNTAX[printParseErrorCode(error)] ?? 'quotes' };
 }
 
 /** The file, or the one reason why it cannot be read. Syntax errors after the first are mostly its echoes. */
-export function parseJsonFile(bytes: Uint8Array): JsonFile | string {
+export function parseJsonFile(bytes: Uint8Array): JsonFile | Refusal {
   const text = decodeText(bytes);
-  if (text === null) return NOT_UTF8;
-  if (!text.trim()) return EMPTY_FILE;
-  if (/^[ \t]*```/m.test(text)) return FENCED;
-  if (!/^\s*[{/]/.test(text)) return NOT_JSON;
+  if (text === null) return { code: 'jsonNotUtf8' };
+  if (!text.trim()) return { code: 'empty' };
+  if (/^[ \t]*```/m.test(text)) return { code: 'fenced' };
+  if (!/^\s*[{/]/.test(text)) return { code: 'notJson' };
 
   const errors: ParseError[] = [];
   let root: Node | undefined;
   try {
     root = parseTree(text, errors, { disallowComments: true });
   } catch {
-    return 'This is not a checklist: its brackets are nested too deeply.';
+    return { code: 'tooDeep' };
   }
   const lineAt = lineFinder(text);
   if (errors[0]) {
-    const { offset, advice } = explainSyntax(text, errors[0]);
-    return `Line ${lineAt(offset)} is not valid JSON: ${advice}`;
+    const { offset, syntax } = explainSyntax(text, errors[0]);
+    return { code: 'syntax', line: lineAt(offset), syntax };
   }
-  if (!root) return NOT_JSON;
+  if (!root) return { code: 'notJson' };
   return {
     root,
     lineOf: (node) => lineAt(node.offset),

@@ -1,11 +1,11 @@
 import { tidy } from '../basics/text';
-import { MOST_BYTES } from './checklist';
-import { decodeText } from './fileText';
+import { decodeText, MOST_BYTES } from './checklist';
+import type { Refusal } from './fault';
 import { readChecklist, type ChecklistOutcome } from './read';
 import { splitLimit } from './spreadsheet/limitText';
 import { readSeparated } from './spreadsheet/separated';
 import { readWorkbook } from './spreadsheet/workbook';
-import { filledCells, type Refusal, type Row, type Spreadsheet } from './spreadsheet/worksheet';
+import { filledCells, type Row, type Spreadsheet } from './spreadsheet/worksheet';
 
 export type FileContent = ChecklistOutcome | Spreadsheet | Refusal;
 

@@ -5,6 +5,8 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 
 import { aChecklist, anItem, fileBytes, fileText } from '../../../test/support/checklistFiles';
+import { english } from '../../../test/support/language';
+import { describeFileProblem } from '../../language/checklist';
 import { isInRange } from '../basics/temperature';
 import { MOST_BYTES } from './checklist';
 import { readChecklist } from './read';
@@ -22,7 +24,7 @@ function checklistOf(content: object | string) {
 function problemsOf(content: object | string) {
   const outcome = read(content);
   assert.ok('problems' in outcome, 'the file was accepted');
-  return outcome.problems;
+  return outcome.problems.map((problem) => describeFileProblem(problem, english));
 }
 
 function assertOnlyProblem(content: object | string, expected: RegExp) {
@@ -149,7 +151,7 @@ test('all problems are listed together, in the order of their lines', () => {
   assert.deepEqual(problemsOf(file.join('\r\n')), [
     'Line 1, recipient "audit.example.com": Write the address like name@example.com',
     'Line 2, profile: Shorten the profile name to 60 characters',
-    'Line 3, users: Write the users as a list in square brackets',
+    'Line 3, users: Write this as a list in square brackets',
     'Line 4, item "Brie": Write an item like {"label": "Milk", "low": 0, "high": 5, "unit": "C"}',
     'Line 5, item 2: Enter the label',
     'Line 5, item 2: Give the unit as "C" or "F"',

@@ -1,40 +1,31 @@
 import type { Node } from 'jsonc-parser';
 import type { z } from 'zod';
 
-import { emailField, locationField, MOST_CHARACTERS, MOST_ENTRIES, profileNameField } from '../basics/fields';
-import { counted, nameKey, tidy } from '../basics/text';
-import {
-  ENTRY_NOUN,
-  faultOf,
-  isBlank,
-  LIST_NAMES,
-  MOST_BYTES,
-  TEXT_FIELD,
-  type Checklist,
-  type ChecklistGroup,
-  type ChecklistItem,
-  type ListName,
-  type TextListName,
-} from './checklist';
-import { COOLING_SHAPE, type GivenCooling } from './cooling';
+import { emailField, locationField, MOST_CHARACTERS, profileNameField } from '../basics/fields';
+import { nameKey, tidy } from '../basics/text';
+import { isBlank, LIST_NAMES, MOST_BYTES, TEXT_FIELD, type Checklist, type ChecklistGroup, type ChecklistItem, type FileList, type TextListName } from './checklist';
+import { type GivenCooling } from './cooling';
+import { faultOf, lengthFault, type Fault, type FileProblem, type Subject } from './fault';
 import { checkGroup, GROUP_KEYS, groupCountFault } from './group';
 import { checkItem, ITEM_KEYS } from './item';
 import { membersOf, parseJsonFile, textOf, valueOf, type JsonFile } from './json';
 
-export const TOO_LARGE = 'The file is larger than 1 MB, which is the most that a checklist can be.';
-
-const ITEM_SHAPE = '{"label": "Milk", "low": 0, "high": 5, "unit": "C"}';
-const GROUP_SHAPE = '{"name": "Fridges", "times": ["07:00", "12:00"]}';
-const PROFILE_SHAPE = '"profile": {"name": "Main kitchen"}';
+const ITEM = '{"label": "Milk", "low": 0, "high": 5, "unit": "C"}';
+const SHAPES = {
+  profile: '"profile": {"name": "Main kitchen"}',
+  items: `"items": [${ITEM}]`,
+  item: ITEM,
+  group: '{"name": "Fridges", "times": ["07:00", "12:00"]}',
+  cooling: '{"from": 135, "stages": [{"to": 70, "minutes": 120}, {"to": 41, "minutes": 360}]}',
+};
+const wrongShape = (of: keyof typeof SHAPES): Fault => ({ code: 'shape', of, example: SHAPES[of] });
 
 /** One pass over a file, which gathers its problems as it goes. */
 interface Pass extends JsonFile {
-  complain(node: Node, subject: string, fault: string): void;
+  complain(node: Node, subject: Subject, fault: Fault): void;
   ignoredKeys: Set<string>;
   storedAddresses: readonly unknown[];
 }
-
-type FileList = ListName | 'groups';
 
 const isAbsent = (node: Node) => node.type === 'null';
 
@@ -44,10 +35,9 @@ function shortened(text: string): string {
   return characters.slice(0, MOST_CHARACTERS.label).join('') + rest;
 }
 
-/** `item "Milk"`, or `item 3` when there is no text to know it by. */
-function subjectOf(list: FileList, text: unknown, index: number): string {
+function subjectOf(list: FileList, text: unknown, index: number): Subject {
   const named = typeof text === 'string' && !isBlank(text);
-  return `${ENTRY_NOUN[list]} ${named ? `"${shortened(text)}"` : index + 1}`;
+  return { list, entry: named ? `"${shortened(text)}"` : String(index + 1) };
 }
 
 type Members<Key extends string> = Partial<Record<Key, Node>>;
@@ -57,16 +47,16 @@ function readMembers<Key extends string>(
   pass: Pass,
   object: Node,
   keys: readonly Key[],
-  subject: (members: Members<Key>) => string,
+  subject: (members: Members<Key>) => Subject,
 ): Members<Key> {
   const { members, ambiguous, unknown } = membersOf(pass, object, keys);
   for (const key of unknown) pass.ignoredKeys.add(shortened(key));
   for (const [key, node] of ambiguous)
-    pass.complain(node, subject(members), `"${key}" is given twice with different values. Keep one`);
+    pass.complain(node, subject(members), { code: 'keyTwice', text: key });
   return members;
 }
 
-function readText(pass: Pass, node: Node, subject: string, field: z.ZodType<string>) {
+function readText(pass: Pass, node: Node, subject: Subject, field: z.ZodType<string>) {
   const result = field.safeParse(textOf(pass, node) ?? '');
   const fault = faultOf(result);
   if (fault) pass.complain(node, subject, fault);
@@ -84,14 +74,9 @@ function isBlankEntry(entry: Node): boolean {
 /** A list that is too long is refused without a look at its entries. */
 function entriesOf(pass: Pass, list: FileList, node: Node): Node[] {
   const entries = node.type === 'array' ? node.children?.filter((entry) => !isBlankEntry(entry)) : undefined;
-  if (entries && entries.length <= MOST_ENTRIES[list]) return entries;
-  pass.complain(
-    node,
-    list,
-    entries
-      ? `There are ${counted(entries.length, ENTRY_NOUN[list])}, and the most is ${MOST_ENTRIES[list]}`
-      : `Write the ${list} as a list in square brackets`,
-  );
+  const fault = entries ? lengthFault(list, entries.length) : ({ code: 'notList' } as const);
+  if (!fault) return entries!;
+  pass.complain(node, list, fault);
   return [];
 }
 
@@ -117,7 +102,7 @@ function readTexts(pass: Pass, list: TextListName, node: Node | undefined): stri
     const first = firstWith(text, entry);
     // Two users of one name may be two people. A repeated note or address says nothing new.
     if (first && list === 'users')
-      pass.complain(entry, subject, `This name is also on line ${pass.lineOf(first)}. Give each its own`);
+      pass.complain(entry, subject, { code: 'repeated', key: 'name', line: pass.lineOf(first) });
     return first ? [] : [text];
   });
 }
@@ -126,21 +111,20 @@ interface NamedList<Key extends string, Entry> {
   list: FileList;
   /** The first is the entry's name. */
   keys: readonly [Key, ...Key[]];
-  advice: string;
   check(
     members: Members<Key>,
-    subject: string,
-  ): { entry?: Entry; faults: Record<string, string | undefined> };
+    subject: Subject,
+  ): { entry?: Entry; faults: Record<string, Fault | undefined> };
 }
 
 /** A list of objects, each with a name of its own. */
 function readNamed<Key extends string, Entry>(pass: Pass, node: Node, shape: NamedList<Key, Entry>): Entry[] {
-  const { list, keys, advice, check } = shape;
+  const { list, keys, check } = shape;
   const [nameIn] = keys;
   const firstWith = repeatFinder();
   return entriesOf(pass, list, node).flatMap((object, index) => {
     if (object.type !== 'object') {
-      pass.complain(object, subjectOf(list, textOf(pass, object), index), advice);
+      pass.complain(object, subjectOf(list, textOf(pass, object), index), wrongShape(list === 'items' ? 'item' : 'group'));
       return [];
     }
     const subjectIn = (found: Members<Key>) => subjectOf(list, textOf(pass, found[nameIn]), index);
@@ -153,7 +137,7 @@ function readNamed<Key extends string, Entry>(pass: Pass, node: Node, shape: Nam
       pass.complain(
         nameNode,
         subject,
-        `This ${nameIn} is also on line ${pass.lineOf(first)}. Give each its own`,
+        { code: 'repeated', key: list === 'items' ? 'label' : 'name', line: pass.lineOf(first) },
       );
 
     const { entry, faults } = check(members, subject);
@@ -163,13 +147,13 @@ function readNamed<Key extends string, Entry>(pass: Pass, node: Node, shape: Nam
   });
 }
 
-function readCooling(pass: Pass, node: Node | undefined, subject: string): GivenCooling | undefined {
+function readCooling(pass: Pass, node: Node | undefined, subject: Subject): GivenCooling | undefined {
   if (!node || isBlank(valueOf(node))) return undefined;
   const valuesIn = <Key extends string>(object: Node, keys: readonly Key[]): Members<Key> =>
     object.type === 'object' ? readMembers(pass, object, keys, () => subject) : {};
   const { from, stages } = valuesIn(node, ['from', 'stages']);
   if (stages?.type !== 'array') {
-    pass.complain(node, subject, `Write cooling like ${COOLING_SHAPE}`);
+    pass.complain(node, subject, wrongShape('cooling'));
     return undefined;
   }
   return {
@@ -183,13 +167,12 @@ function readCooling(pass: Pass, node: Node | undefined, subject: string): Given
 
 function readItems(pass: Pass, node: Node | undefined): ChecklistItem[] {
   if (!node || isAbsent(node)) {
-    pass.complain(node ?? pass.root, 'items', `Add the list of items, like "items": [${ITEM_SHAPE}]`);
+    pass.complain(node ?? pass.root, 'items', wrongShape('items'));
     return [];
   }
   return readNamed(pass, node, {
     list: 'items',
     keys: ITEM_KEYS,
-    advice: `Write an item like ${ITEM_SHAPE}`,
     check({ cooling, ...members }, subject) {
       const given = Object.entries(members).map(([key, member]) => [
         key,
@@ -215,7 +198,6 @@ function readGroups(pass: Pass, node: Node | undefined): ChecklistGroup[] | unde
   return readNamed(pass, node, {
     list: 'groups',
     keys: GROUP_KEYS,
-    advice: `Write a group like ${GROUP_SHAPE}`,
     check({ name, times, days }) {
       const { group, faults } = checkGroup({
         name: textOf(pass, name),
@@ -230,7 +212,7 @@ function readGroups(pass: Pass, node: Node | undefined): ChecklistGroup[] | unde
 function readProfile(pass: Pass, node: Node | undefined): Pick<Checklist, 'name' | 'location'> {
   const { name, location } =
     node?.type === 'object' ? readMembers(pass, node, ['name', 'location'], () => 'profile') : {};
-  if (!name) pass.complain(node ?? pass.root, 'profile', `Give the profile's name, like ${PROFILE_SHAPE}`);
+  if (!name) pass.complain(node ?? pass.root, 'profile', wrongShape('profile'));
   return {
     name: (name && readText(pass, name, 'profile', profileNameField)) ?? '',
     location:
@@ -238,25 +220,24 @@ function readProfile(pass: Pass, node: Node | undefined): Pick<Checklist, 'name'
   };
 }
 
-export type ChecklistOutcome = { checklist: Checklist; ignoredKeys: string[] } | { problems: string[] };
+export type ChecklistOutcome = { checklist: Checklist; ignoredKeys: string[] } | { problems: FileProblem[] };
 
 /**
  * The whole checklist, or all that is wrong with it in the order of its lines: never a part.
  * An address that is stored already is taken in any form, so that an export can always be imported again.
  */
 export function readChecklist(bytes: Uint8Array, storedAddresses: readonly string[] = []): ChecklistOutcome {
-  if (bytes.length > MOST_BYTES) return { problems: [TOO_LARGE] };
+  if (bytes.length > MOST_BYTES) return { problems: [{ code: 'tooLarge' }] };
   const file = parseJsonFile(bytes);
-  if (typeof file === 'string') return { problems: [file] };
+  if ('code' in file) return { problems: [file] };
 
-  const problems: { line: number; text: string }[] = [];
+  const problems: Extract<FileProblem, { code: 'fault' }>[] = [];
   const pass: Pass = {
     ...file,
     ignoredKeys: new Set(),
     storedAddresses,
     complain(node, subject, fault) {
-      const line = file.lineOf(node);
-      problems.push({ line, text: `Line ${line}, ${subject}: ${fault}` });
+      problems.push({ code: 'fault', line: file.lineOf(node), subject, fault });
     },
   };
   const members = readMembers(pass, file.root, ['profile', 'groups', ...LIST_NAMES], () => 'checklist');
@@ -271,5 +252,5 @@ export function readChecklist(bytes: Uint8Array, storedAddresses: readonly strin
   const crowded = groupCountFault(checklist);
   if (crowded) pass.complain(members.groups ?? members.items ?? file.root, 'groups', crowded);
   if (problems.length === 0) return { checklist, ignoredKeys: [...pass.ignoredKeys] };
-  return { problems: problems.sort((a, b) => a.line - b.line).map(({ text }) => text) };
+  return { problems: problems.sort((a, b) => a.line - b.line) };
 }

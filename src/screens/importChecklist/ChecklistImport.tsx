@@ -1,15 +1,17 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Notice } from '../../components/Notice';
 import { AppText } from '../../components/AppText';
-import { ENTRY_NOUN, LIST_NAMES, type Checklist } from '../../domain/checklist/checklist';
-import { describeSchedule } from '../../domain/checklist/group';
-import { counted, someOf } from '../../domain/basics/text';
+import { LIST_NAMES, type Checklist } from '../../domain/checklist/checklist';
 import { useNamesake } from '../../hooks/useNamesake';
+import { describeSchedule } from '../../language/checklist';
+import { someOf } from '../../language/common';
 import { ImportConfirmation } from './ImportConfirmation';
 import { itemLine, ReviewList } from '../shared/checklist/ReviewList';
 
 function Contents({ checklist }: { checklist: Checklist }) {
+  const { t } = useTranslation();
   const { listed } = useNamesake(checklist.name);
   return (
     <View className="gap-3 rounded-card bg-card p-4">
@@ -23,8 +25,8 @@ function Contents({ checklist }: { checklist: Checklist }) {
         {LIST_NAMES.map((list) => (
           <AppText key={list}>
             {!checklist[list] && listed
-              ? `The ${list} stay as they are`
-              : counted(checklist[list]?.length ?? 0, ENTRY_NOUN[list])}
+              ? t(`checklist.import.kept.${list}`)
+              : t(`checklist.count.${list}`, { count: checklist[list]?.length ?? 0 })}
           </AppText>
         ))}
       </View>
@@ -40,16 +42,17 @@ interface ChecklistImportProps {
 
 /** The review of a JSON checklist, which leaves nothing to ask. */
 export function ChecklistImport({ checklist, ignoredKeys, onChooseAnother }: ChecklistImportProps) {
+  const { t } = useTranslation();
   const groups = (checklist.groups ?? []).map((group) => ({
     title: group.name,
-    detail: group.times ? describeSchedule(group) : 'No times are given',
+    detail: group.times ? describeSchedule(group, t) : t('checklist.import.noTimes'),
   }));
   return (
     <ImportConfirmation checklist={checklist} onChooseAnother={onChooseAnother}>
       {({ after, effects, footer }) => (
         <ReviewList
-          title="Import checklist"
-          sections={{ Items: after.map(itemLine), Groups: groups }}
+          title={t('checklist.import.title')}
+          sections={{ items: after.map((item) => itemLine(item, t)), groups }}
           footer={footer}
           header={
             <>
@@ -57,15 +60,15 @@ export function ChecklistImport({ checklist, ignoredKeys, onChooseAnother }: Che
               {checklist.items.length === 0 && (
                 <Notice
                   look="caution"
-                  text="This checklist has no items"
-                  detail="There will be nothing to measure."
+                  text={t('checklist.import.noItems')}
+                  detail={t('checklist.import.noItemsText')}
                 />
               )}
               {ignoredKeys.length > 0 && (
                 <Notice
                   look="caution"
-                  text={`${counted(ignoredKeys.length, 'key')} ignored`}
-                  detail={`Check the spelling of ${someOf(ignoredKeys, 12)}.`}
+                  text={t('checklist.import.ignored', { count: ignoredKeys.length })}
+                  detail={t('checklist.import.checkSpelling', { keys: someOf(ignoredKeys, t, 12) })}
                 />
               )}
               {effects}

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -5,13 +6,15 @@ import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { AppText } from '../../components/AppText';
-import { counted } from '../../domain/basics/text';
+import type { FileProblem } from '../../domain/checklist/fault';
 import { useChecklistReview } from '../../hooks/useChecklistReview';
+import { describeFileProblem } from '../../language/checklist';
 import { RestoreFile } from '../restoreFile/RestoreFileScreen';
 import { ChecklistImport } from './ChecklistImport';
 import { SpreadsheetImport } from './SpreadsheetImport';
 
-function Problems({ problems }: { problems: string[] }) {
+function Problems({ problems }: { problems: FileProblem[] }) {
+  const { t } = useTranslation();
   return (
     <FlatList
       tabIndex={0}
@@ -20,13 +23,13 @@ function Problems({ problems }: { problems: string[] }) {
       ListHeaderComponent={
         <Notice
           look="alarm"
-          text={`${counted(problems.length, 'problem')} with this file`}
-          detail="Nothing was saved."
+          text={t('checklist.import.problems', { count: problems.length })}
+          detail={t('checklist.import.nothingSaved')}
         />
       }
       renderItem={({ item }) => (
         <View testID="import-problem" className="mt-2 rounded-row bg-card px-4 py-3">
-          <AppText selectable>{item}</AppText>
+          <AppText selectable>{describeFileProblem(item, t)}</AppText>
         </View>
       )}
     />
@@ -34,16 +37,17 @@ function Problems({ problems }: { problems: string[] }) {
 }
 
 export function ImportChecklistScreen() {
+  const { t } = useTranslation();
   const { review, choose } = useChecklistReview();
   if (review.stage === 'backupFile') return <RestoreFile offered={review.file} />;
   if (review.stage === 'checklist') return <ChecklistImport {...review} onChooseAnother={choose} />;
   if (review.stage === 'spreadsheet') return <SpreadsheetImport {...review} onChooseAnother={choose} />;
   return (
     <Screen
-      title="Import checklist"
+      title={t('checklist.import.title')}
       scroll={review.stage !== 'refused'}
       footer={
-        <Button icon="folder-open" label="Choose file" busy={review.stage === 'reading'} onPress={choose} />
+        <Button icon="folder-open" label={t('checklist.import.choose')} busy={review.stage === 'reading'} onPress={choose} />
       }
     >
       {review.stage === 'refused' ? (
@@ -51,8 +55,8 @@ export function ImportChecklistScreen() {
       ) : (
         <EmptyState
           icon="upload-file"
-          title="Choose a checklist or spreadsheet"
-          text="A checklist file, or your own list of items and limits as .xlsx or CSV. If it came by e-mail, save the attachment first. You will see what is in it before anything is changed."
+          title={t('checklist.import.start')}
+          text={t('checklist.import.startText')}
         />
       )}
     </Screen>

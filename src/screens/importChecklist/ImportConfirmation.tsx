@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { DiscardDialog } from '../../components/DiscardDialog';
@@ -9,12 +10,13 @@ import { LookalikeNotice } from '../../components/LookalikeNotice';
 import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/useToast';
 import type { Checklist, ChecklistItem } from '../../domain/checklist/checklist';
-import { areNone, differences } from '../../domain/checklist/differences';
 import { countFault, formOf } from '../../domain/checklist/form';
 import { proposedForm } from '../../domain/checklist/proposal';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useNamesake } from '../../hooks/useNamesake';
 import { useServices } from '../../hooks/useServices';
+import { describeFault } from '../../language/checklist';
+import { areNone, differences } from '../../language/differences';
 import { useUnitOffer } from '../shared/checklist/useUnitOffer';
 import { ReplaceDialog } from './ReplaceDialog';
 
@@ -37,6 +39,7 @@ export function ImportConfirmation({
   onChooseAnother,
   children,
 }: ImportConfirmationProps) {
+  const { t } = useTranslation();
   const guard = useLeaveGuard(answered);
   const toast = useToast();
   const { checklists } = useServices();
@@ -50,9 +53,9 @@ export function ImportConfirmation({
     const preview = (drops: boolean) =>
       proposedForm({ checklist, replaces: replaces ?? null, dropsExtras: drops }, () => '');
     const shown = preview(dropsExtras);
-    return { after: shown, keepsExtras: !!replaces && !areNone(differences(shown, preview(!dropsExtras))) };
-  }, [checklist, replaces, dropsExtras]);
-  const crowded = countFault(after);
+    return { after: shown, keepsExtras: !!replaces && !areNone(differences(shown, preview(!dropsExtras), t)) };
+  }, [checklist, replaces, dropsExtras, t]);
+  const crowded = describeFault(countFault(after), t);
 
   const saving = useMutation({
     mutationFn: () => checklists.confirm(proposal),
@@ -61,7 +64,7 @@ export function ImportConfirmation({
       if (!saved) return;
       await unitOffer.apply();
       guard.finish();
-      toast(`Imported ${checklist.name}`);
+      toast(t('checklist.import.done', { name: checklist.name }));
     },
   });
   const error = saving.error ?? loadError;
@@ -71,16 +74,16 @@ export function ImportConfirmation({
       {listed ? (
         <Notice
           look="caution"
-          text={`Replaces the checklist of ${listed.name}`}
-          detail="Its readings are kept."
+          text={t('checklist.import.replaces', { name: listed.name })}
+          detail={t('checklist.import.readingsKept')}
         />
       ) : (
-        <Notice text="Creates a new profile" />
+        <Notice text={t('checklist.import.creates')} />
       )}
       {keepsExtras && (
         <ListRow
-          title="Clear groups, times, questions and cooling"
-          detail="Only those that this file does not mention"
+          title={t('checklist.import.clear')}
+          detail={t('checklist.import.clearText')}
           choice={{ role: 'checkbox', checked: dropsExtras }}
           onPress={() => setDropsExtras(!dropsExtras)}
         />
@@ -91,21 +94,21 @@ export function ImportConfirmation({
   );
   const footer = (
     <>
-      <ErrorNotice text="Not saved. Nothing was changed." error={error} />
+      <ErrorNotice text={t('checklist.import.notSaved')} error={error} />
       {!!crowded && <Notice look="alarm" text={crowded} />}
       {saving.data === false && (
         <Notice
           look="caution"
-          text="Not saved yet: the profiles have changed. Check this summary, then confirm again."
+          text={t('checklist.import.outdated')}
         />
       )}
       <Button
-        label="Confirm"
+        label={t('checklist.import.confirm')}
         busy={saving.isPending || saving.data}
         disabled={unfinished || !!crowded || replaces === undefined}
         onPress={replaces ? () => setAsking(true) : saving.mutate}
       />
-      <Button look="quiet" label="Choose another file" onPress={onChooseAnother} />
+      <Button look="quiet" label={t('checklist.import.chooseAnother')} onPress={onChooseAnother} />
     </>
   );
 
@@ -117,7 +120,7 @@ export function ImportConfirmation({
         <ReplaceDialog
           name={listed.name}
           readingCount={listed.readingCount}
-          changes={differences(formOf(replaces), after)}
+          changes={differences(formOf(replaces), after, t)}
           onConfirm={() => saving.mutate()}
           onCancel={() => setAsking(false)}
         />

@@ -1,6 +1,7 @@
+import { useTranslation } from 'react-i18next';
+
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { areNone, type Differences } from '../../domain/checklist/differences';
-import { counted } from '../../domain/basics/text';
+import { type Differences, areNone } from '../../language/differences';
 import { ChangeList } from '../shared/checklist/ChangeList';
 
 interface ReplaceDialogProps {
@@ -12,12 +13,13 @@ interface ReplaceDialogProps {
 }
 
 export function ReplaceDialog({ name, readingCount, changes, ...answers }: ReplaceDialogProps) {
-  const kept = readingCount > 0 ? `It keeps its ${counted(readingCount, 'reading')}.` : 'It has no readings.';
+  const { t } = useTranslation();
+  const kept = readingCount > 0 ? t('checklist.replace.keeps', { count: readingCount }) : t('profile.editor.noReadings');
   return (
     <ConfirmDialog
-      title={`Replace ${name}?`}
-      text={areNone(changes) ? `${kept} Nothing changes.` : kept}
-      confirmLabel="Replace"
+      title={t('checklist.replace.title', { name })}
+      text={areNone(changes) ? `${kept} ${t('checklist.replace.unchanged')}` : kept}
+      confirmLabel={t('checklist.replace.confirm')}
       {...answers}
     >
       <ChangeList changes={changes} />

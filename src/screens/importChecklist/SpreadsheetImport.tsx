@@ -1,12 +1,13 @@
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Field } from '../../components/Field';
 import { profileNameField } from '../../domain/basics/fields';
-import { faultOf } from '../../domain/checklist/checklist';
-import { STARTER_ACTIONS } from '../../domain/checklist/examples';
+import { faultOf } from '../../domain/checklist/fault';
 import { formOf } from '../../domain/checklist/form';
 import type { Spreadsheet } from '../../domain/checklist/spreadsheet/worksheet';
 import { useNamesake } from '../../hooks/useNamesake';
+import { describeFault, starterActions } from '../../language/checklist';
 import { SpreadsheetReview } from '../shared/checklist/SpreadsheetReview';
 import { useFirstUser } from '../shared/checklist/useFirstUser';
 import { useSpreadsheet } from '../shared/checklist/useSpreadsheet';
@@ -21,6 +22,7 @@ interface SpreadsheetImportProps {
 
 /** A spreadsheet has only items, so its review also asks for the profile's name and a first user. */
 export function SpreadsheetImport({ spreadsheet, name: suggested, onChooseAnother }: SpreadsheetImportProps) {
+  const { t } = useTranslation();
   const [typedName, setTypedName] = useState(suggested);
   const checkedName = profileNameField.safeParse(typedName);
   const name = checkedName.data ?? '';
@@ -31,8 +33,8 @@ export function SpreadsheetImport({ spreadsheet, name: suggested, onChooseAnothe
   const { name: user, faulty, field } = useFirstUser(isNew);
   const { items } = state;
   const checklist = useMemo(
-    () => ({ name, items, users: user ? [user] : undefined, notes: isNew ? STARTER_ACTIONS : undefined }),
-    [name, items, user, isNew],
+    () => ({ name, items, users: user ? [user] : undefined, notes: isNew ? starterActions(t) : undefined }),
+    [name, items, user, isNew, t],
   );
 
   return (
@@ -44,17 +46,17 @@ export function SpreadsheetImport({ spreadsheet, name: suggested, onChooseAnothe
     >
       {({ after, effects, footer }) => (
         <SpreadsheetReview
-          title="Import checklist"
+          title={t('checklist.import.title')}
           state={state}
           after={after}
           footer={footer}
           header={
             <>
               <Field
-                label="Profile name"
+                label={t('checklist.import.profileName')}
                 autoCapitalize="words"
                 value={typedName}
-                error={faultOf(checkedName)}
+                error={describeFault(faultOf(checkedName), t)}
                 onChangeText={setTypedName}
               />
               {field}

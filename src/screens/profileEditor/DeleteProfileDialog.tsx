@@ -1,5 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Field } from '../../components/Field';
@@ -7,17 +9,17 @@ import { Pending } from '../../components/Pending';
 import { AppText } from '../../components/AppText';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import type { ProfileHeading } from '../../domain/profile/profile';
-import { counted, nameKey } from '../../domain/basics/text';
+import { nameKey } from '../../domain/basics/text';
 import { useServices } from '../../hooks/useServices';
 import { useStored } from '../../hooks/useStored';
 
-function describeLoss({ total, notBackedUp }: { total: number; notBackedUp: number }, practice: boolean) {
-  if (total === 0) return 'It has no readings.';
-  const loss = `This removes its ${counted(total, 'reading')} from this device for good.`;
+function describeLoss({ total, notBackedUp }: { total: number; notBackedUp: number }, practice: boolean, t: TFunction) {
+  if (total === 0) return t('profile.editor.noReadings');
+  const loss = t('profile.delete.loss', { count: total });
   if (practice) return loss;
-  if (notBackedUp >= total) return `${loss} There is no other copy.`;
-  if (notBackedUp === 0) return `${loss} A backup has them all.`;
-  return `${loss} With no other copy: ${counted(notBackedUp, 'reading')}. A backup has the rest.`;
+  if (notBackedUp >= total) return `${loss} ${t('profile.delete.noCopy')}`;
+  if (notBackedUp === 0) return `${loss} ${t('profile.delete.allCopied')}`;
+  return `${loss} ${t('profile.delete.someCopied', { count: notBackedUp })}`;
 }
 
 interface DeleteProfileDialogProps {
@@ -27,6 +29,7 @@ interface DeleteProfileDialogProps {
 }
 
 export function DeleteProfileDialog({ profile, onDeleted, onCancel }: DeleteProfileDialogProps) {
+  const { t } = useTranslation();
   const { profileEditing } = useServices();
   const atStake = useStored(['record', 'backup'], ['atStake', profile.id], () =>
     profileEditing.readingsAtStake(profile.id),
@@ -45,31 +48,31 @@ export function DeleteProfileDialog({ profile, onDeleted, onCancel }: DeleteProf
   return (
     <ConfirmDialog
       danger
-      title={`Delete ${profile.name}?`}
-      confirmLabel="Delete"
+      title={t('profile.entry.delete', { name: profile.name })}
+      confirmLabel={t('profile.button.delete')}
       busy={removal.isPending}
       onConfirm={confirm}
       onCancel={() => removal.isPending || onCancel()}
     >
       {atStake.data ? (
-        <AppText tone="muted">{describeLoss(atStake.data, profile.practice)}</AppText>
+        <AppText tone="muted">{describeLoss(atStake.data, profile.practice, t)}</AppText>
       ) : (
         <Pending query={atStake} />
       )}
       {!profile.practice && !!atStake.data?.othersNotBackedUp && (
         <AppText tone="muted">
-          {`Also lost, with no other copy: ${counted(atStake.data.othersNotBackedUp, 'record')} of cooling, checks or notes.`}
+          {t('profile.delete.others', { count: atStake.data.othersNotBackedUp })}
         </AppText>
       )}
       <Field
-        label="Type the profile's name"
+        label={t('profile.delete.name')}
         autoCapitalize="none"
         autoCorrect={false}
         value={typed}
-        error={tried && !matches ? `Type “${profile.name}” to delete it` : undefined}
+        error={tried && !matches ? t('profile.delete.wrongName', { name: profile.name }) : undefined}
         onChangeText={setTyped}
       />
-      <ErrorNotice text="Not deleted" error={removal.error} />
+      <ErrorNotice text={t('profile.delete.failed')} error={removal.error} />
     </ConfirmDialog>
   );
 }

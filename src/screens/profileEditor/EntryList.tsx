@@ -1,12 +1,13 @@
 import { memo, useCallback, useMemo, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View, type FlatList } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { describeItem } from '../../domain/checklist/differences';
 import { titleOf, withEntryAt, type Entry } from '../../domain/checklist/form';
+import { describeItem } from '../../language/checklist';
 import { dragStart } from './dragStart';
 
 const HANDLE_COLUMN = 72;
@@ -15,12 +16,13 @@ const CONTENT = { paddingHorizontal: 16, paddingBottom: 16 };
 const keyOf = ({ id }: Entry) => id;
 
 const EntryRow = memo(function EntryRow({ entry, onOpen }: { entry: Entry; onOpen(id: string): void }) {
+  const { t } = useTranslation();
   const drag = useReorderableDrag();
   return (
     <View testID="entry-row" className="pb-2">
       <ListRow
         title={titleOf(entry)}
-        detail={'label' in entry ? describeItem(entry) : undefined}
+        detail={'label' in entry ? describeItem(entry, t) : undefined}
         onPress={() => onOpen(entry.id)}
         trailing={
           // Screen readers and keyboards have Move up and Move down in the entry's sheet.

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -9,9 +10,8 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { StepSheet } from '../../components/StepSheet';
-import { ENTRY_NOUN, type ListName } from '../../domain/checklist/checklist';
+import { type ListName } from '../../domain/checklist/checklist';
 import { titleOf, withEntryAt, withoutEntry, type Entry } from '../../domain/checklist/form';
-import { counted } from '../../domain/basics/text';
 import { useCloseWarning } from '../../hooks/useCloseWarning';
 import { UnlikelyNotice } from './UnlikelyNotice';
 
@@ -35,6 +35,7 @@ interface EntrySheetProps<Listed extends Entry> extends EntryEditing<Listed> {
 
 /** What editing any entry shares: its place in the list, Delete, and the question before typing is lost. */
 export function EntrySheet<Listed extends Entry>(props: EntrySheetProps<Listed>) {
+  const { t } = useTranslation();
   const { list, entries, id, retyped, check, onAdded, onChange, onClose, children } = props;
   const listed = entries.find((entry) => entry.id === id);
   const others = withoutEntry(entries, id);
@@ -46,8 +47,7 @@ export function EntrySheet<Listed extends Entry>(props: EntrySheetProps<Listed>)
   const unsaved = retyped || shift !== 0;
   useCloseWarning(unsaved);
 
-  const noun = ENTRY_NOUN[list];
-  const placeWords = (index: number) => `Position ${index + 1} of ${entries.length}`;
+  const placeWords = (index: number) => t('profile.entry.position', { place: index + 1, all: entries.length });
   const previous = others[place - 1];
   const dismiss = () => (unsaved ? setQuestion('discard') : onClose());
 
@@ -68,20 +68,20 @@ export function EntrySheet<Listed extends Entry>(props: EntrySheetProps<Listed>)
   return (
     <>
       <StepSheet
-        title={`${listed ? 'Edit' : 'New'} ${noun}`}
+        title={t(`profile.list.${list}.${listed ? 'edit' : 'new'}`)}
         onDismiss={dismiss}
         footer={
           <ButtonRow>
-            <Button look="outline" label={lastAdded ? 'Close' : 'Cancel'} onPress={dismiss} />
-            <Button label={listed ? 'Done' : 'Add'} onPress={submit} />
+            <Button look="outline" label={lastAdded ? t('profile.button.close') : t('common.cancel')} onPress={dismiss} />
+            <Button label={listed ? t('profile.button.done') : t('profile.button.add')} onPress={submit} />
           </ButtonRow>
         }
       >
         {lastAdded && (
           <Notice
             icon="check"
-            text={`Added ${titleOf(lastAdded)}`}
-            detail={`${counted(entries.length, noun)} in the list`}
+            text={t('profile.entry.added', { name: titleOf(lastAdded) })}
+            detail={t(`profile.list.${list}.count`, { count: entries.length })}
           />
         )}
         {lastAdded && 'label' in lastAdded && <UnlikelyNotice item={lastAdded} />}
@@ -89,18 +89,18 @@ export function EntrySheet<Listed extends Entry>(props: EntrySheetProps<Listed>)
         {listed && others.length > 0 && (
           <ListRow
             title={placeWords(place)}
-            detail={previous ? `After ${titleOf(previous)}` : 'First in the list'}
+            detail={previous ? t('profile.entry.after', { name: titleOf(previous) }) : t('profile.entry.first')}
             trailing={
               <>
                 <IconButton
                   icon="arrow-upward"
-                  label="Move up"
+                  label={t('profile.entry.moveUp')}
                   disabled={place === 0}
                   onPress={() => moveTo(place - 1)}
                 />
                 <IconButton
                   icon="arrow-downward"
-                  label="Move down"
+                  label={t('profile.entry.moveDown')}
                   disabled={place === others.length}
                   onPress={() => moveTo(place + 1)}
                 />
@@ -112,7 +112,7 @@ export function EntrySheet<Listed extends Entry>(props: EntrySheetProps<Listed>)
           <Button
             look="quiet"
             icon="delete-outline"
-            label={`Delete ${noun}`}
+            label={t(`profile.list.${list}.delete`)}
             onPress={() => setQuestion('delete')}
           />
         )}
@@ -121,9 +121,9 @@ export function EntrySheet<Listed extends Entry>(props: EntrySheetProps<Listed>)
       {question === 'delete' && listed && (
         <ConfirmDialog
           danger
-          title={`Delete ${titleOf(listed)}?`}
-          text="Stored readings stay as they are."
-          confirmLabel="Delete"
+          title={t('profile.entry.delete', { name: titleOf(listed) })}
+          text={t('profile.entry.deleteText')}
+          confirmLabel={t('profile.button.delete')}
           onConfirm={() => onChange(others)}
           onCancel={() => setQuestion(null)}
         />

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Notice } from '../../components/Notice';
@@ -13,15 +15,16 @@ interface ExampleOfferProps {
 
 /** Offers the examples to a new profile that has no items yet. */
 export function ExampleOffer({ form, taken, onTake }: ExampleOfferProps) {
+  const { t } = useTranslation();
   if (form.items.length === 0 && form.groups.length === 0)
     return (
-      <Section title="Start from an example">
+      <Section title={t('profile.example.title')}>
         <ButtonRow>
-          {EXAMPLES.map((example) => (
+          {(Object.keys(EXAMPLES) as Example[]).map((example) => (
             <Button
-              key={example.label}
+              key={example}
               look="outline"
-              label={example.label}
+              label={t(`profile.example.name.${example}`)}
               onPress={() => onTake(example)}
             />
           ))}
@@ -32,8 +35,8 @@ export function ExampleOffer({ form, taken, onTake }: ExampleOfferProps) {
     taken && (
       <Notice
         look="caution"
-        text="These are starting values"
-        detail={`The limits follow ${taken.source}. Your local rules and your own plan decide the limits and times.`}
+        text={t('profile.example.caution')}
+        detail={`${t(`profile.example.source.${taken}`)} ${t('profile.example.localRules')}`}
       />
     )
   );

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -11,7 +12,7 @@ import { Section } from '../../components/Section';
 import { StepSheet } from '../../components/StepSheet';
 import type { ChecklistGroup } from '../../domain/checklist/checklist';
 import type { ProfileForm } from '../../domain/checklist/form';
-import { WEEK, writtenDay, type GroupFaults } from '../../domain/checklist/group';
+import { WEEK, type GroupFaults } from '../../domain/checklist/group';
 import {
   groupDraftOf,
   withGroupDraft,
@@ -20,6 +21,7 @@ import {
 } from '../../domain/checklist/groupDraft';
 import { useCloseWarning } from '../../hooks/useCloseWarning';
 import { useServices } from '../../hooks/useServices';
+import { describeFault, nameDays } from '../../language/checklist';
 
 const toggled = <Value,>(values: Value[], value: Value) =>
   values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
@@ -33,6 +35,7 @@ interface GroupSheetProps {
 }
 
 export function GroupSheet({ form, group, onDone }: GroupSheetProps) {
+  const { t } = useTranslation();
   const { newId } = useServices().profileEditing;
   const [original] = useState(() => groupDraftOf(form, group));
   const [draft, setDraft] = useState(original);
@@ -56,48 +59,48 @@ export function GroupSheet({ form, group, onDone }: GroupSheetProps) {
   return (
     <>
       <StepSheet
-        title={group ? 'Edit group' : 'New group'}
+        title={group ? t('profile.groups.edit') : t('profile.groups.new')}
         onDismiss={dismiss}
         footer={
           <ButtonRow>
-            <Button look="outline" label="Cancel" onPress={dismiss} />
-            <Button label="Done" onPress={submit} />
+            <Button look="outline" label={t('common.cancel')} onPress={dismiss} />
+            <Button label={t('profile.button.done')} onPress={submit} />
           </ButtonRow>
         }
       >
         <Field
-          label="Group name"
+          label={t('profile.groups.name')}
           autoFocus={!group}
           value={draft.name}
-          error={faults.name}
+          error={describeFault(faults.name, t)}
           onChangeText={(name) => change('name', name)}
         />
         <Field
-          label="Times"
-          placeholder="None"
-          hint="Such as 7:00, 12:00, 10pm"
+          label={t('profile.groups.times')}
+          placeholder={t('profile.groups.noTimes')}
+          hint={t('profile.groups.timesHint')}
           autoCapitalize="none"
           autoCorrect={false}
           value={draft.times}
-          error={faults.times}
+          error={describeFault(faults.times, t)}
           onChangeText={(times) => change('times', times)}
         />
-        <Section title="Days">
-          <Chips label="Days">
+        <Section title={t('profile.groups.days')}>
+          <Chips label={t('profile.groups.days')}>
             {WEEK.map((day) => (
               <ToggleChip
                 key={day}
-                label={writtenDay(day)}
+                label={nameDays([day], t)}
                 on={draft.days.includes(day)}
                 onPress={() => change('days', toggled(draft.days, day))}
               />
             ))}
           </Chips>
-          {!!faults.days && <Notice look="alarm" text={faults.days} />}
+          {!!faults.days && <Notice look="alarm" text={describeFault(faults.days, t)} />}
         </Section>
         {form.items.length > 0 && (
-          <Section title="Items">
-            <Chips label="Items in the group">
+          <Section title={t('profile.list.items.title')}>
+            <Chips label={t('profile.groups.items')}>
               {form.items.map(({ id, label }) => (
                 <ToggleChip
                   key={id}
@@ -113,7 +116,7 @@ export function GroupSheet({ form, group, onDone }: GroupSheetProps) {
           <Button
             look="quiet"
             icon="delete-outline"
-            label="Delete group"
+            label={t('profile.groups.delete')}
             onPress={() => setQuestion('delete')}
           />
         )}
@@ -124,9 +127,9 @@ export function GroupSheet({ form, group, onDone }: GroupSheetProps) {
       {question === 'delete' && group && (
         <ConfirmDialog
           danger
-          title={`Delete ${group.name}?`}
-          text="Its items stay, with no set times."
-          confirmLabel="Delete"
+          title={t('profile.entry.delete', { name: group.name })}
+          text={t('profile.groups.deleteText')}
+          confirmLabel={t('profile.button.delete')}
           onConfirm={() => onDone(withoutGroup(form, group))}
           onCancel={() => setQuestion(null)}
         />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -7,9 +8,9 @@ import { StepSheet } from '../../components/StepSheet';
 import { AppText } from '../../components/AppText';
 import type { ChecklistGroup } from '../../domain/checklist/checklist';
 import type { ProfileForm } from '../../domain/checklist/form';
-import { allGroups, describeSchedule } from '../../domain/checklist/group';
+import { allGroups } from '../../domain/checklist/group';
 import { MOST_ENTRIES } from '../../domain/basics/fields';
-import { counted } from '../../domain/basics/text';
+import { describeSchedule } from '../../language/checklist';
 import { WrongClockNotice } from '../shared/backup/WrongClockNotice';
 import { GroupSheet } from './GroupSheet';
 import { KitchenZone } from './KitchenZone';
@@ -23,6 +24,7 @@ interface GroupsSheetProps {
 }
 
 export function GroupsSheet({ profileId, form, onChange, onClose }: GroupsSheetProps) {
+  const { t } = useTranslation();
   const [open, setOpen] = useState<{ group: ChecklistGroup | null }>();
   const groups = allGroups(form);
   const sizeOf = ({ name }: ChecklistGroup) => form.items.filter(({ group }) => group === name).length;
@@ -40,29 +42,29 @@ export function GroupsSheet({ profileId, form, onChange, onClose }: GroupsSheetP
     );
   return (
     <StepSheet
-      title="Groups and times"
+      title={t('profile.groups.title')}
       onDismiss={onClose}
       footer={
         <ButtonRow>
           <Button
             look="outline"
             icon="add"
-            label="Add group"
+            label={t('profile.groups.add')}
             disabled={groups.length >= MOST_ENTRIES.groups}
             onPress={() => setOpen({ group: null })}
           />
-          <Button label="Close" onPress={onClose} />
+          <Button label={t('profile.button.close')} onPress={onClose} />
         </ButtonRow>
       }
     >
-      <AppText tone="muted">A group with times is a check that the app expects at those times.</AppText>
+      <AppText tone="muted">{t('profile.groups.text')}</AppText>
       <WrongClockNotice />
       {profileId && <KitchenZone profileId={profileId} />}
       {groups.map((group) => (
         <ListRow
           key={group.name}
           title={group.name}
-          detail={`${counted(sizeOf(group), 'item')}, ${describeSchedule(group)}`}
+          detail={`${t('checklist.count.items', { count: sizeOf(group) })}, ${describeSchedule(group, t)}`}
           onPress={() => setOpen({ group })}
         />
       ))}

@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Chips, ToggleChip } from '../../components/Chips';
 import type { Field } from '../../components/Field';
@@ -6,7 +7,6 @@ import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
 import { AppText } from '../../components/AppText';
 import {
-  COOLING_CHOICES,
   withStages,
   withTyped,
   type DraftField,
@@ -18,7 +18,8 @@ import { FieldRow } from './FieldRow';
 
 type FieldProps = ComponentProps<typeof Field>;
 
-const MINUTES = { inputMode: 'numeric', suffix: <AppText tone="muted">min</AppText> } as const;
+/** By their number of stages. */
+const TIMINGS = ['none', 'oneStage', 'twoStages'] as const;
 
 interface ItemOptionsProps {
   draft: ItemDraft;
@@ -32,16 +33,15 @@ interface ItemOptionsProps {
 
 /** What an item may have besides its limits. */
 export function ItemOptions({ draft, groupNames, field, degrees, onChange }: ItemOptionsProps) {
-  const timings = [{ label: 'None' }, ...COOLING_CHOICES[draft.unit]].map(({ label }, value) => ({
-    label,
-    value,
-  }));
+  const { t } = useTranslation();
+  const timings = TIMINGS.map((timing, value) => ({ label: t(`profile.cooling.${timing}`), value }));
+  const minutes = { inputMode: 'numeric', suffix: <AppText tone="muted">{t('profile.cooling.minutesSign')}</AppText> } as const;
   const { high } = draft.text;
   return (
     <>
-      {field('group', { label: 'Group', placeholder: 'None' })}
+      {field('group', { label: t('profile.item.group'), placeholder: t('profile.item.noGroup') })}
       {groupNames.length > 0 && (
-        <Chips label="Groups in use">
+        <Chips label={t('profile.item.groupsInUse')}>
           {groupNames.map((name) => {
             const chosen = nameKey(name) === nameKey(draft.text.group);
             return (
@@ -55,29 +55,29 @@ export function ItemOptions({ draft, groupNames, field, degrees, onChange }: Ite
           })}
         </Chips>
       )}
-      {field('ask', { label: 'Question before storing', placeholder: 'None', hint: 'Such as “Which dish?”' })}
-      <Section title="Timed cooling">
+      {field('ask', { label: t('profile.item.ask'), placeholder: t('profile.item.noAsk'), hint: t('profile.item.askHint') })}
+      <Section title={t('profile.cooling.title')}>
         <Segments
-          label="Timed cooling"
+          label={t('profile.cooling.title')}
           options={timings}
           value={draft.stages}
           onChange={(stages) => onChange(withStages(draft, stages))}
         />
         {draft.stages > 0 &&
-          field('from', { label: 'Clock starts at', placeholder: 'The first measurement', ...degrees })}
+          field('from', { label: t('profile.cooling.from'), placeholder: t('profile.cooling.fromFirst'), ...degrees })}
         {draft.stages > 1 && (
           <FieldRow>
-            {field('firstTo', { label: 'First down to', ...degrees })}
-            {field('firstMinutes', { label: 'Within', ...MINUTES })}
+            {field('firstTo', { label: t('profile.cooling.firstTo'), ...degrees })}
+            {field('firstMinutes', { label: t('profile.cooling.firstMinutes'), ...minutes })}
           </FieldRow>
         )}
         {draft.stages > 0 &&
           field('minutes', {
-            label: 'Down to the high limit within',
+            label: t('profile.cooling.minutes'),
             hint: high
-              ? `To ${high} ${unitSign(draft.unit)}, counted from the start`
-              : 'Counted from the start',
-            ...MINUTES,
+              ? t('profile.cooling.countedTo', { high: `${high} ${unitSign(draft.unit)}` })
+              : t('profile.cooling.counted'),
+            ...minutes,
           })}
       </Section>
     </>

@@ -1,4 +1,6 @@
+import type { TFunction } from 'i18next';
 import { useState, type ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -21,13 +23,20 @@ import {
   withFiguresKept,
   withTyped,
   type DraftField,
+  type ReadyChoice,
 } from '../../domain/checklist/itemDraft';
 import type { Group } from '../../domain/profile/profile';
 import { unitSign, type Unit } from '../../domain/basics/temperature';
+import { describeFault } from '../../language/checklist';
 import { EntrySheet, type EntryEditing } from './EntrySheet';
 import { FieldRow } from './FieldRow';
 import { ItemOptions } from './ItemOptions';
 import { UnlikelyNotice } from './UnlikelyNotice';
+
+function nameChoice({ figures: { low, high }, unit }: ReadyChoice, t: TFunction) {
+  if (low != null && high != null) return t('common.limits.range', { low, high, unit: unitSign(unit) });
+  return t(`common.limits.${low == null ? 'high' : 'low'}`, { limit: `${low ?? high} ${unitSign(unit)}` });
+}
 
 interface ItemSheetProps extends EntryEditing<ItemEntry> {
   groups: Group[];
@@ -35,6 +44,7 @@ interface ItemSheetProps extends EntryEditing<ItemEntry> {
 }
 
 export function ItemSheet({ groups, usualUnit, ...editing }: ItemSheetProps) {
+  const { t } = useTranslation();
   const { entries, id } = editing;
   const lists = { items: [...entries], groups };
   const stored = entries.find((entry) => entry.id === id);
@@ -44,7 +54,7 @@ export function ItemSheet({ groups, usualUnit, ...editing }: ItemSheetProps) {
   const [unfolded, setUnfolded] = useState(!!(stored?.group ?? stored?.ask ?? stored?.cooling));
   const [inputs] = useState(() => new Map<string, TextInput | null>());
   const { entry, faults } = checkDraft(lists, id, draft);
-  const conversions = conversionsIn(draft);
+  const conversions = conversionsIn(draft).map(({ figure, degrees, unit }) => t('profile.item.converted', { was: `${degrees} ${unitSign(unit)}`, now: `${draft.text[figure]} ${unitSign(draft.unit)}` }));
   const focus = (field: string) => inputs.get(field)?.focus();
 
   function check() {
@@ -68,7 +78,7 @@ export function ItemSheet({ groups, usualUnit, ...editing }: ItemSheetProps) {
     <Field
       ref={(input) => void inputs.set(name, input)}
       value={draft.text[name]}
-      error={tried ? faults[name] : undefined}
+      error={tried ? describeFault(faults[name], t) : undefined}
       onChangeText={(text) => setDraft(withTyped(draft, name, text))}
       blurOnSubmit={false}
       {...props}
@@ -91,9 +101,9 @@ export function ItemSheet({ groups, usualUnit, ...editing }: ItemSheetProps) {
     >
       {(submit) => (
         <>
-          {field('label', { label: 'Label', autoFocus: !stored, ...leadsTo('low') })}
+          {field('label', { label: t('profile.item.label'), autoFocus: !stored, ...leadsTo('low') })}
           <UnitSegments
-            label="Unit display"
+            label={t('profile.item.unit')}
             value={draft.unit}
             onChange={(unit) => setDraft(inUnit(draft, unit))}
           />
@@ -101,25 +111,25 @@ export function ItemSheet({ groups, usualUnit, ...editing }: ItemSheetProps) {
             <Notice
               look="caution"
               text={conversions.join(', ')}
-              action={{ label: 'Keep the figures', onPress: () => setDraft(withFiguresKept(draft)) }}
+              action={{ label: t('profile.item.keepFigures'), onPress: () => setDraft(withFiguresKept(draft)) }}
             />
           )}
           <FieldRow>
-            {field('low', { label: 'Low limit', placeholder: 'None', ...degrees, ...leadsTo('high') })}
+            {field('low', { label: t('profile.item.low'), placeholder: t('profile.item.noLimit'), ...degrees, ...leadsTo('high') })}
             {field('high', {
-              label: 'High limit',
-              placeholder: 'None',
+              label: t('profile.item.high'),
+              placeholder: t('profile.item.noLimit'),
               ...degrees,
               returnKeyType: 'done',
               onSubmitEditing: submit,
             })}
           </FieldRow>
           {stored && entry && contentOf(draft) === contentOf(original) && <UnlikelyNotice item={entry} />}
-          <Chips label="Common limits">
-            {COMMON_LIMITS[draft.unit].map((choice) => (
+          <Chips label={t('profile.item.commonLimits')}>
+            {COMMON_LIMITS[draft.unit].map((choice, index) => (
               <Chip
-                key={choice.label}
-                label={choice.label}
+                key={index}
+                label={nameChoice(choice, t)}
                 onPress={() => setDraft(withChoice(draft, choice))}
               />
             ))}
@@ -136,7 +146,7 @@ export function ItemSheet({ groups, usualUnit, ...editing }: ItemSheetProps) {
             <Button
               look="quiet"
               icon="expand-more"
-              label="Group, question and cooling"
+              label={t('profile.item.more')}
               onPress={() => setUnfolded(true)}
             />
           )}

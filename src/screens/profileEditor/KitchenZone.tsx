@@ -12,6 +12,7 @@ import { useDisplay } from '../../hooks/useSettings';
 export function KitchenZone({ profileId }: { profileId: string }) {
   const { day } = useServices();
   const display = useDisplay();
+  const { t } = display;
   const toast = useToast();
   const { data: agenda } = useQuery({
     queryKey: ['kitchenZone', profileId],
@@ -21,7 +22,7 @@ export function KitchenZone({ profileId }: { profileId: string }) {
   });
   const change = useMutation({
     mutationFn: () => day.adoptPhoneZone(profileId),
-    onSuccess: () => toast("The kitchen now has this phone's time zone"),
+    onSuccess: () => toast(t('profile.zone.changed')),
   });
   const time = agenda && describeKitchenTime(agenda, display);
   if (!time) return null;
@@ -31,12 +32,12 @@ export function KitchenZone({ profileId }: { profileId: string }) {
         silent
         icon="public"
         text={time}
-        detail="Check times follow the kitchen's clock, not this phone's."
+        detail={t('profile.zone.text')}
       />
       <ErrorNotice error={change.error} />
       <Button
         look="outline"
-        label="Use this phone's time zone"
+        label={t('profile.zone.use')}
         busy={change.isPending}
         onPress={change.mutate}
       />

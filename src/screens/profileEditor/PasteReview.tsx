@@ -1,13 +1,15 @@
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { DiscardDialog } from '../../components/DiscardDialog';
 import { Notice } from '../../components/Notice';
-import { differences } from '../../domain/checklist/differences';
 import { countFault, withPasted, type ProfileForm } from '../../domain/checklist/form';
 import type { Spreadsheet } from '../../domain/checklist/spreadsheet/worksheet';
 import { useServices } from '../../hooks/useServices';
+import { describeFault } from '../../language/checklist';
+import { differences } from '../../language/differences';
 import { ChangeList } from '../shared/checklist/ChangeList';
 import { SpreadsheetReview } from '../shared/checklist/SpreadsheetReview';
 import { useSpreadsheet } from '../shared/checklist/useSpreadsheet';
@@ -20,16 +22,17 @@ interface PasteReviewProps {
 }
 
 export function PasteReview({ form, spreadsheet, onConfirm, onCancel }: PasteReviewProps) {
+  const { t } = useTranslation();
   const { newId } = useServices().profileEditing;
   const state = useSpreadsheet(spreadsheet);
   const [asking, setAsking] = useState(false);
   const after = useMemo(() => withPasted(form, state.items, newId), [form, state.items, newId]);
-  const { rules } = useMemo(() => differences(form, after), [form, after]);
-  const crowded = countFault(after);
+  const { rules } = useMemo(() => differences(form, after, t), [form, after, t]);
+  const crowded = describeFault(countFault(after), t);
   return (
     <>
       <SpreadsheetReview
-        title="Pasted rows"
+        title={t('profile.paste.reviewTitle')}
         state={state}
         after={after.items}
         header={<ChangeList changes={{ rules }} />}
@@ -39,11 +42,11 @@ export function PasteReview({ form, spreadsheet, onConfirm, onCancel }: PasteRev
             <ButtonRow>
               <Button
                 look="outline"
-                label="Cancel"
+                label={t('common.cancel')}
                 onPress={state.answered ? () => setAsking(true) : onCancel}
               />
               <Button
-                label="Confirm"
+                label={t('checklist.import.confirm')}
                 disabled={!state.settled || !!crowded}
                 onPress={() => onConfirm(after)}
               />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -7,7 +8,7 @@ import { Field } from '../../components/Field';
 import { StepSheet } from '../../components/StepSheet';
 import { openPasted } from '../../domain/checklist/openFile';
 import type { Spreadsheet } from '../../domain/checklist/spreadsheet/worksheet';
-import { describeRefusal } from '../../domain/checklist/wording';
+import { describeFileProblem } from '../../language/checklist';
 
 export interface Pasted {
   text: string;
@@ -22,38 +23,39 @@ interface PasteSheetProps {
 }
 
 export function PasteSheet({ text, onChange }: PasteSheetProps) {
+  const { t } = useTranslation();
   const [problem, setProblem] = useState<string>();
   const [asking, setAsking] = useState(false);
   const close = () => onChange(null);
   const dismiss = () => (text.trim() ? setAsking(true) : close());
 
   function review() {
-    if (!text.trim()) return setProblem('Paste the rows first');
+    if (!text.trim()) return setProblem(t('profile.paste.empty'));
     const content = openPasted(text);
-    if ('code' in content) setProblem(describeRefusal(content));
+    if ('code' in content) setProblem(describeFileProblem(content, t));
     else onChange({ text, spreadsheet: content });
   }
 
   return (
     <>
       <StepSheet
-        title="Paste rows"
+        title={t('profile.paste.title')}
         onDismiss={dismiss}
         footer={
           <ButtonRow>
-            <Button look="outline" label="Cancel" onPress={dismiss} />
-            <Button label="Review" onPress={review} />
+            <Button look="outline" label={t('common.cancel')} onPress={dismiss} />
+            <Button label={t('profile.paste.review')} onPress={review} />
           </ButtonRow>
         }
       >
         <Field
-          label="Rows"
+          label={t('profile.paste.rows')}
           multiline
           numberOfLines={5}
           textAlignVertical="top"
           autoFocus
           autoCorrect={false}
-          hint="Copy the items and their limits from a spreadsheet, or write a line for each, like “Milk: 0 to 5 °C”."
+          hint={t('profile.paste.hint')}
           value={text}
           error={problem}
           onChangeText={(typed) => {

@@ -27,7 +27,7 @@ export function ProfileActions({ stored, check, onDeleted }: ProfileActionsProps
   const [deleting, setDeleting] = useState(false);
   const exporting = useMutation({
     mutationFn: checklists.exportForm,
-    onSuccess: ({ name, handover }) => handover === 'downloaded' && toast(`Downloaded ${name}`),
+    onSuccess: ({ name, handover }) => handover === 'downloaded' && toast(t('profile.export.downloaded', { name })),
   });
 
   function exportForm() {
@@ -39,19 +39,19 @@ export function ProfileActions({ stored, check, onDeleted }: ProfileActionsProps
     <>
       <IconButton
         icon="ios-share"
-        label="Export checklist"
+        label={t('profile.export.button')}
         disabled={exporting.isPending}
         onPress={exportForm}
       />
       {stored && (
-        <IconButton icon="delete-outline" label="Delete profile" onPress={() => setDeleting(true)} />
+        <IconButton icon="delete-outline" label={t('profile.delete.button')} onPress={() => setDeleting(true)} />
       )}
       {exporting.error && (
         <Dialog
-          title="Not exported"
+          title={t('profile.export.failed')}
           text={describeError(exporting.error, t)}
           onDismiss={exporting.reset}
-          footer={<Button label="OK" onPress={exporting.reset} />}
+          footer={<Button label={t('profile.button.ok')} onPress={exporting.reset} />}
         />
       )}
       {stored && deleting && (

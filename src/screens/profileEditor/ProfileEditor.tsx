@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View, type FlatList } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -11,7 +12,7 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { ENTRY_NOUN, type ListName } from '../../domain/checklist/checklist';
+import { type ListName } from '../../domain/checklist/checklist';
 import { starterForm, withExample, type Example } from '../../domain/checklist/examples';
 import {
   checkHeading,
@@ -28,6 +29,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useChecklistWaiting } from '../../hooks/useOpenedChecklists';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
+import { describeFault, exampleText, starterActions } from '../../language/checklist';
 import { CheckLimitsNotice } from '../shared/checklist/CheckLimitsNotice';
 import { useFirstUser } from '../shared/checklist/useFirstUser';
 import { useUnitOffer } from '../shared/checklist/useUnitOffer';
@@ -43,13 +45,14 @@ import { TextEntrySheet } from './TextEntrySheet';
 
 /** Nothing is stored before Save. `stored` is null for a new profile. */
 export function ProfileEditor({ stored, firstList }: { stored: Profile | null; firstList: ListName }) {
+  const { t } = useTranslation();
   const { profileEditing } = useServices();
   const { unit } = useSettings();
   const checklistWaiting = useChecklistWaiting();
   const [profileId] = useState(() => stored?.id ?? profileEditing.newId());
   const [opened, setOpened] = useState(stored ?? undefined);
   const [original, setOriginal] = useState(() =>
-    opened ? formOf(opened) : starterForm(profileEditing.newId),
+    opened ? formOf(opened) : starterForm(starterActions(t), profileEditing.newId),
   );
   const [form, setForm] = useState(original);
   const items = useMemo(() => inListOrder(form.items), [form.items]);
@@ -113,12 +116,12 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
     setOpenId(added && !isFull(next, list) ? profileEditing.newId() : null);
   }
 
-  const headingField = (field: keyof HeadingFaults, label: string) => (
+  const headingField = (field: keyof HeadingFaults) => (
     <Field
-      label={label}
+      label={t(`profile.editor.${field}`)}
       autoCapitalize="words"
       value={form[field]}
-      error={faults[field]}
+      error={describeFault(faults[field], t)}
       onChangeText={(text) => {
         setForm({ ...form, [field]: text });
         setFaults({ ...faults, [field]: undefined });
@@ -154,23 +157,23 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
   const sheet = openId && { id: openId, onChange: changeEntries, onClose: () => setOpenId(null) };
   return (
     <Screen
-      title={stored ? 'Edit profile' : 'New profile'}
+      title={stored ? t('profile.editor.edit') : t('profile.editor.new')}
       scroll={false}
       actions={<ProfileActions stored={stored} check={check} onDeleted={guard.finish} />}
       footer={
         <>
-          {checklistWaiting && <Notice text="The checklist file will open when you leave the editor." />}
+          {checklistWaiting && <Notice text={t('profile.editor.checklistWaiting')} />}
           <CheckLimitsNotice labels={doubtful} />
-          <ErrorNotice text="Not saved. Try again." error={saving.error} />
+          <ErrorNotice text={t('profile.editor.notSaved')} error={saving.error} />
           <ButtonRow>
             <Button
               look="outline"
               icon="add"
-              label={`Add ${ENTRY_NOUN[list]}`}
+              label={t(`profile.list.${list}.add`)}
               disabled={isFull(form, list)}
               onPress={() => setOpenId(profileEditing.newId())}
             />
-            <Button label="Save" busy={saving.isPending} onPress={save} />
+            <Button label={t('profile.editor.save')} busy={saving.isPending} onPress={save} />
           </ButtonRow>
         </>
       }
@@ -182,15 +185,15 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
         onReorder={changeEntries}
         header={
           <View className="gap-3 pb-2 pt-1">
-            {headingField('name', 'Name')}
-            {headingField('location', 'Location')}
+            {headingField('name')}
+            {headingField('location')}
             {!stored && (
               <ExampleOffer
                 form={form}
                 taken={example}
                 onTake={(taken) => {
                   setExample(taken);
-                  setForm(withExample(form, taken, profileEditing.newId));
+                  setForm(withExample(form, exampleText(taken, t), starterActions(t), profileEditing.newId));
                   setFaults({});
                   setList('items');
                 }}
@@ -200,9 +203,9 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
             {unitOffer.row}
             <ListHeading form={form} list={list} onChange={setList}>
               {list === 'items' && (
-                <Chips label="More for items">
-                  <Chip icon="content-paste" label="Paste rows" onPress={() => setPasted({ text: '' })} />
-                  <Chip icon="schedule" label="Groups and times" onPress={() => setGrouping(true)} />
+                <Chips label={t('profile.editor.moreForItems')}>
+                  <Chip icon="content-paste" label={t('profile.paste.title')} onPress={() => setPasted({ text: '' })} />
+                  <Chip icon="schedule" label={t('profile.groups.title')} onPress={() => setGrouping(true)} />
                 </Chips>
               )}
             </ListHeading>

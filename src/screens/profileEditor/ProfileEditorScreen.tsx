@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { PendingScreen } from '../../components/PendingScreen';
 import type { ListName } from '../../domain/checklist/checklist';
@@ -7,12 +8,13 @@ import { useProfile } from '../../hooks/useProfiles';
 import { ProfileEditor } from './ProfileEditor';
 
 function StoredProfileEditor({ profileId, firstList }: { profileId: string; firstList: ListName }) {
+  const { t } = useTranslation();
   useInStep();
   const profile = useProfile(profileId);
   // It waits for this phone's last save to be read back, but never for the server.
   const [fresh, setFresh] = useState(false);
   if (!fresh && !profile.isFetching) setFresh(true);
-  if (!fresh || !profile.data) return <PendingScreen title="Edit profile" query={profile} />;
+  if (!fresh || !profile.data) return <PendingScreen title={t('profile.editor.edit')} query={profile} />;
   return <ProfileEditor stored={profile.data} firstList={firstList} />;
 }
 

@@ -1,19 +1,22 @@
 import { useEffect, useRef, useState, type ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { Field } from '../../components/Field';
 import type { TextListName } from '../../domain/checklist/checklist';
 import { checkTextEntry, type TextEntry } from '../../domain/checklist/form';
+import { describeFault } from '../../language/checklist';
 import { EntrySheet, type EntryEditing } from './EntrySheet';
 
-const FIELDS: Record<TextListName, ComponentProps<typeof Field>> = {
-  users: { label: 'User name', autoCapitalize: 'words', autoCorrect: false },
+const FIELDS: Record<TextListName, Partial<ComponentProps<typeof Field>>> = {
+  users: { autoCapitalize: 'words', autoCorrect: false },
   // A note is one line that wraps. Browsers take Enter as done only with blurOnSubmit.
-  notes: { label: 'Note', multiline: true, submitBehavior: 'submit', blurOnSubmit: true },
-  recipients: { label: 'E-mail address', inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
+  notes: { multiline: true, submitBehavior: 'submit', blurOnSubmit: true },
+  recipients: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
 };
 
 export function TextEntrySheet({ list, ...editing }: EntryEditing<TextEntry> & { list: TextListName }) {
+  const { t } = useTranslation();
   const { entries, id } = editing;
   const original = entries.find((entry) => entry.id === id)?.text ?? '';
   const [text, setText] = useState(original);
@@ -44,11 +47,12 @@ export function TextEntrySheet({ list, ...editing }: EntryEditing<TextEntry> & {
         <Field
           blurOnSubmit={false}
           {...FIELDS[list]}
+          label={t(`profile.entry.field.${list}`)}
           ref={input}
           autoFocus={!original}
           returnKeyType="done"
           value={text}
-          error={tried ? fault : undefined}
+          error={tried ? describeFault(fault, t) : undefined}
           onChangeText={setText}
           onSubmitEditing={submit}
         />

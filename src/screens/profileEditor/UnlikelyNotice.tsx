@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import type { ItemEntry } from '../../domain/checklist/form';
 import { whyUnlikely } from '../../domain/checklist/unlikely';
-import { UNLIKELY_WORDS } from '../../domain/checklist/wording';
 import { describeLimits } from '../../language/common';
 
 /** A blank limit means none, so a figure in the wrong field is no error, and has to be pointed out. */
@@ -15,7 +14,7 @@ export function UnlikelyNotice({ item }: { item: ItemEntry }) {
       <Notice
         look="caution"
         text={`${item.label}: ${describeLimits(item, item.unit, t)}`}
-        detail={UNLIKELY_WORDS[why]}
+        detail={t(`checklist.unlikely.${why}`)}
       />
     )
   );

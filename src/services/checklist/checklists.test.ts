@@ -11,20 +11,20 @@ import { aChecklist, anItem, anOfferedFile, fileBytes } from '../../../test/supp
 import { allProfiles, createImporter } from '../../../test/support/checklistServices';
 import { createTestCore } from '../../../test/support/core';
 import { settle } from '../../../test/support/fakeClock';
+import { english } from '../../../test/support/language';
 import { openSql } from '../../../test/support/sqlite';
 import { deleteProfile } from '../../db/profiles/profiles';
 import { saveProfile } from '../../db/profiles/wholeProfiles';
 import { insertReading, pageOfReadings } from '../../db/readings/readings';
 import { MOST_BYTES } from '../../domain/checklist/checklist';
 import { activeOnly } from '../../domain/profile/profile';
-import { areNone, differences } from '../../domain/checklist/differences';
 import { formOf } from '../../domain/checklist/form';
 import { proposedForm, type Proposal } from '../../domain/checklist/proposal';
-import { TOO_LARGE } from '../../domain/checklist/read';
 import { labelField } from '../../domain/basics/fields';
 import type { Profile } from '../../domain/profile/profile';
 import { RANGE_HIGH, RANGE_LOW, UNITS } from '../../domain/basics/temperature';
 import { nameKey } from '../../domain/basics/text';
+import { areNone, differences } from '../../language/differences';
 
 async function setUp(profiles: Profile[] = [], sql = openSql()) {
   const core = await createTestCore(sql);
@@ -36,7 +36,7 @@ const changesIn = (proposal: Proposal) =>
   differences(
     formOf(proposal.replaces!),
     proposedForm(proposal, () => ''),
-  );
+ english );
 
 const deli = () => aProfile({ name: 'Deli', items: chilledItems(['Milk', 'Ham']) });
 const deliFile = (changes: object) => ({ profile: { name: ' DELI ' }, items: [], ...changes });
@@ -189,7 +189,7 @@ test('an export with groups, questions and cooling gives the same checklist on a
   await desk.checklists.exportForm(formOf(await desk.only()));
   const { text } = desk.exportFiles.handed.at(-1)!;
   await phone.importFile(text);
-  assert.ok(areNone(differences(formOf(await desk.only()), formOf(await phone.only()))));
+  assert.ok(areNone(differences(formOf(await desk.only()), formOf(await phone.only()), english)));
   assert.deepEqual(JSON.parse(text).items[1].cooling, COOLING);
 });
 
@@ -199,14 +199,14 @@ test('an export over a profile that has more gives exactly the exported profile,
   await desk.importFile(deliFile({ items: [anItem('Milk'), anItem('Stock')] }));
   await desk.checklists.exportForm(formOf(await desk.only()));
   await phone.importFile(desk.exportFiles.handed.at(-1)!.text);
-  const changes = differences(formOf(await desk.only()), formOf(await phone.only()));
+  const changes = differences(formOf(await desk.only()), formOf(await phone.only()), english);
   assert.deepEqual(Object.values(changes).flat(), []);
 });
 
 test('an address of a doubtful form is refused in a file, unless it is stored already', async () => {
   const file = deliFile({ recipients: ['sam@x.com/'] });
   const refusal = await (await setUp()).choose(anOfferedFile(fileBytes(file)));
-  assert.match(JSON.stringify(refusal), /Write the address like/);
+  assert.match(JSON.stringify(refusal), /notAddress/);
   const { id } = deli().users[0]!;
   const { importFile, only } = await setUp([
     { ...deli(), recipients: [{ id, email: 'sam@x.com/', selected: true }] },
@@ -273,7 +273,7 @@ test('a file over 1 MB is refused unread, and its copy is deleted', async () => 
   const { choose } = await setUp();
   const calls: string[] = [];
   const huge = anOfferedFile(new Uint8Array(MOST_BYTES + 1));
-  const refused = { stage: 'refused', problems: [TOO_LARGE] };
+  const refused = { stage: 'refused', problems: [{ code: 'tooLarge' }] };
   const watched = {
     ...huge,
     bytes: () => (calls.push('read'), huge.bytes()),
@@ -289,7 +289,7 @@ test('a file that cannot be opened says so and is reported, and a cancelled pick
   const review = await choose(
     anOfferedFile(fileBytes('{}'), { bytes: () => Promise.reject(new Error('EACCES')) }),
   );
-  assert.match(JSON.stringify(review), /could not be opened/);
+  assert.deepEqual(review, { stage: 'refused', problems: [{ code: 'unreadable' }] });
   assert.deepEqual(core.reports, ['checklist_unreadable']);
   assert.equal(await choose(null), review);
 });

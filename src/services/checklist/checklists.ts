@@ -4,12 +4,12 @@ import type { Sql } from '../../db/database';
 import { loadProfile, saveProfile } from '../../db/profiles/wholeProfiles';
 import { listProfiles } from '../../db/profiles/profiles';
 import { MOST_BYTES, type Checklist } from '../../domain/checklist/checklist';
+import type { FileProblem } from '../../domain/checklist/fault';
 import { realProfileNamed, type ProfileForm } from '../../domain/checklist/form';
 import { emptyProfile, mergeForm } from '../../domain/checklist/merge';
 import { nameFromFile, openFile, type FileContent } from '../../domain/checklist/openFile';
 import { proposedForm, type Proposal } from '../../domain/checklist/proposal';
 import type { Spreadsheet } from '../../domain/checklist/spreadsheet/worksheet';
-import { describeRefusal } from '../../domain/checklist/wording';
 import { writeChecklist } from '../../domain/checklist/write';
 import { safeFileName } from '../../domain/export/fileName';
 import type { ChecklistFiles, OfferedFile } from '../../platform/checklistFiles.types';
@@ -17,12 +17,10 @@ import type { ExportFiles } from '../../platform/exportFiles.types';
 import { isBackupFile } from '../backup/file';
 import { reportAndRethrow, type Core } from '../core';
 
-const UNREADABLE = 'The file could not be opened. Save it to this device, then choose it again.';
-
 type Review =
   | { stage: 'waiting' | 'reading' }
   | { stage: 'backupFile'; file: OfferedFile }
-  | { stage: 'refused'; problems: string[] }
+  | { stage: 'refused'; problems: FileProblem[] }
   | { stage: 'checklist'; checklist: Checklist; ignoredKeys: string[] }
   | { stage: 'spreadsheet'; spreadsheet: Spreadsheet; name: string };
 
@@ -66,13 +64,13 @@ export function createChecklists(
     if ('checklist' in outcome) return { stage: 'checklist', ...outcome };
     if ('worksheets' in outcome)
       return { stage: 'spreadsheet', spreadsheet: outcome, name: nameFromFile(file.name) };
-    core.report('checklist_refused', new Error('The checklist has errors'));
-    return { stage: 'refused', problems: 'code' in outcome ? [describeRefusal(outcome)] : outcome.problems };
+    core.report('checklist_refused', new Error('checklist_refused'));
+    return { stage: 'refused', problems: 'code' in outcome ? [outcome] : outcome.problems };
   }
 
   function unreadable(error: unknown): Review {
     core.report('checklist_unreadable', error);
-    return { stage: 'refused', problems: [UNREADABLE] };
+    return { stage: 'refused', problems: [{ code: 'unreadable' }] };
   }
 
   async function inspect(file: OfferedFile) {

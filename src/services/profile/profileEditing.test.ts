@@ -44,10 +44,10 @@ test('a missing, long or taken name is refused and nothing is stored', async () 
   const { core, profile, editing } = await setUp();
   const faultsOf = (changes: Partial<ProfileForm>) => editing.save('new', { ...EMPTY_FORM, ...changes });
   assert.deepEqual(await faultsOf({ name: ' ', location: 'x'.repeat(81) }), {
-    name: 'Enter the profile name',
-    location: 'Shorten the location to 80 characters',
+    name: { code: 'empty', field: 'profileName' },
+    location: { code: 'tooLong', field: 'location', most: 80 },
   });
-  assert.deepEqual(await faultsOf({ name: 'harbour  KITCHEN' }), { name: 'Another profile has this name' });
+  assert.deepEqual(await faultsOf({ name: 'harbour  KITCHEN' }), { name: { code: 'nameTaken' } });
   assert.deepEqual(await allProfiles(core), [profile]);
 });
 

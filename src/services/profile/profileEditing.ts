@@ -45,7 +45,7 @@ export function createProfileEditing(core: Core) {
           const before = opened ?? stored ?? emptyProfile(profileId, now);
           const others = (await listProfiles(sql)).filter(({ id }) => id !== stored?.id);
           if (!before.practice && form.name !== before.name && realProfileNamed(others, form.name))
-            return { name: 'Another profile has this name' };
+            return { name: { code: 'nameTaken' } } as const;
           await saveProfile(sql, mergeForm(before, form, now));
           return null;
         })

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { existsSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
+import { english } from '../../../../test/support/language';
 import {
   aWorkbook,
   asksColumns,
@@ -15,14 +16,14 @@ import {
   spreadsheetOf,
   unusedIn,
 } from '../../../../test/support/spreadsheets';
+import { describeRemark } from '../../../language/checklist';
 import { countFault } from '../form';
 import { nameFromFile, openFile } from '../openFile';
 import { whyUnlikely } from '../unlikely';
-import { describeRemark } from '../wording';
 import { itemsOf, type Answers, type ParsedList } from './parseList';
 
 const remarksIn = ({ rows }: ParsedList) =>
-  rows.flatMap((row) => (row.kind === 'item' ? row.remarks.map(describeRemark) : []));
+  rows.flatMap((row) => (row.kind === 'item' ? row.remarks.map((remark) => describeRemark(remark, english)) : []));
 const questionsIn = ({ withoutUnit, bareFigures }: ParsedList) => [
   withoutUnit,
   Object.fromEntries(bareFigures),
@@ -251,11 +252,11 @@ test('more than 500 items cannot be confirmed', () => {
   const list = (length: number) =>
     `Item,Limit\n${Array.from({ length }, (_, n) => `Tray ${n},0-5 C`).join('\n')}`;
   assert.equal(countFault({ items: itemsOf(listOf(list(500)).rows) }), undefined);
-  assert.equal(
+  assert.deepEqual(
     countFault({ items: itemsOf(listOf(list(501)).rows) }),
-    'There are 501 items, and the most is 500',
+    { code: 'tooMany', list: 'items', found: 501, most: 500 },
   );
-  assert.match(refusalOf(list(2001)), /more than 2000 rows/);
+  assert.match(refusalOf(list(2001)), /more than 2,000 rows/);
 });
 
 test('a file that cannot be read is told why, in the words of its own format', () => {

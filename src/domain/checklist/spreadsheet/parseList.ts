@@ -123,7 +123,7 @@ export function parseList(
     if (!limits) return { ...facts, kind: 'waiting' };
     const { unit, low = openEnd('low', unit), high = openEnd('high', unit) } = limits;
     const { item, faults } = checkItem({ label, unit, low, high, group });
-    if (!item) return leftOut({ code: 'invalid', fault: Object.values(faults).find(Boolean) ?? '' });
+    if (!item) return leftOut({ code: 'invalid', fault: Object.values(faults).find(Boolean)! });
 
     const first = firstRows.get(nameKey(label));
     if (first) return leftOut({ code: 'sameLabel', row: first });

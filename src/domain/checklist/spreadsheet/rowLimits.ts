@@ -1,8 +1,8 @@
 // The limits of one row, from its cells and from what the user has answered.
 import { unitSign, type Unit } from '../../basics/temperature';
-import type { ChecklistItem } from '../checklist';
+import type { ChecklistItem, Side } from '../checklist';
 import { parseUnit } from '../degrees';
-import type { Side } from '../item';
+import type { Fault } from '../fault';
 import { parseLimit, type Direction, type WrittenLimit } from './limitText';
 
 /** A cell that holds a limit: the whole of it, or one side. */
@@ -25,7 +25,7 @@ export type RowProblem =
   | { code: 'title' | 'unreadable' | 'date' | 'notAUnit'; text: string }
   | { code: 'wrongSide'; text: string; side: Side }
   | { code: 'sameLabel'; row: number }
-  | { code: 'invalid'; fault: string }
+  | { code: 'invalid'; fault: Fault }
   | { code: 'lukewarm'; item: ChecklistItem; confirmation: string };
 
 /** Where an item's limit is not quite what its cell says. */

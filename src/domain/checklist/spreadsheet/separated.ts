@@ -1,7 +1,8 @@
 import { parse } from 'papaparse';
 
+import type { Refusal } from '../fault';
 import { splitLimit } from './limitText';
-import { cellText, MOST_COLUMNS, MOST_ROWS, type Refusal, type Row, type Spreadsheet } from './worksheet';
+import { cellText, MOST_COLUMNS, MOST_ROWS, type Row, type Spreadsheet } from './worksheet';
 
 /** No text has it, so each line is one cell, as in "Milk: 0,5 to 4 °C". */
 const NO_SEPARATOR = '\0';

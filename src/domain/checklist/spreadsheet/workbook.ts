@@ -3,8 +3,9 @@
 import { strFromU8, unzipSync } from 'fflate';
 import { SaxesParser } from 'saxes';
 
+import type { Refusal } from '../fault';
 import { builtInFormat, formatted, parseFormat, type NumberFormat } from './numberFormat';
-import { cellText, MOST_COLUMNS, MOST_ROWS, type Refusal, type Row, type Spreadsheet } from './worksheet';
+import { cellText, MOST_COLUMNS, MOST_ROWS, type Row, type Spreadsheet } from './worksheet';
 
 const MOST_UNZIPPED_BYTES = 8 * 1_048_576;
 const MOST_CELLS = 1_000_000;

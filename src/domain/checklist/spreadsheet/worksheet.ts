@@ -33,12 +33,6 @@ export interface Spreadsheet {
   skipped: SkippedWorksheet[];
 }
 
-/** Why a file, or pasted text, cannot be reviewed at all. */
-export type Refusal =
-  | { code: 'tooLarge' | 'empty' | 'notUtf8' | 'noList' | 'tooManyRows' | 'tooBigInside' | 'damaged' }
-  | { code: 'oldWorkbook' | 'openDocument' | 'appleNumbers' }
-  | { code: 'openQuote'; row: number };
-
 export const cellText = (text: string) => text && tidy(text.slice(0, MOST_CELL_UNITS));
 
 export const filledCells = ({ cells }: Row) => cells.filter(Boolean);

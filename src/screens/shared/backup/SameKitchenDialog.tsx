@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
-import { areNone, differences } from '../../../domain/checklist/differences';
 import type { JoinPreview } from '../../../domain/journal/sameKitchen';
+import { areNone, differences } from '../../../language/differences';
 import { ChangeList } from '../checklist/ChangeList';
 
 interface SameKitchenDialogProps {
@@ -27,7 +27,7 @@ export function SameKitchenDialog({
 }: SameKitchenDialogProps) {
   const { t } = useTranslation();
   const kitchen = [name, location].filter(Boolean).join(', ');
-  const changes = differences(preview.before, preview.after);
+  const changes = differences(preview.before, preview.after, t);
   return (
     <Dialog
       title={t('common.sameKitchen.title')}

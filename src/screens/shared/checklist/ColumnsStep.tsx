@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
@@ -16,18 +17,9 @@ import { columnLetters } from '../../../domain/checklist/spreadsheet/worksheet';
 import type { SpreadsheetState } from './useSpreadsheet';
 import { WorksheetChoice } from './WorksheetChoice';
 
-const ROLE_LABELS: Record<Role, string> = {
-  item: 'Item',
-  limit: 'Limit',
-  low: 'Low',
-  high: 'High',
-  itemWithLimit: 'Item with limit',
-  unit: 'Unit',
-  group: 'Group',
-};
-
 /** Where headings do not tell which column is which, the user does. */
 export function ColumnsStep({ title, state }: { title: string; state: SpreadsheetState }) {
+  const { t } = useTranslation();
   const { chosen, marks, setMarks, answer } = state;
   const { rows } = chosen[0]!;
   const shown = useMemo(() => columnSamples(rows), [rows]);
@@ -44,16 +36,15 @@ export function ColumnsStep({ title, state }: { title: string; state: Spreadshee
   return (
     <Screen
       title={title}
-      footer={<Button label="Use these columns" disabled={!listsOf(columns)} onPress={finish} />}
+      footer={<Button label={t('checklist.columns.use')} disabled={!listsOf(columns)} onPress={finish} />}
     >
       <WorksheetChoice {...state} />
       <View>
         <AppText role="heading" aria-level={2} kind="headline">
-          Which column is which?
+          {t('checklist.columns.title')}
         </AppText>
         <AppText tone="muted">
-          Mark each Item column, and either its Limit columns or its Low and High. Each Limit column makes its
-          own item.
+          {t('checklist.columns.text')}
         </AppText>
       </View>
       {shown.map(({ place, samples }) => (
@@ -61,11 +52,11 @@ export function ColumnsStep({ title, state }: { title: string; state: Spreadshee
           <AppText kind="title" numberOfLines={2}>
             {samples.slice(0, 3).join(' · ')}
           </AppText>
-          <Chips label={`Column ${columnLetters(place)}`}>
+          <Chips label={t('checklist.columns.name', { letters: columnLetters(place) })}>
             {ROLES.map((role) => (
               <ToggleChip
                 key={role}
-                label={ROLE_LABELS[role]}
+                label={t(`checklist.columns.role.${role}`)}
                 on={columns[place] === role}
                 onPress={() => toggle(role, place)}
               />

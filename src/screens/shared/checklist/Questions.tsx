@@ -1,21 +1,23 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Segments } from '../../../components/Segments';
 import { UnitSegments } from '../../../components/UnitSegments';
 import { AppText } from '../../../components/AppText';
-import { someOf } from '../../../domain/basics/text';
+import { someOf } from '../../../language/common';
 import type { SpreadsheetState } from './useSpreadsheet';
 
-const DIRECTIONS = (['below', 'above'] as const).map((value) => ({ value, label: `or ${value}` }));
+const DIRECTIONS = ['below', 'above'] as const;
 
 function Question({ text, labels, children }: { text: string; labels: string[]; children: ReactNode }) {
+  const { t } = useTranslation();
   return (
     <View className="gap-2 rounded-card bg-card p-4">
       <View>
         <AppText kind="title">{text}</AppText>
         <AppText kind="small" tone="muted">
-          For {someOf(labels)}
+          {t('checklist.question.for', { labels: someOf(labels, t) })}
         </AppText>
       </View>
       {children}
@@ -25,19 +27,20 @@ function Question({ text, labels, children }: { text: string; labels: string[]; 
 
 /** What the spreadsheet does not say, each asked once. */
 export function Questions({ list, answers, answer }: SpreadsheetState) {
+  const { t } = useTranslation();
   if (!list) return null;
   return (
     <>
       {list.withoutUnit.length > 0 && (
-        <Question text="No unit is written. Which is it?" labels={list.withoutUnit}>
-          <UnitSegments label="Unit" value={answers.unit} onChange={(unit) => answer({ unit })} />
+        <Question text={t('checklist.question.unit')} labels={list.withoutUnit}>
+          <UnitSegments label={t('checklist.columns.role.unit')} value={answers.unit} onChange={(unit) => answer({ unit })} />
         </Question>
       )}
       {[...list.bareFigures].map(([figure, labels]) => (
-        <Question key={figure} text={`${figure} or below, or above?`} labels={labels}>
+        <Question key={figure} text={t('checklist.question.direction', { figure })} labels={labels}>
           <Segments
             label={figure}
-            options={DIRECTIONS}
+            options={DIRECTIONS.map((value) => ({ value, label: t(`checklist.question.way.${value}`) }))}
             value={answers.directions?.[figure]}
             onChange={(direction) => answer({ directions: { ...answers.directions, [figure]: direction } })}
           />

@@ -1,13 +1,14 @@
+import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { Screen } from '../../../components/Screen';
 import { AppText } from '../../../components/AppText';
 import type { ChecklistItem } from '../../../domain/checklist/checklist';
-import { describeItem } from '../../../domain/checklist/differences';
 import { whyUnlikely } from '../../../domain/checklist/unlikely';
-import { UNLIKELY_WORDS } from '../../../domain/checklist/wording';
+import { describeItem } from '../../../language/checklist';
 import { CheckLimitsNotice } from './CheckLimitsNotice';
 
 export interface ReviewLine {
@@ -18,9 +19,9 @@ export interface ReviewLine {
   onPress?(): void;
 }
 
-export function itemLine(item: ChecklistItem): ReviewLine {
+export function itemLine(item: ChecklistItem, t: TFunction): ReviewLine {
   const why = whyUnlikely(item);
-  return { title: item.label, detail: describeItem(item), caution: why && UNLIKELY_WORDS[why] };
+  return { title: item.label, detail: describeItem(item, t), caution: why && t(`checklist.unlikely.${why}`) };
 }
 
 const Line = memo(function Line({ title, detail, remarks = [], caution, onPress }: ReviewLine) {
@@ -60,23 +61,23 @@ export interface ReviewFrame {
   footer: ReactNode;
 }
 
+const SECTIONS = ['doubtful', 'lukewarm', 'leftOut', 'unused', 'headings', 'items', 'groups'] as const;
+
 interface ReviewListProps extends ReviewFrame {
-  /** The lines under each heading. */
-  sections: Record<string, ReviewLine[]>;
+  sections: Partial<Record<(typeof SECTIONS)[number], ReviewLine[]>>;
   children?: ReactNode;
 }
 
 /** The one review that every kind of file, and pasted rows, lead to. */
 export function ReviewList({ title, header, footer, sections, children }: ReviewListProps) {
+  const { t } = useTranslation();
   const doubtful = Object.values(sections)
     .flat()
     .filter(({ caution }) => caution);
-  const sound = Object.entries(sections).map(
-    ([heading, lines]) => [heading, lines.filter(({ caution }) => !caution)] as const,
-  );
-  const entries = [['Check these limits', doubtful] as const, ...sound].flatMap(([heading, lines]) =>
-    lines.length > 0 ? [heading, ...lines] : [],
-  );
+  const entries = SECTIONS.flatMap((section) => {
+    const lines = section === 'doubtful' ? doubtful : sections[section]?.filter(({ caution }) => !caution);
+    return lines?.length ? [t(`checklist.review.section.${section}`), ...lines] : [];
+  });
   return (
     <Screen
       title={title}

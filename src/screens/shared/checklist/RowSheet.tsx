@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -7,9 +8,7 @@ import { StepSheet } from '../../../components/StepSheet';
 import { AppText } from '../../../components/AppText';
 import { parseLimit } from '../../../domain/checklist/spreadsheet/limitText';
 import type { Answers, ParsedRow } from '../../../domain/checklist/spreadsheet/parseList';
-import { describeRowProblem } from '../../../domain/checklist/wording';
-
-const ADVICE = 'Write it like “0 to 5 °C” or “63 °C or above”';
+import { describeRowProblem } from '../../../language/checklist';
 
 interface RowSheetProps {
   row: ParsedRow;
@@ -19,6 +18,7 @@ interface RowSheetProps {
 }
 
 export function RowSheet({ row, answers, onAnswer, onClose }: RowSheetProps) {
+  const { t } = useTranslation();
   const typed = answers.typed?.[row.key];
   const problem = row.kind === 'leftOut' ? row.problem : undefined;
   /** A limit makes the row an item, a blank leaves it out, and nothing goes back to what the file says. */
@@ -33,36 +33,36 @@ export function RowSheet({ row, answers, onAnswer, onClose }: RowSheetProps) {
       onDismiss={onClose}
       footer={
         <ButtonRow>
-          <Button look="outline" label="Cancel" onPress={onClose} />
+          <Button look="outline" label={t('common.cancel')} onPress={onClose} />
           <Button
-            label={row.kind === 'item' || problem?.code === 'lukewarm' ? 'Change limit' : 'Make it an item'}
+            label={row.kind === 'item' || problem?.code === 'lukewarm' ? t('checklist.row.change') : t('checklist.row.makeItem')}
             onPress={submit}
           />
         </ButtonRow>
       }
     >
-      {problem && <AppText tone="muted">{describeRowProblem(problem)}</AppText>}
+      {problem && <AppText tone="muted">{describeRowProblem(problem, t)}</AppText>}
       {problem?.code === 'lukewarm' && (
         <Button
           look="outline"
-          label="Keep this lukewarm limit"
+          label={t('checklist.row.keepLukewarm')}
           onPress={() => onAnswer({ confirmed: [...(answers.confirmed ?? []), problem.confirmation] })}
         />
       )}
       <Field
-        label="Limit"
+        label={t('checklist.columns.role.limit')}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
         value={text}
-        hint={ADVICE}
-        error={tried && !readable ? ADVICE : undefined}
+        hint={t('checklist.row.advice')}
+        error={tried && !readable ? t('checklist.row.advice') : undefined}
         onChangeText={setText}
         onSubmitEditing={submit}
       />
-      {!problem && <Button look="quiet" label="Leave it out" onPress={() => answer('')} />}
+      {!problem && <Button look="quiet" label={t('checklist.row.leaveOut')} onPress={() => answer('')} />}
       {typed !== undefined && (
-        <Button look="quiet" label="Use what the file says" onPress={() => answer(undefined)} />
+        <Button look="quiet" label={t('checklist.row.useFile')} onPress={() => answer(undefined)} />
       )}
     </StepSheet>
   );

@@ -1,12 +1,13 @@
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
-import { counted, nameKey } from '../../../domain/basics/text';
+import { nameKey } from '../../../domain/basics/text';
 import type { ChecklistItem } from '../../../domain/checklist/checklist';
-import { describeItem } from '../../../domain/checklist/differences';
 import type { ParsedList, ParsedRow } from '../../../domain/checklist/spreadsheet/parseList';
-import { columnLetters } from '../../../domain/checklist/spreadsheet/worksheet';
-import { describeRemark, describeRowProblem, SKIPPED_WORDS } from '../../../domain/checklist/wording';
+import { columnLetters, MOST_ROWS } from '../../../domain/checklist/spreadsheet/worksheet';
+import { describeItem, describeRemark, describeRowProblem } from '../../../language/checklist';
 import { ColumnsStep } from './ColumnsStep';
 import { Questions } from './Questions';
 import { itemLine, ReviewList, type ReviewFrame, type ReviewLine } from './ReviewList';
@@ -15,30 +16,30 @@ import type { SpreadsheetState } from './useSpreadsheet';
 import { WorksheetChoice } from './WorksheetChoice';
 
 /** `after` is the item of the row's name, as it will be stored. */
-function lineOf(row: ParsedRow, after: ChecklistItem | undefined, ofSeveral: boolean): ReviewLine {
+function lineOf(row: ParsedRow, after: ChecklistItem | undefined, ofSeveral: boolean, t: TFunction): ReviewLine {
   if (row.kind === 'item')
-    return { ...itemLine(after ?? row.item), remarks: row.remarks.map(describeRemark) };
-  if (row.kind === 'waiting') return { title: row.label, detail: 'Waits for your answer above' };
-  const remarks = after && [`The item of this name stays: ${describeItem(after)}`];
+    return { ...itemLine(after ?? row.item, t), remarks: row.remarks.map((remark) => describeRemark(remark, t)) };
+  if (row.kind === 'waiting') return { title: row.label, detail: t('checklist.review.waiting') };
+  const remarks = after && [t('checklist.review.stays', { item: describeItem(after, t) })];
   if (row.kind === 'heading') {
-    const detail = row.group ? `The rows below go in the group ${row.group}` : 'The rows below get no group';
+    const detail = row.group ? t('checklist.review.inGroup', { group: row.group }) : t('checklist.review.inNoGroup');
     return { title: row.label, detail, remarks };
   }
-  const where = ofSeveral ? `Row ${row.number} of ${row.worksheet}` : `Row ${row.number}`;
+  const where = { row: row.number, sheet: row.worksheet, problem: describeRowProblem(row.problem, t) };
   return {
-    title: row.problem.code === 'title' ? row.problem.text : row.label || 'No item',
-    detail: `${where}: ${describeRowProblem(row.problem)}`,
+    title: row.problem.code === 'title' ? row.problem.text : row.label || t('checklist.review.noItem'),
+    detail: t(ofSeveral ? 'checklist.review.rowOf' : 'checklist.review.row', where),
     remarks,
   };
 }
 
-function unusedLines({ unusedColumns }: ParsedList, { chosen, skipped }: SpreadsheetState): ReviewLine[] {
+function unusedLines({ unusedColumns }: ParsedList, { chosen, skipped }: SpreadsheetState, t: TFunction): ReviewLine[] {
   const columns = chosen.flatMap(({ name }) => {
     const own = unusedColumns.filter(({ worksheet }) => worksheet === name);
     const detail = own.map(({ place, firstCell }) => `${columnLetters(place)}: ${firstCell}`).join(' · ');
-    return detail ? { title: chosen.length > 1 ? `Columns of ${name}` : 'Columns', detail } : [];
+    return detail ? { title: chosen.length > 1 ? t('checklist.review.columnsOf', { sheet: name }) : t('checklist.review.columns'), detail } : [];
   });
-  return [...columns, ...skipped.map(({ name, why }) => ({ title: name, detail: SKIPPED_WORDS[why] }))];
+  return [...columns, ...skipped.map(({ name, why }) => ({ title: name, detail: t(`checklist.sheets.skipped.${why}`, { most: MOST_ROWS }) }))];
 }
 
 function sectionOf(row: ParsedRow) {
@@ -54,6 +55,7 @@ interface SpreadsheetReviewProps extends ReviewFrame {
 
 /** The review of a spreadsheet or of pasted rows, with the questions that they raise. */
 export function SpreadsheetReview({ title, header, footer, state, after }: SpreadsheetReviewProps) {
+  const { t } = useTranslation();
   const { chosen, list, marks, setMarks, answers, answer } = state;
   const [openRow, setOpenRow] = useState<ParsedRow | null>(null);
   if (!list || marks) return <ColumnsStep title={title} state={state} />;
@@ -66,21 +68,21 @@ export function SpreadsheetReview({ title, header, footer, state, after }: Sprea
     list.rows
       .filter((row) => sectionOf(row) === section)
       .map((row) => ({
-        ...lineOf(row, afterOf(row), chosen.length > 1),
+        ...lineOf(row, afterOf(row), chosen.length > 1, t),
         onPress: row.label ? () => setOpenRow(row) : undefined,
       }));
   const [lukewarm, leftOut, items] = [linesOf('lukewarm'), linesOf('leftOut'), linesOf('items')];
   const missing = lukewarm.length + leftOut.length;
-  const found = counted(items.length, 'item');
+  const found = t('checklist.count.items', { count: items.length });
   return (
     <ReviewList
       title={title}
       sections={{
-        'Left out until you confirm the limit': lukewarm,
-        'Left out': leftOut,
-        'Not used': [...linesOf('title'), ...unusedLines(list, state)],
-        Headings: linesOf('headings'),
-        Items: items,
+        lukewarm,
+        leftOut,
+        unused: [...linesOf('title'), ...unusedLines(list, state, t)],
+        headings: linesOf('headings'),
+        items,
       }}
       footer={footer}
       header={
@@ -88,9 +90,9 @@ export function SpreadsheetReview({ title, header, footer, state, after }: Sprea
           <WorksheetChoice {...state} />
           <Notice
             look={items.length === 0 ? 'alarm' : missing > 0 ? 'caution' : 'plain'}
-            text={missing > 0 ? `${found}, and ${counted(missing, 'row')} left out` : found}
+            text={missing > 0 ? `${found}, ${t('checklist.review.leftOut', { count: missing })}` : found}
             action={
-              chosen.length > 1 ? undefined : { label: 'Columns', onPress: () => setMarks(list.columns) }
+              chosen.length > 1 ? undefined : { label: t('checklist.review.columns'), onPress: () => setMarks(list.columns) }
             }
           />
           <Questions {...state} />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components/ListRow';
 import { unitSign } from '../../../domain/basics/temperature';
@@ -9,6 +10,7 @@ import { useSettings } from '../../../hooks/useSettings';
 
 /** Offers to switch the app's unit when every one of these items is in the other. */
 export function useUnitOffer(items: readonly ChecklistItem[]) {
+  const { t } = useTranslation();
   const { settings } = useServices();
   const appUnit = useSettings().unit;
   const [checked, setChecked] = useState(false);
@@ -17,8 +19,8 @@ export function useUnitOffer(items: readonly ChecklistItem[]) {
   return {
     row: unit && (
       <ListRow
-        title={`Switch the app to ${unitSign(unit)}`}
-        detail={`Every limit here is in ${unitSign(unit)}`}
+        title={t('checklist.review.switchUnit', { unit: unitSign(unit) })}
+        detail={t('checklist.review.switchUnitText', { unit: unitSign(unit) })}
         choice={{ role: 'checkbox', checked }}
         onPress={() => setChecked(!checked)}
       />
