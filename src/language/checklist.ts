@@ -15,7 +15,9 @@ import { describeProblem } from './errors';
 
 /** "Tue, Wed" */
 export const nameDays = (days: readonly number[], t: TFunction) =>
-  writtenDays(days).map((day) => t(`checklist.weekday.${day}`)).join(', ');
+  writtenDays(days)
+    .map((day) => t(`checklist.weekday.${day}`))
+    .join(', ');
 
 /** "07:00, 12:00 on Tue, Wed" */
 export function describeSchedule(group: ChecklistGroup, t: TFunction): string {
@@ -30,7 +32,10 @@ export function describeSchedule(group: ChecklistGroup, t: TFunction): string {
 export function describeCoolingRule(cooling: Cooling, unit: Unit, t: TFunction): string {
   const { from, stages } = writtenCooling(cooling, unit);
   const [first = '', last] = stages.map(({ to, minutes }, index) => {
-    const time = minutes % 60 ? t('checklist.cooling.minutes', { minutes }) : t('checklist.cooling.hours', { hours: minutes / 60 });
+    const time =
+      minutes % 60
+        ? t('checklist.cooling.minutes', { minutes })
+        : t('checklist.cooling.hours', { hours: minutes / 60 });
     const stage = { to: `${to} ${unitSign(unit)}`, time };
     return index > 0 || from === undefined
       ? t('checklist.cooling.stage', stage)
@@ -81,13 +86,18 @@ export function describeFault(fault: Fault | undefined, t: TFunction): string | 
       return t(`checklist.fault.shape.${fault.of}`, fault);
   }
   if ('figure' in fault) return t(`checklist.fault.cooling.${fault.code}`, fault);
-  return 'text' in fault ? t(`checklist.fault.text.${fault.code}`, fault) : t(`checklist.fault.plain.${fault.code}`);
+  return 'text' in fault
+    ? t(`checklist.fault.text.${fault.code}`, fault)
+    : t(`checklist.fault.plain.${fault.code}`);
 }
 
 export function describeFileProblem(problem: FileProblem, t: TFunction): string {
   if (problem.code === 'openQuote') return t('checklist.file.openQuote', problem);
   if (problem.code === 'syntax')
-    return t('checklist.file.invalid', { line: problem.line, advice: t(`checklist.file.syntax.${problem.syntax}`) });
+    return t('checklist.file.invalid', {
+      line: problem.line,
+      advice: t(`checklist.file.syntax.${problem.syntax}`),
+    });
   if (problem.code !== 'fault') return t(`checklist.file.refusal.${problem.code}`, { most: MOST_ROWS });
   const { line, subject } = problem;
   const fault = describeFault(problem.fault, t);
@@ -129,6 +139,7 @@ export const starterActions = (t: TFunction) =>
 /** An example's file. The catalogue has each English text of the US one, so that it comes in the app's language. */
 export const exampleText = (example: Example, t: TFunction) =>
   JSON.stringify(EXAMPLES[example], (_, value: unknown) => {
-    const key = example === 'us' && keysOf(english.usExample).find((known) => english.usExample[known] === value);
+    const key =
+      example === 'us' && keysOf(english.usExample).find((known) => english.usExample[known] === value);
     return key ? t(`profile.usExample.${key}`) : value;
   });

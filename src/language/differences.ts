@@ -42,7 +42,8 @@ export function differences(before: ProfileForm, after: ProfileForm, t: TFunctio
   const none = t('checklist.changes.none');
 
   function note(kind: keyof Differences, subject: string, was = '', now = '') {
-    if (was !== now) found[kind].push(t('checklist.changes.line', { subject, was: was || none, now: now || none }));
+    if (was !== now)
+      found[kind].push(t('checklist.changes.line', { subject, was: was || none, now: now || none }));
   }
 
   function compareItems(old: ChecklistItem, item: ChecklistItem) {
@@ -59,7 +60,10 @@ export function differences(before: ProfileForm, after: ProfileForm, t: TFunctio
   for (const list of LIST_NAMES) {
     const { pairs, removed, added, reordered } = compare<Entry>(before[list], after[list], titleOf);
     const described = (entry: Entry) =>
-      t(`checklist.changes.entry.${list}`, { name: titleOf(entry), detail: 'label' in entry ? describeItem(entry, t) : '' });
+      t(`checklist.changes.entry.${list}`, {
+        name: titleOf(entry),
+        detail: 'label' in entry ? describeItem(entry, t) : '',
+      });
     found.removed.push(...removed.map(described));
     found.added.push(...added.map(described));
     for (const [old, entry] of pairs) {
@@ -74,7 +78,8 @@ export function differences(before: ProfileForm, after: ProfileForm, t: TFunctio
     t('checklist.changes.entry.groups', { name: group.name, detail: describeSchedule(group, t) });
   found.removed.push(...groups.removed.map(described));
   found.added.push(...groups.added.map(described));
-  for (const [old, group] of groups.pairs) note('rules', group.name, describeSchedule(old, t), describeSchedule(group, t));
+  for (const [old, group] of groups.pairs)
+    note('rules', group.name, describeSchedule(old, t), describeSchedule(group, t));
   if (groups.reordered) found.other.push(t('checklist.changes.reordered.groups'));
   return found;
 }

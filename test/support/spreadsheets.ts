@@ -100,7 +100,9 @@ export function spreadsheetOf(content: Content) {
 export function refusalOf(content: Content) {
   const outcome = opened(content);
   assert.ok('code' in outcome || 'problems' in outcome, 'the file was accepted');
-  return ('code' in outcome ? [outcome] : outcome.problems).map((problem) => describeFileProblem(problem, english)).join();
+  return ('code' in outcome ? [outcome] : outcome.problems)
+    .map((problem) => describeFileProblem(problem, english))
+    .join();
 }
 
 export const asksColumns = (content: Content) => !parseList(spreadsheetOf(content).worksheets, 'C', {});

@@ -9,7 +9,7 @@ import { formOf, type ProfileForm } from '../../src/domain/checklist/form';
 import { allGroups } from '../../src/domain/checklist/group';
 import { groupDraftOf, withGroupDraft, type GroupDraft } from '../../src/domain/checklist/groupDraft';
 import { mergeForm } from '../../src/domain/checklist/merge';
-import { describeDroppedChecks, describeLimitNews } from '../../src/domain/journal/wording';
+import { describeDroppedChecks, describeLimitNews } from '../../src/language/limitNews';
 import { activeOnly, type FoodItem } from '../../src/domain/profile/profile';
 import { differences } from '../../src/language/differences';
 import type { Phone } from '../support/backup';
@@ -101,7 +101,10 @@ async function twoPhones(t: TestContext) {
 
   async function newsOn(phone: Phone) {
     const { news = [], dropped = [] } = (await phone.backup.limitNews(id)) ?? {};
-    return [...dropped.map(describeDroppedChecks), ...news.map((one) => describeLimitNews(one, 'C'))];
+    return [
+      ...dropped.map((checks) => describeDroppedChecks(checks, english)),
+      ...news.map((one) => describeLimitNews(one, 'C', english)),
+    ];
   }
   return { account, id, a, b, restored, meetAfter, checklist, newsOn };
 }

@@ -5,7 +5,7 @@ import { test, type TestContext } from 'node:test';
 import { pageOfEntries } from '../../src/db/journal/journal';
 import { deleteProfile, type ListedProfile } from '../../src/db/profiles/profiles';
 import { saveProfile } from '../../src/db/profiles/wholeProfiles';
-import { describeLimitNews } from '../../src/domain/journal/wording';
+import { describeLimitNews } from '../../src/language/limitNews';
 import { activeOnly, type Profile } from '../../src/domain/profile/profile';
 import { profileToWire } from '../../src/domain/backup/wire';
 import { isLagging } from '../../src/domain/backup/lag';
@@ -16,6 +16,7 @@ import { anAmendment } from '../support/amendments';
 import { SERVER, type Phone } from '../support/backup';
 import { aProfile, aReading, chilledItems, NOON } from '../support/builders';
 import { fridgesAt } from '../support/dayFacts';
+import { english } from '../support/language';
 import { createFakeOutlets, wholeCsv } from '../support/outlets';
 import { bringInStep, CUT, openAccount, type Link } from '../support/phones';
 import { EMAIL, PASSWORD } from '../support/serverHarness';
@@ -47,7 +48,7 @@ const entryIdsOn = async (phone: Phone, id: string) =>
   (await phone.db.run((sql) => pageOfEntries(sql, id, 0, 1000))).map(({ entry }) => entry.id).sort();
 
 const limitNewsOn = async (phone: Phone, id: string) =>
-  (await phone.backup.limitNews(id))?.news.map((news) => describeLimitNews(news, 'C'));
+  (await phone.backup.limitNews(id))?.news.map((news) => describeLimitNews(news, 'C', english));
 
 /** A has backed up a kitchen with readings, and B has restored it. */
 async function twoPhones(t: TestContext, count = 2) {

@@ -50,9 +50,7 @@ export function checkCooling(
     faults.minutes ??= { code: 'lastTooSoon', figure: earlier[0].minutes };
   if (!isBlank(last.to) && temperature('to', last.to) !== high)
     faults.to ??= { code: 'lastNotHigh', figure: written(high) };
-  const from = isBlank(given.from)
-    ? undefined
-    : temperature('from', given.from, earlier[0]?.to ?? high);
+  const from = isBlank(given.from) ? undefined : temperature('from', given.from, earlier[0]?.to ?? high);
 
   if (Object.keys(faults).length > 0) return { faults };
   return { cooling: definedIn({ from, stages: [...earlier, { to: high, minutes }] }), faults };

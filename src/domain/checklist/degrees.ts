@@ -35,7 +35,6 @@ export function checkDegrees(
 ): { degrees?: number; fault?: Fault } {
   const degrees = numberIn(given);
   if (degrees === null) return { fault: { code: 'notNumber', of } };
-  if (unit && !isInRange(toGrid(degrees, unit)))
-    return { fault: { code: 'outOfRange', of, unit } };
+  if (unit && !isInRange(toGrid(degrees, unit))) return { fault: { code: 'outOfRange', of, unit } };
   return { degrees };
 }

@@ -11,7 +11,12 @@ export const starterForm = (actions: string[], newId: () => string) =>
   withChecklist(EMPTY_FORM, { name: '', items: [], notes: actions }, newId);
 
 /** The items, groups and corrective actions of an example's text. The people, and whatever was typed, stay. */
-export function withExample(form: ProfileForm, text: string, starters: string[], newId: () => string): ProfileForm {
+export function withExample(
+  form: ProfileForm,
+  text: string,
+  starters: string[],
+  newId: () => string,
+): ProfileForm {
   const outcome = readChecklist(new TextEncoder().encode(text));
   if ('problems' in outcome) throw new TypeError('An example is not a valid checklist');
   const { name, groups, items, notes } = outcome.checklist;

@@ -11,7 +11,10 @@ export type Figure = Side | 'from' | 'firstTo' | 'to';
 /** Of one field or list, in the editor or in a file. */
 export type Fault =
   | FieldProblem
-  | { code: 'noUnit' | 'noLimits' | 'inList' | 'nameTaken' | 'stages' | 'coolingNeedsHigh' | 'noDays' | 'notList' }
+  | {
+      code:
+        'noUnit' | 'noLimits' | 'inList' | 'nameTaken' | 'stages' | 'coolingNeedsHigh' | 'noDays' | 'notList';
+    }
   | { code: 'missing'; side: Side; none?: number }
   | { code: 'notNumber'; of: Figure }
   | { code: 'outOfRange'; of: Figure; unit: Unit }
@@ -29,7 +32,18 @@ export const faultOf = ({ error }: z.ZodSafeParseResult<unknown>): Fault | undef
 export const lengthFault = (list: FileList, found: number): Fault | undefined =>
   found > MOST_ENTRIES[list] ? { code: 'tooMany', list, found, most: MOST_ENTRIES[list] } : undefined;
 
-export type Syntax = 'cutShort' | 'quotes' | 'extraComma' | 'noComma' | 'noColon' | 'noValue' | 'comment' | 'noQuote' | 'hiddenCharacter' | 'backslash' | 'afterEnd';
+export type Syntax =
+  | 'cutShort'
+  | 'quotes'
+  | 'extraComma'
+  | 'noComma'
+  | 'noColon'
+  | 'noValue'
+  | 'comment'
+  | 'noQuote'
+  | 'hiddenCharacter'
+  | 'backslash'
+  | 'afterEnd';
 
 /** Why a file, or pasted text, cannot be read at all. */
 export type Refusal =

@@ -1,7 +1,14 @@
 import { locationField, profileNameField } from '../basics/fields';
 import { activeOnly, type Group, type Profile, type ProfileHeading } from '../profile/profile';
 import { nameKey } from '../basics/text';
-import { definedIn, TEXT_FIELD, type Checklist, type ChecklistGroup, type ChecklistItem, type TextListName } from './checklist';
+import {
+  definedIn,
+  TEXT_FIELD,
+  type Checklist,
+  type ChecklistGroup,
+  type ChecklistItem,
+  type TextListName,
+} from './checklist';
 import { faultOf, lengthFault, type Fault } from './fault';
 import { groupCountFault, withGroupsSpelledAlike } from './group';
 import { itemOver } from './item';

@@ -75,8 +75,7 @@ function parseEach<Value>(given: unknown, parse: (word: string) => Value | undef
 function checkTimes(given: unknown): { times?: number[]; fault?: Fault } {
   if (given == null) return {};
   const times = parseEach(given, parseTime);
-  if (typeof times === 'string')
-    return { fault: { code: 'notTime', text: times } };
+  if (typeof times === 'string') return { fault: { code: 'notTime', text: times } };
   if (times.length > MOST_TIMES)
     return { fault: { code: 'tooMany', list: 'times', found: times.length, most: MOST_TIMES } };
   times.sort((a, b) => a - b);
@@ -84,7 +83,12 @@ function checkTimes(given: unknown): { times?: number[]; fault?: Fault } {
     const next = times[index + 1] ?? times[0]! + DAY_MIN;
     if (next - time < LEAST_GAP_MIN)
       return {
-        fault: { code: 'tooClose', first: writtenTime(time), second: writtenTime(next % DAY_MIN), minutes: LEAST_GAP_MIN },
+        fault: {
+          code: 'tooClose',
+          first: writtenTime(time),
+          second: writtenTime(next % DAY_MIN),
+          minutes: LEAST_GAP_MIN,
+        },
       };
   }
   return { times };

@@ -40,8 +40,7 @@ export function withGroupDraft(
 ): { form?: ProfileForm; faults: GroupFaults } {
   const { group, faults } = checkGroup({ ...draft, days: writtenDays(draft.days) });
   const rest = withoutGroup(form, old);
-  if (allGroups(rest).some((other) => isNamed(draft.name, other)))
-    faults.name = { code: 'inList' };
+  if (allGroups(rest).some((other) => isNamed(draft.name, other))) faults.name = { code: 'inList' };
   if (!group || faults.name) return { faults };
 
   const listed = form.groups.find(({ name }) => isNamed(name, old));

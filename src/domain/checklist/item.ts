@@ -50,8 +50,7 @@ export function checkItem(given: GivenItem): {
 
   // Which is the lower does not depend on the unit.
   const limits = { low: toGrid(low.degrees, unit ?? 'C'), high: toGrid(high.degrees, unit ?? 'C') };
-  if (limits.low >= limits.high)
-    faults.low = { code: 'lowNotLess', low: low.degrees, high: high.degrees };
+  if (limits.low >= limits.high) faults.low = { code: 'lowNotLess', low: low.degrees, high: high.degrees };
   const timed = given.cooling && unit && checkCooling(given.cooling, limits.high, unit);
   const coolingFaults = timed?.faults ?? {};
   if (!label.success || !unit || Object.values({ ...faults, ...coolingFaults }).some(Boolean))

@@ -27,7 +27,10 @@ export interface ReadyChoice {
   timing?: { stages: number; firstMinutes: string; minutes: string };
 }
 
-const commonLimit = (unit: Unit, low: number | null, high: number | null): ReadyChoice => ({ unit, figures: { low, high } });
+const commonLimit = (unit: Unit, low: number | null, high: number | null): ReadyChoice => ({
+  unit,
+  figures: { low, high },
+});
 
 export const COMMON_LIMITS: Record<Unit, ReadyChoice[]> = {
   C: [
@@ -76,10 +79,7 @@ export const blankDraft = (unit: Unit, group = ''): ItemDraft => ({
   untyped: {},
 });
 
-export function withChoice(
-  draft: ItemDraft,
-  { unit, figures, timing }: ReadyChoice,
-): ItemDraft {
+export function withChoice(draft: ItemDraft, { unit, figures, timing }: ReadyChoice): ItemDraft {
   const { stages = draft.stages, ...minutes } = timing ?? {};
   const next = { ...draft, stages, text: { ...draft.text, ...minutes }, untyped: { ...draft.untyped } };
   for (const figure of FIGURES) {

@@ -3,7 +3,17 @@ import type { z } from 'zod';
 
 import { emailField, locationField, MOST_CHARACTERS, profileNameField } from '../basics/fields';
 import { nameKey, tidy } from '../basics/text';
-import { isBlank, LIST_NAMES, MOST_BYTES, TEXT_FIELD, type Checklist, type ChecklistGroup, type ChecklistItem, type FileList, type TextListName } from './checklist';
+import {
+  isBlank,
+  LIST_NAMES,
+  MOST_BYTES,
+  TEXT_FIELD,
+  type Checklist,
+  type ChecklistGroup,
+  type ChecklistItem,
+  type FileList,
+  type TextListName,
+} from './checklist';
 import { type GivenCooling } from './cooling';
 import { faultOf, lengthFault, type Fault, type FileProblem, type Subject } from './fault';
 import { checkGroup, GROUP_KEYS, groupCountFault } from './group';
@@ -51,8 +61,7 @@ function readMembers<Key extends string>(
 ): Members<Key> {
   const { members, ambiguous, unknown } = membersOf(pass, object, keys);
   for (const key of unknown) pass.ignoredKeys.add(shortened(key));
-  for (const [key, node] of ambiguous)
-    pass.complain(node, subject(members), { code: 'keyTwice', text: key });
+  for (const [key, node] of ambiguous) pass.complain(node, subject(members), { code: 'keyTwice', text: key });
   return members;
 }
 
@@ -124,7 +133,11 @@ function readNamed<Key extends string, Entry>(pass: Pass, node: Node, shape: Nam
   const firstWith = repeatFinder();
   return entriesOf(pass, list, node).flatMap((object, index) => {
     if (object.type !== 'object') {
-      pass.complain(object, subjectOf(list, textOf(pass, object), index), wrongShape(list === 'items' ? 'item' : 'group'));
+      pass.complain(
+        object,
+        subjectOf(list, textOf(pass, object), index),
+        wrongShape(list === 'items' ? 'item' : 'group'),
+      );
       return [];
     }
     const subjectIn = (found: Members<Key>) => subjectOf(list, textOf(pass, found[nameIn]), index);
@@ -134,11 +147,11 @@ function readNamed<Key extends string, Entry>(pass: Pass, node: Node, shape: Nam
     const name = textOf(pass, members[nameIn]);
     const first = typeof name === 'string' && !isBlank(name) && firstWith(name, nameNode);
     if (first)
-      pass.complain(
-        nameNode,
-        subject,
-        { code: 'repeated', key: list === 'items' ? 'label' : 'name', line: pass.lineOf(first) },
-      );
+      pass.complain(nameNode, subject, {
+        code: 'repeated',
+        key: list === 'items' ? 'label' : 'name',
+        line: pass.lineOf(first),
+      });
 
     const { entry, faults } = check(members, subject);
     for (const [key, fault] of Object.entries(faults))

@@ -47,7 +47,12 @@ export function ImportChecklistScreen() {
       title={t('checklist.import.title')}
       scroll={review.stage !== 'refused'}
       footer={
-        <Button icon="folder-open" label={t('checklist.import.choose')} busy={review.stage === 'reading'} onPress={choose} />
+        <Button
+          icon="folder-open"
+          label={t('checklist.import.choose')}
+          busy={review.stage === 'reading'}
+          onPress={choose}
+        />
       }
     >
       {review.stage === 'refused' ? (

@@ -53,7 +53,10 @@ export function ImportConfirmation({
     const preview = (drops: boolean) =>
       proposedForm({ checklist, replaces: replaces ?? null, dropsExtras: drops }, () => '');
     const shown = preview(dropsExtras);
-    return { after: shown, keepsExtras: !!replaces && !areNone(differences(shown, preview(!dropsExtras), t)) };
+    return {
+      after: shown,
+      keepsExtras: !!replaces && !areNone(differences(shown, preview(!dropsExtras), t)),
+    };
   }, [checklist, replaces, dropsExtras, t]);
   const crowded = describeFault(countFault(after), t);
 
@@ -96,12 +99,7 @@ export function ImportConfirmation({
     <>
       <ErrorNotice text={t('checklist.import.notSaved')} error={error} />
       {!!crowded && <Notice look="alarm" text={crowded} />}
-      {saving.data === false && (
-        <Notice
-          look="caution"
-          text={t('checklist.import.outdated')}
-        />
-      )}
+      {saving.data === false && <Notice look="caution" text={t('checklist.import.outdated')} />}
       <Button
         label={t('checklist.import.confirm')}
         busy={saving.isPending || saving.data}

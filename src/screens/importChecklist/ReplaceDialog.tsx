@@ -14,7 +14,8 @@ interface ReplaceDialogProps {
 
 export function ReplaceDialog({ name, readingCount, changes, ...answers }: ReplaceDialogProps) {
   const { t } = useTranslation();
-  const kept = readingCount > 0 ? t('checklist.replace.keeps', { count: readingCount }) : t('profile.editor.noReadings');
+  const kept =
+    readingCount > 0 ? t('checklist.replace.keeps', { count: readingCount }) : t('profile.editor.noReadings');
   return (
     <ConfirmDialog
       title={t('checklist.replace.title', { name })}

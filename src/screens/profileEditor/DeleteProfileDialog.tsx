@@ -13,7 +13,11 @@ import { nameKey } from '../../domain/basics/text';
 import { useServices } from '../../hooks/useServices';
 import { useStored } from '../../hooks/useStored';
 
-function describeLoss({ total, notBackedUp }: { total: number; notBackedUp: number }, practice: boolean, t: TFunction) {
+function describeLoss(
+  { total, notBackedUp }: { total: number; notBackedUp: number },
+  practice: boolean,
+  t: TFunction,
+) {
   if (total === 0) return t('profile.editor.noReadings');
   const loss = t('profile.delete.loss', { count: total });
   if (practice) return loss;

@@ -47,7 +47,8 @@ export function EntrySheet<Listed extends Entry>(props: EntrySheetProps<Listed>)
   const unsaved = retyped || shift !== 0;
   useCloseWarning(unsaved);
 
-  const placeWords = (index: number) => t('profile.entry.position', { place: index + 1, all: entries.length });
+  const placeWords = (index: number) =>
+    t('profile.entry.position', { place: index + 1, all: entries.length });
   const previous = others[place - 1];
   const dismiss = () => (unsaved ? setQuestion('discard') : onClose());
 
@@ -72,7 +73,11 @@ export function EntrySheet<Listed extends Entry>(props: EntrySheetProps<Listed>)
         onDismiss={dismiss}
         footer={
           <ButtonRow>
-            <Button look="outline" label={lastAdded ? t('profile.button.close') : t('common.cancel')} onPress={dismiss} />
+            <Button
+              look="outline"
+              label={lastAdded ? t('profile.button.close') : t('common.cancel')}
+              onPress={dismiss}
+            />
             <Button label={listed ? t('profile.button.done') : t('profile.button.add')} onPress={submit} />
           </ButtonRow>
         }
@@ -89,7 +94,9 @@ export function EntrySheet<Listed extends Entry>(props: EntrySheetProps<Listed>)
         {listed && others.length > 0 && (
           <ListRow
             title={placeWords(place)}
-            detail={previous ? t('profile.entry.after', { name: titleOf(previous) }) : t('profile.entry.first')}
+            detail={
+              previous ? t('profile.entry.after', { name: titleOf(previous) }) : t('profile.entry.first')
+            }
             trailing={
               <>
                 <IconButton

@@ -6,12 +6,7 @@ import type { Field } from '../../components/Field';
 import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
 import { AppText } from '../../components/AppText';
-import {
-  withStages,
-  withTyped,
-  type DraftField,
-  type ItemDraft,
-} from '../../domain/checklist/itemDraft';
+import { withStages, withTyped, type DraftField, type ItemDraft } from '../../domain/checklist/itemDraft';
 import { unitSign } from '../../domain/basics/temperature';
 import { nameKey } from '../../domain/basics/text';
 import { FieldRow } from './FieldRow';
@@ -35,7 +30,10 @@ interface ItemOptionsProps {
 export function ItemOptions({ draft, groupNames, field, degrees, onChange }: ItemOptionsProps) {
   const { t } = useTranslation();
   const timings = TIMINGS.map((timing, value) => ({ label: t(`profile.cooling.${timing}`), value }));
-  const minutes = { inputMode: 'numeric', suffix: <AppText tone="muted">{t('profile.cooling.minutesSign')}</AppText> } as const;
+  const minutes = {
+    inputMode: 'numeric',
+    suffix: <AppText tone="muted">{t('profile.cooling.minutesSign')}</AppText>,
+  } as const;
   const { high } = draft.text;
   return (
     <>
@@ -55,7 +53,11 @@ export function ItemOptions({ draft, groupNames, field, degrees, onChange }: Ite
           })}
         </Chips>
       )}
-      {field('ask', { label: t('profile.item.ask'), placeholder: t('profile.item.noAsk'), hint: t('profile.item.askHint') })}
+      {field('ask', {
+        label: t('profile.item.ask'),
+        placeholder: t('profile.item.noAsk'),
+        hint: t('profile.item.askHint'),
+      })}
       <Section title={t('profile.cooling.title')}>
         <Segments
           label={t('profile.cooling.title')}
@@ -64,7 +66,11 @@ export function ItemOptions({ draft, groupNames, field, degrees, onChange }: Ite
           onChange={(stages) => onChange(withStages(draft, stages))}
         />
         {draft.stages > 0 &&
-          field('from', { label: t('profile.cooling.from'), placeholder: t('profile.cooling.fromFirst'), ...degrees })}
+          field('from', {
+            label: t('profile.cooling.from'),
+            placeholder: t('profile.cooling.fromFirst'),
+            ...degrees,
+          })}
         {draft.stages > 1 && (
           <FieldRow>
             {field('firstTo', { label: t('profile.cooling.firstTo'), ...degrees })}

@@ -54,7 +54,12 @@ export function ItemSheet({ groups, usualUnit, ...editing }: ItemSheetProps) {
   const [unfolded, setUnfolded] = useState(!!(stored?.group ?? stored?.ask ?? stored?.cooling));
   const [inputs] = useState(() => new Map<string, TextInput | null>());
   const { entry, faults } = checkDraft(lists, id, draft);
-  const conversions = conversionsIn(draft).map(({ figure, degrees, unit }) => t('profile.item.converted', { was: `${degrees} ${unitSign(unit)}`, now: `${draft.text[figure]} ${unitSign(draft.unit)}` }));
+  const conversions = conversionsIn(draft).map(({ figure, degrees, unit }) =>
+    t('profile.item.converted', {
+      was: `${degrees} ${unitSign(unit)}`,
+      now: `${draft.text[figure]} ${unitSign(draft.unit)}`,
+    }),
+  );
   const focus = (field: string) => inputs.get(field)?.focus();
 
   function check() {
@@ -111,11 +116,19 @@ export function ItemSheet({ groups, usualUnit, ...editing }: ItemSheetProps) {
             <Notice
               look="caution"
               text={conversions.join(', ')}
-              action={{ label: t('profile.item.keepFigures'), onPress: () => setDraft(withFiguresKept(draft)) }}
+              action={{
+                label: t('profile.item.keepFigures'),
+                onPress: () => setDraft(withFiguresKept(draft)),
+              }}
             />
           )}
           <FieldRow>
-            {field('low', { label: t('profile.item.low'), placeholder: t('profile.item.noLimit'), ...degrees, ...leadsTo('high') })}
+            {field('low', {
+              label: t('profile.item.low'),
+              placeholder: t('profile.item.noLimit'),
+              ...degrees,
+              ...leadsTo('high'),
+            })}
             {field('high', {
               label: t('profile.item.high'),
               placeholder: t('profile.item.noLimit'),

@@ -28,19 +28,9 @@ export function KitchenZone({ profileId }: { profileId: string }) {
   if (!time) return null;
   return (
     <>
-      <Notice
-        silent
-        icon="public"
-        text={time}
-        detail={t('profile.zone.text')}
-      />
+      <Notice silent icon="public" text={time} detail={t('profile.zone.text')} />
       <ErrorNotice error={change.error} />
-      <Button
-        look="outline"
-        label={t('profile.zone.use')}
-        busy={change.isPending}
-        onPress={change.mutate}
-      />
+      <Button look="outline" label={t('profile.zone.use')} busy={change.isPending} onPress={change.mutate} />
     </>
   );
 }

@@ -27,7 +27,8 @@ export function ProfileActions({ stored, check, onDeleted }: ProfileActionsProps
   const [deleting, setDeleting] = useState(false);
   const exporting = useMutation({
     mutationFn: checklists.exportForm,
-    onSuccess: ({ name, handover }) => handover === 'downloaded' && toast(t('profile.export.downloaded', { name })),
+    onSuccess: ({ name, handover }) =>
+      handover === 'downloaded' && toast(t('profile.export.downloaded', { name })),
   });
 
   function exportForm() {
@@ -44,7 +45,11 @@ export function ProfileActions({ stored, check, onDeleted }: ProfileActionsProps
         onPress={exportForm}
       />
       {stored && (
-        <IconButton icon="delete-outline" label={t('profile.delete.button')} onPress={() => setDeleting(true)} />
+        <IconButton
+          icon="delete-outline"
+          label={t('profile.delete.button')}
+          onPress={() => setDeleting(true)}
+        />
       )}
       {exporting.error && (
         <Dialog

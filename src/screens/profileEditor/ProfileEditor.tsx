@@ -204,7 +204,11 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
             <ListHeading form={form} list={list} onChange={setList}>
               {list === 'items' && (
                 <Chips label={t('profile.editor.moreForItems')}>
-                  <Chip icon="content-paste" label={t('profile.paste.title')} onPress={() => setPasted({ text: '' })} />
+                  <Chip
+                    icon="content-paste"
+                    label={t('profile.paste.title')}
+                    onPress={() => setPasted({ text: '' })}
+                  />
                   <Chip icon="schedule" label={t('profile.groups.title')} onPress={() => setGrouping(true)} />
                 </Chips>
               )}

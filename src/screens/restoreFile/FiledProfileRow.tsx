@@ -1,8 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { describeLimitNews } from '../../domain/journal/wording';
+import { describeLimitNews } from '../../language/limitNews';
 import { formatAgainst, resultWord } from '../../domain/basics/limits';
 import { describeDeletion } from '../../domain/readings/remarks';
 import { counted } from '../../domain/basics/text';
@@ -24,6 +25,7 @@ function describeAdditions({ additions, addsTo }: FiledProfile) {
 
 /** A profile in a backup file, and below it whatever restoring it would alter on this device. */
 export function FiledProfileRow({ profile, unticked, sameKitchen, onToggle }: FiledProfileRowProps) {
+  const { t } = useTranslation();
   const display = useDisplay();
   const { unit } = display;
   const { name, location, readings, additions, addsTo, namesake } = profile;
@@ -62,7 +64,7 @@ export function FiledProfileRow({ profile, unticked, sameKitchen, onToggle }: Fi
             <Notice
               look="caution"
               text={`Changes the limits of ${counted(limitChanges.length, 'item')}`}
-              detail={limitChanges.map((change) => describeLimitNews(change, unit)).join('\n')}
+              detail={limitChanges.map((change) => describeLimitNews(change, unit, t)).join('\n')}
             />
           )}
           {additions.deletions > 0 && (

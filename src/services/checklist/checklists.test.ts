@@ -36,7 +36,8 @@ const changesIn = (proposal: Proposal) =>
   differences(
     formOf(proposal.replaces!),
     proposedForm(proposal, () => ''),
- english );
+    english,
+  );
 
 const deli = () => aProfile({ name: 'Deli', items: chilledItems(['Milk', 'Ham']) });
 const deliFile = (changes: object) => ({ profile: { name: ' DELI ' }, items: [], ...changes });

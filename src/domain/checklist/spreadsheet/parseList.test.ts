@@ -23,7 +23,9 @@ import { whyUnlikely } from '../unlikely';
 import { itemsOf, type Answers, type ParsedList } from './parseList';
 
 const remarksIn = ({ rows }: ParsedList) =>
-  rows.flatMap((row) => (row.kind === 'item' ? row.remarks.map((remark) => describeRemark(remark, english)) : []));
+  rows.flatMap((row) =>
+    row.kind === 'item' ? row.remarks.map((remark) => describeRemark(remark, english)) : [],
+  );
 const questionsIn = ({ withoutUnit, bareFigures }: ParsedList) => [
   withoutUnit,
   Object.fromEntries(bareFigures),
@@ -252,10 +254,12 @@ test('more than 500 items cannot be confirmed', () => {
   const list = (length: number) =>
     `Item,Limit\n${Array.from({ length }, (_, n) => `Tray ${n},0-5 C`).join('\n')}`;
   assert.equal(countFault({ items: itemsOf(listOf(list(500)).rows) }), undefined);
-  assert.deepEqual(
-    countFault({ items: itemsOf(listOf(list(501)).rows) }),
-    { code: 'tooMany', list: 'items', found: 501, most: 500 },
-  );
+  assert.deepEqual(countFault({ items: itemsOf(listOf(list(501)).rows) }), {
+    code: 'tooMany',
+    list: 'items',
+    found: 501,
+    most: 500,
+  });
   assert.match(refusalOf(list(2001)), /more than 2,000 rows/);
 });
 

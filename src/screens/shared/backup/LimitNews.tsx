@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
-import { describeDroppedChecks, describeLimitNews } from '../../../domain/journal/wording';
+import { describeDroppedChecks, describeLimitNews } from '../../../language/limitNews';
 import { useLimitNews } from '../../../hooks/useBackup';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
@@ -28,8 +28,8 @@ export function LimitNews({ profileId, name }: { profileId: string; name?: strin
   if (!found) return null;
 
   const all = [
-    ...found.dropped.map(describeDroppedChecks),
-    ...found.news.map((news) => describeLimitNews(news, unit)),
+    ...found.dropped.map((checks) => describeDroppedChecks(checks, t)),
+    ...found.news.map((news) => describeLimitNews(news, unit, t)),
   ];
   const lines = all.slice(0, MOST_LISTED);
   const unlisted = all.length - lines.length;

@@ -43,9 +43,7 @@ export function ColumnsStep({ title, state }: { title: string; state: Spreadshee
         <AppText role="heading" aria-level={2} kind="headline">
           {t('checklist.columns.title')}
         </AppText>
-        <AppText tone="muted">
-          {t('checklist.columns.text')}
-        </AppText>
+        <AppText tone="muted">{t('checklist.columns.text')}</AppText>
       </View>
       {shown.map(({ place, samples }) => (
         <View key={place} className="rounded-row bg-card px-4 pb-1 pt-3">

@@ -33,7 +33,11 @@ export function Questions({ list, answers, answer }: SpreadsheetState) {
     <>
       {list.withoutUnit.length > 0 && (
         <Question text={t('checklist.question.unit')} labels={list.withoutUnit}>
-          <UnitSegments label={t('checklist.columns.role.unit')} value={answers.unit} onChange={(unit) => answer({ unit })} />
+          <UnitSegments
+            label={t('checklist.columns.role.unit')}
+            value={answers.unit}
+            onChange={(unit) => answer({ unit })}
+          />
         </Question>
       )}
       {[...list.bareFigures].map(([figure, labels]) => (

@@ -35,7 +35,11 @@ export function RowSheet({ row, answers, onAnswer, onClose }: RowSheetProps) {
         <ButtonRow>
           <Button look="outline" label={t('common.cancel')} onPress={onClose} />
           <Button
-            label={row.kind === 'item' || problem?.code === 'lukewarm' ? t('checklist.row.change') : t('checklist.row.makeItem')}
+            label={
+              row.kind === 'item' || problem?.code === 'lukewarm'
+                ? t('checklist.row.change')
+                : t('checklist.row.makeItem')
+            }
             onPress={submit}
           />
         </ButtonRow>

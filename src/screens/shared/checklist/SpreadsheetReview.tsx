@@ -16,13 +16,23 @@ import type { SpreadsheetState } from './useSpreadsheet';
 import { WorksheetChoice } from './WorksheetChoice';
 
 /** `after` is the item of the row's name, as it will be stored. */
-function lineOf(row: ParsedRow, after: ChecklistItem | undefined, ofSeveral: boolean, t: TFunction): ReviewLine {
+function lineOf(
+  row: ParsedRow,
+  after: ChecklistItem | undefined,
+  ofSeveral: boolean,
+  t: TFunction,
+): ReviewLine {
   if (row.kind === 'item')
-    return { ...itemLine(after ?? row.item, t), remarks: row.remarks.map((remark) => describeRemark(remark, t)) };
+    return {
+      ...itemLine(after ?? row.item, t),
+      remarks: row.remarks.map((remark) => describeRemark(remark, t)),
+    };
   if (row.kind === 'waiting') return { title: row.label, detail: t('checklist.review.waiting') };
   const remarks = after && [t('checklist.review.stays', { item: describeItem(after, t) })];
   if (row.kind === 'heading') {
-    const detail = row.group ? t('checklist.review.inGroup', { group: row.group }) : t('checklist.review.inNoGroup');
+    const detail = row.group
+      ? t('checklist.review.inGroup', { group: row.group })
+      : t('checklist.review.inNoGroup');
     return { title: row.label, detail, remarks };
   }
   const where = { row: row.number, sheet: row.worksheet, problem: describeRowProblem(row.problem, t) };
@@ -33,13 +43,31 @@ function lineOf(row: ParsedRow, after: ChecklistItem | undefined, ofSeveral: boo
   };
 }
 
-function unusedLines({ unusedColumns }: ParsedList, { chosen, skipped }: SpreadsheetState, t: TFunction): ReviewLine[] {
+function unusedLines(
+  { unusedColumns }: ParsedList,
+  { chosen, skipped }: SpreadsheetState,
+  t: TFunction,
+): ReviewLine[] {
   const columns = chosen.flatMap(({ name }) => {
     const own = unusedColumns.filter(({ worksheet }) => worksheet === name);
     const detail = own.map(({ place, firstCell }) => `${columnLetters(place)}: ${firstCell}`).join(' · ');
-    return detail ? { title: chosen.length > 1 ? t('checklist.review.columnsOf', { sheet: name }) : t('checklist.review.columns'), detail } : [];
+    return detail
+      ? {
+          title:
+            chosen.length > 1
+              ? t('checklist.review.columnsOf', { sheet: name })
+              : t('checklist.review.columns'),
+          detail,
+        }
+      : [];
   });
-  return [...columns, ...skipped.map(({ name, why }) => ({ title: name, detail: t(`checklist.sheets.skipped.${why}`, { most: MOST_ROWS }) }))];
+  return [
+    ...columns,
+    ...skipped.map(({ name, why }) => ({
+      title: name,
+      detail: t(`checklist.sheets.skipped.${why}`, { most: MOST_ROWS }),
+    })),
+  ];
 }
 
 function sectionOf(row: ParsedRow) {
@@ -92,7 +120,9 @@ export function SpreadsheetReview({ title, header, footer, state, after }: Sprea
             look={items.length === 0 ? 'alarm' : missing > 0 ? 'caution' : 'plain'}
             text={missing > 0 ? `${found}, ${t('checklist.review.leftOut', { count: missing })}` : found}
             action={
-              chosen.length > 1 ? undefined : { label: t('checklist.review.columns'), onPress: () => setMarks(list.columns) }
+              chosen.length > 1
+                ? undefined
+                : { label: t('checklist.review.columns'), onPress: () => setMarks(list.columns) }
             }
           />
           <Questions {...state} />

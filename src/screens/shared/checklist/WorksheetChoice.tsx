@@ -9,7 +9,10 @@ export function WorksheetChoice({ worksheets, withHeadings, chosen, choose }: Sp
   if (worksheets.length < 2) return null;
   const choices = worksheets.map((worksheet) => ({ label: worksheet.name, offered: [worksheet] }));
   if (withHeadings.length > 1)
-    choices.unshift({ label: t('checklist.sheets.together', { lists: withHeadings.length }), offered: withHeadings });
+    choices.unshift({
+      label: t('checklist.sheets.together', { lists: withHeadings.length }),
+      offered: withHeadings,
+    });
   return (
     <Section title={t('checklist.sheets.importing', { chosen: chosen.length, all: worksheets.length })}>
       <Chips label={t('checklist.sheets.title')}>

@@ -9,6 +9,7 @@ import { aProfile, aReading, chilledItems, NOON } from '../../../../test/support
 import { anOfferedFile } from '../../../../test/support/checklistFiles';
 import { createImporter } from '../../../../test/support/checklistServices';
 import { createTestCore } from '../../../../test/support/core';
+import { english } from '../../../../test/support/language';
 import { createFakeExportFiles, wholeCsv } from '../../../../test/support/outlets';
 import { addEntries, pageOfEntries } from '../../../db/journal/journal';
 import { isRestoring, setRestoring } from '../../../db/backup/streams';
@@ -19,7 +20,7 @@ import { loadProfile, saveProfile } from '../../../db/profiles/wholeProfiles';
 import type { Profile } from '../../../domain/profile/profile';
 import { wholeNote } from '../../../domain/readings/remarks';
 import { DAY_MS } from '../../../domain/basics/time';
-import { describeLimitNews } from '../../../domain/journal/wording';
+import { describeLimitNews } from '../../../language/limitNews';
 import { saveFile } from './save';
 
 async function aPhone(options?: { recordsAreKept: boolean }) {
@@ -176,7 +177,7 @@ test('the preview names a cooling rule that the file would change', async () => 
   await b.restore(await fileWithCooling(90));
   const { limitChanges } = (await b.preview(await fileWithCooling(240))).profiles[0]!;
   assert.deepEqual(
-    limitChanges.map((change) => describeLimitNews(change, 'C')),
+    limitChanges.map((change) => describeLimitNews(change, 'C', english)),
     ['Whole milk: cooling to 5 °C in 4 h, in place of cooling to 5 °C in 90 min'],
   );
 });
