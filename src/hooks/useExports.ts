@@ -1,6 +1,6 @@
-import type { PrintLayout } from '../domain/export/print/limits';
+import type { PrintLayout } from '../domain/export/paper';
 import { canList, summarise, type Destination } from '../domain/export/record';
-import type { DaySpan } from '../domain/export/weekSheet/week';
+import type { DaySpan } from '../domain/export/week';
 import type { ReadingFilter } from '../domain/readings/reading';
 import type { Topic } from '../services/changes';
 import { useLongAction } from './useLongAction';

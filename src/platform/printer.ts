@@ -1,7 +1,7 @@
 import { printAsync, type FilePrintOptions, type PrintOptions } from 'expo-print';
 import { Platform } from 'react-native';
 
-import { withPageRule, type Printout } from '../domain/export/print/paper';
+import { withPageRule, type Printout } from '../domain/export/paper';
 import { hasCode } from './errorCode';
 import type { Printer } from './printer.types';
 

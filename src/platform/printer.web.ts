@@ -1,4 +1,4 @@
-import { withPageRule } from '../domain/export/print/paper';
+import { withPageRule } from '../domain/export/paper';
 import type { Printer } from './printer.types';
 
 /** Some browsers return from print(), and fire afterprint, while their dialog still needs the frame. */

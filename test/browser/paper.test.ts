@@ -3,8 +3,8 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { createDateStyle } from '../../src/domain/basics/time';
-import { listPrint, printRow } from '../../src/domain/export/print/list';
-import { UPRIGHT, type Printout } from '../../src/domain/export/print/paper';
+import { listPrint, printRow } from '../../src/reports/print/list';
+import { UPRIGHT, type Printout } from '../../src/domain/export/paper';
 import type { Reading } from '../../src/domain/readings/reading';
 import { createDisplay } from '../../src/language/display';
 import { makeList } from '../../src/services/export/list';

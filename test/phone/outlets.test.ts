@@ -1,7 +1,7 @@
 import { Alert, Platform } from 'react-native';
 
-import { printout } from '../../src/domain/export/print/pages';
-import { SIDEWAYS, UPRIGHT } from '../../src/domain/export/print/paper';
+import { printout } from '../../src/reports/print/pages';
+import { SIDEWAYS, UPRIGHT } from '../../src/domain/export/paper';
 import { DAY_MS } from '../../src/domain/basics/time';
 import { deviceExportFiles } from '../../src/platform/exportFiles';
 import { devicePrinter } from '../../src/platform/printer';

@@ -5,7 +5,7 @@ import { parse } from 'papaparse';
 
 import { addEntries } from '../../src/db/journal/journal';
 import { loadProfile, saveProfile } from '../../src/db/profiles/wholeProfiles';
-import type { PrintLayout } from '../../src/domain/export/print/limits';
+import type { PrintLayout } from '../../src/domain/export/paper';
 import type { Entry } from '../../src/domain/journal/entry';
 import type { Profile } from '../../src/domain/profile/profile';
 import type { Reading, ReadingFilter } from '../../src/domain/readings/reading';

@@ -1,5 +1,5 @@
 import type { MailMessage } from '../../src/domain/export/mail';
-import type { Printout } from '../../src/domain/export/print/paper';
+import type { Printout } from '../../src/domain/export/paper';
 import type { ReadingFilter } from '../../src/domain/readings/reading';
 import type { Unit } from '../../src/domain/basics/temperature';
 import { createDateStyle } from '../../src/domain/basics/time';

@@ -5,7 +5,7 @@ import { test, type TestContext } from 'node:test';
 import { isOpenFail } from '../../src/domain/cooling/batch';
 import { describeVerdict } from '../../src/domain/cooling/words';
 import { formOf, type ProfileForm } from '../../src/domain/checklist/form';
-import { plainDisplay } from '../../src/domain/export/plainStyle';
+import { plainDisplay } from '../../src/domain/export/csv/words';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/basics/time';
 import { createBatches } from '../../src/services/day/batches';
 import { createProfileEditing } from '../../src/services/profile/profileEditing';

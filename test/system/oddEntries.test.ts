@@ -6,7 +6,7 @@ import { test, type TestContext } from 'node:test';
 import { insertEntries } from '../../src/db/journal/entries';
 import { addEntries, pageOfEntries } from '../../src/db/journal/journal';
 import { createDateStyle, DAY_MS, dayOf, MINUTE_MS } from '../../src/domain/basics/time';
-import { batchNotes } from '../../src/domain/export/batchNotes';
+import { batchNotes } from '../../src/reports/notes';
 import type { Entry } from '../../src/domain/journal/entry';
 import { chartOf } from '../../src/domain/readings/chart';
 import { rowWords } from '../../src/domain/readings/rowWords';

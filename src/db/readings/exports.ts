@@ -3,7 +3,7 @@ import { signOffEntry } from '../../domain/day/entries';
 import type { PlainReading } from '../../domain/export/csv/readings';
 import type { RecordContents } from '../../domain/export/record';
 import { readingsIn } from '../../domain/day/progress';
-import type { DaySpan, Week } from '../../domain/export/weekSheet/week';
+import type { DaySpan, Week } from '../../domain/export/week';
 import type { ReadingCursor, ReadingFilter } from '../../domain/readings/reading';
 import type { ListedReading } from '../../domain/readings/rowWords';
 import { type Day, type Stamp } from '../../domain/basics/time';

@@ -4,8 +4,8 @@ import { test } from 'node:test';
 
 import { NOON } from '../../../test/support/builders';
 import { aBatchStart, aboutBatch } from '../../../test/support/cooling';
-import { batchNotes } from '../export/batchNotes';
-import { plainDisplay } from '../export/plainStyle';
+import { batchNotes } from '../../reports/notes';
+import { plainDisplay } from '../export/csv/words';
 import type { Entry } from '../journal/entry';
 import { toGrid } from '../basics/temperature';
 import { MINUTE_MS } from '../basics/time';

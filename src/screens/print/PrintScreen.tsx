@@ -11,13 +11,13 @@ import { Pending } from '../../components/Pending';
 import { PendingScreen } from '../../components/PendingScreen';
 import { RecordCard } from '../../components/RecordCard';
 import { Screen } from '../../components/Screen';
-import { MOST_PRINTED, printedCount, type PrintLayout } from '../../domain/export/print/limits';
+import { MOST_PRINTED, printedCount, type PrintLayout } from '../../domain/export/paper';
 import { counted } from '../../domain/basics/text';
 import { usePrinting, useRecord, useSheetScope } from '../../hooks/useExports';
 import { WIDTHS } from '../../theme/tokens';
 import { LagNotice } from '../shared/backup/LagNotice';
 import { ListPreview } from './ListPreview';
-import { SheetPreview } from './SheetPreview';
+import { SheetPreview } from './WeekSheetPreview';
 
 const LAYOUTS = [
   { layout: 'list', label: 'List' },

@@ -8,7 +8,7 @@ import { createTestCore } from '../../../test/support/core';
 import { cookAt, newKitchen } from '../../../test/support/measuring';
 import { DAY_MS, MINUTE_MS } from '../../domain/basics/time';
 import { describeVerdict } from '../../domain/cooling/words';
-import { plainDisplay } from '../../domain/export/plainStyle';
+import { plainDisplay } from '../../domain/export/csv/words';
 import { createBatches } from './batches';
 
 type Cook = Awaited<ReturnType<typeof cookAt>>;

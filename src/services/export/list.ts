@@ -2,7 +2,7 @@ import { readDays } from '../../db/day/days';
 import { hadCheckTimes, pageToPrint, recordedSpan, signedOffDays } from '../../db/readings/exports';
 import { deletedReadings } from '../../db/readings/readings';
 import { dayOf, MONDAY, type Display } from '../../domain/basics/time';
-import { MOST_PRINTED, printedCount, tooMuchToPrint } from '../../domain/export/print/limits';
+import { MOST_PRINTED, printedCount, tooMuchToPrint } from '../../domain/export/paper';
 import {
   endingListings,
   listPrint,
@@ -10,10 +10,10 @@ import {
   withChecks,
   type ListEnding,
   type PrintRow,
-} from '../../domain/export/print/list';
-import { when, type SignedDay } from '../../domain/export/print/listings';
+} from '../../reports/print/list';
+import { when, type SignedDay } from '../../reports/print/listings';
 import { canList, countChecks, summarise } from '../../domain/export/record';
-import { weeksOf } from '../../domain/export/weekSheet/week';
+import { weeksOf } from '../../domain/export/week';
 import type { ReadingFilter } from '../../domain/readings/reading';
 import type { Core } from '../core';
 import { stopIfAsked, withSnapshot, type Snapshot, type Watch } from './snapshot';

@@ -17,7 +17,7 @@ import {
 import { openKitchen } from '../../../test/support/handedOver';
 import { gridPieces, rowsUnder, textOf } from '../../../test/support/printed';
 import { setRestoring } from '../../db/backup/streams';
-import { weeksOf } from '../../domain/export/weekSheet/week';
+import { weeksOf } from '../../domain/export/week';
 
 process.env.TZ = 'UTC';
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { withPageRule, type Printout } from '../../../src/domain/export/print/paper';
+import { withPageRule, type Printout } from '../../../src/domain/export/paper';
 
 export const PAPER_SIZES = ['A4', 'Letter'] as const;
 

@@ -5,10 +5,10 @@ import { batchTitle, formatBatchValue } from '../../cooling/words';
 import { decimalsFor } from '../../basics/limits';
 import { formatNumber, toTypedDegrees, type MilliC, type Unit } from '../../basics/temperature';
 import { dayOf, type Stamp } from '../../basics/time';
-import { batchNotes, describeMeasured } from '../batchNotes';
+import { batchNotes, describeMeasured } from '../../../reports/notes';
 import { isoDate } from '../calendar';
-import { bracketedDoubts, lines } from '../notes';
-import { clockTime, plainDisplay } from '../plainStyle';
+import { bracketedDoubts, lines } from '../../../reports/notes';
+import { clockTime, plainDisplay } from './words';
 import { recordTitle, type RecordHeading } from '../record';
 import { csvStart, textCell } from './cells';
 

@@ -5,7 +5,7 @@ import * as fc from 'fast-check';
 
 import { heightOf, sum } from './measure';
 import { paginate } from './pages';
-import { UPRIGHT } from './paper';
+import { UPRIGHT } from '../../domain/export/paper';
 
 test('every row is on exactly one page, in order, under its own head, and only a lone row runs over', () => {
   const block = (max: number) => fc.record({ html: fc.string(), height: fc.integer({ min: 10, max }) });

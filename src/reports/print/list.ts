@@ -1,11 +1,11 @@
-import { isolated } from '../../basics/text';
-import type { Display } from '../../basics/time';
-import type { ListedReading } from '../../readings/rowWords';
+import { isolated } from '../../domain/basics/text';
+import type { Display } from '../../domain/basics/time';
+import type { ListedReading } from '../../domain/readings/rowWords';
 import { lines, notesUnder, otherLocation } from '../notes';
-import { describeChecks, type CheckCounts, type RecordSummary } from '../record';
+import { describeChecks, type CheckCounts, type RecordSummary } from '../../domain/export/record';
 import { describeSignOffs, readingWords, sideListings, type SideRecords, type SignedDay } from './listings';
 import { pagesOf, printout } from './pages';
-import { UPRIGHT, type Printout } from './paper';
+import { UPRIGHT, type Printout } from '../../domain/export/paper';
 import { textTable, type Column, type Listing } from './textTable';
 
 /** A reading in the words of the print, which its preview shows too. `location` is the one in the heading. */

@@ -1,13 +1,13 @@
 // Gives each of a week's readings its one place: a check's cell, a day's cell, or the list of other readings.
-import type { Limits } from '../../basics/limits';
-import { nameKey } from '../../basics/text';
-import { dayOf, wallClockMs, type Day } from '../../basics/time';
-import type { Check } from '../../day/checks';
-import type { NotInUse } from '../../day/entries';
-import { inOrderTaken, isAnswered, readingsIn } from '../../day/progress';
-import type { FoodItem } from '../../profile/profile';
-import type { StoredReading } from '../../readings/reading';
-import type { Week } from './week';
+import type { Limits } from '../../domain/basics/limits';
+import { nameKey } from '../../domain/basics/text';
+import { dayOf, wallClockMs, type Day } from '../../domain/basics/time';
+import type { Check } from '../../domain/day/checks';
+import type { NotInUse } from '../../domain/day/entries';
+import { inOrderTaken, isAnswered, readingsIn } from '../../domain/day/progress';
+import type { FoodItem } from '../../domain/profile/profile';
+import type { StoredReading } from '../../domain/readings/reading';
+import type { Week } from '../../domain/export/week';
 
 export interface PlacedReading {
   reading: StoredReading;

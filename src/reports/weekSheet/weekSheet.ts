@@ -1,15 +1,15 @@
-import { isFail, type Batch } from '../../cooling/batch';
-import { batchTitle } from '../../cooling/words';
-import { failIdOf, type Fail } from '../../day/fails';
-import { isolated } from '../../basics/text';
-import type { Display } from '../../basics/time';
-import { byTime } from '../../journal/entry';
-import type { StoredReading } from '../../readings/reading';
-import { wholeNote } from '../../readings/remarks';
-import { dayOf } from '../../basics/time';
-import { batchNotes } from '../batchNotes';
-import { describeDates } from '../filter';
-import { clockMinute } from '../plainStyle';
+import { isFail, type Batch } from '../../domain/cooling/batch';
+import { batchTitle } from '../../domain/cooling/words';
+import { failIdOf, type Fail } from '../../domain/day/fails';
+import { isolated } from '../../domain/basics/text';
+import type { Display } from '../../domain/basics/time';
+import { byTime } from '../../domain/journal/entry';
+import type { StoredReading } from '../../domain/readings/reading';
+import { wholeNote } from '../../domain/readings/remarks';
+import { dayOf } from '../../domain/basics/time';
+import { batchNotes } from '../notes';
+import { describeDates } from '../../domain/export/filter';
+import { clockMinute } from '../../domain/export/csv/words';
 import {
   describeSignOffs,
   READING_COLUMNS,
@@ -20,14 +20,14 @@ import {
 } from '../print/listings';
 import { bracketedDoubts, failStory, lines, notesUnder } from '../notes';
 import { pagesOf, printout } from '../print/pages';
-import { SIDEWAYS } from '../print/paper';
+import { SIDEWAYS } from '../../domain/export/paper';
 import { textTable, type Column, type Listing } from '../print/textTable';
-import { recordTitle, warningsOf, type RecordContents, type RecordHeading } from '../record';
+import { recordTitle, warningsOf, type RecordContents, type RecordHeading } from '../../domain/export/record';
 import { placeReadings } from './grids';
 import { GRID_STYLE, gridTables } from './gridTable';
 import { createMarks } from './marks';
 import { tallyOfDays } from './tally';
-import { type Week } from './week';
+import { type Week } from '../../domain/export/week';
 
 /** Longer notes keep a line of their own, where they take less paper than in a narrow column. */
 const SHORT_NOTE = 120;

@@ -1,6 +1,6 @@
-import { DAY_MS, dayOf, MONDAY, wallClockMs, type Display, type Stamp } from '../basics/time';
-import type { Unit } from '../basics/temperature';
-import { isoDate } from './calendar';
+import { DAY_MS, dayOf, MONDAY, wallClockMs, type Display, type Stamp } from '../../basics/time';
+import type { Unit } from '../../basics/temperature';
+import { isoDate } from '../calendar';
 
 const TWO_DIGITS = Array.from({ length: 60 }, (_, number) => String(number).padStart(2, '0'));
 

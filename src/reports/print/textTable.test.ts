@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { textOf } from '../../../../test/support/printed';
-import { UPRIGHT } from './paper';
+import { textOf } from '../../../test/support/printed';
+import { UPRIGHT } from '../../domain/export/paper';
 import { textTable, type Column } from './textTable';
 
 const COLUMNS: Column[] = [

@@ -1,6 +1,6 @@
 // WebKit may not repeat a table's headings, so the rows are shared out among pages here.
 import { heightOf, sum } from './measure';
-import { escape, type Paper, type Printout, type Table } from './paper';
+import { escape, type Paper, type Printout, type Table } from '../../domain/export/paper';
 import { HEADING_GAP } from './textTable';
 
 /**

@@ -1,17 +1,17 @@
 // The parts that both prints have after their readings. Results are words, as an F by a value reads as Fahrenheit.
-import type { AccuracyTest } from '../../accuracy/accuracyTest';
-import { testResultWord, describePoints } from '../../accuracy/words';
-import { isFail, type Batch } from '../../cooling/batch';
-import { batchTitle, describeBatchState, describeMeasurement, describeStage } from '../../cooling/words';
-import type { DayRecord } from '../../day/days';
-import { describeClosed } from '../../day/words';
-import { fullLabel, isolated } from '../../basics/text';
-import type { Display, Stamp } from '../../basics/time';
-import { deletionIn } from '../../journal/amendments';
-import { decimalsFor, describeLimits, formatAgainst, resultWord } from '../../basics/limits';
-import type { Reading, StoredReading } from '../../readings/reading';
-import { describeDeletion, signature } from '../../readings/remarks';
-import { batchNotes, describeMeasured } from '../batchNotes';
+import type { AccuracyTest } from '../../domain/accuracy/accuracyTest';
+import { testResultWord, describePoints } from '../../domain/accuracy/words';
+import { isFail, type Batch } from '../../domain/cooling/batch';
+import { batchTitle, describeBatchState, describeMeasurement, describeStage } from '../../domain/cooling/words';
+import type { DayRecord } from '../../domain/day/days';
+import { describeClosed } from '../../domain/day/words';
+import { fullLabel, isolated } from '../../domain/basics/text';
+import type { Display, Stamp } from '../../domain/basics/time';
+import { deletionIn } from '../../domain/journal/amendments';
+import { decimalsFor, describeLimits, formatAgainst, resultWord } from '../../domain/basics/limits';
+import type { Reading, StoredReading } from '../../domain/readings/reading';
+import { describeDeletion, signature } from '../../domain/readings/remarks';
+import { batchNotes, describeMeasured } from '../notes';
 import { lines, notesUnder, otherLocation } from '../notes';
 import type { Column, Listing, TextRow } from './textTable';
 

@@ -1,9 +1,9 @@
 // A cell has room for a few small letters, which the key under each page explains.
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import { isolated } from '../../basics/text';
-import type { Doubt, StoredReading } from '../../readings/reading';
-import { doubtWords } from '../../readings/remarks';
+import { isolated } from '../../domain/basics/text';
+import type { Doubt, StoredReading } from '../../domain/readings/reading';
+import { doubtWords } from '../../domain/readings/remarks';
 
 const DOUBT_MARKS: Record<Doubt, string> = {
   unstable: 's',

@@ -1,9 +1,9 @@
-import type { DayRecord } from '../../day/days';
-import type { Fail } from '../../day/fails';
-import type { KitchenClock } from '../../day/zones';
-import type { StoredReading } from '../../readings/reading';
-import type { Day } from '../../basics/time';
-import type { SideRecords } from '../print/listings';
+import type { DayRecord } from '../day/days';
+import type { Fail } from '../day/fails';
+import type { KitchenClock } from '../day/zones';
+import type { StoredReading } from '../readings/reading';
+import type { Day } from '../basics/time';
+import type { SideRecords } from '../../reports/print/listings';
 
 /** All that one week's sheet shows. */
 export interface Week extends SideRecords {

@@ -1,13 +1,13 @@
 // Sets a grid on paper. Lengths are points.
-import { isolated } from '../../basics/text';
-import type { Display } from '../../basics/time';
-import { decimalsFor, describeLimits } from '../../basics/limits';
-import type { StoredReading } from '../../readings/reading';
-import { inOrderTaken } from '../../day/progress';
-import { formatNumber, unitSign } from '../../basics/temperature';
-import { clockMinute } from '../plainStyle';
+import { isolated } from '../../domain/basics/text';
+import type { Display } from '../../domain/basics/time';
+import { decimalsFor, describeLimits } from '../../domain/basics/limits';
+import type { StoredReading } from '../../domain/readings/reading';
+import { inOrderTaken } from '../../domain/day/progress';
+import { formatNumber, unitSign } from '../../domain/basics/temperature';
+import { clockMinute } from '../../domain/export/csv/words';
 import { emsOf, linesOf } from '../print/measure';
-import { escape, SIDEWAYS, type Block, type Table } from '../print/paper';
+import { escape, SIDEWAYS, type Block, type Table } from '../../domain/export/paper';
 import { columnTags, HEADING_GAP } from '../print/textTable';
 import type { Cell, Grid, GridColumn, GridRow, PlacedReading } from './grids';
 import type { Marks } from './marks';

@@ -1,6 +1,6 @@
 // Pages are filled before any browser sees them, so the room that a text takes is estimated, on the safe side.
-import { memoize } from '../../basics/memoize';
-import type { Paper } from './paper';
+import { memoize } from '../../domain/basics/memoize';
+import type { Paper } from '../../domain/export/paper';
 
 /** The most that letters take in bold Helvetica, as a failure is set, in ems. The first match counts. */
 const WIDTHS: [letters: RegExp, ems: number][] = [

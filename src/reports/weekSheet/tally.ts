@@ -1,11 +1,11 @@
-import { counted } from '../../basics/text';
-import { isFail, isOpenFail } from '../../cooling/batch';
-import { describeBatchCounts } from '../../cooling/words';
-import type { DayRecord } from '../../day/days';
-import { needsAction } from '../../day/fails';
-import type { StoredReading } from '../../readings/reading';
-import { describeCounts } from '../../readings/remarks';
-import { describeChecks, countChecks } from '../record';
+import { counted } from '../../domain/basics/text';
+import { isFail, isOpenFail } from '../../domain/cooling/batch';
+import { describeBatchCounts } from '../../domain/cooling/words';
+import type { DayRecord } from '../../domain/day/days';
+import { needsAction } from '../../domain/day/fails';
+import type { StoredReading } from '../../domain/readings/reading';
+import { describeCounts } from '../../domain/readings/remarks';
+import { describeChecks, countChecks } from '../../domain/export/record';
 
 const failedIn = (readings: StoredReading[]) => readings.filter(({ result }) => result === 'F').length;
 
