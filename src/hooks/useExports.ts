@@ -1,7 +1,8 @@
 import type { PrintLayout } from '../domain/export/paper';
-import { canList, summarise, type Destination } from '../domain/export/record';
+import { canList, type Destination } from '../domain/export/record';
 import type { DaySpan } from '../domain/export/week';
 import type { ReadingFilter } from '../domain/readings/reading';
+import { summarise } from '../reports/summary';
 import type { Topic } from '../services/changes';
 import { useLongAction } from './useLongAction';
 import { useServices } from './useServices';
@@ -33,7 +34,7 @@ export function useRecord(filter: ReadingFilter) {
   };
 }
 
-/** It reads every day that was signed off, so it waits until it is `wanted`. */
+/** It reads every batch and every day of the filter, so it waits until it is `wanted`. */
 export function useListEnding(filter: ReadingFilter, wanted: boolean) {
   const { exports } = useServices();
   return useStored(RECORD, ['listEnding', filter, wanted], async () =>
@@ -41,9 +42,9 @@ export function useListEnding(filter: ReadingFilter, wanted: boolean) {
   );
 }
 
-export function useSheetScope(filter: ReadingFilter) {
+export function useWeekSheetScope(filter: ReadingFilter) {
   const { exports } = useServices();
-  return useStored(RECORD, ['sheetScope', filter], () => exports.sheetScope(filter));
+  return useStored(RECORD, ['weekSheetScope', filter], () => exports.weekSheetScope(filter));
 }
 
 export function useWeek(profileId: string, days: DaySpan) {
@@ -53,7 +54,7 @@ export function useWeek(profileId: string, days: DaySpan) {
 
 export function useCsvDelivery(filter: ReadingFilter) {
   const { exports } = useServices();
-  const display = useDisplay();
+  const display = useKitchenDisplay();
   const { input, outcome, ...action } = useLongAction((destination: Destination, watch) =>
     exports.deliverCsv(destination, filter, display, watch),
   );

@@ -5,6 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import { Alert, Platform } from 'react-native';
 
 import { DAY_MS } from '../domain/basics/time';
+import { i18n } from '../language';
 import { hasCode } from './errorCode';
 import type { ExportFiles, FileToWrite, Handover } from './exportFiles.types';
 
@@ -54,9 +55,9 @@ async function copyToChosenFolder(files: CachedFile[]): Promise<Handover> {
 
 const wantsNext = (fileName: string) =>
   new Promise<boolean>((resolve) =>
-    Alert.alert('Share the next file too?', fileName, [
-      { text: 'Cancel', style: 'cancel', onPress: () => resolve(false) },
-      { text: 'Share', onPress: () => resolve(true) },
+    Alert.alert(i18n.t('export.email.shareNext'), fileName, [
+      { text: i18n.t('common.cancel'), style: 'cancel', onPress: () => resolve(false) },
+      { text: i18n.t('export.email.share'), onPress: () => resolve(true) },
     ]),
   );
 

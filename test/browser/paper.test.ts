@@ -8,10 +8,11 @@ import { UPRIGHT, type Printout } from '../../src/domain/export/paper';
 import type { Reading } from '../../src/domain/readings/reading';
 import { createDisplay } from '../../src/language/display';
 import { makeList } from '../../src/services/export/list';
-import { makeSheets } from '../../src/services/export/weekSheet';
+import { makeWeekSheets } from '../../src/services/export/weekSheet';
 import { aProfile, aReading } from '../support/builders';
 import { at, DISPLAY, TODAY } from '../support/dayFacts';
 import { openKitchen } from '../support/handedOver';
+import { displayIn } from '../support/language';
 import { HOURLY, seedKitchen, THRICE_DAILY, type KitchenPlan } from '../support/seededKitchen';
 import { assertLeftToRight } from './support/drawn';
 import { pressOn, PAPER_SIZES, pagesIn } from './support/press';
@@ -24,7 +25,7 @@ const TEXTS = [
 ];
 const filled = (n: number, length: number) => ''.padEnd(length, TEXTS[n % TEXTS.length]);
 
-const display = { unit: 'F', ...createDateStyle('en-US', false) } as const;
+const display = createDisplay('en', 'F', createDateStyle('en-US', false));
 
 function listOf(changes: (n: number) => Partial<Reading>) {
   const profile = aProfile();
@@ -34,7 +35,7 @@ function listOf(changes: (n: number) => Partial<Reading>) {
   const rows = Array.from({ length: 120 }, (_, n) =>
     printRow({ ...aReading(profile, changes(n)), ...stored }, location, display),
   );
-  return listPrint(summary, rows, [], 'Jan 6, 2027');
+  return listPrint(summary, rows, [], at('12:00'), display);
 }
 
 /** Also at the narrowest width that it allows for, which is how WebKit lays out US Letter. */
@@ -110,9 +111,19 @@ const WEEKS: Record<string, Omit<KitchenPlan, 'firstDay' | 'days'>> = {
 for (const [name, plan] of Object.entries(WEEKS)) {
   test(`each numbered page of a week of ${name} is one sheet, on A4 and on US Letter`, async ({ page }) => {
     const { core, filter } = await seedKitchen({ ...plan, firstDay: TODAY - 2, days: 7 });
-    await assertPagesFit(page, await makeSheets(core, filter, display, {}));
+    await assertPagesFit(page, await makeWeekSheets(core, filter, display, {}));
   });
 }
+
+test('in Spanish too, each numbered page of both prints is one sheet', async ({ page }) => {
+  const { core, filter } = await seedKitchen({
+    ...WEEKS['four checks a day']!,
+    firstDay: TODAY - 2,
+    days: 7,
+  });
+  for (const make of [makeList, makeWeekSheets])
+    await assertPagesFit(page, await make(core, filter, displayIn('es', 'F'), {}));
+});
 
 test('a week of 40 items and three checks a day takes three pages, and its fails’ list fits too', async ({
   page,
@@ -123,6 +134,6 @@ test('a week of 40 items and three checks a day takes three pages, and its fails
     items: 40,
     times: THRICE_DAILY,
   });
-  expect(pagesIn(await makeSheets(core, filter, DISPLAY, {}))).toBeLessThanOrEqual(3);
+  expect(pagesIn(await makeWeekSheets(core, filter, DISPLAY, {}))).toBeLessThanOrEqual(3);
   await assertPagesFit(page, await makeList(core, { ...filter, failedOnly: true }, display, {}));
 });

@@ -110,7 +110,7 @@ test('several files go in one mail, and each is shared and saved', async () => {
   expect(saved.map(disk.text)).toEqual(['readings.csv', 'cooling.csv']);
 });
 
-const page = (paper = UPRIGHT) => printout(paper, 'Record', ['<p>Record</p>']);
+const page = (paper = UPRIGHT) => printout(paper, 'en', 'Record', ['<p>Record</p>']);
 
 test('a cancelled print is no fault, and a broken one is', async () => {
   printDialog.outcome = 'cancelled';

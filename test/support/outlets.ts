@@ -2,12 +2,10 @@ import type { MailMessage } from '../../src/domain/export/mail';
 import type { Printout } from '../../src/domain/export/paper';
 import type { ReadingFilter } from '../../src/domain/readings/reading';
 import type { Unit } from '../../src/domain/basics/temperature';
-import { createDateStyle } from '../../src/domain/basics/time';
 import type { ExportFiles, FileToWrite } from '../../src/platform/exportFiles.types';
 import type { Core } from '../../src/services/core';
 import { createExports } from '../../src/services/export';
-
-const DATES = createDateStyle('en-GB', true);
+import { displayIn } from './language';
 
 async function whole({ name, mimeType, pieces }: FileToWrite) {
   const parts: Uint8Array[] = [];
@@ -46,7 +44,11 @@ export function createFakeOutlets() {
 
 /** Saves a filter's CSV, as Save to files does. */
 export const saveCsv = (core: Core, exportFiles: ExportFiles, filter: ReadingFilter, unit: Unit) =>
-  createExports(core, { ...createFakeOutlets(), exportFiles }).deliverCsv('save', filter, { unit, ...DATES });
+  createExports(core, { ...createFakeOutlets(), exportFiles }).deliverCsv(
+    'save',
+    filter,
+    displayIn('en', unit),
+  );
 
 export async function wholeCsv(core: Core, filter: ReadingFilter, unit: Unit) {
   const exportFiles = createFakeExportFiles();

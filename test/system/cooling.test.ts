@@ -5,7 +5,7 @@ import { test, type TestContext } from 'node:test';
 import { isOpenFail } from '../../src/domain/cooling/batch';
 import { describeVerdict } from '../../src/domain/cooling/words';
 import { formOf, type ProfileForm } from '../../src/domain/checklist/form';
-import { plainDisplay } from '../../src/domain/export/csv/words';
+import { displayIn } from '../support/language';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/basics/time';
 import { createBatches } from '../../src/services/day/batches';
 import { createProfileEditing } from '../../src/services/profile/profileEditing';
@@ -117,7 +117,7 @@ test('a synced phone that is an hour slow does not pass late cooling, and the ba
   await bringInStep(b, a);
   for (const batch of [await batchOn(a), await batchOn(b)]) {
     assert.deepEqual([isOpenFail(batch), batch.last.doubts], [true, ['clock']]);
-    assert.match(describeVerdict(batch, plainDisplay('C')), /^A phone's clock was wrong/);
+    assert.match(describeVerdict(batch, displayIn('en')), /^A phone's clock was wrong/);
   }
 });
 

@@ -5,8 +5,8 @@ import { test, type TestContext } from 'node:test';
 
 import { insertEntries } from '../../src/db/journal/entries';
 import { addEntries, pageOfEntries } from '../../src/db/journal/journal';
-import { createDateStyle, DAY_MS, dayOf, MINUTE_MS } from '../../src/domain/basics/time';
-import { batchNotes } from '../../src/reports/notes';
+import { DAY_MS, dayOf, MINUTE_MS } from '../../src/domain/basics/time';
+import { batchStory } from '../../src/reports/notes';
 import type { Entry } from '../../src/domain/journal/entry';
 import { chartOf } from '../../src/domain/readings/chart';
 import { rowWords } from '../../src/domain/readings/rowWords';
@@ -15,6 +15,7 @@ import { createDay } from '../../src/services/day/day';
 import { createExports } from '../../src/services/export';
 import { createReadings } from '../../src/services/readings/readings';
 import { anAmendment } from '../support/amendments';
+import { displayIn } from '../support/language';
 import type { Phone } from '../support/backup';
 import { backupFileOn } from '../support/backupFile';
 import { aProfile, aReading, NOON } from '../support/builders';
@@ -32,7 +33,7 @@ const ROUNDS = process.env.FULL ? 200 : 4;
 const MUTANTS_OF_EACH = 4;
 const TODAY = dayOf({ instant: NOON, offsetMin: 0 });
 const MORNING = NOON - 120 * MINUTE_MS;
-const display = { unit: 'C' as const, ...createDateStyle('en-GB', true) };
+const display = displayIn('en');
 
 const ODD_VALUES: unknown[] = [
   ...[0, -1, 7, 33.33333, 1440, 2880, 300_000, -50_001, 1e12, -1e12, 9e15, -9e15, 1e300],
@@ -128,10 +129,10 @@ async function showScreens(core: Awaited<ReturnType<typeof createTestCore>>, pro
   await readings.deleted(all);
   const batches = [...agenda.batches, ...(await createBatches(core).finished(all, 99))];
   for (const batch of batches) {
-    batchNotes(batch, display);
+    batchStory(batch, display);
     for (const { deadline } of batch.stages) display.time(deadline);
   }
-  await exports.print('sheet', week, display);
+  await exports.print('weekSheet', week, display);
   await exports.print('list', all, display);
   await exports.deliverCsv('mail', all, display);
   return batches;

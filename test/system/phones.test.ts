@@ -9,10 +9,11 @@ import { describeLimitNews } from '../../src/language/limitNews';
 import { activeOnly, type Profile } from '../../src/domain/profile/profile';
 import { profileToWire } from '../../src/domain/backup/wire';
 import { isLagging } from '../../src/domain/backup/lag';
-import { createDateStyle, DAY_MS, dayOf, MINUTE_MS } from '../../src/domain/basics/time';
+import { DAY_MS, dayOf, MINUTE_MS } from '../../src/domain/basics/time';
 import { createDay } from '../../src/services/day/day';
 import { createExports } from '../../src/services/export';
 import { anAmendment } from '../support/amendments';
+import { displayIn } from '../support/language';
 import { SERVER, type Phone } from '../support/backup';
 import { aProfile, aReading, chilledItems, NOON } from '../support/builders';
 import { fridgesAt } from '../support/dayFacts';
@@ -367,9 +368,9 @@ test('until a restore ends no check is overdue, and no day is signed, closed or 
   const [record] = await day.days(profile.id, today, today);
   const states = async () => new Set((await day.agenda(profile.id)).checks.map(({ state }) => state));
   const sign = () => day.signOff(profile.id, record!, 'Late shift', '');
-  const display = { unit: 'C' as const, ...createDateStyle('en-GB', true) };
+  const display = displayIn('en');
   const print = () =>
-    createExports(b, createFakeOutlets()).print('sheet', { profileId: profile.id }, display);
+    createExports(b, createFakeOutlets()).print('weekSheet', { profileId: profile.id }, display);
   assert.deepEqual(await states(), new Set(['later']));
   for (const step of [sign, print, () => day.close(profile.id, today, 'Late shift')])
     await assert.rejects(step(), /still being restored/);

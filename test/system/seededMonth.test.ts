@@ -12,7 +12,7 @@ import { glanceAt } from '../../src/domain/day/glance';
 import { chartOf } from '../../src/domain/readings/chart';
 import { DAY_MS } from '../../src/domain/basics/time';
 import { makeList } from '../../src/services/export/list';
-import { makeSheets } from '../../src/services/export/weekSheet';
+import { makeWeekSheets } from '../../src/services/export/weekSheet';
 import { createFakeClock } from '../support/fakeClock';
 import { DISPLAY } from '../support/dayFacts';
 import { csvRows } from '../support/handedOver';
@@ -147,7 +147,7 @@ test('the list has them too, and each deletion', async () => {
 
 test('the sheets give each reading one place, each miss a box and each fail a line', async () => {
   const { core, all, kept, deleted, missed } = await month();
-  const { html } = await makeSheets(core, all, DISPLAY, {});
+  const { html } = await makeWeekSheets(core, all, DISPLAY, {});
   const pieces = gridPieces(html);
   const inRow = ({ answer }: LedgerLine) => !answer;
   // A value from a week's last night is on its check's sheet too, marked as not counted there.
@@ -208,7 +208,7 @@ test('the sheets give each reading one place, each miss a box and each fail a li
 
 /** Sums each figure of the headings that match, on the first page of each week or list. */
 function headingTotals(html: string, pattern: RegExp) {
-  const headings = [...textOf(html).matchAll(/\|([^|]* failed[^|]*(?:\|As of[^|]*)?) · Page 1 of/g)];
+  const headings = [...textOf(html).matchAll(/\|([^|]* failed[^|]*(?:\|Printed[^|]*)?) · Page 1 of/g)];
   const found = headings.map(
     ([, heading]) =>
       heading!
@@ -277,7 +277,7 @@ for (const [reader, offsetMin] of [
           viewReadings: [listed.total, listed.failed],
           csv: split(csvRows(await wholeCsv(core, filter, 'C')).map(({ result }) => result)),
           list: printedTotals(await makeList(core, filter, DISPLAY, {})),
-          weekSheets: printedTotals(await makeSheets(core, filter, DISPLAY, {})),
+          weekSheets: printedTotals(await makeWeekSheets(core, filter, DISPLAY, {})),
         },
         {
           today: ledger,

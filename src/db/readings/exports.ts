@@ -1,6 +1,6 @@
 import { UserError } from '../../domain/basics/errors';
 import { signOffEntry } from '../../domain/day/entries';
-import type { PlainReading } from '../../domain/export/csv/readings';
+import type { BareReading } from '../../domain/export/csv/readings';
 import type { RecordContents } from '../../domain/export/record';
 import { readingsIn } from '../../domain/day/progress';
 import type { DaySpan, Week } from '../../domain/export/week';
@@ -59,26 +59,26 @@ export const pageToPrint: PageReader<ListedReading> = async (sql, filter, size, 
   return { rows, last: rows.at(-1) };
 };
 
-const IS_PLAIN = `NOT (amended OR extra IS NOT NULL OR about IS NOT NULL
+const IS_BARE = `NOT (amended OR extra IS NOT NULL OR about IS NOT NULL
   OR (result = 'F' AND EXISTS (SELECT 1 FROM readings AS recheck WHERE recheck.about = readings.id)))`;
 
 /** Reading a row whole takes several times as long, so only those that need it are, and the last for its place. */
-export const pageToFile: PageReader<PlainReading | ListedReading> = async (sql, filter, size, after) => {
+export const pageToFile: PageReader<BareReading | ListedReading> = async (sql, filter, size, after) => {
   const { clauses, params } = newestFirst(filter, after);
-  const rows = await sql.getAllAsync<PlainReading & { seq: number; plain: number }>(
+  const rows = await sql.getAllAsync<BareReading & { seq: number; bare: number }>(
     `SELECT seq, instant, offset_min AS offsetMin, ${LOCATION} AS location, ${wordAt('user_name')} AS userName,
        ${wordAt('label')} AS label, low, high, value, result, ${wordAt('source')} AS source, note,
-       ${IS_PLAIN} AS plain ${clauses} LIMIT ?`,
+       ${IS_BARE} AS bare ${clauses} LIMIT ?`,
     [...params, size],
   );
   const last = rows.at(-1);
   if (!last) return { rows };
-  const wanted = [...rows.filter(({ plain }) => !plain), last].map(({ seq }) => seq);
+  const wanted = [...rows.filter(({ bare }) => !bare), last].map(({ seq }) => seq);
   const found = await selectReadings(sql, 'FROM readings WHERE seq IN (SELECT value FROM json_each(?))', [
     JSON.stringify(wanted),
   ]);
   const whole = new Map((await withFails(sql, found)).map((reading) => [reading.seq, reading]));
-  return { rows: rows.map((row) => (row.plain ? row : whole.get(row.seq)!)), last: whole.get(last.seq) };
+  return { rows: rows.map((row) => (row.bare ? row : whole.get(row.seq)!)), last: whole.get(last.seq) };
 };
 
 /** The filter's dates, less those before the record begins and after today. A wrong clock can widen both. */

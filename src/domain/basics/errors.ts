@@ -8,6 +8,10 @@ type PlainCode =
   | 'insecureAddress'
   | 'openInAnotherTab'
   | 'dayHasReadings'
+  | 'nothingToSend'
+  | 'nothingToPrint'
+  | 'tooMuchToPrint'
+  | 'deletedMeanwhile'
   | 'wrongClockForTimes';
 
 /** Why something cannot be done. `describeProblem` puts it into words. */

@@ -66,3 +66,10 @@ export const shortLabel = (label: string) => [...splitGraphemes(label)].slice(0,
 /** "Poultry: duck", for a reading that has an answer to its item's question. */
 export const fullLabel = ({ label, answer }: { label: string; answer?: string | null }) =>
   answer ? `${label}: ${answer}` : label;
+
+type Part = string | false | null | undefined;
+
+/** Each part that has text, on a line of its own. */
+export const lines = (...parts: Part[]) => parts.filter(Boolean).join('\n');
+
+export const dotted = (...parts: Part[]) => parts.filter(Boolean).join(' · ');

@@ -4,8 +4,7 @@ import { test } from 'node:test';
 
 import { NOON } from '../../../test/support/builders';
 import { aBatchStart, aboutBatch } from '../../../test/support/cooling';
-import { batchNotes } from '../../reports/notes';
-import { plainDisplay } from '../export/csv/words';
+import { batchNote } from '../export/csv/words';
 import type { Entry } from '../journal/entry';
 import { toGrid } from '../basics/temperature';
 import { MINUTE_MS } from '../basics/time';
@@ -33,7 +32,7 @@ test('a batch is judged again without a deleted measurement, which its record st
   assert.equal(after(131, cool, slip).state, 'failed');
   const batch = after(135, cool, slip, deleted(132, slip), deleted(133, slip));
   assert.deepEqual([batch.state, batch.last.id], ['running', cool.id]);
-  assert.deepEqual(batchNotes(batch, plainDisplay('F')), [
+  assert.deepEqual(batchNote(batch, 'F').split('\n'), [
     '500.0 °F (Early shift, 6 Jan 14:10), Stirred · Deleted: Mistyped (Early shift, 6 Jan 14:12)',
   ]);
 });

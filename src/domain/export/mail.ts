@@ -1,22 +1,8 @@
-import type { RecordSummary } from './record';
-
 export interface MailMessage {
   to: string[];
   subject: string;
   body: string;
 }
-
-export const resultsMail = (
-  to: string[],
-  { title, location, scope, tallies, warnings }: RecordSummary,
-  fileNames: string[],
-): MailMessage => ({
-  to,
-  subject: `Temperature readings: ${title}`,
-  body: [...warnings, title, location, scope, ...tallies, ...fileNames.map((name) => `File: ${name}`)]
-    .filter(Boolean)
-    .join('\n'),
-});
 
 // encodeURIComponent throws on half a surrogate pair, which a checklist file can hold.
 const encode = (text: string) => encodeURIComponent(text.replace(/\p{Cs}/gu, '\uFFFD'));

@@ -1,12 +1,7 @@
 import type { AccuracyTest } from '../accuracy/accuracyTest';
-import { describeBatchCounts } from '../cooling/words';
 import type { DayRecord } from '../day/days';
-import { counted, isolated } from '../basics/text';
 import type { Profile, ProfileHeading } from '../profile/profile';
 import type { ReadingCounts, ReadingFilter } from '../readings/reading';
-import { describeCounts } from '../readings/remarks';
-import type { DateStyle } from '../basics/time';
-import { describeDates, describeItem, describeUser } from './filter';
 
 export type Destination = 'mail' | 'share' | 'save';
 
@@ -24,14 +19,9 @@ export interface RecordContents {
   accuracyTests: AccuracyTest[];
 }
 
-/** The profile's name wherever a record leaves the app, so that practice or a part can never pass for the whole. */
+/** The profile's name in a CSV file and its name, so that practice or a part can never pass for the whole. */
 export const recordTitle = ({ name, practice, restoring }: RecordHeading) =>
   `${practice ? 'PRACTICE ONLY: ' : ''}${restoring ? 'RESTORE UNFINISHED: ' : ''}${name}`;
-
-export const warningsOf = ({ practice, restoring }: RecordHeading) => [
-  ...(practice ? ['These are practice readings. They are not a food-safety record.'] : []),
-  ...(restoring ? ['This profile is still being restored, so part of its record may be missing.'] : []),
-];
 
 /** A probe check alone is no answer to a filter by user, item or result. */
 export const canSend = (filter: ReadingFilter, { counts, batchCounts, accuracyTests }: RecordContents) =>
@@ -41,7 +31,7 @@ export const canSend = (filter: ReadingFilter, { counts, batchCounts, accuracyTe
 export const canList = (filter: ReadingFilter, contents: RecordContents) =>
   canSend(filter, contents) || contents.counts.deleted > 0;
 
-/** Where checks are owed, days with no readings still make a week sheet, of misses. */
+/** Where there are check times, days with no readings still make a week sheet, of misses. */
 export const canPrint = (filter: ReadingFilter, contents: RecordContents) =>
   canList(filter, contents) || contents.profile.groups.some(({ times }) => times.length > 0);
 
@@ -67,33 +57,3 @@ export function countChecks(
 }
 
 export type CheckCounts = ReturnType<typeof countChecks>;
-
-/** "30 checks: 28 done, 1 late, 1 missed". Empty when there are none. */
-export function describeChecks({ done, late, missed, notInUse }: CheckCounts): string {
-  const total = done + late + missed + notInUse;
-  const ends = `${done} done, ${late} late, ${missed} missed${notInUse > 0 ? `, ${notInUse} not in use` : ''}`;
-  return total > 0 ? `${counted(total, 'check')}: ${ends}` : '';
-}
-
-export function summarise(filter: ReadingFilter, contents: RecordContents, dates: DateStyle): RecordSummary {
-  const { profile, counts, batchCounts, accuracyTests } = contents;
-  const scope = [
-    describeDates(filter, dates),
-    isolated(describeUser(filter)),
-    filter.itemId && isolated(describeItem(filter, profile)),
-    filter.failedOnly && 'Failed only',
-  ];
-  const inaccurate = accuracyTests.filter(({ passed }) => !passed).length;
-  const tallies = [
-    describeCounts(counts),
-    describeBatchCounts(batchCounts),
-    accuracyTests.length > 0 && `${counted(accuracyTests.length, 'probe check')}, ${inaccurate} failed`,
-  ];
-  return {
-    title: recordTitle(profile),
-    location: profile.location,
-    scope: scope.filter(Boolean).join(' · '),
-    tallies: tallies.flatMap((tally) => tally || []),
-    warnings: warningsOf(profile),
-  };
-}

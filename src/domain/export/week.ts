@@ -1,9 +1,17 @@
+import type { AccuracyTest } from '../accuracy/accuracyTest';
+import type { Batch } from '../cooling/batch';
 import type { DayRecord } from '../day/days';
 import type { Fail } from '../day/fails';
 import type { KitchenClock } from '../day/zones';
 import type { StoredReading } from '../readings/reading';
 import type { Day } from '../basics/time';
-import type { SideRecords } from '../../reports/print/listings';
+
+/** What stands beside the readings of some dates. Each list is in the order in which it is printed. */
+export interface SideRecords {
+  batches: Batch[];
+  accuracyTests: AccuracyTest[];
+  deleted: StoredReading[];
+}
 
 /** All that one week's sheet shows. */
 export interface Week extends SideRecords {
@@ -17,7 +25,7 @@ export interface Week extends SideRecords {
   inKitchen: KitchenClock;
 }
 
-/** Nothing was done in it, and nothing was owed yet. */
+/** Nothing was done in it, and no check was due yet. */
 export const isBlank = (week: Week) =>
   [week.batches, week.accuracyTests, week.deleted, week.readings].every(({ length }) => length === 0) &&
   week.days.every(

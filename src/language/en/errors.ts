@@ -6,6 +6,10 @@ export default {
     deviceFull: 'This device is full. Free some space, then try again.',
     insecureAddress: 'A browser keeps records only for an https address, or on localhost.',
     openInAnotherTab: 'HACCP Log is already open in another tab. Close that tab, then try again.',
+    nothingToSend: 'No readings to send',
+    nothingToPrint: 'There is nothing to print on these dates. Choose other dates.',
+    tooMuchToPrint: 'This is too much for one print. Choose fewer dates.',
+    deletedMeanwhile: 'Readings were deleted while the app was reading them. Try again.',
     dayHasReadings: 'Food was measured on this day, so it cannot be marked Closed.',
     wrongClockForTimes:
       "This phone's clock is wrong. Set the right date and time before you change check times.",

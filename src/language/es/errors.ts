@@ -11,6 +11,10 @@ export default {
     deviceFull: 'Este dispositivo está lleno. Libere espacio y vuelva a intentar.',
     insecureAddress: 'El navegador solo guarda registros en una dirección https o en localhost.',
     openInAnotherTab: 'HACCP Log ya está abierto en otra pestaña. Cierre esa pestaña y vuelva a intentar.',
+    nothingToSend: 'No hay lecturas para enviar',
+    nothingToPrint: 'No hay nada para imprimir en estas fechas. Elija otras fechas.',
+    tooMuchToPrint: 'Es demasiado para una sola impresión. Elija menos fechas.',
+    deletedMeanwhile: 'Se eliminaron lecturas mientras la app las leía. Vuelva a intentar.',
     dayHasReadings: 'Ese día se midieron alimentos, así que no se puede marcar como Cerrado.',
     wrongClockForTimes:
       'El reloj de este teléfono está mal. Corrija la fecha y la hora antes de cambiar las horas de revisión.',

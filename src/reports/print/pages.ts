@@ -1,7 +1,10 @@
 // WebKit may not repeat a table's headings, so the rows are shared out among pages here.
+import type { TFunction } from 'i18next';
+
 import { heightOf, sum } from './measure';
 import { escape, type Paper, type Printout, type Table } from '../../domain/export/paper';
 import { HEADING_GAP } from './textTable';
+import type { Language } from '../../language';
 
 /**
  * Fills pages in order. `ending` is taken on the last, which always has a row too.
@@ -44,27 +47,32 @@ interface Chapter {
 
 const TITLE_SCALE = 1.5;
 const signatureGap = (paper: Paper) => 2 * paper.line;
-const SIGNATURE = '<footer><p>Reviewed by</p><p>Signature</p><p>Date</p></footer>';
+const FOOTER = ['reviewer', 'signature', 'date'] as const;
 
 const paragraph = (text: string, look = '') => `<p${look && ` class="${look}"`}>${escape(text)}</p>`;
 
-export function pagesOf(paper: Paper, { title, warnings, lines, key, tables }: Chapter): string[] {
+export function pagesOf(
+  paper: Paper,
+  t: TFunction,
+  { title, warnings, lines, key, tables }: Chapter,
+): string[] {
   const numbered = (page: number, pages: number) => [
     ...lines.slice(0, -1),
-    `${lines.at(-1)} · Page ${page} of ${pages}`,
+    `${lines.at(-1)} · ${t('export.page.number', { page, pages })}`,
   ];
   const texts = [...warnings, ...numbered(999, 999), ...(key ? [key] : [])];
   const taken =
     heightOf(paper, title, paper.width, TITLE_SCALE) + sum(texts.map((text) => heightOf(paper, text)));
+  const footer = `<footer>${FOOTER.map((blank) => paragraph(t(`export.footer.${blank}`))).join('')}</footer>`;
   const top = `<h1>${escape(title)}</h1>${warnings.map((text) => paragraph(text, 'warning')).join('')}`;
 
-  return paginate(tables, paper.height - taken, signatureGap(paper) + heightOf(paper, 'Date')).map(
+  return paginate(tables, paper.height - taken, signatureGap(paper) + heightOf(paper, '')).map(
     (parts, index, { length }) =>
       `<section>${top}${numbered(index + 1, length)
         .map((text) => paragraph(text))
         .join('')}` +
       parts.map(({ head, rows }) => `${head.html}${rows.map(({ html }) => html).join('')}</table>`).join('') +
-      `${key ? paragraph(key) : ''}${index === length - 1 ? SIGNATURE : ''}</section>`,
+      `${key ? paragraph(key) : ''}${index === length - 1 ? footer : ''}</section>`,
   );
 }
 
@@ -89,9 +97,15 @@ tbody { border-bottom: 0.5pt solid #888; break-inside: avoid; page-break-inside:
 footer { display: flex; padding-top: ${signatureGap(paper)}pt; break-inside: avoid }
 footer p { flex: 1; margin-right: 12pt; border-top: 0.5pt solid }`;
 
-export const printout = (paper: Paper, title: string, pages: string[], moreStyle = ''): Printout => ({
+export const printout = (
+  paper: Paper,
+  language: Language,
+  title: string,
+  pages: string[],
+  moreStyle = '',
+): Printout => ({
   paper,
   html:
-    `<!DOCTYPE html><html lang="en"><head><meta charset="utf-8"><title>${escape(title)}</title>` +
+    `<!DOCTYPE html><html lang="${language}"><head><meta charset="utf-8"><title>${escape(title)}</title>` +
     `<style>${styleOf(paper)}${moreStyle}</style></head><body>${pages.join('')}</body></html>`,
 });

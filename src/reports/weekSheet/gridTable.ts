@@ -1,11 +1,12 @@
 // Sets a grid on paper. Lengths are points.
 import { isolated } from '../../domain/basics/text';
-import type { Display } from '../../domain/basics/time';
-import { decimalsFor, describeLimits } from '../../domain/basics/limits';
+import { decimalsFor } from '../../domain/basics/limits';
 import type { StoredReading } from '../../domain/readings/reading';
 import { inOrderTaken } from '../../domain/day/progress';
 import { formatNumber, unitSign } from '../../domain/basics/temperature';
-import { clockMinute } from '../../domain/export/csv/words';
+import { clockMinute } from '../../domain/export/calendar';
+import { describeLimits } from '../../language/common';
+import type { Display } from '../../language/display';
 import { emsOf, linesOf } from '../print/measure';
 import { escape, SIDEWAYS, type Block, type Table } from '../../domain/export/paper';
 import { columnTags, HEADING_GAP } from '../print/textTable';
@@ -75,18 +76,11 @@ const namesIn = ({ readings, notInUse }: Cell) => [
   ...notInUse.flatMap(({ by }) => by ?? []),
 ];
 
-const ROLE_MARKS = {
-  late: ['late', 'taken after its check’s time'],
-  extra: ['extra', 'counts for no check'],
-  otherCheck: ['+', 'counts for a check outside these dates'],
-  deleted: ['deleted fail', 'see Deleted readings'],
-} as const;
-
 /** Where a column had several users, each piece says whose it is. */
 function piecesOf(cell: Cell | undefined, shared: boolean, setting: Setting): Piece[] {
   if (!cell) return [];
   const {
-    display: { unit },
+    display: { t, unit },
     marks,
     numbers,
     isOutside,
@@ -94,20 +88,19 @@ function piecesOf(cell: Cell | undefined, shared: boolean, setting: Setting): Pi
   const small = (...words: (string | false | undefined)[]) => words.filter(Boolean).join(' ');
   const ofGap = (gap: Cell['gap']): Piece =>
     gap === 'closed'
-      ? { text: '', small: 'closed' }
+      ? { text: '', small: t('export.grid.closed') }
       : {
-          text: marks.mark('MISS', 'not measured'),
+          text: marks.mark('missed'),
           boxed: true,
-          small: small(gap === 'removed' && marks.mark('rem.', 'removed from the checklist')),
+          small: small(gap === 'removed' && marks.mark('removed')),
         };
   const ofReading = ({ reading, role }: PlacedReading): Piece => ({
     text: formatNumber(reading.value, unit, decimalsFor(reading.value, reading, unit)),
     boxed: reading.result === 'F',
     struck: role === 'deleted',
     small: small(
-      clockMinute(reading) +
-        (isOutside(reading) ? marks.mark('*', 'taken outside these dates, not counted') : ''),
-      role && marks.mark(ROLE_MARKS[role][0], ROLE_MARKS[role][1]),
+      clockMinute(reading) + (isOutside(reading) ? marks.mark('outside') : ''),
+      role && marks.mark(role),
       shared && marks.initials(reading.userName),
       marks.on(reading),
       numbers.has(reading.id) && `#${numbers.get(reading.id)}`,
@@ -117,14 +110,14 @@ function piecesOf(cell: Cell | undefined, shared: boolean, setting: Setting): Pi
     ...(cell.gap ? [ofGap(cell.gap)] : []),
     ...[...cell.readings].sort((a, b) => inOrderTaken(a.reading, b.reading)).map(ofReading),
     ...cell.notInUse.map((said) => ({
-      text: marks.mark('n/u', 'not in use'),
+      text: marks.mark('notInUse'),
       small: small(clockMinute(said), shared && said.by && marks.initials(said.by)),
     })),
   ];
 }
 
 function setPiece({ text, small, boxed, struck }: Piece, width: number): Block {
-  const shown = struck ? `<s>${text}</s>` : text;
+  const shown = struck ? `<s>${text}</s>` : escape(text);
   const size = boxed && fontFor(emsOf(text), width - BOX.across);
   return {
     html: `${size ? `<b style="font-size: ${size}pt">${shown}</b>` : shown}${small ? `<small>${escape(small)}</small>` : ''}`,
@@ -174,6 +167,7 @@ function bandsOf(columns: GridColumn[]): GridColumn[][] {
 
 function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting: Setting): Table {
   const { display, marks } = setting;
+  const { t } = display;
   const timed = columns.some(({ check }) => check);
   const names = columns.map((column) => [
     ...new Set(rows.flatMap(({ cells }) => (cells.has(column) ? namesIn(cells.get(column)!) : []))),
@@ -182,8 +176,7 @@ function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting:
     columns.map((column, at) => piecesOf(cells.get(column), names[at]!.length > 1, setting)),
   );
 
-  if (timed && pieces.flat().some(({ length }) => length === 0))
-    marks.mark('Blank:', 'not due, or still to do');
+  if (timed && pieces.flat().some(({ length }) => length === 0)) marks.mark('blank');
 
   const fullest = timed
     ? 1
@@ -204,9 +197,9 @@ function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting:
 
   const sign = unitSign(display.unit);
   function setRow(row: GridRow, held: Piece[][]): Block {
-    const limits = describeLimits(row, display.unit).replace(` ${sign}`, '');
+    const limits = describeLimits(row, display.unit, t).replace(` ${sign}`, '');
     const cells = held.map((cell) => setCell(cell, room, across));
-    const was = row.formerly ? `was ${isolated(row.formerly)}` : '';
+    const was = row.formerly ? t('export.grid.formerly', { label: isolated(row.formerly) }) : '';
     const heights = [
       labelHeight(row.label, labelWidth) + (was ? heightIn(was, labelWidth - 5, SMALL) : 0),
       labelHeight(limits, limitsWidth),
@@ -252,9 +245,9 @@ function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting:
         columnTags(SIDEWAYS, [labelWidth, limitsWidth, ...columns.map(() => width)], (index) =>
           startsDay(index) ? 'day' : '',
         ) +
-        `<thead><tr><th${tall}>${escape(isolated(title))}</th><th${tall}>Limits ${sign}</th>` +
+        `<thead><tr><th${tall}>${escape(isolated(title))}</th><th${tall}>${t('export.column.limits')} ${sign}</th>` +
         `${days.map(({ text, span }) => `<th colspan="${span}">${escape(text)}</th>`).join('')}</tr>` +
-        `${timed ? `<tr>${times.join('')}</tr>` : ''}</thead><tfoot><tr><th colspan="2">Taken by</th>` +
+        `${timed ? `<tr>${times.join('')}</tr>` : ''}</thead><tfoot><tr><th colspan="2">${t('export.grid.takenBy')}</th>` +
         `${takers.map((text) => `<td><small>${escape(text)}</small></td>`).join('')}</tr></tfoot>`,
       height:
         HEADING_GAP +
@@ -273,7 +266,7 @@ function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting:
 export const gridTables = ({ title, columns, rows }: Grid, setting: Setting): Table[] =>
   bandsOf(columns).map((band) =>
     setBand(
-      title,
+      title || setting.display.t('export.column.item'),
       band,
       rows.filter(({ cells }) => band.some((column) => cells.has(column))),
       setting,

@@ -38,6 +38,7 @@ export interface GridRow extends Limits {
 }
 
 export interface Grid {
+  /** Its group's name. Empty for the items that have no group. */
   title: string;
   columns: GridColumn[];
   rows: GridRow[];
@@ -126,7 +127,7 @@ export function placeReadings(week: Week, items: readonly FoodItem[]) {
       if (!deleted) others.push(reading);
       continue;
     }
-    const title = item?.group ?? 'Item';
+    const title = item?.group ?? '';
     const grid = check
       ? timed.get(check.group.id)!
       : held(untimed, nameKey(title), emptyGrid(title, dayColumns));

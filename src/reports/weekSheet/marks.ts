@@ -1,9 +1,12 @@
 // A cell has room for a few small letters, which the key under each page explains.
+import type { TFunction } from 'i18next';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
+import { memoize } from '../../domain/basics/memoize';
 import { isolated } from '../../domain/basics/text';
 import type { Doubt, StoredReading } from '../../domain/readings/reading';
 import { doubtWords } from '../../domain/readings/remarks';
+import type { CATALOGUES } from '../../language';
 
 const DOUBT_MARKS: Record<Doubt, string> = {
   unstable: 's',
@@ -26,21 +29,25 @@ function initialsOf(name: string, taken: ReadonlySet<string>): string {
 }
 
 /** Hands out one week's marks, and remembers them for its key. */
-export function createMarks() {
+export function createMarks(t: TFunction) {
   const meanings = new Map<string, string>();
   const initials = new Map<string, string>();
 
-  function mark(sign: string, meaning: string) {
+  function explain(sign: string, meaning: string) {
     meanings.set(sign, meaning);
     return sign;
   }
 
+  const mark = memoize((name: keyof typeof CATALOGUES.en.export.mark) =>
+    explain(t(`export.mark.${name}.sign`), t(`export.mark.${name}.meaning`)),
+  );
+
   return {
     mark,
     on: ({ source, about, doubts = [] }: StoredReading) =>
-      (source === 'manual' ? mark('m', 'manual') : '') +
-      (about ? mark('r', 'recheck') : '') +
-      doubts.flatMap((doubt) => doubtWords([doubt]).map((words) => mark(DOUBT_MARKS[doubt], words))).join(''),
+      (source === 'manual' ? mark('manual') : '') +
+      (about ? mark('recheck') : '') +
+      doubts.map((doubt) => explain(DOUBT_MARKS[doubt] ?? '?', doubtWords([doubt])[0]!)).join(''),
     initials(name: string) {
       if (!initials.has(name)) initials.set(name, initialsOf(name, new Set(initials.values())));
       return isolated(initials.get(name)!);

@@ -1,33 +1,36 @@
+import { dotted, fullLabel, isolated, lines } from '../../domain/basics/text';
+import { dayOf, type Day, type Stamp } from '../../domain/basics/time';
 import { isFail, type Batch } from '../../domain/cooling/batch';
-import { batchTitle } from '../../domain/cooling/words';
-import { failIdOf, type Fail } from '../../domain/day/fails';
-import { isolated } from '../../domain/basics/text';
-import type { Display } from '../../domain/basics/time';
+import { failIdOf } from '../../domain/day/fails';
+import { clockMinute } from '../../domain/export/calendar';
+import { SIDEWAYS } from '../../domain/export/paper';
+import type { RecordContents, RecordHeading } from '../../domain/export/record';
+import type { Week } from '../../domain/export/week';
 import { byTime } from '../../domain/journal/entry';
 import type { StoredReading } from '../../domain/readings/reading';
 import { wholeNote } from '../../domain/readings/remarks';
-import { dayOf } from '../../domain/basics/time';
-import { batchNotes } from '../notes';
-import { describeDates } from '../../domain/export/filter';
-import { clockMinute } from '../../domain/export/csv/words';
+import type { Display } from '../../language/display';
+import { describeDates } from '../../language/filter';
+import { batchStory, bracketedDoubts, failStory, notesUnder } from '../notes';
 import {
   describeSignOffs,
-  READING_COLUMNS,
+  readingColumns,
   readingRow,
   readingWords,
   sideListings,
   when,
 } from '../print/listings';
-import { bracketedDoubts, failStory, lines, notesUnder } from '../notes';
 import { pagesOf, printout } from '../print/pages';
-import { SIDEWAYS } from '../../domain/export/paper';
-import { textTable, type Column, type Listing } from '../print/textTable';
-import { recordTitle, warningsOf, type RecordContents, type RecordHeading } from '../../domain/export/record';
+import { textTable, type Listing } from '../print/textTable';
+import { headingOf } from '../summary';
 import { placeReadings } from './grids';
 import { GRID_STYLE, gridTables } from './gridTable';
 import { createMarks } from './marks';
 import { tallyOfDays } from './tally';
-import { type Week } from '../../domain/export/week';
+
+/** "Wed 6 Jan" */
+export const dayHeading = (day: Day, display: Display) =>
+  `${display.weekday(day)} ${display.dayAndMonth(day)}`;
 
 /** Longer notes keep a line of their own, where they take less paper than in a narrow column. */
 const SHORT_NOTE = 120;
@@ -46,25 +49,29 @@ function terse({ title, columns, rows }: Listing): Listing {
   };
 }
 
-const NUMBERED_COLUMNS: Column[] = [{ heading: 'No.', kind: 'whole' }, ...READING_COLUMNS.slice(0, 5)];
-
 function numberedRow(number: number, reading: StoredReading, note: string, display: Display) {
   const { item, user, limits, value } = readingWords(reading, display);
   return { cells: [`#${number}`, when(reading, display), item, user, limits, value], note };
 }
 
 const failedBatchRow = (batch: Batch, display: Display) => ({
-  cells: ['', when(batch.start, display), batchTitle(batch), batch.start.by ?? '', '', ''],
-  note: lines(...batchNotes(batch, display)),
+  cells: ['', when(batch.start, display), fullLabel(batch.start), batch.start.by ?? '', '', ''],
+  note: batchStory(batch, display),
 });
 
-/** "Dock 1", or "Dock 1, then Dock 2 from Wed 6 Jan 12:00" */
+/** "Dock 1", or "Dock 1, from Wed 6 Jan 12:00: Dock 2" */
 function describeLocations(readings: StoredReading[], present: string, display: Display): string {
+  const { t } = display;
   const firsts = new Map<string, StoredReading>();
   for (const reading of readings)
     if (!firsts.has(reading.location ?? present)) firsts.set(reading.location ?? present, reading);
   const stays = [...firsts].map(([location, first], at) =>
-    at === 0 ? location : `then ${isolated(location || 'no location')} from ${when(first, display)}`,
+    at === 0
+      ? location
+      : t('export.location.moved', {
+          time: when(first, display),
+          location: isolated(location) || t('export.location.none'),
+        }),
   );
   return stays.length > 0 ? stays.filter(Boolean).join(', ') : present;
 }
@@ -73,20 +80,21 @@ function describeLocations(readings: StoredReading[], present: string, display: 
 export function weekPages(
   week: Week,
   profile: RecordContents['profile'],
-  madeAt: string,
+  now: Stamp,
   phone: Display,
 ): string[] {
+  const { t } = phone;
   // A cell has no room for AM and PM, so the whole sheet is on the 24-hour clock.
   const display: Display = {
     ...phone,
-    date: (stamp) => `${phone.weekday(dayOf(stamp))} ${phone.dayAndMonth(dayOf(stamp))}`,
+    date: (stamp) => dayHeading(dayOf(stamp), phone),
     time: clockMinute,
   };
   const { grids, others } = placeReadings(week, profile.items);
   const { readings } = week;
   const [fromDay, toDay] = [week.days[0]!.day, week.days.at(-1)!.day];
   const isOutside = (reading: StoredReading) => dayOf(reading) < fromDay || dayOf(reading) > toDay;
-  const failOf = (reading: StoredReading): Fail | undefined => week.fails.get(failIdOf(reading));
+  const failOf = (reading: StoredReading) => week.fails.get(failIdOf(reading));
 
   const fails = [...week.fails.values()].sort((a, b) => byTime(a.first, b.first));
   const listed = new Set(others);
@@ -98,64 +106,77 @@ export function weekPages(
     ...noted.map(({ id }, at) => [id, fails.length + at + 1] as const),
   ]);
 
-  const marks = createMarks();
-  if (grids.length > 0) marks.mark('Boxed value:', 'failed');
-  if (numbers.size > 0) marks.mark('#', 'see the numbered line');
+  const marks = createMarks(t);
+  if (grids.length > 0) marks.mark('boxed');
+  if (numbers.size > 0) marks.mark('numbered');
   const tables = grids.flatMap((grid) => gridTables(grid, { display, marks, numbers, isOutside }));
 
   function otherRow(reading: StoredReading) {
     const number = numbers.get(reading.id);
     const note = number
       ? lines(
-          `${failOf(reading)!.first.id === reading.id ? 'See' : 'Recheck of'} #${number}`,
-          ...bracketedDoubts(reading),
+          t(failOf(reading)!.first.id === reading.id ? 'export.grid.seeFail' : 'export.grid.recheckOf', {
+            number,
+          }),
+          ...bracketedDoubts(reading.doubts, t),
         )
       : notesUnder(reading, undefined, display);
     return readingRow(reading, note, display);
   }
 
   const location = describeLocations(readings, profile.location, display);
+  const numberedColumns = [{ heading: '', kind: 'whole' } as const, ...readingColumns(t).slice(0, 5)];
   const listings: Listing[] = [
     {
-      title: 'Fails and what was done',
-      columns: NUMBERED_COLUMNS,
+      title: t('export.section.fails'),
+      columns: numberedColumns,
       rows: [
         ...fails.map((fail, at) => {
-          const note = lines(
-            isOutside(fail.first) && 'Taken outside these dates, not counted',
-            failStory(fail, display),
-          );
+          const note = lines(isOutside(fail.first) && t('export.grid.outside'), failStory(fail, display));
           return numberedRow(at + 1, fail.first, note, display);
         }),
         ...week.batches.filter(isFail).map((batch) => failedBatchRow(batch, display)),
       ],
     },
     {
-      title: 'Notes',
-      columns: NUMBERED_COLUMNS,
+      title: t('export.section.notes'),
+      columns: numberedColumns,
       rows: noted.map((one) => numberedRow(numbers.get(one.id)!, one, wholeNote(one) ?? '', display)),
     },
     {
-      title: 'Other readings',
-      columns: READING_COLUMNS,
+      title: t('export.section.others'),
+      columns: readingColumns(t),
       rows: others.map(otherRow),
     },
     ...sideListings(week, location, display),
   ];
   const signOffs = {
-    title: 'Signed off',
-    columns: week.days.map(({ day }) => ({ heading: `${phone.weekday(day)} ${phone.dayAndMonth(day)}` })),
-    rows: [{ cells: week.days.map((day) => describeSignOffs(day)) }],
+    title: t('export.section.signOffs'),
+    columns: week.days.map(({ day }) => ({ heading: dayHeading(day, phone) })),
+    rows: [{ cells: week.days.map((day) => describeSignOffs(day, phone)) }],
   };
 
-  return pagesOf(SIDEWAYS, {
-    title: [recordTitle(profile), location].filter(Boolean).map(isolated).join(' · '),
-    warnings: warningsOf(profile),
-    lines: [`${describeDates({ fromDay, toDay }, phone)} · ${tallyOfDays(week.days).text} · As of ${madeAt}`],
+  const { title, warnings } = headingOf(profile, t);
+  return pagesOf(SIDEWAYS, t, {
+    title: dotted(isolated(title), isolated(location)),
+    warnings,
+    lines: [
+      dotted(
+        describeDates({ fromDay, toDay }, phone),
+        tallyOfDays(week.days, phone).text,
+        t('export.page.asOf', { time: when(now, phone) }),
+      ),
+    ],
     key: marks.key(),
     tables: [...tables, ...[...listings.map(terse), signOffs].map((listing) => textTable(SIDEWAYS, listing))],
   });
 }
 
-export const sheetPrint = (profile: RecordHeading, pages: string[]) =>
-  printout(SIDEWAYS, `${recordTitle(profile)} · Week sheet`, pages, GRID_STYLE);
+export const weekSheetPrint = (profile: RecordHeading, pages: string[], { t, language }: Display) =>
+  printout(
+    SIDEWAYS,
+    language,
+    dotted(headingOf(profile, t).title, t('export.print.layout.weekSheet')),
+    pages,
+    GRID_STYLE,
+  );

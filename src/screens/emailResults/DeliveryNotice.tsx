@@ -1,32 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
 import { Notice } from '../../components/Notice';
 import type { CsvDelivery } from '../../hooks/useExports';
 import { useLayout } from '../../theme/layout';
 
-const INSTEAD = 'Use Share or Save to files instead.';
-
 export function DeliveryNotice({ error, delivery }: Pick<CsvDelivery, 'error' | 'delivery'>) {
+  const { t } = useTranslation();
   const [first, ...others] = delivery?.fileNames ?? [];
-  const files = others.length > 0 ? 'files' : 'file';
-  const named = others.length > 0 ? `${first} and ${others.length} more` : first;
+  const named = others.length > 0 ? t('common.namesAndMore', { names: first!, count: others.length }) : first;
   // In large text, a long name would fill the screen.
   const fileNames = useLayout().cramped ? undefined : named;
-  if (error)
-    return (
-      <Notice look="alarm" text="Could not export. Check the free space and try again." detail={error} />
-    );
+  if (error) return <Notice look="alarm" text={t('export.email.failed')} detail={error} />;
   switch (delivery?.handover) {
     case 'noMailAccount':
-      return <Notice look="caution" text="No mail account is set up" detail={INSTEAD} />;
     case 'mailFailed':
-      return <Notice look="caution" text="The mail app did not take the message" detail={INSTEAD} />;
+      return (
+        <Notice
+          look="caution"
+          text={t(`export.email.handover.${delivery.handover}`)}
+          detail={t('export.email.useAnotherWay')}
+        />
+      );
     case 'attachByHand':
       return (
-        <Notice icon="attach-file" text={`Attach the downloaded ${files} to the e-mail`} detail={fileNames} />
+        <Notice
+          icon="attach-file"
+          text={t(others.length > 0 ? 'export.email.attachFiles' : 'export.email.attachFile')}
+          detail={fileNames}
+        />
       );
     case 'downloaded':
-      return <Notice icon="download" text="Look in your downloads" detail={fileNames} />;
+      return <Notice icon="download" text={t('export.email.downloaded')} detail={fileNames} />;
     case 'saved':
-      return <Notice icon="check" text="Saved to the chosen folder" detail={fileNames} />;
+      return <Notice icon="check" text={t('export.email.saved')} detail={fileNames} />;
     default:
       return null;
   }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -18,20 +19,20 @@ import { LagNotice } from '../shared/backup/LagNotice';
 import { DeliveryNotice } from './DeliveryNotice';
 import { RecipientList } from './RecipientList';
 
-const TITLE = 'E-mail results';
-
 type Props = ScreenProps<'EmailResults'>;
 
 export function EmailResultsScreen(props: Props) {
+  const { t } = useTranslation();
   const record = useRecord(props.route.params.filter);
   return record.data ? (
     <EmailForm {...props} {...record.data} />
   ) : (
-    <PendingScreen title={TITLE} query={record} />
+    <PendingScreen title={t('export.email.title')} query={record} />
   );
 }
 
 function EmailForm({ route, profile, summary }: Props & { profile: Profile; summary: RecordSummary }) {
+  const { t } = useTranslation();
   const csv = useCsvDelivery(route.params.filter);
   const recipients = useRecipients(profile);
   const { cramped } = useLayout();
@@ -53,29 +54,25 @@ function EmailForm({ route, profile, summary }: Props & { profile: Profile; summ
   });
   const otherWays = (
     <ButtonRow>
-      <Button look="outline" icon="share" label="Share" {...buttonFor('share')} />
-      <Button look="outline" icon="save-alt" label="Save to files" {...buttonFor('save')} />
+      <Button look="outline" icon="share" label={t('export.email.share')} {...buttonFor('share')} />
+      <Button look="outline" icon="save-alt" label={t('export.email.save')} {...buttonFor('save')} />
     </ButtonRow>
   );
 
   return (
     <Screen
-      title={TITLE}
+      title={t('export.email.title')}
       footer={
         <ExportFooter {...csv}>
           {/* Above a long list, the field and its error may be out of sight. */}
           {sendTried && recipients.address.error && (
-            <Notice
-              look="alarm"
-              text="Correct or clear the typed address"
-              detail={recipients.address.error}
-            />
+            <Notice look="alarm" text={t('export.email.badAddress')} detail={recipients.address.error} />
           )}
           <DeliveryNotice {...csv} />
           {!cramped && otherWays}
           <Button
             icon="mail-outline"
-            label="Send"
+            label={t('export.email.send')}
             {...buttonFor('mail')}
             {...(!typing && !recipients.anyTicked && { disabled: true })}
             onPress={send}

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { Field } from '../../components/Field';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
@@ -7,26 +9,27 @@ import type { Recipients } from '../../hooks/useRecipients';
 
 /** The field comes first, so that a new row can never arrive under the finger that added it. */
 export function RecipientList({ list, anyTicked, tick, tickError, address, type, add }: Recipients) {
+  const { t } = useTranslation();
   const submit = () => address.blank || add();
   return (
     <>
       <Field
-        label="E-mail address"
-        placeholder="Add an address"
+        label={t('export.email.address')}
+        placeholder={t('export.email.addressPlaceholder')}
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
         value={address.typed}
         error={address.error}
-        hint={anyTicked ? undefined : 'Tick or add at least one recipient to send.'}
-        suffix={<IconButton icon="add" label="Add address" onPress={submit} />}
+        hint={anyTicked ? undefined : t('export.email.needsRecipient')}
+        suffix={<IconButton icon="add" label={t('export.email.addAddress')} onPress={submit} />}
         onChangeText={type}
         onSubmitEditing={submit}
       />
       {list.length > 0 && (
-        <Section title="Recipients">
-          {tickError && <Notice look="alarm" text="The tick was not saved" detail={tickError} />}
+        <Section title={t('export.email.recipients')}>
+          {tickError && <Notice look="alarm" text={t('export.email.tickFailed')} detail={tickError} />}
           {list.map(({ id, email, selected }) => (
             <ListRow
               key={id}

@@ -4,14 +4,16 @@ import { View } from 'react-native';
 import { Pending } from '../../components/Pending';
 import { ResultBadge } from '../../components/ResultBadge';
 import { AppText } from '../../components/AppText';
-import type { Display } from '../../domain/basics/time';
-import { endingListings, printRow } from '../../reports/print/list';
+import { RecordCard } from '../../components/RecordCard';
+import type { RecordSummary } from '../../domain/export/record';
+import { endingListings, printRow, withChecks } from '../../reports/print/list';
 import type { TextRow } from '../../reports/print/textTable';
 import type { ReadingFilter } from '../../domain/readings/reading';
 import type { ListedReading } from '../../domain/readings/rowWords';
 import { useListEnding } from '../../hooks/useExports';
 import { pagingProps, useReadingPages } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
+import type { Display } from '../../language/display';
 import { useLayout } from '../../theme/layout';
 import { PreviewList } from './PreviewList';
 
@@ -53,13 +55,13 @@ const PreviewRow = memo(function PreviewRow({
   location: string;
   display: Display;
 }) {
-  const { date, time, item, user, limits, value, result, source, note } = printRow(
+  const { date, time, item, user, limits, value, letter, source, note } = printRow(
     reading,
     location,
     display,
   );
   const strong = (text: string) => (
-    <AppText kind="label" tone={result === 'F' ? 'fail' : 'ink'}>
+    <AppText kind="label" tone={letter === 'F' ? 'fail' : 'ink'}>
       {text}
     </AppText>
   );
@@ -73,7 +75,7 @@ const PreviewRow = memo(function PreviewRow({
         </>
       }
       value={strong(value)}
-      result={<ResultBadge result={result} />}
+      result={<ResultBadge result={letter} />}
       below={
         <>
           {caption(`${user} · ${source}`)}
@@ -106,18 +108,12 @@ function EndingLine({ title, cells: [first, ...others], note, failed }: EndingRo
   );
 }
 
-export function ListPreview({
-  filter,
-  location,
-  children,
-}: {
-  filter: ReadingFilter;
-  location: string;
-  children: ReactNode;
-}) {
+export function ListPreview({ filter, summary }: { filter: ReadingFilter; summary: RecordSummary }) {
+  const { location } = summary;
   const pages = useReadingPages(filter);
   const ending = useListEnding(filter, !!pages.whole);
   const display = useDisplay();
+  const { t } = display;
   const { cramped } = useLayout();
   const listings = pages.whole && ending.data ? endingListings(ending.data, location, display) : [];
   const endingRows = listings.flatMap(({ title, rows }) =>
@@ -138,13 +134,13 @@ export function ListPreview({
       {...pagingProps(pages)}
       ListHeaderComponent={
         <View className="gap-2">
-          {children}
+          <RecordCard summary={ending.data ? withChecks(summary, ending.data, display) : summary} />
           {!cramped && !!pages.data?.length && (
             <Line
-              when={caption('Date')}
-              what={caption('Item')}
-              value={caption('Value')}
-              result={caption('P/F')}
+              when={caption(t('export.column.date'))}
+              what={caption(t('export.column.item'))}
+              value={caption(t('export.column.value'))}
+              result={caption(t('export.column.letter'))}
             />
           )}
         </View>

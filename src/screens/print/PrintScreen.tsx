@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -9,78 +10,72 @@ import { ExportFooter } from '../../components/ExportFooter';
 import { Notice } from '../../components/Notice';
 import { Pending } from '../../components/Pending';
 import { PendingScreen } from '../../components/PendingScreen';
-import { RecordCard } from '../../components/RecordCard';
 import { Screen } from '../../components/Screen';
 import { MOST_PRINTED, printedCount, type PrintLayout } from '../../domain/export/paper';
-import { counted } from '../../domain/basics/text';
-import { usePrinting, useRecord, useSheetScope } from '../../hooks/useExports';
+import { usePrinting, useRecord, useWeekSheetScope } from '../../hooks/useExports';
 import { WIDTHS } from '../../theme/tokens';
 import { LagNotice } from '../shared/backup/LagNotice';
 import { ListPreview } from './ListPreview';
-import { SheetPreview } from './WeekSheetPreview';
+import { WeekSheetPreview } from './WeekSheetPreview';
 
-const LAYOUTS = [
-  { layout: 'list', label: 'List' },
-  { layout: 'sheet', label: 'Week sheet' },
-] as const;
+const LAYOUTS = ['list', 'weekSheet'] as const;
 
 export function PrintScreen({ route, navigation }: ScreenProps<'Print'>) {
+  const { t } = useTranslation();
   const { filter } = route.params;
   const record = useRecord(filter);
-  const sheets = useSheetScope(filter);
+  const weeks = useWeekSheetScope(filter);
   const printing = usePrinting(filter);
   const [chosen, choose] = useState<PrintLayout>();
-  if (!record.data) return <PendingScreen title="Print" query={record} />;
+  if (!record.data) return <PendingScreen title={t('export.print.title')} query={record} />;
 
   const { summary, canList, profile } = record.data;
-  const layout = chosen ?? (canList ? 'list' : 'sheet');
-  const counts = layout === 'list' ? record.data.counts : sheets.data?.counts;
+  const layout = chosen ?? (canList ? 'list' : 'weekSheet');
+  const counts = layout === 'list' ? record.data.counts : weeks.data?.counts;
   const count = counts ? printedCount(counts) : 0;
   const tooMany = count > MOST_PRINTED[layout];
   const printable =
     layout === 'list'
       ? canList
-      : !profile.restoring && !!sheets.data && sheets.data.span.fromDay <= sheets.data.span.toDay;
+      : !profile.restoring && !!weeks.data && weeks.data.span.fromDay <= weeks.data.span.toDay;
 
   function content() {
     if (tooMany)
       return (
         <EmptyState
           icon="print-disabled"
-          title="Too many to print"
-          text={`This covers ${counted(count, 'reading')}, and this layout holds up to ${counted(MOST_PRINTED[layout], 'reading')}. A CSV file holds them all.`}
+          title={t('export.print.tooMany.title')}
+          text={t('export.print.tooMany.text', { total: count, most: MOST_PRINTED[layout] })}
         />
       );
-    if (layout === 'sheet' && profile.restoring)
+    if (layout === 'weekSheet' && profile.restoring)
       return (
         <EmptyState
           icon="print-disabled"
-          title="Restore not finished"
-          text="Print the week sheet when the restore has finished."
+          title={t('export.print.restoring.title')}
+          text={t('export.print.restoring.text')}
         />
       );
-    if (layout === 'sheet')
-      return sheets.data ? (
-        <SheetPreview profileId={filter.profileId} span={sheets.data.span} warnings={summary.warnings} />
+    if (layout === 'weekSheet')
+      return weeks.data ? (
+        <WeekSheetPreview profileId={filter.profileId} span={weeks.data.span} warnings={summary.warnings} />
       ) : (
-        <Pending query={sheets} />
+        <Pending query={weeks} />
       );
     return canList ? (
-      <ListPreview filter={filter} location={summary.location}>
-        <RecordCard summary={summary} />
-      </ListPreview>
+      <ListPreview filter={filter} summary={summary} />
     ) : (
       <EmptyState
         icon="print-disabled"
-        title="No readings to print"
-        text="The week sheet shows the checks that were missed."
+        title={t('export.print.noReadings.title')}
+        text={t('export.print.noReadings.text')}
       />
     );
   }
 
   return (
     <Screen
-      title="Print"
+      title={t('export.print.title')}
       scroll={false}
       maxWidth={WIDTHS.list}
       footer={
@@ -88,19 +83,19 @@ export function PrintScreen({ route, navigation }: ScreenProps<'Print'>) {
           <>
             <Button
               look="outline"
-              label="E-mail results"
+              label={t('export.email.title')}
               onPress={() => navigation.replace('EmailResults', { filter })}
             />
-            <Button label="Narrow the filter" onPress={navigation.goBack} />
+            <Button label={t('export.print.narrow')} onPress={navigation.goBack} />
           </>
         ) : (
           <ExportFooter {...printing}>
             {printing.error && printing.input === layout && (
-              <Notice look="alarm" text="Could not print" detail={printing.error} />
+              <Notice look="alarm" text={t('export.print.failed')} detail={printing.error} />
             )}
             <Button
               icon="print"
-              label="Print"
+              label={t('export.print.title')}
               busy={printing.busy}
               disabled={!printable}
               onPress={() => printing.run(layout)}
@@ -110,15 +105,15 @@ export function PrintScreen({ route, navigation }: ScreenProps<'Print'>) {
       }
     >
       <View className="gap-1 px-4">
-        <Chips label="Layout">
+        <Chips label={t('export.print.layouts')}>
           {LAYOUTS.map((one) => (
             <Chip
-              key={one.layout}
-              label={one.label}
-              selected={one.layout === layout}
-              accessibilityState={{ selected: one.layout === layout }}
-              aria-current={one.layout === layout}
-              onPress={() => choose(one.layout)}
+              key={one}
+              label={t(`export.print.layout.${one}`)}
+              selected={one === layout}
+              accessibilityState={{ selected: one === layout }}
+              aria-current={one === layout}
+              onPress={() => choose(one)}
             />
           ))}
         </Chips>

@@ -5,15 +5,16 @@ import { EmptyState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
 import { RecordWarnings } from '../../components/RecordWarnings';
 import { AppText } from '../../components/AppText';
-import { describeDates } from '../../domain/export/filter';
 import { describeSignOffs } from '../../reports/print/listings';
 import { tallyOfDays } from '../../reports/weekSheet/tally';
 import { isBlank, weeksOf, type DaySpan } from '../../domain/export/week';
 import { useWeek } from '../../hooks/useExports';
 import { useDisplay } from '../../hooks/useSettings';
+import { describeDates } from '../../language/filter';
+import { dayHeading } from '../../reports/weekSheet/weekSheet';
 import { PreviewList } from './PreviewList';
 
-interface SheetPreviewProps {
+interface WeekSheetPreviewProps {
   profileId: string;
   span: DaySpan;
   warnings: string[];
@@ -38,24 +39,24 @@ const WeekCard = memo(function WeekCard({ profileId, ...days }: DaySpan & { prof
         </AppText>
         {data ? (
           <AppText kind="small" tone="muted" className="pb-2 pt-1">
-            {blank ? 'Nothing was recorded or owed, so it gets no sheet.' : tallyOfDays(data.days).text}
+            {blank ? display.t('export.print.blankWeek') : tallyOfDays(data.days, display).text}
           </AppText>
         ) : (
           <Pending query={week} />
         )}
         {!blank &&
           data?.days.map((day) => {
-            const { text, amiss } = tallyOfDays([day]);
+            const { text, amiss } = tallyOfDays([day], display);
             return (
               <View key={day.day} accessible className="border-t border-hairline py-2">
                 <View className="flex-row flex-wrap justify-between gap-x-3">
-                  <AppText kind="label">{`${display.weekday(day.day)} ${display.dayAndMonth(day.day)}`}</AppText>
+                  <AppText kind="label">{dayHeading(day.day, display)}</AppText>
                   <AppText kind="small" tone={amiss ? 'caution' : 'ink'}>
                     {text}
                   </AppText>
                 </View>
                 <AppText kind="caption" tone="muted">
-                  {describeSignOffs(day)}
+                  {describeSignOffs(day, display)}
                 </AppText>
               </View>
             );
@@ -65,9 +66,9 @@ const WeekCard = memo(function WeekCard({ profileId, ...days }: DaySpan & { prof
   );
 });
 
-/** A grid of 21 columns cannot be read on a phone, so this shows what each sheet will come to. */
-export function SheetPreview({ profileId, span, warnings }: SheetPreviewProps) {
-  const { firstWeekday } = useDisplay();
+/** A grid of 21 columns cannot be read on a phone, so this shows what each week will come to. */
+export function WeekSheetPreview({ profileId, span, warnings }: WeekSheetPreviewProps) {
+  const { t, firstWeekday } = useDisplay();
   return (
     <PreviewList
       data={weeksOf(span, firstWeekday)}
@@ -79,13 +80,17 @@ export function SheetPreview({ profileId, span, warnings }: SheetPreviewProps) {
       ListHeaderComponent={
         <View className="gap-1 px-1">
           <AppText kind="small" tone="muted">
-            Items down, days and times across. It holds every item and user on these dates.
+            {t('export.print.weekHint')}
           </AppText>
           <RecordWarnings warnings={warnings} />
         </View>
       }
       ListEmptyComponent={
-        <EmptyState icon="event-busy" title="Nothing on these dates" text="Go back and choose other dates." />
+        <EmptyState
+          icon="event-busy"
+          title={t('export.print.noDays.title')}
+          text={t('export.print.noDays.text')}
+        />
       }
     />
   );

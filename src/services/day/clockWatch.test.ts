@@ -8,7 +8,7 @@ import { createTestCore } from '../../../test/support/core';
 import { cookAt, newKitchen } from '../../../test/support/measuring';
 import { DAY_MS, MINUTE_MS } from '../../domain/basics/time';
 import { describeVerdict } from '../../domain/cooling/words';
-import { plainDisplay } from '../../domain/export/csv/words';
+import { displayIn } from '../../../test/support/language';
 import { createBatches } from './batches';
 
 type Cook = Awaited<ReturnType<typeof cookAt>>;
@@ -177,6 +177,6 @@ test('a batch that fails because the date was a year ahead for a moment says so,
   await away(cook, { clockMs: -365 * DAY_MS });
   for (const minutes of [0, 300]) {
     await away(cook, { minutes });
-    assert.match(describeVerdict(batchesOf(cook)[0]!, plainDisplay('C')), /^A phone's clock was wrong/);
+    assert.match(describeVerdict(batchesOf(cook)[0]!, displayIn('en')), /^A phone's clock was wrong/);
   }
 });

@@ -7,6 +7,7 @@ import { parse } from 'papaparse';
 import { markDeleted } from '../../../test/support/amendments';
 import { aProfile, aReading, NOON } from '../../../test/support/builders';
 import { createTestCore } from '../../../test/support/core';
+import { displayIn } from '../../../test/support/language';
 import { draftOfReading } from '../../../test/support/measuring';
 import { createFakeOutlets, wholeCsv } from '../../../test/support/outlets';
 import type { SqlValue } from '../../db/database';
@@ -15,12 +16,12 @@ import { countWaiting } from '../../db/backup/waiting';
 import { deleteProfile } from '../../db/profiles/profiles';
 import { insertReading } from '../../db/readings/readings';
 import type { Reading, ReadingFilter } from '../../domain/readings/reading';
-import { createDateStyle, DAY_MS } from '../../domain/basics/time';
+import { DAY_MS } from '../../domain/basics/time';
 import { createExports } from '.';
 import { PAGE_SIZE } from './snapshot';
 import { createDrafts } from '../measuring/drafts';
 
-const style = { unit: 'C', ...createDateStyle('en-GB', true) } as const;
+const style = displayIn('en');
 
 async function setUp(changes: Partial<Reading>[], profile = aProfile()) {
   const core = await createTestCore();
@@ -139,10 +140,7 @@ test('no file leaves when the profile is deleted, the export is stopped or the f
   const stopping = { signal: stop.signal, onProgress: () => stop.abort() };
   await assert.rejects(exports.deliverCsv('share', all, style, stopping), /stopped/);
   assert.deepEqual(core.reports, []);
-  await assert.rejects(
-    exports.deliverCsv('share', { ...all, failedOnly: true }, style),
-    /No readings to send/,
-  );
+  await assert.rejects(exports.deliverCsv('share', { ...all, failedOnly: true }, style), /nothingToSend/);
   const onProgress = () => void core.db.run((sql) => deleteProfile(sql, profile.id));
   await assert.rejects(exports.deliverCsv('share', all, style, { onProgress }), /profileDeleted/);
   assert.deepEqual(exportFiles.handed, []);
@@ -238,7 +236,7 @@ test('5,000 readings print whole, and one more is refused', async () => {
   await exports.print('list', all, style);
   assert.equal(new Set(printer.printed[0]!.match(/Note: n\d+/g)).size, 5000);
   await insertReading(core.sql, aReading(profile));
-  await assert.rejects(exports.print('list', all, style), /up to 5,000 readings/);
+  await assert.rejects(exports.print('list', all, style), /tooMuchToPrint/);
   assert.equal(printer.printed.length, 1);
 });
 

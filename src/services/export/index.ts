@@ -2,20 +2,20 @@ import { contentsOf, readWeek } from '../../db/readings/exports';
 import { countReadings } from '../../db/readings/tallies';
 import { loadProfile, saveProfile } from '../../db/profiles/wholeProfiles';
 import { UserError } from '../../domain/basics/errors';
-import type { Display } from '../../domain/basics/time';
-import { resultsMail } from '../../domain/export/mail';
 import type { PrintLayout } from '../../domain/export/paper';
 import { withAddress, withTick } from '../../domain/export/recipients';
-import { canPrint, canSend, summarise, type Destination } from '../../domain/export/record';
+import { canPrint, canSend, type Destination } from '../../domain/export/record';
 import type { DaySpan } from '../../domain/export/week';
 import type { Recipient } from '../../domain/profile/profile';
 import type { ReadingFilter } from '../../domain/readings/reading';
+import type { Display } from '../../language/display';
 import type { ExportFiles, Handover } from '../../platform/exportFiles.types';
 import type { Printer } from '../../platform/printer.types';
+import { resultsMail, summarise } from '../../reports/summary';
 import { reportAndRethrow, type Core } from '../core';
 import { csvFiles } from './files';
 import { listEnding, makeList } from './list';
-import { makeSheets, sheetScope } from './weekSheet';
+import { makeWeekSheets, weekSheetScope } from './weekSheet';
 import { withSnapshot, type Watch } from './snapshot';
 
 interface Delivery {
@@ -58,21 +58,21 @@ export function createExports(
     listEnding: (filter: ReadingFilter) =>
       withSnapshot(core, filter, {}, (snapshot) => listEnding(core, filter, snapshot)),
 
-    sheetScope: (filter: ReadingFilter) => sheetScope(core, filter),
+    weekSheetScope: (filter: ReadingFilter) => weekSheetScope(core, filter),
 
     week: (profileId: string, days: DaySpan) => db.run((sql) => readWeek(sql, profileId, days, clock.now())),
 
     /** Writes the filter's CSV files and hands them over. A mail is addressed to the ticked recipients. */
     deliverCsv: (destination: Destination, filter: ReadingFilter, display: Display, watch: Watch = {}) =>
       withSnapshot(core, filter, watch, async (snapshot): Promise<Delivery> => {
-        if (!canSend(filter, snapshot)) throw new Error('No readings to send.');
+        if (!canSend(filter, snapshot)) throw new UserError('nothingToSend');
         const files = csvFiles(snapshot, display.unit, clock.now().instant);
         const fileNames = files.map(({ name }) => name);
         const written = await exportFiles.write(...files);
         if (destination !== 'mail') return { fileNames, handover: await written[destination]() };
 
         const to = snapshot.profile.recipients.filter(({ selected }) => selected).map(({ email }) => email);
-        const message = resultsMail(to, summarise(filter, snapshot, display), fileNames);
+        const message = resultsMail(to, summarise(filter, snapshot, display), fileNames, display.t);
         const handover = await written.mail(message).catch((error: unknown) => {
           core.report('mail_composer_failed', error);
           return 'mailFailed' as const;
@@ -81,7 +81,7 @@ export function createExports(
       }).catch(reportAndRethrow(core, 'csv_export_failed', watch.signal)),
 
     print: (layout: PrintLayout, filter: ReadingFilter, display: Display, watch: Watch = {}) =>
-      (layout === 'list' ? makeList : makeSheets)(core, filter, display, watch)
+      (layout === 'list' ? makeList : makeWeekSheets)(core, filter, display, watch)
         .then((printout) => printer.print(printout))
         .catch(reportAndRethrow(core, 'print_failed', watch.signal)),
 

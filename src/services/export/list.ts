@@ -1,8 +1,9 @@
 import { readDays } from '../../db/day/days';
 import { hadCheckTimes, pageToPrint, recordedSpan, signedOffDays } from '../../db/readings/exports';
 import { deletedReadings } from '../../db/readings/readings';
-import { dayOf, MONDAY, type Display } from '../../domain/basics/time';
-import { MOST_PRINTED, printedCount, tooMuchToPrint } from '../../domain/export/paper';
+import { UserError } from '../../domain/basics/errors';
+import { dayOf, MONDAY } from '../../domain/basics/time';
+import { MOST_PRINTED, printedCount } from '../../domain/export/paper';
 import {
   endingListings,
   listPrint,
@@ -11,10 +12,12 @@ import {
   type ListEnding,
   type PrintRow,
 } from '../../reports/print/list';
-import { when, type SignedDay } from '../../reports/print/listings';
-import { canList, countChecks, summarise } from '../../domain/export/record';
+import type { SignedDay } from '../../reports/print/listings';
+import { canList, countChecks } from '../../domain/export/record';
 import { weeksOf } from '../../domain/export/week';
 import type { ReadingFilter } from '../../domain/readings/reading';
+import type { Display } from '../../language/display';
+import { summarise } from '../../reports/summary';
 import type { Core } from '../core';
 import { stopIfAsked, withSnapshot, type Snapshot, type Watch } from './snapshot';
 
@@ -49,13 +52,18 @@ export async function listEnding(
 export const makeList = (core: Core, filter: ReadingFilter, display: Display, watch: Watch) =>
   withSnapshot(core, filter, watch, async (snapshot) => {
     const { profile, counts, pages } = snapshot;
-    if (!canList(filter, snapshot)) throw new Error('No readings to print.');
-    if (printedCount(counts) > MOST_PRINTED.list) throw tooMuchToPrint(MOST_PRINTED.list, 'readings');
-    const madeAt = when(core.clock.now(), display);
+    if (!canList(filter, snapshot)) throw new UserError('nothingToPrint');
+    if (printedCount(counts) > MOST_PRINTED.list) throw new UserError('tooMuchToPrint');
     const ending = await listEnding(core, filter, snapshot, watch);
     const rows: PrintRow[] = [];
     for await (const page of pages(pageToPrint))
       rows.push(...page.map((reading) => printRow(reading, profile.location, display)));
-    const summary = withChecks(summarise(filter, snapshot, display), ending);
-    return listPrint(summary, rows, endingListings(ending, profile.location, display), madeAt);
+    const summary = withChecks(summarise(filter, snapshot, display), ending, display);
+    return listPrint(
+      summary,
+      rows,
+      endingListings(ending, profile.location, display),
+      core.clock.now(),
+      display,
+    );
   });

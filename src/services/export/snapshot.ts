@@ -1,6 +1,8 @@
 import { contentsOf, type PageReader } from '../../db/readings/exports';
 import { batchesMatching } from '../../db/day/batches';
 import { lastSeq } from '../../db/journal/journal';
+import { UserError } from '../../domain/basics/errors';
+import { messageOf } from '../../domain/basics/text';
 import type { ReadingCursor, ReadingFilter } from '../../domain/readings/reading';
 import type { Core } from '../core';
 
@@ -13,13 +15,7 @@ export interface Watch {
 }
 
 export function stopIfAsked({ signal }: Watch) {
-  if (signal?.aborted) throw new Error('The export was stopped.');
-}
-
-class DeletedMeanwhile extends Error {
-  constructor() {
-    super('Readings were deleted meanwhile.');
-  }
+  if (signal?.aborted) throw new Error('stopped');
 }
 
 /** A filter's readings as they are at one moment, without holding the database for longer than a page. */
@@ -37,7 +33,7 @@ async function takeSnapshot({ db, clock }: Core, filter: ReadingFilter, watch: W
       // SQLite works off the JavaScript thread, so touches and samples are served during this wait.
       const { rows, last } = await db.run((sql) => read(sql, filter, PAGE_SIZE, after));
       stopIfAsked(watch);
-      if (!last) throw new DeletedMeanwhile();
+      if (!last) throw new UserError('deletedMeanwhile');
       after = last;
       const readings = rows.filter(({ seq }) => seq <= newestSeq);
       yield readings;
@@ -64,7 +60,7 @@ export async function withSnapshot<Made>(
     try {
       return await make(await takeSnapshot(core, filter, watch));
     } catch (error) {
-      if (!(error instanceof DeletedMeanwhile) || tries === MOST_TRIES) throw error;
+      if (messageOf(error) !== 'deletedMeanwhile' || tries === MOST_TRIES) throw error;
     }
   }
 }

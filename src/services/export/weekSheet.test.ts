@@ -61,7 +61,7 @@ test('a fortnight from a Sunday takes two sheets where weeks start on Sunday', a
   for (let day = sunday; day < sunday + 14; day++) await kitchen.read('Whole milk', at('07:00', day));
   const sheets = async (firstWeekday: number) =>
     (
-      await kitchen.print('sheet', { fromDay: sunday, toDay: sunday + 13 }, { ...DISPLAY, firstWeekday })
+      await kitchen.print('weekSheet', { fromDay: sunday, toDay: sunday + 13 }, { ...DISPLAY, firstWeekday })
     ).match(/<section>/g)!.length;
   assert.deepEqual([await sheets(0), await sheets(1)], [2, 3]);
 });
@@ -71,7 +71,7 @@ test('150 readings of one item in a day go on in further rows, and each is print
   const { instant } = at('07:00');
   for (let n = 0; n < 150; n++)
     await kitchen.read('Whole milk', { instant: instant + n * 60_000, offsetMin: 0 });
-  const html = await kitchen.print('sheet');
+  const html = await kitchen.print('weekSheet');
   const times = gridPieces(html).map(({ small }) => small);
   assert.deepEqual(times, [...new Set(times)].sort());
   assert.equal(times.length, 150);
@@ -95,7 +95,7 @@ test('a cell holds each of its readings with time and marks, a miss is boxed, an
   await kitchen.read('Line fridge', at('12:05'), { note: 'Just stocked' });
   await kitchen.say('notInUse', at('07:05'), { itemId: kitchen.profile.items[2]!.id, by: 'Early shift' });
 
-  const html = await kitchen.print('sheet', { ...ONLY_TODAY, failedOnly: true, userName: 'Nobody' });
+  const html = await kitchen.print('weekSheet', { ...ONLY_TODAY, failedOnly: true, userName: 'Nobody' });
   assert.deepEqual(cells(html, 'Walk-in'), [
     'Wed 6 Jan 07:00: [5.02] 07:02 ES m #1',
     'Wed 6 Jan 07:00: 3.6 07:41 Fa rs #1',
@@ -127,7 +127,7 @@ test('a cell holds each of its readings with time and marks, a miss is boxed, an
     'r recheck',
     's Stored before stable',
     'MISS not measured',
-    'extra counts for no check',
+    'extra not part of a check',
     'Blank: not due, or still to do',
     'n/u not in use',
     'ES Early shift',
@@ -143,7 +143,7 @@ test('a recheck outside any check is in its item’s row, and on its fail’s li
   await kitchen.read('Walk-in', at('11:00'), { value: 3600, about });
   const other = await kitchen.read('Line fridge', at('07:03'), { value: 9000 });
   await kitchen.read('Line fridge', at('15:00'), { about: other.id, userName: 'Late shift' });
-  const html = await kitchen.print('sheet', ONLY_TODAY);
+  const html = await kitchen.print('weekSheet', ONLY_TODAY);
   assert.match(
     rowsUnder('Fails and what was done', html)[0]!.at(-1)!,
     /^No action recorded · Recheck failed: 7\.0 °C .* · Recheck passed: 3\.6 °C \(Early shift, 6 Jan 11:00\)$/,
@@ -155,14 +155,14 @@ test('a recheck outside any check is in its item’s row, and on its fail’s li
   assert.equal(cells(html, 'Line fridge').at(-1), 'Wed 6 Jan 07:00: 4.0 15:00 extra LS r #2');
 });
 
-test('a plain checklist gets a cell a day, and changed limits start a new row', async () => {
+test('a checklist with no times gets a cell a day, and changed limits start a new row', async () => {
   const kitchen = await openKitchen();
   await kitchen.read('Whole milk', at('07:00', TODAY - 1));
   await kitchen.read('Whole milk', at('15:00', TODAY - 1), { value: 4500 });
   await kitchen.edit(at('06:00'), changing('Whole milk', { high: 4000 }));
   await kitchen.read('Whole milk', at('07:00'), { value: 4500 });
   await kitchen.say('closed', at('09:10', TODAY - 1), { day: TODAY - 2 });
-  const html = await kitchen.print('sheet');
+  const html = await kitchen.print('weekSheet');
   assert.deepEqual(
     gridPieces(html).map(({ limits, day, text, small, boxed }) => [limits, day, text || small, boxed]),
     [
@@ -183,7 +183,7 @@ test('a renamed item’s new row says what it was called', async () => {
   await kitchen.read('Oat milk', at('07:00'));
   await kitchen.edit(at('08:00'), changing('Oat milk', { high: 4000 }));
   await kitchen.read('Oat milk', at('09:00'));
-  assert.deepEqual(textOf(await kitchen.print('sheet')).match(/[^|]*milk\|(was [^|]*)?/g), [
+  assert.deepEqual(textOf(await kitchen.print('weekSheet')).match(/[^|]*milk\|(was [^|]*)?/g), [
     'Whole milk|',
     'Oat milk|was Whole milk',
     'Oat milk|',
@@ -196,13 +196,13 @@ test('the heading counts the fails that still need an action, of readings and of
     kitchen.read('Whole milk', at(time), { value: 9000, note: note ?? null });
   await kitchen.read('Whole milk', at('07:30'), { about: (await fail('07:00')).id });
   await kitchen.say('noRecheck', at('08:01'), { about: (await fail('08:00', 'Discarded')).id });
-  const settled = await kitchen.print('sheet');
-  assert.doesNotMatch(textOf(settled), /still open/);
+  const settled = await kitchen.print('weekSheet');
+  assert.doesNotMatch(textOf(settled), /with no action/);
   assert.equal(rowsUnder('Fails and what was done', settled)[1]!.at(-1), 'Note: Discarded');
 
   await fail('09:00');
   await kitchen.add(aBatchStart(kitchen.profile.id, at('10:00')));
-  assert.match(textOf(await kitchen.print('sheet')), / · 2 fails still open · /);
+  assert.match(textOf(await kitchen.print('weekSheet')), / · 2 fails with no action · /);
 });
 
 test('a late reading is in its check’s cell, a miss stays beside an extra reading, and both prints count them', async () => {
@@ -213,7 +213,7 @@ test('a late reading is in its check’s cell, a miss stays beside an extra read
     await kitchen.say('notInUse', at('20:00', yesterday), { itemId });
     await kitchen.read(label, at('10:10'), { value: label === 'Walk-in' ? 11_200 : 4000 });
   }
-  const html = await kitchen.print('sheet', lastTwo);
+  const html = await kitchen.print('weekSheet', lastTwo);
   assert.deepEqual(cells(html, 'Walk-in'), [
     'Tue 5 Jan 08:00: [MISS]',
     'Tue 5 Jan 20:00: 4.0 16:50 extra ES',
@@ -224,7 +224,7 @@ test('a late reading is in its check’s cell, a miss stays beside an extra read
     assert.match(textOf(print), /3 checks: 0 done, 1 late, 1 missed, 1 not in use/);
 
   await kitchen.read('Walk-in', at('06:00', yesterday));
-  assert.deepEqual(cells(await kitchen.print('sheet', lastTwo), 'Walk-in').slice(0, 2), [
+  assert.deepEqual(cells(await kitchen.print('weekSheet', lastTwo), 'Walk-in').slice(0, 2), [
     'Tue 5 Jan 08:00: [MISS]',
     'Tue 5 Jan 08:00: 4.0 06:00 extra',
   ]);
@@ -242,7 +242,7 @@ test('the list counts the misses of check times that were removed since, and non
 test('a reading on a day with no checks is still in its item’s row', async () => {
   const kitchen = await openKitchen({ ...fridgesAt(), groups: [aGroup('Fridges', ['07:00'], [1, 3])] });
   for (const day of [TODAY - 1, TODAY]) await kitchen.read('Walk-in', at('07:00', day));
-  assert.deepEqual(cells(await kitchen.print('sheet'), 'Walk-in'), [
+  assert.deepEqual(cells(await kitchen.print('weekSheet'), 'Walk-in'), [
     'Mon 4 Jan 07:00: [MISS]',
     'Tue 5 Jan : 4.0 07:00 extra',
     'Wed 6 Jan 07:00: 4.0 07:00',
@@ -254,7 +254,7 @@ test('a deleted fail is named in its cell, also when a pass took its place', asy
   const { id: about } = await kitchen.read('Walk-in', at('00:10'), { value: 9200 });
   await kitchen.say('deletion', at('00:11'), { about, reason: 'Wrong item' });
   await kitchen.read('Walk-in', at('00:12'));
-  const html = await kitchen.print('sheet');
+  const html = await kitchen.print('weekSheet');
   assert.deepEqual(
     cells(html, 'Walk-in').filter((cell) => cell.startsWith('Tue 5 Jan 23:30')),
     ['Tue 5 Jan 23:30: [9.2] 00:10 deleted fail', 'Tue 5 Jan 23:30: 4.0 00:12'],
@@ -266,7 +266,7 @@ test('an item with a question and no times is listed below, even with no answer'
   const kitchen = await openKitchen();
   await kitchen.edit(at('06:00'), changing('Whole milk', { ask: 'Which supplier?' }));
   await kitchen.read('Whole milk', at('07:00'));
-  const html = await kitchen.print('sheet');
+  const html = await kitchen.print('weekSheet');
   assert.deepEqual([gridPieces(html).length, rowsUnder('Other readings', html).length], [0, 1]);
 });
 
@@ -275,7 +275,7 @@ test('a cell leads to its answer, tells users of the same initials apart, and ma
   await kitchen.read('Walk-in', at('07:00'), { answer: 'top shelf' });
   await kitchen.read('Line fridge', at('07:01'), { userName: 'Evening shift' });
   await kitchen.edit(at('08:55'), changing('Fish fridge', { active: false }));
-  const html = await kitchen.print('sheet', ONLY_TODAY);
+  const html = await kitchen.print('weekSheet', ONLY_TODAY);
   assert.deepEqual(
     gridPieces(html).map(({ small }) => small),
     ['07:00 ES #1', '07:01 ES2', 'rem.'],
@@ -287,38 +287,38 @@ test('closing early hides none of that day’s readings', async () => {
   const kitchen = await openKitchen();
   await kitchen.read('Whole milk', at('07:00'), { value: 9000 });
   await kitchen.say('closed', at('09:00'), { day: TODAY });
-  assert.deepEqual(cells(await kitchen.print('sheet'), 'Whole milk'), ['Wed 6 Jan : [9.0] 07:00 #1']);
+  assert.deepEqual(cells(await kitchen.print('weekSheet'), 'Whole milk'), ['Wed 6 Jan : [9.0] 07:00 #1']);
 });
 
 test('a reading after midnight is in the evening’s cell, and is counted only on a sheet of its own date', async () => {
   const kitchen = await openKitchen(fridgesAt('23:30'));
   await kitchen.read('Walk-in', at('00:20'), { value: 9000 });
-  assert.ok(cells(await kitchen.print('sheet'), 'Walk-in').includes('Tue 5 Jan 23:30: [9.0] 00:20 #1'));
+  assert.ok(cells(await kitchen.print('weekSheet'), 'Walk-in').includes('Tue 5 Jan 23:30: [9.0] 00:20 #1'));
 
-  const before = await kitchen.print('sheet', { fromDay: TODAY - 1, toDay: TODAY - 1 });
+  const before = await kitchen.print('weekSheet', { fromDay: TODAY - 1, toDay: TODAY - 1 });
   assert.deepEqual(cells(before, 'Walk-in'), ['Tue 5 Jan 23:30: [9.0] 00:20* #1']);
   assert.match(textOf(before), / · 0 readings, 0 failed · .*\* taken outside these dates, not counted/);
   assert.match(rowsUnder('Fails and what was done', before)[0]!.at(-1)!, /^Taken outside these dates/);
 
-  const own = await kitchen.print('sheet', ONLY_TODAY);
+  const own = await kitchen.print('weekSheet', ONLY_TODAY);
   assert.deepEqual(cells(own, 'Walk-in'), ['Wed 6 Jan 23:30: [9.0] 00:20 + #1']);
   assert.match(textOf(own), / · 1 reading, 1 failed · /);
 });
 
 test('days of nothing but misses print, and days before the profile or after today do not', async () => {
   const kitchen = await openKitchen(fridgesAt('07:00'));
-  const html = await kitchen.print('sheet', { fromDay: TODAY - 400, toDay: TODAY + 400 });
+  const html = await kitchen.print('weekSheet', { fromDay: TODAY - 400, toDay: TODAY + 400 });
   assert.match(
     textOf(html),
     /4 Jan 2027 to 6 Jan 2027 · 0 readings, 0 failed · 3 checks: 0 done, 0 late, 3 missed.*Page 1 of 1/,
   );
-  await assert.rejects(kitchen.print('sheet', { toDay: TODAY - 3 }), /Nothing was recorded or owed/);
+  await assert.rejects(kitchen.print('weekSheet', { toDay: TODAY - 3 }), /nothingToPrint/);
 });
 
 test('a reading dated by a wrong clock gets its own sheet, with no empty ones between', async () => {
   const kitchen = await openKitchen();
   for (const day of [TODAY - 700, TODAY, TODAY + 365]) await kitchen.read('Whole milk', at('07:00', day));
-  const html = await kitchen.print('sheet');
+  const html = await kitchen.print('weekSheet');
   assert.deepEqual([gridPieces(html).length, html.match(/<section>/g)!.length], [3, 3]);
 });
 
@@ -344,10 +344,10 @@ test('users’ text stays text, and no bare F stands by a temperature', async ()
     aBatchStart(profileId, { label: typed, by: typed, note: typed }),
     anAccuracyPoint(profileId, { thermometerName: typed, by: typed, note: typed }),
   );
-  for (const layout of ['list', 'sheet'] as const)
+  for (const layout of ['list', 'weekSheet'] as const)
     assert.doesNotMatch(await kitchen.print(layout), /<i|&amp/i);
 
-  const html = await kitchen.print('sheet', {}, { ...DISPLAY, unit: 'F' });
+  const html = await kitchen.print('weekSheet', {}, { ...DISPLAY, unit: 'F' });
   assert.doesNotMatch(
     gridPieces(html)
       .map(({ text, small }) => `${text} ${small}`)
@@ -360,7 +360,7 @@ test('users’ text stays text, and no bare F stands by a temperature', async ()
 test('a stopped print goes no further and is not reported', async () => {
   const { exports, core, profile } = await openKitchen(fridgesAt('07:00'));
   await assert.rejects(
-    exports.print('sheet', { profileId: profile.id }, DISPLAY, { signal: AbortSignal.abort() }),
+    exports.print('weekSheet', { profileId: profile.id }, DISPLAY, { signal: AbortSignal.abort() }),
     /stopped/,
   );
   assert.deepEqual(core.reports, []);

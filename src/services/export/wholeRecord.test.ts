@@ -76,7 +76,7 @@ test('a day whose only fail was deleted does not print as a clean day', async ()
       'Deleted: Wrong item (Late shift, 6 Jan 08:05)',
     ],
   ]);
-  await assert.rejects(kitchen.mail(failedToday), /No readings to send/);
+  await assert.rejects(kitchen.mail(failedToday), /nothingToSend/);
   const [file] = await kitchen.mail();
   assert.equal(file!.rows.length, 1);
   assert.match(file!.message!.body, /1 reading, 0 failed · 1 deleted \(1 failed\)/);
@@ -94,8 +94,8 @@ test('a reading keeps the location that it was taken at', async () => {
   );
   assert.deepEqual(printedNotes(await kitchen.print('list')), ['', 'Location: Dock 1']);
   assert.match(
-    textOf(await kitchen.print('sheet')),
-    /Harbour Kitchen · Dock 1, then Dock 2 from Wed 6 Jan 09:00/,
+    textOf(await kitchen.print('weekSheet')),
+    /Harbour Kitchen · Dock 1, from Wed 6 Jan 09:00: Dock 2/,
   );
 });
 
@@ -170,7 +170,7 @@ test('both prints put each action in its place in time, under its own author', a
     'Note: Door closed (Di, 6 Jan 09:00)',
   ];
   assert.equal(printedNotes(await kitchen.print('list')).at(-1), steps.join('\n'));
-  const [row] = rowsUnder('Fails and what was done', await kitchen.print('sheet'));
+  const [row] = rowsUnder('Fails and what was done', await kitchen.print('weekSheet'));
   assert.equal(row!.at(-1), steps.join(' · '));
 });
 
@@ -271,8 +271,8 @@ test('batches obey the filters and stay out of the readings’ file, and a probe
       ['probe-checks', 2],
     ],
   );
-  await assert.rejects(kitchen.mail({ userName: 'Late shift' }), /No readings to send/);
-  await assert.rejects(kitchen.mail({ toDay: TODAY - 1 }), /No readings to send/);
+  await assert.rejects(kitchen.mail({ userName: 'Late shift' }), /nothingToSend/);
+  await assert.rejects(kitchen.mail({ toDay: TODAY - 1 }), /nothingToSend/);
 });
 
 test('a batch that was ended early prints among the fails, with who and why', async () => {
@@ -280,7 +280,7 @@ test('a batch that was ended early prints among the fails, with who and why', as
   const start = aBatchStart(kitchen.profile.id, { ...at('10:00'), by: '=Cook' });
   await kitchen.add(start);
   await kitchen.say('batchEnd', at('10:30'), { about: start.id, reason: 'Served hot' });
-  assert.deepEqual(rowsUnder('Fails and what was done', await kitchen.print('sheet')), [
+  assert.deepEqual(rowsUnder('Fails and what was done', await kitchen.print('weekSheet')), [
     [
       'Wed 6 Jan 10:00',
       'Cooling: chicken stock',
@@ -308,7 +308,7 @@ test('both prints show a sign-off, and that its day has changed since', async ()
   await kitchen.say('note', at('10:00'), { about: id, text: 'Lid was off' });
   const changed = `${signed}\nChanged since sign-off`;
   assert.deepEqual(rowsUnder('Signed off', await kitchen.print('list')), [['5 Jan 2027', changed]]);
-  assert.deepEqual(rowsUnder('Signed off', await kitchen.print('sheet')), [
+  assert.deepEqual(rowsUnder('Signed off', await kitchen.print('weekSheet')), [
     ['Not signed off', changed, 'Not signed off'],
   ]);
 
@@ -331,7 +331,7 @@ test('an unfinished restore is said in every file, the mail and the list, until 
   }
   await setRestoring(kitchen.core.sql, [kitchen.profile.id], true);
   for (const text of await everything()) assert.match(text, /RESTORE.UNFINISHED/);
-  await assert.rejects(kitchen.print('sheet'), /restor/i);
+  await assert.rejects(kitchen.print('weekSheet'), /restor/i);
   await setRestoring(kitchen.core.sql, [kitchen.profile.id], false);
   for (const text of await everything()) assert.doesNotMatch(text, /restor/i);
 });
@@ -353,7 +353,7 @@ test('another phone writes the same bytes, whatever its language, its suffix and
   await createExports(other, outlets).deliverCsv(
     'save',
     { profileId },
-    { ...createDateStyle('he-IL', false), unit: 'C' },
+    { ...DISPLAY, ...createDateStyle('he-IL', false) },
   );
   assert.deepEqual(
     outlets.exportFiles.handed.map(({ text }) => text),

@@ -1,16 +1,15 @@
 // The files of cooling batches and probe checks. Their first five columns are those of the readings' file.
 import { isAccurate, limitsAround, type AccuracyTest, type AccuracyPoint } from '../../accuracy/accuracyTest';
 import type { Batch, Stage } from '../../cooling/batch';
-import { batchTitle, formatBatchValue } from '../../cooling/words';
+import { formatBatchValue } from '../../cooling/words';
+import { fullLabel, lines } from '../../basics/text';
 import { decimalsFor } from '../../basics/limits';
 import { formatNumber, toTypedDegrees, type MilliC, type Unit } from '../../basics/temperature';
 import { dayOf, type Stamp } from '../../basics/time';
-import { batchNotes, describeMeasured } from '../../../reports/notes';
-import { isoDate } from '../calendar';
-import { bracketedDoubts, lines } from '../../../reports/notes';
-import { clockTime, plainDisplay } from './words';
+import { clockTime, isoDate } from '../calendar';
 import { recordTitle, type RecordHeading } from '../record';
 import { csvStart, textCell } from './cells';
+import { batchNote, doubtNotes, measurementNote } from './words';
 
 const LEAD = 'profile,location,date,time,operator';
 
@@ -32,7 +31,6 @@ const STAGES = [0, 1];
 
 /** A line for each batch. */
 export function coolingCsv(profile: RecordHeading, batches: readonly Batch[], unit: Unit): string {
-  const display = plainDisplay(unit);
   const stageHeads = STAGES.flatMap((stage) => STAGE_FIELDS.map((field) => `stage${stage + 1}_${field}`));
   const rows = batches.map((batch) => {
     const figure = (value: MilliC) => formatBatchValue(batch, value, unit).split(' ')[0]!;
@@ -44,14 +42,14 @@ export function coolingCsv(profile: RecordHeading, batches: readonly Batch[], un
     ];
     return [
       ...lead(profile, batch.start),
-      textCell(batchTitle(batch)),
+      textCell(fullLabel(batch.start)),
       figure(batch.timedFrom.value),
       dateAndTime(batch.timedFrom),
       ...STAGES.flatMap((stage) => stageCells(batch.stages[stage])),
       unit,
       batch.state,
-      textCell(lines(...batch.measurements.map((one) => describeMeasured(batch, one, display)))),
-      textCell(lines(...batchNotes(batch, display))),
+      textCell(lines(...batch.measurements.map((one) => measurementNote(batch, one, unit)))),
+      textCell(batchNote(batch, unit)),
     ];
   });
   return file(
@@ -72,7 +70,7 @@ export function accuracyCsv(profile: RecordHeading, checks: readonly AccuracyTes
       unit,
       isAccurate(point) ? 'P' : 'F',
       point.source,
-      textCell(lines(point.note, ...bracketedDoubts(point))),
+      textCell(lines(point.note, ...doubtNotes(point.doubts))),
     ];
   }
   const rows = checks.flatMap(({ points }) => points.map(row).reverse());

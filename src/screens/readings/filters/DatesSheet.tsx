@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
@@ -17,6 +18,7 @@ interface DatesSheetProps {
 }
 
 export function DatesSheet({ range, today, onChoose, onDismiss }: DatesSheetProps) {
+  const { t } = useTranslation();
   const [from, setFrom] = useState<Day | null>(range.fromDay ?? today);
   const [to, setTo] = useState<Day | null>(range.toDay ?? today);
   const picked = from !== null && to !== null && rangeBetween(from, to);
@@ -35,7 +37,7 @@ export function DatesSheet({ range, today, onChoose, onDismiss }: DatesSheetProp
             key={name}
             role="radio"
             aria-checked={name === current}
-            label={name}
+            label={t(`export.filter.range.${name}`)}
             selected={name === current}
             onPress={() => onChoose(quick)}
           />

@@ -3,12 +3,13 @@ import { ScrollView, View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
-import { describeDates, describeItem, describeUser, quickRangeName } from '../../../domain/export/filter';
+import { quickRangeName } from '../../../domain/export/filter';
 import type { Profile } from '../../../domain/profile/profile';
 import type { ReadingFilter } from '../../../domain/readings/reading';
 import { useCurrentDay } from '../../../hooks/useCurrentDay';
 import { useSignedNames } from '../../../hooks/useReadings';
 import { useDisplay } from '../../../hooks/useSettings';
+import { describeDates, describeItem, describeUser } from '../../../language/filter';
 import { useLayout } from '../../../theme/layout';
 import { DatesSheet } from './DatesSheet';
 
@@ -25,6 +26,8 @@ export function FilterBar({ profile, filter, onChange, children }: FilterBarProp
   const names = useSignedNames(profile);
   const today = useCurrentDay();
   const display = useDisplay();
+  const { t } = display;
+  const quick = quickRangeName(filter, today);
   const { cramped } = useLayout();
   const close = () => setOpen(undefined);
 
@@ -43,16 +46,20 @@ export function FilterBar({ profile, filter, onChange, children }: FilterBarProp
   );
   const chips = (
     <>
-      {opener('dates', quickRangeName(filter, today) ?? describeDates(filter, display), filter.fromDay)}
-      {opener('user', describeUser(filter), filter.userName)}
+      {opener(
+        'dates',
+        quick ? t(`export.filter.range.${quick}`) : describeDates(filter, display),
+        filter.fromDay,
+      )}
+      {opener('user', describeUser(filter, t), filter.userName)}
       <Chip
         role="checkbox"
         aria-checked={!!filter.failedOnly}
-        label="Failed only"
+        label={t('export.filter.failedOnly')}
         selected={filter.failedOnly}
         onPress={() => change({ failedOnly: !filter.failedOnly })}
       />
-      {opener('item', describeItem(filter, profile), filter.itemId)}
+      {opener('item', describeItem(filter, profile, t), filter.itemId)}
     </>
   );
 

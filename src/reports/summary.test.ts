@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { aProfile } from '../../../test/support/builders';
-import { createDateStyle } from '../basics/time';
-import { summarise } from './record';
+import { aProfile } from '../../test/support/builders';
+import { displayIn } from '../../test/support/language';
+import { summarise } from './summary';
 
 test('a summary names the filter, and writes all its counts alike', () => {
   const profile = { ...aProfile(), restoring: false };
@@ -15,7 +15,7 @@ test('a summary names the filter, and writes all its counts alike', () => {
       batchCounts: { total: 0, failed: 0 },
       accuracyTests: [],
     },
-    createDateStyle('en-GB', true),
+    displayIn('en'),
   );
   assert.equal(scope, '1 Jan 1970 · Late shift · Sliced ham');
   assert.deepEqual(tallies, ['39,959 readings, 1,738 failed · 2,100 deleted (1,050 failed)']);
