@@ -13,7 +13,7 @@ import { useAwakeScreen } from './useAwakeScreen';
 import { useServices } from './useServices';
 import { useCurrentUser } from './useCurrentUser';
 
-export type { Draft, Flow, Warning } from '../services/measuring/flow';
+export type { Draft, FlowAt } from '../services/measuring/flow';
 export type { Subject } from '../services/measuring/subject';
 
 export const useSelection = () => useStore(useServices().measuring.selection.store);

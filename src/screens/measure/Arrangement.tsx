@@ -7,9 +7,8 @@ import { useSelection, useUser } from '../../hooks/useMeasuring';
 import { useLayout } from '../../theme/layout';
 import { ItemBox } from './pickers/ItemBox';
 import { UserBox } from './pickers/UserBox';
-import { Digits } from './readout/Digits';
+import { Digits, ReadoutLine } from './readout/Digits';
 import { Readout } from './readout/Readout';
-import { ReadoutLine } from './readout/ReadoutLine';
 import { useLinkNotice } from './readout/useLinkNotice';
 import { StoreButton } from './StoreButtons';
 

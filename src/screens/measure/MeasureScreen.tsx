@@ -6,10 +6,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
-import { describeKitchenTime } from '../../domain/day/words';
 import { useToast } from '../../components/useToast';
-import { isKnownAs, type Profile } from '../../domain/profile/profile';
+import { describeKitchenTime } from '../../domain/day/words';
 import type { TaskRef } from '../../domain/measuring/task';
+import { isKnownAs, type Profile } from '../../domain/profile/profile';
 import { useInStep } from '../../hooks/useBackup';
 import { useMeasuringSession, useSelection } from '../../hooks/useMeasuring';
 import { useProfile } from '../../hooks/useProfiles';
@@ -22,17 +22,34 @@ import { RestoringNotice } from '../shared/backup/RestoringNotice';
 import { SignInAgainNotice } from '../shared/backup/SignInAgainNotice';
 import { WrongClockNotice } from '../shared/backup/WrongClockNotice';
 import { Arrangement } from './Arrangement';
-import { CaptureSteps } from './capture/CaptureSteps';
-import { ManualEntrySheet } from './capture/ManualEntrySheet';
 import { Guidance } from './Guidance';
 import { LatestReadings } from './LatestReadings';
-import { MissingLists } from './MissingLists';
 import { PracticeControls } from './PracticeControls';
 import { ProbeChip } from './ProbeChip';
 import { LesserButtons } from './StoreButtons';
-import { TodayChip } from './TodayChip';
 import { ToDo } from './ToDo';
+import { TodayChip } from './TodayChip';
 import { UnitCheckDialog } from './UnitCheckDialog';
+import { CaptureSteps } from './capture/CaptureSteps';
+import { ManualEntrySheet } from './capture/ManualEntrySheet';
+
+function MissingLists() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { profile, users, items } = useSelection();
+  const list = users.length === 0 ? 'users' : items.length === 0 ? 'items' : null;
+  if (!list) return null;
+  return (
+    <Notice
+      look="caution"
+      text={t(`measuring.missing.${list}`)}
+      action={{
+        label: t(`measuring.add.${list}`),
+        onPress: () => navigation.navigate('ProfileEditor', { profileId: profile?.id, list }),
+      }}
+    />
+  );
+}
 
 /** Starts each task that the route is given, once. */
 function useTask(task: TaskRef | undefined) {

@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useSelection, useSettled, useStoreObstacle } from '../../hooks/useMeasuring';
 import { useServices } from '../../hooks/useServices';
-import { itemPicker } from './pickers/itemPicker';
+import { itemPicker } from './pickers/ItemChoice';
 import { UserSheet } from './pickers/UserBox';
 
 type GatedButtonProps = ComponentProps<typeof Button> & { obstacle: ReturnType<typeof useStoreObstacle> };

@@ -9,7 +9,15 @@ import type { MilliC } from '../../domain/basics/temperature';
 import { tidy } from '../../domain/basics/text';
 import type { Core } from '../core';
 import type { Drafts } from './drafts';
-import { canBegin, mustBeRead, type CaptureState, type Draft, type Flow, type Warning } from './flow';
+import {
+  canBegin,
+  mustBeRead,
+  type CaptureState,
+  type Draft,
+  type Flow,
+  type FlowAt,
+  type Warning,
+} from './flow';
 
 const LOCKED_MS = 2000;
 const PASS_SHOWN_MS = 3000;
@@ -23,8 +31,6 @@ interface CaptureParts extends Pick<Core, 'clock' | 'report'> {
   /** Called for a draft that was cancelled, or stored as deleted. */
   onTakenBack(draft: Draft): void;
 }
-
-type At<Step extends Flow['step']> = Extract<Flow, { step: Step }>;
 
 /** The state machine of storing: no confirmation of an entry that is not on disk, and no entry without one. */
 export function createCapture({
@@ -61,11 +67,11 @@ export function createCapture({
   const during =
     <Step extends Flow['step'], Args extends unknown[]>(
       steps: Step[],
-      act: (flow: At<Step>, ...args: Args) => void,
+      act: (flow: FlowAt<Step>, ...args: Args) => void,
     ) =>
     (...args: Args) => {
       const { flow, listening } = store.getState();
-      if (listening && (steps as string[]).includes(flow.step)) act(flow as At<Step>, ...args);
+      if (listening && (steps as string[]).includes(flow.step)) act(flow as FlowAt<Step>, ...args);
     };
 
   function write<Written>(

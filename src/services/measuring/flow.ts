@@ -43,6 +43,8 @@ export type Flow =
   | { step: 'notSaved'; draft: Draft; error: unknown; retry(): void }
   | { step: 'confirmed'; draft: Draft };
 
+export type FlowAt<Step extends Flow['step']> = Extract<Flow, { step: Step }>;
+
 export interface CaptureState {
   flow: Flow;
   /** False just after a step appears and during a write, when a touch is the tail of an earlier one. */

@@ -112,8 +112,8 @@ export function createSelection({
   function takeOffer(subject: Subject) {
     const { agenda, place } = now();
     const item = itemOf(subject.itemId);
-    const fresh = item && subject.key === subjectsOf(item).at(-1)?.key;
-    take(subject, fresh ? placeOnChoosing(agenda, place, item) : place);
+    // A new reading or batch has its item's id for a key.
+    take(subject, item?.id === subject.key ? placeOnChoosing(agenda, place, item) : place);
   }
 
   function showProfile(profile: Profile) {

@@ -6,11 +6,10 @@ import { Chips } from '../../../components/Chips';
 import { Field } from '../../../components/Field';
 import { StepSheet } from '../../../components/StepSheet';
 import { answerProblem } from '../../../domain/readings/note';
-import { useRecentAnswers, type Draft } from '../../../hooks/useMeasuring';
+import { useRecentAnswers, type Draft, type FlowAt } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { describeProblem } from '../../../language/errors';
 import { DraftSummary } from './DraftSummary';
-import type { StepProps } from './step';
 
 export function RecentAnswers() {
   const { t } = useTranslation();
@@ -52,7 +51,7 @@ export function AnswerField({
 }
 
 /** The question of a failed reading. A pass has its question on the Note sheet. */
-export function AskSheet({ draft, recovered }: StepProps<'ask'>) {
+export function AskSheet({ draft, recovered }: FlowAt<'ask'>) {
   const { t } = useTranslation();
   const { capture } = useServices().measuring;
   return (

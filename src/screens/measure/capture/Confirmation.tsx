@@ -4,14 +4,13 @@ import { Notice } from '../../../components/Notice';
 import { Verdict } from '../../../components/Verdict';
 import { AppText } from '../../../components/AppText';
 import { doubtWords } from '../../../domain/readings/remarks';
-import { useSelection } from '../../../hooks/useMeasuring';
+import { useSelection, type FlowAt } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 import { describeOutcome, describeUpNext, nameOf } from '../../../language/measuring';
 import { EndWithNote } from '../../shared/cooling/EndWithNote';
-import type { StepProps } from './step';
 
-export function Confirmation({ draft }: StepProps<'confirmed'>) {
+export function Confirmation({ draft }: FlowAt<'confirmed'>) {
   const { capture } = useServices().measuring;
   const { upNext } = useSelection();
   const display = useDisplay();

@@ -17,7 +17,7 @@ import { describeBreach, describeRange } from '../../../language/common';
 import { nameOf } from '../../../language/measuring';
 import { AccuracyCaution } from '../AccuracyCaution';
 import { UserBox } from '../pickers/UserBox';
-import { describeTarget } from '../readout/describeTarget';
+import { describeTarget } from '../readout/Readout';
 
 export function ManualEntrySheet({ onClose }: { onClose(): void }) {
   const { measuring } = useServices();

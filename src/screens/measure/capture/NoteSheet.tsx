@@ -10,14 +10,13 @@ import { Notice } from '../../../components/Notice';
 import { PresetNotes } from '../../../components/PresetNotes';
 import { StepSheet } from '../../../components/StepSheet';
 import { answerProblem, noteProblem } from '../../../domain/readings/note';
-import { useSelection } from '../../../hooks/useMeasuring';
+import { useSelection, type FlowAt } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useLayout } from '../../../theme/layout';
 import { AnswerField, RecentAnswers } from './AskSheet';
 import { DraftSummary } from './DraftSummary';
-import type { StepProps } from './step';
 
-export function NoteSheet({ draft, recovered, askedAgain }: StepProps<'note'>) {
+export function NoteSheet({ draft, recovered, askedAgain }: FlowAt<'note'>) {
   const { t } = useTranslation();
   const { capture } = useServices().measuring;
   const notes = useSelection().profile?.notes ?? [];

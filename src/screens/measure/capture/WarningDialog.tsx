@@ -4,13 +4,12 @@ import { Dialog } from '../../../components/Dialog';
 import { Notice } from '../../../components/Notice';
 import { AppText } from '../../../components/AppText';
 import { formatAgainst } from '../../../domain/basics/limits';
-import { useReadout } from '../../../hooks/useMeasuring';
+import { useReadout, type FlowAt } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 import { nameOf } from '../../../language/measuring';
-import type { StepProps } from './step';
 
-export function WarningDialog({ draft, warning, crossed }: StepProps<'warning'>) {
+export function WarningDialog({ draft, warning, crossed }: FlowAt<'warning'>) {
   const { capture } = useServices().measuring;
   const { t, unit } = useDisplay();
   // The dialog covers the live digits, which may turn red while a passing value waits here.

@@ -1,24 +1,46 @@
-import { useImperativeHandle, useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+  type RefObject,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import { Platform, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppText } from '../../../components/AppText';
 import { Field } from '../../../components/Field';
 import { IconButton } from '../../../components/IconButton';
 import { useShield, useShieldUp } from '../../../components/layers/shield';
 import { useFreeHeight } from '../../../components/layers/useFreeHeight';
-import { AppText } from '../../../components/AppText';
 import { searchKey } from '../../../domain/basics/text';
 import { useSelection, useSideStep } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useLayout } from '../../../theme/layout';
 import { COLORS, RADII } from '../../../theme/tokens';
-import { layOutChoices, rowToOpenAt, type Choice } from './choices';
-import { ChoiceCell, ItemChoice } from './ItemChoice';
-import { itemPicker } from './itemPicker';
-import { nameModal } from './nameModal';
-import { SharedScroller } from './SharedScroller';
+import { ChoiceCell, ItemChoice, itemPicker, layOutChoices, rowToOpenAt, type Choice } from './ItemChoice';
+
+interface SharedScrollerProps extends ScrollViewProps {
+  /** The list's own. */
+  ref?: Ref<ScrollView>;
+  handle: RefObject<ScrollView | null>;
+}
+
+/** The dropdown keeps its list's ref to itself. As that list's scroll view, this gives out a second one. */
+function SharedScroller({ ref, handle, ...props }: SharedScrollerProps) {
+  useImperativeHandle(ref, () => handle.current!, [handle]);
+  return <ScrollView ref={handle} {...props} />;
+}
+
+/** The dropdown gives no way to name its modal, which a browser's screen reader would call just "dialog". */
+function nameModal(inside: unknown, name: string) {
+  if (Platform.OS === 'web')
+    (inside as HTMLElement | null)?.closest('[aria-modal]')?.setAttribute('aria-label', name);
+}
 
 const ROWS_IN_VIEW = 16;
 const SEARCH_HEIGHT = 72;

@@ -7,7 +7,7 @@ import { useSelection, useSideStep } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 import { describeLimits } from '../../../language/common';
-import { itemPicker } from './itemPicker';
+import { itemPicker } from './ItemChoice';
 
 /** Stands in for the dropdown, whose wrappers make its search and all of its rows one element to VoiceOver. */
 export function SpokenItemPicker({ children }: { children: ReactElement }) {

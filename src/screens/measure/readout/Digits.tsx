@@ -1,11 +1,26 @@
 import { Text, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
-import { formatNumber, unitSign } from '../../../domain/basics/temperature';
+import { formatNumber, formatTemperature, unitSign } from '../../../domain/basics/temperature';
 import { useReadout } from '../../../hooks/useMeasuring';
 import { useDisplay } from '../../../hooks/useSettings';
 import { useLayout } from '../../../theme/layout';
 import { COLORS } from '../../../theme/tokens';
+
+/** The live value on one line, while To do has the screen. */
+export function ReadoutLine() {
+  const { sample, outOfRange } = useReadout();
+  const { t, unit } = useDisplay();
+  return (
+    <AppText testID="live-value" kind="lead" tone={sample ? 'ink' : 'faint'} className="min-w-20 text-right">
+      {outOfRange
+        ? t('measuring.readout.outOfRange')
+        : sample
+          ? formatTemperature(sample.value, unit)
+          : '– –'}
+    </AppText>
+  );
+}
 
 export function Digits() {
   const { sample, outOfRange, failing } = useReadout();

@@ -1,2 +1,0 @@
-/** A phone announces a modal by itself. */
-export const nameModal = (_inside: unknown, _name: string) => {};
