@@ -194,3 +194,23 @@ test('a batch keeps the rule that it started with, runs on without its item, and
   assert.equal((await batches.find(batch!.id))?.state, 'ended');
   assert.equal(await cook.selection.start({ kind: 'batch', batchId: batch!.id }), false);
 });
+
+test('a batch that is begun in English is finished in Spanish, also after a restart', async () => {
+  const cook = await openKitchen();
+  cook.choose('Cooling');
+  await cook.tap(() => cook.storeManual(70_000));
+  cook.capture.type('Ice bath');
+  await cook.wait(0);
+  cook.close();
+
+  const again = await cookAt(cook.core, cook.profile);
+  await again.language.chooseFor(cook.profile.users[0]!.name, 'es');
+  await again.tap(() => {});
+  await again.tap(again.capture.saveNote);
+  const [, title, detail] = await again.finish();
+  assert.equal(title, 'Enfriamiento iniciado');
+  assert.match(detail!, /^Meta: /);
+  assert.match(again.spoken.at(-1)!, /^Se guardó: Cooling, 70\.0/);
+  const { value, note } = batchesOf(again)[0]!.start;
+  assert.deepEqual([value, note], [70_000, 'Ice bath']);
+});

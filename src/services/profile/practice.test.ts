@@ -5,7 +5,7 @@ import { aProfile, aReading, chilledItems } from '../../../test/support/builders
 import { createTestCore } from '../../../test/support/core';
 import { aGroup } from '../../../test/support/dayFacts';
 import { createFakeClock } from '../../../test/support/fakeClock';
-import { english } from '../../../test/support/language';
+import { english, spanish } from '../../../test/support/language';
 import { readAgenda } from '../../db/day/days';
 import { insertReading } from '../../db/readings/readings';
 import { saveProfile } from '../../db/profiles/wholeProfiles';
@@ -27,8 +27,8 @@ async function practising(hour: number, minute: number) {
         await insertReading(core.sql, aReading(profile, { itemId, ...clock.now() }));
     },
     save: (profile: Profile) => core.db.transaction((tx) => saveProfile(tx, profile)),
-    async open() {
-      const profile = (await profiles.profile(await profiles.openPractice(english)))!;
+    async open(t = english) {
+      const profile = (await profiles.profile(await profiles.openPractice(t)))!;
       const agenda = await readAgenda(core.sql, profile, clock.now());
       const due = tasksOf(agenda).flatMap((one) => (one.kind === 'check' ? itemsLeft(one) : []));
       return { profile, due: due.map(({ label }) => label) };
@@ -84,4 +84,11 @@ test("a trainer's own schedule is left alone", async () => {
   await save({ ...profile, groups, updatedAt: clock.now().instant + 1 });
   clock.skip(MINUTE_MS);
   assert.deepEqual((await open()).profile.groups, groups);
+});
+
+test('practice that is made in Spanish keeps its words, and its check is renewed in any language', async () => {
+  const { clock, open } = await practising(9, 0);
+  assert.equal((await open(spanish)).profile.name, 'Cocina de práctica');
+  clock.skip(600 * MINUTE_MS);
+  assert.deepEqual((await open(english)).due, ['Cuarto frío', 'Refrigerador']);
 });
