@@ -107,9 +107,10 @@ function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
           }
         >
           <MissingLists />
+          {/* A small phone has room for one notice, and a bad probe matters more than a bad clock. */}
+          <Guidance />
           <WrongClockNotice />
           <RestoringNotice profileId={profile.id} />
-          <Guidance />
           {kitchenTime && <Notice silent icon="public" text={kitchenTime} />}
           {agenda?.closedToday && (
             <Notice
