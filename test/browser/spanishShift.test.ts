@@ -3,16 +3,7 @@ import type { Page } from '@playwright/test';
 import { CATALOGUES } from '../../src/language';
 import { expect, test } from './support/app';
 import { windUntil } from './support/clock';
-import {
-  button,
-  confirmPass,
-  downloadBy,
-  openProfile,
-  see,
-  shown,
-  tap,
-  waitForText,
-} from './support/jobs';
+import { button, confirmPass, downloadBy, openProfile, see, shown, tap, waitForText } from './support/jobs';
 import { BEFORE_NOON } from './support/round';
 
 const COLD = { low: 0, high: 5, unit: 'C' };
@@ -34,7 +25,8 @@ const textsIn = (tree: object): string[] =>
 
 const wordsIn = (text: string) => text.toLowerCase().match(/\p{L}{2,}/gu) ?? [];
 
-const wordsOf = (tree: object) => new Set(textsIn(tree).flatMap((text) => wordsIn(text.replace(/{{.*?}}/g, ' '))));
+const wordsOf = (tree: object) =>
+  new Set(textsIn(tree).flatMap((text) => wordsIn(text.replace(/{{.*?}}/g, ' '))));
 
 // Word by word, so that half an English sentence is found too.
 const SPANISH = wordsOf(CATALOGUES.es);
@@ -127,7 +119,8 @@ test("on an English phone, a cook's whole shift is in Spanish, and the record is
   const inSpanish = await test.step('he looks over the day and saves the readings', async () => {
     await step('Hoy');
     await button(page, /^Lácteos, 12:00/).waitFor();
-    for (const name of ['Atrás', 'Ver lecturas', /^Queso, Falla/, 'Atrás', 'Enviar por correo']) await step(name);
+    for (const name of ['Atrás', 'Ver lecturas', /^Queso, Falla/, 'Atrás', 'Enviar por correo'])
+      await step(name);
     await expectNoEnglish(page);
     const file = await downloadBy(page, 'Guardar en archivos');
     for (const name of ['Atrás', 'Atrás']) await step(name);

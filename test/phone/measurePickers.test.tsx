@@ -41,6 +41,21 @@ test('with a screen reader on, any of 500 items is reached by a search or by rea
   expect(byId('item-picker')).toHaveTextContent(/Choose an item/);
 });
 
+test("with a screen reader on, the list tells each item's last reading today", async () => {
+  jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValueOnce(true);
+  await seed(aProfile());
+  await launchApp();
+  await openProfile();
+  await chooseUser();
+  await press(byId('item-picker'));
+  await press(choice(/^Whole milk/));
+  await enterManually('9');
+  await tap('Discarded');
+  await tap('OK');
+  await press(byId('item-picker'));
+  expect(choice(/^Whole milk/)).toHaveTextContent(/Fail · 9\.0.°C · \d+:\d\d/);
+});
+
 test('the item list names each row by its label, and a fail by a hair does not read as its limit', async () => {
   await seed(aProfile());
   await launchApp();

@@ -87,6 +87,33 @@ test('Store is tonal while the value settles or has paused, and white at Stable'
   expectLooks('Settling', COLORS.onTonal);
 });
 
+test('a sample draws the readout again, and nothing else', async () => {
+  await atMilk(4);
+  await elapse(4000);
+  // An element that is drawn again gets a new object for its props.
+  const others = () =>
+    [
+      byId('user-picker'),
+      byId('item-picker'),
+      byId('today'),
+      button('Store Reading'),
+      button('View Readings'),
+    ].map(({ props }) => props);
+  const before = others();
+  fakeBle.probe.setTemperature(4.1);
+  await elapse(1000);
+  expect(byId('live-value')).toHaveTextContent(/^4\.1/);
+  expect(others().map((props, place) => props === before[place])).not.toContain(false);
+});
+
+test('with no item chosen, the readout says no more than Stable', async () => {
+  await openKitchen(4);
+  expect(byId('readout')).toHaveTextContent(/^4\.0.°C.?Stable/);
+  fakeBle.probe.setTemperature(2);
+  await elapse(1000);
+  expect(screen.queryByTestId('stability')).toBeNull();
+});
+
 test('Stable has a tick on a pass, and none on a fail', async () => {
   await atMilk(4);
   const ticks = () => byId('stability-pill').findAllByProps({ name: 'check' });

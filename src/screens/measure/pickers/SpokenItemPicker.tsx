@@ -1,23 +1,29 @@
 import { useImperativeHandle, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
+import { formatAgainst } from '../../../domain/basics/limits';
+import type { FoodItem } from '../../../domain/profile/profile';
 import { useSelection, useSideStep } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
-import { describeLimits } from '../../../language/common';
+import { describeLimits, resultWord } from '../../../language/common';
 import { itemPicker } from './ItemChoice';
 
 /** Stands in for the dropdown, whose wrappers make its search and all of its rows one element to VoiceOver. */
 export function SpokenItemPicker({ children }: { children: ReactElement }) {
-  const { t } = useTranslation();
   const { selection } = useServices().measuring;
-  const { items, subject } = useSelection();
-  const { unit } = useDisplay();
+  const { items, subject, agenda } = useSelection();
+  const { t, unit, time } = useDisplay();
   const [open, setOpen] = useState(false);
   useSideStep(open);
   useImperativeHandle(itemPicker, () => ({ open: () => setOpen(true) }));
+
+  function detailOf(item: FoodItem) {
+    const last = agenda?.lastToday.get(item.id);
+    const today = last ? [resultWord(last.result, t), formatAgainst(last.value, last, unit), time(last)] : [];
+    return [describeLimits(item, unit, t), ...today].join(' · ');
+  }
 
   return (
     <>
@@ -34,11 +40,7 @@ export function SpokenItemPicker({ children }: { children: ReactElement }) {
           title={t('measuring.item.choose')}
           choices={[
             ...(subject ? [{ value: undefined, name: t('measuring.toDo.show') }] : []),
-            ...items.map((item) => ({
-              value: item.id,
-              name: item.label,
-              detail: describeLimits(item, unit, t),
-            })),
+            ...items.map((item) => ({ value: item.id, name: item.label, detail: detailOf(item) })),
           ]}
           chosen={subject?.itemId}
           onChoose={(id) => {
