@@ -133,3 +133,13 @@ test('an agenda that could not be read is read again, with the readings that cam
   broken.mock.restore();
   assert.equal((await day.agenda(profile.id)).lastToday.size, 1);
 });
+
+test('an earlier pass that arrives from another phone does not hide a later fail', async () => {
+  const { core, clock, profile, openDay } = await aPhone();
+  const day = openDay();
+  await insertReading(core.sql, aReading(profile, { ...clock.now(), value: 9000 }));
+  await day.agenda(profile.id);
+  await insertReading(core.sql, aReading(profile, at('05:50')));
+  const { failing, lastToday } = await day.agenda(profile.id);
+  assert.deepEqual([failing.length, lastToday.get(profile.items[0]!.id)!.result], [1, 'F']);
+});
