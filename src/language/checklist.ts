@@ -108,6 +108,7 @@ export function describeFileProblem(problem: FileProblem, t: TFunction): string 
 
 export function describeRowProblem(problem: RowProblem, t: TFunction): string {
   switch (problem.code) {
+    case 'unusable':
     case 'unreadable':
     case 'date':
     case 'notAUnit':

@@ -55,12 +55,14 @@ interface Extras {
   hiddenSheet?: string;
   /** The number formats of the cell styles from 1 on. */
   formats?: string[];
+  /** Of the first sheet, from 1. */
+  hiddenColumn?: number;
 }
 
 /** An .xlsx file from the XML of each sheet's rows, with the namespaces that spreadsheet programs declare. */
 export function aWorkbook(
   sheets: Record<string, string>,
-  { merges = [], hiddenSheet, formats = [] }: Extras = {},
+  { merges = [], hiddenSheet, formats = [], hiddenColumn }: Extras = {},
 ): Uint8Array {
   const spaces =
     'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main" xmlns:r="http://schemas.openxmlformats.org/officeDocument/2006/relationships"';
@@ -70,6 +72,7 @@ export function aWorkbook(
       `<numFmt numFmtId="${164 + n}" formatCode="${code.replaceAll('"', '&quot;').replaceAll('<', '&lt;')}"/>`,
   );
   const styles = formats.map((_, n) => `<xf numFmtId="${164 + n}"/>`);
+  const columns = hiddenColumn ? `<cols><col min="${hiddenColumn}" max="${hiddenColumn}" hidden="1"/></cols>` : '';
   const names = Object.keys(sheets);
   const type = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet';
   const each = (xml: (name: string, n: number) => string) => names.map(xml).join('');
@@ -80,7 +83,7 @@ export function aWorkbook(
     ...Object.fromEntries(
       names.map((name, n) => [
         `xl/worksheets/s${n}.xml`,
-        `<worksheet ${spaces}><sheetData>${sheets[name]}</sheetData>${n === 0 ? merged : ''}</worksheet>`,
+        `<worksheet ${spaces}>${n === 0 ? columns : ''}<sheetData>${sheets[name]}</sheetData>${n === 0 ? merged : ''}</worksheet>`,
       ]),
     ),
   };

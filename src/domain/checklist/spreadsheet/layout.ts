@@ -13,7 +13,7 @@ import {
 } from './columns';
 import { parseLimit, splitLimit } from './limitText';
 import type { LimitCell, RowProblem } from './rowLimits';
-import { columnLetters, filledCells, type Row, type Worksheet } from './worksheet';
+import { columnLetters, filledCells, isUnusable, type Row, type Worksheet } from './worksheet';
 
 /** One would-be item. A row of the worksheet gives several where it has several lists or limits. */
 export interface ListedRow {
@@ -121,7 +121,10 @@ function listBelow(rows: readonly Row[], start: Headings, isFirst: boolean, { wo
     const columns = named(row);
     const whole = columns && listsOf(columns)![0];
     const amended = whole ?? columnsAmendedBy(row, headings.list);
-    const repeatsName = row.cells[headings.list.item] === headings.cells[headings.list.item];
+    // Among the headings, a section's name may stand in the item's or the group's column.
+    const section = [headings.list.group, whole ? undefined : headings.list.item]
+      .map((place = -1) => (columns?.[place] || row.cells[place] === headings.cells[place] ? '' : row.cells[place]))
+      .findLast(Boolean);
     if (amended) headings = headingsOf(row.cells, amended, whole && !followsHeadings ? undefined : headings);
     followsHeadings = !!amended;
     const { list } = headings;
@@ -131,9 +134,12 @@ function listBelow(rows: readonly Row[], start: Headings, isFirst: boolean, { wo
       (place = -1) => row.cells[place],
     );
     const blank = (place: number, label: string) => blankRow(worksheet, row, String(place), label);
-    if (amended) return whole || repeatsName || !name ? [] : [blank(list.item, name)];
+    if (amended) return section ? [blank(list.item, section)] : [];
 
-    const hidden = row.hidden ? ({ code: 'hidden' } as const) : undefined;
+    const unseen = (texts: string[]): RowProblem | undefined => {
+      const text = texts.find(isUnusable);
+      return row.hidden ? { code: 'hidden' } : text === undefined ? undefined : { code: 'unusable', text };
+    };
     const items = itemsIn(row, headings);
     if (items[0]!.limitCells.length === 0 && !(name && group)) {
       // A section's name may stand in the group column, or further left than the items.
@@ -142,18 +148,17 @@ function listBelow(rows: readonly Row[], start: Headings, isFirst: boolean, { wo
       if (!name && !group) use(row, [lead]);
       const unit = /\d/.test(label) ? undefined : /°[cf]\b/.exec(withPlainDegrees(label))?.[0];
       if (label) headings = { ...headings, sectionUnit: parseUnit(unit) };
-      return label || unitCell ? [{ ...blank(list.item, label), problem: hidden }] : [];
+      return label || unitCell ? [{ ...blank(list.item, label), problem: unseen([label]) }] : [];
     }
     // In a text file, a comma that is not in quotes moves every later cell to the right.
     const spills =
       !worksheet && headings.cells.length > 0 && row.cells.slice(headings.cells.length).some(Boolean);
-    const problem = hidden ?? (spills ? ({ code: 'extraCells' } as const) : undefined);
     return items.map(({ place, label, limitCells }) => ({
       ...blank(place, label),
       group,
       unitCell,
       limitCells,
-      problem,
+      problem: unseen([label, group, ...limitCells.map(({ text }) => text)]) ?? (spills ? { code: 'extraCells' } : undefined),
     }));
   });
 }

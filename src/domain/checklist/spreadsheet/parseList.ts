@@ -8,7 +8,7 @@ import { checkItem, openEnd } from '../item';
 import { passesLukewarm } from '../unlikely';
 import type { Columns } from './columns';
 import { layoutByHeadings, layoutByMarks, type ListedRow, type UnusedColumn } from './layout';
-import { limitsOfRow, type LimitAnswers, type Remark, type RowProblem } from './rowLimits';
+import { isWords, limitsOfRow, type LimitAnswers, type Remark, type RowProblem } from './rowLimits';
 import type { Worksheet } from './worksheet';
 
 export interface Answers extends LimitAnswers {
@@ -17,6 +17,8 @@ export interface Answers extends LimitAnswers {
   typed?: Record<string, string | undefined>;
   /** The `confirmation` of each lukewarm limit that the user has accepted. */
   confirmed?: string[];
+  /** By the words in the place of a limit: what the rows that have them are. */
+  headings?: Record<string, 'heading' | 'leftOut'>;
 }
 
 export type ParsedRow = Pick<ListedRow, 'key' | 'worksheet' | 'number' | 'label' | 'group'> &
@@ -36,6 +38,10 @@ export interface ParsedList {
   withoutUnit: string[];
   /** Each figure with no direction, with the labels of the rows that have it. */
   bareFigures: Map<string, string[]>;
+  /** Each text that is no limit, with the labels of the rows that have it and stand above items. */
+  mayBeHeadings: Map<string, string[]>;
+  /** There is an item, and every question has its answer. */
+  settled: boolean;
 }
 
 function withTyped(row: ListedRow, typed: string | undefined): ListedRow {
@@ -54,31 +60,43 @@ const groupNamedBy = (heading: string) =>
 
 type GroupedRow = ListedRow & { isHeading?: boolean };
 
+/** "HOT, Check every 2h" is a heading and "Rolls, Room temp" is not. Only the user can tell them apart. */
+function wordsForLimit({ limitCells, group, problem }: ListedRow) {
+  const hasWords = !group && !problem && limitCells.every(({ text }) => isWords(text));
+  return hasWords ? limitCells.map(({ text }) => text).join(' · ') : '';
+}
+
 /** A name with no limit, directly above an item, is the group of the rows below it. */
-function grouped(list: ListedRow[], firstGroup: string): GroupedRow[] {
+function grouped(list: ListedRow[], firstGroup: string, ask: (words: string, label: string) => boolean): GroupedRow[] {
   const wanted = list.filter(({ problem }) => problem?.code !== 'byUser' && problem?.code !== 'hidden');
   const isName = (row: ListedRow) => row.limitCells.length === 0 && !row.group && !!row.label;
-  const headings = new Set(
-    wanted.filter((row, n) => isName(row) && wanted[n + 1] && !isName(wanted[n + 1]!)),
-  );
+  const headings = new Map<ListedRow, string>();
+  for (const [index, row] of wanted.entries()) {
+    const next = wanted[index + 1];
+    if (!next || isName(next) || row.problem) continue;
+    const words = wordsForLimit(row);
+    const name = row.label || words;
+    if (words ? ask(words, name) : isName(row)) headings.set(row, name);
+  }
   // Where the group column repeats its names, a blank in it means no group.
   const fillsDown = !list.some(
     ({ group, number }, n) => group && group === list[n + 1]?.group && number !== list[n + 1]?.number,
   );
   let current = firstGroup;
   return list.map((row) => {
-    if (headings.has(row)) current = groupNamedBy(row.label) ?? '';
+    const heading = headings.get(row);
+    if (heading) current = groupNamedBy(heading) ?? '';
     else if (row.group && fillsDown) current = row.group;
-    return { ...row, group: row.group || current, isHeading: headings.has(row) };
+    return { ...row, label: heading ?? row.label, group: row.group || current, isHeading: !!heading };
   });
 }
 
 /** A label that several groups have gets its group's name, also where one of its rows is left out. */
 function withOwnLabels(rows: GroupedRow[]): GroupedRow[] {
   const groupsByLabel = new Map<string, Set<string>>();
-  for (const { label, group, limitCells } of rows) {
+  for (const { label, group, limitCells, isHeading } of rows) {
     const key = nameKey(label);
-    if (limitCells.length > 0)
+    if (limitCells.length > 0 && !isHeading)
       groupsByLabel.set(key, (groupsByLabel.get(key) ?? new Set()).add(nameKey(group)));
   }
   return rows.map((row) => {
@@ -86,6 +104,10 @@ function withOwnLabels(rows: GroupedRow[]): GroupedRow[] {
     const isShared = label && group && !isHeading && (groupsByLabel.get(nameKey(label))?.size ?? 0) > 1;
     return isShared ? { ...row, label: `${label} (${group})` } : row;
   });
+}
+
+function addLabel(question: Map<string, string[]>, about: string, label: string) {
+  if (!question.get(about)?.push(label)) question.set(about, [label]);
 }
 
 /** Nothing until the columns are known. Of several worksheets, each one's name is the group of its first rows. */
@@ -98,10 +120,15 @@ export function parseList(
     answers.columns ? layoutByMarks(worksheet, answers.columns) : layoutByHeadings(worksheet),
   );
   if (!layouts.every((layout) => !!layout)) return undefined;
+  const mayBeHeadings = new Map<string, string[]>();
+  function ask(words: string, label: string) {
+    addLabel(mayBeHeadings, words, label);
+    return answers.headings?.[words] === 'heading';
+  }
   const answered = (rows: ListedRow[]) => rows.map((row) => withTyped(row, answers.typed?.[row.key]));
   const listed = layouts.flatMap(({ titles, lists }, index): GroupedRow[] => [
     ...answered(titles),
-    ...lists.flatMap((list) => grouped(answered(list), layouts.length > 1 ? worksheets[index]!.name : '')),
+    ...lists.flatMap((list) => grouped(answered(list), layouts.length > 1 ? worksheets[index]!.name : '', ask)),
   ]);
 
   const withoutUnit: string[] = [];
@@ -119,7 +146,7 @@ export function parseList(
 
     const { limits, asksUnit, bareFigure, remarks } = found;
     if (asksUnit) withoutUnit.push(label);
-    if (bareFigure && !bareFigures.get(bareFigure)?.push(label)) bareFigures.set(bareFigure, [label]);
+    if (bareFigure) addLabel(bareFigures, bareFigure, label);
     if (!limits) return { ...facts, kind: 'waiting' };
     const { unit, low = openEnd('low', unit), high = openEnd('high', unit) } = limits;
     const { item, faults } = checkItem({ label, unit, low, high, group });
@@ -135,12 +162,17 @@ export function parseList(
     return { ...facts, kind: 'item', item, remarks };
   }
 
+  const rows = withOwnLabels(listed).map(parseRow);
+  const has = (wanted: ParsedRow['kind']) => rows.some(({ kind }) => kind === wanted);
+  const undecided = [...mayBeHeadings.keys()].some((words) => !answers.headings?.[words]);
   return {
     columns: layouts[0]!.columns,
-    rows: withOwnLabels(listed).map(parseRow),
+    rows,
     unusedColumns: layouts.flatMap(({ unusedColumns }) => unusedColumns),
     withoutUnit,
     bareFigures,
+    mayBeHeadings,
+    settled: has('item') && !has('waiting') && !undecided,
   };
 }
 

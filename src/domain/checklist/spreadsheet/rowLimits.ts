@@ -22,7 +22,7 @@ export interface LimitAnswers {
 /** Why a row is left out. */
 export type RowProblem =
   | { code: 'hidden' | 'extraCells' | 'byUser' | 'noItem' | 'noLimit' | 'bothUnits' | 'twoLimits' }
-  | { code: 'title' | 'unreadable' | 'date' | 'notAUnit'; text: string }
+  | { code: 'title' | 'unusable' | 'unreadable' | 'date' | 'notAUnit'; text: string }
   | { code: 'wrongSide'; text: string; side: Side }
   | { code: 'sameLabel'; row: number }
   | { code: 'invalid'; fault: Fault }
@@ -45,6 +45,9 @@ interface RowLimits {
 const NO_LIMIT = /^(?:[-–—]+|n\/?a|none|no limit|ninguno|sin l[ií]mite)$/i;
 const DATE = /^\d{4}-\d\d-\d\d/;
 const SIDE_OF: Record<Direction, Side> = { below: 'high', above: 'low' };
+
+/** Neither a limit nor one that a spreadsheet has turned into a date. */
+export const isWords = (text: string) => !DATE.test(text) && !parseLimit(text, 'C');
 
 function remarksOn({ text, figures, direction, strict, paired, duration }: LimitCell & WrittenLimit) {
   const remarks: Remark[] = [];

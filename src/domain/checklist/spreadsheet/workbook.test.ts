@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { strToU8, zipSync } from 'fflate';
 
 import {
+  asksColumns,
   aWorkbook,
   itemsIn,
   leftOutOf,
@@ -11,6 +12,7 @@ import {
   refusalOf,
   spreadsheetOf,
   sheetXml,
+  unusedIn,
 } from '../../../../test/support/spreadsheets';
 
 /** What is read from a cell with this XML after its address. */
@@ -134,3 +136,55 @@ test('an .ods or Numbers file is named for what it is, and broken XML is refused
   assert.match(refusalOf(zipSync({ 'Index/Document.iwa': strToU8('x') })), /Apple Numbers/);
   assert.match(refusalOf(aWorkbook({ List: '<row><c><v>1</c></row>' })), /damaged/);
 });
+
+test('a hidden column gives no limit, and is listed', () => {
+  const List = sheetXml([
+    ['Item', 'Min °C', 'Max °C', 'New max °C'],
+    ['Milk', 0, 8, 5],
+  ]);
+  const workbook = aWorkbook({ List }, { hiddenColumn: 3 });
+  assert.ok(asksColumns(workbook));
+  const list = listOf(workbook, { columns: ['item', 'low', undefined, 'high'] });
+  assert.deepEqual([itemsIn(list), unusedIn(list)], [['Milk: 0.0 to 5.0 °C'], ['#HIDDEN Max °C']]);
+});
+
+test('a value that a merged cell covers is not read', () => {
+  const List = sheetXml([
+    ['Item', 'Limit °C'],
+    ['HOT', '0-8'],
+    ['Soup', '63+'],
+  ]);
+  assert.deepEqual(itemsIn(listOf(aWorkbook({ List }, { merges: ['A2:B2'] }))), ['Soup: 63.0 °C or above · HOT']);
+});
+
+/** Each program's habits: its prefix for elements, the folder before a part's path, and its word for "yes". */
+const PROGRAMS = { Excel: ['', '', '1'], LibreOffice: ['', '', 'true'], 'Open XML SDK': ['x:', '/xl/', '1'] };
+
+for (const [program, [prefix, folder, yes]] of Object.entries(PROGRAMS))
+  test(`a workbook in the form of ${program} is read, without its struck-out rows`, () => {
+    const texts = ['Item', 'Max °C', 'Milk', 'Ham'].map((text) => `<si><t xml:space="preserve">${text}</t></si>`);
+    const row = (name: number, limit: string, style = 0) =>
+      `<row hidden="false"><c t="s" s="${style}"><v>${name}</v></c>${limit}</row>`;
+    const rows = [
+      row(0, '<c t="s"><v>1</v></c>'),
+      row(2, '<c s="1"><v>8</v></c>', 1),
+      row(2, '<c t="n"><f aca="false">2+3</f><v>5.0</v></c>'),
+      row(3, '<c><v>8</v></c>', 1),
+      row(4, '<c t="str"><f>Z1</f><v>4 °C</v></c>'),
+    ];
+    const fonts = `<fonts><font><strike val="0"/></font><font><strike val="${yes}"/></font></fonts>`;
+    const parts = {
+      workbook: '<workbook><sheets><sheet name="List" state="visible" rel:id="a"/></sheets></workbook>',
+      texts: `<sst>${texts.join('')}<si><r><t>Co</t></r><r><rPr><b/></rPr><t>d</t></r></si></sst>`,
+      styles: `<styleSheet>${fonts}<cellXfs><xf fontId="0"/><xf fontId="1"><alignment/></xf></cellXfs></styleSheet>`,
+      list: `<worksheet><cols><col min="1" max="16384" hidden="false"/></cols><sheetData>${rows.join('\r\n')}</sheetData></worksheet>`,
+    };
+    const relations = `<Relationships><Relationship Id="a" Target="${folder}list.xml"/><Relationship Id="b" Type="x/sharedStrings" Target="${folder}texts.xml"/></Relationships>`;
+    const files = Object.entries(parts).map(([name, xml]) => [
+      `xl/${name}.xml`,
+      strToU8(`\uFEFF<?xml version="1.0" encoding="UTF-8"?>\r\n${xml.replace(/<\/?/g, `$&${prefix}`)}`),
+    ]);
+    const list = listOf(zipSync({ ...Object.fromEntries(files), 'xl/_rels/workbook.xml.rels': strToU8(relations) }));
+    assert.deepEqual(itemsIn(list), ['Milk: 5.0 °C or below', 'Cod: 4.0 °C or below']);
+    assert.match(leftOutOf(list).join('\n'), /^2 .*Milk.*struck out.*\n4 .*Ham.*struck out/);
+  });

@@ -67,36 +67,43 @@ const placeOf = (address: string) =>
 
 interface Lookups {
   strings: string[];
-  formats: NumberFormat[];
+  styles: { format: NumberFormat; struck?: boolean }[];
   /** Throws once the workbook has too many cells. */
   count(cells: number): void;
 }
 
 /** Nothing if there are too many. */
-function rowsIn(xml: Uint8Array, { strings, formats, count }: Lookups): Row[] | undefined {
+function rowsIn(xml: Uint8Array, { strings, styles, count }: Lookups): Row[] | undefined {
   const rows: Row[] = [];
   const inline = richText();
+  const hiddenPlaces: boolean[] = [];
   let cells: string[] = [];
   let [number, place] = [0, -1];
   let value = '';
   let formula: string | undefined;
 
-  function shown({ t: type = 'n', s: style = '0' }: Attributes): string {
+  function shown(type = 'n', format?: NumberFormat): string {
     if (type === 's' && value) return strings[Number(value)] ?? NO_VALUE;
     if (formula && RANGE_AS_A_SUM.test(formula)) return formula;
     if (!value) return type === 'e' || (formula !== undefined && type !== 'str') ? NO_VALUE : '';
     if (type === 'b') return isOn(value) ? 'TRUE' : 'FALSE';
-    return cellText(type === 'n' ? formatted(Number(value), formats[Number(style)]) : value);
+    return cellText(type === 'n' ? formatted(Number(value), format) : value);
   }
 
   walk(xml, {
     ...inline.handlers,
     v: (_, text) => (value = text.trim()),
     f: (_, text, parent) => parent === 'c' && (formula = text),
-    c(attributes) {
-      place = attributes.r ? placeOf(attributes.r) : place + 1;
-      const text = inline.take() || shown(attributes);
-      if (text) cells[Math.min(place, MOST_COLUMNS)] = text;
+    col({ min, max, hidden }) {
+      if (!isOn(hidden)) return;
+      for (let at = Math.max(Number(min), 1); at <= Math.min(Number(max), MOST_COLUMNS); at++) hiddenPlaces[at - 1] = true;
+    },
+    c({ r: address, t: type, s: styleIndex = '0' }) {
+      place = address ? placeOf(address) : place + 1;
+      const style = styles[Number(styleIndex)];
+      const text = inline.take() || shown(type, style?.format);
+      const mark = hiddenPlaces[place] ? '#HIDDEN ' : style?.struck ? '#STRUCK ' : '';
+      if (text) cells[Math.min(place, MOST_COLUMNS)] = mark + text;
       [value, formula] = ['', undefined];
     },
     row({ r, hidden }, _, parent) {
@@ -119,7 +126,7 @@ function rowsIn(xml: Uint8Array, { strings, formats, count }: Lookups): Row[] | 
       if (!text) return;
       for (const row of beside) {
         while (row.cells.length < left) row.cells.push('');
-        row.cells[left] = text;
+        row.cells.fill('', left, right + 1)[left] = text;
         if (right > left) (row.spans ??= []).push([left, right]);
       }
     },
@@ -139,7 +146,7 @@ function worksheetsIn(parts: Partial<Record<string, Uint8Array>>): Spreadsheet {
   let cells = 0;
   const lookups: Lookups = {
     strings: [],
-    formats: [],
+    styles: [],
     count(more) {
       if ((cells += more) > MOST_CELLS) throw new TooBigError();
     },
@@ -150,10 +157,17 @@ function worksheetsIn(parts: Partial<Record<string, Uint8Array>>): Spreadsheet {
     si: () => lookups.strings.push(shared.take()),
   });
   const custom = new Map<string | undefined, NumberFormat>();
+  const struckFonts: boolean[] = [];
+  let struck = false;
   walk(parts[paths.get('styles') ?? 'xl/styles.xml'], {
+    strike: ({ val = '1' }) => (struck = isOn(val)),
+    font() {
+      struckFonts.push(struck);
+      struck = false;
+    },
     numFmt: ({ numFmtId, formatCode = '' }) => custom.set(numFmtId, parseFormat(formatCode)),
-    xf: ({ numFmtId = '0' }, _, parent) =>
-      parent === 'cellXfs' && lookups.formats.push(custom.get(numFmtId) ?? builtInFormat(numFmtId)),
+    xf: ({ numFmtId = '0', fontId }, _, parent) =>
+      parent === 'cellXfs' && lookups.styles.push({ format: custom.get(numFmtId) ?? builtInFormat(numFmtId), struck: struckFonts[Number(fontId)] }),
   });
 
   const found: Spreadsheet = { worksheets: [], skipped: [] };
@@ -162,7 +176,7 @@ function worksheetsIn(parts: Partial<Record<string, Uint8Array>>): Spreadsheet {
       if (state !== 'visible') return found.skipped.push({ name, why: 'hidden' });
       const path = paths.get(Object.entries(others).find(([key]) => withoutPrefix(key) === 'id')?.[1]) ?? '';
       const xml = parts[path];
-      if (!xml) throw new Error('A worksheet is missing');
+      if (!xml) throw new TypeError('A worksheet is missing');
       // Each part is read once, however many tabs name it.
       delete parts[path];
       const rows = rowsIn(xml, lookups);

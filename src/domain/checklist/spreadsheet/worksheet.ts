@@ -35,6 +35,9 @@ export interface Spreadsheet {
 
 export const cellText = (text: string) => text && tidy(text.slice(0, MOST_CELL_UNITS));
 
+/** A spreadsheet's error, such as #REF!, or the workbook reader's mark on a cell that it will not trust. */
+export const isUnusable = (cell: string) => /^#(?:N\/A|[A-Z/0]+[!?]|UNCALCULATED|HIDDEN |STRUCK )/.test(cell);
+
 export const filledCells = ({ cells }: Row) => cells.filter(Boolean);
 
 /** "A" for place 0, and "AA" for 26. */

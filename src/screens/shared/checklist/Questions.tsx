@@ -50,6 +50,19 @@ export function Questions({ list, answers, answer }: SpreadsheetState) {
           />
         </Question>
       ))}
+      {[...list.mayBeHeadings].map(([words, labels]) => (
+        <Question key={words} text={t('checklist.question.heading', { words })} labels={labels}>
+          <Segments
+            label={words}
+            options={[
+              { value: 'heading', label: t('checklist.question.newGroup') },
+              { value: 'leftOut', label: t('checklist.question.leaveOut') },
+            ] as const}
+            value={answers.headings?.[words]}
+            onChange={(kind) => answer({ headings: { ...answers.headings, [words]: kind } })}
+          />
+        </Question>
+      ))}
     </>
   );
 }

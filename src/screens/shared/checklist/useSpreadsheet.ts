@@ -20,7 +20,6 @@ export function useSpreadsheet({ worksheets, skipped }: Spreadsheet, stored?: re
   const [marks, setMarks] = useState<Columns>();
   const list = useMemo(() => parseList(chosen, appUnit, answers), [chosen, appUnit, answers]);
   const items = useMemo(() => itemsOf(list?.rows ?? [], stored), [list, stored]);
-  const has = (wanted: string) => !!list?.rows.some(({ kind }) => kind === wanted);
   const notChosen = worksheets.filter((worksheet) => !chosen.includes(worksheet));
   return {
     worksheets,
@@ -34,7 +33,7 @@ export function useSpreadsheet({ worksheets, skipped }: Spreadsheet, stored?: re
     list,
     items,
     answered: !!marks || Object.values(answers).some(Boolean),
-    settled: has('item') && !has('waiting'),
+    settled: !!list?.settled,
     answer: (more: Answers) => setAnswers({ ...answers, ...more }),
     choose(others: Worksheet[]) {
       setChosen(others);
