@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { lookalikeLabels } from '../domain/checklist/summary';
+import { lookalikeLabels } from '../domain/checklist/item';
 import { someOf } from '../language/common';
 import { Notice } from './Notice';
 

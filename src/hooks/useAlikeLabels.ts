@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { lookalikeLabels } from '../domain/checklist/summary';
+import { lookalikeLabels } from '../domain/checklist/item';
 import { useProfile } from './useProfiles';
 
 /** The labels that shorten to the same as another, among the profile's items and these readings' older names. */

@@ -150,3 +150,20 @@ export function checkTextEntry(
   const fault = faultOf(checked) ?? repeatFault(entries, id, text);
   return checked.success && !fault ? { entry: { id, text: checked.data } } : { fault };
 }
+
+/** What the user is asked to confirm. */
+export interface Proposal {
+  checklist: Checklist;
+  /** The profile of its name, as it was shown. */
+  replaces: Profile | null;
+  /** The groups, times, questions and cooling that the file does not mention are to go. */
+  dropsExtras?: boolean;
+}
+
+export function proposedForm(
+  { checklist, replaces, dropsExtras }: Proposal,
+  newId: () => string,
+): ProfileForm {
+  const before = replaces ? formOf(replaces) : EMPTY_FORM;
+  return withChecklist(dropsExtras ? withoutExtras(before) : before, checklist, newId);
+}

@@ -7,6 +7,7 @@ import { anyUnit, gridValue, holds } from '../../../test/support/property';
 import { RANGE_HIGH, RANGE_LOW, UNITS } from '../basics/temperature';
 import { checkTextEntry, EMPTY_FORM, type ItemEntry } from './form';
 import { groupDraftOf, withGroupDraft, withoutGroup } from './groupDraft';
+import { lookalikeLabels, soleUnit } from './item';
 import {
   blankDraft,
   checkDraft,
@@ -21,7 +22,6 @@ import {
   withTyped,
   type ItemDraft,
 } from './itemDraft';
-import { lookalikeLabels, soleUnit } from './summary';
 
 const MILK = { id: 'milk', label: 'Milk', low: 0, high: 5000, unit: 'C' } as const;
 

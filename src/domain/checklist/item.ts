@@ -1,8 +1,8 @@
-// An item's check and its written form.
 import type { z } from 'zod';
 
 import { askField, groupNameField, labelField } from '../basics/fields';
 import { RANGE_HIGH, RANGE_LOW, toGrid, toTypedDegrees, type Unit } from '../basics/temperature';
+import { nameKey, shortLabel } from '../basics/text';
 import { definedIn, isBlank, type ChecklistItem, type Side } from './checklist';
 import { checkCooling, coolingTo, writtenCooling, type CoolingFaults, type GivenCooling } from './cooling';
 import { checkDegrees, parseUnit } from './degrees';
@@ -73,3 +73,21 @@ export const writtenItem = ({ label, low, high, unit, group, ask, cooling }: Che
 /** The item with whatever it does not mention of the one that it replaces. */
 export const itemOver = (old: ChecklistItem, item: ChecklistItem): ChecklistItem =>
   definedIn({ ...old, cooling: old.cooling && coolingTo(old.cooling, item.high), ...item });
+
+/** Groups of labels that a reading's row would show alike. */
+export function lookalikeLabels(items: readonly Pick<ChecklistItem, 'label'>[]): string[][] {
+  const groups = new Map<string, string[]>();
+  for (const { label } of items) {
+    const key = nameKey(shortLabel(label));
+    const group = groups.get(key);
+    if (group) group.push(label);
+    else groups.set(key, [label]);
+  }
+  return [...groups.values()].filter((group) => group.length > 1);
+}
+
+/** The unit of every item, if they agree. */
+export function soleUnit(items: readonly ChecklistItem[]): Unit | undefined {
+  const unit = items[0]?.unit;
+  return items.every((item) => item.unit === unit) ? unit : undefined;
+}

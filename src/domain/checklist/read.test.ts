@@ -9,8 +9,8 @@ import { english } from '../../../test/support/language';
 import { describeFileProblem } from '../../language/checklist';
 import { isInRange } from '../basics/temperature';
 import { MOST_BYTES } from './checklist';
+import { lookalikeLabels, soleUnit } from './item';
 import { readChecklist } from './read';
-import { lookalikeLabels, soleUnit } from './summary';
 
 const read = (content: object | string) =>
   readChecklist(content instanceof Uint8Array ? content : fileBytes(content));

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { DiscardDialog } from '../../components/DiscardDialog';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { ListRow } from '../../components/ListRow';
@@ -10,15 +11,38 @@ import { LookalikeNotice } from '../../components/LookalikeNotice';
 import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/useToast';
 import type { Checklist, ChecklistItem } from '../../domain/checklist/checklist';
-import { countFault, formOf } from '../../domain/checklist/form';
-import { proposedForm } from '../../domain/checklist/proposal';
+import { countFault, formOf, proposedForm } from '../../domain/checklist/form';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useNamesake } from '../../hooks/useNamesake';
 import { useServices } from '../../hooks/useServices';
 import { describeFault } from '../../language/checklist';
-import { areNone, differences } from '../../language/differences';
+import { areNone, differences, type Differences } from '../../language/differences';
+import { ChangeList } from '../shared/checklist/ChangeList';
 import { useUnitOffer } from '../shared/checklist/useUnitOffer';
-import { ReplaceDialog } from './ReplaceDialog';
+
+interface ReplaceDialogProps {
+  name: string;
+  readingCount: number;
+  changes: Differences;
+  onConfirm(): void;
+  onCancel(): void;
+}
+
+function ReplaceDialog({ name, readingCount, changes, ...answers }: ReplaceDialogProps) {
+  const { t } = useTranslation();
+  const kept =
+    readingCount > 0 ? t('checklist.replace.keeps', { count: readingCount }) : t('profile.editor.noReadings');
+  return (
+    <ConfirmDialog
+      title={t('checklist.replace.title', { name })}
+      text={areNone(changes) ? `${kept} ${t('checklist.replace.unchanged')}` : kept}
+      confirmLabel={t('checklist.replace.confirm')}
+      {...answers}
+    >
+      <ChangeList changes={changes} />
+    </ConfirmDialog>
+  );
+}
 
 interface ImportConfirmationProps {
   checklist: Checklist;

@@ -13,7 +13,7 @@ import { StepSheet } from '../../components/StepSheet';
 import { type ListName } from '../../domain/checklist/checklist';
 import { titleOf, withEntryAt, withoutEntry, type Entry } from '../../domain/checklist/form';
 import { useCloseWarning } from '../../hooks/useCloseWarning';
-import { UnlikelyNotice } from './UnlikelyNotice';
+import { UnlikelyNotice } from '../shared/checklist/LimitNotices';
 
 export interface EntryEditing<Listed extends Entry> {
   entries: readonly Listed[];

@@ -28,10 +28,10 @@ import {
 import type { Group } from '../../domain/profile/profile';
 import { unitSign, type Unit } from '../../domain/basics/temperature';
 import { describeFault } from '../../language/checklist';
+import { UnlikelyNotice } from '../shared/checklist/LimitNotices';
 import { EntrySheet, type EntryEditing } from './EntrySheet';
 import { FieldRow } from './FieldRow';
 import { ItemOptions } from './ItemOptions';
-import { UnlikelyNotice } from './UnlikelyNotice';
 
 function nameChoice({ figures: { low, high }, unit }: ReadyChoice, t: TFunction) {
   if (low != null && high != null) return t('common.limits.range', { low, high, unit: unitSign(unit) });

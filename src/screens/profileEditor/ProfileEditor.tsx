@@ -30,7 +30,7 @@ import { useChecklistWaiting } from '../../hooks/useOpenedChecklists';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { describeFault, exampleText, starterActions } from '../../language/checklist';
-import { CheckLimitsNotice } from '../shared/checklist/CheckLimitsNotice';
+import { CheckLimitsNotice } from '../shared/checklist/LimitNotices';
 import { useFirstUser } from '../shared/checklist/useFirstUser';
 import { useUnitOffer } from '../shared/checklist/useUnitOffer';
 import { EntryList } from './EntryList';

@@ -14,8 +14,8 @@ import {
   type Role,
 } from '../../../domain/checklist/spreadsheet/columns';
 import { columnLetters } from '../../../domain/checklist/spreadsheet/worksheet';
+import { WorksheetChoice } from './Questions';
 import type { SpreadsheetState } from './useSpreadsheet';
-import { WorksheetChoice } from './WorksheetChoice';
 
 /** Where headings do not tell which column is which, the user does. */
 export function ColumnsStep({ title, state }: { title: string; state: SpreadsheetState }) {

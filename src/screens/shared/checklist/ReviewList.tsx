@@ -9,7 +9,7 @@ import { AppText } from '../../../components/AppText';
 import type { ChecklistItem } from '../../../domain/checklist/checklist';
 import { whyUnlikely } from '../../../domain/checklist/unlikely';
 import { describeItem } from '../../../language/checklist';
-import { CheckLimitsNotice } from './CheckLimitsNotice';
+import { CheckLimitsNotice } from './LimitNotices';
 
 export interface ReviewLine {
   title: string;

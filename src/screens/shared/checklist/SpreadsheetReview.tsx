@@ -9,11 +9,10 @@ import type { ParsedList, ParsedRow } from '../../../domain/checklist/spreadshee
 import { columnLetters, MOST_ROWS } from '../../../domain/checklist/spreadsheet/worksheet';
 import { describeItem, describeRemark, describeRowProblem } from '../../../language/checklist';
 import { ColumnsStep } from './ColumnsStep';
-import { Questions } from './Questions';
+import { Questions, WorksheetChoice } from './Questions';
 import { itemLine, ReviewList, type ReviewFrame, type ReviewLine } from './ReviewList';
 import { RowSheet } from './RowSheet';
 import type { SpreadsheetState } from './useSpreadsheet';
-import { WorksheetChoice } from './WorksheetChoice';
 
 /** `after` is the item of the row's name, as it will be stored. */
 function lineOf(

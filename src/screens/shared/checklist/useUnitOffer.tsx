@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
 import { unitSign } from '../../../domain/basics/temperature';
 import type { ChecklistItem } from '../../../domain/checklist/checklist';
-import { soleUnit } from '../../../domain/checklist/summary';
+import { soleUnit } from '../../../domain/checklist/item';
 import { useServices } from '../../../hooks/useServices';
 import { useSettings } from '../../../hooks/useSettings';
 
