@@ -105,3 +105,22 @@ test('pasted rows, groups and cooling can be set in a new profile', async ({ ope
   await expect(field(page, 'Down to the high limit within')).toHaveValue('90');
   await assertAccessible(page);
 });
+
+test('a Spanish spreadsheet is imported in Spanish, with Spanish corrective actions', async ({ openApp }) => {
+  const { page } = await openApp({ locale: 'es-US' });
+  await page.getByRole('button', { name: /^(Importar lista|Import checklist)/ }).click();
+  const rows = 'Producto,Límite\nFRÍO\nLeche,41°F o menos\nCALIENTE,Cada 2 horas\nSopa,mínimo 135°F';
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'Elegir archivo');
+  await (await chooser).setFiles({ name: 'Taquería.csv', mimeType: 'text/csv', buffer: Buffer.from(rows) });
+  await see(page, '2 artículos, 1 fila omitida');
+  await expect(button(page, 'Confirmar')).toBeDisabled();
+  await page.getByRole('radio', { name: 'Grupo nuevo' }).click();
+  await tap(page, 'Confirmar');
+
+  await page.getByRole('button', { name: /^Edit(ar)? Taquería/ }).click();
+  await page.getByRole('tab', { name: 'Artículos' }).click();
+  await waitForText(page, 'entry-row', /^Sopa135.0\s°F o más · CALIENTE/);
+  await page.getByRole('tab', { name: 'Notas' }).click();
+  await waitForText(page, 'entry-row', 'Se desechó');
+});

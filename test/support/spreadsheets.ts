@@ -72,7 +72,9 @@ export function aWorkbook(
       `<numFmt numFmtId="${164 + n}" formatCode="${code.replaceAll('"', '&quot;').replaceAll('<', '&lt;')}"/>`,
   );
   const styles = formats.map((_, n) => `<xf numFmtId="${164 + n}"/>`);
-  const columns = hiddenColumn ? `<cols><col min="${hiddenColumn}" max="${hiddenColumn}" hidden="1"/></cols>` : '';
+  const columns = hiddenColumn
+    ? `<cols><col min="${hiddenColumn}" max="${hiddenColumn}" hidden="1"/></cols>`
+    : '';
   const names = Object.keys(sheets);
   const type = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships/worksheet';
   const each = (xml: (name: string, n: number) => string) => names.map(xml).join('');

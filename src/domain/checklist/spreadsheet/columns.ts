@@ -26,7 +26,8 @@ const MOST_ROWS_SAMPLED = 30;
 
 const LOW = /^(?:low(?:er|est)?|min(?:imum|im[oa])?)$/;
 const HIGH = /^(?:high(?:er|est)?|upper|max(?:imum|im[oa])?)$/;
-const NAMES_LIMIT = /^(?:range|rango|standard)$|^only.*\b(?:limit|critic|safe|segura|required|acceptable|target)/;
+const NAMES_LIMIT =
+  /^(?:range|rango|standard)$|^only.*\b(?:limit|critic|safe|segura|required|acceptable|target)/;
 
 // A role's later patterns count only where no heading fits an earlier one: beside "Limit", "Temp" is the reading.
 const HEADINGS: [Role, RegExp[]][] = [
@@ -97,7 +98,10 @@ export function columnsNamedBy(row: Row): Columns | undefined {
   let columns = knownHeadings(row);
   const [low, high] = [columns.indexOf('low'), columns.indexOf('high')];
   // Beside Min and Max, "Temp" is the reading. Beside "Limit", they may be the readings, so the user is asked.
-  if (low >= 0 && high >= 0) columns = columns.map((role, place) => (role === 'limit' && !NAMES_LIMIT.test(gistOf(row.cells[place]!)) ? undefined : role));
+  if (low >= 0 && high >= 0)
+    columns = columns.map((role, place) =>
+      role === 'limit' && !NAMES_LIMIT.test(gistOf(row.cells[place]!)) ? undefined : role,
+    );
   else if (low >= 0 || high >= 0) {
     // A lone "Min" may be minutes, and the other side may be under a heading that is not known.
     const isBare = !wordsOf(row.cells[Math.max(low, high)]!).includes(' ');
@@ -134,7 +138,9 @@ export function columnsAmendedBy({ cells }: Row, list: ListColumns): ListColumns
   const isPair = low !== undefined && high !== undefined;
   // By itself, "High" may be an oven's setting.
   const isSide = (place: number) => (place === low || place === high) && (isPair || /^m/.test(gists[place]!));
-  const isUnit = (place: number) => (gists[place]!.startsWith('only') || withPlainDegrees(cells[place]!).includes('°')) && unitInHeading(cells[place]);
+  const isUnit = (place: number) =>
+    (gists[place]!.startsWith('only') || withPlainDegrees(cells[place]!).includes('°')) &&
+    unitInHeading(cells[place]);
   if (!filled.every((place) => isSide(place) || isUnit(place))) return undefined;
   if (!filled.some(isSide) || list.limits.length > 1) return list;
   const unless = (taken?: number, place?: number) => (place === taken ? undefined : place);

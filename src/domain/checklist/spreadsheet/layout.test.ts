@@ -203,7 +203,10 @@ test('a row with words for a limit, above items, is asked about: it may be a hea
   for (const words of ['Check every 2h', 'Keep above 63°C at all times', 'Temp', 'n/a']) {
     const text = `Item,Limit °C\nFREEZERS\nPeas,max -18\nCones,Dry\nHam,max -18\nHOT,${words}\nSoup,63+\nBuns,Fresh`;
     const asked = listOf(text);
-    assert.deepEqual([Object.fromEntries(asked.mayBeHeadings), asked.settled], [{ Dry: ['Cones'], [words]: ['HOT'] }, false]);
+    assert.deepEqual(
+      [Object.fromEntries(asked.mayBeHeadings), asked.settled],
+      [{ Dry: ['Cones'], [words]: ['HOT'] }, false],
+    );
     const list = listOf(text, { headings: { Dry: 'leftOut', [words]: 'heading' } });
     assert.deepEqual(itemsIn(list), [
       'Peas: -18.0 °C or below · FREEZERS',
@@ -215,7 +218,9 @@ test('a row with words for a limit, above items, is asked about: it may be a hea
 });
 
 test('a heading may stand alone in the column of limits', () => {
-  const list = listOf('Item,Limit °C\n,COLD\nHam,0-5\n,HOT\nSoup,63+', { headings: { COLD: 'heading', HOT: 'heading' } });
+  const list = listOf('Item,Limit °C\n,COLD\nHam,0-5\n,HOT\nSoup,63+', {
+    headings: { COLD: 'heading', HOT: 'heading' },
+  });
   assert.deepEqual(itemsIn(list), ['Ham: 0.0 to 5.0 °C · COLD', 'Soup: 63.0 °C or above · HOT']);
 });
 
@@ -236,7 +241,10 @@ test('a later heading changes the unit, whatever its other words', () => {
 });
 
 test('the Min and Max that a fridge has logged are not taken for its limits', () => {
-  for (const text of ['Item,Limit °C,Min °C,Max °C\nFridge,5,2,9', 'Item,Temp °C,Min °C,Max °C\nFridge,0-5,2,9'])
+  for (const text of [
+    'Item,Limit °C,Min °C,Max °C\nFridge,5,2,9',
+    'Item,Temp °C,Min °C,Max °C\nFridge,0-5,2,9',
+  ])
     assert.ok(asksColumns(text), text);
   assert.deepEqual(itemsOf('Item,Min °C,Max °C,Temp\nFridge,0,5,9'), ['Fridge: 0.0 to 5.0 °C']);
 });

@@ -123,7 +123,9 @@ function listBelow(rows: readonly Row[], start: Headings, isFirst: boolean, { wo
     const amended = whole ?? columnsAmendedBy(row, headings.list);
     // Among the headings, a section's name may stand in the item's or the group's column.
     const section = [headings.list.group, whole ? undefined : headings.list.item]
-      .map((place = -1) => (columns?.[place] || row.cells[place] === headings.cells[place] ? '' : row.cells[place]))
+      .map((place = -1) =>
+        columns?.[place] || row.cells[place] === headings.cells[place] ? '' : row.cells[place],
+      )
       .findLast(Boolean);
     if (amended) headings = headingsOf(row.cells, amended, whole && !followsHeadings ? undefined : headings);
     followsHeadings = !!amended;
@@ -158,7 +160,9 @@ function listBelow(rows: readonly Row[], start: Headings, isFirst: boolean, { wo
       group,
       unitCell,
       limitCells,
-      problem: unseen([label, group, ...limitCells.map(({ text }) => text)]) ?? (spills ? { code: 'extraCells' } : undefined),
+      problem:
+        unseen([label, group, ...limitCells.map(({ text }) => text)]) ??
+        (spills ? { code: 'extraCells' } : undefined),
     }));
   });
 }

@@ -67,7 +67,11 @@ function wordsForLimit({ limitCells, group, problem }: ListedRow) {
 }
 
 /** A name with no limit, directly above an item, is the group of the rows below it. */
-function grouped(list: ListedRow[], firstGroup: string, ask: (words: string, label: string) => boolean): GroupedRow[] {
+function grouped(
+  list: ListedRow[],
+  firstGroup: string,
+  ask: (words: string, label: string) => boolean,
+): GroupedRow[] {
   const wanted = list.filter(({ problem }) => problem?.code !== 'byUser' && problem?.code !== 'hidden');
   const isName = (row: ListedRow) => row.limitCells.length === 0 && !row.group && !!row.label;
   const headings = new Map<ListedRow, string>();
@@ -128,7 +132,9 @@ export function parseList(
   const answered = (rows: ListedRow[]) => rows.map((row) => withTyped(row, answers.typed?.[row.key]));
   const listed = layouts.flatMap(({ titles, lists }, index): GroupedRow[] => [
     ...answered(titles),
-    ...lists.flatMap((list) => grouped(answered(list), layouts.length > 1 ? worksheets[index]!.name : '', ask)),
+    ...lists.flatMap((list) =>
+      grouped(answered(list), layouts.length > 1 ? worksheets[index]!.name : '', ask),
+    ),
   ]);
 
   const withoutUnit: string[] = [];

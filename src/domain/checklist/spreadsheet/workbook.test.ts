@@ -154,7 +154,9 @@ test('a value that a merged cell covers is not read', () => {
     ['HOT', '0-8'],
     ['Soup', '63+'],
   ]);
-  assert.deepEqual(itemsIn(listOf(aWorkbook({ List }, { merges: ['A2:B2'] }))), ['Soup: 63.0 °C or above · HOT']);
+  assert.deepEqual(itemsIn(listOf(aWorkbook({ List }, { merges: ['A2:B2'] }))), [
+    'Soup: 63.0 °C or above · HOT',
+  ]);
 });
 
 /** Each program's habits: its prefix for elements, the folder before a part's path, and its word for "yes". */
@@ -162,7 +164,9 @@ const PROGRAMS = { Excel: ['', '', '1'], LibreOffice: ['', '', 'true'], 'Open XM
 
 for (const [program, [prefix, folder, yes]] of Object.entries(PROGRAMS))
   test(`a workbook in the form of ${program} is read, without its struck-out rows`, () => {
-    const texts = ['Item', 'Max °C', 'Milk', 'Ham'].map((text) => `<si><t xml:space="preserve">${text}</t></si>`);
+    const texts = ['Item', 'Max °C', 'Milk', 'Ham'].map(
+      (text) => `<si><t xml:space="preserve">${text}</t></si>`,
+    );
     const row = (name: number, limit: string, style = 0) =>
       `<row hidden="false"><c t="s" s="${style}"><v>${name}</v></c>${limit}</row>`;
     const rows = [
@@ -184,7 +188,9 @@ for (const [program, [prefix, folder, yes]] of Object.entries(PROGRAMS))
       `xl/${name}.xml`,
       strToU8(`\uFEFF<?xml version="1.0" encoding="UTF-8"?>\r\n${xml.replace(/<\/?/g, `$&${prefix}`)}`),
     ]);
-    const list = listOf(zipSync({ ...Object.fromEntries(files), 'xl/_rels/workbook.xml.rels': strToU8(relations) }));
+    const list = listOf(
+      zipSync({ ...Object.fromEntries(files), 'xl/_rels/workbook.xml.rels': strToU8(relations) }),
+    );
     assert.deepEqual(itemsIn(list), ['Milk: 5.0 °C or below', 'Cod: 4.0 °C or below']);
     assert.match(leftOutOf(list).join('\n'), /^2 .*Milk.*struck out.*\n4 .*Ham.*struck out/);
   });

@@ -96,7 +96,8 @@ function rowsIn(xml: Uint8Array, { strings, styles, count }: Lookups): Row[] | u
     f: (_, text, parent) => parent === 'c' && (formula = text),
     col({ min, max, hidden }) {
       if (!isOn(hidden)) return;
-      for (let at = Math.max(Number(min), 1); at <= Math.min(Number(max), MOST_COLUMNS); at++) hiddenPlaces[at - 1] = true;
+      for (let at = Math.max(Number(min), 1); at <= Math.min(Number(max), MOST_COLUMNS); at++)
+        hiddenPlaces[at - 1] = true;
     },
     c({ r: address, t: type, s: styleIndex = '0' }) {
       place = address ? placeOf(address) : place + 1;
@@ -167,7 +168,11 @@ function worksheetsIn(parts: Partial<Record<string, Uint8Array>>): Spreadsheet {
     },
     numFmt: ({ numFmtId, formatCode = '' }) => custom.set(numFmtId, parseFormat(formatCode)),
     xf: ({ numFmtId = '0', fontId }, _, parent) =>
-      parent === 'cellXfs' && lookups.styles.push({ format: custom.get(numFmtId) ?? builtInFormat(numFmtId), struck: struckFonts[Number(fontId)] }),
+      parent === 'cellXfs' &&
+      lookups.styles.push({
+        format: custom.get(numFmtId) ?? builtInFormat(numFmtId),
+        struck: struckFonts[Number(fontId)],
+      }),
   });
 
   const found: Spreadsheet = { worksheets: [], skipped: [] };

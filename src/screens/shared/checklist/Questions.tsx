@@ -56,10 +56,12 @@ export function Questions({ list, answers, answer }: SpreadsheetState) {
         <Question key={words} text={t('checklist.question.heading', { words })} labels={labels}>
           <Segments
             label={words}
-            options={[
-              { value: 'heading', label: t('checklist.question.newGroup') },
-              { value: 'leftOut', label: t('checklist.question.leaveOut') },
-            ] as const}
+            options={
+              [
+                { value: 'heading', label: t('checklist.question.newGroup') },
+                { value: 'leftOut', label: t('checklist.question.leaveOut') },
+              ] as const
+            }
             value={answers.headings?.[words]}
             onChange={(kind) => answer({ headings: { ...answers.headings, [words]: kind } })}
           />
