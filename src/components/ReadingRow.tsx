@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
 import type { Day, Display } from '../domain/basics/time';
-import { rowWords, type ListedReading } from '../domain/readings/rowWords';
+import { rowWords, type ListedReading } from '../language/rowWords';
 import { RecordRow } from './RecordRow';
 
 interface ReadingRowProps {

@@ -9,7 +9,7 @@ import { DAY_MS, dayOf, MINUTE_MS } from '../../src/domain/basics/time';
 import { batchStory } from '../../src/reports/notes';
 import type { Entry } from '../../src/domain/journal/entry';
 import { chartOf } from '../../src/domain/readings/chart';
-import { rowWords } from '../../src/domain/readings/rowWords';
+import { rowWords } from '../../src/language/rowWords';
 import { createBatches } from '../../src/services/day/batches';
 import { createDay } from '../../src/services/day/day';
 import { createExports } from '../../src/services/export';

@@ -5,7 +5,7 @@ import type { RecordContents } from '../../domain/export/record';
 import { readingsIn } from '../../domain/day/progress';
 import type { DaySpan, Week } from '../../domain/export/week';
 import type { ReadingCursor, ReadingFilter } from '../../domain/readings/reading';
-import type { ListedReading } from '../../domain/readings/rowWords';
+import type { ListedReading } from '../../language/rowWords';
 import { type Day, type Stamp } from '../../domain/basics/time';
 import { accuracyTestsBetween } from '../day/accuracy';
 import { countBatches } from '../day/batches';

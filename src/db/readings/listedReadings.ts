@@ -1,6 +1,6 @@
 import { failIdOf } from '../../domain/day/fails';
 import type { StoredReading } from '../../domain/readings/reading';
-import type { ListedReading } from '../../domain/readings/rowWords';
+import type { ListedReading } from '../../language/rowWords';
 import type { Sql } from '../database';
 import { failsOfReadings } from './fails';
 import { selectReadings } from './readings';

@@ -3,7 +3,7 @@ import type { Stamp } from '../../domain/basics/time';
 import { UPRIGHT, type Printout } from '../../domain/export/paper';
 import type { CheckCounts, RecordSummary } from '../../domain/export/record';
 import type { SideRecords } from '../../domain/export/week';
-import type { ListedReading } from '../../domain/readings/rowWords';
+import type { ListedReading } from '../../language/rowWords';
 import type { Display } from '../../language/display';
 import { notesUnder, otherLocation } from '../notes';
 import { describeChecks } from '../summary';

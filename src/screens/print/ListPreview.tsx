@@ -9,7 +9,7 @@ import type { RecordSummary } from '../../domain/export/record';
 import { endingListings, printRow, withChecks } from '../../reports/print/list';
 import type { TextRow } from '../../reports/print/textTable';
 import type { ReadingFilter } from '../../domain/readings/reading';
-import type { ListedReading } from '../../domain/readings/rowWords';
+import type { ListedReading } from '../../language/rowWords';
 import { useListEnding } from '../../hooks/useExports';
 import { pagingProps, useReadingPages } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';

@@ -11,7 +11,7 @@ import { Verdict } from '../../components/Verdict';
 import { needsAction } from '../../domain/day/fails';
 import { deletionIn } from '../../domain/journal/amendments';
 import { describeDeletion, doubtWords } from '../../domain/readings/remarks';
-import type { ListedReading } from '../../domain/readings/rowWords';
+import type { ListedReading } from '../../language/rowWords';
 import { useProfile } from '../../hooks/useProfiles';
 import { useReading } from '../../hooks/useReadings';
 import { useServices } from '../../hooks/useServices';

@@ -6,7 +6,7 @@ import { pageOfReadings } from '../../db/readings/readings';
 import { countsByDay } from '../../db/readings/tallies';
 import { extremesOf } from '../../domain/basics/plot';
 import type { ReadingCursor, ReadingFilter } from '../../domain/readings/reading';
-import type { ListedReading } from '../../domain/readings/rowWords';
+import type { ListedReading } from '../../language/rowWords';
 import { dayOf } from '../../domain/basics/time';
 
 const PAGE = 60;

@@ -1,6 +1,6 @@
 import { decimalsFor } from '../../basics/limits';
 import type { Reading } from '../../readings/reading';
-import type { ListedReading } from '../../readings/rowWords';
+import type { ListedReading } from '../../../language/rowWords';
 import { fullLabel } from '../../basics/text';
 import { formatNumber, type Unit } from '../../basics/temperature';
 import { dayOf } from '../../basics/time';

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { aProfile, aReading, NOON } from '../../../test/support/builders';
-import { displayIn } from '../../../test/support/language';
-import { nameDay } from '../../language/common';
-import { failsOf } from '../day/fails';
-import { dayOf, MINUTE_MS, withDayHeadings } from '../basics/time';
-import type { Reading, StoredReading } from './reading';
+import { aProfile, aReading, NOON } from '../../test/support/builders';
+import { displayIn } from '../../test/support/language';
+import { nameDay } from './common';
+import { failsOf } from '../domain/day/fails';
+import { dayOf, MINUTE_MS, withDayHeadings } from '../domain/basics/time';
+import type { Reading, StoredReading } from '../domain/readings/reading';
 import { rowWords } from './rowWords';
 
 const profile = aProfile();

@@ -1,12 +1,12 @@
-import { decimalsFor, describeBreach, formatAgainst, resultWord } from '../basics/limits';
-import { formatTemperature } from '../basics/temperature';
-import { fullLabel } from '../basics/text';
-import { shortDate, type Day, type Display } from '../basics/time';
-import type { Fail } from '../day/fails';
-import { describeFailEnd } from '../day/failWords';
-import { laterNotes } from '../journal/amendments';
-import { joinNote, type StoredReading } from './reading';
-import { doubtWords } from './remarks';
+import { decimalsFor, describeBreach, formatAgainst, resultWord } from '../domain/basics/limits';
+import { formatTemperature } from '../domain/basics/temperature';
+import { fullLabel } from '../domain/basics/text';
+import { shortDate, type Day, type Display } from '../domain/basics/time';
+import type { Fail } from '../domain/day/fails';
+import { describeFailEnd } from '../domain/day/failWords';
+import { laterNotes } from '../domain/journal/amendments';
+import { joinNote, type StoredReading } from '../domain/readings/reading';
+import { doubtWords } from '../domain/readings/remarks';
 
 /** A reading with the fail that it began or rechecked. */
 export interface ListedReading extends StoredReading {
