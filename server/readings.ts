@@ -8,12 +8,14 @@ import {
   type WireReading,
 } from '../src/domain/backup/wire';
 import { entryToWire } from '../src/domain/backup/wireEntries';
-import { mergeNotes, noteEntry } from '../src/domain/journal/amendments';
+import { isolated } from '../src/domain/basics/text';
+import { signed } from '../src/domain/export/csv/words';
+import { laterNotes, mergeNotes, noteEntry } from '../src/domain/journal/amendments';
 import { ofKind, type Entry } from '../src/domain/journal/entry';
 import type { ReadingEntry } from '../src/domain/journal/readingEntry';
 import { unsignedAmendments } from '../src/domain/journal/frozen';
 import { LARGEST_ENTRY } from '../src/domain/journal/size';
-import { wholeNote } from '../src/domain/readings/remarks';
+import { joinNote } from '../src/domain/readings/reading';
 import type { Db, Tables } from './db/schema';
 import type { Appender } from './journal/append';
 import { checkedEntry, postOfReading } from './journal/posts';
@@ -31,9 +33,12 @@ function toWire(row: Selectable<Tables['entries']>, amendments: Entry[]): WireRe
   const grown = ofKind(noteEntry, amendments)
     .filter(({ by }) => by === undefined)
     .reduce((note, { text }) => mergeNotes(note, text), wire.note);
+  const later = laterNotes(amendments).map((note) =>
+    signed(isolated(note.text), { ...note, by: note.by && isolated(note.by) }),
+  );
   return {
     ...wire,
-    note: mergeNotes(grown, wholeNote({ note: null, amendments })),
+    note: mergeNotes(grown, joinNote(...later)),
     deleted: amendments.some(({ kind }) => kind === 'deletion'),
   };
 }

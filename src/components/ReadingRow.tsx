@@ -1,7 +1,9 @@
 import { memo } from 'react';
 
-import type { Day, Display } from '../domain/basics/time';
-import { rowWords, type ListedReading } from '../language/rowWords';
+import type { Day } from '../domain/basics/time';
+import type { ListedReading } from '../domain/day/fails';
+import type { Display } from '../language/display';
+import { rowWords } from '../language/rowWords';
 import { RecordRow } from './RecordRow';
 
 interface ReadingRowProps {

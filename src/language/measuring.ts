@@ -15,8 +15,8 @@ import { answeredCount, itemsLeft } from '../domain/day/progress';
 import type { Outcome } from '../domain/measuring/measurement';
 import { isSettled } from '../domain/measuring/series';
 import type { Named, UpNext } from '../domain/measuring/task';
-import { doubtWords } from '../domain/readings/remarks';
 import type { Display } from './display';
+import { doubtWords } from './readings';
 
 /** The kitchen's own label, with any answer. Only water is named by the app. */
 export const nameOf = (named: Named, t: TFunction) =>
@@ -59,7 +59,7 @@ function describeCooling(
       batch.measurements.find((one) => one.id === id)!,
     ),
     isRunning(batch) ? t('measuring.batch.next', { goal: verdict }) : verdict,
-    ...doubtWords(doubtsOnPass(batch)),
+    ...doubtWords(doubtsOnPass(batch), t),
   ];
   const started = isRunning(batch) && id === start.id;
   return {

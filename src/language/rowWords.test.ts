@@ -69,7 +69,7 @@ test('a failed row tells its end, and a recheck says what it is', () => {
 
 test('doubts are spoken, and one from a later version is not lost', () => {
   const { doubts, spoken } = wordsOf({ doubts: ['unstable', 'wet' as never] });
-  assert.deepEqual(doubts, ['Stored before stable', 'In doubt: wet']);
+  assert.deepEqual(doubts, ['Stored before stable', 'Warning: wet']);
   assert.equal(spoken, `Whole milk, Pass, 4.0 °C, 6 Jan 2027 12:00, ${doubts.join(', ')}`);
 });
 

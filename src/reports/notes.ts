@@ -16,8 +16,8 @@ import { describeValueAt } from '../domain/day/failWords';
 import { laterNotes } from '../domain/journal/amendments';
 import { byTime } from '../domain/journal/entry';
 import type { StoredReading } from '../domain/readings/reading';
-import { describeDeletion, doubtWords, signature, wholeNote } from '../domain/readings/remarks';
 import type { Display } from '../language/display';
+import { describeDeletion, doubtWords, signature, wholeNote } from '../language/readings';
 
 /** All that followed a fail, oldest first: a line for each action and recheck, with who and when. */
 export function failStory({ first, rechecks, actions, end }: Fail, display: Display): string {
@@ -37,13 +37,15 @@ export function failStory({ first, rechecks, actions, end }: Fail, display: Disp
   if (steps.length === 1 && first.note) return steps[0]!.text;
   return lines(
     actions.length === 0 && t('export.noAction'),
-    ...steps.sort((a, b) => a.instant - b.instant).map((step) => `${step.text} (${signature(step)})`),
+    ...steps
+      .sort((a, b) => a.instant - b.instant)
+      .map((step) => `${step.text} (${signature(step, display)})`),
     actions.length > 0 && end === 'noAction' && t('export.noFurtherAction'),
   );
 }
 
 export const bracketedDoubts = (doubts: readonly string[] | undefined, t: TFunction) =>
-  doubtWords(doubts).map((doubt) => `[${doubt}]`);
+  doubtWords(doubts, t).map((doubt) => `[${doubt}]`);
 
 /** The heading has the profile's present location, so only another one is said. */
 export function otherLocation({ location }: { location?: string }, present: string, t: TFunction) {
@@ -56,7 +58,7 @@ export function notesUnder(reading: StoredReading, fail: Fail | undefined, displ
   const { t } = display;
   const doubts = bracketedDoubts(reading.doubts, t);
   if (fail?.first.id === reading.id) return lines(failStory(fail, display), ...doubts);
-  const text = wholeNote(reading);
+  const text = wholeNote(reading, display);
   return lines(
     fail && t('export.recheck.of', { reading: describeValueAt(fail.first, reading, display) }),
     text && t('export.note', { text }),
@@ -67,7 +69,7 @@ export function notesUnder(reading: StoredReading, fail: Fail | undefined, displ
 /** "68.0 °F (Early shift, 6 Jan 11:55), manual" */
 export const describeMeasured = (batch: Batch, measurement: BatchMeasurement, display: Display) =>
   [
-    `${formatBatchValue(batch, measurement.value, display.unit)} (${signature(measurement)})`,
+    `${formatBatchValue(batch, measurement.value, display.unit)} (${signature(measurement, display)})`,
     measurement.source === 'manual' && display.t('export.mark.manual.meaning'),
     ...bracketedDoubts(measurement.doubts, display.t),
     !batch.actions.some(({ id }) => id === measurement.id) && measurement.note,
@@ -78,7 +80,7 @@ export const describeMeasured = (batch: Batch, measurement: BatchMeasurement, di
 /** Why it failed, and what was noted with who and when. */
 export function batchStory(batch: Batch, display: Display): string {
   const notes = new Map([...batch.notes, ...batch.actions].map((note) => [note.id, note]));
-  const ender = batch.state === 'ended' ? ` (${signature(batch.end)})` : '';
+  const ender = batch.state === 'ended' ? ` (${signature(batch.end, display)})` : '';
   return lines(
     isFail(batch) && `${describeVerdict(batch, display)}${ender}`,
     ...bracketedDoubts(doubtsOnPass(batch), display.t),
@@ -86,9 +88,11 @@ export function batchStory(batch: Batch, display: Display): string {
     describeClockBack(batch),
     ...batch.deleted.map(
       ({ measurement, deletion }) =>
-        `${describeMeasured(batch, measurement, display)} · ${describeDeletion(deletion)}`,
+        `${describeMeasured(batch, measurement, display)} · ${describeDeletion(deletion, display)}`,
     ),
     batch.state === 'failed' && batch.actions.length === 0 && display.t('export.noAction'),
-    ...[...notes.values()].sort(byTime).map((action) => `${noteText(action)} (${signature(action)})`),
+    ...[...notes.values()]
+      .sort(byTime)
+      .map((action) => `${noteText(action)} (${signature(action, display)})`),
   );
 }

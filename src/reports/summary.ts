@@ -6,9 +6,9 @@ import { describeBatchCounts } from '../domain/cooling/words';
 import type { MailMessage } from '../domain/export/mail';
 import type { CheckCounts, RecordContents, RecordHeading, RecordSummary } from '../domain/export/record';
 import type { ReadingFilter } from '../domain/readings/reading';
-import { describeCounts } from '../domain/readings/remarks';
 import type { Display } from '../language/display';
 import { describeDates, describeItem, describeUser } from '../language/filter';
+import { describeCounts } from '../language/readings';
 
 /** The title and warnings see to it that practice, or a part, can never pass for the whole record. */
 export function headingOf(profile: RecordHeading, t: TFunction) {
@@ -42,7 +42,7 @@ export function summarise(filter: ReadingFilter, contents: RecordContents, displ
       filter.failedOnly && t('export.filter.failedOnly'),
     ),
     tallies: [
-      describeCounts(counts),
+      describeCounts(counts, t),
       describeBatchCounts(batchCounts),
       accuracyTests.length > 0
         ? t('export.tally.accuracyTests', { count: accuracyTests.length, failed })

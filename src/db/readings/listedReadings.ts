@@ -1,6 +1,5 @@
-import { failIdOf } from '../../domain/day/fails';
+import { failIdOf, type ListedReading } from '../../domain/day/fails';
 import type { StoredReading } from '../../domain/readings/reading';
-import type { ListedReading } from '../../language/rowWords';
 import type { Sql } from '../database';
 import { failsOfReadings } from './fails';
 import { selectReadings } from './readings';

@@ -28,6 +28,11 @@ export interface Fail {
   end: 'passed' | 'acted' | 'noAction';
 }
 
+/** A reading with the fail that it began or rechecked. */
+export interface ListedReading extends StoredReading {
+  fail?: Fail;
+}
+
 /** The id of the fail that a failed reading or a recheck belongs to. */
 export const failIdOf = ({ id, about }: Pick<StoredReading, 'id' | 'about'>) => about ?? id;
 

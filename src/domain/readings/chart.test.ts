@@ -4,12 +4,14 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 
 import { NOON } from '../../../test/support/builders';
+import { displayIn } from '../../../test/support/language';
 import { gridValue, holds } from '../../../test/support/property';
+import { describeChart } from '../../language/readings';
 import { chartOf, readingAt, type Charted } from './chart';
 import { judge } from '../basics/limits';
-import { createDateStyle, DAY_MS } from '../basics/time';
+import { DAY_MS } from '../basics/time';
 
-const display = { ...createDateStyle('en-GB', true), unit: 'C' } as const;
+const display = displayIn('en');
 const TODAY = Math.floor(NOON / DAY_MS);
 
 /** One a day, ending today. */
@@ -46,10 +48,11 @@ test('every point is in the frame, and is red just when it lies outside the band
 });
 
 test('the summary gives the spread and the limits, and never shows a fail as its limit', () => {
-  const summaryOf = (...fields: Partial<Charted>[]) => chartOf(daily(...fields), {}, display, 4)?.summary;
+  const summaryOf = (...fields: Partial<Charted>[]) =>
+    describeChart(chartOf(daily(...fields), {}, display, 4)!, display);
   assert.equal(summaryOf({ value: 2600 }, { value: 5020 }), '2.6 °C to 5.02 °C · Limits 0.0 to 5.0 °C');
   assert.equal(summaryOf({ high: 8000 }, {}), '3.0 °C · Latest limits 0.0 to 5.0 °C');
-  assert.equal(summaryOf(), undefined);
+  assert.equal(chartOf([], {}, display, 4), null);
 });
 
 test('the axis spans the chosen dates: hours for a day, weekdays for a week, dates beyond', () => {

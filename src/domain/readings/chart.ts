@@ -1,10 +1,10 @@
 // One item's readings over time.
 import type { DayRange } from '../export/filter';
-import { describeLimits, formatAgainst, judge } from '../basics/limits';
+import { formatAgainst, judge, type Limits } from '../basics/limits';
 import { extremesOf, limitsInView, scaleFor, type Plot, type PlotPoint } from '../basics/plot';
 import type { Reading } from './reading';
-import { formatNumber, RANGE_HIGH, RANGE_LOW } from '../basics/temperature';
-import { DAY_MS, dayOf, wallClockMs, type Day, type Display } from '../basics/time';
+import { formatNumber, RANGE_HIGH, RANGE_LOW, type Unit } from '../basics/temperature';
+import { DAY_MS, dayOf, wallClockMs, type DateStyle, type Day } from '../basics/time';
 
 export type Charted = Pick<Reading, 'id' | 'instant' | 'offsetMin' | 'value' | 'low' | 'high'>;
 
@@ -18,8 +18,11 @@ export interface Chart extends Plot {
   points: (PlotPoint & { id: string })[];
   values: Tick[];
   dates: Tick[];
-  /** "2.5 °C to 5.5 °C · Limits 0.0 to 5.0 °C" */
-  summary: string;
+  /** The lowest and the highest value, with their unit. */
+  least: string;
+  most: string;
+  /** Those of the latest reading. */
+  limits: Limits;
 }
 
 /** Past this many, a dot on each pass would only thicken the line. */
@@ -31,7 +34,7 @@ const TIGHTEST_DATES = 0.9;
 const sameLimits = (a: Charted, b: Charted) => a.low === b.low && a.high === b.high;
 
 /** About `most` of them, or fewer. A day's name stands in the middle of that day. */
-function dateTicks(from: Day, days: number, most: number, display: Display): Tick[] {
+function dateTicks(from: Day, days: number, most: number, display: DateStyle): Tick[] {
   if (days === 1) {
     const hours = most < 3 ? [12] : [6, 12, 18];
     return hours.map((hour) => ({
@@ -58,7 +61,7 @@ function dateTicks(from: Day, days: number, most: number, display: Display): Tic
 export function chartOf(
   readings: readonly Charted[],
   range: DayRange,
-  display: Display,
+  display: DateStyle & { unit: Unit },
   mostDates: number,
 ): Chart | null {
   const latest = readings.at(-1);
@@ -99,13 +102,12 @@ export function chartOf(
   }));
 
   const passDot = readings.length <= MOST_DOTTED ? 'pass' : undefined;
-  const spread = [...new Set([least, most])].map((value) =>
+  const format = (value: number) =>
     formatAgainst(
       value,
       readings.find((reading) => reading.value === value)!,
       display.unit,
-    ),
-  );
+    );
   return {
     points: readings.map((reading) => ({
       id: reading.id,
@@ -116,7 +118,9 @@ export function chartOf(
     bands,
     values,
     dates: dateTicks(from, days, mostDates, display),
-    summary: `${spread.join(' to ')} · ${changes.length > 1 ? 'Latest limits' : 'Limits'} ${describeLimits(latest, display.unit)}`,
+    least: format(least),
+    most: format(most),
+    limits: latest,
   };
 }
 

@@ -14,6 +14,9 @@ export const DOUBTS = [
 ] as const;
 export type Doubt = (typeof DOUBTS)[number];
 
+/** The usual reasons for a deletion, which are stored as codes. */
+export const REASONS = ['wrongItem', 'wrongBatch', 'duplicate', 'mistyped', 'notInFood'] as const;
+
 /** On a recheck, `about` is the first fail of its chain. One from 1.0.0 has no `phoneId`. */
 export interface Reading extends Omit<ReadingEntry, 'kind' | 'ordinal' | 'by' | 'doubts'> {
   doubts?: Doubt[];

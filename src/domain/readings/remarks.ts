@@ -1,8 +1,8 @@
 // What is said of readings beside their figures, in the words that screens, print and CSV share.
-import { laterNotes, type Deletion } from '../journal/amendments';
+import { type Deletion } from '../journal/amendments';
 import type { Entry } from '../journal/entry';
-import { joinNote, type Doubt, type ReadingCounts, type StoredReading } from './reading';
-import { counted, isolated } from '../basics/text';
+import { type Doubt } from './reading';
+import { isolated } from '../basics/text';
 import { wallClockMs } from '../basics/time';
 
 const DOUBT_WORDS: Record<Doubt, string> = {
@@ -29,21 +29,14 @@ export function signature(entry: Pick<Entry, 'by' | 'instant' | 'offsetMin'>): s
     .join(', ');
 }
 
-/** What was noted at the time, then each later note with who added it and when. */
-export const wholeNote = ({ note, amendments }: Pick<StoredReading, 'note' | 'amendments'>) =>
-  joinNote(
-    note && isolated(note),
-    ...laterNotes(amendments).map((later) => `${isolated(later.text)} (${signature(later)})`),
-  );
-
-export const REASON_WORDS = {
+const REASON_WORDS = {
   wrongItem: 'Wrong item',
   wrongBatch: 'Wrong batch',
   duplicate: 'Duplicate',
   mistyped: 'Mistyped',
   notInFood: 'Probe not in the food',
 };
-export type ReasonCode = keyof typeof REASON_WORDS;
+type ReasonCode = keyof typeof REASON_WORDS;
 
 /** A code from a later version shows as it is. */
 const reasonWords = (code: string) =>
@@ -53,11 +46,4 @@ const reasonWords = (code: string) =>
 export function describeDeletion(deletion: Omit<Deletion, 'kind'>) {
   const reason = deletion.reasonCode ? reasonWords(deletion.reasonCode) : deletion.reason;
   return `Deleted${reason ? `: ${isolated(reason)}` : ''}${deletion.by ? ` (${signature(deletion)})` : ''}`;
-}
-
-/** "248 readings, 9 failed · 1 deleted (1 failed)" */
-export function describeCounts({ total, failed, deleted, deletedFailed }: ReadingCounts): string {
-  const figure = (count: number) => count.toLocaleString('en');
-  const kept = `${counted(total, 'reading')}, ${figure(failed)} failed`;
-  return deleted > 0 ? `${kept} · ${figure(deleted)} deleted (${figure(deletedFailed)} failed)` : kept;
 }

@@ -1,9 +1,9 @@
 import { dotted, isolated, lines } from '../../domain/basics/text';
 import type { Stamp } from '../../domain/basics/time';
+import type { ListedReading } from '../../domain/day/fails';
 import { UPRIGHT, type Printout } from '../../domain/export/paper';
 import type { CheckCounts, RecordSummary } from '../../domain/export/record';
 import type { SideRecords } from '../../domain/export/week';
-import type { ListedReading } from '../../language/rowWords';
 import type { Display } from '../../language/display';
 import { notesUnder, otherLocation } from '../notes';
 import { describeChecks } from '../summary';

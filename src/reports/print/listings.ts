@@ -12,11 +12,11 @@ import type { Stamp } from '../../domain/basics/time';
 import { deletionIn } from '../../domain/journal/amendments';
 import { decimalsFor, formatAgainst } from '../../domain/basics/limits';
 import type { Reading, StoredReading } from '../../domain/readings/reading';
-import { describeDeletion, signature } from '../../domain/readings/remarks';
 import type { SideRecords } from '../../domain/export/week';
 import type { CATALOGUES } from '../../language';
 import { describeLimits, resultWord } from '../../language/common';
 import type { Display } from '../../language/display';
+import { describeDeletion, signature } from '../../language/readings';
 import { batchStory, describeMeasured, notesUnder, otherLocation } from '../notes';
 import type { Column, Listing, TextRow } from './textTable';
 
@@ -104,7 +104,7 @@ export function sideListings(records: SideRecords, location: string, display: Di
   });
 
   function deletedRow(reading: StoredReading) {
-    const deletion = describeDeletion(deletionIn(reading.amendments)!);
+    const deletion = describeDeletion(deletionIn(reading.amendments)!, display);
     const note = lines(
       deletion,
       notesUnder(reading, undefined, display),
@@ -133,6 +133,6 @@ export type SignedDay = Pick<DayRecord, 'day' | 'closed' | 'signOffs' | 'changed
 export const describeSignOffs = ({ closed, signOffs, changedSinceSignOff }: SignedDay, display: Display) =>
   lines(
     closed[0] && describeClosed(closed[0]),
-    ...signOffs.map((one) => `${signature(one)}${one.comment ? `: ${isolated(one.comment)}` : ''}`),
+    ...signOffs.map((one) => `${signature(one, display)}${one.comment ? `: ${isolated(one.comment)}` : ''}`),
     changedSinceSignOff && display.t('export.changedSinceSigned'),
   ) || display.t('export.notSigned');

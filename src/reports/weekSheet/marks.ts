@@ -5,8 +5,8 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { memoize } from '../../domain/basics/memoize';
 import { isolated } from '../../domain/basics/text';
 import type { Doubt, StoredReading } from '../../domain/readings/reading';
-import { doubtWords } from '../../domain/readings/remarks';
 import type { CATALOGUES } from '../../language';
+import { doubtWords } from '../../language/readings';
 
 const DOUBT_MARKS: Record<Doubt, string> = {
   unstable: 's',
@@ -47,7 +47,7 @@ export function createMarks(t: TFunction) {
     on: ({ source, about, doubts = [] }: StoredReading) =>
       (source === 'manual' ? mark('manual') : '') +
       (about ? mark('recheck') : '') +
-      doubts.map((doubt) => explain(DOUBT_MARKS[doubt] ?? '?', doubtWords([doubt])[0]!)).join(''),
+      doubts.map((doubt) => explain(DOUBT_MARKS[doubt] ?? '?', doubtWords([doubt], t)[0]!)).join(''),
     initials(name: string) {
       if (!initials.has(name)) initials.set(name, initialsOf(name, new Set(initials.values())));
       return isolated(initials.get(name)!);

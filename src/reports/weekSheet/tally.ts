@@ -3,8 +3,8 @@ import { describeBatchCounts } from '../../domain/cooling/words';
 import type { DayRecord } from '../../domain/day/days';
 import { glanceAt } from '../../domain/day/glance';
 import { countChecks } from '../../domain/export/record';
-import { describeCounts } from '../../domain/readings/remarks';
 import type { Display } from '../../language/display';
+import { describeCounts } from '../../language/readings';
 import { sum } from '../print/measure';
 import { describeChecks } from '../summary';
 
@@ -15,12 +15,15 @@ export function tallyOfDays(days: DayRecord[], { t }: Display) {
   const open = total((day) => day.open);
   return {
     text: dotted(
-      describeCounts({
-        total: total((day) => day.readings.length),
-        failed: total((day) => day.failedReadings),
-        deleted: total((day) => day.deleted.length),
-        deletedFailed: total((day) => day.deletedFails.length),
-      }),
+      describeCounts(
+        {
+          total: total((day) => day.readings.length),
+          failed: total((day) => day.failedReadings),
+          deleted: total((day) => day.deleted.length),
+          deletedFailed: total((day) => day.deletedFails.length),
+        },
+        t,
+      ),
       describeChecks(countChecks(days), t),
       describeBatchCounts({
         total: total((day) => day.batches.length),

@@ -8,9 +8,9 @@ import type { RecordContents, RecordHeading } from '../../domain/export/record';
 import type { Week } from '../../domain/export/week';
 import { byTime } from '../../domain/journal/entry';
 import type { StoredReading } from '../../domain/readings/reading';
-import { wholeNote } from '../../domain/readings/remarks';
 import type { Display } from '../../language/display';
 import { describeDates } from '../../language/filter';
+import { wholeNote } from '../../language/readings';
 import { batchStory, bracketedDoubts, failStory, notesUnder } from '../notes';
 import {
   describeSignOffs,
@@ -98,7 +98,9 @@ export function weekPages(
 
   const fails = [...week.fails.values()].sort((a, b) => byTime(a.first, b.first));
   const listed = new Set(others);
-  const noted = readings.filter((one) => !listed.has(one) && (one.answer || wholeNote(one)) && !failOf(one));
+  const noted = readings.filter(
+    (one) => !listed.has(one) && (one.answer || wholeNote(one, display)) && !failOf(one),
+  );
   const numbers = new Map([
     ...fails.flatMap(({ first, rechecks }, at) =>
       [first, ...rechecks].map(({ id }) => [id, at + 1] as const),
@@ -141,7 +143,9 @@ export function weekPages(
     {
       title: t('export.section.notes'),
       columns: numberedColumns,
-      rows: noted.map((one) => numberedRow(numbers.get(one.id)!, one, wholeNote(one) ?? '', display)),
+      rows: noted.map((one) =>
+        numberedRow(numbers.get(one.id)!, one, wholeNote(one, display) ?? '', display),
+      ),
     },
     {
       title: t('export.section.others'),

@@ -1,28 +1,30 @@
 import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { decimalsFor, describeLimits } from '../../domain/basics/limits';
-import type { StoredReading, SyncState } from '../../domain/readings/reading';
-import { wholeNote } from '../../domain/readings/remarks';
+import { decimalsFor } from '../../domain/basics/limits';
+import type { StoredReading } from '../../domain/readings/reading';
 import { useDisplay } from '../../hooks/useSettings';
-
-const BACKUP_WORDS: Record<SyncState, string> = {
-  local: 'On this phone only',
-  synced: 'Backed up',
-  failed: 'Backup failed, will retry',
-};
+import { describeLimits } from '../../language/common';
+import { wholeNote } from '../../language/readings';
 
 export function Facts({ reading, practice }: { reading: StoredReading; practice: boolean }) {
-  const { unit, date, time } = useDisplay();
+  const display = useDisplay();
+  const { t, unit, date, time } = display;
+  const { location, probeName } = reading;
+  const probe = probeName ? t('readings.detail.namedProbe', { name: probeName }) : t('readings.detail.probe');
   const facts = {
-    Note: wholeNote(reading) ?? 'None',
-    Limits: describeLimits(reading, unit, decimalsFor(reading.value, reading, unit)),
-    Taken: `${date(reading)}, ${time(reading)}`,
-    User: reading.userName,
-    ...(reading.location && { Location: reading.location }),
-    Source:
-      reading.source === 'manual' ? 'Manual entry' : ['Probe', reading.probeName].filter(Boolean).join(': '),
-    Backup: practice ? 'Practice is never backed up' : BACKUP_WORDS[reading.syncState],
+    [t('common.note.label')]: wholeNote(reading, display) ?? t('readings.detail.noNote'),
+    [t('readings.detail.limits')]: describeLimits(
+      reading,
+      unit,
+      t,
+      decimalsFor(reading.value, reading, unit),
+    ),
+    [t('readings.detail.taken')]: `${date(reading)}, ${time(reading)}`,
+    [t('readings.detail.user')]: reading.userName,
+    ...(location && { [t('readings.detail.location')]: location }),
+    [t('readings.detail.source')]: reading.source === 'manual' ? t('readings.detail.manual') : probe,
+    [t('readings.detail.backup')]: t(`readings.backup.${practice ? 'practice' : reading.syncState}`),
   };
   return (
     <View className="rounded-row bg-card px-4">

@@ -18,7 +18,9 @@ export function FailStory({ fail, shownId, onOpen }: FailStoryProps) {
   const display = useDisplay();
   const today = useCurrentDay();
   return (
-    <Section title={fail.first.id === shownId ? 'What followed' : 'Recheck of a fail'}>
+    <Section
+      title={display.t(fail.first.id === shownId ? 'readings.detail.followed' : 'readings.detail.recheckOf')}
+    >
       <AppText kind="small" tone={fail.end === 'noAction' ? 'caution' : 'ink'} className="px-1">
         {describeFailEnd(fail, display)}
       </AppText>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -8,14 +9,13 @@ import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/useToast';
 import { Verdict } from '../../components/Verdict';
-import { needsAction } from '../../domain/day/fails';
+import { needsAction, type ListedReading } from '../../domain/day/fails';
 import { deletionIn } from '../../domain/journal/amendments';
-import { describeDeletion, doubtWords } from '../../domain/readings/remarks';
-import type { ListedReading } from '../../language/rowWords';
 import { useProfile } from '../../hooks/useProfiles';
 import { useReading } from '../../hooks/useReadings';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
+import { describeDeletion, doubtWords } from '../../language/readings';
 import { AddNoteSheet } from '../shared/readings/AddNoteSheet';
 import { DeleteDialog } from '../shared/readings/DeleteDialog';
 import { Facts } from './Facts';
@@ -25,40 +25,46 @@ type Props = ScreenProps<'ReadingDetail'>;
 
 function Detail({ reading, navigation }: { reading: ListedReading } & Pick<Props, 'navigation'>) {
   const profileQuery = useProfile(reading.profileId);
-  const { unit } = useDisplay();
+  const display = useDisplay();
+  const { t, unit } = display;
   const { readings } = useServices();
   const toast = useToast();
   const [step, setStep] = useState<'note' | 'delete' | null>(null);
   const close = () => setStep(null);
   const profile = profileQuery.data;
-  if (!profile) return <PendingScreen title="Reading" query={profileQuery} />;
+  if (!profile) return <PendingScreen title={t('readings.detail.title')} query={profileQuery} />;
   const deletion = deletionIn(reading.amendments);
 
   function onDeleted() {
     close();
     navigation.goBack();
-    toast('Reading deleted');
+    toast(t('readings.delete.done'));
   }
 
   return (
     <Screen
-      title={profile.practice ? 'Practice reading' : 'Reading'}
+      title={t(profile.practice ? 'readings.detail.practiceTitle' : 'readings.detail.title')}
       footer={
         !deletion && (
           <ButtonRow>
-            <Button look="outline" icon="delete-outline" label="Delete" onPress={() => setStep('delete')} />
-            <Button icon="add" label="Add note" onPress={() => setStep('note')} />
+            <Button
+              look="outline"
+              icon="delete-outline"
+              label={t('readings.delete.button')}
+              onPress={() => setStep('delete')}
+            />
+            <Button icon="add" label={t('readings.note.add')} onPress={() => setStep('note')} />
           </ButtonRow>
         )
       }
     >
-      {deletion && <Notice icon="delete-outline" text={describeDeletion(deletion)} />}
+      {deletion && <Notice icon="delete-outline" text={describeDeletion(deletion, display)} />}
       <View
         className={`rounded-card border p-4 ${reading.result === 'F' ? 'border-alarm bg-failGround' : 'border-hairline bg-card'}`}
       >
         <Verdict reading={reading} unit={unit} />
       </View>
-      {doubtWords(reading.doubts).map((doubt) => (
+      {doubtWords(reading.doubts, t).map((doubt) => (
         <Notice key={doubt} silent look="caution" icon="help-outline" text={doubt} />
       ))}
       {/* An action with no recheck is told among the notes. */}
@@ -81,7 +87,7 @@ function Detail({ reading, navigation }: { reading: ListedReading } & Pick<Props
       {step === 'delete' && (
         <DeleteDialog
           noun="reading"
-          text="It leaves the list and the CSV for good. The print still shows it, with who deleted it and why."
+          text={t('readings.delete.text')}
           write={(details) => readings.remove({ profileId: profile.id, about: reading.id, ...details })}
           profile={profile}
           onDeleted={onDeleted}
@@ -93,10 +99,11 @@ function Detail({ reading, navigation }: { reading: ListedReading } & Pick<Props
 }
 
 export function ReadingDetailScreen({ route, navigation }: Props) {
+  const { t } = useTranslation();
   const reading = useReading(route.params.readingId);
   return reading.data ? (
     <Detail reading={reading.data} navigation={navigation} />
   ) : (
-    <PendingScreen title="Reading" query={reading} />
+    <PendingScreen title={t('readings.detail.title')} query={reading} />
   );
 }

@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
 import { RecordRow } from '../../components/RecordRow';
-import { resultWord } from '../../domain/basics/limits';
-import { counted } from '../../domain/basics/text';
-import { shortDate, type Day, type Display } from '../../domain/basics/time';
+import { shortDate, type Day } from '../../domain/basics/time';
 import { isFail, type Batch } from '../../domain/cooling/batch';
 import {
   batchTitle,
@@ -14,7 +12,9 @@ import {
   describeVerdict,
   formatBatchValue,
 } from '../../domain/cooling/words';
-import { doubtWords } from '../../domain/readings/remarks';
+import { resultWord } from '../../language/common';
+import type { Display } from '../../language/display';
+import { doubtWords } from '../../language/readings';
 
 interface BatchRowProps {
   batch: Batch;
@@ -26,6 +26,7 @@ interface BatchRowProps {
 /** A finished batch among the readings: when it started, its last value, and how it ended. */
 export const BatchRow = memo(function BatchRow({ batch, display, today, alike }: BatchRowProps) {
   const navigation = useNavigation();
+  const { t } = display;
   const { start, last, measurements, deleted } = batch;
   const result = isFail(batch) ? 'F' : 'P';
   const time = display.time(start);
@@ -33,15 +34,20 @@ export const BatchRow = memo(function BatchRow({ batch, display, today, alike }:
   const verdict = describeVerdict(batch, display);
   // The row's time is the start's, so the last value needs its own, unless the verdict gives it.
   const timeIsTold = last === start || verdict.includes(describeMeasurement(batch, last, display));
-  const underValue = timeIsTold ? undefined : `at ${display.time(last)}`;
+  const underValue = timeIsTold ? undefined : t('readings.row.valueAt', { time: display.time(last) });
   const manual = measurements.some(({ source }) => source === 'manual');
-  const story = [verdict, describeActions(batch), manual && 'manual entry'];
+  const story = [verdict, describeActions(batch), manual && t('readings.row.manualEntry')];
   const doubts = [
-    deleted.length > 0 && `${counted(deleted.length, 'measurement')} deleted`,
+    deleted.length > 0 && t('readings.row.deletedValues', { count: deleted.length }),
     describeClockBack(batch),
-    ...doubtWords([...new Set(measurements.flatMap((one) => one.doubts ?? []))]),
+    ...doubtWords([...new Set(measurements.flatMap((one) => one.doubts ?? []))], t),
   ].flatMap((doubt) => doubt || []);
-  const spoken = [batchTitle(batch), 'cooling batch', resultWord(result), `${display.date(start)} ${time}`];
+  const spoken = [
+    batchTitle(batch),
+    t('readings.row.batch'),
+    resultWord(result, t),
+    `${display.date(start)} ${time}`,
+  ];
   return (
     <RecordRow
       testID="cooling-row"

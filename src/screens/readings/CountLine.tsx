@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import { Icon } from '../../components/Icon';
@@ -8,32 +9,34 @@ import { StepSheet } from '../../components/StepSheet';
 import { AppText } from '../../components/AppText';
 import { describeBatchCounts } from '../../domain/cooling/words';
 import { deletionIn } from '../../domain/journal/amendments';
-import { formatAgainst, resultWord } from '../../domain/basics/limits';
+import { formatAgainst } from '../../domain/basics/limits';
 import type { ReadingFilter } from '../../domain/readings/reading';
-import { describeCounts, describeDeletion } from '../../domain/readings/remarks';
 import { fullLabel } from '../../domain/basics/text';
 import { useBatchCounts } from '../../hooks/useBatches';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import { useDeletedReadings, useReadingCounts } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
+import { resultWord } from '../../language/common';
+import { describeCounts, describeDeletion } from '../../language/readings';
 
 const MOST_SHOWN = 50;
 
 function DeletedSheet({ filter, onClose }: { filter: ReadingFilter; onClose(): void }) {
   const deleted = useDeletedReadings(filter);
-  const { unit, date, time } = useDisplay();
+  const display = useDisplay();
+  const { t, unit, date, time } = display;
   const openReading = useOpenReading();
   return (
-    <StepSheet title="Deleted readings" onDismiss={onClose}>
+    <StepSheet title={t('readings.deleted.title')} onDismiss={onClose}>
       {!deleted.data && <Pending query={deleted} />}
       {deleted.data?.slice(0, MOST_SHOWN).map((reading) => {
         const deletion = deletionIn(reading.amendments);
-        const taken = `${resultWord(reading.result)} · ${date(reading)} ${time(reading)}`;
+        const taken = `${resultWord(reading.result, t)} · ${date(reading)} ${time(reading)}`;
         return (
           <ListRow
             key={reading.id}
             title={`${fullLabel(reading)}, ${formatAgainst(reading.value, reading, unit)}`}
-            detail={deletion ? `${taken}\n${describeDeletion(deletion)}` : taken}
+            detail={deletion ? `${taken}\n${describeDeletion(deletion, display)}` : taken}
             onPress={() => {
               onClose();
               openReading(reading.id);
@@ -43,7 +46,7 @@ function DeletedSheet({ filter, onClose }: { filter: ReadingFilter; onClose(): v
       })}
       {!!deleted.data?.[MOST_SHOWN] && (
         <AppText kind="small" tone="muted" className="py-2 text-center">
-          These are the newest {MOST_SHOWN}. The print lists them all.
+          {t('readings.deleted.newestOnly', { most: MOST_SHOWN })}
         </AppText>
       )}
     </StepSheet>
@@ -52,6 +55,7 @@ function DeletedSheet({ filter, onClose }: { filter: ReadingFilter; onClose(): v
 
 /** What the filter covers. Where that includes deletions, it leads to them. */
 export function CountLine({ filter }: { filter: ReadingFilter }) {
+  const { t } = useTranslation();
   const { data: counts } = useReadingCounts(filter);
   const { data: batches } = useBatchCounts(filter);
   const [open, setOpen] = useState(false);
@@ -62,7 +66,7 @@ export function CountLine({ filter }: { filter: ReadingFilter }) {
       tone={counts?.deletedFailed ? 'caution' : 'muted'}
       className="shrink px-1"
     >
-      {counts ? describeCounts(counts) : ' '}
+      {counts ? describeCounts(counts, t) : ' '}
       {counts && !!batches?.total && ` · ${describeBatchCounts(batches)}`}
     </AppText>
   );

@@ -2,10 +2,10 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import type { ReadingCounts } from '../../domain/readings/reading';
-import { describeCounts } from '../../domain/readings/remarks';
 import type { Day } from '../../domain/basics/time';
 import { useDisplay } from '../../hooks/useSettings';
 import { nameDay } from '../../language/common';
+import { describeCounts } from '../../language/readings';
 
 export function DayHeading({ day, today, counts }: { day: Day; today: Day; counts?: ReadingCounts }) {
   const display = useDisplay();
@@ -19,7 +19,7 @@ export function DayHeading({ day, today, counts }: { day: Day; today: Day; count
       </AppText>
       {counts && (
         <AppText kind="caption" tone="muted">
-          {describeCounts(counts)}
+          {describeCounts(counts, display.t)}
         </AppText>
       )}
     </View>

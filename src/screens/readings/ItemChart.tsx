@@ -6,10 +6,10 @@ import { AppText } from '../../components/AppText';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { chartOf, readingAt } from '../../domain/readings/chart';
 import type { ReadingFilter } from '../../domain/readings/reading';
-import { describeCounts } from '../../domain/readings/remarks';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import { useChartedReadings, useReadingCounts } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
+import { describeCounts, describeChart } from '../../language/readings';
 import { useTextScale } from '../../theme/textScale';
 import { TYPE_SCALE } from '../../theme/tokens';
 
@@ -23,6 +23,7 @@ export function ItemChart({ filter }: { filter: ReadingFilter }) {
   const { data: readings, error, refetch } = useChartedReadings(filter);
   const { data: counts } = useReadingCounts(filter);
   const display = useDisplay();
+  const { t } = display;
   const openReading = useOpenReading();
   const textScale = useTextScale();
   const [width, setWidth] = useState(0);
@@ -38,10 +39,11 @@ export function ItemChart({ filter }: { filter: ReadingFilter }) {
     [readings, filter, display, mostDates],
   );
   if (error) {
-    const action = { label: 'Try again', onPress: refetch };
-    return <ErrorNotice text="Could not draw the chart" error={error} action={action} />;
+    const action = { label: t('common.tryAgain'), onPress: refetch };
+    return <ErrorNotice text={t('readings.chart.failed')} error={error} action={action} />;
   }
   if (!chart) return null;
+  const summary = describeChart(chart, display);
 
   const onTap = ({ nativeEvent: { locationX, locationY } }: GestureResponderEvent) => {
     const id = readingAt(chart, { x: locationX - PLOT_MARGIN, y: locationY }, { width: innerWidth, height });
@@ -53,7 +55,9 @@ export function ItemChart({ filter }: { filter: ReadingFilter }) {
       testID="item-chart"
       accessible
       role="img"
-      aria-label={['Chart', counts && describeCounts(counts), chart.summary].filter(Boolean).join('. ')}
+      aria-label={[t('readings.chart.title'), counts && describeCounts(counts, t), summary]
+        .filter(Boolean)
+        .join('. ')}
       className="mb-1 gap-1 rounded-card border border-hairline bg-card p-3"
     >
       <View className="flex-row">
@@ -99,7 +103,7 @@ export function ItemChart({ filter }: { filter: ReadingFilter }) {
         </View>
       </View>
       <AppText kind="caption" tone="muted" className="px-1">
-        {chart.summary}
+        {summary}
       </AppText>
     </View>
   );

@@ -70,8 +70,8 @@ export function ReadingList({ filter }: { filter: ReadingFilter }) {
       ListEmptyComponent={
         <EmptyState
           icon="list-alt"
-          title="No readings to send"
-          text={filtered ? 'None match these filters.' : 'Readings appear here once they are stored.'}
+          title={display.t('readings.empty.title')}
+          text={display.t(filtered ? 'readings.empty.filtered' : 'readings.empty.noneYet')}
         />
       }
     />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -16,16 +17,18 @@ import { FilterBar } from './filters/FilterBar';
 import { ReadingList } from './ReadingList';
 
 export function ReadingsScreen({ route, navigation }: ScreenProps<'Readings'>) {
+  const { t } = useTranslation();
   const { profileId, day } = route.params;
   const [filter, setFilter] = useState<ReadingFilter>({ profileId, fromDay: day, toDay: day });
   const profile = useProfile(profileId);
   const offers = useExportOffers(filter);
-  if (!profile.data) return <PendingScreen title="Readings" query={profile} />;
+  if (!profile.data) return <PendingScreen title={t('readings.title')} query={profile} />;
+  const { name, practice } = profile.data;
 
   return (
     <Screen
-      title="Readings"
-      subtitle={profile.data.practice ? `Practice only · ${profile.data.name}` : profile.data.name}
+      title={t('readings.title')}
+      subtitle={practice ? t('readings.practiceSubtitle', { name }) : name}
       scroll={false}
       maxWidth={WIDTHS.list}
       footer={
@@ -33,12 +36,12 @@ export function ReadingsScreen({ route, navigation }: ScreenProps<'Readings'>) {
           <Button
             look="outline"
             icon="print"
-            label="Print"
+            label={t('readings.print')}
             disabled={!offers?.canPrint}
             onPress={() => navigation.navigate('Print', { filter })}
           />
           <Button
-            label="E-mail results"
+            label={t('readings.email')}
             disabled={!offers?.canSend}
             onPress={() => navigation.navigate('EmailResults', { filter })}
           />
@@ -50,7 +53,7 @@ export function ReadingsScreen({ route, navigation }: ScreenProps<'Readings'>) {
       </FilterBar>
       <View className="gap-1 px-4">
         <RestoringNotice profileId={profileId} />
-        <LagNotice practice={profile.data.practice} />
+        <LagNotice practice={practice} />
       </View>
       <ReadingList filter={filter} />
     </Screen>

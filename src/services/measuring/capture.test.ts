@@ -3,12 +3,13 @@ import { test } from 'node:test';
 
 import { chilledItems } from '../../../test/support/builders';
 import { aCoolingItem } from '../../../test/support/cooling';
+import { displayIn } from '../../../test/support/language';
 import { cookAt, newKitchen, readyAt } from '../../../test/support/measuring';
 import { batchesMatching } from '../../db/day/batches';
 import { saveDraft } from '../../db/readings/drafts';
 import { deletedReadings } from '../../db/readings/readings';
 import { deletionIn } from '../../domain/journal/amendments';
-import { describeDeletion } from '../../domain/readings/remarks';
+import { describeDeletion } from '../../language/readings';
 
 type Cook = Awaited<ReturnType<typeof newKitchen>>;
 
@@ -68,7 +69,7 @@ test('a wrong reading is stored with its signed deletion and its note, and the i
     [reading!.value, reading!.result, reading!.note, deletion.reasonCode, deletion.reason],
     [22_000, 'F', 'On the bench', 'notInFood', undefined],
   );
-  assert.match(describeDeletion(deletion), /^Deleted: Probe not in the food \(Late shift, /);
+  assert.match(describeDeletion(deletion, displayIn('en')), /^Deleted: Probe not in the food \(Late shift, /);
   assert.deepEqual(
     [cook.step(), cook.selected(), cook.draftCount(), await cook.stored()],
     ['idle', 'Whole milk', 0, []],

@@ -6,8 +6,8 @@ import { pageOfReadings } from '../../db/readings/readings';
 import { countsByDay } from '../../db/readings/tallies';
 import { extremesOf } from '../../domain/basics/plot';
 import type { ReadingCursor, ReadingFilter } from '../../domain/readings/reading';
-import type { ListedReading } from '../../language/rowWords';
 import { dayOf } from '../../domain/basics/time';
+import type { ListedReading } from '../../domain/day/fails';
 
 const PAGE = 60;
 

@@ -5,13 +5,14 @@ import * as fc from 'fast-check';
 
 import { aProfile, aReading, NOON } from '../../../test/support/builders';
 import { createTestCore } from '../../../test/support/core';
+import { displayIn, english } from '../../../test/support/language';
 import { withFails } from '../../db/readings/listedReadings';
 import { insertReading, pageOfReadings } from '../../db/readings/readings';
 import { saveProfile } from '../../db/profiles/wholeProfiles';
 import { deletionIn } from '../../domain/journal/amendments';
 import type { Reading, ReadingFilter } from '../../domain/readings/reading';
-import { describeCounts, describeDeletion, wholeNote } from '../../domain/readings/remarks';
 import { DAY_MS, dayOf, MINUTE_MS } from '../../domain/basics/time';
+import { describeCounts, describeDeletion, wholeNote } from '../../language/readings';
 import { createReadings } from './readings';
 
 const HOUR_MS = 60 * MINUTE_MS;
@@ -49,7 +50,7 @@ test('a later note says who added it and when, and one from the Note sheet does 
   await core.clock.advance(NOON + 4 * HOUR_MS + 4 * MINUTE_MS - core.clock.now().instant);
   await readings.addNote({ ...signed(stored[0]!), text: 'Thrown away' });
   assert.equal(
-    wholeNote((await readings.find(stored[0]!.id))!),
+    wholeNote((await readings.find(stored[0]!.id))!, displayIn('en')),
     'Told the supervisor\nThrown away (Late shift, 6 Jan 16:04)',
   );
 });
@@ -60,10 +61,13 @@ test('a day whose only fail was deleted does not look clean', async () => {
   const today = dayOf(stored[0]!);
   const filter = { ...all, fromDay: today, toDay: today, failedOnly: true };
   assert.deepEqual((await readings.feed(filter).read()).readings, []);
-  assert.equal(describeCounts(await readings.counts(filter)), '0 readings, 0 failed · 1 deleted (1 failed)');
+  assert.equal(
+    describeCounts(await readings.counts(filter), english),
+    '0 readings, 0 failed · 1 deleted (1 failed)',
+  );
   const [deleted] = await readings.deleted(filter);
   assert.equal(
-    describeDeletion(deletionIn(deleted!.amendments)!),
+    describeDeletion(deletionIn(deleted!.amendments)!, displayIn('en')),
     'Deleted: Wrong item (Late shift, 6 Jan 11:30)',
   );
 });
@@ -72,7 +76,7 @@ test("a day's count is of the whole day, though only part of it is loaded", asyn
   const { readings, all, stored } = await setUp(hourly(100, (n) => ({ value: n % 12 ? 3000 : 9000 })));
   const { readings: loaded, dayCounts } = await readings.feed(all).read();
   assert.equal(loaded.length, 60);
-  assert.equal(describeCounts(dayCounts!.get(dayOf(stored[59]!))!), '24 readings, 2 failed');
+  assert.equal(describeCounts(dayCounts!.get(dayOf(stored[59]!))!, english), '24 readings, 2 failed');
 });
 
 test('a note costs as many statements and rows after ten pages as after one', async (t) => {
@@ -87,7 +91,7 @@ test('a note costs as many statements and rows after ten pages as after one', as
     const results = await Promise.all(mock.calls.map(({ result }) => result!));
     mock.restore();
     assert.equal(rows.length, pages * 60);
-    assert.match(wholeNote(rows[3]!)!, new RegExp(`After ${pages} `));
+    assert.match(wholeNote(rows[3]!, displayIn('en'))!, new RegExp(`After ${pages} `));
     return results.map(({ length }) => length);
   }
   assert.deepEqual(await costOfANote(10), await costOfANote(1));

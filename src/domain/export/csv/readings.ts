@@ -1,12 +1,12 @@
 import { decimalsFor } from '../../basics/limits';
 import type { Reading } from '../../readings/reading';
-import type { ListedReading } from '../../../language/rowWords';
 import { fullLabel } from '../../basics/text';
 import { formatNumber, type Unit } from '../../basics/temperature';
 import { dayOf } from '../../basics/time';
 import { clockTime, isoDate } from '../calendar';
 import { recordTitle, type RecordHeading } from '../record';
 import { memoize } from '../../basics/memoize';
+import type { ListedReading } from '../../day/fails';
 import { csvStart, textCell } from './cells';
 import { readingNote } from './words';
 

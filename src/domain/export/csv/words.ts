@@ -1,4 +1,4 @@
-// The words in the CSV files. Programs read them, so they follow neither the language nor the screens' wording.
+// The words in the CSV files and the API. Programs read them, so they follow neither the language nor the screens' wording.
 import { formatAgainst } from '../../basics/limits';
 import { lines } from '../../basics/text';
 import type { Unit } from '../../basics/temperature';
@@ -46,7 +46,7 @@ export const doubtNotes = (doubts: readonly string[] = []) =>
   doubts.map((doubt) => `[${DOUBTS.get(doubt) ?? `In doubt: ${doubt}`}]`);
 
 /** "Door closed (Late shift, 6 Jan 16:04)" */
-function signed(text: string, entry: Stamp & { by?: string }) {
+export function signed(text: string, entry: Stamp & { by?: string }) {
   const [, day, month] = new Date(wallClockMs(entry)).toUTCString().split(' ');
   return `${text} (${entry.by ? `${entry.by}, ` : ''}${Number(day)} ${month} ${clockMinute(entry)})`;
 }

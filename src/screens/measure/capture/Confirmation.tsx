@@ -3,11 +3,11 @@ import { Dialog } from '../../../components/Dialog';
 import { Notice } from '../../../components/Notice';
 import { Verdict } from '../../../components/Verdict';
 import { AppText } from '../../../components/AppText';
-import { doubtWords } from '../../../domain/readings/remarks';
 import { useSelection, type FlowAt } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 import { describeOutcome, describeUpNext, nameOf } from '../../../language/measuring';
+import { doubtWords } from '../../../language/readings';
 import { EndWithNote } from '../../shared/cooling/EndWithNote';
 
 export function Confirmation({ draft }: FlowAt<'confirmed'>) {
@@ -22,7 +22,7 @@ export function Confirmation({ draft }: FlowAt<'confirmed'>) {
   // The other doubts were shown before storing. This one is only found as the value is stored.
   const [probeWarning] =
     entry.kind === 'batchMeasurement' && draft.doubts?.includes('inaccurate')
-      ? doubtWords(['inaccurate'])
+      ? doubtWords(['inaccurate'], t)
       : [];
   return (
     <Dialog

@@ -25,13 +25,21 @@ export function DatesSheet({ range, today, onChoose, onDismiss }: DatesSheetProp
   const current = quickRangeName(range, today);
   return (
     <StepSheet
-      title="Dates"
+      title={t('readings.dates.title')}
       onDismiss={onDismiss}
       footer={
-        <Button label="Show these dates" disabled={!picked} onPress={() => picked && onChoose(picked)} />
+        <Button
+          label={t('readings.dates.show')}
+          disabled={!picked}
+          onPress={() => picked && onChoose(picked)}
+        />
       }
     >
-      <View role="radiogroup" aria-label="Dates" className="flex-row flex-wrap gap-x-2 gap-y-1">
+      <View
+        role="radiogroup"
+        aria-label={t('readings.dates.title')}
+        className="flex-row flex-wrap gap-x-2 gap-y-1"
+      >
         {quickRanges(today).map(({ name, range: quick }) => (
           <Chip
             key={name}
@@ -43,9 +51,9 @@ export function DatesSheet({ range, today, onChoose, onDismiss }: DatesSheetProp
           />
         ))}
       </View>
-      <Section title="Or choose a range">
-        <DayInput label="From" initial={range.fromDay ?? today} onChange={setFrom} />
-        <DayInput label="To" initial={range.toDay ?? today} onChange={setTo} />
+      <Section title={t('readings.dates.range')}>
+        <DayInput label={t('readings.dates.from')} initial={range.fromDay ?? today} onChange={setFrom} />
+        <DayInput label={t('readings.dates.to')} initial={range.toDay ?? today} onChange={setTo} />
       </Section>
     </StepSheet>
   );

@@ -64,7 +64,11 @@ export function FilterBar({ profile, filter, onChange, children }: FilterBarProp
   );
 
   return (
-    <View role="group" aria-label="Filters" className="flex-row flex-wrap items-center gap-x-2 px-4">
+    <View
+      role="group"
+      aria-label={t('readings.filter.title')}
+      className="flex-row flex-wrap items-center gap-x-2 px-4"
+    >
       {/* With large text, a line for each chip would leave the list no room. */}
       {cramped ? (
         <ScrollView horizontal className="w-full" contentContainerClassName="gap-2">
@@ -77,8 +81,11 @@ export function FilterBar({ profile, filter, onChange, children }: FilterBarProp
       {open === 'dates' && <DatesSheet range={filter} today={today} onChoose={change} onDismiss={close} />}
       {open === 'user' && (
         <ChoiceSheet
-          title="User"
-          choices={[{ value: undefined, name: 'All users' }, ...names.map((name) => ({ value: name, name }))]}
+          title={t('readings.filter.user')}
+          choices={[
+            { value: undefined, name: t('export.filter.allUsers') },
+            ...names.map((name) => ({ value: name, name })),
+          ]}
           chosen={filter.userName}
           onChoose={(userName) => change({ userName })}
           onDismiss={close}
@@ -86,13 +93,13 @@ export function FilterBar({ profile, filter, onChange, children }: FilterBarProp
       )}
       {open === 'item' && (
         <ChoiceSheet
-          title="Item"
+          title={t('readings.filter.item')}
           choices={[
-            { value: undefined, name: 'All items' },
+            { value: undefined, name: t('export.filter.allItems') },
             ...profile.items.map(({ id, label, active, group }) => ({
               value: id,
               name: label,
-              detail: active ? group : 'Inactive',
+              detail: active ? group : t('readings.filter.inactive'),
             })),
           ]}
           chosen={filter.itemId}

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -27,6 +28,7 @@ interface AddNoteSheetProps {
 
 /** A later note cannot be taken back, so a preset is only selected until Save note. */
 export function AddNoteSheet({ about, after, corrective, profile, onClose }: AddNoteSheetProps) {
+  const { t } = useTranslation();
   const { readings } = useServices();
   const { picker, signed } = useSigner(profile);
   const [presets, setPresets] = useState<string[]>([]);
@@ -42,16 +44,16 @@ export function AddNoteSheet({ about, after, corrective, profile, onClose }: Add
   return (
     <>
       <StepSheet
-        title={corrective ? 'Add corrective action' : 'Add note'}
+        title={t(corrective ? 'readings.note.addAction' : 'readings.note.add')}
         onDismiss={leave}
         footer={
           <>
             <ErrorNotice error={save.error} />
             <NoteField text={typed} onChange={setTyped} />
             <ButtonRow>
-              <Button look="outline" label="Cancel" onPress={leave} />
+              <Button look="outline" label={t('common.cancel')} onPress={leave} />
               <Button
-                label="Save note"
+                label={t('readings.note.save')}
                 disabled={!text || !!noteProblem(typed)}
                 busy={save.isPending}
                 onPress={() =>

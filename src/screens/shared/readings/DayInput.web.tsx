@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -21,6 +22,7 @@ const LOOK = {
 
 /** The date picker library draws nothing in a browser, which has a picker of its own. */
 export function DayInput({ label, initial, onChange }: DayInputProps) {
+  const { t } = useTranslation();
   const [leftInvalid, setLeftInvalid] = useState(false);
   return (
     <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-2 rounded-row bg-card py-2 pl-4 pr-2">
@@ -45,7 +47,7 @@ export function DayInput({ label, initial, onChange }: DayInputProps) {
       />
       {leftInvalid && (
         <AppText role="alert" kind="small" tone="fail" className="w-full">
-          Enter a whole date, with all four digits of the year
+          {t('readings.dates.incomplete')}
         </AppText>
       )}
     </View>

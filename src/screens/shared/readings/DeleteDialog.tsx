@@ -9,7 +9,6 @@ import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Field } from '../../../components/Field';
 import type { DeletionDetails } from '../../../domain/journal/amendments';
 import { noteProblem } from '../../../domain/readings/note';
-import { REASON_WORDS, type ReasonCode } from '../../../domain/readings/remarks';
 import type { Profile } from '../../../domain/profile/profile';
 import { tidy } from '../../../domain/basics/text';
 import { describeProblem } from '../../../language/errors';
@@ -18,7 +17,7 @@ import { useSigner } from './useSigner';
 const USUAL_REASONS = {
   reading: ['wrongItem', 'duplicate', 'notInFood'],
   measurement: ['mistyped', 'wrongBatch', 'notInFood'],
-} satisfies Record<string, ReasonCode[]>;
+} as const;
 
 interface DeleteDialogProps {
   noun: keyof typeof USUAL_REASONS;
@@ -45,9 +44,9 @@ export function DeleteDialog({
   const [typed, setTyped] = useState('');
   const [tried, setTried] = useState(false);
   const reason = tidy(typed) || undefined;
-  const reasonCode = USUAL_REASONS[noun].find((code) => REASON_WORDS[code] === reason);
+  const reasonCode = USUAL_REASONS[noun].find((code) => t(`readings.reason.${code}`) === reason);
   const problem =
-    needsReason && !reason ? 'Pick a reason, or type one' : describeProblem(noteProblem(typed), t);
+    needsReason && !reason ? t('readings.delete.needsReason') : describeProblem(noteProblem(typed), t);
   const remove = useMutation({
     mutationFn: (by: string) => write(reasonCode ? { by, reasonCode } : { by, reason }),
     onSuccess: onDeleted,
@@ -56,29 +55,29 @@ export function DeleteDialog({
     <ConfirmDialog
       danger
       firm={!!reason}
-      title={`Delete this ${noun}?`}
+      title={t(`readings.delete.title.${noun}`)}
       text={text}
-      confirmLabel={`Delete ${noun}`}
+      confirmLabel={t(`readings.delete.confirm.${noun}`)}
       busy={remove.isPending}
       onConfirm={() => (problem ? setTried(true) : signed(remove.mutate))}
       onCancel={onCancel}
     >
-      <ErrorNotice text="Not deleted" error={remove.error} />
+      <ErrorNotice text={t('readings.delete.failed')} error={remove.error} />
       {picker}
       <Field
-        label="Reason"
+        label={t('readings.delete.reason')}
         returnKeyType="done"
         value={typed}
         error={tried || reason ? problem : undefined}
         onChangeText={setTyped}
       />
-      <Chips label="Usual reasons">
+      <Chips label={t('readings.delete.usualReasons')}>
         {USUAL_REASONS[noun].map((code) => (
           <Chip
             key={code}
-            label={REASON_WORDS[code]}
+            label={t(`readings.reason.${code}`)}
             selected={code === reasonCode}
-            onPress={() => setTyped(REASON_WORDS[code])}
+            onPress={() => setTyped(t(`readings.reason.${code}`))}
           />
         ))}
       </Chips>

@@ -9,7 +9,7 @@ import { aProfile, aReading, chilledItems, NOON } from '../../../../test/support
 import { anOfferedFile } from '../../../../test/support/checklistFiles';
 import { createImporter } from '../../../../test/support/checklistServices';
 import { createTestCore } from '../../../../test/support/core';
-import { english } from '../../../../test/support/language';
+import { english, displayIn } from '../../../../test/support/language';
 import { createFakeExportFiles, wholeCsv } from '../../../../test/support/outlets';
 import { addEntries, pageOfEntries } from '../../../db/journal/journal';
 import { isRestoring, setRestoring } from '../../../db/backup/streams';
@@ -18,9 +18,9 @@ import { deleteProfile, listProfiles } from '../../../db/profiles/profiles';
 import { insertReading, pageOfReadings } from '../../../db/readings/readings';
 import { loadProfile, saveProfile } from '../../../db/profiles/wholeProfiles';
 import type { Profile } from '../../../domain/profile/profile';
-import { wholeNote } from '../../../domain/readings/remarks';
 import { DAY_MS } from '../../../domain/basics/time';
 import { describeLimitNews } from '../../../language/limitNews';
+import { wholeNote } from '../../../language/readings';
 import { saveFile } from './save';
 
 async function aPhone(options?: { recordsAreKept: boolean }) {
@@ -119,7 +119,12 @@ test('a file of format 1, as it was released, still restores', async () => {
   const [profile] = await listProfiles(core.sql);
   const readings = await pageOfReadings(core.sql, { profileId: profile!.id }, 10);
   assert.deepEqual(
-    readings.map((reading) => [reading.label, reading.value, reading.result, wholeNote(reading)]),
+    readings.map((reading) => [
+      reading.label,
+      reading.value,
+      reading.result,
+      wholeNote(reading, displayIn('en')),
+    ]),
     [
       ['Crème brûlée', 3100, 'P', null],
       ['Crème brûlée', 9200, 'F', 'Thrown away (Late shift, 6 Jan 12:02)'],
