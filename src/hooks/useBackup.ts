@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { describeWaiting } from '../domain/backup/syncApi';
+import { describeEntries } from '../language/backup';
 import type { Namesake } from '../services/backup/namesakes';
 import { useServices } from './useServices';
 import { useStored } from './useStored';
@@ -10,12 +11,13 @@ export const useBackupStatus = () => useStore(useServices().backup.store);
 
 /** What has yet to be sent, in words. It is empty when that is nothing, and undefined until it is counted. */
 export function useWaiting() {
+  const { t } = useTranslation();
   const { data } = useStored(
     ['profiles', 'record', 'backup'],
     ['waiting'],
     useServices().backup.countWaiting,
   );
-  return data && describeWaiting(data);
+  return data && describeEntries(data, t);
 }
 
 export function useBackedUpProfiles() {

@@ -11,6 +11,10 @@ export function describeProblem(problem: Problem | undefined, t: TFunction): str
   switch (problem.code) {
     case 'empty':
       return t(`errors.empty.${problem.field}`);
+    case 'serverSays':
+      return t('errors.serverSays', { reason: problem.reason });
+    case 'serverStatus':
+      return t('errors.serverStatus', { address: problem.address, status: problem.status });
     case 'tooLong':
       return t(`errors.tooLong.${problem.field}`, { most: problem.most });
     case 'tooManyAddresses':

@@ -8,7 +8,7 @@ import type { FoodItem } from '../domain/profile/profile';
 import { describeCoolingRule, describeSchedule, nameDays } from './checklist';
 import { describeLimits } from './common';
 
-/** "Whole milk: 0.0 to 5.0 °C, in place of 0.0 to 8.0 °C" */
+/** "Whole milk: 0.0 to 5.0 °C, instead of 0.0 to 8.0 °C" */
 export function describeLimitNews({ item, was, conflict }: LimitNews, unit: Unit, t: TFunction) {
   const ruleOf = ({ cooling, ...limits }: FoodItem) =>
     cooling

@@ -17,9 +17,6 @@ function readHttpDate(text: string): number {
 /** What a server or a proxy answers for a route that it lacks or bars. */
 const ROUTE_CLOSED = [403, 404, 405];
 
-const NOT_THE_SERVER =
-  'The answer did not come from a backup server. Check the address, and whether the Wi-Fi needs a login.';
-
 export function createHttpSyncApi(
   server: string,
   onTime?: (instant: number) => void,
@@ -43,7 +40,7 @@ export function createHttpSyncApi(
       data,
       headers: replied,
     } = await http.request<unknown>({ ...request, headers }).catch(() => {
-      throw new SyncError('unavailable', 'The server could not be reached. Check the connection.');
+      throw new SyncError('unavailable', 'serverUnreachable');
     });
     if (status >= 200 && status < 300) {
       const time = readHttpDate(String(replied.date));
@@ -51,19 +48,23 @@ export function createHttpSyncApi(
       if (time && Date.now() - sentAt <= timeoutMs) onTime?.(time);
       return data;
     }
-    if (status < 400) throw new SyncError('unavailable', NOT_THE_SERVER);
+    if (status < 400) throw new SyncError('unavailable', 'notTheServer');
+    if (status === 401) throw new SyncError('unauthorized', token === null ? 'wrongPassword' : 'signedOut');
 
-    const answered = `${server}${request.url} answered with error ${status}.`;
-    if (!ROUTE_CLOSED.includes(status))
-      throw new SyncError(failureOfStatus(status), errorReply.safeParse(data).data?.message ?? answered);
+    const closed = ROUTE_CLOSED.includes(status);
+    const reason = !closed && errorReply.safeParse(data).data?.message;
     // A page that is refused is tried again in halves, which is of no use when the whole route is closed.
-    const failure = request.url === '/entries' ? 'unavailable' : 'refused';
-    throw new SyncError(failure, `${answered} Check the address, and that the server is up to date.`);
+    throw new SyncError(
+      closed && request.url === '/entries' ? 'unavailable' : failureOfStatus(status),
+      reason
+        ? { code: 'serverSays', reason }
+        : { code: 'serverStatus', address: server + request.url, status },
+    );
   }
 
   async function askFor<Reply>(shape: ZodType<Reply>, token: string | null, request: AxiosRequestConfig) {
     const reply = shape.safeParse(await ask(token, request));
-    if (!reply.success) throw new SyncError('unavailable', NOT_THE_SERVER);
+    if (!reply.success) throw new SyncError('unavailable', 'notTheServer');
     return reply.data;
   }
 

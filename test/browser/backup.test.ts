@@ -87,7 +87,7 @@ test('after a new password the app asks for a sign-in, catches up, and another b
 
   await tap(page, 'Sign in again');
   await fillSignIn(page, email, 'not this one');
-  await see(page, 'The e-mail address or the password is wrong');
+  await see(page, 'The e-mail address or the password is wrong.');
   await assertAccessible(page);
   await fillSignIn(page, email);
   await tap(page, 'Settings');
@@ -127,7 +127,7 @@ test('part of a record is never shown as the whole', async ({ openApp }) => {
   await tap(page, 'Restore from backup');
   await page.getByRole('checkbox', { name: CHECKLIST.profile.name }).click();
   await button(page, 'Restore').click();
-  await see(page, 'Restore paused, will retry');
+  await see(page, 'Restore paused. The app will try again.');
   await tap(page, 'Done');
   await expect(shown(page, 'today-line')).toHaveCount(0);
   await openProfile(page);
@@ -141,7 +141,7 @@ test('part of a record is never shown as the whole', async ({ openApp }) => {
   await first.reload();
   await see(first, 'Backup has stopped');
   await openProfile(first);
-  await see(first, 'Backup stopped');
+  await see(first, 'Backup has stopped');
   await assertAccessible(first);
   await tap(first, 'View Readings');
   await expect(shown(first, 'backup-lag')).toContainText(/may be missing.*No backup since/);
@@ -165,7 +165,7 @@ test('a second browser with an old copy of the checklist is asked once, and beco
   await assertAccessible(second);
   await tap(second, 'Same kitchen');
   await tap(second, 'Back');
-  await see(second, /^Whole milk: 0.0 to 5.0 °C, in place of 0.0 to 8.0 °C/);
+  await see(second, /^Whole milk: 0.0 to 5.0 °C, instead of 0.0 to 8.0 °C/);
   await see(second, /· 1 reading$/);
   await assertAccessible(second);
   await expect(button(second, new RegExp(`^${CHECKLIST.profile.name}`))).toHaveCount(1);

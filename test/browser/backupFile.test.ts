@@ -22,7 +22,7 @@ import {
 } from './support/jobs';
 import { leaveApp } from './support/records';
 
-const AT_RISK = /in this browser only/;
+const AT_RISK = /only in this browser/;
 
 async function storeOneReading(page: Page) {
   await openProfile(page);
@@ -107,7 +107,7 @@ test('a file from another phone is joined when asked, and a later one shows its 
   const items = opened.items.map((item, place) => (place === 0 ? { ...item, high: 8000 } : item));
   await phone.db.transaction((tx) => saveProfile(tx, { ...opened, items, updatedAt: NOON + 1 }));
   await previewFile(page, await backupFileOn(phone).save([kitchen.id]));
-  await see(page, /Whole milk: 0.0 to 8.0 °C, in place of 0.0 to 5.0 °C/);
+  await see(page, /Whole milk: 0.0 to 8.0 °C, instead of 0.0 to 5.0 °C/);
   await see(page, /Whole milk, 9.2 °C \(Fail\), .*Deleted: Duplicate \(Late shift/);
   await assertAccessible(page);
   await finishRestore(page);

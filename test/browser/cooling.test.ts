@@ -228,7 +228,7 @@ test('a slow clock is noticed by the time of a backup server on another origin',
     await see(page, 'Nothing waiting');
     await tap(page, 'Back');
     await openProfile(page);
-    await waitForText(page, 'wrong-clock', /It says .*\d:\d\d.*, and the server says .*\d:\d\d/);
+    await waitForText(page, 'wrong-clock', /The phone says .*\d:\d\d.*, and the server says .*\d:\d\d/);
     await assertAccessible(page);
 
     await page.clock.setSystemTime(Date.now());

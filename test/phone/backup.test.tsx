@@ -118,7 +118,7 @@ test('plain http and a wrong password are refused, and what was typed is kept', 
   expect(mockApi.calls).toEqual([]);
 
   await fillSignIn(undefined, 'not this one');
-  expect(screen.getByText('Wrong e-mail or password')).toBeTruthy();
+  expect(screen.getByText('The e-mail address or the password is wrong.')).toBeTruthy();
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(ACCOUNT.email);
 });
 
@@ -159,12 +159,12 @@ test('a failed backup gives its reason, and "Back up now" tries again', async ()
   await launchWithOneReading();
   mockApi.failWith = ({ method }) => (method === 'pushReading' ? 503 : null);
   await signIn();
-  expect(screen.getByText('Error 503')).toBeTruthy();
+  expect(screen.getByText('The server says: Error 503')).toBeTruthy();
 
   mockApi.failWith = () => null;
   await tap('Back up now');
   expect(screen.getByText('Nothing waiting')).toBeTruthy();
-  expect(screen.queryByText('Error 503')).toBeNull();
+  expect(screen.queryByText('The server says: Error 503')).toBeNull();
 });
 
 test('signing in to another server asks before anything is sent to it', async () => {
@@ -222,7 +222,7 @@ test('a restore keeps the screen awake, and once left it says on Profiles that i
   let pages = 0;
   mockApi.failWith = ({ method }) => (method === 'fetchNews' && ++pages === 3 ? 503 : null);
   await tap('Restore');
-  expect(screen.getByText('Restore paused, will retry')).toBeTruthy();
+  expect(screen.getByText('Restore paused. The app will try again.')).toBeTruthy();
   expect(awakeTags.size).toBe(1);
 
   await tap('Done');
@@ -281,7 +281,7 @@ test("another phone's limit reaches an open profile within a minute, and is poin
     items: items.map((item, n) => (n ? item : { ...item, high: 4000 })),
   }));
   await elapse(MINUTE_MS);
-  expect(await screen.findByText(/^Whole milk: 0.0 to 4.0 °C, in place of 0.0 to 5.0 °C/)).toBeTruthy();
+  expect(await screen.findByText(/^Whole milk: 0.0 to 4.0 °C, instead of 0.0 to 5.0 °C/)).toBeTruthy();
   await tap('Got it');
   await tap('Back');
   expect(screen.queryByText(/changed limits/)).toBeNull();

@@ -14,7 +14,7 @@ import { shared } from './__mocks__/expo-sharing';
 import { records } from './__mocks__/expo-sqlite';
 import { launchApp, seed, tap } from './support/app';
 
-const NOTICE = /on this device only/;
+const NOTICE = /only on this device/;
 
 beforeEach(() => {
   disk.reset();

@@ -34,7 +34,7 @@ async function previewOf(edits: number, objects: number) {
     .preview(Buffer.concat([body, sealOf(createHash('sha256').update(body).digest())]))
     .then(
       (preview) => preview.profiles[0]!.name,
-      (error) => error.reason,
+      (error) => error.message,
     );
 }
 

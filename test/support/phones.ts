@@ -19,7 +19,7 @@ export type Link = (
   body?: object,
 ) => Promise<unknown>;
 
-export const CUT = new SyncError('unavailable', 'The server could not be reached.');
+export const CUT = new SyncError('unavailable', 'serverUnreachable');
 
 const RECORDS = ['entries', 'streams', 'documents'];
 

@@ -13,8 +13,8 @@ import { messageOf } from '../../src/domain/basics/text';
 
 export const ACCOUNT = { email: 'quality@example.com', password: 'correct horse battery' };
 
-const refusal = (status: number, message = `Error ${status}`) =>
-  new SyncError(failureOfStatus(status), message);
+const refusal = (status: number, reason = `Error ${status}`) =>
+  new SyncError(failureOfStatus(status), { code: 'serverSays', reason });
 
 export interface Call {
   method: keyof SyncApi;
@@ -72,7 +72,7 @@ export function createFakeSyncApi() {
     login: ({ email, password }) =>
       answer({ method: 'login' }, null, () => {
         if (email.toLowerCase() !== ACCOUNT.email || password !== ACCOUNT.password)
-          throw refusal(401, 'Wrong e-mail or password');
+          throw new SyncError('unauthorized', 'wrongPassword');
         const token = randomUUID();
         api.tokens.add(token);
         return token;

@@ -82,7 +82,7 @@ test('a phone that already holds one still saves a file that restores', async (t
 test('padded edits, in a file or on a server, are dealt with under a heap of 256 MB', () => {
   const options = ['--max-old-space-size=256', '--require', 'tsx/cjs', 'test/support/paddedUnderCap.ts'];
   assert.deepEqual(JSON.parse(execFileSync(process.execPath, options).toString()), {
-    filePastLimit: 'oversized',
+    filePastLimit: 'backupOversized',
     fileWithinLimit: 'Harbour Kitchen',
     listed: 'Harbour Kitchen',
     fetched: 1,

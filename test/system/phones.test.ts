@@ -5,19 +5,19 @@ import { test, type TestContext } from 'node:test';
 import { pageOfEntries } from '../../src/db/journal/journal';
 import { deleteProfile, type ListedProfile } from '../../src/db/profiles/profiles';
 import { saveProfile } from '../../src/db/profiles/wholeProfiles';
-import { describeLimitNews } from '../../src/language/limitNews';
 import { activeOnly, type Profile } from '../../src/domain/profile/profile';
 import { profileToWire } from '../../src/domain/backup/wire';
 import { isLagging } from '../../src/domain/backup/lag';
 import { DAY_MS, dayOf, MINUTE_MS } from '../../src/domain/basics/time';
+import { describeError } from '../../src/language/errors';
+import { describeLimitNews } from '../../src/language/limitNews';
 import { createDay } from '../../src/services/day/day';
 import { createExports } from '../../src/services/export';
 import { anAmendment } from '../support/amendments';
-import { displayIn } from '../support/language';
+import { displayIn, english } from '../support/language';
 import { SERVER, type Phone } from '../support/backup';
 import { aProfile, aReading, chilledItems, NOON } from '../support/builders';
 import { fridgesAt } from '../support/dayFacts';
-import { english } from '../support/language';
 import { createFakeOutlets, wholeCsv } from '../support/outlets';
 import { bringInStep, CUT, openAccount, type Link } from '../support/phones';
 import { EMAIL, PASSWORD } from '../support/serverHarness';
@@ -89,7 +89,7 @@ test("two phones' edits all stand, on both and on a restored third", async (t) =
   assert.ok((await a.profile(id)).recipients.every(({ selected }) => selected));
 
   assert.equal(await limitNewsOn(a, id), undefined);
-  assert.deepEqual(await limitNewsOn(b, id), ['Whole milk: 0.0 to 5.0 °C, in place of 0.0 to 8.0 °C']);
+  assert.deepEqual(await limitNewsOn(b, id), ['Whole milk: 0.0 to 5.0 °C, instead of 0.0 to 8.0 °C']);
   await b.backup.dismissLimitNews(id, (await b.backup.limitNews(id))!.through);
   await bringInStep(a, b);
   assert.equal(await limitNewsOn(b, id), undefined);
@@ -108,7 +108,7 @@ test('of two limits in conflict the tighter holds, and both phones say so', asyn
   await bringInStep(a, b);
   const reason = 'Two phones set different limits. The stricter one is used.';
   assert.deepEqual(await limitNewsOn(a, id), [`Milk: 0.0 to 5.0 °C. ${reason}`]);
-  assert.deepEqual(await limitNewsOn(b, id), [`Milk: 0.0 to 5.0 °C, in place of 0.0 to 10.0 °C. ${reason}`]);
+  assert.deepEqual(await limitNewsOn(b, id), [`Milk: 0.0 to 5.0 °C, instead of 0.0 to 10.0 °C. ${reason}`]);
 });
 
 test("an item that both phones add is one, with both phones' readings", async (t) => {
@@ -243,7 +243,7 @@ test('"Same kitchen" makes one profile on every phone, and the old file loosens 
     (await a.backup.listBackedUp()).map(({ readingCount }) => readingCount),
     [3],
   );
-  assert.deepEqual(await limitNewsOn(c, id), ['Milk: 0.0 to 5.0 °C, in place of 0.0 to 8.0 °C']);
+  assert.deepEqual(await limitNewsOn(c, id), ['Milk: 0.0 to 5.0 °C, instead of 0.0 to 8.0 °C']);
 });
 
 test('a profile that is deleted while the lists of its join are on their way stays away', async (t) => {
@@ -316,7 +316,9 @@ for (const status of [403, 404]) {
     await bringInStep(phone, a);
     for (const each of [phone, a]) assert.deepEqual(await entryIdsOn(each, id), before);
     assert.equal(await csvOn(phone, id), await csvOn(a, id));
-    assert.ok(problem?.startsWith(`${account.url}/entries/new answered with error ${status}.`));
+    assert.ok(
+      describeError(problem, english).startsWith(`${account.url}/entries/new answered with error ${status}.`),
+    );
   });
 }
 
@@ -373,7 +375,7 @@ test('until a restore ends no check is overdue, and no day is signed, closed or 
     createExports(b, createFakeOutlets()).print('weekSheet', { profileId: profile.id }, display);
   assert.deepEqual(await states(), new Set(['later']));
   for (const step of [sign, print, () => day.close(profile.id, today, 'Late shift')])
-    await assert.rejects(step(), /still being restored/);
+    await assert.rejects(step(), /stillRestoring/);
 
   b.link.through = direct;
   await b.backup.backUpNow();
@@ -389,7 +391,9 @@ test('a proxy that refuses only POST /entries is named, is warned of after an ho
   await a.idle();
   await passAnHour(a);
   assert.deepEqual([a.status().stalled, await a.backup.countWaiting()], [true, { readings: 0, others: 1 }]);
-  assert.ok(a.status().problem?.startsWith(`${account.url}/entries answered with error 403.`));
+  assert.ok(
+    describeError(a.status().problem, english).startsWith(`${account.url}/entries answered with error 403.`),
+  );
 
   account.proxy.refuses = () => null;
   await bringInStep(a, b);
@@ -401,7 +405,7 @@ test('behind a proxy that refuses everything, the backup fails and nothing count
   const { account, profile, a } = await twoPhones(t, 0);
   account.proxy.refuses = () => 403;
   await a.backup.backUpNow();
-  assert.match(a.status().problem ?? '', /answered with error 403/);
+  assert.match(describeError(a.status().problem, english), /answered with error 403/);
   await a.store(aReading(profile));
   await passAnHour(a);
   assert.deepEqual([a.status().stalled, a.states()], [true, ['failed']]);

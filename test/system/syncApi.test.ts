@@ -6,10 +6,12 @@ import { profileToWire, readingsPage, readingToWire } from '../../src/domain/bac
 import { entryToWire } from '../../src/domain/backup/wireEntries';
 import { editFor } from '../../src/domain/journal/editFor';
 import type { Reading } from '../../src/domain/readings/reading';
-import type { SyncApi } from '../../src/domain/backup/syncApi';
+import { failedAs, type SyncApi } from '../../src/domain/backup/syncApi';
+import { describeError } from '../../src/language/errors';
 import { createHttpSyncApi } from '../../src/platform/httpSyncApi';
 import { anAmendment } from '../support/amendments';
 import { aProfile, aReading, NOON } from '../support/builders';
+import { english } from '../support/language';
 import { serveForTest } from '../support/loopback';
 import { startServer } from '../support/server';
 import { ACCOUNT, createFakeSyncApi } from '../support/syncApi';
@@ -42,7 +44,7 @@ for (const [name, open] of Object.entries(IMPLEMENTATIONS)) {
     test('a wrong password and a revoked token are unauthorized', async () => {
       await assert.rejects(api.login({ ...ACCOUNT, password: 'not this one' }), {
         failure: 'unauthorized',
-        message: /password/,
+        message: 'wrongPassword',
       });
       const revoked = await api.login({ ...ACCOUNT, email: ACCOUNT.email.toUpperCase() });
       await api.logout(revoked);
@@ -90,10 +92,10 @@ for (const [name, open] of Object.entries(IMPLEMENTATIONS)) {
 
     test('a wrong or altered reading is refused', async () => {
       const reading = wire(aReading(aProfile()));
-      await assert.rejects(api.pushReading(token, { ...reading, result: 'F' }), {
-        failure: 'refused',
-        message: /other result/,
-      });
+      await assert.rejects(
+        api.pushReading(token, { ...reading, result: 'F' }),
+        (error) => failedAs('refused', error) && /other result/.test(describeError(error, english)),
+      );
       await api.pushReading(token, reading);
       await assert.rejects(api.pushReading(token, { ...reading, valueC: 3 }), { failure: 'refused' });
     });
@@ -123,7 +125,7 @@ describe('the axios client, when something else answers', () => {
   for (const body of ['<html>Log in to the Wi-Fi</html>', '', '{}', '{"remoteId":"ok","token":""}']) {
     test(`a 200 with the body '${body}' is a failure`, async (t) => {
       const api = createHttpSyncApi(await serveForTest(t, (_, response) => response.end(body)));
-      await assert.rejects(api.pushReading('token', reading), { ...UNAVAILABLE, message: /Wi-Fi/ });
+      await assert.rejects(api.pushReading('token', reading), { ...UNAVAILABLE, message: 'notTheServer' });
       await assert.rejects(api.pushEntries('token', []), UNAVAILABLE);
       await assert.rejects(api.fetchNews('token', { profiles: [], limit: 1 }), UNAVAILABLE);
       await assert.rejects(api.login(ACCOUNT), UNAVAILABLE);
@@ -148,8 +150,8 @@ describe('the axios client, when something else answers', () => {
   test('a closed route is named with its status, and fails a single reading by itself', async (t) => {
     const url = await serveForTest(t, (_, response) => response.writeHead(404).end());
     const api = createHttpSyncApi(url);
-    const message = new RegExp(`^${url}/entries answered with error 404`);
-    await assert.rejects(api.pushEntries('token', []), { ...UNAVAILABLE, message });
+    const problem = { code: 'serverStatus', address: `${url}/entries`, status: 404 };
+    await assert.rejects(api.pushEntries('token', []), { ...UNAVAILABLE, problem });
     await assert.rejects(api.pushReading('token', reading), { failure: 'refused' });
   });
 

@@ -1,4 +1,5 @@
 // How far this phone has read each of its profiles' streams on the server. A joined profile has one for each id.
+import { UserError } from '../../domain/basics/errors';
 import type { Sql, Transaction } from '../database';
 import { LAST_SEQ, profileKey, wordKey } from '../journal/keys';
 
@@ -34,8 +35,7 @@ export async function isRestoring(sql: Sql, profileId: string) {
 }
 
 export async function refuseWhileRestoring(sql: Sql, profileId: string) {
-  if (await isRestoring(sql, profileId))
-    throw new Error('This profile is still being restored. Try again when the restore has finished.');
+  if (await isRestoring(sql, profileId)) throw new UserError('stillRestoring');
 }
 
 /** For another account, or a server that has lost data. Then call `resendPage` until nothing is left. */

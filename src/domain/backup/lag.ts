@@ -5,7 +5,7 @@ export const STALLED_AFTER_MS = 60 * MINUTE_MS;
 interface BackupState {
   signIn: string;
   online: boolean;
-  problem: string | null;
+  problem: unknown;
   stalled: boolean;
   syncedAt: number | null;
 }

@@ -32,11 +32,11 @@ test('http is for loopback only', () => {
     'http://127.0.0.1.example.com',
     'ftp://localhost',
   ])
-    assert.match(read(typed).error!.message, /must start with https/);
+    assert.match(read(typed).error!.message, /notHttps/);
 });
 
 test('what is not just an address is refused with an example', () => {
   for (const typed of ['https://', 'my server', 'quality@example.com', 'example.com/?a=1', 'example.com/#a'])
-    assert.match(read(typed).error!.message, /like https:\/\/backup/);
-  assert.match(read(' ').error!.message, /Enter/);
+    assert.match(read(typed).error!.message, /notServerAddress/);
+  assert.match(read(' ').error!.message, /noServer/);
 });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { Problem } from '../basics/errors';
 import { credentials } from './wire';
 
 const LOOPBACK = /^(?:localhost|127(?:\.\d+){3}|\[::1\])$/;
@@ -15,21 +16,23 @@ function readUrl(typed: string): URL | null {
   }
 }
 
+type ServerFault = 'noServer' | 'notServerAddress' | 'notHttps';
+
 /** Gives one spelling for one server, since sync state is bound to the address. */
 const serverField = z
   .string()
   .trim()
   .transform((typed, context) => {
-    const refuse = (message: string) => {
-      context.addIssue(message);
+    const refuse = (code: ServerFault) => {
+      context.addIssue(code);
       return z.NEVER;
     };
-    if (!typed) return refuse("Enter the server's address");
+    if (!typed) return refuse('noServer');
     const url = /\s/.test(typed) ? null : readUrl(typed);
     if (!url?.hostname || url.username || url.password || url.search || url.hash)
-      return refuse('Write the address like https://backup.example.com');
+      return refuse('notServerAddress');
     if (url.protocol !== 'https:' && !(url.protocol === 'http:' && LOOPBACK.test(url.hostname.toLowerCase())))
-      return refuse('The address must start with https://');
+      return refuse('notHttps');
     return `${url.protocol}//${url.host.toLowerCase()}${url.pathname.replace(/\/+$/, '')}`;
   });
 
@@ -37,6 +40,13 @@ export const signInForm = credentials.extend({ server: serverField });
 
 export type SignInDetails = z.infer<typeof signInForm>;
 export type BackupAccount = Pick<SignInDetails, 'server' | 'email'>;
+
+export function signInProblem(field: keyof SignInDetails, typed: string): Problem | undefined {
+  const { error } = signInForm.shape[field].safeParse(typed);
+  if (!error) return undefined;
+  if (field === 'server') return { code: error.issues[0]!.message as ServerFault };
+  return { code: field === 'email' ? 'notAddress' : 'noPassword' };
+}
 
 export const sameAccount = (one: BackupAccount, other: BackupAccount) =>
   one.server === other.server && one.email.toLowerCase() === other.email.toLowerCase();

@@ -1,7 +1,7 @@
 import type { Credentials, ProfilesPage, WholeWireProfile, WireReading } from './wire';
 import type { EntriesReply, News, NewsQuery } from './wireEntries';
 import type { Entry } from '../journal/entry';
-import { counted } from '../basics/text';
+import { UserError } from '../basics/errors';
 
 /** One backup server. Every call rejects with a SyncError. */
 export interface SyncApi {
@@ -19,13 +19,12 @@ export interface SyncApi {
 /** `refused` is about one request; `unavailable` is about the server or the way to it, and may pass. */
 type SyncFailure = 'unauthorized' | 'refused' | 'unavailable';
 
-/** Its message is written for the person who holds the phone. */
-export class SyncError extends Error {
+export class SyncError extends UserError {
   constructor(
     readonly failure: SyncFailure,
-    message: string,
+    problem: ConstructorParameters<typeof UserError>[0],
   ) {
-    super(message);
+    super(problem);
   }
 }
 
@@ -36,12 +35,3 @@ export function failureOfStatus(status: number): SyncFailure {
   if (status === 401) return 'unauthorized';
   return status >= 400 && status < 500 && status !== 408 && status !== 429 ? 'refused' : 'unavailable';
 }
-
-/** "3 readings and 2 other changes", or nothing. */
-export const describeWaiting = ({ readings, others }: { readings: number; others: number }) =>
-  [
-    readings > 0 && counted(readings, 'reading'),
-    others > 0 && counted(others, readings > 0 ? 'other change' : 'change'),
-  ]
-    .filter(Boolean)
-    .join(' and ');

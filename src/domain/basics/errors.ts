@@ -5,6 +5,21 @@ type PlainCode =
   | 'newerDatabase'
   | 'recordsLost'
   | 'deviceFull'
+  | 'stillRestoring'
+  | 'signedOut'
+  | 'noServer'
+  | 'notServerAddress'
+  | 'notHttps'
+  | 'noPassword'
+  | 'wrongPassword'
+  | 'serverUnreachable'
+  | 'notTheServer'
+  | 'notBackupFile'
+  | 'backupNewer'
+  | 'backupCut'
+  | 'backupAltered'
+  | 'backupOversized'
+  | 'changedWhileSaving'
   | 'insecureAddress'
   | 'openInAnotherTab'
   | 'dayHasReadings'
@@ -14,8 +29,13 @@ type PlainCode =
   | 'deletedMeanwhile'
   | 'wrongClockForTimes';
 
+/** The server's own `reason` is in English. */
+type ServerProblem =
+  { code: 'serverSays'; reason: string } | { code: 'serverStatus'; address: string; status: number };
+
 /** Why something cannot be done. `describeProblem` puts it into words. */
-export type Problem = { code: PlainCode } | FieldProblem | { code: 'tooManyAddresses'; most: number };
+export type Problem =
+  { code: PlainCode } | FieldProblem | ServerProblem | { code: 'tooManyAddresses'; most: number };
 
 /** A failure that a user can meet and put right. Its message is only the code. */
 export class UserError extends Error {

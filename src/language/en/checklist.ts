@@ -213,7 +213,7 @@ export default {
   },
   news: {
     cooling: 'cooling {{rule}}',
-    changed: '{{now}}, in place of {{was}}',
+    changed: '{{now}}, instead of {{was}}',
     conflict: {
       stricter: 'Two phones set different limits. The stricter one is used.',
       looser: 'Two phones set different limits. Check the limits in Edit profile.',

@@ -13,6 +13,23 @@ export default {
     dayHasReadings: 'Food was measured on this day, so it cannot be marked Closed.',
     wrongClockForTimes:
       "This phone's clock is wrong. Set the right date and time before you change check times.",
+    stillRestoring: 'This profile is still being restored. Try again when the restore has finished.',
+    signedOut: 'Sign in to the backup again.',
+    wrongPassword: 'The e-mail address or the password is wrong.',
+    serverUnreachable: 'The server could not be reached. Check the connection.',
+    notTheServer:
+      'The answer did not come from a backup server. Check the address, and whether the Wi-Fi needs a login.',
+    notBackupFile: 'This is not a HACCP Log backup file. Choose a file whose name ends in .haccplog.',
+    backupNewer: 'This file was saved by a newer version of HACCP Log. Update the app to restore the file.',
+    backupCut: 'This file is cut short: its end is missing. Copy or download the file again.',
+    backupAltered: 'This file has been damaged or altered since it was saved. Use another copy.',
+    backupOversized: 'This file holds far more than any real backup would. Use another copy.',
+    changedWhileSaving:
+      'A profile was joined or deleted while the file was being written. Save the file again.',
+    noServer: "Enter the server's address",
+    notServerAddress: 'Write the address like https://backup.example.com',
+    notHttps: 'The address must start with https://',
+    noPassword: 'Enter the password',
     notText: 'Write this as text',
     notAddress: 'Write the address like name@example.com',
   },
@@ -37,6 +54,9 @@ export default {
   },
   tooManyAddresses:
     'A profile holds up to {{most}} addresses. Remove an address in the profile editor first.',
+  serverSays: 'The server says: {{reason}}',
+  serverStatus:
+    '{{address}} answered with error {{status}}. Check the address, and that the server is up to date.',
   fault: {
     crashed: 'Something went wrong',
     notOpened: 'Could not open the records',

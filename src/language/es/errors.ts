@@ -18,6 +18,25 @@ export default {
     dayHasReadings: 'Ese día se midieron alimentos, así que no se puede marcar como Cerrado.',
     wrongClockForTimes:
       'El reloj de este teléfono está mal. Corrija la fecha y la hora antes de cambiar las horas de revisión.',
+    stillRestoring: 'Este perfil aún se está restaurando. Vuelva a intentar cuando termine la restauración.',
+    signedOut: 'Vuelva a iniciar sesión en el respaldo.',
+    wrongPassword: 'El correo o la contraseña no son correctos.',
+    serverUnreachable: 'No se pudo conectar con el servidor. Revise la conexión.',
+    notTheServer:
+      'La respuesta no vino de un servidor de respaldo. Revise la dirección y si el Wi-Fi pide iniciar sesión.',
+    notBackupFile:
+      'Este no es un archivo de respaldo de HACCP Log. Elija un archivo cuyo nombre termine en .haccplog.',
+    backupNewer:
+      'Este archivo se guardó con una versión más nueva de HACCP Log. Actualice la app para restaurarlo.',
+    backupCut: 'Este archivo está incompleto: le falta el final. Vuelva a copiarlo o descargarlo.',
+    backupAltered: 'Este archivo se dañó o se modificó después de guardarse. Use otra copia.',
+    backupOversized: 'Este archivo contiene mucho más que cualquier respaldo real. Use otra copia.',
+    changedWhileSaving:
+      'Se unió o se eliminó un perfil mientras se creaba el archivo. Vuelva a guardar el archivo.',
+    noServer: 'Escriba la dirección del servidor',
+    notServerAddress: 'Escriba la dirección así: https://respaldo.ejemplo.com',
+    notHttps: 'La dirección debe empezar con https://',
+    noPassword: 'Escriba la contraseña',
     notText: 'Escriba esto como texto',
     notAddress: 'Escriba la dirección así: nombre@ejemplo.com',
   },
@@ -42,6 +61,9 @@ export default {
   },
   tooManyAddresses:
     'Un perfil admite hasta {{most}} direcciones. Primero quite una dirección en el editor del perfil.',
+  serverSays: 'El servidor dice: {{reason}}',
+  serverStatus:
+    '{{address}} respondió con el error {{status}}. Revise la dirección y que el servidor esté actualizado.',
   fault: {
     crashed: 'Algo salió mal',
     notOpened: 'No se pudieron abrir los registros',

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/Notice';
 import { useBackupStatus, useWaiting } from '../../hooks/useBackup';
@@ -8,15 +9,16 @@ import { SameKitchenQuestion } from '../shared/backup/SameKitchenQuestion';
 import { SignInAgainNotice } from '../shared/backup/SignInAgainNotice';
 
 function StalledNotice() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const waiting = useWaiting();
   return (
     <Notice
       look="caution"
       icon="cloud-off"
-      text="Backup has failed for over an hour"
-      detail={waiting && `${waiting} waiting`}
-      action={{ label: 'See why', onPress: () => navigation.navigate('Settings') }}
+      text={t('backup.queue.stalled')}
+      detail={waiting && t('backup.queue.waiting', { counts: waiting })}
+      action={{ label: t('backup.seeWhy'), onPress: () => navigation.navigate('Settings') }}
     />
   );
 }

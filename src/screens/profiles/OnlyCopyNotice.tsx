@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -8,12 +9,8 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { useOnlyCopyRisk } from '../../hooks/useBackupFile';
 import { useServices } from '../../hooks/useServices';
 
-const WORDS = {
-  age: 'Records more than two weeks old are on this device only. If it is lost, so are they.',
-  browser: 'Some records are in this browser only, and it may clear them when space runs low.',
-};
-
 export function OnlyCopyNotice() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const risk = useOnlyCopyRisk();
   const putOff = useMutation({ mutationFn: useServices().backupFile.putOffNotice });
@@ -21,12 +18,16 @@ export function OnlyCopyNotice() {
   return (
     <View className="gap-2 rounded-row border border-hairline px-4 py-3">
       <AppText kind="small" tone="muted">
-        {WORDS[risk]}
+        {t(`backup.onlyCopy.${risk}`)}
       </AppText>
       <ErrorNotice error={putOff.error} />
       <View className="flex-row flex-wrap justify-end gap-2">
-        <Button look="quiet" label="Not now" onPress={putOff.mutate} />
-        <Button look="outline" label="Save a backup file" onPress={() => navigation.navigate('SaveFile')} />
+        <Button look="quiet" label={t('backup.onlyCopy.notNow')} onPress={putOff.mutate} />
+        <Button
+          look="outline"
+          label={t('backup.saveFile.title')}
+          onPress={() => navigation.navigate('SaveFile')}
+        />
       </View>
     </View>
   );

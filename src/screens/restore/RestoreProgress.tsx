@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListRow } from '../../components/ListRow';
@@ -5,11 +6,11 @@ import { Notice } from '../../components/Notice';
 import { Progress } from '../../components/Progress';
 import { AppText } from '../../components/AppText';
 import type { BackedUpProfile } from '../../domain/backup/wire';
-import { counted } from '../../domain/basics/text';
 import { useAwakeScreen } from '../../hooks/useAwakeScreen';
 import { useBackupStatus } from '../../hooks/useBackup';
 import { useProfiles } from '../../hooks/useProfiles';
 import { useServices } from '../../hooks/useServices';
+import { describeError } from '../../language/errors';
 import { RestoreEnd } from '../shared/backup/RestoreEnd';
 import { SignInAgainNotice } from '../shared/backup/SignInAgainNotice';
 
@@ -17,6 +18,7 @@ const readingsIn = (profiles: { readingCount: number }[]) =>
   profiles.reduce((sum, { readingCount }) => sum + readingCount, 0);
 
 export function RestoreProgress({ chosen }: { chosen: BackedUpProfile[] }) {
+  const { t } = useTranslation();
   const { backup } = useServices();
   const { problem } = useBackupStatus();
   const arrived = useProfiles().data?.filter(({ ids }) => chosen.some(({ id }) => ids.includes(id))) ?? [];
@@ -25,29 +27,31 @@ export function RestoreProgress({ chosen }: { chosen: BackedUpProfile[] }) {
   useAwakeScreen(!finished);
 
   return (
-    <RestoreEnd title="Restore" profileIds={chosen.map(({ id }) => id)} finished={finished}>
+    <RestoreEnd title={t('backup.restore.title')} profileIds={chosen.map(({ id }) => id)} finished={finished}>
       {finished ? (
-        <Notice icon="cloud-done" text="Restore finished" />
+        <Notice icon="cloud-done" text={t('backup.restore.finished')} />
       ) : (
         <>
-          <Progress label="Restoring readings" done={readingsIn(arrived)} total={readingsIn(chosen)} />
-          <AppText tone="muted">
-            You can leave this screen. The restore goes on while the app is open.
-          </AppText>
+          <Progress
+            label={t('backup.restore.progress')}
+            done={readingsIn(arrived)}
+            total={readingsIn(chosen)}
+          />
+          <AppText tone="muted">{t('backup.restore.canLeave')}</AppText>
           <SignInAgainNotice />
-          {problem && (
+          {!!problem && (
             <Notice
               look="caution"
-              text="Restore paused, will retry"
-              detail={problem}
-              action={{ label: 'Try now', onPress: backup.backUpNow }}
+              text={t('backup.restore.paused')}
+              detail={describeError(problem, t)}
+              action={{ label: t('backup.restore.tryNow'), onPress: backup.backUpNow }}
             />
           )}
         </>
       )}
       <View className="gap-2">
         {arrived.map(({ id, name, readingCount }) => (
-          <ListRow key={id} title={name} detail={`${counted(readingCount, 'reading')} on this phone`} />
+          <ListRow key={id} title={name} detail={t('backup.restore.arrived', { count: readingCount })} />
         ))}
       </View>
     </RestoreEnd>

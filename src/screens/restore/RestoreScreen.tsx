@@ -11,7 +11,6 @@ import { AppText } from '../../components/AppText';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import type { BackedUpProfile } from '../../domain/backup/wire';
 import { failedAs } from '../../domain/backup/syncApi';
-import { counted } from '../../domain/basics/text';
 import { stampOf } from '../../domain/basics/time';
 import { useBackedUpProfiles, useBackupStatus } from '../../hooks/useBackup';
 import { useProfiles } from '../../hooks/useProfiles';
@@ -20,12 +19,11 @@ import { useDisplay } from '../../hooks/useSettings';
 import { RestoreProgress } from './RestoreProgress';
 import { SignInAgainNotice } from '../shared/backup/SignInAgainNotice';
 
-const TITLE = 'Restore';
-
 export function RestoreScreen() {
   const { backup } = useServices();
   const { signIn } = useBackupStatus();
   const display = useDisplay();
+  const { t } = display;
   const listed = useBackedUpProfiles();
   const own = useProfiles().data?.flatMap(({ ids }) => ids);
   const restore = useMutation({ mutationFn: (profiles: BackedUpProfile[]) => backup.restore(profiles) });
@@ -35,19 +33,19 @@ export function RestoreScreen() {
   if (restore.isSuccess) return <RestoreProgress chosen={restore.variables} />;
   if (signIn === 'expired') {
     return (
-      <Screen title={TITLE}>
+      <Screen title={t('backup.restore.title')}>
         <SignInAgainNotice />
       </Screen>
     );
   }
-  if (!listed.data) return <PendingScreen title={TITLE} query={listed} />;
+  if (!listed.data) return <PendingScreen title={t('backup.restore.title')} query={listed} />;
   if (listed.data.length === 0) {
     return (
-      <Screen title={TITLE}>
+      <Screen title={t('backup.restore.title')}>
         <EmptyState
           icon="cloud-queue"
-          title="Nothing to restore"
-          text="No phone has backed up to this account yet."
+          title={t('backup.restore.empty.title')}
+          text={t('backup.restore.empty.text')}
         />
       </Screen>
     );
@@ -56,9 +54,10 @@ export function RestoreScreen() {
   const describe = ({ id, location, readingCount, lastReadingAt }: BackedUpProfile) =>
     [
       location,
-      counted(readingCount, 'reading'),
-      lastReadingAt && `last on ${display.date(stampOf(new Date(lastReadingAt)))}`,
-      own?.includes(id) && 'on this phone',
+      t('backup.counts.readings', { count: readingCount }),
+      lastReadingAt &&
+        t('backup.restore.lastReading', { date: display.date(stampOf(new Date(lastReadingAt))) }),
+      own?.includes(id) && t('backup.restore.here'),
     ]
       .filter(Boolean)
       .join(' · ');
@@ -68,10 +67,10 @@ export function RestoreScreen() {
     <>
       {/* A lost sign-in has its own notice, which goes with the next sign-in. */}
       {restore.error && !failedAs('unauthorized', restore.error) && (
-        <ErrorNotice text="Could not restore" error={restore.error} />
+        <ErrorNotice text={t('backup.restore.failed')} error={restore.error} />
       )}
       <Button
-        label="Restore"
+        label={t('backup.restore.button')}
         disabled={chosen.length === 0}
         busy={restore.isPending}
         onPress={() => restore.mutate(chosen)}
@@ -79,10 +78,8 @@ export function RestoreScreen() {
     </>
   );
   return (
-    <Screen title={TITLE} footer={footer}>
-      <AppText tone="muted">
-        Tick the profiles to bring to this phone. It then keeps them in step with your other phones.
-      </AppText>
+    <Screen title={t('backup.restore.title')} footer={footer}>
+      <AppText tone="muted">{t('backup.restore.help')}</AppText>
       <View className="gap-2">
         {listed.data.map((profile) => (
           <ListRow

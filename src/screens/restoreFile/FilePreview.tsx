@@ -5,21 +5,16 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { AppText } from '../../components/AppText';
-import { counted } from '../../domain/basics/text';
 import { useRestoreFile } from '../../hooks/useBackupFile';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useDisplay } from '../../hooks/useSettings';
+import { describeEntries } from '../../language/backup';
 import { FiledProfileRow } from './FiledProfileRow';
 import { RestoreEnd } from '../shared/backup/RestoreEnd';
 import { SameKitchenDialog } from '../shared/backup/SameKitchenDialog';
 import { WorkProgress } from '../shared/backup/WorkProgress';
 
 type Choice = { unticked?: boolean; sameKitchen?: boolean };
-
-const describeAdded = ({ readings, others }: { readings: number; others: number }) =>
-  readings + others === 0
-    ? 'This device already had everything in the file.'
-    : `Added ${counted(readings, 'reading')} and ${counted(others, 'other change')}.`;
 
 export function FilePreview({
   title,
@@ -29,20 +24,22 @@ export function FilePreview({
   preview: Parameters<typeof useRestoreFile>[0];
 }) {
   const display = useDisplay();
+  const { t } = display;
   const restoring = useRestoreFile(preview);
   const guard = useLeaveGuard(restoring.busy);
   const [choices, setChoices] = useState<Choice[]>([]);
 
   if (restoring.outcome) {
     const restored = restoring.input!.map(({ profile }) => profile);
+    const counts = describeEntries(restoring.outcome, t);
     const partial = restored.some((profile) => profile.partial);
     return (
       <RestoreEnd title={title} profileIds={restored.map(({ ids }) => ids[0]!)} finished>
         <Notice
           look={partial ? 'caution' : 'plain'}
           icon={partial ? undefined : 'check'}
-          text={partial ? 'The file held only part of the record' : 'Restore finished'}
-          detail={describeAdded(restoring.outcome)}
+          text={partial ? t('backup.restoreFile.wasPartial') : t('backup.restore.finished')}
+          detail={counts ? t('backup.restoreFile.added', { counts }) : t('backup.restoreFile.addedNothing')}
         />
       </RestoreEnd>
     );
@@ -67,14 +64,21 @@ export function FilePreview({
       title={title}
       footer={
         <>
-          <WorkProgress label="Restoring" work={restoring} />
-          {restoring.error && <Notice look="alarm" text="Nothing was restored" detail={restoring.error} />}
-          <Button label="Restore" disabled={chosen.length === 0} busy={restoring.busy} onPress={start} />
+          <WorkProgress label={t('backup.restoreFile.progress')} work={restoring} />
+          {restoring.error && (
+            <Notice look="alarm" text={t('backup.restoreFile.failed')} detail={restoring.error} />
+          )}
+          <Button
+            label={t('backup.restore.button')}
+            disabled={chosen.length === 0}
+            busy={restoring.busy}
+            onPress={start}
+          />
         </>
       }
     >
       <AppText tone="muted">
-        Saved {display.date(preview.head)} at {display.time(preview.head)}. Tick the profiles to restore.
+        {t('backup.restoreFile.help', { date: display.date(preview.head), time: display.time(preview.head) })}
       </AppText>
       {rows.map(({ choose, ...row }, place) => (
         <FiledProfileRow
@@ -96,10 +100,10 @@ export function FilePreview({
       )}
       {guard.asking && restoring.busy && (
         <ConfirmDialog
-          title="Stop the restore?"
-          text="Nothing from the file will be kept."
-          confirmLabel="Leave"
-          cancelLabel="Keep restoring"
+          title={t('backup.restoreFile.leave.title')}
+          text={t('backup.restoreFile.leave.text')}
+          confirmLabel={t('backup.restoreFile.leave.confirm')}
+          cancelLabel={t('backup.restoreFile.leave.keep')}
           onConfirm={guard.leave}
           onCancel={guard.stay}
         />

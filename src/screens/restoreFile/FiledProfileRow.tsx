@@ -1,14 +1,15 @@
-import { useTranslation } from 'react-i18next';
+import type { TFunction } from 'i18next';
 import { View } from 'react-native';
 
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { describeLimitNews } from '../../language/limitNews';
-import { formatAgainst, resultWord } from '../../domain/basics/limits';
+import { formatAgainst } from '../../domain/basics/limits';
 import { describeDeletion } from '../../domain/readings/remarks';
-import { counted } from '../../domain/basics/text';
 import type { FiledProfile } from '../../hooks/useBackupFile';
 import { useDisplay } from '../../hooks/useSettings';
+import { describeEntries } from '../../language/backup';
+import { resultWord } from '../../language/common';
+import { describeLimitNews } from '../../language/limitNews';
 
 interface FiledProfileRowProps {
   profile: FiledProfile;
@@ -17,34 +18,33 @@ interface FiledProfileRowProps {
   onToggle(): void;
 }
 
-function describeAdditions({ additions, addsTo }: FiledProfile) {
-  if (addsTo.length === 0) return 'New to this device';
-  if (additions.readings + additions.others === 0) return 'All on this device already';
-  return `Adds ${counted(additions.readings, 'reading')} and ${counted(additions.others, 'other change')}`;
+function describeAdditions({ additions, addsTo }: FiledProfile, t: TFunction) {
+  if (addsTo.length === 0) return t('backup.preview.isNew');
+  const counts = describeEntries(additions, t);
+  return counts ? t('backup.preview.adds', { counts }) : t('backup.preview.addsNothing');
 }
 
 /** A profile in a backup file, and below it whatever restoring it would alter on this device. */
 export function FiledProfileRow({ profile, unticked, sameKitchen, onToggle }: FiledProfileRowProps) {
-  const { t } = useTranslation();
   const display = useDisplay();
-  const { unit } = display;
+  const { unit, t } = display;
   const { name, location, readings, additions, addsTo, namesake } = profile;
   const joining = sameKitchen ? namesake : undefined;
   const { limitChanges } = joining ?? profile;
 
-  const effect = joining ? `Joins "${joining.name}" on this device` : describeAdditions(profile);
+  const effect = joining ? t('backup.preview.joins', { name: joining.name }) : describeAdditions(profile, t);
   const deletions = additions.struckOut.map(
     ({ reading, deletion }) =>
-      `${reading.label}, ${formatAgainst(reading.value, reading, unit)} (${resultWord(reading.result)}), ${display.date(reading)} ${display.time(reading)}. ${describeDeletion(deletion)}`,
+      `${reading.label}, ${formatAgainst(reading.value, reading, unit)} (${resultWord(reading.result, t)}), ${display.date(reading)} ${display.time(reading)}. ${describeDeletion(deletion)}`,
   );
   const unlisted = additions.deletions - deletions.length;
-  if (deletions.length > 0 && unlisted > 0) deletions.push(`And ${unlisted} more`);
+  if (deletions.length > 0 && unlisted > 0) deletions.push(t('backup.andMore', { more: unlisted }));
 
   return (
     <View className="gap-2">
       <ListRow
         title={name}
-        detail={`${[location, counted(readings, 'reading')].filter(Boolean).join(' · ')}\n${effect}`}
+        detail={`${[location, t('backup.counts.readings', { count: readings })].filter(Boolean).join(' · ')}\n${effect}`}
         choice={{ role: 'checkbox', checked: !unticked }}
         onPress={onToggle}
       />
@@ -53,17 +53,17 @@ export function FiledProfileRow({ profile, unticked, sameKitchen, onToggle }: Fi
           {profile.partial && (
             <Notice
               look="caution"
-              text="The file holds only part of this record"
-              detail="It was saved before a restore had finished."
+              text={t('backup.preview.partial.title')}
+              detail={t('backup.preview.partial.text')}
             />
           )}
           {addsTo.length > 1 && (
-            <Notice look="caution" text="Joins profiles on this device" detail={addsTo.join('\n')} />
+            <Notice look="caution" text={t('backup.preview.joinsSeveral')} detail={addsTo.join('\n')} />
           )}
           {limitChanges.length > 0 && (
             <Notice
               look="caution"
-              text={`Changes the limits of ${counted(limitChanges.length, 'item')}`}
+              text={t('backup.preview.limits', { count: limitChanges.length })}
               detail={limitChanges.map((change) => describeLimitNews(change, unit, t)).join('\n')}
             />
           )}
@@ -71,7 +71,7 @@ export function FiledProfileRow({ profile, unticked, sameKitchen, onToggle }: Fi
             <Notice
               look={deletions.length > 0 ? 'caution' : 'plain'}
               icon="delete-outline"
-              text={`Brings ${counted(additions.deletions, 'deletion')}`}
+              text={t('backup.preview.deletions', { count: additions.deletions })}
               detail={deletions.join('\n')}
             />
           )}

@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
@@ -6,28 +8,34 @@ import { useChosenFile, type OfferedFile } from '../../hooks/useBackupFile';
 import { FilePreview } from './FilePreview';
 import { WorkProgress } from '../shared/backup/WorkProgress';
 
-const TITLE = 'Restore from a file';
-
 export const RestoreFileScreen = () => <RestoreFile />;
 
 export function RestoreFile({ offered }: { offered?: OfferedFile }) {
+  const { t } = useTranslation();
   const choosing = useChosenFile(offered);
-  if (choosing.outcome) return <FilePreview title={TITLE} preview={choosing.outcome} />;
+  if (choosing.outcome)
+    return <FilePreview title={t('backup.restoreFile.title')} preview={choosing.outcome} />;
   return (
     <Screen
-      title={TITLE}
+      title={t('backup.restoreFile.title')}
       footer={
         <>
-          <WorkProgress label="Checking the file" work={choosing} />
-          {choosing.error && <Notice look="alarm" text="Nothing was restored" detail={choosing.error} />}
-          <Button label="Choose file" busy={choosing.busy} onPress={() => choosing.run(undefined)} />
+          <WorkProgress label={t('backup.restoreFile.checking')} work={choosing} />
+          {choosing.error && (
+            <Notice look="alarm" text={t('backup.restoreFile.failed')} detail={choosing.error} />
+          )}
+          <Button
+            label={t('backup.restoreFile.choose')}
+            busy={choosing.busy}
+            onPress={() => choosing.run(undefined)}
+          />
         </>
       }
     >
       <EmptyState
         icon="settings-backup-restore"
-        title="Choose a backup file"
-        text="You will see what it holds before anything changes. A restore only adds what this device lacks, so it is safe to repeat."
+        title={t('backup.restoreFile.empty.title')}
+        text={t('backup.restoreFile.empty.text')}
       />
     </Screen>
   );

@@ -11,14 +11,11 @@ import { Notice } from '../../components/Notice';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import { AppText } from '../../components/AppText';
-import { counted } from '../../domain/basics/text';
 import { useSaveFile } from '../../hooks/useBackupFile';
 import { useProfiles } from '../../hooks/useProfiles';
 import { describeError } from '../../language/errors';
 import { LagNotice } from '../shared/backup/LagNotice';
 import { WorkProgress } from '../shared/backup/WorkProgress';
-
-const TITLE = 'Save a backup file';
 
 function Saved({ fileName, handover, confirmKept }: NonNullable<ReturnType<typeof useSaveFile>['outcome']>) {
   const { t } = useTranslation();
@@ -27,30 +24,31 @@ function Saved({ fileName, handover, confirmKept }: NonNullable<ReturnType<typeo
   if (handover === 'opened' && !confirm.isSuccess) {
     return (
       <Notice
-        text="Did you save or send it?"
-        detail={confirm.error ? describeError(confirm.error, t) : 'The system does not tell the app.'}
-        action={{ label: 'Yes', onPress: confirm.mutate }}
+        text={t('backup.saveFile.ask.title')}
+        detail={confirm.error ? describeError(confirm.error, t) : t('backup.saveFile.ask.text')}
+        action={{ label: t('backup.saveFile.ask.yes'), onPress: confirm.mutate }}
       />
     );
   }
-  const text = handover === 'downloaded' ? 'Look in your downloads' : 'Backup file saved';
+  const text = handover === 'downloaded' ? t('backup.saveFile.downloaded') : t('backup.saveFile.saved');
   return <Notice icon="check" text={text} detail={fileName} />;
 }
 
 export function SaveFileScreen() {
+  const { t } = useTranslation();
   const listed = useProfiles();
   const saving = useSaveFile();
   const [unticked, setUnticked] = useState<Record<string, boolean>>({});
 
-  if (!listed.data) return <PendingScreen title={TITLE} query={listed} />;
+  if (!listed.data) return <PendingScreen title={t('backup.saveFile.title')} query={listed} />;
   const profiles = listed.data.filter(({ practice }) => !practice);
   if (profiles.length === 0) {
     return (
-      <Screen title={TITLE}>
+      <Screen title={t('backup.saveFile.title')}>
         <EmptyState
           icon="save-alt"
-          title="Nothing to save yet"
-          text="Make a profile or import a checklist first."
+          title={t('backup.saveFile.empty.title')}
+          text={t('backup.saveFile.empty.text')}
         />
       </Screen>
     );
@@ -63,15 +61,15 @@ export function SaveFileScreen() {
   });
   return (
     <Screen
-      title={TITLE}
+      title={t('backup.saveFile.title')}
       footer={
         <>
-          <WorkProgress label="Writing the file" work={saving} />
-          {saving.error && <Notice look="alarm" text="The file was not saved" detail={saving.error} />}
+          <WorkProgress label={t('backup.saveFile.progress')} work={saving} />
+          {saving.error && <Notice look="alarm" text={t('backup.saveFile.failed')} detail={saving.error} />}
           {saving.outcome && <Saved {...saving.outcome} />}
           <ButtonRow>
-            <Button look="outline" label="Share" {...by('share')} />
-            <Button label="Save file" {...by('save')} />
+            <Button look="outline" label={t('backup.saveFile.share')} {...by('share')} />
+            <Button label={t('backup.saveFile.save')} {...by('save')} />
           </ButtonRow>
         </>
       }
@@ -79,21 +77,22 @@ export function SaveFileScreen() {
       {profiles.some(({ id, restoring }) => restoring && !unticked[id]) && (
         <Notice
           look="caution"
-          text="The file will hold only part of the record"
-          detail="Save another when the restore has finished."
+          text={t('backup.saveFile.partial.title')}
+          detail={t('backup.saveFile.partial.text')}
         />
       )}
       <LagNotice />
-      <AppText tone="muted">
-        One file holds all that this device has of each ticked profile. Keep it somewhere other than this
-        device. It is not encrypted, so anyone who has it can read it.
-      </AppText>
+      <AppText tone="muted">{t('backup.saveFile.help')}</AppText>
       <View className="gap-2">
         {profiles.map(({ id, name, location, readingCount, restoring }) => (
           <ListRow
             key={id}
             title={name}
-            detail={[location, counted(readingCount, 'reading'), restoring && 'Restore not finished']
+            detail={[
+              location,
+              t('backup.counts.readings', { count: readingCount }),
+              restoring && t('backup.unfinished.title'),
+            ]
               .filter(Boolean)
               .join(' · ')}
             choice={{ role: 'checkbox', checked: !unticked[id] }}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -13,6 +14,7 @@ import { SignInAgainNotice } from '../shared/backup/SignInAgainNotice';
 import { SignOutDialog } from './SignOutDialog';
 
 export function BackupSection() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { backup } = useServices();
   const { signIn, account, sending } = useBackupStatus();
@@ -21,18 +23,18 @@ export function BackupSection() {
   if (signIn === 'loading') return null;
   if (signIn === 'out' || !account) {
     return (
-      <Section title="Cloud backup">
+      <Section title={t('backup.title')}>
         <ListRow
           icon="cloud-upload"
-          title="Sign in"
-          detail="Keep a copy of this phone's records on your own server"
+          title={t('backup.signIn.button')}
+          detail={t('backup.signIn.offer')}
           onPress={() => navigation.navigate('SignIn')}
         />
       </Section>
     );
   }
   return (
-    <Section title="Cloud backup">
+    <Section title={t('backup.title')}>
       <ListRow icon="account-circle" title={account.email} detail={account.server} />
       <SignInAgainNotice />
       {signIn === 'in' && (
@@ -40,15 +42,20 @@ export function BackupSection() {
           <QueueState />
           <ListRow
             icon="cloud-download"
-            title="Restore from backup"
+            title={t('backup.restore.open')}
             onPress={() => navigation.navigate('Restore')}
           />
         </>
       )}
       <ButtonRow>
-        <Button look="outline" label="Sign out" onPress={() => setSigningOut(true)} />
+        <Button look="outline" label={t('backup.signOut.button')} onPress={() => setSigningOut(true)} />
         {signIn === 'in' && (
-          <Button look="outline" label="Back up now" busy={sending} onPress={backup.backUpNow} />
+          <Button
+            look="outline"
+            label={t('backup.queue.backUpNow')}
+            busy={sending}
+            onPress={backup.backUpNow}
+          />
         )}
       </ButtonRow>
       <SameKitchenQuestion />

@@ -1,8 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { useBackupStatus, useWaiting } from '../../hooks/useBackup';
+import { describeError } from '../../language/errors';
 
 export function QueueState() {
+  const { t } = useTranslation();
   const { online, problem } = useBackupStatus();
   const waiting = useWaiting();
   if (waiting === undefined) return null;
@@ -10,10 +14,12 @@ export function QueueState() {
     <>
       <ListRow
         icon={!online || problem ? 'cloud-off' : waiting ? 'cloud-queue' : 'cloud-done'}
-        title={`${waiting || 'Nothing'} waiting`}
-        detail={online ? undefined : 'No connection. Backup goes on when it returns.'}
+        title={waiting ? t('backup.queue.waiting', { counts: waiting }) : t('backup.queue.empty')}
+        detail={online ? undefined : t('backup.queue.offline')}
       />
-      {problem && <Notice look="caution" text="Backup failed, will retry" detail={problem} />}
+      {!!problem && (
+        <Notice look="caution" text={t('backup.queue.failed')} detail={describeError(problem, t)} />
+      )}
     </>
   );
 }

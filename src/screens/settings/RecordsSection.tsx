@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
@@ -9,31 +10,36 @@ import { useServices } from '../../hooks/useServices';
 import { useStored } from '../../hooks/useStored';
 
 export function RecordsSection() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { recovery } = useServices();
   const hasDamagedCopy = useStored([], ['damagedCopy'], recovery.hasDamagedCopy).data;
   const saveDamaged = useMutation({ mutationFn: recovery.saveDamagedCopy });
 
   return (
-    <Section title="Your records">
+    <Section title={t('backup.records.title')}>
       <AppText kind="small" tone="muted" className="px-1">
-        Removing the app or clearing its data removes the records from this device.
+        {t('backup.records.warning')}
       </AppText>
-      <ListRow icon="save-alt" title="Save a backup file" onPress={() => navigation.navigate('SaveFile')} />
+      <ListRow
+        icon="save-alt"
+        title={t('backup.saveFile.title')}
+        onPress={() => navigation.navigate('SaveFile')}
+      />
       <ListRow
         icon="settings-backup-restore"
-        title="Restore from a file"
+        title={t('backup.restoreFile.title')}
         onPress={() => navigation.navigate('RestoreFile')}
       />
       {hasDamagedCopy && (
         <ListRow
           icon="build"
-          title="Save the damaged database"
-          detail="Someone who knows SQLite may get readings out of it"
+          title={t('backup.records.saveDamaged')}
+          detail={t('backup.records.damagedDetail')}
           onPress={() => !saveDamaged.isPending && saveDamaged.mutate()}
         />
       )}
-      <ErrorNotice text="It was not saved" error={saveDamaged.error} />
+      <ErrorNotice text={t('backup.saveFile.failed')} error={saveDamaged.error} />
     </Section>
   );
 }

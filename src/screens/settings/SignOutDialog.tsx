@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
@@ -8,20 +9,21 @@ import { useWaiting } from '../../hooks/useBackup';
 import { useServices } from '../../hooks/useServices';
 
 export function SignOutDialog({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation();
   const { backup } = useServices();
   const waiting = useWaiting();
   const signOut = useMutation({ mutationFn: backup.signOut, onSuccess: onClose });
   return (
     <ConfirmDialog
-      title="Stop backing up?"
-      confirmLabel="Sign out"
+      title={t('backup.signOut.title')}
+      confirmLabel={t('backup.signOut.button')}
       busy={signOut.isPending}
       onConfirm={signOut.mutate}
       onCancel={onClose}
     >
-      {!!waiting && <Notice look="caution" text={`${waiting} not backed up yet`} />}
-      <AppText tone="muted">The records stay on this phone, and the server keeps its copy.</AppText>
-      <ErrorNotice text="Could not sign out" error={signOut.error} />
+      {!!waiting && <Notice look="caution" text={t('backup.signOut.waiting', { counts: waiting })} />}
+      <AppText tone="muted">{t('backup.signOut.text')}</AppText>
+      <ErrorNotice text={t('backup.signOut.failed')} error={signOut.error} />
     </ConfirmDialog>
   );
 }

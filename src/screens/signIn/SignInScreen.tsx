@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import { flattenError } from 'zod';
+import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 
 import { Button } from '../../components/Button';
@@ -11,12 +11,14 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { AppText } from '../../components/AppText';
 import { ErrorNotice } from '../../components/ErrorNotice';
-import { sameAccount, signInForm, type SignInDetails } from '../../domain/backup/signIn';
+import { sameAccount, signInForm, signInProblem, type SignInDetails } from '../../domain/backup/signIn';
 import { useBackupStatus } from '../../hooks/useBackup';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServices } from '../../hooks/useServices';
+import { describeProblem } from '../../language/errors';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const { t } = useTranslation();
   const { backup } = useServices();
   const { account } = useBackupStatus();
   const [preset] = useState({ server: backup.presetServer, email: '', password: '', ...account });
@@ -29,7 +31,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   useEffect(() => () => leaving.current?.abort(), []);
 
   const form = signInForm.safeParse(typed);
-  const errors = submitted && form.error ? flattenError(form.error).fieldErrors : {};
 
   const signIn = useMutation({
     mutationFn: (details: SignInDetails) =>
@@ -53,7 +54,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 
   const field = (name: keyof SignInDetails) => ({
     value: typed[name],
-    error: errors[name]?.[0],
+    error: describeProblem(submitted && signInProblem(name, typed[name]), t),
     onChangeText: (text: string) => setTyped((before) => ({ ...before, [name]: text })),
     onSubmitEditing: submit,
     autoCapitalize: 'none' as const,
@@ -62,37 +63,42 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 
   return (
     <Screen
-      title="Cloud backup"
+      title={t('backup.title')}
       footer={
         <>
           {signIn.error && submitted === typed && (
-            <ErrorNotice text="Could not sign in" error={signIn.error} />
+            <ErrorNotice text={t('backup.signIn.failed')} error={signIn.error} />
           )}
-          <Button label="Sign in" busy={signIn.isPending} onPress={submit} />
+          <Button label={t('backup.signIn.button')} busy={signIn.isPending} onPress={submit} />
         </>
       }
     >
       <Field
-        label="Server address"
-        placeholder="https://backup.example.com"
+        label={t('backup.signIn.server')}
+        placeholder={t('backup.signIn.serverExample')}
         inputMode="url"
         {...field('server')}
       />
-      <Field label="E-mail" inputMode="email" autoComplete="username" {...field('email')} />
-      <Field label="Password" secureTextEntry autoComplete="current-password" {...field('password')} />
+      <Field label={t('backup.signIn.email')} inputMode="email" autoComplete="username" {...field('email')} />
+      <Field
+        label={t('backup.signIn.password')}
+        secureTextEntry
+        autoComplete="current-password"
+        {...field('password')}
+      />
       <AppText kind="small" className="px-1" tone="muted">
-        Records stay on this phone, and your server gets a copy. Whoever runs it makes your account.
+        {t('backup.signIn.help')}
       </AppText>
       {account && otherAccount && (
         <ConfirmDialog
-          title="Use another account?"
-          confirmLabel="Copy records"
+          title={t('backup.otherAccount.title')}
+          confirmLabel={t('backup.otherAccount.confirm')}
           onConfirm={() => signIn.mutate(otherAccount)}
           onCancel={() => setOtherAccount(null)}
         >
-          <AppText tone="muted">All profiles and readings on this phone will be copied to:</AppText>
+          <AppText tone="muted">{t('backup.otherAccount.to')}</AppText>
           <ListRow title={otherAccount.email} detail={otherAccount.server} />
-          <AppText tone="muted">Until now they went to:</AppText>
+          <AppText tone="muted">{t('backup.otherAccount.before')}</AppText>
           <ListRow title={account.email} detail={account.server} />
         </ConfirmDialog>
       )}

@@ -29,7 +29,10 @@ test('signed out, storing sets off no request and no watch on the network', asyn
 
 test('a wrong password changes nothing', async () => {
   const { phone } = await phoneWith(1);
-  await assert.rejects(phone.backup.signIn({ ...ACCOUNT, server: SERVER, password: 'wrong' }), /password/);
+  await assert.rejects(
+    phone.backup.signIn({ ...ACCOUNT, server: SERVER, password: 'wrong' }),
+    /wrongPassword/,
+  );
   assert.deepEqual([phone.status().signIn, phone.status().account, phone.secrets.kept], ['out', null, null]);
 });
 

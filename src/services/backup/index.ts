@@ -6,6 +6,7 @@ import { setRestoring } from '../../db/backup/streams';
 import { countWaiting } from '../../db/backup/waiting';
 import type { BackedUpProfile } from '../../domain/backup/wire';
 import type { BackupAccount, SignInDetails } from '../../domain/backup/signIn';
+import { UserError } from '../../domain/basics/errors';
 import { MINUTE_MS } from '../../domain/basics/time';
 import type { BackupDevices } from '../../platform/backupDevices.types';
 import { reportAndRethrow, type Core } from '../core';
@@ -70,7 +71,7 @@ export function createCloudBackup(core: Core, devices: BackupDevices) {
   }
 
   async function whileSignedIn<Outcome>(job: (session: Session, queue: Queue) => Promise<Outcome>) {
-    if (!live) throw new Error('Sign in to the backup first.');
+    if (!live) throw new UserError('signedOut');
     const { session, queue } = live;
     return session.run(() => job(session, queue));
   }

@@ -5,9 +5,11 @@ import { anAmendment } from '../../../test/support/amendments';
 import { createPhone } from '../../../test/support/backup';
 import { aProfile, aReading } from '../../../test/support/builders';
 import { settle } from '../../../test/support/fakeClock';
+import { english } from '../../../test/support/language';
 import { createFakeSyncApi, type Call } from '../../../test/support/syncApi';
 import { SyncError } from '../../domain/backup/syncApi';
 import { MINUTE_MS } from '../../domain/basics/time';
+import { describeError } from '../../language/errors';
 
 async function signedIn() {
   const api = createFakeSyncApi();
@@ -57,7 +59,7 @@ test('a backlog goes in pages, which shrink for a server that takes only small o
   const sizes: number[] = [];
   api.pushEntries = async (token, entries) => {
     sizes.push(entries.length);
-    if (entries.length > 300) throw new SyncError('refused', 'Error 413');
+    if (entries.length > 300) throw new SyncError('refused', { code: 'serverSays', reason: 'Error 413' });
     return pushEntries(token, entries);
   };
   const readings = Array.from({ length: 520 }, () => aReading(profile));
@@ -76,7 +78,7 @@ test('a link too slow for a full page gets smaller ones', async () => {
   const { api, phone, profile } = await signedIn();
   const { pushEntries } = api;
   api.pushEntries = async (token, entries) => {
-    if (entries.length > 130) throw new SyncError('unavailable', 'No answer');
+    if (entries.length > 130) throw new SyncError('unavailable', 'serverUnreachable');
     return pushEntries(token, entries);
   };
   await phone.store(...Array.from({ length: 200 }, () => aReading(profile)));
@@ -172,7 +174,7 @@ test('a 4xx fails that reading only, and it is tried again every 5 minutes, not 
   await phone.clock.advance(4 * MINUTE_MS);
   await phone.store(aReading(profile));
   assert.deepEqual([phone.states(), tries()], [['failed', 'synced', 'synced'], 1]);
-  assert.match(phone.status().problem!, /refused.*422/);
+  assert.equal(describeError(phone.status().problem, english), 'The server says: Error 422');
 
   api.failWith = () => null;
   await phone.clock.advance(MINUTE_MS);

@@ -1,7 +1,6 @@
 import { noteFailing, noteSynced } from '../../db/backup/account';
 import { STALLED_AFTER_MS } from '../../domain/backup/lag';
 import { failedAs } from '../../domain/backup/syncApi';
-import { messageOf } from '../../domain/basics/text';
 import { MINUTE_MS } from '../../domain/basics/time';
 import type { Network } from '../../platform/backupDevices.types';
 import type { Topic } from '../changes';
@@ -20,8 +19,8 @@ const REFUSALS_RETRIED_ON_TIMER = 50;
 export interface QueueStatus {
   online: boolean;
   sending: boolean;
-  /** Why the last run left something behind. */
-  problem: string | null;
+  /** The error for which the last run left something behind, or null. */
+  problem: unknown;
   /** Every run for over an hour has had a problem. */
   stalled: boolean;
   namesakes: Namesake[];
@@ -91,7 +90,7 @@ export function startQueue(
     if (namesakes) show({ namesakes });
   }
 
-  async function conclude(problem: string | null) {
+  async function conclude(problem: unknown) {
     const now = core.clock.now().instant;
     const synced = problem === null && !anotherRun;
     if (synced) await session.writeOne((sql) => noteSynced(sql, now));
@@ -110,17 +109,15 @@ export function startQueue(
         anotherRun = false;
         await session.run(runOnce);
         failuresInARow = 0;
-        const refusal = sender.refusal();
-        await conclude(refusal ? `The server refused a record: ${refusal}` : null);
+        await conclude(sender.refusal());
       } while (anotherRun);
       if (!cancelTimer && session.isOpen()) wakeAfter(INTERVAL_MS);
     } catch (error) {
       if (!session.isOpen()) return;
       if (failuresInARow === 0) core.report('backup_failed', error);
       wakeAfter(BACKOFF_MS[failuresInARow++] ?? LONGEST_BACKOFF_MS);
-      const problem = messageOf(error);
       // The fault may be this phone's own database.
-      await conclude(problem).catch(() => session.isOpen() && show({ problem }));
+      await conclude(error).catch(() => session.isOpen() && show({ problem: error }));
     } finally {
       worker = null;
       if (session.isOpen()) show({ sending: false });

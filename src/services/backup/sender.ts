@@ -5,7 +5,7 @@ import { findProjection } from '../../db/profiles/wholeProfiles';
 import { profileToWire, wireReading } from '../../domain/backup/wire';
 import { entryToWire } from '../../domain/backup/wireEntries';
 import { isReading } from '../../domain/journal/readingEntry';
-import { failedAs } from '../../domain/backup/syncApi';
+import { failedAs, SyncError } from '../../domain/backup/syncApi';
 import type { Core } from '../core';
 import type { Session } from './session';
 
@@ -19,11 +19,11 @@ const fitsWire = (entry: Numbered['entry']) =>
 /** Sends whatever waits, oldest first and one request at a time. `onAccepted` hears of each that is taken. */
 export function createSender(core: Core, session: Session, onAccepted: () => void) {
   /** The server's reasons for what it refused, longest ago first. These are passed over until they are released. */
-  const refusals = new Map<number | string, string>();
+  const refusals = new Map<number | string, SyncError>();
   /** The seqs that the server has taken of the page under way. */
   const accepted = new Set<number>();
 
-  function refuse(key: number | string, reason: string) {
+  function refuse(key: number | string, reason: SyncError) {
     if (refusals.size === 0) core.report('backup_refused', null);
     refusals.set(key, reason);
   }
@@ -40,7 +40,7 @@ export function createSender(core: Core, session: Session, onAccepted: () => voi
       return true;
     } catch (error) {
       if (!failedAs('refused', error)) throw error;
-      refuse(key, error.message);
+      refuse(key, error);
       return false;
     }
   }
@@ -70,11 +70,12 @@ export function createSender(core: Core, session: Session, onAccepted: () => voi
     const entries = page.map(({ entry }) => entry);
     try {
       const { refused } = await session.call((api, token) => api.pushEntries(token, entries));
-      for (const { index, message } of refused) if (page[index]) refuse(page[index].seq, message);
+      for (const { index, message: reason } of refused)
+        if (page[index]) refuse(page[index].seq, new SyncError('refused', { code: 'serverSays', reason }));
       accept(page.filter(({ seq }) => !refusals.has(seq)));
     } catch (error) {
       if (!failedAs('refused', error)) throw error;
-      if (page.length === 1) return refuse(page[0]!.seq, error.message);
+      if (page.length === 1) return refuse(page[0]!.seq, error);
       // The page is too large for the server or its proxy, or one entry spoils it.
       const half = page.length >> 1;
       await sendTogether(page.slice(0, half));
@@ -139,6 +140,6 @@ export function createSender(core: Core, session: Session, onAccepted: () => voi
     release(most: number) {
       [...refusals.keys()].slice(0, most).forEach((key) => refusals.delete(key));
     },
-    refusal: (): string | undefined => refusals.values().next().value,
+    refusal: () => refusals.values().next().value ?? null,
   };
 }

@@ -9,7 +9,7 @@ export function createSession(db: Database, api: SyncApi, token: string, onExpir
   let pageSize = LARGEST_PAGE;
 
   function ensureOpen() {
-    if (ended) throw new SyncError('unauthorized', 'Sign in to the backup again.');
+    if (ended) throw new SyncError('unauthorized', 'signedOut');
   }
 
   return {

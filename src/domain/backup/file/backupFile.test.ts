@@ -7,7 +7,7 @@ import * as fc from 'fast-check';
 
 import { aProfile, aReading, NOON } from '../../../../test/support/builders';
 import type { Entry } from '../../journal/entry';
-import { RefusedFileError, sealOf } from './format';
+import { sealOf, RefusedFileError } from './format';
 import { readHead, unpackFile } from './read';
 import { packFile } from './write';
 
@@ -44,7 +44,7 @@ async function unpack(bytes: Uint8Array) {
 const refusal = (bytes: Uint8Array) =>
   unpack(bytes).then(
     () => 'accepted',
-    (error) => (error instanceof RefusedFileError ? error.reason : error),
+    (error) => (error instanceof RefusedFileError ? error.problem.code : error),
   );
 
 /** A file with a true seal, whatever is in it. */
@@ -91,9 +91,9 @@ test('gunzip reads it: a head, a line an entry and a seal', async () => {
 test('a file that is cut anywhere is refused as cut', async () => {
   const bytes = await pack(readings(5));
   for (let length = 2; length < bytes.length; length++)
-    assert.equal(await refusal(bytes.subarray(0, length)), 'cut', `at ${length}`);
+    assert.equal(await refusal(bytes.subarray(0, length)), 'backupCut', `at ${length}`);
   const long = await pack(readings(2000));
-  assert.equal(await refusal(long.subarray(0, long.length >> 1)), 'cut');
+  assert.equal(await refusal(long.subarray(0, long.length >> 1)), 'backupCut');
 });
 
 test('a file with a bit flipped in any byte is refused', async () => {
@@ -107,16 +107,16 @@ test('a file with a bit flipped in any byte is refused', async () => {
 
 test('a file that was unpacked, edited and packed again is refused as altered', async () => {
   const text = gunzipSync(await pack(readings(5))).toString();
-  assert.equal(await refusal(gzipSync(text.replace('"value":0', '"value":1'))), 'altered');
+  assert.equal(await refusal(gzipSync(text.replace('"value":0', '"value":1'))), 'backupAltered');
 });
 
 test('a newer version is named as the cause, whatever follows its head', async () => {
-  assert.equal(await refusal(gzipSync('{"format":"haccp-log-backup","version":2}\nanything')), 'newer');
+  assert.equal(await refusal(gzipSync('{"format":"haccp-log-backup","version":2}\nanything')), 'backupNewer');
 });
 
 test('other files are not taken for backups', async () => {
   for (const bytes of [Buffer.from(''), Buffer.from('{"profile":{}}'), gzipSync('date,time\n')])
-    assert.equal(await refusal(bytes), 'foreign');
+    assert.equal(await refusal(bytes), 'notBackupFile');
 });
 
 test('a true seal does not let wrong content in', async () => {
@@ -131,13 +131,13 @@ test('a true seal does not let wrong content in', async () => {
     line({ deep: JSON.parse(`${'['.repeat(1001)}${']'.repeat(1001)}`) }),
     `[0,"${randomUUID()}",0,0,0]\n`,
   ])
-    assert.equal(await refusal(sealed(headFor(1), text)), 'altered', text.slice(0, 60));
+    assert.equal(await refusal(sealed(headFor(1), text)), 'backupAltered', text.slice(0, 60));
 });
 
 test('a small file that unpacks to a great deal is refused', async () => {
-  assert.equal(await refusal(sealed(headFor(1), ' '.repeat(5e7))), 'oversized');
+  assert.equal(await refusal(sealed(headFor(1), ' '.repeat(5e7))), 'backupOversized');
   const padded = `${JSON.stringify({ ...readings(1)[0], pad: 'x'.repeat(1e6) })}\n`;
-  assert.equal(await refusal(sealed(headFor(50), padded.repeat(50))), 'oversized');
+  assert.equal(await refusal(sealed(headFor(50), padded.repeat(50))), 'backupOversized');
 });
 
 test('no file is finished when the entries are not those that the head counts', async () => {

@@ -3,6 +3,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { gzipSync, strToU8 } from 'fflate';
 import { z } from 'zod';
 
+import { UserError } from '../../basics/errors';
 import { anyEntry } from '../../journal/entry';
 
 export const FORMAT = 'haccp-log-backup';
@@ -35,16 +36,5 @@ export const entryCount = (profiles: FileHead['profiles']) =>
 export const sealOf = (digest: Uint8Array) =>
   gzipSync(strToU8(`{"sha256":"${bytesToHex(digest)}"}\n`), { level: 0, mtime: 0 });
 
-const CAUSES = {
-  foreign: 'This is not a HACCP Log backup file. Their names end in .haccplog.',
-  newer: 'This file was saved by a newer version of HACCP Log. Update the app to restore it.',
-  cut: 'This file is cut short: its end is missing. Copy or download it again.',
-  altered: 'This file has been damaged or altered since it was saved. Use another copy.',
-  oversized: 'This file holds far more than any real backup would. Use another copy.',
-};
-
-export class RefusedFileError extends Error {
-  constructor(readonly reason: keyof typeof CAUSES) {
-    super(CAUSES[reason]);
-  }
-}
+/** The fault is the file's, not the app's. */
+export class RefusedFileError extends UserError {}

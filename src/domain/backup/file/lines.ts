@@ -42,11 +42,11 @@ export function createLineWriter() {
 }
 
 export function parseLine(line: string): unknown {
-  if (hasTooManyValues(line)) throw new RefusedFileError('oversized');
+  if (hasTooManyValues(line)) throw new RefusedFileError('backupOversized');
   try {
     return JSON.parse(line);
   } catch {
-    throw new RefusedFileError('altered');
+    throw new RefusedFileError('backupAltered');
   }
 }
 
@@ -61,8 +61,8 @@ export function createLineReader() {
       if (pattern) return { ...pattern, id, instant, ordinal, value };
     }
     if (!anyEntry.safeParse(parsed).success || measureJson(line).depth > DEEPEST)
-      throw new RefusedFileError('altered');
-    if (line.length > LARGEST_ENTRY && isOversized(parsed)) throw new RefusedFileError('oversized');
+      throw new RefusedFileError('backupAltered');
+    if (line.length > LARGEST_ENTRY && isOversized(parsed)) throw new RefusedFileError('backupOversized');
     // As it was written, not as the schema would order it.
     const entry = parsed as Entry;
     if (isPattern(entry, line)) {

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import type { Entry } from '../../journal/entry';
 import { LARGEST_ENTRY } from '../../journal/size';
-import { entryCount, fileHead, FORMAT, RefusedFileError, sealOf, VERSION, type FileHead } from './format';
+import { entryCount, fileHead, FORMAT, sealOf, VERSION, type FileHead, RefusedFileError } from './format';
 import { createLineReader, parseLine } from './lines';
 
 export interface FileBytes {
@@ -44,14 +44,14 @@ async function* linesOf(file: FileBytes, end: number, onBytes?: (bytes: Uint8Arr
     try {
       gunzip.push(bytes);
     } catch {
-      throw new RefusedFileError('altered');
+      throw new RefusedFileError('backupAltered');
     }
     if (start === 0 && !HEAD_START.startsWith(text.slice(0, HEAD_START.length)))
-      throw new RefusedFileError('foreign');
+      throw new RefusedFileError('notBackupFile');
     const lines = text.split('\n');
     [lines[0], text] = [unfinished + lines[0], ''];
     if (unpacked > mostUnpacked(file.size) || lines.some(({ length }) => length > LONGEST_LINE))
-      throw new RefusedFileError('oversized');
+      throw new RefusedFileError('backupOversized');
     unfinished = lines.pop()!;
     yield lines;
   }
@@ -67,22 +67,22 @@ const newerHead = z.object({ version: z.number().gt(VERSION) });
 
 /** Reads only the two ends of the file. */
 export async function readHead(file: FileBytes): Promise<FileHead> {
-  if ((await textAt(file, 0, GZIP_START.length)) !== GZIP_START) throw new RefusedFileError('foreign');
+  if ((await textAt(file, 0, GZIP_START.length)) !== GZIP_START) throw new RefusedFileError('notBackupFile');
   for await (const [line] of linesOf(file, file.size)) {
     if (line === undefined) continue;
     const head = parseLine(line);
-    if (newerHead.safeParse(head).success) throw new RefusedFileError('newer');
+    if (newerHead.safeParse(head).success) throw new RefusedFileError('backupNewer');
     const end = await textAt(file, Math.max(0, file.size - BLANK_SEAL.length), BLANK_SEAL.length);
     if (!end.startsWith(SEAL_START)) {
       // One that was unpacked and packed again has its seal no longer in the open, but has it still.
       const repacked = !end.includes(SEAL_START) && (await endsWithSealLine(file));
-      throw new RefusedFileError(repacked ? 'altered' : 'cut');
+      throw new RefusedFileError(repacked ? 'backupAltered' : 'backupCut');
     }
     const { data } = fileHead.safeParse(head);
-    if (!data) throw new RefusedFileError('altered');
+    if (!data) throw new RefusedFileError('backupAltered');
     return data;
   }
-  throw new RefusedFileError('cut');
+  throw new RefusedFileError('backupCut');
 }
 
 function* inPages(lines: string[]) {
@@ -107,10 +107,11 @@ export async function* unpackFile(file: FileBytes, head: FileHead): AsyncGenerat
       const page = pageLines.flatMap(entryOf);
       unread -= pageLines.length;
       if (unread < 0 || page.some(({ profileId }) => !profileIds.has(profileId)))
-        throw new RefusedFileError('altered');
+        throw new RefusedFileError('backupAltered');
       yield page;
     }
   }
   const seal = await textAt(file, end, BLANK_SEAL.length);
-  if (unread > 0 || seal !== strFromU8(sealOf(hash.digest()), true)) throw new RefusedFileError('altered');
+  if (unread > 0 || seal !== strFromU8(sealOf(hash.digest()), true))
+    throw new RefusedFileError('backupAltered');
 }

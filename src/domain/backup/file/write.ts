@@ -1,6 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { Gzip, strToU8 } from 'fflate';
 
+import { UserError } from '../../basics/errors';
 import type { Entry } from '../../journal/entry';
 import { entryCount, FORMAT, sealOf, VERSION, type FileHead } from './format';
 import { createLineWriter, toLine } from './lines';
@@ -25,8 +26,7 @@ export async function* packFile(
     written += page.length;
     yield* packed.splice(0);
   }
-  if (written !== entryCount(head.profiles))
-    throw new Error('A profile was joined or deleted while the file was being written. Save it again.');
+  if (written !== entryCount(head.profiles)) throw new UserError('changedWhileSaving');
   gzip.push(new Uint8Array(), true);
   yield* packed;
   yield sealOf(hash.digest());

@@ -11,6 +11,7 @@ export function LagNotice({ practice }: { practice?: boolean }) {
   const navigation = useNavigation();
   const { clock } = useServices();
   const display = useDisplay();
+  const { t } = display;
   const status = useBackupStatus();
   if (practice || !isLagging(status, clock.now().instant)) return null;
 
@@ -21,9 +22,11 @@ export function LagNotice({ practice }: { practice?: boolean }) {
       testID="backup-lag"
       look="caution"
       icon="cloud-off"
-      text="Readings from other phones may be missing"
-      detail={since ? `No backup since ${display.date(since)} at ${display.time(since)}` : undefined}
-      action={{ label: 'See why', onPress: () => navigation.navigate('Settings') }}
+      text={t('backup.lag.title')}
+      detail={
+        since ? t('backup.lag.since', { date: display.date(since), time: display.time(since) }) : undefined
+      }
+      action={{ label: t('backup.seeWhy'), onPress: () => navigation.navigate('Settings') }}
     />
   );
 }

@@ -2,19 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
-import { describeDroppedChecks, describeLimitNews } from '../../../language/limitNews';
 import { useLimitNews } from '../../../hooks/useBackup';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 import { describeError } from '../../../language/errors';
+import { describeDroppedChecks, describeLimitNews } from '../../../language/limitNews';
 
 const MOST_LISTED = 8;
-
-const TITLES = {
-  limits: 'Limits have changed',
-  checks: 'Check times have changed',
-  both: 'Limits and check times have changed',
-};
 
 /** Stays until it is answered, on any screen. `name` is for a screen that shows several profiles. */
 export function LimitNews({ profileId, name }: { profileId: string; name?: string }) {
@@ -37,15 +31,15 @@ export function LimitNews({ profileId, name }: { profileId: string; name?: strin
   return (
     <Notice
       look="caution"
-      text={`${TITLES[subject]}${name ? ` in ${name}` : ''}`}
+      text={name ? t(`backup.news.titleIn.${subject}`, { name }) : t(`backup.news.title.${subject}`)}
       detail={[
         ...lines,
-        unlisted > 0 && `And ${unlisted} more`,
+        unlisted > 0 && t('backup.andMore', { more: unlisted }),
         dismiss.error && describeError(dismiss.error, t),
       ]
         .filter(Boolean)
         .join('\n')}
-      action={{ label: 'Got it', onPress: () => dismiss.mutate(found.through) }}
+      action={{ label: t('backup.news.dismiss'), onPress: () => dismiss.mutate(found.through) }}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
@@ -15,6 +16,7 @@ interface RestoreEndProps {
 
 /** The last screen of either kind of restore. It offers the kitchen's unit. */
 export function RestoreEnd({ title, profileIds, finished, children }: RestoreEndProps) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const unitOffer = useUnitOffer(useActiveItems(profileIds));
   function leave() {
@@ -24,7 +26,9 @@ export function RestoreEnd({ title, profileIds, finished, children }: RestoreEnd
   return (
     <Screen
       title={title}
-      footer={<Button look={finished ? 'main' : 'outline'} label="Done" onPress={leave} />}
+      footer={
+        <Button look={finished ? 'main' : 'outline'} label={t('backup.restore.done')} onPress={leave} />
+      }
     >
       {children}
       {unitOffer.row}

@@ -24,19 +24,15 @@ export function RestoringNotice({ profileId }: { profileId: string }) {
         testID="restoring"
         look="caution"
         icon="settings-backup-restore"
-        text="Restore not finished"
-        detail={
-          giveUp.error
-            ? describeError(giveUp.error, t)
-            : 'Some readings, checks and cooling batches are not on this phone yet.'
-        }
-        action={signedOut ? { label: 'End restore', onPress: () => setAsking(true) } : undefined}
+        text={t('backup.unfinished.title')}
+        detail={giveUp.error ? describeError(giveUp.error, t) : t('backup.unfinished.text')}
+        action={signedOut ? { label: t('backup.unfinished.end'), onPress: () => setAsking(true) } : undefined}
       />
       {asking && (
         <ConfirmDialog
-          title="Go on without the rest?"
-          text="Checks whose readings are missing will show as missed. To get the rest, sign in to the backup in Settings, or restore a complete backup file."
-          confirmLabel="Go on without it"
+          title={t('backup.unfinished.confirm.title')}
+          text={t('backup.unfinished.confirm.text')}
+          confirmLabel={t('backup.unfinished.confirm.button')}
           onConfirm={() => giveUp.mutate(profile.ids)}
           onCancel={() => setAsking(false)}
         />

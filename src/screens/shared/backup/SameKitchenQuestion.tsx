@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { useBackupStatus, useJoinPreview } from '../../../hooks/useBackup';
@@ -8,6 +9,7 @@ import { SameKitchenDialog } from './SameKitchenDialog';
 
 /** Asked only by the screen in front, so never over Measure, and only once it is known what joining would change. */
 export function SameKitchenQuestion() {
+  const { t } = useTranslation();
   const { backup } = useServices();
   const [namesake] = useBackupStatus().namesakes;
   const focused = useIsFocused();
@@ -17,8 +19,8 @@ export function SameKitchenQuestion() {
   });
 
   if (answer.error) {
-    const action = { label: 'OK', onPress: answer.reset };
-    return <ErrorNotice text="Your answer was not saved" error={answer.error} action={action} />;
+    const action = { label: t('backup.ok'), onPress: answer.reset };
+    return <ErrorNotice error={answer.error} action={action} />;
   }
   if (!namesake || !preview || answer.isPending) return null;
   return (

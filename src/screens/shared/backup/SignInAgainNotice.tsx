@@ -1,18 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
 import { useBackupStatus, useWaiting } from '../../../hooks/useBackup';
 
 function Expired({ quiet }: { quiet?: boolean }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const waiting = useWaiting();
   return (
     <Notice
       look={quiet ? 'plain' : 'caution'}
       icon="cloud-off"
-      text={quiet ? 'Backup stopped' : 'Backup has stopped'}
-      detail={waiting && !quiet ? `${waiting} waiting` : undefined}
-      action={{ label: 'Sign in again', onPress: () => navigation.navigate('SignIn') }}
+      text={t('backup.queue.stopped')}
+      detail={waiting && !quiet ? t('backup.queue.waiting', { counts: waiting }) : undefined}
+      action={{ label: t('backup.signIn.again'), onPress: () => navigation.navigate('SignIn') }}
     />
   );
 }

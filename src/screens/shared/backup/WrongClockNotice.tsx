@@ -9,6 +9,7 @@ export function WrongClockNotice() {
   const { clock } = useServices();
   const difference = useClockDifference();
   const display = useDisplay();
+  const { t } = display;
   if (difference === 0) return null;
 
   const phone = clock.now();
@@ -20,8 +21,8 @@ export function WrongClockNotice() {
       testID="wrong-clock"
       look="caution"
       icon="schedule"
-      text="This phone's clock is wrong"
-      detail={`It says ${read(phone)}, and the server says ${read(server)}. Set the phone's date and time.`}
+      text={t('backup.wrongClock.title')}
+      detail={t('backup.wrongClock.text', { phone: read(phone), server: read(server) })}
     />
   );
 }

@@ -183,7 +183,7 @@ test('the preview names a cooling rule that the file would change', async () => 
   const { limitChanges } = (await b.preview(await fileWithCooling(240))).profiles[0]!;
   assert.deepEqual(
     limitChanges.map((change) => describeLimitNews(change, 'C', english)),
-    ['Whole milk: cooling to 5 °C in 4 h, in place of cooling to 5 °C in 90 min'],
+    ['Whole milk: cooling to 5 °C in 4 h, instead of cooling to 5 °C in 90 min'],
   );
 });
 
@@ -249,9 +249,9 @@ test('a restore that is stopped, or whose file goes bad after the preview, chang
 
   const stopper = new AbortController();
   const onProgress = (done: number) => done > 0 && stopper.abort();
-  await assert.rejects(b.service.restore(shown, chosen, { signal: stopper.signal, onProgress }), /Stopped/);
+  await assert.rejects(b.service.restore(shown, chosen, { signal: stopper.signal, onProgress }), /stopped/);
   file[file.length - 20]! ^= 1;
-  await assert.rejects(b.service.restore(shown, chosen), /damaged or altered/);
+  await assert.rejects(b.service.restore(shown, chosen), /backupAltered/);
   assert.deepEqual([await b.listed(), b.core.reports], [[], []]);
 });
 

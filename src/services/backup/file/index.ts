@@ -30,7 +30,7 @@ export async function isBackupFile(file: OfferedFile) {
   try {
     return !!(await readHead(bytesOf(file)));
   } catch (error) {
-    return error instanceof RefusedFileError && error.reason !== 'foreign';
+    return error instanceof RefusedFileError && error.problem.code !== 'notBackupFile';
   }
 }
 

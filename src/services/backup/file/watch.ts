@@ -13,7 +13,7 @@ export async function* watched<Page extends unknown[]>(
   let done = 0;
   onProgress?.(done, total);
   for await (const page of pages) {
-    if (signal?.aborted) throw new Error('Stopped.');
+    if (signal?.aborted) throw new Error('stopped');
     yield page;
     onProgress?.((done += page.length), total);
   }
