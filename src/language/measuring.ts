@@ -1,20 +1,15 @@
 import type { TFunction } from 'i18next';
 
 import { isAccurate, type AccuracyPoint } from '../domain/accuracy/accuracyTest';
-import { describeFailEffect } from '../domain/accuracy/words';
 import { fullLabel } from '../domain/basics/text';
 import type { Stamp } from '../domain/basics/time';
 import { batchOf, doubtsOnPass, isRunning } from '../domain/cooling/batch';
-import {
-  describeClockBack,
-  describeVerdict,
-  describeWithdrawn,
-  whyNotCounted,
-} from '../domain/cooling/words';
 import { answeredCount, itemsLeft } from '../domain/day/progress';
 import type { Outcome } from '../domain/measuring/measurement';
 import { isSettled } from '../domain/measuring/series';
 import type { Named, UpNext } from '../domain/measuring/task';
+import { describeFailEffect } from './accuracy';
+import { describeClockBack, describeVerdict, describeWithdrawn, whyNotCounted } from './cooling';
 import type { Display } from './display';
 import { doubtWords } from './readings';
 
@@ -31,7 +26,7 @@ export function describeUpNext({ next, check }: UpNext, t: TFunction): string {
 }
 
 function describeAccuracy(point: AccuracyPoint, { halfDone, failedIn }: Outcome, { t }: Display) {
-  const effect = failedIn && describeFailEffect(failedIn);
+  const effect = failedIn && describeFailEffect(failedIn, t);
   if (isAccurate(point))
     return {
       title: t(halfDone ? 'measuring.accuracy.icedPassed' : 'measuring.accuracy.passed'),
@@ -53,10 +48,11 @@ function describeCooling(
   const verdict = describeVerdict(batch, display);
   const sentences = [
     batch.withdrawn.length > before.withdrawn.length && describeWithdrawn(batch, display),
-    describeClockBack(batch),
+    describeClockBack(batch, t),
     whyNotCounted(
       batch,
       batch.measurements.find((one) => one.id === id)!,
+      t,
     ),
     isRunning(batch) ? t('measuring.batch.next', { goal: verdict }) : verdict,
     ...doubtWords(doubtsOnPass(batch), t),

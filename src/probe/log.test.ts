@@ -36,7 +36,7 @@ test('a log replays to the same values, presses, faults and tries', async () => 
       )
       .filter((line, index, lines) => line !== lines[index - 1]);
   assert.deepEqual(shown(replay), shown(rig));
-  assert.equal(replay.state.fault, 'The probe switched off.');
+  assert.equal(replay.state.fault, 'switchedOff');
 });
 
 test('whatever the probe and the cook did, the replay gives the same values and presses', async () => {

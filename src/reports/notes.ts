@@ -4,18 +4,13 @@ import type { TFunction } from 'i18next';
 import { formatAgainst } from '../domain/basics/limits';
 import { isolated, lines } from '../domain/basics/text';
 import { doubtsOnPass, isFail, type Batch, type BatchMeasurement } from '../domain/cooling/batch';
-import {
-  describeClockBack,
-  describeVerdict,
-  describeWithdrawn,
-  formatBatchValue,
-  noteText,
-} from '../domain/cooling/words';
+import { formatBatchValue } from '../domain/cooling/figures';
 import type { Fail } from '../domain/day/fails';
 import { describeValueAt } from '../domain/day/failWords';
 import { laterNotes } from '../domain/journal/amendments';
 import { byTime } from '../domain/journal/entry';
 import type { StoredReading } from '../domain/readings/reading';
+import { describeClockBack, describeVerdict, describeWithdrawn, noteText } from '../language/cooling';
 import type { Display } from '../language/display';
 import { describeDeletion, doubtWords, signature, wholeNote } from '../language/readings';
 
@@ -85,7 +80,7 @@ export function batchStory(batch: Batch, display: Display): string {
     isFail(batch) && `${describeVerdict(batch, display)}${ender}`,
     ...bracketedDoubts(doubtsOnPass(batch), display.t),
     describeWithdrawn(batch, display),
-    describeClockBack(batch),
+    describeClockBack(batch, display.t),
     ...batch.deleted.map(
       ({ measurement, deletion }) =>
         `${describeMeasured(batch, measurement, display)} · ${describeDeletion(deletion, display)}`,
@@ -93,6 +88,6 @@ export function batchStory(batch: Batch, display: Display): string {
     batch.state === 'failed' && batch.actions.length === 0 && display.t('export.noAction'),
     ...[...notes.values()]
       .sort(byTime)
-      .map((action) => `${noteText(action)} (${signature(action, display)})`),
+      .map((action) => `${noteText(action, display.t)} (${signature(action, display)})`),
   );
 }

@@ -2,10 +2,10 @@
 import type { TFunction } from 'i18next';
 
 import { dotted, isolated, lines } from '../domain/basics/text';
-import { describeBatchCounts } from '../domain/cooling/words';
 import type { MailMessage } from '../domain/export/mail';
 import type { CheckCounts, RecordContents, RecordHeading, RecordSummary } from '../domain/export/record';
 import type { ReadingFilter } from '../domain/readings/reading';
+import { describeBatchCounts } from '../language/cooling';
 import type { Display } from '../language/display';
 import { describeDates, describeItem, describeUser } from '../language/filter';
 import { describeCounts } from '../language/readings';
@@ -43,7 +43,7 @@ export function summarise(filter: ReadingFilter, contents: RecordContents, displ
     ),
     tallies: [
       describeCounts(counts, t),
-      describeBatchCounts(batchCounts),
+      describeBatchCounts(batchCounts, t),
       accuracyTests.length > 0
         ? t('export.tally.accuracyTests', { count: accuracyTests.length, failed })
         : '',

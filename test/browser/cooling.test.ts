@@ -162,7 +162,7 @@ test('a probe that fails its check is doubted until one passes, and a typed ther
   const { page, probe } = await openKitchen(openApp);
   await pairProbe(page, -2);
   await shown(page, 'probe-status').click();
-  await see(page, 'Its accuracy has not been checked yet.');
+  await see(page, "This probe's accuracy has not been checked yet.");
   await assertAccessible(page);
   await tap(page, 'Check accuracy');
   await tap(page, 'Start');
@@ -200,7 +200,7 @@ test('a probe that fails its check is doubted until one passes, and a typed ther
   await tap(page, 'Check accuracy');
   await page.getByRole('radio', { name: 'Without Bluetooth' }).click();
   await tap(page, 'Start');
-  await see(page, 'Enter a name that tells it from others');
+  await see(page, 'Enter the name');
   await assertAccessible(page);
   await page.getByLabel('Name of the thermometer').fill('Red dial');
   await tap(page, 'Start');

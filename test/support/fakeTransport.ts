@@ -1,4 +1,4 @@
-import type { RadioBlock, RadioState } from '../../src/domain/measuring/probe';
+import type { RadioBlock, RadioState, Remedy } from '../../src/domain/measuring/probe';
 import type { Clock } from '../../src/domain/basics/time';
 import { createSimulatedTransport } from '../../src/probe/practice/simulatedTransport';
 import { TransportError, type Transport, type TransportFault } from '../../src/probe/transports/transport';
@@ -51,7 +51,7 @@ export function createFakeTransport(clock: Clock) {
       if (radio !== 'ready') throw new TransportError(radio === 'starting' ? 'unreachable' : radio);
       return simulated.connect(id, scope, onDrop);
     },
-    remedyFor: (block: RadioBlock) => ({ steps: `Mend ${block}.`, button: 'Open settings' }),
+    remedyFor: (): Remedy => ({ steps: 'turnOn', page: 'app' }),
     openSettings: (block) => void phone.calls.push(`openSettings ${block}`),
   };
 

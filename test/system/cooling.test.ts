@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { test, type TestContext } from 'node:test';
 
 import { isOpenFail } from '../../src/domain/cooling/batch';
-import { describeVerdict } from '../../src/domain/cooling/words';
 import { formOf, type ProfileForm } from '../../src/domain/checklist/form';
 import { displayIn } from '../support/language';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/basics/time';
+import { describeVerdict } from '../../src/language/cooling';
 import { createBatches } from '../../src/services/day/batches';
 import { createProfileEditing } from '../../src/services/profile/profileEditing';
 import type { Phone } from '../support/backup';

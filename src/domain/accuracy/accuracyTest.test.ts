@@ -4,11 +4,12 @@ import { test } from 'node:test';
 
 import { NOON } from '../../../test/support/builders';
 import { anAccuracyPoint } from '../../../test/support/cooling';
+import { displayIn } from '../../../test/support/language';
+import { describePoints, describeStanding } from '../../language/accuracy';
 import { toGrid } from '../basics/temperature';
-import { createDateStyle, DAY_MS, dayOf } from '../basics/time';
+import { DAY_MS, dayOf } from '../basics/time';
 import { testsOf, isDue, lastOfEach, typedThermometer, type AccuracyPoint } from './accuracyTest';
 import { firstPlan, readPlan } from './plan';
-import { describePoints, describeStanding } from './words';
 
 const PROFILE = randomUUID();
 const point = (changes: Partial<AccuracyPoint> = {}) => anAccuracyPoint(PROFILE, changes);
@@ -34,19 +35,28 @@ test('boiling water is judged against the boiling point that was given, and can 
   assert.equal(withBoiling(100_000, 95_000)[0]!.passed, false);
   const [high, ...others] = withBoiling(95_000, 94_600);
   assert.deepEqual([high!.passed, others], [true, []]);
-  assert.equal(describePoints(high!, 'C'), 'Iced water: 0.2 °C · Boiling water at 95.0 °C: 94.6 °C');
-  assert.equal(describePoints(high!, 'F'), 'Iced water: 32.4 °F · Boiling water at 203.0 °F: 202.3 °F');
+  assert.equal(
+    describePoints(high!, displayIn('en', 'C')),
+    'Iced water: 0.2 °C · Boiling water at 95.0 °C: 94.6 °C',
+  );
+  assert.equal(
+    describePoints(high!, displayIn('en', 'F')),
+    'Iced water: 32.4 °F · Boiling water at 203.0 °F: 202.3 °F',
+  );
 });
 
 test('a fail never reads like a pass', () => {
-  assert.equal(describePoints(testsOf([point({ value: 1020 })])[0]!, 'C'), 'Iced water: 1.02 °C');
+  assert.equal(
+    describePoints(testsOf([point({ value: 1020 })])[0]!, displayIn('en', 'C')),
+    'Iced water: 1.02 °C',
+  );
 });
 
 test('a check is due again in 7 days, and at once after a fail', () => {
   const [passed] = testsOf([point()]);
   assert.deepEqual([isDue(passed!, TODAY + 6), isDue(passed!, TODAY + 7)], [false, true]);
   assert.ok(isDue(lastOfEach(testsOf([point({ value: -2000 })]))[0]!, TODAY));
-  const display = { ...createDateStyle('en-GB', true), unit: 'C' as const };
+  const display = displayIn('en');
   assert.equal(describeStanding(passed!, TODAY, display), 'Passed on 6 Jan 2027 · due 13 Jan 2027');
 });
 
@@ -73,7 +83,7 @@ test('a fail in boiling water outlasts a pass in ice, stays due, and is offered 
   const iced = point();
   const failed = point({ about: iced.id, expected: 100_000, value: 96_500 });
   const last = lastOfEach(testsOf([iced, failed, point({ instant: NOON + DAY_MS })]));
-  const display = { ...createDateStyle('en-GB', true), unit: 'C' as const };
+  const display = displayIn('en');
   assert.equal(
     describeStanding(last[0]!, TODAY + 1, display),
     'Failed in boiling water on 6 Jan 2027 · due now',
@@ -97,11 +107,11 @@ test('a plan starts from the boiling point last used, and refuses one that no ki
   assert.deepEqual(readPlan({ ...form, boils: true }, 'F').plan, { boilingAt: 95_000 });
   for (const boilingAt of ['', '100', 'hot']) {
     const { plan, problems } = readPlan({ ...form, boils: true, boilingAt }, 'F');
-    assert.deepEqual([plan, problems.boilingAt], [null, 'Enter 176 to 221 °F']);
+    assert.deepEqual([plan, problems.boilingAt], [null, { low: 176, high: 221, unit: '°F' }]);
   }
 });
 
 test('a thermometer without Bluetooth must be named', () => {
-  assert.match(readPlan(firstPlan([], 'C', ' '), 'C').problems.name!, /^Enter a name/);
+  assert.equal(readPlan(firstPlan([], 'C', ' '), 'C').problems.name?.code, 'empty');
   assert.deepEqual(readPlan(firstPlan([], 'C', ' Red  dial '), 'C').plan, { typedName: 'Red dial' });
 });

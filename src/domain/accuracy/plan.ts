@@ -1,5 +1,5 @@
 // What the cook settles before a test: which thermometer, and whether to boil water too.
-import { MOST_CHARACTERS } from '../basics/fields';
+import { MOST_CHARACTERS, type FieldProblem } from '../basics/fields';
 import { toGrid, toTypedDegrees, unitSign, type MilliC, type Unit } from '../basics/temperature';
 import { characterCount, tidy } from '../basics/text';
 import { parseTypedNumber } from '../basics/typedNumber';
@@ -32,21 +32,25 @@ export function firstPlan(lastTests: readonly LastTest[], unit: Unit, typedName?
   };
 }
 
-function nameProblem(name: string) {
-  if (!name) return 'Enter a name that tells it from others';
-  if (characterCount(name) > MOST_CHARACTERS.label)
-    return `Shorten the name to ${MOST_CHARACTERS.label} characters`;
+function nameProblem(name: string): FieldProblem | undefined {
+  const most = MOST_CHARACTERS.label;
+  if (!name) return { code: 'empty', field: 'userName' };
+  if (characterCount(name) > most) return { code: 'tooLong', field: 'userName', most };
 }
 
 /** The plan is null while there is a problem. */
 export function readPlan(form: PlanForm, unit: Unit) {
   const typedName = tidy(form.name);
   const boilingAt = toGrid(parseTypedNumber(form.boilingAt) ?? NaN, unit);
-  const [lowest, highest] = [BOILING.lowest, BOILING.highest].map((value) => toTypedDegrees(value, unit));
+  const range = {
+    low: toTypedDegrees(BOILING.lowest, unit),
+    high: toTypedDegrees(BOILING.highest, unit),
+    unit: unitSign(unit),
+  };
   const plausible = boilingAt >= BOILING.lowest && boilingAt <= BOILING.highest;
   const problems = {
     name: form.typed ? nameProblem(typedName) : undefined,
-    boilingAt: form.boils && !plausible ? `Enter ${lowest} to ${highest} ${unitSign(unit)}` : undefined,
+    boilingAt: form.boils && !plausible ? range : undefined,
   };
   const plan: AccuracyPlan = { ...(form.typed && { typedName }), ...(form.boils && { boilingAt }) };
   return { plan: problems.name || problems.boilingAt ? null : plan, problems };

@@ -5,27 +5,28 @@ import { describe, test } from 'node:test';
 import * as fc from 'fast-check';
 
 import { aBatchStart, aboutBatch, TWO_STAGES } from '../../../test/support/cooling';
+import { displayIn, english } from '../../../test/support/language';
 import { holds } from '../../../test/support/property';
-import type { Entry } from '../journal/entry';
-import type { Cooling } from '../profile/profile';
-import { toGrid, type Unit } from '../basics/temperature';
-import { createDateStyle, MINUTE_MS } from '../basics/time';
-import { batchOf, canMeasure, isFail, isOpenFail, isRunning, timeUsed } from './batch';
 import {
   describeActions,
   describeProgress,
   describeStage,
   describeVerdict,
   describeWithdrawn,
-  formatBatchValue,
   timeLeft,
   whyNotCounted,
-} from './words';
+} from '../../language/cooling';
+import type { Entry } from '../journal/entry';
+import type { Cooling } from '../profile/profile';
+import { toGrid, type Unit } from '../basics/temperature';
+import { MINUTE_MS } from '../basics/time';
+import { batchOf, canMeasure, isFail, isOpenFail, isRunning, timeUsed } from './batch';
+import { formatBatchValue } from './figures';
 
 const PROFILE = randomUUID();
 const at = (time: string) => Date.parse(`2027-01-06T${time}:00Z`);
 const stamp = (instant: number) => ({ instant, offsetMin: 0 });
-const shownIn = (unit: Unit) => ({ ...createDateStyle('en-GB', true), unit });
+const shownIn = (unit: Unit) => displayIn('en', unit);
 
 /** A time, a value or the fields of another kind, and any more fields. */
 type Step = [time: string, what: number | object, more?: object];
@@ -158,18 +159,18 @@ for (const unit of ['F', 'C'] as const)
     test('a warm value before the deadline is progress', () => {
       const running = batch('11:42', ['10:00', hot], ['11:00', warm]);
       assert.ok(isRunning(running));
-      assert.equal(timeLeft(running, at('11:42')), '18 min');
-      assert.equal(timeLeft(running, at('12:00') - 1), 'under 1 min');
+      assert.equal(timeLeft(running, at('11:42'), english), '18 min');
+      assert.equal(timeLeft(running, at('12:00') - 1, english), 'under 1 min');
       assert.equal(timeUsed(running, at('11:00')), 0.5);
     });
 
     test('with no measurement it fails at the deadline, and is open until an action is noted', () => {
       const failed = batch('12:00', ['10:00', hot, { note: 'Into the ice bath' }]);
       assert.ok(isOpenFail(failed));
-      assert.equal(describeActions(failed), 'No action recorded');
+      assert.equal(describeActions(failed, english), 'No action recorded');
       const answered = batch('12:30', ['10:00', hot], ['12:20', note('Discarded')]);
       assert.deepEqual([answered.state, isOpenFail(answered)], ['failed', false]);
-      assert.equal(describeActions(answered), 'Discarded');
+      assert.equal(describeActions(answered, english), 'Discarded');
     });
 
     test('an action closes a fail that a clock running ahead had brought on', () => {
@@ -179,7 +180,7 @@ for (const unit of ['F', 'C'] as const)
 
     test('the note on a measurement of a failed batch is its action', () => {
       const failed = batch('12:30', ['10:00', hot], ['12:20', warm, { note: 'Discarded' }]);
-      assert.equal(describeActions(failed), 'Discarded');
+      assert.equal(describeActions(failed, english), 'Discarded');
     });
 
     test('a late batch can be measured for twelve hours, unless it has been dealt with', () => {
@@ -194,7 +195,7 @@ for (const unit of ['F', 'C'] as const)
       for (const doubt of ['unstable', 'rising', 'falling', 'unmoved']) {
         const doubted = batch('12:00', ['10:00', hot], ['11:30', cold, { doubts: [doubt] }]);
         assert.equal(doubted.state, 'failed');
-        assert.equal(whyNotCounted(doubted, doubted.last), 'Not counted: the value was not stable');
+        assert.equal(whyNotCounted(doubted, doubted.last, english), 'Not counted: the value was not stable');
       }
     });
 
@@ -226,7 +227,7 @@ for (const unit of ['F', 'C'] as const)
 
     test('ending a batch after its deadline does not hide the miss', () => {
       const late = batch('13:00', ['10:00', hot], ['12:30', { kind: 'batchEnd', reason: 'Discarded' }]);
-      assert.deepEqual([late.state, describeActions(late)], ['failed', 'Discarded']);
+      assert.deepEqual([late.state, describeActions(late, english)], ['failed', 'Discarded']);
     });
 
     test('the clock starts at the last hot measurement before any below', () => {
@@ -254,7 +255,7 @@ for (const unit of ['F', 'C'] as const)
     test('with no `from`, food that is already cold when first measured is no pass', () => {
       assert.equal(
         describeVerdict(run(unit, { stages }, [['10:00', last]], '10:00'), display),
-        `First measured at ${last} °${unit} or below, so its cooling time is unknown`,
+        `First measured at ${last} °${unit} or below, so the cooling time is unknown`,
       );
       assert.equal(run(unit, { stages }, [['10:00', last + 0.1]], '10:00').state, 'running');
     });
@@ -274,7 +275,7 @@ for (const unit of ['F', 'C'] as const)
     test('a first measurement below `from` fails the batch, whatever follows', () => {
       assert.equal(
         verdict('11:00', ['10:00', warm], ['10:10', hot], ['11:00', cold]),
-        `First measured below ${from} °${unit}, so its cooling time is unknown`,
+        `First measured below ${from} °${unit}, so the cooling time is unknown`,
       );
     });
   });

@@ -1,9 +1,10 @@
 // When the phone should speak up while the app is closed.
+import { batchTitle, describeGoal } from '../../language/cooling';
+import type { Display } from '../../language/display';
 import { isRunning, type Batch, type RunningBatch } from '../cooling/batch';
-import { batchTitle, describeGoal } from '../cooling/words';
 import type { Check } from './checks';
 import { checkTitle } from './words';
-import { MINUTE_MS, stampOf, type Display, type Stamp } from '../basics/time';
+import { MINUTE_MS, stampOf, type Stamp } from '../basics/time';
 import type { Profile, ProfileHeading } from '../profile/profile';
 import type { KitchenClock } from './zones';
 import type { TaskRef } from '../measuring/task';

@@ -1,9 +1,11 @@
 // What is said of checks, days and what is waiting.
-import { describeStanding } from '../accuracy/words';
+import { tIn } from '../../language';
+import { describeStanding } from '../../language/accuracy';
+import { describeBatchCounts } from '../../language/cooling';
+import type { Display } from '../../language/display';
 import { counted, fullLabel } from '../basics/text';
-import { DAY_MS, dayOf, type DateStyle, type Display, type Stamp } from '../basics/time';
+import { DAY_MS, dayOf, type DateStyle, type Stamp } from '../basics/time';
 import { isRunning } from '../cooling/batch';
-import { describeBatchCounts } from '../cooling/words';
 import { signature } from '../readings/remarks';
 import {
   checkFor,
@@ -79,7 +81,7 @@ export function describeDay(record: DayRecord): string {
     readings.length > 0
       ? `${counted(readings.length, 'reading')}, ${failedReadings} failed`
       : batches.length === 0 && 'No readings',
-    batches.length > 0 && describeBatchCounts({ total: batches.length, failed: failedBatches }),
+    batches.length > 0 && describeBatchCounts({ total: batches.length, failed: failedBatches }, tIn('en')),
     owed > 0 &&
       listed(
         `${done} of ${counted(owed, 'check')} done`,

@@ -8,12 +8,12 @@ export type RadioState = 'starting' | 'ready' | 'off' | 'refused' | 'locationOff
 export const LOST_AFTER_MS = 5000;
 export const MOST_RETRIES = 3;
 
-export const STATUS_WORDS: Record<ProbeStatus, string> = {
-  unpaired: 'Not paired',
-  connecting: 'Connecting',
-  live: 'Live',
-  lost: 'Lost',
-};
+/** Why the probe gives no value. */
+export type ProbeFault =
+  'sensor' | 'tooCold' | 'oldValue' | 'chooseAgain' | 'pairAgain' | 'silent' | 'switchedOff';
+
+/** Something to know that does not stop measuring. */
+export type ProbeCaution = 'infrared' | 'overheating';
 
 interface ProbeDevice {
   id: string;
@@ -29,14 +29,12 @@ export interface LinkState {
   device: ProbeDevice | null;
   /** A new object for each good packet, on the grid but possibly out of range. Null unless Live and free of faults. */
   sample: Sample | null;
-  /** Why the probe gives no value, as a short sentence for the cook. */
-  fault: string | null;
+  fault: ProbeFault | null;
   /** The try under way in this outage, from 1. Zero when there is none: Lost with zero has given up. */
   retry: number;
   /** Some probes only tell whether the battery is low. */
   battery: { percent: number | null; low: boolean } | null;
-  /** Something to know that does not stop measuring, such as an infrared sensor. */
-  caution: string | null;
+  caution: ProbeCaution | null;
   infrared: boolean;
   /** An instrument set to °F must be seen to agree with the app before anything is stored from it. */
   unitCheck: 'settled' | 'needed' | 'differs';
@@ -50,18 +48,23 @@ export type RadioBlock = Exclude<RadioState, 'starting' | 'ready'>;
 export const isBlocked = (radio: RadioState): radio is RadioBlock =>
   radio !== 'starting' && radio !== 'ready';
 
-export const BLOCK_WORDS: Record<RadioBlock, string> = {
-  off: 'Bluetooth is off',
-  refused: 'Bluetooth permission refused',
-  locationOff: 'Location is off',
-  unsupported: 'No Bluetooth here',
-};
-
 /** How to lift a block on this kind of device. */
 export interface Remedy {
-  steps: string;
-  /** The label of the button to the system's settings. Null where no page can be opened. */
-  button: string | null;
+  steps:
+    | 'allowLocation'
+    | 'allowNearby'
+    | 'allowOnIos'
+    | 'allowInBrowser'
+    | 'turnOn'
+    | 'turnOnInIos'
+    | 'turnOnForBrowser'
+    | 'turnOnLocation'
+    | 'noBluetooth'
+    | 'useHttps'
+    | 'linuxFlag'
+    | 'useChrome';
+  /** The page of the system's settings that the app can open. */
+  page?: 'app' | 'bluetooth' | 'location';
 }
 
 /** A device heard in a search. */

@@ -1,1 +1,37 @@
-export default {} as const;
+export default {
+  title: 'Probe accuracy',
+  check: 'Check accuracy',
+  passed: 'Passed',
+  failed: 'Failed',
+  point: {
+    iced: 'Iced water: {{value}}',
+    boiling: 'Boiling water: {{value}}',
+    boilingAt: 'Boiling water at {{expected}}: {{value}}',
+    notStable: 'not stable',
+  },
+  passedOn: 'Passed on {{date}}',
+  failedOn: { iced: 'Failed in iced water on {{date}}', boiling: 'Failed in boiling water on {{date}}' },
+  dueNow: 'due now',
+  dueOn: 'due {{date}}',
+  effect: {
+    typed: 'Typed values carry a warning until a thermometer without Bluetooth passes a check.',
+    iced: 'Readings from {{name}} carry a warning until it passes in iced water.',
+    boiling: 'Readings from {{name}} carry a warning until it passes in boiling water.',
+  },
+  standing: 'Accuracy: {{standing}}',
+  neverChecked: "This probe's accuracy has not been checked yet.",
+  anyThermometer: 'You can also check a thermometer without Bluetooth.',
+  whichProfile: 'Which profile is the check for?',
+  plan: {
+    steps:
+      'Fill a cup with crushed ice, add water and stir. The thermometer passes if it is within {{gap}}. The app never changes its values.',
+    withoutBluetooth: 'Without Bluetooth',
+    name: 'Name of the thermometer',
+    checkedBefore: 'Checked before',
+    boilingToo: 'Boiling water too',
+    boilsAt: 'Water boils here at',
+    altitude: 'Water boils at a lower temperature in high places.',
+    boilingRange: 'Enter {{low}} to {{high}} {{unit}}',
+    start: 'Start',
+  },
+} as const;

@@ -142,7 +142,7 @@ test('an infrared instrument carries a caution', async () => {
   const { probe, goLive, state } = await createProbeRig();
   probe.configure({ infrared: true });
   await goLive();
-  assert.match(state().caution!, /surface/);
+  assert.equal(state().caution, 'infrared');
 });
 
 test('the battery is followed, and Identify sends its command', async () => {

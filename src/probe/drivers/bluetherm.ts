@@ -86,10 +86,7 @@ export const bluetherm: ConnectingDriver = {
       measuring = scope.child();
       emit({ kind: 'unit', inDoubt: !settings.inCelsius });
       emit({ kind: 'sensor', infrared: settings.infrared });
-      emit({
-        kind: 'caution',
-        message: settings.infrared ? 'Infrared reads the surface only, not the core.' : null,
-      });
+      emit({ kind: 'caution', caution: settings.infrared ? 'infrared' : null });
       // A poll that fails is a missing reading, which the link notices.
       const measure = () => void send(COMMAND.measure).catch(() => undefined);
       polling = settings.sendsEachSecond ? null : startPolling(measuring, measure);

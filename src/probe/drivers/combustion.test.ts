@@ -50,7 +50,7 @@ test('a low battery and overheating are told, and the value still shows', async 
   const { send, state } = await pairedRig();
   await send({ battery: '01', overheating: '80' }, 250);
   assert.deepEqual([state().battery, state().sample?.value], [{ percent: null, low: true }, 5000]);
-  assert.match(state().caution!, /overheating/);
+  assert.equal(state().caution, 'overheating');
   await send({}, 250);
   assert.equal(state().caution, null);
 });
@@ -59,7 +59,7 @@ test('the floor of its range is a fault, not -20 °C', async () => {
   const { send, state } = await pairedRig();
   await send({ tip: '0000' }, 250);
   assert.equal(state().sample, null);
-  assert.match(state().fault!, /stops at -20 °C/);
+  assert.equal(state().fault, 'tooCold');
 });
 
 test('a long scan is renewed now and then without losing the probe, and stops in the background', async () => {

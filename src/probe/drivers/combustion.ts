@@ -22,7 +22,7 @@ export function decodeCombustion(data: Uint8Array): Decoded | null {
   const raw = viewOf(data).getUint16(AT.tip, true) & 0x1fff;
   if (modeIn(data) === MODE.error || raw > HIGHEST_RAW) return SENSOR_ERROR;
   // Zero is both "no value" and anything from -20 °C down, and would pass a freezer check.
-  if (raw === 0) return { kind: 'fault', message: 'No value. This probe stops at -20 °C (-4 °F).' };
+  if (raw === 0) return { kind: 'fault', fault: 'tooCold' };
   return { kind: 'temperature', celsius: (raw - 400) / 20 };
 }
 
@@ -38,10 +38,7 @@ export const combustion: ListeningDriver = {
     return ({ manufacturerData: data }) => {
       const battery = data[AT.battery];
       if (battery !== undefined) emit({ kind: 'battery', percent: null, low: (battery & 1) === 1 });
-      emit({
-        kind: 'caution',
-        message: data[AT.overheating] ? 'The probe is overheating. Let it cool.' : null,
-      });
+      emit({ kind: 'caution', caution: data[AT.overheating] ? 'overheating' : null });
 
       if (modeIn(data) === MODE.instant) instantAt = clock.monotonic();
       if (modeIn(data) === MODE.normal && clock.monotonic() - instantAt < INSTANT_HOLDS_MS) return;

@@ -1,24 +1,22 @@
 import type { Clock } from '../../domain/basics/time';
+import type { ProbeCaution, ProbeFault } from '../../domain/measuring/probe';
 import type { Scope } from '../scope';
 import type { Advert, Connection } from '../transports/transport';
 
 /** What one packet says about the temperature. A packet that says nothing is decoded as null. */
-export type Decoded = { kind: 'temperature'; celsius: number } | { kind: 'fault'; message: string };
+export type Decoded = { kind: 'temperature'; celsius: number } | { kind: 'fault'; fault: ProbeFault };
 
 export type ProbeEvent =
   | Decoded
   | { kind: 'button' }
   | { kind: 'shutdown' }
   | { kind: 'battery'; percent: number | null; low: boolean }
-  | { kind: 'caution'; message: string | null }
+  | { kind: 'caution'; caution: ProbeCaution | null }
   | { kind: 'sensor'; infrared: boolean }
   /** In doubt when the values might not be in °C. It comes before any value that it applies to. */
   | { kind: 'unit'; inDoubt: boolean };
 
-export const SENSOR_ERROR: Decoded = {
-  kind: 'fault',
-  message: 'Sensor error. Check the probe’s tip and lead.',
-};
+export const SENSOR_ERROR: Decoded = { kind: 'fault', fault: 'sensor' };
 
 export interface DriverContext {
   clock: Clock;

@@ -42,7 +42,7 @@ test('a value stamped yesterday is never Live, and the cook is told why', async 
   const { send, state } = await connectThermometer();
   send(fromHex('021e0000ffeb070105080000'));
   assert.deepEqual([state().status, state().sample], ['connecting', null]);
-  assert.match(state().fault!, /dated another time/);
+  assert.equal(state().fault, 'oldValue');
 });
 
 test('a value with no stamp, or stamped with the kitchen’s time, is Live at once', async () => {

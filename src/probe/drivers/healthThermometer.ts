@@ -32,11 +32,6 @@ function stampIn(bytes: Uint8Array): number | null {
   return Date.UTC(viewOf(bytes).getUint16(5, true), month - 1, day, hours, minutes, seconds);
 }
 
-const STORED_EARLIER: Decoded = {
-  kind: 'fault',
-  message: 'The probe’s value is dated another time. Waiting for a new one.',
-};
-
 export const healthThermometer: ConnectingDriver = {
   kind: 'connecting',
   id: 'health-thermometer',
@@ -53,7 +48,7 @@ export const healthThermometer: ConnectingDriver = {
       const decoded = decodeThermometer(bytes);
       if (!decoded) return;
       const stamp = stampIn(bytes);
-      context.emit(stamp === null || isLive(stamp) ? decoded : STORED_EARLIER);
+      context.emit(stamp === null || isLive(stamp) ? decoded : { kind: 'fault', fault: 'oldValue' });
     };
     await final.subscribe(hear);
     await settling?.subscribe(hear);

@@ -75,7 +75,7 @@ test('a probe that switches off gets three tries, and then waits for Reconnect',
     history.filter(({ status }) => status === 'lost').map(({ retry }) => retry),
     [1, 2, 3, 0],
   );
-  assert.deepEqual([phone.count('connect'), state().fault], [1 + MOST_RETRIES, 'The probe switched off.']);
+  assert.deepEqual([phone.count('connect'), state().fault], [1 + MOST_RETRIES, 'switchedOff']);
 
   probe.switchOn();
   await clock.advance(60_000);
@@ -92,7 +92,7 @@ test('a link that connects and stays silent is never Live, and earns no fresh tr
   await clock.advance(120_000);
   assert.ok(history.every(({ status }) => status !== 'live'));
   assert.deepEqual([phone.count('connect'), probe.isConnected()], [1 + MOST_RETRIES, false]);
-  assert.equal(state().fault, 'The probe sends no readings.');
+  assert.equal(state().fault, 'silent');
 });
 
 test('a connect that hangs counts as one try, and its late answer changes nothing', async () => {
@@ -117,7 +117,7 @@ test('only the remembered probe is reconnected, and one that the phone no longer
   link.hold();
   await clock.advance(30_000);
   assert.deepEqual([brief(), phone.count('connect'), twin.controls.isConnected()], [GAVE_UP, 1, false]);
-  assert.equal(state().fault, 'Pair the probe with this phone again.');
+  assert.equal(state().fault, 'pairAgain');
 });
 
 test('a sensor error clears the value at once; if errors go on it is Lost, says why, and recovers by itself', async () => {
@@ -129,7 +129,7 @@ test('a sensor error clears the value at once; if errors go on it is Lost, says 
   await clock.advance(4000);
   assert.deepEqual(brief(), GAVE_UP);
   await clock.advance(60_000);
-  assert.match(state().fault!, /^Sensor error/);
+  assert.equal(state().fault, 'sensor');
 
   probe.setTemperature(4);
   await clock.advance(1000);

@@ -1,4 +1,4 @@
-import { MOST_RETRIES, type LinkState } from '../../domain/measuring/probe';
+import { MOST_RETRIES, type LinkState, type ProbeFault } from '../../domain/measuring/probe';
 import type { Target } from '../drivers';
 import type { Scope } from '../scope';
 import { runSession, type Ending, type SessionParts } from './session';
@@ -52,10 +52,8 @@ export function keepConnected(target: Target, scope: Scope, parts: RetryParts) {
 }
 
 /** Why the link gave up, where more can be said than "Lost". */
-export function explainOutage(endings: Ending[], hasChooser: boolean): string | null {
-  if (endings.includes('unknownDevice')) {
-    return hasChooser ? 'Tap Reconnect and pick the probe again.' : 'Pair the probe with this phone again.';
-  }
-  if (endings.at(-1) === 'silent') return 'The probe sends no readings.';
-  return endings.includes('shutdown') ? 'The probe switched off.' : null;
+export function explainOutage(endings: Ending[], hasChooser: boolean): ProbeFault | null {
+  if (endings.includes('unknownDevice')) return hasChooser ? 'chooseAgain' : 'pairAgain';
+  if (endings.at(-1) === 'silent') return 'silent';
+  return endings.includes('shutdown') ? 'switchedOff' : null;
 }

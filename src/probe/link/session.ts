@@ -82,7 +82,7 @@ export function runSession(target: Target, parent: Scope, parts: SessionParts) {
       case 'fault':
         faultAt = clock.monotonic();
         pressedAt = -Infinity;
-        return show({ sample: null, fault: event.message, retry: 0 });
+        return show({ sample: null, fault: event.fault, retry: 0 });
       case 'button':
         return void (pressedAt = clock.monotonic());
       case 'shutdown':
@@ -90,7 +90,7 @@ export function runSession(target: Target, parent: Scope, parts: SessionParts) {
       case 'battery':
         return show({ battery: { percent: event.percent, low: event.low } });
       case 'caution':
-        return show({ caution: event.message });
+        return show({ caution: event.caution });
       case 'sensor':
         return show({ infrared: event.infrared });
       case 'unit':

@@ -81,7 +81,7 @@ test('a device that is no probe says so, and the earlier probe carries on', asyn
   await clock.advance(TO_LIVE_MS);
   assert.deepEqual(
     [shown().problem, shown().paired, shown().search],
-    ['Speaker is not a supported probe.', false, 'scanning'],
+    [{ code: 'notAProbe', name: 'Speaker' }, false, 'scanning'],
   );
   assert.deepEqual([state().device?.id, state().status, speaker.isConnected()], [PROBE_ID, 'live', false]);
 });
@@ -91,7 +91,7 @@ test('a probe that cannot be reached is not remembered', async () => {
   await clock.advance(250);
   probe.switchOff();
   await pairing.pair(PROBE_ID);
-  assert.match(shown().problem!, /^Could not connect to 12345678/);
+  assert.deepEqual(shown().problem, { code: 'unreachable', name: PROBE_NAME });
   assert.deepEqual([state().status, state().device], ['unpaired', null]);
 });
 
@@ -139,7 +139,7 @@ test('a probe that could not be saved works for now, and says so', async () => {
   await pairing.pair(PROBE_ID);
   await clock.advance(TO_LIVE_MS);
   assert.equal(state().status, 'live');
-  assert.match(shown().problem!, /could not be remembered/);
+  assert.equal(shown().problem?.code, 'notSaved');
 });
 
 test('a refusal shows at the next start too, until Bluetooth is allowed', async () => {

@@ -10,6 +10,8 @@ import { faultOf, isRadioFault, type ChooserFinder } from '../transports/transpo
 
 const LIST_REFRESH_MS = 1000;
 
+type Problem = 'notAProbe' | 'unreachable' | 'notSaved' | 'notForgotten' | 'noList' | 'noAnswer';
+
 interface PairingState {
   /** `waiting` while the system holds back the scan. */
   search: 'idle' | 'scanning' | 'waiting';
@@ -18,17 +20,10 @@ interface PairingState {
   trying: string | null;
   /** A probe has been paired since the screen opened. */
   paired: boolean;
-  problem: string | null;
+  problem: { code: Problem; name?: string } | null;
 }
 
 const IDLE: PairingState = { search: 'idle', nearby: [], trying: null, paired: false, problem: null };
-
-const PROBLEMS: Partial<Record<PairOutcome, (name: string) => string>> = {
-  notAProbe: (name) => `${name} is not a supported probe.`,
-  unreachable: (name) =>
-    `Could not connect to ${name}. Check that it is on, close by and not connected to another phone.`,
-  notSaved: (name) => `${name} is connected, but could not be remembered. Check for free storage space.`,
-};
 
 /** Finding, changing and forgetting the probe. */
 export function createPairing(connector: Connector, { clock, transport, memory }: LinkParts) {
@@ -76,7 +71,8 @@ export function createPairing(connector: Connector, { clock, transport, memory }
     const thisTry = (latestTry = connector.pair(target));
     const outcome = await thisTry;
     if (thisTry !== latestTry) return;
-    const problem = PROBLEMS[outcome]?.(target.name) ?? null;
+    const problem =
+      outcome === 'paired' || outcome === 'interrupted' ? null : { code: outcome, name: target.name };
     if (outcome === 'paired' || outcome === 'notSaved') return endSearch({ paired: !problem, problem });
     store.setState({ trying: null, problem });
     updateScan();
@@ -89,7 +85,7 @@ export function createPairing(connector: Connector, { clock, transport, memory }
     } catch (error) {
       const fault = faultOf(error);
       if (isRadioFault(fault)) radio.set(fault);
-      else store.setState({ problem: 'The browser could not list Bluetooth devices. Try again.' });
+      else store.setState({ problem: { code: 'noList' } });
     }
   }
 
@@ -128,10 +124,10 @@ export function createPairing(connector: Connector, { clock, transport, memory }
       const { [probe.id]: _, ...others } = unitAgrees;
       const saved = memory.change({ probe: null, unitAgrees: others });
       connector.restart();
-      const problem = (await saved)
-        ? null
-        : `${probe.name} may be back at the next start. Check for free storage space.`;
-      store.setState({ paired: false, problem });
+      store.setState({
+        paired: false,
+        problem: (await saved) ? null : { code: 'notForgotten', name: probe.name },
+      });
     },
     /** Tells whether the probe was asked to flash its lights. */
     async identify(): Promise<boolean> {
@@ -142,7 +138,7 @@ export function createPairing(connector: Connector, { clock, transport, memory }
           () => true,
           () => false,
         );
-      store.setState({ problem: sent ? null : 'The probe did not answer.' });
+      store.setState({ problem: sent ? null : { code: 'noAnswer' } });
       return !!sent;
     },
   };

@@ -46,7 +46,7 @@ test('after a reload, Reconnect offers only the remembered probe, and its unit c
   link.hold();
   await clock.advance(0);
   assert.deepEqual([state().status, state().retry], ['lost', 0]);
-  assert.match(state().fault!, /^Tap Reconnect/);
+  assert.equal(state().fault, 'chooseAgain');
 
   link.reconnect();
   await clock.advance(TO_LIVE_MS);
@@ -106,10 +106,7 @@ test('the advice for a browser with no Bluetooth fits the browser and the addres
     return deviceTransport.remedyFor('unsupported').steps;
   }
   const chromeOnLinux = 'Mozilla/5.0 (X11; Linux x86_64) AppleWebKit/537.36 Chrome/140.0.0.0 Safari/537.36';
-  assert.match(advice(chromeOnLinux), /^On Linux, turn on chrome:\/\/flags/);
-  assert.match(advice(chromeOnLinux, false), /https address/);
-  assert.match(
-    advice('Mozilla/5.0 (X11; Linux x86_64; rv:140.0) Gecko/20100101 Firefox/140.0'),
-    /Chrome or Edge/,
-  );
+  assert.equal(advice(chromeOnLinux), 'linuxFlag');
+  assert.equal(advice(chromeOnLinux, false), 'useHttps');
+  assert.equal(advice('Mozilla/5.0 (X11; Linux x86_64; rv:140.0) Gecko/20100101 Firefox/140.0'), 'useChrome');
 });

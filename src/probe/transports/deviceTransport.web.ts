@@ -1,20 +1,13 @@
-import type { RadioBlock } from '../../domain/measuring/probe';
+import type { RadioBlock, Remedy } from '../../domain/measuring/probe';
 import { TransportError, type ChooserFilter, type ChooserFinder, type Transport } from './transport';
 import type { WebBluetooth, WebDevice, WebFilter } from './webBluetooth.types';
 import { connectWeb } from './webConnection';
 
-const STEPS: Record<Exclude<RadioBlock, 'unsupported'>, string> = {
-  off: 'Turn on Bluetooth in the system settings, and check that the browser may use it.',
-  refused: 'Open the site settings beside the address bar, and allow Bluetooth devices.',
-  locationOff: 'Turn on Location in the system settings.',
-};
-
-function stepsToGetBluetooth(): string {
-  if (!globalThis.isSecureContext) return 'Bluetooth needs this page at an https address or on localhost.';
-  const { userAgent } = navigator;
-  return /X11.*Linux.*Chrome\//.test(userAgent)
-    ? 'On Linux, turn on chrome://flags/#enable-experimental-web-platform-features and restart the browser.'
-    : 'Open this page in Chrome or Edge on a computer or on Android, or use the phone app.';
+function stepsFor(block: RadioBlock): Remedy['steps'] {
+  if (block === 'refused') return 'allowInBrowser';
+  if (block !== 'unsupported') return 'turnOnForBrowser';
+  if (!globalThis.isSecureContext) return 'useHttps';
+  return /X11.*Linux.*Chrome\//.test(navigator.userAgent) ? 'linuxFlag' : 'useChrome';
 }
 
 const bluetooth = () => (navigator as { bluetooth?: WebBluetooth }).bluetooth;
@@ -72,9 +65,6 @@ export const deviceTransport: Transport = {
   },
   connect: async (id, scope, onDrop) => connectWeb(await deviceWith(id), scope, onDrop),
   // A page cannot open the browser's settings or the system's.
-  remedyFor: (block) => ({
-    steps: block === 'unsupported' ? stepsToGetBluetooth() : STEPS[block],
-    button: null,
-  }),
+  remedyFor: (block) => ({ steps: stepsFor(block) }),
   openSettings: () => undefined,
 };

@@ -26,27 +26,14 @@ export async function requestAccess(): Promise<void> {
 export function remedyFor(block: RadioBlock): Remedy {
   switch (block) {
     case 'refused':
-      return {
-        steps: isAndroid()
-          ? `In this app’s settings, open Permissions and allow ${needsLocation() ? 'Location' : 'Nearby devices'}.`
-          : 'In this app’s settings, turn on Bluetooth.',
-        button: 'Open settings',
-      };
+      if (!isAndroid()) return { steps: 'allowOnIos', page: 'app' };
+      return { steps: needsLocation() ? 'allowLocation' : 'allowNearby', page: 'app' };
     case 'off':
-      return isAndroid()
-        ? { steps: 'Turn on Bluetooth, then come back.', button: 'Open Bluetooth settings' }
-        : {
-            steps: 'In Settings, go back to the first page, tap Bluetooth and turn it on.',
-            button: 'Open settings',
-          };
+      return isAndroid() ? { steps: 'turnOn', page: 'bluetooth' } : { steps: 'turnOnInIos', page: 'app' };
     case 'locationOff':
-      return {
-        steps:
-          'This version of Android finds probes only while Location is on. The app does not use your position.',
-        button: 'Open Location settings',
-      };
+      return { steps: 'turnOnLocation', page: 'location' };
     case 'unsupported':
-      return { steps: 'This device has no Bluetooth Low Energy that the app can use.', button: null };
+      return { steps: 'noBluetooth' };
   }
 }
 

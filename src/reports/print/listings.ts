@@ -2,9 +2,7 @@
 import type { TFunction } from 'i18next';
 
 import type { AccuracyTest } from '../../domain/accuracy/accuracyTest';
-import { testResultWord, describePoints } from '../../domain/accuracy/words';
 import { isFail, type Batch } from '../../domain/cooling/batch';
-import { describeBatchState, describeMeasurement, describeStage } from '../../domain/cooling/words';
 import type { DayRecord } from '../../domain/day/days';
 import { describeClosed } from '../../domain/day/words';
 import { fullLabel, isolated, lines } from '../../domain/basics/text';
@@ -14,7 +12,9 @@ import { decimalsFor, formatAgainst } from '../../domain/basics/limits';
 import type { Reading, StoredReading } from '../../domain/readings/reading';
 import type { SideRecords } from '../../domain/export/week';
 import type { CATALOGUES } from '../../language';
+import { testResultWord, describePoints } from '../../language/accuracy';
 import { describeLimits, resultWord } from '../../language/common';
+import { describeBatchState, describeMeasurement, describeStage } from '../../language/cooling';
 import type { Display } from '../../language/display';
 import { describeDeletion, signature } from '../../language/readings';
 import { batchStory, describeMeasured, notesUnder, otherLocation } from '../notes';
@@ -77,7 +77,7 @@ export function sideListings(records: SideRecords, location: string, display: Di
         isolated(fullLabel(batch.start)),
         describeMeasurement(batch, batch.timedFrom, display),
         batch.stages.map((stage) => describeStage(batch, stage, display)).join(' · '),
-        describeBatchState(batch),
+        describeBatchState(batch, t),
       ],
       note: lines(
         t('export.measured', { values }),
@@ -93,8 +93,8 @@ export function sideListings(records: SideRecords, location: string, display: Di
       when(test, display),
       test.typed ? t('export.typedIn', { name: test.thermometerName }) : test.thermometerName,
       test.by ?? '',
-      describePoints(test, display.unit),
-      testResultWord(test),
+      describePoints(test, display),
+      testResultWord(test, t),
     ],
     note: lines(
       ...test.points.map(({ note }) => note && t('export.note', { text: note })),

@@ -1,8 +1,8 @@
 import { dotted } from '../../domain/basics/text';
-import { describeBatchCounts } from '../../domain/cooling/words';
 import type { DayRecord } from '../../domain/day/days';
 import { glanceAt } from '../../domain/day/glance';
 import { countChecks } from '../../domain/export/record';
+import { describeBatchCounts } from '../../language/cooling';
 import type { Display } from '../../language/display';
 import { describeCounts } from '../../language/readings';
 import { sum } from '../print/measure';
@@ -25,10 +25,13 @@ export function tallyOfDays(days: DayRecord[], { t }: Display) {
         t,
       ),
       describeChecks(countChecks(days), t),
-      describeBatchCounts({
-        total: total((day) => day.batches.length),
-        failed: total((day) => day.failedBatches),
-      }),
+      describeBatchCounts(
+        {
+          total: total((day) => day.batches.length),
+          failed: total((day) => day.failedBatches),
+        },
+        t,
+      ),
       open > 0 && t('export.tally.openFails', { count: open }),
     ),
     amiss: total((day) => day.failed + day.deletedFails.length + day.late + day.missed) > 0,

@@ -4,23 +4,24 @@ import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Section';
 import { TaskRow } from '../../components/TaskRow';
+import { dotted, lines } from '../../domain/basics/text';
 import { isRunning, type Batch, type BatchMeasurement, type Stage } from '../../domain/cooling/batch';
-import { describeMeasurement, describeStage, noteText, whyNotCounted } from '../../domain/cooling/words';
 import type { Profile } from '../../domain/profile/profile';
-import { describeDeletion, doubtWords, signature } from '../../domain/readings/remarks';
 import { useDisplay } from '../../hooks/useSettings';
+import { describeMeasurement, describeStage, noteText, whyNotCounted } from '../../language/cooling';
+import type { Display } from '../../language/display';
+import { describeDeletion, doubtWords, signature } from '../../language/readings';
 import { DeleteMeasurement } from './DeleteMeasurement';
 
-function aboutMeasurement(batch: Batch, measurement: BatchMeasurement) {
+function aboutMeasurement(batch: Batch, measurement: BatchMeasurement, display: Display) {
+  const { t } = display;
   const { id, source, probeName, doubts, note } = measurement;
-  const how = [
-    signature(measurement),
-    source === 'manual' ? 'Manual entry' : probeName,
-    id === batch.timedFrom.id && 'Timed from here',
-  ];
-  return [how.filter(Boolean).join(' · '), ...doubtWords(doubts), whyNotCounted(batch, measurement), note]
-    .filter(Boolean)
-    .join('\n');
+  const how = dotted(
+    signature(measurement, display),
+    source === 'manual' ? t('cooling.measurement.manual') : probeName,
+    id === batch.timedFrom.id && t('cooling.measurement.timedFrom'),
+  );
+  return lines(how, ...doubtWords(doubts, t), whyNotCounted(batch, measurement, t), note);
 }
 
 const deadlineOf = (batch: Batch, stage: Stage) =>
@@ -29,6 +30,7 @@ const deadlineOf = (batch: Batch, stage: Stage) =>
 /** A batch's stages, and all that was measured and said. */
 export function BatchHistory({ batch, profile }: { batch: Batch; profile: Profile }) {
   const display = useDisplay();
+  const { t } = display;
   const [deleting, setDeleting] = useState<BatchMeasurement>();
   const said = [...batch.notes, ...(batch.end ? [batch.end] : [])];
   const kept = batch.measurements.filter(
@@ -36,18 +38,18 @@ export function BatchHistory({ batch, profile }: { batch: Batch; profile: Profil
   );
   return (
     <>
-      <Section title="Stages">
+      <Section title={t('cooling.stage.title')}>
         {batch.stages.map((stage) => (
           <TaskRow
             key={stage.minutes}
             icon={stage.proof ? 'check-circle' : batch.state === 'running' ? 'schedule' : 'highlight-off'}
             tone={stage.proof ? 'good' : 'muted'}
             title={describeStage(batch, stage, display)}
-            detail={`By ${display.time(deadlineOf(batch, stage))}`}
+            detail={t('cooling.stage.deadline', { time: display.time(deadlineOf(batch, stage)) })}
           />
         ))}
       </Section>
-      <Section title="Measurements">
+      <Section title={t('cooling.measurement.title')}>
         {kept.map((measurement) => (
           <View key={measurement.id} className="flex-row items-center rounded-row bg-card">
             <View className="flex-1">
@@ -55,12 +57,14 @@ export function BatchHistory({ batch, profile }: { batch: Batch; profile: Profil
                 icon={measurement.source === 'manual' ? 'keyboard' : 'thermostat'}
                 tone="muted"
                 title={describeMeasurement(batch, measurement, display)}
-                detail={aboutMeasurement(batch, measurement)}
+                detail={aboutMeasurement(batch, measurement, display)}
               />
             </View>
             <IconButton
               icon="delete-outline"
-              label={`Delete ${describeMeasurement(batch, measurement, display)}`}
+              label={t('cooling.measurement.delete', {
+                measurement: describeMeasurement(batch, measurement, display),
+              })}
               onPress={() => setDeleting(measurement)}
             />
           </View>
@@ -70,20 +74,22 @@ export function BatchHistory({ batch, profile }: { batch: Batch; profile: Profil
             key={measurement.id}
             icon="history"
             tone="muted"
-            title={`${describeMeasurement(batch, measurement, display)}, deleted`}
-            detail={`${signature(measurement)}\n${describeDeletion(deletion)}`}
+            title={t('cooling.measurement.deleted', {
+              measurement: describeMeasurement(batch, measurement, display),
+            })}
+            detail={`${signature(measurement, display)}\n${describeDeletion(deletion, display)}`}
           />
         ))}
       </Section>
       {said.length > 0 && (
-        <Section title="Notes">
+        <Section title={t('cooling.notes')}>
           {said.map((note) => (
             <TaskRow
               key={note.id}
               icon="sticky-note-2"
               tone="muted"
-              title={noteText(note)}
-              detail={signature(note)}
+              title={noteText(note, t)}
+              detail={signature(note, display)}
             />
           ))}
         </Section>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -6,49 +7,51 @@ import { useShield } from '../../components/layers/shield';
 import { Notice } from '../../components/Notice';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
+import { dotted } from '../../domain/basics/text';
 import { canMeasure, isOpenFail, isRunning, type Batch } from '../../domain/cooling/batch';
-import { describeClockBack, describeWithdrawn } from '../../domain/cooling/words';
 import { useBatch } from '../../hooks/useBatches';
 import { useProfile } from '../../hooks/useProfiles';
 import { useDisplay } from '../../hooks/useSettings';
+import { describeClockBack, describeWithdrawn } from '../../language/cooling';
 import { AddNoteSheet } from '../shared/readings/AddNoteSheet';
 import { BatchHistory } from './BatchHistory';
 import { BatchVerdict } from './BatchVerdict';
 import { EndEarlySheet } from './EndEarlySheet';
-
-const TITLE = 'Cooling batch';
 
 type Props = ScreenProps<'Batch'>;
 
 function Detail({ batch, now, navigation }: { batch: Batch; now: number } & Pick<Props, 'navigation'>) {
   const profileQuery = useProfile(batch.start.profileId);
   const display = useDisplay();
+  const { t } = display;
   const [step, setStep] = useState<'note' | 'end' | null>(null);
   // A deadline changes the buttons by itself.
   useShield(batch.state);
   const profile = profileQuery.data;
-  if (!profile) return <PendingScreen title={TITLE} query={profileQuery} />;
+  if (!profile) return <PendingScreen title={t('cooling.batch')} query={profileQuery} />;
 
   const close = () => setStep(null);
   const measure = () =>
     navigation.popTo('Measure', { profileId: profile.id, task: { kind: 'batch', batchId: batch.id } });
   const withdrawn = describeWithdrawn(batch, display);
-  const clockBack = describeClockBack(batch);
+  const clockBack = describeClockBack(batch, t);
   return (
     <Screen
-      title={profile.practice ? 'Practice batch' : TITLE}
-      subtitle={[display.date(batch.start), batch.start.location].filter(Boolean).join(' · ')}
+      title={profile.practice ? t('cooling.practiceBatch') : t('cooling.batch')}
+      subtitle={dotted(display.date(batch.start), batch.start.location)}
       footer={
         isRunning(batch) ? (
           <ButtonRow>
-            <Button look="outline" label="End early" onPress={() => setStep('end')} />
-            <Button icon="thermostat" label="Measure" onPress={measure} />
+            <Button look="outline" label={t('cooling.end.open')} onPress={() => setStep('end')} />
+            <Button icon="thermostat" label={t('cooling.measure')} onPress={measure} />
           </ButtonRow>
         ) : (
           <ButtonRow>
-            {canMeasure(batch, now) && <Button look="outline" label="Measure" onPress={measure} />}
+            {canMeasure(batch, now) && (
+              <Button look="outline" label={t('cooling.measure')} onPress={measure} />
+            )}
             <Button
-              label={isOpenFail(batch) ? 'Add an action' : 'Add note'}
+              label={isOpenFail(batch) ? t('cooling.action.add') : t('cooling.addNote')}
               onPress={() => setStep('note')}
             />
           </ButtonRow>
@@ -57,7 +60,7 @@ function Detail({ batch, now, navigation }: { batch: Batch; now: number } & Pick
     >
       <BatchVerdict batch={batch} now={now} />
       {isOpenFail(batch) && (
-        <Notice silent look="caution" text="No action recorded" detail="It stays open until one is." />
+        <Notice silent look="caution" text={t('cooling.action.none')} detail={t('cooling.action.needed')} />
       )}
       {withdrawn && <Notice silent icon="history" text={withdrawn} />}
       {clockBack && <Notice silent look="caution" icon="schedule" text={clockBack} />}
@@ -77,10 +80,11 @@ function Detail({ batch, now, navigation }: { batch: Batch; now: number } & Pick
 }
 
 export function BatchScreen({ route, navigation }: Props) {
+  const { t } = useTranslation();
   const found = useBatch(route.params.batchId);
   return found.data ? (
     <Detail {...found.data} navigation={navigation} />
   ) : (
-    <PendingScreen title={TITLE} query={found} />
+    <PendingScreen title={t('cooling.batch')} query={found} />
   );
 }

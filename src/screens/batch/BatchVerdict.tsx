@@ -4,15 +4,16 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { ResultBadge } from '../../components/ResultBadge';
 import { AppText } from '../../components/AppText';
 import { doubtsOnPass, isFail, isRunning, timeUsed, type Batch } from '../../domain/cooling/batch';
-import { batchTitle, describeBatchState, describeVerdict, timeLeft } from '../../domain/cooling/words';
-import { doubtWords } from '../../domain/readings/remarks';
 import { useDisplay } from '../../hooks/useSettings';
+import { batchTitle, describeBatchState, describeVerdict, timeLeft } from '../../language/cooling';
+import { doubtWords } from '../../language/readings';
 
 /** How a batch stands, large enough to take in at arm's length. */
 export function BatchVerdict({ batch, now }: { batch: Batch; now: number }) {
   const display = useDisplay();
+  const { t } = display;
   const failed = isFail(batch);
-  const warnings = doubtWords(doubtsOnPass(batch));
+  const warnings = doubtWords(doubtsOnPass(batch), t);
   return (
     <View
       testID="batch-verdict"
@@ -26,7 +27,7 @@ export function BatchVerdict({ batch, now }: { batch: Batch; now: number }) {
       {isRunning(batch) ? (
         <>
           <AppText kind="headline" className="text-center">
-            {timeLeft(batch, now)} left
+            {t('cooling.timeLeft', { time: timeLeft(batch, now, t) })}
           </AppText>
           <ProgressBar share={timeUsed(batch, now)} />
         </>
@@ -38,7 +39,7 @@ export function BatchVerdict({ batch, now }: { batch: Batch; now: number }) {
             tone={failed ? 'fail' : warnings.length > 0 ? 'caution' : 'good'}
             className="shrink"
           >
-            {describeBatchState(batch)}
+            {describeBatchState(batch, t)}
           </AppText>
         </View>
       )}

@@ -1,8 +1,8 @@
 import type { Batch, BatchMeasurement } from '../../domain/cooling/batch';
-import { describeMeasurement } from '../../domain/cooling/words';
 import type { Profile } from '../../domain/profile/profile';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
+import { describeMeasurement } from '../../language/cooling';
 import { DeleteDialog } from '../shared/readings/DeleteDialog';
 
 interface DeleteMeasurementProps {
@@ -14,15 +14,15 @@ interface DeleteMeasurementProps {
 
 export function DeleteMeasurement({ batch, measurement, profile, onClose }: DeleteMeasurementProps) {
   const { batches } = useServices();
-  const what = describeMeasurement(batch, measurement, useDisplay());
-  const effect =
-    measurement.id === batch.id
-      ? `The batch began with ${what}, so the batch ends and counts as failed.`
-      : `The batch is judged again without ${what}.`;
+  const display = useDisplay();
+  const effect = display.t(
+    measurement.id === batch.id ? 'cooling.measurement.deleteFirst' : 'cooling.measurement.deleteLater',
+    { measurement: describeMeasurement(batch, measurement, display) },
+  );
   return (
     <DeleteDialog
       noun="measurement"
-      text={`${effect} The record still shows it, with who deleted it and why.`}
+      text={`${effect} ${display.t('cooling.measurement.staysOnRecord')}`}
       profile={profile}
       write={(details) => batches.deleteMeasurement(batch, measurement.id, details)}
       onDeleted={onClose}

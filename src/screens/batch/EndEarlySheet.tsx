@@ -5,12 +5,12 @@ import { Chip } from '../../components/Chip';
 import { Chips } from '../../components/Chips';
 import { Field } from '../../components/Field';
 import type { Batch } from '../../domain/cooling/batch';
-import { END_REASONS } from '../../domain/cooling/entries';
-import { batchTitle, END_WORDS } from '../../domain/cooling/words';
+import { END_REASONS, type EndReason } from '../../domain/cooling/entries';
 import { noteProblem } from '../../domain/readings/note';
 import type { Profile } from '../../domain/profile/profile';
 import { tidy } from '../../domain/basics/text';
 import { useServices } from '../../hooks/useServices';
+import { batchTitle } from '../../language/cooling';
 import { describeProblem } from '../../language/errors';
 import { SigningSheet } from '../shared/day/SigningSheet';
 
@@ -26,28 +26,37 @@ export function EndEarlySheet({
   const { t } = useTranslation();
   const { batches } = useServices();
   const [typed, setTyped] = useState('');
+  const [reasonCode, setReasonCode] = useState<EndReason>();
   const [reason, problem] = [tidy(typed), describeProblem(noteProblem(typed), t)];
-  const reasonCode = END_REASONS.find((code) => END_WORDS[code] === reason);
   return (
     <SigningSheet
       profile={profile}
-      title="End this batch early?"
-      text={`${batchTitle(batch)} will count as failed, with this reason.`}
-      confirmLabel="End batch"
-      disabled={!reason || !!problem}
+      title={t('cooling.end.title')}
+      text={t('cooling.end.effect', { label: batchTitle(batch) })}
+      confirmLabel={t('cooling.end.confirm')}
+      disabled={!reasonCode && (!reason || !!problem)}
       field={
-        <Field label="Reason" returnKeyType="done" value={typed} error={problem} onChangeText={setTyped} />
+        <Field
+          label={t('cooling.end.reason')}
+          returnKeyType="done"
+          value={reasonCode ? t(`cooling.reason.${reasonCode}`) : typed}
+          error={reasonCode ? undefined : problem}
+          onChangeText={(text) => {
+            setReasonCode(undefined);
+            setTyped(text);
+          }}
+        />
       }
       write={(by) => batches.end(batch.id, by, reasonCode ? { reasonCode } : { reason })}
       onDone={onClose}
     >
-      <Chips label="Usual reasons">
+      <Chips label={t('cooling.end.usualReasons')}>
         {END_REASONS.map((code) => (
           <Chip
             key={code}
-            label={END_WORDS[code]}
+            label={t(`cooling.reason.${code}`)}
             selected={code === reasonCode}
-            onPress={() => setTyped(END_WORDS[code])}
+            onPress={() => setReasonCode(code)}
           />
         ))}
       </Chips>

@@ -78,7 +78,7 @@ export function Guidance() {
         </AppText>
       )}
       <ErrorNotice text={t('measuring.notInUse.notSaved')} error={notInUse.error} />
-      {!!caution && <Notice look="caution" text={caution} />}
+      {caution && <Notice look="caution" text={t(`probe.caution.${caution}`)} />}
       {profile && probeId && !subject?.water && <AccuracyCaution profileId={profile.id} probeId={probeId} />}
       {askingWho && (
         <UserSheet

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../components/Chip';
 import { useToast } from '../../components/useToast';
-import { STATUS_WORDS } from '../../domain/measuring/probe';
 import { useLinkState } from '../../hooks/useMeasuring';
 
 const LOOKS = {
@@ -21,7 +20,7 @@ export function ProbeChip({ practice }: { practice: boolean }) {
   return (
     <Chip
       testID="probe-status"
-      label={STATUS_WORDS[status]}
+      label={t(`probe.status.${status}`)}
       {...LOOKS[status]}
       onPress={() => (practice ? toast(t('measuring.practice.onlyProbe')) : navigation.navigate('PairProbe'))}
     />

@@ -1,10 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { usePairing, useRealLink } from '../../hooks/usePairing';
 
 export function FindButtons({ look }: { look: 'main' | 'outline' }) {
+  const { t } = useTranslation();
   const { pairing } = useRealLink();
   const { search, trying } = usePairing();
   const [tried, setTried] = useState(false);
@@ -13,12 +15,12 @@ export function FindButtons({ look }: { look: 'main' | 'outline' }) {
   return (
     <>
       {tried && pairing.findsBy === 'chooser' && (
-        <Button look="quiet" label="Not listed? Show all devices" onPress={() => find.mutate(true)} />
+        <Button look="quiet" label={t('probe.showAll')} onPress={() => find.mutate(true)} />
       )}
       <Button
         look={look}
         icon="bluetooth-searching"
-        label="Find probe"
+        label={t('probe.find')}
         busy={find.isPending}
         onPress={() => find.mutate(false)}
       />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -9,14 +10,20 @@ import type { NearbyDevice } from '../../domain/measuring/probe';
 import { usePairing, useRealLink } from '../../hooks/usePairing';
 import { COLORS } from '../../theme/tokens';
 
+const SIGNAL_ICONS = {
+  none: 'signal-cellular-off',
+  strong: 'signal-cellular-alt',
+  fair: 'signal-cellular-alt-2-bar',
+  weak: 'signal-cellular-alt-1-bar',
+} as const;
+
 function signalOf(rssi: number | null) {
-  if (rssi === null) return { icon: 'signal-cellular-off', words: 'No signal' } as const;
-  if (rssi >= -65) return { icon: 'signal-cellular-alt', words: `Strong signal, ${rssi} dBm` } as const;
-  if (rssi >= -80) return { icon: 'signal-cellular-alt-2-bar', words: `Fair signal, ${rssi} dBm` } as const;
-  return { icon: 'signal-cellular-alt-1-bar', words: `Weak signal, ${rssi} dBm` } as const;
+  if (rssi === null) return 'none';
+  return rssi >= -65 ? 'strong' : rssi >= -80 ? 'fair' : 'weak';
 }
 
 export function NearbyDevices() {
+  const { t } = useTranslation();
   const { pairing } = useRealLink();
   const { nearby, search } = usePairing();
   const [showsOthers, setShowsOthers] = useState(false);
@@ -24,30 +31,38 @@ export function NearbyDevices() {
   const others = nearby.filter(({ isProbe }) => !isProbe);
 
   const rowOf = ({ id, name, rssi }: NearbyDevice) => {
-    const { icon, words } = signalOf(rssi);
-    return <ListRow key={id} icon={icon} title={name} detail={words} onPress={() => pairing.pair(id)} />;
+    const signal = signalOf(rssi);
+    return (
+      <ListRow
+        key={id}
+        icon={SIGNAL_ICONS[signal]}
+        title={name}
+        detail={t(`probe.signal.${signal}`, { rssi: String(rssi) })}
+        onPress={() => pairing.pair(id)}
+      />
+    );
   };
 
   return (
     <>
-      <Section title="Probes nearby">
+      <Section title={t('probe.nearby.probes')}>
         {probes.map(rowOf)}
         <View className="min-h-12 flex-row items-center gap-3 px-4">
           <ActivityIndicator aria-hidden color={COLORS.muted} />
           <AppText role="status" aria-live="polite" kind="small" tone="muted" className="flex-1">
             {search === 'waiting'
-              ? 'The phone has paused the search. It goes on within half a minute.'
+              ? t('probe.nearby.paused')
               : probes.length
-                ? 'Tap your probe to connect.'
-                : 'Searching. The probe must be on, and not connected to another phone.'}
+                ? t('probe.nearby.found')
+                : t('probe.nearby.searching')}
           </AppText>
         </View>
       </Section>
       {others.length > 0 &&
         (showsOthers ? (
-          <Section title="Other devices">{others.map(rowOf)}</Section>
+          <Section title={t('probe.nearby.others')}>{others.map(rowOf)}</Section>
         ) : (
-          <Button look="quiet" label="Not listed? Show all devices" onPress={() => setShowsOthers(true)} />
+          <Button look="quiet" label={t('probe.showAll')} onPress={() => setShowsOthers(true)} />
         ))}
     </>
   );

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
@@ -13,6 +14,7 @@ import { RadioBlocked, RemedyButtons } from './RadioBlocked';
 import { ShareLogButton } from './ShareLogButton';
 
 export function PairProbeScreen({ navigation }: ScreenProps<'PairProbe'>) {
+  const { t } = useTranslation();
   const { pairing } = useRealLink();
   const { search, trying, paired, problem } = usePairing();
   const radio = useRealLinkState((link) => link.radio);
@@ -26,7 +28,13 @@ export function PairProbeScreen({ navigation }: ScreenProps<'PairProbe'>) {
 
   const footer = (
     <>
-      {!!problem && <Notice look="caution" icon="warning" text={problem} />}
+      {problem && (
+        <Notice
+          look="caution"
+          icon="warning"
+          text={t(`probe.problem.${problem.code}`, { name: problem.name ?? '' })}
+        />
+      )}
       {isBlocked(radio) ? (
         <RemedyButtons block={radio} />
       ) : (
@@ -38,7 +46,7 @@ export function PairProbeScreen({ navigation }: ScreenProps<'PairProbe'>) {
   if (isBlocked(radio)) {
     return (
       // The key starts it at the top, however far the list was scrolled.
-      <Screen key={radio} title="Pair probe" footer={footer}>
+      <Screen key={radio} title={t('probe.title')} footer={footer}>
         <RadioBlocked block={radio} />
         <PairedProbe />
         <ProbeAccuracy />
@@ -49,15 +57,11 @@ export function PairProbeScreen({ navigation }: ScreenProps<'PairProbe'>) {
 
   const searching = search !== 'idle';
   return (
-    <Screen title="Pair probe" footer={footer}>
+    <Screen title={t('probe.title')} footer={footer}>
       {hasProbe && <PairedProbe />}
       {searching && <NearbyDevices />}
       {!hasProbe && !searching && (
-        <EmptyState
-          icon="thermostat"
-          title="Switch the probe on"
-          text="Keep it close by and tap Find probe. It must not be connected to another phone."
-        />
+        <EmptyState icon="thermostat" title={t('probe.first.title')} text={t('probe.first.text')} />
       )}
       {!searching && !trying && <ProbeAccuracy />}
       <ShareLogButton />

@@ -5,13 +5,13 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { AppText } from '../../components/AppText';
-import { describeStanding } from '../../domain/accuracy/words';
 import { useLastAccuracyTest } from '../../hooks/useAccuracy';
 import { useCurrentDay } from '../../hooks/useCurrentDay';
 import { useSelection } from '../../hooks/useMeasuring';
 import { useRealLinkState } from '../../hooks/usePairing';
 import { useProfiles } from '../../hooks/useProfiles';
 import { useDisplay } from '../../hooks/useSettings';
+import { describeStanding } from '../../language/accuracy';
 import { CheckAccuracySheet } from '../shared/accuracy/CheckAccuracySheet';
 
 /** The profiles that a test could be recorded in: the one that is open on Measure, or else any real one. */
@@ -29,30 +29,31 @@ export function ProbeAccuracy() {
   const probeId = useRealLinkState(({ device }) => device?.identity ?? null);
   const last = useLastAccuracyTest(first?.id ?? '', probeId);
   const display = useDisplay();
+  const { t } = display;
   const today = useCurrentDay();
   const [step, setStep] = useState<{ profileId?: string }>();
   const close = () => setStep(undefined);
   if (!first) return null;
 
-  const never = probeId
-    ? 'Its accuracy has not been checked yet.'
-    : 'A thermometer without Bluetooth can be checked too.';
+  const never = probeId ? t('accuracy.neverChecked') : t('accuracy.anyThermometer');
   return (
     <>
       <View className="gap-2">
         <AppText kind="small" tone={last?.failedIn ? 'caution' : 'muted'} className="px-1">
-          {probeId && last ? `Accuracy: ${describeStanding(last, today, display)}` : never}
+          {probeId && last
+            ? t('accuracy.standing', { standing: describeStanding(last, today, display) })
+            : never}
         </AppText>
         <Button
           look="outline"
           icon="thermostat"
-          label="Check accuracy"
+          label={t('accuracy.check')}
           onPress={() => setStep({ profileId: second ? undefined : first.id })}
         />
       </View>
       {step && !step.profileId && (
         <ChoiceSheet
-          title="Record the check in"
+          title={t('accuracy.whichProfile')}
           choices={profiles.map(({ id, name, location }) => ({ value: id, name, detail: location }))}
           chosen={step.profileId}
           onChoose={(profileId) => setStep({ profileId })}

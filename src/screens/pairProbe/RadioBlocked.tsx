@@ -1,34 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { BLOCK_WORDS, type RadioBlock } from '../../domain/measuring/probe';
+import type { RadioBlock } from '../../domain/measuring/probe';
 import { useRealLink, useRealLinkState } from '../../hooks/usePairing';
 
 export function RadioBlocked({ block }: { block: RadioBlock }) {
+  const { t } = useTranslation();
   const { steps } = useRealLink().remedyFor(block);
   return (
     <EmptyState
       icon={block === 'locationOff' ? 'location-off' : 'bluetooth-disabled'}
-      title={BLOCK_WORDS[block]}
-      text={`${steps} Manual entry works meanwhile.`}
+      title={t(`probe.block.${block}`)}
+      text={[t(`probe.steps.${steps}`), t('probe.manualWorks')].join(' ')}
     />
   );
 }
 
 export function RemedyButtons({ block }: { block: RadioBlock }) {
+  const { t } = useTranslation();
   const link = useRealLink();
-  const { button } = link.remedyFor(block);
+  const { page } = link.remedyFor(block);
   // Only a scan can tell whether Location is on now.
   const reconnects = useRealLinkState(({ device }) => device !== null) && block !== 'locationOff';
   return (
     <>
       {block !== 'unsupported' && (
         <Button
-          look={button ? 'outline' : 'main'}
-          label="Try again"
+          look={page ? 'outline' : 'main'}
+          label={t('common.tryAgain')}
           onPress={reconnects ? link.reconnect : () => void link.pairing.find()}
         />
       )}
-      {!!button && <Button icon="settings" label={button} onPress={link.openSettings} />}
+      {page && <Button icon="settings" label={t(`probe.open.${page}`)} onPress={link.openSettings} />}
     </>
   );
 }

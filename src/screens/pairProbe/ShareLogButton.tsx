@@ -1,21 +1,23 @@
 import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { useServices } from '../../hooks/useServices';
 
 export function ShareLogButton() {
+  const { t } = useTranslation();
   const share = useMutation({ mutationFn: useServices().shareProbeLog });
   return (
     <>
       <Button
         look="quiet"
         icon="share"
-        label="Share probe log"
+        label={t('probe.log.share')}
         busy={share.isPending}
         onPress={share.mutate}
       />
-      <ErrorNotice text="The probe log was not shared" error={share.error} />
+      <ErrorNotice text={t('probe.log.notShared')} error={share.error} />
     </>
   );
 }

@@ -4,15 +4,15 @@ import { memo } from 'react';
 import { RecordRow } from '../../components/RecordRow';
 import { shortDate, type Day } from '../../domain/basics/time';
 import { isFail, type Batch } from '../../domain/cooling/batch';
+import { formatBatchValue } from '../../domain/cooling/figures';
+import { resultWord } from '../../language/common';
 import {
   batchTitle,
   describeActions,
   describeClockBack,
   describeMeasurement,
   describeVerdict,
-  formatBatchValue,
-} from '../../domain/cooling/words';
-import { resultWord } from '../../language/common';
+} from '../../language/cooling';
 import type { Display } from '../../language/display';
 import { doubtWords } from '../../language/readings';
 
@@ -36,10 +36,10 @@ export const BatchRow = memo(function BatchRow({ batch, display, today, alike }:
   const timeIsTold = last === start || verdict.includes(describeMeasurement(batch, last, display));
   const underValue = timeIsTold ? undefined : t('readings.row.valueAt', { time: display.time(last) });
   const manual = measurements.some(({ source }) => source === 'manual');
-  const story = [verdict, describeActions(batch), manual && t('readings.row.manualEntry')];
+  const story = [verdict, describeActions(batch, t), manual && t('readings.row.manualEntry')];
   const doubts = [
     deleted.length > 0 && t('readings.row.deletedValues', { count: deleted.length }),
-    describeClockBack(batch),
+    describeClockBack(batch, t),
     ...doubtWords([...new Set(measurements.flatMap((one) => one.doubts ?? []))], t),
   ].flatMap((doubt) => doubt || []);
   const spoken = [

@@ -7,7 +7,6 @@ import { ListRow } from '../../components/ListRow';
 import { Pending } from '../../components/Pending';
 import { StepSheet } from '../../components/StepSheet';
 import { AppText } from '../../components/AppText';
-import { describeBatchCounts } from '../../domain/cooling/words';
 import { deletionIn } from '../../domain/journal/amendments';
 import { formatAgainst } from '../../domain/basics/limits';
 import type { ReadingFilter } from '../../domain/readings/reading';
@@ -17,6 +16,7 @@ import { useOpenReading } from '../../hooks/useOpenReading';
 import { useDeletedReadings, useReadingCounts } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
 import { resultWord } from '../../language/common';
+import { describeBatchCounts } from '../../language/cooling';
 import { describeCounts, describeDeletion } from '../../language/readings';
 
 const MOST_SHOWN = 50;
@@ -67,7 +67,7 @@ export function CountLine({ filter }: { filter: ReadingFilter }) {
       className="shrink px-1"
     >
       {counts ? describeCounts(counts, t) : ' '}
-      {counts && !!batches?.total && ` · ${describeBatchCounts(batches)}`}
+      {counts && !!batches?.total && ` · ${describeBatchCounts(batches, t)}`}
     </AppText>
   );
   if (!counts?.deleted) return words;

@@ -5,16 +5,18 @@ import { Pending } from '../../components/Pending';
 import { Section } from '../../components/Section';
 import { TaskRow } from '../../components/TaskRow';
 import { isDue, type AccuracyTest } from '../../domain/accuracy/accuracyTest';
-import { testResultWord, describePoints, describeStanding } from '../../domain/accuracy/words';
+import { dotted } from '../../domain/basics/text';
 import type { Agenda } from '../../domain/day/agenda';
 import { dayOf, type Day } from '../../domain/basics/time';
 import { useAccuracyTestsOn } from '../../hooks/useAccuracy';
 import { useDisplay } from '../../hooks/useSettings';
+import { testResultWord, describePoints, describeStanding } from '../../language/accuracy';
 import { CheckAccuracySheet } from '../shared/accuracy/CheckAccuracySheet';
 
 /** A day's accuracy tests. Today also says how each thermometer stands, and starts a test. */
 export function Accuracy({ day, agenda: { profile, now, accuracy } }: { day: Day; agenda: Agenda }) {
   const display = useDisplay();
+  const { t } = display;
   const made = useAccuracyTestsOn(profile.id, day);
   const [starting, setStarting] = useState<{ typedName?: string }>();
   const isToday = day === dayOf(now);
@@ -24,9 +26,9 @@ export function Accuracy({ day, agenda: { profile, now, accuracy } }: { day: Day
   if (!isToday && earlier.length === 0) return null;
 
   const figuresOf = (test: AccuracyTest) =>
-    [describePoints(test, display.unit), display.time(test), test.by].filter(Boolean).join(' · ');
+    dotted(describePoints(test, display), display.time(test), test.by);
   return (
-    <Section title="Probe accuracy">
+    <Section title={t('accuracy.title')}>
       {standing.map((last) => (
         <TaskRow
           key={last.id}
@@ -45,11 +47,16 @@ export function Accuracy({ day, agenda: { profile, now, accuracy } }: { day: Day
           icon={test.passed ? 'thermostat' : 'error-outline'}
           tone={test.passed ? 'good' : 'fail'}
           title={test.thermometerName}
-          detail={`${testResultWord(test)} · ${figuresOf(test)}`}
+          detail={`${testResultWord(test, t)} · ${figuresOf(test)}`}
         />
       ))}
       {isToday && (
-        <Button look="outline" icon="thermostat" label="Check accuracy" onPress={() => setStarting({})} />
+        <Button
+          look="outline"
+          icon="thermostat"
+          label={t('accuracy.check')}
+          onPress={() => setStarting({})}
+        />
       )}
       {starting && (
         <CheckAccuracySheet profileId={profile.id} {...starting} onClose={() => setStarting(undefined)} />

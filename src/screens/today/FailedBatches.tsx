@@ -4,18 +4,21 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { OpenFailCard } from '../../components/OpenFailCard';
 import { Pending } from '../../components/Pending';
+import { dotted } from '../../domain/basics/text';
 import { canMeasure, type Batch } from '../../domain/cooling/batch';
-import { batchTitle, describeActions, describeVerdict, formatBatchValue } from '../../domain/cooling/words';
 import type { Agenda } from '../../domain/day/agenda';
 import { dayOf } from '../../domain/basics/time';
+import { formatBatchValue } from '../../domain/cooling/figures';
 import { useOlderFailedBatches } from '../../hooks/useBatches';
 import { useDisplay } from '../../hooks/useSettings';
+import { batchTitle, describeActions, describeVerdict } from '../../language/cooling';
 import { AddNoteSheet } from '../shared/readings/AddNoteSheet';
 import { useStartTask } from './useStartTask';
 
 export function FailedBatch({ batch, agenda: { profile, now } }: { batch: Batch; agenda: Agenda }) {
   const navigation = useNavigation();
   const display = useDisplay();
+  const { t } = display;
   const startTask = useStartTask(profile.id);
   const [noting, setNoting] = useState(false);
   const { id: batchId, start, last, latest } = batch;
@@ -24,16 +27,21 @@ export function FailedBatch({ batch, agenda: { profile, now } }: { batch: Batch;
     <OpenFailCard
       label={batchTitle(batch)}
       value={formatBatchValue(batch, last.value, display.unit)}
-      story={[date, describeVerdict(batch, display), describeActions(batch)].filter(Boolean).join(' · ')}
+      story={dotted(date, describeVerdict(batch, display), describeActions(batch, t))}
       onOpen={() => navigation.navigate('Batch', { batchId })}
     >
-      <Button look="outline" className="grow" label="Add an action" onPress={() => setNoting(true)} />
+      <Button
+        look="outline"
+        className="grow"
+        label={t('cooling.action.add')}
+        onPress={() => setNoting(true)}
+      />
       {canMeasure(batch, now.instant) && (
         <Button
           look="outline"
           className="grow"
           icon="thermostat"
-          label="Measure"
+          label={t('cooling.measure')}
           onPress={() => startTask({ kind: 'batch', batchId })}
         />
       )}

@@ -7,8 +7,8 @@ import { aCoolingItem } from '../../../test/support/cooling';
 import { createTestCore } from '../../../test/support/core';
 import { cookAt, newKitchen } from '../../../test/support/measuring';
 import { DAY_MS, MINUTE_MS } from '../../domain/basics/time';
-import { describeVerdict } from '../../domain/cooling/words';
 import { displayIn } from '../../../test/support/language';
+import { describeVerdict } from '../../language/cooling';
 import { createBatches } from './batches';
 
 type Cook = Awaited<ReturnType<typeof cookAt>>;

@@ -3,11 +3,12 @@ import { test } from 'node:test';
 
 import { aProfile, chilledItems } from '../../../test/support/builders';
 import { aCoolingItem } from '../../../test/support/cooling';
+import { displayIn } from '../../../test/support/language';
 import { cookAt, newKitchen } from '../../../test/support/measuring';
 import { PROBE_NAME } from '../../../test/support/simulatedProbe';
 import { saveProfile } from '../../db/profiles/wholeProfiles';
 import { describeAgenda } from '../../domain/day/words';
-import { describePoints } from '../../domain/accuracy/words';
+import { describePoints } from '../../language/accuracy';
 
 type Cook = Awaited<ReturnType<typeof cookAt>>;
 
@@ -28,7 +29,7 @@ const lastTests = ({ chosen }: Cook) =>
   chosen().agenda!.accuracy.map((check) => [
     check.thermometerName,
     check.by,
-    describePoints(check, 'C'),
+    describePoints(check, displayIn('en')),
     check.passed,
   ]);
 

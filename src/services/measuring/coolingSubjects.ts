@@ -1,19 +1,13 @@
 import { batchOf, hasWrongClock, isRunning, type Batch } from '../../domain/cooling/batch';
 import type { BatchStart } from '../../domain/cooling/entries';
-import {
-  batchTitle,
-  describeMeasurement,
-  describeMinutes,
-  describeTarget,
-  describeVerdict,
-  timeLeft,
-} from '../../domain/cooling/words';
 import { MINUTE_MS, type Stamp } from '../../domain/basics/time';
 import type { Entry } from '../../domain/journal/entry';
 import type { Measurement, Outcome } from '../../domain/measuring/measurement';
 import type { Cooling, FoodItem, Profile } from '../../domain/profile/profile';
 import { seriesValueOf } from '../../domain/measuring/series';
 import { RANGE_HIGH, RANGE_LOW } from '../../domain/basics/temperature';
+import { describeMinutes, describeTarget } from '../../domain/cooling/figures';
+import { batchTitle, describeMeasurement, describeVerdict, timeLeft } from '../../language/cooling';
 import type { Display } from '../../language/display';
 import type { Core } from '../core';
 import type { Subject } from './subject';
@@ -89,7 +83,7 @@ export function batchSubject(
   const [limits = bandsOf(stages).at(-1)!, ...laterLimits] = bandsOf(stages.filter(({ proof }) => !proof));
   const caption = ({ t, time }: Display) =>
     isRunning(batch)
-      ? t('measuring.batch.running', { time: time(start), left: timeLeft(batch, now.instant) })
+      ? t('measuring.batch.running', { time: time(start), left: timeLeft(batch, now.instant, t) })
       : t('measuring.batch.over', { time: time(start) });
   return {
     key: id,

@@ -4,7 +4,7 @@ import { lines } from '../../basics/text';
 import type { Unit } from '../../basics/temperature';
 import { DAY_MS, dayOf, MINUTE_MS, wallClockMs, type Stamp } from '../../basics/time';
 import { doubtsOnPass, type Batch, type BatchMeasurement, type BatchNote } from '../../cooling/batch';
-import { describeMinutes, describeTarget, formatBatchValue } from '../../cooling/words';
+import { describeMinutes, describeTarget, formatBatchValue } from '../../cooling/figures';
 import { laterNotes } from '../../journal/amendments';
 import { byTime } from '../../journal/entry';
 import { joinNote, type Doubt, type StoredReading } from '../../readings/reading';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { NoticeProps } from '../../../components/Notice';
-import { BLOCK_WORDS, isBlocked, MOST_RETRIES } from '../../../domain/measuring/probe';
+import { isBlocked, MOST_RETRIES } from '../../../domain/measuring/probe';
 import { useLink, useLinkState } from '../../../hooks/useMeasuring';
 
 /** What stands between the cook and a storable value from the probe, with the way past it. */
@@ -22,7 +22,7 @@ export function useLinkNotice(onCheckUnit: () => void): NoticeProps | null {
       label: radio === 'unsupported' ? t('measuring.link.help') : t('measuring.link.fix'),
       onPress: openPairing,
     };
-    return { ...caution, text: BLOCK_WORDS[radio], detail: t('measuring.link.manualWorks'), action };
+    return { ...caution, text: t(`probe.block.${radio}`), detail: t('measuring.link.manualWorks'), action };
   }
   if (status === 'unpaired') {
     return {
@@ -34,12 +34,12 @@ export function useLinkNotice(onCheckUnit: () => void): NoticeProps | null {
   if (status === 'lost') {
     return {
       ...caution,
-      text: fault ?? t('measuring.link.lost'),
+      text: fault ? t(`probe.fault.${fault}`) : t('measuring.link.lost'),
       detail: retry > 0 ? t('measuring.link.retrying', { retry, most: MOST_RETRIES }) : undefined,
       action: { label: t('measuring.link.reconnect'), onPress: link.reconnect },
     };
   }
-  if (fault) return { look: 'caution', icon: 'warning', text: fault };
+  if (fault) return { look: 'caution', icon: 'warning', text: t(`probe.fault.${fault}`) };
   if (status === 'connecting') return { icon: 'bluetooth-searching', text: t('measuring.link.waiting') };
   if (unitCheck === 'settled') return null;
   return {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -16,6 +17,7 @@ import { formatDifference, unitSign } from '../../../domain/basics/temperature';
 import { useAgenda } from '../../../hooks/useDay';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
+import { describeProblem } from '../../../language/errors';
 
 interface CheckAccuracySheetProps {
   profileId: string;
@@ -31,7 +33,7 @@ interface PlanSheetProps extends CheckAccuracySheetProps {
 
 function PlanSheet({ profileId, lastTests, probeName, typedName, onClose }: PlanSheetProps) {
   const navigation = useNavigation<ScreenProps<'Today'>['navigation']>();
-  const { unit } = useDisplay();
+  const { t, unit } = useDisplay();
   const [form, setForm] = useState(() =>
     firstPlan(lastTests, unit, typedName ?? (probeName ? undefined : '')),
   );
@@ -48,41 +50,42 @@ function PlanSheet({ profileId, lastTests, probeName, typedName, onClose }: Plan
 
   return (
     <StepSheet
-      title="Check accuracy"
+      title={t('accuracy.check')}
       onDismiss={onClose}
       footer={
         <>
           {form.typed && (
             <Field
-              label="Name of the thermometer"
+              label={t('accuracy.plan.name')}
               returnKeyType="done"
               value={form.name}
-              error={tried ? problems.name : undefined}
+              error={tried ? describeProblem(problems.name, t) : undefined}
               onChangeText={(name) => change({ name })}
             />
           )}
           {form.boils && (
             <Field
               number
-              label="Water boils here at"
-              hint="Lower it at altitude."
+              label={t('accuracy.plan.boilsAt')}
+              hint={t('accuracy.plan.altitude')}
               returnKeyType="done"
               suffix={<AppText tone="muted">{unitSign(unit)}</AppText>}
               value={form.boilingAt}
-              error={tried ? problems.boilingAt : undefined}
+              error={
+                tried && problems.boilingAt ? t('accuracy.plan.boilingRange', problems.boilingAt) : undefined
+              }
               onChangeText={(boilingAt) => change({ boilingAt })}
             />
           )}
           <ButtonRow>
-            <Button look="outline" label="Cancel" onPress={onClose} />
-            <Button label="Start" onPress={start} />
+            <Button look="outline" label={t('common.cancel')} onPress={onClose} />
+            <Button label={t('accuracy.plan.start')} onPress={start} />
           </ButtonRow>
         </>
       }
     >
       <AppText kind="small" tone="muted">
-        Fill a cup with crushed ice, top it up with water and stir. The thermometer passes within{' '}
-        {formatDifference(ACCURATE_WITHIN, unit)}. Its values are never adjusted.
+        {t('accuracy.plan.steps', { gap: formatDifference(ACCURATE_WITHIN, unit) })}
       </AppText>
       {!!probeName && (
         <>
@@ -92,21 +95,21 @@ function PlanSheet({ profileId, lastTests, probeName, typedName, onClose }: Plan
             onPress={() => change({ typed: false })}
           />
           <ListRow
-            title="Without Bluetooth"
+            title={t('accuracy.plan.withoutBluetooth')}
             choice={{ role: 'radio', checked: form.typed }}
             onPress={() => change({ typed: true })}
           />
         </>
       )}
       {form.typed && names.length > 0 && (
-        <Chips label="Checked before">
+        <Chips label={t('accuracy.plan.checkedBefore')}>
           {names.map((name) => (
             <Chip key={name} label={name} selected={name === form.name} onPress={() => change({ name })} />
           ))}
         </Chips>
       )}
       <ListRow
-        title="Boiling water too"
+        title={t('accuracy.plan.boilingToo')}
         choice={{ role: 'switch', checked: form.boils }}
         onPress={() => change({ boils: !form.boils })}
       />
@@ -116,6 +119,7 @@ function PlanSheet({ profileId, lastTests, probeName, typedName, onClose }: Plan
 
 /** Asks which thermometer and which water, and hands the test to Measure. */
 export function CheckAccuracySheet(props: CheckAccuracySheetProps) {
+  const { t } = useTranslation();
   const agenda = useAgenda(props.profileId);
   const { measuring } = useServices();
   if (agenda.data) {
@@ -124,7 +128,7 @@ export function CheckAccuracySheet(props: CheckAccuracySheetProps) {
   }
   return (
     agenda.error && (
-      <StepSheet title="Check accuracy" onDismiss={props.onClose}>
+      <StepSheet title={t('accuracy.check')} onDismiss={props.onClose}>
         <Pending query={agenda} />
       </StepSheet>
     )

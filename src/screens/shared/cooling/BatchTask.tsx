@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { TaskRow } from '../../../components/TaskRow';
 import { doubtsOnPass, isFail, isRunning, timeUsed, type Batch } from '../../../domain/cooling/batch';
-import { batchTitle, describeProgress, timeLeft } from '../../../domain/cooling/words';
 import { useDisplay } from '../../../hooks/useSettings';
+import { batchTitle, describeProgress, timeLeft } from '../../../language/cooling';
 
 /** From here on, the time left is in the colour of caution. */
 const RUNNING_OUT = 0.75;
@@ -30,7 +30,7 @@ export function BatchTask({ batch, now, onPress, testID = 'cooling-row' }: Batch
       title={batchTitle(batch)}
       detail={describeProgress(batch, display)}
       share={share}
-      figure={isRunning(batch) ? timeLeft(batch, now) : undefined}
+      figure={isRunning(batch) ? timeLeft(batch, now, display.t) : undefined}
       onPress={onPress ?? (() => navigation.navigate('Batch', { batchId: batch.id }))}
     />
   );

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/ErrorNotice';
@@ -13,6 +14,7 @@ interface EndWithNoteProps {
 
 /** A note such as "Binned" may mean that the food has gone. Left running, its batch would fail with no action. */
 export function EndWithNote({ batchId, by, note, onEnded }: EndWithNoteProps) {
+  const { t } = useTranslation();
   const { batches } = useServices();
   const end = useMutation({
     mutationFn: () => batches.end(batchId, by, { reason: note }),
@@ -20,8 +22,8 @@ export function EndWithNote({ batchId, by, note, onEnded }: EndWithNoteProps) {
   });
   return (
     <>
-      <ErrorNotice text="The batch was not ended" error={end.error} />
-      <Button look="outline" label="End batch with this note" busy={end.isPending} onPress={end.mutate} />
+      <ErrorNotice text={t('cooling.end.failed')} error={end.error} />
+      <Button look="outline" label={t('cooling.end.withNote')} busy={end.isPending} onPress={end.mutate} />
     </>
   );
 }
