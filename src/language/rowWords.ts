@@ -2,7 +2,7 @@ import { decimalsFor, formatAgainst } from '../domain/basics/limits';
 import { formatTemperature } from '../domain/basics/temperature';
 import { fullLabel } from '../domain/basics/text';
 import { shortDate, type Day } from '../domain/basics/time';
-import { describeFailEnd } from '../domain/day/failWords';
+import { describeFailEnd } from './fails';
 import type { ListedReading } from '../domain/day/fails';
 import { laterNotes } from '../domain/journal/amendments';
 import { joinNote } from '../domain/readings/reading';

@@ -4,7 +4,7 @@ import { Linking, Platform } from 'react-native';
 import type { TaskLink } from '../domain/day/reminders';
 import type { Notifier } from './notifier.types';
 
-// A channel cannot be changed once it is made, so new settings need a new id.
+// Only a channel's name can be changed once it is made, so new settings need a new id.
 const channelId = 'checks-and-cooling';
 const EARLIER_CHANNEL = 'reminders';
 
@@ -19,11 +19,11 @@ Notifications.setNotificationHandler({
 });
 
 /** Android shows none without a channel. */
-async function openChannel() {
+async function openChannel(name: string) {
   if (Platform.OS !== 'android') return;
   await Notifications.deleteNotificationChannelAsync(EARLIER_CHANNEL);
   await Notifications.setNotificationChannelAsync(channelId, {
-    name: 'Checks and cooling',
+    name,
     importance: Notifications.AndroidImportance.HIGH,
     enableVibrate: true,
   });
@@ -38,8 +38,8 @@ export const deviceNotifier: Notifier = {
     return granted ? 'granted' : canAskAgain ? 'unasked' : 'refused';
   },
 
-  async ask() {
-    await openChannel();
+  async ask(channelName) {
+    await openChannel(channelName);
     await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
   },
 
@@ -56,8 +56,8 @@ export const deviceNotifier: Notifier = {
   pending: async () =>
     (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
 
-  async schedule(identifier, { instant, title, body, link }) {
-    await openChannel();
+  async schedule(identifier, { instant, title, body, link }, channelName) {
+    await openChannel(channelName);
     await Notifications.scheduleNotificationAsync({
       identifier,
       content: { title, body, sound: true, data: { link } },

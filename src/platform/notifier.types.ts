@@ -7,7 +7,8 @@ export interface Notifier {
   /** True in a browser. */
   needsOpenApp: boolean;
   access(): Promise<NotifierAccess>;
-  ask(): Promise<void>;
+  /** The channel's name is what Android's settings call these notifications. */
+  ask(channelName: string): Promise<void>;
   /** Null where the app has no way to its own settings. */
   openSettings: (() => Promise<void>) | null;
   /** Opens Android's "Alarms & reminders". Null where reminders are on time without it. */
@@ -15,7 +16,7 @@ export interface Notifier {
   /** The ids of those that have not been shown yet, from earlier runs too. */
   pending(): Promise<string[]>;
   /** Replaces any with the same id. */
-  schedule(id: string, reminder: Reminder): Promise<void>;
+  schedule(id: string, reminder: Reminder, channelName: string): Promise<void>;
   cancel(id: string): Promise<void>;
   /** Hears of each tap on one, and of the tap that started the app. Returns the way to stop. */
   onOpened(listener: (link: TaskLink) => void): () => void;

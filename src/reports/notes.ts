@@ -6,12 +6,12 @@ import { isolated, lines } from '../domain/basics/text';
 import { doubtsOnPass, isFail, type Batch, type BatchMeasurement } from '../domain/cooling/batch';
 import { formatBatchValue } from '../domain/cooling/figures';
 import type { Fail } from '../domain/day/fails';
-import { describeValueAt } from '../domain/day/failWords';
 import { laterNotes } from '../domain/journal/amendments';
 import { byTime } from '../domain/journal/entry';
 import type { StoredReading } from '../domain/readings/reading';
 import { describeClockBack, describeVerdict, describeWithdrawn, noteText } from '../language/cooling';
 import type { Display } from '../language/display';
+import { describeValueAt } from '../language/fails';
 import { describeDeletion, doubtWords, signature, wholeNote } from '../language/readings';
 
 /** All that followed a fail, oldest first: a line for each action and recheck, with who and when. */

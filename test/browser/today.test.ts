@@ -37,10 +37,10 @@ test('two minutes before midnight, practice shows a check and a fail, and Today 
   await tap(page, /^Fridges, 00:00, Done/);
   await see(page, /^Not in use \(Trainee, 6 Jan/);
   await assertAccessible(page);
-  await tap(page, 'Take back');
+  await tap(page, 'Undo');
   await page
-    .getByRole('dialog', { name: 'Take back Not in use?' })
-    .getByRole('button', { name: 'Take back' })
+    .getByRole('dialog', { name: 'Undo “Not in use”?' })
+    .getByRole('button', { name: 'Undo' })
     .click();
   await see(page, 'Not measured');
   await tap(page, 'Close');

@@ -80,8 +80,8 @@ test('a past day is closed, signed off, and shows a change when Closed is taken 
   expect(screen.getByText(/^Early shift, 6 Jan .* · Burst pipe$/)).toBeOnTheScreen();
   expect(screen.queryByText('Changed since sign-off')).toBeNull();
 
-  await tap('Take back');
-  await signAs('Late shift', 'Take back');
+  await tap('Undo');
+  await signAs('Late shift', 'Undo');
   expect(screen.getByText('Changed since sign-off')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: /^Tue.*2 missed, Changed/ })).toBeChecked();
 });

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { agendaOf, olderBefore, tasksOf } from '../../src/domain/day/agenda';
-import { describeCheck, describeTask } from '../../src/domain/day/words';
+import { describeCheck, describeTask } from '../../src/language/day';
 import { daysOf, type DayFacts } from '../../src/domain/day/days';
 import { failsOf, needsAction } from '../../src/domain/day/fails';
 import { DAY_MS, dayOf, MINUTE_MS, type Day, type Stamp } from '../../src/domain/basics/time';

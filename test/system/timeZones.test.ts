@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { saveProfile } from '../../src/db/profiles/wholeProfiles';
-import { describeKitchenTime } from '../../src/domain/day/words';
+import { describeKitchenTime } from '../../src/language/day';
 import { createDay } from '../../src/services/day/day';
 import { createDrafts } from '../../src/services/measuring/drafts';
 import { draftOf } from '../../src/services/measuring/flow';

@@ -10,7 +10,15 @@ import {
   inGroup,
   TODAY,
 } from '../../../test/support/dayFacts';
-import { dayMarks, describeAgenda, describeDay, describeLastDay, describeLull, describeWait } from './words';
+import { english } from '../../../test/support/language';
+import {
+  dayMarks,
+  describeAgenda,
+  describeDay,
+  describeLastDay,
+  describeLull,
+  describeWait,
+} from '../../language/day';
 import { tallyOf } from './progress';
 
 test("a signature hides no fail, miss or late check from the day picker, the summary or the next day's card", () => {
@@ -20,10 +28,10 @@ test("a signature hides no fail, miss or late check from the day picker, the sum
   const now = at('06:00', TODAY + 1);
   kitchen.signOff(TODAY, now);
   const record = kitchen.day(now);
-  assert.deepEqual(dayMarks(record), ['1 failed', '1 missed', '1 late', 'Signed']);
-  assert.equal(describeDay(record), '4 readings, 1 failed · 0 of 2 checks done, 1 late, 1 missed');
+  assert.deepEqual(dayMarks(record, english), ['1 failed', '1 missed', '1 late', 'Signed']);
+  assert.equal(describeDay(record, DISPLAY), '4 readings, 1 failed · 0 of 2 checks done, 1 late, 1 missed');
   assert.equal(describeLastDay(record, now, DISPLAY), 'Yesterday: 1 failed, 1 check missed, 1 check late');
-  assert.equal(describeAgenda(kitchen.agenda(now)), '');
+  assert.equal(describeAgenda(kitchen.agenda(now), english), '');
 });
 
 test('an overdue check comes before a due one that closes sooner', () => {
@@ -41,7 +49,7 @@ test("a day's summary does not owe the checks that Closed answers for", () => {
   const kitchen = createKitchen(fridgesAt('07:00', '22:00'));
   kitchen.readAll(at('07:00'));
   kitchen.close(TODAY, at('15:00'));
-  assert.equal(describeDay(kitchen.day(at('23:00'))), '3 readings, 0 failed · 1 of 1 check done');
+  assert.equal(describeDay(kitchen.day(at('23:00')), DISPLAY), '3 readings, 0 failed · 1 of 1 check done');
 });
 
 test('with nothing waiting, the card names the next check, or says that the day is closed', () => {

@@ -12,9 +12,10 @@ import {
   retiming,
   TODAY,
 } from '../../../test/support/dayFacts';
+import { english } from '../../../test/support/language';
 import { DAY_MS } from '../basics/time';
 import { checkFor, tasksOf } from './agenda';
-import { checkTitle, describeAgenda, describeCheck } from './words';
+import { checkTitle, describeAgenda, describeCheck } from '../../language/day';
 import { answeredCount, nextItem } from './progress';
 
 test('a check is later, due, overdue and then missed', () => {
@@ -225,7 +226,10 @@ test('To do has open fails first, then overdue checks, due checks and rechecks, 
     { title: 'Hot wells, 12:30', detail: 'Due · 0 of 1' },
     { title: 'Recheck Walk-in', detail: '9.6 °C at 12:05 · No action recorded' },
   ]);
-  assert.equal(describeAgenda(agenda), '1 open fail · Fridges overdue · Hot wells due · 1 check missed');
+  assert.equal(
+    describeAgenda(agenda, english),
+    '1 open fail · Fridges overdue · Hot wells due · 1 check missed',
+  );
   assert.equal(agenda.lastToday.get(kitchen.item('Walk-in').id)?.value, 9600);
   assert.equal(kitchen.agenda(at('05:00', TODAY + 1)).lastToday.size, 0);
 });

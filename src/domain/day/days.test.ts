@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { at, changing, createKitchen, fridgesAt, TODAY } from '../../../test/support/dayFacts';
+import { at, changing, createKitchen, fridgesAt, TODAY, DISPLAY } from '../../../test/support/dayFacts';
 import { tasksOf } from './agenda';
 import { canClose, canSignOff } from './days';
-import { describeClosed } from './words';
+import { describeClosed } from '../../language/day';
 
 const NEXT_MORNING = at('09:10', TODAY + 1);
 
@@ -15,9 +15,10 @@ test('Closed said beforehand answers for the whole day, hides no reading, and ca
   assert.deepEqual(tasksOf(kitchen.agenda(at('12:00'))), []);
   kitchen.readAll(at('12:00'));
   assert.deepEqual(kitchen.states(NEXT_MORNING), ['closed', 'done', 'closed']);
-  assert.deepEqual(kitchen.day(NEXT_MORNING).closed.map(describeClosed), [
-    'Closed (Late shift, 6 Jan 06:30)',
-  ]);
+  assert.deepEqual(
+    kitchen.day(NEXT_MORNING).closed.map((closed) => describeClosed(closed, DISPLAY)),
+    ['Closed (Late shift, 6 Jan 06:30)'],
+  );
   kitchen.takeBack(closed, NEXT_MORNING);
   assert.deepEqual(kitchen.states(NEXT_MORNING), ['missed', 'done', 'missed']);
 });
@@ -27,9 +28,10 @@ test('Closed said afterwards tells who said it and when', () => {
   assert.ok(canClose(kitchen.day(NEXT_MORNING), NEXT_MORNING));
   kitchen.close(TODAY, NEXT_MORNING);
   assert.deepEqual(kitchen.states(NEXT_MORNING), ['closed']);
-  assert.deepEqual(kitchen.day(NEXT_MORNING).closed.map(describeClosed), [
-    'Closed (said afterwards by Late shift, 7 Jan 09:10)',
-  ]);
+  assert.deepEqual(
+    kitchen.day(NEXT_MORNING).closed.map((closed) => describeClosed(closed, DISPLAY)),
+    ['Closed (said afterwards by Late shift, 7 Jan 09:10)'],
+  );
 });
 
 test('a day with readings cannot be closed afterwards, even by a phone that had not heard of them', () => {

@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { at, changing, createKitchen, DISPLAY, TODAY } from '../../../test/support/dayFacts';
+import { english } from '../../../test/support/language';
 import type { Stamp } from '../basics/time';
 import { tasksOf } from './agenda';
-import { describeAgenda } from './words';
-import { describeFailEnd } from './failWords';
+import { describeAgenda } from '../../language/day';
+import { describeFailEnd } from '../../language/fails';
 
 function failedKitchen(note: string | null = null, when = at('07:02')) {
   const kitchen = createKitchen();
@@ -22,7 +23,7 @@ function failedKitchen(note: string | null = null, when = at('07:02')) {
 
 test('food that was binned is not open, is on offer for 4 hours, and is never on the card', () => {
   const kitchen = failedKitchen('Binned', at('21:30'));
-  assert.equal(describeAgenda(kitchen.agenda(at('21:31'))), '');
+  assert.equal(describeAgenda(kitchen.agenda(at('21:31')), english), '');
   assert.deepEqual(kitchen.tasks(at('01:29', TODAY + 1)), ['recheck']);
   assert.deepEqual(kitchen.tasks(at('01:30', TODAY + 1)), []);
   assert.deepEqual(kitchen.ends(), ['Binned']);

@@ -46,9 +46,6 @@ export function nextItem({ items }: Progress, afterItemId: string): FoodItem | u
   return items.slice(place + 1).find(isLeft)?.item;
 }
 
-/** "5 of 7" */
-export const describeCount = (progress: Progress) => `${answeredCount(progress)} of ${progress.items.length}`;
-
 /** An item counts once, and has failed if any of its readings did. */
 export function tallyOf(progress: Progress) {
   const measured = progress.items.filter(({ readings }) => readings.length > 0);

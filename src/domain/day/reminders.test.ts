@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { aProfile } from '../../../test/support/builders';
 import { aBatchStart, aboutBatch, aCoolingItem } from '../../../test/support/cooling';
 import { aGroup, at, createKitchen, DISPLAY, fridgesAt } from '../../../test/support/dayFacts';
+import { describeReminder } from '../../language/day';
 import { batchOf, type Batch } from '../cooling/batch';
 import type { Check } from './checks';
 import { hasReminders, MOST_REMINDERS, planReminders } from './reminders';
@@ -16,7 +17,7 @@ const group = aGroup('Fridges', []);
 const aCheck = (wallTime: number, state: Check['state'] = 'later') =>
   ({ group, at: wallTime, state }) as Check;
 const plan = (now: Stamp, checks: Check[], batches: Batch[] = [], inKitchen = kitchenClock([])) =>
-  planReminders([{ profile, inKitchen, checks, batches }], now, DISPLAY);
+  planReminders([{ profile, inKitchen, checks, batches }], now).map((one) => describeReminder(one, DISPLAY));
 const clockOf = ({ instant }: { instant: number }) => new Date(instant).toISOString().slice(11, 16);
 
 test('a check is called at its time unless it is done, missed or closed', () => {

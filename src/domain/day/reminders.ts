@@ -1,9 +1,6 @@
 // When the phone should speak up while the app is closed.
-import { batchTitle, describeGoal } from '../../language/cooling';
-import type { Display } from '../../language/display';
 import { isRunning, type Batch, type RunningBatch } from '../cooling/batch';
 import type { Check } from './checks';
-import { checkTitle } from './words';
 import { MINUTE_MS, stampOf, type Stamp } from '../basics/time';
 import type { Profile, ProfileHeading } from '../profile/profile';
 import type { KitchenClock } from './zones';
@@ -15,6 +12,16 @@ export interface TaskLink {
   task: TaskRef;
 }
 
+export interface PlannedReminder {
+  instant: number;
+  about: Check | RunningBatch;
+  profileName: string;
+  link: TaskLink;
+  /** More will be needed after this one, and only the open app can plan them. */
+  last?: boolean;
+}
+
+/** As the system shows it. */
 export interface Reminder {
   instant: number;
   title: string;
@@ -49,26 +56,24 @@ function ofCheck(
   { profile: { id: profileId, name }, inKitchen }: Outlook,
   check: Check,
   now: Stamp,
-  display: Display,
-): Reminder {
+): PlannedReminder {
   return {
     instant: instantOf(check.at, now, inKitchen),
-    title: checkTitle(check, display),
-    body: `${name} · Check due`,
+    about: check,
+    profileName: name,
     link: { profileId, task: { kind: 'check', groupId: check.group.id } },
   };
 }
 
-function ofBatch({ id: profileId, name }: ProfileHeading, batch: RunningBatch, display: Display): Reminder[] {
+function ofBatch({ id: profileId, name }: ProfileHeading, batch: RunningBatch): PlannedReminder[] {
   const [start, deadline] = [batch.timedFrom.instant, batch.next.deadline.instant];
   const instants = new Set([Math.round((start + deadline) / 2), deadline - LAST_CALL_MS, deadline]);
-  const goal = describeGoal(batch, batch.next, display);
   return [...instants]
     .filter((instant) => instant > start)
     .map((instant) => ({
       instant,
-      title: batchTitle(batch),
-      body: `${name} · ${instant === deadline ? 'Time is up' : 'Measure it'}: ${goal}`,
+      about: batch,
+      profileName: name,
       link: { profileId, task: { kind: 'batch', batchId: batch.id } },
     }));
 }
@@ -80,15 +85,15 @@ export interface Outlook {
   batches: Batch[];
 }
 
-/** Cooling first, and then the soonest checks. Only the open app can plan more, so the last one says so. */
-export function planReminders(outlooks: readonly Outlook[], now: Stamp, display: Display): Reminder[] {
+/** Cooling first, and then the soonest checks. */
+export function planReminders(outlooks: readonly Outlook[], now: Stamp): PlannedReminder[] {
   const cooling = outlooks.flatMap(({ profile, batches }) =>
-    batches.filter(isRunning).flatMap((batch) => ofBatch(profile, batch, display)),
+    batches.filter(isRunning).flatMap((batch) => ofBatch(profile, batch)),
   );
   const checking = outlooks.flatMap((outlook) =>
     outlook.checks
       .filter(({ state }) => state === 'later' || state === 'due' || state === 'overdue')
-      .map((check) => ofCheck(outlook, check, now, display)),
+      .map((check) => ofCheck(outlook, check, now)),
   );
   const wanted = [cooling, checking]
     .flatMap((reminders) => reminders.sort((a, b) => a.instant - b.instant))
@@ -97,8 +102,6 @@ export function planReminders(outlooks: readonly Outlook[], now: Stamp, display:
   // Checks come round for ever, and cooling ends.
   const runsOut = checking.length > 0 || wanted.length > planned.length;
   return planned.map((reminder) =>
-    runsOut && reminder === planned.at(-1)
-      ? { ...reminder, body: `${reminder.body}\nOpen the app to keep getting reminders.` }
-      : reminder,
+    runsOut && reminder === planned.at(-1) ? { ...reminder, last: true } : reminder,
   );
 }

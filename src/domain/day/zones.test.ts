@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { at, createKitchen, DISPLAY, fridgesAt, retiming, TODAY } from '../../../test/support/dayFacts';
 import { DAY_MS } from '../basics/time';
-import { describeKitchenTime } from './words';
+import { describeKitchenTime } from '../../language/day';
 import { kitchenClock } from './zones';
 
 const CHICAGO = -360;

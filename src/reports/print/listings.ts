@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 import type { AccuracyTest } from '../../domain/accuracy/accuracyTest';
 import { isFail, type Batch } from '../../domain/cooling/batch';
 import type { DayRecord } from '../../domain/day/days';
-import { describeClosed } from '../../domain/day/words';
+import { describeClosed } from '../../language/day';
 import { fullLabel, isolated, lines } from '../../domain/basics/text';
 import type { Stamp } from '../../domain/basics/time';
 import { deletionIn } from '../../domain/journal/amendments';
@@ -132,7 +132,7 @@ export type SignedDay = Pick<DayRecord, 'day' | 'closed' | 'signOffs' | 'changed
 
 export const describeSignOffs = ({ closed, signOffs, changedSinceSignOff }: SignedDay, display: Display) =>
   lines(
-    closed[0] && describeClosed(closed[0]),
+    closed[0] && describeClosed(closed[0], display),
     ...signOffs.map((one) => `${signature(one, display)}${one.comment ? `: ${isolated(one.comment)}` : ''}`),
     changedSinceSignOff && display.t('export.changedSinceSigned'),
   ) || display.t('export.notSigned');

@@ -8,7 +8,7 @@ import { useToast } from '../../components/useToast';
 import { AppText } from '../../components/AppText';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { checkFor } from '../../domain/day/agenda';
-import { describeWait } from '../../domain/day/words';
+import { describeWait } from '../../language/day';
 import { isOnTime } from '../../domain/day/checks';
 import { lacks } from '../../domain/day/progress';
 import type { User } from '../../domain/profile/profile';

@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/useToast';
-import { describeKitchenTime } from '../../domain/day/words';
+import { describeKitchenTime } from '../../language/day';
 import type { TaskRef } from '../../domain/measuring/task';
 import { isKnownAs, type Profile } from '../../domain/profile/profile';
 import { useInStep } from '../../hooks/useBackup';

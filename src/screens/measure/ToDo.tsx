@@ -10,7 +10,7 @@ import { TaskRow } from '../../components/TaskRow';
 import { useToast } from '../../components/useToast';
 import { isRunning, type Batch } from '../../domain/cooling/batch';
 import type { Agenda, Task } from '../../domain/day/agenda';
-import { describeTask } from '../../domain/day/words';
+import { describeTask } from '../../language/day';
 import { answeredCount } from '../../domain/day/progress';
 import { useSelection, useSideStep, useTasks, useUser } from '../../hooks/useMeasuring';
 import { useServices } from '../../hooks/useServices';

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/useToast';
-import { describeKitchenTime } from '../../domain/day/words';
+import { describeKitchenTime } from '../../language/day';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
 

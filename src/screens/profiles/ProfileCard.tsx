@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
@@ -6,9 +7,8 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { AppText } from '../../components/AppText';
 import { openFailCount } from '../../domain/day/agenda';
-import { describeAgenda, describeKitchenTime, describeLastDay, describeLull } from '../../domain/day/words';
+import { describeAgenda, describeKitchenTime, describeLastDay, describeLull } from '../../language/day';
 import type { ProfileHeading } from '../../domain/profile/profile';
-import { counted } from '../../domain/basics/text';
 import { useAgenda, useLastWorkingDay } from '../../hooks/useDay';
 import { useRealLinkState } from '../../hooks/usePairing';
 import { useDisplay } from '../../hooks/useSettings';
@@ -16,23 +16,24 @@ import { useDisplay } from '../../hooks/useSettings';
 function TodayLine({ id, name, practice }: ProfileHeading) {
   const navigation = useNavigation();
   const display = useDisplay();
+  const { t } = display;
   const [present, past] = [useAgenda(id), useLastWorkingDay(id)];
   const [agenda, error] = [present.data, present.error ?? past.error];
   const probeId = useRealLinkState(({ device }) => device?.identity);
   const lastDay = agenda && past.data && describeLastDay(past.data, agenda.now, display);
-  const waiting = [agenda && describeAgenda(agenda, probeId), lastDay].filter(Boolean).join(' · ');
+  const waiting = [agenda && describeAgenda(agenda, t, probeId), lastDay].filter(Boolean).join(' · ');
   const failing = agenda && openFailCount(agenda) + agenda.failing.length > 0;
   // Practice is missed every day that nobody trains, and must not draw the eye from a real kitchen.
   const tone = practice ? 'muted' : failing ? 'fail' : waiting || error ? 'caution' : 'muted';
   const parts = agenda
     ? [describeKitchenTime(agenda, display), waiting || describeLull(agenda, display)]
     : [];
-  const line = error ? 'Could not read what is due' : parts.filter(Boolean).join(' · ');
+  const line = error ? t('day.waiting.notRead') : parts.filter(Boolean).join(' · ');
   return (
     <Pressable
       testID="today-line"
       role="button"
-      aria-label={[`Today at ${name}`, line].filter(Boolean).join(', ')}
+      aria-label={[t('day.profiles.todayAt', { name }), line].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Today', { profileId: id })}
       className="min-h-12 flex-row items-center gap-3 rounded-b-row border-t border-hairline py-1 pl-4 pr-5 active:bg-raised"
     >
@@ -51,6 +52,7 @@ interface ProfileCardProps {
 }
 
 export function ProfileCard({ profile, onOpen }: ProfileCardProps) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, name, location, practice, readingCount, restoring } = profile;
   return (
@@ -59,10 +61,10 @@ export function ProfileCard({ profile, onOpen }: ProfileCardProps) {
         icon={practice ? 'school' : 'restaurant'}
         title={name}
         detail={[
-          practice && 'Practice only',
+          practice && t('day.profiles.practice.only'),
           location,
-          counted(readingCount, 'reading'),
-          restoring && 'Restore not finished',
+          t('day.count.readings', { count: readingCount }),
+          restoring && t('backup.unfinished.title'),
         ]
           .filter(Boolean)
           .join(' · ')}
@@ -70,7 +72,7 @@ export function ProfileCard({ profile, onOpen }: ProfileCardProps) {
         trailing={
           <IconButton
             icon="edit"
-            label={`Edit ${name}`}
+            label={t('day.profiles.edit', { name })}
             onPress={() => navigation.navigate('ProfileEditor', { profileId: id })}
           />
         }

@@ -18,8 +18,6 @@ import { OnlyCopyNotice } from './OnlyCopyNotice';
 import { ProfileCard } from './ProfileCard';
 import { Reminders } from './Reminders';
 
-const PRACTICE = 'Try the practice probe';
-
 export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
   const { t } = useTranslation();
   const services = useServices();
@@ -32,24 +30,28 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
   return (
     <Screen
       home
-      title="Profiles"
+      title={t('day.profiles.title')}
       actions={
-        <IconButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />
+        <IconButton
+          icon="settings"
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
       }
       footer={
         <ButtonRow>
           <Button
             look="outline"
-            label="New profile"
+            label={t('day.profiles.new')}
             onPress={() => navigation.navigate('ProfileEditor', {})}
           />
-          <Button label="Import checklist" onPress={() => navigation.navigate('ImportChecklist')} />
+          <Button label={t('day.profiles.import')} onPress={() => navigation.navigate('ImportChecklist')} />
         </ButtonRow>
       }
     >
       <Reminders />
       <BackupNotices />
-      <ErrorNotice text="Could not start practice" error={practise.error} />
+      <ErrorNotice text={t('day.profiles.practice.failed')} error={practise.error} />
       {!profiles.data ? (
         <Pending query={profiles} />
       ) : (
@@ -57,8 +59,8 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
           {profiles.data.length === 0 && (
             <EmptyState
               icon="thermostat"
-              title="No profiles yet"
-              text="A profile holds one kitchen's users, foods and limits. Import its checklist, or make a new one. A backup is restored under Settings."
+              title={t('day.profiles.none')}
+              text={t('day.profiles.howToStart')}
             />
           )}
           {profiles.data.map((profile) => (
@@ -72,12 +74,12 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
           {!profiles.data.some(({ practice }) => practice) && (
             <View className="mt-auto pt-4">
               {profiles.data.some(({ readingCount }) => readingCount > 0) ? (
-                <Button look="quiet" label={PRACTICE} onPress={practise.mutate} />
+                <Button look="quiet" label={t('day.profiles.practice.start')} onPress={practise.mutate} />
               ) : (
                 <ListRow
                   icon="school"
-                  title={PRACTICE}
-                  detail="Learn the app with no hardware"
+                  title={t('day.profiles.practice.start')}
+                  detail={t('day.profiles.practice.detail')}
                   onPress={practise.mutate}
                 />
               )}

@@ -2,9 +2,9 @@ import { ReadingRow } from '../../components/ReadingRow';
 import { Section } from '../../components/Section';
 import { AppText } from '../../components/AppText';
 import type { Fail } from '../../domain/day/fails';
-import { describeFailEnd } from '../../domain/day/failWords';
 import { useCurrentDay } from '../../hooks/useCurrentDay';
 import { useDisplay } from '../../hooks/useSettings';
+import { describeFailEnd } from '../../language/fails';
 
 interface FailStoryProps {
   fail: Fail;

@@ -1,6 +1,6 @@
 import { TaskRow } from '../../components/TaskRow';
 import { isWaiting, type Check } from '../../domain/day/checks';
-import { checkTitle, describeCheck } from '../../domain/day/words';
+import { checkTitle, describeCheck } from '../../language/day';
 import { answeredCount } from '../../domain/day/progress';
 import { useDisplay } from '../../hooks/useSettings';
 

@@ -6,15 +6,15 @@ import { ReadingRow } from '../../components/ReadingRow';
 import { StepSheet } from '../../components/StepSheet';
 import { AppText } from '../../components/AppText';
 import type { Check } from '../../domain/day/checks';
-import { checkTitle, describeCheck, describeWallTime } from '../../domain/day/words';
+import { checkTitle, describeCheck, describeWallTime } from '../../language/day';
 import type { Fail } from '../../domain/day/fails';
 import type { ItemProgress } from '../../domain/day/progress';
 import type { Profile } from '../../domain/profile/profile';
-import { signature } from '../../domain/readings/remarks';
 import { useCurrentDay } from '../../hooks/useCurrentDay';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
+import { signature } from '../../language/readings';
 import { SigningSheet } from '../shared/day/SigningSheet';
 
 interface CheckSheetProps {
@@ -29,10 +29,11 @@ interface CheckSheetProps {
 export function CheckSheet({ check, profile, fails, onClose }: CheckSheetProps) {
   const { day } = useServices();
   const display = useDisplay();
+  const { t } = display;
   const today = useCurrentDay();
   const openReading = useOpenReading();
   const [takingBack, setTakingBack] = useState<ItemProgress>();
-  const hours = [check.opens, check.closes].map((time) => describeWallTime(time, display)).join(' to ');
+  const [from, to] = [describeWallTime(check.opens, display), describeWallTime(check.closes, display)];
 
   function leaveFor(readingId: string) {
     onClose();
@@ -53,13 +54,13 @@ export function CheckSheet({ check, profile, fails, onClose }: CheckSheetProps) 
         />
       ));
     const [said] = notInUse;
-    const unmeasured = removed ? 'Not measured, and removed from the checklist' : 'Not measured';
+    const unmeasured = removed ? t('day.check.item.removed') : t('day.check.item.unmeasured');
     return (
       <ListRow
         key={item.id}
         title={item.label}
-        detail={said ? `Not in use (${signature(said)})` : unmeasured}
-        trailing={said && <Button look="quiet" label="Take back" onPress={() => setTakingBack(line)} />}
+        detail={said ? t('day.check.item.notInUse', { signature: signature(said, display) }) : unmeasured}
+        trailing={said && <Button look="quiet" label={t('day.undo')} onPress={() => setTakingBack(line)} />}
       />
     );
   }
@@ -69,19 +70,19 @@ export function CheckSheet({ check, profile, fails, onClose }: CheckSheetProps) 
       <StepSheet
         title={checkTitle(check, display)}
         onDismiss={onClose}
-        footer={<Button look="outline" label="Close" onPress={onClose} />}
+        footer={<Button look="outline" label={t('day.check.close')} onPress={onClose} />}
       >
         <AppText kind="small" tone="muted">
-          {describeCheck(check, display)} · on time {hours}
+          {describeCheck(check, display)} · {t('day.check.hours', { from, to })}
         </AppText>
         {check.items.flatMap(rowsOf)}
       </StepSheet>
       {takingBack && (
         <SigningSheet
           profile={profile}
-          title="Take back Not in use?"
-          text={`This check will then lack ${takingBack.item.label}.`}
-          confirmLabel="Take back"
+          title={t('day.check.undo.title')}
+          text={t('day.check.undo.text', { label: takingBack.item.label })}
+          confirmLabel={t('day.undo')}
           write={(by) => day.takeBack(takingBack.notInUse, by)}
           onDone={() => setTakingBack(undefined)}
         />

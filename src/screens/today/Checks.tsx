@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Section';
 import { lateIn, missedIn } from '../../domain/day/days';
 import { isWaiting, type Check } from '../../domain/day/checks';
-import { checkTitle } from '../../domain/day/words';
+import { checkTitle } from '../../language/day';
 import type { Fail } from '../../domain/day/fails';
 import { answeredCount, itemsLeft } from '../../domain/day/progress';
 import type { Profile } from '../../domain/profile/profile';
@@ -27,6 +27,7 @@ interface ChecksProps {
 /** One tap starts a check that is waiting. Any other shows its items. */
 export function Checks({ checks, profile, fails }: ChecksProps) {
   const display = useDisplay();
+  const { t } = display;
   const start = useStartTask(profile.id);
   const [shownId, setShownId] = useState<string>();
   const shown = checks.find(({ id }) => id === shownId);
@@ -35,7 +36,7 @@ export function Checks({ checks, profile, fails }: ChecksProps) {
   const listed = unfolded || checks.length <= MOST_UNFOLDED ? checks : pressing.slice(0, MOST_UNFOLDED);
   if (checks.length === 0) return null;
   return (
-    <Section title="Checks">
+    <Section title={t('day.checks.title')}>
       {listed.map((check) => {
         const show = () => setShownId(check.id);
         const startable = isWaiting(check) && itemsLeft(check).length > 0;
@@ -48,13 +49,21 @@ export function Checks({ checks, profile, fails }: ChecksProps) {
               />
             </View>
             {startable && answeredCount(check) > 0 && (
-              <IconButton icon="list" label={`Items of ${checkTitle(check, display)}`} onPress={show} />
+              <IconButton
+                icon="list"
+                label={t('day.check.items', { check: checkTitle(check, display) })}
+                onPress={show}
+              />
             )}
           </View>
         );
       })}
       {listed !== checks && (
-        <Button look="outline" label={`Show all ${checks.length} checks`} onPress={() => setUnfolded(true)} />
+        <Button
+          look="outline"
+          label={t('day.checks.showAll', { total: checks.length })}
+          onPress={() => setUnfolded(true)}
+        />
       )}
       {shown && (
         <CheckSheet check={shown} profile={profile} fails={fails} onClose={() => setShownId(undefined)} />

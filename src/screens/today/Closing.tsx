@@ -5,7 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { StepSheet } from '../../components/StepSheet';
 import type { Agenda } from '../../domain/day/agenda';
 import { canClose, type DayRecord } from '../../domain/day/days';
-import { describeClosed } from '../../domain/day/words';
+import { describeClosed } from '../../language/day';
 import { dayOf, type Stamp } from '../../domain/basics/time';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
@@ -16,28 +16,27 @@ interface ClosingProps {
   agenda: Agenda;
 }
 
-function whatClosingDoes({ day, worked, closed }: DayRecord, now: Stamp): string {
-  if (closed.length > 0) return 'This day is already marked Closed.';
-  if (day >= dayOf(now))
-    return worked ? 'No more checks today. Earlier checks still count.' : 'No checks on this day.';
-  return worked
-    ? 'Food was measured on this day, so it cannot be marked Closed.'
-    : 'No checks on this day. The record will show that you said so afterwards.';
+function whatClosingDoes({ day, worked, closed }: DayRecord, now: Stamp) {
+  if (closed.length > 0) return 'already';
+  if (day >= dayOf(now)) return worked ? 'rest' : 'whole';
+  return worked ? 'refused' : 'afterwards';
 }
 
 /** The chosen day's menu, where the kitchen is said to be closed. */
 export function DayMenu({ record, agenda: { profile, now }, onClose }: ClosingProps & { onClose(): void }) {
   const { day } = useServices();
-  const date = useDisplay().day(record.day);
+  const display = useDisplay();
+  const { t } = display;
+  const date = display.day(record.day);
   const [closing, setClosing] = useState(false);
-  const text = whatClosingDoes(record, now);
+  const text = t(`day.closed.effect.${whatClosingDoes(record, now)}`);
   if (closing)
     return (
       <SigningSheet
         profile={profile}
-        title={`Closed on ${date}?`}
+        title={t('day.closed.title', { date })}
         text={text}
-        confirmLabel="Confirm"
+        confirmLabel={t('day.closed.confirm')}
         write={(by) => day.close(profile.id, record.day, by)}
         onDone={onClose}
       />
@@ -46,15 +45,15 @@ export function DayMenu({ record, agenda: { profile, now }, onClose }: ClosingPr
     <StepSheet
       title={date}
       onDismiss={onClose}
-      footer={<Button look="quiet" label="Cancel" onPress={onClose} />}
+      footer={<Button look="quiet" label={t('common.cancel')} onPress={onClose} />}
     >
       <ListRow
-        title="Kitchen not open?"
+        title={t('day.closed.question')}
         detail={text}
         trailing={
           <Button
             look="outline"
-            label="Closed"
+            label={t('day.closed.button')}
             disabled={!canClose(record, now)}
             onPress={() => setClosing(true)}
           />
@@ -67,7 +66,9 @@ export function DayMenu({ record, agenda: { profile, now }, onClose }: ClosingPr
 /** Says who marked the day Closed, and takes that back. */
 export function ClosedRow({ record, agenda: { profile } }: ClosingProps) {
   const { day } = useServices();
-  const date = useDisplay().day(record.day);
+  const display = useDisplay();
+  const { t } = display;
+  const date = display.day(record.day);
   const [takingBack, setTakingBack] = useState(false);
   const [closed] = record.closed;
   return (
@@ -75,16 +76,16 @@ export function ClosedRow({ record, agenda: { profile } }: ClosingProps) {
       {closed && (
         <ListRow
           icon="do-not-disturb-on"
-          title={describeClosed(closed)}
-          trailing={<Button look="quiet" label="Take back" onPress={() => setTakingBack(true)} />}
+          title={describeClosed(closed, display)}
+          trailing={<Button look="quiet" label={t('day.undo')} onPress={() => setTakingBack(true)} />}
         />
       )}
       {takingBack && (
         <SigningSheet
           profile={profile}
-          title="Take back Closed?"
-          text={`The checks of ${date} will count again.`}
-          confirmLabel="Take back"
+          title={t('day.closed.undo.title')}
+          text={t('day.closed.undo.text', { date })}
+          confirmLabel={t('day.undo')}
           write={(by) => day.takeBack(record.closed, by)}
           onDone={() => setTakingBack(false)}
         />

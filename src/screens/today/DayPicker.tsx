@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { AppText } from '../../components/AppText';
 import type { DayRecord } from '../../domain/day/days';
 import { glanceAt } from '../../domain/day/glance';
-import { dayMarks } from '../../domain/day/words';
+import { dayMarks } from '../../language/day';
 import { DAY_MS, type Day } from '../../domain/basics/time';
 import { useDisplay } from '../../hooks/useSettings';
 import { useLayout } from '../../theme/layout';
@@ -36,7 +36,7 @@ function DayButton({ record, chosen, onPress }: { record: DayRecord; chosen: boo
   const { day } = record;
   const { owed, done, late, missed, failed } = glanceAt(record);
   const share = owed > 0 ? (done + late) / owed : Number(record.worked);
-  const words = dayMarks(record);
+  const words = dayMarks(record, display.t);
   const alert = failed > 0 ? 'fail' : (missed + late > 0 || record.changedSinceSignOff) && 'caution';
   const size = 12 + 22 * textScale;
   return (
@@ -71,6 +71,7 @@ interface DayPickerProps {
 
 export function DayPicker({ records, chosen, onChoose }: DayPickerProps) {
   const display = useDisplay();
+  const { t } = display;
   const scroller = useRef<ScrollView>(null);
   const [first, last] = [records[0]!.day, records.at(-1)!.day];
   return (
@@ -78,15 +79,15 @@ export function DayPicker({ records, chosen, onChoose }: DayPickerProps) {
       <View className="flex-row items-center justify-between">
         <IconButton
           icon="chevron-left"
-          label="Week before"
+          label={t('day.picker.weekBefore')}
           onPress={() => onChoose(chosen - DAYS_IN_STRIP)}
         />
         <AppText kind="label" tone="muted" className="shrink text-center">
-          {display.dayAndMonth(first)} to {display.day(last)}
+          {t('day.picker.week', { first: display.dayAndMonth(first), last: display.day(last) })}
         </AppText>
         <IconButton
           icon="chevron-right"
-          label="Week after"
+          label={t('day.picker.weekAfter')}
           onPress={() => onChoose(chosen + DAYS_IN_STRIP)}
         />
       </View>
@@ -98,7 +99,7 @@ export function DayPicker({ records, chosen, onChoose }: DayPickerProps) {
         contentContainerClassName="grow"
         onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
       >
-        <View role="radiogroup" aria-label="Day" className="grow flex-row">
+        <View role="radiogroup" aria-label={t('day.picker.day')} className="grow flex-row">
           {records.map((record) => (
             <DayButton
               key={record.day}

@@ -4,8 +4,9 @@ import type { Agenda } from '../../domain/day/agenda';
 import { isOpenAt } from '../../domain/day/checks';
 import type { DayRecord } from '../../domain/day/days';
 import { needsAction } from '../../domain/day/fails';
-import { describeDay } from '../../domain/day/words';
+import { describeDay } from '../../language/day';
 import { dayOf } from '../../domain/basics/time';
+import { useDisplay } from '../../hooks/useSettings';
 import { Accuracy } from './Accuracy';
 import { Cooling } from './Cooling';
 import { Checks } from './Checks';
@@ -16,6 +17,7 @@ import { SignOffs } from './SignOffs';
 
 /** One day's record. Today also has whatever other days have left to do. */
 export function DayView({ record, agenda }: { record: DayRecord; agenda: Agenda }) {
+  const display = useDisplay();
   const { profile, now } = agenda;
   const isToday = record.day === dayOf(now);
   const overMidnight = agenda.checks.filter(
@@ -29,7 +31,7 @@ export function DayView({ record, agenda }: { record: DayRecord; agenda: Agenda 
   return (
     <>
       <AppText testID="day-summary" kind="label" className="px-1">
-        {describeDay(record)}
+        {describeDay(record, display)}
       </AppText>
       <ClosedRow record={record} agenda={agenda} />
       <SignOffs record={record} />
@@ -48,8 +50,7 @@ export function DayView({ record, agenda }: { record: DayRecord; agenda: Agenda 
       />
       {!scheduled && (
         <AppText kind="small" tone="muted" className="px-1">
-          No checks are set. Give a group of items its times in the profile editor, and what is due or missed
-          will show here.
+          {display.t('day.checks.none')}
         </AppText>
       )}
       <Accuracy day={record.day} agenda={agenda} />

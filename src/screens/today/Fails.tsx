@@ -6,24 +6,25 @@ import { dayOf } from '../../domain/basics/time';
 import type { Agenda } from '../../domain/day/agenda';
 import type { DayRecord } from '../../domain/day/days';
 import { needsAction } from '../../domain/day/fails';
-import { describeFailEnd, describeFailing, describeValueAt } from '../../domain/day/failWords';
 import { glanceAt } from '../../domain/day/glance';
 import { deletionIn } from '../../domain/journal/amendments';
-import { describeDeletion } from '../../domain/readings/remarks';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import { useDisplay } from '../../hooks/useSettings';
+import { describeFailEnd, describeFailing, describeValueAt } from '../../language/fails';
+import { describeDeletion } from '../../language/readings';
 
 const MOST_LISTED = 20;
 
 export function DeletedFails({ record }: { record: DayRecord }) {
   const display = useDisplay();
+  const { t } = display;
   return glanceAt(record).deletedFails.map((reading) => (
     <TaskRow
       key={reading.id}
       icon="delete-outline"
       tone="caution"
-      title={`Deleted fail: ${fullLabel(reading)}`}
-      detail={`${describeValueAt(reading, reading, display)} · ${describeDeletion(deletionIn(reading.amendments)!)}`}
+      title={t('day.fail.deleted', { label: fullLabel(reading) })}
+      detail={`${describeValueAt(reading, reading, display)} · ${describeDeletion(deletionIn(reading.amendments)!, display)}`}
     />
   ));
 }
@@ -37,6 +38,7 @@ export function Fails({
   agenda: Agenda;
 }) {
   const display = useDisplay();
+  const { t } = display;
   const openReading = useOpenReading();
   const stillFailing = failing.filter(
     ({ id }) => record.day === dayOf(now) && !openFails.some(({ latest }) => latest.id === id),
@@ -53,7 +55,7 @@ export function Fails({
   ];
   if (rows.length + glanceAt(record).deletedFails.length === 0) return null;
   return (
-    <Section title="Fails">
+    <Section title={t('day.fails.title')}>
       {rows.map(({ reading, detail }) => (
         <TaskRow
           key={reading.id}
@@ -67,7 +69,7 @@ export function Fails({
       ))}
       {ended.length > MOST_LISTED && (
         <AppText kind="small" tone="muted" className="px-1">
-          {ended.length - MOST_LISTED} more are in View Readings.
+          {t('day.fails.more', { count: ended.length - MOST_LISTED })}
         </AppText>
       )}
       <DeletedFails record={record} />

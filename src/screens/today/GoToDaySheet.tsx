@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -14,23 +15,24 @@ interface GoToDaySheetProps {
 }
 
 export function GoToDaySheet({ initial, onChoose, onDismiss }: GoToDaySheetProps) {
+  const { t } = useTranslation();
   const [day, setDay] = useState<Day | null>(initial);
   return (
     <StepSheet
-      title="Choose a day"
+      title={t('day.picker.choose')}
       onDismiss={onDismiss}
       footer={
         <ButtonRow>
-          <Button look="outline" label="Today" onPress={() => onChoose(undefined)} />
+          <Button look="outline" label={t('common.today')} onPress={() => onChoose(undefined)} />
           <Button
-            label="Show this day"
+            label={t('day.picker.show')}
             disabled={day === null}
             onPress={() => day !== null && onChoose(day)}
           />
         </ButtonRow>
       }
     >
-      <DayInput label="Date" initial={initial} onChange={setDay} />
+      <DayInput label={t('day.picker.date')} initial={initial} onChange={setDay} />
     </StepSheet>
   );
 }

@@ -7,15 +7,15 @@ import { Section } from '../../components/Section';
 import { TaskRow } from '../../components/TaskRow';
 import type { Batch } from '../../domain/cooling/batch';
 import type { Agenda } from '../../domain/day/agenda';
-import { describeTask } from '../../domain/day/words';
+import { describeTask } from '../../language/day';
 import type { Fail } from '../../domain/day/fails';
-import { describeAction } from '../../domain/day/failWords';
 import { formatAgainst } from '../../domain/basics/limits';
 import { fullLabel } from '../../domain/basics/text';
 import { dayOf } from '../../domain/basics/time';
 import { useOlderFails } from '../../hooks/useDay';
 import { useOpenReading } from '../../hooks/useOpenReading';
 import { useDisplay } from '../../hooks/useSettings';
+import { describeAction } from '../../language/fails';
 import { FailedBatch, OlderFailedBatches } from './FailedBatches';
 import { AddNoteSheet } from '../shared/readings/AddNoteSheet';
 import { useStartTask } from './useStartTask';
@@ -25,6 +25,7 @@ const OLDER_AT_ONCE = 20;
 
 function FailCard({ fail, agenda: { profile, rechecks, now } }: { fail: Fail; agenda: Agenda }) {
   const display = useDisplay();
+  const { t } = display;
   const openReading = useOpenReading();
   const start = useStartTask(profile.id);
   const [noting, setNoting] = useState(false);
@@ -32,17 +33,22 @@ function FailCard({ fail, agenda: { profile, rechecks, now } }: { fail: Fail; ag
   const label = fullLabel(latest);
   const value = formatAgainst(latest.value, latest, display.unit);
   const date = dayOf(latest) === dayOf(now) ? '' : `${display.date(latest)} `;
-  const story = `${date}${display.time(latest)} · ${latest.userName} · ${describeAction(fail)}`;
+  const story = `${date}${display.time(latest)} · ${latest.userName} · ${describeAction(fail, t)}`;
 
   return (
     <OpenFailCard {...{ label, value, story }} onOpen={() => openReading(latest.id)}>
-      <Button look="outline" className="grow" label="Add an action" onPress={() => setNoting(true)} />
+      <Button
+        look="outline"
+        className="grow"
+        label={t('day.fail.addAction')}
+        onPress={() => setNoting(true)}
+      />
       {rechecks.some(({ id }) => id === fail.id) && (
         <Button
           look="outline"
           className="grow"
           icon="replay"
-          label="Recheck"
+          label={t('day.fail.recheck')}
           onPress={() => start({ kind: 'recheck', failId: fail.id })}
         />
       )}
@@ -69,10 +75,11 @@ interface OpenFailsProps {
 
 export function OpenFails({ fails, batches, older, agenda }: OpenFailsProps) {
   const display = useDisplay();
+  const { t } = display;
   const [unfolded, setUnfolded] = useState(false);
   if (fails.length + batches.length + older === 0) return null;
   return (
-    <Section title="Open fails">
+    <Section title={t('day.fails.open')}>
       {batches.map((batch) => (
         <FailedBatch key={batch.id} batch={batch} agenda={agenda} />
       ))}
@@ -84,7 +91,7 @@ export function OpenFails({ fails, batches, older, agenda }: OpenFailsProps) {
           icon="history"
           tone="fail"
           {...describeTask({ kind: 'olderFails', id: 'olderFails', count: older }, agenda.now, display)}
-          figure={unfolded ? 'Hide' : 'Show'}
+          figure={unfolded ? t('day.fails.hide') : t('day.fails.show')}
           onPress={() => setUnfolded(!unfolded)}
         />
       )}

@@ -8,14 +8,14 @@ import { isOpenFail, isRunning } from '../../domain/cooling/batch';
 import type { Agenda } from '../../domain/day/agenda';
 import type { DayRecord } from '../../domain/day/days';
 import { needsAction } from '../../domain/day/fails';
-import { describeFail } from '../../domain/day/failWords';
-import { describeDay } from '../../domain/day/words';
+import { describeDay } from '../../language/day';
 import { noteProblem } from '../../domain/readings/note';
 import { fullLabel, tidy } from '../../domain/basics/text';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
 import { batchTitle, describeProgress } from '../../language/cooling';
 import { describeProblem } from '../../language/errors';
+import { describeFail } from '../../language/fails';
 import { CheckRow } from './CheckRow';
 import { DeletedFails } from './Fails';
 import { SigningSheet } from '../shared/day/SigningSheet';
@@ -51,15 +51,15 @@ export function SignOffSheet({ record, agenda, onClose }: SignOffSheetProps) {
       <SigningSheet
         deliberate
         profile={profile}
-        title={`Sign off ${display.day(record.day)}`}
-        text={describeDay(record)}
-        confirmLabel="Sign off"
+        title={t('day.signOff.title', { date: display.day(record.day) })}
+        text={describeDay(record, display)}
+        confirmLabel={t('day.signOff.confirm')}
         disabled={!!problem}
         field={
           <Field
             hideLabel
-            label="Comment"
-            placeholder="Comment, if any"
+            label={t('day.signOff.comment')}
+            placeholder={t('day.signOff.commentHint')}
             returnKeyType="done"
             value={comment}
             error={problem}
@@ -76,7 +76,13 @@ export function SignOffSheet({ record, agenda, onClose }: SignOffSheetProps) {
             <CheckRow key={check.id} check={check} />
           ))}
         {openFails.map(({ id, name, detail }) => (
-          <TaskRow key={id} icon="warning" tone="fail" title={`Open fail: ${name}`} detail={detail} />
+          <TaskRow
+            key={id}
+            icon="warning"
+            tone="fail"
+            title={t('day.fail.open', { label: name })}
+            detail={detail}
+          />
         ))}
         <DeletedFails record={record} />
         {batches.filter(isRunning).map((batch) => (
@@ -84,7 +90,7 @@ export function SignOffSheet({ record, agenda, onClose }: SignOffSheetProps) {
             key={batch.id}
             icon="ac-unit"
             title={batchTitle(batch)}
-            detail={`Still cooling · ${describeProgress(batch, display)}`}
+            detail={`${t('day.signOff.stillCooling')} · ${describeProgress(batch, display)}`}
           />
         ))}
       </SigningSheet>

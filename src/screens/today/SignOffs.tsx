@@ -1,20 +1,23 @@
 import { Notice } from '../../components/Notice';
 import { TaskRow } from '../../components/TaskRow';
 import type { DayRecord } from '../../domain/day/days';
-import { signature } from '../../domain/readings/remarks';
+import { useDisplay } from '../../hooks/useSettings';
+import { signature } from '../../language/readings';
 
 export function SignOffs({ record: { signOffs, changedSinceSignOff } }: { record: DayRecord }) {
+  const display = useDisplay();
+  const { t } = display;
   return (
     <>
       {changedSinceSignOff && (
-        <Notice look="caution" text="Changed since sign-off" detail="Look it over, and sign it off again." />
+        <Notice look="caution" text={t('day.signOff.changed')} detail={t('day.signOff.changedDetail')} />
       )}
       {signOffs.map((signOff) => (
         <TaskRow
           key={signOff.id}
           icon="draw"
-          title="Signed off"
-          detail={[signature(signOff), signOff.comment].filter(Boolean).join(' · ')}
+          title={t('day.signOff.done')}
+          detail={[signature(signOff, display), signOff.comment].filter(Boolean).join(' · ')}
         />
       ))}
     </>

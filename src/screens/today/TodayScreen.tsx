@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -9,7 +10,7 @@ import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
 import type { Agenda } from '../../domain/day/agenda';
 import { canSignOff } from '../../domain/day/days';
-import { describeKitchenTime } from '../../domain/day/words';
+import { describeKitchenTime } from '../../language/day';
 import { dayOf, type Day } from '../../domain/basics/time';
 import { useInStep } from '../../hooks/useBackup';
 import { useAgenda, useDays } from '../../hooks/useDay';
@@ -26,6 +27,7 @@ import { SignOffSheet } from './SignOffSheet';
 
 function Days({ agenda, navigation }: { agenda: Agenda } & Pick<ScreenProps<'Today'>, 'navigation'>) {
   const display = useDisplay();
+  const { t } = display;
   const { id: profileId, name } = agenda.profile;
   const today = dayOf(agenda.now);
   const [picked, setPicked] = useState<Day>();
@@ -52,19 +54,19 @@ function Days({ agenda, navigation }: { agenda: Agenda } & Pick<ScreenProps<'Tod
       subtitle={[describeKitchenTime(agenda, display), name].filter(Boolean).join(' · ')}
       actions={
         <>
-          <IconButton icon="calendar-today" label="Choose a day" onPress={() => setSheet('date')} />
-          <IconButton icon="more-vert" label="Menu" onPress={() => openOnDay('menu')} />
+          <IconButton icon="calendar-today" label={t('day.picker.choose')} onPress={() => setSheet('date')} />
+          <IconButton icon="more-vert" label={t('day.menu')} onPress={() => openOnDay('menu')} />
         </>
       }
       footer={
         <ButtonRow>
           <Button
             look="outline"
-            label="View Readings"
+            label={t('measuring.viewReadings')}
             onPress={() => navigation.navigate('Readings', { profileId, day })}
           />
           <Button
-            label="Sign off day"
+            label={t('day.signOff.open')}
             disabled={!record || !canSignOff(record, agenda.profile, agenda.now)}
             onPress={() => openOnDay('signOff')}
           />
@@ -90,18 +92,17 @@ function Days({ agenda, navigation }: { agenda: Agenda } & Pick<ScreenProps<'Tod
 }
 
 export function TodayScreen({ route, navigation }: ScreenProps<'Today'>) {
+  const { t } = useTranslation();
   useInStep();
   const agenda = useAgenda(route.params.profileId);
   const restoring = useRestoring(route.params.profileId);
   if (restoring)
     return (
-      <Screen title="Today" subtitle={restoring.name}>
+      <Screen title={t('common.today')} subtitle={restoring.name}>
         <RestoringNotice profileId={restoring.id} />
-        <AppText tone="muted">
-          You can measure now. Days can be seen and signed off when the restore has finished.
-        </AppText>
+        <AppText tone="muted">{t('day.restoring')}</AppText>
       </Screen>
     );
-  if (!agenda.data || agenda.error) return <PendingScreen title="Today" query={agenda} />;
+  if (!agenda.data || agenda.error) return <PendingScreen title={t('common.today')} query={agenda} />;
   return <Days agenda={agenda.data} navigation={navigation} />;
 }

@@ -6,14 +6,15 @@ import { addNote, anAmendment } from '../../../test/support/amendments';
 import { aProfile, aReading } from '../../../test/support/builders';
 import { aBatchStart, anAccuracyPoint } from '../../../test/support/cooling';
 import { createTestCore } from '../../../test/support/core';
-import { at, fridgesAt, retiming, TODAY } from '../../../test/support/dayFacts';
+import { at, fridgesAt, retiming, TODAY, DISPLAY } from '../../../test/support/dayFacts';
 import { createFakeClock } from '../../../test/support/fakeClock';
+import { english } from '../../../test/support/language';
 import { createRandom } from '../../../test/support/random';
 import { addEntries, pageOfEntries } from '../../db/journal/journal';
 import { insertReading, matching, selectReadings } from '../../db/readings/readings';
 import { loadProfile, saveProfile } from '../../db/profiles/wholeProfiles';
 import { tasksOf } from '../../domain/day/agenda';
-import { dayMarks, describeAgenda, describeDay } from '../../domain/day/words';
+import { dayMarks, describeAgenda, describeDay } from '../../language/day';
 import { failsOf } from '../../domain/day/fails';
 import type { Entry } from '../../domain/journal/entry';
 import type { Reading } from '../../domain/readings/reading';
@@ -48,7 +49,7 @@ async function aKitchen() {
       return reading;
     },
     record: async (day = TODAY) => (await phone.day.days(profile.id, day, day))[0]!,
-    card: async () => describeAgenda(await phone.day.agenda(profile.id)),
+    card: async () => describeAgenda(await phone.day.agenda(profile.id), english),
     journal: async () => (await pageOfEntries(phone.core.sql, profile.id, 0, 9999)).map(({ entry }) => entry),
   };
 }
@@ -95,7 +96,7 @@ test("the paired probe's accuracy test is a task, and on the card, once it is du
     const agenda = await day.agenda(profile.id);
     return [
       tasksOf(agenda, probeId).at(-1)?.kind,
-      describeAgenda(agenda, probeId).includes('Probe check due'),
+      describeAgenda(agenda, english, probeId).includes('Probe check due'),
     ];
   };
   assert.deepEqual(await told(point.thermometerId), ['check', false]);
@@ -257,8 +258,8 @@ test('a day with only a failed batch shows the fail, is a working day, and canno
   await receive([aBatchStart(profile.id, at('10:00', TODAY - 2))]);
   await day.close(profile.id, TODAY - 1, 'Late shift');
   const last = (await day.lastWorkingDay(profile.id))!;
-  assert.equal(describeDay(last), '1 cooling batch, 1 failed · 0 of 2 checks done, 2 missed');
-  assert.deepEqual(dayMarks(last), ['1 open', '2 missed']);
+  assert.equal(describeDay(last, DISPLAY), '1 cooling batch, 1 failed · 0 of 2 checks done, 2 missed');
+  assert.deepEqual(dayMarks(last, english), ['1 open', '2 missed']);
   await assert.rejects(day.close(profile.id, TODAY - 2, 'Late shift'), /dayHasReadings/);
   assert.deepEqual((await record(TODAY - 2)).closed, []);
 });

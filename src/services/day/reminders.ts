@@ -6,6 +6,7 @@ import { loadProfile } from '../../db/profiles/wholeProfiles';
 import { contentId } from '../../domain/journal/frozen';
 import { hasReminders, planReminders, type TaskLink } from '../../domain/day/reminders';
 import { MINUTE_MS } from '../../domain/basics/time';
+import { describeReminder } from '../../language/day';
 import type { Foreground } from '../../platform/foreground';
 import type { Notifier, NotifierAccess } from '../../platform/notifier.types';
 import type { Core } from '../core';
@@ -50,12 +51,15 @@ export function createReminders({ db, clock, changes, report }: Core, parts: Rem
   let turn = Promise.resolve();
   let cancelTimer = () => {};
 
+  const channelName = () => language.store.getState().kitchen.t('day.reminder.channel');
+
   async function plan() {
     const { remindersOff } = settings.store.getState();
     // Every profile, since a batch runs on when its item has left the list.
     const ids = (await db.run(listProfiles)).map(({ id }) => id);
     const outlooks = await day.outlooks(ids.filter((id) => !remindersOff.includes(id)));
-    const reminders = planReminders(outlooks, clock.now(), language.store.getState().kitchen);
+    const { kitchen } = language.store.getState();
+    const reminders = planReminders(outlooks, clock.now()).map((one) => describeReminder(one, kitchen));
     return new Map(reminders.map((reminder) => [contentId(reminder), reminder]));
   }
 
@@ -66,7 +70,7 @@ export function createReminders({ db, clock, changes, report }: Core, parts: Rem
     if (access === 'unasked' && planned.size > 0 && mayAsk && !asked) {
       asked = true;
       // Not waited for: a browser's question can stay open for ever.
-      notifier.ask().then(() => refresh(), fail);
+      notifier.ask(channelName()).then(() => refresh(), fail);
     }
     if (access !== 'granted') planned.clear();
 
@@ -76,7 +80,7 @@ export function createReminders({ db, clock, changes, report }: Core, parts: Rem
     }
     for (const [id, reminder] of planned) {
       if (scheduled.has(id) || reminder.instant < clock.now().instant + LEAST_NOTICE_MS) continue;
-      await notifier.schedule(id, reminder);
+      await notifier.schedule(id, reminder, channelName());
       scheduled.add(id);
     }
   }
@@ -99,7 +103,7 @@ export function createReminders({ db, clock, changes, report }: Core, parts: Rem
     allowExactTimes: notifier.allowExactTimes,
     openSettings: notifier.openSettings,
     profiles: async () => (await db.run(allProfiles)).filter(hasReminders),
-    ask: () => notifier.ask().then(() => refresh()),
+    ask: () => notifier.ask(channelName()).then(() => refresh()),
     markOpened: () => store.setState({ opened: null }),
 
     /** Returns the way to stop. */

@@ -3,11 +3,11 @@ import { test } from 'node:test';
 
 import { aProfile, chilledItems } from '../../../test/support/builders';
 import { aCoolingItem } from '../../../test/support/cooling';
-import { displayIn } from '../../../test/support/language';
+import { displayIn, english } from '../../../test/support/language';
 import { cookAt, newKitchen } from '../../../test/support/measuring';
 import { PROBE_NAME } from '../../../test/support/simulatedProbe';
 import { saveProfile } from '../../db/profiles/wholeProfiles';
-import { describeAgenda } from '../../domain/day/words';
+import { describeAgenda } from '../../language/day';
 import { describePoints } from '../../language/accuracy';
 
 type Cook = Awaited<ReturnType<typeof cookAt>>;
@@ -120,5 +120,5 @@ test('the card names the paired probe’s fail in every profile, until it passes
   await cook.core.db.transaction((tx) => saveProfile(tx, other));
   const probeId = cook.link.store.getState().device!.identity;
   for (const { id } of [cook.profile, other])
-    assert.equal(describeAgenda(await cook.day.agenda(id), probeId), 'Probe check failed');
+    assert.equal(describeAgenda(await cook.day.agenda(id), english, probeId), 'Probe check failed');
 });

@@ -1,11 +1,11 @@
 import type { Fail } from '../../domain/day/fails';
-import { describeValueAt } from '../../domain/day/failWords';
 import type { Stamp } from '../../domain/basics/time';
 import { judge } from '../../domain/basics/limits';
 import type { FoodItem, Profile } from '../../domain/profile/profile';
 import type { Reading } from '../../domain/readings/reading';
 import { fullLabel } from '../../domain/basics/text';
 import type { Outcome } from '../../domain/measuring/measurement';
+import { describeValueAt } from '../../language/fails';
 import type { Subject } from './subject';
 
 export const outcomeOfReading = (reading: Reading): Outcome => ({

@@ -7,13 +7,16 @@ import { cookAt, newKitchen, readyAt } from '../../../test/support/measuring';
 import { createRandom } from '../../../test/support/random';
 import { insertReading } from '../../db/readings/readings';
 import { tasksOf } from '../../domain/day/agenda';
-import { describeCount } from '../../domain/day/progress';
+import { answeredCount } from '../../domain/day/progress';
 import { MINUTE_MS } from '../../domain/basics/time';
 import { checkAt } from './place';
 
 type Cook = Awaited<ReturnType<typeof newKitchen>>;
 
-const countOf = ({ chosen }: Cook) => describeCount(checkAt(chosen().agenda, chosen().place)!);
+function countOf({ chosen }: Cook) {
+  const check = checkAt(chosen().agenda, chosen().place)!;
+  return `${answeredCount(check)} of ${check.items.length}`;
+}
 const waiting = ({ chosen }: Cook) => tasksOf(chosen().agenda!).map(({ kind }) => kind);
 
 function restart(cook: Cook, laterMs = 0) {

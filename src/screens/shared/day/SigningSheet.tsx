@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -27,6 +28,7 @@ interface SigningSheetProps {
 
 /** Something that is said of the day under a user's name. */
 export function SigningSheet({ profile, write, onDone, onCancel = onDone, ...sheet }: SigningSheetProps) {
+  const { t } = useTranslation();
   const { picker, signed } = useSigner(profile, sheet.deliberate);
   // The second click of a double click comes before the button is drawn busy, or after the save.
   const sent = useRef(false);
@@ -50,7 +52,7 @@ export function SigningSheet({ profile, write, onDone, onCancel = onDone, ...she
           <ErrorNotice error={save.error} />
           {sheet.field}
           <ButtonRow>
-            <Button look="outline" label="Cancel" onPress={onCancel} />
+            <Button look="outline" label={t('common.cancel')} onPress={onCancel} />
             <Button
               label={sheet.confirmLabel}
               disabled={sheet.disabled}
