@@ -16,16 +16,18 @@ const KINDS = Object.entries({
 
 const kindOf = (name = '') => KINDS.find(([, words]) => words.test(name))?.[0];
 
-export type Unlikely = 'lukewarm' | 'fahrenheit' | 'coldForHot' | 'thawed' | 'warmForChilled' | 'freezing';
+export type Unlikely =
+  'lukewarm' | 'fahrenheit' | 'coldForHot' | 'hotInCold' | 'thawed' | 'warmForChilled' | 'freezing';
 
 /** Why a valid limit is probably not what was meant: a lost minus, the wrong direction or the wrong unit. */
 export function whyUnlikely(item: ChecklistItem): Unlikely | undefined {
   const { label, group, low, high, unit, cooling } = item;
   if (passesLukewarm(item)) return 'lukewarm';
-  // The figures of the US code, such as 135 and 165, mean nothing for food in °C.
-  if (low > LUKEWARM.high) return unit === 'C' && low >= 130_000 ? 'fahrenheit' : undefined;
-  if (cooling) return undefined;
   const kinds = [kindOf(label), kindOf(group)];
+  // The figures of the US code, such as 135 and 165, mean nothing for food in °C.
+  if (unit === 'C' && low >= 130_000) return 'fahrenheit';
+  if (low > LUKEWARM.high) return kinds[1] === 'chilled' || kinds[1] === 'frozen' ? 'hotInCold' : undefined;
+  if (cooling) return undefined;
   const kind = kinds[0] ?? kinds[1];
   if (kind === 'hot') return 'coldForHot';
   if (kind === 'frozen' || (kind === 'chilled' && kinds[1] === 'frozen'))

@@ -225,6 +225,7 @@ export default {
     lukewarm: 'Lukewarm food would pass. Check the unit, and “or below” or “or above”.',
     fahrenheit: 'This limit looks like °F. Check the unit.',
     coldForHot: 'This limit is cold for hot food. Check the unit.',
+    hotInCold: 'This limit is for hot food, but the group is for cold food. Check the group.',
     thawed: 'Thawed food would pass. Check for a missing minus.',
     warmForChilled: 'This limit is warm for chilled food. Check the unit.',
     freezing: 'This limit would freeze chilled food. Check the unit.',

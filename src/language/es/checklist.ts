@@ -230,6 +230,8 @@ export default {
     lukewarm: 'Un alimento tibio pasaría. Revise la unidad, y si es “o menos” u “o más”.',
     fahrenheit: 'Este límite parece estar en °F. Revise la unidad.',
     coldForHot: 'Este límite es frío para un alimento caliente. Revise la unidad.',
+    hotInCold:
+      'Este límite es para un alimento caliente, pero el grupo es de alimentos fríos. Revise el grupo.',
     thawed: 'Un alimento descongelado pasaría. Revise si falta el signo menos.',
     warmForChilled: 'Este límite es alto para un alimento refrigerado. Revise la unidad.',
     freezing: 'Este límite congelaría un alimento refrigerado. Revise la unidad.',

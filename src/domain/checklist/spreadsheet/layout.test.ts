@@ -217,11 +217,18 @@ test('a row with words for a limit, above items, is asked about: it may be a hea
   }
 });
 
-test('a heading may stand alone in the column of limits', () => {
-  const list = listOf('Item,Limit °C\n,COLD\nHam,0-5\n,HOT\nSoup,63+', {
+test('a heading may stand alone in the column of limits, or on the way there', () => {
+  const list = listOf('Item,Life,Limit °C\n,,COLD\nHam,2 days,0-5\n,HOT,\nSoup,4 h,63+', {
     headings: { COLD: 'heading', HOT: 'heading' },
   });
   assert.deepEqual(itemsIn(list), ['Ham: 0.0 to 5.0 °C · COLD', 'Soup: 63.0 °C or above · HOT']);
+});
+
+test('a unit in an item’s name holds for that item only', () => {
+  assert.deepEqual(itemsOf('Item,Max °C\nFreezer 2 (°F),0\nMilk,5'), [
+    'Freezer 2 (°F): 0.0 °F or below',
+    'Milk: 5.0 °C or below',
+  ]);
 });
 
 test('a group that stands on a later row of column headings holds for the rows below', () => {

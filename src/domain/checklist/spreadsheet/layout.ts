@@ -77,11 +77,16 @@ const blankRow = (worksheet: string, { number }: Row, slot: string, label: strin
   limitCells: [],
 });
 
+/** Of "Grill (°F)", but not of "Grill, 75 °C". */
+const unitInName = (name: string) => parseUnit(/[^\d ] ?(°[cf])\b/.exec(withPlainDegrees(name))?.[1]);
+
 /** The label and the limit of each item that a row gives. */
 function itemsIn({ cells, spans }: Row, { list, units, sectionUnit, cells: headings }: Headings) {
   const label = cells[list.item] ?? '';
   const cellAt = (place = -1, side?: LimitCell['side']): LimitCell[] =>
-    cells[place] ? [{ text: cells[place], side, headingUnit: sectionUnit ?? units[place] }] : [];
+    cells[place]
+      ? [{ text: cells[place], side, headingUnit: unitInName(label) ?? sectionUnit ?? units[place] }]
+      : [];
   const places = limitPlaces(list);
   if (places.length === 0) {
     const split = splitLimit(label);
@@ -148,8 +153,11 @@ function listBelow(rows: readonly Row[], start: Headings, isFirst: boolean, { wo
       const lead = row.cells.findIndex((cell, place) => isFirst && place < list.item && /\p{L}/u.test(cell));
       const label = name || group || (places.includes(lead) ? '' : (row.cells[lead] ?? ''));
       if (!name && !group) use(row, [lead]);
-      const unit = /\d/.test(label) ? undefined : /°[cf]\b/.exec(withPlainDegrees(label))?.[0];
-      if (label) headings = { ...headings, sectionUnit: parseUnit(unit) };
+      // Words alone between the item and its limit may be a centred heading, so they are asked about.
+      const text = row.cells.slice(list.item + 1, Math.max(...places)).find((cell) => /\p{L}/u.test(cell));
+      if (!label && !unitCell && text)
+        return [{ ...blank(list.item, ''), limitCells: [{ text }], problem: unseen([text]) }];
+      if (label) headings = { ...headings, sectionUnit: unitInName(label) };
       return label || unitCell ? [{ ...blank(list.item, label), problem: unseen([label]) }] : [];
     }
     // In a text file, a comma that is not in quotes moves every later cell to the right.

@@ -199,12 +199,14 @@ test('a limit that cannot be meant is pointed out, and those of the examples are
     'COOKING',
     'Rice (cooling),8 or below',
     'Stew,8 or below',
+    'FREEZERS',
+    'HOT HOLDING,63+',
   ];
   const text = `Item,Limit °C\n${rows.join('\n')}`;
   const items = itemsOf(listOf(text, { confirmed: confirmationsIn(listOf(text)) }).rows);
   assert.deepEqual(items.map(whyUnlikely), [
     ...['lukewarm', 'thawed', 'lukewarm', 'lukewarm', 'lukewarm', 'lukewarm', 'fahrenheit'],
-    ...[undefined, undefined, undefined, 'coldForHot'],
+    ...[undefined, undefined, undefined, 'coldForHot', 'hotInCold'],
   ]);
   for (const name of ['uk', 'us']) {
     const example = openFile(readFileSync(`examples/${name}-kitchen.json`));
