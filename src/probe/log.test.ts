@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { createProbeRig, TO_LIVE_MS } from '../../test/support/probeRig';
 import { createRandom } from '../../test/support/random';
 import { readProbeLog, replayProbeLog, valuesIn } from '../../test/support/replayProbeLog';
-import { createOtherDevice, fromHex, PROBE_ID, PROBE_NAME } from '../../test/support/simulatedProbe';
+import { createOtherDevice, fromHex, PROBE_ID } from '../../test/support/simulatedProbe';
 import { BLUETHERM } from './drivers/bluetherm';
 import { MOST_EVENTS } from './log';
 import { TransportError } from './transports/transport';
@@ -86,13 +86,66 @@ test('it holds the advert, writes and packets of the probe, and nothing of other
   assert.doesNotMatch(textOf(rig), /Maria|AA:BB/);
   assert.deepEqual(
     events.flatMap((event) => (event.kind === 'advert' ? event.name : [])),
-    [PROBE_NAME],
+    ['12345678 Thermapen'],
   );
   assert.deepEqual(events.filter(({ kind }) => kind !== 'shown').slice(-2), [
     { ms: 3000, kind: 'packet', uuid: BLUETHERM.sensor, hex: '00002040' },
     { ms: 3000, kind: 'write', uuid: BLUETHERM.control, hex: '2000' },
   ]);
   assert.equal(zero.instant + 3000, rig.clock.now().instant);
+});
+
+test('it holds no name that an owner gave to a device, even one that was tapped by mistake', async () => {
+  const rig = await createProbeRig(null);
+  const manufacturerData = Uint8Array.of(6, 0, ...Buffer.from('Maria'));
+  rig.air.push(
+    createOtherDevice(rig.clock, { id: 'a', name: 'Maria’s earbuds', manufacturerData }),
+    createOtherDevice(rig.clock, { id: 'b', name: 'Maria’s Thermapen' }),
+  );
+  for (const id of ['a', 'b']) {
+    await rig.pairWith(id);
+    assert.match(textOf(rig), new RegExp(`"kind":"advert".*"id":"${id}"`));
+    assert.doesNotMatch(textOf(rig), new RegExp(`Maria|${Buffer.from('Maria').toString('hex')}`));
+  }
+});
+
+test('a full log replays wherever its oldest event falls in a run of dropped connections', async () => {
+  const rig = await createProbeRig();
+  await rig.goLive();
+  async function dropAndReturn(celsius: number) {
+    rig.probe.dropLink();
+    rig.probe.setTemperature(celsius);
+    await rig.clock.advance(1000 + TO_LIVE_MS);
+  }
+  for (let drop = 0; drop < 50; drop++) await dropAndReturn(drop);
+  // Each second adds one packet, which pushes one old event out.
+  for (let second = 0; second < 20; second++) {
+    await rig.clock.advance(1000);
+    const { events } = readProbeLog(textOf(rig));
+    const from = events.find(({ kind }) => kind === 'connect')!.ms;
+    const samplesOf = ({ history }: { history: typeof rig.history }) =>
+      valuesIn(history.filter(({ sample }) => sample && sample.at > from));
+    assert.equal(events.length, MOST_EVENTS);
+    assert.deepEqual(samplesOf(await replayProbeLog(textOf(rig))), samplesOf(rig), `after ${second} s`);
+  }
+});
+
+test('a probe that refuses to send its values replays to the same tries', async () => {
+  const rig = await createProbeRig();
+  const { connect } = rig.transport;
+  rig.transport.connect = async (...args) => {
+    const { find } = await connect(...args);
+    const subscribe = () => Promise.reject(new Error('Insufficient authentication'));
+    return { find: (...uuids) => find(...uuids).then((found) => found && { ...found, subscribe }) };
+  };
+  await rig.goLive();
+  await rig.clock.advance(60_000);
+
+  const triesOf = ({ history }: { history: typeof rig.history }) => [
+    ...new Set(history.map(({ status, retry }) => `${status} ${retry}`)),
+  ];
+  assert.equal(rig.state().status, 'lost');
+  assert.deepEqual(triesOf(await replayProbeLog(textOf(rig))), triesOf(rig));
 });
 
 test('a failed connect is noted in the system’s own words', async () => {

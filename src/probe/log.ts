@@ -1,7 +1,7 @@
 import { version } from '../../package.json';
 import type { Clock, Stamp } from '../domain/basics/time';
 import type { LinkState } from '../domain/measuring/probe';
-import { driverById, recognise } from './drivers';
+import { driverById, factoryName, recognise } from './drivers';
 import {
   faultOf,
   type Advert,
@@ -60,8 +60,12 @@ export function createProbeLog(clock: Clock, transport: Transport) {
     setUp.set(key, old);
   }
 
-  const addAdvert = ({ manufacturerData, ...advert }: Advert) =>
-    add({ kind: 'advert', ...advert, hex: toHex(manufacturerData) });
+  function addAdvert(advert: Advert) {
+    const { manufacturerData: data, name, ...rest } = advert;
+    // Another device's data may spell out its owner's name, so only the maker's id is kept.
+    const hex = toHex(recognise(advert)?.driver ? data : data.subarray(0, 2));
+    add({ kind: 'advert', ...rest, name: name && factoryName(name), hex });
+  }
 
   const failed = (step: Step, uuid?: string) => (error: unknown) => {
     add({ kind: 'error', step, uuid, fault: faultOf(error), message: messageOf(error) });
@@ -142,7 +146,7 @@ export function createProbeLog(clock: Clock, transport: Transport) {
     lines(): string[] {
       const now = clock.now();
       const zero = { ...now, instant: Math.round(now.instant - clock.monotonic()) };
-      const heading: LogHeading = { app: version, zero, probe, setUp: [...setUp.values()] };
+      const heading: LogHeading = { app: version, zero, probe: probe && { ...probe, name: factoryName(probe.name) }, setUp: [...setUp.values()] };
       return [heading, ...events].map((line) => `${JSON.stringify(line)}\n`);
     },
   };

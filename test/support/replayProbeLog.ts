@@ -39,8 +39,8 @@ export async function replayProbeLog(text: string) {
   let scan = null as { scope: Scope; onAdvert(advert: Advert): void } | null;
 
   /** Settles when and as the real step did. A step that the log does not hold gets the last answer given. */
-  async function answerTo(step: 'find' | 'read', uuid: string) {
-    const kinds = step === 'find' ? ['found', 'missing'] : ['read'];
+  async function answerTo(step: 'find' | 'read' | 'subscribe', uuid: string) {
+    const kinds = step === 'find' ? ['found', 'missing'] : [step];
     const answers = (event: LogEvent) =>
       'uuid' in event &&
       event.uuid === uuid &&
@@ -49,7 +49,9 @@ export async function replayProbeLog(text: string) {
     const next = ahead.slice(0, end < 0 ? undefined : end).find(answers);
     // After a set-up whose own times are gone, the next answer may belong to a much later question.
     const isSetUp = setUp.length > 0 && clock.monotonic() === start;
-    const answer = (isSetUp ? setUp.find(answers) : undefined) ?? next ?? past.findLast(answers);
+    // A subscription is logged only when it fails, so an earlier failure says nothing of this one.
+    const earlier = step === 'subscribe' ? undefined : past.findLast(answers);
+    const answer = (isSetUp ? setUp.find(answers) : undefined) ?? next ?? earlier;
     if (answer && answer.ms > clock.monotonic())
       await new Promise<void>((resolve) => clock.after(answer.ms - clock.monotonic(), resolve));
     if (answer?.kind === 'error') throw new TransportError(answer.fault);
@@ -73,7 +75,10 @@ export async function replayProbeLog(text: string) {
               return fromHex(answer?.kind === 'read' ? answer.hex : '');
             },
             write: async () => undefined,
-            subscribe: async (listener) => void listeners.set(uuid, scope.guard(listener)),
+            async subscribe(listener) {
+ listeners.set(uuid, scope.guard(listener));
+ await answerTo('subscribe', uuid);
+},
           };
         },
       };
