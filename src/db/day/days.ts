@@ -82,7 +82,7 @@ export async function readDays(
   now: Stamp,
 ): Promise<DayRecord[]> {
   const facts = await factsBetween(sql, profileId, fromDay - MARGIN_DAYS, toDay + MARGIN_DAYS, now);
-  const batches = await batchesMatching(sql, { profileId, fromDay, toDay }, now);
+  const batches = await batchesMatching(sql, { profileId, fromDay, toDay }, kitchenClock(facts.zones)(now));
   const tests = await accuracyTestsBetween(sql, profileId, fromDay, toDay);
   const accuracyPoints = tests.flatMap((test) => test.points.map(({ id }) => ({ id, day: dayOf(test) })));
   return daysOf({ ...facts, batches, accuracyPoints }, fromDay, toDay, now);
@@ -94,7 +94,8 @@ export async function readAgenda(
   now: Stamp,
   pairedProbeId?: string,
 ): Promise<Agenda> {
-  const today = dayOf((await readKitchenClock(sql, profile.id))(now));
+  const kitchenNow = (await readKitchenClock(sql, profile.id))(now);
+  const today = dayOf(kitchenNow);
   const unanswered = await needingActionSince(sql, profile.id, olderBefore(now));
   const facts = await factsBetween(
     sql,
@@ -104,7 +105,7 @@ export async function readAgenda(
     now,
     unanswered,
   );
-  const batches = await unsettledBatches(sql, profile.id, now);
+  const batches = await unsettledBatches(sql, profile.id, kitchenNow);
   const olderFails =
     (await countNeedingActionBefore(sql, profile.id, olderBefore(now), MOST_OLDER_FAILS + 1)) +
     (await countOlderFailedBatches(sql, profile.id, now, MOST_OLDER_FAILS + 1));

@@ -42,7 +42,7 @@ export interface BatchNote extends Stamp {
 }
 
 type BatchState =
-  /** `toCome` are the stages not yet passed, `next` first, with their deadlines as this phone's clock will read. */
+  /** `toCome` are the stages not yet passed, `next` first, with their deadlines as the clock will read. */
   | { state: 'running'; next: Stage; toCome: Stage[] }
   | { state: 'passed' }
   | { state: 'failed'; failure: BatchFailure }
@@ -201,7 +201,7 @@ function measurementsOf(start: BatchStart, entries: readonly Entry[]) {
   };
 }
 
-/** `entries` are those about the start, in any order. */
+/** `entries` are those about the start, in any order. Deadlines to come are shown in the time zone of `now`. */
 export function batchOf(start: BatchStart, entries: readonly Entry[], now: Stamp): Batch {
   const { measurements, deleted, cancelled, latestTaken } = measurementsOf(start, entries);
   const ends: BatchNote[] = ofKind(batchEndEntry, entries).map((one) => ({

@@ -69,7 +69,7 @@ export function createAgendas({ db, changes, watchClock }: Core, pairedProbeId: 
   async function carriedOnWithBatches(sql: Sql, { agenda, readings }: Kept, now: Stamp) {
     const next = carriedOn(agenda, readings, now);
     if (!next || agenda.batches.length === 0) return next;
-    const batches = await unsettledBatches(sql, agenda.profile.id, now);
+    const batches = await unsettledBatches(sql, agenda.profile.id, next.now);
     const unchanged = agenda.batches.every(({ state }, place) => state === batches[place]?.state);
     return unchanged ? { ...next, batches } : null;
   }

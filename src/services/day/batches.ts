@@ -1,7 +1,8 @@
 import { countFinishedBatches, findBatch, finishedBatches, olderFailedBatches } from '../../db/day/batches';
 import type { Sql } from '../../db/database';
+import { readKitchenClock } from '../../db/day/days';
 import { UserError } from '../../domain/basics/errors';
-import type { Batch } from '../../domain/cooling/batch';
+import { batchOf, type Batch } from '../../domain/cooling/batch';
 import type { DeletionDetails } from '../../domain/journal/amendments';
 import type { EndReason } from '../../domain/cooling/entries';
 import type { ReadingFilter } from '../../domain/readings/reading';
@@ -14,7 +15,14 @@ const about = ({ id, start, latest }: Batch) => ({ profileId: start.profileId, a
 export function createBatches({ db, journal, watchClock }: Core) {
   const read = <Found>(job: (sql: Sql, now: Stamp) => Promise<Found>) =>
     db.run(async (sql) => job(sql, await watchClock(sql)));
-  const find = (id: string) => read((sql, now) => findBatch(sql, id, now));
+  /** With its deadlines as the kitchen's clock will read. */
+  const find = (id: string) =>
+    read(async (sql, now) => {
+      const batch = await findBatch(sql, id, now);
+      if (!batch) return null;
+      const inKitchen = await readKitchenClock(sql, batch.start.profileId);
+      return batchOf(batch.start, batch.entries, inKitchen(now));
+    });
 
   return {
     find,
