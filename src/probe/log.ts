@@ -146,7 +146,12 @@ export function createProbeLog(clock: Clock, transport: Transport) {
     lines(): string[] {
       const now = clock.now();
       const zero = { ...now, instant: Math.round(now.instant - clock.monotonic()) };
-      const heading: LogHeading = { app: version, zero, probe: probe && { ...probe, name: factoryName(probe.name) }, setUp: [...setUp.values()] };
+      const heading: LogHeading = {
+        app: version,
+        zero,
+        probe: probe && { ...probe, name: factoryName(probe.name) },
+        setUp: [...setUp.values()],
+      };
       return [heading, ...events].map((line) => `${JSON.stringify(line)}\n`);
     },
   };

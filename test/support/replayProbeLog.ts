@@ -76,9 +76,9 @@ export async function replayProbeLog(text: string) {
             },
             write: async () => undefined,
             async subscribe(listener) {
- listeners.set(uuid, scope.guard(listener));
- await answerTo('subscribe', uuid);
-},
+              listeners.set(uuid, scope.guard(listener));
+              await answerTo('subscribe', uuid);
+            },
           };
         },
       };

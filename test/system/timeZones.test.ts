@@ -76,7 +76,12 @@ test("a cooling deadline shows in the kitchen's time on a phone in another zone"
   const onToday = async () => (await day.agenda(profile.id)).batches[0];
   const [record] = await phone.db.run((sql) => readDays(sql, profile.id, TODAY, TODAY, phone.clock.now()));
   // The agenda is read afresh the first time, and carried on the second.
-  const shown = [await onToday(), await onToday(), record!.batches[0], await createBatches(phone).find(start.id)];
- for (const batch of shown)
+  const shown = [
+    await onToday(),
+    await onToday(),
+    record!.batches[0],
+    await createBatches(phone).find(start.id),
+  ];
+  for (const batch of shown)
     assert.match(describeProgress(batch!, displayIn('en')), /at 09:10 · .* by 11:10$/);
 });

@@ -62,7 +62,7 @@ export type Batch = BatchState & {
   /** The measurement from which the stages are timed. */
   timedFrom: BatchMeasurement;
   stages: Stage[];
-  /** Deadlines that had passed when the food proved to be still hot. */
+  /** Missed deadlines that no longer count, because the food was then found to be still hot. */
   withdrawn: Stamp[];
   /** Those added to the batch itself, oldest first. */
   notes: BatchNote[];
@@ -72,7 +72,7 @@ export type Batch = BatchState & {
   behind: number;
   /** The furthest that it was ever found to be behind. */
   putBack: number;
-  /** The latest time that it is known to have reached, which is its next entry's `after`. */
+  /** The latest time that any clock has shown for it. Its next entry stores this as `after`. */
   latest: number;
 };
 
@@ -82,13 +82,13 @@ const MEASURABLE_AFTER_FAIL_MS = 12 * 60 * MINUTE_MS;
 
 export const hasWrongClock = ({ doubts = [] }: SeriesValue) => doubts.includes('clock');
 
-/** Whether the time from one to the other is unknown. A phone that was wrong from the start still times itself. */
+/** Whether the time since `timedFrom` is unknown. A clock that was wrong all along still gives true lengths of time. */
 export function isMistimed(measurement: BatchMeasurement, timedFrom: BatchMeasurement) {
   if (timeOf(measurement) < sortTimeOf(measurement)) return true;
   return hasWrongClock(timedFrom) ? measurement.phoneId !== timedFrom.phoneId : hasWrongClock(measurement);
 }
 
-/** Any measurement can fail a batch. Only these can pass it. */
+/** Any measurement can fail a batch. Only a stable or typed one with a true time can pass it. */
 const canProve = (measurement: BatchMeasurement, timedFrom: BatchMeasurement) =>
   isSettled(measurement) && !isMistimed(measurement, timedFrom);
 

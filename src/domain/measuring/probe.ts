@@ -35,7 +35,6 @@ export interface LinkState {
   /** Some probes only tell whether the battery is low. */
   battery: { percent: number | null; low: boolean } | null;
   caution: ProbeCaution | null;
-  infrared: boolean;
   /** An instrument set to °F must be seen to agree with the app before anything is stored from it. */
   unitCheck: 'settled' | 'needed' | 'differs';
   /** Whether the connected probe can flash its lights, to tell it from others like it. */

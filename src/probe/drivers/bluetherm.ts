@@ -85,7 +85,6 @@ export const bluetherm: ConnectingDriver = {
       measuring?.close();
       measuring = scope.child();
       emit({ kind: 'unit', inDoubt: !settings.inCelsius });
-      emit({ kind: 'sensor', infrared: settings.infrared });
       emit({ kind: 'caution', caution: settings.infrared ? 'infrared' : null });
       // A poll that fails is a missing reading, which the link notices.
       const measure = () => void send(COMMAND.measure).catch(() => undefined);

@@ -12,7 +12,6 @@ export type ProbeEvent =
   | { kind: 'shutdown' }
   | { kind: 'battery'; percent: number | null; low: boolean }
   | { kind: 'caution'; caution: ProbeCaution | null }
-  | { kind: 'sensor'; infrared: boolean }
   /** In doubt when the values might not be in °C. It comes before any value that it applies to. */
   | { kind: 'unit'; inDoubt: boolean };
 

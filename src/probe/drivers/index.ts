@@ -39,7 +39,9 @@ export function identityOf({ id, name, driver, serial }: Target): string {
 
 /** The serial number and model in a device's name, without anything that an owner may have typed. */
 export const factoryName = (name: string) =>
-  [serialInName(name), ...CONNECTING_DRIVERS.map(({ signs }) => signs.name?.exec(name)?.[0])].filter(Boolean).join(' ');
+  [serialInName(name), ...CONNECTING_DRIVERS.map(({ signs }) => signs.name?.exec(name)?.[0])]
+    .filter(Boolean)
+    .join(' ');
 
 const showsSigns = (advert: Advert, { companyId, service, name }: ConnectingDriver['signs']) =>
   companyOf(advert.manufacturerData) === companyId ||

@@ -13,7 +13,6 @@ export const DISCONNECTED = {
   retry: 0,
   battery: null,
   caution: null,
-  infrared: false,
   unitCheck: 'settled',
   canIdentify: false,
 } satisfies Partial<LinkState>;

@@ -91,8 +91,6 @@ export function runSession(target: Target, parent: Scope, parts: SessionParts) {
         return show({ battery: { percent: event.percent, low: event.low } });
       case 'caution':
         return show({ caution: event.caution });
-      case 'sensor':
-        return show({ infrared: event.infrared });
       case 'unit':
         return parts.onUnit(event.inDoubt);
     }

@@ -7,11 +7,12 @@ import { TaskRow } from '../../components/TaskRow';
 import { dotted, lines } from '../../domain/basics/text';
 import { isRunning, type Batch, type BatchMeasurement, type Stage } from '../../domain/cooling/batch';
 import type { Profile } from '../../domain/profile/profile';
+import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
 import { describeMeasurement, describeStage, noteText, whyNotCounted } from '../../language/cooling';
 import type { Display } from '../../language/display';
 import { describeDeletion, doubtWords, signature } from '../../language/readings';
-import { DeleteMeasurement } from './DeleteMeasurement';
+import { DeleteDialog } from '../shared/readings/DeleteDialog';
 
 function aboutMeasurement(batch: Batch, measurement: BatchMeasurement, display: Display) {
   const { t } = display;
@@ -24,14 +25,23 @@ function aboutMeasurement(batch: Batch, measurement: BatchMeasurement, display: 
   return lines(how, ...doubtWords(doubts, t), whyNotCounted(batch, measurement, t), note);
 }
 
+function effectOfDeleting(batch: Batch, measurement: BatchMeasurement, display: Display) {
+  const key =
+    measurement.id === batch.id ? 'cooling.measurement.deleteFirst' : 'cooling.measurement.deleteLater';
+  const effect = display.t(key, { measurement: describeMeasurement(batch, measurement, display) });
+  return `${effect} ${display.t('cooling.measurement.staysOnRecord')}`;
+}
+
 const deadlineOf = (batch: Batch, stage: Stage) =>
   ((isRunning(batch) && batch.toCome.find(({ to }) => to === stage.to)) || stage).deadline;
 
 /** A batch's stages, and all that was measured and said. */
 export function BatchHistory({ batch, profile }: { batch: Batch; profile: Profile }) {
+  const { batches } = useServices();
   const display = useDisplay();
   const { t } = display;
   const [deleting, setDeleting] = useState<BatchMeasurement>();
+  const close = () => setDeleting(undefined);
   const said = [...batch.notes, ...(batch.end ? [batch.end] : [])];
   const kept = batch.measurements.filter(
     (one) => !batch.deleted.some(({ measurement }) => measurement === one),
@@ -95,10 +105,13 @@ export function BatchHistory({ batch, profile }: { batch: Batch; profile: Profil
         </Section>
       )}
       {deleting && (
-        <DeleteMeasurement
-          {...{ batch, profile }}
-          measurement={deleting}
-          onClose={() => setDeleting(undefined)}
+        <DeleteDialog
+          noun="measurement"
+          text={effectOfDeleting(batch, deleting, display)}
+          profile={profile}
+          write={(details) => batches.deleteMeasurement(batch, deleting.id, details)}
+          onDeleted={close}
+          onCancel={close}
         />
       )}
     </>

@@ -1,17 +1,59 @@
-import { useEffect } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { isBlocked } from '../../domain/measuring/probe';
 import { usePairing, useRealLink, useRealLinkState } from '../../hooks/usePairing';
-import { FindButtons } from './FindButtons';
+import { useServices } from '../../hooks/useServices';
 import { NearbyDevices } from './NearbyDevices';
 import { PairedProbe } from './PairedProbe';
 import { ProbeAccuracy } from './ProbeAccuracy';
 import { RadioBlocked, RemedyButtons } from './RadioBlocked';
-import { ShareLogButton } from './ShareLogButton';
+
+function FindButtons({ look }: { look: 'main' | 'outline' }) {
+  const { t } = useTranslation();
+  const { pairing } = useRealLink();
+  const { search, trying } = usePairing();
+  const [tried, setTried] = useState(false);
+  const find = useMutation({ mutationFn: pairing.find, onSuccess: () => setTried(true) });
+  if (search !== 'idle' || trying) return null;
+  return (
+    <>
+      {tried && pairing.findsBy === 'chooser' && (
+        <Button look="quiet" label={t('probe.showAll')} onPress={() => find.mutate(true)} />
+      )}
+      <Button
+        look={look}
+        icon="bluetooth-searching"
+        label={t('probe.find')}
+        busy={find.isPending}
+        onPress={() => find.mutate(false)}
+      />
+    </>
+  );
+}
+
+function ShareLogButton() {
+  const { t } = useTranslation();
+  const share = useMutation({ mutationFn: useServices().shareProbeLog });
+  return (
+    <>
+      <Button
+        look="quiet"
+        icon="share"
+        label={t('probe.log.share')}
+        busy={share.isPending}
+        onPress={share.mutate}
+      />
+      <ErrorNotice text={t('probe.log.notShared')} error={share.error} />
+    </>
+  );
+}
 
 export function PairProbeScreen({ navigation }: ScreenProps<'PairProbe'>) {
   const { t } = useTranslation();
@@ -43,24 +85,15 @@ export function PairProbeScreen({ navigation }: ScreenProps<'PairProbe'>) {
     </>
   );
 
-  if (isBlocked(radio)) {
-    return (
-      // The key starts it at the top, however far the list was scrolled.
-      <Screen key={radio} title={t('probe.title')} footer={footer}>
-        <RadioBlocked block={radio} />
-        <PairedProbe />
-        <ProbeAccuracy />
-        <ShareLogButton />
-      </Screen>
-    );
-  }
-
-  const searching = search !== 'idle';
+  const blocked = isBlocked(radio);
+  const searching = !blocked && search !== 'idle';
   return (
-    <Screen title={t('probe.title')} footer={footer}>
-      {hasProbe && <PairedProbe />}
+    // The key starts a blocked screen at the top, however far the list was scrolled.
+    <Screen key={blocked ? radio : 'usable'} title={t('probe.title')} footer={footer}>
+      {blocked && <RadioBlocked block={radio} />}
+      <PairedProbe />
       {searching && <NearbyDevices />}
-      {!hasProbe && !searching && (
+      {!blocked && !hasProbe && !searching && (
         <EmptyState icon="thermostat" title={t('probe.first.title')} text={t('probe.first.text')} />
       )}
       {!searching && !trying && <ProbeAccuracy />}

@@ -1,4 +1,5 @@
 import { AppText } from '../../components/AppText';
+import { Section } from '../../components/Section';
 import { isOpenFail } from '../../domain/cooling/batch';
 import type { Agenda } from '../../domain/day/agenda';
 import { isOpenAt } from '../../domain/day/checks';
@@ -7,8 +8,8 @@ import { needsAction } from '../../domain/day/fails';
 import { describeDay } from '../../language/day';
 import { dayOf } from '../../domain/basics/time';
 import { useDisplay } from '../../hooks/useSettings';
+import { BatchTask } from '../shared/cooling/BatchTask';
 import { Accuracy } from './Accuracy';
-import { Cooling } from './Cooling';
 import { Checks } from './Checks';
 import { ClosedRow } from './Closing';
 import { Fails } from './Fails';
@@ -27,6 +28,7 @@ export function DayView({ record, agenda }: { record: DayRecord; agenda: Agenda 
   const unsettled = isToday ? agenda.batches : [];
   const settled = record.batches.filter(({ id }) => !unsettled.some((batch) => batch.id === id));
   const batches = [...unsettled, ...settled.reverse()];
+  const cooling = batches.filter((batch) => !isOpenFail(batch));
   const scheduled = checks.length > 0 || profile.groups.some(({ times }) => times.length > 0);
   return (
     <>
@@ -42,7 +44,13 @@ export function DayView({ record, agenda }: { record: DayRecord; agenda: Agenda 
         older={isToday ? agenda.olderFails : 0}
       />
       <Fails record={record} agenda={agenda} />
-      <Cooling batches={batches.filter((batch) => !isOpenFail(batch))} now={now.instant} />
+      {cooling.length > 0 && (
+        <Section title={display.t('cooling.title')}>
+          {cooling.map((batch) => (
+            <BatchTask key={batch.id} batch={batch} now={now.instant} />
+          ))}
+        </Section>
+      )}
       <Checks
         checks={checks}
         profile={profile}

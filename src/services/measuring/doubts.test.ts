@@ -66,7 +66,7 @@ test('a warning that is overridden stays with its reading', async () => {
 
 test('an infrared value is stored with that doubt, at no extra tap', async () => {
   const cook = await readyAt(4);
-  cook.link.store.setState({ infrared: true });
+  cook.link.store.setState({ caution: 'infrared' });
   await cook.tap(cook.storeLive);
   await cook.tap(cook.capture.skip);
   assert.deepEqual(await doubtsOf(cook), [['infrared']]);

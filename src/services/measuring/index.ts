@@ -129,7 +129,7 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
     if (!stable || age > LONGEST_GAP_MS) warnings.push({ doubt: 'unstable' });
     else if (creep) warnings.push({ doubt: creep });
     const doubts: Doubt[] = warnings.map(({ doubt }) => doubt);
-    if (link.infrared) doubts.push('infrared');
+    if (link.caution === 'infrared') doubts.push('infrared');
     begin(sample.value, link.device, doubts, warnings[0] ?? null);
   }
 
