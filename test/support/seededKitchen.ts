@@ -27,6 +27,8 @@ export interface KitchenPlan {
   plain?: boolean;
   /** One reading in this many fails. */
   failsOneIn?: number;
+  /** Some checks of 12:00 are done at 14:30. */
+  lateChecks?: boolean;
   /** The kitchen's time zone, and that of a second phone, which does the last check of each fourth day. */
   zones?: [kitchen: string, visitor: string];
 }
@@ -155,7 +157,7 @@ export async function seedKitchen(plan: KitchenPlan) {
     const [skipped, unused, delayed] = [
       sometimes(0.05),
       sometimes(0.03),
-      time === '12:00' && times.length < 6 && sometimes(0.3),
+      time === '12:00' && plan.lateChecks && sometimes(0.3),
     ];
     const earliest = time === times[0] ? 0 : -45;
     const after = times.length < 6 ? earliest + random.below(40 - earliest) : 0;

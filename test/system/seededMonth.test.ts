@@ -28,6 +28,7 @@ const seeding = seedKitchen({
   items: 12,
   times: THRICE_DAILY,
   failsOneIn: 25,
+  lateChecks: true,
   zones: ['America/New_York', 'Europe/London'],
 });
 

@@ -29,8 +29,8 @@ export default {
     checks_other: '{{count, number}} checks: {{ends}}',
     accuracyTests_one: '{{count, number}} probe check, {{failed, number}} failed',
     accuracyTests_other: '{{count, number}} probe checks, {{failed, number}} failed',
-    openFails_one: '{{count, number}} fail with no action',
-    openFails_other: '{{count, number}} fails with no action',
+    openFails_one: '{{count, number}} fail not resolved',
+    openFails_other: '{{count, number}} fails not resolved',
   },
   checks: {
     done_one: '{{count, number}} done',
@@ -108,9 +108,9 @@ export default {
     outside: 'Taken outside these dates, not counted',
   },
   mark: {
-    boxed: { sign: 'Value in a box:', meaning: 'failed' },
+    boxed: { sign: 'Boxed value', meaning: 'failed' },
     numbered: { sign: '#', meaning: 'see the numbered line' },
-    blank: { sign: 'Blank:', meaning: 'not due, or still to do' },
+    blank: { sign: 'Blank', meaning: 'not due, or still to do' },
     missed: { sign: 'MISS', meaning: 'not measured' },
     removed: { sign: 'rem.', meaning: 'removed from the checklist' },
     notInUse: { sign: 'n/u', meaning: 'not in use' },

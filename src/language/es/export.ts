@@ -47,8 +47,8 @@ export default {
   },
   mail: { subject: 'Lecturas de temperatura: {{title}}', file: 'Archivo: {{name}}' },
   note: 'Nota: {{text}}',
-  noAction: 'Sin acción correctiva',
-  noFurtherAction: 'Sin otra acción correctiva',
+  noAction: 'No se registró ninguna acción',
+  noFurtherAction: 'No se registró otra acción',
   recheck: {
     P: 'La nueva medición pasó: {{value}}',
     F: 'La nueva medición falló: {{value}}',
@@ -111,9 +111,9 @@ export default {
     outside: 'Tomada fuera de estas fechas, no se cuenta',
   },
   mark: {
-    boxed: { sign: 'Valor en un recuadro:', meaning: 'falló' },
+    boxed: { sign: 'Valor en un recuadro', meaning: 'falló' },
     numbered: { sign: '#', meaning: 'vea la línea con ese número' },
-    blank: { sign: 'En blanco:', meaning: 'no tocaba, o sigue pendiente' },
+    blank: { sign: 'En blanco', meaning: 'no tocaba, o sigue pendiente' },
     missed: { sign: 'Faltó', meaning: 'no se midió' },
     removed: { sign: 'quit.', meaning: 'se quitó de la lista' },
     notInUse: { sign: 's/u', meaning: 'sin usar' },

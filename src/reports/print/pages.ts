@@ -82,9 +82,9 @@ html { -webkit-text-size-adjust: none }
 body { margin: 0; color: #000; font: ${paper.font}pt/${paper.line}pt Helvetica, Arial, sans-serif; overflow-wrap: anywhere }
 section + section { break-before: page; page-break-before: always }
 h1 { margin: 0; font-size: ${paper.font * TITLE_SCALE}pt; line-height: ${paper.line * TITLE_SCALE}pt }
-h2 { margin: ${HEADING_GAP}pt 0 0; font-size: 1.15em }
+h2 { margin: 0; margin-top: ${HEADING_GAP}pt; font-size: 1.15em }
 p { margin: 0 }
-h1, h2, p, th, td { padding: ${paper.down}pt ${paper.across}pt }
+h1, h2, p, th, td { padding: ${paper.across}pt; padding-top: ${paper.down}pt; padding-bottom: ${paper.down}pt }
 table { width: 100%; table-layout: fixed; border-collapse: collapse }
 th, td { text-align: left; vertical-align: top; white-space: pre-wrap }
 tbody:first-of-type { border-top: 1pt solid }

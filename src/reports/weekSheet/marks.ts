@@ -54,7 +54,7 @@ export function createMarks(t: TFunction) {
     },
     key: () =>
       [...meanings, ...[...initials].map(([name, short]) => [short, name])]
-        .map((pair) => pair.map(isolated).join(' '))
+        .map((pair) => pair.map(isolated).join(' = '))
         .join(' · '),
   };
 }

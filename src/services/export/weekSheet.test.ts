@@ -123,15 +123,15 @@ test('a cell holds each of its readings with time and marks, a miss is boxed, an
   const text = textOf(html);
   assert.match(text, /4 readings, 1 failed · 2 checks: 0 done, 0 late, 2 missed/);
   for (const meaning of [
-    'm manual',
-    'r recheck',
-    's Stored before stable',
-    'MISS not measured',
-    'extra not part of a check',
-    'Blank: not due, or still to do',
-    'n/u not in use',
-    'ES Early shift',
-    'Fa Fatima',
+    'm = manual',
+    'r = recheck',
+    's = Stored before stable',
+    'MISS = not measured',
+    'extra = not part of a check',
+    'Blank = not due, or still to do',
+    'n/u = not in use',
+    'ES = Early shift',
+    'Fa = Fatima',
   ])
     assert.ok(text.includes(meaning), meaning);
 });
@@ -197,12 +197,12 @@ test('the heading counts the fails that still need an action, of readings and of
   await kitchen.read('Whole milk', at('07:30'), { about: (await fail('07:00')).id });
   await kitchen.say('noRecheck', at('08:01'), { about: (await fail('08:00', 'Discarded')).id });
   const settled = await kitchen.print('weekSheet');
-  assert.doesNotMatch(textOf(settled), /with no action/);
+  assert.doesNotMatch(textOf(settled), /not resolved/);
   assert.equal(rowsUnder('Fails and what was done', settled)[1]!.at(-1), 'Note: Discarded');
 
   await fail('09:00');
   await kitchen.add(aBatchStart(kitchen.profile.id, at('10:00')));
-  assert.match(textOf(await kitchen.print('weekSheet')), / · 2 fails with no action · /);
+  assert.match(textOf(await kitchen.print('weekSheet')), / · 2 fails not resolved · /);
 });
 
 test('a late reading is in its check’s cell, a miss stays beside an extra reading, and both prints count them', async () => {
@@ -297,7 +297,7 @@ test('a reading after midnight is in the evening’s cell, and is counted only o
 
   const before = await kitchen.print('weekSheet', { fromDay: TODAY - 1, toDay: TODAY - 1 });
   assert.deepEqual(cells(before, 'Walk-in'), ['Tue 5 Jan 23:30: [9.0] 00:20* #1']);
-  assert.match(textOf(before), / · 0 readings, 0 failed · .*\* taken outside these dates, not counted/);
+  assert.match(textOf(before), / · 0 readings, 0 failed · .*\* = taken outside these dates, not counted/);
   assert.match(rowsUnder('Fails and what was done', before)[0]!.at(-1)!, /^Taken outside these dates/);
 
   const own = await kitchen.print('weekSheet', ONLY_TODAY);
