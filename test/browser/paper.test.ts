@@ -117,7 +117,8 @@ for (const [name, plan] of Object.entries(WEEKS)) {
 
 test('in Spanish too, each numbered page of both prints is one sheet', async ({ page }) => {
   const { core, filter } = await seedKitchen({
-    ...WEEKS['three checks a day']!, items: 12,
+    ...WEEKS['three checks a day']!,
+    items: 12,
     firstDay: TODAY - 2,
     days: 7,
   });

@@ -29,8 +29,6 @@ export default {
     checks_other: '{{count, number}} checks: {{ends}}',
     accuracyTests_one: '{{count, number}} probe check, {{failed, number}} failed',
     accuracyTests_other: '{{count, number}} probe checks, {{failed, number}} failed',
-    openFails_one: '{{count, number}} fail not resolved',
-    openFails_other: '{{count, number}} fails not resolved',
   },
   checks: {
     done_one: '{{count, number}} done',

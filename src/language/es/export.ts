@@ -32,8 +32,6 @@ export default {
     checks_other: '{{count, number}} revisiones: {{ends}}',
     accuracyTests_one: '{{count, number}} prueba de precisión, {{failed, number}} con falla',
     accuracyTests_other: '{{count, number}} pruebas de precisión, {{failed, number}} con falla',
-    openFails_one: '{{count, number}} falla sin resolver',
-    openFails_other: '{{count, number}} fallas sin resolver',
   },
   checks: {
     done_one: '{{count, number}} hecha',

@@ -26,7 +26,7 @@ import { headingOf } from '../summary';
 import { placeReadings } from './grids';
 import { GRID_STYLE, gridTables } from './gridTable';
 import { createMarks } from './marks';
-import { tallyOfDays } from './tally';
+import { weekTallies } from './tally';
 
 /** "Wed 6 Jan" */
 export const dayHeading = (day: Day, display: Display) =>
@@ -167,7 +167,7 @@ export function weekPages(
     lines: [
       dotted(
         describeDates({ fromDay, toDay }, phone),
-        tallyOfDays(week.days, phone).text,
+        ...weekTallies(week.days, phone),
         t('export.page.asOf', { time: when(now, phone) }),
       ),
     ],

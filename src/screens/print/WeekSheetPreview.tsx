@@ -6,10 +6,12 @@ import { Pending } from '../../components/Pending';
 import { RecordWarnings } from '../../components/RecordWarnings';
 import { AppText } from '../../components/AppText';
 import { describeSignOffs } from '../../reports/print/listings';
-import { tallyOfDays } from '../../reports/weekSheet/tally';
+import { weekTallies } from '../../reports/weekSheet/tally';
+import { glanceAt } from '../../domain/day/glance';
 import { isBlank, weeksOf, type DaySpan } from '../../domain/export/week';
 import { useWeek } from '../../hooks/useExports';
 import { useDisplay } from '../../hooks/useSettings';
+import { describeDay } from '../../language/day';
 import { describeDates } from '../../language/filter';
 import { dayHeading } from '../../reports/weekSheet/weekSheet';
 import { PreviewList } from './PreviewList';
@@ -39,20 +41,21 @@ const WeekCard = memo(function WeekCard({ profileId, ...days }: DaySpan & { prof
         </AppText>
         {data ? (
           <AppText kind="small" tone="muted" className="pb-2 pt-1">
-            {blank ? display.t('export.print.blankWeek') : tallyOfDays(data.days, display).text}
+            {blank ? display.t('export.print.blankWeek') : weekTallies(data.days, display).join('\n')}
           </AppText>
         ) : (
           <Pending query={week} />
         )}
         {!blank &&
           data?.days.map((day) => {
-            const { text, amiss } = tallyOfDays([day], display);
+            const { failed, deletedFails, late, missed } = glanceAt(day);
+            const amiss = failed + deletedFails.length + late + missed > 0;
             return (
               <View key={day.day} accessible className="border-t border-hairline py-2">
                 <View className="flex-row flex-wrap justify-between gap-x-3">
                   <AppText kind="label">{dayHeading(day.day, display)}</AppText>
                   <AppText kind="small" tone={amiss ? 'caution' : 'ink'}>
-                    {text}
+                    {describeDay(day, display)}
                   </AppText>
                 </View>
                 <AppText kind="caption" tone="muted">

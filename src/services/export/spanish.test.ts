@@ -5,6 +5,9 @@ import { aGroup, at, changing, inGroup, TODAY } from '../../../test/support/dayF
 import { openKitchen } from '../../../test/support/handedOver';
 import { displayIn } from '../../../test/support/language';
 import { gridPieces, textOf } from '../../../test/support/printed';
+import { seedKitchen, THRICE_DAILY } from '../../../test/support/seededKitchen';
+import { makeList } from './list';
+import { makeWeekSheets } from './weekSheet';
 
 process.env.TZ = 'UTC';
 
@@ -57,3 +60,34 @@ for (const typed of ['{{time}} {{name}} {{text}}', '$t(common.back) $& $1', '<b>
       assert.ok(textOf(week).includes(sentence), sentence);
     assert.doesNotMatch(list + week, /<b>|&amp/);
   });
+
+test('a busy week prints in Spanish with no English but what the kitchen typed', async () => {
+  const plan = {
+    firstDay: TODAY - 9,
+    days: 7,
+    items: 8,
+    times: THRICE_DAILY,
+    failsOneIn: 5,
+    lateChecks: true,
+  };
+  const { core, filter, profile, ledger } = await seedKitchen(plan);
+  const wordsIn = (text: string) => new Set(text.toLowerCase().match(/\p{L}{2,}/gu));
+  const typed = wordsIn(
+    JSON.stringify([
+      profile.name,
+      ledger.map(({ label, answer, note, userName, location }) => [label, answer, note, userName, location]),
+    ]) +
+      profile.groups.map(({ name }) => name).join() +
+      ' Moved to the walk-in, Wrong item, Manager, Cooling: chicken stock, ThermapenBlue, ES, LS',
+  );
+  const inBoth = ['extra', 'manual', 'no'];
+  for (const make of [makeList, makeWeekSheets]) {
+    const printed = async (display: typeof SPANISH) =>
+      wordsIn(textOf((await make(core, filter, display, {})).html));
+    const [english, spanish] = [await printed(displayIn('en')), await printed(SPANISH)];
+    assert.deepEqual(
+      [...spanish].filter((word) => english.has(word) && !typed.has(word) && !inBoth.includes(word)),
+      [],
+    );
+  }
+});

@@ -197,12 +197,12 @@ test('the heading counts the fails that still need an action, of readings and of
   await kitchen.read('Whole milk', at('07:30'), { about: (await fail('07:00')).id });
   await kitchen.say('noRecheck', at('08:01'), { about: (await fail('08:00', 'Discarded')).id });
   const settled = await kitchen.print('weekSheet');
-  assert.doesNotMatch(textOf(settled), /not resolved/);
+  assert.doesNotMatch(textOf(settled), /open fail/);
   assert.equal(rowsUnder('Fails and what was done', settled)[1]!.at(-1), 'Note: Discarded');
 
   await fail('09:00');
   await kitchen.add(aBatchStart(kitchen.profile.id, at('10:00')));
-  assert.match(textOf(await kitchen.print('weekSheet')), / · 2 fails not resolved · /);
+  assert.match(textOf(await kitchen.print('weekSheet')), / · 2 open fails · /);
 });
 
 test('a late reading is in its check’s cell, a miss stays beside an extra reading, and both prints count them', async () => {
