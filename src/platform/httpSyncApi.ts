@@ -3,7 +3,7 @@ import type { ZodType } from 'zod';
 
 import { errorReply, loginReply, profilesPage, pushReply } from '../domain/backup/wire';
 import { entriesReply, newsReply } from '../domain/backup/wireEntries';
-import { failureOfStatus, SyncError, type SyncApi } from '../domain/backup/syncApi';
+import { failedAs, failureOfStatus, SyncError, type SyncApi } from '../domain/backup/syncApi';
 
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
@@ -16,6 +16,10 @@ function readHttpDate(text: string): number {
 
 /** What a server or a proxy answers for a route that it lacks or bars. */
 const ROUTE_CLOSED = [403, 404, 405];
+
+function asUnavailable(error: unknown): never {
+  throw failedAs('refused', error) ? new SyncError('unavailable', error.problem) : error;
+}
 
 export function createHttpSyncApi(
   server: string,
@@ -51,11 +55,9 @@ export function createHttpSyncApi(
     if (status < 400) throw new SyncError('unavailable', 'notTheServer');
     if (status === 401) throw new SyncError('unauthorized', token === null ? 'wrongPassword' : 'signedOut');
 
-    const closed = ROUTE_CLOSED.includes(status);
-    const reason = !closed && errorReply.safeParse(data).data?.message;
-    // A page that is refused is tried again in halves, which is of no use when the whole route is closed.
+    const reason = !ROUTE_CLOSED.includes(status) && errorReply.safeParse(data).data?.message;
     throw new SyncError(
-      closed && request.url === '/entries' ? 'unavailable' : failureOfStatus(status),
+      failureOfStatus(status),
       reason
         ? { code: 'serverSays', reason }
         : { code: 'serverStatus', address: server + request.url, status },
@@ -77,7 +79,16 @@ export function createHttpSyncApi(
       (await askFor(pushReply, token, post('/profiles', profile))).remoteId,
     pushReading: async (token, reading) =>
       (await askFor(pushReply, token, post('/readings', reading))).remoteId,
-    pushEntries: (token, entries) => askFor(entriesReply, token, post('/entries', { entries })),
+    async pushEntries(token, entries) {
+      const push = (page: object[]) => askFor(entriesReply, token, post('/entries', { entries: page }));
+      try {
+        return await push(entries);
+      } catch (error) {
+        // A refused page is tried again in halves, which is of no use if even an empty one is refused.
+        if (failedAs('refused', error)) await push([]).catch(asUnavailable);
+        throw error;
+      }
+    },
     fetchNews: (token, query) => askFor(newsReply, token, post('/entries/new', query)),
     listProfiles: (token, params) => askFor(profilesPage, token, { url: '/profiles', params }),
   };

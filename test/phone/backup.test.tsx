@@ -216,6 +216,39 @@ test('a restore brings only the ticked profiles, and a failed one can be run aga
   expect(screen.queryByText('Bakery')).toBeNull();
 });
 
+test('a restore offers the unit of its kitchen', async () => {
+  await otherPhone([aProfile({ items: aProfile().items.map((item) => ({ ...item, unit: 'F' })) })]);
+  await tickHarbour();
+  await tap('Restore');
+  await press(await screen.findByRole('checkbox', { name: /^Switch the app to °F/ }));
+  await tap('Done');
+  await tap('Settings');
+  expect(screen.getByText(/^Within ±.*°F/)).toBeTruthy();
+});
+
+test('"End restore" is offered only when the restore cannot go on, and asks first', async () => {
+  await otherPhone([aProfile()], 150);
+  await tickHarbour();
+  let pages = 0;
+  mockApi.failWith = ({ method }) => (method === 'fetchNews' && ++pages >= 3 ? 503 : null);
+  await tap('Restore');
+  await tap('Done');
+  await tap(/^Harbour Kitchen,/);
+  await screen.findByText('Restore not finished');
+  expect(screen.queryByText('End restore')).toBeNull();
+
+  await tap('Back');
+  await tap('Settings');
+  await tap('Sign out');
+  await tap('Sign out');
+  await tap('Back');
+  await tap(/^Harbour Kitchen,/);
+  await tap('End restore');
+  expect(screen.getByText('Go on without the rest?')).toBeTruthy();
+  await tap('Go on without the rest');
+  expect(screen.queryByText('Restore not finished')).toBeNull();
+});
+
 test('a restore keeps the screen awake, and once left it says on Profiles that it is unfinished', async () => {
   await otherPhone([aProfile()], 150);
   await tickHarbour();

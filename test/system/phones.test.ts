@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test, type TestContext } from 'node:test';
 
+import { addAccount } from '../../server/accounts';
 import { pageOfEntries } from '../../src/db/journal/journal';
 import { deleteProfile, type ListedProfile } from '../../src/db/profiles/profiles';
 import { saveProfile } from '../../src/db/profiles/wholeProfiles';
@@ -9,6 +10,7 @@ import { activeOnly, type Profile } from '../../src/domain/profile/profile';
 import { profileToWire } from '../../src/domain/backup/wire';
 import { isLagging } from '../../src/domain/backup/lag';
 import { DAY_MS, dayOf, MINUTE_MS } from '../../src/domain/basics/time';
+import type { Reading } from '../../src/domain/readings/reading';
 import { describeError } from '../../src/language/errors';
 import { describeLimitNews } from '../../src/language/limitNews';
 import { createDay } from '../../src/services/day/day';
@@ -16,6 +18,7 @@ import { createExports } from '../../src/services/export';
 import { anAmendment } from '../support/amendments';
 import { displayIn, english } from '../support/language';
 import { SERVER, type Phone } from '../support/backup';
+import { backupFileOn } from '../support/backupFile';
 import { aProfile, aReading, chilledItems, NOON } from '../support/builders';
 import { fridgesAt } from '../support/dayFacts';
 import { createFakeOutlets, wholeCsv } from '../support/outlets';
@@ -354,16 +357,8 @@ test('a phone whose backup has stopped knows since when, also after a restart', 
 });
 
 test('until a restore ends no check is overdue, and no day is signed, closed or printed', async (t) => {
-  const account = await openAccount(t);
   const profile = aProfile({ ...fridgesAt('10:00', '18:00'), updatedAt: NOON - DAY_MS });
-  const [a, b] = [await account.newPhone(), await account.newPhone()];
-  await a.save(profile);
-  await a.store(...Array.from({ length: 600 }, () => aReading(profile, { instant: NOON - DAY_MS })));
-  await a.signIn();
-  await a.idle();
-  await b.signIn();
-  b.link.through = cutAfterFirstReadings(b);
-  await b.restoreAll();
+  const { b } = await halfRestored(t, profile, []);
 
   const day = createDay(b, { subscribe: () => () => {} });
   const today = dayOf(b.clock.now());
@@ -382,6 +377,94 @@ test('until a restore ends no check is overdue, and no day is signed, closed or 
   assert.ok((await states()).has('overdue'));
   await sign();
   await print();
+});
+
+/** B's restore of these readings has been cut off after its first page. */
+async function halfRestored(t: TestContext, profile: Profile, readings: Reading[]) {
+  const account = await openAccount(t);
+  const [a, b] = [await account.newPhone(), await account.newPhone()];
+  await a.save(profile);
+  await a.store(
+    ...readings,
+    ...Array.from({ length: 600 }, () => aReading(profile, { instant: NOON - DAY_MS })),
+  );
+  await a.signIn();
+  await a.idle();
+  await b.signIn();
+  b.link.through = cutAfterFirstReadings(b);
+  await b.restoreAll();
+  return { account, a, b };
+}
+
+test('only the account that a restore came from ends it, also when its part has gone through a file', async (t) => {
+  const profile = aKitchen();
+  const { account, b } = await halfRestored(t, profile, []);
+  const c = await account.newPhone();
+  await backupFileOn(c).restore(await backupFileOn(b).save([profile.id]));
+  b.link.through = direct;
+  await addAccount(account.server.db, 'other@example.com', PASSWORD);
+
+  for (const phone of [b, c]) {
+    await phone.backup.signIn({ server: SERVER, email: 'other@example.com', password: PASSWORD });
+    await phone.restoreAll();
+    assert.deepEqual(await phone.backup.countWaiting(), NOTHING);
+    assert.equal((await phone.profiles())[0]!.restoring, true);
+    await phone.signIn();
+    await phone.backup.backUpNow();
+    const [{ restoring, readingCount }] = (await phone.profiles()) as [ListedProfile];
+    assert.deepEqual([restoring, readingCount], [false, 600]);
+  }
+});
+
+test("until a restore ends, To do has only this phone's fails, and nothing reminds of a check that is open", async (t) => {
+  const profile = aProfile({ ...fridgesAt('11:00', '18:00'), updatedAt: NOON - 3 * DAY_MS });
+  const aFail = (instant: number) => aReading(profile, { instant, value: 20_000, note: null });
+  const { b } = await halfRestored(t, profile, [aFail(NOON - 2 * DAY_MS), aFail(NOON - 23 * 60 * MINUTE_MS)]);
+  const own = aFail(NOON - 6 * 60 * MINUTE_MS);
+  await b.store(own);
+  const day = createDay(b, { subscribe: () => () => {} });
+  const failsToDo = async () => {
+    const { openFails, olderFails } = await day.agenda(profile.id);
+    return [openFails.map(({ id }) => id).indexOf(own.id), openFails.length, olderFails];
+  };
+  const remindsOfOpenCheck = async () =>
+    (await day.outlooks([profile.id]))[0]!.checks.some(({ state }) => state !== 'later');
+  assert.deepEqual([await failsToDo(), await remindsOfOpenCheck()], [[0, 1, 0], false]);
+
+  await b.backup.giveUpRestore([profile.id]);
+  assert.deepEqual([await failsToDo(), await remindsOfOpenCheck()], [[1, 2, 1], true]);
+});
+
+test('a reading that a proxy refuses with 403 fails by itself, however many wait with it', async (t) => {
+  const { account, profile, a } = await twoPhones(t, 0);
+  const readings = Array.from({ length: 20 }, (_, n) =>
+    aReading(profile, { note: n === 3 ? '<script>' : null }),
+  );
+  a.link.through = (_, send, body) => {
+    const suspect = JSON.stringify(body ?? '').includes('<script>');
+    let requests = 0;
+    account.proxy.refuses = () => (suspect && requests++ === 0 ? 403 : null);
+    return send();
+  };
+  a.network.set(false);
+  await a.store(...readings);
+  await a.backup.backUpNow();
+  assert.deepEqual(
+    a.states(),
+    readings.map(({ note }) => (note ? 'failed' : 'synced')),
+  );
+  assert.match(describeError(a.status().problem, english), /answered with error 403/);
+});
+
+test('a note whose text is no text is no corrective action, in the count of older fails too', async (t) => {
+  const { profile, a } = await twoPhones(t, 0);
+  const fail = aReading(profile, { instant: NOON - 2 * DAY_MS, value: 20_000, note: null });
+  await a.store(fail);
+  const olderFailsAfter = async (text: unknown) => {
+    await a.journal.add(anAmendment(fail, { kind: 'note', text }));
+    return (await createDay(a, { subscribe: () => () => {} }).agenda(profile.id)).olderFails;
+  };
+  assert.deepEqual([await olderFailsAfter(7), await olderFailsAfter('Thrown away')], [1, 0]);
 });
 
 test('a proxy that refuses only POST /entries is named, is warned of after an hour, and loses nothing', async (t) => {

@@ -7,12 +7,13 @@ export interface Stream {
   id: string;
   cursor: string | null;
   restoring: number;
+  restoringFrom: string | null;
   resendThrough: number;
 }
 
 export const listStreams = (sql: Sql) =>
   sql.getAllAsync<Stream>(
-    `SELECT profile_ids.id, cursor, restoring, resend_through AS resendThrough
+    `SELECT profile_ids.id, cursor, restoring, restoring_from AS restoringFrom, resend_through AS resendThrough
      FROM profile_ids JOIN profiles ON key = profile WHERE NOT practice ORDER BY restoring, key`,
     [],
   );
@@ -22,11 +23,28 @@ const AMONG = 'id IN (SELECT value FROM json_each(?))';
 export const setCursor = (sql: Sql, id: string, cursor: string | null) =>
   sql.runAsync('UPDATE profile_ids SET cursor = ? WHERE id = ?', [cursor, id]);
 
-export const setRestoring = (sql: Sql, ids: readonly string[], restoring: boolean) =>
-  sql.runAsync(`UPDATE profile_ids SET restoring = ? WHERE ${AMONG}`, [
-    Number(restoring),
+/** From the phone's own account, unless the restore has begun from another. */
+export const markRestoring = (sql: Sql, ids: readonly string[], from: string | null = null) =>
+  sql.runAsync(
+    `UPDATE profile_ids SET restoring = 1,
+       restoring_from = coalesce(restoring_from, ?, (SELECT server || ' ' || email FROM backup_account))
+     WHERE ${AMONG}`,
+    [from, JSON.stringify(ids)],
+  );
+
+export const markRestored = (sql: Sql, ids: readonly string[]) =>
+  sql.runAsync(`UPDATE profile_ids SET restoring = 0, restoring_from = NULL WHERE ${AMONG}`, [
     JSON.stringify(ids),
   ]);
+
+/** Marks the streams that the phone has gained, as by a join. Their entries are still to be fetched. */
+export async function restoreNewStreams(tx: Transaction, known: Stream[]) {
+  const fresh = (await listStreams(tx)).filter(({ id }) => !known.some((stream) => stream.id === id));
+  await markRestoring(
+    tx,
+    fresh.map(({ id }) => id),
+  );
+}
 
 /** Until this is false the phone holds only part of the profile's record, so no day can be judged. */
 export async function isRestoring(sql: Sql, profileId: string) {

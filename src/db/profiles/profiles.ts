@@ -10,6 +10,7 @@ export interface ListedProfile extends ProfileHeading {
   ids: string[];
   /** Some of its record has yet to come from the backup server. */
   restoring: boolean;
+  restoringFrom: string | null;
 }
 
 type Row = Omit<ListedProfile, 'practice' | 'ids' | 'restoring'> & {
@@ -22,7 +23,8 @@ export async function listProfiles(sql: Sql): Promise<ListedProfile[]> {
   const rows = await sql.getAllAsync<Row>(
     `SELECT id, name, location, practice, created_at AS createdAt, updated_at AS updatedAt,
        reading_count AS readingCount, (SELECT json_group_array(id) FROM profile_ids WHERE profile = key) AS ids,
-       (SELECT max(restoring) FROM profile_ids WHERE profile = key) AS restoring
+       (SELECT max(restoring) FROM profile_ids WHERE profile = key) AS restoring,
+       (SELECT max(restoring_from) FROM profile_ids WHERE profile = key) AS restoringFrom
      FROM profiles JOIN projections ON profile = key ORDER BY key`,
     [],
   );

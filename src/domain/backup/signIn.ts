@@ -48,5 +48,9 @@ export function signInProblem(field: keyof SignInDetails, typed: string): Proble
   return { code: field === 'email' ? 'notAddress' : 'noPassword' };
 }
 
+/** A restore goes on only in the account that it came from, which is kept as "server email". */
+export const canRestoreFrom = (account: BackupAccount | null, restoringFrom: string | null) =>
+  !!account && `${account.server} ${account.email}`.toLowerCase() === restoringFrom?.toLowerCase();
+
 export const sameAccount = (one: BackupAccount, other: BackupAccount) =>
   one.server === other.server && one.email.toLowerCase() === other.email.toLowerCase();

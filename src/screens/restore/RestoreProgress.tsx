@@ -5,6 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Progress } from '../../components/Progress';
 import { AppText } from '../../components/AppText';
+import { canRestoreFrom } from '../../domain/backup/signIn';
 import type { BackedUpProfile } from '../../domain/backup/wire';
 import { useAwakeScreen } from '../../hooks/useAwakeScreen';
 import { useBackupStatus } from '../../hooks/useBackup';
@@ -12,6 +13,7 @@ import { useProfiles } from '../../hooks/useProfiles';
 import { useServices } from '../../hooks/useServices';
 import { describeError } from '../../language/errors';
 import { RestoreEnd } from '../shared/backup/RestoreEnd';
+import { RestoringNotice } from '../shared/backup/RestoringNotice';
 import { SignInAgainNotice } from '../shared/backup/SignInAgainNotice';
 
 const readingsIn = (profiles: { readingCount: number }[]) =>
@@ -20,9 +22,10 @@ const readingsIn = (profiles: { readingCount: number }[]) =>
 export function RestoreProgress({ chosen }: { chosen: BackedUpProfile[] }) {
   const { t } = useTranslation();
   const { backup } = useServices();
-  const { problem } = useBackupStatus();
+  const { problem, account } = useBackupStatus();
   const arrived = useProfiles().data?.filter(({ ids }) => chosen.some(({ id }) => ids.includes(id))) ?? [];
   const finished = arrived.length > 0 && !arrived.some(({ restoring }) => restoring);
+  const stuck = arrived.find((one) => one.restoring && !canRestoreFrom(account, one.restoringFrom));
   // A year's readings take minutes, and a locked phone suspends the app.
   useAwakeScreen(!finished);
 
@@ -39,6 +42,7 @@ export function RestoreProgress({ chosen }: { chosen: BackedUpProfile[] }) {
           />
           <AppText tone="muted">{t('backup.restore.canLeave')}</AppText>
           <SignInAgainNotice />
+          {stuck && <RestoringNotice profileId={stuck.id} />}
           {!!problem && (
             <Notice
               look="caution"

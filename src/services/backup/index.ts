@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { bindAccount, findAccount, markSignedOut } from '../../db/backup/account';
 import { findLimitNews, markLimitsSeen } from '../../db/profiles/limitNews';
-import { setRestoring } from '../../db/backup/streams';
+import { markRestored } from '../../db/backup/streams';
 import { countWaiting } from '../../db/backup/waiting';
 import type { BackedUpProfile } from '../../domain/backup/wire';
 import type { BackupAccount, SignInDetails } from '../../domain/backup/signIn';
@@ -151,7 +151,7 @@ export function createCloudBackup(core: Core, devices: BackupDevices) {
 
     /** For when the rest of a record is gone for good. Otherwise its days could never be judged again. */
     async giveUpRestore(ids: readonly string[]) {
-      await core.db.run((sql) => setRestoring(sql, ids, false));
+      await core.db.run((sql) => markRestored(sql, ids));
       core.changes.announce('profiles');
     },
 

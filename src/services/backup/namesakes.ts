@@ -1,6 +1,6 @@
 // Finds the profiles on this phone that the account seems to hold a second time.
 import { findProfile, listProfiles } from '../../db/profiles/profiles';
-import { listStreams, setRestoring } from '../../db/backup/streams';
+import { listStreams, restoreNewStreams } from '../../db/backup/streams';
 import { UserError } from '../../domain/basics/errors';
 import { editsOf } from '../../db/profiles/projections';
 import { editEntry } from '../../domain/journal/edit';
@@ -55,12 +55,12 @@ export async function previewNamesake(core: Core, { profileId }: Namesake, lists
 /** Either answer is an entry, so no phone of the account asks again. */
 export async function answerNamesake(core: Core, { profileId, otherId }: Namesake, same: boolean) {
   if (!same) return core.journal.add({ kind: 'apart', profileId, other: otherId });
-  const [own, known] = await core.db.run(
-    async (sql) => [await findProfile(sql, profileId), await listStreams(sql)] as const,
-  );
-  if (!own) throw new UserError('profileDeleted');
-  await core.journal.join(profileId, otherId);
-  if (known.some(({ id }) => id === otherId)) return;
-  await core.db.run((sql) => setRestoring(sql, [otherId], true));
-  core.changes.announce('profiles');
+  // In one transaction, or a kill could leave half of the joined record passing for the whole.
+  await core.db.transaction(async (tx) => {
+    if (!(await findProfile(tx, profileId))) throw new UserError('profileDeleted');
+    const known = await listStreams(tx);
+    await core.journal.joinWithin(tx, profileId, otherId);
+    await restoreNewStreams(tx, known);
+  });
+  core.changes.announce('profiles', 'record');
 }

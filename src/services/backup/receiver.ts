@@ -1,4 +1,5 @@
 // Brings in what other phones wrote, and finds out what the server has lost.
+import { findAccount } from '../../db/backup/account';
 import type { Transaction } from '../../db/database';
 import { emptyLog } from '../../db/space';
 import { addEntries, lastSeq, withoutHeld } from '../../db/journal/journal';
@@ -8,9 +9,12 @@ import {
   listStreams,
   resendPage,
   setCursor,
-  setRestoring,
   type Stream,
+  markRestored,
+  markRestoring,
+  restoreNewStreams,
 } from '../../db/backup/streams';
+import { canRestoreFrom } from '../../domain/backup/signIn';
 import { profileFromWire, type BackedUpProfile } from '../../domain/backup/wire';
 import { MOST_IN_A_PAGE, type News } from '../../domain/backup/wireEntries';
 import { anyEntry, type Entry } from '../../domain/journal/entry';
@@ -36,16 +40,6 @@ const readable = ({ id, entries }: Page) =>
 function editOfListing(listed: BackedUpProfile) {
   const profile = profileFromWire(listed);
   return editFor(profile, [], { instant: profile.updatedAt, offsetMin: 0, origin: 'import' })!;
-}
-
-/** A join can bring in a profile that this phone never had. Its entries are then still to be fetched. */
-async function restoreNewStreams(tx: Transaction, known: Stream[]) {
-  const ids = (await listStreams(tx)).map(({ id }) => id);
-  await setRestoring(
-    tx,
-    ids.filter((id) => !known.some((stream) => stream.id === id)),
-    true,
-  );
 }
 
 /** Adds entries that the server gave ahead of the cursor. */
@@ -105,9 +99,13 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
   }
 
   async function endRestore(streams: Stream[]) {
-    const ids = streams.filter(({ restoring }) => restoring).map(({ id }) => id);
+    const restoring = streams.filter((stream) => stream.restoring);
+    const account = restoring.length > 0 ? await core.db.run(findAccount) : null;
+    const ids = restoring
+      .filter(({ restoringFrom }) => canRestoreFrom(account, restoringFrom))
+      .map(({ id }) => id);
     if (ids.length === 0) return;
-    await session.write((tx) => setRestoring(tx, ids, false));
+    await session.write((tx) => markRestored(tx, ids));
     await emptyLog(core.db);
     announce('profiles');
   }
@@ -180,7 +178,7 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
       await session.write(async (tx) => {
         await keepLists(tx, entries, await listStreams(tx));
         await markPosted(tx, profile.id);
-        await setRestoring(tx, idsOf(profile), true);
+        await markRestoring(tx, idsOf(profile));
       });
     },
   };

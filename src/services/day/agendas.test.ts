@@ -10,7 +10,7 @@ import { createFakeForeground } from '../../../test/support/devices';
 import { createFakeClock } from '../../../test/support/fakeClock';
 import { createRandom } from '../../../test/support/random';
 import { countStatements } from '../../../test/support/sqlite';
-import { setRestoring } from '../../db/backup/streams';
+import { markRestoring } from '../../db/backup/streams';
 import { addEntries } from '../../db/journal/journal';
 import { loadProfile, saveProfile } from '../../db/profiles/wholeProfiles';
 import { insertReading } from '../../db/readings/readings';
@@ -115,7 +115,7 @@ for (let seed = 1; seed <= (process.env.FULL ? 12 : 2); seed++) {
 test('a check that opens during a restore is not called due', async () => {
   const { core, clock, profile, openDay } = await aPhone();
   const day = openDay();
-  await setRestoring(core.sql, [profile.id], true);
+  await markRestoring(core.sql, [profile.id]);
   await day.agenda(profile.id);
   clock.skip(300 * MINUTE_MS);
   const { checks } = await day.agenda(profile.id);

@@ -2,7 +2,7 @@ import { isRestoring } from '../../db/backup/streams';
 import { unsettledBatches } from '../../db/day/batches';
 import { readAgenda } from '../../db/day/days';
 import type { Sql } from '../../db/database';
-import { entryKindsAfter } from '../../db/journal/entries';
+import { entryKindsAfter, thisPhone } from '../../db/journal/entries';
 import { lastSeq } from '../../db/journal/journal';
 import { loadProfile } from '../../db/profiles/wholeProfiles';
 import { readingsAfter } from '../../db/readings/readingChanges';
@@ -12,6 +12,7 @@ import type { Check } from '../../domain/day/checks';
 import type { DayRecord } from '../../domain/day/days';
 import type { StoredReading } from '../../domain/readings/reading';
 import type { Stamp } from '../../domain/basics/time';
+import { isRunning } from '../../domain/cooling/batch';
 import type { Core } from '../core';
 
 /** After a restore, starting again is quicker than looking at each new entry. */
@@ -34,8 +35,19 @@ async function readAfresh(sql: Sql, profileId: string, now: Stamp, probeId?: str
   if (!profile) throw new UserError('profileDeleted');
   const agenda = await readAgenda(sql, profile, now, profile.practice ? undefined : probeId);
   if (!(await isRestoring(sql, profileId))) return agenda;
-  // Today's readings are restored last, so until then a check that has opened may be done already.
-  return { ...agenda, checks: agenda.checks.filter(({ state }) => state === 'later'), completeTo: Infinity };
+  // A restore goes oldest first. An open check may be done already, and another phone's fail may have been put right.
+  const thisPhoneId = await thisPhone(sql);
+  const isOwn = ({ phoneId }: { phoneId?: string }) => phoneId === thisPhoneId;
+  return {
+    ...agenda,
+    checks: agenda.checks.filter(({ state }) => state === 'later'),
+    batches: agenda.batches.filter((batch) => isRunning(batch) || batch.measurements.some(isOwn)),
+    openFails: agenda.openFails.filter(({ latest }) => isOwn(latest)),
+    rechecks: agenda.rechecks.filter(({ latest }) => isOwn(latest)),
+    failing: agenda.failing.filter(isOwn),
+    olderFails: 0,
+    completeTo: Infinity,
+  };
 }
 
 /** Keeps each profile's last agenda, so that neither a tick nor a pass has the whole day read again. */

@@ -16,7 +16,7 @@ import {
 } from '../../../test/support/dayFacts';
 import { openKitchen } from '../../../test/support/handedOver';
 import { gridPieces, rowsUnder, textOf } from '../../../test/support/printed';
-import { setRestoring } from '../../db/backup/streams';
+import { markRestoring } from '../../db/backup/streams';
 import { weeksOf } from '../../domain/export/week';
 
 process.env.TZ = 'UTC';
@@ -235,7 +235,7 @@ test('the list counts the misses of check times that were removed since, and non
   await kitchen.edit(at('06:00'), retiming());
   await kitchen.read('Walk-in', at('12:00'));
   assert.match(textOf(await kitchen.print('list')), /2 checks: 0 done, 0 late, 2 missed/);
-  await setRestoring(kitchen.core.sql, [kitchen.profile.id], true);
+  await markRestoring(kitchen.core.sql, [kitchen.profile.id]);
   assert.doesNotMatch(textOf(await kitchen.print('list')), /missed/);
 });
 

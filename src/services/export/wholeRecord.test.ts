@@ -16,7 +16,7 @@ import { openSql } from '../../../test/support/sqlite';
 import { readDays } from '../../db/day/days';
 import { addEntries, pageOfEntries } from '../../db/journal/journal';
 import { findProfile } from '../../db/profiles/profiles';
-import { setRestoring } from '../../db/backup/streams';
+import { markRestored, markRestoring } from '../../db/backup/streams';
 import { saveProfile } from '../../db/profiles/wholeProfiles';
 import { toGrid, UNITS } from '../../domain/basics/temperature';
 import { createDateStyle } from '../../domain/basics/time';
@@ -329,10 +329,10 @@ test('an unfinished restore is said in every file, the mail and the list, until 
     ]);
     return [...said, textOf(await kitchen.print('list'))];
   }
-  await setRestoring(kitchen.core.sql, [kitchen.profile.id], true);
+  await markRestoring(kitchen.core.sql, [kitchen.profile.id]);
   for (const text of await everything()) assert.match(text, /RESTORE.UNFINISHED/);
   await assert.rejects(kitchen.print('weekSheet'), /restor/i);
-  await setRestoring(kitchen.core.sql, [kitchen.profile.id], false);
+  await markRestored(kitchen.core.sql, [kitchen.profile.id]);
   for (const text of await everything()) assert.doesNotMatch(text, /restor/i);
 });
 

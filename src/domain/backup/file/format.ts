@@ -24,6 +24,8 @@ export const fileHead = z.object({
       others: z.int().min(0),
       /** It was saved before its own restore had finished. */
       partial: z.literal(true).optional(),
+      /** The account that has the rest. */
+      restoringFrom: z.string().nullish(),
     }),
   ),
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Notice } from '../../../components/Notice';
+import { canRestoreFrom } from '../../../domain/backup/signIn';
 import { useBackupStatus } from '../../../hooks/useBackup';
 import { useRestoring } from '../../../hooks/useProfiles';
 import { useServices } from '../../../hooks/useServices';
@@ -14,10 +15,11 @@ export function RestoringNotice({ profileId }: { profileId: string }) {
   const { t } = useTranslation();
   const { backup } = useServices();
   const profile = useRestoring(profileId);
-  const signedOut = useBackupStatus().signIn === 'out';
+  const { signIn, account } = useBackupStatus();
   const [asking, setAsking] = useState(false);
   const giveUp = useMutation({ mutationFn: backup.giveUpRestore, onSettled: () => setAsking(false) });
   if (!profile) return null;
+  const stuck = signIn === 'out' || (!!account && !canRestoreFrom(account, profile.restoringFrom));
   return (
     <>
       <Notice
@@ -26,7 +28,7 @@ export function RestoringNotice({ profileId }: { profileId: string }) {
         icon="settings-backup-restore"
         text={t('backup.unfinished.title')}
         detail={giveUp.error ? describeError(giveUp.error, t) : t('backup.unfinished.text')}
-        action={signedOut ? { label: t('backup.unfinished.end'), onPress: () => setAsking(true) } : undefined}
+        action={stuck ? { label: t('backup.unfinished.end'), onPress: () => setAsking(true) } : undefined}
       />
       {asking && (
         <ConfirmDialog

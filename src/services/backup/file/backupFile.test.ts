@@ -12,7 +12,7 @@ import { createTestCore } from '../../../../test/support/core';
 import { english, displayIn } from '../../../../test/support/language';
 import { createFakeExportFiles, wholeCsv } from '../../../../test/support/outlets';
 import { addEntries, pageOfEntries } from '../../../db/journal/journal';
-import { isRestoring, setRestoring } from '../../../db/backup/streams';
+import { isRestoring, markRestoring } from '../../../db/backup/streams';
 import { setSyncState } from '../../../db/backup/waiting';
 import { deleteProfile, listProfiles } from '../../../db/profiles/profiles';
 import { insertReading, pageOfReadings } from '../../../db/readings/readings';
@@ -86,7 +86,7 @@ test('a file counts its readings as the profile did, without the deleted ones', 
 test('a file saved during a restore says so, and only a complete file completes it', async () => {
   const { a, b, kitchen } = await twoPhones();
   const whole = await a.save([kitchen.id]);
-  await setRestoring(a.core.sql, [kitchen.id], true);
+  await markRestoring(a.core.sql, [kitchen.id]);
   const part = await a.save([kitchen.id]);
   assert.equal((await b.preview(part)).profiles[0]!.partial, true);
 

@@ -34,13 +34,14 @@ interface Additions {
   struckOut: { reading: StoredReading; deletion: Deletion }[];
 }
 
-export interface FiledProfile {
-  ids: string[];
+export interface FiledProfile extends Pick<
+  FileHead['profiles'][number],
+  'ids' | 'partial' | 'restoringFrom'
+> {
   name: string;
   location: string;
   /** As everywhere in the app, deleted readings are not counted. */
   readings: number;
-  partial?: boolean;
   additions: Additions;
   /** The names of the profiles on this phone that it adds to. If there are several, the file joins them. */
   addsTo: string[];
@@ -55,7 +56,10 @@ export interface Preview {
   profiles: FiledProfile[];
 }
 
-interface Gathered extends Pick<FiledProfile, 'ids' | 'readings' | 'partial' | 'additions'> {
+interface Gathered extends Pick<
+  FiledProfile,
+  'ids' | 'readings' | 'partial' | 'restoringFrom' | 'additions'
+> {
   deletedIds: Set<string>;
   edits: Edit[];
   /** The ids of profiles that someone has said are other kitchens. */
@@ -106,10 +110,8 @@ function limitChangesIn(targets: Here[], filed: Edit[]) {
 
 export async function previewFile(db: Database, file: FileBytes, watch: Watch): Promise<Preview> {
   const head = await readHead(file);
-  const gathered = head.profiles.map(({ ids, readings, partial }): Gathered => ({
-    ids,
-    readings,
-    partial,
+  const gathered = head.profiles.map(({ name, others, ...listed }): Gathered => ({
+    ...listed,
     deletedIds: new Set(),
     edits: [],
     apartFrom: [],

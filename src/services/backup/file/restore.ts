@@ -1,11 +1,12 @@
 import { findAccount } from '../../../db/backup/account';
 import { markSaved, profilesWithOnlyCopy } from '../../../db/backup/file';
-import { setRestoring } from '../../../db/backup/streams';
+import { listStreams, markRestored, markRestoring } from '../../../db/backup/streams';
 import { addEntries, lastSeq } from '../../../db/journal/journal';
 import { listProfiles } from '../../../db/profiles/profiles';
 import { emptyLog } from '../../../db/space';
 import { entryCount } from '../../../domain/backup/file/format';
 import { unpackFile } from '../../../domain/backup/file/read';
+import { canRestoreFrom } from '../../../domain/backup/signIn';
 import type { Core } from '../../core';
 import type { FiledProfile, Preview } from './preview';
 import { watched, type Watch } from './watch';
@@ -21,8 +22,11 @@ export async function restoreFile(core: Core, { file, head }: Preview, chosen: C
   const wanted = new Set(chosen.flatMap(({ profile }) => profile.ids));
   await core.db.transaction(async (tx) => {
     const unsaved = await profilesWithOnlyCopy(tx);
-    const known = (await listProfiles(tx)).flatMap(({ ids }) => ids);
-    const signedIn = (await findAccount(tx))?.signedIn;
+    const known = await listStreams(tx);
+    const account = await findAccount(tx);
+    // The file may be old, so it ends no restore that the server can.
+    const goesOn = (id: string) =>
+      account?.signedIn && known.some((one) => one.id === id && canRestoreFrom(account, one.restoringFrom));
     for await (const page of watched(unpackFile(file, head), entryCount(head.profiles), watch)) {
       await addEntries(
         tx,
@@ -30,14 +34,9 @@ export async function restoreFile(core: Core, { file, head }: Preview, chosen: C
       );
     }
     for (const { profile, sameKitchen } of chosen) {
-      if (profile.partial)
-        await setRestoring(
-          tx,
-          profile.ids.filter((id) => !known.includes(id)),
-          true,
-        );
-      // A restore from the server goes on, since the file may be old.
-      else if (!signedIn) await setRestoring(tx, profile.ids, false);
+      const fresh = profile.ids.filter((id) => !known.some((one) => one.id === id));
+      if (profile.partial) await markRestoring(tx, fresh, profile.restoringFrom);
+      else if (!profile.ids.some(goesOn)) await markRestored(tx, profile.ids);
       if (!profile.namesake) continue;
       const [own, other] = [profile.namesake.id, profile.ids[0]!];
       if (sameKitchen) await core.journal.joinWithin(tx, own, other);

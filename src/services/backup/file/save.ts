@@ -20,7 +20,7 @@ export async function saveFile(
 ) {
   const { chosen, throughSeq } = await db.run(async (sql) => {
     const chosen = [];
-    for (const { id, ids, name, practice, restoring } of await listProfiles(sql)) {
+    for (const { id, ids, name, practice, restoring, restoringFrom } of await listProfiles(sql)) {
       if (!practice && ids.some((one) => profileIds.includes(one)))
         chosen.push({
           id,
@@ -28,7 +28,7 @@ export async function saveFile(
             ids,
             name,
             ...(await countEntries(sql, id)),
-            ...(restoring && { partial: true as const }),
+            ...(restoring && { partial: true as const, restoringFrom }),
           },
         });
     }
