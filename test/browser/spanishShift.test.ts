@@ -13,7 +13,7 @@ const KITCHEN = {
   items: [
     ...['Leche', 'Queso', 'Crema'].map((label) => ({ label, ...COLD, group: 'Lácteos' })),
     { label: 'Entrega', ...COLD, ask: '¿Proveedor?' },
-    { label: 'Frijoles', unit: 'C', cooling: { stages: [{ to: 21, minutes: 120 }] } },
+    { label: 'Frijoles', ...COLD, low: -50, cooling: { stages: [{ to: 5, minutes: 120 }] } },
   ],
   groups: [{ name: 'Lácteos', times: ['12:00'] }],
   notes: ['Se desechó'],
