@@ -11,7 +11,7 @@ import { createBatches } from '../../src/services/day/batches';
 import { createDay } from '../../src/services/day/day';
 import { createDrafts } from '../../src/services/measuring/drafts';
 import { draftOf } from '../../src/services/measuring/flow';
-import { outcomeOfReading } from '../../src/services/measuring/foodSubjects';
+import { outcomeOfReading } from '../../src/services/measuring/subjects';
 import { aProfile, aReading } from '../support/builders';
 import { aBatchStart } from '../support/cooling';
 import { at, DISPLAY, fridgesAt, TODAY } from '../support/dayFacts';

@@ -1,22 +1,53 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/useToast';
-import { AppText } from '../../components/AppText';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { checkFor } from '../../domain/day/agenda';
-import { describeWait } from '../../language/day';
 import { isOnTime } from '../../domain/day/checks';
 import { lacks } from '../../domain/day/progress';
 import type { User } from '../../domain/profile/profile';
-import { useLinkState, useSelection, useUser } from '../../hooks/useMeasuring';
+import { useLastAccuracyTest } from '../../hooks/useAccuracy';
+import { useLinkState, useSelection, useSideStep, useUser } from '../../hooks/useMeasuring';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
-import { AccuracyCaution } from './AccuracyCaution';
+import { describeWait } from '../../language/day';
+import { CheckAccuracySheet } from '../shared/accuracy/CheckAccuracySheet';
 import { UserSheet } from './pickers/UserBox';
+
+/** Shows while the probe's fail stands. With a null, it speaks of typed values, and offers nothing. */
+export function AccuracyCaution({ profileId, probeId }: { profileId: string; probeId: string | null }) {
+  const { t } = useTranslation();
+  const last = useLastAccuracyTest(profileId, probeId);
+  const [checking, setChecking] = useState(false);
+  useSideStep(checking);
+  return (
+    <>
+      {last?.failedIn && (
+        <Notice
+          testID="accuracy-caution"
+          look="caution"
+          text={
+            last.typed
+              ? t('measuring.accuracy.typedFailed', { name: last.thermometerName })
+              : t('measuring.accuracy.probeFailed')
+          }
+          action={
+            last.typed
+              ? undefined
+              : { label: t('measuring.accuracy.check'), onPress: () => setChecking(true) }
+          }
+        />
+      )}
+      {checking && <CheckAccuracySheet profileId={profileId} onClose={() => setChecking(false)} />}
+    </>
+  );
+}
 
 /** What to know about the selected item, below its box. */
 export function Guidance() {

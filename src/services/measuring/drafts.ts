@@ -12,7 +12,7 @@ import type { Doubt, Reading } from '../../domain/readings/reading';
 import type { Core } from '../core';
 import type { NewEntry } from '../journal';
 import { draftOf, type Draft } from './flow';
-import { outcomeOfReading } from './foodSubjects';
+import { outcomeOfReading } from './subjects';
 
 const withDoubts = (draft: Draft, found: (Doubt | false)[]): Draft => {
   const doubts = [...new Set([...(draft.doubts ?? []), ...found.filter((doubt) => doubt !== false)])];

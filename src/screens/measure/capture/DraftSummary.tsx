@@ -1,14 +1,52 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { ResultBadge } from '../../../components/ResultBadge';
-import { AppText } from '../../../components/AppText';
-import { isolated } from '../../../domain/basics/text';
+import { useToast } from '../../../components/useToast';
 import { formatAgainst } from '../../../domain/basics/limits';
-import type { Draft } from '../../../hooks/useMeasuring';
+import { fullLabel, isolated } from '../../../domain/basics/text';
+import { answerProblem, noteProblem } from '../../../domain/readings/note';
+import { useSelection, type Draft } from '../../../hooks/useMeasuring';
+import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 import { describeOutcome, nameOf } from '../../../language/measuring';
-import { WrongReading } from './WrongReading';
+import { DeleteDialog } from '../../shared/readings/DeleteDialog';
+
+/** A fail cannot be cancelled, but one that was a mistake can be deleted as it is stored. */
+function WrongReading({ draft }: { draft: Draft }) {
+  const { capture } = useServices().measuring;
+  const { profile } = useSelection();
+  const { t, unit } = useDisplay();
+  const reading = `${fullLabel(draft)}, ${formatAgainst(draft.value, draft, unit)}`;
+  const toast = useToast();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        look="quiet"
+        icon="undo"
+        label={t('measuring.wrong.label')}
+        className="-mr-3"
+        disabled={!!(noteProblem(draft.typed) ?? answerProblem(draft.answer ?? ''))}
+        onPress={() => setOpen(true)}
+      />
+      {open && profile && (
+        <DeleteDialog
+          needsReason
+          noun={draft.entry.kind === 'reading' ? 'reading' : 'measurement'}
+          text={t('measuring.wrong.text', { reading })}
+          profile={profile}
+          write={(details) => new Promise((done) => capture.storeDeleted(details, done))}
+          onDeleted={() => toast(t('measuring.wrong.deleted', { reading }))}
+          onCancel={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
 
 /** The head of a sheet that stands between the tap and the confirmation. */
 export function DraftSummary({ draft, recovered }: { draft: Draft; recovered: boolean }) {

@@ -15,7 +15,7 @@ import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 import { describeBreach, describeRange } from '../../../language/common';
 import { nameOf } from '../../../language/measuring';
-import { AccuracyCaution } from '../AccuracyCaution';
+import { AccuracyCaution } from '../Guidance';
 import { UserBox } from '../pickers/UserBox';
 import { describeTarget } from '../readout/Readout';
 

@@ -1,26 +1,48 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
-import { useShield } from '../../../components/layers/shield';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { AppText } from '../../../components/AppText';
+import { StepSheet } from '../../../components/StepSheet';
+import { TaskRow } from '../../../components/TaskRow';
+import { useShield } from '../../../components/layers/shield';
+import { fullLabel } from '../../../domain/basics/text';
 import { checkFor } from '../../../domain/day/agenda';
 import { isWaiting } from '../../../domain/day/checks';
-import { checkTitle, describeCheck } from '../../../language/day';
 import { answeredCount } from '../../../domain/day/progress';
 import { groupKey } from '../../../domain/profile/profile';
-import { fullLabel } from '../../../domain/basics/text';
-import { useCurrentCheck, useScreenReaderOn, useSelection, useUser } from '../../../hooks/useMeasuring';
+import { useCurrentCheck, useScreenReaderOn, useSelection, useSideStep, useUser, type Subject } from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
+import { checkTitle, describeCheck } from '../../../language/day';
 import { describeFailing } from '../../../language/fails';
 import { nameOf } from '../../../language/measuring';
 import { useLayout } from '../../../theme/layout';
 import { ItemDropdown } from './ItemDropdown';
-import { OffersSheet } from './OffersSheet';
 import { SpokenItemPicker } from './SpokenItemPicker';
+
+/** For an item that has batches cooling. The last offer is always a new batch. */
+function OffersSheet({ offers }: { offers: Subject[] }) {
+  const { selection } = useServices().measuring;
+  const display = useDisplay();
+  const fresh = offers.at(-1);
+  useSideStep();
+  return (
+    <StepSheet title={fresh?.label ?? ''} onDismiss={selection.dropOffers}>
+      {offers.map((subject) => (
+        <TaskRow
+          key={subject.key}
+          icon={subject === fresh ? 'add' : 'ac-unit'}
+          title={subject.label}
+          {...subject.offer?.(display)}
+          onPress={() => selection.take(subject)}
+        />
+      ))}
+    </StepSheet>
+  );
+}
 
 const LONGEST_LARGE_TITLE = 24;
 

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { Icon } from '../../components/Icon';
 import { AppText } from '../../components/AppText';
-import { useTasks } from '../../hooks/useMeasuring';
+import { Chip } from '../../components/Chip';
+import { Icon } from '../../components/Icon';
+import { useToast } from '../../components/useToast';
+import { useLinkState, useTasks } from '../../hooks/useMeasuring';
 
 /** Opens Today, and counts what is waiting there. */
 export function TodayChip({ profileId }: { profileId: string }) {
@@ -30,5 +32,27 @@ export function TodayChip({ profileId }: { profileId: string }) {
         className="absolute inset-0 rounded-full active:bg-scrim"
       />
     </View>
+  );
+}
+
+const LOOKS = {
+  unpaired: { icon: 'bluetooth', tone: 'muted' },
+  connecting: { icon: 'bluetooth-searching', tone: 'muted' },
+  live: { icon: 'bluetooth-connected', tone: 'good' },
+  lost: { icon: 'bluetooth-disabled', tone: 'caution' },
+} as const;
+
+export function ProbeChip({ practice }: { practice: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const status = useLinkState((link) => link.status);
+  return (
+    <Chip
+      testID="probe-status"
+      label={t(`probe.status.${status}`)}
+      {...LOOKS[status]}
+      onPress={() => (practice ? toast(t('measuring.practice.onlyProbe')) : navigation.navigate('PairProbe'))}
+    />
   );
 }
