@@ -62,7 +62,7 @@ async function confirm(page: Page, text: RegExp) {
 async function nameBatch(page: Page, food: string) {
   await shown(page, 'ask-value').fill(food);
   await tap(page, 'Skip note');
-  await confirm(page, /Cooling started.*Next: 21 °C or below by 12:0/);
+  await confirm(page, /Cooling started.*Goal: 21 °C or below by 12:0/);
 }
 
 async function storeStable(page: Page, digits: string) {
@@ -98,7 +98,7 @@ test('batches are started, measured, ended, failed with the app closed, answered
   await assertAccessible(page);
   await enterManually(page, '20');
   await tap(page, 'Skip note');
-  await confirm(page, /Still cooling.*Next: 5 °C or below by 16:00/);
+  await confirm(page, /Still cooling.*Goal: 5 °C or below by 16:00/);
 
   await tap(page, 'Today');
   await rows(page, 'cooling-row', 'gravy').click();

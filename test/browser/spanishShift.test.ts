@@ -82,23 +82,23 @@ test("on an English phone, a cook's whole shift is in Spanish, and the record is
   await test.step('a check with a pass, a fail and a fridge that is not in use', async () => {
     await step(/^Lácteos, 12:00/);
     await settleAt(3);
-    await step('Guardar lectura');
+    await step('Guardar');
     await confirmPass(page, 'Sigue: Queso', () => step('Omitir nota'));
     await settleAt(9.2);
     await waitForText(page, 'limit-alert', 'Temperatura alta');
-    for (const name of ['Guardar lectura', 'Omitir nota']) await step(name);
-    await button(page, 'Sí, omitir').waitFor();
+    for (const name of ['Guardar', 'Omitir nota']) await step(name);
+    await button(page, 'Seguir sin nota').waitFor();
     for (const name of ['Se desechó', 'Aceptar', 'Sin usar']) await step(name);
     await step(/^Volver a medir.*Queso/);
     await settleAt(4);
-    await step('Guardar lectura');
+    await step('Guardar');
     await confirmPass(page, 'Pasa', () => step('Omitir nota'));
   });
 
   await test.step('a batch starts to cool', async () => {
     await choose('Frijoles');
     await settleAt(70);
-    for (const name of ['Guardar lectura', 'Omitir nota', 'Aceptar']) await step(name);
+    for (const name of ['Guardar', 'Omitir nota', 'Aceptar']) await step(name);
   });
 
   await test.step('the probe is lost, and a delivery is typed in', async () => {
@@ -106,7 +106,7 @@ test("on an English phone, a cook's whole shift is in Spanish, and the record is
     await probe.switchOff();
     await windUntil(button(page, 'Reconectar'));
     await step('Entrada manual');
-    const store = page.getByRole('dialog').getByRole('button', { name: 'Guardar lectura' });
+    const store = page.getByRole('dialog').getByRole('button', { name: 'Guardar' });
     await store.click();
     await see(page, /^Escriba la temperatura/);
     await expectNoEnglish(page);
@@ -119,7 +119,7 @@ test("on an English phone, a cook's whole shift is in Spanish, and the record is
   const inSpanish = await test.step('he looks over the day and saves the readings', async () => {
     await step('Hoy');
     await button(page, /^Lácteos, 12:00/).waitFor();
-    for (const name of ['Atrás', 'Ver lecturas', /^Queso, Falla/, 'Atrás', 'Enviar por correo'])
+    for (const name of ['Atrás', 'Ver lecturas', /^Queso, Falla/, 'Atrás', 'Enviar resultados'])
       await step(name);
     await expectNoEnglish(page);
     const file = await downloadBy(page, 'Guardar en archivos');

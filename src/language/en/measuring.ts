@@ -158,7 +158,7 @@ export default {
     aim: 'To {{target}} in {{time}}',
     running: 'Batch from {{time}} · {{left}} left',
     over: 'Batch from {{time}} · failed',
-    next: 'Next: {{goal}}',
+    next: 'Goal: {{goal}}',
     started: 'Cooling started',
     stored: {
       running: 'Still cooling',

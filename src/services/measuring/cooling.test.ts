@@ -38,10 +38,10 @@ test('a batch is started, measured and passed through Measure, and none of it is
   assert.deepEqual(await start(cook, 60), [
     null,
     'Cooling started',
-    'Next: 21.1 °C (70 °F) or below by 13:30',
+    'Goal: 21.1 °C (70 °F) or below by 13:30',
   ]);
   await pass(cook, 115);
-  assert.deepEqual(await measure(cook, 20), [null, 'Still cooling', 'Next: 5 °C or below by 17:30']);
+  assert.deepEqual(await measure(cook, 20), [null, 'Still cooling', 'Goal: 5 °C or below by 17:30']);
   await pass(cook, 200);
   assert.deepEqual(await measure(cook, 4), ['P', 'Cooling passed', 'Reached 5 °C in 5 h 16 min']);
   assert.deepEqual([batchesOf(cook), await cook.stored(), cook.draftCount()], [[], [], 0]);
@@ -186,7 +186,7 @@ test('a batch keeps the rule that it started with, runs on without its item, and
   await pass(cook, 60);
   await cook.selection.start({ kind: 'batch', batchId: batchesOf(cook)[0]!.id });
   await cook.wait(31_000);
-  assert.deepEqual(await cook.type(20), [null, 'Still cooling', 'Next: 5 °C or below by 17:30']);
+  assert.deepEqual(await cook.type(20), [null, 'Still cooling', 'Goal: 5 °C or below by 17:30']);
 
   const [batch] = batchesOf(cook);
   const batches = createBatches(cook.core);

@@ -48,12 +48,7 @@ const foodSubject = (profile: Profile, item: FoodItem): Subject => ({
   label: item.label,
 });
 
-function recheckSubject(
-  profile: Profile,
-  item: FoodItem,
-  { id, first, latest }: Fail,
-  now: Stamp,
-): Subject {
+function recheckSubject(profile: Profile, item: FoodItem, { id, first, latest }: Fail, now: Stamp): Subject {
   return {
     ...subjectOf(profile, item, { about: id, ...(first.answer && { answer: first.answer }) }),
     key: id,

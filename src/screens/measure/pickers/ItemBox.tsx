@@ -13,7 +13,14 @@ import { checkFor } from '../../../domain/day/agenda';
 import { isWaiting } from '../../../domain/day/checks';
 import { answeredCount } from '../../../domain/day/progress';
 import { groupKey } from '../../../domain/profile/profile';
-import { useCurrentCheck, useScreenReaderOn, useSelection, useSideStep, useUser, type Subject } from '../../../hooks/useMeasuring';
+import {
+  useCurrentCheck,
+  useScreenReaderOn,
+  useSelection,
+  useSideStep,
+  useUser,
+  type Subject,
+} from '../../../hooks/useMeasuring';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 import { checkTitle, describeCheck } from '../../../language/day';

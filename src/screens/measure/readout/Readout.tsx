@@ -46,7 +46,8 @@ function StabilityPill() {
     <View
       testID="stability-pill"
       className="flex-row items-center justify-center gap-1 rounded-full bg-control px-2 py-1"
-      style={{ minWidth: 36 + 62 * textScale }}
+      // As wide as its longest word, so that the row never wraps anew when the word changes.
+      style={{ minWidth: 36 + 7.75 * t('measuring.stability.settling').length * textScale }}
     >
       {icon && <Icon name={icon} size={16} tone={tone} />}
       <AppText testID="stability" kind="label" tone={tone}>
