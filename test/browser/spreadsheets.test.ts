@@ -108,7 +108,7 @@ test('pasted rows, groups and cooling can be set in a new profile', async ({ ope
 
 test('a Spanish spreadsheet is imported in Spanish, with Spanish corrective actions', async ({ openApp }) => {
   const { page } = await openApp({ locale: 'es-US' });
-  await page.getByRole('button', { name: /^(Importar lista|Import checklist)/ }).click();
+  await tap(page, 'Importar lista');
   const rows = 'Producto,Límite\nFRÍO\nLeche,41°F o menos\nCALIENTE,Cada 2 horas\nSopa,mínimo 135°F';
   const chooser = page.waitForEvent('filechooser');
   await tap(page, 'Elegir archivo');
@@ -118,7 +118,7 @@ test('a Spanish spreadsheet is imported in Spanish, with Spanish corrective acti
   await page.getByRole('radio', { name: 'Grupo nuevo' }).click();
   await tap(page, 'Confirmar');
 
-  await page.getByRole('button', { name: /^Edit(ar)? Taquería/ }).click();
+  await tap(page, 'Editar Taquería');
   await page.getByRole('tab', { name: 'Artículos' }).click();
   await waitForText(page, 'entry-row', /^Sopa135.0\s°F o más · CALIENTE/);
   await page.getByRole('tab', { name: 'Notas' }).click();
