@@ -11,7 +11,7 @@ const KINDS = Object.entries({
   cooling: /\b(?:cool(?:ed|ing)|chilling|enfria\w+)\b/i,
   hot: /\b(?:hot (?:h[oe]ld\w*|side|line|wells?|food)|cooking|reheat\w*|calientes?)\b/i,
   frozen: /\b(?:frozen|freezers?|ice cream|congelad\w+)\b/i,
-  chilled: /\b(?:chill(?:ed|ers?)|cold|coolers?|fridges?|refrigera\w+)\b/i,
+  chilled: /\b(?:chill(?:ed|ers?)|cold|coolers?|fridges?|fr[ií][oa]s?|refrigera\w+)\b/i,
 });
 
 const kindOf = (name = '') => KINDS.find(([, words]) => words.test(name))?.[0];

@@ -100,7 +100,7 @@ export default {
     title: 'Tiempo de enfriamiento',
     none: 'No',
     oneStage: 'Una etapa',
-    twoStages: 'Dos etapas (EE. UU.)',
+    twoStages: 'Dos etapas',
     from: 'El tiempo empieza en',
     fromFirst: 'La primera medición',
     firstTo: 'Primero bajar a',
