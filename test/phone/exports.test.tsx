@@ -231,7 +231,7 @@ test('the week sheet is a second layout, which prints on its side even where eve
   await openReadings([], aProfile({ ...fridgesAt('18:00'), createdAt: made, updatedAt: made }));
   expect(button('E-mail results')).toBeDisabled();
   await tap('Print');
-  expect(await screen.findAllByText(/0 readings, 0 failed · \d checks?: 0 done/)).not.toHaveLength(0);
+  expect(await screen.findByText(/0 readings, 0 failed\s\d checks?: 0 done/)).toBeOnTheScreen();
   await tap('List');
   expect(button('Print')).toBeDisabled();
   await tap('Week sheet');

@@ -60,11 +60,9 @@ export interface Table {
 
 export const escape = (text: string) => text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
 
-// One web view lays a whole print out at once, and it has no time limit.
-
 export type PrintLayout = 'list' | 'weekSheet';
 
-/** In readings. A busy kitchen's year fits on week sheets. */
+/** In readings, as one web view lays a whole print out at once. A busy kitchen's year fits on week sheets. */
 export const MOST_PRINTED: Record<PrintLayout, number> = { list: 5000, weekSheet: 120_000 };
 
 /** Missed checks fill pages too. */

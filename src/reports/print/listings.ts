@@ -2,19 +2,19 @@
 import type { TFunction } from 'i18next';
 
 import type { AccuracyTest } from '../../domain/accuracy/accuracyTest';
-import { isFail, type Batch } from '../../domain/cooling/batch';
-import type { DayRecord } from '../../domain/day/days';
-import { describeClosed } from '../../language/day';
+import { decimalsFor, formatAgainst } from '../../domain/basics/limits';
 import { fullLabel, isolated, lines } from '../../domain/basics/text';
 import type { Stamp } from '../../domain/basics/time';
-import { deletionIn } from '../../domain/journal/amendments';
-import { decimalsFor, formatAgainst } from '../../domain/basics/limits';
-import type { Reading, StoredReading } from '../../domain/readings/reading';
+import { isFail, type Batch } from '../../domain/cooling/batch';
+import type { DayRecord } from '../../domain/day/days';
 import type { SideRecords } from '../../domain/export/week';
+import { deletionIn } from '../../domain/journal/amendments';
+import type { Reading, StoredReading } from '../../domain/readings/reading';
 import type { CATALOGUES } from '../../language';
 import { testResultWord, describePoints } from '../../language/accuracy';
 import { describeLimits, resultWord } from '../../language/common';
 import { describeBatchState, describeMeasurement, describeStage } from '../../language/cooling';
+import { describeClosed } from '../../language/day';
 import type { Display } from '../../language/display';
 import { describeDeletion, signature } from '../../language/readings';
 import { batchStory, describeMeasured, notesUnder, otherLocation } from '../notes';

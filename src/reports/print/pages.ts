@@ -1,10 +1,10 @@
 // WebKit may not repeat a table's headings, so the rows are shared out among pages here.
 import type { TFunction } from 'i18next';
 
-import { heightOf, sum } from './measure';
 import { escape, type Paper, type Printout, type Table } from '../../domain/export/paper';
-import { HEADING_GAP } from './textTable';
 import type { Language } from '../../language';
+import { heightOf, sum } from './measure';
+import { HEADING_GAP } from './textTable';
 
 /**
  * Fills pages in order. `ending` is taken on the last, which always has a row too.

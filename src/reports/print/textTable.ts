@@ -1,5 +1,5 @@
-import { heightOf, sum, widthFor, wordsOf } from './measure';
 import { escape, type Block, type Paper, type Table } from '../../domain/export/paper';
+import { heightOf, sum, widthFor, wordsOf } from './measure';
 
 export interface Column {
   heading: string;

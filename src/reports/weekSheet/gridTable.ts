@@ -1,14 +1,14 @@
 // Sets a grid on paper. Lengths are points.
-import { isolated } from '../../domain/basics/text';
 import { decimalsFor } from '../../domain/basics/limits';
-import type { StoredReading } from '../../domain/readings/reading';
-import { inOrderTaken } from '../../domain/day/progress';
 import { formatNumber, unitSign } from '../../domain/basics/temperature';
+import { isolated } from '../../domain/basics/text';
+import { inOrderTaken } from '../../domain/day/progress';
 import { clockMinute } from '../../domain/export/calendar';
+import { escape, SIDEWAYS, type Block, type Table } from '../../domain/export/paper';
+import type { StoredReading } from '../../domain/readings/reading';
 import { describeLimits } from '../../language/common';
 import type { Display } from '../../language/display';
 import { emsOf, linesOf } from '../print/measure';
-import { escape, SIDEWAYS, type Block, type Table } from '../../domain/export/paper';
 import { columnTags, HEADING_GAP } from '../print/textTable';
 import type { Cell, Grid, GridColumn, GridRow, PlacedReading } from './grids';
 import type { Marks } from './marks';

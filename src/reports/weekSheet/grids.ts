@@ -5,9 +5,9 @@ import { dayOf, wallClockMs, type Day } from '../../domain/basics/time';
 import type { Check } from '../../domain/day/checks';
 import type { NotInUse } from '../../domain/day/entries';
 import { inOrderTaken, isAnswered, readingsIn } from '../../domain/day/progress';
+import type { Week } from '../../domain/export/week';
 import type { FoodItem } from '../../domain/profile/profile';
 import type { StoredReading } from '../../domain/readings/reading';
-import type { Week } from '../../domain/export/week';
 
 export interface PlacedReading {
   reading: StoredReading;

@@ -1,19 +1,19 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Pending } from '../../components/Pending';
-import { ResultBadge } from '../../components/ResultBadge';
 import { AppText } from '../../components/AppText';
+import { Pending } from '../../components/Pending';
 import { RecordCard } from '../../components/RecordCard';
+import { ResultBadge } from '../../components/ResultBadge';
 import type { ListedReading } from '../../domain/day/fails';
 import type { RecordSummary } from '../../domain/export/record';
-import { endingListings, printRow, withChecks } from '../../reports/print/list';
-import type { TextRow } from '../../reports/print/textTable';
 import type { ReadingFilter } from '../../domain/readings/reading';
 import { useListEnding } from '../../hooks/useExports';
 import { pagingProps, useReadingPages } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
 import type { Display } from '../../language/display';
+import { endingListings, printRow, withChecks } from '../../reports/print/list';
+import type { TextRow } from '../../reports/print/textTable';
 import { useLayout } from '../../theme/layout';
 import { PreviewList } from './PreviewList';
 

@@ -1,18 +1,18 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
 import { RecordWarnings } from '../../components/RecordWarnings';
-import { AppText } from '../../components/AppText';
-import { describeSignOffs } from '../../reports/print/listings';
-import { weekTallies } from '../../reports/weekSheet/tally';
 import { glanceAt } from '../../domain/day/glance';
 import { isBlank, weeksOf, type DaySpan } from '../../domain/export/week';
 import { useWeek } from '../../hooks/useExports';
 import { useDisplay } from '../../hooks/useSettings';
 import { describeDay } from '../../language/day';
 import { describeDates } from '../../language/filter';
+import { describeSignOffs } from '../../reports/print/listings';
+import { weekTallies } from '../../reports/weekSheet/tally';
 import { dayHeading } from '../../reports/weekSheet/weekSheet';
 import { PreviewList } from './PreviewList';
 

@@ -1,8 +1,8 @@
 import { pageToFile } from '../../db/readings/exports';
+import type { Unit } from '../../domain/basics/temperature';
 import { createCsvLines, CSV_START } from '../../domain/export/csv/readings';
 import { accuracyCsv, coolingCsv } from '../../domain/export/csv/series';
 import { csvFileName } from '../../domain/export/fileName';
-import type { Unit } from '../../domain/basics/temperature';
 import type { FileToWrite } from '../../platform/exportFiles.types';
 import type { Snapshot } from './snapshot';
 

@@ -1,6 +1,6 @@
+import { loadProfile, saveProfile } from '../../db/profiles/wholeProfiles';
 import { contentsOf, readWeek } from '../../db/readings/exports';
 import { countReadings } from '../../db/readings/tallies';
-import { loadProfile, saveProfile } from '../../db/profiles/wholeProfiles';
 import { UserError } from '../../domain/basics/errors';
 import type { PrintLayout } from '../../domain/export/paper';
 import { withAddress, withTick } from '../../domain/export/recipients';
@@ -15,8 +15,8 @@ import { resultsMail, summarise } from '../../reports/summary';
 import { reportAndRethrow, type Core } from '../core';
 import { csvFiles } from './files';
 import { listEnding, makeList } from './list';
-import { makeWeekSheets, weekSheetScope } from './weekSheet';
 import { withSnapshot, type Watch } from './snapshot';
+import { makeWeekSheets, weekSheetScope } from './weekSheet';
 
 interface Delivery {
   handover: Handover | 'mailFailed';

@@ -4,6 +4,10 @@ import { deletedReadings } from '../../db/readings/readings';
 import { UserError } from '../../domain/basics/errors';
 import { dayOf, MONDAY } from '../../domain/basics/time';
 import { MOST_PRINTED, printedCount } from '../../domain/export/paper';
+import { canList, countChecks } from '../../domain/export/record';
+import { weeksOf } from '../../domain/export/week';
+import type { ReadingFilter } from '../../domain/readings/reading';
+import type { Display } from '../../language/display';
 import {
   endingListings,
   listPrint,
@@ -13,10 +17,6 @@ import {
   type PrintRow,
 } from '../../reports/print/list';
 import type { SignedDay } from '../../reports/print/listings';
-import { canList, countChecks } from '../../domain/export/record';
-import { weeksOf } from '../../domain/export/week';
-import type { ReadingFilter } from '../../domain/readings/reading';
-import type { Display } from '../../language/display';
 import { summarise } from '../../reports/summary';
 import type { Core } from '../core';
 import { stopIfAsked, withSnapshot, type Snapshot, type Watch } from './snapshot';

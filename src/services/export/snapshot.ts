@@ -1,6 +1,6 @@
-import { contentsOf, type PageReader } from '../../db/readings/exports';
 import { batchesMatching } from '../../db/day/batches';
 import { lastSeq } from '../../db/journal/journal';
+import { contentsOf, type PageReader } from '../../db/readings/exports';
 import { UserError } from '../../domain/basics/errors';
 import { messageOf } from '../../domain/basics/text';
 import type { ReadingCursor, ReadingFilter } from '../../domain/readings/reading';

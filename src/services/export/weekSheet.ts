@@ -2,12 +2,12 @@ import { refuseWhileRestoring } from '../../db/backup/streams';
 import { exportedProfile, readWeek, recordedSpan } from '../../db/readings/exports';
 import { countReadings } from '../../db/readings/tallies';
 import { UserError } from '../../domain/basics/errors';
+import { dayOf } from '../../domain/basics/time';
 import { MOST_PAGES, MOST_PRINTED, printedCount } from '../../domain/export/paper';
 import { isBlank, weeksOf } from '../../domain/export/week';
-import { weekSheetPrint, weekPages } from '../../reports/weekSheet/weekSheet';
 import type { ReadingFilter } from '../../domain/readings/reading';
-import { dayOf } from '../../domain/basics/time';
 import type { Display } from '../../language/display';
+import { weekSheetPrint, weekPages } from '../../reports/weekSheet/weekSheet';
 import type { Core } from '../core';
 import { stopIfAsked, type Watch } from './snapshot';
 

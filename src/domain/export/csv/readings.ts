@@ -1,12 +1,12 @@
 import { decimalsFor } from '../../basics/limits';
-import type { Reading } from '../../readings/reading';
-import { fullLabel } from '../../basics/text';
+import { memoize } from '../../basics/memoize';
 import { formatNumber, type Unit } from '../../basics/temperature';
+import { fullLabel } from '../../basics/text';
 import { dayOf } from '../../basics/time';
+import type { ListedReading } from '../../day/fails';
+import type { Reading } from '../../readings/reading';
 import { clockTime, isoDate } from '../calendar';
 import { recordTitle, type RecordHeading } from '../record';
-import { memoize } from '../../basics/memoize';
-import type { ListedReading } from '../../day/fails';
 import { csvStart, textCell } from './cells';
 import { readingNote } from './words';
 

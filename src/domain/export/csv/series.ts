@@ -1,10 +1,10 @@
 // The files of cooling batches and probe checks. Their first five columns are those of the readings' file.
 import { isAccurate, limitsAround, type AccuracyTest, type AccuracyPoint } from '../../accuracy/accuracyTest';
-import type { Batch, Stage } from '../../cooling/batch';
-import { fullLabel, lines } from '../../basics/text';
 import { decimalsFor } from '../../basics/limits';
 import { formatNumber, toTypedDegrees, type MilliC, type Unit } from '../../basics/temperature';
+import { fullLabel, lines } from '../../basics/text';
 import { dayOf, type Stamp } from '../../basics/time';
+import type { Batch, Stage } from '../../cooling/batch';
 import { formatBatchValue } from '../../cooling/figures';
 import { clockTime, isoDate } from '../calendar';
 import { recordTitle, type RecordHeading } from '../record';

@@ -1,14 +1,14 @@
 // The words in the CSV files and the API. Programs read them, so they follow neither the language nor the screens' wording.
 import { formatAgainst } from '../../basics/limits';
-import { lines } from '../../basics/text';
 import type { Unit } from '../../basics/temperature';
+import { lines } from '../../basics/text';
 import { DAY_MS, dayOf, MINUTE_MS, wallClockMs, type Stamp } from '../../basics/time';
 import { doubtsOnPass, type Batch, type BatchMeasurement, type BatchNote } from '../../cooling/batch';
 import { describeMinutes, describeTarget, formatBatchValue } from '../../cooling/figures';
+import type { Fail } from '../../day/fails';
 import { laterNotes } from '../../journal/amendments';
 import { byTime } from '../../journal/entry';
 import { joinNote, type Doubt, type StoredReading } from '../../readings/reading';
-import type { Fail } from '../../day/fails';
 import { clockMinute, isoDate } from '../calendar';
 
 const DOUBTS = new Map<string, string>(
