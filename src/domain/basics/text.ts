@@ -37,13 +37,6 @@ export const characterCount = (text: string) =>
 export const counted = (count: number, noun: string) =>
   `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 
-/** “Milk”, “Ham” and 3 more */
-export const someOf = (names: readonly string[], most = 4) =>
-  names
-    .slice(0, most)
-    .map((name) => `“${name}”`)
-    .join(', ') + (names.length > most ? ` and ${names.length - most} more` : '');
-
 export const messageOf = (error: unknown) => (error instanceof Error ? error.message : String(error));
 
 /** Hebrew, Arabic and the other scripts that are written from right to left. */
