@@ -44,6 +44,8 @@ export const editEntry = entryKind('edit', {
   joined: listOf(shortText).optional(),
   /** When the newest reading on its author's phone was taken. Check times never change from before that. */
   newestReading: instantField.optional(),
+  /** Edits from before 1.2.0 have none, and merge as they did then, since past checks were judged by the result. */
+  mergeRules: z.int().optional(),
   changes: listOf(change),
 });
 export type Edit = z.infer<typeof editEntry>;

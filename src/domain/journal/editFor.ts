@@ -139,6 +139,7 @@ export function editFor(saved: Profile, seen: readonly Edit[], author: Author): 
     id: contentId(content, seen.length),
     kind: 'edit',
     ...content,
+    mergeRules: 2,
     ...(joined.length > 0 && { joined }),
   };
 }

@@ -113,7 +113,7 @@ export function listHistories(
   const histories = createHistories();
   for (const edit of edits) {
     const renamedGroups = changesTo('groups', edit).flatMap(({ set }) =>
-      'active' in set ? [] : (set.name ?? []),
+      'active' in set || !edit.mergeRules ? [] : (set.name ?? []),
     );
     for (const { ids, set } of changesTo(list, edit)) {
       for (const id of ids) histories.begin(id);

@@ -33,11 +33,15 @@ export function shownNames(histories: readonly History[], list: 'items' | 'group
 
 export type GroupFinder = (given: Version | undefined) => string | undefined;
 
+/** An item that a rename in 1.1.0 left behind stays where it has been since. */
+const namesToFollow = (group: History) =>
+  versionsIn(group, 'name').filter((_, place, all) => !all[place + 1] || all[place + 1]!.edit.mergeRules);
+
 /** An item names its group. Where no group has that name now, it is in the last one that had. */
 export function groupFinder(groups: readonly History[]): GroupFinder {
   const shown = shownNames(groups, 'groups');
   const namings = [...shown]
-    .flatMap(([history, name]) => versionsIn(history, 'name').map((version) => ({ version, history, name })))
+    .flatMap(([history, name]) => namesToFollow(history).map((version) => ({ version, history, name })))
     .sort((a, b) => byTime(a.version.edit, b.version.edit));
   const renamed = new Map(namings.map(({ version, name }) => [keyOf(version.value), name]));
   for (const name of shown.values()) renamed.delete(keyOf(name));

@@ -2,7 +2,7 @@
 import type { Limits } from '../basics/limits';
 import { NAME_FIELD, type List } from './edit';
 import { keyOf, type GroupFinder } from './names';
-import { overlapOf, sameValue, settle, versionsIn, type History, type Version } from './versions';
+import { overlapOf, sameValue, settle, valueIn, versionsIn, winnerIn, type History, type Version } from './versions';
 
 export const overlap = (one: unknown, other: unknown) =>
   !one || !other || !!overlapOf(one as Limits, other as Limits);
@@ -43,6 +43,12 @@ function wereAddedAlike(one: History, other: History, field: string, groupOf: Gr
   return agree(namesOf) && agree(groupsOf) && versionsIn(one, 'limits').every(fitsOther);
 }
 
+/** 1.1.0 made one of any two. Parted now, one would lack all its past readings. Only a hot and a cold one must part. */
+const wereOneAlready = (one: History, other: History, field: string) =>
+  shareAHome(one, other) &&
+  [one, other].every((history) => !winnerIn(history, field)?.edit.mergeRules) &&
+  overlap(valueIn(one, 'limits'), valueIn(other, 'limits'));
+
 /** For two active entries that have one name now. */
 export function areOne(one: History, other: History, list: List, groupOf: GroupFinder): boolean {
   const field = NAME_FIELD[list];
@@ -53,5 +59,5 @@ export function areOne(one: History, other: History, list: List, groupOf: GroupF
   if (namedBy(one).some((edit) => namedBy(other).includes(edit))) return false;
   // A user, a note or an address is nothing but its name.
   if (list !== 'items' && list !== 'groups') return true;
-  return wereAlikeWhenJoined(one, other, field) || wereAddedAlike(one, other, field, groupOf);
+  return wereOneAlready(one, other, field) || wereAlikeWhenJoined(one, other, field) || wereAddedAlike(one, other, field, groupOf);
 }

@@ -233,6 +233,24 @@ test('an edit made on a clock that was a year ahead is in force today', () => {
   );
 });
 
+test('edits that 1.1.0 merged give the checks that it owed, so no past day changes at the upgrade', () => {
+  const [fridges, wells] = ['Fridges', 'Wells'].map((name) => ({ id: randomUUID(), name, times: [420] }));
+  const items = kitchen.items.map((item) => ({ ...item, group: 'Fridges' }));
+  const made = aPhone(kitchen.id).save({ ...kitchen, groups: [fridges!, wells!], items }, 0).edits;
+  const [a, b] = [aPhone(kitchen.id, made), aPhone(kitchen.id, made)];
+  b.add(1, { ...anItem('Fish'), group: 'Fridges' }).set(2, 'Ham', { group: 'Wells' });
+  b.add(3, { ...anItem('Soup'), group: 'Wells' });
+  a.change(4, () => ({
+    groups: [{ ...fridges!, name: 'Coolers' }, wells!],
+    items: [...items, anItem('Soup')].map((item) => ({ ...item, group: 'Coolers' })),
+  }));
+  const placesBy = (edits: Edit[]) =>
+    projectProfile(kitchen.id, edits).items.map(({ label, group }) => `${label}: ${group}`).sort();
+  const { edits } = together(a, b);
+  assert.deepEqual(placesBy(edits.map(({ mergeRules: _, ...edit }) => edit)), ['Fish: Fridges', 'Ham: Coolers', 'Milk: Coolers', 'Soup: Coolers']);
+  assert.deepEqual(placesBy(edits), ['Fish: Coolers', 'Ham: Wells', 'Milk: Coolers', 'Soup (2): Coolers', 'Soup: Wells']);
+});
+
 test('two items that 1.0.0 told apart only by their apostrophes stay two, each with its limits', () => {
   const items = [anItem("Shepherd's pie"), anItem('Shepherd’s pie', 90_000)];
   const phone = aPhone(kitchen.id, [editOfDocument({ ...kitchen, items })]);
