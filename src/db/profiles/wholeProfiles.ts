@@ -1,11 +1,13 @@
 import { editFor } from '../../domain/journal/editFor';
 import { projectVersions } from '../../domain/journal/project';
-import type { Profile, ProfileVersion } from '../../domain/profile/profile';
+import type { Profile } from '../../domain/profile/profile';
 import { DAY_MS, stampOf, type Stamp } from '../../domain/basics/time';
+import type { Edit } from '../../domain/journal/edit';
+import { isRestoring } from '../backup/streams';
 import type { Sql, Transaction } from '../database';
 import { thisPhone } from '../journal/entries';
 import { addEntries } from '../journal/journal';
-import { profileKey } from '../journal/keys';
+import { profileKey, wordKey } from '../journal/keys';
 import { ensureProfiles, findProfile, setUnticked } from './profiles';
 import { editsOf, projectMissing } from './projections';
 
@@ -28,17 +30,34 @@ export async function loadProfile(sql: Sql, profileId: string): Promise<Profile 
   return { ...whole, name: listed.name, practice: listed.practice, recipients, ...joined };
 }
 
-export const profileVersions = async (
-  sql: Sql,
-  id: string,
-  span: [number, number],
-  now: Stamp,
-): Promise<ProfileVersion[]> => projectVersions(id, await editsOf(sql, id), span, now);
+/** The edits whose own phone went on to store a reading that is dated over a day before them. */
+async function misdatedAmong(sql: Sql, edits: readonly Edit[]) {
+  const suspects = edits.flatMap(({ id, profileId, phoneId, instant, newestReading = Infinity }) =>
+    newestReading < instant - DAY_MS ? { id, profileId, phoneId, after: newestReading, before: instant - DAY_MS } : [],
+  );
+  if (suspects.length === 0) return [];
+  const its = (field: string) => `edit.value ->> '${field}'`;
+  const rows = await sql.getAllAsync<{ id: string }>(
+    `SELECT ${its('id')} AS id FROM json_each(?) AS edit WHERE EXISTS (
+       SELECT 1 FROM readings WHERE profile = ${profileKey(its('profileId'))}
+         AND instant > ${its('after')} AND instant < ${its('before')}
+         AND +phone_id = ${wordKey(its('phoneId'))} AND +profile_id = ${wordKey(its('profileId'))})`,
+    [JSON.stringify(suspects)],
+  );
+  return rows.map(({ id }) => id);
+}
+
+export async function profileVersions(sql: Sql, id: string, span: [number, number], now: Stamp) {
+  const edits = await editsOf(sql, id);
+  return projectVersions(id, edits, span, now, await misdatedAmong(sql, edits));
+}
 
 /** A reading that is further ahead than this came from a wrong clock itself. */
 const MOST_AHEAD_MS = 7 * DAY_MS;
 
 async function newestReadingBy(sql: Sql, profileId: string, instant: number) {
+  // Until a restore has finished, the phone does not know which is the newest.
+  if (await isRestoring(sql, profileId)) return null;
   const [row] = await sql.getAllAsync<{ instant: number }>(
     `SELECT instant FROM readings WHERE profile = ${profileKey()} AND instant <= ? ORDER BY instant DESC LIMIT 1`,
     [profileId, instant],

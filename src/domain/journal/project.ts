@@ -122,17 +122,21 @@ function onlyFrom(histories: Histories, counts: (edit: Edit) => boolean): Histor
 
 const versionsOf = memoize((_: readonly Edit[]) => new Map<string, Profile>());
 
-/** The versions in force over a span of instants, oldest first. Every version uses today's ids. */
+/**
+ * The versions in force over a span of instants, oldest first. Every version uses today's ids.
+ * `misdated` holds the ids of the edits that are known to have been made on a clock that was days ahead.
+ */
 export function projectVersions(
   id: string,
   edits: readonly Edit[],
   [from, to]: [number, number],
   now: Stamp,
+  misdated: readonly string[] = [],
 ): ProfileVersion[] {
   const histories = historiesOf(edits);
   const midnight = dayOf(now) * DAY_MS - now.offsetMin * MINUTE_MS;
-  function sinceOf({ instant, newestReading }: Edit) {
-    if (instant <= now.instant + DAY_MS) return Math.max(instant, newestReading ?? instant);
+  function sinceOf({ id: editId, instant, newestReading }: Edit) {
+    if (instant <= now.instant + DAY_MS && !misdated.includes(editId)) return Math.max(instant, newestReading ?? instant);
     // An edit made on a clock that was days ahead must not leave the kitchen without checks until that date.
     return newestReading !== undefined && newestReading <= now.instant ? newestReading : midnight;
   }

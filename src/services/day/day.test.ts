@@ -10,6 +10,7 @@ import { at, fridgesAt, retiming, TODAY, DISPLAY } from '../../../test/support/d
 import { createFakeClock } from '../../../test/support/fakeClock';
 import { english } from '../../../test/support/language';
 import { createRandom } from '../../../test/support/random';
+import { thisPhone } from '../../db/journal/entries';
 import { addEntries, pageOfEntries } from '../../db/journal/journal';
 import { insertReading, matching, selectReadings } from '../../db/readings/readings';
 import { loadProfile, saveProfile } from '../../db/profiles/wholeProfiles';
@@ -270,8 +271,9 @@ for (const [name, daysOut] of [
 ] as const)
   test(`a phone that is ${name} moves a check time, and checks that were done stay done`, async () => {
     const { core, clock, profile, read, record } = await aKitchen();
+    const phoneId = await thisPhone(core.sql);
     async function readAll(when: Pick<Reading, 'instant' | 'offsetMin'>) {
-      for (const { id } of profile.items) await read({ ...when, itemId: id });
+      for (const { id } of profile.items) await read({ ...when, itemId: id, phoneId });
     }
     for (const day of [TODAY - 1, TODAY]) await readAll(at('07:05', day));
     await read(at('07:05', TODAY + 500));
@@ -284,8 +286,20 @@ for (const [name, daysOut] of [
     await core.db.transaction((tx) => saveProfile(tx, moved));
     await readAll(at('09:00'));
 
-    clock.skip(DAY_MS);
     const states = async (day: number) => (await record(day)).checks.map(({ state }) => state);
-    assert.deepEqual(await states(TODAY - 1), ['done', 'missed']);
-    assert.deepEqual(await states(TODAY), ['done', 'done']);
+    for (const days of [1, 400]) {
+      clock.skip(days * DAY_MS);
+      assert.deepEqual(await states(TODAY - 1), ['done', 'missed']);
+      assert.deepEqual(await states(TODAY), ['done', 'done']);
+    }
   });
+
+test("an edit from a phone that has not heard of the week's readings changes none of their checks", async () => {
+  const { core, profile, read, record } = await aKitchen();
+  await read(at('07:05', TODAY - 9));
+  const opened = (await loadProfile(core.sql, profile.id))!;
+  const moved = { ...opened, ...retiming('09:00')(opened), updatedAt: at('08:00').instant };
+  await core.db.transaction((tx) => saveProfile(tx, moved));
+  for (const { id: itemId } of profile.items) await read({ ...at('07:05', TODAY - 5), itemId, phoneId: randomUUID() });
+  assert.deepEqual((await record(TODAY - 5)).checks.map(({ state }) => state), ['done', 'missed']);
+});
