@@ -125,3 +125,19 @@ test('a check that is missed after the sign-off is a change too', () => {
   assert.equal(kitchen.day(at('22:10')).changedSinceSignOff, false);
   assert.equal(kitchen.day(NEXT_MORNING).changedSinceSignOff, true);
 });
+
+test('dismissing the offer of a recheck is no change since sign-off', () => {
+  const kitchen = signedKitchen();
+  kitchen.noRecheck(kitchen.fail, NEXT_MORNING);
+  assert.equal(kitchen.changed(), false);
+});
+
+test('a day that 1.1.0 signed after a dismissed recheck, which it counted, stays signed', () => {
+  const kitchen = signedKitchen();
+  kitchen.note(kitchen.fail, 'Discarded', at('21:10'));
+  kitchen.facts.signOffs[0]!.seen = kitchen.day(NEXT_MORNING).fingerprint.replace('/', '.');
+  kitchen.fail.amendments[0]!.kind = 'noRecheck';
+  assert.equal(kitchen.changed(), false);
+  kitchen.noRecheck(kitchen.fail, NEXT_MORNING);
+  assert.equal(kitchen.changed(), false);
+});

@@ -1,11 +1,11 @@
 // A day as Today and the week sheet show it.
 import { isFail, type Batch } from '../cooling/batch';
-import { byTime } from '../journal/entry';
+import { byTime, ofKind, type Entry } from '../journal/entry';
 import type { Profile, ProfileVersion } from '../profile/profile';
 import type { StoredReading } from '../readings/reading';
 import { dayOf, wallClockMs, type Day, type Stamp } from '../basics/time';
 import { fillChecks, isFinished, type Check } from './checks';
-import type { Closed, KitchenZone, NotInUse, SignOff, TakenBack } from './entries';
+import { noRecheckEntry, type Closed, type KitchenZone, type NotInUse, type SignOff, type TakenBack } from './entries';
 import { failsOf, type Fail } from './fails';
 import { inOrderTaken, isKept, readingsIn } from './progress';
 import { periodsOf, slotsBetween } from './schedule';
@@ -73,17 +73,24 @@ function digestOf(entries: readonly { id: string }[]): string {
 /** What a sign-off vouches for. Stored sign-offs hold a digest of these entries, so the choice must never change. */
 function signatureState(
   entries: readonly { id: string }[],
+  amendments: readonly Entry[],
   { checks, batches, signOffs }: Pick<DayRecord, 'checks' | 'batches' | 'signOffs'>,
 ) {
-  const stored = [...entries, ...batches.flatMap((batch) => [batch.start, ...batch.entries])];
+  // A dismissed recheck shows nowhere on the record.
+  const dismissals = ofKind(noRecheckEntry, amendments);
+  const shown = amendments.filter(({ kind }) => kind !== 'noRecheck');
+  const stored = [...entries, ...shown, ...batches.flatMap((batch) => [batch.start, ...batch.entries])];
   // A batch fails and a check is missed with no new entry. The signer of an overdue check has seen that it is lacking.
-  const digest = digestOf([...stored, ...batches.filter(isFail)]);
+  const withFails = [...stored, ...batches.filter(isFail)];
   const lacking = checks.filter(({ state }) => state === 'missed' || state === 'overdue').length;
-  const fingerprint = `${digest}/${lacking}`;
-  // 1.1.0 ended its fingerprints with a dot and its count of misses, by rules that have changed since.
-  const matches = ({ seen }: SignOff) =>
-    seen === fingerprint || [digest, digestOf(stored)].some((one) => seen.startsWith(`${one}.`));
-  return { fingerprint, changedSinceSignOff: signOffs.length > 0 && !signOffs.some(matches) };
+  const fingerprint = `${digestOf(withFails)}/${lacking}`;
+  // 1.1.0 counted dismissals, and ended with a dot and its count of misses, by rules that have changed since.
+  function matchesAsReleased({ seen, instant }: SignOff) {
+    const dismissed = dismissals.filter((one) => one.instant <= instant);
+    return [withFails, stored].some((some) => seen.startsWith(`${digestOf([...some, ...dismissed])}.`));
+  }
+  const stands = signOffs.some((one) => one.seen === fingerprint || matchesAsReleased(one));
+  return { fingerprint, changedSinceSignOff: signOffs.length > 0 && !stands };
 }
 
 export function daysOf(facts: DayFacts, fromDay: Day, toDay: Day, now: Stamp): DayRecord[] {
@@ -119,8 +126,8 @@ export function daysOf(facts: DayFacts, fromDay: Day, toDay: Day, now: Stamp): D
     const [dated, work, batches] = [readingsOn(day), workOn(day), batchesOn(day)];
     const worked = work.length + batches.length > 0 || dated.some((one) => workDayOf(one) > day);
     // Another phone may have closed it without having heard of its readings.
-    const closedUnless = (measured: boolean) =>
-      closedOn(day).filter((one) => !measured || !saidAfterwards(one));
+    const closedUnless = (open: boolean) =>
+      closedOn(day).filter((one) => !open || !saidAfterwards(one));
     const closed = closedUnless(worked);
     const excused = (check: Check) =>
       !isFinished(check) && closed.some((one) => !worked || check.at > wallClockMs(one));
@@ -137,13 +144,14 @@ export function daysOf(facts: DayFacts, fromDay: Day, toDay: Day, now: Stamp): D
     };
 
     const rechecks = fails.flatMap((fail) => (workDayOf(fail.first) === day ? fail.rechecks : []));
+    const measured = [...work, ...rechecks];
     const entries = [
-      ...[...work, ...rechecks].flatMap((reading) => [reading, ...reading.amendments]),
+      ...measured,
       ...record.checks.flatMap(({ items }) => items.flatMap(({ notInUse }) => notInUse)),
       ...closedUnless(work.some(isKept)),
       ...pointsOn(day),
     ];
-    return { ...record, ...signatureState(entries, record) };
+    return { ...record, ...signatureState(entries, measured.flatMap(({ amendments }) => amendments), record) };
   });
 }
 
