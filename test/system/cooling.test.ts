@@ -6,7 +6,9 @@ import { isOpenFail } from '../../src/domain/cooling/batch';
 import { formOf, type ProfileForm } from '../../src/domain/checklist/form';
 import { displayIn } from '../support/language';
 import { DAY_MS, MINUTE_MS } from '../../src/domain/basics/time';
+import { openFile } from '../../src/domain/checklist/openFile';
 import { describeVerdict } from '../../src/language/cooling';
+import { createChecklists } from '../../src/services/checklist/checklists';
 import { createBatches } from '../../src/services/day/batches';
 import { createProfileEditing } from '../../src/services/profile/profileEditing';
 import type { Phone } from '../support/backup';
@@ -130,6 +132,17 @@ test('a phone that is two minutes slow passes a good batch', async (t) => {
   assert.deepEqual([(await batchOn(a)).state, (await batchOn(a)).last.doubts], ['passed', undefined]);
 });
 
+test("a fast phone's value does not count, and leaves the batch its time", async (t) => {
+  const { a, b, pass, measure, batchOn } = await withSlowPhone(t, -60);
+  pass(70);
+  await bringInStep(a, b);
+  await measure(b, 4);
+  await bringInStep(b, a);
+  assert.equal((await batchOn(a)).state, 'running');
+  pass(10);
+  assert.equal((await measure(a, 4))[0], 'P');
+});
+
 test('putting a fast phone right takes no time from a batch that another phone started', async (t) => {
   const { a, b, pass, measure, batchOn } = await withSlowPhone(t, -60);
   pass(30);
@@ -154,12 +167,21 @@ test('while its clock is wrong a phone marks its readings, and saves any edit bu
     const opened = await b.profile(profile.id);
     return createProfileEditing(b).save(profile.id, { ...formOf(opened), ...changes }, opened);
   }
+  async function importWith(groups: object[]) {
+    const file = { profile: { name: profile.name, location: 'Dock 2' }, users: ['Early shift'], groups, items: [{ label: 'Milk', low: 0, high: 5, unit: 'C' }] };
+    const opened = openFile(Buffer.from(JSON.stringify(file)), []);
+    assert.ok('checklist' in opened);
+    const checklists = createChecklists(b, {} as Parameters<typeof createChecklists>[1]);
+    return checklists.confirm({ checklist: opened.checklist, replaces: await b.profile(profile.id) });
+  }
   const groups = [{ id: randomUUID(), name: 'Fridges', times: [8 * 60] }];
 
   await bringInStep(a, b);
   assert.deepEqual(await doubtsOfReading(), ['clock']);
   await assert.rejects(save({ groups }), /wrongClockForTimes/);
   assert.equal(await save({ location: 'Dock 2' }), null);
+  await assert.rejects(importWith([{ name: 'Fridges', times: ['08:00'] }]), /wrongClockForTimes/);
+  assert.equal(await importWith([]), true);
 
   b.clock.wall.start += 2 * DAY_MS;
   await bringInStep(b);

@@ -184,9 +184,16 @@ function stateOf(
   return toCome[0] ? { state: 'running', next: toCome[0], toCome } : { state: 'passed' };
 }
 
+/** A fast phone's value stands at the true time, which it has as `after`, so that it ends no stage early. */
+function atTrueTime<One extends SeriesValue>(measurement: One, start: BatchStart): One {
+  const { instant, after = Infinity } = measurement;
+  const fast = hasWrongClock(measurement) && !hasWrongClock(start) && after < timeOf(measurement);
+  return fast ? { ...measurement, behind: after - instant } : measurement;
+}
+
 /** Deleting the first measurement ends the batch: timed from a later one, late food could pass. */
 function measurementsOf(start: BatchStart, entries: readonly Entry[]) {
-  const later = ofKind(batchMeasurementEntry, entries).sort(inOrderTaken);
+  const later = ofKind(batchMeasurementEntry, entries).map((one) => atTrueTime(one, start)).sort(inOrderTaken);
   const deletions = ofKind(measurementDeletionEntry, entries).sort(byTime);
   const deletionOf = ({ id }: BatchMeasurement) =>
     deletions.find(({ measurementId }) => measurementId === id);

@@ -113,12 +113,10 @@ export function createChecklists(
           const stored = namesake && (await loadProfile(sql, namesake.id));
           if (stored?.id !== replaces?.id || stored?.revision !== replaces?.revision) return false;
           const now = core.clock.now().instant;
-          const profile = mergeForm(
-            stored ?? emptyProfile(core.newId(), now),
-            proposedForm(proposal, core.newId),
-            now,
-          );
-          await saveProfile(sql, profile, { fromFile: true });
+          const before = stored ?? emptyProfile(core.newId(), now);
+ const after = mergeForm(before, proposedForm(proposal, core.newId), now);
+ core.serverClock.refuseNewTimesIfWrong(before, after);
+ await saveProfile(sql, after, { fromFile: true });
           return true;
         })
         .catch(reportAndRethrow(core, 'checklist_not_saved'));

@@ -1,8 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 
+import { UserError } from '../../domain/basics/errors';
 import { MINUTE_MS, type Clock } from '../../domain/basics/time';
+import type { Profile } from '../../domain/profile/profile';
 
 export const MOST_DIFFERENCE_MS = 5 * MINUTE_MS;
+
+const checkTimesIn = ({ groups }: Profile) =>
+  groups
+    .flatMap(({ id, times, days }) => (times.length > 0 ? JSON.stringify([id, times, days]) : []))
+    .sort()
+    .join();
 
 /** Compares this phone's clock with the time on the backup server's last reply. */
 export function createServerClock(clock: Clock) {
@@ -16,6 +24,11 @@ export function createServerClock(clock: Clock) {
     },
     forget: () => store.setState(0),
     differs: () => store.getState() !== 0,
+    /** New times apply from when they were saved, so a wrong clock would change checks that are over. */
+    refuseNewTimesIfWrong(before: Profile, after: Profile) {
+      if (store.getState() !== 0 && checkTimesIn(before) !== checkTimesIn(after))
+        throw new UserError('wrongClockForTimes');
+    },
     /** What the server's clock reads when this phone's reads `instant`. */
     timeAt: (instant: number) => instant - store.getState(),
   };

@@ -99,13 +99,14 @@ export function batchSubject(
     aim: (display) => describeVerdict(batch, display),
     outcomeOf(measurement) {
       const { entries, behind, latest, timedFrom } = newest() ?? batch;
-      // On a slow phone, the server's time shows which deadlines have really passed.
-      const trueTime = hasWrongClock(timedFrom) ? -Infinity : phone.serverClock.timeAt(measurement.instant);
+      // On a phone whose clock is wrong, the server's time shows which deadlines have really passed.
+      const instant = hasWrongClock(timedFrom) ? measurement.instant : phone.serverClock.timeAt(measurement.instant);
+      const after = instant < measurement.instant ? batchOf(start, entries, { ...now, instant }).latest : Math.max(latest, instant);
       const entry = {
         ...measured(measurement, start.cooling, phone),
         kind: 'batchMeasurement',
         about: id,
-        after: Math.max(latest, trueTime),
+        after,
         ...(behind > 0 && { behind }),
       };
       return outcomeOf(start, [...entries, entry]);

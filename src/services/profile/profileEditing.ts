@@ -2,22 +2,10 @@ import { loadProfile, saveProfile } from '../../db/profiles/wholeProfiles';
 import { deleteProfile, findProfile, listProfiles } from '../../db/profiles/profiles';
 import { countWithOnlyCopy } from '../../db/backup/file';
 import { UserError } from '../../domain/basics/errors';
-import {
-  checkHeading,
-  formOf,
-  realProfileNamed,
-  type HeadingFaults,
-  type ProfileForm,
-} from '../../domain/checklist/form';
+import { checkHeading, realProfileNamed, type HeadingFaults, type ProfileForm } from '../../domain/checklist/form';
 import { emptyProfile, mergeForm } from '../../domain/checklist/merge';
 import type { Profile } from '../../domain/profile/profile';
 import { reportAndRethrow, type Core } from '../core';
-
-const checkTimesIn = (groups: ProfileForm['groups'] = []) =>
-  groups
-    .flatMap(({ id, times, days }) => (times.length > 0 ? JSON.stringify([id, times, days]) : []))
-    .sort()
-    .join();
 
 export function createProfileEditing(core: Core) {
   return {
@@ -31,12 +19,6 @@ export function createProfileEditing(core: Core) {
       const checked = checkHeading(typed);
       if ('faults' in checked) return checked.faults;
       const { form } = checked;
-      // New times apply from when they were saved, so a wrong clock would change checks that are over.
-      if (
-        core.serverClock.differs() &&
-        checkTimesIn(form.groups) !== checkTimesIn(opened && formOf(opened).groups)
-      )
-        throw new UserError('wrongClockForTimes');
       const faults = await core.db
         .transaction(async (sql) => {
           const now = core.clock.now().instant;
@@ -46,7 +28,9 @@ export function createProfileEditing(core: Core) {
           const others = (await listProfiles(sql)).filter(({ id }) => id !== stored?.id);
           if (!before.practice && form.name !== before.name && realProfileNamed(others, form.name))
             return { name: { code: 'nameTaken' } } as const;
-          await saveProfile(sql, mergeForm(before, form, now));
+          const after = mergeForm(before, form, now);
+ core.serverClock.refuseNewTimesIfWrong(before, after);
+ await saveProfile(sql, after);
           return null;
         })
         .catch(reportAndRethrow(core, 'profile_not_saved'));
