@@ -81,19 +81,20 @@ export const pageToFile: PageReader<BareReading | ListedReading> = async (sql, f
   return { rows: rows.map((row) => (row.bare ? row : whole.get(row.seq)!)), last: whole.get(last.seq) };
 };
 
+const LONGEST_PAUSE_DAYS = 5 * 365;
+
 /** The filter's dates, less those before the record begins and after today. A wrong clock can widen both. */
 export async function recordedSpan(sql: Sql, filter: ReadingFilter, today: Day): Promise<DaySpan> {
   const { profileId, fromDay = -Infinity, toDay = Infinity } = filter;
-  const [known] = await sql.getAllAsync<{ first: Day | null; last: Day | null }>(
-    `SELECT min(local_day) AS first, max(local_day) AS last FROM (
-       SELECT local_day FROM tallies WHERE profile = ${profileKey()}
-       UNION ALL SELECT local_day FROM entries WHERE profile = ${profileKey()})`,
-    [profileId, profileId],
+  const rows = await sql.getAllAsync<{ day: Day }>(
+    `SELECT local_day AS day FROM tallies WHERE profile = ${profileKey()}
+     UNION SELECT local_day FROM entries WHERE profile = ${profileKey()} UNION SELECT ? ORDER BY day`,
+    [profileId, profileId, today],
   );
-  return {
-    fromDay: Math.max(fromDay, Math.min(today, known!.first ?? today)),
-    toDay: Math.min(toDay, Math.max(today, known!.last ?? today)),
-  };
+  const days = rows.map(({ day }) => day);
+  const gaps = days.slice(1).flatMap((next, place) =>
+    next - days[place]! > LONGEST_PAUSE_DAYS ? { fromDay: days[place]! + 1, toDay: next - 1 } : []);
+  return { fromDay: Math.max(fromDay, days[0]!), toDay: Math.min(toDay, days.at(-1)!), gaps };
 }
 
 export const signedOffDays = async (sql: Sql, profileId: string) =>

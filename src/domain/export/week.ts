@@ -36,18 +36,21 @@ export const isBlank = (week: Week) =>
 export interface DaySpan {
   fromDay: Day;
   toDay: Day;
+  /** Years in which nothing was stored, as between a reading from a clock that was reset and the rest. */
+  gaps?: DaySpan[];
 }
 
 /** 4 January 1970 */
 const A_SUNDAY = 3;
 
 /** Up to seven days are one sheet, whichever they are. More are split before each `firstWeekday`. */
-export function weeksOf({ fromDay, toDay }: DaySpan, firstWeekday: number): DaySpan[] {
+export function weeksOf({ fromDay, toDay, gaps = [] }: DaySpan, firstWeekday: number): DaySpan[] {
   if (toDay < fromDay) return [];
   if (toDay - fromDay < 7) return [{ fromDay, toDay }];
   const weeks: DaySpan[] = [];
   const aStart = A_SUNDAY + firstWeekday;
   for (let start = aStart + 7 * Math.floor((fromDay - aStart) / 7); start <= toDay; start += 7)
+    if (!gaps.some((gap) => gap.fromDay <= start && start + 6 <= gap.toDay))
     weeks.push({ fromDay: Math.max(fromDay, start), toDay: Math.min(toDay, start + 6) });
   return weeks;
 }

@@ -17,6 +17,7 @@ import {
 import { openKitchen } from '../../../test/support/handedOver';
 import { gridPieces, rowsUnder, textOf } from '../../../test/support/printed';
 import { markRestoring } from '../../db/backup/streams';
+import { recordedSpan } from '../../db/readings/exports';
 import { weeksOf } from '../../domain/export/week';
 
 process.env.TZ = 'UTC';
@@ -64,6 +65,15 @@ test('a fortnight from a Sunday takes two sheets where weeks start on Sunday', a
       await kitchen.print('weekSheet', { fromDay: sunday, toDay: sunday + 13 }, { ...DISPLAY, firstWeekday })
     ).match(/<section>/g)!.length;
   assert.deepEqual([await sheets(0), await sheets(1)], [2, 3]);
+});
+
+test('a reading from the year 1 has its sheet, and the empty centuries after it are not read', async () => {
+  const kitchen = await openKitchen();
+  await kitchen.read('Whole milk', at('07:00', -719_000));
+  await kitchen.read('Whole milk', at('07:00'));
+  const span = await recordedSpan(kitchen.core.sql, { profileId: kitchen.profile.id }, TODAY);
+  assert.ok(weeksOf(span, 1).length < 10);
+  assert.equal(gridPieces(await kitchen.print('weekSheet')).length, 2);
 });
 
 test('150 readings of one item in a day go on in further rows, and each is printed once', async () => {
