@@ -1,7 +1,7 @@
 // What is said of checks, days and what is waiting.
 import type { TFunction } from 'i18next';
 
-import { fullLabel } from '../domain/basics/text';
+import { fullLabel, dotted, lines } from '../domain/basics/text';
 import { DAY_MS, dayOf, type DateStyle, type Stamp } from '../domain/basics/time';
 import { isRunning } from '../domain/cooling/batch';
 import {
@@ -15,9 +15,8 @@ import {
   type Task,
 } from '../domain/day/agenda';
 import { isFinished, isWaiting, type Check } from '../domain/day/checks';
-import { lateIn, missedIn, saidAfterwards, type DayRecord } from '../domain/day/days';
+import { lateIn, missedIn, saidAfterwards, type DayRecord, glanceAt } from '../domain/day/days';
 import type { Closed } from '../domain/day/entries';
-import { glanceAt } from '../domain/day/glance';
 import { answeredCount, namesIn, tallyOf } from '../domain/day/progress';
 import type { PlannedReminder, Reminder } from '../domain/day/reminders';
 import { describeStanding } from './accuracy';
@@ -29,7 +28,6 @@ import { signature } from './readings';
 type Part = string | false | undefined;
 
 const present = (parts: Part[]) => parts.filter((part): part is string => !!part);
-const dotted = (...parts: Part[]) => present(parts).join(' · ');
 const listed = (...parts: Part[]) => present(parts).join(', ');
 
 /** A wall-clock time, in the phone's style. */
@@ -214,6 +212,6 @@ function reminderWords({ instant, about }: PlannedReminder, display: Display) {
 export function describeReminder(planned: PlannedReminder, display: Display): Reminder {
   const { instant, link, profileName, last } = planned;
   const { title, what } = reminderWords(planned, display);
-  const body = present([dotted(profileName, what), last && display.t('day.reminder.last')]).join('\n');
+  const body = lines(dotted(profileName, what), last && display.t('day.reminder.last'));
   return { instant, title, body, link };
 }

@@ -168,7 +168,12 @@ test('while its clock is wrong a phone marks its readings, and saves any edit bu
     return createProfileEditing(b).save(profile.id, { ...formOf(opened), ...changes }, opened);
   }
   async function importWith(groups: object[]) {
-    const file = { profile: { name: profile.name, location: 'Dock 2' }, users: ['Early shift'], groups, items: [{ label: 'Milk', low: 0, high: 5, unit: 'C' }] };
+    const file = {
+      profile: { name: profile.name, location: 'Dock 2' },
+      users: ['Early shift'],
+      groups,
+      items: [{ label: 'Milk', low: 0, high: 5, unit: 'C' }],
+    };
     const opened = openFile(Buffer.from(JSON.stringify(file)), []);
     assert.ok('checklist' in opened);
     const checklists = createChecklists(b, {} as Parameters<typeof createChecklists>[1]);

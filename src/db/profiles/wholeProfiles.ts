@@ -33,7 +33,9 @@ export async function loadProfile(sql: Sql, profileId: string): Promise<Profile 
 /** The edits whose own phone went on to store a reading that is dated over a day before them. */
 async function misdatedAmong(sql: Sql, edits: readonly Edit[]) {
   const suspects = edits.flatMap(({ id, profileId, phoneId, instant, newestReading = Infinity }) =>
-    newestReading < instant - DAY_MS ? { id, profileId, phoneId, after: newestReading, before: instant - DAY_MS } : [],
+    newestReading < instant - DAY_MS
+      ? { id, profileId, phoneId, after: newestReading, before: instant - DAY_MS }
+      : [],
   );
   if (suspects.length === 0) return [];
   const its = (field: string) => `edit.value ->> '${field}'`;

@@ -92,8 +92,11 @@ export async function recordedSpan(sql: Sql, filter: ReadingFilter, today: Day):
     [profileId, profileId, today],
   );
   const days = rows.map(({ day }) => day);
-  const gaps = days.slice(1).flatMap((next, place) =>
-    next - days[place]! > LONGEST_PAUSE_DAYS ? { fromDay: days[place]! + 1, toDay: next - 1 } : []);
+  const gaps = days
+    .slice(1)
+    .flatMap((next, place) =>
+      next - days[place]! > LONGEST_PAUSE_DAYS ? { fromDay: days[place]! + 1, toDay: next - 1 } : [],
+    );
   return { fromDay: Math.max(fromDay, days[0]!), toDay: Math.min(toDay, days.at(-1)!), gaps };
 }
 

@@ -193,7 +193,9 @@ function atTrueTime<One extends SeriesValue>(measurement: One, start: BatchStart
 
 /** Deleting the first measurement ends the batch: timed from a later one, late food could pass. */
 function measurementsOf(start: BatchStart, entries: readonly Entry[]) {
-  const later = ofKind(batchMeasurementEntry, entries).map((one) => atTrueTime(one, start)).sort(inOrderTaken);
+  const later = ofKind(batchMeasurementEntry, entries)
+    .map((one) => atTrueTime(one, start))
+    .sort(inOrderTaken);
   const deletions = ofKind(measurementDeletionEntry, entries).sort(byTime);
   const deletionOf = ({ id }: BatchMeasurement) =>
     deletions.find(({ measurementId }) => measurementId === id);

@@ -1,12 +1,19 @@
 // A day as Today and the week sheet show it.
-import { isFail, type Batch } from '../cooling/batch';
+import { isFail, isOpenFail, type Batch } from '../cooling/batch';
 import { byTime, ofKind, type Entry } from '../journal/entry';
 import type { Profile, ProfileVersion } from '../profile/profile';
 import type { StoredReading } from '../readings/reading';
 import { dayOf, wallClockMs, type Day, type Stamp } from '../basics/time';
 import { fillChecks, isFinished, type Check } from './checks';
-import { noRecheckEntry, type Closed, type KitchenZone, type NotInUse, type SignOff, type TakenBack } from './entries';
-import { failsOf, type Fail } from './fails';
+import {
+  noRecheckEntry,
+  type Closed,
+  type KitchenZone,
+  type NotInUse,
+  type SignOff,
+  type TakenBack,
+} from './entries';
+import { failsOf, needsAction, type Fail } from './fails';
 import { inOrderTaken, isKept, readingsIn } from './progress';
 import { periodsOf, slotsBetween } from './schedule';
 import { kitchenClock } from './zones';
@@ -126,8 +133,7 @@ export function daysOf(facts: DayFacts, fromDay: Day, toDay: Day, now: Stamp): D
     const [dated, work, batches] = [readingsOn(day), workOn(day), batchesOn(day)];
     const worked = work.length + batches.length > 0 || dated.some((one) => workDayOf(one) > day);
     // Another phone may have closed it without having heard of its readings.
-    const closedUnless = (open: boolean) =>
-      closedOn(day).filter((one) => !open || !saidAfterwards(one));
+    const closedUnless = (open: boolean) => closedOn(day).filter((one) => !open || !saidAfterwards(one));
     const closed = closedUnless(worked);
     const excused = (check: Check) =>
       !isFinished(check) && closed.some((one) => !worked || check.at > wallClockMs(one));
@@ -151,7 +157,14 @@ export function daysOf(facts: DayFacts, fromDay: Day, toDay: Day, now: Stamp): D
       ...closedUnless(work.some(isKept)),
       ...pointsOn(day),
     ];
-    return { ...record, ...signatureState(entries, measured.flatMap(({ amendments }) => amendments), record) };
+    return {
+      ...record,
+      ...signatureState(
+        entries,
+        measured.flatMap(({ amendments }) => amendments),
+        record,
+      ),
+    };
   });
 }
 
@@ -165,3 +178,24 @@ export const canClose = ({ day, worked, closed }: DayRecord, now: Stamp) =>
 /** A day before the profile was made has nothing to sign for. */
 export const canSignOff = ({ day, worked, checks }: DayRecord, { createdAt }: Profile, now: Stamp) =>
   day <= dayOf(now) && (worked || checks.length > 0 || day >= dayOf({ ...now, instant: createdAt }));
+
+/** A day in a few figures. */
+export function glanceAt({ readings, deleted, fails, batches, checks }: DayRecord) {
+  const failedReadings = readings.filter(({ result }) => result === 'F').length;
+  const failedBatches = batches.filter(isFail).length;
+  return {
+    failedReadings,
+    failedBatches,
+    failed: failedReadings + failedBatches,
+    open: fails.filter(needsAction).length + batches.filter(isOpenFail).length,
+    deletedFails: deleted.filter(({ result }) => result === 'F'),
+    /** The checks that were needed. */
+    owed: checks.filter(({ state }) => state !== 'closed' && state !== 'notInUse').length,
+    done: checks.filter(({ state }) => state === 'done').length,
+    late: lateIn(checks).length,
+    missed: missedIn(checks).length,
+  };
+}
+
+/** A day on which every check was missed is one too. */
+export const isWorkingDay = ({ worked, checks }: DayRecord) => worked || missedIn(checks).length > 0;

@@ -51,6 +51,6 @@ export function weeksOf({ fromDay, toDay, gaps = [] }: DaySpan, firstWeekday: nu
   const aStart = A_SUNDAY + firstWeekday;
   for (let start = aStart + 7 * Math.floor((fromDay - aStart) / 7); start <= toDay; start += 7)
     if (!gaps.some((gap) => gap.fromDay <= start && start + 6 <= gap.toDay))
-    weeks.push({ fromDay: Math.max(fromDay, start), toDay: Math.min(toDay, start + 6) });
+      weeks.push({ fromDay: Math.max(fromDay, start), toDay: Math.min(toDay, start + 6) });
   return weeks;
 }

@@ -2,7 +2,16 @@
 import type { Limits } from '../basics/limits';
 import { NAME_FIELD, type List } from './edit';
 import { keyOf, type GroupFinder } from './names';
-import { overlapOf, sameValue, settle, valueIn, versionsIn, winnerIn, type History, type Version } from './versions';
+import {
+  overlapOf,
+  sameValue,
+  settle,
+  valueIn,
+  versionsIn,
+  winnerIn,
+  type History,
+  type Version,
+} from './versions';
 
 export const overlap = (one: unknown, other: unknown) =>
   !one || !other || !!overlapOf(one as Limits, other as Limits);
@@ -59,5 +68,9 @@ export function areOne(one: History, other: History, list: List, groupOf: GroupF
   if (namedBy(one).some((edit) => namedBy(other).includes(edit))) return false;
   // A user, a note or an address is nothing but its name.
   if (list !== 'items' && list !== 'groups') return true;
-  return wereOneAlready(one, other, field) || wereAlikeWhenJoined(one, other, field) || wereAddedAlike(one, other, field, groupOf);
+  return (
+    wereOneAlready(one, other, field) ||
+    wereAlikeWhenJoined(one, other, field) ||
+    wereAddedAlike(one, other, field, groupOf)
+  );
 }

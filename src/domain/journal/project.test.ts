@@ -245,10 +245,23 @@ test('edits that 1.1.0 merged give the checks that it owed, so no past day chang
     items: [...items, anItem('Soup')].map((item) => ({ ...item, group: 'Coolers' })),
   }));
   const placesBy = (edits: Edit[]) =>
-    projectProfile(kitchen.id, edits).items.map(({ label, group }) => `${label}: ${group}`).sort();
+    projectProfile(kitchen.id, edits)
+      .items.map(({ label, group }) => `${label}: ${group}`)
+      .sort();
   const { edits } = together(a, b);
-  assert.deepEqual(placesBy(edits.map(({ mergeRules: _, ...edit }) => edit)), ['Fish: Fridges', 'Ham: Coolers', 'Milk: Coolers', 'Soup: Coolers']);
-  assert.deepEqual(placesBy(edits), ['Fish: Coolers', 'Ham: Wells', 'Milk: Coolers', 'Soup (2): Coolers', 'Soup: Wells']);
+  assert.deepEqual(placesBy(edits.map(({ mergeRules: _, ...edit }) => edit)), [
+    'Fish: Fridges',
+    'Ham: Coolers',
+    'Milk: Coolers',
+    'Soup: Coolers',
+  ]);
+  assert.deepEqual(placesBy(edits), [
+    'Fish: Coolers',
+    'Ham: Wells',
+    'Milk: Coolers',
+    'Soup (2): Coolers',
+    'Soup: Wells',
+  ]);
 });
 
 test('two items that 1.0.0 told apart only by their apostrophes stay two, each with its limits', () => {

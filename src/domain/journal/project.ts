@@ -136,7 +136,8 @@ export function projectVersions(
   const histories = historiesOf(edits);
   const midnight = dayOf(now) * DAY_MS - now.offsetMin * MINUTE_MS;
   function sinceOf({ id: editId, instant, newestReading }: Edit) {
-    if (instant <= now.instant + DAY_MS && !misdated.includes(editId)) return Math.max(instant, newestReading ?? instant);
+    if (instant <= now.instant + DAY_MS && !misdated.includes(editId))
+      return Math.max(instant, newestReading ?? instant);
     // An edit made on a clock that was days ahead must not leave the kitchen without checks until that date.
     return newestReading !== undefined && newestReading <= now.instant ? newestReading : midnight;
   }

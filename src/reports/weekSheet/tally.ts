@@ -1,5 +1,4 @@
-import type { DayRecord } from '../../domain/day/days';
-import { glanceAt } from '../../domain/day/glance';
+import { type DayRecord, glanceAt } from '../../domain/day/days';
 import { countChecks } from '../../domain/export/record';
 import { describeBatchCounts } from '../../language/cooling';
 import type { Display } from '../../language/display';

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
 import { RecordWarnings } from '../../components/RecordWarnings';
-import { glanceAt } from '../../domain/day/glance';
+import { glanceAt } from '../../domain/day/days';
 import { isBlank, weeksOf, type DaySpan } from '../../domain/export/week';
 import { useWeek } from '../../hooks/useExports';
 import { useDisplay } from '../../hooks/useSettings';

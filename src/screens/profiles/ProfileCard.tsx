@@ -6,6 +6,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { AppText } from '../../components/AppText';
+import { dotted } from '../../domain/basics/text';
 import { openFailCount } from '../../domain/day/agenda';
 import { describeAgenda, describeKitchenTime, describeLastDay, describeLull } from '../../language/day';
 import type { ProfileHeading } from '../../domain/profile/profile';
@@ -21,14 +22,13 @@ function TodayLine({ id, name, practice }: ProfileHeading) {
   const [agenda, error] = [present.data, present.error ?? past.error];
   const probeId = useRealLinkState(({ device }) => device?.identity);
   const lastDay = agenda && past.data && describeLastDay(past.data, agenda.now, display);
-  const waiting = [agenda && describeAgenda(agenda, t, probeId), lastDay].filter(Boolean).join(' · ');
+  const waiting = dotted(agenda && describeAgenda(agenda, t, probeId), lastDay);
   const failing = agenda && openFailCount(agenda) + agenda.failing.length > 0;
   // Practice is missed every day that nobody trains, and must not draw the eye from a real kitchen.
   const tone = practice ? 'muted' : failing ? 'fail' : waiting || error ? 'caution' : 'muted';
-  const parts = agenda
-    ? [describeKitchenTime(agenda, display), waiting || describeLull(agenda, display)]
-    : [];
-  const line = error ? t('day.waiting.notRead') : parts.filter(Boolean).join(' · ');
+  const line = error
+    ? t('day.waiting.notRead')
+    : agenda && dotted(describeKitchenTime(agenda, display), waiting || describeLull(agenda, display));
   return (
     <Pressable
       testID="today-line"
@@ -60,14 +60,12 @@ export function ProfileCard({ profile, onOpen }: ProfileCardProps) {
       <ListRow
         icon={practice ? 'school' : 'restaurant'}
         title={name}
-        detail={[
+        detail={dotted(
           practice && t('day.profiles.practice.only'),
           location,
           t('day.count.readings', { count: readingCount }),
           restoring && t('backup.unfinished.title'),
-        ]
-          .filter(Boolean)
-          .join(' · ')}
+        )}
         onPress={onOpen}
         trailing={
           <IconButton

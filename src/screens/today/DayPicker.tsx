@@ -4,8 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { IconButton } from '../../components/IconButton';
 import { AppText } from '../../components/AppText';
-import type { DayRecord } from '../../domain/day/days';
-import { glanceAt } from '../../domain/day/glance';
+import { type DayRecord, glanceAt } from '../../domain/day/days';
 import { dayMarks } from '../../language/day';
 import { DAY_MS, type Day } from '../../domain/basics/time';
 import { useDisplay } from '../../hooks/useSettings';

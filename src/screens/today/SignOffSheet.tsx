@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DiscardDialog } from '../../components/DiscardDialog';
 import { Field } from '../../components/Field';
@@ -28,10 +27,10 @@ interface SignOffSheetProps {
 
 /** The name goes under what the day still lacks. */
 export function SignOffSheet({ record, agenda, onClose }: SignOffSheetProps) {
-  const { t } = useTranslation();
   const { profile, now } = agenda;
   const { day } = useServices();
   const display = useDisplay();
+  const { t } = display;
   const [comment, setComment] = useState('');
   const [discarding, setDiscarding] = useState(false);
   const problem = describeProblem(noteProblem(comment), t);

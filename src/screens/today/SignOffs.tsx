@@ -1,5 +1,6 @@
 import { Notice } from '../../components/Notice';
 import { TaskRow } from '../../components/TaskRow';
+import { dotted } from '../../domain/basics/text';
 import type { DayRecord } from '../../domain/day/days';
 import { useDisplay } from '../../hooks/useSettings';
 import { signature } from '../../language/readings';
@@ -17,7 +18,7 @@ export function SignOffs({ record: { signOffs, changedSinceSignOff } }: { record
           key={signOff.id}
           icon="draw"
           title={t('day.signOff.done')}
-          detail={[signature(signOff, display), signOff.comment].filter(Boolean).join(' · ')}
+          detail={dotted(signature(signOff, display), signOff.comment)}
         />
       ))}
     </>

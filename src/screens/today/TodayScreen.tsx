@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { Pending } from '../../components/Pending';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen } from '../../components/Screen';
+import { dotted } from '../../domain/basics/text';
 import type { Agenda } from '../../domain/day/agenda';
 import { canSignOff } from '../../domain/day/days';
 import { describeKitchenTime } from '../../language/day';
@@ -51,7 +52,7 @@ function Days({ agenda, navigation }: { agenda: Agenda } & Pick<ScreenProps<'Tod
   return (
     <Screen
       title={nameDay(day, today, display)}
-      subtitle={[describeKitchenTime(agenda, display), name].filter(Boolean).join(' · ')}
+      subtitle={dotted(describeKitchenTime(agenda, display), name)}
       actions={
         <>
           <IconButton icon="calendar-today" label={t('day.picker.choose')} onPress={() => setSheet('date')} />

@@ -114,9 +114,9 @@ export function createChecklists(
           if (stored?.id !== replaces?.id || stored?.revision !== replaces?.revision) return false;
           const now = core.clock.now().instant;
           const before = stored ?? emptyProfile(core.newId(), now);
- const after = mergeForm(before, proposedForm(proposal, core.newId), now);
- core.serverClock.refuseNewTimesIfWrong(before, after);
- await saveProfile(sql, after, { fromFile: true });
+          const after = mergeForm(before, proposedForm(proposal, core.newId), now);
+          core.serverClock.refuseNewTimesIfWrong(before, after);
+          await saveProfile(sql, after, { fromFile: true });
           return true;
         })
         .catch(reportAndRethrow(core, 'checklist_not_saved'));

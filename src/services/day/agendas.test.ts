@@ -15,8 +15,7 @@ import { addEntries } from '../../db/journal/journal';
 import { loadProfile, saveProfile } from '../../db/profiles/wholeProfiles';
 import { insertReading } from '../../db/readings/readings';
 import { MINUTE_MS } from '../../domain/basics/time';
-import type { DayRecord } from '../../domain/day/days';
-import { glanceAt } from '../../domain/day/glance';
+import { type DayRecord, glanceAt } from '../../domain/day/days';
 import type { Entry } from '../../domain/journal/entry';
 import { createDay } from './day';
 

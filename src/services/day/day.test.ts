@@ -300,6 +300,10 @@ test("an edit from a phone that has not heard of the week's readings changes non
   const opened = (await loadProfile(core.sql, profile.id))!;
   const moved = { ...opened, ...retiming('09:00')(opened), updatedAt: at('08:00').instant };
   await core.db.transaction((tx) => saveProfile(tx, moved));
-  for (const { id: itemId } of profile.items) await read({ ...at('07:05', TODAY - 5), itemId, phoneId: randomUUID() });
-  assert.deepEqual((await record(TODAY - 5)).checks.map(({ state }) => state), ['done', 'missed']);
+  for (const { id: itemId } of profile.items)
+    await read({ ...at('07:05', TODAY - 5), itemId, phoneId: randomUUID() });
+  assert.deepEqual(
+    (await record(TODAY - 5)).checks.map(({ state }) => state),
+    ['done', 'missed'],
+  );
 });

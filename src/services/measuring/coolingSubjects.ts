@@ -100,8 +100,13 @@ export function batchSubject(
     outcomeOf(measurement) {
       const { entries, behind, latest, timedFrom } = newest() ?? batch;
       // On a phone whose clock is wrong, the server's time shows which deadlines have really passed.
-      const instant = hasWrongClock(timedFrom) ? measurement.instant : phone.serverClock.timeAt(measurement.instant);
-      const after = instant < measurement.instant ? batchOf(start, entries, { ...now, instant }).latest : Math.max(latest, instant);
+      const instant = hasWrongClock(timedFrom)
+        ? measurement.instant
+        : phone.serverClock.timeAt(measurement.instant);
+      const after =
+        instant < measurement.instant
+          ? batchOf(start, entries, { ...now, instant }).latest
+          : Math.max(latest, instant);
       const entry = {
         ...measured(measurement, start.cooling, phone),
         kind: 'batchMeasurement',

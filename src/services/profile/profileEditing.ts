@@ -2,7 +2,12 @@ import { loadProfile, saveProfile } from '../../db/profiles/wholeProfiles';
 import { deleteProfile, findProfile, listProfiles } from '../../db/profiles/profiles';
 import { countWithOnlyCopy } from '../../db/backup/file';
 import { UserError } from '../../domain/basics/errors';
-import { checkHeading, realProfileNamed, type HeadingFaults, type ProfileForm } from '../../domain/checklist/form';
+import {
+  checkHeading,
+  realProfileNamed,
+  type HeadingFaults,
+  type ProfileForm,
+} from '../../domain/checklist/form';
 import { emptyProfile, mergeForm } from '../../domain/checklist/merge';
 import type { Profile } from '../../domain/profile/profile';
 import { reportAndRethrow, type Core } from '../core';
@@ -29,8 +34,8 @@ export function createProfileEditing(core: Core) {
           if (!before.practice && form.name !== before.name && realProfileNamed(others, form.name))
             return { name: { code: 'nameTaken' } } as const;
           const after = mergeForm(before, form, now);
- core.serverClock.refuseNewTimesIfWrong(before, after);
- await saveProfile(sql, after);
+          core.serverClock.refuseNewTimesIfWrong(before, after);
+          await saveProfile(sql, after);
           return null;
         })
         .catch(reportAndRethrow(core, 'profile_not_saved'));
