@@ -101,7 +101,7 @@ test('a file with a bit flipped in any byte is refused', async () => {
   for (let at = 0; at < bytes.length; at++) {
     const flipped = Buffer.from(bytes);
     flipped[at]! ^= 1 << (at % 8);
-    assert.match(await refusal(flipped), /^(altered|cut|foreign|newer)$/, `at ${at}`);
+    assert.match(await refusal(flipped), /^(backup(Altered|Cut|Newer)|notBackupFile)$/, `at ${at}`);
   }
 });
 
@@ -144,5 +144,5 @@ test('no file is finished when the entries are not those that the head counts', 
   await assert.rejects(async () => {
     for await (const piece of packFile(headFor(3), [readings(2)]))
       assert.ok(!Buffer.from(piece).includes('sha256'));
-  }, /Save it again/);
+  }, /changedWhileSaving/);
 });
