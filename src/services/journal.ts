@@ -34,6 +34,7 @@ export function createJournal({ db, clock, newId, changes }: JournalParts) {
     );
   }
 
+  /** Makes two profiles one kitchen, on every phone that has either. This phone need not have both yet. */
   const joinWithin = (tx: Transaction, one: string, other: string) =>
     addWithin(tx, { kind: 'join', profileId: one, other }, { kind: 'join', profileId: other, other: one });
 
@@ -52,12 +53,6 @@ export function createJournal({ db, clock, newId, changes }: JournalParts) {
         );
       });
       changes.announce('record');
-    },
-
-    /** Makes two profiles one kitchen, on every phone that has either. This phone need not have both yet. */
-    async join(one: string, other: string) {
-      await db.transaction((tx) => joinWithin(tx, one, other));
-      changes.announce('profiles', 'record');
     },
   };
 }

@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { pageOfReadings } from '../../src/db/readings/readings';
 import * as core from '../../src/services/core';
 import { aProfile, chilledItems } from '../support/builders';
+import { joinProfiles } from '../support/core';
 import { records } from './__mocks__/expo-sqlite';
 import {
   chooseItem,
@@ -81,7 +82,7 @@ test('a typed value, the user and the place outlast a join of the open profile t
   await tap('Manual entry');
   fireEvent.changeText(byId('manual-value'), '3.5');
 
-  void (created.mock.results.at(-1)!.value as core.Core).journal.join(open.id, older.id);
+  void joinProfiles(created.mock.results.at(-1)!.value as core.Core, open.id, older.id);
   await elapse(500);
   await elapse(500);
   expect(byId('manual-value')).toHaveDisplayValue('3.5');

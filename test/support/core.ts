@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { prepareDatabase } from '../../src/db/prepare';
-import { createCore } from '../../src/services/core';
+import { createCore, type Core } from '../../src/services/core';
 import { createFakeClock } from './fakeClock';
 import { openSql } from './sqlite';
 
@@ -15,4 +15,9 @@ export async function createTestCore(sql = openSql(), clock = createFakeClock())
     report: (code: string) => void reports.push(code),
   });
   return { ...core, sql, reports };
+}
+
+export async function joinProfiles({ db, journal, changes }: Core, one: string, other: string) {
+  await db.transaction((tx) => journal.joinWithin(tx, one, other));
+  changes.announce('profiles', 'record');
 }

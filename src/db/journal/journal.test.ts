@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import { addNote, anAmendment, markDeleted } from '../../../test/support/amendments';
 import { aProfile, aReading, chilledItems, NOON } from '../../../test/support/builders';
-import { createTestCore } from '../../../test/support/core';
+import { createTestCore, joinProfiles } from '../../../test/support/core';
 import { createRandom } from '../../../test/support/random';
 import { byTime, type Entry } from '../../domain/journal/entry';
 import type { Profile } from '../../domain/profile/profile';
@@ -105,7 +105,7 @@ test('entries in any order and any number of times show the same, through edits,
         if (random.chance(0.3)) await addNote(phone.sql, reading, 'Discarded');
         for (let twice = 0; twice < 2; twice++) if (random.chance(0.2)) await markDeleted(phone.sql, reading);
       }
-      if (profile === kitchens[1]) await phone.journal.join(profile.id, kitchens[0]!.id);
+      if (profile === kitchens[1]) await joinProfiles(phone, profile.id, kitchens[0]!.id);
       entries.push(...(await phone.stream(profile.id)));
     }
 
@@ -173,7 +173,7 @@ test('saving a profile that was joined to another while it was open changes only
   const own = aProfile({ items: chilledItems(['Milk']).map((item) => ({ ...item, high: 8000 })) });
   const phone = await aPhone(other, own);
   const opened = (await loadProfile(phone.sql, own.id))!;
-  await phone.journal.join(own.id, other.id);
+  await joinProfiles(phone, own.id, other.id);
   await phone.save({ ...opened, location: 'Bar', updatedAt: NOON + 1 });
   const { items, location } = (await loadProfile(phone.sql, own.id))!;
   assert.deepEqual(

@@ -16,15 +16,10 @@ import { WorkProgress } from '../shared/backup/WorkProgress';
 
 type Choice = { unticked?: boolean; sameKitchen?: boolean };
 
-export function FilePreview({
-  title,
-  preview,
-}: {
-  title: string;
-  preview: Parameters<typeof useRestoreFile>[0];
-}) {
+export function FilePreview({ preview }: { preview: Parameters<typeof useRestoreFile>[0] }) {
   const display = useDisplay();
   const { t } = display;
+  const title = t('backup.restoreFile.title');
   const restoring = useRestoreFile(preview);
   const guard = useLeaveGuard(restoring.busy);
   const [choices, setChoices] = useState<Choice[]>([]);

@@ -13,8 +13,7 @@ export const RestoreFileScreen = () => <RestoreFile />;
 export function RestoreFile({ offered }: { offered?: OfferedFile }) {
   const { t } = useTranslation();
   const choosing = useChosenFile(offered);
-  if (choosing.outcome)
-    return <FilePreview title={t('backup.restoreFile.title')} preview={choosing.outcome} />;
+  if (choosing.outcome) return <FilePreview preview={choosing.outcome} />;
   return (
     <Screen
       title={t('backup.restoreFile.title')}

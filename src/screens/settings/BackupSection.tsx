@@ -1,17 +1,60 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
-import { useBackupStatus } from '../../hooks/useBackup';
+import { useBackupStatus, useWaiting } from '../../hooks/useBackup';
 import { useServices } from '../../hooks/useServices';
-import { QueueState } from './QueueState';
+import { describeError } from '../../language/errors';
 import { SameKitchenQuestion } from '../shared/backup/SameKitchenQuestion';
 import { SignInAgainNotice } from '../shared/backup/SignInAgainNotice';
-import { SignOutDialog } from './SignOutDialog';
+
+function QueueState() {
+  const { t } = useTranslation();
+  const { online, problem } = useBackupStatus();
+  const waiting = useWaiting();
+  if (waiting === undefined) return null;
+  return (
+    <>
+      <ListRow
+        icon={!online || problem ? 'cloud-off' : waiting ? 'cloud-queue' : 'cloud-done'}
+        title={waiting ? t('backup.queue.waiting', { counts: waiting }) : t('backup.queue.empty')}
+        detail={online ? undefined : t('backup.queue.offline')}
+      />
+      {!!problem && (
+        <Notice look="caution" text={t('backup.queue.failed')} detail={describeError(problem, t)} />
+      )}
+    </>
+  );
+}
+
+function SignOutDialog({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation();
+  const { backup } = useServices();
+  const waiting = useWaiting();
+  const signOut = useMutation({ mutationFn: backup.signOut, onSuccess: onClose });
+  return (
+    <ConfirmDialog
+      title={t('backup.signOut.title')}
+      confirmLabel={t('backup.signOut.button')}
+      busy={signOut.isPending}
+      onConfirm={signOut.mutate}
+      onCancel={onClose}
+    >
+      {!!waiting && <Notice look="caution" text={t('backup.signOut.waiting', { counts: waiting })} />}
+      <AppText tone="muted">{t('backup.signOut.text')}</AppText>
+      <ErrorNotice text={t('backup.signOut.failed')} error={signOut.error} />
+    </ConfirmDialog>
+  );
+}
 
 export function BackupSection() {
   const { t } = useTranslation();

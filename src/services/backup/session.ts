@@ -14,7 +14,6 @@ export function createSession(db: Database, api: SyncApi, token: string, onExpir
 
   return {
     isOpen: () => !ended,
-    ensureOpen,
     end() {
       ended = true;
     },

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { addNote, anAmendment } from '../../../test/support/amendments';
 import { aProfile, aReading } from '../../../test/support/builders';
 import { aBatchStart, anAccuracyPoint } from '../../../test/support/cooling';
-import { createTestCore } from '../../../test/support/core';
+import { createTestCore, joinProfiles } from '../../../test/support/core';
 import { at, fridgesAt, retiming, TODAY, DISPLAY } from '../../../test/support/dayFacts';
 import { createFakeClock } from '../../../test/support/fakeClock';
 import { english } from '../../../test/support/language';
@@ -236,7 +236,7 @@ test('two phones that each imported the kitchen owe each check once when they ar
   const { id: itemId, label } = other.profile.items[1]!;
   await other.read({ ...at('07:01'), itemId, label });
   await other.day.notInUse(other.profile.id, other.profile.items[2]!.id, 'Late shift');
-  await one.core.journal.join(one.profile.id, other.profile.id);
+  await joinProfiles(one.core, one.profile.id, other.profile.id);
   await one.receive(await other.journal());
   await other.receive(await one.journal());
   const [here, there] = [await one.record(), await other.record()];

@@ -8,7 +8,7 @@ import { backupFileOn } from '../../../../test/support/backupFile';
 import { aProfile, aReading, chilledItems, NOON } from '../../../../test/support/builders';
 import { anOfferedFile } from '../../../../test/support/checklistFiles';
 import { createImporter } from '../../../../test/support/checklistServices';
-import { createTestCore } from '../../../../test/support/core';
+import { createTestCore, joinProfiles } from '../../../../test/support/core';
 import { english, displayIn } from '../../../../test/support/language';
 import { createFakeExportFiles, wholeCsv } from '../../../../test/support/outlets';
 import { addEntries, pageOfEntries } from '../../../db/journal/journal';
@@ -307,7 +307,7 @@ test("a restore or a join does not pass the phone's own readings off as saved", 
   await a.keep(other);
   await a.store(other);
   await a.save([kitchen.id]);
-  await a.core.journal.join(kitchen.id, other.id);
+  await joinProfiles(a.core, kitchen.id, other.id);
   a.core.clock.skip(15 * DAY_MS);
   assert.equal(await a.service.risk(), 'age');
 });

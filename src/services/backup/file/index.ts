@@ -56,13 +56,10 @@ export function createBackupFile(
         }
       }
       try {
-        const preview = await previewFile(core.db, bytesOf(offered), watch).catch(
-          reportAndRethrow(core, 'backup_file_not_read', watch.signal),
-        );
-        return { ...preview, release };
+        return { ...(await previewFile(core.db, bytesOf(offered), watch)), release };
       } catch (error) {
         release();
-        throw error;
+        return reportAndRethrow(core, 'backup_file_not_read', watch.signal)(error);
       }
     },
 

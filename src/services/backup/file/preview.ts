@@ -135,28 +135,26 @@ export async function previewFile(db: Database, file: FileBytes, watch: Watch): 
     (one) => !one.practice && !gathered.some(({ ids }) => shareAnId(one.ids, ids)),
   );
 
-  const profiles = gathered.flatMap(({ edits, apartFrom, deletedIds, ...filed }): FiledProfile[] => {
+  const profiles = gathered.flatMap(({ edits, apartFrom, deletedIds, ...filed }): FiledProfile | [] => {
     const targets = here.filter(({ ids }) => shareAnId(ids, filed.ids));
     if (targets.some(({ practice }) => practice)) return [];
     const { name, location } = projectProfile(filed.ids[0]!, edits);
     const mayBeSame = (one: Here) =>
       areNamesakes({ ...one, name: one.profile.name }, { ids: filed.ids, name, location, apartFrom });
     const namesake = targets.length > 0 ? undefined : strangers.find(mayBeSame);
-    return [
-      {
-        ...filed,
-        name,
-        location,
-        addsTo: targets.map((target) => target.name),
-        limitChanges: limitChangesIn(targets, edits),
-        namesake: namesake && {
-          id: namesake.id,
-          name: namesake.name,
-          limitChanges: limitChangesIn([namesake], edits),
-          preview: previewJoin(namesake.id, namesake.edits, edits),
-        },
+    return {
+      ...filed,
+      name,
+      location,
+      addsTo: targets.map((target) => target.name),
+      limitChanges: limitChangesIn(targets, edits),
+      namesake: namesake && {
+        id: namesake.id,
+        name: namesake.name,
+        limitChanges: limitChangesIn([namesake], edits),
+        preview: previewJoin(namesake.id, namesake.edits, edits),
       },
-    ];
+    };
   });
   return { file, head, profiles };
 }
