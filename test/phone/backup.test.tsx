@@ -137,7 +137,7 @@ test('Back on the sign-in form asks only when something was typed', async () => 
   expect(button(/^Sign in,/)).toBeTruthy();
 });
 
-test('after a 401, Settings and Profiles ask for a new sign-in with the number waiting, and Measure does not', async () => {
+test('after a 401, Settings and Profiles ask for a new sign-in with the number waiting, and Measure in one line', async () => {
   await launchWithOneReading();
   mockApi.failWith = ({ method }) => (method === 'pushReading' ? 401 : null);
   await signIn();
@@ -145,7 +145,8 @@ test('after a 401, Settings and Profiles ask for a new sign-in with the number w
   await tap('Back');
   expect(screen.getByText('1 reading waiting')).toBeTruthy();
   await openProfile();
-  expect(screen.queryByRole('button', { name: 'Sign in again' })).toBeNull();
+  expect(button('Sign in again')).toBeTruthy();
+  expect(screen.queryByText('1 reading waiting')).toBeNull();
   await tap('Back');
 
   mockApi.failWith = () => null;

@@ -31,7 +31,7 @@ export default {
   },
   signIn: {
     button: 'Iniciar sesión',
-    again: 'Volver a iniciar sesión',
+    again: 'Iniciar sesión',
     offer: 'Guarde una copia de los registros de este teléfono en su propio servidor',
     failed: 'No se pudo iniciar sesión',
     server: 'Dirección del servidor',
@@ -68,7 +68,7 @@ export default {
     progress: 'Restaurando lecturas',
     canLeave: 'Puede salir de esta pantalla. La restauración sigue mientras la app esté abierta.',
     paused: 'Restauración en pausa. La app volverá a intentar.',
-    tryNow: 'Intentar ahora',
+    tryNow: 'Reintentar',
     arrived_one: '{{count, number}} lectura en este teléfono',
     arrived_other: '{{count, number}} lecturas en este teléfono',
     finished: 'Restauración terminada',
@@ -77,7 +77,7 @@ export default {
   unfinished: {
     title: 'Restauración sin terminar',
     text: 'Algunas lecturas, revisiones y lotes de enfriamiento aún no están en este teléfono.',
-    end: 'Terminar restauración',
+    end: 'Terminar',
     confirm: {
       title: '¿Seguir sin el resto?',
       text: 'Una revisión a la que le falten lecturas aparecerá como no hecha. Para recuperar el resto, inicie sesión en la cuenta que tiene los registros o restaure un archivo de respaldo completo.',
@@ -97,7 +97,7 @@ export default {
     notNow: 'Ahora no',
   },
   saveFile: {
-    title: 'Guardar archivo de respaldo',
+    title: 'Guardar respaldo',
     help: 'El archivo contiene todo lo que este dispositivo tiene de cada perfil elegido. Guarde el archivo en otro lugar. No está cifrado: cualquiera que tenga el archivo puede leerlo.',
     empty: { title: 'Aún no hay nada que guardar', text: 'Primero cree un perfil o importe una lista.' },
     partial: {
@@ -117,14 +117,14 @@ export default {
     saved: 'Archivo de respaldo guardado',
   },
   restoreFile: {
-    title: 'Restaurar desde un archivo',
+    title: 'Restaurar un archivo',
     empty: {
       title: 'Elija un archivo de respaldo',
       text: 'Verá lo que contiene el archivo antes de que algo cambie. Restaurar solo agrega lo que le falta a este dispositivo, así que puede repetirlo sin riesgo.',
     },
     choose: 'Elegir archivo',
     checking: 'Revisando el archivo',
-    help: 'Guardado el {{date}}, {{time}}. Elija los perfiles que quiere restaurar.',
+    help: 'Guardado el {{date}} ({{time}}). Elija los perfiles que quiere restaurar.',
     progress: 'Restaurando',
     failed: 'No se restauró nada',
     added: 'Se agregó: {{counts}}.',
@@ -167,6 +167,6 @@ export default {
   },
   wrongClock: {
     title: 'El reloj de este teléfono está mal',
-    text: 'El teléfono marca {{phone}} y el servidor marca {{server}}. Corrija la fecha y la hora del teléfono.',
+    text: 'El teléfono marca {{phone}} y el servidor marca {{server}}; corrija la fecha y la hora del teléfono.',
   },
 } satisfies Translation<typeof en>;
