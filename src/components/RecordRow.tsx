@@ -33,17 +33,19 @@ interface RecordRowProps {
 // Columns have a least width, which keeps badges, dates and values in line down the list.
 const SIZES: Record<RowSize, { padding: number; gap: number; when: number; value: number }> = {
   stacked: { padding: 12, gap: 8, when: 0, value: 0 },
-  small: { padding: 12, gap: 6, when: 42, value: 64 },
-  regular: { padding: 16, gap: 8, when: 44, value: 78 },
+  narrow: { padding: 12, gap: 6, when: 0, value: 76 },
+  small: { padding: 12, gap: 6, when: 42, value: 66 },
+  regular: { padding: 12, gap: 8, when: 44, value: 78 },
   wide: { padding: 16, gap: 12, when: 88, value: 78 },
 };
-/** What AM or PM adds to the time's column. */
-const MERIDIEM_WIDTH = 17;
+/** What "PM" or "p. m." adds to the time's column. */
+const MERIDIEM_WIDTH = 24;
 
 /** Something that was measured and judged: label, P or F, date, time and value, over one quiet line. */
 export function RecordRow({ label, result, value, doubts, ...row }: RecordRowProps) {
   const { rowSize, textScale } = useLayout();
   const [stacked, wide] = [rowSize === 'stacked', rowSize === 'wide'];
+  const narrow = stacked || rowSize === 'narrow';
   const small = stacked || rowSize === 'small';
   const failed = result === 'F';
   const [strong, quiet] = failed ? (['fail', 'fail'] as const) : (['ink', 'faint'] as const);
@@ -54,6 +56,19 @@ export function RecordRow({ label, result, value, doubts, ...row }: RecordRowPro
   const unitAt = value.lastIndexOf(' ');
   const { padding, gap, ...least } = SIZES[rowSize];
   const whenWidth = least.when + (/\p{L}/u.test(row.time) ? MERIDIEM_WIDTH : 0);
+  const when = (
+    <View
+      className={wide || narrow ? 'flex-row flex-wrap gap-x-2' : ''}
+      style={{ minWidth: whenWidth * textScale }}
+    >
+      <AppText kind="caption" tone={quiet}>
+        {row.date}
+      </AppText>
+      <AppText kind="caption" tone={quiet}>
+        {row.time}
+      </AppText>
+    </View>
+  );
 
   return (
     <Pressable
@@ -64,9 +79,9 @@ export function RecordRow({ label, result, value, doubts, ...row }: RecordRowPro
       className={`min-h-14 justify-center gap-0.5 rounded-row py-2.5 active:opacity-70 ${failed ? 'bg-failGround' : 'bg-card'}`}
       style={{ paddingHorizontal: padding }}
     >
-      <View className={stacked ? '' : 'flex-row items-center'} style={{ columnGap: gap }}>
-        <View className={`flex-row items-center ${stacked ? '' : 'flex-1'}`} style={{ gap }}>
-          <AppText kind={small ? 'label' : 'title'} tone={strong} className="min-w-0 flex-[2]">
+      <View className={stacked ? 'gap-1' : 'flex-row items-center'} style={{ columnGap: gap }}>
+        <View className={stacked ? '' : 'flex-[2]'}>
+          <AppText kind={small ? 'label' : 'title'} tone={strong}>
             {isolated(shown.trimEnd())}
             {cut && (
               <AppText kind="caption" tone="faint">
@@ -74,27 +89,18 @@ export function RecordRow({ label, result, value, doubts, ...row }: RecordRowPro
               </AppText>
             )}
           </AppText>
-          {wide && (
-            <AppText kind="small" tone={quiet} numberOfLines={1} className="flex-1">
-              {isolated(row.user)}
-            </AppText>
-          )}
-          <ResultBadge result={result} doubted={doubts.length > 0} />
+          {narrow && when}
         </View>
-        <View
-          className={`flex-row items-center ${stacked ? 'flex-wrap' : ''}`}
-          style={{ columnGap: 2 * gap }}
-        >
-          <View className={wide ? 'flex-row gap-1.5' : ''} style={{ minWidth: whenWidth * textScale }}>
-            <AppText kind="caption" tone={quiet}>
-              {row.date}
-            </AppText>
-            <AppText kind="caption" tone={quiet}>
-              {row.time}
-            </AppText>
-          </View>
-          <View className="ml-auto items-end" style={{ minWidth: least.value * textScale }}>
-            <AppText kind={small ? 'title' : 'lead'} tone={strong}>
+        {wide && (
+          <AppText kind="small" tone={quiet} numberOfLines={1} className="flex-1">
+            {isolated(row.user)}
+          </AppText>
+        )}
+        <View className="flex-row items-center" style={{ gap }}>
+          <ResultBadge result={result} doubted={doubts.length > 0} />
+          {!narrow && when}
+          <View className="ml-auto items-end" style={{ minWidth: (least.value + gap) * textScale }}>
+            <AppText kind={rowSize === 'small' ? 'title' : 'lead'} tone={strong}>
               {value.slice(0, unitAt)}
               <AppText kind="caption" tone={quiet}>
                 {value.slice(unitAt)}

@@ -7,11 +7,16 @@ import { WIDTHS } from './tokens';
 const ROOMY_HEIGHT = 720;
 const NARROWEST_ROW = 300;
 
-/** How a reading's row is drawn. `stacked` is for text so large that its five parts need two lines. */
-export type RowSize = 'stacked' | 'small' | 'regular' | 'wide';
+/**
+ * How a reading's row is drawn. A `narrow` one has its date and time under the label.
+ * `stacked` is for text so large that the result and the value go under those.
+ */
+export type RowSize = 'stacked' | 'narrow' | 'small' | 'regular' | 'wide';
 
-const rowSizeFor = (width: number): RowSize =>
-  width < 320 ? 'stacked' : width < 390 ? 'small' : width < 600 ? 'regular' : 'wide';
+function rowSizeFor(width: number): RowSize {
+  if (width < 360) return width < 280 ? 'stacked' : 'narrow';
+  return width < 390 ? 'small' : width < 600 ? 'regular' : 'wide';
+}
 
 export function useLayout() {
   const { width, height } = useWindowDimensions();

@@ -5,7 +5,7 @@ import { MIXED_ROWS } from '../support/mixedRows';
 import { expect, test } from './support/app';
 import { assertAccessible, SIZES } from './support/browser';
 import { assertLeftToRight, crowdedTexts } from './support/drawn';
-import { holdImportToast, see, shown, tap, viewReadings } from './support/jobs';
+import { holdImportToast, openProfile, see, shown, tap, viewReadings } from './support/jobs';
 import { databaseWithReadings } from './support/records';
 import { longRecord, scrollBy } from './support/scrolling';
 
@@ -29,22 +29,25 @@ test('a long list can be scrolled to its oldest row, and is never left blank', a
 
 for (const [locale, freezer] of [
   ['en-GB', '-19.4'],
-  ['en-US', '-2.9'],
+  ['es-US', '-2.9'],
 ] as const)
   for (const textScale of [1, 2])
-    test(`in ${locale} at ${textScale * 100}% text, a row's parts never touch or leave it`, async ({
+    test(`in ${locale} at ${textScale * 100}% text, a row's parts never touch or leave it, and a short label keeps to one line`, async ({
       openApp,
     }) => {
       const database = await databaseWithReadings(aProfile(), MIXED_ROWS);
       const { page } = await openApp({ database, locale, textScale, viewport: { width: 320, height: 4000 } });
-      await viewReadings(page);
+      await openProfile(page, aProfile().name);
+      await tap(page, locale === 'es-US' ? 'Ver lecturas' : 'View Readings');
       const rows = page.getByTestId('reading-list').getByTestId('reading-row');
       await expect(rows).toHaveCount(MIXED_ROWS.length);
       await expect(rows.nth(2)).toContainText(freezer);
       for (const width of [320, 360, 390, 600, 1200]) {
         await page.setViewportSize({ width, height: 4000 });
         const wide = width / textScale >= 600;
-        await expect(rows.nth(1)).toContainText(wide ? 'Tuna mayonnaiseEarly shiftF' : 'Tuna mayonna…F');
+        const label = rows.nth(1).getByText(wide ? 'Tuna mayonnaise' : 'Tuna mayonna…', { exact: true });
+        await expect(rows.nth(1).getByText('Early shift')).toHaveCount(wide ? 1 : 0);
+        await expect.poll(async () => (await label.boundingBox())!.height).toBeLessThan(30 * textScale);
         await expect.poll(() => crowdedTexts(rows), { message: `at ${width} px` }).toStrictEqual([]);
       }
     });

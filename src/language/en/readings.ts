@@ -20,7 +20,6 @@ export default {
     recheck: 'Recheck',
     noAction: 'No action recorded',
     batch: 'cooling batch',
-    valueAt: 'at {{time}}',
     deletedValues_one: '{{count, number}} measurement deleted',
     deletedValues_other: '{{count, number}} measurements deleted',
   },
@@ -35,6 +34,7 @@ export default {
   },
   otherDoubt: 'Warning: {{code}}',
   filter: {
+    unset: { dates: 'All dates', user: 'All users', item: 'All items' },
     title: 'Filters',
     user: 'User',
     item: 'Item',

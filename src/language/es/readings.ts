@@ -23,7 +23,6 @@ export default {
     recheck: 'Nueva medición',
     noAction: 'Sin acción correctiva',
     batch: 'lote en enfriamiento',
-    valueAt: '{{time}}',
     deletedValues_one: '{{count, number}} medición eliminada',
     deletedValues_other: '{{count, number}} mediciones eliminadas',
   },
@@ -38,6 +37,7 @@ export default {
   },
   otherDoubt: 'Advertencia: {{code}}',
   filter: {
+    unset: { dates: 'Fechas', user: 'Usuarios', item: 'Artículos' },
     title: 'Filtros',
     user: 'Usuario',
     item: 'Artículo',

@@ -34,7 +34,7 @@ export const BatchRow = memo(function BatchRow({ batch, display, today, alike }:
   const verdict = describeVerdict(batch, display);
   // The row's time is the start's, so the last value needs its own, unless the verdict gives it.
   const timeIsTold = last === start || verdict.includes(describeMeasurement(batch, last, display));
-  const underValue = timeIsTold ? undefined : t('readings.row.valueAt', { time: display.time(last) });
+  const underValue = timeIsTold ? undefined : display.time(last);
   const manual = measurements.some(({ source }) => source === 'manual');
   const story = [verdict, describeActions(batch, t), manual && t('readings.row.manualEntry')];
   const doubts = [

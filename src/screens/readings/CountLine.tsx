@@ -64,7 +64,7 @@ export function CountLine({ filter }: { filter: ReadingFilter }) {
       aria-live="polite"
       kind="caption"
       tone={counts?.deletedFailed ? 'caution' : 'muted'}
-      className="shrink px-1"
+      className="shrink p-1"
     >
       {counts ? describeCounts(counts, t) : ' '}
       {counts && !!batches?.total && ` · ${describeBatchCounts(batches, t)}`}

@@ -9,7 +9,7 @@ import type { ReadingFilter } from '../../../domain/readings/reading';
 import { useCurrentDay } from '../../../hooks/useCurrentDay';
 import { useSignedNames } from '../../../hooks/useReadings';
 import { useDisplay } from '../../../hooks/useSettings';
-import { describeDates, describeItem, describeUser } from '../../../language/filter';
+import { describeDates, describeItem } from '../../../language/filter';
 import { useLayout } from '../../../theme/layout';
 import { DatesSheet } from './DatesSheet';
 
@@ -36,10 +36,10 @@ export function FilterBar({ profile, filter, onChange, children }: FilterBarProp
     onChange({ ...filter, ...part });
   }
 
-  const opener = (sheet: typeof open, label: string, value: unknown) => (
+  const opener = (sheet: NonNullable<typeof open>, chosen: string | false) => (
     <Chip
-      label={label}
-      selected={value !== undefined}
+      label={chosen || t(`readings.filter.unset.${sheet}`)}
+      selected={!!chosen}
       trailingIcon="arrow-drop-down"
       onPress={() => setOpen(sheet)}
     />
@@ -48,10 +48,9 @@ export function FilterBar({ profile, filter, onChange, children }: FilterBarProp
     <>
       {opener(
         'dates',
-        quick ? t(`export.filter.range.${quick}`) : describeDates(filter, display),
-        filter.fromDay,
+        quick ? quick !== 'all' && t(`export.filter.range.${quick}`) : describeDates(filter, display),
       )}
-      {opener('user', describeUser(filter, t), filter.userName)}
+      {opener('user', filter.userName ?? false)}
       <Chip
         role="checkbox"
         aria-checked={!!filter.failedOnly}
@@ -59,7 +58,7 @@ export function FilterBar({ profile, filter, onChange, children }: FilterBarProp
         selected={filter.failedOnly}
         onPress={() => change({ failedOnly: !filter.failedOnly })}
       />
-      {opener('item', describeItem(filter, profile, t), filter.itemId)}
+      {opener('item', !!filter.itemId && describeItem(filter, profile, t))}
     </>
   );
 
