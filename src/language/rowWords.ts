@@ -13,7 +13,7 @@ import { doubtWords } from './readings';
 /** A fail's end is told on its first row, and holds that row's notes. */
 function noteOrEnd({ id, note, amendments, fail }: ListedReading, display: Display) {
   if (fail?.first.id === id) return describeFailEnd(fail, display);
-  if (fail?.latest.id === id && fail.end === 'noAction') return display.t('readings.row.noAction');
+  if (fail?.latest.id === id && fail.end === 'noAction') return display.t('day.fail.noAction');
   return joinNote(note, ...laterNotes(amendments).map(({ text }) => text))?.replaceAll('\n', '; ');
 }
 

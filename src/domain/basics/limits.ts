@@ -22,9 +22,6 @@ export interface Limits {
 export const judge = (value: MilliC, { low, high }: Limits): Result =>
   value >= low && value <= high ? 'P' : 'F';
 
-/** @deprecated Use the one in language/common. */
-export const resultWord = (result: Result) => (result === 'P' ? 'Pass' : 'Fail');
-
 const brokenLimit = (value: MilliC, { low, high }: Limits) =>
   value > high ? high : value < low ? low : null;
 
@@ -83,19 +80,4 @@ export function breachOf(value: MilliC, limits: Limits, unit: Unit) {
     limit: formatTemperature(limit, unit, decimals),
     gap: `${formatSteps(gap, decimals)} ${unitSign(unit)}`,
   } as const;
-}
-
-/** @deprecated Use the one in language/common. */
-export function describeLimits(limits: Limits, unit: Unit, decimals = 1): string {
-  const { side, figures } = limitFigures(limits, unit, decimals);
-  const [shown, typed] = figures.map(
-    ({ low, high, sign }) => `${{ both: `${low} to ${high}`, low, high }[side]} ${sign}`,
-  );
-  return `${shown}${typed ? ` (${typed})` : ''}${{ both: '', low: ' or above', high: ' or below' }[side]}`;
-}
-
-/** @deprecated Use the one in language/common. */
-export function describeBreach(value: MilliC, limits: Limits, unit: Unit) {
-  const breach = breachOf(value, limits, unit);
-  return breach && { comparison: `${breach.value} is ${breach.side} ${breach.limit}` };
 }

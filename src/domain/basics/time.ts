@@ -1,5 +1,4 @@
 import { isolated } from './text';
-import type { Unit } from './temperature';
 
 /** An instant together with the offset of the clock that saw it. */
 export interface Stamp {
@@ -115,11 +114,6 @@ const yearOf = (day: Day) => new Date(day * DAY_MS).getUTCFullYear();
 /** "6 Jan", with the year only when that is not this year. */
 export const shortDate = (stamp: Stamp, today: Day, dates: DateStyle) =>
   yearOf(dayOf(stamp)) === yearOf(today) ? dates.dayAndMonth(dayOf(stamp)) : dates.date(stamp);
-
-/** @deprecated Use the one in language/display, or `DateStyle` and a unit where nothing is worded. */
-export interface Display extends DateStyle {
-  unit: Unit;
-}
 
 /** A touch this soon after something appears was meant for what was there before. */
 export const DOUBLE_TAP_MS = 400;

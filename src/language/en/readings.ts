@@ -18,7 +18,6 @@ export default {
     manual: 'manual',
     manualEntry: 'manual entry',
     recheck: 'Recheck',
-    noAction: 'No action recorded',
     batch: 'cooling batch',
     deletedValues_one: '{{count, number}} measurement deleted',
     deletedValues_other: '{{count, number}} measurements deleted',

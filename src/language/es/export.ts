@@ -45,7 +45,7 @@ export default {
   },
   mail: { subject: 'Lecturas de temperatura: {{title}}', file: 'Archivo: {{name}}' },
   note: 'Nota: {{text}}',
-  noAction: 'No se registró ninguna acción',
+  noAction: 'Sin acción correctiva',
   noFurtherAction: 'No se registró otra acción',
   recheck: {
     P: 'La nueva medición pasó: {{value}}',

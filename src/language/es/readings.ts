@@ -21,7 +21,6 @@ export default {
     manual: 'manual',
     manualEntry: 'entrada manual',
     recheck: 'Nueva medición',
-    noAction: 'Sin acción correctiva',
     batch: 'lote en enfriamiento',
     deletedValues_one: '{{count, number}} medición eliminada',
     deletedValues_other: '{{count, number}} mediciones eliminadas',

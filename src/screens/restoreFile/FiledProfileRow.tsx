@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { formatAgainst } from '../../domain/basics/limits';
-import { describeDeletion } from '../../domain/readings/remarks';
 import type { FiledProfile } from '../../hooks/useBackupFile';
 import { useDisplay } from '../../hooks/useSettings';
 import { describeEntries } from '../../language/backup';
 import { resultWord } from '../../language/common';
 import { describeLimitNews } from '../../language/limitNews';
+import { describeDeletion } from '../../language/readings';
 
 interface FiledProfileRowProps {
   profile: FiledProfile;
@@ -35,7 +35,7 @@ export function FiledProfileRow({ profile, unticked, sameKitchen, onToggle }: Fi
   const effect = joining ? t('backup.preview.joins', { name: joining.name }) : describeAdditions(profile, t);
   const deletions = additions.struckOut.map(
     ({ reading, deletion }) =>
-      `${reading.label}, ${formatAgainst(reading.value, reading, unit)} (${resultWord(reading.result, t)}), ${display.date(reading)} ${display.time(reading)}. ${describeDeletion(deletion)}`,
+      `${reading.label}, ${formatAgainst(reading.value, reading, unit)} (${resultWord(reading.result, t)}), ${display.date(reading)} ${display.time(reading)}. ${describeDeletion(deletion, display)}`,
   );
   const unlisted = additions.deletions - deletions.length;
   if (deletions.length > 0 && unlisted > 0) deletions.push(t('backup.andMore', { more: unlisted }));
