@@ -8,8 +8,7 @@ import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { FaultBoundary } from './src/components/FaultBoundary';
-import { FaultScreen } from './src/components/FaultScreen';
+import { FaultBoundary, FaultScreen } from './src/components/FaultScreen';
 import { LayerHost } from './src/components/layers/LayerHost';
 import { UpdatingScreen } from './src/components/UpdatingScreen';
 import { ServicesProvider } from './src/context/ServicesProvider';

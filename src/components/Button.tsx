@@ -1,9 +1,11 @@
+import { Children, type ReactNode } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 
+import { useLayout } from '../theme/layout';
 import { PRESSED_IN } from '../theme/motion';
 import { COLORS, type Color } from '../theme/tokens';
-import { Icon, type IconName } from './Icon';
 import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 type Look = { frame: string; tone: Color };
 
@@ -81,5 +83,18 @@ export function Button({
         </View>
       )}
     </Pressable>
+  );
+}
+
+/** Equal buttons side by side, or stacked when the text is too large for that. */
+export function ButtonRow({ children }: { children: ReactNode }) {
+  const { cramped } = useLayout();
+  return (
+    <View className={cramped ? 'gap-2' : 'flex-row gap-2'}>
+      {Children.map(
+        children,
+        (child) => child && <View className={cramped ? '' : 'flex-1 justify-center'}>{child}</View>,
+      )}
+    </View>
   );
 }

@@ -1,8 +1,9 @@
+import type { ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 
 import type { Color } from '../theme/tokens';
-import { Icon, type IconName } from './Icon';
 import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 interface ChipProps extends Pick<
   PressableProps,
@@ -49,4 +50,25 @@ export function Chip({
       </View>
     </Pressable>
   );
+}
+
+/** Chips that wrap, under one name for screen readers. */
+export function Chips({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <View role="group" aria-label={label} className="flex-row flex-wrap gap-x-2">
+      {children}
+    </View>
+  );
+}
+
+interface ToggleChipProps {
+  label: string;
+  on: boolean;
+  /** For one of which only one can be on. */
+  radio?: boolean;
+  onPress(): void;
+}
+
+export function ToggleChip({ on, radio, ...chip }: ToggleChipProps) {
+  return <Chip role={radio ? 'radio' : 'checkbox'} aria-checked={on} selected={on} {...chip} />;
 }

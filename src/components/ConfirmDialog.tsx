@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from './Button';
-import { ButtonRow } from './ButtonRow';
+import { Button, ButtonRow } from './Button';
 import { Dialog } from './Dialog';
 
 interface ConfirmDialogProps {
@@ -40,6 +39,22 @@ export function ConfirmDialog({
           <Button look={danger ? 'danger' : 'main'} label={confirmLabel} busy={busy} onPress={onConfirm} />
         </ButtonRow>
       }
+    />
+  );
+}
+
+/** Typed text is never lost without this question. */
+export function DiscardDialog({ onDiscard, onKeep }: { onDiscard(): void; onKeep(): void }) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmDialog
+      danger
+      title={t('common.discard.title')}
+      text={t('common.discard.text')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.keep')}
+      onConfirm={onDiscard}
+      onCancel={onKeep}
     />
   );
 }

@@ -1,8 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { describeError } from '../language/errors';
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { useAnnounced } from './useAnnounced';
-import { AppText } from './AppText';
 
 const LOOKS = {
   alarm: { frame: 'bg-alarm', tone: 'onAlarm', icon: 'warning' },
@@ -56,5 +58,23 @@ export function Notice({ text, detail, look = 'plain', icon, action, silent, tes
         </Pressable>
       )}
     </View>
+  );
+}
+
+interface ErrorNoticeProps extends Partial<Pick<NoticeProps, 'text' | 'action'>> {
+  error: unknown;
+}
+
+/** What failed, which is "Not saved" unless `text` says otherwise, and why. With no error it draws nothing. */
+export function ErrorNotice({ error, text, action }: ErrorNoticeProps) {
+  const { t } = useTranslation();
+  if (!error) return null;
+  return (
+    <Notice
+      look="alarm"
+      text={text ?? t('common.notSaved')}
+      detail={describeError(error, t)}
+      action={action}
+    />
   );
 }

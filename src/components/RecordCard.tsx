@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 
-import { RecordWarnings } from './RecordWarnings';
-import { AppText } from './AppText';
 import type { RecordSummary } from '../domain/export/record';
+import { AppText } from './AppText';
 
 /** Says what is about to leave the app. */
 export function RecordCard({
@@ -19,4 +18,13 @@ export function RecordCard({
       <RecordWarnings warnings={warnings} />
     </View>
   );
+}
+
+/** Why a record that is about to leave the app must not be taken for the whole and real one. */
+export function RecordWarnings({ warnings }: { warnings: string[] }) {
+  return warnings.map((warning) => (
+    <AppText key={warning} kind="small" tone="caution">
+      {warning}
+    </AppText>
+  ));
 }

@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
 
+import { UNITS, unitSign, type Unit } from '../domain/basics/temperature';
 import { AppText } from './AppText';
 
 interface SegmentsProps<Value> {
@@ -43,4 +44,10 @@ export function Segments<Value extends string | number>({
       })}
     </View>
   );
+}
+
+const OPTIONS = UNITS.map((unit) => ({ value: unit, label: unitSign(unit) }));
+
+export function UnitSegments(props: { label: string; value: Unit | undefined; onChange(unit: Unit): void }) {
+  return <Segments options={OPTIONS} {...props} />;
 }

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useLayout } from '../theme/layout';
 import type { Color } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
-import { ProgressBar } from './ProgressBar';
+import { ProgressBar } from './Progress';
 import { InSheet } from './StepSheet';
 import { AppText } from './AppText';
 

@@ -1,6 +1,5 @@
 import type { Day } from '../domain/basics/time';
-import { useServices } from './useServices';
-import { useStored } from './useStored';
+import { useServices, useStored } from './useServices';
 
 /** The last test of a probe or, for a null, of a thermometer whose values are typed. */
 export function useLastAccuracyTest(profileId: string, probeId: string | null) {

@@ -4,8 +4,7 @@ import { useStore } from 'zustand';
 
 import { describeEntries } from '../language/backup';
 import type { Namesake } from '../services/backup/namesakes';
-import { useServices } from './useServices';
-import { useStored } from './useStored';
+import { useServices, useStored } from './useServices';
 
 export const useBackupStatus = () => useStore(useServices().backup.store);
 

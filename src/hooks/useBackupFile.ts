@@ -3,10 +3,9 @@ import { useEffect, useEffectEvent } from 'react';
 import type { OfferedFile } from '../platform/checklistFiles.types';
 import type { Preview } from '../services/backup/file/preview';
 import type { Chosen } from '../services/backup/file/restore';
-import { useCurrentDay } from './useCurrentDay';
+import { useCurrentDay } from './useDay';
 import { useLongAction } from './useLongAction';
-import { useServices } from './useServices';
-import { useStored } from './useStored';
+import { useServices, useStored } from './useServices';
 
 export type { OfferedFile };
 export type { FiledProfile } from '../services/backup/file/preview';

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import type { Day } from '../domain/basics/time';
+import { dayOf, MINUTE_MS, type Day } from '../domain/basics/time';
 import { useServices } from './useServices';
 
 /** Stored data that the clock changes too. A screen that lies under another catches up when it is seen again. */
@@ -39,4 +39,20 @@ export function useOlderFails(profileId: string, most: number) {
 export function useLastWorkingDay(profileId: string) {
   const { day } = useServices();
   return useClockQuery(['lastWorkingDay', profileId], () => day.lastWorkingDay(profileId));
+}
+
+/** Today by the phone's clock, kept right over midnight and over a return from the background. */
+export function useCurrentDay(): Day {
+  const { clock, foreground } = useServices();
+  const [day, setDay] = useState(() => dayOf(clock.now()));
+  useEffect(() => {
+    const look = () => setDay(dayOf(clock.now()));
+    const timer = setInterval(look, MINUTE_MS);
+    const stop = foreground.subscribe(look);
+    return () => {
+      clearInterval(timer);
+      stop();
+    };
+  }, [clock, foreground]);
+  return day;
 }

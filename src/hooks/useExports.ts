@@ -5,9 +5,8 @@ import type { ReadingFilter } from '../domain/readings/reading';
 import { summarise } from '../reports/summary';
 import type { Topic } from '../services/changes';
 import { useLongAction } from './useLongAction';
-import { useServices } from './useServices';
+import { useServices, useStored } from './useServices';
 import { useDisplay, useKitchenDisplay } from './useSettings';
-import { useStored } from './useStored';
 
 const RECORD: Topic[] = ['record', 'profiles'];
 

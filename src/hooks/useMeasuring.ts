@@ -7,11 +7,11 @@ import { tasksOf } from '../domain/day/agenda';
 import type { LinkState } from '../domain/measuring/probe';
 import type { Profile } from '../domain/profile/profile';
 import { linkCanStore } from '../services/measuring';
+import { userIn } from '../services/measuring/currentUser';
 import { canBegin } from '../services/measuring/flow';
 import { checkAt } from '../services/measuring/place';
 import { useAwakeScreen } from './useAwakeScreen';
 import { useServices } from './useServices';
-import { useCurrentUser } from './useCurrentUser';
 
 export type { Draft, FlowAt } from '../services/measuring/flow';
 export type { Subject } from '../services/measuring/subject';
@@ -94,3 +94,7 @@ export function useRecentAnswers(): string[] {
   const queryFn = async () => (await subject?.recentAnswers?.()) ?? [];
   return useQuery({ queryKey: ['recentAnswers', subject?.key], queryFn }).data ?? [];
 }
+
+/** The name chosen on Measure, or null when there is none for this profile. */
+export const useCurrentUser = (profileId: string) =>
+  useStore(useServices().currentUser.store, (state) => userIn(state, profileId));

@@ -1,6 +1,5 @@
 import { activeOnly } from '../domain/profile/profile';
-import { useServices } from './useServices';
-import { useStored } from './useStored';
+import { useServices, useStored } from './useServices';
 
 export const useProfiles = () => useStored(['profiles', 'record'], ['profiles'], useServices().profiles.list);
 

@@ -1,10 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useId, useMemo } from 'react';
+import { useCallback, useId, useMemo } from 'react';
 
+import { lookalikeLabels } from '../domain/checklist/item';
 import { activeOnly, type Profile } from '../domain/profile/profile';
 import type { ReadingFilter } from '../domain/readings/reading';
-import { useServices } from './useServices';
-import { useStored } from './useStored';
+import { useProfile } from './useProfiles';
+import { useServices, useStored } from './useServices';
 
 /** A filter's readings, newest first, a page at a time. The filter must be the same object until it changes. */
 export function useReadingPages(filter: ReadingFilter) {
@@ -66,4 +68,22 @@ export function useReadingCounts(filter: ReadingFilter) {
 export function useReading(id: string) {
   const { readings } = useServices();
   return useStored(['record', 'backup'], ['reading', id], () => readings.find(id));
+}
+
+/** The labels that shorten to the same as another, among the profile's items and these readings' older names. */
+export function useAlikeLabels(profileId: string, readings: readonly { label: string }[] | undefined) {
+  const items = useProfile(profileId).data?.items;
+  return useMemo(() => {
+    const labels = new Set([...(items ?? []), ...(readings ?? [])].map(({ label }) => label));
+    return new Set(lookalikeLabels([...labels].map((label) => ({ label }))).flat());
+  }, [items, readings]);
+}
+
+/** The same function on every render, so that rows need not render again. */
+export function useOpenReading() {
+  const navigation = useNavigation();
+  return useCallback(
+    (readingId: string) => navigation.navigate('ReadingDetail', { readingId }),
+    [navigation],
+  );
 }

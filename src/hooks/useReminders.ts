@@ -2,8 +2,7 @@ import { StackActions, useNavigation, useNavigationState } from '@react-navigati
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useServices } from './useServices';
-import { useStored } from './useStored';
+import { useServices, useStored } from './useServices';
 
 export const useRemindable = () => useStored(['profiles'], ['remindable'], useServices().reminders.profiles);
 

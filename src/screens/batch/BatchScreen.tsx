@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { Button, ButtonRow } from '../../components/Button';
 import { useShield } from '../../components/layers/shield';
 import { Notice } from '../../components/Notice';
-import { PendingScreen } from '../../components/PendingScreen';
+import { PendingScreen } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
 import { dotted } from '../../domain/basics/text';
 import { canMeasure, isOpenFail, isRunning, type Batch } from '../../domain/cooling/batch';

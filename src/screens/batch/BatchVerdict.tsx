@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { ProgressBar } from '../../components/ProgressBar';
+import { ProgressBar } from '../../components/Progress';
 import { ResultBadge } from '../../components/ResultBadge';
 import { AppText } from '../../components/AppText';
 import { doubtsOnPass, isFail, isRunning, timeUsed, type Batch } from '../../domain/cooling/batch';

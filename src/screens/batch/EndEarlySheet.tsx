@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '../../components/Chip';
-import { Chips } from '../../components/Chips';
+import { Chip, Chips } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import type { Batch } from '../../domain/cooling/batch';
 import { END_REASONS, type EndReason } from '../../domain/cooling/entries';

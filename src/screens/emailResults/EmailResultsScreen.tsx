@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { DiscardDialog } from '../../components/DiscardDialog';
+import { Button, ButtonRow } from '../../components/Button';
+import { DiscardDialog } from '../../components/ConfirmDialog';
 import { ExportFooter } from '../../components/ExportFooter';
 import { Notice } from '../../components/Notice';
-import { PendingScreen } from '../../components/PendingScreen';
+import { PendingScreen } from '../../components/Pending';
 import { RecordCard } from '../../components/RecordCard';
 import { Screen } from '../../components/Screen';
 import type { Destination, RecordSummary } from '../../domain/export/record';

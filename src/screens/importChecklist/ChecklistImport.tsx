@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { AppText } from '../../components/AppText';
 import { LIST_NAMES, type Checklist } from '../../domain/checklist/checklist';
-import { useNamesake } from '../../hooks/useNamesake';
+import { useNamesake } from '../../hooks/useChecklists';
 import { describeSchedule } from '../../language/checklist';
 import { someOf } from '../../language/common';
 import { ImportConfirmation } from './ImportConfirmation';

@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { AppText } from '../../components/AppText';
 import type { FileProblem } from '../../domain/checklist/fault';
-import { useChecklistReview } from '../../hooks/useChecklistReview';
+import { useChecklistReview } from '../../hooks/useChecklists';
 import { describeFileProblem } from '../../language/checklist';
 import { RestoreFile } from '../restoreFile/RestoreFileScreen';
 import { ChecklistImport } from './ChecklistImport';

@@ -6,7 +6,7 @@ import { profileNameField } from '../../domain/basics/fields';
 import { faultOf } from '../../domain/checklist/fault';
 import { formOf } from '../../domain/checklist/form';
 import type { Spreadsheet } from '../../domain/checklist/spreadsheet/worksheet';
-import { useNamesake } from '../../hooks/useNamesake';
+import { useNamesake } from '../../hooks/useChecklists';
 import { describeFault, starterActions } from '../../language/checklist';
 import { SpreadsheetReview } from '../shared/checklist/SpreadsheetReview';
 import { useFirstUser } from '../shared/checklist/useFirstUser';

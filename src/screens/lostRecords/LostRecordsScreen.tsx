@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { FaultFrame } from '../../components/FaultFrame';
+import { FaultFrame } from '../../components/FaultScreen';
 import { AppText } from '../../components/AppText';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { ErrorNotice } from '../../components/Notice';
 
 interface LostRecordsScreenProps {
   loss: 'damaged' | 'emptied';

@@ -5,8 +5,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { ErrorNotice } from '../../components/ErrorNotice';
-import { Notice } from '../../components/Notice';
+import { ErrorNotice, Notice } from '../../components/Notice';
 import { useToast } from '../../components/useToast';
 import { checkFor } from '../../domain/day/agenda';
 import { isOnTime } from '../../domain/day/checks';

@@ -4,10 +4,8 @@ import { View } from 'react-native';
 import { coveredProps } from '../../components/layers/covered';
 import { ReadingRow } from '../../components/ReadingRow';
 import { AppText } from '../../components/AppText';
-import { useAlikeLabels } from '../../hooks/useAlikeLabels';
-import { useCurrentDay } from '../../hooks/useCurrentDay';
-import { useOpenReading } from '../../hooks/useOpenReading';
-import { useLatestReadings } from '../../hooks/useReadings';
+import { useAlikeLabels, useLatestReadings, useOpenReading } from '../../hooks/useReadings';
+import { useCurrentDay } from '../../hooks/useDay';
 import { useDisplay } from '../../hooks/useSettings';
 import { useLayout } from '../../theme/layout';
 

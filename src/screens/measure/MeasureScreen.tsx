@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Notice } from '../../components/Notice';
-import { PendingScreen } from '../../components/PendingScreen';
+import { PendingScreen } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/useToast';
 import { describeKitchenTime } from '../../language/day';

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorNotice } from '../../components/ErrorNotice';
-import { Notice } from '../../components/Notice';
+import { ErrorNotice, Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { isBlocked } from '../../domain/measuring/probe';
 import { usePairing, useRealLink, useRealLinkState } from '../../hooks/usePairing';

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { AppText } from '../../components/AppText';
 import { useLastAccuracyTest } from '../../hooks/useAccuracy';
-import { useCurrentDay } from '../../hooks/useCurrentDay';
+import { useCurrentDay } from '../../hooks/useDay';
 import { useSelection } from '../../hooks/useMeasuring';
 import { useRealLinkState } from '../../hooks/usePairing';
 import { useProfiles } from '../../hooks/useProfiles';

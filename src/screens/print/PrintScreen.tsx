@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { Chips } from '../../components/Chips';
+import { Chip, Chips } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { ExportFooter } from '../../components/ExportFooter';
 import { Notice } from '../../components/Notice';
-import { Pending } from '../../components/Pending';
-import { PendingScreen } from '../../components/PendingScreen';
+import { Pending, PendingScreen } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
 import { MOST_PRINTED, printedCount, type PrintLayout } from '../../domain/export/paper';
 import { usePrinting, useRecord, useWeekSheetScope } from '../../hooks/useExports';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { Pending } from '../../components/Pending';
-import { RecordWarnings } from '../../components/RecordWarnings';
+import { RecordWarnings } from '../../components/RecordCard';
 import { glanceAt } from '../../domain/day/days';
 import { isBlank, weeksOf, type DaySpan } from '../../domain/export/week';
 import { useWeek } from '../../hooks/useExports';

@@ -7,11 +7,10 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Field } from '../../components/Field';
 import { Pending } from '../../components/Pending';
 import { AppText } from '../../components/AppText';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { ErrorNotice } from '../../components/Notice';
 import type { ProfileHeading } from '../../domain/profile/profile';
 import { nameKey } from '../../domain/basics/text';
-import { useServices } from '../../hooks/useServices';
-import { useStored } from '../../hooks/useStored';
+import { useServices, useStored } from '../../hooks/useServices';
 
 function describeLoss(
   { total, notBackedUp }: { total: number; notBackedUp: number },

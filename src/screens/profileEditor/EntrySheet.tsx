@@ -2,10 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { DiscardDialog } from '../../components/DiscardDialog';
+import { Button, ButtonRow } from '../../components/Button';
+import { ConfirmDialog, DiscardDialog } from '../../components/ConfirmDialog';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';

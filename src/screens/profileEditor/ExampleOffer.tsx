@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { Button, ButtonRow } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { EXAMPLES, type Example } from '../../domain/checklist/examples';

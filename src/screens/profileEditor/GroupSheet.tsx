@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { Chips, ToggleChip } from '../../components/Chips';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { DiscardDialog } from '../../components/DiscardDialog';
+import { Button, ButtonRow } from '../../components/Button';
+import { Chips, ToggleChip } from '../../components/Chip';
+import { ConfirmDialog, DiscardDialog } from '../../components/ConfirmDialog';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';

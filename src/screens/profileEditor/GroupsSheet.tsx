@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { Button, ButtonRow } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { StepSheet } from '../../components/StepSheet';
 import { AppText } from '../../components/AppText';

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chips, ToggleChip } from '../../components/Chips';
+import { Chips, ToggleChip } from '../../components/Chip';
 import type { Field } from '../../components/Field';
 import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';

@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { Chips } from '../../components/Chips';
+import { Chip, Chips } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
-import { UnitSegments } from '../../components/UnitSegments';
+import { UnitSegments } from '../../components/Segments';
 import { AppText } from '../../components/AppText';
 import type { ItemEntry } from '../../domain/checklist/form';
 import { allGroups } from '../../domain/checklist/group';

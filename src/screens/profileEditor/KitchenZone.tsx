@@ -1,8 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { Button } from '../../components/Button';
-import { ErrorNotice } from '../../components/ErrorNotice';
-import { Notice } from '../../components/Notice';
+import { ErrorNotice, Notice } from '../../components/Notice';
 import { useToast } from '../../components/useToast';
 import { describeKitchenTime } from '../../language/day';
 import { useServices } from '../../hooks/useServices';

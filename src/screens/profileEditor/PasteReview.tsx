@@ -1,9 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { DiscardDialog } from '../../components/DiscardDialog';
+import { Button, ButtonRow } from '../../components/Button';
+import { DiscardDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
 import { countFault, withPasted, type ProfileForm } from '../../domain/checklist/form';
 import type { Spreadsheet } from '../../domain/checklist/spreadsheet/worksheet';

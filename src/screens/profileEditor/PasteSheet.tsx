@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { DiscardDialog } from '../../components/DiscardDialog';
+import { Button, ButtonRow } from '../../components/Button';
+import { DiscardDialog } from '../../components/ConfirmDialog';
 import { Field } from '../../components/Field';
 import { StepSheet } from '../../components/StepSheet';
 import { openPasted } from '../../domain/checklist/openFile';

@@ -3,14 +3,11 @@ import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type FlatList } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { Chip } from '../../components/Chip';
-import { Chips } from '../../components/Chips';
-import { DiscardDialog } from '../../components/DiscardDialog';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { Button, ButtonRow } from '../../components/Button';
+import { Chip, Chips } from '../../components/Chip';
+import { DiscardDialog } from '../../components/ConfirmDialog';
+import { ErrorNotice, Notice } from '../../components/Notice';
 import { Field } from '../../components/Field';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { type ListName } from '../../domain/checklist/checklist';
 import { starterForm, withExample, type Example } from '../../domain/checklist/examples';
@@ -26,7 +23,7 @@ import {
 import { whyUnlikely } from '../../domain/checklist/unlikely';
 import { inListOrder, type Profile } from '../../domain/profile/profile';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useChecklistWaiting } from '../../hooks/useOpenedChecklists';
+import { useChecklistWaiting } from '../../hooks/useChecklists';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { describeFault, exampleText, starterActions } from '../../language/checklist';

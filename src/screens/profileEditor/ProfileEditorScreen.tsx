@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PendingScreen } from '../../components/PendingScreen';
+import { PendingScreen } from '../../components/Pending';
 import type { ListName } from '../../domain/checklist/checklist';
 import { useInStep } from '../../hooks/useBackup';
 import { useProfile } from '../../hooks/useProfiles';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { AppText } from '../../components/AppText';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { ErrorNotice } from '../../components/Notice';
 import { useOnlyCopyRisk } from '../../hooks/useBackupFile';
 import { useServices } from '../../hooks/useServices';
 

@@ -2,15 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { Button, ButtonRow } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { ErrorNotice } from '../../components/Notice';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Pending } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
-import { useOpenedChecklists } from '../../hooks/useOpenedChecklists';
+import { useOpenedChecklists } from '../../hooks/useChecklists';
 import { useProfiles } from '../../hooks/useProfiles';
 import { useServices } from '../../hooks/useServices';
 import { BackupNotices } from './BackupNotices';

@@ -2,7 +2,7 @@ import { ReadingRow } from '../../components/ReadingRow';
 import { Section } from '../../components/Section';
 import { AppText } from '../../components/AppText';
 import type { Fail } from '../../domain/day/fails';
-import { useCurrentDay } from '../../hooks/useCurrentDay';
+import { useCurrentDay } from '../../hooks/useDay';
 import { useDisplay } from '../../hooks/useSettings';
 import { describeFailEnd } from '../../language/fails';
 

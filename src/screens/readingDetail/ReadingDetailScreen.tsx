@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { Button, ButtonRow } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { PendingScreen } from '../../components/PendingScreen';
+import { PendingScreen } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/useToast';
 import { Verdict } from '../../components/Verdict';

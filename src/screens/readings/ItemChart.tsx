@@ -3,11 +3,10 @@ import { View, type GestureResponderEvent } from 'react-native';
 
 import { BandPlot, PLOT_MARGIN } from '../../components/BandPlot';
 import { AppText } from '../../components/AppText';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { ErrorNotice } from '../../components/Notice';
 import { chartOf, readingAt } from '../../domain/readings/chart';
 import type { ReadingFilter } from '../../domain/readings/reading';
-import { useOpenReading } from '../../hooks/useOpenReading';
-import { useChartedReadings, useReadingCounts } from '../../hooks/useReadings';
+import { useChartedReadings, useOpenReading, useReadingCounts } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
 import { describeCounts, describeChart } from '../../language/readings';
 import { useTextScale } from '../../theme/textScale';

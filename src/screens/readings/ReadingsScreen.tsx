@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { PendingScreen } from '../../components/PendingScreen';
+import { Button, ButtonRow } from '../../components/Button';
+import { PendingScreen } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
 import type { ReadingFilter } from '../../domain/readings/reading';
 import { useExportOffers } from '../../hooks/useExports';

@@ -3,12 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { Button, ButtonRow } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { PendingScreen } from '../../components/PendingScreen';
+import { PendingScreen } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
 import { AppText } from '../../components/AppText';
 import { useSaveFile } from '../../hooks/useBackupFile';

@@ -4,12 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { Button, ButtonRow } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { ErrorNotice, Notice } from '../../components/Notice';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { useBackupStatus, useWaiting } from '../../hooks/useBackup';
 import { useServices } from '../../hooks/useServices';

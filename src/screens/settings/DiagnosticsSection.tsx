@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { ErrorNotice } from '../../components/Notice';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useServices } from '../../hooks/useServices';

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { AppText } from '../../components/AppText';
-import { ErrorNotice } from '../../components/ErrorNotice';
-import { useServices } from '../../hooks/useServices';
-import { useStored } from '../../hooks/useStored';
+import { ErrorNotice } from '../../components/Notice';
+import { useServices, useStored } from '../../hooks/useServices';
 
 export function RecordsSection() {
   const { t } = useTranslation();

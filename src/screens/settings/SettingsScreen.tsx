@@ -6,7 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { UnitSegments } from '../../components/UnitSegments';
+import { UnitSegments } from '../../components/Segments';
 import { AppText } from '../../components/AppText';
 import { TOLERANCE, WINDOW_S, type Settings } from '../../domain/basics/settings';
 import { formatDifference } from '../../domain/basics/temperature';

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 
 import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { DiscardDialog } from '../../components/DiscardDialog';
+import { ConfirmDialog, DiscardDialog } from '../../components/ConfirmDialog';
 import { Field } from '../../components/Field';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { AppText } from '../../components/AppText';
-import { ErrorNotice } from '../../components/ErrorNotice';
+import { ErrorNotice } from '../../components/Notice';
 import { sameAccount, signInForm, signInProblem, type SignInDetails } from '../../domain/backup/signIn';
 import { useBackupStatus } from '../../hooks/useBackup';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';

@@ -10,8 +10,8 @@ import { checkTitle, describeCheck, describeWallTime } from '../../language/day'
 import type { Fail } from '../../domain/day/fails';
 import type { ItemProgress } from '../../domain/day/progress';
 import type { Profile } from '../../domain/profile/profile';
-import { useCurrentDay } from '../../hooks/useCurrentDay';
-import { useOpenReading } from '../../hooks/useOpenReading';
+import { useCurrentDay } from '../../hooks/useDay';
+import { useOpenReading } from '../../hooks/useReadings';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
 import { signature } from '../../language/readings';

@@ -7,7 +7,7 @@ import type { Agenda } from '../../domain/day/agenda';
 import { type DayRecord, glanceAt } from '../../domain/day/days';
 import { needsAction } from '../../domain/day/fails';
 import { deletionIn } from '../../domain/journal/amendments';
-import { useOpenReading } from '../../hooks/useOpenReading';
+import { useOpenReading } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
 import { describeFailEnd, describeFailing, describeValueAt } from '../../language/fails';
 import { describeDeletion } from '../../language/readings';

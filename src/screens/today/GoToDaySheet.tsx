@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { Button, ButtonRow } from '../../components/Button';
 import { StepSheet } from '../../components/StepSheet';
 import type { Day } from '../../domain/basics/time';
 import { DayInput } from '../shared/readings/DayInput';

@@ -13,7 +13,7 @@ import { formatAgainst } from '../../domain/basics/limits';
 import { fullLabel } from '../../domain/basics/text';
 import { dayOf } from '../../domain/basics/time';
 import { useOlderFails } from '../../hooks/useDay';
-import { useOpenReading } from '../../hooks/useOpenReading';
+import { useOpenReading } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
 import { describeAction } from '../../language/fails';
 import { FailedBatch, OlderFailedBatches } from './FailedBatches';

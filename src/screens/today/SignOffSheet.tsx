@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { DiscardDialog } from '../../components/DiscardDialog';
+import { DiscardDialog } from '../../components/ConfirmDialog';
 import { Field } from '../../components/Field';
 import { TaskRow } from '../../components/TaskRow';
 import { isOpenFail, isRunning } from '../../domain/cooling/batch';

@@ -2,11 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { Button, ButtonRow } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { Pending } from '../../components/Pending';
-import { PendingScreen } from '../../components/PendingScreen';
+import { Pending, PendingScreen } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
 import { dotted } from '../../domain/basics/text';
 import type { Agenda } from '../../domain/day/agenda';

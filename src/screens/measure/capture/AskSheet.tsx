@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
-import { Chips } from '../../../components/Chips';
+import { Chip, Chips } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
 import { StepSheet } from '../../../components/StepSheet';
 import { answerProblem } from '../../../domain/readings/note';

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
-import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
+import { Button, ButtonRow } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
-import { DiscardDialog } from '../../../components/DiscardDialog';
+import { DiscardDialog } from '../../../components/ConfirmDialog';
 import { Field } from '../../../components/Field';
 import { Notice } from '../../../components/Notice';
 import { StepSheet } from '../../../components/StepSheet';

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
+import { Button, ButtonRow } from '../../../components/Button';
 import { useShield } from '../../../components/layers/shield';
 import { NoteField } from '../../../components/NoteField';
 import { Notice } from '../../../components/Notice';

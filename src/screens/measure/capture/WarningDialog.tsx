@@ -1,5 +1,4 @@
-import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
+import { Button, ButtonRow } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { Notice } from '../../../components/Notice';
 import { AppText } from '../../../components/AppText';

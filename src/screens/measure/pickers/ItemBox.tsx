@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
-import { ProgressBar } from '../../../components/ProgressBar';
+import { ProgressBar } from '../../../components/Progress';
 import { StepSheet } from '../../../components/StepSheet';
 import { TaskRow } from '../../../components/TaskRow';
 import { useShield } from '../../../components/layers/shield';

@@ -7,7 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { StepSheet } from '../../../components/StepSheet';
 import { AppText } from '../../../components/AppText';
-import { ErrorNotice } from '../../../components/ErrorNotice';
+import { ErrorNotice } from '../../../components/Notice';
 import { IconButton } from '../../../components/IconButton';
 import { LanguageSheet } from '../../../components/LanguageSheet';
 import type { User } from '../../../domain/profile/profile';

@@ -6,7 +6,7 @@ import { ChoiceSheet } from '../../../components/ChoiceSheet';
 import { quickRangeName } from '../../../domain/export/filter';
 import type { Profile } from '../../../domain/profile/profile';
 import type { ReadingFilter } from '../../../domain/readings/reading';
-import { useCurrentDay } from '../../../hooks/useCurrentDay';
+import { useCurrentDay } from '../../../hooks/useDay';
 import { useSignedNames } from '../../../hooks/useReadings';
 import { useDisplay } from '../../../hooks/useSettings';
 import { describeDates, describeItem } from '../../../language/filter';

@@ -2,10 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
-import { Chip } from '../../../components/Chip';
-import { Chips } from '../../../components/Chips';
+import { Button, ButtonRow } from '../../../components/Button';
+import { Chip, Chips } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
 import { ListRow } from '../../../components/ListRow';
 import { Pending } from '../../../components/Pending';

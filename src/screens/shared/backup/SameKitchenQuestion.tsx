@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice } from '../../../components/ErrorNotice';
+import { ErrorNotice } from '../../../components/Notice';
 import { useBackupStatus, useJoinPreview } from '../../../hooks/useBackup';
 import { useServices } from '../../../hooks/useServices';
 import { SameKitchenDialog } from './SameKitchenDialog';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import { Chips, ToggleChip } from '../../../components/Chips';
+import { Chips, ToggleChip } from '../../../components/Chip';
 import { Screen } from '../../../components/Screen';
 import { AppText } from '../../../components/AppText';
 import {

@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Segments } from '../../../components/Segments';
-import { UnitSegments } from '../../../components/UnitSegments';
+import { Segments, UnitSegments } from '../../../components/Segments';
 import { AppText } from '../../../components/AppText';
-import { Chips, ToggleChip } from '../../../components/Chips';
+import { Chips, ToggleChip } from '../../../components/Chip';
 import { Section } from '../../../components/Section';
 import { someOf } from '../../../language/common';
 import type { SpreadsheetState } from './useSpreadsheet';

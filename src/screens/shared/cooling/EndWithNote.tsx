@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
-import { ErrorNotice } from '../../../components/ErrorNotice';
+import { ErrorNotice } from '../../../components/Notice';
 import { useServices } from '../../../hooks/useServices';
 
 interface EndWithNoteProps {

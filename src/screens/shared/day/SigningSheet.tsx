@@ -2,11 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
+import { Button, ButtonRow } from '../../../components/Button';
 import { StepSheet } from '../../../components/StepSheet';
 import { AppText } from '../../../components/AppText';
-import { ErrorNotice } from '../../../components/ErrorNotice';
+import { ErrorNotice } from '../../../components/Notice';
 import type { Profile } from '../../../domain/profile/profile';
 import { useSigner } from '../readings/useSigner';
 

@@ -2,10 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/Button';
-import { ButtonRow } from '../../../components/ButtonRow';
-import { DiscardDialog } from '../../../components/DiscardDialog';
-import { ErrorNotice } from '../../../components/ErrorNotice';
+import { Button, ButtonRow } from '../../../components/Button';
+import { DiscardDialog } from '../../../components/ConfirmDialog';
+import { ErrorNotice } from '../../../components/Notice';
 import { ListRow } from '../../../components/ListRow';
 import { NoteField } from '../../../components/NoteField';
 import { StepSheet } from '../../../components/StepSheet';

@@ -2,10 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '../../../components/Chip';
-import { Chips } from '../../../components/Chips';
+import { Chip, Chips } from '../../../components/Chip';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { ErrorNotice } from '../../../components/ErrorNotice';
+import { ErrorNotice } from '../../../components/Notice';
 import { Field } from '../../../components/Field';
 import type { DeletionDetails } from '../../../domain/journal/amendments';
 import { noteProblem } from '../../../domain/readings/note';

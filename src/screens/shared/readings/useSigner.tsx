@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { SignerPicker, type SignerHandle } from '../../../components/SignerPicker';
 import type { Profile } from '../../../domain/profile/profile';
-import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { useCurrentUser } from '../../../hooks/useMeasuring';
 
 /** Who signs an amendment: the current user on Measure, unless another is picked or it must be `deliberate`. */
 export function useSigner({ id, users }: Profile, deliberate = false) {
