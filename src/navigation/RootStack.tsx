@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { RestoreScreen } from '../screens/restore/RestoreScreen';
 import { SignInScreen } from '../screens/signIn/SignInScreen';
 import { BatchScreen } from '../screens/batch/BatchScreen';
-import { RestoreFileScreen } from '../screens/restoreFile/RestoreFileScreen';
+import { RestoreFileScreen } from '../screens/shared/backup/RestoreFileScreen';
 import { SaveFileScreen } from '../screens/saveFile/SaveFileScreen';
 import { EmailResultsScreen } from '../screens/emailResults/EmailResultsScreen';
 import { ImportChecklistScreen } from '../screens/importChecklist/ImportChecklistScreen';

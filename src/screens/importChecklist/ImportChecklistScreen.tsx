@@ -9,7 +9,7 @@ import { AppText } from '../../components/AppText';
 import type { FileProblem } from '../../domain/checklist/fault';
 import { useChecklistReview } from '../../hooks/useChecklists';
 import { describeFileProblem } from '../../language/checklist';
-import { RestoreFile } from '../restoreFile/RestoreFileScreen';
+import { RestoreFile } from '../shared/backup/RestoreFileScreen';
 import { ChecklistImport } from './ChecklistImport';
 import { SpreadsheetImport } from './SpreadsheetImport';
 

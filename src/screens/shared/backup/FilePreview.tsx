@@ -1,18 +1,18 @@
 import { useState } from 'react';
 
-import { Button } from '../../components/Button';
-import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { AppText } from '../../components/AppText';
-import { useRestoreFile } from '../../hooks/useBackupFile';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useDisplay } from '../../hooks/useSettings';
-import { describeEntries } from '../../language/backup';
+import { Button } from '../../../components/Button';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { AppText } from '../../../components/AppText';
+import { useRestoreFile } from '../../../hooks/useBackupFile';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useDisplay } from '../../../hooks/useSettings';
+import { describeEntries } from '../../../language/backup';
 import { FiledProfileRow } from './FiledProfileRow';
-import { RestoreEnd } from '../shared/backup/RestoreEnd';
-import { SameKitchenDialog } from '../shared/backup/SameKitchenDialog';
-import { WorkProgress } from '../shared/backup/WorkProgress';
+import { RestoreEnd } from './RestoreEnd';
+import { SameKitchenDialog } from './SameKitchenDialog';
+import { WorkProgress } from './WorkProgress';
 
 type Choice = { unticked?: boolean; sameKitchen?: boolean };
 

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { useChosenFile, type OfferedFile } from '../../hooks/useBackupFile';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/Screen';
+import { useChosenFile, type OfferedFile } from '../../../hooks/useBackupFile';
 import { FilePreview } from './FilePreview';
-import { WorkProgress } from '../shared/backup/WorkProgress';
+import { WorkProgress } from './WorkProgress';
 
 export const RestoreFileScreen = () => <RestoreFile />;
 

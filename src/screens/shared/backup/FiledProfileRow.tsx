@@ -1,15 +1,15 @@
 import type { TFunction } from 'i18next';
 import { View } from 'react-native';
 
-import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
-import { formatAgainst } from '../../domain/basics/limits';
-import type { FiledProfile } from '../../hooks/useBackupFile';
-import { useDisplay } from '../../hooks/useSettings';
-import { describeEntries } from '../../language/backup';
-import { resultWord } from '../../language/common';
-import { describeLimitNews } from '../../language/limitNews';
-import { describeDeletion } from '../../language/readings';
+import { ListRow } from '../../../components/ListRow';
+import { Notice } from '../../../components/Notice';
+import { formatAgainst } from '../../../domain/basics/limits';
+import type { FiledProfile } from '../../../hooks/useBackupFile';
+import { useDisplay } from '../../../hooks/useSettings';
+import { describeEntries } from '../../../language/backup';
+import { resultWord } from '../../../language/common';
+import { describeLimitNews } from '../../../language/limitNews';
+import { describeDeletion } from '../../../language/readings';
 
 interface FiledProfileRowProps {
   profile: FiledProfile;
