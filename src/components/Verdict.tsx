@@ -6,6 +6,7 @@ import type { Reading } from '../domain/readings/reading';
 import { fullLabel } from '../domain/basics/text';
 import type { Unit } from '../domain/basics/temperature';
 import { describeBreach, resultWord } from '../language/common';
+import { useLayout } from '../theme/layout';
 import { ResultBadge } from './ResultBadge';
 import { AppText } from './AppText';
 
@@ -18,6 +19,7 @@ interface VerdictProps {
 /** A reading's food, value and result, large enough to take in at arm's length. */
 export function Verdict({ reading, unit }: VerdictProps) {
   const { t } = useTranslation();
+  const { cramped } = useLayout();
   const failed = reading.result === 'F';
   const breach = failed && describeBreach(reading.value, reading, unit, t);
   return (
@@ -25,7 +27,7 @@ export function Verdict({ reading, unit }: VerdictProps) {
       <AppText kind="lead" className="text-center">
         {fullLabel(reading)}
       </AppText>
-      <AppText kind="display" tone={failed ? 'fail' : 'ink'} className="text-center">
+      <AppText kind={cramped ? 'headline' : 'display'} tone={failed ? 'fail' : 'ink'} className="text-center">
         {formatAgainst(reading.value, reading, unit)}
       </AppText>
       {reading.result && (

@@ -5,7 +5,7 @@ export default {
   title: 'Lecturas',
   practiceSubtitle: 'Solo práctica · {{name}}',
   print: 'Imprimir',
-  email: 'Enviar por correo',
+  email: 'Enviar correo',
   empty: {
     title: 'No hay lecturas para enviar',
     filtered: 'Ninguna lectura coincide con estos filtros.',
@@ -87,7 +87,7 @@ export default {
   delete: {
     button: 'Eliminar',
     title: { reading: '¿Eliminar esta lectura?', measurement: '¿Eliminar esta medición?' },
-    confirm: { reading: 'Eliminar lectura', measurement: 'Eliminar medición' },
+    confirm: { reading: 'Sí, eliminar', measurement: 'Sí, eliminar' },
     text: 'La lectura se quita de la lista y del CSV para siempre. La impresión la muestra como eliminada, con su nombre y el motivo.',
     reason: 'Motivo',
     usualReasons: 'Motivos frecuentes',

@@ -6,10 +6,12 @@ import type { StoredReading } from '../../domain/readings/reading';
 import { useDisplay } from '../../hooks/useSettings';
 import { describeLimits } from '../../language/common';
 import { wholeNote } from '../../language/readings';
+import { useLayout } from '../../theme/layout';
 
 export function Facts({ reading, practice }: { reading: StoredReading; practice: boolean }) {
   const display = useDisplay();
   const { t, unit, date, time } = display;
+  const { cramped } = useLayout();
   const { location, probeName } = reading;
   const probe = probeName ? t('readings.detail.namedProbe', { name: probeName }) : t('readings.detail.probe');
   const facts = {
@@ -20,7 +22,7 @@ export function Facts({ reading, practice }: { reading: StoredReading; practice:
       t,
       decimalsFor(reading.value, reading, unit),
     ),
-    [t('readings.detail.taken')]: `${date(reading)}, ${time(reading)}`,
+    [t('readings.detail.taken')]: `${date(reading)}, ${time(reading).replaceAll(' ', '\u00a0')}`,
     [t('readings.detail.user')]: reading.userName,
     ...(location && { [t('readings.detail.location')]: location }),
     [t('readings.detail.source')]: reading.source === 'manual' ? t('readings.detail.manual') : probe,
@@ -32,12 +34,12 @@ export function Facts({ reading, practice }: { reading: StoredReading; practice:
         <View
           key={name}
           accessible
-          className={`flex-row flex-wrap gap-x-4 py-3 ${index > 0 ? 'border-t border-hairline' : ''}`}
+          className={`py-3 ${cramped ? '' : 'flex-row gap-3'} ${index > 0 ? 'border-t border-hairline' : ''}`}
         >
-          <AppText tone="muted" className="min-w-[4.5rem]">
+          <AppText tone="muted" className="min-w-[5rem]">
             {name}
           </AppText>
-          <AppText selectable className="min-w-[10rem] flex-1">
+          <AppText selectable className={cramped ? '' : 'flex-1'}>
             {fact}
           </AppText>
         </View>

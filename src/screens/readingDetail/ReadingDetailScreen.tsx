@@ -52,7 +52,7 @@ function Detail({ reading, navigation }: { reading: ListedReading } & Pick<Props
               label={t('readings.delete.button')}
               onPress={() => setStep('delete')}
             />
-            <Button icon="add" label={t('readings.note.add')} onPress={() => setStep('note')} />
+            <Button label={t('readings.note.add')} onPress={() => setStep('note')} />
           </ButtonRow>
         )
       }

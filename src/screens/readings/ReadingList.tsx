@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
@@ -15,7 +15,7 @@ import { BatchRow } from './BatchRow';
 import { DayHeading } from './DayHeading';
 import { ItemChart } from './ItemChart';
 
-export function ReadingList({ filter }: { filter: ReadingFilter }) {
+export function ReadingList({ filter, header }: { filter: ReadingFilter; header?: ReactNode }) {
   const pages = useReadingPages(filter);
   const display = useDisplay();
   const today = useCurrentDay();
@@ -63,7 +63,12 @@ export function ReadingList({ filter }: { filter: ReadingFilter }) {
       contentContainerClassName="grow px-4"
       initialNumToRender={16}
       {...pagingProps(list.shortOf === 'batches' ? batches : pages)}
-      ListHeaderComponent={filter.itemId ? <ItemChart filter={filter} /> : null}
+      ListHeaderComponent={
+        <>
+          {header}
+          {!!filter.itemId && <ItemChart filter={filter} />}
+        </>
+      }
       ListFooterComponent={failed ? <Pending query={failed} /> : null}
       ListEmptyComponent={
         <EmptyState

@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import type { ReadingFilter } from '../../domain/readings/reading';
 import { useExportOffers } from '../../hooks/useExports';
 import { useProfile } from '../../hooks/useProfiles';
+import { useLayout } from '../../theme/layout';
 import { WIDTHS } from '../../theme/tokens';
 import { LagNotice } from '../shared/backup/LagNotice';
 import { RestoringNotice } from '../shared/backup/RestoringNotice';
@@ -20,9 +21,12 @@ export function ReadingsScreen({ route, navigation }: ScreenProps<'Readings'>) {
   const { profileId, day } = route.params;
   const [filter, setFilter] = useState<ReadingFilter>({ profileId, fromDay: day, toDay: day });
   const profile = useProfile(profileId);
+  const { cramped } = useLayout();
   const offers = useExportOffers(filter);
   if (!profile.data) return <PendingScreen title={t('readings.title')} query={profile} />;
   const { name, practice } = profile.data;
+  // With large text, the counts scroll away with the list, which would otherwise have no room.
+  const counts = <CountLine filter={filter} />;
 
   return (
     <Screen
@@ -48,13 +52,13 @@ export function ReadingsScreen({ route, navigation }: ScreenProps<'Readings'>) {
       }
     >
       <FilterBar profile={profile.data} filter={filter} onChange={setFilter}>
-        <CountLine filter={filter} />
+        {!cramped && counts}
       </FilterBar>
       <View className="gap-1 px-4">
         <RestoringNotice profileId={profileId} />
         <LagNotice practice={practice} />
       </View>
-      <ReadingList filter={filter} />
+      <ReadingList filter={filter} header={cramped && counts} />
     </Screen>
   );
 }
