@@ -1,4 +1,4 @@
-import type { RadioBlock, RadioState, Remedy } from '../../src/domain/measuring/probe';
+import type { RadioState, Remedy } from '../../src/domain/measuring/probe';
 import type { Clock } from '../../src/domain/basics/time';
 import { createSimulatedTransport } from '../../src/probe/practice/simulatedTransport';
 import { TransportError, type Transport, type TransportFault } from '../../src/probe/transports/transport';
