@@ -42,7 +42,7 @@ onBothDatabases('every route refuses an entry past the limit, and says why', asy
     (await script.post('/entries', { entries })).json().refused,
     [0, 1].map((index) => ({ index, message: `body: ${ENTRY_LIMIT}` })),
   );
-  const items = chilledItems(Array.from({ length: 9000 }, (_, n) => `${n}`));
+  const items = chilledItems(Array.from({ length: 9900 }, (_, n) => `${n}`));
   for (const reply of [
     await script.post('/readings', aWireReading(profile, { note: TOO_LONG })),
     await script.post('/profiles', profileToWire({ ...profile, items })),
