@@ -53,6 +53,11 @@ test("on an English phone, a cook's whole shift is in Spanish, and the record is
     await expectNoEnglish(page);
     await tap(page, name);
   }
+  async function skipNote(confirmation: string) {
+    await button(page, 'Omitir nota').click({ trial: true });
+    await expectNoEnglish(page);
+    await confirmPass(page, confirmation, 'Omitir nota');
+  }
   async function settleAt(celsius: number) {
     await probe.setTemperature(celsius);
     await windUntil(shown(page, 'live-value').filter({ hasText: celsius.toFixed(1) }));
@@ -83,7 +88,7 @@ test("on an English phone, a cook's whole shift is in Spanish, and the record is
     await step(/^Lácteos, 12:00/);
     await settleAt(3);
     await step('Guardar');
-    await confirmPass(page, 'Sigue: Queso', () => step('Omitir nota'));
+    await skipNote('Sigue: Queso');
     await settleAt(9.2);
     await waitForText(page, 'limit-alert', 'Temperatura alta');
     for (const name of ['Guardar', 'Omitir nota']) await step(name);
@@ -92,7 +97,7 @@ test("on an English phone, a cook's whole shift is in Spanish, and the record is
     await step(/^Volver a medir.*Queso/);
     await settleAt(4);
     await step('Guardar');
-    await confirmPass(page, 'Pasa', () => step('Omitir nota'));
+    await skipNote('Pasa');
   });
 
   await test.step('a batch starts to cool', async () => {
@@ -113,7 +118,7 @@ test("on an English phone, a cook's whole shift is in Spanish, and the record is
     await shown(page, 'manual-value').fill('2,5');
     await store.click();
     await shown(page, 'ask-value').fill('Rancho Luna');
-    await confirmPass(page, 'Entrega: Rancho Luna', () => step('Omitir nota'));
+    await skipNote('Entrega: Rancho Luna');
   });
 
   const inSpanish = await test.step('he looks over the day and saves the readings', async () => {
