@@ -55,7 +55,12 @@ function DayButton({ record, chosen, onPress }: { record: DayRecord; chosen: boo
         <Ring share={share} tone={alert || 'ink'} size={size} />
         <AppText kind="label">{new Date(day * DAY_MS).getUTCDate()}</AppText>
       </View>
-      <AppText kind="caption" tone={alert || 'faint'} className="text-center" style={NARROWED}>
+      <AppText
+        kind="caption"
+        tone={alert || 'faint'}
+        className="text-center"
+        style={[NARROWED, { maxWidth: 58 * textScale }]}
+      >
         {words.slice(0, MOST_MARKS).join('\n') || ' '}
       </AppText>
     </Pressable>
