@@ -112,7 +112,7 @@ export default {
     boxed: { sign: 'Valor en un recuadro', meaning: 'falló' },
     numbered: { sign: '#', meaning: 'vea la línea con ese número' },
     blank: { sign: 'En blanco', meaning: 'no tocaba, o sigue pendiente' },
-    missed: { sign: 'Faltó', meaning: 'no se midió' },
+    missed: { sign: 'S/M', meaning: 'no se midió' },
     removed: { sign: 'quit.', meaning: 'se quitó de la lista' },
     notInUse: { sign: 's/u', meaning: 'sin usar' },
     late: { sign: 'tarde', meaning: 'se midió fuera de hora' },

@@ -36,7 +36,7 @@ test('the mail and both prints are in the language that they are given', async (
   }
   assert.deepEqual(
     gridPieces(week).map(({ text, small }) => `${text} ${small}`.trim()),
-    ['Faltó', 'Faltó', '9.0 10:10 tarde #1'],
+    ['S/M', 'S/M', '9.0 10:10 tarde #1'],
   );
 });
 
