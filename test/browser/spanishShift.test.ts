@@ -124,8 +124,7 @@ test("on an English phone, a cook's whole shift is in Spanish, and the record is
   const inSpanish = await test.step('he looks over the day and saves the readings', async () => {
     await step('Hoy');
     await button(page, /^Lácteos, 12:00/).waitFor();
-    for (const name of ['Atrás', 'Ver lecturas', /^Queso, Falla/, 'Atrás', 'Enviar por correo'])
-      await step(name);
+    for (const name of ['Atrás', 'Ver lecturas', /^Queso, Falla/, 'Atrás', 'Enviar correo']) await step(name);
     await expectNoEnglish(page);
     const file = await downloadBy(page, 'Guardar en archivos');
     for (const name of ['Atrás', 'Atrás']) await step(name);
