@@ -40,7 +40,10 @@ async function expectNoEnglish(page: Page) {
       .filter((element) => element.checkVisibility())
       .flatMap((element) => ['aria-label', 'placeholder'].map((name) => element.getAttribute(name) ?? '')),
   ]);
-  expect(texts.filter((text) => wordsIn(text).some((word) => ENGLISH_ONLY.has(word)))).toStrictEqual([]);
+  // A CSV's file name is the same in every language.
+  const hasEnglish = (text: string) =>
+    wordsIn(text.replace(/\S+\.csv/, '')).some((word) => ENGLISH_ONLY.has(word));
+  expect(texts.filter(hasEnglish)).toStrictEqual([]);
 }
 
 test("on an English phone, a cook's whole shift is in Spanish, and the record is the same for the supervisor", async ({
