@@ -27,6 +27,7 @@ import { bringInStep, openAccount } from '../support/phones';
 import { createRandom, type Random } from '../support/random';
 import { releasedDatabase } from '../support/releasedPhone';
 import { newDataDir } from '../support/server';
+import { countStatements } from '../support/sqlite';
 import { ACCOUNT } from '../support/syncApi';
 
 const ROUNDS = process.env.FULL ? 200 : 4;
@@ -200,6 +201,24 @@ for (let seed = 1; seed <= ROUNDS; seed++) {
     assert.equal((await entriesOn(restored, profile.id)).length, (await entriesOn(phone, profile.id)).length);
   });
 }
+
+test('entries dated in the years 0 and 9999 make no screen read the years between', async (t) => {
+  const kitchen = await openKitchen(t);
+  const { phone, profile, edit, post } = kitchen;
+  await post(
+    ...[-62_167_219_200_000, 253_402_300_799_999].flatMap((instant) =>
+      [...oneOfEachKind(kitchen), { ...edit, id: randomUUID() }].map((entry) => ({ ...entry, instant })),
+    ),
+  );
+  await bringInStep(phone);
+  // It stops the screens at the limit, since reading every week would take hours.
+  const [statements, read] = [countStatements(phone.sql), phone.sql.getAllAsync];
+  phone.sql.getAllAsync = (...query) => {
+    assert.ok(statements() < 2000, 'the screens read without end');
+    return read(...query);
+  };
+  await showScreens(phone, profile.id);
+});
 
 const coolingIn = (minutes: number) => ({ cooling: { stages: [{ to: 5000, minutes }] }, instant: MORNING });
 
