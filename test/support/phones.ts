@@ -6,9 +6,8 @@ import { sql } from 'kysely';
 import { addAccount } from '../../server/accounts';
 import type { Storage } from '../../server/db/open';
 import { SyncError, type SyncApi } from '../../src/domain/backup/syncApi';
-import { createHttpSyncApi } from '../../src/platform/httpSyncApi';
 import { createPhone, type Phone } from './backup';
-import { serveForTest } from './loopback';
+import { patientSyncApi, serveForTest } from './loopback';
 import { openServer } from './serverHarness';
 import { ACCOUNT } from './syncApi';
 
@@ -56,7 +55,7 @@ export async function openAccount(t: TestContext, storage?: Storage) {
       const link = { through: ((_, send) => send()) as Link };
       const connect: Phone['connect'] = (_, onTime) =>
         Object.fromEntries(
-          Object.entries(createHttpSyncApi(url, onTime)).map(([method, call]) => [
+          Object.entries(patientSyncApi(url, onTime)).map(([method, call]) => [
             method,
             (first: unknown, body?: object) =>
               link.through(method as keyof SyncApi, (changed = body) => call(first, changed), body),

@@ -5,11 +5,10 @@ import { test, type TestContext } from 'node:test';
 
 import { countReadings } from '../../src/db/readings/tallies';
 import { MINUTE_MS } from '../../src/domain/basics/time';
-import { createHttpSyncApi } from '../../src/platform/httpSyncApi';
 import { addNote, markDeleted } from '../support/amendments';
 import { createPhone, type Phone } from '../support/backup';
 import { aProfile, aReading, chilledItems, NOON } from '../support/builders';
-import { serveForTest } from '../support/loopback';
+import { patientSyncApi, serveForTest } from '../support/loopback';
 import { wholeCsv } from '../support/outlets';
 import { createRandom } from '../support/random';
 import { NEEDS_POSTGRES, newPostgresDatabase, startServer, type TestServer } from '../support/server';
@@ -82,7 +81,7 @@ async function backUpAndRestore(t: TestContext, servers: TestServer[], databaseU
   await servers[0]!.addAccount(ACCOUNT.email, ACCOUNT.password);
   const proxy = await startFaultProxy(t, servers, databaseUrl);
   const { profile, readings, random } = aYearOfReadings();
-  const phone = await createPhone(createHttpSyncApi);
+  const phone = await createPhone(patientSyncApi);
   await phone.save(profile);
 
   // Only the queue's own timers move it on, while the kitchen goes on storing, adding notes and deleting.
@@ -103,7 +102,7 @@ async function backUpAndRestore(t: TestContext, servers: TestServer[], databaseU
   assert.ok(Object.values(proxy.seen).every((count) => count > 0));
   assert.ok(!phone.reports.includes('backup_lost_data'), 'The server lost entries that it had given out');
 
-  const fresh = await createPhone(createHttpSyncApi);
+  const fresh = await createPhone(patientSyncApi);
   await fresh.signIn(servers.at(-1)!.url);
   const [listed, ...others] = await fresh.backup.listBackedUp();
   assert.deepEqual([listed!.readingCount + listed!.deletedCount, others], [COUNT, []]);
@@ -137,7 +136,7 @@ test('a server that starts again with an empty database gets everything again', 
   let server = await startServer();
   t.after(() => server.stop());
   await server.addAccount(ACCOUNT.email, ACCOUNT.password);
-  const phone = await createPhone(createHttpSyncApi);
+  const phone = await createPhone(patientSyncApi);
   const profile = aProfile();
   await phone.save(profile);
   await phone.store(aReading(profile), aReading(profile));

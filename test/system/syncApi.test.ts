@@ -12,7 +12,7 @@ import { createHttpSyncApi } from '../../src/platform/httpSyncApi';
 import { anAmendment } from '../support/amendments';
 import { aProfile, aReading, NOON } from '../support/builders';
 import { english } from '../support/language';
-import { serveForTest } from '../support/loopback';
+import { patientSyncApi, serveForTest } from '../support/loopback';
 import { startServer } from '../support/server';
 import { ACCOUNT, createFakeSyncApi } from '../support/syncApi';
 
@@ -26,7 +26,7 @@ const IMPLEMENTATIONS: Record<string, () => Promise<{ api: SyncApi; stop?(): Pro
   async 'axios and the real server'() {
     const server = await startServer();
     await server.addAccount(ACCOUNT.email, ACCOUNT.password);
-    return { api: createHttpSyncApi(server.url), stop: server.stop };
+    return { api: patientSyncApi(server.url), stop: server.stop };
   },
 };
 
@@ -168,7 +168,7 @@ test("GET /readings gives a phone's readings whole and in pages, oldest first an
   const server = await startServer();
   t.after(server.stop);
   await server.addAccount(ACCOUNT.email, ACCOUNT.password);
-  const api = createHttpSyncApi(server.url);
+  const api = patientSyncApi(server.url);
   const token = await api.login(ACCOUNT);
   const profile = aProfile();
   const page = async (query = '') => {
