@@ -47,7 +47,7 @@ export default {
     },
     sending: {
       title: 'What you send',
-      text: 'A mail, print, backup file or probe log leaves the app only when you ask. Backup files are not encrypted. The probe log holds no person’s name and no item.',
+      text: 'A mail, print, backup file or probe log leaves the app only when you ask. Backup files are not encrypted, and one saved during a restore names your backup account. The probe log holds no person’s name and no item.',
     },
     backup: {
       title: 'Cloud backup',

@@ -53,7 +53,7 @@ export default {
     },
     sending: {
       title: 'Lo que usted envía',
-      text: 'Un correo, una impresión, un archivo de respaldo o el historial del termómetro solo sale de la app cuando usted lo pide. Los archivos de respaldo no están cifrados. El historial del termómetro no contiene nombres de personas ni artículos.',
+      text: 'Un correo, una impresión, un archivo de respaldo o el historial del termómetro solo sale de la app cuando usted lo pide. Los archivos de respaldo no están cifrados, y uno guardado durante una restauración indica su cuenta de respaldo. El historial del termómetro no contiene nombres de personas ni artículos.',
     },
     backup: {
       title: 'Respaldo en la nube',
