@@ -155,6 +155,29 @@ test('putting a fast phone right takes no time from a batch that another phone s
   assert.equal((await measure(b, 4))[0], 'P');
 });
 
+test('a batch that began on a fast clock gains no time when that clock is put right unseen', async (t) => {
+  const { a, b, on } = await withSlowPhone(t, -60);
+  await bringInStep(a, b);
+  const batchId = await on(b, async (cook) => {
+    cook.choose('Cooling');
+    cook.selection.take(cook.chosen().offers!.at(-1)!);
+    await cook.type(60);
+    return cook.chosen().agenda!.batches.find(({ start }) => start.doubts)!.id;
+  });
+  // The phone sleeps for 150 minutes, past the deadline of 120, and meanwhile its clock is corrected.
+  a.clock.skip(150 * MINUTE_MS);
+  b.clock.wall.start += 90 * MINUTE_MS;
+  await bringInStep(a, b);
+  await on(b, async (cook) => {
+    assert.ok(await cook.selection.start({ kind: 'batch', batchId }));
+    await cook.type(4);
+  });
+  b.clock.skip(31 * MINUTE_MS);
+  const batch = (await createBatches(b).find(batchId))!;
+  assert.equal(batch.state, 'failed');
+  assert.match(describeVerdict(batch, displayIn('en')), /^A phone's clock was wrong/);
+});
+
 test('while its clock is wrong a phone marks its readings, and saves any edit but one of check times', async (t) => {
   const { a, b, on, profile } = await withSlowPhone(t, 2 * 24 * 60);
   const doubtsOfReading = () =>

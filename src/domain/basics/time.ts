@@ -13,6 +13,8 @@ export type Day = number;
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
+/** Two clocks agree while they are no further apart than this. */
+export const MOST_CLOCK_DIFFERENCE_MS = 5 * MINUTE_MS;
 /** No clock on Earth is set further from UTC. */
 export const WIDEST_OFFSET_MIN = 14 * 60;
 

@@ -2,7 +2,7 @@
 import { byTime, ofKind, type Entry } from '../journal/entry';
 import { isSettled, sortTimeOf, timeOf, type SeriesValue } from '../measuring/series';
 import type { MilliC } from '../basics/temperature';
-import { DAY_MS, MINUTE_MS, type Stamp } from '../basics/time';
+import { DAY_MS, MINUTE_MS, MOST_CLOCK_DIFFERENCE_MS, type Stamp } from '../basics/time';
 import {
   batchEndEntry,
   batchMeasurementEntry,
@@ -13,7 +13,8 @@ import {
   type MeasurementDeletion,
 } from './entries';
 
-export type BatchMeasurement = SeriesValue & Pick<BatchStart, 'probeName' | 'phoneId' | 'deadlineOffsets'>;
+export type BatchMeasurement = SeriesValue &
+  Pick<BatchStart, 'probeName' | 'phoneId' | 'ahead' | 'deadlineOffsets'>;
 
 export interface Stage {
   to: MilliC;
@@ -82,9 +83,14 @@ const MEASURABLE_AFTER_FAIL_MS = 12 * 60 * MINUTE_MS;
 
 export const hasWrongClock = ({ doubts = [] }: SeriesValue) => doubts.includes('clock');
 
+/** How far a value's time in its batch is ahead of the server's. */
+const leadOf = ({ ahead = 0, behind = 0 }: BatchMeasurement) => ahead + behind;
+
 /** Whether the time since `timedFrom` is unknown. A clock that was wrong all along still gives true lengths of time. */
 export function isMistimed(measurement: BatchMeasurement, timedFrom: BatchMeasurement) {
   if (timeOf(measurement) < sortTimeOf(measurement)) return true;
+  // A fast clock was put right while the app could not see it.
+  if (leadOf(timedFrom) - leadOf(measurement) > MOST_CLOCK_DIFFERENCE_MS) return true;
   return hasWrongClock(timedFrom) ? measurement.phoneId !== timedFrom.phoneId : hasWrongClock(measurement);
 }
 

@@ -10,6 +10,8 @@ import { UNITS } from '../basics/temperature';
 const measured = {
   ...seriesFields,
   probeName: shortText.optional(),
+  /** How many milliseconds the phone's clock was ahead of the server's. */
+  ahead: lagField.optional(),
   /** The offset from UTC at each stage's deadline, timed from this value. Only stored when the clocks will change. */
   deadlineOffsets: listOf(offsetField, 2).optional(),
 };

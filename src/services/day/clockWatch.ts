@@ -3,9 +3,9 @@ import { clockLastSeen, keepClockSeen } from '../../db/day/clockSeen';
 import type { Sql } from '../../db/database';
 import { insertEntries, thisPhone } from '../../db/journal/entries';
 import { afterClockBack, canMeasure } from '../../domain/cooling/batch';
-import type { Clock, Stamp } from '../../domain/basics/time';
+import { MOST_CLOCK_DIFFERENCE_MS, type Clock, type Stamp } from '../../domain/basics/time';
 import type { Changes } from '../changes';
-import { MOST_DIFFERENCE_MS, type ServerClock } from './serverClock';
+import type { ServerClock } from './serverClock';
 
 /** A phone corrects its own clock by steps of up to this. */
 const UPKEEP_MS = 5000;
@@ -29,7 +29,7 @@ export function createClockWatch({ clock, newId, changes, serverClock, report }:
     const phoneId = await thisPhone(sql);
     // A fast clock that has been put right gains no time on a batch that another phone started.
     const putRight =
-      last && last.serverTime < last.instant && now.instant > last.serverTime - MOST_DIFFERENCE_MS;
+      last && last.serverTime < last.instant && now.instant > last.serverTime - MOST_CLOCK_DIFFERENCE_MS;
     const batches = (await batchesInQuestion(sql, now)).filter(
       (batch) => canMeasure(batch, now.instant) && !(putRight && batch.timedFrom.phoneId !== phoneId),
     );

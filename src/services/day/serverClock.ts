@@ -1,10 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import { UserError } from '../../domain/basics/errors';
-import { MINUTE_MS, type Clock } from '../../domain/basics/time';
+import { MOST_CLOCK_DIFFERENCE_MS, type Clock } from '../../domain/basics/time';
 import type { Profile } from '../../domain/profile/profile';
-
-export const MOST_DIFFERENCE_MS = 5 * MINUTE_MS;
 
 const checkTimesIn = ({ groups }: Profile) =>
   groups
@@ -20,7 +18,7 @@ export function createServerClock(clock: Clock) {
     store,
     compare(serverTime: number) {
       const ahead = clock.now().instant - serverTime;
-      store.setState(Math.abs(ahead) > MOST_DIFFERENCE_MS ? ahead : 0);
+      store.setState(Math.abs(ahead) > MOST_CLOCK_DIFFERENCE_MS ? ahead : 0);
     },
     forget: () => store.setState(0),
     differs: () => store.getState() !== 0,

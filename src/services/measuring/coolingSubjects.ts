@@ -17,12 +17,14 @@ export interface Phone extends Pick<Core, 'clock' | 'serverClock'> {
   id?: string;
 }
 
-function measured(measurement: Measurement, { stages }: Cooling, { id, clock }: Phone) {
+function measured(measurement: Measurement, { stages }: Cooling, { id, clock, serverClock }: Phone) {
   const { instant, offsetMin, probeName } = measurement;
+  const ahead = Math.round(instant - serverClock.timeAt(instant));
   const deadlineOffsets = stages.map(({ minutes }) => clock.offsetAt(instant + minutes * MINUTE_MS));
   return {
     ...seriesValueOf(measurement),
     ...(id && { phoneId: id }),
+    ...(ahead > 0 && { ahead }),
     ...(probeName && { probeName }),
     ...(deadlineOffsets.some((offset) => offset !== offsetMin) && { deadlineOffsets }),
   };
