@@ -316,9 +316,10 @@ test("another phone's limit reaches an open profile within a minute, and is poin
   }));
   await elapse(MINUTE_MS);
   expect(await screen.findByText(/^Whole milk: 0.0 to 4.0 °C, instead of 0.0 to 5.0 °C/)).toBeTruthy();
+  expect(screen.getByText(/^Limits have changed/)).toBeTruthy();
   await tap('Got it');
   await tap('Back');
-  expect(screen.queryByText(/changed limits/)).toBeNull();
+  expect(screen.queryByText(/^Limits have changed/)).toBeNull();
 });
 
 test("the editor takes up a check time that another phone has just added, so that both phones' times stand", async () => {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Reading } from '../../src/domain/readings/reading';
@@ -51,7 +53,7 @@ const rows = () => screen.queryAllByTestId('reading-row');
 
 test('acceptance 9: the failed readings go to two ticked recipients as a CSV of a header and 2 rows', async () => {
   const recipients = ['a@example.com', 'b@example.com', 'c@example.com'].map((email) => ({
-    id: email,
+    id: randomUUID(),
     email,
     selected: false,
   }));
