@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import type { OfferedFile } from '../platform/checklistFiles.types';
+import type { OfferedFile } from '../services/backup/file';
 import type { Preview } from '../services/backup/file/preview';
 import type { Chosen } from '../services/backup/file/restore';
 import { useCurrentDay } from './useDay';

@@ -11,6 +11,8 @@ import { restoreFile, type Chosen } from './restore';
 import { saveFile } from './save';
 import type { Watch } from './watch';
 
+export type { OfferedFile };
+
 const AT_RISK_AFTER_DAYS = 14;
 const NOT_NOW_MS = 30 * DAY_MS;
 const NOT_NOW_KEY = 'backupNoticePutOff';
