@@ -100,7 +100,7 @@ module.exports = [
     // Crash reports are for programmers.
     ignores: [...TESTS, 'src/services/diagnostics.ts'],
     plugins: { app: { rules: { 'no-bare-words': noBareWords } } },
-    rules: { 'app/no-bare-words': process.env.STRICT_WORDS ? 'error' : 'off' },
+    rules: { 'app/no-bare-words': 'error' },
   },
   // Their schemas let only ISO dates through.
   { files: ['src/domain/backup/wire*.ts'], ignores: TESTS, rules: hermesRules() },
