@@ -23,7 +23,8 @@ export function newDataDir(): string {
   return folder;
 }
 
-let built = false;
+// `npm run test:browser` builds before Playwright starts its workers.
+let built = process.env.TEST_WORKER_INDEX !== undefined;
 
 /** Starts the built command. The developer's own DATABASE_URL and PORT never reach it. */
 function spawnCli(args: string[], env: Record<string, string | undefined>) {
