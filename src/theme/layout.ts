@@ -26,7 +26,7 @@ export function useLayout() {
     textScale,
     twoPanes: width >= WIDTHS.twoPanesFrom,
     short: (height - top - bottom) / textScale < ROOMY_HEIGHT,
-    rowSize: rowSizeFor(width / textScale),
+    rowSize: rowSizeFor(Math.min(width, WIDTHS.list) / textScale),
     /** The text is so large for this width that what sat side by side must stack. */
     cramped: width / textScale < NARROWEST_ROW,
   };

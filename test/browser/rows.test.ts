@@ -44,7 +44,8 @@ for (const [locale, freezer] of [
       await expect(rows.nth(2)).toContainText(freezer);
       for (const width of [320, 360, 390, 600, 1200]) {
         await page.setViewportSize({ width, height: 4000 });
-        const wide = width / textScale >= 600;
+        // The list stops growing at 840 px, which at 200% leaves no room for a user's name.
+        const wide = width >= 600 && textScale === 1;
         const label = rows.nth(1).getByText(wide ? 'Tuna mayonnaise' : 'Tuna mayonna…', { exact: true });
         await expect(rows.nth(1).getByText('Early shift')).toHaveCount(wide ? 1 : 0);
         await expect.poll(async () => (await label.boundingBox())!.height).toBeLessThan(30 * textScale);
