@@ -51,7 +51,7 @@ export function TaskRow({
         {cramped && shownFigure}
         {!!detail && (
           <AppText kind="caption" tone="muted">
-            {detail}
+            {detail.replaceAll(' °', '\u00a0°')}
           </AppText>
         )}
         {share !== undefined && (

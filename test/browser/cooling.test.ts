@@ -91,7 +91,7 @@ test('batches are started, measured, ended, failed with the app closed, answered
   }
 
   await reopenAt(page, '11:42');
-  await waitForText(page, 'to-do-row', /chicken stock.*21 °C or below by 12:00.*1[78] min/);
+  await waitForText(page, 'to-do-row', /chicken stock.*21\s°C or below by 12:00.*1[78] min/);
   await assertAccessible(page);
   await rows(page, 'to-do-row', 'chicken stock').click();
   await waitForText(page, 'item-picker', 'Batch from 10:00');

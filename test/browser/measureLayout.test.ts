@@ -68,6 +68,30 @@ for (const [name, viewport, textScale] of [
   });
 }
 
+for (const textScale of [1, 2])
+  test(`on the narrowest phone at ${textScale * 100}% text, the Spanish for the probe and the user is whole`, async ({
+    openApp,
+  }) => {
+    const { page } = await openApp({
+      locale: 'es-US',
+      viewport: { width: 320, height: 640 },
+      textScale,
+      time: BEFORE_NOON,
+      checklist: checklistOf(2, { check: true }),
+    });
+    await openProfile(page);
+    await shown(page, 'to-do-row').waitFor();
+    for (const text of ['Sin vincular', 'Elija usuario']) {
+      const isWhole = () =>
+        page
+          .getByText(text, { exact: true })
+          .evaluate(
+            (one) => one.scrollWidth <= one.clientWidth && one.getBoundingClientRect().right <= innerWidth,
+          );
+      await expect.poll(isWhole, `${text} is cut off`).toBe(true);
+    }
+  });
+
 test('however many fails wait for a recheck, the reading just stored is in sight', async ({ openApp }) => {
   const { page } = await openApp({ checklist: checklistOf(5) });
   await openProfile(page);

@@ -7,6 +7,7 @@ import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { useToast } from '../../components/useToast';
 import { useLinkState, useTasks } from '../../hooks/useMeasuring';
+import { useLayout } from '../../theme/layout';
 
 /** Opens Today, and counts what is waiting there. */
 export function TodayChip({ profileId }: { profileId: string }) {
@@ -47,12 +48,19 @@ export function ProbeChip({ practice }: { practice: boolean }) {
   const navigation = useNavigation();
   const toast = useToast();
   const status = useLinkState((link) => link.status);
+  const { cramped } = useLayout();
+  const { icon, tone } = LOOKS[status];
   return (
-    <Chip
-      testID="probe-status"
-      label={t(`probe.status.${status}`)}
-      {...LOOKS[status]}
-      onPress={() => (practice ? toast(t('measuring.practice.onlyProbe')) : navigation.navigate('PairProbe'))}
-    />
+    <View className="shrink">
+      <Chip
+        testID="probe-status"
+        label={t(`probe.status.${status}`)}
+        icon={cramped ? undefined : icon}
+        tone={tone}
+        onPress={() =>
+          practice ? toast(t('measuring.practice.onlyProbe')) : navigation.navigate('PairProbe')
+        }
+      />
+    </View>
   );
 }

@@ -15,6 +15,7 @@ import { useSelection, useSideStep, useUser } from '../../../hooks/useMeasuring'
 import { useServices } from '../../../hooks/useServices';
 import { useLanguageOfName } from '../../../hooks/useSettings';
 import { nameLanguage, type Language } from '../../../language';
+import { useLayout } from '../../../theme/layout';
 
 /** `onClose` is given the user, unless the cook went back. */
 export function UserSheet({ onClose }: { onClose(chosen?: User): void }) {
@@ -76,6 +77,8 @@ export function UserBox() {
   const { users } = useSelection();
   const user = useUser();
   const [open, setOpen] = useState(false);
+  // On a narrow phone the name needs the icon's room.
+  const roomy = useLayout().rowSize !== 'narrow';
   return (
     <>
       <Pressable
@@ -86,7 +89,7 @@ export function UserBox() {
         onPress={() => setOpen(true)}
         className={`min-h-12 flex-row items-center gap-3 rounded-field border bg-control px-4 active:bg-raised ${user ? 'border-control' : 'border-action'}`}
       >
-        <Icon name="person-outline" size={24} />
+        {roomy && <Icon name="person-outline" size={24} />}
         <AppText kind="title" numberOfLines={1} className="flex-1">
           {user?.name ?? t('measuring.user.choose')}
         </AppText>
