@@ -51,6 +51,14 @@ async function storeMilk(page: Page) {
   await storeManually(page, 'Whole milk', '3');
 }
 
+/** From Profiles to the detail of a new reading, once the server has it. */
+async function backUpMilk(page: Page) {
+  await storeMilk(page);
+  await tap(page, 'View Readings');
+  await shown(page, 'reading-row').click();
+  await see(page, 'Backed up');
+}
+
 test('acceptance 11: a reading stored in airplane mode is local, and is synced on reconnect', async ({
   openApp,
 }) => {
@@ -112,10 +120,7 @@ test('after a new password the app asks for a sign-in, catches up, and another b
 
 test('part of a record is never shown as the whole', async ({ openApp }) => {
   const { page: first, server, email } = await openSignedIn(openApp);
-  await storeMilk(first);
-  await tap(first, 'View Readings');
-  await shown(first, 'reading-row').click();
-  await see(first, 'Backed up');
+  await backUpMilk(first);
 
   const { page } = await openApp();
   await signIn(page, email);
@@ -155,7 +160,7 @@ test('a second browser with an old copy of the checklist is asked once, and beco
   openApp,
 }) => {
   const { page, email } = await openSignedIn(openApp);
-  await storeMilk(page);
+  await backUpMilk(page);
 
   const items = CHECKLIST.items.map((item, n) => (n ? item : { ...item, high: 8 }));
   const { page: second } = await openApp({ checklist: { ...CHECKLIST, items } });

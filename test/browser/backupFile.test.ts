@@ -46,19 +46,18 @@ async function finishRestore(page: Page) {
 /** Overwrites bytes of the database's file in the browser's storage, from a page that does not hold it open. */
 async function spoilRecords(page: Page, url: string, position: number) {
   await leaveApp(page, url);
-  const spoiled = `(async () => {
+  const spoil = `(async () => {
     const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
     for await (const handle of pool.values()) {
       if ((await handle.getFile()).size <= 4096) continue;
       const writer = await handle.createWritable({ keepExistingData: true });
       await writer.write({ type: 'write', position: ${position}, data: 'spoiled' });
-      await writer.close();
-      return true;
+      return writer.close();
     }
-  })().catch(() => false)`;
+    throw new Error('There is no database to spoil');
+  })()`;
   // The page that was left lets go of the file a moment later.
-  while (!(await page.evaluate(spoiled)));
-  await page.goto(url);
+  await expect(() => page.evaluate(spoil)).toPass();
 }
 
 test('a file that is saved from the notice brings the records back after the browser has lost them', async ({
@@ -76,6 +75,7 @@ test('a file that is saved from the notice brings the records back after the bro
   await page.getByText(AT_RISK).waitFor({ state: 'detached' });
 
   await spoilRecords(page, server.url, 3);
+  await page.goto(server.url);
   await see(page, 'The records are gone');
   await tap(page, 'Start again');
   await previewFile(page, file.subarray(0, -30));
@@ -117,10 +117,11 @@ test('a file from another phone is joined when asked, and a later one shows its 
 test('a damaged database is named as such, set aside, and can be saved', async ({ openApp }) => {
   const { page, server } = await openApp({ checklist: CHECKLIST });
   await storeOneReading(page);
-  // As in Safari before 26.
-  await page.addInitScript('delete FileSystemFileHandle.prototype.createWritable');
   // In the list of tables.
   await spoilRecords(page, server.url, 4096 + 100);
+  // As in Safari before 26.
+  await page.addInitScript('delete FileSystemFileHandle.prototype.createWritable');
+  await page.goto(server.url);
   await see(page, 'The records are damaged');
   await assertAccessible(page);
   await tap(page, 'Start again');

@@ -36,9 +36,11 @@ const COOLING = {
   },
 };
 
+const setTime = (page: Page, time: string) => page.clock.setSystemTime(`2027-01-06T${time}:00Z`);
+
 /** The app is closed, and opened again at this time. */
 async function reopenAt(page: Page, time: string) {
-  await page.clock.setSystemTime(`2027-01-06T${time}:00Z`);
+  await setTime(page, time);
   await page.reload();
   await openProfile(page);
   await see(page, 'To do');
@@ -47,7 +49,7 @@ async function reopenAt(page: Page, time: string) {
 
 async function openKitchen(openApp: OpenApp) {
   const checklist = { ...CHECKLIST, items: [...CHECKLIST.items, COOLING] };
-  const app = await openApp({ checklist, time: new Date('2027-01-06T10:00:00Z') });
+  const app = await openApp({ checklist, time: new Date('2027-01-06T09:50:00Z') });
   await openProfile(app.page);
   await chooseUser(app.page);
   return app;
@@ -79,7 +81,10 @@ test('batches are started, measured, ended, failed with the app closed, answered
   const { page } = await openKitchen(openApp);
   await pairProbe(page, 61);
   await chooseItem(page, 'Cooling');
-  await storeStable(page, '61.0');
+  await settle(page, '61.0');
+  // However long the pairing took, the batch starts in this minute.
+  await setTime(page, '10:00');
+  await tap(page, 'Store Reading');
   await nameBatch(page, 'chicken stock');
   for (const food of ['rice', 'gravy']) {
     await chooseItem(page, 'Cooling');
