@@ -152,7 +152,7 @@ test('batches are started, measured, ended, failed with the app closed, answered
   await see(page, '0 readings, 0 failed · 3 cooling batches, 2 failed');
   await waitForText(page, 'cooling-row', /P.?6 Jan10:00.*4\.0 °C.*Reached 5 °C in 5 h 5\d min/);
   await expect(rows(page, 'cooling-row', 'chicken stock')).toHaveAccessibleName(
-    /4\.0 °C, at 15:5.*1 measurement deleted/,
+    /4\.0 °C at 15:5.*1 measurement deleted/,
   );
   await assertAccessible(page);
   await page.getByRole('checkbox', { name: 'Failed only' }).click();

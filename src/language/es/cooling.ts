@@ -17,7 +17,7 @@ export default {
   },
   passedWithWarning: 'Pasó con advertencia',
   underAMinute: 'menos de 1 min',
-  timeLeft: 'Tiempo restante: {{time}}',
+  timeLeft: 'Restante: {{time}}',
   valueAt: '{{value}} a las {{time}}',
   goal: '{{target}} o menos para las {{time}}',
   stage: {

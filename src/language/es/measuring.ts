@@ -159,7 +159,7 @@ export default {
     new: 'Lote nuevo',
     newDetail: 'Empieza a contar el tiempo',
     aim: 'A {{target}} en {{time}}',
-    running: 'Lote de las {{time}} · Tiempo restante: {{left}}',
+    running: 'Lote de las {{time}} · Restante: {{left}}',
     over: 'Lote de las {{time}} · falló',
     next: 'Meta: {{goal}}',
     started: 'Enfriamiento iniciado',

@@ -68,18 +68,12 @@ export function PairedProbe() {
             {state.canIdentify && (
               <Button
                 look="outline"
-                icon="flare"
                 label={t('probe.identify')}
                 busy={identify.isPending}
                 onPress={identify.mutate}
               />
             )}
-            <Button
-              look="outline"
-              icon="link-off"
-              label={t('probe.forget.open')}
-              onPress={() => setForgetting(true)}
-            />
+            <Button look="outline" label={t('probe.forget.open')} onPress={() => setForgetting(true)} />
           </ButtonRow>
         )}
       </View>

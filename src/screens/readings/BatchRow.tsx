@@ -33,7 +33,8 @@ export const BatchRow = memo(function BatchRow({ batch, display, today, alike }:
   const value = formatBatchValue(batch, last.value, display.unit);
   const verdict = describeVerdict(batch, display);
   // The row's time is the start's, so the last value needs its own, unless the verdict gives it.
-  const timeIsTold = last === start || verdict.includes(describeMeasurement(batch, last, display));
+  const valueAt = describeMeasurement(batch, last, display);
+  const timeIsTold = last === start || verdict.includes(valueAt);
   const underValue = timeIsTold ? undefined : display.time(last);
   const manual = measurements.some(({ source }) => source === 'manual');
   const story = [verdict, describeActions(batch, t), manual && t('readings.row.manualEntry')];
@@ -47,6 +48,9 @@ export const BatchRow = memo(function BatchRow({ batch, display, today, alike }:
     t('readings.row.batch'),
     resultWord(result, t),
     `${display.date(start)} ${time}`,
+    timeIsTold ? value : valueAt,
+    ...story,
+    ...doubts,
   ];
   return (
     <RecordRow
@@ -57,7 +61,7 @@ export const BatchRow = memo(function BatchRow({ batch, display, today, alike }:
       date={shortDate(start, today, display)}
       icon="ac-unit"
       remarks={[start.answer, ...story].flatMap((remark) => remark || [])}
-      spoken={[...spoken, value, underValue, ...story, ...doubts].filter(Boolean).join(', ')}
+      spoken={spoken.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Batch', { batchId: batch.id })}
     />
   );
