@@ -42,6 +42,7 @@ export async function createServices(devices: Devices) {
   const diagnostics = createDiagnostics(devices.crashReporter, settings);
   const core = createCore({ db, clock, newId, report: diagnostics.report });
   await devices.recovery.watchForReadings(core);
+  await core.serverClock.keepIn(devices.storage, (error) => core.report('clock_not_kept', error));
   const probes = await createProbes(devices);
   const currentUser = createCurrentUser(clock, foreground);
   const language = createLanguage(devices.region, settings, currentUser);

@@ -10,10 +10,12 @@ import { openFile } from '../../src/domain/checklist/openFile';
 import { describeVerdict } from '../../src/language/cooling';
 import { createChecklists } from '../../src/services/checklist/checklists';
 import { createBatches } from '../../src/services/day/batches';
+import { createServerClock } from '../../src/services/day/serverClock';
 import { createProfileEditing } from '../../src/services/profile/profileEditing';
 import type { Phone } from '../support/backup';
 import { aProfile, chilledItems, NOON } from '../support/builders';
 import { aCoolingItem } from '../support/cooling';
+import { createMemoryStorage } from '../support/devices';
 import { cookAt } from '../support/measuring';
 import { bringInStep, openAccount } from '../support/phones';
 
@@ -121,6 +123,18 @@ test('a synced phone that is an hour slow does not pass late cooling, and the ba
     assert.deepEqual([isOpenFail(batch), batch.last.doubts], [true, ['clock']]);
     assert.match(describeVerdict(batch, displayIn('en')), /^A phone's clock was wrong/);
   }
+});
+
+test('a slow phone that restarts with no connection still does not pass late cooling', async (t) => {
+  const { a, b, pass, measure } = await withSlowPhone(t, 60);
+  const storage = createMemoryStorage();
+  await b.serverClock.keepIn(storage, assert.ifError);
+  pass(135);
+  await bringInStep(a, b);
+  b.network.set(false);
+  const restarted = { ...b, serverClock: createServerClock(b.clock) };
+  await restarted.serverClock.keepIn(storage, assert.ifError);
+  assert.deepEqual((await measure(restarted, 4)).slice(0, 2), ['F', 'Cooling failed']);
 });
 
 test('a phone that is two minutes slow passes a good batch', async (t) => {

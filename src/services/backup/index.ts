@@ -35,11 +35,13 @@ export function createCloudBackup(core: Core, devices: BackupDevices) {
   const tokens = createTokens(devices.secrets);
   let live: { session: Session; queue: Queue } | null = null;
 
+  // With no server to ask, nothing could show that the clock has been put right.
+  store.subscribe(({ signIn }) => (signIn === 'out' || signIn === 'expired') && core.serverClock.forget());
+
   function close() {
     live?.session.end();
     live?.queue.stop();
     live = null;
-    core.serverClock.forget();
   }
 
   function expire() {

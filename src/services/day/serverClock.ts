@@ -3,6 +3,9 @@ import { createStore } from 'zustand/vanilla';
 import { UserError } from '../../domain/basics/errors';
 import { MOST_CLOCK_DIFFERENCE_MS, type Clock } from '../../domain/basics/time';
 import type { Profile } from '../../domain/profile/profile';
+import type { Storage } from '../../platform/storage';
+
+const KEY = 'clockDifference';
 
 const checkTimesIn = ({ groups }: Profile) =>
   groups
@@ -19,6 +22,12 @@ export function createServerClock(clock: Clock) {
     compare(serverTime: number) {
       const ahead = clock.now().instant - serverTime;
       store.setState(Math.abs(ahead) > MOST_CLOCK_DIFFERENCE_MS ? ahead : 0);
+    },
+    /** A restart with no connection must not forget that the clock is wrong. */
+    async keepIn(storage: Storage, onError: (error: unknown) => void) {
+      const kept = await storage.read(KEY);
+      if (typeof kept === 'number') store.setState(kept);
+      store.subscribe((ahead) => void storage.write(KEY, ahead).catch(onError));
     },
     forget: () => store.setState(0),
     differs: () => store.getState() !== 0,
