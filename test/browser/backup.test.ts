@@ -163,7 +163,11 @@ test('a second browser with an old copy of the checklist is asked once, and beco
   await backUpMilk(page);
 
   const items = CHECKLIST.items.map((item, n) => (n ? item : { ...item, high: 8 }));
-  const { page: second } = await openApp({ checklist: { ...CHECKLIST, items } });
+  const { page: second } = await openApp({
+    checklist: { ...CHECKLIST, items },
+    // So small that the question has to scroll.
+    viewport: { width: 320, height: 568 },
+  });
   await signIn(second, email);
   await see(second, 'Is this the same kitchen?');
   await see(second, /Whole milk: was 0.0 to 8.0 °C, now 0.0 to 5.0 °C/);
