@@ -96,7 +96,7 @@ test('in Hebrew, a note reads from the right, and its signer’s name stays clea
   const press = pressOn(page);
   const html = await kitchen.print('list', {}, createDisplay('en', 'C', createDateStyle('he-IL', true)));
   await press.show({ paper: UPRIGHT, html });
-  await assertLeftToRight(page.locator('.note'), ['מגשים', '5', 'ערב', '6', 'Jan']);
+  await assertLeftToRight(page.locator('.note'), ['מגשים', '5', 'ערב', 'בינו', '6', '16:04']);
 });
 
 const WEEKS: Record<string, Omit<KitchenPlan, 'firstDay' | 'days'>> = {
