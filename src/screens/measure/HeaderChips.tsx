@@ -51,7 +51,7 @@ export function ProbeChip({ practice }: { practice: boolean }) {
   const { cramped } = useLayout();
   const { icon, tone } = LOOKS[status];
   return (
-    <View className="shrink">
+    <View className={cramped ? '-mr-2 shrink' : ''}>
       <Chip
         testID="probe-status"
         label={t(`probe.status.${status}`)}
