@@ -62,7 +62,7 @@ test('acceptance 4: 4.0 °C is confirmed as P, in the normal colour, and is ther
   await tap(restarted, 'View Readings');
   await see(restarted, '1 reading, 0 failed');
   const row = shown(restarted, 'reading-row');
-  await expect(row).toHaveText(/^Whole milkP\d+ \w+ \d{4}\d\d:\d\d4\.0 °C$/);
+  await expect(row).toHaveText(/^Whole milkP6 Jan14:\d\d4\.0 °C$/);
   await expect(row.getByText('4.0 °C')).toHaveCSS('color', NORMAL);
 });
 
@@ -70,8 +70,10 @@ test('acceptance 5: 9.2 °C is red with an alert, asks for a corrective action, 
   openApp,
 }) => {
   const { page, probe } = await measureMilk(openApp, 4);
-  const placeOfControls = () =>
-    Promise.all([button(page, 'Store Reading'), shown(page, 'item-picker')].map((one) => one.boundingBox()));
+  const placeOfControls = async () => [
+    await button(page, 'Store Reading').boundingBox(),
+    await shown(page, 'item-picker').boundingBox(),
+  ];
   const before = await placeOfControls();
   await probe.setTemperature(9.2);
   await windOn(page, 1000);

@@ -48,14 +48,14 @@ test('a profile made by hand, with the keyboard, can be measured', async ({ open
   await see(page, 'Enter the profile name');
   await field(page, 'Name').fill('Van');
   await tap(page, 'Add user');
-  await field(page, 'User name').waitFor();
+  await expect(field(page, 'User name')).toBeFocused();
   await page.keyboard.type('Driver\nPorter\n');
   await see(page, '2 users in the list');
   await page.keyboard.press('Escape');
 
   await openTab(page, 'Items');
   await tap(page, 'Add item');
-  await field(page, 'Label').waitFor();
+  await expect(field(page, 'Label')).toBeFocused();
   await page.keyboard.type('Milk\n0\n5\nSorbet\n−25,5\n-30\n');
   await see(page, 'The low limit (-25.5) must be less than the high limit (-30)');
   await expect(page.locator(':focus')).toHaveAttribute('aria-label', 'Low limit');
@@ -70,7 +70,7 @@ test('a profile made by hand, with the keyboard, can be measured', async ({ open
   await field(page, 'Note').fill('Given to staff');
   await page.keyboard.press('Enter');
   await see(page, 'Added Given to staff');
-  await field(page, 'Note').and(page.locator(':focus')).waitFor();
+  await expect(field(page, 'Note')).toBeFocused();
   await page.keyboard.type('Refrozen\n');
   await tap(page, 'Close');
   await tap(page, 'Save');

@@ -12,10 +12,10 @@ import {
   waitForText,
 } from './support/jobs';
 
-test('two minutes before midnight, practice shows a check and a fail, and Today leads to both', async ({
+test('just before midnight, practice shows a check and a fail, and Today leads to both', async ({
   openApp,
 }) => {
-  const { page } = await openApp({ viewport: SIZES.small, time: new Date('2027-01-06T23:56:00Z') });
+  const { page } = await openApp({ viewport: SIZES.small, time: new Date('2027-01-06T23:55:00Z') });
   await tap(page, /^Try the practice probe/);
   await chooseUser(page, 'Trainee');
   await tap(page, /^Fridges, 00:00, Due/);

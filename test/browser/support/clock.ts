@@ -8,7 +8,10 @@ const faked = new WeakSet<Page>();
 
 const shieldOf = (page: Page) => page.getByTestId('shield');
 
-/** Before each action or assertion, Playwright winds the clock on until the app takes touches again. */
+/**
+ * Before each action or assertion, Playwright winds the clock on until the app takes touches again.
+ * Use a page's locators one at a time: of two that meet the shield together, one waits for ever.
+ */
 const skipShields = (page: Page) =>
   page.addLocatorHandler(
     shieldOf(page),
