@@ -142,6 +142,8 @@ test('To do takes a corrective action for an open fail, and dismisses its rechec
   fireEvent.changeText(screen.getByLabelText('Note'), 'Binned');
   await tap('Save note');
   expect(byId('to-do-row')).toHaveTextContent(/Recheck Potato salad9\.0 °C at .* · Binned/);
+  // The value never breaks before its unit.
+  expect(byId('to-do-row')).toHaveTextContent(/9\.0\u00a0°C/, { normalizer: (text) => text });
   await tap('Dismiss: Recheck Potato salad');
   expect(screen.queryByText('To do')).toBeNull();
 });
