@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import { unitSign } from '../domain/basics/temperature';
 import { nameKey } from '../domain/basics/text';
 import { LIST_NAMES, type ChecklistGroup, type ChecklistItem } from '../domain/checklist/checklist';
-import { titleOf, type Entry, type ProfileForm } from '../domain/checklist/form';
+import { titleOf, type FormRow, type ProfileForm } from '../domain/checklist/form';
 import { allGroups } from '../domain/checklist/group';
 import { describeExtras, describeItem, describeSchedule } from './checklist';
 import { describeLimits } from './common';
@@ -58,8 +58,8 @@ export function differences(before: ProfileForm, after: ProfileForm, t: TFunctio
   note('other', t('profile.editor.name'), before.name, after.name);
   note('other', t('profile.editor.location'), before.location, after.location);
   for (const list of LIST_NAMES) {
-    const { pairs, removed, added, reordered } = compare<Entry>(before[list], after[list], titleOf);
-    const described = (entry: Entry) =>
+    const { pairs, removed, added, reordered } = compare<FormRow>(before[list], after[list], titleOf);
+    const described = (entry: FormRow) =>
       t(`checklist.changes.entry.${list}`, {
         name: titleOf(entry),
         detail: 'label' in entry ? describeItem(entry, t) : '',

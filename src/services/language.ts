@@ -14,7 +14,7 @@ export interface Region {
   dateStyleIn(language: Language): DateStyle;
 }
 
-export interface Displays {
+interface Displays {
   /** In the language of whoever has the phone. */
   screens: Display;
   /** In the language of Settings, for what others read: mail, prints and reminders. */

@@ -16,7 +16,7 @@ import { failsOfReadings } from './fails';
 import { profileKey, wordAt } from '../journal/keys';
 import { withFails } from './listedReadings';
 import { findProfile } from '../profiles/profiles';
-import { LOCATION, newestFirst, pageOfReadings, selectReadings } from './readings';
+import { LOCATION, listingClauses, pageOfReadings, selectReadings } from './readings';
 import { countReadings } from './tallies';
 import { loadProfile, profileVersions } from '../profiles/wholeProfiles';
 
@@ -64,7 +64,7 @@ const IS_BARE = `NOT (amended OR extra IS NOT NULL OR about IS NOT NULL
 
 /** Reading a row whole takes several times as long, so only those that need it are, and the last for its place. */
 export const pageToFile: PageReader<BareReading | ListedReading> = async (sql, filter, size, after) => {
-  const { clauses, params } = newestFirst(filter, after);
+  const { clauses, params } = listingClauses(filter, after);
   const rows = await sql.getAllAsync<BareReading & { seq: number; bare: number }>(
     `SELECT seq, instant, offset_min AS offsetMin, ${LOCATION} AS location, ${wordAt('user_name')} AS userName,
        ${wordAt('label')} AS label, low, high, value, result, ${wordAt('source')} AS source, note,

@@ -11,7 +11,7 @@ export const LOCATION = `coalesce(${wordAt('readings.location')},
   (SELECT first_location FROM projections WHERE profile = readings.profile))`;
 
 /** Null, or a JSON list of the entries about a reading. */
-export const AMENDMENTS = `iif(amended,
+const AMENDMENTS = `iif(amended,
   (SELECT '[' || group_concat(body) || ']' FROM entries WHERE entries.about = readings.id), NULL)`;
 
 const STORED_FIELDS = `${readingFields({
@@ -84,13 +84,13 @@ export function matching(filter: ReadingFilter, after?: ReadingCursor, index?: s
 const NEWEST_FIRST = 'ORDER BY instant DESC, ordinal DESC, readings.id DESC';
 
 /** The clauses for the readings that a filter lists. */
-export function newestFirst(filter: ReadingFilter, after?: ReadingCursor) {
+export function listingClauses(filter: ReadingFilter, after?: ReadingCursor) {
   const { clauses, params } = matching(filter, after);
   return { clauses: `${clauses} AND NOT deleted ${NEWEST_FIRST}`, params };
 }
 
 export function pageOfReadings(sql: Sql, filter: ReadingFilter, size: number, after?: ReadingCursor) {
-  const { clauses, params } = newestFirst(filter, after);
+  const { clauses, params } = listingClauses(filter, after);
   return selectReadings(sql, `${clauses} LIMIT ?`, [...params, size]);
 }
 

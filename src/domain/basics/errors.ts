@@ -1,6 +1,6 @@
 import type { FieldProblem } from './fields';
 
-type PlainCode =
+type BareCode =
   | 'profileDeleted'
   | 'newerDatabase'
   | 'recordsLost'
@@ -35,13 +35,13 @@ type ServerProblem =
 
 /** Why something cannot be done. `describeProblem` puts it into words. */
 export type Problem =
-  { code: PlainCode } | FieldProblem | ServerProblem | { code: 'tooManyAddresses'; most: number };
+  { code: BareCode } | FieldProblem | ServerProblem | { code: 'tooManyAddresses'; most: number };
 
 /** A failure that a user can meet and put right. Its message is only the code. */
 export class UserError extends Error {
   readonly problem: Problem;
 
-  constructor(problem: Problem | PlainCode) {
+  constructor(problem: Problem | BareCode) {
     super(typeof problem === 'string' ? problem : problem.code);
     this.problem = typeof problem === 'string' ? { code: problem } : problem;
   }

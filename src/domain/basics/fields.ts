@@ -56,12 +56,12 @@ export const askField = requiredLine('ask', 'question');
 export const storedId = z.guid().lowercase();
 
 /** Short, with a letter or digit. Every name may be that, and it is quicker to see than by counting characters. */
-const PLAIN_NAME = /^(?=.*\w).{1,40}$/;
+const SHORT_NAME = /^(?=.*\w).{1,40}$/;
 
 /** Checks text by the app's rule for it, but keeps it exactly as it came: a record tidies nothing. */
 export const verbatim = (field: z.ZodType<string>) =>
   z.string().superRefine((text, context) => {
-    if (field !== emailField && PLAIN_NAME.test(text)) return;
+    if (field !== emailField && SHORT_NAME.test(text)) return;
     for (const { message } of field.safeParse(text).error?.issues ?? []) context.addIssue(message);
   });
 

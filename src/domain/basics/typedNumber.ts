@@ -10,7 +10,7 @@ function digitValue(digit: string): string {
 }
 
 /** The text with any script's digits, decimal mark and full-width signs as ASCII, and no direction marks. */
-export const withPlainDigits = (text: string) =>
+export const withAsciiDigits = (text: string) =>
   text
     .replace(/[\u200e\u200f\u061c]/g, '')
     .replace(/[！-～]/g, (wide) => wide.normalize('NFKC'))
@@ -19,7 +19,7 @@ export const withPlainDigits = (text: string) =>
 
 /** The one parser for numbers that people type: any digits, a point or a comma, any minus, nothing else. */
 export function parseTypedNumber(text: string): number | null {
-  const [, sign, digits] = NUMBER.exec(withPlainDigits(text).trim()) ?? [];
+  const [, sign, digits] = NUMBER.exec(withAsciiDigits(text).trim()) ?? [];
   if (digits === undefined) return null;
   const size = Number(digits.replace(',', '.'));
   if (!Number.isFinite(size)) return null;

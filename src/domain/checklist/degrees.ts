@@ -3,7 +3,7 @@ import { parseTypedNumber } from '../basics/typedNumber';
 import { type Fault, type Figure } from './fault';
 
 /** Lower-case text in which all that passes for a degree sign is one. The letter o is left to the patterns. */
-export const withPlainDegrees = (text: string) =>
+export const withDegreeSigns = (text: string) =>
   text
     .replace(/[º˚◦⁰ᵒ]/g, '°')
     .replace(/℃/g, '°c')
@@ -17,7 +17,7 @@ const UNIT_ALONE = new RegExp(`^${UNIT_PATTERN}$`);
 export const unitNamed = (name: string): Unit => (name.startsWith('c') ? 'C' : 'F');
 
 export function parseUnit(given: unknown): Unit | undefined {
-  const name = typeof given === 'string' && UNIT_ALONE.exec(withPlainDegrees(given).trim())?.[1];
+  const name = typeof given === 'string' && UNIT_ALONE.exec(withDegreeSigns(given).trim())?.[1];
   return name ? unitNamed(name) : undefined;
 }
 

@@ -13,23 +13,23 @@ import { faultOf, lengthFault, type Fault } from './fault';
 import { groupCountFault, withGroupsSpelledAlike } from './group';
 import { itemOver } from './item';
 
-export interface TextEntry {
+export interface TextFormRow {
   id: string;
   text: string;
 }
 
-export interface ItemEntry extends ChecklistItem {
+export interface ItemFormRow extends ChecklistItem {
   id: string;
 }
 
-export type Entry = TextEntry | ItemEntry;
+export type FormRow = TextFormRow | ItemFormRow;
 
 /** A profile as it is edited, imported and exported: its active entries, in order. */
-export interface ProfileForm extends Record<TextListName, TextEntry[]> {
+export interface ProfileForm extends Record<TextListName, TextFormRow[]> {
   name: string;
   location: string;
   groups: Group[];
-  items: ItemEntry[];
+  items: ItemFormRow[];
 }
 
 export const EMPTY_FORM: ProfileForm = {
@@ -42,7 +42,7 @@ export const EMPTY_FORM: ProfileForm = {
   recipients: [],
 };
 
-export const titleOf = (entry: Entry) => ('label' in entry ? entry.label : entry.text);
+export const titleOf = (row: FormRow) => ('label' in row ? row.label : row.text);
 
 export const formOf = (profile: Profile): ProfileForm => ({
   name: profile.name,
@@ -55,7 +55,7 @@ export const formOf = (profile: Profile): ProfileForm => ({
 });
 
 /** The file's items, each with whatever the file does not mention of its namesake in the form. */
-function itemsOver(known: readonly ItemEntry[], items: readonly ChecklistItem[], newId: () => string) {
+function itemsOver(known: readonly ItemFormRow[], items: readonly ChecklistItem[], newId: () => string) {
   const namesakes = new Map(known.map((item) => [nameKey(item.label), item]));
   return items.map((item) => {
     const old = namesakes.get(nameKey(item.label));
@@ -73,17 +73,17 @@ function groupsOver(known: readonly Group[], groups: readonly ChecklistGroup[], 
 
 /** The form with all that a file says in its place. */
 export function withChecklist(form: ProfileForm, checklist: Checklist, newId: () => string): ProfileForm {
-  const entries = (list: TextListName) =>
+  const rows = (list: TextListName) =>
     checklist[list]?.map((text) => ({ id: newId(), text })) ?? form[list];
   const groups = checklist.groups ? groupsOver(form.groups, checklist.groups, newId) : form.groups;
   return {
     name: checklist.name,
     location: checklist.location ?? form.location,
-    users: entries('users'),
+    users: rows('users'),
     groups,
     items: withGroupsSpelledAlike(itemsOver(form.items, checklist.items, newId), groups),
-    notes: entries('notes'),
-    recipients: entries('recipients'),
+    notes: rows('notes'),
+    recipients: rows('recipients'),
   };
 }
 
@@ -103,7 +103,7 @@ export const countFault = (lists: { items: readonly ChecklistItem[]; groups?: re
   lengthFault('items', lists.items.length) ?? groupCountFault(lists);
 
 /** With only what every checklist has: no groups, times, questions or cooling. */
-export const withoutExtras = (form: ProfileForm): ProfileForm => ({
+const withoutExtras = (form: ProfileForm): ProfileForm => ({
   ...form,
   groups: [],
   items: form.items.map(({ id, label, low, high, unit }) => ({ id, label, low, high, unit })),
@@ -124,31 +124,31 @@ export function checkHeading(form: ProfileForm): { form: ProfileForm } | { fault
     : { faults: { name: faultOf(name), location: faultOf(location) } };
 }
 
-export const withoutEntry = <Listed extends Entry>(entries: readonly Listed[], id: string) =>
-  entries.filter((entry) => entry.id !== id);
+export const withoutRow = <Listed extends FormRow>(rows: readonly Listed[], id: string) =>
+  rows.filter((row) => row.id !== id);
 
 /** Adds the entry at this place, or moves it there as it now is. */
-export function withEntryAt<Listed extends Entry>(entries: readonly Listed[], entry: Listed, place: number) {
-  const others = withoutEntry(entries, entry.id);
-  return [...others.slice(0, place), entry, ...others.slice(place)];
+export function withRowAt<Listed extends FormRow>(rows: readonly Listed[], row: Listed, place: number) {
+  const others = withoutRow(rows, row.id);
+  return [...others.slice(0, place), row, ...others.slice(place)];
 }
 
-export function repeatFault(entries: readonly Entry[], id: string, title: string): Fault | undefined {
+export function repeatFault(rows: readonly FormRow[], id: string, title: string): Fault | undefined {
   const key = nameKey(title);
-  const repeated = entries.some((entry) => entry.id !== id && nameKey(titleOf(entry)) === key);
+  const repeated = rows.some((row) => row.id !== id && nameKey(titleOf(row)) === key);
   return repeated ? { code: 'inList' } : undefined;
 }
 
-export function checkTextEntry(
+export function checkTextRow(
   list: TextListName,
-  entries: readonly TextEntry[],
-  { id, text }: TextEntry,
-): { entry?: TextEntry; fault?: Fault } {
+  rows: readonly TextFormRow[],
+  { id, text }: TextFormRow,
+): { row?: TextFormRow; fault?: Fault } {
   // What is stored already stays usable, even if it would not be taken today.
-  if (entries.some((entry) => entry.id === id && entry.text === text)) return { entry: { id, text } };
+  if (rows.some((row) => row.id === id && row.text === text)) return { row: { id, text } };
   const checked = TEXT_FIELD[list].safeParse(text);
-  const fault = faultOf(checked) ?? repeatFault(entries, id, text);
-  return checked.success && !fault ? { entry: { id, text: checked.data } } : { fault };
+  const fault = faultOf(checked) ?? repeatFault(rows, id, text);
+  return checked.success && !fault ? { row: { id, text: checked.data } } : { fault };
 }
 
 /** What the user is asked to confirm. */

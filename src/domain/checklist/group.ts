@@ -1,6 +1,6 @@
 import { groupNameField } from '../basics/fields';
 import { nameKey } from '../basics/text';
-import { withPlainDigits } from '../basics/typedNumber';
+import { withAsciiDigits } from '../basics/typedNumber';
 import { definedIn, isBlank, type ChecklistGroup, type ChecklistItem } from './checklist';
 import { faultOf, lengthFault, type Fault } from './fault';
 
@@ -37,7 +37,7 @@ export const writtenDays = (days: readonly number[]) =>
 
 /** Minutes after midnight. A bare "7" could be morning or evening, so it is no time. */
 function parseTime(word: string): number | undefined {
-  const [, hours, minutes, hourSign, half] = CLOCK.exec(withPlainDigits(word)) ?? [];
+  const [, hours, minutes, hourSign, half] = CLOCK.exec(withAsciiDigits(word)) ?? [];
   if (!(minutes ?? hourSign ?? half)) return NAMED_TIMES.get(word);
   const hour = Number(hours);
   if (half ? hour < 1 || hour > 12 : hour > 23) return undefined;

@@ -5,7 +5,7 @@ import * as fc from 'fast-check';
 
 import { anyUnit, gridValue, holds } from '../../../test/support/property';
 import { RANGE_HIGH, RANGE_LOW, UNITS } from '../basics/temperature';
-import { checkTextEntry, EMPTY_FORM, type ItemEntry } from './form';
+import { checkTextRow, EMPTY_FORM, type ItemFormRow } from './form';
 import { groupDraftOf, withGroupDraft, withoutGroup } from './groupDraft';
 import { lookalikeLabels, soleUnit } from './item';
 import {
@@ -25,14 +25,14 @@ import {
 
 const MILK = { id: 'milk', label: 'Milk', low: 0, high: 5000, unit: 'C' } as const;
 
-const check = (draft: ItemDraft, items: ItemEntry[] = [], id = 'milk') =>
+const check = (draft: ItemDraft, items: ItemFormRow[] = [], id = 'milk') =>
   checkDraft({ ...EMPTY_FORM, items }, id, draft);
 const typedLimits = (low: string, high: string) =>
   withTyped(withTyped(draftOf(MILK), 'low', low), 'high', high);
 
 test('figures that were just typed stay as typed when the unit is switched', () => {
   const draft = inUnit(typedLimits('33', '41'), 'F');
-  assert.deepEqual(check(draft).entry, { ...MILK, low: 556, high: 5000, unit: 'F' });
+  assert.deepEqual(check(draft).row, { ...MILK, low: 556, high: 5000, unit: 'F' });
   assert.deepEqual(conversionsIn(draft), []);
 });
 
@@ -42,7 +42,7 @@ test('untouched figures are converted, which is said, and can be kept instead', 
   assert.equal(draft.text.low, '275');
   assert.deepEqual(conversionsIn(inUnit(draft, 'C')), []);
   const kept = withFiguresKept(draft);
-  assert.deepEqual(check(kept).entry, { ...MILK, low: 57_222, high: RANGE_HIGH, unit: 'F' });
+  assert.deepEqual(check(kept).row, { ...MILK, low: 57_222, high: RANGE_HIGH, unit: 'F' });
   assert.deepEqual(conversionsIn(kept), []);
 });
 
@@ -66,24 +66,24 @@ test('a figure that is not retyped never moves, through any switches of unit and
           unit,
           ...(stages && { cooling: { from, stages: both.slice(-stages) } }),
         };
-        const { entry } = check(switches.reduce(inUnit, draftOf(item)));
-        assert.deepEqual(entry, { ...item, unit: switches.at(-1) ?? unit });
+        const { row } = check(switches.reduce(inUnit, draftOf(item)));
+        assert.deepEqual(row, { ...item, unit: switches.at(-1) ?? unit });
       },
     ),
   ));
 
 test('a blank limit is none, and is shown blank again; two blanks are refused', () => {
-  const { entry } = check(typedLimits(' ', '8'));
-  assert.deepEqual([entry?.low, draftOf(entry!).text.low], [RANGE_LOW, '']);
-  assert.equal(check(typedLimits('63', '')).entry?.high, RANGE_HIGH);
+  const { row } = check(typedLimits(' ', '8'));
+  assert.deepEqual([row?.low, draftOf(row!).text.low], [RANGE_LOW, '']);
+  assert.equal(check(typedLimits('63', '')).row?.high, RANGE_HIGH);
   assert.deepEqual(check(typedLimits('', '')).faults.low, { code: 'noLimits' });
   const boundless = { ...MILK, low: RANGE_LOW, high: RANGE_HIGH };
-  assert.deepEqual(check(draftOf(boundless)).entry, boundless);
+  assert.deepEqual(check(draftOf(boundless)).row, boundless);
 });
 
 test('every ready choice makes a sound item, and the two stages are those of the US rule', () => {
   const chosen = (choice: (typeof COMMON_LIMITS.C)[number]) =>
-    check(withChoice(withTyped(blankDraft(choice.unit), 'label', 'Stock'), choice)).entry;
+    check(withChoice(withTyped(blankDraft(choice.unit), 'label', 'Stock'), choice)).row;
   for (const unit of UNITS)
     for (const choice of [...COMMON_LIMITS[unit], ...COOLING_CHOICES[unit]])
       assert.ok(chosen(choice), JSON.stringify(choice));
@@ -97,11 +97,11 @@ test('every ready choice makes a sound item, and the two stages are those of the
 });
 
 test('timing an item leaves its limits as they are', () => {
-  assert.deepEqual(check(withStages(draftOf(MILK), 1)).entry, {
+  assert.deepEqual(check(withStages(draftOf(MILK), 1)).row, {
     ...MILK,
     cooling: { stages: [{ to: 5000, minutes: 90 }] },
   });
-  assert.deepEqual(check(withStages(withStages(draftOf(MILK), 2), 0)).entry, MILK);
+  assert.deepEqual(check(withStages(withStages(draftOf(MILK), 2), 0)).row, MILK);
 });
 
 test('renaming a group takes its items along, a taken name is refused, and deleting it keeps them', () => {
@@ -121,20 +121,20 @@ test('renaming a group takes its items along, a taken name is refused, and delet
 
 test('the editor refuses the label of another item, but not an item its own', () => {
   const draft = withTyped(draftOf(MILK), 'label', ' MILK');
-  const { entry, faults } = check(draft, [MILK], 'new');
-  assert.deepEqual([entry, faults.label], [undefined, { code: 'inList' }]);
-  assert.deepEqual(check(draft, [MILK]).entry, { ...MILK, label: 'MILK' });
+  const { row, faults } = check(draft, [MILK], 'new');
+  assert.deepEqual([row, faults.label], [undefined, { code: 'inList' }]);
+  assert.deepEqual(check(draft, [MILK]).row, { ...MILK, label: 'MILK' });
 });
 
 test('a group typed in another letter case is the group that is there', () => {
   const draft = withTyped(draftOf({ ...MILK, label: 'Ham' }), 'group', 'fridges');
-  assert.equal(check(draft, [{ ...MILK, group: 'Fridges' }], 'ham').entry?.group, 'Fridges');
+  assert.equal(check(draft, [{ ...MILK, group: 'Fridges' }], 'ham').row?.group, 'Fridges');
 });
 
 test('a stored address that would now be refused can still be opened and moved', () => {
   const stored = { id: 'sam', text: 'sam@x.com/' };
-  assert.deepEqual(checkTextEntry('recipients', [stored], stored).entry, stored);
-  assert.deepEqual(checkTextEntry('recipients', [], stored).fault, { code: 'notAddress' });
+  assert.deepEqual(checkTextRow('recipients', [stored], stored).row, stored);
+  assert.deepEqual(checkTextRow('recipients', [], stored).fault, { code: 'notAddress' });
 });
 
 test('a file that mixes units has no unit to switch the app to', () => {

@@ -2,14 +2,14 @@
 import { toGrid, toTypedDegrees, type Unit } from '../basics/temperature';
 import { isBlank, type ChecklistItem, type Side } from './checklist';
 import type { CoolingFaults, GivenCooling } from './cooling';
-import { repeatFault, type ItemEntry, type ProfileForm } from './form';
+import { repeatFault, type ItemFormRow, type ProfileForm } from './form';
 import { groupCountFault, withGroupsSpelledAlike } from './group';
 import { checkItem, openEnd, writtenItem, type ItemFaults } from './item';
 
 const FIGURES = ['low', 'high', 'from', 'firstTo'] as const;
 type Figure = (typeof FIGURES)[number];
 export type DraftField = Figure | 'label' | 'group' | 'ask' | 'firstMinutes' | 'minutes';
-export type DraftFaults = ItemFaults & CoolingFaults;
+type DraftFaults = ItemFaults & CoolingFaults;
 
 export interface ItemDraft {
   text: Record<DraftField, string>;
@@ -159,7 +159,7 @@ export function checkDraft(
   { items, groups }: Pick<ProfileForm, 'items' | 'groups'>,
   id: string,
   draft: ItemDraft,
-): { entry?: ItemEntry; faults: DraftFaults } {
+): { row?: ItemFormRow; faults: DraftFaults } {
   const { text, unit } = draft;
   const limit = (side: Side) => (isBlank(text[side]) ? openEnd(side, unit) : text[side]);
   const checked = checkItem({
@@ -176,5 +176,5 @@ export function checkDraft(
   if (isBlank(text.low) && isBlank(text.high)) faults.low = { code: 'noLimits' };
   faults.group ??= groupCountFault({ groups, items: [...others, { group: checked.item?.group }] });
   if (!checked.item || Object.values(faults).some(Boolean)) return { faults };
-  return { entry: withGroupsSpelledAlike([...others, { id, ...checked.item }], groups).at(-1), faults };
+  return { row: withGroupsSpelledAlike([...others, { id, ...checked.item }], groups).at(-1), faults };
 }

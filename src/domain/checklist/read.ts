@@ -116,18 +116,18 @@ function readTexts(pass: Pass, list: TextListName, node: Node | undefined): stri
   });
 }
 
-interface NamedList<Key extends string, Entry> {
+interface NamedList<Key extends string, Parsed> {
   list: FileList;
   /** The first is the entry's name. */
   keys: readonly [Key, ...Key[]];
   check(
     members: Members<Key>,
     subject: Subject,
-  ): { entry?: Entry; faults: Record<string, Fault | undefined> };
+  ): { entry?: Parsed; faults: Record<string, Fault | undefined> };
 }
 
 /** A list of objects, each with a name of its own. */
-function readNamed<Key extends string, Entry>(pass: Pass, node: Node, shape: NamedList<Key, Entry>): Entry[] {
+function readNamed<Key extends string, Parsed>(pass: Pass, node: Node, shape: NamedList<Key, Parsed>): Parsed[] {
   const { list, keys, check } = shape;
   const [nameIn] = keys;
   const firstWith = repeatFinder();

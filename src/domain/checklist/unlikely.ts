@@ -16,7 +16,7 @@ const KINDS = Object.entries({
 
 const kindOf = (name = '') => KINDS.find(([, words]) => words.test(name))?.[0];
 
-export type Unlikely =
+type Unlikely =
   'lukewarm' | 'fahrenheit' | 'coldForHot' | 'hotInCold' | 'thawed' | 'warmForChilled' | 'freezing';
 
 /** Why a valid limit is probably not what was meant: a lost minus, the wrong direction or the wrong unit. */

@@ -1,8 +1,8 @@
-import type { ProfileForm, TextEntry } from './form';
+import type { ProfileForm, TextFormRow } from './form';
 import { writtenGroup } from './group';
 import { writtenItem } from './item';
 
-const texts = (entries: readonly TextEntry[]) => entries.map(({ text }) => text);
+const texts = (rows: readonly TextFormRow[]) => rows.map(({ text }) => text);
 
 /** The text of a checklist file. It states every field, so a replaced profile keeps nothing that this one lacks. */
 export function writeChecklist({

@@ -6,7 +6,7 @@ import { keyOf } from './names';
 import { historiesOf, inOrder, profileOf, type Histories } from './project';
 import { sameValue, unreplaced, valueIn, versionsIn, type History } from './versions';
 
-export type Author = Pick<Edit, 'instant' | 'offsetMin' | 'phoneId' | 'origin' | 'newestReading'>;
+type Author = Pick<Edit, 'instant' | 'offsetMin' | 'phoneId' | 'origin' | 'newestReading'>;
 
 const activeIn = (entries: Profile[List]) => entries.filter((entry) => !('active' in entry) || entry.active);
 

@@ -19,7 +19,7 @@ type Name = 'milk' | 'tuna' | 'salad' | 'soup' | 'rice' | 'walkIn' |
 /** Its words, in the language in which it is made. After that they stay, like any kitchen's own. */
 export type NameOf = (name: Name) => string;
 
-const plainItems = (nameOf: NameOf): ItemPlan[] => [
+const basicItems = (nameOf: NameOf): ItemPlan[] => [
   { label: nameOf('milk'), ...CHILLED },
   { label: nameOf('tuna'), ...CHILLED },
   { label: nameOf('salad'), ...CHILLED },
@@ -75,7 +75,7 @@ export const practiceProfile = (newId: () => string, now: Stamp, nameOf: NameOf)
       createdAt: now.instant,
       updatedAt: now.instant,
       users: [nameOf('trainee'), nameOf('trainer')].map((name) => ({ id: newId(), name, active: true })),
-      items: itemsOf(plainItems(nameOf), newId),
+      items: itemsOf(basicItems(nameOf), newId),
       notes: [nameOf('moved'), nameOf('reheated'), nameOf('discarded')].map((text) => ({
         id: newId(),
         text,

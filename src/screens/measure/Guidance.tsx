@@ -16,7 +16,7 @@ import { useLinkState, useSelection, useSideStep, useUser } from '../../hooks/us
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
 import { describeWait } from '../../language/day';
-import { CheckAccuracySheet } from '../shared/accuracy/CheckAccuracySheet';
+import { AccuracyTestSheet } from '../shared/accuracy/AccuracyTestSheet';
 import { UserSheet } from './pickers/UserBox';
 
 /** Shows while the probe's fail stands. With a null, it speaks of typed values, and offers nothing. */
@@ -43,7 +43,7 @@ export function AccuracyCaution({ profileId, probeId }: { profileId: string; pro
           }
         />
       )}
-      {checking && <CheckAccuracySheet profileId={profileId} onClose={() => setChecking(false)} />}
+      {checking && <AccuracyTestSheet profileId={profileId} onClose={() => setChecking(false)} />}
     </>
   );
 }

@@ -28,7 +28,7 @@ import { PracticeControls } from './PracticeControls';
 import { ProbeChip, TodayChip } from './HeaderChips';
 import { LesserButtons } from './StoreButtons';
 import { ToDo } from './ToDo';
-import { UnitCheckDialog } from './UnitCheckDialog';
+import { ConfirmUnitDialog } from './ConfirmUnitDialog';
 import { CaptureSteps } from './capture/CaptureSteps';
 import { ManualEntrySheet } from './capture/ManualEntrySheet';
 
@@ -127,7 +127,7 @@ function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
         {twoPanes && <View className="flex-1 px-4 pb-2">{latest}</View>}
       </View>
       {open === 'manualEntry' && <ManualEntrySheet onClose={close} />}
-      {open === 'unitCheck' && <UnitCheckDialog onClose={close} />}
+      {open === 'unitCheck' && <ConfirmUnitDialog onClose={close} />}
       <CaptureSteps />
     </Screen>
   );

@@ -16,7 +16,7 @@ import { useSelection, useSideStep, useTasks, useUser } from '../../hooks/useMea
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
 import { describeError } from '../../language/errors';
-import { CheckAccuracySheet } from '../shared/accuracy/CheckAccuracySheet';
+import { AccuracyTestSheet } from '../shared/accuracy/AccuracyTestSheet';
 import { BatchTask } from '../shared/cooling/BatchTask';
 import { AddNoteSheet } from '../shared/readings/AddNoteSheet';
 
@@ -119,7 +119,7 @@ export function ToDo() {
       {sheetOf?.kind === 'fail' && (
         <AddNoteSheet corrective about={sheetOf.fail.latest.id} profile={profile} onClose={close} />
       )}
-      {sheetOf?.kind === 'accuracy' && <CheckAccuracySheet profileId={profile.id} onClose={close} />}
+      {sheetOf?.kind === 'accuracy' && <AccuracyTestSheet profileId={profile.id} onClose={close} />}
     </>
   );
 }

@@ -12,7 +12,7 @@ import { useRealLinkState } from '../../hooks/usePairing';
 import { useProfiles } from '../../hooks/useProfiles';
 import { useDisplay } from '../../hooks/useSettings';
 import { describeStanding } from '../../language/accuracy';
-import { CheckAccuracySheet } from '../shared/accuracy/CheckAccuracySheet';
+import { AccuracyTestSheet } from '../shared/accuracy/AccuracyTestSheet';
 
 /** The profiles that a test could be recorded in: the one that is open on Measure, or else any real one. */
 function useRecordingProfiles() {
@@ -60,7 +60,7 @@ export function ProbeAccuracy() {
           onDismiss={close}
         />
       )}
-      {step?.profileId && <CheckAccuracySheet profileId={step.profileId} onClose={close} />}
+      {step?.profileId && <AccuracyTestSheet profileId={step.profileId} onClose={close} />}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { UnitSegments } from '../../components/Segments';
 import { AppText } from '../../components/AppText';
-import type { ItemEntry } from '../../domain/checklist/form';
+import type { ItemFormRow } from '../../domain/checklist/form';
 import { allGroups } from '../../domain/checklist/group';
 import {
   blankDraft,
@@ -28,7 +28,7 @@ import type { Group } from '../../domain/profile/profile';
 import { unitSign, type Unit } from '../../domain/basics/temperature';
 import { describeFault } from '../../language/checklist';
 import { UnlikelyNotice } from '../shared/checklist/LimitNotices';
-import { EntrySheet, type EntryEditing } from './EntrySheet';
+import { FormRowSheet, type RowEditing } from './FormRowSheet';
 import { FieldRow } from './FieldRow';
 import { ItemOptions } from './ItemOptions';
 
@@ -37,22 +37,22 @@ function nameChoice({ figures: { low, high }, unit }: ReadyChoice, t: TFunction)
   return t(`common.limits.${low == null ? 'high' : 'low'}`, { limit: `${low ?? high} ${unitSign(unit)}` });
 }
 
-interface ItemSheetProps extends EntryEditing<ItemEntry> {
+interface ItemSheetProps extends RowEditing<ItemFormRow> {
   groups: Group[];
   usualUnit: Unit;
 }
 
 export function ItemSheet({ groups, usualUnit, ...editing }: ItemSheetProps) {
   const { t } = useTranslation();
-  const { entries, id } = editing;
-  const lists = { items: [...entries], groups };
-  const stored = entries.find((entry) => entry.id === id);
+  const { rows, id } = editing;
+  const lists = { items: [...rows], groups };
+  const stored = rows.find((row) => row.id === id);
   const [original, setOriginal] = useState(() => (stored ? draftOf(stored) : blankDraft(usualUnit)));
   const [draft, setDraft] = useState(original);
   const [tried, setTried] = useState(false);
   const [unfolded, setUnfolded] = useState(!!(stored?.group ?? stored?.ask ?? stored?.cooling));
   const [inputs] = useState(() => new Map<string, TextInput | null>());
-  const { entry, faults } = checkDraft(lists, id, draft);
+  const { row, faults } = checkDraft(lists, id, draft);
   const conversions = conversionsIn(draft).map(({ figure, degrees, unit }) =>
     t('profile.item.converted', {
       was: `${degrees} ${unitSign(unit)}`,
@@ -66,7 +66,7 @@ export function ItemSheet({ groups, usualUnit, ...editing }: ItemSheetProps) {
     // Brings the first fault into view: with large text or a keyboard, it may be below the fold.
     const [faulty] = Object.entries(faults).find(([, fault]) => fault) ?? [];
     if (faulty) focus(faulty);
-    return entry;
+    return row;
   }
 
   // The limits are not carried over: a food must never get another's by a slip.
@@ -96,7 +96,7 @@ export function ItemSheet({ groups, usualUnit, ...editing }: ItemSheetProps) {
   const contentOf = ({ text, unit, stages }: typeof draft) => JSON.stringify([text, unit, stages]);
 
   return (
-    <EntrySheet
+    <FormRowSheet
       {...editing}
       list="items"
       retyped={contentOf(draft) !== contentOf(original)}
@@ -136,7 +136,7 @@ export function ItemSheet({ groups, usualUnit, ...editing }: ItemSheetProps) {
               onSubmitEditing: submit,
             })}
           </FieldRow>
-          {stored && entry && contentOf(draft) === contentOf(original) && <UnlikelyNotice item={entry} />}
+          {stored && row && contentOf(draft) === contentOf(original) && <UnlikelyNotice item={row} />}
           <Chips label={t('profile.item.commonLimits')}>
             {COMMON_LIMITS[draft.unit].map((choice, index) => (
               <Chip
@@ -164,6 +164,6 @@ export function ItemSheet({ groups, usualUnit, ...editing }: ItemSheetProps) {
           )}
         </>
       )}
-    </EntrySheet>
+    </FormRowSheet>
   );
 }

@@ -16,7 +16,7 @@ import {
   formOf,
   repeatFault,
   titleOf,
-  type Entry,
+  type FormRow,
   type HeadingFaults,
   type ProfileForm,
 } from '../../domain/checklist/form';
@@ -30,7 +30,7 @@ import { describeFault, exampleText, starterActions } from '../../language/check
 import { CheckLimitsNotice } from '../shared/checklist/LimitNotices';
 import { useFirstUser } from '../shared/checklist/useFirstUser';
 import { useUnitOffer } from '../shared/checklist/useUnitOffer';
-import { EntryList } from './EntryList';
+import { FormRowList } from './FormRowList';
 import { ExampleOffer } from './ExampleOffer';
 import { GroupsSheet } from './GroupsSheet';
 import { ItemSheet } from './ItemSheet';
@@ -38,7 +38,7 @@ import { isFull, ListHeading } from './ListHeading';
 import { PasteReview } from './PasteReview';
 import { PasteSheet, type Pasted } from './PasteSheet';
 import { ProfileActions } from './ProfileActions';
-import { TextEntrySheet } from './TextEntrySheet';
+import { TextRowSheet } from './TextRowSheet';
 
 /** Nothing is stored before Save. `stored` is null for a new profile. */
 export function ProfileEditor({ stored, firstList }: { stored: Profile | null; firstList: ListName }) {
@@ -61,7 +61,7 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
   const [example, setExample] = useState<Example>();
   const firstUser = useFirstUser(!!example);
   const unitOffer = useUnitOffer(example ? form.items : []);
-  const scroller = useRef<FlatList<Entry>>(null);
+  const scroller = useRef<FlatList<FormRow>>(null);
   const changed = useMemo(() => JSON.stringify(form) !== JSON.stringify(original), [form, original]);
   const doubtful = useMemo(
     () => form.items.filter((item) => !original.items.includes(item) && whyUnlikely(item)).map(titleOf),
@@ -106,9 +106,9 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
     if (checked) saving.mutate(checked);
   }
 
-  function changeEntries(entries: Entry[]) {
-    const next = { ...form, [list]: entries };
-    const added = entries.length > form[list].length;
+  function changeRows(rows: FormRow[]) {
+    const next = { ...form, [list]: rows };
+    const added = rows.length > form[list].length;
     setForm(next);
     setOpenId(added && !isFull(next, list) ? profileEditing.newId() : null);
   }
@@ -151,7 +151,7 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
     );
   }
 
-  const sheet = openId && { id: openId, onChange: changeEntries, onClose: () => setOpenId(null) };
+  const sheet = openId && { id: openId, onChange: changeRows, onClose: () => setOpenId(null) };
   return (
     <Screen
       title={stored ? t('profile.editor.edit') : t('profile.editor.new')}
@@ -175,11 +175,11 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
         </>
       }
     >
-      <EntryList
+      <FormRowList
         ref={scroller}
-        entries={list === 'items' ? items : form[list]}
+        rows={list === 'items' ? items : form[list]}
         onOpen={setOpenId}
-        onReorder={changeEntries}
+        onReorder={changeRows}
         header={
           <View className="gap-3 pb-2 pt-1">
             {headingField('name')}
@@ -226,12 +226,12 @@ export function ProfileEditor({ stored, firstList }: { stored: Profile | null; f
         (list === 'items' ? (
           <ItemSheet
             {...sheet}
-            entries={items}
+            rows={items}
             groups={form.groups}
             usualUnit={form.items.at(-1)?.unit ?? unit}
           />
         ) : (
-          <TextEntrySheet {...sheet} list={list} entries={form[list]} />
+          <TextRowSheet {...sheet} list={list} rows={form[list]} />
         ))}
       {guard.asking && <DiscardDialog onDiscard={guard.leave} onKeep={guard.stay} />}
     </Screen>

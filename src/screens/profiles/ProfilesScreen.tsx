@@ -6,16 +6,17 @@ import { Button, ButtonRow } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorNotice } from '../../components/Notice';
 import { IconButton } from '../../components/IconButton';
+import { useLayerStack } from '../../components/layers/stack';
 import { ListRow } from '../../components/ListRow';
 import { Pending } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
 import { useOpenedChecklists } from '../../hooks/useChecklists';
 import { useProfiles } from '../../hooks/useProfiles';
+import { useReminders } from '../../hooks/useReminders';
 import { useServices } from '../../hooks/useServices';
 import { BackupNotices } from './BackupNotices';
 import { OnlyCopyNotice } from './OnlyCopyNotice';
 import { ProfileCard } from './ProfileCard';
-import { Reminders } from './Reminders';
 
 export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
   const { t } = useTranslation();
@@ -88,4 +89,10 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
       )}
     </Screen>
   );
+}
+
+/** It draws nothing. On its own, it spares Profiles a render each time that a sheet opens. */
+function Reminders() {
+  useReminders(useLayerStack(({ layers }) => layers.size > 0));
+  return null;
 }

@@ -11,7 +11,7 @@ import { dayOf, type Day } from '../../domain/basics/time';
 import { useAccuracyTestsOn } from '../../hooks/useAccuracy';
 import { useDisplay } from '../../hooks/useSettings';
 import { testResultWord, describePoints, describeStanding } from '../../language/accuracy';
-import { CheckAccuracySheet } from '../shared/accuracy/CheckAccuracySheet';
+import { AccuracyTestSheet } from '../shared/accuracy/AccuracyTestSheet';
 
 /** A day's accuracy tests. Today also says how each thermometer stands, and starts a test. */
 export function Accuracy({ day, agenda: { profile, now, accuracy } }: { day: Day; agenda: Agenda }) {
@@ -59,7 +59,7 @@ export function Accuracy({ day, agenda: { profile, now, accuracy } }: { day: Day
         />
       )}
       {starting && (
-        <CheckAccuracySheet profileId={profile.id} {...starting} onClose={() => setStarting(undefined)} />
+        <AccuracyTestSheet profileId={profile.id} {...starting} onClose={() => setStarting(undefined)} />
       )}
     </Section>
   );

@@ -29,7 +29,7 @@ function Ring({ share, tone, size }: { share: number; tone: Color; size: number 
   );
 }
 
-function DayButton({ record, chosen, onPress }: { record: DayRecord; chosen: boolean; onPress(): void }) {
+function DayCell({ record, chosen, onPress }: { record: DayRecord; chosen: boolean; onPress(): void }) {
   const display = useDisplay();
   const { textScale } = useLayout();
   const { day } = record;
@@ -105,7 +105,7 @@ export function DayPicker({ records, chosen, onChoose }: DayPickerProps) {
       >
         <View role="radiogroup" aria-label={t('day.picker.day')} className="grow flex-row">
           {records.map((record) => (
-            <DayButton
+            <DayCell
               key={record.day}
               record={record}
               chosen={record.day === chosen}

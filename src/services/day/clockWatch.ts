@@ -1,5 +1,4 @@
-import { batchesInQuestion } from '../../db/day/batches';
-import { clockLastSeen, keepClockSeen } from '../../db/day/clockSeen';
+import { batchesInQuestion, clockLastSeen, keepClockSeen } from '../../db/day/batches';
 import type { Sql } from '../../db/database';
 import { insertEntries, thisPhone } from '../../db/journal/entries';
 import { afterClockBack, canMeasure } from '../../domain/cooling/batch';

@@ -6,7 +6,7 @@ import type { Foreground } from '../../platform/foreground';
 
 const IDLE_MS = 30 * MINUTE_MS;
 
-export interface CurrentUserState {
+interface CurrentUserState {
   profileId: string | null;
   user: User | null;
 }

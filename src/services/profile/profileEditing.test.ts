@@ -10,7 +10,7 @@ import { lastSeq } from '../../db/journal/journal';
 import { loadProfile, saveProfile } from '../../db/profiles/wholeProfiles';
 import { setSyncState } from '../../db/backup/waiting';
 import { insertReading, pageOfReadings } from '../../db/readings/readings';
-import { EMPTY_FORM, formOf, type ItemEntry, type ProfileForm } from '../../domain/checklist/form';
+import { EMPTY_FORM, formOf, type ItemFormRow, type ProfileForm } from '../../domain/checklist/form';
 import { activeOnly } from '../../domain/profile/profile';
 import { createProfileEditing } from './profileEditing';
 
@@ -118,7 +118,7 @@ test('Save writes only what was changed since the editor opened, so a change fro
   const { core, profile, editing, change } = await setUp();
   const opened = (await core.db.run((sql) => loadProfile(sql, profile.id)))!;
   const form = formOf(opened);
-  const [milk, ham, salad] = form.items as [ItemEntry, ItemEntry, ItemEntry];
+  const [milk, ham, salad] = form.items as [ItemFormRow, ItemFormRow, ItemFormRow];
   const oysters = { ...milk, id: core.newId(), label: 'Oysters' };
   await change({ location: 'Quay', items: [{ ...milk, high: 3000 }, ham, oysters] });
 

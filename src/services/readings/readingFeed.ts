@@ -22,7 +22,7 @@ interface Loaded {
   seq: number;
 }
 
-const newestFirst = (a: ReadingCursor, b: ReadingCursor) =>
+const byListOrder = (a: ReadingCursor, b: ReadingCursor) =>
   b.instant - a.instant || b.ordinal - a.ordinal || Number(b.id > a.id) - Number(b.id < a.id);
 
 /** A filter's readings as far as they have been scrolled. After a change, only the rows it touched are read again. */
@@ -47,8 +47,8 @@ export function createReadingFeed(db: Database, filter: ReadingFilter) {
     return {
       readings: [
         ...readings.filter(({ instant }) => !changed.has(instant)),
-        ...fresh.filter((reading) => !through || newestFirst(reading, through) <= 0),
-      ].sort(newestFirst),
+        ...fresh.filter((reading) => !through || byListOrder(reading, through) <= 0),
+      ].sort(byListOrder),
       through,
       seq,
     };

@@ -1,5 +1,5 @@
 import type { Unit } from '../../basics/temperature';
-import { parseUnit, withPlainDegrees } from '../degrees';
+import { parseUnit, withDegreeSigns } from '../degrees';
 import { parseLimit, splitLimit, withoutAccents } from './limitText';
 import { filledCells, MOST_COLUMNS, type Row } from './worksheet';
 
@@ -47,7 +47,7 @@ const HEADINGS: [Role, RegExp[]][] = [
 
 /** "Máx. temp (°C)" and "max_temp_c" are "max temp c". */
 const wordsOf = (heading: string) =>
-  withoutAccents(withPlainDegrees(heading.slice(0, MOST_HEADING_UNITS).replace(/([a-z])([A-Z])/g, '$1 $2')))
+  withoutAccents(withDegreeSigns(heading.slice(0, MOST_HEADING_UNITS).replace(/([a-z])([A-Z])/g, '$1 $2')))
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();
 
@@ -139,7 +139,7 @@ export function columnsAmendedBy({ cells }: Row, list: ListColumns): ListColumns
   // By itself, "High" may be an oven's setting.
   const isSide = (place: number) => (place === low || place === high) && (isPair || /^m/.test(gists[place]!));
   const isUnit = (place: number) =>
-    (gists[place]!.startsWith('only') || withPlainDegrees(cells[place]!).includes('°')) &&
+    (gists[place]!.startsWith('only') || withDegreeSigns(cells[place]!).includes('°')) &&
     unitInHeading(cells[place]);
   if (!filled.every((place) => isSide(place) || isUnit(place))) return undefined;
   if (!filled.some(isSide) || list.limits.length > 1) return list;

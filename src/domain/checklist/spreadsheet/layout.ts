@@ -1,6 +1,6 @@
 // Sorts a worksheet's cells into titles, column headings and lists of rows, before any limit is judged.
 import type { Unit } from '../../basics/temperature';
-import { parseUnit, withPlainDegrees } from '../degrees';
+import { parseUnit, withDegreeSigns } from '../degrees';
 import {
   columnsAmendedBy,
   columnsNamedBy,
@@ -78,7 +78,7 @@ const blankRow = (worksheet: string, { number }: Row, slot: string, label: strin
 });
 
 /** Of "Grill (°F)", but not of "Grill, 75 °C". */
-const unitInName = (name: string) => parseUnit(/[^\d ] ?(°[cf])\b/.exec(withPlainDegrees(name))?.[1]);
+const unitInName = (name: string) => parseUnit(/[^\d ] ?(°[cf])\b/.exec(withDegreeSigns(name))?.[1]);
 
 /** The label and the limit of each item that a row gives. */
 function itemsIn({ cells, spans }: Row, { list, units, sectionUnit, cells: headings }: Headings) {

@@ -1,8 +1,8 @@
 // Reads a limit as people write it in a cell. Any word that it does not know could turn the meaning round
 // ("discard if above 8"), so one such word makes the whole cell unreadable.
 import { toGrid, type Unit } from '../../basics/temperature';
-import { withPlainDigits } from '../../basics/typedNumber';
-import { UNIT_PATTERN, unitNamed, withPlainDegrees } from '../degrees';
+import { withAsciiDigits } from '../../basics/typedNumber';
+import { UNIT_PATTERN, unitNamed, withDegreeSigns } from '../degrees';
 
 export type Direction = 'below' | 'above';
 
@@ -145,7 +145,7 @@ function meaningOf(
 /** Nothing if the text is not plainly a limit. Of one in both units, it takes the figure in `preferred`. */
 export function parseLimit(written: string, preferred: Unit): WrittenLimit | undefined {
   if (written.length > LONGEST_TEXT) return undefined;
-  let text = withoutAccents(withPlainDegrees(withPlainDigits(written)))
+  let text = withoutAccents(withDegreeSigns(withAsciiDigits(written)))
     .replace(/[\u2010-\u2015−]/g, '-')
     // A CSV puts this before a minus, so that it is not run as a formula.
     .replace(/^'/, '');
@@ -200,7 +200,7 @@ const DASH_OR_MINUS = /^(?:[-–—−] (?:[1-9]|[1-5]\d)(?!\d)|[1-9]\d* [-–�
 /** A limit may start with these, but they end a label more often: "Hot hold 135°F+". */
 const END_OF_A_LABEL = /^(?:[-–—−] |(?:hold|core|internal|temp\w*)\b)/i;
 
-const hasDegrees = (text: string) => /\d ?°/.test(withPlainDegrees(text));
+const hasDegrees = (text: string) => /\d ?°/.test(withDegreeSigns(text));
 
 /**
  * Parts "Minced lamb max. +2°C" at the first word from which the rest is a limit. Nothing if it holds no

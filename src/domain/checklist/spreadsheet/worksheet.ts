@@ -23,7 +23,7 @@ export interface Worksheet {
   rows: Row[];
 }
 
-export interface SkippedWorksheet {
+interface SkippedWorksheet {
   name: string;
   why: 'hidden' | 'tooManyRows' | 'noList' | 'notChosen';
 }

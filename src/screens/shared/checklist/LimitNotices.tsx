@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
-import type { ItemEntry } from '../../../domain/checklist/form';
+import type { ItemFormRow } from '../../../domain/checklist/form';
 import { whyUnlikely } from '../../../domain/checklist/unlikely';
 import { someOf, describeLimits } from '../../../language/common';
 
@@ -16,7 +16,7 @@ export function CheckLimitsNotice({ labels }: { labels: string[] }) {
 }
 
 /** A blank limit means none, so a figure in the wrong field is no error, and has to be pointed out. */
-export function UnlikelyNotice({ item }: { item: ItemEntry }) {
+export function UnlikelyNotice({ item }: { item: ItemFormRow }) {
   const { t } = useTranslation();
   const why = whyUnlikely(item);
   return (

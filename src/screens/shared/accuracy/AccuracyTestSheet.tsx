@@ -17,14 +17,14 @@ import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 import { describeProblem } from '../../../language/errors';
 
-interface CheckAccuracySheetProps {
+interface AccuracyTestSheetProps {
   profileId: string;
   /** Starts with this typed thermometer chosen. */
   typedName?: string;
   onClose(): void;
 }
 
-interface PlanSheetProps extends CheckAccuracySheetProps {
+interface PlanSheetProps extends AccuracyTestSheetProps {
   lastTests: LastTest[];
   probeName?: string;
 }
@@ -116,7 +116,7 @@ function PlanSheet({ profileId, lastTests, probeName, typedName, onClose }: Plan
 }
 
 /** Asks which thermometer and which water, and hands the test to Measure. */
-export function CheckAccuracySheet(props: CheckAccuracySheetProps) {
+export function AccuracyTestSheet(props: AccuracyTestSheetProps) {
   const { t } = useTranslation();
   const agenda = useAgenda(props.profileId);
   const { measuring } = useServices();

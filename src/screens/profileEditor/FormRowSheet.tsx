@@ -9,19 +9,19 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { StepSheet } from '../../components/StepSheet';
 import { type ListName } from '../../domain/checklist/checklist';
-import { titleOf, withEntryAt, withoutEntry, type Entry } from '../../domain/checklist/form';
+import { titleOf, withRowAt, withoutRow, type FormRow } from '../../domain/checklist/form';
 import { useCloseWarning } from '../../hooks/useCloseWarning';
 import { UnlikelyNotice } from '../shared/checklist/LimitNotices';
 
-export interface EntryEditing<Listed extends Entry> {
-  entries: readonly Listed[];
+export interface RowEditing<Listed extends FormRow> {
+  rows: readonly Listed[];
   /** An id that is not among the entries adds one. The sheet then stays open, with a new id for the next. */
   id: string;
-  onChange(entries: Listed[]): void;
+  onChange(rows: Listed[]): void;
   onClose(): void;
 }
 
-interface EntrySheetProps<Listed extends Entry> extends EntryEditing<Listed> {
+interface FormRowSheetProps<Listed extends FormRow> extends RowEditing<Listed> {
   list: ListName;
   retyped: boolean;
   /** The entry as typed, or nothing after showing its faults. */
@@ -32,12 +32,12 @@ interface EntrySheetProps<Listed extends Entry> extends EntryEditing<Listed> {
 }
 
 /** What editing any entry shares: its place in the list, Delete, and the question before typing is lost. */
-export function EntrySheet<Listed extends Entry>(props: EntrySheetProps<Listed>) {
+export function FormRowSheet<Listed extends FormRow>(props: FormRowSheetProps<Listed>) {
   const { t } = useTranslation();
-  const { list, entries, id, retyped, check, onAdded, onChange, onClose, children } = props;
-  const listed = entries.find((entry) => entry.id === id);
-  const others = withoutEntry(entries, id);
-  const firstPlace = listed ? entries.indexOf(listed) : entries.length;
+  const { list, rows, id, retyped, check, onAdded, onChange, onClose, children } = props;
+  const listed = rows.find((row) => row.id === id);
+  const others = withoutRow(rows, id);
+  const firstPlace = listed ? rows.indexOf(listed) : rows.length;
   const [shift, setShift] = useState(0);
   const [lastAdded, setLastAdded] = useState<Listed>();
   const [question, setQuestion] = useState<'discard' | 'delete' | null>(null);
@@ -46,7 +46,7 @@ export function EntrySheet<Listed extends Entry>(props: EntrySheetProps<Listed>)
   useCloseWarning(unsaved);
 
   const placeWords = (index: number) =>
-    t('profile.entry.position', { place: index + 1, all: entries.length });
+    t('profile.entry.position', { place: index + 1, all: rows.length });
   const previous = others[place - 1];
   const dismiss = () => (unsaved ? setQuestion('discard') : onClose());
 
@@ -56,11 +56,11 @@ export function EntrySheet<Listed extends Entry>(props: EntrySheetProps<Listed>)
   }
 
   function submit() {
-    const entry = check();
-    if (!entry) return;
-    onChange(withEntryAt(entries, entry, place));
+    const row = check();
+    if (!row) return;
+    onChange(withRowAt(rows, row, place));
     if (listed) return;
-    setLastAdded(entry);
+    setLastAdded(row);
     onAdded();
   }
 
@@ -84,7 +84,7 @@ export function EntrySheet<Listed extends Entry>(props: EntrySheetProps<Listed>)
           <Notice
             icon="check"
             text={t('profile.entry.added', { name: titleOf(lastAdded) })}
-            detail={t(`profile.list.${list}.count`, { count: entries.length })}
+            detail={t(`profile.list.${list}.count`, { count: rows.length })}
           />
         )}
         {lastAdded && 'label' in lastAdded && <UnlikelyNotice item={lastAdded} />}

@@ -7,7 +7,7 @@ import { formatTemperature } from '../../domain/basics/temperature';
 import { useLink, useLinkState, useSideStep } from '../../hooks/useMeasuring';
 
 /** Nobody knows for sure what an instrument set to °F sends. A wrong guess would pass 140 °F food as 140 °C. */
-export function UnitCheckDialog({ onClose }: { onClose(): void }) {
+export function ConfirmUnitDialog({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   useSideStep();
   const link = useLink();

@@ -6,24 +6,24 @@ import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-li
 
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { titleOf, withEntryAt, type Entry } from '../../domain/checklist/form';
+import { titleOf, withRowAt, type FormRow } from '../../domain/checklist/form';
 import { describeItem } from '../../language/checklist';
 import { dragStart } from './dragStart';
 
 const HANDLE_COLUMN = 72;
 const CONTENT = { paddingHorizontal: 16, paddingBottom: 16 };
 
-const keyOf = ({ id }: Entry) => id;
+const keyOf = ({ id }: FormRow) => id;
 
-const EntryRow = memo(function EntryRow({ entry, onOpen }: { entry: Entry; onOpen(id: string): void }) {
+const DraggableRow = memo(function DraggableRow({ row, onOpen }: { row: FormRow; onOpen(id: string): void }) {
   const { t } = useTranslation();
   const drag = useReorderableDrag();
   return (
     <View testID="entry-row" className="pb-2">
       <ListRow
-        title={titleOf(entry)}
-        detail={'label' in entry ? describeItem(entry, t) : undefined}
-        onPress={() => onOpen(entry.id)}
+        title={titleOf(row)}
+        detail={'label' in row ? describeItem(row, t) : undefined}
+        onPress={() => onOpen(row.id)}
         trailing={
           // Screen readers and keyboards have Move up and Move down in the entry's sheet.
           <Pressable
@@ -41,26 +41,26 @@ const EntryRow = memo(function EntryRow({ entry, onOpen }: { entry: Entry; onOpe
   );
 });
 
-interface EntryListProps {
-  ref: Ref<FlatList<Entry>>;
-  entries: Entry[];
+interface FormRowListProps {
+  ref: Ref<FlatList<FormRow>>;
+  rows: FormRow[];
   header: ReactElement;
   /** Keep it the same function, or every row renders again with each letter typed above. */
   onOpen(id: string): void;
-  onReorder(entries: Entry[]): void;
+  onReorder(rows: FormRow[]): void;
 }
 
-export function EntryList({ ref, entries, header, onOpen, onReorder }: EntryListProps) {
+export function FormRowList({ ref, rows, header, onOpen, onReorder }: FormRowListProps) {
   // A drag that could start anywhere would take the swipe that goes back.
   const pan = useMemo(() => Gesture.Pan().hitSlop({ right: 0, width: HANDLE_COLUMN }), []);
   const renderRow = useCallback(
-    ({ item }: { item: Entry }) => <EntryRow entry={item} onOpen={onOpen} />,
+    ({ item }: { item: FormRow }) => <DraggableRow row={item} onOpen={onOpen} />,
     [onOpen],
   );
   return (
     <ReorderableList
       ref={ref}
-      data={entries}
+      data={rows}
       keyExtractor={keyOf}
       renderItem={renderRow}
       panGesture={pan}
@@ -68,7 +68,7 @@ export function EntryList({ ref, entries, header, onOpen, onReorder }: EntryList
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={CONTENT}
       ListHeaderComponent={header}
-      onReorder={({ from, to }) => onReorder(withEntryAt(entries, entries[from]!, to))}
+      onReorder={({ from, to }) => onReorder(withRowAt(rows, rows[from]!, to))}
     />
   );
 }

@@ -4,9 +4,9 @@ import type { TextInput } from 'react-native';
 
 import { Field } from '../../components/Field';
 import type { TextListName } from '../../domain/checklist/checklist';
-import { checkTextEntry, type TextEntry } from '../../domain/checklist/form';
+import { checkTextRow, type TextFormRow } from '../../domain/checklist/form';
 import { describeFault } from '../../language/checklist';
-import { EntrySheet, type EntryEditing } from './EntrySheet';
+import { FormRowSheet, type RowEditing } from './FormRowSheet';
 
 const FIELDS: Record<TextListName, Partial<ComponentProps<typeof Field>>> = {
   users: { autoCapitalize: 'words', autoCorrect: false },
@@ -15,13 +15,13 @@ const FIELDS: Record<TextListName, Partial<ComponentProps<typeof Field>>> = {
   recipients: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
 };
 
-export function TextEntrySheet({ list, ...editing }: EntryEditing<TextEntry> & { list: TextListName }) {
+export function TextRowSheet({ list, ...editing }: RowEditing<TextFormRow> & { list: TextListName }) {
   const { t } = useTranslation();
-  const { entries, id } = editing;
-  const original = entries.find((entry) => entry.id === id)?.text ?? '';
+  const { rows, id } = editing;
+  const original = rows.find((row) => row.id === id)?.text ?? '';
   const [text, setText] = useState(original);
   const [tried, setTried] = useState(false);
-  const { entry, fault } = checkTextEntry(list, entries, { id, text });
+  const { row, fault } = checkTextRow(list, rows, { id, text });
   const input = useRef<TextInput>(null);
 
   // After a turn, because a browser blurs a note's field just after Enter.
@@ -38,11 +38,11 @@ export function TextEntrySheet({ list, ...editing }: EntryEditing<TextEntry> & {
 
   function check() {
     setTried(true);
-    return entry;
+    return row;
   }
 
   return (
-    <EntrySheet {...editing} list={list} retyped={text !== original} check={check} onAdded={startNext}>
+    <FormRowSheet {...editing} list={list} retyped={text !== original} check={check} onAdded={startNext}>
       {(submit) => (
         <Field
           blurOnSubmit={false}
@@ -57,6 +57,6 @@ export function TextEntrySheet({ list, ...editing }: EntryEditing<TextEntry> & {
           onSubmitEditing={submit}
         />
       )}
-    </EntrySheet>
+    </FormRowSheet>
   );
 }
