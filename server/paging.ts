@@ -4,7 +4,7 @@ const CHUNK = 500;
 export const inChunks = <Item>(items: Item[]) =>
   Array.from({ length: Math.ceil(items.length / CHUNK) }, (_, n) => items.slice(n * CHUNK, (n + 1) * CHUNK));
 
-/** The first rows, up to and with the one that fills the size. */
+/** The first rows, up to and including the one that reaches the size. */
 export function withinSize<Row extends { size: number }>(rows: Row[], most: number): Row[] {
   let before = 0;
   return rows.filter(({ size }) => (before += size) - size < most);

@@ -1,4 +1,4 @@
-// What a script means by posting a whole profile: only that which differs from its post before.
+// When a script posts a whole profile, only what differs from its previous post counts as a change.
 import { profileFromWire, type WireProfile } from '../src/domain/backup/wire';
 import { presentId, type Profile } from '../src/domain/profile/profile';
 

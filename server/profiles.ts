@@ -81,14 +81,14 @@ export const saveProfile = (db: Db, accountId: string, { phoneId, ...posted }: W
     if ((await lockAccount(transaction, accountId)) === null) throw accountGone();
     const last = await findLastPost(transaction, accountId, posted.id);
     const instant = Date.parse(posted.updatedAt);
-    // A phone's post only names a new profile. Its edits follow as entries.
+    // A phone's post only announces a new profile. Its edits follow as entries.
     if (last && (phoneId || instant < Date.parse(last.updatedAt))) return;
     await keepPost(transaction, accountId, { ...last, ...posted });
     if (phoneId) return;
 
     const { edits, onlyPosted } = await findEdits(transaction, accountId, posted.id);
     const current = projectProfile(posted.id, edits);
-    // With no phone's edit to spare, the post holds whole. That also mends a limit that 1.1.0 would not loosen.
+    // If no phone has edited the profile, the post replaces all of it. That also mends a limit that 1.1.0 would not loosen.
     const before = onlyPosted ? current : last ? profileFromWire(last) : projectProfile(posted.id, []);
     const edit = editFor(withPostedChanges(current, before, posted), edits, { instant, offsetMin: 0 });
     if (!edit) return;
@@ -96,12 +96,12 @@ export const saveProfile = (db: Db, accountId: string, { phoneId, ...posted }: W
     if (outcome instanceof Refusal) throw outcome;
   });
 
-/** What the edits come to, which is what phones show. Until the first arrives, what a phone posted. */
+/** The lists as phones show them, worked out from the edits. Until the first edit arrives, the posted lists. */
 async function describeLists(db: Db, accountId: string, id: string) {
   const last = await findLastPost(db, accountId, id);
   const { edits, joinedTo, apartFrom } = await findEdits(db, accountId, id);
   const profile = last && edits.length === 0 ? profileFromWire(last) : projectProfile(id, edits);
-  // No edit holds a tick, so a script's ticks come from its post.
+  // Edits do not say which recipients are selected, so that comes from the last post.
   const unticked = new Set(last?.recipients?.filter(({ selected }) => !selected).map((one) => one.id));
   const recipients = profile.recipients.map((one) => ({ ...one, selected: !unticked.has(one.id) }));
   return {

@@ -10,7 +10,7 @@ import { passwordMatches } from './passwords';
 /** A token that has gone unused for this long is on a phone in a drawer, or in a stranger's hands. */
 const LONGEST_UNUSED_MS = 180 * DAY_MS;
 
-/** One phone's stay in one account. */
+/** One phone's sign-in to one account. */
 export interface SignIn {
   accountId: string;
   tokenHash: string;

@@ -16,7 +16,7 @@ export interface Tables {
   sign_ins: { token_hash: string; account_id: string; used_at: BigInteger };
   /** The profile that `POST /profiles` last accepted. */
   documents: { account_id: string; id: string; document: Json };
-  /** What each profile's entries come to, so that nothing is counted on request. */
+  /** Running totals of each profile's entries, so that no request has to count them. */
   streams: {
     account_id: string;
     profile_id: string;

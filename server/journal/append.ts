@@ -53,7 +53,7 @@ function conflictBetween(stored: Entry, sent: Entry): Refusal | null {
 /** An entry that was stored before there was a size limit is never read again. It only keeps its id. */
 const BODY = sql<string>`CASE WHEN size > ${LARGEST_ENTRY} THEN '{}' ELSE body END`.as('body');
 
-/** What the account holds that bears on these entries: those of their ids, and the deletions of their readings. */
+/** The account's stored entries that have the same ids as these, and the deletions of their readings. */
 async function findRelated(db: Db, accountId: string, entries: Entry[]) {
   const held = new Map<string, Entry>();
   const deleted = new Set<string>();

@@ -58,7 +58,7 @@ export async function findNews(db: Db, accountId: string, query: NewsQuery): Pro
       .selectFrom('entries')
       .where('account_id', '=', accountId)
       .where(listsOnly ? 'about' : 'profile_id', '=', id);
-    // One statement both proves the cursor and finds what follows it.
+    // Starts at the cursor's own row, so one statement both confirms that it exists and finds what follows it.
     const found = await stream
       .select(['arrival', 'mark', 'size'])
       .where('arrival', '>=', arrivalOf(cursor))

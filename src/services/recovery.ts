@@ -61,7 +61,7 @@ export function createRecovery({ recordsFile, storage, exportFiles }: RecoveryDe
       return sql;
     },
 
-    /** Notes, once, that there are readings to lose. */
+    /** Records, once, that the database has readings, so that an emptied one can be told from a new one. */
     watchForReadings({ db, changes }: Core) {
       async function look() {
         const profiles = await db.run(listProfiles);

@@ -12,7 +12,7 @@ export async function findAccount(sql: Sql): Promise<BoundAccount | null> {
   return account ?? null;
 }
 
-/** What another account holds counts for nothing with this one. */
+/** A record that was backed up to another account is not backed up to this one. */
 export async function bindAccount(tx: Transaction, account: BackupAccount) {
   const before = await findAccount(tx);
   await tx.runAsync(
@@ -30,7 +30,7 @@ export async function bindAccount(tx: Transaction, account: BackupAccount) {
 
 export const markSignedOut = (sql: Sql) => sql.runAsync('UPDATE backup_account SET signed_in = 0', []);
 
-/** It also ends a row of failures. */
+/** Records a successful sync, which ends any run of failures. */
 export const noteSynced = (sql: Sql, instant: number | null) =>
   sql.runAsync('UPDATE backup_account SET synced_at = ?, failing_since = NULL', [instant]);
 

@@ -14,7 +14,7 @@ export async function countEntries(sql: Sql, profileId: string) {
   return counts!;
 }
 
-/** Those of the ids that no entry on this phone has. */
+/** Picks the ids for which this phone has no entry. */
 export async function unknownIds(sql: Sql, ids: readonly string[]): Promise<Set<string>> {
   const rows = await sql.getAllAsync<{ id: string }>(
     `SELECT given.value AS id FROM json_each(?) AS given
@@ -44,7 +44,7 @@ const uncopied = (
   WHERE outgoing.profile = key AND state IN ('local', 'failed') AND outgoing.seq > saved_seq`;
 
 const READINGS = uncopied('readings');
-/** Cooling, probe checks, notes and the like. The lists can be made again; what happened cannot. */
+/** Cooling, accuracy tests, notes and the like. The lists can be made again; what happened cannot. */
 const OTHER_RECORDS = `${uncopied('entries')} AND kind NOT IN ('edit', 'join', 'apart')`;
 
 export async function countWithOnlyCopy(sql: Sql, profileId: string) {

@@ -69,7 +69,7 @@ export async function forgetStreams(tx: Transaction, ids: readonly string[]) {
   );
 }
 
-/** Puts entries back among the waiting, and gives the new `resendThrough`. A killed app goes on from there. */
+/** Queues a page of entries to be sent again, and gives the new `resendThrough`, where a restarted app resumes. */
 export async function resendPage(tx: Transaction, id: string, through: number, size: number) {
   const after = Math.max(0, through - size);
   const ofStream = { readings: `profile_id = ${wordKey()}`, entries: `body ->> 'profileId' = ?` };

@@ -49,9 +49,9 @@ const END_OF_TIME: Stamp = { instant: Number.MAX_SAFE_INTEGER, offsetMin: 0 };
 const WEIGHED_AT_ONCE = 500;
 
 /**
- * Weighs batches ahead of need, so that a restore or an upgrade leaves no years of them for a cook to wait on. It needs
- * no clock: one that still runs is noted as open from its deadline, and so is weighed again. A fault here stores
- * nothing less, as a batch with no verdict is weighed when it is shown.
+ * Stores the batches' verdicts in advance, so that a cook never waits for years of them after a restore or an upgrade.
+ * It needs no clock: a batch that still runs is stored as an open fail from its deadline, and so is judged again later.
+ * If this fails nothing is lost, because a batch with no verdict is judged when it is shown.
  */
 async function judgeBatches(tx: Transaction, ids: string[]) {
   const rest = `entries.id IN (SELECT id FROM batch_verdicts
@@ -89,7 +89,7 @@ const urgency = (batch: Batch) => (isRunning(batch) ? batch.next.deadline.instan
 
 /**
  * The running batches, the nearest deadline first, and then those that failed in the last day and have no action.
- * On the way it notes each verdict that time or a new entry has brought, so that no batch is weighed for ever.
+ * It also stores any new verdicts, so that finished batches need not be judged again.
  */
 export async function unsettledBatches(sql: Sql, profileId: string, now: Stamp): Promise<Batch[]> {
   const recent = olderBefore(now);
@@ -106,7 +106,7 @@ export async function unsettledBatches(sql: Sql, profileId: string, now: Stamp):
     .sort((a, b) => urgency(a) - urgency(b));
 }
 
-/** Of the failed batches with no action that `unsettledBatches` last left out. Stops counting at `most`. */
+/** Counts, up to `most`, the failed batches with no action that were too old for `unsettledBatches`. */
 export async function countOlderFailedBatches(sql: Sql, profileId: string, now: Stamp, most: number) {
   const [row] = await sql.getAllAsync<{ count: number }>(
     `SELECT count(*) AS count FROM (SELECT 1 ${OLDER_OPEN} LIMIT ?)`,

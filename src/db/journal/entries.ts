@@ -6,7 +6,7 @@ import { LAST_SEQ, profileKey } from './keys';
 
 const WIDEST_OFFSET_MS = WIDEST_OFFSET_MIN * MINUTE_MS;
 
-/** The span in which it is that day on some clock. */
+/** The span of instants in which it is that day in at least one time zone. */
 export const instantsOf = (day: Day) => ({
   first: day * DAY_MS - WIDEST_OFFSET_MS,
   last: (day + 1) * DAY_MS + WIDEST_OFFSET_MS,
@@ -17,7 +17,7 @@ export async function thisPhone(sql: Sql): Promise<string> {
   return phone!.id;
 }
 
-/** Adds those that are new, in one statement, and counts them. Each one's draft goes. */
+/** Adds the entries that are new, in one statement, and counts them. Their drafts are deleted. */
 export async function insertEntries(sql: Sql, entries: readonly Entry[]): Promise<number> {
   const rows = entries.map((entry) => {
     const { id, kind, instant, about, profileId } = entry;

@@ -1,4 +1,4 @@
-// Keeps what a profile's edits come to, so that opening one costs a single row.
+// Caches the lists that are worked out from a profile's edits, so that opening a profile reads a single row.
 import { memoize } from '../../domain/basics/memoize';
 import { editEntry, type Edit } from '../../domain/journal/edit';
 import { ofKind, type Entry } from '../../domain/journal/entry';

@@ -74,7 +74,7 @@ async function newestReadingBy(sql: Sql, profileId: string, instant: number) {
 export async function saveProfile(tx: Transaction, profile: Profile, { fromFile = false } = {}) {
   const [shown, found] = [await findProfile(tx, profile.id), await findProjection(tx, profile.id)];
   await ensureProfiles(tx, [profile.id], profile.practice);
-  // A suffix that tells two kitchens apart is this phone's alone.
+  // A suffix that tells two kitchens apart exists only on this phone, so it is not stored in an edit.
   const name = found && profile.name === shown?.name ? found.whole.name : profile.name;
   const edits = await editsOf(tx, profile.id);
   const seen = profile.revision === edits.length ? edits : edits.slice(0, profile.revision);

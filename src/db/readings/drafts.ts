@@ -1,7 +1,7 @@
 import type { Sql } from '../database';
 import { profileKey } from '../journal/keys';
 
-/** Whatever is under way. It goes as the entry of the same id is stored. */
+/** A value that is captured but not yet stored. It is deleted when the entry with the same id is stored. */
 interface Draft {
   id: string;
   profileId: string;

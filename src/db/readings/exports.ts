@@ -62,7 +62,10 @@ export const pageToPrint: PageReader<ListedReading> = async (sql, filter, size, 
 const IS_BARE = `NOT (amended OR extra IS NOT NULL OR about IS NOT NULL
   OR (result = 'F' AND EXISTS (SELECT 1 FROM readings AS recheck WHERE recheck.about = readings.id)))`;
 
-/** Reading a row whole takes several times as long, so only those that need it are, and the last for its place. */
+/**
+ * A full row takes several times as long to read. Only rows that need it are read in full, and the last,
+ * for the cursor.
+ */
 export const pageToFile: PageReader<BareReading | ListedReading> = async (sql, filter, size, after) => {
   const { clauses, params } = listingClauses(filter, after);
   const rows = await sql.getAllAsync<BareReading & { seq: number; bare: number }>(

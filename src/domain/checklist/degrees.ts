@@ -2,7 +2,10 @@ import { isInRange, toGrid, type Unit } from '../basics/temperature';
 import { parseTypedNumber } from '../basics/typedNumber';
 import { type Fault, type Figure } from './fault';
 
-/** Lower-case text in which all that passes for a degree sign is one. The letter o is left to the patterns. */
+/**
+ * Lower-case text, with every character that looks like a degree sign turned into one. The letter o is left
+ * to the patterns.
+ */
 export const withDegreeSigns = (text: string) =>
   text
     .replace(/[º˚◦⁰ᵒ]/g, '°')

@@ -24,7 +24,7 @@ export interface ItemFormRow extends ChecklistItem {
 
 export type FormRow = TextFormRow | ItemFormRow;
 
-/** A profile as it is edited, imported and exported: its active entries, in order. */
+/** A profile as it is edited, imported and exported: its active rows, in order. */
 export interface ProfileForm extends Record<TextListName, TextFormRow[]> {
   name: string;
   location: string;
@@ -54,7 +54,7 @@ export const formOf = (profile: Profile): ProfileForm => ({
   recipients: profile.recipients.map(({ id, email }) => ({ id, text: email })),
 });
 
-/** The file's items, each with whatever the file does not mention of its namesake in the form. */
+/** The file's items. A field that the file leaves out is taken from the form's item of the same name. */
 function itemsOver(known: readonly ItemFormRow[], items: readonly ChecklistItem[], newId: () => string) {
   const namesakes = new Map(known.map((item) => [nameKey(item.label), item]));
   return items.map((item) => {
@@ -115,7 +115,7 @@ export const realProfileNamed = <Listed extends ProfileHeading>(profiles: readon
 
 export type HeadingFaults = Partial<Record<'name' | 'location', Fault>>;
 
-/** The form with its name and location tidied, or their faults. Its entries were checked as they were typed. */
+/** The form with its name and location tidied, or their faults. Its rows were checked as they were typed. */
 export function checkHeading(form: ProfileForm): { form: ProfileForm } | { faults: HeadingFaults } {
   const name = profileNameField.safeParse(form.name);
   const location = locationField.safeParse(form.location);
@@ -127,7 +127,7 @@ export function checkHeading(form: ProfileForm): { form: ProfileForm } | { fault
 export const withoutRow = <Listed extends FormRow>(rows: readonly Listed[], id: string) =>
   rows.filter((row) => row.id !== id);
 
-/** Adds the entry at this place, or moves it there as it now is. */
+/** Inserts the row at this place, and removes any earlier copy of it. */
 export function withRowAt<Listed extends FormRow>(rows: readonly Listed[], row: Listed, place: number) {
   const others = withoutRow(rows, row.id);
   return [...others.slice(0, place), row, ...others.slice(place)];

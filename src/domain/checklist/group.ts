@@ -103,7 +103,7 @@ function checkDays(given: unknown): { days?: number[]; fault?: Fault } {
   return days.length === WEEK.length ? {} : { days };
 }
 
-/** The one check of a group, for the editor and the file reader. */
+/** The only validation of a group, for the editor and the file reader. */
 export function checkGroup(given: Partial<Record<keyof ChecklistGroup, unknown>>): {
   group?: ChecklistGroup;
   faults: GroupFaults;

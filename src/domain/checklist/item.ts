@@ -26,7 +26,7 @@ const checkLimit = (side: Side, given: unknown, unit: Unit | undefined): ReturnT
 const optional = (field: z.ZodType<string>, given: unknown) =>
   isBlank(given) ? undefined : field.safeParse(given);
 
-/** The one check of an item, for the editor and every kind of file. It gives every fault, and never guesses. */
+/** The only validation of an item, for the editor and every kind of file. It gives every fault, and never guesses. */
 export function checkItem(given: GivenItem): {
   item?: ChecklistItem;
   faults: ItemFaults;
@@ -70,7 +70,7 @@ export const writtenItem = ({ label, low, high, unit, group, ask, cooling }: Che
   cooling: cooling && writtenCooling(cooling, unit),
 });
 
-/** The item with whatever it does not mention of the one that it replaces. */
+/** Fills the fields that the item leaves out from the item that it replaces. */
 export const itemOver = (old: ChecklistItem, item: ChecklistItem): ChecklistItem =>
   definedIn({ ...old, cooling: old.cooling && coolingTo(old.cooling, item.high), ...item });
 

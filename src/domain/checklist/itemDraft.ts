@@ -154,7 +154,7 @@ function givenCooling({ text, stages }: ItemDraft): GivenCooling | undefined {
   return stages > 0 ? { from: text.from, stages: both.slice(-stages) } : undefined;
 }
 
-/** The entry with this id, as the draft would make it in the form, or its faults. */
+/** The form's row that the draft would make under this id, or the draft's faults. */
 export function checkDraft(
   { items, groups }: Pick<ProfileForm, 'items' | 'groups'>,
   id: string,

@@ -2,7 +2,7 @@ import type { Profile } from '../profile/profile';
 import { nameKey } from '../basics/text';
 import type { ProfileForm } from './form';
 
-/** A new entry takes over the id, and so the readings, of a stored one of its name that nothing else continues. */
+/** A new row takes over the id, and so the readings, of a stored row of the same name that is no longer in the form. */
 function inheritIds<Row extends { id: string; active?: boolean }>(
   rows: Row[],
   stored: readonly Row[],
@@ -13,7 +13,7 @@ function inheritIds<Row extends { id: string; active?: boolean }>(
   const vacant = new Map<string, string>();
   for (const row of stored) {
     const key = nameKey(nameOf(row));
-    // A rename can leave an active and an inactive entry with one name.
+    // A rename can leave an active and an inactive row with one name.
     if (!continued.has(row.id) && (row.active || !vacant.has(key))) vacant.set(key, row.id);
   }
   return rows.map((row) =>

@@ -164,7 +164,10 @@ function firstMiss(stages: Stage[], course: Course, now: number) {
     .sort((a, b) => a.at.instant - b.at.instant)[0];
 }
 
-/** Whether a cool value was not counted for its time, or a clock went past the deadline and then came back. */
+/**
+ * Whether a cool value was ignored because its time was wrong, or a clock went past the deadline and then
+ * came back.
+ */
 function isDueToClock(
   { to, deadline }: Stage,
   course: Course,
@@ -190,7 +193,7 @@ function stateOf(
   return toCome[0] ? { state: 'running', next: toCome[0], toCome } : { state: 'passed' };
 }
 
-/** A fast phone's value stands at the true time, which it has as `after`, so that it ends no stage early. */
+/** Moves a value from a phone with a fast clock to its true time, `after`, so that it cannot end a stage early. */
 function atTrueTime<One extends SeriesValue>(measurement: One, start: BatchStart): One {
   const { instant, after = Infinity } = measurement;
   const fast = hasWrongClock(measurement) && !hasWrongClock(start) && after < timeOf(measurement);
@@ -278,7 +281,7 @@ export function batchOf(start: BatchStart, entries: readonly Entry[], now: Stamp
 
 export const isRunning = (batch: Batch): batch is RunningBatch => batch.state === 'running';
 
-/** The doubts on the values that a pass rests on, such as a probe that had failed its accuracy test. */
+/** The warnings stored with the values that a pass rests on, such as a probe that had failed its accuracy test. */
 export const doubtsOnPass = ({ state, timedFrom, stages }: Batch) =>
   state === 'passed'
     ? [...new Set([timedFrom, ...stages.map(({ proof }) => proof!)].flatMap(({ doubts = [] }) => doubts))]

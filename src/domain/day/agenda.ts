@@ -37,7 +37,10 @@ export interface Agenda extends OtherWork {
   /** By item id. */
   lastToday: Map<string, StoredReading>;
   zones: DayFacts['zones'];
-  /** From this wall-clock time on it can be carried on: all that it holds has happened, and yesterday's checks are over. */
+  /**
+   * The earliest wall-clock time for `carriedOn`: by then its entries are all past, and yesterday's checks
+   * are over.
+   */
   completeTo: number;
 }
 
@@ -96,7 +99,7 @@ export function agendaOf(
 }
 
 /**
- * The same agenda later on the same day, after these passes. It is null after anything else, such as a fail, a reading
+ * Updates the agenda in memory for a later time that day and new passing readings. Null after a fail, a reading
  * out of order or a change of the clock: the day must then be read again. Batches are left as they were.
  */
 export function carriedOn(

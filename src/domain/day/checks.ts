@@ -50,7 +50,10 @@ function firstFrom(answers: readonly Answer[], time: number): number {
   return low;
 }
 
-/** Adds answers that are later than all that it has. `taken` holds those that its group's earlier checks kept after they closed. */
+/**
+ * Adds answers that are newer than the check's own. `taken` holds those that already count, late, for an
+ * earlier check.
+ */
 function fill(check: Check, answers: readonly Answer[], taken: Set<Answer>): Check {
   let { onTimeUntil, ends, finishedAt } = check;
   let lines: Map<string, ItemProgress> | undefined;
@@ -85,7 +88,10 @@ function stateAt(now: number, { at, opens, closes, ends, items, finishedAt }: Ch
   return now < at + Math.min(OVERDUE_AFTER_MS, (closes - at) / 2) ? 'due' : 'overdue';
 }
 
-/** Gives the checks more readings and Not in use, which are later than all that they have, and their states by now. */
+/**
+ * Adds readings and Not in use entries that are newer than the checks' own, and brings the checks' states
+ * up to now.
+ */
 export function advanceChecks(
   checks: readonly Check[],
   said: readonly (StoredReading | NotInUse)[],

@@ -77,7 +77,7 @@ function digestOf(entries: readonly { id: string }[]): string {
   return `${entries.length}.${sum.toString(36)}`;
 }
 
-/** What a sign-off vouches for. Stored sign-offs hold a digest of these entries, so the choice must never change. */
+/** What a sign-off covers. Stored sign-offs hold a digest of these entries, so no released kind may join or leave them. */
 function signatureState(
   entries: readonly { id: string }[],
   amendments: readonly Entry[],

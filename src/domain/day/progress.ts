@@ -12,7 +12,7 @@ export interface ItemProgress {
   notInUse: NotInUse[];
   /** Its reading came after its check's time had run out. */
   late: boolean;
-  /** It left the checklist while its check was open, so it is owed and cannot be measured. */
+  /** It left the checklist while its check was open, so the check still lacks it, but it cannot be measured. */
   removed: boolean;
 }
 

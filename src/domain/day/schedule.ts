@@ -1,4 +1,4 @@
-// Which checks are owed, and when each is open. All times here are wall-clock milliseconds (see
+// Which checks are required, and when each is open. All times here are wall-clock milliseconds (see
 // `wallClockMs`), so a night when the clocks change has each check once, and no phone's zone matters.
 import {
   activeOnly,
@@ -19,7 +19,7 @@ export interface Slot {
   day: Day;
   at: number;
   opens: number;
-  /** The end of its time, unless it has been begun. */
+  /** When the check closes. One that has been begun stays open a little longer. */
   closes: number;
   /** Until when it takes late readings. This can be before `closes`, and then it takes none. */
   lateUntil: number;
@@ -99,7 +99,7 @@ function windowOf(periods: readonly Period[], groupId: string, day: Day, at: num
   return { opens, closes, lateUntil };
 }
 
-/** The checks owed on those days, in order of time. A check is owed if the lists in force at its time have it. */
+/** The checks required on those days, in order of time. Each follows the lists that were in force at its time. */
 export function slotsBetween(periods: readonly Period[], fromDay: Day, toDay: Day): Slot[] {
   const slots: Slot[] = [];
   const lastClose = new Map<string, number>();

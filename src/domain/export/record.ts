@@ -19,11 +19,14 @@ export interface RecordContents {
   accuracyTests: AccuracyTest[];
 }
 
-/** The profile's name in a CSV file and its name, so that practice or a part can never pass for the whole. */
+/**
+ * The profile's name, for a CSV file and its file name. It is marked if the record is practice, or only
+ * partly restored.
+ */
 export const recordTitle = ({ name, practice, restoring }: RecordHeading) =>
   `${practice ? 'PRACTICE ONLY: ' : ''}${restoring ? 'RESTORE UNFINISHED: ' : ''}${name}`;
 
-/** A probe check alone is no answer to a filter by user, item or result. */
+/** Accuracy tests alone are worth sending only when there is no filter by user, item or result. */
 export const canSend = (filter: ReadingFilter, { counts, batchCounts, accuracyTests }: RecordContents) =>
   counts.total + batchCounts.total > 0 ||
   (accuracyTests.length > 0 && filter.userName === undefined && !filter.itemId && !filter.failedOnly);

@@ -12,7 +12,7 @@ export const LIST_KEYS = Object.keys(LISTS) as List[];
 /** The list of a change to the profile's own fields: its name, its location and the order of each list. */
 export const HEADING = 'heading';
 
-/** Several ids are one list entry that several phones added. Null takes a field away. */
+/** A row has several ids if several phones added it. Null removes a field. */
 const change = z
   .object({ list: shortText, ids: listOf(shortText), set: z.record(z.string(), z.unknown()) })
   .overwrite(({ list, ids, set }) => ({ list, ids: readableIds(list, ids), set: readableIn(list, set) }));
@@ -53,7 +53,7 @@ export type Edit = z.infer<typeof editEntry>;
 /** Says that two profiles are one kitchen. Each of the two gets one. */
 export const joinEntry = entryKind('join', { other: storedId });
 
-/** The field by which two phones' entries are told to be one. */
+/** The field that is compared to tell whether two phones added the same row. */
 export const NAME_FIELD = {
   users: 'name',
   items: 'label',
@@ -82,7 +82,7 @@ export const FIELDS: Record<string, Record<string, z.ZodType>> = {
 
 export type Values = Record<string, unknown>;
 
-/** A list entry as the fields of a change. */
+/** A row of a list as the fields of a change. */
 export function toValues(list: List, entry: Profile[List][number]): Values {
   const given: Values = { active: true, ...entry };
   if ('low' in entry) given.limits = { low: entry.low, high: entry.high };

@@ -70,12 +70,12 @@ function namesToStore(profile: Profile, before: Profile, histories: Histories): 
   );
 }
 
-/** Without an order, entries come as they were last sorted, and then as they were added. */
+/** Without an order, rows come as they were last sorted, and then as they were added. */
 function needsOrder(wanted: string[], histories: Histories, list: List, touchedAt: number) {
   const ids = new Set(wanted);
   const known = inOrder(histories, list).filter((history) => ids.has(history.ids[0]!));
   const sorted = new Set(valueIn(histories.heading, list) as string[] | undefined);
-  // On a clock that is behind, the entries that an edit touches would come before these.
+  // On a clock that is behind, the rows that an edit touches would come before these.
   const isAddedLater = (history: History) =>
     !history.ids.some((id) => sorted.has(id)) &&
     versionsIn(history, 'active').some(({ edit }) => edit.instant >= touchedAt);
@@ -126,7 +126,7 @@ export function editFor(saved: Profile, seen: readonly Edit[], author: Author): 
     for (const [id, { active }] of shown)
       if (active) write(list, known.get(id)!.ids, known.get(id), { active: false });
 
-    // An order is written only where it is needed, so that adding an entry does not undo another phone's sorting.
+    // An order is written only where it is needed, so that adding a row does not undo another phone's sorting.
     const order = activeIn(profile[list]).map(({ id }) => id);
     const touchedAt = changes.at(-1)?.list === list ? author.instant : Infinity;
     if (needsOrder(order, histories, list, touchedAt)) writeHeading({ [list]: order });

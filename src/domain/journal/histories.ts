@@ -1,4 +1,4 @@
-// Gathers edits by the list entry that they are of, which is not always the id that they name.
+// Groups edits by the row that they change. A row has several ids if several phones added it.
 import { HEADING, NAME_FIELD, type Edit, type List, type Values } from './edit';
 import { byTime } from './entry';
 import { groupFinder, keyOf } from './names';
@@ -57,16 +57,19 @@ function createHistories() {
 
 type Histories = ReturnType<typeof createHistories>;
 
-/** A file's hot soup is not the kitchen's cold one. */
+/**
+ * Whether the imported item's limits overlap any that the kitchen's item has had. Hot soup must not match
+ * cold soup.
+ */
 function wasNear(kitchens: History, own: History, file: Edit) {
   const filed = versionsIn(own, 'limits').find(({ edit }) => edit === file);
   return !filed || versionsIn(kitchens, 'limits').some(({ value }) => overlap(value, filed.value));
 }
 
-/** An old file names entries that the kitchen which it is joined to has since renamed or removed. */
+/** Matches an imported file's rows to the joined kitchen's, also those that it has since renamed or removed. */
 function matchImport(histories: Histories, file: Edit, list: List) {
   const field = NAME_FIELD[list];
-  // A name that was given by someone who saw the import was chosen beside its names, and is no match.
+  // A name chosen by someone who had already seen the import was meant for a different row, so it is no match.
   const unaware = ({ edit }: Version) =>
     edit.profileId !== file.profileId && !edit.joined?.includes(file.profileId);
   const bearers = new Map<string, string[]>();
@@ -104,7 +107,7 @@ function uniteNamesakes(histories: Histories, list: List, groups: readonly Histo
 const changesTo = (list: List, { changes }: Edit) =>
   changes.filter((change) => change.list === list && change.ids.length > 0);
 
-/** One history for each entry of a list, in the order in which they were added. Edits come oldest first. */
+/** One history for each row of a list, in the order in which they were added. Edits come oldest first. */
 export function listHistories(
   edits: readonly Edit[],
   list: List,

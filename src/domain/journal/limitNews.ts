@@ -42,7 +42,7 @@ function droppedFrom(history: History | undefined, field: 'times' | 'days'): num
 const historyIn = (histories: Histories, list: 'items' | 'groups', wanted: string[]) =>
   histories[list].find(({ ids }) => ids.some((id) => wanted.includes(id)));
 
-/** Of the edits with the `unseen` ids. What this phone asked for, or never had, is no news. */
+/** The news from the edits with the `unseen` ids. It leaves out what this phone asked for, or never had. */
 export function limitNews(profileId: string, edits: readonly Edit[], unseen: Set<string>, phoneId: string) {
   const now = historiesOf(edits);
   const told = historiesOf(edits.filter(({ id }) => !unseen.has(id)));

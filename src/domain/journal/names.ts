@@ -10,7 +10,7 @@ export const keyOf = (name: unknown) => nameKey(String(name ?? ''));
 
 const LONGEST = { items: MOST_CHARACTERS.label, groups: MOST_CHARACTERS.group };
 
-/** The names of the active entries. Of two with one name, the one that was named later gets a suffix. */
+/** The names of the active rows. Of two with one name, the one that was named later gets a suffix. */
 export function shownNames(histories: readonly History[], list: 'items' | 'groups'): Map<History, string> {
   const named = histories
     .filter((history) => valueIn(history, 'active'))

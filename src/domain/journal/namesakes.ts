@@ -1,4 +1,4 @@
-// Whether two list entries of one name are one entry that two phones added.
+// Whether two rows of a list with the same name (namesakes) are really one row that two phones each added.
 import type { Limits } from '../basics/limits';
 import { NAME_FIELD, type List } from './edit';
 import { keyOf, type GroupFinder } from './names';
@@ -35,7 +35,7 @@ function wereAlikeWhenJoined(one: History, other: History, field: string) {
   );
 }
 
-/** All that they have ever been is compared, so a later edit cannot make one of two that were shown apart. */
+/** Compares their whole histories, so that a later edit cannot merge two rows that were shown as separate. */
 function wereAddedAlike(one: History, other: History, field: string, groupOf: GroupFinder) {
   const namesOf = (history: History) => versionsIn(history, field).map(({ value }) => value);
   const groupsOf = (history: History) => {
@@ -52,7 +52,10 @@ function wereAddedAlike(one: History, other: History, field: string, groupOf: Gr
   return agree(namesOf) && agree(groupsOf) && versionsIn(one, 'limits').every(fitsOther);
 }
 
-/** 1.1.0 made one of any two. Parted now, one would lack all its past readings. Only a hot and a cold one must part. */
+/**
+ * 1.1.0 merged any two of one name. They stay merged, or one would lose its readings, unless their limits
+ * do not overlap.
+ */
 const wereOneAlready = (one: History, other: History, field: string) =>
   shareAHome(one, other) &&
   [one, other].every((history) => !winnerIn(history, field)?.edit.mergeRules) &&
@@ -64,7 +67,7 @@ export function areOne(one: History, other: History, list: List, groupOf: GroupF
   const name = keyOf(settle(field, versionsIn(one, field)));
   const namedBy = (history: History) =>
     versionsIn(history, field).flatMap(({ edit, value }) => (keyOf(value) === name ? edit : []));
-  // 1.0.0 could list "Joe's" beside "Joe’s", and what one edit lists twice is two.
+  // 1.0.0 could list "Joe's" beside "Joe’s", so two rows that came from one edit stay separate.
   if (namedBy(one).some((edit) => namedBy(other).includes(edit))) return false;
   // A user, a note or an address is nothing but its name.
   if (list !== 'items' && list !== 'groups') return true;

@@ -33,7 +33,7 @@ export function inOrder(histories: Histories, list: List): History[] {
   return [...histories[list]].sort((a, b) => placeOf(a) - placeOf(b));
 }
 
-/** Active entries first. */
+/** Active rows first. */
 function entriesOf<Key extends List>(histories: Histories, list: Key) {
   const names = list === 'items' || list === 'groups' ? shownNames(histories[list], list) : undefined;
   const groupOf = groupFinder(list === 'items' ? histories.groups : []);
@@ -49,7 +49,7 @@ function entriesOf<Key extends List>(histories: Histories, list: Key) {
     const { limits, ...values } = definedIn(
       [...history.fields.keys()].map((field) => [field, shownIn(history, field)]),
     );
-    // An entry whose first edit has not arrived yet lacks fields, and is left out until it does.
+    // A row whose first edit has not arrived yet lacks fields, and is left out until it does.
     const entry = LISTS[list].safeParse({ id: history.ids[0], ...values, ...(limits as object) }).data;
     return entry && (values.active || 'active' in entry) ? entry : [];
   }) as Profile[Key];

@@ -1,4 +1,4 @@
-// Which of the values that phones gave one field holds.
+// Chooses the winner when phones gave one field different values.
 import type { Limits } from '../basics/limits';
 import type { Cooling } from '../profile/profile';
 import type { Edit } from './edit';
@@ -10,7 +10,7 @@ export interface Version {
   carried?: boolean;
 }
 
-/** All that was ever said of one list entry. */
+/** Every value that edits have given one row of a list. */
 export interface History {
   /** The first is the one that it goes by. */
   ids: string[];
@@ -35,7 +35,7 @@ export function unreplaced(versions: readonly Version[]): readonly Version[] {
 }
 
 /**
- * The versions in contention, the favourite last. An import that created a profile yields to all that was there,
+ * The conflicting versions, the preferred one last. An import that created a profile loses to any other edit,
  * and a group's rename does not undo an item's move to another group.
  */
 export function rivals(versions: readonly Version[]): readonly Version[] {

@@ -34,7 +34,7 @@ export interface Outcome {
   batch?: Pick<Batch, 'start' | 'entries'>;
   /** Iced water passed, but that does not finish the accuracy test. */
   halfDone?: boolean;
-  /** The failed point that stands against the thermometer after this one. */
+  /** The accuracy point that the thermometer has failed, and has still not passed after this one. */
   failedIn?: AccuracyPoint;
 }
 

@@ -1,4 +1,4 @@
-// What a cooling batch and an accuracy check record of each value. Neither is a reading.
+// What a cooling batch and an accuracy test record of each value. Neither is a reading.
 import { z } from 'zod';
 
 import type { Measurement } from './measurement';

@@ -11,12 +11,12 @@ const lengthProblem =
       ? { code: 'tooLong', field, most: MOST_CHARACTERS[field] }
       : undefined;
 
-/** The limit is for each typed entry, so a long note never blocks a later corrective action. */
+/** The limit is for each piece of text that is typed, so a long note never blocks a later corrective action. */
 export const noteProblem = lengthProblem('note');
 
 export const answerProblem = lengthProblem('answer');
 
-/** The answers to offer again, each once, from entries that are newest first. */
+/** The answers to offer again, each once. The input is newest first. */
 export function recentAnswersIn(entries: readonly { answer?: string }[]): string[] {
   const answers = new Map<string, string>();
   for (const { answer } of entries)

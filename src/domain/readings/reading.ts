@@ -2,7 +2,7 @@ import type { Entry } from '../journal/entry';
 import type { ReadingEntry } from '../journal/readingEntry';
 import type { Day } from '../basics/time';
 
-/** Why a value may not be the food's own temperature, or its time not the true one. */
+/** A doubt is a warning stored with a value: it may not be the food's own temperature, or its time may be wrong. */
 export const DOUBTS = [
   'unstable',
   'rising',
@@ -55,7 +55,7 @@ export interface ReadingCounts {
   deletedFailed: number;
 }
 
-/** A note only ever grows: each entry is a line of its own. */
+/** A note only ever grows: each addition is a line of its own. */
 export function joinNote(...entries: (string | null | undefined)[]): string | null {
   return (
     entries

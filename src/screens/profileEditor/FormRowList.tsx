@@ -25,7 +25,7 @@ const DraggableRow = memo(function DraggableRow({ row, onOpen }: { row: FormRow;
         detail={'label' in row ? describeItem(row, t) : undefined}
         onPress={() => onOpen(row.id)}
         trailing={
-          // Screen readers and keyboards have Move up and Move down in the entry's sheet.
+          // Screen readers and keyboards have Move up and Move down in the row's sheet.
           <Pressable
             aria-hidden
             tabIndex={-1}

@@ -15,7 +15,7 @@ import { UnlikelyNotice } from '../shared/checklist/LimitNotices';
 
 export interface RowEditing<Listed extends FormRow> {
   rows: readonly Listed[];
-  /** An id that is not among the entries adds one. The sheet then stays open, with a new id for the next. */
+  /** An id that is not among the rows adds one. The sheet then stays open, with a new id for the next. */
   id: string;
   onChange(rows: Listed[]): void;
   onClose(): void;
@@ -24,14 +24,14 @@ export interface RowEditing<Listed extends FormRow> {
 interface FormRowSheetProps<Listed extends FormRow> extends RowEditing<Listed> {
   list: ListName;
   retyped: boolean;
-  /** The entry as typed, or nothing after showing its faults. */
+  /** The row as typed, or nothing after showing its faults. */
   check(): Listed | undefined;
-  /** Makes the fields ready for the next entry. */
+  /** Makes the fields ready for the next row. */
   onAdded(): void;
   children(submit: () => void): ReactNode;
 }
 
-/** What editing any entry shares: its place in the list, Delete, and the question before typing is lost. */
+/** What editing any row shares: its place in the list, Delete, and the question before typing is lost. */
 export function FormRowSheet<Listed extends FormRow>(props: FormRowSheetProps<Listed>) {
   const { t } = useTranslation();
   const { list, rows, id, retyped, check, onAdded, onChange, onClose, children } = props;

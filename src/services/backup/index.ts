@@ -19,7 +19,7 @@ import { createTokens } from './tokens';
 interface BackupStatus extends QueueStatus {
   /** `expired` is a sign-in that the server or the keychain has lost. */
   signIn: 'loading' | 'out' | 'in' | 'expired';
-  /** Whom the readings' sync states speak of. It outlasts a sign-out. */
+  /** The account that the readings' sync states refer to. It is kept after a sign-out. */
   account: BackupAccount | null;
   /** When this phone last had all that the account had. */
   syncedAt: number | null;

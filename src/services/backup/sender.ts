@@ -12,7 +12,7 @@ import type { Session } from './session';
 /** When no more than this many entries wait, each reading goes by itself, by `POST /readings`. */
 const MOST_SENT_SINGLY = 10;
 
-/** That route takes less than a reading may hold, such as only a UUID for its item. */
+/** `POST /readings` is stricter than the journal. For example, the item's id must be a UUID. */
 const fitsWire = (entry: Numbered['entry']) =>
   isReading(entry) && wireReading.safeParse(entryToWire(entry)).success;
 

@@ -24,9 +24,9 @@ const BEAR_ON_EVERY_PROFILE = ['accuracy', 'edit', 'join'];
 interface Kept {
   agenda: Agenda;
   probeId: string | undefined;
-  /** Those that have come since. */
+  /** The readings stored since the agenda was worked out. */
   readings: StoredReading[];
-  /** Whatever changes these has the agenda read afresh too, so they are kept for as long as it is. */
+  /** Cached with the agenda, because any change to these also makes it reload. */
   otherDays: { lastWorked?: DayRecord | null; laterChecks?: Check[] };
 }
 
@@ -50,7 +50,7 @@ async function readAfresh(sql: Sql, profileId: string, now: Stamp, probeId?: str
   };
 }
 
-/** Keeps each profile's last agenda, so that neither a tick nor a pass has the whole day read again. */
+/** Caches each profile's agenda, so that a clock tick or a passing reading does not reload the whole day. */
 export function createAgendas({ db, changes, watchClock }: Core, pairedProbeId: () => string | undefined) {
   const kept = new Map<string, Kept>();
   let seen = 0;
@@ -87,7 +87,7 @@ export function createAgendas({ db, changes, watchClock }: Core, pairedProbeId: 
   }
 
   return {
-    /** Reads the clock, and what the journal has gained. Those who ask together share one look. */
+    /** Reads the clock and the journal's new entries. Calls that overlap share one read. */
     look: () => (nextLook ??= Promise.resolve().then(() => db.runFirst(lookNow))),
 
     /** A profile as it is at the time that `look` gave. */

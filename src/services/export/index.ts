@@ -47,7 +47,7 @@ export function createExports(
   return {
     contents,
 
-    /** What can be done with a filter. Its readings mostly settle that. */
+    /** Whether a filter has anything to send or print. The count of readings is usually enough to tell. */
     async offers(filter: ReadingFilter) {
       const { total } = await db.run((sql) => countReadings(sql, filter));
       if (total > 0) return { canSend: true, canPrint: true };

@@ -32,7 +32,7 @@ interface CaptureParts extends Pick<Core, 'clock' | 'report'> {
   onTakenBack(draft: Draft): void;
 }
 
-/** The state machine of storing: no confirmation of an entry that is not on disk, and no entry without one. */
+/** The state machine of storing: it confirms an entry only once that is on disk, and confirms every entry. */
 export function createCapture({
   clock,
   report,

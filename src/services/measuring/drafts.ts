@@ -36,7 +36,7 @@ function deletionOf({ id, profileId, entry }: Draft, details: DeletionDetails): 
 export function createDrafts({ db, clock, changes, journal, watchClock, report }: Core) {
   let newest: Draft | null = null;
 
-  /** A fault in what only adds a doubt must not keep the value from being stored. */
+  /** The accuracy tests can only add a warning, so a failure to read them must not stop the store. */
   function notKnown(error: unknown) {
     report('accuracy_not_read', error);
     return false;
@@ -88,7 +88,7 @@ export function createDrafts({ db, clock, changes, journal, watchClock, report }
 
     discard: (draft: Draft) => db.runFirst((sql) => deleteDraft(sql, draft.id)),
 
-    /** Gives the draft as stored, with the doubts that only the record could raise. `details` also deletes it. */
+    /** Gives the draft as stored, with any warnings found in the record. With `details`, it is stored as deleted. */
     async commit(taken: Draft, details?: DeletionDetails): Promise<Draft> {
       const inaccurate =
         taken.entry.kind !== 'accuracy' &&

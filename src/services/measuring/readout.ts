@@ -91,7 +91,7 @@ export function createReadout(clock: Clock, current: () => { rule: StabilityRule
       stopWaiting = clock.after(Math.max(0, gapEndsAt - clock.monotonic()), () => publish(sample, []));
     },
 
-    /** Holds the value against the selected subject. For a new one, a probe that has not moved must settle again. */
+    /** Judges the value against the selected subject. For a new one, a probe that has not moved must settle again. */
     judgeAgain(newSubject: boolean) {
       const { sample, run, outOfRange } = store.getState();
       publish(sample, newSubject && unmovedFor.length > 0 ? [] : run, outOfRange);

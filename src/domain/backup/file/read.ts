@@ -74,7 +74,7 @@ export async function readHead(file: FileBytes): Promise<FileHead> {
     if (newerHead.safeParse(head).success) throw new RefusedFileError('backupNewer');
     const end = await textAt(file, Math.max(0, file.size - BLANK_SEAL.length), BLANK_SEAL.length);
     if (!end.startsWith(SEAL_START)) {
-      // One that was unpacked and packed again has its seal no longer in the open, but has it still.
+      // A file that was unzipped and zipped again still has its seal, but now compressed with the rest.
       const repacked = !end.includes(SEAL_START) && (await endsWithSealLine(file));
       throw new RefusedFileError(repacked ? 'backupAltered' : 'backupCut');
     }

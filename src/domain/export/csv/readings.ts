@@ -14,7 +14,7 @@ export const CSV_START = csvStart(
   'profile,location,date,time,operator,item,low,high,value,unit,result,source,note',
 );
 
-/** Most readings have no answer, doubt, amendment or recheck, and this is all that their line needs. */
+/** Most readings have no answer, warning, amendment or recheck, and this is all that their line needs. */
 export type BareReading = Pick<
   Reading,
   | 'instant'

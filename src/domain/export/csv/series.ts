@@ -1,4 +1,4 @@
-// The files of cooling batches and probe checks. Their first five columns are those of the readings' file.
+// The files of cooling batches and accuracy tests. Their first five columns are those of the readings' file.
 import { isAccurate, limitsAround, type AccuracyTest, type AccuracyPoint } from '../../accuracy/accuracyTest';
 import { decimalsFor } from '../../basics/limits';
 import { formatNumber, toTypedDegrees, type MilliC, type Unit } from '../../basics/temperature';

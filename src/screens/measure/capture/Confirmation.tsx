@@ -19,7 +19,7 @@ export function Confirmation({ draft }: FlowAt<'confirmed'>) {
   const failed = draft.result === 'F';
   const { id, entry, note, userName } = draft;
   const stillCooling = draft.result === null;
-  // The other doubts were shown before storing. This one is only found as the value is stored.
+  // The other warnings were shown before storing. This one is only found as the value is stored.
   const [probeWarning] =
     entry.kind === 'batchMeasurement' && draft.doubts?.includes('inaccurate')
       ? doubtWords(['inaccurate'], t)

@@ -27,7 +27,7 @@ interface BackupFileDevices {
 
 const bytesOf = (file: OfferedFile) => ({ size: file.size() ?? 0, at: file.bytesAt });
 
-/** True of a cut, altered or newer one too, since its restore then names the cause. */
+/** Also true of a truncated, altered or newer backup file, so that the restore can say what is wrong with it. */
 export async function isBackupFile(file: OfferedFile) {
   try {
     return !!(await readHead(bytesOf(file)));
@@ -74,7 +74,7 @@ export function createBackupFile(
     async risk(): Promise<'age' | 'browser' | null> {
       const now = core.clock.now().instant;
       const putOff = await storage.read(NOT_NOW_KEY);
-      // Either way round, so that a clock which was wrong then cannot silence it for years.
+      // A time in the future counts too, so that a clock which was wrong then cannot hide the notice for years.
       if (typeof putOff === 'number' && Math.abs(now - putOff) < NOT_NOW_MS) return null;
       const kept = await recordsAreKept();
       const before = kept ? now - AT_RISK_AFTER_DAYS * DAY_MS : undefined;

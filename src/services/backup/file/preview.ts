@@ -28,7 +28,7 @@ const MOST_DELETIONS_LISTED = 20;
 interface Additions {
   readings: number;
   others: number;
-  /** Among the others. */
+  /** These are counted in `others` too. */
   deletions: number;
   /** The first of those that strike out a reading which this phone shows. */
   struckOut: { reading: StoredReading; deletion: Deletion }[];

@@ -13,7 +13,7 @@ import { watched, type Watch } from './watch';
 
 export interface Chosen {
   profile: FiledProfile;
-  /** The answer about its namesake. */
+  /** The user's answer to whether the phone's profile of the same name is the same kitchen. */
   sameKitchen?: boolean;
 }
 
@@ -24,7 +24,7 @@ export async function restoreFile(core: Core, { file, head }: Preview, chosen: C
     const unsaved = await profilesWithOnlyCopy(tx);
     const known = await listStreams(tx);
     const account = await findAccount(tx);
-    // The file may be old, so it ends no restore that the server can.
+    // The file may be old, so a restore that can still finish from the server stays open.
     const goesOn = (id: string) =>
       account?.signedIn && known.some((one) => one.id === id && canRestoreFrom(account, one.restoringFrom));
     for await (const page of watched(unpackFile(file, head), entryCount(head.profiles), watch)) {
@@ -42,7 +42,7 @@ export async function restoreFile(core: Core, { file, head }: Preview, chosen: C
       if (sameKitchen) await core.journal.joinWithin(tx, own, other);
       else await core.journal.addWithin(tx, { kind: 'apart', profileId: own, other });
     }
-    // What came from a file is in a file.
+    // These records are in the file, so this phone does not hold their only copy.
     for (const { id, ids } of await listProfiles(tx)) {
       if (ids.some((one) => wanted.has(one)) && !unsaved.some((one) => ids.includes(one)))
         await markSaved(tx, id, await lastSeq(tx));
