@@ -73,8 +73,7 @@ function groupsOver(known: readonly Group[], groups: readonly ChecklistGroup[], 
 
 /** The form with all that a file says in its place. */
 export function withChecklist(form: ProfileForm, checklist: Checklist, newId: () => string): ProfileForm {
-  const rows = (list: TextListName) =>
-    checklist[list]?.map((text) => ({ id: newId(), text })) ?? form[list];
+  const rows = (list: TextListName) => checklist[list]?.map((text) => ({ id: newId(), text })) ?? form[list];
   const groups = checklist.groups ? groupsOver(form.groups, checklist.groups, newId) : form.groups;
   return {
     name: checklist.name,

@@ -127,7 +127,11 @@ interface NamedList<Key extends string, Parsed> {
 }
 
 /** A list of objects, each with a name of its own. */
-function readNamed<Key extends string, Parsed>(pass: Pass, node: Node, shape: NamedList<Key, Parsed>): Parsed[] {
+function readNamed<Key extends string, Parsed>(
+  pass: Pass,
+  node: Node,
+  shape: NamedList<Key, Parsed>,
+): Parsed[] {
   const { list, keys, check } = shape;
   const [nameIn] = keys;
   const firstWith = repeatFinder();

@@ -45,8 +45,7 @@ export function FormRowSheet<Listed extends FormRow>(props: FormRowSheetProps<Li
   const unsaved = retyped || shift !== 0;
   useCloseWarning(unsaved);
 
-  const placeWords = (index: number) =>
-    t('profile.entry.position', { place: index + 1, all: rows.length });
+  const placeWords = (index: number) => t('profile.entry.position', { place: index + 1, all: rows.length });
   const previous = others[place - 1];
   const dismiss = () => (unsaved ? setQuestion('discard') : onClose());
 
