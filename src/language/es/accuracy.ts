@@ -28,7 +28,7 @@ export default {
   whichProfile: '¿Para qué perfil es la prueba?',
   plan: {
     steps:
-      'Llene un vaso con hielo picado, agregue agua y revuelva. El termómetro pasa si la diferencia es de {{gap}} o menos. La app nunca cambia sus valores.',
+      'Llene un vaso con hielo picado, agregue agua y revuelva. El termómetro pasa si la diferencia es de {{gap}} o menos. La app nunca cambia los valores.',
     withoutBluetooth: 'Sin Bluetooth',
     name: 'Nombre del termómetro',
     checkedBefore: 'Probados antes',

@@ -77,7 +77,7 @@ export default {
   unfinished: {
     title: 'Restauración sin terminar',
     text: 'Algunas lecturas, revisiones y lotes de enfriamiento aún no están en este teléfono.',
-    end: 'Terminar',
+    end: 'Interrumpir',
     confirm: {
       title: '¿Seguir sin el resto?',
       text: 'Una revisión a la que le falten lecturas aparecerá como no hecha. Para recuperar el resto, inicie sesión en la cuenta que tiene los registros o restaure un archivo de respaldo completo.',
@@ -140,17 +140,17 @@ export default {
   preview: {
     isNew: 'Nuevo en este dispositivo',
     addsNothing: 'Ya está todo en este dispositivo',
-    adds: 'Agrega {{counts}}',
-    joins: 'Se une a “{{name}}” en este dispositivo',
-    joinsSeveral: 'Une perfiles de este dispositivo',
+    adds: 'Agregará {{counts}}',
+    joins: 'Se unirá a “{{name}}” en este dispositivo',
+    joinsSeveral: 'Unirá perfiles de este dispositivo',
     partial: {
       title: 'El archivo tiene solo una parte de este registro',
       text: 'El archivo se guardó antes de que terminara una restauración.',
     },
-    limits_one: 'Cambia los límites de {{count, number}} artículo',
-    limits_other: 'Cambia los límites de {{count, number}} artículos',
-    deletions_one: 'Marca {{count, number}} lectura como eliminada',
-    deletions_other: 'Marca {{count, number}} lecturas como eliminadas',
+    limits_one: 'Cambiará los límites de {{count, number}} artículo',
+    limits_other: 'Cambiará los límites de {{count, number}} artículos',
+    deletions_one: 'Marcará {{count, number}} lectura como eliminada',
+    deletions_other: 'Marcará {{count, number}} lecturas como eliminadas',
   },
   news: {
     title: {

@@ -114,7 +114,7 @@ export default {
   draft: {
     storing: 'Guardando',
     recovered: 'La app se cerró antes de guardar esta lectura',
-    finishHere: 'Termine aquí. Se conservan la temperatura y la hora.',
+    finishHere: 'Complete la lectura. Se conservan la temperatura y la hora.',
     notSaved:
       'Aún no se guarda: {{label}}, {{value}}. Si el teléfono está lleno, libere espacio. Luego toque Reintentar.',
     retry: 'Reintentar',
@@ -151,7 +151,7 @@ export default {
   next: {
     item: 'Sigue: {{label}}',
     endOfList: 'Fin de la lista',
-    unfinished: 'Fin de la lista: se midió {{done}} de {{total}}',
+    unfinished: 'Fin de la lista. Medidos: {{done}} de {{total}}',
     checkDone: 'Revisión terminada',
   },
   spoken: { stable: 'Estable en {{value}}', stored: 'Se guardó: {{reading}}' },
@@ -164,9 +164,9 @@ export default {
     next: 'Meta: {{goal}}',
     started: 'Enfriamiento iniciado',
     stored: {
-      running: 'Sigue enfriando',
-      passed: 'El enfriamiento pasó la revisión',
-      failed: 'El enfriamiento falló',
+      running: 'Sigue en enfriamiento',
+      passed: 'El lote pasó',
+      failed: 'El lote falló',
       ended: 'Medición guardada',
     },
   },

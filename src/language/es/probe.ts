@@ -11,7 +11,7 @@ export default {
   },
   fault: {
     sensor: 'Error del sensor. Revise la punta y el cable del termómetro.',
-    tooCold: 'Sin valor. Este termómetro solo llega a -20 °C (-4 °F).',
+    tooCold: 'Sin valor. Este termómetro no mide menos de -20 °C (-4 °F).',
     oldValue: 'El termómetro envió un valor anterior. Espere una lectura nueva.',
     chooseAgain: 'Toque Reconectar y vuelva a elegir el termómetro.',
     pairAgain: 'Vuelva a vincular el termómetro con este teléfono.',
@@ -76,7 +76,7 @@ export default {
     unreachable:
       'No se pudo conectar con {{name}}. Revise que esté encendido, cerca y sin conexión a otro teléfono.',
     notSaved: '{{name}} está conectado, pero no se pudo guardar. Revise que haya espacio libre.',
-    notForgotten: '{{name}} puede volver al abrir la app. Revise que haya espacio libre.',
+    notForgotten: '{{name}} puede reaparecer al abrir la app. Revise que haya espacio libre.',
     noList: 'El navegador no pudo mostrar los dispositivos Bluetooth. Vuelva a intentar.',
     noAnswer: 'El termómetro no respondió.',
   },

@@ -94,7 +94,7 @@ export default {
     groupsInUse: 'Grupos en uso',
     ask: 'Pregunta antes de guardar',
     noAsk: 'Ninguna',
-    askHint: 'Por ejemplo, “¿Qué plato?”',
+    askHint: 'Por ejemplo, “¿Qué platillo?”',
   },
   cooling: {
     title: 'Tiempo de enfriamiento',
@@ -169,7 +169,7 @@ export default {
   example: {
     title: 'Empezar con un ejemplo',
     name: { uk: 'Reino Unido', us: 'EE. UU.' },
-    caution: 'Estos valores son solo un inicio',
+    caution: 'Estos son valores iniciales',
     source: {
       uk: 'Los límites siguen las normas y guías de higiene del Reino Unido.',
       us: 'Los límites siguen el Código de Alimentos de la FDA.',
@@ -193,7 +193,7 @@ export default {
     reheated: 'Recalentado',
     cooling: 'Enfriamiento',
     whichSupplier: '¿Qué proveedor?',
-    whichDish: '¿Qué plato?',
+    whichDish: '¿Qué platillo?',
     whichFood: '¿Qué alimento?',
     cookedLonger: 'Se cocinó más',
     moved: 'Al cuarto frío',

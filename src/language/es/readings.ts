@@ -90,7 +90,7 @@ export default {
     confirm: { reading: 'Sí, eliminar', measurement: 'Sí, eliminar' },
     text: 'La lectura se quita de la lista y del CSV para siempre. La impresión la muestra como eliminada, con su nombre y el motivo.',
     reason: 'Motivo',
-    usualReasons: 'Motivos frecuentes',
+    usualReasons: 'Motivos comunes',
     needsReason: 'Elija un motivo o escríbalo',
     failed: 'No se eliminó',
     done: 'Lectura eliminada',
