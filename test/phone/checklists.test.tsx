@@ -156,7 +156,7 @@ test('a workbook is imported once its questions are answered, and a group can be
   await press(within(screen.getByLabelText('165 °F')).getByRole('radio', { name: 'or above' }));
   await tap(/^FREEZER/);
   fireEvent.changeText(screen.getByLabelText('Limit'), 'max -18 C');
-  await tap('Make it an item');
+  await tap('Make this row an item');
   expect(screen.getByText('7 items, 2 rows left out')).toBeTruthy();
   fireEvent.changeText(screen.getByLabelText('Profile name'), 'Grill');
   expect(await profileNames()).toEqual([]);
@@ -168,7 +168,7 @@ test('a lukewarm limit is saved only once its row is confirmed, and Back asks be
   await launchApp();
   await chooseSpreadsheet('Item,Temp\nCooler,41°F or below\nRice,135-70°F\nDough,75-85°F', 'Bakery');
   await tap(/^Dough/);
-  await tap('Keep this lukewarm limit');
+  await tap('Allow lukewarm food');
   await tap('Back');
   await tap('Keep editing');
   await tap('Confirm');

@@ -143,7 +143,7 @@ test('a tick that cannot be saved goes back, and says so', async () => {
   await openEmail();
   records.sql.raw.pragma('query_only = ON');
   await press(tickBox('quality@example.com'));
-  expect(screen.getByText('The tick was not saved')).toBeOnTheScreen();
+  expect(screen.getByText('Your choice of addresses was not saved')).toBeOnTheScreen();
   expect(tickBox('quality@example.com')).toBeChecked();
 });
 

@@ -295,9 +295,9 @@ export default {
   row: {
     advice: 'Write the limit like “0 to 5 °C” or “63 °C or above”',
     change: 'Change limit',
-    makeItem: 'Make it an item',
-    keepLukewarm: 'Keep this lukewarm limit',
-    leaveOut: 'Leave it out',
+    makeItem: 'Make this row an item',
+    keepLukewarm: 'Allow lukewarm food',
+    leaveOut: 'Leave this row out',
     useFile: 'Use what the file says',
     plain: {
       title: 'Taken for a title or for column headings',

@@ -34,7 +34,7 @@ export default {
     clock: "A phone's clock was wrong, so the cooling time is unknown",
     warmed: 'Back above {{target}}: {{measurement}}',
   },
-  withdrawn: 'The food was still hot, so the miss at {{times}} no longer counts',
+  withdrawn: 'The food was still hot, so the missed deadline of {{times}} no longer counts',
   clockBack: "A phone's clock was put back {{time}}. The batch gets no extra time",
   clockFarBack: "A phone's clock was put back over a day. The batch gets no extra time",
   notCounted: {

@@ -154,7 +154,7 @@ export default {
   reminder: {
     channel: 'Checks and cooling',
     check: 'Check due',
-    measure: 'Measure it: {{goal}}',
+    measure: 'Measure the food: {{goal}}',
     timeUp: 'Time is up: {{goal}}',
     last: 'Open the app to keep getting reminders.',
   },

@@ -147,7 +147,7 @@ export default {
     addAddress: 'Add address',
     needsRecipient: 'Tick or add at least one recipient to send.',
     recipients: 'Recipients',
-    tickFailed: 'The tick was not saved',
+    tickFailed: 'Your choice of addresses was not saved',
     badAddress: 'Correct or clear the typed address',
     failed: 'Could not export. Check the free space and try again.',
     handover: {

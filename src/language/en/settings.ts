@@ -51,7 +51,7 @@ export default {
     },
     backup: {
       title: 'Cloud backup',
-      text: 'If you sign in, your email address, password and records go to the server that you chose. Whoever runs that server can read the records. They stay there after you sign out.',
+      text: 'If you sign in, your e-mail address, password and records go to the server that you chose. Whoever runs that server can read the records. They stay there after you sign out.',
     },
     crashes: {
       title: 'Crash reports',
