@@ -255,3 +255,49 @@ test('the Min and Max that a fridge has logged are not taken for its limits', ()
     assert.ok(asksColumns(text), text);
   assert.deepEqual(itemsOf('Item,Min °C,Max °C,Temp\nFridge,0,5,9'), ['Fridge: 0.0 to 5.0 °C']);
 });
+
+test('a ditto mark in the group column means the group above', () => {
+  const rowsWith = (ditto: string) => [
+    ['Group', 'Item', 'Max °C'],
+    ['Fridges', 'Milk', '5'],
+    [ditto, 'Ham', '4'],
+    [ditto, 'Fish', '2'],
+    ['Freezers', '', ''],
+    [ditto, 'Peas', '-18'],
+  ];
+  const expected = [
+    'Milk: 5.0 °C or below · Fridges',
+    'Ham: 4.0 °C or below · Fridges',
+    'Fish: 2.0 °C or below · Fridges',
+    'Peas: -18.0 °C or below · Freezers',
+  ];
+  const text = (rows: string[][], separator = '\t') => rows.map((cells) => cells.join(separator)).join('\n');
+  for (const ditto of ['"', '”', "''", '〃', 'Ditto', 'ídem']) {
+    const rows = rowsWith(ditto);
+    assert.deepEqual(itemsOf(aWorkbook({ List: sheetXml(rows) })), expected, ditto);
+    assert.deepEqual(itemsOf(text(rows)), expected, ditto);
+    assert.deepEqual(itemsOf(text(rows.map((cells) => [...cells].reverse()))), expected, ditto);
+  }
+  assert.deepEqual(itemsOf(text(rowsWith('""""'), ',')), expected);
+});
+
+test('pasted quotes hold a cell of several lines, but two ditto marks do not swallow a row', () => {
+  const pasted = '"\nMilk"\t"5\n"\t"a ""b"""\n"\tHam\t"\n"\tFish\t"';
+  assert.deepEqual(
+    spreadsheetOf(pasted).worksheets[0]!.rows.map(({ cells }) => cells),
+    [
+      ['Milk', '5', 'a "b"'],
+      ['"', 'Ham', '"'],
+      ['"', 'Fish', '"'],
+    ],
+  );
+});
+
+test('the limit of a section heading goes to no row below it, and those rows are listed', () => {
+  const list = listOf('Item,Limit\nMilk,0-5°C\nHOT HOLDING,63°C or above\nSoup\nGravy');
+  assert.deepEqual(itemsIn(list), ['Milk: 0.0 to 5.0 °C', 'HOT HOLDING: 63.0 °C or above']);
+  assert.deepEqual(
+    leftOutOf(list).map((line) => line.split(':')[0]),
+    ['4 Soup', '5 Gravy'],
+  );
+});

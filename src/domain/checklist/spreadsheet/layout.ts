@@ -111,6 +111,8 @@ function itemsIn({ cells, spans }: Row, { list, units, sectionUnit, cells: headi
 const placesIn = (list: ListColumns) =>
   [list.item, list.unit, list.group, ...limitPlaces(list)].filter((place) => place !== undefined);
 
+const DITTO = /^(?:["“”″〃]|''|ditto|[ií]dem)$/i;
+
 interface Walk {
   worksheet: string;
   /** Finds whole headings further down. */
@@ -122,6 +124,7 @@ interface Walk {
 function listBelow(rows: readonly Row[], start: Headings, isFirst: boolean, { worksheet, named, use }: Walk) {
   let headings = start;
   let followsHeadings = true;
+  let groupAbove = '';
   return rows.flatMap((row): ListedRow[] => {
     const columns = named(row);
     const whole = columns && listsOf(columns)![0];
@@ -137,9 +140,11 @@ function listBelow(rows: readonly Row[], start: Headings, isFirst: boolean, { wo
     const { list } = headings;
     const places = placesIn(list);
     use(row, places);
-    const [name = '', group = '', unitCell = ''] = [list.item, list.group, list.unit].map(
+    const [name = '', groupCell = '', unitCell = ''] = [list.item, list.group, list.unit].map(
       (place = -1) => row.cells[place],
     );
+    const group = DITTO.test(groupCell) ? groupAbove : groupCell;
+    groupAbove = (amended ? section : group) || groupAbove;
     const blank = (place: number, label: string) => blankRow(worksheet, row, String(place), label);
     if (amended) return section ? [blank(list.item, section)] : [];
 

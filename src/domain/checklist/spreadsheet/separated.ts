@@ -22,6 +22,13 @@ function separatorOf(text: string): string {
   return SEPARATORS[fitting.indexOf(Math.max(...fitting))]!;
 }
 
+/** A quoted cell, which holds no tab, or else a quote that is a cell by itself. */
+const QUOTED_OR_DITTO = /(^|[\t\n])(?:"(?!\n")[^"\t]*(?:""[^"\t]*)*"|("))(?=[\t\n]|$)/g;
+
+/** Copied cells have their ditto marks bare, and two of those would enclose the row between them. */
+const withDittosQuoted = (text: string) =>
+  text.replace(QUOTED_OR_DITTO, (cell, before: string, ditto?: string) => (ditto ? `${before}""""` : cell));
+
 /** The rows of a CSV or TSV file, or of text copied from a spreadsheet. */
 export function readSeparated(written: string): Spreadsheet | Refusal {
   const text = written.trimEnd().replace(/\r\n?/g, '\n');
@@ -30,7 +37,8 @@ export function readSeparated(written: string): Spreadsheet | Refusal {
   let refusal: Refusal | undefined;
   const delimiter = separatorOf(text.trimStart());
   // A space after the separator would make a quote part of the text, and its commas separators.
-  parse<string[]>(text.replace(new RegExp(`([${delimiter}\n]) +"`, 'g'), '$1"'), {
+  const closedUp = text.replace(new RegExp(`([${delimiter}\n]) +"`, 'g'), '$1"');
+  parse<string[]>(delimiter === '\t' ? withDittosQuoted(closedUp) : closedUp, {
     delimiter,
     step({ data, errors }, parser) {
       number++;
