@@ -396,6 +396,29 @@ async function halfRestored(t: TestContext, profile: Profile, readings: Reading[
   return { account, a, b };
 }
 
+test('a rollback during a restore loses nothing that either phone holds', async (t) => {
+  const { account, profile, a } = await twoPhones(t);
+  const rollBack = await account.copy();
+  await a.store(...Array.from({ length: 600 }, () => aReading(profile)));
+  await a.idle();
+  a.network.set(false);
+  const c = await account.newPhone();
+  await c.signIn();
+  c.link.through = cutAfterFirstReadings(c);
+  await c.restoreAll();
+  const [cut] = (await c.profiles()) as [ListedProfile];
+  assert.equal(cut.restoring, true);
+
+  await rollBack();
+  c.link.through = direct;
+  await c.backup.backUpNow();
+  assert.equal((await c.backup.listBackedUp())[0]!.readingCount, cut.readingCount);
+  await bringInStep(a, c);
+  const [{ restoring, readingCount }] = (await c.profiles()) as [ListedProfile];
+  assert.deepEqual([restoring, readingCount], [false, 602]);
+  assert.equal(await csvOn(c, profile.id), await csvOn(a, profile.id));
+});
+
 test('only the account that a restore came from ends it, also when its part has gone through a file', async (t) => {
   const profile = aKitchen();
   const { account, b } = await halfRestored(t, profile, []);
