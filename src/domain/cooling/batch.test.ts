@@ -268,7 +268,7 @@ for (const unit of ['F', 'C'] as const)
       ];
       const running = batch('12:10', ...steps);
       assert.equal(describeVerdict(running, display), `${first} °${unit} or below by 14:10`);
-      assert.match(describeWithdrawn(running, display)!, /miss at 12:00 no longer counts$/);
+      assert.match(describeWithdrawn(running, display)!, /missed deadline of 12:00 no longer counts$/);
       assert.ok(isOpenFail(batch('14:10', ...steps)));
     });
 

@@ -147,7 +147,7 @@ test('food that proves to be still hot has its miss withdrawn, and the cook is t
   await pass(cook, 130);
   const [result, , detail] = await measure(cook, 59);
   assert.equal(result, null);
-  assert.match(detail!, /miss at 13:30 no longer counts.*by 15:40$/);
+  assert.match(detail!, /missed deadline of 13:30 no longer counts.*by 15:40$/);
 });
 
 test('a value stored before stable, or after the clock was put back, passes nothing, and the cook is told', async () => {
