@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { expect, test } from './support/app';
-import { downloadBy, see, shown, tap } from './support/jobs';
+import { downloadBy, openProfile, see, shown, tap } from './support/jobs';
 
 // The app's SQLite is not the one that the logic tests run on, and refuses some statements that theirs accepts.
 test("1.0.0's database opens in the app, with its unfinished reading and the CSV that it gave", async ({
@@ -25,3 +25,15 @@ test("1.0.0's database opens in the app, with its unfinished reading and the CSV
     'Café du Port,Main line,2027-01-06,12:00:09,Early shift,Sliced ham,0.0,5.0,7.0,C,F,probe,Discarded';
   expect(text).toBe(released!.C.replace('\r\n', `\r\n${finished}\r\n`));
 });
+
+for (const release of ['1.1.0', '1.2.0'])
+  test(`${release}'s database opens in the app, with the CSV that it gave`, async ({ openApp }) => {
+    const database = readFileSync(`test/fixtures/phone-${release}.db`);
+    const { page } = await openApp({ database: database.fill(1, 18, 20) });
+    const { csv } = JSON.parse(readFileSync(`test/fixtures/record-${release}.json`, 'utf8'));
+    await openProfile(page, csv.split('\r\n')[1].split(',')[0]);
+    await tap(page, 'View Readings');
+    await shown(page, 'reading-row').first().waitFor();
+    await tap(page, 'E-mail results');
+    expect((await downloadBy(page, 'Save to files')).text).toBe(csv);
+  });
