@@ -62,10 +62,14 @@ const failedBatchRow = (batch: Batch, display: Display) => ({
 /** "Dock 1", or "Dock 1, from Wed 6 Jan 12:00: Dock 2" */
 function describeLocations(readings: StoredReading[], present: string, display: Display): string {
   const { t } = display;
-  const firsts = new Map<string, StoredReading>();
-  for (const reading of readings)
-    if (!firsts.has(reading.location ?? present)) firsts.set(reading.location ?? present, reading);
-  const stays = [...firsts].map(([location, first], at) =>
+  const arrivals: { location: string; first: StoredReading }[] = [];
+  for (const first of readings) {
+    const { location = present } = first;
+    // Two phones that have not synced may take turns all day, so a move to one place is said once a day.
+    const said = arrivals.slice(1).some((one) => one.location === location && dayOf(one.first) === dayOf(first));
+    if (location !== arrivals.at(-1)?.location && !said) arrivals.push({ location, first });
+  }
+  const stays = arrivals.map(({ location, first }, at) =>
     at === 0
       ? location
       : t('export.location.moved', {

@@ -200,6 +200,19 @@ test('a renamed item’s new row says what it was called', async () => {
   ]);
 });
 
+test('the heading says when the kitchen moved back, and stays short where two phones disagree', async () => {
+  const kitchen = await openKitchen();
+  await kitchen.read('Whole milk', at('07:00', TODAY - 1), { location: 'Depot' });
+  for (const hour of [10, 11, 12]) {
+    await kitchen.read('Whole milk', at(`${hour}:00`), { location: 'Market' });
+    await kitchen.read('Whole milk', at(`${hour}:30`), { location: 'Depot' });
+  }
+  assert.equal(
+    textOf(await kitchen.print('weekSheet')).split('|')[1],
+    'Harbour Kitchen · Depot, from Wed 6 Jan 10:00: Market, from Wed 6 Jan 10:30: Depot',
+  );
+});
+
 test('the heading counts the fails that still need an action, of readings and of cooling', async () => {
   const kitchen = await openKitchen();
   const fail = (time: string, note?: string) =>
