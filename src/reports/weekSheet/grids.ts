@@ -115,12 +115,13 @@ export function placeReadings(week: Week, items: readonly FoodItem[]) {
     for (const { item } of check.items) held(checksOfItem, item.id, () => []).push(check);
   }
 
+  const timeOf = (reading: StoredReading) => wallClockMs(week.inKitchen(reading));
   const placed = new Set(checks.flatMap(readingsIn));
   const loose = [...week.readings, ...week.deleted.filter(({ result }) => result === 'F')];
   const others: StoredReading[] = [];
   for (const reading of loose.filter((one) => !placed.has(one)).sort(inOrderTaken)) {
     const item = listed.get(reading.itemId);
-    const time = wallClockMs(week.inKitchen(reading));
+    const time = timeOf(reading);
     const check = nearest(checksOfItem.get(reading.itemId) ?? [], time);
     const deleted = week.deleted.includes(reading);
     if (!check && (item?.ask || reading.answer)) {
@@ -143,11 +144,18 @@ export function placeReadings(week: Week, items: readonly FoodItem[]) {
       for (const column of closedColumns) cellOf(grid, row, column).gap = 'closed';
 
   const placeOf = ({ itemId }: GridRow) => listed.get(itemId)?.place ?? items.length;
+  const startOf = ({ cells }: GridRow) =>
+    Math.min(
+      ...[...cells].map(([{ check }, { readings }]) =>
+        readings[0] ? timeOf(readings[0].reading) : (check?.at ?? Infinity),
+      ),
+    );
+  const byPlace = (a: GridRow, b: GridRow) => placeOf(a) - placeOf(b) || startOf(a) - startOf(b);
   const inOrder = (drafts: Map<string, Draft>): Grid[] =>
     [...drafts.values()]
       .map((grid) => ({
         ...grid,
-        rows: [...grid.rows.values()].sort((a, b) => placeOf(a) - placeOf(b)).map(withFormerLabel),
+        rows: [...grid.rows.values()].sort(byPlace).map(withFormerLabel),
       }))
       .sort((a, b) => placeOf(a.rows[0]!) - placeOf(b.rows[0]!));
   return { grids: [...inOrder(timed), ...inOrder(untimed)], others };

@@ -213,6 +213,14 @@ test('the heading says when the kitchen moved back, and stays short where two ph
   );
 });
 
+test('an old label comes first, also when it has only an extra reading', async () => {
+  const kitchen = await openKitchen(fridgesAt('12:00'));
+  await kitchen.read('Walk-in', at('05:00'));
+  await kitchen.edit(at('06:00'), changing('Walk-in', { label: 'Cold room' }));
+  await kitchen.read('Cold room', at('12:00'));
+  assert.match(textOf(await kitchen.print('weekSheet', ONLY_TODAY)), /\|Walk-in\|.*\|Cold room\|was Walk-in\|/);
+});
+
 test('the heading counts the fails that still need an action, of readings and of cooling', async () => {
   const kitchen = await openKitchen();
   const fail = (time: string, note?: string) =>
