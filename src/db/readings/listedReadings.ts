@@ -1,4 +1,4 @@
-import { failIdOf, type ListedReading } from '../../domain/day/fails';
+import { failOf, type ListedReading } from '../../domain/day/fails';
 import type { StoredReading } from '../../domain/readings/reading';
 import type { Sql } from '../database';
 import { failsOfReadings } from './fails';
@@ -8,7 +8,7 @@ import { selectReadings } from './readings';
 export async function withFails(sql: Sql, readings: StoredReading[]): Promise<ListedReading[]> {
   const fails = await failsOfReadings(sql, readings);
   return readings.map((reading) => {
-    const fail = fails.get(failIdOf(reading));
+    const fail = failOf(reading, fails);
     return fail ? { ...reading, fail } : reading;
   });
 }

@@ -36,6 +36,12 @@ export interface ListedReading extends StoredReading {
 /** The id of the fail that a failed reading or a recheck belongs to. */
 export const failIdOf = ({ id, about }: Pick<StoredReading, 'id' | 'about'>) => about ?? id;
 
+/** The fail that a reading is part of. A pass from before the first fail that is still kept is part of none. */
+export function failOf(reading: StoredReading, fails: ReadonlyMap<string, Fail>): Fail | undefined {
+  const fail = fails.get(failIdOf(reading));
+  return fail && [fail.first, ...fail.rechecks].some(({ id }) => id === reading.id) ? fail : undefined;
+}
+
 export const isOfAFail = ({ result, about }: StoredReading) => result === 'F' || about !== undefined;
 
 function actionsOn({ note, userName, instant, offsetMin, amendments }: StoredReading): CorrectiveAction[] {

@@ -1,7 +1,7 @@
 import { dotted, fullLabel, isolated, lines } from '../../domain/basics/text';
 import { dayOf, type Day, type Stamp } from '../../domain/basics/time';
 import { isFail, type Batch } from '../../domain/cooling/batch';
-import { failIdOf } from '../../domain/day/fails';
+import { failOf } from '../../domain/day/fails';
 import { clockMinute } from '../../domain/export/calendar';
 import { SIDEWAYS } from '../../domain/export/paper';
 import type { RecordContents, RecordHeading } from '../../domain/export/record';
@@ -98,12 +98,11 @@ export function weekPages(
   const { readings } = week;
   const [fromDay, toDay] = [week.days[0]!.day, week.days.at(-1)!.day];
   const isOutside = (reading: StoredReading) => dayOf(reading) < fromDay || dayOf(reading) > toDay;
-  const failOf = (reading: StoredReading) => week.fails.get(failIdOf(reading));
 
   const fails = [...week.fails.values()].sort((a, b) => byTime(a.first, b.first));
   const listed = new Set(others);
   const noted = readings.filter(
-    (one) => !listed.has(one) && (one.answer || wholeNote(one, display)) && !failOf(one),
+    (one) => !listed.has(one) && (one.answer || wholeNote(one, display)) && !failOf(one, week.fails),
   );
   const numbers = new Map([
     ...fails.flatMap(({ first, rechecks }, at) =>
@@ -121,7 +120,7 @@ export function weekPages(
     const number = numbers.get(reading.id);
     const note = number
       ? lines(
-          t(failOf(reading)!.first.id === reading.id ? 'export.grid.seeFail' : 'export.grid.recheckOf', {
+          t(fails[number - 1]!.first.id === reading.id ? 'export.grid.seeFail' : 'export.grid.recheckOf', {
             number,
           }),
           ...bracketedDoubts(reading.doubts, t),

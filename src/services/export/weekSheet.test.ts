@@ -221,6 +221,20 @@ test('an old label comes first, also when it has only an extra reading', async (
   assert.match(textOf(await kitchen.print('weekSheet', ONLY_TODAY)), /\|Walk-in\|.*\|Cold room\|was Walk-in\|/);
 });
 
+test('a passed recheck of a deleted fail keeps its note, and rechecks no later fail', async () => {
+  const kitchen = await openKitchen();
+  const { id: about } = await kitchen.read('Whole milk', at('07:00'), { value: 9000 });
+  await kitchen.read('Whole milk', at('07:10'), { about, note: 'Top shelf' });
+  await kitchen.read('Whole milk', at('07:20'), { about, value: 9100 });
+  await kitchen.say('deletion', at('08:00'), { about, reason: 'Wrong item' });
+  assert.equal(rowsUnder('Notes', await kitchen.print('weekSheet'))[0]?.at(-1), 'Top shelf');
+  assert.doesNotMatch(textOf(await kitchen.print('list')), /Recheck of/);
+  assert.deepEqual(
+    (await kitchen.mail())[0]!.rows.map(({ note }) => note),
+    ['', 'Top shelf'],
+  );
+});
+
 test('the heading counts the fails that still need an action, of readings and of cooling', async () => {
   const kitchen = await openKitchen();
   const fail = (time: string, note?: string) =>
