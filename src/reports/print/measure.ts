@@ -46,13 +46,10 @@ function linesOfParagraph(paragraph: string, room: number): number {
 export const linesOf = (text: string, roomInEms: number) =>
   text.split('\n').reduce((sum, paragraph) => sum + linesOfParagraph(paragraph, roomInEms), 0);
 
-/** A cell's padding above and below, and its rule. */
-const frameOf = (paper: Paper) => 2 * paper.down + 1;
-
-/** The height of a cell of this width. */
+/** The height of a cell of this width, with its padding and its rule. */
 export function heightOf(paper: Paper, text: string, width = paper.width, fontScale = 1): number {
   const room = (width - 2 * paper.across) / (paper.font * fontScale);
-  return linesOf(text, room) * paper.line * fontScale + frameOf(paper);
+  return linesOf(text, room) * paper.line * fontScale + 2 * paper.down + 1;
 }
 
 /** The width of a cell in which the widest of these texts stays on one line. */
@@ -61,7 +58,5 @@ export function widthFor(paper: Paper, texts: Iterable<string>): number {
   for (const text of texts) ems = Math.max(ems, emsOf(text));
   return ems * paper.font + 2 * paper.across + 1;
 }
-
-export const wordsOf = (texts: Iterable<string>) => [...texts].flatMap((text) => text.split(/[ \n]/));
 
 export const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);

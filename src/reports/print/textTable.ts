@@ -1,5 +1,5 @@
 import { escape, type Block, type Paper, type Table } from '../../domain/export/paper';
-import { heightOf, sum, widthFor, wordsOf } from './measure';
+import { heightOf, sum, widthFor } from './measure';
 
 export interface Column {
   heading: string;
@@ -33,7 +33,9 @@ function shareWidth(paper: Paper, { columns, rows }: Listing): number[] {
   const sized = columns.map(({ heading, kind }, index) => {
     const counts = new Map([[heading, 1]]);
     for (const { cells } of rows) counts.set(cells[index]!, (counts.get(cells[index]!) ?? 0) + 1);
-    const words = wordsOf(counts.keys()).filter((word) => widthFor(paper, [word]) <= WIDEST_WORD);
+    const words = [...counts.keys()]
+      .flatMap((text) => text.split(/[ \n]/))
+      .filter((word) => widthFor(paper, [word]) <= WIDEST_WORD);
     return {
       kind,
       width: widthFor(paper, counts.keys()) + (kind === 'value' ? 2 * paper.across : 0),

@@ -2,6 +2,7 @@
 import { decimalsFor } from '../../domain/basics/limits';
 import { formatNumber, unitSign } from '../../domain/basics/temperature';
 import { isolated } from '../../domain/basics/text';
+import type { Day } from '../../domain/basics/time';
 import { inOrderTaken } from '../../domain/day/progress';
 import { clockMinute } from '../../domain/export/calendar';
 import { escape, SIDEWAYS, type Block, type Table } from '../../domain/export/paper';
@@ -46,6 +47,10 @@ export const GRID_STYLE = `
 .grid div.first { clear: left }
 .grid b { display: inline-block; margin-bottom: 0.75pt; padding: 0 0.75pt; border: 1pt solid; white-space: nowrap }`;
 
+/** "Wed 6 Jan" */
+export const dayHeading = (day: Day, display: Display) =>
+  `${display.weekday(day)} ${display.dayAndMonth(day)}`;
+
 interface Setting {
   display: Display;
   marks: Marks;
@@ -65,7 +70,8 @@ interface Piece {
 const heightIn = (text: string, width: number, { font, line }: typeof VALUE) =>
   linesOf(text, width / font) * line;
 const labelHeight = (text: string, width: number) => heightIn(text, width - 5, LABEL);
-const largest = (numbers: number[], least: number) => numbers.reduce((a, b) => Math.max(a, b), least);
+const largest = <One>(all: One[], sizeOf: (one: One) => number, least = 0) =>
+  all.reduce((most, one) => Math.max(most, sizeOf(one)), least);
 
 /** The size at which a figure stays on one line. */
 const fontFor = (ems: number, width: number) =>
@@ -79,12 +85,8 @@ const namesIn = ({ readings, notInUse }: Cell) => [
 /** Where a column had several users, each piece says whose it is. */
 function piecesOf(cell: Cell | undefined, shared: boolean, setting: Setting): Piece[] {
   if (!cell) return [];
-  const {
-    display: { t, unit },
-    marks,
-    numbers,
-    isOutside,
-  } = setting;
+  const { display, marks, numbers, isOutside } = setting;
+  const { t, unit } = display;
   const small = (...words: (string | false | undefined)[]) => words.filter(Boolean).join(' ');
   const ofGap = (gap: Cell['gap']): Piece =>
     gap === 'closed'
@@ -136,10 +138,7 @@ function setCell(pieces: Piece[], width: number, mostAcross: number): Block {
     cell.html += line
       .map(({ html }, at) => `<div${at ? '' : ' class="first"'} ${style}>${html}</div>`)
       .join('');
-    cell.height += largest(
-      line.map(({ height }) => height),
-      0,
-    );
+    cell.height += largest(line, ({ height }) => height);
   }
   return cell;
 }
@@ -178,21 +177,13 @@ function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting:
 
   if (timed && pieces.flat().some(({ length }) => length === 0)) marks.mark('blank');
 
-  const fullest = timed
-    ? 1
-    : largest(
-        pieces.flat().map(({ length }) => length),
-        1,
-      );
+  const fullest = timed ? 1 : largest(pieces.flat(), ({ length }) => length, 1);
   const lead = Math.min(LEAD.most, Math.max(LEAD.least, SIDEWAYS.width - columns.length * fullest * ROOMY));
   const [labelWidth, limitsWidth] = [lead * LEAD.labelShare, lead * (1 - LEAD.labelShare)];
   const width = (SIDEWAYS.width - lead) / columns.length;
   const room = width - 1;
   const across = Math.max(1, Math.floor(room / (timed ? ROOMY : TIGHT)));
-  const widest = largest(
-    pieces.flat(2).map(({ text, boxed }) => (boxed ? 0 : emsOf(text))),
-    1,
-  );
+  const widest = largest(pieces.flat(2), ({ text, boxed }) => (boxed ? 0 : emsOf(text)), 1);
   const font = fontFor(widest, room / Math.min(across, fullest) - 0.5);
 
   const sign = unitSign(display.unit);
@@ -207,7 +198,7 @@ function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting:
     ];
     return {
       html: `<tr><th>${escape(isolated(row.label))}${was && `<small>${escape(was)}</small>`}</th><th>${limits}</th>${cells.map(({ html }) => `<td>${html}</td>`).join('')}</tr>`,
-      height: largest(heights, VALUE.line) + FRAME,
+      height: Math.max(VALUE.line, ...heights) + FRAME,
     };
   }
 
@@ -222,21 +213,13 @@ function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting:
     );
   }
 
-  const days = daysIn(columns).map((day) => ({
-    span: day.length,
-    text: `${display.weekday(day[0]!.day)} ${display.dayAndMonth(day[0]!.day)}`,
-  }));
+  const days = daysIn(columns).map((day) => ({ span: day.length, text: dayHeading(day[0]!.day, display) }));
   const tall = timed ? ' rowspan="2"' : '';
-  const times = timed
-    ? columns.map(
-        ({ check }) => `<th class="at">${check ? clockMinute({ instant: check.at, offsetMin: 0 }) : ''}</th>`,
-      )
-    : [];
-  const takers = names.map((column) => column.map(marks.initials).join(' '));
-  const dayHeight = largest(
-    days.map(({ text, span }) => labelHeight(text, span * width)),
-    0,
+  const times = columns.map(
+    ({ check }) => `<th class="at">${check ? clockMinute({ instant: check.at, offsetMin: 0 }) : ''}</th>`,
   );
+  const takers = names.map((column) => column.map(marks.initials).join(' '));
+  const dayHeight = largest(days, ({ text, span }) => labelHeight(text, span * width));
   const startsDay = (index: number) => index > 1 && columns[index - 2]!.day !== columns[index - 3]?.day;
   return {
     head: {
@@ -252,10 +235,7 @@ function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting:
       height:
         HEADING_GAP +
         Math.max(labelHeight(title, labelWidth), dayHeight + (timed ? LABEL.line + FRAME : 0)) +
-        largest(
-          takers.map((text) => heightIn(text, room, SMALL)),
-          LABEL.line,
-        ) +
+        largest(takers, (text) => heightIn(text, room, SMALL), LABEL.line) +
         2 * FRAME,
     },
     rows: rows.flatMap(setRows),

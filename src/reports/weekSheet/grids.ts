@@ -4,7 +4,7 @@ import { nameKey } from '../../domain/basics/text';
 import { dayOf, wallClockMs, type Day } from '../../domain/basics/time';
 import type { Check } from '../../domain/day/checks';
 import type { NotInUse } from '../../domain/day/entries';
-import { inOrderTaken, isAnswered, readingsIn } from '../../domain/day/progress';
+import { inOrderTaken, isAnswered, isKept, readingsIn } from '../../domain/day/progress';
 import type { Week } from '../../domain/export/week';
 import type { FoodItem } from '../../domain/profile/profile';
 import type { StoredReading } from '../../domain/readings/reading';
@@ -123,7 +123,7 @@ export function placeReadings(week: Week, items: readonly FoodItem[]) {
     const item = listed.get(reading.itemId);
     const time = timeOf(reading);
     const check = nearest(checksOfItem.get(reading.itemId) ?? [], time);
-    const deleted = week.deleted.includes(reading);
+    const deleted = !isKept(reading);
     if (!check && (item?.ask || reading.answer)) {
       if (!deleted) others.push(reading);
       continue;

@@ -1,5 +1,5 @@
 import { dotted, fullLabel, isolated, lines } from '../../domain/basics/text';
-import { dayOf, type Day, type Stamp } from '../../domain/basics/time';
+import { dayOf, type Stamp } from '../../domain/basics/time';
 import { isFail, type Batch } from '../../domain/cooling/batch';
 import { failOf } from '../../domain/day/fails';
 import { clockMinute } from '../../domain/export/calendar';
@@ -24,13 +24,9 @@ import { pagesOf, printout } from '../print/pages';
 import { textTable, type Listing } from '../print/textTable';
 import { headingOf } from '../summary';
 import { placeReadings } from './grids';
-import { GRID_STYLE, gridTables } from './gridTable';
+import { dayHeading, GRID_STYLE, gridTables } from './gridTable';
 import { createMarks } from './marks';
 import { weekTallies } from './tally';
-
-/** "Wed 6 Jan" */
-export const dayHeading = (day: Day, display: Display) =>
-  `${display.weekday(day)} ${display.dayAndMonth(day)}`;
 
 /** Longer notes keep a line of their own, where they take less paper than in a narrow column. */
 const SHORT_NOTE = 120;
@@ -66,7 +62,9 @@ function describeLocations(readings: StoredReading[], present: string, display: 
   for (const first of readings) {
     const { location = present } = first;
     // Two phones that have not synced may take turns all day, so a move to one place is said once a day.
-    const said = arrivals.slice(1).some((one) => one.location === location && dayOf(one.first) === dayOf(first));
+    const said = arrivals
+      .slice(1)
+      .some((one) => one.location === location && dayOf(one.first) === dayOf(first));
     if (location !== arrivals.at(-1)?.location && !said) arrivals.push({ location, first });
   }
   const stays = arrivals.map(({ location, first }, at) =>

@@ -12,8 +12,8 @@ import { useDisplay } from '../../hooks/useSettings';
 import { describeDay } from '../../language/day';
 import { describeDates } from '../../language/filter';
 import { describeSignOffs } from '../../reports/print/listings';
+import { dayHeading } from '../../reports/weekSheet/gridTable';
 import { weekTallies } from '../../reports/weekSheet/tally';
-import { dayHeading } from '../../reports/weekSheet/weekSheet';
 import { PreviewList } from './PreviewList';
 
 interface WeekSheetPreviewProps {

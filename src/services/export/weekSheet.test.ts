@@ -218,7 +218,10 @@ test('an old label comes first, also when it has only an extra reading', async (
   await kitchen.read('Walk-in', at('05:00'));
   await kitchen.edit(at('06:00'), changing('Walk-in', { label: 'Cold room' }));
   await kitchen.read('Cold room', at('12:00'));
-  assert.match(textOf(await kitchen.print('weekSheet', ONLY_TODAY)), /\|Walk-in\|.*\|Cold room\|was Walk-in\|/);
+  assert.match(
+    textOf(await kitchen.print('weekSheet', ONLY_TODAY)),
+    /\|Walk-in\|.*\|Cold room\|was Walk-in\|/,
+  );
 });
 
 test('a passed recheck of a deleted fail keeps its note, and rechecks no later fail', async () => {
