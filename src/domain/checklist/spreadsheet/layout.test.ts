@@ -41,10 +41,15 @@ test('a section may turn the side round or change the unit', () => {
   assert.deepEqual(itemsOf('Item,Min °C,Max °C\nGrill,Min °F,\nBurger,155,200'), [
     'Burger: 155.0 to 200.0 °F · Grill',
   ]);
-  assert.deepEqual(itemsOf('Item,Max °C\nBar (°F)\nMilk,41\nLine F\nHam,5'), [
+  assert.deepEqual(itemsIn(listOf('Item,Max °C\nBar (°F)\nMilk,41\nLine F\nHam,5', { unit: 'C' })), [
     'Milk: 41.0 °F or below · Bar (°F)',
     'Ham: 5.0 °C or below · Line F',
   ]);
+});
+
+test('the unit is asked for after a section whose unit is not its column’s', () => {
+  assert.deepEqual(listOf('Item,Max °C\nFREEZERS (°F)\nFries,0\nPeas\nIce,0').withoutUnit, ['Ice']);
+  assert.deepEqual(listOf('Item,Max °C\nFRIDGES (°C)\nMilk,5\nBar\nCream,5').withoutUnit, []);
 });
 
 test('a word in the place of a limit is no heading', () => {

@@ -80,6 +80,13 @@ const blankRow = (worksheet: string, { number }: Row, slot: string, label: strin
 /** Of "Grill (°F)", but not of "Grill, 75 °C". */
 const unitInName = (name: string) => parseUnit(/[^\d ] ?(°[cf])\b/.exec(withDegreeSigns(name))?.[1]);
 
+/** After a section in another unit than its columns', a section that names no unit could be in either. */
+function sectionNamed(name: string, headings: Headings): Headings {
+  const { units, sectionUnit: before } = headings;
+  const mixed = before && units.some((unit) => unit && unit !== before);
+  return { ...headings, sectionUnit: unitInName(name), units: mixed ? [] : units };
+}
+
 /** The label and the limit of each item that a row gives. */
 function itemsIn({ cells, spans }: Row, { list, units, sectionUnit, cells: headings }: Headings) {
   const label = cells[list.item] ?? '';
@@ -162,7 +169,7 @@ function listBelow(rows: readonly Row[], start: Headings, isFirst: boolean, { wo
       const text = row.cells.slice(list.item + 1, Math.max(...places)).find((cell) => /\p{L}/u.test(cell));
       if (!label && !unitCell && text)
         return [{ ...blank(list.item, ''), limitCells: [{ text }], problem: unseen([text]) }];
-      if (label) headings = { ...headings, sectionUnit: unitInName(label) };
+      if (label) headings = sectionNamed(label, headings);
       return label || unitCell ? [{ ...blank(list.item, label), problem: unseen([label]) }] : [];
     }
     // In a text file, a comma that is not in quotes moves every later cell to the right.
