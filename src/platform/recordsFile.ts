@@ -1,13 +1,22 @@
 import { File, Paths } from 'expo-file-system';
 
 import { connect, disconnect } from './recordsConnection';
-import { ASIDE_NAME, RECORDS_NAME, type RecordsFile } from './recordsFile.types';
+import { asideName, RECORDS_NAME, type RecordsFile } from './recordsFile.types';
 
 /** The newest readings may be in the write-ahead log alone. */
 const SUFFIXES = ['', '-wal', '-shm'];
 
 const filesOf = (name: string) =>
   SUFFIXES.map((suffix) => new File(Paths.document, 'SQLite', name + suffix)).filter(({ exists }) => exists);
+
+function asideCopies() {
+  const copies: File[][] = [];
+  for (;;) {
+    const files = filesOf(asideName(copies.length));
+    if (files.length === 0) return copies;
+    copies.push(files);
+  }
+}
 
 async function* contentOf(file: File) {
   yield await file.bytes();
@@ -18,9 +27,12 @@ export const deviceRecordsFile: RecordsFile = {
 
   async setAside() {
     await disconnect();
-    for (const earlier of filesOf(ASIDE_NAME)) earlier.delete();
-    for (const file of filesOf(RECORDS_NAME)) file.rename(file.name.replace(RECORDS_NAME, ASIDE_NAME));
+    const name = asideName(asideCopies().length);
+    for (const file of filesOf(RECORDS_NAME)) file.rename(file.name.replace(RECORDS_NAME, name));
   },
 
-  aside: async () => filesOf(ASIDE_NAME).map((file) => ({ name: file.name, pieces: contentOf(file) })),
+  aside: async () =>
+    asideCopies()
+      .flat()
+      .map((file) => ({ name: file.name, pieces: contentOf(file) })),
 };

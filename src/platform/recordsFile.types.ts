@@ -3,11 +3,13 @@ import type { Statements } from './statements';
 
 export const RECORDS_NAME = 'haccp-log.db';
 export const ASIDE_NAME = 'damaged.db';
+/** The name for a damaged database, when this many have been set aside before. */
+export const asideName = (earlier: number) => (earlier === 0 ? ASIDE_NAME : `damaged-${earlier + 1}.db`);
 
 export interface RecordsFile {
   open(): Promise<Omit<Statements, 'releaseAll'>>;
-  /** Moves the database out of the way, in place of any that was before. The next `open` makes an empty one. */
+  /** Moves the database out of the way. The next `open` makes an empty one. */
   setAside(): Promise<void>;
-  /** The files of the database that was set aside, if one was. */
+  /** The files of every database that was set aside. */
   aside(): Promise<Omit<FileToWrite, 'mimeType'>[]>;
 }

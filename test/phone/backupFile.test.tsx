@@ -97,18 +97,19 @@ test("another kind of file is refused, and the picker's copy of it is removed", 
   expect(disk.files()).toEqual([]);
 });
 
-test('a damaged database is set aside with its log, and Settings hands both over', async () => {
+test('a damaged database is set aside with its log, beside an older one, and Settings hands all over', async () => {
   const folder = 'file:///documents/SQLite';
   disk.putFolder(folder);
-  for (const name of ['haccp-log.db', 'haccp-log.db-wal', 'damaged.db-shm'])
-    disk.put(`${folder}/${name}`, name);
+  for (const name of ['haccp-log.db', 'haccp-log.db-wal', 'damaged.db']) disk.put(`${folder}/${name}`, name);
   records.sql.getAllAsync = () => Promise.reject(new Error('Error code 26: file is not a database'));
   await launchApp();
   await screen.findByText('The records are damaged');
   await tap('Start again');
   await tap('Start empty');
   await screen.findByText('No profiles yet');
-  expect(disk.files()).toEqual([`${folder}/damaged.db`, `${folder}/damaged.db-wal`]);
+  expect(disk.files().sort()).toEqual(
+    ['damaged-2.db', 'damaged-2.db-wal', 'damaged.db'].map((name) => `${folder}/${name}`),
+  );
 
   await tap('Settings');
   jest.spyOn(Alert, 'alert').mockImplementation((_title, _text, buttons) => buttons![1]!.onPress!());
@@ -117,5 +118,5 @@ test('a damaged database is set aside with its log, and Settings hands both over
     Platform.OS === 'ios'
       ? shared.map(({ uri }) => uri)
       : disk.files().filter((one) => one.startsWith('content:'));
-  expect(handed.map(disk.text)).toEqual(['haccp-log.db', 'haccp-log.db-wal']);
+  expect(handed.map(disk.text).sort()).toEqual(['damaged.db', 'haccp-log.db', 'haccp-log.db-wal']);
 });

@@ -78,7 +78,7 @@ export default {
     symptom: 'SQLite reports: {{symptom}}',
     confirm: {
       title: 'Start with no records?',
-      text: 'The app keeps the damaged file, in place of any older damaged file, and does not open it again. In Settings you can save the file for repair.',
+      text: 'The app keeps the damaged file, and does not open it again. In Settings you can save the file for repair.',
       button: 'Start empty',
     },
   },

@@ -85,7 +85,7 @@ export default {
     symptom: 'SQLite informa: {{symptom}}',
     confirm: {
       title: '¿Empezar sin registros?',
-      text: 'La app conserva el archivo dañado, en lugar de cualquier archivo dañado anterior, y no lo vuelve a abrir. En Ajustes puede guardar el archivo para repararlo.',
+      text: 'La app conserva el archivo dañado y no lo vuelve a abrir. En Ajustes puede guardar el archivo para repararlo.',
       button: 'Empezar vacío',
     },
   },
