@@ -89,8 +89,12 @@ test('after a new password the app asks for a sign-in, catches up, and another b
   const { page, server, email } = await openSignedIn(openApp);
   await runCli(['account', 'password', email, '--data', server.dataDir], { input: ACCOUNT.password });
   await storeMilk(page);
+  // A kitchen's first reading also records its time zone.
+  const waiting = '1 reading and 1 other change waiting';
+  await tap(page, 'Back');
+  await see(page, waiting);
   await page.reload();
-  await see(page, '1 reading waiting');
+  await see(page, waiting);
   await assertAccessible(page);
 
   await tap(page, 'Sign in again');

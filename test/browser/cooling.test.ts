@@ -214,7 +214,7 @@ test('a probe that fails its check is doubted until one passes, and a typed ther
   await shown(page, 'item-picker').filter({ hasText: 'Iced water' }).waitFor({ state: 'hidden' });
   await tap(page, 'Today');
   await waitForText(page, 'accuracy-row', /Red dialPassed on 6 Jan 2027 · due 13 Jan 2027/);
-  await waitForText(page, 'accuracy-row', /ThermapenBlue.*Failed · Iced water: -2\.0 °C/);
+  await waitForText(page, 'accuracy-row', /ThermapenBlue.*Failed · Iced water: -2\.0\s°C/);
   await assertAccessible(page);
 });
 
