@@ -157,6 +157,25 @@ test("a fast phone's value does not count, and leaves the batch its time", async
   assert.equal((await measure(a, 4))[0], 'P');
 });
 
+test('a fast phone cannot note an action on a batch that has failed only by its clock', async (t) => {
+  const { a, b, pass, measure, batchOn } = await withSlowPhone(t, -60);
+  const note = async () =>
+    createBatches(b).addNote({ about: (await batchOn(b)).id, by: 'Late shift', text: 'Put on ice' });
+  pass(70);
+  await bringInStep(a, b);
+  const refusal = await note().catch(String);
+  await bringInStep(b, a);
+  assert.equal((await batchOn(a)).state, 'running');
+  assert.match(String(refusal), /batchStillCooling/);
+
+  await measure(a, 30);
+  pass(60);
+  await bringInStep(a, b);
+  await note();
+  await bringInStep(b, a);
+  assert.deepEqual([(await batchOn(a)).state, isOpenFail(await batchOn(a))], ['failed', false]);
+});
+
 test('putting a fast phone right takes no time from a batch that another phone started', async (t) => {
   const { a, b, pass, measure, batchOn } = await withSlowPhone(t, -60);
   pass(30);

@@ -27,6 +27,7 @@ type BareCode =
   | 'nothingToPrint'
   | 'tooMuchToPrint'
   | 'deletedMeanwhile'
+  | 'batchStillCooling'
   | 'wrongClockForTimes';
 
 /** The server's own `reason` is in English. */

@@ -11,6 +11,8 @@ export default {
     tooMuchToPrint: 'This is too much for one print. Choose fewer dates.',
     deletedMeanwhile: 'Readings were deleted while the app was reading them. Try again.',
     dayHasReadings: 'Food was measured on this day, so it cannot be marked Closed.',
+    batchStillCooling:
+      "This phone's clock is ahead, and the batch still has time. Set the right date and time.",
     wrongClockForTimes:
       "This phone's clock is wrong. Set the right date and time before you change check times.",
     stillRestoring: 'This profile is still being restored. Try again when the restore has finished.',

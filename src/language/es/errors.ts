@@ -16,6 +16,8 @@ export default {
     tooMuchToPrint: 'Es demasiado para una sola impresión. Elija menos fechas.',
     deletedMeanwhile: 'Se eliminaron lecturas mientras la app las leía. Vuelva a intentar.',
     dayHasReadings: 'Ese día se midieron alimentos, así que no se puede marcar como Cerrado.',
+    batchStillCooling:
+      'El reloj de este teléfono está adelantado y al lote todavía le queda tiempo. Corrija la fecha y la hora.',
     wrongClockForTimes:
       'El reloj de este teléfono está mal. Corrija la fecha y la hora antes de cambiar las horas de revisión.',
     stillRestoring: 'Este perfil aún se está restaurando. Vuelva a intentar cuando termine la restauración.',

@@ -67,7 +67,7 @@ function Detail({ batch, now, navigation }: { batch: Batch; now: number } & Pick
       {step === 'note' && (
         <AddNoteSheet
           about={batch.id}
-          after={batch.latest}
+          ofBatch
           corrective={isOpenFail(batch)}
           profile={profile}
           onClose={close}

@@ -21,7 +21,7 @@ export function FailedBatch({ batch, agenda: { profile, now } }: { batch: Batch;
   const { t } = display;
   const startTask = useStartTask(profile.id);
   const [noting, setNoting] = useState(false);
-  const { id: batchId, start, last, latest } = batch;
+  const { id: batchId, start, last } = batch;
   const date = dayOf(start) !== dayOf(now) && display.date(start);
   return (
     <OpenFailCard
@@ -46,13 +46,7 @@ export function FailedBatch({ batch, agenda: { profile, now } }: { batch: Batch;
         />
       )}
       {noting && (
-        <AddNoteSheet
-          corrective
-          about={batchId}
-          after={latest}
-          profile={profile}
-          onClose={() => setNoting(false)}
-        />
+        <AddNoteSheet corrective about={batchId} ofBatch profile={profile} onClose={() => setNoting(false)} />
       )}
     </OpenFailCard>
   );

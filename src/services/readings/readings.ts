@@ -31,7 +31,7 @@ export const createReadings = ({ db, journal }: Core) => ({
 
   find: (id: string) => db.run((sql) => listedReading(sql, id)),
 
-  addNote: (note: Amendment & { text: string; after?: number }) => journal.add({ kind: 'note', ...note }),
+  addNote: (note: Amendment & { text: string }) => journal.add({ kind: 'note', ...note }),
 
   remove: (deletion: Amendment & DeletionDetails) => journal.add({ kind: 'deletion', ...deletion }),
 });

@@ -17,8 +17,8 @@ import { useSigner } from './useSigner';
 interface AddNoteSheetProps {
   /** The entry that the note is about. */
   about: string;
-  /** For a batch: the latest instant in its record. */
-  after?: number;
+  /** That entry began a cooling batch, and is not a reading. */
+  ofBatch?: boolean;
   /** The note will close an open fail. */
   corrective?: boolean;
   profile: Profile;
@@ -26,16 +26,17 @@ interface AddNoteSheetProps {
 }
 
 /** A later note cannot be taken back, so a preset is only selected until Save note. */
-export function AddNoteSheet({ about, after, corrective, profile, onClose }: AddNoteSheetProps) {
+export function AddNoteSheet({ about, ofBatch, corrective, profile, onClose }: AddNoteSheetProps) {
   const { t } = useTranslation();
-  const { readings } = useServices();
+  const { readings, batches } = useServices();
   const { picker, signed } = useSigner(profile);
   const [presets, setPresets] = useState<string[]>([]);
   const [typed, setTyped] = useState('');
   const [discarding, setDiscarding] = useState(false);
   const text = joinNote(...presets, typed);
   const leave = () => (typed.trim() ? setDiscarding(true) : onClose());
-  const save = useMutation({ mutationFn: readings.addNote, onSuccess: onClose });
+  const addNote: typeof readings.addNote = ofBatch ? batches.addNote : readings.addNote;
+  const save = useMutation({ mutationFn: addNote, onSuccess: onClose });
 
   const toggle = (preset: string) =>
     setPresets(presets.includes(preset) ? presets.filter((one) => one !== preset) : [...presets, preset]);
@@ -56,7 +57,7 @@ export function AddNoteSheet({ about, after, corrective, profile, onClose }: Add
                 disabled={!text || !!noteProblem(typed)}
                 busy={save.isPending}
                 onPress={() =>
-                  text && signed((by) => save.mutate({ profileId: profile.id, about, after, by, text }))
+                  text && signed((by) => save.mutate({ profileId: profile.id, about, by, text }))
                 }
               />
             </ButtonRow>
