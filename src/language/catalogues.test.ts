@@ -17,7 +17,10 @@ const placeholdersIn = (text: string) => [...new Set(text.match(/{{.*?}}/g))].so
 const OPTIONS = /{{(lngs?|ns|context|replace|ordinal|defaultValue|nest|interpolation)\b/;
 
 for (const language of LANGUAGES) {
-  const entries = entriesOf(CATALOGUES[language]);
+  // Only Spanish puts an article before a time.
+  const entries = entriesOf(CATALOGUES[language]).map(
+    ([key, text]) => [key, text.replaceAll(', withArticle}}', '}}')] as const,
+  );
 
   test(`the catalogue "${language}" has the keys and the placeholders of the English one`, () => {
     assert.deepEqual(entries.map(([key]) => key).sort(), [...ENGLISH.keys()].sort());

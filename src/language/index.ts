@@ -41,4 +41,10 @@ i18n.services.pluralResolver.getSuffix = (_: string, count: number) => (count ==
 // The point is the decimal sign in every language, so it may not also mark thousands.
 i18n.services.formatter?.add('number', (value: number) => value.toLocaleString('en'));
 
+// Spanish says "a la 1:00", but "a las 2:00".
+i18n.services.formatter?.add(
+  'withArticle',
+  (time: string) => `${/^0?1\D/.test(time) ? 'la' : 'las'} ${time}`,
+);
+
 export const tIn = (language: Language) => i18n.getFixedT(language);

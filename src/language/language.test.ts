@@ -24,6 +24,15 @@ test('a region does not change the language, and a language that the app lacks g
   ]);
 });
 
+test("Spanish says “la” before one o'clock, and “las” before any other hour", () => {
+  assert.deepEqual(
+    ['1:00 p. m.', '01:59', '11:00', '13:00'].map((time) =>
+      spanish('cooling.valueAt', { value: '4 °C', time }),
+    ),
+    ['4 °C a la 1:00 p. m.', '4 °C a la 01:59', '4 °C a las 11:00', '4 °C a las 13:00'],
+  );
+});
+
 const COUNTS = [0, 1, 2, 1204, 1_000_000];
 const COUNTED = ['0 lecturas', '1 lectura', '2 lecturas', '1,204 lecturas', '1,000,000 lecturas'].map(
   (readings) => `Preparando ${readings}`,

@@ -159,8 +159,8 @@ export default {
     new: 'Lote nuevo',
     newDetail: 'Empieza a contar el tiempo',
     aim: 'A {{target}} en {{time}}',
-    running: 'Lote de las {{time}} · Restante: {{left}}',
-    over: 'Lote de las {{time}} · falló',
+    running: 'Lote de {{time, withArticle}} · Restante: {{left}}',
+    over: 'Lote de {{time, withArticle}} · falló',
     next: 'Meta: {{goal}}',
     started: 'Enfriamiento iniciado',
     stored: {
