@@ -27,8 +27,8 @@ export default {
   tally: {
     checks_one: '{{count, number}} check: {{ends}}',
     checks_other: '{{count, number}} checks: {{ends}}',
-    accuracyTests_one: '{{count, number}} probe check, {{failed, number}} failed',
-    accuracyTests_other: '{{count, number}} probe checks, {{failed, number}} failed',
+    accuracyTests_one: '{{count, number}} accuracy check, {{failed, number}} failed',
+    accuracyTests_other: '{{count, number}} accuracy checks, {{failed, number}} failed',
   },
   checks: {
     done_one: '{{count, number}} done',

@@ -97,7 +97,7 @@ test("the paired probe's accuracy test is a task, and on the card, once it is du
     const agenda = await day.agenda(profile.id);
     return [
       tasksOf(agenda, probeId).at(-1)?.kind,
-      describeAgenda(agenda, english, probeId).includes('Probe check due'),
+      describeAgenda(agenda, english, probeId).includes('Accuracy check due'),
     ];
   };
   assert.deepEqual(await told(point.thermometerId), ['check', false]);
@@ -136,7 +136,7 @@ test('what arrives while the sign-off is being typed is a change since it', asyn
   assert.equal((await record()).changedSinceSignOff, true);
 });
 
-test('cooling is on the card, and a batch that fails or a probe check is a change since sign-off', async () => {
+test('cooling is on the card, and a batch that fails or an accuracy check is a change since sign-off', async () => {
   const { day, clock, profile, receive, record, card } = await aKitchen();
   const changedBy = async (change: () => unknown) => {
     await day.signOff(profile.id, await record(), 'Late shift', '');

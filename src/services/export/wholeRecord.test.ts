@@ -174,7 +174,7 @@ test('both prints put each action in its place in time, under its own author', a
   assert.equal(row!.at(-1), steps.join(' · '));
 });
 
-test('Failed only leaves out the probe checks that passed', async () => {
+test('Failed only leaves out the accuracy checks that passed', async () => {
   const kitchen = await openKitchen();
   await kitchen.read(MILK, at('07:00'), { value: 9200 });
   await kitchen.add(anAccuracyPoint(kitchen.profile.id, at('06:50')));
@@ -200,14 +200,14 @@ async function addSeries({ profile, add }: Awaited<ReturnType<typeof openKitchen
   await add(...batch('stock', '10:00', 68), ...batch('=rice', '11:00', 70.02), iced, boiling);
 }
 
-test('cooling and probe checks each get a file and a part of the list, on a day with nothing else', async () => {
+test('cooling and accuracy checks each get a file and a part of the list, on a day with nothing else', async () => {
   const kitchen = await openKitchen();
   await addSeries(kitchen);
   const [cooling, accuracy, ...others] = await kitchen.mail({}, IN_FAHRENHEIT);
   assert.deepEqual(others, []);
   assert.match(
     cooling!.message!.body,
-    /0 readings, 0 failed\n2 cooling batches, 1 failed\n1 probe check, 1 failed\nFile: cooling_Harbour_Kitchen_.*\nFile: probe-checks_Harbour_Kitchen_/,
+    /0 readings, 0 failed\n2 cooling batches, 1 failed\n1 accuracy check, 1 failed\nFile: cooling_Harbour_Kitchen_.*\nFile: probe-checks_Harbour_Kitchen_/,
   );
   assert.deepEqual(cooling!.rows[1], {
     ...{ profile: 'Harbour Kitchen', location: 'Main line', date: '2027-01-06', time: '10:00:00' },
@@ -258,7 +258,7 @@ test('cooling and probe checks each get a file and a part of the list, on a day 
   );
 });
 
-test('batches obey the filters and stay out of the readings’ file, and a probe check alone answers no filter', async () => {
+test('batches obey the filters and stay out of the readings’ file, and an accuracy check alone answers no filter', async () => {
   const kitchen = await openKitchen();
   await addSeries(kitchen);
   await kitchen.read(MILK, at('07:00'), { value: 9200 });

@@ -120,5 +120,5 @@ test('the card names the paired probe’s fail in every profile, until it passes
   await cook.core.db.transaction((tx) => saveProfile(tx, other));
   const probeId = cook.link.store.getState().device!.identity;
   for (const { id } of [cook.profile, other])
-    assert.equal(describeAgenda(await cook.day.agenda(id), english, probeId), 'Probe check failed');
+    assert.equal(describeAgenda(await cook.day.agenda(id), english, probeId), 'Accuracy check failed');
 });
