@@ -35,7 +35,7 @@ export const accuracyTestsBetween = async (
 /** Reads the newest tests, and the newest that went on to boiling water, however long ago those were. */
 async function lastWhere(sql: Sql, condition: string, param: SqlValue): Promise<LastTest | undefined> {
   const newest = (column: string, about: string) => `SELECT * FROM (SELECT ${column} FROM entries
-    WHERE kind = 'accuracy' AND ${condition} AND +about IS ${about} ORDER BY instant DESC LIMIT ${NEWEST_OF_ONE})`;
+    WHERE kind = 'accuracy' AND ${condition} AND about IS ${about} ORDER BY instant DESC LIMIT ${NEWEST_OF_ONE})`;
   const rest = `entries.id IN (${newest('id', 'NULL')} UNION ${newest('about', 'NOT NULL')})`;
   return lastOfEach(await withBoiling(sql, await selectEntries(sql, accuracyEntry, rest, [param, param])))[0];
 }

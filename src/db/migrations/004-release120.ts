@@ -24,4 +24,10 @@ const RESTORING_FROM = `
 ALTER TABLE profile_ids ADD COLUMN restoring_from TEXT;
 UPDATE profile_ids SET restoring_from = (SELECT server || ' ' || email FROM backup_account) WHERE restoring`;
 
-export const release120 = [DERIVE_AGAIN, READINGS_ARE_FINAL, LAST_SYNC, RESTORING_FROM].join(';');
+/** A probe's last test in boiling water may lie behind years of tests in ice. */
+const BOILING_TESTS = `CREATE INDEX boiling_tests ON entries (body ->> 'thermometerId', instant)
+  WHERE kind = 'accuracy' AND about IS NOT NULL`;
+
+export const release120 = [DERIVE_AGAIN, READINGS_ARE_FINAL, LAST_SYNC, RESTORING_FROM, BOILING_TESTS].join(
+  ';',
+);
