@@ -32,6 +32,7 @@ const labelsOf = (page: Page, testId: string) =>
 async function weekOn({ page }: Phone) {
   await tap(page, /^Today at/);
   await see(page, /· 3 of 3 checks done$/);
+  await expect(shown(page, 'strip-day').filter({ hasText: '…' })).toHaveCount(0);
   const days = await labelsOf(page, 'strip-day');
   const summaries = [];
   const checks = [];

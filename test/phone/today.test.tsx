@@ -4,6 +4,7 @@ import type { Reading } from '../../src/domain/readings/reading';
 import { MINUTE_MS } from '../../src/domain/basics/time';
 import { aProfile, aReading } from '../support/builders';
 import { at, fridgesAt, TODAY } from '../support/dayFacts';
+import { records } from './__mocks__/expo-sqlite';
 import { fakeBle } from './__mocks__/react-native-ble-plx';
 import { button, elapse, launchApp, press, rememberProbe, seed, tap } from './support/app';
 
@@ -44,6 +45,24 @@ test("a profile's card follows the clock, and opens Today without touching Bluet
   expect(morning).toHaveTextContent(/Missed · 2 of 3 not measured/);
   expect(noon).toHaveTextContent(/Overdue · 0 of 3/);
   expect(fakeBle.hasManager()).toBe(false);
+});
+
+test("the day's rows do not wait for the rest of the week", async () => {
+  await launchKitchen();
+  const { getAllAsync } = records.sql;
+  let finishWeek = () => {};
+  const week = new Promise<void>((resolve) => (finishWeek = resolve));
+  records.sql.getAllAsync = async (source, params) => {
+    if (params.includes(TODAY - 7)) await week;
+    return getAllAsync(source, params);
+  };
+  await openToday();
+  expect(screen.getAllByTestId('check-row')).toHaveLength(2);
+  expect(screen.queryAllByRole('radio', { name: /2 missed/ })).toHaveLength(0);
+
+  finishWeek();
+  await elapse(100);
+  expect(screen.getAllByRole('radio', { name: /2 missed/ })).toHaveLength(6);
 });
 
 test('an older fail is unfolded on Today, and closes when its action is noted', async () => {

@@ -29,14 +29,27 @@ function Ring({ share, tone, size }: { share: number; tone: Color; size: number 
   );
 }
 
-function DayCell({ record, chosen, onPress }: { record: DayRecord; chosen: boolean; onPress(): void }) {
-  const display = useDisplay();
-  const { textScale } = useLayout();
-  const { day } = record;
+/** How full a day's ring is, and the colour of anything that is wrong. */
+function lookOf(record: DayRecord) {
   const { owed, done, late, missed, failed } = glanceAt(record);
   const share = owed > 0 ? (done + late) / owed : Number(record.worked);
-  const words = dayMarks(record, display.t);
   const alert = failed > 0 ? 'fail' : (missed + late > 0 || record.changedSinceSignOff) && 'caution';
+  return { share, alert } as const;
+}
+
+interface DayOptionProps {
+  day: Day;
+  /** Absent while it is being read. */
+  record?: DayRecord;
+  chosen: boolean;
+  onPress(): void;
+}
+
+function DayOption({ day, record, chosen, onPress }: DayOptionProps) {
+  const display = useDisplay();
+  const { textScale } = useLayout();
+  const { share = 0, alert } = record ? lookOf(record) : {};
+  const words = record ? dayMarks(record, display.t) : ['…'];
   const size = 12 + 22 * textScale;
   return (
     <Pressable
@@ -68,16 +81,17 @@ function DayCell({ record, chosen, onPress }: { record: DayRecord; chosen: boole
 }
 
 interface DayPickerProps {
+  first: Day;
   records: DayRecord[];
   chosen: Day;
   onChoose(day: Day): void;
 }
 
-export function DayPicker({ records, chosen, onChoose }: DayPickerProps) {
+export function DayPicker({ first, records, chosen, onChoose }: DayPickerProps) {
   const display = useDisplay();
   const { t } = display;
   const scroller = useRef<ScrollView>(null);
-  const [first, last] = [records[0]!.day, records.at(-1)!.day];
+  const days = Array.from({ length: DAYS_IN_STRIP }, (_, index) => first + index);
   return (
     <View className="-mx-3 -mt-2">
       <View className="flex-row items-center justify-between">
@@ -87,7 +101,7 @@ export function DayPicker({ records, chosen, onChoose }: DayPickerProps) {
           onPress={() => onChoose(chosen - DAYS_IN_STRIP)}
         />
         <AppText kind="label" tone="muted" className="shrink text-center">
-          {t('day.picker.week', { first: display.dayAndMonth(first), last: display.day(last) })}
+          {t('day.picker.week', { first: display.dayAndMonth(first), last: display.day(days.at(-1)!) })}
         </AppText>
         <IconButton
           icon="chevron-right"
@@ -104,12 +118,13 @@ export function DayPicker({ records, chosen, onChoose }: DayPickerProps) {
         onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
       >
         <View role="radiogroup" aria-label={t('day.picker.day')} className="grow flex-row">
-          {records.map((record) => (
-            <DayCell
-              key={record.day}
-              record={record}
-              chosen={record.day === chosen}
-              onPress={() => onChoose(record.day)}
+          {days.map((day) => (
+            <DayOption
+              key={day}
+              day={day}
+              record={records.find((record) => record.day === day)}
+              chosen={day === chosen}
+              onPress={() => onChoose(day)}
             />
           ))}
         </View>

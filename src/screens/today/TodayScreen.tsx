@@ -33,8 +33,13 @@ function Days({ agenda, navigation }: { agenda: Agenda } & Pick<ScreenProps<'Tod
   const [sheet, setSheet] = useState<'date' | 'menu' | 'signOff'>();
   const day = picked ?? today;
   const lastInStrip = today + DAYS_IN_STRIP * Math.ceil((day - today) / DAYS_IN_STRIP);
-  const days = useDays(profileId, lastInStrip - DAYS_IN_STRIP + 1, lastInStrip);
-  const record = days.data?.find((one) => one.day === day);
+  const firstInStrip = lastInStrip - DAYS_IN_STRIP + 1;
+  // The day is asked for first, so that its rows do not wait for a large kitchen's whole week.
+  const oneDay = useDays(profileId, day, day);
+  const week = useDays(profileId, firstInStrip, lastInStrip);
+  const records = [...(oneDay.data ?? []), ...(week.data ?? [])];
+  const record = records.find((one) => one.day === day);
+  const failed = [oneDay, week].find(({ error }) => error);
 
   function choose(chosen: Day | undefined) {
     setPicked(chosen === today ? undefined : chosen);
@@ -73,11 +78,11 @@ function Days({ agenda, navigation }: { agenda: Agenda } & Pick<ScreenProps<'Tod
       }
     >
       <LimitNews profileId={profileId} />
-      {days.data && <DayPicker records={days.data} chosen={day} onChoose={choose} />}
-      {record && !days.error ? (
+      <DayPicker first={firstInStrip} records={records} chosen={day} onChoose={choose} />
+      {record && !failed ? (
         <DayView key={day} record={record} agenda={agenda} />
       ) : (
-        <Pending query={days} />
+        <Pending query={failed ?? oneDay} />
       )}
       {sheet === 'date' && (
         <GoToDaySheet initial={day} onChoose={choose} onDismiss={() => setSheet(undefined)} />
