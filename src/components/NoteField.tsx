@@ -7,13 +7,19 @@ import { describeProblem } from '../language/errors';
 import { Field } from './Field';
 import { AppText } from './AppText';
 
-export function NoteField({ text, onChange }: { text: string; onChange(text: string): void }) {
+interface NoteFieldProps {
+  text: string;
+  label?: string;
+  onChange(text: string): void;
+}
+
+export function NoteField({ text, label, onChange }: NoteFieldProps) {
   const { t } = useTranslation();
   return (
     <Field
       hideLabel
-      label={t('common.note.label')}
-      placeholder={t('common.note.placeholder')}
+      label={label ?? t('common.note.label')}
+      placeholder={label ?? t('common.note.placeholder')}
       value={text}
       onChangeText={onChange}
       error={describeProblem(noteProblem(text), t)}

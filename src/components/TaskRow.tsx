@@ -1,4 +1,4 @@
-import { use } from 'react';
+import { use, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useLayout } from '../theme/layout';
@@ -8,7 +8,7 @@ import { ProgressBar } from './Progress';
 import { InSheet } from './StepSheet';
 import { AppText } from './AppText';
 
-interface TaskRowProps {
+export interface TaskRowProps {
   icon: IconName;
   /** The colour of the icon and the figure. */
   tone?: Color;
@@ -18,8 +18,8 @@ interface TaskRowProps {
   share?: number;
   /** "18 min". It stands in the chevron's place, or under the title where text is large. */
   figure?: string;
-  /** False where a button stands beside the row. */
-  chevron?: boolean;
+  /** A button of its own, in the chevron's place. */
+  trailing?: ReactNode;
   onPress?(): void;
   testID?: string;
 }
@@ -32,11 +32,11 @@ export function TaskRow({
   detail,
   share,
   figure,
-  chevron = true,
+  trailing,
   onPress,
   testID,
 }: TaskRowProps) {
-  const frame = `min-h-14 flex-row items-center gap-3 rounded-row px-3 py-2 ${use(InSheet) ? 'bg-control' : 'bg-card'}`;
+  const frame = 'min-h-14 flex-1 flex-row items-center gap-3 rounded-row px-3 py-2';
   const { cramped } = useLayout();
   const shownFigure = !!figure && (
     <AppText kind="title" tone={tone}>
@@ -60,22 +60,27 @@ export function TaskRow({
           </View>
         )}
       </View>
-      {(!cramped && shownFigure) || (onPress && chevron && <Icon name="chevron-right" tone="muted" />)}
+      {(!cramped && shownFigure) || (onPress && !trailing && <Icon name="chevron-right" tone="muted" />)}
     </>
   );
-  return onPress ? (
-    <Pressable
-      testID={testID}
-      role="button"
-      aria-label={[title, detail, figure].filter(Boolean).join(', ')}
-      onPress={() => onPress()}
-      className={`${frame} active:bg-raised`}
-    >
-      {content}
-    </Pressable>
-  ) : (
-    <View testID={testID} accessible className={frame}>
-      {content}
+  return (
+    <View className={`flex-row items-center rounded-row ${use(InSheet) ? 'bg-control' : 'bg-card'}`}>
+      {onPress ? (
+        <Pressable
+          testID={testID}
+          role="button"
+          aria-label={[title, detail, figure].filter(Boolean).join(', ')}
+          onPress={() => onPress()}
+          className={`${frame} active:bg-raised`}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View testID={testID} accessible className={frame}>
+          {content}
+        </View>
+      )}
+      {trailing}
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { useShield } from '../../components/layers/shield';
@@ -60,7 +59,8 @@ function Row({ task, agenda, onSheet }: { task: Task; agenda: Agenda; onSheet():
   }
 
   const words = describeTask(task, agenda.now, display);
-  const row = (
+  const notSaved = (error: unknown) => toast(`${t('common.notSaved')}: ${describeError(error, t)}`);
+  return (
     <TaskRow
       testID="to-do-row"
       {...LOOKS[task.kind]}
@@ -69,21 +69,17 @@ function Row({ task, agenda, onSheet }: { task: Task; agenda: Agenda; onSheet():
         share: answeredCount(task) / task.items.length,
         tone: task.state === 'overdue' ? 'caution' : 'ink',
       })}
-      chevron={task.kind !== 'recheck'}
       onPress={start}
+      trailing={
+        task.kind === 'recheck' && (
+          <IconButton
+            icon="close"
+            label={t('measuring.toDo.dismiss', { task: words.title })}
+            onPress={() => void day.dismissRecheck(task.fail.latest, user?.name).catch(notSaved)}
+          />
+        )
+      }
     />
-  );
-  if (task.kind !== 'recheck') return row;
-  const notSaved = (error: unknown) => toast(`${t('common.notSaved')}: ${describeError(error, t)}`);
-  return (
-    <View className="flex-row items-center rounded-row bg-card">
-      <View className="flex-1">{row}</View>
-      <IconButton
-        icon="close"
-        label={t('measuring.toDo.dismiss', { task: words.title })}
-        onPress={() => void day.dismissRecheck(task.fail.latest, user?.name).catch(notSaved)}
-      />
-    </View>
   );
 }
 
