@@ -26,7 +26,7 @@ type Devices = Pick<Core, 'clock' | 'newId'> &
   Parameters<typeof createChecklists>[1] &
   Parameters<typeof createExports>[1] &
   Parameters<typeof createBackupFile>[1] &
-  Pick<MeasuringParts, 'buzzer' | 'screenReader'> & {
+  Pick<MeasuringParts, 'buzzer' | 'screenReader' | 'foreground'> & {
     recovery: Recovery;
     onUpgrade?(): void;
     settings: SettingsService;

@@ -42,10 +42,7 @@ export function createFakeTransport(clock: Clock) {
       phone.calls.push('radioState');
       return radio;
     },
-    onRadioChange(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    onRadioChange: (listener) => void listeners.add(listener),
     async connect(id, scope, onDrop) {
       phone.calls.push('connect');
       if (radio !== 'ready') throw new TransportError(radio === 'starting' ? 'unreachable' : radio);

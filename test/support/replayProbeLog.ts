@@ -3,7 +3,7 @@ import { driverById, recognise } from '../../src/probe/drivers';
 import { createMemory } from '../../src/probe/link/memory';
 import type { LogEvent, LogHeading } from '../../src/probe/log';
 import { createSimulatedTransport } from '../../src/probe/practice/simulatedTransport';
-import { createFixedLink } from '../../src/probe/probeLink';
+import { createLink } from '../../src/probe/link/link';
 import type { Scope } from '../../src/probe/scope';
 import { TransportError, type Advert, type Transport } from '../../src/probe/transports/transport';
 import { createFakeForeground } from './devices';
@@ -90,7 +90,7 @@ export async function replayProbeLog(text: string) {
   const listens = driverById(driver)?.kind === 'listening';
   const foreground = createFakeForeground();
   const memory = createMemory({ probe: probe && { ...probe, driver } }, async () => undefined);
-  const link = createFixedLink({ clock, transport, memory, foreground });
+  const link = createLink({ clock, transport, memory, foreground });
   const history: LinkState[] = [];
   /** The value in the store at each press of the probe's button. */
   const presses: (number | undefined)[] = [];

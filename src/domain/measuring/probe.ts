@@ -1,7 +1,5 @@
 import type { Sample } from './stability';
 
-type ProbeStatus = 'unpaired' | 'connecting' | 'live' | 'lost';
-
 /** Whether the phone lets the app use Bluetooth. `starting` means that it has not said yet. */
 export type RadioState = 'starting' | 'ready' | 'off' | 'refused' | 'locationOff' | 'unsupported';
 
@@ -24,7 +22,7 @@ interface ProbeDevice {
 }
 
 export interface LinkState {
-  status: ProbeStatus;
+  status: 'unpaired' | 'connecting' | 'live' | 'lost';
   radio: RadioState;
   device: ProbeDevice | null;
   /** A new object for each good packet, on the grid but possibly out of range. Null unless Live and free of faults. */
@@ -37,8 +35,8 @@ export interface LinkState {
   caution: ProbeCaution | null;
   /** An instrument set to °F must be seen to agree with the app before anything is stored from it. */
   unitCheck: 'settled' | 'needed' | 'differs';
-  /** Whether the connected probe can flash its lights, to tell it from others like it. */
-  canIdentify: boolean;
+  /** Flashes the connected probe's lights, if it has any, to tell it from others like it. */
+  identify?(): Promise<void>;
 }
 
 /** What stops the app from using Bluetooth. */
@@ -75,5 +73,3 @@ export interface NearbyDevice {
   /** Signal strength in dBm. Null once the device has gone quiet. */
   rssi: number | null;
 }
-
-export type PracticeFood = 'iced' | 'cold' | 'warm' | 'hot' | 'boiling';

@@ -165,7 +165,7 @@ test('Bluetooth off is Lost with no tries, and the link comes back with it', asy
   phone.setRadio('off');
   await clock.advance(60_000);
   assert.deepEqual([brief(), state().radio, phone.count('connect')], [GAVE_UP, 'off', 1]);
-  link.openSettings();
+  link.openSettings('off');
   assert.equal(phone.calls.at(-1), 'openSettings off');
   phone.setRadio('ready');
   await clock.advance(TO_LIVE_MS);

@@ -4,9 +4,8 @@ import { readSerial, serialInName } from '../drivers/serial';
 import type { Scanner } from './scanner';
 import type { Transport } from '../transports/transport';
 
-export interface Reached {
+export interface Reached extends Controls {
   driver: string;
-  controls: Controls;
   serial?: string;
 }
 
@@ -15,7 +14,7 @@ function listenTo(serial: string, driver: ListeningDriver, scanner: Scanner, con
   return new Promise<Reached>((resolve) =>
     scanner.listen(context.scope, {
       onAdvert: (advert) => driver.serialOf(advert) === serial && hear(advert),
-      onScanning: (scanning) => scanning && resolve({ driver: driver.id, controls: {} }),
+      onScanning: (scanning) => scanning && resolve({ driver: driver.id }),
     }),
   );
 }
@@ -34,7 +33,7 @@ export async function reach(
   const serial = target.serial ?? serialInName(target.name) ?? (await readSerial(connection));
   for (const driver of CONNECTING_DRIVERS) {
     const controls = await driver.start(connection, context);
-    if (controls) return { driver: driver.id, controls, serial };
+    if (controls) return { ...controls, driver: driver.id, serial };
   }
   return null;
 }

@@ -117,7 +117,7 @@ test('a standard thermometer is confirmed by its service, even if its advert hid
   await clock.advance(250);
   await pairing.pair('t');
   thermometer.notify(settling, fromHex('00190000ff'));
-  assert.deepEqual([state().sample?.value, state().battery, state().canIdentify], [2500, null, false]);
+  assert.deepEqual([state().sample?.value, state().battery, state().identify], [2500, null, undefined]);
   thermometer.notify(final, fromHex('01d4000000'));
   assert.equal(state().sample?.value, 100_000);
 });

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { NearbyDevice } from '../../domain/measuring/probe';
-import { chooseDevice } from './chooser';
-import type { Connector, LinkParts, PairOutcome } from '../link/connector';
+import { chooseDevice } from '../link/chooser';
+import type { LinkParts, PairOutcome, ProbeLink } from '../link/link';
 import { PROBE_FILTERS, type Target } from '../drivers';
 import { createNearbyList } from './nearby';
 import { createScope, type Scope } from '../scope';
@@ -26,8 +26,8 @@ interface PairingState {
 const IDLE: PairingState = { search: 'idle', nearby: [], trying: null, paired: false, problem: null };
 
 /** Finding, changing and forgetting the probe. */
-export function createPairing(connector: Connector, { clock, transport, memory }: LinkParts) {
-  const { radio, presence, scanner } = connector;
+export function createPairing(link: ProbeLink, { clock, transport, memory }: LinkParts) {
+  const { radio, presence, scanner, pair, restart } = link.forPairing;
   const store = createStore(() => IDLE);
   const nearby = createNearbyList(clock);
   let wanted = false;
@@ -68,7 +68,7 @@ export function createPairing(connector: Connector, { clock, transport, memory }
   async function pairWith(target: Target) {
     store.setState({ trying: target.id, paired: false, problem: null });
     updateScan();
-    const thisTry = (latestTry = connector.pair(target));
+    const thisTry = (latestTry = pair(target));
     const outcome = await thisTry;
     if (thisTry !== latestTry) return;
     const problem =
@@ -123,7 +123,7 @@ export function createPairing(connector: Connector, { clock, transport, memory }
       if (!probe) return;
       const { [probe.id]: _, ...others } = unitAgrees;
       const saved = memory.change({ probe: null, unitAgrees: others });
-      connector.restart();
+      restart();
       store.setState({
         paired: false,
         problem: (await saved) ? null : { code: 'notForgotten', name: probe.name },
@@ -131,17 +131,10 @@ export function createPairing(connector: Connector, { clock, transport, memory }
     },
     /** Tells whether the probe was asked to flash its lights. */
     async identify(): Promise<boolean> {
-      const sent = await connector
-        .controls()
-        .identify?.()
-        .then(
-          () => true,
-          () => false,
-        );
+      const sending = link.store.getState().identify?.();
+      const sent = await sending?.then(() => true).catch(() => false);
       store.setState({ problem: sent ? null : { code: 'noAnswer' } });
       return !!sent;
     },
   };
 }
-
-export type Pairing = ReturnType<typeof createPairing>;

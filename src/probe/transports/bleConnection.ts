@@ -12,6 +12,7 @@ import {
   TransportError,
   type Characteristic,
   type Connection,
+  type OnDrop,
   type TransportFault,
 } from './transport';
 
@@ -28,9 +29,9 @@ export const bleFault = (error: BleError): TransportFault => FAULTS[error.errorC
 
 export const bytesOf = (base64: string | null) => toByteArray(base64 ?? '');
 
-const ignore = () => undefined;
+export const ignore = () => undefined;
 
-function wrap(found: BleCharacteristic, scope: Scope, onDrop: (cause?: unknown) => void): Characteristic {
+function wrap(found: BleCharacteristic, scope: Scope, onDrop: OnDrop): Characteristic {
   return {
     read: async () => bytesOf((await found.read()).value),
     async write(bytes) {
@@ -49,12 +50,7 @@ function wrap(found: BleCharacteristic, scope: Scope, onDrop: (cause?: unknown) 
   };
 }
 
-async function discover(
-  manager: BleManager,
-  id: string,
-  scope: Scope,
-  onDrop: (cause?: unknown) => void,
-): Promise<Connection> {
+async function discover(manager: BleManager, id: string, scope: Scope, onDrop: OnDrop): Promise<Connection> {
   // The event also follows a failed connect and the app's own cancel, so it may belong to an earlier try.
   const disconnects = manager.onDeviceDisconnected(id, () => {
     manager.isDeviceConnected(id).then((connected) => connected || onDrop(), onDrop);
@@ -77,12 +73,7 @@ async function discover(
 let released: Promise<unknown> = Promise.resolve();
 
 /** One connection at a time: the library cancels by device, so a late cancel would cut the next connection. */
-export async function connectBle(
-  manager: BleManager,
-  id: string,
-  scope: Scope,
-  onDrop: (cause?: unknown) => void,
-) {
+export async function connectBle(manager: BleManager, id: string, scope: Scope, onDrop: OnDrop) {
   const cancel = () => manager.cancelDeviceConnection(id).catch(ignore);
   const connected = released.then(() => {
     if (!scope.open) throw new TransportError('unreachable');

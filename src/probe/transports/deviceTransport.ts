@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import { BleManager, ScanMode, State, type BleError, type Device } from 'react-native-ble-plx';
 
 import type { RadioState } from '../../domain/measuring/probe';
-import { bleFault, bytesOf, connectBle } from './bleConnection';
+import { bleFault, bytesOf, connectBle, ignore } from './bleConnection';
 import { isPermitted, openSettings, remedyFor, requestAccess } from './phoneAccess';
 import { TransportError, type Advert, type ScanFinder, type Transport } from './transport';
 
@@ -31,12 +31,7 @@ const scan: ScanFinder['scan'] = (scope, onAdvert, onFault) => {
   const fail = scope.guard((error: BleError) => onFault(bleFault(error)));
   const start = scope.guard((permitted: boolean) => {
     if (!permitted) return onFault('refused');
-    scope.onClose(
-      () =>
-        void manager()
-          .stopDeviceScan()
-          .catch(() => undefined),
-    );
+    scope.onClose(() => void manager().stopDeviceScan().catch(ignore));
     // No filter, as these probes advertise no service. Repeats carry the signal strength and some probes' readings.
     manager()
       .startDeviceScan(null, { allowDuplicates: true, scanMode: ScanMode.LowLatency }, (error, device) => {
@@ -53,10 +48,7 @@ export const deviceTransport: Transport = {
   pairingDialogHidesApp: Platform.OS === 'android',
   requestAccess,
   radioState: async () => ((await isPermitted()) ? RADIO_STATES[await manager().state()] : 'refused'),
-  onRadioChange(listener) {
-    const subscription = manager().onStateChange(listener);
-    return () => subscription.remove();
-  },
+  onRadioChange: (listener) => manager().onStateChange(listener),
   async connect(id, scope, onDrop) {
     if (!(await isPermitted())) throw new TransportError('refused');
     return connectBle(manager(), id, scope, onDrop);

@@ -38,14 +38,10 @@ const choose: ChooserFinder['choose'] = async (filters, optionalServices) => {
   }
 };
 
+/** Some browsers also remember the devices that were chosen before a reload. */
 async function deviceWith(id: string): Promise<WebDevice> {
-  const allowedBefore = async () =>
-    (
-      await bluetooth()
-        ?.getDevices?.()
-        .catch(() => [])
-    )?.find((known) => known.id === id);
-  const device = chosen.get(id) ?? (await allowedBefore());
+  const api = bluetooth();
+  const device = chosen.get(id) ?? (await api?.getDevices?.().catch(() => []))?.find((one) => one.id === id);
   if (!device) throw new TransportError('unknownDevice');
   return device;
 }
@@ -59,10 +55,7 @@ export const deviceTransport: Transport = {
     if (!api) return 'unsupported';
     return (await api.getAvailability?.()) === false ? 'off' : 'ready';
   },
-  onRadioChange(listener) {
-    bluetooth()?.addEventListener?.('availabilitychanged', listener);
-    return () => bluetooth()?.removeEventListener?.('availabilitychanged', listener);
-  },
+  onRadioChange: (listener) => bluetooth()?.addEventListener?.('availabilitychanged', listener),
   connect: async (id, scope, onDrop) => connectWeb(await deviceWith(id), scope, onDrop),
   // A page cannot open the browser's settings or the system's.
   remedyFor: (block) => ({ steps: stepsFor(block) }),

@@ -63,6 +63,8 @@ export interface ChooserFinder {
   choose(filters: ChooserFilter[], services: string[]): Promise<{ id: string; name: string | null } | null>;
 }
 
+export type OnDrop = (cause?: unknown) => void;
+
 export interface Transport {
   finder: ScanFinder | ChooserFinder;
   /** The system's dialog for a probe that asks to be bonded counts as the app going to the background. */
@@ -71,10 +73,10 @@ export interface Transport {
   requestAccess(): Promise<void>;
   /** On iOS the first call raises the permission prompt. */
   radioState(): Promise<RadioState>;
-  /** Tells when `radioState` may have a new answer. Returns the way to stop. */
-  onRadioChange(listener: () => void): () => void;
+  /** Tells when `radioState` may have a new answer. */
+  onRadioChange(listener: () => void): void;
   /** Connects until the scope closes. `onDrop` tells of any other end. Rejects with a `TransportError`. */
-  connect(id: string, scope: Scope, onDrop: (cause?: unknown) => void): Promise<Connection>;
+  connect(id: string, scope: Scope, onDrop: OnDrop): Promise<Connection>;
   remedyFor(block: RadioBlock): Remedy;
   openSettings(block: RadioBlock): void;
 }

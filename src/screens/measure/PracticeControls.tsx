@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Segments } from '../../components/Segments';
-import type { PracticeFood } from '../../domain/measuring/probe';
 import { usePracticeProbe, useSelection } from '../../hooks/useMeasuring';
 import { useServices } from '../../hooks/useServices';
 
@@ -19,7 +18,7 @@ export function PracticeControls() {
   return (
     <View className="flex-row items-center">
       <View className="flex-1">
-        <Segments<PracticeFood>
+        <Segments
           label={t('measuring.practice.foods')}
           options={foods.map((value) => ({ value, label: t(`measuring.practice.food.${value}`) }))}
           value={food}

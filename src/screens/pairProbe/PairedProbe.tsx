@@ -65,7 +65,7 @@ export function PairedProbe() {
         )}
         {!trying && (
           <ButtonRow>
-            {state.canIdentify && (
+            {state.identify && (
               <Button
                 look="outline"
                 label={t('probe.identify')}

@@ -32,7 +32,9 @@ export function RemedyButtons({ block }: { block: RadioBlock }) {
           onPress={reconnects ? link.reconnect : () => void link.pairing.find()}
         />
       )}
-      {page && <Button icon="settings" label={t(`probe.open.${page}`)} onPress={link.openSettings} />}
+      {page && (
+        <Button icon="settings" label={t(`probe.open.${page}`)} onPress={() => link.openSettings(block)} />
+      )}
     </>
   );
 }

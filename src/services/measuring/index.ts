@@ -10,7 +10,6 @@ import { isInRange, type MilliC } from '../../domain/basics/temperature';
 import type { Buzzer } from '../../platform/buzzer';
 import type { Foreground } from '../../platform/foreground';
 import type { ScreenReader } from '../../platform/screenReader.types';
-import type { ProbeLink } from '../../probe/probeLink';
 import type { Core } from '../core';
 import type { DayService } from '../day/day';
 import type { LanguageService } from '../language';
@@ -20,12 +19,13 @@ import { createAlerts } from './alerts';
 import { createCapture } from './capture';
 import { createDrafts } from './drafts';
 import { canBegin, draftOf, needsAnswer, type Warning } from './flow';
+import type { Probes } from './probes';
 import { createReadout } from './readout';
 import { createSelection } from './selection';
 import { createSubjects } from './subjects';
 
 export interface MeasuringParts {
-  probes: { real: ProbeLink; practice: ProbeLink };
+  probes: Probes;
   settings: SettingsService;
   currentUser: CurrentUser;
   day: DayService;
@@ -50,6 +50,9 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
   const display = () => language.store.getState().screens;
   const subject = () => selection.store.getState().subject;
   const agenda = (): Agenda | null => selection.store.getState().agenda;
+  // The profile alone decides, so that no real record can come from the practice probe.
+  const linkOf = (profile: Profile | null) => (profile?.practice ? probes.practice : probes.real);
+  const currentLink = () => linkOf(selection.store.getState().profile);
   const isBusy = (): boolean => sideSteps > 0 || capture.store.getState().flow.step !== 'idle';
 
   const drafts = createDrafts(core);
@@ -60,8 +63,7 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
     day,
     currentUser,
     subjects: createSubjects(core, agenda),
-    pairedProbeId: (): string | undefined =>
-      linkOf(selection.store.getState().profile).store.getState().device?.identity,
+    pairedProbeId: (): string | undefined => currentLink().store.getState().device?.identity,
     isBusy,
     onSubject(fresh) {
       if (fresh) alerts.reset();
@@ -85,9 +87,6 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
     if (flow.step === 'confirmed') alerts.tellStored(flow.draft, display());
     if (needsAnswer(flow)) buzzer.attention();
   });
-
-  // The profile alone decides, so that no real record can come from the practice probe.
-  const linkOf = (profile: Profile | null) => (profile?.practice ? probes.practice : probes.real);
 
   /** False when there is nothing to store, nobody to sign it, or a reading under way. */
   function begin(value: MilliC, device: LinkState['device'], doubts: Doubt[], warning: Warning | null) {
@@ -117,7 +116,7 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
   }
 
   function storeLive({ unseen }: { unseen: boolean }) {
-    const link = linkOf(selection.store.getState().profile).store.getState();
+    const link = currentLink().store.getState();
     const { sample, stable, creep, unmovedSince } = readout.store.getState();
     if (!sample || !link.device || !linkCanStore(link)) return;
     // Timers stop in the background, so Live may be out of date.
@@ -157,7 +156,7 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
 
     /** Connects the probe of the current profile and follows its day, until the returned function is called. */
     follow(): () => void {
-      const link = linkOf(selection.store.getState().profile);
+      const link = currentLink();
       const release = link.hold();
       readout.forgetFoods();
       readout.take(link.store.getState().sample);

@@ -1,27 +1,25 @@
-import type { Clock } from '../../domain/basics/time';
 import type { ExportFiles } from '../../platform/exportFiles.types';
-import type { Foreground } from '../../platform/foreground';
 import type { Storage } from '../../platform/storage';
-import { createPairableLink } from '../../probe/probeLink';
+import { createLink, type LinkParts } from '../../probe/link/link';
 import { createMemory } from '../../probe/link/memory';
+import { createProbeLog } from '../../probe/log';
+import { createPairing } from '../../probe/pairing/pairing';
 import { createPractice } from '../../probe/practice/practiceProbe';
-import type { Transport } from '../../probe/transports/transport';
 
 const KEY = 'probe';
 
-interface ProbeParts {
-  clock: Clock;
-  transport: Transport;
-  storage: Storage;
-  foreground: Foreground;
-}
+type ProbeParts = Omit<LinkParts, 'memory'> & { storage: Storage };
 
 /** Two links that share nothing, so that no real record can come from the practice probe. */
 export async function createProbes({ clock, transport, storage, foreground }: ProbeParts) {
   const memory = createMemory(await storage.read(KEY), (remembered) => storage.write(KEY, remembered));
+  const log = createProbeLog(clock, transport);
+  const parts = { clock, transport: log.transport, memory, foreground };
+  const link = createLink(parts);
+  link.store.subscribe(log.noteState);
   const practice = createPractice(clock, foreground);
   return {
-    real: createPairableLink({ clock, transport, memory, foreground }),
+    real: { ...link, pairing: createPairing(link, parts), logLines: log.lines },
     practice: practice.link,
     practiceProbe: practice.probe,
   };
@@ -30,10 +28,6 @@ export async function createProbes({ clock, transport, storage, foreground }: Pr
 export type Probes = Awaited<ReturnType<typeof createProbes>>;
 
 export async function shareProbeLog({ real }: Probes, files: ExportFiles) {
-  const written = await files.write({
-    name: 'probe-log.txt',
-    mimeType: 'text/plain',
-    pieces: real.logLines(),
-  });
-  await written.share();
+  const file = await files.write({ name: 'probe-log.txt', mimeType: 'text/plain', pieces: real.logLines() });
+  await file.share();
 }
