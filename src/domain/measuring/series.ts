@@ -27,16 +27,8 @@ export const seriesFields = {
 export type SeriesValue = z.infer<z.ZodObject<typeof seriesFields>> & Stamp & { id: string; by?: string };
 
 /** The fields that every such entry takes from the tap on Store. */
-export function seriesValueOf({
-  id,
-  profileId,
-  instant,
-  offsetMin,
-  userName,
-  value,
-  source,
-  doubts,
-}: Measurement) {
+export function seriesValueOf(measurement: Measurement) {
+  const { id, profileId, instant, offsetMin, userName, value, source, doubts } = measurement;
   return { id, profileId, instant, offsetMin, by: userName, value, source, ...(doubts && { doubts }) };
 }
 

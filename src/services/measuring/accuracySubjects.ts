@@ -65,9 +65,9 @@ export function accuracySubject(
       const { boiling } = lastTests.find((last) => last.thermometerId === point.thermometerId) ?? {};
       return boiling && !isAccurate(boiling) ? { ...halfDone, failedIn: boiling } : outcome;
     },
-    async next(stored) {
-      const iced = accuracyEntry.parse(stored);
-      return boilingAt !== undefined && isAccurate(iced) ? boilingAfter(iced, boilingAt) : null;
+    next(stored) {
+      const iced = accuracyEntry.safeParse(stored).data;
+      return iced && boilingAt !== undefined && isAccurate(iced) ? boilingAfter(iced, boilingAt) : null;
     },
   };
 }

@@ -3,7 +3,6 @@ import { createStore } from 'zustand/vanilla';
 import { DOUBLE_TAP_MS } from '../../domain/basics/time';
 import { judge } from '../../domain/basics/limits';
 import type { DeletionDetails } from '../../domain/journal/amendments';
-import { answerProblem, noteProblem } from '../../domain/readings/note';
 import { joinNote } from '../../domain/readings/reading';
 import type { MilliC } from '../../domain/basics/temperature';
 import { tidy } from '../../domain/basics/text';
@@ -11,6 +10,7 @@ import type { Core } from '../core';
 import type { Drafts } from './drafts';
 import {
   canBegin,
+  hasTooMuchText,
   mustBeRead,
   type CaptureState,
   type Draft,
@@ -32,16 +32,16 @@ interface CaptureParts extends Pick<Core, 'clock' | 'report'> {
   onTakenBack(draft: Draft): void;
 }
 
+/** The draft with its answer and its note as they are stored. */
+const tidied = (draft: Draft, preset?: string): Draft => ({
+  ...draft,
+  answer: draft.answer && tidy(draft.answer),
+  note: joinNote(preset, draft.typed) || undefined,
+});
+
 /** The state machine of storing: it confirms an entry only once that is on disk, and confirms every entry. */
-export function createCapture({
-  clock,
-  report,
-  drafts,
-  skipsNotesOnPass,
-  waitsForOk,
-  onStored,
-  onTakenBack,
-}: CaptureParts) {
+export function createCapture(parts: CaptureParts) {
+  const { clock, report, drafts, skipsNotesOnPass, waitsForOk, onStored, onTakenBack } = parts;
   const store = createStore<CaptureState>(() => ({
     flow: { step: 'idle' },
     listening: true,
@@ -74,11 +74,7 @@ export function createCapture({
       if (listening && (steps as string[]).includes(flow.step)) act(flow as FlowAt<Step>, ...args);
     };
 
-  function write<Written>(
-    draft: Draft,
-    job: (draft: Draft) => Promise<Written>,
-    then: (written: Written) => void,
-  ) {
+  function write<Done>(draft: Draft, job: (draft: Draft) => Promise<Done>, then: (done: Done) => void) {
     writing = true;
     store.setState(deafen());
     job(draft).then(then, (error: unknown) => {
@@ -95,21 +91,15 @@ export function createCapture({
     });
   }
 
-  /** Puts the answer and the note in their stored form. Goes no further while either is too long. */
-  function withText(draft: Draft, typed: string, preset: string | undefined, then: (ready: Draft) => void) {
-    const answer = draft.answer && tidy(draft.answer);
-    if (!noteProblem(typed) && !answerProblem(answer ?? ''))
-      then({ ...draft, answer, note: joinNote(preset, typed) || undefined });
+  function commit(draft: Draft, preset?: string) {
+    if (!hasTooMuchText(draft)) write(tidied(draft, preset), drafts.commit, confirm);
   }
 
-  const commit = (draft: Draft, typed = '', preset?: string) =>
-    withText(draft, typed, preset, (ready) =>
-      write(ready, drafts.commit, (stored) => {
-        moveOn = onStored(stored);
-        show({ step: 'confirmed', draft: stored });
-        if (!mustBeRead(stored) && !waitsForOk()) stepTimers.push(clock.after(PASS_SHOWN_MS, finish));
-      }),
-    );
+  function confirm(draft: Draft) {
+    moveOn = onStored(draft);
+    show({ step: 'confirmed', draft });
+    if (!mustBeRead(draft) && !waitsForOk()) stepTimers.push(clock.after(PASS_SHOWN_MS, finish));
+  }
 
   /** Takes the next step of a draft that is on disk. A recovered one is never stored unseen. */
   function goOn(draft: Draft, recovered: boolean) {
@@ -147,7 +137,7 @@ export function createCapture({
   const skip = during(['note'], (flow) => {
     const somethingToLose = flow.draft.result === 'F' || flow.draft.typed.trim() !== '';
     if (somethingToLose && !flow.askedAgain) show({ ...flow, askedAgain: true });
-    else commit(flow.draft);
+    else commit({ ...flow.draft, typed: '' });
   });
 
   return {
@@ -182,13 +172,13 @@ export function createCapture({
     /** Takes a recent answer, or else the typed one. A pass is then stored, and a fail goes on to its note. */
     answer: during(['ask', 'note'], ({ step, draft, recovered }, recent?: string) => {
       const answered = { ...draft, answer: recent ?? draft.answer };
-      if (step === 'ask')
-        withText(answered, '', undefined, (ready) => keep({ ...ready, ask: undefined }, recovered));
-      else if (draft.ask) commit(answered, draft.typed);
+      if (!draft.ask || hasTooMuchText(answered)) return;
+      if (step === 'ask') keep({ ...tidied(answered), ask: undefined }, recovered);
+      else commit(answered);
     }),
 
     saveNote: during(['note'], ({ draft }, preset?: string) => {
-      if (joinNote(preset, draft.typed)) commit(draft, draft.typed, preset);
+      if (joinNote(preset, draft.typed)) commit(draft, preset);
     }),
 
     /** Back and a swipe act as Skip note, but never answer its question. */
@@ -200,18 +190,14 @@ export function createCapture({
     }),
 
     /** Stores a fail that was a mistake together with its deletion, and stays on the item. */
-    storeDeleted: during(['ask', 'note'], ({ draft }, details: DeletionDetails, onDone: () => void) =>
-      withText(draft, draft.typed, undefined, (ready) =>
-        write(
-          ready,
-          () => drafts.commit(ready, details),
-          () => {
-            leave(ready);
-            onDone();
-          },
-        ),
-      ),
-    ),
+    storeDeleted: during(['ask', 'note'], ({ draft }, details: DeletionDetails, onDone: () => void) => {
+      if (hasTooMuchText(draft)) return;
+      const commitDeleted = (ready: Draft) => drafts.commit(ready, details);
+      write(tidied(draft), commitDeleted, () => {
+        leave(draft);
+        onDone();
+      });
+    }),
 
     retry: during(['notSaved'], ({ retry }) => retry()),
     acknowledge: during(['confirmed'], finish),

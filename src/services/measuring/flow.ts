@@ -1,6 +1,7 @@
 import type { Limits } from '../../domain/basics/limits';
 import type { Measurement, Outcome } from '../../domain/measuring/measurement';
 import type { Named } from '../../domain/measuring/task';
+import { answerProblem, noteProblem } from '../../domain/readings/note';
 
 /** All that is needed to finish storing, also after a restart. Only what the cook types can change. */
 export interface Draft extends Measurement, Outcome, Limits, Named {
@@ -27,6 +28,9 @@ export const draftOf = (
   ...(outcome.ask && { answer: '' }),
   typed: '',
 });
+
+export const hasTooMuchText = ({ typed, answer = '' }: Draft) =>
+  !!(noteProblem(typed) ?? answerProblem(answer));
 
 /** Why a value may not be the food's own temperature. */
 export type Warning = { doubt: 'unstable' | 'rising' | 'falling' } | { doubt: 'unmoved'; since: Named };

@@ -40,7 +40,7 @@ interface SelectionState {
   items: FoodItem[];
   /** Null until it has been read. Measuring does not wait for it. */
   agenda: Agenda | null;
-  /** It decides the layout, so it never changes under an open sheet, which would then close. */
+  /** Whether To do has anything. It waits while a sheet is open, as a new layout would close the sheet. */
   hasTasks: boolean;
   subject: Subject | null;
   /** The batches of the cooling item just chosen, and a new one, while the cook decides. */
@@ -64,15 +64,8 @@ interface SelectionParts extends Pick<Core, 'report'> {
 const NOTHING_SELECTED = { subject: null, offers: null, place: {} };
 
 /** What is being measured, and what comes after it. Only the place is kept in memory. */
-export function createSelection({
-  report,
-  day,
-  subjects,
-  currentUser,
-  pairedProbeId,
-  isBusy,
-  onSubject,
-}: SelectionParts) {
+export function createSelection(parts: SelectionParts) {
+  const { report, day, subjects, currentUser, pairedProbeId, isBusy, onSubject } = parts;
   const store = createStore<SelectionState>(() => ({
     profile: null,
     users: [],
@@ -87,6 +80,8 @@ export function createSelection({
   let loading = Promise.resolve();
   let loads = 0;
   const waitingUntilFree: (() => void)[] = [];
+
+  const anyTasksIn = (agenda: Agenda | null) => !!agenda && tasksOf(agenda, pairedProbeId()).length > 0;
 
   function itemOf(id: unknown) {
     const { profile, items } = now();
@@ -131,7 +126,7 @@ export function createSelection({
     waitingUntilFree.splice(0).forEach((goOn) => goOn());
     if (newestProfile !== now().profile) showProfile(newestProfile);
     const { agenda, subject, place } = now();
-    const hasTasks = !!agenda && tasksOf(agenda, pairedProbeId()).length > 0;
+    const hasTasks = anyTasksIn(agenda);
     if (hasTasks !== now().hasTasks) store.setState({ hasTasks });
     if (subject && currentUser.idleMs() >= KEPT_FOR_MS) return take(null, {});
     if (!subject?.itemId) return;
@@ -158,8 +153,7 @@ export function createSelection({
   function reopenAfter({ id, itemId, instant }: Reading, agenda: Agenda) {
     const item = itemOf(itemId);
     const recent = Math.abs(agenda.now.instant - instant) < KEPT_FOR_MS;
-    if (item && recent && tasksOf(agenda, pairedProbeId()).length === 0)
-      goTo(placeAfterReading(now().items, agenda, {}, { id, item }));
+    if (item && recent && !anyTasksIn(agenda)) goTo(placeAfterReading(now().items, agenda, {}, { id, item }));
   }
 
   /** Waits until the agenda holds every change so far. */
@@ -217,7 +211,7 @@ export function createSelection({
         if (check) goTo(placeIn(check));
         return !!check;
       }
-      const subject = await subjects.ofTask(profile, agenda, task);
+      const subject = subjects.ofTask(profile, agenda, task);
       if (subject) take(subject);
       return !!subject;
     },
@@ -239,9 +233,7 @@ export function createSelection({
     /** Works out what follows a stored draft, and gives the step that goes there. */
     async planAfter(draft: Draft): Promise<() => void> {
       store.setState({ upNext: null });
-      const own = await now()
-        .subject?.next?.(draft.entry)
-        .catch((error: unknown) => report('agenda_not_read', error));
+      const own = now().subject?.next?.(draft.entry);
       await upToDate();
       const place = placeAfterStoring(draft);
       const next = own ?? subjectAt(place);

@@ -26,5 +26,5 @@ export interface Subject extends Named {
   /** Offered as chips under the outcome's question. */
   recentAnswers?(): Promise<string[]>;
   /** What to measure once this is stored. Without it, or with null, Measure goes back to its place. */
-  next?(stored: Entry): Promise<Subject | null>;
+  next?(stored: Entry): Subject | null;
 }

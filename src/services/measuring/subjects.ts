@@ -24,39 +24,36 @@ export const outcomeOfReading = (reading: Reading): Outcome => ({
   result: reading.result,
 });
 
-/** `followsOn` ties a recheck to its fail, and carries over the answer that the fail was given. */
-function subjectOf(profile: Profile, item: FoodItem, followsOn?: Pick<Reading, 'about' | 'answer'>) {
-  const { id: itemId, label, low, high } = item;
+function foodSubject(profile: Profile, item: FoodItem, recheckOf?: Fail): Subject {
+  const { id: itemId, label, low, high, ask } = item;
+  const answer = recheckOf?.first.answer;
+  const recheck = recheckOf && { about: recheckOf.id, ...(answer && { answer }) };
+  const snapshot = { itemId, label, low, high, location: profile.location, ...recheck };
   return {
+    key: itemId,
     itemId,
+    label,
     limits: { low, high },
-    outcomeOf(measurement) {
-      const result = judge(measurement.value, item);
-      const snapshot = { itemId, label, low, high, location: profile.location };
-      return {
-        ...outcomeOfReading({ ...measurement, ...snapshot, ...followsOn, result, note: null }),
-        practice: profile.practice,
-        ...(item.ask && !followsOn && { ask: item.ask }),
-      };
-    },
-  } satisfies Partial<Subject>;
-}
-
-const foodSubject = (profile: Profile, item: FoodItem): Subject => ({
-  ...subjectOf(profile, item),
-  key: item.id,
-  label: item.label,
-});
-
-function recheckSubject(profile: Profile, item: FoodItem, { id, first, latest }: Fail, now: Stamp): Subject {
-  return {
-    ...subjectOf(profile, item, { about: id, ...(first.answer && { answer: first.answer }) }),
-    key: id,
-    label: fullLabel(first),
-    caption: (display) =>
-      display.t('measuring.recheck.caption', { reading: describeValueAt(latest, now, display) }),
+    outcomeOf: (measurement) => ({
+      ...outcomeOfReading({
+        ...measurement,
+        ...snapshot,
+        result: judge(measurement.value, item),
+        note: null,
+      }),
+      practice: profile.practice,
+      ...(ask && !recheck && { ask }),
+    }),
   };
 }
+
+const recheckSubject = (profile: Profile, item: FoodItem, fail: Fail, now: Stamp): Subject => ({
+  ...foodSubject(profile, item, fail),
+  key: fail.id,
+  label: fullLabel(fail.first),
+  caption: (display) =>
+    display.t('measuring.recheck.caption', { reading: describeValueAt(fail.latest, now, display) }),
+});
 
 const RECENT = 50;
 
@@ -92,12 +89,11 @@ export function createSubjects(core: Core, newestAgenda: () => Agenda | null) {
 
   /** The item's running batches or its rechecks, and last a new batch or reading. */
   function ofItem(profile: Profile, agenda: Agenda | null, item: FoodItem): Subject[] {
-    const rechecks = agenda
-      ? agenda.rechecks
-          .filter(({ latest }) => latest.itemId === item.id)
-          .map((fail) => recheckSubject(profile, item, fail, agenda.now))
-      : [];
-    const batches = agenda ? batchesOf(agenda).filter(({ itemId }) => itemId === item.id) : [];
+    if (!agenda) return [newOf(profile, item)];
+    const rechecks = agenda.rechecks
+      .filter(({ latest }) => latest.itemId === item.id)
+      .map((fail) => recheckSubject(profile, item, fail, agenda.now));
+    const batches = batchesOf(agenda).filter(({ itemId }) => itemId === item.id);
     return [...batches, ...rechecks, newOf(profile, item)];
   }
 
@@ -105,7 +101,7 @@ export function createSubjects(core: Core, newestAgenda: () => Agenda | null) {
     ofItem,
 
     /** Null when the task is no longer waiting. */
-    async ofTask(profile: Profile, agenda: Agenda, task: Exclude<TaskRef, { kind: 'check' }>) {
+    ofTask(profile: Profile, agenda: Agenda, task: Exclude<TaskRef, { kind: 'check' }>) {
       if (task.kind === 'accuracy') return accuracySubject(profile, agenda.accuracy, task);
       if (task.kind === 'batch') {
         const batch = batchesOf(agenda).find(({ key }) => key === task.batchId);
@@ -113,9 +109,9 @@ export function createSubjects(core: Core, newestAgenda: () => Agenda | null) {
         const listed = activeOnly(profile.items).some(({ id }) => id === batch?.itemId);
         return batch ? { ...batch, itemId: listed ? batch.itemId : undefined } : null;
       }
-      const itemId = agenda.rechecks.find(({ id }) => id === task.failId)?.latest.itemId;
-      const item = profile.items.find(({ id }) => id === itemId);
-      return (item && ofItem(profile, agenda, item).find(({ key }) => key === task.failId)) ?? null;
+      const fail = agenda.rechecks.find(({ id }) => id === task.failId);
+      const item = profile.items.find(({ id }) => id === fail?.latest.itemId);
+      return fail && item ? recheckSubject(profile, item, fail, agenda.now) : null;
     },
   };
 }
