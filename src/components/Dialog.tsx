@@ -3,8 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { WIDTHS } from '../theme/tokens';
-import { Layer } from './layers/Layer';
-import type { LayerProps } from './layers/stack';
+import { Layer, type LayerProps } from './layers/Layer';
 import { useFreeHeight } from './layers/useFreeHeight';
 import { AppText } from './AppText';
 

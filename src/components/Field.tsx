@@ -6,7 +6,7 @@ import { INPUT_TEXT_SCALE, SIGNED_KEYPAD } from './inputs';
 import { useAnnounced } from './useAnnounced';
 import { AppText } from './AppText';
 
-interface FieldProps extends Omit<TextInputProps, 'style' | 'className'> {
+interface FieldProps extends Omit<TextInputProps, 'style' | 'className' | 'onFocus' | 'onBlur'> {
   label: string;
   /** The placeholder says it all. The label is still the field's name for screen readers. */
   hideLabel?: boolean;
@@ -20,18 +20,7 @@ interface FieldProps extends Omit<TextInputProps, 'style' | 'className'> {
   ref?: Ref<TextInput>;
 }
 
-export function Field({
-  label,
-  hideLabel,
-  error,
-  hint,
-  suffix,
-  number,
-  large,
-  onFocus,
-  onBlur,
-  ...input
-}: FieldProps) {
+export function Field({ label, hideLabel, error, hint, suffix, number, large, ...input }: FieldProps) {
   useAnnounced(error);
   const [focused, setFocused] = useState(false);
   const [size] = TYPE_SCALE[large ? 'display' : 'body'];
@@ -53,14 +42,8 @@ export function Field({
           keyboardAppearance="dark"
           {...(number && { keyboardType: SIGNED_KEYPAD, autoCorrect: false, autoComplete: 'off' })}
           {...input}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           style={{
             flex: 1,
             minWidth: 0,

@@ -5,10 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../theme/layout';
 import { MOTION } from '../theme/motion';
-import { COLORS, RADII, WIDTHS } from '../theme/tokens';
-import { Layer } from './layers/Layer';
+import { WIDTHS } from '../theme/tokens';
+import { Layer, type LayerProps } from './layers/Layer';
 import { shieldMotion } from './layers/shield';
-import type { LayerProps } from './layers/stack';
 import { useFreeHeight } from './layers/useFreeHeight';
 import { AppText } from './AppText';
 
@@ -23,16 +22,7 @@ const Handle = () => (
   </View>
 );
 
-const Background = () => (
-  <View
-    className="absolute inset-0"
-    style={{
-      backgroundColor: COLORS.sheet,
-      borderTopLeftRadius: RADII.sheet,
-      borderTopRightRadius: RADII.sheet,
-    }}
-  />
-);
+const Background = () => <View className="absolute inset-0 rounded-t-sheet bg-sheet" />;
 
 interface StepSheetProps extends LayerProps {
   /** Stays in view while the rest scrolls. */

@@ -3,8 +3,8 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { takeAttention } from './attention';
 import { coveredProps } from './covered';
+import { useLayerStack, type LayerProps } from './Layer';
 import { dropShield, raiseShield, useShield, useShieldUp } from './shield';
-import { useLayerStack, type LayerProps } from './stack';
 
 /** When a dialog goes by itself, a finger may be on its way to the button that was there. */
 const VANISHED_MS = 1000;

@@ -6,7 +6,7 @@ import { Button, ButtonRow } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorNotice } from '../../components/Notice';
 import { IconButton } from '../../components/IconButton';
-import { useLayerStack } from '../../components/layers/stack';
+import { useLayerStack } from '../../components/layers/Layer';
 import { ListRow } from '../../components/ListRow';
 import { Pending } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
