@@ -19,7 +19,7 @@ interface ChipProps extends Pick<
   trailingIcon?: IconName;
 }
 
-/** A small pill with a full-size touch target. One that toggles passes `role` and `aria-checked`. */
+/** A small pill with a full-size touch target. One that toggles has the role of a checkbox or a radio. */
 export function Chip({
   label,
   onPress,
@@ -31,10 +31,15 @@ export function Chip({
   ...rest
 }: ChipProps) {
   const ink = selected ? 'onAction' : tone;
+  // A browser lets no button be "selected", and a phone knows no "current".
+  const state = rest.role
+    ? { 'aria-checked': !!selected }
+    : { 'aria-current': selected, accessibilityState: { selected } };
   return (
     <Pressable
       role="button"
       aria-label={label}
+      {...state}
       onPress={() => onPress()}
       className="min-h-12 max-w-full justify-center active:opacity-70"
       {...rest}
@@ -70,5 +75,5 @@ interface ToggleChipProps {
 }
 
 export function ToggleChip({ on, radio, ...chip }: ToggleChipProps) {
-  return <Chip role={radio ? 'radio' : 'checkbox'} aria-checked={on} selected={on} {...chip} />;
+  return <Chip role={radio ? 'radio' : 'checkbox'} selected={on} {...chip} />;
 }

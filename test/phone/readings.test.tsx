@@ -84,6 +84,7 @@ test('a reading is deleted only after a confirmation, and leaves a trace with wh
   await tap('Cancel');
   await tap('Delete');
   await tap('Duplicate');
+  expect(screen.getByRole('button', { name: 'Duplicate' })).toBeSelected();
   await tap('Delete reading');
   await choose('radio', 'Early shift');
   await tap('Delete reading');
