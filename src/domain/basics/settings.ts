@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { LONGEST_WINDOW_S } from '../measuring/stability';
 import { UNITS, type Unit } from './temperature';
 
-export const WINDOW_S = { least: 1, most: LONGEST_WINDOW_S };
-export const TOLERANCE = { least: 100, most: 500 };
+export const WINDOW_S = { least: 1, most: LONGEST_WINDOW_S, step: 1 };
+export const TOLERANCE = { least: 100, most: 500, step: 100 };
 
 // Each field falls back alone, so one damaged value does not cost the others.
 const settingsSchema = (regionalUnit: Unit) =>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { version } from '../../../package.json';
@@ -8,32 +8,23 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { UnitSegments } from '../../components/Segments';
 import { AppText } from '../../components/AppText';
-import { TOLERANCE, WINDOW_S, type Settings } from '../../domain/basics/settings';
+import { TOLERANCE, WINDOW_S } from '../../domain/basics/settings';
 import { formatDifference } from '../../domain/basics/temperature';
 import { useRealLinkState } from '../../hooks/usePairing';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { BackupSection } from './BackupSection';
-import { DiagnosticsSection } from './DiagnosticsSection';
 import { LanguageRow } from './LanguageRow';
 import { RecordsSection } from './RecordsSection';
 import { RemindersSection } from './RemindersSection';
 import { StepperRow } from './StepperRow';
 
-const TOLERANCE_STEP = 100;
-
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
-  const { settings } = useServices();
-  const { unit, windowS, tolerance, skipNotesOnPass } = useSettings();
-  const [unsaved, setUnsaved] = useState(false);
+  const services = useServices();
+  const { unit, windowS, tolerance, skipNotesOnPass, diagnostics } = useSettings();
+  const { mutate: change, isError: unsaved } = useMutation({ mutationFn: services.settings.change });
   const probeName = useRealLinkState(({ device }) => device?.name);
-
-  const change = (changes: Partial<Settings>) =>
-    void settings.change(changes).then(
-      () => setUnsaved(false),
-      () => setUnsaved(true),
-    );
 
   return (
     <Screen
@@ -56,7 +47,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           title={t('settings.window.title')}
           value={windowS}
           range={WINDOW_S}
-          step={1}
           describe={(count) => t('settings.window.value', { count })}
           onChange={(windowS) => change({ windowS })}
         />
@@ -64,7 +54,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           title={t('settings.tolerance.title')}
           value={tolerance}
           range={TOLERANCE}
-          step={TOLERANCE_STEP}
           describe={(difference) =>
             t('settings.tolerance.value', { difference: formatDifference(difference, unit) })
           }
@@ -80,7 +69,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <RemindersSection onChange={change} />
       <RecordsSection />
       <BackupSection />
-      <DiagnosticsSection />
+      <Section title={t('settings.diagnostics.title')}>
+        <ListRow
+          title={t('settings.diagnostics.send')}
+          detail={t(`settings.diagnostics.${services.diagnostics.available ? 'detail' : 'unavailable'}`)}
+          choice={{ role: 'switch', checked: diagnostics }}
+          onPress={() => change({ diagnostics: !diagnostics })}
+        />
+      </Section>
       <ListRow
         icon="privacy-tip"
         title={t('settings.privacy.title')}

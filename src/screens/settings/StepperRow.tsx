@@ -7,21 +7,15 @@ import { ListRow } from '../../components/ListRow';
 interface StepperRowProps {
   title: string;
   value: number;
-  range: { least: number; most: number };
-  step: number;
+  range: { least: number; most: number; step: number };
   describe(value: number): string;
   onChange(value: number): void;
 }
 
-export function StepperRow({
-  title,
-  value,
-  range: { least, most },
-  step,
-  describe,
-  onChange,
-}: StepperRowProps) {
+export function StepperRow({ title, value, range, describe, onChange }: StepperRowProps) {
   const { t } = useTranslation();
+  const { least, most, step } = range;
+
   function stepBy(change: number) {
     const next = Math.min(most, Math.max(least, value + change));
     onChange(next);
