@@ -2,23 +2,17 @@ import { createStore } from 'zustand/vanilla';
 
 import { memoize } from '../domain/basics/memoize';
 import type { Settings } from '../domain/basics/settings';
+import type { Unit } from '../domain/basics/temperature';
 import { nameKey } from '../domain/basics/text';
 import type { DateStyle } from '../domain/basics/time';
 import { languageOf, type Language } from '../language';
-import { createDisplay, type Display } from '../language/display';
+import { createDisplay } from '../language/display';
 import type { CurrentUser } from './measuring/currentUser';
 import type { SettingsService } from './settings';
 
 export interface Region {
   language: Language;
   dateStyleIn(language: Language): DateStyle;
-}
-
-interface Displays {
-  /** In the language of whoever has the phone. */
-  screens: Display;
-  /** In the language of Settings, for what others read: mail, prints and reminders. */
-  kitchen: Display;
 }
 
 export const kitchenLanguage = ({ language }: Settings, region: Region) =>
@@ -31,24 +25,25 @@ export function languageOfName({ nameLanguages }: Settings, name: string): Langu
 }
 
 export function createLanguage(region: Region, settings: SettingsService, currentUser: CurrentUser) {
-  const dateStyleIn = memoize(region.dateStyleIn);
+  // A new display would redraw every screen, so each is made once.
+  const displaysIn = memoize((language: Language) =>
+    memoize((unit: Unit) => createDisplay(language, unit, region.dateStyleIn(language))),
+  );
 
-  function displays(before?: Displays): Displays {
+  function displays() {
     const chosen = settings.store.getState();
     const { user } = currentUser.store.getState();
-    // A new display would redraw every screen.
-    const displayIn = (language: Language, old?: Display) =>
-      old?.language === language && old.unit === chosen.unit
-        ? old
-        : createDisplay(language, chosen.unit, dateStyleIn(language));
-    const kitchen = kitchenLanguage(chosen, region);
+    const ofKitchen = kitchenLanguage(chosen, region);
+    const ofUser = user && languageOfName(chosen, user.name);
     return {
-      screens: displayIn((user && languageOfName(chosen, user.name)) ?? kitchen, before?.screens),
-      kitchen: displayIn(kitchen, before?.kitchen),
+      /** In the language of whoever has the phone. */
+      screens: displaysIn(ofUser ?? ofKitchen)(chosen.unit),
+      /** In the language of Settings, for what others read: mail, prints and reminders. */
+      kitchen: displaysIn(ofKitchen)(chosen.unit),
     };
   }
 
-  const store = createStore(() => displays());
+  const store = createStore(displays);
   settings.store.subscribe(() => store.setState(displays));
   currentUser.store.subscribe(() => store.setState(displays));
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { describeRange, isInRange, toGrid, type MilliC } from '../basics/temperature';
+import { isInRange, toGrid, type MilliC } from '../basics/temperature';
 import { wallClockMs, WIDEST_OFFSET_MIN, type Stamp } from '../basics/time';
 
 /** Letter case is no part of a UUID, so it must not make one reading into two. */
@@ -11,7 +11,7 @@ export const fromCelsius = (degrees: number) => toGrid(degrees, 'C');
 
 export const celsius = z
   .number()
-  .refine((degrees) => isInRange(fromCelsius(degrees)), `Give a temperature from ${describeRange('C')}`);
+  .refine((degrees) => isInRange(fromCelsius(degrees)), 'Give a temperature from -50 to 300 °C');
 
 export const limitsInOrder = z.refine<{ lowC: number; highC: number }>(
   ({ lowC, highC }) => fromCelsius(lowC) < fromCelsius(highC),

@@ -54,6 +54,3 @@ export function toTypedDegrees(value: MilliC, unit: Unit): number {
     if (decimals === EXACT_DECIMALS || toGrid(degrees, unit) === value) return degrees;
   }
 }
-
-export const describeRange = (unit: Unit) =>
-  `${toTypedDegrees(RANGE_LOW, unit)} to ${toTypedDegrees(RANGE_HIGH, unit)} ${unitSign(unit)}`;
