@@ -6,11 +6,13 @@ import type { MailMessage } from '../domain/export/mail';
  */
 export type Handover = 'opened' | 'cancelled' | 'saved' | 'downloaded' | 'attachByHand' | 'noMailAccount';
 
+/** Text is written as UTF-8. */
+type Piece = string | Uint8Array<ArrayBuffer>;
+
 export interface FileToWrite {
   name: string;
   mimeType: string;
-  /** Text is written as UTF-8. */
-  pieces: AsyncIterable<string | Uint8Array<ArrayBuffer>> | string[];
+  pieces: AsyncIterable<Piece> | Piece[];
 }
 
 /** Whole files that are ready to leave the app together. */

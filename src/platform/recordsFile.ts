@@ -18,10 +18,6 @@ function asideCopies() {
   }
 }
 
-async function* contentOf(file: File) {
-  yield await file.bytes();
-}
-
 export const deviceRecordsFile: RecordsFile = {
   open: connect,
 
@@ -31,8 +27,5 @@ export const deviceRecordsFile: RecordsFile = {
     for (const file of filesOf(RECORDS_NAME)) file.rename(file.name.replace(RECORDS_NAME, name));
   },
 
-  aside: async () =>
-    asideCopies()
-      .flat()
-      .map((file) => ({ name: file.name, pieces: contentOf(file) })),
+  aside: async () => asideCopies().flat(),
 };

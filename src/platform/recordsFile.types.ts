@@ -1,4 +1,3 @@
-import type { FileToWrite } from './exportFiles.types';
 import type { Statements } from './statements';
 
 export const RECORDS_NAME = 'haccp-log.db';
@@ -11,5 +10,5 @@ export interface RecordsFile {
   /** Moves the database out of the way. The next `open` makes an empty one. */
   setAside(): Promise<void>;
   /** The files of every database that was set aside. */
-  aside(): Promise<Omit<FileToWrite, 'mimeType'>[]>;
+  aside(): Promise<{ name: string; bytes(): Promise<Uint8Array<ArrayBuffer>> }[]>;
 }

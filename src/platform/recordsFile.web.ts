@@ -24,10 +24,6 @@ async function asideCopies() {
   }
 }
 
-async function* contentOf(file: Blob | Response) {
-  yield new Uint8Array(await file.arrayBuffer());
-}
-
 export const deviceRecordsFile: RecordsFile = {
   open: connect,
 
@@ -44,5 +40,8 @@ export const deviceRecordsFile: RecordsFile = {
   },
 
   aside: async () =>
-    (await asideCopies()).map((copy, earlier) => ({ name: asideName(earlier), pieces: contentOf(copy) })),
+    (await asideCopies()).map((copy, earlier) => ({
+      name: asideName(earlier),
+      bytes: async () => new Uint8Array(await copy.arrayBuffer()),
+    })),
 };

@@ -88,10 +88,9 @@ export function createRecovery({ recordsFile, storage, exportFiles }: RecoveryDe
     hasDamagedCopy: async () => (await recordsFile.aside()).length > 0,
 
     async saveDamagedCopy() {
-      const files = (await recordsFile.aside()).map((file) => ({
-        ...file,
-        mimeType: 'application/octet-stream',
-      }));
+      const files = [];
+      for (const file of await recordsFile.aside())
+        files.push({ name: file.name, mimeType: 'application/octet-stream', pieces: [await file.bytes()] });
       return (await exportFiles.write(...files)).save();
     },
   };
