@@ -90,7 +90,7 @@ async function launch(showUpdating: () => void) {
     services.language.store.subscribe(({ screens }) => showLanguage(screens.language));
     return { services, draftProfileId: await services.measuring.recoverDraft() };
   } catch (error) {
-    return { error, lost: error instanceof LostRecordsError ? error : undefined };
+    return { error };
   } finally {
     await fonts;
     SplashScreen.hide();
@@ -107,23 +107,14 @@ function Launched() {
 
   if (!app) return updating && <UpdatingScreen />;
   const relaunch = () => setApp(undefined);
-  if (app.lost) {
-    const { loss, symptom } = app.lost;
+  if (app.error instanceof LostRecordsError) {
     return (
       <LayerHost>
-        <LostRecordsScreen
-          loss={loss}
-          symptom={symptom}
-          startAfresh={() => recovery.startAfresh(loss)}
-          openAnyway={recovery.openAnyway}
-          onSettled={relaunch}
-        />
+        <LostRecordsScreen error={app.error} recovery={recovery} onSettled={relaunch} />
       </LayerHost>
     );
   }
-  if (!app.services) {
-    return <FaultScreen kind="notOpened" error={app.error} onRetry={relaunch} />;
-  }
+  if (!app.services) return <FaultScreen kind="notOpened" error={app.error} onRetry={relaunch} />;
   return (
     <FaultBoundary onFault={(error) => app.services.diagnostics.report('render_failed', error)}>
       <ServicesProvider services={app.services}>

@@ -104,6 +104,7 @@ test('a damaged database is set aside with its log, beside an older one, and Set
   records.sql.getAllAsync = () => Promise.reject(new Error('Error code 26: file is not a database'));
   await launchApp();
   await screen.findByText('The records are damaged');
+  expect(screen.getAllByRole('button')[0]).toHaveAccessibleName('Try to open the records');
   await tap('Start again');
   await tap('Start empty');
   await screen.findByText('No profiles yet');

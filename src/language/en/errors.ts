@@ -76,7 +76,7 @@ export default {
     },
     startAgain: 'Start again',
     tryToOpen: 'Try to open the records',
-    failed: 'That did not work',
+    failed: { openAnyway: 'Could not open the records', startAfresh: 'Could not start again' },
     symptom: 'SQLite reports: {{symptom}}',
     confirm: {
       title: 'Start with no records?',

@@ -83,7 +83,7 @@ export default {
     },
     startAgain: 'Empezar de nuevo',
     tryToOpen: 'Intentar abrir los registros',
-    failed: 'Eso no funcionó',
+    failed: { openAnyway: 'No se pudieron abrir los registros', startAfresh: 'No se pudo empezar de nuevo' },
     symptom: 'SQLite informa: {{symptom}}',
     confirm: {
       title: '¿Empezar sin registros?',

@@ -8,29 +8,25 @@ import { FaultFrame } from '../../components/FaultScreen';
 import { AppText } from '../../components/AppText';
 import { ErrorNotice } from '../../components/Notice';
 
+type Loss = 'damaged' | 'emptied';
+type WayOut = 'openAnyway' | 'startAfresh';
+
 interface LostRecordsScreenProps {
-  loss: 'damaged' | 'emptied';
-  /** In SQLite's words. */
-  symptom?: string;
-  startAfresh(): Promise<void>;
-  openAnyway(): Promise<void>;
+  /** The symptom is in SQLite's words. */
+  error: { loss: Loss; symptom?: string };
+  recovery: Record<WayOut, (loss: Loss) => Promise<void>>;
   onSettled(): void;
 }
 
 /** Shown in place of the whole app, before any service exists. */
-export function LostRecordsScreen({
-  loss,
-  symptom,
-  startAfresh,
-  openAnyway,
-  onSettled,
-}: LostRecordsScreenProps) {
+export function LostRecordsScreen({ error, recovery, onSettled }: LostRecordsScreenProps) {
   const { t } = useTranslation();
+  const { loss, symptom } = error;
   const [client] = useState(() => new QueryClient());
   const [asking, setAsking] = useState(false);
   const step = useMutation(
     {
-      mutationFn: (work: () => Promise<void>) => work(),
+      mutationFn: (way: WayOut) => recovery[way](loss),
       networkMode: 'always',
       onSuccess: onSettled,
       onError: () => setAsking(false),
@@ -42,14 +38,13 @@ export function LostRecordsScreen({
   return (
     <>
       <FaultFrame title={t(`errors.lost.${loss}.title`)} text={t(`errors.lost.${loss}.text`)}>
-        <ErrorNotice text={t('errors.lost.failed')} error={step.error} />
+        {step.isError && <ErrorNotice text={t(`errors.lost.failed.${step.variables}`)} error={step.error} />}
+        {damaged && <Button label={t('errors.lost.tryToOpen')} onPress={() => step.mutate('openAnyway')} />}
         <Button
+          look={damaged ? 'outline' : 'main'}
           label={t('errors.lost.startAgain')}
-          onPress={() => (damaged ? setAsking(true) : step.mutate(startAfresh))}
+          onPress={() => (damaged ? setAsking(true) : step.mutate('startAfresh'))}
         />
-        {damaged && (
-          <Button look="outline" label={t('errors.lost.tryToOpen')} onPress={() => step.mutate(openAnyway)} />
-        )}
         {!!symptom && (
           <AppText kind="small" tone="muted" className="text-center">
             {t('errors.lost.symptom', { symptom })}
@@ -63,7 +58,7 @@ export function LostRecordsScreen({
           text={t('errors.lost.confirm.text')}
           confirmLabel={t('errors.lost.confirm.button')}
           busy={step.isPending}
-          onConfirm={() => step.mutate(startAfresh)}
+          onConfirm={() => step.mutate('startAfresh')}
           onCancel={() => setAsking(false)}
         />
       )}
