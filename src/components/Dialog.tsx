@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { WIDTHS } from '../theme/tokens';
 import { Layer, type LayerProps } from './layers/Layer';
 import { useFreeHeight } from './layers/useFreeHeight';
 import { AppText } from './AppText';
+import { Scroller } from './Scroller';
 
 interface DialogProps extends LayerProps {
   text?: string;
@@ -31,7 +32,7 @@ export function Dialog({ text, footer, quietTitle, failing, children, ...layer }
           className={`w-full shrink gap-4 rounded-sheet border py-6 ${failing ? 'border-alarm bg-failGround' : 'border-hairline bg-card'}`}
           style={{ maxWidth: WIDTHS.dialog }}
         >
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-6">
+          <Scroller className="gap-3 px-6">
             <AppText
               role="heading"
               aria-level={2}
@@ -43,7 +44,7 @@ export function Dialog({ text, footer, quietTitle, failing, children, ...layer }
             </AppText>
             {!!text && <AppText tone="muted">{text}</AppText>}
             {children}
-          </ScrollView>
+          </Scroller>
           <View className="gap-2 px-6">{footer}</View>
         </View>
       </View>

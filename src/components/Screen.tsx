@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLayout } from '../theme/layout';
 import { WIDTHS } from '../theme/tokens';
 import { IconButton } from './IconButton';
 import { AppText } from './AppText';
+import { Scroller } from './Scroller';
 
 interface ScreenProps {
   title: string;
+  /** A title wraps to two lines, unless the screen has no room for that. */
+  titleLines?: number;
   subtitle?: string;
   /** The first screen has no way back. */
   home?: boolean;
@@ -24,6 +28,7 @@ interface ScreenProps {
 
 export function Screen({
   title,
+  titleLines = 2,
   subtitle,
   home,
   actions,
@@ -35,6 +40,8 @@ export function Screen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const { cramped } = useLayout();
+  const titleKind = home ? 'headline' : subtitle || cramped ? 'title' : 'lead';
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} className="flex-1 bg-ground">
       <View
@@ -45,12 +52,7 @@ export function Screen({
           <View className={`min-h-14 flex-row items-center gap-1 pr-4 ${home ? 'pl-4' : 'pl-1'}`}>
             {!home && <IconButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />}
             <View className="flex-1 py-1">
-              <AppText
-                role="heading"
-                aria-level={1}
-                kind={home ? 'headline' : subtitle ? 'title' : 'lead'}
-                numberOfLines={1}
-              >
+              <AppText role="heading" aria-level={1} kind={titleKind} numberOfLines={titleLines}>
                 {title}
               </AppText>
               {!!subtitle && (
@@ -62,12 +64,7 @@ export function Screen({
             {actions}
           </View>
           {scroll ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="grow gap-4 px-4 pb-4 pt-1"
-            >
-              {children}
-            </ScrollView>
+            <Scroller className="grow gap-4 px-4 pb-4 pt-1">{children}</Scroller>
           ) : (
             <View className="flex-1">{children}</View>
           )}

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { createContext, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../theme/layout';
@@ -10,6 +10,7 @@ import { Layer, type LayerProps } from './layers/Layer';
 import { shieldMotion } from './layers/shield';
 import { useFreeHeight } from './layers/useFreeHeight';
 import { AppText } from './AppText';
+import { Scroller } from './Scroller';
 
 /** Tells a row that it lies on a sheet's lighter ground. */
 export const InSheet = createContext(false);
@@ -73,12 +74,12 @@ export function StepSheet({ footer, children, ...layer }: StepSheetProps) {
                 paddingBottom: 8 + Math.max(keyboardHeight, bottom),
               }}
             >
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 px-4">
+              <Scroller className="gap-2 px-4">
                 <AppText role="heading" aria-level={2} kind={cramped ? 'title' : 'headline'}>
                   {layer.title}
                 </AppText>
                 {children}
-              </ScrollView>
+              </Scroller>
               {footer && <View className="gap-2 px-4">{footer}</View>}
             </View>
           </InSheet>

@@ -84,6 +84,7 @@ function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
   return (
     <Screen
       title={profile.name}
+      titleLines={1}
       subtitle={profile.practice ? t('measuring.practice.subtitle') : profile.location}
       actions={
         <>
