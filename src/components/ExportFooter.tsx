@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from './Button';
 import { useShield } from './layers/shield';
@@ -18,16 +17,11 @@ export function ExportFooter({ progress, submittedAt, stop, children }: ExportFo
   const { t } = useTranslation();
   // Send and Cancel take each other's place, and a short export is over before a double tap is.
   useShield(progress ? 'progress' : submittedAt);
+  if (!progress) return children;
   return (
-    <View className="gap-2">
-      {progress ? (
-        <>
-          <Progress label={t('common.preparing', { count: progress.total })} {...progress} />
-          <Button look="outline" label={t('common.cancel')} onPress={stop} />
-        </>
-      ) : (
-        children
-      )}
-    </View>
+    <>
+      <Progress label={t('common.preparing', { count: progress.total })} {...progress} />
+      <Button look="outline" label={t('common.cancel')} onPress={stop} />
+    </>
   );
 }

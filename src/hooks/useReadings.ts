@@ -12,7 +12,7 @@ import { useServices, useStored } from './useServices';
 export function useReadingPages(filter: ReadingFilter) {
   const { readings } = useServices();
   const feed = useMemo(() => readings.feed(filter), [readings, filter]);
-  const { data, error, isError, isSuccess, refetch } = useQuery({
+  const query = useQuery({
     // Each list has scrolled its own way.
     queryKey: ['readingPages', useId(), filter],
     meta: { topics: ['record', 'profiles'] },
@@ -20,23 +20,8 @@ export function useReadingPages(filter: ReadingFilter) {
     // The feed keeps the rows that did not change. Comparing by place would copy every row below a new one.
     structuralSharing: false,
   });
-  return {
-    data: data?.readings,
-    whole: data?.whole,
-    dayCounts: data?.dayCounts,
-    error,
-    isError,
-    isSuccess,
-    refetch,
-    loadMore: () => feed.extend() && void refetch(),
-  };
+  return { query, page: query.data, loadMore: () => feed.extend() && void query.refetch() };
 }
-
-/** For a list of those pages: it fetches the next one well before the end comes into view. */
-export const pagingProps = (pages: { loadMore(): void }) => ({
-  onEndReachedThreshold: 3,
-  onEndReached: pages.loadMore,
-});
 
 export function useLatestReadings(profileId: string, count: number) {
   const { readings } = useServices();

@@ -2,7 +2,6 @@ import type { TFunction } from 'i18next';
 
 import type { DayRange } from '../domain/export/filter';
 import type { Profile } from '../domain/profile/profile';
-import type { ReadingFilter } from '../domain/readings/reading';
 import type { Display } from './display';
 
 export function describeDates({ fromDay, toDay }: DayRange, { t, day }: Display): string {
@@ -12,10 +11,5 @@ export function describeDates({ fromDay, toDay }: DayRange, { t, day }: Display)
   return from === to ? from : t('export.filter.between', { from, to });
 }
 
-export const describeUser = ({ userName }: ReadingFilter, t: TFunction) =>
-  userName ?? t('export.filter.allUsers');
-
-export const describeItem = ({ itemId }: ReadingFilter, { items }: Profile, t: TFunction) =>
-  itemId
-    ? (items.find(({ id }) => id === itemId)?.label ?? t('export.filter.oneItem'))
-    : t('export.filter.allItems');
+export const describeItem = (itemId: string, { items }: Profile, t: TFunction) =>
+  items.find(({ id }) => id === itemId)?.label ?? t('export.filter.oneItem');

@@ -61,8 +61,8 @@ export function describeCounts(
 }
 
 /** "2.5 °C to 5.5 °C · Limits 0.0 to 5.0 °C" */
-export function describeChart({ least, most, limits, bands }: Chart, { t, unit }: Display): string {
+export function describeChart({ least, most, latest, bands }: Chart, { t, unit }: Display): string {
   const spread = least === most ? least : t('readings.chart.spread', { least, most });
   const key = bands.length > 1 ? 'readings.chart.latestLimits' : 'readings.chart.limits';
-  return `${spread} · ${t(key, { limits: describeLimits(limits, unit, t) })}`;
+  return `${spread} · ${t(key, { limits: describeLimits(latest, unit, t) })}`;
 }

@@ -5,10 +5,9 @@ import { formatAgainst } from '../domain/basics/limits';
 import { isolated, lines } from '../domain/basics/text';
 import { doubtsOnPass, isFail, type Batch, type BatchMeasurement } from '../domain/cooling/batch';
 import { formatBatchValue } from '../domain/cooling/figures';
-import type { Fail } from '../domain/day/fails';
-import { laterNotes } from '../domain/journal/amendments';
+import type { Fail, ListedReading } from '../domain/day/fails';
+import { deletionIn, laterNotes } from '../domain/journal/amendments';
 import { byTime } from '../domain/journal/entry';
-import type { StoredReading } from '../domain/readings/reading';
 import { describeClockBack, describeVerdict, describeWithdrawn, noteText } from '../language/cooling';
 import type { Display } from '../language/display';
 import { describeValueAt } from '../language/fails';
@@ -39,7 +38,7 @@ export function failStory({ first, rechecks, actions, end }: Fail, display: Disp
   );
 }
 
-export const bracketedDoubts = (doubts: readonly string[] | undefined, t: TFunction) =>
+const bracketedDoubts = (doubts: readonly string[] | undefined, t: TFunction) =>
   doubtWords(doubts, t).map((doubt) => `[${doubt}]`);
 
 /** The heading has the profile's present location, so only another one is said. */
@@ -48,13 +47,15 @@ export function otherLocation({ location }: { location?: string }, present: stri
   return location ? t('export.location.other', { location }) : t('export.location.none');
 }
 
-/** `fail` is the one that the reading began or rechecks. */
-export function notesUnder(reading: StoredReading, fail: Fail | undefined, display: Display): string {
+export function notesUnder(reading: ListedReading, display: Display): string {
   const { t } = display;
+  const { fail } = reading;
   const doubts = bracketedDoubts(reading.doubts, t);
   if (fail?.first.id === reading.id) return lines(failStory(fail, display), ...doubts);
   const text = wholeNote(reading, display);
+  const deletion = deletionIn(reading.amendments);
   return lines(
+    deletion && describeDeletion(deletion, display),
     fail && t('export.recheck.of', { reading: describeValueAt(fail.first, reading, display) }),
     text && t('export.note', { text }),
     ...doubts,

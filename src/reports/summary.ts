@@ -2,13 +2,15 @@
 import type { TFunction } from 'i18next';
 
 import { dotted, isolated, lines } from '../domain/basics/text';
+import type { Check } from '../domain/day/checks';
 import type { MailMessage } from '../domain/export/mail';
-import type { CheckCounts, RecordContents, RecordHeading, RecordSummary } from '../domain/export/record';
+import type { RecordContents, RecordHeading, RecordSummary } from '../domain/export/record';
 import type { ReadingFilter } from '../domain/readings/reading';
 import { describeBatchCounts } from '../language/cooling';
 import type { Display } from '../language/display';
-import { describeDates, describeItem, describeUser } from '../language/filter';
+import { describeDates, describeItem } from '../language/filter';
 import { describeCounts } from '../language/readings';
+import { sum } from './print/measure';
 
 /** The title and warnings see to it that practice, or a part, can never pass for the whole record. */
 export function headingOf(profile: RecordHeading, t: TFunction) {
@@ -19,26 +21,29 @@ export function headingOf(profile: RecordHeading, t: TFunction) {
   };
 }
 
-/** "30 checks: 28 done, 1 late, 1 missed". Empty when there are none. */
-export function describeChecks(counts: CheckCounts, t: TFunction): string {
-  const count = counts.done + counts.late + counts.missed + counts.notInUse;
-  const ends = (['done', 'late', 'missed', 'notInUse'] as const)
-    .filter((end) => end !== 'notInUse' || counts[end] > 0)
-    .map((end) => t(`export.checks.${end}`, { count: counts[end] }));
+const CHECK_ENDS = ['done', 'late', 'missed', 'notInUse'] as const;
+
+/** "30 checks: 28 done, 1 late, 1 missed". It leaves out those that are not over, or that Closed excuses. */
+export function describeChecks(states: Check['state'][], t: TFunction): string {
+  const counts = CHECK_ENDS.map((end) => ({ end, count: states.filter((state) => state === end).length }));
+  const count = sum(counts.map((one) => one.count));
+  const ends = counts
+    .filter((one) => one.end !== 'notInUse' || one.count > 0)
+    .map((one) => t(`export.checks.${one.end}`, one));
   return count > 0 ? t('export.tally.checks', { count, ends: ends.join(', ') }) : '';
 }
 
 export function summarise(filter: ReadingFilter, contents: RecordContents, display: Display): RecordSummary {
   const { t } = display;
-  const { profile, counts, batchCounts, accuracyTests } = contents;
+  const { profile, counts, batchCounts, accuracyTests, checks = [] } = contents;
   const failed = accuracyTests.filter(({ passed }) => !passed).length;
   return {
     ...headingOf(profile, t),
     location: profile.location,
     scope: dotted(
       describeDates(filter, display),
-      isolated(describeUser(filter, t)),
-      filter.itemId && isolated(describeItem(filter, profile, t)),
+      isolated(filter.userName ?? t('export.filter.allUsers')),
+      filter.itemId && isolated(describeItem(filter.itemId, profile, t)),
       filter.failedOnly && t('export.filter.failedOnly'),
     ),
     tallies: [
@@ -47,6 +52,7 @@ export function summarise(filter: ReadingFilter, contents: RecordContents, displ
       accuracyTests.length > 0
         ? t('export.tally.accuracyTests', { count: accuracyTests.length, failed })
         : '',
+      describeChecks(checks, t),
     ].filter(Boolean),
   };
 }

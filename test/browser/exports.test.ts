@@ -200,12 +200,12 @@ test('a double tap on + adds the address once, ticked and with no complaint', as
   await expect(page.getByText(/Write the address/)).toHaveCount(0);
 });
 
-test('Week sheet previews each day, then prints the grid on its side', async ({ openApp }) => {
+test('Week sheet previews all of its dates, then prints the grid on its side', async ({ openApp }) => {
   const page = await openReadings(openApp, [3, 9.2]);
+  await tickBox(page, 'Failed only').check();
   await tap(page, 'Print');
   await tap(page, 'Week sheet');
-  await see(page, /^2 readings, 1 failed/);
-  await see(page, 'Not signed off');
+  await expect(page.getByRole('group', { name: 'Preview' })).toContainText('2 readings, 1 failed');
   await assertAccessible(page);
   await tap(page, 'Print');
   const sheet = page.frameLocator('#print-frame');

@@ -3,7 +3,8 @@
 import { expect, test, type Page } from '@playwright/test';
 
 import { createDateStyle } from '../../src/domain/basics/time';
-import { listPrint, printRow } from '../../src/reports/print/list';
+import { listPrint } from '../../src/reports/print/list';
+import { readingWords } from '../../src/reports/print/listings';
 import { UPRIGHT, type Printout } from '../../src/domain/export/paper';
 import type { Reading } from '../../src/domain/readings/reading';
 import { createDisplay } from '../../src/language/display';
@@ -33,7 +34,7 @@ function listOf(changes: (n: number) => Partial<Reading>) {
   const summary = { title: filled(1, 60), location, scope: 'All dates', tallies: ['120'], warnings: [] };
   const stored = { seq: 0, ordinal: 0, syncState: 'local' as const, amendments: [], location };
   const rows = Array.from({ length: 120 }, (_, n) =>
-    printRow({ ...aReading(profile, changes(n)), ...stored }, location, display),
+    readingWords({ ...aReading(profile, changes(n)), ...stored }, location, display),
   );
   return listPrint(summary, rows, [], at('12:00'), display);
 }

@@ -6,17 +6,15 @@ import { readingsIn } from '../../domain/day/progress';
 import type { DaySpan, Week } from '../../domain/export/week';
 import type { ReadingCursor, ReadingFilter } from '../../domain/readings/reading';
 import { type Day, type Stamp } from '../../domain/basics/time';
-import type { ListedReading } from '../../domain/day/fails';
 import { accuracyTestsBetween } from '../day/accuracy';
 import { countBatches } from '../day/batches';
 import type { Sql } from '../database';
 import { readDays, readKitchenClock } from '../day/days';
 import { instantsOf, selectEntries } from '../journal/entries';
-import { failsOfReadings } from './fails';
+import { failsOfReadings, findWithFails } from './fails';
 import { profileKey, wordAt } from '../journal/keys';
-import { withFails } from './listedReadings';
 import { findProfile } from '../profiles/profiles';
-import { LOCATION, listingClauses, pageOfReadings, selectReadings } from './readings';
+import { LOCATION, listingClauses } from './readings';
 import { countReadings } from './tallies';
 import { loadProfile, profileVersions } from '../profiles/wholeProfiles';
 
@@ -41,48 +39,22 @@ export const contentsOf = async (sql: Sql, filter: ReadingFilter, now: Stamp): P
     .reverse(),
 });
 
-/** `last` is missing when the page is empty. */
-export interface Page<Row> {
-  rows: (Row & { seq: number })[];
-  last?: ReadingCursor;
-}
-
-export type PageReader<Row> = (
-  sql: Sql,
-  filter: ReadingFilter,
-  size: number,
-  after?: ReadingCursor,
-) => Promise<Page<Row>>;
-
-export const pageToPrint: PageReader<ListedReading> = async (sql, filter, size, after) => {
-  const rows = await withFails(sql, await pageOfReadings(sql, filter, size, after));
-  return { rows, last: rows.at(-1) };
-};
-
 const IS_BARE = `NOT (amended OR extra IS NOT NULL OR about IS NOT NULL
   OR (result = 'F' AND EXISTS (SELECT 1 FROM readings AS recheck WHERE recheck.about = readings.id)))`;
 
-/**
- * A full row takes several times as long to read. Only rows that need it are read in full, and the last,
- * for the cursor.
- */
-export const pageToFile: PageReader<BareReading | ListedReading> = async (sql, filter, size, after) => {
+/** A page for the CSV. A full row takes several times as long to read, so only those that need it are. */
+export async function pageToFile(sql: Sql, filter: ReadingFilter, size: number, after?: ReadingCursor) {
   const { clauses, params } = listingClauses(filter, after);
-  const rows = await sql.getAllAsync<BareReading & { seq: number; bare: number }>(
-    `SELECT seq, instant, offset_min AS offsetMin, ${LOCATION} AS location, ${wordAt('user_name')} AS userName,
-       ${wordAt('label')} AS label, low, high, value, result, ${wordAt('source')} AS source, note,
-       ${IS_BARE} AS bare ${clauses} LIMIT ?`,
+  const rows = await sql.getAllAsync<BareReading & ReadingCursor & { seq: number; bare: number }>(
+    `SELECT seq, id, ordinal, instant, offset_min AS offsetMin, ${LOCATION} AS location,
+       ${wordAt('user_name')} AS userName, ${wordAt('label')} AS label, low, high, value, result,
+       ${wordAt('source')} AS source, note, ${IS_BARE} AS bare ${clauses} LIMIT ?`,
     [...params, size],
   );
-  const last = rows.at(-1);
-  if (!last) return { rows };
-  const wanted = [...rows.filter(({ bare }) => !bare), last].map(({ seq }) => seq);
-  const found = await selectReadings(sql, 'FROM readings WHERE seq IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(wanted),
-  ]);
-  const whole = new Map((await withFails(sql, found)).map((reading) => [reading.seq, reading]));
-  return { rows: rows.map((row) => (row.bare ? row : whole.get(row.seq)!)), last: whole.get(last.seq) };
-};
+  const wanted = rows.filter(({ bare }) => !bare).map(({ id }) => id);
+  const full = new Map((await findWithFails(sql, wanted)).map((reading) => [reading.id, reading]));
+  return rows.map((row) => (row.bare ? row : full.get(row.id)!));
+}
 
 const LONGEST_PAUSE_DAYS = 5 * 365;
 
@@ -117,18 +89,16 @@ export async function hadCheckTimes(sql: Sql, profileId: string, { fromDay, toDa
   return versions.some(({ profile }) => profile.groups.some(({ times }) => times.length > 0));
 }
 
-export async function readWeek(
-  sql: Sql,
-  profileId: string,
-  { fromDay, toDay }: DaySpan,
-  now: Stamp,
-): Promise<Week> {
+export async function readWeek(sql: Sql, profileId: string, span: DaySpan, now: Stamp): Promise<Week> {
+  const { fromDay, toDay } = span;
   const around = await readDays(sql, profileId, fromDay - 1, toDay + 1, now);
   const days = around.slice(1, -1);
   const inChecksOf = (some: typeof days) => some.flatMap(({ checks }) => checks.flatMap(readingsIn));
   const readings = days.flatMap((day) => day.readings);
   return {
+    ...span,
     days,
+    counts: await countReadings(sql, { profileId, ...span }),
     readings,
     forOtherChecks: new Set(inChecksOf([around[0]!, around.at(-1)!]).map(({ id }) => id)),
     fails: await failsOfReadings(sql, [...readings, ...inChecksOf(days)]),

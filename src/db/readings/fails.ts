@@ -1,9 +1,9 @@
-import { failIdOf, failsOf, isOfAFail, type Fail } from '../../domain/day/fails';
-import type { StoredReading } from '../../domain/readings/reading';
+import { failIdOf, failOf, failsOf, isOfAFail, type ListedReading } from '../../domain/day/fails';
+import type { ReadingCursor, ReadingFilter, StoredReading } from '../../domain/readings/reading';
 import type { Sql } from '../database';
 import { PRESENT_ITEM_ID } from '../journal/entries';
 import { profileKey, wordKey } from '../journal/keys';
-import { selectReadings } from './readings';
+import { pageOfReadings, selectReadings } from './readings';
 
 /** Every reading of each fail that one of these readings belongs to. */
 export async function readingsOfSameFails(sql: Sql, readings: readonly StoredReading[]) {
@@ -14,11 +14,23 @@ export async function readingsOfSameFails(sql: Sql, readings: readonly StoredRea
 }
 
 /** By `failIdOf` a reading. */
-export async function failsOfReadings(
-  sql: Sql,
-  readings: readonly StoredReading[],
-): Promise<Map<string, Fail>> {
+export async function failsOfReadings(sql: Sql, readings: readonly StoredReading[]) {
   return new Map(failsOf(await readingsOfSameFails(sql, readings)).map((fail) => [fail.id, fail]));
+}
+
+/** Gives each failed reading and each recheck its fail, whatever filter or page the rest of that falls in. */
+export async function withFails(sql: Sql, readings: StoredReading[]): Promise<ListedReading[]> {
+  const fails = await failsOfReadings(sql, readings);
+  return readings.map((reading) => ({ ...reading, fail: failOf(reading, fails) }));
+}
+
+export const pageWithFails = async (sql: Sql, filter: ReadingFilter, size: number, after?: ReadingCursor) =>
+  withFails(sql, await pageOfReadings(sql, filter, size, after));
+
+/** Deleted or not. */
+export async function findWithFails(sql: Sql, ids: string[]) {
+  const clauses = 'FROM readings WHERE readings.id IN (SELECT value FROM json_each(?))';
+  return withFails(sql, await selectReadings(sql, clauses, [JSON.stringify(ids)]));
 }
 
 const NEEDING_ACTION = `FROM readings INDEXED BY fails_needing_action

@@ -1,5 +1,5 @@
 import type { AccuracyTest } from '../accuracy/accuracyTest';
-import type { DayRecord } from '../day/days';
+import type { Check } from '../day/checks';
 import type { Profile, ProfileHeading } from '../profile/profile';
 import type { ReadingCounts, ReadingFilter } from '../readings/reading';
 
@@ -17,6 +17,8 @@ export interface RecordContents {
   batchCounts: { total: number; failed: number };
   /** Those of the filter's dates, for any user or item, as they vouch for every reading then. Newest first. */
   accuracyTests: AccuracyTest[];
+  /** Of the filter's dates, for every item and user. They are slow to work out, so only a print has them. */
+  checks?: Check['state'][];
 }
 
 /**
@@ -48,15 +50,3 @@ export interface RecordSummary {
   tallies: string[];
   warnings: string[];
 }
-
-/** The checks that are over, by how they ended. One that Closed excuses is not among them. */
-export function countChecks(
-  days: readonly Pick<DayRecord, 'checks'>[],
-  counts = { done: 0, late: 0, missed: 0, notInUse: 0 },
-) {
-  for (const { checks } of days)
-    for (const { state } of checks) if (state in counts) counts[state as keyof typeof counts]++;
-  return counts;
-}
-
-export type CheckCounts = ReturnType<typeof countChecks>;

@@ -3,8 +3,8 @@ import type { Batch } from '../cooling/batch';
 import type { DayRecord } from '../day/days';
 import type { Fail } from '../day/fails';
 import type { KitchenClock } from '../day/zones';
-import type { StoredReading } from '../readings/reading';
-import type { Day } from '../basics/time';
+import type { ReadingCounts, StoredReading } from '../readings/reading';
+import { dayOf, type Day, type Stamp } from '../basics/time';
 
 /** What stands beside the readings of some dates. Each list is in the order in which it is printed. */
 export interface SideRecords {
@@ -14,8 +14,9 @@ export interface SideRecords {
 }
 
 /** All that one week's sheet shows. */
-export interface Week extends SideRecords {
+export interface Week extends DaySpan, SideRecords {
   days: DayRecord[];
+  counts: ReadingCounts;
   /** Those of its dates, oldest first. Only these are counted. */
   readings: StoredReading[];
   /** The ids of the readings that count for a check of the day before or after it. */
@@ -39,6 +40,9 @@ export interface DaySpan {
   /** Years in which nothing was stored, as between a reading from a clock that was reset and the rest. */
   gaps?: DaySpan[];
 }
+
+export const isOutside = (stamp: Stamp, span: DaySpan) =>
+  dayOf(stamp) < span.fromDay || dayOf(stamp) > span.toDay;
 
 /** 4 January 1970 */
 const A_SUNDAY = 3;

@@ -1,60 +1,30 @@
 // One item's readings over time.
 import type { DayRange } from '../export/filter';
 import { formatAgainst, judge, type Limits } from '../basics/limits';
-import { extremesOf, limitsInView, scaleFor, type Plot, type PlotPoint } from '../basics/plot';
+import { extremesOf, limitsInView, scaleFor, type PlotPoint } from '../basics/plot';
 import type { Reading } from './reading';
 import { formatNumber, RANGE_HIGH, RANGE_LOW, type Unit } from '../basics/temperature';
-import { DAY_MS, dayOf, wallClockMs, type DateStyle, type Day } from '../basics/time';
+import { DAY_MS, dayOf, wallClockMs, type DateStyle, type Day, type Stamp } from '../basics/time';
 
 export type Charted = Pick<Reading, 'id' | 'instant' | 'offsetMin' | 'value' | 'low' | 'high'>;
-
-/** Words beside an axis, at a fraction of its length. */
-export interface Tick {
-  at: number;
-  text: string;
-}
-
-export interface Chart extends Plot {
-  points: (PlotPoint & { id: string })[];
-  values: Tick[];
-  dates: Tick[];
-  /** The lowest and the highest value, with their unit. */
-  least: string;
-  most: string;
-  /** Those of the latest reading. */
-  limits: Limits;
-}
 
 /** Past this many, a dot on each pass would only thicken the line. */
 const MOST_DOTTED = 62;
 const CLOSEST_TICKS = 0.17;
-/** A date can do with this share of its room, which lets a phone show a month by weeks. */
-const TIGHTEST_DATES = 0.9;
 
 const sameLimits = (a: Charted, b: Charted) => a.low === b.low && a.high === b.high;
 
-/** About `most` of them, or fewer. A day's name stands in the middle of that day. */
-function dateTicks(from: Day, days: number, most: number, display: DateStyle): Tick[] {
-  if (days === 1) {
-    const hours = most < 3 ? [12] : [6, 12, 18];
-    return hours.map((hour) => ({
-      at: hour / 24,
-      text: display.time({ instant: from * DAY_MS + (hour * DAY_MS) / 24, offsetMin: 0 }),
-    }));
+/** Each label names the middle of its equal share of the axis. `room` is how many like "6 Jan" would fit. */
+function dateLabels(from: Day, days: number, room: number, display: DateStyle): string[] {
+  function middles(most: number): Stamp[] {
+    const length = Math.max(1, Math.floor(most));
+    const share = (days * DAY_MS) / length;
+    return Array.from({ length }, (_, n) => ({ instant: from * DAY_MS + (n + 0.5) * share, offsetMin: 0 }));
   }
-  const [name, room] =
-    days <= 7
-      ? [display.weekday, 2 * most]
-      : days <= 365
-        ? [display.dayAndMonth, most]
-        : [display.day, most - 1];
-  const step = Math.ceil((TIGHTEST_DATES * days) / Math.max(1, room));
-  const count = Math.floor(days / step);
-  const first = Math.floor((days - 1 - step * (count - 1)) / 2);
-  return Array.from({ length: count }, (_, n) => first + n * step).map((n) => ({
-    at: (n + 0.5) / days,
-    text: name(from + n),
-  }));
+  if (days === 1) return middles(Math.min(3, room)).map(display.time);
+  if (days > 365) return middles(room / 2).map(display.date);
+  const [name, most] = days <= 7 ? [display.weekday, 2 * room] : [display.dayAndMonth, room];
+  return middles(Math.min(days, most)).map((middle) => name(dayOf(middle)));
 }
 
 /** Draws readings, oldest first, each against its own limits. `mostDates` is how many dates fit under it. */
@@ -63,7 +33,7 @@ export function chartOf(
   range: DayRange,
   display: DateStyle & { unit: Unit },
   mostDates: number,
-): Chart | null {
+) {
   const latest = readings.at(-1);
   if (!latest) return null;
   const dated = extremesOf(readings.map(dayOf));
@@ -85,7 +55,7 @@ export function chartOf(
     ...[most, least].filter((value) => limits.size < 2 || judge(value, latest) === 'F'),
   ];
 
-  const values: Tick[] = [];
+  const values: { at: number; text: string }[] = [];
   for (const value of marked) {
     const at = yOf(value);
     if (values.every((tick) => Math.abs(tick.at - at) >= CLOSEST_TICKS))
@@ -102,14 +72,9 @@ export function chartOf(
   }));
 
   const passDot = readings.length <= MOST_DOTTED ? 'pass' : undefined;
-  const format = (value: number) =>
-    formatAgainst(
-      value,
-      readings.find((reading) => reading.value === value)!,
-      display.unit,
-    );
+  const readingOf = (value: number) => readings.find((reading) => reading.value === value)!;
   return {
-    points: readings.map((reading) => ({
+    points: readings.map((reading): PlotPoint & { id: string } => ({
       id: reading.id,
       x: xOf(reading),
       y: yOf(reading.value),
@@ -117,12 +82,14 @@ export function chartOf(
     })),
     bands,
     values,
-    dates: dateTicks(from, days, mostDates, display),
-    least: format(least),
-    most: format(most),
-    limits: latest,
+    dates: dateLabels(from, days, mostDates, display),
+    least: formatAgainst(least, readingOf(least), display.unit),
+    most: formatAgainst(most, readingOf(most), display.unit),
+    latest,
   };
 }
+
+export type Chart = NonNullable<ReturnType<typeof chartOf>>;
 
 const REACH = 24;
 

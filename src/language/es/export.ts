@@ -66,7 +66,7 @@ export default {
     date: 'Fecha',
     time: 'Hora',
     when: 'Fecha y hora',
-    day: 'Día',
+    number: 'N.º',
     item: 'Artículo',
     user: 'Usuario',
     limits: 'Límites',
@@ -102,10 +102,7 @@ export default {
   },
   grid: {
     takenBy: 'Medido por',
-    formerly: 'antes {{label}}',
     closed: 'cerrado',
-    seeFail: 'Vea #{{number}}',
-    recheckOf: 'Nueva medición de #{{number}}',
     outside: 'Tomada fuera de estas fechas, no se cuenta',
   },
   mark: {
@@ -114,6 +111,7 @@ export default {
     blank: { sign: 'En blanco', meaning: 'no tocaba, o sigue pendiente' },
     missed: { sign: 'S/M', meaning: 'no se midió' },
     removed: { sign: 'quit.', meaning: 'se quitó de la lista' },
+    moved: { sign: 'mov.', meaning: 'cambió de grupo, y su valor está en la otra tabla' },
     notInUse: { sign: 's/u', meaning: 'sin usar' },
     late: { sign: 'tarde', meaning: 'se midió muy tarde' },
     extra: { sign: 'extra', meaning: 'no es parte de una revisión' },
@@ -142,10 +140,8 @@ export default {
       title: 'No hay lecturas para imprimir',
       text: 'La hoja semanal muestra las revisiones que no se hicieron.',
     },
-    noDays: { title: 'No hay nada en estas fechas', text: 'Regrese y elija otras fechas.' },
     weekHint:
       'La hoja semanal es una tabla de artículos y días. Muestra todos los artículos y usuarios de estas fechas.',
-    blankWeek: 'Esta semana no tiene lecturas ni revisiones, así que no se imprime.',
   },
   email: {
     title: 'Enviar correo',
@@ -163,12 +159,12 @@ export default {
     handover: {
       noMailAccount: 'No hay una cuenta de correo',
       mailFailed: 'La app de correo no aceptó el mensaje',
+      attachByHand_one: 'Adjunte al correo el archivo descargado',
+      attachByHand_other: 'Adjunte al correo los archivos descargados',
+      downloaded: 'Busque en sus descargas',
+      saved: 'Se guardó en la carpeta elegida',
     },
     useAnotherWay: 'Use Compartir o Guardar en archivos.',
-    attachFile: 'Adjunte al correo el archivo descargado',
-    attachFiles: 'Adjunte al correo los archivos descargados',
-    downloaded: 'Busque en sus descargas',
-    saved: 'Se guardó en la carpeta elegida',
     shareNext: '¿Compartir también el siguiente archivo?',
   },
 } satisfies Translation<typeof en>;

@@ -1,34 +1,33 @@
-// The parts that both prints have after their readings. Results are words, as an F by a value reads as Fahrenheit.
+// The tables of words that both prints have.
 import type { TFunction } from 'i18next';
 
 import type { AccuracyTest } from '../../domain/accuracy/accuracyTest';
 import { decimalsFor, formatAgainst } from '../../domain/basics/limits';
-import { fullLabel, isolated, lines } from '../../domain/basics/text';
+import { dotted, fullLabel, isolated, lines } from '../../domain/basics/text';
 import type { Stamp } from '../../domain/basics/time';
 import { isFail, type Batch } from '../../domain/cooling/batch';
 import type { DayRecord } from '../../domain/day/days';
+import type { ListedReading } from '../../domain/day/fails';
 import type { SideRecords } from '../../domain/export/week';
-import { deletionIn } from '../../domain/journal/amendments';
-import type { Reading, StoredReading } from '../../domain/readings/reading';
 import type { CATALOGUES } from '../../language';
 import { testResultWord, describePoints } from '../../language/accuracy';
 import { describeLimits, resultWord } from '../../language/common';
 import { describeBatchState, describeMeasurement, describeStage } from '../../language/cooling';
 import { describeClosed } from '../../language/day';
 import type { Display } from '../../language/display';
-import { describeDeletion, signature } from '../../language/readings';
+import { signature } from '../../language/readings';
 import { batchStory, describeMeasured, notesUnder, otherLocation } from '../notes';
-import type { Column, Listing, TextRow } from './textTable';
+import type { Column, Listing } from './textTable';
 
 export const when = (stamp: Stamp, display: Display) => `${display.date(stamp)} ${display.time(stamp)}`;
 
 type ColumnName = keyof typeof CATALOGUES.en.export.column;
 
 const KINDS: Partial<Record<ColumnName, Column['kind']>> = {
+  number: 'whole',
   date: 'whole',
   time: 'whole',
   when: 'whole',
-  day: 'whole',
   started: 'whole',
   source: 'whole',
   value: 'value',
@@ -36,95 +35,87 @@ const KINDS: Partial<Record<ColumnName, Column['kind']>> = {
   result: 'result',
 };
 
-export const columnsOf = (names: ColumnName[], t: TFunction): Column[] =>
-  names.map((name) => ({ heading: t(`export.column.${name}`), kind: KINDS[name] }));
-
-/** A reading's fields in the words of the prints. */
-export const readingWords = (reading: Reading, { t, unit }: Display) => ({
-  item: isolated(fullLabel(reading)),
-  user: isolated(reading.userName),
-  limits: describeLimits(reading, unit, t, decimalsFor(reading.value, reading, unit)),
-  value: formatAgainst(reading.value, reading, unit),
-  source: t(`export.source.${reading.source}`),
+/** Picks the named columns from each row's words. */
+export const listingOf = (
+  section: keyof typeof CATALOGUES.en.export.section | undefined,
+  columns: readonly ColumnName[],
+  rows: (Partial<Record<ColumnName | 'note', string>> & { failed?: boolean })[],
+  t: TFunction,
+): Listing => ({
+  title: section && t(`export.section.${section}`),
+  columns: columns.map((name) => ({ heading: t(`export.column.${name}`), kind: KINDS[name] })),
+  rows: rows.map(({ note, failed, ...row }) => ({
+    cells: columns.map((name) => row[name] ?? ''),
+    note,
+    failed,
+  })),
 });
 
-export const readingColumns = (t: TFunction) =>
-  columnsOf(['when', 'item', 'user', 'limits', 'value', 'source', 'result'], t);
+/** These give the result as a word, because an F beside a value reads as Fahrenheit. */
+export const READING_COLUMNS = ['when', 'item', 'user', 'limits', 'value', 'source', 'result'] as const;
 
-export function readingRow(reading: Reading, note: string, display: Display): TextRow {
-  const { item, user, limits, value, source } = readingWords(reading, display);
-  const cells = [
-    when(reading, display),
-    item,
-    user,
-    limits,
-    value,
-    source,
-    resultWord(reading.result, display.t),
-  ];
-  return { cells, note, failed: reading.result === 'F' };
+/** Here and below, `location` is the one in the page's heading. */
+export function readingWords(reading: ListedReading, location: string, display: Display) {
+  const { t, unit } = display;
+  const [date, time] = [display.date(reading), display.time(reading)];
+  return {
+    date,
+    time,
+    when: `${date} ${time}`,
+    item: isolated(fullLabel(reading)),
+    user: isolated(reading.userName),
+    limits: describeLimits(reading, unit, t, decimalsFor(reading.value, reading, unit)),
+    value: formatAgainst(reading.value, reading, unit),
+    source: t(`export.source.${reading.source}`),
+    letter: reading.result,
+    result: resultWord(reading.result, t),
+    note: lines(notesUnder(reading, display), otherLocation(reading, location, t)),
+    failed: reading.result === 'F',
+  };
 }
 
-/** `location` is the one in the page's heading. */
-export function sideListings(records: SideRecords, location: string, display: Display): Listing[] {
+function batchWords(batch: Batch, location: string, display: Display) {
   const { t } = display;
-
-  function batchRow(batch: Batch): TextRow {
-    const values = batch.measurements.map((one) => describeMeasured(batch, one, display)).join(' · ');
-    return {
-      cells: [
-        when(batch.start, display),
-        isolated(fullLabel(batch.start)),
-        describeMeasurement(batch, batch.timedFrom, display),
-        batch.stages.map((stage) => describeStage(batch, stage, display)).join(' · '),
-        describeBatchState(batch, t),
-      ],
-      note: lines(
-        t('export.measured', { values }),
-        batchStory(batch, display),
-        otherLocation(batch.start, location, t),
-      ),
-      failed: isFail(batch),
-    };
-  }
-
-  const accuracyRow = (test: AccuracyTest): TextRow => ({
-    cells: [
-      when(test, display),
-      test.typed ? t('export.typedIn', { name: test.thermometerName }) : test.thermometerName,
-      test.by ?? '',
-      describePoints(test, display),
-      testResultWord(test, t),
-    ],
+  const values = dotted(...batch.measurements.map((one) => describeMeasured(batch, one, display)));
+  return {
+    started: when(batch.start, display),
+    item: isolated(fullLabel(batch.start)),
+    timedFrom: describeMeasurement(batch, batch.timedFrom, display),
+    stages: dotted(...batch.stages.map((stage) => describeStage(batch, stage, display))),
+    result: describeBatchState(batch, t),
     note: lines(
-      ...test.points.map(({ note }) => note && t('export.note', { text: note })),
-      otherLocation(test.points[0]!, location, t),
+      t('export.measured', { values }),
+      batchStory(batch, display),
+      otherLocation(batch.start, location, t),
     ),
-    failed: !test.passed,
-  });
+    failed: isFail(batch),
+  };
+}
 
-  function deletedRow(reading: StoredReading) {
-    const deletion = describeDeletion(deletionIn(reading.amendments)!, display);
-    const note = lines(
-      deletion,
-      notesUnder(reading, undefined, display),
-      otherLocation(reading, location, t),
-    );
-    return readingRow(reading, note, display);
-  }
+const accuracyWords = (test: AccuracyTest, location: string, display: Display) => ({
+  when: when(test, display),
+  thermometer: test.typed
+    ? display.t('export.typedIn', { name: test.thermometerName })
+    : test.thermometerName,
+  user: test.by,
+  values: describePoints(test, display),
+  result: testResultWord(test, display.t),
+  note: lines(
+    ...test.points.map(({ note }) => note && display.t('export.note', { text: note })),
+    otherLocation(test.points[0]!, location, display.t),
+  ),
+  failed: !test.passed,
+});
 
+/** The tables that follow the readings. */
+export function sideListings(records: SideRecords, location: string, display: Display): Listing[] {
+  const batches = records.batches.map((batch) => batchWords(batch, location, display));
+  const tests = records.accuracyTests.map((test) => accuracyWords(test, location, display));
+  const deleted = records.deleted.map((reading) => readingWords(reading, location, display));
   return [
-    {
-      title: t('export.section.cooling'),
-      columns: columnsOf(['started', 'item', 'timedFrom', 'stages', 'result'], t),
-      rows: records.batches.map(batchRow),
-    },
-    {
-      title: t('export.section.accuracy'),
-      columns: columnsOf(['when', 'thermometer', 'user', 'values', 'result'], t),
-      rows: records.accuracyTests.map(accuracyRow),
-    },
-    { title: t('export.section.deleted'), columns: readingColumns(t), rows: records.deleted.map(deletedRow) },
+    listingOf('cooling', ['started', 'item', 'timedFrom', 'stages', 'result'], batches, display.t),
+    listingOf('accuracy', ['when', 'thermometer', 'user', 'values', 'result'], tests, display.t),
+    listingOf('deleted', READING_COLUMNS, deleted, display.t),
   ];
 }
 

@@ -49,31 +49,26 @@ const TITLE_SCALE = 1.5;
 const signatureGap = (paper: Paper) => 2 * paper.line;
 const FOOTER = ['reviewer', 'signature', 'date'] as const;
 
-const paragraph = (text: string, look = '') => `<p${look && ` class="${look}"`}>${escape(text)}</p>`;
+const paragraphs = (texts: string[], attributes = '') => texts.map((text) => `<p${attributes}>${escape(text)}</p>`).join('');
 
-export function pagesOf(
-  paper: Paper,
-  t: TFunction,
-  { title, warnings, lines, key, tables }: Chapter,
-): string[] {
-  const numbered = (page: number, pages: number) => [
+const tableHtml = ({ head, rows }: Table) => `${head.html}${rows.map(({ html }) => html).join('')}</table>`;
+
+export function pagesOf(paper: Paper, t: TFunction, { title, warnings, lines, key, tables }: Chapter) {
+  const headingLines = (page: number, pages: number) => [
     ...lines.slice(0, -1),
     `${lines.at(-1)} · ${t('export.page.number', { page, pages })}`,
   ];
-  const texts = [...warnings, ...numbered(999, 999), ...(key ? [key] : [])];
-  const taken =
-    heightOf(paper, title, paper.width, TITLE_SCALE) + sum(texts.map((text) => heightOf(paper, text)));
-  const footer = `<footer>${FOOTER.map((blank) => paragraph(t(`export.footer.${blank}`))).join('')}</footer>`;
-  const top = `<h1>${escape(title)}</h1>${warnings.map((text) => paragraph(text, 'warning')).join('')}`;
+  const keyLines = key ? [key] : [];
+  const onEveryPage = [...warnings, ...headingLines(999, 999), ...keyLines].map((text) => heightOf(paper, text));
+  const room = paper.height - heightOf(paper, title, paper.width, TITLE_SCALE) - sum(onEveryPage);
+  const top = `<h1>${escape(title)}</h1>${paragraphs(warnings, ' class="warning"')}`;
+  const footer = `<footer>${paragraphs(FOOTER.map((blank) => t(`export.footer.${blank}`)))}</footer>`;
 
-  return paginate(tables, paper.height - taken, signatureGap(paper) + heightOf(paper, '')).map(
-    (parts, index, { length }) =>
-      `<section>${top}${numbered(index + 1, length)
-        .map((text) => paragraph(text))
-        .join('')}` +
-      parts.map(({ head, rows }) => `${head.html}${rows.map(({ html }) => html).join('')}</table>`).join('') +
-      `${key ? paragraph(key) : ''}${index === length - 1 ? footer : ''}</section>`,
-  );
+  return paginate(tables, room, signatureGap(paper) + heightOf(paper, '')).map((parts, index, { length }) => {
+    const heading = paragraphs(headingLines(index + 1, length));
+    const bottom = paragraphs(keyLines) + (index === length - 1 ? footer : '');
+    return `<section>${top}${heading}${parts.map(tableHtml).join('')}${bottom}</section>`;
+  });
 }
 
 // Printers drop backgrounds and colour, so a failure is told by weight and by a box.

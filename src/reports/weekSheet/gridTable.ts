@@ -6,7 +6,7 @@ import type { Day } from '../../domain/basics/time';
 import { inOrderTaken } from '../../domain/day/progress';
 import { clockMinute } from '../../domain/export/calendar';
 import { escape, SIDEWAYS, type Block, type Table } from '../../domain/export/paper';
-import type { StoredReading } from '../../domain/readings/reading';
+import { isOutside, type DaySpan } from '../../domain/export/week';
 import { describeLimits } from '../../language/common';
 import type { Display } from '../../language/display';
 import { emsOf, linesOf } from '../print/measure';
@@ -55,8 +55,8 @@ interface Setting {
   display: Display;
   marks: Marks;
   /** The number of each reading that has a line under the grids. */
-  numbers: ReadonlyMap<string, number>;
-  isOutside(reading: StoredReading): boolean;
+  numbers: ReadonlyMap<string, string>;
+  dates: DaySpan;
 }
 
 /** One thing in a cell, with its small print under it. */
@@ -85,7 +85,7 @@ const namesIn = ({ readings, notInUse }: Cell) => [
 /** Where a column had several users, each piece says whose it is. */
 function piecesOf(cell: Cell | undefined, shared: boolean, setting: Setting): Piece[] {
   if (!cell) return [];
-  const { display, marks, numbers, isOutside } = setting;
+  const { display, marks, numbers, dates } = setting;
   const { t, unit } = display;
   const small = (...words: (string | false | undefined)[]) => words.filter(Boolean).join(' ');
   const ofGap = (gap: Cell['gap']): Piece =>
@@ -101,16 +101,21 @@ function piecesOf(cell: Cell | undefined, shared: boolean, setting: Setting): Pi
     boxed: reading.result === 'F',
     struck: role === 'deleted',
     small: small(
-      clockMinute(reading) + (isOutside(reading) ? marks.mark('outside') : ''),
+      clockMinute(reading) + (isOutside(reading, dates) ? marks.mark('outside') : ''),
       role && marks.mark(role),
       shared && marks.initials(reading.userName),
       marks.on(reading),
-      numbers.has(reading.id) && `#${numbers.get(reading.id)}`,
+      numbers.get(reading.id),
     ),
   });
+  const ofMoved = ({ reading }: PlacedReading): Piece => ({
+    text: marks.mark('moved'),
+    small: small(clockMinute(reading), numbers.get(reading.id)),
+  });
+  const readings = [...cell.readings].sort((a, b) => inOrderTaken(a.reading, b.reading));
   return [
     ...(cell.gap ? [ofGap(cell.gap)] : []),
-    ...[...cell.readings].sort((a, b) => inOrderTaken(a.reading, b.reading)).map(ofReading),
+    ...readings.map((one) => (one.role === 'moved' ? ofMoved(one) : ofReading(one))),
     ...cell.notInUse.map((said) => ({
       text: marks.mark('notInUse'),
       small: small(clockMinute(said), shared && said.by && marks.initials(said.by)),
@@ -187,30 +192,18 @@ function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting:
   const font = fontFor(widest, room / Math.min(across, fullest) - 0.5);
 
   const sign = unitSign(display.unit);
-  function setRow(row: GridRow, held: Piece[][]): Block {
-    const limits = describeLimits(row, display.unit, t).replace(` ${sign}`, '');
-    const cells = held.map((cell) => setCell(cell, room, across));
-    const was = row.formerly ? t('export.grid.formerly', { label: isolated(row.formerly) }) : '';
-    const heights = [
-      labelHeight(row.label, labelWidth) + (was ? heightIn(was, labelWidth - 5, SMALL) : 0),
-      labelHeight(limits, limitsWidth),
-      ...cells.map(({ height }) => height),
-    ];
-    return {
-      html: `<tr><th>${escape(isolated(row.label))}${was && `<small>${escape(was)}</small>`}</th><th>${limits}</th>${cells.map(({ html }) => `<td>${html}</td>`).join('')}</tr>`,
-      height: Math.max(VALUE.line, ...heights) + FRAME,
-    };
-  }
-
-  function setRows(row: GridRow, index: number): Block[] {
+  function setRow(row: GridRow, held: Piece[][]): Block[] {
     const most = MOST_LINES * across;
-    const parts = Math.ceil(Math.max(1, ...pieces[index]!.map(({ length }) => length)) / most);
-    return Array.from({ length: parts }, (_, part) =>
-      setRow(
-        row,
-        pieces[index]!.map((cell) => cell.slice(part * most, (part + 1) * most)),
-      ),
-    );
+    const limits = describeLimits(row, display.unit, t).replace(` ${sign}`, '');
+    const cells = held.map((cell) => setCell(cell.slice(0, most), room, across));
+    const leadHeight = Math.max(labelHeight(row.label, labelWidth), labelHeight(limits, limitsWidth));
+    const values = cells.map(({ html }) => `<td>${html}</td>`).join('');
+    const block = {
+      html: `<tr><th>${escape(isolated(row.label))}</th><th>${limits}</th>${values}</tr>`,
+      height: largest(cells, ({ height }) => height, leadHeight) + FRAME,
+    };
+    const rest = held.map((cell) => cell.slice(most));
+    return rest.some(({ length }) => length > 0) ? [block, ...setRow(row, rest)] : [block];
   }
 
   const days = daysIn(columns).map((day) => ({ span: day.length, text: dayHeading(day[0]!.day, display) }));
@@ -238,7 +231,7 @@ function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting:
         largest(takers, (text) => heightIn(text, room, SMALL), LABEL.line) +
         2 * FRAME,
     },
-    rows: rows.flatMap(setRows),
+    rows: rows.flatMap((row, at) => setRow(row, pieces[at]!)),
   };
 }
 

@@ -4,15 +4,18 @@ import { nameKey } from '../../domain/basics/text';
 import { dayOf, wallClockMs, type Day } from '../../domain/basics/time';
 import type { Check } from '../../domain/day/checks';
 import type { NotInUse } from '../../domain/day/entries';
-import { inOrderTaken, isAnswered, isKept, readingsIn } from '../../domain/day/progress';
+import { inOrderTaken, isAnswered, isKept } from '../../domain/day/progress';
 import type { Week } from '../../domain/export/week';
 import type { FoodItem } from '../../domain/profile/profile';
 import type { StoredReading } from '../../domain/readings/reading';
 
 export interface PlacedReading {
   reading: StoredReading;
-  /** Without one, it was on time for its cell. An `extra` counts for no check at all. */
-  role?: 'late' | 'extra' | 'otherCheck' | 'deleted';
+  /**
+   * Without one, it was on time for its cell. An `extra` counts for no check at all. A reading is `moved` if its
+   * item changed group while both groups' checks were open: it answers both, and the first has its value.
+   */
+  role?: 'late' | 'extra' | 'otherCheck' | 'deleted' | 'moved';
 }
 
 export interface Cell {
@@ -32,8 +35,6 @@ export interface GridColumn {
 export interface GridRow extends Limits {
   itemId: string;
   label: string;
-  /** Its label in the row above, if it was renamed in this week. */
-  formerly?: string;
   cells: Map<GridColumn, Cell>;
 }
 
@@ -46,30 +47,28 @@ export interface Grid {
 
 type Draft = Omit<Grid, 'rows'> & { rows: Map<string, GridRow> };
 
-function held<Key, Value>(map: Map<Key, Value>, key: Key, make: () => Value): Value {
+function getOrAdd<Key, Value>(map: Map<Key, Value>, key: Key, make: () => Value): Value {
   if (!map.has(key)) map.set(key, make());
   return map.get(key)!;
 }
 
 function cellOf(grid: Draft, { itemId, label, low, high }: Omit<GridRow, 'cells'>, column: GridColumn): Cell {
-  const row = held(grid.rows, `${itemId} ${low} ${high} ${label}`, () => ({
-    itemId,
-    label,
-    low,
-    high,
-    cells: new Map(),
-  }));
-  return held(row.cells, column, () => ({ readings: [], notInUse: [] }));
+  const key = `${itemId} ${low} ${high} ${label}`;
+  const row = getOrAdd(grid.rows, key, () => ({ itemId, label, low, high, cells: new Map() }));
+  return getOrAdd(row.cells, column, () => ({ readings: [], notInUse: [] }));
 }
 
-function placeCheck(grid: Draft, check: Check) {
+function placeCheck(grid: Draft, check: Check, placed: Set<StoredReading>) {
   const { day, items, state } = check;
   const column = { day, check };
   grid.title = check.group.name;
   grid.columns.push(column);
   for (const line of items) {
-    for (const reading of line.readings)
-      cellOf(grid, reading, column).readings.push({ reading, role: line.late ? 'late' : undefined });
+    for (const reading of line.readings) {
+      const role = placed.has(reading) ? 'moved' : line.late ? 'late' : undefined;
+      cellOf(grid, reading, column).readings.push({ reading, role });
+      placed.add(reading);
+    }
     if (line.readings.length > 0 && line.notInUse.length === 0) continue;
     const cell = cellOf(grid, { ...line.item, itemId: line.item.id }, column);
     cell.notInUse = line.notInUse;
@@ -97,41 +96,34 @@ function columnFor({ columns }: Draft, day: Day, time: number): GridColumn {
   return added;
 }
 
-function withFormerLabel(row: GridRow, place: number, rows: GridRow[]): GridRow {
-  const above = rows[place - 1];
-  return above?.itemId === row.itemId && above.label !== row.label ? { ...row, formerly: above.label } : row;
-}
-
 /** `items` gives the order of the rows, and the groups of the items without times. */
 export function placeReadings(week: Week, items: readonly FoodItem[]) {
   const listed = new Map(items.map((item, place) => [item.id, { ...item, place }]));
   const [timed, untimed] = [new Map<string, Draft>(), new Map<string, Draft>()];
   const emptyGrid = (title: string, columns: GridColumn[]) => () => ({ title, columns, rows: new Map() });
   const dayColumns = week.days.map(({ day }) => ({ day }));
-  const checks = week.days.flatMap((day) => day.checks);
+  const placed = new Set<StoredReading>();
   const checksOfItem = new Map<string, Check[]>();
-  for (const check of checks) {
-    placeCheck(held(timed, check.group.id, emptyGrid('', [])), check);
-    for (const { item } of check.items) held(checksOfItem, item.id, () => []).push(check);
+  for (const check of week.days.flatMap((day) => day.checks)) {
+    placeCheck(getOrAdd(timed, check.group.id, emptyGrid('', [])), check, placed);
+    for (const { item } of check.items) getOrAdd(checksOfItem, item.id, () => []).push(check);
   }
 
-  const timeOf = (reading: StoredReading) => wallClockMs(week.inKitchen(reading));
-  const placed = new Set(checks.flatMap(readingsIn));
   const loose = [...week.readings, ...week.deleted.filter(({ result }) => result === 'F')];
-  const others: StoredReading[] = [];
+  const others = new Set<StoredReading>();
   for (const reading of loose.filter((one) => !placed.has(one)).sort(inOrderTaken)) {
     const item = listed.get(reading.itemId);
-    const time = timeOf(reading);
+    const time = wallClockMs(week.inKitchen(reading));
     const check = nearest(checksOfItem.get(reading.itemId) ?? [], time);
     const deleted = !isKept(reading);
     if (!check && (item?.ask || reading.answer)) {
-      if (!deleted) others.push(reading);
+      if (!deleted) others.add(reading);
       continue;
     }
     const title = item?.group ?? '';
     const grid = check
       ? timed.get(check.group.id)!
-      : held(untimed, nameKey(title), emptyGrid(title, dayColumns));
+      : getOrAdd(untimed, nameKey(title), emptyGrid(title, dayColumns));
     const role = deleted ? 'deleted' : week.forOtherChecks.has(reading.id) ? 'otherCheck' : check && 'extra';
     cellOf(grid, reading, columnFor(grid, dayOf(reading), time)).readings.push({ reading, role });
   }
@@ -144,19 +136,10 @@ export function placeReadings(week: Week, items: readonly FoodItem[]) {
       for (const column of closedColumns) cellOf(grid, row, column).gap = 'closed';
 
   const placeOf = ({ itemId }: GridRow) => listed.get(itemId)?.place ?? items.length;
-  const startOf = ({ cells }: GridRow) =>
-    Math.min(
-      ...[...cells].map(([{ check }, { readings }]) =>
-        readings[0] ? timeOf(readings[0].reading) : (check?.at ?? Infinity),
-      ),
-    );
-  const byPlace = (a: GridRow, b: GridRow) => placeOf(a) - placeOf(b) || startOf(a) - startOf(b);
+  const byPlace = (a: GridRow, b: GridRow) => placeOf(a) - placeOf(b);
   const inOrder = (drafts: Map<string, Draft>): Grid[] =>
     [...drafts.values()]
-      .map((grid) => ({
-        ...grid,
-        rows: [...grid.rows.values()].sort(byPlace).map(withFormerLabel),
-      }))
-      .sort((a, b) => placeOf(a.rows[0]!) - placeOf(b.rows[0]!));
+      .map((grid) => ({ ...grid, rows: [...grid.rows.values()].sort(byPlace) }))
+      .sort((a, b) => byPlace(a.rows[0]!, b.rows[0]!));
   return { grids: [...inOrder(timed), ...inOrder(untimed)], others };
 }

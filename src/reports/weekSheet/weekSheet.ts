@@ -1,32 +1,35 @@
 import { dotted, fullLabel, isolated, lines } from '../../domain/basics/text';
 import { dayOf, type Stamp } from '../../domain/basics/time';
-import { isFail, type Batch } from '../../domain/cooling/batch';
+import { isFail } from '../../domain/cooling/batch';
+import { glanceAt } from '../../domain/day/days';
 import { failOf } from '../../domain/day/fails';
 import { clockMinute } from '../../domain/export/calendar';
 import { SIDEWAYS } from '../../domain/export/paper';
 import type { RecordContents, RecordHeading } from '../../domain/export/record';
-import type { Week } from '../../domain/export/week';
-import { byTime } from '../../domain/journal/entry';
+import { isOutside, type Week } from '../../domain/export/week';
 import type { StoredReading } from '../../domain/readings/reading';
+import { describeBatchCounts } from '../../language/cooling';
 import type { Display } from '../../language/display';
 import { describeDates } from '../../language/filter';
-import { wholeNote } from '../../language/readings';
-import { batchStory, bracketedDoubts, failStory, notesUnder } from '../notes';
+import { describeCounts, wholeNote } from '../../language/readings';
+import { batchStory, failStory } from '../notes';
 import {
   describeSignOffs,
-  readingColumns,
-  readingRow,
+  listingOf,
+  READING_COLUMNS,
   readingWords,
   sideListings,
   when,
 } from '../print/listings';
+import { sum } from '../print/measure';
 import { pagesOf, printout } from '../print/pages';
 import { textTable, type Listing } from '../print/textTable';
-import { headingOf } from '../summary';
+import { describeChecks, headingOf } from '../summary';
 import { placeReadings } from './grids';
 import { dayHeading, GRID_STYLE, gridTables } from './gridTable';
 import { createMarks } from './marks';
-import { weekTallies } from './tally';
+
+const NUMBERED_COLUMNS = ['number', 'when', 'item', 'user', 'limits', 'value'] as const;
 
 /** Longer notes keep a line of their own, where they take less paper than in a narrow column. */
 const SHORT_NOTE = 120;
@@ -44,16 +47,6 @@ function terse({ title, columns, rows }: Listing): Listing {
     }),
   };
 }
-
-function numberedRow(number: number, reading: StoredReading, note: string, display: Display) {
-  const { item, user, limits, value } = readingWords(reading, display);
-  return { cells: [`#${number}`, when(reading, display), item, user, limits, value], note };
-}
-
-const failedBatchRow = (batch: Batch, display: Display) => ({
-  cells: ['', when(batch.start, display), fullLabel(batch.start), batch.start.by ?? '', '', ''],
-  note: batchStory(batch, display),
-});
 
 /** "Dock 1", or "Dock 1, from Wed 6 Jan 12:00: Dock 2" */
 function describeLocations(readings: StoredReading[], present: string, display: Display): string {
@@ -78,81 +71,60 @@ function describeLocations(readings: StoredReading[], present: string, display: 
   return stays.length > 0 ? stays.filter(Boolean).join(', ') : present;
 }
 
+/** "840 readings, 2 failed · 30 checks: 28 done, 1 late, 1 missed · 1 open fail" */
+function describeTotals({ counts, days, batches }: Week, { t }: Display) {
+  const checks = days.flatMap((day) => day.checks.map(({ state }) => state));
+  const open = sum(days.map((day) => glanceAt(day).open));
+  return dotted(
+    describeCounts(counts, t),
+    describeChecks(checks, t),
+    describeBatchCounts({ total: batches.length, failed: batches.filter(isFail).length }, t),
+    open > 0 && t('day.waiting.openFails', { count: open }),
+  );
+}
+
 /** One week's pages. */
-export function weekPages(
-  week: Week,
-  profile: RecordContents['profile'],
-  now: Stamp,
-  phone: Display,
-): string[] {
+export function weekPages(week: Week, profile: RecordContents['profile'], now: Stamp, phone: Display) {
   const { t } = phone;
   // A cell has no room for AM and PM, so the whole sheet is on the 24-hour clock.
-  const display: Display = {
-    ...phone,
-    date: (stamp) => dayHeading(dayOf(stamp), phone),
-    time: clockMinute,
-  };
+  const display: Display = { ...phone, date: (stamp) => dayHeading(dayOf(stamp), phone), time: clockMinute };
+  const location = describeLocations(week.readings, profile.location, display);
   const { grids, others } = placeReadings(week, profile.items);
-  const { readings } = week;
-  const [fromDay, toDay] = [week.days[0]!.day, week.days.at(-1)!.day];
-  const isOutside = (reading: StoredReading) => dayOf(reading) < fromDay || dayOf(reading) > toDay;
 
-  const fails = [...week.fails.values()].sort((a, b) => byTime(a.first, b.first));
-  const listed = new Set(others);
-  const noted = readings.filter(
-    (one) => !listed.has(one) && (one.answer || wholeNote(one, display)) && !failOf(one, week.fails),
+  // Each fail and each note gets a numbered line under the grids. A recheck has the number of its fail.
+  const fails = [...week.fails.values()];
+  const noted = week.readings.filter(
+    (one) => !others.has(one) && (one.answer || wholeNote(one, display)) && !failOf(one, week.fails),
   );
-  const numbers = new Map([
-    ...fails.flatMap(({ first, rechecks }, at) =>
-      [first, ...rechecks].map(({ id }) => [id, at + 1] as const),
-    ),
-    ...noted.map(({ id }, at) => [id, fails.length + at + 1] as const),
-  ]);
+  const numbered = [...fails.map((fail) => [fail.first, ...fail.rechecks]), ...noted.map((one) => [one])];
+  const numbers = new Map(numbered.flatMap((line, at) => line.map(({ id }) => [id, `#${at + 1}`])));
 
   const marks = createMarks(t);
   if (grids.length > 0) marks.mark('boxed');
   if (numbers.size > 0) marks.mark('numbered');
-  const tables = grids.flatMap((grid) => gridTables(grid, { display, marks, numbers, isOutside }));
+  const tables = grids.flatMap((grid) => gridTables(grid, { display, marks, numbers, dates: week }));
 
-  function otherRow(reading: StoredReading) {
-    const number = numbers.get(reading.id);
-    const note = number
-      ? lines(
-          t(fails[number - 1]!.first.id === reading.id ? 'export.grid.seeFail' : 'export.grid.recheckOf', {
-            number,
-          }),
-          ...bracketedDoubts(reading.doubts, t),
-        )
-      : notesUnder(reading, undefined, display);
-    return readingRow(reading, note, display);
-  }
-
-  const location = describeLocations(readings, profile.location, display);
-  const numberedColumns = [{ heading: '', kind: 'whole' } as const, ...readingColumns(t).slice(0, 5)];
-  const listings: Listing[] = [
-    {
-      title: t('export.section.fails'),
-      columns: numberedColumns,
-      rows: [
-        ...fails.map((fail, at) => {
-          const note = lines(isOutside(fail.first) && t('export.grid.outside'), failStory(fail, display));
-          return numberedRow(at + 1, fail.first, note, display);
-        }),
-        ...week.batches.filter(isFail).map((batch) => failedBatchRow(batch, display)),
-      ],
-    },
-    {
-      title: t('export.section.notes'),
-      columns: numberedColumns,
-      rows: noted.map((one) =>
-        numberedRow(numbers.get(one.id)!, one, wholeNote(one, display) ?? '', display),
-      ),
-    },
-    {
-      title: t('export.section.others'),
-      columns: readingColumns(t),
-      rows: others.map(otherRow),
-    },
+  const wordsOf = (reading: StoredReading) =>
+    readingWords({ ...reading, fail: failOf(reading, week.fails) }, location, display);
+  const numberedRow = (reading: StoredReading, story: string | null) => ({
+    ...wordsOf(reading),
+    number: numbers.get(reading.id),
+    note: lines(isOutside(reading, week) && t('export.grid.outside'), story),
+    // Under the heading of fails, bold type would only take more paper.
+    failed: false,
+  });
+  const failRows = fails.map((fail) => numberedRow(fail.first, failStory(fail, display)));
+  const batchRows = week.batches.filter(isFail).map((batch) => ({
+    when: when(batch.start, display),
+    item: fullLabel(batch.start),
+    user: batch.start.by,
+    note: batchStory(batch, display),
+  }));
+  const noteRows = noted.map((reading) => numberedRow(reading, wholeNote(reading, display)));
+  const listings = [
+    listingOf('fails', NUMBERED_COLUMNS, [...failRows, ...batchRows], t),
+    listingOf('notes', NUMBERED_COLUMNS, noteRows, t),
+    listingOf('others', READING_COLUMNS, [...others].map(wordsOf), t),
     ...sideListings(week, location, display),
   ];
   const signOffs = {
@@ -162,26 +134,17 @@ export function weekPages(
   };
 
   const { title, warnings } = headingOf(profile, t);
+  const printedAt = t('export.page.asOf', { time: when(now, phone) });
   return pagesOf(SIDEWAYS, t, {
     title: dotted(isolated(title), isolated(location)),
     warnings,
-    lines: [
-      dotted(
-        describeDates({ fromDay, toDay }, phone),
-        ...weekTallies(week.days, phone),
-        t('export.page.asOf', { time: when(now, phone) }),
-      ),
-    ],
+    lines: [dotted(describeDates(week, phone), describeTotals(week, phone), printedAt)],
     key: marks.key(),
     tables: [...tables, ...[...listings.map(terse), signOffs].map((listing) => textTable(SIDEWAYS, listing))],
   });
 }
 
-export const weekSheetPrint = (profile: RecordHeading, pages: string[], { t, language }: Display) =>
-  printout(
-    SIDEWAYS,
-    language,
-    dotted(headingOf(profile, t).title, t('export.print.layout.weekSheet')),
-    pages,
-    GRID_STYLE,
-  );
+export function weekSheetPrint(profile: RecordHeading, pages: string[], { t, language }: Display) {
+  const title = dotted(headingOf(profile, t).title, t('export.print.layout.weekSheet'));
+  return printout(SIDEWAYS, language, title, pages, GRID_STYLE);
+}

@@ -1,45 +1,29 @@
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { Field } from '../../components/Field';
-import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
+import { ErrorNotice } from '../../components/Notice';
 import { Section } from '../../components/Section';
-import type { Recipients } from '../../hooks/useRecipients';
+import type { Profile, Recipient } from '../../domain/profile/profile';
+import { useServices } from '../../hooks/useServices';
 
-/** The field comes first, so that a new row can never arrive under the finger that added it. */
-export function RecipientList({ list, anyTicked, tick, tickError, address, type, add }: Recipients) {
+export function RecipientList({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
-  const submit = () => address.blank || add();
+  const { exports } = useServices();
+  const toggle = useMutation({
+    mutationFn: ({ id, selected }: Recipient) => exports.tickRecipient(profile.id, id, !selected),
+  });
   return (
-    <>
-      <Field
-        label={t('export.email.address')}
-        placeholder={t('export.email.addressPlaceholder')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="done"
-        value={address.typed}
-        error={address.error}
-        hint={anyTicked ? undefined : t('export.email.needsRecipient')}
-        suffix={<IconButton icon="add" label={t('export.email.addAddress')} onPress={submit} />}
-        onChangeText={type}
-        onSubmitEditing={submit}
-      />
-      {list.length > 0 && (
-        <Section title={t('export.email.recipients')}>
-          {tickError && <Notice look="alarm" text={t('export.email.tickFailed')} detail={tickError} />}
-          {list.map(({ id, email, selected }) => (
-            <ListRow
-              key={id}
-              title={email}
-              choice={{ role: 'checkbox', checked: selected }}
-              onPress={() => tick(id, !selected)}
-            />
-          ))}
-        </Section>
-      )}
-    </>
+    <Section title={t('export.email.recipients')}>
+      <ErrorNotice text={t('export.email.tickFailed')} error={toggle.error} />
+      {profile.recipients.map((recipient) => (
+        <ListRow
+          key={recipient.id}
+          title={recipient.email}
+          choice={{ role: 'checkbox', checked: recipient.selected }}
+          onPress={() => toggle.mutate(recipient)}
+        />
+      ))}
+    </Section>
   );
 }

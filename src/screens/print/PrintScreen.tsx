@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -7,69 +7,35 @@ import { Chip, Chips } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { ExportFooter } from '../../components/ExportFooter';
 import { Notice } from '../../components/Notice';
-import { Pending, PendingScreen } from '../../components/Pending';
+import { PendingScreen } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
 import { MOST_PRINTED, printedCount, type PrintLayout } from '../../domain/export/paper';
-import { usePrinting, useRecord, useWeekSheetScope } from '../../hooks/useExports';
+import { canList } from '../../domain/export/record';
+import { usePrinting, useRecordContents } from '../../hooks/useExports';
 import { WIDTHS } from '../../theme/tokens';
 import { LagNotice } from '../shared/backup/LagNotice';
-import { ListPreview } from './ListPreview';
-import { WeekSheetPreview } from './WeekSheetPreview';
+import { Preview } from './Preview';
 
 const LAYOUTS = ['list', 'weekSheet'] as const;
 
 export function PrintScreen({ route, navigation }: ScreenProps<'Print'>) {
   const { t } = useTranslation();
   const { filter } = route.params;
-  const record = useRecord(filter);
-  const weeks = useWeekSheetScope(filter);
+  const { profileId, fromDay, toDay } = filter;
+  // The week sheet follows only the dates.
+  const dates = useMemo(() => ({ profileId, fromDay, toDay }), [profileId, fromDay, toDay]);
+  const records = { list: useRecordContents(filter), weekSheet: useRecordContents(dates) };
   const printing = usePrinting(filter);
   const [chosen, choose] = useState<PrintLayout>();
-  if (!record.data) return <PendingScreen title={t('export.print.title')} query={record} />;
+  const nothingToList = !!records.list.data && !canList(filter, records.list.data);
+  const layout = chosen ?? (nothingToList ? 'weekSheet' : 'list');
+  const contents = records[layout].data;
+  if (!contents) return <PendingScreen title={t('export.print.title')} query={records[layout]} />;
 
-  const { summary, canList, profile } = record.data;
-  const layout = chosen ?? (canList ? 'list' : 'weekSheet');
-  const counts = layout === 'list' ? record.data.counts : weeks.data?.counts;
-  const count = counts ? printedCount(counts) : 0;
-  const tooMany = count > MOST_PRINTED[layout];
-  const printable =
-    layout === 'list'
-      ? canList
-      : !profile.restoring && !!weeks.data && weeks.data.span.fromDay <= weeks.data.span.toDay;
-
-  function content() {
-    if (tooMany)
-      return (
-        <EmptyState
-          icon="print-disabled"
-          title={t('export.print.tooMany.title')}
-          text={t('export.print.tooMany.text', { total: count, most: MOST_PRINTED[layout] })}
-        />
-      );
-    if (layout === 'weekSheet' && profile.restoring)
-      return (
-        <EmptyState
-          icon="print-disabled"
-          title={t('export.print.restoring.title')}
-          text={t('export.print.restoring.text')}
-        />
-      );
-    if (layout === 'weekSheet')
-      return weeks.data ? (
-        <WeekSheetPreview profileId={filter.profileId} span={weeks.data.span} warnings={summary.warnings} />
-      ) : (
-        <Pending query={weeks} />
-      );
-    return canList ? (
-      <ListPreview filter={filter} summary={summary} />
-    ) : (
-      <EmptyState
-        icon="print-disabled"
-        title={t('export.print.noReadings.title')}
-        text={t('export.print.noReadings.text')}
-      />
-    );
-  }
+  const size = { total: printedCount(contents.counts), most: MOST_PRINTED[layout] };
+  const unavailable =
+    layout === 'list' ? nothingToList && 'noReadings' : contents.profile.restoring && 'restoring';
+  const obstacle = size.total > size.most ? 'tooMany' : unavailable;
 
   return (
     <Screen
@@ -77,7 +43,7 @@ export function PrintScreen({ route, navigation }: ScreenProps<'Print'>) {
       scroll={false}
       maxWidth={WIDTHS.list}
       footer={
-        tooMany ? (
+        obstacle === 'tooMany' ? (
           <>
             <Button
               look="outline"
@@ -95,7 +61,7 @@ export function PrintScreen({ route, navigation }: ScreenProps<'Print'>) {
               icon="print"
               label={t('export.print.title')}
               busy={printing.busy}
-              disabled={!printable}
+              disabled={!!obstacle}
               onPress={() => printing.run(layout)}
             />
           </ExportFooter>
@@ -115,14 +81,23 @@ export function PrintScreen({ route, navigation }: ScreenProps<'Print'>) {
             />
           ))}
         </Chips>
-        <LagNotice practice={profile.practice} />
+        <LagNotice practice={contents.profile.practice} />
       </View>
-      {tooMany ? (
+      {obstacle ? (
         <ScrollView contentContainerClassName="grow" tabIndex={0}>
-          {content()}
+          <EmptyState
+            icon="print-disabled"
+            title={t(`export.print.${obstacle}.title`)}
+            text={t(`export.print.${obstacle}.text`, size)}
+          />
         </ScrollView>
       ) : (
-        content()
+        <Preview
+          key={layout}
+          layout={layout}
+          filter={layout === 'list' ? filter : dates}
+          contents={contents}
+        />
       )}
     </Screen>
   );

@@ -26,13 +26,9 @@ export function ItemChart({ filter }: { filter: ReadingFilter }) {
   const openReading = useOpenReading();
   const textScale = useTextScale();
   const [width, setWidth] = useState(0);
-  const [height, tickHeight, dateWidth] = [
-    (HEIGHT * (1 + textScale)) / 2,
-    TICK_HEIGHT * textScale,
-    DATE_WIDTH * textScale,
-  ];
+  const height = (HEIGHT * (1 + textScale)) / 2;
   const innerWidth = width - 2 * PLOT_MARGIN;
-  const mostDates = Math.round(innerWidth / dateWidth);
+  const mostDates = Math.round(innerWidth / (DATE_WIDTH * textScale));
   const chart = useMemo(
     () => readings && chartOf(readings, filter, display, mostDates),
     [readings, filter, display, mostDates],
@@ -67,7 +63,7 @@ export function ItemChart({ filter }: { filter: ReadingFilter }) {
               kind="caption"
               tone="faint"
               className="absolute right-1.5"
-              style={{ top: at * height - tickHeight / 2 }}
+              style={{ top: at * height - (TICK_HEIGHT * textScale) / 2 }}
             >
               {text}
             </AppText>
@@ -75,30 +71,23 @@ export function ItemChart({ filter }: { filter: ReadingFilter }) {
         </View>
         <View
           testID="chart-plot"
-          className="flex-1"
-          style={{ height: height + tickHeight }}
+          className="flex-1 flex-row"
+          style={{ paddingTop: height, paddingHorizontal: PLOT_MARGIN }}
           pointerEvents="box-only"
           onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
           onStartShouldSetResponder={() => true}
           onResponderRelease={onTap}
         >
-          <View className="absolute">
+          <View className="absolute left-0 top-0">
             {width > 0 && (
               <BandPlot plot={chart} width={width} height={height} dotsOnly={filter.failedOnly} />
             )}
           </View>
-          {width > 0 &&
-            chart.dates.map(({ at, text }) => (
-              <AppText
-                key={at}
-                kind="caption"
-                tone="faint"
-                className="absolute bottom-0 text-center"
-                style={{ left: PLOT_MARGIN + at * innerWidth - dateWidth * 0.7, width: dateWidth * 1.4 }}
-              >
-                {text}
-              </AppText>
-            ))}
+          {chart.dates.map((date) => (
+            <AppText key={date} kind="caption" tone="faint" className="flex-1 text-center">
+              {date}
+            </AppText>
+          ))}
         </View>
       </View>
       <AppText kind="caption" tone="muted" className="px-1">

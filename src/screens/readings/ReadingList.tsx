@@ -7,7 +7,7 @@ import { ReadingRow } from '../../components/ReadingRow';
 import { withBatches } from '../../domain/cooling/listing';
 import { withDayHeadings } from '../../domain/basics/time';
 import type { ReadingFilter } from '../../domain/readings/reading';
-import { pagingProps, useAlikeLabels, useOpenReading, useReadingPages } from '../../hooks/useReadings';
+import { useAlikeLabels, useOpenReading, useReadingPages } from '../../hooks/useReadings';
 import { useBatchPages } from '../../hooks/useBatches';
 import { useCurrentDay } from '../../hooks/useDay';
 import { useDisplay } from '../../hooks/useSettings';
@@ -20,15 +20,18 @@ export function ReadingList({ filter, header }: { filter: ReadingFilter; header?
   const display = useDisplay();
   const today = useCurrentDay();
   const openReading = useOpenReading();
-  const alike = useAlikeLabels(filter.profileId, pages.data);
+  const alike = useAlikeLabels(filter.profileId, pages.page?.readings);
   const batches = useBatchPages(filter);
   const list = useMemo(() => {
-    if (!pages.data || !batches.page) return null;
-    const { rows, shortOf } = withBatches({ rows: pages.data, whole: !!pages.whole }, batches.page);
+    if (!pages.page || !batches.page) return null;
+    const { rows, shortOf } = withBatches(
+      { rows: pages.page.readings, whole: pages.page.whole },
+      batches.page,
+    );
     return { lines: withDayHeadings(rows), shortOf };
-  }, [pages.data, pages.whole, batches.page]);
-  const failed = [pages, batches.query].find(({ isError }) => isError);
-  if (!list) return <Pending query={failed ?? (pages.data ? batches.query : pages)} />;
+  }, [pages.page, batches.page]);
+  const failed = [pages.query, batches.query].find(({ isError }) => isError);
+  if (!list) return <Pending query={failed ?? pages.query} />;
 
   const { profileId: _, ...narrowing } = filter;
   const filtered = Object.values(narrowing).some(Boolean);
@@ -41,7 +44,7 @@ export function ReadingList({ filter, header }: { filter: ReadingFilter; header?
       renderItem={({ item }) => (
         <View className="pb-2">
           {'heads' in item ? (
-            <DayHeading day={item.heads} today={today} counts={pages.dayCounts?.get(item.heads)} />
+            <DayHeading day={item.heads} today={today} counts={pages.page?.dayCounts?.get(item.heads)} />
           ) : 'batch' in item ? (
             <BatchRow
               batch={item.batch}
@@ -62,7 +65,8 @@ export function ReadingList({ filter, header }: { filter: ReadingFilter; header?
       )}
       contentContainerClassName="grow px-4"
       initialNumToRender={16}
-      {...pagingProps(list.shortOf === 'batches' ? batches : pages)}
+      onEndReachedThreshold={3}
+      onEndReached={list.shortOf === 'batches' ? batches.loadMore : pages.loadMore}
       ListHeaderComponent={
         <>
           {header}

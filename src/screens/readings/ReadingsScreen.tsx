@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { PendingScreen } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
+import { canPrint, canSend } from '../../domain/export/record';
 import type { ReadingFilter } from '../../domain/readings/reading';
-import { useExportOffers } from '../../hooks/useExports';
+import { useRecordContents } from '../../hooks/useExports';
 import { useProfile } from '../../hooks/useProfiles';
 import { useLayout } from '../../theme/layout';
 import { WIDTHS } from '../../theme/tokens';
@@ -22,7 +23,7 @@ export function ReadingsScreen({ route, navigation }: ScreenProps<'Readings'>) {
   const [filter, setFilter] = useState<ReadingFilter>({ profileId, fromDay: day, toDay: day });
   const profile = useProfile(profileId);
   const { cramped } = useLayout();
-  const offers = useExportOffers(filter);
+  const contents = useRecordContents(filter).data;
   if (!profile.data) return <PendingScreen title={t('readings.title')} query={profile} />;
   const { name, practice } = profile.data;
   // With large text, the counts scroll away with the list, which would otherwise have no room.
@@ -40,12 +41,12 @@ export function ReadingsScreen({ route, navigation }: ScreenProps<'Readings'>) {
             look="outline"
             icon="print"
             label={t('readings.print')}
-            disabled={!offers?.canPrint}
+            disabled={!contents || !canPrint(filter, contents)}
             onPress={() => navigation.navigate('Print', { filter })}
           />
           <Button
             label={t('readings.email')}
-            disabled={!offers?.canSend}
+            disabled={!contents || !canSend(filter, contents)}
             onPress={() => navigation.navigate('EmailResults', { filter })}
           />
         </ButtonRow>

@@ -125,10 +125,11 @@ test('a reading stored during an export stays out of the file, even with the clo
   assert.deepEqual(column(exportFiles.handed[0]!.text, 'note'), newestFirst(readings));
 });
 
-test('a reading deleted during an export leaves both the file and its counts', async () => {
+test('a reading deleted during an export stops it, and the next try has it in neither the file nor its counts', async () => {
   const { core, exports, exportFiles, all, readings } = await setUp(numbered(PAGE_SIZE + 10));
   const onProgress = () => void core.db.run((sql) => markDeleted(sql, readings[0]!));
-  await exports.deliverCsv('mail', all, style, { onProgress });
+  await assert.rejects(exports.deliverCsv('mail', all, style, { onProgress }), /deletedMeanwhile/);
+  await exports.deliverCsv('mail', all, style);
   assert.equal(exportFiles.handed.length, 1);
   assert.deepEqual(column(exportFiles.handed[0]!.text, 'note'), newestFirst(readings.slice(1)));
   assert.match(exportFiles.handed[0]!.message!.body, /509 readings, 0 failed · 1 deleted \(0 failed\)/);
@@ -142,7 +143,8 @@ test('no file leaves when the profile is deleted, the export is stopped or the f
   assert.deepEqual(core.reports, []);
   await assert.rejects(exports.deliverCsv('share', { ...all, failedOnly: true }, style), /nothingToSend/);
   const onProgress = () => void core.db.run((sql) => deleteProfile(sql, profile.id));
-  await assert.rejects(exports.deliverCsv('share', all, style, { onProgress }), /profileDeleted/);
+  await assert.rejects(exports.deliverCsv('share', all, style, { onProgress }), /deletedMeanwhile/);
+  await assert.rejects(exports.deliverCsv('share', all, style), /profileDeleted/);
   assert.deepEqual(exportFiles.handed, []);
 });
 

@@ -1,27 +1,21 @@
 import { loadProfile, saveProfile } from '../../db/profiles/wholeProfiles';
-import { contentsOf, readWeek } from '../../db/readings/exports';
-import { countReadings } from '../../db/readings/tallies';
+import { contentsOf } from '../../db/readings/exports';
 import { UserError } from '../../domain/basics/errors';
 import type { PrintLayout } from '../../domain/export/paper';
 import { withAddress, withTick } from '../../domain/export/recipients';
-import { canPrint, canSend, type Destination } from '../../domain/export/record';
-import type { DaySpan } from '../../domain/export/week';
+import { canSend, type Destination } from '../../domain/export/record';
 import type { Recipient } from '../../domain/profile/profile';
 import type { ReadingFilter } from '../../domain/readings/reading';
 import type { Display } from '../../language/display';
-import type { ExportFiles, Handover } from '../../platform/exportFiles.types';
+import type { ExportFiles } from '../../platform/exportFiles.types';
 import type { Printer } from '../../platform/printer.types';
 import { resultsMail, summarise } from '../../reports/summary';
+import type { Watch } from '../backup/file/watch';
 import { reportAndRethrow, type Core } from '../core';
 import { csvFiles } from './files';
-import { listEnding, makeList } from './list';
-import { withSnapshot, type Watch } from './snapshot';
-import { makeWeekSheets, weekSheetScope } from './weekSheet';
-
-interface Delivery {
-  handover: Handover | 'mailFailed';
-  fileNames: string[];
-}
+import { makeList, readList } from './list';
+import { takeSnapshot } from './snapshot';
+import { makeWeekSheets } from './weekSheet';
 
 export function createExports(
   core: Core,
@@ -42,43 +36,33 @@ export function createExports(
     core.changes.announce('profiles');
   }
 
-  const contents = (filter: ReadingFilter) => db.run((sql) => contentsOf(sql, filter, clock.now()));
+  /** Writes the filter's CSV files and hands them over. A mail is addressed to the ticked recipients. */
+  async function deliverCsv(destination: Destination, filter: ReadingFilter, display: Display, watch: Watch) {
+    const snapshot = await takeSnapshot(core, filter, watch);
+    if (!canSend(filter, snapshot)) throw new UserError('nothingToSend');
+    const files = csvFiles(snapshot, display.unit, clock.now().instant);
+    const fileNames = files.map(({ name }) => name);
+    const written = await exportFiles.write(...files);
+    if (destination !== 'mail') return { fileNames, handover: await written[destination]() };
+
+    const to = snapshot.profile.recipients.filter(({ selected }) => selected).map(({ email }) => email);
+    const message = resultsMail(to, summarise(filter, snapshot, display), fileNames, display.t);
+    const handover = await written.mail(message).catch((error: unknown) => {
+      core.report('mail_composer_failed', error);
+      return 'mailFailed' as const;
+    });
+    return { fileNames, handover };
+  }
 
   return {
-    contents,
+    contents: (filter: ReadingFilter) => db.run((sql) => contentsOf(sql, filter, clock.now())),
 
-    /** Whether a filter has anything to send or print. The count of readings is usually enough to tell. */
-    async offers(filter: ReadingFilter) {
-      const { total } = await db.run((sql) => countReadings(sql, filter));
-      if (total > 0) return { canSend: true, canPrint: true };
-      const found = await contents(filter);
-      return { canSend: canSend(filter, found), canPrint: canPrint(filter, found) };
-    },
+    list: (filter: ReadingFilter) => readList(core, filter),
 
-    listEnding: (filter: ReadingFilter) =>
-      withSnapshot(core, filter, {}, (snapshot) => listEnding(core, filter, snapshot)),
-
-    weekSheetScope: (filter: ReadingFilter) => weekSheetScope(core, filter),
-
-    week: (profileId: string, days: DaySpan) => db.run((sql) => readWeek(sql, profileId, days, clock.now())),
-
-    /** Writes the filter's CSV files and hands them over. A mail is addressed to the ticked recipients. */
     deliverCsv: (destination: Destination, filter: ReadingFilter, display: Display, watch: Watch = {}) =>
-      withSnapshot(core, filter, watch, async (snapshot): Promise<Delivery> => {
-        if (!canSend(filter, snapshot)) throw new UserError('nothingToSend');
-        const files = csvFiles(snapshot, display.unit, clock.now().instant);
-        const fileNames = files.map(({ name }) => name);
-        const written = await exportFiles.write(...files);
-        if (destination !== 'mail') return { fileNames, handover: await written[destination]() };
-
-        const to = snapshot.profile.recipients.filter(({ selected }) => selected).map(({ email }) => email);
-        const message = resultsMail(to, summarise(filter, snapshot, display), fileNames, display.t);
-        const handover = await written.mail(message).catch((error: unknown) => {
-          core.report('mail_composer_failed', error);
-          return 'mailFailed' as const;
-        });
-        return { fileNames, handover };
-      }).catch(reportAndRethrow(core, 'csv_export_failed', watch.signal)),
+      deliverCsv(destination, filter, display, watch).catch(
+        reportAndRethrow(core, 'csv_export_failed', watch.signal),
+      ),
 
     print: (layout: PrintLayout, filter: ReadingFilter, display: Display, watch: Watch = {}) =>
       (layout === 'list' ? makeList : makeWeekSheets)(core, filter, display, watch)

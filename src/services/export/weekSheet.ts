@@ -8,24 +8,18 @@ import { isBlank, weeksOf } from '../../domain/export/week';
 import type { ReadingFilter } from '../../domain/readings/reading';
 import type { Display } from '../../language/display';
 import { weekSheetPrint, weekPages } from '../../reports/weekSheet/weekSheet';
+import { stopIfAsked, type Watch } from '../backup/file/watch';
 import type { Core } from '../core';
-import { stopIfAsked, type Watch } from './snapshot';
 
-/** The days that a filter's week sheets cover, and how many readings they hold. Only its dates count. */
-export const weekSheetScope = ({ db, clock }: Core, filter: ReadingFilter) =>
-  db.run(async (sql) => {
-    const span = await recordedSpan(sql, filter, dayOf(clock.now()));
-    return { span, counts: await countReadings(sql, { profileId: filter.profileId, ...span }) };
-  });
-
-/** Each week is one turn in the database's queue, and true to that moment. */
+/** Only the filter's dates count. Each week is one turn in the database's queue, and true to that moment. */
 export async function makeWeekSheets(core: Core, filter: ReadingFilter, display: Display, watch: Watch) {
-  const { profileId } = filter;
+  const { profileId, fromDay, toDay } = filter;
   await core.db.run((sql) => refuseWhileRestoring(sql, profileId));
   const profile = await core.db.run((sql) => exportedProfile(sql, profileId));
-  const { span, counts } = await weekSheetScope(core, filter);
+  const counts = await core.db.run((sql) => countReadings(sql, { profileId, fromDay, toDay }));
   if (printedCount(counts) > MOST_PRINTED.weekSheet) throw new UserError('tooMuchToPrint');
   const now = core.clock.now();
+  const span = await core.db.run((sql) => recordedSpan(sql, filter, dayOf(now)));
   const pages: string[] = [];
   let done = 0;
   for (const days of weeksOf(span, display.firstWeekday)) {

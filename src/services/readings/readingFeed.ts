@@ -1,8 +1,7 @@
 import type { Database, Sql } from '../../db/database';
 import { lastSeq } from '../../db/journal/journal';
-import { withFails } from '../../db/readings/listedReadings';
+import { pageWithFails, withFails } from '../../db/readings/fails';
 import { instantsChangedAfter, readingsAt, regroupedAfter } from '../../db/readings/readingChanges';
-import { pageOfReadings } from '../../db/readings/readings';
 import { countsByDay } from '../../db/readings/tallies';
 import { extremesOf } from '../../domain/basics/plot';
 import type { ReadingCursor, ReadingFilter } from '../../domain/readings/reading';
@@ -14,78 +13,59 @@ const PAGE = 60;
 /** After a restore, starting again is quicker than looking at each new entry. */
 const MOST_PATCHED = 500;
 
-interface Loaded {
-  readings: ListedReading[];
-  /** The last reading that was paged in, or null when there is none beyond it. */
-  through: ReadingCursor | null;
-  /** The last entry of the journal that they reflect. */
-  seq: number;
-}
-
 const byListOrder = (a: ReadingCursor, b: ReadingCursor) =>
   b.instant - a.instant || b.ordinal - a.ordinal || Number(b.id > a.id) - Number(b.id < a.id);
 
 /** A filter's readings as far as they have been scrolled. After a change, only the rows it touched are read again. */
 export function createReadingFeed(db: Database, filter: ReadingFilter) {
-  let loaded: Loaded | undefined;
+  let readings: ListedReading[] = [];
+  /** The last reading that was paged in. */
+  let through: ReadingCursor | undefined;
+  /** Whether they reach to the oldest reading. */
+  let whole = false;
+  /** The last entry of the journal that they reflect. */
+  let seen: number | undefined;
   let wanted = PAGE;
 
-  async function pageIn(
-    sql: Sql,
-    before: ListedReading[],
-    seq: number,
-    after?: ReadingCursor,
-  ): Promise<Loaded> {
-    const size = wanted - before.length;
-    const page = await withFails(sql, await pageOfReadings(sql, filter, size, after));
-    return { readings: [...before, ...page], through: page[size - 1] ?? null, seq };
-  }
-
-  async function patched(sql: Sql, { readings, through, seq: since }: Loaded, seq: number): Promise<Loaded> {
+  async function patch(sql: Sql, since: number) {
     const changed = new Set(await instantsChangedAfter(sql, since));
     const fresh = await withFails(sql, await readingsAt(sql, filter, [...changed]));
-    return {
-      readings: [
-        ...readings.filter(({ instant }) => !changed.has(instant)),
-        ...fresh.filter((reading) => !through || byListOrder(reading, through) <= 0),
-      ].sort(byListOrder),
-      through,
-      seq,
-    };
+    readings = [
+      ...readings.filter(({ instant }) => !changed.has(instant)),
+      ...fresh.filter((reading) => whole || (through && byListOrder(reading, through) <= 0)),
+    ].sort(byListOrder);
   }
 
-  async function upToDate(sql: Sql): Promise<Loaded> {
+  async function catchUp(sql: Sql) {
     const seq = await lastSeq(sql);
-    if (!loaded) return pageIn(sql, [], seq);
-    const since = loaded.seq;
-    if (since === seq) return loaded;
-    if (seq - since > MOST_PATCHED || (await regroupedAfter(sql, since))) return pageIn(sql, [], seq);
-    return patched(sql, loaded, seq);
+    if (seen !== undefined && seen !== seq) {
+      if (seq - seen <= MOST_PATCHED && !(await regroupedAfter(sql, seen))) await patch(sql, seen);
+      else [readings, through, whole] = [[], undefined, false];
+    }
+    seen = seq;
+  }
+
+  async function read(sql: Sql) {
+    await catchUp(sql);
+    const lacking = wanted - readings.length;
+    if (!whole && lacking > 0) {
+      const page = await pageWithFails(sql, filter, lacking, through);
+      readings = [...readings, ...page];
+      through = page.at(-1);
+      whole = page.length < lacking;
+    }
+    if (readings.length === 0) return { readings, whole };
+    const { least: fromDay, most: toDay } = extremesOf(readings.map(dayOf));
+    return { readings, whole, dayCounts: await countsByDay(sql, { ...filter, fromDay, toDay }) };
   }
 
   return {
+    read: () => db.run(read),
+
     /** Has the next read go a page further. False at the end. */
     extend(): boolean {
-      if (!loaded?.through) return false;
-      wanted = loaded.readings.length + PAGE;
-      return true;
+      if (!whole) wanted = readings.length + PAGE;
+      return !whole;
     },
-
-    read: () =>
-      db.run(async (sql) => {
-        loaded = await upToDate(sql);
-        if (loaded.through && loaded.readings.length < wanted)
-          loaded = await pageIn(sql, loaded.readings, loaded.seq, loaded.through);
-        const { readings, through } = loaded;
-        const days = readings.length > 0 && extremesOf(readings.map(dayOf));
-        return {
-          readings,
-          /** Whether they reach to the oldest reading. */
-          whole: through === null,
-          dayCounts: days
-            ? await countsByDay(sql, { ...filter, fromDay: days.least, toDay: days.most })
-            : undefined,
-        };
-      }),
   };
 }

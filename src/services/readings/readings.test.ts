@@ -6,7 +6,7 @@ import * as fc from 'fast-check';
 import { aProfile, aReading, NOON } from '../../../test/support/builders';
 import { createTestCore } from '../../../test/support/core';
 import { displayIn, english } from '../../../test/support/language';
-import { withFails } from '../../db/readings/listedReadings';
+import { withFails } from '../../db/readings/fails';
 import { insertReading, pageOfReadings } from '../../db/readings/readings';
 import { saveProfile } from '../../db/profiles/wholeProfiles';
 import { deletionIn } from '../../domain/journal/amendments';

@@ -1,5 +1,5 @@
 import { chartedReadings } from '../../db/readings/chart';
-import { listedReading, withFails } from '../../db/readings/listedReadings';
+import { findWithFails, withFails } from '../../db/readings/fails';
 import { deletedReadings } from '../../db/readings/readings';
 import { latestStored } from '../../db/readings/storingOrder';
 import { countReadings, signedNames } from '../../db/readings/tallies';
@@ -29,7 +29,7 @@ export const createReadings = ({ db, journal }: Core) => ({
 
   signedNames: (profileId: string) => db.run((sql) => signedNames(sql, profileId)),
 
-  find: (id: string) => db.run((sql) => listedReading(sql, id)),
+  find: (id: string) => db.run(async (sql) => (await findWithFails(sql, [id]))[0] ?? null),
 
   addNote: (note: Amendment & { text: string }) => journal.add({ kind: 'note', ...note }),
 

@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
+import { ToggleChip } from '../../../components/Chip';
+import { FormSheet } from '../../../components/FormSheet';
 import { Section } from '../../../components/Section';
-import { StepSheet } from '../../../components/StepSheet';
 import { quickRangeName, quickRanges, rangeBetween, type DayRange } from '../../../domain/export/filter';
 import type { Day } from '../../../domain/basics/time';
 import { DayInput } from '../../shared/readings/DayInput';
@@ -24,16 +23,12 @@ export function DatesSheet({ range, today, onChoose, onDismiss }: DatesSheetProp
   const picked = from !== null && to !== null && rangeBetween(from, to);
   const current = quickRangeName(range, today);
   return (
-    <StepSheet
+    <FormSheet
       title={t('readings.dates.title')}
-      onDismiss={onDismiss}
-      footer={
-        <Button
-          label={t('readings.dates.show')}
-          disabled={!picked}
-          onPress={() => picked && onChoose(picked)}
-        />
-      }
+      submitLabel={t('readings.dates.show')}
+      disabled={!picked}
+      onSubmit={() => picked && onChoose(picked)}
+      onClose={onDismiss}
     >
       <View
         role="radiogroup"
@@ -41,12 +36,11 @@ export function DatesSheet({ range, today, onChoose, onDismiss }: DatesSheetProp
         className="flex-row flex-wrap gap-x-2 gap-y-1"
       >
         {quickRanges(today).map(({ name, range: quick }) => (
-          <Chip
+          <ToggleChip
             key={name}
-            role="radio"
-            aria-checked={name === current}
+            radio
             label={t(`export.filter.range.${name}`)}
-            selected={name === current}
+            on={name === current}
             onPress={() => onChoose(quick)}
           />
         ))}
@@ -55,6 +49,6 @@ export function DatesSheet({ range, today, onChoose, onDismiss }: DatesSheetProp
         <DayInput label={t('readings.dates.from')} initial={range.fromDay ?? today} onChange={setFrom} />
         <DayInput label={t('readings.dates.to')} initial={range.toDay ?? today} onChange={setTo} />
       </Section>
-    </StepSheet>
+    </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { Chip } from '../../../components/Chip';
+import { Chip, ToggleChip } from '../../../components/Chip';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
 import { quickRangeName } from '../../../domain/export/filter';
 import type { Profile } from '../../../domain/profile/profile';
@@ -28,6 +28,7 @@ export function FilterBar({ profile, filter, onChange, children }: FilterBarProp
   const display = useDisplay();
   const { t } = display;
   const quick = quickRangeName(filter, today);
+  const dates = quick ? t(`export.filter.range.${quick}`) : describeDates(filter, display);
   const { cramped } = useLayout();
   const close = () => setOpen(undefined);
 
@@ -46,19 +47,14 @@ export function FilterBar({ profile, filter, onChange, children }: FilterBarProp
   );
   const chips = (
     <>
-      {opener(
-        'dates',
-        quick ? quick !== 'all' && t(`export.filter.range.${quick}`) : describeDates(filter, display),
-      )}
+      {opener('dates', quick !== 'all' && dates)}
       {opener('user', filter.userName ?? false)}
-      <Chip
-        role="checkbox"
-        aria-checked={!!filter.failedOnly}
+      <ToggleChip
         label={t('export.filter.failedOnly')}
-        selected={filter.failedOnly}
+        on={!!filter.failedOnly}
         onPress={() => change({ failedOnly: !filter.failedOnly })}
       />
-      {opener('item', !!filter.itemId && describeItem(filter, profile, t))}
+      {opener('item', !!filter.itemId && describeItem(filter.itemId, profile, t))}
     </>
   );
 

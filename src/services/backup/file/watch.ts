@@ -4,6 +4,10 @@ export interface Watch {
   onProgress?(done: number, total: number): void;
 }
 
+export function stopIfAsked({ signal }: Watch) {
+  if (signal?.aborted) throw new Error('stopped');
+}
+
 /** Passes the pages on and counts their entries. It throws once it is told to stop. */
 export async function* watched<Page extends unknown[]>(
   pages: AsyncIterable<Page>,
@@ -13,7 +17,7 @@ export async function* watched<Page extends unknown[]>(
   let done = 0;
   onProgress?.(done, total);
   for await (const page of pages) {
-    if (signal?.aborted) throw new Error('stopped');
+    stopIfAsked({ signal });
     yield page;
     onProgress?.((done += page.length), total);
   }

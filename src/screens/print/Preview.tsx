@@ -1,21 +1,22 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Pending } from '../../components/Pending';
 import { RecordCard } from '../../components/RecordCard';
 import { ResultBadge } from '../../components/ResultBadge';
 import type { ListedReading } from '../../domain/day/fails';
-import type { RecordSummary } from '../../domain/export/record';
+import type { PrintLayout } from '../../domain/export/paper';
+import type { RecordContents } from '../../domain/export/record';
 import type { ReadingFilter } from '../../domain/readings/reading';
 import { useListEnding } from '../../hooks/useExports';
-import { pagingProps, useReadingPages } from '../../hooks/useReadings';
+import { useReadingPages } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
-import type { Display } from '../../language/display';
-import { endingListings, printRow, withChecks } from '../../reports/print/list';
+import { endingListings } from '../../reports/print/list';
+import { readingWords } from '../../reports/print/listings';
 import type { TextRow } from '../../reports/print/textTable';
+import { summarise } from '../../reports/summary';
 import { useLayout } from '../../theme/layout';
-import { PreviewList } from './PreviewList';
 
 type Cells = Record<'when' | 'what' | 'value' | 'result', ReactNode> & { below?: ReactNode };
 
@@ -46,20 +47,9 @@ const caption = (text: string) => (
   </AppText>
 );
 
-const PreviewRow = memo(function PreviewRow({
-  reading,
-  location,
-  display,
-}: {
-  reading: ListedReading;
-  location: string;
-  display: Display;
-}) {
-  const { date, time, item, user, limits, value, letter, source, note } = printRow(
-    reading,
-    location,
-    display,
-  );
+const ReadingLine = memo(function ReadingLine(props: { reading: ListedReading; location: string }) {
+  const words = readingWords(props.reading, props.location, useDisplay());
+  const { date, time, item, user, limits, value, letter, source, note } = words;
   const strong = (text: string) => (
     <AppText kind="label" tone={letter === 'F' ? 'fail' : 'ink'}>
       {text}
@@ -108,34 +98,44 @@ function EndingLine({ title, cells: [first, ...others], note, failed }: EndingRo
   );
 }
 
-export function ListPreview({ filter, summary }: { filter: ReadingFilter; summary: RecordSummary }) {
-  const { location } = summary;
+interface PreviewProps {
+  layout: PrintLayout;
+  filter: ReadingFilter;
+  contents: RecordContents;
+}
+
+/** The filter's readings as a table, and then all that follows them. A week's grid is too wide for a phone. */
+export function Preview({ layout, filter, contents }: PreviewProps) {
+  const { location } = contents.profile;
   const pages = useReadingPages(filter);
-  const ending = useListEnding(filter, !!pages.whole);
+  const { readings = [], whole = false } = pages.page ?? {};
+  const ending = useListEnding(filter, whole);
   const display = useDisplay();
   const { t } = display;
   const { cramped } = useLayout();
-  const listings = pages.whole && ending.data ? endingListings(ending.data, location, display) : [];
+  const listings = whole && ending.data ? endingListings(ending.data, location, display) : [];
   const endingRows = listings.flatMap(({ title, rows }) =>
     rows.map((row, at): EndingRow => ({ ...row, id: `${title} ${at}`, title: at === 0 ? title : undefined })),
   );
-  const awaited = pages.whole ? ending : pages;
+  const awaited = whole ? ending : pages.query;
   return (
-    <PreviewList
-      data={[...(pages.data ?? []), ...endingRows]}
-      keyExtractor={({ id }) => id}
+    <FlatList
+      role="group"
+      aria-label={t('export.print.preview')}
+      // Nothing in it takes focus, and a keyboard must still be able to scroll it.
+      tabIndex={0}
+      contentContainerClassName="px-4 pb-2 pt-1"
+      data={[...readings, ...endingRows]}
       renderItem={({ item }) =>
-        'cells' in item ? (
-          <EndingLine {...item} />
-        ) : (
-          <PreviewRow reading={item} location={location} display={display} />
-        )
+        'cells' in item ? <EndingLine {...item} /> : <ReadingLine reading={item} location={location} />
       }
-      {...pagingProps(pages)}
+      onEndReachedThreshold={3}
+      onEndReached={pages.loadMore}
       ListHeaderComponent={
         <View className="gap-2">
-          <RecordCard summary={ending.data ? withChecks(summary, ending.data, display) : summary} />
-          {!cramped && !!pages.data?.length && (
+          {layout === 'weekSheet' && caption(t('export.print.weekHint'))}
+          <RecordCard summary={summarise(filter, { ...contents, checks: ending.data?.checks }, display)} />
+          {!cramped && readings.length > 0 && (
             <Line
               when={caption(t('export.column.date'))}
               what={caption(t('export.column.item'))}
