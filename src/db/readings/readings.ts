@@ -98,8 +98,3 @@ export function deletedReadings(sql: Sql, filter: ReadingFilter) {
   const { clauses, params } = matching(filter, undefined, 'deleted_by_time');
   return selectReadings(sql, `${clauses} AND deleted ${NEWEST_FIRST}`, params);
 }
-
-export async function findReading(sql: Sql, id: string): Promise<StoredReading | null> {
-  const [reading] = await selectReadings(sql, 'FROM readings WHERE readings.id = ? AND NOT deleted', [id]);
-  return reading ?? null;
-}

@@ -1,6 +1,6 @@
 // One item's readings over time.
 import type { DayRange } from '../export/filter';
-import { formatAgainst, judge, type Limits } from '../basics/limits';
+import { formatAgainst, judge } from '../basics/limits';
 import { extremesOf, limitsInView, scaleFor, type PlotPoint } from '../basics/plot';
 import type { Reading } from './reading';
 import { formatNumber, RANGE_HIGH, RANGE_LOW, type Unit } from '../basics/temperature';

@@ -49,7 +49,8 @@ const TITLE_SCALE = 1.5;
 const signatureGap = (paper: Paper) => 2 * paper.line;
 const FOOTER = ['reviewer', 'signature', 'date'] as const;
 
-const paragraphs = (texts: string[], attributes = '') => texts.map((text) => `<p${attributes}>${escape(text)}</p>`).join('');
+const paragraphs = (texts: string[], attributes = '') =>
+  texts.map((text) => `<p${attributes}>${escape(text)}</p>`).join('');
 
 const tableHtml = ({ head, rows }: Table) => `${head.html}${rows.map(({ html }) => html).join('')}</table>`;
 
@@ -59,7 +60,9 @@ export function pagesOf(paper: Paper, t: TFunction, { title, warnings, lines, ke
     `${lines.at(-1)} · ${t('export.page.number', { page, pages })}`,
   ];
   const keyLines = key ? [key] : [];
-  const onEveryPage = [...warnings, ...headingLines(999, 999), ...keyLines].map((text) => heightOf(paper, text));
+  const onEveryPage = [...warnings, ...headingLines(999, 999), ...keyLines].map((text) =>
+    heightOf(paper, text),
+  );
   const room = paper.height - heightOf(paper, title, paper.width, TITLE_SCALE) - sum(onEveryPage);
   const top = `<h1>${escape(title)}</h1>${paragraphs(warnings, ' class="warning"')}`;
   const footer = `<footer>${paragraphs(FOOTER.map((blank) => t(`export.footer.${blank}`)))}</footer>`;

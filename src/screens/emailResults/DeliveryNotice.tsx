@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../components/Notice';
+import { ErrorNotice, Notice } from '../../components/Notice';
 import type { useCsvDelivery } from '../../hooks/useExports';
 import { useLayout } from '../../theme/layout';
 
 export function DeliveryNotice({ error, outcome }: ReturnType<typeof useCsvDelivery>) {
   const { t } = useTranslation();
   const { cramped } = useLayout();
-  if (error) return <Notice look="alarm" text={t('export.email.failed')} detail={error} />;
+  if (error) return <ErrorNotice text={t('export.email.failed')} error={error} />;
   if (!outcome || outcome.handover === 'opened' || outcome.handover === 'cancelled') return null;
 
   const { handover, fileNames } = outcome;

@@ -6,7 +6,7 @@ import { DiscardDialog } from '../../components/ConfirmDialog';
 import { ExportFooter } from '../../components/ExportFooter';
 import { Field } from '../../components/Field';
 import { IconButton } from '../../components/IconButton';
-import { Notice } from '../../components/Notice';
+import { ErrorNotice } from '../../components/Notice';
 import { PendingScreen } from '../../components/Pending';
 import { RecordCard } from '../../components/RecordCard';
 import { Screen } from '../../components/Screen';
@@ -44,7 +44,6 @@ export function EmailResultsScreen({ route }: ScreenProps<'EmailResults'>) {
 
   const { profile } = contents.data;
   const anyTicked = profile.recipients.some(({ selected }) => selected);
-  const addressError = add.error ? describeError(add.error, t) : undefined;
   const addAddress = () => typing && add.mutate({ thenSend: false });
   // An address that is typed and not yet added is meant to get the mail too.
   const send = () => (typing ? add.mutate({ thenSend: true }) : csv.run('mail'));
@@ -72,9 +71,7 @@ export function EmailResultsScreen({ route }: ScreenProps<'EmailResults'>) {
       footer={
         <ExportFooter {...csv}>
           {/* Above a long list, the field and its error may be out of sight. */}
-          {addressError && add.variables?.thenSend && (
-            <Notice look="alarm" text={t('export.email.badAddress')} detail={addressError} />
-          )}
+          {add.variables?.thenSend && <ErrorNotice text={t('export.email.badAddress')} error={add.error} />}
           <DeliveryNotice {...csv} />
           {!cramped && otherWays}
           <Button
@@ -98,7 +95,7 @@ export function EmailResultsScreen({ route }: ScreenProps<'EmailResults'>) {
         autoCorrect={false}
         returnKeyType="done"
         value={typed}
-        error={addressError}
+        error={add.error ? describeError(add.error, t) : undefined}
         hint={anyTicked ? undefined : t('export.email.needsRecipient')}
         suffix={<IconButton icon="add" label={t('export.email.addAddress')} onPress={addAddress} />}
         onChangeText={onType}

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Chip, Chips } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { ExportFooter } from '../../components/ExportFooter';
-import { Notice } from '../../components/Notice';
+import { ErrorNotice } from '../../components/Notice';
 import { PendingScreen } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
 import { MOST_PRINTED, printedCount, type PrintLayout } from '../../domain/export/paper';
@@ -54,8 +54,8 @@ export function PrintScreen({ route, navigation }: ScreenProps<'Print'>) {
           </>
         ) : (
           <ExportFooter {...printing}>
-            {printing.error && printing.input === layout && (
-              <Notice look="alarm" text={t('export.print.failed')} detail={printing.error} />
+            {printing.input === layout && (
+              <ErrorNotice text={t('export.print.failed')} error={printing.error} />
             )}
             <Button
               icon="print"
