@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { counted, tidy } from '../src/domain/basics/text';
-import type { Db } from './db/schema';
+import { streamsOf, type Db } from './db/schema';
 import { hashNewPassword } from './passwords';
 
 /** Stored addresses are spelled this way, so it must never change. */
@@ -36,11 +36,7 @@ export async function changePassword(db: Db, accountId: string, password: string
 
 /** "2 profiles and 1,204 readings", or null for an account that holds nothing. */
 export async function describeRecords(db: Db, accountId: string): Promise<string | null> {
-  const streams = await db
-    .selectFrom('streams')
-    .select('reading_count')
-    .where('account_id', '=', accountId)
-    .execute();
+  const streams = await streamsOf(db, accountId).select('reading_count').execute();
   const profiles = streams.length;
   const readings = streams.reduce((sum, stream) => sum + Number(stream.reading_count), 0);
   return profiles > 0 ? `${counted(profiles, 'profile')} and ${counted(readings, 'reading')}` : null;

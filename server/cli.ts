@@ -9,6 +9,7 @@ import { emailField } from '../src/domain/basics/fields';
 import { messageOf } from '../src/domain/basics/text';
 import { runAdd, runPassword, runRemove } from './commands/account';
 import { serve } from './commands/serve';
+import { openDatabase } from './db/open';
 
 const parsedBy =
   <Value>(schema: z.ZodType<Value>, advice: string) =>
@@ -55,19 +56,20 @@ withData(program.command('serve'))
   .action((options) => serve(storageOf(options), { ...options, webRoot: join(__dirname, '../web') }));
 
 const account = program.command('account').description('manage backup accounts');
-const accountCommand = (name: string, description: string) =>
+const accountCommand = (name: string, run: typeof runRemove) =>
   withData(account.command(name))
-    .description(description)
-    .argument('<email>', "the account's address", email);
+    .argument('<email>', "the account's address", email)
+    .action(async (address, options) => {
+      const engine = await openDatabase(storageOf(options));
+      console.log(await run(engine, address, options).finally(() => engine.db.destroy()));
+    });
 
-accountCommand('add', 'make an account; its password comes from a prompt or standard input').action(
-  (address, options) => runAdd(storageOf(options), address),
+accountCommand('add', runAdd).description(
+  'make an account; its password comes from a prompt or standard input',
 );
-accountCommand('password', 'set a new password and sign out every phone').action((address, options) =>
-  runPassword(storageOf(options), address),
-);
-accountCommand('remove', 'remove an account')
-  .option('--delete-records', 'also destroy its profiles and readings', false)
-  .action((address, options) => runRemove(storageOf(options), address, options.deleteRecords));
+accountCommand('password', runPassword).description('set a new password and sign out every phone');
+accountCommand('remove', runRemove)
+  .description('remove an account')
+  .option('--delete-records', 'also destroy its profiles and readings', false);
 
 program.parseAsync().catch((error: unknown) => program.error(`error: ${messageOf(error)}`));

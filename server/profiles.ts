@@ -15,8 +15,8 @@ import { ofKind, type Entry } from '../src/domain/journal/entry';
 import { projectProfile } from '../src/domain/journal/project';
 import { apartEntry } from '../src/domain/journal/sameKitchen';
 import { hasTooManyValues, LARGEST_ENTRY } from '../src/domain/journal/size';
-import type { Db, Tables } from './db/schema';
-import { accountGone, appendPosts, lockAccount } from './journal/append';
+import { streamsOf, type Db, type Tables } from './db/schema';
+import { appendPosts, lockAccount } from './journal/append';
 import { nextAfter, PAGE_SIZE } from './paging';
 import { withPostedChanges } from './postedChanges';
 import { Refusal } from './refusal';
@@ -78,7 +78,7 @@ async function findEdits(db: Db, accountId: string, profileId: string) {
 
 export const saveProfile = (db: Db, accountId: string, { phoneId, ...posted }: WireProfile) =>
   db.transaction().execute(async (transaction) => {
-    if ((await lockAccount(transaction, accountId)) === null) throw accountGone();
+    await lockAccount(transaction, accountId);
     const last = await findLastPost(transaction, accountId, posted.id);
     const instant = Date.parse(posted.updatedAt);
     // A phone's post only announces a new profile. Its edits follow as entries.
@@ -92,12 +92,13 @@ export const saveProfile = (db: Db, accountId: string, { phoneId, ...posted }: W
     const before = onlyPosted ? current : last ? profileFromWire(last) : projectProfile(posted.id, []);
     const edit = editFor(withPostedChanges(current, before, posted), edits, { instant, offsetMin: 0 });
     if (!edit) return;
-    const [outcome] = await appendPosts(transaction, [{ accountId, entries: [edit], asPosted: {} }]);
+    const [outcome] = await appendPosts(transaction, accountId, [{ entries: [edit], asPosted: {} }]);
     if (outcome instanceof Refusal) throw outcome;
   });
 
 /** The lists as phones show them, worked out from the edits. Until the first edit arrives, the posted lists. */
-async function describeLists(db: Db, accountId: string, id: string) {
+async function describeProfile(db: Db, stream: Selectable<Tables['streams']>): Promise<BackedUpProfile> {
+  const { account_id: accountId, profile_id: id, reading_count, deleted_count, last_reading_at } = stream;
   const last = await findLastPost(db, accountId, id);
   const { edits, joinedTo, apartFrom } = await findEdits(db, accountId, id);
   const profile = last && edits.length === 0 ? profileFromWire(last) : projectProfile(id, edits);
@@ -108,13 +109,6 @@ async function describeLists(db: Db, accountId: string, id: string) {
     ...profileToWire({ ...profile, recipients }, Math.max(last?.revision ?? 0, edits.length)),
     ...(joinedTo.length > 0 && { joinedTo }),
     ...(apartFrom.length > 0 && { apartFrom }),
-  };
-}
-
-async function describeProfile(db: Db, stream: Selectable<Tables['streams']>): Promise<BackedUpProfile> {
-  const { account_id, profile_id, reading_count, deleted_count, last_reading_at } = stream;
-  return {
-    ...(await describeLists(db, account_id, profile_id)),
     readingCount: Number(reading_count) - Number(deleted_count),
     deletedCount: Number(deleted_count),
     ...(last_reading_at !== null && { lastReadingAt: new Date(Number(last_reading_at)).toISOString() }),
@@ -126,10 +120,8 @@ export async function pageOfProfiles(
   accountId: string,
   { after = '', limit }: ProfilesQuery,
 ): Promise<ProfilesPage> {
-  const found = await db
-    .selectFrom('streams')
+  const found = await streamsOf(db, accountId)
     .selectAll()
-    .where('account_id', '=', accountId)
     .where('profile_id', '>', after)
     .orderBy('profile_id')
     .limit(limit + 1)

@@ -16,15 +16,11 @@ import type { ReadingEntry } from '../src/domain/journal/readingEntry';
 import { unsignedAmendments } from '../src/domain/journal/frozen';
 import { LARGEST_ENTRY } from '../src/domain/journal/size';
 import { joinNote } from '../src/domain/readings/reading';
-import type { Db, Tables } from './db/schema';
+import { entriesOf, type Db, type Tables } from './db/schema';
 import type { Appender } from './journal/append';
-import { checkedEntry, postOfReading } from './journal/posts';
+import { postOfReading } from './journal/posts';
 import { nextAfter, PAGE_SIZE, withinSize } from './paging';
 import { Refusal } from './refusal';
-
-const entriesOf = (db: Db, accountId: string) => db.selectFrom('entries').where('account_id', '=', accountId);
-
-const readingsOf = (db: Db, accountId: string) => entriesOf(db, accountId).where('taken_at', 'is not', null);
 
 /** Amendments come in the order of arrival. */
 function toWire(row: Selectable<Tables['entries']>, amendments: Entry[]): WireReading {
@@ -55,12 +51,8 @@ async function loadReadings(db: Db, accountId: string, ids: string[]) {
   const amendments = new Map(ids.map((id) => [id, [] as Entry[]]));
   for (const { about, body } of found.sort((a, b) => Number(a.arrival) - Number(b.arrival)))
     amendments.get(about!)!.push(JSON.parse(body));
-  const readings = new Map(
-    rows
-      .filter(({ role }) => role === 'reading')
-      .map((row) => [row.id, toWire(row, amendments.get(row.id)!)]),
-  );
-  return ids.flatMap((id) => readings.get(id) ?? []);
+  const readings = new Map(rows.filter(({ role }) => role === 'reading').map((row) => [row.id, row]));
+  return ids.flatMap((id) => readings.get(id) ?? []).map((row) => toWire(row, amendments.get(row.id)!));
 }
 
 export async function findReading(db: Db, accountId: string, id: string): Promise<WireReading> {
@@ -70,9 +62,7 @@ export async function findReading(db: Db, accountId: string, id: string): Promis
 }
 
 export async function saveReading(db: Db, append: Appender, accountId: string, posted: WireReading) {
-  const post = postOfReading(accountId, posted);
-  if (posted.extra) checkedEntry(post.entries[0]);
-  const [outcome] = await append([post]);
+  const [outcome] = await append([postOfReading(posted)]);
   if (outcome instanceof Refusal) throw outcome;
   if (!posted.phoneId || (outcome === 'added' && !posted.deleted)) return;
 
@@ -80,8 +70,11 @@ export async function saveReading(db: Db, append: Appender, accountId: string, p
   const { note } = await findReading(db, accountId, posted.id);
   const grown = mergeNotes(note, posted.note) === note ? null : posted.note;
   const entries = unsignedAmendments({ ...readingFromWire(posted), note: grown });
-  if (entries.length > 0) await append([{ accountId, entries }]);
+  if (entries.length > 0) await append([{ entries }]);
 }
+
+const SIZE_WITH_AMENDMENTS = sql<number>`size + (SELECT CAST(coalesce(sum(size), 0) AS FLOAT) FROM entries AS amending
+  WHERE amending.account_id = entries.account_id AND amending.about = entries.id)`;
 
 /** Pages follow columns that never change, so a write between two pages cannot shift a row out of both. */
 export async function pageOfReadings(
@@ -90,7 +83,7 @@ export async function pageOfReadings(
   { profileId, after, limit }: ReadingsQuery,
 ): Promise<ReadingsPage> {
   const order = [...(profileId ? [] : (['profile_id'] as const)), 'taken_at', 'seq', 'id'] as const;
-  let query = readingsOf(db, accountId);
+  let query = entriesOf(db, accountId).where('taken_at', 'is not', null);
   if (profileId) query = query.where('profile_id', '=', profileId);
 
   if (after) {
@@ -101,24 +94,11 @@ export async function pageOfReadings(
   }
   for (const column of order) query = query.orderBy(column);
 
-  const sizeWithAmendments = sql<
-    number | string
-  >`size + (SELECT coalesce(sum(size), 0) FROM entries AS amending
-    WHERE amending.account_id = entries.account_id AND amending.about = entries.id)`;
   const found = await query
-    .select(['id', sizeWithAmendments.as('size')])
+    .select(['id', SIZE_WITH_AMENDMENTS.as('size')])
     .limit(limit + 1)
     .execute();
-  const page = withinSize(
-    found.slice(0, limit).map(({ id, size }) => ({ id, size: Number(size) })),
-    PAGE_SIZE,
-  );
-  return {
-    readings: await loadReadings(
-      db,
-      accountId,
-      page.map(({ id }) => id),
-    ),
-    next: nextAfter(page, found),
-  };
+  const page = withinSize(found.slice(0, limit), PAGE_SIZE);
+  const ids = page.map(({ id }) => id);
+  return { readings: await loadReadings(db, accountId, ids), next: nextAfter(page, found) };
 }

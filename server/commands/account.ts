@@ -1,17 +1,7 @@
+// Each command gives the line to print.
 import { addAccount, changePassword, describeRecords, findAccount, removeAccount } from '../accounts';
-import { openDatabase, type Storage } from '../db/open';
 import type { Engine } from '../db/schema';
 import { askPassword } from './askPassword';
-
-/** Runs a command on the open database, and prints what it says. */
-async function withDatabase(storage: Storage, command: (engine: Engine) => Promise<string>) {
-  const engine = await openDatabase(storage);
-  try {
-    console.log(await command(engine));
-  } finally {
-    await engine.db.destroy();
-  }
-}
 
 async function accountIdOf({ db, place }: Engine, email: string) {
   const account = await findAccount(db, email);
@@ -19,29 +9,25 @@ async function accountIdOf({ db, place }: Engine, email: string) {
   return account.id;
 }
 
-export const runAdd = (storage: Storage, email: string) =>
-  withDatabase(storage, async ({ db, place }) => {
-    const added = !(await findAccount(db, email)) && (await addAccount(db, email, await askPassword()));
-    if (!added)
-      throw new Error(`${email} already has an account. "account password" gives it a new password.`);
-    return `Added ${email} to ${place}`;
-  });
+export async function runAdd({ db, place }: Engine, email: string) {
+  const added = !(await findAccount(db, email)) && (await addAccount(db, email, await askPassword()));
+  if (!added) throw new Error(`${email} already has an account. "account password" gives it a new password.`);
+  return `Added ${email} to ${place}`;
+}
 
-export const runPassword = (storage: Storage, email: string) =>
-  withDatabase(storage, async (engine) => {
-    await changePassword(engine.db, await accountIdOf(engine, email), await askPassword());
-    return `Changed the password of ${email}. Its phones must sign in again.`;
-  });
+export async function runPassword(engine: Engine, email: string) {
+  await changePassword(engine.db, await accountIdOf(engine, email), await askPassword());
+  return `Changed the password of ${email}. Its phones must sign in again.`;
+}
 
-export const runRemove = (storage: Storage, email: string, deleteRecords: boolean) =>
-  withDatabase(storage, async (engine) => {
-    const accountId = await accountIdOf(engine, email);
-    const records = await describeRecords(engine.db, accountId);
-    if (records && !deleteRecords)
-      throw new Error(
-        `${email} holds ${records}, so it was not removed. Add --delete-records to destroy them for good, ` +
-          'or use "account password" to shut its phones out and keep them.',
-      );
-    await removeAccount(engine.db, accountId);
-    return records ? `Removed ${email}, with ${records}` : `Removed ${email}`;
-  });
+export async function runRemove(engine: Engine, email: string, { deleteRecords = false }) {
+  const accountId = await accountIdOf(engine, email);
+  const records = await describeRecords(engine.db, accountId);
+  if (records && !deleteRecords)
+    throw new Error(
+      `${email} holds ${records}, so it was not removed. Add --delete-records to destroy them for good, ` +
+        'or use "account password" to shut its phones out and keep them.',
+    );
+  await removeAccount(engine.db, accountId);
+  return records ? `Removed ${email}, with ${records}` : `Removed ${email}`;
+}

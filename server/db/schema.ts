@@ -49,6 +49,11 @@ export interface Tables {
 
 export type Db = Kysely<Tables>;
 
+export const entriesOf = (db: Db, accountId: string) =>
+  db.selectFrom('entries').where('account_id', '=', accountId);
+export const streamsOf = (db: Db, accountId: string) =>
+  db.selectFrom('streams').where('account_id', '=', accountId);
+
 export interface Engine {
   db: Db;
   /** Where the records are, in words that are safe to print. */

@@ -9,8 +9,9 @@ import {
 } from '../../src/domain/backup/wire';
 import { entriesPost, newsQuery } from '../../src/domain/backup/wireEntries';
 import type { Db } from '../db/schema';
-import { createAppender } from '../journal/append';
-import { findNews, saveEntries } from '../journal/streams';
+import { createAppender, type Appender } from '../journal/append';
+import { findNews } from '../journal/news';
+import { saveEntries } from '../journal/posts';
 import { pageOfProfiles, saveProfile } from '../profiles';
 import { findReading, pageOfReadings, saveReading } from '../readings';
 import { checked, Refusal } from '../refusal';
@@ -21,11 +22,18 @@ const MIB = 1024 * 1024;
 const BODY_LIMIT = { reading: 4 * MIB, profile: 8 * MIB, entries: 8 * MIB };
 
 const signInOf = (request: FastifyRequest) => request.getDecorator<SignIn>('signIn');
+const accountOf = (request: FastifyRequest) => signInOf(request).accountId;
 
 /** Every route here needs a token, and reaches only that token's account. */
 export async function backupRoutes(app: FastifyInstance, { db }: { db: Db }) {
   const findSignIn = createSignInFinder(db);
-  const append = createAppender(db);
+  const appenders = new Map<string, Appender>();
+
+  function appenderOf(request: FastifyRequest) {
+    const accountId = accountOf(request);
+    if (!appenders.has(accountId)) appenders.set(accountId, createAppender(db, accountId));
+    return appenders.get(accountId)!;
+  }
 
   app.decorateRequest('signIn', null);
   // Runs before the body is read, so a stranger cannot make the server parse megabytes.
@@ -39,35 +47,33 @@ export async function backupRoutes(app: FastifyInstance, { db }: { db: Db }) {
 
   app.post('/profiles', { bodyLimit: BODY_LIMIT.profile }, async (request) => {
     const profile = checked(wireProfile, request.body);
-    await saveProfile(db, signInOf(request).accountId, profile);
+    await saveProfile(db, accountOf(request), profile);
     return { remoteId: profile.id };
   });
 
   app.post('/readings', { bodyLimit: BODY_LIMIT.reading }, async (request) => {
     const reading = checked(wireReading, request.body);
-    await saveReading(db, append, signInOf(request).accountId, reading);
+    await saveReading(db, appenderOf(request), accountOf(request), reading);
     return { remoteId: reading.id };
   });
 
   app.post('/entries', { bodyLimit: BODY_LIMIT.entries }, (request) =>
-    saveEntries(append, signInOf(request).accountId, checked(entriesPost, request.body).entries),
+    saveEntries(appenderOf(request), checked(entriesPost, request.body).entries),
   );
 
   // A POST, since the cursors of many profiles do not fit in an address.
-  app.post('/entries/new', (request) =>
-    findNews(db, signInOf(request).accountId, checked(newsQuery, request.body)),
-  );
+  app.post('/entries/new', (request) => findNews(db, accountOf(request), checked(newsQuery, request.body)));
 
   app.get('/profiles', (request) =>
-    pageOfProfiles(db, signInOf(request).accountId, checked(profilesQuery, request.query)),
+    pageOfProfiles(db, accountOf(request), checked(profilesQuery, request.query)),
   );
 
   app.get('/readings', (request) =>
-    pageOfReadings(db, signInOf(request).accountId, checked(readingsQuery, request.query)),
+    pageOfReadings(db, accountOf(request), checked(readingsQuery, request.query)),
   );
 
   app.get('/readings/:id', (request) =>
-    findReading(db, signInOf(request).accountId, checked(readingAddress, request.params).id),
+    findReading(db, accountOf(request), checked(readingAddress, request.params).id),
   );
 
   await app.register(async (bodiless) => {

@@ -1,5 +1,5 @@
 import { fastifyRateLimit, normalizeIP } from '@fastify/rate-limit';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 
 import { credentials } from '../../src/domain/backup/wire';
 import { counted } from '../../src/domain/basics/text';
@@ -15,26 +15,7 @@ const MOST_FAILURES = { onOneAccount: 10, onAllAccounts: 100 };
 
 const BODY_LIMIT = 16 * 1024;
 
-type Limit = ReturnType<FastifyInstance['createRateLimit']>;
-
-/** Counts an attempt before its password is checked, and gives the way to take that back. */
-async function countAttempt(limits: Limit[], request: FastifyRequest, reply: FastifyReply) {
-  const countedBy: Limit[] = [];
-  const takeBack = () => Promise.all(countedBy.map((limit) => limit(request, { refund: true })));
-
-  for (const limit of limits) {
-    const state = await limit(request);
-    countedBy.push(limit);
-    if (state.isAllowed || !state.isExceeded) continue;
-    await takeBack();
-    void reply.header('Retry-After', state.ttlInSeconds);
-    const wait = counted(Math.ceil(state.ttl / MINUTE_MS), 'minute');
-    throw new Refusal('too_many_attempts', `Too many wrong passwords. Try again in ${wait}.`);
-  }
-  return takeBack;
-}
-
-/** One sender's attempts take turns, so that right passwords still being checked do not count against the next. */
+/** One sender's attempts take turns, so that each wrong password is counted before the next is checked. */
 function createTurns() {
   const lastOf = new Map<string, Promise<unknown>>();
   return <Outcome>(sender: string, attempt: () => Promise<Outcome>) => {
@@ -59,14 +40,18 @@ export async function loginRoute(app: FastifyInstance, { db }: { db: Db }) {
   app.post('/auth/login', { bodyLimit: BODY_LIMIT }, async (request, reply) => {
     const given = checked(credentials, request.body);
     return inTurn(normalizeIP(request.ip), async () => {
-      const takeBack = await countAttempt(limits, request, reply);
-      const token = await signIn(db, given).catch(async (fault: unknown) => {
-        await takeBack();
-        throw fault;
-      });
-      if (!token) throw new Refusal('wrong_credentials', 'The e-mail address or the password is wrong');
-      await takeBack();
-      return { token };
+      for (const limit of limits) {
+        const state = await limit(request, { increment: false });
+        if (state.isAllowed || state.remaining > 0) continue;
+        void reply.header('Retry-After', state.ttlInSeconds);
+        const wait = counted(Math.ceil(state.ttl / MINUTE_MS), 'minute');
+        throw new Refusal('too_many_attempts', `Too many wrong passwords. Try again in ${wait}.`);
+      }
+
+      const token = await signIn(db, given);
+      if (token) return { token };
+      for (const countFailure of limits) await countFailure(request);
+      throw new Refusal('wrong_credentials', 'The e-mail address or the password is wrong');
     });
   });
 }

@@ -9,11 +9,17 @@ import type { Entry } from '../../src/domain/journal/entry';
 import type { ReadingEntry } from '../../src/domain/journal/readingEntry';
 import { ENTRY_LIMIT, isOversized, LARGEST_ENTRY } from '../../src/domain/journal/size';
 import { batched } from '../batched';
-import type { Db, Role, Tables } from '../db/schema';
+import { entriesOf, type Db, type Role, type Tables } from '../db/schema';
 import { inChunks } from '../paging';
 import { Refusal } from '../refusal';
-import { writeCursor } from './cursor';
-import type { Post } from './posts';
+import { writeCursor } from './news';
+
+export interface Post {
+  /** If the first is refused, none is kept. */
+  entries: Entry[];
+  /** Set unless it came by `POST /entries`: the posted fields that the first entry spells differently. */
+  asPosted?: object;
+}
 
 type AppendResult = 'added' | 'repeated' | Refusal;
 
@@ -21,7 +27,6 @@ type Row = Insertable<Tables['entries']>;
 type Stream = Required<Insertable<Tables['streams']>>;
 
 const ROLES: Role[] = ['reading', 'note', 'deletion', 'edit', 'join', 'apart'];
-const roleOf = ({ kind }: Entry) => ROLES.find((role) => role === kind) ?? null;
 
 function aboutOf(entry: Entry) {
   if (['edit', 'join', 'apart'].includes(entry.kind)) return entry.profileId;
@@ -58,7 +63,7 @@ async function findRelated(db: Db, accountId: string, entries: Entry[]) {
   const held = new Map<string, Entry>();
   const deleted = new Set<string>();
   const ids = entries.flatMap(({ id, kind, about }) => (kind === 'deletion' && about ? [id, about] : id));
-  const ofAccount = db.selectFrom('entries').where('account_id', '=', accountId);
+  const ofAccount = entriesOf(db, accountId);
   for (const chunk of inChunks(ids)) {
     const stored = await ofAccount.select(['id', BODY]).where('id', 'in', chunk).execute();
     for (const { id, body } of stored) held.set(id, JSON.parse(body));
@@ -92,22 +97,21 @@ async function write(db: Db, accountId: string, rows: Row[], streams: Stream[]) 
     .execute();
 }
 
-export const accountGone = () => new Refusal('unauthorized', 'Sign in again');
-
 /** Holds the account until the commit, so that its arrivals become visible in the order of their numbers. */
-export async function lockAccount(db: Db, accountId: string): Promise<number | null> {
+export async function lockAccount(db: Db, accountId: string): Promise<number> {
   const account = await db
     .updateTable('accounts')
     .set({ last_arrival: sql.ref('last_arrival') })
     .where('id', '=', accountId)
     .returning('last_arrival')
     .executeTakeFirst();
-  return account ? Number(account.last_arrival) : null;
+  if (!account) throw new Refusal('unauthorized', 'Sign in again');
+  return Number(account.last_arrival);
 }
 
-async function appendToAccount(db: Db, accountId: string, posts: Post[]): Promise<AppendResult[]> {
+/** Needs a transaction. Gives an outcome for each post. */
+export async function appendPosts(db: Db, accountId: string, posts: Post[]): Promise<AppendResult[]> {
   const last = await lockAccount(db, accountId);
-  if (last === null) return posts.map(accountGone);
   const sent = posts.flatMap(({ entries }) => entries);
   const { held, deleted } = await findRelated(db, accountId, sent);
   const mark = randomBytes(9).toString('base64url');
@@ -139,7 +143,7 @@ async function appendToAccount(db: Db, accountId: string, posts: Post[]): Promis
     if (stored) return conflictBetween(stored, entry) ?? 'repeated';
 
     const isReading = entry.kind === 'reading';
-    const arrival = last! + rows.length + 1;
+    const arrival = last + rows.length + 1;
     const body = JSON.stringify(entry);
     rows.push({
       account_id: accountId,
@@ -148,7 +152,7 @@ async function appendToAccount(db: Db, accountId: string, posts: Post[]): Promis
       mark,
       id: entry.id,
       copy: 1,
-      role: roleOf(entry),
+      role: ROLES.find((role) => role === entry.kind) ?? null,
       about: aboutOf(entry),
       taken_at: isReading ? entry.instant : null,
       seq: isReading ? (entry.ordinal as number) : null,
@@ -173,24 +177,10 @@ async function appendToAccount(db: Db, accountId: string, posts: Post[]): Promis
   return outcomes;
 }
 
-/** Needs a transaction. Gives an outcome for each post. */
-export async function appendPosts(transaction: Db, posts: Post[]): Promise<AppendResult[]> {
-  const outcomes = new Map<Post, AppendResult>();
-  // Two servers that take their accounts in the same order cannot deadlock.
-  for (const accountId of [...new Set(posts.map((post) => post.accountId))].sort()) {
-    const own = posts.filter((post) => post.accountId === accountId);
-    for (const [index, outcome] of (await appendToAccount(transaction, accountId, own)).entries())
-      outcomes.set(own[index]!, outcome);
-  }
-  return posts.map((post) => outcomes.get(post)!);
-}
-
-/** Requests that arrive together share a commit. Each resolves only once its entries are on disk. */
-export const createAppender = (db: Db) =>
+/** An account's requests that arrive together share a commit. Each resolves only once its entries are on disk. */
+export const createAppender = (db: Db, accountId: string) =>
   batched(async (requests: Post[][]) => {
-    const outcomes = await db
-      .transaction()
-      .execute((transaction) => appendPosts(transaction, requests.flat()));
+    const outcomes = await db.transaction().execute((tx) => appendPosts(tx, accountId, requests.flat()));
     return requests.map((posts) => outcomes.splice(0, posts.length));
   });
 

@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import { addAccount } from '../../server/accounts';
 import { openDatabase } from '../../server/db/open';
 import { createAppender } from '../../server/journal/append';
-import { findNews } from '../../server/journal/streams';
+import { findNews } from '../../server/journal/news';
 import { pageOfProfiles } from '../../server/profiles';
 import { FORMAT, sealOf } from '../../src/domain/backup/file/format';
 import { editFor } from '../../src/domain/journal/editFor';
@@ -44,7 +44,7 @@ async function serverWithPaddedEdits() {
   await addAccount(db, ACCOUNT.email, ACCOUNT.password);
   const { id: accountId } = await db.selectFrom('accounts').select('id').executeTakeFirstOrThrow();
   const copies = Array.from({ length: 40 }, () => ({ ...edit, id: randomUUID() }));
-  await createAppender(db)([{ accountId, entries: [...copies, edit] }]);
+  await createAppender(db, accountId)([{ entries: [...copies, edit] }]);
   await sql`PRAGMA synchronous = OFF`.execute(db);
   const body = paddedWith(`"${'x'.repeat(7.5e6)}"`);
   for (const { id } of copies)
