@@ -38,18 +38,21 @@ async function previewOf(edits: number, objects: number) {
     );
 }
 
-/** Forty edits of 7.5 MB, as 1.1.0 would have taken them, before a real one. */
-async function serverWithPaddedEdits() {
+/** Stores this body many times before a real edit, whatever its size, as 1.1.0 would have. */
+async function serverWith(count: number, body: string) {
   const { db } = await openDatabase({ dataDir: newDataDir() });
   await addAccount(db, ACCOUNT.email, ACCOUNT.password);
   const { id: accountId } = await db.selectFrom('accounts').select('id').executeTakeFirstOrThrow();
-  const copies = Array.from({ length: 40 }, () => ({ ...edit, id: randomUUID() }));
+  const copies = Array.from({ length: count }, () => ({ ...edit, id: randomUUID() }));
   await createAppender(db, accountId)([{ entries: [...copies, edit] }]);
   await sql`PRAGMA synchronous = OFF`.execute(db);
-  const body = paddedWith(`"${'x'.repeat(7.5e6)}"`);
   for (const { id } of copies)
     await db.updateTable('entries').set({ body, size: body.length }).where('id', '=', id).execute();
+  return { db, accountId };
+}
 
+async function serverWithPaddedEdits() {
+  const { db, accountId } = await serverWith(40, paddedWith(`"${'x'.repeat(7.5e6)}"`));
   const { profiles } = await pageOfProfiles(db, accountId, { limit: 20 });
   let fetched = 0;
   for (let cursor: string | null = null, more = true; more;) {
@@ -61,12 +64,24 @@ async function serverWithPaddedEdits() {
   return { listed: profiles[0]!.name, fetched };
 }
 
+/** Each is just within the limit, and is padded in a field that is kept when it is read. */
+async function listAmongLargeEdits() {
+  const { db, accountId } = await serverWith(
+    200,
+    JSON.stringify({ ...edit, id: randomUUID(), by: 'x'.repeat(1.9e6) }),
+  );
+  const { profiles } = await pageOfProfiles(db, accountId, { limit: 20 });
+  await db.destroy();
+  return profiles[0]!.name;
+}
+
 async function main() {
   const files = {
     filePastLimit: await previewOf(8, 1_300_000),
     fileWithinLimit: await previewOf(150, 49_000),
   };
-  console.log(JSON.stringify({ ...files, ...(await serverWithPaddedEdits()) }));
+  const server = { ...(await serverWithPaddedEdits()), listedAmongLarge: await listAmongLargeEdits() };
+  console.log(JSON.stringify({ ...files, ...server }));
 }
 
 void main();

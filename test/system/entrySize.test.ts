@@ -86,5 +86,6 @@ test('padded edits, in a file or on a server, are dealt with under a heap of 256
     fileWithinLimit: 'Harbour Kitchen',
     listed: 'Harbour Kitchen',
     fetched: 1,
+    listedAmongLarge: 'Harbour Kitchen',
   });
 });
