@@ -1,5 +1,5 @@
 import { create, type AxiosRequestConfig } from 'axios';
-import type { ZodType } from 'zod';
+import { z } from 'zod';
 
 import { errorReply, loginReply, profilesPage, pushReply } from '../domain/backup/wire';
 import { entriesReply, newsReply } from '../domain/backup/wireEntries';
@@ -36,51 +36,41 @@ export function createHttpSyncApi(
     validateStatus: null,
   });
 
-  async function ask(token: string | null, request: AxiosRequestConfig): Promise<unknown> {
+  async function ask<Reply>(shape: z.ZodType<Reply>, token: string | null, request: AxiosRequestConfig) {
     const headers = token === null ? {} : { Authorization: `Bearer ${token}` };
     const sentAt = Date.now();
-    const {
-      status,
-      data,
-      headers: replied,
-    } = await http.request<unknown>({ ...request, headers }).catch(() => {
+    const reply = await http.request<unknown>({ ...request, headers }).catch(() => {
       throw new SyncError('unavailable', 'serverUnreachable');
     });
-    if (status >= 200 && status < 300) {
-      const time = readHttpDate(String(replied.date));
-      // A reply that waited while the app was suspended carries an old time.
-      if (time && Date.now() - sentAt <= timeoutMs) onTime?.(time);
-      return data;
-    }
-    if (status < 400) throw new SyncError('unavailable', 'notTheServer');
+    const { status, data } = reply;
     if (status === 401) throw new SyncError('unauthorized', token === null ? 'wrongPassword' : 'signedOut');
+    if (status >= 400) {
+      const reason = !ROUTE_CLOSED.includes(status) && errorReply.safeParse(data).data?.message;
+      if (reason) throw new SyncError(failureOfStatus(status), { code: 'serverSays', reason });
+      throw new SyncError(failureOfStatus(status), {
+        code: 'serverStatus',
+        address: server + request.url,
+        status,
+      });
+    }
 
-    const reason = !ROUTE_CLOSED.includes(status) && errorReply.safeParse(data).data?.message;
-    throw new SyncError(
-      failureOfStatus(status),
-      reason
-        ? { code: 'serverSays', reason }
-        : { code: 'serverStatus', address: server + request.url, status },
-    );
-  }
-
-  async function askFor<Reply>(shape: ZodType<Reply>, token: string | null, request: AxiosRequestConfig) {
-    const reply = shape.safeParse(await ask(token, request));
-    if (!reply.success) throw new SyncError('unavailable', 'notTheServer');
-    return reply.data;
+    const parsed = shape.safeParse(data);
+    if (status < 200 || status >= 300 || !parsed.success) throw new SyncError('unavailable', 'notTheServer');
+    const time = readHttpDate(String(reply.headers.date));
+    // A reply that waited while the app was suspended carries an old time.
+    if (time && Date.now() - sentAt <= timeoutMs) onTime?.(time);
+    return parsed.data;
   }
 
   const post = (url: string, data: object) => ({ method: 'POST', url, data });
 
   return {
-    login: async (credentials) => (await askFor(loginReply, null, post('/auth/login', credentials))).token,
-    logout: async (token) => void (await ask(token, post('/auth/logout', {}))),
-    pushProfile: async (token, profile) =>
-      (await askFor(pushReply, token, post('/profiles', profile))).remoteId,
-    pushReading: async (token, reading) =>
-      (await askFor(pushReply, token, post('/readings', reading))).remoteId,
+    login: async (credentials) => (await ask(loginReply, null, post('/auth/login', credentials))).token,
+    logout: async (token) => void (await ask(z.unknown(), token, post('/auth/logout', {}))),
+    pushProfile: async (token, profile) => (await ask(pushReply, token, post('/profiles', profile))).remoteId,
+    pushReading: async (token, reading) => (await ask(pushReply, token, post('/readings', reading))).remoteId,
     async pushEntries(token, entries) {
-      const push = (page: object[]) => askFor(entriesReply, token, post('/entries', { entries: page }));
+      const push = (page: object[]) => ask(entriesReply, token, post('/entries', { entries: page }));
       try {
         return await push(entries);
       } catch (error) {
@@ -89,7 +79,7 @@ export function createHttpSyncApi(
         throw error;
       }
     },
-    fetchNews: (token, query) => askFor(newsReply, token, post('/entries/new', query)),
-    listProfiles: (token, params) => askFor(profilesPage, token, { url: '/profiles', params }),
+    fetchNews: (token, query) => ask(newsReply, token, post('/entries/new', query)),
+    listProfiles: (token, params) => ask(profilesPage, token, { url: '/profiles', params }),
   };
 }

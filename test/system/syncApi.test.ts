@@ -132,6 +132,16 @@ describe('the axios client, when something else answers', () => {
     });
   }
 
+  test("the time on a Wi-Fi login page is not taken for the server's", async (t) => {
+    const times: number[] = [];
+    const url = await serveForTest(t, (_, response) =>
+      response.setHeader('Date', 'Sat, 01 Jan 2000 00:00:00 GMT').end('<html>Log in to the Wi-Fi</html>'),
+    );
+    const api = createHttpSyncApi(url, (time) => times.push(time));
+    await assert.rejects(api.pushReading('token', reading), UNAVAILABLE);
+    assert.deepEqual(times, []);
+  });
+
   test('a redirect is never followed, so it gets neither the token nor the password', async (t) => {
     const asked: string[] = [];
     let status = 0;
