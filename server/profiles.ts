@@ -57,6 +57,7 @@ function findAbout(db: Db, accountId: string, profileId: string, room: number) {
   return entriesOf(db, accountId)
     .select(['body', 'as_posted'])
     .where('id', 'in', db.selectFrom(sizes.as('sizes')).select('id').where('total', '<=', room))
+    .orderBy('arrival')
     .execute();
 }
 
@@ -77,7 +78,7 @@ async function findEdits(db: Db, accountId: string, profileId: string) {
       room -= body.length;
     }
   }
-  return { edits, onlyPosted, joinedTo: [...ids].slice(1).sort(), apartFrom: apartFrom.sort() };
+  return { edits, onlyPosted, joinedTo: [...ids].slice(1), apartFrom };
 }
 
 export const saveProfile = (db: Db, accountId: string, { phoneId, ...posted }: WireProfile) =>

@@ -73,6 +73,7 @@ export async function saveReading(db: Db, append: Appender, accountId: string, p
   if (entries.length > 0) await append([{ entries }]);
 }
 
+// A float, since PostgreSQL would hand a sum of integers back as text.
 const SIZE_WITH_AMENDMENTS = sql<number>`size + (SELECT CAST(coalesce(sum(size), 0) AS FLOAT) FROM entries AS amending
   WHERE amending.account_id = entries.account_id AND amending.about = entries.id)`;
 
