@@ -1,38 +1,28 @@
-import type { Database, Transaction } from '../db/database';
+import type { Sql, Transaction } from '../db/database';
 import { insertEntries, thisPhone } from '../db/journal/entries';
 import { addEntries } from '../db/journal/journal';
 import { findProfile } from '../db/profiles/profiles';
 import { UserError } from '../domain/basics/errors';
 import type { Entry } from '../domain/journal/entry';
-import type { Clock } from '../domain/basics/time';
-import type { Changes } from './changes';
+import type { Core } from './core';
 
 /** An entry of any kind but a reading or an edit. Give its id to make a retry safe. */
 export type NewEntry = Pick<Entry, 'kind' | 'profileId'> & Partial<Entry>;
 
-interface JournalParts {
-  db: Database;
-  clock: Clock;
-  newId(): string;
-  changes: Changes;
-}
-
-export function createJournal({ db, clock, newId, changes }: JournalParts) {
-  const stamped = (fields: NewEntry, phoneId: string): Entry => ({
-    id: newId(),
-    ...clock.now(),
-    phoneId,
-    ...fields,
-  });
+export function createJournal({
+  db,
+  clock,
+  newId,
+  changes,
+}: Pick<Core, 'db' | 'clock' | 'newId' | 'changes'>) {
+  async function stamped(sql: Sql, entries: NewEntry[]): Promise<Entry[]> {
+    const phoneId = await thisPhone(sql);
+    return entries.map((fields) => ({ id: newId(), ...clock.now(), phoneId, ...fields }));
+  }
 
   /** As part of larger work, whose owner announces the change. */
-  async function addWithin(tx: Transaction, ...entries: NewEntry[]) {
-    const phoneId = await thisPhone(tx);
-    await addEntries(
-      tx,
-      entries.map((fields) => stamped(fields, phoneId)),
-    );
-  }
+  const addWithin = async (tx: Transaction, ...entries: NewEntry[]) =>
+    addEntries(tx, await stamped(tx, entries));
 
   /** Makes two profiles one kitchen, on every phone that has either. This phone need not have both yet. */
   const joinWithin = (tx: Transaction, one: string, other: string) =>
@@ -46,11 +36,7 @@ export function createJournal({ db, clock, newId, changes }: JournalParts) {
     async add(first: NewEntry, ...others: NewEntry[]) {
       await db.runFirst(async (sql) => {
         if (!(await findProfile(sql, first.profileId))) throw new UserError('profileDeleted');
-        const phoneId = await thisPhone(sql);
-        await insertEntries(
-          sql,
-          [first, ...others].map((fields) => stamped(fields, phoneId)),
-        );
+        await insertEntries(sql, await stamped(sql, [first, ...others]));
       });
       changes.announce('record');
     },

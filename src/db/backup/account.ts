@@ -2,11 +2,15 @@ import { sameAccount, type BackupAccount } from '../../domain/backup/signIn';
 import type { Sql, Transaction } from '../database';
 import { forgetStreams, listStreams } from './streams';
 
-type BoundAccount = BackupAccount & { signedIn: number; syncedAt: number | null };
+type BoundAccount = BackupAccount & {
+  signedIn: number;
+  syncedAt: number | null;
+  failingSince: number | null;
+};
 
 export async function findAccount(sql: Sql): Promise<BoundAccount | null> {
   const [account] = await sql.getAllAsync<BoundAccount>(
-    'SELECT server, email, signed_in AS signedIn, synced_at AS syncedAt FROM backup_account',
+    'SELECT server, email, signed_in AS signedIn, synced_at AS syncedAt, failing_since AS failingSince FROM backup_account',
     [],
   );
   return account ?? null;
@@ -22,10 +26,8 @@ export async function bindAccount(tx: Transaction, account: BackupAccount) {
   );
   if (!before || sameAccount(before, account)) return;
   await noteSynced(tx, null);
-  await forgetStreams(
-    tx,
-    (await listStreams(tx)).map(({ id }) => id),
-  );
+  const ids = (await listStreams(tx)).map(({ id }) => id);
+  await forgetStreams(tx, ids);
 }
 
 export const markSignedOut = (sql: Sql) => sql.runAsync('UPDATE backup_account SET signed_in = 0', []);
@@ -34,15 +36,9 @@ export const markSignedOut = (sql: Sql) => sql.runAsync('UPDATE backup_account S
 export const noteSynced = (sql: Sql, instant: number | null) =>
   sql.runAsync('UPDATE backup_account SET synced_at = ?, failing_since = NULL', [instant]);
 
-/** Takes the time of a run that failed, or null for one that did not. Gives the time of the first failure in a row. */
-export async function noteFailing(sql: Sql, instant: number | null): Promise<number | null> {
-  await sql.runAsync(
-    'UPDATE backup_account SET failing_since = ? WHERE (failing_since IS NULL) <> (? IS NULL)',
-    [instant, instant],
-  );
-  const [account] = await sql.getAllAsync<{ since: number | null }>(
-    'SELECT failing_since AS since FROM backup_account',
-    [],
-  );
-  return account?.since ?? null;
-}
+/** Takes the time of a run that failed, or null for one that did not. It keeps the first failure in a row. */
+export const noteFailing = (sql: Sql, instant: number | null) =>
+  sql.runAsync('UPDATE backup_account SET failing_since = ? WHERE (failing_since IS NULL) <> (? IS NULL)', [
+    instant,
+    instant,
+  ]);

@@ -14,17 +14,6 @@ export async function countEntries(sql: Sql, profileId: string) {
   return counts!;
 }
 
-/** Picks the ids for which this phone has no entry. */
-export async function unknownIds(sql: Sql, ids: readonly string[]): Promise<Set<string>> {
-  const rows = await sql.getAllAsync<{ id: string }>(
-    `SELECT given.value AS id FROM json_each(?) AS given
-     WHERE NOT EXISTS (SELECT 1 FROM readings WHERE readings.id = given.value)
-       AND NOT EXISTS (SELECT 1 FROM entries WHERE entries.id = given.value)`,
-    [JSON.stringify(ids)],
-  );
-  return new Set(rows.map(({ id }) => id));
-}
-
 export const standingReadings = (sql: Sql, ids: readonly string[]) =>
   selectReadings(sql, 'FROM readings WHERE readings.id IN (SELECT value FROM json_each(?)) AND NOT deleted', [
     JSON.stringify(ids),

@@ -23,7 +23,7 @@ const AMONG = 'id IN (SELECT value FROM json_each(?))';
 export const setCursor = (sql: Sql, id: string, cursor: string | null) =>
   sql.runAsync('UPDATE profile_ids SET cursor = ? WHERE id = ?', [cursor, id]);
 
-/** From the phone's own account, unless the restore has begun from another. */
+/** A restore that has begun keeps its account. A new one is from `from`, or else from the phone's own account. */
 export const markRestoring = (sql: Sql, ids: readonly string[], from: string | null = null) =>
   sql.runAsync(
     `UPDATE profile_ids SET restoring = 1,
@@ -39,11 +39,9 @@ export const markRestored = (sql: Sql, ids: readonly string[]) =>
 
 /** Marks the streams that the phone has gained, as by a join. Their entries are still to be fetched. */
 export async function restoreNewStreams(tx: Transaction, known: Stream[]) {
-  const fresh = (await listStreams(tx)).filter(({ id }) => !known.some((stream) => stream.id === id));
-  await markRestoring(
-    tx,
-    fresh.map(({ id }) => id),
-  );
+  const ids = (await listStreams(tx)).map(({ id }) => id);
+  const fresh = ids.filter((id) => !known.some((stream) => stream.id === id));
+  await markRestoring(tx, fresh);
 }
 
 /** Until this is false the phone holds only part of the profile's record, so no day can be judged. */

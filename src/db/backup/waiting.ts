@@ -14,21 +14,16 @@ export async function pageOfWaiting(sql: Sql, afterSeq: number, size: number) {
      ORDER BY due.seq LIMIT ?`,
     [afterSeq, size, size],
   );
-  if (rows.length === 0) return [];
-  return entriesAt(
-    sql,
-    rows.map(({ seq }) => seq),
-  );
+  const seqs = rows.map(({ seq }) => seq);
+  return seqs.length > 0 ? entriesAt(sql, seqs) : [];
 }
 
-/** Picks the profile ids that `POST /profiles` has yet to name, and maps each to its profile's id on this phone. */
-export async function findUnposted(sql: Sql, ids: readonly string[]) {
-  const rows = await sql.getAllAsync<{ id: string; own: string }>(
+/** Each id of the profiles that `POST /profiles` has yet to name. `own` is the id that the profile has on this phone. */
+export const listUnposted = (sql: Sql) =>
+  sql.getAllAsync<{ id: string; own: string }>(
     `SELECT profile_ids.id, profiles.id AS own FROM profile_ids JOIN profiles ON key = profile WHERE NOT posted`,
     [],
   );
-  return new Map(rows.filter(({ id }) => ids.includes(id)).map(({ id, own }) => [id, own]));
-}
 
 export const markPosted = (sql: Sql, profileId: string) =>
   sql.runAsync(`UPDATE profiles SET posted = 1 WHERE key = ${profileKey()}`, [profileId]);

@@ -73,8 +73,8 @@ export const entriesBetween = <Parsed>(
     to,
   ]);
 
-export const entriesAfter = <Parsed>(sql: Sql, profileId: string, kind: EntryKind<Parsed>, instant: number) =>
-  selectEntries(sql, kind, `${OF_PROFILE} AND instant > ?`, [profileId, instant]);
+export const entriesOfKind = <Parsed>(sql: Sql, profileId: string, kind: EntryKind<Parsed>) =>
+  selectEntries(sql, kind, OF_PROFILE, [profileId]);
 
 export const newestEntries = <Parsed>(sql: Sql, profileId: string, kind: EntryKind<Parsed>, count: number) =>
   selectEntries(sql, kind, `${OF_PROFILE} ORDER BY instant DESC, entries.id DESC LIMIT ?`, [

@@ -1,5 +1,5 @@
 // The journal as one stream, which is what the server, the other phones and a backup file all get.
-import { joinEntry } from '../../domain/journal/edit';
+import { changesLists, joinEntry } from '../../domain/journal/edit';
 import { ofKind, type Entry } from '../../domain/journal/entry';
 import { isReading } from '../../domain/journal/readingEntry';
 import { judgeArrivingBatches } from '../day/batches';
@@ -25,17 +25,15 @@ export async function addEntries(tx: Transaction, entries: readonly Entry[]) {
     others: others.length > 0 ? await insertEntries(tx, others) : 0,
     readings: readings.length > 0 ? await insertReadingRows(tx, readings) : 0,
   };
-  const edited = others
-    .filter(({ kind }) => kind === 'edit' || kind === 'join')
-    .map(({ profileId }) => profileId);
+  const edited = others.filter(changesLists).map(({ profileId }) => profileId);
   if (added.others > 0 && edited.length > 0) await forgetProjections(tx, edited);
   await projectMissing(tx);
   await judgeArrivingBatches(tx, others);
   return added;
 }
 
-/** Leaves out those that `addEntries` would pass over, at a fraction of its cost. */
-export async function withoutHeld(sql: Sql, entries: readonly Entry[]) {
+/** Leaves out those whose ids the phone has, at a fraction of what `addEntries` takes to pass over them. */
+export async function withoutHeld<Given extends { id: string }>(sql: Sql, entries: readonly Given[]) {
   const rows = await sql.getAllAsync<{ place: number }>(
     `SELECT key AS place FROM json_each(?) AS given WHERE NOT EXISTS (SELECT 1 FROM entries WHERE entries.id = given.value)
        AND NOT EXISTS (SELECT 1 FROM readings WHERE readings.id = given.value)`,

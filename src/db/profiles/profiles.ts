@@ -42,7 +42,7 @@ export async function listProfiles(sql: Sql): Promise<ListedProfile[]> {
 export const findProfile = async (sql: Sql, id: string) =>
   (await listProfiles(sql)).find(({ ids }) => ids.includes(id)) ?? null;
 
-/** Makes room for those that the phone lacks. `practice` is set once and for all. */
+/** Adds an empty profile for each id that the phone lacks. `practice` never changes afterwards. */
 export async function ensureProfiles(tx: Transaction, ids: readonly string[], practice = false) {
   await tx.runAsync(
     `INSERT INTO profiles (id, practice) SELECT DISTINCT value, ? FROM json_each(?) WHERE ${profileKey('value')} IS NULL`,

@@ -10,9 +10,9 @@ import { keepWords } from '../readings/readingRows';
 const lastParsed = memoize((_profileId: string) => ({ ids: '', edits: [] as readonly Edit[] }));
 
 /**
- * In the order in which they became this profile's on this phone, so the first `revision` of them are always those
- * that it was opened with. Another profile's edits count from its join. They are asked for after every reading, so
- * while they are the same edits this is the same list, and what was worked out from it is used again.
+ * A profile's edits, in the order in which this phone got them. Those of a joined profile count as got at the join.
+ * So a profile that was loaded at `revision` was made from the first `revision` of them.
+ * While nothing changes, this gives the very same array, which is the key to what is memoized about it.
  */
 export async function editsOf(sql: Sql, profileId: string): Promise<readonly Edit[]> {
   const edited = `FROM entries AS edit WHERE profile = ${profileKey()} AND kind = 'edit'`;
@@ -32,11 +32,8 @@ export async function editsOf(sql: Sql, profileId: string): Promise<readonly Edi
          AND nullif(edit.body ->> 'profileId', ?) IN (body ->> 'profileId', body ->> 'other')), 0)), +seq`,
     [profileId, profileId],
   );
-  const edits = ofKind(
-    editEntry,
-    rows.map(({ body }) => JSON.parse(body) as Entry),
-  );
-  return Object.assign(known, { ids, edits }).edits;
+  const entries = rows.map(({ body }) => JSON.parse(body) as Entry);
+  return Object.assign(known, { ids, edits: ofKind(editEntry, entries) }).edits;
 }
 
 /** Files each reading under the id that its item now goes by. */

@@ -53,6 +53,8 @@ export type Edit = z.infer<typeof editEntry>;
 /** Says that two profiles are one kitchen. Each of the two gets one. */
 export const joinEntry = entryKind('join', { other: storedId });
 
+export const changesLists = ({ kind }: { kind: string }) => kind === 'edit' || kind === 'join';
+
 /** The field that is compared to tell whether two phones added the same row. */
 export const NAME_FIELD = {
   users: 'name',
@@ -70,7 +72,7 @@ function fieldsOf(list: List): Record<string, z.ZodType> {
 }
 
 /** What each field of a change must look like. The two limits are one field, since neither holds without the other. */
-export const FIELDS: Record<string, Record<string, z.ZodType>> = {
+const FIELDS: Record<string, Record<string, z.ZodType>> = {
   [HEADING]: {
     name: verbatim(profileNameField),
     location: verbatim(locationField),

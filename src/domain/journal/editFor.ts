@@ -10,7 +10,10 @@ type Author = Pick<Edit, 'instant' | 'offsetMin' | 'phoneId' | 'origin' | 'newes
 
 const activeIn = (entries: Profile[List]) => entries.filter((entry) => !('active' in entry) || entry.active);
 
-/** An item that takes up the old name of a renamed group would follow that group, so its own is listed. */
+/**
+ * Once Fridges has been renamed Chillers, any item in "Fridges" is shown in Chillers. So if a user starts a new
+ * "Fridges", it has to be stored as a group of its own.
+ */
 function withOldNamesListed(profile: Profile, before: Profile, histories: Histories): Profile {
   const kept = histories.groups.filter(({ ids }) => profile.groups.some(({ id }) => id === ids[0]));
   const oldNames = new Set(
@@ -27,7 +30,7 @@ function withOldNamesListed(profile: Profile, before: Profile, histories: Histor
   return { ...profile, groups: [...profile.groups, ...added] };
 }
 
-/** What a newly listed group was called while only its items named it, if no item has kept that name. */
+/** A group can exist only as a name on its items. If this save both lists and renames one, gives its old name. */
 function unlistedName({ name }: Group, before: Profile, profile: Profile) {
   const member = activeOnly(profile.items).find((item) => groupKey(item) === keyOf(name));
   const was = before.items.find(({ id }) => id === member?.id)?.group;
@@ -45,8 +48,8 @@ const NAMINGS = [
 ] as const;
 
 /**
- * A suffix, or a group that an item has followed, is shown but not stored. A save that gives or frees such a name
- * would change it, so must store it. Gives each as "id field".
+ * Some names are derived, not stored: "Soup (2)", and the new name of an item's renamed group. A save that takes or
+ * frees such a name would change what is derived, so it must store them. Gives each as "id field".
  */
 function namesToStore(profile: Profile, before: Profile, histories: Histories): Set<string> {
   const names = NAMINGS.flatMap(([list, field]) => {
@@ -70,7 +73,7 @@ function namesToStore(profile: Profile, before: Profile, histories: Histories): 
   );
 }
 
-/** Without an order, rows come as they were last sorted, and then as they were added. */
+/** Whether the edit must store the order. If it does not, rows come as last sorted, and then as they were added. */
 function needsOrder(wanted: string[], histories: Histories, list: List, touchedAt: number) {
   const ids = new Set(wanted);
   const known = inOrder(histories, list).filter((history) => ids.has(history.ids[0]!));

@@ -42,11 +42,8 @@ function createHistories() {
       first.ids.push(...second.ids);
       first.homes.push(...second.homes);
       for (const [field, versions] of second.fields) {
-        const both = [...(first.fields.get(field) ?? []), ...versions];
-        first.fields.set(
-          field,
-          both.sort((a, b) => byTime(a.edit, b.edit)),
-        );
+        const both = [...versionsIn(first, field), ...versions].sort((a, b) => byTime(a.edit, b.edit));
+        first.fields.set(field, both);
       }
       for (const id of second.ids) byId.set(id, first);
       places.delete(second);

@@ -1,11 +1,10 @@
 // What other phones' edits have done to the limits and check times that this phone had.
 import type { Limits } from '../basics/limits';
 import { WEEK } from '../checklist/group';
-import { activeOnly, type FoodItem, type Group } from '../profile/profile';
+import { activeOnly, type FoodItem, type Group, type Profile } from '../profile/profile';
 import type { Edit } from './edit';
-import { limitChanges } from './limitChanges';
 import { historiesOf, profileOf, type Histories } from './project';
-import { rivals, valueIn, versionsIn, type History } from './versions';
+import { rivals, sameValue, valueIn, versionsIn, type History } from './versions';
 
 export interface LimitNews {
   item: FoodItem;
@@ -20,6 +19,24 @@ export interface DroppedChecks {
   group: Group;
   times: number[];
   days: number[];
+}
+
+/** An item whose limits or cooling rule have changed. */
+export interface LimitChange {
+  item: FoodItem;
+  was: FoodItem;
+}
+
+const ruleOf = ({ low, high, cooling }: FoodItem) => ({ low, high, cooling });
+
+/** Covers the active items of `after`, including those whose id has changed in a merge. */
+export function limitChanges(before: Profile, after: Profile): LimitChange[] {
+  // Inactive ones come last, and must not stand for an active one that they have become one with.
+  const earlier = new Map([...before.items].reverse().map((was) => [after.sameAs?.[was.id] ?? was.id, was]));
+  return activeOnly(after.items).flatMap((item) => {
+    const was = earlier.get(item.id);
+    return was && !sameValue(ruleOf(was), ruleOf(item)) ? { item, was } : [];
+  });
 }
 
 const minutesAllowed = ({ cooling }: FoodItem) => cooling?.stages.at(-1)?.minutes ?? Infinity;

@@ -33,7 +33,7 @@ export function shownNames(histories: readonly History[], list: 'items' | 'group
 
 export type GroupFinder = (given: Version | undefined) => string | undefined;
 
-/** An item that a rename in 1.1.0 left behind stays where it has been since. */
+/** Items follow a group only through renames made since 1.2.0. In 1.1.0 they stayed behind, and still must. */
 const namesToFollow = (group: History) =>
   versionsIn(group, 'name').filter((_, place, all) => !all[place + 1] || all[place + 1]!.edit.mergeRules);
 

@@ -61,7 +61,7 @@ const wereOneAlready = (one: History, other: History, field: string) =>
   [one, other].every((history) => !winnerIn(history, field)?.edit.mergeRules) &&
   overlap(valueIn(one, 'limits'), valueIn(other, 'limits'));
 
-/** For two active entries that have one name now. */
+/** For two active rows that have one name now. */
 export function areOne(one: History, other: History, list: List, groupOf: GroupFinder): boolean {
   const field = NAME_FIELD[list];
   const name = keyOf(settle(field, versionsIn(one, field)));

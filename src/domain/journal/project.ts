@@ -25,7 +25,7 @@ export const historiesOf = memoize((arrived: readonly Edit[]): Histories => {
 const definedIn = (values: [string, unknown][]): Values =>
   Object.fromEntries(values.filter(([, value]) => value != null));
 
-/** Those that the order leaves out, since they were added after it, follow the rest. */
+/** The rows in their stored order. Any that were added since it was stored come last. */
 export function inOrder(histories: Histories, list: List): History[] {
   const order = (valueIn(histories.heading, list) ?? []) as string[];
   const places = new Map(order.map((id, place) => [id, place]));
@@ -34,7 +34,7 @@ export function inOrder(histories: Histories, list: List): History[] {
 }
 
 /** Active rows first. */
-function entriesOf<Key extends List>(histories: Histories, list: Key) {
+function rowsOf<Key extends List>(histories: Histories, list: Key) {
   const names = list === 'items' || list === 'groups' ? shownNames(histories[list], list) : undefined;
   const groupOf = groupFinder(list === 'items' ? histories.groups : []);
   const shownIn = (history: History, field: string) => {
@@ -55,7 +55,7 @@ function entriesOf<Key extends List>(histories: Histories, list: Key) {
   }) as Profile[Key];
 }
 
-/** Two phones may have changed the high limit and the stages, and the limit is where cooling ends. */
+/** Makes the last stage end at the high limit. They can differ if one phone changed each. */
 function endingAtLimit(item: FoodItem): FoodItem {
   if (!item.cooling) return item;
   const stages = item.cooling.stages.map((stage, index, { length }) => ({
@@ -84,11 +84,11 @@ export function profileOf(id: string, histories: Histories): Profile {
     practice: false,
     createdAt: (valueIn(heading, 'createdAt') as number | undefined) ?? 0,
     updatedAt: edits.at(-1)?.instant ?? 0,
-    users: entriesOf(histories, 'users'),
-    items: entriesOf(histories, 'items').map(endingAtLimit),
-    groups: entriesOf(histories, 'groups'),
-    notes: entriesOf(histories, 'notes'),
-    recipients: entriesOf(histories, 'recipients').map((recipient) => ({ ...recipient, selected: true })),
+    users: rowsOf(histories, 'users'),
+    items: rowsOf(histories, 'items').map(endingAtLimit),
+    groups: rowsOf(histories, 'groups'),
+    notes: rowsOf(histories, 'notes'),
+    recipients: rowsOf(histories, 'recipients').map((recipient) => ({ ...recipient, selected: true })),
     revision: edits.length,
     ...(aliases.length > 0 && { sameAs: Object.fromEntries(aliases) }),
     ...(conflicts.length > 0 && { conflicts }),

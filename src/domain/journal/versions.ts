@@ -12,7 +12,7 @@ export interface Version {
 
 /** Every value that edits have given one row of a list. */
 export interface History {
-  /** The first is the one that it goes by. */
+  /** The app uses the first as the row's id. */
   ids: string[];
   /** The profiles that had it before they were joined. */
   homes: string[];
@@ -47,13 +47,13 @@ export function rivals(versions: readonly Version[]): readonly Version[] {
   return chosen.length > 0 ? chosen : edited;
 }
 
-/** What passes both. A cold and a hot limit have nothing in common. */
+/** The range that passes both. A cold and a hot limit have none. */
 export function overlapOf(one: Limits, other: Limits): Limits | undefined {
   const [low, high] = [Math.max(one.low, other.low), Math.min(one.high, other.high)];
   return low < high ? { low, high } : undefined;
 }
 
-/** Whatever passes this passes both. A rule holds over none. */
+/** Whatever passes this passes both. If only one side has a rule, that rule holds. */
 function tighterCooling(one: Cooling | null, other: Cooling | null): Cooling | null {
   if (!one || !other) return one ?? other;
   const tightest = (stages: Cooling['stages']) => ({

@@ -11,6 +11,7 @@ import { AppText } from '../../components/AppText';
 import { ErrorNotice } from '../../components/Notice';
 import type { BackedUpProfile } from '../../domain/backup/wire';
 import { failedAs } from '../../domain/backup/syncApi';
+import { dotted } from '../../domain/basics/text';
 import { stampOf } from '../../domain/basics/time';
 import { useBackedUpProfiles, useBackupStatus } from '../../hooks/useBackup';
 import { useProfiles } from '../../hooks/useProfiles';
@@ -26,7 +27,7 @@ export function RestoreScreen() {
   const { t } = display;
   const listed = useBackedUpProfiles();
   const own = useProfiles().data?.flatMap(({ ids }) => ids);
-  const restore = useMutation({ mutationFn: (profiles: BackedUpProfile[]) => backup.restore(profiles) });
+  const restore = useMutation({ mutationFn: backup.restore });
   // Nothing starts ticked: an account may hold other kitchens' profiles.
   const [ticked, setTicked] = useState<Record<string, boolean>>({});
 
@@ -52,15 +53,13 @@ export function RestoreScreen() {
   }
 
   const describe = ({ id, location, readingCount, lastReadingAt }: BackedUpProfile) =>
-    [
+    dotted(
       location,
       t('backup.counts.readings', { count: readingCount }),
       lastReadingAt &&
         t('backup.restore.lastReading', { date: display.date(stampOf(new Date(lastReadingAt))) }),
       own?.includes(id) && t('backup.restore.here'),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
 
   const chosen = listed.data.filter(({ id }) => ticked[id]);
   const footer = (

@@ -6,10 +6,11 @@ import { View } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
+import { ErrorNotice, Notice } from '../../components/Notice';
 import { PendingScreen } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
 import { AppText } from '../../components/AppText';
+import { dotted } from '../../domain/basics/text';
 import { useSaveFile } from '../../hooks/useBackupFile';
 import { useProfiles } from '../../hooks/useProfiles';
 import { describeError } from '../../language/errors';
@@ -64,7 +65,7 @@ export function SaveFileScreen() {
       footer={
         <>
           <WorkProgress label={t('backup.saveFile.progress')} work={saving} />
-          {saving.error && <Notice look="alarm" text={t('backup.saveFile.failed')} detail={saving.error} />}
+          <ErrorNotice text={t('backup.saveFile.failed')} error={saving.error} />
           {saving.outcome && <Saved {...saving.outcome} />}
           <ButtonRow>
             <Button look="outline" label={t('backup.saveFile.share')} {...by('share')} />
@@ -87,13 +88,11 @@ export function SaveFileScreen() {
           <ListRow
             key={id}
             title={name}
-            detail={[
+            detail={dotted(
               location,
               t('backup.counts.readings', { count: readingCount }),
               restoring && t('backup.unfinished.title'),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
+            )}
             choice={{ role: 'checkbox', checked: !unticked[id] }}
             onPress={() => !saving.busy && setUnticked({ ...unticked, [id]: !unticked[id] })}
           />

@@ -13,6 +13,7 @@ import { reportAndRethrow, type Core } from '../core';
 import { listBackedUp } from './listing';
 import { answerNamesake, previewNamesake, type Namesake } from './namesakes';
 import { IDLE, startQueue, type Queue, type QueueStatus } from './queue';
+import { beginRestore } from './receiver';
 import { createSession, type Session } from './session';
 import { createTokens } from './tokens';
 
@@ -72,10 +73,10 @@ export function createCloudBackup(core: Core, devices: BackupDevices) {
     else if (!isStopped()) open(account, token);
   }
 
-  async function whileSignedIn<Outcome>(job: (session: Session, queue: Queue) => Promise<Outcome>) {
+  async function whileSignedIn<Outcome>(job: (session: Session) => Promise<Outcome>) {
     if (!live) throw new UserError('signedOut');
-    const { session, queue } = live;
-    return session.run(() => job(session, queue));
+    const { session } = live;
+    return session.run(() => job(session));
   }
 
   /** However many screens show a profile, they share one timer. */
@@ -141,14 +142,14 @@ export function createCloudBackup(core: Core, devices: BackupDevices) {
     listBackedUp: () => whileSignedIn(listBackedUp),
 
     /** Settles once the profiles are on the phone, marked as `restoring`. The queue brings the rest. */
-    restore: (profiles: readonly BackedUpProfile[]) =>
-      whileSignedIn(async (_, queue) => {
+    restore: (profiles: BackedUpProfile[]) =>
+      whileSignedIn(async (session) => {
         try {
-          for (const profile of profiles) await queue.beginRestore(profile);
+          for (const profile of profiles) await beginRestore(session, profile);
         } finally {
           core.changes.announce('profiles', 'record');
         }
-        void queue.runNow();
+        void live?.queue.runNow();
       }).catch(reportAndRethrow(core, 'restore_failed')),
 
     /** For when the rest of a record is gone for good. Otherwise its days could never be judged again. */
@@ -157,10 +158,7 @@ export function createCloudBackup(core: Core, devices: BackupDevices) {
       core.changes.announce('profiles');
     },
 
-    previewJoin: (namesake: Namesake) =>
-      whileSignedIn(async (_, queue) =>
-        previewNamesake(core, namesake, await queue.fetchLists(namesake.otherIds)),
-      ),
+    previewJoin: (namesake: Namesake) => whileSignedIn((session) => previewNamesake(core, session, namesake)),
 
     /** `same` is null to be asked again at the next start. */
     async answerNamesake(namesake: Namesake, same: boolean | null) {

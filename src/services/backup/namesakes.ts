@@ -4,10 +4,11 @@ import { listStreams, restoreNewStreams } from '../../db/backup/streams';
 import { UserError } from '../../domain/basics/errors';
 import { editsOf } from '../../db/profiles/projections';
 import { editEntry } from '../../domain/journal/edit';
-import { ofKind, type Entry } from '../../domain/journal/entry';
+import { ofKind } from '../../domain/journal/entry';
 import { areNamesakes, previewJoin, shareAnId } from '../../domain/journal/sameKitchen';
 import type { Core } from '../core';
 import { idsOf, listBackedUp } from './listing';
+import { fetchLists } from './receiver';
 import type { Session } from './session';
 
 export interface Namesake {
@@ -33,21 +34,17 @@ export function createNamesakeFinder(core: Core, session: Session) {
     return own.flatMap(({ id: profileId, ids }) => {
       const mine = listed.find((profile) => shareAnId(profile.ids, ids));
       if (!mine) return [];
+      const { name, location } = mine;
       return listed
         .filter((other) => areNamesakes({ ...mine, ids: [...mine.ids, ...ids] }, other))
-        .map((other) => ({
-          profileId,
-          otherId: other.id,
-          otherIds: other.ids,
-          name: mine.name,
-          location: mine.location,
-        }));
+        .map((other) => ({ profileId, otherId: other.id, otherIds: other.ids, name, location }));
     });
   };
 }
 
 /** What "Same kitchen" would do, given the other profile's lists as the server has them now. */
-export async function previewNamesake(core: Core, { profileId }: Namesake, lists: Entry[]) {
+export async function previewNamesake(core: Core, session: Session, { profileId, otherIds }: Namesake) {
+  const lists = await fetchLists(session, otherIds);
   const own = await core.db.run((sql) => editsOf(sql, profileId));
   return previewJoin(profileId, own, ofKind(editEntry, lists));
 }

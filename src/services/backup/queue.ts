@@ -1,4 +1,4 @@
-import { noteFailing, noteSynced } from '../../db/backup/account';
+import { findAccount, noteFailing, noteSynced } from '../../db/backup/account';
 import { STALLED_AFTER_MS } from '../../domain/backup/lag';
 import { failedAs } from '../../domain/backup/syncApi';
 import { MINUTE_MS } from '../../domain/basics/time';
@@ -92,14 +92,15 @@ export function startQueue(
 
   async function conclude(problem: unknown) {
     const now = core.clock.now().instant;
-    const synced = problem === null && !anotherRun;
-    if (synced) await session.writeOne((sql) => noteSynced(sql, now));
-    const since = synced ? null : await session.write((tx) => noteFailing(tx, problem === null ? null : now));
-    show({
-      problem,
-      stalled: Math.abs(now - (since ?? now)) > STALLED_AFTER_MS,
-      ...(synced && { syncedAt: now }),
+    if (problem === null && !anotherRun) {
+      await session.writeOne((sql) => noteSynced(sql, now));
+      return show({ problem, stalled: false, syncedAt: now });
+    }
+    const account = await session.write(async (tx) => {
+      await noteFailing(tx, problem === null ? null : now);
+      return findAccount(tx);
     });
+    show({ problem, stalled: Math.abs(now - (account?.failingSince ?? now)) > STALLED_AFTER_MS });
   }
 
   async function work() {
@@ -155,8 +156,6 @@ export function startQueue(
     nudge,
     /** Cuts any backoff short, and tries even if the phone believes that it is offline. */
     runNow: () => retry(Infinity),
-    beginRestore: receiver.beginRestore,
-    fetchLists: receiver.fetchLists,
     stop() {
       stopListening();
       stopWatching();

@@ -18,6 +18,7 @@ import { canRestoreFrom } from '../../domain/backup/signIn';
 import { profileFromWire, type BackedUpProfile } from '../../domain/backup/wire';
 import { MOST_IN_A_PAGE, type News } from '../../domain/backup/wireEntries';
 import { anyEntry, type Entry } from '../../domain/journal/entry';
+import { changesLists } from '../../domain/journal/edit';
 import { editFor } from '../../domain/journal/editFor';
 import { isOversized } from '../../domain/journal/size';
 import type { Topic } from '../changes';
@@ -36,6 +37,26 @@ const readable = ({ id, entries }: Page) =>
     (entry): entry is Entry => anyEntry.safeParse(entry).data?.profileId === id && !isOversized(entry),
   );
 
+function ask(session: Session, streams: Pick<Stream, 'id' | 'cursor'>[], listsOnly?: true) {
+  const profiles = streams.slice(0, MOST_IN_A_PAGE).map(({ id, cursor }) => ({ id, cursor }));
+  return session.call((api, token) =>
+    api.fetchNews(token, { profiles, limit: session.pageSize(), listsOnly }),
+  );
+}
+
+/** Every edit of these streams. */
+export async function fetchLists(session: Session, ids: string[]): Promise<Entry[]> {
+  const entries: Entry[] = [];
+  for (const id of ids) {
+    let [page] = (await ask(session, [{ id, cursor: null }], true)).profiles;
+    while (page) {
+      entries.push(...readable(page));
+      [page] = (await ask(session, [page], true)).profiles;
+    }
+  }
+  return entries;
+}
+
 /** For a profile whose edits never reached the server. As an import, it yields to them if they come after all. */
 function editOfListing(listed: BackedUpProfile) {
   const profile = profileFromWire(listed);
@@ -50,6 +71,16 @@ async function keepLists(tx: Transaction, entries: Entry[], known: Stream[]) {
   await restoreNewStreams(tx, known);
 }
 
+/** Brings a profile with all its edits. The queue fetches the rest, however often it is cut off. */
+export async function beginRestore(session: Session, profile: BackedUpProfile) {
+  const edits = await fetchLists(session, idsOf(profile));
+  await session.write(async (tx) => {
+    await keepLists(tx, edits.length > 0 ? edits : [editOfListing(profile)], await listStreams(tx));
+    await markPosted(tx, profile.id);
+    await markRestoring(tx, idsOf(profile));
+  });
+}
+
 /** Adds entries that the server keeps. */
 export async function keepFetched(tx: Transaction, entries: Entry[], known: Stream[]): Promise<Topic[]> {
   // Most of what comes back is what this phone sent.
@@ -57,7 +88,7 @@ export async function keepFetched(tx: Transaction, entries: Entry[], known: Stre
   await confirmKept(tx, entries);
   if (added.others === 0) return added.readings > 0 ? ['record'] : [];
   await restoreNewStreams(tx, known);
-  return entries.some(({ kind }) => kind === 'edit' || kind === 'join') ? ['profiles', 'record'] : ['record'];
+  return entries.some(changesLists) ? ['profiles', 'record'] : ['record'];
 }
 
 export function createReceiver(core: Core, session: Session, announce: (...topics: Topic[]) => void) {
@@ -92,12 +123,6 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
     return streams;
   }
 
-  function ask(streams: Pick<Stream, 'id' | 'cursor'>[], listsOnly?: true) {
-    const limit = session.pageSize();
-    const profiles = streams.slice(0, MOST_IN_A_PAGE).map(({ id, cursor }) => ({ id, cursor }));
-    return session.call((api, token) => api.fetchNews(token, { profiles, limit, listsOnly }));
-  }
-
   async function endRestore(streams: Stream[]) {
     const restoring = streams.filter((stream) => stream.restoring);
     const account = restoring.length > 0 ? await core.db.run(findAccount) : null;
@@ -110,24 +135,10 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
     announce('profiles');
   }
 
-  /** Every edit of these streams. */
-  async function fetchLists(ids: string[]): Promise<Entry[]> {
-    const entries: Entry[] = [];
-    for (const id of ids) {
-      for (let cursor: string | null = null, more = true; more;) {
-        const news: News = await ask([{ id, cursor }], true);
-        const page = news.profiles[0];
-        entries.push(...(page ? readable(page) : []));
-        [cursor, more] = [page?.cursor ?? null, !!page];
-      }
-    }
-    return entries;
-  }
-
   /** A restore goes oldest first, so its edits are fetched ahead. Otherwise last year's limits would apply meanwhile. */
   async function fetchListsAhead(streams: Stream[]) {
     for (const { id } of streams.filter(({ restoring, cursor }) => restoring && cursor === null)) {
-      const entries = await fetchLists([id]);
+      const entries = await fetchLists(session, [id]);
       await session.write(async (tx) => {
         const known = await listStreams(tx);
         if (known.some((stream) => stream.id === id)) await keepLists(tx, entries, known);
@@ -141,7 +152,7 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
     const streams = await finishResending();
     if (streams.length === 0) return false;
     await fetchListsAhead(streams);
-    const news = await ask(streams);
+    const news = await ask(session, streams);
     const lost = news.profiles.filter((page) => page.lost).map(({ id }) => id);
     if (lost.length > 0) {
       foundLoss = true;
@@ -156,7 +167,6 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
 
   return {
     finishResending,
-    fetchLists,
 
     /** Fetches to the end, or until `interrupted`. Gives whether the server has lost entries, which now wait again. */
     async fetchAll(interrupted: () => boolean): Promise<boolean> {
@@ -166,20 +176,6 @@ export function createReceiver(core: Core, session: Session, announce: (...topic
         foundLoss = true;
       if (foundLoss) announce('backup');
       return foundLoss;
-    },
-
-    /**
-     * Brings a profile with all its edits, so that nobody measures against last year's limits meanwhile. The queue
-     * fetches the rest, however often it is cut off.
-     */
-    async beginRestore(profile: BackedUpProfile) {
-      const edits = await fetchLists(idsOf(profile));
-      const entries = edits.length > 0 ? edits : [editOfListing(profile)];
-      await session.write(async (tx) => {
-        await keepLists(tx, entries, await listStreams(tx));
-        await markPosted(tx, profile.id);
-        await markRestoring(tx, idsOf(profile));
-      });
     },
   };
 }

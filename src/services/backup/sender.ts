@@ -1,10 +1,10 @@
 import { thisPhone } from '../../db/journal/entries';
 import type { Numbered } from '../../db/journal/journal';
-import { findUnposted, setSyncState, markPosted, pageOfWaiting } from '../../db/backup/waiting';
+import { listUnposted, setSyncState, markPosted, pageOfWaiting } from '../../db/backup/waiting';
 import { findProjection } from '../../db/profiles/wholeProfiles';
 import { profileToWire, wireReading } from '../../domain/backup/wire';
 import { entryToWire } from '../../domain/backup/wireEntries';
-import { isReading } from '../../domain/journal/readingEntry';
+import { isReading, type ReadingEntry } from '../../domain/journal/readingEntry';
 import { failedAs, SyncError } from '../../domain/backup/syncApi';
 import type { Core } from '../core';
 import type { Session } from './session';
@@ -46,23 +46,13 @@ export function createSender(core: Core, session: Session, onAccepted: () => voi
   }
 
   async function sendProfile(id: string): Promise<boolean> {
-    const [found, phoneId] = await core.db.run(
-      async (sql) => [await findProjection(sql, id), await thisPhone(sql)] as const,
-    );
+    const found = await core.db.run((sql) => findProjection(sql, id));
     const key = `${id}/${found?.whole.revision}`;
     if (!found || refusals.has(key)) return false;
-    const wire = { ...profileToWire(found.whole), phoneId };
+    const wire = { ...profileToWire(found.whole), phoneId: await core.db.run(thisPhone) };
     if (!(await offer(key, (api, token) => api.pushProfile(token, wire)))) return false;
     await session.write((tx) => markPosted(tx, id));
     return true;
-  }
-
-  async function sendReadings(page: Numbered[]) {
-    for (const waiting of page) {
-      if (!isReading(waiting.entry)) continue;
-      const wire = entryToWire(waiting.entry);
-      if (await offer(waiting.seq, (api, token) => api.pushReading(token, wire))) accept([waiting]);
-    }
   }
 
   async function sendTogether(page: Numbered[]): Promise<void> {
@@ -84,21 +74,19 @@ export function createSender(core: Core, session: Session, onAccepted: () => voi
   }
 
   async function sendPage(waiting: Numbered[]) {
-    const unposted = await core.db.run((sql) =>
-      findUnposted(
-        sql,
-        waiting.map(({ entry }) => entry.profileId),
-      ),
-    );
-    const posted = new Set<string>();
-    for (const id of new Set(unposted.values())) if (await sendProfile(id)) posted.add(id);
-    const page = waiting.filter(
-      ({ entry: { profileId } }) => !unposted.has(profileId) || posted.has(unposted.get(profileId)!),
-    );
+    let page = waiting;
+    // A profile goes before its entries. If it is refused, they wait.
+    for (const { id, own } of await core.db.run(listUnposted)) {
+      const others = page.filter(({ entry }) => entry.profileId !== id);
+      if (others.length < page.length && !(await sendProfile(own))) page = others;
+    }
 
     const singly = page.length > MOST_SENT_SINGLY ? [] : page.filter(({ entry }) => fitsWire(entry));
     await sendTogether(page.filter((one) => !singly.includes(one)));
-    await sendReadings(singly);
+    for (const one of singly) {
+      const wire = entryToWire(one.entry as ReadingEntry);
+      if (await offer(one.seq, (api, token) => api.pushReading(token, wire))) accept([one]);
+    }
   }
 
   /** If the app is killed before the outcomes are written, the page is sent again, which is harmless. */
@@ -127,13 +115,13 @@ export function createSender(core: Core, session: Session, onAccepted: () => voi
   return {
     /** Rejects at the first fault that is not the refusal of one record. */
     async sendAll() {
-      for (let after: number | undefined = 0; after !== undefined && session.isOpen();) {
-        const from: number = after;
+      for (let after = 0; session.isOpen();) {
         const size = session.pageSize();
-        const page = await core.db.run((sql) => pageOfWaiting(sql, from, size));
+        const page = await core.db.run((sql) => pageOfWaiting(sql, after, size));
         const due = page.filter(({ seq }) => !refusals.has(seq));
         if (due.length > 0) await sendAndMark(due);
-        after = page[size - 1]?.seq;
+        if (page.length < size) return;
+        after = page.at(-1)!.seq;
       }
     },
     /** Lets the next `sendAll` try refused records again, those that have waited longest first. */

@@ -34,7 +34,7 @@ export function createSession(db: Database, api: SyncApi, token: string, onExpir
       return reply;
     },
 
-    /** What one account answered says nothing about the account that came after it. */
+    /** A transaction that is refused once the session has ended, since the phone may have another account by then. */
     write: <Outcome>(job: (tx: Transaction) => Promise<Outcome>) =>
       db.transaction((tx) => {
         ensureOpen();

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '../../../components/Button';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
-import { Notice } from '../../../components/Notice';
+import { ErrorNotice, Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { AppText } from '../../../components/AppText';
 import { useRestoreFile } from '../../../hooks/useBackupFile';
@@ -60,9 +60,7 @@ export function FilePreview({ preview }: { preview: Parameters<typeof useRestore
       footer={
         <>
           <WorkProgress label={t('backup.restoreFile.progress')} work={restoring} />
-          {restoring.error && (
-            <Notice look="alarm" text={t('backup.restoreFile.failed')} detail={restoring.error} />
-          )}
+          <ErrorNotice text={t('backup.restoreFile.failed')} error={restoring.error} />
           <Button
             label={t('backup.restore.button')}
             disabled={chosen.length === 0}
@@ -85,8 +83,7 @@ export function FilePreview({ preview }: { preview: Parameters<typeof useRestore
       {asked && (
         <SameKitchenDialog
           key={asked.profile.ids[0]}
-          name={asked.profile.namesake!.name}
-          location={asked.profile.location}
+          profile={{ ...asked.profile, name: asked.profile.namesake!.name }}
           source="file"
           preview={asked.profile.namesake!.preview}
           onAnswer={(sameKitchen) => asked.choose({ sameKitchen })}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { formatAgainst } from '../../../domain/basics/limits';
+import { dotted, lines } from '../../../domain/basics/text';
 import type { FiledProfile } from '../../../hooks/useBackupFile';
 import { useDisplay } from '../../../hooks/useSettings';
 import { describeEntries } from '../../../language/backup';
@@ -44,7 +45,7 @@ export function FiledProfileRow({ profile, unticked, sameKitchen, onToggle }: Fi
     <View className="gap-2">
       <ListRow
         title={name}
-        detail={`${[location, t('backup.counts.readings', { count: readings })].filter(Boolean).join(' · ')}\n${effect}`}
+        detail={lines(dotted(location, t('backup.counts.readings', { count: readings })), effect)}
         choice={{ role: 'checkbox', checked: !unticked }}
         onPress={onToggle}
       />

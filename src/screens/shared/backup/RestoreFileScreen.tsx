@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { Notice } from '../../../components/Notice';
+import { ErrorNotice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { useChosenFile, type OfferedFile } from '../../../hooks/useBackupFile';
 import { FilePreview } from './FilePreview';
@@ -20,9 +20,7 @@ export function RestoreFile({ offered }: { offered?: OfferedFile }) {
       footer={
         <>
           <WorkProgress label={t('backup.restoreFile.checking')} work={choosing} />
-          {choosing.error && (
-            <Notice look="alarm" text={t('backup.restoreFile.failed')} detail={choosing.error} />
-          )}
+          <ErrorNotice text={t('backup.restoreFile.failed')} error={choosing.error} />
           <Button
             label={t('backup.restoreFile.choose')}
             busy={choosing.busy}

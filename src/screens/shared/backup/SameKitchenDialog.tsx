@@ -8,8 +8,7 @@ import { areNone, differences } from '../../../language/differences';
 import { ChangeList } from '../checklist/ChangeList';
 
 interface SameKitchenDialogProps {
-  name: string;
-  location: string;
+  profile: { name: string; location: string };
   /** Where the other profile is. */
   source: 'backup' | 'file';
   preview: JoinPreview;
@@ -17,16 +16,9 @@ interface SameKitchenDialogProps {
   onDismiss(): void;
 }
 
-export function SameKitchenDialog({
-  name,
-  location,
-  source,
-  preview,
-  onAnswer,
-  onDismiss,
-}: SameKitchenDialogProps) {
+export function SameKitchenDialog({ profile, source, preview, onAnswer, onDismiss }: SameKitchenDialogProps) {
   const { t } = useTranslation();
-  const kitchen = [name, location].filter(Boolean).join(', ');
+  const kitchen = [profile.name, profile.location].filter(Boolean).join(', ');
   const changes = differences(preview.before, preview.after, t);
   return (
     <Dialog

@@ -25,7 +25,7 @@ export function SameKitchenQuestion() {
   if (!namesake || !preview || answer.isPending) return null;
   return (
     <SameKitchenDialog
-      {...namesake}
+      profile={namesake}
       source="backup"
       preview={preview}
       onAnswer={answer.mutate}

@@ -28,10 +28,8 @@ export async function restoreFile(core: Core, { file, head }: Preview, chosen: C
     const goesOn = (id: string) =>
       account?.signedIn && known.some((one) => one.id === id && canRestoreFrom(account, one.restoringFrom));
     for await (const page of watched(unpackFile(file, head), entryCount(head.profiles), watch)) {
-      await addEntries(
-        tx,
-        page.filter(({ profileId }) => wanted.has(profileId)),
-      );
+      const entries = page.filter(({ profileId }) => wanted.has(profileId));
+      await addEntries(tx, entries);
     }
     for (const { profile, sameKitchen } of chosen) {
       const fresh = profile.ids.filter((id) => !known.some((one) => one.id === id));

@@ -3,7 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { countEntries, markSaved } from '../../../db/backup/file';
 import { lastSeq, pageOfEntries } from '../../../db/journal/journal';
 import { listProfiles } from '../../../db/profiles/profiles';
-import { entryCount } from '../../../domain/backup/file/format';
+import { entryCount, type FileHead } from '../../../domain/backup/file/format';
 import { packFile } from '../../../domain/backup/file/write';
 import type { ExportFiles } from '../../../platform/exportFiles.types';
 import type { Core } from '../../core';
@@ -18,25 +18,19 @@ export async function saveFile(
   { profileIds, way }: { profileIds: string[]; way: 'save' | 'share' },
   watch: Watch,
 ) {
-  const { chosen, throughSeq } = await db.run(async (sql) => {
-    const chosen = [];
+  const { profiles, throughSeq } = await db.run(async (sql) => {
+    const profiles: FileHead['profiles'] = [];
     for (const { id, ids, name, practice, restoring, restoringFrom } of await listProfiles(sql)) {
-      if (!practice && ids.some((one) => profileIds.includes(one)))
-        chosen.push({
-          id,
-          listing: {
-            ids,
-            name,
-            ...(await countEntries(sql, id)),
-            ...(restoring && { partial: true as const, restoringFrom }),
-          },
-        });
+      if (practice || !ids.some((one) => profileIds.includes(one))) continue;
+      const counts = await countEntries(sql, id);
+      profiles.push({ ids, name, ...counts, ...(restoring && { partial: true, restoringFrom }) });
     }
-    return { chosen, throughSeq: await lastSeq(sql) };
+    return { profiles, throughSeq: await lastSeq(sql) };
   });
+  const chosen = profiles.map(({ ids }) => ids[0]!);
 
   async function* pages() {
-    for (const { id } of chosen) {
+    for (const id of chosen) {
       for (let afterSeq = 0; ;) {
         const page = await db.run((sql) => pageOfEntries(sql, id, afterSeq, PAGE));
         const due = page.filter(({ seq }) => seq <= throughSeq);
@@ -47,17 +41,17 @@ export async function saveFile(
     }
   }
 
-  const head = { ...clock.now(), profiles: chosen.map(({ listing }) => listing) };
+  const head = { ...clock.now(), profiles };
   const fileName = `backup_${lightFormat(head.instant, 'yyyyMMdd-HHmm')}.haccplog`;
   const written = await exportFiles.write({
     name: fileName,
     mimeType: 'application/octet-stream',
-    pieces: packFile(head, watched(pages(), entryCount(head.profiles), watch)),
+    pieces: packFile(head, watched(pages(), entryCount(profiles), watch)),
   });
 
   async function confirmKept() {
     await db.transaction(async (tx) => {
-      for (const { id } of chosen) await markSaved(tx, id, throughSeq);
+      for (const id of chosen) await markSaved(tx, id, throughSeq);
     });
     changes.announce('backup');
   }
