@@ -11,7 +11,7 @@ import { ImportChecklistScreen } from '../screens/importChecklist/ImportChecklis
 import { MeasureScreen } from '../screens/measure/MeasureScreen';
 import { PairProbeScreen } from '../screens/pairProbe/PairProbeScreen';
 import { PrintScreen } from '../screens/print/PrintScreen';
-import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
+import { PrivacyStatementScreen } from '../screens/privacy/PrivacyStatementScreen';
 import { ProfileEditorScreen } from '../screens/profileEditor/ProfileEditorScreen';
 import { ProfilesScreen } from '../screens/profiles/ProfilesScreen';
 import { ReadingDetailScreen } from '../screens/readingDetail/ReadingDetailScreen';
@@ -55,7 +55,7 @@ export function RootStack({ openProfileId }: { openProfileId: string | null }) {
         <Stack.Screen name="EmailResults" component={EmailResultsScreen} />
         <Stack.Screen name="Print" component={PrintScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyStatementScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />
         <Stack.Screen name="SaveFile" component={SaveFileScreen} />

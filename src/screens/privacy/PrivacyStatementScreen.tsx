@@ -7,7 +7,7 @@ import { Section } from '../../components/Section';
 const TOPICS = ['device', 'sending', 'backup', 'crashes', 'bluetooth', 'deleting'] as const;
 
 /** The privacy statement. The catalogues hold its only copy, and the docs point here. */
-export function PrivacyScreen() {
+export function PrivacyStatementScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('settings.privacy.title')}>
