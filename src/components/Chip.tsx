@@ -12,7 +12,7 @@ interface ChipProps extends Pick<
   label: string;
   onPress(): void;
   selected?: boolean;
-  /** For a ground of the chip's own colour. */
+  /** Adds a border, for a background of the chip's own colour. */
   outlined?: boolean;
   tone?: Color;
   icon?: IconName;
@@ -69,7 +69,7 @@ export function Chips({ label, children }: { label: string; children: ReactNode 
 interface ToggleChipProps {
   label: string;
   on: boolean;
-  /** For one of which only one can be on. */
+  /** Only one chip of its group can be on. */
   radio?: boolean;
   onPress(): void;
 }

@@ -23,7 +23,7 @@ export const languageOf = (tag: string): Language =>
 /** A language's name for itself, which its speakers can find on any screen. */
 export const nameLanguage = (language: Language) => tIn(language)('common.languageName');
 
-/** Its own language is that of the screens. */
+/** Its current language is the one that the screens show. */
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({

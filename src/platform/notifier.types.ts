@@ -13,11 +13,11 @@ export interface Notifier {
   openSettings: (() => Promise<void>) | null;
   /** Opens Android's "Alarms & reminders". Null where reminders are on time without it. */
   allowExactTimes: (() => Promise<void>) | null;
-  /** The ids of those that have not been shown yet, from earlier runs too. */
+  /** The ids of the reminders that have not been shown yet, from earlier runs too. */
   pending(): Promise<string[]>;
-  /** Replaces any with the same id. */
+  /** Replaces any reminder with the same id. */
   schedule(id: string, reminder: Reminder, channelName: string): Promise<void>;
   cancel(id: string): Promise<void>;
-  /** Hears of each tap on one, and of the tap that started the app. Returns the way to stop. */
+  /** Hears of each tap on a reminder, and of the tap that started the app. Returns the way to stop. */
   onOpened(listener: (link: TaskLink) => void): () => void;
 }

@@ -55,7 +55,7 @@ export const askField = requiredLine('ask', 'question');
 /** In lower case, as the server keeps it. */
 export const storedId = z.guid().lowercase();
 
-/** Short, with a letter or digit. Every name may be that, and it is quicker to see than by counting characters. */
+/** A shortcut: every kind of name allows up to 40 characters with a letter or digit, so these need no counting. */
 const SHORT_NAME = /^(?=.*\w).{1,40}$/;
 
 /** Checks text by the app's rule for it, but keeps it exactly as it came: a record tidies nothing. */

@@ -91,7 +91,7 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
   );
 }
 
-/** It draws nothing. On its own, it spares Profiles a render each time that a sheet opens. */
+/** Draws nothing. It is a separate component, so that Profiles does not render again each time a sheet opens. */
 function Reminders() {
   useReminders(useLayerStack(({ layers }) => layers.size > 0));
   return null;
