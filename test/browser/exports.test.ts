@@ -142,6 +142,7 @@ test('Print previews the readings, then prints the record and not the app', asyn
   await see(page, /^Note: Discarded/);
   await assertAccessible(page);
   await page.evaluate(`document.addEventListener('load', ({ target }) => {
+    if (target.id !== 'print-frame') return;
     target.contentWindow.addEventListener('beforeprint', () => (window.printed = target.contentDocument.body.innerText));
   }, true)`);
   await tap(page, 'Print');

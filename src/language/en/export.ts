@@ -99,6 +99,7 @@ export default {
   },
   grid: {
     takenBy: 'Taken by',
+    formerly: 'was {{label}}',
     closed: 'closed',
     outside: 'Taken outside these dates, not counted',
   },
@@ -131,7 +132,8 @@ export default {
     },
     restoring: { title: 'Restore not finished', text: 'Print the week sheet when the restore has finished.' },
     noReadings: { title: 'No readings to print', text: 'The week sheet shows the checks that were missed.' },
-    weekHint: 'The week sheet is a table of items and days. It shows every item and user on these dates.',
+    weekHint:
+      'The week sheet prints as a table of items and days. It shows every item and user on these dates.',
   },
   email: {
     title: 'E-mail results',

@@ -102,6 +102,7 @@ export default {
   },
   grid: {
     takenBy: 'Medido por',
+    formerly: 'antes {{label}}',
     closed: 'cerrado',
     outside: 'Tomada fuera de estas fechas, no se cuenta',
   },
@@ -141,7 +142,7 @@ export default {
       text: 'La hoja semanal muestra las revisiones que no se hicieron.',
     },
     weekHint:
-      'La hoja semanal es una tabla de artículos y días. Muestra todos los artículos y usuarios de estas fechas.',
+      'La hoja semanal se imprime como una tabla de artículos y días. Muestra todos los artículos y usuarios de estas fechas.',
   },
   email: {
     title: 'Enviar correo',

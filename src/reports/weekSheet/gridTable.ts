@@ -196,11 +196,14 @@ function setBand(title: string, columns: GridColumn[], rows: GridRow[], setting:
     const most = MOST_LINES * across;
     const limits = describeLimits(row, display.unit, t).replace(` ${sign}`, '');
     const cells = held.map((cell) => setCell(cell.slice(0, most), room, across));
-    const leadHeight = Math.max(labelHeight(row.label, labelWidth), labelHeight(limits, limitsWidth));
+    const was = row.formerly ? t('export.grid.formerly', { label: isolated(row.formerly) }) : '';
+    const wasHeight = was ? heightIn(was, labelWidth - 5, SMALL) : 0;
+    const label = escape(isolated(row.label)) + (was && `<small>${escape(was)}</small>`);
+    const least = Math.max(labelHeight(row.label, labelWidth) + wasHeight, labelHeight(limits, limitsWidth));
     const values = cells.map(({ html }) => `<td>${html}</td>`).join('');
     const block = {
-      html: `<tr><th>${escape(isolated(row.label))}</th><th>${limits}</th>${values}</tr>`,
-      height: largest(cells, ({ height }) => height, leadHeight) + FRAME,
+      html: `<tr><th>${label}</th><th>${limits}</th>${values}</tr>`,
+      height: largest(cells, ({ height }) => height, least) + FRAME,
     };
     const rest = held.map((cell) => cell.slice(most));
     return rest.some(({ length }) => length > 0) ? [block, ...setRow(row, rest)] : [block];

@@ -35,6 +35,8 @@ export interface GridColumn {
 export interface GridRow extends Limits {
   itemId: string;
   label: string;
+  /** Its label in the row above, if it was renamed. Without this, that row would seem to go unmeasured. */
+  formerly?: string;
   cells: Map<GridColumn, Cell>;
 }
 
@@ -96,6 +98,11 @@ function columnFor({ columns }: Draft, day: Day, time: number): GridColumn {
   return added;
 }
 
+function withFormerLabel(row: GridRow, place: number, rows: GridRow[]): GridRow {
+  const above = rows[place - 1];
+  return above?.itemId === row.itemId && above.label !== row.label ? { ...row, formerly: above.label } : row;
+}
+
 /** `items` gives the order of the rows, and the groups of the items without times. */
 export function placeReadings(week: Week, items: readonly FoodItem[]) {
   const listed = new Map(items.map((item, place) => [item.id, { ...item, place }]));
@@ -109,11 +116,12 @@ export function placeReadings(week: Week, items: readonly FoodItem[]) {
     for (const { item } of check.items) getOrAdd(checksOfItem, item.id, () => []).push(check);
   }
 
+  const timeOf = (reading: StoredReading) => wallClockMs(week.inKitchen(reading));
   const loose = [...week.readings, ...week.deleted.filter(({ result }) => result === 'F')];
   const others = new Set<StoredReading>();
   for (const reading of loose.filter((one) => !placed.has(one)).sort(inOrderTaken)) {
     const item = listed.get(reading.itemId);
-    const time = wallClockMs(week.inKitchen(reading));
+    const time = timeOf(reading);
     const check = nearest(checksOfItem.get(reading.itemId) ?? [], time);
     const deleted = !isKept(reading);
     if (!check && (item?.ask || reading.answer)) {
@@ -136,10 +144,16 @@ export function placeReadings(week: Week, items: readonly FoodItem[]) {
       for (const column of closedColumns) cellOf(grid, row, column).gap = 'closed';
 
   const placeOf = ({ itemId }: GridRow) => listed.get(itemId)?.place ?? items.length;
-  const byPlace = (a: GridRow, b: GridRow) => placeOf(a) - placeOf(b);
+  const startOf = ({ cells }: GridRow) =>
+    Math.min(
+      ...[...cells].map(([{ check }, { readings }]) =>
+        readings[0] ? timeOf(readings[0].reading) : (check?.at ?? Infinity),
+      ),
+    );
+  const byPlace = (a: GridRow, b: GridRow) => placeOf(a) - placeOf(b) || startOf(a) - startOf(b);
   const inOrder = (drafts: Map<string, Draft>): Grid[] =>
     [...drafts.values()]
-      .map((grid) => ({ ...grid, rows: [...grid.rows.values()].sort(byPlace) }))
+      .map((grid) => ({ ...grid, rows: [...grid.rows.values()].sort(byPlace).map(withFormerLabel) }))
       .sort((a, b) => byPlace(a.rows[0]!, b.rows[0]!));
   return { grids: [...inOrder(timed), ...inOrder(untimed)], others };
 }

@@ -75,8 +75,6 @@ export function PrintScreen({ route, navigation }: ScreenProps<'Print'>) {
               key={one}
               label={t(`export.print.layout.${one}`)}
               selected={one === layout}
-              accessibilityState={{ selected: one === layout }}
-              aria-current={one === layout}
               onPress={() => choose(one)}
             />
           ))}

@@ -56,7 +56,7 @@ for (const typed of ['{{time}} {{name}} {{text}}', '$t(common.back) $& $1', '<b>
     const [file] = await kitchen.mail({}, SPANISH);
     assert.equal(file!.message!.subject, `Lecturas de temperatura: SOLO PRÁCTICA: ${typed}`);
     assert.ok(textOf(list).includes(`Nota: ${typed}`));
-    for (const sentence of [`SOLO PRÁCTICA: ${typed}`, `07:00: ${typed}`])
+    for (const sentence of [`SOLO PRÁCTICA: ${typed}`, `07:00: ${typed}`, `antes ${typed}`])
       assert.ok(textOf(week).includes(sentence), sentence);
     assert.doesNotMatch(list + week, /<b>|&amp/);
   });

@@ -186,16 +186,16 @@ test('a checklist with no times gets a cell a day, and changed limits start a ne
   assert.equal(rowsUnder('Signed off', html)[0]![0], 'Closed (said afterwards by Late shift, 5 Jan 09:10)');
 });
 
-test('a renamed item starts a new row', async () => {
+test('a renamed item’s new row says what it was called', async () => {
   const kitchen = await openKitchen();
   await kitchen.read('Whole milk', at('07:00', TODAY - 1));
   await kitchen.edit(at('06:00'), changing('Whole milk', { label: 'Oat milk' }));
   await kitchen.read('Oat milk', at('07:00'));
   await kitchen.edit(at('08:00'), changing('Oat milk', { high: 4000 }));
   await kitchen.read('Oat milk', at('09:00'));
-  assert.deepEqual(textOf(await kitchen.print('weekSheet')).match(/[^|]*milk\|/g), [
+  assert.deepEqual(textOf(await kitchen.print('weekSheet')).match(/[^|]*milk\|(was [^|]*)?/g), [
     'Whole milk|',
-    'Oat milk|',
+    'Oat milk|was Whole milk',
     'Oat milk|',
   ]);
 });
@@ -210,6 +210,17 @@ test('the heading says when the kitchen moved back, and stays short where two ph
   assert.equal(
     textOf(await kitchen.print('weekSheet')).split('|')[1],
     'Harbour Kitchen · Depot, from Wed 6 Jan 10:00: Market, from Wed 6 Jan 10:30: Depot',
+  );
+});
+
+test('an old label comes first, also when it has only an extra reading', async () => {
+  const kitchen = await openKitchen(fridgesAt('12:00'));
+  await kitchen.read('Walk-in', at('05:00'));
+  await kitchen.edit(at('06:00'), changing('Walk-in', { label: 'Cold room' }));
+  await kitchen.read('Cold room', at('12:00'));
+  assert.match(
+    textOf(await kitchen.print('weekSheet', ONLY_TODAY)),
+    /\|Walk-in\|.*\|Cold room\|was Walk-in\|/,
   );
 });
 

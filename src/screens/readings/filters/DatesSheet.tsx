@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '../../../components/Button';
 import { ToggleChip } from '../../../components/Chip';
-import { FormSheet } from '../../../components/FormSheet';
 import { Section } from '../../../components/Section';
+import { StepSheet } from '../../../components/StepSheet';
 import { quickRangeName, quickRanges, rangeBetween, type DayRange } from '../../../domain/export/filter';
 import type { Day } from '../../../domain/basics/time';
 import { DayInput } from '../../shared/readings/DayInput';
@@ -23,12 +24,16 @@ export function DatesSheet({ range, today, onChoose, onDismiss }: DatesSheetProp
   const picked = from !== null && to !== null && rangeBetween(from, to);
   const current = quickRangeName(range, today);
   return (
-    <FormSheet
+    <StepSheet
       title={t('readings.dates.title')}
-      submitLabel={t('readings.dates.show')}
-      disabled={!picked}
-      onSubmit={() => picked && onChoose(picked)}
-      onClose={onDismiss}
+      onDismiss={onDismiss}
+      footer={
+        <Button
+          label={t('readings.dates.show')}
+          disabled={!picked}
+          onPress={() => picked && onChoose(picked)}
+        />
+      }
     >
       <View
         role="radiogroup"
@@ -49,6 +54,6 @@ export function DatesSheet({ range, today, onChoose, onDismiss }: DatesSheetProp
         <DayInput label={t('readings.dates.from')} initial={range.fromDay ?? today} onChange={setFrom} />
         <DayInput label={t('readings.dates.to')} initial={range.toDay ?? today} onChange={setTo} />
       </Section>
-    </FormSheet>
+    </StepSheet>
   );
 }
