@@ -6,6 +6,7 @@ import { startServer } from '../support/server';
 import { ACCOUNT } from '../support/syncApi';
 import { expect, test, type OpenApp } from './support/app';
 import { assertAccessible } from './support/browser';
+import { holdClock, releaseClock, windOn, windUntil } from './support/clock';
 import {
   button,
   chooseItem,
@@ -82,9 +83,12 @@ test('batches are started, measured, ended, failed with the app closed, answered
   await pairProbe(page, 61);
   await chooseItem(page, 'Cooling');
   await settle(page, '61.0');
-  // However long the pairing took, the batch starts in this minute.
+  // However slow the machine is, the batch starts at 10:00 and is looked at 18 minutes before its deadline.
+  await holdClock(page);
   await setTime(page, '10:00');
+  await windOn(page, 1000);
   await tap(page, 'Store Reading');
+  await releaseClock(page);
   await nameBatch(page, 'chicken stock');
   for (const food of ['rice', 'gravy']) {
     await chooseItem(page, 'Cooling');
@@ -95,8 +99,12 @@ test('batches are started, measured, ended, failed with the app closed, answered
     await nameBatch(page, food);
   }
 
-  await reopenAt(page, '11:42');
-  await waitForText(page, 'to-do-row', /chicken stock.*21\s°C or below by 12:00.*1[78] min/);
+  await reopenAt(page, '11:30');
+  await holdClock(page);
+  await setTime(page, '11:41');
+  await windOn(page, MINUTE_MS);
+  await windUntil(rows(page, 'to-do-row', /chicken stock.*21\s°C or below by 12:00.*18 min/), 1);
+  await releaseClock(page);
   await assertAccessible(page);
   await rows(page, 'to-do-row', 'chicken stock').click();
   await waitForText(page, 'item-picker', 'Batch from 10:00');
