@@ -8,16 +8,12 @@ import { useServices } from './useServices';
 const PAGE = 60;
 
 export function useBatch(id: string) {
-  const { batches, clock } = useServices();
+  const { batches, profiles, clock } = useServices();
   return useClockQuery(['batch', id], async () => {
     const batch = await batches.find(id);
-    return batch && { batch, now: clock.now().instant };
+    const profile = await profiles.profile(batch.start.profileId);
+    return profile && { batch, profile, now: clock.now().instant };
   });
-}
-
-export function useOlderFailedBatches(profileId: string, most: number) {
-  const { batches } = useServices();
-  return useClockQuery(['olderBatches', profileId, most], () => batches.olderFails(profileId, most));
 }
 
 export function useBatchCounts(filter: ReadingFilter) {

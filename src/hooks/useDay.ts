@@ -1,9 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 
-import { dayOf, MINUTE_MS, type Day } from '../domain/basics/time';
-import { useServices } from './useServices';
+import { dayOf, type Day } from '../domain/basics/time';
+import type { TaskRef } from '../domain/measuring/task';
+import { useServices, useStored } from './useServices';
 
 /** Stored data that the clock changes too. A screen that lies under another catches up when it is seen again. */
 export function useClockQuery<Data>(queryKey: unknown[], queryFn: () => Promise<Data>) {
@@ -32,8 +33,11 @@ export function useDays(profileId: string, fromDay: Day, toDay: Day) {
 }
 
 export function useOlderFails(profileId: string, most: number) {
-  const { day } = useServices();
-  return useClockQuery(['olderFails', profileId, most], () => day.olderFails(profileId, most));
+  const { day, batches } = useServices();
+  return useClockQuery(['olderFails', profileId, most], async () => ({
+    fails: await day.olderFails(profileId, most),
+    batches: await batches.olderFails(profileId, most),
+  }));
 }
 
 export function useLastWorkingDay(profileId: string) {
@@ -43,16 +47,18 @@ export function useLastWorkingDay(profileId: string) {
 
 /** Today by the phone's clock, kept right over midnight and over a return from the background. */
 export function useCurrentDay(): Day {
-  const { clock, foreground } = useServices();
-  const [day, setDay] = useState(() => dayOf(clock.now()));
-  useEffect(() => {
-    const look = () => setDay(dayOf(clock.now()));
-    const timer = setInterval(look, MINUTE_MS);
-    const stop = foreground.subscribe(look);
-    return () => {
-      clearInterval(timer);
-      stop();
-    };
-  }, [clock, foreground]);
-  return day;
+  const { clock, day } = useServices();
+  return useSyncExternalStore(day.onTick, () => dayOf(clock.now()));
+}
+
+/** The last test of a probe or, for a null, of a thermometer whose values are typed. */
+export function useLastAccuracyTest(profileId: string, probeId: string | null) {
+  const { day } = useServices();
+  return useStored(['record'], ['lastTest', profileId, probeId], () => day.lastTest(profileId, probeId)).data;
+}
+
+/** Goes back to the Measure that this screen was opened from, or puts one in this screen's place. */
+export function useStartTask(profileId: string) {
+  const navigation = useNavigation<ScreenProps<'Today'>['navigation']>();
+  return (task: TaskRef) => navigation.popTo('Measure', { profileId, task });
 }

@@ -18,7 +18,7 @@ import { isFinished, isWaiting, type Check } from '../domain/day/checks';
 import { lateIn, missedIn, saidAfterwards, type DayRecord, glanceAt } from '../domain/day/days';
 import type { Closed } from '../domain/day/entries';
 import { answeredCount, namesIn, tallyOf } from '../domain/day/progress';
-import type { PlannedReminder, Reminder } from '../domain/day/reminders';
+import { linkOf, type PlannedReminder, type Reminder } from '../domain/day/reminders';
 import { describeStanding } from './accuracy';
 import { batchTitle, describeBatchCounts, describeGoal } from './cooling';
 import type { Display } from './display';
@@ -137,8 +137,9 @@ export function describeTask(task: Exclude<Task, { kind: 'batch' }>, now: Stamp,
   const { t } = display;
   switch (task.kind) {
     case 'fail':
+    case 'recheck':
       return {
-        title: t('day.task.fail', { label: fullLabel(task.fail.latest) }),
+        title: t(`day.task.${task.kind}`, { label: fullLabel(task.fail.latest) }),
         detail: describeFail(task.fail, now, display),
       };
     case 'olderFails':
@@ -153,11 +154,6 @@ export function describeTask(task: Exclude<Task, { kind: 'batch' }>, now: Stamp,
       return { title: checkTitle(task, display), detail: describeCheck(task, display) };
     case 'accuracy':
       return { title: t('accuracy.title'), detail: describeStanding(task.last, dayOf(now), display) };
-    case 'recheck':
-      return {
-        title: t('day.task.recheck', { label: fullLabel(task.fail.first) }),
-        detail: describeFail(task.fail, now, display),
-      };
   }
 }
 
@@ -210,8 +206,8 @@ function reminderWords({ instant, about }: PlannedReminder, display: Display) {
 }
 
 export function describeReminder(planned: PlannedReminder, display: Display): Reminder {
-  const { instant, link, profileName, last } = planned;
+  const { instant, profile, last } = planned;
   const { title, what } = reminderWords(planned, display);
-  const body = lines(dotted(profileName, what), last && display.t('day.reminder.last'));
-  return { instant, title, body, link };
+  const body = lines(dotted(profile.name, what), last && display.t('day.reminder.last'));
+  return { instant, title, body, link: linkOf(planned) };
 }

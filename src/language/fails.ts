@@ -2,7 +2,7 @@
 import type { TFunction } from 'i18next';
 
 import { formatAgainst } from '../domain/basics/limits';
-import { isolated } from '../domain/basics/text';
+import { dotted, isolated } from '../domain/basics/text';
 import { dayOf, type Stamp } from '../domain/basics/time';
 import type { StoredReading } from '../domain/readings/reading';
 import type { CorrectiveAction, Fail } from '../domain/day/fails';
@@ -29,7 +29,7 @@ const oneLine = (actions: readonly CorrectiveAction[]) =>
   [...new Set(actions.flatMap(({ text }) => text.split('\n')))].map(isolated).join('; ');
 
 /** What was done since the fail's latest reading. */
-export function describeAction({ latest, rechecks, actions, end }: Fail, t: TFunction): string {
+function describeAction({ latest, rechecks, actions, end }: Fail, t: TFunction): string {
   if (end === 'noAction') return t('day.fail.noAction');
   return oneLine(actions.filter(({ instant }) => rechecks.length === 0 || instant >= latest.instant));
 }
@@ -42,11 +42,9 @@ export const describeFail = (fail: Fail, now: Stamp, display: Display) =>
 export function describeFailEnd(fail: Fail, display: Display): string {
   const { first, latest, rechecks, actions, end } = fail;
   const { t } = display;
-  const recheck = () => describeValueAt(latest, first, display);
-  if (end === 'passed') return `${oneLine(actions) || t('day.fail.noAction')} · ${recheck()}`;
-  const before = rechecks.length > 0 && [
-    oneLine(actions.filter(({ instant }) => instant < latest.instant)),
-    t('day.fail.still', { reading: recheck() }),
-  ];
-  return [...(before || []), describeAction(fail, t)].filter(Boolean).join(' · ');
+  if (rechecks.length === 0) return describeAction(fail, t);
+  const recheck = describeValueAt(latest, first, display);
+  if (end === 'passed') return dotted(oneLine(actions) || t('day.fail.noAction'), recheck);
+  const before = actions.filter(({ instant }) => instant < latest.instant);
+  return dotted(oneLine(before), t('day.fail.still', { reading: recheck }), describeAction(fail, t));
 }

@@ -1,7 +1,6 @@
 import { prepareDatabase } from '../db/prepare';
 import type { CrashReporter } from '../platform/crashReporter.types';
 import type { Notifier } from '../platform/notifier.types';
-import { createAccuracy } from './day/accuracy';
 import { createCloudBackup } from './backup';
 import { createBackupFile } from './backup/file';
 import { createBatches } from './day/batches';
@@ -62,7 +61,6 @@ export async function createServices(devices: Devices) {
     readings: createReadings(core),
     measuring: createMeasuring(core, { ...devices, probes, language, currentUser, day }),
     batches: createBatches(core),
-    accuracy: createAccuracy(core),
     reminders: createReminders(core, { ...devices, day, language }),
     profileEditing: createProfileEditing(core),
     checklists: createChecklists(core, devices),

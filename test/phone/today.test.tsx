@@ -92,7 +92,7 @@ test('a past day is closed, signed off, and shows a change when Closed is taken 
   expect(screen.getByText(/^Closed \(said afterwards by Late shift, 6 Jan/)).toBeOnTheScreen();
 
   await tap('Sign off day');
-  fireEvent.changeText(screen.getByLabelText('Comment'), 'Burst pipe');
+  fireEvent.changeText(screen.getByLabelText('Comment, if any'), 'Burst pipe');
   await tap('Cancel');
   await tap('Keep editing');
   await signAs('Early shift', 'Sign off');

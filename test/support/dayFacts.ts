@@ -52,7 +52,7 @@ export function createKitchen(lists: Partial<Profile> = {}, made = at('00:00', T
     takenBack: [],
     signOffs: [],
     batches: [],
-    accuracyPoints: [],
+    accuracyTests: [],
   };
   const phoneId = randomUUID();
   const entry = <Kind extends string, Fields>(kind: Kind, when: Stamp, fields: Fields) => ({
@@ -69,7 +69,12 @@ export function createKitchen(lists: Partial<Profile> = {}, made = at('00:00', T
 
   function agenda(now: Stamp) {
     const older = openFails().filter(({ latest }) => latest.instant < olderBefore(now));
-    return agendaOf(profile, facts, older.length, now);
+    return agendaOf(
+      profile,
+      facts,
+      { batches: [], accuracy: [], failing: [], olderFails: older.length },
+      now,
+    );
   }
 
   function read(label: string, when: Stamp, changes: Partial<Reading> = {}) {

@@ -34,19 +34,19 @@ function verdictOf(batch: Batch): [verdict: string | null, openSince: number | n
   return [isRunning(batch) ? null : isFail(batch) ? 'failed' : 'passed', null];
 }
 
-async function noteVerdicts(sql: Sql, batches: readonly Batch[]) {
+async function storeVerdicts(sql: Sql, batches: readonly Batch[]) {
   if (batches.length === 0) return;
   await sql.runAsync(
-    `UPDATE batch_verdicts SET verdict = weighed.value ->> 1, open_since = weighed.value ->> 2
-     FROM json_each(?) AS weighed
-     WHERE batch_verdicts.id = weighed.value ->> 0 AND verdict IS NOT weighed.value ->> 1`,
+    `UPDATE batch_verdicts SET verdict = judged.value ->> 1, open_since = judged.value ->> 2
+     FROM json_each(?) AS judged
+     WHERE batch_verdicts.id = judged.value ->> 0 AND verdict IS NOT judged.value ->> 1`,
     [JSON.stringify(batches.map((batch) => [batch.id, ...verdictOf(batch)]))],
   );
 }
 
 const END_OF_TIME: Stamp = { instant: Number.MAX_SAFE_INTEGER, offsetMin: 0 };
 
-const WEIGHED_AT_ONCE = 500;
+const JUDGED_AT_ONCE = 500;
 
 /**
  * Stores the batches' verdicts in advance, so that a cook never waits for years of them after a restore or an upgrade.
@@ -57,23 +57,20 @@ async function judgeBatches(tx: Transaction, ids: string[]) {
   const rest = `entries.id IN (SELECT id FROM batch_verdicts
     WHERE id IN (SELECT value FROM json_each(?)) AND +verdict IS NULL)`;
   while (ids.length > 0) {
-    const some = JSON.stringify(ids.splice(0, WEIGHED_AT_ONCE));
-    await attempt(tx, async () => noteVerdicts(tx, await selectBatches(tx, rest, [some], END_OF_TIME)));
+    const some = JSON.stringify(ids.splice(0, JUDGED_AT_ONCE));
+    await attempt(tx, async () => storeVerdicts(tx, await selectBatches(tx, rest, [some], END_OF_TIME)));
   }
 }
 
-export const judgeArrivingBatches = (tx: Transaction, entries: readonly Entry[]) =>
-  judgeBatches(
-    tx,
-    entries.flatMap(({ id, kind, about }) => (kind === 'batch' ? id : (about ?? []))),
-  );
+export function judgeArrivingBatches(tx: Transaction, entries: readonly Entry[]) {
+  const ids = entries.flatMap(({ id, kind, about }) => (kind === 'batch' ? id : (about ?? [])));
+  return judgeBatches(tx, ids);
+}
 
 export async function judgeAllBatches(tx: Transaction) {
   const batches = await tx.getAllAsync<{ id: string }>('SELECT id FROM batch_verdicts', []);
-  await judgeBatches(
-    tx,
-    batches.map(({ id }) => id),
-  );
+  const ids = batches.map(({ id }) => id);
+  await judgeBatches(tx, ids);
 }
 
 /** Those of every profile that may be running or open by this clock. */
@@ -100,7 +97,7 @@ export async function unsettledBatches(sql: Sql, profileId: string, now: Stamp):
     [profileId, profileId, recent],
     now,
   );
-  await noteVerdicts(sql, batches);
+  await storeVerdicts(sql, batches);
   return batches
     .filter((batch) => isRunning(batch) || (verdictOf(batch)[1] ?? -Infinity) >= recent)
     .sort((a, b) => urgency(a) - urgency(b));

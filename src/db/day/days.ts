@@ -1,5 +1,5 @@
-import { agendaOf, MOST_OLDER_FAILS, olderBefore, type Agenda } from '../../domain/day/agenda';
-import { daysOf, MARGIN_DAYS, type DayFacts, type DayRecord } from '../../domain/day/days';
+import { agendaOf, MOST_OLDER_FAILS, olderBefore } from '../../domain/day/agenda';
+import { daysOf, MARGIN_DAYS, type DayFacts } from '../../domain/day/days';
 import {
   closedEntry,
   notInUseEntry,
@@ -11,7 +11,6 @@ import { timedItems } from '../../domain/day/schedule';
 import { kitchenClock } from '../../domain/day/zones';
 import type { EntryKind } from '../../domain/journal/entry';
 import type { Profile } from '../../domain/profile/profile';
-import type { StoredReading } from '../../domain/readings/reading';
 import { DAY_MS, dayOf, type Day, type Stamp } from '../../domain/basics/time';
 import { accuracyTestsBetween, lastAccuracyTests } from './accuracy';
 import { batchesMatching, countOlderFailedBatches, unsettledBatches } from './batches';
@@ -42,26 +41,17 @@ export const zonesOf = (sql: Sql, profileId: string) =>
 export const readKitchenClock = async (sql: Sql, profileId: string) =>
   kitchenClock(await zonesOf(sql, profileId));
 
-async function factsBetween(
-  sql: Sql,
-  profileId: string,
-  fromDay: Day,
-  toDay: Day,
-  now: Stamp,
-  more: StoredReading[] = [],
-) {
+/** The facts of these days and their margins. Batches and accuracy tests are left for the caller to read. */
+async function factsAround(sql: Sql, profileId: string, first: Day, last: Day, now: Stamp) {
+  const [fromDay, toDay] = [first - MARGIN_DAYS, last + MARGIN_DAYS];
   const { clauses, params } = matching({ profileId, fromDay, toDay });
-  const readings = [...(await selectReadings(sql, clauses, params)), ...more];
+  const readings = await selectReadings(sql, clauses, params);
   const notInUse = await entriesBetween(sql, profileId, notInUseEntry, fromDay, toDay);
   const closed = await entriesOfDays(sql, profileId, closedEntry, fromDay, toDay);
   const said = [...notInUse, ...closed].map(({ id }) => id);
+  const span: [number, number] = [instantsOf(fromDay - 1).first, instantsOf(toDay + 1).last];
   return {
-    versions: await profileVersions(
-      sql,
-      profileId,
-      [instantsOf(fromDay - 1).first, instantsOf(toDay + 1).last],
-      now,
-    ),
+    versions: await profileVersions(sql, profileId, span, now),
     zones: await zonesOf(sql, profileId),
     readings: [...readings, ...(await readingsOfSameFails(sql, readings))],
     notInUse,
@@ -69,42 +59,25 @@ async function factsBetween(
     takenBack: await entriesAbout(sql, takenBackEntry, said),
     signOffs: await entriesOfDays(sql, profileId, signOffEntry, fromDay, toDay),
     batches: [],
-    accuracyPoints: [],
+    accuracyTests: [],
   } satisfies DayFacts;
 }
 
 /** One record for each day, both ends included. */
-export async function readDays(
-  sql: Sql,
-  profileId: string,
-  fromDay: Day,
-  toDay: Day,
-  now: Stamp,
-): Promise<DayRecord[]> {
-  const facts = await factsBetween(sql, profileId, fromDay - MARGIN_DAYS, toDay + MARGIN_DAYS, now);
+export async function readDays(sql: Sql, profileId: string, fromDay: Day, toDay: Day, now: Stamp) {
+  const facts = await factsAround(sql, profileId, fromDay, toDay, now);
   const batches = await batchesMatching(sql, { profileId, fromDay, toDay }, kitchenClock(facts.zones)(now));
-  const tests = await accuracyTestsBetween(sql, profileId, fromDay, toDay);
-  const accuracyPoints = tests.flatMap((test) => test.points.map(({ id }) => ({ id, day: dayOf(test) })));
-  return daysOf({ ...facts, batches, accuracyPoints }, fromDay, toDay, now);
+  const accuracyTests = await accuracyTestsBetween(sql, profileId, fromDay, toDay);
+  return daysOf({ ...facts, batches, accuracyTests }, fromDay, toDay, now);
 }
 
-export async function readAgenda(
-  sql: Sql,
-  profile: Profile,
-  now: Stamp,
-  pairedProbeId?: string,
-): Promise<Agenda> {
+export async function readAgenda(sql: Sql, profile: Profile, now: Stamp, pairedProbeId?: string) {
   const kitchenNow = (await readKitchenClock(sql, profile.id))(now);
   const today = dayOf(kitchenNow);
+  const facts = await factsAround(sql, profile.id, today, today, now);
+  // A wrong clock may have dated an open fail after tomorrow.
   const unanswered = await needingActionSince(sql, profile.id, olderBefore(now));
-  const facts = await factsBetween(
-    sql,
-    profile.id,
-    today - MARGIN_DAYS,
-    today + MARGIN_DAYS,
-    now,
-    unanswered,
-  );
+  facts.readings.push(...(await readingsOfSameFails(sql, unanswered)));
   const batches = await unsettledBatches(sql, profile.id, kitchenNow);
   const olderFails =
     (await countNeedingActionBefore(sql, profile.id, olderBefore(now), MOST_OLDER_FAILS + 1)) +
@@ -118,5 +91,5 @@ export async function readAgenda(
     facts.closed.length > 0
       ? await batchesMatching(sql, { profileId: profile.id, fromDay: today - 1 }, now)
       : [];
-  return agendaOf(profile, { ...facts, batches: started }, olderFails, now, { batches, accuracy, failing });
+  return agendaOf(profile, { ...facts, batches: started }, { batches, accuracy, failing, olderFails }, now);
 }

@@ -7,7 +7,7 @@ import { isSettled, seriesFields, sortTimeOf } from '../measuring/series';
 import { milliC } from '../profile/profile';
 import type { MilliC } from '../basics/temperature';
 import { nameKey } from '../basics/text';
-import { dayOf, type Day, type Stamp } from '../basics/time';
+import { dayOf, type Day } from '../basics/time';
 
 export const ICED_WATER: MilliC = 0;
 export const BOILING_AT_SEA_LEVEL: MilliC = 100_000;
@@ -34,10 +34,8 @@ export const typedThermometer = (name: string): Thermometer => ({
   thermometerName: name,
 });
 
-export interface AccuracyTest extends Thermometer, Stamp {
-  id: string;
-  profileId: string;
-  by?: string;
+/** Its id, time and thermometer are those of its value in iced water. */
+export interface AccuracyTest extends AccuracyPoint {
   typed: boolean;
   /** Iced water first. */
   points: AccuracyPoint[];
@@ -59,14 +57,8 @@ export function testsOf(points: readonly AccuracyPoint[]): AccuracyTest[] {
     .filter(({ about }) => about === undefined)
     .sort((a, b) => sortTimeOf(a) - sortTimeOf(b) || (a.after ?? 0) - (b.after ?? 0) || byTime(a, b))
     .map((iced) => {
-      const { id, profileId, by, instant, offsetMin, thermometerId, thermometerName, source } = iced;
-      const own = [iced, ...points.filter(({ about }) => about === id).sort(byTime)];
-      return {
-        ...{ id, profileId, by, instant, offsetMin, thermometerId, thermometerName },
-        typed: source === 'manual',
-        points: own,
-        passed: own.every(isAccurate),
-      };
+      const own = [iced, ...points.filter(({ about }) => about === iced.id).sort(byTime)];
+      return { ...iced, typed: iced.source === 'manual', points: own, passed: own.every(isAccurate) };
     });
 }
 

@@ -1,6 +1,6 @@
 // A batch's state follows from its entries and the clock alone, so it is the same on every phone.
 import { byTime, ofKind, type Entry } from '../journal/entry';
-import { isSettled, sortTimeOf, timeOf, type SeriesValue } from '../measuring/series';
+import { isSettled, sortTimeOf, timeOf, type SeriesValue, type Timed } from '../measuring/series';
 import type { MilliC } from '../basics/temperature';
 import { DAY_MS, MINUTE_MS, MOST_CLOCK_DIFFERENCE_MS, type Stamp } from '../basics/time';
 import {
@@ -83,7 +83,7 @@ const MEASURABLE_AFTER_FAIL_MS = 12 * 60 * MINUTE_MS;
 
 export const hasWrongClock = ({ doubts = [] }: SeriesValue) => doubts.includes('clock');
 
-/** How far a value's time in its batch is ahead of the server's. */
+/** How far the time that a value counts at is ahead of the server's clock. */
 const leadOf = ({ ahead = 0, behind = 0 }: BatchMeasurement) => ahead + behind;
 
 /** Whether the time since `timedFrom` is unknown. A clock that was wrong all along still gives true lengths of time. */
@@ -98,7 +98,7 @@ export function isMistimed(measurement: BatchMeasurement, timedFrom: BatchMeasur
 const canProve = (measurement: BatchMeasurement, timedFrom: BatchMeasurement) =>
   isSettled(measurement) && !isMistimed(measurement, timedFrom);
 
-// Where nothing shows which came last, the warmer did, so that a tie never passes a batch.
+// In a tie the warmer value counts as the later, so that a tie never passes a batch.
 const inOrderTaken = (a: SeriesValue, b: SeriesValue) =>
   sortTimeOf(a) - sortTimeOf(b) || (a.after ?? 0) - (b.after ?? 0) || a.value - b.value || byTime(a, b);
 
@@ -168,11 +168,7 @@ function firstMiss(stages: Stage[], course: Course, now: number) {
  * Whether a cool value was ignored because its time was wrong, or a clock went past the deadline and then
  * came back.
  */
-function isDueToClock(
-  { to, deadline }: Stage,
-  course: Course,
-  seen: readonly Pick<SeriesValue, 'instant' | 'after'>[],
-) {
+function isDueToClock({ to, deadline }: Stage, course: Course, seen: readonly Timed[]) {
   return (
     course.measurements.some((one) => one.value <= to && isMistimed(one, course.timedFrom)) ||
     seen.some((one) => one.instant < deadline.instant && deadline.instant <= sortTimeOf(one))

@@ -10,6 +10,7 @@ import { failsOf, isOfAFail, needsAction, offersRecheck, type Fail } from './fai
 import { inOrderTaken, isKept, itemsLeft, lacks } from './progress';
 import { kitchenClock } from './zones';
 
+/** What the facts of a few days cannot tell, so the database finds it. */
 interface OtherWork {
   /** Those that are running, the nearest deadline first, and then the open fails of the last 24 hours. */
   batches: Batch[];
@@ -17,6 +18,8 @@ interface OtherWork {
   accuracy: LastTest[];
   /** For each item with check times, its latest reading if that failed and no Not in use followed. */
   failing: StoredReading[];
+  /** How many open fails are over a day old, batches included. Counting stops one past `MOST_OLDER_FAILS`. */
+  olderFails: number;
 }
 
 export interface Agenda extends OtherWork {
@@ -32,15 +35,10 @@ export interface Agenda extends OtherWork {
   openFails: Fail[];
   /** The fails with a recheck on offer, newest first. */
   rechecks: Fail[];
-  /** How many more are open, batches included. Counting stops one past `MOST_OLDER_FAILS`. */
-  olderFails: number;
   /** By item id. */
   lastToday: Map<string, StoredReading>;
   zones: DayFacts['zones'];
-  /**
-   * The earliest wall-clock time for `carriedOn`: by then its entries are all past, and yesterday's checks
-   * are over.
-   */
+  /** From this wall-clock time on, no entry is in the future and yesterday's checks are over. See `carriedOn`. */
   completeTo: number;
 }
 
@@ -58,13 +56,7 @@ export const MOST_OLDER_FAILS = 99;
 export const olderBefore = (now: Stamp) => now.instant - DAY_MS;
 
 /** The facts are of yesterday to tomorrow, and hold the readings of every recent fail that may be open. */
-export function agendaOf(
-  profile: Profile,
-  facts: DayFacts,
-  olderFails: number,
-  phoneNow: Stamp,
-  other: OtherWork = { batches: [], accuracy: [], failing: [] },
-): Agenda {
+export function agendaOf(profile: Profile, facts: DayFacts, other: OtherWork, phoneNow: Stamp): Agenda {
   const inKitchen = kitchenClock(facts.zones);
   const now = inKitchen(phoneNow);
   const today = dayOf(now);
@@ -93,7 +85,6 @@ export function agendaOf(
     checks,
     openFails: fails.filter(needsAction),
     rechecks: fails.filter((fail) => offersRecheck(fail, profile.items, recent, now)).reverse(),
-    olderFails,
     lastToday: new Map(ofToday.sort(inOrderTaken).map((one) => [one.itemId, one])),
   };
 }

@@ -1,8 +1,8 @@
 import { byTime } from '../journal/entry';
 import { memoize } from '../basics/memoize';
-import { activeOnly, type FoodItem, type Group, type Profile } from '../profile/profile';
+import { activeOnly, type FoodItem, type Profile } from '../profile/profile';
 import type { StoredReading } from '../readings/reading';
-import { MINUTE_MS, wallClockMs, type Day, type Stamp } from '../basics/time';
+import { MINUTE_MS, wallClockMs, type Stamp } from '../basics/time';
 import type { NotInUse } from './entries';
 import { isAnswered, type ItemProgress, type Progress } from './progress';
 import type { Period, Slot } from './schedule';
@@ -15,21 +15,12 @@ const OVERDUE_AFTER_MS = 30 * MINUTE_MS;
 type CheckState = 'later' | 'due' | 'overdue' | 'done' | 'late' | 'notInUse' | 'missed' | 'closed';
 
 /** One group at one of its times on one day. Its times are wall-clock milliseconds. */
-export interface Check extends Progress {
+export interface Check extends Slot, Progress {
   kind: 'check';
   /** The same on every phone. */
   id: string;
-  /** As it was at the check's time. */
-  group: Group;
-  day: Day;
-  at: number;
-  opens: number;
-  /** From here on it takes only the items that it lacks. */
-  closes: number;
   /** Later than `closes` once it has been begun. */
   onTimeUntil: number;
-  /** Until when it takes late readings. */
-  ends: number;
   /** When a late check got its last reading. */
   finishedAt?: number;
   state: CheckState;
@@ -116,33 +107,20 @@ const blankLines = memoize((items: FoodItem[]) =>
   items.map((item): ItemProgress => ({ item, readings: [], notInUse: [], late: false, removed: false })),
 );
 
-function blankCheck({ items, lateUntil, ...times }: Slot): Check {
-  const { group, at, closes } = times;
-  const [id, ends] = [`${group.id}@${at}`, Math.max(closes, lateUntil)];
-  return { ...times, kind: 'check', id, items: blankLines(items), onTimeUntil: closes, ends, state: 'later' };
+export function blankCheck({ items, ...slot }: Slot & { items: FoodItem[] }): Check {
+  const id = `${slot.group.id}@${slot.at}`;
+  return { ...slot, kind: 'check', id, items: blankLines(items), onTimeUntil: slot.closes, state: 'later' };
 }
 
 const listedIn = memoize(({ items }: Profile) => new Set(activeOnly(items).map(({ id }) => id)));
 
-function markRemoved(check: Check, periods: readonly Period[], now: number): Check {
+/** Marks the unmeasured items that had left the checklist by now, or by the check's end. */
+export function markRemoved(check: Check, periods: readonly Period[], now: number): Check {
   if (now <= check.at || isFinished(check)) return check;
   const listed = listedIn(periods.find(({ until }) => Math.min(now, check.ends - 1) < until)!.profile);
   const marked = (line: ItemProgress) =>
     isAnswered(line) || listed.has(line.item.id) ? line : { ...line, removed: true };
   return { ...check, items: check.items.map(marked) };
-}
-
-/** Gives each slot the readings and Not in use that count for it. */
-export function fillChecks(
-  slots: readonly Slot[],
-  periods: readonly Period[],
-  said: readonly (StoredReading | NotInUse)[],
-  now: Stamp,
-  inKitchen: KitchenClock,
-): Check[] {
-  const wallNow = wallClockMs(inKitchen(now));
-  const checks = advanceChecks(slots.map(blankCheck), said, now, inKitchen);
-  return checks.map((check) => markRemoved(check, periods, wallNow));
 }
 
 export const isFinished = ({ state }: Check) => state === 'done' || state === 'late' || state === 'notInUse';

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
+import { anAccuracyPoint } from '../../../test/support/cooling';
 import { at, changing, createKitchen, fridgesAt, TODAY, DISPLAY } from '../../../test/support/dayFacts';
+import { testsOf } from '../accuracy/accuracyTest';
 import { tasksOf } from './agenda';
 import { canClose, canSignOff } from './days';
 import { describeClosed } from '../../language/day';
@@ -106,7 +108,8 @@ const CHANGES: Record<string, (kitchen: ReturnType<typeof signedKitchen>) => unk
   'a recheck': (kitchen) => kitchen.read('Walk-in', at('05:00', TODAY + 1), { about: kitchen.fail.id }),
   'a Not in use taken back': (kitchen) => kitchen.takeBack(kitchen.unused, NEXT_MORNING),
   'an earlier reading that another phone delivers late': (kitchen) => kitchen.read('Walk-in', at('15:00')),
-  'an accuracy test': (kitchen) => kitchen.facts.accuracyPoints.push({ id: randomUUID(), day: TODAY }),
+  'an accuracy test': (kitchen) =>
+    kitchen.facts.accuracyTests.push(...testsOf([anAccuracyPoint(randomUUID())])),
 };
 
 for (const [name, change] of Object.entries(CHANGES))

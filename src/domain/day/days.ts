@@ -1,10 +1,11 @@
 // A day as Today and the week sheet show it.
+import type { AccuracyTest } from '../accuracy/accuracyTest';
 import { isFail, isOpenFail, type Batch } from '../cooling/batch';
-import { byTime, ofKind, type Entry } from '../journal/entry';
+import { byTime, ofKind } from '../journal/entry';
 import type { Profile, ProfileVersion } from '../profile/profile';
 import type { StoredReading } from '../readings/reading';
 import { dayOf, wallClockMs, type Day, type Stamp } from '../basics/time';
-import { fillChecks, isFinished, type Check } from './checks';
+import { advanceChecks, blankCheck, isFinished, markRemoved, type Check } from './checks';
 import {
   noRecheckEntry,
   type Closed,
@@ -32,12 +33,12 @@ export interface DayFacts {
   takenBack: readonly TakenBack[];
   signOffs: readonly SignOff[];
   batches: readonly Batch[];
-  /** The measurements of accuracy tests, which a sign-off vouches for too. */
-  accuracyPoints: readonly { id: string; day: Day }[];
+  accuracyTests: readonly AccuracyTest[];
 }
 
 export interface DayRecord {
   day: Day;
+  isToday: boolean;
   /** In order of time. */
   checks: Check[];
   /** Those of its date, whichever day's check they count for. Oldest first, none deleted. */
@@ -45,6 +46,7 @@ export interface DayRecord {
   deleted: StoredReading[];
   /** Those started on it, oldest first. */
   batches: Batch[];
+  accuracyTests: AccuracyTest[];
   /** Whether anything was measured, other than for a check of the day before. Deleted readings count. */
   worked: boolean;
   /** Those whose first reading is among its readings. */
@@ -77,17 +79,19 @@ function digestOf(entries: readonly { id: string }[]): string {
   return `${entries.length}.${sum.toString(36)}`;
 }
 
-/** What a sign-off covers. Stored sign-offs hold a digest of these entries, so no released kind may join or leave them. */
+/** Stored sign-offs hold a digest of these entries. Adding or dropping a kind would show old days as changed. */
 function signatureState(
-  entries: readonly { id: string }[],
-  amendments: readonly Entry[],
+  readings: readonly StoredReading[],
+  others: readonly { id: string }[],
   { checks, batches, signOffs }: Pick<DayRecord, 'checks' | 'batches' | 'signOffs'>,
 ) {
+  const amendments = readings.flatMap((reading) => reading.amendments);
   // A dismissed recheck shows nowhere on the record.
   const dismissals = ofKind(noRecheckEntry, amendments);
   const shown = amendments.filter(({ kind }) => kind !== 'noRecheck');
-  const stored = [...entries, ...shown, ...batches.flatMap((batch) => [batch.start, ...batch.entries])];
-  // A batch fails and a check is missed with no new entry. The signer of an overdue check has seen that it is lacking.
+  const ofBatches = batches.flatMap((batch) => [batch.start, ...batch.entries]);
+  const stored = [...readings, ...shown, ...ofBatches, ...others];
+  // Time alone fails a batch or misses a check. Overdue counts as missed, so the miss that follows is no change.
   const withFails = [...stored, ...batches.filter(isFail)];
   const lacking = checks.filter(({ state }) => state === 'missed' || state === 'overdue').length;
   const fingerprint = `${digestOf(withFails)}/${lacking}`;
@@ -100,21 +104,19 @@ function signatureState(
   return { fingerprint, changedSinceSignOff: signOffs.length > 0 && !stands };
 }
 
-export function daysOf(facts: DayFacts, fromDay: Day, toDay: Day, now: Stamp): DayRecord[] {
+export function daysOf(facts: DayFacts, fromDay: Day, toDay: Day, phoneNow: Stamp): DayRecord[] {
   const withdrawn = new Set(facts.takenBack.map(({ about }) => about));
   const stands = ({ id }: { id: string }) => !withdrawn.has(id);
   const readings = [...new Map(facts.readings.map((one) => [one.id, one])).values()].sort(inOrderTaken);
   const inKitchen = kitchenClock(facts.zones);
+  const now = inKitchen(phoneNow);
   const periods = periodsOf(
     facts.versions.map((version) => inKitchen({ ...version, instant: version.since })),
   );
-  const checks = fillChecks(
-    slotsBetween(periods, fromDay - MARGIN_DAYS, toDay + MARGIN_DAYS),
-    periods,
-    [...readings.filter(isKept), ...facts.notInUse.filter(stands)],
-    now,
-    inKitchen,
-  );
+  const slots = slotsBetween(periods, fromDay - MARGIN_DAYS, toDay + MARGIN_DAYS);
+  const answers = [...readings.filter(isKept), ...facts.notInUse.filter(stands)];
+  const filled = advanceChecks(slots.map(blankCheck), answers, now, inKitchen);
+  const checks = filled.map((check) => markRemoved(check, periods, wallClockMs(now)));
 
   const dayOfCheck = new Map(checks.flatMap((check) => readingsIn(check).map(({ id }) => [id, check.day])));
   const workDayOf = (reading: StoredReading) => dayOfCheck.get(reading.id) ?? dayOf(reading);
@@ -126,7 +128,7 @@ export function daysOf(facts: DayFacts, fromDay: Day, toDay: Day, now: Stamp): D
   const closedOn = byDay(facts.closed.filter(stands).map(inKitchen).sort(byTime), ownDay);
   const signOffsOn = byDay([...facts.signOffs].sort(byTime), ownDay);
   const batchesOn = byDay(facts.batches, ({ start }) => dayOf(start));
-  const pointsOn = byDay(facts.accuracyPoints, ownDay);
+  const testsOn = byDay(facts.accuracyTests, dayOf);
 
   return Array.from({ length: toDay - fromDay + 1 }, (_, place): DayRecord => {
     const day = fromDay + place;
@@ -139,11 +141,13 @@ export function daysOf(facts: DayFacts, fromDay: Day, toDay: Day, now: Stamp): D
       !isFinished(check) && closed.some((one) => !worked || check.at > wallClockMs(one));
     const record = {
       day,
+      isToday: day === dayOf(now),
       checks: checksOn(day).map((check): Check => (excused(check) ? { ...check, state: 'closed' } : check)),
       readings: dated.filter(isKept),
       deleted: dated.filter((one) => !isKept(one)),
       fails: fails.filter(({ first }) => dayOf(first) === day),
       signOffs: signOffsOn(day),
+      accuracyTests: testsOn(day),
       batches,
       worked,
       closed,
@@ -151,20 +155,12 @@ export function daysOf(facts: DayFacts, fromDay: Day, toDay: Day, now: Stamp): D
 
     const rechecks = fails.flatMap((fail) => (workDayOf(fail.first) === day ? fail.rechecks : []));
     const measured = [...work, ...rechecks];
-    const entries = [
-      ...measured,
+    const others = [
       ...record.checks.flatMap(({ items }) => items.flatMap(({ notInUse }) => notInUse)),
       ...closedUnless(work.some(isKept)),
-      ...pointsOn(day),
+      ...testsOn(day).flatMap(({ points }) => points),
     ];
-    return {
-      ...record,
-      ...signatureState(
-        entries,
-        measured.flatMap(({ amendments }) => amendments),
-        record,
-      ),
-    };
+    return { ...record, ...signatureState(measured, others, record) };
   });
 }
 

@@ -10,7 +10,7 @@ const RECHECK_WITHIN_MS = 4 * 60 * MINUTE_MS;
 
 export interface CorrectiveAction extends Stamp {
   text: string;
-  by: string;
+  by?: string;
 }
 
 /** A failed reading with all that followed from it. Deleted readings are no part of it. */
@@ -45,15 +45,9 @@ export function failOf(reading: StoredReading, fails: ReadonlyMap<string, Fail>)
 export const isOfAFail = ({ result, about }: StoredReading) => result === 'F' || about !== undefined;
 
 function actionsOn({ note, userName, instant, offsetMin, amendments }: StoredReading): CorrectiveAction[] {
-  const later = laterNotes(amendments).map(({ text, by = '', ...stamp }) => ({
-    text,
-    by,
-    ...stampIn(stamp),
-  }));
-  return note ? [{ text: note, by: userName, instant, offsetMin }, ...later] : later;
+  const own = note ? [{ text: note, by: userName, instant, offsetMin }] : [];
+  return [...own, ...laterNotes(amendments)];
 }
-
-const stampIn = ({ instant, offsetMin }: Stamp): Stamp => ({ instant, offsetMin });
 
 function endOf(latest: StoredReading, actions: readonly CorrectiveAction[]): Fail['end'] {
   if (latest.result === 'P') return 'passed';

@@ -1,6 +1,6 @@
 // When the phone should speak up while the app is closed.
 import { isRunning, type Batch, type RunningBatch } from '../cooling/batch';
-import type { Check } from './checks';
+import { isWaiting, type Check } from './checks';
 import { MINUTE_MS, stampOf, type Stamp } from '../basics/time';
 import type { Profile, ProfileHeading } from '../profile/profile';
 import type { KitchenClock } from './zones';
@@ -15,8 +15,7 @@ export interface TaskLink {
 export interface PlannedReminder {
   instant: number;
   about: Check | RunningBatch;
-  profileName: string;
-  link: TaskLink;
+  profile: ProfileHeading;
   /** More will be needed after this one, and only the open app can plan them. */
   last?: boolean;
 }
@@ -52,30 +51,18 @@ function instantOf(wallTime: number, now: Stamp, inKitchen: KitchenClock): numbe
   return unchanged - (zoneAt(unchanged) - zoneAt(now.instant)) * MINUTE_MS;
 }
 
-function ofCheck(
-  { profile: { id: profileId, name }, inKitchen }: Outlook,
-  check: Check,
-  now: Stamp,
-): PlannedReminder {
-  return {
-    instant: instantOf(check.at, now, inKitchen),
-    about: check,
-    profileName: name,
-    link: { profileId, task: { kind: 'check', groupId: check.group.id } },
-  };
+function ofChecks({ profile, checks, inKitchen }: Outlook, now: Stamp): PlannedReminder[] {
+  return checks
+    .filter((check) => check.state === 'later' || isWaiting(check))
+    .map((check) => ({ instant: instantOf(check.at, now, inKitchen), about: check, profile }));
 }
 
-function ofBatch({ id: profileId, name }: ProfileHeading, batch: RunningBatch): PlannedReminder[] {
-  const [start, deadline] = [batch.timedFrom.instant, batch.next.deadline.instant];
-  const instants = new Set([Math.round((start + deadline) / 2), deadline - LAST_CALL_MS, deadline]);
-  return [...instants]
-    .filter((instant) => instant > start)
-    .map((instant) => ({
-      instant,
-      about: batch,
-      profileName: name,
-      link: { profileId, task: { kind: 'batch', batchId: batch.id } },
-    }));
+function ofBatches({ profile, batches }: Outlook): PlannedReminder[] {
+  return batches.filter(isRunning).flatMap((batch) => {
+    const [start, deadline] = [batch.timedFrom.instant, batch.next.deadline.instant];
+    const instants = new Set([Math.round((start + deadline) / 2), deadline - LAST_CALL_MS, deadline]);
+    return [...instants].filter((one) => one > start).map((instant) => ({ instant, about: batch, profile }));
+  });
 }
 
 export interface Outlook {
@@ -87,21 +74,18 @@ export interface Outlook {
 
 /** Cooling first, and then the soonest checks. */
 export function planReminders(outlooks: readonly Outlook[], now: Stamp): PlannedReminder[] {
-  const cooling = outlooks.flatMap(({ profile, batches }) =>
-    batches.filter(isRunning).flatMap((batch) => ofBatch(profile, batch)),
-  );
-  const checking = outlooks.flatMap((outlook) =>
-    outlook.checks
-      .filter(({ state }) => state === 'later' || state === 'due' || state === 'overdue')
-      .map((check) => ofCheck(outlook, check, now)),
-  );
+  const cooling = outlooks.flatMap(ofBatches);
+  const checking = outlooks.flatMap((outlook) => ofChecks(outlook, now));
   const wanted = [cooling, checking]
     .flatMap((reminders) => reminders.sort((a, b) => a.instant - b.instant))
     .filter(({ instant }) => instant > now.instant - LATE_MS);
   const planned = wanted.slice(0, MOST_REMINDERS);
   // Checks come round for ever, and cooling ends.
   const runsOut = checking.length > 0 || wanted.length > planned.length;
-  return planned.map((reminder) =>
-    runsOut && reminder === planned.at(-1) ? { ...reminder, last: true } : reminder,
-  );
+  return planned.map((one) => ({ ...one, last: runsOut && one === planned.at(-1) }));
 }
+
+export const linkOf = ({ about, profile }: PlannedReminder): TaskLink => ({
+  profileId: profile.id,
+  task: 'group' in about ? { kind: 'check', groupId: about.group.id } : { kind: 'batch', batchId: about.id },
+});

@@ -1,29 +1,23 @@
 // Which checks are required, and when each is open. All times here are wall-clock milliseconds (see
 // `wallClockMs`), so a night when the clocks change has each check once, and no phone's zone matters.
-import {
-  activeOnly,
-  groupKey,
-  type FoodItem,
-  type Group,
-  type Profile,
-  type ProfileVersion,
-} from '../profile/profile';
+import { groupKey, type FoodItem, type Group, type Profile, type ProfileVersion } from '../profile/profile';
 import { nameKey } from '../basics/text';
 import { DAY_MS, MINUTE_MS, wallClockMs, type Day } from '../basics/time';
 
 const OPENS_BEFORE_MS = 60 * MINUTE_MS;
 const CLOSES_AFTER_MS = 120 * MINUTE_MS;
 
+/** When one group must be checked. */
 export interface Slot {
+  /** As it was at the check's time. */
   group: Group;
   day: Day;
   at: number;
   opens: number;
-  /** When the check closes. One that has been begun stays open a little longer. */
+  /** From here on it takes only the items that it lacks. */
   closes: number;
-  /** Until when it takes late readings. This can be before `closes`, and then it takes none. */
-  lateUntil: number;
-  items: FoodItem[];
+  /** Until when it takes late readings. */
+  ends: number;
 }
 
 interface TimedGroup {
@@ -39,14 +33,12 @@ export interface Period {
   groups: Map<string, TimedGroup>;
 }
 
-/** A cooling item makes batches and no readings, so nothing could answer for it. */
-const measuredItems = ({ items }: Profile) => activeOnly(items).filter(({ cooling }) => !cooling);
-
 function timedGroups(profile: Profile): Map<string, TimedGroup> {
   const timed = profile.groups.filter(({ times }) => times.length > 0);
   const byName = new Map(timed.map((group) => [nameKey(group.name), { group, items: [] as FoodItem[] }]));
-  if (timed.length > 0)
-    for (const item of measuredItems(profile)) byName.get(groupKey(item))?.items.push(item);
+  // A cooling item makes batches and no readings, so a check could never have it.
+  const measured = profile.items.filter(({ active, cooling }) => active && !cooling);
+  if (timed.length > 0) for (const item of measured) byName.get(groupKey(item))?.items.push(item);
   return new Map([...byName.values()].flatMap((one) => (one.items.length > 0 ? [[one.group.id, one]] : [])));
 }
 
@@ -96,12 +88,12 @@ function windowOf(periods: readonly Period[], groupId: string, day: Day, at: num
     const halfway = Math.max(period.from, (at + next) / 2);
     if (halfway < period.until) lateUntil = Math.min(lateUntil, halfway);
   }
-  return { opens, closes, lateUntil };
+  return { opens, closes, ends: Math.max(closes, lateUntil) };
 }
 
 /** The checks required on those days, in order of time. Each follows the lists that were in force at its time. */
-export function slotsBetween(periods: readonly Period[], fromDay: Day, toDay: Day): Slot[] {
-  const slots: Slot[] = [];
+export function slotsBetween(periods: readonly Period[], fromDay: Day, toDay: Day) {
+  const slots: (Slot & TimedGroup)[] = [];
   const lastClose = new Map<string, number>();
   for (let day = fromDay; day <= toDay; day++) {
     const near = periods.filter(({ from, until }) => from < (day + 2) * DAY_MS && until > (day - 1) * DAY_MS);
@@ -109,17 +101,10 @@ export function slotsBetween(periods: readonly Period[], fromDay: Day, toDay: Da
       for (const { group, items } of period.groups.values())
         for (const at of timesOn(group, day)) {
           if (at < period.from || at >= period.until) continue;
-          const { opens, closes, lateUntil } = windowOf(near, group.id, day, at);
-          slots.push({
-            group,
-            day,
-            at,
-            items,
-            closes,
-            lateUntil,
-            opens: Math.max(opens, lastClose.get(group.id) ?? opens),
-          });
-          lastClose.set(group.id, closes);
+          const window = windowOf(near, group.id, day, at);
+          const opens = Math.max(window.opens, lastClose.get(group.id) ?? -Infinity);
+          slots.push({ group, items, day, at, ...window, opens });
+          lastClose.set(group.id, window.closes);
         }
   }
   return slots.sort((a, b) => a.at - b.at);

@@ -32,7 +32,7 @@ export function seriesValueOf(measurement: Measurement) {
   return { id, profileId, instant, offsetMin, by: userName, value, source, ...(doubts && { doubts }) };
 }
 
-type Timed = Pick<SeriesValue, 'instant' | 'after' | 'behind'>;
+export type Timed = Pick<SeriesValue, 'instant' | 'after' | 'behind'>;
 
 /** Its instant by the clock that its series began on. */
 export const timeOf = ({ instant, behind = 0 }: Timed) => instant + behind;

@@ -55,9 +55,10 @@ export default {
     timedFrom: 'Timed from here',
     delete: 'Delete {{measurement}}',
     deleted: '{{measurement}}, deleted',
-    deleteFirst: 'The batch began with {{measurement}}, so the batch ends and counts as failed.',
-    deleteLater: 'The batch is judged again without {{measurement}}.',
-    staysOnRecord: 'The record keeps the measurement, with who deleted it and why.',
+    deleteFirst:
+      'The batch began with {{measurement}}, so the batch ends and counts as failed. The record keeps the measurement, with who deleted it and why.',
+    deleteLater:
+      'The batch is judged again without {{measurement}}. The record keeps the measurement, with who deleted it and why.',
   },
   end: {
     open: 'End early',

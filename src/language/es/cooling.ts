@@ -58,9 +58,10 @@ export default {
     timedFrom: 'El tiempo cuenta desde aquí',
     delete: 'Eliminar {{measurement}}',
     deleted: '{{measurement}}, eliminada',
-    deleteFirst: 'El lote empezó con {{measurement}}, así que el lote se interrumpe y cuenta como falla.',
-    deleteLater: 'El lote se vuelve a evaluar sin {{measurement}}.',
-    staysOnRecord: 'El registro conserva la medición, quién la eliminó y por qué.',
+    deleteFirst:
+      'El lote empezó con {{measurement}}, así que el lote se interrumpe y cuenta como falla. El registro conserva la medición, quién la eliminó y por qué.',
+    deleteLater:
+      'El lote se vuelve a evaluar sin {{measurement}}. El registro conserva la medición, quién la eliminó y por qué.',
   },
   end: {
     open: 'Interrumpir',

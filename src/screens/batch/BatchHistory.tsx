@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { Section } from '../../components/Section';
@@ -25,13 +24,6 @@ function aboutMeasurement(batch: Batch, measurement: BatchMeasurement, display: 
   return lines(how, ...doubtWords(doubts, t), whyNotCounted(batch, measurement, t), note);
 }
 
-function effectOfDeleting(batch: Batch, measurement: BatchMeasurement, display: Display) {
-  const key =
-    measurement.id === batch.id ? 'cooling.measurement.deleteFirst' : 'cooling.measurement.deleteLater';
-  const effect = display.t(key, { measurement: describeMeasurement(batch, measurement, display) });
-  return `${effect} ${display.t('cooling.measurement.staysOnRecord')}`;
-}
-
 const deadlineOf = (batch: Batch, stage: Stage) =>
   ((isRunning(batch) && batch.toCome.find(({ to }) => to === stage.to)) || stage).deadline;
 
@@ -42,6 +34,8 @@ export function BatchHistory({ batch, profile }: { batch: Batch; profile: Profil
   const { t } = display;
   const [deleting, setDeleting] = useState<BatchMeasurement>();
   const close = () => setDeleting(undefined);
+  const nameOf = (one: BatchMeasurement) => describeMeasurement(batch, one, display);
+  const effect = deleting?.id === batch.id ? 'deleteFirst' : 'deleteLater';
   const said = [...batch.notes, ...(batch.end ? [batch.end] : [])];
   const kept = batch.measurements.filter(
     (one) => !batch.deleted.some(({ measurement }) => measurement === one),
@@ -60,34 +54,29 @@ export function BatchHistory({ batch, profile }: { batch: Batch; profile: Profil
         ))}
       </Section>
       <Section title={t('cooling.measurement.title')}>
-        {kept.map((measurement) => (
-          <View key={measurement.id} className="flex-row items-center rounded-row bg-card">
-            <View className="flex-1">
-              <TaskRow
-                icon={measurement.source === 'manual' ? 'keyboard' : 'thermostat'}
-                tone="muted"
-                title={describeMeasurement(batch, measurement, display)}
-                detail={aboutMeasurement(batch, measurement, display)}
+        {kept.map((one) => (
+          <TaskRow
+            key={one.id}
+            icon={one.source === 'manual' ? 'keyboard' : 'thermostat'}
+            tone="muted"
+            title={nameOf(one)}
+            detail={aboutMeasurement(batch, one, display)}
+            trailing={
+              <IconButton
+                icon="delete-outline"
+                label={t('cooling.measurement.delete', { measurement: nameOf(one) })}
+                onPress={() => setDeleting(one)}
               />
-            </View>
-            <IconButton
-              icon="delete-outline"
-              label={t('cooling.measurement.delete', {
-                measurement: describeMeasurement(batch, measurement, display),
-              })}
-              onPress={() => setDeleting(measurement)}
-            />
-          </View>
+            }
+          />
         ))}
         {batch.deleted.map(({ measurement, deletion }) => (
           <TaskRow
             key={measurement.id}
             icon="history"
             tone="muted"
-            title={t('cooling.measurement.deleted', {
-              measurement: describeMeasurement(batch, measurement, display),
-            })}
-            detail={`${signature(measurement, display)}\n${describeDeletion(deletion, display)}`}
+            title={t('cooling.measurement.deleted', { measurement: nameOf(measurement) })}
+            detail={lines(signature(measurement, display), describeDeletion(deletion, display))}
           />
         ))}
       </Section>
@@ -107,7 +96,7 @@ export function BatchHistory({ batch, profile }: { batch: Batch; profile: Profil
       {deleting && (
         <DeleteDialog
           noun="measurement"
-          text={effectOfDeleting(batch, deleting, display)}
+          text={t(`cooling.measurement.${effect}`, { measurement: nameOf(deleting) })}
           profile={profile}
           write={(details) => batches.deleteMeasurement(batch, deleting.id, details)}
           onDeleted={close}

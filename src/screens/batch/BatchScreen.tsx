@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow } from '../../components/Button';
 import { useShield } from '../../components/layers/shield';
@@ -7,9 +6,8 @@ import { Notice } from '../../components/Notice';
 import { PendingScreen } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
 import { dotted } from '../../domain/basics/text';
-import { canMeasure, isOpenFail, isRunning, type Batch } from '../../domain/cooling/batch';
+import { canMeasure, isOpenFail, isRunning } from '../../domain/cooling/batch';
 import { useBatch } from '../../hooks/useBatches';
-import { useProfile } from '../../hooks/useProfiles';
 import { useDisplay } from '../../hooks/useSettings';
 import { describeClockBack, describeWithdrawn } from '../../language/cooling';
 import { AddNoteSheet } from '../shared/readings/AddNoteSheet';
@@ -17,18 +15,17 @@ import { BatchHistory } from './BatchHistory';
 import { BatchVerdict } from './BatchVerdict';
 import { EndEarlySheet } from './EndEarlySheet';
 
-type Props = ScreenProps<'Batch'>;
-
-function Detail({ batch, now, navigation }: { batch: Batch; now: number } & Pick<Props, 'navigation'>) {
-  const profileQuery = useProfile(batch.start.profileId);
+export function BatchScreen({ route, navigation }: ScreenProps<'Batch'>) {
+  const found = useBatch(route.params.batchId);
   const display = useDisplay();
   const { t } = display;
   const [step, setStep] = useState<'note' | 'end' | null>(null);
   // A deadline changes the buttons by itself.
-  useShield(batch.state);
-  const profile = profileQuery.data;
-  if (!profile) return <PendingScreen title={t('cooling.batch')} query={profileQuery} />;
+  useShield(found.data?.batch.state);
+  if (!found.data) return <PendingScreen title={t('cooling.batch')} query={found} />;
 
+  const { batch, profile, now } = found.data;
+  const open = isOpenFail(batch);
   const close = () => setStep(null);
   const measure = () =>
     navigation.popTo('Measure', { profileId: profile.id, task: { kind: 'batch', batchId: batch.id } });
@@ -50,7 +47,7 @@ function Detail({ batch, now, navigation }: { batch: Batch; now: number } & Pick
               <Button look="outline" label={t('cooling.measure')} onPress={measure} />
             )}
             <Button
-              label={isOpenFail(batch) ? t('cooling.action.add') : t('cooling.addNote')}
+              label={open ? t('cooling.action.add') : t('cooling.addNote')}
               onPress={() => setStep('note')}
             />
           </ButtonRow>
@@ -58,32 +55,16 @@ function Detail({ batch, now, navigation }: { batch: Batch; now: number } & Pick
       }
     >
       <BatchVerdict batch={batch} now={now} />
-      {isOpenFail(batch) && (
+      {open && (
         <Notice silent look="caution" text={t('cooling.action.none')} detail={t('cooling.action.needed')} />
       )}
       {withdrawn && <Notice silent icon="history" text={withdrawn} />}
       {clockBack && <Notice silent look="caution" icon="schedule" text={clockBack} />}
       <BatchHistory batch={batch} profile={profile} />
       {step === 'note' && (
-        <AddNoteSheet
-          about={batch.id}
-          ofBatch
-          corrective={isOpenFail(batch)}
-          profile={profile}
-          onClose={close}
-        />
+        <AddNoteSheet about={batch.id} ofBatch corrective={open} profile={profile} onClose={close} />
       )}
       {step === 'end' && <EndEarlySheet batch={batch} profile={profile} onClose={close} />}
     </Screen>
-  );
-}
-
-export function BatchScreen({ route, navigation }: Props) {
-  const { t } = useTranslation();
-  const found = useBatch(route.params.batchId);
-  return found.data ? (
-    <Detail {...found.data} navigation={navigation} />
-  ) : (
-    <PendingScreen title={t('cooling.batch')} query={found} />
   );
 }

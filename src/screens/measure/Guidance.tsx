@@ -11,7 +11,7 @@ import { checkFor } from '../../domain/day/agenda';
 import { isOnTime } from '../../domain/day/checks';
 import { lacks } from '../../domain/day/progress';
 import type { User } from '../../domain/profile/profile';
-import { useLastAccuracyTest } from '../../hooks/useAccuracy';
+import { useLastAccuracyTest } from '../../hooks/useDay';
 import { useLinkState, useSelection, useSideStep, useUser } from '../../hooks/useMeasuring';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';

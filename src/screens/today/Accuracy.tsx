@@ -1,28 +1,25 @@
 import { useState } from 'react';
 
 import { Button } from '../../components/Button';
-import { Pending } from '../../components/Pending';
 import { Section } from '../../components/Section';
 import { TaskRow } from '../../components/TaskRow';
 import { isDue, type AccuracyTest } from '../../domain/accuracy/accuracyTest';
 import { dotted } from '../../domain/basics/text';
-import type { Agenda } from '../../domain/day/agenda';
-import { dayOf, type Day } from '../../domain/basics/time';
-import { useAccuracyTestsOn } from '../../hooks/useAccuracy';
 import { useDisplay } from '../../hooks/useSettings';
 import { testResultWord, describePoints, describeStanding } from '../../language/accuracy';
 import { AccuracyTestSheet } from '../shared/accuracy/AccuracyTestSheet';
+import type { ShownDay } from './shownDay';
 
 /** A day's accuracy tests. Today also says how each thermometer stands, and starts a test. */
-export function Accuracy({ day, agenda: { profile, now, accuracy } }: { day: Day; agenda: Agenda }) {
+export function Accuracy({
+  record: { day, isToday, accuracyTests },
+  agenda: { profile, accuracy },
+}: ShownDay) {
   const display = useDisplay();
   const { t } = display;
-  const made = useAccuracyTestsOn(profile.id, day);
   const [starting, setStarting] = useState<{ typedName?: string }>();
-  const isToday = day === dayOf(now);
   const standing = isToday ? accuracy : [];
-  const earlier = (made.data ?? []).filter(({ id }) => !standing.some((last) => last.id === id)).reverse();
-  if (made.error) return <Pending query={made} />;
+  const earlier = accuracyTests.filter(({ id }) => !standing.some((last) => last.id === id)).reverse();
   if (!isToday && earlier.length === 0) return null;
 
   const figuresOf = (test: AccuracyTest) =>

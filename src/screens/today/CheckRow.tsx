@@ -1,4 +1,4 @@
-import { TaskRow } from '../../components/TaskRow';
+import { TaskRow, type TaskRowProps } from '../../components/TaskRow';
 import { isWaiting, type Check } from '../../domain/day/checks';
 import { checkTitle, describeCheck } from '../../language/day';
 import { answeredCount } from '../../domain/day/progress';
@@ -15,7 +15,7 @@ const LOOKS = {
   closed: { icon: 'do-not-disturb-on', tone: 'faint' },
 } as const;
 
-export function CheckRow({ check, onPress }: { check: Check; onPress?(): void }) {
+export function CheckRow({ check, ...row }: { check: Check } & Partial<TaskRowProps>) {
   const display = useDisplay();
   return (
     <TaskRow
@@ -24,7 +24,7 @@ export function CheckRow({ check, onPress }: { check: Check; onPress?(): void })
       title={checkTitle(check, display)}
       detail={describeCheck(check, display)}
       share={isWaiting(check) ? answeredCount(check) / check.items.length : undefined}
-      onPress={onPress}
+      {...row}
     />
   );
 }

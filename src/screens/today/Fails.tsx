@@ -2,19 +2,18 @@ import { AppText } from '../../components/AppText';
 import { Section } from '../../components/Section';
 import { TaskRow } from '../../components/TaskRow';
 import { fullLabel } from '../../domain/basics/text';
-import { dayOf } from '../../domain/basics/time';
-import type { Agenda } from '../../domain/day/agenda';
-import { type DayRecord, glanceAt } from '../../domain/day/days';
+import { glanceAt } from '../../domain/day/days';
 import { needsAction } from '../../domain/day/fails';
 import { deletionIn } from '../../domain/journal/amendments';
 import { useOpenReading } from '../../hooks/useReadings';
 import { useDisplay } from '../../hooks/useSettings';
 import { describeFailEnd, describeFailing, describeValueAt } from '../../language/fails';
 import { describeDeletion } from '../../language/readings';
+import type { ShownDay } from './shownDay';
 
 const MOST_LISTED = 20;
 
-export function DeletedFails({ record }: { record: DayRecord }) {
+export function DeletedFails({ record }: Pick<ShownDay, 'record'>) {
   const display = useDisplay();
   const { t } = display;
   return glanceAt(record).deletedFails.map((reading) => (
@@ -29,18 +28,12 @@ export function DeletedFails({ record }: { record: DayRecord }) {
 }
 
 /** The day's fails that need no action, after the items that are still failing today. Open fails have cards of their own. */
-export function Fails({
-  record,
-  agenda: { failing, openFails, now },
-}: {
-  record: DayRecord;
-  agenda: Agenda;
-}) {
+export function Fails({ record, agenda: { failing, openFails, now } }: ShownDay) {
   const display = useDisplay();
   const { t } = display;
   const openReading = useOpenReading();
   const stillFailing = failing.filter(
-    ({ id }) => record.day === dayOf(now) && !openFails.some(({ latest }) => latest.id === id),
+    ({ id }) => record.isToday && !openFails.some(({ latest }) => latest.id === id),
   );
   const ended = record.fails.filter(
     (fail) => !needsAction(fail) && !stillFailing.some(({ id }) => id === fail.latest.id),

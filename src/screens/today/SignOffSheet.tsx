@@ -1,99 +1,72 @@
 import { useState } from 'react';
 
-import { DiscardDialog } from '../../components/ConfirmDialog';
-import { Field } from '../../components/Field';
+import { NoteField } from '../../components/NoteField';
 import { TaskRow } from '../../components/TaskRow';
+import { dotted, fullLabel, tidy } from '../../domain/basics/text';
 import { isOpenFail, isRunning } from '../../domain/cooling/batch';
-import type { Agenda } from '../../domain/day/agenda';
-import type { DayRecord } from '../../domain/day/days';
 import { needsAction } from '../../domain/day/fails';
-import { describeDay } from '../../language/day';
 import { noteProblem } from '../../domain/readings/note';
-import { fullLabel, tidy } from '../../domain/basics/text';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
 import { batchTitle, describeProgress } from '../../language/cooling';
-import { describeProblem } from '../../language/errors';
+import { describeDay } from '../../language/day';
 import { describeFail } from '../../language/fails';
+import { SigningSheet } from '../shared/day/SigningSheet';
 import { CheckRow } from './CheckRow';
 import { DeletedFails } from './Fails';
-import { SigningSheet } from '../shared/day/SigningSheet';
+import type { ShownDay } from './shownDay';
 
-interface SignOffSheetProps {
-  record: DayRecord;
-  agenda: Agenda;
-  onClose(): void;
+/** What went wrong on the day, and what is unfinished. */
+function Shortcomings({ record, agenda: { now } }: ShownDay) {
+  const display = useDisplay();
+  const { t } = display;
+  const openFail = (id: string, label: string, detail: string) => (
+    <TaskRow key={id} icon="warning" tone="fail" title={t('day.fail.open', { label })} detail={detail} />
+  );
+  return (
+    <>
+      {record.checks
+        .filter(({ state }) => state === 'missed' || state === 'late' || state === 'overdue')
+        .map((check) => (
+          <CheckRow key={check.id} check={check} />
+        ))}
+      {record.fails
+        .filter(needsAction)
+        .map((fail) => openFail(fail.id, fullLabel(fail.latest), describeFail(fail, now, display)))}
+      {record.batches
+        .filter(isOpenFail)
+        .map((batch) => openFail(batch.id, batchTitle(batch), describeProgress(batch, display)))}
+      <DeletedFails record={record} />
+      {record.batches.filter(isRunning).map((batch) => (
+        <TaskRow
+          key={batch.id}
+          icon="ac-unit"
+          title={batchTitle(batch)}
+          detail={dotted(t('day.signOff.stillCooling'), describeProgress(batch, display))}
+        />
+      ))}
+    </>
+  );
 }
 
-/** The name goes under what the day still lacks. */
-export function SignOffSheet({ record, agenda, onClose }: SignOffSheetProps) {
-  const { profile, now } = agenda;
+export function SignOffSheet({ record, agenda, onClose }: ShownDay & { onClose(): void }) {
   const { day } = useServices();
   const display = useDisplay();
   const { t } = display;
   const [comment, setComment] = useState('');
-  const [discarding, setDiscarding] = useState(false);
-  const problem = describeProblem(noteProblem(comment), t);
-  const { batches, checks } = record;
-  const openFails = [
-    ...record.fails.filter(needsAction).map((fail) => ({
-      id: fail.id,
-      name: fullLabel(fail.latest),
-      detail: describeFail(fail, now, display),
-    })),
-    ...batches
-      .filter(isOpenFail)
-      .map((batch) => ({ id: batch.id, name: batchTitle(batch), detail: describeProgress(batch, display) })),
-  ];
   return (
-    <>
-      <SigningSheet
-        deliberate
-        profile={profile}
-        title={t('day.signOff.title', { date: display.day(record.day) })}
-        text={describeDay(record, display)}
-        confirmLabel={t('day.signOff.confirm')}
-        disabled={!!problem}
-        field={
-          <Field
-            hideLabel
-            label={t('day.signOff.comment')}
-            placeholder={t('day.signOff.commentHint')}
-            returnKeyType="done"
-            value={comment}
-            error={problem}
-            onChangeText={setComment}
-          />
-        }
-        write={(by) => day.signOff(profile.id, record, by, tidy(comment))}
-        onDone={onClose}
-        onCancel={() => (tidy(comment) ? setDiscarding(true) : onClose())}
-      >
-        {checks
-          .filter(({ state }) => state === 'missed' || state === 'late' || state === 'overdue')
-          .map((check) => (
-            <CheckRow key={check.id} check={check} />
-          ))}
-        {openFails.map(({ id, name, detail }) => (
-          <TaskRow
-            key={id}
-            icon="warning"
-            tone="fail"
-            title={t('day.fail.open', { label: name })}
-            detail={detail}
-          />
-        ))}
-        <DeletedFails record={record} />
-        {batches.filter(isRunning).map((batch) => (
-          <TaskRow
-            key={batch.id}
-            icon="ac-unit"
-            title={batchTitle(batch)}
-            detail={`${t('day.signOff.stillCooling')} · ${describeProgress(batch, display)}`}
-          />
-        ))}
-      </SigningSheet>
-      {discarding && <DiscardDialog onDiscard={onClose} onKeep={() => setDiscarding(false)} />}
-    </>
+    <SigningSheet
+      deliberate
+      profile={agenda.profile}
+      title={t('day.signOff.title', { date: display.day(record.day) })}
+      text={describeDay(record, display)}
+      summary={<Shortcomings record={record} agenda={agenda} />}
+      submitLabel={t('day.signOff.confirm')}
+      disabled={!!noteProblem(comment)}
+      unsaved={!!tidy(comment)}
+      footer={<NoteField label={t('day.signOff.comment')} text={comment} onChange={setComment} />}
+      write={(by) => day.signOff(agenda.profile.id, record, by, tidy(comment))}
+      onClose={onClose}
+    />
   );
 }

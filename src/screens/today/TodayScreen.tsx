@@ -18,7 +18,7 @@ import { useDisplay } from '../../hooks/useSettings';
 import { nameDay } from '../../language/common';
 import { LimitNews } from '../shared/backup/LimitNews';
 import { RestoringNotice } from '../shared/backup/RestoringNotice';
-import { DayMenu } from './Closing';
+import { DayMenu } from './DayMenu';
 import { DAYS_IN_STRIP, DayPicker } from './DayPicker';
 import { DayView } from './DayView';
 import { GoToDaySheet } from './GoToDaySheet';

@@ -95,12 +95,8 @@ export function createAgendas({ db, changes, watchClock }: Core, pairedProbeId: 
       const [last, probeId] = [kept.get(profileId), pairedProbeId()];
       const next = last && last.probeId === probeId && (await carriedOnWithBatches(sql, last, now));
       if (next) return Object.assign(last, { agenda: next, readings: [] });
-      const fresh = {
-        agenda: await readAfresh(sql, profileId, now, probeId),
-        probeId,
-        readings: [],
-        otherDays: {},
-      };
+      const agenda = await readAfresh(sql, profileId, now, probeId);
+      const fresh = { agenda, probeId, readings: [], otherDays: {} };
       kept.set(profileId, fresh);
       return fresh;
     },

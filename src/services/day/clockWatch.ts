@@ -26,7 +26,7 @@ export function createClockWatch({ clock, newId, changes, serverClock, report }:
 
   async function tellBatches(sql: Sql, now: Stamp, lost: number) {
     const phoneId = await thisPhone(sql);
-    // A fast clock that has been put right gains no time on a batch that another phone started.
+    // Correcting a fast clock must not shorten a batch that another phone started at the true time.
     const putRight =
       last && last.serverTime < last.instant && now.instant > last.serverTime - MOST_CLOCK_DIFFERENCE_MS;
     const batches = (await batchesInQuestion(sql, now)).filter(

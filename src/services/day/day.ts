@@ -1,4 +1,5 @@
 import { refuseWhileRestoring } from '../../db/backup/streams';
+import { lastAccuracyTest } from '../../db/day/accuracy';
 import { readDays } from '../../db/day/days';
 import { failsOfReadings, needingActionBefore } from '../../db/readings/fails';
 import { lastReadingHere } from '../../db/readings/storingOrder';
@@ -100,6 +101,9 @@ export function createDay(
 
     lastReadingHere: (profileId: string) => db.runFirst((sql) => lastReadingHere(sql, profileId)),
 
+    lastTest: (profileId: string, probeId: string | null) =>
+      db.run(async (sql) => (await lastAccuracyTest(sql, profileId, probeId)) ?? null),
+
     /** The newest of the open fails that the agenda only counts. */
     olderFails: (profileId: string, most: number): Promise<Fail[]> =>
       db.run(async (sql) => {
@@ -135,26 +139,14 @@ export function createDay(
 
     /** Withdraws a Not in use or a Closed, from each phone that said it. */
     async takeBack(said: readonly Said[], by: string) {
-      const [first, ...others] = said.map(({ id, profileId }) => ({
-        kind: 'takenBack',
-        profileId,
-        about: id,
-        by,
-      }));
-      if (first) await journal.add(first, ...others);
+      const entries = said.map(({ id, profileId }) => ({ kind: 'takenBack', profileId, about: id, by }));
+      if (entries[0]) await journal.add(entries[0], ...entries.slice(1));
     },
 
     /** Signs the day as it was shown, so that whatever arrived meanwhile counts as a change. */
-    async signOff(profileId: string, { day, fingerprint }: DayRecord, by: string, comment: string) {
+    async signOff(profileId: string, { day, fingerprint: seen }: DayRecord, by: string, comment: string) {
       await db.run((sql) => refuseWhileRestoring(sql, profileId));
-      return journal.add({
-        kind: 'signOff',
-        profileId,
-        day,
-        by,
-        seen: fingerprint,
-        ...(comment && { comment }),
-      });
+      await journal.add({ kind: 'signOff', profileId, day, by, seen, ...(comment && { comment }) });
     },
   };
 }

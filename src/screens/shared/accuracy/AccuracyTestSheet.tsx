@@ -1,18 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ButtonRow } from '../../../components/Button';
 import { Chip, Chips } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
+import { FormSheet } from '../../../components/FormSheet';
 import { ListRow } from '../../../components/ListRow';
 import { Pending } from '../../../components/Pending';
 import { StepSheet } from '../../../components/StepSheet';
 import { AppText } from '../../../components/AppText';
-import { ACCURATE_WITHIN, type LastTest } from '../../../domain/accuracy/accuracyTest';
+import { ACCURATE_WITHIN } from '../../../domain/accuracy/accuracyTest';
 import { firstPlan, readPlan } from '../../../domain/accuracy/plan';
 import { formatDifference, unitSign } from '../../../domain/basics/temperature';
-import { useAgenda } from '../../../hooks/useDay';
+import type { Agenda } from '../../../domain/day/agenda';
+import { useAgenda, useStartTask } from '../../../hooks/useDay';
 import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 import { describeProblem } from '../../../language/errors';
@@ -24,32 +24,30 @@ interface AccuracyTestSheetProps {
   onClose(): void;
 }
 
-interface PlanSheetProps extends AccuracyTestSheetProps {
-  lastTests: LastTest[];
-  probeName?: string;
-}
-
-function PlanSheet({ profileId, lastTests, probeName, typedName, onClose }: PlanSheetProps) {
-  const navigation = useNavigation<ScreenProps<'Today'>['navigation']>();
+function PlanSheet({ agenda, profileId, typedName, onClose }: AccuracyTestSheetProps & { agenda: Agenda }) {
+  const startTask = useStartTask(profileId);
   const { t, unit } = useDisplay();
+  const probeName = useServices().measuring.linkOf(agenda.profile).store.getState().device?.name;
   const [form, setForm] = useState(() =>
-    firstPlan(lastTests, unit, typedName ?? (probeName ? undefined : '')),
+    firstPlan(agenda.accuracy, unit, typedName ?? (probeName ? undefined : '')),
   );
   const [tried, setTried] = useState(false);
   const change = (changes: Partial<typeof form>) => setForm({ ...form, ...changes });
   const { plan, problems } = readPlan(form, unit);
-  const names = lastTests.filter(({ typed }) => typed).map(({ thermometerName }) => thermometerName);
+  const names = agenda.accuracy.filter(({ typed }) => typed).map(({ thermometerName }) => thermometerName);
 
   function start() {
     if (!plan) return setTried(true);
     onClose();
-    navigation.popTo('Measure', { profileId, task: { kind: 'accuracy', ...plan } });
+    startTask({ kind: 'accuracy', ...plan });
   }
 
   return (
-    <StepSheet
+    <FormSheet
       title={t('accuracy.check')}
-      onDismiss={onClose}
+      submitLabel={t('accuracy.plan.start')}
+      onSubmit={start}
+      onClose={onClose}
       footer={
         <>
           {form.typed && (
@@ -75,10 +73,6 @@ function PlanSheet({ profileId, lastTests, probeName, typedName, onClose }: Plan
               onChangeText={(boilingAt) => change({ boilingAt })}
             />
           )}
-          <ButtonRow>
-            <Button look="outline" label={t('common.cancel')} onPress={onClose} />
-            <Button label={t('accuracy.plan.start')} onPress={start} />
-          </ButtonRow>
         </>
       }
     >
@@ -111,7 +105,7 @@ function PlanSheet({ profileId, lastTests, probeName, typedName, onClose }: Plan
         choice={{ role: 'switch', checked: form.boils }}
         onPress={() => change({ boils: !form.boils })}
       />
-    </StepSheet>
+    </FormSheet>
   );
 }
 
@@ -119,11 +113,7 @@ function PlanSheet({ profileId, lastTests, probeName, typedName, onClose }: Plan
 export function AccuracyTestSheet(props: AccuracyTestSheetProps) {
   const { t } = useTranslation();
   const agenda = useAgenda(props.profileId);
-  const { measuring } = useServices();
-  if (agenda.data) {
-    const probe = measuring.linkOf(agenda.data.profile).store.getState().device;
-    return <PlanSheet {...props} lastTests={agenda.data.accuracy} probeName={probe?.name} />;
-  }
+  if (agenda.data) return <PlanSheet {...props} agenda={agenda.data} />;
   return (
     agenda.error && (
       <StepSheet title={t('accuracy.check')} onDismiss={props.onClose}>

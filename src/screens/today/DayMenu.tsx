@@ -3,18 +3,12 @@ import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { StepSheet } from '../../components/StepSheet';
-import type { Agenda } from '../../domain/day/agenda';
 import { canClose, type DayRecord } from '../../domain/day/days';
-import { describeClosed } from '../../language/day';
 import { dayOf, type Stamp } from '../../domain/basics/time';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
 import { SigningSheet } from '../shared/day/SigningSheet';
-
-interface ClosingProps {
-  record: DayRecord;
-  agenda: Agenda;
-}
+import type { ShownDay } from './shownDay';
 
 function whatClosingDoes({ day, worked, closed }: DayRecord, now: Stamp) {
   if (closed.length > 0) return 'already';
@@ -23,7 +17,7 @@ function whatClosingDoes({ day, worked, closed }: DayRecord, now: Stamp) {
 }
 
 /** The chosen day's menu, where the kitchen is said to be closed. */
-export function DayMenu({ record, agenda: { profile, now }, onClose }: ClosingProps & { onClose(): void }) {
+export function DayMenu({ record, agenda: { profile, now }, onClose }: ShownDay & { onClose(): void }) {
   const { day } = useServices();
   const display = useDisplay();
   const { t } = display;
@@ -36,9 +30,9 @@ export function DayMenu({ record, agenda: { profile, now }, onClose }: ClosingPr
         profile={profile}
         title={t('day.closed.title', { date })}
         text={text}
-        confirmLabel={t('day.closed.confirm')}
+        submitLabel={t('day.closed.confirm')}
         write={(by) => day.close(profile.id, record.day, by)}
-        onDone={onClose}
+        onClose={onClose}
       />
     );
   return (
@@ -60,36 +54,5 @@ export function DayMenu({ record, agenda: { profile, now }, onClose }: ClosingPr
         }
       />
     </StepSheet>
-  );
-}
-
-/** Says who marked the day Closed, and takes that back. */
-export function ClosedRow({ record, agenda: { profile } }: ClosingProps) {
-  const { day } = useServices();
-  const display = useDisplay();
-  const { t } = display;
-  const date = display.day(record.day);
-  const [takingBack, setTakingBack] = useState(false);
-  const [closed] = record.closed;
-  return (
-    <>
-      {closed && (
-        <ListRow
-          icon="do-not-disturb-on"
-          title={describeClosed(closed, display)}
-          trailing={<Button look="quiet" label={t('day.undo')} onPress={() => setTakingBack(true)} />}
-        />
-      )}
-      {takingBack && (
-        <SigningSheet
-          profile={profile}
-          title={t('day.closed.undo.title')}
-          text={t('day.closed.undo.text', { date })}
-          confirmLabel={t('day.undo')}
-          write={(by) => day.takeBack(record.closed, by)}
-          onDone={() => setTakingBack(false)}
-        />
-      )}
-    </>
   );
 }
