@@ -1,5 +1,5 @@
 // Profiles as `/profiles` takes and gives them: one whole document.
-import { sql, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 
 import {
   profileFromWire,
@@ -14,8 +14,9 @@ import { editFor } from '../src/domain/journal/editFor';
 import { ofKind, type Entry } from '../src/domain/journal/entry';
 import { projectProfile } from '../src/domain/journal/project';
 import { apartEntry } from '../src/domain/journal/sameKitchen';
-import { hasTooManyValues, LARGEST_ENTRY } from '../src/domain/journal/size';
-import { entriesOf, streamsOf, type Db, type Tables } from './db/schema';
+import { hasTooManyValues } from '../src/domain/journal/size';
+import { streamsOf, type Db, type Tables } from './db/schema';
+import { findAbout, MOST_READ } from './journal/about';
 import { appendPosts, lockAccount } from './journal/append';
 import { nextAfter, PAGE_SIZE } from './paging';
 import { withPostedChanges } from './postedChanges';
@@ -45,31 +46,15 @@ async function keepPost(db: Db, accountId: string, posted: WireProfile) {
     .execute();
 }
 
-/** In characters: over 60 times the largest checklist. Without it, enough large edits would exhaust the memory. */
-const MOST_READ_OF_A_KITCHEN = 16_000_000;
-
-/** The entries about a profile itself. If they do not all fit in the room, the largest are left out. */
-function findAbout(db: Db, accountId: string, profileId: string, room: number) {
-  const sizes = entriesOf(db, accountId)
-    .select(['id', sql<number>`sum(size) OVER (ORDER BY size, arrival)`.as('total')])
-    .where('about', '=', profileId)
-    .where('size', '<=', LARGEST_ENTRY);
-  return entriesOf(db, accountId)
-    .select(['body', 'as_posted'])
-    .where('id', 'in', db.selectFrom(sizes.as('sizes')).select('id').where('total', '<=', room))
-    .orderBy('arrival')
-    .execute();
-}
-
 /** What was said of a profile, and of every profile that it is joined to. Only what can be read stays in memory. */
 async function findEdits(db: Db, accountId: string, profileId: string) {
   const ids = new Set([profileId]);
   const [edits, apartFrom]: [Edit[], string[]] = [[], []];
-  let room = MOST_READ_OF_A_KITCHEN;
+  let room = MOST_READ;
   /** Nothing but `POST /profiles` has changed it. */
   let onlyPosted = true;
   for (const id of ids) {
-    for (const { body, as_posted } of await findAbout(db, accountId, id, room)) {
+    for (const { body, as_posted } of await findAbout(db, accountId, [id], room)) {
       const found: Entry[] = hasTooManyValues(body) ? [] : [JSON.parse(body)];
       edits.push(...ofKind(editEntry, found));
       apartFrom.push(...ofKind(apartEntry, found).map(({ other }) => other));

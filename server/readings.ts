@@ -14,9 +14,9 @@ import { laterNotes, mergeNotes, noteEntry } from '../src/domain/journal/amendme
 import { ofKind, type Entry } from '../src/domain/journal/entry';
 import type { ReadingEntry } from '../src/domain/journal/readingEntry';
 import { unsignedAmendments } from '../src/domain/journal/frozen';
-import { LARGEST_ENTRY } from '../src/domain/journal/size';
 import { joinNote } from '../src/domain/readings/reading';
 import { entriesOf, type Db, type Tables } from './db/schema';
+import { findAbout } from './journal/about';
 import type { Appender } from './journal/append';
 import { postOfReading } from './journal/posts';
 import { nextAfter, PAGE_SIZE, withinSize } from './paging';
@@ -43,13 +43,8 @@ function toWire(row: Selectable<Tables['entries']>, amendments: Entry[]): WireRe
 async function loadReadings(db: Db, accountId: string, ids: string[]) {
   if (ids.length === 0) return [];
   const rows = await entriesOf(db, accountId).selectAll().where('id', 'in', ids).execute();
-  const found = await entriesOf(db, accountId)
-    .select(['about', 'arrival', 'body'])
-    .where('about', 'in', ids)
-    .where('size', '<=', LARGEST_ENTRY)
-    .execute();
   const amendments = new Map(ids.map((id) => [id, [] as Entry[]]));
-  for (const { about, body } of found.sort((a, b) => Number(a.arrival) - Number(b.arrival)))
+  for (const { about, body } of await findAbout(db, accountId, ids))
     amendments.get(about!)!.push(JSON.parse(body));
   const readings = new Map(rows.filter(({ role }) => role === 'reading').map((row) => [row.id, row]));
   return ids.flatMap((id) => readings.get(id) ?? []).map((row) => toWire(row, amendments.get(row.id)!));

@@ -9,10 +9,12 @@ import { openDatabase } from '../../server/db/open';
 import { createAppender } from '../../server/journal/append';
 import { findNews } from '../../server/journal/news';
 import { pageOfProfiles } from '../../server/profiles';
+import { findReading } from '../../server/readings';
 import { FORMAT, sealOf } from '../../src/domain/backup/file/format';
 import { editFor } from '../../src/domain/journal/editFor';
+import type { Entry } from '../../src/domain/journal/entry';
 import { backupFileOn } from './backupFile';
-import { aProfile, NOON } from './builders';
+import { aProfile, aReading, NOON } from './builders';
 import { createTestCore } from './core';
 import { newDataDir } from './server';
 import { ACCOUNT } from './syncApi';
@@ -38,13 +40,13 @@ async function previewOf(edits: number, objects: number) {
     );
 }
 
-/** Stores this body many times before a real edit, whatever its size, as 1.1.0 would have. */
-async function serverWith(count: number, body: string) {
+/** Stores many copies of an entry with this body, whatever its size, as 1.1.0 would have. Then it stores the entry. */
+async function serverWith(count: number, body: string, entry: Entry = edit) {
   const { db } = await openDatabase({ dataDir: newDataDir() });
   await addAccount(db, ACCOUNT.email, ACCOUNT.password);
   const { id: accountId } = await db.selectFrom('accounts').select('id').executeTakeFirstOrThrow();
-  const copies = Array.from({ length: count }, () => ({ ...edit, id: randomUUID() }));
-  await createAppender(db, accountId)([{ entries: [...copies, edit] }]);
+  const copies = Array.from({ length: count }, () => ({ ...entry, id: randomUUID() }));
+  await createAppender(db, accountId)([{ entries: [...copies, entry] }]);
   await sql`PRAGMA synchronous = OFF`.execute(db);
   for (const { id } of copies)
     await db.updateTable('entries').set({ body, size: body.length }).where('id', '=', id).execute();
@@ -75,12 +77,30 @@ async function listAmongLargeEdits() {
   return profiles[0]!.name;
 }
 
+async function readAmongLargeDeletions() {
+  const reading = { ...aReading(profile), kind: 'reading', ordinal: 1 };
+  const deletion = { id: randomUUID(), profileId: profile.id, kind: 'deletion', about: reading.id, ...stamp };
+  const { db, accountId } = await serverWith(
+    200,
+    JSON.stringify({ ...deletion, reason: 'x'.repeat(1.9e6) }),
+    deletion,
+  );
+  await createAppender(db, accountId)([{ entries: [reading] }]);
+  const { deleted } = await findReading(db, accountId, reading.id);
+  await db.destroy();
+  return deleted;
+}
+
 async function main() {
   const files = {
     filePastLimit: await previewOf(8, 1_300_000),
     fileWithinLimit: await previewOf(150, 49_000),
   };
-  const server = { ...(await serverWithPaddedEdits()), listedAmongLarge: await listAmongLargeEdits() };
+  const server = {
+    ...(await serverWithPaddedEdits()),
+    listedAmongLarge: await listAmongLargeEdits(),
+    deletedAmongLarge: await readAmongLargeDeletions(),
+  };
   console.log(JSON.stringify({ ...files, ...server }));
 }
 

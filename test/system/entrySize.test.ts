@@ -87,5 +87,6 @@ test('padded edits, in a file or on a server, are dealt with under a heap of 256
     listed: 'Harbour Kitchen',
     fetched: 1,
     listedAmongLarge: 'Harbour Kitchen',
+    deletedAmongLarge: true,
   });
 });
