@@ -13,10 +13,12 @@ import { checkAt } from '../services/measuring/place';
 import { useAwakeScreen } from './useAwakeScreen';
 import { useServices } from './useServices';
 
-export type { Draft, FlowAt } from '../services/measuring/flow';
+export { hasTooMuchText, type Draft, type FlowAt } from '../services/measuring/flow';
 export type { Subject } from '../services/measuring/subject';
 
-export const useSelection = () => useStore(useServices().measuring.selection.store);
+export const useMeasuring = () => useServices().measuring;
+
+export const useSelection = () => useStore(useMeasuring().selection.store);
 
 export const useUser = () => useCurrentUser(useSelection().profile?.id ?? '');
 
@@ -32,32 +34,34 @@ export function useTasks() {
   return agenda ? tasksOf(agenda, probeId) : [];
 }
 
-export const useCapture = () => useStore(useServices().measuring.capture.store);
+export const useCapture = () => useStore(useMeasuring().capture.store);
 
 /** Changes with every sample, so only the readout itself should use it. */
-export const useReadout = () => useStore(useServices().measuring.readout);
+export const useReadout = () => useStore(useMeasuring().readout);
 
-export const useScreenReaderOn = () => useStore(useServices().measuring.screenReaderOn);
+export const useScreenReaderOn = () => useStore(useMeasuring().screenReaderOn);
 
 export const usePracticeProbe = () => useStore(useServices().probes.practiceProbe.store);
 
 /** The link that the current profile measures with. */
 export function useLink() {
-  const { measuring } = useServices();
+  const measuring = useMeasuring();
   return useStore(measuring.selection.store, ({ profile }) => measuring.linkOf(profile));
 }
 
 /** Pick only what is shown: the whole state changes with every sample. */
 export const useLinkState = <Picked>(pick: (state: LinkState) => Picked) => useStore(useLink().store, pick);
 
+export const useLinkCanStore = () => useLinkState(linkCanStore);
+
 /** The first thing that stops a reading from the probe, or a typed one. `busy` is a reading under way. */
 export function useStoreObstacle(source: 'probe' | 'manual') {
-  const { measuring } = useServices();
+  const measuring = useMeasuring();
   const user = useUser();
   const subject = useStore(measuring.selection.store, (selection) => selection.subject);
   const free = useStore(measuring.capture.store, canBegin);
   const hasValue = useStore(measuring.readout, ({ sample }) => sample !== null);
-  const live = useLinkState(linkCanStore);
+  const live = useLinkCanStore();
   const probeId = useLinkState(({ device }) => device?.identity ?? '');
   if (!user) return 'user';
   if (!subject) return 'item';
@@ -67,18 +71,17 @@ export function useStoreObstacle(source: 'probe' | 'manual') {
 }
 
 /** Whether Store would take the live value without a warning. */
-export const useSettled = () =>
-  useStore(useServices().measuring.readout, ({ stable, creep }) => stable && !creep);
+export const useSettled = () => useStore(useMeasuring().readout, ({ stable, creep }) => stable && !creep);
 
 /** For whatever takes the cook's attention from the live value, for as long as it is open. */
 export function useSideStep(open = true) {
-  const { measuring } = useServices();
+  const measuring = useMeasuring();
   useEffect(() => (open ? measuring.stepAside() : undefined), [measuring, open]);
 }
 
 /** Runs the measuring job for a profile. */
 export function useMeasuringSession(profile: Profile) {
-  const { measuring } = useServices();
+  const measuring = useMeasuring();
   const focused = useIsFocused();
   const live = useStore(measuring.linkOf(profile).store, ({ status }) => status === 'live');
 

@@ -52,7 +52,6 @@ export default {
   },
   readout: {
     limits: 'Limits {{limits}}',
-    outOfRange: 'Out of range',
     range: 'The probe measures only {{range}}',
     unmoved: "Probe hasn't moved since {{label}}",
     seldom: 'The probe sends values too slowly',
@@ -74,7 +73,6 @@ export default {
     pair: 'Pair probe',
     lost: 'Probe lost',
     retrying: 'Reconnecting, {{retry}} of {{most}}',
-    reconnect: 'Reconnect',
     waiting: 'Waiting for the probe',
   },
   unitCheck: {
@@ -113,7 +111,7 @@ export default {
     recovered: 'The app closed before this reading was stored',
     finishHere: 'Finish here. The temperature and time are kept.',
     notSaved:
-      '{{label}}, {{value}}, is not saved yet. If the phone is full, free some space. Then tap Retry.',
+      '{{label}}, {{value}}, is not stored yet. If the phone is full, free some space. Then tap Retry.',
     retry: 'Retry',
     cancel: 'Cancel reading',
   },

@@ -55,7 +55,6 @@ export default {
   },
   readout: {
     limits: 'Límites: {{limits}}',
-    outOfRange: 'Fuera de rango',
     range: 'El termómetro solo mide de {{range}}',
     unmoved: 'Termómetro aún en: {{label}}',
     seldom: 'El termómetro envía datos muy lento',
@@ -77,7 +76,6 @@ export default {
     pair: 'Vincular',
     lost: 'Termómetro sin señal',
     retrying: 'Intento {{retry}} de {{most}}',
-    reconnect: 'Reconectar',
     waiting: 'Esperando al termómetro',
   },
   unitCheck: {

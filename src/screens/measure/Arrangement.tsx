@@ -2,14 +2,13 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Notice } from '../../components/Notice';
 import { useSelection, useUser } from '../../hooks/useMeasuring';
 import { useLayout } from '../../theme/layout';
 import { ItemBox } from './pickers/ItemBox';
 import { UserBox } from './pickers/UserBox';
 import { Digits, ReadoutLine } from './readout/Digits';
+import { LinkNotice } from './readout/LinkNotice';
 import { Readout } from './readout/Readout';
-import { useLinkNotice } from './readout/useLinkNotice';
 import { StoreButton } from './StoreButtons';
 
 /** What one column needs, at the usual text size, to show all but the lists. */
@@ -39,18 +38,16 @@ interface ArrangementProps {
   /** To do has tasks to show, so the readout gives up its room. */
   showsToDo: boolean;
   lesserButtons: ReactNode;
-  onCheckUnit(): void;
   /** The part that gives way, and scrolls. */
   children: ReactNode;
 }
 
 /** Keeps the digits, the item box and Store in view together, whatever the screen and the text size. */
-export function Arrangement({ showsToDo, lesserButtons, onCheckUnit, children }: ArrangementProps) {
+export function Arrangement({ showsToDo, lesserButtons, children }: ArrangementProps) {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const { short, cramped, textScale } = useLayout();
   const signedIn = !!useUser();
-  const linkNotice = useLinkNotice(onCheckUnit);
   const gap = short ? 'gap-1' : 'gap-2';
   const room = (height - top - bottom) / textScale;
   const oneColumn = !cramped && room >= (showsToDo ? LESSER_BUTTONS_HEIGHT : COLUMN_HEIGHT);
@@ -66,16 +63,16 @@ export function Arrangement({ showsToDo, lesserButtons, onCheckUnit, children }:
       <ReadoutLine />
     </View>
   ) : (
-    <>
+    // Where only one of them is in view, the readout's alert comes first once a user is chosen.
+    <View className={`${gap} ${squeezed && signedIn ? 'flex-col-reverse' : ''}`}>
       <UserBox />
-      <Readout onCheckUnit={onCheckUnit} />
-    </>
+      <Readout withoutDigits={squeezed} />
+    </View>
   );
 
   const toDo = showsToDo && (
     <>
-      {/* The header's chip is enough for a probe that is only unpaired or connecting. */}
-      {linkNotice?.look === 'caution' && <Notice {...linkNotice} />}
+      <LinkNotice brief />
       {children}
     </>
   );
@@ -96,15 +93,8 @@ export function Arrangement({ showsToDo, lesserButtons, onCheckUnit, children }:
           <ItemBox />
         </View>
         <Scroller gap={gap}>
-          {squeezed && showsToDo && userAndReadout}
+          {squeezed && userAndReadout}
           {!sideBySide && toDo}
-          {squeezed && !showsToDo && (
-            // Once there is a name, the alert matters more.
-            <View className={`${gap} ${signedIn ? 'flex-col-reverse' : ''}`}>
-              <UserBox />
-              <Readout withoutDigits onCheckUnit={onCheckUnit} />
-            </View>
-          )}
           {lesserScroll && lesserButtons}
           {!showsToDo && children}
         </Scroller>

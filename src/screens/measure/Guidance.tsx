@@ -12,37 +12,25 @@ import { isOnTime } from '../../domain/day/checks';
 import { lacks } from '../../domain/day/progress';
 import type { User } from '../../domain/profile/profile';
 import { useLastAccuracyTest } from '../../hooks/useDay';
-import { useLinkState, useSelection, useSideStep, useUser } from '../../hooks/useMeasuring';
-import { useServices } from '../../hooks/useServices';
+import { useLinkState, useMeasuring, useSelection, useSideStep, useUser } from '../../hooks/useMeasuring';
 import { useDisplay } from '../../hooks/useSettings';
 import { describeWait } from '../../language/day';
 import { AccuracyTestSheet } from '../shared/accuracy/AccuracyTestSheet';
 import { UserSheet } from './pickers/UserBox';
 
-/** Shows while the probe's fail stands. With a null, it speaks of typed values, and offers nothing. */
+/** Warns of a thermometer that failed its accuracy test. A null `probeId` is the one whose values are typed. */
 export function AccuracyCaution({ profileId, probeId }: { profileId: string; probeId: string | null }) {
   const { t } = useTranslation();
   const last = useLastAccuracyTest(profileId, probeId);
   const [checking, setChecking] = useState(false);
   useSideStep(checking);
+  const checkAgain = { label: t('measuring.accuracy.check'), onPress: () => setChecking(true) };
+  const caution = last?.typed
+    ? { text: t('measuring.accuracy.typedFailed', { name: last.thermometerName }) }
+    : { text: t('measuring.accuracy.probeFailed'), action: checkAgain };
   return (
     <>
-      {last?.failedIn && (
-        <Notice
-          testID="accuracy-caution"
-          look="caution"
-          text={
-            last.typed
-              ? t('measuring.accuracy.typedFailed', { name: last.thermometerName })
-              : t('measuring.accuracy.probeFailed')
-          }
-          action={
-            last.typed
-              ? undefined
-              : { label: t('measuring.accuracy.check'), onPress: () => setChecking(true) }
-          }
-        />
-      )}
+      {last?.failedIn && <Notice testID="accuracy-caution" look="caution" {...caution} />}
       {checking && <AccuracyTestSheet profileId={profileId} onClose={() => setChecking(false)} />}
     </>
   );
@@ -50,7 +38,7 @@ export function AccuracyCaution({ profileId, probeId }: { profileId: string; pro
 
 /** What to know about the selected item, below its box. */
 export function Guidance() {
-  const { selection } = useServices().measuring;
+  const { selection } = useMeasuring();
   const { profile, subject, agenda } = useSelection();
   const user = useUser();
   const caution = useLinkState((link) => link.caution);

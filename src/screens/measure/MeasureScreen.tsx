@@ -11,9 +11,8 @@ import { describeKitchenTime } from '../../language/day';
 import type { TaskRef } from '../../domain/measuring/task';
 import { isKnownAs, type Profile } from '../../domain/profile/profile';
 import { useInStep } from '../../hooks/useBackup';
-import { useMeasuringSession, useSelection } from '../../hooks/useMeasuring';
+import { useMeasuring, useMeasuringSession, useSelection } from '../../hooks/useMeasuring';
 import { useProfile } from '../../hooks/useProfiles';
-import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
 import { useLayout } from '../../theme/layout';
 import { WIDTHS } from '../../theme/tokens';
@@ -28,7 +27,6 @@ import { PracticeControls } from './PracticeControls';
 import { ProbeChip, TodayChip } from './HeaderChips';
 import { LesserButtons } from './StoreButtons';
 import { ToDo } from './ToDo';
-import { ConfirmUnitDialog } from './ConfirmUnitDialog';
 import { CaptureSteps } from './capture/CaptureSteps';
 import { ManualEntrySheet } from './capture/ManualEntrySheet';
 
@@ -53,7 +51,7 @@ function MissingLists() {
 /** Starts each task that the route is given, once. */
 function useTask(task: TaskRef | undefined) {
   const { t } = useTranslation();
-  const { selection } = useServices().measuring;
+  const { selection } = useMeasuring();
   const navigation = useNavigation<ScreenProps<'Measure'>['navigation']>();
   const toast = useToast();
   const start = useEffectEvent(async (given: TaskRef) => {
@@ -64,12 +62,11 @@ function useTask(task: TaskRef | undefined) {
 }
 
 function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
-  const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
   const { twoPanes } = useLayout();
   const display = useDisplay();
   const { t } = display;
-  const [open, setOpen] = useState<'manualEntry' | 'unitCheck' | null>(null);
+  const [typing, setTyping] = useState(false);
   useMeasuringSession(profile);
   useInStep();
   useTask(task);
@@ -78,7 +75,6 @@ function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
   if (!isKnownAs(profile, current?.id)) return null;
 
   const kitchenTime = agenda && describeKitchenTime(agenda, display);
-  const close = () => setOpen(null);
   const latest = <LatestReadings profileId={profile.id} headed={showsToDo || twoPanes} />;
 
   return (
@@ -98,13 +94,7 @@ function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
       <View className="flex-1 flex-row">
         <Arrangement
           showsToDo={showsToDo}
-          onCheckUnit={() => setOpen('unitCheck')}
-          lesserButtons={
-            <LesserButtons
-              onManualEntry={() => setOpen('manualEntry')}
-              onViewReadings={() => navigation.navigate('Readings', { profileId: profile.id })}
-            />
-          }
+          lesserButtons={<LesserButtons profileId={profile.id} onManualEntry={() => setTyping(true)} />}
         >
           <MissingLists />
           {/* A small phone has room for one notice, and a bad probe matters more than a bad clock. */}
@@ -127,8 +117,7 @@ function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
         </Arrangement>
         {twoPanes && <View className="flex-1 px-4 pb-2">{latest}</View>}
       </View>
-      {open === 'manualEntry' && <ManualEntrySheet onClose={close} />}
-      {open === 'unitCheck' && <ConfirmUnitDialog onClose={close} />}
+      {typing && <ManualEntrySheet onClose={() => setTyping(false)} />}
       <CaptureSteps />
     </Screen>
   );

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { useSelection, useSettled, useStoreObstacle } from '../../hooks/useMeasuring';
-import { useServices } from '../../hooks/useServices';
+import { useMeasuring, useSelection, useSettled, useStoreObstacle } from '../../hooks/useMeasuring';
 import { itemPicker } from './pickers/ItemChoice';
 import { UserSheet } from './pickers/UserBox';
 
@@ -43,7 +42,7 @@ function GatedButton({ obstacle, className, ...button }: GatedButtonProps) {
 
 export function StoreButton() {
   const { t } = useTranslation();
-  const { measuring } = useServices();
+  const measuring = useMeasuring();
   const obstacle = useStoreObstacle('probe');
   return (
     <GatedButton
@@ -57,14 +56,9 @@ export function StoreButton() {
   );
 }
 
-export function LesserButtons({
-  onManualEntry,
-  onViewReadings,
-}: {
-  onManualEntry(): void;
-  onViewReadings(): void;
-}) {
+export function LesserButtons({ profileId, onManualEntry }: { profileId: string; onManualEntry(): void }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <View className="flex-row gap-2">
       <GatedButton
@@ -78,7 +72,7 @@ export function LesserButtons({
         look="outline"
         className="flex-1"
         label={t('measuring.viewReadings')}
-        onPress={onViewReadings}
+        onPress={() => navigation.navigate('Readings', { profileId })}
       />
     </View>
   );

@@ -11,7 +11,7 @@ import { isRunning, type Batch } from '../../domain/cooling/batch';
 import type { Agenda, Task } from '../../domain/day/agenda';
 import { describeTask } from '../../language/day';
 import { answeredCount } from '../../domain/day/progress';
-import { useSelection, useSideStep, useTasks, useUser } from '../../hooks/useMeasuring';
+import { useMeasuring, useSelection, useSideStep, useTasks, useUser } from '../../hooks/useMeasuring';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
 import { describeError } from '../../language/errors';
@@ -32,7 +32,7 @@ const LOOKS = {
 
 /** A tap measures a running batch. It opens a batch that has failed, or that is selected already. */
 function CoolingRow({ batch, now, testID }: { batch: Batch; now: number; testID?: string }) {
-  const { selection } = useServices().measuring;
+  const { selection } = useMeasuring();
   const selected = useSelection().subject?.key === batch.id;
   const measure = () => void selection.start({ kind: 'batch', batchId: batch.id });
   return (
@@ -43,7 +43,8 @@ function CoolingRow({ batch, now, testID }: { batch: Batch; now: number; testID?
 function Row({ task, agenda, onSheet }: { task: Task; agenda: Agenda; onSheet(): void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { day, measuring } = useServices();
+  const { day } = useServices();
+  const { selection } = useMeasuring();
   const display = useDisplay();
   const user = useUser();
   const toast = useToast();
@@ -51,9 +52,8 @@ function Row({ task, agenda, onSheet }: { task: Task; agenda: Agenda; onSheet():
     return <CoolingRow testID="to-do-row" batch={task.batch} now={agenda.now.instant} />;
 
   function start() {
-    if (task.kind === 'check') void measuring.selection.start({ kind: 'check', groupId: task.group.id });
-    else if (task.kind === 'recheck')
-      void measuring.selection.start({ kind: 'recheck', failId: task.fail.id });
+    if (task.kind === 'check') void selection.start({ kind: 'check', groupId: task.group.id });
+    else if (task.kind === 'recheck') void selection.start({ kind: 'recheck', failId: task.fail.id });
     else if (task.kind === 'olderFails') navigation.navigate('Today', { profileId: agenda.profile.id });
     else onSheet();
   }

@@ -35,8 +35,8 @@ export interface MeasuringParts {
   foreground: Foreground;
 }
 
-export const linkCanStore = ({ status, unitCheck }: LinkState) =>
-  status === 'live' && unitCheck === 'settled';
+export const linkCanStore = ({ status, fault, unitCheck }: LinkState) =>
+  status === 'live' && !fault && unitCheck === 'settled';
 
 /** Joins the probe, the selection and the capture machine into the job of the Measure screen. */
 export function createMeasuring(core: Core, parts: MeasuringParts) {

@@ -5,14 +5,13 @@ import { Chip, Chips } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
 import { StepSheet } from '../../../components/StepSheet';
 import { answerProblem } from '../../../domain/readings/note';
-import { useRecentAnswers, type Draft, type FlowAt } from '../../../hooks/useMeasuring';
-import { useServices } from '../../../hooks/useServices';
+import { useMeasuring, useRecentAnswers, type Draft, type FlowAt } from '../../../hooks/useMeasuring';
 import { describeProblem } from '../../../language/errors';
 import { DraftSummary } from './DraftSummary';
 
 export function RecentAnswers() {
   const { t } = useTranslation();
-  const { capture } = useServices().measuring;
+  const { capture } = useMeasuring();
   const recent = useRecentAnswers();
   return (
     recent.length > 0 && (
@@ -25,15 +24,10 @@ export function RecentAnswers() {
   );
 }
 
-export function AnswerField({
-  draft: { ask = '', answer = '' },
-  onSubmit,
-}: {
-  draft: Draft;
-  onSubmit?(): void;
-}) {
+export function AnswerField({ draft, onSubmit }: { draft: Draft; onSubmit?(): void }) {
+  const { ask = '', answer = '' } = draft;
   const { t } = useTranslation();
-  const { capture } = useServices().measuring;
+  const { capture } = useMeasuring();
   return (
     <Field
       hideLabel
@@ -52,7 +46,7 @@ export function AnswerField({
 /** The question of a failed reading. A pass has its question on the Note sheet. */
 export function AskSheet({ draft, recovered }: FlowAt<'ask'>) {
   const { t } = useTranslation();
-  const { capture } = useServices().measuring;
+  const { capture } = useMeasuring();
   return (
     <StepSheet
       firm

@@ -5,8 +5,7 @@ import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { Layer } from '../../../components/layers/Layer';
 import { formatAgainst } from '../../../domain/basics/limits';
-import { useCapture, type FlowAt } from '../../../hooks/useMeasuring';
-import { useServices } from '../../../hooks/useServices';
+import { useCapture, useMeasuring, type FlowAt } from '../../../hooks/useMeasuring';
 import { useDisplay } from '../../../hooks/useSettings';
 import { describeError } from '../../../language/errors';
 import { nameOf } from '../../../language/measuring';
@@ -16,7 +15,7 @@ import { NoteSheet } from './NoteSheet';
 import { WarningDialog } from './WarningDialog';
 
 function NotSavedDialog({ draft, error }: FlowAt<'notSaved'>) {
-  const { capture } = useServices().measuring;
+  const { capture } = useMeasuring();
   const { t, unit } = useDisplay();
   return (
     <Dialog

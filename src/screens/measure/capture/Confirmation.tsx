@@ -3,15 +3,14 @@ import { Dialog } from '../../../components/Dialog';
 import { Notice } from '../../../components/Notice';
 import { Verdict } from '../../../components/Verdict';
 import { AppText } from '../../../components/AppText';
-import { useSelection, type FlowAt } from '../../../hooks/useMeasuring';
-import { useServices } from '../../../hooks/useServices';
+import { useMeasuring, useSelection, type FlowAt } from '../../../hooks/useMeasuring';
 import { useDisplay } from '../../../hooks/useSettings';
 import { describeOutcome, describeUpNext, nameOf } from '../../../language/measuring';
 import { doubtWords } from '../../../language/readings';
 import { EndWithNote } from '../../shared/cooling/EndWithNote';
 
 export function Confirmation({ draft }: FlowAt<'confirmed'>) {
-  const { capture } = useServices().measuring;
+  const { capture } = useMeasuring();
   const { upNext } = useSelection();
   const display = useDisplay();
   const { t } = display;

@@ -8,16 +8,14 @@ import { ResultBadge } from '../../../components/ResultBadge';
 import { useToast } from '../../../components/useToast';
 import { formatAgainst } from '../../../domain/basics/limits';
 import { fullLabel, isolated } from '../../../domain/basics/text';
-import { answerProblem, noteProblem } from '../../../domain/readings/note';
-import { useSelection, type Draft } from '../../../hooks/useMeasuring';
-import { useServices } from '../../../hooks/useServices';
+import { hasTooMuchText, useMeasuring, useSelection, type Draft } from '../../../hooks/useMeasuring';
 import { useDisplay } from '../../../hooks/useSettings';
 import { describeOutcome, nameOf } from '../../../language/measuring';
 import { DeleteDialog } from '../../shared/readings/DeleteDialog';
 
 /** A fail cannot be cancelled, but one that was a mistake can be deleted as it is stored. */
 function WrongReading({ draft }: { draft: Draft }) {
-  const { capture } = useServices().measuring;
+  const { capture } = useMeasuring();
   const { profile } = useSelection();
   const { t, unit } = useDisplay();
   const reading = `${fullLabel(draft)}, ${formatAgainst(draft.value, draft, unit)}`;
@@ -30,7 +28,7 @@ function WrongReading({ draft }: { draft: Draft }) {
         icon="undo"
         label={t('measuring.wrong.label')}
         className="-mr-3"
-        disabled={!!(noteProblem(draft.typed) ?? answerProblem(draft.answer ?? ''))}
+        disabled={hasTooMuchText(draft)}
         onPress={() => setOpen(true)}
       />
       {open && profile && (

@@ -9,8 +9,7 @@ import { StepSheet } from '../../../components/StepSheet';
 import { AppText } from '../../../components/AppText';
 import { readManualEntry } from '../../../domain/measuring/manualEntry';
 import { unitSign, type MilliC } from '../../../domain/basics/temperature';
-import { useSelection, useSideStep, useUser } from '../../../hooks/useMeasuring';
-import { useServices } from '../../../hooks/useServices';
+import { useMeasuring, useSelection, useSideStep, useUser } from '../../../hooks/useMeasuring';
 import { useDisplay } from '../../../hooks/useSettings';
 import { describeBreach, describeRange } from '../../../language/common';
 import { nameOf } from '../../../language/measuring';
@@ -19,7 +18,7 @@ import { UserBox } from '../pickers/UserBox';
 import { describeTarget } from '../readout/Readout';
 
 export function ManualEntrySheet({ onClose }: { onClose(): void }) {
-  const { measuring } = useServices();
+  const measuring = useMeasuring();
   const { profile, subject } = useSelection();
   const user = useUser();
   useSideStep();

@@ -1,23 +1,22 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
+import { AppText } from '../../../components/AppText';
 import { Button, ButtonRow } from '../../../components/Button';
 import { useShield } from '../../../components/layers/shield';
 import { NoteField } from '../../../components/NoteField';
 import { Notice } from '../../../components/Notice';
-import { PresetNotes } from '../../../components/PresetNotes';
 import { StepSheet } from '../../../components/StepSheet';
 import { answerProblem, noteProblem } from '../../../domain/readings/note';
-import { useSelection, type FlowAt } from '../../../hooks/useMeasuring';
-import { useServices } from '../../../hooks/useServices';
+import { useMeasuring, useSelection, type FlowAt } from '../../../hooks/useMeasuring';
 import { useLayout } from '../../../theme/layout';
 import { AnswerField, RecentAnswers } from './AskSheet';
 import { DraftSummary } from './DraftSummary';
 
 export function NoteSheet({ draft, recovered, askedAgain }: FlowAt<'note'>) {
   const { t } = useTranslation();
-  const { capture } = useServices().measuring;
+  const { capture } = useMeasuring();
   const notes = useSelection().profile?.notes ?? [];
   const failed = draft.result === 'F';
   const typed = draft.typed.trim() !== '';
@@ -95,7 +94,18 @@ export function NoteSheet({ draft, recovered, askedAgain }: FlowAt<'note'>) {
           )}
         </View>
       )}
-      {!folded && <PresetNotes notes={notes} onPick={capture.saveNote} />}
+      {!folded &&
+        notes.map(({ id, text }) => (
+          <Pressable
+            key={id}
+            role="button"
+            aria-label={text}
+            onPress={() => capture.saveNote(text)}
+            className="min-h-14 justify-center rounded-row bg-control px-4 py-2 active:bg-line"
+          >
+            <AppText kind="title">{text}</AppText>
+          </Pressable>
+        ))}
       {!!draft.ask && <RecentAnswers />}
     </StepSheet>
   );

@@ -3,13 +3,12 @@ import { Dialog } from '../../../components/Dialog';
 import { Notice } from '../../../components/Notice';
 import { AppText } from '../../../components/AppText';
 import { formatAgainst } from '../../../domain/basics/limits';
-import { useReadout, type FlowAt } from '../../../hooks/useMeasuring';
-import { useServices } from '../../../hooks/useServices';
+import { useMeasuring, useReadout, type FlowAt } from '../../../hooks/useMeasuring';
 import { useDisplay } from '../../../hooks/useSettings';
 import { nameOf } from '../../../language/measuring';
 
 export function WarningDialog({ draft, warning, crossed }: FlowAt<'warning'>) {
-  const { capture } = useServices().measuring;
+  const { capture } = useMeasuring();
   const { t, unit } = useDisplay();
   // The dialog covers the live digits, which may turn red while a passing value waits here.
   const { sample, failing } = useReadout();

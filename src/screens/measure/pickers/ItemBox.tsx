@@ -15,13 +15,13 @@ import { answeredCount } from '../../../domain/day/progress';
 import { groupKey } from '../../../domain/profile/profile';
 import {
   useCurrentCheck,
+  useMeasuring,
   useScreenReaderOn,
   useSelection,
   useSideStep,
   useUser,
   type Subject,
 } from '../../../hooks/useMeasuring';
-import { useServices } from '../../../hooks/useServices';
 import { useDisplay } from '../../../hooks/useSettings';
 import { checkTitle, describeCheck } from '../../../language/day';
 import { describeFailing } from '../../../language/fails';
@@ -32,7 +32,7 @@ import { SpokenItemPicker } from './SpokenItemPicker';
 
 /** For an item that has batches cooling. The last offer is always a new batch. */
 function OffersSheet({ offers }: { offers: Subject[] }) {
-  const { selection } = useServices().measuring;
+  const { selection } = useMeasuring();
   const display = useDisplay();
   const fresh = offers.at(-1);
   useSideStep();
@@ -80,7 +80,7 @@ function useCaption(): { caption: string; share?: number } {
 /** Offers the selected item's newest recheck. To do lists them all. */
 function RecheckChip() {
   const { t } = useTranslation();
-  const { selection } = useServices().measuring;
+  const { selection } = useMeasuring();
   const { subject, agenda } = useSelection();
   const fail = agenda?.rechecks.find(({ latest }) => latest.itemId === subject?.key);
   if (!fail) return null;

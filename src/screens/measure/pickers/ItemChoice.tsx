@@ -1,4 +1,4 @@
-import { createRef, type ReactNode } from 'react';
+import { createRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
@@ -22,12 +22,6 @@ export interface Choice {
   offset: number;
 }
 
-interface Room {
-  /** What the label has of the row. */
-  labelWidth: number;
-  textScale: number;
-}
-
 // Generous for this typeface, as lines also break early, between words.
 const CHARACTER_WIDTH = 10;
 const LINE_HEIGHT = 22;
@@ -36,7 +30,8 @@ const PADDING = 18;
 
 export function layOutChoices(
   items: readonly FoodItem[],
-  { labelWidth, textScale }: Room,
+  labelWidth: number,
+  textScale: number,
   noGroup: string,
 ): Choice[] {
   const headed = items.some(({ group }) => group);
@@ -53,7 +48,7 @@ export function layOutChoices(
   });
 }
 
-/** The top, if the chosen row shows from there: a list that is told to scroll and cannot leaves the rows above blank. */
+/** Opens at the top if the chosen row shows from there. A list too short to scroll would leave its first rows blank. */
 export function rowToOpenAt(choices: readonly Choice[], chosenId: string | undefined, listHeight: number) {
   const place = choices.findIndex(({ id }) => id === chosenId);
   const row = choices[place];
@@ -64,15 +59,7 @@ export function rowToOpenAt(choices: readonly Choice[], chosenId: string | undef
 export const itemPicker = createRef<{ open(): void }>();
 
 /** Puts a group's heading above its first row, and outside the part that is pressed. */
-export function ChoiceCell({
-  item,
-  onLayout,
-  children,
-}: {
-  item: Choice;
-  onLayout?: ViewProps['onLayout'];
-  children: ReactNode;
-}) {
+export function ChoiceCell({ item, onLayout, children }: ViewProps & { item: Choice }) {
   return (
     <View onLayout={onLayout}>
       {!!item.heading && (

@@ -18,8 +18,7 @@ import { IconButton } from '../../../components/IconButton';
 import { useShield, useShieldUp } from '../../../components/layers/shield';
 import { useFreeHeight } from '../../../components/layers/useFreeHeight';
 import { searchKey } from '../../../domain/basics/text';
-import { useSelection, useSideStep } from '../../../hooks/useMeasuring';
-import { useServices } from '../../../hooks/useServices';
+import { useMeasuring, useSelection, useSideStep } from '../../../hooks/useMeasuring';
 import { useLayout } from '../../../theme/layout';
 import { COLORS, RADII } from '../../../theme/tokens';
 import { ChoiceCell, ItemChoice, itemPicker, layOutChoices, rowToOpenAt, type Choice } from './ItemChoice';
@@ -50,7 +49,7 @@ const LAST_VALUE_WIDTH = 64;
 /** The list of items. Its children are the face of the closed box. */
 export function ItemDropdown({ children }: { children: ReactElement }) {
   const { t } = useTranslation();
-  const { selection } = useServices().measuring;
+  const { selection } = useMeasuring();
   const { items, subject } = useSelection();
   const { top, bottom } = useSafeAreaInsets();
   const { freeHeight } = useFreeHeight();
@@ -73,7 +72,7 @@ export function ItemDropdown({ children }: { children: ReactElement }) {
       [label, group].some((name) => searchKey(name).includes(wanted)),
     );
     const labelWidth = Math.max(width / 3, width - PADDING - LAST_VALUE_WIDTH * textScale);
-    return layOutChoices(matches, { labelWidth, textScale }, t('measuring.item.others'));
+    return layOutChoices(matches, labelWidth, textScale, t('measuring.item.others'));
   }, [items, search, width, textScale, t]);
   const maxHeight = freeHeight - bottom - 16;
 

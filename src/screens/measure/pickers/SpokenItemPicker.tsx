@@ -4,15 +4,14 @@ import { Pressable } from 'react-native';
 import { ChoiceSheet } from '../../../components/ChoiceSheet';
 import { formatAgainst } from '../../../domain/basics/limits';
 import type { FoodItem } from '../../../domain/profile/profile';
-import { useSelection, useSideStep } from '../../../hooks/useMeasuring';
-import { useServices } from '../../../hooks/useServices';
+import { useMeasuring, useSelection, useSideStep } from '../../../hooks/useMeasuring';
 import { useDisplay } from '../../../hooks/useSettings';
 import { describeLimits, resultWord } from '../../../language/common';
 import { itemPicker } from './ItemChoice';
 
 /** Stands in for the dropdown, whose wrappers make its search and all of its rows one element to VoiceOver. */
 export function SpokenItemPicker({ children }: { children: ReactElement }) {
-  const { selection } = useServices().measuring;
+  const { selection } = useMeasuring();
   const { items, subject, agenda } = useSelection();
   const { t, unit, time } = useDisplay();
   const [open, setOpen] = useState(false);

@@ -13,11 +13,7 @@ export function ReadoutLine() {
   const { t, unit } = useDisplay();
   return (
     <AppText testID="live-value" kind="lead" tone={sample ? 'ink' : 'faint'} className="min-w-20 text-right">
-      {outOfRange
-        ? t('measuring.readout.outOfRange')
-        : sample
-          ? formatTemperature(sample.value, unit)
-          : '– –'}
+      {outOfRange ? t('probe.outOfRange') : sample ? formatTemperature(sample.value, unit) : '– –'}
     </AppText>
   );
 }
@@ -34,7 +30,7 @@ export function Digits() {
     <View className="items-center justify-center" style={{ minHeight: height }}>
       {outOfRange ? (
         <AppText testID="live-value" kind="headline" tone="caution">
-          {t('measuring.readout.outOfRange')}
+          {t('probe.outOfRange')}
         </AppText>
       ) : (
         // Already larger than any text size, and five digits must fit the narrowest phone.

@@ -9,7 +9,13 @@ import { Notice } from '../../../components/Notice';
 import type { Limits } from '../../../domain/basics/limits';
 import { plotTrace } from '../../../domain/basics/plot';
 import type { Sample } from '../../../domain/measuring/stability';
-import { useLinkState, useReadout, useSelection, type Subject } from '../../../hooks/useMeasuring';
+import {
+  useLinkCanStore,
+  useLinkState,
+  useReadout,
+  useSelection,
+  type Subject,
+} from '../../../hooks/useMeasuring';
 import { useDisplay } from '../../../hooks/useSettings';
 import { describeBreach, describeLimits, describeRange } from '../../../language/common';
 import type { Display } from '../../../language/display';
@@ -17,7 +23,7 @@ import { nameOf } from '../../../language/measuring';
 import { useLayout } from '../../../theme/layout';
 import { TYPE_SCALE } from '../../../theme/tokens';
 import { Digits } from './Digits';
-import { useLinkNotice } from './useLinkNotice';
+import { LinkNotice } from './LinkNotice';
 
 export const describeTarget = ({ aim, limits }: Subject, display: Display) =>
   aim?.(display) ??
@@ -95,20 +101,14 @@ function Trace({ run, limits }: { run: readonly Sample[]; limits: Limits | null 
   );
 }
 
-interface ReadoutProps {
-  /** The digits are pinned above, while this card scrolls. */
-  withoutDigits?: boolean;
-  onCheckUnit(): void;
-}
-
-/** The live value. It is the only part of the screen that renders again with each sample. */
-export function Readout({ withoutDigits, onCheckUnit }: ReadoutProps) {
+/** The card that is drawn again with each sample. Where it has to scroll, the digits are pinned above it instead. */
+export function Readout({ withoutDigits }: { withoutDigits: boolean }) {
   const { sample, outOfRange, run, stable, seldom, failing, unmovedSince } = useReadout();
   const { subject } = useSelection();
   const display = useDisplay();
   const { t, unit } = display;
   const { short, textScale } = useLayout();
-  const linkNotice = useLinkNotice(onCheckUnit);
+  const linkCanStore = useLinkCanStore();
 
   const breach = failing && sample && subject && describeBreach(sample.value, subject.limits, unit, t);
   const unmoved = unmovedSince
@@ -118,7 +118,7 @@ export function Readout({ withoutDigits, onCheckUnit }: ReadoutProps) {
   const realFail = failing && stable && !unmoved;
 
   function banner() {
-    if (linkNotice) return <Notice {...linkNotice} />;
+    if (!linkCanStore) return <LinkNotice />;
     if (outOfRange)
       return <Notice look="caution" text={t('measuring.readout.range', { range: describeRange(unit, t) })} />;
     if (breach)
