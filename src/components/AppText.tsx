@@ -1,3 +1,4 @@
+import { Children, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { COLORS, type Color } from '../theme/tokens';
@@ -18,6 +19,9 @@ interface AppTextProps extends TextProps {
   tone?: Color;
 }
 
+const keepUnitWithValue = (part: ReactNode) =>
+  typeof part === 'string' ? part.replaceAll(' °', '\u00a0°') : part;
+
 /** All text goes through here, because the typeface is not inherited on a phone. */
 export function AppText({ kind = 'body', tone = 'ink', className = '', style, ...rest }: AppTextProps) {
   return (
@@ -25,6 +29,8 @@ export function AppText({ kind = 'body', tone = 'ink', className = '', style, ..
       className={`${KINDS[kind]} ${className}`}
       style={[{ color: COLORS[tone], fontVariant: ['tabular-nums'] }, style]}
       {...rest}
-    />
+    >
+      {Children.map(rest.children, keepUnitWithValue)}
+    </Text>
   );
 }

@@ -51,7 +51,7 @@ export function TaskRow({
         {cramped && shownFigure}
         {!!detail && (
           <AppText kind="caption" tone="muted">
-            {detail.replaceAll(' °', '\u00a0°')}
+            {detail}
           </AppText>
         )}
         {share !== undefined && (

@@ -174,11 +174,11 @@ test('a second browser with an old copy of the checklist is asked once, and beco
   });
   await signIn(second, email);
   await see(second, 'Is this the same kitchen?');
-  await see(second, /Whole milk: was 0.0 to 8.0 °C, now 0.0 to 5.0 °C/);
+  await see(second, /Whole milk: was 0.0 to 8.0\s°C, now 0.0 to 5.0\s°C/);
   await assertAccessible(second);
   await tap(second, 'Same kitchen');
   await tap(second, 'Back');
-  await see(second, /^Whole milk: 0.0 to 5.0 °C, instead of 0.0 to 8.0 °C/);
+  await see(second, /^Whole milk: 0.0 to 5.0\s°C, instead of 0.0 to 8.0\s°C/);
   await see(second, /· 1 reading$/);
   await assertAccessible(second);
   await expect(button(second, new RegExp(`^${CHECKLIST.profile.name}`))).toHaveCount(1);

@@ -107,8 +107,8 @@ test('a file from another phone is joined when asked, and a later one shows its 
   const items = opened.items.map((item, place) => (place === 0 ? { ...item, high: 8000 } : item));
   await phone.db.transaction((tx) => saveProfile(tx, { ...opened, items, updatedAt: NOON + 1 }));
   await previewFile(page, await backupFileOn(phone).save([kitchen.id]));
-  await see(page, /Whole milk: 0.0 to 8.0 °C, instead of 0.0 to 5.0 °C/);
-  await see(page, /Whole milk, 9.2 °C \(Fail\), .*Deleted: Duplicate \(Late shift/);
+  await see(page, /Whole milk: 0.0 to 8.0\s°C, instead of 0.0 to 5.0\s°C/);
+  await see(page, /Whole milk, 9.2\s°C \(Fail\), .*Deleted: Duplicate \(Late shift/);
   await assertAccessible(page);
   await finishRestore(page);
   await button(page, /^Harbour Kitchen,.*2 readings/).waitFor();

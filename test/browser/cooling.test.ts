@@ -65,7 +65,7 @@ async function confirm(page: Page, text: RegExp) {
 async function nameBatch(page: Page, food: string) {
   await shown(page, 'ask-value').fill(food);
   await tap(page, 'Skip note');
-  await confirm(page, /Cooling started.*Goal: 21 °C or below by 12:0/);
+  await confirm(page, /Cooling started.*Goal: 21\s°C or below by 12:0/);
 }
 
 async function storeStable(page: Page, digits: string) {
@@ -111,7 +111,7 @@ test('batches are started, measured, ended, failed with the app closed, answered
   await assertAccessible(page);
   await enterManually(page, '20');
   await tap(page, 'Skip note');
-  await confirm(page, /Still cooling.*Goal: 5 °C or below by 16:00/);
+  await confirm(page, /Still cooling.*Goal: 5\s°C or below by 16:00/);
 
   await tap(page, 'Today');
   await rows(page, 'cooling-row', 'gravy').click();
@@ -142,9 +142,9 @@ test('batches are started, measured, ended, failed with the app closed, answered
   await enterManually(page, '40');
   await tap(page, 'Skip note');
   await tap(page, 'Skip anyway');
-  await confirm(page, /Cooling failed.*Back above 21 °C/);
+  await confirm(page, /Cooling failed.*Back above 21\s°C/);
   await rows(page, 'to-do-row', 'chicken stock').click();
-  await tap(page, /^Delete 40\.0 °C/);
+  await tap(page, /^Delete 40\.0\s°C/);
   await tap(page, 'Mistyped');
   await assertAccessible(page);
   await tap(page, 'Delete measurement');
@@ -158,9 +158,9 @@ test('batches are started, measured, ended, failed with the app closed, answered
 
   await tap(page, 'View Readings');
   await see(page, '0 readings, 0 failed · 3 cooling batches, 2 failed');
-  await waitForText(page, 'cooling-row', /P.?6 Jan10:00.*4\.0 °C.*Reached 5 °C in 5 h 5\d min/);
+  await waitForText(page, 'cooling-row', /P.?6 Jan10:00.*4\.0\s°C.*Reached 5\s°C in 5 h 5\d min/);
   await expect(rows(page, 'cooling-row', 'chicken stock')).toHaveAccessibleName(
-    /4\.0 °C at 15:5.*1 measurement deleted/,
+    /4\.0\s°C at 15:5.*1 measurement deleted/,
   );
   await assertAccessible(page);
   await page.getByRole('checkbox', { name: 'Failed only' }).click();

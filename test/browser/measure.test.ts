@@ -54,7 +54,7 @@ test('acceptance 4: 4.0 °C is confirmed as P, in the normal colour, and is ther
   await holdClock(page);
   await tap(page, 'Skip note');
   await windUntil(shown(page, 'confirmation'), 100);
-  await waitForText(page, 'confirmation', /Whole milk4\.0 °CP/);
+  await waitForText(page, 'confirmation', /Whole milk4\.0\s°CP/);
   await context.close();
 
   const { page: restarted } = await openApp({ userDataDir });
@@ -62,7 +62,7 @@ test('acceptance 4: 4.0 °C is confirmed as P, in the normal colour, and is ther
   await tap(restarted, 'View Readings');
   await see(restarted, '1 reading, 0 failed');
   const row = shown(restarted, 'reading-row');
-  await expect(row).toHaveText(/^Whole milkP6 Jan14:\d\d4\.0 °C$/);
+  await expect(row).toHaveText(/^Whole milkP6 Jan14:\d\d4\.0\s°C$/);
   await expect(row.getByText('4.0 °C')).toHaveCSS('color', NORMAL);
 });
 
@@ -86,7 +86,7 @@ test('acceptance 5: 9.2 °C is red with an alert, asks for a corrective action, 
   await tap(page, 'Store Reading');
   await see(page, 'Add corrective action?');
   await tap(page, 'Discarded');
-  await waitForText(page, 'confirmation', /9\.2 °CF/);
+  await waitForText(page, 'confirmation', /9\.2\s°CF/);
   await assertAccessible(page);
   await tap(page, 'OK');
   await tap(page, 'View Readings');
@@ -107,7 +107,7 @@ test('acceptance 7: with no probe Store is disabled, and a manual 3 is saved as 
   await expect(button(page, 'Store Reading')).toBeDisabled();
   await enterManually(page, '3');
   await confirmPass(page);
-  await tap(page, /^Whole milk, Pass, 3\.0 °C, .*, manual entry$/);
+  await tap(page, /^Whole milk, Pass, 3\.0\s°C, .*, manual entry$/);
   await see(page, '0.0 to 5.0 °C');
   await see(page, 'Manual entry');
 });
@@ -148,7 +148,7 @@ test('a reload on the Note sheet comes back to it, and a second tab is told that
   await see(page, 'Add corrective action?');
   await page.reload();
   await tap(page, 'Discarded');
-  await waitForText(page, 'confirmation', /7\.0 °CF/);
+  await waitForText(page, 'confirmation', /7\.0\s°CF/);
   const second = await context.newPage();
   await second.goto(server.url);
   await see(second, /already open in another tab/);

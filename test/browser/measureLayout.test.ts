@@ -181,7 +181,7 @@ test('To do, the grouped list, a question and the offer of a recheck are accessi
   await tap(page, 'OK');
 
   await shown(page, 'item-picker').click();
-  await button(page, /^Shepherd's pie .* 50\.0 °C 11:3\d$/).waitFor();
+  await button(page, /^Shepherd's pie .* 50\.0\s°C 11:3\d$/).waitFor();
   await assertAccessible(page);
   await tap(page, 'Close');
   await chooseItem(page, "Shepherd's pie");

@@ -61,7 +61,7 @@ test('in Hebrew, a date and a note each read from the right, and stay clear of t
   ]);
   const { page } = await openApp({ database, locale: 'he-IL' });
   await viewReadings(page);
-  await assertLeftToRight(shown(page, 'reading-row'), ['5.02 °C', 'נזרק']);
+  await assertLeftToRight(shown(page, 'reading-row'), ['5.02\u00a0°C', 'נזרק']);
   await shown(page, 'reading-row').click();
   await assertLeftToRight(page.getByText(/2027.*, 12:00/), ['2027', 'בינו', '16', '12:00']);
 });

@@ -31,7 +31,7 @@ test('just before midnight, practice shows a check and a fail, and Today leads t
   await waitForText(page, 'today-line', '1 open fail');
   await assertAccessible(page);
   await tap(page, /^Today at Practice kitchen/);
-  await waitForText(page, 'open-fail', /Line fridge22\.2 °C.*Trainee · No action recorded/);
+  await waitForText(page, 'open-fail', /Line fridge22\.2\s°C.*Trainee · No action recorded/);
   await assertAccessible(page);
 
   await tap(page, /^Fridges, 00:00, Done/);
@@ -85,7 +85,7 @@ test('practice asks its question, and cools a batch with the three practice food
   await tap(page, 'OK');
   await tap(page, /^Cooling soup,/);
   await storeIn('Cold', '3.1');
-  await skipNote(/Reached 5 °C/);
+  await skipNote(/Reached 5\s°C/);
   await tap(page, 'OK');
 
   await chooseItem(page, 'Cooked dish');

@@ -160,11 +160,11 @@ test('a 40-item kitchen goes through a week on two phones, and both show it as i
   expect(week.checks[1]![2]).toStrictEqual('Fridges, 22:00, Missed · 40 of 40 not measured');
   const ends = [
     /Recheck, Discarded$/,
-    /Door closed · still 8\.0 °C at 07:\d\d · Discarded$/,
+    /Door closed · still 8\.0\s°C at 07:\d\d · Discarded$/,
     /No action recorded$/,
     /Moved to the walk-in$/,
     /, Discarded$/,
-    /Door closed · 3\.6 °C at 07:\d\d$/,
+    /Door closed · 3\.6\s°C at 07:\d\d$/,
   ];
   expect(week.failedRows.length).toBe(ends.length);
   ends.forEach((end, n) => expect(week.failedRows[n]!).toMatch(end));

@@ -153,3 +153,17 @@ test('Reconnect and Manual entry are there from the first moment of Lost', async
   expect(byId('probe-status')).toHaveTextContent(/Live/);
   expect(button('Store Reading')).toBeEnabled();
 });
+
+test('a probe that the phone no longer knows leads to pairing, as Reconnect cannot reach it', async () => {
+  fakeBle.air.length = 0;
+  await openKitchen(4);
+  expect(screen.getByText('Pair the probe with this phone again.')).toBeOnTheScreen();
+  await tap('Pair probe');
+  expect(button('Find probe')).toBeOnTheScreen();
+});
+
+test('a line never breaks between a value and its unit', async () => {
+  await atMilk(9.2);
+  const asDrawn = { normalizer: (text: string) => text };
+  expect(byId('readout')).toHaveTextContent(/0\.0 to 5\.0\u00a0°C.*4\.2\u00a0°C above/, asDrawn);
+});
