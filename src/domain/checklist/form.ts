@@ -32,7 +32,7 @@ export interface ProfileForm extends Record<TextListName, TextFormRow[]> {
   items: ItemFormRow[];
 }
 
-export const EMPTY_FORM: ProfileForm = {
+export const EMPTY_FORM = {
   name: '',
   location: '',
   users: [],
@@ -40,7 +40,7 @@ export const EMPTY_FORM: ProfileForm = {
   items: [],
   notes: [],
   recipients: [],
-};
+} satisfies ProfileForm;
 
 export const titleOf = (row: FormRow) => ('label' in row ? row.label : row.text);
 

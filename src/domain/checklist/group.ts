@@ -81,15 +81,9 @@ function checkTimes(given: unknown): { times?: number[]; fault?: Fault } {
   times.sort((a, b) => a - b);
   for (const [index, time] of times.entries()) {
     const next = times[index + 1] ?? times[0]! + DAY_MIN;
-    if (next - time < LEAST_GAP_MIN)
-      return {
-        fault: {
-          code: 'tooClose',
-          first: writtenTime(time),
-          second: writtenTime(next % DAY_MIN),
-          minutes: LEAST_GAP_MIN,
-        },
-      };
+    if (next - time >= LEAST_GAP_MIN) continue;
+    const [first, second] = [writtenTime(time), writtenTime(next % DAY_MIN)];
+    return { fault: { code: 'tooClose', first, second, minutes: LEAST_GAP_MIN } };
   }
   return { times };
 }

@@ -10,9 +10,8 @@ import { faultOf, type Fault } from './fault';
 
 export const ITEM_KEYS = ['label', 'unit', 'low', 'high', 'group', 'ask', 'cooling'] as const;
 
-type ScalarKey = Exclude<keyof ChecklistItem, 'cooling'>;
-export type ItemFaults = Partial<Record<ScalarKey, Fault>>;
-type GivenItem = Partial<Record<ScalarKey, unknown>> & { cooling?: GivenCooling };
+export type ItemFaults = Partial<Record<keyof ChecklistItem, Fault>>;
+type GivenItem = Partial<Record<keyof ChecklistItem, unknown>> & { cooling?: GivenCooling };
 
 /** What to write for a side that has no limit. */
 export const openEnd = (side: Side, unit: Unit) =>

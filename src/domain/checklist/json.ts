@@ -86,7 +86,8 @@ export function membersOf<Key extends string>(file: JsonFile, object: Node, keys
   const firstSpellings: Partial<Record<Key, string>> = {};
   const ambiguous = new Map<Key, Node>();
   const unknown: string[] = [];
-  for (const { children: [name, value] = [] } of object.children ?? []) {
+  const properties = object.type === 'object' ? object.children : undefined;
+  for (const { children: [name, value] = [] } of properties ?? []) {
     const written = String(name?.value).trim().toLowerCase();
     const key = keys.find((known) => known === written);
     if (!key) unknown.push(String(name?.value));

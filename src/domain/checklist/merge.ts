@@ -1,6 +1,6 @@
 import type { Profile } from '../profile/profile';
 import { nameKey } from '../basics/text';
-import type { ProfileForm } from './form';
+import { EMPTY_FORM, type ProfileForm } from './form';
 
 /** A new row takes over the id, and so the readings, of a stored row of the same name that is no longer in the form. */
 function inheritIds<Row extends { id: string; active?: boolean }>(
@@ -22,17 +22,11 @@ function inheritIds<Row extends { id: string; active?: boolean }>(
 }
 
 export const emptyProfile = (id: string, now: number): Profile => ({
+  ...EMPTY_FORM,
   id,
-  name: '',
-  location: '',
   practice: false,
   createdAt: now,
   updatedAt: now,
-  users: [],
-  items: [],
-  groups: [],
-  notes: [],
-  recipients: [],
 });
 
 /** What to store for a form. Storing keeps the users and items that it leaves out, as inactive. */

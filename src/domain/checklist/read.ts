@@ -3,18 +3,8 @@ import type { z } from 'zod';
 
 import { emailField, locationField, MOST_CHARACTERS, profileNameField } from '../basics/fields';
 import { nameKey, tidy } from '../basics/text';
-import {
-  isBlank,
-  LIST_NAMES,
-  MOST_BYTES,
-  TEXT_FIELD,
-  type Checklist,
-  type ChecklistGroup,
-  type ChecklistItem,
-  type FileList,
-  type TextListName,
-} from './checklist';
-import { type GivenCooling } from './cooling';
+import { isBlank, LIST_NAMES, MOST_BYTES, TEXT_FIELD, type Checklist, type FileList } from './checklist';
+import type { GivenCooling } from './cooling';
 import { faultOf, lengthFault, type Fault, type FileProblem, type Subject } from './fault';
 import { checkGroup, GROUP_KEYS, groupCountFault } from './group';
 import { checkItem, ITEM_KEYS } from './item';
@@ -32,12 +22,11 @@ const wrongShape = (of: keyof typeof SHAPES): Fault => ({ code: 'shape', of, exa
 
 /** One pass over a file, which gathers its problems as it goes. */
 interface Pass extends JsonFile {
-  complain(node: Node, subject: Subject, fault: Fault): void;
+  /** Does nothing if there is no fault. */
+  complain(node: Node, subject: Subject, fault: Fault | undefined): undefined;
   ignoredKeys: Set<string>;
   storedAddresses: readonly unknown[];
 }
-
-const isAbsent = (node: Node) => node.type === 'null';
 
 function shortened(text: string): string {
   const characters = [...tidy(text)];
@@ -45,30 +34,17 @@ function shortened(text: string): string {
   return characters.slice(0, MOST_CHARACTERS.label).join('') + rest;
 }
 
-function subjectOf(list: FileList, text: unknown, index: number): Subject {
-  const named = typeof text === 'string' && !isBlank(text);
-  return { list, entry: named ? `"${shortened(text)}"` : String(index + 1) };
-}
-
-type Members<Key extends string> = Partial<Record<Key, Node>>;
-
-/** The members of an object, with its repeated and unknown keys noted. */
-function readMembers<Key extends string>(
-  pass: Pass,
-  object: Node,
-  keys: readonly Key[],
-  subject: (members: Members<Key>) => Subject,
-): Members<Key> {
-  const { members, ambiguous, unknown } = membersOf(pass, object, keys);
+/** The members of an object, with its repeated and unknown keys noted. Any other node has none. */
+function readMembers<Key extends string>(pass: Pass, node: Node, subject: Subject, keys: readonly Key[]) {
+  const { members, ambiguous, unknown } = membersOf(pass, node, keys);
   for (const key of unknown) pass.ignoredKeys.add(shortened(key));
-  for (const [key, node] of ambiguous) pass.complain(node, subject(members), { code: 'keyTwice', text: key });
+  for (const [key, value] of ambiguous) pass.complain(value, subject, { code: 'keyTwice', text: key });
   return members;
 }
 
 function readText(pass: Pass, node: Node, subject: Subject, field: z.ZodType<string>) {
   const result = field.safeParse(textOf(pass, node) ?? '');
-  const fault = faultOf(result);
-  if (fault) pass.complain(node, subject, fault);
+  pass.complain(node, subject, faultOf(result));
   return result.data;
 }
 
@@ -80,160 +56,91 @@ function isBlankEntry(entry: Node): boolean {
   );
 }
 
-/** A list that is too long is refused without a look at its entries. */
-function entriesOf(pass: Pass, list: FileList, node: Node): Node[] {
+/** The entries of any list, each with a name of its own. Nothing if the list is absent, or is refused whole. */
+function readList<Parsed>(
+  pass: Pass,
+  list: FileList,
+  node: Node | undefined,
+  readEntry: (pass: Pass, entry: Node, subject: Subject) => Parsed | undefined,
+): Parsed[] | undefined {
+  if (!node || node.type === 'null') return undefined;
   const entries = node.type === 'array' ? node.children?.filter((entry) => !isBlankEntry(entry)) : undefined;
   const fault = entries ? lengthFault(list, entries.length) : ({ code: 'notList' } as const);
-  if (!fault) return entries!;
   pass.complain(node, list, fault);
-  return [];
-}
+  if (!entries || fault) return undefined;
 
-/** Tells, for each name in turn, the entry that had it first. */
-function repeatFinder() {
+  const key = list === 'items' ? 'label' : 'name';
   const firsts = new Map<string, Node>();
-  return (name: string, node: Node) => {
-    const key = nameKey(name);
-    const first = firsts.get(key);
-    if (!first) firsts.set(key, node);
-    return first;
-  };
-}
-
-function readTexts(pass: Pass, list: TextListName, node: Node | undefined): string[] | undefined {
-  if (!node || isAbsent(node)) return undefined;
-  const firstWith = repeatFinder();
-  return entriesOf(pass, list, node).flatMap((entry, index) => {
-    const subject = subjectOf(list, textOf(pass, entry), index);
-    const isStored = list === 'recipients' && pass.storedAddresses.includes(entry.value);
-    const text = readText(pass, entry, subject, isStored ? emailField : TEXT_FIELD[list]);
-    if (text === undefined) return [];
-    const first = firstWith(text, entry);
+  return entries.flatMap((entry, index) => {
+    const nameNode = membersOf(pass, entry, [key]).members[key] ?? entry;
+    const written = textOf(pass, nameNode);
+    const name = typeof written === 'string' ? tidy(written) : '';
+    const subject = { list, entry: name ? `"${shortened(name)}"` : String(index + 1) };
+    const first = name && firsts.get(nameKey(name));
     // Two users of one name may be two people. A repeated note or address says nothing new.
-    if (first && list === 'users')
-      pass.complain(entry, subject, { code: 'repeated', key: 'name', line: pass.lineOf(first) });
-    return first ? [] : [text];
+    if (first && (list === 'notes' || list === 'recipients')) return [];
+    if (first) pass.complain(nameNode, subject, { code: 'repeated', key, line: pass.lineOf(first) });
+    else firsts.set(nameKey(name), nameNode);
+    return readEntry(pass, entry, subject) ?? [];
   });
 }
 
-interface NamedList<Key extends string, Parsed> {
-  list: FileList;
-  /** The first is the entry's name. */
-  keys: readonly [Key, ...Key[]];
-  check(
-    members: Members<Key>,
-    subject: Subject,
-  ): { entry?: Parsed; faults: Record<string, Fault | undefined> };
-}
-
-/** A list of objects, each with a name of its own. */
-function readNamed<Key extends string, Parsed>(
-  pass: Pass,
-  node: Node,
-  shape: NamedList<Key, Parsed>,
-): Parsed[] {
-  const { list, keys, check } = shape;
-  const [nameIn] = keys;
-  const firstWith = repeatFinder();
-  return entriesOf(pass, list, node).flatMap((object, index) => {
-    if (object.type !== 'object') {
-      pass.complain(
-        object,
-        subjectOf(list, textOf(pass, object), index),
-        wrongShape(list === 'items' ? 'item' : 'group'),
-      );
-      return [];
-    }
-    const subjectIn = (found: Members<Key>) => subjectOf(list, textOf(pass, found[nameIn]), index);
-    const members = readMembers(pass, object, keys, subjectIn);
-    const subject = subjectIn(members);
-    const nameNode = members[nameIn] ?? object;
-    const name = textOf(pass, members[nameIn]);
-    const first = typeof name === 'string' && !isBlank(name) && firstWith(name, nameNode);
-    if (first)
-      pass.complain(nameNode, subject, {
-        code: 'repeated',
-        key: list === 'items' ? 'label' : 'name',
-        line: pass.lineOf(first),
-      });
-
-    const { entry, faults } = check(members, subject);
-    for (const [key, fault] of Object.entries(faults))
-      if (fault) pass.complain(members[key as Key] ?? object, subject, fault);
-    return entry ? [entry] : [];
+const readTexts = (pass: Pass, list: keyof typeof TEXT_FIELD, node: Node | undefined) =>
+  readList(pass, list, node, (_, entry, subject) => {
+    const isStored = list === 'recipients' && pass.storedAddresses.includes(entry.value);
+    return readText(pass, entry, subject, isStored ? emailField : TEXT_FIELD[list]);
   });
-}
 
-function readCooling(pass: Pass, node: Node | undefined, subject: Subject): GivenCooling | undefined {
-  if (!node || isBlank(valueOf(node))) return undefined;
-  const valuesIn = <Key extends string>(object: Node, keys: readonly Key[]): Members<Key> =>
-    object.type === 'object' ? readMembers(pass, object, keys, () => subject) : {};
-  const { from, stages } = valuesIn(node, ['from', 'stages']);
-  if (stages?.type !== 'array') {
-    pass.complain(node, subject, wrongShape('cooling'));
-    return undefined;
-  }
+function readCooling(pass: Pass, node: Node, subject: Subject): GivenCooling | undefined {
+  if (isBlank(valueOf(node))) return undefined;
+  const { from, stages } = readMembers(pass, node, subject, ['from', 'stages']);
+  if (stages?.type !== 'array') return pass.complain(node, subject, wrongShape('cooling'));
   return {
     from: valueOf(from),
     stages: (stages.children ?? []).map((stage) => {
-      const { to, minutes } = valuesIn(stage, ['to', 'minutes']);
+      const { to, minutes } = readMembers(pass, stage, subject, ['to', 'minutes']);
       return { to: valueOf(to), minutes: valueOf(minutes) };
     }),
   };
 }
 
-function readItems(pass: Pass, node: Node | undefined): ChecklistItem[] {
-  if (!node || isAbsent(node)) {
-    pass.complain(node ?? pass.root, 'items', wrongShape('items'));
-    return [];
-  }
-  return readNamed(pass, node, {
-    list: 'items',
-    keys: ITEM_KEYS,
-    check({ cooling, ...members }, subject) {
-      const given = Object.entries(members).map(([key, member]) => [
-        key,
-        key === 'low' || key === 'high' ? valueOf(member) : textOf(pass, member),
-      ]);
-      const { item, faults, coolingFaults } = checkItem({
-        ...Object.fromEntries(given),
-        cooling: readCooling(pass, cooling, subject),
-      });
-      for (const fault of Object.values(coolingFaults))
-        if (fault && cooling) pass.complain(cooling, subject, fault);
-      // A key that is given blank is kept as undefined, so that it clears what a replaced item had.
-      const stated = Object.keys({ ...members, ...(cooling && { cooling }) }).map((key) => [key, undefined]);
-      return { entry: item && { ...Object.fromEntries(stated), ...item }, faults };
-    },
+function readItem(pass: Pass, node: Node, subject: Subject) {
+  if (node.type !== 'object') return pass.complain(node, subject, wrongShape('item'));
+  const members = readMembers(pass, node, subject, ITEM_KEYS);
+  const { item, faults, coolingFaults } = checkItem({
+    label: textOf(pass, members.label),
+    unit: textOf(pass, members.unit),
+    low: valueOf(members.low),
+    high: valueOf(members.high),
+    group: textOf(pass, members.group),
+    ask: textOf(pass, members.ask),
+    cooling: members.cooling && readCooling(pass, members.cooling, subject),
   });
+  for (const fault of Object.values(coolingFaults)) pass.complain(members.cooling ?? node, subject, fault);
+  for (const key of ITEM_KEYS) pass.complain(members[key] ?? node, subject, faults[key]);
+  // A key that is given blank is kept as undefined, so that it clears what a replaced item had.
+  const stated = Object.fromEntries(Object.keys(members).map((key) => [key, undefined]));
+  return item && { ...stated, ...item };
 }
 
-function readGroups(pass: Pass, node: Node | undefined): ChecklistGroup[] | undefined {
-  if (!node || isAbsent(node)) return undefined;
+function readGroup(pass: Pass, node: Node, subject: Subject) {
+  if (node.type !== 'object') return pass.complain(node, subject, wrongShape('group'));
+  const members = readMembers(pass, node, subject, GROUP_KEYS);
   const listOf = (list: Node | undefined) =>
     list?.type === 'array' ? list.children?.map((entry) => textOf(pass, entry)) : textOf(pass, list);
-  return readNamed(pass, node, {
-    list: 'groups',
-    keys: GROUP_KEYS,
-    check({ name, times, days }) {
-      const { group, faults } = checkGroup({
-        name: textOf(pass, name),
-        times: listOf(times),
-        days: listOf(days),
-      });
-      return { entry: group, faults };
-    },
-  });
+  const { name, times, days } = members;
+  const checked = checkGroup({ name: textOf(pass, name), times: listOf(times), days: listOf(days) });
+  for (const key of GROUP_KEYS) pass.complain(members[key] ?? node, subject, checked.faults[key]);
+  return checked.group;
 }
 
-function readProfile(pass: Pass, node: Node | undefined): Pick<Checklist, 'name' | 'location'> {
-  const { name, location } =
-    node?.type === 'object' ? readMembers(pass, node, ['name', 'location'], () => 'profile') : {};
+function readProfile(pass: Pass, node: Node | undefined) {
+  const { name, location } = node ? readMembers(pass, node, 'profile', ['name', 'location']) : {};
   if (!name) pass.complain(node ?? pass.root, 'profile', wrongShape('profile'));
+  const hasLocation = location && location.type !== 'null';
   return {
     name: (name && readText(pass, name, 'profile', profileNameField)) ?? '',
-    location:
-      location && !isAbsent(location) ? readText(pass, location, 'profile', locationField) : undefined,
+    location: hasLocation ? readText(pass, location, 'profile', locationField) : undefined,
   };
 }
 
@@ -254,20 +161,20 @@ export function readChecklist(bytes: Uint8Array, storedAddresses: readonly strin
     ignoredKeys: new Set(),
     storedAddresses,
     complain(node, subject, fault) {
-      problems.push({ code: 'fault', line: file.lineOf(node), subject, fault });
+      if (fault) problems.push({ code: 'fault', line: file.lineOf(node), subject, fault });
     },
   };
-  const members = readMembers(pass, file.root, ['profile', 'groups', ...LIST_NAMES], () => 'checklist');
+  const members = readMembers(pass, file.root, 'checklist', ['profile', 'groups', ...LIST_NAMES]);
   const checklist = {
     ...readProfile(pass, members.profile),
     users: readTexts(pass, 'users', members.users),
-    groups: readGroups(pass, members.groups),
-    items: readItems(pass, members.items),
+    groups: readList(pass, 'groups', members.groups, readGroup),
+    items: readList(pass, 'items', members.items, readItem) ?? [],
     notes: readTexts(pass, 'notes', members.notes),
     recipients: readTexts(pass, 'recipients', members.recipients),
   };
-  const crowded = groupCountFault(checklist);
-  if (crowded) pass.complain(members.groups ?? members.items ?? file.root, 'groups', crowded);
+  if (valueOf(members.items) == null) pass.complain(members.items ?? file.root, 'items', wrongShape('items'));
+  pass.complain(members.groups ?? members.items ?? file.root, 'groups', groupCountFault(checklist));
   if (problems.length === 0) return { checklist, ignoredKeys: [...pass.ignoredKeys] };
   return { problems: problems.sort((a, b) => a.line - b.line) };
 }

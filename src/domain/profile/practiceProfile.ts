@@ -1,3 +1,4 @@
+import { emptyProfile } from '../checklist/merge';
 import type { Agenda } from '../day/agenda';
 import { isFinished, isOnTime, type Check } from '../day/checks';
 import type { FoodItem, Profile } from './profile';
@@ -65,28 +66,17 @@ function withWholeDay(profile: Profile, newId: () => string, now: Stamp, nameOf:
 }
 
 /** A small checklist on which the practice probe's cold, warm and hot foods give both passes and fails. */
-export const practiceProfile = (newId: () => string, now: Stamp, nameOf: NameOf): Profile =>
-  withWholeDay(
-    {
-      id: newId(),
-      name: nameOf('kitchen'),
-      location: '',
-      practice: true,
-      createdAt: now.instant,
-      updatedAt: now.instant,
-      users: [nameOf('trainee'), nameOf('trainer')].map((name) => ({ id: newId(), name, active: true })),
-      items: itemsOf(basicItems(nameOf), newId),
-      notes: [nameOf('moved'), nameOf('reheated'), nameOf('discarded')].map((text) => ({
-        id: newId(),
-        text,
-      })),
-      groups: [],
-      recipients: [],
-    },
-    newId,
-    now,
-    nameOf,
-  );
+export function practiceProfile(newId: () => string, now: Stamp, nameOf: NameOf): Profile {
+  const basics = {
+    ...emptyProfile(newId(), now.instant),
+    name: nameOf('kitchen'),
+    practice: true,
+    users: [nameOf('trainee'), nameOf('trainer')].map((name) => ({ id: newId(), name, active: true })),
+    items: itemsOf(basicItems(nameOf), newId),
+    notes: [nameOf('moved'), nameOf('reheated'), nameOf('discarded')].map((text) => ({ id: newId(), text })),
+  };
+  return withWholeDay(basics, newId, now, nameOf);
+}
 
 /**
  * The practice profile with a check to try now, or null if it needs no change. One that 1.0.0 stored gains
@@ -106,13 +96,8 @@ export function renewedPractice(
   // A finished check makes way for the next trainee's, once that one could open at once.
   const spent = (check: Check) => isFinished(check) && wallClockMs(now) >= check.at + CHECK_STEP_MS;
   const open = checks.some((check) => isOnTime(check, now) && !spent(check));
-  if (
-    open ||
-    groups.length > 1 ||
-    !fridges ||
-    !everyFridges.includes(fridges.name) ||
-    fridges.times.length !== 1
-  )
-    return null;
+  const isUnedited =
+    groups.length === 1 && fridges?.times.length === 1 && everyFridges.includes(fridges.name);
+  if (open || !isUnedited) return null;
   return { ...profile, groups: [{ ...fridges, times: [checkTime(now)] }], updatedAt: now.instant };
 }
