@@ -11,12 +11,9 @@ import { lookalikeLabels, soleUnit } from './item';
 import {
   blankDraft,
   checkDraft,
-  COMMON_LIMITS,
   conversionsIn,
-  COOLING_CHOICES,
   draftOf,
   inUnit,
-  withChoice,
   withFiguresKept,
   withStages,
   withTyped,
@@ -81,13 +78,11 @@ test('a blank limit is none, and is shown blank again; two blanks are refused', 
   assert.deepEqual(check(draftOf(boundless)).row, boundless);
 });
 
-test('every ready choice makes a sound item, and the two stages are those of the US rule', () => {
-  const chosen = (choice: (typeof COMMON_LIMITS.C)[number]) =>
-    check(withChoice(withTyped(blankDraft(choice.unit), 'label', 'Stock'), choice)).row;
-  for (const unit of UNITS)
-    for (const choice of [...COMMON_LIMITS[unit], ...COOLING_CHOICES[unit]])
-      assert.ok(chosen(choice), JSON.stringify(choice));
-  assert.deepEqual(chosen(COOLING_CHOICES.F[1]!)?.cooling, {
+test('each usual cooling makes a sound item, and the two stages are those of the US rule', () => {
+  const chosen = (unit: ItemDraft['unit'], stages: number) =>
+    check(withStages(withTyped(blankDraft(unit), 'label', 'Stock'), stages)).row;
+  for (const unit of UNITS) for (const stages of [1, 2]) assert.ok(chosen(unit, stages), unit + stages);
+  assert.deepEqual(chosen('F', 2)?.cooling, {
     from: 57_222,
     stages: [
       { to: 21_111, minutes: 120 },

@@ -20,105 +20,61 @@ export interface ItemDraft {
   untyped: Partial<Record<Figure, { degrees: number; unit: Unit }>>;
 }
 
-/** Figures to put in the fields at one tap. A blank limit is none. */
-export interface ReadyChoice {
-  unit: Unit;
-  figures: Partial<Record<Figure, number | null>>;
-  timing?: { stages: number; firstMinutes: string; minutes: string };
-}
+const NO_COOLING = { from: '', firstTo: '', firstMinutes: '', minutes: '' };
 
-const commonLimit = (unit: Unit, low: number | null, high: number | null): ReadyChoice => ({
-  unit,
-  figures: { low, high },
-});
-
-export const COMMON_LIMITS: Record<Unit, ReadyChoice[]> = {
+/** What one stage and two stages start with. The US Food Code states its two stages in both units. */
+const USUAL_COOLING = {
   C: [
-    commonLimit('C', 0, 5),
-    ...[8, -18].map((high) => commonLimit('C', null, high)),
-    ...[63, 75].map((low) => commonLimit('C', low, null)),
+    { from: '', firstTo: '', firstMinutes: '', high: '8', minutes: '90' },
+    { from: '57', firstTo: '21', firstMinutes: '120', high: '5', minutes: '360' },
   ],
   F: [
-    ...[41, 0].map((high) => commonLimit('F', null, high)),
-    ...[135, 145, 155, 165].map((low) => commonLimit('F', low, null)),
+    { from: '', firstTo: '', firstMinutes: '', high: '41', minutes: '240' },
+    { from: '135', firstTo: '70', firstMinutes: '120', high: '41', minutes: '360' },
   ],
-};
-
-// The US Food Code states each figure in both units.
-const twoStages = (unit: Unit, from: number, firstTo: number, high: number): ReadyChoice => ({
-  unit,
-  figures: { from, firstTo, high },
-  timing: { stages: 2, firstMinutes: '120', minutes: '360' },
-});
-const oneStage = (unit: Unit, high: number, minutes: string): ReadyChoice => ({
-  unit,
-  figures: { from: null, high },
-  timing: { stages: 1, firstMinutes: '', minutes },
-});
-
-/** By their number of stages, from one. */
-export const COOLING_CHOICES: Record<Unit, ReadyChoice[]> = {
-  C: [oneStage('C', 8, '90'), twoStages('C', 57, 21, 5)],
-  F: [oneStage('F', 41, '240'), twoStages('F', 135, 70, 41)],
 };
 
 export const blankDraft = (unit: Unit, group = ''): ItemDraft => ({
-  text: {
-    label: '',
-    low: '',
-    high: '',
-    group,
-    ask: '',
-    from: '',
-    firstTo: '',
-    firstMinutes: '',
-    minutes: '',
-  },
+  text: { label: '', low: '', high: '', group, ask: '', ...NO_COOLING },
   unit,
   stages: 0,
   untyped: {},
 });
 
-export function withChoice(draft: ItemDraft, { unit, figures, timing }: ReadyChoice): ItemDraft {
-  const { stages = draft.stages, ...minutes } = timing ?? {};
-  const next = { ...draft, stages, text: { ...draft.text, ...minutes }, untyped: { ...draft.untyped } };
-  for (const figure of FIGURES) {
-    const degrees = figures[figure];
-    if (degrees === undefined) continue;
-    next.text[figure] = String(degrees ?? '');
-    next.untyped[figure] = degrees === null ? undefined : { degrees, unit };
-  }
-  return next;
+/** Fills fields for the user. The figures are in the draft's unit. */
+function filledIn(draft: ItemDraft, text: Partial<ItemDraft['text']>): ItemDraft {
+  const untyped = { ...draft.untyped };
+  for (const figure of FIGURES)
+    if (figure in text)
+      untyped[figure] = text[figure] ? { degrees: Number(text[figure]), unit: draft.unit } : undefined;
+  return { ...draft, text: { ...draft.text, ...text }, untyped };
 }
 
-/** Times the item by a ready choice, or not at all. A high limit that it has already is never moved. */
+/** Times the item by the usual rule, or not at all. A high limit that it has already is never moved. */
 export function withStages(draft: ItemDraft, stages: number): ItemDraft {
-  const choice = COOLING_CHOICES[draft.unit][stages - 1];
-  if (!choice || stages === draft.stages) return { ...draft, stages };
-  const high = isBlank(draft.text.high) ? choice.figures.high : undefined;
-  return withChoice(draft, { ...choice, figures: { ...choice.figures, high } });
+  const usual = USUAL_COOLING[draft.unit][stages - 1];
+  if (!usual || stages === draft.stages) return { ...draft, stages };
+  const { high: _, ...timing } = usual;
+  return filledIn({ ...draft, stages }, isBlank(draft.text.high) ? usual : timing);
 }
 
 export function draftOf(item: ChecklistItem): ItemDraft {
   const { label, unit, group, ask = '', cooling, ...limits } = writtenItem(item);
   const isOpen = (side: Side) => limits[side] === openEnd(side, unit);
-  // With both blank, it could not be saved again.
-  const shown = (side: Side) => (isOpen(side) && !(isOpen('low') && isOpen('high')) ? null : limits[side]);
+  // An open side is shown blank, unless both are: two blanks could not be saved again.
+  const shown = (side: Side) => (isOpen(side) && !(isOpen('low') && isOpen('high')) ? '' : limits[side]);
   const stages = cooling?.stages ?? [];
-  const first = stages.at(-2);
-  const blank = blankDraft(unit, group);
-  return withChoice(
-    { ...blank, text: { ...blank.text, label, ask } },
-    {
-      unit,
-      figures: { low: shown('low'), high: shown('high'), from: cooling?.from, firstTo: first?.to },
-      timing: {
-        stages: stages.length,
-        firstMinutes: String(first?.minutes ?? ''),
-        minutes: String(stages.at(-1)?.minutes ?? ''),
-      },
-    },
-  );
+  const text = {
+    label,
+    ask,
+    low: String(shown('low')),
+    high: String(shown('high')),
+    from: String(cooling?.from ?? ''),
+    firstTo: String(stages.at(-2)?.to ?? ''),
+    firstMinutes: String(stages.at(-2)?.minutes ?? ''),
+    minutes: String(stages.at(-1)?.minutes ?? ''),
+  };
+  return filledIn({ ...blankDraft(unit, group), stages: stages.length }, text);
 }
 
 export const withTyped = (draft: ItemDraft, field: DraftField, text: string): ItemDraft => ({
@@ -162,13 +118,8 @@ export function checkDraft(
 ): { row?: ItemFormRow; faults: DraftFaults } {
   const { text, unit } = draft;
   const limit = (side: Side) => (isBlank(text[side]) ? openEnd(side, unit) : text[side]);
-  const checked = checkItem({
-    ...text,
-    unit,
-    low: limit('low'),
-    high: limit('high'),
-    cooling: givenCooling(draft),
-  });
+  const cooling = givenCooling(draft);
+  const checked = checkItem({ ...text, unit, low: limit('low'), high: limit('high'), cooling });
   const others = items.filter((item) => item.id !== id);
   const { to, ...faults } = { ...checked.faults, ...checked.coolingFaults };
   faults.label ??= repeatFault(items, id, text.label);

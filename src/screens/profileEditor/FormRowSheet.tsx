@@ -2,16 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { Button, ButtonRow } from '../../components/Button';
-import { ConfirmDialog, DiscardDialog } from '../../components/ConfirmDialog';
+import { FormSheet } from '../../components/FormSheet';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { StepSheet } from '../../components/StepSheet';
 import { type ListName } from '../../domain/checklist/checklist';
 import { titleOf, withRowAt, withoutRow, type FormRow } from '../../domain/checklist/form';
 import { useCloseWarning } from '../../hooks/useCloseWarning';
 import { UnlikelyNotice } from '../shared/checklist/LimitNotices';
+import { DeleteButton } from './DeleteButton';
 
 export interface RowEditing<Listed extends FormRow> {
   rows: readonly Listed[];
@@ -40,14 +39,12 @@ export function FormRowSheet<Listed extends FormRow>(props: FormRowSheetProps<Li
   const firstPlace = listed ? rows.indexOf(listed) : rows.length;
   const [shift, setShift] = useState(0);
   const [lastAdded, setLastAdded] = useState<Listed>();
-  const [question, setQuestion] = useState<'discard' | 'delete' | null>(null);
   const place = firstPlace + shift;
   const unsaved = retyped || shift !== 0;
   useCloseWarning(unsaved);
 
   const placeWords = (index: number) => t('profile.entry.position', { place: index + 1, all: rows.length });
   const previous = others[place - 1];
-  const dismiss = () => (unsaved ? setQuestion('discard') : onClose());
 
   function moveTo(index: number) {
     setShift(index - firstPlace);
@@ -64,74 +61,53 @@ export function FormRowSheet<Listed extends FormRow>(props: FormRowSheetProps<Li
   }
 
   return (
-    <>
-      <StepSheet
-        title={t(`profile.list.${list}.${listed ? 'edit' : 'new'}`)}
-        onDismiss={dismiss}
-        footer={
-          <ButtonRow>
-            <Button
-              look="outline"
-              label={lastAdded ? t('profile.button.close') : t('common.cancel')}
-              onPress={dismiss}
-            />
-            <Button label={listed ? t('profile.button.done') : t('profile.button.add')} onPress={submit} />
-          </ButtonRow>
-        }
-      >
-        {lastAdded && (
-          <Notice
-            icon="check"
-            text={t('profile.entry.added', { name: titleOf(lastAdded) })}
-            detail={t(`profile.list.${list}.count`, { count: rows.length })}
-          />
-        )}
-        {lastAdded && 'label' in lastAdded && <UnlikelyNotice item={lastAdded} />}
-        {children(submit)}
-        {listed && others.length > 0 && (
-          <ListRow
-            title={placeWords(place)}
-            detail={
-              previous ? t('profile.entry.after', { name: titleOf(previous) }) : t('profile.entry.first')
-            }
-            trailing={
-              <>
-                <IconButton
-                  icon="arrow-upward"
-                  label={t('profile.entry.moveUp')}
-                  disabled={place === 0}
-                  onPress={() => moveTo(place - 1)}
-                />
-                <IconButton
-                  icon="arrow-downward"
-                  label={t('profile.entry.moveDown')}
-                  disabled={place === others.length}
-                  onPress={() => moveTo(place + 1)}
-                />
-              </>
-            }
-          />
-        )}
-        {listed && (
-          <Button
-            look="quiet"
-            icon="delete-outline"
-            label={t(`profile.list.${list}.delete`)}
-            onPress={() => setQuestion('delete')}
-          />
-        )}
-      </StepSheet>
-      {question === 'discard' && <DiscardDialog onDiscard={onClose} onKeep={() => setQuestion(null)} />}
-      {question === 'delete' && listed && (
-        <ConfirmDialog
-          danger
-          title={t('profile.entry.delete', { name: titleOf(listed) })}
-          text={t('profile.entry.deleteText')}
-          confirmLabel={t('profile.button.delete')}
-          onConfirm={() => onChange(others)}
-          onCancel={() => setQuestion(null)}
+    <FormSheet
+      title={t(`profile.list.${list}.${listed ? 'edit' : 'new'}`)}
+      submitLabel={listed ? t('profile.button.done') : t('profile.button.add')}
+      cancelLabel={lastAdded && t('profile.button.close')}
+      unsaved={unsaved}
+      onSubmit={submit}
+      onClose={onClose}
+    >
+      {lastAdded && (
+        <Notice
+          icon="check"
+          text={t('profile.entry.added', { name: titleOf(lastAdded) })}
+          detail={t(`profile.list.${list}.count`, { count: rows.length })}
         />
       )}
-    </>
+      {lastAdded && 'label' in lastAdded && <UnlikelyNotice item={lastAdded} />}
+      {children(submit)}
+      {listed && others.length > 0 && (
+        <ListRow
+          title={placeWords(place)}
+          detail={previous ? t('profile.entry.after', { name: titleOf(previous) }) : t('profile.entry.first')}
+          trailing={
+            <>
+              <IconButton
+                icon="arrow-upward"
+                label={t('profile.entry.moveUp')}
+                disabled={place === 0}
+                onPress={() => moveTo(place - 1)}
+              />
+              <IconButton
+                icon="arrow-downward"
+                label={t('profile.entry.moveDown')}
+                disabled={place === others.length}
+                onPress={() => moveTo(place + 1)}
+              />
+            </>
+          }
+        />
+      )}
+      {listed && (
+        <DeleteButton
+          label={t(`profile.list.${list}.delete`)}
+          name={titleOf(listed)}
+          consequence={t('profile.entry.deleteText')}
+          onDelete={() => onChange(others)}
+        />
+      )}
+    </FormSheet>
   );
 }

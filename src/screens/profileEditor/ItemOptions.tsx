@@ -11,7 +11,7 @@ import { unitSign } from '../../domain/basics/temperature';
 import { nameKey } from '../../domain/basics/text';
 import { FieldRow } from './FieldRow';
 
-type FieldProps = ComponentProps<typeof Field>;
+type FieldProps = Partial<ComponentProps<typeof Field>>;
 
 /** By their number of stages. */
 const TIMINGS = ['none', 'oneStage', 'twoStages'] as const;
@@ -22,7 +22,7 @@ interface ItemOptionsProps {
   /** Draws one of the draft's fields. */
   field(name: DraftField, props: FieldProps): ReactNode;
   /** What makes a field a temperature. */
-  degrees: Partial<FieldProps>;
+  degrees: FieldProps;
   onChange(draft: ItemDraft): void;
 }
 
@@ -34,10 +34,11 @@ export function ItemOptions({ draft, groupNames, field, degrees, onChange }: Ite
     inputMode: 'numeric',
     suffix: <AppText tone="muted">{t('profile.cooling.minutesSign')}</AppText>,
   } as const;
-  const { high } = draft.text;
+  const high = draft.text.high && `${draft.text.high} ${unitSign(draft.unit)}`;
+  const counted = high ? t('profile.cooling.countedTo', { high }) : t('profile.cooling.counted');
   return (
     <>
-      {field('group', { label: t('profile.item.group'), placeholder: t('profile.item.noGroup') })}
+      {field('group', { placeholder: t('profile.item.noGroup') })}
       {groupNames.length > 0 && (
         <Chips label={t('profile.item.groupsInUse')}>
           {groupNames.map((name) => {
@@ -53,11 +54,7 @@ export function ItemOptions({ draft, groupNames, field, degrees, onChange }: Ite
           })}
         </Chips>
       )}
-      {field('ask', {
-        label: t('profile.item.ask'),
-        placeholder: t('profile.item.noAsk'),
-        hint: t('profile.item.askHint'),
-      })}
+      {field('ask', { placeholder: t('profile.item.noAsk'), hint: t('profile.item.askHint') })}
       <Section title={t('profile.cooling.title')}>
         <Segments
           label={t('profile.cooling.title')}
@@ -65,26 +62,14 @@ export function ItemOptions({ draft, groupNames, field, degrees, onChange }: Ite
           value={draft.stages}
           onChange={(stages) => onChange(withStages(draft, stages))}
         />
-        {draft.stages > 0 &&
-          field('from', {
-            label: t('profile.cooling.from'),
-            placeholder: t('profile.cooling.fromFirst'),
-            ...degrees,
-          })}
+        {draft.stages > 0 && field('from', { placeholder: t('profile.cooling.fromFirst'), ...degrees })}
         {draft.stages > 1 && (
           <FieldRow>
-            {field('firstTo', { label: t('profile.cooling.firstTo'), ...degrees })}
-            {field('firstMinutes', { label: t('profile.cooling.firstMinutes'), ...minutes })}
+            {field('firstTo', degrees)}
+            {field('firstMinutes', minutes)}
           </FieldRow>
         )}
-        {draft.stages > 0 &&
-          field('minutes', {
-            label: t('profile.cooling.minutes'),
-            hint: high
-              ? t('profile.cooling.countedTo', { high: `${high} ${unitSign(draft.unit)}` })
-              : t('profile.cooling.counted'),
-            ...minutes,
-          })}
+        {draft.stages > 0 && field('minutes', { hint: counted, ...minutes })}
       </Section>
     </>
   );

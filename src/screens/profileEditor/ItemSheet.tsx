@@ -1,10 +1,8 @@
-import type { TFunction } from 'i18next';
 import { useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { Chip, Chips } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { UnitSegments } from '../../components/Segments';
@@ -14,15 +12,12 @@ import { allGroups } from '../../domain/checklist/group';
 import {
   blankDraft,
   checkDraft,
-  COMMON_LIMITS,
   conversionsIn,
   draftOf,
   inUnit,
-  withChoice,
   withFiguresKept,
   withTyped,
   type DraftField,
-  type ReadyChoice,
 } from '../../domain/checklist/itemDraft';
 import type { Group } from '../../domain/profile/profile';
 import { unitSign, type Unit } from '../../domain/basics/temperature';
@@ -31,11 +26,6 @@ import { UnlikelyNotice } from '../shared/checklist/LimitNotices';
 import { FormRowSheet, type RowEditing } from './FormRowSheet';
 import { FieldRow } from './FieldRow';
 import { ItemOptions } from './ItemOptions';
-
-function nameChoice({ figures: { low, high }, unit }: ReadyChoice, t: TFunction) {
-  if (low != null && high != null) return t('common.limits.range', { low, high, unit: unitSign(unit) });
-  return t(`common.limits.${low == null ? 'high' : 'low'}`, { limit: `${low ?? high} ${unitSign(unit)}` });
-}
 
 interface ItemSheetProps extends RowEditing<ItemFormRow> {
   groups: Group[];
@@ -78,8 +68,9 @@ export function ItemSheet({ groups, usualUnit, ...editing }: ItemSheetProps) {
     focus('label');
   }
 
-  const field = (name: DraftField, props: ComponentProps<typeof Field>) => (
+  const field = (name: DraftField, props: Partial<ComponentProps<typeof Field>>) => (
     <Field
+      label={t(`profile.item.field.${name}`)}
       ref={(input) => void inputs.set(name, input)}
       value={draft.text[name]}
       error={tried ? describeFault(faults[name], t) : undefined}
@@ -89,23 +80,19 @@ export function ItemSheet({ groups, usualUnit, ...editing }: ItemSheetProps) {
     />
   );
   const degrees = { number: true, suffix: <AppText tone="muted">{unitSign(draft.unit)}</AppText> };
+  const limit = { ...degrees, placeholder: t('profile.item.noLimit') };
   const leadsTo = (next: DraftField) => ({
     returnKeyType: 'next' as const,
     onSubmitEditing: () => focus(next),
   });
   const contentOf = ({ text, unit, stages }: typeof draft) => JSON.stringify([text, unit, stages]);
+  const retyped = contentOf(draft) !== contentOf(original);
 
   return (
-    <FormRowSheet
-      {...editing}
-      list="items"
-      retyped={contentOf(draft) !== contentOf(original)}
-      check={check}
-      onAdded={startNext}
-    >
+    <FormRowSheet {...editing} list="items" retyped={retyped} check={check} onAdded={startNext}>
       {(submit) => (
         <>
-          {field('label', { label: t('profile.item.label'), autoFocus: !stored, ...leadsTo('low') })}
+          {field('label', { autoFocus: !stored, ...leadsTo('low') })}
           <UnitSegments
             label={t('profile.item.unit')}
             value={draft.unit}
@@ -122,30 +109,10 @@ export function ItemSheet({ groups, usualUnit, ...editing }: ItemSheetProps) {
             />
           )}
           <FieldRow>
-            {field('low', {
-              label: t('profile.item.low'),
-              placeholder: t('profile.item.noLimit'),
-              ...degrees,
-              ...leadsTo('high'),
-            })}
-            {field('high', {
-              label: t('profile.item.high'),
-              placeholder: t('profile.item.noLimit'),
-              ...degrees,
-              returnKeyType: 'done',
-              onSubmitEditing: submit,
-            })}
+            {field('low', { ...limit, ...leadsTo('high') })}
+            {field('high', { ...limit, returnKeyType: 'done', onSubmitEditing: submit })}
           </FieldRow>
-          {stored && row && contentOf(draft) === contentOf(original) && <UnlikelyNotice item={row} />}
-          <Chips label={t('profile.item.commonLimits')}>
-            {COMMON_LIMITS[draft.unit].map((choice, index) => (
-              <Chip
-                key={index}
-                label={nameChoice(choice, t)}
-                onPress={() => setDraft(withChoice(draft, choice))}
-              />
-            ))}
-          </Chips>
+          {stored && row && !retyped && <UnlikelyNotice item={row} />}
           {unfolded ? (
             <ItemOptions
               draft={draft}
