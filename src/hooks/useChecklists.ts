@@ -31,7 +31,7 @@ export function useChecklistReview() {
   return { review: useStore(checklists.store, ({ review }) => review), choose: checklists.choose };
 }
 
-/** The profile that an import of this name would replace. `profile` is null for none, and undefined until known. */
+/** The profile that an import of this name would replace. Until `known`, it may still be loading. */
 export function useNamesake(name: string) {
   const { profiles } = useServices();
   const all = useProfiles();
@@ -39,9 +39,6 @@ export function useNamesake(name: string) {
   const whole = useStored(['profiles'], ['namesake', listed?.id], async () =>
     listed ? profiles.profile(listed.id) : null,
   );
-  return {
-    listed,
-    profile: all.data && (listed ? whole.data : null),
-    error: all.error ?? whole.error,
-  };
+  const profile = (listed && whole.data) ?? null;
+  return { listed, profile, known: listed ? !!profile : !!all.data, error: all.error ?? whole.error };
 }

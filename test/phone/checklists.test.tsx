@@ -183,7 +183,7 @@ test('a replace shows each item as it will be, and keeps the item of a row that 
   await launchApp();
   await chooseSpreadsheet('Item,Limit\nWhole milk,0-3 °C\nSliced ham,ask the chef', profile.name);
   expect(await screen.findByText(/^0.0 to 3.0.°C · “Which jug\?”/)).toBeTruthy();
-  expect(screen.getByText(/^The saved item stays: 0.0 to 5.0/)).toBeTruthy();
+  expect(screen.getByText(/^Row 3: .*\sThe saved item stays: 0.0 to 5.0/)).toBeTruthy();
   await tap('Confirm');
   await tap('Replace');
   const { items, notes } = await onlyProfile();

@@ -156,7 +156,6 @@ export default {
       notes: 'The notes stay as they are',
       recipients: 'The recipients stay as they are',
     },
-    noTimes: 'No times are given',
     noItems: 'This checklist has no items',
     noItemsText: 'There will be nothing to measure.',
     ignored_one: '{{count, number}} key ignored',
@@ -286,11 +285,9 @@ export default {
   question: {
     for: 'For {{labels}}',
     unit: 'No unit is written. Are the limits in °C or °F?',
-    direction: '{{figure}} or below, or above?',
-    heading: '“{{words}}” is not a limit. Does this row start a new group?',
-    newGroup: 'New group',
-    leaveOut: 'Leave out',
-    way: { below: 'or below', above: 'or above' },
+    directions: '{{about}} or below, or above?',
+    headings: '“{{about}}” is not a limit. Does this row start a new group?',
+    choice: { below: 'or below', above: 'or above', heading: 'New group', leftOut: 'Leave out' },
   },
   row: {
     advice: 'Write the limit like “0 to 5 °C” or “63 °C or above”',

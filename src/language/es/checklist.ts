@@ -161,7 +161,6 @@ export default {
       notes: 'Las notas no cambian',
       recipients: 'Los correos no cambian',
     },
-    noTimes: 'No se indican horas',
     noItems: 'Esta lista no tiene artículos',
     noItemsText: 'No habrá nada que medir.',
     ignored_one: 'Se ignoró {{count, number}} campo',
@@ -292,11 +291,9 @@ export default {
   question: {
     for: 'Para {{labels}}',
     unit: 'No se indica la unidad. ¿Los límites están en °C o en °F?',
-    direction: '¿{{figure}} o menos, o más?',
-    heading: '“{{words}}” no es un límite. ¿Esta fila empieza un grupo nuevo?',
-    newGroup: 'Grupo nuevo',
-    leaveOut: 'Omitir',
-    way: { below: 'o menos', above: 'o más' },
+    directions: '¿{{about}} o menos, o más?',
+    headings: '“{{about}}” no es un límite. ¿Esta fila empieza un grupo nuevo?',
+    choice: { below: 'o menos', above: 'o más', heading: 'Grupo nuevo', leftOut: 'Omitir' },
   },
   row: {
     advice: 'Escriba el límite como “0 a 5 °C” o “63 °C o más”',

@@ -40,8 +40,8 @@ export function ImportChecklistScreen() {
   const { t } = useTranslation();
   const { review, choose } = useChecklistReview();
   if (review.stage === 'backupFile') return <RestoreFile offered={review.file} />;
-  if (review.stage === 'checklist') return <ChecklistImport {...review} onChooseAnother={choose} />;
-  if (review.stage === 'spreadsheet') return <SpreadsheetImport {...review} onChooseAnother={choose} />;
+  if (review.stage === 'checklist') return <ChecklistImport {...review} />;
+  if (review.stage === 'spreadsheet') return <SpreadsheetImport {...review} />;
   return (
     <Screen
       title={t('checklist.import.title')}

@@ -8,23 +8,16 @@ import { formOf } from '../../domain/checklist/form';
 import type { Spreadsheet } from '../../domain/checklist/spreadsheet/worksheet';
 import { useNamesake } from '../../hooks/useChecklists';
 import { describeFault, starterActions } from '../../language/checklist';
-import { SpreadsheetReview } from '../shared/checklist/SpreadsheetReview';
 import { useFirstUser } from '../shared/checklist/useFirstUser';
 import { useSpreadsheet } from '../shared/checklist/useSpreadsheet';
-import { ImportConfirmation } from './ImportConfirmation';
-
-interface SpreadsheetImportProps {
-  spreadsheet: Spreadsheet;
-  /** From the file's own name. */
-  name: string;
-  onChooseAnother(): void;
-}
+import { ImportReview } from './ImportReview';
 
 /** A spreadsheet has only items, so its review also asks for the profile's name and a first user. */
-export function SpreadsheetImport({ spreadsheet, name: suggested, onChooseAnother }: SpreadsheetImportProps) {
+export function SpreadsheetImport({ spreadsheet, fileName }: { spreadsheet: Spreadsheet; fileName: string }) {
   const { t } = useTranslation();
-  const [typedName, setTypedName] = useState(suggested);
+  const [typedName, setTypedName] = useState(fileName);
   const checkedName = profileNameField.safeParse(typedName);
+  const nameError = describeFault(faultOf(checkedName), t);
   const name = checkedName.data ?? '';
   const { listed, profile } = useNamesake(name);
   const stored = useMemo(() => (profile ? formOf(profile).items : undefined), [profile]);
@@ -38,33 +31,20 @@ export function SpreadsheetImport({ spreadsheet, name: suggested, onChooseAnothe
   );
 
   return (
-    <ImportConfirmation
+    <ImportReview
       checklist={checklist}
-      unfinished={!state.settled || !checkedName.success || faulty}
-      answered={state.answered || typedName !== suggested || !!user}
-      onChooseAnother={onChooseAnother}
+      source={state}
+      unfinished={!state.settled || !name || faulty}
+      answered={state.answered || typedName !== fileName || !!user}
     >
-      {({ after, effects, footer }) => (
-        <SpreadsheetReview
-          title={t('checklist.import.title')}
-          state={state}
-          after={after}
-          footer={footer}
-          header={
-            <>
-              <Field
-                label={t('checklist.import.profileName')}
-                autoCapitalize="words"
-                value={typedName}
-                error={describeFault(faultOf(checkedName), t)}
-                onChangeText={setTypedName}
-              />
-              {field}
-              {effects}
-            </>
-          }
-        />
-      )}
-    </ImportConfirmation>
+      <Field
+        label={t('checklist.import.profileName')}
+        autoCapitalize="words"
+        value={typedName}
+        error={nameError}
+        onChangeText={setTypedName}
+      />
+      {field}
+    </ImportReview>
   );
 }

@@ -21,7 +21,7 @@ type Review =
   | { stage: 'backupFile'; file: OfferedFile }
   | { stage: 'refused'; problems: FileProblem[] }
   | { stage: 'checklist'; checklist: Checklist; ignoredKeys: string[] }
-  | { stage: 'spreadsheet'; spreadsheet: Spreadsheet; name: string };
+  | { stage: 'spreadsheet'; spreadsheet: Spreadsheet; fileName: string };
 
 interface ImportState {
   review: Review;
@@ -62,7 +62,7 @@ export function createChecklists(
     const outcome = await read(file);
     if ('checklist' in outcome) return { stage: 'checklist', ...outcome };
     if ('worksheets' in outcome)
-      return { stage: 'spreadsheet', spreadsheet: outcome, name: nameFromFile(file.name) };
+      return { stage: 'spreadsheet', spreadsheet: outcome, fileName: nameFromFile(file.name) };
     core.report('checklist_refused', new Error('checklist_refused'));
     return { stage: 'refused', problems: 'code' in outcome ? [outcome] : outcome.problems };
   }

@@ -9,7 +9,8 @@ import { Section } from '../../../components/Section';
 import { someOf } from '../../../language/common';
 import type { SpreadsheetState } from './useSpreadsheet';
 
-const DIRECTIONS = ['below', 'above'] as const;
+/** The choices of each kind of question. */
+const CHOICES = { directions: ['below', 'above'], headings: ['heading', 'leftOut'] } as const;
 
 function Question({ text, labels, children }: { text: string; labels: string[]; children: ReactNode }) {
   const { t } = useTranslation();
@@ -30,6 +31,17 @@ function Question({ text, labels, children }: { text: string; labels: string[]; 
 export function Questions({ list, answers, answer }: SpreadsheetState) {
   const { t } = useTranslation();
   if (!list) return null;
+  const askEach = (kind: keyof typeof CHOICES, asked: Map<string, string[]>) =>
+    [...asked].map(([about, labels]) => (
+      <Question key={about} text={t(`checklist.question.${kind}`, { about })} labels={labels}>
+        <Segments
+          label={about}
+          options={CHOICES[kind].map((value) => ({ value, label: t(`checklist.question.choice.${value}`) }))}
+          value={answers[kind]?.[about]}
+          onChange={(choice) => answer({ [kind]: { ...answers[kind], [about]: choice } })}
+        />
+      </Question>
+    ));
   return (
     <>
       {list.withoutUnit.length > 0 && (
@@ -41,31 +53,8 @@ export function Questions({ list, answers, answer }: SpreadsheetState) {
           />
         </Question>
       )}
-      {[...list.bareFigures].map(([figure, labels]) => (
-        <Question key={figure} text={t('checklist.question.direction', { figure })} labels={labels}>
-          <Segments
-            label={figure}
-            options={DIRECTIONS.map((value) => ({ value, label: t(`checklist.question.way.${value}`) }))}
-            value={answers.directions?.[figure]}
-            onChange={(direction) => answer({ directions: { ...answers.directions, [figure]: direction } })}
-          />
-        </Question>
-      ))}
-      {[...list.mayBeHeadings].map(([words, labels]) => (
-        <Question key={words} text={t('checklist.question.heading', { words })} labels={labels}>
-          <Segments
-            label={words}
-            options={
-              [
-                { value: 'heading', label: t('checklist.question.newGroup') },
-                { value: 'leftOut', label: t('checklist.question.leaveOut') },
-              ] as const
-            }
-            value={answers.headings?.[words]}
-            onChange={(kind) => answer({ headings: { ...answers.headings, [words]: kind } })}
-          />
-        </Question>
-      ))}
+      {askEach('directions', list.bareFigures)}
+      {askEach('headings', list.mayBeHeadings)}
     </>
   );
 }

@@ -1,9 +1,10 @@
 import type { TFunction } from 'i18next';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Pressable, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
-import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { AppText } from '../../../components/AppText';
 import type { ChecklistItem } from '../../../domain/checklist/checklist';
@@ -14,7 +15,6 @@ import { CheckLimitsNotice } from './LimitNotices';
 export interface ReviewLine {
   title: string;
   detail: string;
-  remarks?: string[];
   caution?: string;
   onPress?(): void;
 }
@@ -24,35 +24,12 @@ export function itemLine(item: ChecklistItem, t: TFunction): ReviewLine {
   return { title: item.label, detail: describeItem(item, t), caution: why && t(`checklist.unlikely.${why}`) };
 }
 
-const Line = memo(function Line({ title, detail, remarks = [], caution, onPress }: ReviewLine) {
-  const frame = 'mb-1 min-h-12 flex-row items-center gap-2 rounded-row bg-card px-4 py-2';
-  const content = (
-    <View className="flex-1">
-      <AppText kind="title">{title}</AppText>
-      <AppText kind="small">{detail}</AppText>
-      {remarks.map((remark) => (
-        <AppText key={remark} kind="small" tone="muted">
-          {remark}
-        </AppText>
-      ))}
-      {!!caution && (
-        <AppText kind="small" tone="caution">
-          {caution}
-        </AppText>
-      )}
-    </View>
-  );
-  return onPress ? (
-    <Pressable testID="review-row" role="button" onPress={onPress} className={`${frame} active:bg-raised`}>
-      {content}
-      <Icon name="edit" tone="muted" />
-    </Pressable>
-  ) : (
-    <View testID="review-row" className={frame}>
-      {content}
-    </View>
-  );
-});
+const Line = ({ caution, ...row }: ReviewLine) => (
+  <View testID="review-row" className="gap-1 pb-1">
+    <ListRow {...row} />
+    {!!caution && <Notice silent look="caution" text={caution} />}
+  </View>
+);
 
 /** What stands above and below the lines of a review. */
 export interface ReviewFrame {

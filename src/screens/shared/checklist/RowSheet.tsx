@@ -1,55 +1,52 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ButtonRow } from '../../../components/Button';
+import { Button } from '../../../components/Button';
 import { Field } from '../../../components/Field';
-import { StepSheet } from '../../../components/StepSheet';
+import { FormSheet } from '../../../components/FormSheet';
 import { AppText } from '../../../components/AppText';
 import { parseLimit } from '../../../domain/checklist/spreadsheet/limitText';
 import type { Answers, ParsedRow } from '../../../domain/checklist/spreadsheet/parseList';
 import { describeRowProblem } from '../../../language/checklist';
+import type { SpreadsheetState } from './useSpreadsheet';
 
 interface RowSheetProps {
   row: ParsedRow;
-  answers: Answers;
-  onAnswer(more: Answers): void;
+  state: SpreadsheetState;
   onClose(): void;
 }
 
-export function RowSheet({ row, answers, onAnswer, onClose }: RowSheetProps) {
+export function RowSheet({ row, state, onClose }: RowSheetProps) {
   const { t } = useTranslation();
+  const { answers } = state;
   const typed = answers.typed?.[row.key];
-  const problem = row.kind === 'leftOut' ? row.problem : undefined;
-  /** A limit makes the row an item, a blank leaves it out, and nothing goes back to what the file says. */
-  const answer = (limit: string | undefined) => onAnswer({ typed: { ...answers.typed, [row.key]: limit } });
   const [text, setText] = useState(typed ?? '');
   const [tried, setTried] = useState(false);
   const readable = !!parseLimit(text, 'C');
-  const submit = () => (readable ? answer(text) : setTried(true));
+  const problem = row.kind === 'leftOut' ? row.problem : undefined;
+  const hasLimit = row.kind === 'item' || problem?.code === 'lukewarm';
+
+  function answer(more: Answers) {
+    state.answer(more);
+    onClose();
+  }
+  const setLimit = (limit?: string) => answer({ typed: { ...answers.typed, [row.key]: limit } });
+  const submit = () => (readable ? setLimit(text) : setTried(true));
+
   return (
-    <StepSheet
+    <FormSheet
       title={row.label}
-      onDismiss={onClose}
-      footer={
-        <ButtonRow>
-          <Button look="outline" label={t('common.cancel')} onPress={onClose} />
-          <Button
-            label={
-              row.kind === 'item' || problem?.code === 'lukewarm'
-                ? t('checklist.row.change')
-                : t('checklist.row.makeItem')
-            }
-            onPress={submit}
-          />
-        </ButtonRow>
-      }
+      submitLabel={hasLimit ? t('checklist.row.change') : t('checklist.row.makeItem')}
+      unsaved={text !== (typed ?? '')}
+      onSubmit={submit}
+      onClose={onClose}
     >
       {problem && <AppText tone="muted">{describeRowProblem(problem, t)}</AppText>}
       {problem?.code === 'lukewarm' && (
         <Button
           look="outline"
           label={t('checklist.row.keepLukewarm')}
-          onPress={() => onAnswer({ confirmed: [...(answers.confirmed ?? []), problem.confirmation] })}
+          onPress={() => answer({ confirmed: [...(answers.confirmed ?? []), problem.confirmation] })}
         />
       )}
       <Field
@@ -63,10 +60,10 @@ export function RowSheet({ row, answers, onAnswer, onClose }: RowSheetProps) {
         onChangeText={setText}
         onSubmitEditing={submit}
       />
-      {!problem && <Button look="quiet" label={t('checklist.row.leaveOut')} onPress={() => answer('')} />}
+      {!problem && <Button look="quiet" label={t('checklist.row.leaveOut')} onPress={() => setLimit('')} />}
       {typed !== undefined && (
-        <Button look="quiet" label={t('checklist.row.useFile')} onPress={() => answer(undefined)} />
+        <Button look="quiet" label={t('checklist.row.useFile')} onPress={() => setLimit(undefined)} />
       )}
-    </StepSheet>
+    </FormSheet>
   );
 }

@@ -8,82 +8,54 @@ import { ErrorNotice, Notice } from '../../components/Notice';
 import { ListRow } from '../../components/ListRow';
 import { LookalikeNotice } from '../../components/LookalikeNotice';
 import { useToast } from '../../components/useToast';
-import type { Checklist, ChecklistItem } from '../../domain/checklist/checklist';
+import type { Checklist } from '../../domain/checklist/checklist';
 import { countFault, formOf, proposedForm } from '../../domain/checklist/form';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useNamesake } from '../../hooks/useChecklists';
 import { useServices } from '../../hooks/useServices';
-import { describeFault } from '../../language/checklist';
-import { areNone, differences, type Differences } from '../../language/differences';
+import { describeFault, describeSchedule } from '../../language/checklist';
+import { areNone, differences } from '../../language/differences';
 import { ChangeList } from '../shared/checklist/ChangeList';
+import { itemLine, ReviewList } from '../shared/checklist/ReviewList';
+import { SpreadsheetReview } from '../shared/checklist/SpreadsheetReview';
+import type { SpreadsheetState } from '../shared/checklist/useSpreadsheet';
 import { useUnitOffer } from '../shared/checklist/useUnitOffer';
 
-interface ReplaceDialogProps {
-  name: string;
-  readingCount: number;
-  changes: Differences;
-  onConfirm(): void;
-  onCancel(): void;
-}
-
-function ReplaceDialog({ name, readingCount, changes, ...answers }: ReplaceDialogProps) {
-  const { t } = useTranslation();
-  const kept =
-    readingCount > 0 ? t('checklist.replace.keeps', { count: readingCount }) : t('profile.editor.noReadings');
-  return (
-    <ConfirmDialog
-      title={t('checklist.replace.title', { name })}
-      text={areNone(changes) ? `${kept} ${t('checklist.replace.unchanged')}` : kept}
-      confirmLabel={t('checklist.replace.confirm')}
-      {...answers}
-    >
-      <ChangeList changes={changes} />
-    </ConfirmDialog>
-  );
-}
-
-interface ImportConfirmationProps {
+interface ImportReviewProps {
   checklist: Checklist;
+  /** The spreadsheet that the checklist is made from, if any. */
+  source?: SpreadsheetState;
   /** Something is still to be answered or mended. */
   unfinished?: boolean;
   /** The user has entered something that leaving would lose. */
   answered?: boolean;
-  onChooseAnother(): void;
-  /** Lays out the items as they will be stored, what else the import would do, and its buttons. */
-  children(parts: { after: ChecklistItem[]; effects: ReactNode; footer: ReactNode }): ReactNode;
+  /** Stands above the items. */
+  children: ReactNode;
 }
 
-/** Says what a checklist would do, and stores it on Confirm. */
-export function ImportConfirmation({
-  checklist,
-  unfinished,
-  answered = false,
-  onChooseAnother,
-  children,
-}: ImportConfirmationProps) {
+/** Shows what a checklist would do, and stores it on Confirm. */
+export function ImportReview({ checklist, source, unfinished, answered, children }: ImportReviewProps) {
   const { t } = useTranslation();
-  const guard = useLeaveGuard(answered);
+  const guard = useLeaveGuard(!!answered);
   const toast = useToast();
   const { checklists } = useServices();
-  const { listed, profile: replaces, error: loadError } = useNamesake(checklist.name);
+  const { listed, profile: replaces, known, error: loadError } = useNamesake(checklist.name);
   const [asking, setAsking] = useState(false);
   const [dropsExtras, setDropsExtras] = useState(false);
   const unitOffer = useUnitOffer(checklist.items);
-  const proposal = { checklist, replaces: replaces ?? null, dropsExtras };
 
   const { after, keepsExtras } = useMemo(() => {
-    const preview = (drops: boolean) =>
-      proposedForm({ checklist, replaces: replaces ?? null, dropsExtras: drops }, () => '');
-    const shown = preview(dropsExtras);
-    return {
-      after: shown,
-      keepsExtras: !!replaces && !areNone(differences(shown, preview(!dropsExtras), t)),
-    };
+    const shown = proposedForm({ checklist, replaces, dropsExtras }, () => '');
+    const other = replaces && proposedForm({ checklist, replaces, dropsExtras: !dropsExtras }, () => '');
+    return { after: shown, keepsExtras: other && !areNone(differences(shown, other, t)) };
   }, [checklist, replaces, dropsExtras, t]);
+  const changes = asking && replaces && differences(formOf(replaces), after, t);
+  const count = listed?.readingCount;
+  const kept = count ? t('checklist.replace.keeps', { count }) : t('profile.editor.noReadings');
   const crowded = describeFault(countFault(after), t);
 
   const saving = useMutation({
-    mutationFn: () => checklists.confirm(proposal),
+    mutationFn: () => checklists.confirm({ checklist, replaces, dropsExtras }),
     onMutate: () => setAsking(false),
     async onSuccess(saved) {
       if (!saved) return;
@@ -92,10 +64,10 @@ export function ImportConfirmation({
       toast(t('checklist.import.done', { name: checklist.name }));
     },
   });
-  const error = saving.error ?? loadError;
 
-  const effects = (
+  const header = (
     <>
+      {children}
       {listed ? (
         <Notice
           look="caution"
@@ -119,31 +91,39 @@ export function ImportConfirmation({
   );
   const footer = (
     <>
-      <ErrorNotice text={t('checklist.import.notSaved')} error={error} />
+      <ErrorNotice text={t('checklist.import.notSaved')} error={saving.error ?? loadError} />
       {!!crowded && <Notice look="alarm" text={crowded} />}
       {saving.data === false && <Notice look="caution" text={t('checklist.import.outdated')} />}
       <Button
         label={t('checklist.import.confirm')}
         busy={saving.isPending || saving.data}
-        disabled={unfinished || !!crowded || replaces === undefined}
+        disabled={unfinished || !!crowded || !known}
         onPress={replaces ? () => setAsking(true) : saving.mutate}
       />
-      <Button look="quiet" label={t('checklist.import.chooseAnother')} onPress={onChooseAnother} />
+      <Button look="quiet" label={t('checklist.import.chooseAnother')} onPress={checklists.choose} />
     </>
   );
+  const frame = { title: t('checklist.import.title'), header, footer };
+  const groups = after.groups.map((group) => ({ title: group.name, detail: describeSchedule(group, t) }));
 
   return (
     <>
-      {children({ after: after.items, effects, footer })}
+      {source ? (
+        <SpreadsheetReview {...frame} state={source} after={after.items} />
+      ) : (
+        <ReviewList {...frame} sections={{ items: after.items.map((item) => itemLine(item, t)), groups }} />
+      )}
       {guard.asking && <DiscardDialog onDiscard={guard.leave} onKeep={guard.stay} />}
-      {asking && listed && replaces && (
-        <ReplaceDialog
-          name={listed.name}
-          readingCount={listed.readingCount}
-          changes={differences(formOf(replaces), after, t)}
+      {listed && changes && (
+        <ConfirmDialog
+          title={t('checklist.replace.title', { name: listed.name })}
+          text={areNone(changes) ? `${kept} ${t('checklist.replace.unchanged')}` : kept}
+          confirmLabel={t('checklist.replace.confirm')}
           onConfirm={() => saving.mutate()}
           onCancel={() => setAsking(false)}
-        />
+        >
+          <ChangeList changes={changes} />
+        </ConfirmDialog>
       )}
     </>
   );
