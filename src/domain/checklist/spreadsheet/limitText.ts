@@ -38,7 +38,8 @@ const MAS = '(?:mas(?: caliente| alt[oa])?|mayor|superior|(?:por )?encima|arriba
 const MENOS = '(?:menos|mas (?:fri|baj)[oa]|menor|inferior|(?:por )?debajo|abajo)';
 const QUE = ' (?:de|que|a)';
 
-// Each kind of word has a letter: b(elow), a(bove), their strict capitals, t(o), / for what parts two forms.
+// Each kind of word has a letter: b is "or below", a is "or above", B and A are "below" and "above", and t is
+// "to". A slash stands for any mark that separates two parts, as in "41°F (5°C)".
 const WORDS = [
   ['b', `${inclusive(COLDER)}|${NEGATED}(?:${WARMER}(?: than)?|exceed(?:ing)?)|at most|up to|max(?:imum)?`],
   ['a', `${inclusive(WARMER)}|${NEGATED}${COLDER}(?: than)?|at least|min(?:imum)?|and up|plus`],
@@ -75,8 +76,13 @@ interface Figure {
   unit?: Unit;
 }
 
-/** The text as a letter for each word and "n" for each figure, with the figures. */
-function scan(text: string): { shape: string; figures: Figure[] } | undefined {
+interface Scanned {
+  /** A letter for each word, and "n" for each figure: "max 5" is "bn", and "0 to 5" is "ntn". */
+  shape: string;
+  figures: Figure[];
+}
+
+function scan(text: string): Scanned | undefined {
   let shape = '';
   const figures: Figure[] = [];
   for (let rest = text.trim(); rest; rest = rest.trimStart()) {
@@ -104,7 +110,7 @@ function scan(text: string): { shape: string; figures: Figure[] } | undefined {
 }
 
 /** Of a limit in both units, the part in this one; nothing if the two do not say the same. */
-function partIn(unit: Unit, shape: string, figures: Figure[]) {
+function partIn(unit: Unit, { shape, figures }: Scanned): Scanned | undefined {
   const own = figures.filter((figure) => figure.unit === unit);
   const other = figures.filter((figure) => figure.unit !== unit);
   const gridOf = (part: Figure[]) =>
@@ -122,10 +128,8 @@ function partIn(unit: Unit, shape: string, figures: Figure[]) {
   return undefined;
 }
 
-function meaningOf(
-  shape: string,
-  degrees: number[],
-): Pick<WrittenLimit, 'figures' | 'direction'> | undefined {
+function meaningOf({ shape, figures }: Scanned): Pick<WrittenLimit, 'figures' | 'direction'> | undefined {
+  const degrees = figures.map((figure) => figure.degrees);
   const [first = 0, second = 0] = degrees;
   const words = shape.replaceAll('/', '').toLowerCase();
   const range = { figures: [Math.min(first, second), Math.max(first, second)] };
@@ -154,11 +158,10 @@ export function parseLimit(written: string, preferred: Unit): WrittenLimit | und
     const before = text.slice(0, index);
     return /\d/.test(before) && !(/max/.test(before) && /^[\d., ]+min\.?$/.test(time));
   });
-  if (timed)
-    text = `${text.slice(0, timed.index)} ${text.slice(timed.index + timed[0].length)}`.replace(
-      /[\s/,()]+$/,
-      '',
-    );
+  if (timed) {
+    const [before, after] = [text.slice(0, timed.index), text.slice(timed.index + timed[0].length)];
+    text = `${before} ${after}`.replace(/[\s/,()]+$/, '');
+  }
   if (TWO_MEANINGS.test(text)) return undefined;
 
   const whole = scan(text);
@@ -174,21 +177,12 @@ export function parseLimit(written: string, preferred: Unit): WrittenLimit | und
   const units = new Set(figures.flatMap(({ unit }) => unit ?? []));
   const paired = units.size > 1;
   if (paired && figures.some(({ unit }) => !unit)) return undefined;
-  const part = paired ? partIn(preferred, whole.shape, figures) : whole;
-  const meaning =
-    part &&
-    meaningOf(
-      part.shape,
-      part.figures.map(({ degrees }) => degrees),
-    );
+  const part = paired ? partIn(preferred, { ...whole, figures }) : whole;
+  const meaning = part && meaningOf(part);
   if (!meaning) return undefined;
   // "135 to 70 in 2 hours" is a rule for cooling, and no range to pass in.
-  if (
-    timed &&
-    meaning.figures.length > 1 &&
-    (/^(?:within|in|en) /.test(timed[0]) || part.figures[0]!.degrees > part.figures[1]!.degrees)
-  )
-    return undefined;
+  const [from, to] = part.figures;
+  if (timed && to && (/^(?:within|in|en) /.test(timed[0]) || from!.degrees > to.degrees)) return undefined;
   // After the figure, "40 below" is how some say -40.
   if (/^n[AB]$/.test(whole.shape)) return undefined;
   const unit = paired ? preferred : [...units][0];
