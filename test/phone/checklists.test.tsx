@@ -189,3 +189,18 @@ test('a replace shows each item as it will be, and keeps the item of a row that 
   const { items, notes } = await onlyProfile();
   expect([items[1], notes]).toEqual([profile.items[1], profile.notes]);
 });
+
+test('a heading with a limit is asked about, and then gives that limit to the rows below', async () => {
+  await launchApp();
+  await chooseSpreadsheet('Item,Limit\nBAR,0-8°C\nMilk,0-5°C\nHOT,63°C+\nSoup\nGravy', 'Diner');
+  expect(button('Confirm')).toBeDisabled();
+  await press(screen.getByRole('radio', { name: 'New group' }));
+  await tap(/^BAR/);
+  await tap('Make this row a heading');
+  await tap('Confirm');
+  expect((await onlyProfile()).items).toMatchObject([
+    { label: 'Milk', high: 5000, group: 'BAR' },
+    { label: 'Soup', low: 63_000, group: 'HOT' },
+    { label: 'Gravy', low: 63_000, group: 'HOT' },
+  ]);
+});

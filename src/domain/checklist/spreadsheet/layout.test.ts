@@ -298,11 +298,45 @@ test('pasted quotes hold a cell of several lines, but two ditto marks do not swa
   );
 });
 
-test('the limit of a section heading goes to no row below it, and those rows are listed', () => {
+test('unasked, the limit of a section heading goes to no row below it, and those rows are listed', () => {
   const list = listOf('Item,Limit\nMilk,0-5°C\nHOT HOLDING,63°C or above\nSoup\nGravy');
   assert.deepEqual(itemsIn(list), ['Milk: 0.0 to 5.0 °C', 'HOT HOLDING: 63.0 °C or above']);
   assert.deepEqual(
     leftOutOf(list).map((line) => line.split(':')[0]),
     ['4 Soup', '5 Gravy'],
   );
+});
+
+test('a limit above rows that have none is asked about, and may be a heading’s limit for them all', () => {
+  const text = 'Item,Limit\nFREEZER,max -18°C\nPeas\nHOT,63°C+\nSoup\nGravy\nStew\nBAR\nMilk,0-5°C\nSigned';
+  const asked = listOf(text);
+  assert.deepEqual([[...asked.mayShareLimit.keys()], asked.settled], [['Milk', 'HOT'], false]);
+  const list = listOf(text, {
+    sharing: { FREEZER: 'heading', HOT: 'heading', Milk: 'item' },
+    typed: { ':6:0': '70°C+' },
+  });
+  assert.deepEqual(itemsIn(list), [
+    'Peas: -18.0 °C or below · FREEZER',
+    'Soup: 63.0 °C or above · HOT',
+    'Gravy: 70.0 °C or above · HOT',
+    'Stew: 63.0 °C or above · HOT',
+    'Milk: 0.0 to 5.0 °C · BAR',
+  ]);
+  assert.deepEqual([leftOutOf(list), list.settled], [['10 Signed: The row has no limit'], true]);
+});
+
+test('a heading with a limit may stand in the group column, or above items with their own limits', () => {
+  const shared = listOf('Group,Item,Min,Unit\nHot,,135,F\n,Soup', {
+    sharing: { Hot: 'heading' },
+    columns: ['group', 'item', 'low', 'unit'],
+  });
+  assert.deepEqual(itemsIn(shared), ['Soup: 135.0 °F or above · Hot']);
+  const own = listOf('Item,Limit °C\nHOT,63+\nSoup,70+', { typed: { ':2:0': null } });
+  assert.deepEqual(itemsIn(own), ['Soup: 70.0 °C or above · HOT']);
+});
+
+test('the unit is asked for below a name in another unit that may be a heading', () => {
+  const text = 'Item,Max °C\nMilk,5\nFREEZERS (°F),Check daily\nFries,0';
+  assert.deepEqual(listOf(text, { headings: { 'Check daily': 'heading' } }).withoutUnit, ['Fries']);
+  assert.deepEqual(listOf(text.replace('°F', '°C')).withoutUnit, []);
 });

@@ -12,7 +12,7 @@ import {
   type ListColumns,
 } from './columns';
 import { parseLimit, splitLimit } from './limitText';
-import type { LimitCell, RowProblem } from './rowLimits';
+import { isWords, type LimitCell, type RowProblem } from './rowLimits';
 import { columnLetters, filledCells, isUnusable, type Row, type Worksheet } from './worksheet';
 
 /** One would-be item. A row of the worksheet gives several where it has several lists or limits. */
@@ -47,7 +47,7 @@ export interface Layout {
 interface Headings {
   list: ListColumns;
   cells: string[];
-  /** Of the figures at each place. */
+  /** The unit of each column of limits, by its place. */
   units: (Unit | undefined)[];
   /** From a section's name, such as "Grill (°F)". */
   sectionUnit?: Unit;
@@ -77,8 +77,13 @@ const blankRow = (worksheet: string, { number }: Row, slot: string, label: strin
   limitCells: [],
 });
 
-/** Of "Grill (°F)", but not of "Grill, 75 °C". */
+/** The unit that a name gives its limits. "Grill (°F)" gives one, and "Grill, 75 °C" does not. */
 const unitInName = (name: string) => parseUnit(/[^\d ] ?(°[cf])\b/.exec(withDegreeSigns(name))?.[1]);
+
+function namesOtherUnit(name: string, { sectionUnit, units }: Headings) {
+  const unit = unitInName(name);
+  return unit && unit !== (sectionUnit ?? units.find(Boolean));
+}
 
 /** After a section in another unit than its columns', a section that names no unit could be in either. */
 function sectionNamed(name: string, headings: Headings): Headings {
@@ -136,7 +141,7 @@ function listBelow(rows: readonly Row[], start: Headings, isFirst: boolean, { wo
     const columns = named(row);
     const whole = columns && listsOf(columns)![0];
     const amended = whole ?? columnsAmendedBy(row, headings.list);
-    // Among the headings, a section's name may stand in the item's or the group's column.
+    // A row of column headings may also name a section, in the item's or the group's column.
     const section = [headings.list.group, whole ? undefined : headings.list.item]
       .map((place = -1) =>
         columns?.[place] || row.cells[place] === headings.cells[place] ? '' : row.cells[place],
@@ -172,6 +177,9 @@ function listBelow(rows: readonly Row[], start: Headings, isFirst: boolean, { wo
       if (label) headings = sectionNamed(label, headings);
       return label || unitCell ? [{ ...blank(list.item, label), problem: unseen([label]) }] : [];
     }
+    // "FREEZERS (°F), Check daily" may be a heading, so the rows below it could be in either unit.
+    if (namesOtherUnit(name, headings) && items[0]!.limitCells.every(({ text }) => isWords(text)))
+      headings = { ...headings, units: [], sectionUnit: undefined };
     // In a text file, a comma that is not in quotes moves every later cell to the right.
     const spills =
       !worksheet && headings.cells.length > 0 && row.cells.slice(headings.cells.length).some(Boolean);
@@ -187,7 +195,7 @@ function listBelow(rows: readonly Row[], start: Headings, isFirst: boolean, { wo
   });
 }
 
-/** With the column headings at `start`, which is -1 if there are none. */
+/** `start` is the index of the row of column headings, or -1 if there is none. */
 function layoutFrom(
   { name, rows }: Worksheet,
   columns: Columns,

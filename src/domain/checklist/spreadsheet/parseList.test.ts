@@ -351,6 +351,7 @@ if (existsSync(SAMPLES))
     const sample = (name: string) => readFileSync(`${SAMPLES}/${name}`);
     for (const [name, [answers, items, listed]] of Object.entries(SAMPLE_RESULTS)) {
       const list = listOf(sample(name), answers, name === 'line-check.xlsx' ? 'F' : 'C');
+      assert.equal(list.mayShareLimit.size, 0, name);
       const leftOut = leftOutOf(list).map((line) => line.split(':')[0]);
       assert.deepEqual(
         [

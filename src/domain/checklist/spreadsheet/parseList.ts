@@ -13,12 +13,14 @@ import type { Worksheet } from './worksheet';
 
 export interface Answers extends LimitAnswers {
   columns?: Columns;
-  /** Limits typed in the review, by a row's key. A limit makes the row an item, and a blank leaves it out. */
-  typed?: Record<string, string | undefined>;
+  /** By a row's key. A typed limit makes the row an item, a blank leaves it out, and null makes it a heading. */
+  typed?: Record<string, string | null | undefined>;
   /** The `confirmation` of each lukewarm limit that the user has accepted. */
   confirmed?: string[];
-  /** By the words in the place of a limit: what the rows that have them are. */
+  /** What the rows with words in place of a limit are, by those words. */
   headings?: Record<string, 'heading' | 'leftOut'>;
+  /** What a row with a limit is, when the rows below it have none. By its label. */
+  sharing?: Record<string, 'heading' | 'item'>;
 }
 
 export type ParsedRow = Pick<ListedRow, 'key' | 'worksheet' | 'number' | 'label' | 'group'> &
@@ -40,16 +42,43 @@ export interface ParsedList {
   bareFigures: Map<string, string[]>;
   /** Each text that is no limit, with the labels of the rows that have it and stand above items. */
   mayBeHeadings: Map<string, string[]>;
+  /** The label of each row with a limit, with the labels of the rows below it that have none. */
+  mayShareLimit: Map<string, string[]>;
   /** There is an item, and every question has its answer. */
   settled: boolean;
 }
 
-function withTyped(row: ListedRow, typed: string | undefined): ListedRow {
+function withTyped(row: ListedRow, typed: string | null | undefined): ListedRow {
   if (typed === undefined) return row;
+  if (typed === null) return { ...row, group: '', limitCells: [] };
   const text = tidy(typed);
   return text
     ? { ...row, problem: undefined, unitCell: '', limitCells: [{ text }] }
     : { ...row, problem: { code: 'byUser' } };
+}
+
+const isName = (row: ListedRow) => row.limitCells.length === 0 && !row.group && !!row.label;
+const hasLimit = ({ label, group, problem, limitCells }: ListedRow) =>
+  (label || group) && !problem && limitCells.some(({ text }) => !isWords(text));
+
+/** Notes a question for the review, and tells whether the user has answered that the row is a heading. */
+type Ask = (about: string, label: string) => boolean;
+
+/** "HOT, 63°C+" above "Soup" and "Gravy" may be a heading. If the user says so, its limit moves to them. */
+function withSharedLimits(list: ListedRow[], ask: Ask): ListedRow[] {
+  const rows = [...list];
+  // From the bottom up, since a name directly above an item is that item's heading, and takes no limit.
+  let end = list.length;
+  for (const [index, row] of [...list.entries()].reverse()) {
+    if (isName(row)) continue;
+    const { limitCells, unitCell } = row;
+    const label = row.label || row.group;
+    const takers = list.slice(index + 1, end).filter((name) => hasLimit(row) && ask(label, name.label));
+    takers.forEach((name, step) => (rows[index + 1 + step] = { ...name, limitCells, unitCell }));
+    if (takers.length > 0) rows[index] = { ...row, label, group: '', limitCells: [] };
+    end = takers.length > 0 ? index : index - 1;
+  }
+  return rows;
 }
 
 /** A heading that is too long for a group gives its first words: "HOT HOLDING - check every 2 hours…". */
@@ -67,13 +96,8 @@ function wordsForLimit({ limitCells, group, problem }: ListedRow) {
 }
 
 /** A name with no limit, directly above an item, is the group of the rows below it. */
-function grouped(
-  list: ListedRow[],
-  firstGroup: string,
-  ask: (words: string, label: string) => boolean,
-): GroupedRow[] {
+function grouped(list: ListedRow[], firstGroup: string, ask: Ask): GroupedRow[] {
   const wanted = list.filter(({ problem }) => problem?.code !== 'byUser' && problem?.code !== 'hidden');
-  const isName = (row: ListedRow) => row.limitCells.length === 0 && !row.group && !!row.label;
   const headings = new Map<ListedRow, string>();
   for (const [index, row] of wanted.entries()) {
     const next = wanted[index + 1];
@@ -114,6 +138,13 @@ function addLabel(question: Map<string, string[]>, about: string, label: string)
   if (!question.get(about)?.push(label)) question.set(about, [label]);
 }
 
+const asker =
+  (question: Map<string, string[]>, answers: Record<string, string> = {}): Ask =>
+  (about, label) => {
+    addLabel(question, about, label);
+    return answers[about] === 'heading';
+  };
+
 /** Nothing until the columns are known. Of several worksheets, each one's name is the group of its first rows. */
 export function parseList(
   worksheets: readonly Worksheet[],
@@ -125,16 +156,15 @@ export function parseList(
   );
   if (!layouts.every((layout) => !!layout)) return undefined;
   const mayBeHeadings = new Map<string, string[]>();
-  function ask(words: string, label: string) {
-    addLabel(mayBeHeadings, words, label);
-    return answers.headings?.[words] === 'heading';
-  }
+  const mayShareLimit = new Map<string, string[]>();
+  const askHeading = asker(mayBeHeadings, answers.headings);
+  const askSharing = asker(mayShareLimit, answers.sharing);
   const answered = (rows: ListedRow[]) => rows.map((row) => withTyped(row, answers.typed?.[row.key]));
   const listed = layouts.flatMap(({ titles, lists }, index): GroupedRow[] => [
     ...answered(titles),
-    ...lists.flatMap((list) =>
-      grouped(answered(list), layouts.length > 1 ? worksheets[index]!.name : '', ask),
-    ),
+    ...lists
+      .map((list) => answered(withSharedLimits(list, askSharing)))
+      .flatMap((list) => grouped(list, layouts.length > 1 ? worksheets[index]!.name : '', askHeading)),
   ]);
 
   const withoutUnit: string[] = [];
@@ -170,7 +200,9 @@ export function parseList(
 
   const rows = withOwnLabels(listed).map(parseRow);
   const has = (wanted: ParsedRow['kind']) => rows.some(({ kind }) => kind === wanted);
-  const undecided = [...mayBeHeadings.keys()].some((words) => !answers.headings?.[words]);
+  const undecided =
+    [...mayBeHeadings.keys()].some((words) => !answers.headings?.[words]) ||
+    [...mayShareLimit.keys()].some((label) => !answers.sharing?.[label]);
   return {
     columns: layouts[0]!.columns,
     rows,
@@ -178,6 +210,7 @@ export function parseList(
     withoutUnit,
     bareFigures,
     mayBeHeadings,
+    mayShareLimit,
     settled: has('item') && !has('waiting') && !undecided,
   };
 }

@@ -10,7 +10,11 @@ import { someOf } from '../../../language/common';
 import type { SpreadsheetState } from './useSpreadsheet';
 
 /** The choices of each kind of question. */
-const CHOICES = { directions: ['below', 'above'], headings: ['heading', 'leftOut'] } as const;
+const CHOICES = {
+  directions: ['below', 'above'],
+  headings: ['heading', 'leftOut'],
+  sharing: ['heading', 'item'],
+} as const;
 
 function Question({ text, labels, children }: { text: string; labels: string[]; children: ReactNode }) {
   const { t } = useTranslation();
@@ -55,6 +59,7 @@ export function Questions({ list, answers, answer }: SpreadsheetState) {
       )}
       {askEach('directions', list.bareFigures)}
       {askEach('headings', list.mayBeHeadings)}
+      {askEach('sharing', list.mayShareLimit)}
     </>
   );
 }

@@ -30,7 +30,7 @@ export function RowSheet({ row, state, onClose }: RowSheetProps) {
     state.answer(more);
     onClose();
   }
-  const setLimit = (limit?: string) => answer({ typed: { ...answers.typed, [row.key]: limit } });
+  const setLimit = (limit?: string | null) => answer({ typed: { ...answers.typed, [row.key]: limit } });
   const submit = () => (readable ? setLimit(text) : setTried(true));
 
   return (
@@ -60,6 +60,9 @@ export function RowSheet({ row, state, onClose }: RowSheetProps) {
         onChangeText={setText}
         onSubmitEditing={submit}
       />
+      {row.kind === 'item' && (
+        <Button look="quiet" label={t('checklist.row.makeHeading')} onPress={() => setLimit(null)} />
+      )}
       {!problem && <Button look="quiet" label={t('checklist.row.leaveOut')} onPress={() => setLimit('')} />}
       {typed !== undefined && (
         <Button look="quiet" label={t('checklist.row.useFile')} onPress={() => setLimit(undefined)} />
