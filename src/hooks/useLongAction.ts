@@ -1,8 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { describeError } from '../language/errors';
 import type { Watch } from '../services/backup/file/watch';
 import { useAwakeScreen } from './useAwakeScreen';
 import { useServices } from './useServices';
@@ -16,7 +14,6 @@ const REDRAW_MS = 1000;
 export function useLongAction<Input = void, Outcome = unknown>(
   work: (input: Input, watch: Watch) => Promise<Outcome>,
 ) {
-  const { t } = useTranslation();
   const { clock } = useServices();
   const [progress, setProgress] = useState<{ done: number; total: number } | null>(null);
   const stopper = useRef<AbortController>(null);
@@ -47,7 +44,7 @@ export function useLongAction<Input = void, Outcome = unknown>(
     busy: isPending,
     progress,
     submittedAt,
-    error: error ? describeError(error, t) : undefined,
+    error,
     input: variables?.input,
     outcome: data ?? undefined,
     run(input: Input) {
