@@ -5,10 +5,7 @@ import type { Color } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-interface ChipProps extends Pick<
-  PressableProps,
-  'testID' | 'role' | 'aria-label' | 'aria-checked' | 'accessibilityState'
-> {
+interface ChipProps extends Pick<PressableProps, 'testID' | 'role' | 'aria-label'> {
   label: string;
   onPress(): void;
   selected?: boolean;
