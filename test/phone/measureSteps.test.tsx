@@ -205,3 +205,17 @@ test('a list too short to scroll shows its first item while its last is selected
   await chooseItem('Milk');
   expect(byId('item-picker')).toHaveTextContent(/Item 1 of 5Milk/);
 });
+
+test('a recheck that could not be dismissed says so until it is', async () => {
+  await atMilk();
+  await chooseItem('Potato salad');
+  await enterManually('9');
+  for (const step of ['Discarded', 'OK']) await tap(step);
+  records.sql.raw.pragma('query_only = ON');
+  await tap('Dismiss: Recheck Potato salad');
+  records.sql.raw.pragma('query_only = OFF');
+  for (const ms of [10_000, 5000]) await elapse(ms);
+  expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+  await tap('Dismiss: Recheck Potato salad');
+  expect(screen.queryByText(/^Not saved/)).toBeNull();
+});

@@ -1,20 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../components/IconButton';
 import { useShield } from '../../components/layers/shield';
+import { ErrorNotice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { TaskRow } from '../../components/TaskRow';
-import { useToast } from '../../components/useToast';
 import { isRunning, type Batch } from '../../domain/cooling/batch';
 import type { Agenda, Task } from '../../domain/day/agenda';
+import type { Fail } from '../../domain/day/fails';
 import { describeTask } from '../../language/day';
 import { answeredCount } from '../../domain/day/progress';
 import { useMeasuring, useSelection, useSideStep, useTasks, useUser } from '../../hooks/useMeasuring';
 import { useServices } from '../../hooks/useServices';
 import { useDisplay } from '../../hooks/useSettings';
-import { describeError } from '../../language/errors';
 import { AccuracyTestSheet } from '../shared/accuracy/AccuracyTestSheet';
 import { BatchTask } from '../shared/cooling/BatchTask';
 import { AddNoteSheet } from '../shared/readings/AddNoteSheet';
@@ -47,7 +48,7 @@ function Row({ task, agenda, onSheet }: { task: Task; agenda: Agenda; onSheet():
   const { selection } = useMeasuring();
   const display = useDisplay();
   const user = useUser();
-  const toast = useToast();
+  const dismiss = useMutation({ mutationFn: ({ latest }: Fail) => day.dismissRecheck(latest, user?.name) });
   if (task.kind === 'batch')
     return <CoolingRow testID="to-do-row" batch={task.batch} now={agenda.now.instant} />;
 
@@ -59,27 +60,29 @@ function Row({ task, agenda, onSheet }: { task: Task; agenda: Agenda; onSheet():
   }
 
   const words = describeTask(task, agenda.now, display);
-  const notSaved = (error: unknown) => toast(`${t('common.notSaved')}: ${describeError(error, t)}`);
   return (
-    <TaskRow
-      testID="to-do-row"
-      {...LOOKS[task.kind]}
-      {...words}
-      {...(task.kind === 'check' && {
-        share: answeredCount(task) / task.items.length,
-        tone: task.state === 'overdue' ? 'caution' : 'ink',
-      })}
-      onPress={start}
-      trailing={
-        task.kind === 'recheck' && (
-          <IconButton
-            icon="close"
-            label={t('measuring.toDo.dismiss', { task: words.title })}
-            onPress={() => void day.dismissRecheck(task.fail.latest, user?.name).catch(notSaved)}
-          />
-        )
-      }
-    />
+    <>
+      <TaskRow
+        testID="to-do-row"
+        {...LOOKS[task.kind]}
+        {...words}
+        {...(task.kind === 'check' && {
+          share: answeredCount(task) / task.items.length,
+          tone: task.state === 'overdue' ? 'caution' : 'ink',
+        })}
+        onPress={start}
+        trailing={
+          task.kind === 'recheck' && (
+            <IconButton
+              icon="close"
+              label={t('measuring.toDo.dismiss', { task: words.title })}
+              onPress={() => dismiss.mutate(task.fail)}
+            />
+          )
+        }
+      />
+      <ErrorNotice error={dismiss.error} />
+    </>
   );
 }
 
