@@ -6,10 +6,12 @@ import { formatAgainst } from '../../../domain/basics/limits';
 import { useMeasuring, useReadout, type FlowAt } from '../../../hooks/useMeasuring';
 import { useDisplay } from '../../../hooks/useSettings';
 import { nameOf } from '../../../language/measuring';
+import { useLayout } from '../../../theme/layout';
 
 export function WarningDialog({ draft, warning, crossed }: FlowAt<'warning'>) {
   const { capture } = useMeasuring();
   const { t, unit } = useDisplay();
+  const { cramped } = useLayout();
   // The dialog covers the live digits, which may turn red while a passing value waits here.
   const { sample, failing } = useReadout();
   const now = sample
@@ -39,7 +41,11 @@ export function WarningDialog({ draft, warning, crossed }: FlowAt<'warning'>) {
         </ButtonRow>
       }
     >
-      <AppText kind="display" tone={draft.result === 'F' ? 'fail' : 'ink'} className="text-center">
+      <AppText
+        kind={cramped ? 'headline' : 'display'}
+        tone={draft.result === 'F' ? 'fail' : 'ink'}
+        className="text-center"
+      >
         {formatAgainst(draft.value, draft, unit)}
       </AppText>
       {draft.result !== 'F' && (

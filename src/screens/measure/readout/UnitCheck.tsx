@@ -7,11 +7,13 @@ import { Dialog } from '../../../components/Dialog';
 import { Notice } from '../../../components/Notice';
 import { formatTemperature } from '../../../domain/basics/temperature';
 import { useLink, useLinkState, useSideStep } from '../../../hooks/useMeasuring';
+import { useLayout } from '../../../theme/layout';
 
 /** Nobody knows for sure what an instrument set to °F sends. A wrong guess would pass 140 °F food as 140 °C. */
 export function UnitCheck({ state }: { state: 'needed' | 'differs' }) {
   const { t } = useTranslation();
   const link = useLink();
+  const { cramped } = useLayout();
   const sample = useLinkState((now) => now.sample);
   const [open, setOpen] = useState(false);
   useSideStep(open);
@@ -47,7 +49,7 @@ export function UnitCheck({ state }: { state: 'needed' | 'differs' }) {
             </>
           }
         >
-          <AppText kind="display" className="text-center">
+          <AppText kind={cramped ? 'headline' : 'display'} className="text-center">
             {sample ? formatTemperature(sample.value, 'F') : '– –'}
           </AppText>
         </Dialog>
