@@ -63,6 +63,21 @@ test('a note on a batch that is still too warm offers to end it with that note',
   expect(screen.getByTestId('cooling-row')).toHaveTextContent(/Ended early: Discarded/);
 });
 
+test('End early asks before it loses a typed reason', async () => {
+  await seed(aProfile({ items: [aCoolingItem()] }));
+  await launchApp();
+  await openProfile();
+  await chooseUser();
+  await chooseItem('Cooling');
+  await enterManually('60');
+  for (const step of ['Skip note', 'OK', 'Today']) await tap(step);
+  await press(screen.getByTestId('cooling-row'));
+  await tap('End early');
+  fireEvent.changeText(screen.getByLabelText('Reason'), 'Pan dropped');
+  for (const step of ['Cancel', 'Keep editing', 'End batch']) await tap(step);
+  expect(screen.getByTestId('batch-verdict')).toHaveTextContent(/Ended early: Pan dropped/);
+});
+
 test('an accuracy test ends with Stop check, or when Measure is left', async () => {
   await seed(aProfile());
   await launchApp();

@@ -148,7 +148,7 @@ test('of many checks, those that are waiting or missed come first and the rest a
   await openToday();
   const states = () =>
     screen.getAllByTestId('check-row').map((row) => within(row).getByText(/^(Due|Missed|Later)/));
-  expect(states().map(({ props }) => props.children)).toEqual([
+  expect(states().flatMap(({ props }) => props.children)).toEqual([
     'Due · 0 of 3',
     'Missed · 3 of 3 not measured',
     'Missed · 3 of 3 not measured',
