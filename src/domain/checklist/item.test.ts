@@ -11,8 +11,10 @@ import { lookalikeLabels, soleUnit } from './item';
 import {
   blankDraft,
   checkDraft,
+  COMMON_LIMITS,
   conversionsIn,
   draftOf,
+  filledIn,
   inUnit,
   withFiguresKept,
   withStages,
@@ -76,6 +78,17 @@ test('a blank limit is none, and is shown blank again; two blanks are refused', 
   assert.deepEqual(check(typedLimits('', '')).faults.low, { code: 'noLimits' });
   const boundless = { ...MILK, low: RANGE_LOW, high: RANGE_HIGH };
   assert.deepEqual(check(draftOf(boundless)).row, boundless);
+});
+
+test('each common limit makes a sound item, and replaces both sides that were typed', () => {
+  for (const unit of UNITS)
+    for (const limits of COMMON_LIMITS[unit]) {
+      const named = withTyped(blankDraft(unit), 'label', 'Stock');
+      const { row } = check(filledIn(named, limits));
+      assert.ok(row, JSON.stringify(limits));
+      const typedFirst = withTyped(withTyped(named, 'low', '30'), 'high', '40');
+      assert.deepEqual(check(filledIn(typedFirst, limits)).row, row);
+    }
 });
 
 test('each usual cooling makes a sound item, and the two stages are those of the US rule', () => {

@@ -20,6 +20,19 @@ export interface ItemDraft {
   untyped: Partial<Record<Figure, { degrees: number; unit: Unit }>>;
 }
 
+/** Limits to fill in at one tap. A blank side has none. */
+export const COMMON_LIMITS = {
+  C: [
+    { low: '0', high: '5' },
+    ...['8', '-18'].map((high) => ({ low: '', high })),
+    ...['63', '75'].map((low) => ({ low, high: '' })),
+  ],
+  F: [
+    ...['41', '0'].map((high) => ({ low: '', high })),
+    ...['135', '145', '155', '165'].map((low) => ({ low, high: '' })),
+  ],
+};
+
 const NO_COOLING = { from: '', firstTo: '', firstMinutes: '', minutes: '' };
 
 /** What one stage and two stages start with. The US Food Code states its two stages in both units. */
@@ -42,7 +55,7 @@ export const blankDraft = (unit: Unit, group = ''): ItemDraft => ({
 });
 
 /** Fills fields for the user. The figures are in the draft's unit. */
-function filledIn(draft: ItemDraft, text: Partial<ItemDraft['text']>): ItemDraft {
+export function filledIn(draft: ItemDraft, text: Partial<ItemDraft['text']>): ItemDraft {
   const untyped = { ...draft.untyped };
   for (const figure of FIGURES)
     if (figure in text)

@@ -92,6 +92,7 @@ export default {
     noLimit: 'None',
     converted: '{{was}} became {{now}}',
     keepFigures: 'Keep the numbers',
+    commonLimits: 'Common limits',
     more: 'Group, question and cooling',
     noGroup: 'None',
     groupsInUse: 'Groups in use',

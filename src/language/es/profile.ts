@@ -95,6 +95,7 @@ export default {
     noLimit: 'Ninguno',
     converted: '{{was}} cambió a {{now}}',
     keepFigures: 'Dejar los números',
+    commonLimits: 'Límites comunes',
     more: 'Grupo, pregunta y enfriamiento',
     noGroup: 'Ninguno',
     groupsInUse: 'Grupos en uso',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { Chip, Chips } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { UnitSegments } from '../../components/Segments';
@@ -12,8 +13,10 @@ import { allGroups } from '../../domain/checklist/group';
 import {
   blankDraft,
   checkDraft,
+  COMMON_LIMITS,
   conversionsIn,
   draftOf,
+  filledIn,
   inUnit,
   withFiguresKept,
   withTyped,
@@ -68,6 +71,12 @@ export function ItemSheet({ groups, usualUnit, ...editing }: ItemSheetProps) {
     focus('label');
   }
 
+  function nameLimits({ low, high }: { low: string; high: string }) {
+    const unit = unitSign(draft.unit);
+    if (low && high) return t('common.limits.range', { low, high, unit });
+    return t(`common.limits.${low ? 'low' : 'high'}`, { limit: `${low || high} ${unit}` });
+  }
+
   const field = (name: DraftField, props: Partial<ComponentProps<typeof Field>>) => (
     <Field
       label={t(`profile.item.field.${name}`)}
@@ -113,6 +122,15 @@ export function ItemSheet({ groups, usualUnit, ...editing }: ItemSheetProps) {
             {field('high', { ...limit, returnKeyType: 'done', onSubmitEditing: submit })}
           </FieldRow>
           {stored && row && !retyped && <UnlikelyNotice item={row} />}
+          <Chips label={t('profile.item.commonLimits')}>
+            {COMMON_LIMITS[draft.unit].map((limits, index) => (
+              <Chip
+                key={index}
+                label={nameLimits(limits)}
+                onPress={() => setDraft(filledIn(draft, limits))}
+              />
+            ))}
+          </Chips>
           {unfolded ? (
             <ItemOptions
               draft={draft}
