@@ -15,7 +15,7 @@ const ATTACHMENT = 'content://mail.attachments/4711';
 
 const profileNames = async () => (await listProfiles(records.sql)).map(({ name }) => name);
 const textsOf = (elements: { props: { children?: unknown } }[]) =>
-  elements.map(({ props }) => props.children);
+  elements.flatMap(({ props }) => props.children);
 
 async function chooseFile(content: object) {
   picker.choice = fileText(content);
