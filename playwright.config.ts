@@ -7,6 +7,8 @@ export default defineConfig({
   outputDir: 'dist/browser-tests',
   reporter: 'list',
   fullyParallel: true,
+  // These tests take longest, so they get most of the cores.
+  workers: '75%',
   forbidOnly: !!process.env.CI,
   // A test that passes at the second try has found a race.
   retries: 0,
