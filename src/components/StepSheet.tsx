@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { createContext, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { createContext, useEffect, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +16,9 @@ import { Scroller } from './Scroller';
 export const InSheet = createContext(false);
 
 const HANDLE_HEIGHT = 32;
+/** After a resize, the library ignores a move to the very top, so the sheet stops short of it. */
+const TOP_GAP = 1;
+const RESIZE_SETTLED_MS = 600;
 
 const Handle = () => (
   <View className="items-center justify-center" style={{ height: HANDLE_HEIGHT }}>
@@ -40,6 +43,15 @@ export function StepSheet({ footer, children, ...layer }: StepSheetProps) {
   // While it rises, one control after another passes under the finger.
   const [risen, setRisen] = useState(false);
   useLayoutEffect(() => (risen ? undefined : shieldMotion()), [risen]);
+
+  // The library hears of the window's new height and the content's one at a time, and can stop at a place in between.
+  const placedFor = useRef(height);
+  useEffect(() => {
+    if (placedFor.current === height) return;
+    placedFor.current = height;
+    const timer = setTimeout(() => sheet.current?.snapToIndex(0), RESIZE_SETTLED_MS);
+    return () => clearTimeout(timer);
+  }, [height]);
 
   function onSwipedAway() {
     layer.onDismiss();
@@ -69,7 +81,7 @@ export function StepSheet({ footer, children, ...layer }: StepSheetProps) {
             <View
               className="gap-2"
               style={{
-                maxHeight: height - top - HANDLE_HEIGHT,
+                maxHeight: height - top - TOP_GAP - HANDLE_HEIGHT,
                 // The library's own lift misses a keyboard that is open already, and is lost after a swipe.
                 paddingBottom: 8 + Math.max(keyboardHeight, bottom),
               }}

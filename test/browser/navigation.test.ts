@@ -77,3 +77,22 @@ test('a toast takes no tap from the buttons at the foot of a screen that has no 
   );
   expect(touched).toBe('Import checklist');
 });
+
+test("a full sheet keeps its buttons in sight when the window's height changes", async ({ openApp }) => {
+  // The sheet's library lost its place only on the real clock.
+  const { page } = await openApp({ time: undefined });
+  await tap(page, 'New profile');
+  await tap(page, 'UK example');
+  await page.getByRole('tab', { name: 'Items' }).click();
+  await button(page, /^Cooling/)
+    .first()
+    .click();
+  await page.getByRole('textbox', { name: 'Label' }).hover();
+  for (const height of [500, 844, 500, 844, 500, 844]) {
+    await page.mouse.wheel(0, height === 500 ? 400 : -400);
+    await page.setViewportSize({ width: 390, height });
+    // Long enough for the sheet to slide away.
+    await page.waitForTimeout(400);
+    await expect(button(page, 'Done')).toBeInViewport({ ratio: 1, timeout: 10_000 });
+  }
+});
