@@ -6,12 +6,14 @@ import { aProfile, aReading, NOON } from '../../../test/support/builders';
 import { createTestCore } from '../../../test/support/core';
 import { createRandom } from '../../../test/support/random';
 import type { Reading, ReadingFilter, StoredReading } from '../../domain/readings/reading';
-import { DAY_MS } from '../../domain/basics/time';
+import { DAY_MS, MINUTE_MS } from '../../domain/basics/time';
 import { oldestDraft, saveDraft } from './drafts';
 import { thisPhone } from '../journal/entries';
+import { addEntries } from '../journal/journal';
 import { loadProfile, saveProfile } from '../profiles/wholeProfiles';
 import { deleteProfile, findProfile } from '../profiles/profiles';
 import { insertReading, pageOfReadings } from './readings';
+import { latestStored } from './storingOrder';
 import { countReadings } from './tallies';
 
 const TODAY = Math.floor(NOON / DAY_MS);
@@ -145,3 +147,39 @@ test("deleting a profile takes its readings, and leaves another's", async () => 
   assert.deepEqual(sql.raw.prepare('SELECT count(*) FROM readings').pluck().all(), [1]);
   assert.equal((await pageOfReadings(sql, { profileId: other.id }, 9))[0]?.profileId, other.id);
 });
+
+/** Each is where a reading was taken and the minute on that phone's clock, in the order of reaching this phone. */
+const LATEST: Record<string, { arrived: string[]; shown: string[] }> = {
+  "another phone's later readings come above this phone's": {
+    arrived: ['here 1', 'there 2', 'here 3', 'there 4', 'there 5'],
+    shown: ['there 5', 'there 4', 'here 3', 'there 2'],
+  },
+  "this phone's many old readings do not hide them": {
+    arrived: ['here 1', 'here 2', 'here 3', 'here 4', 'there 5'],
+    shown: ['there 5', 'here 4', 'here 3', 'here 2'],
+  },
+  'an earlier reading that arrives late takes its place by its time': {
+    arrived: ['here 1', 'here 3', 'there 2'],
+    shown: ['here 3', 'there 2', 'here 1'],
+  },
+  "the reading just stored is first, whichever phone's clock was fast": {
+    arrived: ['there 9000', 'here 8000', 'here 1'],
+    shown: ['here 1', 'here 8000', 'there 9000'],
+  },
+};
+
+for (const [name, { arrived, shown }] of Object.entries(LATEST))
+  test(`the latest readings: ${name}`, async () => {
+    const { sql, profile } = await setUp();
+    const phoneId = await thisPhone((await setUp()).sql);
+    for (const [ordinal, label] of arrived.entries()) {
+      const [where, minute] = label.split(' ');
+      const reading = aReading(profile, { label, instant: NOON + Number(minute) * MINUTE_MS });
+      if (where === 'here') await insertReading(sql, reading);
+      else await addEntries(sql, [{ ...reading, kind: 'reading', phoneId, ordinal }]);
+    }
+    assert.deepEqual(
+      (await latestStored(sql, profile.id, 4)).map(({ label }) => label),
+      shown,
+    );
+  });

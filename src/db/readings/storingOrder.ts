@@ -21,16 +21,21 @@ export async function lastStoredHere(sql: Sql): Promise<Stamp | null> {
   return last ?? null;
 }
 
-/** The last that this phone stored, the latest first; filled up with the newest that came from elsewhere. */
+/** The last that this phone stored, the latest first, with other phones' newest readings between them. */
 export async function latestStored(sql: Sql, profileId: string, count: number): Promise<StoredReading[]> {
   const own = await selectReadings(
     sql,
     `${OWN} AND profile = ${profileKey()} AND NOT deleted ORDER BY seq DESC LIMIT ?`,
     [profileId, count],
   );
-  if (own.length === count) return own;
-  const newest = await pageOfReadings(sql, { profileId }, count);
-  return [...own, ...newest.filter(({ id }) => !own.some((one) => one.id === id))].slice(0, count);
+  const latest = [...own];
+  for (const other of await pageOfReadings(sql, { profileId }, count)) {
+    if (own.some(({ id }) => id === other.id)) continue;
+    // It must also have arrived later, or a fast clock would keep it on top.
+    const earlier = own.find(({ instant, seq }) => instant < other.instant && seq < other.seq);
+    latest.splice(earlier ? latest.indexOf(earlier) : latest.length, 0, other);
+  }
+  return latest.slice(0, count);
 }
 
 /** The reading of a profile that this phone stored last, rechecks aside. */
