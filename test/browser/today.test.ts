@@ -1,3 +1,4 @@
+import { CHECKLIST } from '../support/checklist';
 import { expect, test } from './support/app';
 import { assertAccessible, SIZES } from './support/browser';
 import {
@@ -5,6 +6,7 @@ import {
   chooseItem,
   chooseUser,
   confirmPass,
+  openProfile,
   see,
   settle,
   shown,
@@ -92,4 +94,22 @@ test('practice asks its question, and cools a batch with the three practice food
   await storeIn('Hot', '78.3');
   await shown(page, 'ask-value').fill('duck');
   await confirmPass(page, 'Cooked dish: duck');
+});
+
+test('at 200% text, the strip keeps the chosen day in sight', async ({ openApp }) => {
+  const { page } = await openApp({ checklist: CHECKLIST, textScale: 2 });
+  const chosen = page.getByRole('radio', { checked: true });
+  async function expectInSight(day: RegExp) {
+    await expect(chosen).toHaveAccessibleName(day);
+    await expect(shown(page, 'strip-day').filter({ hasText: '…' })).toHaveCount(0);
+    await expect(chosen).toBeInViewport({ ratio: 0.9 });
+  }
+  await openProfile(page);
+  await tap(page, 'Today');
+  await expectInSight(/^Wed 6 Jan/);
+  await page.getByRole('radio', { name: /^Thu 31 Dec/ }).click();
+  await expectInSight(/^Thu 31 Dec/);
+  await shown(page, 'strip-day').last().scrollIntoViewIfNeeded();
+  await tap(page, 'Week before');
+  await expectInSight(/^Thu 24 Dec/);
 });

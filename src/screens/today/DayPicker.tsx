@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -13,6 +13,7 @@ import { COLORS, type Color } from '../../theme/tokens';
 
 export const DAYS_IN_STRIP = 7;
 const MOST_MARKS = 3;
+const DAY_WIDTH = 50;
 const RING_WIDTH = 2.5;
 /** So that "4 missed" stands clear of its neighbours on the narrowest phone. */
 const NARROWED = { transform: [{ scale: 0.9 }], letterSpacing: -0.2, marginHorizontal: -4 };
@@ -59,7 +60,7 @@ function DayOption({ day, record, chosen, onPress }: DayOptionProps) {
       aria-label={[`${display.weekday(day)} ${display.dayAndMonth(day)}`, ...words].join(', ')}
       onPress={() => onPress()}
       className={`grow items-center gap-0.5 rounded-row py-1.5 active:bg-raised ${chosen ? 'bg-control' : ''}`}
-      style={{ width: 50 * textScale }}
+      style={{ width: DAY_WIDTH * textScale }}
     >
       <AppText kind="caption" tone={chosen ? 'ink' : 'muted'}>
         {display.weekday(day)}
@@ -92,6 +93,18 @@ export function DayPicker({ first, records, chosen, onChoose }: DayPickerProps) 
   const { t } = display;
   const scroller = useRef<ScrollView>(null);
   const days = Array.from({ length: DAYS_IN_STRIP }, (_, index) => first + index);
+
+  const { textScale } = useLayout();
+  const tapped = useRef<Day>(null);
+  const showChosen = useCallback(() => {
+    // A tapped day is in sight, and must not move under the finger.
+    if (chosen === tapped.current) return;
+    tapped.current = null;
+    const x = Math.max(0, chosen - first - 1) * DAY_WIDTH * textScale;
+    scroller.current?.scrollTo({ x, animated: false });
+  }, [chosen, first, textScale]);
+  useEffect(showChosen, [showChosen]);
+
   return (
     <View className="-mx-3 -mt-2">
       <View className="flex-row items-center justify-between">
@@ -109,13 +122,13 @@ export function DayPicker({ first, records, chosen, onChoose }: DayPickerProps) 
           onPress={() => onChoose(chosen + DAYS_IN_STRIP)}
         />
       </View>
-      {/* It scrolls only when large text leaves no room, and today is at its end. */}
+      {/* It scrolls only when large text or a narrow phone leaves no room. */}
       <ScrollView
         ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow"
-        onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}
+        onContentSizeChange={showChosen}
       >
         <View role="radiogroup" aria-label={t('day.picker.day')} className="grow flex-row">
           {days.map((day) => (
