@@ -166,6 +166,10 @@ const LATEST: Record<string, { arrived: string[]; shown: string[] }> = {
     arrived: ['there 9000', 'here 8000', 'here 1'],
     shown: ['here 1', 'here 8000', 'there 9000'],
   },
+  "many readings from a fast clock do not hide another phone's new one": {
+    arrived: ['here 9001', 'here 9002', 'here 9003', 'here 9004', 'here 1', 'there 2'],
+    shown: ['there 2', 'here 1', 'here 9004', 'here 9003'],
+  },
 };
 
 for (const [name, { arrived, shown }] of Object.entries(LATEST))

@@ -8,9 +8,10 @@ import { pageOfReadings, selectReadings } from './readings';
 /** A phone that has only been restored to has none of its own, and must not search all the rest for one. */
 const LOOK_BACK = 2000;
 
+const RECENT = `FROM readings NOT INDEXED WHERE seq > (SELECT max(seq) FROM readings) - ${LOOK_BACK}`;
+
 // What 1.0.0 stored does not say which phone took it.
-const OWN = `FROM readings NOT INDEXED WHERE seq > (SELECT max(seq) FROM readings) - ${LOOK_BACK}
-  AND phone_id = ${wordKey('(SELECT id FROM phone)')}`;
+const OWN = `${RECENT} AND phone_id = ${wordKey('(SELECT id FROM phone)')}`;
 
 /** When the reading that this phone stored last was taken, in whichever profile. */
 export async function lastStoredHere(sql: Sql): Promise<Stamp | null> {
@@ -23,14 +24,14 @@ export async function lastStoredHere(sql: Sql): Promise<Stamp | null> {
 
 /** The last that this phone stored, the latest first, with other phones' newest readings between them. */
 export async function latestStored(sql: Sql, profileId: string, count: number): Promise<StoredReading[]> {
-  const own = await selectReadings(
-    sql,
-    `${OWN} AND profile = ${profileKey()} AND NOT deleted ORDER BY seq DESC LIMIT ?`,
-    [profileId, count],
-  );
+  const last = `AND profile = ${profileKey()} AND NOT deleted ORDER BY seq DESC LIMIT ?`;
+  const own = await selectReadings(sql, `${OWN} ${last}`, [profileId, count]);
+  // The last to arrive may all be old, and the newest by time may all come from a fast clock.
+  const arrived = await selectReadings(sql, `${RECENT} ${last}`, [profileId, count]);
+  const newest = await pageOfReadings(sql, { profileId }, count);
   const latest = [...own];
-  for (const other of await pageOfReadings(sql, { profileId }, count)) {
-    if (own.some(({ id }) => id === other.id)) continue;
+  for (const other of [...newest, ...arrived].sort((a, b) => b.instant - a.instant)) {
+    if (latest.some(({ id }) => id === other.id)) continue;
     // It must also have arrived later, or a fast clock would keep it on top.
     const earlier = own.find(({ instant, seq }) => instant < other.instant && seq < other.seq);
     latest.splice(earlier ? latest.indexOf(earlier) : latest.length, 0, other);
