@@ -109,7 +109,12 @@ test('at 200% text, the strip keeps the chosen day in sight', async ({ openApp }
   await expectInSight(/^Wed 6 Jan/);
   await page.getByRole('radio', { name: /^Thu 31 Dec/ }).click();
   await expectInSight(/^Thu 31 Dec/);
+  const saturday = page.getByRole('radio', { name: /^Sat 2 Jan/ });
+  const { x } = (await saturday.boundingBox())!;
+  await saturday.click();
+  await expectInSight(/^Sat 2 Jan/);
+  expect((await saturday.boundingBox())!.x, 'a tapped day stays under the finger').toBe(x);
   await shown(page, 'strip-day').last().scrollIntoViewIfNeeded();
   await tap(page, 'Week before');
-  await expectInSight(/^Thu 24 Dec/);
+  await expectInSight(/^Sat 26 Dec/);
 });

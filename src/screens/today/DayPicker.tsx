@@ -137,7 +137,10 @@ export function DayPicker({ first, records, chosen, onChoose }: DayPickerProps) 
               day={day}
               record={records.find((record) => record.day === day)}
               chosen={day === chosen}
-              onPress={() => onChoose(day)}
+              onPress={() => {
+                tapped.current = day;
+                onChoose(day);
+              }}
             />
           ))}
         </View>
