@@ -15,12 +15,16 @@ import {
   tap,
 } from './support/app';
 
-test('a batch fails at its deadline while Measure is open, and is open until an action is noted', async () => {
+async function atCooling() {
   await seed(aProfile({ items: [aCoolingItem()] }));
   await launchApp();
   await openProfile();
   await chooseUser();
   await chooseItem('Cooling');
+}
+
+test('a batch fails at its deadline while Measure is open, and is open until an action is noted', async () => {
+  await atCooling();
   await enterManually('60');
   await tap('Skip note');
   await tap('OK');
@@ -39,11 +43,7 @@ test('a batch fails at its deadline while Measure is open, and is open until an 
 });
 
 test('a note on a batch that is still too warm offers to end it with that note', async () => {
-  await seed(aProfile({ items: [aCoolingItem()] }));
-  await launchApp();
-  await openProfile();
-  await chooseUser();
-  await chooseItem('Cooling');
+  await atCooling();
   await enterManually('60');
   await tap('Skip note');
   expect(screen.queryByText('End batch with this note')).toBeNull();
@@ -64,11 +64,7 @@ test('a note on a batch that is still too warm offers to end it with that note',
 });
 
 test('End early asks before it loses a typed reason', async () => {
-  await seed(aProfile({ items: [aCoolingItem()] }));
-  await launchApp();
-  await openProfile();
-  await chooseUser();
-  await chooseItem('Cooling');
+  await atCooling();
   await enterManually('60');
   for (const step of ['Skip note', 'OK', 'Today']) await tap(step);
   await press(screen.getByTestId('cooling-row'));
