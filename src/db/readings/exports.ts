@@ -4,6 +4,7 @@ import type { BareReading } from '../../domain/export/csv/readings';
 import type { RecordContents } from '../../domain/export/record';
 import { readingsIn } from '../../domain/day/progress';
 import type { DaySpan, Week } from '../../domain/export/week';
+import { hasCheckTimes } from '../../domain/profile/profile';
 import type { ReadingCursor, ReadingFilter } from '../../domain/readings/reading';
 import { type Day, type Stamp } from '../../domain/basics/time';
 import { accuracyTestsBetween } from '../day/accuracy';
@@ -86,7 +87,7 @@ export async function hadCheckTimes(sql: Sql, profileId: string, { fromDay, toDa
     [instantsOf(fromDay).first, instantsOf(toDay).last],
     now,
   );
-  return versions.some(({ profile }) => profile.groups.some(({ times }) => times.length > 0));
+  return versions.some(({ profile }) => hasCheckTimes(profile));
 }
 
 export async function readWeek(sql: Sql, profileId: string, span: DaySpan, now: Stamp): Promise<Week> {

@@ -2,7 +2,7 @@
 import { isRunning, type Batch, type RunningBatch } from '../cooling/batch';
 import { isWaiting, type Check } from './checks';
 import { MINUTE_MS, stampOf, type Stamp } from '../basics/time';
-import type { Profile, ProfileHeading } from '../profile/profile';
+import { hasCheckTimes, type Profile, type ProfileHeading } from '../profile/profile';
 import type { KitchenClock } from './zones';
 import type { TaskRef } from '../measuring/task';
 
@@ -36,8 +36,7 @@ const LAST_CALL_MS = 20 * MINUTE_MS;
 const LATE_MS = 60 * MINUTE_MS;
 
 /** The practice profile always has a check coming, and would never be quiet. Its cooling shows a reminder. */
-export const remindsOfChecks = ({ practice, groups }: Profile) =>
-  !practice && groups.some(({ times }) => times.length > 0);
+export const remindsOfChecks = (profile: Profile) => !profile.practice && hasCheckTimes(profile);
 
 /** Whether Settings has a switch for it. */
 export const hasReminders = (profile: Profile) =>

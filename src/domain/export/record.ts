@@ -1,6 +1,6 @@
 import type { AccuracyTest } from '../accuracy/accuracyTest';
 import type { Check } from '../day/checks';
-import type { Profile, ProfileHeading } from '../profile/profile';
+import { hasCheckTimes, type Profile, type ProfileHeading } from '../profile/profile';
 import type { ReadingCounts, ReadingFilter } from '../readings/reading';
 
 export type Destination = 'mail' | 'share' | 'save';
@@ -38,7 +38,7 @@ export const canList = (filter: ReadingFilter, contents: RecordContents) =>
 
 /** Where there are check times, days with no readings still make a week sheet, of misses. */
 export const canPrint = (filter: ReadingFilter, contents: RecordContents) =>
-  canList(filter, contents) || contents.profile.groups.some(({ times }) => times.length > 0);
+  canList(filter, contents) || hasCheckTimes(contents.profile);
 
 /** What a record is of, in the words that the screens, the mail and the print share. */
 export interface RecordSummary {

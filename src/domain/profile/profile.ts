@@ -115,6 +115,8 @@ export const activeOnly = <Listed extends { active: boolean }>(entries: readonly
 
 export const groupKey = ({ group }: { group?: string }) => nameKey(group ?? '');
 
+export const hasCheckTimes = ({ groups }: Profile) => groups.some(({ times }) => times.length > 0);
+
 /** The order of measuring: file order, with each group's items moved up to its first. */
 export function inListOrder<Item extends { group?: string }>(items: readonly Item[]): Item[] {
   const groups = new Map<string, Item[]>();

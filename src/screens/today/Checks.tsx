@@ -8,6 +8,7 @@ import { lateIn, missedIn } from '../../domain/day/days';
 import { isOpenAt, isWaiting } from '../../domain/day/checks';
 import { checkTitle } from '../../language/day';
 import { answeredCount, itemsLeft } from '../../domain/day/progress';
+import { hasCheckTimes } from '../../domain/profile/profile';
 import { useStartTask } from '../../hooks/useDay';
 import { useDisplay } from '../../hooks/useSettings';
 import { CheckRow } from './CheckRow';
@@ -31,7 +32,7 @@ export function Checks({ record, agenda }: ShownDay) {
   const pressing = [...checks.filter(isWaiting), ...missedIn(checks).reverse(), ...lateIn(checks).reverse()];
   const listed = unfolded || checks.length <= MOST_UNFOLDED ? checks : pressing.slice(0, MOST_UNFOLDED);
   if (checks.length === 0)
-    return profile.groups.some(({ times }) => times.length > 0) ? null : (
+    return hasCheckTimes(profile) ? null : (
       <AppText kind="small" tone="muted" className="px-1">
         {t('day.checks.none')}
       </AppText>
