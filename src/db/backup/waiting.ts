@@ -18,12 +18,14 @@ export async function pageOfWaiting(sql: Sql, afterSeq: number, size: number) {
   return seqs.length > 0 ? entriesAt(sql, seqs) : [];
 }
 
-/** Each id of the profiles that `POST /profiles` has yet to name. `own` is the id that the profile has on this phone. */
-export const listUnposted = (sql: Sql) =>
-  sql.getAllAsync<{ id: string; own: string }>(
+/** Maps each id of the profiles that `POST /profiles` has yet to name to that profile's id on this phone. */
+export async function findUnposted(sql: Sql) {
+  const rows = await sql.getAllAsync<{ id: string; own: string }>(
     `SELECT profile_ids.id, profiles.id AS own FROM profile_ids JOIN profiles ON key = profile WHERE NOT posted`,
     [],
   );
+  return new Map(rows.map(({ id, own }) => [id, own]));
+}
 
 export const markPosted = (sql: Sql, profileId: string) =>
   sql.runAsync(`UPDATE profiles SET posted = 1 WHERE key = ${profileKey()}`, [profileId]);

@@ -1,6 +1,6 @@
 import { thisPhone } from '../../db/journal/entries';
 import type { Numbered } from '../../db/journal/journal';
-import { listUnposted, setSyncState, markPosted, pageOfWaiting } from '../../db/backup/waiting';
+import { findUnposted, setSyncState, markPosted, pageOfWaiting } from '../../db/backup/waiting';
 import { findProjection } from '../../db/profiles/wholeProfiles';
 import { profileToWire, wireReading } from '../../domain/backup/wire';
 import { entryToWire } from '../../domain/backup/wireEntries';
@@ -74,11 +74,12 @@ export function createSender(core: Core, session: Session, onAccepted: () => voi
   }
 
   async function sendPage(waiting: Numbered[]) {
+    const unposted = await core.db.run(findUnposted);
     let page = waiting;
     // A profile goes before its entries. If it is refused, they wait.
-    for (const { id, own } of await core.db.run(listUnposted)) {
-      const others = page.filter(({ entry }) => entry.profileId !== id);
-      if (others.length < page.length && !(await sendProfile(own))) page = others;
+    for (const id of new Set(unposted.values())) {
+      const others = page.filter(({ entry }) => unposted.get(entry.profileId) !== id);
+      if (others.length < page.length && !(await sendProfile(id))) page = others;
     }
 
     const singly = page.length > MOST_SENT_SINGLY ? [] : page.filter(({ entry }) => fitsWire(entry));
