@@ -35,10 +35,11 @@ export interface Period {
 
 function timedGroups(profile: Profile): Map<string, TimedGroup> {
   const timed = profile.groups.filter(({ times }) => times.length > 0);
+  if (timed.length === 0) return new Map();
   const byName = new Map(timed.map((group) => [nameKey(group.name), { group, items: [] as FoodItem[] }]));
   // A cooling item makes batches and no readings, so a check could never have it.
   const measured = profile.items.filter(({ active, cooling }) => active && !cooling);
-  if (timed.length > 0) for (const item of measured) byName.get(groupKey(item))?.items.push(item);
+  for (const item of measured) byName.get(groupKey(item))?.items.push(item);
   return new Map([...byName.values()].flatMap((one) => (one.items.length > 0 ? [[one.group.id, one]] : [])));
 }
 
