@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { lines } from '../domain/basics/text';
 import type { RecordSummary } from '../domain/export/record';
 import { AppText } from './AppText';
 
@@ -13,7 +14,7 @@ export function RecordCard({
     <View className="gap-1 rounded-row border border-hairline px-4 py-3">
       <AppText kind="title">{title}</AppText>
       <AppText kind="small" tone="muted">
-        {[location, scope, ...tallies].filter(Boolean).join('\n')}
+        {lines(location, scope, ...tallies)}
       </AppText>
       <RecordWarnings warnings={warnings} />
     </View>

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { unitSign, type Unit } from '../domain/basics/temperature';
+import { dotted } from '../domain/basics/text';
 import type { ChecklistGroup, ChecklistItem } from '../domain/checklist/checklist';
 import { writtenCooling } from '../domain/checklist/cooling';
 import { EXAMPLES, type Example } from '../domain/checklist/examples';
@@ -53,7 +54,7 @@ export const describeExtras = ({ group, ask, cooling, unit }: ChecklistItem, t: 
 
 /** "5.0 °C or below · Fridges · “Which food?”" */
 export const describeItem = (item: ChecklistItem, t: TFunction) =>
-  [describeLimits(item, item.unit, t), ...Object.values(describeExtras(item, t))].filter(Boolean).join(' · ');
+  dotted(describeLimits(item, item.unit, t), ...Object.values(describeExtras(item, t)));
 
 /** Nothing for no fault, so that it can go straight to a field's `error`. */
 export function describeFault(fault: Fault, t: TFunction): string;

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Pending } from '../../components/Pending';
 import { RecordCard } from '../../components/RecordCard';
 import { ResultBadge } from '../../components/ResultBadge';
+import { dotted } from '../../domain/basics/text';
 import type { ListedReading } from '../../domain/day/fails';
 import type { PrintLayout } from '../../domain/export/paper';
 import type { RecordContents } from '../../domain/export/record';
@@ -90,7 +91,7 @@ function EndingLine({ title, cells: [first, ...others], note, failed }: EndingRo
       <View accessible className="gap-1 border-b border-hairline py-2">
         {caption(first!)}
         <AppText kind="small" tone={failed ? 'fail' : 'ink'}>
-          {others.filter(Boolean).join(' · ')}
+          {dotted(...others)}
         </AppText>
         {!!note && <AppText kind="caption">{note}</AppText>}
       </View>
