@@ -12,7 +12,7 @@ const LOOKS = {
   plain: { frame: 'bg-control', tone: 'muted', icon: 'info-outline' },
 } as const;
 
-export interface NoticeProps {
+interface NoticeProps {
   text: string;
   detail?: string;
   look?: keyof typeof LOOKS;
