@@ -35,7 +35,9 @@ const zones = [
     except: [...new Set([`./${route}`, './shared'])],
   })),
   { target: './server', from: './src', except: ['./domain'] },
-  { target: './src', from: ['./server', './test', './bench'] },
+  { target: './src', from: './server' },
+  // The release must work with these folders deleted.
+  { target: ['./index.ts', './App.tsx', './src', './server'], from: ['./dev', './test', './bench'] },
 ];
 
 const forbid = (pattern) => ({
@@ -74,7 +76,7 @@ module.exports = [
   { settings: { 'import/ignore': ['node_modules'], 'import/cache': { lifetime: 600 } } },
   { files: ['*.js', '{scripts,plugins}/**/*.js'], languageOptions: { globals: globals.node } },
   {
-    files: ['{src,server}/**/*.{ts,tsx}'],
+    files: ['index.ts', 'App.tsx', '{src,server,dev}/**/*.{ts,tsx}'],
     ignores: TESTS,
     languageOptions: { parserOptions: { projectService: true } },
     rules: {

@@ -20,7 +20,7 @@ const project = (platform) => {
     ...preset,
     // The platform presets leave Babel without the project's own configuration.
     transform: require('jest-expo/jest-preset').transform,
-    resolver: 'react-native-worklets/jest/resolver',
+    resolver: '<rootDir>/test/phone/resolver.js',
     testMatch: ['<rootDir>/test/phone/**/*.test.ts?(x)'],
     testPathIgnorePatterns: platform === 'ios' ? ANDROID_ONLY.map((name) => `/${name}\\.test\\.`) : [],
     setupFiles: [
@@ -28,11 +28,6 @@ const project = (platform) => {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/phone/setup.ts',
     ],
-    moduleNameMapper: {
-      ...preset.moduleNameMapper,
-      // The built copy reaches for a native developer menu when a sheet opens.
-      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
-    },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((skip) =>
       skip.replace('(?!(', `(?!(${TRANSFORMED}`),
     ),

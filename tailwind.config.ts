@@ -7,9 +7,6 @@ import { COLORS, FONTS, RADII, TYPE_SCALE } from './src/theme/tokens';
 const mapValues = <From, To>(record: Record<string, From>, change: (value: From) => To) =>
   Object.fromEntries(Object.entries(record).map(([key, value]) => [key, change(value)]));
 
-// On phones the preset makes our colour `border-hairline` a width as well, which would draw all four sides.
-delete nativewind().theme?.extend?.borderWidth;
-
 const STEPS = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16, 20, 24, 32];
 
 export default {

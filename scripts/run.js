@@ -19,6 +19,6 @@ function run(program, args, env = {}) {
 const runNode = (args, env) => run(process.execPath, args, env);
 
 const runExpo = (...args) =>
-  runNode([require.resolve('expo/bin/cli'), ...args], { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' });
+  run('npm', ['exec', '--no', '--', 'expo', ...args], { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' });
 
 module.exports = { ROOT, run, runExpo, runNode };

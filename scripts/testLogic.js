@@ -2,7 +2,7 @@
 const { filesIn } = require('./files');
 const { runNode } = require('./run');
 
-const tests = filesIn('src', 'server', 'test/system').filter((file) => file.endsWith('.test.ts'));
+const tests = filesIn('src', 'server', 'dev', 'test/system').filter((file) => file.endsWith('.test.ts'));
 
 // Each file gets a process, and the `tsx` command would add a loader thread to every one.
 runNode(['--require', 'tsx/cjs', '--test', '--test-reporter=spec', ...tests]);

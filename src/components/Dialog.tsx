@@ -29,7 +29,7 @@ export function Dialog({ text, footer, quietTitle, failing, children, ...layer }
         style={{ marginTop: top, height: freeHeight - (keyboardHeight > 0 ? 0 : bottom) }}
       >
         <View
-          className={`w-full shrink gap-4 rounded-sheet border py-6 ${failing ? 'border-alarm bg-failGround' : 'border-hairline bg-card'}`}
+          className={`w-full shrink gap-4 rounded-sheet border py-6 ${failing ? 'border-alarm bg-failGround' : 'border-divider bg-card'}`}
           style={{ maxWidth: WIDTHS.dialog }}
         >
           <Scroller className="gap-3 px-6">

@@ -11,7 +11,7 @@ export function RecordCard({
   summary: RecordSummary;
 }) {
   return (
-    <View className="gap-1 rounded-row border border-hairline px-4 py-3">
+    <View className="gap-1 rounded-row border border-divider px-4 py-3">
       <AppText kind="title">{title}</AppText>
       <AppText kind="small" tone="muted">
         {lines(location, scope, ...tallies)}

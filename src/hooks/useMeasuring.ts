@@ -4,13 +4,13 @@ import { useEffect, useLayoutEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { tasksOf } from '../domain/day/agenda';
-import type { LinkState } from '../domain/measuring/probe';
 import type { Profile } from '../domain/profile/profile';
 import { linkCanStore } from '../services/measuring';
 import { userIn } from '../services/measuring/currentUser';
 import { canBegin } from '../services/measuring/flow';
 import { checkAt } from '../services/measuring/place';
 import { useAwakeScreen } from './useAwakeScreen';
+import { useLinkState } from './useLink';
 import { useServices } from './useServices';
 
 export { hasTooMuchText, type Draft, type FlowAt } from '../services/measuring/flow';
@@ -40,17 +40,6 @@ export const useCapture = () => useStore(useMeasuring().capture.store);
 export const useReadout = () => useStore(useMeasuring().readout);
 
 export const useScreenReaderOn = () => useStore(useMeasuring().screenReaderOn);
-
-export const usePracticeProbe = () => useStore(useServices().probes.practiceProbe.store);
-
-/** The link that the current profile measures with. */
-export function useLink() {
-  const measuring = useMeasuring();
-  return useStore(measuring.selection.store, ({ profile }) => measuring.linkOf(profile));
-}
-
-/** Pick only what is shown: the whole state changes with every sample. */
-export const useLinkState = <Picked>(pick: (state: LinkState) => Picked) => useStore(useLink().store, pick);
 
 export const useLinkCanStore = () => useLinkState(linkCanStore);
 
@@ -83,7 +72,7 @@ export function useSideStep(open = true) {
 export function useMeasuringSession(profile: Profile) {
   const measuring = useMeasuring();
   const focused = useIsFocused();
-  const live = useStore(measuring.linkOf(profile).store, ({ status }) => status === 'live');
+  const live = useLinkState(({ status }) => status === 'live');
 
   useLayoutEffect(() => measuring.selection.setProfile(profile), [measuring, profile]);
   useEffect(() => measuring.follow(), [measuring, profile.id]);

@@ -19,7 +19,7 @@ function asideCopies() {
 }
 
 export const deviceRecordsFile: RecordsFile = {
-  open: connect,
+  open: () => connect(RECORDS_NAME),
 
   async setAside() {
     await disconnect();

@@ -7,8 +7,8 @@ export const asideName = (earlier: number) => (earlier === 0 ? ASIDE_NAME : `dam
 
 export interface RecordsFile {
   open(): Promise<Omit<Statements, 'releaseAll'>>;
-  /** Moves the database out of the way. The next `open` makes an empty one. */
+  /** Puts the database out of use, and keeps it. The next `open` makes an empty one. */
   setAside(): Promise<void>;
-  /** The files of every database that was set aside. */
-  aside(): Promise<{ name: string; bytes(): Promise<Uint8Array<ArrayBuffer>> }[]>;
+  /** The files of every database that was set aside. In a browser, one whose header is broken gives no bytes. */
+  aside(): Promise<{ name: string; bytes(): Promise<Uint8Array<ArrayBuffer> | null> }[]>;
 }

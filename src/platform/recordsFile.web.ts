@@ -1,22 +1,48 @@
-import { deleteDatabaseAsync } from 'expo-sqlite';
+// expo-sqlite cannot rename a database in a browser. So a damaged one stays as it is, an empty file marks it as
+// set aside, and the records go on under the next name.
+import { openDatabaseAsync } from 'expo-sqlite';
 
+import { UserError } from '../domain/basics/errors';
 import { connect, disconnect } from './recordsConnection';
 import { ASIDE_NAME, asideName, RECORDS_NAME, type RecordsFile } from './recordsFile.types';
 
-// expo-sqlite keeps a pool of files with random names. Each begins with a block that holds the path it stands for.
-const POOL = 'expo-sqlite';
-const POOL_HEADER_BYTES = 4096;
+/** expo-sqlite has room for six files in a browser, and SQLite needs some for its journal and temporary tables. */
+const MOST_ASIDE = 2;
 
-async function filesIn(folder: FileSystemDirectoryHandle) {
-  const files: File[] = [];
-  for await (const handle of folder.values()) if (handle.kind === 'file') files.push(await handle.getFile());
+const recordsName = (earlier: number) => (earlier === 0 ? RECORDS_NAME : `haccp-log-${earlier + 1}.db`);
+const markOf = (name: string) => `${name}.aside`;
+
+async function ownFiles() {
+  const files = new Map<string, FileSystemFileHandle>();
+  for await (const handle of (await navigator.storage.getDirectory()).values())
+    if (handle.kind === 'file') files.set(handle.name, handle);
   return files;
 }
 
-async function asideCopies() {
-  // 1.1.0 kept its copy as a file.
-  const root = await filesIn(await navigator.storage.getDirectory());
-  const copies: (File | Response)[] = root.filter(({ name }) => name === ASIDE_NAME);
+async function databaseNames() {
+  const files = await ownFiles();
+  const damaged: string[] = [];
+  while (files.has(markOf(recordsName(damaged.length)))) damaged.push(recordsName(damaged.length));
+  return { damaged, current: recordsName(damaged.length) };
+}
+
+async function bytesOf(name: string) {
+  const database = await openDatabaseAsync(name, { useNewConnection: true });
+  try {
+    // With this, SQLite reads on past a broken list of tables, or a file that was cut short.
+    await database.execAsync('PRAGMA writable_schema = ON');
+    return new Uint8Array(await database.serializeAsync());
+  } catch {
+    return null;
+  } finally {
+    await database.closeAsync();
+  }
+}
+
+/** 1.1.0 kept its copy of a damaged database as a file, and 1.2.0 kept its copies in a cache. */
+async function earlierCopies() {
+  const file = await (await ownFiles()).get(ASIDE_NAME)?.getFile();
+  const copies: (File | Response)[] = file ? [file] : [];
   for (;;) {
     const copy = await caches.match(`/${asideName(copies.length)}`, { cacheName: ASIDE_NAME });
     if (!copy) return copies;
@@ -25,23 +51,20 @@ async function asideCopies() {
 }
 
 export const deviceRecordsFile: RecordsFile = {
-  open: connect,
+  open: async () => connect((await databaseNames()).current),
 
   async setAside() {
     await disconnect();
-    const key = `/${asideName((await asideCopies()).length)}`;
-    const root = await navigator.storage.getDirectory();
-    for (const file of await filesIn(await root.getDirectoryHandle(POOL))) {
-      if (!(await file.slice(0, POOL_HEADER_BYTES).text()).includes(`/${RECORDS_NAME}\0`)) continue;
-      // Safari before 26 cannot write a file from a page, so the copy goes in a cache.
-      await (await caches.open(ASIDE_NAME)).put(key, new Response(file.slice(POOL_HEADER_BYTES)));
-    }
-    for (const suffix of ['-journal', '']) await deleteDatabaseAsync(RECORDS_NAME + suffix);
+    const { damaged, current } = await databaseNames();
+    if (damaged.length >= MOST_ASIDE) throw new UserError('noRoomForDamaged');
+    await (await navigator.storage.getDirectory()).getFileHandle(markOf(current), { create: true });
   },
 
-  aside: async () =>
-    (await asideCopies()).map((copy, earlier) => ({
-      name: asideName(earlier),
-      bytes: async () => new Uint8Array(await copy.arrayBuffer()),
-    })),
+  async aside() {
+    const copied = (await earlierCopies()).map(
+      (copy) => async () => new Uint8Array(await copy.arrayBuffer()),
+    );
+    const kept = (await databaseNames()).damaged.map((name) => () => bytesOf(name));
+    return [...copied, ...kept].map((bytes, earlier) => ({ name: asideName(earlier), bytes }));
+  },
 };

@@ -10,7 +10,7 @@ import { createDay } from './day/day';
 import { createDiagnostics } from './diagnostics';
 import { createExports } from './export';
 import { createMeasuring, type MeasuringParts } from './measuring';
-import { createProbes, shareProbeLog } from './measuring/probes';
+import { createProbeLink, shareProbeLog } from './measuring/probeLink';
 import { createProfileEditing } from './profile/profileEditing';
 import { createProfiles } from './profile/profiles';
 import { createReadings } from './readings/readings';
@@ -21,7 +21,7 @@ import type { SettingsService } from './settings';
 import { createCurrentUser } from './measuring/currentUser';
 
 type Devices = Pick<Core, 'clock' | 'newId'> &
-  Parameters<typeof createProbes>[0] &
+  Parameters<typeof createProbeLink>[0] &
   Parameters<typeof createChecklists>[1] &
   Parameters<typeof createExports>[1] &
   Parameters<typeof createBackupFile>[1] &
@@ -42,10 +42,10 @@ export async function createServices(devices: Devices) {
   const core = createCore({ db, clock, newId, report: diagnostics.report });
   await devices.recovery.watchForReadings(core);
   await core.serverClock.keepIn(devices.storage, (error) => core.report('clock_not_kept', error));
-  const probes = await createProbes(devices);
+  const link = await createProbeLink(devices);
   const currentUser = createCurrentUser(clock, foreground);
   const language = createLanguage(devices.region, settings, currentUser);
-  const day = createDay(core, foreground, () => probes.real.store.getState().device?.identity);
+  const day = createDay(core, foreground, () => link.store.getState().device?.identity);
   return {
     clock,
     foreground,
@@ -53,13 +53,13 @@ export async function createServices(devices: Devices) {
     changes: core.changes,
     settings,
     diagnostics,
-    probes,
-    shareProbeLog: () => shareProbeLog(probes, devices.exportFiles),
+    link,
+    shareProbeLog: () => shareProbeLog(link.logLines(), devices.exportFiles),
     currentUser,
     day,
     profiles: createProfiles(core),
     readings: createReadings(core),
-    measuring: createMeasuring(core, { ...devices, probes, language, currentUser, day }),
+    measuring: createMeasuring(core, { ...devices, link, language, currentUser, day }),
     batches: createBatches(core),
     reminders: createReminders(core, { ...devices, day, language }),
     profileEditing: createProfileEditing(core),

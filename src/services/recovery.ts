@@ -87,11 +87,16 @@ export function createRecovery({ recordsFile, storage, exportFiles }: RecoveryDe
 
     hasDamagedCopy: async () => (await recordsFile.aside()).length > 0,
 
+    /** A file that cannot be read does not hold the others back. */
     async saveDamagedCopy() {
+      const aside = await recordsFile.aside();
       const files = [];
-      for (const file of await recordsFile.aside())
-        files.push({ name: file.name, mimeType: 'application/octet-stream', pieces: [await file.bytes()] });
-      return (await exportFiles.write(...files)).save();
+      for (const file of aside) {
+        const bytes = await file.bytes();
+        if (bytes) files.push({ name: file.name, mimeType: 'application/octet-stream', pieces: [bytes] });
+      }
+      if (files.length > 0) await (await exportFiles.write(...files)).save();
+      if (files.length < aside.length) throw new UserError('tooDamagedToSave');
     },
   };
 }

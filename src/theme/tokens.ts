@@ -7,7 +7,7 @@ export const COLORS = {
   control: '#282a2f',
   raised: '#33353a',
   line: '#44474f',
-  hairline: '#2b2d35',
+  divider: '#2b2d35',
   scrim: '#000000a6',
 
   ink: '#e2e2e9',

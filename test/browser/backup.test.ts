@@ -9,46 +9,17 @@ import { runCli } from '../support/server';
 import { ACCOUNT } from '../support/syncApi';
 import { expect, test, type OpenApp } from './support/app';
 import { assertAccessible } from './support/browser';
-import {
-  button,
-  chooseUser,
-  importChecklist,
-  openProfile,
-  see,
-  shown,
-  storeManually,
-  tap,
-} from './support/jobs';
-
-async function fillSignIn(page: Page, email: string, password = ACCOUNT.password) {
-  await page.getByLabel('E-mail', { exact: true }).fill(email);
-  await page.getByLabel('Password').fill(password);
-  await tap(page, 'Sign in');
-}
-
-/** From Profiles to Settings, signed in. */
-async function signIn(page: Page, email: string) {
-  await tap(page, 'Settings');
-  await tap(page, /^Sign in,/);
-  await fillSignIn(page, email);
-  await see(page, 'Nothing waiting');
-}
+import { button, importChecklist, openProfile, see, shown, storeMilk, tap } from './support/jobs';
+import { fillSignIn, signIn } from './support/signIn';
 
 /** The app with a checklist, signed in to an account of its own, on Profiles. */
 async function openSignedIn(openApp: OpenApp) {
   const app = await openApp({ checklist: CHECKLIST });
   const email = `${randomUUID()}@example.com`;
   await app.server.addAccount(email, ACCOUNT.password);
-  await signIn(app.page, email);
+  await signIn(app.page, { email });
   await tap(app.page, 'Back');
   return { ...app, email };
-}
-
-/** From Profiles to Measure. */
-async function storeMilk(page: Page) {
-  await openProfile(page);
-  await chooseUser(page);
-  await storeManually(page, 'Whole milk', '3');
 }
 
 /** From Profiles to the detail of a new reading, once the server has it. */
@@ -98,16 +69,16 @@ test('after a new password the app asks for a sign-in, catches up, and another b
   await assertAccessible(page);
 
   await tap(page, 'Sign in again');
-  await fillSignIn(page, email, 'not this one');
+  await fillSignIn(page, { email, password: 'not this one' });
   await see(page, 'The e-mail address or the password is wrong.');
   await assertAccessible(page);
-  await fillSignIn(page, email);
+  await fillSignIn(page, { email });
   await tap(page, 'Settings');
   await see(page, 'Nothing waiting');
   await assertAccessible(page);
 
   const { page: fresh } = await openApp();
-  await signIn(fresh, email);
+  await signIn(fresh, { email });
   await tap(fresh, 'Restore from backup');
   await fresh.getByRole('checkbox', { name: CHECKLIST.profile.name }).click();
   await assertAccessible(fresh);
@@ -127,7 +98,7 @@ test('part of a record is never shown as the whole', async ({ openApp }) => {
   await backUpMilk(first);
 
   const { page } = await openApp();
-  await signIn(page, email);
+  await signIn(page, { email });
   await page
     .context()
     .route('**/entries/new', (route) =>
@@ -172,7 +143,7 @@ test('a second browser with an old copy of the checklist is asked once, and beco
     // So small that the question has to scroll.
     viewport: { width: 320, height: 568 },
   });
-  await signIn(second, email);
+  await signIn(second, { email });
   await see(second, 'Is this the same kitchen?');
   await see(second, /Whole milk: was 0.0 to 8.0\s°C, now 0.0 to 5.0\s°C/);
   await assertAccessible(second);

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import type { Page } from '@playwright/test';
 
 import { loadProfile, saveProfile } from '../../src/db/profiles/wholeProfiles';
@@ -9,25 +11,13 @@ import { CHECKLIST } from '../support/checklist';
 import { createTestCore } from '../support/core';
 import { expect, test } from './support/app';
 import { assertAccessible } from './support/browser';
-import {
-  button,
-  chooseFile,
-  chooseUser,
-  downloadBy,
-  importChecklist,
-  openProfile,
-  see,
-  storeManually,
-  tap,
-} from './support/jobs';
+import { button, chooseFile, downloadBy, importChecklist, see, storeMilk, tap } from './support/jobs';
 import { leaveApp } from './support/records';
 
 const AT_RISK = /only in this browser/;
 
 async function storeOneReading(page: Page) {
-  await openProfile(page);
-  await chooseUser(page);
-  await storeManually(page, 'Whole milk', '3');
+  await storeMilk(page);
   await tap(page, 'Back');
 }
 
@@ -44,12 +34,12 @@ async function finishRestore(page: Page) {
 }
 
 /** Overwrites bytes of the database's file in the browser's storage, from a page that does not hold it open. */
-async function spoilRecords(page: Page, url: string, position: number) {
+async function spoilRecords(page: Page, url: string, position: number, name = 'haccp-log.db') {
   await leaveApp(page, url);
   const spoil = `(async () => {
     const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
     for await (const handle of pool.values()) {
-      if ((await handle.getFile()).size <= 4096) continue;
+      if (!(await (await handle.getFile()).slice(0, 4096).text()).includes('/${name}\\0')) continue;
       const writer = await handle.createWritable({ keepExistingData: true });
       await writer.write({ type: 'write', position: ${position}, data: 'spoiled' });
       return writer.close();
@@ -58,6 +48,12 @@ async function spoilRecords(page: Page, url: string, position: number) {
   })()`;
   // The page that was left lets go of the file a moment later.
   await expect(() => page.evaluate(spoil)).toPass();
+}
+
+async function startAgain(page: Page) {
+  await tap(page, 'Start again');
+  await tap(page, 'Start empty');
+  await importChecklist(page);
 }
 
 test('a file that is saved from the notice brings the records back after the browser has lost them', async ({
@@ -124,9 +120,7 @@ test('a damaged database is named as such, set aside, and can be saved', async (
   await page.goto(server.url);
   await see(page, 'The records are damaged');
   await assertAccessible(page);
-  await tap(page, 'Start again');
-  await tap(page, 'Start empty');
-  await importChecklist(page);
+  await startAgain(page);
   await storeOneReading(page);
 
   await page.reload();
@@ -137,4 +131,39 @@ test('a damaged database is named as such, set aside, and can be saved', async (
     'SQLite',
     'spoiled',
   ]);
+});
+
+test('a browser keeps two damaged databases, and one that cannot be read does not hold the others back', async ({
+  openApp,
+}) => {
+  const { page, server } = await openApp({ checklist: CHECKLIST });
+  await page.evaluate(async () =>
+    (await caches.open('damaged.db')).put('/damaged.db', new Response('from 1.2.0')),
+  );
+  for (const [name, position] of [
+    ['haccp-log.db', 0],
+    ['haccp-log-2.db', 100],
+  ] as const) {
+    await button(page, /^Harbour Kitchen,/).waitFor();
+    await spoilRecords(page, server.url, 4096 + position, name);
+    await page.goto(server.url);
+    await startAgain(page);
+  }
+  await storeOneReading(page);
+
+  const saved: Record<string, string> = {};
+  page.on('download', async (file) => {
+    saved[file.suggestedFilename()] = (await readFile(await file.path())).toString('latin1', 0, 10);
+  });
+  await tap(page, 'Settings');
+  await tap(page, /^Save the damaged database/);
+  await see(page, /too damaged for the app to save/);
+  await expect.poll(() => saved).toStrictEqual({ 'damaged.db': 'from 1.2.0', 'damaged-3.db': 'SQLite for' });
+  // This fails if the first file is gone.
+  await spoilRecords(page, server.url, 4096);
+
+  await spoilRecords(page, server.url, 4096, 'haccp-log-3.db');
+  await page.goto(server.url);
+  for (const step of ['Start again', 'Start empty']) await tap(page, step);
+  await see(page, /cannot keep another damaged database/);
 });

@@ -21,6 +21,7 @@ import {
   tap,
   waitForText,
 } from './support/jobs';
+import { signIn } from './support/signIn';
 
 const COOLING = {
   label: 'Cooling',
@@ -232,13 +233,7 @@ test('a slow clock is noticed by the time of a backup server on another origin',
   const other = await startServer();
   try {
     await other.addAccount(ACCOUNT.email, ACCOUNT.password);
-    await tap(page, 'Settings');
-    await tap(page, /^Sign in,/);
-    await page.getByLabel('Server address').fill(other.url);
-    await page.getByLabel('E-mail', { exact: true }).fill(ACCOUNT.email);
-    await page.getByLabel('Password').fill(ACCOUNT.password);
-    await tap(page, 'Sign in');
-    await see(page, 'Nothing waiting');
+    await signIn(page, { url: other.url });
     await tap(page, 'Back');
     await openProfile(page);
     await waitForText(page, 'wrong-clock', /The phone says .*\d:\d\d.*, and the server says .*\d:\d\d/);

@@ -203,13 +203,3 @@ test('the item box finds one of 500 items without regard to accents', async ({ o
   await tap(page, /^Pâté 487/);
   await waitForText(page, 'item-picker', 'Item 487 of 500');
 });
-
-test('the practice probe gives a first reading with no hardware', async ({ openApp }) => {
-  const { page } = await openApp();
-  await tap(page, /^Try the practice probe/);
-  await chooseUser(page, 'Trainee');
-  await chooseItem(page, 'Whole milk');
-  await settle(page);
-  await tap(page, "Press the probe's button");
-  await confirmPass(page, /Practice reading stored.*Pass/);
-});

@@ -1,9 +1,7 @@
-import type { Page } from '@playwright/test';
-
 import { newDataDir } from '../support/server';
 import { expect, test as base } from './support/app';
 import type { App } from './support/browser';
-import { chooseUser, storeManually, tap } from './support/jobs';
+import { importChecklist, storeMilk, tap } from './support/jobs';
 import { keptOffline, tapWire } from './support/wire';
 
 type KeptApp = App & { wire: Awaited<ReturnType<typeof tapWire>> };
@@ -19,18 +17,13 @@ const test = base.extend<{ keptApp: KeptApp }>({
   },
 });
 
-async function storeInPractice(page: Page, opener: RegExp, value: string) {
-  await tap(page, opener);
-  await chooseUser(page, 'Trainee');
-  await storeManually(page, 'Whole milk', value);
-}
-
 test('with no connection the app opens again, and stores another reading', async ({ keptApp }) => {
   const { page, wire, faults } = keptApp;
-  await storeInPractice(page, /^Try the practice probe/, '3');
+  await importChecklist(page);
+  await storeMilk(page, '3');
   wire.cut();
   await page.reload();
-  await storeInPractice(page, /^Practice kitchen/, '4');
+  await storeMilk(page, '4');
   await tap(page, /^View Readings/);
   await page.getByText('2 readings').last().waitFor();
   expect(faults).toStrictEqual([]);
@@ -64,10 +57,11 @@ test('a new version waits while the app is in use, also past a second tab, and i
   await second.goto(wire.url);
   await second.getByText(/already open in another tab/).waitFor();
   await second.close();
-  await storeInPractice(page, /^Try the practice probe/, '3');
+  await importChecklist(page);
+  await storeMilk(page, '3');
   expect(await isNext()).toBe(false);
 
   await page.reload({ waitUntil: 'commit' });
-  await page.getByRole('button', { name: /^Practice kitchen/ }).waitFor();
+  await page.getByRole('button', { name: /^Harbour Kitchen/ }).waitFor();
   expect(await isNext()).toBe(true);
 });

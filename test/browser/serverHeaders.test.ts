@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { startServer } from '../support/server';
 import { expect, test } from './support/app';
-import { chooseUser, storeManually, tap } from './support/jobs';
+import { importChecklist, storeMilk } from './support/jobs';
 
 const WATCH_POLICY = `window.broken = [];
   addEventListener('securitypolicyviolation', (event) => broken.push(event.violatedDirective + ' ' + event.blockedURI))`;
@@ -17,9 +17,8 @@ async function watchPolicy(page: Page) {
 test("the app does its work without breaking the server's content policy", async ({ openApp }) => {
   const { page } = await openApp();
   const stopped = await watchPolicy(page);
-  await tap(page, /^Try the practice probe/);
-  await chooseUser(page, 'Trainee');
-  await storeManually(page, 'Whole milk', '3');
+  await importChecklist(page);
+  await storeMilk(page);
   expect(await stopped()).toStrictEqual([]);
 });
 

@@ -7,6 +7,7 @@ import {
   chooseUser,
   confirmPass,
   openProfile,
+  pairProbe,
   see,
   settle,
   shown,
@@ -14,16 +15,46 @@ import {
   waitForText,
 } from './support/jobs';
 
-test('just before midnight, practice shows a check and a fail, and Today leads to both', async ({
+const MIDNIGHT_CHECK = {
+  ...CHECKLIST,
+  groups: [{ name: 'Fridges', times: ['00:00'] }],
+  items: ['Walk-in', 'Line fridge'].map((label) => ({ label, low: 0, high: 5, unit: 'C', group: 'Fridges' })),
+};
+
+const COOKING = {
+  ...CHECKLIST,
+  items: [
+    { label: 'Cooked dish', low: 75, high: 300, unit: 'C', ask: 'Which dish?' },
+    {
+      label: 'Cooling soup',
+      low: -50,
+      high: 5,
+      unit: 'C',
+      cooling: {
+        from: 63,
+        stages: [
+          { to: 25, minutes: 120 },
+          { to: 5, minutes: 360 },
+        ],
+      },
+    },
+  ],
+};
+
+test('just before midnight, a kitchen shows a check and a fail, and Today leads to both', async ({
   openApp,
 }) => {
-  const { page } = await openApp({ viewport: SIZES.small, time: new Date('2027-01-06T23:55:00Z') });
-  await tap(page, /^Try the practice probe/);
-  await chooseUser(page, 'Trainee');
+  const { page } = await openApp({
+    checklist: MIDNIGHT_CHECK,
+    viewport: SIZES.small,
+    time: new Date('2027-01-06T23:55:00Z'),
+  });
+  await openProfile(page);
+  await pairProbe(page, 22.2);
+  await chooseUser(page);
   await tap(page, /^Fridges, 00:00, Due/);
   await tap(page, 'Not in use');
   await waitForText(page, 'item-picker', 'Line fridge');
-  await page.getByRole('radio', { name: 'Warm' }).click();
   await settle(page, '22.2');
   await tap(page, 'Store Reading');
   for (const step of ['Skip note', 'Skip anyway']) await tap(page, step);
@@ -32,12 +63,12 @@ test('just before midnight, practice shows a check and a fail, and Today leads t
   await tap(page, 'Back');
   await waitForText(page, 'today-line', '1 open fail');
   await assertAccessible(page);
-  await tap(page, /^Today at Practice kitchen/);
-  await waitForText(page, 'open-fail', /Line fridge22\.2\s°C.*Trainee · No action recorded/);
+  await tap(page, /^Today at Harbour Kitchen/);
+  await waitForText(page, 'open-fail', /Line fridge22\.2\s°C.*Early shift · No action recorded/);
   await assertAccessible(page);
 
   await tap(page, /^Fridges, 00:00, Done/);
-  await see(page, /^Not in use \(Trainee, 6 Jan/);
+  await see(page, /^Not in use \(Early shift, 6 Jan/);
   await assertAccessible(page);
   await tap(page, 'Undo');
   await page
@@ -48,7 +79,7 @@ test('just before midnight, practice shows a check and a fail, and Today leads t
   await tap(page, 'Close');
 
   await tap(page, 'Sign off day');
-  // Trainee is the current user, and is still not chosen for a sign-off.
+  // Early shift is the current user, and is still not chosen for a sign-off.
   await button(page, 'Who is signing?').waitFor();
   await assertAccessible(page);
   await tap(page, 'Cancel');
@@ -63,10 +94,10 @@ test('just before midnight, practice shows a check and a fail, and Today leads t
   await expect(shown(page, 'today-line')).toHaveCount(1);
 });
 
-test('practice asks its question, and cools a batch with the three practice foods', async ({ openApp }) => {
-  const { page } = await openApp();
-  async function storeIn(food: string, value: string) {
-    await page.getByRole('radio', { name: food }).click();
+test('the probe cools a batch through two stages, and then a dish asks its question', async ({ openApp }) => {
+  const { page, probe } = await openApp({ checklist: COOKING });
+  async function storeAt(value: string) {
+    await probe.setTemperature(Number(value));
     await settle(page, value);
     await tap(page, 'Store Reading');
   }
@@ -75,23 +106,24 @@ test('practice asks its question, and cools a batch with the three practice food
     await waitForText(page, 'confirmation', confirmation);
   }
 
-  await tap(page, /^Try the practice probe/);
-  await chooseUser(page, 'Trainee');
+  await openProfile(page);
+  await pairProbe(page, 22.2);
+  await chooseUser(page);
   await chooseItem(page, 'Cooling soup');
-  await storeIn('Hot', '78.3');
+  await storeAt('78.3');
   await skipNote('Cooling started');
   await tap(page, 'OK');
   await tap(page, /^Cooling soup,/);
-  await storeIn('Warm', '22.2');
+  await storeAt('22.2');
   await skipNote('Still cooling');
   await tap(page, 'OK');
   await tap(page, /^Cooling soup,/);
-  await storeIn('Cold', '3.1');
+  await storeAt('3.1');
   await skipNote(/Reached 5\s°C/);
   await tap(page, 'OK');
 
   await chooseItem(page, 'Cooked dish');
-  await storeIn('Hot', '78.3');
+  await storeAt('78.3');
   await shown(page, 'ask-value').fill('duck');
   await confirmPass(page, 'Cooked dish: duck');
 });

@@ -1,7 +1,20 @@
 import { readFileSync } from 'node:fs';
 
 import { expect, test } from './support/app';
-import { downloadBy, openProfile, see, shown, tap } from './support/jobs';
+import {
+  chooseItem,
+  chooseUser,
+  confirmPass,
+  downloadBy,
+  importChecklist,
+  openProfile,
+  pairProbe,
+  see,
+  settle,
+  shown,
+  tap,
+  waitForText,
+} from './support/jobs';
 
 // The app's SQLite is not the one that the logic tests run on, and refuses some statements that theirs accepts.
 test("1.0.0's database opens in the app, with its unfinished reading and the CSV that it gave", async ({
@@ -37,3 +50,43 @@ for (const release of ['1.1.0', '1.2.0'])
     await tap(page, 'E-mail results');
     expect((await downloadBy(page, 'Save to files')).text).toBe(csv);
   });
+
+const WITH_PRACTICE = {
+  database: readFileSync('test/fixtures/phone-1.2.0-practice.db'),
+  time: new Date('2027-01-08T14:00:00Z'),
+};
+
+test("1.2.0's practice profile keeps its reading and its mark, and measures with the paired probe", async ({
+  openApp,
+}) => {
+  const { page } = await openApp(WITH_PRACTICE);
+  await tap(page, /^Practice kitchen,.*Practice only.*1 reading/);
+  await pairProbe(page, 4.4);
+  await chooseUser(page, 'Trainee');
+  await chooseItem(page, 'Whole milk');
+  await settle(page, '4.4');
+  await tap(page, 'Store Reading');
+  await confirmPass(page, 'Practice reading stored');
+  await tap(page, 'View Readings');
+  await shown(page, 'reading-row').first().waitFor();
+  await tap(page, 'E-mail results');
+  const { text } = await downloadBy(page, 'Save to files');
+  expect(text.trim().split('\r\n').slice(1)).toStrictEqual([
+    expect.stringMatching(/^PRACTICE ONLY: Practice kitchen,.*,Whole milk,0.0,5.0,4.4,C,P,probe/),
+    expect.stringMatching(/^PRACTICE ONLY: Practice kitchen,.*,Walk-in,0.0,5.0,3.1,C,P,probe/),
+  ]);
+});
+
+test('an accuracy check that is begun in a practice profile stays out of the real kitchen', async ({
+  openApp,
+}) => {
+  const { page } = await openApp(WITH_PRACTICE);
+  await importChecklist(page);
+  await openProfile(page, 'Practice kitchen');
+  await pairProbe(page, 0.2);
+  await shown(page, 'probe-status').click();
+  await tap(page, 'Check accuracy');
+  await tap(page, 'Start');
+  await waitForText(page, 'item-picker', 'Iced water');
+  await expect(page.getByRole('heading', { name: /kitchen$/i })).toHaveText('Practice kitchen');
+});

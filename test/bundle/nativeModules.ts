@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import type Sqlite from 'better-sqlite3';
 
+import { PAIRED } from '../support/simulatedProbe';
 import { SAFE_AREA, type HandOver } from './renderer';
 
 /** A module whose other methods do nothing. */
@@ -19,7 +20,7 @@ const WINDOW = { ...SAFE_AREA.frame, scale: 1, fontScale: 1 };
 export function reactNativeModules(platform: string, handOver: HandOver, onFault: (fault: Error) => void) {
   const withConstants = (constants: object) =>
     answering({ getConstants: () => handOver(constants) }, async () => null);
-  const settings = new Map<string, string>();
+  const settings = new Map([['probe', JSON.stringify(PAIRED)]]);
   const quiet = `LinkingManager IntentAndroid AccessibilityManager AccessibilityInfo KeyboardObserver DeviceEventManager
     SoundManager Vibration RNGestureHandlerModule RNSModule NativeAnimatedModule NativeAnimatedTurboModule ImageLoader
     HeadlessJsTaskSupport ModalManager NativeDOMCxx NativeReactNativeFeatureFlagsCxx Appearance Networking
@@ -53,7 +54,7 @@ export function reactNativeModules(platform: string, handOver: HandOver, onFault
       },
     },
     RNCNetInfo: answering({ getCurrentState: async () => ({ type: 'none', isConnected: false }) }),
-    BlePlx: withConstants({}),
+    PermissionsAndroid: answering({ checkPermission: async () => true }),
     WorkletsModule: answering({ installTurboModule: () => true }),
     ReanimatedModule: answering({ installTurboModule: () => true }),
   };

@@ -6,7 +6,13 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { createContext, runInContext } from 'node:vm';
 
 import Sqlite from 'better-sqlite3';
+import { addHours, lightFormat } from 'date-fns';
 
+import { systemClock } from '../../src/platform/clock';
+import { databaseWithChecklist } from '../browser/support/records';
+import { CHECKLIST } from '../support/checklist';
+import { createSimulatedProbe } from '../support/simulatedProbe';
+import { bleModule, type Emit } from './bluetooth';
 import { expoGlobal, IDLE_UI_THREAD, reactNativeModules } from './nativeModules';
 import { createRenderer } from './renderer';
 
@@ -47,14 +53,16 @@ function timersFor(t: TestContext, onFault: (fault: Error) => void) {
   };
 }
 
-function startBundle(t: TestContext, platform: string) {
+function startBundle(t: TestContext, platform: string, records: Sqlite.Database) {
   const folder = `dist/scripts/_expo/static/js/${platform}`;
   const faults: Error[] = [];
   const onFault = (fault: Error) => void faults.push(fault);
-  const records = new Sqlite(':memory:');
   const phone = createContext();
   const handOver = (data: object) => runInContext('JSON.parse', phone)(JSON.stringify(data));
   const screen = createRenderer(handOver);
+  const emit: Emit = (event, body) => phone.__rctDeviceEventEmitter.emit(event, handOver(body));
+  const { peripheral, controls: probe } = createSimulatedProbe(systemClock);
+  t.after(probe.dropLink);
   Object.assign(phone, {
     ...timersFor(t, onFault),
     TextEncoder,
@@ -66,7 +74,10 @@ function startBundle(t: TestContext, platform: string) {
     RN$LegacyInterop_UIManager_getConstants: () => ({}),
     RN$LegacyInterop_UIManager_getConstantsForViewManager: () => ({ Commands: {} }),
     __nativeComponentRegistry__hasComponent: () => true,
-    nativeModuleProxy: reactNativeModules(platform, handOver, onFault),
+    nativeModuleProxy: {
+      ...reactNativeModules(platform, handOver, onFault),
+      BlePlx: bleModule(peripheral, emit),
+    },
     nativeFabricUIManager: screen.nativeFabricUIManager,
     nativePerformanceNow: () => performance.now(),
     nativeLoggingHook: (message: string, level: number) =>
@@ -89,25 +100,37 @@ function startBundle(t: TestContext, platform: string) {
   }
 
   return {
-    records,
+    probe,
     see: (text: RegExp) => until(`${text}`, () => text.test(screen.text())),
     press: async (name: RegExp) =>
       screen.press(await until(`${name}`, () => (screen.isShielded() ? undefined : screen.find(name)))),
   };
 }
 
+/** A check opens an hour before its time. */
+function databaseWithCheckDue(now: Date) {
+  const groups = [{ name: 'Fridges', times: [lightFormat(addHours(now, 1), 'HH:00')] }];
+  const items = [{ ...CHECKLIST.items[0], group: 'Fridges' }];
+  return databaseWithChecklist({ ...CHECKLIST, groups, items }, Number(now));
+}
+
 for (const platform of ['android', 'ios']) {
-  test(`the ${platform} bundle starts, and stores a reading from the practice probe`, async (t) => {
-    const { records, see, press } = startBundle(t, platform);
-    await see(/No profiles yet/);
-    await press(/^Try the practice probe/);
+  test(`the ${platform} bundle makes its database at a first start`, async (t) => {
+    await startBundle(t, platform, new Sqlite(':memory:')).see(/No profiles yet/);
+  });
+
+  test(`the ${platform} bundle starts, and stores a reading from the paired probe`, async (t) => {
+    const records = new Sqlite(await databaseWithCheckDue(new Date()));
+    const { probe, see, press } = startBundle(t, platform, records);
+    probe.setTemperature(3.1);
+    await press(/^Harbour Kitchen,/);
     await press(/^user-picker$/);
-    await press(/^Trainee/);
+    await press(/^Early shift/);
     await press(/^Fridges, /);
     await see(/Stable/);
     await press(/^Store Reading/);
     await press(/^Skip note$/);
     await see(/Pass/);
-    assert.deepEqual(records.prepare('SELECT result FROM readings').pluck().all(), ['P']);
+    assert.deepEqual(records.prepare('SELECT value, result FROM readings').raw().all(), [[3100, 'P']]);
   });
 }

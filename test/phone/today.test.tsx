@@ -156,11 +156,3 @@ test('of many checks, those that are waiting or missed come first and the rest a
   await tap('Show all 14 checks');
   expect(states()).toHaveLength(14);
 });
-
-test('practice is offered in full until a kitchen has a reading', async () => {
-  await launchKitchen();
-  expect(button('Try the practice probe, Learn the app with no hardware')).toBeOnTheScreen();
-  screen.unmount();
-  await launchKitchen(at('07:00'));
-  expect(button('Try the practice probe')).toBeOnTheScreen();
-});

@@ -1,15 +1,14 @@
 /* eslint-disable import/no-duplicates -- the linter takes a file and its web twin for one */
+import { createFakeWebBluetooth } from '../../dev/probe/fakeWebBluetooth';
 import { systemClock } from '../../src/platform/clock';
 import { deviceTransport as bleTransport } from '../../src/probe/transports/deviceTransport';
 import { deviceTransport as webTransport } from '../../src/probe/transports/deviceTransport.web';
 import { PROBE_FILTERS, PROBE_SERVICES } from '../../src/probe/drivers';
 import { BLUETHERM, COMMAND, encodeCode } from '../../src/probe/drivers/bluetherm';
 import { HEALTH_THERMOMETER } from '../../src/probe/drivers/healthThermometer';
-import { createSimulatedTransport } from '../../src/probe/practice/simulatedTransport';
 import { createScope, type Scope } from '../../src/probe/scope';
 import { CONNECT_TIMEOUT_MS, faultOf, type Transport } from '../../src/probe/transports/transport';
 import { createFakeTransport } from '../support/fakeTransport';
-import { createFakeWebBluetooth } from '../support/fakeWebBluetooth';
 import {
   createSimulatedProbe,
   fromHex,
@@ -28,10 +27,6 @@ const TRANSPORTS: Record<string, () => { transport: Transport; probe: ProbeContr
     const { peripheral, controls } = createSimulatedProbe(systemClock);
     Object.assign(globalThis, { navigator: { bluetooth: createFakeWebBluetooth([peripheral]) } });
     return { transport: webTransport, probe: controls };
-  },
-  practice() {
-    const { peripheral, controls } = createSimulatedProbe(systemClock);
-    return { transport: createSimulatedTransport([peripheral]), probe: controls };
   },
   fake: () => createFakeTransport(systemClock),
 };

@@ -1,8 +1,8 @@
 import type { RadioState, Remedy } from '../../src/domain/measuring/probe';
 import type { Clock } from '../../src/domain/basics/time';
-import { createSimulatedTransport } from '../../src/probe/practice/simulatedTransport';
 import { TransportError, type Transport, type TransportFault } from '../../src/probe/transports/transport';
 import { createSimulatedProbe } from './simulatedProbe';
+import { createSimulatedTransport } from './simulatedTransport';
 
 /** A phone's Bluetooth with one BlueTherm in range. Push more devices onto `air`. */
 export function createFakeTransport(clock: Clock) {

@@ -8,7 +8,7 @@ import { createDay } from '../../src/services/day/day';
 import { createLanguage } from '../../src/services/language';
 import { createMeasuring } from '../../src/services/measuring';
 import { draftOf } from '../../src/services/measuring/flow';
-import { createProbes } from '../../src/services/measuring/probes';
+import { createProbeLink } from '../../src/services/measuring/probeLink';
 import { createSettings } from '../../src/services/settings';
 import { createCurrentUser } from '../../src/services/measuring/currentUser';
 import { outcomeOfReading } from '../../src/services/measuring/subjects';
@@ -27,17 +27,17 @@ export async function openMeasure(core: Core, profile: Profile, { screenReaderOn
   await storage.write('probe', PAIRED);
   const foreground = createFakeForeground();
   const { transport, probe } = createFakeTransport(core.clock);
-  const probes = await createProbes({ clock: core.clock, transport, storage, foreground });
+  const link = await createProbeLink({ clock: core.clock, transport, storage, foreground });
   const settings = await createSettings(storage, 'C');
   const currentUser = createCurrentUser(core.clock, foreground);
   const language = createLanguage(REGION, settings, currentUser);
-  const day = createDay(core, foreground, () => probes.real.store.getState().device?.identity);
+  const day = createDay(core, foreground, () => link.store.getState().device?.identity);
   const buzzes: string[] = [];
   const spoken: string[] = [];
   const buzz = (name: string) => () => void buzzes.push(name);
 
   const measuring = createMeasuring(core, {
-    probes,
+    link,
     settings,
     currentUser,
     day,
@@ -60,7 +60,7 @@ export async function openMeasure(core: Core, profile: Profile, { screenReaderOn
   return {
     ...measuring,
     close: measuring.follow(),
-    link: measuring.linkOf(profile),
+    link,
     probe,
     settings,
     day,

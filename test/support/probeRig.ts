@@ -1,5 +1,5 @@
 import type { LinkState } from '../../src/domain/measuring/probe';
-import { createProbes } from '../../src/services/measuring/probes';
+import { createProbeLink } from '../../src/services/measuring/probeLink';
 import { createFakeForeground, createMemoryStorage } from './devices';
 import { createFakeClock } from './fakeClock';
 import { createFakeTransport } from './fakeTransport';
@@ -16,9 +16,8 @@ export async function createProbeRig(stored: unknown = PAIRED, pairingDialogHide
   const fake = createFakeTransport(clock);
   fake.transport.pairingDialogHidesApp = pairingDialogHidesApp;
   await storage.write('probe', stored);
-  const startApp = () => createProbes({ clock, transport: fake.transport, storage, foreground });
-  const probes = await startApp();
-  const link = probes.real;
+  const startApp = () => createProbeLink({ clock, transport: fake.transport, storage, foreground });
+  const link = await startApp();
 
   const history: LinkState[] = [];
   link.store.subscribe((state) => history.push(state));
@@ -32,7 +31,6 @@ export async function createProbeRig(stored: unknown = PAIRED, pairingDialogHide
     foreground,
     storage,
     startApp,
-    probes,
     link,
     history,
     presses,

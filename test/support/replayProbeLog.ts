@@ -2,13 +2,13 @@ import type { LinkState } from '../../src/domain/measuring/probe';
 import { driverById, recognise } from '../../src/probe/drivers';
 import { createMemory } from '../../src/probe/link/memory';
 import type { LogEvent, LogHeading } from '../../src/probe/log';
-import { createSimulatedTransport } from '../../src/probe/practice/simulatedTransport';
 import { createLink } from '../../src/probe/link/link';
 import type { Scope } from '../../src/probe/scope';
 import { TransportError, type Advert, type Transport } from '../../src/probe/transports/transport';
 import { createFakeForeground } from './devices';
 import { createFakeClock, settle } from './fakeClock';
 import { fromHex } from './simulatedProbe';
+import { createSimulatedTransport } from './simulatedTransport';
 
 type Attempt = { scope: Scope; onDrop(): void; answer: ((error?: Error) => void) | null };
 

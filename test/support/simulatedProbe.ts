@@ -1,8 +1,8 @@
+import { createInstrument } from '../../dev/probe/instrument';
+import { createPeripheral } from '../../dev/probe/peripheral';
 import type { Clock } from '../../src/domain/basics/time';
 import { BATTERY } from '../../src/probe/drivers/battery';
 import { BLUETHERM, COMMAND, encodeCode, NOTICE } from '../../src/probe/drivers/bluetherm';
-import { createInstrument } from '../../src/probe/practice/instrument';
-import { createPeripheral } from '../../src/probe/practice/peripheral';
 import type { Advert } from '../../src/probe/transports/transport';
 
 export const PROBE_ID = 'C4:BE:84:12:34:56';

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
+import { execSync } from 'node:child_process';
 import { cpSync, existsSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { test } from 'node:test';
@@ -14,7 +14,7 @@ function expo(command: string, extraFiles: Record<string, string> = {}) {
     cpSync(entry, join(copy, entry), { recursive: true });
   symlinkSync(resolve('node_modules'), join(copy, 'node_modules'), 'junction');
   for (const [name, text] of Object.entries(extraFiles)) writeFileSync(join(copy, name), text);
-  const output = execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...command.split(' ')], {
+  const output = execSync(`npm exec --no -- expo ${command}`, {
     cwd: copy,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', APP_VARIANT: undefined },
     encoding: 'utf8',

@@ -33,12 +33,16 @@ export const accuracyTestsBetween = async (
 ) => withBoiling(sql, await entriesBetween(sql, profileId, accuracyEntry, fromDay, toDay));
 
 /** Reads the newest tests, and the newest that went on to boiling water, however long ago those were. */
-async function lastWhere(sql: Sql, condition: string, param: SqlValue): Promise<LastTest | undefined> {
+async function lastWhere(sql: Sql, condition: string, params: SqlValue[]): Promise<LastTest | undefined> {
   const newest = (column: string, about: string) => `SELECT * FROM (SELECT ${column} FROM entries
     WHERE kind = 'accuracy' AND ${condition} AND about IS ${about} ORDER BY instant DESC LIMIT ${NEWEST_OF_ONE})`;
   const rest = `entries.id IN (${newest('id', 'NULL')} UNION ${newest('about', 'NOT NULL')})`;
-  return lastOfEach(await withBoiling(sql, await selectEntries(sql, accuracyEntry, rest, [param, param])))[0];
+  const points = await selectEntries(sql, accuracyEntry, rest, [...params, ...params]);
+  return lastOfEach(await withBoiling(sql, points))[0];
 }
+
+/** A test in a practice profile is in no kitchen's record, so it neither clears nor fails a kitchen's probe. */
+const PRACTICE_ELSEWHERE = `(SELECT key FROM profiles WHERE practice AND key IS NOT ${profileKey()})`;
 
 /**
  * A probe's last test, in whichever of this phone's profiles it was made. Manual entry names no thermometer,
@@ -46,8 +50,11 @@ async function lastWhere(sql: Sql, condition: string, param: SqlValue): Promise<
  */
 export const lastAccuracyTest = (sql: Sql, profileId: string, probeId: string | null) =>
   probeId === null
-    ? lastWhere(sql, `body ->> 'source' = 'manual' AND profile = ${profileKey()}`, profileId)
-    : lastWhere(sql, `body ->> 'thermometerId' = ?`, probeId);
+    ? lastWhere(sql, `body ->> 'source' = 'manual' AND profile = ${profileKey()}`, [profileId])
+    : lastWhere(sql, `body ->> 'thermometerId' = ? AND profile NOT IN ${PRACTICE_ELSEWHERE}`, [
+        probeId,
+        profileId,
+      ]);
 
 export const failedAccuracy = async (sql: Sql, profileId: string, probeId: string | null) =>
   !!(await lastAccuracyTest(sql, profileId, probeId))?.failedIn;

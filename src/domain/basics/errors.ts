@@ -4,6 +4,8 @@ type BareCode =
   | 'profileDeleted'
   | 'newerDatabase'
   | 'recordsLost'
+  | 'tooDamagedToSave'
+  | 'noRoomForDamaged'
   | 'deviceFull'
   | 'stillRestoring'
   | 'signedOut'

@@ -35,7 +35,7 @@ const LAST_CALL_MS = 20 * MINUTE_MS;
 /** Android may deliver one this late, so it stays planned although its time has passed. */
 const LATE_MS = 60 * MINUTE_MS;
 
-/** The practice profile always has a check coming, and would never be quiet. Its cooling shows a reminder. */
+/** Nobody has to do a practice profile's daily check. Its cooling shows a reminder. */
 export const remindsOfChecks = (profile: Profile) => !profile.practice && hasCheckTimes(profile);
 
 /** Whether Settings has a switch for it. */

@@ -71,7 +71,7 @@ export interface ProfileHeading {
   id: string;
   name: string;
   location: string;
-  /** The practice profile takes readings from the practice probe, and is never a real record. */
+  /** Versions up to 1.2.0 made such a profile, with simulated readings. It must never pass for a real record. */
   practice: boolean;
   createdAt: number;
   updatedAt: number;

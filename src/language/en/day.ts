@@ -166,11 +166,6 @@ export default {
       "A profile holds one kitchen's users, foods and limits. Import a checklist, or make a new profile. To restore a backup, open Settings.",
     edit: 'Edit {{name}}',
     todayAt: 'Today at {{name}}',
-    practice: {
-      start: 'Try the practice probe',
-      detail: 'Learn the app with no hardware',
-      only: 'Practice only',
-      failed: 'Could not start practice',
-    },
+    practiceOnly: 'Practice only',
   },
 } as const;

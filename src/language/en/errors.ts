@@ -3,6 +3,9 @@ export default {
     profileDeleted: 'This profile has been deleted.',
     newerDatabase: 'These records were saved by a newer version of HACCP Log. Update the app to open them.',
     recordsLost: 'The records on this device are damaged. Close the app and open it again to see what to do.',
+    tooDamagedToSave:
+      "One database is too damaged for the app to save. It is still in this browser, so do not clear the site's data.",
+    noRoomForDamaged: 'This browser cannot keep another damaged database. Use the app in another browser.',
     deviceFull: 'This device is full. Free some space, then try again.',
     insecureAddress: 'A browser keeps records only for an https address, or on localhost.',
     openInAnotherTab: 'HACCP Log is already open in another tab. Close that tab, then try again.',
@@ -80,7 +83,7 @@ export default {
     symptom: 'SQLite reports: {{symptom}}',
     confirm: {
       title: 'Start with no records?',
-      text: 'The app keeps the damaged file, and does not open it again. In Settings you can save the file for repair.',
+      text: 'The app keeps the damaged file, and does not open it again. In Settings you can try to save the file for repair.',
       button: 'Start empty',
     },
   },

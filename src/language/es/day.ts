@@ -169,11 +169,6 @@ export default {
       'Un perfil tiene los usuarios, alimentos y límites de una cocina. Importe una lista de control o cree un perfil. Para restaurar un respaldo, abra Ajustes.',
     edit: 'Editar {{name}}',
     todayAt: 'Hoy en {{name}}',
-    practice: {
-      start: 'Probar el termómetro de práctica',
-      detail: 'Aprenda a usar la app sin termómetro',
-      only: 'Solo práctica',
-      failed: 'No se pudo iniciar la práctica',
-    },
+    practiceOnly: 'Solo práctica',
   },
 } satisfies Translation<typeof en>;

@@ -8,6 +8,10 @@ export default {
       'Estos registros se guardaron con una versión más nueva de HACCP Log. Actualice la app para abrirlos.',
     recordsLost:
       'Los registros de este dispositivo están dañados. Cierre la app y vuelva a abrirla para ver qué hacer.',
+    tooDamagedToSave:
+      'Una base de datos está tan dañada que la app no puede guardarla. Sigue en este navegador, así que no borre los datos del sitio.',
+    noRoomForDamaged:
+      'Este navegador no puede conservar otra base de datos dañada. Use la app en otro navegador.',
     deviceFull: 'Este dispositivo está lleno. Libere espacio y vuelva a intentar.',
     insecureAddress: 'El navegador solo guarda registros en una dirección https o en localhost.',
     openInAnotherTab: 'HACCP Log ya está abierto en otra pestaña. Cierre esa pestaña y vuelva a intentar.',
@@ -87,7 +91,7 @@ export default {
     symptom: 'SQLite informa: {{symptom}}',
     confirm: {
       title: '¿Empezar sin registros?',
-      text: 'La app conserva el archivo dañado y no lo vuelve a abrir. En Ajustes puede guardar el archivo para repararlo.',
+      text: 'La app conserva el archivo dañado y no lo vuelve a abrir. En Ajustes puede intentar guardar el archivo para repararlo.',
       button: 'Empezar vacío',
     },
   },

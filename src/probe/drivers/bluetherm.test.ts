@@ -84,10 +84,13 @@ test('an instrument set to °F needs one check, which is remembered for that pro
 
   release();
   await clock.advance(1000);
-  const { real } = await startApp();
-  real.hold();
+  const restarted = await startApp();
+  restarted.hold();
   await clock.advance(TO_LIVE_MS);
-  assert.deepEqual([real.store.getState().status, real.store.getState().unitCheck], ['live', 'settled']);
+  assert.deepEqual(
+    [restarted.store.getState().status, restarted.store.getState().unitCheck],
+    ['live', 'settled'],
+  );
 });
 
 test('an instrument that differs stays blocked in °F, works in °C, and is asked about again once forgotten', async () => {

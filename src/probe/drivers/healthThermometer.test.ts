@@ -76,7 +76,7 @@ test('stored values sent in a rush, and one old value sent over and over, are ne
 test('it is known by its serial number, also before it connects again, unless that is a filler', async () => {
   const { state, startApp } = await connectThermometer('TH-4711\0');
   assert.equal(state().device?.identity, 'health-thermometer:TH-4711');
-  assert.equal((await startApp()).real.store.getState().device?.identity, 'health-thermometer:TH-4711');
+  assert.equal((await startApp()).store.getState().device?.identity, 'health-thermometer:TH-4711');
   for (const filler of ['', 'Serial Number', '0000'])
     assert.equal((await connectThermometer(filler)).state().device?.identity, 'on this phone');
 });

@@ -68,7 +68,7 @@ test('pairing ends the scan, goes Live and is remembered at the next start', asy
     [state().status, shown().paired, phone.scans, phone.count('connect')],
     ['live', true, 0, 1],
   );
-  assert.equal((await startApp()).real.store.getState().device?.name, PROBE_NAME);
+  assert.equal((await startApp()).store.getState().device?.name, PROBE_NAME);
 });
 
 test('a device that is no probe says so, and the earlier probe carries on', async () => {
@@ -128,7 +128,7 @@ test('a forgotten probe is let go of, and stays forgotten', async () => {
   await link.pairing.forget();
   await clock.advance(120_000);
   assert.deepEqual([state().status, state().sample, probe.isConnected()], ['unpaired', null, false]);
-  assert.equal((await startApp()).real.store.getState().status, 'unpaired');
+  assert.equal((await startApp()).store.getState().status, 'unpaired');
 });
 
 test('a probe that could not be saved works for now, and says so', async () => {
@@ -147,16 +147,16 @@ test('a refusal shows at the next start too, until Bluetooth is allowed', async 
   phone.setRadio('refused');
   link.pairing.open();
   await link.pairing.find();
-  const { real } = await startApp();
-  real.hold();
+  const restarted = await startApp();
+  restarted.hold();
   await clock.advance(0);
   assert.deepEqual(
-    [real.store.getState().radio, phone.count('requestAccess'), phone.count('scan')],
+    [restarted.store.getState().radio, phone.count('requestAccess'), phone.count('scan')],
     ['refused', 1, 0],
   );
   phone.setRadio('ready');
   await clock.advance(0);
-  assert.equal(real.store.getState().radio, 'ready');
+  assert.equal(restarted.store.getState().radio, 'ready');
 });
 
 test('a search waits for Bluetooth and for the app to be in front, and ends with its screen', async () => {

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { createFakeWebBluetooth } from '../../../dev/probe/fakeWebBluetooth';
 import { createFakeForeground, createMemoryStorage } from '../../../test/support/devices';
 import { createFakeClock } from '../../../test/support/fakeClock';
-import { createFakeWebBluetooth } from '../../../test/support/fakeWebBluetooth';
 import { TO_LIVE_MS } from '../../../test/support/probeRig';
 import { createSimulatedProbe, PAIRED } from '../../../test/support/simulatedProbe';
-import { createProbes } from '../../services/measuring/probes';
+import { createProbeLink } from '../../services/measuring/probeLink';
 import { deviceTransport } from './deviceTransport.web';
 import { PROBE_SERVICES } from '../drivers';
 import type { WebBluetooth } from './webBluetooth.types';
@@ -27,13 +27,13 @@ async function loadPage(stored: unknown = null) {
   const bluetooth: WebBluetooth = createFakeWebBluetooth(air);
   setBluetooth(bluetooth);
   probe.setTemperature(4);
-  const { real } = await createProbes({
+  const link = await createProbeLink({
     clock,
     storage,
     transport: deviceTransport,
     foreground: createFakeForeground(),
   });
-  return { clock, id, air, probe, bluetooth, link: real, state: real.store.getState };
+  return { clock, id, air, probe, bluetooth, link, state: link.store.getState };
 }
 
 test('after a reload, Reconnect offers only the remembered probe, and its unit check is kept', async () => {

@@ -19,7 +19,7 @@ export function BatchVerdict({ batch, now }: { batch: Batch; now: number }) {
       testID="batch-verdict"
       // With nothing else to focus, a keyboard could not scroll this screen.
       focusable
-      className={`gap-2 rounded-card border p-4 ${failed ? 'border-alarm bg-failGround' : 'border-hairline bg-card'}`}
+      className={`gap-2 rounded-card border p-4 ${failed ? 'border-alarm bg-failGround' : 'border-divider bg-card'}`}
     >
       <AppText kind="lead" className="text-center">
         {batchTitle(batch)}

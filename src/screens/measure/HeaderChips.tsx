@@ -5,8 +5,8 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
-import { useToast } from '../../components/useToast';
-import { useLinkState, useTasks } from '../../hooks/useMeasuring';
+import { useLinkState } from '../../hooks/useLink';
+import { useTasks } from '../../hooks/useMeasuring';
 import { useLayout } from '../../theme/layout';
 
 /** Opens Today, and counts what is waiting there. */
@@ -43,10 +43,9 @@ const LOOKS = {
   lost: { icon: 'bluetooth-disabled', tone: 'caution' },
 } as const;
 
-export function ProbeChip({ practice }: { practice: boolean }) {
+export function ProbeChip() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const toast = useToast();
   const status = useLinkState((link) => link.status);
   const { cramped } = useLayout();
   const { icon, tone } = LOOKS[status];
@@ -57,9 +56,7 @@ export function ProbeChip({ practice }: { practice: boolean }) {
         label={t(`probe.status.${status}`)}
         icon={cramped ? undefined : icon}
         tone={tone}
-        onPress={() =>
-          practice ? toast(t('measuring.practice.onlyProbe')) : navigation.navigate('PairProbe')
-        }
+        onPress={() => navigation.navigate('PairProbe')}
       />
     </View>
   );

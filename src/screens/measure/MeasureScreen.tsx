@@ -23,7 +23,6 @@ import { WrongClockNotice } from '../shared/backup/WrongClockNotice';
 import { Arrangement } from './Arrangement';
 import { Guidance } from './Guidance';
 import { LatestReadings } from './LatestReadings';
-import { PracticeControls } from './PracticeControls';
 import { ProbeChip, TodayChip } from './HeaderChips';
 import { LesserButtons } from './StoreButtons';
 import { ToDo } from './ToDo';
@@ -81,11 +80,11 @@ function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
     <Screen
       title={profile.name}
       titleLines={1}
-      subtitle={profile.practice ? t('measuring.practice.subtitle') : profile.location}
+      subtitle={profile.practice ? t('measuring.practiceSubtitle') : profile.location}
       actions={
         <>
           <TodayChip profileId={profile.id} />
-          <ProbeChip practice={profile.practice} />
+          <ProbeChip />
         </>
       }
       scroll={false}
@@ -110,7 +109,6 @@ function Measure({ profile, task }: { profile: Profile; task?: TaskRef }) {
             />
           )}
           <LimitNews profileId={profile.id} />
-          {profile.practice && <PracticeControls />}
           <ToDo />
           {!profile.practice && <SignInAgainNotice quiet />}
           {!twoPanes && latest}

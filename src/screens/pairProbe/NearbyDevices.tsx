@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { AppText } from '../../components/AppText';
 import type { NearbyDevice } from '../../domain/measuring/probe';
-import { usePairing, useRealLink } from '../../hooks/usePairing';
+import { usePairing, useLink } from '../../hooks/useLink';
 import { COLORS } from '../../theme/tokens';
 
 const SIGNAL_ICONS = {
@@ -24,7 +24,7 @@ function signalOf(rssi: number | null) {
 
 export function NearbyDevices() {
   const { t } = useTranslation();
-  const { pairing } = useRealLink();
+  const { pairing } = useLink();
   const { nearby, search } = usePairing();
   const [showsOthers, setShowsOthers] = useState(false);
   const probes = nearby.filter(({ isProbe }) => isProbe);

@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorNotice, Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { isBlocked } from '../../domain/measuring/probe';
-import { usePairing, useRealLink, useRealLinkState } from '../../hooks/usePairing';
+import { usePairing, useLink, useLinkState } from '../../hooks/useLink';
 import { useServices } from '../../hooks/useServices';
 import { NearbyDevices } from './NearbyDevices';
 import { PairedProbe } from './PairedProbe';
@@ -16,7 +16,7 @@ import { RadioBlocked, RemedyButtons } from './RadioBlocked';
 
 function FindButtons({ look }: { look: 'main' | 'outline' }) {
   const { t } = useTranslation();
-  const { pairing } = useRealLink();
+  const { pairing } = useLink();
   const { search, trying } = usePairing();
   const [tried, setTried] = useState(false);
   const find = useMutation({ mutationFn: pairing.find, onSuccess: () => setTried(true) });
@@ -56,11 +56,11 @@ function ShareLogButton() {
 
 export function PairProbeScreen({ navigation }: ScreenProps<'PairProbe'>) {
   const { t } = useTranslation();
-  const { pairing } = useRealLink();
+  const { pairing } = useLink();
   const { search, trying, paired, problem } = usePairing();
-  const radio = useRealLinkState((link) => link.radio);
-  const hasProbe = useRealLinkState((link) => link.device !== null);
-  const done = useRealLinkState((link) => link.status === 'live') && paired;
+  const radio = useLinkState((link) => link.radio);
+  const hasProbe = useLinkState((link) => link.device !== null);
+  const done = useLinkState((link) => link.status === 'live') && paired;
 
   useEffect(() => pairing.open(), [pairing]);
   useEffect(() => {

@@ -10,7 +10,7 @@ import { useToast } from '../../components/useToast';
 import { AppText } from '../../components/AppText';
 import { isBlocked, MOST_RETRIES, type LinkState } from '../../domain/measuring/probe';
 import { formatTemperature, isInRange } from '../../domain/basics/temperature';
-import { usePairing, useRealLink, useRealLinkState } from '../../hooks/usePairing';
+import { usePairing, useLink, useLinkState } from '../../hooks/useLink';
 import { useDisplay } from '../../hooks/useSettings';
 import type { Display } from '../../language/display';
 
@@ -27,8 +27,8 @@ function describeBattery({ percent, low }: NonNullable<LinkState['battery']>, { 
 }
 
 export function PairedProbe() {
-  const { pairing, reconnect } = useRealLink();
-  const state = useRealLinkState((link) => link);
+  const { pairing, reconnect } = useLink();
+  const state = useLinkState((link) => link);
   const { trying } = usePairing();
   const display = useDisplay();
   const { t } = display;

@@ -7,7 +7,7 @@ import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { AppText } from '../../components/AppText';
 import { useCurrentDay, useLastAccuracyTest } from '../../hooks/useDay';
 import { useSelection } from '../../hooks/useMeasuring';
-import { useRealLinkState } from '../../hooks/usePairing';
+import { useLinkState } from '../../hooks/useLink';
 import { useProfiles } from '../../hooks/useProfiles';
 import { useDisplay } from '../../hooks/useSettings';
 import { describeStanding } from '../../language/accuracy';
@@ -15,17 +15,17 @@ import { AccuracyTestSheet } from '../shared/accuracy/AccuracyTestSheet';
 
 /** The profiles that a test could be recorded in: the one that is open on Measure, or else any real one. */
 function useRecordingProfiles() {
-  const real = useProfiles().data?.filter(({ practice }) => !practice) ?? [];
+  const profiles = useProfiles().data ?? [];
   const measuring = useNavigationState(({ routes }) => routes.some(({ name }) => name === 'Measure'));
   const current = useSelection().profile;
-  const open = real.filter(({ id }) => measuring && id === current?.id);
-  return open.length > 0 ? open : real;
+  const open = profiles.filter(({ id }) => measuring && id === current?.id);
+  return open.length > 0 ? open : profiles.filter(({ practice }) => !practice);
 }
 
 export function ProbeAccuracy() {
   const profiles = useRecordingProfiles();
   const [first, second] = profiles;
-  const probeId = useRealLinkState(({ device }) => device?.identity ?? null);
+  const probeId = useLinkState(({ device }) => device?.identity ?? null);
   const last = useLastAccuracyTest(first?.id ?? '', probeId);
   const display = useDisplay();
   const { t } = display;

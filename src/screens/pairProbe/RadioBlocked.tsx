@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import type { RadioBlock } from '../../domain/measuring/probe';
-import { useRealLink, useRealLinkState } from '../../hooks/usePairing';
+import { useLink, useLinkState } from '../../hooks/useLink';
 
 export function RadioBlocked({ block }: { block: RadioBlock }) {
   const { t } = useTranslation();
-  const { steps } = useRealLink().remedyFor(block);
+  const { steps } = useLink().remedyFor(block);
   return (
     <EmptyState
       icon={block === 'locationOff' ? 'location-off' : 'bluetooth-disabled'}
@@ -19,10 +19,10 @@ export function RadioBlocked({ block }: { block: RadioBlock }) {
 
 export function RemedyButtons({ block }: { block: RadioBlock }) {
   const { t } = useTranslation();
-  const link = useRealLink();
+  const link = useLink();
   const { page } = link.remedyFor(block);
   // Only a scan can tell whether Location is on now.
-  const reconnects = useRealLinkState(({ device }) => device !== null) && block !== 'locationOff';
+  const reconnects = useLinkState(({ device }) => device !== null) && block !== 'locationOff';
   return (
     <>
       {block !== 'unsupported' && (

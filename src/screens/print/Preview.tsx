@@ -26,7 +26,7 @@ function Line({ when, what, value, result, below }: Cells) {
   const { cramped, textScale } = useLayout();
   const whenWidth = cramped ? undefined : 88 * textScale;
   return (
-    <View accessible className="gap-1 border-b border-hairline py-2">
+    <View accessible className="gap-1 border-b border-divider py-2">
       <View className={cramped ? 'gap-1' : 'flex-row'}>
         <View style={{ width: whenWidth }}>{when}</View>
         <View className={cramped ? '' : 'flex-1 pr-2'}>{what}</View>
@@ -88,7 +88,7 @@ function EndingLine({ title, cells: [first, ...others], note, failed }: EndingRo
           {title}
         </AppText>
       )}
-      <View accessible className="gap-1 border-b border-hairline py-2">
+      <View accessible className="gap-1 border-b border-divider py-2">
         {caption(first!)}
         <AppText kind="small" tone={failed ? 'fail' : 'ink'}>
           {dotted(...others)}

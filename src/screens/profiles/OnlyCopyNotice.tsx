@@ -16,7 +16,7 @@ export function OnlyCopyNotice() {
   const putOff = useMutation({ mutationFn: useServices().backupFile.putOffNotice });
   if (!risk) return null;
   return (
-    <View className="gap-2 rounded-row border border-hairline px-4 py-3">
+    <View className="gap-2 rounded-row border border-divider px-4 py-3">
       <AppText kind="small" tone="muted">
         {t(`backup.onlyCopy.${risk}`)}
       </AppText>

@@ -11,7 +11,7 @@ import { openFailCount } from '../../domain/day/agenda';
 import { describeAgenda, describeKitchenTime, describeLastDay, describeLull } from '../../language/day';
 import type { ProfileHeading } from '../../domain/profile/profile';
 import { useAgenda, useLastWorkingDay } from '../../hooks/useDay';
-import { useRealLinkState } from '../../hooks/usePairing';
+import { useLinkState } from '../../hooks/useLink';
 import { useDisplay } from '../../hooks/useSettings';
 
 function TodayLine({ id, name, practice }: ProfileHeading) {
@@ -20,7 +20,7 @@ function TodayLine({ id, name, practice }: ProfileHeading) {
   const { t } = display;
   const [present, past] = [useAgenda(id), useLastWorkingDay(id)];
   const [agenda, error] = [present.data, present.error ?? past.error];
-  const probeId = useRealLinkState(({ device }) => device?.identity);
+  const probeId = useLinkState(({ device }) => device?.identity);
   const lastDay = agenda && past.data && describeLastDay(past.data, agenda.now, display);
   const waiting = dotted(agenda && describeAgenda(agenda, t, probeId), lastDay);
   const failing = agenda && openFailCount(agenda) + agenda.failing.length > 0;
@@ -35,7 +35,7 @@ function TodayLine({ id, name, practice }: ProfileHeading) {
       role="button"
       aria-label={[t('day.profiles.todayAt', { name }), line].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Today', { profileId: id })}
-      className="min-h-12 flex-row items-center gap-3 rounded-b-row border-t border-hairline py-1 pl-4 pr-5 active:bg-raised"
+      className="min-h-12 flex-row items-center gap-3 rounded-b-row border-t border-divider py-1 pl-4 pr-5 active:bg-raised"
     >
       <Icon name="today" tone={tone} size={24} />
       <AppText kind="small" tone={tone} className="flex-1">
@@ -61,7 +61,7 @@ export function ProfileCard({ profile, onOpen }: ProfileCardProps) {
         icon={practice ? 'school' : 'restaurant'}
         title={name}
         detail={dotted(
-          practice && t('day.profiles.practice.only'),
+          practice && t('day.profiles.practiceOnly'),
           location,
           t('day.count.readings', { count: readingCount }),
           restoring && t('backup.unfinished.title'),

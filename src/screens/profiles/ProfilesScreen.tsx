@@ -1,31 +1,23 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, ButtonRow } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorNotice } from '../../components/Notice';
 import { IconButton } from '../../components/IconButton';
 import { useLayerStack } from '../../components/layers/Layer';
-import { ListRow } from '../../components/ListRow';
 import { Pending } from '../../components/Pending';
 import { Screen } from '../../components/Screen';
 import { useOpenedChecklists } from '../../hooks/useChecklists';
 import { useProfiles } from '../../hooks/useProfiles';
 import { useReminders } from '../../hooks/useReminders';
-import { useServices } from '../../hooks/useServices';
 import { BackupNotices } from './BackupNotices';
 import { OnlyCopyNotice } from './OnlyCopyNotice';
 import { ProfileCard } from './ProfileCard';
 
 export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
   const { t } = useTranslation();
-  const services = useServices();
   const profiles = useProfiles();
   useOpenedChecklists();
-
-  const measure = (profileId: string) => navigation.navigate('Measure', { profileId });
-  const practise = useMutation({ mutationFn: () => services.profiles.openPractice(t), onSuccess: measure });
 
   return (
     <Screen
@@ -51,7 +43,6 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
     >
       <Reminders />
       <BackupNotices />
-      <ErrorNotice text={t('day.profiles.practice.failed')} error={practise.error} />
       {!profiles.data ? (
         <Pending query={profiles} />
       ) : (
@@ -67,24 +58,10 @@ export function ProfilesScreen({ navigation }: ScreenProps<'Profiles'>) {
             <ProfileCard
               key={profile.id}
               profile={profile}
-              onOpen={() => (profile.practice ? practise.mutate() : measure(profile.id))}
+              onOpen={() => navigation.navigate('Measure', { profileId: profile.id })}
             />
           ))}
           <OnlyCopyNotice />
-          {!profiles.data.some(({ practice }) => practice) && (
-            <View className="mt-auto pt-4">
-              {profiles.data.some(({ readingCount }) => readingCount > 0) ? (
-                <Button look="quiet" label={t('day.profiles.practice.start')} onPress={practise.mutate} />
-              ) : (
-                <ListRow
-                  icon="school"
-                  title={t('day.profiles.practice.start')}
-                  detail={t('day.profiles.practice.detail')}
-                  onPress={practise.mutate}
-                />
-              )}
-            </View>
-          )}
         </View>
       )}
     </Screen>

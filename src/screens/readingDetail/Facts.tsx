@@ -34,7 +34,7 @@ export function Facts({ reading, practice }: { reading: StoredReading; practice:
         <View
           key={name}
           accessible
-          className={`py-3 ${cramped ? '' : 'flex-row gap-3'} ${index > 0 ? 'border-t border-hairline' : ''}`}
+          className={`py-3 ${cramped ? '' : 'flex-row gap-3'} ${index > 0 ? 'border-t border-divider' : ''}`}
         >
           <AppText tone="muted" className="min-w-[5rem]">
             {name}

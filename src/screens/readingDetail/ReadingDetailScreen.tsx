@@ -59,7 +59,7 @@ function Detail({ reading, navigation }: { reading: ListedReading } & Pick<Props
     >
       {deletion && <Notice icon="delete-outline" text={describeDeletion(deletion, display)} />}
       <View
-        className={`rounded-card border p-4 ${reading.result === 'F' ? 'border-alarm bg-failGround' : 'border-hairline bg-card'}`}
+        className={`rounded-card border p-4 ${reading.result === 'F' ? 'border-alarm bg-failGround' : 'border-divider bg-card'}`}
       >
         <Verdict reading={reading} unit={unit} />
       </View>

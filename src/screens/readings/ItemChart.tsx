@@ -53,7 +53,7 @@ export function ItemChart({ filter }: { filter: ReadingFilter }) {
       aria-label={[t('readings.chart.title'), counts && describeCounts(counts, t), summary]
         .filter(Boolean)
         .join('. ')}
-      className="mb-1 gap-1 rounded-card border border-hairline bg-card p-3"
+      className="mb-1 gap-1 rounded-card border border-divider bg-card p-3"
     >
       <View className="flex-row">
         <View style={{ width: AXIS_WIDTH * textScale }}>

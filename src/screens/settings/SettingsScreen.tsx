@@ -10,7 +10,7 @@ import { UnitSegments } from '../../components/Segments';
 import { AppText } from '../../components/AppText';
 import { TOLERANCE, WINDOW_S } from '../../domain/basics/settings';
 import { formatDifference } from '../../domain/basics/temperature';
-import { useRealLinkState } from '../../hooks/usePairing';
+import { useLinkState } from '../../hooks/useLink';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { BackupSection } from './BackupSection';
@@ -24,7 +24,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const services = useServices();
   const { unit, windowS, tolerance, skipNotesOnPass, diagnostics } = useSettings();
   const { mutate: change, isError: unsaved } = useMutation({ mutationFn: services.settings.change });
-  const probeName = useRealLinkState(({ device }) => device?.name);
+  const probeName = useLinkState(({ device }) => device?.name);
 
   return (
     <Screen

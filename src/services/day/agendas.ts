@@ -33,6 +33,7 @@ interface Kept {
 async function readAfresh(sql: Sql, profileId: string, now: Stamp, probeId?: string): Promise<Agenda> {
   const profile = await loadProfile(sql, profileId);
   if (!profile) throw new UserError('profileDeleted');
+  // Practice does not ask for the probe's due test, because one that is made there counts for no kitchen.
   const agenda = await readAgenda(sql, profile, now, profile.practice ? undefined : probeId);
   if (!(await isRestoring(sql, profileId))) return agenda;
   // A restore goes oldest first. An open check may be done already, and another phone's fail may have been put right.

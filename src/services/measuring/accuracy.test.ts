@@ -122,3 +122,21 @@ test('the card names the paired probe’s fail in every profile, until it passes
   for (const { id } of [cook.profile, other])
     assert.equal(describeAgenda(await cook.day.agenda(id), english, probeId), 'Accuracy check failed');
 });
+
+test('a pass in a practice profile does not clear a probe that failed in a real kitchen', async () => {
+  const cook = await newKitchen();
+  await cook.selection.start({ kind: 'accuracy' });
+  await storeFromProbe(cook, 3);
+  cook.close();
+  const practice = aProfile({ practice: true });
+  await cook.core.db.transaction((tx) => saveProfile(tx, practice));
+  const trainee = await cookAt(cook.core, practice);
+  await trainee.selection.start({ kind: 'accuracy' });
+  await storeFromProbe(trainee, 0.2);
+  assert.deepEqual(lastTests(trainee), [[PROBE_NAME, 'Early shift', 'Iced water: 0.2 °C', true]]);
+  trainee.close();
+
+  const back = await cookAt(cook.core, cook.profile);
+  assert.deepEqual(lastTests(back), [[PROBE_NAME, 'Early shift', 'Iced water: 3.0 °C', false]]);
+  assert.deepEqual(await doubtsOfNext(back, () => storeFromProbe(back, 4)), ['inaccurate']);
+});

@@ -3,13 +3,14 @@ import { createStore } from 'zustand/vanilla';
 import type { Agenda } from '../../domain/day/agenda';
 import type { Measurement } from '../../domain/measuring/measurement';
 import { LOST_AFTER_MS, type LinkState } from '../../domain/measuring/probe';
-import type { Profile, User } from '../../domain/profile/profile';
+import type { User } from '../../domain/profile/profile';
 import type { Doubt } from '../../domain/readings/reading';
 import { LONGEST_GAP_MS } from '../../domain/measuring/stability';
 import { isInRange, type MilliC } from '../../domain/basics/temperature';
 import type { Buzzer } from '../../platform/buzzer';
 import type { Foreground } from '../../platform/foreground';
 import type { ScreenReader } from '../../platform/screenReader.types';
+import type { ProbeLink } from '../../probe/link/link';
 import type { Core } from '../core';
 import type { DayService } from '../day/day';
 import type { LanguageService } from '../language';
@@ -19,13 +20,12 @@ import { createAlerts } from './alerts';
 import { createCapture } from './capture';
 import { createDrafts } from './drafts';
 import { canBegin, draftOf, needsAnswer, type Warning } from './flow';
-import type { Probes } from './probes';
 import { createReadout } from './readout';
 import { createSelection } from './selection';
 import { createSubjects } from './subjects';
 
 export interface MeasuringParts {
-  probes: Probes;
+  link: ProbeLink;
   settings: SettingsService;
   currentUser: CurrentUser;
   day: DayService;
@@ -41,7 +41,7 @@ export const linkCanStore = ({ status, fault, unitCheck }: LinkState) =>
 /** Joins the probe, the selection and the capture machine into the job of the Measure screen. */
 export function createMeasuring(core: Core, parts: MeasuringParts) {
   const { clock, serverClock, newId, report, changes } = core;
-  const { probes, settings, currentUser, day, language, buzzer, screenReader, foreground } = parts;
+  const { link, settings, currentUser, day, language, buzzer, screenReader, foreground } = parts;
   /** Pickers, sheets and other screens that have the cook's attention. The probe's button waits for them. */
   let sideSteps = 0;
   const screenReaderOn = createStore(() => false);
@@ -50,9 +50,6 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
   const display = () => language.store.getState().screens;
   const subject = () => selection.store.getState().subject;
   const agenda = (): Agenda | null => selection.store.getState().agenda;
-  // The profile alone decides, so that no real record can come from the practice probe.
-  const linkOf = (profile: Profile | null) => (profile?.practice ? probes.practice : probes.real);
-  const currentLink = () => linkOf(selection.store.getState().profile);
   const isBusy = (): boolean => sideSteps > 0 || capture.store.getState().flow.step !== 'idle';
 
   const drafts = createDrafts(core);
@@ -63,7 +60,7 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
     day,
     currentUser,
     subjects: createSubjects(core, agenda),
-    pairedProbeId: (): string | undefined => currentLink().store.getState().device?.identity,
+    pairedProbeId: (): string | undefined => link.store.getState().device?.identity,
     isBusy,
     onSubject(fresh) {
       if (fresh) alerts.reset();
@@ -116,9 +113,9 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
   }
 
   function storeLive({ unseen }: { unseen: boolean }) {
-    const link = currentLink().store.getState();
+    const probe = link.store.getState();
     const { sample, stable, creep, unmovedSince } = readout.store.getState();
-    if (!sample || !link.device || !linkCanStore(link)) return;
+    if (!sample || !probe.device || !linkCanStore(probe)) return;
     // Timers stop in the background, so Live may be out of date.
     const age = clock.monotonic() - sample.at;
     if (age >= LOST_AFTER_MS) return;
@@ -128,8 +125,8 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
     if (!stable || age > LONGEST_GAP_MS) warnings.push({ doubt: 'unstable' });
     else if (creep) warnings.push({ doubt: creep });
     const doubts: Doubt[] = warnings.map(({ doubt }) => doubt);
-    if (link.caution === 'infrared') doubts.push('infrared');
-    begin(sample.value, link.device, doubts, warnings[0] ?? null);
+    if (probe.caution === 'infrared') doubts.push('infrared');
+    begin(sample.value, probe.device, doubts, warnings[0] ?? null);
   }
 
   function onButton() {
@@ -151,12 +148,10 @@ export function createMeasuring(core: Core, parts: MeasuringParts) {
     selection,
     readout: readout.store,
     capture,
-    linkOf,
     screenReaderOn,
 
-    /** Connects the probe of the current profile and follows its day, until the returned function is called. */
+    /** Connects the probe and follows the current profile's day, until the returned function is called. */
     follow(): () => void {
-      const link = currentLink();
       const release = link.hold();
       readout.forgetFoods();
       readout.take(link.store.getState().sample);

@@ -310,11 +310,11 @@ test('an edited limit applies to the selected item', async () => {
   );
 });
 
-test('the practice profile measures with the practice probe, and leaves the real one alone', async () => {
-  const { tap, storeLive, capture, stored, probe } = await readyAt(40, { practice: true });
+test('a practice profile measures with the paired probe, and says that the reading is practice', async () => {
+  const { tap, storeLive, finish, stored } = await readyAt(40, { practice: true });
   await tap(storeLive);
-  await tap(capture.skip);
-  assert.deepEqual([(await stored())[0]?.result, probe.isConnected()], ['P', false]);
+  assert.deepEqual(await finish('Discarded'), ['F', 'Practice reading stored', undefined]);
+  assert.equal((await stored())[0]?.value, 40_000);
 });
 
 test('a value whose samples have paused is no longer stored as stable', async () => {

@@ -1,6 +1,6 @@
 // Runs in the page, before the app.
+import { createFakeWebBluetooth } from '../../../dev/probe/fakeWebBluetooth';
 import { systemClock } from '../../../src/platform/clock';
-import { createFakeWebBluetooth } from '../../support/fakeWebBluetooth';
 import { createOtherDevice, createSimulatedProbe } from '../../support/simulatedProbe';
 
 const { peripheral, controls } = createSimulatedProbe(systemClock);

@@ -131,3 +131,10 @@ export async function storeManually(page: Page, label: string, typed: string, ac
   await tap(page, action);
   await tap(page, 'OK');
 }
+
+/** From Profiles to Measure. */
+export async function storeMilk(page: Page, typed = '3') {
+  await openProfile(page);
+  await chooseUser(page);
+  await storeManually(page, 'Whole milk', typed);
+}

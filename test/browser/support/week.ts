@@ -25,6 +25,7 @@ import {
   waitForText,
 } from './jobs';
 import { checklistOf } from './round';
+import { signIn } from './signIn';
 
 export const ITEMS = 40;
 /** Otherwise a third phone, which the test plays, takes most of the passes. */
@@ -44,14 +45,7 @@ function phoneOf({ page, context, probe }: App, user: string) {
     },
 
     /** From Profiles to Settings. */
-    async signIn() {
-      await tap(page, 'Settings');
-      await tap(page, /^Sign in,/);
-      await page.getByLabel('E-mail', { exact: true }).fill(ACCOUNT.email);
-      await page.getByLabel('Password').fill(ACCOUNT.password);
-      await tap(page, 'Sign in');
-      await see(page, 'Nothing waiting');
-    },
+    signIn: () => signIn(page),
 
     /** From Profiles to Measure. */
     async open() {

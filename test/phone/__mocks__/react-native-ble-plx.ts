@@ -1,16 +1,14 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 
+import type { PeripheralLink } from '../../../dev/probe/peripheral';
 import { systemClock } from '../../../src/platform/clock';
-import type { Peripheral } from '../../../src/probe/practice/peripheral';
 import { createScope, type Scope } from '../../../src/probe/scope';
 import { createSimulatedProbe } from '../../support/simulatedProbe';
 import { fakePermissions } from '../support/androidPermissions';
 
-export const { BleErrorCode } = jest.requireActual('react-native-ble-plx/src/BleError');
-export const { State, ScanMode } = jest.requireActual('react-native-ble-plx/src/TypeDefinition');
+export const { BleErrorCode, State, ScanMode } = jest.requireActual('react-native-ble-plx');
 
-type Link = NonNullable<ReturnType<Peripheral['connect']>>;
 type Listener = (error: Error | null, value: unknown) => void;
 
 const EVENT_DELAY_MS = 20;
@@ -35,7 +33,7 @@ function createWorld() {
     /** Settles when the user has answered the system's pairing dialog. */
     bonding: null as (() => Promise<void>) | null,
     /** Connections made or under way, by device id. */
-    links: new Map<string, { scope: Scope; link?: Link; discovered?: boolean }>(),
+    links: new Map<string, { scope: Scope; link?: PeripheralLink; discovered?: boolean }>(),
     stateListeners: new Set<(state: string) => void>(),
     dropListeners: new Set<{ id: string; listener: Listener }>(),
   };

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { Notice } from '../../../components/Notice';
 import { isBlocked, MOST_RETRIES } from '../../../domain/measuring/probe';
-import { useLink, useLinkState } from '../../../hooks/useMeasuring';
+import { useLink, useLinkState } from '../../../hooks/useLink';
 import { UnitCheck } from './UnitCheck';
 
 /** What stops the probe from giving a value to store, and what to tap. `brief` leaves out what the header says. */

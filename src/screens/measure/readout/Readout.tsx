@@ -9,13 +9,8 @@ import { Notice } from '../../../components/Notice';
 import type { Limits } from '../../../domain/basics/limits';
 import { plotTrace } from '../../../domain/basics/plot';
 import type { Sample } from '../../../domain/measuring/stability';
-import {
-  useLinkCanStore,
-  useLinkState,
-  useReadout,
-  useSelection,
-  type Subject,
-} from '../../../hooks/useMeasuring';
+import { useLinkState } from '../../../hooks/useLink';
+import { useLinkCanStore, useReadout, useSelection, type Subject } from '../../../hooks/useMeasuring';
 import { useDisplay } from '../../../hooks/useSettings';
 import { describeBreach, describeLimits, describeRange } from '../../../language/common';
 import type { Display } from '../../../language/display';
@@ -153,7 +148,7 @@ export function Readout({ withoutDigits }: { withoutDigits: boolean }) {
   return (
     <View
       testID="readout"
-      className={`rounded-card border ${short ? 'gap-1 p-2' : 'gap-2 p-4'} ${realFail ? 'border-alarm bg-failGround' : 'border-hairline bg-card'}`}
+      className={`rounded-card border ${short ? 'gap-1 p-2' : 'gap-2 p-4'} ${realFail ? 'border-alarm bg-failGround' : 'border-divider bg-card'}`}
     >
       {withoutDigits ? (
         // Only the top of this card may be in view, and Stable is what the cook is waiting for.

@@ -6,7 +6,8 @@ import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { Notice } from '../../../components/Notice';
 import { formatTemperature } from '../../../domain/basics/temperature';
-import { useLink, useLinkState, useSideStep } from '../../../hooks/useMeasuring';
+import { useLink, useLinkState } from '../../../hooks/useLink';
+import { useSideStep } from '../../../hooks/useMeasuring';
 import { useLayout } from '../../../theme/layout';
 
 /** Nobody knows for sure what an instrument set to °F sends. A wrong guess would pass 140 °F food as 140 °C. */

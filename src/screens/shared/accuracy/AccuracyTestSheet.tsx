@@ -13,7 +13,7 @@ import { firstPlan, readPlan } from '../../../domain/accuracy/plan';
 import { formatDifference, unitSign } from '../../../domain/basics/temperature';
 import type { Agenda } from '../../../domain/day/agenda';
 import { useAgenda, useStartTask } from '../../../hooks/useDay';
-import { useMeasuring } from '../../../hooks/useMeasuring';
+import { useLinkState } from '../../../hooks/useLink';
 import { useDisplay } from '../../../hooks/useSettings';
 import { describeProblem } from '../../../language/errors';
 
@@ -27,7 +27,7 @@ interface AccuracyTestSheetProps {
 function PlanSheet({ agenda, profileId, typedName, onClose }: AccuracyTestSheetProps & { agenda: Agenda }) {
   const startTask = useStartTask(profileId);
   const { t, unit } = useDisplay();
-  const probeName = useMeasuring().linkOf(agenda.profile).store.getState().device?.name;
+  const probeName = useLinkState(({ device }) => device?.name);
   const [form, setForm] = useState(() =>
     firstPlan(agenda.accuracy, unit, typedName ?? (probeName ? undefined : '')),
   );

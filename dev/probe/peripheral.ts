@@ -1,6 +1,6 @@
-import type { Clock } from '../../domain/basics/time';
-import { createScope, type Scope } from '../scope';
-import type { Advert } from '../transports/transport';
+import type { Clock } from '../../src/domain/basics/time';
+import { createScope, type Scope } from '../../src/probe/scope';
+import type { Advert } from '../../src/probe/transports/transport';
 
 interface PeripheralPlan {
   advert: Advert;
@@ -70,3 +70,4 @@ export function createPeripheral(clock: Clock, plan: PeripheralPlan) {
 }
 
 export type Peripheral = ReturnType<typeof createPeripheral>;
+export type PeripheralLink = NonNullable<ReturnType<Peripheral['connect']>>;

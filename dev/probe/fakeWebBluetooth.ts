@@ -1,5 +1,4 @@
 import { companyOf, viewOf } from '../../src/probe/drivers/driver';
-import type { Peripheral } from '../../src/probe/practice/peripheral';
 import type { Advert } from '../../src/probe/transports/transport';
 import type {
   WebCharacteristic,
@@ -7,8 +6,7 @@ import type {
   WebFilter,
   WebRequest,
 } from '../../src/probe/transports/webBluetooth.types';
-
-type Link = NonNullable<ReturnType<Peripheral['connect']>>;
+import type { Peripheral, PeripheralLink } from './peripheral';
 
 const matches = (advert: Advert, { namePrefix = '', services = [], manufacturerData = [] }: WebFilter) =>
   (advert.name ?? '').startsWith(namePrefix) &&
@@ -16,10 +14,10 @@ const matches = (advert: Advert, { namePrefix = '', services = [], manufacturerD
   manufacturerData.every(({ companyIdentifier }) => companyIdentifier === companyOf(advert.manufacturerData));
 
 function createDevice(peripheral: Peripheral, name: string | null, allowed: string[]): WebDevice {
-  let link: Link | null = null;
+  let link: PeripheralLink | null = null;
   let busy = false;
 
-  async function alone<Result>(operation: (open: Link) => Promise<Result>) {
+  async function alone<Result>(operation: (open: PeripheralLink) => Promise<Result>) {
     if (!link) throw new DOMException('GATT Server is disconnected.', 'NetworkError');
     if (busy) throw new DOMException('GATT operation already in progress.', 'NetworkError');
     busy = true;

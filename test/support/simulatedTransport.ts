@@ -1,5 +1,5 @@
-import { TransportError, type Transport } from '../transports/transport';
-import type { Peripheral } from './peripheral';
+import type { Peripheral } from '../../dev/probe/peripheral';
+import { TransportError, type Transport } from '../../src/probe/transports/transport';
 
 const ADVERT_MS = 250;
 

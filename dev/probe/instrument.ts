@@ -1,7 +1,7 @@
-import type { Clock } from '../../domain/basics/time';
-import { BATTERY } from '../drivers/battery';
-import { BLUETHERM, COMMAND, encodeCode, NOTICE } from '../drivers/bluetherm';
-import { viewOf } from '../drivers/driver';
+import type { Clock } from '../../src/domain/basics/time';
+import { BATTERY } from '../../src/probe/drivers/battery';
+import { BLUETHERM, COMMAND, encodeCode, NOTICE } from '../../src/probe/drivers/bluetherm';
+import { viewOf } from '../../src/probe/drivers/driver';
 import { createPeripheral } from './peripheral';
 
 /** °C, a reading each second, no auto-off, one fixed thermocouple. */
